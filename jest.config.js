@@ -1,0 +1,76 @@
+const path = require('node:path');
+
+/** Dependencies that are published as ES modules or untranspiled source. */
+const TRANSFORMED_PACKAGES = [
+  '@?expo',
+  '@?react-native',
+  '@react-navigation',
+  '@exodus/bytes',
+  'cheap-ruler',
+  'd3-',
+  'internmap',
+  'standard-navigation',
+  'txml',
+];
+
+const sharedOptions = {
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/apps/mobile/src/$1',
+    '^@test/(.*)$': '<rootDir>/test/$1',
+  },
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
+    '/node_modules/@react-native/babel-preset/',
+  ],
+};
+
+function createTransform(platform) {
+  const configFile = path.join(__dirname, 'babel.config.js');
+  const caller = { name: 'metro', bundler: 'metro', platform };
+  const transformer = ['babel-jest', { configFile, caller }];
+  return { '\\.[jt]sx?$': transformer, '\\.mjs$': transformer };
+}
+
+function createNodeProject(displayName, options) {
+  return {
+    ...sharedOptions,
+    displayName,
+    testEnvironment: 'node',
+    transform: createTransform('ios'),
+    ...options,
+  };
+}
+
+function createPhoneProject(displayName, platform, options) {
+  return {
+    ...sharedOptions,
+    displayName,
+    preset: `jest-expo/${platform}`,
+    transform: createTransform(platform),
+    setupFilesAfterEnv: ['<rootDir>/test/support/setUpPhoneEnvironment.ts'],
+    ...options,
+  };
+}
+
+const ACCEPTANCE_TESTS = { testMatch: ['<rootDir>/test/acceptance/**/*.test.tsx'] };
+
+module.exports = {
+  // Cold transforms run inside the first test of a file.
+  testTimeout: 120_000,
+  workerIdleMemoryLimit: '2GB',
+  projects: [
+    createNodeProject('node', {
+      testMatch: ['<rootDir>/**/*.test.ts'],
+      testPathIgnorePatterns: ['/node_modules/', '/src/adapters/', '\\.(postgres|browser|grib)\\.'],
+    }),
+    createPhoneProject('mobile', 'ios', {
+      testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/apps/mobile/src/adapters/**/*.test.ts'],
+      testPathIgnorePatterns: ['/node_modules/', '/test/acceptance/'],
+    }),
+    createPhoneProject('acceptance-ios', 'ios', ACCEPTANCE_TESTS),
+    createPhoneProject('acceptance-android', 'android', ACCEPTANCE_TESTS),
+    createNodeProject('postgres', { testMatch: ['<rootDir>/**/*.postgres.test.ts'] }),
+    createNodeProject('browser', { testMatch: ['<rootDir>/**/*.browser.test.ts'] }),
+    createNodeProject('grib', { testMatch: ['<rootDir>/**/*.grib.test.ts'] }),
+  ],
+};

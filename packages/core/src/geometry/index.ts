@@ -1,0 +1,3 @@
+export * from './angles';
+export * from './types';
+export * from './units';

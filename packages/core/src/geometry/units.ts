@@ -1,0 +1,2 @@
+export const METRES_PER_NM = 1852;
+export const METRES_PER_SECOND_PER_KN = METRES_PER_NM / 3600;

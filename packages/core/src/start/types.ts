@@ -1,0 +1,1 @@
+export type FavouredEnd = 'pin' | 'boat' | 'square';

@@ -1,0 +1,29 @@
+import type { Position } from '../geometry';
+
+/** One stored fix. An unknown value is null, never 0. */
+export interface TrackPoint extends Position {
+  /** Epoch milliseconds. */
+  t: number;
+  /** The receiver's speed over ground. */
+  sogKn: number | null;
+  /** The receiver's true course over ground. */
+  cogDeg: number | null;
+  /** The true compass heading of a levelled phone, and otherwise `cogDeg`. */
+  headingDeg: number | null;
+  /** Positive when the boat heels to starboard. */
+  heelDeg: number | null;
+  /** Positive when the bow is up. */
+  pitchDeg: number | null;
+  accuracyM: number | null;
+  /** Increases after each pause. Nothing is computed across a change of segment. */
+  segmentIndex: number;
+}
+
+/** An interval in epoch milliseconds that includes both ends. */
+export interface TimeRange {
+  startT: number;
+  endT: number;
+}
+
+/** The column that the analysis reads as the boat's heading: `cogDeg` or `headingDeg`. */
+export type HeadingSource = 'course' | 'compass';

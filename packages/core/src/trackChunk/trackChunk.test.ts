@@ -1,0 +1,34 @@
+import { decodeTrackChunk, encodeTrackChunk } from './trackChunk';
+
+const TRACK_POINT = {
+  t: 1_800_000_000_000,
+  lat: 50.761234,
+  lon: -1.298765,
+  sogKn: 5.43,
+  cogDeg: 359.9,
+  headingDeg: 2.5,
+  heelDeg: -14.2,
+  pitchDeg: 1.1,
+  accuracyM: 4,
+  segmentIndex: 0,
+};
+
+test('decodes the points that were encoded', () => {
+  const trackPoints = [TRACK_POINT, { ...TRACK_POINT, t: 1_800_000_001_000, lat: 50.761261 }];
+
+  expect(decodeTrackChunk(encodeTrackChunk(trackPoints))).toEqual(trackPoints);
+});
+
+test('keeps an unknown value null between known values', () => {
+  const trackPoints = [5.43, null, 5.5].map((sogKn) => ({ ...TRACK_POINT, sogKn }));
+
+  const decodedPoints = decodeTrackChunk(encodeTrackChunk(trackPoints));
+
+  expect(decodedPoints.map(({ sogKn }) => sogKn)).toEqual([5.43, null, 5.5]);
+});
+
+test('encodes speed as differences in hundredths of a knot', () => {
+  const trackPoints = [5.431, 5.5, 5.4].map((sogKn) => ({ ...TRACK_POINT, sogKn }));
+
+  expect(encodeTrackChunk(trackPoints).sogKn).toEqual([543, 7, -10]);
+});

@@ -1,0 +1,4 @@
+export * from './api';
+export * from './coach';
+export * from './watch';
+export * from './weather';
