@@ -1,1 +1,2 @@
+export * from './createPolarLookup';
 export * from './types';

@@ -1,3 +1,5 @@
+export type PolarSource = 'manual' | 'imported' | 'learned';
+
 /** Target boat speeds. Both axes ascend. */
 export interface PolarGrid {
   /** Knots. */
@@ -6,6 +8,29 @@ export interface PolarGrid {
   twaBins: number[];
   /** Knots, as `targets[twaIndex][twsIndex]`. An empty cell is null. */
   targets: (number | null)[][];
+  /** A `learned` grid is not interpolated across wide gaps between its angles. */
+  source?: PolarSource;
 }
 
-export type PolarSource = 'manual' | 'imported' | 'learned';
+export interface PolarTarget {
+  speedKn: number;
+  /** The target is extrapolated from the filled cells. */
+  isEstimated: boolean;
+}
+
+export type VmgDirection = 'upwind' | 'downwind';
+
+/** The angle and speed that give the best VMG. */
+export interface VmgTarget {
+  /** In (0, 180]. */
+  twaDeg: number;
+  speedKn: number;
+  /** Signed: positive upwind and negative downwind. */
+  vmgKn: number;
+}
+
+/** Every method returns null where the polar has no target. `twaDeg` may have either sign. */
+export interface PolarLookup {
+  getTarget(twsKn: number, twaDeg: number): PolarTarget | null;
+  getVmgTarget(twsKn: number, direction: VmgDirection): VmgTarget | null;
+}
