@@ -1,0 +1,25 @@
+import { RADIANS_PER_DEG, type Position } from '@luffline/core';
+import CheapRuler from 'cheap-ruler';
+
+import type { CoursePoint, MarkName } from './types';
+
+export const MARKS: Record<MarkName, CoursePoint> = {
+  windward: { rightM: 0, upwindM: 1200 },
+  leeward: { rightM: 0, upwindM: 80 },
+};
+export const PIN_END: CoursePoint = { rightM: -75, upwindM: -5 };
+export const BOAT_END: CoursePoint = { rightM: 75, upwindM: 5 };
+
+export type CourseProjection = (point: CoursePoint) => Position;
+
+export function createCourseProjection(origin: Position, twdDeg: number): CourseProjection {
+  const ruler = new CheapRuler(origin.lat, 'meters');
+  const sine = Math.sin(twdDeg * RADIANS_PER_DEG);
+  const cosine = Math.cos(twdDeg * RADIANS_PER_DEG);
+  return ({ rightM, upwindM }) => {
+    const eastM = rightM * cosine + upwindM * sine;
+    const northM = upwindM * cosine - rightM * sine;
+    const [lon, lat] = ruler.offset([origin.lon, origin.lat], eastM, northM);
+    return { lat, lon };
+  };
+}

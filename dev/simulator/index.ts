@@ -1,0 +1,3 @@
+export { simulateSail } from './simulateSail';
+export { SIMULATOR_POLAR } from './simulatorPolar';
+export type { SailFaults, SailOptions, SimulatedSail } from './types';
