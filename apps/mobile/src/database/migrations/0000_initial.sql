@@ -1,0 +1,159 @@
+CREATE TABLE `analyses` (
+	`session_id` text PRIMARY KEY NOT NULL,
+	`analysis_version` integer NOT NULL,
+	`input_revision` integer NOT NULL,
+	`track_fingerprint` text NOT NULL,
+	`totals` text NOT NULL,
+	`wind` text,
+	`thumbnail` text NOT NULL,
+	`report` text NOT NULL,
+	FOREIGN KEY (`session_id`) REFERENCES `sessions`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `analyses_track_fingerprint` ON `analyses` (`track_fingerprint`);--> statement-breakpoint
+CREATE TABLE `boats` (
+	`id` text PRIMARY KEY NOT NULL,
+	`account_id` text,
+	`name` text NOT NULL,
+	`hull_type` text NOT NULL,
+	`class_name` text,
+	`active_polar_id` text,
+	`is_rival` integer DEFAULT false NOT NULL,
+	`created_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `polars` (
+	`id` text PRIMARY KEY NOT NULL,
+	`boat_id` text NOT NULL,
+	`name` text NOT NULL,
+	`source` text NOT NULL,
+	`tws_bins` text NOT NULL,
+	`twa_bins` text NOT NULL,
+	`targets` text NOT NULL,
+	`updated_at` integer NOT NULL,
+	FOREIGN KEY (`boat_id`) REFERENCES `boats`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `polars_boat_id` ON `polars` (`boat_id`);--> statement-breakpoint
+CREATE TABLE `coach_messages` (
+	`id` text PRIMARY KEY NOT NULL,
+	`session_id` text NOT NULL,
+	`role` text NOT NULL,
+	`text` text NOT NULL,
+	`question_id` text,
+	`answer_source` text,
+	`created_at` integer NOT NULL,
+	FOREIGN KEY (`session_id`) REFERENCES `sessions`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `coach_messages_session_id` ON `coach_messages` (`session_id`);--> statement-breakpoint
+CREATE TABLE `sessions` (
+	`id` text PRIMARY KEY NOT NULL,
+	`account_id` text,
+	`boat_id` text NOT NULL,
+	`name` text NOT NULL,
+	`started_at` integer NOT NULL,
+	`ended_at` integer,
+	`state` text NOT NULL,
+	`input_revision` integer DEFAULT 0 NOT NULL,
+	`heading_source` text DEFAULT 'course' NOT NULL,
+	`venue_lat` real,
+	`venue_lon` real,
+	`distance_nm` real DEFAULT 0 NOT NULL,
+	`synced` integer DEFAULT false NOT NULL,
+	`deleted_at` integer,
+	FOREIGN KEY (`boat_id`) REFERENCES `boats`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `sessions_boat_id` ON `sessions` (`boat_id`);--> statement-breakpoint
+CREATE INDEX `sessions_state` ON `sessions` (`state`);--> statement-breakpoint
+CREATE INDEX `sessions_started_at` ON `sessions` (`started_at`);--> statement-breakpoint
+CREATE TABLE `races` (
+	`id` text PRIMARY KEY NOT NULL,
+	`session_id` text NOT NULL,
+	`gun_t` integer NOT NULL,
+	`finish_t` integer,
+	`sequence_start_t` integer,
+	`start_line_id` text,
+	FOREIGN KEY (`session_id`) REFERENCES `sessions`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `races_session_id` ON `races` (`session_id`);--> statement-breakpoint
+CREATE TABLE `start_lines` (
+	`id` text PRIMARY KEY NOT NULL,
+	`session_id` text NOT NULL,
+	`t` integer NOT NULL,
+	`pin_lat` real NOT NULL,
+	`pin_lon` real NOT NULL,
+	`boat_end_lat` real NOT NULL,
+	`boat_end_lon` real NOT NULL,
+	`is_downwind_start` integer NOT NULL,
+	FOREIGN KEY (`session_id`) REFERENCES `sessions`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `start_lines_session_id` ON `start_lines` (`session_id`);--> statement-breakpoint
+CREATE TABLE `timer_sequences` (
+	`id` text PRIMARY KEY NOT NULL,
+	`account_id` text,
+	`name` text NOT NULL,
+	`marks_min` text NOT NULL,
+	`voice` integer NOT NULL,
+	`horn` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `entity_changes` (
+	`entity_type` text NOT NULL,
+	`entity_id` text NOT NULL,
+	`updated_at` integer NOT NULL,
+	`is_deleted` integer NOT NULL,
+	PRIMARY KEY(`entity_type`, `entity_id`)
+);
+--> statement-breakpoint
+CREATE TABLE `track_chunks` (
+	`session_id` text NOT NULL,
+	`chunk_index` integer NOT NULL,
+	`point_count` integer NOT NULL,
+	`columns` text NOT NULL,
+	PRIMARY KEY(`session_id`, `chunk_index`),
+	FOREIGN KEY (`session_id`) REFERENCES `sessions`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `track_points` (
+	`session_id` text NOT NULL,
+	`t` integer NOT NULL,
+	`lat` real NOT NULL,
+	`lon` real NOT NULL,
+	`sog_kn` real,
+	`cog_deg` real,
+	`heading_deg` real,
+	`heel_deg` real,
+	`pitch_deg` real,
+	`accuracy_m` real,
+	`segment_index` integer NOT NULL,
+	PRIMARY KEY(`session_id`, `t`),
+	FOREIGN KEY (`session_id`) REFERENCES `sessions`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `marine_records` (
+	`id` text PRIMARY KEY NOT NULL,
+	`session_id` text NOT NULL,
+	`t` integer NOT NULL,
+	`wave_height_m` real,
+	`current_speed_kn` real,
+	`current_dir_deg` real,
+	`source` text NOT NULL,
+	FOREIGN KEY (`session_id`) REFERENCES `sessions`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `marine_records_session_id` ON `marine_records` (`session_id`);--> statement-breakpoint
+CREATE TABLE `wind_records` (
+	`id` text PRIMARY KEY NOT NULL,
+	`session_id` text NOT NULL,
+	`t` integer NOT NULL,
+	`twd_deg` real NOT NULL,
+	`tws_kn` real,
+	`source` text NOT NULL,
+	FOREIGN KEY (`session_id`) REFERENCES `sessions`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `wind_records_session_id` ON `wind_records` (`session_id`);
