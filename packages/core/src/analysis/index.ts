@@ -1,1 +1,2 @@
+export * from './analyzeSession';
 export * from './types';

@@ -1,9 +1,15 @@
 import type { Position } from '../geometry';
-import type { Leg, SailingStatistics } from '../legs/types';
+import type { Leg, MarkLaylines, SailingStatistics } from '../legs/types';
 import type { Manoeuvre } from '../manoeuvres/types';
-import type { PolarGrid } from '../polar/types';
+import type { PolarGrid, VmgTarget } from '../polar/types';
 import type { HeadingSource, TimeRange, TrackPoint } from '../track/types';
-import type { PointOfSail, TackSide, WindRecord, WindRecordSource } from '../wind/types';
+import type {
+  PointOfSail,
+  ShiftAnalysis,
+  TackSide,
+  WindRecord,
+  WindRecordSource,
+} from '../wind/types';
 
 export interface SessionInput {
   trackPoints: TrackPoint[];
@@ -25,6 +31,8 @@ export interface Sample extends Position {
   sogKn: number | null;
   cogDeg: number | null;
   headingDeg: number | null;
+  /** The 5 s vector mean of `headingDeg`. */
+  smoothedHeadingDeg: number | null;
   heelDeg: number | null;
   pitchDeg: number | null;
   twdDeg: number | null;
@@ -32,6 +40,10 @@ export interface Sample extends Position {
   twaDeg: number | null;
   vmgKn: number | null;
   pctPolar: number | null;
+  /** The polar's best VMG for this point of sail. Null on a reach. */
+  vmgTarget: VmgTarget | null;
+  /** The target behind `pctPolar` came from beyond the polar's filled cells. */
+  isTargetEstimated: boolean;
   /** The boat is under way and outside every manoeuvre. */
   isSteady: boolean;
 }
@@ -56,6 +68,15 @@ export interface SessionWind {
   source: WindRecordSource | 'estimated';
 }
 
+/** Mean heel and trim over one interval. Both are null where the phone was not levelled. */
+export interface HeelTrimPoint {
+  /** The middle of the interval. */
+  t: number;
+  /** Mean of |heel|, with the sign of the side that the boat mostly heeled to. */
+  heelDeg: number | null;
+  pitchDeg: number | null;
+}
+
 /** Everything that Session Summary shows. Plain JSON, of a size that suits storing. */
 export interface SessionReport {
   totals: SessionTotals;
@@ -66,7 +87,13 @@ export interface SessionReport {
   vertices: TrackVertex[];
   legs: Leg[];
   manoeuvres: Manoeuvre[];
+  /** Steady sailing only. */
   pointsOfSail: Record<PointOfSail, Record<TackSide | 'both', SailingStatistics>>;
+  /** Null without a tack from close-hauled to close-hauled. */
+  shifts: ShiftAnalysis | null;
+  laylines: MarkLaylines[];
+  /** At most 360 equal intervals. Empty if the session has no heel or trim. */
+  heelTrimSeries: HeelTrimPoint[];
 }
 
 export interface SessionAnalysis {

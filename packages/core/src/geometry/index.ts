@@ -1,3 +1,4 @@
 export * from './angles';
+export * from './positions';
 export * from './types';
 export * from './units';

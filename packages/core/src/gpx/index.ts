@@ -1,1 +1,2 @@
-export {};
+export * from './parseGpx';
+export * from './serializeGpx';

@@ -1,1 +1,2 @@
+export { calculateStatistics } from './statistics';
 export * from './types';

@@ -1,5 +1,6 @@
+import type { Position } from '../geometry';
 import type { TimeRange } from '../track/types';
-import type { PointOfSail } from '../wind/types';
+import type { PointOfSail, TackSide } from '../wind/types';
 
 /** Time-weighted figures for a set of samples. A mean without data is null. */
 export interface SailingStatistics {
@@ -16,9 +17,34 @@ export interface SailingStatistics {
   /** Mean of |heel|. */
   avgHeelDeg: number | null;
   avgPitchDeg: number | null;
+  /** The polar's boat speed at its best VMG. Null on a reach. */
+  targetSpeedKn: number | null;
+  /** The polar's best VMG angle. Null on a reach, or if the polar does not reach that angle. */
+  targetTwaDeg: number | null;
+  /** VMG as a percentage of the polar's best. Null on a reach. */
+  pctTargetVmg: number | null;
+  /** Most of the targets came from beyond the polar's filled cells. */
+  isTargetEstimated: boolean;
 }
 
 export interface Leg extends TimeRange, SailingStatistics {
   index: number;
   type: PointOfSail;
+}
+
+/** The two laylines to the mark at the end of an upwind leg. */
+export interface MarkLaylines {
+  legIndex: number;
+  /** Epoch milliseconds at which the boat reached the mark. */
+  t: number;
+  mark: Position;
+  twdDeg: number;
+  /** The session's median |TWA| in steady upwind sailing. */
+  twaDeg: number;
+  /** The downwind end of the layline that is sailed on each tack. */
+  ends: Record<TackSide, Position>;
+  /** The layline that `overstoodM` is measured from. Null if the leg has no tack. */
+  approachSide: TackSide | null;
+  /** The furthest that the boat tacked beyond a layline. Null if the leg has no tack. */
+  overstoodM: number | null;
 }

@@ -22,3 +22,24 @@ export interface Manoeuvre extends Position {
   /** The entry window overlaps the previous manoeuvre, so `entrySpeedKn` may be low. */
   overlapsPrevious: boolean;
 }
+
+export interface SpeedTracePoint {
+  /** Seconds after the boat crossed the wind. */
+  offsetS: number;
+  sogKn: number;
+}
+
+/** Means over a set of manoeuvres. A mean without data is null. */
+export interface ManoeuvreStatistics {
+  count: number;
+  avgSpeedKeptPct: number | null;
+  avgRecoveryS: number | null;
+  avgTurnAngleDeg: number | null;
+  avgDistanceLostM: number | null;
+}
+
+/** Statistics by type, then by `fromSide`. */
+export type ManoeuvreSummary = Record<
+  ManoeuvreType,
+  Record<TackSide | 'both', ManoeuvreStatistics>
+>;

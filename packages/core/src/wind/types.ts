@@ -14,3 +14,30 @@ export interface WindRecord {
 export type TackSide = 'port' | 'starboard';
 
 export type PointOfSail = 'upwind' | 'reach' | 'downwind';
+
+/** The wind at one time. `source` is that of the record that gave the direction. */
+export type ResolvedWind = Omit<WindRecord, 't'>;
+
+/** Returns the wind at epoch milliseconds `t`, or null without wind records. */
+export type WindResolver = (t: number) => ResolvedWind | null;
+
+/** One interval of the shift timeline. Both angles are null where the wind is unknown. */
+export interface WindShift {
+  /** The middle of the interval. */
+  t: number;
+  twdDeg: number | null;
+  /** `twdDeg` less the timeline's mean. Positive is a veer (right shift). */
+  shiftDeg: number | null;
+}
+
+/** Wind direction inferred from close-hauled headings. */
+export interface ShiftAnalysis {
+  meanTwdDeg: number;
+  tackingAngleDeg: number;
+  /** At most 360 equal intervals of 30 s or more, covering the whole session. */
+  timeline: WindShift[];
+  /** Lifted time as a percentage of lifted and headed time. Null in a steady wind. */
+  liftedTackPct: number | null;
+  /** Metres to windward won (positive) or lost against each upwind leg's mean wind. */
+  legGains: { legIndex: number; gainM: number; liftedTackPct: number | null }[];
+}

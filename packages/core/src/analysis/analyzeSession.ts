@@ -1,0 +1,88 @@
+import { max } from 'simple-statistics';
+
+import { calculateCircularMeanDeg } from '../geometry';
+import { detectLegs } from '../legs/detectLegs';
+import { calculateLaylines } from '../legs/laylines';
+import { calculatePointOfSailStatistics, calculateStatistics } from '../legs/statistics';
+import { detectManoeuvres } from '../manoeuvres/detectManoeuvres';
+import { createPolarLookup } from '../polar/createPolarLookup';
+import { createChartIntervals } from '../track/chartIntervals';
+import { calculateMean, smoothSpeedsKn } from '../track/means';
+import { createSampleSegments, SMOOTHING_WINDOW_S } from '../track/samples';
+import { joinRuns, sliceByTime, splitSegments } from '../track/timeSeries';
+import { estimateTwdDeg } from '../wind/estimateTwd';
+import { analyzeShifts } from '../wind/shifts';
+import type { WindRecord, WindResolver } from '../wind/types';
+import { createWindResolver } from '../wind/windResolver';
+import { assignSteadyFlags, assignTargets, assignWind } from './deriveSampleValues';
+import { createHeelTrimSeries } from './heelTrimSeries';
+import type { Sample, SessionAnalysis, SessionInput, SessionTotals, SessionWind } from './types';
+import { createVertices } from './vertices';
+
+/** Increase this whenever a `SessionReport` would change, so that stored ones are recomputed. */
+export const ANALYSIS_VERSION = 1;
+
+const UNBOUNDED_TIME_RANGE = { startT: -Infinity, endT: Infinity };
+
+function calculateTotals(samples: Sample[], segments: Sample[][]): SessionTotals {
+  const { durationS, distanceNm, avgSog, avgPctPolar } = calculateStatistics(samples);
+  const maxSpeedsKn = segments.map((segment) => max(smoothSpeedsKn(segment, SMOOTHING_WINDOW_S)));
+  return {
+    pointCount: samples.length,
+    durationS,
+    distanceNm,
+    avgSogKn: avgSog,
+    maxSogKn: avgSog === null ? null : max(maxSpeedsKn),
+    avgPctPolar,
+  };
+}
+
+function calculateMeanWind(samples: Sample[], resolveWind: WindResolver): SessionWind | null {
+  const winds = createChartIntervals(samples).flatMap(({ t }) => resolveWind(t) ?? []);
+  const twdDeg = calculateCircularMeanDeg(winds.map((wind) => wind.twdDeg));
+  if (twdDeg === null) return null;
+  const { source } = winds[Math.floor(winds.length / 2)];
+  return { twdDeg, twsKn: calculateMean(winds, ({ twsKn }) => twsKn), source };
+}
+
+/** Derives everything that the app shows about a session. It does not modify `input`. */
+export function analyzeSession(input: SessionInput): SessionAnalysis {
+  const { trackPoints, polar, headingSource = 'course', timeRange = UNBOUNDED_TIME_RANGE } = input;
+  const allSegments = createSampleSegments(trackPoints, headingSource);
+  const allSamples = joinRuns(allSegments);
+
+  const estimatedTwdDeg = estimateTwdDeg(allSegments);
+  const isWindEstimated = input.windRecords.length === 0 && estimatedTwdDeg !== null;
+  const windRecords: WindRecord[] = isWindEstimated
+    ? [{ t: 0, twdDeg: estimatedTwdDeg, twsKn: null, source: 'observed' }]
+    : input.windRecords;
+  const resolveWind = createWindResolver(windRecords);
+  assignWind(allSamples, resolveWind);
+
+  // A turn near either end of `timeRange` is measured with the samples outside it.
+  const allManoeuvres = allSegments.flatMap(detectManoeuvres);
+  assignSteadyFlags(allSamples, allManoeuvres);
+  const manoeuvres = sliceByTime(allManoeuvres, timeRange);
+  const samples = sliceByTime(allSamples, timeRange);
+  if (samples.length > 0) samples[0].durationS = 0;
+  if (polar) assignTargets(samples, createPolarLookup(polar));
+
+  const segments = splitSegments(samples);
+  const legs = detectLegs(segments);
+  const meanWind = calculateMeanWind(samples, resolveWind);
+  return {
+    samples,
+    report: {
+      totals: calculateTotals(samples, segments),
+      wind: meanWind && isWindEstimated ? { ...meanWind, source: 'estimated' } : meanWind,
+      estimatedTwdDeg,
+      vertices: createVertices(samples),
+      legs,
+      manoeuvres,
+      pointsOfSail: calculatePointOfSailStatistics(samples),
+      shifts: analyzeShifts(samples, legs, manoeuvres),
+      laylines: calculateLaylines(samples, legs, manoeuvres),
+      heelTrimSeries: createHeelTrimSeries(samples),
+    },
+  };
+}

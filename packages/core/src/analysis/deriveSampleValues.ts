@@ -1,0 +1,44 @@
+import { sliceManoeuvre } from '../manoeuvres/measureManoeuvre';
+import type { Manoeuvre } from '../manoeuvres/types';
+import type { PolarLookup } from '../polar/types';
+import type { WindResolver } from '../wind/types';
+import { calculateTwaDeg, calculateVmgKn, classifyPointOfSail } from '../wind/windAngles';
+import type { Sample } from './types';
+
+// These functions assign to the samples, because copying a long track at each step is slow.
+
+/** Below this the boat is stopped or drifting. */
+const MIN_UNDER_WAY_SPEED_KN = 1;
+
+export function assignWind(samples: Sample[], resolveWind: WindResolver): void {
+  for (const sample of samples) {
+    const wind = resolveWind(sample.t);
+    if (!wind) return;
+    sample.twdDeg = wind.twdDeg;
+    sample.twsKn = wind.twsKn;
+    if (sample.headingDeg === null) continue;
+    sample.twaDeg = calculateTwaDeg(sample.headingDeg, wind.twdDeg);
+    if (sample.sogKn !== null) sample.vmgKn = calculateVmgKn(sample.sogKn, sample.twaDeg);
+  }
+}
+
+export function assignTargets(samples: Sample[], polar: PolarLookup): void {
+  for (const sample of samples) {
+    const { sogKn, twaDeg, twsKn } = sample;
+    if (sogKn === null || twaDeg === null || twsKn === null) continue;
+    const target = polar.getTarget(twsKn, twaDeg);
+    if (target) {
+      sample.pctPolar = (100 * sogKn) / target.speedKn;
+      sample.isTargetEstimated = target.isEstimated;
+    }
+    const pointOfSail = classifyPointOfSail(twaDeg);
+    if (pointOfSail !== 'reach') sample.vmgTarget = polar.getVmgTarget(twsKn, pointOfSail);
+  }
+}
+
+export function assignSteadyFlags(samples: Sample[], manoeuvres: Manoeuvre[]): void {
+  for (const sample of samples) sample.isSteady = (sample.sogKn ?? 0) >= MIN_UNDER_WAY_SPEED_KN;
+  for (const manoeuvre of manoeuvres) {
+    for (const sample of sliceManoeuvre(samples, manoeuvre)) sample.isSteady = false;
+  }
+}

@@ -1,0 +1,53 @@
+import CheapRuler from 'cheap-ruler';
+
+import { calculateDirectionDeg, normalizeSignedDeg, RADIANS_PER_DEG } from './angles';
+import type { LocalPoint, LocalProjection, Position } from './types';
+
+/** Returns a flat projection around `origin`. It is continuous across the antimeridian. */
+export function createLocalProjection(origin: Position): LocalProjection {
+  const { kx, ky } = new CheapRuler(origin.lat, 'meters');
+  return {
+    project: ({ lat, lon }) => ({
+      x: normalizeSignedDeg(lon - origin.lon) * kx,
+      y: (lat - origin.lat) * ky,
+    }),
+    unproject: ({ x, y }) => ({
+      lat: origin.lat + y / ky,
+      lon: normalizeSignedDeg(origin.lon + x / kx),
+    }),
+  };
+}
+
+/** Returns the displacement from `from` to `to`. Accurate to 0.1% up to 500 km. */
+export function calculateOffset(from: Position, to: Position): LocalPoint {
+  const { kx, ky } = new CheapRuler((from.lat + to.lat) / 2, 'meters');
+  return { x: normalizeSignedDeg(to.lon - from.lon) * kx, y: (to.lat - from.lat) * ky };
+}
+
+export function calculateDistanceM(from: Position, to: Position): number {
+  const { x, y } = calculateOffset(from, to);
+  return Math.sqrt(x * x + y * y);
+}
+
+/** Returns the true bearing from `from` to `to`, in [0, 360). */
+export function calculateBearingDeg(from: Position, to: Position): number {
+  const { x, y } = calculateOffset(from, to);
+  return calculateDirectionDeg(x, y);
+}
+
+/** Returns the signed component along `bearingDeg` of the displacement from `from` to `to`. */
+export function calculateDistanceAlongM(from: Position, to: Position, bearingDeg: number): number {
+  const { x, y } = calculateOffset(from, to);
+  return x * Math.sin(bearingDeg * RADIANS_PER_DEG) + y * Math.cos(bearingDeg * RADIANS_PER_DEG);
+}
+
+export function calculateDestination(
+  from: Position,
+  distanceM: number,
+  bearingDeg: number,
+): Position {
+  return createLocalProjection(from).unproject({
+    x: distanceM * Math.sin(bearingDeg * RADIANS_PER_DEG),
+    y: distanceM * Math.cos(bearingDeg * RADIANS_PER_DEG),
+  });
+}

@@ -1,0 +1,87 @@
+import type { Sample, SessionReport } from '../analysis/types';
+import { WeightedMean } from '../track/means';
+import type { PointOfSail, TackSide } from '../wind/types';
+import { classifyPointOfSail, classifyTackSide } from '../wind/windAngles';
+import type { SailingStatistics } from './types';
+
+const SECONDS_PER_HOUR = 3600;
+
+/** Weights each sample by its `durationS`. VMG figures need samples of one point of sail. */
+export function calculateStatistics(samples: readonly Sample[]): SailingStatistics {
+  const sog = new WeightedMean();
+  const vmg = new WeightedMean();
+  const pctPolar = new WeightedMean();
+  const twa = new WeightedMean();
+  const tws = new WeightedMean();
+  const heel = new WeightedMean();
+  const pitch = new WeightedMean();
+  const targetSpeed = new WeightedMean();
+  const targetTwa = new WeightedMean();
+  const pctTargetVmg = new WeightedMean();
+  const estimatedFraction = new WeightedMean();
+  let totalDurationS = 0;
+  for (const sample of samples) {
+    const { durationS, vmgKn, vmgTarget } = sample;
+    totalDurationS += durationS;
+    sog.add(sample.sogKn, durationS);
+    vmg.add(vmgKn, durationS);
+    tws.add(sample.twsKn, durationS);
+    pitch.add(sample.pitchDeg, durationS);
+    if (sample.twaDeg !== null) twa.add(Math.abs(sample.twaDeg), durationS);
+    if (sample.heelDeg !== null) heel.add(Math.abs(sample.heelDeg), durationS);
+    if (sample.pctPolar !== null) {
+      pctPolar.add(sample.pctPolar, durationS);
+      estimatedFraction.add(sample.isTargetEstimated ? 1 : 0, durationS);
+    }
+    if (vmgTarget !== null && vmgKn !== null) {
+      targetSpeed.add(vmgTarget.speedKn, durationS);
+      targetTwa.add(vmgTarget.twaDeg, durationS);
+      pctTargetVmg.add((100 * vmgKn) / vmgTarget.vmgKn, durationS);
+    }
+  }
+  return {
+    durationS: totalDurationS,
+    distanceNm: ((sog.value ?? 0) * totalDurationS) / SECONDS_PER_HOUR,
+    avgSog: sog.value,
+    avgVmg: vmg.value,
+    avgPctPolar: pctPolar.value,
+    avgTwaDeg: twa.value,
+    avgTwsKn: tws.value,
+    avgHeelDeg: heel.value,
+    avgPitchDeg: pitch.value,
+    targetSpeedKn: targetSpeed.value,
+    targetTwaDeg: targetTwa.value,
+    pctTargetVmg: pctTargetVmg.value,
+    isTargetEstimated: (estimatedFraction.value ?? 0) > 0.5,
+  };
+}
+
+type SamplesBySide = Record<TackSide, Sample[]>;
+
+function calculateStatisticsBySide({
+  port,
+  starboard,
+}: SamplesBySide): SessionReport['pointsOfSail'][PointOfSail] {
+  return {
+    port: calculateStatistics(port),
+    starboard: calculateStatistics(starboard),
+    both: calculateStatistics(port.concat(starboard)),
+  };
+}
+
+export function calculatePointOfSailStatistics(samples: Sample[]): SessionReport['pointsOfSail'] {
+  const groups: Record<PointOfSail, SamplesBySide> = {
+    upwind: { port: [], starboard: [] },
+    reach: { port: [], starboard: [] },
+    downwind: { port: [], starboard: [] },
+  };
+  for (const sample of samples) {
+    if (!sample.isSteady || sample.twaDeg === null) continue;
+    groups[classifyPointOfSail(sample.twaDeg)][classifyTackSide(sample.twaDeg)].push(sample);
+  }
+  return {
+    upwind: calculateStatisticsBySide(groups.upwind),
+    reach: calculateStatisticsBySide(groups.reach),
+    downwind: calculateStatisticsBySide(groups.downwind),
+  };
+}

@@ -1,0 +1,45 @@
+import { normalizeSignedDeg, type Position } from '../geometry';
+
+/** Returns the index of the point between the two indices that is furthest from their chord. */
+function findCornerIndex(
+  points: readonly Position[],
+  startIndex: number,
+  endIndex: number,
+): number {
+  const start = points[startIndex];
+  const chordLon = normalizeSignedDeg(points[endIndex].lon - start.lon);
+  const chordLat = points[endIndex].lat - start.lat;
+  let cornerIndex = (startIndex + endIndex) >>> 1;
+  let maxArea = 0;
+  for (let index = startIndex + 1; index < endIndex; index += 1) {
+    const { lat, lon } = points[index];
+    // Projecting to metres would scale every triangle's area equally.
+    const area = Math.abs(
+      chordLon * (lat - start.lat) - chordLat * normalizeSignedDeg(lon - start.lon),
+    );
+    if (area > maxArea) {
+      maxArea = area;
+      cornerIndex = index;
+    }
+  }
+  return cornerIndex;
+}
+
+/**
+ * Returns at most `maxVertexCount` (2 or more) of `points`: both ends, and the sharpest corner of
+ * each equal interval. Unlike Douglas-Peucker, it takes linear time and keeps straight legs dense.
+ */
+export function simplifyTrack<Point extends Position>(
+  points: readonly Point[],
+  maxVertexCount: number,
+): Point[] {
+  if (points.length <= maxVertexCount) return [...points];
+  const intervalCount = maxVertexCount - 2;
+  const intervalLength = (points.length - 2) / intervalCount;
+  const corners = Array.from({ length: intervalCount }, (_, index) => {
+    const startIndex = Math.round(index * intervalLength);
+    const endIndex = Math.round((index + 1) * intervalLength) + 1;
+    return points[findCornerIndex(points, startIndex, endIndex)];
+  });
+  return [points[0], ...corners, points[points.length - 1]];
+}

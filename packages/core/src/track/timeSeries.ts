@@ -1,0 +1,76 @@
+import type { TimeRange } from './types';
+
+/** Every function here requires items in ascending order of `t`. */
+interface Timed {
+  t: number;
+}
+
+/** Returns the index of the first item at or after `t`, or `items.length` if there is none. */
+export function findIndexAtOrAfter(items: readonly Timed[], t: number): number {
+  let low = 0;
+  let high = items.length;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if (items[middle].t < t) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+/** Returns the item closest in time to `t`, or null if `items` is empty. */
+export function findNearestByTime<Item extends Timed>(
+  items: readonly Item[],
+  t: number,
+): Item | null {
+  if (items.length === 0) return null;
+  const index = findIndexAtOrAfter(items, t);
+  const before = items[Math.max(index - 1, 0)];
+  const after = items[Math.min(index, items.length - 1)];
+  return t - before.t <= after.t - t ? before : after;
+}
+
+export function sliceByTime<Item extends Timed>(items: readonly Item[], range: TimeRange): Item[] {
+  let endIndex = findIndexAtOrAfter(items, range.endT);
+  while (items[endIndex]?.t === range.endT) endIndex += 1;
+  return items.slice(findIndexAtOrAfter(items, range.startT), endIndex);
+}
+
+/** Returns the items from `startOffsetS` to `endOffsetS` seconds after `t`. */
+export function sliceAround<Item extends Timed>(
+  items: readonly Item[],
+  t: number,
+  startOffsetS: number,
+  endOffsetS: number,
+): Item[] {
+  return sliceByTime(items, { startT: t + startOffsetS * 1000, endT: t + endOffsetS * 1000 });
+}
+
+/** Splits `items` between each adjacent pair for which `isBoundary` is true. */
+export function splitRuns<Item>(
+  items: readonly Item[],
+  isBoundary: (previous: Item, next: Item) => boolean,
+): Item[][] {
+  const runs: Item[][] = [];
+  let startIndex = 0;
+  for (let index = 1; index <= items.length; index += 1) {
+    if (index === items.length || isBoundary(items[index - 1], items[index])) {
+      runs.push(items.slice(startIndex, index));
+      startIndex = index;
+    }
+  }
+  return runs;
+}
+
+/** Splits track points, samples or vertices at each change of `segmentIndex`. */
+export function splitSegments<Item extends { segmentIndex: number }>(
+  items: readonly Item[],
+): Item[][] {
+  return splitRuns(items, (previous, next) => previous.segmentIndex !== next.segmentIndex);
+}
+
+/** Equivalent to `runs.flat()`, which is ten times slower on a long track. */
+export function joinRuns<Item>(runs: Item[][]): Item[] {
+  const items: Item[] = [];
+  for (const run of runs) for (const item of run) items.push(item);
+  return items;
+}
