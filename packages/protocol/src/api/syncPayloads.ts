@@ -1,0 +1,106 @@
+import { z } from 'zod';
+
+import {
+  classNameSchema,
+  hullTypeSchema,
+  longNameSchema,
+  shortNameSchema,
+  twdDegSchema,
+} from '../fields';
+import {
+  createListSchema,
+  epochMsSchema,
+  idSchema,
+  latSchema,
+  lonSchema,
+  storableTextCheck,
+} from './primitives';
+
+// These bounds limit storage only. They are wider than the editors' own limits, so that
+// whatever a phone has saved can be synced.
+const MAX_LIST_LENGTH = 400;
+const MAX_MESSAGE_LENGTH = 20_000;
+const MAX_SESSION_CHUNK_COUNT = 10_000;
+
+const numberListSchema = createListSchema(z.number(), MAX_LIST_LENGTH);
+const magnitudeSchema = z.number().min(0).nullable();
+
+/** The synced fields of each entity type. A field added later needs a `.default()`. */
+export const ENTITY_PAYLOAD_SCHEMAS = {
+  boat: z.object({
+    name: shortNameSchema.check(storableTextCheck),
+    hullType: hullTypeSchema,
+    className: classNameSchema.check(storableTextCheck).nullable(),
+    activePolarId: idSchema.nullable(),
+    isRival: z.boolean(),
+    createdAt: epochMsSchema,
+  }),
+  polar: z.object({
+    boatId: idSchema,
+    name: longNameSchema.check(storableTextCheck),
+    source: z.enum(['manual', 'imported', 'learned']),
+    twsBins: numberListSchema,
+    twaBins: numberListSchema,
+    targets: createListSchema(createListSchema(magnitudeSchema, MAX_LIST_LENGTH), MAX_LIST_LENGTH),
+    updatedAt: epochMsSchema,
+  }),
+  timerSequence: z.object({
+    name: shortNameSchema.check(storableTextCheck),
+    marksMin: numberListSchema,
+    voice: z.boolean(),
+    horn: z.boolean(),
+  }),
+  session: z.object({
+    boatId: idSchema,
+    name: longNameSchema.check(storableTextCheck),
+    startedAt: epochMsSchema,
+    endedAt: epochMsSchema,
+    headingSource: z.enum(['course', 'compass']),
+    /** The track is complete once chunks 0 to `chunkCount - 1` are present. 0 means no points. */
+    chunkCount: z.int().min(0).max(MAX_SESSION_CHUNK_COUNT),
+  }),
+  windRecord: z.object({
+    sessionId: idSchema,
+    t: epochMsSchema,
+    twdDeg: twdDegSchema,
+    twsKn: magnitudeSchema,
+    source: z.enum(['manual', 'observed', 'marine']),
+  }),
+  marineRecord: z.object({
+    sessionId: idSchema,
+    t: epochMsSchema,
+    waveHeightM: magnitudeSchema,
+    currentSpeedKn: magnitudeSchema,
+    currentDirDeg: z.number().min(0).max(360).nullable(),
+    source: z.string().max(500).check(storableTextCheck),
+  }),
+  startLine: z.object({
+    sessionId: idSchema,
+    t: epochMsSchema,
+    pinLat: latSchema,
+    pinLon: lonSchema,
+    boatEndLat: latSchema,
+    boatEndLon: lonSchema,
+    isDownwindStart: z.boolean(),
+  }),
+  race: z.object({
+    sessionId: idSchema,
+    gunT: epochMsSchema,
+    finishT: epochMsSchema.nullable(),
+    sequenceStartT: epochMsSchema.nullable(),
+    startLineId: idSchema.nullable(),
+  }),
+  coachMessage: z.object({
+    sessionId: idSchema,
+    role: z.enum(['user', 'coach']),
+    text: z.string().max(MAX_MESSAGE_LENGTH).check(storableTextCheck),
+    questionId: idSchema.nullable(),
+    answerSource: z.enum(['model', 'findings']).nullable(),
+    createdAt: epochMsSchema,
+  }),
+};
+
+export type EntityType = keyof typeof ENTITY_PAYLOAD_SCHEMAS;
+export type EntityPayload<Type extends EntityType = EntityType> = z.infer<
+  (typeof ENTITY_PAYLOAD_SCHEMAS)[Type]
+>;
