@@ -1,1 +1,2 @@
-export {};
+export * from './decodeMessage';
+export * from './messages';
