@@ -1,5 +1,4 @@
-import { RADIANS_PER_DEG, type Position } from '@luffline/core';
-import CheapRuler from 'cheap-ruler';
+import { createLocalProjection, RADIANS_PER_DEG, type Position } from '@luffline/core';
 
 import type { CoursePoint, MarkName } from './types';
 
@@ -13,13 +12,12 @@ export const BOAT_END: CoursePoint = { rightM: 75, upwindM: 5 };
 export type CourseProjection = (point: CoursePoint) => Position;
 
 export function createCourseProjection(origin: Position, twdDeg: number): CourseProjection {
-  const ruler = new CheapRuler(origin.lat, 'meters');
+  const projection = createLocalProjection(origin);
   const sine = Math.sin(twdDeg * RADIANS_PER_DEG);
   const cosine = Math.cos(twdDeg * RADIANS_PER_DEG);
-  return ({ rightM, upwindM }) => {
-    const eastM = rightM * cosine + upwindM * sine;
-    const northM = upwindM * cosine - rightM * sine;
-    const [lon, lat] = ruler.offset([origin.lon, origin.lat], eastM, northM);
-    return { lat, lon };
-  };
+  return ({ rightM, upwindM }) =>
+    projection.unproject({
+      x: rightM * cosine + upwindM * sine,
+      y: upwindM * cosine - rightM * sine,
+    });
 }

@@ -1,0 +1,104 @@
+import type { Sample } from '../analysis/types';
+import { POLAR_LIMITS } from './limits';
+import type { PolarGrid } from './types';
+
+/** A bin with fewer points is left empty. */
+export const MIN_LEARNED_POINT_COUNT = 30;
+
+const PERCENTILE = 95;
+const TWS_BIN_WIDTH_KN = 2;
+const TWA_BIN_WIDTH_DEG = 10;
+const TWA_BINS = [30, 40, 50, 60, 70, 80, 90, 100, 110, 120, 130, 140, 150, 160, 170, 180];
+const BUCKETS_PER_KN = 100;
+const MIN_COURSE_CHANGE_DEG = 20;
+const SETTLING_TIME_MS = 20_000;
+
+type LearningSample = Pick<Sample, 't' | 'sogKn' | 'twsKn' | 'twaDeg' | 'isSteady'>;
+
+/** A histogram keeps memory constant, however many sessions are added. */
+interface SpeedHistogram {
+  pointCount: number;
+  countByBucket: Map<number, number>;
+}
+
+export interface LearnedPolar {
+  /** Has a column for each wind speed that was sailed. */
+  grid: PolarGrid;
+  /** Indexed like `grid.targets`. */
+  pointCounts: number[][];
+}
+
+export interface PolarLearner {
+  /** Takes one session's samples in time order, and returns the number that counted. */
+  addSamples(samples: LearningSample[]): number;
+  buildPolar(): LearnedPolar;
+}
+
+/** After a mark rounding the boat still carries the speed of its previous angle. */
+function selectSettledSamples(samples: LearningSample[]): LearningSample[] {
+  let referenceTwaDeg: number | null = null;
+  let settledT = -Infinity;
+  return samples.filter(({ t, twaDeg, isSteady }) => {
+    if (twaDeg === null) return false;
+    referenceTwaDeg ??= Math.abs(twaDeg);
+    if (Math.abs(Math.abs(twaDeg) - referenceTwaDeg) > MIN_COURSE_CHANGE_DEG) {
+      referenceTwaDeg = Math.abs(twaDeg);
+      settledT = t + SETTLING_TIME_MS;
+    }
+    return isSteady && t >= settledT;
+  });
+}
+
+/** Uses the nearest-rank definition of a percentile. */
+function calculateTargetKn({ pointCount, countByBucket }: SpeedHistogram): number | null {
+  if (pointCount < MIN_LEARNED_POINT_COUNT) return null;
+  let remainingCount = Math.ceil((pointCount * PERCENTILE) / 100);
+  for (const [bucket, count] of [...countByBucket].sort(([left], [right]) => left - right)) {
+    remainingCount -= count;
+    if (remainingCount <= 0) return bucket / BUCKETS_PER_KN;
+  }
+  return null;
+}
+
+/** Learns the 95th percentile of SOG in steady sailing, in bins centred on 2 kn and 10° steps. */
+export function createPolarLearner(): PolarLearner {
+  const columnsByTws = new Map<number, SpeedHistogram[]>();
+
+  function getColumn(twsBinKn: number): SpeedHistogram[] {
+    let column = columnsByTws.get(twsBinKn);
+    if (!column) {
+      column = TWA_BINS.map(() => ({ pointCount: 0, countByBucket: new Map() }));
+      columnsByTws.set(twsBinKn, column);
+    }
+    return column;
+  }
+
+  function addSamples(samples: LearningSample[]): number {
+    let addedCount = 0;
+    for (const { sogKn, twsKn, twaDeg } of selectSettledSamples(samples)) {
+      if (!sogKn || twsKn === null || twaDeg === null) continue;
+      const twsBinKn = Math.round(twsKn / TWS_BIN_WIDTH_KN) * TWS_BIN_WIDTH_KN;
+      const offsetDeg = Math.abs(twaDeg) - TWA_BINS[0];
+      if (twsBinKn === 0 || offsetDeg < 0 || sogKn > POLAR_LIMITS.maxSpeedKn) continue;
+
+      const histogram = getColumn(twsBinKn)[Math.round(offsetDeg / TWA_BIN_WIDTH_DEG)];
+      const bucket = Math.round(sogKn * BUCKETS_PER_KN);
+      histogram.countByBucket.set(bucket, (histogram.countByBucket.get(bucket) ?? 0) + 1);
+      histogram.pointCount++;
+      addedCount++;
+    }
+    return addedCount;
+  }
+
+  function buildPolar(): LearnedPolar {
+    const twsBins = [...columnsByTws.keys()].sort((left, right) => left - right);
+    const rows = TWA_BINS.map((_, twaIndex) => twsBins.map((twsKn) => getColumn(twsKn)[twaIndex]));
+    const targets = rows.map((row) => row.map(calculateTargetKn));
+    return {
+      grid: { twsBins, twaBins: [...TWA_BINS], targets, source: 'learned' },
+      pointCounts: rows.map((row) => row.map((histogram) => histogram.pointCount)),
+    };
+  }
+
+  return { addSamples, buildPolar };
+}

@@ -1,0 +1,67 @@
+import { median } from 'simple-statistics';
+
+import { createLineError, createValueCountError } from './lineErrors';
+import { getLabel, isDataRow, isNumber, readNumber } from './readRows';
+import type { Row } from './types';
+
+const AXIS_LABEL_PATTERN = /^(tw[as]|(true ?)?wind)/;
+
+export function hasAxisLabel(row: Row): boolean {
+  return AXIS_LABEL_PATTERN.test(getLabel(row));
+}
+
+function isAscending(values: number[]): boolean {
+  return values.every((value, index) => index === 0 || value > values[index - 1]);
+}
+
+/** Without a label, `row` may be the first data row of a file that has lost its header. */
+function validateUnlabelledHeader(row: Row, dataRowWidth: number, keyIndex: number): Row {
+  const hasNumericCorner = isNumber(row.cells[keyIndex]) && row.numbers.length >= dataRowWidth;
+  const numbers = hasNumericCorner ? row.numbers.slice(1) : row.numbers;
+  const isCornerValid =
+    !hasNumericCorner || (row.numbers[0] === 0 && numbers.every(Number.isInteger));
+  if (!isCornerValid || !isAscending(numbers)) {
+    throw createLineError('missingHeader', row, 'expected a header row of wind speeds or angles');
+  }
+  const cells = row.cells.map((cell, index) =>
+    hasNumericCorner && index === keyIndex ? null : cell,
+  );
+  return { ...row, cells, numbers };
+}
+
+/** Returns the first row that is as wide as the data. Its `numbers` are the bins of the columns. */
+export function findGridHeader(rows: Row[]): Row | null {
+  const dataRows = rows.filter(isDataRow);
+  if (dataRows.length === 0) return null;
+
+  const dataRowWidth = median(dataRows.map((row) => row.numbers.length));
+  const header = rows.find((row) => {
+    const isWideEnough = row.numbers.length >= dataRowWidth - 1;
+    const hasSeveralBins = row.numbers.length > 1;
+    return hasAxisLabel(row) ? isWideEnough || hasSeveralBins : isWideEnough && hasSeveralBins;
+  });
+  if (!header) return null;
+  if (getLabel(header) !== '') return header;
+
+  const keyIndex = dataRows[dataRows.length - 1].cells.findIndex(isNumber);
+  return validateUnlabelledHeader(header, dataRowWidth, keyIndex);
+}
+
+/** Returns one value for each bin of `header`, from the cells after the key or label of `row`. */
+export function readRowValues(row: Row, header: Row): (number | null)[] {
+  const keyIndex = row.cells.findIndex((cell) => cell !== null);
+  const filledCells = row.cells.slice(keyIndex + 1).filter((cell) => cell !== null);
+  const expectedCount = header.numbers.length;
+  // A complete row is unambiguous, however it is padded.
+  if (filledCells.length === expectedCount && filledCells.every(isNumber)) return filledCells;
+
+  const binIndexes = header.cells.flatMap((cell, index) => (isNumber(cell) ? [index] : []));
+  const coversBins = keyIndex < binIndexes[0] && row.cells.length > binIndexes[expectedCount - 1];
+  const hasValueWithoutBin = row.cells.some(
+    (cell, index) => index > keyIndex && isNumber(cell) && !isNumber(header.cells[index]),
+  );
+  if (!coversBins || hasValueWithoutBin) {
+    throw createValueCountError(row, expectedCount, filledCells.length);
+  }
+  return binIndexes.map((cellIndex) => readNumber(row, cellIndex));
+}

@@ -1,0 +1,67 @@
+import { max } from 'simple-statistics';
+
+import { createLineError } from './lineErrors';
+import { findGridHeader, hasAxisLabel, readRowValues } from './gridHeader';
+import { parseBeatAndRunRows } from './parseBeatAndRunRows';
+import { getLabel, isDataRow } from './readRows';
+import type { LayoutResult, Row } from './types';
+
+/** An axis that reaches this value, and exceeds the other axis, holds angles. */
+const MIN_ANGLE_AXIS_END_DEG = 75;
+
+/** Corner labels are written both ways round, so the label decides only when the range cannot. */
+function hasAnglesInHeader(header: Row, dataRows: Row[]): boolean {
+  const headerMax = max(header.numbers);
+  const keyMax = max(dataRows.map((row) => row.numbers[0]));
+  if (Math.max(headerMax, keyMax) >= MIN_ANGLE_AXIS_END_DEG) return headerMax > keyMax;
+  if (getLabel(header).startsWith('twa')) return false;
+  throw createLineError('ambiguousAxes', header, 'neither axis is recognisable as TWA');
+}
+
+function validateSingleHeader(header: Row, labelledRows: Row[]): void {
+  const otherHeader = labelledRows.find(
+    (row) =>
+      (hasAxisLabel(row) || getLabel(row) === getLabel(header)) &&
+      row.numbers.length > 1 &&
+      row.numbers.join() !== header.numbers.join(),
+  );
+  if (otherHeader) {
+    throw createLineError('secondTable', otherHeader, 'a second header has different bins');
+  }
+}
+
+/** Reads a table with wind speeds on one axis and angles on the other. */
+export function parseGrid(rows: Row[]): LayoutResult | null {
+  const header = findGridHeader(rows);
+  if (!header) return null;
+  if (/\baw[as]\b|apparent/.test(getLabel(header))) {
+    throw createLineError('apparentWind', header, 'expected true wind, received apparent wind');
+  }
+
+  const bodyRows = rows.filter((row) => row.lineNumber > header.lineNumber);
+  const dataRows = bodyRows.filter(isDataRow);
+  const labelledRows = bodyRows.filter((row) => row.numbers.length > 0 && getLabel(row) !== '');
+  if (dataRows.length === 0) return null;
+  validateSingleHeader(header, labelledRows);
+
+  const isTransposed = hasAnglesInHeader(header, dataRows);
+  const points = dataRows.flatMap((row) =>
+    readRowValues(row, header).map((speedKn, index) => ({
+      lineNumber: row.lineNumber,
+      twsKn: isTransposed ? row.numbers[0] : header.numbers[index],
+      twaDeg: isTransposed ? header.numbers[index] : row.numbers[0],
+      speedKn: speedKn ?? 0,
+    })),
+  );
+
+  const beatAndRun = parseBeatAndRunRows(labelledRows, header);
+  // A speed derived from a rounded VMG yields to a cell that states the speed at the same angle.
+  const beatAndRunPoints = beatAndRun.points.filter(
+    ({ twsKn, twaDeg }) =>
+      !points.some((point) => point.twsKn === twsKn && point.twaDeg === twaDeg && point.speedKn),
+  );
+  return {
+    points: points.concat(beatAndRunPoints),
+    usedRows: [header, ...dataRows, ...beatAndRun.usedRows],
+  };
+}

@@ -1,0 +1,52 @@
+import { POLAR_LIMITS } from '../limits';
+import { createLineError } from './lineErrors';
+import { isDataRow, isNumber, readNumber } from './readRows';
+import type { Cell, FilePoint, LayoutResult, Row } from './types';
+
+/** Column names such as `Twa0` parse as numbers. */
+const HEADER_PATTERN = /^\W*twa/i;
+
+/** No boat speed is this large, so the cell can only be an angle. */
+function isWideAngle(cell: Cell): boolean {
+  return isNumber(cell) && cell > POLAR_LIMITS.maxSpeedKn && cell <= POLAR_LIMITS.maxTwaDeg;
+}
+
+function readPairs(row: Row, isAngleFirst: boolean): FilePoint[] {
+  const points: FilePoint[] = [];
+  let cellIndex = row.cells.findIndex(isNumber) + 1;
+  while (cellIndex < row.cells.length) {
+    const first = readNumber(row, cellIndex++);
+    if (first === null) continue;
+    if (cellIndex === row.cells.length) {
+      const message = `${first} is not part of a pair of TWA and speed`;
+      throw createLineError('incompletePair', row, message, { value: first });
+    }
+    const second = readNumber(row, cellIndex++);
+    if (second === null) continue;
+    const [twaDeg, speedKn] = isAngleFirst ? [first, second] : [second, first];
+    points.push({ lineNumber: row.lineNumber, twsKn: row.numbers[0], twaDeg, speedKn });
+  }
+  return points;
+}
+
+/** Wide rows that repeat their wind speeds are single points with columns of unknown meaning. */
+function validateOneRowPerWind(dataRows: Row[]): void {
+  const twsCount = new Set(dataRows.map((row) => row.numbers[0])).size;
+  if (dataRows[0].numbers.length > 3 && twsCount <= dataRows.length / 3) {
+    throw createLineError('missingHeader', dataRows[0], 'expected a header with TWS, TWA and BSP');
+  }
+}
+
+/**
+ * Reads rows of one wind speed followed by pairs: angle then speed (Expedition), or speed then
+ * angle (Deckman). Returns null for another layout.
+ */
+export function parsePairRows(rows: Row[]): LayoutResult | null {
+  const dataRows = rows.filter((row) => isDataRow(row) && !HEADER_PATTERN.test(row.text));
+  const rowsWithAngles = dataRows.filter((row) => row.numbers.slice(1).some(isWideAngle));
+  if (rowsWithAngles.length <= dataRows.length / 2) return null;
+
+  validateOneRowPerWind(dataRows);
+  const isAngleFirst = rowsWithAngles[0].numbers.slice(1).findIndex(isWideAngle) % 2 === 0;
+  return { points: dataRows.flatMap((row) => readPairs(row, isAngleFirst)), usedRows: dataRows };
+}

@@ -1,0 +1,85 @@
+import { createLineError, createValueCountError } from './lineErrors';
+import { readNumber } from './readRows';
+import type { FilePoint, LayoutResult, Row } from './types';
+
+const NAME_UNIT_PATTERN = /(kts?|kn|knots|deg|degrees)$/;
+const TWS_NAMES = ['tws', 'vtw', 'truewindspeed', 'windspeed', 'wind'];
+const TWA_NAMES = ['twa', 'btw', 'truewindangle', 'windangle', 'angle'];
+/** In order of preference. */
+const SPEED_NAMES = [
+  'btv',
+  'bsp',
+  'stw',
+  'boatspeed',
+  'bs',
+  'vs',
+  'targetspeed',
+  'target',
+  'speed',
+  'v',
+  'sog',
+];
+
+interface ColumnIndexes {
+  tws: number;
+  twa: number;
+  speed: number;
+}
+
+/** Returns -1 unless a name occurs exactly once: a header of pairs repeats its names. */
+function findColumnIndex(columnNames: string[], acceptedNames: string[]): number {
+  const name = acceptedNames.find((acceptedName) => columnNames.includes(acceptedName));
+  if (name === undefined) return -1;
+  const index = columnNames.indexOf(name);
+  return index === columnNames.lastIndexOf(name) ? index : -1;
+}
+
+function findColumnIndexes(row: Row): ColumnIndexes | null {
+  if (row.numbers.length > 0) return null;
+  const columnNames = row.cells.map((cell) =>
+    String(cell)
+      .toLowerCase()
+      .replace(/[^a-z]/g, '')
+      .replace(NAME_UNIT_PATTERN, ''),
+  );
+  const indexes = {
+    tws: findColumnIndex(columnNames, TWS_NAMES),
+    twa: findColumnIndex(columnNames, TWA_NAMES),
+    speed: findColumnIndex(columnNames, SPEED_NAMES),
+  };
+  return Object.values(indexes).includes(-1) ? null : indexes;
+}
+
+function countCells(row: Row): number {
+  return row.cells.findLastIndex((cell) => cell !== null) + 1;
+}
+
+function readPoint(row: Row, indexes: ColumnIndexes, expectedCount: number): FilePoint {
+  const actualCount = countCells(row);
+  if (actualCount > expectedCount || row.cells.length < expectedCount) {
+    throw createValueCountError(row, expectedCount, actualCount);
+  }
+  const twsKn = readNumber(row, indexes.tws);
+  const twaDeg = readNumber(row, indexes.twa);
+  if (twsKn === null || twaDeg === null) {
+    throw createLineError('missingWind', row, 'the TWS or TWA cell is blank');
+  }
+  const speedKn = readNumber(row, indexes.speed) ?? 0;
+  return { lineNumber: row.lineNumber, twsKn, twaDeg, speedKn };
+}
+
+/** Reads one target a row, under a header that names the columns. Returns null without one. */
+export function parsePointRows(rows: Row[]): LayoutResult | null {
+  const header = rows.find(findColumnIndexes);
+  const indexes = header && findColumnIndexes(header);
+  if (!indexes) return null;
+
+  const dataRows = rows.filter(
+    (row) => row.lineNumber > header.lineNumber && row.numbers.length > 1,
+  );
+  const columnCount = countCells(header);
+  return {
+    points: dataRows.map((row) => readPoint(row, indexes, columnCount)),
+    usedRows: [header, ...dataRows],
+  };
+}

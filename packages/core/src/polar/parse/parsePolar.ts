@@ -1,0 +1,44 @@
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+
+import { CodedError } from '../../errors/CodedError';
+import { POLAR_LIMITS } from '../limits';
+import { buildGrid } from './buildGrid';
+import { createLineError } from './lineErrors';
+import { parseGrid } from './parseGrid';
+import { parsePairRows } from './parsePairRows';
+import { parsePointRows } from './parsePointRows';
+import { readRows } from './readRows';
+import type { ParsedPolar, Row } from './types';
+
+const OTHER_SPEED_UNIT_PATTERN = /(?:^|[^a-z])(m\/s|km\/?h|kph|mph)(?![a-z])/i;
+
+function validateSpeedUnit(row: Row): void {
+  const unit = OTHER_SPEED_UNIT_PATTERN.exec(row.text)?.[1];
+  if (unit) throw createLineError('notKnots', row, `expected knots, received ${unit}`, { unit });
+}
+
+/**
+ * Reads a polar file in any layout that docs/polars.md lists. Throws a `polars.errors.*`
+ * CodedError, with the line where there is one, rather than guess at an ambiguous file.
+ */
+export function parsePolar(bytes: Uint8Array): ParsedPolar {
+  if (bytes.length > POLAR_LIMITS.maxFileBytes) {
+    const message = `The file must be at most ${POLAR_LIMITS.maxFileBytes} bytes, received ${bytes.length}`;
+    throw new CodedError('polars.errors.tooLarge', message);
+  }
+  const fileText = legacyHookDecode(bytes);
+  if (fileText.includes('\0')) {
+    throw new CodedError('polars.errors.notText', 'The file contains NUL, so it is not plain text');
+  }
+
+  const rows = readRows(fileText);
+  rows.forEach(validateSpeedUnit);
+  const layout = parsePointRows(rows) ?? parsePairRows(rows) ?? parseGrid(rows);
+  const usedLineNumbers = new Set(layout?.usedRows.map((row) => row.lineNumber));
+  return {
+    grid: buildGrid(layout?.points ?? []),
+    skippedLines: rows
+      .filter((row) => !usedLineNumbers.has(row.lineNumber))
+      .map(({ lineNumber, text }) => ({ lineNumber, text })),
+  };
+}
