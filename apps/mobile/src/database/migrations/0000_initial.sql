@@ -2,7 +2,6 @@ CREATE TABLE `analyses` (
 	`session_id` text PRIMARY KEY NOT NULL,
 	`analysis_version` integer NOT NULL,
 	`input_revision` integer NOT NULL,
-	`track_fingerprint` text NOT NULL,
 	`totals` text NOT NULL,
 	`wind` text,
 	`thumbnail` text NOT NULL,
@@ -10,7 +9,6 @@ CREATE TABLE `analyses` (
 	FOREIGN KEY (`session_id`) REFERENCES `sessions`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
-CREATE INDEX `analyses_track_fingerprint` ON `analyses` (`track_fingerprint`);--> statement-breakpoint
 CREATE TABLE `boats` (
 	`id` text PRIMARY KEY NOT NULL,
 	`account_id` text,
