@@ -15,6 +15,11 @@ export function normalizeSignedDeg(angleDeg: number): number {
   return unsignedDeg > 180 ? unsignedDeg - 360 : unsignedDeg;
 }
 
+/** Returns the smaller angle between two directions, in [0, 180]. */
+export function calculateSeparationDeg(firstDeg: number, secondDeg: number): number {
+  return Math.abs(normalizeSignedDeg(firstDeg - secondDeg));
+}
+
 /** Returns the true direction of a vector, in [0, 360). */
 export function calculateDirectionDeg(east: number, north: number): number {
   return normalizeDeg(Math.atan2(east, north) / RADIANS_PER_DEG);

@@ -1,40 +1,60 @@
 import type { Sample } from '../analysis/types';
-import { normalizeSignedDeg } from '../geometry';
+import { calculateSeparationDeg } from '../geometry';
 import { sliceAround } from '../track/timeSeries';
 import { ENTRY_START_S, measureManoeuvre, TURN_END_S } from './measureManoeuvre';
-import { findSideChanges } from './sideChanges';
+import { findSideChanges, type Crossing } from './sideChanges';
 import type { Manoeuvre } from './types';
 
-interface TurnTrigger {
-  angleDeg: number;
-  withinS: number;
+const MIN_TURN_DEG = 60;
+const TURN_WINDOW_S = 15;
+const MIN_SHALLOW_GYBE_DEG = 30;
+const SHALLOW_GYBE_WINDOW_S = 30;
+/** On a sparse track, even an instant turn changes the course of two consecutive steps. */
+const MIN_WINDOW_STEP_COUNT = 2.5;
+
+/** Returns the largest change of heading in any `windowS` seconds that include `sample`. */
+function measureTurnDeg(segment: Sample[], sample: Sample, windowS: number): number {
+  const durationS = Math.max(windowS, sample.durationS * MIN_WINDOW_STEP_COUNT);
+  const samplesAfter = sliceAround(segment, sample.t, 0, durationS);
+  let turnDeg = 0;
+  for (const before of sliceAround(segment, sample.t, -durationS, 0)) {
+    for (const after of samplesAfter) {
+      if (after.t - before.t > durationS * 1000) break;
+      if (before.smoothedHeadingDeg === null || after.smoothedHeadingDeg === null) continue;
+      turnDeg = Math.max(
+        turnDeg,
+        calculateSeparationDeg(before.smoothedHeadingDeg, after.smoothedHeadingDeg),
+      );
+    }
+  }
+  return turnDeg;
 }
 
-const FULL_TURN: TurnTrigger = { angleDeg: 60, withinS: 15 };
-const SHALLOW_TURN: TurnTrigger = { angleDeg: 30, withinS: 30 };
-
-/** Returns whether the heading changes by more than `angleDeg` in `withinS` seconds near `t`. */
-function hasTurn(segment: Sample[], t: number, { angleDeg, withinS }: TurnTrigger): boolean {
-  const samples = sliceAround(segment, t, -withinS, withinS);
-  return samples.some(({ t: fromT, smoothedHeadingDeg: fromDeg }) =>
-    sliceAround(samples, fromT, 0, withinS).some(
-      ({ smoothedHeadingDeg: toDeg }) =>
-        fromDeg !== null &&
-        toDeg !== null &&
-        Math.abs(normalizeSignedDeg(toDeg - fromDeg)) > angleDeg,
-    ),
-  );
+function findSharpestCrossing(
+  segment: Sample[],
+  crossings: Crossing[],
+): Crossing & { turnDeg: number } {
+  return crossings
+    .map((crossing) => ({
+      ...crossing,
+      turnDeg: measureTurnDeg(segment, crossing.sample, TURN_WINDOW_S),
+    }))
+    .reduce((sharpest, crossing) => (crossing.turnDeg > sharpest.turnDeg ? crossing : sharpest));
 }
 
 /** Returns the tacks and gybes of one segment whose samples have a wind direction. */
 export function detectManoeuvres(segment: Sample[]): Manoeuvre[] {
   const manoeuvres: Manoeuvre[] = [];
-  for (const { type, fromSide, crossing } of findSideChanges(segment)) {
-    const { t, lat, lon } = crossing;
-    const isShallow = !hasTurn(segment, t, FULL_TURN);
-    if (isShallow && (type === 'tack' || !hasTurn(segment, t, SHALLOW_TURN))) continue;
-    const measurements = measureManoeuvre(segment, crossing);
+  for (const crossings of findSideChanges(segment)) {
+    const { type, fromSide, sample, turnDeg } = findSharpestCrossing(segment, crossings);
+    const isShallow = turnDeg <= MIN_TURN_DEG;
+    const isTurn =
+      !isShallow ||
+      (type === 'gybe' &&
+        measureTurnDeg(segment, sample, SHALLOW_GYBE_WINDOW_S) > MIN_SHALLOW_GYBE_DEG);
+    const measurements = isTurn && measureManoeuvre(segment, sample);
     if (!measurements) continue;
+    const { t, lat, lon } = sample;
     const previous = manoeuvres.at(-1);
     const overlapsPrevious =
       previous !== undefined && t + ENTRY_START_S * 1000 < previous.t + TURN_END_S * 1000;

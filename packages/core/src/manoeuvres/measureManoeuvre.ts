@@ -2,6 +2,7 @@ import type { Sample } from '../analysis/types';
 import { calculateDistanceAlongM, METRES_PER_SECOND_PER_KN, normalizeSignedDeg } from '../geometry';
 import { calculateMean, calculateMeanHeadingDeg } from '../track/means';
 import { findNearestByTime, sliceAround } from '../track/timeSeries';
+import { MIN_SAILING_SPEED_KN } from '../track/velocity';
 import { calculateTwaDeg, calculateVmgKn, classifyPointOfSail } from '../wind/windAngles';
 import { gradeSpeedKept } from './grade';
 import { createSpeedTrace } from './speedTrace';
@@ -16,8 +17,6 @@ const EXIT_END_S = 30;
 /** A `recoveryS` of this value means "this long or longer". */
 export const MAX_RECOVERY_S = 60;
 const RECOVERED_SPEED_RATIO = 0.9;
-/** Below this a boat has no steerage, and its GPS course is mostly noise. */
-export const MIN_SAILING_SPEED_KN = 1.5;
 
 type SpeedMeasurements = Pick<
   Manoeuvre,

@@ -1,40 +1,75 @@
 import type { Sample } from '../analysis/types';
-import { splitRuns } from '../track/timeSeries';
+import { calculateSmoothedTwaDeg } from '../wind/smoothedTwa';
 import type { TackSide } from '../wind/types';
-import { calculateTwaDeg, classifyTackSide } from '../wind/windAngles';
+import { classifyTackSide } from '../wind/windAngles';
 import type { ManoeuvreType } from './types';
 
-export interface SideChange {
+/** A heading this close to head to wind or to dead downwind belongs to neither side. */
+const NEUTRAL_ZONE_DEG = 10;
+const MIN_HOLD_DURATION_S = 10;
+
+/** The boat's heading passing through the wind's axis. */
+export interface Crossing {
   type: ManoeuvreType;
   fromSide: TackSide;
-  crossing: Sample;
+  /** The sample closest to the axis. */
+  sample: Sample;
 }
 
-export function findSideChanges(segment: Sample[]): SideChange[] {
-  const angles = segment
-    .flatMap((sample) =>
-      sample.smoothedHeadingDeg === null || sample.twdDeg === null
-        ? []
-        : [{ sample, twaDeg: calculateTwaDeg(sample.smoothedHeadingDeg, sample.twdDeg) }],
-    )
-    .map((angle, index) => ({ ...angle, index }));
-  const holds = splitRuns(
-    angles.filter(({ twaDeg }) => Math.abs(twaDeg) > 10 && Math.abs(twaDeg) < 170),
-    (previous, next) => previous.twaDeg > 0 !== next.twaDeg > 0,
-  ).filter((run) => run[run.length - 1].sample.t - run[0].sample.t >= 10_000);
-  return holds.slice(1).flatMap(([next], holdIndex) => {
-    const previous = holds[holdIndex][holds[holdIndex].length - 1];
-    if (previous.twaDeg > 0 === next.twaDeg > 0) return [];
-    const crossing =
-      angles
-        .slice(previous.index, next.index)
-        .find(({ twaDeg }) => twaDeg > 0 === next.twaDeg > 0) ?? next;
-    return [
-      {
-        type: Math.abs(crossing.twaDeg) < 90 ? 'tack' : 'gybe',
-        fromSide: classifyTackSide(previous.twaDeg),
-        crossing: crossing.sample,
-      },
-    ];
+/** A period on one side. `durationS` excludes time in the neutral zone. */
+interface Hold {
+  side: TackSide;
+  firstIndex: number;
+  lastIndex: number;
+  durationS: number;
+}
+
+function calculateAngleToAxisDeg(twaDeg: number): number {
+  return Math.min(Math.abs(twaDeg), 180 - Math.abs(twaDeg));
+}
+
+function findHolds(segment: Sample[]): Hold[] {
+  const holds: Hold[] = [];
+  let hold: Hold | undefined;
+  segment.forEach((sample, index) => {
+    const twaDeg = calculateSmoothedTwaDeg(sample);
+    if (twaDeg === null || calculateAngleToAxisDeg(twaDeg) < NEUTRAL_ZONE_DEG) return;
+    const side = classifyTackSide(twaDeg);
+    if (hold?.side === side) {
+      hold.lastIndex = index;
+      hold.durationS += sample.durationS;
+    } else {
+      hold = { side, firstIndex: index, lastIndex: index, durationS: 0 };
+      holds.push(hold);
+    }
+  });
+  return holds.filter(({ durationS }) => durationS >= MIN_HOLD_DURATION_S);
+}
+
+function findCrossings(samples: Sample[], fromSide: TackSide): Crossing[] {
+  const angles = samples.flatMap((sample) => {
+    const twaDeg = calculateSmoothedTwaDeg(sample);
+    return twaDeg === null ? [] : [{ sample, twaDeg, side: classifyTackSide(twaDeg) }];
+  });
+  return angles.slice(1).flatMap((after, beforeIndex) => {
+    const before = angles[beforeIndex];
+    if (before.side !== fromSide || after.side === fromSide) return [];
+    const type = Math.abs(after.twaDeg - before.twaDeg) < 180 ? 'tack' : 'gybe';
+    const isBeforeCloser =
+      calculateAngleToAxisDeg(before.twaDeg) < calculateAngleToAxisDeg(after.twaDeg);
+    return [{ type, fromSide, sample: isBeforeCloser ? before.sample : after.sample }];
+  });
+}
+
+/**
+ * Returns the crossings of each change from one held side to the other. There is at least one, and
+ * more if the boat weaved about the wind's axis in between.
+ */
+export function findSideChanges(segment: Sample[]): Crossing[][] {
+  const holds = findHolds(segment);
+  return holds.slice(1).flatMap((next, previousIndex) => {
+    const { side, lastIndex } = holds[previousIndex];
+    if (side === next.side) return [];
+    return [findCrossings(segment.slice(lastIndex, next.firstIndex + 1), side)];
   });
 }

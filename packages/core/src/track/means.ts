@@ -1,6 +1,6 @@
 import type { Sample } from '../analysis/types';
 import { calculateCircularMeanDeg } from '../geometry';
-import { visitWindows } from './samples';
+import { visitWindows } from './timeSeries';
 
 /** Accumulates a weighted mean and ignores null values. */
 export class WeightedMean {

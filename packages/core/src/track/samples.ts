@@ -1,48 +1,9 @@
 import type { Sample } from '../analysis/types';
-import {
-  calculateDirectionDeg,
-  calculateOffset,
-  METRES_PER_SECOND_PER_KN,
-  RADIANS_PER_DEG,
-} from '../geometry';
+import { calculateDirectionDeg, RADIANS_PER_DEG } from '../geometry';
 import { cleanTrack } from './cleanTrack';
+import { visitWindows } from './timeSeries';
 import type { HeadingSource, TrackPoint } from './types';
-
-export const SMOOTHING_WINDOW_S = 5;
-
-/** Calls `visit` for each item with the inclusive index range of the window centred on it. */
-export function visitWindows(
-  items: { t: number }[],
-  windowS: number,
-  visit: (index: number, firstIndex: number, lastIndex: number) => void,
-): void {
-  const radiusMs = windowS * 500;
-  let firstIndex = 0;
-  let lastIndex = 0;
-  for (let index = 0; index < items.length; index += 1) {
-    const { t } = items[index];
-    while (items[firstIndex].t < t - radiusMs) firstIndex += 1;
-    while (lastIndex + 1 < items.length && items[lastIndex + 1].t <= t + radiusMs) lastIndex += 1;
-    visit(index, firstIndex, lastIndex);
-  }
-}
-
-function deriveMissingVelocities(segment: Sample[]): void {
-  if (segment.length < 2) return;
-  visitWindows(segment, SMOOTHING_WINDOW_S, (index, firstIndex, lastIndex) => {
-    const sample = segment[index];
-    if (sample.sogKn !== null && sample.cogDeg !== null) return;
-    // A window that holds one fix uses the step that leads to it.
-    const toIndex = Math.max(lastIndex, 1);
-    const from = segment[Math.min(firstIndex, toIndex - 1)];
-    const to = segment[toIndex];
-    const { x, y } = calculateOffset(from, to);
-    const distanceM = Math.sqrt(x * x + y * y);
-    sample.sogKn ??= distanceM / ((to.t - from.t) / 1000) / METRES_PER_SECOND_PER_KN;
-    if (distanceM > 0) sample.cogDeg ??= calculateDirectionDeg(x, y);
-    sample.headingDeg ??= sample.cogDeg;
-  });
-}
+import { deriveMissingVelocities, SMOOTHING_WINDOW_S } from './velocity';
 
 function smoothHeadings(segment: Sample[]): void {
   const easts = new Float64Array(segment.length);

@@ -45,6 +45,23 @@ export function sliceAround<Item extends Timed>(
   return sliceByTime(items, { startT: t + startOffsetS * 1000, endT: t + endOffsetS * 1000 });
 }
 
+/** Calls `visit` for each item with the inclusive index range of the window centred on it. */
+export function visitWindows(
+  items: readonly Timed[],
+  windowS: number,
+  visit: (index: number, firstIndex: number, lastIndex: number) => void,
+): void {
+  const radiusMs = windowS * 500;
+  let firstIndex = 0;
+  let lastIndex = 0;
+  for (let index = 0; index < items.length; index += 1) {
+    const { t } = items[index];
+    while (items[firstIndex].t < t - radiusMs) firstIndex += 1;
+    while (lastIndex + 1 < items.length && items[lastIndex + 1].t <= t + radiusMs) lastIndex += 1;
+    visit(index, firstIndex, lastIndex);
+  }
+}
+
 /** Splits `items` between each adjacent pair for which `isBoundary` is true. */
 export function splitRuns<Item>(
   items: readonly Item[],
@@ -66,6 +83,21 @@ export function splitSegments<Item extends { segmentIndex: number }>(
   items: readonly Item[],
 ): Item[][] {
   return splitRuns(items, (previous, next) => previous.segmentIndex !== next.segmentIndex);
+}
+
+/** Splits `items` into non-empty runs that each span less than `durationS` seconds. */
+export function splitByDuration<Item extends Timed>(
+  items: readonly Item[],
+  durationS: number,
+): Item[][] {
+  const runs: Item[][] = [];
+  let startIndex = 0;
+  while (startIndex < items.length) {
+    const endIndex = findIndexAtOrAfter(items, items[startIndex].t + durationS * 1000);
+    runs.push(items.slice(startIndex, endIndex));
+    startIndex = endIndex;
+  }
+  return runs;
 }
 
 /** Equivalent to `runs.flat()`, which is ten times slower on a long track. */

@@ -1,35 +1,89 @@
-import { sum } from 'simple-statistics';
+import { mean, sum } from 'simple-statistics';
 
 import type { Sample } from '../analysis/types';
-import { calculateCircularMeanDeg, normalizeSignedDeg } from '../geometry';
-import { createSampleSegments } from '../track/samples';
-import type { TrackPoint } from '../track/types';
-import { findTurns } from './turns';
+import { calculateCircularMeanDeg, calculateSeparationDeg } from '../geometry';
+import { splitByDuration } from '../track/timeSeries';
+import { calculateVelocity, MIN_SAILING_SPEED_KN, type Velocity } from '../track/velocity';
+import { findTurns, MIN_UNAMBIGUOUS_TACK_SPEED_LOSS, type Turn } from './turns';
+import { calculateTwaDeg, classifyPointOfSail } from './windAngles';
 
-export function estimateTwdDeg(segments: Sample[][]): number | null {
-  const turns = segments.flatMap(findTurns);
-  const [best] = Array.from({ length: 36 }, (_, index) =>
-    turns.filter(({ bisectorDeg }) => Math.abs(normalizeSignedDeg(bisectorDeg - index * 10)) < 25),
-  ).sort(
-    (first, second) =>
-      sum(second.map(({ speedLoss }) => speedLoss)) - sum(first.map(({ speedLoss }) => speedLoss)),
+const MIN_SPEED_LOSS = 0.1;
+const CLUSTER_CENTRES_DEG = Array.from({ length: 90 }, (_, index) => index * 4);
+const CLUSTER_RADIUS_DEG = 30;
+/** Three ordinary tacks, or two slow ones. */
+const MIN_TOTAL_SPEED_LOSS = 0.7;
+const MIN_SCORE_RATIO = 2;
+
+const COURSE_DURATION_S = 30;
+const NO_GO_TWA_DEG = 20;
+/** Of upwind time. Lifts put some real close-hauled courses inside the mean wind's no-go zone. */
+const MAX_NO_GO_FRACTION = 0.25;
+/** Above 1, because the wind may drop for the run. */
+const MAX_UPWIND_SPEED_RATIO = 1.15;
+const MIN_DOWNWIND_FRACTION = 0.1;
+
+function selectNear(turns: Turn[], directionDeg: number, radiusDeg: number): Turn[] {
+  return turns.filter(
+    ({ bisectorDeg }) => calculateSeparationDeg(bisectorDeg, directionDeg) <= radiusDeg,
   );
-  return best.length < 3
-    ? null
-    : calculateCircularMeanDeg(best.map(({ bisectorDeg }) => bisectorDeg));
 }
 
-/** Returns the time and bisector of the last tack in `trackPoints`, or null if there is none. */
-export function findLastTackWind(
-  trackPoints: TrackPoint[],
-  approximateTwdDeg: number | null,
-): { t: number; twdDeg: number } | null {
-  const tack = createSampleSegments(trackPoints, 'course')
-    .flatMap(findTurns)
-    .findLast((turn) =>
-      approximateTwdDeg === null
-        ? turn.speedLoss > 0.15
-        : Math.abs(normalizeSignedDeg(turn.bisectorDeg - approximateTwdDeg)) < turn.angleDeg / 2,
-    );
-  return tack ? { t: tack.t, twdDeg: tack.bisectorDeg } : null;
+/** Squaring lets a few tacks outweigh more numerous gybes, which lose less speed. */
+function calculateScore(turns: Turn[]): number {
+  return sum(turns.map(({ speedLoss }) => speedLoss ** 2));
+}
+
+/** Returns the turns with similar bisectors that have the highest score. */
+function findBestCluster(turns: Turn[]): Turn[] {
+  if (turns.length === 0) return [];
+  // Centres are relative to a turn, so that rotating the track rotates the result exactly.
+  return CLUSTER_CENTRES_DEG.map((offsetDeg) =>
+    selectNear(turns, turns[0].bisectorDeg + offsetDeg, CLUSTER_RADIUS_DEG),
+  ).reduce((best, cluster) => (calculateScore(cluster) > calculateScore(best) ? cluster : best));
+}
+
+function hasEnoughEvidence(tacks: Turn[], otherTurns: Turn[]): boolean {
+  // Tacks turn both ways, but a mark is rounded the same way on every lap.
+  const hasBothDirections = new Set(tacks.map(({ angleDeg }) => Math.sign(angleDeg))).size === 2;
+  return (
+    hasBothDirections &&
+    sum(tacks.map(({ speedLoss }) => speedLoss)) >= MIN_TOTAL_SPEED_LOSS &&
+    calculateScore(tacks) >= MIN_SCORE_RATIO * calculateScore(findBestCluster(otherTurns))
+  );
+}
+
+function measureCourses(segments: Sample[][]): Velocity[] {
+  return segments
+    .flatMap((segment) => splitByDuration(segment, COURSE_DURATION_S))
+    .map((samples) => calculateVelocity(samples[0], samples[samples.length - 1]))
+    .filter(({ speedKn }) => speedKn >= MIN_SAILING_SPEED_KN);
+}
+
+/** A boat does not sail straight into the wind, nor faster upwind than downwind. */
+function isSailable(courses: Velocity[], tacks: Turn[], twdDeg: number): boolean {
+  const speedsKn = { upwind: [] as number[], reach: [] as number[], downwind: [] as number[] };
+  let noGoCount = 0;
+  for (const { courseDeg, speedKn } of courses) {
+    const twaDeg = calculateTwaDeg(courseDeg, twdDeg);
+    speedsKn[classifyPointOfSail(twaDeg)].push(speedKn);
+    if (Math.abs(twaDeg) < NO_GO_TWA_DEG) noGoCount += 1;
+  }
+  if (noGoCount >= speedsKn.upwind.length * MAX_NO_GO_FRACTION) return false;
+  // With no run to compare, only the speed lost in its turns tells a beat from a run.
+  if (speedsKn.downwind.length < courses.length * MIN_DOWNWIND_FRACTION) {
+    return mean(tacks.map(({ speedLoss }) => speedLoss)) >= MIN_UNAMBIGUOUS_TACK_SPEED_LOSS;
+  }
+  return mean(speedsKn.upwind) <= mean(speedsKn.downwind) * MAX_UPWIND_SPEED_RATIO;
+}
+
+/** Returns the mean bisector of the track's tacks, or null if they cannot be told from its other turns. */
+export function estimateTwdDeg(segments: Sample[][]): number | null {
+  const turns = segments.flatMap(findTurns).filter(({ speedLoss }) => speedLoss >= MIN_SPEED_LOSS);
+  const tacks = findBestCluster(turns);
+  const twdDeg = calculateCircularMeanDeg(tacks.map(({ bisectorDeg }) => bisectorDeg));
+  if (twdDeg === null) return null;
+  const otherTurns = selectNear(turns, twdDeg + 180, 180 - CLUSTER_RADIUS_DEG);
+  return hasEnoughEvidence(tacks, otherTurns) && isSailable(measureCourses(segments), tacks, twdDeg)
+    ? twdDeg
+    : null;
 }

@@ -1,4 +1,4 @@
-export { findLastTackWind } from './estimateTwd';
+export { findLastTackWind } from './findLastTackWind';
 export * from './types';
 export * from './windAngles';
 export * from './windResolver';

@@ -1,53 +1,76 @@
 import { min } from 'simple-statistics';
 
 import type { Sample } from '../analysis/types';
-import {
-  calculateBearingDeg,
-  calculateDistanceM,
-  interpolateDeg,
-  METRES_PER_SECOND_PER_KN,
-  normalizeSignedDeg,
-} from '../geometry';
-import { calculateMean, smoothSpeedsKn } from '../track/means';
-import { sliceAround, splitRuns } from '../track/timeSeries';
+import { interpolateDeg, normalizeSignedDeg } from '../geometry';
+import { createSpeedTrace } from '../manoeuvres/speedTrace';
+import { splitByDuration, splitRuns, visitWindows } from '../track/timeSeries';
+import { calculateVelocity, MIN_SAILING_SPEED_KN, type Velocity } from '../track/velocity';
 
-/** A change between two straight courses, found without knowing the wind. */
+/** Over the ground, from a metre-class keelboat to a catamaran in light air. */
+const MIN_TACKING_ANGLE_DEG = 55;
+const MAX_TACKING_ANGLE_DEG = 130;
+/** The entry and exit courses are measured this far from the middle of the turn. */
+const COURSE_START_S = 10;
+const COURSE_END_S = 30;
+const SEARCH_INTERVAL_S = 5;
+/** Sails flap through a tack and keep drawing through a gybe, which usually loses less than this. */
+export const MIN_UNAMBIGUOUS_TACK_SPEED_LOSS = 0.25;
+
+/** A change between two courses, found without knowing the wind. */
 export interface Turn {
   t: number;
   bisectorDeg: number;
+  /** Positive clockwise. */
   angleDeg: number;
-  /** The fraction of speed lost in the turn, in [0, 1]. */
+  /** The fraction lost of the lower of the entry and exit speeds, so 0 for a mere slowdown. */
   speedLoss: number;
 }
 
-export function findTurns(segment: Sample[]): Turn[] {
-  const candidates: Omit<Turn, 'speedLoss'>[] = [];
-  for (let t = segment[0].t + 20_000; t < segment[segment.length - 1].t - 15_000; t += 5000) {
-    const [before, after] = [
-      sliceAround(segment, t, -30, -10),
-      sliceAround(segment, t, 10, 30),
-    ].map((samples) => {
-      const last = samples[samples.length - 1];
-      return samples.length > 1 &&
-        calculateDistanceM(samples[0], last) >
-          (1.5 * METRES_PER_SECOND_PER_KN * (last.t - samples[0].t)) / 1000
-        ? calculateBearingDeg(samples[0], last)
-        : null;
-    });
-    if (before === null || after === null) continue;
-    const angleDeg = Math.abs(normalizeSignedDeg(after - before));
-    if (angleDeg > 55)
-      candidates.push({ t, angleDeg, bisectorDeg: interpolateDeg(before, after, 0.5) });
+interface CourseChange {
+  t: number;
+  entry: Velocity;
+  exit: Velocity;
+  angleDeg: number;
+}
+
+export function isTackingAngle(angleDeg: number): boolean {
+  return Math.abs(angleDeg) >= MIN_TACKING_ANGLE_DEG && Math.abs(angleDeg) <= MAX_TACKING_ANGLE_DEG;
+}
+
+/** Returns the change of course across each 5 s position of `segment`. */
+function measureCourseChanges(segment: Sample[]): CourseChange[] {
+  const samples = splitByDuration(segment, SEARCH_INTERVAL_S).map((run) => run[0]);
+  if (samples.length < 2) return [];
+  const intervalS = (samples[samples.length - 1].t - samples[0].t) / 1000 / (samples.length - 1);
+  const innerOffset = Math.max(Math.round(COURSE_START_S / intervalS), 1);
+  const outerOffset = Math.max(Math.round(COURSE_END_S / intervalS), 2);
+  const changes: CourseChange[] = [];
+  for (let index = outerOffset; index < samples.length - outerOffset; index += 1) {
+    const entry = calculateVelocity(samples[index - outerOffset], samples[index - innerOffset]);
+    const exit = calculateVelocity(samples[index + innerOffset], samples[index + outerOffset]);
+    const angleDeg = normalizeSignedDeg(exit.courseDeg - entry.courseDeg);
+    changes.push({ t: samples[index].t, entry, exit, angleDeg });
   }
-  return splitRuns(candidates, (previous, next) => next.t - previous.t > 5000)
-    .map((run) => run[run.length >>> 1])
-    .filter(({ angleDeg }) => angleDeg < 130)
-    .map((turn) => {
-      const entrySpeedKn = calculateMean(
-        sliceAround(segment, turn.t, -30, -10),
-        ({ sogKn }) => sogKn,
-      );
-      const minSpeedKn = min(smoothSpeedsKn(sliceAround(segment, turn.t, -10, 30), 3));
-      return { ...turn, speedLoss: entrySpeedKn ? Math.max(0, 1 - minSpeedKn / entrySpeedKn) : 0 };
-    });
+  return changes;
+}
+
+/** Returns 1 for a clockwise turn, -1 for an anticlockwise turn and 0 for no turn. */
+function getTurnSign({ angleDeg }: CourseChange): number {
+  return Math.abs(angleDeg) < MIN_TACKING_ANGLE_DEG ? 0 : Math.sign(angleDeg);
+}
+
+/** Returns the turns that have the angle of a tack. Gybes and mark roundings are among them. */
+export function findTurns(segment: Sample[]): Turn[] {
+  const runs = splitRuns(
+    measureCourseChanges(segment),
+    (previous, next) => getTurnSign(previous) !== getTurnSign(next),
+  );
+  return runs.flatMap((run) => {
+    const { t, entry, exit, angleDeg } = run[Math.floor(run.length / 2)];
+    const speedKn = Math.min(entry.speedKn, exit.speedKn);
+    if (!isTackingAngle(angleDeg) || speedKn < MIN_SAILING_SPEED_KN) return [];
+    const minSpeedKn = min(createSpeedTrace(segment, t).map(({ sogKn }) => sogKn));
+    const bisectorDeg = interpolateDeg(entry.courseDeg, exit.courseDeg, 0.5);
+    return [{ t, bisectorDeg, angleDeg, speedLoss: Math.max(1 - minSpeedKn / speedKn, 0) }];
+  });
 }

@@ -1,0 +1,54 @@
+import { max, median, sum } from 'simple-statistics';
+
+import type { ManoeuvreType } from '@luffline/core';
+
+import type { TrackScore } from './scoreTrack';
+
+function roundToTenth(value: number): number {
+  return Math.round(value * 10) / 10;
+}
+
+function calculatePct(count: number, totalCount: number): number | null {
+  return totalCount > 0 ? roundToTenth((100 * count) / totalCount) : null;
+}
+
+function aggregateErrors(
+  errorsDeg: number[],
+  aggregate: (values: number[]) => number,
+): number | null {
+  return errorsDeg.length > 0 ? roundToTenth(aggregate(errorsDeg)) : null;
+}
+
+/** Pools the manoeuvres and minutes of `scores`. A figure without data is null. */
+export function summarizeScores(scores: TrackScore[]): Record<string, number | null> {
+  const countExpected = (type: ManoeuvreType): number =>
+    sum(scores.map((score) => score.expectedCounts[type]));
+  const countMatched = (type: ManoeuvreType): number =>
+    sum(scores.map((score) => score.matchedCounts[type]));
+  const matchedCount = countMatched('tack') + countMatched('gybe');
+  const falsePositiveCount = sum(scores.map((score) => score.falsePositiveCount));
+  const twdErrorsDeg = scores.flatMap((score) => score.twdErrorDeg ?? []);
+  const shiftErrors = scores.flatMap((score) => score.shiftErrors);
+  return {
+    tackCount: countExpected('tack'),
+    matchedTackCount: countMatched('tack'),
+    gybeCount: countExpected('gybe'),
+    matchedGybeCount: countMatched('gybe'),
+    falsePositiveCount,
+    precisionPct: calculatePct(matchedCount, matchedCount + falsePositiveCount),
+    recallPct: calculatePct(matchedCount, countExpected('tack') + countExpected('gybe')),
+    gybeRecallPct: calculatePct(countMatched('gybe'), countExpected('gybe')),
+    twdEstimateCount: twdErrorsDeg.length,
+    medianTwdErrorDeg: aggregateErrors(twdErrorsDeg, median),
+    maxTwdErrorDeg: aggregateErrors(twdErrorsDeg, max),
+    shiftMinuteCount: shiftErrors.length,
+    medianShiftErrorDeg: aggregateErrors(
+      shiftErrors.map((error) => error.timelineDeg),
+      median,
+    ),
+    medianConstantWindErrorDeg: aggregateErrors(
+      shiftErrors.map((error) => error.constantDeg),
+      median,
+    ),
+  };
+}

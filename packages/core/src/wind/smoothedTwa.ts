@@ -1,0 +1,8 @@
+import type { Sample } from '../analysis/types';
+import { calculateTwaDeg } from './windAngles';
+
+export function calculateSmoothedTwaDeg({ smoothedHeadingDeg, twdDeg }: Sample): number | null {
+  return smoothedHeadingDeg === null || twdDeg === null
+    ? null
+    : calculateTwaDeg(smoothedHeadingDeg, twdDeg);
+}
