@@ -4,7 +4,7 @@ import { createLineError } from './lineErrors';
 import { findGridHeader, hasAxisLabel, readRowValues } from './gridHeader';
 import { parseBeatAndRunRows } from './parseBeatAndRunRows';
 import { getLabel, isDataRow } from './readRows';
-import type { LayoutResult, Row } from './types';
+import type { FilePoint, LayoutResult, Row } from './types';
 
 /** An axis that reaches this value, and exceeds the other axis, holds angles. */
 const MIN_ANGLE_AXIS_END_DEG = 75;
@@ -28,6 +28,17 @@ function validateSingleHeader(header: Row, labelledRows: Row[]): void {
   if (otherHeader) {
     throw createLineError('secondTable', otherHeader, 'a second header has different bins');
   }
+}
+
+function getCellKey({ twsKn, twaDeg }: FilePoint): string {
+  return `${twsKn},${twaDeg}`;
+}
+
+/** A speed derived from a rounded VMG yields to a cell that states the speed at the same angle. */
+function mergeDerivedPoints(points: FilePoint[], derivedPoints: FilePoint[]): FilePoint[] {
+  if (derivedPoints.length === 0) return points;
+  const filledKeys = new Set(points.filter((point) => point.speedKn !== 0).map(getCellKey));
+  return points.concat(derivedPoints.filter((point) => !filledKeys.has(getCellKey(point))));
 }
 
 /** Reads a table with wind speeds on one axis and angles on the other. */
@@ -55,13 +66,8 @@ export function parseGrid(rows: Row[]): LayoutResult | null {
   );
 
   const beatAndRun = parseBeatAndRunRows(labelledRows, header);
-  // A speed derived from a rounded VMG yields to a cell that states the speed at the same angle.
-  const beatAndRunPoints = beatAndRun.points.filter(
-    ({ twsKn, twaDeg }) =>
-      !points.some((point) => point.twsKn === twsKn && point.twaDeg === twaDeg && point.speedKn),
-  );
   return {
-    points: points.concat(beatAndRunPoints),
+    points: mergeDerivedPoints(points, beatAndRun.points),
     usedRows: [header, ...dataRows, ...beatAndRun.usedRows],
   };
 }

@@ -10,7 +10,26 @@ import { parsePointRows } from './parsePointRows';
 import { readRows } from './readRows';
 import type { ParsedPolar, Row } from './types';
 
+/** Enough for the largest polar at one point a line. */
+const MAX_LINE_COUNT = 40_000;
 const OTHER_SPEED_UNIT_PATTERN = /(?:^|[^a-z])(m\/s|km\/?h|kph|mph)(?![a-z])/i;
+
+function decodeLines(bytes: Uint8Array): string[] {
+  if (bytes.length > POLAR_LIMITS.maxFileBytes) {
+    const message = `The file must be at most ${POLAR_LIMITS.maxFileBytes} bytes, received ${bytes.length}`;
+    throw new CodedError('polars.errors.tooLarge', message);
+  }
+  const fileText = legacyHookDecode(bytes);
+  if (fileText.includes('\0')) {
+    throw new CodedError('polars.errors.notText', 'The file contains NUL, so it is not plain text');
+  }
+  const lines = fileText.split(/\r\n|\r|\n/);
+  if (lines.length > MAX_LINE_COUNT) {
+    const message = `The file must have at most ${MAX_LINE_COUNT} lines, received ${lines.length}`;
+    throw new CodedError('polars.errors.tooManyBins', message, POLAR_LIMITS);
+  }
+  return lines;
+}
 
 function validateSpeedUnit(row: Row): void {
   const unit = OTHER_SPEED_UNIT_PATTERN.exec(row.text)?.[1];
@@ -22,16 +41,7 @@ function validateSpeedUnit(row: Row): void {
  * CodedError, with the line where there is one, rather than guess at an ambiguous file.
  */
 export function parsePolar(bytes: Uint8Array): ParsedPolar {
-  if (bytes.length > POLAR_LIMITS.maxFileBytes) {
-    const message = `The file must be at most ${POLAR_LIMITS.maxFileBytes} bytes, received ${bytes.length}`;
-    throw new CodedError('polars.errors.tooLarge', message);
-  }
-  const fileText = legacyHookDecode(bytes);
-  if (fileText.includes('\0')) {
-    throw new CodedError('polars.errors.notText', 'The file contains NUL, so it is not plain text');
-  }
-
-  const rows = readRows(fileText);
+  const rows = readRows(decodeLines(bytes));
   rows.forEach(validateSpeedUnit);
   const layout = parsePointRows(rows) ?? parsePairRows(rows) ?? parseGrid(rows);
   const usedLineNumbers = new Set(layout?.usedRows.map((row) => row.lineNumber));

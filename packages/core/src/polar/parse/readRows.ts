@@ -46,8 +46,8 @@ function splitLine(line: string): Cell[] {
 }
 
 /** Returns the lines that hold more than separators. A comment line has only a blank cell. */
-export function readRows(fileText: string): Row[] {
-  return fileText.split(/\r\n|\r|\n/).flatMap((text, index) => {
+export function readRows(lines: string[]): Row[] {
+  return lines.flatMap((text, index) => {
     if (!/[^\s;,|"]/.test(text)) return [];
     const cells = splitLine(text.replace(COMMENT_PATTERN, '').replace(UNIT_PATTERN, '$1'));
     return { lineNumber: index + 1, text: text.trim(), cells, numbers: cells.filter(isNumber) };
