@@ -1,0 +1,110 @@
+import type { WatchAction } from '@luffline/protocol';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Figure } from '@/components/Figure';
+import { Text } from '@/components/Text';
+import { spacing } from '@/theme';
+
+import type { FakeWatch } from '../standIns/watch';
+import type { WatchDisplay } from '../standIns/watch/WatchDisplay';
+
+const STATUS_LABELS = {
+  connecting: 'Connecting…',
+  unreachable: 'Phone not reachable',
+  incompatible: 'Update needed',
+  idle: 'Not recording',
+  waitingForGps: 'Waiting for GPS',
+  recording: 'Recording',
+  paused: 'Paused',
+};
+
+const ERROR_MESSAGES = {
+  phoneInBackground: 'Unlock your phone and open Luffline, then try again.',
+  noBoat: 'Add a boat in Luffline on your phone first.',
+  locationUnavailable: 'Open Luffline on your phone and allow precise location.',
+  failed: 'Your phone did not confirm that. Try again.',
+};
+
+const ACTION_LABELS: Record<WatchAction, string> = {
+  startSession: 'Start session',
+  pauseSession: 'Pause',
+  resumeSession: 'Resume',
+  stopSession: 'Stop session',
+  startTimer: 'Start timer',
+  syncTimer: 'Sync',
+  stopTimer: 'Stop timer',
+};
+
+const SESSION_ACTIONS: Record<WatchDisplay['recording'], WatchAction[]> = {
+  idle: ['startSession'],
+  waitingForGps: ['pauseSession', 'stopSession'],
+  recording: ['pauseSession', 'stopSession'],
+  paused: ['resumeSession', 'stopSession'],
+};
+
+interface WatchScreenProps {
+  watch: FakeWatch;
+  display: WatchDisplay;
+}
+
+/** All the pages of the watch apps on one card. */
+export function WatchScreen({ watch, display }: WatchScreenProps): ReactElement {
+  const { connection, recording, commandError } = display;
+
+  function renderButtons(actions: WatchAction[]): ReactElement {
+    return (
+      <View style={styles.row}>
+        {actions.map((action) => (
+          <Button
+            key={action}
+            label={ACTION_LABELS[action]}
+            isDisabled={connection !== 'connected' || display.isCommandPending}
+            style={styles.cell}
+            onPress={() => watch.issueCommand(action)}
+          />
+        ))}
+      </View>
+    );
+  }
+
+  return (
+    <Card
+      icon="watch-outline"
+      title={STATUS_LABELS[connection === 'connected' ? recording : connection]}
+    >
+      {commandError && (
+        <Banner tone="warning" message={ERROR_MESSAGES[commandError]}>
+          <Button label="OK" variant="secondary" onPress={watch.dismissCommandError} />
+        </Banner>
+      )}
+      <View style={styles.row}>
+        <Reading label="SESSION" text={display.elapsedText} />
+        <Reading label="SOG (kn)" text={display.sogText} />
+        <Reading label="VMG (kn)" text={display.vmgText} />
+      </View>
+      {renderButtons(SESSION_ACTIONS[recording])}
+      <Figure text={display.countdownText} size={48} align="center" />
+      {renderButtons(display.isTimerRunning ? ['syncTimer', 'stopTimer'] : ['startTimer'])}
+    </Card>
+  );
+}
+
+function Reading({ label, text }: { label: string; text: string }): ReactElement {
+  return (
+    <View style={styles.cell}>
+      <Text variant="caption" color="secondaryText" align="right">
+        {label}
+      </Text>
+      <Figure text={text} size={24} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.sm },
+  cell: { flex: 1 },
+});
