@@ -8,6 +8,7 @@ export const MAX_PUSH_CHANGE_COUNT = 200;
 export const MAX_PUSH_CHUNK_COUNT = 6;
 /** The size of a push's JSON before compression. */
 export const MAX_PUSH_BYTES = 4 * 1024 * 1024;
+const MAX_PULL_ROW_COUNT = 500;
 
 const restoreCountSchema = z.int().min(0).max(1_000_000);
 
@@ -50,6 +51,9 @@ export const pushRequestSchema = z.object({
 
 export const pullQuerySchema = z.object({
   since: queryIntegerSchema.default(0),
+  limit: queryIntegerSchema
+    .pipe(z.int().min(1).max(MAX_PULL_ROW_COUNT))
+    .default(MAX_PULL_ROW_COUNT),
   /** Chunks that this device uploaded are left out of the response. */
   deviceId: idSchema.optional(),
 });

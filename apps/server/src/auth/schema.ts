@@ -1,0 +1,58 @@
+import type { NotNull } from 'drizzle-orm';
+import {
+  index,
+  integer,
+  pgTable,
+  text,
+  uuid,
+  type PgUUIDBuilderInitial,
+} from 'drizzle-orm/pg-core';
+
+import { createEpochMsColumn } from '../database/columns';
+
+/** An account exists only once a mailed code has confirmed its address. */
+export const accounts = pgTable('accounts', {
+  id: uuid().primaryKey(),
+  email: text().notNull().unique(),
+  /** Null for an account that signs in by code only. */
+  passwordHash: text(),
+  createdAt: createEpochMsColumn().notNull(),
+});
+
+/** The owner of a row. Deleting the account deletes the row. */
+export function createAccountIdColumn(): NotNull<PgUUIDBuilderInitial<''>> {
+  return uuid()
+    .notNull()
+    .references(() => accounts.id, { onDelete: 'cascade' });
+}
+
+export const accessTokens = pgTable(
+  'access_tokens',
+  {
+    tokenHash: text().primaryKey(),
+    accountId: createAccountIdColumn(),
+    expiresAt: createEpochMsColumn().notNull(),
+  },
+  (table) => [
+    index('access_tokens_account_id').on(table.accountId),
+    index('access_tokens_expires_at').on(table.expiresAt),
+  ],
+);
+
+/** The latest code that was mailed to each address. */
+export const signInCodes = pgTable(
+  'sign_in_codes',
+  {
+    email: text().primaryKey(),
+    codeHash: text().notNull(),
+    /** The password of an unconfirmed registration. */
+    pendingPasswordHash: text(),
+    attemptCount: integer().notNull(),
+    expiresAt: createEpochMsColumn().notNull(),
+  },
+  (table) => [index('sign_in_codes_expires_at').on(table.expiresAt)],
+);
+
+export type Account = typeof accounts.$inferSelect;
+export type AccessToken = typeof accessTokens.$inferSelect;
+export type SignInCode = typeof signInCodes.$inferSelect;

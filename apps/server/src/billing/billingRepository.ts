@@ -1,0 +1,12 @@
+import type { Subscription } from './schema';
+
+export interface BillingRepository {
+  /** Omits replaced purchases. */
+  listSubscriptions(accountId: string): Promise<Subscription[]>;
+  /** Saves `subscription` unless another account owns the purchase. Returns whether it did. */
+  claimSubscription(subscription: Subscription): Promise<boolean>;
+  /** Saves `subscription`, taking the purchase from any other account. */
+  assignSubscription(subscription: Subscription): Promise<void>;
+  /** Marks the purchase as replaced for good, and inserts it if it is unknown. */
+  markReplaced(subscription: Subscription): Promise<void>;
+}

@@ -1,0 +1,48 @@
+import {
+  AppStoreServerAPIClient,
+  Environment,
+  SignedDataVerifier,
+} from '@apple/app-store-server-library';
+import { androidpublisher, auth } from '@googleapis/androidpublisher';
+
+import { createAppStoreVerifier, type AppStoreEnvironment } from './appStoreVerifier';
+import { createGooglePlayVerifier } from './googlePlayVerifier';
+import type { ReceiptVerifier, ReceiptVerifiers } from './receiptVerifier';
+import type { AppStoreSettings, GooglePlaySettings } from './storeSettings';
+
+function connectAppStore(settings: AppStoreSettings): ReceiptVerifier {
+  const { privateKey, keyId, issuerId, bundleId, appId, rootCertificates } = settings;
+  const checksRevocation = true;
+  const names: AppStoreEnvironment['name'][] = [Environment.PRODUCTION];
+  if (settings.acceptsSandbox) names.push(Environment.SANDBOX);
+
+  return createAppStoreVerifier(
+    names.map((name) => ({
+      name,
+      apiClient: new AppStoreServerAPIClient(privateKey, keyId, issuerId, bundleId, name),
+      dataVerifier: new SignedDataVerifier(
+        rootCertificates,
+        checksRevocation,
+        name,
+        bundleId,
+        appId,
+      ),
+    })),
+  );
+}
+
+function connectGooglePlay({ packageName, email, key }: GooglePlaySettings): ReceiptVerifier {
+  const scopes = ['https://www.googleapis.com/auth/androidpublisher'];
+  const client = androidpublisher({ version: 'v3', auth: new auth.JWT({ email, key, scopes }) });
+  return createGooglePlayVerifier(client, packageName);
+}
+
+export function createStoreVerifiers(settings: {
+  appStore?: AppStoreSettings;
+  googlePlay?: GooglePlaySettings;
+}): ReceiptVerifiers {
+  return {
+    appStore: settings.appStore && connectAppStore(settings.appStore),
+    googlePlay: settings.googlePlay && connectGooglePlay(settings.googlePlay),
+  };
+}

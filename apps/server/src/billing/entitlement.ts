@@ -1,0 +1,64 @@
+import type { Entitlement, EntitlementStatus } from '@luffline/protocol';
+
+import type { StorePurchase } from './receiptVerifier';
+import type { Subscription } from './schema';
+
+const HOUR_MS = 3_600_000;
+/** Bounds the time that a refund takes to end Pro. */
+const ACTIVE_REVALIDATION_INTERVAL_MS = 24 * HOUR_MS;
+/** Both stores keep retrying a failed payment, which revives the subscription. */
+const EXPIRED_REVALIDATION_INTERVAL_MS = HOUR_MS;
+const BILLING_RETRY_PERIOD_MS = 60 * 24 * HOUR_MS;
+/** How long Pro outlasts its expiry while the store cannot be asked about a renewal. */
+const STORE_OUTAGE_GRACE_MS = 24 * HOUR_MS;
+
+const STATUS_RANKS: Record<EntitlementStatus, number> = { active: 2, grace: 1, expired: 0 };
+
+type Period = Pick<Subscription, 'status' | 'expiresAt'>;
+type SubscriptionState = Pick<Subscription, 'status' | 'expiresAt' | 'revalidateAt'>;
+
+/** Converts a store's answer at `nowMs` into the state to store. */
+export function calculateSubscriptionState(
+  { status, expiresAt }: Pick<StorePurchase, 'status' | 'expiresAt'>,
+  nowMs: number,
+): SubscriptionState {
+  if (status !== 'expired' && expiresAt > nowMs) {
+    const revalidateAt = Math.min(expiresAt, nowMs + ACTIVE_REVALIDATION_INTERVAL_MS);
+    return { status, expiresAt, revalidateAt };
+  }
+  const canRenew = nowMs < expiresAt + BILLING_RETRY_PERIOD_MS;
+  return {
+    status: 'expired',
+    expiresAt: Math.min(expiresAt, nowMs),
+    revalidateAt: canRenew ? nowMs + EXPIRED_REVALIDATION_INTERVAL_MS : null,
+  };
+}
+
+function calculateCurrentPeriod({ status, expiresAt }: Subscription, nowMs: number): Period {
+  if (status === 'expired' || expiresAt > nowMs) return { status, expiresAt };
+
+  // The period has ended and revalidation failed, or `status` would have changed.
+  const graceEndsAt = expiresAt + STORE_OUTAGE_GRACE_MS;
+  return graceEndsAt > nowMs
+    ? { status: 'grace', expiresAt: graceEndsAt }
+    : { status: 'expired', expiresAt };
+}
+
+/** Returns what the best of `subscriptions` grants. Revalidate the ones that are due first. */
+export function calculateEntitlement(
+  accountId: string,
+  subscriptions: Subscription[],
+  nowMs: number,
+): Entitlement {
+  const bestPeriod = subscriptions
+    .map((subscription) => calculateCurrentPeriod(subscription, nowMs))
+    .sort(
+      (first, second) =>
+        STATUS_RANKS[second.status] - STATUS_RANKS[first.status] ||
+        second.expiresAt - first.expiresAt,
+    )
+    .at(0);
+  const status = bestPeriod?.status ?? 'expired';
+  const tier = status === 'expired' ? 'free' : 'pro';
+  return { userId: accountId, tier, status, expiresAt: bestPeriod?.expiresAt ?? null };
+}

@@ -1,0 +1,27 @@
+import type { EntitlementStatus, StoreName } from '@luffline/protocol';
+import { boolean, index, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+
+import { createAccountIdColumn } from '../auth/schema';
+import { createEpochMsColumn } from '../database/columns';
+
+/** Each purchase as its store last reported it. The primary key binds it to one account. */
+export const subscriptions = pgTable(
+  'subscriptions',
+  {
+    store: text().$type<StoreName>().notNull(),
+    purchaseId: text().notNull(),
+    accountId: createAccountIdColumn(),
+    status: text().$type<EntitlementStatus>().notNull(),
+    expiresAt: createEpochMsColumn().notNull(),
+    /** When to ask the store again. Null means never. */
+    revalidateAt: createEpochMsColumn(),
+    /** A plan change replaced this purchase, so it grants nothing whatever its `status`. */
+    isReplaced: boolean().notNull().default(false),
+  },
+  (table) => [
+    primaryKey({ columns: [table.store, table.purchaseId] }),
+    index('subscriptions_account_id').on(table.accountId),
+  ],
+);
+
+export type Subscription = Omit<typeof subscriptions.$inferSelect, 'isReplaced'>;

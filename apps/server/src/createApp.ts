@@ -1,0 +1,68 @@
+import compression from 'compression';
+import express, { type Express, type RequestHandler } from 'express';
+import helmet from 'helmet';
+import type { Logger } from 'pino';
+
+import { createAuthRouter } from './auth/authRoutes';
+import { createAuthService } from './auth/authService';
+import type { SecretHasher } from './auth/secretHasher';
+import { createBillingRouter } from './billing/billingRoutes';
+import { createBillingService } from './billing/billingService';
+import type { ReceiptVerifiers } from './billing/receiptVerifier';
+import type { Repositories } from './database/repositories';
+import { createRequestLogger } from './http/createRequestLogger';
+import { handleError, handleUnknownRoute } from './http/errorHandlers';
+import { createGuards } from './http/guards';
+import { createHealthRouter } from './http/healthRoutes';
+import type { Mailer } from './mail/mailer';
+import { createRateLimitService } from './rateLimit/rateLimitService';
+import { createSyncRouter } from './sync/syncRoutes';
+import { createSyncService } from './sync/syncService';
+
+export interface AppDependencies {
+  repositories: Repositories;
+  mailer: Mailer;
+  hasher: SecretHasher;
+  receiptVerifiers: ReceiptVerifiers;
+  logger: Logger;
+  /** The number of reverse proxies whose `X-Forwarded-For` entries are trusted. */
+  trustedProxyCount: number;
+  getNowMs(): number;
+}
+
+const preventCaching: RequestHandler = (_request, response, next) => {
+  response.set('Cache-Control', 'no-store');
+  next();
+};
+
+export function createApp(dependencies: AppDependencies): Express {
+  const { repositories, mailer, hasher, receiptVerifiers, logger, getNowMs } = dependencies;
+
+  const rateLimitService = createRateLimitService(repositories.rateLimit);
+  const authService = createAuthService({
+    repository: repositories.auth,
+    hasher,
+    mailer,
+    rateLimitService,
+    getNowMs,
+  });
+  const billingService = createBillingService({
+    repository: repositories.billing,
+    hasAccount: repositories.auth.hasAccount,
+    receiptVerifiers,
+    logger,
+    getNowMs,
+  });
+  const guards = createGuards({ authService, billingService, rateLimitService });
+
+  const app = express();
+  app.set('trust proxy', dependencies.trustedProxyCount);
+  app.set('etag', false);
+  app.use(createRequestLogger(logger), helmet(), preventCaching, compression());
+  app.use(createHealthRouter(repositories.checkConnection));
+  app.use(createAuthRouter(authService, guards));
+  app.use(createBillingRouter(billingService, guards));
+  app.use(createSyncRouter(createSyncService(repositories.sync, getNowMs), guards));
+  app.use(handleUnknownRoute, handleError);
+  return app;
+}

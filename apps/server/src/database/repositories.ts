@@ -1,0 +1,32 @@
+import { sql } from 'drizzle-orm';
+
+import type { AuthRepository } from '../auth/authRepository';
+import { createPostgresAuthRepository } from '../auth/postgresAuthRepository';
+import type { BillingRepository } from '../billing/billingRepository';
+import { createPostgresBillingRepository } from '../billing/postgresBillingRepository';
+import { createPostgresRateLimitRepository } from '../rateLimit/postgresRateLimitRepository';
+import type { RateLimitRepository } from '../rateLimit/rateLimitRepository';
+import { createPostgresSyncRepository } from '../sync/postgresSyncRepository';
+import type { SyncRepository } from '../sync/syncRepository';
+import type { Database } from './openDatabase';
+
+export interface Repositories {
+  auth: AuthRepository;
+  billing: BillingRepository;
+  rateLimit: RateLimitRepository;
+  sync: SyncRepository;
+  /** Rejects if the storage is unreachable. */
+  checkConnection(): Promise<void>;
+}
+
+export function createPostgresRepositories(database: Database): Repositories {
+  return {
+    auth: createPostgresAuthRepository(database),
+    billing: createPostgresBillingRepository(database),
+    rateLimit: createPostgresRateLimitRepository(database),
+    sync: createPostgresSyncRepository(database),
+    async checkConnection() {
+      await database.execute(sql`select 1`);
+    },
+  };
+}

@@ -1,0 +1,25 @@
+import { CodedError, type ErrorParameters } from '@luffline/core';
+import { API_ERROR_CODES } from '@luffline/protocol';
+
+/** An expected failure, which the error handler sends to the client. */
+export class HttpError extends CodedError {
+  constructor(
+    readonly status: number,
+    code: string,
+    message: string,
+    parameters?: ErrorParameters,
+  ) {
+    super(code, message, parameters);
+    this.name = 'HttpError';
+  }
+}
+
+/** A 503 for a dependency that failed. `cause` is logged and never sent to the client. */
+export function createUnavailableError(message: string, cause?: unknown): HttpError {
+  return Object.assign(new HttpError(503, API_ERROR_CODES.unavailable, message), { cause });
+}
+
+export function createUnauthenticatedError(): HttpError {
+  const message = 'The bearer token is missing, expired or revoked';
+  return new HttpError(401, API_ERROR_CODES.unauthenticated, message);
+}

@@ -1,0 +1,42 @@
+import { createSecretHasher } from './auth/secretHasher';
+import { createStoreVerifiers } from './billing/createStoreVerifiers';
+import { readConfig } from './config';
+import { createApp } from './createApp';
+import { createLogger } from './createLogger';
+import { openDatabase } from './database/openDatabase';
+import { createPostgresRepositories } from './database/repositories';
+import { startHttpServer } from './http/startHttpServer';
+import { createSmtpMailer } from './mail/smtpMailer';
+import { waitForShutdownSignal } from './waitForShutdownSignal';
+
+const BCRYPT_COST = 12;
+
+async function main(): Promise<void> {
+  const config = readConfig(process.env);
+  const logger = createLogger(config.logLevel);
+  const connection = await openDatabase(config.databaseUrl, logger);
+  try {
+    const app = createApp({
+      repositories: createPostgresRepositories(connection.database),
+      mailer: createSmtpMailer(config.smtp),
+      hasher: createSecretHasher(BCRYPT_COST),
+      receiptVerifiers: createStoreVerifiers(config),
+      logger,
+      trustedProxyCount: config.trustedProxyCount,
+      getNowMs: Date.now,
+    });
+    const shutdownSignal = waitForShutdownSignal();
+    const server = await startHttpServer(app, { port: config.port });
+    logger.info({ port: server.port }, 'Server listening');
+
+    logger.info({ signal: await shutdownSignal }, 'Server shutting down');
+    await server.close();
+  } finally {
+    await connection.close();
+  }
+}
+
+main().catch((error: unknown) => {
+  createLogger('fatal').fatal({ err: error }, 'Server failed');
+  process.exitCode = 1;
+});

@@ -1,0 +1,74 @@
+import {
+  sortChangesByDependency,
+  type PullQuery,
+  type PullResponse,
+  type SyncChunk,
+} from '@luffline/protocol';
+
+import { createResyncError } from './createResyncError';
+import { convertRowToChange } from './rowMapping';
+import type { SyncRow } from './schema';
+import type { RowSize, SyncReader } from './syncRepository';
+
+/** The total size of a page's payloads before compression. A larger row gets a page to itself. */
+const MAX_PAGE_BYTES = 1024 * 1024;
+
+function selectPageKeys(rowSizes: RowSize[]): string[] {
+  const keys: string[] = [];
+  let totalBytes = 0;
+  for (const { key, byteCount } of rowSizes) {
+    totalBytes += byteCount;
+    if (totalBytes > MAX_PAGE_BYTES && keys.length > 0) break;
+    keys.push(key);
+  }
+  return keys;
+}
+
+/** A parent that was edited after its child has a later revision, possibly on a later page. */
+async function findRowsWithAncestors(
+  reader: SyncReader,
+  keys: string[],
+): Promise<Map<string, SyncRow>> {
+  const rowsByKey = new Map<string, SyncRow>();
+  let missingKeys = keys;
+  while (missingKeys.length > 0) {
+    const rows = await reader.findRows(missingKeys);
+    for (const row of rows) rowsByKey.set(row.key, row);
+    const parentKeys = new Set(rows.flatMap(({ parentKey }) => parentKey ?? []));
+    missingKeys = [...parentKeys].filter((key) => !rowsByKey.has(key));
+  }
+  return rowsByKey;
+}
+
+function isDeletedBoat(row: SyncRow | undefined): boolean {
+  return row?.type === 'boat' && row.isDeleted;
+}
+
+export async function readPage(reader: SyncReader, query: PullQuery): Promise<PullResponse> {
+  const latestRevision = await reader.getLatestRevision();
+  if (query.since > latestRevision) {
+    throw createResyncError(
+      `since is ${query.since}, but the latest revision is ${latestRevision}`,
+    );
+  }
+
+  const rowSizes = await reader.listRowSizes({ ...query, maxRowCount: query.limit + 1 });
+  const keys = selectPageKeys(rowSizes.slice(0, query.limit));
+  const hasMore = keys.length < rowSizes.length;
+  const rowsByKey = await findRowsWithAncestors(reader, keys);
+  const rows = [...rowsByKey.values()].filter(
+    (row) => !isDeletedBoat(row) && !isDeletedBoat(rowsByKey.get(row.parentKey ?? '')),
+  );
+  // A device can delete a boat only once it has seen every session leave that boat, so boat
+  // tombstones wait for the last page. The cursor may have passed them by then, so all are sent.
+  const deletedBoats = keys.length > 0 && !hasMore ? await reader.listDeletedBoats() : [];
+  const entityRows = [...rows.filter(({ type }) => type !== 'trackChunk'), ...deletedBoats];
+
+  return {
+    changes: sortChangesByDependency(entityRows.map(convertRowToChange)),
+    chunks: rows.filter(({ type }) => type === 'trackChunk').map((row) => row.payload as SyncChunk),
+    revision: hasMore ? rowSizes[keys.length - 1].revision : latestRevision,
+    latestRevision,
+    hasMore,
+  };
+}

@@ -1,0 +1,66 @@
+import type { EntityPayload, SyncChange, SyncChunk } from '@luffline/protocol';
+
+import type { RowVersion } from './schema';
+
+/** The `deviceId` of a row that belongs to no device. */
+export const NO_DEVICE_ID = '';
+
+interface PushOrigin {
+  deviceId: string;
+  nowMs: number;
+}
+
+export function createRowKey(type: RowVersion['type'], id: string): string {
+  return `${type}/${id}`;
+}
+
+function getParentKey(payload: EntityPayload | SyncChunk | null): string | null {
+  if (payload === null) return null;
+  if ('sessionId' in payload) return createRowKey('session', payload.sessionId);
+  return 'boatId' in payload ? createRowKey('boat', payload.boatId) : null;
+}
+
+function describePayload(
+  payload: RowVersion['payload'],
+): Pick<RowVersion, 'payload' | 'parentKey' | 'isDeleted' | 'byteCount'> {
+  return {
+    payload,
+    parentKey: getParentKey(payload),
+    isDeleted: payload === null,
+    byteCount: Buffer.byteLength(JSON.stringify(payload)),
+  };
+}
+
+export function convertChangeToRow(change: SyncChange, origin: PushOrigin): RowVersion {
+  return {
+    key: createRowKey(change.entityType, change.entityId),
+    type: change.entityType,
+    // A device whose clock runs ahead would otherwise win against edits that are made later.
+    updatedAt: Math.min(change.updatedAt, origin.nowMs),
+    deviceId: origin.deviceId,
+    restoreCount: change.entityType === 'session' ? change.restoreCount : 0,
+    ...describePayload(change.payload),
+  };
+}
+
+export function convertChunkToRow(chunk: SyncChunk, origin: PushOrigin): RowVersion {
+  return {
+    key: createRowKey('trackChunk', `${chunk.sessionId}/${chunk.chunkIndex}`),
+    type: 'trackChunk',
+    updatedAt: origin.nowMs,
+    deviceId: origin.deviceId,
+    restoreCount: 0,
+    ...describePayload(chunk),
+  };
+}
+
+/** `row` must not be a track chunk. */
+export function convertRowToChange(row: RowVersion): SyncChange {
+  return {
+    entityType: row.type,
+    entityId: row.key.split('/')[1],
+    updatedAt: row.updatedAt,
+    restoreCount: row.restoreCount,
+    payload: row.isDeleted ? null : row.payload,
+  } as SyncChange;
+}

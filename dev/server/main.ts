@@ -1,0 +1,52 @@
+import { networkInterfaces } from 'node:os';
+
+import { createLogger } from '@luffline/server/src/createLogger';
+import { openDatabase } from '@luffline/server/src/database/openDatabase';
+import { createPostgresRepositories } from '@luffline/server/src/database/repositories';
+import { startHttpServer } from '@luffline/server/src/http/startHttpServer';
+import { waitForShutdownSignal } from '@luffline/server/src/waitForShutdownSignal';
+
+import { createDevApp } from './createDevApp';
+import { createMemoryRepositories } from './repositories/createMemoryRepositories';
+import { TEST_LOGINS } from './testLogins';
+
+const DEFAULT_PORT = 3000;
+
+function printStartupMessage(port: number, usesPostgres: boolean): void {
+  const lanAddresses = Object.values(networkInterfaces())
+    .flatMap((addresses) => addresses ?? [])
+    .filter(({ family, internal }) => family === 'IPv4' && !internal);
+  const lines = [
+    `Dev server: http://localhost:${port}`,
+    ...lanAddresses.map(({ address }) => `  From a phone: http://${address}:${port}`),
+    usesPostgres
+      ? '  Storage: PostgreSQL at DATABASE_URL'
+      : '  Storage: in memory, lost on exit. Set DATABASE_URL to use PostgreSQL.',
+    ...TEST_LOGINS.map(({ tier, email, password }) => `  Login (${tier}): ${email} / ${password}`),
+    '  Mail is printed here instead of being sent.',
+  ];
+  console.log(lines.join('\n'));
+}
+
+async function main(): Promise<void> {
+  const { DATABASE_URL, PORT } = process.env;
+  const logger = createLogger('warn');
+  const connection = DATABASE_URL ? await openDatabase(DATABASE_URL, logger) : undefined;
+  const repositories = connection
+    ? createPostgresRepositories(connection.database)
+    : createMemoryRepositories();
+
+  const { app, seedAccount } = createDevApp({ repositories, logger });
+  for (const login of TEST_LOGINS) await seedAccount(login);
+  const server = await startHttpServer(app, { port: Number(PORT || DEFAULT_PORT) });
+  printStartupMessage(server.port, connection !== undefined);
+
+  await waitForShutdownSignal();
+  await server.close();
+  await connection?.close();
+}
+
+main().catch((error: NodeJS.ErrnoException) => {
+  console.error(`Dev server failed: ${error.message || error.code}`);
+  process.exit(1);
+});

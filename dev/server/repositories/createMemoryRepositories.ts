@@ -1,0 +1,18 @@
+import type { Repositories } from '@luffline/server/src/database/repositories';
+
+import { createAccountMaps } from './accountMaps';
+import { createMemoryAuthRepository } from './memoryAuthRepository';
+import { createMemoryBillingRepository } from './memoryBillingRepository';
+import { createMemoryRateLimitRepository } from './memoryRateLimitRepository';
+import { createMemorySyncRepository } from './memorySyncRepository';
+
+export function createMemoryRepositories(): Repositories {
+  const accountMaps = createAccountMaps();
+  return {
+    auth: createMemoryAuthRepository(accountMaps),
+    billing: createMemoryBillingRepository(accountMaps),
+    rateLimit: createMemoryRateLimitRepository(),
+    sync: createMemorySyncRepository(accountMaps),
+    checkConnection: () => Promise.resolve(),
+  };
+}
