@@ -11,6 +11,7 @@ import { calculateMean, smoothSpeedsKn } from '../track/means';
 import { createSampleSegments } from '../track/samples';
 import { joinRuns, sliceByTime, splitSegments } from '../track/timeSeries';
 import { SMOOTHING_WINDOW_S } from '../track/velocity';
+import { measureCloseHauledWind } from '../wind/closeHauledWind';
 import { estimateTwdDeg } from '../wind/estimateTwd';
 import { analyzeShifts } from '../wind/shifts';
 import type { WindRecord, WindResolver } from '../wind/types';
@@ -70,6 +71,7 @@ export function analyzeSession(input: SessionInput): SessionAnalysis {
 
   const segments = splitSegments(samples);
   const legs = detectLegs(segments);
+  const windReadings = segments.flatMap((segment) => measureCloseHauledWind(segment, manoeuvres));
   const meanWind = calculateMeanWind(samples, resolveWind);
   return {
     samples,
@@ -81,7 +83,7 @@ export function analyzeSession(input: SessionInput): SessionAnalysis {
       legs,
       manoeuvres,
       pointsOfSail: calculatePointOfSailStatistics(samples),
-      shifts: analyzeShifts(samples, legs, manoeuvres),
+      shifts: analyzeShifts(samples, windReadings, legs),
       laylines: calculateLaylines(samples, legs, manoeuvres),
       heelTrimSeries: createHeelTrimSeries(samples),
     },

@@ -1,2 +1,2 @@
 export * from './parseGpx';
-export * from './serializeGpx';
+export { serializeGpx } from './serializeGpx';

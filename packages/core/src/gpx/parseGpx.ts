@@ -1,21 +1,19 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
-import { parse, type TNode } from 'txml/txml';
+import type { TNode } from 'txml/txml';
 
 import { CodedError } from '../errors/CodedError';
 import { keepOnePointPerSecond } from '../track/cleanTrack';
-import { splitSegments } from '../track/timeSeries';
 import type { TrackPoint } from '../track/types';
+import { discardInconsistentVelocities } from './discardInconsistentVelocities';
+import { parseGpxDocument } from './parseGpxDocument';
 import { readTrackPoint } from './readTrackPoint';
+import { renumberSegments } from './renumberSegments';
+import { GPX_CREATOR } from './serializeGpx';
 import { findElements, getText } from './xml';
 
 const MAX_GPX_MEGABYTES = 64;
 /** 48 hours at 1 Hz in Garmin Connect's verbose layout, 335 bytes a point, is 58 MB. */
 export const MAX_GPX_BYTE_COUNT = MAX_GPX_MEGABYTES * 1_000_000;
-
-const GPX_START_TAG = /<(?:[\w.-]+:)?gpx[\s>/]/i;
-const GPX_END_TAG = /<\/(?:[\w.-]+:)?gpx\s*>|<gpx[^<>]*\/>/i;
-/** The number of characters at each end of the file in which the root's tags are expected. */
-const ROOT_TAG_SEARCH_LENGTH = 10_000;
 
 export interface ParsedGpx {
   name: string | null;
@@ -25,24 +23,10 @@ export interface ParsedGpx {
   skippedPointCount: number;
 }
 
-function parseRoots(text: string): TNode[] {
-  if (text.trim() === '') throw new CodedError('sessions.errors.gpxEmpty', 'The file is empty');
-  if (!GPX_START_TAG.test(text.slice(0, ROOT_TAG_SEARCH_LENGTH))) {
-    throw new CodedError('sessions.errors.gpxNotGpx', 'The file has no <gpx> root element');
-  }
-  if (!GPX_END_TAG.test(text.slice(-ROOT_TAG_SEARCH_LENGTH))) {
-    throw new CodedError('sessions.errors.gpxMalformed', 'The file is truncated: no </gpx> tag');
-  }
-  try {
-    // By default txml treats <link>, which GPX uses, as an HTML void element.
-    return findElements(
-      parse(text, { selfClosingTags: [], decodeEntities: text.includes('&') }),
-      'gpx',
-    );
-  } catch (error) {
-    const cause = String(error).replaceAll('\n', ', ');
-    throw new CodedError('sessions.errors.gpxMalformed', `The XML is malformed (${cause})`);
-  }
+interface FilePoints {
+  /** In ascending order of time. */
+  validPoints: TrackPoint[];
+  invalidCounts: { position: number; time: number };
 }
 
 function findChildren(parents: TNode[], localName: string): TNode[] {
@@ -58,16 +42,7 @@ function readName(roots: TNode[]): string | null {
   );
 }
 
-/** Reads every track of a GPX 1.0 or 1.1 file as one session. Throws a `CodedError`. */
-export function parseGpx(bytes: Uint8Array): ParsedGpx {
-  if (bytes.length > MAX_GPX_BYTE_COUNT) {
-    throw new CodedError(
-      'sessions.errors.gpxTooLarge',
-      `The file must be at most ${MAX_GPX_BYTE_COUNT} bytes, received ${bytes.length}`,
-      { maxMegabytes: MAX_GPX_MEGABYTES },
-    );
-  }
-  const roots = parseRoots(legacyHookDecode(bytes));
+function readPoints(roots: TNode[]): FilePoints {
   const validPoints: TrackPoint[] = [];
   const invalidCounts = { position: 0, time: 0 };
   findChildren(findChildren(roots, 'trk'), 'trkseg').forEach((segment, segmentIndex) => {
@@ -77,31 +52,49 @@ export function parseGpx(bytes: Uint8Array): ParsedGpx {
       else validPoints.push(result);
     }
   });
+  return { validPoints: validPoints.sort((first, second) => first.t - second.t), invalidCounts };
+}
 
-  const trackPoints = keepOnePointPerSecond(validPoints);
-  if (trackPoints.length < 2) {
-    if (invalidCounts.time > 0)
-      throw new CodedError(
-        'sessions.errors.gpxNoTimes',
-        `${invalidCounts.time} <trkpt> elements have no ISO 8601 <time>`,
-      );
-    if (invalidCounts.position > 0)
-      throw new CodedError(
-        'sessions.errors.gpxNoPositions',
-        `${invalidCounts.position} <trkpt> elements have no valid lat and lon`,
-      );
-    throw new CodedError(
-      'sessions.errors.gpxNoTrack',
-      `A track needs at least 2 <trkpt> elements with different times, received ${trackPoints.length}`,
+function createTooFewPointsError({ position, time }: FilePoints['invalidCounts']): CodedError {
+  if (time > 0) {
+    return new CodedError(
+      'sessions.errors.gpxNoTimes',
+      `${time} <trkpt> elements have no ISO 8601 <time>`,
     );
   }
-  splitSegments(trackPoints).forEach((segment, segmentIndex) => {
-    for (const point of segment) point.segmentIndex = segmentIndex;
-  });
-  const repeatedCount = validPoints.length - new Set(validPoints.map(({ t }) => t)).size;
-  return {
-    name: readName(roots),
-    trackPoints,
-    skippedPointCount: invalidCounts.position + invalidCounts.time + repeatedCount,
-  };
+  if (position > 0) {
+    return new CodedError(
+      'sessions.errors.gpxNoPositions',
+      `${position} <trkpt> elements have no valid lat and lon`,
+    );
+  }
+  return new CodedError(
+    'sessions.errors.gpxNoTrack',
+    'The file must have at least 2 <trkpt> elements with different times',
+  );
+}
+
+/** Reads every track of a GPX 1.0 or 1.1 file as one session. Throws a `CodedError`. */
+export function parseGpx(bytes: Uint8Array): ParsedGpx {
+  if (bytes.length > MAX_GPX_BYTE_COUNT) {
+    throw new CodedError(
+      'sessions.errors.gpxTooLarge',
+      `The file must be at most ${MAX_GPX_BYTE_COUNT} bytes, received ${bytes.length}`,
+      { maxMegabytes: MAX_GPX_MEGABYTES },
+    );
+  }
+  const roots = parseGpxDocument(legacyHookDecode(bytes));
+  const { validPoints, invalidCounts } = readPoints(roots);
+  const trackPoints = keepOnePointPerSecond(validPoints);
+  if (trackPoints.length < 2) throw createTooFewPointsError(invalidCounts);
+
+  renumberSegments(trackPoints, roots[0].attributes.creator !== GPX_CREATOR);
+  discardInconsistentVelocities(trackPoints);
+  for (const point of trackPoints) point.headingDeg ??= point.cogDeg;
+
+  const repeatedPoints = validPoints.filter(
+    ({ t }, index) => index > 0 && t === validPoints[index - 1].t,
+  );
+  const skippedPointCount = invalidCounts.position + invalidCounts.time + repeatedPoints.length;
+  return { name: readName(roots), trackPoints, skippedPointCount };
 }

@@ -89,7 +89,6 @@ export function readTrackPoint(
     segmentIndex,
   };
   readValues(element, point);
-  point.headingDeg ??= point.cogDeg;
   // A device without a clock fix writes the epoch, or an earlier placeholder.
   return point.t > 0 ? point : 'time';
 }

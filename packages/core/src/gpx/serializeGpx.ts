@@ -4,8 +4,10 @@ import { METRES_PER_SECOND_PER_KN } from '../geometry';
 import { splitSegments } from '../track/timeSeries';
 import type { TrackPoint } from '../track/types';
 
+export const GPX_CREATOR = 'Luffline';
+
 const GPX_START_TAG =
-  '<gpx version="1.1" creator="Luffline" xmlns="http://www.topografix.com/GPX/1/1"' +
+  `<gpx version="1.1" creator="${GPX_CREATOR}" xmlns="http://www.topografix.com/GPX/1/1"` +
   ' xmlns:gpxtpx="http://www.garmin.com/xmlschemas/TrackPointExtension/v2"' +
   ' xmlns:luffline="urn:luffline:gpx:1">';
 /** XML 1.0 cannot represent these, even as character references. */

@@ -1,8 +1,9 @@
 import type { Sample } from '../analysis/types';
 import { sliceByTime } from '../track/timeSeries';
 import type { TimeRange } from '../track/types';
+import { calculateSmoothedTwaDeg } from '../wind/smoothedTwa';
 import type { PointOfSail } from '../wind/types';
-import { calculateTwaDeg, classifyPointOfSail } from '../wind/windAngles';
+import { classifyPointOfSail } from '../wind/windAngles';
 import { calculateStatistics } from './statistics';
 import type { Leg } from './types';
 
@@ -28,9 +29,9 @@ function appendSpan(spans: Span[], type: PointOfSail, startT: number, endT: numb
 
 function classifySpans(segment: Sample[]): Span[] {
   const spans: Span[] = [];
-  for (const { t, smoothedHeadingDeg, twdDeg } of segment) {
-    if (smoothedHeadingDeg === null || twdDeg === null) continue;
-    appendSpan(spans, classifyPointOfSail(calculateTwaDeg(smoothedHeadingDeg, twdDeg)), t, t);
+  for (const sample of segment) {
+    const twaDeg = calculateSmoothedTwaDeg(sample);
+    if (twaDeg !== null) appendSpan(spans, classifyPointOfSail(twaDeg), sample.t, sample.t);
   }
   return spans;
 }

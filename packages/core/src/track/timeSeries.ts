@@ -65,12 +65,12 @@ export function visitWindows(
 /** Splits `items` between each adjacent pair for which `isBoundary` is true. */
 export function splitRuns<Item>(
   items: readonly Item[],
-  isBoundary: (previous: Item, next: Item) => boolean,
+  isBoundary: (previous: Item, next: Item, previousIndex: number) => boolean,
 ): Item[][] {
   const runs: Item[][] = [];
   let startIndex = 0;
   for (let index = 1; index <= items.length; index += 1) {
-    if (index === items.length || isBoundary(items[index - 1], items[index])) {
+    if (index === items.length || isBoundary(items[index - 1], items[index], index - 1)) {
       runs.push(items.slice(startIndex, index));
       startIndex = index;
     }

@@ -10,13 +10,15 @@ const STATIONARY_WINDOW_S = 120;
 /** Halfway between random motion (0) and a straight line (1). */
 const MIN_STEP_CORRELATION = 0.5;
 
+type Fix = Pick<Sample, 't' | 'lat' | 'lon'>;
+
 export interface Velocity {
   speedKn: number;
   courseDeg: number;
 }
 
-/** Returns the mean velocity over ground. Its speed is 0 if both samples are the same. */
-export function calculateVelocity(from: Sample, to: Sample): Velocity {
+/** Returns the mean velocity over ground. Its speed is 0 if both fixes are the same. */
+export function calculateVelocity(from: Fix, to: Fix): Velocity {
   const { x, y } = calculateOffset(from, to);
   const speedMps = from === to ? 0 : Math.sqrt(x * x + y * y) / ((to.t - from.t) / 1000);
   return { speedKn: speedMps / METRES_PER_SECOND_PER_KN, courseDeg: calculateDirectionDeg(x, y) };

@@ -1,79 +1,95 @@
-import { median } from 'simple-statistics';
+import { median, sum } from 'simple-statistics';
 
 import type { Sample } from '../analysis/types';
 import {
   calculateCircularMeanDeg,
   METRES_PER_SECOND_PER_KN,
-  normalizeDeg,
   normalizeSignedDeg,
 } from '../geometry';
 import type { Leg } from '../legs/types';
-import type { Manoeuvre } from '../manoeuvres/types';
 import { createChartIntervals } from '../track/chartIntervals';
-import { calculateMean, calculateMeanHeadingDeg } from '../track/means';
-import { sliceByTime, splitRuns } from '../track/timeSeries';
-import type { ShiftAnalysis } from './types';
+import { calculateMean } from '../track/means';
+import { sliceByTime } from '../track/timeSeries';
+import type { WindReading } from './closeHauledWind';
+import type { ShiftAnalysis, WindShift } from './types';
 import { calculateTwaDeg, calculateVmgKn } from './windAngles';
 
+/** Each interval also averages readings this far outside it, which evens out the steering. */
+const SMOOTHING_MARGIN_MS = 30_000;
+/** A smaller shift is neither a lift nor a header. */
+const MIN_SHIFT_DEG = 2;
+
+/** The effect of a shift on one reading. */
+interface ShiftEffect {
+  /** Negative is a header. */
+  liftDeg: number;
+  gainM: number;
+}
+
+function calculateMeanTwdDeg(readings: WindReading[]): number | null {
+  return calculateCircularMeanDeg(readings.map(({ twdDeg }) => twdDeg));
+}
+
+function createTimeline(
+  samples: Sample[],
+  readings: WindReading[],
+  meanTwdDeg: number,
+): WindShift[] {
+  return createChartIntervals(samples).map(({ t, startT, endT }) => {
+    const isCovered = sliceByTime(readings, { startT, endT }).length > 0;
+    const window = { startT: startT - SMOOTHING_MARGIN_MS, endT: endT + SMOOTHING_MARGIN_MS };
+    const twdDeg = isCovered ? calculateMeanTwdDeg(sliceByTime(readings, window)) : null;
+    return {
+      t,
+      twdDeg,
+      shiftDeg: twdDeg === null ? null : normalizeSignedDeg(twdDeg - meanTwdDeg),
+    };
+  });
+}
+
+/** Compares each reading with the same speed and TWA in the mean wind of `readings`. */
+function calculateShiftEffects(readings: WindReading[]): ShiftEffect[] {
+  const meanTwdDeg = calculateMeanTwdDeg(readings);
+  if (meanTwdDeg === null) return [];
+  return readings.map(({ headingDeg, twaDeg, speedKn, durationS }) => {
+    const meanWindTwaDeg = calculateTwaDeg(headingDeg, meanTwdDeg);
+    const gainKn = calculateVmgKn(speedKn, meanWindTwaDeg) - calculateVmgKn(speedKn, twaDeg);
+    return {
+      liftDeg: Math.abs(twaDeg) - Math.abs(meanWindTwaDeg),
+      gainM: gainKn * METRES_PER_SECOND_PER_KN * durationS,
+    };
+  });
+}
+
+function calculateLiftedTackPct(effects: ShiftEffect[]): number | null {
+  const shiftedEffects = effects.filter(({ liftDeg }) => Math.abs(liftDeg) >= MIN_SHIFT_DEG);
+  return calculateMean(shiftedEffects, ({ liftDeg }) => (liftDeg > 0 ? 100 : 0));
+}
+
+/** Returns null if there are no `readings`. */
 export function analyzeShifts(
   samples: Sample[],
+  readings: WindReading[],
   legs: Leg[],
-  manoeuvres: Manoeuvre[],
 ): ShiftAnalysis | null {
-  const tacks = manoeuvres.filter(
-    ({ type, turnAngleDeg }) => type === 'tack' && turnAngleDeg > 55 && turnAngleDeg < 130,
-  );
-  if (tacks.length === 0) return null;
-  const tackingAngleDeg = median(tacks.map(({ turnAngleDeg }) => turnAngleDeg));
-  const beats = legs.filter((leg) => leg.type === 'upwind' && sliceByTime(tacks, leg).length > 0);
-  const readings = beats
-    .flatMap((leg) =>
-      splitRuns(
-        sliceByTime(samples, leg).filter(({ isSteady }) => isSteady),
-        (previous, next) => Math.floor(previous.t / 10_000) !== Math.floor(next.t / 10_000),
-      ),
-    )
-    .map((run) => {
-      const twaDeg = (Math.sign(run[0].twaDeg ?? 0) * tackingAngleDeg) / 2;
-      return {
-        t: run[0].t,
-        twaDeg,
-        sogKn: calculateMean(run, ({ sogKn }) => sogKn) ?? 0,
-        twdDeg: normalizeDeg((calculateMeanHeadingDeg(run) ?? 0) - twaDeg),
-      };
-    });
-  const meanTwdDeg = calculateCircularMeanDeg(readings.map(({ twdDeg }) => twdDeg));
+  const meanTwdDeg = calculateMeanTwdDeg(readings);
   if (meanTwdDeg === null) return null;
-  const calculateLiftedPct = (items: typeof readings): number | null =>
-    calculateMean(items, ({ twdDeg, twaDeg }) =>
-      normalizeSignedDeg(twdDeg - meanTwdDeg) * twaDeg < 0 ? 100 : 0,
-    );
+  const beats = legs
+    .filter(({ type }) => type === 'upwind')
+    .map((leg) => ({
+      legIndex: leg.index,
+      effects: calculateShiftEffects(sliceByTime(readings, leg)),
+    }))
+    .filter(({ effects }) => effects.length > 0);
   return {
     meanTwdDeg,
-    tackingAngleDeg,
-    timeline: createChartIntervals(samples).map((interval) => {
-      const twdDeg = calculateCircularMeanDeg(
-        sliceByTime(readings, interval).map((reading) => reading.twdDeg),
-      );
-      return {
-        t: interval.t,
-        twdDeg,
-        shiftDeg: twdDeg === null ? null : normalizeSignedDeg(twdDeg - meanTwdDeg),
-      };
-    }),
-    liftedTackPct: calculateLiftedPct(readings),
-    legGains: beats.map((leg) => ({
-      legIndex: leg.index,
-      liftedTackPct: calculateLiftedPct(sliceByTime(readings, leg)),
-      gainM: sliceByTime(readings, leg).reduce(
-        (totalM, { sogKn, twdDeg, twaDeg }) =>
-          totalM +
-          10 *
-            METRES_PER_SECOND_PER_KN *
-            (calculateVmgKn(sogKn, calculateTwaDeg(twdDeg + twaDeg, meanTwdDeg)) -
-              calculateVmgKn(sogKn, twaDeg)),
-        0,
-      ),
+    tackingAngleDeg: 2 * median(readings.map(({ twaDeg }) => Math.abs(twaDeg))),
+    timeline: createTimeline(samples, readings, meanTwdDeg),
+    liftedTackPct: calculateLiftedTackPct(beats.flatMap(({ effects }) => effects)),
+    legGains: beats.map(({ legIndex, effects }) => ({
+      legIndex,
+      gainM: sum(effects.map(({ gainM }) => gainM)),
+      liftedTackPct: calculateLiftedTackPct(effects),
     })),
   };
 }

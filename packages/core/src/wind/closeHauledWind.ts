@@ -1,0 +1,111 @@
+import { mean, sum } from 'simple-statistics';
+
+import type { Sample } from '../analysis/types';
+import {
+  calculateCircularMeanDeg,
+  calculateSeparationDeg,
+  normalizeDeg,
+  normalizeSignedDeg,
+} from '../geometry';
+import type { Manoeuvre } from '../manoeuvres/types';
+import { calculateMean, calculateMeanHeadingDeg } from '../track/means';
+import { sliceByTime, splitByDuration } from '../track/timeSeries';
+import { isTackingAngle } from './turns';
+
+const COURSE_DURATION_S = 10;
+/** A tacking angle is measured over 30 to 60 s of steady sailing on each side. */
+const MIN_COURSE_COUNT = 3;
+const MAX_COURSE_COUNT = 6;
+/** A larger change from the heading beside a tack means that the boat left close-hauled. */
+const MAX_HEADING_CHANGE_DEG = 20;
+
+interface Course {
+  t: number;
+  durationS: number;
+  speedKn: number;
+  headingDeg: number;
+}
+
+/** The wind that a close-hauled course implies. */
+export interface WindReading extends Course {
+  twaDeg: number;
+  twdDeg: number;
+}
+
+/** The close-hauled heading on one side of a tack, and half of that tack's angle. */
+interface Reference {
+  headingDeg: number;
+  twaDeg: number;
+}
+
+function measureCourses(samples: Sample[]): Course[] {
+  const steadySamples = samples.filter(({ isSteady }) => isSteady);
+  return splitByDuration(steadySamples, COURSE_DURATION_S).flatMap((run) => {
+    const headingDeg = calculateMeanHeadingDeg(run);
+    const speedKn = calculateMean(run, ({ sogKn }) => sogKn);
+    if (headingDeg === null || speedKn === null) return [];
+    const durationS = sum(run.map((sample) => sample.durationS));
+    return { t: run[Math.floor(run.length / 2)].t, durationS, speedKn, headingDeg };
+  });
+}
+
+function calculateReferenceHeadingDeg(courses: Course[]): number | null {
+  if (courses.length < MIN_COURSE_COUNT) return null;
+  return calculateCircularMeanDeg(courses.map(({ headingDeg }) => headingDeg));
+}
+
+/** Each tack gives its own angle, because the angle widens as the wind drops. */
+function measureTack(
+  before: Course[],
+  after: Course[],
+): Record<'entry' | 'exit', Reference> | null {
+  const entryDeg = calculateReferenceHeadingDeg(before.slice(-MAX_COURSE_COUNT));
+  const exitDeg = calculateReferenceHeadingDeg(after.slice(0, MAX_COURSE_COUNT));
+  if (entryDeg === null || exitDeg === null) return null;
+  const angleDeg = normalizeSignedDeg(exitDeg - entryDeg);
+  if (!isTackingAngle(angleDeg)) return null;
+  return {
+    entry: { headingDeg: entryDeg, twaDeg: -angleDeg / 2 },
+    exit: { headingDeg: exitDeg, twaDeg: angleDeg / 2 },
+  };
+}
+
+function createReadings(courses: Course[], references: Reference[]): WindReading[] {
+  if (references.length === 0) return [];
+  const twaDeg = mean(references.map((reference) => reference.twaDeg));
+  return courses
+    .filter((course) =>
+      references.some(
+        ({ headingDeg }) =>
+          calculateSeparationDeg(course.headingDeg, headingDeg) <= MAX_HEADING_CHANGE_DEG,
+      ),
+    )
+    .map(({ t, durationS, speedKn, headingDeg }) => ({
+      t,
+      durationS,
+      speedKn,
+      headingDeg,
+      twaDeg,
+      twdDeg: normalizeDeg(headingDeg - twaDeg),
+    }));
+}
+
+/** Returns a reading for each 10 s of close-hauled sailing that leads to or from a tack. */
+export function measureCloseHauledWind(segment: Sample[], manoeuvres: Manoeuvre[]): WindReading[] {
+  const range = { startT: segment[0].t, endT: segment[segment.length - 1].t };
+  const turns = sliceByTime(manoeuvres, range);
+  // A board is the sailing between two manoeuvres: `turns[index]` ends `boards[index]`.
+  const boards = [range.startT, ...turns.map(({ t }) => t)].map((startT, index) =>
+    measureCourses(sliceByTime(segment, { startT, endT: turns[index]?.t ?? range.endT })),
+  );
+  const tacks = turns.map(({ type }, index) =>
+    type === 'tack' ? measureTack(boards[index], boards[index + 1]) : null,
+  );
+  return boards.flatMap((courses, index) => {
+    const references = [tacks[index - 1]?.exit, tacks[index]?.entry];
+    return createReadings(
+      courses,
+      references.filter((reference) => reference !== undefined),
+    );
+  });
+}
