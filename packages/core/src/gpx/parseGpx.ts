@@ -5,7 +5,7 @@ import { CodedError } from '../errors/CodedError';
 import { keepOnePointPerSecond } from '../track/cleanTrack';
 import type { TrackPoint } from '../track/types';
 import { discardInconsistentVelocities } from './discardInconsistentVelocities';
-import { parseGpxDocument } from './parseGpxDocument';
+import { parseGpxBatches } from './gpxBatches';
 import { readTrackPoint } from './readTrackPoint';
 import { renumberSegments } from './renumberSegments';
 import { GPX_CREATOR } from './serializeGpx';
@@ -23,10 +23,12 @@ export interface ParsedGpx {
   skippedPointCount: number;
 }
 
-interface FilePoints {
-  /** In ascending order of time. */
+/** What the batches so far have held. */
+interface GpxContent {
+  name: string | null;
   validPoints: TrackPoint[];
   invalidCounts: { position: number; time: number };
+  segmentIndex: number;
 }
 
 function findChildren(parents: TNode[], localName: string): TNode[] {
@@ -42,20 +44,19 @@ function readName(roots: TNode[]): string | null {
   );
 }
 
-function readPoints(roots: TNode[]): FilePoints {
-  const validPoints: TrackPoint[] = [];
-  const invalidCounts = { position: 0, time: 0 };
-  findChildren(findChildren(roots, 'trk'), 'trkseg').forEach((segment, segmentIndex) => {
+function readBatch(roots: TNode[], content: GpxContent): void {
+  content.name ??= readName(roots);
+  findChildren(findChildren(roots, 'trk'), 'trkseg').forEach((segment, index) => {
+    if (index > 0) content.segmentIndex += 1;
     for (const element of findElements(segment.children, 'trkpt')) {
-      const result = readTrackPoint(element, segmentIndex);
-      if (typeof result === 'string') invalidCounts[result] += 1;
-      else validPoints.push(result);
+      const result = readTrackPoint(element, content.segmentIndex);
+      if (typeof result === 'string') content.invalidCounts[result] += 1;
+      else content.validPoints.push(result);
     }
   });
-  return { validPoints: validPoints.sort((first, second) => first.t - second.t), invalidCounts };
 }
 
-function createTooFewPointsError({ position, time }: FilePoints['invalidCounts']): CodedError {
+function createTooFewPointsError({ position, time }: GpxContent['invalidCounts']): CodedError {
   if (time > 0) {
     return new CodedError(
       'sessions.errors.gpxNoTimes',
@@ -74,27 +75,53 @@ function createTooFewPointsError({ position, time }: FilePoints['invalidCounts']
   );
 }
 
-/** Reads every track of a GPX 1.0 or 1.1 file as one session. Throws a `CodedError`. */
-export function parseGpx(bytes: Uint8Array): ParsedGpx {
-  if (bytes.length > MAX_GPX_BYTE_COUNT) {
-    throw new CodedError(
-      'sessions.errors.gpxTooLarge',
-      `The file must be at most ${MAX_GPX_BYTE_COUNT} bytes, received ${bytes.length}`,
-      { maxMegabytes: MAX_GPX_MEGABYTES },
-    );
-  }
-  const roots = parseGpxDocument(legacyHookDecode(bytes));
-  const { validPoints, invalidCounts } = readPoints(roots);
+function assembleTrack(
+  { name, validPoints, invalidCounts }: GpxContent,
+  isOwnExport: boolean,
+): ParsedGpx {
+  validPoints.sort((first, second) => first.t - second.t);
   const trackPoints = keepOnePointPerSecond(validPoints);
   if (trackPoints.length < 2) throw createTooFewPointsError(invalidCounts);
 
-  renumberSegments(trackPoints, roots[0].attributes.creator !== GPX_CREATOR);
-  discardInconsistentVelocities(trackPoints);
+  renumberSegments(trackPoints, { shouldJoinContinuous: !isOwnExport });
+  if (!isOwnExport) discardInconsistentVelocities(trackPoints);
   for (const point of trackPoints) point.headingDeg ??= point.cogDeg;
 
   const repeatedPoints = validPoints.filter(
     ({ t }, index) => index > 0 && t === validPoints[index - 1].t,
   );
   const skippedPointCount = invalidCounts.position + invalidCounts.time + repeatedPoints.length;
-  return { name: readName(roots), trackPoints, skippedPointCount };
+  return { name, trackPoints, skippedPointCount };
+}
+
+/** Throws a `CodedError` if a file of `byteCount` bytes is too large to import. */
+export function assertGpxByteCount(byteCount: number): void {
+  if (byteCount <= MAX_GPX_BYTE_COUNT) return;
+  throw new CodedError(
+    'sessions.errors.gpxTooLarge',
+    `The file must be at most ${MAX_GPX_BYTE_COUNT} bytes, received ${byteCount}`,
+    { maxMegabytes: MAX_GPX_MEGABYTES },
+  );
+}
+
+/** Like `parseGpx`, but yields the fraction done after every few hundred points. */
+export function* parseGpxIncrementally(bytes: Uint8Array): Generator<number, ParsedGpx> {
+  assertGpxByteCount(bytes.length);
+  const invalidCounts = { position: 0, time: 0 };
+  const content: GpxContent = { name: null, validPoints: [], invalidCounts, segmentIndex: 0 };
+  let isOwnExport = false;
+  for (const { roots, progress } of parseGpxBatches(legacyHookDecode(bytes))) {
+    isOwnExport ||= roots.some(({ attributes }) => attributes.creator === GPX_CREATOR);
+    readBatch(roots, content);
+    yield progress;
+  }
+  return assembleTrack(content, isOwnExport);
+}
+
+/** Reads every track of a GPX 1.0 or 1.1 file as one session. Throws a `CodedError`. */
+export function parseGpx(bytes: Uint8Array): ParsedGpx {
+  const parser = parseGpxIncrementally(bytes);
+  let step = parser.next();
+  while (!step.done) step = parser.next();
+  return step.value;
 }

@@ -14,7 +14,10 @@ function calculateMedianIntervalMs(trackPoints: TrackPoint[]): number {
  * Renumbers `segmentIndex` from 0 in order of time. Other programs start a `trkseg` at each lap or
  * turn without pausing, so `shouldJoinContinuous` joins segments that have no pause between them.
  */
-export function renumberSegments(trackPoints: TrackPoint[], shouldJoinContinuous: boolean): void {
+export function renumberSegments(
+  trackPoints: TrackPoint[],
+  { shouldJoinContinuous }: { shouldJoinContinuous: boolean },
+): void {
   const segments = splitSegments(trackPoints);
   const minPauseMs =
     shouldJoinContinuous && segments.length > 1

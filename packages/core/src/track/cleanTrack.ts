@@ -1,8 +1,8 @@
 import { median } from 'simple-statistics';
 
-import { calculateDistanceM, METRES_PER_SECOND_PER_KN } from '../geometry';
 import { joinRuns, splitRuns } from './timeSeries';
 import type { TrackPoint } from './types';
+import { calculateSpeedKn } from './velocity';
 
 /** A longer interval without a fix is a gap. */
 export const MAX_FIX_INTERVAL_MS = 30_000;
@@ -18,19 +18,15 @@ function getSecond({ t }: TrackPoint): number {
   return Math.floor(t / 1000);
 }
 
-/** Returns the first point of each second, in ascending order of time. */
-export function keepOnePointPerSecond(trackPoints: TrackPoint[]): TrackPoint[] {
-  return [...trackPoints]
-    .sort((first, second) => first.t - second.t)
-    .filter(
-      (point, index, sorted) => index === 0 || getSecond(point) > getSecond(sorted[index - 1]),
-    );
+/** Returns the first of `sortedPoints` in each second. */
+export function keepOnePointPerSecond(sortedPoints: TrackPoint[]): TrackPoint[] {
+  return sortedPoints.filter(
+    (point, index) => index === 0 || getSecond(point) > getSecond(sortedPoints[index - 1]),
+  );
 }
 
-function calculateStepSpeedKn(from: TrackPoint, to: TrackPoint): number {
-  // Fixes in consecutive seconds can be milliseconds apart, which would magnify their noise.
-  const durationS = Math.max((to.t - from.t) / 1000, 1);
-  return calculateDistanceM(from, to) / durationS / METRES_PER_SECOND_PER_KN;
+function isFinitePoint({ t, lat, lon }: TrackPoint): boolean {
+  return Number.isFinite(t + lat + lon);
 }
 
 function isGap(from: TrackPoint, to: TrackPoint): boolean {
@@ -39,7 +35,7 @@ function isGap(from: TrackPoint, to: TrackPoint): boolean {
 
 /** Splits `segment` at each step that is impossibly fast, or much faster than its neighbours. */
 function splitAtJumps(segment: TrackPoint[]): TrackPoint[][] {
-  const speedsKn = segment.slice(1).map((to, index) => calculateStepSpeedKn(segment[index], to));
+  const speedsKn = segment.slice(1).map((to, index) => calculateSpeedKn(segment[index], to));
   return splitRuns(segment, (_from, _to, fromIndex) => {
     const speedKn = speedsKn[fromIndex];
     if (speedKn <= MIN_SPIKE_SPEED_KN) return false;
@@ -55,11 +51,14 @@ function removeSpikes(segment: TrackPoint[]): TrackPoint[][] {
   if (runs.length === 1) return runs;
   return splitRuns(
     joinRuns(runs.filter((run) => run.length > MAX_SPIKE_POINT_COUNT)),
-    (from, to) => isGap(from, to) || calculateStepSpeedKn(from, to) > MAX_BOAT_SPEED_KN,
+    (from, to) => isGap(from, to) || calculateSpeedKn(from, to) > MAX_BOAT_SPEED_KN,
   );
 }
 
 /** Returns the continuous segments of a track, at one point a second and without spikes. */
 export function cleanTrack(trackPoints: TrackPoint[]): TrackPoint[][] {
-  return splitRuns(keepOnePointPerSecond(trackPoints), isGap).flatMap(removeSpikes);
+  const sortedPoints = trackPoints
+    .filter(isFinitePoint)
+    .sort((first, second) => first.t - second.t);
+  return splitRuns(keepOnePointPerSecond(sortedPoints), isGap).flatMap(removeSpikes);
 }

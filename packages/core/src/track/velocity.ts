@@ -1,5 +1,10 @@
 import type { Sample } from '../analysis/types';
-import { calculateDirectionDeg, calculateOffset, METRES_PER_SECOND_PER_KN } from '../geometry';
+import {
+  calculateDirectionDeg,
+  calculateOffset,
+  METRES_PER_SECOND_PER_KN,
+  type LocalPoint,
+} from '../geometry';
 import { splitByDuration, visitWindows } from './timeSeries';
 
 export const SMOOTHING_WINDOW_S = 5;
@@ -17,11 +22,22 @@ export interface Velocity {
   courseDeg: number;
 }
 
-/** Returns the mean velocity over ground. Its speed is 0 if both fixes are the same. */
+function convertToSpeedKn({ x, y }: LocalPoint, durationMs: number): number {
+  // Fixes in consecutive seconds can be milliseconds apart, which would magnify their noise.
+  const durationS = Math.max(durationMs / 1000, 1);
+  return Math.sqrt(x * x + y * y) / durationS / METRES_PER_SECOND_PER_KN;
+}
+
+export function calculateSpeedKn(from: Fix, to: Fix): number {
+  return convertToSpeedKn(calculateOffset(from, to), to.t - from.t);
+}
+
 export function calculateVelocity(from: Fix, to: Fix): Velocity {
-  const { x, y } = calculateOffset(from, to);
-  const speedMps = from === to ? 0 : Math.sqrt(x * x + y * y) / ((to.t - from.t) / 1000);
-  return { speedKn: speedMps / METRES_PER_SECOND_PER_KN, courseDeg: calculateDirectionDeg(x, y) };
+  const offset = calculateOffset(from, to);
+  return {
+    speedKn: convertToSpeedKn(offset, to.t - from.t),
+    courseDeg: calculateDirectionDeg(offset.x, offset.y),
+  };
 }
 
 /** A moving boat continues its previous step, and position noise does not. */
@@ -41,8 +57,8 @@ function hasCorrelatedSteps(samples: Sample[]): boolean {
 function deriveStationarySpeeds(segment: Sample[]): void {
   for (const samples of splitByDuration(segment, STATIONARY_WINDOW_S)) {
     const { speedKn } = calculateVelocity(samples[0], samples[samples.length - 1]);
-    if (samples.length < 2 || speedKn >= MIN_SAILING_SPEED_KN || hasCorrelatedSteps(samples))
-      continue;
+    const isSlow = samples.length > 1 && speedKn < MIN_SAILING_SPEED_KN;
+    if (!isSlow || hasCorrelatedSteps(samples)) continue;
     for (const sample of samples) sample.sogKn ??= speedKn;
   }
 }

@@ -1,4 +1,4 @@
-import { mean, sum } from 'simple-statistics';
+import { sum } from 'simple-statistics';
 
 import type { Sample } from '../analysis/types';
 import {
@@ -70,24 +70,26 @@ function measureTack(
   };
 }
 
-function createReadings(courses: Course[], references: Reference[]): WindReading[] {
-  if (references.length === 0) return [];
-  const twaDeg = mean(references.map((reference) => reference.twaDeg));
-  return courses
-    .filter((course) =>
-      references.some(
-        ({ headingDeg }) =>
-          calculateSeparationDeg(course.headingDeg, headingDeg) <= MAX_HEADING_CHANGE_DEG,
-      ),
-    )
-    .map(({ t, durationS, speedKn, headingDeg }) => ({
-      t,
-      durationS,
-      speedKn,
-      headingDeg,
-      twaDeg,
-      twdDeg: normalizeDeg(headingDeg - twaDeg),
-    }));
+function isCloseHauled(course: Course, reference: Reference): boolean {
+  return calculateSeparationDeg(course.headingDeg, reference.headingDeg) <= MAX_HEADING_CHANGE_DEG;
+}
+
+/** With a tack at only one end, a board is close-hauled only until it first leaves that heading. */
+function selectCloseHauled(courses: Course[], start?: Reference, end?: Reference): Course[] {
+  if (start && end)
+    return courses.filter((course) => isCloseHauled(course, start) || isCloseHauled(course, end));
+  if (end) return courses.slice(courses.findLastIndex((course) => !isCloseHauled(course, end)) + 1);
+  if (start) return selectCloseHauled(courses.toReversed(), undefined, start).reverse();
+  return [];
+}
+
+function createReadings(courses: Course[], start?: Reference, end?: Reference): WindReading[] {
+  const twaDeg = calculateMean([start, end], (reference) => reference?.twaDeg ?? null);
+  if (twaDeg === null) return [];
+  return selectCloseHauled(courses, start, end).map(({ t, durationS, speedKn, headingDeg }) => {
+    const twdDeg = normalizeDeg(headingDeg - twaDeg);
+    return { t, durationS, speedKn, headingDeg, twaDeg, twdDeg };
+  });
 }
 
 /** Returns a reading for each 10 s of close-hauled sailing that leads to or from a tack. */
@@ -101,11 +103,7 @@ export function measureCloseHauledWind(segment: Sample[], manoeuvres: Manoeuvre[
   const tacks = turns.map(({ type }, index) =>
     type === 'tack' ? measureTack(boards[index], boards[index + 1]) : null,
   );
-  return boards.flatMap((courses, index) => {
-    const references = [tacks[index - 1]?.exit, tacks[index]?.entry];
-    return createReadings(
-      courses,
-      references.filter((reference) => reference !== undefined),
-    );
-  });
+  return boards.flatMap((courses, index) =>
+    createReadings(courses, tacks[index - 1]?.exit, tacks[index]?.entry),
+  );
 }

@@ -28,9 +28,18 @@ function selectNear(turns: Turn[], directionDeg: number, radiusDeg: number): Tur
   );
 }
 
-/** Squaring lets a few tacks outweigh more numerous gybes, which lose less speed. */
+/**
+ * Squaring lets a few tacks outweigh more numerous gybes, which lose less speed. The geometric mean
+ * gives 0 to mark roundings, which turn the same way on every lap.
+ */
 function calculateScore(turns: Turn[]): number {
-  return sum(turns.map(({ speedLoss }) => speedLoss ** 2));
+  let clockwiseSum = 0;
+  let anticlockwiseSum = 0;
+  for (const { angleDeg, speedLoss } of turns) {
+    if (angleDeg > 0) clockwiseSum += speedLoss ** 2;
+    else anticlockwiseSum += speedLoss ** 2;
+  }
+  return Math.sqrt(clockwiseSum * anticlockwiseSum);
 }
 
 /** Returns the turns with similar bisectors that have the highest score. */
@@ -43,12 +52,9 @@ function findBestCluster(turns: Turn[]): Turn[] {
 }
 
 function hasEnoughEvidence(tacks: Turn[], otherTurns: Turn[]): boolean {
-  // Tacks turn both ways, but a mark is rounded the same way on every lap.
-  const hasBothDirections = new Set(tacks.map(({ angleDeg }) => Math.sign(angleDeg))).size === 2;
   return (
-    hasBothDirections &&
     sum(tacks.map(({ speedLoss }) => speedLoss)) >= MIN_TOTAL_SPEED_LOSS &&
-    calculateScore(tacks) >= MIN_SCORE_RATIO * calculateScore(findBestCluster(otherTurns))
+    calculateScore(tacks) > MIN_SCORE_RATIO * calculateScore(findBestCluster(otherTurns))
   );
 }
 

@@ -36,7 +36,8 @@ function createTimeline(
   meanTwdDeg: number,
 ): WindShift[] {
   return createChartIntervals(samples).map(({ t, startT, endT }) => {
-    const isCovered = sliceByTime(readings, { startT, endT }).length > 0;
+    const coveredS = sum(sliceByTime(readings, { startT, endT }).map(({ durationS }) => durationS));
+    const isCovered = coveredS * 1000 >= (endT - startT) / 2;
     const window = { startT: startT - SMOOTHING_MARGIN_MS, endT: endT + SMOOTHING_MARGIN_MS };
     const twdDeg = isCovered ? calculateMeanTwdDeg(sliceByTime(readings, window)) : null;
     return {

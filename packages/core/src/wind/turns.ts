@@ -1,10 +1,15 @@
-import { min } from 'simple-statistics';
+import { max, min } from 'simple-statistics';
 
 import type { Sample } from '../analysis/types';
 import { interpolateDeg, normalizeSignedDeg } from '../geometry';
-import { createSpeedTrace } from '../manoeuvres/speedTrace';
-import { splitByDuration, splitRuns, visitWindows } from '../track/timeSeries';
-import { calculateVelocity, MIN_SAILING_SPEED_KN, type Velocity } from '../track/velocity';
+import { smoothSpeedsKn } from '../track/means';
+import { sliceAround, splitByDuration, splitRuns } from '../track/timeSeries';
+import {
+  calculateVelocity,
+  MIN_SAILING_SPEED_KN,
+  SMOOTHING_WINDOW_S,
+  type Velocity,
+} from '../track/velocity';
 
 /** Over the ground, from a metre-class keelboat to a catamaran in light air. */
 const MIN_TACKING_ANGLE_DEG = 55;
@@ -67,10 +72,13 @@ export function findTurns(segment: Sample[]): Turn[] {
   );
   return runs.flatMap((run) => {
     const { t, entry, exit, angleDeg } = run[Math.floor(run.length / 2)];
+    if (!isTackingAngle(angleDeg)) return [];
+    const samples = sliceAround(segment, t, -COURSE_START_S, COURSE_END_S);
+    const turnSpeedsKn = smoothSpeedsKn(samples, SMOOTHING_WINDOW_S);
     const speedKn = Math.min(entry.speedKn, exit.speedKn);
-    if (!isTackingAngle(angleDeg) || speedKn < MIN_SAILING_SPEED_KN) return [];
-    const minSpeedKn = min(createSpeedTrace(segment, t).map(({ sogKn }) => sogKn));
+    // The second test rejects a moored boat, whose positions move but whose speed is near 0.
+    if (speedKn < MIN_SAILING_SPEED_KN || max(turnSpeedsKn) < MIN_SAILING_SPEED_KN) return [];
     const bisectorDeg = interpolateDeg(entry.courseDeg, exit.courseDeg, 0.5);
-    return [{ t, bisectorDeg, angleDeg, speedLoss: Math.max(1 - minSpeedKn / speedKn, 0) }];
+    return [{ t, bisectorDeg, angleDeg, speedLoss: Math.max(1 - min(turnSpeedsKn) / speedKn, 0) }];
   });
 }
