@@ -67,10 +67,9 @@ export function* parseGpxBatches(text: string): Generator<GpxBatch, void> {
   while (startIndex < text.length) {
     const endIndex = findBatchEndIndex(text, startIndex);
     const prefix = startIndex === 0 ? '' : POINT_ANCESTOR_TAGS;
-    yield {
-      roots: parseRoots(prefix + text.slice(startIndex, endIndex)),
-      progress: endIndex / text.length,
-    };
+    // Unlike `+`, `join` gives a flat string, which txml scans faster.
+    const xml = [prefix, text.slice(startIndex, endIndex)].join('');
+    yield { roots: parseRoots(xml), progress: endIndex / text.length };
     startIndex = endIndex;
   }
 }

@@ -3,7 +3,8 @@ import { median } from 'simple-statistics';
 import type { Sample } from '../analysis/types';
 import { calculateDestination, calculateDistanceAlongM, calculateDistanceM } from '../geometry';
 import type { Manoeuvre } from '../manoeuvres/types';
-import { findNearestByTime, sliceByTime } from '../track/timeSeries';
+import { sliceByTime } from '../track/timeSeries';
+import { calculateSmoothedTwaDeg } from '../wind/smoothedTwa';
 import { classifyPointOfSail } from '../wind/windAngles';
 import type { Leg, MarkLaylines } from './types';
 
@@ -30,12 +31,14 @@ function measureApproach(tacks: Manoeuvre[], laylines: Laylines): Approach {
   };
 }
 
+function isUpwind(twaDeg: number | null): twaDeg is number {
+  return twaDeg !== null && classifyPointOfSail(twaDeg) === 'upwind';
+}
+
 function calculateMedianUpwindTwaDeg(samples: Sample[]): number | null {
   const anglesDeg: number[] = [];
   for (const { isSteady, twaDeg } of samples) {
-    if (isSteady && twaDeg !== null && classifyPointOfSail(twaDeg) === 'upwind') {
-      anglesDeg.push(Math.abs(twaDeg));
-    }
+    if (isSteady && isUpwind(twaDeg)) anglesDeg.push(Math.abs(twaDeg));
   }
   return anglesDeg.length > 0 ? median(anglesDeg) : null;
 }
@@ -52,11 +55,12 @@ export function calculateLaylines(
     ({ type, index }) => type === 'upwind' && legs[index + 1]?.type !== 'upwind',
   );
   return beats.flatMap((leg) => {
-    const start = findNearestByTime(samples, leg.startT);
-    const end = findNearestByTime(samples, leg.endT);
-    if (!start || !end || end.twdDeg === null) return [];
+    const legSamples = sliceByTime(samples, leg);
+    // A short reach after the mark may have been merged into the leg.
+    const end = legSamples.findLast((sample) => isUpwind(calculateSmoothedTwaDeg(sample)));
+    if (!end || end.twdDeg === null) return [];
     const laylines = { mark: { lat: end.lat, lon: end.lon }, twdDeg: end.twdDeg, twaDeg };
-    const lengthM = calculateDistanceM(start, end);
+    const lengthM = calculateDistanceM(legSamples[0], end);
     const ends = {
       port: calculateDestination(end, -lengthM, end.twdDeg + twaDeg),
       starboard: calculateDestination(end, -lengthM, end.twdDeg - twaDeg),

@@ -46,13 +46,14 @@ function findSharpestCrossing(
 export function detectManoeuvres(segment: Sample[]): Manoeuvre[] {
   const manoeuvres: Manoeuvre[] = [];
   for (const crossings of findSideChanges(segment)) {
-    const { type, fromSide, sample, turnDeg } = findSharpestCrossing(segment, crossings);
+    const crossing = findSharpestCrossing(segment, crossings);
+    const { type, fromSide, sample, turnDeg } = crossing;
     const isShallow = turnDeg <= MIN_TURN_DEG;
     const isTurn =
       !isShallow ||
       (type === 'gybe' &&
         measureTurnDeg(segment, sample, SHALLOW_GYBE_WINDOW_S) > MIN_SHALLOW_GYBE_DEG);
-    const measurements = isTurn && measureManoeuvre(segment, sample);
+    const measurements = isTurn && measureManoeuvre(segment, crossing);
     if (!measurements) continue;
     const { t, lat, lon } = sample;
     const previous = manoeuvres.at(-1);

@@ -1,10 +1,21 @@
 import type { Sample } from '../analysis/types';
-import { calculateDistanceAlongM, METRES_PER_SECOND_PER_KN, normalizeSignedDeg } from '../geometry';
+import {
+  calculateDistanceAlongM,
+  interpolateDeg,
+  METRES_PER_SECOND_PER_KN,
+  calculateSeparationDeg,
+} from '../geometry';
 import { calculateMean, calculateMeanHeadingDeg } from '../track/means';
 import { findNearestByTime, sliceAround } from '../track/timeSeries';
 import { MIN_SAILING_SPEED_KN } from '../track/velocity';
-import { calculateTwaDeg, calculateVmgKn, classifyPointOfSail } from '../wind/windAngles';
+import {
+  calculateTwaDeg,
+  calculateVmgKn,
+  classifyPointOfSail,
+  classifyTackSide,
+} from '../wind/windAngles';
 import { gradeSpeedKept } from './grade';
+import type { Crossing } from './sideChanges';
 import { createSpeedTrace } from './speedTrace';
 import type { Manoeuvre } from './types';
 
@@ -59,12 +70,16 @@ function measureSpeeds(segment: Sample[], t: number, entrySpeedKn: number): Spee
 }
 
 /** Returns the distance along the wind that `entry` would have made, less the distance made. */
-function measureDistanceLostM(samples: Sample[], entry: Course, twdDeg: number): number {
+function measureDistanceLostM(samples: Sample[], entry: Course, exit: Course): number | null {
+  const pointOfSail = classifyPointOfSail(entry.twaDeg);
+  if (pointOfSail === 'reach' || pointOfSail !== classifyPointOfSail(exit.twaDeg)) return null;
+  // The wind of the moment bisects the turn. In the session's wind, a tack on a header is a gain.
+  const bisectorDeg = interpolateDeg(entry.headingDeg, exit.headingDeg, 0.5);
+  const entryVmgKn = calculateVmgKn(entry.speedKn, entry.headingDeg - bisectorDeg);
   const first = samples[0];
   const last = samples[samples.length - 1];
-  const entryVmgKn = calculateVmgKn(entry.speedKn, entry.twaDeg);
   const expectedM = (entryVmgKn * METRES_PER_SECOND_PER_KN * (last.t - first.t)) / 1000;
-  return Math.sign(entryVmgKn) * (expectedM - calculateDistanceAlongM(first, last, twdDeg));
+  return expectedM - calculateDistanceAlongM(first, last, bisectorDeg);
 }
 
 /** Returns the samples from the start of the turn until both the turn and the recovery end. */
@@ -75,27 +90,34 @@ export function sliceManoeuvre(
   return sliceAround(samples, t, TURN_START_S, Math.max(TURN_END_S, recoveryS));
 }
 
-/** Like `sliceAround`, but an empty window gives the sample nearest to it. */
-function sliceOrFindNearest(segment: Sample[], t: number, startS: number, endS: number): Sample[] {
-  const samples = sliceAround(segment, t, startS, endS);
-  const nearest = findNearestByTime(segment, t + ((startS + endS) / 2) * 1000);
+/** On a sparse track the entry window can be empty, and the sample nearest to it is used. */
+function selectEntrySamples(segment: Sample[], t: number): Sample[] {
+  const samples = sliceAround(segment, t, ENTRY_START_S, TURN_START_S);
+  const nearest = findNearestByTime(segment, t + ENTRY_START_S * 1000);
   return samples.length === 0 && nearest ? [nearest] : samples;
 }
 
-/** Returns null if the boat was not sailing before `crossing`, which is a sample of `segment`. */
-export function measureManoeuvre(segment: Sample[], crossing: Sample): Measurements | null {
-  const { t, twdDeg } = crossing;
+/** Returns the samples from 20 s to 30 s, or earlier ones if the boat has turned back by then. */
+function selectExitSamples(segment: Sample[], { sample: { t }, fromSide }: Crossing): Sample[] {
+  const samples = sliceAround(segment, t, 0, EXIT_END_S).filter(
+    ({ twaDeg }) => twaDeg !== null && classifyTackSide(twaDeg) !== fromSide,
+  );
+  return sliceAround(samples, samples.at(-1)?.t ?? t, TURN_END_S - EXIT_END_S, 0);
+}
+
+/** Returns null if the boat was not sailing before `crossing`. */
+export function measureManoeuvre(segment: Sample[], crossing: Crossing): Measurements | null {
+  const { t, twdDeg } = crossing.sample;
   if (twdDeg === null) return null;
-  const entry = measureCourse(sliceOrFindNearest(segment, t, ENTRY_START_S, TURN_START_S), twdDeg);
-  const exit = measureCourse(sliceOrFindNearest(segment, t, TURN_END_S, EXIT_END_S), twdDeg);
+  const entry = measureCourse(selectEntrySamples(segment, t), twdDeg);
+  const exit = measureCourse(selectExitSamples(segment, crossing), twdDeg);
   if (!entry || !exit || entry.speedKn < MIN_SAILING_SPEED_KN) return null;
 
   const speeds = measureSpeeds(segment, t, entry.speedKn);
-  const isSamePointOfSail = classifyPointOfSail(entry.twaDeg) === classifyPointOfSail(exit.twaDeg);
   const samples = sliceManoeuvre(segment, { t, recoveryS: speeds.recoveryS });
   return {
     ...speeds,
-    turnAngleDeg: Math.abs(normalizeSignedDeg(exit.headingDeg - entry.headingDeg)),
-    distanceLostM: isSamePointOfSail ? measureDistanceLostM(samples, entry, twdDeg) : null,
+    turnAngleDeg: calculateSeparationDeg(entry.headingDeg, exit.headingDeg),
+    distanceLostM: measureDistanceLostM(samples, entry, exit),
   };
 }

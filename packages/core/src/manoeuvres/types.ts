@@ -16,7 +16,7 @@ export interface Manoeuvre extends Position {
   recoveryS: number;
   grade: Grade;
   turnAngleDeg: number;
-  /** Null unless both sides are on the same point of sail. */
+  /** Null unless both sides are upwind, or both are downwind. Negative is a gain. */
   distanceLostM: number | null;
   isShallow: boolean;
   /** The entry window overlaps the previous manoeuvre, so `entrySpeedKn` may be low. */

@@ -4,10 +4,9 @@ import type { Sample } from '../analysis/types';
 import { calculateCircularMeanDeg, calculateSeparationDeg } from '../geometry';
 import { splitByDuration } from '../track/timeSeries';
 import { calculateVelocity, MIN_SAILING_SPEED_KN, type Velocity } from '../track/velocity';
-import { findTurns, MIN_UNAMBIGUOUS_TACK_SPEED_LOSS, type Turn } from './turns';
+import { findTurns, type Turn } from './turns';
 import { calculateTwaDeg, classifyPointOfSail } from './windAngles';
 
-const MIN_SPEED_LOSS = 0.1;
 const CLUSTER_CENTRES_DEG = Array.from({ length: 90 }, (_, index) => index * 4);
 const CLUSTER_RADIUS_DEG = 30;
 /** Three ordinary tacks, or two slow ones. */
@@ -21,6 +20,8 @@ const MAX_NO_GO_FRACTION = 0.25;
 /** Above 1, because the wind may drop for the run. */
 const MAX_UPWIND_SPEED_RATIO = 1.15;
 const MIN_DOWNWIND_FRACTION = 0.1;
+/** Sails flap through a tack and keep drawing through a gybe, which usually loses less than this. */
+const MIN_UNAMBIGUOUS_TACK_SPEED_LOSS = 0.25;
 
 function selectNear(turns: Turn[], directionDeg: number, radiusDeg: number): Turn[] {
   return turns.filter(
@@ -84,7 +85,7 @@ function isSailable(courses: Velocity[], tacks: Turn[], twdDeg: number): boolean
 
 /** Returns the mean bisector of the track's tacks, or null if they cannot be told from its other turns. */
 export function estimateTwdDeg(segments: Sample[][]): number | null {
-  const turns = segments.flatMap(findTurns).filter(({ speedLoss }) => speedLoss >= MIN_SPEED_LOSS);
+  const turns = segments.flatMap(findTurns);
   const tacks = findBestCluster(turns);
   const twdDeg = calculateCircularMeanDeg(tacks.map(({ bisectorDeg }) => bisectorDeg));
   if (twdDeg === null) return null;

@@ -1,25 +1,28 @@
+import { calculateSeparationDeg } from '../geometry';
 import { createSampleSegments } from '../track/samples';
 import type { TrackPoint } from '../track/types';
-import { findTurns, MIN_UNAMBIGUOUS_TACK_SPEED_LOSS, type Turn } from './turns';
+import { findTurns } from './turns';
 import type { WindRecord } from './types';
-import { calculateTwaDeg } from './windAngles';
 
-/** A mark rounding's bisector is further from the wind than this. */
+/** The bisector of a gybe or a mark rounding is further from the wind than this. */
 const MAX_SHIFT_DEG = 50;
 
-function isTack({ bisectorDeg, speedLoss }: Turn, approximateTwdDeg: number | null): boolean {
-  return approximateTwdDeg === null
-    ? speedLoss >= MIN_UNAMBIGUOUS_TACK_SPEED_LOSS
-    : Math.abs(calculateTwaDeg(bisectorDeg, approximateTwdDeg)) <= MAX_SHIFT_DEG;
-}
-
-/** Returns the time and bisector of the last tack that has 30 s of sailing either side of it. */
+/**
+ * Returns the time and bisector of the last tack that has 30 s of sailing on either side.
+ * Without `approximateTwdDeg`, the turn that lost most speed is taken to be a tack.
+ */
 export function findLastTackWind(
   trackPoints: TrackPoint[],
   approximateTwdDeg: number | null,
 ): Pick<WindRecord, 't' | 'twdDeg'> | null {
-  const tack = createSampleSegments(trackPoints, 'course')
-    .flatMap(findTurns)
-    .findLast((turn) => isTack(turn, approximateTwdDeg));
+  const turns = createSampleSegments(trackPoints, 'course').flatMap(findTurns);
+  if (turns.length === 0) return null;
+  const slowestTurn = turns.reduce((slowest, turn) =>
+    turn.speedLoss > slowest.speedLoss ? turn : slowest,
+  );
+  const referenceDeg = approximateTwdDeg ?? slowestTurn.bisectorDeg;
+  const tack = turns.findLast(
+    ({ bisectorDeg }) => calculateSeparationDeg(bisectorDeg, referenceDeg) <= MAX_SHIFT_DEG,
+  );
   return tack ? { t: tack.t, twdDeg: tack.bisectorDeg } : null;
 }

@@ -18,8 +18,7 @@ const MAX_TACKING_ANGLE_DEG = 130;
 const COURSE_START_S = 10;
 const COURSE_END_S = 30;
 const SEARCH_INTERVAL_S = 5;
-/** Sails flap through a tack and keep drawing through a gybe, which usually loses less than this. */
-export const MIN_UNAMBIGUOUS_TACK_SPEED_LOSS = 0.25;
+const MIN_SPEED_LOSS = 0.1;
 
 /** A change between two courses, found without knowing the wind. */
 export interface Turn {
@@ -27,7 +26,7 @@ export interface Turn {
   bisectorDeg: number;
   /** Positive clockwise. */
   angleDeg: number;
-  /** The fraction lost of the lower of the entry and exit speeds, so 0 for a mere slowdown. */
+  /** The fraction lost of the lower of the entry and exit speeds. */
   speedLoss: number;
 }
 
@@ -64,7 +63,7 @@ function getTurnSign({ angleDeg }: CourseChange): number {
   return Math.abs(angleDeg) < MIN_TACKING_ANGLE_DEG ? 0 : Math.sign(angleDeg);
 }
 
-/** Returns the turns that have the angle of a tack. Gybes and mark roundings are among them. */
+/** Returns the turns with the angle and speed loss of a tack. Some are gybes or mark roundings. */
 export function findTurns(segment: Sample[]): Turn[] {
   const runs = splitRuns(
     measureCourseChanges(segment),
@@ -78,7 +77,8 @@ export function findTurns(segment: Sample[]): Turn[] {
     const speedKn = Math.min(entry.speedKn, exit.speedKn);
     // The second test rejects a moored boat, whose positions move but whose speed is near 0.
     if (speedKn < MIN_SAILING_SPEED_KN || max(turnSpeedsKn) < MIN_SAILING_SPEED_KN) return [];
+    const speedLoss = 1 - min(turnSpeedsKn) / speedKn;
     const bisectorDeg = interpolateDeg(entry.courseDeg, exit.courseDeg, 0.5);
-    return [{ t, bisectorDeg, angleDeg, speedLoss: Math.max(1 - min(turnSpeedsKn) / speedKn, 0) }];
+    return speedLoss < MIN_SPEED_LOSS ? [] : { t, bisectorDeg, angleDeg, speedLoss };
   });
 }
