@@ -1,8 +1,17 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { createInterface } from 'node:readline';
 
-/** Matches the production server's log line and the dev server's startup message. */
-const PORT_PATTERN = /(?:"port":|localhost:)(\d+)/;
+const ENTRY_PATH = require.resolve('@luffline/server/src/main');
+
+/** The settings that the server requires. No caller makes it send mail. */
+const VARIABLES = {
+  PORT: '0',
+  LOG_LEVEL: 'info',
+  TRUSTED_PROXY_COUNT: '0',
+  SMTP_HOST: '127.0.0.1',
+  MAIL_FROM: 'no-reply@luffline.test',
+};
 
 export interface ServerProcess {
   url: string;
@@ -10,26 +19,22 @@ export interface ServerProcess {
   stop(): Promise<number | null>;
 }
 
-/** Runs a server entry point on a free port. If it exits first, rejects with its output. */
-export async function spawnServer(
-  entryPath: string,
-  variables: Record<string, string>,
-): Promise<ServerProcess> {
-  const child = spawn(process.execPath, ['--import', 'tsx', entryPath], {
-    env: { ...process.env, PORT: '0', ...variables },
+/** Runs the production entry point on a free port. If it exits first, rejects with its last line. */
+export async function spawnServer(databaseUrl: string): Promise<ServerProcess> {
+  const child = spawn(process.execPath, ['--import', 'tsx', ENTRY_PATH], {
+    env: { ...process.env, ...VARIABLES, DATABASE_URL: databaseUrl },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exitCode = once(child, 'close').then(([code]) => code as number | null);
 
-  let output = '';
-  const port = await new Promise<string>((resolve, reject) => {
-    child.stdout.on('data', (data) => {
-      output += data;
-      const match = PORT_PATTERN.exec(output);
-      if (match) resolve(match[1]);
+  const port = await new Promise<number>((resolve, reject) => {
+    let lastLine = '';
+    createInterface(child.stdout).on('line', (line) => {
+      lastLine = line;
+      if (line.includes('Server listening')) resolve(JSON.parse(line).port);
     });
     exitCode.then(
-      (code) => reject(new Error(`Server exited with code ${code}: ${output}`)),
+      (code) => reject(new Error(`Server exited with code ${code}: ${lastLine}`)),
       reject,
     );
   });

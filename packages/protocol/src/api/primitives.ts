@@ -20,10 +20,30 @@ export const queryIntegerSchema = z
   .regex(/^\d{1,15}$/)
   .transform(Number);
 
-/** Checks the length before the items, so that an oversized array is refused without reading it. */
+/**
+ * Like `z.array(itemSchema).max(maxLength)`, but stops at the first problem. `z.array` reports
+ * every invalid item, which takes seconds for a large body.
+ */
 export function createListSchema<Item>(
   itemSchema: z.ZodType<Item>,
   maxLength: number,
 ): z.ZodType<Item[]> {
-  return z.array(z.unknown()).max(maxLength).pipe(z.array(itemSchema));
+  return z
+    .custom<unknown[]>(
+      (values) => Array.isArray(values) && values.length <= maxLength,
+      `expected an array of at most ${maxLength} items`,
+    )
+    .transform((values, context) => {
+      const items: Item[] = [];
+      for (const value of values) {
+        const result = itemSchema.safeParse(value);
+        if (!result.success) {
+          const [{ path, message }] = result.error.issues;
+          context.addIssue({ code: 'custom', path: [items.length, ...path], message });
+          return z.NEVER;
+        }
+        items.push(result.data);
+      }
+      return items;
+    });
 }

@@ -1,0 +1,13 @@
+import { describeAuthContract } from './authContract';
+import { describeBillingContract } from './billingContract';
+import type { GetRepositories } from './context';
+import { describeRateLimitContract } from './rateLimitContract';
+import { describeSyncContract } from './syncContract';
+
+/** The behaviour that the PostgreSQL and in-memory repositories must share. */
+export function describeRepositoryContracts(getRepositories: GetRepositories) {
+  describeAuthContract(getRepositories);
+  describeBillingContract(getRepositories);
+  describeRateLimitContract(getRepositories);
+  describeSyncContract(getRepositories);
+}

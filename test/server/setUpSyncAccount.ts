@@ -1,0 +1,38 @@
+import { pullResponseSchema, type SyncChange, type SyncChunk } from '@luffline/protocol';
+
+import { setUpTestServer } from './setUpTestServer';
+
+/** Gives each test of the calling file a new server, and returns the calls of one Pro account. */
+export function setUpSyncAccount() {
+  const server = setUpTestServer();
+  let token: string;
+
+  beforeEach(async () => {
+    ({ token } = await server.createAccount({ tier: 'pro' }));
+  });
+
+  function sendRequest(route: string, options = {}) {
+    return server.sendRequest(route, { token, ...options });
+  }
+
+  function pushChanges(
+    changes: SyncChange[],
+    fields: { chunks?: SyncChunk[]; deviceId?: string } = {},
+  ) {
+    return sendRequest('POST /sync/push', { body: { deviceId: 'device-a', changes, ...fields } });
+  }
+
+  async function pullPage(query = {}) {
+    const { body } = await sendRequest(`GET /sync/pull?${new URLSearchParams(query)}`);
+    return pullResponseSchema.parse(body);
+  }
+
+  /** Returns what a device that was up to date pulls after `action`. */
+  async function pullAfter(action: () => Promise<unknown>) {
+    const { latestRevision } = await pullPage();
+    await action();
+    return pullPage({ since: latestRevision, deviceId: 'device-a' });
+  }
+
+  return { server, sendRequest, pushChanges, pullPage, pullAfter };
+}

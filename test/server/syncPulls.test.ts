@@ -1,0 +1,100 @@
+import { gzipSync } from 'node:zlib';
+
+import { ENTITY_PAYLOAD_SCHEMAS } from '@luffline/protocol';
+
+import { buildChange, buildChunk, buildTombstone } from './buildChanges';
+import { setUpSyncAccount } from './setUpSyncAccount';
+
+const BOAT = buildChange('boat');
+const SESSION = buildChange('session');
+
+const { sendRequest, pushChanges, pullPage } = setUpSyncAccount();
+
+test.each(Object.keys(ENTITY_PAYLOAD_SCHEMAS))('returns a pushed %s unchanged', async (type) => {
+  await pushChanges([buildChange(type), SESSION, BOAT]);
+
+  expect((await pullPage()).changes).toContainEqual(buildChange(type));
+});
+
+test('transfers a track gzipped in both directions', async () => {
+  const chunks = [buildChunk({ pointCount: 3600 })];
+  const body = gzipSync(JSON.stringify({ deviceId: 'a', changes: [BOAT, SESSION], chunks }));
+  await sendRequest('POST /sync/push', { body, headers: { 'Content-Encoding': 'gzip' } });
+
+  const response = await sendRequest('GET /sync/pull');
+
+  expect(response.headers['content-encoding']).toBe('gzip');
+  expect(response.body.chunks).toEqual(chunks);
+});
+
+test('returns nothing to a device that is up to date', async () => {
+  await pushChanges([BOAT, buildTombstone('boat', { entityId: 'boat-2' })]);
+
+  expect(await pullPage({ since: 2 })).toEqual({
+    changes: [],
+    chunks: [],
+    revision: 2,
+    latestRevision: 2,
+    hasMore: false,
+  });
+});
+
+test.each([
+  ['device-a', 0],
+  ['device-b', 1],
+])('sends %s %i of the chunks that device-a uploaded', async (deviceId, expectedCount) => {
+  await pushChanges([BOAT, SESSION], { chunks: [buildChunk()] });
+
+  expect((await pullPage({ deviceId })).chunks).toHaveLength(expectedCount);
+});
+
+test('asks for a resync when the cursor is ahead of the server', async () => {
+  const { status, body } = await sendRequest('GET /sync/pull?since=1');
+
+  expect([status, body.code]).toEqual([409, 'api.errors.resyncRequired']);
+});
+
+describe('paging', () => {
+  test('ends a page at the row limit', async () => {
+    const boats = ['a', 'b', 'c'].map((entityId) => buildChange('boat', { entityId }));
+    await pushChanges(boats);
+
+    const firstPage = await pullPage({ limit: 2 });
+    const lastPage = await pullPage({ limit: 2, since: firstPage.revision });
+
+    expect(firstPage).toMatchObject({ changes: [boats[0], boats[1]], hasMore: true });
+    expect(lastPage).toMatchObject({ changes: [boats[2]], hasMore: false });
+  });
+
+  test('ends a page at 1 MiB, which holds 9 chunks of 108 kB', async () => {
+    await pushChanges([BOAT, SESSION]);
+    for (let chunkIndex = 0; chunkIndex < 12; chunkIndex += 1) {
+      await pushChanges([], { chunks: [buildChunk({ chunkIndex, pointCount: 3600 })] });
+    }
+
+    const firstPage = await pullPage();
+    const lastPage = await pullPage({ since: firstPage.revision });
+
+    expect([firstPage.chunks.length, lastPage.chunks.length]).toEqual([9, 3]);
+  });
+
+  test('sends a record with its session and boat, although both were edited later', async () => {
+    const windRecord = buildChange('windRecord');
+    const editedParents = [BOAT, SESSION].map((change) => ({ ...change, updatedAt: 2000 }));
+    await pushChanges([BOAT, SESSION, windRecord]);
+    await pushChanges(editedParents);
+
+    expect((await pullPage({ limit: 1 })).changes).toEqual([...editedParents, windRecord]);
+  });
+
+  test('holds a boat tombstone back until the last page', async () => {
+    await pushChanges([buildTombstone('boat')]);
+    await pushChanges([buildTombstone('session')]);
+
+    const firstPage = await pullPage({ limit: 1 });
+    const lastPage = await pullPage({ limit: 1, since: firstPage.revision });
+
+    expect(firstPage.changes).toEqual([]);
+    expect(lastPage.changes).toEqual([buildTombstone('session'), buildTombstone('boat')]);
+  });
+});
