@@ -1,3 +1,4 @@
+export * from './countPolarTargets';
 export * from './createPolarLearner';
 export * from './createPolarLookup';
 export * from './formatPolarCsv';

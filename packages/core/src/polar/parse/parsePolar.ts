@@ -14,11 +14,16 @@ import type { ParsedPolar, Row } from './types';
 const MAX_LINE_COUNT = 40_000;
 const OTHER_SPEED_UNIT_PATTERN = /(?:^|[^a-z])(m\/s|km\/?h|kph|mph)(?![a-z])/i;
 
-function decodeLines(bytes: Uint8Array): string[] {
-  if (bytes.length > POLAR_LIMITS.maxFileBytes) {
-    const message = `The file must be at most ${POLAR_LIMITS.maxFileBytes} bytes, received ${bytes.length}`;
+/** Lets a caller refuse a file before it loads the bytes. */
+export function validatePolarFileSize(byteCount: number): void {
+  if (byteCount > POLAR_LIMITS.maxFileBytes) {
+    const message = `The file must be at most ${POLAR_LIMITS.maxFileBytes} bytes, received ${byteCount}`;
     throw new CodedError('polars.errors.tooLarge', message);
   }
+}
+
+function decodeLines(bytes: Uint8Array): string[] {
+  validatePolarFileSize(bytes.length);
   const fileText = legacyHookDecode(bytes);
   if (fileText.includes('\0')) {
     throw new CodedError('polars.errors.notText', 'The file contains NUL, so it is not plain text');
