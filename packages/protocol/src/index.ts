@@ -1,4 +1,5 @@
 export * from './api';
 export * from './coach';
+export * from './fields';
 export * from './watch';
 export * from './weather';

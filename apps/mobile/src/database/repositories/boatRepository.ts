@@ -1,0 +1,84 @@
+import { CodedError } from '@luffline/core';
+import { and, count, eq } from 'drizzle-orm';
+
+import { boats, sessions, type Boat } from '../schema';
+import { isVisible } from '../visibility';
+import type { RepositoryContext } from './context';
+import { invalidateAnalyses } from './invalidateAnalyses';
+
+type BoatChanges = Partial<Omit<Boat, 'id' | 'accountId' | 'createdAt'>>;
+
+export interface BoatRepository {
+  /** The sailor's own boats, oldest first, and then the rivals. */
+  listBoats(): Boat[];
+  findBoat(boatId: string): Boat | null;
+  countSessions(boatId: string): { activeCount: number; deletedCount: number };
+  insertBoat(boat: typeof boats.$inferInsert): void;
+  /** Setting `activePolarId` queues the boat's sessions for analysis. */
+  updateBoat(boatId: string, changes: BoatChanges): void;
+  /** Throws while the boat has sessions, including recently deleted ones. */
+  deleteBoat(boatId: string): void;
+}
+
+export function createBoatRepository({
+  database,
+  runTransaction,
+  changeLog,
+}: RepositoryContext): BoatRepository {
+  const countSessions: BoatRepository['countSessions'] = (boatId) => {
+    const [{ totalCount, deletedCount }] = database
+      .select({ totalCount: count(), deletedCount: count(sessions.deletedAt) })
+      .from(sessions)
+      .where(eq(sessions.boatId, boatId))
+      .all();
+    return { activeCount: totalCount - deletedCount, deletedCount };
+  };
+
+  return {
+    countSessions,
+
+    listBoats: () =>
+      database
+        .select()
+        .from(boats)
+        .where(isVisible(boats))
+        .orderBy(boats.isRival, boats.createdAt)
+        .all(),
+
+    findBoat: (boatId) =>
+      database
+        .select()
+        .from(boats)
+        .where(and(eq(boats.id, boatId), isVisible(boats)))
+        .get() ?? null,
+
+    insertBoat: (boat) =>
+      runTransaction(() => {
+        database.insert(boats).values(boat).run();
+        changeLog.recordSave('boat', boat.id);
+      }),
+
+    updateBoat: (boatId, changes) =>
+      runTransaction(() => {
+        database.update(boats).set(changes).where(eq(boats.id, boatId)).run();
+        changeLog.recordSave('boat', boatId);
+        if (changes.activePolarId !== undefined) {
+          invalidateAnalyses(database, eq(sessions.boatId, boatId));
+        }
+      }),
+
+    deleteBoat: (boatId) =>
+      runTransaction(() => {
+        const { activeCount, deletedCount } = countSessions(boatId);
+        const sessionCount = activeCount + deletedCount;
+        if (sessionCount > 0) {
+          throw new CodedError(
+            'boats.errors.hasSessions',
+            `sessionCount must be 0 to delete a boat, received ${sessionCount}`,
+          );
+        }
+        changeLog.recordDeletion('boat', boatId);
+        database.delete(boats).where(eq(boats.id, boatId)).run();
+      }),
+  };
+}

@@ -1,0 +1,91 @@
+import {
+  coachMessages,
+  marineRecords,
+  races,
+  startLines,
+  windRecords,
+  type CoachMessage,
+  type Race,
+  type StoredMarineRecord,
+  type StoredStartLine,
+  type StoredWindRecord,
+} from '../schema';
+import type { RunTransaction } from '../transactions';
+import { createAnalysisRepository, type AnalysisRepository } from './analysisRepository';
+import { createBoatRepository, type BoatRepository } from './boatRepository';
+import type { RepositoryContext } from './context';
+import { createPolarRepository, type PolarRepository } from './polarRepository';
+import { createProgressRepository, type ProgressRepository } from './progressRepository';
+import {
+  createSessionRecordRepository,
+  type SessionRecordRepository,
+} from './sessionRecordRepository';
+import { createSessionRepository, type SessionRepository } from './sessionRepository';
+import { createSyncRepositories, type SyncRepositories } from './sync';
+import {
+  createTimerSequenceRepository,
+  type TimerSequenceRepository,
+} from './timerSequenceRepository';
+import { createTrackRepository, type TrackRepository } from './trackRepository';
+
+export interface Repositories {
+  /** Makes writes to several repositories atomic. */
+  runTransaction: RunTransaction;
+  analyses: AnalysisRepository;
+  boats: BoatRepository;
+  coachMessages: SessionRecordRepository<CoachMessage>;
+  marineRecords: SessionRecordRepository<StoredMarineRecord>;
+  polars: PolarRepository;
+  progress: ProgressRepository;
+  races: SessionRecordRepository<Race>;
+  sessions: SessionRepository;
+  startLines: SessionRecordRepository<StoredStartLine>;
+  sync: SyncRepositories;
+  timerSequences: TimerSequenceRepository;
+  tracks: TrackRepository;
+  windRecords: SessionRecordRepository<StoredWindRecord>;
+}
+
+export function createRepositories(context: RepositoryContext): Repositories {
+  return {
+    runTransaction: context.runTransaction,
+    analyses: createAnalysisRepository(context),
+    boats: createBoatRepository(context),
+    coachMessages: createSessionRecordRepository(context, {
+      table: coachMessages,
+      timeColumn: coachMessages.createdAt,
+      entityType: 'coachMessage',
+      isAnalysisInput: false,
+    }),
+    marineRecords: createSessionRecordRepository(context, {
+      table: marineRecords,
+      timeColumn: marineRecords.t,
+      entityType: 'marineRecord',
+      isAnalysisInput: false,
+    }),
+    polars: createPolarRepository(context),
+    progress: createProgressRepository(context),
+    races: createSessionRecordRepository(context, {
+      table: races,
+      timeColumn: races.gunT,
+      entityType: 'race',
+      isAnalysisInput: true,
+    }),
+    sessions: createSessionRepository(context),
+    startLines: createSessionRecordRepository(context, {
+      table: startLines,
+      timeColumn: startLines.t,
+      entityType: 'startLine',
+      isAnalysisInput: false,
+    }),
+    sync: createSyncRepositories(context),
+    timerSequences: createTimerSequenceRepository(context),
+    tracks: createTrackRepository(context),
+    windRecords: createSessionRecordRepository(context, {
+      table: windRecords,
+      timeColumn: windRecords.t,
+      entityType: 'windRecord',
+      isAnalysisInput: true,
+    }),
+  };
+}

@@ -1,0 +1,109 @@
+import { and, desc, eq, inArray, isNotNull, isNull, lte, type SQL } from 'drizzle-orm';
+
+import { sessions, type Session } from '../schema';
+import { isVisible } from '../visibility';
+import type { RepositoryContext } from './context';
+import { invalidateAnalyses } from './invalidateAnalyses';
+
+type SessionChanges = Partial<
+  Pick<Session, 'name' | 'boatId' | 'headingSource' | 'state' | 'endedAt'>
+>;
+
+/** Every list is ordered by start time, newest first. */
+export interface SessionRepository {
+  /** Finished sessions that are not deleted, of one boat or of all. */
+  listSessions(boatId?: string): Session[];
+  listDeletedSessions(): Session[];
+  listUnprocessedSessions(): Session[];
+  /** Also finds a session that is deleted or still recording. */
+  findSession(sessionId: string): Session | null;
+  /** The session that is recording or paused. */
+  findUnfinishedSession(): Session | null;
+  insertSession(session: typeof sessions.$inferInsert): void;
+  /** Setting `boatId` or `headingSource` queues the session for analysis. */
+  updateSession(sessionId: string, changes: SessionChanges): void;
+  /** Moves the session to Recently deleted. */
+  deleteSession(sessionId: string, deletedAt: number): void;
+  restoreSession(sessionId: string): void;
+  /** Permanently removes a session that is in Recently deleted. */
+  purgeSession(sessionId: string): void;
+  purgeSessionsDeletedBy(maxDeletedAt: number): void;
+}
+
+export function createSessionRepository({
+  database,
+  runTransaction,
+  changeLog,
+}: RepositoryContext): SessionRepository {
+  function selectSessions(...conditions: (SQL | undefined)[]): Session[] {
+    return database
+      .select()
+      .from(sessions)
+      .where(and(isVisible(sessions), ...conditions))
+      .orderBy(desc(sessions.startedAt))
+      .all();
+  }
+
+  function setColumns(sessionId: string, columns: Partial<Session>): void {
+    database.update(sessions).set(columns).where(eq(sessions.id, sessionId)).run();
+  }
+
+  function purgeSessions(condition: SQL): void {
+    runTransaction(() =>
+      database
+        .delete(sessions)
+        .where(and(isNotNull(sessions.deletedAt), condition))
+        .run(),
+    );
+  }
+
+  return {
+    listSessions: (boatId) =>
+      selectSessions(
+        isNull(sessions.deletedAt),
+        inArray(sessions.state, ['finished', 'processed']),
+        boatId === undefined ? undefined : eq(sessions.boatId, boatId),
+      ),
+
+    listDeletedSessions: () => selectSessions(isNotNull(sessions.deletedAt)),
+
+    listUnprocessedSessions: () =>
+      selectSessions(isNull(sessions.deletedAt), eq(sessions.state, 'finished')),
+
+    findSession: (sessionId) => selectSessions(eq(sessions.id, sessionId)).at(0) ?? null,
+
+    findUnfinishedSession: () =>
+      selectSessions(inArray(sessions.state, ['recording', 'paused'])).at(0) ?? null,
+
+    insertSession: (session) =>
+      runTransaction(() => {
+        database.insert(sessions).values(session).run();
+        changeLog.recordSave('session', session.id);
+      }),
+
+    updateSession: (sessionId, changes) =>
+      runTransaction(() => {
+        setColumns(sessionId, changes);
+        changeLog.recordSave('session', sessionId);
+        if (changes.boatId || changes.headingSource) {
+          invalidateAnalyses(database, eq(sessions.id, sessionId));
+        }
+      }),
+
+    deleteSession: (sessionId, deletedAt) =>
+      runTransaction(() => {
+        setColumns(sessionId, { deletedAt });
+        changeLog.recordDeletion('session', sessionId);
+      }),
+
+    restoreSession: (sessionId) =>
+      runTransaction(() => {
+        setColumns(sessionId, { deletedAt: null, synced: false });
+        changeLog.recordRestore(sessionId);
+      }),
+
+    purgeSession: (sessionId) => purgeSessions(eq(sessions.id, sessionId)),
+
+    purgeSessionsDeletedBy: (maxDeletedAt) => purgeSessions(lte(sessions.deletedAt, maxDeletedAt)),
+  };
+}

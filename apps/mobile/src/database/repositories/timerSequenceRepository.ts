@@ -1,0 +1,7 @@
+import type { RepositoryContext } from './context';
+
+export type TimerSequenceRepository = object;
+
+export function createTimerSequenceRepository(context: RepositoryContext): TimerSequenceRepository {
+  return { context };
+}

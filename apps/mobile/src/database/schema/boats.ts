@@ -1,0 +1,35 @@
+import type { PolarGrid, PolarSource } from '@luffline/core';
+import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+export const boats = sqliteTable('boats', {
+  id: text().primaryKey(),
+  /** Null until the boat is first synced. */
+  accountId: text(),
+  name: text().notNull(),
+  hullType: text({ enum: ['keelboat', 'dinghy'] }).notNull(),
+  className: text(),
+  activePolarId: text(),
+  /** Another sailor's boat, which holds imported tracks and is never offered for recording. */
+  isRival: integer({ mode: 'boolean' }).notNull().default(false),
+  createdAt: integer().notNull(),
+});
+
+export const polars = sqliteTable(
+  'polars',
+  {
+    id: text().primaryKey(),
+    boatId: text()
+      .notNull()
+      .references(() => boats.id, { onDelete: 'cascade' }),
+    name: text().notNull(),
+    source: text().$type<PolarSource>().notNull(),
+    twsBins: text({ mode: 'json' }).$type<PolarGrid['twsBins']>().notNull(),
+    twaBins: text({ mode: 'json' }).$type<PolarGrid['twaBins']>().notNull(),
+    targets: text({ mode: 'json' }).$type<PolarGrid['targets']>().notNull(),
+    updatedAt: integer().notNull(),
+  },
+  (table) => [index('polars_boat_id').on(table.boatId)],
+);
+
+export type Boat = typeof boats.$inferSelect;
+export type Polar = typeof polars.$inferSelect;

@@ -1,0 +1,35 @@
+import type { TrackChunk } from '@luffline/core';
+import { integer, primaryKey, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import { sessionRecordColumns } from './sessions';
+
+/** The points of a recording in progress, one row a fix. Finishing moves them into chunks. */
+export const trackPoints = sqliteTable(
+  'track_points',
+  {
+    sessionId: sessionRecordColumns.sessionId,
+    t: integer().notNull(),
+    lat: real().notNull(),
+    lon: real().notNull(),
+    sogKn: real(),
+    cogDeg: real(),
+    headingDeg: real(),
+    heelDeg: real(),
+    pitchDeg: real(),
+    accuracyM: real(),
+    segmentIndex: integer().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.sessionId, table.t] })],
+);
+
+/** The immutable track of a finished session, in the form that sync transfers. */
+export const trackChunks = sqliteTable(
+  'track_chunks',
+  {
+    sessionId: sessionRecordColumns.sessionId,
+    chunkIndex: integer().notNull(),
+    pointCount: integer().notNull(),
+    columns: text({ mode: 'json' }).$type<TrackChunk>().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.sessionId, table.chunkIndex] })],
+);

@@ -1,0 +1,20 @@
+import { createInstance, type i18n as I18n } from 'i18next';
+
+import { en } from './en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+export async function createI18n(): Promise<I18n> {
+  const i18n = createInstance();
+  await i18n.init({
+    lng: 'en',
+    resources: { en: { translation: en } },
+    // React Native renders strings as text, so HTML escaping would only corrupt names.
+    interpolation: { escapeValue: false },
+  });
+  return i18n;
+}

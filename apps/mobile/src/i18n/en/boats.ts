@@ -1,0 +1,38 @@
+export const boats = {
+  title: 'Boats',
+  add: 'Add a boat',
+  newTitle: 'New boat',
+  save: 'Save boat',
+  yourBoats: 'Your boats',
+  rivals: 'Rivals',
+  active: 'Active',
+  rival: 'Rival',
+  empty: {
+    title: 'No boats yet',
+    message: 'Add the boat you sail. Its sessions, polars and progress are kept together.',
+  },
+  fields: {
+    name: 'Boat name',
+    className: 'Class (optional)',
+    classHint: 'For example ILCA 7, Snipe or J/70.',
+    hullType: 'Hull type',
+    isRival: 'A rival’s boat',
+    rivalHint: 'For tracks you import to compare with yours.',
+  },
+  hullType: { keelboat: 'Keelboat', dinghy: 'Dinghy' },
+  polars: { title: 'Polars', none: 'Add one to see your speed against target' },
+  deletion: {
+    action: 'Delete boat',
+    title: 'Delete {{name}}?',
+    message: 'The boat and its polars will be deleted. This cannot be undone.',
+    blocked_one:
+      'This boat has {{count}} session, so it cannot be deleted. Delete the session or move it to another boat first.',
+    blocked_other:
+      'This boat has {{count}} sessions, so it cannot be deleted. Delete them or move them to another boat first.',
+    blockedByDeleted_one:
+      'This boat has {{count}} session in Recently deleted. Delete it for good before you delete the boat.',
+    blockedByDeleted_other:
+      'This boat has {{count}} sessions in Recently deleted. Delete them for good before you delete the boat.',
+  },
+  errors: { hasSessions: 'This boat still has sessions, so it cannot be deleted.' },
+};

@@ -1,0 +1,46 @@
+import { account } from './account';
+import { api } from './api';
+import { boats } from './boats';
+import { charts } from './charts';
+import { coach } from './coach';
+import { common } from './common';
+import { compare } from './compare';
+import { home } from './home';
+import { live } from './live';
+import { metrics } from './metrics';
+import { onboarding } from './onboarding';
+import { polars } from './polars';
+import { pro } from './pro';
+import { progress } from './progress';
+import { races } from './races';
+import { replay } from './replay';
+import { sessions } from './sessions';
+import { settings } from './settings';
+import { start } from './start';
+import { summary } from './summary';
+import { weather } from './weather';
+
+/** Every text that a sailor sees, in British English. */
+export const en = {
+  account,
+  api,
+  boats,
+  charts,
+  coach,
+  common,
+  compare,
+  home,
+  live,
+  metrics,
+  onboarding,
+  polars,
+  pro,
+  progress,
+  races,
+  replay,
+  sessions,
+  settings,
+  start,
+  summary,
+  weather,
+};

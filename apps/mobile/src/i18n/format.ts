@@ -1,0 +1,44 @@
+import { format } from 'date-fns/format';
+
+export const MISSING_VALUE = '—';
+
+/** Never returns a negative zero such as `-0.0`. */
+export function formatNumber(value: number | null | undefined, decimalCount = 0): string {
+  if (value === null || value === undefined) return MISSING_VALUE;
+  const text = value.toFixed(decimalCount);
+  return Number(text) === 0 ? (0).toFixed(decimalCount) : text;
+}
+
+/** Returns three digits, `000` to `359`, for `bearingDeg` in [0, 360]. */
+export function formatBearing(bearingDeg: number): string {
+  return String(Math.round(bearingDeg) % 360).padStart(3, '0');
+}
+
+/** Returns `m:ss`, or `h:mm:ss` from one hour, for a non-negative duration. Rounds down. */
+export function formatDuration(durationS: number): string {
+  const hours = Math.floor(durationS / 3600);
+  const minutes = Math.floor(durationS / 60) % 60;
+  const seconds = String(Math.floor(durationS) % 60).padStart(2, '0');
+  return hours > 0
+    ? `${hours}:${String(minutes).padStart(2, '0')}:${seconds}`
+    : `${minutes}:${seconds}`;
+}
+
+const TIME_PATTERNS = {
+  date: 'EEE d MMM yyyy',
+  shortDate: 'd MMM',
+  month: 'MMMM yyyy',
+  time: 'HH:mm',
+  preciseTime: 'HH:mm:ss',
+  dateTime: 'd MMM yyyy, HH:mm',
+};
+
+/** Formats epoch milliseconds in the phone's time zone. */
+export function formatTime(t: number, style: keyof typeof TIME_PATTERNS): string {
+  return format(t, TIME_PATTERNS[style]);
+}
+
+/** Joins the details that are present into one line. */
+export function joinDetails(details: (string | false | null | undefined)[]): string {
+  return details.filter(Boolean).join(' · ');
+}

@@ -1,0 +1,10 @@
+export type CancelTimeout = () => void;
+
+export interface Clock {
+  /** Epoch milliseconds. */
+  getTimeMs(): number;
+  /** Does not fire on a locked Android phone. Work that must run then uses background ticks. */
+  scheduleTimeout(callback: () => void, delayMs: number): CancelTimeout;
+  /** Resolves after pending touches and renders have had their turn. */
+  yieldToUi(): Promise<void>;
+}

@@ -1,0 +1,5 @@
+export type HapticPattern = 'light' | 'heavy' | 'success' | 'error';
+
+export interface HapticsPort {
+  playHaptic(pattern: HapticPattern): void;
+}

@@ -1,0 +1,6 @@
+import type { Unsubscribe } from './subscription';
+
+export interface NetworkPort {
+  isOnline(): boolean;
+  subscribe(listener: (isOnline: boolean) => void): Unsubscribe;
+}

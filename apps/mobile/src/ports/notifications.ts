@@ -1,0 +1,3 @@
+export interface NotificationsPort {
+  showNotification(content: { title: string; body: string }): Promise<void>;
+}

@@ -1,0 +1,66 @@
+import { createChangeLog } from '@/database/changeLog';
+import { openDatabase } from '@/database/openDatabase';
+import { createRepositories } from '@/database/repositories';
+import { createTransactionRunner } from '@/database/transactions';
+import { createI18n } from '@/i18n/createI18n';
+import type { Ports } from '@/ports';
+import { createDatabaseStore } from '@/store/databaseStore';
+import { createSettingsStore } from '@/store/settingsStore';
+import { createToastStore } from '@/store/toastStore';
+
+import { launchAccountServices, type AccountServices } from './account';
+import { createBoatService, type BoatService } from './boats/boatService';
+import { launchCoachServices, type CoachServices } from './coach';
+import type { ServiceContext } from './context';
+import { launchPolarServices, type PolarServices } from './polars';
+import { launchRecordingServices, type RecordingServices } from './recording';
+import { launchSessionServices, type SessionServices } from './sessions';
+import { launchStartServices, type StartServices } from './start';
+import { launchWatchServices } from './watch';
+import { launchWeatherServices, type WeatherServices } from './weather';
+
+export interface Services extends ServiceContext {
+  account: AccountServices;
+  boats: BoatService;
+  coach: CoachServices;
+  polars: PolarServices;
+  recording: RecordingServices;
+  sessions: SessionServices;
+  start: StartServices;
+  weather: WeatherServices;
+}
+
+async function createServiceContext(ports: Ports): Promise<ServiceContext> {
+  const database = await openDatabase(await ports.openSqlite());
+  const databaseStore = createDatabaseStore();
+  return {
+    ports,
+    repositories: createRepositories({
+      database,
+      runTransaction: createTransactionRunner(database, databaseStore.getState().countCommit),
+      changeLog: createChangeLog(database, ports.clock),
+    }),
+    i18n: await createI18n(),
+    databaseStore,
+    settingsStore: await createSettingsStore(ports),
+    toastStore: createToastStore(),
+  };
+}
+
+/**
+ * Opens the database and starts every service. Services live as long as the process, whether or
+ * not a screen is mounted, and each resumes the work that the previous process left.
+ */
+export async function launchServices(ports: Ports): Promise<Services> {
+  const context = await createServiceContext(ports);
+  const boats = createBoatService(context);
+  const sessions = launchSessionServices(context);
+  const polars = await launchPolarServices({ ...context, sessions });
+  const account = await launchAccountServices(context);
+  const weather = await launchWeatherServices({ ...context, account });
+  const coach = await launchCoachServices({ ...context, account, sessions });
+  const recording = await launchRecordingServices({ ...context, account, boats, weather });
+  const start = await launchStartServices({ ...context, account, recording, weather });
+  await launchWatchServices({ ...context, boats, recording, start });
+  return { ...context, account, boats, coach, polars, recording, sessions, start, weather };
+}
