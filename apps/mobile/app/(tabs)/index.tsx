@@ -1,0 +1,2 @@
+export { HomeScreen as default } from '@/screens/home/HomeScreen';
+export { RouteErrorBoundary as ErrorBoundary } from '@/screens/root/RouteErrorBoundary';

@@ -1,0 +1,2 @@
+export { NewBoatScreen as default } from '@/screens/boatEditor/NewBoatScreen';
+export { RouteErrorBoundary as ErrorBoundary } from '@/screens/root/RouteErrorBoundary';

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { createStylesHook, radii, spacing, type Colors } from '@/theme';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+interface BadgeProps {
+  label: string;
+  icon?: IconName;
+  iconColor?: keyof Colors;
+}
+
+export function Badge({ label, icon, iconColor }: BadgeProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.badge}>
+      {icon && <Icon name={icon} color={iconColor} />}
+      <Text variant="caption" style={styles.label}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 2,
+    borderRadius: radii.badge,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.selectedSurface,
+  },
+  label: { flexShrink: 1, fontWeight: '600' },
+}));

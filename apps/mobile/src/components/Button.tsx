@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+
+import { radii, spacing, touchTargets, useTheme } from '@/theme';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const VARIANTS = {
+  primary: { fill: 'primary', border: 'primary', content: 'onPrimary' },
+  secondary: { fill: 'surface', border: 'primary', content: 'primary' },
+  danger: { fill: 'error', border: 'error', content: 'onError' },
+  plain: { fill: null, border: null, content: 'primary' },
+} as const;
+
+interface ButtonProps {
+  label: string;
+  onPress(): void;
+  variant?: keyof typeof VARIANTS;
+  size?: keyof typeof touchTargets;
+  icon?: IconName;
+  isDisabled?: boolean;
+  isPending?: boolean;
+  /** Replaces `label` for screen readers. */
+  accessibilityLabel?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  size = 'ashore',
+  icon,
+  isDisabled = false,
+  isPending = false,
+  accessibilityLabel = label,
+  style,
+}: ButtonProps): ReactElement {
+  const { colors } = useTheme();
+  const { fill, border, content } = VARIANTS[variant];
+  return (
+    <Touchable
+      aria-label={accessibilityLabel}
+      aria-busy={isPending}
+      disabled={isDisabled || isPending}
+      onPress={onPress}
+      style={[
+        styles.button,
+        { minHeight: touchTargets[size] },
+        fill && { backgroundColor: colors[fill], borderColor: colors[border], borderWidth: 1 },
+        style,
+      ]}
+    >
+      {isPending && <ActivityIndicator color={colors[content]} />}
+      {icon && !isPending && (
+        <Icon name={icon} color={content} size={size === 'afloat' ? 'standalone' : 'inline'} />
+      )}
+      <Text variant="section" color={content} align="center" style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.button,
+  },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,3 @@
+export function CountdownBar(): null {
+  return null;
+}

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { MONOSPACE_CHARACTER_WIDTH, type Colors } from '@/theme';
+
+import { MAX_FONT_SCALE, Text } from './Text';
+
+interface FigureProps {
+  text: string;
+  /** The font size in points. The figure shrinks when it would not fit its parent's width. */
+  size: number;
+  /** Fits at least this many characters, so that a changing value keeps one size. */
+  minCharacterCount?: number;
+  color?: keyof Colors;
+  align?: 'left' | 'center' | 'right';
+}
+
+const LINE_HEIGHT_RATIO = 1.18;
+
+export function Figure({
+  text,
+  size,
+  minCharacterCount = 1,
+  color,
+  align = 'right',
+}: FigureProps): ReactElement {
+  const window = useWindowDimensions();
+  const [layoutSize, handleLayout] = useLayoutSize();
+  const characterCount = Math.max(text.length, minCharacterCount);
+  const fittingSize = (layoutSize ?? window).width / (characterCount * MONOSPACE_CHARACTER_WIDTH);
+  const scaledSize = size * Math.min(window.fontScale, MAX_FONT_SCALE);
+  const fontSize = Math.max(1, Math.floor(Math.min(scaledSize, fittingSize)));
+
+  return (
+    <View style={styles.container} onLayout={handleLayout}>
+      <Text
+        variant="number"
+        color={color}
+        align={align}
+        allowFontScaling={false}
+        numberOfLines={1}
+        style={{ fontSize, lineHeight: Math.ceil(fontSize * LINE_HEIGHT_RATIO) }}
+      >
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ container: { alignSelf: 'stretch' } });

@@ -1,0 +1,3 @@
+export function RecordingBar(): null {
+  return null;
+}

@@ -1,0 +1,89 @@
+import { useIsFocused, useNavigation } from 'expo-router';
+import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
+import { useHeaderHeight } from 'expo-router/react-navigation';
+import { useContext, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStylesHook, spacing } from '@/theme';
+
+import { CountdownBar } from './CountdownBar';
+import { ProcessingBar } from './ProcessingBar';
+import { RecordingBar } from './RecordingBar';
+
+interface ScreenProps {
+  title: string;
+  /** Icon buttons at the end of the header. */
+  headerActions?: ReactNode;
+  /** Pass false when the content is a virtualised list or fills the screen. */
+  isScrollable?: boolean;
+  /** Stays at the bottom, above the keyboard and the home bar. */
+  footer?: ReactNode;
+  /** The activity that this screen shows in full, so that its bar is left out. */
+  activity?: 'recording' | 'countdown';
+  children: ReactNode;
+}
+
+/** The padding of a screen's content, for a list that scrolls by itself. */
+export const SCREEN_CONTENT_STYLE: ViewStyle = {
+  flexGrow: 1,
+  gap: spacing.md,
+  padding: spacing.md,
+};
+
+/** The frame of every screen: header, activity bars, safe areas and keyboard avoidance. */
+export function Screen({
+  title,
+  headerActions,
+  isScrollable = true,
+  footer,
+  activity,
+  children,
+}: ScreenProps): ReactElement {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const headerHeight = useHeaderHeight();
+  const insets = useSafeAreaInsets();
+  const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+
+  useLayoutEffect(() => {
+    const renderActions = (): ReactElement => <View style={styles.actions}>{headerActions}</View>;
+    navigation.setOptions({
+      headerTitle: title,
+      headerRight: headerActions ? renderActions : undefined,
+    });
+  }, [navigation, title, headerActions, styles]);
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={headerHeight}
+      style={styles.screen}
+    >
+      {isFocused && activity !== 'countdown' && <CountdownBar />}
+      {isFocused && activity !== 'recording' && <RecordingBar />}
+      <View style={[styles.body, !isAboveTabBar && { paddingBottom: insets.bottom }]}>
+        {isScrollable ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={SCREEN_CONTENT_STYLE}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={styles.body}>{children}</View>
+        )}
+        {isFocused && <ProcessingBar />}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  actions: { flexDirection: 'row', alignItems: 'center' },
+  body: { flex: 1 },
+  footer: { gap: spacing.sm, padding: spacing.md, borderTopWidth: 1, borderColor: colors.border },
+}));

@@ -1,0 +1,110 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStylesHook, radii, spacing } from '@/theme';
+
+import { Confirmation } from './Confirmation';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { ToastHost } from './ToastHost';
+
+interface SheetProps {
+  title: string;
+  onClose(): void;
+  /** Asks before closing. */
+  hasUnsavedChanges?: boolean;
+  /** Stays in view below the header while the content scrolls. */
+  pinnedContent?: ReactNode;
+  /** Pass false when the content is a virtualised list, which scrolls by itself. */
+  isScrollable?: boolean;
+  children: ReactNode;
+}
+
+/** The app's one dialog. It is open while it is mounted. iOS presents one at a time. */
+export function Sheet({
+  title,
+  onClose,
+  hasUnsavedChanges = false,
+  pinnedContent,
+  isScrollable = true,
+  children,
+}: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [isConfirmingClose, setIsConfirmingClose] = useState(false);
+  const requestClose = hasUnsavedChanges ? () => setIsConfirmingClose(true) : onClose;
+
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={requestClose}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.backdrop, { paddingTop: insets.top }]}
+      >
+        <Pressable aria-hidden tabIndex={-1} style={styles.outside} onPress={requestClose} />
+        <View aria-modal style={[styles.sheet, { paddingBottom: insets.bottom }]}>
+          <View style={styles.header}>
+            <Text role="heading" variant="title" style={styles.title}>
+              {isConfirmingClose ? t('common.unsavedChanges.title') : title}
+            </Text>
+            <IconButton icon="close-outline" label={t('common.close')} onPress={requestClose} />
+          </View>
+          {pinnedContent}
+          {isConfirmingClose && (
+            <View style={styles.content}>
+              <Confirmation
+                message={t('common.unsavedChanges.message')}
+                confirmLabel={t('common.unsavedChanges.discard')}
+                cancelLabel={t('common.unsavedChanges.keepEditing')}
+                onConfirm={onClose}
+                onCancel={() => setIsConfirmingClose(false)}
+              />
+            </View>
+          )}
+          <View style={isConfirmingClose ? styles.hidden : styles.body}>
+            {isScrollable ? (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+              >
+                {children}
+              </ScrollView>
+            ) : (
+              children
+            )}
+          </View>
+        </View>
+      </KeyboardAvoidingView>
+      {/* A modal covers the app's own toast. */}
+      <ToastHost />
+    </Modal>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
+  outside: { flexGrow: 1, minHeight: spacing.xl },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.background,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 56,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  },
+  title: { flex: 1, paddingVertical: spacing.sm },
+  body: { flexShrink: 1 },
+  hidden: { display: 'none' },
+  content: { gap: spacing.md, padding: spacing.lg },
+}));

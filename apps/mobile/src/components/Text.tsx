@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { typography, useTheme, type Colors } from '@/theme';
+
+interface TextProps extends NativeTextProps {
+  variant?: keyof typeof typography;
+  color?: keyof Colors;
+  align?: 'left' | 'center' | 'right';
+}
+
+export const MAX_FONT_SCALE = 2;
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  align,
+  style,
+  ...textProps
+}: TextProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[typography[variant], { color: colors[color], textAlign: align }, style]}
+      {...textProps}
+    />
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+import { useServices } from '@/hooks/useServices';
+import { touchTargets } from '@/theme';
+
+interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+  onPress(): void;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The base of every control: a thumb-sized target, pressed and disabled looks, and a haptic. */
+export function Touchable({ onPress, style, ...pressableProps }: TouchableProps): ReactElement {
+  const { haptics } = useServices().ports;
+
+  function handlePress(): void {
+    haptics.playHaptic('light');
+    onPress();
+  }
+
+  return (
+    <Pressable
+      role="button"
+      {...pressableProps}
+      onPress={handlePress}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        pressableProps.disabled && styles.disabled,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: touchTargets.ashore, minWidth: touchTargets.ashore },
+  pressed: { opacity: 0.6 },
+  disabled: { opacity: 0.45 },
+});

@@ -1,0 +1,39 @@
+import type { ReactElement, ReactNode } from 'react';
+import type { FieldError } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/theme';
+
+import { Text } from '../Text';
+
+interface FieldProps {
+  label: string;
+  hint?: string;
+  /** Its message is a key of the i18n catalogue. */
+  error?: FieldError;
+  children: ReactNode;
+}
+
+/** A label above an input, with its hint or error below. */
+export function Field({ label, hint, error, children }: FieldProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.field}>
+      <Text variant="strong">{label}</Text>
+      {children}
+      {error && (
+        <Text role="alert" aria-live="polite" color="error">
+          {t(String(error.message), { defaultValue: t('common.validation.invalid') })}
+        </Text>
+      )}
+      {!error && hint ? (
+        <Text variant="caption" color="secondaryText">
+          {hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ field: { gap: spacing.xs } });

@@ -1,0 +1,43 @@
+import { CodedError } from '@luffline/core';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { describeError } from '@/services/errors';
+
+import { useServices } from './useServices';
+import { useToast } from './useToast';
+
+export interface Action<Arguments extends unknown[] = []> {
+  /** Never rejects. A call is ignored while the previous one is pending. */
+  run(...actionArguments: Arguments): Promise<void>;
+  isPending: boolean;
+}
+
+/** Wraps what a press does, so that a failure is shown to the sailor and a defect is reported. */
+export function useAction<Arguments extends unknown[]>(
+  action: (...actionArguments: Arguments) => unknown,
+): Action<Arguments> {
+  const { t } = useTranslation();
+  const { crashReporter } = useServices().ports;
+  const showToast = useToast();
+  const [isPending, setIsPending] = useState(false);
+  // A second press can arrive before the state update has rendered.
+  const isPendingRef = useRef(false);
+
+  async function runAction(...actionArguments: Arguments): Promise<void> {
+    if (isPendingRef.current) return;
+    isPendingRef.current = true;
+    setIsPending(true);
+    try {
+      await action(...actionArguments);
+    } catch (error) {
+      if (!(error instanceof CodedError)) crashReporter.reportError(error, 'runAction');
+      showToast({ message: describeError(error, t), isError: true });
+    } finally {
+      isPendingRef.current = false;
+      setIsPending(false);
+    }
+  }
+
+  return { run: runAction, isPending };
+}

@@ -1,0 +1,61 @@
+import {
+  ANALYSIS_VERSION,
+  type SessionAnalysis,
+  type SessionReport,
+  type TimeRange,
+} from '@luffline/core';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+
+import type { Session } from '@/database/schema';
+import { createAnalysisKey } from '@/services/sessions/analyzer';
+
+import { useQuery } from './useQuery';
+import { useServices } from './useServices';
+
+type Outcome = { key: string; analysis: SessionAnalysis } | { key: string; error: unknown };
+
+/**
+ * Returns the analysis of a session or of one race, with its samples. It reads the whole track
+ * after the screen has rendered, and is null until then. A failure goes to the error boundary.
+ */
+export function useSessionAnalysis(
+  session: Session | null,
+  timeRange?: TimeRange,
+): SessionAnalysis | null {
+  const { ports, sessions } = useServices();
+  const key = session && createAnalysisKey(session, timeRange);
+  const [outcome, setOutcome] = useState<Outcome | null>(null);
+
+  const loadAnalysis = useEffectEvent((requestedKey: string) => {
+    if (!session || requestedKey !== key) return;
+    try {
+      setOutcome({ key, analysis: sessions.analyzer.getAnalysis(session, timeRange) });
+    } catch (error) {
+      setOutcome({ key, error });
+    }
+  });
+
+  useEffect(() => {
+    if (key !== null) void ports.clock.yieldToUi().then(() => loadAnalysis(key));
+  }, [key, ports.clock]);
+
+  if (outcome?.key !== key) return null;
+  if ('error' in outcome) throw outcome.error;
+  return outcome.analysis;
+}
+
+/**
+ * Returns the report of a session or of one race, or null while there is none. A whole session's
+ * report is read from storage without its track, and the previous one stays during reprocessing.
+ */
+export function useSessionReport(session: Session, timeRange?: TimeRange): SessionReport | null {
+  const { analyses } = useServices().repositories;
+  const overview = useQuery(() => analyses.findOverview(session.id), [session.id]);
+  const revision = overview?.analysisVersion === ANALYSIS_VERSION ? overview.inputRevision : null;
+  const storedReport = useMemo(
+    () => (revision === null ? null : analyses.findReport(session.id)),
+    [analyses, session.id, revision],
+  );
+  const raceAnalysis = useSessionAnalysis(timeRange ? session : null, timeRange);
+  return timeRange ? (raceAnalysis?.report ?? null) : storedReport;
+}

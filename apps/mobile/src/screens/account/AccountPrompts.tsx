@@ -1,0 +1,3 @@
+export function AccountPrompts(): null {
+  return null;
+}

@@ -1,0 +1,56 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { Text } from '@/components/Text';
+import type { Boat } from '@/database/schema';
+import { useAction } from '@/hooks/useAction';
+import { useQuery } from '@/hooks/useQuery';
+import { useServices } from '@/hooks/useServices';
+
+interface BoatDeletionProps {
+  boat: Boat;
+  onDeleted(): void;
+}
+
+export function BoatDeletion({ boat, onDeleted }: BoatDeletionProps): ReactElement {
+  const { t } = useTranslation();
+  const { boats } = useServices().repositories;
+  const { activeCount, deletedCount } = useQuery(() => boats.countSessions(boat.id), [boat.id]);
+  const isBlocked = activeCount + deletedCount > 0;
+  const [isConfirming, setIsConfirming] = useState(false);
+  const deleteAction = useAction(() => {
+    setIsConfirming(false);
+    boats.deleteBoat(boat.id);
+    onDeleted();
+  });
+
+  return (
+    <>
+      <Button
+        variant="secondary"
+        icon="trash-outline"
+        label={t('boats.deletion.action')}
+        isDisabled={isBlocked}
+        onPress={() => setIsConfirming(true)}
+      />
+      {isBlocked && (
+        <Text color="secondaryText" align="center">
+          {activeCount > 0
+            ? t('boats.deletion.blocked', { count: activeCount })
+            : t('boats.deletion.blockedByDeleted', { count: deletedCount })}
+        </Text>
+      )}
+      {isConfirming && (
+        <ConfirmSheet
+          title={t('boats.deletion.title', { name: boat.name })}
+          message={t('boats.deletion.message')}
+          confirmLabel={t('common.delete')}
+          onConfirm={deleteAction.run}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { BoatFields } from '@/components/forms/BoatFields';
+import { ListRow } from '@/components/ListRow';
+import { NotFound } from '@/components/NotFound';
+import { Screen } from '@/components/Screen';
+import { UnsavedChangesGuard } from '@/components/UnsavedChangesGuard';
+import type { Boat } from '@/database/schema';
+import { useBoatForm } from '@/hooks/forms/useBoatForm';
+import { useAction } from '@/hooks/useAction';
+import { useQuery } from '@/hooks/useQuery';
+import { useServices } from '@/hooks/useServices';
+
+import { BoatDeletion } from './BoatDeletion';
+
+function BoatEditor({ boat }: { boat: Boat }): ReactElement {
+  const { t } = useTranslation();
+  const { repositories } = useServices();
+  const activePolar = useQuery(({ polars }) => polars.findActivePolar(boat.id), [boat.id]);
+  const { control, handleSubmit, formState } = useBoatForm(boat);
+  const [isComplete, setIsComplete] = useState(false);
+  const saveAction = useAction(
+    handleSubmit((details) => {
+      repositories.boats.updateBoat(boat.id, details);
+      setIsComplete(true);
+    }),
+  );
+
+  return (
+    <Screen title={boat.name} footer={<Button label={t('boats.save')} onPress={saveAction.run} />}>
+      <Card variant="list">
+        <ListRow
+          icon="speedometer-outline"
+          title={t('boats.polars.title')}
+          subtitle={activePolar?.name ?? t('boats.polars.none')}
+          onPress={() => router.push(`/boats/${boat.id}/polars`)}
+        />
+      </Card>
+      <BoatFields control={control} />
+      <BoatDeletion boat={boat} onDeleted={() => setIsComplete(true)} />
+      <UnsavedChangesGuard hasUnsavedChanges={formState.isDirty} isComplete={isComplete} />
+    </Screen>
+  );
+}
+
+export function EditBoatScreen(): ReactElement {
+  const { boatId } = useLocalSearchParams<{ boatId: string }>();
+  const { repositories } = useServices();
+  // Read once, so that the editor stays on screen while it navigates back after a deletion.
+  const [boat] = useState(() => repositories.boats.findBoat(boatId));
+  return boat ? <BoatEditor boat={boat} /> : <NotFound />;
+}

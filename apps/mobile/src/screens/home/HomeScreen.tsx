@@ -1,0 +1,66 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { EmptyState } from '@/components/EmptyState';
+import { Screen } from '@/components/Screen';
+import { SessionRow } from '@/components/SessionRow';
+import { useSessions } from '@/hooks/useSession';
+
+import { useGpxImport } from '../gpxImport/useGpxImport';
+import { ActiveBoatCard } from './ActiveBoatCard';
+import { StartSessionButton } from './StartSessionButton';
+
+const RECENT_SESSION_COUNT = 3;
+
+export function HomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const recentSessions = useSessions().slice(0, RECENT_SESSION_COUNT);
+  const gpxImport = useGpxImport();
+
+  return (
+    <Screen
+      title={t('common.appName')}
+      footer={
+        <>
+          <StartSessionButton />
+          <Button
+            variant="secondary"
+            icon="timer-outline"
+            label={t('home.startTimer')}
+            onPress={() => router.push('/timer')}
+          />
+        </>
+      }
+    >
+      <ActiveBoatCard />
+      {recentSessions.length === 0 ? (
+        <EmptyState
+          icon="navigate-outline"
+          title={t('home.empty.title')}
+          message={t('home.empty.message')}
+        >
+          <Button
+            variant="plain"
+            icon="download-outline"
+            label={t('sessions.import.action')}
+            onPress={gpxImport.pickFile}
+          />
+        </EmptyState>
+      ) : (
+        <Card variant="list" icon="time-outline" title={t('home.recentSails')}>
+          {recentSessions.map((session) => (
+            <SessionRow
+              key={session.id}
+              session={session}
+              onPress={() => router.push(`/sessions/${session.id}`)}
+            />
+          ))}
+        </Card>
+      )}
+      {gpxImport.sheet}
+    </Screen>
+  );
+}

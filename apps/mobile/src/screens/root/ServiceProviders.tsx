@@ -1,0 +1,27 @@
+import type { ReactElement, ReactNode } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { useColorScheme } from 'react-native';
+import { useStore } from 'zustand';
+
+import { ServicesContext } from '@/hooks/useServices';
+import type { Services } from '@/services/launchServices';
+import { ThemeContext, THEMES } from '@/theme';
+
+interface ServiceProvidersProps {
+  services: Services;
+  children: ReactNode;
+}
+
+export function ServiceProviders({ services, children }: ServiceProvidersProps): ReactElement {
+  const themeSetting = useStore(services.settingsStore, (settings) => settings.theme);
+  const systemThemeName = useColorScheme() === 'dark' ? 'night' : 'day';
+  const theme = THEMES[themeSetting === 'system' ? systemThemeName : themeSetting];
+
+  return (
+    <ServicesContext value={services}>
+      <I18nextProvider i18n={services.i18n}>
+        <ThemeContext value={theme}>{children}</ThemeContext>
+      </I18nextProvider>
+    </ServicesContext>
+  );
+}

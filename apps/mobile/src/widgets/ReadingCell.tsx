@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Figure } from '@/components/Figure';
+import { Text } from '@/components/Text';
+import { MISSING_VALUE } from '@/i18n/format';
+import type { Colors } from '@/theme';
+
+import type { Unit } from './metrics';
+
+export interface Reading {
+  label: string;
+  /** What a screen reader says in place of `label`. */
+  name?: string;
+  unit?: Unit | null;
+  /** Null when the value is unknown. */
+  text: string | null;
+  /** A word below the figure, such as "port". An empty string reserves its line. */
+  note?: string;
+}
+
+export interface CellAppearance {
+  /** The figure's font size in points. */
+  size?: number;
+  minCharacterCount?: number;
+  color?: keyof Colors;
+}
+
+const NO_BREAK_SPACE = '\u00A0';
+
+/** One right-aligned cell of an instrument card. */
+export function ReadingCell({
+  label,
+  name = label,
+  unit,
+  text,
+  note,
+  size = 24,
+  minCharacterCount,
+  color,
+}: Reading & CellAppearance): ReactElement {
+  const { t } = useTranslation();
+  const spokenWords =
+    text === null ? [t('common.noValue')] : [text, unit && t(`metrics.units.${unit}.name`), note];
+
+  return (
+    <View accessible aria-label={`${name}, ${spokenWords.filter(Boolean).join(' ')}`}>
+      <Text variant="label" color="secondaryText" align="right">
+        {label}
+        {unit && (
+          <Text variant="caption" color="secondaryText" style={styles.unit}>
+            {` (${t(`metrics.units.${unit}.symbol`)})`}
+          </Text>
+        )}
+      </Text>
+      <Figure
+        text={text ?? MISSING_VALUE}
+        size={size}
+        minCharacterCount={minCharacterCount}
+        color={text === null ? 'secondaryText' : color}
+      />
+      {note !== undefined && (
+        <Text variant="strong" color="secondaryText" align="right">
+          {note || NO_BREAK_SPACE}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  unit: { fontWeight: '400', letterSpacing: 0, textTransform: 'none' },
+});
