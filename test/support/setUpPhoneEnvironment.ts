@@ -1,3 +1,8 @@
 import 'react-native-gesture-handler/jestSetup';
 
+import { TextDecoder } from 'node:util';
+
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+
+// @exodus/bytes sees Node's Buffer and then expects Node's TextDecoder, not Expo's UTF-8 one.
+Object.assign(globalThis, { TextDecoder });

@@ -1,0 +1,5 @@
+import type { DevEnvironment } from '../entry/launchDevEnvironment';
+
+export function AccountControls(_props: { environment: DevEnvironment }): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+export type FakeAudio = object;
+
+export function createFakeAudio(dependencies: object): FakeAudio {
+  return { dependencies };
+}

@@ -1,0 +1,5 @@
+export type FakeBackground = object;
+
+export function createFakeBackground(dependencies: object): FakeBackground {
+  return { dependencies };
+}

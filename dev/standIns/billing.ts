@@ -1,0 +1,5 @@
+export type FakeBilling = object;
+
+export function createFakeBilling(dependencies: object): FakeBilling {
+  return { dependencies };
+}

@@ -1,0 +1,35 @@
+import type { Clock } from '@/ports/clock';
+
+export interface ManualClock extends Clock {
+  /** Moves time forward, and runs each timeout that falls due at its own time. */
+  advanceBy(durationMs: number): void;
+}
+
+export function createManualClock(startMs: number): ManualClock {
+  let nowMs = startMs;
+  /** Earliest first. */
+  let timeouts: { dueMs: number; callback(): void }[] = [];
+
+  return {
+    getTimeMs: () => nowMs,
+    yieldToUi: () => Promise.resolve(),
+
+    scheduleTimeout(callback, delayMs) {
+      const timeout = { dueMs: nowMs + Math.max(0, Math.ceil(delayMs)), callback };
+      timeouts = [...timeouts, timeout].sort((first, second) => first.dueMs - second.dueMs);
+      return () => {
+        timeouts = timeouts.filter((other) => other !== timeout);
+      };
+    },
+
+    advanceBy(durationMs) {
+      const endMs = nowMs + durationMs;
+      while (timeouts.length > 0 && timeouts[0].dueMs <= endMs) {
+        const [timeout] = timeouts.splice(0, 1);
+        nowMs = timeout.dueMs;
+        timeout.callback();
+      }
+      nowMs = endMs;
+    },
+  };
+}

@@ -1,0 +1,5 @@
+export type FakeLocation = object;
+
+export function createFakeLocation(dependencies: object): FakeLocation {
+  return { dependencies };
+}

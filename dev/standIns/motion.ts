@@ -1,0 +1,5 @@
+export type FakeMotion = object;
+
+export function createFakeMotion(dependencies: object): FakeMotion {
+  return { dependencies };
+}

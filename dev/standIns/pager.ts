@@ -1,0 +1,4 @@
+import type { PagerComponent } from '@/ports/pager';
+
+/** Renders only the current page, and needs no React Native runtime. */
+export const SinglePagePager: PagerComponent = ({ children, pageIndex }) => children[pageIndex];

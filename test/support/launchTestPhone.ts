@@ -1,0 +1,75 @@
+import { randomUUID } from 'node:crypto';
+
+import { createStandIns, type StandIns } from '@luffline/dev/standIns';
+import { createManualClock, type ManualClock } from '@luffline/dev/standIns/clock';
+import { createSqlJsClient } from '@luffline/dev/standIns/sqlite';
+import { createMemoryStorage } from '@luffline/dev/standIns/storage';
+import initSqlJs, { type Database } from 'sql.js';
+
+import type { Ports } from '@/ports';
+import { launchServices, type Services } from '@/services/launchServices';
+
+export interface TestPhone {
+  services: Services;
+  standIns: StandIns;
+  clock: ManualClock;
+  /** Makes every SQLite write fail as it does on a full disk. */
+  setDiskFull(isDiskFull: boolean): void;
+  /** Kills the process, and launches another on the same storage `downtimeMs` later. */
+  restart(downtimeMs?: number): Promise<TestPhone>;
+}
+
+interface TestPhoneOptions {
+  apiUrl?: string;
+  startMs?: number;
+  ports?: Partial<Ports>;
+}
+
+interface Disk {
+  database: Database;
+  preferences: Map<string, string>;
+  tokens: Map<string, string>;
+}
+
+const DEFAULT_START_MS = Date.UTC(2026, 5, 13, 11);
+
+async function launchProcess(disk: Disk, options: TestPhoneOptions): Promise<TestPhone> {
+  let writeError: Error | null = null;
+  const clock = createManualClock(options.startMs ?? DEFAULT_START_MS);
+  const standIns = createStandIns({
+    apiUrl: options.apiUrl ?? null,
+    clock,
+    ids: { createId: randomUUID },
+    openSqlite: async () =>
+      createSqlJsClient(disk.database, () => {
+        if (writeError) throw writeError;
+      }),
+    preferenceStorage: createMemoryStorage(disk.preferences),
+    tokenStorage: createMemoryStorage(disk.tokens),
+  });
+
+  return {
+    services: await launchServices({ ...standIns, ...options.ports }),
+    standIns,
+    clock,
+    setDiskFull(isDiskFull) {
+      writeError = isDiskFull ? new Error('database or disk is full') : null;
+    },
+    restart(downtimeMs = 0) {
+      // Promises of the killed process may still settle, so cut it off from the storage.
+      writeError = new Error('write attempted by a killed process');
+      const { database, preferences, tokens } = disk;
+      return launchProcess(
+        { database, preferences: new Map(preferences), tokens: new Map(tokens) },
+        { ...options, startMs: clock.getTimeMs() + downtimeMs },
+      );
+    },
+  };
+}
+
+/** Launches a freshly installed app's services on stand-ins, a manual clock and a real SQLite. */
+export async function launchTestPhone(options: TestPhoneOptions = {}): Promise<TestPhone> {
+  const sqlJs = await initSqlJs();
+  const disk = { database: new sqlJs.Database(), preferences: new Map(), tokens: new Map() };
+  return launchProcess(disk, options);
+}

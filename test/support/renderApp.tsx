@@ -1,0 +1,36 @@
+import path from 'node:path';
+
+import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { getMockContext } from 'expo-router/testing-library';
+// The testing library must load first, because it mocks the router's native dependencies.
+import { ExpoRoot } from 'expo-router';
+
+import { ServiceProviders } from '@/screens/root/ServiceProviders';
+
+import type { TestPhone } from './launchTestPhone';
+
+const ROUTES_DIRECTORY = path.join(__dirname, '../../apps/mobile/app');
+
+configure({ asyncUtilTimeout: 15_000 });
+
+/** Renders the real routes at `url`, past onboarding unless `isOnboarded` is false. */
+export async function renderApp({ services }: TestPhone, url = '/', { isOnboarded = true } = {}) {
+  if (isOnboarded) services.settingsStore.setState({ hasCompletedOnboarding: true });
+  render(
+    <ServiceProviders services={services}>
+      <ExpoRoot context={getMockContext(ROUTES_DIRECTORY)} location={url} />
+    </ServiceProviders>,
+  );
+  await act(async () => {});
+}
+
+/** Waits for an enabled control with this accessible name, and presses it. */
+export async function pressControl(name: string | RegExp, role = 'button') {
+  const control = await screen.findByRole(role, { name, disabled: false });
+  await act(async () => void fireEvent.press(control));
+}
+
+export async function fillField(label: string | RegExp, text: string) {
+  const field = await screen.findByLabelText(label);
+  await act(async () => void fireEvent.changeText(field, text));
+}

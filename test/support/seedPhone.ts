@@ -1,0 +1,34 @@
+import type { TrackPoint, WindRecord } from '@luffline/core';
+
+import type { BoatDetails } from '@/services/boats/boatService';
+
+import { buildTackTrack } from './buildTrack';
+import type { TestPhone } from './launchTestPhone';
+
+interface SessionSeed {
+  name?: string;
+  boatId?: string;
+  trackPoints?: TrackPoint[];
+  windRecords?: WindRecord[];
+}
+
+/** Returns the boat's id. */
+export function seedBoat({ services }: TestPhone, details: Partial<BoatDetails> = {}) {
+  const defaults = { name: 'Kestrel', className: 'J/70', isRival: false };
+  return services.boats.createBoat({ ...defaults, hullType: 'keelboat', ...details });
+}
+
+/** Stores and processes a session, by default one tack by the active boat. Returns its id. */
+export async function seedSession(phone: TestPhone, seed: SessionSeed = {}) {
+  const { boats, ports, repositories, sessions } = phone.services;
+  const sessionId = sessions.gpx.importTrack({
+    name: seed.name ?? 'Club race',
+    boatId: seed.boatId ?? boats.findActiveBoat()?.id ?? seedBoat(phone),
+    trackPoints: seed.trackPoints ?? buildTackTrack({ entrySpeedKn: 6, minSpeedKn: 4.8 }),
+  });
+  for (const windRecord of seed.windRecords ?? []) {
+    repositories.windRecords.saveRecord({ ...windRecord, id: ports.ids.createId(), sessionId });
+  }
+  await sessions.processor.waitUntilIdle();
+  return sessionId;
+}
