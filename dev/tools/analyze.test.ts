@@ -1,0 +1,32 @@
+import { spawnSync } from 'node:child_process';
+
+const GPX_PATH = 'test/fixtures/gpx/logger-1.0.gpx';
+
+function runAnalyze(...commandArguments) {
+  return spawnSync('npm', ['run', '--silent', 'analyze', '--', ...commandArguments], {
+    encoding: 'utf8',
+  });
+}
+
+test('prints the analysis in a wind direction without a speed', () => {
+  expect(JSON.parse(runAnalyze(GPX_PATH, '--twd', '0').stdout)).toMatchObject({
+    pointCount: 3,
+    maxSogKn: expect.closeTo(6.03),
+    wind: { twdDeg: 0, twsKn: null },
+    legs: [{ type: 'upwind' }],
+    manoeuvres: [],
+  });
+});
+
+test.each([
+  [['package.json'], 'The file has no <gpx> root element'],
+  [[GPX_PATH, '--twd', '412'], '--twd must be a number in [0, 360], received "412"'],
+])(
+  'prints the cause and exits with 1 for the arguments %j',
+  (commandArguments, expectedMessage) => {
+    expect(runAnalyze(...commandArguments)).toMatchObject({
+      status: 1,
+      stderr: expect.stringContaining(expectedMessage),
+    });
+  },
+);

@@ -1,0 +1,40 @@
+import { buildBeat, buildTrack, START_T } from '@test/support/buildTrack';
+
+import { scoreTrack } from './scoreTrack';
+import { summarizeScores } from './summarizeScores';
+
+/** Scores a track whose tacks are at 65 s and 136 s. */
+function scoreAgainst(manoeuvres) {
+  const truth = {
+    wind: [{ t: START_T + 30_000, twdDeg: 3 }],
+    manoeuvres: manoeuvres.map(([type, elapsedS]) => ({ type, t: START_T + elapsedS * 1000 })),
+  };
+  return summarizeScores([scoreTrack(buildTrack(buildBeat(2)), truth, 0)]);
+}
+
+test.each([
+  ['a tack 20 s away', [['tack', 85]], 1],
+  ['a tack 21 s away', [['tack', 86]], 0],
+  [
+    'two tacks near one detection',
+    [
+      ['tack', 60],
+      ['tack', 70],
+    ],
+    1,
+  ],
+])('counts the matches for %s', (_description, manoeuvres, expectedCount) => {
+  expect(scoreAgainst(manoeuvres).matchedTackCount).toBe(expectedCount);
+});
+
+test('does not match a gybe to a detected tack', () => {
+  expect(scoreAgainst([['gybe', 65]]).gybeRecallPct).toBe(0);
+});
+
+test('counts an unmatched detection against precision', () => {
+  expect(scoreAgainst([['tack', 65]])).toMatchObject({ precisionPct: 50, recallPct: 100 });
+});
+
+test('compares the shift timeline with the true wind', () => {
+  expect(scoreAgainst([])).toMatchObject({ shiftMinuteCount: 1, medianShiftErrorDeg: 3 });
+});

@@ -1,0 +1,181 @@
+import { readFileSync } from 'node:fs';
+
+import { buildTrack, START_T } from '@test/support/buildTrack';
+
+import { MAX_GPX_BYTE_COUNT, parseGpx, parseGpxIncrementally } from './parseGpx';
+
+function buildPoint(elapsedS, content = '', position = 'lat="50.6" lon="-2.4"') {
+  return `<trkpt ${position}><time>${new Date(START_T + elapsedS * 1000).toISOString()}</time>${content}</trkpt>`;
+}
+
+function buildPoints(startS, count) {
+  return Array.from({ length: count }, (_, index) => buildPoint(startS + index)).join('');
+}
+
+function buildGpx(...segments) {
+  return `<gpx><trk>${segments.map((points) => `<trkseg>${points}</trkseg>`).join('')}</trk></gpx>`;
+}
+
+/** Returns five minutes due east at 6 kn, with `content` in every point. */
+function buildEastboundGpx(content) {
+  return buildGpx(
+    buildTrack([{ durationS: 300, headingDeg: 90 }])
+      .map(({ lat, lon }, index) => buildPoint(index, content, `lat="${lat}" lon="${lon}"`))
+      .join(''),
+  );
+}
+
+function parseText(text) {
+  return parseGpx(Buffer.from(text));
+}
+
+function parseElapsedTimesS(text) {
+  return parseText(text).trackPoints.map(({ t }) => (t - START_T) / 1000);
+}
+
+function parseSegmentIndices(text) {
+  return parseText(text).trackPoints.map(({ segmentIndex }) => segmentIndex);
+}
+
+test.each(['logger-1.0.gpx', 'watch-1.1.gpx'])('reads %s', (fileName) => {
+  expect(parseGpx(readFileSync(`test/fixtures/gpx/${fileName}`))).toMatchObject({
+    name: 'Evening race',
+    skippedPointCount: 0,
+    trackPoints: [
+      { t: START_T, lat: 50.6, lon: -2.4, sogKn: expect.closeTo(5.83), cogDeg: 45 },
+      { t: START_T + 1000 },
+      { t: START_T + 2000 },
+    ],
+  });
+});
+
+test('reads UTF-16', () => {
+  const bytes = Buffer.from(`\uFEFF${buildGpx(buildPoints(0, 2))}`, 'utf16le');
+
+  expect(parseGpx(bytes).trackPoints).toHaveLength(2);
+});
+
+describe('times', () => {
+  test.each([
+    ['2026-06-13T13:00:00+02:00', 0],
+    ['2026-06-13T07:30:00-0330', 0],
+    ['2026-06-13T11:00:00', 0],
+    ['2026-06-13 11:00:00Z', 0],
+    ['2026-06-13T11:00:00.5Z', 0.5],
+    ['2026-06-13T11:00:00.1234567Z', 0.123],
+  ])('reads %s', (time, expectedS) => {
+    const text = buildGpx(`<trkpt lat="0" lon="0"><time>${time}</time></trkpt>${buildPoint(9)}`);
+
+    expect(parseElapsedTimesS(text)).toEqual([expectedS, 9]);
+  });
+
+  test('sorts unordered points', () => {
+    expect(parseElapsedTimesS(buildGpx(buildPoint(2) + buildPoints(0, 2)))).toEqual([0, 1, 2]);
+  });
+
+  test('reduces 10 Hz to 1 Hz without counting points as skipped', () => {
+    const points = Array.from({ length: 20 }, (_, index) => buildPoint(index / 10));
+
+    expect(parseText(buildGpx(points.join('')))).toMatchObject({
+      trackPoints: [{ t: START_T }, { t: START_T + 1000 }],
+      skippedPointCount: 0,
+    });
+  });
+});
+
+test.each([
+  ['no time', '<trkpt lat="50.6" lon="-2.4"/>'],
+  ['an ambiguous date', '<trkpt lat="50.6" lon="-2.4"><time>01/02/2026 11:00</time></trkpt>'],
+  ['a repeated time', buildPoint(1)],
+  ['a latitude out of range', buildPoint(5, '', 'lat="91" lon="0"')],
+  ['an empty longitude', buildPoint(5, '', 'lat="50.6" lon=""')],
+])('skips and counts a point with %s', (_description, point) => {
+  expect(parseText(buildGpx(buildPoints(0, 2) + point))).toMatchObject({
+    trackPoints: [{ t: START_T }, { t: START_T + 1000 }],
+    skippedPointCount: 1,
+  });
+});
+
+describe('speed and course', () => {
+  test.each([
+    ['absent', ''],
+    ['-1', '<speed>-1</speed><course>-1</course>'],
+    ['0 on a moving boat', '<speed>0</speed><course>0</course>'],
+  ])('are null when they are %s', (_description, content) => {
+    expect(parseText(buildEastboundGpx(content)).trackPoints[0]).toMatchObject({
+      sogKn: null,
+      cogDeg: null,
+    });
+  });
+
+  test('are checked separately, so a speed in knots does not discard the course', () => {
+    const text = buildEastboundGpx('<nmea:speed>6</nmea:speed><nmea:course>90</nmea:course>');
+
+    expect(parseText(text).trackPoints[0]).toMatchObject({ sogKn: null, cogDeg: 90 });
+  });
+});
+
+describe('segments', () => {
+  test('are numbered in order of time across tracks', () => {
+    const text = `<gpx><trk><trkseg>${buildPoints(20, 2)}</trkseg></trk><trk><trkseg>${buildPoints(0, 2)}</trkseg></trk></gpx>`;
+
+    expect(parseSegmentIndices(text)).toEqual([0, 0, 1, 1]);
+  });
+
+  test('are joined when there is no pause between them', () => {
+    expect(parseSegmentIndices(buildGpx(buildPoints(0, 2), buildPoints(2, 2)))).toEqual([
+      0, 0, 0, 0,
+    ]);
+  });
+});
+
+describe('a file of many batches', () => {
+  const text = buildGpx(buildPoints(0, 1000), buildPoints(1010, 1000));
+
+  test('keeps every point in its segment', () => {
+    expect(parseSegmentIndices(text)).toEqual([...Array(1000).fill(0), ...Array(1000).fill(1)]);
+  });
+
+  test('yields its progress', () => {
+    const percentages = [...parseGpxIncrementally(Buffer.from(text))].map((fraction) =>
+      Math.round(fraction * 100),
+    );
+
+    expect(percentages).toEqual([22, 43, 65, 87, 100]);
+  });
+
+  test('ignores points in a comment that spans batches', () => {
+    expect(
+      parseElapsedTimesS(buildGpx(`<!-- ${buildPoints(0, 1000)} -->${buildPoints(1000, 2)}`)),
+    ).toEqual([1000, 1001]);
+  });
+});
+
+describe('errors', () => {
+  test.each([
+    ['an empty file', ' \n', 'gpxEmpty'],
+    ['a CSV file', 'lat,lon\n50.6,-2.4', 'gpxNotGpx'],
+    ['another XML format', '<kml></kml>', 'gpxNotGpx'],
+    ['a truncated file', buildGpx(buildPoints(0, 5)).slice(0, -40), 'gpxMalformed'],
+    ['mismatched tags', '<gpx><trk><name></trk></gpx>', 'gpxMalformed'],
+    ['an unclosed style element', '<gpx version="1.1"><style></gpx>', 'gpxMalformed'],
+    ['excessive nesting', `<gpx>${'<a>'.repeat(100_000)}</gpx>`, 'gpxMalformed'],
+    ['only waypoints', '<gpx><wpt lat="50.6" lon="-2.4"/></gpx>', 'gpxNoTrack'],
+    ['a single point', buildGpx(buildPoint(0)), 'gpxNoTrack'],
+    ['a track without times', buildGpx('<trkpt lat="50.6" lon="-2.4"/>'.repeat(3)), 'gpxNoTimes'],
+    ['a track without positions', buildGpx(buildPoint(0, '', '')), 'gpxNoPositions'],
+  ])('name the cause for %s', (_description, text, code) => {
+    expect(() => parseText(text)).toThrow(
+      expect.objectContaining({ code: `sessions.errors.${code}` }),
+    );
+  });
+
+  test('state the limit for an oversized file', () => {
+    expect(() => parseGpx(new Uint8Array(MAX_GPX_BYTE_COUNT + 1))).toThrow(
+      expect.objectContaining({
+        code: 'sessions.errors.gpxTooLarge',
+        parameters: { maxMegabytes: 64 },
+      }),
+    );
+  });
+});

@@ -1,0 +1,34 @@
+import { summarizeManoeuvres } from './summarizeManoeuvres';
+
+const TACK = {
+  type: 'tack',
+  fromSide: 'port',
+  speedKeptPct: 80,
+  recoveryS: 10,
+  turnAngleDeg: 90,
+  distanceLostM: 8,
+};
+
+test('averages each side separately', () => {
+  const { tack } = summarizeManoeuvres([
+    TACK,
+    { ...TACK, speedKeptPct: 70 },
+    { ...TACK, fromSide: 'starboard', speedKeptPct: 60 },
+  ]);
+
+  expect(tack).toMatchObject({
+    port: { count: 2, avgSpeedKeptPct: 75 },
+    starboard: { count: 1, avgSpeedKeptPct: 60 },
+    both: { count: 3, avgSpeedKeptPct: 70 },
+  });
+});
+
+test('averages metres lost over the manoeuvres that have it', () => {
+  const { tack } = summarizeManoeuvres([TACK, { ...TACK, distanceLostM: null }]);
+
+  expect(tack.both.avgDistanceLostM).toBe(8);
+});
+
+test('has no means for a type without manoeuvres', () => {
+  expect(summarizeManoeuvres([TACK]).gybe.both).toMatchObject({ count: 0, avgSpeedKeptPct: null });
+});

@@ -1,0 +1,71 @@
+import { buildTrack } from '@test/support/buildTrack';
+
+import { calculateDestination } from '../geometry';
+import { cleanTrack } from './cleanTrack';
+
+const TRACK = buildTrack([{ durationS: 100, headingDeg: 0 }]);
+
+function displacePoints(startIndex, count, distanceM) {
+  return TRACK.map((point, index) =>
+    index >= startIndex && index < startIndex + count
+      ? { ...point, ...calculateDestination(point, distanceM, 90) }
+      : point,
+  );
+}
+
+function countSegmentPoints(trackPoints) {
+  return cleanTrack(trackPoints).map((segment) => segment.length);
+}
+
+test('sorts points by time', () => {
+  expect(cleanTrack(TRACK.toReversed())).toEqual([TRACK]);
+});
+
+test('keeps the first point of each second', () => {
+  const trackPoints = TRACK.flatMap((point) => [point, { ...point, t: point.t + 500 }]);
+
+  expect(cleanTrack(trackPoints)).toEqual([TRACK]);
+});
+
+test.each([
+  { intervalS: 30, expectedCounts: [71] },
+  { intervalS: 31, expectedCounts: [20, 50] },
+])(
+  'gives segments of $expectedCounts points for $intervalS s without a fix',
+  ({ intervalS, expectedCounts }) => {
+    expect(countSegmentPoints(TRACK.toSpliced(20, intervalS - 1))).toEqual(expectedCounts);
+  },
+);
+
+test('starts a segment after a pause', () => {
+  const trackPoints = TRACK.map((point, index) => ({ ...point, segmentIndex: index < 40 ? 0 : 1 }));
+
+  expect(countSegmentPoints(trackPoints)).toEqual([40, 60]);
+});
+
+test.each([
+  { startIndex: 50, count: 1, distanceM: 25 },
+  { startIndex: 50, count: 3, distanceM: 500 },
+  { startIndex: 0, count: 1, distanceM: 50_000 },
+  { startIndex: 99, count: 1, distanceM: 500 },
+])(
+  'drops a $distanceM m spike of $count points at index $startIndex',
+  ({ startIndex, count, distanceM }) => {
+    expect(cleanTrack(displacePoints(startIndex, count, distanceM))).toEqual([
+      TRACK.toSpliced(startIndex, count),
+    ]);
+  },
+);
+
+test('starts a segment where the position jumps and stays', () => {
+  expect(countSegmentPoints(displacePoints(40, 60, 500))).toEqual([40, 60]);
+});
+
+test('keeps a foiler that accelerates to 35 kn', () => {
+  const trackPoints = buildTrack([
+    { durationS: 50, headingDeg: 0, speedKn: 5 },
+    { durationS: 50, headingDeg: 0, speedKn: 35 },
+  ]);
+
+  expect(countSegmentPoints(trackPoints)).toEqual([100]);
+});

@@ -1,0 +1,36 @@
+import { buildBeat, buildCourse, buildTrack, removeVelocities } from '@test/support/buildTrack';
+import { buildReport } from '@test/support/buildTrackReport';
+
+const BEAT_HEADINGS_DEG = [65, 155, 65, 155, 65];
+const RUN_HEADINGS_DEG = [250, 330, 250, 330, 250];
+const BEAT = buildCourse(BEAT_HEADINGS_DEG);
+
+function estimateTwdDeg(steps) {
+  return buildReport(buildTrack(steps)).estimatedTwdDeg;
+}
+
+test('estimates the bisector of the tacks', () => {
+  expect(estimateTwdDeg(BEAT)).toBeCloseTo(110, 0);
+});
+
+test('estimates from positions alone', () => {
+  expect(buildReport(removeVelocities(buildTrack(BEAT))).estimatedTwdDeg).toBeCloseTo(110, 0);
+});
+
+test('prefers tacks to more numerous gybes that lose less speed', () => {
+  const run = buildCourse([...RUN_HEADINGS_DEG, 330, 250], { turnSpeedKn: 5 });
+
+  expect(estimateTwdDeg([...BEAT, ...run])).toBeCloseTo(110, 0);
+});
+
+test.each([
+  ['one tack', buildBeat(1)],
+  ['turns that lose no speed', buildCourse(BEAT_HEADINGS_DEG, { turnSpeedKn: 6 })],
+  ['only a run', buildCourse(RUN_HEADINGS_DEG, { turnSpeedKn: 4.8 })],
+  ['tacks and gybes that look alike', [...BEAT, ...buildCourse(RUN_HEADINGS_DEG)]],
+  ['laps that only turn one way', buildCourse([0, 90, 180, 270, 0, 90, 180, 270, 0, 90])],
+  ['steady progress along the bisector', [...BEAT, { durationS: 300, headingDeg: 110 }]],
+  ['a much slower return leg', [...BEAT, { durationS: 300, headingDeg: 290, speedKn: 4 }]],
+])('offers no estimate for a track with %s', (_description, steps) => {
+  expect(estimateTwdDeg(steps)).toBeNull();
+});
