@@ -1,9 +1,21 @@
 import type { ServiceContext } from '../context';
+import type { SessionServices } from '../sessions';
+import { createPolarLearning, type PolarLearning } from './polarLearning';
+import { createPolarLibrary, type PolarLibrary } from './polarLibrary';
+import { createPolarTransfer, type PolarTransfer } from './polarTransfer';
 
-export type PolarServices = object;
+export interface PolarServices {
+  library: PolarLibrary;
+  transfer: PolarTransfer;
+  learning: PolarLearning;
+}
 
 export async function launchPolarServices(
-  dependencies: ServiceContext & { sessions: unknown },
+  dependencies: ServiceContext & { sessions: SessionServices },
 ): Promise<PolarServices> {
-  return { dependencies };
+  return {
+    library: createPolarLibrary(dependencies),
+    transfer: createPolarTransfer(dependencies.ports),
+    learning: createPolarLearning(dependencies, dependencies.sessions.analyzer),
+  };
 }

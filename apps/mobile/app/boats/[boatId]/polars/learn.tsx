@@ -1,0 +1,2 @@
+export { LearnPolarScreen as default } from '@/screens/polarEditor/LearnPolarScreen';
+export { RouteErrorBoundary as ErrorBoundary } from '@/screens/root/RouteErrorBoundary';

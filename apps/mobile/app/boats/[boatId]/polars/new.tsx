@@ -1,0 +1,2 @@
+export { NewPolarScreen as default } from '@/screens/polarEditor/NewPolarScreen';
+export { RouteErrorBoundary as ErrorBoundary } from '@/screens/root/RouteErrorBoundary';

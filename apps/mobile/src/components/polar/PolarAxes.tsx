@@ -1,0 +1,60 @@
+import { RADIANS_PER_DEG } from '@luffline/core';
+import type { ScaleLinear } from 'd3-scale';
+import { pointRadial } from 'd3-shape';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { G, Line, Path, Text as SvgText } from 'react-native-svg';
+
+import { MONOSPACE_FONT, useTheme } from '@/theme';
+
+export const RING_COUNT = 5;
+const SPOKE_ANGLES_DEG = [0, 30, 60, 90, 120, 150, 180];
+const ANGLE_LABEL_OFFSET = 17;
+
+/** The speed rings and angle spokes of a polar diagram, around the origin. */
+export function PolarAxes({
+  radiusScale,
+}: {
+  radiusScale: ScaleLinear<number, number>;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const [, outerRadius] = radiusScale.range();
+  const labelProps = {
+    dy: 4,
+    fontSize: 11,
+    fontFamily: MONOSPACE_FONT,
+    fill: colors.secondaryText,
+  };
+  const ringSpeedsKn = radiusScale.ticks(RING_COUNT).filter((speedKn) => speedKn > 0);
+
+  return (
+    <>
+      {ringSpeedsKn.map((speedKn) => {
+        const radius = radiusScale(speedKn);
+        const arcPath = `M0,${-radius}A${radius},${radius} 0 0 1 0,${radius}`;
+        return (
+          <G key={speedKn}>
+            <Path d={arcPath} fill="none" stroke={colors.border} />
+            <SvgText x={-6} y={-radius} textAnchor="end" {...labelProps}>
+              {t('polars.diagram.ring', { speedKn })}
+            </SvgText>
+          </G>
+        );
+      })}
+      {SPOKE_ANGLES_DEG.map((angleDeg) => {
+        const angleRad = angleDeg * RADIANS_PER_DEG;
+        const [endX, endY] = pointRadial(angleRad, outerRadius);
+        const [labelX, labelY] = pointRadial(angleRad, outerRadius + ANGLE_LABEL_OFFSET);
+        return (
+          <G key={angleDeg}>
+            <Line x2={endX} y2={endY} stroke={colors.border} />
+            <SvgText x={labelX} y={labelY} textAnchor="middle" {...labelProps}>
+              {`${angleDeg}°`}
+            </SvgText>
+          </G>
+        );
+      })}
+    </>
+  );
+}

@@ -1,0 +1,126 @@
+import {
+  createPolarLookup,
+  type PolarGrid,
+  type VmgDirection,
+  type VmgTarget,
+} from '@luffline/core';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { formatNumber, MISSING_VALUE } from '@/i18n/format';
+
+import { Card } from '../Card';
+import { EmptyState } from '../EmptyState';
+import { Grid } from '../Grid';
+import { IconButton } from '../IconButton';
+import { Text } from '../Text';
+import { PolarPlot, VMG_DIRECTIONS } from './PolarPlot';
+
+const DEFAULT_TWS_KN = 12;
+
+interface BestVmgProps {
+  direction: VmgDirection;
+  target: VmgTarget | null;
+}
+
+function BestVmg({ direction, target }: BestVmgProps): ReactElement {
+  const { t } = useTranslation();
+  const angle = formatNumber(target?.twaDeg);
+  const speed = formatNumber(target?.speedKn, 1);
+  return (
+    <View accessible>
+      <Text variant="label" color="secondaryText" align="center">
+        {t(`polars.diagram.best.${direction}`)}
+      </Text>
+      <Text variant="number" align="center">
+        {target ? t('polars.diagram.target', { angle, speed }) : MISSING_VALUE}
+      </Text>
+      <Text variant="caption" color="secondaryText" align="center">
+        {target
+          ? t('polars.diagram.vmg', { vmg: formatNumber(Math.abs(target.vmgKn), 2) })
+          : t(`polars.diagram.noTarget.${direction}`)}
+      </Text>
+    </View>
+  );
+}
+
+/** Draws a curve for each wind speed, and marks the best VMG on the selected one. */
+export function PolarDiagram({ grid }: { grid: PolarGrid }): ReactElement {
+  const { t } = useTranslation();
+  const [preferredTwsKn, setPreferredTwsKn] = useState(DEFAULT_TWS_KN);
+  const [twaDeg, setTwaDeg] = useState<number | null>(null);
+  const lookup = useMemo(() => createPolarLookup(grid), [grid]);
+  const twsBins = useMemo(
+    () => grid.twsBins.filter((_, twsIndex) => grid.targets.some((row) => row[twsIndex] !== null)),
+    [grid],
+  );
+
+  if (twsBins.length === 0) {
+    return (
+      <EmptyState
+        icon="speedometer-outline"
+        title={t('polars.diagram.emptyTitle')}
+        message={t('polars.diagram.emptyMessage')}
+      />
+    );
+  }
+
+  const twsKn = twsBins.find((bin) => bin >= preferredTwsKn) ?? twsBins[twsBins.length - 1];
+  const twsIndex = twsBins.indexOf(twsKn);
+
+  function describeSelection(): string {
+    if (twaDeg === null) return t('polars.diagram.legend');
+    const target = lookup.getTarget(twsKn, twaDeg);
+    if (!target) return t('polars.diagram.noReading', { twaDeg });
+    const key = target.isEstimated ? 'estimatedReading' : 'reading';
+    return t(`polars.diagram.${key}`, { twaDeg, speed: formatNumber(target.speedKn, 2) });
+  }
+
+  return (
+    <Card>
+      <View style={styles.stepper}>
+        <IconButton
+          icon="chevron-back"
+          label={t('polars.diagram.lighter')}
+          isDisabled={twsIndex === 0}
+          onPress={() => setPreferredTwsKn(twsBins[twsIndex - 1])}
+        />
+        <Text aria-live="polite" variant="section" align="center" style={styles.wind}>
+          {t('polars.diagram.wind', { twsKn })}
+        </Text>
+        <IconButton
+          icon="chevron-forward"
+          label={t('polars.diagram.stronger')}
+          isDisabled={twsIndex === twsBins.length - 1}
+          onPress={() => setPreferredTwsKn(twsBins[twsIndex + 1])}
+        />
+      </View>
+      <Grid columnCount={2}>
+        {VMG_DIRECTIONS.map((direction) => (
+          <BestVmg
+            key={direction}
+            direction={direction}
+            target={lookup.getVmgTarget(twsKn, direction)}
+          />
+        ))}
+      </Grid>
+      <PolarPlot
+        grid={grid}
+        lookup={lookup}
+        twsBins={twsBins}
+        selectedTwsKn={twsKn}
+        selectedTwaDeg={twaDeg}
+        onSelectTwa={setTwaDeg}
+      />
+      <Text color="secondaryText" align="center">
+        {describeSelection()}
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: { flexDirection: 'row', alignItems: 'center' },
+  wind: { flex: 1 },
+});

@@ -1,0 +1,130 @@
+import type { LearnedPolar } from '@luffline/core';
+import { useState, type ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { PolarDiagram } from '@/components/polar/PolarDiagram';
+import { Screen, SCREEN_CONTENT_STYLE } from '@/components/Screen';
+import { SegmentedControl } from '@/components/SegmentedControl';
+import { Text } from '@/components/Text';
+import { UnsavedChangesGuard } from '@/components/UnsavedChangesGuard';
+import type { CellAddress } from '@/hooks/forms/polarTextGrid';
+import { parseTextGrid, usePolarForm } from '@/hooks/forms/usePolarForm';
+import { useAction } from '@/hooks/useAction';
+import { useServices } from '@/hooks/useServices';
+import { useToast } from '@/hooks/useToast';
+import type { PolarDraft } from '@/services/polars/polarLibrary';
+
+import { CellInput } from './CellInput';
+import { DetailsView } from './DetailsView';
+import { EditorActions } from './EditorActions';
+import { TargetsView } from './TargetsView';
+
+const VIEWS = ['grid', 'diagram', 'details'] as const;
+
+interface PolarEditorProps {
+  draft: PolarDraft;
+  /** Says how an imported or learned draft came about. */
+  preview?: ReactElement;
+  learnedPolar?: LearnedPolar;
+}
+
+export function PolarEditor({ draft, preview, learnedPolar }: PolarEditorProps): ReactElement {
+  const { t } = useTranslation();
+  const { library } = useServices().polars;
+  const showToast = useToast();
+  const form = usePolarForm(draft);
+  const { field, fieldState } = useController({ control: form.control, name: 'grid' });
+  const [view, setView] = useState<(typeof VIEWS)[number]>('grid');
+  const [selectedCell, setSelectedCell] = useState<CellAddress | null>(null);
+  const [isComplete, setIsComplete] = useState(false);
+  const editingProps = {
+    grid: field.value,
+    onChangeGrid: field.onChange,
+    onSelectCell: setSelectedCell,
+  };
+
+  const saveAction = useAction(
+    form.handleSubmit(
+      ({ name, grid }) => {
+        // A second press during the closing transition must not add the polar again.
+        if (isComplete) return;
+        library.savePolar({ ...draft, ...grid, name });
+        showToast({
+          message: draft.id ? t('polars.editor.saved') : t('polars.editor.added', { name }),
+        });
+        setIsComplete(true);
+      },
+      (errors) => setView(errors.grid ? 'grid' : 'details'),
+    ),
+  );
+
+  function renderFooter(): ReactElement {
+    if (selectedCell) return <CellInput {...editingProps} address={selectedCell} />;
+    if (preview) return <Button label={t('common.save')} onPress={saveAction.run} />;
+    return <EditorActions boatId={draft.boatId} onSave={saveAction.run} />;
+  }
+
+  function renderNotice(): ReactElement | null {
+    if (fieldState.error) {
+      const defaultValue = t('common.validation.invalid');
+      return (
+        <Banner tone="error" message={t(String(fieldState.error.message), { defaultValue })} />
+      );
+    }
+    if (view !== 'grid') return null;
+    return (
+      preview ?? (
+        <Text variant="caption" color="secondaryText">
+          {t('polars.grid.hint')}
+        </Text>
+      )
+    );
+  }
+
+  return (
+    <Screen title={t('polars.editor.title')} isScrollable={false} footer={renderFooter()}>
+      {/* While the keypad is open, the grid takes all the room that is left. */}
+      {!selectedCell && (
+        <ScrollView
+          style={styles.top}
+          contentContainerStyle={SCREEN_CONTENT_STYLE}
+          keyboardShouldPersistTaps="handled"
+        >
+          <SegmentedControl
+            label={t('polars.editor.viewLabel')}
+            options={VIEWS.map((value) => ({ value, label: t(`polars.editor.views.${value}`) }))}
+            value={view}
+            onChange={setView}
+          />
+          {renderNotice()}
+        </ScrollView>
+      )}
+      {view === 'grid' ? (
+        <TargetsView {...editingProps} learnedPolar={learnedPolar} selectedCell={selectedCell} />
+      ) : (
+        <ScrollView
+          style={styles.view}
+          contentContainerStyle={styles.viewContent}
+          keyboardShouldPersistTaps="handled"
+        >
+          {view === 'diagram' ? (
+            <PolarDiagram grid={{ ...parseTextGrid(field.value), source: draft.source }} />
+          ) : (
+            <DetailsView draft={draft} form={form} onDeleted={() => setIsComplete(true)} />
+          )}
+        </ScrollView>
+      )}
+      <UnsavedChangesGuard hasUnsavedChanges={form.formState.isDirty} isComplete={isComplete} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { flexGrow: 0, maxHeight: '50%' },
+  view: { flex: 1 },
+  viewContent: { ...SCREEN_CONTENT_STYLE, paddingTop: 0 },
+});

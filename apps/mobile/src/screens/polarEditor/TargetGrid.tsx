@@ -1,0 +1,164 @@
+import type { LearnedPolar } from '@luffline/core';
+import { useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+
+import { MAX_FONT_SCALE, Text } from '@/components/Text';
+import type { CellAddress, PolarAxis, PolarTextGrid } from '@/hooks/forms/polarTextGrid';
+import { createStylesHook } from '@/theme';
+
+import { HeaderCell, ROW_HEIGHT, TargetCell } from './GridCells';
+import { useGridAxis } from './useGridAxis';
+
+const MIN_COLUMN_WIDTH = 58;
+const SCROLL_PROPS = {
+  bounces: false,
+  keyboardShouldPersistTaps: 'always',
+  scrollEventThrottle: 16,
+} as const;
+
+interface TargetGridProps {
+  grid: PolarTextGrid;
+  /** Shows, in each empty cell, how many points it has. */
+  learnedPolar?: LearnedPolar;
+  selectedCell: CellAddress | null;
+  onSelectCell(address: CellAddress): void;
+  onSelectBin(axis: PolarAxis, bin: number): void;
+}
+
+function getPointCount(
+  { grid, pointCounts }: LearnedPolar,
+  twaDeg: number,
+  twsKn: number,
+): number | undefined {
+  return pointCounts[grid.twaBins.indexOf(twaDeg)]?.[grid.twsBins.indexOf(twsKn)];
+}
+
+/** Scrolls both ways under fixed headers. An imported polar can have thousands of cells. */
+export function TargetGrid({
+  grid,
+  learnedPolar,
+  selectedCell,
+  onSelectCell,
+  onSelectBin,
+}: TargetGridProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const window = useWindowDimensions();
+  const { twsBins, twaBins, cells } = grid;
+  const columnWidth = Math.max(
+    MIN_COLUMN_WIDTH * Math.min(window.fontScale, MAX_FONT_SCALE),
+    window.width / (twsBins.length + 1),
+  );
+  const bodySize = { width: twsBins.length * columnWidth, height: twaBins.length * ROW_HEIGHT };
+
+  const headerRef = useRef<ScrollView>(null);
+  const columnsRef = useRef<ScrollView>(null);
+  const rowsRef = useRef<ScrollView>(null);
+  const columns = useGridAxis({
+    direction: 'x',
+    scrollViewRef: columnsRef,
+    itemCount: twsBins.length,
+    itemSize: columnWidth,
+    selectedIndex: selectedCell?.twsIndex,
+  });
+  const rows = useGridAxis({
+    direction: 'y',
+    scrollViewRef: rowsRef,
+    itemCount: twaBins.length,
+    itemSize: ROW_HEIGHT,
+    selectedIndex: selectedCell?.twaIndex,
+  });
+
+  function handleHorizontalScroll(x: number): void {
+    headerRef.current?.scrollTo({ x, animated: false });
+    columns.handleScroll(x);
+  }
+
+  function renderHeader(axis: PolarAxis, index: number): ReactElement {
+    return (
+      <HeaderCell
+        key={index}
+        axis={axis}
+        index={index}
+        bin={grid[axis][index]}
+        width={columnWidth}
+        onPress={onSelectBin}
+      />
+    );
+  }
+
+  function renderRow(twaIndex: number): ReactElement[] {
+    return columns.renderedIndexes.map((twsIndex) => (
+      <TargetCell
+        key={`${twaIndex},${twsIndex}`}
+        twaIndex={twaIndex}
+        twsIndex={twsIndex}
+        twaDeg={twaBins[twaIndex]}
+        twsKn={twsBins[twsIndex]}
+        text={cells[twaIndex][twsIndex]}
+        pointCount={
+          learnedPolar && getPointCount(learnedPolar, twaBins[twaIndex], twsBins[twsIndex])
+        }
+        width={columnWidth}
+        isSelected={selectedCell?.twaIndex === twaIndex && selectedCell.twsIndex === twsIndex}
+        onSelect={onSelectCell}
+      />
+    ));
+  }
+
+  return (
+    <View style={styles.grid}>
+      <View style={styles.row}>
+        <View style={[styles.corner, { width: columnWidth }]}>
+          <Text variant="caption" align="center">
+            {t('polars.grid.corner')}
+          </Text>
+        </View>
+        <ScrollView
+          {...SCROLL_PROPS}
+          ref={headerRef}
+          horizontal
+          scrollEnabled={false}
+          showsHorizontalScrollIndicator={false}
+        >
+          <View style={{ width: bodySize.width, height: ROW_HEIGHT }}>
+            {columns.renderedIndexes.map((index) => renderHeader('twsBins', index))}
+          </View>
+        </ScrollView>
+      </View>
+      <ScrollView
+        {...SCROLL_PROPS}
+        ref={rowsRef}
+        contentContainerStyle={styles.row}
+        onLayout={rows.handleLayout}
+        onScroll={(event) => rows.handleScroll(event.nativeEvent.contentOffset.y)}
+      >
+        <View style={{ width: columnWidth }}>
+          {rows.renderedIndexes.map((index) => renderHeader('twaBins', index))}
+        </View>
+        <ScrollView
+          {...SCROLL_PROPS}
+          ref={columnsRef}
+          horizontal
+          onLayout={columns.handleLayout}
+          onScroll={(event) => handleHorizontalScroll(event.nativeEvent.contentOffset.x)}
+        >
+          <View style={bodySize}>{rows.renderedIndexes.flatMap(renderRow)}</View>
+        </ScrollView>
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  grid: { flex: 1, borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
+  row: { flexDirection: 'row' },
+  corner: {
+    justifyContent: 'center',
+    borderRightWidth: 1,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.selectedSurface,
+  },
+}));

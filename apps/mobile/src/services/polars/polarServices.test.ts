@@ -1,0 +1,132 @@
+import { simulateSail } from '@luffline/dev/simulator';
+import { buildTrack, NORTHERLY_WIND } from '@test/support/buildTrack';
+import { launchTestPhone } from '@test/support/launchTestPhone';
+import { seedBoat, seedSession } from '@test/support/seedPhone';
+import { seedPolar } from '@test/support/seedPolar';
+
+const BEAM_REACH = {
+  trackPoints: buildTrack([{ durationS: 120, headingDeg: 90, speedKn: 6 }]),
+  windRecords: NORTHERLY_WIND,
+};
+
+let phone;
+let boatId;
+
+beforeEach(async () => {
+  phone = await launchTestPhone();
+  boatId = seedBoat(phone);
+});
+
+function seedReachPolar(speedKn) {
+  return seedPolar(phone, boatId, { twsBins: [10], twaBins: [90], targets: [[speedKn]] });
+}
+
+function findActivePolar() {
+  return phone.services.repositories.polars.findActivePolar(boatId);
+}
+
+describe('library', () => {
+  let library;
+  let sessionId;
+
+  beforeEach(async () => {
+    library = phone.services.polars.library;
+    sessionId = await seedSession(phone, BEAM_REACH);
+  });
+
+  async function readPctPolar() {
+    await phone.services.sessions.processor.waitUntilIdle();
+    return phone.services.repositories.analyses.findReport(sessionId).totals.avgPctPolar;
+  }
+
+  test('keeps the earlier polar when another is added', () => {
+    seedReachPolar(8);
+    seedReachPolar(12);
+
+    expect(phone.services.repositories.polars.listPolars(boatId)).toHaveLength(2);
+  });
+
+  test('reprocesses sessions against the polar that is activated', async () => {
+    const firstId = seedReachPolar(8);
+    seedReachPolar(12);
+    expect(await readPctPolar()).toBe(50);
+
+    library.activatePolar(boatId, firstId);
+
+    expect(await readPctPolar()).toBe(75);
+  });
+
+  test('reprocesses sessions when a target of the active polar changes', async () => {
+    seedReachPolar(8);
+    expect(await readPctPolar()).toBe(75);
+
+    library.savePolar({ ...findActivePolar(), targets: [[6]] });
+
+    expect(await readPctPolar()).toBe(100);
+  });
+
+  test('queues no session when the active polar is renamed', async () => {
+    seedReachPolar(8);
+    await phone.services.sessions.processor.waitUntilIdle();
+
+    library.savePolar({ ...findActivePolar(), name: 'Flat water' });
+
+    expect(phone.services.repositories.sessions.listUnprocessedSessions()).toEqual([]);
+  });
+
+  test('clears % polar when the active polar is deleted', async () => {
+    const polarId = seedReachPolar(8);
+    expect(await readPctPolar()).toBe(75);
+
+    library.deletePolar(boatId, polarId);
+
+    expect(await readPctPolar()).toBeNull();
+  });
+});
+
+describe('transfer', () => {
+  test('refuses a file over 1 MB without reading it', async () => {
+    const file = { name: 'video.csv', byteCount: 1024 * 1024 + 1, readBytes: jest.fn() };
+
+    const preview = phone.services.polars.transfer.previewFile(file);
+
+    await expect(preview).rejects.toMatchObject({ code: 'polars.errors.tooLarge' });
+    expect(file.readBytes).not.toHaveBeenCalled();
+  });
+});
+
+describe('learning', () => {
+  const learnPolar = (options) => phone.services.polars.learning.learnPolar(boatId, options);
+
+  test('leaves out a session that has no wind speed', async () => {
+    await seedSession(phone, BEAM_REACH);
+    await seedSession(phone, { trackPoints: simulateSail({ durationS: 600 }).trackPoints });
+
+    expect(await learnPolar()).toMatchObject({ usedSessionCount: 1, totalSessionCount: 2 });
+  });
+
+  test('ignores the sessions of other boats', async () => {
+    await seedSession(phone, { ...BEAM_REACH, boatId: seedBoat(phone, { isRival: true }) });
+
+    expect((await learnPolar()).grid.twsBins).toEqual([]);
+  });
+
+  test('reports progress before each session', async () => {
+    await seedSession(phone, BEAM_REACH);
+    await seedSession(phone, BEAM_REACH);
+    const onProgress = jest.fn();
+
+    await learnPolar({ onProgress });
+
+    expect(onProgress.mock.calls.flat()).toEqual([
+      { completedCount: 0, totalCount: 2 },
+      { completedCount: 1, totalCount: 2 },
+    ]);
+  });
+
+  test('resolves to null when aborted', async () => {
+    await seedSession(phone, BEAM_REACH);
+
+    expect(await learnPolar({ signal: AbortSignal.abort() })).toBeNull();
+  });
+});
