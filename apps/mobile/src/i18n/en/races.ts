@@ -1,1 +1,36 @@
-export const races = {};
+export const races = {
+  title: 'Races',
+  name: 'Race {{number}}',
+  selector: 'Part of the session',
+  wholeSession: 'Whole session',
+  add: 'Add a race',
+  edit: 'Edit races',
+  empty: {
+    title: 'No races in this session',
+    message:
+      'Mark the start and finish of a race to review it without the sail out, the wait and lunch.',
+  },
+  report: {
+    title: 'Race {{number}} start',
+    lineTitle: 'Start line',
+    speed: 'Speed',
+    speedName: 'Speed at the gun',
+    settledSpeed: 'Once away',
+    settledSpeedName: 'Speed once away from the line',
+    atGun: 'at the gun',
+    afterGun: '30–90 s later',
+    distanceName: 'Distance to the line at the gun',
+    crossing: 'Crossed',
+    crossingName: 'Crossed the line',
+    position: {
+      outsidePin: 'You were outside the pin.',
+      pin: 'You started at the pin end, {{distanceM}} m along a {{lengthM}} m line.',
+      middle: 'You started mid-line, {{distanceM}} m from the pin on a {{lengthM}} m line.',
+      boat: 'You started at the boat end, {{distanceM}} m from the pin on a {{lengthM}} m line.',
+      outsideBoat: 'You were outside the committee boat.',
+    },
+    noTrack: 'Nothing was recorded at the moment of this gun.',
+    noLine: 'Ping both ends before the gun to see the bias, and where and when you crossed.',
+    noWind: 'Set the wind to see the bias, and where and when you crossed.',
+  },
+};

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { SessionRace } from '@/hooks/useRaces';
+
+import { SegmentedControl } from '../SegmentedControl';
+
+interface RaceSelectorProps {
+  races: SessionRace[] | null;
+  /** Null selects the whole session. */
+  raceId: string | null;
+  onChange(raceId: string | null): void;
+}
+
+const WHOLE_SESSION = 'wholeSession';
+
+export function RaceSelector({ races, raceId, onChange }: RaceSelectorProps): ReactElement | null {
+  const { t } = useTranslation();
+  if (!races || races.length === 0) return null;
+  return (
+    <SegmentedControl
+      label={t('races.selector')}
+      options={[
+        { value: WHOLE_SESSION, label: t('races.wholeSession') },
+        ...races.map(({ id, number }) => ({ value: id, label: t('races.name', { number }) })),
+      ]}
+      value={races.find(({ id }) => id === raceId)?.id ?? WHOLE_SESSION}
+      onChange={(value) => onChange(value === WHOLE_SESSION ? null : value)}
+    />
+  );
+}

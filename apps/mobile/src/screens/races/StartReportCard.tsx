@@ -1,0 +1,109 @@
+import { createStartReport, type LineReport, type Sample, type StartLine } from '@luffline/core';
+import type { TFunction } from 'i18next';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/Card';
+import { Grid } from '@/components/Grid';
+import { Text } from '@/components/Text';
+import { useStartLine, type SessionRace } from '@/hooks/useRaces';
+import { formatNumber, formatTime } from '@/i18n/format';
+import { ReadingCell } from '@/widgets/ReadingCell';
+import { formatLineDistance, formatTiming } from '@/widgets/startReadings';
+
+import { BiasCells } from './BiasCells';
+
+interface StartDetailsProps {
+  gunT: number;
+  line: StartLine | null;
+  samples: Sample[];
+}
+
+function describeLinePosition({ fractionFromPin, lengthM }: LineReport, t: TFunction): string {
+  if (fractionFromPin < 0) return t('races.report.position.outsidePin');
+  if (fractionFromPin > 1) return t('races.report.position.outsideBoat');
+  const distances = {
+    distanceM: formatNumber(fractionFromPin * lengthM),
+    lengthM: formatNumber(lengthM),
+  };
+  if (fractionFromPin < 1 / 3) return t('races.report.position.pin', distances);
+  if (fractionFromPin > 2 / 3) return t('races.report.position.boat', distances);
+  return t('races.report.position.middle', distances);
+}
+
+function StartDetails({ gunT, line, samples }: StartDetailsProps): ReactElement {
+  const { t } = useTranslation();
+  const report = createStartReport({ gunT, line, samples });
+  if (!report) return <Text color="secondaryText">{t('races.report.noTrack')}</Text>;
+
+  const speedCell = (
+    <ReadingCell
+      label={t('races.report.speed')}
+      name={t('races.report.speedName')}
+      unit="knots"
+      text={report.sogKn === null ? null : formatNumber(report.sogKn, 1)}
+      note={t('races.report.atGun')}
+    />
+  );
+
+  if (!line || !report.line) {
+    return (
+      <>
+        <Grid columnCount={2}>
+          {speedCell}
+          <ReadingCell
+            label={t('races.report.settledSpeed')}
+            name={t('races.report.settledSpeedName')}
+            unit="knots"
+            text={report.settledSogKn === null ? null : formatNumber(report.settledSogKn, 1)}
+            note={t('races.report.afterGun')}
+          />
+        </Grid>
+        <Text color="secondaryText">
+          {line ? t('races.report.noWind') : t('races.report.noLine')}
+        </Text>
+      </>
+    );
+  }
+
+  const { distanceM, lateS, twdDeg } = report.line;
+  return (
+    <>
+      <Grid columnCount={3}>
+        <ReadingCell
+          {...formatLineDistance(distanceM, t)}
+          name={t('races.report.distanceName')}
+          color={distanceM < 0 ? 'error' : 'text'}
+        />
+        {speedCell}
+        <ReadingCell
+          {...formatTiming(lateS === null ? null : -lateS, t)}
+          label={t('races.report.crossing')}
+          name={t('races.report.crossingName')}
+        />
+      </Grid>
+      <Text>{describeLinePosition(report.line, t)}</Text>
+      <BiasCells line={{ ...line, twdDeg }} />
+    </>
+  );
+}
+
+interface StartReportCardProps {
+  race: SessionRace;
+  /** The whole session. */
+  samples: Sample[];
+}
+
+export function StartReportCard({ race, samples }: StartReportCardProps): ReactElement {
+  const { t } = useTranslation();
+  const line = useStartLine(race.sessionId, race);
+  return (
+    <Card
+      icon="flag-outline"
+      title={t('races.report.title', { number: race.number })}
+      accessory={<Text variant="number">{formatTime(race.gunT, 'preciseTime')}</Text>}
+    >
+      <StartDetails gunT={race.gunT} line={line} samples={samples} />
+    </Card>
+  );
+}

@@ -1,0 +1,62 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { LoadingState } from '@/components/LoadingState';
+import { Text } from '@/components/Text';
+import type { Session } from '@/database/schema';
+import { useRaces, useStartLine, type SessionRace } from '@/hooks/useRaces';
+import { useSessionAnalysis, useSessionReport } from '@/hooks/useSessionAnalysis';
+
+import { BiasCells } from './BiasCells';
+import { StartReportCard } from './StartReportCard';
+
+interface StartReportsProps {
+  session: Session;
+  /** Null shows the start of every race. */
+  race: SessionRace | null;
+}
+
+/** Without a gun, the bias of a pinged line is measured against the session's mean wind. */
+function NoRacesCard({ session }: { session: Session }): ReactElement {
+  const { t } = useTranslation();
+  const line = useStartLine(session.id, null);
+  const wind = useSessionReport(session)?.wind;
+  return (
+    <Card icon="flag-outline" title={t('races.report.lineTitle')}>
+      {line && wind && <BiasCells line={{ ...line, twdDeg: wind.twdDeg }} />}
+      <Text color="secondaryText">{t('races.empty.message')}</Text>
+      <Button
+        variant="secondary"
+        icon="add-outline"
+        label={t('races.add')}
+        onPress={() => router.push(`/sessions/${session.id}/races/new`)}
+      />
+    </Card>
+  );
+}
+
+export function StartReports({ session, race }: StartReportsProps): ReactElement {
+  const { t } = useTranslation();
+  const races = useRaces(session);
+  const hasNoRaces = races?.length === 0;
+  const analysis = useSessionAnalysis(hasNoRaces ? null : session);
+
+  if (hasNoRaces) return <NoRacesCard session={session} />;
+  if (!races || !analysis) return <LoadingState />;
+  return (
+    <>
+      {(race ? [race] : races).map((shownRace) => (
+        <StartReportCard key={shownRace.id} race={shownRace} samples={analysis.samples} />
+      ))}
+      <Button
+        variant="secondary"
+        icon="create-outline"
+        label={t('races.edit')}
+        onPress={() => router.push(`/sessions/${session.id}/races`)}
+      />
+    </>
+  );
+}

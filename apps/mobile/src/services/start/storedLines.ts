@@ -1,0 +1,20 @@
+import type { StartLine } from '@luffline/core';
+
+import type { Repositories } from '@/database/repositories';
+import type { Race } from '@/database/schema';
+
+/** Returns the line of `race`, or the session's last line when `race` is null. */
+export function findStartLine(
+  { startLines }: Pick<Repositories, 'startLines'>,
+  sessionId: string,
+  race: Pick<Race, 'startLineId'> | null,
+): StartLine | null {
+  const rows = startLines.listRecords(sessionId);
+  const row = race ? rows.find(({ id }) => id === race.startLineId) : rows.at(-1);
+  if (!row) return null;
+  return {
+    pin: { lat: row.pinLat, lon: row.pinLon },
+    boatEnd: { lat: row.boatEndLat, lon: row.boatEndLon },
+    isDownwindStart: row.isDownwindStart,
+  };
+}

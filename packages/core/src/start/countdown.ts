@@ -1,0 +1,25 @@
+export function convertMinutesToSeconds(minutes: number): number {
+  return Math.round(minutes * 60);
+}
+
+/** Rounds up, so the result reaches 0 at the gun. It is negative from one second after it. */
+export function calculateRemainingS(remainingMs: number): number {
+  // Math.ceil returns -0 during the first second after the gun.
+  return Math.ceil(remainingMs / 1000) || 0;
+}
+
+/** Returns the delay, from 1 to 1000 ms, until `calculateRemainingS` changes. */
+export function calculateNextSecondDelayMs(remainingMs: number): number {
+  return remainingMs - (calculateRemainingS(remainingMs) - 1) * 1000;
+}
+
+/** After the gun, Sync applies only while the gun is still the nearest minute. */
+export function canSyncCountdown(remainingS: number): boolean {
+  return remainingS > -30;
+}
+
+/** Returns the gun time that rounds the countdown displayed at `t` to a minute, half up. */
+export function calculateSyncedGunT(gunT: number, t: number): number {
+  const remainingS = calculateRemainingS(gunT - t);
+  return canSyncCountdown(remainingS) ? t + Math.round(remainingS / 60) * 60_000 : gunT;
+}

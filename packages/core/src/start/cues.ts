@@ -1,0 +1,22 @@
+import { convertMinutesToSeconds } from './countdown';
+import type { Cue } from './types';
+
+/** Returns the cue that belongs to the displayed second `remainingS`, if there is one. */
+export function findCue(remainingS: number, marksMin: readonly number[]): Cue | null {
+  if (remainingS === 0 || marksMin.map(convertMinutesToSeconds).includes(remainingS)) {
+    return { kind: 'signal', remainingS };
+  }
+  if (remainingS < 0 || remainingS >= 60) return null;
+  if (remainingS % 10 === 0) return { kind: 'interval', remainingS };
+  return remainingS < 10 ? { kind: 'count', remainingS } : null;
+}
+
+/** Returns every cue of a sequence in playing order. `marksMin` must be in descending order. */
+export function listCues(marksMin: readonly number[]): Cue[] {
+  const cues: Cue[] = [];
+  for (let remainingS = convertMinutesToSeconds(marksMin[0]); remainingS >= 0; remainingS -= 1) {
+    const cue = findCue(remainingS, marksMin);
+    if (cue) cues.push(cue);
+  }
+  return cues;
+}

@@ -1,0 +1,68 @@
+import {
+  calculateBearingDeg,
+  calculateDistanceAlongM,
+  calculateDistanceM,
+  calculateSeparationDeg,
+  METRES_PER_SECOND_PER_KN,
+  normalizeDeg,
+  type Position,
+} from '../geometry';
+import type { LineBias, LineOffset, OrientedLine } from './types';
+
+const MIN_FAVOURED_BIAS_DEG = 1;
+const MIN_TIME_TO_BURN_SPEED_KN = 0.5;
+
+function calculateFirstLegBearingDeg({ twdDeg, isDownwindStart }: OrientedLine): number {
+  return isDownwindStart ? twdDeg + 180 : twdDeg;
+}
+
+/**
+ * The favoured end is the one further upwind, or further downwind for a downwind start.
+ * `biasDeg` is rounded to 0.1°.
+ */
+export function calculateLineBias(line: OrientedLine): LineBias {
+  const lineBearingDeg = calculateBearingDeg(line.pin, line.boatEnd);
+  const boatBiasDeg =
+    90 - calculateSeparationDeg(lineBearingDeg, calculateFirstLegBearingDeg(line));
+  const biasDeg = Math.round(Math.abs(boatBiasDeg) * 10) / 10;
+  if (biasDeg < MIN_FAVOURED_BIAS_DEG) return { biasDeg, favoured: 'square' };
+  return { biasDeg, favoured: boatBiasDeg > 0 ? 'boat' : 'pin' };
+}
+
+/** Returns how far the favoured end is ahead of the other, measured along the wind. */
+export function calculateAdvantageM({ pin, boatEnd, twdDeg }: OrientedLine): number {
+  return Math.abs(calculateDistanceAlongM(pin, boatEnd, twdDeg));
+}
+
+/** Returns the bearing, in [0, 360), that crosses the line at a right angle onto the course. */
+export function calculateCourseSideBearingDeg(line: OrientedLine): number {
+  const normalDeg = calculateBearingDeg(line.pin, line.boatEnd) - 90;
+  const facesCourse = calculateSeparationDeg(normalDeg, calculateFirstLegBearingDeg(line)) <= 90;
+  return normalizeDeg(facesCourse ? normalDeg : normalDeg + 180);
+}
+
+export function calculateLineOffset(line: OrientedLine, position: Position): LineOffset {
+  const { pin, boatEnd } = line;
+  const alongLineM = calculateDistanceAlongM(pin, position, calculateBearingDeg(pin, boatEnd));
+  return {
+    distanceM: calculateDistanceAlongM(position, pin, calculateCourseSideBearingDeg(line)),
+    fractionFromPin: alongLineM / calculateDistanceM(pin, boatEnd),
+  };
+}
+
+/**
+ * Returns `remainingS` less the time needed to reach the line, so a positive result is early.
+ * Returns null when `distanceM` is negative or `sogKn` is under 0.5.
+ */
+export function calculateTimeToBurnS({
+  remainingS,
+  distanceM,
+  sogKn,
+}: {
+  remainingS: number;
+  distanceM: number;
+  sogKn: number | null;
+}): number | null {
+  if (sogKn === null || sogKn < MIN_TIME_TO_BURN_SPEED_KN || distanceM < 0) return null;
+  return remainingS - distanceM / (sogKn * METRES_PER_SECOND_PER_KN);
+}

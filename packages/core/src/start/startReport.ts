@@ -1,0 +1,90 @@
+import type { Sample } from '../analysis/types';
+import { calculateDistanceM } from '../geometry';
+import { calculateMean } from '../track/means';
+import {
+  findIndexAtOrAfter,
+  findNearestByTime,
+  sliceAround,
+  splitSegments,
+} from '../track/timeSeries';
+import { calculateAdvantageM, calculateLineBias, calculateLineOffset } from './line';
+import type { LineOffset, LineReport, OrientedLine, StartLine, StartReport } from './types';
+
+/** A crossing further than this from the gun is not part of the start. */
+const MAX_CROSSING_OFFSET_S = 180;
+const SETTLED_START_OFFSET_S = 30;
+const SETTLED_END_OFFSET_S = 90;
+
+interface TimedOffset extends LineOffset {
+  t: number;
+}
+
+interface StartInput {
+  gunT: number;
+  line: StartLine | null;
+  /** The whole session, since the report reads samples from before the gun. */
+  samples: Sample[];
+}
+
+function interpolateOffset(from: TimedOffset, to: TimedOffset, fraction: number): TimedOffset {
+  const interpolateField = (key: keyof TimedOffset): number =>
+    from[key] + (to[key] - from[key]) * fraction;
+  return {
+    t: interpolateField('t'),
+    distanceM: interpolateField('distanceM'),
+    fractionFromPin: interpolateField('fractionFromPin'),
+  };
+}
+
+/** `t` must be within the time range of `offsets`. */
+function calculateOffsetAt(offsets: TimedOffset[], t: number): TimedOffset {
+  const index = findIndexAtOrAfter(offsets, t);
+  const [from, to] = [offsets[index - 1], offsets[index]];
+  return to.t === t ? to : interpolateOffset(from, to, (t - from.t) / (to.t - from.t));
+}
+
+/** Returns each crossing from the pre-start side to the course side. */
+function listCrossings(offsets: TimedOffset[]): TimedOffset[] {
+  return offsets.slice(1).flatMap((to, index) => {
+    const from = offsets[index];
+    if (from.distanceM < 0 || to.distanceM >= 0) return [];
+    return interpolateOffset(from, to, from.distanceM / (from.distanceM - to.distanceM));
+  });
+}
+
+function createLineReport(line: OrientedLine, gunT: number, segment: Sample[]): LineReport {
+  const offsets = segment.map((sample) => ({ t: sample.t, ...calculateLineOffset(line, sample) }));
+  const gunOffset = calculateOffsetAt(offsets, gunT);
+  const crossings = listCrossings(offsets);
+  const crossing =
+    gunOffset.distanceM < 0
+      ? crossings.findLast(({ t }) => t <= gunT)
+      : crossings.find(({ t }) => t >= gunT);
+  return {
+    bias: calculateLineBias(line),
+    advantageM: calculateAdvantageM(line),
+    lengthM: calculateDistanceM(line.pin, line.boatEnd),
+    twdDeg: line.twdDeg,
+    distanceM: gunOffset.distanceM,
+    lateS: crossing ? (crossing.t - gunT) / 1000 : null,
+    fractionFromPin: (crossing ?? gunOffset).fractionFromPin,
+  };
+}
+
+/** Returns null when `gunT` is outside the track or inside a gap. */
+export function createStartReport({ gunT, line, samples }: StartInput): StartReport | null {
+  const nearbySamples = sliceAround(samples, gunT, -MAX_CROSSING_OFFSET_S, MAX_CROSSING_OFFSET_S);
+  const segment =
+    splitSegments(nearbySamples).find((run) => run[0].t <= gunT && gunT <= run[run.length - 1].t) ??
+    [];
+  const gunSample = findNearestByTime(segment, gunT);
+  if (!gunSample) return null;
+
+  const { sogKn, twdDeg } = gunSample;
+  const settledSamples = sliceAround(segment, gunT, SETTLED_START_OFFSET_S, SETTLED_END_OFFSET_S);
+  return {
+    sogKn,
+    settledSogKn: calculateMean(settledSamples, (sample) => sample.sogKn),
+    line: line && twdDeg !== null ? createLineReport({ ...line, twdDeg }, gunT, segment) : null,
+  };
+}
