@@ -81,6 +81,10 @@ export class ModelDatabase {
     if (!this.entities.has(entityId)) throw new Error(`Foreign key violation: no ${entityId}`);
   }
 
+  private hasCompleteTrack({ entityId, payload }: SyncChange) {
+    return this.listChunks(entityId).length === payload.chunkCount;
+  }
+
   private isRestore({ entityId, restoreCount, payload }: SyncChange) {
     const stored = this.entities.get(entityId);
     return payload !== null && stored !== undefined && restoreCount > stored.restoreCount;
@@ -101,7 +105,7 @@ export class ModelDatabase {
       if (parentId) this.assertEntityExists(parentId);
       this.entities.set(entityId, change);
       this.deletedSessionIds.delete(entityId);
-    } else if (entityType === 'session' && stored) {
+    } else if (entityType === 'session' && stored && this.hasCompleteTrack(stored)) {
       this.entities.set(entityId, { ...stored, updatedAt, restoreCount });
       this.deletedSessionIds.add(entityId);
     } else if (!this.isBoatInUse(entityId)) {

@@ -28,19 +28,27 @@ function getVisibleData({ database }: ModelDevice) {
   return Object.fromEntries(entries);
 }
 
+/** Returns the ids of the sessions that no user deleted. */
 async function runRandomSteps(devices: ModelDevice[], seed: number) {
+  const keptSessionIds = new Set<string>();
   const steps = fc.sample(stepArbitrary, { seed, numRuns: STEP_COUNT, unbiased: true });
   for (const [stepIndex, step] of steps.entries()) {
     const { deviceIndex, actionName, targetIndex, syncStep, faultKind } = step;
     const device = devices[deviceIndex];
     const nowMs = START_MS + stepIndex * STEP_DURATION_MS + CLOCK_OFFSETS_MS[deviceIndex];
-    USER_ACTIONS[actionName]({ database: device.database, stepIndex, targetIndex, nowMs });
+    const { database } = device;
+    USER_ACTIONS[actionName]({ database, stepIndex, targetIndex, nowMs });
+    if (database.entities.has(`session-${stepIndex}`)) keptSessionIds.add(`session-${stepIndex}`);
+    for (const { entityId, payload } of database.pendingChanges.values()) {
+      if (payload === null) keptSessionIds.delete(entityId);
+    }
 
     if (faultKind && syncStep !== 'syncAllData') server.setFault({ kind: faultKind });
     if (syncStep) await device[syncStep]();
     server.setFault(null);
     server.advanceTime(STEP_DURATION_MS);
   }
+  return [...keptSessionIds];
 }
 
 async function syncUntilIdle(devices: ModelDevice[]) {
@@ -54,12 +62,13 @@ test.each(SEEDS)('three devices converge with every track intact (seed %i)', asy
   const devices = ['a', 'b', 'c'].map((deviceId) => createModelDevice(server, token, deviceId));
   const newDevice = createModelDevice(server, token, 'new');
 
-  await runRandomSteps(devices, seed);
+  const keptSessionIds = await runRandomSteps(devices, seed);
   await syncUntilIdle([...devices, newDevice]);
 
   for (const device of devices) expect(getVisibleData(device)).toEqual(getVisibleData(newDevice));
   const sessions = newDevice.database.listVisibleEntities('session');
   expect(sessions.length).toBeGreaterThan(0);
+  expect(sessions.map(({ entityId }) => entityId)).toEqual(expect.arrayContaining(keptSessionIds));
   for (const session of sessions) {
     expect(newDevice.database.listChunks(session.entityId)).toEqual(buildSessionChunks(session));
   }
