@@ -35,6 +35,9 @@ export interface GpxTransfer {
   exportSession(session: Session): Promise<void>;
 }
 
+/** A yield costs a frame, so it follows about 250 kB of the file. */
+const PARSER_STEPS_PER_YIELD = 8;
+
 export function createGpxTransfer({
   ports: { clock, files, ids },
   repositories: { runTransaction, sessions, tracks },
@@ -65,11 +68,13 @@ export function createGpxTransfer({
     async previewFile(file, { signal, onProgress }) {
       assertGpxByteCount(file.byteCount);
       const parser = parseGpxIncrementally(await file.readBytes());
-      while (!signal.aborted) {
+      for (let stepIndex = 0; !signal.aborted; stepIndex += 1) {
         const step = parser.next();
         if (step.done) return createPreview(file, step.value);
-        onProgress(step.value);
-        await clock.yieldToUi();
+        if (stepIndex % PARSER_STEPS_PER_YIELD === 0) {
+          onProgress(step.value);
+          await clock.yieldToUi();
+        }
       }
       return null;
     },

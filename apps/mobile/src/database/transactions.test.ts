@@ -1,0 +1,26 @@
+import { launchTestPhone } from '@test/support/launchTestPhone';
+import { seedBoat } from '@test/support/seedPhone';
+
+test('rolls back nested writes when the outer work throws', async () => {
+  const phone = await launchTestPhone();
+  const { boats, runTransaction } = phone.services.repositories;
+
+  const runFailingWork = () =>
+    runTransaction(() => {
+      seedBoat(phone);
+      throw new Error('work failed');
+    });
+
+  expect(runFailingWork).toThrow('work failed');
+  expect(boats.listBoats()).toEqual([]);
+});
+
+test('announces nested writes as one commit', async () => {
+  const phone = await launchTestPhone();
+  const listener = jest.fn();
+  phone.services.databaseStore.subscribe(listener);
+
+  phone.services.repositories.runTransaction(() => [seedBoat(phone), seedBoat(phone)]);
+
+  expect(listener).toHaveBeenCalledTimes(1);
+});
