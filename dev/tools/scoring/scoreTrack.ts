@@ -32,10 +32,7 @@ export interface TrackScore {
 }
 
 /** Returns the `expected` events that match a `detected` event one to one, closest pairs first. */
-export function matchManoeuvres(
-  expected: ManoeuvreEvent[],
-  detected: ManoeuvreEvent[],
-): ManoeuvreEvent[] {
+function matchManoeuvres(expected: ManoeuvreEvent[], detected: ManoeuvreEvent[]): ManoeuvreEvent[] {
   const pairs = expected
     .flatMap((truth) =>
       detected.map((detection) => ({ truth, detection, errorMs: Math.abs(truth.t - detection.t) })),

@@ -174,7 +174,7 @@ describe('errors', () => {
     expect(() => parseGpx(new Uint8Array(MAX_GPX_BYTE_COUNT + 1))).toThrow(
       expect.objectContaining({
         code: 'sessions.errors.gpxTooLarge',
-        parameters: { maxMegabytes: 64 },
+        parameters: { maxMegabytes: 100 },
       }),
     );
   });

@@ -11,8 +11,8 @@ import { renumberSegments } from './renumberSegments';
 import { GPX_CREATOR } from './serializeGpx';
 import { findElements, getText } from './xml';
 
-const MAX_GPX_MEGABYTES = 64;
-/** 48 hours at 1 Hz in Garmin Connect's verbose layout, 335 bytes a point, is 58 MB. */
+const MAX_GPX_MEGABYTES = 100;
+/** 48 hours at 1 Hz in a verbose layout, at 450 bytes a point, is 78 MB. */
 export const MAX_GPX_BYTE_COUNT = MAX_GPX_MEGABYTES * 1_000_000;
 
 export interface ParsedGpx {

@@ -100,7 +100,7 @@ export function splitByDuration<Item extends Timed>(
   return runs;
 }
 
-/** Equivalent to `runs.flat()`, which is ten times slower on a long track. */
+/** Equivalent to `runs.flat()`, which is much slower on a long track. */
 export function joinRuns<Item>(runs: Item[][]): Item[] {
   const items: Item[] = [];
   for (const run of runs) for (const item of run) items.push(item);

@@ -16,7 +16,7 @@ const MIN_SCORE_RATIO = 2;
 const COURSE_DURATION_S = 30;
 const NO_GO_TWA_DEG = 20;
 /** Of upwind time. Lifts put some real close-hauled courses inside the mean wind's no-go zone. */
-const MAX_NO_GO_FRACTION = 0.25;
+const MAX_NO_GO_FRACTION = 0.2;
 /** Above 1, because the wind may drop for the run. */
 const MAX_UPWIND_SPEED_RATIO = 1.15;
 const MIN_DOWNWIND_FRACTION = 0.1;

@@ -34,7 +34,7 @@ export interface WindShift {
 export interface ShiftAnalysis {
   meanTwdDeg: number;
   tackingAngleDeg: number;
-  /** At most 360 equal intervals of 30 s or more, covering the whole session. */
+  /** At most 360 equal intervals that cover the whole session. */
   timeline: WindShift[];
   /** Lifted time as a percentage of lifted and headed time. Null in a steady wind. */
   liftedTackPct: number | null;
