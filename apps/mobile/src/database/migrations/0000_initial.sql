@@ -58,6 +58,7 @@ CREATE TABLE `sessions` (
 	`venue_lat` real,
 	`venue_lon` real,
 	`distance_nm` real DEFAULT 0 NOT NULL,
+	`chunk_count` integer,
 	`synced` integer DEFAULT false NOT NULL,
 	`deleted_at` integer,
 	FOREIGN KEY (`boat_id`) REFERENCES `boats`(`id`) ON UPDATE no action ON DELETE no action
@@ -99,12 +100,55 @@ CREATE TABLE `timer_sequences` (
 	`horn` integer NOT NULL
 );
 --> statement-breakpoint
-CREATE TABLE `entity_changes` (
+CREATE TABLE `accounts` (
+	`id` text PRIMARY KEY NOT NULL,
+	`email` text NOT NULL,
+	`is_signed_in` integer NOT NULL,
+	`entitlement` text,
+	`pro_ends_at` integer DEFAULT 0 NOT NULL,
+	`device_id` text NOT NULL,
+	`cursor` integer DEFAULT 0 NOT NULL,
+	`skipped_row_count` integer DEFAULT 0 NOT NULL,
+	`last_synced_at` integer
+);
+--> statement-breakpoint
+CREATE TABLE `chunk_uploads` (
+	`session_id` text NOT NULL,
+	`chunk_index` integer NOT NULL,
+	`status` text NOT NULL,
+	PRIMARY KEY(`session_id`, `chunk_index`),
+	FOREIGN KEY (`session_id`) REFERENCES `sessions`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `entity_versions` (
 	`entity_type` text NOT NULL,
 	`entity_id` text NOT NULL,
+	`account_id` text,
+	`session_id` text,
+	`boat_id` text,
 	`updated_at` integer NOT NULL,
+	`restore_count` integer NOT NULL,
 	`is_deleted` integer NOT NULL,
-	PRIMARY KEY(`entity_type`, `entity_id`)
+	`status` text NOT NULL,
+	`local_revision` integer NOT NULL,
+	PRIMARY KEY(`entity_type`, `entity_id`),
+	FOREIGN KEY (`session_id`) REFERENCES `sessions`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`boat_id`) REFERENCES `boats`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `entity_versions_status` ON `entity_versions` (`account_id`,`status`);--> statement-breakpoint
+CREATE INDEX `entity_versions_session_id` ON `entity_versions` (`session_id`);--> statement-breakpoint
+CREATE INDEX `entity_versions_boat_id` ON `entity_versions` (`boat_id`);--> statement-breakpoint
+CREATE TABLE `queued_requests` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`account_id` text,
+	`kind` text NOT NULL,
+	`key` text NOT NULL,
+	`payload` text,
+	`status` text DEFAULT 'pending' NOT NULL,
+	`attempt_count` integer DEFAULT 0 NOT NULL,
+	`error` text,
+	FOREIGN KEY (`account_id`) REFERENCES `accounts`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
 CREATE TABLE `track_chunks` (
