@@ -115,6 +115,12 @@ describe('getVmgTarget', () => {
     expect(createColumnLookup({ 52: 6, 135: 7 }).getVmgTarget(10, direction)).toBeNull();
   });
 
+  test('takes no angle from the 30° bin of a learned polar', () => {
+    const learnedLookup = createColumnLookup({ 30: 5.5, 40: 5.6, 50: 5.7 }, 'learned');
+
+    expect(learnedLookup.getVmgTarget(10, 'upwind').twaDeg).toBe(40);
+  });
+
   test('takes no angle from outside the wind range', () => {
     expect(lookup.getVmgTarget(13, 'upwind')).toBeNull();
   });

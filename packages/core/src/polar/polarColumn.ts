@@ -7,6 +7,8 @@ const EXTENDED_SPEED_LOSS_PER_DEG = 0.01;
 const MIN_LAST_TWA_TO_EXTEND_DEG = 150;
 const MAX_CLOSE_HAULED_TWA_DEG = 50;
 const MAX_LEARNED_GAP_DEG = 30;
+/** A closer learned bin holds mostly lifts that the wind records missed. */
+const MIN_LEARNED_TARGET_TWA_DEG = 35;
 
 interface ColumnPoint {
   twaDeg: number;
@@ -29,8 +31,10 @@ export function createVmgTarget({ twaDeg, speedKn }: ColumnPoint): VmgTarget {
 }
 
 /** A column that stops short of racing angles has no target: its best VMG is only its edge. */
-function findVmgTargets(points: ColumnPoint[]): PolarColumn['vmgTargets'] {
-  const candidates = points.map(createVmgTarget);
+function findVmgTargets(points: ColumnPoint[], minTwaDeg: number): PolarColumn['vmgTargets'] {
+  const candidates = points.filter((point) => point.twaDeg >= minTwaDeg).map(createVmgTarget);
+  if (candidates.length === 0) return { upwind: null, downwind: null };
+
   const upwind = candidates.reduce((best, next) => (next.vmgKn > best.vmgKn ? next : best));
   const downwind = candidates.reduce((best, next) => (next.vmgKn < best.vmgKn ? next : best));
   const isUpwindTruncated = upwind === candidates[0] && upwind.twaDeg > MAX_CLOSE_HAULED_TWA_DEG;
@@ -44,6 +48,7 @@ function findVmgTargets(points: ColumnPoint[]): PolarColumn['vmgTargets'] {
 
 /** Returns the columns of `grid` that have a filled cell, in ascending order of TWS. */
 export function buildPolarColumns(grid: PolarGrid): PolarColumn[] {
+  const isLearned = grid.source === 'learned';
   return grid.twsBins.flatMap((twsKn, twsIndex) => {
     const points = grid.twaBins.flatMap((twaDeg, twaIndex) => {
       const speedKn = grid.targets[twaIndex][twsIndex];
@@ -56,8 +61,8 @@ export function buildPolarColumns(grid: PolarGrid): PolarColumn[] {
       pointIndexByDeg: Array.from({ length: 181 }, (_, wholeDeg) =>
         points.findIndex((point) => point.twaDeg >= wholeDeg),
       ),
-      maxGapDeg: grid.source === 'learned' ? MAX_LEARNED_GAP_DEG : Infinity,
-      vmgTargets: findVmgTargets(points),
+      maxGapDeg: isLearned ? MAX_LEARNED_GAP_DEG : Infinity,
+      vmgTargets: findVmgTargets(points, isLearned ? MIN_LEARNED_TARGET_TWA_DEG : 0),
     };
   });
 }

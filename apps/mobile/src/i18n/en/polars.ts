@@ -27,8 +27,6 @@ export const polars = {
     defaultName: 'My polar',
     viewLabel: 'View',
     views: { grid: 'Targets', diagram: 'Diagram', details: 'Details' },
-    import: 'Import',
-    learn: 'Learn',
     name: 'Polar name',
     export: 'Export as CSV',
     saved: 'Polar saved',

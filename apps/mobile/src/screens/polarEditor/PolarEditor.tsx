@@ -64,8 +64,7 @@ export function PolarEditor({ draft, preview, learnedPolar }: PolarEditorProps):
 
   function renderFooter(): ReactElement {
     if (selectedCell) return <CellInput {...editingProps} address={selectedCell} />;
-    if (preview) return <Button label={t('common.save')} onPress={saveAction.run} />;
-    return <EditorActions boatId={draft.boatId} onSave={saveAction.run} />;
+    return <Button label={t('common.save')} onPress={saveAction.run} />;
   }
 
   function renderNotice(): ReactElement | null {
@@ -75,7 +74,7 @@ export function PolarEditor({ draft, preview, learnedPolar }: PolarEditorProps):
         <Banner tone="error" message={t(String(fieldState.error.message), { defaultValue })} />
       );
     }
-    if (view !== 'grid') return null;
+    if (view !== 'grid' || draft.id) return null;
     return (
       preview ?? (
         <Text variant="caption" color="secondaryText">
@@ -86,7 +85,12 @@ export function PolarEditor({ draft, preview, learnedPolar }: PolarEditorProps):
   }
 
   return (
-    <Screen title={t('polars.editor.title')} isScrollable={false} footer={renderFooter()}>
+    <Screen
+      title={t('polars.editor.title')}
+      headerActions={!preview && <EditorActions boatId={draft.boatId} />}
+      isScrollable={false}
+      footer={renderFooter()}
+    >
       {/* While the keypad is open, the grid takes all the room that is left. */}
       {!selectedCell && (
         <ScrollView

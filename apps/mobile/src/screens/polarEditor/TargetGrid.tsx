@@ -46,9 +46,10 @@ export function TargetGrid({
   const styles = useStyles();
   const window = useWindowDimensions();
   const { twsBins, twaBins, cells } = grid;
+  const angleColumnWidth = MIN_COLUMN_WIDTH * Math.min(window.fontScale, MAX_FONT_SCALE);
   const columnWidth = Math.max(
-    MIN_COLUMN_WIDTH * Math.min(window.fontScale, MAX_FONT_SCALE),
-    window.width / (twsBins.length + 1),
+    angleColumnWidth,
+    (window.width - angleColumnWidth) / twsBins.length,
   );
   const bodySize = { width: twsBins.length * columnWidth, height: twaBins.length * ROW_HEIGHT };
 
@@ -82,7 +83,7 @@ export function TargetGrid({
         axis={axis}
         index={index}
         bin={grid[axis][index]}
-        width={columnWidth}
+        width={axis === 'twaBins' ? angleColumnWidth : columnWidth}
         onPress={onSelectBin}
       />
     );
@@ -110,7 +111,7 @@ export function TargetGrid({
   return (
     <View style={styles.grid}>
       <View style={styles.row}>
-        <View style={[styles.corner, { width: columnWidth }]}>
+        <View style={[styles.corner, { width: angleColumnWidth }]}>
           <Text variant="caption" align="center">
             {t('polars.grid.corner')}
           </Text>
@@ -134,7 +135,7 @@ export function TargetGrid({
         onLayout={rows.handleLayout}
         onScroll={(event) => rows.handleScroll(event.nativeEvent.contentOffset.y)}
       >
-        <View style={{ width: columnWidth }}>
+        <View style={{ width: angleColumnWidth }}>
           {rows.renderedIndexes.map((index) => renderHeader('twaBins', index))}
         </View>
         <ScrollView

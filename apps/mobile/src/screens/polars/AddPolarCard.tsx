@@ -12,7 +12,7 @@ export function AddPolarCard({ boatId }: { boatId: string }): ReactElement {
   return (
     <Card variant="list" title={t('polars.add.title')}>
       <ListRow
-        icon="document-text-outline"
+        icon="download-outline"
         title={t('polars.add.import')}
         subtitle={t('polars.add.importHint')}
         onPress={importAction.run}
