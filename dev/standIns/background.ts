@@ -1,5 +1,39 @@
-export type FakeBackground = object;
+import type { Ports } from '@/ports';
+import { TICK_INTERVAL_MS, type BackgroundPort } from '@/ports/background';
 
-export function createFakeBackground(dependencies: object): FakeBackground {
-  return { dependencies };
+import { scheduleInterval } from './scheduleInterval';
+
+export interface FakeBackground extends BackgroundPort {
+  isExecuting(): boolean;
+  /** Sets the source of the delay before each later tick, to make ticks irregular. */
+  setTickDelay(getDelayMs: () => number): void;
+}
+
+/** Behaves as Android does: it refuses a background start, and suspends an idle locked app. */
+export function createFakeBackground({
+  appState,
+  clock,
+}: Pick<Ports, 'appState' | 'clock'>): FakeBackground {
+  let isExecuting = false;
+  let getTickDelayMs = (): number => TICK_INTERVAL_MS;
+
+  return {
+    isExecuting: () => isExecuting,
+    setTickDelay(getDelayMs) {
+      getTickDelayMs = getDelayMs;
+    },
+    async startExecution() {
+      if (!appState.isForeground()) throw new Error('ForegroundServiceStartNotAllowedException');
+      isExecuting = true;
+    },
+    async stopExecution() {
+      isExecuting = false;
+    },
+    subscribeToTicks(listener) {
+      function emitTick(): void {
+        if (isExecuting || appState.isForeground()) listener();
+      }
+      return scheduleInterval(clock, emitTick, () => getTickDelayMs());
+    },
+  };
 }

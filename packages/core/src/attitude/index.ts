@@ -1,1 +1,3 @@
-export {};
+export * from './attitude';
+export * from './compass';
+export * from './types';

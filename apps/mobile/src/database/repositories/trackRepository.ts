@@ -12,8 +12,8 @@ import type { RepositoryContext } from './context';
 export interface TrackRepository {
   /** Commits one fix at once and re-runs no screen's query. A repeated `t` is ignored. */
   appendPoint(sessionId: string, trackPoint: TrackPoint): void;
-  /** Atomically moves the appended points into chunks. Does nothing when there are none. */
-  sealTrack(sessionId: string): void;
+  /** Atomically moves the appended points into chunks, and returns them. */
+  sealTrack(sessionId: string): TrackPoint[];
   /** Stores a complete track, such as an imported one, as chunks. */
   insertTrack(sessionId: string, points: TrackPoint[]): void;
   /** The session's points in time order, whether or not its track is sealed. */
@@ -61,11 +61,11 @@ export function createTrackRepository({
 
     sealTrack(sessionId) {
       const points = listAppendedPoints(sessionId);
-      if (points.length === 0) return;
       runTransaction(() => {
         database.delete(trackPoints).where(eq(sessionIdColumn, sessionId)).run();
         insertChunks(sessionId, points);
       });
+      return points;
     },
 
     insertTrack: (sessionId, points) => runTransaction(() => insertChunks(sessionId, points)),

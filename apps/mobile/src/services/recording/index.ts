@@ -1,9 +1,75 @@
+import type { Fix } from '@/ports/location';
+import type { LiveStore } from '@/store/liveStore';
+import {
+  createRecordingPreferenceStore,
+  type RecordingPreferenceStore,
+} from '@/store/recordingPreferenceStore';
+import { createSensorStore } from '@/store/sensorStore';
+
+import type { BoatService } from '../boats/boatService';
 import type { ServiceContext } from '../context';
+import { createAttitudeTracker, type AttitudeTracker } from './attitudeTracker';
+import { createFixFilter } from './fixFilter';
+import { launchInstruments } from './instruments';
+import { launchRecorder, type Recorder } from './recorder';
+import { launchRecordingMonitor } from './recordingMonitor';
+import { launchSensorController } from './sensorController';
+import { launchSensorService, type SensorService } from './sensorService';
 
-export type RecordingServices = object;
+export interface RecordingServices {
+  recorder: Omit<Recorder, 'recordPoints'>;
+  sensors: SensorService;
+  attitude: Pick<AttitudeTracker, 'calibrateLevel' | 'clearLevel'>;
+  liveStore: LiveStore;
+  preferenceStore: RecordingPreferenceStore;
+}
 
+/** Connects the sensors to the recorder and the live instruments. None of them uses a timeout. */
 export async function launchRecordingServices(
-  dependencies: ServiceContext & { account: unknown; boats: unknown; weather: unknown },
+  context: ServiceContext & { account: unknown; boats: BoatService; weather: unknown },
 ): Promise<RecordingServices> {
-  return { dependencies };
+  const { clock, crashReporter } = context.ports;
+  const preferenceStore = await createRecordingPreferenceStore(context.ports);
+  const attitudeTracker = createAttitudeTracker(clock, preferenceStore);
+  const filterFixes = createFixFilter();
+  const dependencies = { ...context, sensorStore: createSensorStore() };
+
+  const instruments = launchInstruments({ ...dependencies, attitudeTracker, preferenceStore });
+  const controller = launchSensorController({
+    ...dependencies,
+    onFixes: handleFixes,
+    onOrientation: attitudeTracker.addOrientation,
+  });
+  const sensors = await launchSensorService({ ...dependencies, controller, onTick: handleTick });
+  const recorder = launchRecorder({ ...dependencies, sensors });
+  const monitor = launchRecordingMonitor({ ...dependencies, recorder });
+
+  function handleFixes(fixes: Fix[]): void {
+    try {
+      const points = filterFixes(fixes).map(attitudeTracker.createSensorPoint);
+      // Stored before it is shown, so that a subscriber's defect cannot lose a point.
+      recorder.recordPoints(points);
+      instruments.showDelivery(fixes, points);
+    } catch (error) {
+      crashReporter.reportError(error, 'handleFixes');
+    }
+  }
+
+  function handleTick(): void {
+    monitor.handleTick();
+    instruments.handleTick();
+  }
+
+  // The phone leaves its mount after a sail, so each session is levelled anew.
+  recorder.store.subscribe(({ status }) => {
+    if (status === 'idle') attitudeTracker.clearLevel();
+  });
+
+  return {
+    recorder,
+    sensors,
+    attitude: attitudeTracker,
+    liveStore: instruments.store,
+    preferenceStore,
+  };
 }

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAction } from '@/hooks/useAction';
+import { useLocationAccess } from '@/hooks/useRecording';
+import { useServices } from '@/hooks/useServices';
+import { isPreciseAccess } from '@/services/recording/sensorController';
+
+import { Banner } from './Banner';
+import { Button } from './Button';
+
+/** Says why GPS is unavailable and offers the remedy. Renders nothing when it is available. */
+export function LocationAccessBanner(): ReactElement | null {
+  const { t } = useTranslation();
+  const { ports, recording } = useServices();
+  const access = useLocationAccess();
+  const canPrompt = access === 'undetermined';
+  const remedy = useAction(() =>
+    canPrompt ? recording.sensors.requestLocationAccess() : ports.permissions.openSettings(),
+  );
+
+  if (isPreciseAccess(access)) return null;
+  return (
+    <Banner
+      tone="error"
+      title={t(`live.location.${access}.title`)}
+      message={t(`live.location.${access}.message`)}
+    >
+      <Button
+        variant="secondary"
+        size="afloat"
+        label={t(canPrompt ? 'live.location.undetermined.action' : 'live.openSettings')}
+        onPress={remedy.run}
+      />
+    </Banner>
+  );
+}

@@ -1,0 +1,176 @@
+import { CodedError } from '@luffline/core';
+import { shallow } from 'zustand/vanilla/shallow';
+
+import {
+  createRecorderStore,
+  type PauseReason,
+  type RecorderState,
+  type RecorderStore,
+} from '@/store/recorderStore';
+
+import type { BoatService } from '../boats/boatService';
+import type { ServiceContext } from '../context';
+import type { SensorPoint } from './attitudeTracker';
+import { finishSession } from './finishSession';
+import type { ReleaseLease, SensorService } from './sensorService';
+import { createSessionName } from './sessionName';
+import { createTrackProgress, type TrackProgress } from './trackProgress';
+import { createTrackWriter, type TrackWriter } from './trackWriter';
+
+/** A command that does not apply to the current status does nothing. */
+export interface Recorder {
+  store: RecorderStore;
+  /** Starts a session on the active boat. When it rejects, no session was created. */
+  startRecording(): Promise<void>;
+  pauseRecording(reason?: PauseReason): void;
+  resumeRecording(): Promise<void>;
+  /**
+   * Returns the finished session's id, or null when there was no track to keep. When it throws, as
+   * on a full disk, the session stays paused with all its points.
+   */
+  stopRecording(): string | null;
+  recordPoints(points: SensorPoint[]): void;
+}
+
+interface RecorderDependencies extends Pick<ServiceContext, 'ports' | 'repositories' | 'i18n'> {
+  boats: BoatService;
+  sensors: SensorService;
+}
+
+interface Recording {
+  sessionId: string;
+  pauseReason: PauseReason | null;
+  progress: TrackProgress;
+  writer: TrackWriter;
+}
+
+/** Finds the session that the previous process left unfinished, and presents it as paused. */
+export function launchRecorder(dependencies: RecorderDependencies): Recorder {
+  const { ports, repositories, i18n, boats, sensors } = dependencies;
+  const { clock, crashReporter, ids } = ports;
+  const store = createRecorderStore();
+  let recording: Recording | null = null;
+  let releaseLease: ReleaseLease | null = null;
+
+  function publishState(): void {
+    const state: RecorderState = recording
+      ? {
+          ...recording.progress.getTotals(clock.getTimeMs()),
+          status: recording.pauseReason ? 'paused' : 'recording',
+          sessionId: recording.sessionId,
+          pauseReason: recording.pauseReason,
+          hasUnsavedPoints: recording.writer.hasQueuedPoints(),
+        }
+      : store.getInitialState();
+    if (!shallow(state, store.getState())) store.setState(state);
+  }
+
+  function loadRecording(sessionId: string, pauseReason: PauseReason | null): Recording {
+    const progress = createTrackProgress(repositories.tracks.listPoints(sessionId));
+    return { sessionId, pauseReason, progress, writer: createTrackWriter(dependencies, sessionId) };
+  }
+
+  /** Pause and Resume must work on a full disk, and recovery accepts either stored state. */
+  function saveSessionState(sessionId: string, state: 'recording' | 'paused'): void {
+    try {
+      repositories.sessions.updateSession(sessionId, { state });
+    } catch (error) {
+      crashReporter.reportError(error, 'saveSessionState');
+    }
+  }
+
+  function insertSession(boatId: string): string {
+    const id = ids.createId();
+    const startedAt = clock.getTimeMs();
+    const name = createSessionName(startedAt, i18n.t);
+    repositories.sessions.insertSession({ id, boatId, name, startedAt, state: 'recording' });
+    return id;
+  }
+
+  function openSegment({ progress }: Recording): void {
+    releaseLease ??= sensors.acquireLease(publishState);
+    progress.openSegment(clock.getTimeMs());
+    publishState();
+  }
+
+  function releaseSensors(): void {
+    releaseLease?.();
+    releaseLease = null;
+  }
+
+  /** Another command can run while the sensors start, so `command` must check the status itself. */
+  async function runWithSensors(command: () => void): Promise<void> {
+    const releaseStartupLease = sensors.acquireLease();
+    try {
+      await sensors.ensureRunning();
+      command();
+    } finally {
+      releaseStartupLease();
+    }
+  }
+
+  function pauseRecording(reason: PauseReason = 'user'): void {
+    // Otherwise the sensors stay on, because a locked phone may refuse to start them for a watch.
+    if (reason === 'locationAccess') releaseSensors();
+    if (!recording || recording.pauseReason) return;
+    recording.pauseReason = reason;
+    recording.progress.closeSegment(clock.getTimeMs());
+    saveSessionState(recording.sessionId, 'paused');
+    publishState();
+  }
+
+  function recoverRecording(): void {
+    const session = repositories.sessions.findUnfinishedSession();
+    if (!session) return;
+    const wasInterrupted = session.state === 'recording';
+    recording = loadRecording(session.id, wasInterrupted ? 'interruption' : 'user');
+    if (wasInterrupted) saveSessionState(session.id, 'paused');
+    publishState();
+  }
+
+  recoverRecording();
+
+  return {
+    store,
+    pauseRecording,
+
+    async startRecording() {
+      const boat = boats.findActiveBoat();
+      if (!boat) throw new CodedError('live.errors.noBoat', 'recording requires an active boat');
+      await runWithSensors(() => {
+        if (recording) return;
+        recording = loadRecording(insertSession(boat.id), null);
+        openSegment(recording);
+      });
+    },
+
+    resumeRecording: () =>
+      runWithSensors(() => {
+        if (!recording?.pauseReason) return;
+        recording.pauseReason = null;
+        saveSessionState(recording.sessionId, 'recording');
+        openSegment(recording);
+      }),
+
+    stopRecording() {
+      if (!recording) return null;
+      const { sessionId, writer } = recording;
+      try {
+        writer.flushQueue();
+        const outcome = finishSession(dependencies, sessionId);
+        recording = null;
+        releaseSensors();
+        publishState();
+        return outcome === 'finished' ? sessionId : null;
+      } catch (error) {
+        pauseRecording();
+        throw error;
+      }
+    },
+
+    recordPoints(points) {
+      recording?.writer.writePoints(recording.progress.acceptPoints(points));
+      publishState();
+    },
+  };
+}

@@ -1,0 +1,85 @@
+import type { DeviceOrientation } from '@luffline/core';
+
+import type { Fix } from '@/ports/location';
+import type { LocationAccess } from '@/ports/permissions';
+import type { Unsubscribe } from '@/ports/subscription';
+import type { SensorStore } from '@/store/sensorStore';
+
+import type { ServiceContext } from '../context';
+
+export interface SensorController {
+  /**
+   * Reads the location access, then starts or stops GPS, motion and background execution to match
+   * it and `isRequired`. Calls run one at a time, and never reject.
+   */
+  reconcileSensors(isRequired: boolean): Promise<void>;
+}
+
+interface SensorControllerDependencies extends Pick<ServiceContext, 'ports' | 'i18n'> {
+  sensorStore: SensorStore;
+  onFixes(fixes: Fix[]): void;
+  onOrientation(orientation: DeviceOrientation): void;
+}
+
+export function isPreciseAccess(access: LocationAccess): access is 'always' | 'whileInUse' {
+  return access === 'always' || access === 'whileInUse';
+}
+
+export function launchSensorController({
+  ports: { appState, background, clock, crashReporter, location, motion, permissions },
+  i18n,
+  sensorStore,
+  onFixes,
+  onOrientation,
+}: SensorControllerDependencies): SensorController {
+  let unsubscribeFromMotion: Unsubscribe | null = null;
+  // iOS restores the location task of a killed process.
+  let lastOperation = location.stopUpdates().catch(reportError);
+
+  function reportError(error: unknown): void {
+    crashReporter.reportError(error, 'reconcileSensors');
+  }
+
+  async function stopSensors(): Promise<void> {
+    sensorStore.setState({ isRunning: false });
+    unsubscribeFromMotion?.();
+    unsubscribeFromMotion = null;
+    await Promise.all([location.stopUpdates(), background.stopExecution()]);
+  }
+
+  async function startSensors(): Promise<void> {
+    const startT = clock.getTimeMs();
+    try {
+      await background.startExecution({
+        title: i18n.t('live.backgroundNotification.title'),
+        body: i18n.t('live.backgroundNotification.body'),
+      });
+      // The first delivery can be a cached fix from another place.
+      await location.startUpdates((fixes) => onFixes(fixes.filter(({ t }) => t >= startT)));
+    } catch (error) {
+      await stopSensors();
+      throw error;
+    }
+    sensorStore.setState({ isRunning: true });
+    unsubscribeFromMotion = motion.subscribe(onOrientation);
+  }
+
+  async function applyRequirement(isRequired: boolean): Promise<void> {
+    const locationAccess = await permissions.getLocationAccess();
+    const { isRunning, locationAccess: previousAccess } = sensorStore.getState();
+    if (locationAccess !== previousAccess) sensorStore.setState({ locationAccess });
+
+    const shouldRun = isRequired && isPreciseAccess(locationAccess);
+    // With while-in-use access, a background start delivers nothing on iOS and crashes Android 14.
+    const canStart = appState.isForeground() || locationAccess === 'always';
+    if (isRunning && !shouldRun) await stopSensors();
+    if (!isRunning && shouldRun && canStart) await startSensors();
+  }
+
+  return {
+    reconcileSensors(isRequired) {
+      lastOperation = lastOperation.then(() => applyRequirement(isRequired)).catch(reportError);
+      return lastOperation;
+    },
+  };
+}

@@ -1,0 +1,109 @@
+import { CodedError } from '@luffline/core';
+
+import type { Unsubscribe } from '@/ports/subscription';
+import type { SensorStore } from '@/store/sensorStore';
+
+import type { ServiceContext } from '../context';
+import { isPreciseAccess, type SensorController } from './sensorController';
+
+/** Calling it again has no effect. */
+export type ReleaseLease = () => void;
+
+/** Shares the sensors and background execution between the recorder and the start timer. */
+export interface SensorService {
+  store: SensorStore;
+  /**
+   * Keeps the sensors on until every lease is released, and calls `onTick` about every 100 ms.
+   * Without location access the ticks continue only while the app is in the foreground.
+   */
+  acquireLease(onTick?: () => void): ReleaseLease;
+  /**
+   * Resolves once the sensors run for a lease that the caller holds. Prompts for location access
+   * if it can, and rejects with `noLocationAccess` or `sensorStartRefused`.
+   */
+  ensureRunning(): Promise<void>;
+  /** Shows the system's location prompts where they are still due. */
+  requestLocationAccess(): Promise<void>;
+}
+
+interface SensorServiceDependencies extends Pick<ServiceContext, 'ports'> {
+  sensorStore: SensorStore;
+  controller: SensorController;
+  /** Called on each tick, before the leases' listeners. */
+  onTick(): void;
+}
+
+/** Neither platform has an event for a change of location access. */
+const ACCESS_POLL_INTERVAL_MS = 5000;
+
+export async function launchSensorService({
+  ports: { appState, background, clock, crashReporter, permissions },
+  sensorStore,
+  controller,
+  onTick,
+}: SensorServiceDependencies): Promise<SensorService> {
+  const leases = new Set<{ onTick?(): void }>();
+  let unsubscribeFromTicks: Unsubscribe | null = null;
+  let nextPollT = Infinity;
+
+  async function reconcileSensors(): Promise<void> {
+    nextPollT = Infinity;
+    await controller.reconcileSensors(leases.size > 0);
+    nextPollT = clock.getTimeMs() + ACCESS_POLL_INTERVAL_MS;
+  }
+
+  function handleTick(): void {
+    if (clock.getTimeMs() >= nextPollT) void reconcileSensors();
+    for (const listener of [{ onTick }, ...leases]) {
+      try {
+        listener.onTick?.();
+      } catch (error) {
+        // An uncaught error would end the process, and the recording with it.
+        crashReporter.reportError(error, 'handleTick');
+      }
+    }
+  }
+
+  async function requestLocationAccess(): Promise<void> {
+    await permissions.requestLocationAccess();
+    await reconcileSensors();
+  }
+
+  appState.subscribe((isForeground) => {
+    if (isForeground) void reconcileSensors();
+  });
+  await reconcileSensors();
+
+  return {
+    store: sensorStore,
+    requestLocationAccess,
+
+    acquireLease(onLeaseTick) {
+      const lease = { onTick: onLeaseTick };
+      leases.add(lease);
+      unsubscribeFromTicks ??= background.subscribeToTicks(handleTick);
+      void reconcileSensors();
+      return () => {
+        if (!leases.delete(lease) || leases.size > 0) return;
+        unsubscribeFromTicks?.();
+        unsubscribeFromTicks = null;
+        void reconcileSensors();
+      };
+    },
+
+    async ensureRunning() {
+      await reconcileSensors();
+      if (!isPreciseAccess(sensorStore.getState().locationAccess) && appState.isForeground()) {
+        await requestLocationAccess();
+      }
+      const { isRunning, locationAccess } = sensorStore.getState();
+      if (isRunning) return;
+      throw new CodedError(
+        isPreciseAccess(locationAccess)
+          ? 'live.errors.sensorStartRefused'
+          : 'live.errors.noLocationAccess',
+        `sensors did not start with locationAccess ${locationAccess}`,
+      );
+    },
+  };
+}

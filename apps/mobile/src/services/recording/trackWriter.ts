@@ -1,0 +1,56 @@
+import type { TrackPoint } from '@luffline/core';
+
+import type { ServiceContext } from '../context';
+import { isStorageFullError } from '../errors';
+
+/** Writes one session's points, and queues in memory those that the database refuses. */
+export interface TrackWriter {
+  /** Writes the queue and then `points`. Never throws. */
+  writePoints(points: TrackPoint[]): void;
+  /** Writes the queue, or throws the database's error. */
+  flushQueue(): void;
+  hasQueuedPoints(): boolean;
+}
+
+/** Bounds the cost of a failed retry, and spares a long queue one disk sync for each point. */
+const MAX_BATCH_POINT_COUNT = 100;
+
+export function createTrackWriter(
+  {
+    ports,
+    repositories: { runTransaction, tracks },
+  }: Pick<ServiceContext, 'ports' | 'repositories'>,
+  sessionId: string,
+): TrackWriter {
+  const queue: TrackPoint[] = [];
+
+  function appendPoint(point: TrackPoint): void {
+    tracks.appendPoint(sessionId, point);
+  }
+
+  function flushQueue(): void {
+    while (queue.length > 0) {
+      const batch = queue.slice(0, MAX_BATCH_POINT_COUNT);
+      // The usual single point avoids runTransaction, which re-runs every screen's queries.
+      if (batch.length === 1) appendPoint(batch[0]);
+      else runTransaction(() => batch.forEach(appendPoint));
+      queue.splice(0, batch.length);
+    }
+  }
+
+  return {
+    flushQueue,
+    hasQueuedPoints: () => queue.length > 0,
+    writePoints(points) {
+      const isRetry = queue.length > 0;
+      for (const point of points) queue.push(point);
+      try {
+        flushQueue();
+      } catch (error) {
+        // The recorder shows the sailor that points are queued, whatever the cause.
+        if (isRetry || isStorageFullError(error)) return;
+        ports.crashReporter.reportError(error, 'writePoints');
+      }
+    },
+  };
+}
