@@ -5,7 +5,7 @@ import { chromium } from 'playwright-core';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
-function findChromium() {
+export function findChromium() {
   const executablePath =
     process.env.CHROMIUM_PATH ??
     (process.env.PATH ?? '')
