@@ -1,4 +1,4 @@
-import { convertMinutesToSeconds } from './countdown';
+import { convertMinutesToSeconds } from '@luffline/core';
 
 export type Pulse = 'long' | 'short';
 

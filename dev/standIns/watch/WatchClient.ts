@@ -1,13 +1,15 @@
-import { WATCH_PROTOCOL_VERSION, decodePhoneMessage } from '@luffline/protocol';
-import type { PhoneMessage, WatchAction, WatchRequest } from '@luffline/protocol';
-
-import { CommandTracker } from './CommandTracker';
 import {
   calculateNextSecondDelayMs,
   calculateRemainingS,
   convertMinutesToSeconds,
-} from './countdown';
-import { formatCountdown, formatDuration, formatSpeed } from './formatting';
+} from '@luffline/core';
+import { WATCH_PROTOCOL_VERSION, decodePhoneMessage } from '@luffline/protocol';
+import type { PhoneMessage, WatchAction, WatchRequest } from '@luffline/protocol';
+
+import { MISSING_VALUE, formatDuration } from '@/i18n/format';
+import { formatCountdown } from '@/i18n/formatCountdown';
+
+import { CommandTracker } from './CommandTracker';
 import { PhoneClock } from './PhoneClock';
 import { PulseScheduler } from './PulseScheduler';
 import type { Pulse } from './PulseScheduler';
@@ -145,17 +147,19 @@ export class WatchClient {
   private buildDisplay(remainingS: number | null, nowMs: number): WatchDisplay {
     const connection = this.getConnectionStatus(nowMs);
     const liveMessage = connection === 'connected' ? this.latestMessage : null;
+    const elapsedS = liveMessage?.elapsedS ?? null;
     const vmgKn = liveMessage?.vmgKn ?? null;
     const firstMarkMin = this.latestMessage?.marksMin.at(0);
     const sequenceS = firstMarkMin === undefined ? null : convertMinutesToSeconds(firstMarkMin);
+    const countdownS = remainingS ?? sequenceS;
     return {
       connection,
       recording: this.latestMessage?.recording ?? 'idle',
-      elapsedText: formatDuration(liveMessage?.elapsedS ?? null),
+      elapsedText: elapsedS === null ? MISSING_VALUE : formatDuration(elapsedS),
       sogText: formatSpeed(liveMessage?.sogKn ?? null),
       vmgText: formatSpeed(vmgKn),
       vmgDirection: getVmgDirection(vmgKn),
-      countdownText: formatCountdown(remainingS ?? sequenceS),
+      countdownText: countdownS === null ? MISSING_VALUE : formatCountdown(countdownS),
       isTimerRunning: remainingS !== null,
       isCommandPending: this.commandTracker.pendingCommand !== null,
       commandError: this.commandTracker.error,
@@ -166,4 +170,9 @@ export class WatchClient {
 function getVmgDirection(vmgKn: number | null): WatchDisplay['vmgDirection'] {
   if (vmgKn === null) return null;
   return vmgKn < 0 ? 'downwind' : 'upwind';
+}
+
+/** Formats the magnitude of `speedKn` with one decimal. */
+function formatSpeed(speedKn: number | null): string {
+  return speedKn === null ? MISSING_VALUE : (Math.round(Math.abs(speedKn) * 10) / 10).toFixed(1);
 }
