@@ -1,1 +1,21 @@
-export type MapComponent = object;
+import type { Position } from '@luffline/core';
+import type { ComponentType } from 'react';
+
+/** Each colour is `#RRGGBB`. */
+export interface MapColors {
+  water: string;
+  land: string;
+  label: string;
+}
+
+export interface MapProps {
+  center: Position;
+  /** The Web Mercator zoom level: the world is `256 * 2 ** zoomLevel` points wide. */
+  zoomLevel: number;
+  colors: MapColors;
+  /** May never be called, since the map reports no failure. */
+  onTilesLoaded(): void;
+}
+
+/** A north-up base map that fills its parent and takes no touches. Tracks are drawn above it. */
+export type MapComponent = ComponentType<MapProps>;

@@ -1,0 +1,101 @@
+import { Fragment, memo, type ReactElement } from 'react';
+import Svg, { Path } from 'react-native-svg';
+
+import { spacing, useTheme } from '@/theme';
+
+import { SvgLabel } from '../SvgLabel';
+import { ChartGrid } from './ChartGrid';
+import type { ChartLayout } from './chartLayout';
+import {
+  createDotsPathData,
+  createLinePathData,
+  createMarkerPathData,
+  getSeriesColor,
+  groupMarkers,
+} from './chartShapes';
+import { MarkerPath, SeriesPath } from './ChartSymbols';
+import type { ChartData, ChartMarker, ReferenceLine } from './types';
+
+interface ChartPlotProps {
+  data: ChartData;
+  layout: ChartLayout;
+}
+
+function createReferencePathData({ axis, value }: ReferenceLine, layout: ChartLayout): string {
+  const { left, right, top, bottom } = layout.plotArea;
+  return axis === 'x'
+    ? `M${layout.xScale(value)} ${top}V${bottom}`
+    : `M${left} ${layout.yScale(value)}H${right}`;
+}
+
+function createMarkersPathData(markers: ChartMarker[], layout: ChartLayout): string {
+  const axisTop = layout.plotArea.bottom - 5;
+  return markers
+    .map((marker) => {
+      const top = marker.y === undefined ? axisTop : layout.yScale(marker.y);
+      return createMarkerPathData(marker, layout.xScale(marker.x), top);
+    })
+    .join('');
+}
+
+/** Returns the anchor of a reference line's label, on the side of the line that has room. */
+function calculateLabelAnchor(
+  { axis, value }: ReferenceLine,
+  { plotArea: { left, right, top }, fontSize, xScale, yScale }: ChartLayout,
+): { x: number; y: number; textAnchor: 'start' | 'end' } {
+  const margin = fontSize / 2 + spacing.xs;
+  if (axis === 'y') {
+    const lineY = yScale(value);
+    const y = lineY - margin < top ? lineY + margin : lineY - margin;
+    return { x: right - spacing.xs, y, textAnchor: 'end' };
+  }
+  const lineX = xScale(value);
+  return lineX < (left + right) / 2
+    ? { x: lineX + spacing.xs, y: top + margin, textAnchor: 'start' }
+    : { x: lineX - spacing.xs, y: top + margin, textAnchor: 'end' };
+}
+
+export const ChartPlot = memo(function ChartPlot({ data, layout }: ChartPlotProps): ReactElement {
+  const theme = useTheme();
+  const { referenceLines = [], markers = [] } = data;
+
+  return (
+    <Svg width={layout.width} height={layout.height} aria-hidden>
+      <ChartGrid layout={layout} />
+      <Path
+        d={referenceLines.map((line) => createReferencePathData(line, layout)).join('')}
+        stroke={theme.colors.secondaryText}
+        strokeDasharray={[3, 3]}
+      />
+      {data.series.map((series, index) => {
+        const color = getSeriesColor(series, index, theme);
+        const pathData = createLinePathData(series.points, layout);
+        return (
+          <Fragment key={index}>
+            <SeriesPath pathData={pathData} color={color} isDashed={series.isDashed} />
+            {series.hasDots && <Path d={createDotsPathData(series.points, layout)} fill={color} />}
+          </Fragment>
+        );
+      })}
+      {groupMarkers(markers).map((group) => (
+        <MarkerPath
+          key={group[0].label}
+          marker={group[0]}
+          pathData={createMarkersPathData(group, layout)}
+        />
+      ))}
+      {referenceLines.map((line, index) =>
+        line.label ? (
+          <SvgLabel
+            key={index}
+            {...calculateLabelAnchor(line, layout)}
+            text={line.label}
+            fontSize={layout.fontSize}
+            color={theme.colors.text}
+            outlineColor={theme.colors.surface}
+          />
+        ) : null,
+      )}
+    </Svg>
+  );
+});

@@ -1,0 +1,72 @@
+import { sliceByTime, type TrackVertex } from '@luffline/core';
+import { memo, type ReactElement } from 'react';
+import { G, Path } from 'react-native-svg';
+
+import { useTheme } from '@/theme';
+
+import { VERTEX_FIELDS, type ColorScale } from './colorScale';
+import type { MercatorProjection } from './mercator';
+import { createCellPaths, createTrackPaths } from './trackPaths';
+import type { DrawnTrack, TrackLayers } from './types';
+
+interface DrawingContext {
+  projection: MercatorProjection;
+  colorScale: ColorScale | null;
+}
+
+type ProjectedLayersProps = DrawingContext &
+  Pick<TrackLayers, 'tracks' | 'cells' | 'highlightedRange'>;
+
+function TrackLine({
+  vertices,
+  color,
+  projection,
+  colorScale,
+}: DrawnTrack & DrawingContext): ReactElement[] {
+  const { colors } = useTheme();
+
+  function getColor(vertex: TrackVertex): string {
+    if (color !== undefined) return color;
+    const value = colorScale && vertex[VERTEX_FIELDS[colorScale.metric]];
+    return colorScale && value !== null ? colorScale.getColor(value) : colors.secondaryText;
+  }
+
+  return [...createTrackPaths(vertices, projection, getColor)].map(([stroke, pathData]) => (
+    <Path key={stroke} d={pathData} stroke={stroke} fill="none" />
+  ));
+}
+
+/** Cells and tracks in projected units. They do not depend on pan or zoom. */
+export const ProjectedLayers = memo(function ProjectedLayers({
+  tracks = [],
+  cells = [],
+  highlightedRange,
+  ...context
+}: ProjectedLayersProps): ReactElement {
+  const { colors } = useTheme();
+  const { projection, colorScale } = context;
+  const cellPaths = colorScale ? [...createCellPaths(cells, projection, colorScale.getColor)] : [];
+
+  return (
+    <>
+      {cellPaths.map(([fill, pathData]) => (
+        <Path key={fill} d={pathData} fill={fill} fillOpacity={0.85} />
+      ))}
+      {highlightedRange && (
+        <G strokeOpacity={0.25}>
+          {tracks.map(({ vertices }, index) => (
+            <TrackLine key={index} {...context} vertices={vertices} color={colors.secondaryText} />
+          ))}
+        </G>
+      )}
+      {tracks.map(({ vertices, color }, index) => (
+        <TrackLine
+          key={index}
+          {...context}
+          vertices={highlightedRange ? sliceByTime(vertices, highlightedRange) : vertices}
+          color={color}
+        />
+      ))}
+    </>
+  );
+});

@@ -1,0 +1,35 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { createStylesHook, spacing } from '@/theme';
+import { appendUnit } from '@/widgets/formatUnits';
+
+import { Text } from '../Text';
+import { calculateScaleBarLength } from './scaleBarLength';
+import type { Viewport } from './viewport';
+
+/** Sits at the bottom right, because Google's logo must stay visible at the bottom left. */
+export const ScaleBar = memo(function ScaleBar({ viewport }: { viewport: Viewport }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { distance, unit, width } = calculateScaleBarLength(viewport);
+  return (
+    <View style={styles.container}>
+      <Text variant="caption" color="secondaryText" maxFontSizeMultiplier={1.4}>
+        {appendUnit(String(distance), unit, t)}
+      </Text>
+      <View style={[styles.bar, { width }]} />
+    </View>
+  );
+});
+
+const useStyles = createStylesHook((colors) => ({
+  container: {
+    position: 'absolute',
+    right: spacing.sm,
+    bottom: spacing.sm,
+    alignItems: 'flex-end',
+  },
+  bar: { height: 5, borderWidth: 1.5, borderTopWidth: 0, borderColor: colors.secondaryText },
+}));

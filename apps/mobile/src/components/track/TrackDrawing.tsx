@@ -1,0 +1,59 @@
+import { Fragment, memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { G } from 'react-native-svg';
+
+import type { ColorScale } from './colorScale';
+import type { ManoeuvreMarker } from './markerLayout';
+import { ProjectedLayers } from './ProjectedLayers';
+import { OverlayLines, OverlayPoints } from './TrackOverlays';
+import { FinishSymbol, ManoeuvreSymbols, StartSymbol } from './TrackSymbols';
+import type { TrackLayers } from './types';
+import { calculateTranslation, projectToScreen, type Viewport } from './viewport';
+
+interface TrackDrawingProps extends Omit<TrackLayers, 'manoeuvres'> {
+  markers: ManoeuvreMarker[];
+  colorScale: ColorScale | null;
+  viewport: Viewport;
+}
+
+/** In screen points. */
+const TRACK_WIDTH = 2.5;
+
+export const TrackDrawing = memo(function TrackDrawing(props: TrackDrawingProps): ReactElement {
+  const { tracks, cells, lines, points, highlightedRange, markers, colorScale, viewport } = props;
+  const { width, height, scale, projection } = viewport;
+  const translation = calculateTranslation(viewport);
+  const tracksWithEnds = highlightedRange
+    ? []
+    : (tracks ?? []).filter(({ vertices }) => vertices.length > 0);
+
+  return (
+    <View style={StyleSheet.absoluteFill}>
+      <Svg width={width} height={height}>
+        <G
+          transform={`translate(${translation.x} ${translation.y}) scale(${scale})`}
+          strokeWidth={TRACK_WIDTH / scale}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        >
+          <ProjectedLayers
+            tracks={tracks}
+            cells={cells}
+            highlightedRange={highlightedRange}
+            projection={projection}
+            colorScale={colorScale}
+          />
+        </G>
+        {lines && <OverlayLines lines={lines} viewport={viewport} />}
+        <ManoeuvreSymbols markers={markers} />
+        {tracksWithEnds.map(({ vertices }, index) => (
+          <Fragment key={index}>
+            <FinishSymbol {...projectToScreen(viewport, vertices[vertices.length - 1])} />
+            <StartSymbol {...projectToScreen(viewport, vertices[0])} />
+          </Fragment>
+        ))}
+        {points && <OverlayPoints points={points} viewport={viewport} />}
+      </Svg>
+    </View>
+  );
+});

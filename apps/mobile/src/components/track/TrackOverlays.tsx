@@ -1,0 +1,75 @@
+import { Fragment, type ReactElement } from 'react';
+import { Circle, Line } from 'react-native-svg';
+
+import { MONOSPACE_CHARACTER_WIDTH, spacing, useTheme } from '@/theme';
+
+import { SvgLabel } from '../SvgLabel';
+import type { OverlayLine, OverlayPoint } from './types';
+import { projectToScreen, type Viewport } from './viewport';
+
+const LABEL_FONT_SIZE = 12;
+const LABEL_OFFSET = 15;
+/** Labels of points that are closer than this could overlap. */
+const LABEL_CLEARANCE = 60;
+
+export function OverlayLines({
+  lines,
+  viewport,
+}: {
+  lines: OverlayLine[];
+  viewport: Viewport;
+}): ReactElement[] {
+  return lines.map(({ from, to, color, isDashed }, index) => {
+    const start = projectToScreen(viewport, from);
+    const end = projectToScreen(viewport, to);
+    return (
+      <Line
+        key={index}
+        x1={start.x}
+        y1={start.y}
+        x2={end.x}
+        y2={end.y}
+        stroke={color}
+        strokeWidth={2}
+        strokeDasharray={isDashed ? [6, 4] : undefined}
+      />
+    );
+  });
+}
+
+/** A label is above its point, or below it when a close neighbour is higher. */
+export function OverlayPoints({
+  points,
+  viewport,
+}: {
+  points: OverlayPoint[];
+  viewport: Viewport;
+}): ReactElement[] {
+  const { colors } = useTheme();
+  const screenPoints = points
+    .map((point) => ({ ...point, ...projectToScreen(viewport, point.position) }))
+    .filter(({ x }) => x >= 0 && x <= viewport.width)
+    .sort((first, second) => first.y - second.y);
+
+  return screenPoints.map(({ x, y, label, color }, index) => {
+    const hasHigherNeighbour = screenPoints
+      .slice(0, index)
+      .some((other) => Math.hypot(other.x - x, other.y - y) < LABEL_CLEARANCE);
+    const margin = (label.length * LABEL_FONT_SIZE * MONOSPACE_CHARACTER_WIDTH) / 2 + spacing.xs;
+    return (
+      <Fragment key={index}>
+        <Circle cx={x} cy={y} r={5.5} fill={color} stroke={colors.water} strokeWidth={1.5} />
+        <SvgLabel
+          text={label}
+          x={Math.max(margin, Math.min(viewport.width - margin, x))}
+          y={hasHigherNeighbour ? y + LABEL_OFFSET : y - LABEL_OFFSET}
+          textAnchor="middle"
+          fontSize={LABEL_FONT_SIZE}
+          fontWeight="700"
+          color={colors.text}
+          outlineColor={colors.water}
+        />
+      </Fragment>
+    );
+  });
+}

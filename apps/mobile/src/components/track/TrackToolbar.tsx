@@ -1,0 +1,102 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { createStylesHook, spacing, useTheme } from '@/theme';
+
+import { LineLegendEntry } from '../charts/ChartLegend';
+import { IconButton } from '../IconButton';
+import { Text } from '../Text';
+import type { ColorScale } from './colorScale';
+import type { DrawnTrack } from './types';
+import type { ViewportControls } from './useViewport';
+
+interface TrackToolbarProps {
+  tracks?: DrawnTrack[];
+  colorScale: ColorScale | null;
+  controls: ViewportControls;
+  isAdjusted: boolean;
+}
+
+const ZOOM_STEP_FACTOR = 2;
+/** In points at the default text size. With less room, the buttons wrap below the legend. */
+const MIN_LEGEND_WIDTH = 130;
+
+function GradientLegend({ metric, domain: [min, max] }: ColorScale): ReactElement {
+  const { t } = useTranslation();
+  const { performanceRamp } = useTheme();
+  const styles = useStyles();
+  const title = t(`charts.track.${metric}`);
+  return (
+    <View accessible aria-label={t('charts.track.legend', { metric: title, min, max })}>
+      <LinearGradient colors={performanceRamp} start={[0, 0]} end={[1, 0]} style={styles.ramp} />
+      <View style={styles.rampLabels}>
+        {[min, title, max].map((label) => (
+          <Text key={label} variant="caption" color="secondaryText">
+            {label}
+          </Text>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+export const TrackToolbar = memo(function TrackToolbar({
+  tracks = [],
+  colorScale,
+  controls,
+  isAdjusted,
+}: TrackToolbarProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  return (
+    <View style={styles.toolbar}>
+      <View style={[styles.legend, { flexBasis: MIN_LEGEND_WIDTH * fontScale }]}>
+        {colorScale && <GradientLegend {...colorScale} />}
+        {tracks.map(({ label, color }, index) =>
+          label && color ? <LineLegendEntry key={index} label={label} color={color} /> : null,
+        )}
+      </View>
+      <View style={styles.buttons}>
+        <IconButton
+          icon="remove-outline"
+          label={t('charts.track.zoomOut')}
+          onPress={() => controls.zoomBy(1 / ZOOM_STEP_FACTOR)}
+        />
+        <IconButton
+          icon="add-outline"
+          label={t('charts.track.zoomIn')}
+          onPress={() => controls.zoomBy(ZOOM_STEP_FACTOR)}
+        />
+        <IconButton
+          icon="scan-outline"
+          label={t('charts.track.recenter')}
+          isDisabled={!isAdjusted}
+          onPress={controls.resetViewport}
+        />
+      </View>
+    </View>
+  );
+});
+
+const useStyles = createStylesHook((colors) => ({
+  toolbar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
+  legend: {
+    flexGrow: 1,
+    flexShrink: 1,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+  },
+  ramp: { height: 6, marginTop: spacing.xs, marginBottom: 2, borderRadius: 3 },
+  rampLabels: { flexDirection: 'row', justifyContent: 'space-between' },
+  buttons: { flexDirection: 'row' },
+}));

@@ -1,0 +1,109 @@
+import { sliceByTime, type Manoeuvre, type Position } from '@luffline/core';
+import { useCallback, useMemo, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { spacing, useTheme } from '@/theme';
+
+import { BoatSymbol } from './BoatSymbol';
+import { createColorScale } from './colorScale';
+import { findTappedMarker, layOutMarkers } from './markerLayout';
+import { ScaleBar } from './ScaleBar';
+import { TrackBackground } from './TrackBackground';
+import { TrackDrawing } from './TrackDrawing';
+import { TrackGestures } from './TrackGestures';
+import { TrackToolbar } from './TrackToolbar';
+import type { BoatMarker, ColorMetric, Point, TrackLayers } from './types';
+import { useFittedViewport } from './useFittedViewport';
+import { useViewport } from './useViewport';
+import { WindArrow, type DisplayedWind } from './WindArrow';
+
+interface TrackViewProps extends TrackLayers {
+  /** What the view shows, for screen readers. */
+  description: string;
+  /** Defaults to % polar if a track has any, and otherwise to speed. */
+  colorMetric?: ColorMetric;
+  wind?: DisplayedWind | null;
+  /** While zoomed in, the view follows the first boat. */
+  boats?: BoatMarker[];
+  /** The positions to fit in the view, in place of every layer. */
+  focus?: Position[];
+  /** The height of the map in points, without the toolbar. */
+  height?: number;
+  onManoeuvrePress?(manoeuvre: Manoeuvre): void;
+}
+
+/**
+ * Draws tracks and their overlays in one SVG, above Google's map or a plain background. The map
+ * only follows the viewport, so the drawing and the gestures are the same on both.
+ */
+export function TrackView({
+  description,
+  colorMetric,
+  wind,
+  boats = [],
+  focus,
+  height = 260,
+  manoeuvres,
+  onManoeuvrePress,
+  ...layers
+}: TrackViewProps): ReactElement {
+  const { tracks, cells, highlightedRange } = layers;
+  const { performanceRamp } = useTheme();
+  const window = useWindowDimensions();
+  const [layoutSize, handleLayout] = useLayoutSize();
+  const width = layoutSize?.width ?? window.width - 2 * spacing.md;
+  const fitted = useFittedViewport(layers, focus, { width, height });
+  const { viewport, isAdjusted, isZoomedIn, controls } = useViewport(fitted, boats.at(0)?.position);
+
+  const colorScale = useMemo(
+    () => createColorScale({ tracks, cells }, performanceRamp, colorMetric),
+    [tracks, cells, performanceRamp, colorMetric],
+  );
+  const markers = useMemo(() => {
+    if (!manoeuvres) return [];
+    const visible = highlightedRange ? sliceByTime(manoeuvres, highlightedRange) : manoeuvres;
+    return layOutMarkers(visible, viewport);
+  }, [manoeuvres, highlightedRange, viewport]);
+
+  const handleTap = useCallback(
+    (point: Point) => {
+      const marker = findTappedMarker(markers, point);
+      if (marker) onManoeuvrePress?.(marker.manoeuvre);
+    },
+    [markers, onManoeuvrePress],
+  );
+
+  return (
+    <View onLayout={handleLayout}>
+      <TrackGestures controls={controls} isZoomedIn={isZoomedIn} onTap={handleTap}>
+        <View accessible role="img" aria-label={description} style={{ height }}>
+          <View aria-hidden style={styles.drawing}>
+            <TrackBackground viewport={viewport} />
+            <TrackDrawing
+              {...layers}
+              markers={markers}
+              colorScale={colorScale}
+              viewport={viewport}
+            />
+            {boats.map((boat, index) => (
+              <BoatSymbol key={index} boat={boat} viewport={viewport} />
+            ))}
+            <ScaleBar viewport={viewport} />
+          </View>
+        </View>
+      </TrackGestures>
+      {wind && <WindArrow wind={wind} />}
+      <TrackToolbar
+        tracks={tracks}
+        colorScale={colorScale}
+        controls={controls}
+        isAdjusted={isAdjusted}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  drawing: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
+});

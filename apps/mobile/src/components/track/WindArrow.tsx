@@ -1,0 +1,55 @@
+import type { SessionWind } from '@luffline/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { formatBearing, formatNumber, joinDetails } from '@/i18n/format';
+import { createStylesHook, radii, spacing } from '@/theme';
+import { appendUnit } from '@/widgets/formatUnits';
+
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+
+export type DisplayedWind = Pick<SessionWind, 'twdDeg' | 'twsKn'> & Partial<SessionWind>;
+
+/** The arrow points the way that the wind blows. */
+export function WindArrow({ wind }: { wind: DisplayedWind }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const text = joinDetails([
+    appendUnit(formatBearing(wind.twdDeg), 'degrees', t),
+    wind.twsKn !== null && appendUnit(formatNumber(wind.twsKn), 'knots', t),
+    wind.source === 'estimated' && t('charts.track.estimated'),
+  ]);
+
+  return (
+    <View accessible aria-label={t('charts.track.wind', { wind: text })} style={styles.container}>
+      <View style={{ transform: [{ rotate: `${wind.twdDeg}deg` }] }}>
+        <Icon name="arrow-down-outline" color="primary" />
+      </View>
+      <Text variant="caption" maxFontSizeMultiplier={1.4} style={styles.text}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  container: {
+    position: 'absolute',
+    top: spacing.sm,
+    left: spacing.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingVertical: 2,
+    paddingLeft: spacing.xs,
+    paddingRight: spacing.sm,
+    borderWidth: 1,
+    borderRadius: radii.input,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    pointerEvents: 'none',
+  },
+  text: { fontWeight: '600' },
+}));

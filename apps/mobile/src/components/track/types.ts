@@ -1,0 +1,55 @@
+import type { Manoeuvre, Position, TimeRange, TrackVertex } from '@luffline/core';
+
+/** `x` increases to the right and `y` downwards. */
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export type ColorMetric = 'pctPolar' | 'sog';
+
+export interface DrawnTrack {
+  /** At most 2,000 vertices, in time order. */
+  vertices: TrackVertex[];
+  /** Without a colour, the track is coloured by the view's `colorMetric`. */
+  color?: string;
+  /** Names a one-colour track in the legend. */
+  label?: string;
+}
+
+/** A square centred on its position. `value` is in the unit of the view's `colorMetric`. */
+export interface ColoredCell extends Position {
+  sizeM: number;
+  value: number;
+}
+
+export interface OverlayLine {
+  from: Position;
+  to: Position;
+  color: string;
+  isDashed?: boolean;
+}
+
+export interface OverlayPoint {
+  position: Position;
+  label: string;
+  color: string;
+}
+
+export interface BoatMarker {
+  position: Position;
+  /** Null draws a dot in place of a hull. */
+  headingDeg: number | null;
+  color: string;
+}
+
+/** The SVG is redrawn only when one of these changes identity, or the viewport moves. */
+export interface TrackLayers {
+  tracks?: DrawnTrack[];
+  cells?: ColoredCell[];
+  lines?: OverlayLine[];
+  points?: OverlayPoint[];
+  manoeuvres?: Manoeuvre[];
+  /** Dims the tracks, and hides the manoeuvres, outside this range. */
+  highlightedRange?: TimeRange | null;
+}

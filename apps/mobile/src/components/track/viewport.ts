@@ -1,0 +1,81 @@
+import type { Position } from '@luffline/core';
+
+import type { MercatorProjection } from './mercator';
+import type { Point } from './types';
+
+/** The part of the projected plane that a view of `width` by `height` screen points shows. */
+export interface Viewport {
+  projection: MercatorProjection;
+  width: number;
+  height: number;
+  /** The projected point at the middle of the view. */
+  center: Point;
+  /** Screen points to a projected unit. */
+  scale: number;
+}
+
+const FIT_PADDING = 28;
+/** Keeps a moored boat's GPS noise from filling the view. */
+const MAX_FITTED_SCALE = 2;
+/** Below Google's highest zoom level at any latitude. */
+const MAX_SCALE = 4;
+/** The furthest that the view zooms out, relative to the fitted scale. */
+const MIN_ZOOM_FACTOR = 1 / 16;
+
+/** Returns the viewport that shows all of `positions`. */
+export function fitViewport(
+  positions: Position[],
+  frame: Pick<Viewport, 'projection' | 'width' | 'height'>,
+): Viewport {
+  if (positions.length === 0) return { ...frame, center: { x: 0, y: 0 }, scale: MAX_FITTED_SCALE };
+  const min = { x: Infinity, y: Infinity };
+  const max = { x: -Infinity, y: -Infinity };
+  for (const position of positions) {
+    const { x, y } = frame.projection.project(position);
+    min.x = Math.min(min.x, x);
+    min.y = Math.min(min.y, y);
+    max.x = Math.max(max.x, x);
+    max.y = Math.max(max.y, y);
+  }
+  return {
+    ...frame,
+    center: { x: (min.x + max.x) / 2, y: (min.y + max.y) / 2 },
+    scale: Math.min(
+      Math.max(1, frame.width - 2 * FIT_PADDING) / (max.x - min.x),
+      Math.max(1, frame.height - 2 * FIT_PADDING) / (max.y - min.y),
+      MAX_FITTED_SCALE,
+    ),
+  };
+}
+
+/** Returns the screen point of `position`, from the view's top left corner. */
+export function projectToScreen(viewport: Viewport, position: Position): Point {
+  const { projection, width, height, center, scale } = viewport;
+  const { x, y } = projection.project(position);
+  return { x: width / 2 + (x - center.x) * scale, y: height / 2 + (y - center.y) * scale };
+}
+
+/** Returns the screen point of the projection's origin. */
+export function calculateTranslation({ width, height, center, scale }: Viewport): Point {
+  return { x: width / 2 - center.x * scale, y: height / 2 - center.y * scale };
+}
+
+/** Moves the content by `change` screen points. */
+export function panViewport(viewport: Viewport, change: Point): Viewport {
+  const { center, scale } = viewport;
+  return {
+    ...viewport,
+    center: { x: center.x - change.x / scale, y: center.y - change.y / scale },
+  };
+}
+
+export function clampScale(scale: number, fittedScale: number): number {
+  return Math.max(fittedScale * MIN_ZOOM_FACTOR, Math.min(MAX_SCALE, scale));
+}
+
+/** Changes the scale and keeps the content under the screen point `focalPoint` in position. */
+export function zoomViewport(viewport: Viewport, scale: number, focalPoint: Point): Viewport {
+  const offset = { x: focalPoint.x - viewport.width / 2, y: focalPoint.y - viewport.height / 2 };
+  const centeredOnFocalPoint = panViewport(viewport, { x: -offset.x, y: -offset.y });
+  return panViewport({ ...centeredOnFocalPoint, scale }, offset);
+}
