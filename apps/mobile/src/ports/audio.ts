@@ -1,1 +1,17 @@
-export type AudioPort = object;
+/** The name of a file in assets/sounds, without its extension. */
+export type SoundName =
+  | 'horn-long'
+  | 'horn-short'
+  | 'go'
+  | `minutes-${number}`
+  | `seconds-${number}`
+  | 'ping-accepted'
+  | 'ping-refused';
+
+/** Plays on silent and while the phone is locked. Failures are reported and never thrown. */
+export interface AudioPort {
+  /** Loads `soundNames`, so that they start without delay, and releases every other sound. */
+  preloadSounds(soundNames: SoundName[]): void;
+  /** Plays the first sound at once, and each later one when the previous one ends. */
+  playSounds(soundNames: SoundName[]): void;
+}

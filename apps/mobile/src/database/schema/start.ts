@@ -42,6 +42,6 @@ export const races = sqliteTable(
   (table) => [index('races_session_id').on(table.sessionId)],
 );
 
-export type TimerSequence = typeof timerSequences.$inferSelect;
+export type TimerSequence = Omit<typeof timerSequences.$inferSelect, 'accountId'>;
 export type StoredStartLine = typeof startLines.$inferSelect;
 export type Race = typeof races.$inferSelect;
