@@ -46,18 +46,19 @@ export function createStandIns(hostPorts: HostPorts): StandIns {
     appState: createFakeAppState(),
     permissions: createFakePermissions(),
   };
+  const background = createFakeBackground(device);
   return {
     ...device,
     audio: createFakeAudio(device),
-    background: createFakeBackground(device),
+    background,
     billing: createFakeBilling(device),
     crashReporter: createFakeCrashReporter(),
     files: createFakeFiles(),
     haptics: createFakeHaptics(),
     keepAwake: createFakeKeepAwake(),
-    location: createFakeLocation(device),
+    location: createFakeLocation({ ...device, background }),
     MapView: null,
-    motion: createFakeMotion(device),
+    motion: createFakeMotion({ ...device, background }),
     network: createFakeNetwork(),
     notifications: createFakeNotifications(),
     PagerView: SinglePagePager,
