@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 
+import { createAudioAdapter } from '@/adapters/audio';
 import { createIdAdapter } from '@/adapters/ids';
 import { launchServices, type Services } from '@/services/launchServices';
 
@@ -36,7 +37,11 @@ export async function launchDevEnvironment(): Promise<DevEnvironment> {
     tokenStorage: AsyncStorage,
   });
   standIns.crashReporter.subscribe(({ operation, error }) => console.error(operation, error));
-  const services = await launchServices({ ...standIns, files: createDevFiles() });
+  const services = await launchServices({
+    ...standIns,
+    audio: createAudioAdapter(standIns.crashReporter),
+    files: createDevFiles(),
+  });
   const playback = await launchPlayback({ clock, services, standIns });
 
   const environment = { clock, playback, services, standIns };

@@ -36,7 +36,7 @@ describe('GPX import', () => {
   test.each([
     ['another format', 'lat,lon\n50,-1', undefined, /not a GPX file/],
     ['a truncated file', GPX_TEXT.slice(0, 2000), undefined, /damaged or cut short/],
-    ['an oversized file', GPX_TEXT, 500_000_000, /over 64 MB/],
+    ['an oversized file', GPX_TEXT, 500_000_000, /over 100 MB/],
   ])('refuses %s with its cause', async (_description, text, byteCount, expectedMessage) => {
     await pickGpx(text, byteCount);
 
