@@ -17,6 +17,11 @@ interface ColumnPair {
   upperWeight: number;
 }
 
+/** Everything that depends on the wind speed alone. */
+interface WindEntry extends Record<VmgDirection, VmgTarget | null> {
+  pair: ColumnPair;
+}
+
 function findColumnPair(columns: PolarColumn[], twsKn: number): ColumnPair {
   let upperIndex = 0;
   while (upperIndex < columns.length - 1 && columns[upperIndex].twsKn < twsKn) upperIndex++;
@@ -63,20 +68,29 @@ function calculateVmgTarget(pair: ColumnPair, direction: VmgDirection): VmgTarge
   });
 }
 
+function createWindEntry(columns: PolarColumn[], twsKn: number): WindEntry {
+  const pair = findColumnPair(columns, twsKn);
+  return {
+    pair,
+    upwind: calculateVmgTarget(pair, 'upwind'),
+    downwind: calculateVmgTarget(pair, 'downwind'),
+  };
+}
+
 /** Indexes `grid` once, so create one lookup for a whole track. */
 export function createPolarLookup(grid: PolarGrid): PolarLookup {
   const columns = buildPolarColumns(grid);
   if (columns.length === 0) return { getTarget: () => null, getVmgTarget: () => null };
 
   // Consecutive samples usually have the same wind speed.
-  let cachedPair = findColumnPair(columns, 0);
-  function getColumnPair(twsKn: number): ColumnPair {
-    if (cachedPair.twsKn !== twsKn) cachedPair = findColumnPair(columns, twsKn);
-    return cachedPair;
+  let cachedEntry = createWindEntry(columns, 0);
+  function getWindEntry(twsKn: number): WindEntry {
+    if (cachedEntry.pair.twsKn !== twsKn) cachedEntry = createWindEntry(columns, twsKn);
+    return cachedEntry;
   }
 
   return {
-    getTarget: (twsKn, twaDeg) => calculateTarget(getColumnPair(twsKn), Math.abs(twaDeg)),
-    getVmgTarget: (twsKn, direction) => calculateVmgTarget(getColumnPair(twsKn), direction),
+    getTarget: (twsKn, twaDeg) => calculateTarget(getWindEntry(twsKn).pair, Math.abs(twaDeg)),
+    getVmgTarget: (twsKn, direction) => getWindEntry(twsKn)[direction],
   };
 }

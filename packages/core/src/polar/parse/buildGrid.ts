@@ -5,6 +5,9 @@ import type { PolarGrid } from '../types';
 import { createLineError } from './lineErrors';
 import type { FilePoint } from './types';
 
+/** A best angle that falls on a fixed angle is listed twice, and may be rounded differently. */
+const MAX_ROUNDING_DIFFERENCE_KN = 0.025;
+
 const RANGES = [
   { field: 'twsKn', max: POLAR_LIMITS.maxTwsKn, errorName: 'twsRange' },
   { field: 'twaDeg', max: POLAR_LIMITS.maxTwaDeg, errorName: 'twaRange' },
@@ -63,11 +66,11 @@ export function buildGrid(filePoints: FilePoint[]): PolarGrid {
     const targetRow = targets[twaBins.indexOf(twaDeg)];
     const twsIndex = twsBins.indexOf(twsKn);
     const previousKn = targetRow[twsIndex];
-    if (previousKn !== null && previousKn !== speedKn) {
+    if (previousKn !== null && Math.abs(previousKn - speedKn) > MAX_ROUNDING_DIFFERENCE_KN) {
       const message = `twsKn ${twsKn}, twaDeg ${twaDeg} has speeds ${previousKn} and ${speedKn}`;
       throw createLineError('conflictingTargets', point, message, { twsKn, twaDeg });
     }
-    targetRow[twsIndex] = speedKn;
+    targetRow[twsIndex] ??= speedKn;
   }
   return { twsBins, twaBins, targets };
 }

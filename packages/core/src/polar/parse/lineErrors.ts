@@ -1,5 +1,7 @@
 import { CodedError, type ErrorParameters } from '../../errors/CodedError';
 
+const MAX_QUOTED_CELL_LENGTH = 30;
+
 /** Returns the error `polars.errors.<name>`, with `lineNumber` in its message and parameters. */
 export function createLineError(
   name: string,
@@ -11,6 +13,12 @@ export function createLineError(
     lineNumber,
     ...parameters,
   });
+}
+
+export function createNumberError(line: { lineNumber: number }, cellText: string): CodedError {
+  const value = cellText.slice(0, MAX_QUOTED_CELL_LENGTH);
+  const message = `expected a number, received ${JSON.stringify(value)}`;
+  return createLineError('notANumber', line, message, { value });
 }
 
 export function createValueCountError(

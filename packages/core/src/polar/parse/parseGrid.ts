@@ -45,9 +45,6 @@ function mergeDerivedPoints(points: FilePoint[], derivedPoints: FilePoint[]): Fi
 export function parseGrid(rows: Row[]): LayoutResult | null {
   const header = findGridHeader(rows);
   if (!header) return null;
-  if (/\baw[as]\b|apparent/.test(getLabel(header))) {
-    throw createLineError('apparentWind', header, 'expected true wind, received apparent wind');
-  }
 
   const bodyRows = rows.filter((row) => row.lineNumber > header.lineNumber);
   const dataRows = bodyRows.filter(isDataRow);

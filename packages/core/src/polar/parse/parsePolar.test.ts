@@ -36,6 +36,7 @@ describe('grids', () => {
     ['units', 'TWA;6 kt;TWS 12 kn\n45°;4.1;6\n90°;5.2;7.3\n150 deg;3.9;6.4'],
     ['empty columns', ';TWA;6;;12;20\n;45;4.1;;6;\n;90;5.2;;7.3;\n;150;3.9;;6.4;'],
     ['a column of notes', 'TWA;6;12;Sail\n45;4.1;6;Jib\n90;5.2;7.3;\n150;3.9;6.4;A2'],
+    ['a short row of zeros', 'TWA;6;12\n0;0\n45;4.1;6\n90;5.2;7.3\n150;3.9;6.4'],
     ['unsorted axes', 'TWA;12;6\n150;6.4;3.9\n45;6;4.1\n90;7.3;5.2'],
     [
       'angles as columns, whatever the corner says',
@@ -52,7 +53,7 @@ describe('grids', () => {
   test.each([
     ['utf16le', '\uFEFFTWA\t6\r\n90°\t5.2'],
     ['utf8', '\uFEFFTWA\t6\r\n90°\t5.2'],
-    ['latin1', 'TWA\t6\r\n90°\t5.2'],
+    ['latin1', 'TWA\u00A06\r\n90°\u00A05.2'],
   ])('reads a file in %s', (encoding, text) => {
     expect(parsePolar(Buffer.from(text, encoding)).grid.twaBins).toEqual([90]);
   });
@@ -130,6 +131,10 @@ describe('pairs', () => {
     expect(parseLines(text).grid).toEqual(GRID);
   });
 
+  test('keeps the first of two speeds that differ only by rounding', () => {
+    expect(parseLines('20 180 8.82 180 8.81').grid.targets).toEqual([[8.82]]);
+  });
+
   test('keeps the angles of each wind speed apart', () => {
     const { grid } = parseLines('6 44 4.1 90 5.2', '12 39 6 90 7.3');
 
@@ -163,6 +168,9 @@ describe('refusals', () => {
     ['a mistyped number', 'TWA;6;12\n90;5.z;7.3', 'notANumber', 2],
     ['a short row', 'TWA 6 12\n45 4.1 6\n90 7.3', 'valueCount', 3],
     ['unquoted decimal commas between commas', 'TWA,6,12\n90,5,2,7,3', 'valueCount', 2],
+    ['a short row with a trailing separator', 'TWA;6;12;\n45;4.1;6;\n90;7.3;', 'valueCount', 3],
+    ['a mistyped wind speed', 'TWA;6;8;1O\n90;5;6;7', 'notANumber', 1],
+    ['a certificate without its wind speeds', 'Beat VMG 3 4.5\n90 5.2 7.3', 'missingHeader', 1],
     ['a grid without a header', '45;4.1;6\n90;5.2;7.3', 'missingHeader', 1],
     ['unnamed columns of points', '6,70,5,2,9\n6,80,5,1,8\n6,90,5,0,7', 'missingHeader', 1],
     ['axes that could be either way round', ';10;20\n30;4;5\n40;5;6', 'ambiguousAxes', 1],

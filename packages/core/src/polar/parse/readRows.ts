@@ -1,16 +1,15 @@
 import Papa from 'papaparse';
 
-import { createLineError } from './lineErrors';
+import { createNumberError } from './lineErrors';
 import type { Cell, Row } from './types';
 
 const COMMENT_PATTERN = /(^"?|\s)(!|#(?!N\/A|[A-Z/0]+[!?])|\/\/).*/;
-/** U+FFFD is what a degree sign in a single-byte encoding decodes to. */
-const UNIT_PATTERN = /(\d) ?(?:[°º˚\uFFFD]|(?:deg(?:rees)?|kts?|kn(?:ots?)?|nds)\b)/gi;
+/** U+FFFD is what a degree sign or no-break space in a single-byte encoding decodes to. */
+const UNIT_PATTERN = /[°º˚\uFFFD]|(\d) ?(?:deg(?:rees)?|kts?|kn(?:ots?)?|nds)\b/gi;
 const NUMBER_PATTERN = /^(?:tw[as][ =:_]{0,3})?([+-]?(?:\d+(?:[.,]\d*)?|[.,]\d+)(?:e[+-]?\d+)?)$/i;
 const BLANK_PATTERN = /^(?:[-–—]*|#?n\/?a|nan|null)$/i;
 const DELIMITERS = [';', '\t', '|'];
 const SPACED_NUMBERS_PATTERN = /\d"?\s+"?\d/;
-const MAX_QUOTED_CELL_LENGTH = 30;
 
 export function isNumber(cell: Cell | undefined): cell is number {
   return typeof cell === 'number';
@@ -25,7 +24,7 @@ function parseCell(field: string): Cell {
 
 /** Leading words form one label, so that `Beat VMG 3.1` has the columns of `52 4.7`. */
 function splitOnWhitespace(line: string): Cell[] {
-  const cells = line.trim().split(/\s+/).map(parseCell);
+  const cells = line.replace(/,$/, '').trim().split(/\s+/).map(parseCell);
   const wordCount = cells.findIndex((cell) => typeof cell !== 'string');
   if (wordCount < 2) return cells;
   return [cells.slice(0, wordCount).join(' '), ...cells.slice(wordCount)];
@@ -49,7 +48,7 @@ function splitLine(line: string): Cell[] {
 export function readRows(lines: string[]): Row[] {
   return lines.flatMap((text, index) => {
     if (!/[^\s;,|"]/.test(text)) return [];
-    const cells = splitLine(text.replace(COMMENT_PATTERN, '').replace(UNIT_PATTERN, '$1'));
+    const cells = splitLine(text.replace(COMMENT_PATTERN, '').replace(UNIT_PATTERN, '$1 '));
     return { lineNumber: index + 1, text: text.trim(), cells, numbers: cells.filter(isNumber) };
   });
 }
@@ -70,6 +69,5 @@ export function isDataRow(row: Row): boolean {
 export function readNumber(row: Row, cellIndex: number): number | null {
   const cell = row.cells[cellIndex] ?? null;
   if (typeof cell !== 'string') return cell;
-  const value = cell.slice(0, MAX_QUOTED_CELL_LENGTH);
-  throw createLineError('notANumber', row, `expected a number, received "${value}"`, { value });
+  throw createNumberError(row, cell);
 }
