@@ -9,11 +9,10 @@ import { LineLegendEntry } from '../charts/ChartLegend';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import type { ColorScale } from './colorScale';
-import type { DrawnTrack } from './types';
+import type { TrackLayers } from './types';
 import type { ViewportControls } from './useViewport';
 
-interface TrackToolbarProps {
-  tracks?: DrawnTrack[];
+interface TrackToolbarProps extends Pick<TrackLayers, 'tracks' | 'lines'> {
   colorScale: ColorScale | null;
   controls: ViewportControls;
   isAdjusted: boolean;
@@ -44,6 +43,7 @@ function GradientLegend({ metric, domain: [min, max] }: ColorScale): ReactElemen
 
 export const TrackToolbar = memo(function TrackToolbar({
   tracks = [],
+  lines = [],
   colorScale,
   controls,
   isAdjusted,
@@ -55,7 +55,7 @@ export const TrackToolbar = memo(function TrackToolbar({
     <View style={styles.toolbar}>
       <View style={[styles.legend, { flexBasis: MIN_LEGEND_WIDTH * fontScale }]}>
         {colorScale && <GradientLegend {...colorScale} />}
-        {tracks.map(({ label, color }, index) =>
+        {[...tracks, ...lines].map(({ label, color }, index) =>
           label && color ? <LineLegendEntry key={index} label={label} color={color} /> : null,
         )}
       </View>

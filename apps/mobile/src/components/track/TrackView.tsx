@@ -96,6 +96,7 @@ export function TrackView({
       {wind && <WindArrow wind={wind} />}
       <TrackToolbar
         tracks={tracks}
+        lines={layers.lines}
         colorScale={colorScale}
         controls={controls}
         isAdjusted={isAdjusted}

@@ -28,6 +28,8 @@ export interface OverlayLine {
   to: Position;
   color: string;
   isDashed?: boolean;
+  /** Names the line in the legend. */
+  label?: string;
 }
 
 export interface OverlayPoint {

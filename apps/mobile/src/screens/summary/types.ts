@@ -1,16 +1,12 @@
-import type { SessionReport, TimeRange } from '@luffline/core';
+import type { SessionReport } from '@luffline/core';
 
 import type { Session } from '@/database/schema';
-
-export interface SelectedRace {
-  id: string;
-  timeRange: TimeRange;
-}
+import type { SessionRace } from '@/hooks/useRaces';
 
 /** A tab renders a fragment of cards. The screen supplies the scrolling and the spacing. */
 export interface SummaryTabProps {
   session: Session;
   /** The report of `race`, or of the whole session when `race` is null. */
   report: SessionReport;
-  race: SelectedRace | null;
+  race: SessionRace | null;
 }

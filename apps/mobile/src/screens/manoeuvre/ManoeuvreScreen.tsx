@@ -1,0 +1,65 @@
+import { findNearestByTime, sliceAround, sliceByTime } from '@luffline/core';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LoadingState } from '@/components/LoadingState';
+import { NotFound } from '@/components/NotFound';
+import { Screen } from '@/components/Screen';
+import type { Session } from '@/database/schema';
+import { useRaces } from '@/hooks/useRaces';
+import { useSession } from '@/hooks/useSession';
+import { useSessionAnalysis, useSessionReport } from '@/hooks/useSessionAnalysis';
+
+import { formatManoeuvreName } from '../summary/manoeuvres/formatManoeuvre';
+import { ManoeuvreDetails } from './ManoeuvreDetails';
+import { ManoeuvreStepper } from './ManoeuvreStepper';
+
+interface SessionManoeuvreProps {
+  session: Session;
+  manoeuvreT: number;
+  /** Limits Previous and Next to one race. */
+  raceId?: string;
+}
+
+/** Editing the wind moves the time at which the boat crossed it, so a link may be slightly off. */
+const MAX_TIME_ERROR_S = 15;
+
+function SessionManoeuvre({ session, manoeuvreT, raceId }: SessionManoeuvreProps): ReactElement {
+  const { t } = useTranslation();
+  const analysis = useSessionAnalysis(session);
+  // The stored report shows the figures at once, while the track is read for the trace.
+  const storedReport = useSessionReport(session);
+  const report = analysis?.report ?? storedReport;
+  const race = useRaces(session)?.find(({ id }) => id === raceId);
+  if (!report) {
+    return (
+      <Screen title={session.name}>
+        <LoadingState message={t('summary.status.analysing')} />
+      </Screen>
+    );
+  }
+
+  const manoeuvres = race ? sliceByTime(report.manoeuvres, race.timeRange) : report.manoeuvres;
+  const candidates = sliceAround(manoeuvres, manoeuvreT, -MAX_TIME_ERROR_S, MAX_TIME_ERROR_S);
+  const manoeuvre = findNearestByTime(candidates, manoeuvreT);
+  if (!manoeuvre) return <NotFound />;
+
+  return (
+    <Screen
+      title={formatManoeuvreName(manoeuvre, t)}
+      footer={<ManoeuvreStepper manoeuvres={manoeuvres} index={manoeuvres.indexOf(manoeuvre)} />}
+    >
+      <ManoeuvreDetails manoeuvre={manoeuvre} samples={analysis?.samples ?? null} />
+    </Screen>
+  );
+}
+
+export function ManoeuvreScreen(): ReactElement {
+  const params = useLocalSearchParams<{ sessionId: string; t: string; raceId?: string }>();
+  const session = useSession(params.sessionId);
+  if (!session || session.endedAt === null) return <NotFound />;
+  return (
+    <SessionManoeuvre session={session} manoeuvreT={Number(params.t)} raceId={params.raceId} />
+  );
+}

@@ -1,0 +1,86 @@
+import { sliceByTime, type Leg, type SessionTotals } from '@luffline/core';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card } from '@/components/Card';
+import { Grid } from '@/components/Grid';
+import { TrackView } from '@/components/track/TrackView';
+import { formatNumber } from '@/i18n/format';
+import { createStylesHook, spacing } from '@/theme';
+import { MetricCell } from '@/widgets/MetricCell';
+import { ReadingCell } from '@/widgets/ReadingCell';
+
+import { LegFigures } from './LegFigures';
+import { openManoeuvre } from './navigation';
+import type { SummaryTabProps } from './types';
+
+interface OverviewCardProps extends SummaryTabProps {
+  selectedLeg: Leg | null;
+}
+
+interface TotalsProps {
+  totals: SessionTotals;
+  /** Null without a wind direction. */
+  manoeuvreCount: number | null;
+}
+
+function Totals({ totals, manoeuvreCount }: TotalsProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Grid columnCount={3}>
+      <MetricCell metric="distance" value={totals.distanceNm} />
+      <MetricCell metric="duration" value={totals.durationS} />
+      <MetricCell metric="pctPolar" value={totals.avgPctPolar} />
+      <MetricCell metric="avgSog" value={totals.avgSogKn} />
+      <MetricCell metric="maxSog" value={totals.maxSogKn} />
+      <ReadingCell
+        label={t('summary.turns.label')}
+        name={t('summary.turns.name')}
+        text={manoeuvreCount?.toString() ?? null}
+      />
+    </Grid>
+  );
+}
+
+/** The map, above the totals of the report or the figures of the selected leg. */
+export function OverviewCard({
+  session,
+  report,
+  race,
+  selectedLeg,
+}: OverviewCardProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { vertices, totals, wind, manoeuvres } = report;
+  const tracks = useMemo(() => [{ vertices }], [vertices]);
+  const focus = useMemo(
+    () => (selectedLeg ? sliceByTime(vertices, selectedLeg) : undefined),
+    [vertices, selectedLeg],
+  );
+
+  return (
+    <Card variant="flush">
+      <TrackView
+        description={t('summary.mapDescription', { distance: formatNumber(totals.distanceNm, 1) })}
+        tracks={tracks}
+        wind={wind}
+        manoeuvres={manoeuvres}
+        highlightedRange={selectedLeg}
+        focus={focus}
+        onManoeuvrePress={(manoeuvre) => openManoeuvre(session.id, manoeuvre, race?.id)}
+      />
+      <View style={styles.figures}>
+        {selectedLeg ? (
+          <LegFigures leg={selectedLeg} legCount={report.legs.length} />
+        ) : (
+          <Totals totals={totals} manoeuvreCount={wind && manoeuvres.length} />
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  figures: { gap: spacing.sm, padding: spacing.md, borderTopWidth: 1, borderColor: colors.border },
+}));

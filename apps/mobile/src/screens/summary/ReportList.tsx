@@ -1,0 +1,104 @@
+import type { Leg, Manoeuvre } from '@luffline/core';
+import { router } from 'expo-router';
+import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { ProGate } from '@/components/pro/ProGate';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { spacing } from '@/theme';
+
+import { ManoeuvreRow } from './manoeuvres/ManoeuvreRow';
+import { SummaryTabBar } from './SummaryTabBar';
+import type { SummaryTab } from './summaryTabs';
+import type { SummaryTabProps } from './types';
+
+interface ReportListProps extends SummaryTabProps {
+  tab: SummaryTab;
+  selectedLeg: Leg | null;
+  /** The content above the tab bar. */
+  children: ReactNode;
+}
+
+type ListItem = 'tabBar' | 'tabPanel' | Manoeuvre;
+
+/** The tab bar's index among the list's children, where the list header is 0. */
+const STICKY_INDICES = [1];
+
+function TabPanel({ tab, ...tabProps }: SummaryTabProps & { tab: SummaryTab }): ReactElement {
+  const content = <tab.Content key={tabProps.race?.id} {...tabProps} />;
+  return (
+    <View role="tabpanel" style={styles.panel}>
+      {tab.proFeature ? <ProGate feature={tab.proFeature}>{content}</ProGate> : content}
+    </View>
+  );
+}
+
+/** The whole screen is one list, so that the rows of the Manoeuvres tab are virtualised. */
+export function ReportList({
+  tab,
+  selectedLeg,
+  children,
+  ...tabProps
+}: ReportListProps): ReactElement {
+  const { session, race } = tabProps;
+  const { manoeuvres } = tabProps.report;
+  const listRef = useRef<FlatList<ListItem>>(null);
+  const [listSize, handleListLayout] = useLayoutSize();
+  const [headerSize, handleHeaderLayout] = useLayoutSize();
+  const headerHeight = headerSize?.height ?? 0;
+  const selectedLegIndex = selectedLeg?.index;
+  const items = useMemo(
+    (): ListItem[] => ['tabBar', 'tabPanel', ...(tab.key === 'manoeuvres' ? manoeuvres : [])],
+    [tab.key, manoeuvres],
+  );
+
+  useEffect(() => {
+    if (selectedLegIndex !== undefined) listRef.current?.scrollToOffset({ offset: 0 });
+  }, [selectedLegIndex]);
+
+  function selectTab(key: SummaryTab['key']): void {
+    router.setParams({ tab: key });
+    listRef.current?.scrollToOffset({ offset: headerHeight });
+  }
+
+  function renderItem({ item }: { item: ListItem }): ReactElement {
+    if (item === 'tabBar') return <SummaryTabBar selectedKey={tab.key} onSelect={selectTab} />;
+    if (item === 'tabPanel') return <TabPanel tab={tab} {...tabProps} />;
+    return (
+      <ManoeuvreRow
+        manoeuvre={item}
+        sessionId={session.id}
+        raceId={race?.id}
+        isFirst={item === manoeuvres[0]}
+        isLast={item === manoeuvres.at(-1)}
+      />
+    );
+  }
+
+  return (
+    <FlatList
+      ref={listRef}
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={(item) => (typeof item === 'string' ? item : String(item.t))}
+      ListHeaderComponent={
+        <View style={styles.header} onLayout={handleHeaderLayout}>
+          {children}
+        </View>
+      }
+      stickyHeaderIndices={STICKY_INDICES}
+      windowSize={5}
+      // Android clips by default, which detaches the map and the sticky tab bar.
+      removeClippedSubviews={false}
+      keyboardShouldPersistTaps="handled"
+      onLayout={handleListLayout}
+      // A short tab can still scroll to the top, so changing tab never moves the tab bar down.
+      contentContainerStyle={{ minHeight: headerHeight + (listSize?.height ?? 0) }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md, padding: spacing.md, paddingBottom: spacing.xs },
+  panel: { gap: spacing.md, padding: spacing.md },
+});

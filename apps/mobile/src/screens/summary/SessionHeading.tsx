@@ -1,0 +1,37 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { RaceSelector } from '@/components/races/RaceSelector';
+import { Text } from '@/components/Text';
+import { useBoat } from '@/hooks/useBoats';
+import type { SessionRace } from '@/hooks/useRaces';
+import { formatTime, joinDetails } from '@/i18n/format';
+
+import type { SummaryTabProps } from './types';
+
+interface SessionHeadingProps extends Omit<SummaryTabProps, 'report'> {
+  races: SessionRace[] | null;
+}
+
+/** The date, times and boat, and the choice between the whole session and one race. */
+export function SessionHeading({ session, race, races }: SessionHeadingProps): ReactElement {
+  const boat = useBoat(session.boatId);
+  const startT = race?.timeRange.startT ?? session.startedAt;
+  const endT = race?.timeRange.endT ?? session.endedAt ?? startT;
+  const times = `${formatTime(startT, 'time')}–${formatTime(endT, 'time')}`;
+
+  return (
+    <>
+      <Text color="secondaryText">
+        {joinDetails([formatTime(startT, 'date'), times, boat?.name])}
+      </Text>
+      <RaceSelector
+        races={races}
+        raceId={race?.id ?? null}
+        onChange={(raceId) =>
+          router.setParams({ raceId: raceId ?? undefined, legIndex: undefined })
+        }
+      />
+    </>
+  );
+}

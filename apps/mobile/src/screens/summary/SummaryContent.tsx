@@ -1,0 +1,71 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+
+import { Banner } from '@/components/Banner';
+import { EmptyState } from '@/components/EmptyState';
+import { LoadingState } from '@/components/LoadingState';
+import { SCREEN_CONTENT_STYLE } from '@/components/Screen';
+import type { Session } from '@/database/schema';
+import { useRaces } from '@/hooks/useRaces';
+import { useSessionReport } from '@/hooks/useSessionAnalysis';
+
+import { AnalysisFailure, useHasAnalysisFailed } from './AnalysisFailure';
+import { OverviewCard } from './OverviewCard';
+import { ReportList } from './ReportList';
+import { SessionHeading } from './SessionHeading';
+import { SUMMARY_TABS } from './summaryTabs';
+import { WindPrompt } from './WindPrompt';
+
+/** The body of a finished session's summary. The route's parameters hold what is selected. */
+export function SummaryContent({ session }: { session: Session }): ReactElement {
+  const { t } = useTranslation();
+  const params = useLocalSearchParams<{ tab?: string; raceId?: string; legIndex?: string }>();
+  const hasFailed = useHasAnalysisFailed(session.id);
+  // Resolving races runs the analysis again, so it would repeat the failure.
+  const races = useRaces(hasFailed ? null : session);
+  const race = races?.find(({ id }) => id === params.raceId) ?? null;
+  const isResolvingRace = params.raceId !== undefined && races === null;
+  const loadedReport = useSessionReport(session, race?.timeRange);
+  const report = isResolvingRace ? null : loadedReport;
+
+  const heading = (
+    <>
+      <SessionHeading session={session} race={race} races={races} />
+      {hasFailed && <AnalysisFailure />}
+    </>
+  );
+
+  if (report === null || report.vertices.length < 2) {
+    return (
+      <ScrollView contentContainerStyle={SCREEN_CONTENT_STYLE}>
+        {heading}
+        {report === null && !hasFailed && <LoadingState message={t('summary.status.analysing')} />}
+        {report !== null && (
+          <EmptyState
+            icon="map-outline"
+            title={t('summary.status.empty.title')}
+            message={t('summary.status.empty.message')}
+          />
+        )}
+      </ScrollView>
+    );
+  }
+
+  const tab = SUMMARY_TABS.find(({ key }) => key === params.tab) ?? SUMMARY_TABS[0];
+  const selectedLeg = report.legs.find(({ index }) => String(index) === params.legIndex) ?? null;
+  const tabProps = { session, report, race };
+  const isProcessed = session.state === 'processed';
+
+  return (
+    <ReportList {...tabProps} tab={tab} selectedLeg={selectedLeg}>
+      {heading}
+      <OverviewCard {...tabProps} selectedLeg={selectedLeg} />
+      {isProcessed && <WindPrompt session={session} report={report} />}
+      {!isProcessed && !hasFailed && (
+        <Banner tone="info" message={t('summary.status.reanalysing')} />
+      )}
+    </ReportList>
+  );
+}

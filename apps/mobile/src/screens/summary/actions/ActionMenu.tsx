@@ -1,0 +1,97 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+
+import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
+import { ListRow } from '@/components/ListRow';
+import type { Session } from '@/database/schema';
+import { useAction } from '@/hooks/useAction';
+import { useIsPro } from '@/hooks/usePro';
+import { useServices } from '@/hooks/useServices';
+import { useSessionReport } from '@/hooks/useSessionAnalysis';
+import { useTheme } from '@/theme';
+
+import { openWindEntry } from '../navigation';
+import { useSessionDeletion } from './useSessionDeletion';
+
+export type ActionForm = 'rename' | 'changeBoat' | 'heading';
+
+interface ActionMenuProps {
+  session: Session;
+  onOpenForm(form: ActionForm): void;
+  onClose(): void;
+}
+
+export function ActionMenu({ session, onOpenForm, onClose }: ActionMenuProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { gpx } = useServices().sessions;
+  const isPro = useIsPro();
+  const report = useSessionReport(session);
+  // Only a levelled phone records heel, and only a levelled phone records a compass heading.
+  const hasCompass = session.headingSource === 'compass' || Boolean(report?.heelTrimSeries.length);
+  const deleteAction = useSessionDeletion(session);
+  // The sheet stays open: iOS cannot present the share dialog from a modal that is closing.
+  const exportAction = useAction(() => gpx.exportSession(session));
+
+  function closeAndNavigate(navigate: () => void): void {
+    onClose();
+    navigate();
+  }
+
+  return (
+    <>
+      <Card variant="list">
+        <ListRow
+          icon="compass-outline"
+          title={t('summary.actions.editWind')}
+          onPress={() => closeAndNavigate(() => openWindEntry(session.id))}
+        />
+        <ListRow
+          icon="flag-outline"
+          title={t('races.edit')}
+          onPress={() => closeAndNavigate(() => router.push(`/sessions/${session.id}/races`))}
+        />
+        <ListRow
+          icon="create-outline"
+          title={t('summary.actions.rename')}
+          onPress={() => onOpenForm('rename')}
+        />
+        <ListRow
+          icon="boat-outline"
+          title={t('summary.actions.changeBoat')}
+          onPress={() => onOpenForm('changeBoat')}
+        />
+        {hasCompass && (
+          <ListRow
+            icon="refresh-outline"
+            title={t('summary.actions.heading')}
+            onPress={() => onOpenForm('heading')}
+          />
+        )}
+      </Card>
+      <Card variant="list">
+        <ListRow
+          icon="git-compare-outline"
+          title={t('summary.actions.compare')}
+          trailing={!isPro && <Icon name="lock-closed-outline" />}
+          onPress={() => closeAndNavigate(() => router.push(`/compare?first=${session.id}`))}
+        />
+        <ListRow
+          icon="share-outline"
+          title={t('summary.actions.exportGpx')}
+          trailing={exportAction.isPending && <ActivityIndicator color={colors.primary} />}
+          onPress={exportAction.run}
+        />
+        <ListRow
+          isDestructive
+          icon="trash-outline"
+          title={t('summary.actions.delete')}
+          onPress={deleteAction.run}
+        />
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,25 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import type { Session } from '@/database/schema';
+import { useAction, type Action } from '@/hooks/useAction';
+import { useServices } from '@/hooks/useServices';
+import { useToast } from '@/hooks/useToast';
+
+/** Moves `session` to Recently deleted, leaves its screen, and offers Undo. */
+export function useSessionDeletion(session: Session): Action {
+  const { t } = useTranslation();
+  const { ports, repositories } = useServices();
+  const showToast = useToast();
+  const restoreAction = useAction(() => repositories.sessions.restoreSession(session.id));
+
+  return useAction(() => {
+    repositories.sessions.deleteSession(session.id, ports.clock.getTimeMs());
+    if (router.canGoBack()) router.back();
+    else router.replace('/sessions');
+    showToast({
+      message: t('summary.actions.deleted', { name: session.name }),
+      action: { label: t('common.undo'), onPress: restoreAction.run },
+    });
+  });
+}

@@ -1,0 +1,18 @@
+import type { Manoeuvre } from '@luffline/core';
+import { router } from 'expo-router';
+
+export function openWindEntry(sessionId: string): void {
+  router.push({ pathname: '/wind', params: { sessionId } });
+}
+
+export function openManoeuvre(sessionId: string, manoeuvre: Manoeuvre, raceId?: string): void {
+  router.push({
+    pathname: '/sessions/[sessionId]/manoeuvres/[t]',
+    params: { sessionId, t: manoeuvre.t, raceId },
+  });
+}
+
+/** Highlights a leg on Session Summary's map. `undefined` clears the selection. */
+export function selectLeg(legIndex: number | undefined): void {
+  router.setParams({ legIndex: legIndex?.toString() });
+}

@@ -1,0 +1,52 @@
+import { findNearestByTime, sliceAround, type Sample, type StartLine } from '@luffline/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/Card';
+import { TrackView } from '@/components/track/TrackView';
+import { useSessionAnalysis } from '@/hooks/useSessionAnalysis';
+import { useTheme } from '@/theme';
+
+import type { SummaryTabProps } from '../types';
+
+interface StartLineCardProps extends SummaryTabProps {
+  line: StartLine;
+}
+
+/** The part of the track that is drawn, in seconds from the gun. */
+const START_OFFSET_S = -60;
+const END_OFFSET_S = 30;
+
+/** The line on the map. With a race selected, it shows the approach and the boat at the gun. */
+export function StartLineCard({ session, report, race, line }: StartLineCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors, chartSeries } = useTheme();
+  const color = chartSeries[0];
+  // A race's own report begins at the gun, so the approach comes from the whole session.
+  const samples = useSessionAnalysis(race ? session : null)?.samples ?? [];
+  const approach: Sample[] = race
+    ? sliceAround(samples, race.gunT, START_OFFSET_S, END_OFFSET_S)
+    : [];
+  const gunSample = race && findNearestByTime(approach, race.gunT);
+  const track = race
+    ? { vertices: approach, color, label: t('summary.race.approach') }
+    : { vertices: report.vertices, color, label: t('summary.race.track') };
+
+  return (
+    <Card variant="flush" icon="flag-outline" title={t('summary.race.startLine')}>
+      <TrackView
+        description={t('summary.race.startLineDescription')}
+        tracks={[track]}
+        focus={[line.pin, line.boatEnd, ...approach]}
+        lines={[{ from: line.pin, to: line.boatEnd, color: colors.text, isDashed: true }]}
+        points={[
+          { position: line.pin, label: t('summary.race.pin'), color: colors.warning },
+          { position: line.boatEnd, label: t('summary.race.boatEnd'), color: colors.text },
+        ]}
+        boats={gunSample ? [{ position: gunSample, headingDeg: gunSample.headingDeg, color }] : []}
+        wind={report.wind}
+        height={220}
+      />
+    </Card>
+  );
+}

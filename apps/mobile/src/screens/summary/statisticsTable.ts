@@ -1,0 +1,56 @@
+import type { Leg, PointOfSail, SailingStatistics } from '@luffline/core';
+import type { TFunction } from 'i18next';
+
+import type { TableColumn } from '@/components/DataTable';
+import { formatNumber, joinDetails } from '@/i18n/format';
+import { METRICS, type MetricKey } from '@/widgets/metrics';
+
+/** The columns that `formatSpeedValues` fills. */
+export const SPEED_METRICS: MetricKey[] = ['sog', 'vmg', 'twa', 'pctPolar'];
+
+export function createColumns(metrics: MetricKey[], t: TFunction): TableColumn[] {
+  return metrics.map((key) => ({ label: t(`metrics.${key}.label`), unit: METRICS[key].unit }));
+}
+
+export function formatMetricValue(metric: MetricKey, value: number | null): string {
+  return formatNumber(value, METRICS[metric].decimalCount);
+}
+
+/** An asterisk marks a percentage of an estimated target. */
+function formatPctPolar({ avgPctPolar, isTargetEstimated }: SailingStatistics): string {
+  const text = formatMetricValue('pctPolar', avgPctPolar);
+  return isTargetEstimated ? `${text}*` : text;
+}
+
+/** Returns null on a reach, where the mean would mix upwind and downwind VMG. */
+export function getMeanVmgKn(statistics: SailingStatistics, type: PointOfSail): number | null {
+  return type === 'reach' ? null : statistics.avgVmg;
+}
+
+export function formatSpeedValues(statistics: SailingStatistics, type: PointOfSail): string[] {
+  const vmgKn = getMeanVmgKn(statistics, type);
+  return [
+    formatMetricValue('sog', statistics.avgSog),
+    formatMetricValue('vmg', vmgKn === null ? null : Math.abs(vmgKn)),
+    formatMetricValue('twa', statistics.avgTwaDeg),
+    formatPctPolar(statistics),
+  ];
+}
+
+/** Returns `note`, preceded by the meaning of the asterisk if any of `rows` has one. */
+export function createFootnote(rows: SailingStatistics[], t: TFunction, note?: string): string {
+  const hasEstimate = rows.some(({ isTargetEstimated }) => isTargetEstimated);
+  return [hasEstimate && t('summary.speed.estimatedTarget'), note].filter(Boolean).join('\n');
+}
+
+export function formatMinutes(durationS: number, t: TFunction): string {
+  return t('summary.legs.minutes', { count: Math.max(1, Math.round(durationS / 60)) });
+}
+
+export function formatLegName(legIndex: number, t: TFunction): string {
+  return t('summary.legs.name', { number: legIndex + 1 });
+}
+
+export function describeLeg({ type, durationS }: Leg, t: TFunction): string {
+  return joinDetails([t(`common.pointOfSail.${type}`), formatMinutes(durationS, t)]);
+}

@@ -1,0 +1,24 @@
+import type { ComponentType } from 'react';
+
+import type { ProFeature } from '@/store/upgradeStore';
+
+import { ManoeuvresTab } from './manoeuvres/ManoeuvresTab';
+import { RaceTab } from './race/RaceTab';
+import { WindTab } from './shifts/WindTab';
+import { SpeedTab } from './speed/SpeedTab';
+import type { SummaryTabProps } from './types';
+
+export interface SummaryTab {
+  /** The value of the route's `tab` parameter, and the key of the tab's label. */
+  key: 'speed' | 'manoeuvres' | 'wind' | 'race' | 'conditions' | 'replay' | 'coach';
+  Content: ComponentType<SummaryTabProps>;
+  /** Locks the whole tab without Pro. */
+  proFeature?: ProFeature;
+}
+
+export const SUMMARY_TABS: SummaryTab[] = [
+  { key: 'speed', Content: SpeedTab },
+  { key: 'manoeuvres', Content: ManoeuvresTab },
+  { key: 'wind', Content: WindTab },
+  { key: 'race', Content: RaceTab },
+];
