@@ -61,6 +61,6 @@ export async function launchServices(ports: Ports): Promise<Services> {
   const coach = await launchCoachServices({ ...context, account, sessions });
   const recording = await launchRecordingServices({ ...context, boats, weather });
   const start = await launchStartServices({ ...context, account, recording, weather });
-  await launchWatchServices({ ...context, boats, recording, start });
+  launchWatchServices({ ports, recording, start });
   return { ...context, account, boats, coach, polars, recording, sessions, start, weather };
 }
