@@ -1,5 +1,116 @@
-import type { DevEnvironment } from '../entry/launchDevEnvironment';
+import { useState, type ComponentProps, type ReactElement } from 'react';
+import { useStore } from 'zustand';
 
-export function SensorControls(_props: { environment: DevEnvironment }): null {
-  return null;
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { Grid } from '@/components/Grid';
+import { SegmentedControl, type Option } from '@/components/SegmentedControl';
+import { SwitchRow } from '@/components/SwitchRow';
+import { Text } from '@/components/Text';
+import { useAction } from '@/hooks/useAction';
+import { useLocationAccess } from '@/hooks/useRecording';
+import { formatBearing } from '@/i18n/format';
+import type { LocationAccess } from '@/ports/permissions';
+
+import type { DevEnvironment } from '../entry/launchDevEnvironment';
+import {
+  createSimulatedSource,
+  loadGpxSource,
+  type PlaybackSource,
+} from '../playback/playbackSource';
+
+const SPEED_OPTIONS = [1, 5, 20, 60].map((value) => ({ value, label: `${value}×` }));
+const ACCURACY_OPTIONS = [4, 15, 35, 80].map((value) => ({ value, label: `${value} m` }));
+const ACCESS_OPTIONS: Option<LocationAccess>[] = [
+  { value: 'always', label: 'Always' },
+  { value: 'whileInUse', label: 'While in use' },
+  { value: 'approximate', label: 'Approximate' },
+  { value: 'denied', label: 'Denied' },
+  { value: 'servicesOff', label: 'Location off' },
+  { value: 'undetermined', label: 'Not asked' },
+];
+
+function describeWind({ wind }: PlaybackSource): string {
+  if (!wind) return 'This track does not show the wind.';
+  const speedText = wind.twsKn === null ? '(estimated)' : `at ${wind.twsKn} kn`;
+  return `The wind to enter is ${formatBearing(wind.twdDeg)}° ${speedText}.`;
+}
+
+function LabelledControl<Value extends string | number>(
+  props: ComponentProps<typeof SegmentedControl<Value>>,
+): ReactElement {
+  return (
+    <>
+      <Text variant="strong">{props.label}</Text>
+      <SegmentedControl {...props} />
+    </>
+  );
+}
+
+export function SensorControls({ environment }: { environment: DevEnvironment }): ReactElement {
+  const { clock, playback, services, standIns } = environment;
+  const { source, accuracyM, hasSignal, isBoatLevel } = useStore(playback);
+  const locationAccess = useLocationAccess();
+  const [speed, setSpeed] = useState(clock.getSpeed());
+
+  const pickGpxFile = useAction(async () => {
+    const file = await services.ports.files.pickFile();
+    if (file) playback.setState({ source: await loadGpxSource(file) });
+  });
+
+  function changeSpeed(nextSpeed: number): void {
+    clock.setSpeed(nextSpeed);
+    setSpeed(nextSpeed);
+  }
+
+  /** Leaves the app and returns, as a visit to the system settings does. */
+  function changeLocationAccess(access: LocationAccess): void {
+    standIns.appState.setForeground(false);
+    standIns.permissions.setLocationAccess(access);
+    standIns.appState.setForeground(true);
+  }
+
+  return (
+    <>
+      <Banner tone="info" title={source.name} message={describeWind(source)}>
+        <Grid columnCount={2}>
+          <Button variant="secondary" label="Play a GPX file" onPress={pickGpxFile.run} />
+          <Button
+            variant="secondary"
+            label="Play simulator"
+            onPress={() => playback.setState({ source: createSimulatedSource() })}
+          />
+        </Grid>
+      </Banner>
+      <LabelledControl
+        label="Playback speed"
+        options={SPEED_OPTIONS}
+        value={speed}
+        onChange={changeSpeed}
+      />
+      <LabelledControl
+        label="GPS accuracy"
+        options={ACCURACY_OPTIONS}
+        value={accuracyM}
+        onChange={(value) => playback.setState({ accuracyM: value })}
+      />
+      <LabelledControl
+        label="Location permission"
+        options={ACCESS_OPTIONS}
+        value={locationAccess}
+        onChange={changeLocationAccess}
+      />
+      <SwitchRow
+        label="Fixes arrive"
+        value={hasSignal}
+        onChange={(value) => playback.setState({ hasSignal: value })}
+      />
+      <SwitchRow
+        label="Hold the boat level"
+        hint="Turn on before Level, and off after it."
+        value={isBoatLevel}
+        onChange={(value) => playback.setState({ isBoatLevel: value })}
+      />
+    </>
+  );
 }

@@ -5,6 +5,8 @@ import { scheduleInterval } from './scheduleInterval';
 
 export interface FakeBackground extends BackgroundPort {
   isExecuting(): boolean;
+  /** A suspended app receives no ticks, fixes or motion. */
+  isSuspended(): boolean;
   /** Sets the source of the delay before each later tick, to make ticks irregular. */
   setTickDelay(getDelayMs: () => number): void;
 }
@@ -16,8 +18,10 @@ export function createFakeBackground({
 }: Pick<Ports, 'appState' | 'clock'>): FakeBackground {
   let isExecuting = false;
   let getTickDelayMs = (): number => TICK_INTERVAL_MS;
+  const isSuspended = (): boolean => !isExecuting && !appState.isForeground();
 
   return {
+    isSuspended,
     isExecuting: () => isExecuting,
     setTickDelay(getDelayMs) {
       getTickDelayMs = getDelayMs;
@@ -31,7 +35,7 @@ export function createFakeBackground({
     },
     subscribeToTicks(listener) {
       function emitTick(): void {
-        if (isExecuting || appState.isForeground()) listener();
+        if (!isSuspended()) listener();
       }
       return scheduleInterval(clock, emitTick, () => getTickDelayMs());
     },

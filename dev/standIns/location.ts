@@ -1,5 +1,6 @@
-import type { Ports } from '@/ports';
 import type { Fix, LocationPort } from '@/ports/location';
+
+import type { FakeBackground } from './background';
 
 export interface FakeLocation extends LocationPort {
   isUpdating(): boolean;
@@ -7,12 +8,12 @@ export interface FakeLocation extends LocationPort {
   emitFixes(fixes: Fix[]): void;
 }
 
-export function createFakeLocation(_device: Pick<Ports, 'appState'>): FakeLocation {
+export function createFakeLocation({ background }: { background: FakeBackground }): FakeLocation {
   let listener: ((fixes: Fix[]) => void) | null = null;
   return {
     isUpdating: () => listener !== null,
     emitFixes(fixes) {
-      listener?.(fixes);
+      if (!background.isSuspended()) listener?.(fixes);
     },
     async startUpdates(onFixes) {
       listener = onFixes;

@@ -1,8 +1,8 @@
 import { RADIANS_PER_DEG, type Attitude, type DeviceOrientation } from '@luffline/core';
 
-import type { Ports } from '@/ports';
 import type { MotionPort } from '@/ports/motion';
 
+import type { FakeBackground } from './background';
 import { createEmitter } from './emitter';
 
 export interface FakeMotion extends MotionPort {
@@ -25,12 +25,12 @@ export function createFlatOrientation(attitude: Attitude): DeviceOrientation {
   };
 }
 
-export function createFakeMotion(_device: Pick<Ports, 'appState'>): FakeMotion {
+export function createFakeMotion({ background }: { background: FakeBackground }): FakeMotion {
   const { emit, subscribe } = createEmitter<DeviceOrientation>();
   return {
     subscribe,
     emitAttitude(attitude) {
-      emit(createFlatOrientation(attitude));
+      if (!background.isSuspended()) emit(createFlatOrientation(attitude));
     },
   };
 }

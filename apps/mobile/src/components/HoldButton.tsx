@@ -12,8 +12,9 @@ import { Touchable } from './Touchable';
 const HOLD_DURATION_MS = 1200;
 
 const VARIANTS = {
-  danger: { fill: 'error', content: 'onError' },
-  primary: { fill: 'primary', content: 'onPrimary' },
+  danger: { fill: 'error', border: 'error', content: 'onError' },
+  primary: { fill: 'primary', border: 'primary', content: 'onPrimary' },
+  secondary: { fill: 'surface', border: 'primary', content: 'primary' },
 } as const;
 
 interface HoldButtonProps {
@@ -40,7 +41,7 @@ export function HoldButton({
   const showToast = useToast();
   const [progress] = useState(() => new Animated.Value(0));
   const progressWidth = progress.interpolate({ inputRange: [0, 1], outputRange: ['0%', '100%'] });
-  const { fill, content } = VARIANTS[variant];
+  const { fill, border, content } = VARIANTS[variant];
 
   function startProgress(): void {
     Animated.timing(progress, {
@@ -68,7 +69,7 @@ export function HoldButton({
       onAccessibilityTap={handleConfirm}
       onAccessibilityAction={handleConfirm}
       accessibilityActions={[{ name: 'activate' }]}
-      style={[styles.button, { backgroundColor: colors[fill] }, style]}
+      style={[styles.button, { backgroundColor: colors[fill], borderColor: colors[border] }, style]}
     >
       <Animated.View
         style={[styles.progress, { width: progressWidth, backgroundColor: colors[content] }]}
@@ -89,6 +90,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     minHeight: touchTargets.afloat,
     padding: spacing.sm,
+    borderWidth: 1,
     borderRadius: radii.button,
     overflow: 'hidden',
   },

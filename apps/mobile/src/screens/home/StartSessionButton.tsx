@@ -1,20 +1,52 @@
+import { CodedError } from '@luffline/core';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
+import { LocationAccessBanner } from '@/components/LocationAccessBanner';
+import { Sheet } from '@/components/Sheet';
+import { useAction } from '@/hooks/useAction';
 import { useActiveBoat } from '@/hooks/useBoats';
+import { useLocationAccess, useRecorderState } from '@/hooks/useRecording';
+import { useServices } from '@/hooks/useServices';
+import { isPreciseAccess } from '@/services/recording/sensorController';
 
 export function StartSessionButton(): ReactElement {
   const { t } = useTranslation();
+  const { recorder } = useServices().recording;
   const activeBoat = useActiveBoat();
+  const isIdle = useRecorderState((state) => state.status === 'idle');
+  const hasLocationAccess = isPreciseAccess(useLocationAccess());
+  const [isAccessSheetOpen, setIsAccessSheetOpen] = useState(false);
+  if (isAccessSheetOpen && hasLocationAccess) setIsAccessSheetOpen(false);
+
+  const openSession = useAction(async () => {
+    try {
+      if (isIdle) await recorder.startRecording();
+      router.push('/live');
+    } catch (error) {
+      if (!(error instanceof CodedError && error.code === 'live.errors.noLocationAccess'))
+        throw error;
+      setIsAccessSheetOpen(true);
+    }
+  });
+
   return (
-    <Button
-      size="afloat"
-      icon="play-outline"
-      label={t('home.startSession')}
-      isDisabled={!activeBoat}
-      onPress={() => router.push('/live')}
-    />
+    <>
+      <Button
+        size="afloat"
+        icon={isIdle ? 'play-outline' : 'speedometer-outline'}
+        label={t(isIdle ? 'home.startSession' : 'home.returnToSession')}
+        isDisabled={isIdle && !activeBoat}
+        isPending={openSession.isPending}
+        onPress={openSession.run}
+      />
+      {isAccessSheetOpen && (
+        <Sheet title={t('live.cannotStart')} onClose={() => setIsAccessSheetOpen(false)}>
+          <LocationAccessBanner />
+        </Sheet>
+      )}
+    </>
   );
 }

@@ -1,0 +1,93 @@
+import type { ExpoConfig } from 'expo/config';
+
+import { version } from './package.json';
+import { findFirebaseFiles } from './plugins/firebaseFiles';
+
+type Plugins = NonNullable<ExpoConfig['plugins']>;
+
+const APPLICATION_ID = 'com.luffline.app';
+const BRAND_COLOR = '#0369A1';
+const MOTION_PURPOSE = 'Luffline measures your boat’s heel, trim and heading while you sail.';
+
+const androidGoogleMapsApiKey = process.env.EXPO_PUBLIC_GOOGLE_MAPS_ANDROID_KEY;
+const iosGoogleMapsApiKey = process.env.EXPO_PUBLIC_GOOGLE_MAPS_IOS_KEY;
+const firebaseFiles = findFirebaseFiles();
+
+/** Firebase's default, Swift Package Manager, needs dynamic frameworks, which break Google Maps. */
+const FIREBASE_PLUGINS: Plugins = [
+  ['@react-native-firebase/app', { ios: { disableSPM: true } }],
+  '@react-native-firebase/crashlytics',
+  [
+    'expo-build-properties',
+    { ios: { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] } },
+  ],
+];
+
+const config: ExpoConfig = {
+  name: 'Luffline',
+  slug: 'luffline',
+  scheme: 'luffline',
+  version,
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  primaryColor: BRAND_COLOR,
+  extra: { hasFirebase: firebaseFiles !== null },
+
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    appleTeamId: process.env.APPLE_TEAM_ID,
+    googleServicesFile: firebaseFiles?.ios,
+    config: { usesNonExemptEncryption: false },
+  },
+
+  android: {
+    package: APPLICATION_ID,
+    googleServicesFile: firebaseFiles?.android,
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND_COLOR },
+    permissions: ['android.permission.POST_NOTIFICATIONS', 'android.permission.WAKE_LOCK'],
+    // The project template and libraries declare these for features that the app does not use.
+    blockedPermissions: [
+      'android.permission.ACTIVITY_RECOGNITION',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
+  },
+
+  plugins: [
+    './plugins/withBackgroundExecution',
+    ['expo-router', { sitemap: false }],
+    [
+      'expo-splash-screen',
+      { image: './assets/splash-icon.png', imageWidth: 180, backgroundColor: BRAND_COLOR },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: 'Luffline records your track and speed while you sail.',
+        locationAlwaysAndWhenInUsePermission:
+          'Luffline keeps recording with the screen locked, and lets your watch start a session.',
+        locationAlwaysPermission: false,
+        motionUsagePermission: MOTION_PURPOSE,
+        isAndroidBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+      },
+    ],
+    ['expo-sensors', { motionPermission: MOTION_PURPOSE }],
+    // enableBackgroundPlayback would add an Android media service that only lock-screen controls use.
+    [
+      'expo-audio',
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['react-native-maps', { androidGoogleMapsApiKey, iosGoogleMapsApiKey }],
+    ...(firebaseFiles ? FIREBASE_PLUGINS : []),
+    ...(process.env.PHONE_APP_ONLY === '1' ? [] : ['./plugins/withWatchApps']),
+  ],
+};
+
+export default config;

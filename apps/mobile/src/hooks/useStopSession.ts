@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+
+import { useAction, type Action } from './useAction';
+import { useServices } from './useServices';
+import { useToast } from './useToast';
+
+/** Stops the recording. Calls `onFinish` if a session was kept, and otherwise says why not. */
+export function useStopSession(onFinish?: (sessionId: string) => void): Action {
+  const { t } = useTranslation();
+  const { recorder } = useServices().recording;
+  const showToast = useToast();
+
+  return useAction(() => {
+    const sessionId = recorder.stopRecording();
+    if (sessionId) onFinish?.(sessionId);
+    else showToast({ message: t('live.nothingRecorded') });
+  });
+}

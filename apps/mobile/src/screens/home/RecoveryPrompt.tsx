@@ -1,0 +1,53 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { Grid } from '@/components/Grid';
+import { LocationAccessBanner } from '@/components/LocationAccessBanner';
+import { useAction } from '@/hooks/useAction';
+import { useRecorderState } from '@/hooks/useRecording';
+import { useServices } from '@/hooks/useServices';
+import { useStopSession } from '@/hooks/useStopSession';
+
+/** Offers Resume and Finish for a paused session, such as one that a crash interrupted. */
+export function RecoveryPrompt(): ReactElement | null {
+  const { t } = useTranslation();
+  const { recorder } = useServices().recording;
+  const pauseReason = useRecorderState((state) => state.pauseReason);
+  const finishSession = useStopSession((sessionId) => router.push(`/sessions/${sessionId}`));
+  const resumeSession = useAction(async () => {
+    await recorder.resumeRecording();
+    router.push('/live');
+  });
+
+  if (!pauseReason) return null;
+  return (
+    <>
+      <Banner
+        tone="warning"
+        title={t(`live.problems.${pauseReason}.title`)}
+        message={t(`live.problems.${pauseReason}.message`)}
+      >
+        <Grid columnCount={2}>
+          <Button
+            size="afloat"
+            icon="play-outline"
+            label={t('live.resume')}
+            isPending={resumeSession.isPending}
+            onPress={resumeSession.run}
+          />
+          <Button
+            variant="secondary"
+            size="afloat"
+            icon="checkmark-outline"
+            label={t('live.finish')}
+            onPress={finishSession.run}
+          />
+        </Grid>
+      </Banner>
+      <LocationAccessBanner />
+    </>
+  );
+}

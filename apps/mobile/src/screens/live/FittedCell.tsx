@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { MAX_FONT_SCALE } from '@/components/Text';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { spacing, typography } from '@/theme';
+import { ReadingCell, type Reading } from '@/widgets/ReadingCell';
+
+const LABEL_AND_NOTE_HEIGHT = typography.label.lineHeight + typography.strong.lineHeight;
+/** The rest of the figure's line is leading. */
+const FONT_SIZE_PER_LINE_HEIGHT = 0.83;
+const MIN_FIGURE_SIZE = 20;
+/** Such as `5.8` or `045`. A shorter value keeps their size instead of growing. */
+const MIN_CHARACTER_COUNT = 3;
+
+/** A reading whose figure is as large as its share of the page allows. */
+export function FittedCell({
+  isStale = false,
+  note = '',
+  ...reading
+}: Reading & { isStale?: boolean }): ReactElement {
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const [layoutSize, handleLayout] = useLayoutSize();
+  // Figure multiplies its size by the font scale, as the label and the note do.
+  const lineHeight = (layoutSize?.height ?? 0) / fontScale - LABEL_AND_NOTE_HEIGHT;
+
+  return (
+    <View onLayout={handleLayout} style={[styles.cell, isStale && styles.stale]}>
+      <ReadingCell
+        {...reading}
+        note={note}
+        size={Math.max(lineHeight * FONT_SIZE_PER_LINE_HEIGHT, MIN_FIGURE_SIZE)}
+        minCharacterCount={MIN_CHARACTER_COUNT}
+        color={isStale ? 'secondaryText' : 'text'}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: {
+    flex: 1,
+    justifyContent: 'center',
+    marginHorizontal: spacing.md,
+    marginVertical: spacing.xs,
+  },
+  stale: { opacity: 0.75 },
+});

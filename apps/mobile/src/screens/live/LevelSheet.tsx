@@ -1,0 +1,58 @@
+import type { Mounting } from '@luffline/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import type { IconName } from '@/components/Icon';
+import { Sheet } from '@/components/Sheet';
+import { Text } from '@/components/Text';
+import { useAction } from '@/hooks/useAction';
+import { useLiveState } from '@/hooks/useRecording';
+import { useServices } from '@/hooks/useServices';
+import { useToast } from '@/hooks/useToast';
+
+const MOUNTING_OPTIONS: { mounting: Mounting; icon: IconName }[] = [
+  { mounting: 'flat', icon: 'arrow-up-outline' },
+  { mounting: 'upright', icon: 'phone-portrait-outline' },
+];
+
+export function LevelSheet({ onClose }: { onClose(): void }): ReactElement {
+  const { t } = useTranslation();
+  const { attitude } = useServices().recording;
+  const showToast = useToast();
+  const isLevelled = useLiveState((state) => state.compassStatus !== 'off');
+
+  const calibrate = useAction((mounting: Mounting) => {
+    attitude.calibrateLevel(mounting);
+    showToast({ message: t('live.level.done') });
+    onClose();
+  });
+
+  function clearLevel(): void {
+    attitude.clearLevel();
+    onClose();
+  }
+
+  return (
+    <Sheet title={t('live.level.title')} onClose={onClose}>
+      <Text>{t('live.level.instruction')}</Text>
+      {MOUNTING_OPTIONS.map(({ mounting, icon }) => (
+        <Button
+          key={mounting}
+          size="afloat"
+          icon={icon}
+          label={t(`live.level.${mounting}`)}
+          onPress={() => calibrate.run(mounting)}
+        />
+      ))}
+      {isLevelled && (
+        <Button
+          variant="secondary"
+          size="afloat"
+          label={t('live.level.clear')}
+          onPress={clearLevel}
+        />
+      )}
+    </Sheet>
+  );
+}

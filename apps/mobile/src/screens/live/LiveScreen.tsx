@@ -1,0 +1,26 @@
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback, useState, type ReactElement } from 'react';
+
+import { useRecorderState } from '@/hooks/useRecording';
+import { useSession } from '@/hooks/useSession';
+
+import { LiveSession } from './LiveSession';
+
+/** Shows the session in progress, and leaves for its summary when the phone or a watch stops it. */
+export function LiveScreen(): ReactElement | null {
+  const activeSessionId = useRecorderState((state) => state.sessionId);
+  const [shownSessionId, setShownSessionId] = useState(activeSessionId ?? '');
+  if (activeSessionId && activeSessionId !== shownSessionId) setShownSessionId(activeSessionId);
+  const session = useSession(shownSessionId);
+  const storedSessionId = session?.id;
+
+  useFocusEffect(
+    useCallback(() => {
+      if (activeSessionId) return;
+      if (storedSessionId) router.replace(`/sessions/${storedSessionId}`);
+      else router.dismissTo('/');
+    }, [activeSessionId, storedSessionId]),
+  );
+
+  return activeSessionId && session ? <LiveSession session={session} /> : null;
+}

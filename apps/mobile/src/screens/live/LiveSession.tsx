@@ -1,0 +1,74 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { Grid } from '@/components/Grid';
+import { IconButton } from '@/components/IconButton';
+import { LocationAccessBanner } from '@/components/LocationAccessBanner';
+import { Screen } from '@/components/Screen';
+import type { Session } from '@/database/schema';
+import { useKeepAwake } from '@/hooks/useKeepAwake';
+
+import { InstrumentPager } from './InstrumentPager';
+import { LevelSheet } from './LevelSheet';
+import type { Prerequisite } from './liveMetrics';
+import { ProblemBanner } from './ProblemBanner';
+import { RecordingControls } from './RecordingControls';
+import { TouchLock } from './TouchLock';
+
+export function LiveSession({ session }: { session: Session }): ReactElement {
+  const { t } = useTranslation();
+  const [overlay, setOverlay] = useState<'level' | 'markWind' | 'touchLock' | null>(null);
+  const isLocked = overlay === 'touchLock';
+  const closeOverlay = (): void => setOverlay(null);
+  useKeepAwake();
+
+  function openPrerequisite(prerequisite: Prerequisite): void {
+    if (prerequisite === 'level') setOverlay('level');
+    else if (prerequisite === 'polar') router.push(`/boats/${session.boatId}/polars`);
+    else router.push(`/wind?sessionId=${session.id}`);
+  }
+
+  return (
+    <Screen
+      title={t('live.title')}
+      activity="recording"
+      footer={isLocked ? <TouchLock onUnlock={closeOverlay} /> : <RecordingControls />}
+    >
+      <ProblemBanner />
+      <LocationAccessBanner />
+      <InstrumentPager
+        onPrerequisitePress={openPrerequisite}
+        accessory={
+          <IconButton
+            size="afloat"
+            icon="lock-closed-outline"
+            label={t('live.touchLock.lock')}
+            isDisabled={isLocked}
+            onPress={() => setOverlay('touchLock')}
+          />
+        }
+      />
+      {!isLocked && (
+        <Grid columnCount={2}>
+          <Button
+            variant="secondary"
+            size="afloat"
+            icon="timer-outline"
+            label={t('live.timer')}
+            onPress={() => router.push('/timer', { dangerouslySingular: true })}
+          />
+          <Button
+            variant="secondary"
+            size="afloat"
+            icon="flag-outline"
+            label={t('live.markWind')}
+            onPress={() => setOverlay('markWind')}
+          />
+        </Grid>
+      )}
+      {overlay === 'level' && <LevelSheet onClose={closeOverlay} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { Grid } from '@/components/Grid';
+import { useAction } from '@/hooks/useAction';
+import { useLiveState, useLocationAccess, useRecorderState } from '@/hooks/useRecording';
+import { useServices } from '@/hooks/useServices';
+
+const PROBLEM_TONES = {
+  storageFull: 'error',
+  locationAccess: 'warning',
+  interruption: 'warning',
+  user: 'warning',
+  searching: 'info',
+  lost: 'error',
+  weak: 'warning',
+  compassRejected: 'warning',
+  whileInUse: 'info',
+} as const;
+
+function useMostSeriousProblem(): keyof typeof PROBLEM_TONES | null {
+  const { preferenceStore } = useServices().recording;
+  const hasUnsavedPoints = useRecorderState((state) => state.hasUnsavedPoints);
+  const pauseReason = useRecorderState((state) => state.pauseReason);
+  const gpsStatus = useLiveState((state) => state.gpsStatus);
+  const compassStatus = useLiveState((state) => state.compassStatus);
+  const locationAccess = useLocationAccess();
+  const { isWhileInUseNoticeDismissed } = useStore(preferenceStore);
+
+  if (hasUnsavedPoints) return 'storageFull';
+  if (pauseReason) return pauseReason;
+  if (gpsStatus !== 'good' && gpsStatus !== 'off') return gpsStatus;
+  if (compassStatus === 'rejected') return 'compassRejected';
+  return locationAccess === 'whileInUse' && !isWhileInUseNoticeDismissed ? 'whileInUse' : null;
+}
+
+/** Shows one problem at a time, to leave room for the figures. */
+export function ProblemBanner(): ReactElement | null {
+  const { t } = useTranslation();
+  const { ports, recording } = useServices();
+  const problem = useMostSeriousProblem();
+  const openSettings = useAction(() => ports.permissions.openSettings());
+
+  if (!problem) return null;
+  return (
+    <Banner
+      tone={PROBLEM_TONES[problem]}
+      title={t(`live.problems.${problem}.title`)}
+      message={t(`live.problems.${problem}.message`)}
+    >
+      {problem === 'whileInUse' && (
+        <Grid columnCount={2}>
+          <Button
+            variant="plain"
+            size="afloat"
+            label={t('common.dismiss')}
+            onPress={() =>
+              recording.preferenceStore.setState({ isWhileInUseNoticeDismissed: true })
+            }
+          />
+          <Button
+            variant="secondary"
+            size="afloat"
+            label={t('live.openSettings')}
+            onPress={openSettings.run}
+          />
+        </Grid>
+      )}
+    </Banner>
+  );
+}

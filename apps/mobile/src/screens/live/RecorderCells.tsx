@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Figure } from '@/components/Figure';
+import { Text } from '@/components/Text';
+import { useRecorderState } from '@/hooks/useRecording';
+import { formatDuration } from '@/i18n/format';
+import { formatMetric } from '@/widgets/formatMetric';
+
+import { FittedCell } from './FittedCell';
+
+const RECORDER_FIELDS = { duration: 'elapsedS', distance: 'distanceNm' } as const;
+
+export function RecorderCell({ metric }: { metric: keyof typeof RECORDER_FIELDS }): ReactElement {
+  const { t } = useTranslation();
+  const reading = useRecorderState((state) =>
+    formatMetric(metric, state[RECORDER_FIELDS[metric]], t),
+  );
+  return <FittedCell {...reading} />;
+}
+
+/** The recorder's status and running time, which stay in view on every page. */
+export function RecorderStatus(): ReactElement {
+  const { t } = useTranslation();
+  const isPaused = useRecorderState((state) => state.status === 'paused');
+  const elapsedText = useRecorderState((state) => formatDuration(state.elapsedS));
+  const statusText = t(isPaused ? 'live.status.paused' : 'live.status.recording');
+
+  return (
+    <View
+      accessible
+      role="timer"
+      aria-label={`${statusText}, ${elapsedText}`}
+      style={styles.status}
+    >
+      <Text variant="label" color={isPaused ? 'secondaryText' : 'error'} numberOfLines={1}>
+        {statusText}
+      </Text>
+      <Figure text={elapsedText} size={24} align="left" />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ status: { flexGrow: 1, flexBasis: 0 } });

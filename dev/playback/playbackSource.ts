@@ -1,0 +1,27 @@
+import { analyzeSession, assertGpxByteCount, parseGpx, type TrackPoint } from '@luffline/core';
+
+import type { PickedFile } from '@/ports/files';
+
+import { simulateSail } from '../simulator';
+
+export interface PlaybackSource {
+  name: string;
+  /** At least one point, in time order. */
+  points: Omit<TrackPoint, 'accuracyM'>[];
+  wind: { twdDeg: number; twsKn: number | null } | null;
+}
+
+const SIMULATED_DURATION_S = 3 * 3600;
+
+export function createSimulatedSource(): PlaybackSource {
+  const { trackPoints, meanWind } = simulateSail({ durationS: SIMULATED_DURATION_S });
+  return { name: 'Simulated race', points: trackPoints, wind: meanWind };
+}
+
+/** Analysis supplies the speed and course that a receiver has and most files lack. */
+export async function loadGpxSource(file: PickedFile): Promise<PlaybackSource> {
+  assertGpxByteCount(file.byteCount);
+  const { trackPoints } = parseGpx(await file.readBytes());
+  const { samples, report } = analyzeSession({ trackPoints, windRecords: [], polar: null });
+  return { name: file.name, points: samples, wind: report.wind };
+}
