@@ -7,6 +7,7 @@ import { launchServices, type Services } from '@/services/launchServices';
 
 import { launchPlayback, type Playback } from '../playback/launchPlayback';
 import { createStandIns, type StandIns } from '../standIns';
+import { ScrollPager } from '../standIns/ScrollPager';
 import { createAcceleratedClock, type AcceleratedClock } from './acceleratedClock';
 import { createDevFiles } from './devFiles';
 import { openDevSqlite } from './openDevSqlite';
@@ -41,6 +42,7 @@ export async function launchDevEnvironment(): Promise<DevEnvironment> {
     ...standIns,
     audio: createAudioAdapter(standIns.crashReporter),
     files: createDevFiles(),
+    PagerView: ScrollPager,
   });
   const playback = await launchPlayback({ clock, services, standIns });
 

@@ -7,7 +7,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const VARIANTS = {
+export const BUTTON_VARIANTS = {
   primary: { fill: 'primary', border: 'primary', content: 'onPrimary' },
   secondary: { fill: 'surface', border: 'primary', content: 'primary' },
   danger: { fill: 'error', border: 'error', content: 'onError' },
@@ -17,7 +17,7 @@ const VARIANTS = {
 interface ButtonProps {
   label: string;
   onPress(): void;
-  variant?: keyof typeof VARIANTS;
+  variant?: keyof typeof BUTTON_VARIANTS;
   size?: keyof typeof touchTargets;
   icon?: IconName;
   isDisabled?: boolean;
@@ -39,7 +39,7 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
-  const { fill, border, content } = VARIANTS[variant];
+  const { fill, border, content } = BUTTON_VARIANTS[variant];
   return (
     <Touchable
       aria-label={accessibilityLabel}

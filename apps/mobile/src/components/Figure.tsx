@@ -16,7 +16,7 @@ interface FigureProps {
   align?: 'left' | 'center' | 'right';
 }
 
-const LINE_HEIGHT_RATIO = 1.18;
+export const LINE_HEIGHT_RATIO = 1.18;
 
 export function Figure({
   text,

@@ -11,6 +11,7 @@ import { useSessions } from '@/hooks/useSession';
 
 import { useGpxImport } from '../gpxImport/useGpxImport';
 import { ActiveBoatCard } from './ActiveBoatCard';
+import { RecoveryPrompt } from './RecoveryPrompt';
 import { StartSessionButton } from './StartSessionButton';
 
 const RECENT_SESSION_COUNT = 3;
@@ -35,6 +36,7 @@ export function HomeScreen(): ReactElement {
         </>
       }
     >
+      <RecoveryPrompt />
       <ActiveBoatCard />
       {recentSessions.length === 0 ? (
         <EmptyState

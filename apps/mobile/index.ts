@@ -1,0 +1,12 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import { createDevicePorts } from '@/adapters';
+import { App } from '@/App';
+import { createLauncher } from '@/services/createLauncher';
+
+const launcher = createLauncher(createDevicePorts());
+
+registerRootComponent(() => createElement(App, { launcher }));

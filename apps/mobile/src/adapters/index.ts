@@ -1,0 +1,55 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Platform } from 'react-native';
+
+import type { Ports } from '@/ports';
+
+import { createAppStateAdapter } from './appState';
+import { createAudioAdapter } from './audio';
+import { createBillingAdapter } from './billing';
+import { createClockAdapter } from './clock';
+import { createCrashReporterAdapter } from './crashReporter';
+import { createFilesAdapter } from './files';
+import { createHapticsAdapter } from './haptics';
+import { createIdAdapter } from './ids';
+import { createKeepAwakeAdapter } from './keepAwake';
+import { createMapAdapter } from './map';
+import { createNetworkAdapter } from './network';
+import { createNotificationsAdapter } from './notifications';
+import { PagerAdapter } from './pager';
+import { createPermissionsAdapter } from './permissions';
+import { createSensorAdapters } from './sensors';
+import { openDeviceSqlite } from './sqlite';
+import { createTokenStorageAdapter } from './tokenStorage';
+import { createWatchAdapter } from './watch';
+
+export function createDevicePorts(): Ports {
+  // Created first, so that it also covers a failure in another adapter.
+  const crashReporter = createCrashReporterAdapter();
+  const googleMapsKey = Platform.select({
+    ios: process.env.EXPO_PUBLIC_GOOGLE_MAPS_IOS_KEY,
+    android: process.env.EXPO_PUBLIC_GOOGLE_MAPS_ANDROID_KEY,
+  });
+
+  return {
+    ...createSensorAdapters(),
+    apiUrl: process.env.EXPO_PUBLIC_API_URL || null,
+    appState: createAppStateAdapter(),
+    audio: createAudioAdapter(crashReporter),
+    billing: createBillingAdapter(),
+    clock: createClockAdapter(),
+    crashReporter,
+    files: createFilesAdapter(),
+    haptics: createHapticsAdapter(crashReporter),
+    ids: createIdAdapter(),
+    keepAwake: createKeepAwakeAdapter(crashReporter),
+    MapView: createMapAdapter(Boolean(googleMapsKey)),
+    network: createNetworkAdapter(),
+    notifications: createNotificationsAdapter(),
+    openSqlite: openDeviceSqlite,
+    PagerView: PagerAdapter,
+    permissions: createPermissionsAdapter(),
+    preferenceStorage: AsyncStorage,
+    tokenStorage: createTokenStorageAdapter(),
+    watch: createWatchAdapter(),
+  };
+}
