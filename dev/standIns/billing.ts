@@ -1,5 +1,89 @@
-export type FakeBilling = object;
+import { CodedError } from '@luffline/core';
+import type { EntitlementStatus } from '@luffline/protocol';
+import { millisecondsInDay } from 'date-fns/constants';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
-export function createFakeBilling(dependencies: object): FakeBilling {
-  return { dependencies };
+import type { Ports } from '@/ports';
+import type { Billing, Offer, StoreSubscription } from '@/ports/billing';
+
+import { createFakeReceipt, parseFakeReceipt } from '../server/fakeReceipt';
+
+/** A status is the state of the subscription that a purchase gives. `unavailable` fails every call. */
+export type FakeBillingOutcome =
+  EntitlementStatus | 'cancelled' | 'pending' | 'refused' | 'unavailable';
+
+export interface FakeBilling extends Billing {
+  outcomeStore: StoreApi<FakeBillingOutcome>;
+  setOutcome(outcome: FakeBillingOutcome): void;
+  /** Changes the store's record without a purchase, as an approval, renewal or refund does. */
+  setSubscription(accountId: string, status: EntitlementStatus): Promise<StoreSubscription>;
+}
+
+const OFFERS: Offer[] = [
+  { id: 'pro_yearly', period: 'year', price: '£39.99' },
+  { id: 'pro_monthly', period: 'month', price: '£5.99' },
+];
+const SUBSCRIPTION_DURATION_MS = 30 * millisecondsInDay;
+/** A store remembers its subscription across restarts of the app. */
+const RECEIPT_STORAGE_KEY = 'dev.billingReceipt';
+
+export function createFakeBilling({
+  clock,
+  preferenceStorage,
+}: Pick<Ports, 'clock' | 'preferenceStorage'>): FakeBilling {
+  const outcomeStore = createStore<FakeBillingOutcome>(() => 'active');
+
+  function assertAvailable(): void {
+    if (outcomeStore.getState() === 'unavailable') {
+      throw new CodedError('pro.errors.storeUnavailable', 'the fake outcome is unavailable');
+    }
+  }
+
+  async function setSubscription(
+    accountId: string,
+    status: EntitlementStatus,
+  ): Promise<StoreSubscription> {
+    const expiresAt = clock.getTimeMs() + (status === 'expired' ? 0 : SUBSCRIPTION_DURATION_MS);
+    const receipt = createFakeReceipt({
+      purchaseId: `fake-${accountId}`,
+      accountId,
+      status,
+      expiresAt,
+    });
+    await preferenceStorage.setItem(RECEIPT_STORAGE_KEY, receipt);
+    return { store: 'appStore', receipt, accountId };
+  }
+
+  async function findSubscription(): Promise<StoreSubscription | null> {
+    assertAvailable();
+    const receipt = (await preferenceStorage.getItem(RECEIPT_STORAGE_KEY)) ?? '';
+    const purchase = parseFakeReceipt(receipt);
+    if (!purchase || purchase.expiresAt <= clock.getTimeMs()) return null;
+    return { store: 'appStore', receipt, accountId: purchase.accountId };
+  }
+
+  return {
+    outcomeStore,
+    setOutcome: outcomeStore.setState,
+    setSubscription,
+    restore: findSubscription,
+    status: findSubscription,
+
+    async getOffers() {
+      assertAvailable();
+      return OFFERS;
+    },
+
+    async purchase(offerId, accountId) {
+      const outcome = outcomeStore.getState();
+      if (outcome === 'refused' || outcome === 'unavailable') {
+        throw new CodedError(
+          'pro.errors.purchaseRefused',
+          `the purchase of ${offerId} was refused`,
+        );
+      }
+      if (outcome === 'cancelled' || outcome === 'pending') return { outcome };
+      return { outcome: 'purchased', subscription: await setSubscription(accountId, outcome) };
+    },
+  };
 }

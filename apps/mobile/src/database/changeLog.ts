@@ -1,11 +1,24 @@
+import { and, eq, gt } from 'drizzle-orm';
+
 import type { Clock } from '@/ports/clock';
 
+import {
+  createInitialVersion,
+  ENTITY_TABLES,
+  findEntityRow,
+  findVersion,
+  getParentKey,
+  requeueSessionContent,
+  saveVersion,
+  type EntityFields,
+  type EntityKey,
+} from './entities';
 import type { Database } from './openDatabase';
-import { entityChanges, type EntityType } from './schema';
+import { accounts, type EntityType, type EntityVersion } from './schema';
 
 /** Notes user edits for sync. Call it inside the transaction that makes the edit. */
 export interface ChangeLog {
-  /** Call after the row is written. */
+  /** Call after the row is written. Sets the row's `accountId`, where it has one. */
   recordSave(entityType: EntityType, entityId: string): void;
   /** Call before the row is removed. */
   recordDeletion(entityType: EntityType, entityId: string): void;
@@ -14,15 +27,57 @@ export interface ChangeLog {
 }
 
 export function createChangeLog(database: Database, clock: Clock): ChangeLog {
-  function recordChange(entityType: EntityType, entityId: string, isDeleted: boolean): void {
-    const change = { entityType, entityId, isDeleted, updatedAt: clock.getTimeMs() };
-    const target = [entityChanges.entityType, entityChanges.entityId];
-    database.insert(entityChanges).values(change).onConflictDoUpdate({ target, set: change }).run();
+  /** A new entity has its parent's owner or, without a parent, the signed-in Pro account. */
+  function findOwnerId(fields: EntityFields): string | null {
+    const parentKey = getParentKey(fields);
+    if (parentKey) return findVersion(database, parentKey)?.accountId ?? null;
+
+    const proAccount = database
+      .select({ id: accounts.id })
+      .from(accounts)
+      .where(and(eq(accounts.isSignedIn, true), gt(accounts.proEndsAt, clock.getTimeMs())))
+      .get();
+    return proAccount?.id ?? null;
+  }
+
+  function getCurrentVersion(key: EntityKey): EntityVersion {
+    const storedVersion = findVersion(database, key);
+    if (storedVersion) return storedVersion;
+    const fields = findEntityRow(database, key) ?? {};
+    return createInitialVersion(key, fields, findOwnerId(fields));
+  }
+
+  function createNextVersion(key: EntityKey, isDeleted: boolean): EntityVersion {
+    const current = getCurrentVersion(key);
+    return {
+      ...current,
+      isDeleted,
+      status: 'pending',
+      localRevision: current.localRevision + 1,
+      // An edit must beat the version that it replaces, even on a phone whose clock is behind.
+      updatedAt: Math.max(clock.getTimeMs(), current.updatedAt + 1),
+    };
   }
 
   return {
-    recordSave: (entityType, entityId) => recordChange(entityType, entityId, false),
-    recordDeletion: (entityType, entityId) => recordChange(entityType, entityId, true),
-    recordRestore: (sessionId) => recordChange('session', sessionId, false),
+    recordSave(entityType, entityId) {
+      const version = createNextVersion({ entityType, entityId }, false);
+      saveVersion(database, version);
+      const table = ENTITY_TABLES[entityType];
+      if ('accountId' in table) {
+        const { accountId } = version;
+        database.update(table).set({ accountId }).where(eq(table.id, entityId)).run();
+      }
+    },
+
+    recordDeletion(entityType, entityId) {
+      saveVersion(database, createNextVersion({ entityType, entityId }, true));
+    },
+
+    recordRestore(sessionId) {
+      const version = createNextVersion({ entityType: 'session', entityId: sessionId }, false);
+      saveVersion(database, { ...version, restoreCount: version.restoreCount + 1 });
+      requeueSessionContent(database, sessionId);
+    },
   };
 }

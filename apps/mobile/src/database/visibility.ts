@@ -1,7 +1,10 @@
-import { isNull, type SQL } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
-/** Matches the rows of `table` that the phone's current user may see. */
+import { accounts } from './schema';
+
+/** Matches the rows of `table` that are unowned or belong to the signed-in account. */
 export function isVisible(table: { accountId: SQLiteColumn }): SQL {
-  return isNull(table.accountId);
+  const signedInId = sql`(select ${accounts.id} from ${accounts} where ${accounts.isSignedIn})`;
+  return sql`(${table.accountId} is null or ${table.accountId} = ${signedInId})`;
 }

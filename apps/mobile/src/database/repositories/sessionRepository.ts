@@ -1,6 +1,7 @@
-import { and, desc, eq, inArray, isNotNull, isNull, lte, type SQL } from 'drizzle-orm';
+import { CodedError } from '@luffline/core';
+import { and, desc, eq, inArray, isNotNull, isNull, lte, ne, type SQL } from 'drizzle-orm';
 
-import { sessions, type Session } from '../schema';
+import { boats, sessions, type Session } from '../schema';
 import { isVisible } from '../visibility';
 import type { RepositoryContext } from './context';
 import { invalidateAnalyses } from './invalidateAnalyses';
@@ -20,7 +21,10 @@ export interface SessionRepository {
   /** The session that is recording or paused. */
   findUnfinishedSession(): Session | null;
   insertSession(session: typeof sessions.$inferInsert): void;
-  /** Setting `boatId` or `headingSource` queues the session for analysis. */
+  /**
+   * Setting `boatId` or `headingSource` queues the session for analysis. Throws when the new boat's
+   * owner differs from the session's.
+   */
   updateSession(sessionId: string, changes: SessionChanges): void;
   /** Moves the session to Recently deleted. */
   deleteSession(sessionId: string, deletedAt: number): void;
@@ -39,13 +43,24 @@ export function createSessionRepository({
     return database
       .select()
       .from(sessions)
-      .where(and(isVisible(sessions), ...conditions))
+      .where(and(isVisible(sessions), ne(sessions.state, 'downloading'), ...conditions))
       .orderBy(desc(sessions.startedAt))
       .all();
   }
 
   function setColumns(sessionId: string, columns: Partial<Session>): void {
     database.update(sessions).set(columns).where(eq(sessions.id, sessionId)).run();
+  }
+
+  function assertSameOwner(sessionId: string, boatId: string): void {
+    const session = selectSessions(eq(sessions.id, sessionId)).at(0);
+    const boat = database.select().from(boats).where(eq(boats.id, boatId)).get();
+    if (session?.accountId !== boat?.accountId) {
+      throw new CodedError(
+        'account.errors.differentOwner',
+        `session ${sessionId} and boat ${boatId} must have the same accountId`,
+      );
+    }
   }
 
   function purgeSessions(condition: SQL): void {
@@ -83,6 +98,7 @@ export function createSessionRepository({
 
     updateSession: (sessionId, changes) =>
       runTransaction(() => {
+        if (changes.boatId) assertSameOwner(sessionId, changes.boatId);
         setColumns(sessionId, changes);
         changeLog.recordSave('session', sessionId);
         if (changes.boatId || changes.headingSource) {

@@ -7,7 +7,7 @@ export const sessions = sqliteTable(
   'sessions',
   {
     id: text().primaryKey(),
-    /** Null until the session is first synced. */
+    /** Always equal to the boat's. Null for unowned data. */
     accountId: text(),
     boatId: text()
       .notNull()
@@ -15,14 +15,22 @@ export const sessions = sqliteTable(
     name: text().notNull(),
     startedAt: integer().notNull(),
     endedAt: integer(),
-    /** A `finished` session waits for analysis, and returns to that state when an input changes. */
-    state: text({ enum: ['recording', 'paused', 'finished', 'processed'] }).notNull(),
+    /**
+     * A `finished` session waits for analysis, and returns to that state when an input changes.
+     * A `downloading` session lacks part of its track, and only sync sees it.
+     */
+    state: text({
+      enum: ['recording', 'paused', 'downloading', 'finished', 'processed'],
+    }).notNull(),
     /** Increases whenever an input of the analysis changes. */
     inputRevision: integer().notNull().default(0),
     headingSource: text().$type<HeadingSource>().notNull().default('course'),
     venueLat: real(),
     venueLon: real(),
     distanceNm: real().notNull().default(0),
+    /** The number of chunks in the whole track. Null until the server has sent the session. */
+    chunkCount: integer(),
+    /** True once the server holds the session and its whole track. */
     synced: integer({ mode: 'boolean' }).notNull().default(false),
     deletedAt: integer(),
   },

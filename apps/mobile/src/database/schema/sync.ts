@@ -1,24 +1,86 @@
-import { integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import type { Entitlement, EntityType, ErrorResponse } from '@luffline/protocol';
+import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-export type EntityType =
-  | 'boat'
-  | 'polar'
-  | 'timerSequence'
-  | 'session'
-  | 'windRecord'
-  | 'marineRecord'
-  | 'startLine'
-  | 'race'
-  | 'coachMessage';
+import { boats } from './boats';
+import { sessionRecordColumns, sessions } from './sessions';
 
-/** The latest user edit of each entity, written in the same transaction as the edit. */
-export const entityChanges = sqliteTable(
-  'entity_changes',
+export type { EntityType };
+
+/** Every account that has signed in on this phone. Tokens are in the token storage. */
+export const accounts = sqliteTable('accounts', {
+  id: text().primaryKey(),
+  email: text().notNull(),
+  /** True for at most one row. */
+  isSignedIn: integer({ mode: 'boolean' }).notNull(),
+  /** The server's latest response. Null before the first one. */
+  entitlement: text({ mode: 'json' }).$type<Entitlement>(),
+  /** When Pro ends or ended on this phone. 0 for an account that never had it here. */
+  proEndsAt: integer().notNull().default(0),
+  /** Pulls omit the chunks that were uploaded under this id. */
+  deviceId: text().notNull(),
+  /** The server revision up to which changes have been applied. */
+  cursor: integer().notNull().default(0),
+  /** Downloaded rows before `cursor` that could not be applied. */
+  skippedRowCount: integer().notNull().default(0),
+  lastSyncedAt: integer(),
+});
+
+/** The latest version of each entity, written in the same transaction as the entity. */
+export const entityVersions = sqliteTable(
+  'entity_versions',
   {
     entityType: text().$type<EntityType>().notNull(),
     entityId: text().notNull(),
+    /** Null for unowned data. */
+    accountId: text(),
+    /** The parent of a session record. */
+    sessionId: text().references(() => sessions.id, { onDelete: 'cascade' }),
+    /** The parent of a polar. A session has none here, because its tombstone outlives its boat. */
+    boatId: text().references(() => boats.id, { onDelete: 'cascade' }),
     updatedAt: integer().notNull(),
+    restoreCount: integer().notNull(),
     isDeleted: integer({ mode: 'boolean' }).notNull(),
+    /** A `rejected` version is invalid, and is not sent again until an edit or a manual sync. */
+    status: text({ enum: ['pending', 'synced', 'rejected'] }).notNull(),
+    /** Increases whenever the version is queued, so that a response settles only what was sent. */
+    localRevision: integer().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.entityType, table.entityId] })],
+  (table) => [
+    primaryKey({ columns: [table.entityType, table.entityId] }),
+    index('entity_versions_status').on(table.accountId, table.status),
+    index('entity_versions_session_id').on(table.sessionId),
+    index('entity_versions_boat_id').on(table.boatId),
+  ],
 );
+
+/** A track chunk without a row here is waiting for upload. */
+export const chunkUploads = sqliteTable(
+  'chunk_uploads',
+  {
+    sessionId: sessionRecordColumns.sessionId,
+    chunkIndex: integer().notNull(),
+    status: text({ enum: ['synced', 'rejected'] }).notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.sessionId, table.chunkIndex] })],
+);
+
+export const queuedRequests = sqliteTable('queued_requests', {
+  /** Never reused, so that a replaced request is not mistaken for the one in flight. */
+  id: integer().primaryKey({ autoIncrement: true }),
+  /** Null for a request that needs no account. */
+  accountId: text().references(() => accounts.id, { onDelete: 'cascade' }),
+  kind: text().notNull(),
+  key: text().notNull(),
+  payload: text({ mode: 'json' }),
+  status: text({ enum: ['pending', 'failed'] })
+    .notNull()
+    .default('pending'),
+  attemptCount: integer().notNull().default(0),
+  /** The failure of the latest attempt. */
+  error: text({ mode: 'json' }).$type<ErrorResponse>(),
+});
+
+export type Account = typeof accounts.$inferSelect;
+export type EntityVersion = typeof entityVersions.$inferSelect;
+export type UploadResult = (typeof chunkUploads.$inferSelect)['status'];
+export type StoredRequest = typeof queuedRequests.$inferSelect;

@@ -1,7 +1,24 @@
 import type { RepositoryContext } from '../context';
+import { createAccountRepository, type AccountRepository } from './accountRepository';
+import { createDownloadRepository, type DownloadRepository } from './downloadRepository';
+import { createOwnershipRepository, type OwnershipRepository } from './ownershipRepository';
+import { createRequestRepository, type RequestRepository } from './requestRepository';
+import { createUploadRepository, type UploadRepository } from './uploadRepository';
 
-export type SyncRepositories = object;
+export interface SyncRepositories {
+  accounts: AccountRepository;
+  downloads: DownloadRepository;
+  ownership: OwnershipRepository;
+  requests: RequestRepository;
+  uploads: UploadRepository;
+}
 
 export function createSyncRepositories(context: RepositoryContext): SyncRepositories {
-  return { context };
+  return {
+    accounts: createAccountRepository(context),
+    downloads: createDownloadRepository(context),
+    ownership: createOwnershipRepository(context),
+    requests: createRequestRepository(context),
+    uploads: createUploadRepository(context),
+  };
 }

@@ -1,0 +1,134 @@
+import type { SyncChange } from '@luffline/protocol';
+import { and, eq, inArray, isNotNull, isNull } from 'drizzle-orm';
+
+import {
+  createInitialVersion,
+  ENTITY_TABLES,
+  findEntityRow,
+  findVersion,
+  getParentKey,
+  requeueSessionContent,
+  saveVersion,
+  type EntityFields,
+  type EntityKey,
+} from '../../entities';
+import type { Database } from '../../openDatabase';
+import { boats, sessions, type EntityType } from '../../schema';
+import { invalidateAnalyses } from '../invalidateAnalyses';
+import { countRows } from './countRows';
+
+/** The fields of each entity type that analyses depend on. */
+const ANALYSIS_INPUTS: Partial<Record<EntityType, string[] | 'all'>> = {
+  boat: ['activePolarId'],
+  polar: ['twsBins', 'twaBins', 'targets'],
+  session: ['boatId', 'headingSource'],
+  windRecord: 'all',
+  race: 'all',
+};
+
+function invalidateDependents(
+  database: Database,
+  { entityType, entityId }: EntityKey,
+  { sessionId }: EntityFields,
+  changedFields: string[],
+): void {
+  const inputs = ANALYSIS_INPUTS[entityType] ?? [];
+  if (inputs !== 'all' && !inputs.some((field) => changedFields.includes(field))) return;
+
+  if (entityType === 'boat' || entityType === 'polar') {
+    const column = entityType === 'boat' ? boats.id : boats.activePolarId;
+    const boatIds = database.select({ id: boats.id }).from(boats).where(eq(column, entityId));
+    invalidateAnalyses(database, inArray(sessions.boatId, boatIds));
+  } else {
+    invalidateAnalyses(database, eq(sessions.id, sessionId ?? entityId));
+  }
+}
+
+function applyPayload(database: Database, key: EntityKey, payload: EntityFields): void {
+  const table = ENTITY_TABLES[key.entityType];
+  const isSession = key.entityType === 'session';
+  const fields: EntityFields = isSession ? { ...payload, deletedAt: null } : payload;
+  const row = findEntityRow(database, key);
+  const changedFields = Object.keys(fields).filter(
+    (field) => JSON.stringify(fields[field]) !== JSON.stringify(row?.[field]),
+  );
+  if (changedFields.length === 0) return;
+
+  if (row) {
+    database.update(table).set(fields).where(eq(table.id, key.entityId)).run();
+  } else {
+    const localFields = isSession ? { state: 'downloading', synced: true } : {};
+    database
+      .insert(table)
+      .values({ ...fields, ...localFields, id: key.entityId })
+      .run();
+  }
+  invalidateDependents(database, key, fields, changedFields);
+}
+
+function applyTombstone(database: Database, key: EntityKey, nowMs: number): void {
+  const { entityType, entityId } = key;
+  const row = findEntityRow(database, key);
+  if (!row) return;
+
+  // A partial track could not be restored, so only a whole one moves to Recently deleted.
+  if (entityType === 'session' && row.state !== 'downloading') {
+    database
+      .update(sessions)
+      .set({ deletedAt: nowMs })
+      .where(and(eq(sessions.id, entityId), isNull(sessions.deletedAt)))
+      .run();
+    return;
+  }
+  if (entityType === 'boat') {
+    database
+      .delete(sessions)
+      .where(and(eq(sessions.boatId, entityId), isNotNull(sessions.deletedAt)))
+      .run();
+  }
+  const table = ENTITY_TABLES[entityType];
+  database.delete(table).where(eq(table.id, entityId)).run();
+  invalidateDependents(database, key, row, Object.keys(row));
+}
+
+function isBoatInUse(database: Database, boatId: string): boolean {
+  return countRows(database, sessions, eq(sessions.boatId, boatId), isNull(sessions.deletedAt)) > 0;
+}
+
+/** Returns whether the entity's row exists and belongs to the account. */
+export function isOwnedBy(database: Database, key: EntityKey, accountId: string): boolean {
+  return findEntityRow(database, key)?.accountId === accountId;
+}
+
+/**
+ * Stores the server's version of an entity. Returns false, and stores nothing, when the entity or
+ * its parent is not the account's on this phone.
+ */
+export function applyChange(
+  database: Database,
+  change: SyncChange,
+  { accountId, nowMs }: { accountId: string; nowMs: number },
+): boolean {
+  const { entityType, entityId, updatedAt, restoreCount, payload } = change;
+  const localVersion = findVersion(database, change);
+  const parentKey = payload && getParentKey(payload);
+  if (localVersion && localVersion.accountId !== accountId) return false;
+  if (parentKey && !isOwnedBy(database, parentKey, accountId)) return false;
+  // The server sends the winner again after it has received the local edit.
+  if (localVersion?.status === 'pending') return true;
+  // Uploading the session that uses the boat will revive the boat on the server.
+  if (entityType === 'boat' && !payload && isBoatInUse(database, entityId)) return true;
+
+  if (payload) applyPayload(database, change, payload);
+  else applyTombstone(database, change, nowMs);
+
+  const version = localVersion ?? (payload && createInitialVersion(change, payload, accountId));
+  if (version) {
+    const isDeleted = payload === null;
+    saveVersion(database, { ...version, updatedAt, restoreCount, isDeleted, status: 'synced' });
+  }
+  if (payload && localVersion && restoreCount > localVersion.restoreCount) {
+    requeueSessionContent(database, entityId);
+  }
+  return true;
+}

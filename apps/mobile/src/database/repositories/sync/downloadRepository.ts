@@ -1,0 +1,84 @@
+import type { PullResponse, SyncChange, SyncChunk } from '@luffline/protocol';
+import { and, eq, sql } from 'drizzle-orm';
+
+import { findVersion } from '../../entities';
+import { accounts, chunkUploads, sessions, trackChunks } from '../../schema';
+import type { RepositoryContext } from '../context';
+import { applyChange, isOwnedBy } from './applyChange';
+import { markSyncedSessions } from './markSyncedSessions';
+
+export interface DownloadedPage extends Pick<PullResponse, 'changes' | 'chunks' | 'revision'> {
+  /** The rows that were left out because they failed validation. */
+  invalidRowCount: number;
+}
+
+export interface DownloadRepository {
+  /**
+   * Stores a page and advances the cursor, atomically. Returns false, and stores nothing, when the
+   * page holds a boat or session whose local edit must be uploaded first.
+   */
+  applyPage(accountId: string, page: DownloadedPage, nowMs: number): boolean;
+}
+
+export function createDownloadRepository({
+  database,
+  runTransaction,
+}: RepositoryContext): DownloadRepository {
+  function isPendingParent(accountId: string, change: SyncChange): boolean {
+    if (change.entityType !== 'boat' && change.entityType !== 'session') return false;
+    const version = findVersion(database, change);
+    return version?.accountId === accountId && version.status === 'pending';
+  }
+
+  function applyChunk(accountId: string, { sessionId, chunkIndex, columns }: SyncChunk): boolean {
+    if (!isOwnedBy(database, { entityType: 'session', entityId: sessionId }, accountId))
+      return false;
+    database
+      .insert(trackChunks)
+      .values({ sessionId, chunkIndex, columns, pointCount: columns.t.length })
+      .onConflictDoNothing()
+      .run();
+    database
+      .insert(chunkUploads)
+      .values({ sessionId, chunkIndex, status: 'synced' })
+      .onConflictDoNothing()
+      .run();
+    return true;
+  }
+
+  function finishCompleteDownloads(): void {
+    const storedChunkCount = database.$count(trackChunks, eq(trackChunks.sessionId, sessions.id));
+    database
+      .update(sessions)
+      .set({ state: 'finished' })
+      .where(and(eq(sessions.state, 'downloading'), eq(sessions.chunkCount, storedChunkCount)))
+      .run();
+  }
+
+  return {
+    applyPage(accountId, { changes, chunks, revision, invalidRowCount }, nowMs) {
+      if (changes.some((change) => isPendingParent(accountId, change))) return false;
+
+      runTransaction(() => {
+        let skippedRowCount = invalidRowCount;
+        for (const change of changes) {
+          if (!applyChange(database, change, { accountId, nowMs })) skippedRowCount += 1;
+        }
+        for (const chunk of chunks) {
+          if (!applyChunk(accountId, chunk)) skippedRowCount += 1;
+        }
+        finishCompleteDownloads();
+        markSyncedSessions(database, accountId);
+        database
+          .update(accounts)
+          .set({
+            cursor: revision,
+            skippedRowCount: sql`${accounts.skippedRowCount} + ${skippedRowCount}`,
+          })
+          .where(eq(accounts.id, accountId))
+          .run();
+      });
+      return true;
+    },
+  };
+}

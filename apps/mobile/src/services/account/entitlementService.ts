@@ -1,0 +1,89 @@
+import type { Entitlement } from '@luffline/protocol';
+import { millisecondsInDay } from 'date-fns/constants';
+
+import type { CancelTimeout } from '@/ports/clock';
+import type { AuthStore } from '@/store/authStore';
+import { createEntitlementStore, type EntitlementStore } from '@/store/entitlementStore';
+
+import type { ServiceContext } from '../context';
+
+export type ReleaseHold = () => void;
+
+export interface EntitlementService {
+  store: EntitlementStore;
+  /**
+   * Until the hold is released, Pro stays unlocked for a user who had it at `startedAtMs`, and a
+   * 401 does not open sign-in. After a restart, pass the activity's original start time.
+   */
+  acquireHold(startedAtMs: number): ReleaseHold;
+  /** Caches the server's response. Ignores the entitlement of an account that is signed out. */
+  saveEntitlement(entitlement: Entitlement): void;
+}
+
+type EntitlementDependencies = Pick<ServiceContext, 'ports' | 'repositories'> & {
+  authStore: AuthStore;
+};
+
+/** A timeout of more than 2^31 ms, about 25 days, would fire at once. */
+const MAX_TIMEOUT_MS = millisecondsInDay;
+
+export function launchEntitlementService({
+  ports: { appState, clock },
+  repositories,
+  authStore,
+}: EntitlementDependencies): EntitlementService {
+  const { accounts } = repositories.sync;
+  const store = createEntitlementStore();
+  const holds = new Set<{ startedAtMs: number }>();
+  let cancelExpiryTimeout: CancelTimeout | undefined;
+
+  function updateStore(): void {
+    const account = accounts.findSignedInAccount();
+    const proEndsAt = account?.proEndsAt ?? 0;
+    const remainingMs = proEndsAt - clock.getTimeMs();
+    const isEntitled = remainingMs > 0;
+
+    cancelExpiryTimeout?.();
+    if (isEntitled) {
+      cancelExpiryTimeout = clock.scheduleTimeout(
+        updateStore,
+        Math.min(remainingMs, MAX_TIMEOUT_MS),
+      );
+    }
+    store.setState({
+      entitlement: account?.entitlement ?? null,
+      isEntitled,
+      isHeld: holds.size > 0,
+      isPro: isEntitled || [...holds].some(({ startedAtMs }) => startedAtMs <= proEndsAt),
+    });
+  }
+
+  updateStore();
+  authStore.subscribe(updateStore);
+  // Timeouts do not run while the app is suspended.
+  appState.subscribe(updateStore);
+
+  return {
+    store,
+
+    acquireHold(startedAtMs) {
+      const hold = { startedAtMs };
+      holds.add(hold);
+      updateStore();
+      return () => {
+        if (holds.delete(hold)) updateStore();
+      };
+    },
+
+    saveEntitlement(entitlement) {
+      const account = accounts.findSignedInAccount();
+      if (account?.id !== entitlement.userId) return;
+      const proEndsAt =
+        entitlement.status === 'expired'
+          ? Math.min(account.proEndsAt, clock.getTimeMs())
+          : (entitlement.expiresAt ?? Number.MAX_SAFE_INTEGER);
+      accounts.updateAccount(account.id, { entitlement, proEndsAt });
+      updateStore();
+    },
+  };
+}

@@ -1,0 +1,26 @@
+import { Gzip, strToU8 } from 'fflate';
+
+import type { Clock } from '@/ports/clock';
+
+/** Hermes compresses this much in about one frame. */
+const SLICE_BYTE_COUNT = 32 * 1024;
+
+/** Returns `value` as gzipped JSON, and yields to the UI between slices. */
+export async function compressJson(value: unknown, clock: Clock): Promise<ArrayBuffer> {
+  const input = strToU8(JSON.stringify(value));
+  const parts: Uint8Array[] = [];
+  const gzip = new Gzip((part) => parts.push(part));
+  for (let start = 0; start < input.length; start += SLICE_BYTE_COUNT) {
+    const end = start + SLICE_BYTE_COUNT;
+    await clock.yieldToUi();
+    gzip.push(input.subarray(start, end), end >= input.length);
+  }
+
+  const output = new Uint8Array(parts.reduce((byteCount, part) => byteCount + part.length, 0));
+  let offset = 0;
+  for (const part of parts) {
+    output.set(part, offset);
+    offset += part.length;
+  }
+  return output.buffer;
+}

@@ -1,0 +1,43 @@
+import { pullResponseSchema, syncChangeSchema, syncChunkSchema } from '@luffline/protocol';
+import { z } from 'zod';
+
+import { SYNC_TIMEOUT_MS, type SyncRun } from './syncRun';
+
+/** Each page is applied in one transaction, without yielding to the UI. */
+const MAX_PAGE_ROW_COUNT = 25;
+
+/** An invalid row, such as one that a later release wrote, becomes null and spares its page. */
+const pageSchema = pullResponseSchema.extend({
+  changes: z.array(syncChangeSchema.nullable().catch(null)),
+  chunks: z.array(syncChunkSchema.nullable().catch(null)),
+});
+
+/** Applies pages until the last one, or until one must wait for the upload of a local edit. */
+export async function downloadRows(run: SyncRun): Promise<void> {
+  const { api, accountId, ports, onProgress } = run;
+  const { accounts, downloads } = run.repositories.sync;
+  const startRevision = accounts.getAccount(accountId).cursor;
+  onProgress({ phase: 'download', fraction: 0 });
+
+  while (true) {
+    const { cursor, deviceId } = accounts.getAccount(accountId);
+    const { changes, chunks, revision, latestRevision, hasMore } = await api.sendRequest({
+      method: 'GET',
+      path: '/sync/pull',
+      query: { since: cursor, deviceId, limit: MAX_PAGE_ROW_COUNT },
+      timeoutMs: SYNC_TIMEOUT_MS,
+      responseSchema: pageSchema,
+    });
+    const page = {
+      changes: changes.filter((change) => change !== null),
+      chunks: chunks.filter((chunk) => chunk !== null),
+      invalidRowCount: [...changes, ...chunks].filter((row) => row === null).length,
+      revision,
+    };
+    const isApplied = downloads.applyPage(accountId, page, ports.clock.getTimeMs());
+    if (!isApplied || !hasMore) return;
+
+    const fraction = (revision - startRevision) / (latestRevision - startRevision);
+    onProgress({ phase: 'download', fraction });
+  }
+}

@@ -1,0 +1,16 @@
+import type { SyncProgress } from '@/store/syncStore';
+
+import type { ServiceContext } from '../../context';
+import type { ApiClient } from '../apiClient';
+
+/** What one attempt to sync one account works with. */
+export interface SyncRun extends Pick<ServiceContext, 'ports' | 'repositories'> {
+  api: ApiClient;
+  accountId: string;
+  /** Whether this attempt has already queued everything again after `resyncRequired`. */
+  hasResynced: boolean;
+  onProgress(progress: SyncProgress): void;
+}
+
+/** Allows a full page on a slow mobile connection. */
+export const SYNC_TIMEOUT_MS = 60_000;

@@ -1,0 +1,153 @@
+import type { CodedError } from '@luffline/core';
+
+import type { CancelTimeout } from '@/ports/clock';
+import type { EntitlementStore } from '@/store/entitlementStore';
+import { createSyncStore, type SyncStore } from '@/store/syncStore';
+
+import type { ServiceContext } from '../../context';
+import type { ApiClient } from '../apiClient';
+import type { Credentials } from '../credentials';
+import type { RequestQueue } from '../requestQueue';
+import { requeueFailedRows, syncAccount } from './syncAccount';
+import type { SyncRun } from './syncRun';
+import { readDeletionBatch } from './uploadBatch';
+import { uploadRows } from './uploadRows';
+
+const REQUEST_KEY = 'sync';
+/** Collects a burst of edits into one upload. */
+const CHANGE_DELAY_MS = 2000;
+/** How often an open app looks for changes from other devices. */
+const POLL_INTERVAL_MS = 5 * 60_000;
+
+interface SyncRequest {
+  shouldRetryFailedRows: boolean;
+}
+
+export interface SyncStatus {
+  lastSyncedAt: number | null;
+  /** The failure of the latest attempt. */
+  error: CodedError | null;
+  unsyncedSessionCount: number;
+  /** Rows that the upload rejected or the download skipped. */
+  failedRowCount: number;
+}
+
+export interface SyncService {
+  store: SyncStore;
+  /** Resolves after one attempt, whose result `getStatus` returns. */
+  syncNow(): Promise<void>;
+  /** Returns null while nobody is signed in. */
+  getStatus(): SyncStatus | null;
+  /** Gives this phone's unowned data to the signed-in account. Ask the user first. */
+  adoptUnownedData(): void;
+}
+
+interface SyncDependencies extends Pick<
+  ServiceContext,
+  'ports' | 'repositories' | 'databaseStore'
+> {
+  credentials: Credentials;
+  entitlementStore: EntitlementStore;
+  queue: RequestQueue;
+}
+
+export function launchSyncService(dependencies: SyncDependencies): SyncService {
+  const { ports, repositories, databaseStore, credentials, entitlementStore, queue } = dependencies;
+  const { accounts, ownership, uploads } = repositories.sync;
+  const store = createSyncStore();
+  let isChangeCheckScheduled = false;
+  let cancelPoll: CancelTimeout | undefined;
+
+  async function handleRequest(request: SyncRequest, api: ApiClient): Promise<void> {
+    const run: SyncRun = {
+      ports,
+      repositories,
+      api,
+      accountId: credentials.getAccountId(),
+      hasResynced: false,
+      onProgress: (progress) => store.setState({ progress }),
+    };
+    try {
+      if (request.shouldRetryFailedRows) requeueFailedRows(run);
+      if (entitlementStore.getState().isEntitled) await syncAccount(run);
+      else await uploadRows(run, readDeletionBatch);
+    } finally {
+      store.setState({ progress: null });
+      cancelPoll?.();
+      cancelPoll = ports.clock.scheduleTimeout(pollServer, POLL_INTERVAL_MS);
+    }
+  }
+
+  const requests = queue.registerHandler({ kind: 'sync', access: 'account', handleRequest });
+
+  /** Runs from timers and listeners, so it reports a failure instead of throwing it. */
+  function enqueueSyncIf(isSyncDue: (accountId: string) => boolean): void {
+    const { account } = credentials.store.getState();
+    if (ports.apiUrl === null || !account) return;
+    try {
+      if (isSyncDue(account.id))
+        requests.enqueueRequest(REQUEST_KEY, { shouldRetryFailedRows: false });
+    } catch (error) {
+      ports.crashReporter.reportError(error, 'enqueueSync');
+    }
+  }
+
+  function hasRowsToUpload(accountId: string): boolean {
+    return entitlementStore.getState().isEntitled
+      ? uploads.countPendingRows(accountId) > 0
+      : uploads.findPendingSessionDeletion(accountId) !== null;
+  }
+
+  // Neither trigger replaces a pending request, which would reset its backoff.
+  function pollServer(): void {
+    if (!ports.appState.isForeground() || !entitlementStore.getState().isEntitled) return;
+    enqueueSyncIf(() => requests.findRequest(REQUEST_KEY)?.status !== 'pending');
+  }
+
+  function checkForChanges(): void {
+    isChangeCheckScheduled = false;
+    enqueueSyncIf((accountId) => !requests.findRequest(REQUEST_KEY) && hasRowsToUpload(accountId));
+  }
+
+  function scheduleChangeCheck(): void {
+    if (!isChangeCheckScheduled) ports.clock.scheduleTimeout(checkForChanges, CHANGE_DELAY_MS);
+    isChangeCheckScheduled = true;
+  }
+
+  pollServer();
+  checkForChanges();
+  databaseStore.subscribe(scheduleChangeCheck);
+  ports.appState.subscribe((isForeground) => (isForeground ? pollServer() : checkForChanges()));
+  credentials.store.subscribe(pollServer);
+  entitlementStore.subscribe((state, previousState) => {
+    if (state.isEntitled !== previousState.isEntitled) pollServer();
+  });
+
+  return {
+    store,
+
+    async syncNow() {
+      requests.enqueueRequest(REQUEST_KEY, { shouldRetryFailedRows: true });
+      await requests.waitUntilIdle();
+    },
+
+    getStatus() {
+      const account = accounts.findSignedInAccount();
+      if (!account) return null;
+      const { id: accountId, lastSyncedAt, skippedRowCount } = account;
+      return {
+        lastSyncedAt,
+        error: requests.findRequest(REQUEST_KEY)?.error ?? null,
+        unsyncedSessionCount: ownership.countUnsyncedSessions(accountId),
+        failedRowCount: skippedRowCount + uploads.countRejectedRows(accountId),
+      };
+    },
+
+    adoptUnownedData: () =>
+      repositories.runTransaction(() => {
+        ownership.adoptUnownedData(credentials.getAccountId());
+        // Downloads skipped the account's copies of entities that were unowned here.
+        requests.enqueueRequest(REQUEST_KEY, { shouldRetryFailedRows: true });
+      }),
+  };
+}
