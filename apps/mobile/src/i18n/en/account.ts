@@ -1,1 +1,132 @@
-export const account = {};
+export const account = {
+  title: 'Account & Pro',
+  noServer: {
+    title: 'Accounts are not available',
+    message:
+      'This copy of Luffline is not connected to a server. Everything free works without one.',
+  },
+  signedOut: {
+    title: 'Not signed in',
+    message:
+      'Recording is free without an account. Sign in to use Pro, or to open a shared account as coach or crew.',
+  },
+  signedIn: 'Signed in',
+  expired: {
+    title: 'Your sign-in has ended',
+    message: 'Your sails are safe on this phone. Sign in again to carry on syncing.',
+    action: 'Sign in again',
+  },
+  settings: { title: 'Settings', subtitle: 'Theme, display and permissions' },
+  signIn: {
+    email: 'Email',
+    showPassword: 'Show password',
+    newPasswordHint: 'At least 8 characters.',
+    modes: {
+      password: {
+        title: 'Sign in',
+        link: 'Sign in with a password',
+        introduction: 'Welcome back.',
+        passwordLabel: 'Password',
+        submit: 'Sign in',
+      },
+      code: {
+        title: 'Sign in with a code',
+        link: 'Email me a code instead',
+        introduction: 'We will email you a six-digit code. No password is needed.',
+        submit: 'Send code',
+      },
+      register: {
+        title: 'Create an account',
+        link: 'Create an account',
+        introduction: 'We will email you a code to confirm your address.',
+        passwordLabel: 'Password',
+        submit: 'Create account',
+      },
+      reset: {
+        title: 'Reset your password',
+        link: 'Forgot your password?',
+        introduction:
+          'Choose a new password, and we will email you a code to confirm it. Your other devices will be signed out.',
+        passwordLabel: 'New password',
+        submit: 'Send code',
+      },
+    },
+    code: {
+      label: 'Six-digit code',
+      introduction: 'We sent a code to {{email}}. It works for 10 minutes.',
+      hint: 'Nothing yet? Look in your junk mail.',
+      submit: 'Confirm',
+      resend: 'Send a new code',
+      resent: 'A new code is on its way.',
+    },
+  },
+  changePassword: { title: 'Change password', complete: 'Your password has been changed.' },
+  plan: {
+    title: 'Subscription',
+    free: 'Free',
+    pro: 'Luffline Pro',
+    status: { active: 'Active', grace: 'Payment due', expired: 'Ended' },
+    freeDetail: 'Unlimited recording, with speed, VMG, tacks and gybes on every sail.',
+    detail: {
+      active: 'Paid until {{date}}.',
+      grace:
+        'The store could not confirm your renewal. Check your payment details by {{date}} to keep Pro.',
+      expired: 'Pro ended on {{date}}. Your sails are still on this phone, and sync has stopped.',
+    },
+    manage: 'Manage subscription',
+  },
+  sync: {
+    now: 'Sync now',
+    phase: { upload: 'Backing up…', download: 'Fetching changes…' },
+    upToDate: 'This account’s sails are backed up',
+    waiting_one: '{{count}} sail is not backed up yet',
+    waiting_other: '{{count}} sails are not backed up yet',
+    lastSynced: 'Last synced {{time}}',
+    neverSynced: 'Not synced on this phone yet',
+    offline: 'You are offline. Sync carries on when you are back online.',
+    failed: 'Sync did not finish',
+    failedRows_one:
+      '{{count}} item could not be synced. Check for an update to Luffline, then sync again.',
+    failedRows_other:
+      '{{count}} items could not be synced. Check for an update to Luffline, then sync again.',
+  },
+  adoption: {
+    title: 'Only on this phone',
+    sessions_one: '{{count}} sail',
+    sessions_other: '{{count}} sails',
+    boats_one: '{{count}} boat',
+    boats_other: '{{count}} boats',
+    sequences_one: '{{count}} start sequence',
+    sequences_other: '{{count}} start sequences',
+    question:
+      'Add to {{email}}? Everything you add is backed up, and anyone who signs in to that account can see it.',
+    accept: 'Add to this account',
+    decline: 'Keep on this phone only',
+  },
+  signOut: {
+    title: 'Sign out',
+    message:
+      'Sails and boats that are in this account will be hidden until you sign in again. Anything that is only on this phone stays in view.',
+    confirm: 'Sign out of this phone',
+    unsynced_one: '{{count}} sail is not backed up yet. It is kept on this phone.',
+    unsynced_other: '{{count}} sails are not backed up yet. They are kept on this phone.',
+    remove: 'Remove backed-up data',
+    removeHint:
+      'It stays in the account, and comes back when you sign in with Pro. The account’s Recently deleted is emptied.',
+  },
+  deletion: {
+    title: 'Delete account',
+    message:
+      'This removes {{email}} and all its backups from the server, for everyone who uses it, and cannot be undone. The sails on this phone stay here.',
+    subscription: 'This does not cancel your subscription. Cancel it in the store as well.',
+    confirm: 'Delete for good',
+    complete: 'Your account has been deleted.',
+  },
+  errors: {
+    wrongPassword: 'That email or password is not right.',
+    wrongCode: 'That code is not right, or it has expired.',
+    recording: 'Stop the recording first, because it belongs to the account you are leaving.',
+    differentOwner:
+      'Only one of those two boats is in your account. Add this phone’s boats to it under Account first.',
+  },
+};

@@ -1,1 +1,106 @@
-export const pro = {};
+export const pro = {
+  badge: 'Pro',
+  features: {
+    startLine: {
+      name: 'Smart Start Line',
+      unlock: 'Unlock Smart Start Line',
+      summary: 'Ping both ends for the favoured end, distance to the line and time to burn.',
+      benefits: [
+        'Line bias in degrees and metres',
+        'Time to burn at your current speed',
+        'A report on every start',
+      ],
+    },
+    coach: {
+      name: 'Coach',
+      unlock: 'Unlock the coach',
+      summary: 'Ask about any sail and get answers from your own numbers.',
+      benefits: [
+        'The three things that cost you most',
+        'The leg or manoeuvre behind each one',
+        'One thing to practise next time',
+      ],
+    },
+    sync: {
+      name: 'Sync and backup',
+      unlock: 'Unlock sync',
+      summary: 'Keep every sail safe, and open it on any of your devices.',
+      benefits: [
+        'Tracks, boats and polars backed up by themselves',
+        'Share an account with your coach or crew',
+      ],
+    },
+    marine: {
+      name: 'Waves and current',
+      unlock: 'Unlock waves and current',
+      summary: 'See how the water moved you around the course.',
+      benefits: [
+        'Modelled wave height and current',
+        'A drift diagram against your track',
+        'Metres gained or lost on each leg',
+      ],
+    },
+    replay: {
+      name: 'Replay',
+      unlock: 'Unlock Replay',
+      summary: 'Sail the whole track again, with the instruments running.',
+      benefits: [
+        'Scrub to any moment, or play it fast',
+        'Speed, VMG and wind angle as they happened',
+      ],
+    },
+    compare: {
+      name: 'Compare',
+      unlock: 'Unlock Compare',
+      summary: 'Put two sails side by side and see where one was faster.',
+      benefits: [
+        'Speed at every wind angle, overlaid',
+        'Tacks and gybes head to head',
+        'Your own sails, or a rival’s track',
+      ],
+    },
+    progress: {
+      name: 'Progress',
+      unlock: 'Unlock Progress',
+      summary: 'Find out whether you are getting faster, and in which breeze.',
+      benefits: [
+        'Your % polar over time in each wind band',
+        'Your best sail in each condition',
+        'A heatmap of every venue you sail',
+      ],
+    },
+  },
+  upgrade: {
+    title: 'Upgrade to Pro',
+    alsoIncluded: 'Also in Pro',
+    loadingOffers: 'Asking the store for prices…',
+    plan: { month: 'Monthly', year: 'Yearly' },
+    price: { month: '{{price}} a month', year: '{{price}} a year' },
+    subscribe: 'Subscribe for {{price}}',
+    signIn: 'Sign in to subscribe',
+    signInReason: 'Pro belongs to your account, so it works on all your devices.',
+    restore: 'Restore purchase',
+    renewalTerms:
+      'Renews automatically at {{price}}, charged to your store account, unless you cancel there at least 24 hours before the period ends. Recording is always free.',
+    terms: 'Terms of use',
+    privacy: 'Privacy policy',
+  },
+  welcome: {
+    title: 'Welcome to Pro',
+    message: 'Every Pro feature is now unlocked.',
+  },
+  outcomes: {
+    pro: 'Pro is active on this account.',
+    noSubscription: 'The store has no active Pro subscription for you.',
+    cancelled: 'Purchase cancelled. You have not been charged.',
+    pending: 'The store is waiting for your payment to be approved. Pro starts once it is.',
+    unconfirmed:
+      'Your payment went through. Pro starts as soon as Luffline’s server can be reached.',
+  },
+  errors: {
+    storeUnavailable: 'The store cannot be reached. Check your connection and your store account.',
+    purchaseRefused:
+      'The store did not complete the purchase. You are still on Free, with all your sails.',
+    alreadyOwned: 'Your store account already has Pro. Choose Restore purchase.',
+  },
+};

@@ -1,0 +1,13 @@
+import type { ProFeature } from '@/store/upgradeStore';
+
+import type { IconName } from '../Icon';
+
+export const PRO_FEATURE_ICONS: Record<ProFeature, IconName> = {
+  startLine: 'flag-outline',
+  coach: 'chatbubbles-outline',
+  sync: 'cloud-outline',
+  marine: 'water-outline',
+  replay: 'play-circle-outline',
+  compare: 'git-compare-outline',
+  progress: 'trending-up-outline',
+};

@@ -1,0 +1,29 @@
+import { useStore } from 'zustand';
+
+import type { DataCounts } from '@/database/repositories/sync/ownershipRepository';
+import type { SignedInAccount } from '@/store/authStore';
+import type { EntitlementState } from '@/store/entitlementStore';
+
+import { useQuery } from './useQuery';
+import { useServices } from './useServices';
+
+export function useSignedInAccount(): SignedInAccount | null {
+  return useStore(useServices().account.credentials.store, (state) => state.account);
+}
+
+export function useIsAuthenticated(): boolean {
+  return useStore(useServices().account.credentials.store, (state) => state.isAuthenticated);
+}
+
+export function useEntitlement(): EntitlementState {
+  return useStore(useServices().account.entitlement.store);
+}
+
+/** Returns the unowned data that a Pro account could adopt, and null when there is nothing to ask. */
+export function useAdoptableData(): DataCounts | null {
+  const { isEntitled } = useEntitlement();
+  return useQuery(
+    ({ sync }) => (isEntitled ? sync.ownership.countUnownedData() : null),
+    [isEntitled],
+  );
+}

@@ -1,0 +1,60 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/Card';
+import { ListRow } from '@/components/ListRow';
+import { Sheet } from '@/components/Sheet';
+import { useIsAuthenticated } from '@/hooks/useAccount';
+import { useToast } from '@/hooks/useToast';
+
+import { DeleteAccountSheet } from './DeleteAccountSheet';
+import { SignInFlow } from './signIn/SignInFlow';
+import { SignOutSheet } from './SignOutSheet';
+
+export function AccountActions({ email }: { email: string }): ReactElement {
+  const { t } = useTranslation();
+  const isAuthenticated = useIsAuthenticated();
+  const showToast = useToast();
+  const [openSheet, setOpenSheet] = useState<'password' | 'signOut' | 'deletion' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+
+  function confirmPasswordChange(): void {
+    closeSheet();
+    showToast({ message: t('account.changePassword.complete') });
+  }
+
+  // A 401 opens the sign-in screen, which the sheet would cover.
+  if (openSheet === 'deletion' && !isAuthenticated) closeSheet();
+
+  return (
+    <>
+      <Card variant="list">
+        <ListRow
+          icon="key-outline"
+          title={t('account.changePassword.title')}
+          onPress={() => setOpenSheet('password')}
+        />
+        <ListRow
+          icon="log-out-outline"
+          title={t('account.signOut.title')}
+          onPress={() => setOpenSheet('signOut')}
+        />
+        {isAuthenticated && (
+          <ListRow
+            isDestructive
+            icon="trash-outline"
+            title={t('account.deletion.title')}
+            onPress={() => setOpenSheet('deletion')}
+          />
+        )}
+      </Card>
+      {openSheet === 'password' && (
+        <Sheet title={t('account.changePassword.title')} onClose={closeSheet}>
+          <SignInFlow mode="reset" onComplete={confirmPasswordChange} />
+        </Sheet>
+      )}
+      {openSheet === 'signOut' && <SignOutSheet onClose={closeSheet} />}
+      {openSheet === 'deletion' && <DeleteAccountSheet email={email} onClose={closeSheet} />}
+    </>
+  );
+}

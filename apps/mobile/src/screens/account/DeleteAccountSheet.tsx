@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/Banner';
+import { Confirmation } from '@/components/Confirmation';
+import { Sheet } from '@/components/Sheet';
+import { useEntitlement } from '@/hooks/useAccount';
+import { useAction } from '@/hooks/useAction';
+import { useServices } from '@/hooks/useServices';
+import { useToast } from '@/hooks/useToast';
+
+interface DeleteAccountSheetProps {
+  email: string;
+  onClose(): void;
+}
+
+export function DeleteAccountSheet({ email, onClose }: DeleteAccountSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { auth } = useServices().account;
+  const { isEntitled } = useEntitlement();
+  const showToast = useToast();
+  const deleteAction = useAction(async () => {
+    await auth.deleteAccount();
+    showToast({ message: t('account.deletion.complete') });
+  });
+
+  return (
+    <Sheet title={t('account.deletion.title')} onClose={onClose}>
+      {isEntitled && <Banner tone="warning" message={t('account.deletion.subscription')} />}
+      <Confirmation
+        message={t('account.deletion.message', { email })}
+        confirmLabel={t('account.deletion.confirm')}
+        isPending={deleteAction.isPending}
+        onConfirm={deleteAction.run}
+        onCancel={onClose}
+      />
+    </Sheet>
+  );
+}

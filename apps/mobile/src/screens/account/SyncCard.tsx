@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { PRO_FEATURE_ICONS } from '@/components/pro/proFeatureIcons';
+import { ProgressBar } from '@/components/ProgressBar';
+import { Text } from '@/components/Text';
+import { useIsAuthenticated } from '@/hooks/useAccount';
+import { useAction } from '@/hooks/useAction';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { useQuery } from '@/hooks/useQuery';
+import { useServices } from '@/hooks/useServices';
+import { formatTime } from '@/i18n/format';
+import { describeError } from '@/services/errors';
+
+export function SyncCard(): ReactElement | null {
+  const { t } = useTranslation();
+  const { sync } = useServices().account;
+  const { progress } = useStore(sync.store);
+  const status = useQuery(sync.getStatus, []);
+  const isOnline = useIsOnline();
+  const isAuthenticated = useIsAuthenticated();
+  const syncAction = useAction(sync.syncNow);
+  if (!status) return null;
+
+  const { lastSyncedAt, error, unsyncedSessionCount, failedRowCount } = status;
+  const canSync = isOnline && isAuthenticated;
+  const backupText =
+    unsyncedSessionCount > 0
+      ? t('account.sync.waiting', { count: unsyncedSessionCount })
+      : t('account.sync.upToDate');
+  const headline = progress ? t(`account.sync.phase.${progress.phase}`) : backupText;
+
+  return (
+    <Card icon={PRO_FEATURE_ICONS.sync} title={t('pro.features.sync.name')}>
+      <View>
+        <Text variant="section" aria-live="polite">
+          {headline}
+        </Text>
+        <Text color="secondaryText">
+          {lastSyncedAt === null
+            ? t('account.sync.neverSynced')
+            : t('account.sync.lastSynced', { time: formatTime(lastSyncedAt, 'dateTime') })}
+        </Text>
+      </View>
+      {progress && <ProgressBar fraction={progress.fraction} label={headline} />}
+      {!isOnline && <Banner tone="offline" message={t('account.sync.offline')} />}
+      {canSync && error && (
+        <Banner tone="error" title={t('account.sync.failed')} message={describeError(error, t)} />
+      )}
+      {failedRowCount > 0 && (
+        <Banner tone="warning" message={t('account.sync.failedRows', { count: failedRowCount })} />
+      )}
+      <Button
+        variant="secondary"
+        icon="sync-outline"
+        label={t('account.sync.now')}
+        isDisabled={!canSync}
+        isPending={syncAction.isPending || progress !== null}
+        onPress={syncAction.run}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,71 @@
+import { API_ERROR_CODES } from '@luffline/protocol';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { TextField } from '@/components/forms/TextField';
+import { Text } from '@/components/Text';
+import { useCodeForm } from '@/hooks/forms/useCodeForm';
+import { useAction } from '@/hooks/useAction';
+import { useToast } from '@/hooks/useToast';
+import { hasErrorCode } from '@/services/account/apiErrors';
+
+interface CodeStepProps {
+  email: string;
+  onSubmit(code: string): Promise<void>;
+  onResend(): Promise<void>;
+  onBack(): void;
+}
+
+export function CodeStep({ email, onSubmit, onResend, onBack }: CodeStepProps): ReactElement {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const { control, handleSubmit, setError } = useCodeForm();
+
+  const submitAction = useAction(async () => {
+    try {
+      await handleSubmit(({ code }) => onSubmit(code))();
+    } catch (error) {
+      if (!hasErrorCode(error, API_ERROR_CODES.invalidCredentials)) throw error;
+      setError('code', { message: 'account.errors.wrongCode' });
+    }
+  });
+  const resendAction = useAction(async () => {
+    await onResend();
+    showToast({ message: t('account.signIn.code.resent') });
+  });
+
+  return (
+    <>
+      <Card variant="form">
+        <Text color="secondaryText">{t('account.signIn.code.introduction', { email })}</Text>
+        <TextField
+          control={control}
+          name="code"
+          label={t('account.signIn.code.label')}
+          hint={t('account.signIn.code.hint')}
+          inputMode="numeric"
+          autoComplete="one-time-code"
+          autoFocus
+          onSubmitEditing={submitAction.run}
+        />
+        <Button
+          label={t('account.signIn.code.submit')}
+          isPending={submitAction.isPending}
+          onPress={submitAction.run}
+        />
+      </Card>
+      <View>
+        <Button
+          variant="plain"
+          label={t('account.signIn.code.resend')}
+          isPending={resendAction.isPending}
+          onPress={resendAction.run}
+        />
+        <Button variant="plain" label={t('common.back')} onPress={onBack} />
+      </View>
+    </>
+  );
+}
