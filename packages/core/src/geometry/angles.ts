@@ -30,18 +30,17 @@ export function interpolateDeg(fromDeg: number, toDeg: number, fraction: number)
   return normalizeDeg(fromDeg + normalizeSignedDeg(toDeg - fromDeg) * fraction);
 }
 
-/** Returns the vector mean in [0, 360), or null for no angles. `weights` default to 1. */
-export function calculateCircularMeanDeg(anglesDeg: number[], weights?: number[]): number | null {
+/** Returns the vector mean in [0, 360), or null for no angles. */
+export function calculateCircularMeanDeg(anglesDeg: number[]): number | null {
   if (anglesDeg.length === 0) return null;
   // Summing offsets from the first angle returns equal angles without a rounding error.
   const referenceDeg = anglesDeg[0];
   let sineSum = 0;
   let cosineSum = 0;
-  anglesDeg.forEach((angleDeg, index) => {
-    const weight = weights?.[index] ?? 1;
+  for (const angleDeg of anglesDeg) {
     const offsetRadians = (angleDeg - referenceDeg) * RADIANS_PER_DEG;
-    sineSum += weight * Math.sin(offsetRadians);
-    cosineSum += weight * Math.cos(offsetRadians);
-  });
+    sineSum += Math.sin(offsetRadians);
+    cosineSum += Math.cos(offsetRadians);
+  }
   return normalizeDeg(referenceDeg + Math.atan2(sineSum, cosineSum) / RADIANS_PER_DEG);
 }

@@ -70,17 +70,19 @@ function measureTack(
   };
 }
 
-function isCloseHauled(course: Course, reference: Reference): boolean {
+function isCloseHauled(course: Course, reference?: Reference): boolean {
+  if (!reference) return false;
   return calculateSeparationDeg(course.headingDeg, reference.headingDeg) <= MAX_HEADING_CHANGE_DEG;
 }
 
 /** With a tack at only one end, a board is close-hauled only until it first leaves that heading. */
 function selectCloseHauled(courses: Course[], start?: Reference, end?: Reference): Course[] {
-  if (start && end)
-    return courses.filter((course) => isCloseHauled(course, start) || isCloseHauled(course, end));
-  if (end) return courses.slice(courses.findLastIndex((course) => !isCloseHauled(course, end)) + 1);
-  if (start) return selectCloseHauled(courses.toReversed(), undefined, start).reverse();
-  return [];
+  const flags = courses.map((course) => isCloseHauled(course, start) || isCloseHauled(course, end));
+  if (start && end) return courses.filter((_, index) => flags[index]);
+  if (!flags.includes(false)) return courses;
+  return start
+    ? courses.slice(0, flags.indexOf(false))
+    : courses.slice(flags.lastIndexOf(false) + 1);
 }
 
 function createReadings(courses: Course[], start?: Reference, end?: Reference): WindReading[] {

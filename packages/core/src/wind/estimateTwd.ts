@@ -83,7 +83,7 @@ function isSailable(courses: Velocity[], tacks: Turn[], twdDeg: number): boolean
   return mean(speedsKn.upwind) <= mean(speedsKn.downwind) * MAX_UPWIND_SPEED_RATIO;
 }
 
-/** Returns the mean bisector of the track's tacks, or null if they cannot be told from its other turns. */
+/** Returns the mean bisector of the tacks, or null if they cannot be told from other turns. */
 export function estimateTwdDeg(segments: Sample[][]): number | null {
   const turns = segments.flatMap(findTurns);
   const tacks = findBestCluster(turns);
