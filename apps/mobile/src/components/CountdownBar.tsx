@@ -1,3 +1,33 @@
-export function CountdownBar(): null {
-  return null;
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useRemainingS } from '@/hooks/useTimer';
+import { formatCountdown } from '@/i18n/formatCountdown';
+
+import { ActivityBar } from './ActivityBar';
+
+interface CountdownBarProps {
+  /** Called before the bar opens Start Timer, so that a sheet that shows the bar can close. */
+  onPress?(): void;
+}
+
+export function CountdownBar({ onPress }: CountdownBarProps): ReactElement | null {
+  const { t } = useTranslation();
+  const remainingS = useRemainingS();
+
+  function handlePress(): void {
+    onPress?.();
+    router.navigate('/timer', { dangerouslySingular: true });
+  }
+
+  if (remainingS === null) return null;
+  return (
+    <ActivityBar
+      icon="timer-outline"
+      label={remainingS > 0 ? t('start.toGun') : t('start.sinceGun')}
+      value={formatCountdown(remainingS)}
+      onPress={handlePress}
+    />
+  );
 }

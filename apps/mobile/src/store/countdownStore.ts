@@ -4,16 +4,16 @@ import { createPersistedStore, type PersistencePorts } from './createPersistedSt
 
 /** One run of a start sequence. */
 export interface Countdown {
-  /** Also the id of the race that its gun starts. */
-  id: string;
+  /** The id of the race that the gun starts, if a session is being recorded then. */
+  raceId: string;
   marksMin: number[];
   sequenceStartT: number;
   gunT: number;
-  /** Only a cue with fewer seconds remaining may play, so Sync never repeats one. */
+  /**
+   * Only a cue with fewer seconds remaining may play, so Sync and a restart of the app repeat none.
+   * It is 0 or less once the gun has fired.
+   */
   cueLimitS: number;
-  hasGunFired: boolean;
-  /** The session that was being recorded at the gun. */
-  raceSessionId: string | null;
 }
 
 export type CountdownStore = StoreApi<{ countdown: Countdown | null }>;

@@ -23,3 +23,13 @@ export function calculateSyncedGunT(gunT: number, t: number): number {
   const remainingS = calculateRemainingS(gunT - t);
   return canSyncCountdown(remainingS) ? t + Math.round(remainingS / 60) * 60_000 : gunT;
 }
+
+/** A restart in the ten minutes after the gun is a general recall. A later one is the next race. */
+export function canRecallStart(remainingS: number): boolean {
+  return remainingS <= 0 && remainingS > -600;
+}
+
+/** An adjustment applies only before the gun, and must leave the gun in the future. */
+export function canAdjustCountdown(remainingS: number, deltaMin: number): boolean {
+  return remainingS > 0 && remainingS + convertMinutesToSeconds(deltaMin) > 0;
+}

@@ -27,7 +27,7 @@ function resolveFinish(
 ): { t: number; source: RaceExtent['finishSource'] } {
   if (finishT !== null) return { t: finishT, source: 'sailor' };
 
-  let limitT = Math.max(gunT, samples.at(-1)?.t ?? gunT);
+  let limitT = samples[samples.length - 1].t;
   if (nextRace) {
     // An edit can move this race's gun past the start of the next race's countdown.
     const { sequenceStartT } = nextRace;
@@ -38,12 +38,18 @@ function resolveFinish(
   return { t: limitT, source: nextRace ? 'nextSequence' : 'trackEnd' };
 }
 
-/** Numbers `races` by gun time and gives each its time range. `samples` is the whole session. */
+/**
+ * Numbers `races` by gun time and gives each its time range. `samples` is the whole session.
+ * A race whose gun is after the last sample, as in a paused recording, is left out.
+ */
 export function resolveRaces<Race extends RaceTimes>(
   races: readonly Race[],
   samples: Sample[],
 ): (Race & RaceExtent)[] {
-  const sortedRaces = [...races].sort((first, second) => first.gunT - second.gunT);
+  const trackEndT = samples.at(-1)?.t ?? -Infinity;
+  const sortedRaces = races
+    .filter(({ gunT }) => gunT <= trackEndT)
+    .sort((first, second) => first.gunT - second.gunT);
   return sortedRaces.map((race, index) => {
     const finish = resolveFinish(race, sortedRaces[index + 1], samples);
     return {

@@ -5,7 +5,7 @@ import { z } from 'zod';
 
 import { formatMarks, type SequenceDetails } from '@/services/start/sequenceService';
 
-/** Each signal holds a preloaded audio player, and Android limits their number. */
+/** Bounds the number of audio players, since each signal has a preloaded voice clip. */
 const MAX_SIGNAL_COUNT = 10;
 
 const sequenceFormSchema = z
@@ -19,14 +19,18 @@ const sequenceFormSchema = z
   .transform(({ name, marksMin }) => ({ name: name || formatMarks(marksMin), marksMin }))
   .pipe(z.object({ name: shortNameSchema, marksMin: z.array(z.number()) }));
 
-/** The form's `marksMin` leaves out the gun, and a blank name becomes the marks. */
-export function useSequenceForm(sequence: SequenceDetails | null): UseFormReturn<SequenceDetails> {
-  const { name, marksMin } = sequence ?? { name: '', marksMin: [] };
+/** The form leaves out the gun's 0, and a blank name stands for the marks. */
+export function createSequenceFormValues(sequence: SequenceDetails | null): SequenceDetails {
+  if (!sequence) return { name: '', marksMin: [] };
+  return {
+    name: sequence.name === formatMarks(sequence.marksMin) ? '' : sequence.name,
+    marksMin: sequence.marksMin.filter((markMin) => markMin > 0),
+  };
+}
+
+export function useSequenceForm(): UseFormReturn<SequenceDetails> {
   return useForm({
     resolver: zodResolver(sequenceFormSchema),
-    defaultValues: {
-      name: name === formatMarks(marksMin) ? '' : name,
-      marksMin: marksMin.filter((markMin) => markMin > 0),
-    },
+    defaultValues: createSequenceFormValues(null),
   });
 }

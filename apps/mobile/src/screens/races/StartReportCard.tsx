@@ -22,13 +22,14 @@ interface StartDetailsProps {
 function describeLinePosition({ fractionFromPin, lengthM }: LineReport, t: TFunction): string {
   if (fractionFromPin < 0) return t('races.report.position.outsidePin');
   if (fractionFromPin > 1) return t('races.report.position.outsideBoat');
-  const distances = {
+  if (fractionFromPin > 2 / 3) {
+    const distanceM = formatNumber((1 - fractionFromPin) * lengthM);
+    return t('races.report.position.boat', { distanceM });
+  }
+  const third = fractionFromPin < 1 / 3 ? 'pin' : 'middle';
+  return t(`races.report.position.${third}`, {
     distanceM: formatNumber(fractionFromPin * lengthM),
-    lengthM: formatNumber(lengthM),
-  };
-  if (fractionFromPin < 1 / 3) return t('races.report.position.pin', distances);
-  if (fractionFromPin > 2 / 3) return t('races.report.position.boat', distances);
-  return t('races.report.position.middle', distances);
+  });
 }
 
 function StartDetails({ gunT, line, samples }: StartDetailsProps): ReactElement {

@@ -1,9 +1,41 @@
+import { createCountdownStore } from '@/store/countdownStore';
+import { createPingStore } from '@/store/pingStore';
+import {
+  createTimerPreferenceStore,
+  type TimerPreferenceStore,
+} from '@/store/timerPreferenceStore';
+
+import type { AccountServices } from '../account';
 import type { ServiceContext } from '../context';
+import type { RecordingServices } from '../recording';
+import { createLineService, type LineService } from './lineService';
+import { createRaceService, type RaceService } from './raceService';
+import { launchSequenceService, type SequenceService } from './sequenceService';
+import { launchTimer, type Timer } from './timer';
 
-export type StartServices = object;
+export interface StartServices {
+  timer: Timer;
+  sequences: SequenceService;
+  line: LineService;
+  races: RaceService;
+  preferenceStore: TimerPreferenceStore;
+}
 
+/** Resumes the countdown and the pings that the previous process left. */
 export async function launchStartServices(
-  dependencies: ServiceContext & { account: unknown; recording: unknown; weather: unknown },
+  context: ServiceContext & { account: AccountServices; recording: RecordingServices },
 ): Promise<StartServices> {
-  return { dependencies };
+  const { ports, recording } = context;
+  const [preferenceStore, countdownStore, pingStore] = await Promise.all([
+    createTimerPreferenceStore(ports),
+    createCountdownStore(ports),
+    createPingStore(ports),
+  ]);
+  const dependencies = { ...context, recorderStore: recording.recorder.store };
+
+  const sequences = launchSequenceService({ ...context, preferenceStore });
+  const line = createLineService({ ...dependencies, pingStore, liveStore: recording.liveStore });
+  const races = createRaceService({ ...dependencies, findLine: line.findLine });
+  const timer = launchTimer({ ...context, countdownStore, sequences, races });
+  return { timer, sequences, line, races, preferenceStore };
 }

@@ -1,11 +1,13 @@
 import type { StartLine } from '@luffline/core';
 
 import type { Repositories } from '@/database/repositories';
-import type { Race } from '@/database/schema';
+import type { Race, StoredStartLine } from '@/database/schema';
+
+type LineRepositories = Pick<Repositories, 'startLines'>;
 
 /** Returns the line of `race`, or the session's last line when `race` is null. */
 export function findStartLine(
-  { startLines }: Pick<Repositories, 'startLines'>,
+  { startLines }: LineRepositories,
   sessionId: string,
   race: Pick<Race, 'startLineId'> | null,
 ): StartLine | null {
@@ -17,4 +19,19 @@ export function findStartLine(
     boatEnd: { lat: row.boatEndLat, lon: row.boatEndLon },
     isDownwindStart: row.isDownwindStart,
   };
+}
+
+export function saveStartLine(
+  { startLines }: LineRepositories,
+  record: Pick<StoredStartLine, 'id' | 'sessionId' | 't'>,
+  { pin, boatEnd, isDownwindStart }: StartLine,
+): void {
+  startLines.saveRecord({
+    ...record,
+    pinLat: pin.lat,
+    pinLon: pin.lon,
+    boatEndLat: boatEnd.lat,
+    boatEndLon: boatEnd.lon,
+    isDownwindStart,
+  });
 }

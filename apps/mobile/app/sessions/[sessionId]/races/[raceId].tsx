@@ -1,0 +1,2 @@
+export { RaceEditorScreen as default } from '@/screens/races/RaceEditorScreen';
+export { RouteErrorBoundary as ErrorBoundary } from '@/screens/root/RouteErrorBoundary';

@@ -1,0 +1,2 @@
+export { StartTimerScreen as default } from '@/screens/startTimer/StartTimerScreen';
+export { RouteErrorBoundary as ErrorBoundary } from '@/screens/root/RouteErrorBoundary';

@@ -1,0 +1,75 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { GpsBadge } from '@/components/GpsBadge';
+import { Grid } from '@/components/Grid';
+import { HoldButton } from '@/components/HoldButton';
+import { Text } from '@/components/Text';
+import { useLiveState } from '@/hooks/useRecording';
+import { useServices } from '@/hooks/useServices';
+import { formatBearing } from '@/i18n/format';
+import { createStartLine, selectCurrentPings } from '@/services/start/currentPings';
+
+import { LineReadings } from './LineReadings';
+import { PingButton } from './PingButton';
+import { ToggleButton } from './ToggleButton';
+import { useForegroundGps } from './useForegroundGps';
+
+export function LinePanel(): ReactElement {
+  const { t } = useTranslation();
+  const { ports, recording, start } = useServices();
+  const pings = selectCurrentPings(useStore(start.line.store), ports.clock.getTimeMs());
+  const line = createStartLine(pings);
+  const twdDeg = useLiveState((state) => state.twdDeg);
+  useForegroundGps();
+
+  function openWindEntry(): void {
+    const { sessionId } = recording.recorder.store.getState();
+    router.push(sessionId ? `/wind?sessionId=${sessionId}` : '/wind');
+  }
+
+  return (
+    <Card icon="flag-outline" title={t('start.line.title')} accessory={<GpsBadge />}>
+      {!line && (
+        <Text variant="title" align="center">
+          {t('start.line.needsPings')}
+        </Text>
+      )}
+      {line && twdDeg !== null && <LineReadings line={{ ...line, twdDeg }} />}
+      <Grid columnCount={2}>
+        <PingButton end="pin" ping={pings.pin} />
+        <PingButton end="boatEnd" ping={pings.boatEnd} />
+        <Button
+          variant={line && twdDeg === null ? 'primary' : 'secondary'}
+          size="afloat"
+          icon="compass-outline"
+          label={
+            twdDeg === null
+              ? t('start.line.needsWind')
+              : t('start.line.wind', { twdDeg: formatBearing(twdDeg) })
+          }
+          onPress={openWindEntry}
+        />
+        <ToggleButton
+          label={t('start.line.downwindStart')}
+          icon={pings.isDownwindStart ? 'checkbox-outline' : 'square-outline'}
+          value={pings.isDownwindStart}
+          onChange={start.line.setDownwindStart}
+        />
+      </Grid>
+      {(pings.pin || pings.boatEnd) && (
+        <HoldButton
+          variant="secondary"
+          icon="close-circle-outline"
+          label={t('start.line.clear.label')}
+          hint={t('start.line.clear.hint')}
+          onConfirm={start.line.clearLine}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,59 @@
+import { calculateLineOffset, calculateTimeToBurnS, type OrientedLine } from '@luffline/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Grid } from '@/components/Grid';
+import { useLiveState } from '@/hooks/useRecording';
+import { useTimerState } from '@/hooks/useTimer';
+import { ReadingCell } from '@/widgets/ReadingCell';
+import {
+  formatAdvantage,
+  formatBias,
+  formatLineDistance,
+  formatTiming,
+} from '@/widgets/startReadings';
+
+import { LineDrawing } from './LineDrawing';
+
+const FIGURE_APPEARANCE = { size: 60, minCharacterCount: 4 };
+
+export function LineReadings({ line }: { line: OrientedLine }): ReactElement {
+  const { t } = useTranslation();
+  const fix = useLiveState((state) => (state.isFixStale ? null : state.fix));
+  const headingDeg = useLiveState((state) => state.headingDeg);
+  const gunT = useTimerState((state) => state.gunT);
+  const isAfterGun = useTimerState(({ remainingS }) => remainingS !== null && remainingS < 0);
+
+  const offset = fix && calculateLineOffset(line, fix);
+  const isOnCourseSide = offset !== null && offset.distanceM < 0;
+  const distanceReading = formatLineDistance(offset?.distanceM ?? null, t);
+  // The distance is as old as the fix, so the time remaining is taken at the fix too.
+  const timeToBurnS =
+    fix && offset && gunT !== null && !isAfterGun
+      ? calculateTimeToBurnS({ ...offset, sogKn: fix.sogKn, remainingS: (gunT - fix.t) / 1000 })
+      : null;
+
+  return (
+    <Grid columnCount={2}>
+      <ReadingCell
+        {...distanceReading}
+        {...FIGURE_APPEARANCE}
+        note={isOnCourseSide && isAfterGun ? t('start.line.courseSide') : distanceReading.note}
+        color={isOnCourseSide && !isAfterGun ? 'error' : 'text'}
+      />
+      <ReadingCell
+        {...formatTiming(timeToBurnS, t)}
+        {...FIGURE_APPEARANCE}
+        label={t('start.line.timeToBurn')}
+        name={t('start.line.timeToBurnName')}
+        color={timeToBurnS !== null && Math.round(timeToBurnS) < 0 ? 'warning' : 'text'}
+      />
+      <LineDrawing line={line} boatOffset={offset} headingDeg={headingDeg} />
+      <View>
+        <ReadingCell {...formatBias(line, t)} />
+        <ReadingCell {...formatAdvantage(line, t)} />
+      </View>
+    </Grid>
+  );
+}

@@ -1,0 +1,111 @@
+import { canAdjustCountdown, canRecallStart, canSyncCountdown } from '@luffline/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Grid } from '@/components/Grid';
+import { HoldButton } from '@/components/HoldButton';
+import { useAction } from '@/hooks/useAction';
+import { useServices } from '@/hooks/useServices';
+import { useIsRacing, useRemainingS } from '@/hooks/useTimer';
+import { spacing } from '@/theme';
+
+function selectRestartKey(remainingS: number): 'restart' | 'recall' | 'nextRace' {
+  if (remainingS > 0) return 'restart';
+  return canRecallStart(remainingS) ? 'recall' : 'nextRace';
+}
+
+/** The one control that matters now. It stays in the same position, under the thumb. */
+export function MainControl(): ReactElement {
+  const { t } = useTranslation();
+  const { timer } = useServices().start;
+  const remainingS = useRemainingS();
+  const isRacing = useIsRacing();
+  const syncAction = useAction(() => timer.sync());
+  const finishAction = useAction(timer.finishRace);
+
+  if (remainingS === null) {
+    return (
+      <Button size="afloat" icon="play-outline" label={t('start.start')} onPress={timer.start} />
+    );
+  }
+  if (isRacing && !canSyncCountdown(remainingS)) {
+    return (
+      <HoldButton
+        variant="primary"
+        icon="flag-outline"
+        label={t('start.finish.label')}
+        hint={t('start.finish.hint')}
+        onConfirm={finishAction.run}
+      />
+    );
+  }
+  return (
+    <Button
+      size="afloat"
+      icon="sync-outline"
+      label={t('start.sync')}
+      isDisabled={!canSyncCountdown(remainingS)}
+      onPress={syncAction.run}
+    />
+  );
+}
+
+function MinuteButton({ deltaMin }: { deltaMin: 1 | -1 }): ReactElement {
+  const { t } = useTranslation();
+  const { timer } = useServices().start;
+  const remainingS = useRemainingS() ?? 0;
+  const key = deltaMin > 0 ? 'addMinute' : 'subtractMinute';
+  return (
+    <Button
+      variant="secondary"
+      size="afloat"
+      label={t(`start.${key}.label`)}
+      accessibilityLabel={t(`start.${key}.name`)}
+      isDisabled={!canAdjustCountdown(remainingS, deltaMin)}
+      onPress={() => timer.addMinutes(deltaMin)}
+      style={styles.minuteButton}
+    />
+  );
+}
+
+/** `children` is placed between the two minute buttons. */
+export function RunningControls({ children }: { children?: ReactElement }): ReactElement {
+  const { t } = useTranslation();
+  const { timer } = useServices().start;
+  const remainingS = useRemainingS() ?? 0;
+  const restartKey = selectRestartKey(remainingS);
+  const restartAction = useAction(timer.restartSequence);
+
+  return (
+    <>
+      <Grid columnCount={2}>
+        <HoldButton
+          variant="secondary"
+          icon="refresh-outline"
+          label={t(`start.${restartKey}.label`)}
+          hint={t(`start.${restartKey}.hint`)}
+          onConfirm={restartAction.run}
+        />
+        <HoldButton
+          icon="stop-outline"
+          label={t('start.stop.label')}
+          hint={t('start.stop.hint')}
+          onConfirm={timer.stop}
+        />
+      </Grid>
+      <View style={styles.row}>
+        {remainingS > 0 && <MinuteButton deltaMin={-1} />}
+        {children && <View style={styles.middle}>{children}</View>}
+        {remainingS > 0 && <MinuteButton deltaMin={1} />}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.sm },
+  minuteButton: { flex: 1, paddingHorizontal: 0 },
+  middle: { flex: 2.3 },
+});

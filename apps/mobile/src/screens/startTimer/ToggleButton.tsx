@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+
+import { Icon, type IconName } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { createStylesHook, radii, spacing, touchTargets } from '@/theme';
+
+interface ToggleButtonProps {
+  label: string;
+  /** Replaces `label` for screen readers. */
+  accessibilityLabel?: string;
+  icon?: IconName;
+  value: boolean;
+  onChange(value: boolean): void;
+}
+
+/** An on/off control that is large enough for a wet thumb. It is filled while on. */
+export function ToggleButton({
+  label,
+  accessibilityLabel = label,
+  icon,
+  value,
+  onChange,
+}: ToggleButtonProps): ReactElement {
+  const styles = useStyles();
+  const color = value ? 'onPrimary' : 'text';
+  return (
+    <Touchable
+      role="switch"
+      aria-label={accessibilityLabel}
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      style={[styles.button, value && styles.checked]}
+    >
+      {icon && <Icon name={icon} size="standalone" color={color} />}
+      <Text variant="section" color={color} align="center" style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    minHeight: touchTargets.afloat,
+    padding: spacing.xs,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.button,
+    backgroundColor: colors.surface,
+  },
+  checked: { backgroundColor: colors.primary, borderColor: colors.primary },
+  label: { flexShrink: 1 },
+}));

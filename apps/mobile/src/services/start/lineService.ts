@@ -1,0 +1,100 @@
+import { calculateDistanceM, CodedError, type LineEnds, type StartLine } from '@luffline/core';
+
+import type { LiveStore } from '@/store/liveStore';
+import type { Ping, PingState, PingStore } from '@/store/pingStore';
+import type { RecorderStore } from '@/store/recorderStore';
+
+import type { ServiceContext } from '../context';
+import { createStartLine, selectCurrentPings, type CurrentPings } from './currentPings';
+import { saveStartLine } from './storedLines';
+
+export type LineEnd = keyof LineEnds;
+
+export interface LineService {
+  store: PingStore;
+  findLine(): StartLine | null;
+  /** Sets `end` to the boat's position, or throws a `CodedError` that says why it cannot. */
+  pingEnd(end: LineEnd): void;
+  /** Undoes a ping. */
+  restorePing(end: LineEnd, ping: Ping): void;
+  clearLine(): void;
+  setDownwindStart(isDownwindStart: boolean): void;
+}
+
+interface LineDependencies extends Pick<ServiceContext, 'ports' | 'repositories'> {
+  pingStore: PingStore;
+  liveStore: LiveStore;
+  recorderStore: RecorderStore;
+}
+
+/** A boat at 6 kn moves 9 m in this time. */
+const MAX_FIX_AGE_MS = 3000;
+const MIN_LINE_LENGTH_M = 10;
+
+export function createLineService({
+  ports: { audio, clock, crashReporter, haptics, ids },
+  repositories,
+  pingStore,
+  liveStore,
+  recorderStore,
+}: LineDependencies): LineService {
+  const getPings = (): CurrentPings => selectCurrentPings(pingStore.getState(), clock.getTimeMs());
+  const findLine = (): StartLine | null => createStartLine(getPings());
+
+  /** The session keeps each line, for its summary and for a race that is added afterwards. */
+  function updatePings(changes: Partial<PingState>): void {
+    pingStore.setState(changes);
+    const line = findLine();
+    const { sessionId } = recorderStore.getState();
+    if (!line || !sessionId) return;
+    try {
+      saveStartLine(repositories, { id: ids.createId(), sessionId, t: clock.getTimeMs() }, line);
+    } catch (error) {
+      // The live line must work on a full disk. The gun stores it again.
+      crashReporter.reportError(error, 'saveStartLine');
+    }
+  }
+
+  function createPing(otherEnd: Ping | null): Ping {
+    const { fix, gpsStatus, accuracyM } = liveStore.getState();
+    const nowMs = clock.getTimeMs();
+    if (gpsStatus === 'weak') {
+      throw new CodedError('start.errors.weakFix', `gpsStatus is weak at accuracyM ${accuracyM}`);
+    }
+    if (!fix || nowMs - fix.t > MAX_FIX_AGE_MS) {
+      throw new CodedError('start.errors.staleFix', `no fix in the last ${MAX_FIX_AGE_MS} ms`);
+    }
+    const lengthM = otherEnd ? calculateDistanceM(fix, otherEnd) : Infinity;
+    if (lengthM < MIN_LINE_LENGTH_M) {
+      throw new CodedError(
+        'start.errors.endsTooClose',
+        `lengthM must be at least ${MIN_LINE_LENGTH_M}, received ${lengthM}`,
+        { minLengthM: MIN_LINE_LENGTH_M },
+      );
+    }
+    return { lat: fix.lat, lon: fix.lon, t: nowMs };
+  }
+
+  return {
+    store: pingStore,
+    findLine,
+
+    pingEnd(end) {
+      const { pin, boatEnd } = getPings();
+      try {
+        updatePings({ [end]: createPing(end === 'pin' ? boatEnd : pin) });
+      } catch (error) {
+        haptics.playHaptic('error');
+        audio.playSounds(['ping-refused']);
+        throw error;
+      }
+      haptics.playHaptic('success');
+      audio.playSounds(['ping-accepted']);
+    },
+
+    restorePing: (end, ping) => updatePings({ [end]: ping }),
+    clearLine: () => updatePings({ pin: null, boatEnd: null }),
+    setDownwindStart: (isDownwindStart) =>
+      updatePings({ downwindStart: isDownwindStart ? { t: clock.getTimeMs() } : null }),
+  };
+}
