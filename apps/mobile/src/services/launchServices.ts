@@ -60,7 +60,7 @@ export async function launchServices(ports: Ports): Promise<Services> {
   const weather = await launchWeatherServices({ ...context, account });
   const coach = await launchCoachServices({ ...context, account, sessions });
   const recording = await launchRecordingServices({ ...context, account, boats, weather });
-  const start = await launchStartServices({ ...context, account, recording, weather });
+  const start = await launchStartServices({ ...context, account, recording });
   launchWatchServices({ ports, recording, start });
   return { ...context, account, boats, coach, polars, recording, sessions, start, weather };
 }
