@@ -3,10 +3,12 @@ import { calculateSubscriptionState } from '@luffline/server/src/billing/entitle
 import { createApp, type AppDependencies } from '@luffline/server/src/createApp';
 import { createLogger } from '@luffline/server/src/createLogger';
 import type { Repositories } from '@luffline/server/src/database/repositories';
+import { handleError } from '@luffline/server/src/http/errorHandlers';
 import type { Mailer } from '@luffline/server/src/mail/mailer';
 import cors from 'cors';
 import express, { type Express } from 'express';
 
+import { createDevRouter } from './devRoutes';
 import { createFakeReceiptVerifier, type FakeReceiptVerifier } from './fakeReceiptVerifier';
 import { createFaultInjector, type Fault } from './faultInjector';
 import { createMemoryRepositories } from './repositories/createMemoryRepositories';
@@ -44,7 +46,7 @@ export function createDevApp(overrides: Partial<AppDependencies> = {}): DevApp {
     ...overrides,
   };
   const { repositories, hasher, getNowMs } = dependencies;
-  const faultInjector = createFaultInjector();
+  const { injectFault, setFault } = createFaultInjector();
 
   async function seedAccount({ accountId, email, password, tier }: TestLogin): Promise<void> {
     const account = await repositories.auth.findOrCreateAccount({
@@ -65,11 +67,13 @@ export function createDevApp(overrides: Partial<AppDependencies> = {}): DevApp {
   return {
     app: express().use(
       cors({ exposedHeaders: 'Retry-After' }),
-      faultInjector.router,
+      createDevRouter({ setFault, seedAccount }),
+      injectFault,
       createApp(dependencies),
+      handleError,
     ),
     repositories,
-    setFault: faultInjector.setFault,
+    setFault,
     setPurchase: verifier.setPurchase,
     seedAccount,
   };

@@ -1,15 +1,13 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { API_ERROR_CODES } from '@luffline/protocol';
-import { handleError } from '@luffline/server/src/http/errorHandlers';
 import { createUnavailableError, HttpError } from '@luffline/server/src/http/HttpError';
-import { parseInput, parseJsonBody } from '@luffline/server/src/http/input';
-import { Router, type Response } from 'express';
+import type { RequestHandler, Response } from 'express';
 import { z } from 'zod';
 
 const DEFAULT_DELAY_MS = 3000;
 
-const faultSchema = z.object({
+export const faultSchema = z.object({
   /** `lostResponse` handles the request and then drops the connection. */
   kind: z.enum(['slow', 'unavailable', 'rateLimited', 'lostResponse']),
   /** Limits the fault to paths with this prefix. */
@@ -23,8 +21,7 @@ const faultSchema = z.object({
 export type Fault = z.infer<typeof faultSchema>;
 
 interface FaultInjector {
-  /** Applies the fault, and serves `PUT /dev/fault` and `DELETE /dev/fault`. */
-  router: Router;
+  injectFault: RequestHandler;
   setFault(fault: Fault | null): void;
 }
 
@@ -45,29 +42,18 @@ export function createFaultInjector(): FaultInjector {
   let currentFault: Fault | null = null;
   let remainingCount = 0;
 
-  function setFault(fault: Fault | null): void {
-    currentFault = fault;
-    remainingCount = fault?.count ?? Infinity;
-  }
+  return {
+    async injectFault(request, response, next) {
+      if (currentFault && remainingCount > 0 && request.path.startsWith(currentFault.path ?? '/')) {
+        remainingCount -= 1;
+        await applyFault(currentFault, response);
+      }
+      next();
+    },
 
-  const router = Router();
-  router.put('/dev/fault', parseJsonBody(1024), (request, response) => {
-    const fault = parseInput(faultSchema, request.body);
-    setFault(fault);
-    response.sendStatus(204);
-  });
-  router.delete('/dev/fault', (_request, response) => {
-    setFault(null);
-    response.sendStatus(204);
-  });
-  router.use(async (request, response, next) => {
-    if (currentFault && remainingCount > 0 && request.path.startsWith(currentFault.path ?? '/')) {
-      remainingCount -= 1;
-      await applyFault(currentFault, response);
-    }
-    next();
-  });
-  router.use(handleError);
-
-  return { router, setFault };
+    setFault(fault) {
+      currentFault = fault;
+      remainingCount = fault?.count ?? Infinity;
+    },
+  };
 }

@@ -29,16 +29,16 @@ function printStartupMessage(port: number, usesPostgres: boolean): void {
 }
 
 async function main(): Promise<void> {
-  const { DATABASE_URL, PORT } = process.env;
+  const databaseUrl = process.env.DATABASE_URL;
   const logger = createLogger('warn');
-  const connection = DATABASE_URL ? await openDatabase(DATABASE_URL, logger) : undefined;
+  const connection = databaseUrl ? await openDatabase(databaseUrl, logger) : undefined;
   const repositories = connection
     ? createPostgresRepositories(connection.database)
     : createMemoryRepositories();
 
   const { app, seedAccount } = createDevApp({ repositories, logger });
   for (const login of TEST_LOGINS) await seedAccount(login);
-  const server = await startHttpServer(app, { port: Number(PORT || DEFAULT_PORT) });
+  const server = await startHttpServer(app, { port: Number(process.env.PORT || DEFAULT_PORT) });
   printStartupMessage(server.port, connection !== undefined);
 
   await waitForShutdownSignal();

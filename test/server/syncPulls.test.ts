@@ -16,16 +16,19 @@ test.each(Object.keys(ENTITY_PAYLOAD_SCHEMAS))('returns a pushed %s unchanged', 
   expect((await pullPage()).changes).toContainEqual(buildChange(type));
 });
 
-test('transfers a track gzipped in both directions', async () => {
-  const chunks = [buildChunk({ pointCount: 3600 })];
-  const body = gzipSync(JSON.stringify({ deviceId: 'a', changes: [BOAT, SESSION], chunks }));
-  await sendRequest('POST /sync/push', { body, headers: { 'Content-Encoding': 'gzip' } });
+test.each([{ 'Content-Encoding': 'gzip' }, { 'Content-Type': 'application/gzip' }])(
+  'transfers a track gzipped in both directions, pushed with %j',
+  async (headers) => {
+    const chunks = [buildChunk({ pointCount: 3600 })];
+    const body = gzipSync(JSON.stringify({ deviceId: 'a', changes: [BOAT, SESSION], chunks }));
+    await sendRequest('POST /sync/push', { body, headers });
 
-  const response = await sendRequest('GET /sync/pull');
+    const response = await sendRequest('GET /sync/pull');
 
-  expect(response.headers['content-encoding']).toBe('gzip');
-  expect(response.body.chunks).toEqual(chunks);
-});
+    expect(response.headers['content-encoding']).toBe('gzip');
+    expect(response.body.chunks).toEqual(chunks);
+  },
+);
 
 test('returns nothing to a device that is up to date', async () => {
   await pushChanges([BOAT, buildTombstone('boat', { entityId: 'boat-2' })]);

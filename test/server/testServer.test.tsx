@@ -16,6 +16,15 @@ test('serves a Pro route to a seeded Pro account', async () => {
   expect((await server.sendRequest('GET /sync/pull', { token })).status).toBe(200);
 });
 
+test('creates a confirmed account through POST /dev/accounts', async () => {
+  const accountId = '00000000-0000-4000-8000-00000000000a';
+  const body = { accountId, email: 'a@luffline.test', password: 'sail-fast' };
+
+  await server.sendRequest('POST /dev/accounts', { body });
+
+  expect((await server.sendRequest('POST /auth/login', { body })).body.accountId).toBe(accountId);
+});
+
 test.each([
   ['unavailable', 503],
   ['rateLimited', 429],

@@ -19,6 +19,9 @@ import { createRateLimitService } from './rateLimit/rateLimitService';
 import { createSyncRouter } from './sync/syncRoutes';
 import { createSyncService } from './sync/syncService';
 
+/** On track data, zlib's default level 6 takes several times as long for slightly fewer bytes. */
+const GZIP_LEVEL = 4;
+
 export interface AppDependencies {
   repositories: Repositories;
   mailer: Mailer;
@@ -58,7 +61,12 @@ export function createApp(dependencies: AppDependencies): Express {
   const app = express();
   app.set('trust proxy', dependencies.trustedProxyCount);
   app.set('etag', false);
-  app.use(createRequestLogger(logger), helmet(), preventCaching, compression());
+  app.use(
+    createRequestLogger(logger),
+    helmet(),
+    preventCaching,
+    compression({ level: GZIP_LEVEL }),
+  );
   app.use(createHealthRouter(repositories.checkConnection));
   app.use(createAuthRouter(authService, guards));
   app.use(createBillingRouter(billingService, guards));

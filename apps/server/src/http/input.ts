@@ -4,9 +4,16 @@ import type { z } from 'zod';
 
 import { HttpError } from './HttpError';
 
+/** Marks gzipped JSON. React Native on Android removes `Content-Encoding` from binary bodies. */
+const GZIP_TYPE = 'application/gzip';
+
 /** Reads a JSON body, which may be gzipped. `maxBytes` applies after decompression. */
 export function parseJsonBody(maxBytes: number): RequestHandler {
-  return express.json({ limit: maxBytes });
+  const parseJson = express.json({ limit: maxBytes, type: ['application/json', GZIP_TYPE] });
+  return (request, response, next) => {
+    if (request.is(GZIP_TYPE)) request.headers['content-encoding'] = 'gzip';
+    parseJson(request, response, next);
+  };
 }
 
 /** Returns the parsed `input`, or throws a 400 that names the first invalid field. */
