@@ -1,9 +1,24 @@
 import type { ServiceContext } from '../context';
+import type { RecordingServices } from '../recording';
+import type { StartServices } from '../start';
+import { executeCommand } from './executeCommand';
+import { getPhoneState } from './phoneState';
+import { launchWatchMirror } from './watchMirror';
 
-export type WatchServices = object;
+interface WatchDependencies extends Pick<ServiceContext, 'ports'> {
+  recording: RecordingServices;
+  start: StartServices;
+}
 
-export async function launchWatchServices(
-  dependencies: ServiceContext & { boats: unknown; recording: unknown; start: unknown },
-): Promise<WatchServices> {
-  return { dependencies };
+export function launchWatchServices({ ports, recording, start }: WatchDependencies): void {
+  const { publishState } = launchWatchMirror({
+    ports,
+    getPhoneState: () => getPhoneState(recording, start),
+    executeCommand: (command) => executeCommand(command, recording, start),
+  });
+
+  // Native ticks update these stores each second, also while timeouts do not fire.
+  recording.recorder.store.subscribe(publishState);
+  recording.liveStore.subscribe(publishState);
+  start.timer.store.subscribe(publishState);
 }

@@ -1,0 +1,37 @@
+import { CodedError } from '@luffline/core';
+import type { WatchAction, WatchCommand, WatchCommandError } from '@luffline/protocol';
+
+import type { RecordingServices } from '../recording';
+import type { StartServices } from '../start';
+
+const WATCH_ERRORS_BY_CODE: Partial<Record<string, WatchCommandError>> = {
+  'live.errors.noBoat': 'noBoat',
+  'live.errors.noLocationAccess': 'locationUnavailable',
+  'live.errors.sensorStartRefused': 'phoneInBackground',
+};
+
+/** Resolves to the error that the watch can explain, or to null. Rejects with any other error. */
+export async function executeCommand(
+  { action, issuedAtMs }: WatchCommand,
+  { recorder }: RecordingServices,
+  { timer }: StartServices,
+): Promise<WatchCommandError | null> {
+  const handlers: Record<WatchAction, () => unknown> = {
+    startSession: () => recorder.startRecording(),
+    pauseSession: () => recorder.pauseRecording(),
+    resumeSession: () => recorder.resumeRecording(),
+    stopSession: () => recorder.stopRecording(),
+    startTimer: () => timer.start(issuedAtMs),
+    syncTimer: () => timer.sync(issuedAtMs),
+    stopTimer: () => timer.stop(),
+  };
+
+  try {
+    await handlers[action]();
+    return null;
+  } catch (error) {
+    const watchError = error instanceof CodedError ? WATCH_ERRORS_BY_CODE[error.code] : undefined;
+    if (!watchError) throw error;
+    return watchError;
+  }
+}
