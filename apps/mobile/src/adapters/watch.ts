@@ -7,7 +7,7 @@ export function createWatchAdapter(): WatchTransport {
   return {
     sendMessage: (json) => watchLink.sendMessage(json),
     subscribe(listener) {
-      const subscription = watchLink.addListener('onMessage', ({ json }) => listener(json));
+      const subscription = watchLink.addListener('onWatchMessage', ({ json }) => listener(json));
       return () => subscription.remove();
     },
   };
