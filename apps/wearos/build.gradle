@@ -14,7 +14,8 @@ apply plugin: 'org.jetbrains.kotlin.android'
 apply plugin: 'org.jetbrains.kotlin.plugin.compose'
 
 // The Data Layer connects two apps only if their applicationId and signing key are identical.
-def phone = evaluationDependsOn(':app').android
+evaluationDependsOn ':app'
+def phone = project(':app').android
 
 // Google Play needs a distinct versionCode for each bundle of one applicationId.
 def versionCodeOffset = 1000000
