@@ -55,7 +55,7 @@ export async function launchServices(ports: Ports): Promise<Services> {
   const context = await createServiceContext(ports);
   const boats = createBoatService(context);
   const sessions = launchSessionServices(context);
-  const polars = await launchPolarServices({ ...context, sessions });
+  const polars = launchPolarServices({ ...context, sessions });
   const account = await launchAccountServices(context);
   const weather = await launchWeatherServices({ ...context, account });
   const coach = await launchCoachServices({ ...context, account, sessions });

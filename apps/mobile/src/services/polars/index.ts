@@ -10,9 +10,9 @@ export interface PolarServices {
   learning: PolarLearning;
 }
 
-export async function launchPolarServices(
+export function launchPolarServices(
   dependencies: ServiceContext & { sessions: SessionServices },
-): Promise<PolarServices> {
+): PolarServices {
   return {
     library: createPolarLibrary(dependencies),
     transfer: createPolarTransfer(dependencies.ports),
