@@ -26,7 +26,7 @@ const ERROR_MESSAGES = {
   phoneInBackground: 'Unlock your phone and open Luffline, then try again.',
   noBoat: 'Add a boat in Luffline on your phone first.',
   locationUnavailable: 'Open Luffline on your phone and allow precise location.',
-  failed: 'Your phone did not confirm that. Try again.',
+  failed: 'Your phone did not confirm that. Open Luffline on it and try again.',
 };
 
 const ACTION_LABELS: Record<WatchAction, string> = {

@@ -34,5 +34,5 @@
   <string name="error_phone_in_background">Unlock your phone and open Luffline, then try again.</string>
   <string name="error_no_boat">Add a boat in Luffline on your phone first.</string>
   <string name="error_location_unavailable">Open Luffline on your phone and allow precise location.</string>
-  <string name="error_failed">Your phone did not confirm that. Try again.</string>
+  <string name="error_failed">Your phone did not confirm that. Open Luffline on it and try again.</string>
 </resources>
