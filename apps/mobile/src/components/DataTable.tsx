@@ -21,11 +21,11 @@ const PAGE_ROW_COUNT = 30;
 
 // Widths in points at the default text size.
 const VALUE_CHARACTER_WIDTH = 14 * MONOSPACE_CHARACTER_WIDTH;
-const HEADING_CHARACTER_WIDTH = 7.2;
+const TEXT_CHARACTER_WIDTH = 7.2;
 const MIN_COLUMN_WIDTH = 32;
 const MIN_LABEL_WIDTH = 80;
 
-/** Spare width goes to the value columns up to this much each, and the rest to the labels. */
+/** The width that the labels do not need goes to the value columns, up to this much each. */
 const MAX_COLUMN_PADDING = 20;
 
 /** Returns the width of each value column, or null if they do not fit in `tableWidth`. */
@@ -35,13 +35,15 @@ function fitColumnWidths(
   fontScale: number,
 ): number[] | null {
   const minWidths = columns.map(({ label }, columnIndex) => {
-    const wordWidths = label.split(' ').map((word) => word.length * HEADING_CHARACTER_WIDTH);
+    const wordWidths = label.split(' ').map((word) => word.length * TEXT_CHARACTER_WIDTH);
     const valueWidths = rows.map((row) => row.values[columnIndex].length * VALUE_CHARACTER_WIDTH);
     return Math.ceil(fontScale * Math.max(MIN_COLUMN_WIDTH, ...wordWidths, ...valueWidths));
   });
   const columnsWidth = minWidths.reduce((sum, width) => sum + width + spacing.sm, 0);
-  const spareWidth = tableWidth - 2 * spacing.md - MIN_LABEL_WIDTH * fontScale - columnsWidth;
-  if (spareWidth < 0) return null;
+  const labelWidth = tableWidth - 2 * spacing.md - columnsWidth;
+  if (labelWidth < MIN_LABEL_WIDTH * fontScale) return null;
+  const textWidths = rows.map(({ label }) => label.length * TEXT_CHARACTER_WIDTH);
+  const spareWidth = Math.max(0, labelWidth - fontScale * Math.max(MIN_LABEL_WIDTH, ...textWidths));
   const padding = Math.min(MAX_COLUMN_PADDING, Math.floor(spareWidth / (columns.length + 2)));
   return minWidths.map((width) => width + padding);
 }

@@ -40,7 +40,7 @@ function calculateDomain(values: number[], fallbackSpan: number): Domain {
   const min = values.reduce((lowest, value) => Math.min(lowest, value));
   const max = values.reduce((highest, value) => Math.max(highest, value));
   const isSingleValue = max - min < fallbackSpan * 1e-6;
-  return isSingleValue ? [min - fallbackSpan / 2, max + fallbackSpan / 2] : [min, max];
+  return isSingleValue ? [min - fallbackSpan / 2, min + fallbackSpan / 2] : [min, max];
 }
 
 function listAxisValues({ series, referenceLines = [] }: ChartData, axis: 'x' | 'y'): number[] {

@@ -23,17 +23,22 @@ function TrackLine({
   projection,
   colorScale,
 }: DrawnTrack & DrawingContext): ReactElement[] {
-  const { colors } = useTheme();
+  const unknownValueColor = useTheme().colors.secondaryText;
 
   function getColor(vertex: TrackVertex): string {
     if (color !== undefined) return color;
     const value = colorScale && vertex[VERTEX_FIELDS[colorScale.metric]];
-    return colorScale && value !== null ? colorScale.getColor(value) : colors.secondaryText;
+    return colorScale && value !== null ? colorScale.getColor(value) : unknownValueColor;
   }
 
-  return [...createTrackPaths(vertices, projection, getColor)].map(([stroke, pathData]) => (
-    <Path key={stroke} d={pathData} stroke={stroke} fill="none" />
-  ));
+  return [...createTrackPaths(vertices, projection, getColor)].map(([stroke, pathData]) => {
+    // At full strength, a line of unknown value would read as one end of the ramp.
+    const isUnknown = color === undefined && stroke === unknownValueColor;
+    const strokeOpacity = isUnknown ? 0.5 : undefined;
+    return (
+      <Path key={stroke} d={pathData} stroke={stroke} strokeOpacity={strokeOpacity} fill="none" />
+    );
+  });
 }
 
 /** Cells and tracks in projected units. They do not depend on pan or zoom. */

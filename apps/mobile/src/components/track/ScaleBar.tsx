@@ -16,7 +16,7 @@ export const ScaleBar = memo(function ScaleBar({ viewport }: { viewport: Viewpor
   const { distance, unit, width } = calculateScaleBarLength(viewport);
   return (
     <View style={styles.container}>
-      <Text variant="caption" color="secondaryText" maxFontSizeMultiplier={1.4}>
+      <Text variant="caption" color="secondaryText" maxFontSizeMultiplier={1.2}>
         {appendUnit(String(distance), unit, t)}
       </Text>
       <View style={[styles.bar, { width }]} />

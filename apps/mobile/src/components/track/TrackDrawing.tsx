@@ -1,3 +1,4 @@
+import { sliceByTime } from '@luffline/core';
 import { Fragment, memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G } from 'react-native-svg';
@@ -23,9 +24,9 @@ export const TrackDrawing = memo(function TrackDrawing(props: TrackDrawingProps)
   const { tracks, cells, lines, points, highlightedRange, markers, colorScale, viewport } = props;
   const { width, height, scale, projection } = viewport;
   const translation = calculateTranslation(viewport);
-  const tracksWithEnds = highlightedRange
-    ? []
-    : (tracks ?? []).filter(({ vertices }) => vertices.length > 0);
+  const undimmedTracks = (tracks ?? [])
+    .map(({ vertices }) => (highlightedRange ? sliceByTime(vertices, highlightedRange) : vertices))
+    .filter((vertices) => vertices.length > 0);
 
   return (
     <View style={StyleSheet.absoluteFill}>
@@ -46,9 +47,11 @@ export const TrackDrawing = memo(function TrackDrawing(props: TrackDrawingProps)
         </G>
         {lines && <OverlayLines lines={lines} viewport={viewport} />}
         <ManoeuvreSymbols markers={markers} />
-        {tracksWithEnds.map(({ vertices }, index) => (
+        {undimmedTracks.map((vertices, index) => (
           <Fragment key={index}>
-            <FinishSymbol {...projectToScreen(viewport, vertices[vertices.length - 1])} />
+            {!highlightedRange && (
+              <FinishSymbol {...projectToScreen(viewport, vertices[vertices.length - 1])} />
+            )}
             <StartSymbol {...projectToScreen(viewport, vertices[0])} />
           </Fragment>
         ))}

@@ -27,7 +27,7 @@ export function WindArrow({ wind }: { wind: DisplayedWind }): ReactElement {
       <View style={{ transform: [{ rotate: `${wind.twdDeg}deg` }] }}>
         <Icon name="arrow-down-outline" color="primary" />
       </View>
-      <Text variant="caption" maxFontSizeMultiplier={1.4} style={styles.text}>
+      <Text variant="caption" maxFontSizeMultiplier={1.2} style={styles.text}>
         {text}
       </Text>
     </View>

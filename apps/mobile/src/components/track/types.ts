@@ -52,6 +52,6 @@ export interface TrackLayers {
   lines?: OverlayLine[];
   points?: OverlayPoint[];
   manoeuvres?: Manoeuvre[];
-  /** Dims the tracks, and hides the manoeuvres, outside this range. */
+  /** Dims the tracks, and hides the manoeuvres, outside this range. No finish is marked. */
   highlightedRange?: TimeRange | null;
 }

@@ -14,7 +14,8 @@ export interface Viewport {
   scale: number;
 }
 
-const FIT_PADDING = 28;
+/** In screen points. The top has room for the wind arrow. */
+const FIT_PADDING = { side: 24, top: 46, bottom: 24 };
 /** Keeps a moored boat's GPS noise from filling the view. */
 const MAX_FITTED_SCALE = 2;
 /** Below Google's highest zoom level at any latitude. */
@@ -37,15 +38,14 @@ export function fitViewport(
     max.x = Math.max(max.x, x);
     max.y = Math.max(max.y, y);
   }
-  return {
-    ...frame,
-    center: { x: (min.x + max.x) / 2, y: (min.y + max.y) / 2 },
-    scale: Math.min(
-      Math.max(1, frame.width - 2 * FIT_PADDING) / (max.x - min.x),
-      Math.max(1, frame.height - 2 * FIT_PADDING) / (max.y - min.y),
-      MAX_FITTED_SCALE,
-    ),
-  };
+  const { side, top, bottom } = FIT_PADDING;
+  const scale = Math.min(
+    Math.max(1, frame.width - 2 * side) / (max.x - min.x),
+    Math.max(1, frame.height - top - bottom) / (max.y - min.y),
+    MAX_FITTED_SCALE,
+  );
+  const center = { x: (min.x + max.x) / 2, y: (min.y + max.y) / 2 };
+  return panViewport({ ...frame, center, scale }, { x: 0, y: (top - bottom) / 2 });
 }
 
 /** Returns the screen point of `position`, from the view's top left corner. */

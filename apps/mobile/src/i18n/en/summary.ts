@@ -82,6 +82,9 @@ export const summary = {
     previous: 'Previous leg',
     next: 'Next leg',
     clear: 'Show all legs',
+    targetSpeed: 'target {{value}}',
+    targetTwa: 'target {{value}}',
+    pctTargetVmg: '{{value}}% of target',
     estimatedTarget: '% polar is estimated: your polar does not reach this wind angle.',
   },
   speed: {

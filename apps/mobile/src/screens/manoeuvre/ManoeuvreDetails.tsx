@@ -1,4 +1,4 @@
-import { findNearestByTime, sliceAround, type Manoeuvre, type Sample } from '@luffline/core';
+import { sliceAround, type Manoeuvre, type Sample } from '@luffline/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,6 +6,7 @@ import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
 import { LoadingState } from '@/components/LoadingState';
 import { TrackView } from '@/components/track/TrackView';
+import { useTheme } from '@/theme';
 
 import { ManoeuvreFigures } from './ManoeuvreFigures';
 import { SpeedTraceChart, TRACE_WINDOW_S } from './SpeedTraceChart';
@@ -22,14 +23,21 @@ function TurnMap({
 }: {
   manoeuvre: Manoeuvre;
   samples: Sample[];
-}): ReactElement {
+}): ReactElement | null {
   const { t } = useTranslation();
-  const { twdDeg = null, twsKn = null } = findNearestByTime(samples, manoeuvre.t) ?? {};
+  const { colors } = useTheme();
+  const vertices = sliceAround(samples, manoeuvre.t, ...TRACE_WINDOW_S);
+  const exit = vertices.at(-1);
+  if (!exit) return null;
+  const { twdDeg, twsKn, headingDeg } = exit;
+
   return (
     <Card variant="flush">
       <TrackView
         description={t('summary.manoeuvre.mapDescription')}
-        tracks={[{ vertices: sliceAround(samples, manoeuvre.t, ...TRACE_WINDOW_S) }]}
+        tracks={[{ vertices }]}
+        highlightedRange={{ startT: vertices[0].t, endT: exit.t }}
+        boats={[{ position: exit, headingDeg, color: colors.text }]}
         colorMetric="sog"
         manoeuvres={[manoeuvre]}
         wind={twdDeg === null ? null : { twdDeg, twsKn }}

@@ -10,6 +10,7 @@ import { formatNumber } from '@/i18n/format';
 import { MetricCell } from '@/widgets/MetricCell';
 import { ReadingCell } from '@/widgets/ReadingCell';
 
+import { FigureGrid } from '../summary/FigureGrid';
 import { formatRecovery, isGain } from '../summary/manoeuvres/formatManoeuvre';
 
 export function ManoeuvreFigures({ manoeuvre }: { manoeuvre: Manoeuvre }): ReactElement {
@@ -35,7 +36,7 @@ export function ManoeuvreFigures({ manoeuvre }: { manoeuvre: Manoeuvre }): React
           </Grid>
         </View>
       </View>
-      <Grid columnCount={4}>
+      <FigureGrid columnCount={4}>
         <MetricCell metric="entrySpeed" value={manoeuvre.entrySpeedKn} />
         <MetricCell metric="minSpeed" value={manoeuvre.minSpeedKn} />
         <MetricCell metric="turnAngle" value={manoeuvre.turnAngleDeg} />
@@ -44,7 +45,7 @@ export function ManoeuvreFigures({ manoeuvre }: { manoeuvre: Manoeuvre }): React
           unit="metres"
           text={distanceLostM === null ? null : formatNumber(Math.abs(distanceLostM))}
         />
-      </Grid>
+      </FigureGrid>
     </Card>
   );
 }

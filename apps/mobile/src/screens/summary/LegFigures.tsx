@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Grid } from '@/components/Grid';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { spacing } from '@/theme';
@@ -11,13 +10,16 @@ import { formatMetric } from '@/widgets/formatMetric';
 import { MetricCell } from '@/widgets/MetricCell';
 import { ReadingCell } from '@/widgets/ReadingCell';
 
+import { FigureGrid } from './FigureGrid';
 import { selectLeg } from './navigation';
-import { formatLegName, getMeanVmgKn } from './statisticsTable';
+import { formatLegName, formatMetricValue, getMeanVmgKn } from './statisticsTable';
 
 interface LegFiguresProps {
   leg: Leg;
   legCount: number;
 }
+
+type TargetMetric = 'targetSpeed' | 'targetTwa' | 'pctTargetVmg';
 
 function LegStepper({ leg, legCount }: LegFiguresProps): ReactElement {
   const { t } = useTranslation();
@@ -52,25 +54,32 @@ function LegStepper({ leg, legCount }: LegFiguresProps): ReactElement {
 
 export function LegFigures({ leg, legCount }: LegFiguresProps): ReactElement {
   const { t } = useTranslation();
+
+  function formatTarget(metric: TargetMetric, value: number | null): string | undefined {
+    if (value === null) return undefined;
+    return t(`summary.legs.${metric}`, { value: formatMetricValue(metric, value) });
+  }
+
   return (
     <>
       <LegStepper leg={leg} legCount={legCount} />
-      <Grid columnCount={3}>
+      <FigureGrid columnCount={3}>
         <MetricCell metric="distance" value={leg.distanceNm} />
         <MetricCell metric="duration" value={leg.durationS} />
         <MetricCell metric="pctPolar" value={leg.avgPctPolar} />
-        <MetricCell metric="sog" value={leg.avgSog} />
-        {/* The mean covers both tacks, so it has no side. */}
-        <ReadingCell {...formatMetric('twa', leg.avgTwaDeg, t)} note={undefined} />
-        <MetricCell metric="vmg" value={getMeanVmgKn(leg, leg.type)} />
-      </Grid>
-      {leg.targetSpeedKn !== null && (
-        <Grid columnCount={3}>
-          <MetricCell metric="targetSpeed" value={leg.targetSpeedKn} />
-          <MetricCell metric="targetTwa" value={leg.targetTwaDeg} />
-          <MetricCell metric="pctTargetVmg" value={leg.pctTargetVmg} />
-        </Grid>
-      )}
+        <ReadingCell
+          {...formatMetric('sog', leg.avgSog, t)}
+          note={formatTarget('targetSpeed', leg.targetSpeedKn)}
+        />
+        <ReadingCell
+          {...formatMetric('twa', leg.avgTwaDeg, t)}
+          note={formatTarget('targetTwa', leg.targetTwaDeg)}
+        />
+        <ReadingCell
+          {...formatMetric('vmg', getMeanVmgKn(leg, leg.type), t)}
+          note={formatTarget('pctTargetVmg', leg.pctTargetVmg)}
+        />
+      </FigureGrid>
       {leg.isTargetEstimated && (
         <Text variant="caption" color="secondaryText">
           {t('summary.legs.estimatedTarget')}

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/Card';
-import { Grid } from '@/components/Grid';
 import { TrackView } from '@/components/track/TrackView';
 import { formatNumber } from '@/i18n/format';
 import { createStylesHook, spacing } from '@/theme';
 import { MetricCell } from '@/widgets/MetricCell';
 import { ReadingCell } from '@/widgets/ReadingCell';
 
+import { FigureGrid } from './FigureGrid';
 import { LegFigures } from './LegFigures';
 import { openManoeuvre } from './navigation';
 import type { SummaryTabProps } from './types';
@@ -28,7 +28,7 @@ interface TotalsProps {
 function Totals({ totals, manoeuvreCount }: TotalsProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Grid columnCount={3}>
+    <FigureGrid columnCount={3}>
       <MetricCell metric="distance" value={totals.distanceNm} />
       <MetricCell metric="duration" value={totals.durationS} />
       <MetricCell metric="pctPolar" value={totals.avgPctPolar} />
@@ -39,7 +39,7 @@ function Totals({ totals, manoeuvreCount }: TotalsProps): ReactElement {
         name={t('summary.turns.name')}
         text={manoeuvreCount?.toString() ?? null}
       />
-    </Grid>
+    </FigureGrid>
   );
 }
 
@@ -68,6 +68,7 @@ export function OverviewCard({
         manoeuvres={manoeuvres}
         highlightedRange={selectedLeg}
         focus={focus}
+        height={280}
         onManoeuvrePress={(manoeuvre) => openManoeuvre(session.id, manoeuvre, race?.id)}
       />
       <View style={styles.figures}>

@@ -1,6 +1,13 @@
 import type { Leg, Manoeuvre } from '@luffline/core';
 import { router } from 'expo-router';
-import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { ProGate } from '@/components/pro/ProGate';
@@ -43,6 +50,7 @@ export function ReportList({
   const { session, race } = tabProps;
   const { manoeuvres } = tabProps.report;
   const listRef = useRef<FlatList<ListItem>>(null);
+  const scrollOffsetRef = useRef(0);
   const [listSize, handleListLayout] = useLayoutSize();
   const [headerSize, handleHeaderLayout] = useLayoutSize();
   const headerHeight = headerSize?.height ?? 0;
@@ -52,13 +60,22 @@ export function ReportList({
     [tab.key, manoeuvres],
   );
 
+  function scrollToTabBar(): void {
+    // From further down, an animation would run back through the content of the new tab.
+    const animated = scrollOffsetRef.current < headerHeight;
+    listRef.current?.scrollToOffset({ offset: headerHeight, animated });
+  }
+
+  // Effects, because a link inside a tab also changes these. The later scroll overrides the earlier.
+  const handleTabChange = useEffectEvent(scrollToTabBar);
+  useEffect(() => handleTabChange(), [tab.key]);
   useEffect(() => {
     if (selectedLegIndex !== undefined) listRef.current?.scrollToOffset({ offset: 0 });
   }, [selectedLegIndex]);
 
   function selectTab(key: SummaryTab['key']): void {
-    router.setParams({ tab: key });
-    listRef.current?.scrollToOffset({ offset: headerHeight });
+    if (key === tab.key) scrollToTabBar();
+    else router.setParams({ tab: key });
   }
 
   function renderItem({ item }: { item: ListItem }): ReactElement {
@@ -92,6 +109,9 @@ export function ReportList({
       removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"
       onLayout={handleListLayout}
+      onScroll={({ nativeEvent }) => {
+        scrollOffsetRef.current = nativeEvent.contentOffset.y;
+      }}
       // A short tab can still scroll to the top, so changing tab never moves the tab bar down.
       contentContainerStyle={{ minHeight: headerHeight + (listSize?.height ?? 0) }}
     />

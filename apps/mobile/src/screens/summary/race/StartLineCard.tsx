@@ -1,4 +1,4 @@
-import { findNearestByTime, sliceAround, type Sample, type StartLine } from '@luffline/core';
+import { findNearestByTime, sliceByTime, type StartLine } from '@luffline/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,9 +13,8 @@ interface StartLineCardProps extends SummaryTabProps {
   line: StartLine;
 }
 
-/** The part of the track that is drawn, in seconds from the gun. */
-const START_OFFSET_S = -60;
-const END_OFFSET_S = 30;
+const TIME_BEFORE_GUN_MS = 60_000;
+const TIME_AFTER_GUN_MS = 30_000;
 
 /** The line on the map. With a race selected, it shows the approach and the boat at the gun. */
 export function StartLineCard({ session, report, race, line }: StartLineCardProps): ReactElement {
@@ -24,9 +23,11 @@ export function StartLineCard({ session, report, race, line }: StartLineCardProp
   const color = chartSeries[0];
   // A race's own report begins at the gun, so the approach comes from the whole session.
   const samples = useSessionAnalysis(race ? session : null)?.samples ?? [];
-  const approach: Sample[] = race
-    ? sliceAround(samples, race.gunT, START_OFFSET_S, END_OFFSET_S)
-    : [];
+  const approachRange = race && {
+    startT: race.gunT - TIME_BEFORE_GUN_MS,
+    endT: race.gunT + TIME_AFTER_GUN_MS,
+  };
+  const approach = approachRange ? sliceByTime(samples, approachRange) : [];
   const gunSample = race && findNearestByTime(approach, race.gunT);
   const track = race
     ? { vertices: approach, color, label: t('summary.race.approach') }
@@ -37,6 +38,7 @@ export function StartLineCard({ session, report, race, line }: StartLineCardProp
       <TrackView
         description={t('summary.race.startLineDescription')}
         tracks={[track]}
+        highlightedRange={approachRange}
         focus={[line.pin, line.boatEnd, ...approach]}
         lines={[{ from: line.pin, to: line.boatEnd, color: colors.text, isDashed: true }]}
         points={[

@@ -17,6 +17,8 @@ interface ShiftTimelineProps {
 const MIN_AXIS_LIMIT_DEG = 10;
 /** Leaves room below the line for the tack markers. */
 const AXIS_PADDING_FACTOR = 1.25;
+/** Dots make the short runs of a sparse timeline visible, and would merge in a dense one. */
+const MAX_DOTTED_POINT_COUNT = 100;
 
 export const ShiftTimeline = memo(function ShiftTimeline({
   shifts: { timeline, meanTwdDeg },
@@ -25,6 +27,7 @@ export const ShiftTimeline = memo(function ShiftTimeline({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const label = t('summary.shifts.axis');
+  const points = timeline.map((shift) => ({ x: shift.t, y: shift.shiftDeg }));
   const shiftsDeg = timeline.map(({ shiftDeg }) => shiftDeg ?? 0);
   const leftDeg = -Math.min(0, ...shiftsDeg);
   const rightDeg = Math.max(0, ...shiftsDeg);
@@ -43,7 +46,7 @@ export const ShiftTimeline = memo(function ShiftTimeline({
         right: formatNumber(rightDeg),
         mean: formatBearing(meanTwdDeg),
       })}
-      series={[{ label, points: timeline.map((shift) => ({ x: shift.t, y: shift.shiftDeg })) }]}
+      series={[{ label, points, hasDots: points.length <= MAX_DOTTED_POINT_COUNT }]}
       xAxis="time"
       yAxis={{ label, domain: [-limitDeg, limitDeg], formatValue: formatShift }}
       referenceLines={[{ axis: 'y', value: 0 }]}

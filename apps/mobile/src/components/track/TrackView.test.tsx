@@ -1,0 +1,174 @@
+import type { Manoeuvre } from '@luffline/core';
+import { act, screen } from '@testing-library/react-native';
+import type { ComponentProps } from 'react';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { buildVertices } from '@test/support/buildVertices';
+import { fireGesture } from '@test/support/fireGesture';
+import { launchTestPhone } from '@test/support/launchTestPhone';
+import { pressControl } from '@test/support/renderApp';
+import { renderWithServices } from '@test/support/renderWithServices';
+
+import type { MapComponent, MapProps } from '@/ports/map';
+
+import { TrackView } from './TrackView';
+
+type Props = ComponentProps<typeof TrackView>;
+
+/** A straight track of 2 km, whose middle is at longitude 0.008983. */
+const VERTICES = buildVertices(Array(201).fill({}));
+const PROPS: Props = { description: 'Track', tracks: [{ vertices: VERTICES, color: 'blue' }] };
+/** The screen point of the middle of the track, in a view of 726 by 260 points. */
+const TRACK_MIDDLE = { x: 363, y: 141 };
+
+const FakeMapView: MapComponent = () => null;
+
+async function renderTrack(props: Partial<Props> = {}, MapView: MapComponent | null = FakeMapView) {
+  const phone = await launchTestPhone({ ports: { MapView } });
+  renderWithServices(phone, <TrackView {...PROPS} {...props} />);
+  return phone;
+}
+
+function getMapProps() {
+  return screen.UNSAFE_getByType(FakeMapView).props as MapProps;
+}
+
+function getBackgrounds() {
+  return {
+    hasMap: screen.UNSAFE_queryByType(FakeMapView) !== null,
+    isPlain: screen.queryByTestId('plain-background', { includeHiddenElements: true }) !== null,
+  };
+}
+
+function buildBoats(vertexIndex: number) {
+  return [{ position: VERTICES[vertexIndex], headingDeg: 90, color: 'red' }];
+}
+
+describe('background', () => {
+  test('is plain without a map key', async () => {
+    await renderTrack({}, null);
+
+    expect(getBackgrounds()).toEqual({ hasMap: false, isPlain: true });
+  });
+
+  test('is plain above the map while tiles load', async () => {
+    await renderTrack();
+
+    expect(getBackgrounds()).toEqual({ hasMap: true, isPlain: true });
+  });
+
+  test('stays the map once tiles have loaded', async () => {
+    const { clock } = await renderTrack();
+
+    act(() => getMapProps().onTilesLoaded());
+    act(() => clock.advanceBy(60_000));
+
+    expect(getBackgrounds()).toEqual({ hasMap: true, isPlain: false });
+  });
+
+  test('is plain when no tiles load within 10 s', async () => {
+    const { clock } = await renderTrack();
+
+    act(() => clock.advanceBy(10_000));
+
+    expect(getBackgrounds()).toEqual({ hasMap: false, isPlain: true });
+  });
+
+  test('is plain offline', async () => {
+    const { standIns } = await renderTrack();
+
+    act(() => standIns.network.setOnline(false));
+
+    expect(getBackgrounds()).toEqual({ hasMap: false, isPlain: true });
+  });
+
+  test('is plain when the map is off in Settings', async () => {
+    const { services } = await renderTrack();
+
+    act(() => void services.settingsStore.setState({ isMapEnabled: false }));
+
+    expect(getBackgrounds()).toEqual({ hasMap: false, isPlain: true });
+  });
+
+  test('tries the map again after a reconnection', async () => {
+    const { clock, standIns } = await renderTrack();
+    act(() => clock.advanceBy(10_000));
+
+    act(() => standIns.network.setOnline(false));
+    act(() => standIns.network.setOnline(true));
+
+    expect(getBackgrounds().hasMap).toBe(true);
+  });
+});
+
+describe('viewport', () => {
+  test('is centred on a track that crosses the antimeridian', async () => {
+    await renderTrack({
+      tracks: [{ vertices: buildVertices([{ lon: 179.99 }, { lon: -179.97 }]) }],
+    });
+
+    expect(getMapProps().center.lon).toBeCloseTo(-179.99, 6);
+  });
+
+  test('a pinch to four times the size zooms the map by two levels', async () => {
+    await renderTrack();
+    const { zoomLevel } = getMapProps();
+
+    await fireGesture('track-pinch', { scale: 1 }, { scale: 4 });
+
+    expect(getMapProps().zoomLevel - zoomLevel).toBeCloseTo(2);
+  });
+
+  test('a drag by half of the track centres the map on its start', async () => {
+    await renderTrack();
+
+    await fireGesture('track-pan', { translationX: 0 }, { translationX: 339 });
+
+    expect(getMapProps().center.lon).toBeCloseTo(0, 6);
+  });
+
+  test('Recentre undoes a drag', async () => {
+    await renderTrack();
+    await fireGesture('track-pan', { translationX: 0 }, { translationX: 339 });
+
+    await pressControl('Recentre');
+
+    expect(getMapProps().center.lon).toBeCloseTo(0.008983, 6);
+  });
+
+  test('a vertical drag fails the pan, so that the screen scrolls', async () => {
+    await renderTrack();
+
+    expect(getByGestureTestId('track-pan')).toMatchObject({ config: { failOffsetYEnd: 8 } });
+  });
+
+  test('follows the first boat while zoomed in', async () => {
+    await renderTrack({ boats: buildBoats(0) });
+
+    await fireGesture('track-pinch', { scale: 1 }, { scale: 10 });
+
+    expect(getMapProps().center.lon).toBeCloseTo(0, 3);
+  });
+});
+
+test('a tap on a manoeuvre marker reports the manoeuvre', async () => {
+  const tack = { ...VERTICES[100], type: 'tack', grade: 'B' } as unknown as Manoeuvre;
+  const onManoeuvrePress = jest.fn();
+  await renderTrack({ manoeuvres: [tack], onManoeuvrePress });
+
+  await fireGesture('track-tap', TRACK_MIDDLE);
+
+  expect(onManoeuvrePress).toHaveBeenCalledWith(tack);
+});
+
+test.each([
+  ['moving a boat', () => screen.rerender(<TrackView {...PROPS} boats={buildBoats(50)} />)],
+  ['zooming', () => pressControl('Zoom in')],
+])('%s does not rebuild the track', async (_, changeView) => {
+  await renderTrack({ boats: buildBoats(0) });
+  const pathProps = screen.UNSAFE_getByProps({ stroke: 'blue' }).props;
+
+  await changeView();
+
+  expect(screen.UNSAFE_getByProps({ stroke: 'blue' }).props).toBe(pathProps);
+});
