@@ -1,1 +1,4 @@
+export * from './clipTrack';
+export * from './drift';
+export * from './summarizeMarine';
 export * from './types';

@@ -8,3 +8,23 @@ export interface MarineRecord {
   currentDirDeg: number | null;
   source: string;
 }
+
+/** The conditions over a time range. A value is null where no record has it. */
+export interface MarineSummary {
+  meanWaveHeightM: number | null;
+  maxWaveHeightM: number | null;
+  meanCurrentSpeedKn: number | null;
+  maxCurrentSpeedKn: number | null;
+  /** The direction of the mean current vector. Null when the current reversed or was slack. */
+  currentDirDeg: number | null;
+  sources: string[];
+}
+
+/** How far the current moved the boat during one leg. */
+export interface LegDrift {
+  distanceM: number;
+  /** The true direction that the boat was set towards. */
+  directionDeg: number;
+  /** The component from the leg's start towards its end. Negative in a foul current. */
+  gainM: number;
+}

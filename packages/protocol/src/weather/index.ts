@@ -1,1 +1,2 @@
-export {};
+export * from './queries';
+export * from './responses';

@@ -1,0 +1,113 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { shallow } from 'zustand/vanilla/shallow';
+
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Grid } from '@/components/Grid';
+import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { UnsavedChangesGuard } from '@/components/UnsavedChangesGuard';
+import { useWindForm } from '@/hooks/forms/useWindForm';
+import { useAction } from '@/hooks/useAction';
+import { useServices } from '@/hooks/useServices';
+import { useStoredWind, useUndoableWindEdit } from '@/hooks/useWind';
+import { formatBearing } from '@/i18n/format';
+import { calculateMeanReading, isSailorRecord } from '@/services/weather/windReadings';
+import type { IdentifiedWindRecord } from '@/store/presetWindStore';
+import { spacing } from '@/theme';
+
+import { FetchWindButton } from './FetchWindButton';
+import { WindDial } from './WindDial';
+import { WindField } from './WindField';
+import { WindLog } from './WindLog';
+
+/** The note that explains Save applies once the sailor has `minNoteRecordCount` records. */
+const SCOPES = {
+  preset: { buttonSize: 'afloat', minNoteRecordCount: 0 },
+  recording: { buttonSize: 'afloat', minNoteRecordCount: 1 },
+  finished: { buttonSize: 'ashore', minNoteRecordCount: 2 },
+} as const;
+
+interface WindEntryProps {
+  /** Null for the preset wind. */
+  sessionId: string | null;
+  scope: keyof typeof SCOPES;
+  estimatedTwdDeg?: number | null;
+}
+
+export function WindEntry({
+  sessionId,
+  scope,
+  estimatedTwdDeg = null,
+}: WindEntryProps): ReactElement {
+  const { t } = useTranslation();
+  const { wind } = useServices().weather;
+  const { records, reading: storedReading } = useStoredWind(sessionId);
+  const form = useWindForm(storedReading);
+  const runEdit = useUndoableWindEdit(sessionId);
+  const [fetchedRecords, setFetchedRecords] = useState<IdentifiedWindRecord[]>([]);
+  const [isComplete, setIsComplete] = useState(false);
+  const { buttonSize, minNoteRecordCount } = SCOPES[scope];
+  const sailorRecordCount = records.filter(isSailorRecord).length;
+  // Once the sailor changes a fetched value, the wind is theirs.
+  const holdsFetchedWind =
+    form.reading !== null && shallow(form.reading, calculateMeanReading(fetchedRecords));
+
+  function handleFetched(modelRecords: IdentifiedWindRecord[]): void {
+    const reading = calculateMeanReading(modelRecords);
+    if (reading) form.setReading(reading);
+    setFetchedRecords(modelRecords);
+  }
+
+  const saveAction = useAction(
+    form.handleSubmit((reading) => {
+      const message = t('weather.entry.saved');
+      if (holdsFetchedWind) runEdit(message, () => wind.replaceRecords(sessionId, fetchedRecords));
+      else if (form.isDirty) runEdit(message, () => wind.saveWind(sessionId, reading));
+      setIsComplete(true);
+    }),
+  );
+
+  return (
+    <Screen
+      title={t('weather.entry.title')}
+      footer={<Button size={buttonSize} label={t('weather.entry.save')} onPress={saveAction.run} />}
+    >
+      <Card variant="form" icon="compass-outline" title={t(`weather.entry.scope.${scope}.title`)}>
+        <Grid columnCount={2} gap="lg">
+          <View style={styles.fields}>
+            <WindField form={form} field="twd" />
+            <WindField form={form} field="tws" />
+          </View>
+          <WindDial twdDeg={form.twdDeg} onChange={form.setDirection} />
+        </Grid>
+        {sailorRecordCount >= minNoteRecordCount && !holdsFetchedWind && (
+          <Text color="secondaryText">{t(`weather.entry.scope.${scope}.note`)}</Text>
+        )}
+      </Card>
+      <FetchWindButton sessionId={sessionId} size={buttonSize} onFetched={handleFetched} />
+      {holdsFetchedWind && (
+        <Banner
+          tone="success"
+          title={t('weather.fetch.fetchedTitle')}
+          message={t(sailorRecordCount > 0 ? 'weather.fetch.replaces' : 'weather.fetch.fetched')}
+        />
+      )}
+      {estimatedTwdDeg !== null && (
+        <Button
+          variant="secondary"
+          icon="analytics-outline"
+          label={t('weather.entry.useEstimate', { twd: formatBearing(estimatedTwdDeg) })}
+          onPress={() => form.setDirection(estimatedTwdDeg)}
+        />
+      )}
+      {records.length > 0 && <WindLog sessionId={sessionId} records={records} />}
+      <UnsavedChangesGuard hasUnsavedChanges={form.isDirty} isComplete={isComplete} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ fields: { gap: spacing.md } });

@@ -1,0 +1,91 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/Card';
+import { IconButton } from '@/components/IconButton';
+import { ListRow } from '@/components/ListRow';
+import { useAction } from '@/hooks/useAction';
+import { useServices } from '@/hooks/useServices';
+import { useUndoableWindEdit } from '@/hooks/useWind';
+import { formatTime, joinDetails } from '@/i18n/format';
+import {
+  calculateMeanReading,
+  isModelRecord,
+  isSailorRecord,
+  type WindReading,
+} from '@/services/weather/windReadings';
+import type { IdentifiedWindRecord } from '@/store/presetWindStore';
+
+import { CorrectWindSheet } from './CorrectWindSheet';
+import { formatReading } from './formatReading';
+
+interface WindLogProps {
+  sessionId: string | null;
+  records: IdentifiedWindRecord[];
+}
+
+/** One row for each of the sailor's records, and one for all of the model's. */
+export function WindLog({ sessionId, records }: WindLogProps): ReactElement {
+  const { t } = useTranslation();
+  const { wind } = useServices().weather;
+  const runEdit = useUndoableWindEdit(sessionId);
+  const [selectedRecord, setSelectedRecord] = useState<IdentifiedWindRecord | null>(null);
+  const sailorRecords = records.filter(isSailorRecord);
+  const modelRecords = records.filter(isModelRecord);
+  const modelReading = calculateMeanReading(modelRecords);
+
+  const removeAction = useAction((recordIds: string[]) =>
+    runEdit(t('weather.log.removed'), () => wind.removeRecords(sessionId, recordIds)),
+  );
+
+  function renderRemoveButton(
+    reading: WindReading,
+    rowRecords: IdentifiedWindRecord[],
+  ): ReactElement {
+    return (
+      <IconButton
+        icon="trash-outline"
+        label={t('weather.log.remove', { wind: formatReading(reading, t) })}
+        onPress={() => removeAction.run(rowRecords.map(({ id }) => id))}
+      />
+    );
+  }
+
+  return (
+    <>
+      <Card variant="list" icon="list-outline" title={t('weather.log.title')}>
+        {sailorRecords.map((record) => (
+          <ListRow
+            key={record.id}
+            icon="create-outline"
+            title={formatReading(record, t)}
+            subtitle={joinDetails([
+              formatTime(record.t, 'time'),
+              t(`weather.sources.${record.source}`),
+            ])}
+            trailing={renderRemoveButton(record, [record])}
+            onPress={() => setSelectedRecord(record)}
+          />
+        ))}
+        {modelReading && (
+          <ListRow
+            icon="cloud-outline"
+            title={formatReading(modelReading, t)}
+            subtitle={joinDetails([
+              t('weather.sources.marine'),
+              sailorRecords.length > 0 && t('weather.log.modelOverridden'),
+            ])}
+            trailing={renderRemoveButton(modelReading, modelRecords)}
+          />
+        )}
+      </Card>
+      {selectedRecord && (
+        <CorrectWindSheet
+          sessionId={sessionId}
+          record={selectedRecord}
+          onClose={() => setSelectedRecord(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,18 @@
+import type { SessionRepository } from '@/database/repositories/sessionRepository';
+import type { Session } from '@/database/schema';
+
+/** Returns null for a null `sessionId`, and for a session that is unknown or still recording. */
+export function findFinishedSession(
+  sessions: SessionRepository,
+  sessionId: string | null,
+): Session | null {
+  const session = sessionId === null ? null : sessions.findSession(sessionId);
+  return session && session.endedAt !== null ? session : null;
+}
+
+/** Whether `sessionId` names a session that is unknown or deleted. */
+export function isSessionMissing(sessions: SessionRepository, sessionId: string | null): boolean {
+  if (sessionId === null) return false;
+  const session = sessions.findSession(sessionId);
+  return session === null || session.deletedAt !== null;
+}

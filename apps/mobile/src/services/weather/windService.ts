@@ -1,0 +1,107 @@
+import { findLastTackWind, type WindRecord } from '@luffline/core';
+
+import type { IdentifiedWindRecord } from '@/store/presetWindStore';
+
+import type { ServiceContext } from '../context';
+import { findFinishedSession } from './sessionLookup';
+import {
+  calculateMeanReading,
+  isModelRecord,
+  isSailorRecord,
+  roundReading,
+  type WindReading,
+} from './windReadings';
+import type { WindStorage } from './windStorage';
+
+/** An older tack says little about the present wind. */
+const MAX_TACK_AGE_MS = 10 * 60_000;
+
+/** The sailor's edits of the wind. A null `sessionId` addresses the preset wind. */
+export interface WindService extends WindStorage {
+  /** Returns a finished session's mean wind, and otherwise the present wind. */
+  findReading(sessionId: string | null): WindReading | null;
+  /**
+   * Adds a record to a session that is recording, and otherwise replaces the sailor's records.
+   * When only the speed differs from `findReading`, a finished session keeps its directions.
+   */
+  saveWind(sessionId: string | null, reading: WindReading): void;
+  /** Adds an `observed` record at the present time. */
+  markWind(sessionId: string, reading: WindReading): void;
+  correctRecord(sessionId: string | null, recordId: string, reading: WindReading): void;
+  removeRecords(sessionId: string | null, recordIds: string[]): void;
+  /** Returns the time and bisector of a recording's last tack, if it is recent. */
+  findLastTack(sessionId: string): Pick<WindRecord, 't' | 'twdDeg'> | null;
+}
+
+export function createWindService(
+  { ports: { clock, ids }, repositories }: Pick<ServiceContext, 'ports' | 'repositories'>,
+  { listRecords, replaceRecords }: WindStorage,
+): WindService {
+  function createRecord(reading: WindReading, source: WindRecord['source']): IdentifiedWindRecord {
+    return { ...roundReading(reading), id: ids.createId(), t: clock.getTimeMs(), source };
+  }
+
+  function addRecord(sessionId: string, record: IdentifiedWindRecord): void {
+    // Two records at one time would make the wind at that time ambiguous.
+    const otherRecords = listRecords(sessionId).filter(
+      (other) => isModelRecord(other) || other.t !== record.t,
+    );
+    replaceRecords(sessionId, [...otherRecords, record]);
+  }
+
+  function replaceSailorRecords(sessionId: string | null, records: IdentifiedWindRecord[]): void {
+    replaceRecords(sessionId, [...listRecords(sessionId).filter(isModelRecord), ...records]);
+  }
+
+  function findReading(sessionId: string | null): WindReading | null {
+    const records = listRecords(sessionId);
+    return findFinishedSession(repositories.sessions, sessionId)
+      ? calculateMeanReading(records)
+      : calculateMeanReading(records, [clock.getTimeMs()]);
+  }
+
+  function saveWind(sessionId: string | null, reading: WindReading): void {
+    const record = createRecord(reading, 'manual');
+    if (sessionId === null) return replaceSailorRecords(null, [record]);
+
+    const session = findFinishedSession(repositories.sessions, sessionId);
+    if (!session) return addRecord(sessionId, record);
+
+    const sailorRecords = listRecords(sessionId).filter(isSailorRecord);
+    const keepsDirections =
+      sailorRecords.length > 0 && record.twdDeg === findReading(sessionId)?.twdDeg;
+    replaceSailorRecords(
+      sessionId,
+      keepsDirections
+        ? sailorRecords.map((sailorRecord) => ({ ...sailorRecord, twsKn: record.twsKn }))
+        : [{ ...record, t: session.startedAt }],
+    );
+  }
+
+  return {
+    listRecords,
+    replaceRecords,
+    findReading,
+    saveWind,
+
+    markWind: (sessionId, reading) => addRecord(sessionId, createRecord(reading, 'observed')),
+
+    correctRecord(sessionId, recordId, reading) {
+      const records = listRecords(sessionId).map((record) =>
+        record.id === recordId ? { ...record, ...roundReading(reading) } : record,
+      );
+      replaceRecords(sessionId, records);
+    },
+
+    removeRecords(sessionId, recordIds) {
+      const records = listRecords(sessionId).filter(({ id }) => !recordIds.includes(id));
+      replaceRecords(sessionId, records);
+    },
+
+    findLastTack(sessionId) {
+      const startT = clock.getTimeMs() - MAX_TACK_AGE_MS;
+      const points = repositories.tracks.listPoints(sessionId).filter(({ t }) => t >= startT);
+      return findLastTackWind(points, findReading(sessionId)?.twdDeg ?? null);
+    },
+  };
+}

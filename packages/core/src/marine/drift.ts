@@ -1,0 +1,56 @@
+import {
+  calculateBearingDeg,
+  calculateDistanceAlongM,
+  calculateDistanceM,
+  createLocalProjection,
+  type LocalPoint,
+  type Position,
+} from '../geometry';
+import { createCurrentResolver } from './currentResolver';
+import type { LegDrift, MarineRecord } from './types';
+
+type TimedPosition = Position & { t: number };
+
+/**
+ * Returns the track that the boat would have made in still water: each of `groundTrack`'s points,
+ * less the drift since the first. Null unless `records` give the current throughout.
+ */
+export function createWaterTrack<Point extends TimedPosition>(
+  groundTrack: readonly Point[],
+  records: readonly MarineRecord[],
+): Point[] | null {
+  if (groundTrack.length < 2) return null;
+  const resolveCurrent = createCurrentResolver(records);
+  const { project, unproject } = createLocalProjection(groundTrack[0]);
+  const drift: LocalPoint = { x: 0, y: 0 };
+  const waterTrack = [groundTrack[0]];
+
+  for (let index = 1; index < groundTrack.length; index += 1) {
+    const point = groundTrack[index];
+    const previousT = groundTrack[index - 1].t;
+    const current = resolveCurrent((previousT + point.t) / 2);
+    if (!current) return null;
+    const durationS = (point.t - previousT) / 1000;
+    drift.x += current.east * durationS;
+    drift.y += current.north * durationS;
+    const { x, y } = project(point);
+    waterTrack.push({ ...point, ...unproject({ x: x - drift.x, y: y - drift.y }) });
+  }
+  return waterTrack;
+}
+
+/** Returns the drift over one leg's points, or null unless `records` give the current throughout. */
+export function calculateLegDrift(
+  legTrack: readonly TimedPosition[],
+  records: readonly MarineRecord[],
+): LegDrift | null {
+  const waterEnd = createWaterTrack(legTrack, records)?.at(-1);
+  if (!waterEnd) return null;
+  const groundEnd = legTrack[legTrack.length - 1];
+  const legBearingDeg = calculateBearingDeg(legTrack[0], groundEnd);
+  return {
+    distanceM: calculateDistanceM(waterEnd, groundEnd),
+    directionDeg: calculateBearingDeg(waterEnd, groundEnd),
+    gainM: calculateDistanceAlongM(waterEnd, groundEnd, legBearingDeg),
+  };
+}
