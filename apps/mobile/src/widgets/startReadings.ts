@@ -1,34 +1,21 @@
-import {
-  calculateAdvantageM,
-  calculateDistanceM,
-  calculateLineBias,
-  type OrientedLine,
-} from '@luffline/core';
+import { calculateAdvantageM, calculateLineBias, type OrientedLine } from '@luffline/core';
 import type { TFunction } from 'i18next';
 
 import { formatNumber } from '@/i18n/format';
 
 import type { Reading } from './ReadingCell';
 
+/** The figure is the favoured end, and the note gives the bias in degrees and metres. */
 export function formatBias(line: OrientedLine, t: TFunction): Reading {
   const { biasDeg, favoured } = calculateLineBias(line);
+  const advantageM = formatNumber(calculateAdvantageM(line));
   return {
-    label: t('start.line.bias'),
-    name: t('start.line.biasName'),
-    unit: 'degrees',
-    text: formatNumber(favoured === 'square' ? 0 : biasDeg),
-    note: t(`start.line.favoured.${favoured}`),
-  };
-}
-
-export function formatAdvantage(line: OrientedLine, t: TFunction): Reading {
-  const lengthM = formatNumber(calculateDistanceM(line.pin, line.boatEnd));
-  return {
-    label: t('start.line.advantage'),
-    name: t('start.line.advantageName'),
-    unit: 'metres',
-    text: formatNumber(calculateAdvantageM(line)),
-    note: t('start.line.length', { lengthM }),
+    label: t('start.line.favouredEnd'),
+    text: t(`start.line.favoured.${favoured}`),
+    note:
+      favoured === 'square'
+        ? t('start.line.noBias')
+        : t('start.line.bias', { biasDeg: formatNumber(biasDeg), advantageM }),
   };
 }
 

@@ -38,9 +38,8 @@ export const races = {
   },
   report: {
     title: 'Race {{number}} start',
-    lineTitle: 'Start line',
+    lineLength: 'Line length',
     speed: 'Speed',
-    speedName: 'Speed at the gun',
     settledSpeed: 'Once away',
     settledSpeedName: 'Speed once away from the line',
     atGun: 'at the gun',
@@ -50,9 +49,9 @@ export const races = {
     crossingName: 'Crossed the line',
     position: {
       outsidePin: 'You were outside the pin.',
-      pin: 'You started at the pin end, {{distanceM}} m from the pin.',
+      pin: 'You started {{distanceM}} m from the pin.',
       middle: 'You started mid-line, {{distanceM}} m from the pin.',
-      boat: 'You started at the boat end, {{distanceM}} m from the committee boat.',
+      boat: 'You started {{distanceM}} m from the committee boat.',
       outsideBoat: 'You were outside the committee boat.',
     },
     noTrack: 'Nothing was recorded at the moment of this gun.',

@@ -1,17 +1,22 @@
-import type { OrientedLine } from '@luffline/core';
+import { calculateDistanceM, type OrientedLine } from '@luffline/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Grid } from '@/components/Grid';
+import { formatNumber } from '@/i18n/format';
 import { ReadingCell } from '@/widgets/ReadingCell';
-import { formatAdvantage, formatBias } from '@/widgets/startReadings';
+import { formatBias } from '@/widgets/startReadings';
 
 export function BiasCells({ line }: { line: OrientedLine }): ReactElement {
   const { t } = useTranslation();
   return (
     <Grid columnCount={2}>
       <ReadingCell {...formatBias(line, t)} />
-      <ReadingCell {...formatAdvantage(line, t)} />
+      <ReadingCell
+        label={t('races.report.lineLength')}
+        unit="metres"
+        text={formatNumber(calculateDistanceM(line.pin, line.boatEnd))}
+      />
     </Grid>
   );
 }

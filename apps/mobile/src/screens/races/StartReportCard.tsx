@@ -40,7 +40,6 @@ function StartDetails({ gunT, line, samples }: StartDetailsProps): ReactElement 
   const speedCell = (
     <ReadingCell
       label={t('races.report.speed')}
-      name={t('races.report.speedName')}
       unit="knots"
       text={report.sogKn === null ? null : formatNumber(report.sogKn, 1)}
       note={t('races.report.atGun')}

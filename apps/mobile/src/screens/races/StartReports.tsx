@@ -25,7 +25,7 @@ function NoRacesCard({ session }: { session: Session }): ReactElement {
   const line = useStartLine(session.id, null);
   const wind = useSessionReport(session)?.wind;
   return (
-    <Card icon="flag-outline" title={t('races.report.lineTitle')}>
+    <Card icon="flag-outline" title={t('races.title')}>
       {line && wind && <BiasCells line={{ ...line, twdDeg: wind.twdDeg }} />}
       <Text color="secondaryText">{t('races.empty.message')}</Text>
       <Button

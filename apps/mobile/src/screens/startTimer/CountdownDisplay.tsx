@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Figure } from '@/components/Figure';
 import { Text } from '@/components/Text';
@@ -8,18 +8,30 @@ import { useTimerState } from '@/hooks/useTimer';
 import { joinDetails } from '@/i18n/format';
 import { formatCountdown } from '@/i18n/formatCountdown';
 import { formatMarks } from '@/services/start/sequenceService';
-import { createStylesHook, radii, spacing } from '@/theme';
+import { radii, spacing, useTheme } from '@/theme';
 
-/** The colours invert in the final minute, which a sailor can see without reading the figure. */
+/** The final minute has its own colours. A dark theme does not invert them, to avoid glare. */
+const APPEARANCES = {
+  normal: { fill: 'surface', border: 'border', caption: 'secondaryText', figure: 'text' },
+  lightFinalMinute: {
+    fill: 'primary',
+    border: 'primary',
+    caption: 'onPrimary',
+    figure: 'onPrimary',
+  },
+  darkFinalMinute: { fill: 'surface', border: 'warning', caption: 'text', figure: 'warning' },
+} as const;
+
 export function CountdownDisplay(): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
+  const { colors, isDark } = useTheme();
   const { width } = useWindowDimensions();
   const { remainingS, sequence } = useTimerState((state) => state);
 
   const text = formatCountdown(remainingS ?? sequence.marksMin[0] * 60);
   const isFinalMinute = remainingS !== null && remainingS > 0 && remainingS <= 60;
-  const captionColor = isFinalMinute ? 'onPrimary' : 'secondaryText';
+  const finalMinuteKey = isDark ? 'darkFinalMinute' : 'lightFinalMinute';
+  const { fill, border, caption, figure } = APPEARANCES[isFinalMinute ? finalMinuteKey : 'normal'];
   const marks = formatMarks(sequence.marksMin);
   let status = t('start.ready');
   if (remainingS !== null) status = remainingS > 0 ? t('start.toGun') : t('start.sinceGun');
@@ -29,36 +41,28 @@ export function CountdownDisplay(): ReactElement {
       accessible
       role="timer"
       aria-label={`${status}, ${text}`}
-      style={[styles.display, isFinalMinute && styles.finalMinute]}
+      style={[styles.display, { backgroundColor: colors[fill], borderColor: colors[border] }]}
     >
       <View style={styles.caption}>
-        <Text variant="label" color={captionColor}>
+        <Text variant="label" color={caption}>
           {status}
         </Text>
-        <Text variant="label" color={captionColor} numberOfLines={1} style={styles.sequence}>
+        <Text variant="label" color={caption} numberOfLines={1} style={styles.sequence}>
           {joinDetails([marks, sequence.name !== marks && sequence.name])}
         </Text>
       </View>
-      <Figure
-        text={text}
-        size={width}
-        align="center"
-        color={isFinalMinute ? 'onPrimary' : 'text'}
-      />
+      <Figure text={text} size={width} align="center" color={figure} />
     </View>
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
+const styles = StyleSheet.create({
   display: {
     paddingTop: spacing.sm,
     paddingHorizontal: spacing.md,
     borderWidth: 1,
-    borderColor: colors.border,
     borderRadius: radii.instrument,
-    backgroundColor: colors.surface,
   },
-  finalMinute: { borderColor: colors.primary, backgroundColor: colors.primary },
   caption: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.md },
   sequence: { flexShrink: 1 },
-}));
+});

@@ -20,6 +20,7 @@ interface LineDrawingProps {
   /** Null without a current fix. */
   boatOffset: LineOffset | null;
   headingDeg: number | null;
+  isOver: boolean;
 }
 
 // All lengths are in view box units.
@@ -35,9 +36,15 @@ const HULL_PATH_DATA = 'M0 -11C5 -6 6 3 4.5 10H-4.5C-6 3 -5 -6 0 -11z';
 const PIN_PATH_DATA = 'M0 -8L7 6H-7z';
 const WIND_PATH_DATA = 'M0 -14V14M-6 7L0 14L6 7';
 
+const LABEL_FONT = {
+  fontFamily: MONOSPACE_FONT,
+  fontWeight: 'bold',
+  textAnchor: 'middle',
+} as const;
+
 const ENDS = [
-  { key: 'pin', favouredEnd: 'pin', fractionFromPin: 0, pathData: PIN_PATH_DATA },
-  { key: 'boatEnd', favouredEnd: 'boat', fractionFromPin: 1, pathData: HULL_PATH_DATA },
+  { end: 'pin', fractionFromPin: 0, pathData: PIN_PATH_DATA },
+  { end: 'boat', fractionFromPin: 1, pathData: HULL_PATH_DATA },
 ] as const;
 
 function clampToView(coordinate: number, size: number): number {
@@ -45,7 +52,12 @@ function clampToView(coordinate: number, size: number): number {
 }
 
 /** Draws the line level with the course side up, as the sailor sees it on the approach. */
-export function LineDrawing({ line, boatOffset, headingDeg }: LineDrawingProps): ReactElement {
+export function LineDrawing({
+  line,
+  boatOffset,
+  headingDeg,
+  isOver,
+}: LineDrawingProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { favoured } = calculateLineBias(line);
@@ -83,21 +95,14 @@ export function LineDrawing({ line, boatOffset, headingDeg }: LineDrawingProps):
           strokeWidth={2.5}
           strokeLinecap="round"
         />
-        {ENDS.map(({ key, favouredEnd, fractionFromPin, pathData }) => (
-          <G key={key} transform={`translate(${scaleFraction(fractionFromPin)} ${LINE_Y})`}>
-            {favoured === favouredEnd && (
+        {ENDS.map(({ end, fractionFromPin, pathData }) => (
+          <G key={end} transform={`translate(${scaleFraction(fractionFromPin)} ${LINE_Y})`}>
+            {favoured === end && (
               <Circle r={15} fill={colors.surface} stroke={colors.success} strokeWidth={3} />
             )}
             <Path d={pathData} fill={colors.text} />
-            <SvgText
-              y={-22}
-              textAnchor="middle"
-              fill={colors.secondaryText}
-              fontFamily={MONOSPACE_FONT}
-              fontSize={12}
-              fontWeight="bold"
-            >
-              {t(`start.line.end.${key}`)}
+            <SvgText {...LABEL_FONT} y={-22} fontSize={14} fill={colors.secondaryText}>
+              {t(`start.line.favoured.${end}`)}
             </SvgText>
           </G>
         ))}
@@ -113,6 +118,11 @@ export function LineDrawing({ line, boatOffset, headingDeg }: LineDrawingProps):
               <Path d={HULL_PATH_DATA} transform={`rotate(${headingDeg - upDeg})`} />
             )}
           </G>
+        )}
+        {isOver && (
+          <SvgText {...LABEL_FONT} x={WIDTH / 2} y={HEIGHT - 12} fontSize={56} fill={colors.error}>
+            {t('start.line.over')}
+          </SvgText>
         )}
       </Svg>
     </View>

@@ -1,18 +1,20 @@
-import { calculateLineOffset, calculateTimeToBurnS, type OrientedLine } from '@luffline/core';
+import {
+  calculateDistanceM,
+  calculateLineOffset,
+  calculateTimeToBurnS,
+  type OrientedLine,
+} from '@luffline/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Grid } from '@/components/Grid';
+import { Text } from '@/components/Text';
 import { useLiveState } from '@/hooks/useRecording';
 import { useTimerState } from '@/hooks/useTimer';
+import { formatNumber } from '@/i18n/format';
 import { ReadingCell } from '@/widgets/ReadingCell';
-import {
-  formatAdvantage,
-  formatBias,
-  formatLineDistance,
-  formatTiming,
-} from '@/widgets/startReadings';
+import { formatBias, formatLineDistance, formatTiming } from '@/widgets/startReadings';
 
 import { LineDrawing } from './LineDrawing';
 
@@ -27,6 +29,8 @@ export function LineReadings({ line }: { line: OrientedLine }): ReactElement {
 
   const offset = fix && calculateLineOffset(line, fix);
   const isOnCourseSide = offset !== null && offset.distanceM < 0;
+  const isOver = isOnCourseSide && !isAfterGun;
+  const lengthM = formatNumber(calculateDistanceM(line.pin, line.boatEnd));
   const distanceReading = formatLineDistance(offset?.distanceM ?? null, t);
   // The distance is as old as the fix, so the time remaining is taken at the fix too.
   const timeToBurnS =
@@ -40,7 +44,7 @@ export function LineReadings({ line }: { line: OrientedLine }): ReactElement {
         {...distanceReading}
         {...FIGURE_APPEARANCE}
         note={isOnCourseSide && isAfterGun ? t('start.line.courseSide') : distanceReading.note}
-        color={isOnCourseSide && !isAfterGun ? 'error' : 'text'}
+        color={isOver ? 'error' : 'text'}
       />
       <ReadingCell
         {...formatTiming(timeToBurnS, t)}
@@ -49,10 +53,12 @@ export function LineReadings({ line }: { line: OrientedLine }): ReactElement {
         name={t('start.line.timeToBurnName')}
         color={timeToBurnS !== null && Math.round(timeToBurnS) < 0 ? 'warning' : 'text'}
       />
-      <LineDrawing line={line} boatOffset={offset} headingDeg={headingDeg} />
+      <LineDrawing line={line} boatOffset={offset} headingDeg={headingDeg} isOver={isOver} />
       <View>
-        <ReadingCell {...formatBias(line, t)} />
-        <ReadingCell {...formatAdvantage(line, t)} />
+        <ReadingCell {...formatBias(line, t)} size={36} />
+        <Text color="secondaryText" align="right">
+          {t('start.line.length', { lengthM })}
+        </Text>
       </View>
     </Grid>
   );

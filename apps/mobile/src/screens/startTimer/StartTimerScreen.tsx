@@ -1,12 +1,12 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Banner } from '@/components/Banner';
 import { LocationAccessBanner } from '@/components/LocationAccessBanner';
 import { ProGate } from '@/components/pro/ProGate';
-import { Screen } from '@/components/Screen';
+import { Screen, SCREEN_CONTENT_STYLE } from '@/components/Screen';
 import { useKeepAwake } from '@/hooks/useKeepAwake';
 import { useLocationAccess } from '@/hooks/useRecording';
 import { useServices } from '@/hooks/useServices';
@@ -22,8 +22,8 @@ import { SequencePicker } from './SequencePicker';
 import { SoundToggles } from './SoundToggles';
 import { MainControl, RunningControls } from './TimerControls';
 
-/** Below this window height, at the default text size, a full footer would hide the readings. */
-const MIN_FULL_FOOTER_HEIGHT = 780;
+/** In points at the default text size. In a shorter window, all but the main control scrolls. */
+const MIN_TALL_WINDOW_HEIGHT = 740;
 
 export function StartTimerScreen(): ReactElement {
   const { t } = useTranslation();
@@ -33,7 +33,7 @@ export function StartTimerScreen(): ReactElement {
   const marks = useTimerState(({ sequence }) => formatMarks(sequence.marksMin));
   const hasLocationAccess = isPreciseAccess(useLocationAccess());
   const canRunLocked = useStore(recording.sensors.store, (state) => state.isRunning);
-  const hasFullFooter = height / fontScale >= MIN_FULL_FOOTER_HEIGHT;
+  const isTallWindow = height / fontScale >= MIN_TALL_WINDOW_HEIGHT;
 
   useKeepAwake({ isForced: isRunning && !canRunLocked });
   useEffect(() => start.timer.preloadSounds(), [start, marks]);
@@ -42,8 +42,9 @@ export function StartTimerScreen(): ReactElement {
     <Screen
       title={t('start.title')}
       activity="countdown"
+      isScrollable={false}
       footer={
-        isRunning && hasFullFooter ? (
+        isRunning && isTallWindow ? (
           <RunningControls>
             <MainControl />
           </RunningControls>
@@ -52,18 +53,28 @@ export function StartTimerScreen(): ReactElement {
         )
       }
     >
-      {!isRunning && <ClassRulesNote />}
-      <CountdownDisplay />
-      {!hasLocationAccess && <Banner tone="warning" message={t('start.keepOpen')} />}
-      <LocationAccessBanner />
-      {!isRunning && <SequencePicker />}
-      {!isRunning && <SoundToggles />}
-      <RecordOffer />
-      <ProGate feature="startLine" size="afloat">
-        <LinePanel />
-      </ProGate>
-      {isRunning && !hasFullFooter && <RunningControls />}
-      {isRunning && <SoundToggles />}
+      <ScrollView
+        contentContainerStyle={SCREEN_CONTENT_STYLE}
+        keyboardShouldPersistTaps="handled"
+        stickyHeaderIndices={isTallWindow ? [0] : undefined}
+      >
+        <CountdownDisplay />
+        {!isRunning && (
+          <>
+            <ClassRulesNote />
+            <SequencePicker />
+            <SoundToggles />
+          </>
+        )}
+        {!hasLocationAccess && <Banner tone="warning" message={t('start.keepOpen')} />}
+        <LocationAccessBanner />
+        <RecordOffer />
+        <ProGate feature="startLine" size="afloat">
+          <LinePanel />
+        </ProGate>
+        {isRunning && !isTallWindow && <RunningControls />}
+        {isRunning && <SoundToggles />}
+      </ScrollView>
     </Screen>
   );
 }

@@ -11,12 +11,7 @@ import { useServices } from '@/hooks/useServices';
 import { useIsRacing, useRemainingS } from '@/hooks/useTimer';
 import { spacing } from '@/theme';
 
-function selectRestartKey(remainingS: number): 'restart' | 'recall' | 'nextRace' {
-  if (remainingS > 0) return 'restart';
-  return canRecallStart(remainingS) ? 'recall' : 'nextRace';
-}
-
-/** The one control that matters now. It stays in the same position, under the thumb. */
+/** Start, then Sync, then Finish race, all in the same position on the screen. */
 export function MainControl(): ReactElement {
   const { t } = useTranslation();
   const { timer } = useServices().start;
@@ -27,7 +22,12 @@ export function MainControl(): ReactElement {
 
   if (remainingS === null) {
     return (
-      <Button size="afloat" icon="play-outline" label={t('start.start')} onPress={timer.start} />
+      <Button
+        size="afloat"
+        icon="play-outline"
+        label={t('start.start')}
+        onPress={() => timer.start()}
+      />
     );
   }
   if (isRacing && !canSyncCountdown(remainingS)) {
@@ -75,7 +75,7 @@ export function RunningControls({ children }: { children?: ReactElement }): Reac
   const { t } = useTranslation();
   const { timer } = useServices().start;
   const remainingS = useRemainingS() ?? 0;
-  const restartKey = selectRestartKey(remainingS);
+  const restartKey = canRecallStart(remainingS) ? 'recall' : 'restart';
   const restartAction = useAction(timer.restartSequence);
 
   return (
@@ -89,6 +89,7 @@ export function RunningControls({ children }: { children?: ReactElement }): Reac
           onConfirm={restartAction.run}
         />
         <HoldButton
+          variant="secondary"
           icon="stop-outline"
           label={t('start.stop.label')}
           hint={t('start.stop.hint')}

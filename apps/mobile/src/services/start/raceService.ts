@@ -39,6 +39,10 @@ export function createRaceService({
     return id;
   }
 
+  function findLineIdAt(sessionId: string, gunT: number): string | null {
+    return startLines.listRecords(sessionId).findLast(({ t }) => t <= gunT)?.id ?? null;
+  }
+
   return {
     findLiveRace(raceId) {
       const { sessionId } = recorderStore.getState();
@@ -62,25 +66,25 @@ export function createRaceService({
     },
 
     addRace(sessionId, { startT, endT }) {
-      const line = startLines.listRecords(sessionId).findLast(({ t }) => t <= startT);
       races.saveRecord({
         id: ids.createId(),
         sessionId,
         gunT: startT,
         finishT: endT,
         sequenceStartT: null,
-        startLineId: line?.id ?? null,
+        startLineId: findLineIdAt(sessionId, startT),
       });
     },
 
     moveRace({ id, sessionId, sequenceStartT, startLineId }, { startT, endT }) {
+      const wasAddedAfterwards = sequenceStartT === null;
       races.saveRecord({
         id,
         sessionId,
         gunT: startT,
         finishT: endT,
-        sequenceStartT: sequenceStartT === null ? null : Math.min(sequenceStartT, startT),
-        startLineId,
+        sequenceStartT: wasAddedAfterwards ? null : Math.min(sequenceStartT, startT),
+        startLineId: wasAddedAfterwards ? findLineIdAt(sessionId, startT) : startLineId,
       });
     },
   };

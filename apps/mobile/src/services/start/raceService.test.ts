@@ -1,0 +1,129 @@
+import { START_T } from '@test/support/buildTrack';
+import { launchTestPhone } from '@test/support/launchTestPhone';
+import { startRecording } from '@test/support/recordTrack';
+import { listPlayedSounds, startTimer } from '@test/support/runTimer';
+import { buildLineEnds, offsetFromPin, pingAt, pingLine } from '@test/support/startLine';
+
+import { findStartLine } from './storedLines';
+
+/** Starts a recording and a 3-2-1-0 countdown at `START_T`. */
+async function startRecordedCountdown() {
+  const phone = await launchTestPhone({ startMs: START_T });
+  const sessionId = await startRecording(phone);
+  const timer = await startTimer(phone);
+  const listRaces = () => phone.services.repositories.races.listRecords(sessionId);
+  return { phone, sessionId, timer, listRaces };
+}
+
+test('a gun during a recording starts a race', async () => {
+  const { phone, listRaces } = await startRecordedCountdown();
+
+  phone.clock.advanceBy(200_000);
+
+  expect(listRaces()).toMatchObject([
+    { sequenceStartT: START_T, gunT: START_T + 180_000, finishT: null },
+  ]);
+});
+
+test('a countdown that is stopped before the gun starts no race', async () => {
+  const { phone, timer, listRaces } = await startRecordedCountdown();
+  phone.clock.advanceBy(179_000);
+
+  timer.stop();
+  phone.clock.advanceBy(10_000);
+
+  expect(listRaces()).toEqual([]);
+});
+
+test('a general recall replaces the race', async () => {
+  const { phone, timer, listRaces } = await startRecordedCountdown();
+  phone.clock.advanceBy(240_000);
+
+  timer.restartSequence();
+  phone.clock.advanceBy(180_000);
+
+  expect(listRaces()).toMatchObject([{ gunT: START_T + 420_000 }]);
+});
+
+test('a restart ten minutes after the gun keeps the race', async () => {
+  const { phone, timer, listRaces } = await startRecordedCountdown();
+  phone.clock.advanceBy(780_000);
+
+  timer.restartSequence();
+  phone.clock.advanceBy(180_000);
+
+  expect(listRaces()).toMatchObject([{ gunT: START_T + 180_000 }, { gunT: START_T + 960_000 }]);
+});
+
+test("Sync just after the gun moves the race's start", async () => {
+  const { phone, timer, listRaces } = await startRecordedCountdown();
+  phone.clock.advanceBy(184_000);
+
+  timer.sync();
+
+  expect(listRaces()).toMatchObject([{ gunT: START_T + 184_000 }]);
+});
+
+test('Finish race ends the race at that time', async () => {
+  const { phone, timer, listRaces } = await startRecordedCountdown();
+  phone.clock.advanceBy(500_000);
+
+  timer.finishRace();
+
+  expect(listRaces()).toMatchObject([{ finishT: START_T + 500_000 }]);
+});
+
+test('a race keeps the line as it was at the gun', async () => {
+  const { phone, sessionId, listRaces } = await startRecordedCountdown();
+  pingLine(phone);
+  phone.clock.advanceBy(200_000);
+
+  pingAt(phone, 'pin', offsetFromPin(0, 30));
+
+  const line = findStartLine(phone.services.repositories, sessionId, listRaces()[0]);
+  expect(line).toMatchObject(buildLineEnds());
+});
+
+test('a gun that passes while the app is closed starts a race at the next launch', async () => {
+  const { phone, sessionId } = await startRecordedCountdown();
+
+  const { services } = await phone.restart(200_000);
+
+  expect(services.repositories.races.listRecords(sessionId)).toMatchObject([
+    { gunT: START_T + 180_000 },
+  ]);
+});
+
+describe('on a full disk', () => {
+  test('the gun still sounds', async () => {
+    const { phone } = await startRecordedCountdown();
+    phone.setDiskFull(true);
+
+    phone.clock.advanceBy(180_000);
+
+    expect(listPlayedSounds(phone).at(-1)).toBe('horn-long go');
+  });
+
+  test('the sailor is told that the race was not saved', async () => {
+    const { phone } = await startRecordedCountdown();
+    phone.setDiskFull(true);
+
+    phone.clock.advanceBy(180_000);
+
+    expect(phone.services.toastStore.getState().toast?.message).toMatch('race could not be saved');
+  });
+});
+
+test('a race that is added afterwards gets the last line pinged before its start', async () => {
+  const phone = await launchTestPhone({ startMs: START_T });
+  const { repositories, start } = phone.services;
+  const sessionId = await startRecording(phone);
+  pingLine(phone);
+  phone.clock.advanceBy(600_000);
+  pingAt(phone, 'pin', offsetFromPin(0, 30));
+
+  start.races.addRace(sessionId, { startT: START_T + 300_000, endT: START_T + 500_000 });
+
+  const [race] = repositories.races.listRecords(sessionId);
+  expect(findStartLine(repositories, sessionId, race)).toMatchObject(buildLineEnds());
+});

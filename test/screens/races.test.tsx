@@ -1,0 +1,143 @@
+import { screen } from '@testing-library/react-native';
+
+import { saveStartLine } from '@/services/start/storedLines';
+import { buildTrack, NORTHERLY_WIND, START_T } from '@test/support/buildTrack';
+import { launchTestPhone } from '@test/support/launchTestPhone';
+import { pressControl, renderApp } from '@test/support/renderApp';
+import { seedSession } from '@test/support/seedPhone';
+import { buildLineEnds, offsetFromPin } from '@test/support/startLine';
+
+const getTime = (offsetS: number) => START_T + offsetS * 1000;
+
+/** Imports 300 s at 6 kn, which cross the pin's latitude after 46 s, and then 300 s at 2 kn. */
+async function seedImportedTrack() {
+  const phone = await launchTestPhone();
+  const { repositories, start } = phone.services;
+  const trackPoints = buildTrack(
+    [
+      { durationS: 300, headingDeg: 315, speedKn: 6 },
+      { durationS: 301, headingDeg: 315, speedKn: 2 },
+    ],
+    { origin: offsetFromPin(120, 100) },
+  );
+  const sessionId = await seedSession(phone, { trackPoints, windRecords: NORTHERLY_WIND });
+  return {
+    phone,
+    url: `/sessions/${sessionId}`,
+    listRaces: () => repositories.races.listRecords(sessionId),
+    addRace: (startS: number, endS: number) =>
+      start.races.addRace(sessionId, { startT: getTime(startS), endT: getTime(endS) }),
+    addLine: (bearingDeg: number) =>
+      saveStartLine(
+        repositories,
+        { id: 'line', sessionId, t: START_T },
+        { ...buildLineEnds(bearingDeg), isDownwindStart: false },
+      ),
+  };
+}
+
+describe('race editor', () => {
+  test('adds a race to an imported track', async () => {
+    const { phone, url, listRaces } = await seedImportedTrack();
+    await renderApp(phone, `${url}?tab=race`);
+
+    await pressControl('Add a race');
+    await pressControl('10 s later');
+    await pressControl(/^Finish/, 'radio');
+    await pressControl('1 min earlier');
+    await pressControl('Save race');
+
+    expect(listRaces()).toMatchObject([{ gunT: getTime(10), finishT: getTime(540) }]);
+  });
+
+  test("moves a race's start", async () => {
+    const { phone, url, addRace, listRaces } = await seedImportedTrack();
+    addRace(40, 290);
+    await renderApp(phone, `${url}/races`);
+
+    await pressControl(/^Race 1/);
+    await pressControl('1 s earlier');
+    await pressControl('Save race');
+
+    expect(listRaces()).toMatchObject([{ gunT: getTime(39), finishT: getTime(290) }]);
+  });
+
+  test('cannot save a race that overlaps another', async () => {
+    const { phone, url, addRace } = await seedImportedTrack();
+    addRace(40, 290);
+    await renderApp(phone, `${url}/races/new`);
+
+    await pressControl('1 s earlier');
+
+    expect(screen.getByText(/This overlaps Race 1/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Save race' })).toBeDisabled();
+  });
+
+  async function removeOnlyRace() {
+    const { phone, url, addRace } = await seedImportedTrack();
+    addRace(40, 290);
+    await renderApp(phone, `${url}/races`);
+    await pressControl(/^Race 1/);
+    await pressControl('Remove race');
+  }
+
+  test('removes a race', async () => {
+    await removeOnlyRace();
+
+    expect(await screen.findByText('No races in this session')).toBeOnTheScreen();
+  });
+
+  test('Undo restores a removed race', async () => {
+    await removeOnlyRace();
+
+    await pressControl('Undo');
+
+    expect(await screen.findByText('Race 1 · 4:10')).toBeOnTheScreen();
+  });
+});
+
+describe('Session Summary', () => {
+  test('averages only the selected race', async () => {
+    const { phone, url, addRace } = await seedImportedTrack();
+    addRace(40, 290);
+    await renderApp(phone, url);
+    await screen.findByLabelText('Average speed, 4.0 knots');
+
+    await pressControl('Race 1', 'radio');
+
+    expect(await screen.findByLabelText('Average speed, 6.0 knots')).toBeOnTheScreen();
+  });
+
+  test('reports the start of a race', async () => {
+    const { phone, url, addLine, addRace } = await seedImportedTrack();
+    addLine(90);
+    addRace(40, 290);
+
+    await renderApp(phone, `${url}?tab=race`);
+
+    expect(await screen.findByLabelText(/at the gun, 13 metres behind/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Speed, 6.0 knots at the gun')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Crossed the line, 6 seconds late')).toBeOnTheScreen();
+    expect(screen.getByText('You started 20 m from the pin.')).toBeOnTheScreen();
+  });
+
+  test('shows the bias of a line that was pinged without a race', async () => {
+    const { phone, url, addLine } = await seedImportedTrack();
+    addLine(85);
+
+    await renderApp(phone, `${url}?tab=race`);
+
+    expect(screen.getByLabelText('Favoured end, BOAT 5° bias, worth 9 m')).toBeOnTheScreen();
+  });
+
+  test('does not read the track of a session without races', async () => {
+    const seeded = await seedImportedTrack();
+    const phone = await seeded.phone.restart();
+    const listPoints = jest.spyOn(phone.services.repositories.tracks, 'listPoints');
+
+    await renderApp(phone, `${seeded.url}?tab=race`);
+    await screen.findByRole('button', { name: 'Add a race' });
+
+    expect(listPoints).not.toHaveBeenCalled();
+  });
+});

@@ -1,0 +1,230 @@
+import type { TrackPoint } from '@luffline/core';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { NORTHERLY_WIND } from '@test/support/buildTrack';
+import { launchTestPhone, type TestPhone } from '@test/support/launchTestPhone';
+import { playStraightTrack, startRecording } from '@test/support/recordTrack';
+import { pressControl, renderApp } from '@test/support/renderApp';
+import { seedBoat } from '@test/support/seedPhone';
+import { makePro } from '@test/support/setPro';
+import { buildLineEnds, offsetFromPin, pingLine } from '@test/support/startLine';
+
+async function openTimer(preparePhone: (phone: TestPhone) => unknown = () => {}) {
+  const phone = await launchTestPhone();
+  await preparePhone(phone);
+  await renderApp(phone, '/timer');
+  return phone;
+}
+
+async function advanceClock({ clock }: TestPhone, durationS: number) {
+  await act(async () => clock.advanceBy(durationS * 1000));
+}
+
+async function holdControl(name: string) {
+  await act(async () => fireEvent(screen.getByRole('button', { name }), 'longPress'));
+}
+
+describe('countdown', () => {
+  test('counts up after the gun', async () => {
+    const phone = await openTimer();
+    await pressControl('Start');
+
+    await advanceClock(phone, 307);
+
+    expect(screen.getByRole('timer')).toHaveAccessibleName('Since the gun, +0:07');
+  });
+
+  test.each(['Hold to stop', 'Hold to restart'])('ignores a tap on "%s"', async (name) => {
+    const phone = await openTimer();
+    await pressControl('Start');
+    await advanceClock(phone, 10);
+
+    await pressControl(name);
+
+    expect(screen.getByRole('timer')).toHaveAccessibleName('To the gun, 4:50');
+  });
+
+  test('stops on a long press', async () => {
+    await openTimer();
+    await pressControl('Start');
+
+    await holdControl('Hold to stop');
+
+    expect(screen.getByRole('timer')).toHaveAccessibleName('Ready, 5:00');
+  });
+
+  test('restarts for a general recall', async () => {
+    const phone = await openTimer();
+    await pressControl('Start');
+    await advanceClock(phone, 340);
+
+    await holdControl('Hold to recall');
+
+    expect(screen.getByRole('timer')).toHaveAccessibleName('To the gun, 5:00');
+  });
+
+  test.each([
+    ['Add a minute', 'To the gun, 6:00'],
+    ['Take off a minute', 'To the gun, 4:00'],
+  ])('"%s" at 5:00 shows "%s"', async (name, expectedName) => {
+    await openTimer();
+    await pressControl('Start');
+
+    await pressControl(name);
+
+    expect(screen.getByRole('timer')).toHaveAccessibleName(expectedName);
+  });
+
+  test('Finish race readies the timer for the next start', async () => {
+    const phone = await openTimer(startRecording);
+    await pressControl('Start');
+    await advanceClock(phone, 400);
+
+    await holdControl('Hold to finish race');
+
+    expect(screen.getByRole('timer')).toHaveAccessibleName('Ready, 5:00');
+  });
+
+  test('a bar on Home leads back to it', async () => {
+    const phone = await launchTestPhone();
+    phone.services.start.timer.start();
+    await renderApp(phone);
+    await advanceClock(phone, 10);
+
+    await pressControl('To the gun');
+
+    expect(screen.getByRole('timer')).toHaveAccessibleName('To the gun, 4:50');
+  });
+
+  test('keeps the screen on without location access, whatever the setting', async () => {
+    const phone = await openTimer(({ services, standIns }) => {
+      standIns.permissions.setLocationAccess('denied');
+      services.settingsStore.setState({ isKeepAwakeEnabled: false });
+    });
+
+    await pressControl('Start');
+
+    expect(phone.standIns.keepAwake.isScreenKeptAwake()).toBe(true);
+  });
+});
+
+test('Record this sail starts a recording', async () => {
+  const phone = await openTimer(seedBoat);
+
+  await pressControl('Record this sail');
+
+  expect(phone.services.recording.recorder.store.getState().status).toBe('recording');
+});
+
+test('the class rules note is shown once', async () => {
+  const phone = await openTimer();
+  await pressControl('Got it');
+  screen.unmount();
+
+  await renderApp(await phone.restart(), '/timer');
+
+  expect(screen.queryByText('Check your class rules')).toBeNull();
+});
+
+describe('custom sequence', () => {
+  async function saveSequence(signalNames: string[]) {
+    await openTimer();
+    await pressControl('Custom', 'radio');
+    for (const name of signalNames) await pressControl(name, 'switch');
+    await pressControl('Save sequence');
+  }
+
+  test('is selected when it is saved', async () => {
+    await saveSequence(['3 minutes', '6 minutes']);
+
+    expect(screen.getByRole('timer')).toHaveAccessibleName('Ready, 6:00');
+  });
+
+  test('needs a signal', async () => {
+    await saveSequence([]);
+
+    expect(screen.getByText('Choose at least one signal.')).toBeOnTheScreen();
+  });
+
+  test('is replaced by the default sequence when it is deleted', async () => {
+    await saveSequence(['3 minutes', '6 minutes']);
+
+    await pressControl('Custom', 'radio');
+    await pressControl('Edit 6-3-0');
+    await pressControl('Delete sequence');
+
+    expect(screen.getByRole('timer')).toHaveAccessibleName('Ready, 5:00');
+  });
+});
+
+describe('Line panel', () => {
+  async function preparePingedLine(phone: TestPhone) {
+    await makePro(phone);
+    const sessionId = await startRecording(phone);
+    pingLine(phone);
+    return sessionId;
+  }
+
+  /** Opens a square line in a northerly, and delivers `point` 60 s before the gun. */
+  async function approachLine(point: Partial<TrackPoint>) {
+    const phone = await launchTestPhone();
+    const { repositories, start } = phone.services;
+    const sessionId = await preparePingedLine(phone);
+    repositories.windRecords.saveRecord({ ...NORTHERLY_WIND[0], id: 'wind', sessionId });
+    start.timer.start();
+    phone.clock.advanceBy(239_000);
+    playStraightTrack(phone, 1, point);
+    await renderApp(phone, '/timer');
+    return phone;
+  }
+
+  test('asks for both ends before any ping', async () => {
+    await openTimer(makePro);
+
+    expect(screen.getByText('Ping both ends')).toBeOnTheScreen();
+  });
+
+  test('asks for the wind in place of the readings', async () => {
+    await openTimer(preparePingedLine);
+
+    expect(screen.getByRole('button', { name: 'Set wind' })).toBeOnTheScreen();
+    expect(screen.queryByLabelText(/Distance to line/)).toBeNull();
+  });
+
+  test('says why a ping is refused', async () => {
+    await openTimer(makePro);
+
+    await pressControl('Ping Pin');
+
+    expect(screen.getByText(/Not pinged: there is no GPS position/)).toBeOnTheScreen();
+  });
+
+  test.each([
+    [100, 5, 'Distance to line, 100 metres behind'],
+    [-4, 5, 'Distance to line, -4 metres OVER'],
+    [100, 5, 'Time to burn, 21 seconds early'],
+    [100, 2, 'Time to burn, 37 seconds late'],
+    [100, 0.4, 'Time to burn, no reading'],
+  ])('at %i m and %d kn with 60 s left, shows "%s"', async (southM, sogKn, expectedLabel) => {
+    await approachLine({ ...offsetFromPin(50, southM), sogKn });
+
+    expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
+  });
+
+  test('shows no distance from a stale fix', async () => {
+    const phone = await approachLine(offsetFromPin(50, 100));
+
+    await advanceClock(phone, 6);
+
+    expect(screen.getByLabelText('Distance to line, no reading')).toBeOnTheScreen();
+  });
+
+  test('Undo reverts an accidental ping', async () => {
+    const phone = await approachLine(offsetFromPin(50, 100));
+    await pressControl('Ping Pin');
+
+    await pressControl('Undo');
+
+    expect(phone.services.start.line.findLine()).toMatchObject(buildLineEnds());
+  });
+});

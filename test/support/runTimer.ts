@@ -1,0 +1,40 @@
+import { START_T } from './buildTrack';
+import { launchTestPhone, type TestPhone } from './launchTestPhone';
+
+export const FINAL_MINUTE_CUES_S = [60, 50, 40, 30, 20, 10, 9, 8, 7, 6, 5, 4, 3, 2, 1, 0];
+export const THREE_MINUTE_CUES_S = [180, 120, ...FINAL_MINUTE_CUES_S];
+
+/** Starts 3-2-1-0 and waits for its background execution. */
+export async function startTimer({ services }: TestPhone) {
+  const { sequences, timer } = services.start;
+  sequences.selectSequence('3-2-1-0');
+  timer.start();
+  await services.recording.sensors.ensureRunning();
+  return timer;
+}
+
+export function getRemainingS({ services }: TestPhone) {
+  return services.start.timer.store.getState().remainingS;
+}
+
+export function listPlayedSounds({ standIns }: TestPhone) {
+  return standIns.audio.playbacks.map(({ soundNames }) => soundNames.join(' '));
+}
+
+/** Returns how long before the current gun time each cue played. */
+export function listCueTimesS({ services, standIns }: TestPhone) {
+  const gunT = services.start.timer.store.getState().gunT as number;
+  return standIns.audio.playbacks.map(({ t }) => (gunT - t) / 1000);
+}
+
+/** The app's timeouts never fire, as on a locked Android phone. Native ticks still do. */
+export async function launchPhoneWithoutTimeouts() {
+  const clock = {
+    getTimeMs: () => START_T,
+    scheduleTimeout: () => () => {},
+    yieldToUi: async () => {},
+  };
+  const phone = await launchTestPhone({ startMs: START_T, ports: { clock } });
+  clock.getTimeMs = phone.clock.getTimeMs;
+  return phone;
+}
