@@ -1,8 +1,10 @@
+import { setImmediate } from 'node:timers/promises';
+
 import type { TrackPoint } from '@luffline/core';
 import { emitTrackPoint } from '@luffline/dev/playback/emitTrackPoint';
 
 import { buildTrack } from './buildTrack';
-import type { TestPhone } from './launchTestPhone';
+import { launchTestPhone, type TestPhone } from './launchTestPhone';
 import { seedBoat } from './seedPhone';
 
 /** Starts a session, on a new boat if there is none, and returns its id. */
@@ -32,4 +34,18 @@ export function playStraightTrack(
     phone,
     trackPoints.map((point) => ({ ...point, ...overrides })),
   );
+}
+
+/** Launches a phone that has just started a session. */
+export async function launchRecordingPhone() {
+  const phone = await launchTestPhone();
+  const sessionId = await startRecording(phone);
+  const { recording, repositories } = phone.services;
+  const listPoints = () => repositories.tracks.listPoints(sessionId);
+  return { ...recording, phone, sessionId, listPoints };
+}
+
+/** Resolves after every promise that does not wait for a clock or the network. */
+export function flushPromises() {
+  return setImmediate();
 }

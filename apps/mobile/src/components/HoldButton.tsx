@@ -5,17 +5,12 @@ import { useServices } from '@/hooks/useServices';
 import { useToast } from '@/hooks/useToast';
 import { radii, spacing, touchTargets, useTheme } from '@/theme';
 
+import { BUTTON_VARIANTS } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const HOLD_DURATION_MS = 1200;
-
-const VARIANTS = {
-  danger: { fill: 'error', border: 'error', content: 'onError' },
-  primary: { fill: 'primary', border: 'primary', content: 'onPrimary' },
-  secondary: { fill: 'surface', border: 'primary', content: 'primary' },
-} as const;
 
 interface HoldButtonProps {
   label: string;
@@ -23,7 +18,7 @@ interface HoldButtonProps {
   hint: string;
   icon: IconName;
   onConfirm(): void;
-  variant?: keyof typeof VARIANTS;
+  variant?: 'danger' | 'primary' | 'secondary';
   style?: StyleProp<ViewStyle>;
 }
 
@@ -41,7 +36,7 @@ export function HoldButton({
   const showToast = useToast();
   const [progress] = useState(() => new Animated.Value(0));
   const progressWidth = progress.interpolate({ inputRange: [0, 1], outputRange: ['0%', '100%'] });
-  const { fill, border, content } = VARIANTS[variant];
+  const { fill, border, content } = BUTTON_VARIANTS[variant];
 
   function startProgress(): void {
     Animated.timing(progress, {

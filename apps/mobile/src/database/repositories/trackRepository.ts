@@ -4,7 +4,7 @@ import {
   MAX_CHUNK_POINT_COUNT,
   type TrackPoint,
 } from '@luffline/core';
-import { eq, getTableColumns } from 'drizzle-orm';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
 
 import { trackChunks, trackPoints } from '../schema';
 import type { RepositoryContext } from './context';
@@ -12,7 +12,7 @@ import type { RepositoryContext } from './context';
 export interface TrackRepository {
   /** Commits one fix at once and re-runs no screen's query. A repeated `t` is ignored. */
   appendPoint(sessionId: string, trackPoint: TrackPoint): void;
-  /** Atomically moves the appended points into chunks, and returns them. */
+  /** Atomically moves the appended points into chunks, and returns the whole track. */
   sealTrack(sessionId: string): TrackPoint[];
   /** Stores a complete track, such as an imported one, as chunks. */
   insertTrack(sessionId: string, points: TrackPoint[]): void;
@@ -25,6 +25,24 @@ export function createTrackRepository({
   runTransaction,
 }: RepositoryContext): TrackRepository {
   const { sessionId: sessionIdColumn, ...pointColumns } = getTableColumns(trackPoints);
+
+  const appendStatement = database
+    .insert(trackPoints)
+    .values({
+      sessionId: sql.placeholder('sessionId'),
+      t: sql.placeholder('t'),
+      lat: sql.placeholder('lat'),
+      lon: sql.placeholder('lon'),
+      sogKn: sql.placeholder('sogKn'),
+      cogDeg: sql.placeholder('cogDeg'),
+      headingDeg: sql.placeholder('headingDeg'),
+      heelDeg: sql.placeholder('heelDeg'),
+      pitchDeg: sql.placeholder('pitchDeg'),
+      accuracyM: sql.placeholder('accuracyM'),
+      segmentIndex: sql.placeholder('segmentIndex'),
+    })
+    .onConflictDoNothing()
+    .prepare();
 
   function listAppendedPoints(sessionId: string): TrackPoint[] {
     return database
@@ -50,35 +68,30 @@ export function createTrackRepository({
     }
   }
 
+  function listPoints(sessionId: string): TrackPoint[] {
+    return database
+      .select({ columns: trackChunks.columns })
+      .from(trackChunks)
+      .where(eq(trackChunks.sessionId, sessionId))
+      .orderBy(trackChunks.chunkIndex)
+      .all()
+      .flatMap(({ columns }) => decodeTrackChunk(columns))
+      .concat(listAppendedPoints(sessionId));
+  }
+
   return {
-    appendPoint(sessionId, trackPoint) {
-      database
-        .insert(trackPoints)
-        .values({ ...trackPoint, sessionId })
-        .onConflictDoNothing()
-        .run();
-    },
-
-    sealTrack(sessionId) {
-      const points = listAppendedPoints(sessionId);
-      runTransaction(() => {
-        database.delete(trackPoints).where(eq(sessionIdColumn, sessionId)).run();
-        insertChunks(sessionId, points);
-      });
-      return points;
-    },
-
+    listPoints,
+    appendPoint: (sessionId, trackPoint) => void appendStatement.run({ ...trackPoint, sessionId }),
     insertTrack: (sessionId, points) => runTransaction(() => insertChunks(sessionId, points)),
 
-    listPoints(sessionId) {
-      const chunks = database
-        .select({ columns: trackChunks.columns })
-        .from(trackChunks)
-        .where(eq(trackChunks.sessionId, sessionId))
-        .orderBy(trackChunks.chunkIndex)
-        .all();
-      if (chunks.length === 0) return listAppendedPoints(sessionId);
-      return chunks.flatMap(({ columns }) => decodeTrackChunk(columns));
-    },
+    sealTrack: (sessionId) =>
+      runTransaction(() => {
+        // Existing chunks are rewritten, so that sealing a second time loses nothing.
+        const points = listPoints(sessionId);
+        database.delete(trackPoints).where(eq(sessionIdColumn, sessionId)).run();
+        database.delete(trackChunks).where(eq(trackChunks.sessionId, sessionId)).run();
+        insertChunks(sessionId, points);
+        return points;
+      }),
   };
 }

@@ -12,10 +12,10 @@ export const live = {
   openSettings: 'Open Settings',
   estimated: 'estimated',
   prompts: {
-    windDirection: 'Set wind',
-    windSpeed: 'Set wind speed',
-    polar: 'Add polar',
-    level: 'Level',
+    windDirection: 'Tap to set wind',
+    windSpeed: 'Tap to set TWS',
+    polar: 'Tap to add polar',
+    level: 'Tap to level',
   },
   nothingRecorded: 'No track was recorded, so there was nothing to save.',
   touchLock: {

@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { LINE_HEIGHT_RATIO } from '@/components/Figure';
 import { MAX_FONT_SCALE } from '@/components/Text';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { spacing, typography } from '@/theme';
 import { ReadingCell, type Reading } from '@/widgets/ReadingCell';
 
 const LABEL_AND_NOTE_HEIGHT = typography.label.lineHeight + typography.strong.lineHeight;
-/** The rest of the figure's line is leading. */
-const FONT_SIZE_PER_LINE_HEIGHT = 0.83;
 const MIN_FIGURE_SIZE = 20;
 /** Such as `5.8` or `045`. A shorter value keeps their size instead of growing. */
 const MIN_CHARACTER_COUNT = 3;
@@ -29,7 +28,7 @@ export function FittedCell({
       <ReadingCell
         {...reading}
         note={note}
-        size={Math.max(lineHeight * FONT_SIZE_PER_LINE_HEIGHT, MIN_FIGURE_SIZE)}
+        size={Math.max(lineHeight / LINE_HEIGHT_RATIO, MIN_FIGURE_SIZE)}
         minCharacterCount={MIN_CHARACTER_COUNT}
         color={isStale ? 'secondaryText' : 'text'}
       />
@@ -38,11 +37,6 @@ export function FittedCell({
 }
 
 const styles = StyleSheet.create({
-  cell: {
-    flex: 1,
-    justifyContent: 'center',
-    marginHorizontal: spacing.md,
-    marginVertical: spacing.xs,
-  },
+  cell: { flex: 1, marginHorizontal: spacing.md, marginVertical: spacing.xs },
   stale: { opacity: 0.75 },
 });

@@ -20,7 +20,7 @@ interface InstrumentPagerProps {
 }
 
 /** At the default text size. With less room than this, the screen scrolls. */
-const MIN_PAGE_HEIGHT = 280;
+const MIN_PAGE_HEIGHT = 330;
 
 export function InstrumentPager({
   accessory,
@@ -29,6 +29,7 @@ export function InstrumentPager({
   const { t } = useTranslation();
   const { PagerView } = useServices().ports;
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const hasLargeText = fontScale > 1;
   const [pageIndex, setPageIndex] = useState(0);
 
   function renderRow(metrics: LiveMetricKey[], weight?: number): ReactElement {
@@ -78,6 +79,8 @@ export function InstrumentPager({
     >
       <CellRow>
         <RecorderCell metric="duration" />
+      </CellRow>
+      <CellRow>
         <RecorderCell metric="distance" />
       </CellRow>
       {renderRow(['twd', 'tws'])}
@@ -94,7 +97,7 @@ export function InstrumentPager({
       <View style={styles.statusRow}>
         <RecorderStatus />
         <PageIndicator pageIndex={pageIndex} pageCount={pages.length} onPageChange={setPageIndex} />
-        <View style={fontScale <= 1 && styles.centringAccessory}>{accessory}</View>
+        <View style={!hasLargeText && styles.accessory}>{accessory}</View>
       </View>
     </>
   );
@@ -104,5 +107,6 @@ const styles = StyleSheet.create({
   // The negative margins cancel the screen's padding and gaps.
   pager: { flex: 1, marginHorizontal: -spacing.md },
   statusRow: { flexDirection: 'row', alignItems: 'center', marginVertical: -spacing.md },
-  centringAccessory: { flex: 1, alignItems: 'flex-end' },
+  // Centres the dots. Large text needs that room for the status instead.
+  accessory: { flexGrow: 1, flexBasis: 0, alignItems: 'flex-end' },
 });

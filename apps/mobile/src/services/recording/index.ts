@@ -6,6 +6,7 @@ import {
 } from '@/store/recordingPreferenceStore';
 import { createSensorStore } from '@/store/sensorStore';
 
+import type { AccountServices } from '../account';
 import type { BoatService } from '../boats/boatService';
 import type { ServiceContext } from '../context';
 import { createAttitudeTracker, type AttitudeTracker } from './attitudeTracker';
@@ -26,7 +27,7 @@ export interface RecordingServices {
 
 /** Connects the sensors to the recorder and the live instruments. None of them uses a timeout. */
 export async function launchRecordingServices(
-  context: ServiceContext & { account: unknown; boats: BoatService; weather: unknown },
+  context: ServiceContext & { account: AccountServices; boats: BoatService; weather: unknown },
 ): Promise<RecordingServices> {
   const { clock, crashReporter } = context.ports;
   const preferenceStore = await createRecordingPreferenceStore(context.ports);

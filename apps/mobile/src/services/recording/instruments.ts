@@ -1,5 +1,9 @@
-import { createPolarLookup, createWindResolver } from '@luffline/core';
-import type { PolarLookup, WindResolver } from '@luffline/core';
+import {
+  createPolarLookup,
+  createWindResolver,
+  type PolarLookup,
+  type WindResolver,
+} from '@luffline/core';
 import { shallow } from 'zustand/vanilla/shallow';
 
 import type { Fix } from '@/ports/location';
@@ -65,7 +69,8 @@ export function launchInstruments({
   }
 
   function isStale(reading: { t: number } | null): boolean {
-    return reading === null || clock.getTimeMs() - reading.t >= STALE_AGE_MS;
+    if (!reading || !sensorStore.getState().isRunning) return true;
+    return clock.getTimeMs() - reading.t >= STALE_AGE_MS;
   }
 
   function getGpsStatus(): GpsStatus {

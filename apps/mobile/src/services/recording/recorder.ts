@@ -1,6 +1,7 @@
 import { CodedError } from '@luffline/core';
 import { shallow } from 'zustand/vanilla/shallow';
 
+import type { Session } from '@/database/schema';
 import {
   createRecorderStore,
   type PauseReason,
@@ -8,6 +9,7 @@ import {
   type RecorderStore,
 } from '@/store/recorderStore';
 
+import type { AccountServices } from '../account';
 import type { BoatService } from '../boats/boatService';
 import type { ServiceContext } from '../context';
 import type { SensorPoint } from './attitudeTracker';
@@ -33,6 +35,7 @@ export interface Recorder {
 }
 
 interface RecorderDependencies extends Pick<ServiceContext, 'ports' | 'repositories' | 'i18n'> {
+  account: Pick<AccountServices, 'entitlement'>;
   boats: BoatService;
   sensors: SensorService;
 }
@@ -42,11 +45,14 @@ interface Recording {
   pauseReason: PauseReason | null;
   progress: TrackProgress;
   writer: TrackWriter;
+  releaseEntitlementHold(): void;
 }
+
+type SessionStart = Pick<Session, 'id' | 'startedAt'>;
 
 /** Finds the session that the previous process left unfinished, and presents it as paused. */
 export function launchRecorder(dependencies: RecorderDependencies): Recorder {
-  const { ports, repositories, i18n, boats, sensors } = dependencies;
+  const { ports, repositories, i18n, account, boats, sensors } = dependencies;
   const { clock, crashReporter, ids } = ports;
   const store = createRecorderStore();
   let recording: Recording | null = null;
@@ -65,9 +71,17 @@ export function launchRecorder(dependencies: RecorderDependencies): Recorder {
     if (!shallow(state, store.getState())) store.setState(state);
   }
 
-  function loadRecording(sessionId: string, pauseReason: PauseReason | null): Recording {
-    const progress = createTrackProgress(repositories.tracks.listPoints(sessionId));
-    return { sessionId, pauseReason, progress, writer: createTrackWriter(dependencies, sessionId) };
+  function loadRecording(
+    { id, startedAt }: SessionStart,
+    pauseReason: PauseReason | null,
+  ): Recording {
+    return {
+      sessionId: id,
+      pauseReason,
+      progress: createTrackProgress(repositories.tracks.listPoints(id)),
+      writer: createTrackWriter(dependencies, id),
+      releaseEntitlementHold: account.entitlement.acquireHold(startedAt),
+    };
   }
 
   /** Pause and Resume must work on a full disk, and recovery accepts either stored state. */
@@ -79,12 +93,12 @@ export function launchRecorder(dependencies: RecorderDependencies): Recorder {
     }
   }
 
-  function insertSession(boatId: string): string {
+  function insertSession(boatId: string): SessionStart {
     const id = ids.createId();
     const startedAt = clock.getTimeMs();
     const name = createSessionName(startedAt, i18n.t);
     repositories.sessions.insertSession({ id, boatId, name, startedAt, state: 'recording' });
-    return id;
+    return { id, startedAt };
   }
 
   function openSegment({ progress }: Recording): void {
@@ -123,7 +137,7 @@ export function launchRecorder(dependencies: RecorderDependencies): Recorder {
     const session = repositories.sessions.findUnfinishedSession();
     if (!session) return;
     const wasInterrupted = session.state === 'recording';
-    recording = loadRecording(session.id, wasInterrupted ? 'interruption' : 'user');
+    recording = loadRecording(session, wasInterrupted ? 'interruption' : 'user');
     if (wasInterrupted) saveSessionState(session.id, 'paused');
     publishState();
   }
@@ -154,13 +168,14 @@ export function launchRecorder(dependencies: RecorderDependencies): Recorder {
 
     stopRecording() {
       if (!recording) return null;
-      const { sessionId, writer } = recording;
+      const { sessionId, writer, releaseEntitlementHold } = recording;
       try {
         writer.flushQueue();
         const outcome = finishSession(dependencies, sessionId);
         recording = null;
         releaseSensors();
         publishState();
+        releaseEntitlementHold();
         return outcome === 'finished' ? sessionId : null;
       } catch (error) {
         pauseRecording();

@@ -1,0 +1,47 @@
+import * as Location from 'expo-location';
+
+import { createPermissionsAdapter } from './permissions';
+
+jest.mock('expo-location', () => ({
+  getBackgroundPermissionsAsync: jest.fn(),
+  getForegroundPermissionsAsync: jest.fn(),
+  hasServicesEnabledAsync: jest.fn(),
+  requestBackgroundPermissionsAsync: jest.fn(),
+  requestForegroundPermissionsAsync: jest.fn(),
+}));
+jest.mock('expo-notifications', () => ({}));
+
+function mockPermissions({ isServiceOn = true, isAlways = false, ...response }) {
+  const foreground = { granted: true, ...response };
+  jest.mocked(Location.hasServicesEnabledAsync).mockResolvedValue(isServiceOn);
+  jest.mocked(Location.getForegroundPermissionsAsync).mockResolvedValue(foreground);
+  jest.mocked(Location.requestForegroundPermissionsAsync).mockResolvedValue(foreground);
+  jest.mocked(Location.getBackgroundPermissionsAsync).mockResolvedValue({ granted: isAlways });
+}
+
+beforeEach(() => jest.clearAllMocks());
+
+test.each([
+  [{ isAlways: true, ios: { accuracy: 'full' } }, 'always'],
+  [{ android: { accuracy: 'fine' } }, 'whileInUse'],
+  [{ isAlways: true, ios: { accuracy: 'reduced' } }, 'approximate'],
+  [{ android: { accuracy: 'coarse' } }, 'approximate'],
+  [{ granted: false, canAskAgain: true }, 'undetermined'],
+  [{ granted: false, canAskAgain: false }, 'denied'],
+  [{ isServiceOn: false }, 'servicesOff'],
+])('%j is %s', async (permissions, expectedAccess) => {
+  mockPermissions(permissions);
+
+  expect(await createPermissionsAdapter().getLocationAccess()).toBe(expectedAccess);
+});
+
+test.each([
+  [true, 1],
+  [false, 0],
+])('a first prompt with granted %p leads to %i prompts for Always', async (granted, count) => {
+  mockPermissions({ granted });
+
+  await createPermissionsAdapter().requestLocationAccess();
+
+  expect(Location.requestBackgroundPermissionsAsync).toHaveBeenCalledTimes(count);
+});

@@ -1,0 +1,220 @@
+import { START_T } from '@test/support/buildTrack';
+import { launchTestPhone } from '@test/support/launchTestPhone';
+import {
+  flushPromises,
+  launchRecordingPhone,
+  playStraightTrack,
+  startRecording,
+} from '@test/support/recordTrack';
+import { makeFree, makePro } from '@test/support/setPro';
+
+function emitFixes({ standIns }, offsetsMs: number[], overrides = {}) {
+  const fix = { lat: 50.6, lon: -2.4, sogKn: 6, cogDeg: 45, accuracyM: 5, ...overrides };
+  standIns.location.emitFixes(offsetsMs.map((offsetMs) => ({ ...fix, t: START_T + offsetMs })));
+}
+
+describe('start', () => {
+  test('names the session after the local day and time', async () => {
+    const phone = await launchTestPhone({ startMs: new Date(2026, 5, 13, 18).getTime() });
+
+    const sessionId = await startRecording(phone);
+
+    const session = phone.services.repositories.sessions.findSession(sessionId);
+    expect(session.name).toBe('Saturday evening sail');
+  });
+
+  test('is refused without a boat', async () => {
+    const { recorder } = (await launchTestPhone()).services.recording;
+
+    await expect(recorder.startRecording()).rejects.toMatchObject({ code: 'live.errors.noBoat' });
+  });
+
+  test.each(['denied', 'approximate', 'servicesOff'])(
+    'is refused with access %s',
+    async (access) => {
+      const phone = await launchTestPhone();
+      phone.standIns.permissions.setLocationAccess(access);
+
+      await expect(startRecording(phone)).rejects.toMatchObject({
+        code: 'live.errors.noLocationAccess',
+      });
+    },
+  );
+
+  test('prompts for a permission that was never requested', async () => {
+    const phone = await launchTestPhone();
+    phone.standIns.permissions.setLocationAccess('undetermined');
+
+    await startRecording(phone);
+
+    expect(phone.standIns.permissions.requests).toEqual(['location']);
+  });
+
+  test('leaves no session when the system refuses a background start', async () => {
+    const phone = await launchTestPhone();
+    phone.standIns.appState.setForeground(false);
+
+    await expect(startRecording(phone)).rejects.toMatchObject({
+      code: 'live.errors.sensorStartRefused',
+    });
+    expect(phone.services.repositories.sessions.findUnfinishedSession()).toBeNull();
+  });
+
+  test('creates one session for two simultaneous commands', async () => {
+    const phone = await launchTestPhone();
+
+    const [firstId, secondId] = await Promise.all([startRecording(phone), startRecording(phone)]);
+
+    expect(secondId).toBe(firstId);
+  });
+});
+
+describe('fixes', () => {
+  test.each([
+    ['sorts a batch', [[3000, 1000, 2000]], [1000, 2000, 3000]],
+    ['keeps a late fix', [[1000], [3000], [2000]], [1000, 2000, 3000]],
+    ['ignores a repeated fix', [[1000, 1000], [1000], [2000]], [1000, 2000]],
+    ['ignores a fix from before the start', [[-60_000, 1000]], [1000]],
+    ['thins 2 Hz to 1 Hz', [[1000], [1500], [2000], [2500]], [1000, 2000]],
+    ['keeps fixes that jitter around the second', [[999], [2001], [2999]], [999, 2001, 2999]],
+  ])('%s', async (_title, deliveries, expectedOffsetsMs) => {
+    const { phone, listPoints } = await launchRecordingPhone();
+    phone.clock.advanceBy(3000);
+
+    for (const offsetsMs of deliveries) emitFixes(phone, offsetsMs);
+
+    expect(listPoints().map(({ t }) => t - START_T)).toEqual(expectedOffsetsMs);
+  });
+
+  test.each([
+    [{ accuracyM: 50 }, 1],
+    [{ accuracyM: 50.1 }, 0],
+    [{ accuracyM: null, sogKn: null, cogDeg: null }, 1],
+    [{ lat: NaN }, 0],
+  ])('a fix with %p stores %i points', async (overrides, expectedCount) => {
+    const { phone, listPoints } = await launchRecordingPhone();
+
+    emitFixes(phone, [0], overrides);
+
+    expect(listPoints()).toHaveLength(expectedCount);
+  });
+
+  test("a fix re-runs no screen's query", async () => {
+    const { phone } = await launchRecordingPhone();
+    const handleCommit = jest.fn();
+    phone.services.databaseStore.subscribe(handleCommit);
+
+    playStraightTrack(phone, 10);
+
+    expect(handleCommit).not.toHaveBeenCalled();
+  });
+
+  test('a subscriber that throws loses no point', async () => {
+    const { phone, liveStore, listPoints } = await launchRecordingPhone();
+    liveStore.subscribe(() => {
+      throw new Error('subscriber defect');
+    });
+
+    playStraightTrack(phone, 10);
+
+    expect(listPoints()).toHaveLength(10);
+  });
+});
+
+describe('pause', () => {
+  async function recordWithPause() {
+    const context = await launchRecordingPhone();
+    playStraightTrack(context.phone, 2);
+    context.recorder.pauseRecording();
+    playStraightTrack(context.phone, 10);
+    await context.recorder.resumeRecording();
+    playStraightTrack(context.phone, 3);
+    return context;
+  }
+
+  test('stores nothing until Resume starts a new segment', async () => {
+    const { listPoints } = await recordWithPause();
+
+    expect(listPoints().map(({ segmentIndex }) => segmentIndex)).toEqual([0, 0, 1, 1, 1]);
+  });
+
+  test('adds no time or distance', async () => {
+    const { recorder } = await recordWithPause();
+
+    expect(recorder.store.getState()).toMatchObject({
+      elapsedS: 5,
+      distanceNm: expect.closeTo(0.005, 5),
+    });
+  });
+
+  test('keeps a late fix from before the pause', async () => {
+    const { phone, recorder, listPoints } = await launchRecordingPhone();
+    phone.clock.advanceBy(2000);
+    recorder.pauseRecording();
+
+    emitFixes(phone, [1000]);
+
+    expect(listPoints()).toHaveLength(1);
+  });
+
+  test('can be resumed on a locked phone', async () => {
+    const { phone, recorder } = await launchRecordingPhone();
+    phone.standIns.appState.setForeground(false);
+    recorder.pauseRecording();
+    await flushPromises();
+
+    await recorder.resumeRecording();
+
+    expect(recorder.store.getState().status).toBe('recording');
+  });
+});
+
+describe('stop', () => {
+  test('ends the session at its last point and has it processed', async () => {
+    const { phone, recorder, sessionId } = await launchRecordingPhone();
+    playStraightTrack(phone, 60);
+    phone.clock.advanceBy(20_000);
+
+    recorder.stopRecording();
+    await phone.services.sessions.processor.waitUntilIdle();
+
+    expect(phone.services.repositories.sessions.findSession(sessionId)).toMatchObject({
+      state: 'processed',
+      endedAt: START_T + 60_000,
+    });
+  });
+
+  test('removes a session that has no track', async () => {
+    const { phone, recorder, sessionId } = await launchRecordingPhone();
+
+    expect(recorder.stopRecording()).toBeNull();
+    expect(phone.services.repositories.sessions.findSession(sessionId)).toBeNull();
+  });
+
+  test('keeps the track when it is repeated after a failure that followed the commit', async () => {
+    const { phone, recorder, listPoints } = await launchRecordingPhone();
+    playStraightTrack(phone, 10);
+    const unsubscribe = phone.services.databaseStore.subscribe(() => {
+      throw new Error('subscriber defect');
+    });
+    expect(recorder.stopRecording).toThrow('subscriber defect');
+    unsubscribe();
+
+    recorder.stopRecording();
+
+    expect(listPoints()).toHaveLength(10);
+  });
+
+  test('is when a lapsed Pro subscription takes effect', async () => {
+    const phone = await launchTestPhone();
+    const { account, recording } = phone.services;
+    await makePro(phone);
+    await startRecording(phone);
+    makeFree(phone);
+    expect(account.entitlement.store.getState().isPro).toBe(true);
+
+    recording.recorder.stopRecording();
+
+    expect(account.entitlement.store.getState().isPro).toBe(false);
+  });
+});

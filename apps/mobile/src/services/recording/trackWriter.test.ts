@@ -1,0 +1,59 @@
+import { launchRecordingPhone, playStraightTrack } from '@test/support/recordTrack';
+
+/** Stores 10 points, and then receives 250 that cannot be written. */
+async function recordOntoFullDisk() {
+  const context = await launchRecordingPhone();
+  playStraightTrack(context.phone, 10);
+  context.phone.setDiskFull(true);
+  playStraightTrack(context.phone, 250);
+  return context;
+}
+
+test('writes the queued points with the first fix after space is freed', async () => {
+  const { phone, listPoints } = await recordOntoFullDisk();
+  phone.setDiskFull(false);
+
+  playStraightTrack(phone, 1);
+
+  expect(listPoints()).toHaveLength(261);
+});
+
+test('writes the queued points while paused', async () => {
+  const { phone, recorder, listPoints } = await recordOntoFullDisk();
+  recorder.pauseRecording();
+  phone.setDiskFull(false);
+
+  playStraightTrack(phone, 1);
+
+  expect(listPoints()).toHaveLength(260);
+});
+
+test('writes the queued points at Stop', async () => {
+  const { phone, recorder, listPoints } = await recordOntoFullDisk();
+  phone.setDiskFull(false);
+
+  recorder.stopRecording();
+
+  expect(listPoints()).toHaveLength(260);
+});
+
+test('Stop on a full disk fails and leaves the session paused', async () => {
+  const { recorder } = await recordOntoFullDisk();
+
+  expect(recorder.stopRecording).toThrow();
+  expect(recorder.store.getState()).toMatchObject({ status: 'paused', hasUnsavedPoints: true });
+});
+
+test('a full disk notifies once', async () => {
+  const { phone } = await recordOntoFullDisk();
+
+  expect(phone.standIns.notifications.shownNotifications).toMatchObject([
+    { title: 'Storage is full' },
+  ]);
+});
+
+test('a full disk is not reported as a defect', async () => {
+  const { phone } = await recordOntoFullDisk();
+
+  expect(phone.standIns.crashReporter.reports).toEqual([]);
+});

@@ -1,0 +1,36 @@
+import { serializeGpx } from '@luffline/core';
+
+import { buildTrack } from '@test/support/buildTrack';
+import { launchRecordingPhone } from '@test/support/recordTrack';
+
+import { launchPlayback } from './launchPlayback';
+import { loadGpxSource } from './playbackSource';
+
+test('plays one simulated fix a second', async () => {
+  const { phone, listPoints } = await launchRecordingPhone();
+  await launchPlayback(phone);
+
+  phone.clock.advanceBy(60_000);
+
+  expect(listPoints()).toHaveLength(60);
+});
+
+test('plays a GPX file of positions with a speed and a course', async () => {
+  const { phone, liveStore } = await launchRecordingPhone();
+  const playback = await launchPlayback(phone);
+  const trackPoints = buildTrack([{ durationS: 60, headingDeg: 90, speedKn: 5 }]).map((point) => ({
+    ...point,
+    sogKn: null,
+    cogDeg: null,
+    headingDeg: null,
+  }));
+  phone.standIns.files.queueFile('sail.gpx', serializeGpx({ name: 'Sail', trackPoints }));
+
+  playback.setState({ source: await loadGpxSource(await phone.standIns.files.pickFile()) });
+  phone.clock.advanceBy(30_000);
+
+  expect(liveStore.getState()).toMatchObject({
+    sogKn: expect.closeTo(5, 1),
+    headingDeg: expect.closeTo(90, 0),
+  });
+});

@@ -1,0 +1,91 @@
+import { simulateSail } from '@luffline/dev/simulator';
+import { createFakeAppState } from '@luffline/dev/standIns/appState';
+import fc from 'fast-check';
+
+import { launchTestPhone } from '@test/support/launchTestPhone';
+import {
+  launchRecordingPhone,
+  playStraightTrack,
+  playTrack,
+  startRecording,
+} from '@test/support/recordTrack';
+
+async function restartAfterOneMinute() {
+  const { phone, sessionId } = await launchRecordingPhone();
+  playStraightTrack(phone, 61);
+  return { sessionId, ...(await phone.restart(3_600_000)) };
+}
+
+test('an interrupted session is found paused, with its totals', async () => {
+  const { services, sessionId } = await restartAfterOneMinute();
+
+  expect(services.recording.recorder.store.getState()).toMatchObject({
+    sessionId,
+    status: 'paused',
+    pauseReason: 'interruption',
+    elapsedS: 60,
+    distanceNm: expect.closeTo(0.1, 5),
+  });
+});
+
+test('recovery leaves GPS off until Resume', async () => {
+  const { standIns } = await restartAfterOneMinute();
+
+  expect(standIns.location.isUpdating()).toBe(false);
+});
+
+test('a relaunch in the background notifies of the interruption', async () => {
+  const appState = createFakeAppState();
+  const phone = await launchTestPhone({ ports: { appState } });
+  await startRecording(phone);
+  appState.setForeground(false);
+
+  const { standIns } = await phone.restart();
+
+  expect(standIns.notifications.shownNotifications).toMatchObject([
+    { title: 'Recording was interrupted' },
+  ]);
+});
+
+test('processing that a kill interrupts completes at the next launch', async () => {
+  const { phone, recorder, sessionId } = await launchRecordingPhone();
+  playStraightTrack(phone, 60);
+  recorder.stopRecording();
+
+  const { services } = await phone.restart();
+  await services.sessions.processor.waitUntilIdle();
+
+  expect(services.repositories.sessions.findSession(sessionId).state).toBe('processed');
+});
+
+test('200 restarts at random moments lose and duplicate no point', async () => {
+  const processLifetime = fc.record({
+    pointCount: fc.nat(40),
+    isPausedBeforeKill: fc.boolean(),
+    killDelayMs: fc.nat(999),
+    downtimeMs: fc.integer({ min: 1, max: 120_000 }),
+  });
+  const { trackPoints } = simulateSail({ durationS: 200 * 40 });
+  const expectedPoints = [];
+  let phone = await launchTestPhone();
+  const sessionId = await startRecording(phone);
+
+  for (const lifetime of fc.sample(fc.noBias(processLifetime), { seed: 7, numRuns: 200 })) {
+    await phone.services.recording.recorder.resumeRecording();
+    // A receiver starts by repeating its cached fix.
+    const cachedFixes = expectedPoints.slice(-1).map(({ t }) => ({ ...trackPoints[0], t }));
+    phone.standIns.location.emitFixes(cachedFixes);
+    for (const point of trackPoints.splice(0, lifetime.pointCount)) {
+      playTrack(phone, [point]);
+      expectedPoints.push({ t: phone.clock.getTimeMs(), lat: expect.closeTo(point.lat, 5) });
+    }
+    if (lifetime.isPausedBeforeKill) phone.services.recording.recorder.pauseRecording();
+    phone.clock.advanceBy(lifetime.killDelayMs);
+    phone = await phone.restart(lifetime.downtimeMs);
+  }
+  phone.services.recording.recorder.stopRecording();
+
+  const storedPoints = phone.services.repositories.tracks.listPoints(sessionId);
+  expect(storedPoints).toHaveLength(4150);
+  expect(storedPoints).toMatchObject(expectedPoints);
+});

@@ -1,0 +1,240 @@
+import { SIMULATOR_POLAR } from '@luffline/dev/simulator';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { THEMES } from '@/theme';
+import { START_T } from '@test/support/buildTrack';
+import { holdControl } from '@test/support/holdControl';
+import { launchTestPhone } from '@test/support/launchTestPhone';
+import { launchRecordingPhone, playStraightTrack } from '@test/support/recordTrack';
+import { pressControl, renderApp } from '@test/support/renderApp';
+import { seedBoat } from '@test/support/seedPhone';
+
+function playFixes(phone, durationS: number, overrides = {}) {
+  return act(async () => playStraightTrack(phone, durationS, overrides));
+}
+
+function changeAccessInSettings({ standIns }, access) {
+  return act(async () => {
+    standIns.appState.setForeground(false);
+    standIns.permissions.setLocationAccess(access);
+    standIns.appState.setForeground(true);
+  });
+}
+
+/** Opens a session that is 3 s old, on 45° at 6 kn. With `polar`, the wind is 0° at 12 kn. */
+async function openLiveSession(polar?) {
+  const context = await launchRecordingPhone();
+  const { phone, sessionId } = context;
+  if (polar) {
+    const { boats, polars, windRecords } = phone.services.repositories;
+    const [{ id: boatId }] = boats.listBoats();
+    const wind = { t: START_T, twdDeg: 0, twsKn: 12, source: 'manual' };
+    windRecords.saveRecord({ ...wind, id: 'wind', sessionId });
+    polars.savePolar({ ...polar, id: 'polar', boatId, name: 'A', source: 'manual', updatedAt: 0 });
+    boats.updateBoat(boatId, { activePolarId: 'polar' });
+  }
+  playStraightTrack(phone, 3);
+  await renderApp(phone, '/live');
+  return context;
+}
+
+describe('figures', () => {
+  test('the first page shows speed, VMG, % polar and heading', async () => {
+    const { phone } = await openLiveSession(SIMULATOR_POLAR);
+
+    await playFixes(phone, 1, { sogKn: 5.8, cogDeg: 40 });
+
+    expect(screen.getByLabelText('Speed over ground, 5.8 knots')).toBeOnTheScreen();
+    expect(screen.getByLabelText('VMG, 4.44 knots upwind')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Polar speed, 100 per cent')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Heading, 040 degrees')).toBeOnTheScreen();
+  });
+
+  test('the second page shows the targets', async () => {
+    await openLiveSession(SIMULATOR_POLAR);
+
+    await pressControl('Next page');
+
+    expect(screen.getByLabelText('Target speed, 5.8 knots')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Target wind angle, 40 degrees')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Share of target VMG, 95 per cent')).toBeOnTheScreen();
+  });
+
+  test('a target outside the polar is marked as estimated', async () => {
+    await openLiveSession({ twsBins: [12], twaBins: [52, 90], targets: [[6], [7]] });
+
+    expect(screen.getByLabelText(/^Polar speed, \d+ per cent estimated$/)).toBeOnTheScreen();
+  });
+
+  test('a fix re-renders only the cells whose text changed', async () => {
+    const { phone } = await openLiveSession(SIMULATOR_POLAR);
+    const names = ['Speed over ground', 'VMG', 'Polar speed', 'Heading', 'Pause', 'Next page'];
+    // Each render of a component gives its host view a new props object.
+    const getProps = (name: string) => screen.getByLabelText(new RegExp(`^${name}`)).props;
+    const previousProps = names.map(getProps);
+
+    await playFixes(phone, 1, { sogKn: 6.02, cogDeg: 44.9 });
+
+    const renderedNames = names.filter((name, index) => getProps(name) !== previousProps[index]);
+    expect(renderedNames).toEqual(['VMG']);
+  });
+
+  test('a figure turns grey after 5 s without a fix', async () => {
+    const { phone } = await openLiveSession();
+
+    await act(async () => phone.clock.advanceBy(5000));
+
+    expect(screen.getByText('6.0')).toHaveStyle({ color: THEMES.day.colors.secondaryText });
+  });
+
+  test('Level, from the heel cell, makes it show heel', async () => {
+    const { phone } = await openLiveSession();
+
+    await pressControl('Heel, Tap to level');
+    await pressControl('Flat, top towards the bow');
+    await playFixes(phone, 1, { heelDeg: 17 });
+
+    expect(screen.getByLabelText('Heel, 17 degrees to starboard')).toBeOnTheScreen();
+  });
+});
+
+describe('problems', () => {
+  test('a fix worse than 25 m shows Weak GPS and its accuracy', async () => {
+    const { phone } = await openLiveSession();
+
+    await playFixes(phone, 1, { accuracyM: 26 });
+
+    expect(screen.getByText('Weak GPS')).toBeOnTheScreen();
+    expect(screen.getByText('GPS ±26 m')).toBeOnTheScreen();
+  });
+
+  test('a full disk is shown', async () => {
+    const { phone } = await openLiveSession();
+    phone.setDiskFull(true);
+
+    await playFixes(phone, 1);
+
+    expect(screen.getByText('Storage is full')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['denied', 'Location is not allowed'],
+    ['approximate', 'Precise location is off'],
+    ['servicesOff', 'Location is switched off'],
+    ['whileInUse', 'Location is allowed only while in use'],
+  ])('access %s shows "%s" and leads to Settings', async (access, title) => {
+    const { phone } = await openLiveSession();
+    await changeAccessInSettings(phone, access);
+
+    await pressControl('Open Settings');
+
+    expect(screen.getByText(title)).toBeOnTheScreen();
+    expect(phone.standIns.permissions.requests).toEqual(['settings']);
+  });
+});
+
+describe('controls', () => {
+  test('Pause stops the running time', async () => {
+    const { phone } = await openLiveSession();
+
+    await pressControl('Pause');
+    await playFixes(phone, 10);
+
+    expect(screen.getByLabelText('Paused, 0:03')).toBeOnTheScreen();
+  });
+
+  test('a short tap on Stop only says to hold', async () => {
+    const { recorder } = await openLiveSession();
+
+    await pressControl('Hold to stop');
+
+    expect(screen.getByText('Press and hold to stop the session.')).toBeOnTheScreen();
+    expect(recorder.store.getState().status).toBe('recording');
+  });
+
+  test.each(['accessibilityTap', 'accessibilityAction'])('%s stops at once', async (eventName) => {
+    const { recorder } = await openLiveSession();
+
+    await act(async () => void fireEvent(screen.getByLabelText('Hold to stop'), eventName));
+
+    expect(recorder.store.getState().status).toBe('idle');
+  });
+
+  test('Stop before any fix returns to Home and says why', async () => {
+    await renderApp((await launchRecordingPhone()).phone, '/live');
+
+    await holdControl('Hold to stop');
+
+    expect(await screen.findByText('No sails yet')).toBeOnTheScreen();
+    expect(screen.getByText(/^No track was recorded/)).toBeOnTheScreen();
+  });
+
+  test('the touch lock removes the controls until a hold unlocks it', async () => {
+    await openLiveSession();
+    await pressControl('Lock the screen against touches');
+    await pressControl('Hold to unlock');
+    expect(screen.queryByRole('button', { name: 'Pause' })).toBeNull();
+
+    await holdControl('Hold to unlock');
+
+    expect(screen.getByRole('button', { name: 'Pause' })).toBeOnTheScreen();
+  });
+
+  test.each([true, false])('the screen stays on as the setting is %s', async (isEnabled) => {
+    const { services, standIns } = (await openLiveSession()).phone;
+
+    await act(async () => services.settingsStore.setState({ isKeepAwakeEnabled: isEnabled }));
+
+    expect(standIns.keepAwake.isScreenKeptAwake()).toBe(isEnabled);
+  });
+});
+
+describe('from other screens', () => {
+  async function openHomeAfterKill() {
+    const { phone } = await launchRecordingPhone();
+    playStraightTrack(phone, 61);
+    await renderApp(await phone.restart(60_000));
+    await screen.findByText('Recording was interrupted');
+  }
+
+  test('Start Session without permission names the cause', async () => {
+    const phone = await launchTestPhone();
+    seedBoat(phone);
+    phone.standIns.permissions.setLocationAccess('denied');
+    await renderApp(phone);
+
+    await pressControl('Start Session');
+
+    expect(await screen.findByText('Location is not allowed')).toBeOnTheScreen();
+  });
+
+  test('the recording bar leads back to Live Session', async () => {
+    await renderApp((await launchRecordingPhone()).phone, '/settings');
+
+    await pressControl(/Recording/);
+
+    expect(await screen.findByLabelText('Hold to stop')).toBeOnTheScreen();
+  });
+
+  test('Resume continues an interrupted session', async () => {
+    await openHomeAfterKill();
+
+    await pressControl('Resume');
+
+    expect(await screen.findByLabelText('Recording, 1:00')).toBeOnTheScreen();
+  });
+
+  test('Finish opens the summary of an interrupted session', async () => {
+    await openHomeAfterKill();
+
+    await pressControl('Finish');
+
+    expect(await screen.findByLabelText('Time sailed, 1:00')).toBeOnTheScreen();
+  });
+
+  test('a link to Live Session without a recording opens Home', async () => {
+    await renderApp(await launchTestPhone(), '/live');
+
+    expect(await screen.findByText('No sails yet')).toBeOnTheScreen();
+  });
+});
