@@ -19,7 +19,7 @@ const APPEARANCES = {
     caption: 'onPrimary',
     figure: 'onPrimary',
   },
-  darkFinalMinute: { fill: 'surface', border: 'warning', caption: 'text', figure: 'warning' },
+  darkFinalMinute: { fill: 'selectedSurface', border: 'warning', caption: 'text', figure: 'text' },
 } as const;
 
 export function CountdownDisplay(): ReactElement {

@@ -9,6 +9,7 @@ import { GpsBadge } from '@/components/GpsBadge';
 import { Grid } from '@/components/Grid';
 import { HoldButton } from '@/components/HoldButton';
 import { Text } from '@/components/Text';
+import { useForegroundGps } from '@/hooks/useForegroundGps';
 import { useLiveState } from '@/hooks/useRecording';
 import { useServices } from '@/hooks/useServices';
 import { formatBearing } from '@/i18n/format';
@@ -17,20 +18,14 @@ import { createStartLine, selectCurrentPings } from '@/services/start/currentPin
 import { LineReadings } from './LineReadings';
 import { PingButton } from './PingButton';
 import { ToggleButton } from './ToggleButton';
-import { useForegroundGps } from './useForegroundGps';
 
 export function LinePanel(): ReactElement {
   const { t } = useTranslation();
-  const { ports, recording, start } = useServices();
+  const { ports, start } = useServices();
   const pings = selectCurrentPings(useStore(start.line.store), ports.clock.getTimeMs());
   const line = createStartLine(pings);
   const twdDeg = useLiveState((state) => state.twdDeg);
   useForegroundGps();
-
-  function openWindEntry(): void {
-    const { sessionId } = recording.recorder.store.getState();
-    router.push(sessionId ? `/wind?sessionId=${sessionId}` : '/wind');
-  }
 
   return (
     <Card icon="flag-outline" title={t('start.line.title')} accessory={<GpsBadge />}>
@@ -52,7 +47,7 @@ export function LinePanel(): ReactElement {
               ? t('start.line.needsWind')
               : t('start.line.wind', { twdDeg: formatBearing(twdDeg) })
           }
-          onPress={openWindEntry}
+          onPress={() => router.push('/wind')}
         />
         <ToggleButton
           label={t('start.line.downwindStart')}

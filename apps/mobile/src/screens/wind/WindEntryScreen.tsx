@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 
 import { NotFound } from '@/components/NotFound';
 import type { Session } from '@/database/schema';
+import { useForegroundGps } from '@/hooks/useForegroundGps';
 import { useRecorderState } from '@/hooks/useRecording';
 import { useSession } from '@/hooks/useSession';
 import { useSessionReport } from '@/hooks/useSessionAnalysis';
 
-import { useForegroundGps } from '../startTimer/useForegroundGps';
 import { WindEntry } from './WindEntry';
 
 /** Runs GPS, because Fetch Automatically needs the boat's position. */

@@ -1,7 +1,7 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useSyncExternalStore } from 'react';
 
-import { useServices } from '@/hooks/useServices';
+import { useServices } from './useServices';
 
 /** Runs GPS while the calling screen is visible, so that an idle, locked phone uses no battery. */
 export function useForegroundGps(): void {
