@@ -8,6 +8,7 @@ import { waitForShutdownSignal } from '@luffline/server/src/waitForShutdownSigna
 
 import { createDevApp } from './createDevApp';
 import { createMemoryRepositories } from './repositories/createMemoryRepositories';
+import { addSampleWeather } from './sampleWeather';
 import { TEST_LOGINS } from './testLogins';
 
 const DEFAULT_PORT = 3000;
@@ -23,6 +24,7 @@ function printStartupMessage(port: number, usesPostgres: boolean): void {
       ? '  Storage: PostgreSQL at DATABASE_URL'
       : '  Storage: in memory, lost on exit. Set DATABASE_URL to use PostgreSQL.',
     ...TEST_LOGINS.map(({ tier, email, password }) => `  Login (${tier}): ${email} / ${password}`),
+    '  Weather: sample data, not a forecast, for Weymouth Bay on any date.',
     '  Mail is printed here instead of being sent.',
   ];
   console.log(lines.join('\n'));
@@ -35,6 +37,7 @@ async function main(): Promise<void> {
   const repositories = connection
     ? createPostgresRepositories(connection.database)
     : createMemoryRepositories();
+  repositories.weather = addSampleWeather(repositories.weather);
 
   const { app, seedAccount } = createDevApp({ repositories, logger });
   for (const login of TEST_LOGINS) await seedAccount(login);

@@ -18,6 +18,8 @@ import type { Mailer } from './mail/mailer';
 import { createRateLimitService } from './rateLimit/rateLimitService';
 import { createSyncRouter } from './sync/syncRoutes';
 import { createSyncService } from './sync/syncService';
+import { createWeatherRouter } from './weather/weatherRoutes';
+import { createWeatherService } from './weather/weatherService';
 
 /** On track data, zlib's default level 6 takes several times as long for slightly fewer bytes. */
 const GZIP_LEVEL = 4;
@@ -71,6 +73,7 @@ export function createApp(dependencies: AppDependencies): Express {
   app.use(createAuthRouter(authService, guards));
   app.use(createBillingRouter(billingService, guards));
   app.use(createSyncRouter(createSyncService(repositories.sync, getNowMs), guards));
+  app.use(createWeatherRouter(createWeatherService(repositories.weather), guards));
   app.use(handleUnknownRoute, handleError);
   return app;
 }

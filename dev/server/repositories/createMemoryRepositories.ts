@@ -5,6 +5,7 @@ import { createMemoryAuthRepository } from './memoryAuthRepository';
 import { createMemoryBillingRepository } from './memoryBillingRepository';
 import { createMemoryRateLimitRepository } from './memoryRateLimitRepository';
 import { createMemorySyncRepository } from './memorySyncRepository';
+import { createMemoryWeatherRepository } from './memoryWeatherRepository';
 
 export function createMemoryRepositories(): Repositories {
   const accountMaps = createAccountMaps();
@@ -13,6 +14,7 @@ export function createMemoryRepositories(): Repositories {
     billing: createMemoryBillingRepository(accountMaps),
     rateLimit: createMemoryRateLimitRepository(),
     sync: createMemorySyncRepository(accountMaps),
+    weather: createMemoryWeatherRepository(),
     checkConnection: () => Promise.resolve(),
   };
 }

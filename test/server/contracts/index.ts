@@ -3,6 +3,7 @@ import { describeBillingContract } from './billingContract';
 import type { GetRepositories } from './context';
 import { describeRateLimitContract } from './rateLimitContract';
 import { describeSyncContract } from './syncContract';
+import { describeWeatherContract } from './weatherContract';
 
 /** The behaviour that the PostgreSQL and in-memory repositories must share. */
 export function describeRepositoryContracts(getRepositories: GetRepositories) {
@@ -10,4 +11,5 @@ export function describeRepositoryContracts(getRepositories: GetRepositories) {
   describeBillingContract(getRepositories);
   describeRateLimitContract(getRepositories);
   describeSyncContract(getRepositories);
+  describeWeatherContract(getRepositories);
 }

@@ -8,6 +8,8 @@ import { createPostgresRateLimitRepository } from '../rateLimit/postgresRateLimi
 import type { RateLimitRepository } from '../rateLimit/rateLimitRepository';
 import { createPostgresSyncRepository } from '../sync/postgresSyncRepository';
 import type { SyncRepository } from '../sync/syncRepository';
+import { createPostgresWeatherRepository } from '../weather/postgresWeatherRepository';
+import type { WeatherRepository } from '../weather/weatherRepository';
 import type { Database } from './openDatabase';
 
 export interface Repositories {
@@ -15,6 +17,7 @@ export interface Repositories {
   billing: BillingRepository;
   rateLimit: RateLimitRepository;
   sync: SyncRepository;
+  weather: WeatherRepository;
   /** Rejects if the storage is unreachable. */
   checkConnection(): Promise<void>;
 }
@@ -25,6 +28,7 @@ export function createPostgresRepositories(database: Database): Repositories {
     billing: createPostgresBillingRepository(database),
     rateLimit: createPostgresRateLimitRepository(database),
     sync: createPostgresSyncRepository(database),
+    weather: createPostgresWeatherRepository(database),
     async checkConnection() {
       await database.execute(sql`select 1`);
     },

@@ -1,0 +1,80 @@
+import { METRES_PER_SECOND_PER_KN, RADIANS_PER_DEG } from '@luffline/core';
+import type { Grid } from '@luffline/server/src/weather/grid';
+import type {
+  StoredField,
+  WeatherRepository,
+  WeatherVariable,
+} from '@luffline/server/src/weather/weatherRepository';
+
+const HOUR_MS = 3_600_000;
+const TIDAL_PERIOD_HOURS = 12.42;
+
+/** One cell over Weymouth Bay. It is coarser than any real model, so imported data wins. */
+const SAMPLE_GRID: Grid = {
+  southLat: 49.25,
+  westLon: 357.25,
+  latStepDeg: 1.5,
+  lonStepDeg: 0.65,
+  rowCount: 2,
+  columnCount: 2,
+};
+
+/** No repository assigns the id 0. */
+const SAMPLE_FIELD = {
+  id: 0,
+  model: 'sample',
+  grid: SAMPLE_GRID,
+  runT: 0,
+  source: 'Sample data, not a forecast',
+};
+
+function sampleSine(t: number, periodHours: number): number {
+  return Math.sin((2 * Math.PI * t) / (periodHours * HOUR_MS));
+}
+
+function calculateComponents(speedKn: number, towardsDeg: number): [east: number, north: number] {
+  const speed = speedKn * METRES_PER_SECOND_PER_KN;
+  const radians = towardsDeg * RADIANS_PER_DEG;
+  return [speed * Math.sin(radians), speed * Math.cos(radians)];
+}
+
+/** About the simulator's wind of 12 kn from 225°, and a stream that reverses along the coast. */
+function calculateValues(t: number): Record<WeatherVariable, number> {
+  const [windEast, windNorth] = calculateComponents(
+    12 + sampleSine(t, 7),
+    45 + 4 * sampleSine(t, 11),
+  );
+  const [currentEast, currentNorth] = calculateComponents(
+    0.7 * sampleSine(t, TIDAL_PERIOD_HOURS),
+    95,
+  );
+  const waveHeight = 0.6 + 0.15 * sampleSine(t, 9);
+  return { windEast, windNorth, waveHeight, currentEast, currentNorth };
+}
+
+/**
+ * Adds hourly sample weather at the simulator's venue to what `repository` holds. It is computed
+ * on each read, so it covers a sail on any date and never reaches a database.
+ */
+export function addSampleWeather(repository: WeatherRepository): WeatherRepository {
+  return {
+    ...repository,
+
+    async listFields(variables, startT, endT) {
+      const fields: StoredField[] = await repository.listFields(variables, startT, endT);
+      for (let validT = Math.ceil(startT / HOUR_MS) * HOUR_MS; validT <= endT; validT += HOUR_MS) {
+        fields.push(...variables.map((variable) => ({ ...SAMPLE_FIELD, variable, validT })));
+      }
+      return fields;
+    },
+
+    async readValues(nodes) {
+      const storedValues = await repository.readValues(nodes);
+      return nodes.map(({ field }, index) =>
+        field.id === SAMPLE_FIELD.id
+          ? calculateValues(field.validT)[field.variable]
+          : storedValues[index],
+      );
+    },
+  };
+}
