@@ -50,3 +50,7 @@ export async function makePro(phone: TestPhone, server?: TestServer) {
 export function makeFree(phone: TestPhone) {
   saveEntitlement(phone, 'expired');
 }
+
+export function isPro({ services }: TestPhone) {
+  return services.account.entitlement.store.getState().isPro;
+}

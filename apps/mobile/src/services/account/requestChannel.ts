@@ -46,11 +46,10 @@ function convertToCodedError(error: unknown): CodedError {
   return new CodedError(code, 'handleRequest threw an error without a code');
 }
 
-/** The jitter spreads the retries of phones that failed together. */
 function calculateRetryDelayMs(attemptCount: number, { parameters }: CodedError): number {
   const backoffMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** (attemptCount - 1), MAX_RETRY_DELAY_MS);
   const retryAfterMs = Number(parameters.retryAfterS ?? 0) * 1000;
-  return Math.max(Math.round(backoffMs * (1 - Math.random() / 4)), retryAfterMs);
+  return Math.max(backoffMs, retryAfterMs);
 }
 
 export function createRequestChannel<Payload>(

@@ -44,7 +44,12 @@ function invalidateDependents(
   }
 }
 
-function applyPayload(database: Database, key: EntityKey, payload: EntityFields): void {
+function applyPayload(
+  database: Database,
+  key: EntityKey,
+  payload: EntityFields,
+  accountId: string,
+): void {
   const table = ENTITY_TABLES[key.entityType];
   const isSession = key.entityType === 'session';
   const fields: EntityFields = isSession ? { ...payload, deletedAt: null } : payload;
@@ -57,10 +62,11 @@ function applyPayload(database: Database, key: EntityKey, payload: EntityFields)
   if (row) {
     database.update(table).set(fields).where(eq(table.id, key.entityId)).run();
   } else {
-    const localFields = isSession ? { state: 'downloading', synced: true } : {};
+    const ownerFields = 'accountId' in table ? { accountId } : {};
+    const stateFields = isSession ? { state: 'downloading', synced: true } : {};
     database
       .insert(table)
-      .values({ ...fields, ...localFields, id: key.entityId })
+      .values({ ...fields, ...ownerFields, ...stateFields, id: key.entityId })
       .run();
   }
   invalidateDependents(database, key, fields, changedFields);
@@ -119,7 +125,7 @@ export function applyChange(
   // Uploading the session that uses the boat will revive the boat on the server.
   if (entityType === 'boat' && !payload && isBoatInUse(database, entityId)) return true;
 
-  if (payload) applyPayload(database, change, payload);
+  if (payload) applyPayload(database, change, payload, accountId);
   else applyTombstone(database, change, nowMs);
 
   const version = localVersion ?? (payload && createInitialVersion(change, payload, accountId));

@@ -1,0 +1,312 @@
+import { DAY_MS, setUpTestServer } from '@test/server/setUpTestServer';
+import { NORTHERLY_WIND, START_T } from '@test/support/buildTrack';
+import { seedBoat, seedSession } from '@test/support/seedPhone';
+import { makeFree } from '@test/support/setPro';
+
+import {
+  AUTO_SYNC_DELAY_MS,
+  buildStraightTrack,
+  launchProPhone,
+  launchSignedInPhone,
+  listSessionNames,
+  readServerData,
+  runDueRequests,
+  syncPhones,
+} from './syncPhones';
+
+const server = setUpTestServer();
+
+/** Returns two phones of one account that both hold the session "Club race". */
+async function launchPhonePair() {
+  const { account, phone } = await launchProPhone(server);
+  const sessionId = await seedSession(phone, { windRecords: NORTHERLY_WIND });
+  await syncPhones(phone);
+  const otherPhone = await launchSignedInPhone(server, account);
+  await otherPhone.services.sessions.processor.waitUntilIdle();
+  return { account, phone, otherPhone, sessionId };
+}
+
+describe('upload', () => {
+  test('uploads a new session by itself', async () => {
+    const { account, phone } = await launchProPhone(server);
+
+    await seedSession(phone, { windRecords: NORTHERLY_WIND });
+    await runDueRequests(phone, AUTO_SYNC_DELAY_MS);
+
+    expect(await readServerData(server, account)).toEqual({
+      names: ['Club race', 'Kestrel'],
+      recordCount: 1,
+      chunkCount: 1,
+    });
+  });
+
+  test('uploads an offline edit after a restart', async () => {
+    const { account, phone } = await launchProPhone(server);
+    phone.standIns.network.setOnline(false);
+    await seedSession(phone);
+
+    await runDueRequests(await phone.restart());
+
+    expect((await readServerData(server, account)).names).toEqual(['Club race', 'Kestrel']);
+  });
+
+  test.each(['recording', 'paused'] as const)('uploads nothing of a %s session', async (state) => {
+    const { account, phone } = await launchProPhone(server);
+    const { sessions, windRecords } = phone.services.repositories;
+    sessions.insertSession({
+      id: 'live',
+      boatId: seedBoat(phone),
+      name: 'Live',
+      startedAt: START_T,
+      state,
+    });
+    windRecords.saveRecord({ ...NORTHERLY_WIND[0], id: 'wind', sessionId: 'live' });
+
+    await syncPhones(phone);
+
+    expect(await readServerData(server, account)).toEqual({
+      names: ['Kestrel'],
+      recordCount: 0,
+      chunkCount: 0,
+    });
+    expect(phone.services.account.sync.getStatus()).toMatchObject({
+      error: null,
+      failedRowCount: 0,
+    });
+  });
+
+  test('marks a session as synced only once all its chunks are uploaded', async () => {
+    const { phone } = await launchProPhone(server);
+    const { account, repositories } = phone.services;
+    const sessionId = await seedSession(phone, { trackPoints: buildStraightTrack(4 * 3600) });
+    const flagsBeforeRequests: unknown[] = [];
+    account.sync.store.subscribe(({ progress }) => {
+      if (progress?.phase !== 'upload') return;
+      flagsBeforeRequests.push(repositories.sessions.findSession(sessionId)?.synced);
+    });
+
+    await syncPhones(phone);
+
+    expect(flagsBeforeRequests).toEqual([false, false, false]);
+    expect(repositories.sessions.findSession(sessionId)?.synced).toBe(true);
+  });
+
+  test('keeps an edit that is made while its entity is being uploaded', async () => {
+    const { account, phone } = await launchProPhone(server);
+    const boatId = seedBoat(phone);
+    const unsubscribe = phone.services.account.sync.store.subscribe(() => {
+      unsubscribe();
+      phone.services.repositories.boats.updateBoat(boatId, { name: 'Osprey' });
+    });
+
+    await syncPhones(phone);
+
+    expect((await readServerData(server, account)).names).toEqual(['Osprey']);
+  });
+
+  test.each(['unavailable', 'lostResponse'] as const)('retries after a %s fault', async (kind) => {
+    const { account, phone } = await launchProPhone(server);
+    await seedSession(phone);
+    server.setFault({ kind, count: 1 });
+    await syncPhones(phone);
+
+    await runDueRequests(phone, 5000);
+
+    expect((await readServerData(server, account)).chunkCount).toBe(1);
+  });
+
+  test('uploads everything again to a server that has lost its data', async () => {
+    const { account, phone } = await launchPhonePair();
+    await server.repositories.auth.deleteAccount(account.accountId);
+    const emptyAccount = await server.createAccount(account);
+
+    await phone.services.account.auth.signIn(account);
+    await runDueRequests(phone);
+
+    expect(await readServerData(server, emptyAccount)).toEqual({
+      names: ['Club race', 'Kestrel'],
+      recordCount: 1,
+      chunkCount: 1,
+    });
+  });
+});
+
+describe('download', () => {
+  test('gives a second phone the same track', async () => {
+    const { phone, otherPhone, sessionId } = await launchPhonePair();
+
+    const points = otherPhone.services.repositories.tracks.listPoints(sessionId);
+
+    expect(points).toHaveLength(131);
+    expect(points).toEqual(phone.services.repositories.tracks.listPoints(sessionId));
+  });
+
+  test('fetches changes every five minutes while the app is open', async () => {
+    const { phone, otherPhone, sessionId } = await launchPhonePair();
+    phone.services.repositories.sessions.updateSession(sessionId, { name: 'Renamed' });
+    await syncPhones(phone);
+
+    await runDueRequests(otherPhone, 5 * 60_000);
+
+    expect(listSessionNames(otherPhone)).toEqual(['Renamed']);
+  });
+
+  test('keeps the later of two renames, whichever is uploaded last', async () => {
+    const { phone, otherPhone, sessionId } = await launchPhonePair();
+    // The server would clamp times that are ahead of its clock.
+    server.advanceTime(DAY_MS);
+    phone.services.repositories.sessions.updateSession(sessionId, { name: 'Earlier' });
+    otherPhone.clock.advanceBy(1000);
+    otherPhone.services.repositories.sessions.updateSession(sessionId, { name: 'Later' });
+
+    await syncPhones(otherPhone, phone);
+
+    expect(listSessionNames(phone)).toEqual(['Later']);
+  });
+
+  test('analyses a session again when its wind changes on another phone', async () => {
+    const { phone, otherPhone, sessionId } = await launchPhonePair();
+    const { windRecords } = phone.services.repositories;
+    windRecords.saveRecord({ ...windRecords.listRecords(sessionId)[0], twdDeg: 10 });
+
+    await syncPhones(phone, otherPhone);
+
+    expect(
+      otherPhone.services.repositories.analyses.findOverview(sessionId)?.wind?.twdDeg,
+    ).toBeCloseTo(10);
+  });
+
+  test('does not analyse a session again after a rename', async () => {
+    const { phone, otherPhone, sessionId } = await launchPhonePair();
+    const { sessions } = otherPhone.services.repositories;
+    const inputRevision = sessions.findSession(sessionId)?.inputRevision;
+    phone.services.repositories.sessions.updateSession(sessionId, { name: 'Renamed' });
+
+    await syncPhones(phone, otherPhone);
+
+    expect(sessions.findSession(sessionId)).toMatchObject({ name: 'Renamed', inputRevision });
+  });
+
+  test('neither lists nor analyses a partly downloaded track', async () => {
+    const { account, phone } = await launchProPhone(server);
+    const sessionId = await seedSession(phone, { trackPoints: buildStraightTrack(4 * 3600) });
+    phone.services.account.sync.store.subscribe(({ progress }) => {
+      if (progress && progress.fraction > 0.5) phone.standIns.network.setOnline(false);
+    });
+    await syncPhones(phone);
+    const otherPhone = await launchSignedInPhone(server, account);
+
+    await syncPhones(otherPhone);
+
+    const { analyses, tracks } = otherPhone.services.repositories;
+    expect(tracks.listPoints(sessionId)).toHaveLength(3 * 3600);
+    expect(listSessionNames(otherPhone)).toEqual([]);
+    expect(analyses.findOverview(sessionId)).toBeNull();
+  });
+
+  test('loses nothing when the disk fills during a download', async () => {
+    const { phone, otherPhone } = await launchPhonePair();
+    await seedSession(phone, { name: 'Training' });
+    const unsubscribe = otherPhone.services.account.sync.store.subscribe(() =>
+      otherPhone.setDiskFull(true),
+    );
+    await syncPhones(phone, otherPhone);
+    unsubscribe();
+
+    otherPhone.setDiskFull(false);
+    await runDueRequests(otherPhone, 15 * 60_000);
+
+    expect(listSessionNames(otherPhone)).toEqual(['Club race', 'Training']);
+  });
+});
+
+describe('deletion', () => {
+  test('moves a session that another phone deleted to Recently deleted', async () => {
+    const { phone, otherPhone, sessionId } = await launchPhonePair();
+    phone.services.repositories.sessions.deleteSession(sessionId, START_T);
+    otherPhone.clock.advanceBy(1000);
+
+    await syncPhones(phone, otherPhone);
+
+    expect(otherPhone.services.repositories.sessions.listDeletedSessions()).toMatchObject([
+      { id: sessionId, deletedAt: START_T + 1000 },
+    ]);
+  });
+
+  test('deletes on the server a session that was purged while offline', async () => {
+    const { account, phone, sessionId } = await launchPhonePair();
+    phone.services.repositories.sessions.deleteSession(sessionId, START_T);
+    phone.services.repositories.sessions.purgeSession(sessionId);
+
+    await syncPhones(phone);
+
+    expect(await readServerData(server, account)).toEqual({
+      names: ['Kestrel'],
+      recordCount: 0,
+      chunkCount: 0,
+    });
+  });
+
+  test('uploads the records and track of a restored session again', async () => {
+    const { account, phone, otherPhone, sessionId } = await launchPhonePair();
+    phone.services.repositories.sessions.deleteSession(sessionId, START_T);
+    await syncPhones(phone, otherPhone);
+
+    otherPhone.services.repositories.sessions.restoreSession(sessionId);
+    await syncPhones(otherPhone);
+
+    expect(await readServerData(server, account)).toEqual({
+      names: ['Club race', 'Kestrel'],
+      recordCount: 1,
+      chunkCount: 1,
+    });
+  });
+
+  test('keeps a new sail whose boat another phone deleted', async () => {
+    const { phone, otherPhone } = await launchPhonePair();
+    const boatId = seedBoat(phone, { name: 'Osprey' });
+    await syncPhones(phone, otherPhone);
+    phone.services.repositories.boats.deleteBoat(boatId);
+    await seedSession(otherPhone, { name: 'Training', boatId });
+
+    await syncPhones(phone, otherPhone, phone);
+
+    expect(listSessionNames(phone)).toEqual(['Club race', 'Training']);
+  });
+});
+
+describe('without Pro', () => {
+  test('keeps local sessions', async () => {
+    const { phone } = await launchPhonePair();
+
+    makeFree(phone);
+
+    expect(listSessionNames(phone)).toEqual(['Club race']);
+  });
+
+  test('uploads no new session', async () => {
+    const { account, phone } = await launchPhonePair();
+    makeFree(phone);
+
+    await seedSession(phone, { name: 'Training' });
+    await syncPhones(phone);
+
+    expect((await readServerData(server, account)).names).toEqual(['Club race', 'Kestrel']);
+  });
+
+  test('still deletes a session on the server', async () => {
+    const { account, phone, sessionId } = await launchPhonePair();
+    const lapseMs = 400 * DAY_MS;
+    server.advanceTime(lapseMs);
+    const freePhone = await phone.restart(lapseMs);
+    await runDueRequests(freePhone);
+    await freePhone.services.account.auth.signIn(account);
+    expect(freePhone.services.account.entitlement.store.getState().entitlement?.tier).toBe('free');
+
+    freePhone.services.repositories.sessions.deleteSession(sessionId, START_T + lapseMs);
+    await runDueRequests(freePhone, AUTO_SYNC_DELAY_MS);
+
+    const renewedAccount = await server.createAccount(account);
+    expect((await readServerData(server, renewedAccount)).names).toEqual(['Kestrel']);
+  });
+});

@@ -1,0 +1,63 @@
+import type { PullResponse } from '@luffline/protocol';
+
+import { buildTrack } from '@test/support/buildTrack';
+import { launchTestPhone, type TestPhone } from '@test/support/launchTestPhone';
+import { signIn } from '@test/support/setPro';
+import type { TestServer } from '@test/support/startTestServer';
+
+export type TestAccount = Awaited<ReturnType<TestServer['createAccount']>>;
+
+/** The delay between an edit and its automatic upload. */
+export const AUTO_SYNC_DELAY_MS = 2000;
+
+export function buildStraightTrack(durationS: number, headingDeg = 45) {
+  return buildTrack([{ durationS, headingDeg }]);
+}
+
+export async function launchSignedInPhone(
+  server: TestServer,
+  account: TestAccount,
+  startMs?: number,
+) {
+  const phone = await launchTestPhone({ apiUrl: server.url, startMs });
+  await signIn(phone, account);
+  return phone;
+}
+
+/** Launches a phone that is signed in to a new Pro account. */
+export async function launchProPhone(server: TestServer) {
+  const account = await server.createAccount({ tier: 'pro' });
+  return { account, phone: await launchSignedInPhone(server, account) };
+}
+
+/** Presses Sync now on each phone in turn. */
+export async function syncPhones(...phones: TestPhone[]) {
+  for (const { services } of phones) {
+    await services.account.sync.syncNow();
+    await services.sessions.processor.waitUntilIdle();
+  }
+}
+
+/** Advances the phone's clock, and waits for the requests that fall due. */
+export async function runDueRequests({ clock, services }: TestPhone, durationMs = 0) {
+  clock.advanceBy(durationMs);
+  await services.account.queue.waitUntilIdle();
+}
+
+export function listSessionNames({ services }: TestPhone) {
+  return services.repositories.sessions
+    .listSessions()
+    .map(({ name }) => name)
+    .sort();
+}
+
+/** Returns the names of the account's boats and sessions that the server holds, and its other rows. */
+export async function readServerData(server: TestServer, { token }: TestAccount) {
+  const { body } = await server.sendRequest<PullResponse>('GET /sync/pull', { token });
+  const payloads = body.changes.flatMap(({ payload }) => payload ?? []);
+  return {
+    names: payloads.flatMap((payload) => payload.name ?? []).sort(),
+    recordCount: payloads.filter((payload) => 'sessionId' in payload).length,
+    chunkCount: body.chunks.length,
+  };
+}
