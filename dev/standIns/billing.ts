@@ -59,7 +59,7 @@ export function createFakeBilling({
     const receipt = (await preferenceStorage.getItem(RECEIPT_STORAGE_KEY)) ?? '';
     const purchase = parseFakeReceipt(receipt);
     if (!purchase || purchase.expiresAt <= clock.getTimeMs()) return null;
-    return { store: 'appStore', receipt, accountId: purchase.accountId };
+    return { store: 'appStore', receipt, accountId: purchase.accountId ?? undefined };
   }
 
   return {

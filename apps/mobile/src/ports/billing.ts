@@ -9,8 +9,8 @@ export interface Offer {
 
 /** A subscription as the store reports it. Only the server decides whether it grants Pro. */
 export interface StoreSubscription extends ReceiptRequest {
-  /** The account that bought it. Null for a purchase that was made outside the app. */
-  accountId: string | null;
+  /** The account that bought it. Absent for a purchase that was made outside the app. */
+  accountId?: string;
 }
 
 export type PurchaseResult =

@@ -33,7 +33,7 @@ export function UpgradeSheet({ feature, onClose }: UpgradeSheetProps): ReactElem
   const [signInMode, setSignInMode] = useState<SignInMode | null>(null);
   const [selectedOfferId, setSelectedOfferId] = useState<string | null>(null);
   const openSignIn = (): void => setSignInMode('password');
-  const sheetProps = { onClose, pinnedContent: <CountdownBar /> };
+  const sheetProps = { onClose, pinnedContent: <CountdownBar onPress={onClose} /> };
 
   if (isEntitled) {
     return (
