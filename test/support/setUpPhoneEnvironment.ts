@@ -6,3 +6,6 @@ jest.mock('react-native-worklets', () => jest.requireActual('react-native-workle
 
 // @exodus/bytes sees Node's Buffer and then expects Node's TextDecoder, not Expo's UTF-8 one.
 Object.assign(globalThis, { TextDecoder });
+
+// The preset has no XMLHttpRequest, so requests to the test server use axios's Node transport.
+jest.mock('axios', () => jest.requireActual('axios/dist/node/axios.cjs'));
