@@ -11,11 +11,8 @@ import type { LegDrift, MarineRecord } from './types';
 
 type TimedPosition = Position & { t: number };
 
-/**
- * Returns the track that the boat would have made in still water: each of `groundTrack`'s points,
- * less the drift since the first. Null unless `records` give the current throughout.
- */
-export function createWaterTrack<Point extends TimedPosition>(
+/** Subtracts from each point the drift since the first. */
+function createWaterTrack<Point extends TimedPosition>(
   groundTrack: readonly Point[],
   records: readonly MarineRecord[],
 ): Point[] | null {
@@ -40,15 +37,17 @@ export function createWaterTrack<Point extends TimedPosition>(
 }
 
 /** Returns the drift over one leg's points, or null unless `records` give the current throughout. */
-export function calculateLegDrift(
-  legTrack: readonly TimedPosition[],
+export function calculateLegDrift<Point extends TimedPosition>(
+  groundTrack: readonly Point[],
   records: readonly MarineRecord[],
-): LegDrift | null {
-  const waterEnd = createWaterTrack(legTrack, records)?.at(-1);
-  if (!waterEnd) return null;
-  const groundEnd = legTrack[legTrack.length - 1];
-  const legBearingDeg = calculateBearingDeg(legTrack[0], groundEnd);
+): LegDrift<Point> | null {
+  const waterTrack = createWaterTrack(groundTrack, records);
+  if (!waterTrack) return null;
+  const waterEnd = waterTrack[waterTrack.length - 1];
+  const groundEnd = groundTrack[groundTrack.length - 1];
+  const legBearingDeg = calculateBearingDeg(groundTrack[0], groundEnd);
   return {
+    waterTrack,
     distanceM: calculateDistanceM(waterEnd, groundEnd),
     directionDeg: calculateBearingDeg(waterEnd, groundEnd),
     gainM: calculateDistanceAlongM(waterEnd, groundEnd, legBearingDeg),

@@ -1,4 +1,5 @@
 export * from './clipTrack';
 export * from './drift';
+export * from './driftArrows';
 export * from './summarizeMarine';
 export * from './types';

@@ -1,3 +1,5 @@
+import type { Position } from '../geometry';
+
 /** Modelled sea conditions at one time. */
 export interface MarineRecord {
   /** Epoch milliseconds. */
@@ -21,10 +23,18 @@ export interface MarineSummary {
 }
 
 /** How far the current moved the boat during one leg. */
-export interface LegDrift {
+export interface LegDrift<Point extends Position> {
+  /** The track that the boat would have made in still water. */
+  waterTrack: Point[];
   distanceM: number;
   /** The true direction that the boat was set towards. */
   directionDeg: number;
   /** The component from the leg's start towards its end. Negative in a foul current. */
   gainM: number;
+}
+
+export interface DriftArrows {
+  /** Each arrow is as long as the drift in this many minutes. */
+  durationMin: number;
+  arrows: { from: Position; to: Position }[];
 }

@@ -135,6 +135,8 @@ export async function readHeaders(filePath: string): Promise<GribMessage[]> {
   const output = await text(
     runEccodes('grib_ls', ['-j', '-F', '%.6f', '-p', keys.join(',')], filePath),
   );
+  // Without a message, grib_ls succeeds and prints incomplete JSON.
+  if (!output.includes('"messages"')) throw new Error('the file holds no GRIB message');
   const { messages } = JSON.parse(output) as { messages: RawHeader[] };
 
   return messages.flatMap((rawHeader) => {

@@ -1,0 +1,81 @@
+import type { MarineSummary } from '@luffline/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Grid } from '@/components/Grid';
+import { Text } from '@/components/Text';
+import { formatBearing, formatNumber } from '@/i18n/format';
+import { ReadingCell } from '@/widgets/ReadingCell';
+
+import { ModelledCard } from './ModelledCard';
+
+const UNITS = { waves: 'metres', current: 'knots' } as const;
+
+interface StatisticCellProps {
+  subject: keyof typeof UNITS;
+  statistic: 'mean' | 'max';
+  value: number | null;
+}
+
+function StatisticCell({ subject, statistic, value }: StatisticCellProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ReadingCell
+      label={t(`weather.conditions.${subject}.${statistic}`)}
+      name={t(`weather.conditions.${subject}.${statistic}Name`)}
+      unit={UNITS[subject]}
+      text={formatNumber(value, 1)}
+    />
+  );
+}
+
+export function WavesCard({ summary }: { summary: MarineSummary }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ModelledCard icon="water-outline" title={t('weather.conditions.waves.title')}>
+      {summary.meanWaveHeightM === null ? (
+        <Text>{t('weather.conditions.waves.none')}</Text>
+      ) : (
+        <>
+          <Grid columnCount={2}>
+            <StatisticCell subject="waves" statistic="mean" value={summary.meanWaveHeightM} />
+            <StatisticCell subject="waves" statistic="max" value={summary.maxWaveHeightM} />
+          </Grid>
+          <Text variant="caption" color="secondaryText">
+            {t('weather.conditions.waves.note')}
+          </Text>
+        </>
+      )}
+    </ModelledCard>
+  );
+}
+
+export function CurrentCard({ summary }: { summary: MarineSummary }): ReactElement {
+  const { t } = useTranslation();
+  const { currentDirDeg, meanCurrentSpeedKn, maxCurrentSpeedKn } = summary;
+  return (
+    <ModelledCard icon="navigate-outline" title={t('weather.conditions.current.title')}>
+      {meanCurrentSpeedKn === null ? (
+        <Text>{t('weather.conditions.current.none')}</Text>
+      ) : (
+        <>
+          <Grid columnCount={3}>
+            <ReadingCell
+              label={t('weather.conditions.current.set')}
+              name={t('weather.conditions.current.setName')}
+              unit="degrees"
+              text={currentDirDeg === null ? null : formatBearing(currentDirDeg)}
+            />
+            <StatisticCell subject="current" statistic="mean" value={meanCurrentSpeedKn} />
+            <StatisticCell subject="current" statistic="max" value={maxCurrentSpeedKn} />
+          </Grid>
+          {currentDirDeg === null && (
+            <Text variant="caption" color="secondaryText">
+              {t('weather.conditions.current.unsteady')}
+            </Text>
+          )}
+        </>
+      )}
+    </ModelledCard>
+  );
+}
