@@ -59,6 +59,16 @@ describe('wind', () => {
 });
 
 describe('actions', () => {
+  test('Edit wind reanalyses with the saved wind', async () => {
+    await openSummary({ trackPoints: buildTrack([{ durationS: 120, headingDeg: 45 }]) });
+
+    await pressAction('Edit wind');
+    await fillField('TWD (°)', '5');
+    await pressControl('Save wind');
+
+    expect(await screen.findByLabelText(/^Leg 1,.*TWA 40 degrees/)).toBeOnTheScreen();
+  });
+
   test('Rename stores the new name', async () => {
     const { phone, sessionId } = await openSummary();
 

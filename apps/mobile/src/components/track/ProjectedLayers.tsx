@@ -12,6 +12,8 @@ import type { DrawnTrack, TrackLayers } from './types';
 interface DrawingContext {
   projection: MercatorProjection;
   colorScale: ColorScale | null;
+  /** In projected units. Only a dashed track needs it. */
+  dashLength?: number;
 }
 
 type ProjectedLayersProps = DrawingContext &
@@ -20,8 +22,10 @@ type ProjectedLayersProps = DrawingContext &
 function TrackLine({
   vertices,
   color,
+  isDashed,
   projection,
   colorScale,
+  dashLength,
 }: DrawnTrack & DrawingContext): ReactElement[] {
   const unknownValueColor = useTheme().colors.secondaryText;
 
@@ -36,12 +40,19 @@ function TrackLine({
     const isUnknown = color === undefined && stroke === unknownValueColor;
     const strokeOpacity = isUnknown ? 0.5 : undefined;
     return (
-      <Path key={stroke} d={pathData} stroke={stroke} strokeOpacity={strokeOpacity} fill="none" />
+      <Path
+        key={stroke}
+        d={pathData}
+        stroke={stroke}
+        strokeOpacity={strokeOpacity}
+        strokeDasharray={isDashed ? dashLength : undefined}
+        fill="none"
+      />
     );
   });
 }
 
-/** Cells and tracks in projected units. They do not depend on pan or zoom. */
+/** Cells and tracks in projected units. Pan and zoom transform the group around them. */
 export const ProjectedLayers = memo(function ProjectedLayers({
   tracks = [],
   cells = [],
@@ -64,12 +75,13 @@ export const ProjectedLayers = memo(function ProjectedLayers({
           ))}
         </G>
       )}
-      {tracks.map(({ vertices, color }, index) => (
+      {tracks.map(({ vertices, color, isDashed }, index) => (
         <TrackLine
           key={index}
           {...context}
           vertices={highlightedRange ? sliceByTime(vertices, highlightedRange) : vertices}
           color={color}
+          isDashed={isDashed}
         />
       ))}
     </>

@@ -17,8 +17,9 @@ interface TrackDrawingProps extends Omit<TrackLayers, 'manoeuvres'> {
   viewport: Viewport;
 }
 
-/** In screen points. */
+// Lengths in screen points.
 const TRACK_WIDTH = 2.5;
+const DASH_LENGTH = 6;
 
 export const TrackDrawing = memo(function TrackDrawing(props: TrackDrawingProps): ReactElement {
   const { tracks, cells, lines, points, highlightedRange, markers, colorScale, viewport } = props;
@@ -43,6 +44,8 @@ export const TrackDrawing = memo(function TrackDrawing(props: TrackDrawingProps)
             highlightedRange={highlightedRange}
             projection={projection}
             colorScale={colorScale}
+            // Omitted for solid tracks, so that zooming does not rebuild them.
+            dashLength={tracks?.some(({ isDashed }) => isDashed) ? DASH_LENGTH / scale : undefined}
           />
         </G>
         {lines && <OverlayLines lines={lines} viewport={viewport} />}

@@ -34,7 +34,7 @@ export function TrackGestures({
   }, [panBy, zoomBy, isZoomedIn, onTap]);
 
   return (
-    <GestureDetector gesture={gesture} touchAction={isZoomedIn ? 'none' : 'pan-y'}>
+    <GestureDetector gesture={gesture} touchAction="pan-y">
       {children}
     </GestureDetector>
   );

@@ -55,8 +55,10 @@ export const TrackToolbar = memo(function TrackToolbar({
     <View style={styles.toolbar}>
       <View style={[styles.legend, { flexBasis: MIN_LEGEND_WIDTH * fontScale }]}>
         {colorScale && <GradientLegend {...colorScale} />}
-        {[...tracks, ...lines].map(({ label, color }, index) =>
-          label && color ? <LineLegendEntry key={index} label={label} color={color} /> : null,
+        {[...tracks, ...lines].map(({ label, color, isDashed }, index) =>
+          label && color ? (
+            <LineLegendEntry key={index} label={label} color={color} isDashed={isDashed} />
+          ) : null,
         )}
       </View>
       <View style={styles.buttons}>

@@ -13,6 +13,7 @@ export interface DrawnTrack {
   vertices: TrackVertex[];
   /** Without a colour, the track is coloured by the view's `colorMetric`. */
   color?: string;
+  isDashed?: boolean;
   /** Names a one-colour track in the legend. */
   label?: string;
 }

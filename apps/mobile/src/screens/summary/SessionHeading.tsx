@@ -1,3 +1,4 @@
+import { isSameDay } from 'date-fns/isSameDay';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
@@ -18,7 +19,8 @@ export function SessionHeading({ session, race, races }: SessionHeadingProps): R
   const boat = useBoat(session.boatId);
   const startT = race?.timeRange.startT ?? session.startedAt;
   const endT = race?.timeRange.endT ?? session.endedAt ?? startT;
-  const times = `${formatTime(startT, 'time')}–${formatTime(endT, 'time')}`;
+  const endStyle = isSameDay(startT, endT) ? 'time' : 'dateTime';
+  const times = `${formatTime(startT, 'time')} – ${formatTime(endT, endStyle)}`;
 
   return (
     <>

@@ -1,4 +1,3 @@
-import { normalizeDeg } from '@luffline/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -18,17 +17,10 @@ export function WindPrompt({
   report: { wind },
 }: Omit<SummaryTabProps, 'race'>): ReactElement | null {
   const { t } = useTranslation();
-  const { ports, repositories } = useServices();
+  const { weather } = useServices();
   const editWind = (): void => openWindEntry(session.id);
   const confirmAction = useAction((twdDeg: number) =>
-    repositories.windRecords.saveRecord({
-      id: ports.ids.createId(),
-      sessionId: session.id,
-      t: session.startedAt,
-      twdDeg: normalizeDeg(Math.round(twdDeg)),
-      twsKn: null,
-      source: 'manual',
-    }),
+    weather.wind.saveWind(session.id, { twdDeg, twsKn: null }),
   );
 
   if (wind === null) {

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 
 import type { ProFeature } from '@/store/upgradeStore';
 
+import { ConditionsTab } from '../conditions/ConditionsTab';
 import { ManoeuvresTab } from './manoeuvres/ManoeuvresTab';
 import { RaceTab } from './race/RaceTab';
 import { WindTab } from './shifts/WindTab';
@@ -21,4 +22,5 @@ export const SUMMARY_TABS: SummaryTab[] = [
   { key: 'manoeuvres', Content: ManoeuvresTab },
   { key: 'wind', Content: WindTab },
   { key: 'race', Content: RaceTab },
+  { key: 'conditions', Content: ConditionsTab },
 ];
