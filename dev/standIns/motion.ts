@@ -10,7 +10,7 @@ export interface FakeMotion extends MotionPort {
   emitAttitude(attitude: Attitude): void;
 }
 
-export function createFlatOrientation(attitude: Attitude): DeviceOrientation {
+function createFlatOrientation(attitude: Attitude): DeviceOrientation {
   const { sin, cos } = Math;
   const heel = attitude.heelDeg * RADIANS_PER_DEG;
   const pitch = attitude.pitchDeg * RADIANS_PER_DEG;

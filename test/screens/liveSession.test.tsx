@@ -6,7 +6,7 @@ import { START_T } from '@test/support/buildTrack';
 import { holdControl } from '@test/support/holdControl';
 import { launchTestPhone } from '@test/support/launchTestPhone';
 import { launchRecordingPhone, playStraightTrack } from '@test/support/recordTrack';
-import { pressControl, renderApp } from '@test/support/renderApp';
+import { fillField, pressControl, renderApp } from '@test/support/renderApp';
 import { seedBoat } from '@test/support/seedPhone';
 
 function playFixes(phone, durationS: number, overrides = {}) {
@@ -85,6 +85,26 @@ describe('figures', () => {
     await act(async () => phone.clock.advanceBy(5000));
 
     expect(screen.getByText('6.0')).toHaveStyle({ color: THEMES.day.colors.secondaryText });
+  });
+
+  test('Mark wind gives the session a VMG', async () => {
+    await openLiveSession();
+
+    await pressControl('Mark wind');
+    await fillField('TWD (°)', '0');
+    await pressControl('Mark this wind');
+
+    expect(await screen.findByLabelText('VMG, 4.24 knots upwind')).toBeOnTheScreen();
+  });
+
+  test('the empty VMG cell leads to Wind Entry and back', async () => {
+    await openLiveSession();
+
+    await pressControl('VMG, Tap to set wind');
+    await fillField('TWD (°)', '180');
+    await pressControl('Save wind');
+
+    expect(await screen.findByLabelText('VMG, 4.24 knots downwind')).toBeOnTheScreen();
   });
 
   test('Level, from the heel cell, makes it show heel', async () => {

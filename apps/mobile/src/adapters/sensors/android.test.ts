@@ -97,9 +97,9 @@ test('rejects when the service never runs its task', async () => {
     .background.startExecution(NOTIFICATION)
     .catch((error) => error.message);
 
-  await jest.advanceTimersByTimeAsync(10_000);
+  await jest.advanceTimersByTimeAsync(4000);
 
-  expect(await outcome).toBe('foreground service did not start within 10000 ms');
+  expect(await outcome).toBe('foreground service did not start within 4000 ms');
 });
 
 test('ticks continue for one subscriber after another unsubscribes', () => {

@@ -14,7 +14,8 @@ import type {
 import type { SensorAdapters } from './types';
 
 const FIX_INTERVAL_MS = 1000;
-const SERVICE_START_TIMEOUT_MS = 10_000;
+/** Shorter than a watch's 5 s command timeout, so that the watch learns the cause. */
+const SERVICE_START_TIMEOUT_MS = 4000;
 
 function convertLocation(location: AndroidLocation): Fix {
   return {

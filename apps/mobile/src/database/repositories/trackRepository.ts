@@ -4,7 +4,7 @@ import {
   MAX_CHUNK_POINT_COUNT,
   type TrackPoint,
 } from '@luffline/core';
-import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, gte, sql } from 'drizzle-orm';
 
 import { trackChunks, trackPoints } from '../schema';
 import type { RepositoryContext } from './context';
@@ -18,6 +18,8 @@ export interface TrackRepository {
   insertTrack(sessionId: string, points: TrackPoint[]): void;
   /** The session's points in time order, whether or not its track is sealed. */
   listPoints(sessionId: string): TrackPoint[];
+  /** The points of a recording in progress from `startT` on. Reads no earlier point. */
+  listAppendedPoints(sessionId: string, startT?: number): TrackPoint[];
 }
 
 export function createTrackRepository({
@@ -44,11 +46,11 @@ export function createTrackRepository({
     .onConflictDoNothing()
     .prepare();
 
-  function listAppendedPoints(sessionId: string): TrackPoint[] {
+  function listAppendedPoints(sessionId: string, startT = 0): TrackPoint[] {
     return database
       .select(pointColumns)
       .from(trackPoints)
-      .where(eq(sessionIdColumn, sessionId))
+      .where(and(eq(sessionIdColumn, sessionId), gte(trackPoints.t, startT)))
       .orderBy(trackPoints.t)
       .all();
   }
@@ -81,6 +83,7 @@ export function createTrackRepository({
 
   return {
     listPoints,
+    listAppendedPoints,
     appendPoint: (sessionId, trackPoint) => void appendStatement.run({ ...trackPoint, sessionId }),
     insertTrack: (sessionId, points) => runTransaction(() => insertChunks(sessionId, points)),
 

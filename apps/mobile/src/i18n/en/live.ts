@@ -48,7 +48,6 @@ export const live = {
   },
   level: {
     action: 'Level',
-    repeat: 'Level again',
     title: 'Level the phone',
     instruction: 'Fix the phone to the boat and hold the boat level. How is the phone mounted?',
     flat: 'Flat, top towards the bow',
@@ -98,7 +97,7 @@ export const live = {
       title: 'No GPS signal',
       message: 'Give the phone a clear view of the sky. Recording carries on by itself.',
     },
-    weak: { title: 'Weak GPS', message: 'Give the phone a clearer view of the sky.' },
+    weak: { title: 'Weak GPS', message: 'Give the phone a view of the sky.' },
     compassRejected: {
       title: 'Compass disagrees with GPS',
       message: 'Heading is now your course. Move the phone away from metal, then level it again.',

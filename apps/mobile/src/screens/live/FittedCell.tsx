@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { LINE_HEIGHT_RATIO } from '@/components/Figure';
-import { MAX_FONT_SCALE } from '@/components/Text';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { spacing, typography } from '@/theme';
 import { ReadingCell, type Reading } from '@/widgets/ReadingCell';
+
+import { usePageLayout } from './usePageLayout';
 
 const LABEL_AND_NOTE_HEIGHT = typography.label.lineHeight + typography.strong.lineHeight;
 const MIN_FIGURE_SIZE = 20;
@@ -18,7 +19,7 @@ export function FittedCell({
   note = '',
   ...reading
 }: Reading & { isStale?: boolean }): ReactElement {
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const { fontScale } = usePageLayout();
   const [layoutSize, handleLayout] = useLayoutSize();
   // Figure multiplies its size by the font scale, as the label and the note do.
   const lineHeight = (layoutSize?.height ?? 0) / fontScale - LABEL_AND_NOTE_HEIGHT;

@@ -2,9 +2,10 @@ import { Children, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/Card';
-import { GpsBadge } from '@/components/GpsBadge';
 import type { IconName } from '@/components/Icon';
 import { createStylesHook, spacing } from '@/theme';
+
+import { usePageLayout } from './usePageLayout';
 
 interface InstrumentPageProps {
   title: string;
@@ -29,7 +30,7 @@ export function InstrumentPage({
 }: InstrumentPageProps): ReactElement {
   const styles = useStyles();
   return (
-    <Card variant="flush" title={title} icon={icon} accessory={<GpsBadge />} style={styles.card}>
+    <Card variant="flush" title={title} icon={icon} style={styles.card}>
       <View style={styles.body}>
         <View style={styles.rows}>{children}</View>
       </View>
@@ -40,13 +41,11 @@ export function InstrumentPage({
 
 export function CellRow({ weight = 1, children }: CellRowProps): ReactElement {
   const styles = useStyles();
-  return (
-    <View style={[styles.row, { flex: weight }]}>
-      {Children.map(children, (cell) => (
-        <View style={styles.column}>{cell}</View>
-      ))}
-    </View>
-  );
+  const { isSingleColumn } = usePageLayout();
+  const cells = Children.map(children, (cell) => <View style={styles.cell}>{cell}</View>);
+
+  if (isSingleColumn) return <>{cells}</>;
+  return <View style={[styles.row, { flex: weight }]}>{cells}</View>;
 }
 
 const useStyles = createStylesHook((colors) => ({
@@ -55,6 +54,6 @@ const useStyles = createStylesHook((colors) => ({
   // Absolute, so that the figures take their size from the page and never the reverse.
   rows: { position: 'absolute', inset: 0, gap: 1, backgroundColor: colors.border },
   row: { flexDirection: 'row', gap: 1 },
-  column: { flex: 1, overflow: 'hidden', backgroundColor: colors.surface },
+  cell: { flex: 1, overflow: 'hidden', backgroundColor: colors.surface },
   action: { borderTopWidth: 1, borderColor: colors.border },
 }));

@@ -1,9 +1,8 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { MAX_FONT_SCALE } from '@/components/Text';
 import { useServices } from '@/hooks/useServices';
 import { spacing } from '@/theme';
 
@@ -12,6 +11,7 @@ import { LiveCell } from './LiveCell';
 import type { LiveMetricKey, Prerequisite } from './liveMetrics';
 import { PageIndicator } from './PageIndicator';
 import { RecorderCell, RecorderStatus } from './RecorderCells';
+import { usePageLayout } from './usePageLayout';
 
 interface InstrumentPagerProps {
   /** Shown at the end of the row below the pages. */
@@ -19,17 +19,13 @@ interface InstrumentPagerProps {
   onPrerequisitePress(prerequisite: Prerequisite): void;
 }
 
-/** At the default text size. With less room than this, the screen scrolls. */
-const MIN_PAGE_HEIGHT = 330;
-
 export function InstrumentPager({
   accessory,
   onPrerequisitePress,
 }: InstrumentPagerProps): ReactElement {
   const { t } = useTranslation();
   const { PagerView } = useServices().ports;
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
-  const hasLargeText = fontScale > 1;
+  const { isSingleColumn, minPageHeight } = usePageLayout();
   const [pageIndex, setPageIndex] = useState(0);
 
   function renderRow(metrics: LiveMetricKey[], weight?: number): ReactElement {
@@ -89,7 +85,7 @@ export function InstrumentPager({
 
   return (
     <>
-      <View style={[styles.pager, { minHeight: MIN_PAGE_HEIGHT * fontScale }]}>
+      <View style={[styles.pager, { minHeight: minPageHeight }]}>
         <PagerView pageIndex={pageIndex} onPageChange={setPageIndex}>
           {pages}
         </PagerView>
@@ -97,7 +93,7 @@ export function InstrumentPager({
       <View style={styles.statusRow}>
         <RecorderStatus />
         <PageIndicator pageIndex={pageIndex} pageCount={pages.length} onPageChange={setPageIndex} />
-        <View style={!hasLargeText && styles.accessory}>{accessory}</View>
+        <View style={!isSingleColumn && styles.accessory}>{accessory}</View>
       </View>
     </>
   );

@@ -1,15 +1,19 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { GpsBadge } from '@/components/GpsBadge';
 import { Grid } from '@/components/Grid';
 import { IconButton } from '@/components/IconButton';
 import { LocationAccessBanner } from '@/components/LocationAccessBanner';
 import { Screen } from '@/components/Screen';
 import type { Session } from '@/database/schema';
 import { useKeepAwake } from '@/hooks/useKeepAwake';
+import { spacing } from '@/theme';
 
+import { MarkWindSheet } from '../wind/MarkWindSheet';
 import { InstrumentPager } from './InstrumentPager';
 import { LevelSheet } from './LevelSheet';
 import type { Prerequisite } from './liveMetrics';
@@ -34,6 +38,11 @@ export function LiveSession({ session }: { session: Session }): ReactElement {
     <Screen
       title={t('live.title')}
       activity="recording"
+      headerActions={
+        <View style={styles.badge}>
+          <GpsBadge />
+        </View>
+      }
       footer={isLocked ? <TouchLock onUnlock={closeOverlay} /> : <RecordingControls />}
     >
       <ProblemBanner />
@@ -69,6 +78,9 @@ export function LiveSession({ session }: { session: Session }): ReactElement {
         </Grid>
       )}
       {overlay === 'level' && <LevelSheet onClose={closeOverlay} />}
+      {overlay === 'markWind' && <MarkWindSheet sessionId={session.id} onClose={closeOverlay} />}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ badge: { marginHorizontal: spacing.md } });

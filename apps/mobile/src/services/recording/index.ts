@@ -9,6 +9,7 @@ import { createSensorStore } from '@/store/sensorStore';
 import type { AccountServices } from '../account';
 import type { BoatService } from '../boats/boatService';
 import type { ServiceContext } from '../context';
+import type { WeatherServices } from '../weather';
 import { createAttitudeTracker, type AttitudeTracker } from './attitudeTracker';
 import { createFixFilter } from './fixFilter';
 import { launchInstruments } from './instruments';
@@ -27,7 +28,11 @@ export interface RecordingServices {
 
 /** Connects the sensors to the recorder and the live instruments. None of them uses a timeout. */
 export async function launchRecordingServices(
-  context: ServiceContext & { account: AccountServices; boats: BoatService; weather: unknown },
+  context: ServiceContext & {
+    account: AccountServices;
+    boats: BoatService;
+    weather: WeatherServices;
+  },
 ): Promise<RecordingServices> {
   const { clock, crashReporter } = context.ports;
   const preferenceStore = await createRecordingPreferenceStore(context.ports);

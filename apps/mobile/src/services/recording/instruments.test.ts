@@ -12,6 +12,14 @@ test('the live store fills under a lease without a recording', async () => {
   expect(liveStore.getState()).toMatchObject({ sogKn: 6, fix: { lat: 50.6, lon: -2.4 } });
 });
 
+test('the live store has the wind that is set before a recording', async () => {
+  const { recording, weather } = (await launchTestPhone()).services;
+
+  weather.wind.saveWind(null, { twdDeg: 0, twsKn: 12 });
+
+  expect(recording.liveStore.getState()).toMatchObject({ twdDeg: 0, twsKn: 12 });
+});
+
 test.each([
   [25, 'good'],
   [26, 'weak'],

@@ -18,6 +18,7 @@ import type { RecordingPreferenceStore } from '@/store/recordingPreferenceStore'
 import type { SensorStore } from '@/store/sensorStore';
 
 import type { ServiceContext } from '../context';
+import type { WeatherServices } from '../weather';
 import type { AttitudeTracker, SensorPoint } from './attitudeTracker';
 import { calculateWindValues } from './windValues';
 
@@ -36,6 +37,7 @@ interface InstrumentDependencies extends Pick<
   attitudeTracker: AttitudeTracker;
   preferenceStore: RecordingPreferenceStore;
   sensorStore: SensorStore;
+  weather: Pick<WeatherServices, 'wind' | 'presetWindStore'>;
 }
 
 const MAX_GOOD_ACCURACY_M = 25;
@@ -47,11 +49,12 @@ function selectLatest<Item extends Fix>(latest: Item | null, item: Item): Item {
 
 export function launchInstruments({
   ports: { clock },
-  repositories: { polars, sessions, windRecords },
+  repositories: { polars, sessions },
   databaseStore,
   attitudeTracker,
   preferenceStore,
   sensorStore,
+  weather,
 }: InstrumentDependencies): Instruments {
   const store = createLiveStore();
   let latestFix: Fix | null = null;
@@ -63,7 +66,7 @@ export function launchInstruments({
     const session = sessions.findUnfinishedSession();
     const polar = session && polars.findActivePolar(session.boatId);
     return {
-      resolveWind: createWindResolver(session ? windRecords.listRecords(session.id) : []),
+      resolveWind: createWindResolver(weather.wind.listRecords(session?.id ?? null)),
       polar: polar && createPolarLookup(polar),
     };
   }
@@ -108,13 +111,15 @@ export function launchInstruments({
   }
 
   databaseStore.subscribe(reloadInputs);
+  weather.presetWindStore.subscribe(reloadInputs);
   preferenceStore.subscribe(updateStore);
   sensorStore.subscribe(({ isRunning }) => {
     if (!isRunning) {
       latestFix = null;
       latestPoint = null;
     }
-    updateStore();
+    // The preset wind may have expired while the sensors were off.
+    reloadInputs();
   });
   updateStore();
 

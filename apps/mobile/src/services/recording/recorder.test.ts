@@ -23,6 +23,17 @@ describe('start', () => {
     expect(session.name).toBe('Saturday evening sail');
   });
 
+  test('adopts the wind that was set beforehand', async () => {
+    const phone = await launchTestPhone();
+    phone.services.weather.wind.saveWind(null, { twdDeg: 225, twsKn: 12 });
+
+    const sessionId = await startRecording(phone);
+
+    expect(phone.services.repositories.windRecords.listRecords(sessionId)).toMatchObject([
+      { twdDeg: 225, twsKn: 12 },
+    ]);
+  });
+
   test('is refused without a boat', async () => {
     const { recorder } = (await launchTestPhone()).services.recording;
 

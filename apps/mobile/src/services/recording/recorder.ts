@@ -12,6 +12,7 @@ import {
 import type { AccountServices } from '../account';
 import type { BoatService } from '../boats/boatService';
 import type { ServiceContext } from '../context';
+import type { WeatherServices } from '../weather';
 import type { SensorPoint } from './attitudeTracker';
 import { finishSession } from './finishSession';
 import type { ReleaseLease, SensorService } from './sensorService';
@@ -38,6 +39,7 @@ interface RecorderDependencies extends Pick<ServiceContext, 'ports' | 'repositor
   account: Pick<AccountServices, 'entitlement'>;
   boats: BoatService;
   sensors: SensorService;
+  weather: Pick<WeatherServices, 'adoptPresetWind'>;
 }
 
 interface Recording {
@@ -52,7 +54,7 @@ type SessionStart = Pick<Session, 'id' | 'startedAt'>;
 
 /** Finds the session that the previous process left unfinished, and presents it as paused. */
 export function launchRecorder(dependencies: RecorderDependencies): Recorder {
-  const { ports, repositories, i18n, account, boats, sensors } = dependencies;
+  const { ports, repositories, i18n, account, boats, sensors, weather } = dependencies;
   const { clock, crashReporter, ids } = ports;
   const store = createRecorderStore();
   let recording: Recording | null = null;
@@ -97,7 +99,10 @@ export function launchRecorder(dependencies: RecorderDependencies): Recorder {
     const id = ids.createId();
     const startedAt = clock.getTimeMs();
     const name = createSessionName(startedAt, i18n.t);
-    repositories.sessions.insertSession({ id, boatId, name, startedAt, state: 'recording' });
+    repositories.runTransaction(() => {
+      repositories.sessions.insertSession({ id, boatId, name, startedAt, state: 'recording' });
+      weather.adoptPresetWind(id);
+    });
     return { id, startedAt };
   }
 

@@ -57,8 +57,10 @@ export function launchSensorController({
       // The first delivery can be a cached fix from another place.
       await location.startUpdates((fixes) => onFixes(fixes.filter(({ t }) => t >= startT)));
     } catch (error) {
+      // In the background a refusal is expected, and `isRunning` tells the caller.
+      if (appState.isForeground()) reportError(error);
       await stopSensors();
-      throw error;
+      return;
     }
     sensorStore.setState({ isRunning: true });
     unsubscribeFromMotion = motion.subscribe(onOrientation);

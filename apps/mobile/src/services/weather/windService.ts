@@ -100,7 +100,7 @@ export function createWindService(
 
     findLastTack(sessionId) {
       const startT = clock.getTimeMs() - MAX_TACK_AGE_MS;
-      const points = repositories.tracks.listPoints(sessionId).filter(({ t }) => t >= startT);
+      const points = repositories.tracks.listAppendedPoints(sessionId, startT);
       return findLastTackWind(points, findReading(sessionId)?.twdDeg ?? null);
     },
   };

@@ -1,0 +1,24 @@
+import { useWindowDimensions } from 'react-native';
+
+import { MAX_FONT_SCALE } from '@/components/Text';
+
+interface PageLayout {
+  fontScale: number;
+  /** The text is too large for two cells side by side. */
+  isSingleColumn: boolean;
+  /** With less room than this, the screen scrolls. */
+  minPageHeight: number;
+}
+
+// In points at the default text size.
+const MIN_TWO_COLUMN_WIDTH = 280;
+const MIN_TWO_COLUMN_HEIGHT = 330;
+const MIN_SINGLE_COLUMN_HEIGHT = 460;
+
+export function usePageLayout(): PageLayout {
+  const window = useWindowDimensions();
+  const fontScale = Math.min(window.fontScale, MAX_FONT_SCALE);
+  const isSingleColumn = window.width < MIN_TWO_COLUMN_WIDTH * fontScale;
+  const minHeight = isSingleColumn ? MIN_SINGLE_COLUMN_HEIGHT : MIN_TWO_COLUMN_HEIGHT;
+  return { fontScale, isSingleColumn, minPageHeight: minHeight * fontScale };
+}
