@@ -25,7 +25,7 @@ export const account = {
       password: {
         title: 'Sign in',
         link: 'Sign in with a password',
-        introduction: 'Welcome back.',
+        introduction: 'Use the email and password of your account.',
         passwordLabel: 'Password',
         submit: 'Sign in',
       },
@@ -78,7 +78,9 @@ export const account = {
   sync: {
     now: 'Sync now',
     phase: { upload: 'Backing up…', download: 'Fetching changes…' },
-    upToDate: 'This account’s sails are backed up',
+    upToDate: 'Every sail is backed up',
+    unowned_one: '{{count}} sail is only on this phone',
+    unowned_other: '{{count}} sails are only on this phone',
     waiting_one: '{{count}} sail is not backed up yet',
     waiting_other: '{{count}} sails are not backed up yet',
     lastSynced: 'Last synced {{time}}',

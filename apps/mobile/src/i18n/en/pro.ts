@@ -24,9 +24,9 @@ export const pro = {
     sync: {
       name: 'Sync and backup',
       unlock: 'Unlock sync',
-      summary: 'Keep every sail safe, and open it on any of your devices.',
+      summary: 'Every sail safe, and on all your devices.',
       benefits: [
-        'Tracks, boats and polars backed up by themselves',
+        'Automatic backup of tracks, boats and polars',
         'Share an account with your coach or crew',
       ],
     },

@@ -9,7 +9,7 @@ import { Card } from '@/components/Card';
 import { PRO_FEATURE_ICONS } from '@/components/pro/proFeatureIcons';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
-import { useIsAuthenticated } from '@/hooks/useAccount';
+import { useAdoptableData, useIsAuthenticated } from '@/hooks/useAccount';
 import { useAction } from '@/hooks/useAction';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useQuery } from '@/hooks/useQuery';
@@ -24,22 +24,25 @@ export function SyncCard(): ReactElement | null {
   const status = useQuery(sync.getStatus, []);
   const isOnline = useIsOnline();
   const isAuthenticated = useIsAuthenticated();
+  const unownedSessionCount = useAdoptableData()?.sessionCount ?? 0;
   const syncAction = useAction(sync.syncNow);
   if (!status) return null;
 
   const { lastSyncedAt, error, unsyncedSessionCount, failedRowCount } = status;
   const canSync = isOnline && isAuthenticated;
-  const backupText =
-    unsyncedSessionCount > 0
-      ? t('account.sync.waiting', { count: unsyncedSessionCount })
-      : t('account.sync.upToDate');
-  const headline = progress ? t(`account.sync.phase.${progress.phase}`) : backupText;
+
+  function getHeadline(): string {
+    if (progress) return t(`account.sync.phase.${progress.phase}`);
+    if (unsyncedSessionCount > 0) return t('account.sync.waiting', { count: unsyncedSessionCount });
+    if (unownedSessionCount > 0) return t('account.sync.unowned', { count: unownedSessionCount });
+    return t('account.sync.upToDate');
+  }
 
   return (
     <Card icon={PRO_FEATURE_ICONS.sync} title={t('pro.features.sync.name')}>
       <View>
         <Text variant="section" aria-live="polite">
-          {headline}
+          {getHeadline()}
         </Text>
         <Text color="secondaryText">
           {lastSyncedAt === null
@@ -47,7 +50,7 @@ export function SyncCard(): ReactElement | null {
             : t('account.sync.lastSynced', { time: formatTime(lastSyncedAt, 'dateTime') })}
         </Text>
       </View>
-      {progress && <ProgressBar fraction={progress.fraction} label={headline} />}
+      {progress && <ProgressBar fraction={progress.fraction} label={getHeadline()} />}
       {!isOnline && <Banner tone="offline" message={t('account.sync.offline')} />}
       {canSync && error && (
         <Banner tone="error" title={t('account.sync.failed')} message={describeError(error, t)} />

@@ -17,7 +17,7 @@ import { CodeStep } from './CodeStep';
 import { CredentialsStep } from './CredentialsStep';
 
 const ALTERNATIVE_MODES: Record<SignInMode, SignInMode[]> = {
-  password: ['code', 'reset', 'register'],
+  password: ['register', 'code', 'reset'],
   code: ['password'],
   register: ['password'],
   reset: ['password'],

@@ -1,0 +1,228 @@
+import { act, screen } from '@testing-library/react-native';
+
+import {
+  launchProPhone,
+  launchSignedInPhone,
+  readServerData,
+  syncPhones,
+} from '@test/account/syncPhones';
+import { setUpTestServer } from '@test/server/setUpTestServer';
+import { launchTestPhone, type TestPhone } from '@test/support/launchTestPhone';
+import { fillField, pressControl, renderApp } from '@test/support/renderApp';
+import { seedSession } from '@test/support/seedPhone';
+
+const EMAIL = 'sam@example.com';
+const NEW_PASSWORD = 'port-tack-flyer';
+
+const server = setUpTestServer();
+
+async function openSignIn(url = '/sign-in') {
+  const phone = await launchTestPhone({ apiUrl: server.url });
+  await renderApp(phone, url);
+  await fillField('Email', ' Sam@Example.com ');
+  return phone;
+}
+
+async function submitPassword(password: string) {
+  await fillField('Password', password);
+  await pressControl('Sign in');
+}
+
+async function submitMailedCode() {
+  await screen.findByLabelText('Six-digit code');
+  await fillField('Six-digit code', `${server.getLatestCode(EMAIL)}`);
+  await pressControl('Confirm');
+}
+
+/** Sign-in was opened by a link, so it returns to Home. */
+async function expectSignedIn({ services }: TestPhone) {
+  await screen.findByRole('button', { name: 'Start Session' });
+  expect(services.account.credentials.store.getState().account?.email).toBe(EMAIL);
+}
+
+async function getLoginStatus(password: string) {
+  return (await server.sendRequest('POST /auth/login', { body: { email: EMAIL, password } }))
+    .status;
+}
+
+describe('signing in', () => {
+  test('signs in with a password', async () => {
+    const { password } = await server.createAccount({ email: EMAIL });
+    const phone = await openSignIn();
+
+    await submitPassword(password);
+
+    await expectSignedIn(phone);
+  });
+
+  test('shows a wrong password beside its field', async () => {
+    await openSignIn();
+
+    await submitPassword('wrong');
+
+    expect(await screen.findByText('That email or password is not right.')).toBeOnTheScreen();
+  });
+
+  test('signs in with a mailed code', async () => {
+    const phone = await openSignIn();
+
+    await pressControl('Email me a code instead');
+    await pressControl('Send code');
+    await submitMailedCode();
+
+    await expectSignedIn(phone);
+  });
+
+  test('registers a password and confirms it by code', async () => {
+    const phone = await openSignIn('/sign-in?mode=register');
+
+    await fillField('Password', NEW_PASSWORD);
+    await pressControl('Create account');
+    await submitMailedCode();
+
+    await expectSignedIn(phone);
+    expect(await getLoginStatus(NEW_PASSWORD)).toBe(200);
+  });
+
+  test('refuses to register a short password', async () => {
+    await openSignIn();
+
+    await pressControl('Create an account');
+    await fillField('Password', 'short');
+    await pressControl('Create account');
+
+    expect(await screen.findByText('Use at least 8 characters.')).toBeOnTheScreen();
+  });
+
+  test('resets a forgotten password', async () => {
+    await server.createAccount({ email: EMAIL });
+    const phone = await openSignIn();
+
+    await pressControl('Forgot your password?');
+    await fillField('New password', NEW_PASSWORD);
+    await pressControl('Send code');
+    await submitMailedCode();
+
+    await expectSignedIn(phone);
+    expect(await getLoginStatus(NEW_PASSWORD)).toBe(200);
+  });
+
+  test.each([
+    ['Add to this account', ['Club race', 'Kestrel']],
+    ['Keep on this phone only', []],
+  ])('"%s" after a Pro sign-in uploads %j', async (choice, expectedNames) => {
+    const account = await server.createAccount({ email: EMAIL, tier: 'pro' });
+    const phone = await openSignIn();
+    await act(() => seedSession(phone));
+
+    await submitPassword(account.password);
+    await pressControl(choice);
+    await act(() => syncPhones(phone));
+
+    expect((await readServerData(server, account)).names).toEqual(expectedNames);
+  });
+});
+
+describe('a 401', () => {
+  async function renderWithRevokedToken() {
+    const { account, phone } = await launchProPhone(server);
+    await renderApp(phone);
+    await server.sendRequest('DELETE /me', { token: account.token });
+    return phone;
+  }
+
+  test('opens sign-in', async () => {
+    const phone = await renderWithRevokedToken();
+
+    await act(() => syncPhones(phone));
+
+    expect(await screen.findByLabelText('Password')).toBeOnTheScreen();
+  });
+
+  test('opens sign-in only after a hold is released', async () => {
+    const phone = await renderWithRevokedToken();
+    const { entitlement } = phone.services.account;
+    const releaseHold = await act(async () => entitlement.acquireHold(phone.clock.getTimeMs()));
+
+    await act(() => syncPhones(phone));
+    expect(screen.queryByLabelText('Password')).not.toBeOnTheScreen();
+    await act(async () => releaseHold());
+
+    expect(await screen.findByLabelText('Password')).toBeOnTheScreen();
+  });
+});
+
+describe('Account & Pro', () => {
+  test('explains a build that has no server', async () => {
+    await renderApp(await launchTestPhone(), '/account');
+
+    expect(await screen.findByText('Accounts are not available')).toBeOnTheScreen();
+  });
+
+  test('opens Settings', async () => {
+    await renderApp(await launchTestPhone(), '/account');
+
+    await pressControl(/Settings/);
+
+    expect(await screen.findByText('Red night')).toBeOnTheScreen();
+  });
+
+  test('backs up a waiting sail with Sync now', async () => {
+    const { phone } = await launchProPhone(server);
+    await seedSession(phone);
+    await renderApp(phone, '/account');
+    expect(await screen.findByText('1 sail is not backed up yet')).toBeOnTheScreen();
+
+    await pressControl('Sync now');
+
+    expect(await screen.findByText('Every sail is backed up')).toBeOnTheScreen();
+  });
+
+  test('shows why a sync failed', async () => {
+    await renderApp((await launchProPhone(server)).phone, '/account');
+    server.setFault({ kind: 'unavailable' });
+
+    await pressControl('Sync now');
+
+    expect(await screen.findByText(/The server is unavailable/)).toBeOnTheScreen();
+  });
+
+  test('changes the password', async () => {
+    const account = await server.createAccount({ email: EMAIL });
+    await renderApp(await launchSignedInPhone(server, account), '/account');
+
+    await pressControl(/Change password/);
+    await fillField('New password', NEW_PASSWORD);
+    await pressControl('Send code');
+    await submitMailedCode();
+
+    expect(await screen.findByText('Your password has been changed.')).toBeOnTheScreen();
+    expect(await getLoginStatus(NEW_PASSWORD)).toBe(200);
+  });
+
+  test('signs out offline and removes the backed-up tracks', async () => {
+    const { phone } = await launchProPhone(server);
+    const sessionId = await seedSession(phone);
+    await syncPhones(phone);
+    phone.standIns.network.setOnline(false);
+    await renderApp(phone, '/account');
+
+    await pressControl(/Sign out/);
+    await pressControl('Remove backed-up data', 'switch');
+    await pressControl('Sign out of this phone');
+
+    expect(await screen.findByText('Not signed in')).toBeOnTheScreen();
+    expect(phone.services.repositories.tracks.listPoints(sessionId)).toEqual([]);
+  });
+
+  test('deletes the account after a confirmation', async () => {
+    const account = await server.createAccount({ email: EMAIL });
+    await renderApp(await launchSignedInPhone(server, account), '/account');
+
+    await pressControl(/Delete account/);
+    await pressControl('Delete for good');
+
+    expect(await screen.findByText('Your account has been deleted.')).toBeOnTheScreen();
+    expect(await getLoginStatus(account.password)).toBe(401);
+  });
+});
