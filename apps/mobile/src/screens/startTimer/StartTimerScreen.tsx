@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
@@ -34,9 +34,13 @@ export function StartTimerScreen(): ReactElement {
   const hasLocationAccess = isPreciseAccess(useLocationAccess());
   const canRunLocked = useStore(recording.sensors.store, (state) => state.isRunning);
   const isTallWindow = height / fontScale >= MIN_TALL_WINDOW_HEIGHT;
+  const scrollViewRef = useRef<ScrollView>(null);
 
   useKeepAwake({ isForced: isRunning && !canRunLocked });
   useEffect(() => start.timer.preloadSounds(), [start, marks]);
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [isRunning]);
 
   return (
     <Screen
@@ -54,6 +58,7 @@ export function StartTimerScreen(): ReactElement {
       }
     >
       <ScrollView
+        ref={scrollViewRef}
         contentContainerStyle={SCREEN_CONTENT_STYLE}
         keyboardShouldPersistTaps="handled"
         stickyHeaderIndices={isTallWindow ? [0] : undefined}
