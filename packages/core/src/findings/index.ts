@@ -1,1 +1,2 @@
-export {};
+export * from './reviewSession';
+export * from './types';

@@ -1,0 +1,32 @@
+import { sum } from 'simple-statistics';
+
+import { averageBy, findMaxBy } from './statistics';
+import type { CheckResult, ReviewedRace } from './types';
+
+const MIN_LATE_S = 5;
+/** GPS errors in the pings and in the boat's position can add up to about 10 m. */
+const MIN_DISTANCE_M = 15;
+
+/** Reads the starts that have a pinged line and a crossing. */
+export function checkStarts(races: ReviewedRace[]): CheckResult {
+  const starts = races.flatMap(({ timeRange, start }) => {
+    const line = start?.line;
+    if (!line || line.lateS === null) return [];
+    return { gunT: timeRange.startT, lateS: line.lateS, distanceM: line.distanceM };
+  });
+  if (starts.length === 0) return 'insufficientData';
+
+  const lateStarts = starts.filter(
+    ({ lateS, distanceM }) => lateS >= MIN_LATE_S && distanceM >= MIN_DISTANCE_M,
+  );
+  if (lateStarts.length === 0) return 'noFault';
+  return {
+    finding: {
+      kind: 'lateStart',
+      count: lateStarts.length,
+      lateS: averageBy(lateStarts, ({ lateS }) => lateS),
+      lostM: sum(lateStarts.map(({ distanceM }) => distanceM)),
+    },
+    link: { target: 'start', gunT: findMaxBy(lateStarts, ({ distanceM }) => distanceM).gunT },
+  };
+}

@@ -1,0 +1,85 @@
+import type { SessionTotals } from '../analysis/types';
+import { sliceByTime } from '../track/timeSeries';
+import { measureBeats } from './beats';
+import { checkHeel } from './checkHeel';
+import { checkLaylines } from './checkLaylines';
+import { checkManoeuvres } from './checkManoeuvres';
+import { checkPointing } from './checkPointing';
+import { checkShifts } from './checkShifts';
+import { checkSideSpeed } from './checkSideSpeed';
+import { checkStarts } from './checkStarts';
+import {
+  CHECK_NAMES,
+  type CheckName,
+  type CheckResult,
+  type Finding,
+  type ReviewInput,
+  type SessionReview,
+} from './types';
+
+/** A smaller loss is within the error of GPS positions. */
+const MIN_LOST_M = 10;
+/** Above this fraction of boat speed, current distorts the speed and angle on each tack. */
+const MAX_CURRENT_FRACTION = 0.05;
+/** Sparser fixes cut the corner of a turn, which understates the speed kept. */
+const MAX_MEAN_FIX_INTERVAL_S = 3;
+const UNBOUNDED_TIME_RANGE = { startT: -Infinity, endT: Infinity };
+
+const CHECK_NAMES_BY_KIND = {
+  sailingLow: 'pointing',
+  pinching: 'pointing',
+  slowSide: 'sideSpeed',
+  headedTack: 'shifts',
+  overstanding: 'laylines',
+  lateStart: 'start',
+  excessHeel: 'heel',
+} as const;
+
+/** Returns the check that produces `finding`. */
+export function getCheckName(finding: Finding): CheckName {
+  if ('type' in finding) return finding.type === 'tack' ? 'tacks' : 'gybes';
+  return CHECK_NAMES_BY_KIND[finding.kind];
+}
+
+function isTrackSparse({ durationS, pointCount }: SessionTotals): boolean {
+  return durationS > pointCount * MAX_MEAN_FIX_INTERVAL_S;
+}
+
+function hasStrongCurrent({ analysis, currentSpeedKn }: ReviewInput): boolean {
+  const speedKn = analysis.report.pointsOfSail.upwind.both.avgSog ?? 0;
+  return (currentSpeedKn ?? 0) > speedKn * MAX_CURRENT_FRACTION;
+}
+
+function runChecks(input: ReviewInput): Record<CheckName, CheckResult> {
+  const { analysis, polar, races = [] } = input;
+  const { report } = analysis;
+  const timeRanges =
+    races.length > 0 ? races.map(({ timeRange }) => timeRange) : [UNBOUNDED_TIME_RANGE];
+  const manoeuvres = isTrackSparse(report.totals)
+    ? []
+    : timeRanges.flatMap((timeRange) => sliceByTime(report.manoeuvres, timeRange));
+  const beats = timeRanges.flatMap((timeRange) => measureBeats(analysis, timeRange));
+  const stillWaterBeats = hasStrongCurrent(input) ? [] : beats;
+  return {
+    tacks: checkManoeuvres(manoeuvres, 'tack'),
+    gybes: checkManoeuvres(manoeuvres, 'gybe'),
+    pointing: checkPointing(stillWaterBeats, polar, report.wind?.twsKn ?? null),
+    sideSpeed: checkSideSpeed(stillWaterBeats),
+    shifts: checkShifts(beats),
+    laylines: checkLaylines(beats),
+    start: checkStarts(races),
+    heel: checkHeel(beats),
+  };
+}
+
+/** Finds the faults that an analysed session gives clear evidence of, at most one for each check. */
+export function reviewSession(input: ReviewInput): SessionReview {
+  const results = runChecks(input);
+  return {
+    findings: Object.values(results)
+      .filter((result) => typeof result === 'object')
+      .filter(({ finding }) => finding.lostM >= MIN_LOST_M)
+      .sort((a, b) => b.finding.lostM - a.finding.lostM),
+    skippedChecks: CHECK_NAMES.filter((name) => results[name] === 'insufficientData'),
+  };
+}
