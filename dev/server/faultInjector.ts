@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { API_ERROR_CODES } from '@luffline/protocol';
+import { createDailyLimitError } from '@luffline/server/src/coach/coachService';
 import { createUnavailableError, HttpError } from '@luffline/server/src/http/HttpError';
 import type { RequestHandler, Response } from 'express';
 import { z } from 'zod';
@@ -32,6 +33,7 @@ async function applyFault(fault: Fault, response: Response): Promise<void> {
     case 'unavailable':
       throw createUnavailableError('Injected fault');
     case 'rateLimited':
+      if (response.req.path === '/coach') throw createDailyLimitError(Date.now());
       throw new HttpError(429, API_ERROR_CODES.rateLimited, 'Injected fault', { retryAfterS: 1 });
     case 'lostResponse':
       response.end = () => response.destroy();

@@ -1,5 +1,7 @@
 import { networkInterfaces } from 'node:os';
 
+import { createChatModel } from '@luffline/server/src/coach/model/chatModel';
+import { modelSettingsSchema } from '@luffline/server/src/coach/model/modelSettings';
 import { createLogger } from '@luffline/server/src/createLogger';
 import { openDatabase } from '@luffline/server/src/database/openDatabase';
 import { createPostgresRepositories } from '@luffline/server/src/database/repositories';
@@ -39,7 +41,11 @@ async function main(): Promise<void> {
     : createMemoryRepositories();
   repositories.weather = addSampleWeather(repositories.weather);
 
-  const { app, seedAccount } = createDevApp({ repositories, logger });
+  const coachModel = process.env.COACH_MODEL_URL
+    ? createChatModel(modelSettingsSchema.parse(process.env))
+    : undefined;
+
+  const { app, seedAccount } = createDevApp({ repositories, logger, coachModel });
   for (const login of TEST_LOGINS) await seedAccount(login);
   const server = await startHttpServer(app, { port: Number(process.env.PORT || DEFAULT_PORT) });
   printStartupMessage(server.port, connection !== undefined);

@@ -6,6 +6,7 @@ import {
   type AppStoreSettings,
   type GooglePlaySettings,
 } from './billing/storeSettings';
+import { modelSettingsSchema, type ModelSettings } from './coach/model/modelSettings';
 
 type Variables = Record<string, string | undefined>;
 
@@ -49,6 +50,7 @@ const settingsSchema = z
 export interface Config extends z.infer<typeof settingsSchema> {
   appStore?: AppStoreSettings;
   googlePlay?: GooglePlaySettings;
+  coachModel?: ModelSettings;
 }
 
 /** Throws an error that names every invalid variable. An empty variable counts as unset. */
@@ -74,8 +76,9 @@ export function readConfig(environment: Variables): Config {
   const settings = parseVariables(settingsSchema);
   const appStore = parseGroup('APP_STORE_', appStoreSettingsSchema);
   const googlePlay = parseGroup('GOOGLE_PLAY_', googlePlaySettingsSchema);
+  const coachModel = parseGroup('COACH_MODEL_', modelSettingsSchema);
   if (!settings || problems.length > 0) {
     throw new Error(`Invalid configuration: ${problems.join('; ')}`);
   }
-  return { ...settings, appStore, googlePlay };
+  return { ...settings, appStore, googlePlay, coachModel };
 }

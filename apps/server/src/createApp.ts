@@ -9,6 +9,9 @@ import type { SecretHasher } from './auth/secretHasher';
 import { createBillingRouter } from './billing/billingRoutes';
 import { createBillingService } from './billing/billingService';
 import type { ReceiptVerifiers } from './billing/receiptVerifier';
+import { createCoachRouter } from './coach/coachRoutes';
+import { createCoachService } from './coach/coachService';
+import type { ChatModel } from './coach/model/chatModel';
 import type { Repositories } from './database/repositories';
 import { createRequestLogger } from './http/createRequestLogger';
 import { handleError, handleUnknownRoute } from './http/errorHandlers';
@@ -29,6 +32,7 @@ export interface AppDependencies {
   mailer: Mailer;
   hasher: SecretHasher;
   receiptVerifiers: ReceiptVerifiers;
+  coachModel?: ChatModel;
   logger: Logger;
   /** The number of reverse proxies whose `X-Forwarded-For` entries are trusted. */
   trustedProxyCount: number;
@@ -58,6 +62,11 @@ export function createApp(dependencies: AppDependencies): Express {
     logger,
     getNowMs,
   });
+  const coachService = createCoachService({
+    repository: repositories.coach,
+    model: dependencies.coachModel,
+    getNowMs,
+  });
   const guards = createGuards({ authService, billingService, rateLimitService });
 
   const app = express();
@@ -74,6 +83,7 @@ export function createApp(dependencies: AppDependencies): Express {
   app.use(createBillingRouter(billingService, guards));
   app.use(createSyncRouter(createSyncService(repositories.sync, getNowMs), guards));
   app.use(createWeatherRouter(createWeatherService(repositories.weather), guards));
+  app.use(createCoachRouter(coachService, guards));
   app.use(handleUnknownRoute, handleError);
   return app;
 }

@@ -1,5 +1,6 @@
 import { createSecretHasher } from './auth/secretHasher';
 import { createStoreVerifiers } from './billing/createStoreVerifiers';
+import { createChatModel } from './coach/model/chatModel';
 import { readConfig } from './config';
 import { createApp } from './createApp';
 import { createLogger } from './createLogger';
@@ -21,6 +22,7 @@ async function main(): Promise<void> {
       mailer: createSmtpMailer(config.smtp),
       hasher: createSecretHasher(BCRYPT_COST),
       receiptVerifiers: createStoreVerifiers(config),
+      coachModel: config.coachModel && createChatModel(config.coachModel),
       logger,
       trustedProxyCount: config.trustedProxyCount,
       getNowMs: Date.now,

@@ -3,6 +3,7 @@ import type { Repositories } from '@luffline/server/src/database/repositories';
 import { createAccountMaps } from './accountMaps';
 import { createMemoryAuthRepository } from './memoryAuthRepository';
 import { createMemoryBillingRepository } from './memoryBillingRepository';
+import { createMemoryCoachRepository } from './memoryCoachRepository';
 import { createMemoryRateLimitRepository } from './memoryRateLimitRepository';
 import { createMemorySyncRepository } from './memorySyncRepository';
 import { createMemoryWeatherRepository } from './memoryWeatherRepository';
@@ -12,6 +13,7 @@ export function createMemoryRepositories(): Repositories {
   return {
     auth: createMemoryAuthRepository(accountMaps),
     billing: createMemoryBillingRepository(accountMaps),
+    coach: createMemoryCoachRepository(accountMaps),
     rateLimit: createMemoryRateLimitRepository(),
     sync: createMemorySyncRepository(accountMaps),
     weather: createMemoryWeatherRepository(),

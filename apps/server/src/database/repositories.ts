@@ -4,6 +4,8 @@ import type { AuthRepository } from '../auth/authRepository';
 import { createPostgresAuthRepository } from '../auth/postgresAuthRepository';
 import type { BillingRepository } from '../billing/billingRepository';
 import { createPostgresBillingRepository } from '../billing/postgresBillingRepository';
+import type { CoachRepository } from '../coach/coachRepository';
+import { createPostgresCoachRepository } from '../coach/postgresCoachRepository';
 import { createPostgresRateLimitRepository } from '../rateLimit/postgresRateLimitRepository';
 import type { RateLimitRepository } from '../rateLimit/rateLimitRepository';
 import { createPostgresSyncRepository } from '../sync/postgresSyncRepository';
@@ -15,6 +17,7 @@ import type { Database } from './openDatabase';
 export interface Repositories {
   auth: AuthRepository;
   billing: BillingRepository;
+  coach: CoachRepository;
   rateLimit: RateLimitRepository;
   sync: SyncRepository;
   weather: WeatherRepository;
@@ -26,6 +29,7 @@ export function createPostgresRepositories(database: Database): Repositories {
   return {
     auth: createPostgresAuthRepository(database),
     billing: createPostgresBillingRepository(database),
+    coach: createPostgresCoachRepository(database),
     rateLimit: createPostgresRateLimitRepository(database),
     sync: createPostgresSyncRepository(database),
     weather: createPostgresWeatherRepository(database),

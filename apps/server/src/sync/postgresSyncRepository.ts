@@ -1,8 +1,7 @@
 import { and, eq, getTableColumns, gt, inArray, max, ne, or, type SQL } from 'drizzle-orm';
 
-import { accounts } from '../auth/schema';
+import { lockAccount } from '../auth/lockAccount';
 import type { Database } from '../database/openDatabase';
-import { createUnauthenticatedError } from '../http/HttpError';
 import { syncRows, type SyncRow } from './schema';
 import type { SyncRepository, SyncWriter } from './syncRepository';
 
@@ -78,13 +77,7 @@ export function createPostgresSyncRepository(database: Database): SyncRepository
 
     writeAccount(accountId, write) {
       return database.transaction(async (transaction) => {
-        const [account] = await transaction
-          .select({ id: accounts.id })
-          .from(accounts)
-          .where(eq(accounts.id, accountId))
-          .for('no key update');
-        // The account can be deleted while a request waits for its lock.
-        if (!account) throw createUnauthenticatedError();
+        await lockAccount(transaction, accountId);
         await write(createWriter(transaction, accountId));
       });
     },

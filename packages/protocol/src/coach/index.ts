@@ -1,1 +1,5 @@
-export {};
+export * from './checkTexts';
+export * from './context';
+export * from './describeFinding';
+export * from './messages';
+export * from './quantities';

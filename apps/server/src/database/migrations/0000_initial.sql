@@ -31,6 +31,14 @@ CREATE TABLE "subscriptions" (
 	CONSTRAINT "subscriptions_store_purchase_id_pk" PRIMARY KEY("store","purchase_id")
 );
 --> statement-breakpoint
+CREATE TABLE "coach_questions" (
+	"account_id" uuid NOT NULL,
+	"question_id" text NOT NULL,
+	"asked_at" bigint NOT NULL,
+	"response" jsonb,
+	CONSTRAINT "coach_questions_account_id_question_id_pk" PRIMARY KEY("account_id","question_id")
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key" text PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
@@ -71,12 +79,14 @@ CREATE TABLE "weather_rows" (
 --> statement-breakpoint
 ALTER TABLE "access_tokens" ADD CONSTRAINT "access_tokens_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "coach_questions" ADD CONSTRAINT "coach_questions_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_rows" ADD CONSTRAINT "sync_rows_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "weather_rows" ADD CONSTRAINT "weather_rows_field_id_weather_fields_id_fk" FOREIGN KEY ("field_id") REFERENCES "public"."weather_fields"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "access_tokens_account_id" ON "access_tokens" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "access_tokens_expires_at" ON "access_tokens" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_expires_at" ON "sign_in_codes" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "subscriptions_account_id" ON "subscriptions" USING btree ("account_id");--> statement-breakpoint
+CREATE INDEX "coach_questions_asked_at" ON "coach_questions" USING btree ("asked_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "sync_rows_revision" ON "sync_rows" USING btree ("account_id","revision");--> statement-breakpoint
 CREATE INDEX "sync_rows_parent_key" ON "sync_rows" USING btree ("account_id","parent_key");--> statement-breakpoint
 CREATE INDEX "sync_rows_tombstones" ON "sync_rows" USING btree ("account_id","type") WHERE is_deleted;--> statement-breakpoint

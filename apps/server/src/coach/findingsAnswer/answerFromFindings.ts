@@ -1,0 +1,148 @@
+import { CHECK_NAMES, getCheckName, type CheckName, type Finding } from '@luffline/core';
+import {
+  CHECK_TEXTS,
+  describeFinding,
+  formatLoss,
+  type CoachContext,
+  type CoachRequest,
+} from '@luffline/protocol';
+
+import { findUnrecordedSubject, listLegNumbers, listTopics, type Topic } from './classifyQuestion';
+import { describeSea, describeShifts, describeWind } from './describeConditions';
+import {
+  describeHeel,
+  describeLegRanking,
+  describeManoeuvres,
+  describeNumberedLeg,
+  describePointOfSail,
+  describeSideSpeeds,
+  describeStarts,
+  describeTotals,
+} from './describeStatistics';
+import { joinPhrases } from './sentences';
+
+const MAX_LISTED_FINDING_COUNT = 3;
+const UPWIND_CHECK_NAMES: CheckName[] = [
+  'tacks',
+  'pointing',
+  'sideSpeed',
+  'shifts',
+  'laylines',
+  'heel',
+];
+
+const SOURCE_NOTE = 'Answered from your findings and statistics, without an AI model.';
+const NO_ANSWER_TEXT =
+  'I cannot answer that from this session’s numbers. You can ask about your tacks, gybes, speed, pointing, legs, shifts, laylines, start, heel or the conditions, or what to practise.';
+
+function quoteFinding(finding: Finding): string {
+  const { title, evidence, practice } = describeFinding(finding);
+  return `${title}: about ${formatLoss(finding)} lost. ${evidence}\nTo practise: ${practice}`;
+}
+
+function quoteFindings({ findings }: CoachContext, checkNames: readonly CheckName[]): string[] {
+  return findings
+    .filter((finding) => checkNames.includes(getCheckName(finding)))
+    .slice(0, MAX_LISTED_FINDING_COUNT)
+    .map(quoteFinding);
+}
+
+function describeCheck({ findings, skippedChecks }: CoachContext, checkName: CheckName): string {
+  const finding = findings.find((candidate) => getCheckName(candidate) === checkName);
+  if (finding) return quoteFinding(finding);
+  const { name, noFault, requirement } = CHECK_TEXTS[checkName];
+  return skippedChecks.includes(checkName)
+    ? `${name}: there is too little data to judge. ${requirement}`
+    : noFault;
+}
+
+function joinCheckNames(checkNames: CheckName[]): string {
+  return joinPhrases(checkNames.map((checkName) => CHECK_TEXTS[checkName].name.toLowerCase()));
+}
+
+function describeOverview(context: CoachContext): string[] {
+  if (context.findings.length > 0) return quoteFindings(context, CHECK_NAMES);
+  const { skippedChecks, statistics } = context;
+  const passedNames = joinCheckNames(CHECK_NAMES.filter((name) => !skippedChecks.includes(name)));
+  const skippedNames = joinCheckNames(skippedChecks);
+  return [
+    passedNames && `I found no clear fault in: ${passedNames}.`,
+    skippedNames && `There is too little data to judge: ${skippedNames}.`,
+    describeTotals(statistics),
+  ];
+}
+
+/** Returns paragraphs, of which some may be empty. */
+function describeTopic(topic: Topic, request: CoachRequest): string[] {
+  const { statistics, conditions } = request;
+  switch (topic) {
+    case 'tacks':
+      return [describeManoeuvres(statistics.tacks, 'tack'), describeCheck(request, topic)];
+    case 'gybes':
+      return [describeManoeuvres(statistics.gybes, 'gybe'), describeCheck(request, topic)];
+    case 'pointing':
+      return [describePointOfSail(statistics, 'upwind'), describeCheck(request, topic)];
+    case 'sideSpeed':
+      return [describeSideSpeeds(statistics), describeCheck(request, topic)];
+    case 'shifts':
+      return [describeShifts(conditions), describeCheck(request, topic)];
+    case 'laylines':
+      return [describeCheck(request, topic)];
+    case 'start':
+      return [describeStarts(statistics), describeCheck(request, topic)];
+    case 'heel':
+      return [describeHeel(statistics), describeCheck(request, topic)];
+    case 'upwind':
+      return [
+        describePointOfSail(statistics, topic),
+        ...quoteFindings(request, UPWIND_CHECK_NAMES),
+      ];
+    case 'reach':
+      return [describePointOfSail(statistics, topic)];
+    case 'downwind':
+      return [describePointOfSail(statistics, topic), ...quoteFindings(request, ['gybes'])];
+    case 'legs': {
+      const legNumbers = listLegNumbers(request.question);
+      return legNumbers.length > 0
+        ? legNumbers.map((legNumber) => describeNumberedLeg(statistics, legNumber))
+        : [describeLegRanking(statistics)];
+    }
+    case 'wind':
+      return [describeWind(conditions), describeShifts(conditions)];
+    case 'sea':
+      return [describeSea(conditions)];
+    case 'speed':
+      return [
+        describeTotals(statistics),
+        describePointOfSail(statistics, 'upwind'),
+        describePointOfSail(statistics, 'downwind'),
+        ...quoteFindings(request, ['pointing', 'sideSpeed', 'heel']),
+      ];
+    case 'totals':
+      return [describeTotals(statistics)];
+    case 'overview':
+      return describeOverview(request);
+  }
+}
+
+function describeTopics(topics: Topic[], request: CoachRequest): string[] {
+  const { statistics, conditions } = request;
+  return [
+    statistics.raceNumber === null ? '' : `These figures are for race ${statistics.raceNumber}.`,
+    conditions.wind ? '' : describeWind(conditions),
+    ...topics.flatMap((topic) => describeTopic(topic, request)),
+  ];
+}
+
+/** Answers without a model, by quoting the findings and statistics on the question's topics. */
+export function answerFromFindings(request: CoachRequest): string {
+  const earlierQuestions = request.recentTurns.map(({ question }) => question);
+  const topics = listTopics([...earlierQuestions, request.question]);
+  const unrecordedSubject = findUnrecordedSubject(request.question);
+  const paragraphs = [
+    unrecordedSubject && `I have no data on ${unrecordedSubject}.`,
+    ...(topics.length > 0 ? describeTopics(topics, request) : [NO_ANSWER_TEXT]),
+  ].filter(Boolean);
+  // Related topics can quote the same paragraph.
+  return [...new Set(paragraphs), SOURCE_NOTE].join('\n\n');
+}

@@ -1,0 +1,138 @@
+import type { ManoeuvreType, PointOfSail } from '@luffline/core';
+import {
+  formatCount,
+  formatDegrees,
+  formatKnots,
+  formatMetres,
+  formatPercent,
+  formatSeconds,
+  type CoachSpeeds,
+  type CoachStatistics,
+} from '@luffline/protocol';
+
+import { joinPhrases, joinSentences } from './sentences';
+
+// A function here returns an empty string when it has no figure to add to a check's verdict.
+
+type Leg = CoachStatistics['legs'][number];
+type Start = CoachStatistics['starts'][number];
+
+const POINT_OF_SAIL_TEXTS: Record<PointOfSail, string> = {
+  upwind: 'upwind',
+  reach: 'on a reach',
+  downwind: 'downwind',
+};
+
+function formatMinutes(durationS: number): string {
+  return formatCount(Math.max(1, Math.round(durationS / 60)), 'minute');
+}
+
+function formatSpeeds({ durationS, sogKn, vmgKn, pctPolar }: CoachSpeeds): string {
+  const figures = joinPhrases([
+    sogKn !== null && formatKnots(sogKn),
+    vmgKn !== null && `a VMG of ${formatKnots(vmgKn)}`,
+    pctPolar !== null && `${formatPercent(pctPolar)} of polar`,
+  ]);
+  return `${figures} over ${formatMinutes(durationS)}`;
+}
+
+export function describeTotals(statistics: CoachStatistics): string {
+  const { distanceNm, durationS, avgSogKn, maxSogKn, avgPctPolar } = statistics;
+  return joinSentences([
+    `You sailed ${distanceNm.toFixed(1)} nautical miles in ${formatMinutes(durationS)}.`,
+    avgSogKn !== null &&
+      maxSogKn !== null &&
+      `You averaged ${formatKnots(avgSogKn)}, with a top speed of ${formatKnots(maxSogKn)}.`,
+    avgPctPolar === null
+      ? 'I cannot compare that with targets without a wind speed and a polar that covers it.'
+      : `Overall you sailed at ${formatPercent(avgPctPolar)} of polar.`,
+  ]);
+}
+
+export function describePointOfSail(statistics: CoachStatistics, type: PointOfSail): string {
+  const { twaDeg, targetSpeedKn, targetTwaDeg } = statistics[type];
+  const name = POINT_OF_SAIL_TEXTS[type];
+  if (twaDeg === null) return `I found no steady sailing ${name}.`;
+  return joinSentences([
+    `Sailing ${name} you averaged ${formatSpeeds(statistics[type])}, at ${formatDegrees(twaDeg)} to the wind.`,
+    targetSpeedKn !== null &&
+      targetTwaDeg !== null &&
+      `Your polar’s target is ${formatKnots(targetSpeedKn)} at ${formatDegrees(targetTwaDeg)}.`,
+  ]);
+}
+
+export function describeSideSpeeds({
+  upwind: { portSogKn, starboardSogKn },
+}: CoachStatistics): string {
+  if (portSogKn === null || starboardSogKn === null) return '';
+  return `Over all your upwind sailing you averaged ${formatKnots(portSogKn)} on port and ${formatKnots(starboardSogKn)} on starboard.`;
+}
+
+export function describeHeel({ upwind, downwind }: CoachStatistics): string {
+  const figures = joinPhrases([
+    upwind.heelDeg !== null && `${formatDegrees(upwind.heelDeg)} upwind`,
+    downwind.heelDeg !== null && `${formatDegrees(downwind.heelDeg)} downwind`,
+  ]);
+  return figures && `Your heel averaged ${figures}.`;
+}
+
+export function describeManoeuvres(means: CoachStatistics['tacks'], type: ManoeuvreType): string {
+  const { count, speedKeptPct, recoveryS, distanceLostM } = means;
+  if (speedKeptPct === null) return `I found no ${type}s.`;
+  const figures = joinPhrases([
+    `kept ${formatPercent(speedKeptPct)} of your speed`,
+    recoveryS !== null && `recovered in ${formatSeconds(recoveryS)}`,
+    distanceLostM !== null && `lost ${formatMetres(Math.max(distanceLostM, 0))}`,
+  ]);
+  return `You made ${formatCount(count, type)}. On average you ${figures}.`;
+}
+
+function describeStart({ raceNumber, sogKn, line }: Start): string {
+  const figures = joinPhrases([
+    line !== null &&
+      `${formatMetres(Math.abs(line.distanceM))} ${line.distanceM < 0 ? 'over' : 'behind'} the line`,
+    sogKn !== null && `doing ${formatKnots(sogKn)}`,
+  ]);
+  return joinSentences([
+    figures && `At the gun of race ${raceNumber} you were ${figures}.`,
+    line !== null &&
+      (line.favoured === 'square'
+        ? 'The line was square.'
+        : `The ${line.favoured} end was favoured by ${formatDegrees(line.biasDeg)}.`),
+  ]);
+}
+
+export function describeStarts({ starts }: CoachStatistics): string {
+  return starts.map(describeStart).join('\n');
+}
+
+function describeLeg(leg: Leg): string {
+  return `On leg ${leg.number}, ${POINT_OF_SAIL_TEXTS[leg.type]}, you averaged ${formatSpeeds(leg)}.`;
+}
+
+export function describeNumberedLeg(
+  { legs, legCount }: CoachStatistics,
+  legNumber: number,
+): string {
+  const leg = legs.find(({ number }) => number === legNumber);
+  return leg
+    ? describeLeg(leg)
+    : `I have no figures for leg ${legNumber}. You sailed ${formatCount(legCount, 'leg')}.`;
+}
+
+/** Ranks by % polar where legs have it, since that is comparable between points of sail. */
+export function describeLegRanking({ legs, legCount }: CoachStatistics): string {
+  if (legs.length < 2) return legs.length === 0 ? 'I found no legs.' : describeLeg(legs[0]);
+  const legsWithTargets = legs.filter(({ pctPolar }) => pctPolar !== null);
+  const hasTargets = legsWithTargets.length >= 2;
+  const rankedLegs = hasTargets
+    ? legsWithTargets.toSorted((a, b) => (b.pctPolar ?? 0) - (a.pctPolar ?? 0))
+    : legs.toSorted((a, b) => (b.sogKn ?? 0) - (a.sogKn ?? 0));
+  const [best, worst] = [rankedLegs[0], rankedLegs[rankedLegs.length - 1]];
+  return joinSentences([
+    `Of your ${legCount} legs, leg ${best.number} was the ${hasTargets ? 'best against your polar' : 'fastest'} and leg ${worst.number} the ${hasTargets ? 'worst' : 'slowest'}.`,
+    describeLeg(best),
+    describeLeg(worst),
+    'A change in wind strength can also cause that difference.',
+  ]);
+}

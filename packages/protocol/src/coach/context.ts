@@ -1,0 +1,164 @@
+import { CHECK_NAMES, type Finding } from '@luffline/core';
+import { z } from 'zod';
+
+import { createListSchema } from '../api/primitives';
+import { hullTypeSchema } from '../fields';
+
+// Every object here is strict and holds only numbers and enums, so that no position, time of day,
+// name or contact detail can reach the coach.
+
+export const MAX_COACH_LEG_COUNT = 30;
+export const MAX_COACH_START_COUNT = 12;
+
+const valueSchema = z.number().min(-1e9).max(1e9);
+const nullableValueSchema = valueSchema.nullable();
+const countSchema = z.int().min(0).max(1e6);
+const directionSchema = z.number().min(0).max(360);
+const sideSchema = z.enum(['port', 'starboard']);
+
+const baseFindingSchema = z.strictObject({ lostM: valueSchema });
+const manoeuvreFindingSchema = baseFindingSchema.extend({
+  type: z.enum(['tack', 'gybe']),
+  count: countSchema,
+  speedKeptPct: valueSchema,
+});
+
+const findingSchema: z.ZodType<Finding> = z.discriminatedUnion('kind', [
+  manoeuvreFindingSchema.extend({ kind: z.literal('slowManoeuvres'), recoveryS: valueSchema }),
+  manoeuvreFindingSchema.extend({
+    kind: z.literal('slowDirection'),
+    toSide: sideSchema,
+    otherSpeedKeptPct: valueSchema,
+  }),
+  manoeuvreFindingSchema.extend({
+    kind: z.literal('slowOutliers'),
+    otherSpeedKeptPct: valueSchema,
+  }),
+  baseFindingSchema.extend({
+    kind: z.enum(['sailingLow', 'pinching']),
+    tackCount: countSchema,
+    twaDeg: valueSchema,
+    targetTwaDeg: valueSchema,
+  }),
+  baseFindingSchema.extend({
+    kind: z.literal('slowSide'),
+    side: sideSchema,
+    tackCount: countSchema,
+    speedKn: valueSchema,
+    otherSpeedKn: valueSchema,
+  }),
+  baseFindingSchema.extend({
+    kind: z.literal('headedTack'),
+    tackCount: countSchema,
+    liftDeg: valueSchema,
+  }),
+  baseFindingSchema.extend({
+    kind: z.literal('overstanding'),
+    count: countSchema,
+    markCount: countSchema,
+    excessAngleDeg: valueSchema,
+  }),
+  baseFindingSchema.extend({
+    kind: z.literal('lateStart'),
+    count: countSchema,
+    lateS: valueSchema,
+  }),
+  baseFindingSchema.extend({
+    kind: z.literal('excessHeel'),
+    heelDeg: valueSchema,
+    otherHeelDeg: valueSchema,
+    speedLossKn: valueSchema,
+  }),
+]);
+
+/** Means over a period. `vmgKn` is a magnitude, and null on a reach. */
+const speedsSchema = z.strictObject({
+  durationS: valueSchema,
+  sogKn: nullableValueSchema,
+  vmgKn: nullableValueSchema,
+  pctPolar: nullableValueSchema,
+});
+
+const pointOfSailSchema = speedsSchema.extend({
+  portSogKn: nullableValueSchema,
+  starboardSogKn: nullableValueSchema,
+  twaDeg: nullableValueSchema,
+  heelDeg: nullableValueSchema,
+  targetSpeedKn: nullableValueSchema,
+  targetTwaDeg: nullableValueSchema,
+});
+
+const legSchema = speedsSchema.extend({
+  /** From 1, as the app shows it. */
+  number: countSchema,
+  type: z.enum(['upwind', 'reach', 'downwind']),
+});
+
+const manoeuvreMeansSchema = z.strictObject({
+  count: countSchema,
+  speedKeptPct: nullableValueSchema,
+  recoveryS: nullableValueSchema,
+  distanceLostM: nullableValueSchema,
+});
+
+const startSchema = z.strictObject({
+  raceNumber: countSchema,
+  /** At the gun. */
+  sogKn: nullableValueSchema,
+  line: z
+    .strictObject({
+      /** Behind the line at the gun. Negative when the boat was over. */
+      distanceM: valueSchema,
+      biasDeg: valueSchema,
+      favoured: z.enum(['pin', 'boat', 'square']),
+    })
+    .nullable(),
+});
+
+const statisticsSchema = z.strictObject({
+  hullType: hullTypeSchema.nullable(),
+  /** Null when the figures cover the whole session. */
+  raceNumber: countSchema.nullable(),
+  durationS: valueSchema,
+  distanceNm: valueSchema,
+  avgSogKn: nullableValueSchema,
+  maxSogKn: nullableValueSchema,
+  avgPctPolar: nullableValueSchema,
+  upwind: pointOfSailSchema,
+  reach: pointOfSailSchema,
+  downwind: pointOfSailSchema,
+  tacks: manoeuvreMeansSchema,
+  gybes: manoeuvreMeansSchema,
+  legCount: countSchema,
+  /** The longest legs, in the order sailed. */
+  legs: createListSchema(legSchema, MAX_COACH_LEG_COUNT),
+  starts: createListSchema(startSchema, MAX_COACH_START_COUNT),
+});
+
+const conditionsSchema = z.strictObject({
+  wind: z
+    .strictObject({
+      twdDeg: directionSchema,
+      twsKn: nullableValueSchema,
+      source: z.enum(['manual', 'observed', 'marine', 'estimated']),
+    })
+    .nullable(),
+  /** From the furthest left to the furthest right, estimated from close-hauled courses. */
+  shiftRangeDeg: nullableValueSchema,
+  waveHeightM: nullableValueSchema,
+  currentSpeedKn: nullableValueSchema,
+  currentDirDeg: directionSchema.nullable(),
+});
+
+/** Everything that the coach knows about a session. */
+export const coachContextSchema = z.strictObject({
+  statistics: statisticsSchema,
+  conditions: conditionsSchema,
+  /** In descending order of `lostM`. */
+  findings: createListSchema(findingSchema, CHECK_NAMES.length),
+  skippedChecks: createListSchema(z.enum(CHECK_NAMES), CHECK_NAMES.length),
+});
+
+export type CoachContext = z.infer<typeof coachContextSchema>;
+export type CoachStatistics = CoachContext['statistics'];
+export type CoachSpeeds = z.infer<typeof speedsSchema>;
