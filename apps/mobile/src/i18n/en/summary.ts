@@ -10,6 +10,7 @@ export const summary = {
     conditions: 'Conditions',
     replay: 'Replay',
     coach: 'Ask Coach',
+    more: 'More tabs',
     locked: '{{tab}}, locked',
   },
   status: {

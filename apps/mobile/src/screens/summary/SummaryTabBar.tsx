@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View, type LayoutRectangle } from 'react-native';
 
 import { Icon } from '@/components/Icon';
+import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useIsPro } from '@/hooks/usePro';
@@ -24,6 +25,7 @@ export function SummaryTabBar({ selectedKey, onSelect }: SummaryTabBarProps): Re
   const window = useWindowDimensions();
   const scrollViewRef = useRef<ScrollView>(null);
   const [centerOffsets, setCenterOffsets] = useState<Partial<Record<TabKey, number>>>({});
+  const [hasTabsBeyondEdge, setHasTabsBeyondEdge] = useState(false);
   const scrollOffset = Math.max(0, (centerOffsets[selectedKey] ?? 0) - window.width / 2);
 
   // Centring the selected tab brings its neighbours into view.
@@ -35,9 +37,23 @@ export function SummaryTabBar({ selectedKey, onSelect }: SummaryTabBarProps): Re
     setCenterOffsets((offsets) => ({ ...offsets, [key]: x + width / 2 }));
   }
 
+  function updateOverflow(remainingWidth: number): void {
+    setHasTabsBeyondEdge(remainingWidth > window.width + spacing.md);
+  }
+
   return (
-    <View role="tablist" style={styles.bar}>
-      <ScrollView ref={scrollViewRef} horizontal showsHorizontalScrollIndicator={false}>
+    <View style={styles.bar}>
+      <ScrollView
+        ref={scrollViewRef}
+        role="tablist"
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        scrollEventThrottle={16}
+        onContentSizeChange={updateOverflow}
+        onScroll={({ nativeEvent: { contentSize, contentOffset } }) =>
+          updateOverflow(contentSize.width - contentOffset.x)
+        }
+      >
         {SUMMARY_TABS.map(({ key, proFeature }) => {
           const isSelected = key === selectedKey;
           const isLocked = proFeature !== undefined && !isPro;
@@ -61,6 +77,15 @@ export function SummaryTabBar({ selectedKey, onSelect }: SummaryTabBarProps): Re
           );
         })}
       </ScrollView>
+      {hasTabsBeyondEdge && (
+        <View style={styles.overflowButton}>
+          <IconButton
+            icon="chevron-forward-outline"
+            label={t('summary.tabs.more')}
+            onPress={() => scrollViewRef.current?.scrollToEnd()}
+          />
+        </View>
+      )}
     </View>
   );
 }
@@ -73,6 +98,14 @@ const useStyles = createStylesHook((colors) => ({
     gap: spacing.xs,
     minHeight: 48,
     paddingHorizontal: spacing.md,
+  },
+  overflowButton: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    justifyContent: 'center',
+    backgroundColor: colors.background,
   },
   indicator: {
     position: 'absolute',
