@@ -1,3 +1,4 @@
+import type { MarineRecord } from '@luffline/core';
 import type { Grid } from '@luffline/server/src/weather/grid';
 import type {
   FieldWithValues,
@@ -37,4 +38,16 @@ export function buildFields(
     field: { ...defaults, ...overrides, variable: variable as WeatherVariable },
     rows: Array.isArray(rows) ? rows : Array(rowCount).fill(Array(columnCount).fill(rows)),
   }));
+}
+
+/** By default, 0.5 m waves and a 1 kn current that sets east. */
+export function buildMarineRecord(t: number, overrides: Partial<MarineRecord> = {}): MarineRecord {
+  return {
+    t,
+    waveHeightM: 0.5,
+    currentSpeedKn: 1,
+    currentDirDeg: 90,
+    source: 'Test model',
+    ...overrides,
+  };
 }

@@ -88,7 +88,12 @@ export const LegDriftDiagram = memo(function LegDriftDiagram({
           color: chartSeries[0],
           label: t('weather.conditions.drift.ground'),
         },
-        { vertices: waterTrack, color: chartSeries[1], label: t('weather.conditions.drift.water') },
+        {
+          vertices: waterTrack,
+          color: chartSeries[1],
+          isDashed: true,
+          label: t('weather.conditions.drift.water'),
+        },
       ]}
       lines={createArrowLines({
         from: waterTrack[waterTrack.length - 1],

@@ -35,7 +35,7 @@ async function main(): Promise<void> {
       const filePath = path.resolve(process.env.INIT_CWD ?? '', fileName);
       try {
         const { savedCount, outdatedCount } = await importGribFile(repository, filePath, options);
-        console.log(`  Stored ${savedCount} fields. Skipped ${outdatedCount} from an older run.`);
+        console.log(`  Fields stored: ${savedCount}. Skipped as outdated: ${outdatedCount}.`);
       } catch (error) {
         reportFailure(`Nothing imported from ${fileName}`, error);
       }

@@ -13,7 +13,9 @@ async function main(): Promise<void> {
 
   await runWithRepository(async (repository) => {
     const deletedCount = await repository.deleteFieldsBefore(cutoffT);
-    console.log(`Deleted ${deletedCount} fields valid before ${new Date(cutoffT).toISOString()}.`);
+    console.log(
+      `Fields deleted: ${deletedCount} (valid before ${new Date(cutoffT).toISOString()})`,
+    );
   });
 }
 

@@ -1,0 +1,94 @@
+import { simulateSail } from '@luffline/dev/simulator';
+import { act, screen } from '@testing-library/react-native';
+
+import { NORTHERLY_WIND } from '@test/support/buildTrack';
+import { launchTestPhone, type TestPhone } from '@test/support/launchTestPhone';
+import { pressControl, renderApp } from '@test/support/renderApp';
+import { seedSession } from '@test/support/seedPhone';
+import { seedCoveredSession, seedWeather } from '@test/support/seedWeather';
+import { makePro } from '@test/support/setPro';
+import { startTestServer, type TestServer } from '@test/support/startTestServer';
+
+let server: TestServer;
+let phone: TestPhone;
+
+beforeEach(async () => {
+  server = await startTestServer();
+  await seedWeather(server);
+  phone = await launchTestPhone({ apiUrl: server.url });
+});
+afterEach(() => server.close());
+
+function waitForRequests() {
+  return act(() => phone.services.account.queue.waitUntilIdle());
+}
+
+async function openConditions(sessionId?: string) {
+  sessionId ??= await seedCoveredSession(phone, NORTHERLY_WIND);
+  await renderApp(phone, `/sessions/${sessionId}?tab=conditions`);
+  await waitForRequests();
+}
+
+test('shows a free user the wind source, and locks waves and current', async () => {
+  await openConditions();
+
+  expect(screen.getByText('Entered by you')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Unlock waves and current' })).toBeOnTheScreen();
+});
+
+describe('on Pro', () => {
+  beforeEach(() => makePro(phone, server));
+
+  test('fetches and shows the waves and current', async () => {
+    await openConditions();
+
+    expect(screen.getByLabelText('Average wave height, 1.2 metres')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Current sets towards, 090 degrees')).toBeOnTheScreen();
+  });
+
+  test('shows the metres that the current moved the boat on a leg', async () => {
+    await openConditions();
+
+    expect(
+      screen.getByLabelText(/^Leg 1.*Drift 100 metres, Current gain \+100 metres/),
+    ).toBeOnTheScreen();
+  });
+
+  test('shows the shift gain of a beat beside its current gain', async () => {
+    const { trackPoints, meanWind } = simulateSail({ durationS: 900 });
+
+    await openConditions(await seedSession(phone, { trackPoints, windRecords: [meanWind] }));
+
+    expect(
+      screen.getByLabelText(/Upwind.*Current gain -\d+ metres, Shift gain [+-]\d+ metres/),
+    ).toBeOnTheScreen();
+  });
+
+  test('draws a selected leg through the water', async () => {
+    await openConditions();
+
+    await pressControl(/^Leg 1.*Drift/);
+
+    expect(screen.getByText('Through the water')).toBeOnTheScreen();
+    expect(screen.getByText('Drift 100 m to 090°')).toBeOnTheScreen();
+  });
+
+  test('says when the models have no coverage', async () => {
+    await server.repositories.weather.deleteFieldsBefore(Infinity);
+
+    await openConditions();
+
+    expect(screen.getByText(/models do not cover this place and time/)).toBeOnTheScreen();
+  });
+
+  test('queues the request while offline, and shows the result on reconnection', async () => {
+    phone.standIns.network.setOnline(false);
+    await openConditions();
+    expect(screen.getByText('You are offline')).toBeOnTheScreen();
+
+    act(() => phone.standIns.network.setOnline(true));
+    await waitForRequests();
+
+    expect(screen.getByLabelText('Average wave height, 1.2 metres')).toBeOnTheScreen();
+  });
+});

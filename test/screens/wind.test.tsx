@@ -1,0 +1,244 @@
+import type { WindRecord } from '@luffline/core';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import {
+  buildBeat,
+  buildTackTrack,
+  buildTrack,
+  NORTHERLY_WIND,
+  START_T,
+} from '@test/support/buildTrack';
+import { launchTestPhone, type TestPhone } from '@test/support/launchTestPhone';
+import { playStraightTrack, playTrack, startRecording } from '@test/support/recordTrack';
+import { fillField, pressControl, renderApp } from '@test/support/renderApp';
+import { seedSession } from '@test/support/seedPhone';
+import { seedCoveredSession, seedWeather, VENUE } from '@test/support/seedWeather';
+import { startTestServer, type TestServer } from '@test/support/startTestServer';
+
+const TWO_MARKS: WindRecord[] = [
+  { t: START_T, twdDeg: 350, twsKn: null, source: 'observed' },
+  { t: START_T + 60_000, twdDeg: 20, twsKn: null, source: 'observed' },
+];
+
+let server: TestServer;
+let phone: TestPhone;
+
+beforeEach(async () => {
+  server = await startTestServer();
+  phone = await launchTestPhone({ apiUrl: server.url });
+});
+afterEach(() => server.close());
+
+const listRecords = (sessionId: string | null) =>
+  phone.services.weather.wind.listRecords(sessionId);
+
+async function openWindEntry(sessionId?: string) {
+  await renderApp(phone);
+  await act(async () => router.push({ pathname: '/wind', params: { sessionId } }));
+}
+
+describe('Wind Entry', () => {
+  test('saves a typed wind with a decimal comma', async () => {
+    const sessionId = await seedSession(phone);
+    await openWindEntry(sessionId);
+
+    await fillField('TWD (°)', '0');
+    await fillField('TWS (kn)', '8,5');
+    await pressControl('Save wind');
+
+    expect(listRecords(sessionId)).toMatchObject([{ twdDeg: 0, twsKn: 8.5, source: 'manual' }]);
+  });
+
+  test('refuses values beyond the limits, and says what they are', async () => {
+    await openWindEntry();
+
+    await fillField('TWD (°)', '360');
+    await fillField('TWS (kn)', '61');
+    await pressControl('Save wind');
+
+    expect(screen.getByText('Enter a direction from 0 to 359°.')).toBeOnTheScreen();
+    expect(screen.getByText('Enter a speed from 0 to 60 kn.')).toBeOnTheScreen();
+    expect(listRecords(null)).toEqual([]);
+  });
+
+  test('sets the direction from a tap on the dial', async () => {
+    await openWindEntry();
+
+    await act(async () =>
+      fireGestureHandler(getByGestureTestId('wind-dial-tap'), [
+        { state: State.ACTIVE, x: 20, y: 180 },
+      ]),
+    );
+
+    expect(screen.getByLabelText('TWD (°)')).toHaveDisplayValue('225');
+  });
+
+  test('offers the track’s estimate', async () => {
+    await openWindEntry(await seedSession(phone, { trackPoints: buildTrack(buildBeat(6)) }));
+
+    await pressControl('Use the track’s estimate, 000°');
+
+    expect(screen.getByLabelText('TWD (°)')).toHaveDisplayValue('0');
+  });
+
+  test('corrects one record and leaves the others', async () => {
+    const sessionId = await seedSession(phone, { windRecords: TWO_MARKS });
+    await openWindEntry(sessionId);
+
+    await pressControl(/^020°/);
+    const [, sheetField] = screen.getAllByLabelText('TWD (°)');
+    await act(async () => fireEvent.changeText(sheetField, '5'));
+    await pressControl('Save correction');
+
+    expect(listRecords(sessionId)).toMatchObject([TWO_MARKS[0], { ...TWO_MARKS[1], twdDeg: 5 }]);
+  });
+
+  test('shows the remaining wind after a record is removed', async () => {
+    await openWindEntry(await seedSession(phone, { windRecords: TWO_MARKS }));
+
+    await pressControl('Remove 020°');
+
+    expect(screen.getByLabelText('TWD (°)')).toHaveDisplayValue('350');
+  });
+
+  test('restores the replaced records on Undo', async () => {
+    const sessionId = await seedSession(phone, { windRecords: TWO_MARKS });
+    await openWindEntry(sessionId);
+    await fillField('TWD (°)', '180');
+    await pressControl('Save wind');
+
+    await pressControl('Undo');
+
+    expect(listRecords(sessionId)).toMatchObject(TWO_MARKS);
+  });
+
+  test('keeps the typed wind when the disk is full', async () => {
+    await openWindEntry(await seedSession(phone));
+    await fillField('TWD (°)', '180');
+    phone.setDiskFull(true);
+
+    await pressControl('Save wind');
+
+    expect(screen.getByText(/storage is full/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('TWD (°)')).toHaveDisplayValue('180');
+  });
+});
+
+describe('Fetch Automatically', () => {
+  async function fetchWind() {
+    await seedWeather(server);
+    await pressControl('Fetch Automatically');
+    await screen.findByText('Fetched from the weather model');
+  }
+
+  test('replaces the sailor’s wind once it is saved', async () => {
+    const sessionId = await seedCoveredSession(phone, NORTHERLY_WIND);
+    await openWindEntry(sessionId);
+
+    await fetchWind();
+    await pressControl('Save wind');
+
+    expect(listRecords(sessionId)).toMatchObject([{ twdDeg: 270, twsKn: 9.72, source: 'marine' }]);
+  });
+
+  test('saves an edited result as the sailor’s wind', async () => {
+    const sessionId = await seedCoveredSession(phone);
+    await openWindEntry(sessionId);
+
+    await fetchWind();
+    await fillField('TWD (°)', '260');
+    await pressControl('Save wind');
+
+    expect(listRecords(sessionId)).toMatchObject([{ twdDeg: 260, twsKn: 9.7, source: 'manual' }]);
+  });
+
+  test('uses the GPS position before a recording', async () => {
+    await openWindEntry();
+    await act(async () => playStraightTrack(phone, 1, VENUE));
+
+    await fetchWind();
+
+    expect(screen.getByLabelText('TWD (°)')).toHaveDisplayValue('270');
+  });
+
+  test('says when the model has no coverage', async () => {
+    await openWindEntry(await seedSession(phone));
+
+    await pressControl('Fetch Automatically');
+
+    expect(await screen.findByText(/does not cover this place and time/)).toBeOnTheScreen();
+  });
+
+  test('leaves a typed direction alone when a queued result arrives', async () => {
+    await seedWeather(server);
+    phone.standIns.network.setOnline(false);
+    await openWindEntry(await seedCoveredSession(phone));
+    await pressControl('Fetch Automatically');
+    await fillField('TWD (°)', '200');
+
+    await act(async () => {
+      phone.standIns.network.setOnline(true);
+      await phone.services.account.queue.waitUntilIdle();
+    });
+
+    expect(screen.getByLabelText('TWD (°)')).toHaveDisplayValue('200');
+    expect(screen.getByLabelText('TWS (kn)')).toHaveDisplayValue('9.7');
+  });
+});
+
+describe('Mark wind', () => {
+  let sessionId: string;
+
+  beforeEach(async () => {
+    sessionId = await startRecording(phone);
+  });
+
+  async function openSheet() {
+    await renderApp(phone, '/live');
+    await pressControl('Mark wind');
+  }
+
+  test('marks a typed direction that is shifted across north', async () => {
+    await openSheet();
+
+    await fillField('TWD (°)', '2');
+    await pressControl('Left 5°');
+    await pressControl('Mark this wind');
+
+    expect(listRecords(sessionId)).toMatchObject([
+      { twdDeg: 357, twsKn: null, source: 'observed' },
+    ]);
+  });
+
+  test('marks the bisector of the last tack', async () => {
+    playTrack(phone, buildTackTrack({ entrySpeedKn: 6, minSpeedKn: 3 }));
+    await openSheet();
+
+    await pressControl(/From last tack/);
+
+    expect(listRecords(sessionId)).toMatchObject([{ twdDeg: 0, source: 'observed' }]);
+  });
+
+  test('marks the compass heading of a levelled phone', async () => {
+    const attitude = { headingDeg: 30, heelDeg: 0, pitchDeg: 0 };
+    playStraightTrack(phone, 3, attitude);
+    phone.services.recording.attitude.calibrateLevel('flat');
+    playStraightTrack(phone, 3, attitude);
+    await openSheet();
+
+    await pressControl(/Head to wind/);
+
+    expect(listRecords(sessionId)).toMatchObject([{ twdDeg: 30, source: 'observed' }]);
+  });
+
+  test('disables Head to wind on a phone that is not levelled', async () => {
+    playStraightTrack(phone, 3);
+
+    await openSheet();
+
+    expect(screen.getByRole('button', { name: 'Head to wind' })).toBeDisabled();
+  });
+});
