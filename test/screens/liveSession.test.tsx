@@ -1,5 +1,6 @@
 import { SIMULATOR_POLAR } from '@luffline/dev/simulator';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { THEMES } from '@/theme';
 import { START_T } from '@test/support/buildTrack';
@@ -234,6 +235,16 @@ describe('from other screens', () => {
     await pressControl(/Recording/);
 
     expect(await screen.findByLabelText('Hold to stop')).toBeOnTheScreen();
+  });
+
+  test('returning from the timer by the recording bar leaves only Home beneath', async () => {
+    await openLiveSession();
+    await pressControl('Timer');
+    await pressControl(/Recording/);
+
+    await act(async () => router.back());
+
+    expect(screen.getByText('No sails yet')).toBeOnTheScreen();
   });
 
   test('Resume continues an interrupted session', async () => {

@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useOpenInstrument } from '@/hooks/useOpenInstrument';
 import { useRecorderState } from '@/hooks/useRecording';
 import { formatDuration, joinDetails } from '@/i18n/format';
 
@@ -9,6 +9,7 @@ import { ActivityBar } from './ActivityBar';
 
 export function RecordingBar(): ReactElement | null {
   const { t } = useTranslation();
+  const openLiveSession = useOpenInstrument('live');
   const status = useRecorderState((state) => state.status);
   const elapsedS = useRecorderState((state) => state.elapsedS);
   const isReceivingFixes = useRecorderState((state) => state.isReceivingFixes);
@@ -23,7 +24,7 @@ export function RecordingBar(): ReactElement | null {
         isRecording && !isReceivingFixes && t('live.gps.lost'),
       ])}
       value={formatDuration(elapsedS)}
-      onPress={() => router.push('/live', { dangerouslySingular: true })}
+      onPress={openLiveSession}
     />
   );
 }

@@ -11,6 +11,7 @@ import { LocationAccessBanner } from '@/components/LocationAccessBanner';
 import { Screen } from '@/components/Screen';
 import type { Session } from '@/database/schema';
 import { useKeepAwake } from '@/hooks/useKeepAwake';
+import { useOpenInstrument } from '@/hooks/useOpenInstrument';
 import { spacing } from '@/theme';
 
 import { MarkWindSheet } from '../wind/MarkWindSheet';
@@ -26,6 +27,7 @@ export function LiveSession({ session }: { session: Session }): ReactElement {
   const [overlay, setOverlay] = useState<'level' | 'markWind' | 'touchLock' | null>(null);
   const isLocked = overlay === 'touchLock';
   const closeOverlay = (): void => setOverlay(null);
+  const openTimer = useOpenInstrument('timer');
   useKeepAwake();
 
   function openPrerequisite(prerequisite: Prerequisite): void {
@@ -66,7 +68,7 @@ export function LiveSession({ session }: { session: Session }): ReactElement {
             size="afloat"
             icon="timer-outline"
             label={t('live.timer')}
-            onPress={() => router.push('/timer', { dangerouslySingular: true })}
+            onPress={openTimer}
           />
           <Button
             variant="secondary"
