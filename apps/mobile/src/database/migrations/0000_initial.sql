@@ -45,6 +45,14 @@ CREATE TABLE `coach_messages` (
 );
 --> statement-breakpoint
 CREATE INDEX `coach_messages_session_id` ON `coach_messages` (`session_id`);--> statement-breakpoint
+CREATE TABLE `progress_aggregates` (
+	`session_id` text PRIMARY KEY NOT NULL,
+	`input_revision` integer NOT NULL,
+	`bands` text NOT NULL,
+	`cells` text NOT NULL,
+	FOREIGN KEY (`session_id`) REFERENCES `sessions`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `sessions` (
 	`id` text PRIMARY KEY NOT NULL,
 	`account_id` text,

@@ -9,4 +9,4 @@ import m0000 from './0000_initial.sql';
       m0000
     }
   }
-  // 9f915b6b
+  // ff14a540
