@@ -48,6 +48,7 @@ CREATE INDEX `coach_messages_session_id` ON `coach_messages` (`session_id`);--> 
 CREATE TABLE `progress_aggregates` (
 	`session_id` text PRIMARY KEY NOT NULL,
 	`input_revision` integer NOT NULL,
+	`has_wind_speed` integer NOT NULL,
 	`bands` text NOT NULL,
 	`cells` text NOT NULL,
 	FOREIGN KEY (`session_id`) REFERENCES `sessions`(`id`) ON UPDATE no action ON DELETE cascade
