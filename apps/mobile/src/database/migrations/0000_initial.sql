@@ -115,7 +115,6 @@ CREATE TABLE `accounts` (
 	`is_signed_in` integer NOT NULL,
 	`entitlement` text,
 	`pro_ends_at` integer DEFAULT 0 NOT NULL,
-	`device_id` text NOT NULL,
 	`cursor` integer DEFAULT 0 NOT NULL,
 	`skipped_row_count` integer DEFAULT 0 NOT NULL,
 	`last_synced_at` integer

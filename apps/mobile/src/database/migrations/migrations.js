@@ -9,4 +9,4 @@ import m0000 from './0000_initial.sql';
       m0000
     }
   }
-  // 866b4b1f
+  // b1cdb42a
