@@ -16,8 +16,6 @@ export const accounts = sqliteTable('accounts', {
   entitlement: text({ mode: 'json' }).$type<Entitlement>(),
   /** When Pro ends or ended on this phone. 0 for an account that never had it here. */
   proEndsAt: integer().notNull().default(0),
-  /** Pulls omit the chunks that were uploaded under this id. */
-  deviceId: text().notNull(),
   /** The server revision up to which changes have been applied. */
   cursor: integer().notNull().default(0),
   /** Downloaded rows before `cursor` that could not be applied. */

@@ -34,7 +34,7 @@ interface AuthDependencies extends Pick<ServiceContext, 'ports' | 'repositories'
 }
 
 export function createAuthService({
-  ports: { crashReporter, ids },
+  ports: { crashReporter },
   repositories: { sessions, sync },
   api,
   credentials,
@@ -84,7 +84,7 @@ export function createAuthService({
       await revokeToken();
       // A watch can start a recording during the request.
       assertAccountIsNotRecording();
-      if (shouldRemoveSyncedData) sync.ownership.removeSyncedData(accountId, ids.createId());
+      if (shouldRemoveSyncedData) sync.ownership.removeSyncedData(accountId);
       await credentials.clearLogin(accountId);
     },
 

@@ -29,7 +29,7 @@ function createTokenKey(accountId: string): string {
 }
 
 export async function loadCredentials({
-  ports: { crashReporter, ids, tokenStorage },
+  ports: { crashReporter, tokenStorage },
   repositories: { runTransaction, sync },
   api,
 }: CredentialsDependencies): Promise<Credentials> {
@@ -65,7 +65,7 @@ export async function loadCredentials({
         // An address gets a new id only after its previous account was deleted.
         const previous = sync.accounts.findAccountByEmail(account.email);
         if (previous && previous.id !== account.id) sync.ownership.releaseAccount(previous.id);
-        sync.accounts.saveSignIn({ ...account, deviceId: ids.createId() });
+        sync.accounts.saveSignIn(account);
       });
       token = login.token;
       store.setState({ account, isAuthenticated: true, isSignInDue: false });

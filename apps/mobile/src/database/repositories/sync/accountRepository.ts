@@ -1,15 +1,16 @@
+import { CodedError } from '@luffline/core';
 import { eq } from 'drizzle-orm';
 
 import { accounts, type Account } from '../../schema';
 import type { RepositoryContext } from '../context';
 
 export interface AccountRepository {
-  /** Throws for an unknown `accountId`. */
+  /** Throws once the account has been deleted. */
   getAccount(accountId: string): Account;
   findSignedInAccount(): Account | null;
   findAccountByEmail(email: string): Account | null;
-  /** Signs any other account out. `deviceId` applies only to an account that is new here. */
-  saveSignIn(account: Pick<Account, 'id' | 'email' | 'deviceId'>): void;
+  /** Signs any other account out. */
+  saveSignIn(account: Pick<Account, 'id' | 'email'>): void;
   updateAccount(accountId: string, changes: Partial<Omit<Account, 'id'>>): void;
 }
 
@@ -20,7 +21,8 @@ export function createAccountRepository({
   return {
     getAccount(accountId) {
       const account = database.select().from(accounts).where(eq(accounts.id, accountId)).get();
-      if (!account) throw new Error('accountId must name a stored account');
+      if (!account)
+        throw new CodedError('api.errors.signedOut', 'accountId names no stored account');
       return account;
     },
 
@@ -30,12 +32,12 @@ export function createAccountRepository({
     findAccountByEmail: (email) =>
       database.select().from(accounts).where(eq(accounts.email, email)).get() ?? null,
 
-    saveSignIn: ({ id, email, deviceId }) =>
+    saveSignIn: ({ id, email }) =>
       runTransaction(() => {
         database.update(accounts).set({ isSignedIn: false }).run();
         database
           .insert(accounts)
-          .values({ id, email, deviceId, isSignedIn: true })
+          .values({ id, email, isSignedIn: true })
           .onConflictDoUpdate({ target: accounts.id, set: { email, isSignedIn: true } })
           .run();
       }),

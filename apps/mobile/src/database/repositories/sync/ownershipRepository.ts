@@ -36,7 +36,7 @@ export interface OwnershipRepository {
   /** Gives all unowned data to the account, which then uploads it. */
   adoptUnownedData(accountId: string): void;
   /** Removes the account's data that has nothing left to upload. This is not a user deletion. */
-  removeSyncedData(accountId: string, newDeviceId: string): void;
+  removeSyncedData(accountId: string): void;
   /** Forgets an account that no longer exists on the server, and makes its data unowned. */
   releaseAccount(accountId: string): void;
 }
@@ -148,13 +148,13 @@ export function createOwnershipRepository({
         changeOwner(null, accountId);
       }),
 
-    removeSyncedData: (accountId, newDeviceId) =>
+    removeSyncedData: (accountId) =>
       runTransaction(() => {
         deleteSyncedEntities(accountId);
         for (const entityType of OWNED_ENTITY_TYPES) deleteOrphanedVersions(accountId, entityType);
         database
           .update(accounts)
-          .set({ deviceId: newDeviceId, cursor: 0, skippedRowCount: 0, lastSyncedAt: null })
+          .set({ cursor: 0, skippedRowCount: 0, lastSyncedAt: null })
           .where(eq(accounts.id, accountId))
           .run();
       }),

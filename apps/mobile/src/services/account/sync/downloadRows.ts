@@ -14,13 +14,13 @@ const pageSchema = pullResponseSchema.extend({
 
 /** Applies pages until the last one, or until one must wait for the upload of a local edit. */
 export async function downloadRows(run: SyncRun): Promise<void> {
-  const { api, accountId, ports, onProgress } = run;
+  const { api, accountId, deviceId, ports, onProgress } = run;
   const { accounts, downloads } = run.repositories.sync;
   const startRevision = accounts.getAccount(accountId).cursor;
   onProgress({ phase: 'download', fraction: 0 });
 
   while (true) {
-    const { cursor, deviceId } = accounts.getAccount(accountId);
+    const { cursor } = accounts.getAccount(accountId);
     const { changes, chunks, revision, latestRevision, hasMore } = await api.sendRequest({
       method: 'GET',
       path: '/sync/pull',

@@ -9,11 +9,11 @@ import { uploadRows } from './uploadRows';
 const INITIAL_CURSOR = { cursor: 0, skippedRowCount: 0 };
 
 /** The server has lost data, for example to a restored backup, so this phone sends all it has. */
-function resetSyncState({ accountId, ports, repositories }: SyncRun): void {
+function resetSyncState({ accountId, repositories }: SyncRun): void {
   const { accounts, uploads } = repositories.sync;
   repositories.runTransaction(() => {
     uploads.requeueAllRows(accountId);
-    accounts.updateAccount(accountId, { ...INITIAL_CURSOR, deviceId: ports.ids.createId() });
+    accounts.updateAccount(accountId, INITIAL_CURSOR);
   });
 }
 

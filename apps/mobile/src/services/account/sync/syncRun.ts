@@ -7,6 +7,8 @@ import type { ApiClient } from '../apiClient';
 export interface SyncRun extends Pick<ServiceContext, 'ports' | 'repositories'> {
   api: ApiClient;
   accountId: string;
+  /** Pulls omit the chunks that were uploaded under this id. */
+  deviceId: string;
   /** Whether this attempt has already queued everything again after `resyncRequired`. */
   hasResynced: boolean;
   onProgress(progress: SyncProgress): void;

@@ -55,6 +55,9 @@ export function launchSyncService(dependencies: SyncDependencies): SyncService {
   const { ports, repositories, databaseStore, credentials, entitlementStore, queue } = dependencies;
   const { accounts, ownership, uploads } = repositories.sync;
   const store = createSyncStore();
+  // Never stored, and renewed at sign-out: a phone that was restored from a backup, or whose
+  // synced data was removed, lacks chunks that it uploaded earlier.
+  let deviceId = ports.ids.createId();
   let isChangeCheckScheduled = false;
   let cancelPoll: CancelTimeout | undefined;
 
@@ -64,6 +67,7 @@ export function launchSyncService(dependencies: SyncDependencies): SyncService {
       repositories,
       api,
       accountId: credentials.getAccountId(),
+      deviceId,
       hasResynced: false,
       onProgress: (progress) => store.setState({ progress }),
     };
@@ -100,8 +104,12 @@ export function launchSyncService(dependencies: SyncDependencies): SyncService {
 
   // Neither trigger replaces a pending request, which would reset its backoff.
   function pollServer(): void {
-    if (!ports.appState.isForeground() || !entitlementStore.getState().isEntitled) return;
-    enqueueSyncIf(() => requests.findRequest(REQUEST_KEY)?.status !== 'pending');
+    if (!ports.appState.isForeground()) return;
+    enqueueSyncIf(
+      (accountId) =>
+        requests.findRequest(REQUEST_KEY)?.status !== 'pending' &&
+        (entitlementStore.getState().isEntitled || hasRowsToUpload(accountId)),
+    );
   }
 
   function checkForChanges(): void {
@@ -118,7 +126,10 @@ export function launchSyncService(dependencies: SyncDependencies): SyncService {
   checkForChanges();
   databaseStore.subscribe(scheduleChangeCheck);
   ports.appState.subscribe((isForeground) => (isForeground ? pollServer() : checkForChanges()));
-  credentials.store.subscribe(pollServer);
+  credentials.store.subscribe(() => {
+    deviceId = ports.ids.createId();
+    pollServer();
+  });
   entitlementStore.subscribe((state, previousState) => {
     if (state.isEntitled !== previousState.isEntitled) pollServer();
   });

@@ -7,7 +7,7 @@ import type { EntityVersion, UploadResult } from '@/database/schema';
 import { compressJson } from './compressJson';
 import { SYNC_TIMEOUT_MS, type SyncRun } from './syncRun';
 
-/** Three hours of track, about 90 kB. Reading and validating more would delay the UI. */
+/** Three hours of track, about 90 kB, which a slow connection sends within the timeout. */
 const MAX_BATCH_CHUNK_COUNT = 3;
 
 /** The rows of one request. */
@@ -18,10 +18,9 @@ export interface UploadBatch {
 }
 
 async function sendPush(
-  { api, accountId, ports, repositories }: SyncRun,
+  { api, deviceId, ports }: SyncRun,
   rows: { changes: unknown[] } | { chunks: SyncChunk[] },
 ): Promise<void> {
-  const { deviceId } = repositories.sync.accounts.getAccount(accountId);
   // Parsing also strips the columns that are not synced.
   const request = pushRequestSchema.safeParse({ ...rows, deviceId });
   if (!request.success) {
