@@ -1,7 +1,64 @@
+import type { CellAggregate, ProgressSession } from '@luffline/core';
+import { and, eq, inArray, isNull, ne } from 'drizzle-orm';
+
+import { boats, progressAggregates, sessions } from '../schema';
+import { isVisible } from '../visibility';
 import type { RepositoryContext } from './context';
 
-export type ProgressRepository = object;
+export interface ProgressRepository {
+  /** The boat's analysed sessions that are not deleted, oldest first. A rival's boat has none. */
+  listSessions(boatId: string): ProgressSession[];
+  listCells(sessionIds: string[]): CellAggregate[][];
+  saveAggregates(aggregates: typeof progressAggregates.$inferInsert): void;
+}
 
-export function createProgressRepository(context: RepositoryContext): ProgressRepository {
-  return { context };
+export function createProgressRepository({
+  database,
+  runTransaction,
+}: RepositoryContext): ProgressRepository {
+  return {
+    listSessions: (boatId) =>
+      database
+        .select({
+          id: sessions.id,
+          name: sessions.name,
+          startedAt: sessions.startedAt,
+          venueLat: sessions.venueLat,
+          venueLon: sessions.venueLon,
+          inputRevision: progressAggregates.inputRevision,
+          hasWindSpeed: progressAggregates.hasWindSpeed,
+          bands: progressAggregates.bands,
+        })
+        .from(sessions)
+        .innerJoin(boats, eq(boats.id, sessions.boatId))
+        .innerJoin(progressAggregates, eq(progressAggregates.sessionId, sessions.id))
+        .where(
+          and(
+            eq(sessions.boatId, boatId),
+            eq(boats.isRival, false),
+            isNull(sessions.deletedAt),
+            ne(sessions.state, 'downloading'),
+            isVisible(sessions),
+          ),
+        )
+        .orderBy(sessions.startedAt)
+        .all(),
+
+    listCells: (sessionIds) =>
+      database
+        .select({ cells: progressAggregates.cells })
+        .from(progressAggregates)
+        .where(inArray(progressAggregates.sessionId, sessionIds))
+        .all()
+        .map(({ cells }) => cells),
+
+    saveAggregates: (aggregates) =>
+      runTransaction(() => {
+        database
+          .insert(progressAggregates)
+          .values(aggregates)
+          .onConflictDoUpdate({ target: progressAggregates.sessionId, set: aggregates })
+          .run();
+      }),
+  };
 }

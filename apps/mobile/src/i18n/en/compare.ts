@@ -1,1 +1,69 @@
-export const compare = {};
+export const compare = {
+  title: 'Compare',
+  sail: { first: 'Sail A', second: 'Sail B' },
+  choose: { first: 'Choose sail A', second: 'Choose sail B' },
+  concurrent: 'Sailed at the same time',
+  loading: 'Comparing the sails…',
+  hint: {
+    title: 'Any two sessions or races',
+    message: 'If two boats sailed together, you also see who was ahead, leg by leg.',
+  },
+  importRival: 'Import a rival’s GPX',
+  sameSail: 'Both sides show the same sail. Choose another session or race for one of them.',
+  empty: {
+    title: 'Nothing to compare yet',
+    message: 'Record or import two sails, and see where each one was faster.',
+  },
+  oneSession: {
+    title: 'One more sail to go',
+    message: 'Sail again, import a rival’s track, or compare two races of this session.',
+  },
+  noWind: '“{{name}}” has no wind direction, which legs, wind angles and manoeuvres need.',
+  headToHead: {
+    title: 'Head to head',
+    replay: 'Replay both boats',
+    mapDescription: 'Map of both boats on their tracks',
+    marksLed_one: '{{name}} led at the mark',
+    marksLed_other: '{{name}} led at {{ledCount}} of {{count}} marks',
+    sharedWind: 'Both boats are measured in the wind of {{name}}.',
+    noCourse: 'No leg sailed together, so no lead to measure',
+    description: 'Metres that {{first}} was ahead of {{second}} over time. Below zero is behind.',
+    mark: 'Mark rounding',
+    lead: 'Ahead',
+    leadName: '{{name}} ahead',
+    level: 'Level',
+    noLead: 'No leader',
+    leg: 'Leg',
+    apart: {
+      title: 'Not sailed together',
+      message: 'Two boats can be replayed only if they were in one place at the same time.',
+      action: 'Choose other sails',
+    },
+  },
+  legs: {
+    title: 'Gained and lost by leg',
+    gain: 'Gained',
+    gap: 'Lead',
+    lastLeg: 'Leg {{number}} (last)',
+    footnote:
+      'Plus is in favour of {{name}}. Lead is at the end of the leg. Tap a leg to replay it.',
+  },
+  totals: {
+    title: 'Wind and totals',
+    estimatedWind: '* Estimated from the track.',
+    upwindVmg: 'Upwind VMG',
+    downwindVmg: 'Downwind VMG',
+    upwindTwa: 'Upwind angle',
+    noPolar: '% polar needs a polar for the boat, and a wind speed.',
+  },
+  speed: {
+    title: 'Speed by wind angle',
+    description: 'Average speed at each true wind angle, for {{first}} and {{second}}.',
+    none: 'There is not enough steady sailing in a known wind to draw this.',
+  },
+  manoeuvres: {
+    tack: 'Tacks',
+    gybe: 'Gybes',
+    count: 'Number',
+  },
+};

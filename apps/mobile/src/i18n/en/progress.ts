@@ -1,1 +1,51 @@
-export const progress = {};
+export const progress = {
+  sailCount_one: '{{count}} sail',
+  sailCount_other: '{{count}} sails',
+  band: '{{minKn}}–{{maxKn}}',
+  highestBand: '{{minKn}}+',
+  chooseBoat: 'Show progress for',
+  latest: 'Latest',
+  best: 'Best',
+  trend: 'Trend',
+  empty: {
+    title: 'Your season starts here',
+    message:
+      'Record or import a sail. Progress then follows your speed in each wind band, and maps where you are fast.',
+  },
+  noPolar: 'Without a polar, Progress shows boat speed. % polar compares different days fairly.',
+  noWindSpeed_one: '“{{name}}” has no wind speed, so it is in no wind band.',
+  noWindSpeed_other:
+    '{{count}} sails have no wind speed, so they are in no wind band. The latest is “{{name}}”.',
+  bands: {
+    title: 'By wind band (kn)',
+    selector: 'Wind band in knots',
+    description: '{{metric}} over time in {{band}}. Latest {{latest}}, best {{best}}.',
+    eachSail: 'Each sail',
+    none: 'No sails in {{band}} yet.',
+    noTrend: 'A trend appears after three sails in this wind.',
+    footnote: 'Steady sailing only, and only the races of a session that has them.',
+  },
+  records: {
+    title: 'Best in condition',
+    none: 'No sails yet',
+    footnote: 'Tap a band to open its best sail, or to compare your latest with it.',
+    sheetTitle: 'Best in {{band}}',
+    open: 'Open this sail',
+    compare: 'Compare latest with best',
+    comparePrevious: 'Compare with previous best',
+    isLatest: 'Your latest sail in this wind is also your best.',
+  },
+  venues: {
+    title: 'Venue heatmap',
+    choose: 'Choose a venue',
+    north: '{{degrees}}°N',
+    south: '{{degrees}}°S',
+    east: '{{degrees}}°E',
+    west: '{{degrees}}°W',
+    latest: 'latest “{{name}}”',
+    description: 'Heatmap of {{metric}} at {{venue}}',
+    footnote: 'Each 50 m square shows your average there.',
+    limitedFootnote: 'Each 50 m square shows your average there, over your last {{count}} sails.',
+    none: 'There is no steady sailing to map here yet.',
+  },
+};

@@ -1,1 +1,27 @@
-export const replay = {};
+export const replay = {
+  title: 'Replay',
+  play: 'Play',
+  pause: 'Pause',
+  speed: '{{speed}}×',
+  speedLabel: 'Replay speed, {{speed}} times',
+  chooseRace: 'Choose a race',
+  mapDescription: 'Map of the boat on its track',
+  scrubber: 'Replay position',
+  manoeuvre: '{{type}}, grade {{grade}}',
+  empty: {
+    title: 'Nothing to replay',
+    message: 'No usable GPS positions were recorded in this time.',
+  },
+  tab: {
+    summary: 'Sail it again with the instruments running, at up to 60 times the speed.',
+    playSession: 'Play the session',
+    playRace: 'Play race {{number}}',
+    moments: 'Jump to a moment',
+    topSpeed: 'Top speed',
+    best: { tack: 'Best tack', gybe: 'Best gybe' },
+    worst: { tack: 'Slowest tack', gybe: 'Slowest gybe' },
+    legs: 'Jump to a leg',
+    start: 'Start',
+    against: 'Head to head with {{name}}',
+  },
+};

@@ -2,7 +2,9 @@ import type { ComponentType } from 'react';
 
 import type { ProFeature } from '@/store/upgradeStore';
 
+import { CoachTab } from '../coach/CoachTab';
 import { ConditionsTab } from '../conditions/ConditionsTab';
+import { ReplayTab } from '../replay/ReplayTab';
 import { ManoeuvresTab } from './manoeuvres/ManoeuvresTab';
 import { RaceTab } from './race/RaceTab';
 import { WindTab } from './shifts/WindTab';
@@ -23,4 +25,6 @@ export const SUMMARY_TABS: SummaryTab[] = [
   { key: 'wind', Content: WindTab },
   { key: 'race', Content: RaceTab },
   { key: 'conditions', Content: ConditionsTab },
+  { key: 'replay', Content: ReplayTab, proFeature: 'replay' },
+  { key: 'coach', Content: CoachTab, proFeature: 'coach' },
 ];

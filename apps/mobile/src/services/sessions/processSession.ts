@@ -1,4 +1,4 @@
-import { ANALYSIS_VERSION, simplifyTrack } from '@luffline/core';
+import { aggregateSession, ANALYSIS_VERSION, resolveRaces, simplifyTrack } from '@luffline/core';
 
 import type { Repositories } from '@/database/repositories';
 import type { Session } from '@/database/schema';
@@ -13,16 +13,20 @@ export function processSession(
   analyzer: Analyzer,
   repositories: Repositories,
 ): void {
-  const { report } = analyzer.getAnalysis(session);
+  const { report, samples } = analyzer.getAnalysis(session);
+  const races = resolveRaces(repositories.races.listRecords(session.id), samples);
+  const raceRanges = races.map(({ timeRange }) => timeRange);
+  const aggregates = aggregateSession(samples, raceRanges);
+  const source = { sessionId: session.id, inputRevision: session.inputRevision };
   repositories.runTransaction(() => {
     repositories.analyses.saveAnalysis({
-      sessionId: session.id,
+      ...source,
       analysisVersion: ANALYSIS_VERSION,
-      inputRevision: session.inputRevision,
       totals: report.totals,
       wind: report.wind,
       thumbnail: simplifyTrack(report.vertices, THUMBNAIL_VERTEX_COUNT),
       report,
     });
+    repositories.progress.saveAggregates({ ...source, ...aggregates });
   });
 }

@@ -1,0 +1,62 @@
+import type { Pair } from '@luffline/core';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { LoadingState } from '@/components/LoadingState';
+
+import { openWindEntry } from '../summary/navigation';
+import { HeadToHeadCards } from './HeadToHeadCards';
+import { ManoeuvreCards } from './ManoeuvreCards';
+import { SpeedByTwaCard } from './SpeedByTwaCard';
+import { TotalsCard } from './TotalsCard';
+import { useComparison, useSailNames, type Sail } from './useSails';
+
+export function ComparisonCards({ sails }: { sails: Pair<Sail> }): ReactElement {
+  const { t } = useTranslation();
+  const params = useLocalSearchParams();
+  const comparison = useComparison(sails);
+  const names = useSailNames(sails);
+  if (!comparison) return <LoadingState message={t('compare.loading')} />;
+
+  const [first, second] = sails;
+  if (first.session.id === second.session.id && first.race?.id === second.race?.id) {
+    return <Banner tone="info" message={t('compare.sameSail')} />;
+  }
+
+  const { analyses, winds, headToHead } = comparison;
+  const windlessSession = sails.find((_, index) => analyses[index].report.wind === null)?.session;
+
+  function openReplay(startT: number): void {
+    router.push({ pathname: '/compare/replay', params: { ...params, t: startT } });
+  }
+
+  return (
+    <>
+      {headToHead && (
+        <Button
+          icon="play-outline"
+          label={t('compare.headToHead.replay')}
+          onPress={() => openReplay(headToHead.replay.timeRange.startT)}
+        />
+      )}
+      {windlessSession && (
+        <Banner tone="warning" message={t('compare.noWind', { name: windlessSession.name })}>
+          <Button
+            variant="secondary"
+            label={t('summary.windPrompt.set')}
+            onPress={() => openWindEntry(windlessSession.id)}
+          />
+        </Banner>
+      )}
+      {headToHead && !windlessSession && (
+        <HeadToHeadCards headToHead={headToHead} names={names} onReplay={openReplay} />
+      )}
+      <SpeedByTwaCard analyses={analyses} names={names} />
+      <TotalsCard analyses={analyses} winds={winds} />
+      <ManoeuvreCards analyses={analyses} />
+    </>
+  );
+}

@@ -1,0 +1,94 @@
+import type { Pair, SharedLeg } from '@luffline/core';
+import type { TFunction } from 'i18next';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/Banner';
+import { Card } from '@/components/Card';
+import { LineChart } from '@/components/charts/LineChart';
+import { DataTable, type TableRow } from '@/components/DataTable';
+import { Text } from '@/components/Text';
+import { formatTime, joinDetails } from '@/i18n/format';
+import { formatSignedNumber } from '@/i18n/formatSignedNumber';
+import type { HeadToHead } from '@/services/debrief/comparison';
+import { useTheme } from '@/theme';
+
+import { formatLegName } from '../summary/statisticsTable';
+import { createLeadChart } from './createLeadChart';
+
+interface HeadToHeadCardsProps {
+  headToHead: HeadToHead;
+  names: Pair<string>;
+  onReplay(startT: number): void;
+}
+
+/** Names the boat that rounded more marks first. Returns null if neither led at any. */
+function describeMarksLed(legs: SharedLeg[], names: Pair<string>, t: TFunction): string | null {
+  const marks = legs.filter(({ endsAtMark }) => endsAtMark);
+  const firstCount = marks.filter(({ gapS }) => gapS > 0).length;
+  const secondCount = marks.filter(({ gapS }) => gapS < 0).length;
+  if (firstCount + secondCount === 0) return null;
+  return t('compare.headToHead.marksLed', {
+    name: names[secondCount > firstCount ? 1 : 0],
+    ledCount: Math.max(firstCount, secondCount),
+    count: marks.length,
+  });
+}
+
+export function HeadToHeadCards({
+  headToHead,
+  names,
+  onReplay,
+}: HeadToHeadCardsProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { legs, windSourceIndex } = headToHead;
+  const [first, second] = names;
+  const chartData = useMemo(
+    () => createLeadChart(headToHead, first, colors, t),
+    [headToHead, first, colors, t],
+  );
+  const windNote = t('compare.headToHead.sharedWind', { name: names[windSourceIndex] });
+  if (legs.length === 0) {
+    return <Banner tone="info" title={t('compare.headToHead.noCourse')} message={windNote} />;
+  }
+
+  const headline = describeMarksLed(legs, names, t);
+  const rows = legs.map(({ type, start, endsAtMark, gainS, gapS }, index): TableRow => {
+    const startT = Math.min(start[0].t, start[1].t);
+    return {
+      key: index,
+      label: endsAtMark
+        ? formatLegName(index, t)
+        : t('compare.legs.lastLeg', { number: index + 1 }),
+      detail: joinDetails([t(`common.pointOfSail.${type}`), formatTime(startT, 'time')]),
+      values: [formatSignedNumber(gainS), formatSignedNumber(gapS)],
+      onPress: () => onReplay(startT),
+    };
+  });
+
+  return (
+    <>
+      <Card icon="flag-outline" title={t('compare.headToHead.title')}>
+        {headline && <Text variant="section">{headline}</Text>}
+        <LineChart
+          {...chartData}
+          description={t('compare.headToHead.description', { first, second })}
+        />
+        <Text variant="caption" color="secondaryText">
+          {windNote}
+        </Text>
+      </Card>
+      <Card variant="flush" icon="stopwatch-outline" title={t('compare.legs.title')}>
+        <DataTable
+          columns={[
+            { label: t('compare.legs.gain'), unit: 'seconds' },
+            { label: t('compare.legs.gap'), unit: 'seconds' },
+          ]}
+          rows={rows}
+          footnote={t('compare.legs.footnote', { name: first })}
+        />
+      </Card>
+    </>
+  );
+}

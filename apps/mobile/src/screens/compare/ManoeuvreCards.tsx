@@ -1,0 +1,55 @@
+import { mapPair, summarizeManoeuvres, type ManoeuvreStatistics } from '@luffline/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { formatNumber } from '@/i18n/format';
+import type { Comparison } from '@/services/debrief/comparison';
+import { appendUnit } from '@/widgets/formatUnits';
+import type { Unit } from '@/widgets/metrics';
+
+import { formatRecovery } from '../summary/manoeuvres/formatManoeuvre';
+import { SideBySideCard } from './SideBySideCard';
+
+interface Statistic {
+  field: keyof ManoeuvreStatistics;
+  label: string;
+  unit?: Unit;
+  formatValue?(value: number | null): string;
+}
+
+const MANOEUVRE_TYPES = ['tack', 'gybe'] as const;
+
+/** One table for each type of manoeuvre that either sail has. */
+export function ManoeuvreCards({ analyses }: Pick<Comparison, 'analyses'>): ReactElement[] {
+  const { t } = useTranslation();
+  const summaries = mapPair(analyses, ({ report }) => summarizeManoeuvres(report.manoeuvres));
+  const types = MANOEUVRE_TYPES.filter((type) =>
+    summaries.some((summary) => summary[type].both.count > 0),
+  );
+  const statistics: Statistic[] = [
+    { field: 'count', label: t('compare.manoeuvres.count') },
+    { field: 'avgSpeedKeptPct', label: t('metrics.speedKept.name'), unit: 'percent' },
+    {
+      field: 'avgRecoveryS',
+      label: t('summary.columns.recovery'),
+      unit: 'seconds',
+      formatValue: formatRecovery,
+    },
+    { field: 'avgTurnAngleDeg', label: t('metrics.turnAngle.name'), unit: 'degrees' },
+    { field: 'avgDistanceLostM', label: t('summary.manoeuvre.distanceLost'), unit: 'metres' },
+  ];
+
+  return types.map((type) => (
+    <SideBySideCard
+      key={type}
+      icon={type === 'tack' ? 'return-up-forward-outline' : 'return-down-forward-outline'}
+      title={t(`compare.manoeuvres.${type}`)}
+      rows={statistics.map(({ field, label, unit, formatValue = formatNumber }) => ({
+        label,
+        values: mapPair(summaries, (summary) =>
+          appendUnit(formatValue(summary[type].both[field]), unit, t),
+        ),
+      }))}
+    />
+  ));
+}

@@ -1,0 +1,63 @@
+import { simplifyTrack, type Pair } from '@luffline/core';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { HeadToHead } from '@/services/debrief/comparison';
+import { useTheme } from '@/theme';
+
+import { createSpeedScrubber } from '../replay/createSpeedScrubber';
+import { ReplayView } from '../replay/ReplayView';
+import { createLeadChart } from './createLeadChart';
+import { PairInstruments } from './PairInstruments';
+import { getSailColors } from './sailColors';
+
+interface PairReplayProps {
+  headToHead: HeadToHead;
+  names: Pair<string>;
+}
+
+/** Two tracks together have as many vertices as one session's. */
+const MAX_VERTEX_COUNT = 1000;
+
+/** The scrubber is the chart of metres ahead, or the speed traces if the boats shared no leg. */
+export function PairReplay({ headToHead, names }: PairReplayProps): ReactElement {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const { replay, legs, resolveLead } = headToHead;
+  const [firstName, secondName] = names;
+
+  const tracks = useMemo(
+    () =>
+      replay.tracks.map((samples, index) => ({
+        vertices: simplifyTrack(samples, MAX_VERTEX_COUNT),
+        color: getSailColors(theme)[index],
+        label: index === 0 ? firstName : secondName,
+      })),
+    [replay, theme, firstName, secondName],
+  );
+  const scrubberData = useMemo(
+    () =>
+      headToHead.legs.length > 0
+        ? createLeadChart(headToHead, firstName, theme.colors, t)
+        : createSpeedScrubber(tracks, headToHead.replay.manoeuvres, theme.colors, t),
+    [headToHead, tracks, firstName, theme, t],
+  );
+
+  return (
+    <ReplayView
+      replay={replay}
+      mapDescription={t('compare.headToHead.mapDescription')}
+      tracks={tracks}
+      scrubberData={scrubberData}
+      renderInstruments={(frame, isCompact) => (
+        <PairInstruments
+          boats={frame.boats}
+          lead={resolveLead(frame.t)}
+          legs={legs}
+          names={names}
+          isCompact={isCompact}
+        />
+      )}
+    />
+  );
+}

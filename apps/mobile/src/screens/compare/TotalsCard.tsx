@@ -1,0 +1,77 @@
+import { mapPair, type SessionReport, type SessionWind } from '@luffline/core';
+import type { TFunction } from 'i18next';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Comparison } from '@/services/debrief/comparison';
+import { formatMetricWithUnit } from '@/widgets/formatMetricWithUnit';
+import type { MetricKey } from '@/widgets/metrics';
+
+import { SideBySideCard, type SideBySideRow } from './SideBySideCard';
+
+function formatWindDirection(wind: SessionWind | null, t: TFunction): string {
+  const text = formatMetricWithUnit('twd', wind?.twdDeg ?? null, t);
+  return wind?.source === 'estimated' ? `${text}*` : text;
+}
+
+export function TotalsCard({
+  analyses,
+  winds,
+}: Pick<Comparison, 'analyses' | 'winds'>): ReactElement {
+  const { t } = useTranslation();
+
+  function createRow(
+    metric: MetricKey,
+    getValue: (report: SessionReport) => number | null,
+    label: string = t(`metrics.${metric}.name`),
+  ): SideBySideRow {
+    const values = mapPair(analyses, ({ report }) =>
+      formatMetricWithUnit(metric, getValue(report), t),
+    );
+    return { label, values };
+  }
+
+  const rows = [
+    {
+      label: t('metrics.twd.name'),
+      values: mapPair(winds, (wind) => formatWindDirection(wind, t)),
+    },
+    {
+      label: t('metrics.tws.name'),
+      values: mapPair(winds, (wind) => formatMetricWithUnit('tws', wind?.twsKn ?? null, t)),
+    },
+    createRow('duration', ({ totals }) => totals.durationS),
+    createRow('distance', ({ totals }) => totals.distanceNm),
+    createRow('avgSog', ({ totals }) => totals.avgSogKn),
+    createRow('pctPolar', ({ totals }) => totals.avgPctPolar, t('charts.track.pctPolar')),
+    createRow(
+      'twa',
+      ({ pointsOfSail }) => pointsOfSail.upwind.both.avgTwaDeg,
+      t('compare.totals.upwindTwa'),
+    ),
+    createRow(
+      'vmg',
+      ({ pointsOfSail }) => pointsOfSail.upwind.both.avgVmg,
+      t('compare.totals.upwindVmg'),
+    ),
+    createRow(
+      'vmg',
+      ({ pointsOfSail }) => pointsOfSail.downwind.both.avgVmg,
+      t('compare.totals.downwindVmg'),
+    ),
+  ];
+  const notes = [
+    winds.some((wind) => wind?.source === 'estimated') && t('compare.totals.estimatedWind'),
+    analyses.some(({ report }) => report.totals.avgPctPolar === null) &&
+      t('compare.totals.noPolar'),
+  ];
+
+  return (
+    <SideBySideCard
+      icon="git-compare-outline"
+      title={t('compare.totals.title')}
+      rows={rows}
+      footnote={notes.filter(Boolean).join('\n')}
+    />
+  );
+}

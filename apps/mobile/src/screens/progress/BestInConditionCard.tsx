@@ -1,0 +1,44 @@
+import type { BandProgress } from '@luffline/core';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/Card';
+import { DataTable, type TableRow } from '@/components/DataTable';
+import { formatTime, joinDetails } from '@/i18n/format';
+import { formatMetricWithUnit } from '@/widgets/formatMetricWithUnit';
+
+import { BestSessionSheet } from './BestSessionSheet';
+import { formatBandName } from './formatProgress';
+
+export function BestInConditionCard({ bands }: { bands: BandProgress[] }): ReactElement {
+  const { t } = useTranslation();
+  const [openIndex, setOpenIndex] = useState<number | null>(null);
+  const openBand = openIndex === null ? null : bands[openIndex];
+
+  const rows = bands.map(({ band, metric, results, best }, index): TableRow => ({
+    key: index,
+    label: formatBandName(band, t),
+    detail: best
+      ? joinDetails([best.session.name, formatTime(best.session.startedAt, 'shortDate')])
+      : t('progress.records.none'),
+    values: [best, results.at(-1)].map((result) =>
+      formatMetricWithUnit(metric, result?.value ?? null, t),
+    ),
+    onPress: best ? () => setOpenIndex(index) : undefined,
+  }));
+
+  return (
+    <>
+      <Card variant="flush" icon="trophy-outline" title={t('progress.records.title')}>
+        <DataTable
+          columns={[{ label: t('progress.best') }, { label: t('progress.latest') }]}
+          rows={rows}
+          footnote={t('progress.records.footnote')}
+        />
+      </Card>
+      {openBand?.best && (
+        <BestSessionSheet {...openBand} best={openBand.best} onClose={() => setOpenIndex(null)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,68 @@
+import type { ProgressSession } from '@luffline/core';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+
+import { useGpxImport } from '../gpxImport/useGpxImport';
+import { openWindEntry } from '../summary/navigation';
+
+export function NoSessionsPrompt(): ReactElement {
+  const { t } = useTranslation();
+  const gpxImport = useGpxImport();
+  return (
+    <EmptyState
+      icon="trending-up-outline"
+      title={t('progress.empty.title')}
+      message={t('progress.empty.message')}
+    >
+      <Button label={t('common.goHome')} onPress={() => router.navigate('/')} />
+      <Button
+        variant="secondary"
+        label={t('sessions.import.action')}
+        onPress={gpxImport.pickFile}
+      />
+      {gpxImport.sheet}
+    </EmptyState>
+  );
+}
+
+export function NoPolarPrompt({ boatId }: { boatId: string }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Banner tone="info" message={t('progress.noPolar')}>
+      <Button
+        variant="secondary"
+        label={t('summary.polarPrompt.noPolar.action')}
+        onPress={() => router.push(`/boats/${boatId}/polars`)}
+      />
+    </Banner>
+  );
+}
+
+/** Opens the latest of the sessions that have no wind speed, and renders nothing without one. */
+export function NoWindSpeedPrompt({
+  sessions,
+}: {
+  sessions: ProgressSession[];
+}): ReactElement | null {
+  const { t } = useTranslation();
+  const incompleteSessions = sessions.filter(({ hasWindSpeed }) => !hasWindSpeed);
+  const latest = incompleteSessions.at(-1);
+  if (!latest) return null;
+  return (
+    <Banner
+      tone="info"
+      message={t('progress.noWindSpeed', { count: incompleteSessions.length, name: latest.name })}
+    >
+      <Button
+        variant="secondary"
+        label={t('summary.polarPrompt.noWindSpeed.action')}
+        onPress={() => openWindEntry(latest.id)}
+      />
+    </Banner>
+  );
+}

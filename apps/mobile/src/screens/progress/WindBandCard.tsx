@@ -1,0 +1,40 @@
+import type { BandProgress } from '@luffline/core';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/Card';
+import { SegmentedControl } from '@/components/SegmentedControl';
+import { Text } from '@/components/Text';
+
+import { BandChart } from './BandChart';
+import { formatBandName, formatBandRange } from './formatProgress';
+
+/** Opens on the band that has the most sessions. */
+export function WindBandCard({ bands }: { bands: BandProgress[] }): ReactElement {
+  const { t } = useTranslation();
+  const [chosenIndex, setChosenIndex] = useState<number | null>(null);
+  const resultCounts = bands.map(({ results }) => results.length);
+  const bandIndex = chosenIndex ?? resultCounts.indexOf(Math.max(...resultCounts));
+  const selected = bands[bandIndex];
+
+  return (
+    <Card icon="trending-up-outline" title={t('progress.bands.title')}>
+      <SegmentedControl
+        label={t('progress.bands.selector')}
+        options={bands.map(({ band }, index) => ({
+          value: index,
+          label: formatBandRange(band, t),
+        }))}
+        value={bandIndex}
+        onChange={setChosenIndex}
+      />
+      {selected.results.length > 0 ? (
+        <BandChart key={bandIndex} {...selected} />
+      ) : (
+        <Text color="secondaryText">
+          {t('progress.bands.none', { band: formatBandName(selected.band, t) })}
+        </Text>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,33 @@
+import type { Venue, WindBand } from '@luffline/core';
+import type { TFunction } from 'i18next';
+
+import { formatNumber, joinDetails } from '@/i18n/format';
+import { appendUnit } from '@/widgets/formatUnits';
+
+/** Returns text such as "6–10". */
+export function formatBandRange({ minKn, maxKn }: WindBand, t: TFunction): string {
+  return t(maxKn === null ? 'progress.highestBand' : 'progress.band', { minKn, maxKn });
+}
+
+/** Returns text such as "6–10 kn". */
+export function formatBandName(band: WindBand, t: TFunction): string {
+  return appendUnit(formatBandRange(band, t), 'knots', t);
+}
+
+/** A venue is named by its position, because the app does no geocoding. */
+export function formatVenueName({ lat, lon }: Venue, t: TFunction): string {
+  const latitude = t(lat >= 0 ? 'progress.venues.north' : 'progress.venues.south', {
+    degrees: formatNumber(Math.abs(lat), 2),
+  });
+  const longitude = t(lon >= 0 ? 'progress.venues.east' : 'progress.venues.west', {
+    degrees: formatNumber(Math.abs(lon), 2),
+  });
+  return `${latitude} ${longitude}`;
+}
+
+export function describeVenue({ sessions }: Venue, t: TFunction): string {
+  return joinDetails([
+    t('progress.sailCount', { count: sessions.length }),
+    t('progress.venues.latest', { name: sessions[sessions.length - 1].name }),
+  ]);
+}

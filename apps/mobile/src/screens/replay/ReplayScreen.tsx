@@ -1,0 +1,89 @@
+import { createReplay, type TimeRange } from '@luffline/core';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/EmptyState';
+import { IconButton } from '@/components/IconButton';
+import { LoadingState } from '@/components/LoadingState';
+import { NotFound } from '@/components/NotFound';
+import { ProGate } from '@/components/pro/ProGate';
+import { RaceSelector } from '@/components/races/RaceSelector';
+import { Screen } from '@/components/Screen';
+import { Sheet } from '@/components/Sheet';
+import type { Session } from '@/database/schema';
+import { useIsPro } from '@/hooks/usePro';
+import { useRaces } from '@/hooks/useRaces';
+import { useSession } from '@/hooks/useSession';
+import { useSessionAnalysis } from '@/hooks/useSessionAnalysis';
+import { joinDetails } from '@/i18n/format';
+
+import { SessionReplay } from './SessionReplay';
+
+interface ReplayLoaderProps {
+  session: Session;
+  timeRange?: TimeRange;
+}
+
+function ReplayLoader({ session, timeRange }: ReplayLoaderProps): ReactElement {
+  const { t } = useTranslation();
+  const analysis = useSessionAnalysis(session, timeRange);
+  const replay = useMemo(
+    () => analysis && createReplay([analysis.samples], analysis.report.manoeuvres),
+    [analysis],
+  );
+  if (!analysis) return <LoadingState />;
+  if (!replay) {
+    return (
+      <EmptyState
+        icon="play-circle-outline"
+        title={t('replay.empty.title')}
+        message={t('replay.empty.message')}
+      />
+    );
+  }
+  return <SessionReplay replay={replay} report={analysis.report} />;
+}
+
+export function ReplayScreen(): ReactElement {
+  const { t } = useTranslation();
+  const params = useLocalSearchParams<{ sessionId: string; raceId?: string; t?: string }>();
+  const session = useSession(params.sessionId);
+  const races = useRaces(session);
+  const isPro = useIsPro();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  if (!session || session.endedAt === null) return <NotFound />;
+
+  const race = races?.find(({ id }) => id === params.raceId);
+  const canChooseRace = isPro && races !== null && races.length > 0;
+
+  function selectRace(raceId: string | null): void {
+    setIsSheetOpen(false);
+    router.setParams({ raceId: raceId ?? undefined, t: undefined });
+  }
+
+  return (
+    <Screen
+      title={joinDetails([t('replay.title'), race && t('races.name', { number: race.number })])}
+      isScrollable={!isPro}
+      headerActions={
+        canChooseRace && (
+          <IconButton
+            icon="flag-outline"
+            label={t('replay.chooseRace')}
+            onPress={() => setIsSheetOpen(true)}
+          />
+        )
+      }
+    >
+      <ProGate feature="replay">
+        {races ? <ReplayLoader session={session} timeRange={race?.timeRange} /> : <LoadingState />}
+      </ProGate>
+      {isSheetOpen && (
+        <Sheet title={t('replay.chooseRace')} onClose={() => setIsSheetOpen(false)}>
+          <RaceSelector races={races} raceId={race?.id ?? null} onChange={selectRace} />
+        </Sheet>
+      )}
+    </Screen>
+  );
+}

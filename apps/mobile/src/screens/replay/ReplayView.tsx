@@ -1,0 +1,88 @@
+import { createReplayFrame, type Replay, type ReplayFrame } from '@luffline/core';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { LineChart } from '@/components/charts/LineChart';
+import type { ChartData } from '@/components/charts/types';
+import { TrackView } from '@/components/track/TrackView';
+import type { BoatMarker, DrawnTrack } from '@/components/track/types';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { createStylesHook, spacing, useTheme } from '@/theme';
+
+import { ReplayControls } from './ReplayControls';
+import { useReplayPlayer } from './useReplayPlayer';
+
+interface ReplayViewProps {
+  replay: Replay;
+  mapDescription: string;
+  /** Indexed like the replay's tracks. A boat takes the colour of its track. */
+  tracks: DrawnTrack[];
+  scrubberData: ChartData;
+  /** `isCompact` asks for a single row of instruments. */
+  renderInstruments(frame: ReplayFrame, isCompact: boolean): ReactNode;
+}
+
+// Heights in points.
+const MAX_COMPACT_WINDOW_HEIGHT = 740;
+const MIN_MAP_HEIGHT = 140;
+const MAP_TOOLBAR_HEIGHT = 46;
+
+/** Fills the screen. The map takes the height that the instruments, scrubber and controls leave. */
+export function ReplayView(props: ReplayViewProps): ReactElement {
+  const { replay, mapDescription, tracks, scrubberData, renderInstruments } = props;
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const window = useWindowDimensions();
+  const [viewSize, handleViewLayout] = useLayoutSize();
+  const [panelSize, handlePanelLayout] = useLayoutSize();
+  const player = useReplayPlayer(replay);
+  const replayT = useStore(player.store, (state) => state.t);
+
+  const frame = createReplayFrame(replay, replayT);
+  const boats = frame.boats.flatMap((boat, index): BoatMarker[] => {
+    const color = tracks[index].color ?? colors.text;
+    return boat ? [{ position: boat, headingDeg: boat.smoothedHeadingDeg, color }] : [];
+  });
+  const isCompact = window.height / window.fontScale <= MAX_COMPACT_WINDOW_HEIGHT;
+  const spareHeight = viewSize && panelSize ? viewSize.height - panelSize.height : 0;
+
+  return (
+    <>
+      <ScrollView alwaysBounceVertical={false} style={styles.view} onLayout={handleViewLayout}>
+        <TrackView
+          tracks={tracks}
+          description={mapDescription}
+          boats={boats}
+          wind={frame.wind}
+          height={Math.max(MIN_MAP_HEIGHT, Math.floor(spareHeight) - MAP_TOOLBAR_HEIGHT)}
+        />
+        <View onLayout={handlePanelLayout}>
+          <View style={styles.section}>{renderInstruments(frame, isCompact)}</View>
+          <View style={styles.section}>
+            <LineChart
+              {...scrubberData}
+              description={t('replay.scrubber')}
+              height={isCompact ? 64 : 96}
+              cursorX={replayT}
+              onScrub={player.seekTo}
+            />
+          </View>
+        </View>
+      </ScrollView>
+      <ReplayControls replay={replay} player={player} />
+    </>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  view: { flex: 1, backgroundColor: colors.surface },
+  section: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
+}));

@@ -1,0 +1,32 @@
+import type { Manoeuvre } from '@luffline/core';
+import type { TFunction } from 'i18next';
+
+import { createSpeedPoints } from '@/components/charts/createSpeedPoints';
+import type { ChartData } from '@/components/charts/types';
+import type { DrawnTrack } from '@/components/track/types';
+import type { Colors } from '@/theme';
+
+/** Returns the speed trace of each track, with a marker at each manoeuvre. */
+export function createSpeedScrubber(
+  tracks: DrawnTrack[],
+  manoeuvres: Manoeuvre[],
+  colors: Colors,
+  t: TFunction,
+): ChartData {
+  const axisLabel = t('metrics.sog.label');
+  return {
+    series: tracks.map(({ vertices, color, label = axisLabel }) => ({
+      label,
+      color,
+      points: createSpeedPoints(vertices),
+    })),
+    xAxis: 'time',
+    yAxis: { label: axisLabel, unit: 'knots' },
+    markers: manoeuvres.map((manoeuvre) => ({
+      x: manoeuvre.t,
+      label: t(`common.manoeuvre.${manoeuvre.type}`),
+      color: colors.text,
+      isHollow: manoeuvre.type === 'gybe',
+    })),
+  };
+}

@@ -1,0 +1,36 @@
+import type { Replay } from '@luffline/core';
+import { useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { useCallback, useEffect, useMemo } from 'react';
+
+import { useServices } from '@/hooks/useServices';
+import { createReplayPlayer, type ReplayPlayer } from '@/services/debrief/replayPlayer';
+
+/**
+ * The player plays from the route's `t` parameter, and without one opens paused at the start. It
+ * pauses when its screen loses focus or the app leaves the foreground.
+ */
+export function useReplayPlayer(replay: Replay): ReplayPlayer {
+  const { appState, clock } = useServices().ports;
+  const autoplayT = Number(useLocalSearchParams<{ t?: string }>().t);
+  const player = useMemo(() => createReplayPlayer(replay, clock), [replay, clock]);
+
+  useEffect(() => {
+    if (Number.isFinite(autoplayT)) {
+      player.seekTo(autoplayT);
+      player.play();
+    }
+    return player.pause;
+  }, [player, autoplayT]);
+
+  useFocusEffect(useCallback(() => player.pause, [player]));
+
+  useEffect(
+    () =>
+      appState.subscribe((isForeground) => {
+        if (!isForeground) player.pause();
+      }),
+    [appState, player],
+  );
+
+  return player;
+}

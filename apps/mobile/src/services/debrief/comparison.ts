@@ -1,0 +1,123 @@
+import {
+  analyzeSession,
+  createLeadResolver,
+  createReplay,
+  detectSharedLegs,
+  findOverlap,
+  mapPair,
+  resolveRaces,
+  sliceByTime,
+  type LeadResolver,
+  type Pair,
+  type Replay,
+  type SessionAnalysis,
+  type SessionWind,
+  type SharedLeg,
+  type TimeRange,
+  type WindRecord,
+} from '@luffline/core';
+
+import type { Repositories } from '@/database/repositories';
+import type { Session } from '@/database/schema';
+
+import type { Analyzer } from '../sessions/analyzer';
+
+/** A session, or one race of it. */
+export interface ComparisonInput {
+  session: Session;
+  timeRange?: TimeRange;
+}
+
+/** Two boats that sailed together, on one clock and one wind. */
+export interface HeadToHead {
+  /** The input whose wind both boats are measured in. */
+  windSourceIndex: 0 | 1;
+  replay: Replay;
+  legs: SharedLeg[];
+  resolveLead: LeadResolver;
+}
+
+export interface Comparison {
+  analyses: Pair<SessionAnalysis>;
+  /** Each input's own wind, whichever wind its analysis used. */
+  winds: Pair<SessionWind | null>;
+  headToHead: HeadToHead | null;
+}
+
+interface ComparisonDependencies {
+  analyzer: Analyzer;
+  repositories: Pick<Repositories, 'polars' | 'races' | 'tracks' | 'windRecords'>;
+}
+
+const WIND_PRIORITIES = { none: 0, estimated: 1, marine: 2, manual: 3, observed: 3 };
+
+/** Whether two different sessions overlap in time. It reads no track. */
+export function areConcurrent(first: Session, second: Session): boolean {
+  const endT = Math.min(first.endedAt ?? Infinity, second.endedAt ?? Infinity);
+  return first.id !== second.id && Math.max(first.startedAt, second.startedAt) < endT;
+}
+
+function selectWindSource(winds: Comparison['winds']): 0 | 1 {
+  const [first, second] = mapPair(winds, (wind) => WIND_PRIORITIES[wind?.source ?? 'none']);
+  return second > first ? 1 : 0;
+}
+
+function listWindRecords(
+  { repositories }: ComparisonDependencies,
+  session: Session,
+  wind: SessionWind | null,
+): WindRecord[] {
+  if (wind?.source !== 'estimated') return repositories.windRecords.listRecords(session.id);
+  return [{ ...wind, t: session.startedAt, source: 'observed' }];
+}
+
+/** Returns each race within `overlap`, because a lead ends with its race, or else `overlap`. */
+function listRacingRanges(
+  { analyzer, repositories }: ComparisonDependencies,
+  inputs: Pair<ComparisonInput>,
+  overlap: TimeRange,
+): TimeRange[] {
+  if (inputs.some(({ timeRange }) => timeRange)) return [overlap];
+  const rangesByInput = inputs.map(({ session }) =>
+    resolveRaces(repositories.races.listRecords(session.id), analyzer.getAnalysis(session).samples)
+      .map(({ timeRange }) => timeRange)
+      .filter(({ startT, endT }) => startT < overlap.endT && endT > overlap.startT),
+  );
+  return rangesByInput.find((ranges) => ranges.length > 0) ?? [overlap];
+}
+
+/** Blocks in proportion to the length of the tracks. */
+export function loadComparison(
+  dependencies: ComparisonDependencies,
+  inputs: Pair<ComparisonInput>,
+): Comparison {
+  const { analyzer, repositories } = dependencies;
+  const ownAnalyses = mapPair(inputs, ({ session, timeRange }) =>
+    analyzer.getAnalysis(session, timeRange),
+  );
+  const winds = mapPair(ownAnalyses, ({ report }) => report.wind);
+  const isOneSession = inputs[0].session.id === inputs[1].session.id;
+  const overlap = isOneSession ? null : findOverlap(mapPair(ownAnalyses, ({ samples }) => samples));
+  if (!overlap) return { analyses: ownAnalyses, winds, headToHead: null };
+
+  const windSourceIndex = selectWindSource(winds);
+  const windSession = inputs[windSourceIndex].session;
+  const windRecords = listWindRecords(dependencies, windSession, winds[windSourceIndex]);
+  const analyses = mapPair(inputs, ({ session, timeRange: ownRange }, index) => {
+    // An imported track has no races, so it takes the race that was chosen for the other boat.
+    const timeRange = ownRange ?? inputs[1 - index].timeRange;
+    if (index === windSourceIndex) return analyzer.getAnalysis(session, timeRange);
+    const trackPoints = repositories.tracks.listPoints(session.id);
+    const polar = repositories.polars.findActivePolar(session.boatId);
+    const { headingSource } = session;
+    return analyzeSession({ trackPoints, windRecords, polar, headingSource, timeRange });
+  });
+
+  const tracks = mapPair(analyses, ({ samples }) => sliceByTime(samples, overlap));
+  const replay = createReplay(tracks, analyses[0].report.manoeuvres);
+  const legs = listRacingRanges(dependencies, inputs, overlap).flatMap((timeRange) =>
+    detectSharedLegs(analyses, timeRange),
+  );
+  const resolveLead = createLeadResolver(tracks, legs);
+  return { analyses, winds, headToHead: replay && { windSourceIndex, replay, legs, resolveLead } };
+}

@@ -1,0 +1,52 @@
+import type { LineEnds, TrackPoint } from '@luffline/core';
+
+import { simulateSail } from '../simulator';
+import type { SessionPlan } from './seasonPlan';
+
+interface SimulatedRace {
+  trackPoints: TrackPoint[];
+  line: LineEnds;
+  gunT: number;
+  finishT: number;
+}
+
+export interface SimulatedSession {
+  trackPoints: TrackPoint[];
+  races: SimulatedRace[];
+}
+
+const TRAINING_DURATION_S = 2400;
+/** From one race's start to the next. The recording is paused between them. */
+const RACE_INTERVAL_S = 3000;
+/** Two laps, with the finish at the leeward mark. */
+const RACE_LEG_COUNT = 4;
+const POST_FINISH_DURATION_MS = 40_000;
+
+function simulateRace(plan: SessionPlan, sessionStartT: number, raceIndex: number): SimulatedRace {
+  const { trackPoints, roundings, startLine, gunT } = simulateSail({
+    ...plan,
+    seed: plan.seed + 1000 * raceIndex,
+    startT: sessionStartT + raceIndex * RACE_INTERVAL_S * 1000,
+    durationS: RACE_INTERVAL_S,
+  });
+  const finishT = roundings[RACE_LEG_COUNT - 1].t;
+  return {
+    trackPoints: trackPoints
+      .filter(({ t }) => t <= finishT + POST_FINISH_DURATION_MS)
+      .map((point) => ({ ...point, segmentIndex: raceIndex })),
+    line: startLine,
+    gunT,
+    finishT,
+  };
+}
+
+export function simulateSession(plan: SessionPlan, startT: number): SimulatedSession {
+  if (plan.raceCount === 0) {
+    const { trackPoints } = simulateSail({ ...plan, startT, durationS: TRAINING_DURATION_S });
+    return { trackPoints, races: [] };
+  }
+  const races = Array.from({ length: plan.raceCount }, (_, index) =>
+    simulateRace(plan, startT, index),
+  );
+  return { trackPoints: races.flatMap(({ trackPoints }) => trackPoints), races };
+}

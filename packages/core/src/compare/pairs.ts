@@ -1,0 +1,19 @@
+import type { Position } from '../geometry';
+import { interpolatePosition } from '../replay/boatState';
+import type { Pair } from './types';
+
+export function mapPair<Value, Result>(
+  pair: Pair<Value>,
+  transform: (value: Value, index: 0 | 1) => Result,
+): Pair<Result> {
+  return [transform(pair[0], 0), transform(pair[1], 1)];
+}
+
+/** Returns `pair` if neither value is null, and otherwise null. */
+export function requireBoth<Value>([first, second]: Pair<Value | null>): Pair<Value> | null {
+  return first === null || second === null ? null : [first, second];
+}
+
+export function calculateMidpoint([first, second]: Pair<Position>): Position {
+  return interpolatePosition(first, second, 0.5);
+}

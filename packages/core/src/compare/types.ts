@@ -1,0 +1,48 @@
+import type { Sample } from '../analysis/types';
+import type { PointOfSail } from '../wind/types';
+
+/** One value for the first boat and one for the second. */
+export type Pair<Value> = [Value, Value];
+
+/** A lasting change of wind angle by one boat, which may be a mark rounding. */
+export interface Corner extends Sample {
+  /** A `sideChange` is a tack or gybe from one reach to another. */
+  kind: 'bearAway' | 'headUp' | 'sideChange';
+}
+
+/** Each boat as it passed a mark, or the point where a comparison starts or ends. */
+export type Checkpoint = Pair<Sample>;
+
+/** How progress along a leg is measured. */
+export interface LegAxis {
+  /** `reach` includes every leg that is sailed straight, without tacking or gybing. */
+  type: PointOfSail;
+  /** Into the wind on a beat, away from it on a run, and the rhumb line on a reach. */
+  bearingDeg: number;
+}
+
+/** A leg that both boats sailed. Positive times favour the first boat. */
+export interface SharedLeg extends LegAxis {
+  start: Checkpoint;
+  end: Checkpoint;
+  /** False for a leg that ends where the comparison does. */
+  endsAtMark: boolean;
+  /** How long before the second boat the first one reached `end`. */
+  gapS: number;
+  /** The change of `gapS` over the leg. Null if the gap at `start` is unknown. */
+  gainS: number | null;
+}
+
+export interface Lead {
+  /** Positive when the first boat is ahead. */
+  distanceM: number;
+  /** The leg that the leading boat is on. */
+  legIndex: number;
+}
+
+export interface SpeedAtTwa {
+  /** The middle of a bin of |TWA|. */
+  twaDeg: number;
+  /** Null when the boat spent too little time in the bin. */
+  sogKn: number | null;
+}

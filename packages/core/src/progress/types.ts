@@ -1,0 +1,74 @@
+import type { Position } from '../geometry';
+
+/** Speed stands in for % polar where there is no target. */
+export type ProgressMetric = 'pctPolar' | 'sog';
+
+/** Includes `minKn` and excludes `maxKn`, which is null for the highest band. */
+export interface WindBand {
+  minKn: number;
+  maxKn: number | null;
+}
+
+/** One session's steady sailing in one wind band. */
+export interface BandAggregate {
+  /** An index into `WIND_BANDS`. */
+  bandIndex: number;
+  avgSogKn: number;
+  avgPctPolar: number | null;
+}
+
+/** One session's steady sailing in one grid square. A tuple, because hundreds are stored as JSON. */
+export type CellAggregate = [
+  rowIndex: number,
+  columnIndex: number,
+  durationS: number,
+  avgSogKn: number,
+  avgPctPolar: number | null,
+];
+
+/** All that Progress needs of a session's track. Its size is bounded. */
+export interface SessionAggregates {
+  hasWindSpeed: boolean;
+  bands: BandAggregate[];
+  cells: CellAggregate[];
+}
+
+export interface ProgressSession extends Omit<SessionAggregates, 'cells'> {
+  id: string;
+  name: string;
+  startedAt: number;
+  venueLat: number | null;
+  venueLon: number | null;
+  /** Changes whenever the session's aggregates do. */
+  inputRevision: number;
+}
+
+export interface BandResult {
+  session: ProgressSession;
+  /** In the unit of the band's metric. */
+  value: number;
+}
+
+export interface BandProgress {
+  band: WindBand;
+  metric: ProgressMetric;
+  /** Oldest first. */
+  results: BandResult[];
+  best: BandResult | null;
+  /** The best result other than the latest. */
+  previousBest: BandResult | null;
+  /** The least-squares line at the first and last result. Null with fewer than three results. */
+  trend: { startValue: number; endValue: number } | null;
+}
+
+/** The position is that of the venue's first session. */
+export interface Venue extends Position {
+  /** Oldest first. */
+  sessions: ProgressSession[];
+}
+
+export interface Heatmap {
+  metric: ProgressMetric;
+  /** Squares centred on their positions. */
+  cells: (Position & { sizeM: number; value: number })[];
+}
