@@ -5,7 +5,11 @@ export function openWindEntry(sessionId: string): void {
   router.push({ pathname: '/wind', params: { sessionId } });
 }
 
-export function openManoeuvre(sessionId: string, manoeuvre: Manoeuvre, raceId?: string): void {
+export function openManoeuvre(
+  sessionId: string,
+  manoeuvre: Pick<Manoeuvre, 't'>,
+  raceId?: string,
+): void {
   router.push({
     pathname: '/sessions/[sessionId]/manoeuvres/[t]',
     params: { sessionId, t: manoeuvre.t, raceId },

@@ -1,9 +1,42 @@
+import { reviewSession, type SessionReview } from '@luffline/core';
+
+import type { Session } from '@/database/schema';
+
+import type { AccountServices } from '../account';
 import type { ServiceContext } from '../context';
+import type { SessionServices } from '../sessions';
+import { launchCoachChat, type CoachChat } from './coachChat';
+import { loadCoachInput, type CoachInput } from './coachInput';
+import { createCoachContext } from './createCoachContext';
 
-export type CoachServices = object;
+export interface CoachServices {
+  chat: CoachChat;
+  /** Returns the findings of a finished session or one of its races. Blocks on its analysis. */
+  getReview(session: Session, raceId: string | null): SessionReview;
+}
 
-export async function launchCoachServices(
-  dependencies: ServiceContext & { account: unknown; sessions: unknown },
-): Promise<CoachServices> {
-  return { dependencies };
+interface CoachDependencies extends Pick<ServiceContext, 'ports' | 'repositories'> {
+  account: Pick<AccountServices, 'queue'>;
+  sessions: Pick<SessionServices, 'analyzer'>;
+}
+
+export function launchCoachServices({
+  ports,
+  repositories,
+  account,
+  sessions,
+}: CoachDependencies): CoachServices {
+  function loadInput(session: Session, raceId: string | null): CoachInput {
+    return loadCoachInput(repositories, sessions.analyzer, session, raceId);
+  }
+
+  return {
+    chat: launchCoachChat({
+      ports,
+      repositories,
+      queue: account.queue,
+      loadContext: (session, raceId) => createCoachContext(loadInput(session, raceId)),
+    }),
+    getReview: (session, raceId) => reviewSession(loadInput(session, raceId)),
+  };
 }

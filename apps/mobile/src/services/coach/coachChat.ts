@@ -1,0 +1,162 @@
+import {
+  coachResponseSchema,
+  MAX_COACH_MODEL_TIMEOUT_S,
+  MAX_COACH_TURN_COUNT,
+  questionTextSchema,
+  type CoachContext,
+  type CoachRequest,
+} from '@luffline/protocol';
+
+import type { CoachMessage, Session } from '@/database/schema';
+
+import type { ApiClient } from '../account/apiClient';
+import type { QueuedRequest } from '../account/requestChannel';
+import type { RequestQueue } from '../account/requestQueue';
+import type { ServiceContext } from '../context';
+
+const REQUEST_TIMEOUT_MS = (MAX_COACH_MODEL_TIMEOUT_S + 10) * 1000;
+
+/** The figures are read when the question is sent, so they reflect edits made while offline. */
+interface QuestionPayload {
+  sessionId: string;
+  questionId: string;
+  raceId: string | null;
+}
+
+/** A question with its answer. */
+export interface Turn {
+  question: CoachMessage;
+  answer: CoachMessage | null;
+  /** Null once answered, and for an unanswered question that was synced from another device. */
+  request: QueuedRequest<QuestionPayload> | null;
+}
+
+/** Each session has one thread. A `raceId` limits a question to the figures of that race. */
+export interface CoachChat {
+  /** Oldest first. */
+  listTurns(sessionId: string): Turn[];
+  /** Stores and queues the question. */
+  askQuestion(sessionId: string, text: string, raceId?: string | null): void;
+  retryQuestion(turn: Turn): void;
+  /** Only for a turn without an answer. */
+  removeQuestion(turn: Turn): void;
+}
+
+interface ChatDependencies extends Pick<ServiceContext, 'ports' | 'repositories'> {
+  queue: RequestQueue;
+  loadContext(session: Session, raceId: string | null): CoachContext;
+}
+
+function selectRecentTurns(turns: Turn[]): CoachRequest['recentTurns'] {
+  return turns
+    .flatMap(({ question, answer }) =>
+      answer ? { question: question.text, answer: answer.text } : [],
+    )
+    .slice(-MAX_COACH_TURN_COUNT);
+}
+
+export function launchCoachChat({
+  ports,
+  repositories,
+  queue,
+  loadContext,
+}: ChatDependencies): CoachChat {
+  const { coachMessages, sessions, runTransaction } = repositories;
+  const requests = queue.registerHandler({
+    kind: 'coach',
+    access: 'pro',
+    handleRequest: sendQuestion,
+  });
+
+  function listTurns(sessionId: string): Turn[] {
+    const messages = coachMessages.listRecords(sessionId);
+    const answersByQuestionId = new Map(messages.map((message) => [message.questionId, message]));
+    const requestsByQuestionId = new Map(
+      requests.listRequests().map((request) => [request.key, request]),
+    );
+    return messages
+      .filter(({ role }) => role === 'user')
+      .map((question) => ({
+        question,
+        answer: answersByQuestionId.get(question.id) ?? null,
+        request: requestsByQuestionId.get(question.id) ?? null,
+      }));
+  }
+
+  /** Returns null if the question has been answered or removed. */
+  function findOpenQuestion({ sessionId, questionId }: QuestionPayload): CoachMessage | null {
+    const turn = listTurns(sessionId).find(({ question }) => question.id === questionId);
+    return turn && !turn.answer ? turn.question : null;
+  }
+
+  async function sendQuestion(payload: QuestionPayload, api: ApiClient): Promise<void> {
+    const { sessionId, questionId, raceId } = payload;
+    const session = sessions.findSession(sessionId);
+    const question = findOpenQuestion(payload);
+    if (session?.deletedAt !== null || !question) return;
+
+    const earlierTurns = listTurns(sessionId).filter(
+      (turn) => turn.question.createdAt < question.createdAt,
+    );
+    const body: CoachRequest = {
+      questionId,
+      question: question.text,
+      recentTurns: selectRecentTurns(earlierTurns),
+      ...loadContext(session, raceId),
+    };
+    const { answer, source } = await api.sendRequest({
+      method: 'POST',
+      path: '/coach',
+      body,
+      timeoutMs: REQUEST_TIMEOUT_MS,
+      responseSchema: coachResponseSchema,
+    });
+    if (!findOpenQuestion(payload)) return;
+
+    coachMessages.saveRecord({
+      // Derived, so that two devices that send one question store the same answer.
+      id: `${questionId}:answer`,
+      sessionId,
+      role: 'coach',
+      text: answer,
+      questionId,
+      answerSource: source,
+      createdAt: ports.clock.getTimeMs(),
+    });
+  }
+
+  function enqueueQuestion({ id, sessionId }: CoachMessage, raceId: string | null): void {
+    requests.enqueueRequest(id, { sessionId, questionId: id, raceId });
+  }
+
+  return {
+    listTurns,
+
+    askQuestion(sessionId, text, raceId = null) {
+      const previousCreatedAt = listTurns(sessionId).at(-1)?.question.createdAt ?? 0;
+      const question: CoachMessage = {
+        id: ports.ids.createId(),
+        sessionId,
+        role: 'user',
+        text: questionTextSchema.parse(text),
+        questionId: null,
+        answerSource: null,
+        // The thread stays in order even if another device's clock is ahead.
+        createdAt: Math.max(ports.clock.getTimeMs(), previousCreatedAt + 1),
+      };
+      runTransaction(() => {
+        coachMessages.saveRecord(question);
+        enqueueQuestion(question, raceId);
+      });
+    },
+
+    retryQuestion: ({ question, request }) =>
+      enqueueQuestion(question, request?.payload.raceId ?? null),
+
+    removeQuestion: ({ question }) =>
+      runTransaction(() => {
+        requests.cancelRequest(question.id);
+        coachMessages.deleteRecord(question);
+      }),
+  };
+}
