@@ -1,15 +1,19 @@
 import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import {
+  buildStraightTrack,
   launchProPhone,
   launchSignedInPhone,
   readServerData,
   syncPhones,
 } from '@test/account/syncPhones';
 import { setUpTestServer } from '@test/server/setUpTestServer';
+import { holdControl } from '@test/support/holdControl';
 import { launchTestPhone, type TestPhone } from '@test/support/launchTestPhone';
+import { playTrack } from '@test/support/recordTrack';
 import { fillField, pressControl, renderApp } from '@test/support/renderApp';
-import { seedSession } from '@test/support/seedPhone';
+import { seedBoat, seedSession } from '@test/support/seedPhone';
 
 const EMAIL = 'sam@example.com';
 const NEW_PASSWORD = 'port-tack-flyer';
@@ -126,9 +130,20 @@ describe('signing in', () => {
 describe('a 401', () => {
   async function renderWithRevokedToken() {
     const { account, phone } = await launchProPhone(server);
+    seedBoat(phone);
     await renderApp(phone);
     await server.sendRequest('DELETE /me', { token: account.token });
     return phone;
+  }
+
+  async function receiveUnauthorizedWhileRecording() {
+    const phone = await renderWithRevokedToken();
+    await pressControl('Start Session');
+    await screen.findByText('Recording');
+    await act(async () => {
+      playTrack(phone, buildStraightTrack(60));
+      await syncPhones(phone);
+    });
   }
 
   test('opens sign-in', async () => {
@@ -139,16 +154,21 @@ describe('a 401', () => {
     expect(await screen.findByLabelText('Password')).toBeOnTheScreen();
   });
 
-  test('opens sign-in only after a hold is released', async () => {
-    const phone = await renderWithRevokedToken();
-    const { entitlement } = phone.services.account;
-    const releaseHold = await act(async () => entitlement.acquireHold(phone.clock.getTimeMs()));
+  test('does not interrupt a recording', async () => {
+    await receiveUnauthorizedWhileRecording();
 
-    await act(() => syncPhones(phone));
+    expect(screen.getByRole('button', { name: 'Hold to stop' })).toBeOnTheScreen();
     expect(screen.queryByLabelText('Password')).not.toBeOnTheScreen();
-    await act(async () => releaseHold());
+  });
 
+  test('opens sign-in above the summary once the recording stops', async () => {
+    await receiveUnauthorizedWhileRecording();
+
+    await holdControl('Hold to stop');
     expect(await screen.findByLabelText('Password')).toBeOnTheScreen();
+    await act(async () => router.back());
+
+    expect(await screen.findByRole('button', { name: 'Session actions' })).toBeOnTheScreen();
   });
 });
 

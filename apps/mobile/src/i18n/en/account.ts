@@ -65,10 +65,17 @@ export const account = {
     title: 'Subscription',
     free: 'Free',
     pro: 'Luffline Pro',
-    status: { active: 'Active', grace: 'Payment due', expired: 'Ended' },
+    status: {
+      active: 'Active',
+      grace: 'Payment due',
+      expired: 'Ended',
+      unconfirmed: 'Not confirmed',
+    },
     freeDetail: 'Unlimited recording, with speed, VMG, tacks and gybes on every sail.',
     detail: {
       active: 'Paid until {{date}}.',
+      unconfirmed:
+        'Pro was paid until {{date}}. If it has renewed, it unlocks as soon as Luffline can check.',
       grace:
         'The store could not confirm your renewal. Check your payment details by {{date}} to keep Pro.',
       expired: 'Pro ended on {{date}}. Your sails are still on this phone, and sync has stopped.',

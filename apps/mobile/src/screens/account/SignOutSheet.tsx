@@ -7,6 +7,7 @@ import { Card } from '@/components/Card';
 import { Sheet } from '@/components/Sheet';
 import { SwitchRow } from '@/components/SwitchRow';
 import { Text } from '@/components/Text';
+import { useEntitlement } from '@/hooks/useAccount';
 import { useAction } from '@/hooks/useAction';
 import { useQuery } from '@/hooks/useQuery';
 import { useServices } from '@/hooks/useServices';
@@ -14,7 +15,8 @@ import { useServices } from '@/hooks/useServices';
 export function SignOutSheet({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useTranslation();
   const { auth, sync } = useServices().account;
-  const { lastSyncedAt = null, unsyncedSessionCount = 0 } = useQuery(sync.getStatus, []) ?? {};
+  const hasEverSubscribed = Boolean(useEntitlement().entitlement?.expiresAt);
+  const unsyncedSessionCount = useQuery(sync.getStatus, [])?.unsyncedSessionCount ?? 0;
   const [shouldRemoveSyncedData, setShouldRemoveSyncedData] = useState(false);
   const signOutAction = useAction(async () => {
     await auth.signOut({ shouldRemoveSyncedData });
@@ -24,7 +26,7 @@ export function SignOutSheet({ onClose }: { onClose(): void }): ReactElement {
   return (
     <Sheet title={t('account.signOut.title')} onClose={onClose}>
       <Text>{t('account.signOut.message')}</Text>
-      {lastSyncedAt !== null && (
+      {hasEverSubscribed && (
         <Card>
           <SwitchRow
             label={t('account.signOut.remove')}

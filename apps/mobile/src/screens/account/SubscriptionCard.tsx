@@ -2,7 +2,7 @@ import { openURL } from 'expo-linking';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
@@ -12,6 +12,7 @@ import { useEntitlement } from '@/hooks/useAccount';
 import { useAction } from '@/hooks/useAction';
 import { useOpenUpgradeSheet } from '@/hooks/usePro';
 import { formatTime } from '@/i18n/format';
+import { spacing } from '@/theme';
 
 import { RestoreButton } from './RestoreButton';
 
@@ -24,6 +25,7 @@ const STATUS_ICONS = {
   active: { icon: 'checkmark-circle-outline', iconColor: 'success' },
   grace: { icon: 'warning-outline', iconColor: 'warning' },
   expired: { icon: 'time-outline', iconColor: 'secondaryText' },
+  unconfirmed: { icon: 'cloud-offline-outline', iconColor: 'warning' },
 } as const;
 
 export function SubscriptionCard(): ReactElement {
@@ -31,21 +33,19 @@ export function SubscriptionCard(): ReactElement {
   const { entitlement, isEntitled } = useEntitlement();
   const openUpgradeSheet = useOpenUpgradeSheet();
   const manageAction = useAction(() => openURL(MANAGE_SUBSCRIPTION_URL));
-  const status = entitlement && isEntitled ? entitlement.status : 'expired';
+  const hasCacheExpired = entitlement?.tier === 'pro' && !isEntitled;
+  const status = hasCacheExpired ? 'unconfirmed' : (entitlement?.status ?? 'expired');
   const expiresAt = entitlement?.expiresAt ?? null;
 
   return (
-    <Card
-      icon="ribbon-outline"
-      title={t('account.plan.title')}
-      accessory={
-        expiresAt !== null && (
-          <Badge label={t(`account.plan.status.${status}`)} {...STATUS_ICONS[status]} />
-        )
-      }
-    >
+    <Card icon="ribbon-outline" title={t('account.plan.title')}>
       <View>
-        <Text variant="title">{t(isEntitled ? 'account.plan.pro' : 'account.plan.free')}</Text>
+        <View style={styles.heading}>
+          <Text variant="title">{t(isEntitled ? 'account.plan.pro' : 'account.plan.free')}</Text>
+          {expiresAt !== null && (
+            <Badge label={t(`account.plan.status.${status}`)} {...STATUS_ICONS[status]} />
+          )}
+        </View>
         <Text color="secondaryText">
           {expiresAt === null
             ? t('account.plan.freeDetail')
@@ -68,3 +68,7 @@ export function SubscriptionCard(): ReactElement {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+});
