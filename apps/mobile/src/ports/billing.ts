@@ -13,7 +13,7 @@ export interface StoreSubscription extends ReceiptRequest {
   accountId?: string;
 }
 
-export type PurchaseResult =
+type PurchaseResult =
   | { outcome: 'purchased'; subscription: StoreSubscription }
   /** A `pending` purchase awaits a parent's approval or a deferred payment. */
   | { outcome: 'cancelled' | 'pending' };

@@ -7,7 +7,7 @@ import { createEntitlementStore, type EntitlementStore } from '@/store/entitleme
 
 import type { ServiceContext } from '../context';
 
-export type ReleaseHold = () => void;
+type ReleaseHold = () => void;
 
 export interface EntitlementService {
   store: EntitlementStore;

@@ -7,7 +7,7 @@ import type { RepositoryContext } from '../context';
 import { applyChange, isOwnedBy } from './applyChange';
 import { markSyncedSessions } from './markSyncedSessions';
 
-export interface DownloadedPage extends Pick<PullResponse, 'changes' | 'chunks' | 'revision'> {
+interface DownloadedPage extends Pick<PullResponse, 'changes' | 'chunks' | 'revision'> {
   /** The rows that were left out because they failed validation. */
   invalidRowCount: number;
 }

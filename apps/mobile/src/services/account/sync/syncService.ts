@@ -23,7 +23,7 @@ interface SyncRequest {
   shouldRetryFailedRows: boolean;
 }
 
-export interface SyncStatus {
+interface SyncStatus {
   lastSyncedAt: number | null;
   /** The failure of the latest attempt. */
   error: CodedError | null;
