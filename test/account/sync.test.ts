@@ -1,11 +1,11 @@
 import { DAY_MS, setUpTestServer } from '@test/server/setUpTestServer';
 import { NORTHERLY_WIND, START_T } from '@test/support/buildTrack';
 import { seedBoat, seedSession } from '@test/support/seedPhone';
-import { makeFree } from '@test/support/setPro';
 
 import {
   AUTO_SYNC_DELAY_MS,
   buildStraightTrack,
+  launchPhonePair,
   launchProPhone,
   launchSignedInPhone,
   listSessionNames,
@@ -15,16 +15,6 @@ import {
 } from './syncPhones';
 
 const server = setUpTestServer();
-
-/** Returns two phones of one account that both hold the session "Club race". */
-async function launchPhonePair() {
-  const { account, phone } = await launchProPhone(server);
-  const sessionId = await seedSession(phone, { windRecords: NORTHERLY_WIND });
-  await syncPhones(phone);
-  const otherPhone = await launchSignedInPhone(server, account);
-  await otherPhone.services.sessions.processor.waitUntilIdle();
-  return { account, phone, otherPhone, sessionId };
-}
 
 describe('upload', () => {
   test('uploads a new session by itself', async () => {
@@ -116,7 +106,7 @@ describe('upload', () => {
   });
 
   test('uploads everything again to a server that has lost its data', async () => {
-    const { account, phone } = await launchPhonePair();
+    const { account, phone } = await launchPhonePair(server);
     await server.repositories.auth.deleteAccount(account.accountId);
     const emptyAccount = await server.createAccount(account);
 
@@ -133,7 +123,7 @@ describe('upload', () => {
 
 describe('download', () => {
   test('gives a second phone the same track', async () => {
-    const { phone, otherPhone, sessionId } = await launchPhonePair();
+    const { phone, otherPhone, sessionId } = await launchPhonePair(server);
 
     const points = otherPhone.services.repositories.tracks.listPoints(sessionId);
 
@@ -142,7 +132,7 @@ describe('download', () => {
   });
 
   test('fetches changes every five minutes while the app is open', async () => {
-    const { phone, otherPhone, sessionId } = await launchPhonePair();
+    const { phone, otherPhone, sessionId } = await launchPhonePair(server);
     phone.services.repositories.sessions.updateSession(sessionId, { name: 'Renamed' });
     await syncPhones(phone);
 
@@ -152,7 +142,7 @@ describe('download', () => {
   });
 
   test('keeps the later of two renames, whichever is uploaded last', async () => {
-    const { phone, otherPhone, sessionId } = await launchPhonePair();
+    const { phone, otherPhone, sessionId } = await launchPhonePair(server);
     // The server would clamp times that are ahead of its clock.
     server.advanceTime(DAY_MS);
     phone.services.repositories.sessions.updateSession(sessionId, { name: 'Earlier' });
@@ -165,7 +155,7 @@ describe('download', () => {
   });
 
   test('analyses a session again when its wind changes on another phone', async () => {
-    const { phone, otherPhone, sessionId } = await launchPhonePair();
+    const { phone, otherPhone, sessionId } = await launchPhonePair(server);
     const { windRecords } = phone.services.repositories;
     windRecords.saveRecord({ ...windRecords.listRecords(sessionId)[0], twdDeg: 10 });
 
@@ -194,7 +184,7 @@ describe('download', () => {
   });
 
   test('loses nothing when the disk fills during a download', async () => {
-    const { phone, otherPhone } = await launchPhonePair();
+    const { phone, otherPhone } = await launchPhonePair(server);
     await seedSession(phone, { name: 'Training' });
     const unsubscribe = otherPhone.services.account.sync.store.subscribe(() =>
       otherPhone.setDiskFull(true),
@@ -206,96 +196,5 @@ describe('download', () => {
     await runDueRequests(otherPhone, 15 * 60_000);
 
     expect(listSessionNames(otherPhone)).toEqual(['Club race', 'Training']);
-  });
-});
-
-describe('deletion', () => {
-  test('moves a session that another phone deleted to Recently deleted', async () => {
-    const { phone, otherPhone, sessionId } = await launchPhonePair();
-    phone.services.repositories.sessions.deleteSession(sessionId, START_T);
-    otherPhone.clock.advanceBy(1000);
-
-    await syncPhones(phone, otherPhone);
-
-    expect(otherPhone.services.repositories.sessions.listDeletedSessions()).toMatchObject([
-      { id: sessionId, deletedAt: START_T + 1000 },
-    ]);
-  });
-
-  test('deletes on the server a session that was purged while offline', async () => {
-    const { account, phone, sessionId } = await launchPhonePair();
-    phone.services.repositories.sessions.deleteSession(sessionId, START_T);
-    phone.services.repositories.sessions.purgeSession(sessionId);
-
-    await syncPhones(phone);
-
-    expect(await readServerData(server, account)).toEqual({
-      names: ['Kestrel'],
-      recordCount: 0,
-      chunkCount: 0,
-    });
-  });
-
-  test('uploads the records and track of a restored session again', async () => {
-    const { account, phone, otherPhone, sessionId } = await launchPhonePair();
-    phone.services.repositories.sessions.deleteSession(sessionId, START_T);
-    await syncPhones(phone, otherPhone);
-
-    otherPhone.services.repositories.sessions.restoreSession(sessionId);
-    await syncPhones(otherPhone);
-
-    expect(await readServerData(server, account)).toEqual({
-      names: ['Club race', 'Kestrel'],
-      recordCount: 1,
-      chunkCount: 1,
-    });
-  });
-
-  test('keeps a new sail whose boat another phone deleted', async () => {
-    const { phone, otherPhone } = await launchPhonePair();
-    const boatId = seedBoat(phone, { name: 'Osprey' });
-    await syncPhones(phone, otherPhone);
-    phone.services.repositories.boats.deleteBoat(boatId);
-    await seedSession(otherPhone, { name: 'Training', boatId });
-
-    await syncPhones(phone, otherPhone, phone);
-
-    expect(listSessionNames(phone)).toEqual(['Club race', 'Training']);
-  });
-});
-
-describe('without Pro', () => {
-  test('keeps local sessions', async () => {
-    const { phone } = await launchPhonePair();
-
-    makeFree(phone);
-
-    expect(listSessionNames(phone)).toEqual(['Club race']);
-  });
-
-  test('uploads no new session', async () => {
-    const { account, phone } = await launchPhonePair();
-    makeFree(phone);
-
-    await seedSession(phone, { name: 'Training' });
-    await syncPhones(phone);
-
-    expect((await readServerData(server, account)).names).toEqual(['Club race', 'Kestrel']);
-  });
-
-  test('still deletes a session on the server', async () => {
-    const { account, phone, sessionId } = await launchPhonePair();
-    const lapseMs = 400 * DAY_MS;
-    server.advanceTime(lapseMs);
-    const freePhone = await phone.restart(lapseMs);
-    await runDueRequests(freePhone);
-    await freePhone.services.account.auth.signIn(account);
-    expect(freePhone.services.account.entitlement.store.getState().entitlement?.tier).toBe('free');
-
-    freePhone.services.repositories.sessions.deleteSession(sessionId, START_T + lapseMs);
-    await runDueRequests(freePhone, AUTO_SYNC_DELAY_MS);
-
-    const renewedAccount = await server.createAccount(account);
-    expect((await readServerData(server, renewedAccount)).names).toEqual(['Kestrel']);
   });
 });

@@ -1,7 +1,8 @@
 import type { PullResponse } from '@luffline/protocol';
 
-import { buildTrack } from '@test/support/buildTrack';
+import { buildTrack, NORTHERLY_WIND } from '@test/support/buildTrack';
 import { launchTestPhone, type TestPhone } from '@test/support/launchTestPhone';
+import { seedSession } from '@test/support/seedPhone';
 import { signIn } from '@test/support/setPro';
 import type { TestServer } from '@test/support/startTestServer';
 
@@ -36,6 +37,16 @@ export async function syncPhones(...phones: TestPhone[]) {
     await services.account.sync.syncNow();
     await services.sessions.processor.waitUntilIdle();
   }
+}
+
+/** Returns two phones of one account that both hold the session "Club race". */
+export async function launchPhonePair(server: TestServer) {
+  const { account, phone } = await launchProPhone(server);
+  const sessionId = await seedSession(phone, { windRecords: NORTHERLY_WIND });
+  await syncPhones(phone);
+  const otherPhone = await launchSignedInPhone(server, account);
+  await otherPhone.services.sessions.processor.waitUntilIdle();
+  return { account, phone, otherPhone, sessionId };
 }
 
 /** Advances the phone's clock, and waits for the requests that fall due. */

@@ -22,7 +22,7 @@ export const api = {
     unavailable: 'The server is unavailable at the moment. Try again shortly.',
   },
   validation: {
-    email: 'Enter an email address, such as sam@example.com.',
+    email: 'Enter a full email address.',
     code: 'Enter the six digits from the email.',
     passwordRequired: 'Enter a password.',
     passwordTooShort: 'Use at least 8 characters.',

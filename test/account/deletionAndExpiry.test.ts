@@ -1,0 +1,106 @@
+import { DAY_MS, setUpTestServer } from '@test/server/setUpTestServer';
+import { START_T } from '@test/support/buildTrack';
+import { seedBoat, seedSession } from '@test/support/seedPhone';
+import { makeFree } from '@test/support/setPro';
+
+import {
+  AUTO_SYNC_DELAY_MS,
+  launchPhonePair,
+  listSessionNames,
+  readServerData,
+  runDueRequests,
+  syncPhones,
+} from './syncPhones';
+
+const server = setUpTestServer();
+
+describe('deletion', () => {
+  test('moves a session that another phone deleted to Recently deleted', async () => {
+    const { phone, otherPhone, sessionId } = await launchPhonePair(server);
+    phone.services.repositories.sessions.deleteSession(sessionId, START_T);
+    otherPhone.clock.advanceBy(1000);
+
+    await syncPhones(phone, otherPhone);
+
+    expect(otherPhone.services.repositories.sessions.listDeletedSessions()).toMatchObject([
+      { id: sessionId, deletedAt: START_T + 1000 },
+    ]);
+  });
+
+  test('deletes on the server a session that was purged while offline', async () => {
+    const { account, phone, sessionId } = await launchPhonePair(server);
+    phone.services.repositories.sessions.deleteSession(sessionId, START_T);
+    phone.services.repositories.sessions.purgeSession(sessionId);
+
+    await syncPhones(phone);
+
+    expect(await readServerData(server, account)).toEqual({
+      names: ['Kestrel'],
+      recordCount: 0,
+      chunkCount: 0,
+    });
+  });
+
+  test('uploads the records and track of a restored session again', async () => {
+    const { account, phone, otherPhone, sessionId } = await launchPhonePair(server);
+    phone.services.repositories.sessions.deleteSession(sessionId, START_T);
+    await syncPhones(phone, otherPhone);
+
+    otherPhone.services.repositories.sessions.restoreSession(sessionId);
+    await syncPhones(otherPhone);
+
+    expect(await readServerData(server, account)).toEqual({
+      names: ['Club race', 'Kestrel'],
+      recordCount: 1,
+      chunkCount: 1,
+    });
+  });
+
+  test('keeps a new sail whose boat another phone deleted', async () => {
+    const { phone, otherPhone } = await launchPhonePair(server);
+    const boatId = seedBoat(phone, { name: 'Osprey' });
+    await syncPhones(phone, otherPhone);
+    phone.services.repositories.boats.deleteBoat(boatId);
+    await seedSession(otherPhone, { name: 'Training', boatId });
+
+    await syncPhones(phone, otherPhone, phone);
+
+    expect(listSessionNames(phone)).toEqual(['Club race', 'Training']);
+  });
+});
+
+describe('without Pro', () => {
+  test('keeps local sessions', async () => {
+    const { phone } = await launchPhonePair(server);
+
+    makeFree(phone);
+
+    expect(listSessionNames(phone)).toEqual(['Club race']);
+  });
+
+  test('uploads no new session', async () => {
+    const { account, phone } = await launchPhonePair(server);
+    makeFree(phone);
+
+    await seedSession(phone, { name: 'Training' });
+    await syncPhones(phone);
+
+    expect((await readServerData(server, account)).names).toEqual(['Club race', 'Kestrel']);
+  });
+
+  test('still deletes a session on the server', async () => {
+    const { account, phone, sessionId } = await launchPhonePair(server);
+    const lapseMs = 400 * DAY_MS;
+    server.advanceTime(lapseMs);
+    const freePhone = await phone.restart(lapseMs);
+    await runDueRequests(freePhone);
+    await freePhone.services.account.auth.signIn(account);
+    expect(freePhone.services.account.entitlement.store.getState().entitlement?.tier).toBe('free');
+
+    freePhone.services.repositories.sessions.deleteSession(sessionId, START_T + lapseMs);
+    await runDueRequests(freePhone, AUTO_SYNC_DELAY_MS);
+
+    const renewedAccount = await server.createAccount(account);
+    expect((await readServerData(server, renewedAccount)).names).toEqual(['Kestrel']);
+  });
+});
