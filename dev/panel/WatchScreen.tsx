@@ -46,6 +46,11 @@ const SESSION_ACTIONS: Record<WatchDisplay['recording'], WatchAction[]> = {
   paused: ['resumeSession', 'stopSession'],
 };
 
+function listTimerActions({ isTimerRunning, canSyncTimer }: WatchDisplay): WatchAction[] {
+  if (!isTimerRunning) return ['startTimer'];
+  return canSyncTimer ? ['syncTimer', 'stopTimer'] : ['stopTimer'];
+}
+
 interface WatchScreenProps {
   watch: FakeWatch;
   display: WatchDisplay;
@@ -88,7 +93,7 @@ export function WatchScreen({ watch, display }: WatchScreenProps): ReactElement 
       </View>
       {renderButtons(SESSION_ACTIONS[recording])}
       <Figure text={display.countdownText} size={48} align="center" />
-      {renderButtons(display.isTimerRunning ? ['syncTimer', 'stopTimer'] : ['startTimer'])}
+      {renderButtons(listTimerActions(display))}
     </Card>
   );
 }

@@ -19,7 +19,7 @@ function runStep(client, step) {
   if (step.event === 'resumeConnection') client.resumeConnection(step.atMs);
   if (step.event === 'dismissCommandError') client.dismissCommandError();
 
-  const result = client.tick(step.atMs);
+  const result = client.runTick(step.atMs);
   return { ...result, ...result.display, isMalformed };
 }
 
@@ -28,7 +28,7 @@ describe.each(readdirSync(SCENARIO_DIRECTORY))('%s', (fileName) => {
 
   test.each(scenarios)('$title', ({ steps }) => {
     const client = new WatchClient(0);
-    client.tick(0);
+    client.runTick(0);
 
     for (const step of steps) {
       const actual = runStep(client, step);

@@ -1,6 +1,7 @@
 import {
   calculateNextSecondDelayMs,
   calculateRemainingS,
+  canSyncCountdown,
   convertMinutesToSeconds,
 } from '@luffline/core';
 import { WATCH_PROTOCOL_VERSION, decodePhoneMessage } from '@luffline/protocol';
@@ -50,8 +51,9 @@ export class WatchClient {
     this.nextRequestAtMs = nowMs;
   }
 
-  /** Restarts the reachability timeout after a period in which `tick` was not called. */
+  /** Makes a request due, and restarts an expired reachability timeout. */
   resumeConnection(nowMs: number): void {
+    this.nextRequestAtMs = nowMs;
     if (this.getConnectionStatus(nowMs) !== 'unreachable') return;
     this.recordContact('connecting', nowMs);
   }
@@ -89,7 +91,7 @@ export class WatchClient {
   }
 
   /** Call after every other method, and again after `nextTickDelayMs`. */
-  tick(nowMs: number): TickResult {
+  runTick(nowMs: number): TickResult {
     this.commandTracker.checkTimeout(nowMs);
     const remainingMs = this.getRemainingMs(nowMs);
     const remainingS = remainingMs === null ? null : calculateRemainingS(remainingMs);
@@ -139,6 +141,9 @@ export class WatchClient {
   }
 
   private needsBackgroundExecution(remainingMs: number | null, nowMs: number): boolean {
+    // It can begin only in the foreground, and the wrist may be down before the result arrives.
+    const pendingAction = this.commandTracker.pendingCommand?.action;
+    if (pendingAction === 'startSession' || pendingAction === 'startTimer') return true;
     if (remainingMs !== null && remainingMs > -GUN_PULSE_MARGIN_MS) return true;
     const hasSession = (this.latestMessage?.recording ?? 'idle') !== 'idle';
     return hasSession && nowMs - this.lastContactAtMs < BACKGROUND_EXECUTION_TIMEOUT_MS;
@@ -161,6 +166,7 @@ export class WatchClient {
       vmgDirection: getVmgDirection(vmgKn),
       countdownText: countdownS === null ? MISSING_VALUE : formatCountdown(countdownS),
       isTimerRunning: remainingS !== null,
+      canSyncTimer: remainingS !== null && canSyncCountdown(remainingS),
       isCommandPending: this.commandTracker.pendingCommand !== null,
       commandError: this.commandTracker.error,
     };

@@ -12,6 +12,7 @@ export interface WatchDisplay {
   vmgDirection: 'upwind' | 'downwind' | null;
   countdownText: string;
   isTimerRunning: boolean;
+  canSyncTimer: boolean;
   isCommandPending: boolean;
   commandError: WatchCommandError | null;
 }

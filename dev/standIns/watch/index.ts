@@ -57,7 +57,7 @@ export function createFakeWatch({ clock }: { clock: Clock }): FakeWatch {
 
   function runTick(): void {
     if (openClient === null) return;
-    const { display, request, pulse, nextTickDelayMs } = openClient.tick(getWatchTimeMs());
+    const { display, request, pulse, nextTickDelayMs } = openClient.runTick(getWatchTimeMs());
     if (request) scheduleDelivery(() => requests.emit(JSON.stringify(request)));
     store.setState(({ playedPulses }) => ({
       display,

@@ -135,12 +135,19 @@ describe('commands', () => {
 });
 
 describe('invalid requests', () => {
-  test('answers another version with its own, and executes nothing', async () => {
-    const { sendRequest, executeCommand, sentMessages } = launchMirror();
+  test('answers another version with its own', async () => {
+    const { sendRequest, sentMessages } = launchMirror();
+
+    await sendRequest({ version: 2 });
+
+    expect(sentMessages).toMatchObject([{ version: 1 }]);
+  });
+
+  test('executes no command of another version', async () => {
+    const { sendRequest, executeCommand } = launchMirror();
 
     await sendRequest({ version: 2, command: COMMAND });
 
-    expect(sentMessages).toMatchObject([{ version: 1 }]);
     expect(executeCommand).not.toHaveBeenCalled();
   });
 

@@ -1,3 +1,4 @@
+import { createEmitter } from '@luffline/dev/standIns/emitter';
 import { launchTestPhone } from '@test/support/launchTestPhone';
 import { playStraightTrack, startRecording } from '@test/support/recordTrack';
 import { seedBoat } from '@test/support/seedPhone';
@@ -128,6 +129,23 @@ describe('timer', () => {
     await issueWatchCommand(phone, 'syncTimer');
 
     expect(phone.services.start.timer.store.getState().gunT - tapTimeMs).toBe(300_000);
+  });
+
+  test('keeps the gun time when a retry of Sync reaches a restarted phone', async () => {
+    const requests = createEmitter();
+    const watch = { subscribe: requests.subscribe, sendMessage: jest.fn() };
+    const phone = await launchTestPhone({ ports: { watch } });
+    phone.services.start.timer.start();
+    phone.clock.advanceBy(8000);
+    const command = { id: 'retried', action: 'syncTimer', issuedAtMs: phone.clock.getTimeMs() };
+    const requestJson = JSON.stringify({ version: 1, sentAtMs: 0, command });
+    requests.emit(requestJson);
+
+    const restartedPhone = await phone.restart(3000);
+    requests.emit(requestJson);
+
+    const { gunT } = restartedPhone.services.start.timer.store.getState();
+    expect(gunT - command.issuedAtMs).toBe(300_000);
   });
 
   test('stops the timer', async () => {
