@@ -37,8 +37,8 @@ android {
     }
     release {
       signingConfig phone.buildTypes.release.signingConfig
-      minifyEnabled true
-      proguardFiles getDefaultProguardFile('proguard-android-optimize.txt')
+      // R8 can break ambient mode and the Ongoing Activity without keep rules tested on a watch.
+      minifyEnabled false
     }
   }
   buildFeatures {

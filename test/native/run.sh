@@ -42,7 +42,9 @@ run_kotlin_tests() (
   output_directory=$(mktemp -d)
   trap 'rm -rf "$output_directory"' EXIT
   cd apps/wearos
-  kotlinc -Werror -include-runtime -classpath "$classpath" -d "$output_directory/tests.jar" \
+  # The generated Gradle project compiles with React Native's version of Kotlin.
+  kotlinc -Werror -language-version 2.1 -api-version 2.1 \
+    -include-runtime -classpath "$classpath" -d "$output_directory/tests.jar" \
     src/main/kotlin/app/luffline/wear/logic src/test/kotlin
   java -classpath "$output_directory/tests.jar:$classpath" \
     org.junit.runner.JUnitCore app.luffline.wear.logic.WatchClientTest
