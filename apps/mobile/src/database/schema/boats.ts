@@ -3,7 +3,7 @@ import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 export const boats = sqliteTable('boats', {
   id: text().primaryKey(),
-  /** Null until the boat is first synced. */
+  /** Null while no account owns the boat. */
   accountId: text(),
   name: text().notNull(),
   hullType: text({ enum: ['keelboat', 'dinghy'] }).notNull(),

@@ -4,7 +4,7 @@ import { sessionRecordColumns } from './sessions';
 
 export const timerSequences = sqliteTable('timer_sequences', {
   id: text().primaryKey(),
-  /** Null until the sequence is first synced. */
+  /** Null while no account owns the sequence. */
   accountId: text(),
   name: text().notNull(),
   marksMin: text({ mode: 'json' }).$type<number[]>().notNull(),
