@@ -38,15 +38,16 @@ function calculateComponents(speedKn: number, towardsDeg: number): [east: number
   return [speed * Math.sin(radians), speed * Math.cos(radians)];
 }
 
-/** About the simulator's wind of 12 kn from 225°, and a stream that reverses along the coast. */
+/** About the simulator's wind of 12 kn from 225°, and a stream that rotates with the tide. */
 function calculateValues(t: number): Record<WeatherVariable, number> {
   const [windEast, windNorth] = calculateComponents(
     12 + sampleSine(t, 7),
     45 + 4 * sampleSine(t, 11),
   );
+  const currentDirDeg = (360 * t) / (TIDAL_PERIOD_HOURS * HOUR_MS);
   const [currentEast, currentNorth] = calculateComponents(
-    0.7 * sampleSine(t, TIDAL_PERIOD_HOURS),
-    95,
+    0.6 + 0.2 * sampleSine(t, 6),
+    currentDirDeg,
   );
   const waveHeight = 0.6 + 0.15 * sampleSine(t, 9);
   return { windEast, windNorth, waveHeight, currentEast, currentNorth };

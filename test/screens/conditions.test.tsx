@@ -1,5 +1,5 @@
 import { simulateSail } from '@luffline/dev/simulator';
-import { act, screen } from '@testing-library/react-native';
+import { act, cleanup, screen } from '@testing-library/react-native';
 
 import { NORTHERLY_WIND } from '@test/support/buildTrack';
 import { launchTestPhone, type TestPhone } from '@test/support/launchTestPhone';
@@ -29,66 +29,71 @@ async function openConditions(sessionId?: string) {
   await waitForRequests();
 }
 
-test('shows a free user the wind source, and locks waves and current', async () => {
-  await openConditions();
+describe('Conditions', () => {
+  // Runs before the library's own cleanup, which first yields to FlatList's pending timer.
+  afterEach(cleanup);
 
-  expect(screen.getByText('Entered by you')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Unlock waves and current' })).toBeOnTheScreen();
-});
-
-describe('on Pro', () => {
-  beforeEach(() => makePro(phone, server));
-
-  test('fetches and shows the waves and current', async () => {
+  test('shows a free user the wind source, and locks waves and current', async () => {
     await openConditions();
 
-    expect(screen.getByLabelText('Average wave height, 1.2 metres')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Current sets towards, 090 degrees')).toBeOnTheScreen();
+    expect(screen.getByText('Entered by you')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Unlock waves and current' })).toBeOnTheScreen();
   });
 
-  test('shows the metres that the current moved the boat on a leg', async () => {
-    await openConditions();
+  describe('on Pro', () => {
+    beforeEach(() => makePro(phone, server));
 
-    expect(
-      screen.getByLabelText(/^Leg 1.*Drift 100 metres, Current gain \+100 metres/),
-    ).toBeOnTheScreen();
-  });
+    test('fetches and shows the waves and current', async () => {
+      await openConditions();
 
-  test('shows the shift gain of a beat beside its current gain', async () => {
-    const { trackPoints, meanWind } = simulateSail({ durationS: 900 });
+      expect(screen.getByLabelText('Average wave height, 1.2 metres')).toBeOnTheScreen();
+      expect(screen.getByLabelText('Current sets towards, 090 degrees')).toBeOnTheScreen();
+    });
 
-    await openConditions(await seedSession(phone, { trackPoints, windRecords: [meanWind] }));
+    test('shows the metres that the current moved the boat on a leg', async () => {
+      await openConditions();
 
-    expect(
-      screen.getByLabelText(/Upwind.*Current gain -\d+ metres, Shift gain [+-]\d+ metres/),
-    ).toBeOnTheScreen();
-  });
+      expect(
+        screen.getByLabelText(/^Leg 1.*Drift 100 metres, Current gain \+100 metres/),
+      ).toBeOnTheScreen();
+    });
 
-  test('draws a selected leg through the water', async () => {
-    await openConditions();
+    test('shows the shift gain of a beat beside its current gain', async () => {
+      const { trackPoints, meanWind } = simulateSail({ durationS: 900 });
 
-    await pressControl(/^Leg 1.*Drift/);
+      await openConditions(await seedSession(phone, { trackPoints, windRecords: [meanWind] }));
 
-    expect(screen.getByText('Through the water')).toBeOnTheScreen();
-    expect(screen.getByText('Drift 100 m to 090°')).toBeOnTheScreen();
-  });
+      expect(
+        screen.getByLabelText(/Upwind.*Current gain -\d+ metres, Shift gain [+-]\d+ metres/),
+      ).toBeOnTheScreen();
+    });
 
-  test('says when the models have no coverage', async () => {
-    await server.repositories.weather.deleteFieldsBefore(Infinity);
+    test('draws a selected leg through the water', async () => {
+      await openConditions();
 
-    await openConditions();
+      await pressControl(/^Leg 1.*Drift/);
 
-    expect(screen.getByText(/models do not cover this place and time/)).toBeOnTheScreen();
-  });
+      expect(screen.getByText('Through the water')).toBeOnTheScreen();
+      expect(screen.getByText('Drift 100 m to 090°')).toBeOnTheScreen();
+    });
 
-  test('queues the request while offline, and shows the result on reconnection', async () => {
-    phone.standIns.network.setOnline(false);
-    await openConditions();
-    expect(screen.getByText('You are offline')).toBeOnTheScreen();
+    test('says when the models have no coverage', async () => {
+      await server.repositories.weather.deleteFieldsBefore(Infinity);
 
-    act(() => phone.standIns.network.setOnline(true));
-    await waitForRequests();
+      await openConditions();
 
-    expect(screen.getByLabelText('Average wave height, 1.2 metres')).toBeOnTheScreen();
+      expect(screen.getByText(/models do not cover this place and time/)).toBeOnTheScreen();
+    });
+
+    test('queues the request while offline, and shows the result on reconnection', async () => {
+      phone.standIns.network.setOnline(false);
+      await openConditions();
+      expect(screen.getByText('You are offline')).toBeOnTheScreen();
+
+      act(() => phone.standIns.network.setOnline(true));
+      await waitForRequests();
+
+      expect(screen.getByLabelText('Average wave height, 1.2 metres')).toBeOnTheScreen();
+    });
   });
 });

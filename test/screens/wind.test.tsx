@@ -172,10 +172,11 @@ describe('Fetch Automatically', () => {
     expect(await screen.findByText(/does not cover this place and time/)).toBeOnTheScreen();
   });
 
-  test('leaves a typed direction alone when a queued result arrives', async () => {
+  test('keeps a typed direction when a queued result arrives before Save', async () => {
     await seedWeather(server);
     phone.standIns.network.setOnline(false);
-    await openWindEntry(await seedCoveredSession(phone));
+    const sessionId = await seedCoveredSession(phone);
+    await openWindEntry(sessionId);
     await pressControl('Fetch Automatically');
     await fillField('TWD (°)', '200');
 
@@ -183,9 +184,12 @@ describe('Fetch Automatically', () => {
       phone.standIns.network.setOnline(true);
       await phone.services.account.queue.waitUntilIdle();
     });
+    await pressControl('Save wind');
 
-    expect(screen.getByLabelText('TWD (°)')).toHaveDisplayValue('200');
-    expect(screen.getByLabelText('TWS (kn)')).toHaveDisplayValue('9.7');
+    expect(listRecords(sessionId)).toMatchObject([
+      { twdDeg: 200, source: 'manual' },
+      { twdDeg: 270, source: 'marine' },
+    ]);
   });
 });
 

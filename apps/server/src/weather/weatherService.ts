@@ -83,7 +83,8 @@ export function createWeatherService(repository: WeatherRepository): WeatherServ
         const sources = new Set([waves, current].flatMap((value) => value?.source ?? []));
         return {
           t,
-          waveHeightM: waves && roundToHundredths(waves.components[0]),
+          // GRIB packing can round a calm sea to just below 0.
+          waveHeightM: waves && Math.max(0, roundToHundredths(waves.components[0])),
           currentSpeedKn: currentVector && currentVector.speedKn,
           currentDirDeg: currentVector && currentVector.directionDeg,
           source: [...sources].join('; '),

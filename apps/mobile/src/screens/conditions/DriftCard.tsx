@@ -67,7 +67,7 @@ export function DriftCard({ report, records }: DriftCardProps): ReactElement {
     >
       {selectedEntry?.drift ? (
         <LegDriftDiagram
-          legIndex={selectedEntry.leg.index}
+          leg={selectedEntry.leg}
           groundTrack={selectedEntry.groundTrack}
           drift={selectedEntry.drift}
         />

@@ -3,6 +3,7 @@ import {
   calculateDestination,
   calculateDistanceM,
   createDriftArrows,
+  type Leg,
   type LegDrift,
   type MarineRecord,
   type Position,
@@ -65,13 +66,13 @@ export const SessionDriftDiagram = memo(function SessionDriftDiagram({
 });
 
 interface LegDriftDiagramProps {
-  legIndex: number;
+  leg: Leg;
   groundTrack: TrackVertex[];
   drift: LegDrift<TrackVertex>;
 }
 
 export const LegDriftDiagram = memo(function LegDriftDiagram({
-  legIndex,
+  leg,
   groundTrack,
   drift: { waterTrack, distanceM, directionDeg },
 }: LegDriftDiagramProps): ReactElement {
@@ -80,7 +81,7 @@ export const LegDriftDiagram = memo(function LegDriftDiagram({
   return (
     <TrackView
       description={t('weather.conditions.drift.legDescription', {
-        leg: formatLegName(legIndex, t),
+        leg: formatLegName(leg.index, t),
       })}
       tracks={[
         {
@@ -95,6 +96,7 @@ export const LegDriftDiagram = memo(function LegDriftDiagram({
           label: t('weather.conditions.drift.water'),
         },
       ]}
+      highlightedRange={leg}
       lines={createArrowLines({
         from: waterTrack[waterTrack.length - 1],
         to: groundTrack[groundTrack.length - 1],

@@ -4,12 +4,37 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import { LocationAccessBanner } from '@/components/LocationAccessBanner';
 import { useAction } from '@/hooks/useAction';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useQuery } from '@/hooks/useQuery';
 import { useServices } from '@/hooks/useServices';
+import { CLIENT_ERROR_CODES, hasErrorCode } from '@/services/account/apiErrors';
 import { describeError } from '@/services/errors';
 import type { IdentifiedWindRecord } from '@/store/presetWindStore';
+
+interface FailureBannerProps {
+  /** Null until a queued request has been attempted. */
+  error: CodedError | null;
+  isQueued: boolean;
+}
+
+function FailureBanner({ error, isQueued }: FailureBannerProps): ReactElement {
+  const { t } = useTranslation();
+  // Afloat, a phone often reports a connection that carries no data.
+  const isOffline = !useIsOnline() || hasErrorCode(error, CLIENT_ERROR_CODES.unreachable);
+  const sentences = [
+    !isOffline && error && describeError(error, t),
+    isQueued && t('weather.fetch.queued'),
+  ];
+  return (
+    <Banner
+      tone={isOffline ? 'offline' : 'warning'}
+      title={t(isOffline ? 'weather.fetch.offline' : 'weather.fetch.failed')}
+      message={sentences.filter(Boolean).join(' ')}
+    />
+  );
+}
 
 interface FetchWindButtonProps {
   sessionId: string | null;
@@ -17,7 +42,7 @@ interface FetchWindButtonProps {
   onFetched(records: IdentifiedWindRecord[]): void;
 }
 
-/** Fetch Automatically, followed by a banner while the fetch is queued or has failed. */
+/** Fetch Automatically, with a banner while the fetch is queued or has failed. */
 export function FetchWindButton({
   sessionId,
   size,
@@ -26,7 +51,6 @@ export function FetchWindButton({
   const { t } = useTranslation();
   const { recording, weather } = useServices();
   const { fetchWind, findRequest } = weather.windFetcher;
-  const isOnline = useIsOnline();
   const request = useQuery(() => findRequest(sessionId), [sessionId]);
   const [unqueuedError, setUnqueuedError] = useState<CodedError | null>(null);
 
@@ -41,13 +65,14 @@ export function FetchWindButton({
   });
 
   const error = request?.error ?? unqueuedError;
-  const sentences = [
-    isOnline && error && describeError(error, t),
-    request?.status === 'pending' && t('weather.fetch.queued'),
-  ];
 
+  // The banner comes first, because below the button it would be off a small screen.
   return (
     <>
+      {(request || error) && (
+        <FailureBanner error={error} isQueued={request?.status === 'pending'} />
+      )}
+      {hasErrorCode(error, 'weather.errors.noPosition') && <LocationAccessBanner />}
       <Button
         variant="secondary"
         size={size}
@@ -56,13 +81,6 @@ export function FetchWindButton({
         isPending={fetchAction.isPending}
         onPress={fetchAction.run}
       />
-      {(request || error) && (
-        <Banner
-          tone={isOnline ? 'warning' : 'offline'}
-          title={t(isOnline ? 'weather.fetch.failed' : 'weather.fetch.offline')}
-          message={sentences.filter(Boolean).join(' ')}
-        />
-      )}
     </>
   );
 }

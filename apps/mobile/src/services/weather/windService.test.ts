@@ -96,7 +96,7 @@ describe('in a finished session', () => {
     const { phone, wind } = await launchPhone();
     const sessionId = await seedSession(phone, { windRecords: TWO_MARKS });
 
-    wind.saveWind(sessionId, { twdDeg: 0, twsKn: 8 });
+    wind.saveWind(sessionId, { ...wind.findReading(sessionId)!, twsKn: 8 });
 
     expect(wind.listRecords(sessionId)).toMatchObject([
       { twdDeg: 350, twsKn: 8 },

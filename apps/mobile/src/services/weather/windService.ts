@@ -3,7 +3,7 @@ import { findLastTackWind, type WindRecord } from '@luffline/core';
 import type { IdentifiedWindRecord } from '@/store/presetWindStore';
 
 import type { ServiceContext } from '../context';
-import { findFinishedSession } from './sessionLookup';
+import { findFinishedSession, type FinishedSession } from './sessionLookup';
 import {
   calculateMeanReading,
   isModelRecord,
@@ -15,6 +15,7 @@ import type { WindStorage } from './windStorage';
 
 /** An older tack says little about the present wind. */
 const MAX_TACK_AGE_MS = 10 * 60_000;
+const MEAN_SAMPLE_COUNT = 100;
 
 /** The sailor's edits of the wind. A null `sessionId` addresses the preset wind. */
 export interface WindService extends WindStorage {
@@ -31,6 +32,14 @@ export interface WindService extends WindStorage {
   removeRecords(sessionId: string | null, recordIds: string[]): void;
   /** Returns the time and bisector of a recording's last tack, if it is recent. */
   findLastTack(sessionId: string): Pick<WindRecord, 't' | 'twdDeg'> | null;
+}
+
+function listSampleTimes({ startedAt, endedAt }: FinishedSession): number[] {
+  const intervalMs = (endedAt - startedAt) / MEAN_SAMPLE_COUNT;
+  return Array.from(
+    { length: MEAN_SAMPLE_COUNT },
+    (_, index) => startedAt + (index + 0.5) * intervalMs,
+  );
 }
 
 export function createWindService(
@@ -54,10 +63,9 @@ export function createWindService(
   }
 
   function findReading(sessionId: string | null): WindReading | null {
-    const records = listRecords(sessionId);
-    return findFinishedSession(repositories.sessions, sessionId)
-      ? calculateMeanReading(records)
-      : calculateMeanReading(records, [clock.getTimeMs()]);
+    const session = findFinishedSession(repositories.sessions, sessionId);
+    const times = session ? listSampleTimes(session) : [clock.getTimeMs()];
+    return calculateMeanReading(listRecords(sessionId), times);
   }
 
   function saveWind(sessionId: string | null, reading: WindReading): void {

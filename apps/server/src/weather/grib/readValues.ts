@@ -1,4 +1,4 @@
-import { findNearestNode } from '../grid';
+import { findNearestNode, isNearRows } from '../grid';
 import type { FieldWithValues, WeatherField } from '../weatherRepository';
 import type { GribMessage } from './readHeaders';
 import { runEccodes } from './runEccodes';
@@ -24,6 +24,8 @@ function createEmptyField(field: WeatherField): FieldWithValues {
 }
 
 function storeLine({ field, rows }: FieldWithValues, line: string): void {
+  // Splitting is most of a line's cost, and a crop of a global field needs few of its lines.
+  if (!isNearRows(field.grid, parseFloat(line))) return;
   const [lat, lon, value] = line.split(' ').map(Number);
   const node = findNearestNode(field.grid, { lat, lon });
   if (node && Number.isFinite(value) && value !== MISSING_VALUE) {
