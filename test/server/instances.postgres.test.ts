@@ -6,6 +6,7 @@ import { createPostgresRepositories } from '@luffline/server/src/database/reposi
 import { startTestServer, type TestServer } from '@test/support/startTestServer';
 
 import { buildChange, buildChunk } from './buildChanges';
+import { buildCoachRequest } from './coach/buildCoachRequest';
 
 let temporaryDatabase;
 let connections: DatabaseConnection[];
@@ -77,6 +78,19 @@ test('instances share rate limits', async () => {
   expect(statuses).toEqual([204, 204, 204, 204, 204, 429]);
 });
 
+test('instances answer exactly 30 of 40 concurrent coach questions', async () => {
+  const { token } = await servers[0].createAccount({ tier: 'pro' });
+
+  const responses = await Promise.all(
+    Array.from({ length: 40 }, (_, index) =>
+      servers[index % 2].sendRequest('POST /coach', { token, body: buildCoachRequest() }),
+    ),
+  );
+
+  const statuses = responses.map(({ status }) => status).sort();
+  expect(statuses).toEqual([...Array(30).fill(200), ...Array(10).fill(429)]);
+});
+
 test('stores no token, password or code in plain text', async () => {
   const { token, email, password } = await servers[0].createAccount();
   await servers[0].sendRequest('POST /auth/register', { body: { email, password } });
@@ -95,6 +109,7 @@ test('deleting an account leaves only the rate limit counters of IP addresses', 
   const body = { deviceId: 'device-a', changes, chunks: [buildChunk()] };
   await servers[0].sendRequest('POST /sync/push', { token, body });
   await servers[0].sendRequest('POST /auth/code', { body: { email } });
+  await servers[0].sendRequest('POST /coach', { token, body: buildCoachRequest() });
 
   await servers[1].sendRequest('DELETE /me', { token });
 

@@ -18,6 +18,7 @@ describe.each([
   'POST /auth/password',
   'POST /me/receipts',
   'POST /sync/push',
+  'POST /coach',
 ])('%s', (route) => {
   test.each([
     ['no body', {}],

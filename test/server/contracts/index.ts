@@ -1,5 +1,6 @@
 import { describeAuthContract } from './authContract';
 import { describeBillingContract } from './billingContract';
+import { describeCoachContract } from './coachContract';
 import type { GetRepositories } from './context';
 import { describeRateLimitContract } from './rateLimitContract';
 import { describeSyncContract } from './syncContract';
@@ -9,6 +10,7 @@ import { describeWeatherContract } from './weatherContract';
 export function describeRepositoryContracts(getRepositories: GetRepositories) {
   describeAuthContract(getRepositories);
   describeBillingContract(getRepositories);
+  describeCoachContract(getRepositories);
   describeRateLimitContract(getRepositories);
   describeSyncContract(getRepositories);
   describeWeatherContract(getRepositories);

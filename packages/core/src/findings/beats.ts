@@ -1,7 +1,7 @@
 import { median, sum } from 'simple-statistics';
 
 import type { Sample, SessionAnalysis } from '../analysis/types';
-import { METRES_PER_SECOND_PER_KN } from '../geometry';
+import { calculateSeparationDeg, METRES_PER_SECOND_PER_KN } from '../geometry';
 import type { Leg } from '../legs/types';
 import type { Manoeuvre } from '../manoeuvres/types';
 import { calculateMean, calculateMeanHeadingDeg } from '../track/means';
@@ -19,15 +19,16 @@ import type { FindingLink } from './types';
 const MIN_BEAT_DURATION_MS = 180_000;
 const COURSE_WINDOW_S = 30;
 const MIN_COURSE_DURATION_S = 15;
+const MAX_STRAIGHT_DEVIATION_DEG = 25;
 
 /** Mean values over a period of steady sailing. */
 export interface Course {
   headingDeg: number;
   speedKn: number;
-  distanceM: number;
+  durationS: number;
 }
 
-/** The steady sailing between two tacks, or between a tack and one end of the beat. */
+/** The steady sailing on one side, up to a tack. */
 export interface Board {
   side: TackSide;
   samples: Sample[];
@@ -39,14 +40,14 @@ export interface MeasuredTack extends Manoeuvre {
   exit: Course;
 }
 
-/** The last tack and board are kept apart, because the mark dictates their course. */
+/** `tacks` and `boards` leave out the approach, because the mark dictates its course. */
 export interface Beat {
   legIndex: number;
   tacks: MeasuredTack[];
   boards: Board[];
   /** The boat tacked at least once, and the next leg follows without a gap. */
   endsAtMark: boolean;
-  /** Null if the last tack is too close to another turn to be measured. */
+  /** The last tack and the course from it to the mark. Null if either cannot be measured. */
   approach: { tack: MeasuredTack; course: Course } | null;
 }
 
@@ -55,7 +56,7 @@ function measureCourse(samples: Sample[]): Course | null {
   const speedKn = calculateMean(samples, ({ sogKn }) => sogKn);
   const durationS = sum(samples.map((sample) => sample.durationS));
   if (headingDeg === null || speedKn === null || durationS < MIN_COURSE_DURATION_S) return null;
-  return { headingDeg, speedKn, distanceM: speedKn * METRES_PER_SECOND_PER_KN * durationS };
+  return { headingDeg, speedKn, durationS };
 }
 
 function measureTack(tack: Manoeuvre, before: Sample[], after: Sample[]): MeasuredTack | null {
@@ -67,24 +68,48 @@ function measureTack(tack: Manoeuvre, before: Sample[], after: Sample[]): Measur
   return entry && exit && { ...tack, entry, exit };
 }
 
+function selectSteadySamples(samples: Sample[], startT: number, endT: number): Sample[] {
+  return sliceByTime(samples, { startT, endT }).filter(({ isSteady }) => isSteady);
+}
+
+/** Returns the first of `samples`, up to where the boat turns away from its initial heading. */
+function selectStraightCourse(samples: Sample[]): Sample[] {
+  const initialHeadingDeg = samples.at(0)?.smoothedHeadingDeg ?? null;
+  if (initialHeadingDeg === null) return [];
+  const turnIndex = samples.findIndex(
+    ({ smoothedHeadingDeg }) =>
+      smoothedHeadingDeg === null ||
+      calculateSeparationDeg(smoothedHeadingDeg, initialHeadingDeg) > MAX_STRAIGHT_DEVIATION_DEG,
+  );
+  return turnIndex === -1 ? samples : samples.slice(0, turnIndex);
+}
+
 function measureBeat({ samples, report }: SessionAnalysis, leg: Leg, range: TimeRange): Beat {
   const tacks = sliceByTime(report.manoeuvres, range).filter(({ type }) => type === 'tack');
-  // `tacks[index]` is between `runs[index]` and `runs[index + 1]`.
-  const runs = [range.startT, ...tacks.map(({ t }) => t)].map((startT, index) =>
-    sliceByTime(samples, { startT, endT: tacks[index]?.t ?? range.endT }).filter(
-      ({ isSteady }) => isSteady,
-    ),
+  // `tacks[index]` ends `boards[index]`.
+  const boards = tacks.map(({ t, fromSide }, index) => ({
+    side: fromSide,
+    samples: selectSteadySamples(samples, tacks[index - 1]?.t ?? range.startT, t),
+  }));
+  const measuredTacks = tacks
+    .slice(0, -1)
+    .flatMap(
+      (tack, index) => measureTack(tack, boards[index].samples, boards[index + 1].samples) ?? [],
+    );
+  const beat = { legIndex: leg.index, tacks: measuredTacks, boards };
+
+  const lastTack = tacks.at(-1);
+  const nextLeg = report.legs.at(leg.index + 1);
+  if (!lastTack || nextLeg?.startT !== range.endT)
+    return { ...beat, endsAtMark: false, approach: null };
+
+  // A low approach can continue into the next leg, because it is classified as a reach.
+  const approachSamples = selectStraightCourse(
+    selectSteadySamples(samples, lastTack.t, nextLeg.endT),
   );
-  const measuredTacks = tacks.map((tack, index) => measureTack(tack, runs[index], runs[index + 1]));
-  const lastTack = measuredTacks.at(-1);
-  const lastCourse = measureCourse(runs[tacks.length]);
-  return {
-    legIndex: leg.index,
-    tacks: measuredTacks.slice(0, -1).filter((tack) => tack !== null),
-    boards: tacks.map(({ fromSide }, index) => ({ side: fromSide, samples: runs[index] })),
-    endsAtMark: tacks.length > 0 && report.legs[leg.index + 1]?.startT === range.endT,
-    approach: lastTack && lastCourse ? { tack: lastTack, course: lastCourse } : null,
-  };
+  const tack = measureTack(lastTack, boards[boards.length - 1].samples, approachSamples);
+  const course = measureCourse(approachSamples);
+  return { ...beat, endsAtMark: true, approach: tack && course && { tack, course } };
 }
 
 /** Measures the part of each upwind leg that is inside `timeRange`. */

@@ -1,6 +1,6 @@
 import { sum } from 'simple-statistics';
 
-import { calculateSeparationDeg } from '../geometry';
+import { calculateSeparationDeg, METRES_PER_SECOND_PER_KN } from '../geometry';
 import { calculateVmgKn } from '../wind/windAngles';
 import { calculateCloseHauledTwaDeg, type Beat } from './beats';
 import { averageBy, findMaxBy } from './statistics';
@@ -8,11 +8,13 @@ import type { CheckResult } from './types';
 
 /** The usual tacking angle needs this many tacks that do not lead to a mark. */
 const MIN_TACK_COUNT = 3;
-const MIN_EXCESS_ANGLE_DEG = 20;
+const MIN_EXCESS_ANGLE_DEG = 19;
+/** A lower course gains little to windward: the boat tacked around the mark and began a reach. */
+const MAX_APPROACH_TWA_DEG = 78;
 /** At one mark, a safety margin and a header during the tack can add up to nearly this. */
 const MIN_SINGLE_EXCESS_ANGLE_DEG = 24;
 /** A header also lowers the course, but only eased sheets make the boat faster. */
-const MIN_APPROACH_SPEED_RATIO = 1.06;
+const MIN_APPROACH_SPEED_RATIO = 1.08;
 
 interface Overstand {
   legIndex: number;
@@ -27,13 +29,16 @@ function measureOverstand({ legIndex, approach }: Beat, twaDeg: number): Oversta
   // The course must be low both just after the tack and on average to the mark.
   const approachAngleDeg = calculateSeparationDeg(tack.entry.headingDeg, course.headingDeg);
   const excessAngleDeg = Math.min(tack.turnAngleDeg, approachAngleDeg) - 2 * twaDeg;
-  const speedRatio = course.speedKn / tack.entry.speedKn;
-  if (excessAngleDeg < MIN_EXCESS_ANGLE_DEG || speedRatio < MIN_APPROACH_SPEED_RATIO) return null;
+  const approachTwaDeg = twaDeg + excessAngleDeg;
+  const isOverstood =
+    excessAngleDeg >= MIN_EXCESS_ANGLE_DEG &&
+    approachTwaDeg <= MAX_APPROACH_TWA_DEG &&
+    course.speedKn >= tack.entry.speedKn * MIN_APPROACH_SPEED_RATIO;
+  if (!isOverstood) return null;
 
   const vmgLossKn =
-    calculateVmgKn(tack.entry.speedKn, twaDeg) -
-    calculateVmgKn(course.speedKn, twaDeg + excessAngleDeg);
-  const lostM = (course.distanceM * vmgLossKn) / course.speedKn;
+    calculateVmgKn(tack.entry.speedKn, twaDeg) - calculateVmgKn(course.speedKn, approachTwaDeg);
+  const lostM = vmgLossKn * METRES_PER_SECOND_PER_KN * course.durationS;
   return lostM > 0 ? { legIndex, excessAngleDeg, lostM } : null;
 }
 

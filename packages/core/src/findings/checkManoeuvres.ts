@@ -7,7 +7,7 @@ import { averageBy, findMaxBy, isSignificantlyGreater } from './statistics';
 import type { CheckResult, FindingLink, LinkedFinding, ManoeuvreComparison } from './types';
 
 const MIN_MANOEUVRE_COUNT = 4;
-const MIN_DIRECTION_COUNT = 3;
+const MIN_DIRECTION_COUNT = 2;
 const MIN_SPEED_KEPT_DIFFERENCE_PCT = 12;
 const MIN_OUTLIER_EXCESS_LOSS_M = 15;
 /** When most manoeuvres are slow, they are compared with one in the middle of grade C. */
@@ -37,12 +37,14 @@ function compareManoeuvres(
   slow: Manoeuvre[],
   others: Manoeuvre[],
 ): ManoeuvreComparison & { lostM: number } {
+  // A gain in the other manoeuvres comes from the wind, so it is not added to the loss.
+  const usualLostM = Math.max(averageBy(others, getDistanceLostM), 0);
   return {
     type: slow[0].type,
     count: slow.length,
     speedKeptPct: averageBy(slow, getSpeedKeptPct),
     otherSpeedKeptPct: averageBy(others, getSpeedKeptPct),
-    lostM: (averageBy(slow, getDistanceLostM) - averageBy(others, getDistanceLostM)) * slow.length,
+    lostM: (averageBy(slow, getDistanceLostM) - usualLostM) * slow.length,
   };
 }
 

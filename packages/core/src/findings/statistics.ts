@@ -1,15 +1,18 @@
 import { mean, tTest, tTestTwoSample } from 'simple-statistics';
 
-/** Stricter than the usual 2, because each session runs several tests on few measurements. */
-const MIN_T_STATISTIC = 3.5;
+/** Approximates Student's t for a one-sided p of 0.002. It is strict because many tests run. */
+function calculateCriticalT(degreesOfFreedom: number): number {
+  return 3 + 10 / degreesOfFreedom;
+}
 
 /** Returns whether the mean of `values` is too far above 0 to be chance. */
 export function isSignificantlyPositive(values: number[]): boolean {
-  return tTest(values, 0) >= MIN_T_STATISTIC;
+  return tTest(values, 0) >= calculateCriticalT(values.length - 1);
 }
 
 export function isSignificantlyGreater(values: number[], otherValues: number[]): boolean {
-  return (tTestTwoSample(values, otherValues) ?? 0) >= MIN_T_STATISTIC;
+  const criticalT = calculateCriticalT(values.length + otherValues.length - 2);
+  return (tTestTwoSample(values, otherValues) ?? 0) >= criticalT;
 }
 
 /** `items` must not be empty. */

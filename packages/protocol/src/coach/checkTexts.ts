@@ -38,7 +38,7 @@ export const CHECK_TEXTS: Record<CheckName, CheckText> = {
   },
   laylines: {
     name: 'Laylines',
-    noFault: 'No approach to a windward mark was lower than a shift could explain.',
+    noFault: 'No long approach to a windward mark was lower than a shift could explain.',
     requirement: 'It takes four or more tacks on beats that end at a mark.',
   },
   start: {

@@ -23,7 +23,7 @@ export function SuggestedQuestions({ findings, onAsk }: SuggestedQuestionsProps)
     .map(({ finding }) => getCheckName(finding));
   const questions = [...findingTopics, ...GENERAL_TOPICS]
     .slice(0, SUGGESTION_COUNT)
-    .map((topic) => t(`coach.suggestions.${topic}`));
+    .map((topic) => t(`coach.suggestions.questions.${topic}`));
   return (
     <Card variant="list" icon="chatbubbles-outline" title={t('coach.suggestions.title')}>
       {questions.map((question) => (

@@ -7,13 +7,12 @@ import {
   type CoachRequest,
 } from '@luffline/protocol';
 
-import { findUnrecordedSubject, listLegNumbers, listTopics, type Topic } from './classifyQuestion';
+import { findUnrecordedSubject, listTopics, type Topic } from './classifyQuestion';
 import { describeSea, describeShifts, describeWind } from './describeConditions';
+import { describeLegs } from './describeLegs';
 import {
   describeHeel,
-  describeLegRanking,
   describeManoeuvres,
-  describeNumberedLeg,
   describePointOfSail,
   describeSideSpeeds,
   describeStarts,
@@ -101,12 +100,8 @@ function describeTopic(topic: Topic, request: CoachRequest): string[] {
       return [describePointOfSail(statistics, topic)];
     case 'downwind':
       return [describePointOfSail(statistics, topic), ...quoteFindings(request, ['gybes'])];
-    case 'legs': {
-      const legNumbers = listLegNumbers(request.question);
-      return legNumbers.length > 0
-        ? legNumbers.map((legNumber) => describeNumberedLeg(statistics, legNumber))
-        : [describeLegRanking(statistics)];
-    }
+    case 'legs':
+      return describeLegs(statistics, request.question);
     case 'wind':
       return [describeWind(conditions), describeShifts(conditions)];
     case 'sea':

@@ -1,5 +1,7 @@
 import type { CheckName, PointOfSail } from '@luffline/core';
 
+import { LEG_REFERENCE_PATTERN } from './describeLegs';
+
 export type Topic =
   CheckName | PointOfSail | 'legs' | 'wind' | 'sea' | 'speed' | 'totals' | 'overview';
 
@@ -16,7 +18,7 @@ const UNRECORDED_SUBJECT_RULES: Rule<string>[] = [
   ],
   [
     'other boats or results',
-    'fleet|rivals?|opponents?|competitors?|other boats?|winner|who|results?|(did|will) (i|we) (win|finish|come)',
+    'fleet|rivals?|opponents?|competitors?|other boats?|winner|who|results?|did (i|we) win|where did (i|we) (finish|come)',
   ],
   ['the racing rules', 'rules?|protests?|penalty|penalties|right of way|mark.room'],
   [
@@ -30,7 +32,7 @@ const SPECIFIC_TOPIC_RULES: Rule<Topic[]>[] = [
   [['laylines'], 'lay.?lines?|over.?st(and|ood)\\w*|(windward|top|weather) marks?'],
   [
     ['shifts'],
-    '(lifted|headed|wrong|right) tack|tack\\w* on (the )?(shifts|headers)|(wind ?)?shift\\w*|lift(s|ed)?|headers?|headed|knock\\w*|side of the (course|beat)|tactics',
+    '(lifted|headed|wrong|right) tack|tack\\w* on (the )?(shifts|headers)|(wind ?)?shift\\w*|lift(s|ed)?|headers?|headed|knock\\w*|side of the (course|beat)|(which|left|right) side|(go|gone|went) (left|right)|tactics',
   ],
   [
     ['pointing'],
@@ -44,12 +46,12 @@ const SPECIFIC_TOPIC_RULES: Rule<Topic[]>[] = [
   ],
   [['tacks'], 'tack(s|ed|ing)?'],
   [['tacks', 'gybes'], 'man(oeuvre|euver)s?|turns|boat.?handling'],
-  [['start'], 'start(s|ed|ing)?|gun|line|pin|bias|favou?red end|committee|ocs'],
+  [['start'], 'start(s|ed|ing)?|gun|line|pin|bias|favou?red end|committee|ocs|over early'],
   [['heel'], 'heel\\w*( angle)?|flat(ter)?(?! water)|hik(e|ing)|over.?powered'],
   [['sea'], 'currents?|tides?|tidal|drift|waves?|swell|chop|sea'],
-  [['legs'], 'leg ?\\d+'],
+  [['legs'], LEG_REFERENCE_PATTERN],
   [['upwind'], '(up.?wind|windward)( legs?)?|beats?|beating|close.hauled'],
-  [['downwind'], 'down.?wind( legs?)?|runs?|running|spinnaker|kite'],
+  [['downwind'], 'down.?wind( legs?)?|runs?|running|deep(er)?|spinnaker|kite'],
   [['reach'], 'reaching( legs?)?|reaches|(the|a) reach'],
   [['legs'], 'legs?'],
   [['wind'], 'wind|windy|breeze|gusts?|tw[ds]'],
@@ -60,7 +62,7 @@ const SPECIFIC_TOPIC_RULES: Rule<Topic[]>[] = [
 const GENERAL_TOPIC_RULES: Rule<Topic>[] = [
   [
     'overview',
-    'improve\\w*|practi[sc]e|work on|focus|los[et]|losing|loss(es)?|costs?|mistakes?|wrong|weak\\w*',
+    'improve\\w*|practi[sc]e|work on|(get|do) better|focus|los[et]|losing|loss(es)?|costs?|mistakes?|wrong|weak\\w*',
   ],
   ['pointing', 'angles?|twa|height'],
   ['speed', 'speeds?|fast\\w*|slow\\w*|quick\\w*|pace|knots|vmg|sog|polars?|targets?'],
@@ -109,12 +111,4 @@ export function listTopics(questions: string[]): Topic[] {
   }
   const generalTopic = findFirstMatch(GENERAL_TOPIC_RULES, question);
   return generalTopic ? [generalTopic] : [];
-}
-
-/** Returns the distinct numbers in phrases such as "leg 3". */
-export function listLegNumbers(question: string): number[] {
-  const legNumbers = [...question.matchAll(/\bleg ?(\d{1,4})\b/gi)].map(([, digits]) =>
-    Number(digits),
-  );
-  return [...new Set(legNumbers)].slice(0, MAX_TOPIC_COUNT);
 }

@@ -14,10 +14,9 @@ import { joinPhrases, joinSentences } from './sentences';
 
 // A function here returns an empty string when it has no figure to add to a check's verdict.
 
-type Leg = CoachStatistics['legs'][number];
 type Start = CoachStatistics['starts'][number];
 
-const POINT_OF_SAIL_TEXTS: Record<PointOfSail, string> = {
+export const POINT_OF_SAIL_TEXTS: Record<PointOfSail, string> = {
   upwind: 'upwind',
   reach: 'on a reach',
   downwind: 'downwind',
@@ -27,7 +26,7 @@ function formatMinutes(durationS: number): string {
   return formatCount(Math.max(1, Math.round(durationS / 60)), 'minute');
 }
 
-function formatSpeeds({ durationS, sogKn, vmgKn, pctPolar }: CoachSpeeds): string {
+export function formatSpeeds({ durationS, sogKn, vmgKn, pctPolar }: CoachSpeeds): string {
   const figures = joinPhrases([
     sogKn !== null && formatKnots(sogKn),
     vmgKn !== null && `a VMG of ${formatKnots(vmgKn)}`,
@@ -104,35 +103,4 @@ function describeStart({ raceNumber, sogKn, line }: Start): string {
 
 export function describeStarts({ starts }: CoachStatistics): string {
   return starts.map(describeStart).join('\n');
-}
-
-function describeLeg(leg: Leg): string {
-  return `On leg ${leg.number}, ${POINT_OF_SAIL_TEXTS[leg.type]}, you averaged ${formatSpeeds(leg)}.`;
-}
-
-export function describeNumberedLeg(
-  { legs, legCount }: CoachStatistics,
-  legNumber: number,
-): string {
-  const leg = legs.find(({ number }) => number === legNumber);
-  return leg
-    ? describeLeg(leg)
-    : `I have no figures for leg ${legNumber}. You sailed ${formatCount(legCount, 'leg')}.`;
-}
-
-/** Ranks by % polar where legs have it, since that is comparable between points of sail. */
-export function describeLegRanking({ legs, legCount }: CoachStatistics): string {
-  if (legs.length < 2) return legs.length === 0 ? 'I found no legs.' : describeLeg(legs[0]);
-  const legsWithTargets = legs.filter(({ pctPolar }) => pctPolar !== null);
-  const hasTargets = legsWithTargets.length >= 2;
-  const rankedLegs = hasTargets
-    ? legsWithTargets.toSorted((a, b) => (b.pctPolar ?? 0) - (a.pctPolar ?? 0))
-    : legs.toSorted((a, b) => (b.sogKn ?? 0) - (a.sogKn ?? 0));
-  const [best, worst] = [rankedLegs[0], rankedLegs[rankedLegs.length - 1]];
-  return joinSentences([
-    `Of your ${legCount} legs, leg ${best.number} was the ${hasTargets ? 'best against your polar' : 'fastest'} and leg ${worst.number} the ${hasTargets ? 'worst' : 'slowest'}.`,
-    describeLeg(best),
-    describeLeg(worst),
-    'A change in wind strength can also cause that difference.',
-  ]);
 }

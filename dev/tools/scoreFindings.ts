@@ -1,0 +1,59 @@
+import { parseArgs } from 'node:util';
+
+import { getCheckName, type CheckName } from '@luffline/core';
+
+import type { SailFaults } from '../simulator';
+import { parseNumberOption, runTool } from './runTool';
+import { reviewSimulatedSail, type Trial } from './scoring/reviewSimulatedSail';
+
+const DEFAULT_SAIL_COUNT = 200;
+
+const SCENARIOS: { faults: SailFaults; expectedCheck?: CheckName }[] = [
+  { faults: {} },
+  { faults: { slowTacksFrom: 'port' }, expectedCheck: 'tacks' },
+  { faults: { slowTacksFrom: 'starboard' }, expectedCheck: 'tacks' },
+  { faults: { slowTacksFrom: 'both' }, expectedCheck: 'tacks' },
+  { faults: { sailingLowDeg: 10 }, expectedCheck: 'pointing' },
+  { faults: { overstandDeg: 20 }, expectedCheck: 'laylines' },
+];
+
+function createTrial(seed: number, faults: SailFaults): Trial {
+  // Multiples of the square roots of distinct primes cover their ranges evenly and independently.
+  const selectValue = (prime: number, min: number, max: number): number =>
+    min + ((seed * Math.sqrt(prime)) % 1) * (max - min);
+  return {
+    seed,
+    faults,
+    twsKn: selectValue(2, 5, 25),
+    twdDeg: selectValue(3, 0, 360),
+    twdErrorDeg: selectValue(5, -10, 10),
+    speedFactor: selectValue(7, 0.88, 1),
+    durationS: Math.round(selectValue(11, 3600, 5400)),
+    // The start time selects the phase of the shifts and gusts.
+    startT: Date.UTC(2026, 0, 1) + Math.round(selectValue(13, 0, 1e7)) * 1000,
+  };
+}
+
+// Prints how often a planted fault is the top finding, and how often any other finding appears.
+runTool(() => {
+  const { values } = parseArgs({
+    options: { count: { type: 'string' }, 'first-seed': { type: 'string' } },
+  });
+  const sailCount = parseNumberOption('count', values.count, 1, 100_000) ?? DEFAULT_SAIL_COUNT;
+  const firstSeed = parseNumberOption('first-seed', values['first-seed'], 1, 1e9) ?? 1;
+
+  return SCENARIOS.map(({ faults, expectedCheck }) => {
+    const checksBySail = Array.from({ length: sailCount }, (_, index) =>
+      reviewSimulatedSail(createTrial(firstSeed + index, faults)).map(getCheckName),
+    );
+    return {
+      faults,
+      sailCount,
+      topFindingCount:
+        expectedCheck && checksBySail.filter(([name]) => name === expectedCheck).length,
+      unplantedFindingCount: checksBySail.filter((names) =>
+        names.some((name) => name !== expectedCheck),
+      ).length,
+    };
+  });
+});

@@ -1,0 +1,22 @@
+import { reviewSimulatedSail } from './reviewSimulatedSail';
+
+describe.each([
+  { seed: 11, twsKn: 8, twdDeg: 355, twdErrorDeg: 8 },
+  { seed: 12, twsKn: 12, twdDeg: 225, twdErrorDeg: 0 },
+  { seed: 13, twsKn: 18, twdDeg: 90, twdErrorDeg: -8 },
+])('in $twsKn kn with a TWD error of $twdErrorDeg degrees', (conditions) => {
+  const trial = { ...conditions, durationS: 4800 };
+
+  test('a clean sail has no finding', () => {
+    expect(reviewSimulatedSail(trial)).toEqual([]);
+  });
+
+  test.each([
+    [{ slowTacksFrom: 'port' }, { kind: 'slowDirection', type: 'tack', toSide: 'starboard' }],
+    [{ slowTacksFrom: 'both' }, { kind: 'slowManoeuvres', type: 'tack' }],
+    [{ sailingLowDeg: 10 }, { kind: 'sailingLow' }],
+    [{ overstandDeg: 20 }, { kind: 'overstanding' }],
+  ] as const)('the planted fault %j is the only finding', (faults, expectedFinding) => {
+    expect(reviewSimulatedSail({ ...trial, faults })).toMatchObject([expectedFinding]);
+  });
+});

@@ -1,0 +1,313 @@
+import { SIMULATOR_POLAR } from '@luffline/dev/simulator';
+
+import { buildTrack, buildTurn, START_T, type TrackStep } from '@test/support/buildTrack';
+
+import { analyzeSession } from '../analysis';
+import { reviewSession } from './reviewSession';
+import type { ReviewInput } from './types';
+
+// In 12 kn from the north, the polar's upwind target is 5.8 kn at 40°.
+const STARBOARD = { durationS: 120, headingDeg: 320, speedKn: 5.8 };
+const PORT = { durationS: 120, headingDeg: 40, speedKn: 5.8 };
+const RUN = { durationS: 120, headingDeg: 210, speedKn: 6.4 };
+
+/** Joins `boards` with turns. A board is one step or several. */
+function joinBoards(
+  boards: (TrackStep | TrackStep[])[],
+  getTurnSpeedKn = (_turnIndex: number) => 4.6,
+) {
+  const steps: TrackStep[] = [];
+  boards.forEach((board, index) => {
+    const boardSteps = [board].flat();
+    const previousStep = steps.at(-1);
+    if (previousStep) {
+      steps.push(
+        ...buildTurn(previousStep.headingDeg, boardSteps[0].headingDeg, getTurnSpeedKn(index - 1)),
+      );
+    }
+    steps.push(...boardSteps);
+  });
+  return steps;
+}
+
+/** Returns ten boards, which make nine turns. */
+function alternateBoards<Board>(first: Board, second: Board) {
+  return Array.from({ length: 10 }, (_, index) => (index % 2 === 0 ? first : second));
+}
+
+function reviewSteps(
+  steps: TrackStep[],
+  {
+    twdDeg = 0,
+    fixIntervalS = 1,
+    ...input
+  }: Partial<ReviewInput> & { twdDeg?: number; fixIntervalS?: number } = {},
+) {
+  const analysis = analyzeSession({
+    trackPoints: buildTrack(steps).filter((_, index) => index % fixIntervalS === 0),
+    windRecords: [{ t: START_T, twdDeg, twsKn: 12, source: 'manual' }],
+    polar: SIMULATOR_POLAR,
+  });
+  return reviewSession({ analysis, polar: SIMULATOR_POLAR, ...input });
+}
+
+function listFindings(...parameters: Parameters<typeof reviewSteps>) {
+  return reviewSteps(...parameters).findings.map(({ finding }) => finding);
+}
+
+const CLEAN_BOARDS = alternateBoards(STARBOARD, PORT);
+const LOW_BOARDS = alternateBoards(
+  { ...STARBOARD, headingDeg: 310, speedKn: 6.2 },
+  { ...PORT, headingDeg: 50, speedKn: 6.2 },
+);
+const SLOW_PORT_BOARDS = alternateBoards(STARBOARD, { ...PORT, speedKn: 5.3 });
+
+test.each([0, 15, 345])('finds no fault in a clean beat with TWD 0 entered as %d', (twdDeg) => {
+  expect(listFindings([...joinBoards([...CLEAN_BOARDS, STARBOARD]), RUN], { twdDeg })).toEqual([]);
+});
+
+test('skips every check for an empty track', () => {
+  expect(reviewSteps([]).skippedChecks).toEqual([
+    'tacks',
+    'gybes',
+    'pointing',
+    'sideSpeed',
+    'shifts',
+    'laylines',
+    'start',
+    'heel',
+  ]);
+});
+
+test('ranks findings by metres lost', () => {
+  const findings = listFindings(joinBoards(LOW_BOARDS, () => 2));
+
+  expect(findings.map(({ kind }) => kind)).toEqual(['sailingLow', 'slowManoeuvres']);
+});
+
+test('ignores sailing before the race', () => {
+  const steps = joinBoards([...CLEAN_BOARDS, ...CLEAN_BOARDS], (index) => (index < 9 ? 1 : 4.6));
+  const races = [{ timeRange: { startT: START_T + 1_250_000, endT: Infinity }, start: null }];
+
+  expect(listFindings(steps, { races })).toEqual([]);
+});
+
+describe('manoeuvres', () => {
+  test('finds slow tacks in one direction', () => {
+    const steps = joinBoards(CLEAN_BOARDS, (index) => (index % 2 === 0 ? 2.9 : 4.64));
+
+    expect(listFindings(steps)).toMatchObject([
+      {
+        kind: 'slowDirection',
+        type: 'tack',
+        toSide: 'port',
+        count: 5,
+        speedKeptPct: 50,
+        otherSpeedKeptPct: 80,
+      },
+    ]);
+  });
+
+  test('finds slow gybes', () => {
+    const steps = joinBoards(alternateBoards(RUN, { ...RUN, headingDeg: 150 }), () => 3.2);
+
+    expect(listFindings(steps)).toMatchObject([
+      { kind: 'slowManoeuvres', type: 'gybe', count: 9, speedKeptPct: 50 },
+    ]);
+  });
+
+  test('links to one costly tack among good ones', () => {
+    const steps = joinBoards(CLEAN_BOARDS, (index) => (index === 0 ? 1 : 4.6));
+
+    expect(reviewSteps(steps).findings).toMatchObject([
+      {
+        finding: { kind: 'slowOutliers', count: 1 },
+        link: { target: 'manoeuvre', t: START_T + 125_000 },
+      },
+    ]);
+  });
+
+  test('skips tacks when there are only three', () => {
+    expect(reviewSteps(joinBoards(CLEAN_BOARDS.slice(0, 4), () => 2)).skippedChecks).toContain(
+      'tacks',
+    );
+  });
+
+  test('skips tacks on a track with a fix every 6 s', () => {
+    expect(
+      reviewSteps(
+        joinBoards(CLEAN_BOARDS, () => 2),
+        { fixIntervalS: 6 },
+      ).skippedChecks,
+    ).toContain('tacks');
+  });
+});
+
+describe('pointing', () => {
+  test('finds sailing 10° below the target angle', () => {
+    expect(listFindings(joinBoards(LOW_BOARDS))).toMatchObject([
+      { kind: 'sailingLow', twaDeg: 50, targetTwaDeg: 40 },
+    ]);
+  });
+
+  test('estimates the loss of 0.46 kn of VMG over 940 s as 220 m', () => {
+    expect(listFindings(joinBoards(LOW_BOARDS))[0].lostM).toBeCloseTo(220, -1);
+  });
+
+  test('finds pinching', () => {
+    const boards = alternateBoards(
+      { ...STARBOARD, headingDeg: 329, speedKn: 4.9 },
+      { ...PORT, headingDeg: 31, speedKn: 4.9 },
+    );
+
+    expect(listFindings(joinBoards(boards))).toMatchObject([{ kind: 'pinching', twaDeg: 31 }]);
+  });
+
+  test('accepts a low angle that makes the target VMG', () => {
+    expect(listFindings(joinBoards(LOW_BOARDS.map((board) => ({ ...board, speedKn: 7 }))))).toEqual(
+      [],
+    );
+  });
+
+  test.each([
+    ['no polar', { polar: null }],
+    ['a learned polar', { polar: { ...SIMULATOR_POLAR, source: 'learned' as const } }],
+    ['a current of 1 kn', { currentSpeedKn: 1 }],
+  ])('is skipped with %s', (_description, input) => {
+    expect(reviewSteps(joinBoards(LOW_BOARDS), input).skippedChecks).toContain('pointing');
+  });
+});
+
+describe('side speed', () => {
+  test.each([0, 15, 345])('finds the slower side with TWD 0 entered as %d', (twdDeg) => {
+    expect(listFindings(joinBoards(SLOW_PORT_BOARDS), { twdDeg })).toMatchObject([
+      {
+        kind: 'slowSide',
+        side: 'port',
+        speedKn: expect.closeTo(5.3),
+        otherSpeedKn: expect.closeTo(5.8),
+      },
+    ]);
+  });
+
+  test('does not blame a side for one long board in a lull', () => {
+    const boards = CLEAN_BOARDS.with(3, { ...PORT, durationS: 900, speedKn: 4 });
+
+    expect(listFindings(joinBoards(boards))).toEqual([]);
+  });
+
+  test('is skipped with a current of 1 kn', () => {
+    expect(
+      reviewSteps(joinBoards(SLOW_PORT_BOARDS), { currentSpeedKn: 1 }).skippedChecks,
+    ).toContain('sideSpeed');
+  });
+});
+
+describe('shifts', () => {
+  /** The wind is `shiftDeg` to the right for 180 s, and as far to the left for the last 50 s. */
+  function buildShiftedBoard(board: TrackStep, shiftDeg: number) {
+    return [
+      { ...board, durationS: 180, headingDeg: board.headingDeg + shiftDeg },
+      { ...board, durationS: 50, headingDeg: board.headingDeg - shiftDeg },
+    ];
+  }
+
+  test('finds tacking on lifts', () => {
+    const boards = alternateBoards(buildShiftedBoard(STARBOARD, -5), buildShiftedBoard(PORT, 5));
+
+    expect(listFindings(joinBoards(boards))).toMatchObject([
+      { kind: 'headedTack', liftDeg: expect.closeTo(8, 0) },
+    ]);
+  });
+
+  test('accepts tacking on headers', () => {
+    const boards = alternateBoards(buildShiftedBoard(STARBOARD, 5), buildShiftedBoard(PORT, -5));
+
+    expect(listFindings(joinBoards(boards))).toEqual([]);
+  });
+});
+
+describe('laylines', () => {
+  function reviewApproach(approach: Partial<TrackStep>) {
+    return reviewSteps([...joinBoards([...CLEAN_BOARDS, { ...STARBOARD, ...approach }]), RUN])
+      .findings;
+  }
+
+  test('finds a fast approach 25° below close-hauled', () => {
+    expect(reviewApproach({ headingDeg: 295, speedKn: 6.6 })).toMatchObject([
+      {
+        finding: { kind: 'overstanding', count: 1, excessAngleDeg: 25 },
+        link: { target: 'leg', legIndex: 0 },
+      },
+    ]);
+  });
+
+  test('follows an approach that is classified as a reach', () => {
+    expect(reviewApproach({ headingDeg: 286, speedKn: 6.8 })).toMatchObject([
+      { finding: { kind: 'overstanding' } },
+    ]);
+  });
+
+  test.each([
+    ['a header, which adds no speed', { headingDeg: 295 }],
+    ['a tack onto a beam reach', { headingDeg: 272, speedKn: 7 }],
+    ['a bear-away just after the tack', { headingDeg: 295, speedKn: 6.6, durationS: 25 }],
+  ])('does not report %s', (_description, approach) => {
+    expect(reviewApproach(approach)).toEqual([]);
+  });
+});
+
+describe('start', () => {
+  function reviewStart(crossing: { distanceM: number; lateS: number | null }) {
+    const bias = { biasDeg: 0, favoured: 'square' as const };
+    const line = {
+      bias,
+      advantageM: 0,
+      lengthM: 150,
+      twdDeg: 0,
+      fractionFromPin: 0.5,
+      ...crossing,
+    };
+    const start = { sogKn: 5, settledSogKn: 5.8, line };
+    return reviewSteps([STARBOARD], {
+      races: [{ timeRange: { startT: START_T, endT: Infinity }, start }],
+    });
+  }
+
+  test('counts the distance behind the line as lost', () => {
+    expect(reviewStart({ distanceM: 30, lateS: 14 }).findings).toEqual([
+      {
+        finding: { kind: 'lateStart', count: 1, lateS: 14, lostM: 30 },
+        link: { target: 'start', gunT: START_T },
+      },
+    ]);
+  });
+
+  test('accepts a distance that is within GPS error', () => {
+    expect(reviewStart({ distanceM: 12, lateS: 8 }).findings).toEqual([]);
+  });
+
+  test('is skipped when the boat never crossed the line', () => {
+    expect(reviewStart({ distanceM: 300, lateS: null }).skippedChecks).toContain('start');
+  });
+});
+
+describe('heel', () => {
+  function buildGustyBeat(heeledSpeedKn: number) {
+    const splitBoard = (board: TrackStep) => [
+      { ...board, durationS: 65, heelDeg: 15 },
+      { ...board, durationS: 55, heelDeg: 27, speedKn: heeledSpeedKn },
+    ];
+    return joinBoards(CLEAN_BOARDS.map(splitBoard));
+  }
+
+  test('finds a boat that is slower when it heels more', () => {
+    expect(listFindings(buildGustyBeat(5.4))).toMatchObject([
+      { kind: 'excessHeel', speedLossKn: expect.closeTo(0.4, 1) },
+    ]);
+  });
+
+  test('accepts gusts that add heel and speed', () => {
+    expect(listFindings(buildGustyBeat(6.2))).toEqual([]);
+  });
+});

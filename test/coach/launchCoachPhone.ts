@@ -1,0 +1,51 @@
+import { simulateSail, type SailFaults } from '@luffline/dev/simulator';
+
+import { saveStartLine } from '@/services/start/storedLines';
+import { launchTestPhone } from '@test/support/launchTestPhone';
+import { seedBoat, seedSession } from '@test/support/seedPhone';
+import { seedPolar } from '@test/support/seedPolar';
+import { makePro } from '@test/support/setPro';
+import type { TestServer } from '@test/support/startTestServer';
+
+interface SailSeed {
+  faults?: SailFaults;
+  durationS?: number;
+  /** Adds a race with a pinged line, whose gun is this long before the boat reaches the line. */
+  lateS?: number;
+}
+
+/** Launches a phone that is signed in to Pro on `server` and holds one simulated session. */
+export async function launchCoachPhone(
+  server: TestServer,
+  { lateS, ...sailOptions }: SailSeed = {},
+) {
+  const phone = await launchTestPhone({ apiUrl: server.url });
+  const login = await makePro(phone, server);
+  const boatId = seedBoat(phone);
+  seedPolar(phone, boatId);
+  const { trackPoints, meanWind, gunT, startLine } = simulateSail({
+    durationS: 3600,
+    ...sailOptions,
+  });
+  const sessionId = await seedSession(phone, { boatId, trackPoints, windRecords: [meanWind] });
+
+  const { repositories, sessions, account } = phone.services;
+  if (lateS !== undefined) {
+    saveStartLine(
+      repositories,
+      { id: 'line-1', sessionId, t: gunT },
+      { ...startLine, isDownwindStart: false },
+    );
+    repositories.races.saveRecord({
+      id: 'race-1',
+      sessionId,
+      gunT: gunT - lateS * 1000,
+      finishT: null,
+      sequenceStartT: null,
+      startLineId: 'line-1',
+    });
+  }
+  await sessions.processor.waitUntilIdle();
+  await account.queue.waitUntilIdle();
+  return { phone, login, sessionId };
+}

@@ -1,0 +1,163 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { launchCoachPhone } from '@test/coach/launchCoachPhone';
+import { setUpTestServer } from '@test/server/setUpTestServer';
+import type { TestPhone } from '@test/support/launchTestPhone';
+import { openSummary } from '@test/support/openSummary';
+import { fillField, pressControl, renderApp } from '@test/support/renderApp';
+
+const server = setUpTestServer();
+
+function waitForRequests({ services }: TestPhone) {
+  return act(() => services.account.queue.waitUntilIdle());
+}
+
+async function openSession(urlSuffix: string, sailSeed?: Parameters<typeof launchCoachPhone>[1]) {
+  const { phone, sessionId } = await launchCoachPhone(server, sailSeed);
+  await renderApp(phone, `/sessions/${sessionId}${urlSuffix}`);
+  await waitForRequests(phone);
+  return phone;
+}
+
+async function sendQuestion(phone: TestPhone, question: string) {
+  await fillField('Your question', question);
+  await pressControl('Send');
+  await waitForRequests(phone);
+}
+
+test.each(['?tab=coach', '/coach'])('%s is locked for a free user', async (urlSuffix) => {
+  await openSummary({ urlSuffix });
+
+  expect(await screen.findByRole('button', { name: 'Unlock the coach' })).toBeOnTheScreen();
+});
+
+describe('Ask Coach', () => {
+  test('ranks the findings', async () => {
+    await openSession('?tab=coach', {
+      faults: { slowTacksFrom: 'port', sailingLowDeg: 12 },
+      lateS: 8,
+    });
+
+    const headings = await screen.findAllByRole('heading', { name: /^\d\. / });
+
+    expect(headings.map(({ props }) => props.children)).toEqual([
+      '1. Sailing low upwind',
+      '2. Slow tacks to starboard',
+      '3. Late at the start',
+    ]);
+  });
+
+  test('opens the manoeuvre behind a finding', async () => {
+    await openSession('?tab=coach', { faults: { slowTacksFrom: 'port' } });
+
+    await pressControl(/^See the tack at/);
+
+    expect(await screen.findByRole('button', { name: /Previous/ })).toBeOnTheScreen();
+  });
+
+  test.each([
+    [/^See leg/, /Speed/],
+    [/^See the start/, /Race/],
+  ])('the link %s selects the tab %s', async (linkName, tabName) => {
+    await openSession('?tab=coach', { faults: { sailingLowDeg: 12 }, lateS: 12 });
+
+    await pressControl(linkName);
+
+    expect(await screen.findByRole('tab', { name: tabName, selected: true })).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['No clear fault', 3600],
+    ['Not enough racing to judge', 200],
+  ])('shows "%s" for a clean sail of %d s', async (expectedText, durationS) => {
+    await openSession('?tab=coach', { durationS });
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('answers a suggested question in the chat', async () => {
+    const phone = await openSession('?tab=coach');
+
+    await pressControl('Which was my best leg?');
+    await waitForRequests(phone);
+
+    expect(await screen.findByText(/was your best and leg/)).toBeOnTheScreen();
+  });
+});
+
+describe('Coach Chat', () => {
+  test('clears the field after sending', async () => {
+    await sendQuestion(await openSession('/coach'), 'How were my tacks?');
+
+    expect(screen.getByLabelText('Your question')).toHaveDisplayValue('');
+  });
+
+  test('keeps the typed question when it cannot be stored', async () => {
+    const phone = await openSession('/coach');
+    phone.setDiskFull(true);
+
+    await sendQuestion(phone, 'How were my tacks?');
+
+    expect(screen.getByLabelText('Your question')).toHaveDisplayValue('How were my tacks?');
+  });
+
+  test('counts characters as the server does', async () => {
+    await openSession('/coach');
+
+    await fillField('Your question', 'Waves 🌊');
+
+    expect(screen.getByText('7/500')).toBeOnTheScreen();
+  });
+
+  test('disables Send at 501 characters', async () => {
+    await openSession('/coach');
+
+    await fillField('Your question', 'a'.repeat(501));
+
+    expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+  });
+
+  test('answers a waiting question when the connection returns', async () => {
+    const phone = await openSession('/coach');
+    act(() => phone.standIns.network.setOnline(false));
+    await sendQuestion(phone, 'How were my tacks?');
+    await screen.findByText(/^Waiting for a connection/);
+
+    act(() => phone.standIns.network.setOnline(true));
+    await waitForRequests(phone);
+
+    expect(screen.getByText(/^You made \d+ tacks/)).toBeOnTheScreen();
+  });
+
+  describe('after a 429', () => {
+    let phone: TestPhone;
+
+    beforeEach(async () => {
+      phone = await openSession('/coach');
+      server.setFault({ kind: 'rateLimited', path: '/coach', count: 1 });
+      await sendQuestion(phone, 'How were my tacks?');
+    });
+
+    test('shows the daily limit and its reset time', () => {
+      expect(
+        screen.getByText(
+          /daily limit of 30 questions\. You can ask again at \d\d:\d\d on \d+ \w+\./,
+        ),
+      ).toBeOnTheScreen();
+    });
+
+    test('Try again sends the question again', async () => {
+      await pressControl('Try again');
+      await waitForRequests(phone);
+
+      expect(screen.getByText(/^You made \d+ tacks/)).toBeOnTheScreen();
+    });
+
+    test('Remove deletes the question', async () => {
+      await pressControl('Remove');
+      await waitForRequests(phone);
+
+      expect(screen.queryByText('How were my tacks?')).toBeNull();
+    });
+  });
+});
