@@ -19,13 +19,14 @@ jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 
 const COORDS = { latitude: 50.6, longitude: -2.4, speed: 3, heading: 45, accuracy: 5 };
 
-beforeEach(() => jest.clearAllMocks());
+beforeEach(() => jest.clearAllMocks().useFakeTimers());
+afterEach(() => jest.useRealTimers());
 
 async function runLocationTask(body) {
   const fixes = [];
   await createIosSensorAdapters().location.startUpdates((batch) => fixes.push(...batch));
   const [, runTask] = jest.mocked(defineTask).mock.lastCall;
-  await runTask(body);
+  void runTask(body);
   return fixes;
 }
 
@@ -55,6 +56,17 @@ test('drops a location with a negative accuracy', async () => {
 
 test('a task error delivers no fix', async () => {
   expect(await runLocationTask({ data: null, error: { code: 1 } })).toEqual([]);
+});
+
+test('a task finishes midway between the next two fixes', async () => {
+  createIosSensorAdapters();
+  const [, runTask] = jest.mocked(defineTask).mock.lastCall;
+  const startMs = Date.now();
+
+  const durationMs = runTask({ data: { locations: [] } }).then(() => Date.now() - startMs);
+  await jest.runAllTimersAsync();
+
+  expect(await durationMs).toBe(1500);
 });
 
 test('requests navigation accuracy, with no automatic pause and no distance filter', async () => {

@@ -10,6 +10,12 @@ import { MOTION_INTERVAL_MS, type MotionPort } from '@/ports/motion';
 import type { SensorAdapters } from './types';
 
 const LOCATION_TASK_NAME = 'luffline-location';
+/**
+ * expo-task-manager edits its list of running tasks from two threads without a lock, and crashes
+ * when they collide (expo/expo#49159). Finishing each task midway between the next two fixes keeps
+ * the threads apart, and keeps the list from emptying, which would schedule a third access.
+ */
+const TASK_DURATION_MS = 1500;
 
 type LocationTaskData = { locations?: Location.LocationObject[] } | null;
 
@@ -55,6 +61,7 @@ function createLocationAdapter(): LocationPort {
     // An unknown accuracy means that the coordinates are invalid.
     const locations = data.locations.filter(({ coords }) => isKnown(coords.accuracy));
     listener?.(locations.map(convertLocation));
+    await new Promise((resolve) => setTimeout(resolve, TASK_DURATION_MS));
   });
 
   return {
