@@ -102,3 +102,27 @@ test('reports a playback failure without throwing', () => {
 
   expect(reportError).toHaveBeenCalledWith(error, 'playSounds');
 });
+
+describe('when a player fails', () => {
+  function playFailingHorn() {
+    const context = createPreloadedAdapter();
+    context.audio.playSounds(['horn-long', 'go']);
+    context.emitHornStatus({ didJustFinish: false, error: 'AudioTrack init failed' });
+    return context;
+  }
+
+  test('the queued voice still plays', () => {
+    const { voice } = playFailingHorn();
+
+    expect(voice.play).toHaveBeenCalledTimes(1);
+  });
+
+  test('the next horn plays on a new player', () => {
+    const { audio } = playFailingHorn();
+
+    audio.playSounds(['horn-long']);
+
+    const newHorn = jest.mocked(createAudioPlayer).mock.results[2].value;
+    expect(newHorn.play).toHaveBeenCalledTimes(1);
+  });
+});

@@ -30,21 +30,24 @@ export function createAudioAdapter(crashReporter: CrashReporter): AudioPort {
     // Without the option, iOS deactivates the audio session 100 ms after each sound.
     const player = createAudioPlayer(SOUND_ASSETS[soundName], { keepAudioSessionActive: true });
     // A native event continues the queue, because JavaScript timers stop on a locked Android phone.
-    player.addListener('playbackStatusUpdate', ({ didJustFinish }) => {
-      if (didJustFinish) playQueuedSounds(soundName);
+    player.addListener('playbackStatusUpdate', ({ didJustFinish, error }) => {
+      if (error) {
+        // A failed native player ignores play(), so the sound's next cue loads a new one.
+        releasePlayer(soundName);
+        crashReporter.reportError(new Error(error), 'playSounds');
+      }
+      if (didJustFinish || error) playQueuedSounds(soundName);
     });
     players.set(soundName, player);
     return player;
   }
 
-  function releasePlayersExcept(soundNames: SoundName[]): void {
-    for (const [soundName, player] of players) {
-      if (soundNames.includes(soundName)) continue;
-      players.delete(soundName);
-      // remove() only unregisters the player, and release() frees it.
-      player.remove();
-      player.release();
-    }
+  function releasePlayer(soundName: SoundName): void {
+    const player = players.get(soundName);
+    players.delete(soundName);
+    // remove() only unregisters the player, and release() frees it.
+    player?.remove();
+    player?.release();
   }
 
   async function playSounds(soundNames: SoundName[]): Promise<void> {
@@ -70,7 +73,7 @@ export function createAudioAdapter(crashReporter: CrashReporter): AudioPort {
 
     preloadSounds(soundNames) {
       try {
-        releasePlayersExcept(soundNames);
+        [...players.keys()].filter((name) => !soundNames.includes(name)).forEach(releasePlayer);
         soundNames.forEach(loadPlayer);
       } catch (error) {
         crashReporter.reportError(error, 'preloadSounds');
