@@ -1,22 +1,9 @@
 import { simulateSail } from '@luffline/dev/simulator';
 
-import { START_T } from '@test/support/buildTrack';
-import { launchTestPhone } from '@test/support/launchTestPhone';
 import { flushPromises, startRecording } from '@test/support/recordTrack';
+import { launchPhoneWithoutTimeouts } from '@test/support/runTimer';
 
 const LEVEL_ATTITUDE = { heelDeg: 0, pitchDeg: 0, magneticHeadingDeg: 0 };
-
-/** The app's clock tells the time and fires no timeout. Native ticks and sensors still run. */
-async function launchPhoneWithoutTimers() {
-  const clock = {
-    getTimeMs: () => START_T,
-    scheduleTimeout: () => () => {},
-    yieldToUi: () => Promise.resolve(),
-  };
-  const phone = await launchTestPhone({ startMs: START_T, ports: { clock } });
-  clock.getTimeMs = phone.clock.getTimeMs;
-  return phone;
-}
 
 /** Delivers ten motion samples and then one fix. */
 function playSecond({ clock, standIns }, point) {
@@ -33,7 +20,7 @@ beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 
 afterEach(() => jest.useRealTimers());
 
 test('six hours locked, with no screen and no timers, store 21,600 points with heel', async () => {
-  const phone = await launchPhoneWithoutTimers();
+  const phone = await launchPhoneWithoutTimeouts();
   const { recording, repositories } = phone.services;
   const sessionId = await startRecording(phone);
   phone.standIns.motion.emitAttitude(LEVEL_ATTITUDE);

@@ -1,5 +1,6 @@
 import { simulateSail } from '@luffline/dev/simulator';
 import { createFakeAppState } from '@luffline/dev/standIns/appState';
+import { createFakeNotifications } from '@luffline/dev/standIns/notifications';
 import fc from 'fast-check';
 
 import { launchTestPhone } from '@test/support/launchTestPhone';
@@ -45,6 +46,16 @@ test('a relaunch in the background notifies of the interruption', async () => {
   expect(standIns.notifications.shownNotifications).toMatchObject([
     { title: 'Recording was interrupted' },
   ]);
+});
+
+test("a relaunch cancels the killed process's scheduled notification", async () => {
+  const notifications = createFakeNotifications();
+  const phone = await launchTestPhone({ ports: { notifications } });
+  await startRecording(phone);
+
+  await phone.restart();
+
+  expect(notifications.scheduledNotifications.size).toBe(0);
 });
 
 test('processing that a kill interrupts completes at the next launch', async () => {

@@ -18,6 +18,7 @@ import { createNotificationsAdapter } from './notifications';
 import { PagerAdapter } from './pager';
 import { createPermissionsAdapter } from './permissions';
 import { createSensorAdapters } from './sensors';
+import { alignFixTimes } from './sensors/alignFixTimes';
 import { openDeviceSqlite } from './sqlite';
 import { createTokenStorageAdapter } from './tokenStorage';
 import { createWatchAdapter } from './watch';
@@ -25,26 +26,30 @@ import { createWatchAdapter } from './watch';
 export function createDevicePorts(): Ports {
   // Created first, so that it also covers a failure in another adapter.
   const crashReporter = createCrashReporterAdapter();
+  const clock = createClockAdapter();
+  const { background, location, motion } = createSensorAdapters();
   const googleMapsKey = Platform.select({
     ios: process.env.EXPO_PUBLIC_GOOGLE_MAPS_IOS_KEY,
     android: process.env.EXPO_PUBLIC_GOOGLE_MAPS_ANDROID_KEY,
   });
 
   return {
-    ...createSensorAdapters(),
     apiUrl: process.env.EXPO_PUBLIC_API_URL || null,
     appState: createAppStateAdapter(),
     audio: createAudioAdapter(crashReporter),
+    background,
     billing: createBillingAdapter(),
-    clock: createClockAdapter(),
+    clock,
     crashReporter,
     files: createFilesAdapter(),
     haptics: createHapticsAdapter(crashReporter),
     ids: createIdAdapter(),
     keepAwake: createKeepAwakeAdapter(crashReporter),
+    location: alignFixTimes(location, clock),
     MapView: createMapAdapter(Boolean(googleMapsKey)),
+    motion,
     network: createNetworkAdapter(),
-    notifications: createNotificationsAdapter(),
+    notifications: createNotificationsAdapter(clock),
     openSqlite: openDeviceSqlite,
     PagerView: PagerAdapter,
     permissions: createPermissionsAdapter(),

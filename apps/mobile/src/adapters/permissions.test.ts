@@ -1,4 +1,5 @@
 import * as Location from 'expo-location';
+import * as Notifications from 'expo-notifications';
 
 import { createPermissionsAdapter } from './permissions';
 
@@ -9,7 +10,10 @@ jest.mock('expo-location', () => ({
   requestBackgroundPermissionsAsync: jest.fn(),
   requestForegroundPermissionsAsync: jest.fn(),
 }));
-jest.mock('expo-notifications', () => ({}));
+jest.mock('expo-notifications', () => ({
+  getPermissionsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
+}));
 
 function mockPermissions({ isServiceOn = true, isAlways = false, ...response }) {
   const foreground = { granted: true, ...response };
@@ -44,4 +48,16 @@ test.each([
   await createPermissionsAdapter().requestLocationAccess();
 
   expect(Location.requestBackgroundPermissionsAsync).toHaveBeenCalledTimes(count);
+});
+
+test.each([
+  [{ granted: false, canAskAgain: true }, 1],
+  [{ granted: false, canAskAgain: false }, 0],
+  [{ granted: true, canAskAgain: true }, 0],
+])('notification permission %j leads to %i prompts', async (permission, promptCount) => {
+  jest.mocked(Notifications.getPermissionsAsync).mockResolvedValue(permission);
+
+  await createPermissionsAdapter().requestNotificationAccess();
+
+  expect(Notifications.requestPermissionsAsync).toHaveBeenCalledTimes(promptCount);
 });

@@ -34,7 +34,12 @@ export function createPermissionsAdapter(): PermissionsPort {
     requestMotionAccess: async () =>
       Platform.OS === 'android' || (await DeviceMotion.requestPermissionsAsync()).granted,
 
-    requestNotificationAccess: async () => (await Notifications.requestPermissionsAsync()).granted,
+    async requestNotificationAccess() {
+      // On Android, a request that can show no prompt still pauses the activity.
+      const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+      if (granted || !canAskAgain) return granted;
+      return (await Notifications.requestPermissionsAsync()).granted;
+    },
 
     async openSettings() {
       if (Platform.OS === 'android' && !(await Location.hasServicesEnabledAsync())) {

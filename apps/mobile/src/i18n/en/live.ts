@@ -95,7 +95,8 @@ export const live = {
     },
     lost: {
       title: 'No GPS signal',
-      message: 'Give the phone a clear view of the sky. Recording carries on by itself.',
+      message:
+        'Give the phone a clear view of the sky, and turn off battery saving. Recording carries on by itself.',
     },
     weak: { title: 'Weak GPS', message: 'Give the phone a view of the sky.' },
     compassRejected: {

@@ -17,6 +17,7 @@ import { launchRecorder, type Recorder } from './recorder';
 import { launchRecordingMonitor } from './recordingMonitor';
 import { launchSensorController } from './sensorController';
 import { launchSensorService, type SensorService } from './sensorService';
+import { launchWatchdog } from './watchdog';
 
 export interface RecordingServices {
   recorder: Omit<Recorder, 'recordPoints'>;
@@ -49,6 +50,7 @@ export async function launchRecordingServices(
   const sensors = await launchSensorService({ ...dependencies, controller, onTick: handleTick });
   const recorder = launchRecorder({ ...dependencies, sensors });
   const monitor = launchRecordingMonitor({ ...dependencies, recorder });
+  launchWatchdog(context, recorder.store);
 
   function handleFixes(fixes: Fix[]): void {
     try {

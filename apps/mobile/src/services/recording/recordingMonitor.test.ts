@@ -75,3 +75,9 @@ test('recording continues by itself when fixes return', async () => {
 
   expect(listPoints()).toHaveLength(20);
 });
+
+test('a new session requests notification access, which onboarding can skip', async () => {
+  const { phone } = await recordWhileLocked();
+
+  expect(phone.standIns.permissions.requests).toEqual(['notifications']);
+});

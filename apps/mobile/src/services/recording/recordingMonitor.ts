@@ -18,7 +18,7 @@ const OUTAGE_NOTIFICATION_DELAY_MS = 60_000;
 
 /** Pauses a recording that loses location access, and notifies when points are being missed. */
 export function launchRecordingMonitor({
-  ports: { appState, clock, crashReporter, notifications },
+  ports: { appState, clock, crashReporter, notifications, permissions },
   i18n,
   recorder,
   sensorStore,
@@ -46,6 +46,15 @@ export function launchRecordingMonitor({
     if (state.hasUnsavedPoints && !previousState.hasUnsavedPoints) notifyProblem('storageFull');
     if (state.status !== 'recording' || state.isReceivingFixes) outage = null;
     else outage ??= { startT: clock.getTimeMs(), isNotified: false };
+  });
+
+  // Onboarding's prompt can be skipped, and every warning here depends on it.
+  recorder.store.subscribe(({ status }, previousState) => {
+    const isNewSession = status === 'recording' && previousState.status === 'idle';
+    if (!isNewSession || !appState.isForeground()) return;
+    permissions
+      .requestNotificationAccess()
+      .catch((error: unknown) => crashReporter.reportError(error, 'requestNotificationAccess'));
   });
 
   // The system can relaunch a killed app without a screen, where Home's prompt would go unseen.

@@ -1,0 +1,14 @@
+import type { Clock } from '@/ports/clock';
+import type { LocationPort } from '@/ports/location';
+
+/** Converts fix times from the system time to `clock`, which is ahead after a backward step. */
+export function alignFixTimes(location: LocationPort, clock: Clock): LocationPort {
+  return {
+    stopUpdates: location.stopUpdates,
+    startUpdates: (onFixes) =>
+      location.startUpdates((fixes) => {
+        const offsetMs = clock.getTimeMs() - Date.now();
+        onFixes(fixes.map((fix) => ({ ...fix, t: fix.t + offsetMs })));
+      }),
+  };
+}
