@@ -1,7 +1,9 @@
 import type { TrackPoint } from '@luffline/core';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { NORTHERLY_WIND } from '@test/support/buildTrack';
+import { holdControl } from '@test/support/holdControl';
 import { launchTestPhone, type TestPhone } from '@test/support/launchTestPhone';
 import { playStraightTrack, startRecording } from '@test/support/recordTrack';
 import { pressControl, renderApp } from '@test/support/renderApp';
@@ -18,10 +20,6 @@ async function openTimer(preparePhone: (phone: TestPhone) => unknown = () => {})
 
 async function advanceClock({ clock }: TestPhone, durationS: number) {
   await act(async () => clock.advanceBy(durationS * 1000));
-}
-
-async function holdControl(name: string) {
-  await act(async () => fireEvent(screen.getByRole('button', { name }), 'longPress'));
 }
 
 describe('countdown', () => {
@@ -106,6 +104,27 @@ describe('countdown', () => {
 
     expect(phone.standIns.keepAwake.isScreenKeptAwake()).toBe(true);
   });
+
+  test('lets the screen sleep after the gun when the setting is off', async () => {
+    const phone = await openTimer(({ services }) =>
+      services.settingsStore.setState({ isKeepAwakeEnabled: false }),
+    );
+    await pressControl('Start');
+
+    await advanceClock(phone, 310);
+
+    expect(phone.standIns.keepAwake.isScreenKeptAwake()).toBe(false);
+  });
+
+  test('puts Recall above the Line panel in a short window', async () => {
+    const phone = await openTimer(makePro);
+    await pressControl('Start');
+
+    await advanceClock(phone, 310);
+
+    const [firstButton] = screen.getAllByRole('button', { name: /Hold to recall|Ping Pin/ });
+    expect(firstButton).toHaveAccessibleName('Hold to recall');
+  });
 });
 
 test('Record this sail starts a recording', async () => {
@@ -114,6 +133,51 @@ test('Record this sail starts a recording', async () => {
   await pressControl('Record this sail');
 
   expect(phone.services.recording.recorder.store.getState().status).toBe('recording');
+});
+
+test('after a kill during the countdown, the timer offers to resume the recording', async () => {
+  const killedPhone = await launchTestPhone();
+  await startRecording(killedPhone);
+  killedPhone.services.start.timer.start();
+  const phone = await killedPhone.restart(20_000);
+  await renderApp(phone, '/timer');
+
+  await pressControl('Resume recording');
+
+  expect(phone.services.recording.recorder.store.getState().status).toBe('recording');
+});
+
+test('the touch lock removes Sync', async () => {
+  await openTimer();
+  await pressControl('Start');
+
+  await pressControl('Lock the screen against touches');
+
+  expect(screen.queryByRole('button', { name: 'Sync to gun' })).toBeNull();
+});
+
+describe('the countdown bar', () => {
+  test('on Live Session returns to the timer beneath it', async () => {
+    await openTimer(startRecording);
+    await pressControl('Start');
+    await pressControl(/Recording/);
+    await pressControl('To the gun');
+
+    await act(async () => router.back());
+
+    expect(screen.getByText('No sails yet')).toBeOnTheScreen();
+  });
+
+  test('on the upgrade sheet opens no second timer', async () => {
+    await openTimer();
+    await pressControl('Start');
+    await pressControl('Unlock Smart Start Line');
+    await pressControl('To the gun');
+
+    await act(async () => router.back());
+
+    expect(screen.getByText('No sails yet')).toBeOnTheScreen();
+  });
 });
 
 test('the class rules note is shown once', async () => {

@@ -1,7 +1,11 @@
+import { setTimeout } from 'node:timers/promises';
+
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-/** Waits for a hold-to-confirm button with this accessible name, and holds it. */
+import { HOLD_DURATION_MS } from '@/components/HoldButton';
+
+/** Waits for a hold-to-confirm button with this accessible name, and holds it until it confirms. */
 export async function holdControl(name: string | RegExp) {
-  const control = await screen.findByRole('button', { name });
-  await act(async () => void fireEvent(control, 'longPress'));
+  fireEvent(await screen.findByRole('button', { name }), 'pressIn');
+  await act(() => setTimeout(HOLD_DURATION_MS));
 }

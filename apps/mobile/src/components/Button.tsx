@@ -14,6 +14,19 @@ export const BUTTON_VARIANTS = {
   plain: { fill: null, border: null, content: 'primary' },
 } as const;
 
+export const BUTTON_STYLES = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.button,
+  },
+  label: { flexShrink: 1 },
+});
+
 interface ButtonProps {
   label: string;
   onPress(): void;
@@ -47,7 +60,7 @@ export function Button({
       disabled={isDisabled || isPending}
       onPress={onPress}
       style={[
-        styles.button,
+        BUTTON_STYLES.button,
         { minHeight: touchTargets[size] },
         fill && { backgroundColor: colors[fill], borderColor: colors[border], borderWidth: 1 },
         style,
@@ -57,22 +70,9 @@ export function Button({
       {icon && !isPending && (
         <Icon name={icon} color={content} size={size === 'afloat' ? 'standalone' : 'inline'} />
       )}
-      <Text variant="section" color={content} align="center" style={styles.label}>
+      <Text variant="section" color={content} align="center" style={BUTTON_STYLES.label}>
         {label}
       </Text>
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({
-  button: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
-    borderRadius: radii.button,
-  },
-  label: { flexShrink: 1 },
-});

@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useOpenInstrument } from '@/hooks/useOpenInstrument';
 import { useRemainingS } from '@/hooks/useTimer';
 import { formatCountdown } from '@/i18n/formatCountdown';
 
@@ -15,10 +15,11 @@ interface CountdownBarProps {
 export function CountdownBar({ onPress }: CountdownBarProps): ReactElement | null {
   const { t } = useTranslation();
   const remainingS = useRemainingS();
+  const openTimer = useOpenInstrument('timer');
 
   function handlePress(): void {
     onPress?.();
-    router.navigate('/timer', { dangerouslySingular: true });
+    openTimer();
   }
 
   if (remainingS === null) return null;

@@ -1,16 +1,16 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { Animated, Easing, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useServices } from '@/hooks/useServices';
 import { useToast } from '@/hooks/useToast';
-import { radii, spacing, touchTargets, useTheme } from '@/theme';
+import { spacing, touchTargets, useTheme } from '@/theme';
 
-import { BUTTON_VARIANTS } from './Button';
+import { BUTTON_STYLES, BUTTON_VARIANTS } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const HOLD_DURATION_MS = 1200;
+export const HOLD_DURATION_MS = 1200;
 
 interface HoldButtonProps {
   label: string;
@@ -37,8 +37,28 @@ export function HoldButton({
   const [progress] = useState(() => new Animated.Value(0));
   const progressWidth = progress.interpolate({ inputRange: [0, 1], outputRange: ['0%', '100%'] });
   const { fill, border, content } = BUTTON_VARIANTS[variant];
+  const timeoutRef = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const isConfirmedRef = useRef(false);
 
-  function startProgress(): void {
+  useEffect(() => () => clearTimeout(timeoutRef.current), []);
+
+  function handleConfirm(): void {
+    isConfirmedRef.current = true;
+    haptics.playHaptic('heavy');
+    onConfirm();
+  }
+
+  function cancelHold(): void {
+    clearTimeout(timeoutRef.current);
+    progress.setValue(0);
+  }
+
+  /** `onLongPress` is unusable afloat: it never fires once the finger has slid 10 points. */
+  function startHold(): void {
+    // A quick second press cancels the first one's `onPressOut`.
+    cancelHold();
+    isConfirmedRef.current = false;
+    timeoutRef.current = setTimeout(handleConfirm, HOLD_DURATION_MS);
     Animated.timing(progress, {
       toValue: 1,
       duration: HOLD_DURATION_MS,
@@ -47,19 +67,16 @@ export function HoldButton({
     }).start();
   }
 
-  function handleConfirm(): void {
-    haptics.playHaptic('heavy');
-    onConfirm();
+  function handlePress(): void {
+    if (!isConfirmedRef.current) showToast({ message: hint });
   }
 
   return (
     <Touchable
       aria-label={label}
-      delayLongPress={HOLD_DURATION_MS}
-      onPressIn={startProgress}
-      onPressOut={() => progress.setValue(0)}
-      onPress={() => showToast({ message: hint })}
-      onLongPress={handleConfirm}
+      onPressIn={startHold}
+      onPressOut={cancelHold}
+      onPress={handlePress}
       // VoiceOver's double tap calls the first handler, and TalkBack's calls the second.
       onAccessibilityTap={handleConfirm}
       onAccessibilityAction={handleConfirm}
@@ -79,16 +96,12 @@ export function HoldButton({
 
 const styles = StyleSheet.create({
   button: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.sm,
+    ...BUTTON_STYLES.button,
     minHeight: touchTargets.afloat,
-    padding: spacing.sm,
+    paddingHorizontal: spacing.sm,
     borderWidth: 1,
-    borderRadius: radii.button,
     overflow: 'hidden',
   },
   progress: { position: 'absolute', top: 0, bottom: 0, left: 0, opacity: 0.35 },
-  label: { flexShrink: 1, userSelect: 'none' },
+  label: { ...BUTTON_STYLES.label, userSelect: 'none' },
 });

@@ -15,6 +15,7 @@ export const start = {
   },
   finish: { label: 'Hold to finish race', hint: 'Press and hold as you cross the finish line.' },
   record: 'Record this sail',
+  resumeRecording: 'Resume recording',
   keepOpen: 'Without location, the timer sounds only while this screen stays on.',
   classRules: {
     title: 'Check your class rules',

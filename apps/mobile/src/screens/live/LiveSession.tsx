@@ -9,6 +9,7 @@ import { Grid } from '@/components/Grid';
 import { IconButton } from '@/components/IconButton';
 import { LocationAccessBanner } from '@/components/LocationAccessBanner';
 import { Screen } from '@/components/Screen';
+import { TouchLock } from '@/components/TouchLock';
 import type { Session } from '@/database/schema';
 import { useKeepAwake } from '@/hooks/useKeepAwake';
 import { useOpenInstrument } from '@/hooks/useOpenInstrument';
@@ -20,7 +21,6 @@ import { LevelSheet } from './LevelSheet';
 import type { Prerequisite } from './liveMetrics';
 import { ProblemBanner } from './ProblemBanner';
 import { RecordingControls } from './RecordingControls';
-import { TouchLock } from './TouchLock';
 
 export function LiveSession({ session }: { session: Session }): ReactElement {
   const { t } = useTranslation();

@@ -6,19 +6,21 @@ import { useAction } from '@/hooks/useAction';
 import { useRecorderState } from '@/hooks/useRecording';
 import { useServices } from '@/hooks/useServices';
 
-/** Starts a recording without leaving the timer. */
+/** Starts or resumes a recording without leaving the timer. */
 export function RecordOffer(): ReactElement | null {
   const { t } = useTranslation();
-  const isIdle = useRecorderState(({ status }) => status === 'idle');
-  const recordAction = useAction(useServices().recording.recorder.startRecording);
+  const { recorder } = useServices().recording;
+  const status = useRecorderState((state) => state.status);
+  const isPaused = status === 'paused';
+  const recordAction = useAction(isPaused ? recorder.resumeRecording : recorder.startRecording);
 
-  if (!isIdle) return null;
+  if (status === 'recording') return null;
   return (
     <Button
       variant="secondary"
       size="afloat"
       icon="radio-button-on-outline"
-      label={t('start.record')}
+      label={t(isPaused ? 'start.resumeRecording' : 'start.record')}
       isPending={recordAction.isPending}
       onPress={recordAction.run}
     />

@@ -1,13 +1,16 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Banner } from '@/components/Banner';
+import { IconButton } from '@/components/IconButton';
 import { LocationAccessBanner } from '@/components/LocationAccessBanner';
 import { ProGate } from '@/components/pro/ProGate';
 import { Screen, SCREEN_CONTENT_STYLE } from '@/components/Screen';
+import { TouchLock } from '@/components/TouchLock';
 import { useKeepAwake } from '@/hooks/useKeepAwake';
+import { useIsPro } from '@/hooks/usePro';
 import { useLocationAccess } from '@/hooks/useRecording';
 import { useServices } from '@/hooks/useServices';
 import { useTimerState } from '@/hooks/useTimer';
@@ -30,32 +33,48 @@ export function StartTimerScreen(): ReactElement {
   const { recording, start } = useServices();
   const { height, fontScale } = useWindowDimensions();
   const isRunning = useTimerState(({ gunT }) => gunT !== null);
+  const isCountingDown = useTimerState(({ remainingS }) => remainingS !== null && remainingS > 0);
   const marks = useTimerState(({ sequence }) => formatMarks(sequence.marksMin));
   const hasLocationAccess = isPreciseAccess(useLocationAccess());
   const canRunLocked = useStore(recording.sensors.store, (state) => state.isRunning);
   const isTallWindow = height / fontScale >= MIN_TALL_WINDOW_HEIGHT;
+  const isPro = useIsPro();
   const scrollViewRef = useRef<ScrollView>(null);
+  const [isLocked, setIsLocked] = useState(false);
+  const hasScrollingControls = isRunning && !isTallWindow && !isLocked;
+  // Only the live readings of an approach matter more than Recall and Stop.
+  const isLineFirst = isPro && isCountingDown;
 
-  useKeepAwake({ isForced: isRunning && !canRunLocked });
+  useKeepAwake({ isForced: isCountingDown && !canRunLocked });
   useEffect(() => start.timer.preloadSounds(), [start, marks]);
   useEffect(() => {
     scrollViewRef.current?.scrollTo({ y: 0, animated: false });
   }, [isRunning]);
+
+  function renderFooter(): ReactElement {
+    if (isLocked) return <TouchLock onUnlock={() => setIsLocked(false)} />;
+    if (!isRunning || !isTallWindow) return <MainControl />;
+    return (
+      <RunningControls>
+        <MainControl />
+      </RunningControls>
+    );
+  }
 
   return (
     <Screen
       title={t('start.title')}
       activity="countdown"
       isScrollable={false}
-      footer={
-        isRunning && isTallWindow ? (
-          <RunningControls>
-            <MainControl />
-          </RunningControls>
-        ) : (
-          <MainControl />
-        )
+      headerActions={
+        <IconButton
+          icon="lock-closed-outline"
+          label={t('live.touchLock.lock')}
+          isDisabled={isLocked}
+          onPress={() => setIsLocked(true)}
+        />
       }
+      footer={renderFooter()}
     >
       <ScrollView
         ref={scrollViewRef}
@@ -74,10 +93,11 @@ export function StartTimerScreen(): ReactElement {
         {!hasLocationAccess && <Banner tone="warning" message={t('start.keepOpen')} />}
         <LocationAccessBanner />
         <RecordOffer />
+        {hasScrollingControls && !isLineFirst && <RunningControls />}
         <ProGate feature="startLine" size="afloat">
           <LinePanel />
         </ProGate>
-        {isRunning && !isTallWindow && <RunningControls />}
+        {hasScrollingControls && isLineFirst && <RunningControls />}
         {isRunning && <SoundToggles />}
       </ScrollView>
     </Screen>

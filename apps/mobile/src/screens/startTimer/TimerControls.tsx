@@ -96,11 +96,13 @@ export function RunningControls({ children }: { children?: ReactElement }): Reac
           onConfirm={timer.stop}
         />
       </Grid>
-      <View style={styles.row}>
-        {remainingS > 0 && <MinuteButton deltaMin={-1} />}
-        {children && <View style={styles.middle}>{children}</View>}
-        {remainingS > 0 && <MinuteButton deltaMin={1} />}
-      </View>
+      {(remainingS > 0 || children) && (
+        <View style={styles.row}>
+          {remainingS > 0 && <MinuteButton deltaMin={-1} />}
+          {children && <View style={styles.middle}>{children}</View>}
+          {remainingS > 0 && <MinuteButton deltaMin={1} />}
+        </View>
+      )}
     </>
   );
 }

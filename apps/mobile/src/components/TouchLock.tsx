@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { HoldButton } from '@/components/HoldButton';
 import { useToast } from '@/hooks/useToast';
 import { spacing, touchTargets } from '@/theme';
+
+import { HoldButton } from './HoldButton';
 
 /**
  * Replaces the screen's controls. A transparent modal leaves the figures in view, and takes every
