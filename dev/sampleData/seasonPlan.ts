@@ -20,10 +20,10 @@ export interface SessionPlan {
 const WEYMOUTH_BAY = { lat: 50.605, lon: -2.385 };
 const HAYLING_BAY = { lat: 50.752, lon: -0.975 };
 const SESSION_INTERVAL_DAYS = 7;
-const INITIAL_SPEED_FACTOR = 0.85;
-const FINAL_SPEED_FACTOR = 0.98;
+const INITIAL_SPEED_FACTOR = 0.84;
+const FINAL_SPEED_FACTOR = 0.94;
 /** Good and bad days, in rotation. */
-const SPEED_FACTOR_OFFSETS = [0, 0.02, -0.025, 0.01, -0.01, 0.025, -0.02];
+const SPEED_FACTOR_OFFSETS = [-0.02, -0.03, 0.005, -0.015, 0.03, 0.025, -0.025, 0.03, 0.02, -0.02];
 
 /** Oldest first. */
 const DAYS = [

@@ -56,6 +56,7 @@ export function DataTable({ columns, rows, footnote }: DataTableProps): ReactEle
   const [layoutSize, handleLayout] = useLayoutSize();
   const [maxRowCount, setMaxRowCount] = useState(PAGE_ROW_COUNT);
   const visibleRows = rows.slice(0, maxRowCount);
+  const hasUnits = columns.some(({ unit }) => unit);
   const columnWidths = fitColumnWidths(
     { columns, rows: visibleRows },
     layoutSize?.width ?? window.width - 2 * spacing.md,
@@ -71,9 +72,11 @@ export function DataTable({ columns, rows, footnote }: DataTableProps): ReactEle
               <Text variant="caption" align="right" style={styles.heading}>
                 {label}
               </Text>
-              <Text variant="caption" color="secondaryText" align="right">
-                {unit ? t(`metrics.units.${unit}.symbol`) : ' '}
-              </Text>
+              {hasUnits && (
+                <Text variant="caption" color="secondaryText" align="right">
+                  {unit ? t(`metrics.units.${unit}.symbol`) : ' '}
+                </Text>
+              )}
             </View>
           ))}
         </View>

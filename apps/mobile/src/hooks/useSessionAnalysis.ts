@@ -4,15 +4,14 @@ import {
   type SessionReport,
   type TimeRange,
 } from '@luffline/core';
-import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { useMemo } from 'react';
 
 import type { Session } from '@/database/schema';
 import { createAnalysisKey } from '@/services/sessions/analyzer';
 
+import { useDeferredResult } from './useDeferredResult';
 import { useQuery } from './useQuery';
 import { useServices } from './useServices';
-
-type Outcome = { key: string; analysis: SessionAnalysis } | { key: string; error: unknown };
 
 /**
  * Returns the analysis of a session or of one race, with its samples. It reads the whole track
@@ -22,26 +21,9 @@ export function useSessionAnalysis(
   session: Session | null,
   timeRange?: TimeRange,
 ): SessionAnalysis | null {
-  const { ports, sessions } = useServices();
+  const { analyzer } = useServices().sessions;
   const key = session && createAnalysisKey(session, timeRange);
-  const [outcome, setOutcome] = useState<Outcome | null>(null);
-
-  const loadAnalysis = useEffectEvent((requestedKey: string) => {
-    if (!session || requestedKey !== key) return;
-    try {
-      setOutcome({ key, analysis: sessions.analyzer.getAnalysis(session, timeRange) });
-    } catch (error) {
-      setOutcome({ key, error });
-    }
-  });
-
-  useEffect(() => {
-    if (key !== null) void ports.clock.yieldToUi().then(() => loadAnalysis(key));
-  }, [key, ports.clock]);
-
-  if (outcome?.key !== key) return null;
-  if ('error' in outcome) throw outcome.error;
-  return outcome.analysis;
+  return useDeferredResult(key, () => session && analyzer.getAnalysis(session, timeRange));
 }
 
 /**

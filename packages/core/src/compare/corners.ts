@@ -16,7 +16,7 @@ const PEAK_FRACTION = 0.8;
 const MIN_SPEED_KN = 0.5;
 const BEATING_TWA_DEG = 50;
 const RUNNING_TWA_DEG = 160;
-const MIN_REACHING_TWA_DEG = 65;
+const MIN_REACHING_TWA_DEG = 70;
 const MAX_REACHING_TWA_DEG = 140;
 
 /** An error in the wind direction would otherwise make a corner of every tack and gybe. */

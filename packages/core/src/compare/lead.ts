@@ -56,11 +56,12 @@ export function createLeadResolver(tracks: Pair<Sample[]>, legs: SharedLeg[]): L
     const positions = requireBoth([findCoursePosition(0, t), findCoursePosition(1, t)]);
     if (!positions) return null;
     const [first, second] = positions;
+    const leg = legs[Math.max(first.legIndex, second.legIndex)];
     if (first.legIndex === second.legIndex) {
-      return { distanceM: second.remainingM - first.remainingM, legIndex: first.legIndex };
+      return { distanceM: second.remainingM - first.remainingM, leg };
     }
     return first.legIndex > second.legIndex
-      ? { distanceM: calculateLeadAcrossMarksM(positions, 0), legIndex: first.legIndex }
-      : { distanceM: -calculateLeadAcrossMarksM(positions, 1), legIndex: second.legIndex };
+      ? { distanceM: calculateLeadAcrossMarksM(positions, 0), leg }
+      : { distanceM: -calculateLeadAcrossMarksM(positions, 1), leg };
   };
 }

@@ -1,8 +1,8 @@
 import type { Sample } from '../analysis/types';
-import { calculateDistanceM, type Position } from '../geometry';
+import { calculateDistanceAlongM, calculateDistanceM, type Position } from '../geometry';
 import { findBoatState } from '../replay/boatState';
 import { WeightedMean } from '../track/means';
-import { sliceAround } from '../track/timeSeries';
+import { findNearestByTime, sliceAround } from '../track/timeSeries';
 import { calculateMidpoint, mapPair, requireBoth } from './pairs';
 import type { Checkpoint, Corner, Pair } from './types';
 
@@ -14,7 +14,11 @@ const MAX_SEPARATION_M: Record<Corner['kind'], number> = {
 };
 const MAX_GAP_S = 1800;
 const ZONE_RADIUS_M = 10;
-const MAX_ZONE_OFFSET_S = 30;
+/** A rounding is within this time of its corner. */
+export const ROUNDING_WINDOW_S = 30;
+const MIN_REVERSAL_DEPTH_M = 20;
+/** The boat is at its apex while it is this close to its furthest point. */
+const APEX_DEPTH_M = 5;
 
 /** Pairs the corners that both boats made at one position, in an order that holds for both. */
 function matchCorners([firstCorners, secondCorners]: Pair<Corner[]>): Pair<Corner>[] {
@@ -36,27 +40,49 @@ function matchCorners([firstCorners, secondCorners]: Pair<Corner[]>): Pair<Corne
   return matches;
 }
 
+/** Returns the boat in each second around `corner`. */
+function listStatesAround(samples: Sample[], corner: Corner): Sample[] {
+  return Array.from({ length: 2 * ROUNDING_WINDOW_S + 1 }, (_, index) =>
+    findBoatState(samples, corner.t + (index - ROUNDING_WINDOW_S) * 1000),
+  ).filter((state) => state !== null);
+}
+
+/** Weighting by speed discounts the time for which a boat is stopped beside the mark. */
+function findMiddleState(states: Sample[]): Sample | null {
+  const meanT = new WeightedMean();
+  for (const { t, sogKn } of states) meanT.add(t, sogKn ?? 0);
+  return meanT.value === null ? null : findNearestByTime(states, meanT.value);
+}
+
+/** Returns the boat where it turned back along the wind, or null if it did not turn back. */
+function findApex(states: Sample[], corner: Corner): Sample | null {
+  if (corner.kind === 'sideChange' || corner.twdDeg === null) return null;
+  const approachDeg = corner.kind === 'bearAway' ? corner.twdDeg : corner.twdDeg + 180;
+  const advancesM = states.map((state) => calculateDistanceAlongM(corner, state, approachDeg));
+  const maxAdvanceM = Math.max(...advancesM);
+  const depthsM = advancesM.map((advanceM) => maxAdvanceM - advanceM);
+  if (Math.min(depthsM[0], depthsM[depthsM.length - 1]) < MIN_REVERSAL_DEPTH_M) return null;
+  return findMiddleState(states.filter((_, index) => depthsM[index] <= APEX_DEPTH_M));
+}
+
 /** Returns the boat halfway through the zone around `mark`, or null if it did not enter it. */
-function findPassage(samples: Sample[], corner: Corner, mark: Position): Sample | null {
-  const meanOffsetS = new WeightedMean();
-  for (let offsetS = -MAX_ZONE_OFFSET_S; offsetS <= MAX_ZONE_OFFSET_S; offsetS += 1) {
-    const state = findBoatState(samples, corner.t + offsetS * 1000);
-    if (!state || calculateDistanceM(state, mark) > ZONE_RADIUS_M) continue;
-    // Weighting by speed discounts the time for which a boat is stopped beside the mark.
-    meanOffsetS.add(offsetS, state.sogKn ?? 0);
-  }
-  if (meanOffsetS.value === null) return null;
-  return findBoatState(samples, corner.t + Math.round(meanOffsetS.value) * 1000);
+function findPassage(states: Sample[], mark: Position): Sample | null {
+  return findMiddleState(
+    states.filter((state) => calculateDistanceM(state, mark) <= ZONE_RADIUS_M),
+  );
 }
 
 /**
- * Returns the marks that both boats rounded. Both are timed through one zone between their corners.
- * Boats that did not share it, as at a gate, are timed at their own corners.
+ * Returns the marks that both boats rounded. Both are timed in the same way: at their apexes,
+ * failing that through one zone between their corners, and failing that at those corners.
  */
 export function detectMarks(tracks: Pair<Sample[]>, corners: Pair<Corner[]>): Checkpoint[] {
   return matchCorners(corners).map((match) => {
-    const mark = calculateMidpoint(match);
-    const passages = mapPair(match, (corner, index) => findPassage(tracks[index], corner, mark));
-    return requireBoth(passages) ?? match;
+    const states = mapPair(match, (corner, index) => listStatesAround(tracks[index], corner));
+    const apexes = mapPair(match, (corner, index) => findApex(states[index], corner));
+    const passages = mapPair(states, (boatStates) =>
+      findPassage(boatStates, calculateMidpoint(match)),
+    );
+    return requireBoth(apexes) ?? requireBoth(passages) ?? match;
   });
 }

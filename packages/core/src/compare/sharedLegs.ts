@@ -1,14 +1,20 @@
 import type { Sample, SessionAnalysis } from '../analysis/types';
-import { calculateDistanceAlongM, calculateDistanceM, METRES_PER_NM } from '../geometry';
+import { calculateDistanceM, METRES_PER_NM } from '../geometry';
 import { calculateStatistics } from '../legs/statistics';
 import { findBoatState } from '../replay/boatState';
 import { sliceByTime } from '../track/timeSeries';
 import type { TimeRange } from '../track/types';
 import { detectCorners } from './corners';
+import { findFinish } from './finish';
 import { calculateLegAxis } from './legAxis';
-import { detectMarks } from './marks';
+import { detectMarks, ROUNDING_WINDOW_S } from './marks';
 import { calculateMidpoint, mapPair, requireBoth } from './pairs';
 import type { Checkpoint, Corner, Pair, SharedLeg } from './types';
+
+interface Boats {
+  tracks: Pair<Sample[]>;
+  corners: Pair<Corner[]>;
+}
 
 /** Excludes a spacer leg and the turns before a start. */
 const MIN_LEG_LENGTH_M = 200;
@@ -16,67 +22,73 @@ const MIN_LEG_LENGTH_M = 200;
 const MIN_FIRST_REACH_LENGTH_M = 500;
 /** Distance sailed, as a multiple of the leg's length. A beat is about 1.5. */
 const MAX_DETOUR_RATIO = 2.2;
-/** A boat that comes back by this distance has finished its leg. */
-const MIN_RETURN_DISTANCE_M = 50;
 
 function findCheckpointAt(tracks: Pair<Sample[]>, t: number): Checkpoint | null {
   return requireBoth(mapPair(tracks, (samples) => findBoatState(samples, t)));
-}
-
-function sliceLeg(tracks: Pair<Sample[]>, start: Checkpoint, end: Checkpoint): Pair<Sample[]> {
-  return mapPair(tracks, (samples, index) =>
-    sliceByTime(samples, { startT: start[index].t, endT: end[index].t }),
-  );
 }
 
 function calculateLegLengthM(start: Checkpoint, end: Checkpoint): number {
   return calculateDistanceM(calculateMidpoint(start), calculateMidpoint(end));
 }
 
-/** Whether both boats sailed from `start` to `end` as they would in a race. */
-function isLeg(tracks: Pair<Sample[]>, start: Checkpoint, end: Checkpoint): boolean {
+/** Returns a boat's corners after `departure` and before `arrival`, without those of either turn. */
+function listCornersBetween(
+  corners: Corner[],
+  departure: Sample | null,
+  arrival: Sample,
+): Corner[] {
+  const startT = departure ? departure.t + ROUNDING_WINDOW_S * 1000 : -Infinity;
+  return sliceByTime(corners, { startT, endT: arrival.t }).filter(
+    (corner) => calculateDistanceM(corner, arrival) >= MIN_LEG_LENGTH_M,
+  );
+}
+
+/** Whether each boat sailed from `start` to `end` without a corner, or without a long detour. */
+function isLeg({ tracks, corners }: Boats, start: Checkpoint, end: Checkpoint): boolean {
   const lengthM = calculateLegLengthM(start, end);
   if (lengthM < MIN_LEG_LENGTH_M) return false;
-  return sliceLeg(tracks, start, end).every((samples) => {
-    const sailedM = calculateStatistics(samples).distanceNm * METRES_PER_NM;
-    return sailedM > 0 && sailedM <= lengthM * MAX_DETOUR_RATIO;
+  return tracks.every((samples, index) => {
+    const legSamples = sliceByTime(samples, { startT: start[index].t, endT: end[index].t });
+    if (legSamples.length === 0) return false;
+    if (listCornersBetween(corners[index], start[index], end[index]).length === 0) return true;
+    return calculateStatistics(legSamples).distanceNm * METRES_PER_NM <= lengthM * MAX_DETOUR_RATIO;
   });
 }
 
-/** Returns the time of the last corner of either boat on its way to `end`, or `-Infinity`. */
-function findApproachT(corners: Pair<Corner[]>, end: Checkpoint): number {
-  const approachTs = mapPair(end, (arrival, index) => {
-    const lastCorner = corners[index].findLast(
-      (corner) => corner.t < arrival.t && calculateDistanceM(corner, arrival) >= MIN_LEG_LENGTH_M,
-    );
-    return lastCorner?.t ?? -Infinity;
+/** Returns `origin` if a leg leads from it to `end`, and otherwise tries the boats' last corner. */
+function findLegStart(boats: Boats, origin: Checkpoint | null, end: Checkpoint): Checkpoint | null {
+  if (origin && isLeg(boats, origin, end)) return origin;
+  const lastCornerTs = mapPair(boats.corners, (corners, index) => {
+    const departure = origin && origin[index];
+    return listCornersBetween(corners, departure, end[index]).at(-1)?.t ?? -Infinity;
   });
-  return Math.max(...approachTs);
+  const start = findCheckpointAt(boats.tracks, Math.max(...lastCornerTs));
+  return start && isLeg(boats, start, end) ? start : null;
 }
 
-/** Returns the boat where it stopped sailing away from `origin`. */
-function findFurthestSample(samples: Sample[], origin: Sample): Sample {
-  let furthest = { sample: origin, distanceM: 0 };
-  for (const sample of sliceByTime(samples, { startT: origin.t, endT: Infinity })) {
-    const distanceM = calculateDistanceM(origin, sample);
-    if (distanceM < furthest.distanceM - MIN_RETURN_DISTANCE_M) break;
-    if (distanceM > furthest.distanceM) furthest = { sample, distanceM };
-  }
-  return furthest.sample;
+function createLeg(
+  start: Checkpoint,
+  end: Checkpoint,
+  previous?: SharedLeg,
+): Omit<SharedLeg, 'endsAtMark'> {
+  const gapS = Math.round((end[1].t - end[0].t) / 1000);
+  // The boats are level at the gun, so the first leg's gain includes the start.
+  const isStartGapKnown = !previous || start === previous.end;
+  return {
+    ...calculateLegAxis(start, end),
+    number: (previous?.number ?? 0) + 1,
+    startT: Math.min(start[0].t, start[1].t),
+    endT: Math.max(end[0].t, end[1].t),
+    start,
+    end,
+    gapS,
+    gainS: isStartGapKnown ? gapS - (previous?.gapS ?? 0) : null,
+  };
 }
 
-/** Returns the boats as they crossed the last line, square to the leg, that both reached. */
-function findFinish(tracks: Pair<Sample[]>, start: Checkpoint): Checkpoint | null {
-  const ends = mapPair(tracks, (samples, index) => findFurthestSample(samples, start[index]));
-  const { bearingDeg } = calculateLegAxis(start, ends);
-  const nearerEnd = ends[calculateDistanceAlongM(ends[0], ends[1], bearingDeg) > 0 ? 0 : 1];
-  const isBeforeLine = (sample: Sample): boolean =>
-    calculateDistanceAlongM(sample, nearerEnd, bearingDeg) >= 0;
-  const crossings = mapPair(
-    sliceLeg(tracks, start, ends),
-    (samples) => samples.findLast(isBeforeLine) ?? null,
-  );
-  return requireBoth(crossings);
+function isApproachToLine({ number, type, start, end, endsAtMark }: SharedLeg): boolean {
+  const isFirstReach = number === 1 && type === 'reach' && endsAtMark;
+  return isFirstReach && calculateLegLengthM(start, end) < MIN_FIRST_REACH_LENGTH_M;
 }
 
 /**
@@ -94,29 +106,18 @@ export function detectSharedLegs(
     detectCorners(tracks[index], report.manoeuvres),
   );
   const legs: SharedLeg[] = [];
-  let lastCheckpoint = findCheckpointAt(tracks, Math.max(tracks[0][0].t, tracks[1][0].t));
+  let origin = findCheckpointAt(tracks, Math.max(tracks[0][0].t, tracks[1][0].t));
 
   function addLeg(end: Checkpoint, endsAtMark: boolean): void {
-    const previous = legs.at(-1);
-    const approachT = findApproachT(corners, end);
-    const isApproachNew = !previous || previous.end.every(({ t }) => t < approachT);
-    const approach = isApproachNew ? findCheckpointAt(tracks, approachT) : null;
-    const start = [lastCheckpoint, approach].find((option) => option && isLeg(tracks, option, end));
-    if (!start) return;
-    const axis = calculateLegAxis(start, end);
-    const isFirstReach = !previous && axis.type === 'reach';
-    if (isFirstReach && calculateLegLengthM(start, end) < MIN_FIRST_REACH_LENGTH_M) return;
-
-    const gapS = Math.round((end[1].t - end[0].t) / 1000);
-    // The boats are level at the gun, so the first leg includes the start.
-    const isContinuous = !previous || start === previous.end;
-    const gainS = isContinuous ? gapS - (previous?.gapS ?? 0) : null;
-    legs.push({ ...axis, start, end, endsAtMark, gapS, gainS });
-    lastCheckpoint = end;
+    const start = findLegStart({ tracks, corners }, origin, end);
+    const leg = start && { ...createLeg(start, end, legs.at(-1)), endsAtMark };
+    if (!leg || isApproachToLine(leg)) return;
+    legs.push(leg);
+    origin = end;
   }
 
   for (const mark of detectMarks(tracks, corners)) addLeg(mark, true);
-  const finish = lastCheckpoint && findFinish(tracks, lastCheckpoint);
+  const finish = origin && findFinish(tracks, origin);
   if (finish) addLeg(finish, false);
   return legs;
 }

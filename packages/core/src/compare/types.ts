@@ -1,4 +1,5 @@
 import type { Sample } from '../analysis/types';
+import type { TimeRange } from '../track/types';
 import type { PointOfSail } from '../wind/types';
 
 /** One value for the first boat and one for the second. */
@@ -21,8 +22,13 @@ export interface LegAxis {
   bearingDeg: number;
 }
 
-/** A leg that both boats sailed. Positive times favour the first boat. */
-export interface SharedLeg extends LegAxis {
+/**
+ * A leg that both boats sailed, from the earlier boat's start to the later boat's end. Positive
+ * gaps and gains favour the first boat.
+ */
+export interface SharedLeg extends LegAxis, TimeRange {
+  /** 1 for the first leg of a race. */
+  number: number;
   start: Checkpoint;
   end: Checkpoint;
   /** False for a leg that ends where the comparison does. */
@@ -37,7 +43,7 @@ export interface Lead {
   /** Positive when the first boat is ahead. */
   distanceM: number;
   /** The leg that the leading boat is on. */
-  legIndex: number;
+  leg: SharedLeg;
 }
 
 export interface SpeedAtTwa {

@@ -50,14 +50,15 @@ export const TrackDrawing = memo(function TrackDrawing(props: TrackDrawingProps)
         </G>
         {lines && <OverlayLines lines={lines} viewport={viewport} />}
         <ManoeuvreSymbols markers={markers} />
-        {undimmedTracks.map((vertices, index) => (
-          <Fragment key={index}>
-            {!highlightedRange && (
-              <FinishSymbol {...projectToScreen(viewport, vertices[vertices.length - 1])} />
-            )}
-            <StartSymbol {...projectToScreen(viewport, vertices[0])} />
-          </Fragment>
-        ))}
+        {props.hasEndSymbols !== false &&
+          undimmedTracks.map((vertices, index) => (
+            <Fragment key={index}>
+              {!highlightedRange && (
+                <FinishSymbol {...projectToScreen(viewport, vertices[vertices.length - 1])} />
+              )}
+              <StartSymbol {...projectToScreen(viewport, vertices[0])} />
+            </Fragment>
+          ))}
         {points && <OverlayPoints points={points} viewport={viewport} />}
       </Svg>
     </View>

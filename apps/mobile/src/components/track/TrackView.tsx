@@ -30,6 +30,8 @@ interface TrackViewProps extends TrackLayers {
   focus?: Position[];
   /** The height of the map in points, without the toolbar. */
   height?: number;
+  /** Makes the map grow beyond `height` to fill the spare height of its parent. */
+  isFlexible?: boolean;
   onManoeuvrePress?(manoeuvre: Manoeuvre): void;
 }
 
@@ -43,7 +45,8 @@ export function TrackView({
   wind,
   boats = [],
   focus,
-  height = 260,
+  height: minHeight = 260,
+  isFlexible = false,
   manoeuvres,
   onManoeuvrePress,
   ...layers
@@ -53,6 +56,8 @@ export function TrackView({
   const window = useWindowDimensions();
   const [layoutSize, handleLayout] = useLayoutSize();
   const width = layoutSize?.width ?? window.width - 2 * spacing.md;
+  const height = isFlexible && layoutSize ? layoutSize.height : minHeight;
+  const flexGrow = isFlexible ? 1 : 0;
   const fitted = useFittedViewport(layers, focus, { width, height });
   const { viewport, isAdjusted, isZoomedIn, controls } = useViewport(fitted, boats.at(0)?.position);
 
@@ -75,9 +80,15 @@ export function TrackView({
   );
 
   return (
-    <View onLayout={handleLayout}>
+    <View style={{ flexGrow }}>
       <TrackGestures controls={controls} isZoomedIn={isZoomedIn} onTap={handleTap}>
-        <View accessible role="img" aria-label={description} style={{ height }}>
+        <View
+          accessible
+          role="img"
+          aria-label={description}
+          style={{ minHeight, flexGrow }}
+          onLayout={handleLayout}
+        >
           <View aria-hidden style={styles.drawing}>
             <TrackBackground viewport={viewport} />
             <TrackDrawing
@@ -86,7 +97,8 @@ export function TrackView({
               colorScale={colorScale}
               viewport={viewport}
             />
-            {boats.map((boat, index) => (
+            {/* The first boat is drawn last, on top of the others. */}
+            {[...boats].reverse().map((boat, index) => (
               <BoatSymbol key={index} boat={boat} viewport={viewport} />
             ))}
             <ScaleBar viewport={viewport} />

@@ -55,4 +55,6 @@ export interface TrackLayers {
   manoeuvres?: Manoeuvre[];
   /** Dims the tracks, and hides the manoeuvres, outside this range. No finish is marked. */
   highlightedRange?: TimeRange | null;
+  /** Whether the start and finish of each track are marked. Defaults to true. */
+  hasEndSymbols?: boolean;
 }

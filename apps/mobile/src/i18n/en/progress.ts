@@ -12,23 +12,23 @@ export const progress = {
     message:
       'Record or import a sail. Progress then follows your speed in each wind band, and maps where you are fast.',
   },
-  noPolar: 'Without a polar, Progress shows boat speed. % polar compares different days fairly.',
+  noPolar: 'This is plain boat speed. A polar lets you compare different days and courses fairly.',
   noWindSpeed_one: '“{{name}}” has no wind speed, so it is in no wind band.',
   noWindSpeed_other:
     '{{count}} sails have no wind speed, so they are in no wind band. The latest is “{{name}}”.',
   bands: {
-    title: 'By wind band (kn)',
+    title: 'In {{band}} of wind',
     selector: 'Wind band in knots',
     description: '{{metric}} over time in {{band}}. Latest {{latest}}, best {{best}}.',
     eachSail: 'Each sail',
     none: 'No sails in {{band}} yet.',
     noTrend: 'A trend appears after three sails in this wind.',
-    footnote: 'Steady sailing only, and only the races of a session that has them.',
+    footnote: 'Steady sailing only. On a race day, only the races count.',
   },
   records: {
     title: 'Best in condition',
     none: 'No sails yet',
-    footnote: 'Tap a band to open its best sail, or to compare your latest with it.',
+    footnote: 'Tap a band to open or compare its best sail.',
     sheetTitle: 'Best in {{band}}',
     open: 'Open this sail',
     compare: 'Compare latest with best',

@@ -55,8 +55,8 @@ export function ComparisonCards({ sails }: { sails: Pair<Sail> }): ReactElement 
         <HeadToHeadCards headToHead={headToHead} names={names} onReplay={openReplay} />
       )}
       <SpeedByTwaCard analyses={analyses} names={names} />
-      <TotalsCard analyses={analyses} winds={winds} />
-      <ManoeuvreCards analyses={analyses} />
+      <TotalsCard analyses={analyses} winds={winds} names={names} />
+      <ManoeuvreCards analyses={analyses} names={names} />
     </>
   );
 }

@@ -13,7 +13,6 @@ import { formatSignedNumber } from '@/i18n/formatSignedNumber';
 import type { HeadToHead } from '@/services/debrief/comparison';
 import { useTheme } from '@/theme';
 
-import { formatLegName } from '../summary/statisticsTable';
 import { createLeadChart } from './createLeadChart';
 
 interface HeadToHeadCardsProps {
@@ -54,18 +53,13 @@ export function HeadToHeadCards({
   }
 
   const headline = describeMarksLed(legs, names, t);
-  const rows = legs.map(({ type, start, endsAtMark, gainS, gapS }, index): TableRow => {
-    const startT = Math.min(start[0].t, start[1].t);
-    return {
-      key: index,
-      label: endsAtMark
-        ? formatLegName(index, t)
-        : t('compare.legs.lastLeg', { number: index + 1 }),
-      detail: joinDetails([t(`common.pointOfSail.${type}`), formatTime(startT, 'time')]),
-      values: [formatSignedNumber(gainS), formatSignedNumber(gapS)],
-      onPress: () => onReplay(startT),
-    };
-  });
+  const rows = legs.map(({ number, type, startT, endsAtMark, gainS, gapS }, index): TableRow => ({
+    key: index,
+    label: t(endsAtMark ? 'summary.legs.name' : 'compare.legs.lastLeg', { number }),
+    detail: joinDetails([t(`common.pointOfSail.${type}`), formatTime(startT, 'time')]),
+    values: [formatSignedNumber(gainS), formatSignedNumber(gapS)],
+    onPress: () => onReplay(startT),
+  }));
 
   return (
     <>

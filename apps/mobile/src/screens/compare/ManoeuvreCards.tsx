@@ -1,4 +1,4 @@
-import { mapPair, summarizeManoeuvres, type ManoeuvreStatistics } from '@luffline/core';
+import { mapPair, summarizeManoeuvres, type ManoeuvreStatistics, type Pair } from '@luffline/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,6 +10,10 @@ import type { Unit } from '@/widgets/metrics';
 import { formatRecovery } from '../summary/manoeuvres/formatManoeuvre';
 import { SideBySideCard } from './SideBySideCard';
 
+interface ManoeuvreCardsProps extends Pick<Comparison, 'analyses'> {
+  names: Pair<string>;
+}
+
 interface Statistic {
   field: keyof ManoeuvreStatistics;
   label: string;
@@ -20,7 +24,7 @@ interface Statistic {
 const MANOEUVRE_TYPES = ['tack', 'gybe'] as const;
 
 /** One table for each type of manoeuvre that either sail has. */
-export function ManoeuvreCards({ analyses }: Pick<Comparison, 'analyses'>): ReactElement[] {
+export function ManoeuvreCards({ analyses, names }: ManoeuvreCardsProps): ReactElement[] {
   const { t } = useTranslation();
   const summaries = mapPair(analyses, ({ report }) => summarizeManoeuvres(report.manoeuvres));
   const types = MANOEUVRE_TYPES.filter((type) =>
@@ -44,6 +48,7 @@ export function ManoeuvreCards({ analyses }: Pick<Comparison, 'analyses'>): Reac
       key={type}
       icon={type === 'tack' ? 'return-up-forward-outline' : 'return-down-forward-outline'}
       title={t(`compare.manoeuvres.${type}`)}
+      names={names}
       rows={statistics.map(({ field, label, unit, formatValue = formatNumber }) => ({
         label,
         values: mapPair(summaries, (summary) =>

@@ -1,4 +1,4 @@
-import type { Lead, Pair, ReplayFrame, Sample, SharedLeg } from '@luffline/core';
+import type { Lead, Pair, ReplayFrame, Sample } from '@luffline/core';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -20,7 +20,6 @@ interface ColumnProps {
 
 interface LeadColumnProps {
   lead: Lead | null;
-  legs: SharedLeg[];
   names: Pair<string>;
   isCompact: boolean;
 }
@@ -39,7 +38,7 @@ function Column({ heading, color, children }: ColumnProps): ReactElement {
 }
 
 /** Takes the name and colour of the boat that is ahead. */
-function LeadColumn({ lead, legs, names, isCompact }: LeadColumnProps): ReactElement {
+function LeadColumn({ lead, names, isCompact }: LeadColumnProps): ReactElement {
   const { t } = useTranslation();
   const theme = useTheme();
   const leadM = Math.round(lead?.distanceM ?? 0);
@@ -61,8 +60,8 @@ function LeadColumn({ lead, legs, names, isCompact }: LeadColumnProps): ReactEle
       {!isCompact && (
         <ReadingCell
           label={t('compare.headToHead.leg')}
-          text={lead && formatNumber(lead.legIndex + 1)}
-          note={lead ? t(`common.pointOfSail.${legs[lead.legIndex].type}`).toLowerCase() : ''}
+          text={lead && formatNumber(lead.leg.number)}
+          note={lead ? t(`common.pointOfSail.${lead.leg.type}`).toLowerCase() : ''}
         />
       )}
     </Column>

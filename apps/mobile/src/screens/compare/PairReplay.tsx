@@ -23,7 +23,7 @@ const MAX_VERTEX_COUNT = 1000;
 export function PairReplay({ headToHead, names }: PairReplayProps): ReactElement {
   const { t } = useTranslation();
   const theme = useTheme();
-  const { replay, legs, resolveLead } = headToHead;
+  const { replay, resolveLead } = headToHead;
   const [firstName, secondName] = names;
 
   const tracks = useMemo(
@@ -31,6 +31,7 @@ export function PairReplay({ headToHead, names }: PairReplayProps): ReactElement
       replay.tracks.map((samples, index) => ({
         vertices: simplifyTrack(samples, MAX_VERTEX_COUNT),
         color: getSailColors(theme)[index],
+        isDashed: index === 1,
         label: index === 0 ? firstName : secondName,
       })),
     [replay, theme, firstName, secondName],
@@ -53,7 +54,6 @@ export function PairReplay({ headToHead, names }: PairReplayProps): ReactElement
         <PairInstruments
           boats={frame.boats}
           lead={resolveLead(frame.t)}
-          legs={legs}
           names={names}
           isCompact={isCompact}
         />

@@ -17,19 +17,29 @@ export interface SideBySideRow {
 interface SideBySideCardProps {
   icon: IconName;
   title: string;
+  names: Pair<string>;
   rows: SideBySideRow[];
   footnote?: string;
 }
 
+/** A longer name would not fit above a column. */
+const MAX_HEADING_LENGTH = 10;
+
 /** A table with one column for each sail. */
-export function SideBySideCard({ icon, title, rows, footnote }: SideBySideCardProps): ReactElement {
+export function SideBySideCard({
+  icon,
+  title,
+  names,
+  rows,
+  footnote,
+}: SideBySideCardProps): ReactElement {
   const { t } = useTranslation();
+  const areNamesShort = names.every((name) => name.length <= MAX_HEADING_LENGTH);
+  const headings = areNamesShort ? names : SIDES.map((side) => t(`compare.sail.${side}`));
   return (
     <Card variant="flush" icon={icon} title={title}>
       <DataTable
-        columns={SIDES.map((side) => ({
-          label: t(`compare.sail.${side}`),
-        }))}
+        columns={headings.map((label) => ({ label }))}
         rows={rows.map((row) => ({ ...row, key: row.label }))}
         footnote={footnote}
       />

@@ -1,4 +1,4 @@
-import { mapPair, type SessionReport, type SessionWind } from '@luffline/core';
+import { mapPair, type Pair, type SessionReport, type SessionWind } from '@luffline/core';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,15 +9,16 @@ import type { MetricKey } from '@/widgets/metrics';
 
 import { SideBySideCard, type SideBySideRow } from './SideBySideCard';
 
+interface TotalsCardProps extends Pick<Comparison, 'analyses' | 'winds'> {
+  names: Pair<string>;
+}
+
 function formatWindDirection(wind: SessionWind | null, t: TFunction): string {
   const text = formatMetricWithUnit('twd', wind?.twdDeg ?? null, t);
   return wind?.source === 'estimated' ? `${text}*` : text;
 }
 
-export function TotalsCard({
-  analyses,
-  winds,
-}: Pick<Comparison, 'analyses' | 'winds'>): ReactElement {
+export function TotalsCard({ analyses, winds, names }: TotalsCardProps): ReactElement {
   const { t } = useTranslation();
 
   function createRow(
@@ -70,6 +71,7 @@ export function TotalsCard({
     <SideBySideCard
       icon="git-compare-outline"
       title={t('compare.totals.title')}
+      names={names}
       rows={rows}
       footnote={notes.filter(Boolean).join('\n')}
     />

@@ -16,9 +16,10 @@ export function WindBandCard({ bands }: { bands: BandProgress[] }): ReactElement
   const resultCounts = bands.map(({ results }) => results.length);
   const bandIndex = chosenIndex ?? resultCounts.indexOf(Math.max(...resultCounts));
   const selected = bands[bandIndex];
+  const bandName = formatBandName(selected.band, t);
 
   return (
-    <Card icon="trending-up-outline" title={t('progress.bands.title')}>
+    <>
       <SegmentedControl
         label={t('progress.bands.selector')}
         options={bands.map(({ band }, index) => ({
@@ -28,13 +29,13 @@ export function WindBandCard({ bands }: { bands: BandProgress[] }): ReactElement
         value={bandIndex}
         onChange={setChosenIndex}
       />
-      {selected.results.length > 0 ? (
-        <BandChart key={bandIndex} {...selected} />
-      ) : (
-        <Text color="secondaryText">
-          {t('progress.bands.none', { band: formatBandName(selected.band, t) })}
-        </Text>
-      )}
-    </Card>
+      <Card icon="trending-up-outline" title={t('progress.bands.title', { band: bandName })}>
+        {selected.results.length > 0 ? (
+          <BandChart key={bandIndex} {...selected} />
+        ) : (
+          <Text color="secondaryText">{t('progress.bands.none', { band: bandName })}</Text>
+        )}
+      </Card>
+    </>
   );
 }

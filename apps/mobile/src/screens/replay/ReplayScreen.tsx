@@ -29,7 +29,9 @@ function ReplayLoader({ session, timeRange }: ReplayLoaderProps): ReactElement {
   const { t } = useTranslation();
   const analysis = useSessionAnalysis(session, timeRange);
   const replay = useMemo(
-    () => analysis && createReplay([analysis.samples], analysis.report.manoeuvres),
+    () =>
+      analysis &&
+      createReplay([analysis.samples], analysis.report.manoeuvres, analysis.report.legs),
     [analysis],
   );
   if (!analysis) return <LoadingState />;

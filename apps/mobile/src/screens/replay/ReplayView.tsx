@@ -8,7 +8,6 @@ import { LineChart } from '@/components/charts/LineChart';
 import type { ChartData } from '@/components/charts/types';
 import { TrackView } from '@/components/track/TrackView';
 import type { BoatMarker, DrawnTrack } from '@/components/track/types';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { createStylesHook, spacing, useTheme } from '@/theme';
 
 import { ReplayControls } from './ReplayControls';
@@ -27,7 +26,6 @@ interface ReplayViewProps {
 // Heights in points.
 const MAX_COMPACT_WINDOW_HEIGHT = 740;
 const MIN_MAP_HEIGHT = 140;
-const MAP_TOOLBAR_HEIGHT = 46;
 
 /** Fills the screen. The map takes the height that the instruments, scrubber and controls leave. */
 export function ReplayView(props: ReplayViewProps): ReactElement {
@@ -36,8 +34,6 @@ export function ReplayView(props: ReplayViewProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
   const window = useWindowDimensions();
-  const [viewSize, handleViewLayout] = useLayoutSize();
-  const [panelSize, handlePanelLayout] = useLayoutSize();
   const player = useReplayPlayer(replay);
   const replayT = useStore(player.store, (state) => state.t);
 
@@ -47,29 +43,33 @@ export function ReplayView(props: ReplayViewProps): ReactElement {
     return boat ? [{ position: boat, headingDeg: boat.smoothedHeadingDeg, color }] : [];
   });
   const isCompact = window.height / window.fontScale <= MAX_COMPACT_WINDOW_HEIGHT;
-  const spareHeight = viewSize && panelSize ? viewSize.height - panelSize.height : 0;
 
   return (
     <>
-      <ScrollView alwaysBounceVertical={false} style={styles.view} onLayout={handleViewLayout}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        style={styles.view}
+        contentContainerStyle={styles.content}
+      >
         <TrackView
           tracks={tracks}
           description={mapDescription}
           boats={boats}
           wind={frame.wind}
-          height={Math.max(MIN_MAP_HEIGHT, Math.floor(spareHeight) - MAP_TOOLBAR_HEIGHT)}
+          highlightedRange={frame.legRange}
+          hasEndSymbols={false}
+          height={MIN_MAP_HEIGHT}
+          isFlexible
         />
-        <View onLayout={handlePanelLayout}>
-          <View style={styles.section}>{renderInstruments(frame, isCompact)}</View>
-          <View style={styles.section}>
-            <LineChart
-              {...scrubberData}
-              description={t('replay.scrubber')}
-              height={isCompact ? 64 : 96}
-              cursorX={replayT}
-              onScrub={player.seekTo}
-            />
-          </View>
+        <View style={styles.section}>{renderInstruments(frame, isCompact)}</View>
+        <View style={styles.section}>
+          <LineChart
+            {...scrubberData}
+            description={t('replay.scrubber')}
+            height={isCompact ? 64 : 96}
+            cursorX={replayT}
+            onScrub={player.seekTo}
+          />
         </View>
       </ScrollView>
       <ReplayControls replay={replay} player={player} />
@@ -79,6 +79,7 @@ export function ReplayView(props: ReplayViewProps): ReactElement {
 
 const useStyles = createStylesHook((colors) => ({
   view: { flex: 1, backgroundColor: colors.surface },
+  content: { flexGrow: 1 },
   section: {
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,

@@ -15,9 +15,10 @@ export function createSpeedScrubber(
 ): ChartData {
   const axisLabel = t('metrics.sog.label');
   return {
-    series: tracks.map(({ vertices, color, label = axisLabel }) => ({
+    series: tracks.map(({ vertices, color, isDashed, label = axisLabel }) => ({
       label,
       color,
+      isDashed,
       points: createSpeedPoints(vertices),
     })),
     xAxis: 'time',

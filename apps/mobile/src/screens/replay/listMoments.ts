@@ -17,6 +17,8 @@ function listManoeuvreMoments(
 ): Moment[] {
   const ranked = manoeuvres
     .filter((manoeuvre) => manoeuvre.type === type && !manoeuvre.overlapsPrevious)
+    // A turn without a distance lost changed the point of sail, as at a mark or before the start.
+    .filter(({ distanceLostM }) => distanceLostM !== null)
     .sort((first, second) => second.speedKeptPct - first.speedKeptPct)
     .map((manoeuvre) => ({
       t: manoeuvre.t,

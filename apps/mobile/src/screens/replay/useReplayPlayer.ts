@@ -17,10 +17,10 @@ export function useReplayPlayer(replay: Replay): ReplayPlayer {
   useEffect(() => {
     if (Number.isFinite(autoplayT)) {
       player.seekTo(autoplayT);
-      player.play();
+      if (appState.isForeground()) player.play();
     }
     return player.pause;
-  }, [player, autoplayT]);
+  }, [appState, player, autoplayT]);
 
   useFocusEffect(useCallback(() => player.pause, [player]));
 

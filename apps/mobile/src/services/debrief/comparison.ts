@@ -114,10 +114,10 @@ export function loadComparison(
   });
 
   const tracks = mapPair(analyses, ({ samples }) => sliceByTime(samples, overlap));
-  const replay = createReplay(tracks, analyses[0].report.manoeuvres);
   const legs = listRacingRanges(dependencies, inputs, overlap).flatMap((timeRange) =>
     detectSharedLegs(analyses, timeRange),
   );
+  const replay = createReplay(tracks, analyses[0].report.manoeuvres, legs);
   const resolveLead = createLeadResolver(tracks, legs);
   return { analyses, winds, headToHead: replay && { windSourceIndex, replay, legs, resolveLead } };
 }

@@ -1,0 +1,81 @@
+import { launchProPhone, syncPhones } from '@test/account/syncPhones';
+import { setUpTestServer } from '@test/server/setUpTestServer';
+import { buildTrack, NORTHERLY_WIND, START_T } from '@test/support/buildTrack';
+import { launchTestPhone, type TestPhone } from '@test/support/launchTestPhone';
+import { seedBoat, seedSession } from '@test/support/seedPhone';
+import { seedPolar } from '@test/support/seedPolar';
+
+import { loadHeatmap, loadProgress } from './progress';
+
+const server = setUpTestServer();
+
+/** Stores 300 s at 6 kn and 300 s at 2 kn, in 10 kn of wind. */
+async function seedSail(phone: TestPhone) {
+  const { repositories, sessions } = phone.services;
+  const boatId = seedBoat(phone);
+  const trackPoints = buildTrack([
+    { durationS: 301, headingDeg: 90, speedKn: 6 },
+    { durationS: 300, headingDeg: 90, speedKn: 2 },
+  ]);
+  const sessionId = await seedSession(phone, { boatId, trackPoints, windRecords: NORTHERLY_WIND });
+  async function readProgress() {
+    await sessions.processor.waitUntilIdle();
+    return loadProgress(repositories, boatId);
+  }
+  return { phone, repositories, boatId, sessionId, readProgress };
+}
+
+test('aggregates a session when it is processed', async () => {
+  const { readProgress } = await seedSail(await launchTestPhone());
+
+  expect((await readProgress()).bands[2]).toMatchObject({ metric: 'sog', best: { value: 4 } });
+});
+
+test('counts only the race once one is added', async () => {
+  const { phone, sessionId, readProgress } = await seedSail(await launchTestPhone());
+
+  phone.services.start.races.addRace(sessionId, { startT: START_T, endT: START_T + 300_000 });
+
+  expect((await readProgress()).bands[2].best?.value).toBe(6);
+});
+
+test('maps % polar once the boat has a polar', async () => {
+  const { phone, repositories, boatId, readProgress } = await seedSail(await launchTestPhone());
+
+  seedPolar(phone, boatId);
+
+  expect(loadHeatmap(repositories, (await readProgress()).venues[0]).metric).toBe('pctPolar');
+});
+
+test('leaves out a deleted session', async () => {
+  const { repositories, sessionId, readProgress } = await seedSail(await launchTestPhone());
+
+  repositories.sessions.deleteSession(sessionId, START_T);
+
+  expect((await readProgress()).sessions).toEqual([]);
+});
+
+test('leaves out a session that is moved to a rival’s boat', async () => {
+  const { phone, repositories, sessionId, readProgress } = await seedSail(await launchTestPhone());
+
+  repositories.sessions.updateSession(sessionId, { boatId: seedBoat(phone, { isRival: true }) });
+
+  expect((await readProgress()).sessions).toEqual([]);
+});
+
+test('has no sessions for a rival’s boat', async () => {
+  const { repositories, boatId, readProgress } = await seedSail(await launchTestPhone());
+
+  repositories.boats.updateBoat(boatId, { isRival: true });
+
+  expect((await readProgress()).sessions).toEqual([]);
+});
+
+test('leaves out the sessions of an account that is signed out', async () => {
+  const { phone, readProgress } = await seedSail((await launchProPhone(server)).phone);
+  await syncPhones(phone);
+
+  await phone.services.account.auth.signOut({ shouldRemoveSyncedData: false });
+
+  expect((await readProgress()).sessions).toEqual([]);
+});

@@ -1,0 +1,43 @@
+import { loadComparison } from '@/services/debrief/comparison';
+import { loadProgress } from '@/services/debrief/progress';
+import type { Services } from '@/services/launchServices';
+import { launchTestPhone } from '@test/support/launchTestPhone';
+
+import { loadSampleSeason } from './loadSampleSeason';
+
+let services: Services;
+
+const readProgress = () => loadProgress(services.repositories, services.boats.findActiveBoat()!.id);
+
+beforeAll(async () => {
+  ({ services } = await launchTestPhone());
+  await loadSampleSeason(services);
+});
+
+test('improves in all five wind bands', () => {
+  const isImproving = readProgress().bands.map(({ trend }) => trend!.endValue > trend!.startValue);
+
+  expect(isImproving).toEqual([true, true, true, true, true]);
+});
+
+test('has two venues', () => {
+  expect(readProgress().venues).toHaveLength(2);
+});
+
+test('has a rival who sailed both races of the last day', () => {
+  const { repositories, sessions } = services;
+  const [first, second] = repositories.sessions.listSessions().map((session) => ({ session }));
+
+  const { headToHead } = loadComparison({ analyzer: sessions.analyzer, repositories }, [
+    first,
+    second,
+  ]);
+
+  expect(headToHead?.legs.map(({ number }) => number)).toEqual([1, 2, 3, 4, 1, 2, 3, 4]);
+});
+
+test('adds nothing when it is loaded again', async () => {
+  await loadSampleSeason(services);
+
+  expect(services.repositories.sessions.listSessions()).toHaveLength(25);
+});

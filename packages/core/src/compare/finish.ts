@@ -1,0 +1,44 @@
+import type { Sample } from '../analysis/types';
+import { calculateDistanceAlongM, calculateDistanceM } from '../geometry';
+import { findBoatState } from '../replay/boatState';
+import { sliceByTime } from '../track/timeSeries';
+import { calculateLegAxis } from './legAxis';
+import { mapPair, requireBoth } from './pairs';
+import type { Checkpoint, Pair } from './types';
+
+/** A boat that comes back by this distance has finished its leg. */
+const MIN_RETURN_DISTANCE_M = 50;
+
+/** Returns the track from `origin` to where the boat stopped sailing away from it. */
+function sliceOutwardTrack(samples: Sample[], origin: Sample): Sample[] {
+  let furthest = { t: origin.t, distanceM: 0 };
+  for (const sample of sliceByTime(samples, { startT: origin.t, endT: Infinity })) {
+    const distanceM = calculateDistanceM(origin, sample);
+    if (distanceM < furthest.distanceM - MIN_RETURN_DISTANCE_M) break;
+    if (distanceM > furthest.distanceM) furthest = { t: sample.t, distanceM };
+  }
+  return sliceByTime(samples, { startT: origin.t, endT: furthest.t });
+}
+
+/** Returns the boat as `getRemainingM` last fell to 0, or null if it was always negative. */
+function findCrossing(samples: Sample[], getRemainingM: (sample: Sample) => number): Sample | null {
+  const index = samples.findLastIndex((sample) => getRemainingM(sample) >= 0);
+  if (index === -1) return null;
+  const before = samples[index];
+  const after = samples.at(index + 1);
+  if (!after) return before;
+  const fraction = getRemainingM(before) / (getRemainingM(before) - getRemainingM(after));
+  return findBoatState(samples, Math.round(before.t + (after.t - before.t) * fraction));
+}
+
+/** Returns the boats as they crossed the last line, square to the leg, that both reached. */
+export function findFinish(tracks: Pair<Sample[]>, start: Checkpoint): Checkpoint | null {
+  const legTracks = mapPair(tracks, (samples, index) => sliceOutwardTrack(samples, start[index]));
+  const ends = requireBoth(mapPair(legTracks, (samples) => samples.at(-1) ?? null));
+  if (!ends) return null;
+  const { bearingDeg } = calculateLegAxis(start, ends);
+  const nearerEnd = ends[calculateDistanceAlongM(ends[0], ends[1], bearingDeg) > 0 ? 0 : 1];
+  const getRemainingM = (sample: Sample): number =>
+    calculateDistanceAlongM(sample, nearerEnd, bearingDeg);
+  return requireBoth(mapPair(legTracks, (samples) => findCrossing(samples, getRemainingM)));
+}

@@ -1,0 +1,149 @@
+import { simulateSail } from '@luffline/dev/simulator';
+
+import { analyzeTrack, BEAT, changeSpeed, insertGap, RUN, TWO_LAPS } from '@test/support/buildRace';
+import { buildTrack, NORTHERLY_WIND, START_T, type TrackStep } from '@test/support/buildTrack';
+
+import type { TrackPoint } from '../track/types';
+import { detectSharedLegs } from './sharedLegs';
+
+const WHOLE_TRACK = { startT: -Infinity, endT: Infinity };
+
+function detectLegs(first: TrackPoint[], second: TrackPoint[], windRecords = NORTHERLY_WIND) {
+  return detectSharedLegs(
+    [analyzeTrack(first, windRecords), analyzeTrack(second, windRecords)],
+    WHOLE_TRACK,
+  );
+}
+
+/** The first boat sails at 6 kn and the second at 5 kn. */
+function raceCourse(steps: TrackStep[], secondSteps = steps) {
+  return detectLegs(buildTrack(steps), buildTrack(changeSpeed(secondSteps, 5)));
+}
+
+test('finds each leg of a windward-leeward course', () => {
+  const types = raceCourse(TWO_LAPS).map(({ type }) => type);
+
+  expect(types).toEqual(['upwind', 'downwind', 'upwind', 'downwind']);
+});
+
+test('gives the gap between the boats at the end of each leg', () => {
+  expect(raceCourse(TWO_LAPS).map(({ gapS }) => gapS)).toEqual([60, 102, 162, 204]);
+});
+
+test('gives the seconds gained on each leg', () => {
+  expect(raceCourse(TWO_LAPS).map(({ gainS }) => gainS)).toEqual([60, 42, 60, 42]);
+});
+
+test('shows a loss on a leg where the lead changes', () => {
+  const first = buildTrack([...BEAT, ...changeSpeed(RUN, 4), ...BEAT]);
+  const second = buildTrack([...changeSpeed(BEAT, 5), ...RUN, ...BEAT]);
+
+  expect(detectLegs(first, second)[1]).toMatchObject({ gapS: -45, gainS: -105 });
+});
+
+test('ends the last leg without a mark', () => {
+  expect(raceCourse(TWO_LAPS).map(({ endsAtMark }) => endsAtMark)).toEqual([
+    true,
+    true,
+    true,
+    false,
+  ]);
+});
+
+test('finds the gybe mark of a triangle', () => {
+  const reaches = [
+    { durationS: 150, headingDeg: 225 },
+    { durationS: 150, headingDeg: 135 },
+  ];
+
+  const types = raceCourse([...BEAT, ...reaches, ...BEAT]).map(({ type }) => type);
+
+  expect(types).toEqual(['upwind', 'reach', 'reach', 'upwind']);
+});
+
+test('ignores a leg that only one boat has', () => {
+  const runWithDetour = [
+    { durationS: 105, headingDeg: 180 },
+    { durationS: 50, headingDeg: 90 },
+    { durationS: 50, headingDeg: 270 },
+    { durationS: 105, headingDeg: 180 },
+  ];
+
+  const legs = raceCourse([...BEAT, ...RUN, ...BEAT], [...BEAT, ...runWithDetour, ...BEAT]);
+
+  expect(legs).toMatchObject([{ gapS: 60 }, { gapS: 222 }, { type: 'upwind' }]);
+});
+
+test('accepts a beat that a foul tide makes very long', () => {
+  const beat = [65, 295].map((headingDeg) => ({ durationS: 250, headingDeg }));
+
+  expect(raceCourse([...beat, ...RUN])[0]).toMatchObject({ type: 'upwind', endsAtMark: true });
+});
+
+test('counts a mark and its spacer as one', () => {
+  const legs = raceCourse([...BEAT, { durationS: 20, headingDeg: 270 }, ...RUN]);
+
+  expect(legs).toMatchObject([{ type: 'upwind', gapS: 62 }, { type: 'downwind' }]);
+});
+
+test('times each boat at its own mark of a gate', () => {
+  const roundGate = (headingDeg: number) => [...BEAT, { durationS: 210, headingDeg }, ...BEAT];
+
+  expect(raceCourse(roundGate(175), roundGate(185))[1].gapS).toBe(102);
+});
+
+test('pairs the same lap when one boat is more than half a lap behind', () => {
+  const legs = detectLegs(buildTrack(TWO_LAPS), buildTrack(changeSpeed(TWO_LAPS, 3)));
+
+  expect(legs.slice(0, 3).map(({ gapS }) => gapS)).toEqual([300, 510, 810]);
+});
+
+test('leaves the time before the start out of the first leg', () => {
+  const preStart = [90, 270, 90, 270, 90, 270].map((headingDeg) => ({ durationS: 80, headingDeg }));
+  const second = buildTrack([...preStart, ...changeSpeed(TWO_LAPS, 5)]);
+
+  const [firstLeg] = detectLegs(buildTrack([...preStart, ...TWO_LAPS]), second);
+
+  expect(firstLeg).toMatchObject({ type: 'upwind', startT: START_T + 480_000 });
+});
+
+test('finds the same marks when the wind direction is 20° out', () => {
+  const windRecords = [{ ...NORTHERLY_WIND[0], twdDeg: 20 }];
+
+  const legs = detectLegs(buildTrack(TWO_LAPS), buildTrack(changeSpeed(TWO_LAPS, 5)), windRecords);
+
+  expect(legs.map(({ type }) => type)).toEqual(['upwind', 'downwind', 'upwind', 'downwind']);
+});
+
+test('gives no gain for the leg after a rounding that a gap hides', () => {
+  const steps = [...TWO_LAPS, ...BEAT];
+  const second = buildTrack(changeSpeed(steps, 5.8));
+
+  const legs = detectLegs(insertGap(buildTrack(steps), 440, 580), second);
+
+  expect(legs[1]).toMatchObject({ type: 'downwind', gainS: null });
+});
+
+test('treats a speed test without marks as one leg', () => {
+  expect(raceCourse([{ durationS: 301, headingDeg: 90 }])).toMatchObject([
+    { type: 'reach', gapS: 60 },
+  ]);
+});
+
+test('finds no leg for boats that sail apart', () => {
+  const [east, west] = [90, 270].map((headingDeg) => [{ durationS: 300, headingDeg }]);
+
+  expect(raceCourse(east, west)).toEqual([]);
+});
+
+test.each([5, 8, 12, 16, 22])('orders simulated boats as they rounded, in %d kn', (twsKn) => {
+  const first = simulateSail({ twsKn, seed: twsKn, durationS: 3000 });
+  const second = simulateSail({ twsKn, durationS: 3000, faults: { slowTacksFrom: 'both' } });
+  const expectedSigns = [0, 1].map((index) =>
+    Math.sign(second.roundings[index].t - first.roundings[index].t),
+  );
+
+  const legs = detectLegs(first.trackPoints, second.trackPoints, [first.meanWind]);
+
+  expect(legs.slice(0, 2).map(({ gapS }) => Math.sign(gapS))).toEqual(expectedSigns);
+});

@@ -1,0 +1,119 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { changeSpeed, TWO_LAPS } from '@test/support/buildRace';
+import { buildTrack, NORTHERLY_WIND, START_T } from '@test/support/buildTrack';
+import { launchTestPhone } from '@test/support/launchTestPhone';
+import { pressControl, renderApp } from '@test/support/renderApp';
+import { seedBoat, seedSession } from '@test/support/seedPhone';
+import { makePro } from '@test/support/setPro';
+
+const YESTERDAY_T = START_T - 86_400_000;
+
+async function seedOwnSail() {
+  const phone = await launchTestPhone();
+  await makePro(phone);
+  const ownId = await seedSession(phone, {
+    trackPoints: buildTrack(TWO_LAPS),
+    windRecords: NORTHERLY_WIND,
+  });
+  return { phone, ownId };
+}
+
+/** Opens Kestrel at 6 kn, and chooses Tern, by default at 5 kn in the same race, as sail B. */
+async function openComparison(trackPoints = buildTrack(changeSpeed(TWO_LAPS, 5))) {
+  const { phone, ownId } = await seedOwnSail();
+  const boatId = seedBoat(phone, { name: 'Tern', isRival: true });
+  await seedSession(phone, { name: 'Rival track', boatId, trackPoints });
+  await renderApp(phone, `/compare?first=${ownId}`);
+  await pressControl(/Choose sail B/);
+  await pressControl(/Rival track/);
+  return phone;
+}
+
+test('is locked for a free user', async () => {
+  await renderApp(await launchTestPhone(), '/compare');
+
+  expect(screen.getByRole('button', { name: 'Unlock Compare' })).toBeOnTheScreen();
+});
+
+test('says what to do without a session', async () => {
+  const phone = await launchTestPhone();
+  await makePro(phone);
+
+  await renderApp(phone, '/compare');
+
+  expect(screen.getByText('Nothing to compare yet')).toBeOnTheScreen();
+});
+
+test('says what to do with one session', async () => {
+  const { phone, ownId } = await seedOwnSail();
+
+  await renderApp(phone, `/compare?first=${ownId}&second=unknown`);
+
+  expect(screen.getByText('One more sail to go')).toBeOnTheScreen();
+});
+
+test('names the boat that led at the marks', async () => {
+  await openComparison();
+
+  expect(await screen.findByText('Kestrel led at 3 of 3 marks')).toBeOnTheScreen();
+});
+
+test('lists the seconds gained on a leg', async () => {
+  await openComparison();
+
+  expect(await screen.findByLabelText(/^Leg 2, Downwind.*Gained \+42 seconds/)).toBeOnTheScreen();
+});
+
+test('shows each sail’s own wind', async () => {
+  await openComparison();
+
+  expect(
+    await screen.findByLabelText('Wind speed, Kestrel 10 kn, Tern no reading'),
+  ).toBeOnTheScreen();
+});
+
+test('shows manoeuvre statistics side by side', async () => {
+  await openComparison();
+
+  expect(await screen.findByLabelText('Turn angle, Kestrel 90°, Tern 90°')).toBeOnTheScreen();
+});
+
+test('replays both boats with the lead between them', async () => {
+  const phone = await openComparison();
+
+  await pressControl('Replay both boats');
+  await act(async () => phone.clock.advanceBy(10_000));
+
+  expect(screen.getByLabelText('Kestrel ahead, 36 metres')).toBeOnTheScreen();
+});
+
+test('offers no replay for sails of different days', async () => {
+  await openComparison(buildTrack(TWO_LAPS, { startT: YESTERDAY_T }));
+
+  await screen.findByText('Speed by wind angle');
+
+  expect(screen.queryByRole('button', { name: 'Replay both boats' })).toBeNull();
+});
+
+test('asks for the wind of a sail that has none', async () => {
+  await openComparison(buildTrack([{ durationS: 100, headingDeg: 90 }], { startT: YESTERDAY_T }));
+
+  expect(await screen.findByText(/“Rival track” has no wind direction/)).toBeOnTheScreen();
+});
+
+test('compares two races of one session', async () => {
+  const { phone, ownId } = await seedOwnSail();
+  const { repositories, sessions, start } = phone.services;
+  start.races.addRace(ownId, { startT: START_T, endT: START_T + 300_000 });
+  start.races.addRace(ownId, { startT: START_T + 600_000, endT: START_T + 1_000_000 });
+  await sessions.processor.waitUntilIdle();
+  const [first, second] = repositories.races.listRecords(ownId);
+
+  await renderApp(
+    phone,
+    `/compare?first=${ownId}&firstRaceId=${first.id}&second=${ownId}&secondRaceId=${second.id}`,
+  );
+
+  expect(await screen.findByLabelText('Time sailed, Race 1 5:00, Race 2 6:40')).toBeOnTheScreen();
+});

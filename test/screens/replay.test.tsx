@@ -1,0 +1,125 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Path } from 'react-native-svg';
+
+import { buildTrack, START_T } from '@test/support/buildTrack';
+import type { TestPhone } from '@test/support/launchTestPhone';
+import { openSummary } from '@test/support/openSummary';
+import { pressControl } from '@test/support/renderApp';
+import { makePro } from '@test/support/setPro';
+// The test support must load first, because it mocks the router's native dependencies.
+import { router } from 'expo-router';
+
+/** One beat whose speed shows the position in the replay. The tack is at 200 s. */
+const TRACK_POINTS = buildTrack([
+  { durationS: 100, headingDeg: 315, speedKn: 4 },
+  { durationS: 100, headingDeg: 315, speedKn: 5 },
+  { durationS: 100, headingDeg: 45, speedKn: 6 },
+]);
+
+async function openReplay(urlSuffix = '/replay') {
+  const { phone } = await openSummary({
+    trackPoints: TRACK_POINTS,
+    urlSuffix,
+    prepare({ phone, sessionId }) {
+      const timeRange = { startT: START_T + 220_000, endT: START_T + 290_000 };
+      phone.services.start.races.addRace(sessionId, timeRange);
+      return makePro(phone);
+    },
+  });
+  return phone;
+}
+
+const advanceClock = (phone: TestPhone, durationMs: number) =>
+  act(async () => phone.clock.advanceBy(durationMs));
+
+const findSpeed = (speed: string) => screen.findByLabelText(`Speed over ground, ${speed} knots`);
+
+test('locks the Replay tab for a free user', async () => {
+  await openSummary();
+
+  await pressControl('Replay, locked', 'tab');
+
+  expect(screen.getByRole('button', { name: 'Unlock Replay' })).toBeOnTheScreen();
+});
+
+test('locks a link to a replay for a free user', async () => {
+  await openSummary({ urlSuffix: '/replay' });
+
+  expect(screen.getByRole('button', { name: 'Unlock Replay' })).toBeOnTheScreen();
+});
+
+test('plays the session from its summary', async () => {
+  const phone = await openReplay('?tab=replay');
+
+  await pressControl('Play the session');
+  await advanceClock(phone, 11_000);
+
+  expect(await findSpeed('5.0')).toBeOnTheScreen();
+});
+
+test('jumps to the approach to the next manoeuvre', async () => {
+  await openReplay();
+
+  await pressControl('Next manoeuvre');
+
+  expect(screen.getByText('Tack, grade A')).toBeOnTheScreen();
+});
+
+test('moves with the scrubber', async () => {
+  await openReplay();
+
+  fireEvent(await screen.findByRole('adjustable'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'increment' },
+  });
+
+  expect(screen.getByText('+0:05')).toBeOnTheScreen();
+});
+
+test('starts a chosen race at its gun', async () => {
+  await openReplay();
+
+  await pressControl('Choose a race');
+  await pressControl('Race 1', 'radio');
+
+  expect(await findSpeed('6.0')).toBeOnTheScreen();
+});
+
+test('pauses when the app leaves the foreground', async () => {
+  const phone = await openReplay();
+  await pressControl('Play');
+
+  act(() => phone.standIns.appState.setForeground(false));
+  await advanceClock(phone, 11_000);
+
+  expect(await findSpeed('4.0')).toBeOnTheScreen();
+});
+
+test('pauses when another screen covers it', async () => {
+  const phone = await openReplay();
+  await pressControl('Play');
+
+  await act(async () => router.push('/settings'));
+  await advanceClock(phone, 11_000);
+  await act(async () => router.back());
+
+  expect(await findSpeed('4.0')).toBeOnTheScreen();
+});
+
+test.each([0, 2])(
+  'does not rebuild the track between frames after zooming in %d times',
+  async (zoomCount) => {
+    // A path that is rendered again receives a new props object, even if its data is equal.
+    const getTrackProps = () =>
+      screen.UNSAFE_getAllByType(Path).find(({ props }) => String(props.stroke).startsWith('rgb'))!
+        .props;
+    const phone = await openReplay();
+    for (let index = 0; index < zoomCount; index += 1) await pressControl('Zoom in');
+    await pressControl('Play');
+    const initialProps = getTrackProps();
+
+    await advanceClock(phone, 11_000);
+    await findSpeed('5.0');
+
+    expect(getTrackProps()).toBe(initialProps);
+  },
+);
