@@ -1,14 +1,12 @@
 import { sliceManoeuvre } from '../manoeuvres/measureManoeuvre';
 import type { Manoeuvre } from '../manoeuvres/types';
 import type { PolarLookup } from '../polar/types';
+import { isUnderWay } from '../track/velocity';
 import type { WindResolver } from '../wind/types';
 import { calculateTwaDeg, calculateVmgKn, classifyPointOfSail } from '../wind/windAngles';
 import type { Sample } from './types';
 
 // These functions assign to the samples, because copying a long track at each step is slow.
-
-/** Below this the boat is stopped or drifting. */
-const MIN_UNDER_WAY_SPEED_KN = 1;
 
 export function assignWind(samples: Sample[], resolveWind: WindResolver): void {
   for (const sample of samples) {
@@ -37,7 +35,7 @@ export function assignTargets(samples: Sample[], polar: PolarLookup): void {
 }
 
 export function assignSteadyFlags(samples: Sample[], manoeuvres: Manoeuvre[]): void {
-  for (const sample of samples) sample.isSteady = (sample.sogKn ?? 0) >= MIN_UNDER_WAY_SPEED_KN;
+  for (const sample of samples) sample.isSteady = isUnderWay(sample);
   for (const manoeuvre of manoeuvres) {
     for (const sample of sliceManoeuvre(samples, manoeuvre)) sample.isSteady = false;
   }

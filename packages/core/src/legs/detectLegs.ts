@@ -1,6 +1,7 @@
 import type { Sample } from '../analysis/types';
-import { sliceByTime } from '../track/timeSeries';
+import { sliceByTime, splitRuns } from '../track/timeSeries';
 import type { TimeRange } from '../track/types';
+import { isUnderWay } from '../track/velocity';
 import { calculateSmoothedTwaDeg } from '../wind/smoothedTwa';
 import type { PointOfSail } from '../wind/types';
 import { classifyPointOfSail } from '../wind/windAngles';
@@ -10,6 +11,8 @@ import type { Leg } from './types';
 const MIN_LEG_DURATION_MS = 60_000;
 /** Merging the shortest spans first stops a brief wobble from splitting a real leg. */
 const MERGE_THRESHOLDS_MS = [5000, 15_000, 30_000, MIN_LEG_DURATION_MS];
+/** A longer stop, such as the wait between races, would dilute the means of a leg. */
+const MAX_STOP_DURATION_MS = 120_000;
 const NO_VMG_TARGETS = { targetSpeedKn: null, targetTwaDeg: null, pctTargetVmg: null };
 
 interface Span extends TimeRange {
@@ -27,9 +30,9 @@ function appendSpan(spans: Span[], type: PointOfSail, startT: number, endT: numb
   else spans.push({ type, startT: last?.endT ?? startT, endT });
 }
 
-function classifySpans(segment: Sample[]): Span[] {
+function classifySpans(samples: Sample[]): Span[] {
   const spans: Span[] = [];
-  for (const sample of segment) {
+  for (const sample of samples) {
     const twaDeg = calculateSmoothedTwaDeg(sample);
     if (twaDeg !== null) appendSpan(spans, classifyPointOfSail(twaDeg), sample.t, sample.t);
   }
@@ -50,14 +53,23 @@ function mergeShortSpans(spans: Span[], minDurationMs: number): Span[] {
   return merged.length < spans.length ? mergeShortSpans(merged, minDurationMs) : merged;
 }
 
-/** No leg crosses a gap, and a segment without steady sailing has none. */
+function findSpans(segment: Sample[]): Span[] {
+  return splitRuns(
+    segment.filter(isUnderWay),
+    (previous, next) => next.t - previous.t > MAX_STOP_DURATION_MS,
+  ).flatMap((samples) => MERGE_THRESHOLDS_MS.reduce(mergeShortSpans, classifySpans(samples)));
+}
+
+/** No leg crosses a gap or a long stop, and a segment without steady sailing has none. */
 export function detectLegs(segments: Sample[][]): Leg[] {
   const legs: Leg[] = [];
   for (const segment of segments) {
-    for (const span of MERGE_THRESHOLDS_MS.reduce(mergeShortSpans, classifySpans(segment))) {
+    const spans = findSpans(segment);
+    const isWholeTrack = segments.length === 1 && spans.length === 1;
+    for (const span of spans) {
       // The sample at `startT` covers the time before the leg.
       const samples = sliceByTime(segment, span).slice(1);
-      const isFragment = segments.length > 1 && getDurationMs(span) < MIN_LEG_DURATION_MS;
+      const isFragment = !isWholeTrack && getDurationMs(span) < MIN_LEG_DURATION_MS;
       if (isFragment || !samples.some(({ isSteady }) => isSteady)) continue;
       legs.push({
         index: legs.length,

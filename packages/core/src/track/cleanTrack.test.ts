@@ -69,3 +69,20 @@ test('keeps a foiler that accelerates to 35 kn', () => {
 
   expect(countSegmentPoints(trackPoints)).toEqual([100]);
 });
+
+test('interpolates the positions of a logger that repeats each fix for 5 s', () => {
+  const trackPoints = TRACK.map(({ t }, index) => ({ ...TRACK[index - (index % 5)], t }));
+
+  const [segment] = cleanTrack(trackPoints);
+
+  expect(segment[52].lat).toBeCloseTo(TRACK[52].lat, 7);
+});
+
+test('keeps the repeated position of a boat that stops for a minute', () => {
+  const trackPoints = buildTrack([
+    { durationS: 60, headingDeg: 0, speedKn: 0 },
+    { durationS: 10, headingDeg: 0 },
+  ]);
+
+  expect(cleanTrack(trackPoints)).toEqual([trackPoints]);
+});

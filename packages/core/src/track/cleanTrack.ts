@@ -1,5 +1,6 @@
 import { median } from 'simple-statistics';
 
+import { normalizeSignedDeg } from '../geometry';
 import { joinRuns, splitRuns } from './timeSeries';
 import type { TrackPoint } from './types';
 import { calculateSpeedKn } from './velocity';
@@ -13,6 +14,8 @@ export const MAX_BOAT_SPEED_KN = 60;
 const MIN_SPIKE_SPEED_KN = 20;
 const MIN_SPIKE_SPEED_RATIO = 3;
 const MAX_SPIKE_POINT_COUNT = 5;
+/** A position that is repeated for longer is a stopped boat, not a stale fix. */
+const MAX_STALE_DURATION_MS = 10_000;
 
 function getSecond({ t }: TrackPoint): number {
   return Math.floor(t / 1000);
@@ -33,6 +36,38 @@ function isGap(from: TrackPoint, to: TrackPoint): boolean {
   return from.segmentIndex !== to.segmentIndex || to.t - from.t > MAX_FIX_INTERVAL_MS;
 }
 
+function interpolatePosition(point: TrackPoint, from: TrackPoint, to: TrackPoint): TrackPoint {
+  const fraction = (point.t - from.t) / (to.t - from.t);
+  return {
+    ...point,
+    lat: from.lat + (to.lat - from.lat) * fraction,
+    lon: normalizeSignedDeg(from.lon + normalizeSignedDeg(to.lon - from.lon) * fraction),
+  };
+}
+
+/** Some loggers repeat the last position until the next fix, which looks like a stop and a jump. */
+function interpolateStalePositions(segment: TrackPoint[]): TrackPoint[] {
+  const points = segment.slice();
+  let fromIndex = 0;
+  for (let toIndex = 1; toIndex < points.length; toIndex += 1) {
+    const from = points[fromIndex];
+    const to = points[toIndex];
+    if (to.lat === from.lat && to.lon === from.lon) continue;
+    if (to.t - from.t <= MAX_STALE_DURATION_MS) {
+      for (let index = fromIndex + 1; index < toIndex; index += 1) {
+        points[index] = interpolatePosition(points[index], from, to);
+      }
+    }
+    fromIndex = toIndex;
+  }
+  return points;
+}
+
+export function isSpeedSpike(speedKn: number, referenceSpeedKn: number): boolean {
+  const maxSpeedKn = Math.min(referenceSpeedKn * MIN_SPIKE_SPEED_RATIO, MAX_BOAT_SPEED_KN);
+  return speedKn > MIN_SPIKE_SPEED_KN && speedKn > maxSpeedKn;
+}
+
 /** Splits `segment` at each step that is impossibly fast, or much faster than its neighbours. */
 function splitAtJumps(segment: TrackPoint[]): TrackPoint[][] {
   const speedsKn = segment.slice(1).map((to, index) => calculateSpeedKn(segment[index], to));
@@ -40,8 +75,10 @@ function splitAtJumps(segment: TrackPoint[]): TrackPoint[][] {
     const speedKn = speedsKn[fromIndex];
     if (speedKn <= MIN_SPIKE_SPEED_KN) return false;
     const startIndex = Math.max(fromIndex - MAX_SPIKE_POINT_COUNT, 0);
-    const usualSpeedKn = median(speedsKn.slice(startIndex, fromIndex + MAX_SPIKE_POINT_COUNT + 1));
-    return speedKn > Math.min(usualSpeedKn * MIN_SPIKE_SPEED_RATIO, MAX_BOAT_SPEED_KN);
+    const referenceSpeedKn = median(
+      speedsKn.slice(startIndex, fromIndex + MAX_SPIKE_POINT_COUNT + 1),
+    );
+    return isSpeedSpike(speedKn, referenceSpeedKn);
   });
 }
 
@@ -60,5 +97,7 @@ export function cleanTrack(trackPoints: TrackPoint[]): TrackPoint[][] {
   const sortedPoints = trackPoints
     .filter(isFinitePoint)
     .sort((first, second) => first.t - second.t);
-  return splitRuns(keepOnePointPerSecond(sortedPoints), isGap).flatMap(removeSpikes);
+  return splitRuns(keepOnePointPerSecond(sortedPoints), isGap)
+    .map(interpolateStalePositions)
+    .flatMap(removeSpikes);
 }

@@ -10,6 +10,8 @@ import { splitByDuration, visitWindows } from './timeSeries';
 export const SMOOTHING_WINDOW_S = 5;
 /** Below this a boat has no steerage, and its GPS course is mostly noise. */
 export const MIN_SAILING_SPEED_KN = 1.5;
+/** Below this the boat is stopped or drifting. */
+const MIN_UNDER_WAY_SPEED_KN = 1;
 
 const STATIONARY_WINDOW_S = 120;
 /** Halfway between random motion (0) and a straight line (1). */
@@ -20,6 +22,10 @@ type Fix = Pick<Sample, 't' | 'lat' | 'lon'>;
 export interface Velocity {
   speedKn: number;
   courseDeg: number;
+}
+
+export function isUnderWay({ sogKn }: Sample): boolean {
+  return sogKn !== null && sogKn >= MIN_UNDER_WAY_SPEED_KN;
 }
 
 function convertToSpeedKn({ x, y }: LocalPoint, durationMs: number): number {
