@@ -4,7 +4,7 @@ import { scoreTrack } from './scoreTrack';
 import { summarizeScores } from './summarizeScores';
 
 /** Scores a track whose tacks are at 65 s and 136 s. */
-function scoreAgainst(manoeuvres) {
+function scoreManoeuvres(manoeuvres) {
   const truth = {
     wind: [{ t: START_T + 30_000, twdDeg: 3 }],
     manoeuvres: manoeuvres.map(([type, elapsedS]) => ({ type, t: START_T + elapsedS * 1000 })),
@@ -24,17 +24,17 @@ test.each([
     1,
   ],
 ])('counts the matches for %s', (_description, manoeuvres, expectedCount) => {
-  expect(scoreAgainst(manoeuvres).matchedTackCount).toBe(expectedCount);
+  expect(scoreManoeuvres(manoeuvres).matchedTackCount).toBe(expectedCount);
 });
 
 test('does not match a gybe to a detected tack', () => {
-  expect(scoreAgainst([['gybe', 65]]).gybeRecallPct).toBe(0);
+  expect(scoreManoeuvres([['gybe', 65]]).gybeRecallPct).toBe(0);
 });
 
 test('counts an unmatched detection against precision', () => {
-  expect(scoreAgainst([['tack', 65]])).toMatchObject({ precisionPct: 50, recallPct: 100 });
+  expect(scoreManoeuvres([['tack', 65]])).toMatchObject({ precisionPct: 50, recallPct: 100 });
 });
 
 test('compares the shift timeline with the true wind', () => {
-  expect(scoreAgainst([])).toMatchObject({ shiftMinuteCount: 1, medianShiftErrorDeg: 3 });
+  expect(scoreManoeuvres([])).toMatchObject({ shiftMinuteCount: 1, medianShiftErrorDeg: 3 });
 });

@@ -23,11 +23,45 @@ test('prefers tacks to more numerous gybes that lose less speed', () => {
   expect(estimateTwdDeg([...BEAT, ...run])).toBeCloseTo(110, 0);
 });
 
+test('estimates from three tacks that each lose 8% of speed', () => {
+  const beat = buildCourse([65, 155, 65, 155], { turnSpeedKn: 5.5 });
+
+  expect(estimateTwdDeg([...beat, { durationS: 120, headingDeg: 290 }])).toBeCloseTo(110, 0);
+});
+
+test('tells tacks from similar gybes by a dead run', () => {
+  const run = [...buildCourse(RUN_HEADINGS_DEG), { durationS: 300, headingDeg: 290 }];
+  const beat = buildCourse(BEAT_HEADINGS_DEG, { turnSpeedKn: 3.8 });
+
+  expect(estimateTwdDeg([...beat, ...run])).toBeCloseTo(110, 0);
+});
+
+test('ignores a tow into the wind that is long before the first tack', () => {
+  const tow = { durationS: 900, headingDeg: 110 };
+  const drift = { durationS: 600, headingDeg: 290, speedKn: 0.5 };
+
+  expect(estimateTwdDeg([tow, drift, ...BEAT])).toBeCloseTo(110, 0);
+});
+
+test('ignores the turns of a car', () => {
+  const drive = buildCourse([200, 290, 200, 290], { speedKn: 30, turnSpeedKn: 8 });
+
+  expect(estimateTwdDeg([...BEAT, ...drive])).toBeCloseTo(110, 0);
+});
+
 test.each([
   ['one tack', buildBeat(1)],
   ['turns that lose no speed', buildCourse(BEAT_HEADINGS_DEG, { turnSpeedKn: 6 })],
   ['only a run', buildCourse(RUN_HEADINGS_DEG, { turnSpeedKn: 4.8 })],
   ['tacks and gybes that look alike', [...BEAT, ...buildCourse(RUN_HEADINGS_DEG)]],
+  [
+    'two beats in winds 90° apart',
+    [
+      ...BEAT,
+      { durationS: 900, headingDeg: 0, speedKn: 0 },
+      ...buildCourse([155, 245, 155, 245, 155]),
+    ],
+  ],
   ['laps that only turn one way', buildCourse([0, 90, 180, 270, 0, 90, 180, 270, 0, 90])],
   ['steady progress along the bisector', [...BEAT, { durationS: 300, headingDeg: 110 }]],
   ['a much slower return leg', [...BEAT, { durationS: 300, headingDeg: 290, speedKn: 4 }]],

@@ -1,19 +1,25 @@
-import { mean, sum } from 'simple-statistics';
+import { mean, median, sum } from 'simple-statistics';
 
 import type { Sample } from '../analysis/types';
 import { calculateCircularMeanDeg, calculateSeparationDeg } from '../geometry';
-import { splitByDuration } from '../track/timeSeries';
+import { sliceAround, sliceByTime, splitByDuration } from '../track/timeSeries';
 import { calculateVelocity, MIN_SAILING_SPEED_KN, type Velocity } from '../track/velocity';
 import { findTurns, type Turn } from './turns';
 import { calculateTwaDeg, classifyPointOfSail } from './windAngles';
 
 const CLUSTER_CENTRES_DEG = Array.from({ length: 90 }, (_, index) => index * 4);
 const CLUSTER_RADIUS_DEG = 30;
-/** Three ordinary tacks, or two slow ones. */
+const MIN_TACK_COUNT = 3;
+/** Two tacks that lose this much between them are also enough. */
 const MIN_TOTAL_SPEED_LOSS = 0.7;
 const MIN_SCORE_RATIO = 2;
 
 const COURSE_DURATION_S = 30;
+/** A multiple of the track's median speed. A faster course is in a car or a powerboat. */
+const MAX_SAILING_SPEED_RATIO = 3;
+const VEHICLE_TURN_MARGIN_S = 60;
+/** A course this long before the first tack or after the last may be under tow or engine. */
+const SAILING_PERIOD_MARGIN_MS = 600_000;
 const NO_GO_TWA_DEG = 20;
 /** Of upwind time. Lifts put some real close-hauled courses inside the mean wind's no-go zone. */
 const MAX_NO_GO_FRACTION = 0.2;
@@ -23,7 +29,18 @@ const MIN_DOWNWIND_FRACTION = 0.1;
 /** Sails flap through a tack and keep drawing through a gybe, which usually loses less than this. */
 const MIN_UNAMBIGUOUS_TACK_SPEED_LOSS = 0.25;
 
-function selectNear(turns: Turn[], directionDeg: number, radiusDeg: number): Turn[] {
+interface Course extends Velocity {
+  t: number;
+}
+
+/** Turns with similar bisectors, and the wind that they imply if they are tacks. */
+interface Cluster {
+  turns: Turn[];
+  twdDeg: number;
+  score: number;
+}
+
+function selectTurnsNear(turns: Turn[], directionDeg: number, radiusDeg: number): Turn[] {
   return turns.filter(
     ({ bisectorDeg }) => calculateSeparationDeg(bisectorDeg, directionDeg) <= radiusDeg,
   );
@@ -43,31 +60,58 @@ function calculateScore(turns: Turn[]): number {
   return Math.sqrt(clockwiseSum * anticlockwiseSum);
 }
 
-/** Returns the turns with similar bisectors that have the highest score. */
-function findBestCluster(turns: Turn[]): Turn[] {
-  if (turns.length === 0) return [];
+/** Returns overlapping clusters in descending order of score. */
+function findClusters(allTurns: Turn[]): Cluster[] {
+  if (allTurns.length === 0) return [];
   // Centres are relative to a turn, so that rotating the track rotates the result exactly.
-  return CLUSTER_CENTRES_DEG.map((offsetDeg) =>
-    selectNear(turns, turns[0].bisectorDeg + offsetDeg, CLUSTER_RADIUS_DEG),
-  ).reduce((best, cluster) => (calculateScore(cluster) > calculateScore(best) ? cluster : best));
+  return CLUSTER_CENTRES_DEG.flatMap((offsetDeg) => {
+    const turns = selectTurnsNear(
+      allTurns,
+      allTurns[0].bisectorDeg + offsetDeg,
+      CLUSTER_RADIUS_DEG,
+    );
+    const twdDeg = calculateCircularMeanDeg(turns.map(({ bisectorDeg }) => bisectorDeg));
+    const score = calculateScore(turns);
+    return twdDeg === null || score === 0 ? [] : { turns, twdDeg, score };
+  }).sort((first, second) => second.score - first.score);
 }
 
-function hasEnoughEvidence(tacks: Turn[], otherTurns: Turn[]): boolean {
+function hasEnoughTacks({ turns }: Cluster): boolean {
   return (
-    sum(tacks.map(({ speedLoss }) => speedLoss)) >= MIN_TOTAL_SPEED_LOSS &&
-    calculateScore(tacks) > MIN_SCORE_RATIO * calculateScore(findBestCluster(otherTurns))
+    turns.length >= MIN_TACK_COUNT ||
+    sum(turns.map(({ speedLoss }) => speedLoss)) >= MIN_TOTAL_SPEED_LOSS
   );
 }
 
-function measureCourses(segments: Sample[][]): Velocity[] {
+function measureCourses(segments: Sample[][]): Course[] {
   return segments
     .flatMap((segment) => splitByDuration(segment, COURSE_DURATION_S))
-    .map((samples) => calculateVelocity(samples[0], samples[samples.length - 1]))
+    .map((run) => ({ t: run[0].t, ...calculateVelocity(run[0], run[run.length - 1]) }))
     .filter(({ speedKn }) => speedKn >= MIN_SAILING_SPEED_KN);
 }
 
+/** A recording often continues on the road, where every junction looks like a slow tack. */
+function excludeVehicleTravel(
+  courses: Course[],
+  turns: Turn[],
+): { courses: Course[]; turns: Turn[] } {
+  if (courses.length === 0) return { courses, turns };
+  const maxSpeedKn = MAX_SAILING_SPEED_RATIO * median(courses.map(({ speedKn }) => speedKn));
+  const hasSailingSpeed = ({ speedKn }: Course): boolean => speedKn <= maxSpeedKn;
+  return {
+    courses: courses.filter(hasSailingSpeed),
+    turns: turns.filter(({ t }) =>
+      sliceAround(courses, t, -VEHICLE_TURN_MARGIN_S, VEHICLE_TURN_MARGIN_S).every(hasSailingSpeed),
+    ),
+  };
+}
+
 /** A boat does not sail straight into the wind, nor faster upwind than downwind. */
-function isSailable(courses: Velocity[], tacks: Turn[], twdDeg: number): boolean {
+function isSailable({ turns, twdDeg }: Cluster, allCourses: Course[]): boolean {
+  const courses = sliceByTime(allCourses, {
+    startT: turns[0].t - SAILING_PERIOD_MARGIN_MS,
+    endT: turns[turns.length - 1].t + SAILING_PERIOD_MARGIN_MS,
+  });
   const speedsKn = { upwind: [] as number[], reach: [] as number[], downwind: [] as number[] };
   let noGoCount = 0;
   for (const { courseDeg, speedKn } of courses) {
@@ -78,19 +122,23 @@ function isSailable(courses: Velocity[], tacks: Turn[], twdDeg: number): boolean
   if (noGoCount >= speedsKn.upwind.length * MAX_NO_GO_FRACTION) return false;
   // With no run to compare, only the speed lost in its turns tells a beat from a run.
   if (speedsKn.downwind.length < courses.length * MIN_DOWNWIND_FRACTION) {
-    return mean(tacks.map(({ speedLoss }) => speedLoss)) >= MIN_UNAMBIGUOUS_TACK_SPEED_LOSS;
+    return mean(turns.map(({ speedLoss }) => speedLoss)) >= MIN_UNAMBIGUOUS_TACK_SPEED_LOSS;
   }
   return mean(speedsKn.upwind) <= mean(speedsKn.downwind) * MAX_UPWIND_SPEED_RATIO;
 }
 
 /** Returns the mean bisector of the tacks, or null if they cannot be told from other turns. */
 export function estimateTwdDeg(segments: Sample[][]): number | null {
-  const turns = segments.flatMap(findTurns);
-  const tacks = findBestCluster(turns);
-  const twdDeg = calculateCircularMeanDeg(tacks.map(({ bisectorDeg }) => bisectorDeg));
-  if (twdDeg === null) return null;
-  const otherTurns = selectNear(turns, twdDeg + 180, 180 - CLUSTER_RADIUS_DEG);
-  return hasEnoughEvidence(tacks, otherTurns) && isSailable(measureCourses(segments), tacks, twdDeg)
-    ? twdDeg
-    : null;
+  const { courses, turns } = excludeVehicleTravel(
+    measureCourses(segments),
+    segments.flatMap(findTurns),
+  );
+  const tacks = findClusters(turns).at(0);
+  if (!tacks || !hasEnoughTacks(tacks) || !isSailable(tacks, courses)) return null;
+
+  const otherTurns = selectTurnsNear(turns, tacks.twdDeg + 180, 180 - CLUSTER_RADIUS_DEG);
+  const isAmbiguous = findClusters(otherTurns).some(
+    (cluster) => cluster.score * MIN_SCORE_RATIO >= tacks.score && isSailable(cluster, courses),
+  );
+  return isAmbiguous ? null : tacks.twdDeg;
 }

@@ -18,7 +18,8 @@ const MAX_TACKING_ANGLE_DEG = 130;
 const COURSE_START_S = 10;
 const COURSE_END_S = 30;
 const SEARCH_INTERVAL_S = 5;
-const MIN_SPEED_LOSS = 0.1;
+/** A heavy boat loses little in a tack, and a sparse track shows only part of the loss. */
+const MIN_SPEED_LOSS = 0.05;
 
 /** A change between two courses, found without knowing the wind. */
 export interface Turn {

@@ -37,7 +37,7 @@ export function createWindResolver(windRecords: readonly WindRecord[]): WindReso
   const speedRecords = selectRecords(
     windRecords.filter((record): record is SpeedRecord => record.twsKn !== null),
   );
-  return (t) => {
+  const resolveWind: WindResolver = (t) => {
     if (directionRecords.length === 0) return null;
     const { from, to, fraction } = findInterval(directionRecords, t);
     return {
@@ -46,4 +46,9 @@ export function createWindResolver(windRecords: readonly WindRecord[]): WindReso
       source: fraction < 0.5 ? from.source : to.source,
     };
   };
+  if (windRecords.length > 1) return resolveWind;
+
+  // Most sessions have one record, and the analysis resolves the wind for every sample.
+  const constantWind = resolveWind(0);
+  return () => constantWind;
 }
