@@ -1,6 +1,7 @@
 import { median } from 'simple-statistics';
 
 import { calculateSeparationDeg } from '../geometry';
+import { isSpeedSpike } from '../track/cleanTrack';
 import { splitByDuration } from '../track/timeSeries';
 import type { TrackPoint } from '../track/types';
 import { calculateVelocity, MIN_SAILING_SPEED_KN } from '../track/velocity';
@@ -15,9 +16,19 @@ function isMedianAbove(errors: number[], maxError: number): boolean {
   return errors.length >= MIN_COMPARISON_COUNT && median(errors) > maxError;
 }
 
+/** `meanSpeedKn` is the speed of a moving boat, from the positions of `points`. */
+function discardDropoutsAndSpikes(points: TrackPoint[], meanSpeedKn: number): void {
+  for (const point of points) {
+    if (point.sogKn === 0 || (point.sogKn !== null && isSpeedSpike(point.sogKn, meanSpeedKn))) {
+      point.sogKn = null;
+      point.cogDeg = null;
+    }
+  }
+}
+
 /**
- * Some programs write speed in another unit, or 0 for an unknown speed or course. Sets a whole
- * column to null if it contradicts the positions, so that the analysis derives it instead.
+ * Some programs write speed in another unit, or 0 for an unknown speed or course. Sets a value or a
+ * whole column to null if it contradicts the positions, so that the analysis derives it instead.
  */
 export function discardInconsistentVelocities(trackPoints: TrackPoint[]): void {
   const speedErrorRatios: number[] = [];
@@ -28,6 +39,7 @@ export function discardInconsistentVelocities(trackPoints: TrackPoint[]): void {
     const { sogKn, cogDeg } = points[Math.floor(points.length / 2)];
     if (sogKn !== null) speedErrorRatios.push(Math.abs(sogKn - speedKn) / speedKn);
     if (cogDeg !== null) courseErrorsDeg.push(calculateSeparationDeg(cogDeg, courseDeg));
+    discardDropoutsAndSpikes(points, speedKn);
   }
   if (isMedianAbove(speedErrorRatios, MAX_SPEED_ERROR_RATIO)) {
     for (const point of trackPoints) point.sogKn = null;

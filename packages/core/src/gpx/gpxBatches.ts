@@ -7,9 +7,8 @@ const ROOT_START_TAG = /<(?:[\w.-]+:)?gpx[\s>/]/i;
 const ROOT_END_TAG = /<\/(?:[\w.-]+:)?gpx\s*>|<gpx[^<>]*\/>/i;
 /** The number of characters at each end of the file in which the root's tags are expected. */
 const ROOT_TAG_SEARCH_LENGTH = 10_000;
-/** txml never returns from one of these HTML elements if it has no end tag. */
-const UNCLOSED_HTML_ELEMENT = /<(script|style)(?![^\s>/=])(?![^]*?<\/\1>)/;
-const UNCLOSED_COMMENT = /<!--(?![^]*?-->)/;
+/** txml reads these as HTML, and never returns if one has no end tag. A prefix prevents that. */
+const HTML_RAW_TEXT_TAG = /<(\/?)(script|style)/g;
 
 /** A few hundred points. The element tree of a whole 48-hour track would exhaust a phone's memory. */
 const BATCH_LENGTH = 32_000;
@@ -39,12 +38,11 @@ function assertCompleteGpx(text: string): void {
 }
 
 function parseRoots(xml: string): TNode[] {
-  const unclosedTagName = UNCLOSED_HTML_ELEMENT.exec(xml)?.[1];
-  if (unclosedTagName) throw createMalformedError(`<${unclosedTagName}> has no end tag`);
+  const prefixedXml = xml.replace(HTML_RAW_TEXT_TAG, '<$1gpx:$2');
   try {
     // By default txml treats <link>, which GPX uses, as an HTML void element.
     return findElements(
-      parse(xml, { selfClosingTags: [], decodeEntities: xml.includes('&') }),
+      parse(prefixedXml, { selfClosingTags: [], decodeEntities: xml.includes('&') }),
       'gpx',
     );
   } catch (error) {
@@ -53,10 +51,14 @@ function parseRoots(xml: string): TNode[] {
   }
 }
 
+function hasUnclosedComment(xml: string): boolean {
+  return /<!--/.test(xml) && !xml.includes('-->', xml.lastIndexOf('<!--'));
+}
+
 /** Returns the index after a point's end tag, or the length of `text` if it cannot be split. */
 function findBatchEndIndex(text: string, startIndex: number): number {
   const tagIndex = text.indexOf(POINT_END_TAG, startIndex + BATCH_LENGTH);
-  const canSplit = tagIndex >= 0 && !UNCLOSED_COMMENT.test(text.slice(startIndex, tagIndex));
+  const canSplit = tagIndex >= 0 && !hasUnclosedComment(text.slice(startIndex, tagIndex));
   return canSplit ? tagIndex + POINT_END_TAG.length : text.length;
 }
 

@@ -55,16 +55,35 @@ test('reads UTF-16', () => {
   expect(parseGpx(bytes).trackPoints).toHaveLength(2);
 });
 
+test('reads a position with decimal commas', () => {
+  const text = buildGpx(buildPoint(0, '', 'lat="50,6" lon="-2,4"') + buildPoint(1));
+
+  expect(parseText(text).trackPoints[0]).toMatchObject({ t: START_T, lat: 50.6, lon: -2.4 });
+});
+
+test('keeps the position 0, 0 in a track that passes through it', () => {
+  const points = buildPoint(0, '', 'lat="0" lon="0"') + buildPoint(1, '', 'lat="0.00002" lon="0"');
+
+  expect(parseElapsedTimesS(buildGpx(points))).toEqual([0, 1]);
+});
+
+test.each(['<style width="2"/>', '<desc><![CDATA[<script>]]></desc>'])('ignores %s', (content) => {
+  expect(parseElapsedTimesS(buildGpx(buildPoint(0, content) + buildPoint(1)))).toEqual([0, 1]);
+});
+
 describe('times', () => {
   test.each([
     ['2026-06-13T13:00:00+02:00', 0],
     ['2026-06-13T07:30:00-0330', 0],
     ['2026-06-13T11:00:00', 0],
     ['2026-06-13 11:00:00Z', 0],
+    ['2026-06-13T13:00+02:00', 0],
     ['2026-06-13T11:00:00.5Z', 0.5],
     ['2026-06-13T11:00:00.1234567Z', 0.123],
   ])('reads %s', (time, expectedS) => {
-    const text = buildGpx(`<trkpt lat="0" lon="0"><time>${time}</time></trkpt>${buildPoint(9)}`);
+    const text = buildGpx(
+      `<trkpt lat="50.6" lon="-2.4"><time>${time}</time></trkpt>${buildPoint(9)}`,
+    );
 
     expect(parseElapsedTimesS(text)).toEqual([expectedS, 9]);
   });
@@ -88,6 +107,7 @@ test.each([
   ['an ambiguous date', '<trkpt lat="50.6" lon="-2.4"><time>01/02/2026 11:00</time></trkpt>'],
   ['a repeated time', buildPoint(1)],
   ['a latitude out of range', buildPoint(5, '', 'lat="91" lon="0"')],
+  ['the placeholder position 0, 0', buildPoint(5, '', 'lat="0.0" lon="0.0"')],
   ['an empty longitude', buildPoint(5, '', 'lat="50.6" lon=""')],
 ])('skips and counts a point with %s', (_description, point) => {
   expect(parseText(buildGpx(buildPoints(0, 2) + point))).toMatchObject({
@@ -108,6 +128,19 @@ describe('speed and course', () => {
     });
   });
 
+  test.each([
+    ['a dropout', '<speed>0</speed><course>0</course>'],
+    ['a spike', '<speed>28</speed><course>200</course>'],
+  ])('are null at %s among valid values', (_description, content) => {
+    const validContent = '<speed>3.1</speed><course>90</course>';
+    const text = buildEastboundGpx(validContent).replace(validContent, content);
+
+    expect(parseText(text).trackPoints.slice(0, 2)).toMatchObject([
+      { sogKn: null, cogDeg: null },
+      { sogKn: expect.closeTo(6.03), cogDeg: 90 },
+    ]);
+  });
+
   test('are checked separately, so a speed in knots does not discard the course', () => {
     const text = buildEastboundGpx('<nmea:speed>6</nmea:speed><nmea:course>90</nmea:course>');
 
@@ -120,6 +153,10 @@ describe('segments', () => {
     const text = `<gpx><trk><trkseg>${buildPoints(20, 2)}</trkseg></trk><trk><trkseg>${buildPoints(0, 2)}</trkseg></trk></gpx>`;
 
     expect(parseSegmentIndices(text)).toEqual([0, 0, 1, 1]);
+  });
+
+  test('are merged when they hold the same boat at the same time', () => {
+    expect(parseElapsedTimesS(buildGpx(buildPoints(0, 3), buildPoints(0, 3)))).toEqual([0, 1, 2]);
   });
 
   test('are joined when there is no pause between them', () => {
@@ -163,6 +200,16 @@ describe('errors', () => {
     ['only waypoints', '<gpx><wpt lat="50.6" lon="-2.4"/></gpx>', 'gpxNoTrack'],
     ['a single point', buildGpx(buildPoint(0)), 'gpxNoTrack'],
     ['a track without times', buildGpx('<trkpt lat="50.6" lon="-2.4"/>'.repeat(3)), 'gpxNoTimes'],
+    [
+      'a fix every minute',
+      buildGpx(buildPoint(0) + buildPoint(60) + buildPoint(120)),
+      'gpxTooSparse',
+    ],
+    [
+      'two boats at the same time',
+      buildGpx(buildPoints(0, 10), buildPoints(0, 10).replaceAll('50.6', '50.61')),
+      'gpxConcurrentTracks',
+    ],
     ['a track without positions', buildGpx(buildPoint(0, '', '')), 'gpxNoPositions'],
   ])('name the cause for %s', (_description, text, code) => {
     expect(() => parseText(text)).toThrow(

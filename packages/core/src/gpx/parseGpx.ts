@@ -9,6 +9,7 @@ import { parseGpxBatches } from './gpxBatches';
 import { readTrackPoint } from './readTrackPoint';
 import { renumberSegments } from './renumberSegments';
 import { GPX_CREATOR } from './serializeGpx';
+import { assertFixRate, assertSingleBoat, removePlaceholderPositions } from './trackChecks';
 import { findElements, getText } from './xml';
 
 const MAX_GPX_MEGABYTES = 100;
@@ -76,19 +77,24 @@ function createTooFewPointsError({ position, time }: GpxContent['invalidCounts']
 }
 
 function assembleTrack(
-  { name, validPoints, invalidCounts }: GpxContent,
+  { name, validPoints, invalidCounts, segmentIndex }: GpxContent,
   isOwnExport: boolean,
 ): ParsedGpx {
-  validPoints.sort((first, second) => first.t - second.t);
-  const trackPoints = keepOnePointPerSecond(validPoints);
+  const sortedPoints = removePlaceholderPositions(validPoints).sort(
+    (first, second) => first.t - second.t,
+  );
+  invalidCounts.position += validPoints.length - sortedPoints.length;
+  const trackPoints = keepOnePointPerSecond(sortedPoints);
   if (trackPoints.length < 2) throw createTooFewPointsError(invalidCounts);
+  assertSingleBoat(sortedPoints, segmentIndex + 1);
+  if (!isOwnExport) assertFixRate(trackPoints);
 
   renumberSegments(trackPoints, { shouldJoinContinuous: !isOwnExport });
   if (!isOwnExport) discardInconsistentVelocities(trackPoints);
   for (const point of trackPoints) point.headingDeg ??= point.cogDeg;
 
-  const repeatedPoints = validPoints.filter(
-    ({ t }, index) => index > 0 && t === validPoints[index - 1].t,
+  const repeatedPoints = sortedPoints.filter(
+    ({ t }, index) => index > 0 && t === sortedPoints[index - 1].t,
   );
   const skippedPointCount = invalidCounts.position + invalidCounts.time + repeatedPoints.length;
   return { name, trackPoints, skippedPointCount };

@@ -8,21 +8,23 @@ import { getLocalName, getText } from './xml';
 /** The form that nearly every device writes, which `Date.parse` reads on every engine. */
 const UTC_TIME = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(?:\.\d{3})?Z$/;
 const ISO_TIME =
-  /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d:\d\d)(?:[.,](\d+))? ?(?:Z|UTC|([+-]\d\d):?(\d\d)?)?$/i;
+  /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d)(?::(\d\d)(?:[.,](\d+))?)? ?(?:Z|UTC|([+-]\d\d):?(\d\d)?)?$/i;
 
 /** Returns epoch milliseconds, or NaN. A time without an offset is UTC, as GPX specifies. */
 function parseTime(text: string): number {
   if (UTC_TIME.test(text)) return Date.parse(text);
   const match = ISO_TIME.exec(text);
   if (!match) return NaN;
-  const [, date, time, fraction = '', offsetHours = '+00', offsetMinutes = '00'] = match;
+  const [, date, time, seconds = '00', fraction = '', offsetHours = '+00', offsetMinutes = '00'] =
+    match;
   const milliseconds = fraction.padEnd(3, '0').slice(0, 3);
-  return Date.parse(`${date}T${time}.${milliseconds}${offsetHours}:${offsetMinutes}`);
+  return Date.parse(`${date}T${time}:${seconds}.${milliseconds}${offsetHours}:${offsetMinutes}`);
 }
 
-/** Returns null unless `text` is a number in [`min`, `max`]. */
+/** Returns null unless `text` is a number in [`min`, `max`]. Some apps write a decimal comma. */
 function parseNumber(text: string | null | undefined, min: number, max: number): number | null {
-  const value = text?.trim() ? Number(text) : NaN;
+  if (!text?.trim()) return null;
+  const value = Number(text) || Number(text.replace(',', '.'));
   return value >= min && value <= max ? value : null;
 }
 

@@ -5,7 +5,7 @@ import { serializeGpx } from './serializeGpx';
 
 const TRACK = buildTrack([{ durationS: 3, headingDeg: 45 }]);
 
-function exportAndImport(name, trackPoints) {
+function roundTripTrack(name, trackPoints) {
   return parseGpx(Buffer.from(serializeGpx({ name, trackPoints })));
 }
 
@@ -20,7 +20,7 @@ test('round-trips the values of a point', () => {
     pitchDeg: 0,
   };
 
-  const { trackPoints } = exportAndImport('Race', [
+  const { trackPoints } = roundTripTrack('Race', [
     { ...TRACK[0], ...values, sogKn: 5.43 },
     TRACK[1],
   ]);
@@ -31,13 +31,13 @@ test('round-trips the values of a point', () => {
 test('keeps unknown values null', () => {
   const values = { sogKn: null, cogDeg: null, headingDeg: null, heelDeg: null, pitchDeg: null };
 
-  const { trackPoints } = exportAndImport('Race', [{ ...TRACK[0], ...values }, TRACK[1]]);
+  const { trackPoints } = roundTripTrack('Race', [{ ...TRACK[0], ...values }, TRACK[1]]);
 
   expect(trackPoints[0]).toMatchObject(values);
 });
 
 test('round-trips a pause of any length', () => {
-  const { trackPoints } = exportAndImport('Race', [
+  const { trackPoints } = roundTripTrack('Race', [
     TRACK[0],
     TRACK[1],
     { ...TRACK[2], segmentIndex: 1 },
@@ -47,7 +47,7 @@ test('round-trips a pause of any length', () => {
 });
 
 test.each(['Tom & Jerry </name> "1" &amp;', 'Ærø ⛵ 🏁'])('round-trips the name %s', (name) => {
-  expect(exportAndImport(name, TRACK).name).toBe(name);
+  expect(roundTripTrack(name, TRACK).name).toBe(name);
 });
 
 test('omits control characters, which XML forbids', () => {

@@ -51,6 +51,10 @@ export const sessions = {
     gpxMalformed: 'That GPX file is damaged or cut short. Export the track again.',
     gpxNoTrack: 'That GPX file has no recorded track. Waypoints and routes cannot be imported.',
     gpxNoTimes: 'That track has no readable times, so it has no speeds. Export it with timestamps.',
+    gpxTooSparse:
+      'That track’s points are over {{maxIntervalS}} seconds apart, too far to work out speeds or turns. Export it in full detail, or log more often.',
+    gpxConcurrentTracks:
+      'That file has several boats sailing at once. Export one boat to each file.',
     gpxNoPositions: 'That track has no readable positions. Export it again.',
   },
 };
