@@ -139,6 +139,8 @@ export const polars = {
       'Line {{lineNumber}} gives a second, different speed for {{twaDeg}}° in {{twsKn}} kn.',
     notKnots: 'Line {{lineNumber}} mentions {{unit}}. Convert the speeds to knots first.',
     apparentWind: 'Line {{lineNumber}} is for apparent wind. A polar needs true wind.',
+    unsupportedColumn:
+      'Line {{lineNumber}} has a column of {{name}}. Keep only true wind speeds, true wind angles and boat speeds.',
     twsRange: 'Line {{lineNumber}}: {{value}} is not a wind speed from 0 to {{max}} kn.',
     twaRange: 'Line {{lineNumber}}: {{value}} is not an angle from 0 to {{max}}°.',
     speedRange: 'Line {{lineNumber}}: {{value}} is not a boat speed from 0 to {{max}} kn.',

@@ -1,7 +1,12 @@
 import { median } from 'simple-statistics';
 
 import type { CodedError } from '../../errors/CodedError';
-import { createLineError, createNumberError, createValueCountError } from './lineErrors';
+import {
+  createLineError,
+  createNumberError,
+  createUnitError,
+  createValueCountError,
+} from './lineErrors';
 import { getLabel, isDataRow, isNumber, readNumber } from './readRows';
 import type { Row } from './types';
 
@@ -25,6 +30,7 @@ function validateHeaderCells(header: Row): void {
   if (/\baw[as]\b|apparent/.test(getLabel(header))) {
     throw createLineError('apparentWind', header, 'expected true wind, received apparent wind');
   }
+  if (/\b(bft|beaufort)\b/.test(getLabel(header))) throw createUnitError(header, 'Beaufort');
   const mistypedBin = header.cells
     .slice(1)
     .find((cell) => typeof cell === 'string' && /^\d/.test(cell));
@@ -52,11 +58,12 @@ export function findGridHeader(rows: Row[]): Row | null {
   if (dataRows.length === 0) return null;
 
   const dataRowWidth = median(dataRows.map((row) => row.numbers.length));
-  const header = rows.find((row) => {
-    const isWideEnough = row.numbers.length >= dataRowWidth - 1;
-    const hasSeveralBins = row.numbers.length > 1;
-    return hasAxisLabel(row) ? isWideEnough || hasSeveralBins : isWideEnough && hasSeveralBins;
-  });
+  const isWideEnough = (row: Row): boolean => row.numbers.length >= dataRowWidth - 1;
+  const leadingRows = rows.slice(0, rows.indexOf(dataRows[0]));
+  // The first search passes over a title that names an axis, such as `TWS 6 to 20`.
+  const header =
+    leadingRows.find((row) => hasAxisLabel(row) && isWideEnough(row)) ??
+    rows.find((row) => row.numbers.length > 1 && (hasAxisLabel(row) || isWideEnough(row)));
   if (!header) return null;
   validateHeaderCells(header);
   if (getLabel(header) !== '') return header;
@@ -74,7 +81,9 @@ export function readRowValues(row: Row, header: Row): (number | null)[] {
   if (filledCells.length === expectedCount && filledCells.every(isNumber)) return filledCells;
   if (filledCells.every((cell) => cell === 0)) return [];
 
-  const binIndexes = header.cells.flatMap((cell, index) => (isNumber(cell) ? [index] : []));
+  const binIndexes = header.cells
+    .slice(0, row.cells.length)
+    .flatMap((cell, index) => (isNumber(cell) ? [index] : []));
   // A trailing separator must not stand in for a value that is missing from the middle.
   const reachesLastBin =
     row.cells.length >= header.cells.length || isNumber(row.cells[binIndexes[expectedCount - 1]]);

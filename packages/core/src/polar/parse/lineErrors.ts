@@ -29,3 +29,7 @@ export function createValueCountError(
   const message = `the header has ${expectedCount} columns, but this row has ${actualCount} values`;
   return createLineError('valueCount', line, message, { expectedCount, actualCount });
 }
+
+export function createUnitError(line: { lineNumber: number }, unit: string): CodedError {
+  return createLineError('notKnots', line, `expected knots, received ${unit}`, { unit });
+}

@@ -3,7 +3,7 @@ import { max } from 'simple-statistics';
 import { createLineError } from './lineErrors';
 import { findGridHeader, hasAxisLabel, readRowValues } from './gridHeader';
 import { parseBeatAndRunRows } from './parseBeatAndRunRows';
-import { getLabel, isDataRow } from './readRows';
+import { getLabel, isDataRow, isNumber } from './readRows';
 import type { FilePoint, LayoutResult, Row } from './types';
 
 /** An axis that reaches this value, and exceeds the other axis, holds angles. */
@@ -19,15 +19,24 @@ function hasAnglesInHeader(header: Row, dataRows: Row[]): boolean {
 }
 
 function validateSingleHeader(header: Row, labelledRows: Row[]): void {
+  const headerLabel = getLabel(header);
   const otherHeader = labelledRows.find(
     (row) =>
-      (hasAxisLabel(row) || getLabel(row) === getLabel(header)) &&
+      (hasAxisLabel(row) || getLabel(row) === headerLabel) &&
       row.numbers.length > 1 &&
       row.numbers.join() !== header.numbers.join(),
   );
   if (otherHeader) {
     throw createLineError('secondTable', otherHeader, 'a second header has different bins');
   }
+}
+
+/** A row with a key and every value is data, even after a label such as a merged sail name. */
+function removeGroupLabel(row: Row, header: Row): Row {
+  if (row.numbers.length !== header.numbers.length + 1) return row;
+  const keyIndex = row.cells.findIndex(isNumber);
+  if (isNumber(header.cells[keyIndex])) return row;
+  return { ...row, cells: row.cells.map((cell, index) => (index < keyIndex ? null : cell)) };
 }
 
 function getCellKey({ twsKn, twaDeg }: FilePoint): string {
@@ -46,7 +55,9 @@ export function parseGrid(rows: Row[]): LayoutResult | null {
   const header = findGridHeader(rows);
   if (!header) return null;
 
-  const bodyRows = rows.filter((row) => row.lineNumber > header.lineNumber);
+  const bodyRows = rows
+    .filter((row) => row.lineNumber > header.lineNumber)
+    .map((row) => removeGroupLabel(row, header));
   const dataRows = bodyRows.filter(isDataRow);
   const labelledRows = bodyRows.filter((row) => row.numbers.length > 0 && getLabel(row) !== '');
   if (dataRows.length === 0) return null;

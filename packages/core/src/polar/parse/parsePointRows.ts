@@ -14,6 +14,9 @@ const SPEED_NAMES = [
   'bs',
   'vs',
   'targetspeed',
+  'targetboatspeed',
+  'targetbsp',
+  'polarspeed',
   'target',
   'speed',
   'v',
@@ -78,6 +81,8 @@ export function parsePointRows(rows: Row[]): LayoutResult | null {
     (row) => row.lineNumber > header.lineNumber && row.numbers.length > 1,
   );
   const columnCount = countCells(header);
+  // Rows of pairs may name only their first pair.
+  if (dataRows.every((row) => row.numbers.length > 2 * columnCount)) return null;
   return {
     points: dataRows.map((row) => readPoint(row, indexes, columnCount)),
     usedRows: [header, ...dataRows],

@@ -34,6 +34,17 @@ describe('grids', () => {
     ['no corner', '6 12\n45 4.1 6\n90 5.2 7.3\n150 3.9 6.4'],
     ['a zero in the corner', '0;6;12\n45;4.1;6\n90;5.2;7.3\n150;3.9;6.4'],
     ['units', 'TWA;6 kt;TWS 12 kn\n45°;4.1;6\n90°;5.2;7.3\n150 deg;3.9;6.4'],
+    ['units in other languages', 'TWA;6 nœuds;12 Knoten\n45 Grad;4,1;6\n90;5,2;7,3\n150;3,9;6,4'],
+    ['punctuated units', 'TWA,6 (kn),12 kts.\n45,4.1,6\n90,5.2,7.3\n150,3.9,6.4'],
+    ['commas padded with semicolons', 'TWA,6,12;;\n45,4.1,6;;\n90,5.2,7.3;;\n150,3.9,6.4;;'],
+    ['semicolons padded with commas', 'TWA;6;12,,\n45;4.1;6,,\n90;5.2;7.3,,\n150;3.9;6.4,,'],
+    ['each line in quotes', '"TWA,6,12"\n"45,4.1,6"\n"90,5.2,7.3"\n"150,3.9,6.4"'],
+    ['a comment mark before its header', '# TWA 6 12\n45 4.1 6\n90 5.2 7.3\n150 3.9 6.4'],
+    [
+      'a title that names an axis',
+      'TWS 6 to 20\nTWA;6;12;20\n45;4.1;6;0\n90;5.2;7.3;0\n150;3.9;6.4;0',
+    ],
+    ['merged labels before the angles', ';TWA;6;12\nJib;45;4.1;6\n;90;5.2;7.3\nKite;150;3.9;6.4'],
     ['empty columns', ';TWA;6;;12;20\n;45;4.1;;6;\n;90;5.2;;7.3;\n;150;3.9;;6.4;'],
     ['a column of notes', 'TWA;6;12;Sail\n45;4.1;6;Jib\n90;5.2;7.3;\n150;3.9;6.4;A2'],
     ['a short row of zeros', 'TWA;6;12\n0;0\n45;4.1;6\n90;5.2;7.3\n150;3.9;6.4'],
@@ -122,6 +133,7 @@ describe('ORC beat and run rows', () => {
 describe('pairs', () => {
   test.each([
     ['angle then speed', '!Polar\n6 0 0 45 4.1 90 5.2 150 3.9\n12 0 0 45 6 90 7.3 150 6.4'],
+    ['one pair of column names', 'TWS TWA BSP\n6 45 4.1 90 5.2 150 3.9\n12 45 6 90 7.3 150 6.4'],
     ['speed then angle', 'TWS,V1,A1\n6,4.1,45,5.2,90,3.9,150\n12,6,45,7.3,90,6.4,150'],
     [
       'numbered column names',
@@ -153,6 +165,9 @@ describe('one point a row', () => {
       'other names and order',
       'Boat speed (kn);Sail;TWA [°];Wind speed\n5,2;Jib;90;6\n7,3;Jib;90;12',
     ],
+    ['units between spaces', 'TWS [kn] TWA [deg] BSP [kn]\n6 90 5.2\n12 90 7.3'],
+    ['a named target', 'TWA,TWS,Target boat speed\n90,6,5.2\n90,12,7.3'],
+    ['numbers in sail names', 'Sail,TWS,TWA,BSP\nJib #1,6,90,5.2\nJ2 105%,12,90,7.3'],
     ['no header', '6,90,5.2\n12,90,7.3'],
   ])('reads rows with %s', (_, text) => {
     expect(parseLines(text).grid).toEqual({
@@ -183,6 +198,12 @@ describe('refusals', () => {
     ['a point without its angle', 'TWS,TWA,BSP\n6,,5', 'missingWind', 2],
     ['an angle without its speed', '6 45 4.1 90 5.2\n12 45 6 90', 'incompletePair', 2],
     ['metres per second', 'TWA\\TWS (m/s);3;6\n90;2.6;3.7', 'notKnots', 1],
+    ['metres per second in column names', 'tws_mps,twa,bsp_mps\n3,90,2.6', 'notKnots', 1],
+    ['Beaufort forces', 'TWA\\Bft;2;4\n90;5;7', 'notKnots', 1],
+    ['points in apparent wind', 'AWS,AWA,BSP\n6,90,5', 'unsupportedColumn', 1],
+    ['pairs of angle and VMG', 'TWS,Beat,VMG,Run,VMG\n6,44,3.2,140,3.5', 'unsupportedColumn', 1],
+    ['row numbers before the angles', ',TWA,6,8,12\n0,90,5,6,7\n1,150,4,5,6', 'valueCount', 2],
+    ['a mistyped angle', 'TWA;6;12\n9O;5;7\n150;4;6', 'notANumber', 2],
     ['apparent wind', 'AWA\\AWS;6;12\n90;5;7', 'apparentWind', 1],
   ])('refuses %s and names the line', (_, text, errorName, lineNumber) => {
     expect(() => parseLines(text)).toThrow(matchError(errorName, { lineNumber }));

@@ -3,16 +3,16 @@ import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { CodedError } from '../../errors/CodedError';
 import { POLAR_LIMITS } from '../limits';
 import { buildGrid } from './buildGrid';
-import { createLineError } from './lineErrors';
+import { createNumberError, createUnitError } from './lineErrors';
 import { parseGrid } from './parseGrid';
 import { parsePairRows } from './parsePairRows';
 import { parsePointRows } from './parsePointRows';
-import { readRows } from './readRows';
+import { getLabel, readRows } from './readRows';
 import type { ParsedPolar, Row } from './types';
 
 /** Enough for the largest polar at one point a line. */
 const MAX_LINE_COUNT = 40_000;
-const OTHER_SPEED_UNIT_PATTERN = /(?:^|[^a-z])(m\/s|km\/?h|kph|mph)(?![a-z])/i;
+const OTHER_SPEED_UNIT_PATTERN = /(?:^|[^a-z])(m\/s(?:ec)?|mps|ms-1|km\/?h|kph|mph)(?![a-z])/i;
 
 /** Lets a caller refuse a file before it loads the bytes. */
 export function validatePolarFileSize(byteCount: number): void {
@@ -38,7 +38,15 @@ function decodeLines(bytes: Uint8Array): string[] {
 
 function validateSpeedUnit(row: Row): void {
   const unit = OTHER_SPEED_UNIT_PATTERN.exec(row.text)?.[1];
-  if (unit) throw createLineError('notKnots', row, `expected knots, received ${unit}`, { unit });
+  if (unit) throw createUnitError(row, unit);
+}
+
+/** A row of values whose label starts with a digit has a mistyped angle or wind speed. */
+function validateSkippedRow(row: Row): void {
+  const labels = row.cells.filter((cell) => typeof cell === 'string');
+  if (labels.length === 1 && row.numbers.length > 1 && /^\d/.test(getLabel(row))) {
+    throw createNumberError(row, labels[0]);
+  }
 }
 
 /**
@@ -50,10 +58,12 @@ export function parsePolar(bytes: Uint8Array): ParsedPolar {
   rows.forEach(validateSpeedUnit);
   const layout = parsePointRows(rows) ?? parsePairRows(rows) ?? parseGrid(rows);
   const usedLineNumbers = new Set(layout?.usedRows.map((row) => row.lineNumber));
+  const skippedRows = rows.filter((row) => !usedLineNumbers.has(row.lineNumber));
+  // A title above the table may start with a class name such as 49er.
+  const firstLineNumber = layout?.usedRows[0].lineNumber ?? Infinity;
+  skippedRows.filter((row) => row.lineNumber > firstLineNumber).forEach(validateSkippedRow);
   return {
     grid: buildGrid(layout?.points ?? []),
-    skippedLines: rows
-      .filter((row) => !usedLineNumbers.has(row.lineNumber))
-      .map(({ lineNumber, text }) => ({ lineNumber, text })),
+    skippedLines: skippedRows.map(({ lineNumber, text }) => ({ lineNumber, text })),
   };
 }

@@ -3,9 +3,17 @@ import Papa from 'papaparse';
 import { createNumberError } from './lineErrors';
 import type { Cell, Row } from './types';
 
-const COMMENT_PATTERN = /(^"?|\s)(!|#(?!N\/A|[A-Z/0]+[!?])|\/\/).*/;
+/** Scripts often write the header as a comment. */
+const HEADER_COMMENT_MARK_PATTERN = /^# ?(?=tw[as]\b)/i;
+/** A spreadsheet error such as `#REF!` and a name such as `Jib #1` are not comments. */
+const COMMENT_PATTERN = /(^\s*"?|\s(?!#\d))(!|#(?!N\/A|[A-Z/0]+[!?])|\/\/).*/;
+const UNITS = 'deg(?:rees)?|grad|kts?|kn(?:ots?|oten|op|open)?|nds?|n(?:œ|oe)uds|nodi|nudos';
 /** U+FFFD is what a degree sign or no-break space in a single-byte encoding decodes to. */
-const UNIT_PATTERN = /[°º˚\uFFFD]|(\d) ?(?:deg(?:rees)?|kts?|kn(?:ots?)?|nds)\b/gi;
+const UNIT_PATTERN = new RegExp(
+  `[([](?:${UNITS}|°)[)\\]]|[°º˚\uFFFD]|(\\d) ?(?:${UNITS})\\b\\.?`,
+  'gi',
+);
+const QUOTED_LINE_PATTERN = /^"([^"]*)"$/;
 const NUMBER_PATTERN = /^(?:tw[as][ =:_]{0,3})?([+-]?(?:\d+(?:[.,]\d*)?|[.,]\d+)(?:e[+-]?\d+)?)$/i;
 const BLANK_PATTERN = /^(?:[-–—]*|#?n\/?a|nan|null)$/i;
 const DELIMITERS = [';', '\t', '|'];
@@ -30,25 +38,58 @@ function splitOnWhitespace(line: string): Cell[] {
   return [cells.slice(0, wordCount).join(' '), ...cells.slice(wordCount)];
 }
 
+function splitOnCommas(line: string): Cell[] {
+  return Papa.parse<string[]>(line, { delimiter: ',', newline: '\n' }).data[0].map(parseCell);
+}
+
+function countNumbers(cells: Cell[]): number {
+  return cells.filter(isNumber).length;
+}
+
+function findDelimiter(text: string): string | undefined {
+  return DELIMITERS.find((candidate) => text.includes(candidate));
+}
+
 /** The separator is chosen for each line, because real files mix them. */
 function splitLine(line: string): Cell[] {
-  const delimiter = DELIMITERS.find((candidate) => line.includes(candidate));
-  const fields = delimiter ? line.split(delimiter) : [line];
-  const isSpaceSeparated =
-    (!delimiter || delimiter === '\t') &&
-    fields.some((field) => SPACED_NUMBERS_PATTERN.test(field));
-
-  if (isSpaceSeparated) return splitOnWhitespace(line);
-  if (delimiter) return fields.map(parseCell);
+  const delimiter = findDelimiter(line);
+  if (delimiter) {
+    const fields = line.split(delimiter);
+    const hasSpaces =
+      delimiter === '\t' && fields.some((field) => SPACED_NUMBERS_PATTERN.test(field));
+    return hasSpaces ? splitOnWhitespace(line) : fields.map(parseCell);
+  }
   if (!line.includes(',')) return splitOnWhitespace(line);
-  return Papa.parse<string[]>(line, { delimiter: ',', newline: '\n' }).data[0].map(parseCell);
+
+  const commaCells = splitOnCommas(line);
+  if (!SPACED_NUMBERS_PATTERN.test(line)) return commaCells;
+  const spaceCells = splitOnWhitespace(line);
+  return countNumbers(commaCells) > countNumbers(spaceCells) ? commaCells : spaceCells;
+}
+
+/** A spreadsheet that did not recognise the separator pads each line with its own. */
+function removeOtherSeparatorPadding(line: string): string {
+  const content = /^.*[^\s;,]/.exec(line)?.[0] ?? '';
+  // A single comma may be a decimal comma.
+  const delimiter = findDelimiter(content) ?? (content.split(',').length > 2 ? ',' : undefined);
+  if (!delimiter) return line;
+  const blankCellCount = line.slice(content.length).split(delimiter).length - 1;
+  return content + delimiter.repeat(blankCellCount);
+}
+
+function normalizeLine(line: string): string {
+  return removeOtherSeparatorPadding(line)
+    .replace(QUOTED_LINE_PATTERN, '$1')
+    .replace(HEADER_COMMENT_MARK_PATTERN, '')
+    .replace(COMMENT_PATTERN, '')
+    .replace(UNIT_PATTERN, '$1 ');
 }
 
 /** Returns the lines that hold more than separators. A comment line has only a blank cell. */
 export function readRows(lines: string[]): Row[] {
   return lines.flatMap((text, index) => {
     if (!/[^\s;,|"]/.test(text)) return [];
-    const cells = splitLine(text.replace(COMMENT_PATTERN, '').replace(UNIT_PATTERN, '$1 '));
+    const cells = splitLine(normalizeLine(text));
     return { lineNumber: index + 1, text: text.trim(), cells, numbers: cells.filter(isNumber) };
   });
 }
