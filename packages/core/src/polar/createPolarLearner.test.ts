@@ -62,3 +62,27 @@ test('ignores the first 20 s after a mark rounding', () => {
 
   expect(learnBins(samples)[0]).toMatchObject({ twaDeg: 40, pointCount: 40 });
 });
+
+test.each([
+  ['a lift on a beat', 40, 32],
+  ['a header on a run', 150, 158],
+])(
+  'ignores %s, which a constant wind direction shows as another angle',
+  (_, twaDeg, shiftedTwaDeg) => {
+    const samples = [
+      ...buildSamples(120, { twaDeg }),
+      ...buildSamples(60, { twaDeg: shiftedTwaDeg }, 120_000),
+    ];
+
+    expect(learnBins(samples)).toMatchObject([{ twaDeg }]);
+  },
+);
+
+test('learns a run in a session that is mostly a broad reach', () => {
+  const samples = [
+    ...buildSamples(120, { twaDeg: 120 }),
+    ...buildSamples(60, { twaDeg: 170 }, 120_000),
+  ];
+
+  expect(learnBins(samples)).toMatchObject([{ twaDeg: 120 }, { twaDeg: 170 }]);
+});

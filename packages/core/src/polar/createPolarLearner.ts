@@ -1,6 +1,10 @@
+import { median } from 'simple-statistics';
+
 import type { Sample } from '../analysis/types';
+import type { PointOfSail } from '../wind/types';
+import { classifyPointOfSail } from '../wind/windAngles';
 import { POLAR_LIMITS } from './limits';
-import type { PolarGrid } from './types';
+import type { PolarGrid, VmgDirection } from './types';
 
 /** A bin with fewer points is left empty. */
 export const MIN_LEARNED_POINT_COUNT = 30;
@@ -14,6 +18,13 @@ const MIN_COURSE_CHANGE_DEG = 20;
 const SETTLING_TIME_MS = 20_000;
 
 type LearningSample = Pick<Sample, 't' | 'sogKn' | 'twsKn' | 'twaDeg' | 'isSteady'>;
+
+interface LearningPoint {
+  sogKn: number;
+  twsBinKn: number;
+  /** Unsigned. */
+  twaDeg: number;
+}
 
 /** A histogram keeps memory constant, however many sessions are added. */
 interface SpeedHistogram {
@@ -49,6 +60,49 @@ function selectSettledSamples(samples: LearningSample[]): LearningSample[] {
   });
 }
 
+function createLearningPoints(samples: LearningSample[]): LearningPoint[] {
+  return samples.flatMap(({ sogKn, twsKn, twaDeg }) => {
+    if (!sogKn || twsKn === null || twaDeg === null) return [];
+    const twsBinKn = Math.round(twsKn / TWS_BIN_WIDTH_KN) * TWS_BIN_WIDTH_KN;
+    const isInRange =
+      twsBinKn > 0 && Math.abs(twaDeg) >= TWA_BINS[0] && sogKn <= POLAR_LIMITS.maxSpeedKn;
+    return isInRange ? { sogKn, twsBinKn, twaDeg: Math.abs(twaDeg) } : [];
+  });
+}
+
+function getTwaIndex(twaDeg: number): number {
+  return Math.round((twaDeg - TWA_BINS[0]) / TWA_BIN_WIDTH_DEG);
+}
+
+function selectPointOfSail(points: LearningPoint[], pointOfSail: PointOfSail): LearningPoint[] {
+  return points.filter(({ twaDeg }) => classifyPointOfSail(twaDeg) === pointOfSail);
+}
+
+/**
+ * On a beat or a run the helm follows the wind, so a shift that the wind records miss looks like
+ * the same speed at a better angle. Excludes the bins just beyond that of the median angle.
+ */
+function selectUnshiftedPoints(
+  allPoints: LearningPoint[],
+  direction: VmgDirection,
+): LearningPoint[] {
+  const points = selectPointOfSail(allPoints, direction);
+  if (points.length === 0) return [];
+  const medianDeg = median(points.map(({ twaDeg }) => twaDeg));
+  return points.filter(({ twaDeg }) => {
+    const binOffset = getTwaIndex(twaDeg) - getTwaIndex(medianDeg);
+    const isBetterAngle = direction === 'upwind' ? binOffset < 0 : binOffset > 0;
+    return !isBetterAngle || Math.abs(twaDeg - medianDeg) > MIN_COURSE_CHANGE_DEG;
+  });
+}
+
+function excludeWindShifts(points: LearningPoint[]): LearningPoint[] {
+  return selectPointOfSail(points, 'reach').concat(
+    selectUnshiftedPoints(points, 'upwind'),
+    selectUnshiftedPoints(points, 'downwind'),
+  );
+}
+
 /** Uses the nearest-rank definition of a percentile. */
 function calculateTargetKn({ pointCount, countByBucket }: SpeedHistogram): number | null {
   if (pointCount < MIN_LEARNED_POINT_COUNT) return null;
@@ -74,20 +128,14 @@ export function createPolarLearner(): PolarLearner {
   }
 
   function addSamples(samples: LearningSample[]): number {
-    let addedCount = 0;
-    for (const { sogKn, twsKn, twaDeg } of selectSettledSamples(samples)) {
-      if (!sogKn || twsKn === null || twaDeg === null) continue;
-      const twsBinKn = Math.round(twsKn / TWS_BIN_WIDTH_KN) * TWS_BIN_WIDTH_KN;
-      const offsetDeg = Math.abs(twaDeg) - TWA_BINS[0];
-      if (twsBinKn === 0 || offsetDeg < 0 || sogKn > POLAR_LIMITS.maxSpeedKn) continue;
-
-      const histogram = getColumn(twsBinKn)[Math.round(offsetDeg / TWA_BIN_WIDTH_DEG)];
+    const points = excludeWindShifts(createLearningPoints(selectSettledSamples(samples)));
+    for (const { sogKn, twsBinKn, twaDeg } of points) {
+      const histogram = getColumn(twsBinKn)[getTwaIndex(twaDeg)];
       const bucket = Math.round(sogKn * BUCKETS_PER_KN);
       histogram.countByBucket.set(bucket, (histogram.countByBucket.get(bucket) ?? 0) + 1);
       histogram.pointCount++;
-      addedCount++;
     }
-    return addedCount;
+    return points.length;
   }
 
   function buildPolar(): LearnedPolar {
