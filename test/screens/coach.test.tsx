@@ -130,15 +130,16 @@ describe('Coach Chat', () => {
   });
 
   describe('after a 429', () => {
-    let phone: TestPhone;
-
-    beforeEach(async () => {
-      phone = await openSession('/coach');
+    async function openRefusedQuestion() {
+      const phone = await openSession('/coach');
       server.setFault({ kind: 'rateLimited', path: '/coach', count: 1 });
       await sendQuestion(phone, 'How were my tacks?');
-    });
+      return phone;
+    }
 
-    test('shows the daily limit and its reset time', () => {
+    test('shows the daily limit and its reset time', async () => {
+      await openRefusedQuestion();
+
       expect(
         screen.getByText(
           /daily limit of 30 questions\. You can ask again at \d\d:\d\d on \d+ \w+\./,
@@ -147,6 +148,8 @@ describe('Coach Chat', () => {
     });
 
     test('Try again sends the question again', async () => {
+      const phone = await openRefusedQuestion();
+
       await pressControl('Try again');
       await waitForRequests(phone);
 
@@ -154,6 +157,8 @@ describe('Coach Chat', () => {
     });
 
     test('Remove deletes the question', async () => {
+      const phone = await openRefusedQuestion();
+
       await pressControl('Remove');
       await waitForRequests(phone);
 

@@ -11,7 +11,7 @@ import { useSessionAnalysis } from './useSessionAnalysis';
 
 /**
  * Returns the findings of a session or of one race, or null while its track loads. It also requests
- * the session's marine data, because a strong current rules out some findings.
+ * the session's marine data, because a current can explain away a finding.
  */
 export function useSessionReview(session: Session, race: SessionRace | null): SessionReview | null {
   const { coach, weather } = useServices();

@@ -100,8 +100,9 @@ function measureBeat({ samples, report }: SessionAnalysis, leg: Leg, range: Time
 
   const lastTack = tacks.at(-1);
   const nextLeg = report.legs.at(leg.index + 1);
-  if (!lastTack || nextLeg?.startT !== range.endT)
+  if (!lastTack || nextLeg?.startT !== range.endT) {
     return { ...beat, endsAtMark: false, approach: null };
+  }
 
   // A low approach can continue into the next leg, because it is classified as a reach.
   const approachSamples = selectStraightCourse(

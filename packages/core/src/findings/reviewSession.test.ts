@@ -1,59 +1,18 @@
 import { SIMULATOR_POLAR } from '@luffline/dev/simulator';
 
-import { buildTrack, buildTurn, START_T, type TrackStep } from '@test/support/buildTrack';
-
-import { analyzeSession } from '../analysis';
-import { reviewSession } from './reviewSession';
-import type { ReviewInput } from './types';
+import { START_T, type TrackStep } from '@test/support/buildTrack';
+import {
+  alternateBoards,
+  buildCurrent,
+  joinBoards,
+  listFindings,
+  reviewSteps,
+} from '@test/support/reviewSteps';
 
 // In 12 kn from the north, the polar's upwind target is 5.8 kn at 40°.
 const STARBOARD = { durationS: 120, headingDeg: 320, speedKn: 5.8 };
 const PORT = { durationS: 120, headingDeg: 40, speedKn: 5.8 };
 const RUN = { durationS: 120, headingDeg: 210, speedKn: 6.4 };
-
-/** Joins `boards` with turns. A board is one step or several. */
-function joinBoards(
-  boards: (TrackStep | TrackStep[])[],
-  getTurnSpeedKn = (_turnIndex: number) => 4.6,
-) {
-  const steps: TrackStep[] = [];
-  boards.forEach((board, index) => {
-    const boardSteps = [board].flat();
-    const previousStep = steps.at(-1);
-    if (previousStep) {
-      steps.push(
-        ...buildTurn(previousStep.headingDeg, boardSteps[0].headingDeg, getTurnSpeedKn(index - 1)),
-      );
-    }
-    steps.push(...boardSteps);
-  });
-  return steps;
-}
-
-/** Returns ten boards, which make nine turns. */
-function alternateBoards<Board>(first: Board, second: Board) {
-  return Array.from({ length: 10 }, (_, index) => (index % 2 === 0 ? first : second));
-}
-
-function reviewSteps(
-  steps: TrackStep[],
-  {
-    twdDeg = 0,
-    fixIntervalS = 1,
-    ...input
-  }: Partial<ReviewInput> & { twdDeg?: number; fixIntervalS?: number } = {},
-) {
-  const analysis = analyzeSession({
-    trackPoints: buildTrack(steps).filter((_, index) => index % fixIntervalS === 0),
-    windRecords: [{ t: START_T, twdDeg, twsKn: 12, source: 'manual' }],
-    polar: SIMULATOR_POLAR,
-  });
-  return reviewSession({ analysis, polar: SIMULATOR_POLAR, ...input });
-}
-
-function listFindings(...parameters: Parameters<typeof reviewSteps>) {
-  return reviewSteps(...parameters).findings.map(({ finding }) => finding);
-}
 
 const CLEAN_BOARDS = alternateBoards(STARBOARD, PORT);
 const LOW_BOARDS = alternateBoards(
@@ -64,6 +23,12 @@ const SLOW_PORT_BOARDS = alternateBoards(STARBOARD, { ...PORT, speedKn: 5.3 });
 
 test.each([0, 15, 345])('finds no fault in a clean beat with TWD 0 entered as %d', (twdDeg) => {
   expect(listFindings([...joinBoards([...CLEAN_BOARDS, STARBOARD]), RUN], { twdDeg })).toEqual([]);
+});
+
+test('takes no finding from the modelled current alone', () => {
+  expect(listFindings(joinBoards(CLEAN_BOARDS), { marineRecords: buildCurrent(2, 45) })).toEqual(
+    [],
+  );
 });
 
 test('skips every check for an empty track', () => {
@@ -154,6 +119,12 @@ describe('pointing', () => {
     expect(listFindings(joinBoards(LOW_BOARDS))[0].lostM).toBeCloseTo(220, -1);
   });
 
+  test('finds sailing low in a fair current', () => {
+    const findings = listFindings(joinBoards(LOW_BOARDS), { marineRecords: buildCurrent(1, 0) });
+
+    expect(findings).toMatchObject([{ kind: 'sailingLow' }]);
+  });
+
   test('finds pinching', () => {
     const boards = alternateBoards(
       { ...STARBOARD, headingDeg: 329, speedKn: 4.9 },
@@ -172,7 +143,7 @@ describe('pointing', () => {
   test.each([
     ['no polar', { polar: null }],
     ['a learned polar', { polar: { ...SIMULATOR_POLAR, source: 'learned' as const } }],
-    ['a current of 1 kn', { currentSpeedKn: 1 }],
+    ['a foul current that explains the angle', { marineRecords: buildCurrent(1, 180) }],
   ])('is skipped with %s', (_description, input) => {
     expect(reviewSteps(joinBoards(LOW_BOARDS), input).skippedChecks).toContain('pointing');
   });
@@ -196,9 +167,10 @@ describe('side speed', () => {
     expect(listFindings(joinBoards(boards))).toEqual([]);
   });
 
-  test('is skipped with a current of 1 kn', () => {
+  test('is skipped with a cross current that explains the difference', () => {
     expect(
-      reviewSteps(joinBoards(SLOW_PORT_BOARDS), { currentSpeedKn: 1 }).skippedChecks,
+      reviewSteps(joinBoards(SLOW_PORT_BOARDS), { marineRecords: buildCurrent(0.4, 270) })
+        .skippedChecks,
     ).toContain('sideSpeed');
   });
 });

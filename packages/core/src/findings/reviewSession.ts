@@ -1,6 +1,6 @@
 import type { SessionTotals } from '../analysis/types';
 import { sliceByTime } from '../track/timeSeries';
-import { measureBeats } from './beats';
+import { measureBeats, type Beat } from './beats';
 import { checkHeel } from './checkHeel';
 import { checkLaylines } from './checkLaylines';
 import { checkManoeuvres } from './checkManoeuvres';
@@ -8,6 +8,7 @@ import { checkPointing } from './checkPointing';
 import { checkShifts } from './checkShifts';
 import { checkSideSpeed } from './checkSideSpeed';
 import { checkStarts } from './checkStarts';
+import { confirmThroughWater } from './confirmThroughWater';
 import {
   CHECK_NAMES,
   type CheckName,
@@ -19,8 +20,6 @@ import {
 
 /** A smaller loss is within the error of GPS positions. */
 const MIN_LOST_M = 10;
-/** Above this fraction of boat speed, current distorts the speed and angle on each tack. */
-const MAX_CURRENT_FRACTION = 0.05;
 /** Sparser fixes cut the corner of a turn, which understates the speed kept. */
 const MAX_MEAN_FIX_INTERVAL_S = 3;
 const UNBOUNDED_TIME_RANGE = { startT: -Infinity, endT: Infinity };
@@ -45,13 +44,8 @@ function isTrackSparse({ durationS, pointCount }: SessionTotals): boolean {
   return durationS > pointCount * MAX_MEAN_FIX_INTERVAL_S;
 }
 
-function hasStrongCurrent({ analysis, currentSpeedKn }: ReviewInput): boolean {
-  const speedKn = analysis.report.pointsOfSail.upwind.both.avgSog ?? 0;
-  return (currentSpeedKn ?? 0) > speedKn * MAX_CURRENT_FRACTION;
-}
-
 function runChecks(input: ReviewInput): Record<CheckName, CheckResult> {
-  const { analysis, polar, races = [] } = input;
+  const { analysis, polar, races = [], marineRecords = [] } = input;
   const { report } = analysis;
   const timeRanges =
     races.length > 0 ? races.map(({ timeRange }) => timeRange) : [UNBOUNDED_TIME_RANGE];
@@ -59,12 +53,13 @@ function runChecks(input: ReviewInput): Record<CheckName, CheckResult> {
     ? []
     : timeRanges.flatMap((timeRange) => sliceByTime(report.manoeuvres, timeRange));
   const beats = timeRanges.flatMap((timeRange) => measureBeats(analysis, timeRange));
-  const stillWaterBeats = hasStrongCurrent(input) ? [] : beats;
+  const checkAgainstPolar = (checkedBeats: Beat[]): CheckResult =>
+    checkPointing(checkedBeats, polar, report.wind?.twsKn ?? null);
   return {
     tacks: checkManoeuvres(manoeuvres, 'tack'),
     gybes: checkManoeuvres(manoeuvres, 'gybe'),
-    pointing: checkPointing(stillWaterBeats, polar, report.wind?.twsKn ?? null),
-    sideSpeed: checkSideSpeed(stillWaterBeats),
+    pointing: confirmThroughWater(checkAgainstPolar, beats, marineRecords),
+    sideSpeed: confirmThroughWater(checkSideSpeed, beats, marineRecords),
     shifts: checkShifts(beats),
     laylines: checkLaylines(beats),
     start: checkStarts(races),

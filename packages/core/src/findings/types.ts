@@ -1,5 +1,6 @@
 import type { SessionAnalysis } from '../analysis/types';
 import type { ManoeuvreType } from '../manoeuvres/types';
+import type { MarineRecord } from '../marine/types';
 import type { PolarGrid } from '../polar/types';
 import type { StartReport } from '../start/types';
 import type { TimeRange } from '../track/types';
@@ -70,8 +71,8 @@ export interface ReviewInput {
   polar: PolarGrid | null;
   /** If there are any, sailing outside them is ignored. */
   races?: ReviewedRace[];
-  /** The mean modelled current, if it is known. */
-  currentSpeedKn?: number | null;
+  /** In time order. A finding that their current explains is dropped. */
+  marineRecords?: MarineRecord[];
 }
 
 export interface SessionReview {

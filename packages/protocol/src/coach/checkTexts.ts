@@ -24,12 +24,13 @@ export const CHECK_TEXTS: Record<CheckName, CheckText> = {
     name: 'Pointing',
     noFault: 'Your upwind angle cost no clear distance.',
     requirement:
-      'It takes several tacks, a wind speed, little current, and an imported or hand-built polar.',
+      'It takes several tacks, a wind speed, an imported or hand-built polar, and no current that could explain your angle.',
   },
   sideSpeed: {
     name: 'Port against starboard',
     noFault: 'Just before and after each tack, neither side was clearly slower.',
-    requirement: 'It takes six or more tacks on long beats, in little current.',
+    requirement:
+      'It takes six or more tacks on long beats, and no current that could explain a difference.',
   },
   shifts: {
     name: 'Shifts',

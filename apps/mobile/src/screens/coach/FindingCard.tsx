@@ -10,7 +10,7 @@ import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { formatTime } from '@/i18n/format';
-import { createStylesHook, radii, spacing } from '@/theme';
+import { createStylesHook, MONOSPACE_FONT, radii, spacing } from '@/theme';
 
 interface FindingCardProps extends LinkedFinding {
   /** From 1. */
@@ -42,7 +42,7 @@ export function FindingCard({ finding, link, rank, onOpenLink }: FindingCardProp
             {t('coach.findings.title', { rank, title })}
           </Text>
           <Text
-            variant="number"
+            variant="title"
             aria-label={t('coach.findings.lossLabel', { loss })}
             style={styles.loss}
           >
@@ -75,7 +75,7 @@ const useStyles = createStylesHook((colors) => ({
     columnGap: spacing.md,
   },
   title: { flexShrink: 1 },
-  loss: { fontSize: 20, lineHeight: 28 },
+  loss: { fontFamily: MONOSPACE_FONT },
   practice: {
     gap: spacing.xs,
     padding: spacing.md,

@@ -33,7 +33,7 @@ export function loadCoachInput(
   const allRaces = resolveRaces(repositories.races.listRecords(session.id), samples);
   const selectedRace = allRaces.find(({ id }) => id === raceId);
   const timeRange = selectedRace?.timeRange;
-  const marine = summarizeMarine(repositories.marineRecords.listRecords(session.id), timeRange);
+  const marineRecords = repositories.marineRecords.listRecords(session.id);
   return {
     analysis: analyzer.getAnalysis(session, timeRange),
     polar: repositories.polars.findActivePolar(session.boatId),
@@ -43,7 +43,7 @@ export function loadCoachInput(
     }),
     raceNumber: selectedRace?.number ?? null,
     hullType: repositories.boats.findBoat(session.boatId)?.hullType ?? null,
-    marine,
-    currentSpeedKn: marine?.meanCurrentSpeedKn,
+    marineRecords,
+    marine: summarizeMarine(marineRecords, timeRange),
   };
 }
