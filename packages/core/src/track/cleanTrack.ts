@@ -14,8 +14,8 @@ export const MAX_BOAT_SPEED_KN = 60;
 const MIN_SPIKE_SPEED_KN = 20;
 const MIN_SPIKE_SPEED_RATIO = 3;
 const MAX_SPIKE_POINT_COUNT = 5;
-/** A position that is repeated for longer is a stopped boat, not a stale fix. */
-const MAX_STALE_DURATION_MS = 10_000;
+/** 5 s plus clock jitter. Interpolating for longer makes a moored boat's noise look like motion. */
+const MAX_STALE_DURATION_MS = 5500;
 
 function getSecond({ t }: TrackPoint): number {
   return Math.floor(t / 1000);
