@@ -62,7 +62,7 @@ export function ReplayControls({ replay, player }: ReplayControlsProps): ReactEl
         />
         <Touchable
           aria-label={t(isPlaying ? 'replay.pause' : 'replay.play')}
-          onPress={isPlaying ? player.pause : player.play}
+          onPress={isPlaying ? player.pausePlayback : player.startPlayback}
           style={[styles.button, styles.playButton]}
         >
           <Icon name={isPlaying ? 'pause' : 'play'} size="standalone" color="onPrimary" />

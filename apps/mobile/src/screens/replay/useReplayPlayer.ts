@@ -17,17 +17,17 @@ export function useReplayPlayer(replay: Replay): ReplayPlayer {
   useEffect(() => {
     if (Number.isFinite(autoplayT)) {
       player.seekTo(autoplayT);
-      if (appState.isForeground()) player.play();
+      if (appState.isForeground()) player.startPlayback();
     }
-    return player.pause;
+    return player.pausePlayback;
   }, [appState, player, autoplayT]);
 
-  useFocusEffect(useCallback(() => player.pause, [player]));
+  useFocusEffect(useCallback(() => player.pausePlayback, [player]));
 
   useEffect(
     () =>
       appState.subscribe((isForeground) => {
-        if (!isForeground) player.pause();
+        if (!isForeground) player.pausePlayback();
       }),
     [appState, player],
   );

@@ -11,7 +11,7 @@ function startPlayer() {
   const { samples } = analyzeTrack(insertGap(buildTrack(BEAT), 100, 200));
   const clock = createManualClock(0);
   const player = createReplayPlayer(createReplay([samples], [], [])!, clock);
-  player.play();
+  player.startPlayback();
   return { clock, player, getElapsedS: () => (player.store.getState().t - START_T) / 1000 };
 }
 
@@ -46,7 +46,7 @@ test('plays at the selected speed', () => {
 test('does not advance while paused', () => {
   const { clock, player, getElapsedS } = startPlayer();
 
-  player.pause();
+  player.pausePlayback();
   clock.advanceBy(2000);
 
   expect(getElapsedS()).toBe(0);
@@ -72,7 +72,7 @@ test('plays from the start again after the end', () => {
   const { clock, player, getElapsedS } = startPlayer();
   clock.advanceBy(60_000);
 
-  player.play();
+  player.startPlayback();
 
   expect(getElapsedS()).toBe(0);
 });

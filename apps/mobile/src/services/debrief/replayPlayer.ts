@@ -6,8 +6,8 @@ import { createReplayStore, type ReplayStore } from '@/store/replayStore';
 export interface ReplayPlayer {
   store: ReplayStore;
   /** At the end, it starts again from the beginning. */
-  play(): void;
-  pause(): void;
+  startPlayback(): void;
+  pausePlayback(): void;
   /** A time in a gap moves to the end of the gap. */
   seekTo(t: number): void;
   /** After the highest speed, it selects the lowest. */
@@ -25,7 +25,7 @@ export function createReplayPlayer({ tracks, timeRange }: Replay, clock: Clock):
     store.setState({ t: skipGap(tracks, Math.round(t)) ?? timeRange.endT });
   }
 
-  function pause(): void {
+  function pausePlayback(): void {
     cancelFrame?.();
     store.setState({ isPlaying: false });
   }
@@ -37,16 +37,16 @@ export function createReplayPlayer({ tracks, timeRange }: Replay, clock: Clock):
       const { t, speed } = store.getState();
       scheduleFrame(frameMs);
       seekTo(t + (frameMs - previousFrameMs) * speed);
-      if (store.getState().t === timeRange.endT) pause();
+      if (store.getState().t === timeRange.endT) pausePlayback();
     }, FRAME_INTERVAL_MS);
   }
 
   return {
     store,
-    pause,
+    pausePlayback,
     seekTo,
 
-    play() {
+    startPlayback() {
       const { t, isPlaying } = store.getState();
       if (isPlaying) return;
       store.setState({ t: t === timeRange.endT ? timeRange.startT : t, isPlaying: true });
