@@ -58,7 +58,7 @@ export async function launchServices(ports: Ports): Promise<Services> {
   const polars = launchPolarServices({ ...context, sessions });
   const account = await launchAccountServices(context);
   const weather = await launchWeatherServices({ ...context, account });
-  const coach = await launchCoachServices({ ...context, account, sessions });
+  const coach = launchCoachServices({ ...context, account, sessions });
   const recording = await launchRecordingServices({ ...context, account, boats, weather });
   const start = await launchStartServices({ ...context, account, recording });
   launchWatchServices({ ports, recording, start });
