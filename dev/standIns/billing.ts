@@ -15,8 +15,11 @@ export type FakeBillingOutcome =
 export interface FakeBilling extends Billing {
   outcomeStore: StoreApi<FakeBillingOutcome>;
   setOutcome(outcome: FakeBillingOutcome): void;
-  /** Changes the store's record without a purchase, as an approval, renewal or refund does. */
-  setSubscription(accountId: string, status: EntitlementStatus): Promise<StoreSubscription>;
+  /**
+   * Changes the store's record without a purchase, as an approval, renewal or refund does. A null
+   * `accountId` stands for a purchase outside the app.
+   */
+  setSubscription(accountId: string | null, status: EntitlementStatus): Promise<StoreSubscription>;
 }
 
 const OFFERS: Offer[] = [
@@ -40,7 +43,7 @@ export function createFakeBilling({
   }
 
   async function setSubscription(
-    accountId: string,
+    accountId: string | null,
     status: EntitlementStatus,
   ): Promise<StoreSubscription> {
     const expiresAt = clock.getTimeMs() + (status === 'expired' ? 0 : SUBSCRIPTION_DURATION_MS);
@@ -51,7 +54,7 @@ export function createFakeBilling({
       expiresAt,
     });
     await preferenceStorage.setItem(RECEIPT_STORAGE_KEY, receipt);
-    return { store: 'appStore', receipt, accountId };
+    return { store: 'appStore', receipt, accountId: accountId ?? undefined };
   }
 
   async function findSubscription(): Promise<StoreSubscription | null> {

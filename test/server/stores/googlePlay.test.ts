@@ -77,6 +77,17 @@ test("refuses another account's purchase token", async () => {
   expect((await postReceipt('token-1', await server.createAccount())).status).toBe(409);
 });
 
+test("refuses another account's resubscription in the Play Store", async () => {
+  addPurchase('token-1', {
+    externalAccountIdentifiers: undefined,
+    outOfAppPurchaseContext: {
+      expiredExternalAccountIdentifiers: { obfuscatedExternalAccountId: getAccountId() },
+    },
+  });
+
+  expect((await postReceipt('token-1', await server.createAccount())).status).toBe(409);
+});
+
 test.each([401, 503])('reports store status %i as an outage', async (status) => {
   setStoreFailure(status);
 

@@ -52,6 +52,10 @@ export function createGooglePlayVerifier(
     const status = STATUSES_BY_STATE[data.subscriptionState ?? ''] ?? 'expired';
     const needsAcknowledgement =
       status !== 'expired' && data.acknowledgementState === 'ACKNOWLEDGEMENT_STATE_PENDING';
+    // A resubscription in the Play Store names only the buyer of the expired subscription.
+    const buyer =
+      data.externalAccountIdentifiers ??
+      data.outOfAppPurchaseContext?.expiredExternalAccountIdentifiers;
 
     async function acknowledgePurchase(): Promise<void> {
       const subscriptionId = lineItems[0]?.productId ?? undefined;
@@ -62,7 +66,7 @@ export function createGooglePlayVerifier(
 
     return {
       purchaseId: token,
-      buyerAccountId: data.externalAccountIdentifiers?.obfuscatedExternalAccountId ?? null,
+      buyerAccountId: buyer?.obfuscatedExternalAccountId ?? null,
       status,
       expiresAt: Math.max(0, ...expiryTimes),
       replacedPurchaseId: data.linkedPurchaseToken ?? undefined,

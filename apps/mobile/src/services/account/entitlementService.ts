@@ -1,5 +1,5 @@
 import type { Entitlement } from '@luffline/protocol';
-import { millisecondsInDay } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 
 import type { CancelTimeout } from '@/ports/clock';
 import type { AuthStore } from '@/store/authStore';
@@ -26,6 +26,8 @@ type EntitlementDependencies = Pick<ServiceContext, 'ports' | 'repositories'> & 
 
 /** A timeout of more than 2^31 ms, about 25 days, would fire at once. */
 const MAX_TIMEOUT_MS = millisecondsInDay;
+/** Keeps Pro unlocked when the server grants it but this phone's clock has passed `expiresAt`. */
+const MIN_CACHE_DURATION_MS = millisecondsInHour;
 
 export function launchEntitlementService({
   ports: { appState, clock },
@@ -78,10 +80,11 @@ export function launchEntitlementService({
     saveEntitlement(entitlement) {
       const account = accounts.findSignedInAccount();
       if (account?.id !== entitlement.userId) return;
+      const nowMs = clock.getTimeMs();
       const proEndsAt =
         entitlement.status === 'expired'
-          ? Math.min(account.proEndsAt, clock.getTimeMs())
-          : (entitlement.expiresAt ?? Number.MAX_SAFE_INTEGER);
+          ? Math.min(account.proEndsAt, nowMs)
+          : Math.max(entitlement.expiresAt ?? 0, nowMs + MIN_CACHE_DURATION_MS);
       accounts.updateAccount(account.id, { entitlement, proEndsAt });
       updateStore();
     },

@@ -65,6 +65,23 @@ test('sends a receipt that the server missed after a restart', async () => {
   expect(isPro(restartedPhone)).toBe(true);
 });
 
+test('sends the receipt of a purchase that a kill interrupted', async () => {
+  await phone.standIns.billing.setSubscription(account.accountId, 'active');
+
+  const restartedPhone = await phone.restart();
+  await runDueRequests(restartedPhone);
+
+  expect(isPro(restartedPhone)).toBe(true);
+});
+
+test('sends the receipt of a purchase that was made outside the app', async () => {
+  await phone.standIns.billing.setSubscription(null, 'active');
+
+  await phone.services.account.purchases.refreshEntitlement();
+
+  expect(isPro(phone)).toBe(true);
+});
+
 test("refuses to restore another account's subscription", async () => {
   await purchaseOffer();
   await signIn(phone, await server.createAccount());
@@ -80,6 +97,14 @@ test('learns of a renewal when the cached entitlement expires', async () => {
   setStorePurchase('active', 60 * DAY_MS);
 
   server.advanceTime(31 * DAY_MS);
+  await runDueRequests(phone, 31 * DAY_MS);
+
+  expect(isPro(phone)).toBe(true);
+});
+
+test("keeps Pro on a phone whose clock has passed an expiry that the server's has not", async () => {
+  await purchaseOffer();
+
   await runDueRequests(phone, 31 * DAY_MS);
 
   expect(isPro(phone)).toBe(true);

@@ -69,7 +69,9 @@ export function launchPurchaseService({
       if ((await fetchEntitlement(api)) === 'pro') return;
       // The store still holds a purchase whose receipt never reached the server.
       const subscription = await billing.status();
-      if (subscription?.accountId === credentials.getAccountId()) {
+      if (!subscription) return;
+      // Google Play refunds a purchase made outside the app unless the server acknowledges it.
+      if (!subscription.accountId || subscription.accountId === credentials.getAccountId()) {
         await redeemReceipt(api, subscription);
       }
     },
