@@ -1,11 +1,15 @@
 import { DAY_MS, setUpTestServer } from '@test/server/setUpTestServer';
 import { START_T } from '@test/support/buildTrack';
+import type { TestPhone } from '@test/support/launchTestPhone';
+import { playStraightTrack, startRecording } from '@test/support/recordTrack';
 import { seedBoat, seedSession } from '@test/support/seedPhone';
 import { makeFree } from '@test/support/setPro';
 
 import {
   AUTO_SYNC_DELAY_MS,
   launchPhonePair,
+  launchProPhone,
+  launchSignedInPhone,
   listSessionNames,
   readServerData,
   runDueRequests,
@@ -13,6 +17,12 @@ import {
 } from './syncPhones';
 
 const server = setUpTestServer();
+
+function deleteBoat({ services }: TestPhone, boatId: string) {
+  // Otherwise the server would clamp the deletion to the time of the boat's creation.
+  server.advanceTime(DAY_MS);
+  services.repositories.boats.deleteBoat(boatId);
+}
 
 describe('deletion', () => {
   test('moves a session that another phone deleted to Recently deleted', async () => {
@@ -60,12 +70,70 @@ describe('deletion', () => {
     const { phone, otherPhone } = await launchPhonePair(server);
     const boatId = seedBoat(phone, { name: 'Osprey' });
     await syncPhones(phone, otherPhone);
-    phone.services.repositories.boats.deleteBoat(boatId);
+    deleteBoat(phone, boatId);
     await seedSession(otherPhone, { name: 'Training', boatId });
 
     await syncPhones(phone, otherPhone, phone);
 
     expect(listSessionNames(phone)).toEqual(['Club race', 'Training']);
+  });
+
+  test('keeps a recording whose boat another phone deletes', async () => {
+    const { account, phone } = await launchProPhone(server);
+    await startRecording(phone);
+    playStraightTrack(phone, 10);
+    await syncPhones(phone);
+    const otherPhone = await launchSignedInPhone(server, account);
+    const [boat] = otherPhone.services.repositories.boats.listBoats();
+    deleteBoat(otherPhone, boat.id);
+    await syncPhones(otherPhone, phone);
+
+    const sessionId = phone.services.recording.recorder.stopRecording();
+    await syncPhones(phone, otherPhone);
+
+    expect(otherPhone.services.repositories.tracks.listPoints(sessionId)).toHaveLength(10);
+  });
+
+  test('downloads the restore of a session that was renamed just after its deletion', async () => {
+    const { phone, otherPhone, sessionId } = await launchPhonePair(server);
+    phone.services.repositories.sessions.deleteSession(sessionId, START_T);
+    await syncPhones(phone, otherPhone);
+    otherPhone.services.repositories.sessions.updateSession(sessionId, { name: 'Renamed' });
+
+    phone.services.repositories.sessions.restoreSession(sessionId);
+    await syncPhones(phone, otherPhone);
+
+    expect(listSessionNames(otherPhone)).toEqual(['Club race']);
+  });
+});
+
+describe('after another phone purges a session and deletes its boat', () => {
+  async function deleteSessionAndBoat() {
+    const { phone, otherPhone, sessionId } = await launchPhonePair(server);
+    const { boats, sessions } = otherPhone.services.repositories;
+    sessions.deleteSession(sessionId, START_T);
+    sessions.purgeSession(sessionId);
+    deleteBoat(otherPhone, boats.listBoats()[0].id);
+    await syncPhones(otherPhone, phone);
+    return { phone, otherPhone, sessionId };
+  }
+
+  test('the session can still be restored', async () => {
+    const { phone, otherPhone, sessionId } = await deleteSessionAndBoat();
+
+    phone.services.repositories.sessions.restoreSession(sessionId);
+    await syncPhones(phone, otherPhone);
+
+    expect(listSessionNames(otherPhone)).toEqual(['Club race']);
+  });
+
+  test('the boat is deleted once the session is purged here too', async () => {
+    const { phone, sessionId } = await deleteSessionAndBoat();
+
+    phone.services.repositories.sessions.purgeSession(sessionId);
+    await syncPhones(phone);
+
+    expect(phone.services.repositories.boats.listBoats()).toEqual([]);
   });
 });
 

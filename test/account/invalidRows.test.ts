@@ -1,6 +1,8 @@
+import { longNameSchema, syncChangeSchema } from '@luffline/protocol';
 import { mergeRows } from '@luffline/server/src/sync/mergeRows';
 import { createRowKey } from '@luffline/server/src/sync/rowMapping';
 
+import { buildChange } from '@test/server/buildChanges';
 import { setUpTestServer } from '@test/server/setUpTestServer';
 import { NORTHERLY_WIND } from '@test/support/buildTrack';
 import { seedBoat, seedSession } from '@test/support/seedPhone';
@@ -15,7 +17,7 @@ import {
   type TestAccount,
 } from './syncPhones';
 
-const INVALID_NAME = 'Null\0character';
+const INVALID_NAME = 'x'.repeat(41);
 
 const server = setUpTestServer();
 
@@ -26,6 +28,28 @@ function corruptServerSession({ accountId }: TestAccount, sessionId: string) {
     await mergeRows(writer, [{ ...row, payload: { ...row.payload, headingSource: 'masthead' } }]);
   });
 }
+
+test.each([
+  ['a NUL character', 'Club\0race'],
+  ['half of an emoji', 'Club race \uD83C'],
+])('the payload schema accepts a name with %s, as the form does', (_description, text) => {
+  const name = longNameSchema.parse(text);
+
+  expect(syncChangeSchema.safeParse(buildChange('session', { name })).success).toBe(true);
+});
+
+test('uploads an imported track whose times precede 1970', async () => {
+  const { account, phone } = await launchProPhone(server);
+  const trackPoints = buildStraightTrack(10).map((point, index) => ({
+    ...point,
+    t: Date.UTC(1969, 11, 31, 23) + index * 1000,
+  }));
+  await seedSession(phone, { trackPoints });
+
+  await syncPhones(phone);
+
+  expect(listSessionNames(await launchSignedInPhone(server, account))).toEqual(['Club race']);
+});
 
 test('uploads every row but an invalid one', async () => {
   const { account, phone } = await launchProPhone(server);

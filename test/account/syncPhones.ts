@@ -10,6 +10,7 @@ export type TestAccount = Awaited<ReturnType<TestServer['createAccount']>>;
 
 /** The delay between an edit and its automatic upload. */
 export const AUTO_SYNC_DELAY_MS = 2000;
+export const CLUB_RACE_DATA = { names: ['Club race', 'Kestrel'], recordCount: 1, chunkCount: 1 };
 
 export function buildStraightTrack(durationS: number, headingDeg = 45) {
   return buildTrack([{ durationS, headingDeg }]);
@@ -39,11 +40,17 @@ export async function syncPhones(...phones: TestPhone[]) {
   }
 }
 
-/** Returns two phones of one account that both hold the session "Club race". */
-export async function launchPhonePair(server: TestServer) {
+/** Returns a phone that has uploaded `CLUB_RACE_DATA` to a new Pro account. */
+export async function launchPhoneWithSyncedSession(server: TestServer) {
   const { account, phone } = await launchProPhone(server);
   const sessionId = await seedSession(phone, { windRecords: NORTHERLY_WIND });
   await syncPhones(phone);
+  return { account, phone, sessionId };
+}
+
+/** Returns two phones of one account that both hold the session "Club race". */
+export async function launchPhonePair(server: TestServer) {
+  const { account, phone, sessionId } = await launchPhoneWithSyncedSession(server);
   const otherPhone = await launchSignedInPhone(server, account);
   await otherPhone.services.sessions.processor.waitUntilIdle();
   return { account, phone, otherPhone, sessionId };

@@ -132,7 +132,7 @@ describe('a 401', () => {
     const { account, phone } = await launchProPhone(server);
     seedBoat(phone);
     await renderApp(phone);
-    await server.sendRequest('DELETE /me', { token: account.token });
+    await server.repositories.auth.replacePassword(account.accountId, 'new-password-hash');
     return phone;
   }
 
@@ -170,6 +170,15 @@ describe('a 401', () => {
 
     expect(await screen.findByRole('button', { name: 'Session actions' })).toBeOnTheScreen();
   });
+});
+
+test('opens sign-in at launch when the token is missing', async () => {
+  const { account, phone } = await launchProPhone(server);
+  await phone.standIns.tokenStorage.removeItem(`token.${account.accountId}`);
+
+  await renderApp(await phone.restart());
+
+  expect(await screen.findByLabelText('Password')).toBeOnTheScreen();
 });
 
 describe('Account & Pro', () => {

@@ -183,13 +183,23 @@ describe('tokens', () => {
     expect(await getTokenStatus(token)).toBe(401);
   });
 
-  test('refuses the token and password of a deleted account', async () => {
+  test("tells the holder of a deleted account's token that it was deleted", async () => {
     const { token } = await createRegisteredAccount();
-
     await server.sendRequest('DELETE /me', { token });
 
-    expect(await getTokenStatus(token)).toBe(401);
-    expect(await getLoginStatus({ password: PASSWORD })).toBe(401);
+    const { status, body } = await server.sendRequest('GET /me/entitlement', { token });
+
+    expect([status, body.code]).toEqual([401, 'api.errors.accountDeleted']);
+  });
+
+  test("refuses a token that has an account's id and another secret", async () => {
+    const { accountId } = await createRegisteredAccount();
+
+    const { status, body } = await server.sendRequest('GET /me/entitlement', {
+      token: `${accountId}.secret`,
+    });
+
+    expect([status, body.code]).toEqual([401, 'api.errors.unauthenticated']);
   });
 });
 
@@ -227,6 +237,14 @@ describe('rate limits', () => {
 
     expect(server.sentMail).toHaveLength(60);
   });
+});
+
+test('refuses the password of a deleted account', async () => {
+  const { token } = await createRegisteredAccount();
+
+  await server.sendRequest('DELETE /me', { token });
+
+  expect(await getLoginStatus({ password: PASSWORD })).toBe(401);
 });
 
 test('ignores case and surrounding spaces in an address', async () => {

@@ -30,16 +30,23 @@ test.each([{ 'Content-Encoding': 'gzip' }, { 'Content-Type': 'application/gzip' 
   },
 );
 
-test('returns nothing to a device that is up to date', async () => {
-  await pushChanges([BOAT, buildTombstone('boat', { entityId: 'boat-2' })]);
+test('returns no rows to a device that is up to date', async () => {
+  await pushChanges([BOAT, SESSION], { chunks: [buildChunk()] });
 
-  expect(await pullPage({ since: 2 })).toEqual({
+  expect(await pullPage({ since: 3 })).toEqual({
     changes: [],
     chunks: [],
-    revision: 2,
-    latestRevision: 2,
+    revision: 3,
+    latestRevision: 3,
+    totalChunkCount: 1,
     hasMore: false,
   });
+});
+
+test('repeats a boat tombstone to a device that is up to date', async () => {
+  await pushChanges([buildTombstone('boat')]);
+
+  expect((await pullPage({ since: 1 })).changes).toEqual([buildTombstone('boat')]);
 });
 
 test.each([
@@ -69,16 +76,16 @@ describe('paging', () => {
     expect(lastPage).toMatchObject({ changes: [boats[2]], hasMore: false });
   });
 
-  test('ends a page at 1 MiB, which holds 9 chunks of 108 kB', async () => {
+  test('ends a page at 400 KiB, which holds 3 chunks of 108 kB', async () => {
     await pushChanges([BOAT, SESSION]);
-    for (let chunkIndex = 0; chunkIndex < 12; chunkIndex += 1) {
+    for (let chunkIndex = 0; chunkIndex < 4; chunkIndex += 1) {
       await pushChanges([], { chunks: [buildChunk({ chunkIndex, pointCount: 3600 })] });
     }
 
     const firstPage = await pullPage();
     const lastPage = await pullPage({ since: firstPage.revision });
 
-    expect([firstPage.chunks.length, lastPage.chunks.length]).toEqual([9, 3]);
+    expect([firstPage.chunks.length, lastPage.chunks.length]).toEqual([3, 1]);
   });
 
   test('sends a record with its session and boat, although both were edited later', async () => {

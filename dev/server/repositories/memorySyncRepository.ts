@@ -12,6 +12,8 @@ function createWriter(rowsByKey: Map<string, SyncRow>): SyncWriter {
   return {
     getLatestRevision: async () => selectRows(() => true).at(-1)?.revision ?? 0,
 
+    countChunks: async () => selectRows((row) => row.type === 'trackChunk').length,
+
     findRows: async (keys) => selectRows((row) => keys.includes(row.key)),
 
     listChildren: async (parentKey) => selectRows((row) => row.parentKey === parentKey),

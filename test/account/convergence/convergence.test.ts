@@ -1,3 +1,4 @@
+import { createMemoryRepositories } from '@luffline/dev/server/repositories/createMemoryRepositories';
 import fc from 'fast-check';
 
 import { setUpTestServer, START_MS } from '@test/server/setUpTestServer';
@@ -22,12 +23,27 @@ const stepArbitrary = fc.record({
   event: fc.constantFrom('sync', 'sync', 'editDuringSync', 'restart', 'goOffline', 'none'),
   faultKind: fc.constantFrom('unavailable', 'lostResponse', null, null),
   /** The request of the step's sync that the fault, or the concurrent edit, coincides with. */
-  requestIndex: fc.nat(2),
+  requestIndex: fc.nat(3),
 });
 
 type Step = typeof stepArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
 
-const server = setUpTestServer();
+/** Overstates the size of every row, so that a page holds four and faults fall between pages. */
+function createSmallPageRepositories() {
+  const repositories = createMemoryRepositories();
+  const { readAccount } = repositories.sync;
+  repositories.sync.readAccount = (accountId, read) =>
+    readAccount(accountId, (reader) =>
+      read({
+        ...reader,
+        listRowSizes: async (query) =>
+          (await reader.listRowSizes(query)).map((row) => ({ ...row, byteCount: 100_000 })),
+      }),
+    );
+  return repositories;
+}
+
+const server = setUpTestServer(() => ({ repositories: createSmallPageRepositories() }));
 
 /** Sequential ids make tie-breaks, and so the whole run, depend on the seed. */
 async function launchPhones(account: TestAccount) {
@@ -88,15 +104,28 @@ async function runRandomSteps(phones: TestPhone[], seed: number) {
 }
 
 function readVisibleData({ services }: TestPhone) {
-  const { boats, sessions, tracks, windRecords } = services.repositories;
+  const { boats, polars, sessions, tracks, windRecords } = services.repositories;
   const sessionEntries = sessions.listSessions().map(({ id, name, boatId, synced }) => {
     const track = JSON.stringify(tracks.listPoints(id));
     return [id, { name, boatId, synced, track, windRecords: windRecords.listRecords(id) }] as const;
   });
   return {
-    boats: Object.fromEntries(boats.listBoats().map((boat) => [boat.id, boat])),
+    boats: Object.fromEntries(
+      boats.listBoats().map((boat) => [boat.id, { ...boat, polars: polars.listPolars(boat.id) }]),
+    ),
     sessions: Object.fromEntries(sessionEntries),
   };
+}
+
+async function syncUntilConverged(phones: TestPhone[]) {
+  for (const { standIns } of phones) standIns.network.setOnline(true);
+  // A phone that learns of a restore in the second round uploads its records for the third.
+  await syncPhones(...phones, ...phones);
+  // A session in Recently deleted keeps a deleted boat on its phone.
+  for (const { services } of phones) {
+    services.repositories.sessions.purgeSessionsDeletedBy(Number.MAX_SAFE_INTEGER);
+  }
+  await syncPhones(...phones);
 }
 
 test.each(SEEDS)('three phones converge with every point intact (seed %i)', async (seed) => {
@@ -104,9 +133,7 @@ test.each(SEEDS)('three phones converge with every point intact (seed %i)', asyn
   const phones = await launchPhones(account);
 
   const { tracksBySessionId, deletedSessionIds } = await runRandomSteps(phones, seed);
-  for (const phone of phones) phone.standIns.network.setOnline(true);
-  // A phone that learns of a restore in the second round uploads its records for the third.
-  await syncPhones(...phones, ...phones, ...phones);
+  await syncUntilConverged(phones);
 
   const serverData = readVisibleData(await launchSignedInPhone(server, account));
   for (const phone of phones) expect(readVisibleData(phone)).toEqual(serverData);

@@ -1,3 +1,4 @@
+import { DEFAULT_PAYLOADS } from '@test/server/buildChanges';
 import { NORTHERLY_WIND } from '@test/support/buildTrack';
 import type { TestPhone } from '@test/support/launchTestPhone';
 import { seedBoat } from '@test/support/seedPhone';
@@ -23,10 +24,11 @@ interface ActionContext {
 /** Returns the actions that the phone's current data allows, on the entities at `targetIndex`. */
 export function listUserActions({ phone, history, stepIndex, targetIndex }: ActionContext) {
   const { repositories, ports } = phone.services;
-  const { boats, sessions, tracks, windRecords } = repositories;
+  const { boats, polars, sessions, tracks, windRecords } = repositories;
   const selectTarget = <Row>(rows: Row[]) => rows.at(targetIndex % rows.length);
   const name = `Name ${stepIndex}`;
   const boat = selectTarget(boats.listBoats());
+  const polar = boat && selectTarget(polars.listPolars(boat.id));
   const session = selectTarget(sessions.listSessions());
   const deletedSession = selectTarget(sessions.listDeletedSessions());
   const windRecord = session && selectTarget(windRecords.listRecords(session.id));
@@ -36,6 +38,10 @@ export function listUserActions({ phone, history, stepIndex, targetIndex }: Acti
       return activeCount + deletedCount === 0;
     }),
   );
+
+  function addPolar(boatId: string) {
+    polars.savePolar({ ...DEFAULT_PAYLOADS.polar, id: ports.ids.createId(), boatId, name });
+  }
 
   function addSession(boatId: string) {
     // Every fifth track spans two chunks.
@@ -58,6 +64,9 @@ export function listUserActions({ phone, history, stepIndex, targetIndex }: Acti
     () => seedBoat(phone, { name }),
     boat && (() => boats.updateBoat(boat.id, { name })),
     unusedBoat && (() => boats.deleteBoat(unusedBoat.id)),
+    boat && (() => addPolar(boat.id)),
+    polar && (() => polars.savePolar({ ...polar, name })),
+    polar && (() => polars.deletePolar(polar.id)),
     boat && (() => addSession(boat.id)),
     session && (() => sessions.updateSession(session.id, { name })),
     session && boat && (() => sessions.updateSession(session.id, { boatId: boat.id })),

@@ -76,6 +76,18 @@ export function describeSyncContract(getRepositories: GetRepositories) {
       ]);
     });
 
+    test('stores a payload with a NUL character and a lone surrogate', async () => {
+      const row = { ...BOAT, payload: { ...DEFAULT_PAYLOADS.boat, name: 'Kes\0trel\uD83D' } };
+
+      await writeRows((writer) => writer.saveRows([row]));
+
+      expect(await readRows((reader) => reader.findRows([BOAT.key]))).toEqual([row]);
+    });
+
+    test('counts chunks', async () => {
+      expect(await readRows((reader) => reader.countChunks())).toBe(1);
+    });
+
     test('lists deleted boats', async () => {
       expect(await readRows((reader) => reader.listDeletedBoats())).toEqual([DELETED_BOAT]);
     });

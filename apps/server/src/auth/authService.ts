@@ -7,8 +7,9 @@ import {
   type PasswordResetRequest,
   type RegisterRequest,
 } from '@luffline/protocol';
+import { z } from 'zod';
 
-import { HttpError } from '../http/HttpError';
+import { createAccountDeletedError, HttpError } from '../http/HttpError';
 import type { RateLimit } from '../rateLimit/rateLimitService';
 import type { Account, SignInCode } from './schema';
 import { createSignInCodeService, type SignInCodeDependencies } from './signInCodeService';
@@ -29,7 +30,8 @@ export interface AuthService {
   sendCode(email: string): Promise<void>;
   logIn(request: LoginRequest): Promise<LoginResponse>;
   resetPassword(request: PasswordResetRequest): Promise<LoginResponse>;
-  findCaller(token: string): Promise<Caller | undefined>;
+  /** Throws a 401, whose code tells a deleted account from an invalid token. */
+  verifyToken(token: string): Promise<Caller>;
   logOut(caller: Caller): Promise<void>;
   deleteAccount(caller: Caller): Promise<void>;
 }
@@ -88,7 +90,8 @@ export function createAuthService(dependencies: SignInCodeDependencies): AuthSer
 
   async function issueToken({ id: accountId, email }: Account): Promise<LoginResponse> {
     await repository.deleteTokensExpiredBefore(getNowMs());
-    const token = randomBytes(32).toString('base64url');
+    // The prefix names the account after all its rows have been deleted.
+    const token = `${accountId}.${randomBytes(32).toString('base64url')}`;
     const expiresAt = getNowMs() + TOKEN_LIFETIME_MS;
     await repository.insertToken({ tokenHash: hash('sha256', token), accountId, expiresAt });
     return { token, accountId, email };
@@ -109,10 +112,15 @@ export function createAuthService(dependencies: SignInCodeDependencies): AuthSer
       return issueToken(account);
     },
 
-    async findCaller(token) {
+    async verifyToken(token) {
       const tokenHash = hash('sha256', token);
       const account = await repository.findAccountByToken(tokenHash, getNowMs());
-      return account && { accountId: account.id, email: account.email, tokenHash };
+      if (account) return { accountId: account.id, email: account.email, tokenHash };
+
+      const accountId = z.guid().safeParse(token.split('.')[0]).data;
+      if (accountId && !(await repository.hasAccount(accountId))) throw createAccountDeletedError();
+      const message = 'The bearer token is missing, expired or revoked';
+      throw new HttpError(401, API_ERROR_CODES.unauthenticated, message);
     },
 
     logOut: ({ tokenHash }) => repository.deleteToken(tokenHash),

@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 
 import type { Database } from '../database/openDatabase';
-import { createUnauthenticatedError } from '../http/HttpError';
+import { createAccountDeletedError } from '../http/HttpError';
 import { accounts } from './schema';
 
 /** Takes the account's row lock, which is held until `transaction` ends. */
@@ -15,5 +15,5 @@ export async function lockAccount(
     .where(eq(accounts.id, accountId))
     .for('no key update');
   // The account can be deleted while a request waits for its lock.
-  if (!account) throw createUnauthenticatedError();
+  if (!account) throw createAccountDeletedError();
 }

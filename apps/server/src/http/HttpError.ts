@@ -19,7 +19,6 @@ export function createUnavailableError(message: string, cause?: unknown): HttpEr
   return Object.assign(new HttpError(503, API_ERROR_CODES.unavailable, message), { cause });
 }
 
-export function createUnauthenticatedError(): HttpError {
-  const message = 'The bearer token is missing, expired or revoked';
-  return new HttpError(401, API_ERROR_CODES.unauthenticated, message);
+export function createAccountDeletedError(): HttpError {
+  return new HttpError(401, API_ERROR_CODES.accountDeleted, "The token's account has been deleted");
 }

@@ -1,10 +1,11 @@
 import { API_ERROR_CODES } from '@luffline/protocol';
 import type { Request, RequestHandler, Response } from 'express';
+import ipaddr from 'ipaddr.js';
 
 import type { AuthService, Caller } from '../auth/authService';
 import type { BillingService } from '../billing/billingService';
 import type { RateLimit, RateLimitService } from '../rateLimit/rateLimitService';
-import { createUnauthenticatedError, HttpError } from './HttpError';
+import { HttpError } from './HttpError';
 
 const ACCOUNT_REQUEST_LIMIT: RateLimit = { name: 'account', maxCount: 1200, windowS: 60 };
 
@@ -29,13 +30,17 @@ export function getCaller(response: Response): Caller {
   return caller;
 }
 
+/** Returns an IPv4 address whole, and the /64 prefix of an IPv6 one, which one client controls. */
+function getClientNetwork({ ip = '' }: Request): string {
+  return ipaddr.isValid(ip) ? ipaddr.process(ip).toByteArray().slice(0, 8).join('.') : ip;
+}
+
 export function createGuards(dependencies: GuardDependencies): Guards {
   const { authService, billingService, rateLimitService } = dependencies;
 
   async function authenticateRequest(request: Request): Promise<Caller> {
     const token = /^Bearer (.+)$/i.exec(request.get('Authorization') ?? '')?.[1];
-    const caller = token && (await authService.findCaller(token));
-    if (!caller) throw createUnauthenticatedError();
+    const caller = await authService.verifyToken(token ?? '');
     await rateLimitService.enforceLimit(ACCOUNT_REQUEST_LIMIT, caller.accountId);
     return caller;
   }
@@ -57,7 +62,7 @@ export function createGuards(dependencies: GuardDependencies): Guards {
     },
 
     limitByAddress: (limit) => async (request, _response, next) => {
-      await rateLimitService.enforceLimit(limit, request.ip ?? 'disconnected');
+      await rateLimitService.enforceLimit(limit, getClientNetwork(request));
       next();
     },
   };

@@ -8,7 +8,7 @@ import type { SyncRepository, SyncWriter } from './syncRepository';
 /** PostgreSQL allows 65,535 parameters in a statement. */
 const MAX_INSERT_ROW_COUNT = 1000;
 
-type Transaction = Pick<Database, 'select' | 'insert' | 'delete'>;
+type Transaction = Pick<Database, 'select' | 'insert' | 'delete' | '$count'>;
 
 function createWriter(transaction: Transaction, accountId: string): SyncWriter {
   const { accountId: accountIdColumn, ...rowColumns } = getTableColumns(syncRows);
@@ -34,6 +34,9 @@ function createWriter(transaction: Transaction, accountId: string): SyncWriter {
         .where(isOwned);
       return revision ?? 0;
     },
+
+    countChunks: async () =>
+      transaction.$count(syncRows, and(isOwned, eq(syncRows.type, 'trackChunk'))),
 
     findRows: (keys) => selectRows(inArray(syncRows.key, keys)),
 

@@ -10,8 +10,11 @@ import { convertRowToChange } from './rowMapping';
 import type { SyncRow } from './schema';
 import type { RowSize, SyncReader } from './syncRepository';
 
-/** The total size of a page's payloads before compression. A larger row gets a page to itself. */
-const MAX_PAGE_BYTES = 1024 * 1024;
+/**
+ * The total size of a page's payloads: three hours of track, about 100 kB compressed, which a slow
+ * connection delivers within the phone's timeout. A larger row gets a page to itself.
+ */
+const MAX_PAGE_BYTES = 400 * 1024;
 
 function selectPageKeys(rowSizes: RowSize[]): string[] {
   const keys: string[] = [];
@@ -59,9 +62,9 @@ export async function readPage(reader: SyncReader, query: PullQuery): Promise<Pu
   const rows = [...rowsByKey.values()].filter(
     (row) => !isDeletedBoat(row) && !isDeletedBoat(rowsByKey.get(row.parentKey ?? '')),
   );
-  // A device can delete a boat only once it has seen every session leave that boat, so boat
-  // tombstones wait for the last page. The cursor may have passed them by then, so all are sent.
-  const deletedBoats = keys.length > 0 && !hasMore ? await reader.listDeletedBoats() : [];
+  // A device keeps a deleted boat until its last session has moved or been purged. The cursor has
+  // passed the tombstone by then, so every last page repeats all of them.
+  const deletedBoats = hasMore ? [] : await reader.listDeletedBoats();
   const entityRows = [...rows.filter(({ type }) => type !== 'trackChunk'), ...deletedBoats];
 
   return {
@@ -69,6 +72,7 @@ export async function readPage(reader: SyncReader, query: PullQuery): Promise<Pu
     chunks: rows.filter(({ type }) => type === 'trackChunk').map((row) => row.payload as SyncChunk),
     revision: hasMore ? rowSizes[keys.length - 1].revision : latestRevision,
     latestRevision,
+    totalChunkCount: await reader.countChunks(),
     hasMore,
   };
 }

@@ -32,7 +32,10 @@ export const syncRows = pgTable(
     deviceId: text().notNull(),
     restoreCount: integer().notNull(),
     isDeleted: boolean().notNull(),
-    /** Null for a tombstone, except that a deleted boat keeps it so that it can be revived. */
+    /**
+     * Null for a tombstone, except that a deleted boat keeps it so that it can be revived.
+     * Unlike `jsonb`, `json` stores any string.
+     */
     payload: json().$type<EntityPayload | SyncChunk>(),
     /** The size of `payload` as JSON. */
     byteCount: integer().notNull(),

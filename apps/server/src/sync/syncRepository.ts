@@ -13,6 +13,7 @@ export type RowSize = Pick<SyncRow, 'key' | 'revision' | 'byteCount'>;
 export interface SyncReader {
   /** Returns 0 for an account without rows. */
   getLatestRevision(): Promise<number>;
+  countChunks(): Promise<number>;
   findRows(keys: string[]): Promise<SyncRow[]>;
   listChildren(parentKey: string): Promise<SyncRow[]>;
   listDeletedBoats(): Promise<SyncRow[]>;

@@ -4,6 +4,7 @@ import { z } from 'zod';
 export const API_ERROR_CODES = {
   invalidRequest: 'api.errors.invalidRequest',
   unauthenticated: 'api.errors.unauthenticated',
+  accountDeleted: 'api.errors.accountDeleted',
   invalidCredentials: 'api.errors.invalidCredentials',
   proRequired: 'api.errors.proRequired',
   notFound: 'api.errors.notFound',

@@ -1,16 +1,16 @@
 import { z } from 'zod';
 
-/** The largest time that a `Date` can hold. */
+/** A `Date` holds times up to this far from 1970, in either direction. */
 const MAX_EPOCH_MS = 8.64e15;
 
-/** Refuses NUL and lone surrogates, which PostgreSQL cannot store. Use as `schema.check(...)`. */
+/** Refuses NUL and lone surrogates, which PostgreSQL's `text` and `jsonb` types cannot store. */
 export const storableTextCheck = z.regex(
   /^[^\0\uD800-\uDFFF]*$/u,
   'api.validation.unsupportedCharacter',
 );
 
 export const idSchema = z.string().regex(/^[\w.:-]{1,128}$/);
-export const epochMsSchema = z.number().min(0).max(MAX_EPOCH_MS);
+export const epochMsSchema = z.number().min(-MAX_EPOCH_MS).max(MAX_EPOCH_MS);
 export const latSchema = z.number().min(-90).max(90);
 export const lonSchema = z.number().min(-180).max(180);
 

@@ -65,6 +65,8 @@ export const pullResponseSchema = z.object({
   revision: z.int(),
   /** The account's newest revision, for showing progress. */
   latestRevision: z.int(),
+  /** The chunks that the server holds for the account, for detecting that it has lost some. */
+  totalChunkCount: z.int(),
   hasMore: z.boolean(),
 });
 

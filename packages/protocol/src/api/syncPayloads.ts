@@ -7,17 +7,10 @@ import {
   shortNameSchema,
   twdDegSchema,
 } from '../fields';
-import {
-  createListSchema,
-  epochMsSchema,
-  idSchema,
-  latSchema,
-  lonSchema,
-  storableTextCheck,
-} from './primitives';
+import { createListSchema, epochMsSchema, idSchema, latSchema, lonSchema } from './primitives';
 
-// These bounds limit storage only. They are wider than the editors' own limits, so that
-// whatever a phone has saved can be synced.
+// No rule here may be stricter than the app's forms and importers, so that whatever a phone has
+// saved can be synced.
 const MAX_LIST_LENGTH = 400;
 const MAX_MESSAGE_LENGTH = 20_000;
 const MAX_SESSION_CHUNK_COUNT = 10_000;
@@ -28,16 +21,16 @@ const magnitudeSchema = z.number().min(0).nullable();
 /** The synced fields of each entity type. A field added later needs a `.default()`. */
 export const ENTITY_PAYLOAD_SCHEMAS = {
   boat: z.object({
-    name: shortNameSchema.check(storableTextCheck),
+    name: shortNameSchema,
     hullType: hullTypeSchema,
-    className: classNameSchema.check(storableTextCheck).nullable(),
+    className: classNameSchema.nullable(),
     activePolarId: idSchema.nullable(),
     isRival: z.boolean(),
     createdAt: epochMsSchema,
   }),
   polar: z.object({
     boatId: idSchema,
-    name: longNameSchema.check(storableTextCheck),
+    name: longNameSchema,
     source: z.enum(['manual', 'imported', 'learned']),
     twsBins: numberListSchema,
     twaBins: numberListSchema,
@@ -45,14 +38,14 @@ export const ENTITY_PAYLOAD_SCHEMAS = {
     updatedAt: epochMsSchema,
   }),
   timerSequence: z.object({
-    name: shortNameSchema.check(storableTextCheck),
+    name: shortNameSchema,
     marksMin: numberListSchema,
     voice: z.boolean(),
     horn: z.boolean(),
   }),
   session: z.object({
     boatId: idSchema,
-    name: longNameSchema.check(storableTextCheck),
+    name: longNameSchema,
     startedAt: epochMsSchema,
     endedAt: epochMsSchema,
     headingSource: z.enum(['course', 'compass']),
@@ -72,7 +65,7 @@ export const ENTITY_PAYLOAD_SCHEMAS = {
     waveHeightM: magnitudeSchema,
     currentSpeedKn: magnitudeSchema,
     currentDirDeg: z.number().min(0).max(360).nullable(),
-    source: z.string().max(500).check(storableTextCheck),
+    source: z.string().max(500),
   }),
   startLine: z.object({
     sessionId: idSchema,
@@ -93,7 +86,7 @@ export const ENTITY_PAYLOAD_SCHEMAS = {
   coachMessage: z.object({
     sessionId: idSchema,
     role: z.enum(['user', 'coach']),
-    text: z.string().max(MAX_MESSAGE_LENGTH).check(storableTextCheck),
+    text: z.string().max(MAX_MESSAGE_LENGTH),
     questionId: idSchema.nullable(),
     answerSource: z.enum(['model', 'findings']).nullable(),
     createdAt: epochMsSchema,

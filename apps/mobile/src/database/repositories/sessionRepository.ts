@@ -48,12 +48,16 @@ export function createSessionRepository({
       .all();
   }
 
+  function findSession(sessionId: string): Session | null {
+    return selectSessions(eq(sessions.id, sessionId)).at(0) ?? null;
+  }
+
   function setColumns(sessionId: string, columns: Partial<Session>): void {
     database.update(sessions).set(columns).where(eq(sessions.id, sessionId)).run();
   }
 
   function assertSameOwner(sessionId: string, boatId: string): void {
-    const session = selectSessions(eq(sessions.id, sessionId)).at(0);
+    const session = findSession(sessionId);
     const boat = database.select().from(boats).where(eq(boats.id, boatId)).get();
     if (session?.accountId !== boat?.accountId) {
       throw new CodedError(
@@ -85,7 +89,7 @@ export function createSessionRepository({
     listUnprocessedSessions: () =>
       selectSessions(isNull(sessions.deletedAt), eq(sessions.state, 'finished')),
 
-    findSession: (sessionId) => selectSessions(eq(sessions.id, sessionId)).at(0) ?? null,
+    findSession,
 
     findUnfinishedSession: () =>
       selectSessions(inArray(sessions.state, ['recording', 'paused'])).at(0) ?? null,
@@ -100,7 +104,8 @@ export function createSessionRepository({
       runTransaction(() => {
         if (changes.boatId) assertSameOwner(sessionId, changes.boatId);
         setColumns(sessionId, changes);
-        changeLog.recordSave('session', sessionId);
+        // A download may just have deleted the session, and its tombstone must stay its version.
+        if (!findSession(sessionId)?.deletedAt) changeLog.recordSave('session', sessionId);
         if (changes.boatId || changes.headingSource) {
           invalidateAnalyses(database, eq(sessions.id, sessionId));
         }

@@ -126,7 +126,7 @@ export const account = {
   deletion: {
     title: 'Delete account',
     message:
-      'This removes {{email}} and all its backups from the server, for everyone who uses it, and cannot be undone. The sails on this phone stay here.',
+      'This removes {{email}} and all its backups from the server, for everyone who uses it, and cannot be undone. Sails stay on every phone that already has them.',
     subscription: 'This does not cancel your subscription. Cancel it in the store as well.',
     confirm: 'Delete for good',
     complete: 'Your account has been deleted.',

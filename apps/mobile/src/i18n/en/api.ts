@@ -9,6 +9,7 @@ export const api = {
     signedOut: 'Sign in to continue.',
     invalidRequest: 'The server did not accept that. Check for an update to Luffline.',
     unauthenticated: 'Your sign-in has ended. Please sign in again.',
+    accountDeleted: 'The account has been deleted. Its sails stay on this phone.',
     invalidCredentials: 'That email, password or code is not right.',
     proRequired: 'That needs Luffline Pro.',
     notFound: 'The server could not find that.',

@@ -62,8 +62,9 @@ function parseResponse<Response>(
 export function createApiClient({ apiUrl, network }: Pick<Ports, 'apiUrl' | 'network'>): ApiClient {
   return {
     async sendRequest(request) {
-      if (!network.isOnline())
+      if (!network.isOnline()) {
         throw new CodedError(CLIENT_ERROR_CODES.offline, 'network is offline');
+      }
       if (apiUrl === null) throw new CodedError(CLIENT_ERROR_CODES.noServer, 'apiUrl is null');
 
       const response = await axios

@@ -1,5 +1,6 @@
 import { CodedError } from '@luffline/core';
 import {
+  API_ERROR_CODES,
   loginResponseSchema,
   type LoginRequest,
   type PasswordResetRequest,
@@ -8,7 +9,7 @@ import {
 
 import type { ServiceContext } from '../context';
 import type { ApiClient } from './apiClient';
-import { isTransientError } from './apiErrors';
+import { hasErrorCode, isTransientError } from './apiErrors';
 import type { Credentials } from './credentials';
 import type { PurchaseService } from './purchaseService';
 
@@ -67,7 +68,8 @@ export function createAuthService({
         .sendRequest({ method: 'POST', path: '/auth/logout', timeoutMs: LOGOUT_TIMEOUT_MS });
     } catch (error) {
       // Signing out erases the only copy of the token, so it need not wait for the server.
-      if (!isTransientError(error)) crashReporter.reportError(error, 'revokeToken');
+      if (isTransientError(error) || hasErrorCode(error, API_ERROR_CODES.accountDeleted)) return;
+      crashReporter.reportError(error, 'revokeToken');
     }
   }
 
@@ -90,9 +92,13 @@ export function createAuthService({
 
     async deleteAccount() {
       const accountId = credentials.getAccountId();
-      await credentials.createAccountApi().sendRequest({ method: 'DELETE', path: '/me' });
-      sync.ownership.releaseAccount(accountId);
-      await credentials.clearLogin(accountId);
+      try {
+        await credentials.createAccountApi().sendRequest({ method: 'DELETE', path: '/me' });
+      } catch (error) {
+        // The response to an earlier attempt was lost, or another device was first.
+        if (!hasErrorCode(error, API_ERROR_CODES.accountDeleted)) throw error;
+      }
+      await credentials.removeAccount(accountId);
     },
   };
 }

@@ -14,6 +14,8 @@ export interface Credentials {
   getAccountId(): string;
   saveLogin(login: LoginResponse): Promise<void>;
   clearLogin(accountId: string): Promise<void>;
+  /** Signs out of an account that the server no longer has, and makes its data unowned. */
+  removeAccount(accountId: string): Promise<void>;
   /**
    * Returns a client that sends the current token. It rejects requests and responses once this
    * login has ended, so work that one account began never continues under another.
@@ -21,7 +23,12 @@ export interface Credentials {
   createAccountApi(): ApiClient;
 }
 
-type CredentialsDependencies = Pick<ServiceContext, 'ports' | 'repositories'> & { api: ApiClient };
+interface CredentialsDependencies extends Pick<
+  ServiceContext,
+  'ports' | 'repositories' | 'i18n' | 'toastStore'
+> {
+  api: ApiClient;
+}
 
 /** The keychain and the database are restored separately, so the key names the token's account. */
 function createTokenKey(accountId: string): string {
@@ -29,19 +36,65 @@ function createTokenKey(accountId: string): string {
 }
 
 export async function loadCredentials({
-  ports: { crashReporter, tokenStorage },
+  ports: { appState, crashReporter, tokenStorage },
   repositories: { runTransaction, sync },
+  i18n,
+  toastStore,
   api,
 }: CredentialsDependencies): Promise<Credentials> {
-  function reportStorageError(error: unknown): null {
+  const storedAccount = sync.accounts.findSignedInAccount();
+  const store = createAuthStore(
+    storedAccount && { id: storedAccount.id, email: storedAccount.email },
+  );
+  let token: string | null = null;
+  let hasTokenReadFailed = false;
+
+  function reportStorageError(error: unknown): void {
     crashReporter.reportError(error, 'accessTokenStorage');
-    return null;
   }
 
-  const stored = sync.accounts.findSignedInAccount();
-  let token =
-    stored && (await tokenStorage.getItem(createTokenKey(stored.id)).catch(reportStorageError));
-  const store = createAuthStore(stored && { id: stored.id, email: stored.email }, token !== null);
+  function getAccountId(): string {
+    const { account } = store.getState();
+    if (!account) throw new CodedError(CLIENT_ERROR_CODES.signedOut, 'no account is signed in');
+    return account.id;
+  }
+
+  async function loadToken(): Promise<void> {
+    const { account } = store.getState();
+    hasTokenReadFailed = false;
+    if (!account || token !== null) return;
+    try {
+      const storedToken = await tokenStorage.getItem(createTokenKey(account.id));
+      // The user may have signed in or out during the read.
+      if (store.getState().account !== account) return;
+      token = storedToken;
+      store.setState({ isAuthenticated: token !== null, isSignInDue: token === null });
+    } catch (error) {
+      hasTokenReadFailed = true;
+      reportStorageError(error);
+    }
+  }
+
+  async function clearLogin(accountId: string): Promise<void> {
+    sync.accounts.updateAccount(accountId, { isSignedIn: false });
+    token = null;
+    store.setState({ account: null, isAuthenticated: false, isSignInDue: false });
+    await tokenStorage.removeItem(createTokenKey(accountId)).catch(reportStorageError);
+  }
+
+  async function removeAccount(accountId: string): Promise<void> {
+    sync.ownership.releaseAccount(accountId);
+    await clearLogin(accountId);
+  }
+
+  async function handleRequestError(error: unknown): Promise<void> {
+    if (hasErrorCode(error, API_ERROR_CODES.unauthenticated)) {
+      store.setState({ isAuthenticated: false, isSignInDue: true });
+    } else if (hasErrorCode(error, API_ERROR_CODES.accountDeleted)) {
+      await removeAccount(getAccountId());
+      toastStore.getState().showToast({ message: i18n.t(API_ERROR_CODES.accountDeleted) });
+    }
+  }
 
   function assertCurrentToken(boundToken: string | null): void {
     if (boundToken === null || boundToken !== token) {
@@ -49,18 +102,21 @@ export async function loadCredentials({
     }
   }
 
+  await loadToken();
+  appState.subscribe((isForeground) => {
+    if (isForeground && hasTokenReadFailed) void loadToken();
+  });
+
   return {
     store,
-
-    getAccountId() {
-      const { account } = store.getState();
-      if (!account) throw new CodedError(CLIENT_ERROR_CODES.signedOut, 'no account is signed in');
-      return account.id;
-    },
+    getAccountId,
+    clearLogin,
+    removeAccount,
 
     async saveLogin(login) {
       const account = { id: login.accountId, email: login.email };
-      await tokenStorage.setItem(createTokenKey(account.id), login.token);
+      // Without a keychain the login lasts for this process, which still shows the account's data.
+      await tokenStorage.setItem(createTokenKey(account.id), login.token).catch(reportStorageError);
       runTransaction(() => {
         // An address gets a new id only after its previous account was deleted.
         const previous = sync.accounts.findAccountByEmail(account.email);
@@ -69,13 +125,6 @@ export async function loadCredentials({
       });
       token = login.token;
       store.setState({ account, isAuthenticated: true, isSignInDue: false });
-    },
-
-    async clearLogin(accountId) {
-      sync.accounts.updateAccount(accountId, { isSignedIn: false });
-      token = null;
-      store.setState({ account: null, isAuthenticated: false, isSignInDue: false });
-      await tokenStorage.removeItem(createTokenKey(accountId)).catch(reportStorageError);
     },
 
     createAccountApi() {
@@ -89,9 +138,7 @@ export async function loadCredentials({
             assertCurrentToken(boundToken);
             return response;
           } catch (error) {
-            if (hasErrorCode(error, API_ERROR_CODES.unauthenticated) && token === boundToken) {
-              store.setState({ isAuthenticated: false, isSignInDue: true });
-            }
+            if (token === boundToken) await handleRequestError(error);
             throw error;
           }
         },

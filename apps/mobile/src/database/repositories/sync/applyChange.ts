@@ -1,5 +1,5 @@
 import type { SyncChange } from '@luffline/protocol';
-import { and, eq, inArray, isNotNull, isNull } from 'drizzle-orm';
+import { and, eq, inArray, isNull } from 'drizzle-orm';
 
 import {
   createInitialVersion,
@@ -86,19 +86,14 @@ function applyTombstone(database: Database, key: EntityKey, nowMs: number): void
       .run();
     return;
   }
-  if (entityType === 'boat') {
-    database
-      .delete(sessions)
-      .where(and(eq(sessions.boatId, entityId), isNotNull(sessions.deletedAt)))
-      .run();
-  }
   const table = ENTITY_TABLES[entityType];
   database.delete(table).where(eq(table.id, entityId)).run();
   invalidateDependents(database, key, row, Object.keys(row));
 }
 
+/** Sessions in Recently deleted count, so that another phone cannot cut their 30 days short. */
 function isBoatInUse(database: Database, boatId: string): boolean {
-  return countRows(database, sessions, eq(sessions.boatId, boatId), isNull(sessions.deletedAt)) > 0;
+  return countRows(database, sessions, eq(sessions.boatId, boatId)) > 0;
 }
 
 /** Returns whether the entity's row exists and belongs to the account. */
@@ -118,11 +113,12 @@ export function applyChange(
   const { entityType, entityId, updatedAt, restoreCount, payload } = change;
   const localVersion = findVersion(database, change);
   const parentKey = payload && getParentKey(payload);
-  if (localVersion && localVersion.accountId !== accountId) return false;
+  // A tombstone is already satisfied when the account has no such entity on this phone.
+  if (localVersion && localVersion.accountId !== accountId) return payload === null;
   if (parentKey && !isOwnedBy(database, parentKey, accountId)) return false;
   // The server sends the winner again after it has received the local edit.
   if (localVersion?.status === 'pending') return true;
-  // Uploading the session that uses the boat will revive the boat on the server.
+  // The server repeats the tombstone, unless an uploaded session revives the boat.
   if (entityType === 'boat' && !payload && isBoatInUse(database, entityId)) return true;
 
   if (payload) applyPayload(database, change, payload, accountId);

@@ -1,10 +1,12 @@
 import type { PullResponse, SyncChange, SyncChunk } from '@luffline/protocol';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNull, lt, lte, sql } from 'drizzle-orm';
 
 import { findVersion } from '../../entities';
 import { accounts, chunkUploads, sessions, trackChunks } from '../../schema';
 import type { RepositoryContext } from '../context';
+import { invalidateAnalyses } from '../invalidateAnalyses';
 import { applyChange, isOwnedBy } from './applyChange';
+import { countRows } from './countRows';
 import { markSyncedSessions } from './markSyncedSessions';
 
 interface DownloadedPage extends Pick<PullResponse, 'changes' | 'chunks' | 'revision'> {
@@ -18,6 +20,8 @@ export interface DownloadRepository {
    * page holds a boat or session whose local edit must be uploaded first.
    */
   applyPage(accountId: string, page: DownloadedPage, nowMs: number): boolean;
+  /** Counts the chunks that this phone expects the server to hold. */
+  countSyncedChunks(accountId: string): number;
 }
 
 export function createDownloadRepository({
@@ -31,13 +35,21 @@ export function createDownloadRepository({
   }
 
   function applyChunk(accountId: string, { sessionId, chunkIndex, columns }: SyncChunk): boolean {
-    if (!isOwnedBy(database, { entityType: 'session', entityId: sessionId }, accountId))
+    if (!isOwnedBy(database, { entityType: 'session', entityId: sessionId }, accountId)) {
       return false;
-    database
+    }
+    const pointCount = columns.t.length;
+    // A phone restored from a backup that was made during a recording has a truncated chunk.
+    const { changes: writtenRowCount } = database
       .insert(trackChunks)
-      .values({ sessionId, chunkIndex, columns, pointCount: columns.t.length })
-      .onConflictDoNothing()
+      .values({ sessionId, chunkIndex, columns, pointCount })
+      .onConflictDoUpdate({
+        target: [trackChunks.sessionId, trackChunks.chunkIndex],
+        set: { columns: sql`excluded.columns`, pointCount },
+        setWhere: lt(trackChunks.pointCount, pointCount),
+      })
       .run();
+    if (writtenRowCount > 0) invalidateAnalyses(database, eq(sessions.id, sessionId));
     database
       .insert(chunkUploads)
       .values({ sessionId, chunkIndex, status: 'synced' })
@@ -51,7 +63,7 @@ export function createDownloadRepository({
     database
       .update(sessions)
       .set({ state: 'finished' })
-      .where(and(eq(sessions.state, 'downloading'), eq(sessions.chunkCount, storedChunkCount)))
+      .where(and(eq(sessions.state, 'downloading'), lte(sessions.chunkCount, storedChunkCount)))
       .run();
   }
 
@@ -79,6 +91,19 @@ export function createDownloadRepository({
           .run();
       });
       return true;
+    },
+
+    countSyncedChunks(accountId) {
+      const sessionIds = database
+        .select({ id: sessions.id })
+        .from(sessions)
+        .where(and(eq(sessions.accountId, accountId), isNull(sessions.deletedAt)));
+      return countRows(
+        database,
+        chunkUploads,
+        inArray(chunkUploads.sessionId, sessionIds),
+        eq(chunkUploads.status, 'synced'),
+      );
     },
   };
 }

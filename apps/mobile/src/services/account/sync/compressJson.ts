@@ -8,7 +8,10 @@ const COMPRESSION_LEVEL = 1;
 const SLICE_BYTE_COUNT = 16 * 1024;
 
 /** Returns `value` as gzipped JSON, and yields to the UI between slices. */
-export async function compressJson(value: unknown, clock: Clock): Promise<ArrayBuffer> {
+export async function compressJson(
+  value: unknown,
+  clock: Pick<Clock, 'yieldToUi'>,
+): Promise<ArrayBuffer> {
   const input = strToU8(JSON.stringify(value));
   const parts: Uint8Array[] = [];
   const gzip = new Gzip({ level: COMPRESSION_LEVEL }, (part) => parts.push(part));

@@ -1,4 +1,10 @@
-import { pullResponseSchema, syncChangeSchema, syncChunkSchema } from '@luffline/protocol';
+import { CodedError } from '@luffline/core';
+import {
+  API_ERROR_CODES,
+  pullResponseSchema,
+  syncChangeSchema,
+  syncChunkSchema,
+} from '@luffline/protocol';
 import { z } from 'zod';
 
 import { SYNC_TIMEOUT_MS, type SyncRun } from './syncRun';
@@ -12,8 +18,22 @@ const pageSchema = pullResponseSchema.extend({
   chunks: z.array(syncChunkSchema.nullable().catch(null)),
 });
 
-/** Applies pages until the last one, or until one must wait for the upload of a local edit. */
-export async function downloadRows(run: SyncRun): Promise<void> {
+/** A server that was restored from a backup reuses revisions, so the cursor may not reveal it. */
+function assertServerHoldsChunks(
+  { accountId, repositories }: SyncRun,
+  totalChunkCount: number,
+): void {
+  const expectedChunkCount = repositories.sync.downloads.countSyncedChunks(accountId);
+  if (totalChunkCount < expectedChunkCount) {
+    throw new CodedError(
+      API_ERROR_CODES.resyncRequired,
+      `totalChunkCount must be at least ${expectedChunkCount}, received ${totalChunkCount}`,
+    );
+  }
+}
+
+/** Applies every page. Returns false when one must wait for the upload of a local edit. */
+export async function downloadRows(run: SyncRun): Promise<boolean> {
   const { api, accountId, deviceId, ports, onProgress } = run;
   const { accounts, downloads } = run.repositories.sync;
   const startRevision = accounts.getAccount(accountId).cursor;
@@ -21,21 +41,25 @@ export async function downloadRows(run: SyncRun): Promise<void> {
 
   while (true) {
     const { cursor } = accounts.getAccount(accountId);
-    const { changes, chunks, revision, latestRevision, hasMore } = await api.sendRequest({
+    const response = await api.sendRequest({
       method: 'GET',
       path: '/sync/pull',
       query: { since: cursor, deviceId, limit: MAX_PAGE_ROW_COUNT },
       timeoutMs: SYNC_TIMEOUT_MS,
       responseSchema: pageSchema,
     });
+    const { changes, chunks, revision, latestRevision, totalChunkCount, hasMore } = response;
     const page = {
       changes: changes.filter((change) => change !== null),
       chunks: chunks.filter((chunk) => chunk !== null),
       invalidRowCount: [...changes, ...chunks].filter((row) => row === null).length,
       revision,
     };
-    const isApplied = downloads.applyPage(accountId, page, ports.clock.getTimeMs());
-    if (!isApplied || !hasMore) return;
+    if (!downloads.applyPage(accountId, page, ports.clock.getTimeMs())) return false;
+    if (!hasMore) {
+      assertServerHoldsChunks(run, totalChunkCount);
+      return true;
+    }
 
     const fraction = (revision - startRevision) / (latestRevision - startRevision);
     onProgress({ phase: 'download', fraction });

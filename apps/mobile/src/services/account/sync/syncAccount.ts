@@ -31,11 +31,12 @@ export async function syncAccount(run: SyncRun): Promise<void> {
   const { accountId, ports } = run;
   const { accounts, uploads } = run.repositories.sync;
   try {
+    let isComplete: boolean;
     do {
       await uploadRows(run, readNextBatch);
-      await downloadRows(run);
+      isComplete = await downloadRows(run);
     } while (uploads.countPendingRows(accountId) > 0);
-    accounts.updateAccount(accountId, { lastSyncedAt: ports.clock.getTimeMs() });
+    if (isComplete) accounts.updateAccount(accountId, { lastSyncedAt: ports.clock.getTimeMs() });
   } catch (error) {
     if (run.hasResynced || !hasErrorCode(error, API_ERROR_CODES.resyncRequired)) throw error;
     resetSyncState(run);
