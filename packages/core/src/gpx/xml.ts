@@ -7,7 +7,8 @@ export function getLocalName({ tagName }: TNode): string {
 
 export function findElements(nodes: TNode['children'], localName: string): TNode[] {
   return nodes.filter(
-    (node): node is TNode => typeof node !== 'string' && getLocalName(node) === localName,
+    (node): node is TNode =>
+      typeof node !== 'string' && (node.tagName === localName || getLocalName(node) === localName),
   );
 }
 

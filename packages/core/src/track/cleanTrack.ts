@@ -17,6 +17,9 @@ const MAX_SPIKE_POINT_COUNT = 5;
 /** 5 s plus clock jitter. Interpolating for longer makes a moored boat's noise look like motion. */
 const MAX_STALE_DURATION_MS = 5500;
 
+const MAX_NM_PER_DEG = 61;
+const MS_PER_HOUR = 3_600_000;
+
 function getSecond({ t }: TrackPoint): number {
   return Math.floor(t / 1000);
 }
@@ -68,17 +71,22 @@ export function isSpeedSpike(speedKn: number, referenceSpeedKn: number): boolean
   return speedKn > MIN_SPIKE_SPEED_KN && speedKn > maxSpeedKn;
 }
 
+/** An upper bound of the speed that needs no trigonometry, so that most steps cost little. */
+function calculateSpeedBoundKn(from: TrackPoint, to: TrackPoint): number {
+  const distanceDeg = Math.abs(to.lat - from.lat) + Math.abs(to.lon - from.lon);
+  return (distanceDeg * MAX_NM_PER_DEG * MS_PER_HOUR) / (to.t - from.t);
+}
+
 /** Splits `segment` at each step that is impossibly fast, or much faster than its neighbours. */
 function splitAtJumps(segment: TrackPoint[]): TrackPoint[][] {
-  const speedsKn = segment.slice(1).map((to, index) => calculateSpeedKn(segment[index], to));
-  return splitRuns(segment, (_from, _to, fromIndex) => {
-    const speedKn = speedsKn[fromIndex];
+  return splitRuns(segment, (from, to, fromIndex) => {
+    if (calculateSpeedBoundKn(from, to) <= MIN_SPIKE_SPEED_KN) return false;
+    const speedKn = calculateSpeedKn(from, to);
     if (speedKn <= MIN_SPIKE_SPEED_KN) return false;
     const startIndex = Math.max(fromIndex - MAX_SPIKE_POINT_COUNT, 0);
-    const referenceSpeedKn = median(
-      speedsKn.slice(startIndex, fromIndex + MAX_SPIKE_POINT_COUNT + 1),
-    );
-    return isSpeedSpike(speedKn, referenceSpeedKn);
+    const points = segment.slice(startIndex, fromIndex + MAX_SPIKE_POINT_COUNT + 2);
+    const speedsKn = points.slice(1).map((point, index) => calculateSpeedKn(points[index], point));
+    return isSpeedSpike(speedKn, median(speedsKn));
   });
 }
 

@@ -93,7 +93,9 @@ export function splitByDuration<Item extends Timed>(
   const runs: Item[][] = [];
   let startIndex = 0;
   while (startIndex < items.length) {
-    const endIndex = findIndexAtOrAfter(items, items[startIndex].t + durationS * 1000);
+    const endT = items[startIndex].t + durationS * 1000;
+    let endIndex = startIndex + 1;
+    while (endIndex < items.length && items[endIndex].t < endT) endIndex += 1;
     runs.push(items.slice(startIndex, endIndex));
     startIndex = endIndex;
   }
