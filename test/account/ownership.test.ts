@@ -67,6 +67,16 @@ describe('unowned data', () => {
     expect(listSessionNames(phone)).toEqual(['Club race']);
   });
 
+  test('keeps the default boat after signing in to an account that has an older one', async () => {
+    const { account } = await launchPhoneWithSyncedSession(server);
+    const phone = await launchTestPhone({ apiUrl: server.url, startMs: START_T + 1000 });
+    seedBoat(phone, { name: 'Coach boat' });
+
+    await signIn(phone, account);
+
+    expect(phone.services.boats.findActiveBoat()?.name).toBe('Coach boat');
+  });
+
   test("cannot be moved to an account's boat", async () => {
     const { phone, sessionId } = await launchPhoneWithUnownedSession();
     const boatId = seedBoat(phone, { name: 'Osprey' });

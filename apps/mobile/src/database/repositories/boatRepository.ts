@@ -1,5 +1,5 @@
 import { CodedError } from '@luffline/core';
-import { and, count, eq } from 'drizzle-orm';
+import { and, count, eq, isNotNull } from 'drizzle-orm';
 
 import { boats, sessions, type Boat } from '../schema';
 import { isVisible } from '../visibility';
@@ -9,7 +9,10 @@ import { invalidateAnalyses } from './invalidateAnalyses';
 type BoatChanges = Partial<Omit<Boat, 'id' | 'accountId' | 'createdAt'>>;
 
 export interface BoatRepository {
-  /** The sailor's own boats, oldest first, and then the rivals. */
+  /**
+   * The sailor's own boats, oldest first, and then the rivals. Unowned boats precede the account's,
+   * so that signing in to a shared account does not make one of its boats the default.
+   */
   listBoats(): Boat[];
   findBoat(boatId: string): Boat | null;
   countSessions(boatId: string): { activeCount: number; deletedCount: number };
@@ -42,7 +45,7 @@ export function createBoatRepository({
         .select()
         .from(boats)
         .where(isVisible(boats))
-        .orderBy(boats.isRival, boats.createdAt)
+        .orderBy(boats.isRival, isNotNull(boats.accountId), boats.createdAt)
         .all(),
 
     findBoat: (boatId) =>
