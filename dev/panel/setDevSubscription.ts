@@ -4,10 +4,7 @@ import type { DevEnvironment } from '../entry/launchDevEnvironment';
 
 const DEV_PASSWORD = 'sail-fast';
 
-/**
- * Creates an account, so that this phone's sails stay apart from the shared test logins. An
- * account that the in-memory server lost on restart is created again with its id.
- */
+/** Creates an account, so that this phone's sails stay apart from the shared test logins. */
 async function signInToDevAccount({ services, standIns }: DevEnvironment): Promise<void> {
   const { api, auth, credentials } = services.account;
   const { account } = credentials.store.getState();

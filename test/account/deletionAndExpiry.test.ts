@@ -7,6 +7,7 @@ import { makeFree } from '@test/support/setPro';
 
 import {
   AUTO_SYNC_DELAY_MS,
+  CLUB_RACE_DATA,
   launchPhonePair,
   launchProPhone,
   launchSignedInPhone,
@@ -59,11 +60,7 @@ describe('deletion', () => {
     otherPhone.services.repositories.sessions.restoreSession(sessionId);
     await syncPhones(otherPhone);
 
-    expect(await readServerData(server, account)).toEqual({
-      names: ['Club race', 'Kestrel'],
-      recordCount: 1,
-      chunkCount: 1,
-    });
+    expect(await readServerData(server, account)).toEqual(CLUB_RACE_DATA);
   });
 
   test('keeps a new sail whose boat another phone deleted', async () => {

@@ -5,6 +5,7 @@ import { seedBoat, seedSession } from '@test/support/seedPhone';
 import {
   AUTO_SYNC_DELAY_MS,
   buildStraightTrack,
+  CLUB_RACE_DATA,
   launchPhonePair,
   launchProPhone,
   launchSignedInPhone,
@@ -23,11 +24,7 @@ describe('upload', () => {
     await seedSession(phone, { windRecords: NORTHERLY_WIND });
     await runDueRequests(phone, AUTO_SYNC_DELAY_MS);
 
-    expect(await readServerData(server, account)).toEqual({
-      names: ['Club race', 'Kestrel'],
-      recordCount: 1,
-      chunkCount: 1,
-    });
+    expect(await readServerData(server, account)).toEqual(CLUB_RACE_DATA);
   });
 
   test('uploads an offline edit after a restart', async () => {
@@ -166,6 +163,25 @@ describe('download', () => {
     expect(tracks.listPoints(sessionId)).toHaveLength(3 * 3600);
     expect(listSessionNames(otherPhone)).toEqual([]);
     expect(analyses.findOverview(sessionId)).toBeNull();
+  });
+
+  test('completes a 30-hour track over a connection that drops after two requests', async () => {
+    const { phone, otherPhone } = await launchPhonePair(server);
+    const sessionId = await seedSession(phone, { trackPoints: buildStraightTrack(30 * 3600) });
+
+    for (const { services, standIns } of [phone, otherPhone]) {
+      let requestCount = 0;
+      services.account.sync.store.subscribe(({ progress }) => {
+        requestCount = progress ? requestCount + 1 : 0;
+        if (requestCount > 2) standIns.network.setOnline(false);
+      });
+      for (let attemptIndex = 0; attemptIndex < 6; attemptIndex += 1) {
+        standIns.network.setOnline(true);
+        await services.account.sync.syncNow();
+      }
+    }
+
+    expect(otherPhone.services.repositories.tracks.listPoints(sessionId)).toHaveLength(108_000);
   });
 
   test('loses nothing when the disk fills during a download', async () => {

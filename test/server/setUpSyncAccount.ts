@@ -28,11 +28,11 @@ export function setUpSyncAccount() {
   }
 
   /** Returns what a device that was up to date pulls after `action`. */
-  async function pullAfter(action: () => Promise<unknown>) {
+  async function pullPageAfter(action: () => Promise<unknown>) {
     const { latestRevision } = await pullPage();
     await action();
     return pullPage({ since: latestRevision, deviceId: 'device-a' });
   }
 
-  return { server, sendRequest, pushChanges, pullPage, pullAfter };
+  return { server, sendRequest, pushChanges, pullPage, pullPageAfter };
 }

@@ -8,7 +8,7 @@ const SESSION = buildChange('session');
 const WIND_RECORD = buildChange('windRecord');
 const CHUNK = buildChunk();
 
-const { sendRequest, pushChanges, pullPage, pullAfter } = setUpSyncAccount();
+const { sendRequest, pushChanges, pullPage, pullPageAfter } = setUpSyncAccount();
 
 describe('edits', () => {
   test('keeps the later edit although it arrives first', async () => {
@@ -38,7 +38,7 @@ describe('edits', () => {
   test('delivers the winner again after a push that loses', async () => {
     await pushChanges([BOAT]);
 
-    const page = await pullAfter(() => pushChanges([buildChange('boat', { updatedAt: 1 })]));
+    const page = await pullPageAfter(() => pushChanges([buildChange('boat', { updatedAt: 1 })]));
 
     expect(page.changes).toEqual([BOAT]);
   });
@@ -97,7 +97,9 @@ describe('deleting a session', () => {
   test('answers a deletion replayed after a restore by delivering the whole session', async () => {
     await restoreSession();
 
-    const page = await pullAfter(() => sendRequest('DELETE /sessions/session-1?restoreCount=0'));
+    const page = await pullPageAfter(() =>
+      sendRequest('DELETE /sessions/session-1?restoreCount=0'),
+    );
 
     expect(page).toMatchObject(PAGE_AFTER_RESTORE);
   });
@@ -128,7 +130,7 @@ describe('deleting a boat', () => {
   test('keeps a boat that has a session, and delivers it again with its polar', async () => {
     await pushChanges([SESSION]);
 
-    const page = await pullAfter(() => pushChanges([BOAT_TOMBSTONE]));
+    const page = await pullPageAfter(() => pushChanges([BOAT_TOMBSTONE]));
 
     expect(page.changes).toEqual([BOAT, SESSION, POLAR]);
   });
@@ -144,7 +146,7 @@ describe('deleting a boat', () => {
   test('revives the boat and its polar when a session arrives for it', async () => {
     await pushChanges([BOAT_TOMBSTONE]);
 
-    const page = await pullAfter(() => pushChanges([SESSION]));
+    const page = await pullPageAfter(() => pushChanges([SESSION]));
 
     expect(page.changes).toEqual([{ ...BOAT, updatedAt: 2000 }, SESSION, POLAR]);
   });

@@ -32,7 +32,7 @@ async function launchFailingQueue(error: Error) {
   return { phone, channel, handlePayload };
 }
 
-test('runs requests oldest first, and removes them', async () => {
+test('runs requests oldest first', async () => {
   const { channel, handlePayload } = registerMockHandler(await launchTestPhone());
 
   channel.enqueueRequest('b', 'first');
@@ -40,6 +40,14 @@ test('runs requests oldest first, and removes them', async () => {
   await channel.waitUntilIdle();
 
   expect(handlePayload.mock.calls).toEqual([['first'], ['second']]);
+});
+
+test('removes a request that has succeeded', async () => {
+  const { channel } = registerMockHandler(await launchTestPhone());
+
+  channel.enqueueRequest('key', 'first');
+  await channel.waitUntilIdle();
+
   expect(channel.listRequests()).toEqual([]);
 });
 
@@ -122,12 +130,17 @@ test('runs a later request while an earlier one waits for its retry', async () =
   expect(handlePayload.mock.calls).toEqual([['first'], ['second']]);
 });
 
-test('keeps a permanent failure visible, and does not retry it', async () => {
-  const { phone, channel, handlePayload } = await launchFailingQueue(PERMANENT_ERROR);
+test('does not retry a permanent failure', async () => {
+  const { phone, handlePayload } = await launchFailingQueue(PERMANENT_ERROR);
 
   await runDueRequests(phone, 3_600_000);
 
   expect(handlePayload).toHaveBeenCalledTimes(1);
+});
+
+test('keeps a permanent failure with its error', async () => {
+  const { channel } = await launchFailingQueue(PERMANENT_ERROR);
+
   expect(channel.findRequest('key')).toMatchObject({
     status: 'failed',
     error: { code: 'api.errors.invalidRequest', parameters: { field: 'lat' } },

@@ -21,8 +21,9 @@ export function createAccountRepository({
   return {
     getAccount(accountId) {
       const account = database.select().from(accounts).where(eq(accounts.id, accountId)).get();
-      if (!account)
+      if (!account) {
         throw new CodedError('api.errors.signedOut', 'accountId names no stored account');
+      }
       return account;
     },
 
