@@ -96,7 +96,11 @@ module.exports = defineConfig([
     files: ['apps/mobile/{app,src}/**', 'packages/**'],
     ignores: TEST_FILES,
     rules: {
-      'no-restricted-properties': ['error', ...BUILT_INS_MISSING_FROM_HERMES],
+      'no-restricted-properties': [
+        'error',
+        ...BUILT_INS_MISSING_FROM_HERMES,
+        { object: 'router', property: 'push', message: 'A double tap pushes twice. Use navigate.' },
+      ],
       'no-restricted-syntax': [
         'error',
         {

@@ -26,7 +26,7 @@ const OFFERS: Offer[] = [
   { id: 'pro_yearly', period: 'year', price: '£39.99' },
   { id: 'pro_monthly', period: 'month', price: '£5.99' },
 ];
-const SUBSCRIPTION_DURATION_MS = 30 * millisecondsInDay;
+const PERIOD_DURATIONS_MS = { month: 30 * millisecondsInDay, year: 365 * millisecondsInDay };
 /** A store remembers its subscription across restarts of the app. */
 const RECEIPT_STORAGE_KEY = 'dev.billingReceipt';
 
@@ -45,8 +45,9 @@ export function createFakeBilling({
   async function setSubscription(
     accountId: string | null,
     status: EntitlementStatus,
+    period: Offer['period'] = 'month',
   ): Promise<StoreSubscription> {
-    const expiresAt = clock.getTimeMs() + (status === 'expired' ? 0 : SUBSCRIPTION_DURATION_MS);
+    const expiresAt = clock.getTimeMs() + (status === 'expired' ? 0 : PERIOD_DURATIONS_MS[period]);
     const receipt = createFakeReceipt({
       purchaseId: `fake-${accountId}`,
       accountId,
@@ -86,7 +87,9 @@ export function createFakeBilling({
         );
       }
       if (outcome === 'cancelled' || outcome === 'pending') return { outcome };
-      return { outcome: 'purchased', subscription: await setSubscription(accountId, outcome) };
+      const period = OFFERS.find(({ id }) => id === offerId)?.period;
+      const subscription = await setSubscription(accountId, outcome, period);
+      return { outcome: 'purchased', subscription };
     },
   };
 }

@@ -37,5 +37,12 @@ export async function launchStartServices(
   const line = createLineService({ ...dependencies, pingStore, liveStore: recording.liveStore });
   const races = createRaceService({ ...dependencies, findLine: line.findLine });
   const timer = launchTimer({ ...context, countdownStore, sequences, races });
+
+  // The end of a session ends its race. A countdown to the next one continues.
+  recording.recorder.store.subscribe(({ status }) => {
+    const { remainingS } = timer.store.getState();
+    if (status === 'idle' && remainingS !== null && remainingS < 0) timer.stop();
+  });
+
   return { timer, sequences, line, races, preferenceStore };
 }

@@ -15,6 +15,17 @@ import {
 import { makeFree, makePro } from '@test/support/setPro';
 
 describe('commands', () => {
+  test('stopping the session after the gun stops the timer', async () => {
+    const phone = await launchTestPhone();
+    await startRecording(phone);
+    await startTimer(phone);
+    playStraightTrack(phone, 240);
+
+    phone.services.recording.recorder.stopRecording();
+
+    expect(getRemainingS(phone)).toBeNull();
+  });
+
   test('Sync at 2:52 does not repeat the three-minute signal', async () => {
     const phone = await launchTestPhone();
     const timer = await startTimer(phone);
