@@ -21,6 +21,19 @@ test.each([
   ['Did I overstand the lay line?', ['laylines']],
   ['Where did I lose the most distance?', ['overview']],
   ['What was my top speed?', ['speed']],
+  ['was i quicker on stbd', ['sideSpeed']],
+  ['How can I point better?', ['pointing']],
+  ['Was I late?', ['start']],
+  ['How was my speed at the finish line?', ['speed']],
+  ['What is my current average speed?', ['speed']],
+  ['Give me three things to fix', ['overview']],
+  ['What’s my biggest problem?', ['overview']],
+  ['What could I have done differently?', ['overview']],
+  ['Can you run through the session?', ['overview']],
+  ['How did race 2 go?', ['overview']],
+  ['What did I do well?', ['strengths']],
+  ['What was my best point of sail?', ['upwind', 'reach', 'downwind']],
+  ['Which was my best beat?', ['legs']],
   ['What is the capital of France?', []],
 ])('classifies "%s" as %j', (question, expectedTopics) => {
   expect(listTopics([question])).toEqual(expectedTopics);
@@ -44,6 +57,14 @@ test.each([
   ['Which was my best leg?', 'against your polar, leg 1 was your best and leg 2 your worst'],
   ['How was leg 2?', 'On leg 2, downwind, you averaged 6.1 kn'],
   ['How was the first run?', 'On leg 2, downwind'],
+  ['How was my 1st upwind leg?', 'On leg 1, upwind'],
+  ['How was my final downwind?', 'On leg 2, downwind'],
+  ['Did the tide hurt on leg 1?', 'You lost about 120 m to the modelled current.'],
+  ['Did the shifts pay on leg 1?', 'You gained about 45 m from wind shifts.'],
+  ['Did I play the shifts?', 'on the lifted tack for about 64% of the time'],
+  ['Did I play the shifts?', 'You gained about 45 m from wind shifts on leg 1.'],
+  ['How were my laylines?', 'about 170 m beyond the layline on leg 1'],
+  ['How did race 2 go?', 'These figures are for the whole session.'],
   ['How windy was it?', 'The wind was 12.0 kn from 225°, as you entered it.'],
   ['Was there much tide?', 'a current of 0.2 kn setting towards 80°'],
   ['How far did I sail?', 'You sailed 5.9 nautical miles in 60 minutes.'],
@@ -56,6 +77,9 @@ test.each([
   ['Was my jib too tight?', 'I have no data on sail trim or rig settings.'],
   ['Was I faster than the other boats?', 'I have no data on other boats or results.'],
   ['What is the wind tomorrow?', 'I have no data on other days.'],
+  ['Am I getting better?', 'I have no data on other days.'],
+  ['Why did I lose places on the run?', 'I have no data on other boats or results.'],
+  ['How was my leeward mark rounding?', 'I have no data on mark roundings.'],
   ['Did I heel too much?', 'Heel: there is too little data to judge.'],
   ['How was leg 9?', 'I have no figures for “leg 9”.'],
   ['How was my reaching?', 'I found no steady sailing on a reach.'],
@@ -83,6 +107,19 @@ test('does not rank a beat against a run without a polar', () => {
   const answer = answerQuestion('Which was my best leg?', { statistics: { ...statistics, legs } });
 
   expect(answer).toMatch(/^I cannot rank your legs\./);
+});
+
+test('ranks only the beats when asked for the best beat', () => {
+  const [beat, run] = statistics.legs;
+  const legs = [beat, { ...run, pctPolar: 99 }, { ...beat, number: 3, pctPolar: 90 }];
+
+  const answer = answerQuestion('Which was my best beat?', { statistics: { ...statistics, legs } });
+
+  expect(answer).toContain('leg 1 was your best and leg 3 your worst');
+});
+
+test('answers a question about strengths with the checks that passed', () => {
+  expect(answerQuestion('What did I do well?')).toMatch(/^I found no clear fault in: gybes, /);
 });
 
 test('says that it used no model', () => {

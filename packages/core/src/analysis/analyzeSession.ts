@@ -1,6 +1,7 @@
 import { max } from 'simple-statistics';
 
 import { calculateCircularMeanDeg } from '../geometry';
+import { measureBeats } from '../legs/beats';
 import { detectLegs } from '../legs/detectLegs';
 import { calculateLaylines } from '../legs/laylines';
 import { calculatePointOfSailStatistics, calculateStatistics } from '../legs/statistics';
@@ -71,6 +72,7 @@ export function analyzeSession(input: SessionInput): SessionAnalysis {
 
   const segments = splitSegments(samples);
   const legs = detectLegs(segments);
+  const beats = measureBeats({ samples, legs, manoeuvres }, timeRange);
   const windReadings = segments.flatMap((segment) => measureCloseHauledWind(segment, manoeuvres));
   const meanWind = calculateMeanWind(samples, resolveWind);
   return {
@@ -83,8 +85,8 @@ export function analyzeSession(input: SessionInput): SessionAnalysis {
       legs,
       manoeuvres,
       pointsOfSail: calculatePointOfSailStatistics(samples),
-      shifts: analyzeShifts(samples, windReadings, legs),
-      laylines: calculateLaylines(samples, legs, manoeuvres),
+      shifts: analyzeShifts(samples, windReadings, beats),
+      laylines: calculateLaylines({ samples, legs, manoeuvres }, beats),
       heelTrimSeries: createHeelTrimSeries(samples),
     },
   };

@@ -2,10 +2,11 @@ import { sum } from 'simple-statistics';
 
 import type { Sample } from '../analysis/types';
 import { METRES_PER_SECOND_PER_KN } from '../geometry';
+import type { Beat } from '../legs/beats';
 import { calculateMean } from '../track/means';
 import { splitByDuration } from '../track/timeSeries';
+import { calculateCloseHauledTwaDeg } from '../wind/tacks';
 import { calculateVmgKn } from '../wind/windAngles';
-import { calculateCloseHauledTwaDeg, type Beat } from './beats';
 import { averageBy, findMaxBy, isSignificantlyPositive } from './statistics';
 import type { CheckResult } from './types';
 

@@ -1,55 +1,46 @@
 import { sum } from 'simple-statistics';
 
-import { calculateSeparationDeg, METRES_PER_SECOND_PER_KN } from '../geometry';
+import { METRES_PER_SECOND_PER_KN } from '../geometry';
+import type { Beat } from '../legs/beats';
+import { measureExcessAngleDeg } from '../legs/laylines';
+import type { MarkLaylines } from '../legs/types';
+import { calculateCloseHauledTwaDeg } from '../wind/tacks';
 import { calculateVmgKn } from '../wind/windAngles';
-import { calculateCloseHauledTwaDeg, type Beat } from './beats';
 import { averageBy, findMaxBy } from './statistics';
 import type { CheckResult } from './types';
 
-/** The usual tacking angle needs this many tacks that do not lead to a mark. */
-const MIN_TACK_COUNT = 3;
 const MIN_EXCESS_ANGLE_DEG = 19;
-/** A lower course gains little to windward: the boat tacked around the mark and began a reach. */
-const MAX_APPROACH_TWA_DEG = 78;
 /** At one mark, a safety margin and a header during the tack can add up to nearly this. */
 const MIN_SINGLE_EXCESS_ANGLE_DEG = 24;
-/** A header also lowers the course, but only eased sheets make the boat faster. */
-const MIN_APPROACH_SPEED_RATIO = 1.08;
 
 interface Overstand {
   legIndex: number;
-  /** How far below close-hauled the boat sailed to the mark. */
   excessAngleDeg: number;
+  overstoodM: number;
   lostM: number;
 }
 
-function measureOverstand({ legIndex, approach }: Beat, twaDeg: number): Overstand | null {
-  if (!approach) return null;
-  const { tack, course } = approach;
-  // The course must be low both just after the tack and on average to the mark.
-  const approachAngleDeg = calculateSeparationDeg(tack.entry.headingDeg, course.headingDeg);
-  const excessAngleDeg = Math.min(tack.turnAngleDeg, approachAngleDeg) - 2 * twaDeg;
-  const approachTwaDeg = twaDeg + excessAngleDeg;
-  const isOverstood =
-    excessAngleDeg >= MIN_EXCESS_ANGLE_DEG &&
-    approachTwaDeg <= MAX_APPROACH_TWA_DEG &&
-    course.speedKn >= tack.entry.speedKn * MIN_APPROACH_SPEED_RATIO;
-  if (!isOverstood) return null;
+function findCostlyOverstand(beat: Beat, laylines: MarkLaylines[]): Overstand | null {
+  const { legIndex, approach, referenceTacks } = beat;
+  const overstoodM = laylines.find((mark) => mark.legIndex === legIndex)?.overstoodM;
+  const excessAngleDeg = measureExcessAngleDeg(beat) ?? 0;
+  if (!approach || !overstoodM || excessAngleDeg < MIN_EXCESS_ANGLE_DEG) return null;
 
+  const { tack, course } = approach;
+  const twaDeg = calculateCloseHauledTwaDeg(referenceTacks);
   const vmgLossKn =
-    calculateVmgKn(tack.entry.speedKn, twaDeg) - calculateVmgKn(course.speedKn, approachTwaDeg);
+    calculateVmgKn(tack.entry.speedKn, twaDeg) -
+    calculateVmgKn(course.speedKn, twaDeg + excessAngleDeg);
   const lostM = vmgLossKn * METRES_PER_SECOND_PER_KN * course.durationS;
-  return lostM > 0 ? { legIndex, excessAngleDeg, lostM } : null;
+  return lostM > 0 ? { legIndex, excessAngleDeg, overstoodM, lostM } : null;
 }
 
-/** A boat that tacks beyond the layline turns further than usual, and then reaches to the mark. */
-export function checkLaylines(beats: Beat[]): CheckResult {
-  const tacks = beats.flatMap((beat) => beat.tacks);
+/** Selects the overstands in `laylines` that are too large for a safety margin or a shift. */
+export function checkLaylines(beats: Beat[], laylines: MarkLaylines[]): CheckResult {
   const markBeats = beats.filter(({ endsAtMark }) => endsAtMark);
-  if (tacks.length < MIN_TACK_COUNT || markBeats.length === 0) return 'insufficientData';
+  if (markBeats.every((beat) => beat.referenceTacks.length === 0)) return 'insufficientData';
 
-  const twaDeg = calculateCloseHauledTwaDeg(tacks);
-  const overstands = markBeats.flatMap((beat) => measureOverstand(beat, twaDeg) ?? []);
+  const overstands = markBeats.flatMap((beat) => findCostlyOverstand(beat, laylines) ?? []);
   const isConclusive =
     overstands.length > 1 ||
     overstands.some(({ excessAngleDeg }) => excessAngleDeg >= MIN_SINGLE_EXCESS_ANGLE_DEG);
@@ -60,6 +51,7 @@ export function checkLaylines(beats: Beat[]): CheckResult {
       count: overstands.length,
       markCount: markBeats.length,
       excessAngleDeg: averageBy(overstands, ({ excessAngleDeg }) => excessAngleDeg),
+      overstoodM: averageBy(overstands, ({ overstoodM }) => overstoodM),
       lostM: sum(overstands.map(({ lostM }) => lostM)),
     },
     link: { target: 'leg', legIndex: findMaxBy(overstands, ({ lostM }) => lostM).legIndex },

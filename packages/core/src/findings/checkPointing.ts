@@ -1,13 +1,9 @@
+import type { Beat } from '../legs/beats';
 import { createPolarLookup } from '../polar/createPolarLookup';
 import type { PolarGrid } from '../polar/types';
+import { calculateCloseHauledTwaDeg, type MeasuredTack } from '../wind/tacks';
 import { calculateVmgKn } from '../wind/windAngles';
-import {
-  calculateBoardDistanceM,
-  calculateCloseHauledTwaDeg,
-  linkWorstBeat,
-  type Beat,
-  type MeasuredTack,
-} from './beats';
+import { calculateBoardDistanceM, linkWorstBeat } from './beatTotals';
 import { averageBy, isSignificantlyPositive } from './statistics';
 import type { CheckResult } from './types';
 

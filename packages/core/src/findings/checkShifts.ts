@@ -1,10 +1,10 @@
 import { mean, sum } from 'simple-statistics';
 
-import { normalizeSignedDeg, RADIANS_PER_DEG } from '../geometry';
+import { normalizeSignedDeg } from '../geometry';
+import type { Beat } from '../legs/beats';
 import { calculateMeanHeadingDeg } from '../track/means';
 import { joinRuns } from '../track/timeSeries';
-import type { TackSide } from '../wind/types';
-import { calculateBoardDistanceM, calculateCloseHauledTwaDeg, type Beat } from './beats';
+import type { ShiftAnalysis, TackSide } from '../wind/types';
 import { findMaxBy, isSignificantlyPositive } from './statistics';
 import type { CheckResult } from './types';
 
@@ -28,24 +28,20 @@ function calculateLiftsDeg(beat: Beat): number[] {
   return [...calculateSideLiftsDeg(beat, 'port'), ...calculateSideLiftsDeg(beat, 'starboard')];
 }
 
-/**
- * A boat that tacks while lifted sails the headed tack. Its mean course is then wider than its
- * close-hauled angle by the mean of those lifts.
- */
-export function checkShifts(beats: Beat[]): CheckResult {
-  const tacks = beats.flatMap((beat) => beat.tacks);
-  if (tacks.length < MIN_TACK_COUNT) return 'insufficientData';
+/** Attributes a net loss in `shifts` to the sailor only if the boat usually tacked while lifted. */
+export function checkShifts(beats: Beat[], shifts: ShiftAnalysis | null): CheckResult {
+  const tackCount = sum(beats.map(({ tacks }) => tacks.length));
+  if (!shifts || tackCount < MIN_TACK_COUNT) return 'insufficientData';
   const liftsDeg = beats.flatMap(calculateLiftsDeg);
   const liftDeg = mean(liftsDeg);
   if (liftDeg < MIN_LIFT_DEG || !isSignificantlyPositive(liftsDeg)) return 'noFault';
 
-  const twaDeg = calculateCloseHauledTwaDeg(tacks);
-  const lostFraction =
-    Math.cos(twaDeg * RADIANS_PER_DEG) - Math.cos((twaDeg + liftDeg) * RADIANS_PER_DEG);
-  const lostM = calculateBoardDistanceM(beats.flatMap(({ boards }) => boards)) * lostFraction;
-  const { legIndex } = findMaxBy(beats, (beat) => sum(calculateLiftsDeg(beat)));
+  const legIndices = new Set(beats.map(({ legIndex }) => legIndex));
+  const legGains = shifts.legGains.filter(({ legIndex }) => legIndices.has(legIndex));
+  const lostM = -sum(legGains.map(({ gainM }) => gainM));
+  if (lostM <= 0) return 'noFault';
   return {
-    finding: { kind: 'headedTack', tackCount: tacks.length, liftDeg, lostM },
-    link: { target: 'leg', legIndex },
+    finding: { kind: 'headedTack', tackCount, liftDeg, lostM },
+    link: { target: 'leg', legIndex: findMaxBy(legGains, ({ gainM }) => -gainM).legIndex },
   };
 }

@@ -1,12 +1,8 @@
+import type { Beat } from '../legs/beats';
+import { calculateCloseHauledTwaDeg, type MeasuredTack } from '../wind/tacks';
 import type { TackSide } from '../wind/types';
 import { calculateVmgKn } from '../wind/windAngles';
-import {
-  calculateBoardDistanceM,
-  calculateCloseHauledTwaDeg,
-  linkWorstBeat,
-  type Beat,
-  type MeasuredTack,
-} from './beats';
+import { calculateBoardDistanceM, linkWorstBeat } from './beatTotals';
 import { averageBy, isSignificantlyPositive } from './statistics';
 import type { CheckResult, LinkedFinding } from './types';
 

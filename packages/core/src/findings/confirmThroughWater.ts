@@ -4,9 +4,10 @@ import {
   METRES_PER_SECOND_PER_KN,
   RADIANS_PER_DEG,
 } from '../geometry';
+import type { Beat } from '../legs/beats';
 import { createCurrentResolver, type Velocity } from '../marine/currentResolver';
 import type { MarineRecord } from '../marine/types';
-import type { Beat, Course, MeasuredTack } from './beats';
+import type { Course, MeasuredTack } from '../wind/tacks';
 import type { CheckResult, Finding } from './types';
 
 function subtractCurrent(course: Course, current: Velocity): Course {

@@ -1,6 +1,7 @@
 import { SIMULATOR_POLAR } from '@luffline/dev/simulator';
 
-import { START_T, type TrackStep } from '@test/support/buildTrack';
+import { buildTrack, START_T, type TrackStep } from '@test/support/buildTrack';
+import { buildReport } from '@test/support/buildTrackReport';
 import {
   alternateBoards,
   buildCurrent,
@@ -192,6 +193,15 @@ describe('shifts', () => {
     ]);
   });
 
+  test('takes the metres lost from the report’s shift gains', () => {
+    const boards = alternateBoards(buildShiftedBoard(STARBOARD, -5), buildShiftedBoard(PORT, 5));
+    const steps = joinBoards(boards);
+
+    const [{ gainM }] = buildReport(buildTrack(steps)).shifts.legGains;
+
+    expect(listFindings(steps)[0].lostM).toBeCloseTo(-gainM);
+  });
+
   test('accepts tacking on headers', () => {
     const boards = alternateBoards(buildShiftedBoard(STARBOARD, 5), buildShiftedBoard(PORT, -5));
 
@@ -208,7 +218,12 @@ describe('laylines', () => {
   test('finds a fast approach 25° below close-hauled', () => {
     expect(reviewApproach({ headingDeg: 295, speedKn: 6.6 })).toMatchObject([
       {
-        finding: { kind: 'overstanding', count: 1, excessAngleDeg: 25 },
+        finding: {
+          kind: 'overstanding',
+          count: 1,
+          excessAngleDeg: 25,
+          overstoodM: expect.closeTo(175, -1),
+        },
         link: { target: 'leg', legIndex: 0 },
       },
     ]);

@@ -1,6 +1,6 @@
 import type { SessionTotals } from '../analysis/types';
+import { measureBeats, type Beat } from '../legs/beats';
 import { sliceByTime } from '../track/timeSeries';
-import { measureBeats, type Beat } from './beats';
 import { checkHeel } from './checkHeel';
 import { checkLaylines } from './checkLaylines';
 import { checkManoeuvres } from './checkManoeuvres';
@@ -46,13 +46,13 @@ function isTrackSparse({ durationS, pointCount }: SessionTotals): boolean {
 
 function runChecks(input: ReviewInput): Record<CheckName, CheckResult> {
   const { analysis, polar, races = [], marineRecords = [] } = input;
-  const { report } = analysis;
+  const { report, samples } = analysis;
   const timeRanges =
     races.length > 0 ? races.map(({ timeRange }) => timeRange) : [UNBOUNDED_TIME_RANGE];
   const manoeuvres = isTrackSparse(report.totals)
     ? []
     : timeRanges.flatMap((timeRange) => sliceByTime(report.manoeuvres, timeRange));
-  const beats = timeRanges.flatMap((timeRange) => measureBeats(analysis, timeRange));
+  const beats = timeRanges.flatMap((timeRange) => measureBeats({ ...report, samples }, timeRange));
   const checkAgainstPolar = (checkedBeats: Beat[]): CheckResult =>
     checkPointing(checkedBeats, polar, report.wind?.twsKn ?? null);
   return {
@@ -60,8 +60,8 @@ function runChecks(input: ReviewInput): Record<CheckName, CheckResult> {
     gybes: checkManoeuvres(manoeuvres, 'gybe'),
     pointing: confirmThroughWater(checkAgainstPolar, beats, marineRecords),
     sideSpeed: confirmThroughWater(checkSideSpeed, beats, marineRecords),
-    shifts: checkShifts(beats),
-    laylines: checkLaylines(beats),
+    shifts: checkShifts(beats, report.shifts),
+    laylines: checkLaylines(beats, report.laylines),
     start: checkStarts(races),
     heel: checkHeel(beats),
   };

@@ -37,7 +37,13 @@ type Evidence =
   | { kind: 'sailingLow' | 'pinching'; tackCount: number; twaDeg: number; targetTwaDeg: number }
   | { kind: 'slowSide'; side: TackSide; tackCount: number; speedKn: number; otherSpeedKn: number }
   | { kind: 'headedTack'; tackCount: number; liftDeg: number }
-  | { kind: 'overstanding'; count: number; markCount: number; excessAngleDeg: number }
+  | {
+      kind: 'overstanding';
+      count: number;
+      markCount: number;
+      excessAngleDeg: number;
+      overstoodM: number;
+    }
   | { kind: 'lateStart'; count: number; lateS: number }
   | { kind: 'excessHeel'; heelDeg: number; otherHeelDeg: number; speedLossKn: number };
 

@@ -1,12 +1,32 @@
-import { buildBeat, buildTrack, START_T } from '@test/support/buildTrack';
-import { buildReport } from '@test/support/buildTrackReport';
+import {
+  buildBeat,
+  buildTrack,
+  buildTurn,
+  NORTHERLY_WIND,
+  START_T,
+} from '@test/support/buildTrack';
 
+import { analyzeSession } from '../analysis/analyzeSession';
 import { calculateBearingDeg } from '../geometry';
 
 const RUN = { durationS: 100, headingDeg: 200 };
 
-function calculateLaylines(steps) {
-  return buildReport(buildTrack(steps)).laylines;
+function calculateLaylines(steps, twdDeg = 0) {
+  const windRecords = [{ ...NORTHERLY_WIND[0], twdDeg }];
+  const { report } = analyzeSession({ trackPoints: buildTrack(steps), windRecords, polar: null });
+  return report.laylines;
+}
+
+/** Returns a beat in a northerly, whose last tack leads to a 100 s approach on starboard. */
+function buildApproach(headingDeg, speedKn) {
+  const approach = { durationS: 100, headingDeg, speedKn };
+  return [
+    ...buildBeat(5),
+    { durationS: 200, headingDeg: 45 },
+    ...buildTurn(45, headingDeg),
+    approach,
+    RUN,
+  ];
 }
 
 test('has laylines for each upwind leg', () => {
@@ -34,7 +54,7 @@ test('puts the mark before a short reach that ends the leg', () => {
   expect(t).toBe(START_T + 299_000);
 });
 
-// 100 s at 6 kn, 15° below close-hauled, starts 80 m beyond the layline.
+// 91 s at 6.6 kn, 15° below close-hauled, starts 80 m beyond the layline.
 test.each([
   { headingsDeg: [45, 300], approachSide: 'starboard', overstoodM: 80 },
   { headingsDeg: [315, 60], approachSide: 'port', overstoodM: 80 },
@@ -44,7 +64,7 @@ test.each([
   ({ headingsDeg, approachSide, overstoodM }) => {
     const [laylines] = calculateLaylines([
       { durationS: 200, headingDeg: headingsDeg[0] },
-      { durationS: 101, headingDeg: headingsDeg[1] },
+      { durationS: 92, headingDeg: headingsDeg[1], speedKn: 6.6 },
     ]);
 
     expect(laylines).toMatchObject({ approachSide, overstoodM: expect.closeTo(overstoodM, -1) });
@@ -53,4 +73,23 @@ test.each([
 
 test('has no distance overstood on a leg without a tack', () => {
   expect(calculateLaylines([{ durationS: 200, headingDeg: 45 }])[0].overstoodM).toBeNull();
+});
+
+test.each([10, 350])('measures no overstand with TWD 0 entered as %d', (twdDeg) => {
+  expect(calculateLaylines(buildApproach(315, 6), twdDeg)[0].overstoodM).toBeCloseTo(0);
+});
+
+test('draws the layline along a close-hauled approach when the entered TWD is wrong', () => {
+  const [{ ends, mark }] = calculateLaylines(buildApproach(315, 6), 10);
+
+  expect(calculateBearingDeg(ends.starboard, mark)).toBeCloseTo(315, -1);
+});
+
+test('has no distance overstood for a low approach that gained no speed', () => {
+  expect(calculateLaylines(buildApproach(300, 6))[0].overstoodM).toBeNull();
+});
+
+// 360 m at 30° below close-hauled starts 180 m beyond the layline.
+test('measures an approach that is low enough to be classified as a reach', () => {
+  expect(calculateLaylines(buildApproach(285, 6.8))[0].overstoodM).toBeCloseTo(180, -1);
 });

@@ -1,33 +1,67 @@
 import { median } from 'simple-statistics';
 
 import type { Sample } from '../analysis/types';
-import { calculateDestination, calculateDistanceAlongM, calculateDistanceM } from '../geometry';
+import {
+  calculateBearingDeg,
+  calculateDestination,
+  calculateDistanceM,
+  calculateSeparationDeg,
+  normalizeDeg,
+  RADIANS_PER_DEG,
+} from '../geometry';
 import type { Manoeuvre } from '../manoeuvres/types';
 import { sliceByTime } from '../track/timeSeries';
 import { calculateSmoothedTwaDeg } from '../wind/smoothedTwa';
-import { classifyPointOfSail } from '../wind/windAngles';
-import type { Leg, MarkLaylines } from './types';
+import { calculateCloseHauledTwaDeg } from '../wind/tacks';
+import { calculateTwaDeg, classifyPointOfSail } from '../wind/windAngles';
+import type { Beat, BeatInput } from './beats';
+import type { MarkLaylines } from './types';
+
+/** A lower course gains little to windward: the boat tacked around the mark and began a reach. */
+const MAX_APPROACH_TWA_DEG = 78;
+/** A smaller overstand gains no measurable speed. */
+const MIN_EASED_OFFSET_M = 40;
+/** A header or an error in TWD also lowers the course, but only eased sheets add speed. */
+const MIN_EASED_SPEED_RATIO = 1.05;
 
 type Laylines = Pick<MarkLaylines, 'mark' | 'twdDeg' | 'twaDeg'>;
-type Approach = Pick<MarkLaylines, 'approachSide' | 'overstoodM'>;
+type Overstand = Pick<MarkLaylines, 'twdDeg' | 'approachSide' | 'overstoodM'>;
 
-/** Returns how far `tack` is to windward of the layline of its new side. Negative is short of it. */
-function calculateOffsetFromLaylineM(tack: Manoeuvre, { mark, twdDeg, twaDeg }: Laylines): number {
-  const normalDeg = tack.fromSide === 'port' ? 90 - twaDeg : twaDeg - 90;
-  return calculateDistanceAlongM(mark, tack, twdDeg + normalDeg);
+/** Returns how far below close-hauled the approach was, or null if the tacks cannot show it. */
+export function measureExcessAngleDeg({ approach, referenceTacks }: Beat): number | null {
+  if (!approach || referenceTacks.length === 0) return null;
+  const closeHauledTwaDeg = calculateCloseHauledTwaDeg(referenceTacks);
+  const { tack, course } = approach;
+  // The course must be low both just after the tack and on average to the mark.
+  const meanAngleDeg = calculateSeparationDeg(tack.entry.headingDeg, course.headingDeg);
+  const excessAngleDeg = Math.min(tack.turnAngleDeg, meanAngleDeg) - 2 * closeHauledTwaDeg;
+  if (closeHauledTwaDeg + excessAngleDeg > MAX_APPROACH_TWA_DEG) return null;
+  return Math.max(excessAngleDeg, 0);
 }
 
-function measureApproach(tacks: Manoeuvre[], laylines: Laylines): Approach {
-  if (tacks.length === 0) return { approachSide: null, overstoodM: null };
-  const outermost = tacks
-    .map((tack) => ({
-      fromSide: tack.fromSide,
-      offsetM: calculateOffsetFromLaylineM(tack, laylines),
-    }))
-    .reduce((maximum, tack) => (tack.offsetM > maximum.offsetM ? tack : maximum));
+/** The returned `twdDeg` is the wind in which `lastTack` is `overstoodM` beyond its layline. */
+function measureOverstand(
+  lastTack: Manoeuvre,
+  { mark, twdDeg, twaDeg }: Laylines,
+  beat?: Beat,
+): Overstand {
+  const approachSide = lastTack.fromSide === 'port' ? 'starboard' : 'port';
+  const twaSign = approachSide === 'port' ? 1 : -1;
+  const bearingDeg = calculateBearingDeg(lastTack, mark);
+  // Without other tacks to compare, both the entered wind and the tack's own angle must show it.
+  const excessAngleDeg =
+    (beat && measureExcessAngleDeg(beat)) ??
+    Math.min(
+      twaSign * calculateTwaDeg(bearingDeg, twdDeg) - twaDeg,
+      Math.max(lastTack.turnAngleDeg - 2 * twaDeg, 0),
+    );
+  const offsetM = calculateDistanceM(lastTack, mark) * Math.sin(excessAngleDeg * RADIANS_PER_DEG);
+  const agreesWithSpeed =
+    offsetM < MIN_EASED_OFFSET_M || (beat?.approach?.speedRatio ?? 0) >= MIN_EASED_SPEED_RATIO;
   return {
-    approachSide: outermost.fromSide === 'port' ? 'starboard' : 'port',
-    overstoodM: Math.max(outermost.offsetM, 0),
+    twdDeg: normalizeDeg(bearingDeg - twaSign * (twaDeg + excessAngleDeg)),
+    approachSide,
+    overstoodM: agreesWithSpeed ? Math.max(offsetM, 0) : null,
   };
 }
 
@@ -43,31 +77,41 @@ function calculateMedianUpwindTwaDeg(samples: Sample[]): number | null {
   return anglesDeg.length > 0 ? median(anglesDeg) : null;
 }
 
+function findMarkSample(legSamples: Sample[], beat?: Beat): Sample | undefined {
+  // A short reach after the mark may have been merged into the leg.
+  const lastUpwind = legSamples.findLast((sample) => isUpwind(calculateSmoothedTwaDeg(sample)));
+  if (!lastUpwind || !beat?.approach || measureExcessAngleDeg(beat) === null) return lastUpwind;
+  // An approach that is mostly outside the leg was low enough to be classified as a reach.
+  return beat.approach.course.t > lastUpwind.t ? beat.approach.end : lastUpwind;
+}
+
 export function calculateLaylines(
-  samples: Sample[],
-  legs: Leg[],
-  manoeuvres: Manoeuvre[],
+  { samples, legs, manoeuvres }: BeatInput,
+  beats: Beat[],
 ): MarkLaylines[] {
   const twaDeg = calculateMedianUpwindTwaDeg(samples);
   if (twaDeg === null) return [];
+  const beatsByLegIndex = new Map(beats.map((beat) => [beat.legIndex, beat]));
   // Consecutive upwind legs are one beat that a gap divided.
-  const beats = legs.filter(
+  const markLegs = legs.filter(
     ({ type, index }) => type === 'upwind' && legs[index + 1]?.type !== 'upwind',
   );
-  return beats.flatMap((leg) => {
+  return markLegs.flatMap((leg) => {
+    const beat = beatsByLegIndex.get(leg.index);
     const legSamples = sliceByTime(samples, leg);
-    // A short reach after the mark may have been merged into the leg.
-    const end = legSamples.findLast((sample) => isUpwind(calculateSmoothedTwaDeg(sample)));
+    const end = findMarkSample(legSamples, beat);
     if (!end || end.twdDeg === null) return [];
-    const laylines = { mark: { lat: end.lat, lon: end.lon }, twdDeg: end.twdDeg, twaDeg };
-    const lengthM = calculateDistanceM(legSamples[0], end);
+
+    const mark = { lat: end.lat, lon: end.lon };
+    const lastTack = sliceByTime(manoeuvres, leg).findLast(({ type }) => type === 'tack');
+    const overstand = lastTack
+      ? measureOverstand(lastTack, { mark, twdDeg: end.twdDeg, twaDeg }, beat)
+      : { twdDeg: end.twdDeg, approachSide: null, overstoodM: null };
+    const lengthM = calculateDistanceM(legSamples[0], mark);
     const ends = {
-      port: calculateDestination(end, -lengthM, end.twdDeg + twaDeg),
-      starboard: calculateDestination(end, -lengthM, end.twdDeg - twaDeg),
+      port: calculateDestination(mark, -lengthM, overstand.twdDeg + twaDeg),
+      starboard: calculateDestination(mark, -lengthM, overstand.twdDeg - twaDeg),
     };
-    const tacks = sliceByTime(manoeuvres, leg).filter(({ type }) => type === 'tack');
-    return [
-      { legIndex: leg.index, t: end.t, ...laylines, ends, ...measureApproach(tacks, laylines) },
-    ];
+    return { legIndex: leg.index, t: end.t, mark, twaDeg, ends, ...overstand };
   });
 }

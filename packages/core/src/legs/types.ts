@@ -38,6 +38,7 @@ export interface MarkLaylines {
   /** Epoch milliseconds at which the boat reached the mark. */
   t: number;
   mark: Position;
+  /** The wind at the last tack if the boat's courses show it, and otherwise the session's. */
   twdDeg: number;
   /** The session's median |TWA| in steady upwind sailing. */
   twaDeg: number;
@@ -45,6 +46,6 @@ export interface MarkLaylines {
   ends: Record<TackSide, Position>;
   /** The layline that `overstoodM` is measured from. Null if the leg has no tack. */
   approachSide: TackSide | null;
-  /** The furthest that the boat tacked beyond a layline. Null if the leg has no tack. */
+  /** How far beyond that layline the last tack was. Null if the boat's speed does not confirm it. */
   overstoodM: number | null;
 }

@@ -1,5 +1,3 @@
-import { sum } from 'simple-statistics';
-
 import type { Sample } from '../analysis/types';
 import {
   calculateCircularMeanDeg,
@@ -8,8 +6,9 @@ import {
   normalizeSignedDeg,
 } from '../geometry';
 import type { Manoeuvre } from '../manoeuvres/types';
-import { calculateMean, calculateMeanHeadingDeg } from '../track/means';
+import { calculateMean } from '../track/means';
 import { sliceByTime, splitByDuration } from '../track/timeSeries';
+import { measureCourse, selectSteadySamples, type Course } from './tacks';
 import { isTackingAngle } from './turns';
 
 const COURSE_DURATION_S = 10;
@@ -18,13 +17,6 @@ const MIN_COURSE_COUNT = 3;
 const MAX_COURSE_COUNT = 6;
 /** A larger change from the heading beside a tack means that the boat left close-hauled. */
 const MAX_HEADING_CHANGE_DEG = 20;
-
-interface Course {
-  t: number;
-  durationS: number;
-  speedKn: number;
-  headingDeg: number;
-}
 
 /** The wind that a close-hauled course implies. */
 export interface WindReading extends Course {
@@ -38,15 +30,12 @@ interface Reference {
   twaDeg: number;
 }
 
+export function calculateMeanTwdDeg(readings: WindReading[]): number | null {
+  return calculateCircularMeanDeg(readings.map(({ twdDeg }) => twdDeg));
+}
+
 function measureCourses(samples: Sample[]): Course[] {
-  const steadySamples = samples.filter(({ isSteady }) => isSteady);
-  return splitByDuration(steadySamples, COURSE_DURATION_S).flatMap((run) => {
-    const headingDeg = calculateMeanHeadingDeg(run);
-    const speedKn = calculateMean(run, ({ sogKn }) => sogKn);
-    if (headingDeg === null || speedKn === null) return [];
-    const durationS = sum(run.map((sample) => sample.durationS));
-    return { t: run[Math.floor(run.length / 2)].t, durationS, speedKn, headingDeg };
-  });
+  return splitByDuration(samples, COURSE_DURATION_S).flatMap((run) => measureCourse(run) ?? []);
 }
 
 function calculateReferenceHeadingDeg(courses: Course[]): number | null {
@@ -55,7 +44,7 @@ function calculateReferenceHeadingDeg(courses: Course[]): number | null {
 }
 
 /** Each tack gives its own angle, because the angle widens as the wind drops. */
-function measureTack(
+function measureReferences(
   before: Course[],
   after: Course[],
 ): Record<'entry' | 'exit', Reference> | null {
@@ -85,13 +74,15 @@ function selectCloseHauled(courses: Course[], start?: Reference, end?: Reference
     : courses.slice(flags.lastIndexOf(false) + 1);
 }
 
+export function createReading(course: Course, twaDeg: number): WindReading {
+  const { t, durationS, speedKn, headingDeg } = course;
+  return { t, durationS, speedKn, headingDeg, twaDeg, twdDeg: normalizeDeg(headingDeg - twaDeg) };
+}
+
 function createReadings(courses: Course[], start?: Reference, end?: Reference): WindReading[] {
   const twaDeg = calculateMean([start, end], (reference) => reference?.twaDeg ?? null);
   if (twaDeg === null) return [];
-  return selectCloseHauled(courses, start, end).map(({ t, durationS, speedKn, headingDeg }) => {
-    const twdDeg = normalizeDeg(headingDeg - twaDeg);
-    return { t, durationS, speedKn, headingDeg, twaDeg, twdDeg };
-  });
+  return selectCloseHauled(courses, start, end).map((course) => createReading(course, twaDeg));
 }
 
 /** Returns a reading for each 10 s of close-hauled sailing that leads to or from a tack. */
@@ -99,11 +90,12 @@ export function measureCloseHauledWind(segment: Sample[], manoeuvres: Manoeuvre[
   const range = { startT: segment[0].t, endT: segment[segment.length - 1].t };
   const turns = sliceByTime(manoeuvres, range);
   // A board is the sailing between two manoeuvres: `turns[index]` ends `boards[index]`.
-  const boards = [range.startT, ...turns.map(({ t }) => t)].map((startT, index) =>
-    measureCourses(sliceByTime(segment, { startT, endT: turns[index]?.t ?? range.endT })),
-  );
+  const boards = [range.startT, ...turns.map(({ t }) => t)].map((startT, index) => {
+    if (turns[index - 1]?.type !== 'tack' && turns[index]?.type !== 'tack') return [];
+    return measureCourses(selectSteadySamples(segment, startT, turns[index]?.t ?? range.endT));
+  });
   const tacks = turns.map(({ type }, index) =>
-    type === 'tack' ? measureTack(boards[index], boards[index + 1]) : null,
+    type === 'tack' ? measureReferences(boards[index], boards[index + 1]) : null,
   );
   return boards.flatMap((courses, index) =>
     createReadings(courses, tacks[index - 1]?.exit, tacks[index]?.entry),

@@ -36,6 +36,12 @@ test('tells tacks from similar gybes by a dead run', () => {
   expect(estimateTwdDeg([...beat, ...run])).toBeCloseTo(110, 0);
 });
 
+test('tells tacks from similar gybes by a faster run', () => {
+  const run = buildCourse(RUN_HEADINGS_DEG, { speedKn: 6.6, turnSpeedKn: 4.8 });
+
+  expect(estimateTwdDeg([...BEAT, ...run])).toBeCloseTo(110, 0);
+});
+
 test('ignores a tow into the wind that is long before the first tack', () => {
   const tow = { durationS: 900, headingDeg: 110 };
   const drift = { durationS: 600, headingDeg: 290, speedKn: 0.5 };

@@ -25,6 +25,8 @@ const NO_GO_TWA_DEG = 20;
 const MAX_NO_GO_FRACTION = 0.2;
 /** Above 1, because the wind may drop for the run. */
 const MAX_UPWIND_SPEED_RATIO = 1.15;
+/** Turns that lost less speed than the best cluster get less allowance for a drop in the wind. */
+const MAX_ALTERNATIVE_SPEED_RATIO = 1.05;
 const MIN_DOWNWIND_FRACTION = 0.1;
 /** Sails flap through a tack and keep drawing through a gybe, which usually loses less than this. */
 const MIN_UNAMBIGUOUS_TACK_SPEED_LOSS = 0.25;
@@ -107,7 +109,11 @@ function excludeVehicleTravel(
 }
 
 /** A boat does not sail straight into the wind, nor faster upwind than downwind. */
-function isSailable({ turns, twdDeg }: Cluster, allCourses: Course[]): boolean {
+function isSailable(
+  { turns, twdDeg }: Cluster,
+  allCourses: Course[],
+  maxSpeedRatio = MAX_UPWIND_SPEED_RATIO,
+): boolean {
   const courses = sliceByTime(allCourses, {
     startT: turns[0].t - SAILING_PERIOD_MARGIN_MS,
     endT: turns[turns.length - 1].t + SAILING_PERIOD_MARGIN_MS,
@@ -124,7 +130,7 @@ function isSailable({ turns, twdDeg }: Cluster, allCourses: Course[]): boolean {
   if (speedsKn.downwind.length < courses.length * MIN_DOWNWIND_FRACTION) {
     return mean(turns.map(({ speedLoss }) => speedLoss)) >= MIN_UNAMBIGUOUS_TACK_SPEED_LOSS;
   }
-  return mean(speedsKn.upwind) <= mean(speedsKn.downwind) * MAX_UPWIND_SPEED_RATIO;
+  return mean(speedsKn.upwind) <= mean(speedsKn.downwind) * maxSpeedRatio;
 }
 
 /** Returns the mean bisector of the tacks, or null if they cannot be told from other turns. */
@@ -138,7 +144,9 @@ export function estimateTwdDeg(segments: Sample[][]): number | null {
 
   const otherTurns = selectTurnsNear(turns, tacks.twdDeg + 180, 180 - CLUSTER_RADIUS_DEG);
   const isAmbiguous = findClusters(otherTurns).some(
-    (cluster) => cluster.score * MIN_SCORE_RATIO >= tacks.score && isSailable(cluster, courses),
+    (cluster) =>
+      cluster.score * MIN_SCORE_RATIO >= tacks.score &&
+      isSailable(cluster, courses, MAX_ALTERNATIVE_SPEED_RATIO),
   );
   return isAmbiguous ? null : tacks.twdDeg;
 }

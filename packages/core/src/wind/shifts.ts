@@ -1,34 +1,22 @@
 import { median, sum } from 'simple-statistics';
 
 import type { Sample } from '../analysis/types';
-import {
-  calculateCircularMeanDeg,
-  METRES_PER_SECOND_PER_KN,
-  normalizeSignedDeg,
-} from '../geometry';
-import type { Leg } from '../legs/types';
+import { normalizeSignedDeg } from '../geometry';
+import type { Beat } from '../legs/beats';
 import { createChartIntervals } from '../track/chartIntervals';
 import { calculateMean } from '../track/means';
 import { sliceByTime } from '../track/timeSeries';
-import type { WindReading } from './closeHauledWind';
+import { calculateMeanTwdDeg, type WindReading } from './closeHauledWind';
+import { calculateShiftEffects, type ShiftEffect } from './shiftEffects';
+import { calculateCloseHauledTwaDeg } from './tacks';
 import type { ShiftAnalysis, WindShift } from './types';
-import { calculateTwaDeg, calculateVmgKn } from './windAngles';
 
 /** Each interval also averages readings this far outside it, which evens out the steering. */
 const SMOOTHING_MARGIN_MS = 30_000;
 /** A smaller shift is neither a lift nor a header. */
 const MIN_SHIFT_DEG = 2;
-
-/** The effect of a shift on one reading. */
-interface ShiftEffect {
-  /** Negative is a header. */
-  liftDeg: number;
-  gainM: number;
-}
-
-function calculateMeanTwdDeg(readings: WindReading[]): number | null {
-  return calculateCircularMeanDeg(readings.map(({ twdDeg }) => twdDeg));
-}
+/** An error in the close-hauled angle adds to a beat's mean lift, and is often this large. */
+const MIN_MEAN_LIFT_DEG = 1.5;
 
 function createTimeline(
   samples: Sample[],
@@ -48,18 +36,8 @@ function createTimeline(
   });
 }
 
-/** Compares each reading with the same speed and TWA in the mean wind of `readings`. */
-function calculateShiftEffects(readings: WindReading[]): ShiftEffect[] {
-  const meanTwdDeg = calculateMeanTwdDeg(readings);
-  if (meanTwdDeg === null) return [];
-  return readings.map(({ headingDeg, twaDeg, speedKn, durationS }) => {
-    const meanWindTwaDeg = calculateTwaDeg(headingDeg, meanTwdDeg);
-    const gainKn = calculateVmgKn(speedKn, meanWindTwaDeg) - calculateVmgKn(speedKn, twaDeg);
-    return {
-      liftDeg: Math.abs(twaDeg) - Math.abs(meanWindTwaDeg),
-      gainM: gainKn * METRES_PER_SECOND_PER_KN * durationS,
-    };
-  });
+function isConclusive(effects: ShiftEffect[]): boolean {
+  return Math.abs(calculateMean(effects, ({ liftDeg }) => liftDeg) ?? 0) >= MIN_MEAN_LIFT_DEG;
 }
 
 function calculateLiftedTackPct(effects: ShiftEffect[]): number | null {
@@ -67,30 +45,36 @@ function calculateLiftedTackPct(effects: ShiftEffect[]): number | null {
   return calculateMean(shiftedEffects, ({ liftDeg }) => (liftDeg > 0 ? 100 : 0));
 }
 
+/** Prefers the tacks of `beats`, from which the pointing finding takes its angle. */
+function calculateTackingAngleDeg(beats: Beat[], readings: WindReading[]): number {
+  const tacks = beats.flatMap((beat) => beat.tacks);
+  if (tacks.length > 0) return 2 * calculateCloseHauledTwaDeg(tacks);
+  return 2 * median(readings.map(({ twaDeg }) => Math.abs(twaDeg)));
+}
+
 /** Returns null if there are no `readings`. */
 export function analyzeShifts(
   samples: Sample[],
   readings: WindReading[],
-  legs: Leg[],
+  beats: Beat[],
 ): ShiftAnalysis | null {
   const meanTwdDeg = calculateMeanTwdDeg(readings);
   if (meanTwdDeg === null) return null;
-  const beats = legs
-    .filter(({ type }) => type === 'upwind')
-    .map((leg) => ({
-      legIndex: leg.index,
-      effects: calculateShiftEffects(sliceByTime(readings, leg)),
-    }))
-    .filter(({ effects }) => effects.length > 0);
+  const legs = beats.map((beat) => ({
+    legIndex: beat.legIndex,
+    effects: calculateShiftEffects(beat, readings),
+  }));
   return {
     meanTwdDeg,
-    tackingAngleDeg: 2 * median(readings.map(({ twaDeg }) => Math.abs(twaDeg))),
+    tackingAngleDeg: calculateTackingAngleDeg(beats, readings),
     timeline: createTimeline(samples, readings, meanTwdDeg),
-    liftedTackPct: calculateLiftedTackPct(beats.flatMap(({ effects }) => effects)),
-    legGains: beats.map(({ legIndex, effects }) => ({
-      legIndex,
-      gainM: sum(effects.map(({ gainM }) => gainM)),
-      liftedTackPct: calculateLiftedTackPct(effects),
-    })),
+    liftedTackPct: calculateLiftedTackPct(legs.flatMap(({ effects }) => effects)),
+    legGains: legs
+      .filter(({ effects }) => isConclusive(effects))
+      .map(({ legIndex, effects }) => ({
+        legIndex,
+        gainM: sum(effects.map(({ gainM }) => gainM)),
+        liftedTackPct: calculateLiftedTackPct(effects),
+      })),
   };
 }

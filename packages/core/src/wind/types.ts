@@ -36,8 +36,11 @@ export interface ShiftAnalysis {
   tackingAngleDeg: number;
   /** At most 360 equal intervals that cover the whole session. */
   timeline: WindShift[];
-  /** Lifted time as a percentage of lifted and headed time. Null in a steady wind. */
+  /** Lifted time as a percentage of lifted and headed time. Null with no shift or few tacks. */
   liftedTackPct: number | null;
-  /** Metres to windward won (positive) or lost against each upwind leg's mean wind. */
+  /**
+   * Metres to windward won (positive) or lost against each beat's mean wind. A beat is left out
+   * unless its track shows which of the two it was.
+   */
   legGains: { legIndex: number; gainM: number; liftedTackPct: number | null }[];
 }

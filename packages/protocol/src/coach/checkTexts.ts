@@ -34,12 +34,13 @@ export const CHECK_TEXTS: Record<CheckName, CheckText> = {
   },
   shifts: {
     name: 'Shifts',
-    noFault: 'You showed no habit of tacking out of lifts.',
+    noFault:
+      'No habit of tacking out of lifts cost you distance. A loss on a beat may be bad luck.',
     requirement: 'It takes six or more tacks on long beats.',
   },
   laylines: {
     name: 'Laylines',
-    noFault: 'No long approach to a windward mark was lower than a shift could explain.',
+    noFault: 'Any distance overstood could be a safety margin or a shift.',
     requirement: 'It takes four or more tacks on beats that end at a mark.',
   },
   start: {

@@ -57,6 +57,7 @@ const findingSchema: z.ZodType<Finding> = z.discriminatedUnion('kind', [
     count: countSchema,
     markCount: countSchema,
     excessAngleDeg: valueSchema,
+    overstoodM: valueSchema,
   }),
   baseFindingSchema.extend({
     kind: z.literal('lateStart'),
@@ -92,6 +93,10 @@ const legSchema = speedsSchema.extend({
   /** From 1, as the app shows it. */
   number: countSchema,
   type: z.enum(['upwind', 'reach', 'downwind']),
+  /** A negative gain is a loss. */
+  shiftGainM: nullableValueSchema,
+  currentGainM: nullableValueSchema,
+  overstoodM: nullableValueSchema,
 });
 
 const manoeuvreMeansSchema = z.strictObject({
@@ -124,6 +129,7 @@ const statisticsSchema = z.strictObject({
   avgSogKn: nullableValueSchema,
   maxSogKn: nullableValueSchema,
   avgPctPolar: nullableValueSchema,
+  liftedTackPct: nullableValueSchema,
   upwind: pointOfSailSchema,
   reach: pointOfSailSchema,
   downwind: pointOfSailSchema,
@@ -162,3 +168,4 @@ export const coachContextSchema = z.strictObject({
 export type CoachContext = z.infer<typeof coachContextSchema>;
 export type CoachStatistics = CoachContext['statistics'];
 export type CoachSpeeds = z.infer<typeof speedsSchema>;
+export type CoachLeg = z.infer<typeof legSchema>;

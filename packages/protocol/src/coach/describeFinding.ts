@@ -80,7 +80,7 @@ export function describeFinding(finding: Finding): FindingText {
     case 'overstanding':
       return {
         title: 'Overstanding the windward mark',
-        evidence: `At ${finding.count} of ${formatCount(finding.markCount, 'windward mark')} you reached in about ${formatDegrees(finding.excessAngleDeg)} below close-hauled, so you had tacked beyond the layline.`,
+        evidence: `At ${finding.count} of ${formatCount(finding.markCount, 'windward mark')} you tacked about ${formatMetres(finding.overstoodM)} beyond the layline, and reached in ${formatDegrees(finding.excessAngleDeg)} below close-hauled. The extra speed won only some of that back.`,
         practice:
           'Tack short of the layline and make your last tack within ten lengths of the mark, where it is easy to judge.',
       };

@@ -1,4 +1,6 @@
 import {
+  calculateLegDrift,
+  clipTrack,
   reviewSession,
   summarizeManoeuvres,
   type Leg,
@@ -11,6 +13,7 @@ import {
   MAX_COACH_LEG_COUNT,
   MAX_COACH_START_COUNT,
   type CoachContext,
+  type CoachLeg,
   type CoachSpeeds,
   type CoachStatistics,
 } from '@luffline/protocol';
@@ -47,12 +50,24 @@ function selectManoeuvreMeans(statistics: ManoeuvreStatistics): CoachStatistics[
   };
 }
 
-function selectLongestLegs(legs: Leg[]): CoachStatistics['legs'] {
-  return [...legs]
+function selectLeg(leg: Leg, { analysis: { report }, marineRecords = [] }: CoachInput): CoachLeg {
+  const isForLeg = ({ legIndex }: { legIndex: number }): boolean => legIndex === leg.index;
+  return {
+    number: leg.index + 1,
+    type: leg.type,
+    ...selectSpeeds(leg, leg.type),
+    shiftGainM: report.shifts?.legGains.find(isForLeg)?.gainM ?? null,
+    currentGainM: calculateLegDrift(clipTrack(report.vertices, leg), marineRecords)?.gainM ?? null,
+    overstoodM: report.laylines.find(isForLeg)?.overstoodM ?? null,
+  };
+}
+
+function selectLongestLegs(input: CoachInput): CoachLeg[] {
+  return [...input.analysis.report.legs]
     .sort((a, b) => b.durationS - a.durationS)
     .slice(0, MAX_COACH_LEG_COUNT)
     .sort((a, b) => a.index - b.index)
-    .map((leg) => ({ number: leg.index + 1, type: leg.type, ...selectSpeeds(leg, leg.type) }));
+    .map((leg) => selectLeg(leg, input));
 }
 
 function selectStarts(races: CoachInput['races']): CoachStatistics['starts'] {
@@ -71,12 +86,9 @@ function selectStarts(races: CoachInput['races']): CoachStatistics['starts'] {
   });
 }
 
-function selectStatistics({
-  analysis: { report },
-  races,
-  raceNumber,
-  hullType,
-}: CoachInput): CoachStatistics {
+function selectStatistics(input: CoachInput): CoachStatistics {
+  const { races, raceNumber, hullType } = input;
+  const { report } = input.analysis;
   const { durationS, distanceNm, avgSogKn, maxSogKn, avgPctPolar } = report.totals;
   const { tack, gybe } = summarizeManoeuvres(report.manoeuvres);
   return {
@@ -87,13 +99,14 @@ function selectStatistics({
     avgSogKn,
     maxSogKn,
     avgPctPolar,
+    liftedTackPct: report.shifts?.liftedTackPct ?? null,
     upwind: selectPointOfSail(report, 'upwind'),
     reach: selectPointOfSail(report, 'reach'),
     downwind: selectPointOfSail(report, 'downwind'),
     tacks: selectManoeuvreMeans(tack.both),
     gybes: selectManoeuvreMeans(gybe.both),
     legCount: report.legs.length,
-    legs: selectLongestLegs(report.legs),
+    legs: selectLongestLegs(input),
     starts: selectStarts(races),
   };
 }

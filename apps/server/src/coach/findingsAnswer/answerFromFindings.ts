@@ -7,18 +7,24 @@ import {
   type CoachRequest,
 } from '@luffline/protocol';
 
-import { findUnrecordedSubject, listTopics, type Topic } from './classifyQuestion';
+import {
+  findUnrecordedSubject,
+  hasRaceReference,
+  listTopics,
+  type Topic,
+} from './classifyQuestion';
 import { describeSea, describeShifts, describeWind } from './describeConditions';
-import { describeLegs } from './describeLegs';
+import { describeLegs, describeOverstands, describeShiftGains } from './describeLegs';
 import {
   describeHeel,
+  describeLiftedTack,
   describeManoeuvres,
   describePointOfSail,
   describeSideSpeeds,
   describeStarts,
   describeTotals,
 } from './describeStatistics';
-import { joinPhrases } from './sentences';
+import { joinPhrases, joinSentences } from './sentences';
 
 const MAX_LISTED_FINDING_COUNT = 3;
 const UPWIND_CHECK_NAMES: CheckName[] = [
@@ -31,8 +37,9 @@ const UPWIND_CHECK_NAMES: CheckName[] = [
 ];
 
 const SOURCE_NOTE = 'Answered from your findings and statistics, without an AI model.';
-const NO_ANSWER_TEXT =
-  'I cannot answer that from this session’s numbers. You can ask about your tacks, gybes, speed, pointing, legs, shifts, laylines, start, heel or the conditions, or what to practise.';
+const NO_ANSWER_TEXT = 'I cannot answer that from this session’s numbers.';
+const TOPIC_LIST_TEXT =
+  'You can ask about your tacks, gybes, speed, pointing, legs, shifts, laylines, start, heel or the conditions, or what to practise.';
 
 function quoteFinding(finding: Finding): string {
   const { title, evidence, practice } = describeFinding(finding);
@@ -59,10 +66,9 @@ function joinCheckNames(checkNames: CheckName[]): string {
   return joinPhrases(checkNames.map((checkName) => CHECK_TEXTS[checkName].name.toLowerCase()));
 }
 
-function describeOverview(context: CoachContext): string[] {
-  if (context.findings.length > 0) return quoteFindings(context, CHECK_NAMES);
-  const { skippedChecks, statistics } = context;
-  const passedNames = joinCheckNames(CHECK_NAMES.filter((name) => !skippedChecks.includes(name)));
+function describePassedChecks({ findings, skippedChecks, statistics }: CoachContext): string[] {
+  const otherNames = [...skippedChecks, ...findings.map(getCheckName)];
+  const passedNames = joinCheckNames(CHECK_NAMES.filter((name) => !otherNames.includes(name)));
   const skippedNames = joinCheckNames(skippedChecks);
   return [
     passedNames && `I found no clear fault in: ${passedNames}.`,
@@ -84,9 +90,16 @@ function describeTopic(topic: Topic, request: CoachRequest): string[] {
     case 'sideSpeed':
       return [describeSideSpeeds(statistics), describeCheck(request, topic)];
     case 'shifts':
-      return [describeShifts(conditions), describeCheck(request, topic)];
+      return [
+        joinSentences([
+          describeShifts(conditions),
+          describeLiftedTack(statistics),
+          describeShiftGains(statistics),
+        ]),
+        describeCheck(request, topic),
+      ];
     case 'laylines':
-      return [describeCheck(request, topic)];
+      return [describeOverstands(statistics), describeCheck(request, topic)];
     case 'start':
       return [describeStarts(statistics), describeCheck(request, topic)];
     case 'heel':
@@ -115,15 +128,26 @@ function describeTopic(topic: Topic, request: CoachRequest): string[] {
       ];
     case 'totals':
       return [describeTotals(statistics)];
+    case 'strengths':
+      return describePassedChecks(request);
     case 'overview':
-      return describeOverview(request);
+      return request.findings.length > 0
+        ? quoteFindings(request, CHECK_NAMES)
+        : describePassedChecks(request);
   }
 }
 
+function describeScope({ statistics: { raceNumber }, question }: CoachRequest): string {
+  if (raceNumber !== null) return `These figures are for race ${raceNumber}.`;
+  return hasRaceReference(question)
+    ? 'These figures are for the whole session. To ask about one race, choose it in the summary first.'
+    : '';
+}
+
 function describeTopics(topics: Topic[], request: CoachRequest): string[] {
-  const { statistics, conditions } = request;
+  const { conditions } = request;
   return [
-    statistics.raceNumber === null ? '' : `These figures are for race ${statistics.raceNumber}.`,
+    describeScope(request),
     conditions.wind ? '' : describeWind(conditions),
     ...topics.flatMap((topic) => describeTopic(topic, request)),
   ];
@@ -136,7 +160,8 @@ export function answerFromFindings(request: CoachRequest): string {
   const unrecordedSubject = findUnrecordedSubject(request.question);
   const paragraphs = [
     unrecordedSubject && `I have no data on ${unrecordedSubject}.`,
-    ...(topics.length > 0 ? describeTopics(topics, request) : [NO_ANSWER_TEXT]),
+    !unrecordedSubject && topics.length === 0 && NO_ANSWER_TEXT,
+    ...(topics.length > 0 ? describeTopics(topics, request) : [TOPIC_LIST_TEXT]),
   ].filter(Boolean);
   // Related topics can quote the same paragraph.
   return [...new Set(paragraphs), SOURCE_NOTE].join('\n\n');

@@ -1,14 +1,15 @@
 import type { CheckName, PointOfSail } from '@luffline/core';
 
-import { LEG_REFERENCE_PATTERN } from './describeLegs';
+import { LEG_RANKING_PATTERN, LEG_REFERENCE_PATTERN } from './describeLegs';
 
 export type Topic =
-  CheckName | PointOfSail | 'legs' | 'wind' | 'sea' | 'speed' | 'totals' | 'overview';
+  CheckName | PointOfSail | 'legs' | 'wind' | 'sea' | 'speed' | 'totals' | 'strengths' | 'overview';
 
 /** Each pattern is a regular expression that must match whole words. */
 type Rule<Value> = [value: Value, pattern: string];
 
 const MAX_TOPIC_COUNT = 3;
+const RACE_REFERENCE_PATTERN = 'race ?\\d+|(first|second|third|last) race';
 
 /** Subjects that no session holds data on, as the answer names them. */
 const UNRECORDED_SUBJECT_RULES: Rule<string>[] = [
@@ -18,17 +19,21 @@ const UNRECORDED_SUBJECT_RULES: Rule<string>[] = [
   ],
   [
     'other boats or results',
-    'fleet|rivals?|opponents?|competitors?|other boats?|winner|who|results?|did (i|we) win|where did (i|we) (finish|come)',
+    'fleet|rivals?|opponents?|competitors?|other boats?|winner|places|who|results?|did (i|we) win|where did (i|we) (finish|come)',
   ],
+  ['mark roundings', 'roundings?|(leeward|bottom|gybe|wing) marks?'],
   ['the racing rules', 'rules?|protests?|penalty|penalties|right of way|mark.room'],
   [
     'other days',
-    'forecasts?|tomorrow|yesterday|season|(last|previous|other) (time|week|month|year|sails?|sessions?)|will the (wind|tide|weather)',
+    'forecasts?|tomorrow|yesterday|season|progress|(am i|are we) (getting (better|faster)|improving)|(last|previous|other) (time|week|month|year|sails?|sessions?)|will the (wind|tide|weather)',
   ],
 ];
 
 /** In order of precedence: a rule consumes its words, so "port tack" is not also about tacks. */
 const SPECIFIC_TOPIC_RULES: Rule<Topic[]>[] = [
+  // These phrases contain a topic's keyword in another sense.
+  [[], '(finish\\w*|rhumb) line|(my|our) current|run (me )?through'],
+  [['upwind', 'reach', 'downwind'], 'points? of sail\\w*'],
   [['laylines'], 'lay.?lines?|over.?st(and|ood)\\w*|(windward|top|weather) marks?'],
   [
     ['shifts'],
@@ -36,20 +41,23 @@ const SPECIFIC_TOPIC_RULES: Rule<Topic[]>[] = [
   ],
   [
     ['pointing'],
-    'tacking angles?|upwind angles?|pointing|point (high|low)\\w*|pinch\\w*|footing|(too|sail\\w*) (high|low)(er)?|high enough',
+    'tacking angles?|upwind angles?|pointing|point (high|low|better|well)\\w*|pinch\\w*|footing|(too|sail\\w*) (high|low)(er)?|high enough',
   ],
-  [['tacks'], 'tack(s|ing)? (on ?to|to|from) (port|starboard)'],
-  [['gybes'], '[gj][yi]b(e|es|ed|ing)( (on ?to|to|from) (port|starboard))?'],
+  [['tacks'], 'tack(s|ing)? (on ?to|to|from) (port|starboard|stbd)'],
+  [['gybes'], '[gj][yi]b(e|es|ed|ing)( (on ?to|to|from) (port|starboard|stbd))?'],
   [
     ['sideSpeed'],
-    '(port|starboard)( tack)?|(one|each|either) (tack|side)|both (tacks|sides)|which tack (was|is) (faster|slower|better)',
+    '(port|starboard|stbd)( tack)?|(one|each|either) (tack|side)|both (tacks|sides)|which tack (was|is) (faster|slower|better)',
   ],
   [['tacks'], 'tack(s|ed|ing)?'],
   [['tacks', 'gybes'], 'man(oeuvre|euver)s?|turns|boat.?handling'],
-  [['start'], 'start(s|ed|ing)?|gun|line|pin|bias|favou?red end|committee|ocs|over early'],
+  [
+    ['start'],
+    'start(s|ed|ing)?|gun|line|pin|bias|favou?red end|committee|ocs|over early|(was i|were we) (late|early)(?=\\W*$)',
+  ],
   [['heel'], 'heel\\w*( angle)?|flat(ter)?(?! water)|hik(e|ing)|over.?powered'],
   [['sea'], 'currents?|tides?|tidal|drift|waves?|swell|chop|sea'],
-  [['legs'], LEG_REFERENCE_PATTERN],
+  [['legs'], `${LEG_REFERENCE_PATTERN}|${LEG_RANKING_PATTERN}`],
   [['upwind'], '(up.?wind|windward)( legs?)?|beats?|beating|close.hauled'],
   [['downwind'], 'down.?wind( legs?)?|runs?|running|deep(er)?|spinnaker|kite'],
   [['reach'], 'reaching( legs?)?|reaches|(the|a) reach'],
@@ -60,16 +68,17 @@ const SPECIFIC_TOPIC_RULES: Rule<Topic[]>[] = [
 
 /** The first match applies, and only when the question has no specific topic. */
 const GENERAL_TOPIC_RULES: Rule<Topic>[] = [
+  ['strengths', '(go|went|do|did|doing) (well|right)|strengths?|good at|positives'],
   [
     'overview',
-    'improve\\w*|practi[sc]e|work on|(get|do) better|focus|los[et]|losing|loss(es)?|costs?|mistakes?|wrong|weak\\w*',
+    'improve\\w*|practi[sc]e|work on|(get|do) better|focus|los[et]|losing|loss(es)?|costs?|mistakes?|wrong|weak\\w*|fix|problems?|faults?|differently|done better',
   ],
   ['pointing', 'angles?|twa|height'],
   ['speed', 'speeds?|fast\\w*|slow\\w*|quick\\w*|pace|knots|vmg|sog|polars?|targets?'],
   ['totals', 'distance|how (far|long)|miles|duration'],
   [
     'overview',
-    'summar\\w+|overall|debrief|advice|tips?|drills?|findings?|(go|went|do|did) well|how did (i|we|it) (do|go|sail)|how was (my|our|the|this) (sail|sailing|session|race|day)',
+    'summar\\w+|overall|debrief|advice|tips?|drills?|findings?|feedback|(run|talk) (me )?through|how did .{1,20} (do|go|sail)|how was (my|our|the|this) (sail|sailing|session|race|day)',
   ],
 ];
 
@@ -95,6 +104,10 @@ function listSpecificTopics(question: string): Topic[] {
   // The pointing check covers only upwind sailing, so it cannot answer "too high downwind".
   if (topics.has('downwind') && !topics.has('upwind')) topics.delete('pointing');
   return [...topics].slice(0, MAX_TOPIC_COUNT);
+}
+
+export function hasRaceReference(question: string): boolean {
+  return createMatcher(RACE_REFERENCE_PATTERN).test(question);
 }
 
 export function findUnrecordedSubject(question: string): string | undefined {

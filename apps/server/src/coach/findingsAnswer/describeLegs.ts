@@ -1,40 +1,75 @@
-import { formatCount, type CoachStatistics } from '@luffline/protocol';
+import { formatCount, formatMetres, type CoachLeg, type CoachStatistics } from '@luffline/protocol';
 
 import { formatSpeeds, POINT_OF_SAIL_TEXTS } from './describeStatistics';
-import { joinSentences } from './sentences';
-
-type Leg = CoachStatistics['legs'][number];
+import { joinPhrases, joinSentences } from './sentences';
 
 /** A shorter leg is usually sailed before the start or after the finish. */
 const MIN_RACING_LEG_DURATION_S = 180;
 const MAX_REFERENCE_COUNT = 3;
-const ORDINALS = ['first', 'second', 'third', 'fourth', 'fifth'];
-const LEG_TYPES_BY_NOUN: Record<string, Leg['type']> = {
+const INDICES_BY_ORDINAL: Record<string, number> = {
+  first: 0,
+  second: 1,
+  third: 2,
+  fourth: 3,
+  fifth: 4,
+  last: -1,
+  final: -1,
+};
+const LEG_TYPES_BY_NOUN: Record<string, CoachLeg['type']> = {
   beat: 'upwind',
+  upwind: 'upwind',
   reach: 'reach',
   run: 'downwind',
+  downwind: 'downwind',
 };
+const ORDINAL_PATTERN = [...Object.keys(INDICES_BY_ORDINAL), '[1-9](?:st|nd|rd|th)'].join('|');
+const NOUN_PATTERN = ['leg', ...Object.keys(LEG_TYPES_BY_NOUN)].join('|');
 
-/** Matches phrases such as "leg 3", "second beat" and "last run". */
-export const LEG_REFERENCE_PATTERN = `leg ?(\\d{1,4})|(${ORDINALS.join('|')}|last) (leg|beat|reach|run)`;
+/** Matches phrases such as "leg 3", "2nd beat" and "last downwind leg". */
+export const LEG_REFERENCE_PATTERN = `leg ?(\\d{1,4})|(${ORDINAL_PATTERN}) (${NOUN_PATTERN})`;
+/** Matches phrases such as "best beat". */
+export const LEG_RANKING_PATTERN = `(?:best|worst|fastest|slowest) (${NOUN_PATTERN})`;
 
-function describeLeg(leg: Leg): string {
+function formatGain(gainM: number, cause: string): string {
+  const distance = formatMetres(Math.abs(gainM));
+  return gainM < 0
+    ? `lost about ${distance} to ${cause}`
+    : `gained about ${distance} from ${cause}`;
+}
+
+function describeLegSpeeds(leg: CoachLeg): string {
   return `On leg ${leg.number}, ${POINT_OF_SAIL_TEXTS[leg.type]}, you averaged ${formatSpeeds(leg)}.`;
 }
 
-function listRacingLegs(legs: Leg[]): Leg[] {
-  return legs.filter(({ durationS }) => durationS >= MIN_RACING_LEG_DURATION_S);
+function describeLeg(leg: CoachLeg): string {
+  return joinSentences([
+    describeLegSpeeds(leg),
+    leg.shiftGainM !== null && `You ${formatGain(leg.shiftGainM, 'wind shifts')}.`,
+    leg.currentGainM !== null && `You ${formatGain(leg.currentGainM, 'the modelled current')}.`,
+  ]);
 }
 
-function findReferencedLeg(legs: Leg[], [, digits, ordinal, noun]: string[]): Leg | undefined {
+/** `noun` is a match of `NOUN_PATTERN`. */
+function listRacingLegs(legs: CoachLeg[], noun: string): CoachLeg[] {
+  return legs
+    .filter(({ durationS }) => durationS >= MIN_RACING_LEG_DURATION_S)
+    .filter(({ type }) => noun === 'leg' || type === LEG_TYPES_BY_NOUN[noun]);
+}
+
+function findReferencedLeg(
+  legs: CoachLeg[],
+  [, digits, ordinal, noun]: string[],
+): CoachLeg | undefined {
   if (digits) return legs.find(({ number }) => number === Number(digits));
-  return listRacingLegs(legs)
-    .filter(({ type }) => noun === 'leg' || type === LEG_TYPES_BY_NOUN[noun])
-    .at(ordinal === 'last' ? -1 : ORDINALS.indexOf(ordinal));
+  return listRacingLegs(legs, noun).at(INDICES_BY_ORDINAL[ordinal] ?? parseInt(ordinal, 10) - 1);
 }
 
 /** Returns null unless at least two of `legs` have a value for `key`. */
-function describeRanking(legs: Leg[], key: 'pctPolar' | 'vmgKn', basis: string): string | null {
+function describeRanking(
+  legs: CoachLeg[],
+  key: 'pctPolar' | 'vmgKn',
+  basis: string,
+): string | null {
   const rankedLegs = legs
     .filter((leg) => leg[key] !== null)
     .sort((a, b) => (b[key] ?? 0) - (a[key] ?? 0));
@@ -42,8 +77,8 @@ function describeRanking(legs: Leg[], key: 'pctPolar' | 'vmgKn', basis: string):
   const [best, worst] = [rankedLegs[0], rankedLegs[rankedLegs.length - 1]];
   return joinSentences([
     `Comparing ${rankedLegs.length} ${basis}, leg ${best.number} was your best and leg ${worst.number} your worst.`,
-    describeLeg(best),
-    describeLeg(worst),
+    describeLegSpeeds(best),
+    describeLegSpeeds(worst),
     'A change in the wind can also cause that difference.',
   ]);
 }
@@ -60,11 +95,26 @@ export function describeLegs({ legs, legCount }: CoachStatistics, question: stri
     });
   }
 
-  const racingLegs = listRacingLegs(legs);
-  const beats = racingLegs.filter(({ type }) => type === 'upwind');
+  const noun = question.toLowerCase().match(LEG_RANKING_PATTERN)?.[1] ?? 'leg';
+  // VMG compares only legs on one point of sail.
+  const vmgNoun = noun === 'leg' ? 'upwind' : LEG_TYPES_BY_NOUN[noun];
   return [
-    describeRanking(racingLegs, 'pctPolar', 'legs against your polar') ??
-      describeRanking(beats, 'vmgKn', 'beats by VMG') ??
-      'I cannot rank your legs. It takes two beats, or two legs with a wind speed and a polar.',
+    describeRanking(listRacingLegs(legs, noun), 'pctPolar', 'legs against your polar') ??
+      describeRanking(listRacingLegs(legs, vmgNoun), 'vmgKn', `${vmgNoun} legs by VMG`) ??
+      'I cannot rank your legs. It takes two beats or runs, or two legs with a wind speed and a polar.',
   ];
+}
+
+export function describeShiftGains({ legs }: CoachStatistics): string {
+  const measuredLegs = legs.filter(({ shiftGainM }) => shiftGainM !== null);
+  if (measuredLegs.length === 0) return '';
+  const gainM = measuredLegs.reduce((sumM, { shiftGainM }) => sumM + (shiftGainM ?? 0), 0);
+  const legNames = joinPhrases(measuredLegs.map(({ number }) => `leg ${number}`));
+  return `You ${formatGain(gainM, 'wind shifts')} on ${legNames}.`;
+}
+
+export function describeOverstands({ legs }: CoachStatistics): string {
+  const [furthest] = legs.toSorted((a, b) => (b.overstoodM ?? 0) - (a.overstoodM ?? 0));
+  if (!furthest?.overstoodM) return '';
+  return `Your widest approach to a mark began about ${formatMetres(furthest.overstoodM)} beyond the layline on leg ${furthest.number}.`;
 }

@@ -67,6 +67,11 @@ export function describeSideSpeeds({
   return `Over all your upwind sailing you averaged ${formatKnots(portSogKn)} on port and ${formatKnots(starboardSogKn)} on starboard.`;
 }
 
+export function describeLiftedTack({ liftedTackPct }: CoachStatistics): string {
+  if (liftedTackPct === null) return '';
+  return `Upwind you were on the lifted tack for about ${formatPercent(liftedTackPct)} of the time.`;
+}
+
 export function describeHeel({ upwind, downwind }: CoachStatistics): string {
   const figures = joinPhrases([
     upwind.heelDeg !== null && `${formatDegrees(upwind.heelDeg)} upwind`,
@@ -83,7 +88,7 @@ export function describeManoeuvres(means: CoachStatistics['tacks'], type: Manoeu
     recoveryS !== null && `recovered in ${formatSeconds(recoveryS)}`,
     distanceLostM !== null && `lost ${formatMetres(Math.max(distanceLostM, 0))}`,
   ]);
-  return `You made ${formatCount(count, type)}. On average you ${figures}.`;
+  return `You made ${formatCount(count, type)}. On average you ${figures}. The Manoeuvres tab grades each one.`;
 }
 
 function describeStart({ raceNumber, sogKn, line }: Start): string {

@@ -1,0 +1,57 @@
+import { median } from 'simple-statistics';
+
+import type { Sample } from '../analysis/types';
+import type { Manoeuvre } from '../manoeuvres/types';
+import { calculateMean, calculateMeanHeadingDeg } from '../track/means';
+import { sliceAround, sliceByTime } from '../track/timeSeries';
+import { isTackingAngle } from './turns';
+
+const COURSE_WINDOW_S = 30;
+const MIN_COURSE_DURATION_S = 15;
+
+/** Mean values over a period of steady sailing. */
+export interface Course {
+  /** The middle of the period. */
+  t: number;
+  durationS: number;
+  headingDeg: number;
+  speedKn: number;
+}
+
+/** A tack with the steady sailing just before and after it. */
+export interface MeasuredTack extends Manoeuvre {
+  entry: Course;
+  exit: Course;
+}
+
+export function selectSteadySamples(samples: Sample[], startT: number, endT: number): Sample[] {
+  return sliceByTime(samples, { startT, endT }).filter(({ isSteady }) => isSteady);
+}
+
+export function measureCourse(samples: Sample[]): Course | null {
+  const headingDeg = calculateMeanHeadingDeg(samples);
+  const speedKn = calculateMean(samples, ({ sogKn }) => sogKn);
+  if (headingDeg === null || speedKn === null) return null;
+  const durationS = samples.reduce((sumS, sample) => sumS + sample.durationS, 0);
+  return { t: samples[Math.floor(samples.length / 2)].t, durationS, headingDeg, speedKn };
+}
+
+/** `before` and `after` are the steady samples on each side. Returns null if either is too short. */
+export function measureTack(
+  tack: Manoeuvre,
+  before: Sample[],
+  after: Sample[],
+): MeasuredTack | null {
+  if (before.length === 0 || after.length === 0 || !isTackingAngle(tack.turnAngleDeg)) return null;
+  const entryEndT = before[before.length - 1].t;
+  const entry = measureCourse(sliceAround(before, entryEndT, -COURSE_WINDOW_S, 0));
+  const exit = measureCourse(sliceAround(after, after[0].t, 0, COURSE_WINDOW_S));
+  if (!entry || !exit) return null;
+  const isMeasurable = Math.min(entry.durationS, exit.durationS) >= MIN_COURSE_DURATION_S;
+  return isMeasurable ? { ...tack, entry, exit } : null;
+}
+
+/** Returns half of the median tacking angle. `tacks` must not be empty. */
+export function calculateCloseHauledTwaDeg(tacks: MeasuredTack[]): number {
+  return median(tacks.map(({ turnAngleDeg }) => turnAngleDeg)) / 2;
+}
