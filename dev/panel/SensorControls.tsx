@@ -1,3 +1,4 @@
+import type { LineEnds } from '@luffline/core';
 import { useState, type ComponentProps, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
@@ -9,6 +10,7 @@ import { SwitchRow } from '@/components/SwitchRow';
 import { Text } from '@/components/Text';
 import { useAction } from '@/hooks/useAction';
 import { useLocationAccess } from '@/hooks/useRecording';
+import { useToast } from '@/hooks/useToast';
 import { formatBearing } from '@/i18n/format';
 import type { LocationAccess } from '@/ports/permissions';
 
@@ -50,6 +52,8 @@ function LabelledControl<Value extends string | number>(
 export function SensorControls({ environment }: { environment: DevEnvironment }): ReactElement {
   const { clock, playback, services, standIns } = environment;
   const { source, accuracyM, hasSignal, isBoatLevel } = useStore(playback);
+  const { startLine } = source;
+  const showToast = useToast();
   const locationAccess = useLocationAccess();
   const [speed, setSpeed] = useState(clock.getSpeed());
 
@@ -61,6 +65,14 @@ export function SensorControls({ environment }: { environment: DevEnvironment })
   function changeSpeed(nextSpeed: number): void {
     clock.setSpeed(nextSpeed);
     setSpeed(nextSpeed);
+  }
+
+  /** The simulated boat never sails to either end, so Ping cannot find its line. */
+  function pingStartLine({ pin, boatEnd }: LineEnds): void {
+    const t = clock.getTimeMs();
+    services.start.line.restorePing('pin', { ...pin, t });
+    services.start.line.restorePing('boatEnd', { ...boatEnd, t });
+    showToast({ message: 'Line pinged. The boat starts two minutes after Play simulator.' });
   }
 
   /** Leaves the app and returns, as a visit to the system settings does. */
@@ -81,6 +93,13 @@ export function SensorControls({ environment }: { environment: DevEnvironment })
             onPress={() => playback.setState({ source: createSimulatedSource() })}
           />
         </Grid>
+        {startLine && (
+          <Button
+            variant="secondary"
+            label="Ping the simulated line"
+            onPress={() => pingStartLine(startLine)}
+          />
+        )}
       </Banner>
       <LabelledControl
         label="Playback speed"

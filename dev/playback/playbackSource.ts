@@ -1,4 +1,10 @@
-import { analyzeSession, assertGpxByteCount, parseGpx, type TrackPoint } from '@luffline/core';
+import {
+  analyzeSession,
+  assertGpxByteCount,
+  parseGpx,
+  type LineEnds,
+  type TrackPoint,
+} from '@luffline/core';
 
 import type { PickedFile } from '@/ports/files';
 
@@ -9,13 +15,15 @@ export interface PlaybackSource {
   /** At least one point, in time order. */
   points: Omit<TrackPoint, 'accuracyM'>[];
   wind: { twdDeg: number; twsKn: number | null } | null;
+  /** Null for a file. */
+  startLine: LineEnds | null;
 }
 
 const SIMULATED_DURATION_S = 3 * 3600;
 
 export function createSimulatedSource(): PlaybackSource {
-  const { trackPoints, meanWind } = simulateSail({ durationS: SIMULATED_DURATION_S });
-  return { name: 'Simulated race', points: trackPoints, wind: meanWind };
+  const { trackPoints, meanWind, startLine } = simulateSail({ durationS: SIMULATED_DURATION_S });
+  return { name: 'Simulated race', points: trackPoints, wind: meanWind, startLine };
 }
 
 /** Analysis supplies the speed and course that a receiver has and most files lack. */
@@ -23,5 +31,5 @@ export async function loadGpxSource(file: PickedFile): Promise<PlaybackSource> {
   assertGpxByteCount(file.byteCount);
   const { trackPoints } = parseGpx(await file.readBytes());
   const { samples, report } = analyzeSession({ trackPoints, windRecords: [], polar: null });
-  return { name: file.name, points: samples, wind: report.wind };
+  return { name: file.name, points: samples, wind: report.wind, startLine: null };
 }

@@ -36,6 +36,14 @@ test('has a rival who sailed both races of the last day', () => {
   expect(headToHead?.legs.map(({ number }) => number)).toEqual([1, 2, 3, 4, 1, 2, 3, 4]);
 });
 
+test('gives the coach findings on the last day', () => {
+  const [session] = services.repositories.sessions.listSessions(
+    services.boats.findActiveBoat()!.id,
+  );
+
+  expect(services.coach.getReview(session, null).findings.length).toBeGreaterThan(0);
+});
+
 test('adds nothing when it is loaded again', async () => {
   await loadSampleSeason(services);
 

@@ -10,7 +10,7 @@ import { createSeasonPlan, type SessionPlan } from './seasonPlan';
 import { simulateSession } from './simulateSession';
 
 /** Identifies the sample boats, whatever they are renamed to. */
-const CLASS_NAME = 'Sample keelboat';
+const CLASS_NAME = 'Sample class';
 const START_HOUR_UTC = 11;
 const SEASON_PLAN = createSeasonPlan();
 

@@ -25,6 +25,23 @@ const FINAL_SPEED_FACTOR = 0.94;
 /** Good and bad days, in rotation. */
 const SPEED_FACTOR_OFFSETS = [-0.02, -0.03, 0.005, -0.015, 0.03, 0.025, -0.025, 0.03, 0.02, -0.02];
 
+/** In rotation, so that the coach has findings on most days. */
+const FAULTS: SailFaults[] = [
+  { slowTacksFrom: 'both' },
+  { sailingLowDeg: 8 },
+  {},
+  { slowTacksFrom: 'port', overstandDeg: 12 },
+];
+
+/** The rival is slower in a straight line and makes no mistakes, so the lead changes. */
+const RIVAL = {
+  name: 'Tern’s championship',
+  isRival: true,
+  seed: 101,
+  speedFactor: 0.9,
+  faults: {},
+};
+
 /** Oldest first. */
 const DAYS = [
   { name: 'Shakedown', twdDeg: 240, twsKn: 8 },
@@ -67,9 +84,9 @@ export function createSeasonPlan(): SessionPlan[] {
       isRival: false,
       seed: index + 1,
       speedFactor: INITIAL_SPEED_FACTOR + improvement + offset,
-      faults: seasonFraction < 0.4 ? { slowTacksFrom: 'port' } : {},
+      faults: FAULTS[index % FAULTS.length],
     };
   });
   const lastPlan = plans[plans.length - 1];
-  return [...plans, { ...lastPlan, name: 'Tern’s championship', isRival: true, seed: 101 }];
+  return [...plans, { ...lastPlan, ...RIVAL }];
 }
