@@ -1,9 +1,10 @@
+import { serializeGpx } from '@luffline/core';
 import { act, screen } from '@testing-library/react-native';
 
 import { changeSpeed, TWO_LAPS } from '@test/support/buildRace';
 import { buildTrack, NORTHERLY_WIND, START_T } from '@test/support/buildTrack';
 import { launchTestPhone } from '@test/support/launchTestPhone';
-import { pressControl, renderApp } from '@test/support/renderApp';
+import { fillField, pressControl, renderApp } from '@test/support/renderApp';
 import { seedBoat, seedSession } from '@test/support/seedPhone';
 import { makePro } from '@test/support/setPro';
 
@@ -116,4 +117,28 @@ test('compares two races of one session', async () => {
   );
 
   expect(await screen.findByLabelText('Time sailed, Race 1 5:00, Race 2 6:40')).toBeOnTheScreen();
+});
+
+test('an imported track becomes sail B', async () => {
+  const { phone, ownId } = await seedOwnSail();
+  const trackPoints = buildTrack(changeSpeed(TWO_LAPS, 5));
+  phone.standIns.files.queueFile('rival.gpx', serializeGpx({ name: 'Rival track', trackPoints }));
+  await renderApp(phone, `/compare?first=${ownId}`);
+
+  await pressControl('Import a rival’s GPX');
+  await fillField('Boat name', 'Tern');
+  await pressControl('Import');
+
+  expect(await screen.findByText('Kestrel led at 3 of 3 marks')).toBeOnTheScreen();
+});
+
+test('the summary of a rival’s track opens the comparison with the sailor’s own', async () => {
+  const { phone } = await seedOwnSail();
+  const boatId = seedBoat(phone, { name: 'Tern', isRival: true });
+  const trackPoints = buildTrack(changeSpeed(TWO_LAPS, 5));
+  await renderApp(phone, `/sessions/${await seedSession(phone, { boatId, trackPoints })}`);
+
+  await pressControl('Head to head with Kestrel');
+
+  expect(await screen.findByText('Kestrel led at 3 of 3 marks')).toBeOnTheScreen();
 });

@@ -257,9 +257,23 @@ describe('from other screens', () => {
   test('Finish opens the summary of an interrupted session', async () => {
     await openHomeAfterKill();
 
-    await pressControl('Finish');
+    await holdControl('Hold to finish');
 
     expect(await screen.findByLabelText('Time sailed, 1:00')).toBeOnTheScreen();
+  });
+
+  test('a short tap does not finish an interrupted session', async () => {
+    await openHomeAfterKill();
+
+    await pressControl('Hold to finish');
+
+    expect(screen.getByText('Recording was interrupted')).toBeOnTheScreen();
+  });
+
+  test('Home says when the first session will be listed', async () => {
+    await openHomeAfterKill();
+
+    expect(screen.getByText('This one appears here when you stop the session.')).toBeOnTheScreen();
   });
 
   test('a link to Live Session without a recording opens Home', async () => {
@@ -268,3 +282,15 @@ describe('from other screens', () => {
     expect(await screen.findByText('No sails yet')).toBeOnTheScreen();
   });
 });
+
+test.each(['Mark wind', 'Heel, Tap to level'])(
+  'the sheet of "%s" repeats the countdown',
+  async (name) => {
+    const { phone } = await openLiveSession();
+    act(() => phone.services.start.timer.start());
+
+    await pressControl(name);
+
+    expect(screen.getAllByText('To the gun')).toHaveLength(2);
+  },
+);

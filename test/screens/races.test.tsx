@@ -108,6 +108,16 @@ describe('Session Summary', () => {
     expect(await screen.findByLabelText('Average speed, 6.0 knots')).toBeOnTheScreen();
   });
 
+  test('gives no position on a line that the boat did not cross', async () => {
+    const { phone, url, addLine, addRace } = await seedImportedTrack();
+    addLine(90);
+    addRace(400, 590);
+
+    await renderApp(phone, `${url}?tab=race`);
+
+    expect(await screen.findByText(/You did not cross this line/)).toBeOnTheScreen();
+  });
+
   test('reports the start of a race', async () => {
     const { phone, url, addLine, addRace } = await seedImportedTrack();
     addLine(90);

@@ -4,14 +4,19 @@ import { act, configure, fireEvent, render, screen } from '@testing-library/reac
 import { getMockContext } from 'expo-router/testing-library';
 // The testing library must load first, because it mocks the router's native dependencies.
 import { ExpoRoot } from 'expo-router';
+import { FlatList } from 'react-native';
 
 import { ServiceProviders } from '@/screens/root/ServiceProviders';
 
 import type { TestPhone } from './launchTestPhone';
 
-const ROUTES_DIRECTORY = path.join(__dirname, '../../apps/mobile/app');
+export const ROUTES_DIRECTORY = path.join(__dirname, '../../apps/mobile/app');
 
 configure({ asyncUtilTimeout: 15_000 });
+
+// A list updates its state on a 50 ms timeout, which would fire outside `act`. Jest has no layout,
+// so that update never renders another row.
+Object.assign(FlatList, { defaultProps: { updateCellsBatchingPeriod: 3_600_000 } });
 
 /** Renders the real routes at `url`, past onboarding unless `isOnboarded` is false. */
 export async function renderApp({ services }: TestPhone, url = '/', { isOnboarded = true } = {}) {

@@ -12,12 +12,15 @@ interface BadgeProps {
   iconColor?: keyof Colors;
 }
 
+/** A badge shares a header with a title, which larger text would push out. */
+const MAX_BADGE_FONT_SCALE = 1.3;
+
 export function Badge({ label, icon, iconColor }: BadgeProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.badge}>
       {icon && <Icon name={icon} color={iconColor} />}
-      <Text variant="caption" style={styles.label}>
+      <Text variant="caption" maxFontSizeMultiplier={MAX_BADGE_FONT_SCALE} style={styles.label}>
         {label}
       </Text>
     </View>

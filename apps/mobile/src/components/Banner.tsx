@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { radii, spacing, useTheme } from '@/theme';
 
 import { Icon } from './Icon';
@@ -25,6 +26,8 @@ interface BannerProps {
 export function Banner({ tone, title, message, children }: BannerProps): ReactElement {
   const { colors } = useTheme();
   const { color, icon } = TONES[tone];
+  useAnnouncement(tone === 'info' ? null : title || message);
+
   return (
     <View style={[styles.banner, { backgroundColor: colors.surface, borderColor: colors[color] }]}>
       <View accessible role="alert" aria-live="polite" style={styles.row}>

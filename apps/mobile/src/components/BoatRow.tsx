@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Boat } from '@/database/schema';
@@ -11,12 +11,13 @@ interface BoatRowProps {
   onPress(): void;
   /** Makes the row one option of a single choice. */
   isSelected?: boolean;
-  trailing?: ReactNode;
+  isActive?: boolean;
 }
 
-export function BoatRow({ boat, ...rowProps }: BoatRowProps): ReactElement {
+export function BoatRow({ boat, isActive, ...rowProps }: BoatRowProps): ReactElement {
   const { t } = useTranslation();
   const subtitle = joinDetails([
+    isActive && t('boats.active'),
     boat.className,
     t(`boats.hullType.${boat.hullType}`),
     boat.isRival && t('boats.rival'),

@@ -24,6 +24,7 @@ export const BUTTON_STYLES = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radii.button,
   },
+  compact: { flexDirection: 'column', gap: 0, paddingHorizontal: 2, paddingVertical: 2 },
   label: { flexShrink: 1 },
 });
 
@@ -33,6 +34,8 @@ interface ButtonProps {
   variant?: keyof typeof BUTTON_VARIANTS;
   size?: keyof typeof touchTargets;
   icon?: IconName;
+  /** Puts a small label below the icon, so that four buttons fit in a row. */
+  isCompact?: boolean;
   isDisabled?: boolean;
   isPending?: boolean;
   /** Replaces `label` for screen readers. */
@@ -46,6 +49,7 @@ export function Button({
   variant = 'primary',
   size = 'ashore',
   icon,
+  isCompact = false,
   isDisabled = false,
   isPending = false,
   accessibilityLabel = label,
@@ -61,6 +65,7 @@ export function Button({
       onPress={onPress}
       style={[
         BUTTON_STYLES.button,
+        isCompact && BUTTON_STYLES.compact,
         { minHeight: touchTargets[size] },
         fill && { backgroundColor: colors[fill], borderColor: colors[border], borderWidth: 1 },
         style,
@@ -70,7 +75,12 @@ export function Button({
       {icon && !isPending && (
         <Icon name={icon} color={content} size={size === 'afloat' ? 'standalone' : 'inline'} />
       )}
-      <Text variant="section" color={content} align="center" style={BUTTON_STYLES.label}>
+      <Text
+        variant={isCompact ? 'strongCaption' : 'section'}
+        color={content}
+        align="center"
+        style={BUTTON_STYLES.label}
+      >
         {label}
       </Text>
     </Touchable>

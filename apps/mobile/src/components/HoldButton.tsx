@@ -19,6 +19,8 @@ interface HoldButtonProps {
   icon: IconName;
   onConfirm(): void;
   variant?: 'danger' | 'primary' | 'secondary';
+  /** As on `Button`. */
+  isCompact?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -29,6 +31,7 @@ export function HoldButton({
   icon,
   onConfirm,
   variant = 'danger',
+  isCompact = false,
   style,
 }: HoldButtonProps): ReactElement {
   const { colors } = useTheme();
@@ -81,13 +84,23 @@ export function HoldButton({
       onAccessibilityTap={handleConfirm}
       onAccessibilityAction={handleConfirm}
       accessibilityActions={[{ name: 'activate' }]}
-      style={[styles.button, { backgroundColor: colors[fill], borderColor: colors[border] }, style]}
+      style={[
+        styles.button,
+        isCompact && BUTTON_STYLES.compact,
+        { backgroundColor: colors[fill], borderColor: colors[border] },
+        style,
+      ]}
     >
       <Animated.View
         style={[styles.progress, { width: progressWidth, backgroundColor: colors[content] }]}
       />
       <Icon name={icon} color={content} size="standalone" />
-      <Text variant="section" color={content} align="center" style={styles.label}>
+      <Text
+        variant={isCompact ? 'strongCaption' : 'section'}
+        color={content}
+        align="center"
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

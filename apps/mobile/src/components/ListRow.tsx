@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { spacing } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
@@ -11,7 +12,7 @@ interface ListRowProps {
   title: string;
   subtitle?: string;
   icon?: IconName;
-  /** Shown before the text, in place of an icon. */
+  /** Shown before the text, in place of an icon. Large text leaves no room for either. */
   leading?: ReactNode;
   /** Shown after the text, outside the pressable area, so it may be a control. */
   trailing?: ReactNode;
@@ -31,11 +32,14 @@ export function ListRow({
   isSelected,
   isDestructive = false,
 }: ListRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const isOption = isSelected !== undefined;
   const content = (
     <>
-      {leading}
-      {icon && <Icon name={icon} size="standalone" color={isDestructive ? 'error' : 'primary'} />}
+      {!isLargeText && leading}
+      {!isLargeText && icon && (
+        <Icon name={icon} size="standalone" color={isDestructive ? 'error' : 'primary'} />
+      )}
       <View style={styles.text}>
         <Text variant="section" color={isDestructive ? 'error' : 'text'}>
           {title}

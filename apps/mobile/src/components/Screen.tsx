@@ -1,10 +1,10 @@
 import { useIsFocused, useNavigation } from 'expo-router';
-import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
 import { useHeaderHeight } from 'expo-router/react-navigation';
-import { useContext, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsTabScreen } from '@/hooks/useIsTabScreen';
 import { createStylesHook, spacing } from '@/theme';
 
 import { CountdownBar } from './CountdownBar';
@@ -45,7 +45,7 @@ export function Screen({
   const isFocused = useIsFocused();
   const headerHeight = useHeaderHeight();
   const insets = useSafeAreaInsets();
-  const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const isTabScreen = useIsTabScreen();
 
   useLayoutEffect(() => {
     const renderActions = (): ReactElement => <View style={styles.actions}>{headerActions}</View>;
@@ -63,7 +63,7 @@ export function Screen({
     >
       {isFocused && activity !== 'countdown' && <CountdownBar />}
       {isFocused && activity !== 'recording' && <RecordingBar />}
-      <View style={[styles.body, !isAboveTabBar && { paddingBottom: insets.bottom }]}>
+      <View style={[styles.body, !isTabScreen && { paddingBottom: insets.bottom }]}>
         {isScrollable ? (
           <ScrollView
             keyboardShouldPersistTaps="handled"

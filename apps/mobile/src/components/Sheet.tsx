@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStylesHook, radii, spacing } from '@/theme';
@@ -8,7 +8,7 @@ import { createStylesHook, radii, spacing } from '@/theme';
 import { Confirmation } from './Confirmation';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
-import { ToastHost } from './ToastHost';
+import { ToastView } from './ToastView';
 
 interface SheetProps {
   title: string;
@@ -35,7 +35,13 @@ export function Sheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
-  const requestClose = hasUnsavedChanges ? () => setIsConfirmingClose(true) : onClose;
+
+  function requestClose(): void {
+    Keyboard.dismiss();
+    // While the question is shown, Back and Close withdraw it.
+    if (hasUnsavedChanges) setIsConfirmingClose(!isConfirmingClose);
+    else onClose();
+  }
 
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={requestClose}>
@@ -44,7 +50,11 @@ export function Sheet({
         style={[styles.backdrop, { paddingTop: insets.top }]}
       >
         <Pressable aria-hidden tabIndex={-1} style={styles.outside} onPress={requestClose} />
-        <View aria-modal style={[styles.sheet, { paddingBottom: insets.bottom }]}>
+        <View
+          aria-modal
+          onAccessibilityEscape={requestClose}
+          style={[styles.sheet, { paddingBottom: insets.bottom }]}
+        >
           <View style={styles.header}>
             <Text role="heading" variant="title" style={styles.title}>
               {isConfirmingClose ? t('common.unsavedChanges.title') : title}
@@ -78,7 +88,7 @@ export function Sheet({
         </View>
       </KeyboardAvoidingView>
       {/* A modal covers the app's own toast. */}
-      <ToastHost />
+      <ToastView />
     </Modal>
   );
 }

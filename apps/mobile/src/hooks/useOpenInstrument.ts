@@ -8,6 +8,6 @@ export function useOpenInstrument(routeName: 'live' | 'timer'): () => void {
     const [rootLayout] = navigationRef.getRootState().routes;
     const isInStack = rootLayout.state?.routes.some(({ name }) => name === routeName);
     if (isInStack) router.dismissTo(`/${routeName}`);
-    else router.push(`/${routeName}`);
+    else router.navigate(`/${routeName}`);
   };
 }

@@ -21,6 +21,7 @@ export const typography = {
   body: { fontSize: 14, lineHeight: 20 },
   strong: { fontSize: 14, lineHeight: 20, fontWeight: '600' },
   caption: { fontSize: 12, lineHeight: 16 },
+  strongCaption: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
   label: {
     fontSize: 12,
     lineHeight: 16,

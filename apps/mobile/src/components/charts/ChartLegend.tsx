@@ -47,7 +47,10 @@ export const ChartLegend = memo(function ChartLegend({
   const markers = groupMarkers(data.markers ?? []).map(([marker]) => marker);
   // The title of the y axis already names a single series.
   const listedSeries = data.series.length > 1 ? data.series : [];
-  if (listedSeries.length + markers.length === 0) return null;
+  const lineLabels = (data.referenceLines ?? []).flatMap(({ axis, label }) =>
+    axis === 'y' && label ? [label] : [],
+  );
+  if (listedSeries.length + lineLabels.length + markers.length === 0) return null;
 
   return (
     <View style={styles.legend}>
@@ -58,6 +61,9 @@ export const ChartLegend = memo(function ChartLegend({
           color={getSeriesColor(series, index, theme)}
           isDashed={series.isDashed}
         />
+      ))}
+      {lineLabels.map((label) => (
+        <LineLegendEntry key={label} label={label} color={theme.colors.secondaryText} isDashed />
       ))}
       {markers.map((marker) => (
         <LegendEntry key={marker.label} label={marker.label}>

@@ -38,17 +38,12 @@ function createMarkersPathData(markers: ChartMarker[], layout: ChartLayout): str
     .join('');
 }
 
-/** Returns the anchor of a reference line's label, on the side of the line that has room. */
+/** Returns the anchor of a vertical line's label, on the side of the line that has room. */
 function calculateLabelAnchor(
-  { axis, value }: ReferenceLine,
-  { plotArea: { left, right, top }, fontSize, xScale, yScale }: ChartLayout,
+  { value }: ReferenceLine,
+  { plotArea: { left, right, top }, fontSize, xScale }: ChartLayout,
 ): { x: number; y: number; textAnchor: 'start' | 'end' } {
   const margin = fontSize / 2 + spacing.xs;
-  if (axis === 'y') {
-    const lineY = yScale(value);
-    const y = lineY - margin < top ? lineY + margin : lineY - margin;
-    return { x: right - spacing.xs, y, textAnchor: 'end' };
-  }
   const lineX = xScale(value);
   return lineX < (left + right) / 2
     ? { x: lineX + spacing.xs, y: top + margin, textAnchor: 'start' }
@@ -85,7 +80,7 @@ export const ChartPlot = memo(function ChartPlot({ data, layout }: ChartPlotProp
         />
       ))}
       {referenceLines.map((line, index) =>
-        line.label ? (
+        line.axis === 'x' && line.label ? (
           <SvgLabel
             key={index}
             {...calculateLabelAnchor(line, layout)}

@@ -73,3 +73,9 @@ test('moving the cursor does not render the plot again', async () => {
 
   expect(screen.UNSAFE_getByType(Svg).props).toBe(plotProps);
 });
+
+test('names a horizontal reference line in the legend', async () => {
+  await renderChart({ referenceLines: [{ axis: 'y', value: 6, label: 'Entry 6.0 kn' }] });
+
+  expect(screen.getByText('Entry 6.0 kn')).toBeOnTheScreen();
+});

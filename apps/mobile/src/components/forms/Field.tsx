@@ -3,6 +3,7 @@ import type { FieldError } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { spacing } from '@/theme';
 
 import { Text } from '../Text';
@@ -18,13 +19,17 @@ interface FieldProps {
 /** A label above an input, with its hint or error below. */
 export function Field({ label, hint, error, children }: FieldProps): ReactElement {
   const { t } = useTranslation();
+  const errorText =
+    error && t(String(error.message), { defaultValue: t('common.validation.invalid') });
+  useAnnouncement(errorText);
+
   return (
     <View style={styles.field}>
       <Text variant="strong">{label}</Text>
       {children}
       {error && (
         <Text role="alert" aria-live="polite" color="error">
-          {t(String(error.message), { defaultValue: t('common.validation.invalid') })}
+          {errorText}
         </Text>
       )}
       {!error && hint ? (

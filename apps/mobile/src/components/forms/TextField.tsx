@@ -33,6 +33,8 @@ export function TextField<Values extends FieldValues, Output>({
         value={value}
         onChangeText={onChange}
         onBlur={onBlur}
+        // The number pads of iOS have no return key, and this adds a Done button above them.
+        enterKeyHint="done"
         {...inputProps}
       />
     </Field>

@@ -11,6 +11,8 @@ const LABEL_FONT_SIZE = 12;
 const LABEL_OFFSET = 15;
 /** Labels of points that are closer than this could overlap. */
 const LABEL_CLEARANCE = 60;
+/** The wind badge could cover a label above a point that is closer than this to the top edge. */
+const TOP_CLEARANCE = 64;
 
 export function OverlayLines({
   lines,
@@ -37,7 +39,7 @@ export function OverlayLines({
   });
 }
 
-/** A label is above its point, or below it when a close neighbour is higher. */
+/** A label is above its point, or below it near the top edge or when a close neighbour is higher. */
 export function OverlayPoints({
   points,
   viewport,
@@ -62,7 +64,7 @@ export function OverlayPoints({
         <SvgLabel
           text={label}
           x={Math.max(margin, Math.min(viewport.width - margin, x))}
-          y={hasHigherNeighbour ? y + LABEL_OFFSET : y - LABEL_OFFSET}
+          y={hasHigherNeighbour || y < TOP_CLEARANCE ? y + LABEL_OFFSET : y - LABEL_OFFSET}
           textAnchor="middle"
           fontSize={LABEL_FONT_SIZE}
           fontWeight="700"

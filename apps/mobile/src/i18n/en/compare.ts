@@ -21,6 +21,7 @@ export const compare = {
   noWind: '“{{name}}” has no wind direction, which legs, wind angles and manoeuvres need.',
   headToHead: {
     title: 'Head to head',
+    open: 'Head to head with {{name}}',
     replay: 'Replay both boats',
     mapDescription: 'Map of both boats on their tracks',
     marksLed_one: '{{name}} led at the mark',

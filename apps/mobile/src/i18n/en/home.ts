@@ -8,5 +8,6 @@ export const home = {
   empty: {
     title: 'No sails yet',
     message: 'Press Start Session when you leave the shore, or import a track you already have.',
+    recordingMessage: 'This one appears here when you stop the session.',
   },
 };

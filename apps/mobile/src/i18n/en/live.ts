@@ -3,7 +3,7 @@ export const live = {
   status: { recording: 'Recording', paused: 'Paused' },
   pause: 'Pause',
   resume: 'Resume',
-  finish: 'Finish',
+  finish: { label: 'Hold to finish', hint: 'Press and hold to finish the session.' },
   stop: { label: 'Hold to stop', hint: 'Press and hold to stop the session.' },
   timer: 'Timer',
   markWind: 'Mark wind',

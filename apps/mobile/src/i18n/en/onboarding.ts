@@ -20,5 +20,5 @@ export const onboarding = {
     message:
       'Luffline shows when it is recording, and tells you at once if it loses GPS. It sends nothing else.',
   },
-  boat: { title: 'What do you sail?' },
+  boat: { title: 'What do you sail?', signIn: 'Already have an account? Sign in' },
 };

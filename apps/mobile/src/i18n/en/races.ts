@@ -54,8 +54,11 @@ export const races = {
       boat: 'You started {{distanceM}} m from the committee boat.',
       outsideBoat: 'You were outside the committee boat.',
     },
+    notCrossed:
+      'You did not cross this line near the gun. If the committee moves the line, ping it again.',
     noTrack: 'Nothing was recorded at the moment of this gun.',
-    noLine: 'Ping both ends before the gun to see the bias, and where and when you crossed.',
+    noLine:
+      'With Pro, ping both ends before the gun to see the bias, and where and when you crossed.',
     noWind: 'Set the wind to see the bias, and where and when you crossed.',
   },
 };

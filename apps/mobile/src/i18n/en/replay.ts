@@ -22,6 +22,5 @@ export const replay = {
     worst: { tack: 'Slowest tack', gybe: 'Slowest gybe' },
     legs: 'Jump to a leg',
     start: 'Start',
-    against: 'Head to head with {{name}}',
   },
 };

@@ -25,6 +25,7 @@ export const summary = {
       message:
         'No usable GPS positions were recorded in this time. Use the menu above to edit or delete it.',
     },
+    deleted: { title: 'This session was deleted', action: 'Open Recently deleted' },
     recording: {
       title: 'Still recording',
       message: 'The summary appears when you stop the session.',
@@ -74,6 +75,7 @@ export const summary = {
     lifted: 'Lifted',
     gain: 'Gained',
     overstood: 'Overstood',
+    vmgMade: 'VMG made',
   },
   legs: {
     title: 'Legs',

@@ -76,7 +76,7 @@ export const weather = {
       none: 'No wind is set for this session.',
       entryCount: '{{count}} entries in the wind log',
       modelSpeed: 'Speed from the weather model',
-      edit: 'Change wind',
+      edit: 'Edit wind',
       set: 'Enter wind',
     },
     marine: {

@@ -40,7 +40,7 @@ export function AccountScreen(): ReactElement {
           icon="settings-outline"
           title={t('account.settings.title')}
           subtitle={t('account.settings.subtitle')}
-          onPress={() => router.push('/settings')}
+          onPress={() => router.navigate('/settings')}
         />
       </Card>
       {account && <AccountActions email={account.email} />}

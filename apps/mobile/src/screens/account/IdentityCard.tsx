@@ -22,12 +22,12 @@ export function IdentityCard(): ReactElement {
         <Grid columnCount={2}>
           <Button
             label={t('account.signIn.modes.password.submit')}
-            onPress={() => router.push('/sign-in')}
+            onPress={() => router.navigate('/sign-in')}
           />
           <Button
             variant="secondary"
             label={t('account.signIn.modes.register.submit')}
-            onPress={() => router.push('/sign-in?mode=register')}
+            onPress={() => router.navigate('/sign-in?mode=register')}
           />
         </Grid>
       </Card>
@@ -48,7 +48,7 @@ export function IdentityCard(): ReactElement {
           title={t('account.expired.title')}
           message={t('account.expired.message')}
         >
-          <Button label={t('account.expired.action')} onPress={() => router.push('/sign-in')} />
+          <Button label={t('account.expired.action')} onPress={() => router.navigate('/sign-in')} />
         </Banner>
       )}
     </>

@@ -62,7 +62,7 @@ export function SubscriptionCard(): ReactElement {
       ) : (
         <View>
           <Button label={t('pro.upgrade.title')} onPress={() => openUpgradeSheet('startLine')} />
-          <RestoreButton onSignInRequired={() => router.push('/sign-in')} />
+          <RestoreButton onSignInRequired={() => router.navigate('/sign-in')} />
         </View>
       )}
     </Card>

@@ -37,7 +37,7 @@ function BoatEditor({ boat }: { boat: Boat }): ReactElement {
           icon="speedometer-outline"
           title={t('boats.polars.title')}
           subtitle={activePolar?.name ?? t('boats.polars.none')}
-          onPress={() => router.push(`/boats/${boat.id}/polars`)}
+          onPress={() => router.navigate(`/boats/${boat.id}/polars`)}
         />
       </Card>
       <BoatFields control={control} />

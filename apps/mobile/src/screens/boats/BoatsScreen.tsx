@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge } from '@/components/Badge';
 import { BoatRow } from '@/components/BoatRow';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -12,7 +11,6 @@ import type { Boat } from '@/database/schema';
 import { useActiveBoat, useBoats } from '@/hooks/useBoats';
 
 function BoatGroup({ title, boats }: { title: string; boats: Boat[] }): ReactElement | null {
-  const { t } = useTranslation();
   const activeBoat = useActiveBoat();
   if (boats.length === 0) return null;
   return (
@@ -21,8 +19,8 @@ function BoatGroup({ title, boats }: { title: string; boats: Boat[] }): ReactEle
         <BoatRow
           key={boat.id}
           boat={boat}
-          trailing={boat.id === activeBoat?.id && <Badge label={t('boats.active')} />}
-          onPress={() => router.push(`/boats/${boat.id}`)}
+          isActive={boat.id === activeBoat?.id}
+          onPress={() => router.navigate(`/boats/${boat.id}`)}
         />
       ))}
     </Card>
@@ -40,7 +38,7 @@ export function BoatsScreen(): ReactElement {
         <Button
           icon="add-outline"
           label={t('boats.add')}
-          onPress={() => router.push('/boats/new')}
+          onPress={() => router.navigate('/boats/new')}
         />
       }
     >

@@ -1,4 +1,5 @@
 import { requireBoth } from '@luffline/core';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -59,7 +60,10 @@ function CompareContent({ onImport }: { onImport(): void }): ReactElement {
 
 export function CompareScreen(): ReactElement {
   const { t } = useTranslation();
-  const gpxImport = useGpxImport();
+  const { first } = useLocalSearchParams<{ first?: string }>();
+  const gpxImport = useGpxImport((sessionId) =>
+    router.setParams(first ? { second: sessionId } : { first: sessionId }),
+  );
   return (
     <Screen title={t('compare.title')}>
       <ProGate feature="compare">

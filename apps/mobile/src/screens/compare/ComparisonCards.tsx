@@ -30,7 +30,7 @@ export function ComparisonCards({ sails }: { sails: Pair<Sail> }): ReactElement 
   const windlessSession = sails.find((_, index) => analyses[index].report.wind === null)?.session;
 
   function openReplay(startT: number): void {
-    router.push({ pathname: '/compare/replay', params: { ...params, t: startT } });
+    router.navigate({ pathname: '/compare/replay', params: { ...params, t: startT } });
   }
 
   return (

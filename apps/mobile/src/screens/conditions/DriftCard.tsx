@@ -10,6 +10,7 @@ import { View } from 'react-native';
 
 import { DataTable } from '@/components/DataTable';
 import { formatNumber } from '@/i18n/format';
+import { formatSignedNumber } from '@/i18n/formatSignedNumber';
 import { createStylesHook } from '@/theme';
 
 import { describeLeg, formatLegName } from '../summary/statisticsTable';
@@ -17,11 +18,6 @@ import { LegDriftDiagram, SessionDriftDiagram } from './DriftDiagrams';
 import { ModelledCard } from './ModelledCard';
 
 const COLUMN_KEYS = ['moved', 'currentGain', 'shiftGain'] as const;
-
-function formatGain(gainM: number | undefined): string {
-  const text = formatNumber(gainM);
-  return Number(text) > 0 ? `+${text}` : text;
-}
 
 interface DriftCardProps {
   report: SessionReport;
@@ -50,8 +46,8 @@ export function DriftCard({ report, records }: DriftCardProps): ReactElement {
     detail: describeLeg(leg, t),
     values: [
       formatNumber(drift?.distanceM),
-      formatGain(drift?.gainM),
-      formatGain(shiftGainsM.get(leg.index)),
+      formatSignedNumber(drift?.gainM),
+      formatSignedNumber(shiftGainsM.get(leg.index)),
     ],
     isSelected: leg.index === selectedIndex,
     onPress: drift

@@ -18,8 +18,12 @@ interface GpxImport {
   sheet: ReactElement | null;
 }
 
-/** Runs a GPX import from the file picker to the new session's summary. */
-export function useGpxImport(): GpxImport {
+function openSummary(sessionId: string): void {
+  router.navigate(`/sessions/${sessionId}`);
+}
+
+/** Runs a GPX import from the file picker to `onImported`, which by default opens the session. */
+export function useGpxImport(onImported = openSummary): GpxImport {
   const { t } = useTranslation();
   const { ports, sessions } = useServices();
   const [readFraction, setReadFraction] = useState<number | null>(null);
@@ -45,9 +49,9 @@ export function useGpxImport(): GpxImport {
     setPreview(null);
   }
 
-  function openSession(sessionId: string): void {
+  function completeImport(sessionId: string): void {
     closeSheet();
-    router.push(`/sessions/${sessionId}`);
+    onImported(sessionId);
   }
 
   function renderContent(): ReactElement {
@@ -60,9 +64,13 @@ export function useGpxImport(): GpxImport {
       );
     }
     if (preview.duplicate)
-      return <DuplicateNotice session={preview.duplicate} onOpen={openSession} />;
+      return <DuplicateNotice session={preview.duplicate} onOpen={completeImport} />;
     return (
-      <ImportForm preview={preview} onDirtyChange={setHasUnsavedChanges} onImported={openSession} />
+      <ImportForm
+        preview={preview}
+        onDirtyChange={setHasUnsavedChanges}
+        onImported={completeImport}
+      />
     );
   }
 

@@ -24,7 +24,7 @@ export function ActiveBoatCard(): ReactElement {
 
   function addBoat(): void {
     setIsPickerOpen(false);
-    router.push('/boats/new');
+    router.navigate('/boats/new');
   }
 
   return (

@@ -7,6 +7,7 @@ import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
 import { SessionRow } from '@/components/SessionRow';
+import { useRecorderState } from '@/hooks/useRecording';
 import { useSessions } from '@/hooks/useSession';
 
 import { useGpxImport } from '../gpxImport/useGpxImport';
@@ -19,6 +20,7 @@ const RECENT_SESSION_COUNT = 3;
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
   const recentSessions = useSessions().slice(0, RECENT_SESSION_COUNT);
+  const isIdle = useRecorderState((state) => state.status === 'idle');
   const gpxImport = useGpxImport();
 
   return (
@@ -31,7 +33,7 @@ export function HomeScreen(): ReactElement {
             variant="secondary"
             icon="timer-outline"
             label={t('home.startTimer')}
-            onPress={() => router.push('/timer')}
+            onPress={() => router.navigate('/timer')}
           />
         </>
       }
@@ -42,7 +44,7 @@ export function HomeScreen(): ReactElement {
         <EmptyState
           icon="navigate-outline"
           title={t('home.empty.title')}
-          message={t('home.empty.message')}
+          message={t(isIdle ? 'home.empty.message' : 'home.empty.recordingMessage')}
         >
           <Button
             variant="plain"
@@ -57,7 +59,7 @@ export function HomeScreen(): ReactElement {
             <SessionRow
               key={session.id}
               session={session}
-              onPress={() => router.push(`/sessions/${session.id}`)}
+              onPress={() => router.navigate(`/sessions/${session.id}`)}
             />
           ))}
         </Card>

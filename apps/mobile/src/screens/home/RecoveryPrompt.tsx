@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Grid } from '@/components/Grid';
+import { HoldButton } from '@/components/HoldButton';
 import { LocationAccessBanner } from '@/components/LocationAccessBanner';
 import { useAction } from '@/hooks/useAction';
 import { useRecorderState } from '@/hooks/useRecording';
@@ -16,10 +17,10 @@ export function RecoveryPrompt(): ReactElement | null {
   const { t } = useTranslation();
   const { recorder } = useServices().recording;
   const pauseReason = useRecorderState((state) => state.pauseReason);
-  const finishSession = useStopSession((sessionId) => router.push(`/sessions/${sessionId}`));
+  const finishSession = useStopSession((sessionId) => router.navigate(`/sessions/${sessionId}`));
   const resumeSession = useAction(async () => {
     await recorder.resumeRecording();
-    router.push('/live');
+    router.navigate('/live');
   });
 
   if (!pauseReason) return null;
@@ -38,12 +39,12 @@ export function RecoveryPrompt(): ReactElement | null {
             isPending={resumeSession.isPending}
             onPress={resumeSession.run}
           />
-          <Button
+          <HoldButton
             variant="secondary"
-            size="afloat"
             icon="checkmark-outline"
-            label={t('live.finish')}
-            onPress={finishSession.run}
+            label={t('live.finish.label')}
+            hint={t('live.finish.hint')}
+            onConfirm={finishSession.run}
           />
         </Grid>
       </Banner>

@@ -24,7 +24,7 @@ export function StartSessionButton(): ReactElement {
   const openSession = useAction(async () => {
     try {
       if (isIdle) await recorder.startRecording();
-      router.push('/live');
+      router.navigate('/live');
     } catch (error) {
       if (!(error instanceof CodedError && error.code === 'live.errors.noLocationAccess'))
         throw error;

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
+import { CountdownBar } from '@/components/CountdownBar';
 import type { IconName } from '@/components/Icon';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
@@ -34,7 +35,11 @@ export function LevelSheet({ onClose }: { onClose(): void }): ReactElement {
   }
 
   return (
-    <Sheet title={t('live.level.title')} onClose={onClose}>
+    <Sheet
+      title={t('live.level.title')}
+      pinnedContent={<CountdownBar onPress={onClose} />}
+      onClose={onClose}
+    >
       <Text>{t('live.level.instruction')}</Text>
       {MOUNTING_OPTIONS.map(({ mounting, icon }) => (
         <Button

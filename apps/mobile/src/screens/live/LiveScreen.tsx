@@ -17,8 +17,9 @@ export function LiveScreen(): ReactElement | null {
   useFocusEffect(
     useCallback(() => {
       if (activeSessionId) return;
-      if (storedSessionId) router.replace(`/sessions/${storedSessionId}`);
-      else router.dismissTo('/');
+      // Start Timer may be below this screen, and Back from the summary must not lead to it.
+      router.dismissTo('/');
+      if (storedSessionId) router.navigate(`/sessions/${storedSessionId}`);
     }, [activeSessionId, storedSessionId]),
   );
 

@@ -3,16 +3,13 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/Button';
 import { GpsBadge } from '@/components/GpsBadge';
-import { Grid } from '@/components/Grid';
 import { IconButton } from '@/components/IconButton';
 import { LocationAccessBanner } from '@/components/LocationAccessBanner';
 import { Screen } from '@/components/Screen';
 import { TouchLock } from '@/components/TouchLock';
 import type { Session } from '@/database/schema';
 import { useKeepAwake } from '@/hooks/useKeepAwake';
-import { useOpenInstrument } from '@/hooks/useOpenInstrument';
 import { spacing } from '@/theme';
 
 import { MarkWindSheet } from '../wind/MarkWindSheet';
@@ -27,13 +24,13 @@ export function LiveSession({ session }: { session: Session }): ReactElement {
   const [overlay, setOverlay] = useState<'level' | 'markWind' | 'touchLock' | null>(null);
   const isLocked = overlay === 'touchLock';
   const closeOverlay = (): void => setOverlay(null);
-  const openTimer = useOpenInstrument('timer');
+
   useKeepAwake();
 
   function openPrerequisite(prerequisite: Prerequisite): void {
     if (prerequisite === 'level') setOverlay('level');
-    else if (prerequisite === 'polar') router.push(`/boats/${session.boatId}/polars`);
-    else router.push(`/wind?sessionId=${session.id}`);
+    else if (prerequisite === 'polar') router.navigate(`/boats/${session.boatId}/polars`);
+    else router.navigate(`/wind?sessionId=${session.id}`);
   }
 
   return (
@@ -45,7 +42,13 @@ export function LiveSession({ session }: { session: Session }): ReactElement {
           <GpsBadge />
         </View>
       }
-      footer={isLocked ? <TouchLock onUnlock={closeOverlay} /> : <RecordingControls />}
+      footer={
+        isLocked ? (
+          <TouchLock onUnlock={closeOverlay} />
+        ) : (
+          <RecordingControls onMarkWind={() => setOverlay('markWind')} />
+        )
+      }
     >
       <ProblemBanner />
       <LocationAccessBanner />
@@ -61,24 +64,6 @@ export function LiveSession({ session }: { session: Session }): ReactElement {
           />
         }
       />
-      {!isLocked && (
-        <Grid columnCount={2}>
-          <Button
-            variant="secondary"
-            size="afloat"
-            icon="timer-outline"
-            label={t('live.timer')}
-            onPress={openTimer}
-          />
-          <Button
-            variant="secondary"
-            size="afloat"
-            icon="flag-outline"
-            label={t('live.markWind')}
-            onPress={() => setOverlay('markWind')}
-          />
-        </Grid>
-      )}
       {overlay === 'level' && <LevelSheet onClose={closeOverlay} />}
       {overlay === 'markWind' && <MarkWindSheet sessionId={session.id} onClose={closeOverlay} />}
     </Screen>

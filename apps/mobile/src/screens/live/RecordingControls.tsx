@@ -1,39 +1,83 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { Grid } from '@/components/Grid';
 import { HoldButton } from '@/components/HoldButton';
 import { useAction } from '@/hooks/useAction';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsTallWindow } from '@/hooks/useIsTallWindow';
+import { useOpenInstrument } from '@/hooks/useOpenInstrument';
 import { useRecorderState } from '@/hooks/useRecording';
 import { useServices } from '@/hooks/useServices';
 import { useStopSession } from '@/hooks/useStopSession';
+import { spacing } from '@/theme';
 
-export function RecordingControls(): ReactElement {
+interface RecordingControlsProps {
+  onMarkWind(): void;
+}
+
+export function RecordingControls({ onMarkWind }: RecordingControlsProps): ReactElement {
   const { t } = useTranslation();
   const { recorder } = useServices().recording;
   const isPaused = useRecorderState((state) => state.status === 'paused');
+  const isCompact = !useIsTallWindow();
+  const isLargeText = useIsLargeText();
+  const openTimer = useOpenInstrument('timer');
   const stopSession = useStopSession();
   const togglePause = useAction(() =>
     isPaused ? recorder.resumeRecording() : recorder.pauseRecording(),
   );
 
+  const buttonProps = { isCompact, style: styles.equalWidth };
+  const isSingleRow = isCompact && !isLargeText;
+  const pairStyle = [styles.row, isSingleRow && styles.equalWidth];
+
   return (
-    <Grid columnCount={2}>
-      <Button
-        size="afloat"
-        variant={isPaused ? 'primary' : 'secondary'}
-        icon={isPaused ? 'play-outline' : 'pause-outline'}
-        label={t(isPaused ? 'live.resume' : 'live.pause')}
-        isPending={togglePause.isPending}
-        onPress={togglePause.run}
-      />
-      <HoldButton
-        icon="stop-outline"
-        label={t('live.stop.label')}
-        hint={t('live.stop.hint')}
-        onConfirm={stopSession.run}
-      />
-    </Grid>
+    <View style={isSingleRow ? styles.row : styles.column}>
+      <View style={pairStyle}>
+        <Button
+          {...buttonProps}
+          variant="secondary"
+          size="afloat"
+          icon="timer-outline"
+          label={t('live.timer')}
+          onPress={openTimer}
+        />
+        <Button
+          {...buttonProps}
+          variant="secondary"
+          size="afloat"
+          icon="flag-outline"
+          label={t('live.markWind')}
+          onPress={onMarkWind}
+        />
+      </View>
+      <View style={pairStyle}>
+        <Button
+          {...buttonProps}
+          size="afloat"
+          variant={isPaused ? 'primary' : 'secondary'}
+          icon={isPaused ? 'play-outline' : 'pause-outline'}
+          label={t(isPaused ? 'live.resume' : 'live.pause')}
+          isPending={togglePause.isPending}
+          onPress={togglePause.run}
+        />
+        <HoldButton
+          {...buttonProps}
+          icon="stop-outline"
+          label={t('live.stop.label')}
+          hint={t('live.stop.hint')}
+          onConfirm={stopSession.run}
+        />
+      </View>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  column: { gap: spacing.sm },
+  row: { flexDirection: 'row', gap: spacing.sm },
+  // A basis of 0 would leave the widths to differ by the buttons' padding.
+  equalWidth: { flexGrow: 1, flexBasis: '40%' },
+});

@@ -12,7 +12,7 @@ interface PageLayout {
 
 // In points at the default text size.
 const MIN_TWO_COLUMN_WIDTH = 280;
-const MIN_TWO_COLUMN_HEIGHT = 330;
+const MIN_TWO_COLUMN_HEIGHT = 290;
 const MIN_SINGLE_COLUMN_HEIGHT = 460;
 
 export function usePageLayout(): PageLayout {

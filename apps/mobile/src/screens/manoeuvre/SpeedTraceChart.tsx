@@ -14,6 +14,8 @@ interface SpeedTraceChartProps {
 
 /** Seconds from the moment that the boat crossed the wind. */
 export const TRACE_WINDOW_S: [number, number] = [-10, 30];
+/** Leaves room above the trace for the label of the turn. */
+const AXIS_PADDING_FACTOR = 1.2;
 
 export function SpeedTraceChart({ manoeuvre, samples }: SpeedTraceChartProps): ReactElement {
   const { t } = useTranslation();
@@ -24,7 +26,9 @@ export function SpeedTraceChart({ manoeuvre, samples }: SpeedTraceChartProps): R
   const trace = createSpeedTrace(samples, manoeuvre.t, ...TRACE_WINDOW_S);
   const points = trace.map(({ offsetS, sogKn }) => ({ x: offsetS, y: sogKn }));
   // The axis starts at zero, so that the depth of the dip is the share of speed that was lost.
-  const maxSpeedKn = Math.ceil(Math.max(entrySpeedKn, ...points.map(({ y }) => y)) + 0.5);
+  const maxSpeedKn = Math.ceil(
+    AXIS_PADDING_FACTOR * Math.max(entrySpeedKn, ...points.map(({ y }) => y)),
+  );
   const recoveryPoint = recoveryS > 0 ? points.find(({ x }) => x >= recoveryS - 0.5) : undefined;
   const markers: ChartMarker[] = recoveryPoint
     ? [{ ...recoveryPoint, label: t('summary.manoeuvre.recovered'), color: colors.text }]

@@ -1,6 +1,8 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/Button';
 import { BoatFields } from '@/components/forms/BoatFields';
 import { useBoatForm } from '@/hooks/forms/useBoatForm';
 import { useAction } from '@/hooks/useAction';
@@ -10,7 +12,7 @@ import { StepLayout } from './StepLayout';
 
 export function BoatStep({ onComplete }: { onComplete(): void }): ReactElement {
   const { t } = useTranslation();
-  const { boats } = useServices();
+  const { boats, ports } = useServices();
   const { control, handleSubmit } = useBoatForm();
   const saveAction = useAction(
     handleSubmit((details) => {
@@ -18,6 +20,11 @@ export function BoatStep({ onComplete }: { onComplete(): void }): ReactElement {
       onComplete();
     }),
   );
+
+  function openSignIn(): void {
+    onComplete();
+    router.navigate('/sign-in');
+  }
 
   return (
     <StepLayout
@@ -27,6 +34,9 @@ export function BoatStep({ onComplete }: { onComplete(): void }): ReactElement {
       action={saveAction}
     >
       <BoatFields control={control} canBeRival={false} />
+      {ports.apiUrl !== null && (
+        <Button variant="plain" label={t('onboarding.boat.signIn')} onPress={openSignIn} />
+      )}
     </StepLayout>
   );
 }

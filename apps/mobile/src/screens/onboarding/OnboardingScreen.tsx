@@ -1,6 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { BackHandler, KeyboardAvoidingView, Platform, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/Button';
@@ -20,6 +20,16 @@ export function OnboardingScreen(): ReactElement {
   const [, setHasCompletedOnboarding] = useSetting('hasCompletedOnboarding');
   const [stepIndex, setStepIndex] = useState(0);
   const step = INTRODUCTION_STEPS.at(stepIndex);
+
+  // The steps share one route, so Android's Back would otherwise close the app.
+  useEffect(() => {
+    if (Platform.OS !== 'android' || stepIndex === 0) return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      setStepIndex(stepIndex - 1);
+      return true;
+    });
+    return () => subscription.remove();
+  }, [stepIndex]);
 
   function completeStep(): void {
     if (step) setStepIndex(stepIndex + 1);

@@ -50,6 +50,7 @@ export function BinSheet({ axis, bin, grid, onChangeGrid, onClose }: BinSheetPro
         inputMode="decimal"
         autoFocus={bin === null}
         selectTextOnFocus
+        onSubmitEditing={() => submitBin()}
       />
       <Button label={t('common.done')} onPress={submitBin} />
       {bin !== null && grid[axis].length > 1 && (

@@ -2,6 +2,7 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
+import { useBoat } from '@/hooks/useBoats';
 import { useServices } from '@/hooks/useServices';
 
 import { ImportSummary } from './ImportSummary';
@@ -9,8 +10,9 @@ import { PolarEditor } from './PolarEditor';
 
 export function ImportPolarScreen(): ReactElement {
   const { boatId } = useLocalSearchParams<{ boatId: string }>();
+  const boat = useBoat(boatId);
   const { polarImport } = useStore(useServices().polars.transfer.store);
-  if (!polarImport) return <Redirect href={`/boats/${boatId}/polars`} />;
+  if (!boat || !polarImport) return <Redirect href={`/boats/${boatId}/polars`} />;
 
   return (
     <PolarEditor

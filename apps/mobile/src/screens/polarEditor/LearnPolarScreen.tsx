@@ -6,8 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { NotFound } from '@/components/NotFound';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Screen } from '@/components/Screen';
+import { useBoat } from '@/hooks/useBoats';
 import { useServices } from '@/hooks/useServices';
 import { formatTime } from '@/i18n/format';
 import type { LearningProgress, LearningResult } from '@/services/polars/polarLearning';
@@ -68,7 +70,9 @@ export function LearnPolarScreen(): ReactElement {
   const { t } = useTranslation();
   const { clock } = useServices().ports;
   const { boatId } = useLocalSearchParams<{ boatId: string }>();
+  const boat = useBoat(boatId);
   const { progress, result } = usePolarLearning(boatId);
+  if (!boat) return <NotFound />;
 
   if (!result || countPolarTargets(result.grid) === 0) {
     return (

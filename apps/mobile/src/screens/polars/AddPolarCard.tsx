@@ -8,7 +8,7 @@ import { usePolarImport } from '@/hooks/usePolarImport';
 
 export function AddPolarCard({ boatId }: { boatId: string }): ReactElement {
   const { t } = useTranslation();
-  const importAction = usePolarImport(() => router.push(`/boats/${boatId}/polars/import`));
+  const importAction = usePolarImport(() => router.navigate(`/boats/${boatId}/polars/import`));
   return (
     <Card variant="list" title={t('polars.add.title')}>
       <ListRow
@@ -21,13 +21,13 @@ export function AddPolarCard({ boatId }: { boatId: string }): ReactElement {
         icon="analytics-outline"
         title={t('polars.add.learn')}
         subtitle={t('polars.add.learnHint')}
-        onPress={() => router.push(`/boats/${boatId}/polars/learn`)}
+        onPress={() => router.navigate(`/boats/${boatId}/polars/learn`)}
       />
       <ListRow
         icon="grid-outline"
         title={t('polars.add.build')}
         subtitle={t('polars.add.buildHint')}
-        onPress={() => router.push(`/boats/${boatId}/polars/new`)}
+        onPress={() => router.navigate(`/boats/${boatId}/polars/new`)}
       />
     </Card>
   );

@@ -28,7 +28,7 @@ export function PolarRow({ polar, isActive }: { polar: Polar; isActive: boolean 
         <IconButton
           icon="create-outline"
           label={t('polars.list.edit', { name: polar.name })}
-          onPress={() => router.push(`/boats/${polar.boatId}/polars/${polar.id}`)}
+          onPress={() => router.navigate(`/boats/${polar.boatId}/polars/${polar.id}`)}
         />
       }
     />

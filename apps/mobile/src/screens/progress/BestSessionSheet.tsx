@@ -26,7 +26,7 @@ export function BestSessionSheet(props: BestSessionSheetProps): ReactElement {
 
   function closeAndNavigate(href: Href): void {
     onClose();
-    router.push(href);
+    router.navigate(href);
   }
 
   return (

@@ -37,7 +37,7 @@ export function NoPolarPrompt({ boatId }: { boatId: string }): ReactElement {
       <Button
         variant="secondary"
         label={t('summary.polarPrompt.noPolar.action')}
-        onPress={() => router.push(`/boats/${boatId}/polars`)}
+        onPress={() => router.navigate(`/boats/${boatId}/polars`)}
       />
     </Banner>
   );

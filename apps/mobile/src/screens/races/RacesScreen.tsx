@@ -30,7 +30,7 @@ function RaceRow({ race }: { race: SessionRace }): ReactElement {
         }),
         finishSource !== 'sailor' && t(`races.finishSource.${finishSource}`),
       ])}
-      onPress={() => router.push(`/sessions/${sessionId}/races/${id}`)}
+      onPress={() => router.navigate(`/sessions/${sessionId}/races/${id}`)}
     />
   );
 }
@@ -49,7 +49,7 @@ export function RacesScreen(): ReactElement {
         <Button
           icon="add-outline"
           label={t('races.add')}
-          onPress={() => router.push(`/sessions/${sessionId}/races/new`)}
+          onPress={() => router.navigate(`/sessions/${sessionId}/races/new`)}
         />
       }
     >

@@ -82,7 +82,9 @@ function StartDetails({ gunT, line, samples }: StartDetailsProps): ReactElement 
           name={t('races.report.crossingName')}
         />
       </Grid>
-      <Text>{describeLinePosition(report.line, t)}</Text>
+      <Text>
+        {lateS === null ? t('races.report.notCrossed') : describeLinePosition(report.line, t)}
+      </Text>
       <BiasCells line={{ ...line, twdDeg }} />
     </>
   );

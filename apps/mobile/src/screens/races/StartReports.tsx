@@ -32,7 +32,7 @@ function NoRacesCard({ session }: { session: Session }): ReactElement {
         variant="secondary"
         icon="add-outline"
         label={t('races.add')}
-        onPress={() => router.push(`/sessions/${session.id}/races/new`)}
+        onPress={() => router.navigate(`/sessions/${session.id}/races/new`)}
       />
     </Card>
   );
@@ -55,7 +55,7 @@ export function StartReports({ session, race }: StartReportsProps): ReactElement
         variant="secondary"
         icon="create-outline"
         label={t('races.edit')}
-        onPress={() => router.push(`/sessions/${session.id}/races`)}
+        onPress={() => router.navigate(`/sessions/${session.id}/races`)}
       />
     </>
   );

@@ -8,11 +8,9 @@ import { Card } from '@/components/Card';
 import { DataTable } from '@/components/DataTable';
 import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
-import { useBoats } from '@/hooks/useBoats';
-import { useSessions } from '@/hooks/useSession';
 import { formatTime, joinDetails } from '@/i18n/format';
-import { areConcurrent } from '@/services/debrief/comparison';
 
+import { HeadToHeadButtons } from '../compare/HeadToHeadButtons';
 import { describeLeg, formatLegName } from '../summary/statisticsTable';
 import type { SummaryTabProps } from '../summary/types';
 import { listMoments } from './listMoments';
@@ -20,20 +18,11 @@ import { listMoments } from './listMoments';
 /** The player needs the whole screen, so the tab lists the times to open it at. */
 export function ReplayTab({ session, report, race }: SummaryTabProps): ReactElement {
   const { t } = useTranslation();
-  const boats = useBoats();
-  const concurrentSessions = useSessions().filter((other) => areConcurrent(session, other));
 
   function playFrom(startT: number): void {
-    router.push({
+    router.navigate({
       pathname: '/sessions/[sessionId]/replay',
       params: { sessionId: session.id, raceId: race?.id, t: startT },
-    });
-  }
-
-  function openComparison(second: string): void {
-    router.push({
-      pathname: '/compare',
-      params: { first: session.id, firstRaceId: race?.id, second },
     });
   }
 
@@ -48,17 +37,7 @@ export function ReplayTab({ session, report, race }: SummaryTabProps): ReactElem
           }
           onPress={() => playFrom(report.vertices[0].t)}
         />
-        {concurrentSessions.map((other) => (
-          <Button
-            key={other.id}
-            variant="secondary"
-            icon="git-compare-outline"
-            label={t('replay.tab.against', {
-              name: boats.find(({ id }) => id === other.boatId)?.name,
-            })}
-            onPress={() => openComparison(other.id)}
-          />
-        ))}
+        <HeadToHeadButtons session={session} raceId={race?.id} />
       </Card>
       <Card variant="list" icon="bookmark-outline" title={t('replay.tab.moments')}>
         {listMoments(report, t).map((moment) => (

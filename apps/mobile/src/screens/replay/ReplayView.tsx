@@ -1,13 +1,14 @@
 import { createReplayFrame, type Replay, type ReplayFrame } from '@luffline/core';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { LineChart } from '@/components/charts/LineChart';
 import type { ChartData } from '@/components/charts/types';
 import { TrackView } from '@/components/track/TrackView';
 import type { BoatMarker, DrawnTrack } from '@/components/track/types';
+import { useIsTallWindow } from '@/hooks/useIsTallWindow';
 import { createStylesHook, spacing, useTheme } from '@/theme';
 
 import { ReplayControls } from './ReplayControls';
@@ -23,8 +24,7 @@ interface ReplayViewProps {
   renderInstruments(frame: ReplayFrame, isCompact: boolean): ReactNode;
 }
 
-// Heights in points.
-const MAX_COMPACT_WINDOW_HEIGHT = 740;
+/** In points. */
 const MIN_MAP_HEIGHT = 140;
 
 /** Fills the screen. The map takes the height that the instruments, scrubber and controls leave. */
@@ -33,7 +33,7 @@ export function ReplayView(props: ReplayViewProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
-  const window = useWindowDimensions();
+  const isCompact = !useIsTallWindow();
   const player = useReplayPlayer(replay);
   const replayT = useStore(player.store, (state) => state.t);
 
@@ -42,7 +42,6 @@ export function ReplayView(props: ReplayViewProps): ReactElement {
     const color = tracks[index].color ?? colors.text;
     return boat ? [{ position: boat, headingDeg: boat.smoothedHeadingDeg, color }] : [];
   });
-  const isCompact = window.height / window.fontScale <= MAX_COMPACT_WINDOW_HEIGHT;
 
   return (
     <>

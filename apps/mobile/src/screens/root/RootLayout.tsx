@@ -1,6 +1,7 @@
 import { Stack, ThemeProvider, type Theme as NavigationTheme } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { ToastHost } from '@/components/ToastHost';
@@ -12,6 +13,33 @@ import { AccountPrompts } from '../account/AccountPrompts';
 const REGULAR_FONT = { fontFamily: 'System', fontWeight: '400' } as const;
 const BOLD_FONT = { fontFamily: 'System', fontWeight: '600' } as const;
 
+/** Every route but onboarding. A link to one that is missing here would open with no way back. */
+const PROTECTED_ROUTES = [
+  'boats/[boatId]/index',
+  'boats/[boatId]/polars/[polarId]',
+  'boats/[boatId]/polars/import',
+  'boats/[boatId]/polars/index',
+  'boats/[boatId]/polars/learn',
+  'boats/[boatId]/polars/new',
+  'boats/new',
+  'compare/index',
+  'compare/replay',
+  'live',
+  'recently-deleted',
+  'sessions/[sessionId]/coach',
+  'sessions/[sessionId]/index',
+  'sessions/[sessionId]/manoeuvres/[t]',
+  'sessions/[sessionId]/races/[raceId]',
+  'sessions/[sessionId]/races/index',
+  'sessions/[sessionId]/races/new',
+  'sessions/[sessionId]/replay',
+  'settings',
+  'sign-in',
+  'timer',
+  'wind',
+  '+not-found',
+];
+
 function createNavigationTheme({ isDark, colors }: Theme): NavigationTheme {
   return {
     fonts: { regular: REGULAR_FONT, medium: BOLD_FONT, bold: BOLD_FONT, heavy: BOLD_FONT },
@@ -21,6 +49,7 @@ function createNavigationTheme({ isDark, colors }: Theme): NavigationTheme {
 }
 
 export function RootLayout(): ReactElement {
+  const { t } = useTranslation();
   const theme = useTheme();
   const [hasCompletedOnboarding] = useSetting('hasCompletedOnboarding');
 
@@ -30,13 +59,20 @@ export function RootLayout(): ReactElement {
         <StatusBar style={theme.isDark ? 'light' : 'dark'} />
         <Stack
           screenOptions={{
+            // The default is the route's file name, which iOS shows in the Back button's menu.
+            title: t('common.appName'),
             freezeOnBlur: true,
+            // From iOS 26, a swipe anywhere goes back by default, including on a chart or a map.
+            fullScreenGestureEnabled: false,
             headerBackButtonDisplayMode: 'minimal',
             headerTintColor: theme.colors.text,
           }}
         >
           <Stack.Protected guard={hasCompletedOnboarding}>
             <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
+            {PROTECTED_ROUTES.map((name) => (
+              <Stack.Screen key={name} name={name} />
+            ))}
           </Stack.Protected>
           <Stack.Protected guard={!hasCompletedOnboarding}>
             <Stack.Screen name="onboarding" options={{ headerShown: false }} />

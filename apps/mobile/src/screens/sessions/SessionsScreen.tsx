@@ -7,6 +7,7 @@ import { Grid } from '@/components/Grid';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { SessionList } from '@/components/SessionList';
+import { useIsPro } from '@/hooks/usePro';
 import { useSessions } from '@/hooks/useSession';
 
 import { useGpxImport } from '../gpxImport/useGpxImport';
@@ -14,6 +15,7 @@ import { useGpxImport } from '../gpxImport/useGpxImport';
 export function SessionsScreen(): ReactElement {
   const { t } = useTranslation();
   const sessions = useSessions();
+  const isPro = useIsPro();
   const gpxImport = useGpxImport();
 
   return (
@@ -24,7 +26,7 @@ export function SessionsScreen(): ReactElement {
         <IconButton
           icon="trash-outline"
           label={t('sessions.deleted.title')}
-          onPress={() => router.push('/recently-deleted')}
+          onPress={() => router.navigate('/recently-deleted')}
         />
       }
       footer={
@@ -37,16 +39,16 @@ export function SessionsScreen(): ReactElement {
           />
           <Button
             variant="secondary"
-            icon="git-compare-outline"
+            icon={isPro ? 'git-compare-outline' : 'lock-closed-outline'}
             label={t('sessions.compare')}
-            onPress={() => router.push('/compare')}
+            onPress={() => router.navigate('/compare')}
           />
         </Grid>
       }
     >
       <SessionList
         sessions={sessions}
-        onPress={(sessionId) => router.push(`/sessions/${sessionId}`)}
+        onPress={(sessionId) => router.navigate(`/sessions/${sessionId}`)}
       />
       {gpxImport.sheet}
     </Screen>

@@ -47,7 +47,7 @@ export function LinePanel(): ReactElement {
               ? t('start.line.needsWind')
               : t('start.line.wind', { twdDeg: formatBearing(twdDeg) })
           }
-          onPress={() => router.push('/wind')}
+          onPress={() => router.navigate('/wind')}
         />
         <ToggleButton
           label={t('start.line.downwindStart')}

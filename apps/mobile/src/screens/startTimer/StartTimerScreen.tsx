@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Banner } from '@/components/Banner';
@@ -9,6 +9,7 @@ import { LocationAccessBanner } from '@/components/LocationAccessBanner';
 import { ProGate } from '@/components/pro/ProGate';
 import { Screen, SCREEN_CONTENT_STYLE } from '@/components/Screen';
 import { TouchLock } from '@/components/TouchLock';
+import { useIsTallWindow } from '@/hooks/useIsTallWindow';
 import { useKeepAwake } from '@/hooks/useKeepAwake';
 import { useIsPro } from '@/hooks/usePro';
 import { useLocationAccess } from '@/hooks/useRecording';
@@ -25,19 +26,15 @@ import { SequencePicker } from './SequencePicker';
 import { SoundToggles } from './SoundToggles';
 import { MainControl, RunningControls } from './TimerControls';
 
-/** In points at the default text size. In a shorter window, all but the main control scrolls. */
-const MIN_TALL_WINDOW_HEIGHT = 740;
-
 export function StartTimerScreen(): ReactElement {
   const { t } = useTranslation();
   const { recording, start } = useServices();
-  const { height, fontScale } = useWindowDimensions();
   const isRunning = useTimerState(({ gunT }) => gunT !== null);
   const isCountingDown = useTimerState(({ remainingS }) => remainingS !== null && remainingS > 0);
   const marks = useTimerState(({ sequence }) => formatMarks(sequence.marksMin));
   const hasLocationAccess = isPreciseAccess(useLocationAccess());
   const canRunLocked = useStore(recording.sensors.store, (state) => state.isRunning);
-  const isTallWindow = height / fontScale >= MIN_TALL_WINDOW_HEIGHT;
+  const isTallWindow = useIsTallWindow();
   const isPro = useIsPro();
   const scrollViewRef = useRef<ScrollView>(null);
   const [isLocked, setIsLocked] = useState(false);
@@ -87,7 +84,6 @@ export function StartTimerScreen(): ReactElement {
           <>
             <ClassRulesNote />
             <SequencePicker />
-            <SoundToggles />
           </>
         )}
         {!hasLocationAccess && <Banner tone="warning" message={t('start.keepOpen')} />}
@@ -98,7 +94,7 @@ export function StartTimerScreen(): ReactElement {
           <LinePanel />
         </ProGate>
         {hasScrollingControls && isLineFirst && <RunningControls />}
-        {isRunning && <SoundToggles />}
+        <SoundToggles />
       </ScrollView>
     </Screen>
   );

@@ -64,8 +64,8 @@ export function LegFigures({ leg, legCount }: LegFiguresProps): ReactElement {
     <>
       <LegStepper leg={leg} legCount={legCount} />
       <FigureGrid columnCount={3}>
-        <MetricCell metric="distance" value={leg.distanceNm} />
         <MetricCell metric="duration" value={leg.durationS} />
+        <MetricCell metric="distance" value={leg.distanceNm} />
         <MetricCell metric="pctPolar" value={leg.avgPctPolar} />
         <ReadingCell
           {...formatMetric('sog', leg.avgSog, t)}

@@ -29,8 +29,8 @@ function Totals({ totals, manoeuvreCount }: TotalsProps): ReactElement {
   const { t } = useTranslation();
   return (
     <FigureGrid columnCount={3}>
-      <MetricCell metric="distance" value={totals.distanceNm} />
       <MetricCell metric="duration" value={totals.durationS} />
+      <MetricCell metric="distance" value={totals.distanceNm} />
       <MetricCell metric="pctPolar" value={totals.avgPctPolar} />
       <MetricCell metric="avgSog" value={totals.avgSogKn} />
       <MetricCell metric="maxSog" value={totals.maxSogKn} />

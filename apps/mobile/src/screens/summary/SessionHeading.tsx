@@ -14,6 +14,9 @@ interface SessionHeadingProps extends Omit<SummaryTabProps, 'report'> {
   races: SessionRace[] | null;
 }
 
+/** The header truncates a longer name. */
+const MAX_HEADER_NAME_LENGTH = 24;
+
 /** The date, times and boat, and the choice between the whole session and one race. */
 export function SessionHeading({ session, race, races }: SessionHeadingProps): ReactElement {
   const boat = useBoat(session.boatId);
@@ -24,6 +27,9 @@ export function SessionHeading({ session, race, races }: SessionHeadingProps): R
 
   return (
     <>
+      {session.name.length > MAX_HEADER_NAME_LENGTH && (
+        <Text variant="section">{session.name}</Text>
+      )}
       <Text color="secondaryText">
         {joinDetails([formatTime(startT, 'date'), times, boat?.name])}
       </Text>

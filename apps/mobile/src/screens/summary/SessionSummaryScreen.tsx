@@ -7,7 +7,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { NotFound } from '@/components/NotFound';
 import { Screen } from '@/components/Screen';
-import { useSession } from '@/hooks/useSession';
+import { useQuery } from '@/hooks/useQuery';
 
 import { SessionActionsSheet } from './actions/SessionActionsSheet';
 import { SummaryContent } from './SummaryContent';
@@ -15,9 +15,26 @@ import { SummaryContent } from './SummaryContent';
 export function SessionSummaryScreen(): ReactElement {
   const { t } = useTranslation();
   const { sessionId } = useLocalSearchParams<{ sessionId: string }>();
-  const session = useSession(sessionId);
+  const session = useQuery(({ sessions }) => sessions.findSession(sessionId), [sessionId]);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   if (!session) return <NotFound />;
+
+  if (session.deletedAt !== null) {
+    return (
+      <Screen title={session.name}>
+        <EmptyState
+          icon="trash-outline"
+          title={t('summary.status.deleted.title')}
+          message={t('sessions.deleted.retention')}
+        >
+          <Button
+            label={t('summary.status.deleted.action')}
+            onPress={() => router.replace('/recently-deleted')}
+          />
+        </EmptyState>
+      </Screen>
+    );
+  }
 
   if (session.state === 'recording' || session.state === 'paused') {
     return (

@@ -8,9 +8,11 @@ import { EmptyState } from '@/components/EmptyState';
 import { LoadingState } from '@/components/LoadingState';
 import { SCREEN_CONTENT_STYLE } from '@/components/Screen';
 import type { Session } from '@/database/schema';
+import { useBoat } from '@/hooks/useBoats';
 import { useRaces } from '@/hooks/useRaces';
 import { useSessionReport } from '@/hooks/useSessionAnalysis';
 
+import { HeadToHeadButtons } from '../compare/HeadToHeadButtons';
 import { AnalysisFailure, useHasAnalysisFailed } from './AnalysisFailure';
 import { OverviewCard } from './OverviewCard';
 import { ReportList } from './ReportList';
@@ -22,6 +24,7 @@ import { WindPrompt } from './WindPrompt';
 export function SummaryContent({ session }: { session: Session }): ReactElement {
   const { t } = useTranslation();
   const params = useLocalSearchParams<{ tab?: string; raceId?: string; legIndex?: string }>();
+  const boat = useBoat(session.boatId);
   const hasFailed = useHasAnalysisFailed(session.id);
   // Resolving races runs the analysis again, so it would repeat the failure.
   const races = useRaces(hasFailed ? null : session);
@@ -62,6 +65,7 @@ export function SummaryContent({ session }: { session: Session }): ReactElement 
     <ReportList {...tabProps} tab={tab} selectedLeg={selectedLeg}>
       {heading}
       <OverviewCard {...tabProps} selectedLeg={selectedLeg} />
+      {boat?.isRival && <HeadToHeadButtons session={session} raceId={race?.id} />}
       {isProcessed && <WindPrompt session={session} report={report} />}
       {!isProcessed && !hasFailed && (
         <Banner tone="info" message={t('summary.status.reanalysing')} />

@@ -2,7 +2,7 @@ import type { Manoeuvre } from '@luffline/core';
 import { router } from 'expo-router';
 
 export function openWindEntry(sessionId: string): void {
-  router.push({ pathname: '/wind', params: { sessionId } });
+  router.navigate({ pathname: '/wind', params: { sessionId } });
 }
 
 export function openManoeuvre(
@@ -10,7 +10,7 @@ export function openManoeuvre(
   manoeuvre: Pick<Manoeuvre, 't'>,
   raceId?: string,
 ): void {
-  router.push({
+  router.navigate({
     pathname: '/sessions/[sessionId]/manoeuvres/[t]',
     params: { sessionId, t: manoeuvre.t, raceId },
   });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { CountdownBar } from '@/components/CountdownBar';
 import { Grid } from '@/components/Grid';
 import type { IconName } from '@/components/Icon';
 import { Sheet } from '@/components/Sheet';
@@ -91,7 +92,12 @@ export function MarkWindSheet({ sessionId, onClose }: MarkWindSheetProps): React
   }
 
   return (
-    <Sheet title={t('weather.mark.title')} hasUnsavedChanges={form.isDirty} onClose={onClose}>
+    <Sheet
+      title={t('weather.mark.title')}
+      hasUnsavedChanges={form.isDirty}
+      pinnedContent={<CountdownBar onPress={onClose} />}
+      onClose={onClose}
+    >
       <MeasurementButton
         icon="git-compare-outline"
         label={t('weather.mark.lastTack.label')}

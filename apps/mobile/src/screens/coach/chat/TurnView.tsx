@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
 import type { CoachMessage } from '@/database/schema';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { formatTime } from '@/i18n/format';
 import type { Turn } from '@/services/coach/coachChat';
 import { createStylesHook, radii, spacing } from '@/theme';
@@ -29,6 +30,9 @@ export function TurnView({ turn }: { turn: Turn }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { text, createdAt } = turn.question;
+  const [wasUnanswered] = useState(!turn.answer);
+  useAnnouncement(wasUnanswered ? turn.answer?.text : null);
+
   return (
     <View style={styles.turn}>
       <Text variant="caption" color="secondaryText" align="right">

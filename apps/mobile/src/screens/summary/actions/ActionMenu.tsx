@@ -52,7 +52,7 @@ export function ActionMenu({ session, onOpenForm, onClose }: ActionMenuProps): R
         <ListRow
           icon="flag-outline"
           title={t('races.edit')}
-          onPress={() => closeAndNavigate(() => router.push(`/sessions/${session.id}/races`))}
+          onPress={() => closeAndNavigate(() => router.navigate(`/sessions/${session.id}/races`))}
         />
         <ListRow
           icon="create-outline"
@@ -77,7 +77,7 @@ export function ActionMenu({ session, onOpenForm, onClose }: ActionMenuProps): R
           icon="git-compare-outline"
           title={t('summary.actions.compare')}
           trailing={!isPro && <Icon name="lock-closed-outline" />}
-          onPress={() => closeAndNavigate(() => router.push(`/compare?first=${session.id}`))}
+          onPress={() => closeAndNavigate(() => router.navigate(`/compare?first=${session.id}`))}
         />
         <ListRow
           icon="share-outline"

@@ -42,7 +42,7 @@ export function SessionActionsSheet({ session, onClose }: SessionActionsSheetPro
 
   function openBoatEditor(): void {
     onClose();
-    router.push('/boats/new');
+    router.navigate('/boats/new');
   }
 
   return (

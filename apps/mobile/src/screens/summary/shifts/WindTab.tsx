@@ -8,6 +8,7 @@ import { DataTable } from '@/components/DataTable';
 import { Grid } from '@/components/Grid';
 import { Text } from '@/components/Text';
 import { formatBearing, formatNumber } from '@/i18n/format';
+import { formatSignedNumber } from '@/i18n/formatSignedNumber';
 import { ReadingCell } from '@/widgets/ReadingCell';
 
 import { formatLegName } from '../statisticsTable';
@@ -53,7 +54,7 @@ function LegGainsCard({ legGains }: Pick<ShiftAnalysis, 'legGains'>): ReactEleme
         rows={legGains.map(({ legIndex, liftedTackPct, gainM }) => ({
           key: legIndex,
           label: formatLegName(legIndex, t),
-          values: [formatNumber(liftedTackPct), formatNumber(gainM)],
+          values: [formatNumber(liftedTackPct), formatSignedNumber(gainM)],
         }))}
         footnote={t('summary.shifts.gainFootnote')}
       />

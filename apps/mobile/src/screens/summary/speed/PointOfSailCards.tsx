@@ -38,7 +38,10 @@ export function TargetsCard({ pointsOfSail }: PointOfSailCardProps): ReactElemen
   return (
     <Card variant="flush" icon="locate-outline" title={t('summary.speed.targets')}>
       <DataTable
-        columns={createColumns(['targetSpeed', 'targetTwa', 'pctTargetVmg'], t)}
+        columns={[
+          ...createColumns(['sog', 'twa'], t),
+          { label: t('summary.columns.vmgMade'), unit: 'percent' },
+        ]}
         rows={groups.map((group) => ({
           key: group.type,
           label: t(`common.pointOfSail.${group.type}`),

@@ -27,7 +27,7 @@ export function PolarPrompt({ session, wind }: PolarPromptProps): ReactElement {
 
   function openMissingInput(): void {
     if (cause === 'noWindSpeed') openWindEntry(session.id);
-    else router.push(`/boats/${session.boatId}/polars`);
+    else router.navigate(`/boats/${session.boatId}/polars`);
   }
 
   return (

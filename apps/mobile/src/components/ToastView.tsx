@@ -1,0 +1,90 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useServices } from '@/hooks/useServices';
+import { createStylesHook, radii, spacing } from '@/theme';
+
+import { Button } from './Button';
+import { CountdownBar } from './CountdownBar';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+// Of the navigation header, in points.
+const BACK_BUTTON_WIDTH = 60;
+const HEADER_HEIGHT = 56;
+
+/** Draws the current toast over the header's title, and leaves the Back button free. */
+export function ToastView(): ReactElement | null {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
+  const [layoutSize, handleLayout] = useLayoutSize();
+  const { toast, dismissToast } = useStore(useServices().toastStore);
+  if (!toast) return null;
+
+  const { message, isError, action } = toast;
+  const coversCountdown = layoutSize !== null && layoutSize.height > HEADER_HEIGHT;
+
+  return (
+    <View style={[styles.toast, isError && styles.error, { top: insets.top + spacing.xs }]}>
+      <View style={styles.row} onLayout={handleLayout}>
+        <View style={[styles.content, isLargeText && styles.fullWidth]}>
+          {isError && <Icon name="alert-circle-outline" color="error" />}
+          <Text role="alert" aria-live="polite" style={styles.message}>
+            {message}
+          </Text>
+        </View>
+        {action && (
+          <Button
+            variant="plain"
+            label={action.label}
+            onPress={() => {
+              dismissToast();
+              action.onPress();
+            }}
+          />
+        )}
+        <IconButton
+          icon="close-outline"
+          color="secondaryText"
+          label={t('common.dismiss')}
+          onPress={dismissToast}
+        />
+      </View>
+      {coversCountdown && <CountdownBar onPress={dismissToast} />}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  toast: {
+    position: 'absolute',
+    left: BACK_BUTTON_WIDTH,
+    right: spacing.xs,
+    borderRadius: radii.card,
+    borderWidth: 2,
+    borderColor: colors.primary,
+    backgroundColor: colors.surface,
+    overflow: 'hidden',
+  },
+  error: { borderColor: colors.error },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
+  content: {
+    flexGrow: 1,
+    flexBasis: 0,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingLeft: spacing.md,
+    paddingVertical: spacing.xs,
+  },
+  fullWidth: { flexBasis: '100%' },
+  message: { flex: 1 },
+}));

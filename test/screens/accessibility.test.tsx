@@ -1,0 +1,120 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, BackHandler, Dimensions, Modal, Platform } from 'react-native';
+
+import { TrackThumbnail } from '@/components/TrackThumbnail';
+import { launchTestPhone } from '@test/support/launchTestPhone';
+import { openSummary } from '@test/support/openSummary';
+import { launchRecordingPhone, playStraightTrack } from '@test/support/recordTrack';
+import { fillField, pressControl, renderApp } from '@test/support/renderApp';
+import { seedSession } from '@test/support/seedPhone';
+
+function setWindow(width: number, height: number, fontScale = 1) {
+  Dimensions.set({ window: { width, height, fontScale, scale: 2 } });
+}
+
+beforeEach(() => setWindow(390, 844));
+
+describe('VoiceOver', () => {
+  const announceMock = jest.mocked(AccessibilityInfo.announceForAccessibilityWithOptions);
+  const listAnnouncements = () => announceMock.mock.calls.map(([message]) => message);
+
+  beforeEach(() => announceMock.mockClear());
+
+  test('announces a toast once while a sheet is open', async () => {
+    const { phone } = await openSummary();
+    await pressControl('Session actions');
+
+    act(() => phone.services.toastStore.getState().showToast({ message: 'Saved' }));
+
+    expect(listAnnouncements()).toEqual(['Saved']);
+  });
+
+  test('announces the error of a field', async () => {
+    await renderApp(await launchTestPhone(), '/boats/new');
+
+    await pressControl('Save boat');
+
+    expect(listAnnouncements()).toEqual(['Enter a name.']);
+  });
+
+  test('announces Weak GPS', async () => {
+    const { phone } = await launchRecordingPhone();
+    await renderApp(phone, '/live');
+
+    act(() => playStraightTrack(phone, 3, { accuracyM: 35 }));
+
+    expect(listAnnouncements()).toEqual(['Weak GPS']);
+  });
+});
+
+describe('the Android Back button', () => {
+  test('returns to the previous step of onboarding', async () => {
+    await renderApp(await launchTestPhone(), '/', { isOnboarded: false });
+    const listenerSpy = jest.spyOn(BackHandler, 'addEventListener');
+    const platform = jest.replaceProperty(Platform, 'OS', 'android');
+    await pressControl('Continue');
+    platform.restore();
+
+    act(() => void listenerSpy.mock.lastCall[1]());
+
+    expect(screen.getByText('Welcome to Luffline')).toBeOnTheScreen();
+  });
+
+  test('withdraws the question about unsaved changes in a sheet', async () => {
+    await openSummary();
+    await pressControl('Session actions');
+    await pressControl('Rename');
+    await fillField('Session name', 'Pursuit race');
+    await pressControl('Close');
+
+    fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+
+    expect(screen.getByDisplayValue('Pursuit race')).toBeVisible();
+  });
+});
+
+test('a numeric field has a Done key', async () => {
+  await renderApp(await launchTestPhone(), '/wind');
+
+  expect(screen.getByLabelText('TWD (°)')).toHaveProp('enterKeyHint', 'done');
+});
+
+test('a toast that is taller than the header repeats the countdown', async () => {
+  const phone = await launchTestPhone();
+  phone.services.start.timer.start();
+  phone.services.toastStore.getState().showToast({ message: 'Saved' });
+  await renderApp(phone);
+
+  const layout = { width: 320, height: 68 };
+  fireEvent(screen.getByText('Saved'), 'layout', { nativeEvent: { layout } });
+
+  expect(screen.getAllByText('5:00')).toHaveLength(2);
+});
+
+test('Live Session has compact controls on a small phone', async () => {
+  setWindow(320, 568);
+
+  await renderApp((await launchRecordingPhone()).phone, '/live');
+
+  expect(screen.getByRole('button', { name: 'Timer' })).toHaveStyle({ flexDirection: 'column' });
+});
+
+test('a session row leaves out its thumbnail for large text', async () => {
+  setWindow(320, 568, 2);
+  const phone = await launchTestPhone();
+  await seedSession(phone);
+
+  await renderApp(phone, '/sessions');
+  await screen.findByText('Club race');
+
+  expect(screen.UNSAFE_queryByType(TrackThumbnail)).toBeNull();
+});
+
+test('Session Summary shows a name in full that the header truncates', async () => {
+  const name = 'Inland Championship, day two, races four to six';
+  const phone = await launchTestPhone();
+
+  await renderApp(phone, `/sessions/${await seedSession(phone, { name })}`);
+
+  expect(screen.getByText(name)).toBeOnTheScreen();
+});
