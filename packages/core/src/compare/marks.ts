@@ -13,12 +13,24 @@ const MAX_SEPARATION_M: Record<Corner['kind'], number> = {
   sideChange: 40,
 };
 const MAX_GAP_S = 1800;
+/** A boat that alters course for a mark makes a corner up to this long before it rounds. */
+const MAX_APPROACH_DURATION_S = 120;
 const ZONE_RADIUS_M = 10;
 /** A rounding is within this time of its corner. */
 export const ROUNDING_WINDOW_S = 30;
 const MIN_REVERSAL_DEPTH_M = 20;
 /** The boat is at its apex while it is this close to its furthest point. */
 const APEX_DEPTH_M = 5;
+
+/** Whether `candidate` keeps one corner of `match`, and pairs it with a closer one soon after. */
+function isCloserMatch(candidate: Pair<Corner>, match: Pair<Corner>): boolean {
+  const delaysS = mapPair(candidate, ({ t }, index) => (t - match[index].t) / 1000);
+  return (
+    Math.min(...delaysS) === 0 &&
+    Math.max(...delaysS) <= MAX_APPROACH_DURATION_S &&
+    calculateDistanceM(...candidate) < calculateDistanceM(...match)
+  );
+}
 
 /** Pairs the corners that both boats made at one position, in an order that holds for both. */
 function matchCorners([firstCorners, secondCorners]: Pair<Corner[]>): Pair<Corner>[] {
@@ -33,9 +45,10 @@ function matchCorners([firstCorners, secondCorners]: Pair<Corner[]>): Pair<Corne
   candidates.sort((left, right) => getCompletionT(left) - getCompletionT(right));
 
   const matches: Pair<Corner>[] = [];
-  for (const [first, second] of candidates) {
+  for (const candidate of candidates) {
     const last = matches.at(-1);
-    if (!last || (first.t > last[0].t && second.t > last[1].t)) matches.push([first, second]);
+    if (!last || candidate.every(({ t }, index) => t > last[index].t)) matches.push(candidate);
+    else if (isCloserMatch(candidate, last)) matches[matches.length - 1] = candidate;
   }
   return matches;
 }

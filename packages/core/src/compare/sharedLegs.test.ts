@@ -86,6 +86,20 @@ test('counts a mark and its spacer as one', () => {
   expect(legs).toMatchObject([{ type: 'upwind', gapS: 62 }, { type: 'downwind' }]);
 });
 
+test('times a boat at the mark, not where it headed up to reach it', () => {
+  const run = [
+    { durationS: 213, headingDeg: 170 },
+    { durationS: 74, headingDeg: 270, speedKn: 3 },
+  ];
+
+  const legs = detectLegs(
+    buildTrack([...BEAT, ...RUN, ...BEAT]),
+    buildTrack([...BEAT, ...run, ...BEAT]),
+  );
+
+  expect(legs[1].gapS).toBeCloseTo(77, -1);
+});
+
 test('times each boat at its own mark of a gate', () => {
   const roundGate = (headingDeg: number) => [...BEAT, { durationS: 210, headingDeg }, ...BEAT];
 

@@ -7,7 +7,7 @@ import { calculateMean } from '../track/means';
 import { splitByDuration } from '../track/timeSeries';
 import { calculateCloseHauledTwaDeg } from '../wind/tacks';
 import { calculateVmgKn } from '../wind/windAngles';
-import { averageBy, findMaxBy, isSignificantlyPositive } from './statistics';
+import { calculateMeanBy, findMaxBy, isSignificantlyPositive } from './statistics';
 import type { CheckResult } from './types';
 
 /** Long enough to average out the roll from waves. */
@@ -47,12 +47,13 @@ function compareBoards({ legIndex, boards }: Beat, twaDeg: number): HeelComparis
     const flatter = intervals.slice(0, halfCount);
     const heeled = intervals.slice(-halfCount);
     const speedLossKn =
-      averageBy(flatter, ({ speedKn }) => speedKn) - averageBy(heeled, ({ speedKn }) => speedKn);
+      calculateMeanBy(flatter, ({ speedKn }) => speedKn) -
+      calculateMeanBy(heeled, ({ speedKn }) => speedKn);
     const heeledDurationS = halfCount * INTERVAL_DURATION_S;
     return {
       legIndex,
-      heelDeg: averageBy(heeled, ({ heelDeg }) => heelDeg),
-      otherHeelDeg: averageBy(flatter, ({ heelDeg }) => heelDeg),
+      heelDeg: calculateMeanBy(heeled, ({ heelDeg }) => heelDeg),
+      otherHeelDeg: calculateMeanBy(flatter, ({ heelDeg }) => heelDeg),
       speedLossKn,
       lostM: calculateVmgKn(speedLossKn, twaDeg) * METRES_PER_SECOND_PER_KN * heeledDurationS,
     };
@@ -67,9 +68,9 @@ export function checkHeel(beats: Beat[]): CheckResult {
   const comparisons = beats.flatMap((beat) => compareBoards(beat, twaDeg));
   if (comparisons.length < MIN_BOARD_COUNT) return 'insufficientData';
 
-  const heelDeg = averageBy(comparisons, (comparison) => comparison.heelDeg);
-  const otherHeelDeg = averageBy(comparisons, (comparison) => comparison.otherHeelDeg);
-  const speedLossKn = averageBy(comparisons, (comparison) => comparison.speedLossKn);
+  const heelDeg = calculateMeanBy(comparisons, (comparison) => comparison.heelDeg);
+  const otherHeelDeg = calculateMeanBy(comparisons, (comparison) => comparison.otherHeelDeg);
+  const speedLossKn = calculateMeanBy(comparisons, (comparison) => comparison.speedLossKn);
   const isSlowerWhenHeeled =
     heelDeg - otherHeelDeg >= MIN_HEEL_DIFFERENCE_DEG &&
     speedLossKn >= MIN_SPEED_LOSS_KN &&

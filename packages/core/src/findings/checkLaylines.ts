@@ -6,12 +6,14 @@ import { measureExcessAngleDeg } from '../legs/laylines';
 import type { MarkLaylines } from '../legs/types';
 import { calculateCloseHauledTwaDeg } from '../wind/tacks';
 import { calculateVmgKn } from '../wind/windAngles';
-import { averageBy, findMaxBy } from './statistics';
+import { calculateMeanBy, findMaxBy } from './statistics';
 import type { CheckResult } from './types';
 
 const MIN_EXCESS_ANGLE_DEG = 19;
 /** At one mark, a safety margin and a header during the tack can add up to nearly this. */
 const MIN_SINGLE_EXCESS_ANGLE_DEG = 24;
+/** Sheets eased by `MIN_EXCESS_ANGLE_DEG` add at least this much speed. */
+const MIN_SPEED_RATIO = 1.08;
 
 interface Overstand {
   legIndex: number;
@@ -24,7 +26,8 @@ function findCostlyOverstand(beat: Beat, laylines: MarkLaylines[]): Overstand | 
   const { legIndex, approach, referenceTacks } = beat;
   const overstoodM = laylines.find((mark) => mark.legIndex === legIndex)?.overstoodM;
   const excessAngleDeg = measureExcessAngleDeg(beat) ?? 0;
-  if (!approach || !overstoodM || excessAngleDeg < MIN_EXCESS_ANGLE_DEG) return null;
+  if (!approach || approach.speedRatio < MIN_SPEED_RATIO) return null;
+  if (!overstoodM || excessAngleDeg < MIN_EXCESS_ANGLE_DEG) return null;
 
   const { tack, course } = approach;
   const twaDeg = calculateCloseHauledTwaDeg(referenceTacks);
@@ -50,8 +53,8 @@ export function checkLaylines(beats: Beat[], laylines: MarkLaylines[]): CheckRes
       kind: 'overstanding',
       count: overstands.length,
       markCount: markBeats.length,
-      excessAngleDeg: averageBy(overstands, ({ excessAngleDeg }) => excessAngleDeg),
-      overstoodM: averageBy(overstands, ({ overstoodM }) => overstoodM),
+      excessAngleDeg: calculateMeanBy(overstands, ({ excessAngleDeg }) => excessAngleDeg),
+      overstoodM: calculateMeanBy(overstands, ({ overstoodM }) => overstoodM),
       lostM: sum(overstands.map(({ lostM }) => lostM)),
     },
     link: { target: 'leg', legIndex: findMaxBy(overstands, ({ lostM }) => lostM).legIndex },

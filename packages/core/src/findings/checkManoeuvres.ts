@@ -3,7 +3,7 @@ import { median, sum } from 'simple-statistics';
 import { MAX_RECOVERY_S } from '../manoeuvres/measureManoeuvre';
 import type { Manoeuvre, ManoeuvreType } from '../manoeuvres/types';
 import type { TackSide } from '../wind/types';
-import { averageBy, findMaxBy, isSignificantlyGreater } from './statistics';
+import { calculateMeanBy, findMaxBy, isSignificantlyGreater } from './statistics';
 import type { CheckResult, FindingLink, LinkedFinding, ManoeuvreComparison } from './types';
 
 const MIN_MANOEUVRE_COUNT = 4;
@@ -38,13 +38,13 @@ function compareManoeuvres(
   others: Manoeuvre[],
 ): ManoeuvreComparison & { lostM: number } {
   // A gain in the other manoeuvres comes from the wind, so it is not added to the loss.
-  const usualLostM = Math.max(averageBy(others, getDistanceLostM), 0);
+  const usualLostM = Math.max(calculateMeanBy(others, getDistanceLostM), 0);
   return {
     type: slow[0].type,
     count: slow.length,
-    speedKeptPct: averageBy(slow, getSpeedKeptPct),
-    otherSpeedKeptPct: averageBy(others, getSpeedKeptPct),
-    lostM: (averageBy(slow, getDistanceLostM) - usualLostM) * slow.length,
+    speedKeptPct: calculateMeanBy(slow, getSpeedKeptPct),
+    otherSpeedKeptPct: calculateMeanBy(others, getSpeedKeptPct),
+    lostM: (calculateMeanBy(slow, getDistanceLostM) - usualLostM) * slow.length,
   };
 }
 
@@ -70,7 +70,7 @@ function findSlowManoeuvres(manoeuvres: Manoeuvre[]): LinkedFinding | null {
   const slow = manoeuvres.filter(({ grade }) => grade === 'E');
   if (slow.length < manoeuvres.length / 2) return null;
 
-  const speedKeptPct = averageBy(slow, getSpeedKeptPct);
+  const speedKeptPct = calculateMeanBy(slow, getSpeedKeptPct);
   // The distance lost is assumed to be proportional to the speed lost.
   const avoidableFraction = (REFERENCE_SPEED_KEPT_PCT - speedKeptPct) / (100 - speedKeptPct);
   return {
@@ -79,7 +79,7 @@ function findSlowManoeuvres(manoeuvres: Manoeuvre[]): LinkedFinding | null {
       type: slow[0].type,
       count: slow.length,
       speedKeptPct,
-      recoveryS: averageBy(slow, ({ recoveryS }) => recoveryS),
+      recoveryS: calculateMeanBy(slow, ({ recoveryS }) => recoveryS),
       lostM: sum(slow.map(getDistanceLostM)) * avoidableFraction,
     },
     link: linkCostliest(slow),

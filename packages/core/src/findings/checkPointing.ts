@@ -4,7 +4,7 @@ import type { PolarGrid } from '../polar/types';
 import { calculateCloseHauledTwaDeg, type MeasuredTack } from '../wind/tacks';
 import { calculateVmgKn } from '../wind/windAngles';
 import { calculateBoardDistanceM, linkWorstBeat } from './beatTotals';
-import { averageBy, isSignificantlyPositive } from './statistics';
+import { calculateMeanBy, isSignificantlyPositive } from './statistics';
 import type { CheckResult } from './types';
 
 const MIN_TACK_COUNT = 4;
@@ -32,7 +32,7 @@ export function checkPointing(
   const errorSign = Math.sign(twaDeg - target.twaDeg);
   const calculateErrorDeg = ({ turnAngleDeg }: MeasuredTack): number =>
     errorSign * (turnAngleDeg / 2 - target.twaDeg);
-  const speedKn = averageBy(tacks, ({ entry }) => entry.speedKn);
+  const speedKn = calculateMeanBy(tacks, ({ entry }) => entry.speedKn);
   const isOffTarget =
     Math.abs(twaDeg - target.twaDeg) >= MIN_ANGLE_ERROR_DEG &&
     isSignificantlyPositive(tacks.map(calculateErrorDeg)) &&

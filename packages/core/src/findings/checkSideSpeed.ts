@@ -3,7 +3,7 @@ import { calculateCloseHauledTwaDeg, type MeasuredTack } from '../wind/tacks';
 import type { TackSide } from '../wind/types';
 import { calculateVmgKn } from '../wind/windAngles';
 import { calculateBoardDistanceM, linkWorstBeat } from './beatTotals';
-import { averageBy, isSignificantlyPositive } from './statistics';
+import { calculateMeanBy, isSignificantlyPositive } from './statistics';
 import type { CheckResult, LinkedFinding } from './types';
 
 const MIN_TACK_COUNT = 5;
@@ -22,11 +22,11 @@ function findSlowSide(beats: Beat[], side: TackSide, otherSide: TackSide): Linke
   const tacks = beats.flatMap((beat) => beat.tacks);
   const calculateLossKn = (tack: MeasuredTack): number =>
     getSideSpeedKn(tack, otherSide) - getSideSpeedKn(tack, side);
-  const speedKn = averageBy(tacks, (tack) => getSideSpeedKn(tack, side));
-  const otherSpeedKn = averageBy(tacks, (tack) => getSideSpeedKn(tack, otherSide));
+  const speedKn = calculateMeanBy(tacks, (tack) => getSideSpeedKn(tack, side));
+  const otherSpeedKn = calculateMeanBy(tacks, (tack) => getSideSpeedKn(tack, otherSide));
   // A boat is slower after any tack, so the side must also be slower when the boat leaves it.
   const isSlowerInBothDirections = groupByDirection(tacks).every(
-    (group) => averageBy(group, calculateLossKn) >= otherSpeedKn * MIN_SPEED_LOSS_FRACTION,
+    (group) => calculateMeanBy(group, calculateLossKn) >= otherSpeedKn * MIN_SPEED_LOSS_FRACTION,
   );
   if (!isSlowerInBothDirections || !isSignificantlyPositive(tacks.map(calculateLossKn))) {
     return null;

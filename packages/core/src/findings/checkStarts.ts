@@ -1,6 +1,6 @@
 import { sum } from 'simple-statistics';
 
-import { averageBy, findMaxBy } from './statistics';
+import { calculateMeanBy, findMaxBy } from './statistics';
 import type { CheckResult, ReviewedRace } from './types';
 
 const MIN_LATE_S = 5;
@@ -24,7 +24,7 @@ export function checkStarts(races: ReviewedRace[]): CheckResult {
     finding: {
       kind: 'lateStart',
       count: lateStarts.length,
-      lateS: averageBy(lateStarts, ({ lateS }) => lateS),
+      lateS: calculateMeanBy(lateStarts, ({ lateS }) => lateS),
       lostM: sum(lateStarts.map(({ distanceM }) => distanceM)),
     },
     link: { target: 'start', gunT: findMaxBy(lateStarts, ({ distanceM }) => distanceM).gunT },

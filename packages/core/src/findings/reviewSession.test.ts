@@ -237,6 +237,7 @@ describe('laylines', () => {
 
   test.each([
     ['a header, which adds no speed', { headingDeg: 295 }],
+    ['a large header with a small gust', { headingDeg: 295, speedKn: 6.15 }],
     ['a tack onto a beam reach', { headingDeg: 272, speedKn: 7 }],
     ['a bear-away just after the tack', { headingDeg: 295, speedKn: 6.6, durationS: 25 }],
   ])('does not report %s', (_description, approach) => {

@@ -16,7 +16,7 @@ export function isSignificantlyGreater(values: number[], otherValues: number[]):
 }
 
 /** `items` must not be empty. */
-export function averageBy<Item>(items: Item[], getValue: (item: Item) => number): number {
+export function calculateMeanBy<Item>(items: Item[], getValue: (item: Item) => number): number {
   return mean(items.map(getValue));
 }
 

@@ -47,6 +47,26 @@ test('maps % polar once the boat has a polar', async () => {
   expect(loadHeatmap(repositories, (await readProgress()).venues[0]).metric).toBe('pctPolar');
 });
 
+test('moves a session to the band of its edited wind speed', async () => {
+  const { phone, sessionId, readProgress } = await seedSail(await launchTestPhone());
+
+  phone.services.weather.wind.saveWind(sessionId, { twdDeg: 0, twsKn: 18 });
+
+  expect((await readProgress()).bands.map(({ results }) => results.length)).toEqual([
+    0, 0, 0, 0, 1,
+  ]);
+});
+
+test('recomputes % polar when another polar becomes active', async () => {
+  const { phone, boatId, readProgress } = await seedSail(await launchTestPhone());
+  seedPolar(phone, boatId);
+  await readProgress();
+
+  seedPolar(phone, boatId, { twsBins: [10], twaBins: [60, 120], targets: [[8], [8]] });
+
+  expect((await readProgress()).bands[2].best?.value).toBeCloseTo(50);
+});
+
 test('leaves out a deleted session', async () => {
   const { repositories, sessionId, readProgress } = await seedSail(await launchTestPhone());
 
