@@ -34,8 +34,7 @@ export const CHECK_TEXTS: Record<CheckName, CheckText> = {
   },
   shifts: {
     name: 'Shifts',
-    noFault:
-      'No habit of tacking out of lifts cost you distance. A loss on a beat may be bad luck.',
+    noFault: 'You showed no costly habit of tacking out of lifts, so any loss may be bad luck.',
     requirement: 'It takes six or more tacks on long beats.',
   },
   laylines: {
