@@ -1,5 +1,13 @@
+import { ToastView } from '@/components/ToastView';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, BackHandler, Dimensions, Modal, Platform } from 'react-native';
+import {
+  AccessibilityInfo,
+  BackHandler,
+  Dimensions,
+  Modal,
+  Platform,
+  ScrollView,
+} from 'react-native';
 
 import { TrackThumbnail } from '@/components/TrackThumbnail';
 import { launchTestPhone } from '@test/support/launchTestPhone';
@@ -89,6 +97,24 @@ test('a toast that is taller than the header repeats the countdown', async () =>
   fireEvent(screen.getByText('Saved'), 'layout', { nativeEvent: { layout } });
 
   expect(screen.getAllByText('5:00')).toHaveLength(2);
+});
+
+test('a toast leaves the Back button free', async () => {
+  const phone = await launchTestPhone();
+  phone.services.toastStore.getState().showToast({ message: 'Saved' });
+
+  await renderApp(phone, '/settings');
+
+  expect(screen.UNSAFE_getByType(ToastView).findByType('View')).toHaveStyle({ left: 52 });
+});
+
+test('locking Live Session scrolls back to the figures', async () => {
+  await renderApp((await launchRecordingPhone()).phone, '/live');
+  const scrollToMock = jest.mocked(ScrollView.prototype.scrollTo).mockClear();
+
+  await pressControl('Lock the screen against touches');
+
+  expect(scrollToMock).toHaveBeenCalledWith({ y: 0 });
 });
 
 test('Live Session has compact controls on a small phone', async () => {

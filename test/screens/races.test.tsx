@@ -118,6 +118,17 @@ describe('Session Summary', () => {
     expect(await screen.findByText(/You did not cross this line/)).toBeOnTheScreen();
   });
 
+  test('shows the laylines no earlier than the start report above them', async () => {
+    const { phone, url, addRace } = await seedImportedTrack();
+    addRace(40, 290);
+    jest.spyOn(phone.services.ports.clock, 'yieldToUi').mockReturnValue(new Promise(() => {}));
+
+    await renderApp(phone, `${url}?tab=race`);
+    await screen.findByText('Loading…');
+
+    expect(screen.queryByText(/laylines/i)).toBeNull();
+  });
+
   test('reports the start of a race', async () => {
     const { phone, url, addLine, addRace } = await seedImportedTrack();
     addLine(90);

@@ -63,9 +63,7 @@ describe('Speed/VMG', () => {
     await openSummary({ trackPoints: PORT_TACK, prepare: addPolar([35, 45, 90], [5, 7.5, 8]) });
 
     expect(
-      screen.getByLabelText(
-        'Upwind, Target speed 7.5 knots, Target TWA 45 degrees, Target VMG 80 per cent',
-      ),
+      screen.getByLabelText('Upwind, SOG 7.5 knots, TWA 45 degrees, VMG made 80 per cent'),
     ).toBeOnTheScreen();
   });
 
@@ -221,7 +219,11 @@ describe('Wind', () => {
 describe('Race', () => {
   test('shows the distance overstood', async () => {
     // About 180 m sailed 15° below the layline's course: 180 × sin 15° is about 47 m.
-    const trackPoints = buildTrack(buildCourse([45, 315, 45, 300]));
+    const trackPoints = buildTrack([
+      ...buildCourse([45, 315, 45]),
+      ...buildTurn(45, 300),
+      { durationS: 55, headingDeg: 300, speedKn: 6.6 },
+    ]);
     await openSummary({ trackPoints, urlSuffix: '?tab=race' });
 
     expect(screen.getByLabelText(/Starboard layline, Overstood 4\d metres/)).toBeOnTheScreen();

@@ -1,6 +1,6 @@
 import { useIsFocused, useNavigation } from 'expo-router';
 import { useHeaderHeight } from 'expo-router/react-navigation';
-import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { useLayoutEffect, type ReactElement, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -17,6 +17,7 @@ interface ScreenProps {
   headerActions?: ReactNode;
   /** Pass false when the content is a virtualised list or fills the screen. */
   isScrollable?: boolean;
+  scrollViewRef?: Ref<ScrollView>;
   /** Stays at the bottom, above the keyboard and the home bar. */
   footer?: ReactNode;
   /** The activity that this screen shows in full, so that its bar is left out. */
@@ -36,6 +37,7 @@ export function Screen({
   title,
   headerActions,
   isScrollable = true,
+  scrollViewRef,
   footer,
   activity,
   children,
@@ -66,6 +68,7 @@ export function Screen({
       <View style={[styles.body, !isTabScreen && { paddingBottom: insets.bottom }]}>
         {isScrollable ? (
           <ScrollView
+            ref={scrollViewRef}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={SCREEN_CONTENT_STYLE}
           >

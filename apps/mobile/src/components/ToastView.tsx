@@ -1,3 +1,4 @@
+import { useSegments } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -16,7 +17,7 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 
 // Of the navigation header, in points.
-const BACK_BUTTON_WIDTH = 60;
+const BACK_BUTTON_WIDTH = 52;
 const HEADER_HEIGHT = 56;
 
 /** Draws the current toast over the header's title, and leaves the Back button free. */
@@ -24,16 +25,21 @@ export function ToastView(): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const hasBackButton = useSegments()[0] !== '(tabs)';
   const isLargeText = useIsLargeText();
   const [layoutSize, handleLayout] = useLayoutSize();
   const { toast, dismissToast } = useStore(useServices().toastStore);
   if (!toast) return null;
 
   const { message, isError, action } = toast;
+  const position = {
+    top: insets.top + spacing.xs,
+    left: hasBackButton ? BACK_BUTTON_WIDTH : spacing.xs,
+  };
   const coversCountdown = layoutSize !== null && layoutSize.height > HEADER_HEIGHT;
 
   return (
-    <View style={[styles.toast, isError && styles.error, { top: insets.top + spacing.xs }]}>
+    <View style={[styles.toast, isError && styles.error, position]}>
       <View style={styles.row} onLayout={handleLayout}>
         <View style={[styles.content, isLargeText && styles.fullWidth]}>
           {isError && <Icon name="alert-circle-outline" color="error" />}
@@ -66,7 +72,6 @@ export function ToastView(): ReactElement | null {
 const useStyles = createStylesHook((colors) => ({
   toast: {
     position: 'absolute',
-    left: BACK_BUTTON_WIDTH,
     right: spacing.xs,
     borderRadius: radii.card,
     borderWidth: 2,

@@ -2,7 +2,6 @@ export const coach = {
   loading: 'Looking through your sail…',
   findings: {
     heading: 'What cost you most',
-    title: '{{rank}}. {{title}}',
     loss: '−{{loss}}',
     lossLabel: 'About {{loss}} lost',
     practice: 'Practise this',

@@ -52,7 +52,7 @@ export const summary = {
     exportGpx: 'Export GPX',
     compare: 'Compare',
     delete: 'Delete session',
-    deleted: '“{{name}}” moved to Recently deleted.',
+    deleted: 'Session moved to Recently deleted.',
   },
   windPrompt: {
     estimatedTitle: 'Estimated wind: {{twd}}°',
@@ -174,9 +174,10 @@ export const summary = {
     tackingAngle: 'Tacking',
     tackingAngleName: 'Tacking angle',
     explanation:
-      'Read from your close-hauled headings, so it is blank off the wind. Lifted is the share of upwind time spent on the lifted tack.',
+      'Read from your close-hauled headings, so it is blank off the wind. Lifted is the share of upwind time on the lifted tack. It is a rough guide, and needs several tacks.',
     byLeg: 'Shifts by leg',
-    gainFootnote: 'Metres won or lost to windward, against a steady wind.',
+    gainFootnote:
+      'Estimated metres won or lost to windward before the layline, against a steady wind. A beat that is too close to call is left out.',
     none: {
       title: 'No shifts to show',
       message: 'Shifts are read from close-hauled sailing either side of a tack.',
@@ -195,7 +196,7 @@ export const summary = {
     layline: { port: 'Port layline', starboard: 'Starboard layline' },
     noTack: 'No tack on this leg',
     laylinesFootnote:
-      'Laylines are drawn at your usual upwind angle, {{twa}}°, from where each beat ended.',
+      'Laylines are drawn at your usual upwind angle, {{twa}}°, from where each beat ended. Overstood is how far beyond one you made your last tack, to within about 40 m. It is blank where a wind shift could explain your course.',
     none: { title: 'No laylines', message: 'Laylines need an upwind leg, and this sail has none.' },
     byTack: { upwind: 'Upwind by tack', downwind: 'Downwind by tack' },
     side: { port: 'Port', starboard: 'Starboard' },

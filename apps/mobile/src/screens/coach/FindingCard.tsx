@@ -13,8 +13,6 @@ import { formatTime } from '@/i18n/format';
 import { createStylesHook, MONOSPACE_FONT, radii, spacing } from '@/theme';
 
 interface FindingCardProps extends LinkedFinding {
-  /** From 1. */
-  rank: number;
   onOpenLink(link: FindingLink): void;
 }
 
@@ -29,7 +27,7 @@ function formatLinkLabel(link: FindingLink, t: TFunction): string {
   }
 }
 
-export function FindingCard({ finding, link, rank, onOpenLink }: FindingCardProps): ReactElement {
+export function FindingCard({ finding, link, onOpenLink }: FindingCardProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { title, evidence, practice } = describeFinding(finding);
@@ -39,7 +37,7 @@ export function FindingCard({ finding, link, rank, onOpenLink }: FindingCardProp
       <View style={styles.body}>
         <View style={styles.header}>
           <Text role="heading" variant="section" style={styles.title}>
-            {t('coach.findings.title', { rank, title })}
+            {title}
           </Text>
           <Text
             variant="title"

@@ -43,7 +43,7 @@ export function FindingList({ session, race, findings }: FindingListProps): Reac
         {t('coach.findings.heading')}
       </Text>
       {visibleFindings.map((linkedFinding, index) => (
-        <FindingCard key={index} rank={index + 1} onOpenLink={openLink} {...linkedFinding} />
+        <FindingCard key={index} onOpenLink={openLink} {...linkedFinding} />
       ))}
       {hiddenCount > 0 && (
         <Button

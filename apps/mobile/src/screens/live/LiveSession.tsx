@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 
 import { GpsBadge } from '@/components/GpsBadge';
 import { IconButton } from '@/components/IconButton';
@@ -24,8 +24,14 @@ export function LiveSession({ session }: { session: Session }): ReactElement {
   const [overlay, setOverlay] = useState<'level' | 'markWind' | 'touchLock' | null>(null);
   const isLocked = overlay === 'touchLock';
   const closeOverlay = (): void => setOverlay(null);
-
+  const scrollViewRef = useRef<ScrollView>(null);
   useKeepAwake();
+
+  /** With large text the padlock is below the figures, and a locked screen cannot scroll back. */
+  function lockTouches(): void {
+    scrollViewRef.current?.scrollTo({ y: 0 });
+    setOverlay('touchLock');
+  }
 
   function openPrerequisite(prerequisite: Prerequisite): void {
     if (prerequisite === 'level') setOverlay('level');
@@ -37,6 +43,7 @@ export function LiveSession({ session }: { session: Session }): ReactElement {
     <Screen
       title={t('live.title')}
       activity="recording"
+      scrollViewRef={scrollViewRef}
       headerActions={
         <View style={styles.badge}>
           <GpsBadge />
@@ -60,7 +67,7 @@ export function LiveSession({ session }: { session: Session }): ReactElement {
             icon="lock-closed-outline"
             label={t('live.touchLock.lock')}
             isDisabled={isLocked}
-            onPress={() => setOverlay('touchLock')}
+            onPress={lockTouches}
           />
         }
       />

@@ -1,14 +1,14 @@
+import type { Sample } from '@luffline/core';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { LoadingState } from '@/components/LoadingState';
 import { Text } from '@/components/Text';
 import type { Session } from '@/database/schema';
-import { useRaces, useStartLine, type SessionRace } from '@/hooks/useRaces';
-import { useSessionAnalysis, useSessionReport } from '@/hooks/useSessionAnalysis';
+import { useStartLine, type SessionRace } from '@/hooks/useRaces';
+import { useSessionReport } from '@/hooks/useSessionAnalysis';
 
 import { BiasCells } from './BiasCells';
 import { StartReportCard } from './StartReportCard';
@@ -17,6 +17,9 @@ interface StartReportsProps {
   session: Session;
   /** Null shows the start of every race. */
   race: SessionRace | null;
+  races: SessionRace[];
+  /** The whole session. */
+  samples: Sample[];
 }
 
 /** Without a gun, the bias of a pinged line is measured against the session's mean wind. */
@@ -38,18 +41,14 @@ function NoRacesCard({ session }: { session: Session }): ReactElement {
   );
 }
 
-export function StartReports({ session, race }: StartReportsProps): ReactElement {
+export function StartReports({ session, race, races, samples }: StartReportsProps): ReactElement {
   const { t } = useTranslation();
-  const races = useRaces(session);
-  const hasNoRaces = races?.length === 0;
-  const analysis = useSessionAnalysis(hasNoRaces ? null : session);
+  if (races.length === 0) return <NoRacesCard session={session} />;
 
-  if (hasNoRaces) return <NoRacesCard session={session} />;
-  if (!races || !analysis) return <LoadingState />;
   return (
     <>
       {(race ? [race] : races).map((shownRace) => (
-        <StartReportCard key={shownRace.id} race={shownRace} samples={analysis.samples} />
+        <StartReportCard key={shownRace.id} race={shownRace} samples={samples} />
       ))}
       <Button
         variant="secondary"

@@ -18,7 +18,7 @@ export function useSessionDeletion(session: Session): Action {
     if (router.canGoBack()) router.back();
     else router.replace('/sessions');
     showToast({
-      message: t('summary.actions.deleted', { name: session.name }),
+      message: t('summary.actions.deleted'),
       action: { label: t('common.undo'), onPress: restoreAction.run },
     });
   });

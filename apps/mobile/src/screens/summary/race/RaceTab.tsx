@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { LoadingState } from '@/components/LoadingState';
 import { useRaces, useStartLine } from '@/hooks/useRaces';
+import { useSessionAnalysis } from '@/hooks/useSessionAnalysis';
 
 import { StartReports } from '../../races/StartReports';
 import { SteadySailingCard } from '../SteadySailingCard';
@@ -21,11 +23,17 @@ export function RaceTab({ session, report, race }: SummaryTabProps): ReactElemen
   // A session with a single race shows that race's start without the sailor selecting it.
   const mappedRace = race ?? (races?.length === 1 ? races[0] : null);
   const line = useStartLine(session.id, mappedRace);
+  const hasRaces = Boolean(races?.length);
+  const analysis = useSessionAnalysis(hasRaces ? session : null);
+
+  // The first cards load last, and would push the others down.
+  if (!races || (hasRaces && !analysis)) return <LoadingState />;
+  const samples = analysis?.samples ?? [];
 
   return (
     <>
-      <StartReports session={session} race={race} />
-      {line && <StartLineCard session={session} report={report} race={mappedRace} line={line} />}
+      <StartReports session={session} race={race} races={races} samples={samples} />
+      {line && <StartLineCard samples={samples} report={report} race={mappedRace} line={line} />}
       {report.laylines.length > 0 ? (
         <LaylinesCard report={report} />
       ) : (

@@ -1,28 +1,28 @@
-import { findNearestByTime, sliceByTime, type StartLine } from '@luffline/core';
+import { findNearestByTime, sliceByTime, type Sample, type StartLine } from '@luffline/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card';
 import { TrackView } from '@/components/track/TrackView';
-import { useSessionAnalysis } from '@/hooks/useSessionAnalysis';
 import { useTheme } from '@/theme';
 
 import type { SummaryTabProps } from '../types';
 
-interface StartLineCardProps extends SummaryTabProps {
+interface StartLineCardProps extends Omit<SummaryTabProps, 'session'> {
   line: StartLine;
+  /** The whole session, because a race's own report begins at the gun. */
+  samples: Sample[];
 }
 
 const TIME_BEFORE_GUN_MS = 60_000;
 const TIME_AFTER_GUN_MS = 30_000;
 
 /** The line on the map. With a race selected, it shows the approach and the boat at the gun. */
-export function StartLineCard({ session, report, race, line }: StartLineCardProps): ReactElement {
+export function StartLineCard({ report, race, line, samples }: StartLineCardProps): ReactElement {
   const { t } = useTranslation();
   const { colors, chartSeries } = useTheme();
   const color = chartSeries[0];
-  // A race's own report begins at the gun, so the approach comes from the whole session.
-  const samples = useSessionAnalysis(race ? session : null)?.samples ?? [];
+
   const approachRange = race && {
     startT: race.gunT - TIME_BEFORE_GUN_MS,
     endT: race.gunT + TIME_AFTER_GUN_MS,
