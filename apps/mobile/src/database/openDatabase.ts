@@ -4,7 +4,7 @@ import type { BaseSQLiteDatabase } from 'drizzle-orm/sqlite-core';
 
 import type { SqliteClient, SqliteStatement } from '@/ports/sqlite';
 
-import migrations from './migrations/migrations';
+import bundledMigrations from './migrations/migrations';
 
 export type Database = BaseSQLiteDatabase<'sync', { changes: number }>;
 
@@ -23,10 +23,17 @@ function cacheStatements(client: SqliteClient): Pick<SqliteClient, 'prepareSync'
 }
 
 /** Configures the connection and applies pending migrations. */
-export async function openDatabase(client: SqliteClient): Promise<Database> {
-  // FULL syncs the log at each commit, so a stored fix survives a flat battery.
-  client.execSync('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON');
+export async function openDatabase(
+  client: SqliteClient,
+  migrations = bundledMigrations,
+): Promise<Database> {
+  // FULL syncs the log at each commit, so a stored fix survives a power loss.
+  client.execSync('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL');
   const database = drizzle(cacheStatements(client) as DriverClient, { casing: 'snake_case' });
+  // A migration alters a column by dropping its table, which would cascade to every child row. The
+  // migration's own `foreign_keys` pragma has no effect, because it runs inside a transaction.
+  client.execSync('PRAGMA foreign_keys = OFF');
   await migrate(database, migrations);
+  client.execSync('PRAGMA foreign_keys = ON');
   return database;
 }

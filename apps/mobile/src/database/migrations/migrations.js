@@ -9,4 +9,3 @@ import m0000 from './0000_initial.sql';
       m0000
     }
   }
-  // b1cdb42a
