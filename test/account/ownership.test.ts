@@ -8,6 +8,7 @@ import { makePro, signIn } from '@test/support/setPro';
 
 import {
   CLUB_RACE_DATA,
+  launchPhonePair,
   launchPhoneWithSyncedSession,
   launchProPhone,
   launchSignedInPhone,
@@ -181,6 +182,20 @@ describe('signing out', () => {
     await signIn(phone, account);
 
     expect(phone.services.repositories.tracks.listPoints(sessionId)).toHaveLength(131);
+  });
+
+  test('analyses a removed session in its current wind at the next sign-in', async () => {
+    const { account, phone, otherPhone, sessionId } = await launchPhonePair(server);
+    await signOut(otherPhone, true);
+    phone.services.weather.wind.saveWind(sessionId, { twdDeg: 180, twsKn: 10 });
+    await syncPhones(phone);
+    otherPhone.clock.advanceBy(1000);
+
+    await signIn(otherPhone, account);
+    await otherPhone.services.sessions.processor.waitUntilIdle();
+
+    const overview = otherPhone.services.repositories.analyses.findOverview(sessionId);
+    expect(overview?.wind?.twdDeg).toBeCloseTo(180);
   });
 
   test("is refused while the account's session is recording", async () => {

@@ -17,6 +17,11 @@ import { boats, sessions, type EntityType } from '../../schema';
 import { invalidateAnalyses } from '../invalidateAnalyses';
 import { countRows } from './countRows';
 
+interface DownloadContext {
+  accountId: string;
+  nowMs: number;
+}
+
 /** The fields of each entity type that analyses depend on. */
 const ANALYSIS_INPUTS: Partial<Record<EntityType, string[] | 'all'>> = {
   boat: ['activePolarId'],
@@ -48,7 +53,7 @@ function applyPayload(
   database: Database,
   key: EntityKey,
   payload: EntityFields,
-  accountId: string,
+  { accountId, nowMs }: DownloadContext,
 ): void {
   const table = ENTITY_TABLES[key.entityType];
   const isSession = key.entityType === 'session';
@@ -63,7 +68,10 @@ function applyPayload(
     database.update(table).set(fields).where(eq(table.id, key.entityId)).run();
   } else {
     const ownerFields = 'accountId' in table ? { accountId } : {};
-    const stateFields = isSession ? { state: 'downloading', synced: true } : {};
+    // Analyses of a removed copy of the session may still be cached under its `inputRevision`.
+    const stateFields = isSession
+      ? { state: 'downloading', synced: true, inputRevision: nowMs }
+      : {};
     database
       .insert(table)
       .values({ ...fields, ...ownerFields, ...stateFields, id: key.entityId })
@@ -108,7 +116,7 @@ export function isOwnedBy(database: Database, key: EntityKey, accountId: string)
 export function applyChange(
   database: Database,
   change: SyncChange,
-  { accountId, nowMs }: { accountId: string; nowMs: number },
+  { accountId, nowMs }: DownloadContext,
 ): boolean {
   const { entityType, entityId, updatedAt, restoreCount, payload } = change;
   const localVersion = findVersion(database, change);
@@ -121,7 +129,7 @@ export function applyChange(
   // The server repeats the tombstone, unless an uploaded session revives the boat.
   if (entityType === 'boat' && !payload && isBoatInUse(database, entityId)) return true;
 
-  if (payload) applyPayload(database, change, payload, accountId);
+  if (payload) applyPayload(database, change, payload, { accountId, nowMs });
   else applyTombstone(database, change, nowMs);
 
   const version = localVersion ?? (payload && createInitialVersion(change, payload, accountId));
