@@ -9,6 +9,8 @@ import initSqlJs, { type Database } from 'sql.js';
 import type { Ports } from '@/ports';
 import { launchServices, type Services } from '@/services/launchServices';
 
+import { START_T } from './buildTrack';
+
 export interface TestPhone {
   services: Services;
   standIns: StandIns;
@@ -21,8 +23,11 @@ export interface TestPhone {
 
 interface TestPhoneOptions {
   apiUrl?: string;
+  /** Defaults to `START_T`. */
   startMs?: number;
   ports?: Partial<Ports>;
+  /** SQL that fills the database before the first launch. */
+  databaseDump?: string;
 }
 
 interface Disk {
@@ -31,11 +36,9 @@ interface Disk {
   tokens: Map<string, string>;
 }
 
-const DEFAULT_START_MS = Date.UTC(2026, 5, 13, 11);
-
 async function launchProcess(disk: Disk, options: TestPhoneOptions): Promise<TestPhone> {
   let writeError: Error | null = null;
-  const clock = createManualClock(options.startMs ?? DEFAULT_START_MS);
+  const clock = createManualClock(options.startMs ?? START_T);
   const standIns = createStandIns({
     apiUrl: options.apiUrl ?? null,
     clock,
@@ -56,7 +59,7 @@ async function launchProcess(disk: Disk, options: TestPhoneOptions): Promise<Tes
       writeError = isDiskFull ? new Error('database or disk is full') : null;
     },
     restart(downtimeMs = 0) {
-      // Promises of the killed process may still settle, so cut it off from the storage.
+      // Promises of the killed process may still settle, so its writes must fail.
       writeError = new Error('write attempted by a killed process');
       const { database, preferences, tokens } = disk;
       return launchProcess(
@@ -67,9 +70,10 @@ async function launchProcess(disk: Disk, options: TestPhoneOptions): Promise<Tes
   };
 }
 
-/** Launches a freshly installed app's services on stand-ins, a manual clock and a real SQLite. */
+/** Launches the app's services on stand-ins, a manual clock and a real SQLite. */
 export async function launchTestPhone(options: TestPhoneOptions = {}): Promise<TestPhone> {
   const sqlJs = await initSqlJs();
-  const disk = { database: new sqlJs.Database(), preferences: new Map(), tokens: new Map() };
-  return launchProcess(disk, options);
+  const database = new sqlJs.Database();
+  if (options.databaseDump) database.exec(options.databaseDump);
+  return launchProcess({ database, preferences: new Map(), tokens: new Map() }, options);
 }
