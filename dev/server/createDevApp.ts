@@ -1,3 +1,4 @@
+import { DAY_MS } from '@luffline/core';
 import { createSecretHasher } from '@luffline/server/src/auth/secretHasher';
 import { calculateSubscriptionState } from '@luffline/server/src/billing/entitlement';
 import { createApp, type AppDependencies } from '@luffline/server/src/createApp';
@@ -15,9 +16,9 @@ import { createMemoryRepositories } from './repositories/createMemoryRepositorie
 import type { TestLogin } from './testLogins';
 
 const MIN_BCRYPT_COST = 4;
-const SEEDED_PRO_DURATION_MS = 365 * 24 * 3_600_000;
+const SEEDED_PRO_DURATION_MS = 365 * DAY_MS;
 
-export interface DevApp {
+interface DevApp {
   app: Express;
   repositories: Repositories;
   setFault(fault: Fault | null): void;

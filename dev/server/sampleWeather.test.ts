@@ -9,13 +9,13 @@ import { addSampleWeather } from './sampleWeather';
 const [{ lat, lon }] = simulateSail({ durationS: 10 }).trackPoints;
 const VENUE_QUERY = { lat, lon, from: NOON_T, to: NOON_T };
 
-function createStore() {
+function setUpSampleWeather() {
   const repository = addSampleWeather(createMemoryWeatherRepository());
   return { repository, service: createWeatherService(repository) };
 }
 
 test('labels the weather at the simulator’s venue as sample data', async () => {
-  const { service } = createStore();
+  const { service } = setUpSampleWeather();
 
   expect(await service.listMarine(VENUE_QUERY)).toMatchObject([
     { source: 'Sample data, not a forecast' },
@@ -23,13 +23,13 @@ test('labels the weather at the simulator’s venue as sample data', async () =>
 });
 
 test('has no weather elsewhere', async () => {
-  const { service } = createStore();
+  const { service } = setUpSampleWeather();
 
   expect(await service.listWind({ lat: 41, lon: -70, t: NOON_T })).toEqual([]);
 });
 
 test('prefers imported weather to the sample', async () => {
-  const { repository, service } = createStore();
+  const { repository, service } = setUpSampleWeather();
 
   await repository.saveFields(buildFields({ waveHeight: 3 }));
 

@@ -1,4 +1,4 @@
-import { METRES_PER_SECOND_PER_KN, RADIANS_PER_DEG } from '@luffline/core';
+import { calculateComponents, HOUR_MS, METRES_PER_SECOND_PER_KN } from '@luffline/core';
 import type { Grid } from '@luffline/server/src/weather/grid';
 import type {
   StoredField,
@@ -6,7 +6,6 @@ import type {
   WeatherVariable,
 } from '@luffline/server/src/weather/weatherRepository';
 
-const HOUR_MS = 3_600_000;
 const TIDAL_PERIOD_HOURS = 12.42;
 
 /** One cell over Weymouth Bay. It is coarser than any real model, so imported data wins. */
@@ -32,23 +31,13 @@ function sampleSine(t: number, periodHours: number): number {
   return Math.sin((2 * Math.PI * t) / (periodHours * HOUR_MS));
 }
 
-function calculateComponents(speedKn: number, towardsDeg: number): [east: number, north: number] {
-  const speed = speedKn * METRES_PER_SECOND_PER_KN;
-  const radians = towardsDeg * RADIANS_PER_DEG;
-  return [speed * Math.sin(radians), speed * Math.cos(radians)];
-}
-
 /** About the simulator's wind of 12 kn from 225°, and a stream that rotates with the tide. */
 function calculateValues(t: number): Record<WeatherVariable, number> {
-  const [windEast, windNorth] = calculateComponents(
-    12 + sampleSine(t, 7),
-    45 + 4 * sampleSine(t, 11),
-  );
+  const windSpeedMps = (12 + sampleSine(t, 7)) * METRES_PER_SECOND_PER_KN;
+  const [windEast, windNorth] = calculateComponents(windSpeedMps, 45 + 4 * sampleSine(t, 11));
+  const currentSpeedMps = (0.6 + 0.2 * sampleSine(t, 6)) * METRES_PER_SECOND_PER_KN;
   const currentDirDeg = (360 * t) / (TIDAL_PERIOD_HOURS * HOUR_MS);
-  const [currentEast, currentNorth] = calculateComponents(
-    0.6 + 0.2 * sampleSine(t, 6),
-    currentDirDeg,
-  );
+  const [currentEast, currentNorth] = calculateComponents(currentSpeedMps, currentDirDeg);
   const waveHeight = 0.6 + 0.15 * sampleSine(t, 9);
   return { windEast, windNorth, waveHeight, currentEast, currentNorth };
 }

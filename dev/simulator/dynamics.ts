@@ -1,8 +1,8 @@
 import {
+  calculateComponents,
+  classifyTackSide,
   METRES_PER_SECOND_PER_KN,
   normalizeSignedDeg,
-  RADIANS_PER_DEG,
-  type TackSide,
 } from '@luffline/core';
 
 import { getPolarSpeedKn } from './performance';
@@ -14,25 +14,23 @@ const SPEED_KEPT_DEVIATION = 0.045;
 
 interface TurnProfile {
   /** The speed at the end of the turn, as a fraction of the entry speed. */
-  speedKept: number;
+  speedKeptFraction: number;
   /** The time constant of the acceleration that follows. */
   responseTimeS: number;
 }
 
-const CLEAN_TACK: TurnProfile = { speedKept: 0.77, responseTimeS: 6 };
-const SLOW_TACK: TurnProfile = { speedKept: 0.42, responseTimeS: 13 };
-const GYBE: TurnProfile = { speedKept: 0.85, responseTimeS: 6 };
+const CLEAN_TACK: TurnProfile = { speedKeptFraction: 0.77, responseTimeS: 6 };
+const SLOW_TACK: TurnProfile = { speedKeptFraction: 0.42, responseTimeS: 13 };
+const GYBE: TurnProfile = { speedKeptFraction: 0.85, responseTimeS: 6 };
 
 /** Returns the state one second after `boat`, which steers towards `targetTwaDeg`. */
 export type AdvanceBoat = (boat: BoatState, targetTwaDeg: number, wind: CourseWind) => BoatState;
 
-export function getBoatSide(boat: BoatState): TackSide {
-  return boat.twaDeg > 0 ? 'port' : 'starboard';
-}
-
 function selectTurnProfile(boat: BoatState, { slowTacksFrom }: SailFaults): TurnProfile {
   if (Math.abs(boat.twaDeg) > 90) return GYBE;
-  return slowTacksFrom === 'both' || slowTacksFrom === getBoatSide(boat) ? SLOW_TACK : CLEAN_TACK;
+  return slowTacksFrom === 'both' || slowTacksFrom === classifyTackSide(boat.twaDeg)
+    ? SLOW_TACK
+    : CLEAN_TACK;
 }
 
 export function createDynamics(options: SailOptions, drawNormal: RandomSource): AdvanceBoat {
@@ -44,9 +42,9 @@ export function createDynamics(options: SailOptions, drawNormal: RandomSource): 
 
   function startTurn(boat: BoatState, turnAngleDeg: number): void {
     turnProfile = selectTurnProfile(boat, options.faults);
-    const speedKept = turnProfile.speedKept + drawNormal() * SPEED_KEPT_DEVIATION;
+    const speedKeptFraction = turnProfile.speedKeptFraction + drawNormal() * SPEED_KEPT_DEVIATION;
     turnRemainingS = Math.ceil(Math.abs(turnAngleDeg) / TURN_RATE_DEG_PER_S);
-    turnLossKnPerS = (boat.speedKn * (1 - speedKept)) / turnRemainingS;
+    turnLossKnPerS = (boat.speedKn * (1 - speedKeptFraction)) / turnRemainingS;
   }
 
   function advanceSpeedKn(boat: BoatState, wind: CourseWind): number {
@@ -67,11 +65,11 @@ export function createDynamics(options: SailOptions, drawNormal: RandomSource): 
     const stepDeg = Math.sign(turnAngleDeg) * Math.min(Math.abs(turnAngleDeg), TURN_RATE_DEG_PER_S);
     const twaDeg = normalizeSignedDeg(boat.twaDeg + stepDeg);
     const speedKn = advanceSpeedKn(boat, wind);
-    const courseRad = (twaDeg + wind.shiftDeg) * RADIANS_PER_DEG;
     const distanceM = speedKn * METRES_PER_SECOND_PER_KN;
+    const [rightStepM, upwindStepM] = calculateComponents(distanceM, twaDeg + wind.shiftDeg);
     return {
-      rightM: boat.rightM + distanceM * Math.sin(courseRad),
-      upwindM: boat.upwindM + distanceM * Math.cos(courseRad),
+      rightM: boat.rightM + rightStepM,
+      upwindM: boat.upwindM + upwindStepM,
       twaDeg,
       speedKn,
     };

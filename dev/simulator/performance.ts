@@ -1,4 +1,4 @@
-import { createPolarLookup, type VmgDirection } from '@luffline/core';
+import { clampValue, createPolarLookup, type VmgDirection } from '@luffline/core';
 
 import { SIMULATOR_POLAR } from './simulatorPolar';
 
@@ -12,7 +12,7 @@ export function getPolarSpeedKn(twsKn: number, twaDeg: number): number {
 }
 
 export function getBestTwaDeg(twsKn: number, direction: VmgDirection): number {
-  const clampedTwsKn = Math.min(Math.max(twsKn, MIN_TWS_KN), MAX_TWS_KN);
+  const clampedTwsKn = clampValue(twsKn, MIN_TWS_KN, MAX_TWS_KN);
   const target = POLAR_LOOKUP.getVmgTarget(clampedTwsKn, direction);
   if (!target) throw new Error(`SIMULATOR_POLAR has no ${direction} target at twsKn ${twsKn}`);
   return target.twaDeg;

@@ -1,4 +1,4 @@
-import { normalizeDeg, RADIANS_PER_DEG, type TrackPoint } from '@luffline/core';
+import { clampValue, normalizeDeg, RADIANS_PER_DEG, type TrackPoint } from '@luffline/core';
 
 import type { CourseProjection } from './course';
 import { createCorrelatedSource, type RandomSource } from './random';
@@ -10,11 +10,11 @@ const MAX_HEEL_DEG = 26;
 const FULL_POWER_TWA_DEG = 35;
 
 /** Call once a second. */
-export type ReadSensors = (t: number, boat: BoatState, wind: CourseWind) => TrackPoint;
+type ReadSensors = (t: number, boat: BoatState, wind: CourseWind) => TrackPoint;
 
 /** Positive on port tack, where the boat heels to starboard. */
 function calculateHeelDeg(twaDeg: number, twsKn: number): number {
-  const signedPower = Math.max(-1, Math.min(1, twaDeg / FULL_POWER_TWA_DEG));
+  const signedPower = clampValue(twaDeg / FULL_POWER_TWA_DEG, -1, 1);
   const lateralFraction = Math.cos((twaDeg / 2) * RADIANS_PER_DEG);
   return Math.min(twsKn * HEEL_DEG_PER_KN, MAX_HEEL_DEG) * signedPower * lateralFraction;
 }

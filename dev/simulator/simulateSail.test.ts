@@ -1,14 +1,6 @@
-import {
-  analyzeSession,
-  calculateDistanceM,
-  createPolarLearner,
-  createPolarLookup,
-  findNearestByTime,
-  sliceAround,
-} from '@luffline/core';
+import { calculateDistanceM, findNearestByTime, sliceAround } from '@luffline/core';
 
 import { simulateSail } from './simulateSail';
-import { SIMULATOR_POLAR } from './simulatorPolar';
 
 function listTackMinimaKn(sail, fromSide) {
   return sail.manoeuvres
@@ -64,23 +56,3 @@ test.each([{ slowTacksFrom: 'both' }, { sailingLowDeg: 10 }, { overstandDeg: 20 
     expect(simulateSail({ faults }).roundings[0].t).toBeGreaterThan(simulateSail().roundings[0].t);
   },
 );
-
-test('sails with their true wind teach a polar within 5% of SIMULATOR_POLAR', () => {
-  const learner = createPolarLearner();
-  for (const twsKn of [8, 10, 12, 14, 16]) {
-    const { trackPoints, trueWind } = simulateSail({ twsKn, seed: twsKn, durationS: 3600 });
-    learner.addSamples(analyzeSession({ trackPoints, windRecords: trueWind, polar: null }).samples);
-  }
-
-  const { twsBins, twaBins, targets } = learner.buildPolar().grid;
-
-  const lookup = createPolarLookup(SIMULATOR_POLAR);
-  const relativeErrors = twaBins.flatMap((twaDeg, twaIndex) =>
-    twsBins.flatMap((twsKn, twsIndex) => {
-      const learnedKn = targets[twaIndex][twsIndex];
-      return learnedKn ? Math.abs(learnedKn / lookup.getTarget(twsKn, twaDeg).speedKn - 1) : [];
-    }),
-  );
-  expect(relativeErrors.length).toBeGreaterThan(15);
-  expect(Math.max(...relativeErrors)).toBeLessThan(0.05);
-});

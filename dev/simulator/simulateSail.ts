@@ -1,7 +1,7 @@
-import { normalizeDeg } from '@luffline/core';
+import { classifyTackSide, normalizeDeg } from '@luffline/core';
 
 import { BOAT_END, createCourseProjection, MARKS, PIN_END } from './course';
-import { createDynamics, getBoatSide, type AdvanceBoat } from './dynamics';
+import { createDynamics, type AdvanceBoat } from './dynamics';
 import { getPolarSpeedKn } from './performance';
 import { createNormalSource } from './random';
 import { createSensors } from './sensors';
@@ -53,8 +53,8 @@ function simulatePreStart(
 function listManoeuvres(states: BoatState[], startT: number): TrueManoeuvre[] {
   const manoeuvres: TrueManoeuvre[] = [];
   for (let second = 1; second < states.length; second++) {
-    const fromSide = getBoatSide(states[second - 1]);
-    if (getBoatSide(states[second]) === fromSide) continue;
+    const fromSide = classifyTackSide(states[second - 1].twaDeg);
+    if (classifyTackSide(states[second].twaDeg) === fromSide) continue;
     const type = Math.abs(states[second].twaDeg) < 90 ? 'tack' : 'gybe';
     manoeuvres.push({ type, t: startT + second * 1000, fromSide });
   }

@@ -16,13 +16,13 @@ const MIN_SHIFT_TURN_INTERVAL_S = 70;
 const MIN_SHIFT_TURN_DISTANCE_M = 400;
 const MAX_OFFSET_DEG = 66;
 
-export interface SteeringDecision {
+interface SteeringDecision {
   targetTwaDeg: number;
   roundedMark: MarkName | null;
 }
 
 /** Call once a second, from the gun. */
-export type DecideSteering = (boat: BoatState, wind: CourseWind) => SteeringDecision;
+type DecideSteering = (boat: BoatState, wind: CourseWind) => SteeringDecision;
 
 /** The boat reaches away on port, tacks, and heads up to close-hauled just before the gun. */
 export function getPreStartTwaDeg(elapsedS: number, twsKn: number): number {

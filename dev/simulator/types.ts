@@ -1,4 +1,11 @@
-import type { Manoeuvre, Position, TackSide, TrackPoint, WindRecord } from '@luffline/core';
+import type {
+  LineEnds,
+  Manoeuvre,
+  Position,
+  TackSide,
+  TrackPoint,
+  WindRecord,
+} from '@luffline/core';
 
 /** Mistakes that the simulated sailor makes on every beat. */
 export interface SailFaults {
@@ -47,7 +54,7 @@ export interface SimulatedSail {
   manoeuvres: TrueManoeuvre[];
   roundings: MarkRounding[];
   marks: Record<MarkName, Position>;
-  startLine: { pin: Position; boatEnd: Position };
+  startLine: LineEnds;
   gunT: number;
 }
 

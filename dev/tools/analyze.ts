@@ -1,4 +1,3 @@
-import { readFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 
 import {
@@ -10,7 +9,8 @@ import {
   type WindRecord,
 } from '@luffline/core';
 
-import { parseNumberOption, resolveArgumentPath, runTool } from './runTool';
+import { parseNumberOption, readArgumentFile } from './arguments';
+import { runTool } from './runTool';
 
 const USAGE = 'Usage: npm run analyze -- FILE.gpx [--twd DEG [--tws KN]] [--polar FILE]';
 
@@ -19,10 +19,6 @@ function parseWindRecords(options: { twd?: string; tws?: string }): WindRecord[]
   const twsKn = parseNumberOption('tws', options.tws, 0, 60);
   if (twdDeg === null && twsKn !== null) throw new Error('--tws requires --twd');
   return twdDeg === null ? [] : [{ t: 0, twdDeg: normalizeDeg(twdDeg), twsKn, source: 'manual' }];
-}
-
-function readArgumentFile(argument: string): Uint8Array {
-  return readFileSync(resolveArgumentPath(argument));
 }
 
 runTool(() => {

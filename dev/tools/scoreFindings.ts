@@ -3,7 +3,8 @@ import { parseArgs } from 'node:util';
 import { getCheckName, type CheckName } from '@luffline/core';
 
 import type { SailFaults } from '../simulator';
-import { parseNumberOption, runTool } from './runTool';
+import { parseNumberOption } from './arguments';
+import { runTool } from './runTool';
 import { reviewSimulatedSail, type Trial } from './scoring/reviewSimulatedSail';
 
 const DEFAULT_SAIL_COUNT = 200;
@@ -34,7 +35,7 @@ function createTrial(seed: number, faults: SailFaults): Trial {
   };
 }
 
-// Prints how often a planted fault is the top finding, and how often any other finding appears.
+// Prints how often an injected fault is the top finding, and how often any other finding appears.
 runTool(() => {
   const { values } = parseArgs({
     options: { count: { type: 'string' }, 'first-seed': { type: 'string' } },
@@ -51,7 +52,7 @@ runTool(() => {
       sailCount,
       topFindingCount:
         expectedCheck && checksBySail.filter(([name]) => name === expectedCheck).length,
-      unplantedFindingCount: checksBySail.filter((names) =>
+      unexpectedFindingCount: checksBySail.filter((names) =>
         names.some((name) => name !== expectedCheck),
       ).length,
     };

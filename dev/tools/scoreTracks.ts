@@ -4,7 +4,8 @@ import { parseArgs } from 'node:util';
 
 import { parseGpx, splitRuns, type TrackPoint } from '@luffline/core';
 
-import { parseNumberOption, resolveArgumentPath, runTool } from './runTool';
+import { parseNumberOption, resolveArgumentPath } from './arguments';
+import { runTool } from './runTool';
 import { scoreTrack, truthSchema } from './scoring/scoreTrack';
 import { summarizeScores } from './scoring/summarizeScores';
 

@@ -1,4 +1,6 @@
-import { DAY_MS, MINUTE_MS, setUpTestServer } from './setUpTestServer';
+import { DAY_MS, MINUTE_MS } from '@luffline/core';
+
+import { setUpTestServer } from './setUpTestServer';
 
 const EMAIL = 'sailor@luffline.test';
 const PASSWORD = 'close-hauled';
@@ -210,16 +212,24 @@ describe('rate limits', () => {
     expect(server.sentMail).toHaveLength(5);
   });
 
-  test('says when to retry', async () => {
+  test('answers a request over the limit with a coded 429', async () => {
     await repeatCall(5, requestCode);
 
-    const { status, body, headers } = await postAuth('code');
+    const { status, body } = await postAuth('code');
 
     expect([status, body.code]).toEqual([429, 'api.errors.rateLimited']);
+  });
+
+  test('sends retryAfterS as the Retry-After header', async () => {
+    await repeatCall(5, requestCode);
+
+    const { body, headers } = await postAuth('code');
+
     expect(headers['retry-after']).toBe(String(body.parameters.retryAfterS));
   });
 
   test('refuses the eleventh password attempt', async () => {
+    // Creating the account uses the first attempt.
     await createRegisteredAccount();
     await repeatCall(9, () => getLoginStatus({ password: 'wrong' }));
 

@@ -1,6 +1,7 @@
+import { DAY_MS, HOUR_MS } from '@luffline/core';
 import { createFakeReceipt } from '@luffline/dev/server/fakeReceipt';
 
-import { DAY_MS, HOUR_MS, setUpTestServer, START_MS } from './setUpTestServer';
+import { setUpTestServer, START_MS } from './setUpTestServer';
 
 const EXPIRES_AT = START_MS + 30 * DAY_MS;
 
@@ -49,10 +50,15 @@ test.each([
   expect(body).toMatchObject({ status, tier });
 });
 
-test('leaves the account free when the store refuses the receipt', async () => {
+test('answers a receipt that the store refuses with a coded 422', async () => {
   const { status, body } = await postReceipt(buyer, 'not a receipt');
 
   expect([status, body.code]).toEqual([422, 'api.errors.invalidReceipt']);
+});
+
+test('leaves the account free when the store refuses the receipt', async () => {
+  await postReceipt(buyer, 'not a receipt');
+
   expect((await getEntitlement(buyer)).tier).toBe('free');
 });
 

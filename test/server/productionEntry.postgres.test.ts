@@ -1,16 +1,30 @@
 import { createTemporaryDatabase } from '@luffline/dev/server/createTemporaryDatabase';
 import { sendHttpRequest } from '@luffline/dev/server/sendHttpRequest';
-import { spawnServer } from '@luffline/dev/server/spawnServer';
+import { spawnServer, type ServerProcess } from '@luffline/dev/server/spawnServer';
 
-test('migrates an empty database, serves requests and exits cleanly on SIGTERM', async () => {
-  const { url, drop } = await createTemporaryDatabase();
-  const server = await spawnServer(url);
+describe('on an empty database', () => {
+  let temporaryDatabase;
+  let server: ServerProcess;
 
-  const { status } = await sendHttpRequest(server.url, 'GET /me/entitlement', { token: 'unknown' });
-  const exitCode = await server.stop();
-  await drop();
+  beforeEach(async () => {
+    temporaryDatabase = await createTemporaryDatabase();
+    server = await spawnServer(temporaryDatabase.url);
+  });
 
-  expect([status, exitCode]).toEqual([401, 0]);
+  afterEach(async () => {
+    await server.stop();
+    await temporaryDatabase.drop();
+  });
+
+  test('answers a request that queries a migrated table', async () => {
+    const response = await sendHttpRequest(server.url, 'GET /me/entitlement', { token: 'unknown' });
+
+    expect(response.status).toBe(401);
+  });
+
+  test('exits with code 0 on SIGTERM', async () => {
+    expect(await server.stop()).toBe(0);
+  });
 });
 
 test('exits with code 1 and names the variable when the configuration is invalid', async () => {

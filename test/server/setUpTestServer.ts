@@ -3,9 +3,6 @@ import type { AppDependencies } from '@luffline/server/src/createApp';
 import { startTestServer, type TestServer } from '@test/support/startTestServer';
 
 export const START_MS = Date.UTC(2026, 5, 13);
-export const MINUTE_MS = 60_000;
-export const HOUR_MS = 60 * MINUTE_MS;
-export const DAY_MS = 24 * HOUR_MS;
 
 /**
  * Gives each test of the calling file a new server whose clock stands at `START_MS`.

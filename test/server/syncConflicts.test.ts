@@ -1,6 +1,8 @@
+import { DAY_MS } from '@luffline/core';
+
 import { buildChange, buildChunk, buildTombstone } from './buildChanges';
 import { setUpSyncAccount } from './setUpSyncAccount';
-import { DAY_MS, START_MS } from './setUpTestServer';
+import { START_MS } from './setUpTestServer';
 
 const BOAT = buildChange('boat');
 const POLAR = buildChange('polar');

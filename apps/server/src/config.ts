@@ -47,7 +47,7 @@ const settingsSchema = z
     },
   }));
 
-export interface Config extends z.infer<typeof settingsSchema> {
+interface Config extends z.infer<typeof settingsSchema> {
   appStore?: AppStoreSettings;
   googlePlay?: GooglePlaySettings;
   coachModel?: ModelSettings;
@@ -56,13 +56,13 @@ export interface Config extends z.infer<typeof settingsSchema> {
 /** Throws an error that names every invalid variable. An empty variable counts as unset. */
 export function readConfig(environment: Variables): Config {
   const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
-  const problems: string[] = [];
+  const errorMessages: string[] = [];
 
   function parseVariables<Settings>(schema: z.ZodType<Settings>): Settings | undefined {
     const { data, error } = schema.safeParse(variables);
     for (const { path, message } of error?.issues ?? []) {
       const name = String(path[0]);
-      problems.push(name in variables ? `${name}: ${message}` : `${name} is required`);
+      errorMessages.push(name in variables ? `${name}: ${message}` : `${name} is required`);
     }
     return data;
   }
@@ -77,8 +77,8 @@ export function readConfig(environment: Variables): Config {
   const appStore = parseGroup('APP_STORE_', appStoreSettingsSchema);
   const googlePlay = parseGroup('GOOGLE_PLAY_', googlePlaySettingsSchema);
   const coachModel = parseGroup('COACH_MODEL_', modelSettingsSchema);
-  if (!settings || problems.length > 0) {
-    throw new Error(`Invalid configuration: ${problems.join('; ')}`);
+  if (!settings || errorMessages.length > 0) {
+    throw new Error(`Invalid configuration: ${errorMessages.join('; ')}`);
   }
   return { ...settings, appStore, googlePlay, coachModel };
 }

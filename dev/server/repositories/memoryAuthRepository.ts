@@ -63,7 +63,7 @@ export function createMemoryAuthRepository(accountMaps: AccountMaps): AuthReposi
       codesByEmail.set(code.email, { ...code, pendingPasswordHash });
     },
 
-    async countCodeAttempt(email) {
+    async incrementCodeAttempts(email) {
       const code = codesByEmail.get(email);
       if (code) codesByEmail.set(email, { ...code, attemptCount: code.attemptCount + 1 });
       return codesByEmail.get(email);

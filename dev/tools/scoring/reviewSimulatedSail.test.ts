@@ -16,7 +16,7 @@ describe.each([
     [{ slowTacksFrom: 'both' }, { kind: 'slowManoeuvres', type: 'tack' }],
     [{ sailingLowDeg: 10 }, { kind: 'sailingLow' }],
     [{ overstandDeg: 20 }, { kind: 'overstanding' }],
-  ] as const)('the planted fault %j is the only finding', (faults, expectedFinding) => {
+  ] as const)('the injected fault %j is the only finding', (faults, expectedFinding) => {
     expect(reviewSimulatedSail({ ...trial, faults })).toMatchObject([expectedFinding]);
   });
 });

@@ -1,22 +1,17 @@
+import { roundToDecimals, type ManoeuvreType } from '@luffline/core';
 import { max, median, sum } from 'simple-statistics';
-
-import type { ManoeuvreType } from '@luffline/core';
 
 import type { TrackScore } from './scoreTrack';
 
-function roundToTenth(value: number): number {
-  return Math.round(value * 10) / 10;
-}
-
 function calculatePct(count: number, totalCount: number): number | null {
-  return totalCount > 0 ? roundToTenth((100 * count) / totalCount) : null;
+  return totalCount > 0 ? roundToDecimals((100 * count) / totalCount, 1) : null;
 }
 
 function aggregateErrors(
   errorsDeg: number[],
   aggregate: (values: number[]) => number,
 ): number | null {
-  return errorsDeg.length > 0 ? roundToTenth(aggregate(errorsDeg)) : null;
+  return errorsDeg.length > 0 ? roundToDecimals(aggregate(errorsDeg), 1) : null;
 }
 
 /** Pools the manoeuvres and minutes of `scores`. A figure without data is null. */

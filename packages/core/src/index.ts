@@ -1,5 +1,6 @@
 export * from './analysis';
 export * from './attitude';
+export * from './compare';
 export * from './errors/CodedError';
 export * from './findings';
 export * from './geometry';
@@ -7,8 +8,10 @@ export * from './gpx';
 export * from './legs';
 export * from './manoeuvres';
 export * from './marine';
+export * from './math';
 export * from './polar';
 export * from './progress';
+export * from './replay';
 export * from './start';
 export * from './track';
 export * from './trackChunk/trackChunk';

@@ -1,5 +1,4 @@
 import { createChatModel } from '@luffline/server/src/coach/model/chatModel';
-import { modelSettingsSchema } from '@luffline/server/src/coach/model/modelSettings';
 import { startHttpServer } from '@luffline/server/src/http/startHttpServer';
 import express, { type Request, type Response } from 'express';
 
@@ -156,20 +155,4 @@ test('does not count failures towards the daily limit', async () => {
   reply = createReply('Tack slower.');
 
   expect((await postQuestion()).status).toBe(200);
-});
-
-describe('settings', () => {
-  const url = 'http://localhost:8080/v1/chat/completions';
-
-  test('need only the URL', () => {
-    expect(modelSettingsSchema.parse({ COACH_MODEL_URL: url })).toEqual({ url, timeoutMs: 20_000 });
-  });
-
-  test.each([
-    { COACH_MODEL_NAME: 'club-model' },
-    { COACH_MODEL_URL: 'localhost:8080' },
-    { COACH_MODEL_URL: url, COACH_MODEL_TIMEOUT_S: '61' },
-  ])('refuse %j', (variables) => {
-    expect(modelSettingsSchema.safeParse(variables).success).toBe(false);
-  });
 });

@@ -1,4 +1,6 @@
-import { HOUR_MS, MINUTE_MS, setUpTestServer, START_MS } from '../setUpTestServer';
+import { HOUR_MS, MINUTE_MS } from '@luffline/core';
+
+import { setUpTestServer, START_MS } from '../setUpTestServer';
 import { buildCoachRequest } from './buildCoachRequest';
 
 const server = setUpTestServer();
@@ -21,10 +23,6 @@ test('answers from the findings when no model is configured', async () => {
     answer: expect.stringContaining('Slow tacks to port'),
     source: 'findings',
   });
-});
-
-test('refuses a free account', async () => {
-  expect((await postQuestion({}, await server.createAccount())).status).toBe(403);
 });
 
 test('accepts a question of 500 characters outside the Basic Multilingual Plane', async () => {

@@ -31,8 +31,11 @@ export function describeAuthContract(getRepositories: GetRepositories) {
       return repository.saveCode({ email: account.email, ...code, ...fields });
     }
 
-    test('finds an account by email and by id', async () => {
+    test('finds an account by email', async () => {
       expect(await repository.findAccountByEmail(account.email)).toEqual(account);
+    });
+
+    test('reports that an account exists', async () => {
       expect(await repository.hasAccount(account.id)).toBe(true);
     });
 
@@ -65,13 +68,18 @@ export function describeAuthContract(getRepositories: GetRepositories) {
       expect(await hasTokens(...tokenHashes)).toEqual([false, true]);
     });
 
-    test("replaces a password and deletes only that account's tokens", async () => {
+    test('replaces a password', async () => {
+      await repository.replacePassword(account.id, 'new-hash');
+
+      expect((await repository.findAccountByEmail(account.email))?.passwordHash).toBe('new-hash');
+    });
+
+    test("deletes only that account's tokens when it replaces a password", async () => {
       const { id: accountId } = await insertAccount(getRepositories());
       const tokenHashes = [await insertToken(), await insertToken({ accountId })];
 
       await repository.replacePassword(account.id, 'new-hash');
 
-      expect((await repository.findAccountByEmail(account.email))?.passwordHash).toBe('new-hash');
       expect(await hasTokens(...tokenHashes)).toEqual([false, true]);
     });
 
@@ -89,7 +97,7 @@ export function describeAuthContract(getRepositories: GetRepositories) {
 
       await saveCode({ codeHash: 'b' });
 
-      expect(await repository.countCodeAttempt(account.email)).toMatchObject({
+      expect(await repository.incrementCodeAttempts(account.email)).toMatchObject({
         codeHash: 'b',
         pendingPasswordHash: 'pending',
         attemptCount: 1,
@@ -100,7 +108,7 @@ export function describeAuthContract(getRepositories: GetRepositories) {
       await saveCode();
 
       const codes = await Promise.all(
-        [1, 2, 3].map(() => repository.countCodeAttempt(account.email)),
+        [1, 2, 3].map(() => repository.incrementCodeAttempts(account.email)),
       );
 
       expect(codes.map((code) => code?.attemptCount).sort()).toEqual([1, 2, 3]);

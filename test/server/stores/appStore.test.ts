@@ -4,10 +4,11 @@ import {
   SignedDataVerifier,
   Status,
 } from '@apple/app-store-server-library';
+import { DAY_MS, MINUTE_MS } from '@luffline/core';
 import { createAppStoreVerifier } from '@luffline/server/src/billing/appStoreVerifier';
 import { Router } from 'express';
 
-import { DAY_MS, MINUTE_MS, START_MS } from '../setUpTestServer';
+import { START_MS } from '../setUpTestServer';
 import { createAppStoreSigner, generateSigningKeys } from './createAppStoreSigner';
 import { setUpFakeStore } from './setUpFakeStore';
 

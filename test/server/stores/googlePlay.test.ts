@@ -1,8 +1,9 @@
 import { androidpublisher, auth } from '@googleapis/androidpublisher';
+import { DAY_MS, MINUTE_MS } from '@luffline/core';
 import { createGooglePlayVerifier } from '@luffline/server/src/billing/googlePlayVerifier';
 import { Router } from 'express';
 
-import { DAY_MS, MINUTE_MS, START_MS } from '../setUpTestServer';
+import { START_MS } from '../setUpTestServer';
 import { setUpFakeStore } from './setUpFakeStore';
 
 const PURCHASES_PATH = '/androidpublisher/v3/applications/test.luffline/purchases';

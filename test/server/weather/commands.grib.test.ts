@@ -1,12 +1,11 @@
 import { spawnSync } from 'node:child_process';
 import path from 'node:path';
 
+import { DAY_MS } from '@luffline/core';
 import { createWeatherService } from '@luffline/server/src/weather/weatherService';
 
 import { buildFields, NOON_T } from '@test/support/buildWeather';
 import { createTestDatabase, type TestDatabase } from '@test/support/createTestDatabase';
-
-import { DAY_MS } from '../setUpTestServer';
 
 const FIXTURE_PATH = 'test/fixtures/grib/regional.grib2';
 const BOX_OPTION = '--bbox=-1,50,1,51';

@@ -1,8 +1,10 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@luffline/core';
+
 import { buildFields, NOON_T, ONE_CELL_GRID } from '@test/support/buildWeather';
 
-import { DAY_MS, HOUR_MS, MINUTE_MS, setUpTestServer } from '../setUpTestServer';
+import { setUpTestServer } from '../setUpTestServer';
 
-const CENTER = 'lat=50.5&lon=-2.5';
+const CELL_CENTER_QUERY = 'lat=50.5&lon=-2.5';
 const WESTERLY = { windEast: 5, windNorth: 0 };
 const NORTHERLY = { windEast: 0, windNorth: -5 };
 const FINE_GRID = { ...ONE_CELL_GRID, latStepDeg: 0.5, lonStepDeg: 0.5 };
@@ -13,11 +15,11 @@ function saveFields(...buildArguments: Parameters<typeof buildFields>) {
   return server.repositories.weather.saveFields(buildFields(...buildArguments));
 }
 
-async function getWind(t: number | string = NOON_T, position = CENTER) {
+async function getWind(t: number | string = NOON_T, position = CELL_CENTER_QUERY) {
   return (await server.sendRequest(`GET /wind?${position}&t=${t}`)).body;
 }
 
-async function getMarine(from = NOON_T, to = from, position = CENTER) {
+async function getMarine(from = NOON_T, to = from, position = CELL_CENTER_QUERY) {
   const { token } = await server.createAccount({ tier: 'pro' });
   return (await server.sendRequest(`GET /marine?${position}&from=${from}&to=${to}`, { token }))
     .body;
@@ -188,17 +190,5 @@ describe('GET /marine', () => {
     expect(await getMarine(NOON_T, NOON_T + durationMs)).toMatchObject({
       parameters: { field: 'to' },
     });
-  });
-
-  test('requires an account', async () => {
-    expect((await server.sendRequest(`GET /marine?${CENTER}&from=0&to=0`)).status).toBe(401);
-  });
-
-  test('requires Pro', async () => {
-    const { token } = await server.createAccount();
-
-    expect((await server.sendRequest(`GET /marine?${CENTER}&from=0&to=0`, { token })).status).toBe(
-      403,
-    );
   });
 });

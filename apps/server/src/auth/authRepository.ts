@@ -20,7 +20,7 @@ export interface AuthRepository {
   /** Replaces the address's code. A null `pendingPasswordHash` keeps the stored one. */
   saveCode(code: SignInCode): Promise<void>;
   /** Increments `attemptCount` atomically and returns the updated row. */
-  countCodeAttempt(email: string): Promise<SignInCode | undefined>;
+  incrementCodeAttempts(email: string): Promise<SignInCode | undefined>;
   /** Returns whether this call deleted the code. Without `codeHash`, any code matches. */
   deleteCode(email: string, codeHash?: string): Promise<boolean>;
   deleteCodesExpiredBefore(timeMs: number): Promise<void>;

@@ -16,8 +16,8 @@ export function createAuthRouter(service: AuthService, guards: Guards): Router {
   const router = Router();
   const parseBody = parseJsonBody(MAX_BODY_BYTES);
   // A whole club may share one IP address.
-  const limitMail = guards.limitByAddress({ name: 'mail', maxCount: 60, windowS: 3600 });
-  const limitLogin = guards.limitByAddress({ name: 'login', maxCount: 100, windowS: 15 * 60 });
+  const limitMail = guards.limitByIpAddress({ name: 'mail', maxCount: 60, windowS: 3600 });
+  const limitLogin = guards.limitByIpAddress({ name: 'login', maxCount: 100, windowS: 15 * 60 });
 
   router.post('/auth/register', limitMail, parseBody, async (request, response) => {
     await service.startRegistration(parseInput(registerRequestSchema, request.body));

@@ -1,5 +1,6 @@
 import { hash, randomBytes, randomUUID } from 'node:crypto';
 
+import { DAY_MS } from '@luffline/core';
 import {
   API_ERROR_CODES,
   type LoginRequest,
@@ -14,7 +15,7 @@ import type { RateLimit } from '../rateLimit/rateLimitService';
 import type { Account, SignInCode } from './schema';
 import { createSignInCodeService, type SignInCodeDependencies } from './signInCodeService';
 
-const TOKEN_LIFETIME_MS = 365 * 24 * 3_600_000;
+const TOKEN_LIFETIME_MS = 365 * DAY_MS;
 /** Does not apply to codes, so that guessing a password cannot lock its owner out. */
 const PASSWORD_LOGIN_LIMIT: RateLimit = { name: 'password', maxCount: 10, windowS: 15 * 60 };
 

@@ -67,7 +67,7 @@ export function createPostgresAuthRepository(database: Database): AuthRepository
         });
     },
 
-    async countCodeAttempt(email) {
+    async incrementCodeAttempts(email) {
       const [code] = await database
         .update(signInCodes)
         .set({ attemptCount: sql`${signInCodes.attemptCount} + 1` })

@@ -1,5 +1,7 @@
 import { randomInt } from 'node:crypto';
 
+import { DAY_MS, MINUTE_MS } from '@luffline/core';
+
 import type { Mailer, MailMessage } from '../mail/mailer';
 import type { RateLimit, RateLimitService } from '../rateLimit/rateLimitService';
 import type { AuthRepository } from './authRepository';
@@ -9,7 +11,7 @@ import type { SecretHasher } from './secretHasher';
 const CODE_LIFETIME_MIN = 10;
 const MAX_ATTEMPT_COUNT = 5;
 /** An expired row still holds the unconfirmed password, which a resent code can confirm. */
-const EXPIRED_CODE_RETENTION_MS = 24 * 3_600_000;
+const EXPIRED_CODE_RETENTION_MS = DAY_MS;
 const HOURLY_CODE_LIMIT: RateLimit = { name: 'code-hourly', maxCount: 5, windowS: 3600 };
 const DAILY_CODE_LIMIT: RateLimit = { name: 'code-daily', maxCount: 15, windowS: 24 * 3600 };
 
@@ -54,13 +56,13 @@ export function createSignInCodeService(dependencies: SignInCodeDependencies): S
         codeHash: await hasher.hashSecret(code),
         pendingPasswordHash: pendingPassword ? await hasher.hashSecret(pendingPassword) : null,
         attemptCount: 0,
-        expiresAt: getNowMs() + CODE_LIFETIME_MIN * 60_000,
+        expiresAt: getNowMs() + CODE_LIFETIME_MIN * MINUTE_MS,
       });
       await mailer.sendMail(createCodeMessage(email, code));
     },
 
     async verifyCode(email, code) {
-      const storedCode = await repository.countCodeAttempt(email);
+      const storedCode = await repository.incrementCodeAttempts(email);
       const isMatch = await hasher.verifySecret(code, storedCode?.codeHash);
       if (!storedCode || !isMatch) return undefined;
 

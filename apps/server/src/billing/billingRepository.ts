@@ -7,6 +7,6 @@ export interface BillingRepository {
   claimSubscription(subscription: Subscription): Promise<boolean>;
   /** Saves `subscription`, taking the purchase from any other account. */
   assignSubscription(subscription: Subscription): Promise<void>;
-  /** Marks the purchase as replaced for good, and inserts it if it is unknown. */
+  /** Marks the purchase as permanently replaced, and inserts it if it is unknown. */
   markReplaced(subscription: Subscription): Promise<void>;
 }

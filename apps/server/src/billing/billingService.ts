@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@luffline/core';
 import {
   API_ERROR_CODES,
   type Entitlement,
@@ -18,7 +19,7 @@ import {
 } from './receiptVerifier';
 import type { Subscription } from './schema';
 
-const STORE_RETRY_DELAY_MS = 5 * 60_000;
+const STORE_RETRY_DELAY_MS = 5 * MINUTE_MS;
 
 export interface BillingService {
   /** First revalidates the account's subscriptions that are due. */

@@ -10,7 +10,7 @@ import { createGooglePlayVerifier } from './googlePlayVerifier';
 import type { ReceiptVerifier, ReceiptVerifiers } from './receiptVerifier';
 import type { AppStoreSettings, GooglePlaySettings } from './storeSettings';
 
-function connectAppStore(settings: AppStoreSettings): ReceiptVerifier {
+function configureAppStoreVerifier(settings: AppStoreSettings): ReceiptVerifier {
   const { privateKey, keyId, issuerId, bundleId, appId, rootCertificates } = settings;
   const checksRevocation = true;
   const names: AppStoreEnvironment['name'][] = [Environment.PRODUCTION];
@@ -31,7 +31,11 @@ function connectAppStore(settings: AppStoreSettings): ReceiptVerifier {
   );
 }
 
-function connectGooglePlay({ packageName, email, key }: GooglePlaySettings): ReceiptVerifier {
+function configureGooglePlayVerifier({
+  packageName,
+  email,
+  key,
+}: GooglePlaySettings): ReceiptVerifier {
   const scopes = ['https://www.googleapis.com/auth/androidpublisher'];
   const client = androidpublisher({ version: 'v3', auth: new auth.JWT({ email, key, scopes }) });
   return createGooglePlayVerifier(client, packageName);
@@ -42,7 +46,7 @@ export function createStoreVerifiers(settings: {
   googlePlay?: GooglePlaySettings;
 }): ReceiptVerifiers {
   return {
-    appStore: settings.appStore && connectAppStore(settings.appStore),
-    googlePlay: settings.googlePlay && connectGooglePlay(settings.googlePlay),
+    appStore: settings.appStore && configureAppStoreVerifier(settings.appStore),
+    googlePlay: settings.googlePlay && configureGooglePlayVerifier(settings.googlePlay),
   };
 }

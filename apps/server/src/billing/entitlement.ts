@@ -1,16 +1,16 @@
+import { DAY_MS, HOUR_MS } from '@luffline/core';
 import type { Entitlement, EntitlementStatus } from '@luffline/protocol';
 
 import type { StorePurchase } from './receiptVerifier';
 import type { Subscription } from './schema';
 
-const HOUR_MS = 3_600_000;
 /** Bounds the time that a refund takes to end Pro. */
-const ACTIVE_REVALIDATION_INTERVAL_MS = 24 * HOUR_MS;
+const ACTIVE_REVALIDATION_INTERVAL_MS = DAY_MS;
 /** Both stores keep retrying a failed payment, which revives the subscription. */
 const EXPIRED_REVALIDATION_INTERVAL_MS = HOUR_MS;
-const BILLING_RETRY_PERIOD_MS = 60 * 24 * HOUR_MS;
+const BILLING_RETRY_PERIOD_MS = 60 * DAY_MS;
 /** How long Pro outlasts its expiry while the store cannot be asked about a renewal. */
-const STORE_OUTAGE_GRACE_MS = 24 * HOUR_MS;
+const STORE_OUTAGE_GRACE_MS = DAY_MS;
 
 const STATUS_RANKS: Record<EntitlementStatus, number> = { active: 2, grace: 1, expired: 0 };
 

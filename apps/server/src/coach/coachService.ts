@@ -1,3 +1,4 @@
+import { DAY_MS } from '@luffline/core';
 import {
   COACH_DAILY_LIMIT_CODE,
   MAX_COACH_MODEL_TIMEOUT_S,
@@ -13,7 +14,6 @@ import type { ChatModel } from './model/chatModel';
 import { createPrompt } from './model/createPrompt';
 import type { CoachQuestion } from './schema';
 
-const DAY_MS = 24 * 3_600_000;
 /** A phone that missed a response may stay offline for days before it retries. */
 const RETENTION_MS = 7 * DAY_MS;
 /** An older reservation belongs to a server instance that stopped before it answered. */

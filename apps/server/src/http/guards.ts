@@ -14,7 +14,7 @@ export interface Guards {
   requireAccount: RequestHandler;
   /** Includes `requireAccount`. */
   requirePro: RequestHandler;
-  limitByAddress(limit: RateLimit): RequestHandler;
+  limitByIpAddress(limit: RateLimit): RequestHandler;
 }
 
 interface GuardDependencies {
@@ -61,7 +61,7 @@ export function createGuards(dependencies: GuardDependencies): Guards {
       next();
     },
 
-    limitByAddress: (limit) => async (request, _response, next) => {
+    limitByIpAddress: (limit) => async (request, _response, next) => {
       await rateLimitService.enforceLimit(limit, getClientNetwork(request));
       next();
     },

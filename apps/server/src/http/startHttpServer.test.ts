@@ -1,10 +1,10 @@
 import { startHttpServer } from './startHttpServer';
 
 test('finishes a request that is in progress when it closes', async () => {
-  let closure;
+  let closePromise;
   const server = await startHttpServer(
     (_request, response) => {
-      closure = server.close();
+      closePromise = server.close();
       setImmediate(() => response.end('finished'));
     },
     { port: 0, host: '127.0.0.1' },
@@ -13,5 +13,5 @@ test('finishes a request that is in progress when it closes', async () => {
   const response = await fetch(`http://127.0.0.1:${server.port}`);
 
   expect(await response.text()).toBe('finished');
-  await closure;
+  await closePromise;
 });

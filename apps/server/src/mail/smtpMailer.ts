@@ -6,7 +6,7 @@ import type { Mailer } from './mailer';
 const SMTP_TIMEOUT_MS = 10_000;
 const IMPLICIT_TLS_PORT = 465;
 
-export interface SmtpSettings {
+interface SmtpSettings {
   host: string;
   port: number;
   /** Refuses to send unless the connection is encrypted. */

@@ -20,7 +20,7 @@ function getParentKey(payload: EntityPayload | SyncChunk | null): string | null 
   return 'boatId' in payload ? createRowKey('boat', payload.boatId) : null;
 }
 
-function describePayload(
+function createPayloadColumns(
   payload: RowVersion['payload'],
 ): Pick<RowVersion, 'payload' | 'parentKey' | 'isDeleted' | 'byteCount'> {
   return {
@@ -39,7 +39,7 @@ export function convertChangeToRow(change: SyncChange, origin: PushOrigin): RowV
     updatedAt: Math.min(change.updatedAt, origin.nowMs),
     deviceId: origin.deviceId,
     restoreCount: change.entityType === 'session' ? change.restoreCount : 0,
-    ...describePayload(change.payload),
+    ...createPayloadColumns(change.payload),
   };
 }
 
@@ -50,7 +50,7 @@ export function convertChunkToRow(chunk: SyncChunk, origin: PushOrigin): RowVers
     updatedAt: origin.nowMs,
     deviceId: origin.deviceId,
     restoreCount: 0,
-    ...describePayload(chunk),
+    ...createPayloadColumns(chunk),
   };
 }
 

@@ -88,17 +88,17 @@ describe('cropGrid', () => {
         normalizeDeg(grid.westLon + columnIndex),
       );
     }
-    const quarterDegrees = fc.integer({ min: 0, max: 719 }).map((count) => count / 4);
-    const cases = fc.record({
+    const marginDegArbitrary = fc.integer({ min: 0, max: 719 }).map((count) => count / 4);
+    const inputArbitrary = fc.record({
       westLon: fc.integer({ min: 0, max: 359 }),
       columnCount: fc.oneof(fc.constant(360), fc.integer({ min: 2, max: 361 })),
       lon: fc.integer({ min: -720, max: 720 }).map((count) => count / 4),
-      westMarginDeg: quarterDegrees,
-      eastMarginDeg: quarterDegrees,
+      westMarginDeg: marginDegArbitrary,
+      eastMarginDeg: marginDegArbitrary,
     });
 
     fc.assert(
-      fc.property(cases, ({ westLon, columnCount, lon, westMarginDeg, eastMarginDeg }) => {
+      fc.property(inputArbitrary, ({ westLon, columnCount, lon, westMarginDeg, eastMarginDeg }) => {
         const grid = { ...GLOBAL_GRID, westLon, columnCount };
         const west = normalizeSignedDeg(lon - westMarginDeg);
         const east = normalizeSignedDeg(lon + eastMarginDeg);

@@ -1,4 +1,4 @@
-import { findIndexAtOrAfter } from '@luffline/core';
+import { findTimeInterval, interpolateValue } from '@luffline/core';
 
 import type { FieldSample } from './sampleFields';
 import type { WeatherVariable } from './weatherRepository';
@@ -63,17 +63,13 @@ function interpolateSeries(
   t: number,
   maxIntervalMs: number,
 ): QuantityValue | null {
-  const index = findIndexAtOrAfter(series, t);
-  if (index === series.length) return null;
-  const to = series[index];
+  const { from, to, fraction } = findTimeInterval(series, t);
   if (to.t === t) return to;
-  if (index === 0) return null;
-  const from = series[index - 1];
-  if (to.t - from.t > maxIntervalMs) return null;
+  const isOutsideSeries = from === to;
+  if (isOutsideSeries || to.t - from.t > maxIntervalMs) return null;
 
-  const fraction = (t - from.t) / (to.t - from.t);
-  const components = from.components.map(
-    (value, componentIndex) => value + (to.components[componentIndex] - value) * fraction,
+  const components = from.components.map((value, componentIndex) =>
+    interpolateValue(value, to.components[componentIndex], fraction),
   );
   return { components, source: to.source };
 }

@@ -1,4 +1,4 @@
-import type { Position } from '@luffline/core';
+import { WeightedMean, type Position } from '@luffline/core';
 
 import { listWeightedNodes } from './grid';
 import type { StoredField, WeatherField, WeatherRepository } from './weatherRepository';
@@ -22,12 +22,9 @@ export async function sampleFields(
   );
   const values = await repository.readValues(nodes);
 
-  const sums = new Map<StoredField, { valueSum: number; weightSum: number }>();
-  nodes.forEach(({ field, weight }, index) => {
-    const value = values[index];
-    if (value === null) return;
-    const { valueSum = 0, weightSum = 0 } = sums.get(field) ?? {};
-    sums.set(field, { valueSum: valueSum + value * weight, weightSum: weightSum + weight });
-  });
-  return [...sums].map(([field, sum]) => ({ ...field, value: sum.valueSum / sum.weightSum }));
+  const meansByField = new Map(fields.map((field) => [field, new WeightedMean()]));
+  nodes.forEach(({ field, weight }, index) => meansByField.get(field)?.add(values[index], weight));
+  return [...meansByField].flatMap(([field, { value }]) =>
+    value === null ? [] : { ...field, value },
+  );
 }

@@ -12,7 +12,7 @@ const WIND_LIMIT: RateLimit = { name: 'wind', maxCount: 120, windowS: 60 };
 export function createWeatherRouter(service: WeatherService, guards: Guards): Router {
   const router = Router();
 
-  router.get('/wind', guards.limitByAddress(WIND_LIMIT), async (request, response) => {
+  router.get('/wind', guards.limitByIpAddress(WIND_LIMIT), async (request, response) => {
     response.json(await service.listWind(parseInput(windQuerySchema, request.query)));
   });
 

@@ -1,7 +1,9 @@
 import {
   calculateDirectionDeg,
+  HOUR_MS,
   METRES_PER_SECOND_PER_KN,
   normalizeDeg,
+  roundToDecimals,
   type Position,
 } from '@luffline/core';
 import type { MarineQuery, MarineResponse, WindQuery, WindResponse } from '@luffline/protocol';
@@ -10,8 +12,8 @@ import { createQuantityResolver, type Quantity, type QuantityResolver } from './
 import { sampleFields } from './sampleFields';
 import type { WeatherRepository } from './weatherRepository';
 
-const HOUR_MS = 3_600_000;
 const MARINE_STEP_MS = HOUR_MS / 2;
+const DECIMAL_COUNT = 2;
 
 const WIND: Quantity = { variables: ['windEast', 'windNorth'], maxIntervalMs: 6 * HOUR_MS };
 const WAVES: Quantity = { variables: ['waveHeight'], maxIntervalMs: 6 * HOUR_MS };
@@ -29,15 +31,14 @@ export interface WeatherService {
   listMarine(query: MarineQuery): Promise<MarineResponse>;
 }
 
-function roundToHundredths(value: number): number {
-  return Math.round(value * 100) / 100;
-}
-
 /** Converts components in metres per second to a speed, and the direction that they point to. */
-function convertVector([east, north]: number[]): { speedKn: number; directionDeg: number } {
+function convertToSpeedAndDirection([east, north]: number[]): {
+  speedKn: number;
+  directionDeg: number;
+} {
   return {
-    speedKn: roundToHundredths(Math.hypot(east, north) / METRES_PER_SECOND_PER_KN),
-    directionDeg: normalizeDeg(roundToHundredths(calculateDirectionDeg(east, north))),
+    speedKn: roundToDecimals(Math.hypot(east, north) / METRES_PER_SECOND_PER_KN, DECIMAL_COUNT),
+    directionDeg: normalizeDeg(roundToDecimals(calculateDirectionDeg(east, north), DECIMAL_COUNT)),
   };
 }
 
@@ -66,7 +67,9 @@ export function createWeatherService(repository: WeatherRepository): WeatherServ
       const wind = resolveWind(t);
       if (!wind) return [];
       // Wind is named for where it comes from, which is opposite to its velocity.
-      const { speedKn, directionDeg } = convertVector(wind.components.map((value) => -value));
+      const { speedKn, directionDeg } = convertToSpeedAndDirection(
+        wind.components.map((value) => -value),
+      );
       return [{ t, twdDeg: directionDeg, twsKn: speedKn }];
     },
 
@@ -79,12 +82,12 @@ export function createWeatherService(repository: WeatherRepository): WeatherServ
         const waves = resolveWaves(t);
         const current = resolveCurrent(t);
         if (!waves && !current) return [];
-        const currentVector = current && convertVector(current.components);
+        const currentVector = current && convertToSpeedAndDirection(current.components);
         const sources = new Set([waves, current].flatMap((value) => value?.source ?? []));
         return {
           t,
           // GRIB packing can round a calm sea to just below 0.
-          waveHeightM: waves && Math.max(0, roundToHundredths(waves.components[0])),
+          waveHeightM: waves && Math.max(0, roundToDecimals(waves.components[0], DECIMAL_COUNT)),
           currentSpeedKn: currentVector && currentVector.speedKn,
           currentDirDeg: currentVector && currentVector.directionDeg,
           source: [...sources].join('; '),

@@ -17,8 +17,8 @@ const RUN_OPTIONS = { seed: 1, numRuns: 20 };
 /** A degree of longitude has a constant length here, so a rotated track keeps its exact shape. */
 const EQUATOR = { lat: 0, lon: 0 };
 
-const anySeed = fc.integer({ min: 1, max: 1_000_000 });
-const anyDirectionDeg = fc.integer({ min: 0, max: 359 });
+const seedArbitrary = fc.integer({ min: 1, max: 1_000_000 });
+const directionDegArbitrary = fc.integer({ min: 0, max: 359 });
 
 function rotateTrack(trackPoints, angleDeg) {
   return trackPoints.map((point) => ({
@@ -67,7 +67,7 @@ function buildMooredTrack(seed, noiseM, correlationTimeS) {
 }
 
 test('rotating a track and its wind together changes no result', () => {
-  const property = fc.property(anySeed, anyDirectionDeg, (seed, angleDeg) => {
+  const property = fc.property(seedArbitrary, directionDegArbitrary, (seed, angleDeg) => {
     expect(analyzeRotatedSail(seed, angleDeg)).toMatchObject(
       matchRotationInvariants(analyzeRotatedSail(seed, 0)),
     );
@@ -77,7 +77,7 @@ test('rotating a track and its wind together changes no result', () => {
 });
 
 test('rotating a track rotates its estimated wind equally', () => {
-  const property = fc.property(anySeed, anyDirectionDeg, (seed, angleDeg) => {
+  const property = fc.property(seedArbitrary, directionDegArbitrary, (seed, angleDeg) => {
     const expectedDeg = analyzeRotatedSail(seed, 0).estimatedTwdDeg + angleDeg;
 
     expect(
@@ -89,7 +89,7 @@ test('rotating a track rotates its estimated wind equally', () => {
 });
 
 test('finds exactly the manoeuvres of a simulated race', () => {
-  const property = fc.property(anySeed, anyDirectionDeg, (seed, twdDeg) => {
+  const property = fc.property(seedArbitrary, directionDegArbitrary, (seed, twdDeg) => {
     const sail = simulateSail({ seed, twdDeg });
     // A turn in the last seconds has not yet held its new side.
     const timeRange = { startT: 0, endT: sail.roundings.at(-1).t };
@@ -111,7 +111,7 @@ test('finds exactly the manoeuvres of a simulated race', () => {
 
 test('finds no sailing in the position noise of a moored boat', () => {
   const property = fc.property(
-    anySeed,
+    seedArbitrary,
     fc.integer({ min: 1, max: 5 }),
     fc.constantFrom(0.1, 10, 60),
     (seed, noiseM, correlationTimeS) => {
@@ -125,26 +125,26 @@ test('finds no sailing in the position noise of a moored boat', () => {
 });
 
 test('no input yields NaN or Infinity', () => {
-  const anyStep = fc.record({
+  const stepArbitrary = fc.record({
     durationS: fc.integer({ min: 1, max: 90 }),
-    headingDeg: anyDirectionDeg,
+    headingDeg: directionDegArbitrary,
     speedKn: fc.constantFrom(0, 1, 3, 6, 6, 40, 500),
   });
-  const anyWindRecord = fc.record({
+  const windRecordArbitrary = fc.record({
     t: fc.constantFrom(START_T, START_T + 60_000),
-    twdDeg: anyDirectionDeg,
+    twdDeg: directionDegArbitrary,
     twsKn: fc.constantFrom(null, 0, 12, 60),
     source: fc.constantFrom('manual', 'marine'),
   });
-  const anyInput = fc.record({
-    steps: fc.array(anyStep),
+  const inputArbitrary = fc.record({
+    steps: fc.array(stepArbitrary),
     origin: fc.constantFrom(ORIGIN, { lat: 0, lon: 180 }, { lat: 90, lon: 0 }),
     intervalMs: fc.constantFrom(0, 100, 1000, 1000, 7000, 30_000, 31_000),
     hasVelocities: fc.boolean(),
-    windRecords: fc.array(anyWindRecord, { maxLength: 3 }),
+    windRecords: fc.array(windRecordArbitrary, { maxLength: 3 }),
   });
   const property = fc.property(
-    anyInput,
+    inputArbitrary,
     ({ steps, origin, intervalMs, hasVelocities, windRecords }) => {
       const trackPoints = buildTrack(steps, { origin }).map((point, index) => ({
         ...point,

@@ -8,32 +8,32 @@ import {
 import { buildReport } from '@test/support/buildTrackReport';
 
 /** 600 s at 6 kn. */
-const ONE_MILE = [{ durationS: 601, headingDeg: 90 }];
+const ONE_NM_STEPS = [{ durationS: 601, headingDeg: 90 }];
 
 describe('totals', () => {
   test.each([0, 1])('have no speed for a track of %d points', (pointCount) => {
-    const { totals } = buildReport(buildTrack(ONE_MILE).slice(0, pointCount));
+    const { totals } = buildReport(buildTrack(ONE_NM_STEPS).slice(0, pointCount));
 
     expect(totals).toMatchObject({ pointCount, distanceNm: 0, avgSogKn: null, maxSogKn: null });
   });
 
   test('derive distance from positions across the antimeridian', () => {
-    const trackPoints = buildTrack(ONE_MILE, { origin: { lat: -17, lon: 179.99 } });
+    const trackPoints = buildTrack(ONE_NM_STEPS, { origin: { lat: -17, lon: 179.99 } });
 
     expect(buildReport(removeVelocities(trackPoints)).totals.distanceNm).toBeCloseTo(1);
   });
 
   test('exclude the time and distance of a gap', () => {
-    const { totals } = buildReport(buildTrack(ONE_MILE).toSpliced(100, 299));
+    const { totals } = buildReport(buildTrack(ONE_NM_STEPS).toSpliced(100, 299));
 
     expect(totals).toMatchObject({ durationS: 300, distanceNm: 0.5 });
   });
 
   test('take top speed as a 5 s mean', () => {
     const trackPoints = buildTrack([
-      ...ONE_MILE,
+      ...ONE_NM_STEPS,
       { durationS: 1, headingDeg: 90, speedKn: 16 },
-      ...ONE_MILE,
+      ...ONE_NM_STEPS,
     ]);
 
     expect(buildReport(trackPoints).totals.maxSogKn).toBe(8);
@@ -89,7 +89,7 @@ test.each([
   ['course', 'reach'],
   ['compass', 'upwind'],
 ])('classifies legs by the %s', (headingSource, expectedType) => {
-  const trackPoints = buildTrack(ONE_MILE).map((point) => ({ ...point, headingDeg: 65 }));
+  const trackPoints = buildTrack(ONE_NM_STEPS).map((point) => ({ ...point, headingDeg: 65 }));
 
   expect(buildReport(trackPoints, { headingSource }).legs[0].type).toBe(expectedType);
 });
@@ -114,7 +114,7 @@ describe('vertices', () => {
 
 describe('heelTrimSeries', () => {
   test('is empty without heel or trim', () => {
-    expect(buildReport(buildTrack(ONE_MILE)).heelTrimSeries).toEqual([]);
+    expect(buildReport(buildTrack(ONE_NM_STEPS)).heelTrimSeries).toEqual([]);
   });
 
   test('does not let heel to port cancel heel to starboard', () => {

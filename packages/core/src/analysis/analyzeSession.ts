@@ -6,11 +6,13 @@ import { detectLegs } from '../legs/detectLegs';
 import { calculateLaylines } from '../legs/laylines';
 import { calculatePointOfSailStatistics, calculateStatistics } from '../legs/statistics';
 import { detectManoeuvres } from '../manoeuvres/detectManoeuvres';
+import { calculateMean, getMiddleItem } from '../math';
 import { createPolarLookup } from '../polar/createPolarLookup';
 import { createChartIntervals } from '../track/chartIntervals';
-import { calculateMean, smoothSpeedsKn } from '../track/means';
+import { smoothSpeedsKn } from '../track/means';
 import { createSampleSegments } from '../track/samples';
 import { joinRuns, sliceByTime, splitSegments } from '../track/timeSeries';
+import { UNBOUNDED_TIME_RANGE } from '../track/types';
 import { SMOOTHING_WINDOW_S } from '../track/velocity';
 import { measureCloseHauledWind } from '../wind/closeHauledWind';
 import { estimateTwdDeg } from '../wind/estimateTwd';
@@ -24,8 +26,6 @@ import { createVertices } from './vertices';
 
 /** Increase this whenever a `SessionReport` would change, so that stored ones are recomputed. */
 export const ANALYSIS_VERSION = 1;
-
-const UNBOUNDED_TIME_RANGE = { startT: -Infinity, endT: Infinity };
 
 function calculateTotals(samples: Sample[], segments: Sample[][]): SessionTotals {
   const { durationS, distanceNm, avgSog, avgPctPolar } = calculateStatistics(samples);
@@ -44,7 +44,7 @@ function calculateMeanWind(samples: Sample[], resolveWind: WindResolver): Sessio
   const winds = createChartIntervals(samples).flatMap(({ t }) => resolveWind(t) ?? []);
   const twdDeg = calculateCircularMeanDeg(winds.map((wind) => wind.twdDeg));
   if (twdDeg === null) return null;
-  const { source } = winds[Math.floor(winds.length / 2)];
+  const { source } = getMiddleItem(winds);
   return { twdDeg, twsKn: calculateMean(winds, ({ twsKn }) => twsKn), source };
 }
 

@@ -1,5 +1,5 @@
+import { calculateMean } from '../math';
 import { createChartIntervals } from '../track/chartIntervals';
-import { calculateMean } from '../track/means';
 import { sliceByTime } from '../track/timeSeries';
 import type { HeelTrimPoint, Sample } from './types';
 

@@ -1,4 +1,4 @@
-import { WeightedMean } from '../track/means';
+import { WeightedMean } from '../math';
 import { simplifyTrack } from '../track/simplifyTrack';
 import type { Sample, TrackVertex } from './types';
 

@@ -25,7 +25,7 @@ test.each([
   ['a heading of east', [0, 0, 1], [-1, 0, 0], [0, 0, 90]],
   ['east while heeled', [-SIN_30, 0, COS_30], [-COS_30, 0, -SIN_30], [30, 0, 90]],
   ['a capsize', [-COS_30, 0, -SIN_30], [0, 1, 0], [120, 0, 0]],
-])('a flat phone measures %s', (_name, up, north, expected) => {
+])('a flat phone measures %s', (_description, up, north, expected) => {
   const axes = calibrateBoatAxes(FLAT_HEADING_NORTH, 'flat');
 
   expect(calculateAttitude(buildOrientation(up, north), axes)).toEqual(matchAttitude(expected));
@@ -35,13 +35,13 @@ test.each([
   ['heel to starboard', [-SIN_30, COS_30, 0], [0, 0, -1], [30, 0, 0]],
   ['bow up', [0, COS_30, -SIN_30], [0, -SIN_30, -COS_30], [0, 30, 0]],
   ['a heading of west', [0, 1, 0], [1, 0, 0], [0, 0, 270]],
-])('an upright phone measures %s', (_name, up, north, expected) => {
+])('an upright phone measures %s', (_description, up, north, expected) => {
   const axes = calibrateBoatAxes(UPRIGHT_HEADING_NORTH, 'upright');
 
   expect(calculateAttitude(buildOrientation(up, north), axes)).toEqual(matchAttitude(expected));
 });
 
-test('Level cancels the tilt of a bracket', () => {
+test('calibration cancels the tilt of a bracket', () => {
   const tiltedBack = buildOrientation([0, COS_30, SIN_30], [-1, 0, 0]);
 
   const axes = calibrateBoatAxes(tiltedBack, 'upright');

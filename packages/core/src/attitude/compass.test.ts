@@ -32,6 +32,6 @@ test.each([
       { readingCount: 50, headingDeg: 90 },
     ],
   ],
-])('keeps a compass that is off %s', (_name, periods) => {
+])('keeps a compass that is off %s', (_description, periods) => {
   expect(isRejectedAfter(periods)).toBe(false);
 });

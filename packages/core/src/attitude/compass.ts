@@ -11,7 +11,7 @@ const MIN_COMPARISON_SPEED_KN = 3;
 type HeadingReading = Pick<TrackPoint, 't' | 'sogKn' | 'cogDeg'> & { headingDeg: number };
 
 /** Rejects, permanently, a compass that disagrees with the course for a minute at speed. */
-export interface CompassMonitor {
+interface CompassMonitor {
   addReading(reading: HeadingReading): void;
   isCompassRejected(): boolean;
 }

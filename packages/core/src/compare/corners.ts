@@ -2,8 +2,8 @@ import { max } from 'simple-statistics';
 
 import type { Sample } from '../analysis/types';
 import type { Manoeuvre } from '../manoeuvres/types';
+import { calculateMean, clampValue, getMiddleItem } from '../math';
 import { findBoatState } from '../replay/boatState';
-import { calculateMean } from '../track/means';
 import { sliceAround, splitByDuration, splitRuns } from '../track/timeSeries';
 import type { Corner } from './types';
 
@@ -20,15 +20,15 @@ const MIN_REACHING_TWA_DEG = 70;
 const MAX_REACHING_TWA_DEG = 140;
 
 /** An error in the wind direction would otherwise make a corner of every tack and gybe. */
-function clampWindAngleDeg({ twaDeg, sogKn }: Sample): number | null {
+function clampTwaDeg({ twaDeg, sogKn }: Sample): number | null {
   if (twaDeg === null || (sogKn ?? 0) < MIN_SPEED_KN) return null;
-  return Math.min(Math.max(Math.abs(twaDeg), BEATING_TWA_DEG), RUNNING_TWA_DEG);
+  return clampValue(Math.abs(twaDeg), BEATING_TWA_DEG, RUNNING_TWA_DEG);
 }
 
 /** Returns the mean |TWA| before and after `t`, or null if either is unknown. */
-function measureWindAngles(samples: Sample[], t: number): [number, number] | null {
-  const beforeDeg = calculateMean(sliceAround(samples, t, -TWA_WINDOW_S, 0), clampWindAngleDeg);
-  const afterDeg = calculateMean(sliceAround(samples, t, 0, TWA_WINDOW_S), clampWindAngleDeg);
+function measureMeanTwasDeg(samples: Sample[], t: number): [number, number] | null {
+  const beforeDeg = calculateMean(sliceAround(samples, t, -TWA_WINDOW_S, 0), clampTwaDeg);
+  const afterDeg = calculateMean(sliceAround(samples, t, 0, TWA_WINDOW_S), clampTwaDeg);
   return beforeDeg === null || afterDeg === null ? null : [beforeDeg, afterDeg];
 }
 
@@ -37,25 +37,25 @@ function classifyChange(changeDeg: number): Corner['kind'] | null {
   return changeDeg > 0 ? 'bearAway' : 'headUp';
 }
 
-function detectAngleChanges(samples: Sample[]): Corner[] {
+function detectTwaCorners(samples: Sample[]): Corner[] {
   const changes = splitByDuration(samples, SCAN_INTERVAL_S).map(([sample]) => {
-    const [beforeDeg, afterDeg] = measureWindAngles(samples, sample.t) ?? [0, 0];
+    const [beforeDeg, afterDeg] = measureMeanTwasDeg(samples, sample.t) ?? [0, 0];
     const changeDeg = afterDeg - beforeDeg;
-    return { sample, sizeDeg: Math.abs(changeDeg), kind: classifyChange(changeDeg) };
+    return { sample, magnitudeDeg: Math.abs(changeDeg), kind: classifyChange(changeDeg) };
   });
   return splitRuns(changes, (previous, next) => previous.kind !== next.kind).flatMap((run) => {
     // A turn in two stages, as around a spacer mark, has a flat peak. Its middle is stable.
-    const maxSizeDeg = max(run.map(({ sizeDeg }) => sizeDeg));
-    const peak = run.filter(({ sizeDeg }) => sizeDeg >= maxSizeDeg * PEAK_FRACTION);
-    const { sample, kind } = peak[Math.floor(peak.length / 2)];
+    const maxMagnitudeDeg = max(run.map(({ magnitudeDeg }) => magnitudeDeg));
+    const peak = run.filter(({ magnitudeDeg }) => magnitudeDeg >= maxMagnitudeDeg * PEAK_FRACTION);
+    const { sample, kind } = getMiddleItem(peak);
     return kind ? { ...sample, kind } : [];
   });
 }
 
-function detectSideChanges(samples: Sample[], manoeuvres: Manoeuvre[]): Corner[] {
+function detectSideChangeCorners(samples: Sample[], manoeuvres: Manoeuvre[]): Corner[] {
   return manoeuvres.flatMap(({ t }): Corner[] => {
     const state = findBoatState(samples, t);
-    const isBetweenReaches = measureWindAngles(samples, t)?.every(
+    const isBetweenReaches = measureMeanTwasDeg(samples, t)?.every(
       (twaDeg) => twaDeg >= MIN_REACHING_TWA_DEG && twaDeg <= MAX_REACHING_TWA_DEG,
     );
     return state && isBetweenReaches ? [{ ...state, kind: 'sideChange' }] : [];
@@ -67,7 +67,7 @@ function detectSideChanges(samples: Sample[], manoeuvres: Manoeuvre[]): Corner[]
  * need not change the point of sail, and short legs are merged differently for each boat.
  */
 export function detectCorners(samples: Sample[], manoeuvres: Manoeuvre[]): Corner[] {
-  return detectAngleChanges(samples)
-    .concat(detectSideChanges(samples, manoeuvres))
+  return detectTwaCorners(samples)
+    .concat(detectSideChangeCorners(samples, manoeuvres))
     .sort((first, second) => first.t - second.t);
 }

@@ -1,5 +1,6 @@
 import type { Sample } from '../analysis/types';
 import { calculateDistanceAlongM, calculateDistanceM } from '../geometry';
+import { interpolateValue } from '../math';
 import { findBoatState } from '../replay/boatState';
 import { sliceByTime } from '../track/timeSeries';
 import { calculateLegAxis } from './legAxis';
@@ -28,7 +29,7 @@ function findCrossing(samples: Sample[], getRemainingM: (sample: Sample) => numb
   const after = samples.at(index + 1);
   if (!after) return before;
   const fraction = getRemainingM(before) / (getRemainingM(before) - getRemainingM(after));
-  return findBoatState(samples, Math.round(before.t + (after.t - before.t) * fraction));
+  return findBoatState(samples, Math.round(interpolateValue(before.t, after.t, fraction)));
 }
 
 /** Returns the boats as they crossed the last line, square to the leg, that both reached. */

@@ -1,7 +1,7 @@
 import type { Sample } from '../analysis/types';
 import { calculateDistanceAlongM, calculateDistanceM, type Position } from '../geometry';
+import { WeightedMean } from '../math';
 import { findBoatState } from '../replay/boatState';
-import { WeightedMean } from '../track/means';
 import { findNearestByTime, sliceAround } from '../track/timeSeries';
 import { calculateMidpoint, mapPair, requireBoth } from './pairs';
 import type { Checkpoint, Corner, Pair } from './types';

@@ -1,5 +1,4 @@
-import type { Position } from '../geometry';
-import { interpolatePosition } from '../replay/boatState';
+import { interpolatePosition, type Position } from '../geometry';
 import type { Pair } from './types';
 
 export function mapPair<Value, Result>(

@@ -3,35 +3,33 @@ import { simulateSail } from '@luffline/dev/simulator';
 import { analyzeTrack, BEAT, changeSpeed, insertGap, RUN, TWO_LAPS } from '@test/support/buildRace';
 import { buildTrack, NORTHERLY_WIND, START_T, type TrackStep } from '@test/support/buildTrack';
 
-import type { TrackPoint } from '../track/types';
+import { UNBOUNDED_TIME_RANGE, type TrackPoint } from '../track/types';
 import { detectSharedLegs } from './sharedLegs';
-
-const WHOLE_TRACK = { startT: -Infinity, endT: Infinity };
 
 function detectLegs(first: TrackPoint[], second: TrackPoint[], windRecords = NORTHERLY_WIND) {
   return detectSharedLegs(
     [analyzeTrack(first, windRecords), analyzeTrack(second, windRecords)],
-    WHOLE_TRACK,
+    UNBOUNDED_TIME_RANGE,
   );
 }
 
 /** The first boat sails at 6 kn and the second at 5 kn. */
-function raceCourse(steps: TrackStep[], secondSteps = steps) {
+function detectCourseLegs(steps: TrackStep[], secondSteps = steps) {
   return detectLegs(buildTrack(steps), buildTrack(changeSpeed(secondSteps, 5)));
 }
 
 test('finds each leg of a windward-leeward course', () => {
-  const types = raceCourse(TWO_LAPS).map(({ type }) => type);
+  const types = detectCourseLegs(TWO_LAPS).map(({ type }) => type);
 
   expect(types).toEqual(['upwind', 'downwind', 'upwind', 'downwind']);
 });
 
 test('gives the gap between the boats at the end of each leg', () => {
-  expect(raceCourse(TWO_LAPS).map(({ gapS }) => gapS)).toEqual([60, 102, 162, 204]);
+  expect(detectCourseLegs(TWO_LAPS).map(({ gapS }) => gapS)).toEqual([60, 102, 162, 204]);
 });
 
 test('gives the seconds gained on each leg', () => {
-  expect(raceCourse(TWO_LAPS).map(({ gainS }) => gainS)).toEqual([60, 42, 60, 42]);
+  expect(detectCourseLegs(TWO_LAPS).map(({ gainS }) => gainS)).toEqual([60, 42, 60, 42]);
 });
 
 test('shows a loss on a leg where the lead changes', () => {
@@ -42,7 +40,7 @@ test('shows a loss on a leg where the lead changes', () => {
 });
 
 test('ends the last leg without a mark', () => {
-  expect(raceCourse(TWO_LAPS).map(({ endsAtMark }) => endsAtMark)).toEqual([
+  expect(detectCourseLegs(TWO_LAPS).map(({ endsAtMark }) => endsAtMark)).toEqual([
     true,
     true,
     true,
@@ -56,7 +54,7 @@ test('finds the gybe mark of a triangle', () => {
     { durationS: 150, headingDeg: 135 },
   ];
 
-  const types = raceCourse([...BEAT, ...reaches, ...BEAT]).map(({ type }) => type);
+  const types = detectCourseLegs([...BEAT, ...reaches, ...BEAT]).map(({ type }) => type);
 
   expect(types).toEqual(['upwind', 'reach', 'reach', 'upwind']);
 });
@@ -69,7 +67,7 @@ test('ignores a leg that only one boat has', () => {
     { durationS: 105, headingDeg: 180 },
   ];
 
-  const legs = raceCourse([...BEAT, ...RUN, ...BEAT], [...BEAT, ...runWithDetour, ...BEAT]);
+  const legs = detectCourseLegs([...BEAT, ...RUN, ...BEAT], [...BEAT, ...runWithDetour, ...BEAT]);
 
   expect(legs).toMatchObject([{ gapS: 60 }, { gapS: 222 }, { type: 'upwind' }]);
 });
@@ -77,11 +75,14 @@ test('ignores a leg that only one boat has', () => {
 test('accepts a beat that a foul tide makes very long', () => {
   const beat = [65, 295].map((headingDeg) => ({ durationS: 250, headingDeg }));
 
-  expect(raceCourse([...beat, ...RUN])[0]).toMatchObject({ type: 'upwind', endsAtMark: true });
+  expect(detectCourseLegs([...beat, ...RUN])[0]).toMatchObject({
+    type: 'upwind',
+    endsAtMark: true,
+  });
 });
 
 test('counts a mark and its spacer as one', () => {
-  const legs = raceCourse([...BEAT, { durationS: 20, headingDeg: 270 }, ...RUN]);
+  const legs = detectCourseLegs([...BEAT, { durationS: 20, headingDeg: 270 }, ...RUN]);
 
   expect(legs).toMatchObject([{ type: 'upwind', gapS: 62 }, { type: 'downwind' }]);
 });
@@ -101,9 +102,13 @@ test('times a boat at the mark, not where it headed up to reach it', () => {
 });
 
 test('times each boat at its own mark of a gate', () => {
-  const roundGate = (headingDeg: number) => [...BEAT, { durationS: 210, headingDeg }, ...BEAT];
+  const buildGateCourse = (headingDeg: number) => [
+    ...BEAT,
+    { durationS: 210, headingDeg },
+    ...BEAT,
+  ];
 
-  expect(raceCourse(roundGate(175), roundGate(185))[1].gapS).toBe(102);
+  expect(detectCourseLegs(buildGateCourse(175), buildGateCourse(185))[1].gapS).toBe(102);
 });
 
 test('pairs the same lap when one boat is more than half a lap behind', () => {
@@ -139,7 +144,7 @@ test('gives no gain for the leg after a rounding that a gap hides', () => {
 });
 
 test('treats a speed test without marks as one leg', () => {
-  expect(raceCourse([{ durationS: 301, headingDeg: 90 }])).toMatchObject([
+  expect(detectCourseLegs([{ durationS: 301, headingDeg: 90 }])).toMatchObject([
     { type: 'reach', gapS: 60 },
   ]);
 });
@@ -147,7 +152,7 @@ test('treats a speed test without marks as one leg', () => {
 test('finds no leg for boats that sail apart', () => {
   const [east, west] = [90, 270].map((headingDeg) => [{ durationS: 300, headingDeg }]);
 
-  expect(raceCourse(east, west)).toEqual([]);
+  expect(detectCourseLegs(east, west)).toEqual([]);
 });
 
 test.each([5, 8, 12, 16, 22])('orders simulated boats as they rounded, in %d kn', (twsKn) => {

@@ -2,8 +2,8 @@ import { sum } from 'simple-statistics';
 
 import { METRES_PER_SECOND_PER_KN } from '../geometry';
 import type { Beat, Board } from '../legs/beats';
+import { findMaxBy } from '../math';
 import type { MeasuredTack } from '../wind/tacks';
-import { findMaxBy } from './statistics';
 import type { FindingLink } from './types';
 
 export function calculateBoardDistanceM(boards: Board[]): number {

@@ -3,11 +3,11 @@ import { sum } from 'simple-statistics';
 import type { Sample } from '../analysis/types';
 import { METRES_PER_SECOND_PER_KN } from '../geometry';
 import type { Beat } from '../legs/beats';
-import { calculateMean } from '../track/means';
+import { calculateMean, calculateMeanBy, findMaxBy } from '../math';
 import { splitByDuration } from '../track/timeSeries';
 import { calculateCloseHauledTwaDeg } from '../wind/tacks';
 import { calculateVmgKn } from '../wind/windAngles';
-import { calculateMeanBy, findMaxBy, isSignificantlyPositive } from './statistics';
+import { isSignificantlyPositive } from './significance';
 import type { CheckResult } from './types';
 
 /** Long enough to average out the roll from waves. */
@@ -17,7 +17,7 @@ const MIN_BOARD_COUNT = 4;
 const MIN_HEEL_DIFFERENCE_DEG = 4;
 const MIN_SPEED_LOSS_KN = 0.15;
 
-interface Interval {
+interface HeelInterval {
   heelDeg: number;
   speedKn: number;
 }
@@ -31,7 +31,7 @@ interface HeelComparison {
   lostM: number;
 }
 
-function measureIntervals(samples: Sample[]): Interval[] {
+function measureIntervals(samples: Sample[]): HeelInterval[] {
   return splitByDuration(samples, INTERVAL_DURATION_S).flatMap((run) => {
     const heelDeg = calculateMean(run, (sample) => sample.heelDeg);
     const speedKn = calculateMean(run, ({ sogKn }) => sogKn);

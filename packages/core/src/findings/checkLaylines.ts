@@ -4,9 +4,9 @@ import { METRES_PER_SECOND_PER_KN } from '../geometry';
 import type { Beat } from '../legs/beats';
 import { measureExcessAngleDeg } from '../legs/laylines';
 import type { MarkLaylines } from '../legs/types';
+import { calculateMeanBy, findMaxBy } from '../math';
 import { calculateCloseHauledTwaDeg } from '../wind/tacks';
 import { calculateVmgKn } from '../wind/windAngles';
-import { calculateMeanBy, findMaxBy } from './statistics';
 import type { CheckResult } from './types';
 
 const MIN_EXCESS_ANGLE_DEG = 19;
@@ -15,14 +15,14 @@ const MIN_SINGLE_EXCESS_ANGLE_DEG = 24;
 /** Sheets eased by `MIN_EXCESS_ANGLE_DEG` add at least this much speed. */
 const MIN_SPEED_RATIO = 1.08;
 
-interface Overstand {
+interface CostlyOverstand {
   legIndex: number;
   excessAngleDeg: number;
   overstoodM: number;
   lostM: number;
 }
 
-function findCostlyOverstand(beat: Beat, laylines: MarkLaylines[]): Overstand | null {
+function findCostlyOverstand(beat: Beat, laylines: MarkLaylines[]): CostlyOverstand | null {
   const { legIndex, approach, referenceTacks } = beat;
   const overstoodM = laylines.find((mark) => mark.legIndex === legIndex)?.overstoodM;
   const excessAngleDeg = measureExcessAngleDeg(beat) ?? 0;

@@ -2,8 +2,9 @@ import { median, sum } from 'simple-statistics';
 
 import { MAX_RECOVERY_S } from '../manoeuvres/measureManoeuvre';
 import type { Manoeuvre, ManoeuvreType } from '../manoeuvres/types';
+import { calculateMeanBy, findMaxBy } from '../math';
 import type { TackSide } from '../wind/types';
-import { calculateMeanBy, findMaxBy, isSignificantlyGreater } from './statistics';
+import { isSignificantlyGreater } from './significance';
 import type { CheckResult, FindingLink, LinkedFinding, ManoeuvreComparison } from './types';
 
 const MIN_MANOEUVRE_COUNT = 4;
@@ -38,17 +39,17 @@ function compareManoeuvres(
   others: Manoeuvre[],
 ): ManoeuvreComparison & { lostM: number } {
   // A gain in the other manoeuvres comes from the wind, so it is not added to the loss.
-  const usualLostM = Math.max(calculateMeanBy(others, getDistanceLostM), 0);
+  const baselineLostM = Math.max(calculateMeanBy(others, getDistanceLostM), 0);
   return {
     type: slow[0].type,
     count: slow.length,
     speedKeptPct: calculateMeanBy(slow, getSpeedKeptPct),
     otherSpeedKeptPct: calculateMeanBy(others, getSpeedKeptPct),
-    lostM: (calculateMeanBy(slow, getDistanceLostM) - usualLostM) * slow.length,
+    lostM: (calculateMeanBy(slow, getDistanceLostM) - baselineLostM) * slow.length,
   };
 }
 
-function linkCostliest(manoeuvres: Manoeuvre[]): FindingLink {
+function linkWorstManoeuvre(manoeuvres: Manoeuvre[]): FindingLink {
   const { type, t } = findMaxBy(manoeuvres, getDistanceLostM);
   return { target: 'manoeuvre', type, t };
 }
@@ -63,7 +64,10 @@ function findSlowDirection(manoeuvres: Manoeuvre[], toSide: TackSide): LinkedFin
     comparison.otherSpeedKeptPct - comparison.speedKeptPct >= MIN_SPEED_KEPT_DIFFERENCE_PCT &&
     isSignificantlyGreater(others.map(getSpeedKeptPct), slow.map(getSpeedKeptPct));
   if (!isSlower) return null;
-  return { finding: { kind: 'slowDirection', toSide, ...comparison }, link: linkCostliest(slow) };
+  return {
+    finding: { kind: 'slowDirection', toSide, ...comparison },
+    link: linkWorstManoeuvre(slow),
+  };
 }
 
 function findSlowManoeuvres(manoeuvres: Manoeuvre[]): LinkedFinding | null {
@@ -82,7 +86,7 @@ function findSlowManoeuvres(manoeuvres: Manoeuvre[]): LinkedFinding | null {
       recoveryS: calculateMeanBy(slow, ({ recoveryS }) => recoveryS),
       lostM: sum(slow.map(getDistanceLostM)) * avoidableFraction,
     },
-    link: linkCostliest(slow),
+    link: linkWorstManoeuvre(slow),
   };
 }
 
@@ -97,7 +101,7 @@ function findSlowOutliers(manoeuvres: Manoeuvre[]): LinkedFinding | null {
   const others = manoeuvres.filter((manoeuvre) => !isOutlier(manoeuvre));
   return {
     finding: { kind: 'slowOutliers', ...compareManoeuvres(slow, others) },
-    link: linkCostliest(slow),
+    link: linkWorstManoeuvre(slow),
   };
 }
 

@@ -1,10 +1,11 @@
 import type { Beat } from '../legs/beats';
+import { calculateMeanBy } from '../math';
 import { createPolarLookup } from '../polar/createPolarLookup';
 import type { PolarGrid } from '../polar/types';
 import { calculateCloseHauledTwaDeg, type MeasuredTack } from '../wind/tacks';
 import { calculateVmgKn } from '../wind/windAngles';
 import { calculateBoardDistanceM, linkWorstBeat } from './beatTotals';
-import { calculateMeanBy, isSignificantlyPositive } from './statistics';
+import { isSignificantlyPositive } from './significance';
 import type { CheckResult } from './types';
 
 const MIN_TACK_COUNT = 4;

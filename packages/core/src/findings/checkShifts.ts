@@ -2,10 +2,11 @@ import { mean, sum } from 'simple-statistics';
 
 import { normalizeSignedDeg } from '../geometry';
 import type { Beat } from '../legs/beats';
+import { findMaxBy } from '../math';
 import { calculateMeanHeadingDeg } from '../track/means';
 import { joinRuns } from '../track/timeSeries';
 import type { ShiftAnalysis, TackSide } from '../wind/types';
-import { findMaxBy, isSignificantlyPositive } from './statistics';
+import { isSignificantlyPositive } from './significance';
 import type { CheckResult } from './types';
 
 const MIN_TACK_COUNT = 5;

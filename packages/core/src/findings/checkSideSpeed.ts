@@ -1,9 +1,10 @@
 import type { Beat } from '../legs/beats';
+import { calculateMeanBy } from '../math';
 import { calculateCloseHauledTwaDeg, type MeasuredTack } from '../wind/tacks';
 import type { TackSide } from '../wind/types';
 import { calculateVmgKn } from '../wind/windAngles';
 import { calculateBoardDistanceM, linkWorstBeat } from './beatTotals';
-import { calculateMeanBy, isSignificantlyPositive } from './statistics';
+import { isSignificantlyPositive } from './significance';
 import type { CheckResult, LinkedFinding } from './types';
 
 const MIN_TACK_COUNT = 5;

@@ -1,6 +1,6 @@
 import { sum } from 'simple-statistics';
 
-import { calculateMeanBy, findMaxBy } from './statistics';
+import { calculateMeanBy, findMaxBy } from '../math';
 import type { CheckResult, ReviewedRace } from './types';
 
 const MIN_LATE_S = 5;

@@ -1,21 +1,20 @@
 import {
+  calculateComponents,
   calculateDirectionDeg,
   calculateSeparationDeg,
   METRES_PER_SECOND_PER_KN,
-  RADIANS_PER_DEG,
 } from '../geometry';
 import type { Beat } from '../legs/beats';
-import { createCurrentResolver, type Velocity } from '../marine/currentResolver';
+import { createCurrentResolver, type CurrentVector } from '../marine/currentResolver';
 import type { MarineRecord } from '../marine/types';
-import type { Course, MeasuredTack } from '../wind/tacks';
+import type { Course } from '../track/course';
+import type { MeasuredTack } from '../wind/tacks';
 import type { CheckResult, Finding } from './types';
 
-function subtractCurrent(course: Course, current: Velocity): Course {
-  const headingRadians = course.headingDeg * RADIANS_PER_DEG;
-  const eastKn =
-    course.speedKn * Math.sin(headingRadians) - current.east / METRES_PER_SECOND_PER_KN;
-  const northKn =
-    course.speedKn * Math.cos(headingRadians) - current.north / METRES_PER_SECOND_PER_KN;
+function subtractCurrent(course: Course, current: CurrentVector): Course {
+  const [groundEastKn, groundNorthKn] = calculateComponents(course.speedKn, course.headingDeg);
+  const eastKn = groundEastKn - current.eastMps / METRES_PER_SECOND_PER_KN;
+  const northKn = groundNorthKn - current.northMps / METRES_PER_SECOND_PER_KN;
   return {
     ...course,
     headingDeg: calculateDirectionDeg(eastKn, northKn),
@@ -23,7 +22,7 @@ function subtractCurrent(course: Course, current: Velocity): Course {
   };
 }
 
-function convertTackToWater(tack: MeasuredTack, current: Velocity | null): MeasuredTack {
+function convertTackToWater(tack: MeasuredTack, current: CurrentVector | null): MeasuredTack {
   if (!current) return tack;
   const entry = subtractCurrent(tack.entry, current);
   const exit = subtractCurrent(tack.exit, current);

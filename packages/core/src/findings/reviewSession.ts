@@ -1,6 +1,7 @@
 import type { SessionTotals } from '../analysis/types';
 import { measureBeats, type Beat } from '../legs/beats';
 import { sliceByTime } from '../track/timeSeries';
+import { UNBOUNDED_TIME_RANGE } from '../track/types';
 import { checkHeel } from './checkHeel';
 import { checkLaylines } from './checkLaylines';
 import { checkManoeuvres } from './checkManoeuvres';
@@ -22,7 +23,6 @@ import {
 const MIN_LOST_M = 10;
 /** Sparser fixes cut the corner of a turn, which understates the speed kept. */
 const MAX_MEAN_FIX_INTERVAL_S = 3;
-const UNBOUNDED_TIME_RANGE = { startT: -Infinity, endT: Infinity };
 
 const CHECK_NAMES_BY_KIND = {
   sailingLow: 'pointing',

@@ -25,6 +25,15 @@ export function calculateDirectionDeg(east: number, north: number): number {
   return normalizeDeg(Math.atan2(east, north) / RADIANS_PER_DEG);
 }
 
+/** Returns the components of a vector, in the unit of `magnitude`. */
+export function calculateComponents(
+  magnitude: number,
+  directionDeg: number,
+): [east: number, north: number] {
+  const directionRadians = directionDeg * RADIANS_PER_DEG;
+  return [magnitude * Math.sin(directionRadians), magnitude * Math.cos(directionRadians)];
+}
+
 /** Returns the direction at `fraction` of the shorter arc from `fromDeg` to `toDeg`. */
 export function interpolateDeg(fromDeg: number, toDeg: number, fraction: number): number {
   return normalizeDeg(fromDeg + normalizeSignedDeg(toDeg - fromDeg) * fraction);

@@ -1,6 +1,11 @@
 import CheapRuler from 'cheap-ruler';
 
-import { calculateDirectionDeg, normalizeSignedDeg, RADIANS_PER_DEG } from './angles';
+import {
+  calculateComponents,
+  calculateDirectionDeg,
+  normalizeSignedDeg,
+  RADIANS_PER_DEG,
+} from './angles';
 import type { LocalPoint, LocalProjection, Position } from './types';
 
 /** Returns a flat projection around `origin`. It is continuous across the antimeridian. */
@@ -46,8 +51,13 @@ export function calculateDestination(
   distanceM: number,
   bearingDeg: number,
 ): Position {
-  return createLocalProjection(from).unproject({
-    x: distanceM * Math.sin(bearingDeg * RADIANS_PER_DEG),
-    y: distanceM * Math.cos(bearingDeg * RADIANS_PER_DEG),
-  });
+  const [x, y] = calculateComponents(distanceM, bearingDeg);
+  return createLocalProjection(from).unproject({ x, y });
+}
+
+export function interpolatePosition(from: Position, to: Position, fraction: number): Position {
+  return {
+    lat: from.lat + (to.lat - from.lat) * fraction,
+    lon: normalizeSignedDeg(from.lon + normalizeSignedDeg(to.lon - from.lon) * fraction),
+  };
 }

@@ -1,6 +1,7 @@
 import { median } from 'simple-statistics';
 
 import { calculateSeparationDeg } from '../geometry';
+import { getMiddleItem } from '../math';
 import { isSpeedSpike } from '../track/cleanTrack';
 import { splitByDuration } from '../track/timeSeries';
 import type { TrackPoint } from '../track/types';
@@ -36,7 +37,7 @@ export function discardInconsistentVelocities(trackPoints: TrackPoint[]): void {
   for (const points of splitByDuration(trackPoints, COMPARISON_DURATION_S)) {
     const { speedKn, courseDeg } = calculateVelocity(points[0], points[points.length - 1]);
     if (speedKn < MIN_SAILING_SPEED_KN) continue;
-    const { sogKn, cogDeg } = points[Math.floor(points.length / 2)];
+    const { sogKn, cogDeg } = getMiddleItem(points);
     if (sogKn !== null) speedErrorRatios.push(Math.abs(sogKn - speedKn) / speedKn);
     if (cogDeg !== null) courseErrorsDeg.push(calculateSeparationDeg(cogDeg, courseDeg));
     discardDropoutsAndSpikes(points, speedKn);

@@ -16,7 +16,7 @@ const POINT_END_TAG = '</trkpt>';
 const POINT_ANCESTOR_TAGS = '<gpx><trk><trkseg>';
 
 /** A part of the file. Its first `trkseg` continues the last one of the previous batch. */
-export interface GpxBatch {
+interface GpxBatch {
   roots: TNode[];
   /** The fraction of the file that ends with this batch. */
   progress: number;

@@ -24,7 +24,7 @@ export interface ParsedGpx {
   skippedPointCount: number;
 }
 
-/** What the batches so far have held. */
+/** The content accumulated from the batches that have been read. */
 interface GpxContent {
   name: string | null;
   validPoints: TrackPoint[];

@@ -13,8 +13,8 @@ function isAtOrigin({ lat, lon }: TrackPoint): boolean {
 
 /** A receiver without a fix writes 0, 0. That is a real position only in a track within 1° of it. */
 export function removePlaceholderPositions(points: TrackPoint[]): TrackPoint[] {
-  const isElsewhere = points.some(({ lat, lon }) => Math.abs(lat) > 1 || Math.abs(lon) > 1);
-  return isElsewhere ? points.filter((point) => !isAtOrigin(point)) : points;
+  const isFarFromOrigin = points.some(({ lat, lon }) => Math.abs(lat) > 1 || Math.abs(lon) > 1);
+  return isFarFromOrigin ? points.filter((point) => !isAtOrigin(point)) : points;
 }
 
 /** Throws if nearly every interval is a gap, which leaves no distance or speed to compute. */

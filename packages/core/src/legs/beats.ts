@@ -1,15 +1,11 @@
 import type { Sample } from '../analysis/types';
 import { calculateSeparationDeg } from '../geometry';
 import type { Manoeuvre } from '../manoeuvres/types';
+import { MINUTE_MS } from '../math';
+import { measureCourse, selectSteadySamples, type Course } from '../track/course';
 import { sliceByTime } from '../track/timeSeries';
 import type { TimeRange } from '../track/types';
-import {
-  measureCourse,
-  measureTack,
-  selectSteadySamples,
-  type Course,
-  type MeasuredTack,
-} from '../wind/tacks';
+import { measureTack, type MeasuredTack } from '../wind/tacks';
 import type { TackSide } from '../wind/types';
 import type { Leg } from './types';
 
@@ -22,7 +18,7 @@ const MAX_STRAIGHT_DEVIATION_DEG = 25;
 /** A shift during a tack changes its angle by several degrees, so one tack is not enough. */
 const MIN_REFERENCE_TACK_COUNT = 3;
 /** A tack further from the beat may be in a different wind speed, which changes its angle. */
-const REFERENCE_MARGIN_MS = 30 * 60_000;
+const REFERENCE_MARGIN_MS = 30 * MINUTE_MS;
 
 /** The steady sailing on one side, up to a tack. */
 export interface Board {

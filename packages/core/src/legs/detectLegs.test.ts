@@ -34,10 +34,9 @@ test('ends a leg at a gap', () => {
 });
 
 test('excludes a ten-minute stop from the legs on either side', () => {
-  const closeHauled = { durationS: 300, headingDeg: 45 };
   const stop = { durationS: 600, headingDeg: 45, speedKn: 0.3 };
 
-  const { legs } = buildReport(buildTrack([closeHauled, stop, closeHauled]));
+  const legs = detectLegs([UPWIND, stop, UPWIND]);
 
   expect(legs.map(({ avgSog }) => avgSog)).toEqual([6, 6]);
 });

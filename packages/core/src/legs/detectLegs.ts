@@ -9,29 +9,29 @@ import { calculateStatistics } from './statistics';
 import type { Leg } from './types';
 
 const MIN_LEG_DURATION_MS = 60_000;
-/** Merging the shortest spans first stops a brief wobble from splitting a real leg. */
+/** Merging the shortest spans first stops a brief course change from splitting a leg. */
 const MERGE_THRESHOLDS_MS = [5000, 15_000, 30_000, MIN_LEG_DURATION_MS];
-/** A longer stop, such as the wait between races, would dilute the means of a leg. */
+/** A longer stop, such as the wait between races, would lower the means of a leg. */
 const MAX_STOP_DURATION_MS = 120_000;
 const NO_VMG_TARGETS = { targetSpeedKn: null, targetTwaDeg: null, pctTargetVmg: null };
 
-interface Span extends TimeRange {
+interface LegSpan extends TimeRange {
   type: PointOfSail;
 }
 
-function getDurationMs(span: Span | undefined): number {
+function getDurationMs(span: LegSpan | undefined): number {
   return span ? span.endT - span.startT : -1;
 }
 
 /** Extends the last of `spans` to `endT` if it has the same type, and otherwise adds a span. */
-function appendSpan(spans: Span[], type: PointOfSail, startT: number, endT: number): void {
+function appendSpan(spans: LegSpan[], type: PointOfSail, startT: number, endT: number): void {
   const last = spans.at(-1);
   if (last?.type === type) last.endT = endT;
   else spans.push({ type, startT: last?.endT ?? startT, endT });
 }
 
-function classifySpans(samples: Sample[]): Span[] {
-  const spans: Span[] = [];
+function classifySpans(samples: Sample[]): LegSpan[] {
+  const spans: LegSpan[] = [];
   for (const sample of samples) {
     const twaDeg = calculateSmoothedTwaDeg(sample);
     if (twaDeg !== null) appendSpan(spans, classifyPointOfSail(twaDeg), sample.t, sample.t);
@@ -40,8 +40,8 @@ function classifySpans(samples: Sample[]): Span[] {
 }
 
 /** Gives each span under `minDurationMs` to its longer neighbour. */
-function mergeShortSpans(spans: Span[], minDurationMs: number): Span[] {
-  const merged: Span[] = [];
+function mergeShortSpans(spans: LegSpan[], minDurationMs: number): LegSpan[] {
+  const merged: LegSpan[] = [];
   spans.forEach((span, index) => {
     const previous = merged.at(-1);
     const next = spans.at(index + 1);
@@ -53,7 +53,7 @@ function mergeShortSpans(spans: Span[], minDurationMs: number): Span[] {
   return merged.length < spans.length ? mergeShortSpans(merged, minDurationMs) : merged;
 }
 
-function findSpans(segment: Sample[]): Span[] {
+function findSpans(segment: Sample[]): LegSpan[] {
   return splitRuns(
     segment.filter(isUnderWay),
     (previous, next) => next.t - previous.t > MAX_STOP_DURATION_MS,

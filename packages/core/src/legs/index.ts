@@ -1,2 +1,1 @@
-export { calculateStatistics } from './statistics';
 export * from './types';

@@ -5,16 +5,15 @@ import {
   NORTHERLY_WIND,
   START_T,
 } from '@test/support/buildTrack';
+import { buildReport } from '@test/support/buildTrackReport';
 
-import { analyzeSession } from '../analysis/analyzeSession';
 import { calculateBearingDeg } from '../geometry';
 
 const RUN = { durationS: 100, headingDeg: 200 };
 
 function calculateLaylines(steps, twdDeg = 0) {
   const windRecords = [{ ...NORTHERLY_WIND[0], twdDeg }];
-  const { report } = analyzeSession({ trackPoints: buildTrack(steps), windRecords, polar: null });
-  return report.laylines;
+  return buildReport(buildTrack(steps), { windRecords }).laylines;
 }
 
 /** Returns a beat in a northerly, whose last tack leads to a 100 s approach on starboard. */

@@ -1,5 +1,5 @@
 import type { Sample, SessionReport } from '../analysis/types';
-import { WeightedMean } from '../track/means';
+import { WeightedMean } from '../math';
 import type { PointOfSail, TackSide } from '../wind/types';
 import { classifyPointOfSail, classifyTackSide } from '../wind/windAngles';
 import type { SailingStatistics } from './types';

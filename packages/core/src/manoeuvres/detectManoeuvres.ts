@@ -1,5 +1,6 @@
 import type { Sample } from '../analysis/types';
 import { calculateSeparationDeg } from '../geometry';
+import { findMaxBy } from '../math';
 import { sliceAround } from '../track/timeSeries';
 import { ENTRY_START_S, measureManoeuvre, TURN_END_S } from './measureManoeuvre';
 import { findSideChanges, type Crossing } from './sideChanges';
@@ -34,12 +35,11 @@ function findSharpestCrossing(
   segment: Sample[],
   crossings: Crossing[],
 ): Crossing & { turnDeg: number } {
-  return crossings
-    .map((crossing) => ({
-      ...crossing,
-      turnDeg: measureTurnDeg(segment, crossing.sample, TURN_WINDOW_S),
-    }))
-    .reduce((sharpest, crossing) => (crossing.turnDeg > sharpest.turnDeg ? crossing : sharpest));
+  const measuredCrossings = crossings.map((crossing) => ({
+    ...crossing,
+    turnDeg: measureTurnDeg(segment, crossing.sample, TURN_WINDOW_S),
+  }));
+  return findMaxBy(measuredCrossings, ({ turnDeg }) => turnDeg);
 }
 
 /** Returns the tacks and gybes of one segment whose samples have a wind direction. */

@@ -5,7 +5,8 @@ import {
   METRES_PER_SECOND_PER_KN,
   calculateSeparationDeg,
 } from '../geometry';
-import { calculateMean, calculateMeanHeadingDeg } from '../track/means';
+import { findMinBy } from '../math';
+import { measureCourse, type Course } from '../track/course';
 import { findNearestByTime, sliceAround } from '../track/timeSeries';
 import { MIN_SAILING_SPEED_KN } from '../track/velocity';
 import {
@@ -21,7 +22,7 @@ import type { Manoeuvre } from './types';
 
 /** Offsets from the time that the boat crosses the wind. */
 export const ENTRY_START_S = -20;
-export const TURN_START_S = -10;
+const TURN_START_S = -10;
 export const TURN_END_S = 20;
 const EXIT_END_S = 30;
 
@@ -35,25 +36,10 @@ type SpeedMeasurements = Pick<
 >;
 type Measurements = SpeedMeasurements & Pick<Manoeuvre, 'turnAngleDeg' | 'distanceLostM'>;
 
-/** Mean values on one side of a turn. */
-interface Course {
-  speedKn: number;
-  headingDeg: number;
-  twaDeg: number;
-}
-
-function measureCourse(samples: Sample[], twdDeg: number): Course | null {
-  const speedKn = calculateMean(samples, ({ sogKn }) => sogKn);
-  const headingDeg = calculateMeanHeadingDeg(samples);
-  if (speedKn === null || headingDeg === null) return null;
-  return { speedKn, headingDeg, twaDeg: calculateTwaDeg(headingDeg, twdDeg) };
-}
-
 function measureSpeeds(segment: Sample[], t: number, entrySpeedKn: number): SpeedMeasurements {
   const trace = createSpeedTrace(segment, t, TURN_START_S, MAX_RECOVERY_S);
-  const slowest = trace
-    .filter(({ offsetS }) => offsetS <= TURN_END_S)
-    .reduce((minimum, point) => (point.sogKn < minimum.sogKn ? point : minimum));
+  const turnTrace = trace.filter(({ offsetS }) => offsetS <= TURN_END_S);
+  const slowest = findMinBy(turnTrace, ({ sogKn }) => sogKn);
   const recoveredSpeedKn = entrySpeedKn * RECOVERED_SPEED_RATIO;
   const recovered = trace.find(
     ({ offsetS, sogKn }) => offsetS >= Math.max(slowest.offsetS, 0) && sogKn >= recoveredSpeedKn,
@@ -70,9 +56,15 @@ function measureSpeeds(segment: Sample[], t: number, entrySpeedKn: number): Spee
 }
 
 /** Returns the distance along the wind that `entry` would have made, less the distance made. */
-function measureDistanceLostM(samples: Sample[], entry: Course, exit: Course): number | null {
-  const pointOfSail = classifyPointOfSail(entry.twaDeg);
-  if (pointOfSail === 'reach' || pointOfSail !== classifyPointOfSail(exit.twaDeg)) return null;
+function measureDistanceLostM(
+  samples: Sample[],
+  entry: Course,
+  exit: Course,
+  twdDeg: number,
+): number | null {
+  const entryPointOfSail = classifyPointOfSail(calculateTwaDeg(entry.headingDeg, twdDeg));
+  const exitPointOfSail = classifyPointOfSail(calculateTwaDeg(exit.headingDeg, twdDeg));
+  if (entryPointOfSail === 'reach' || entryPointOfSail !== exitPointOfSail) return null;
   // The wind of the moment bisects the turn. In the session's wind, a tack on a header is a gain.
   const bisectorDeg = interpolateDeg(entry.headingDeg, exit.headingDeg, 0.5);
   const entryVmgKn = calculateVmgKn(entry.speedKn, entry.headingDeg - bisectorDeg);
@@ -109,8 +101,8 @@ function selectExitSamples(segment: Sample[], { sample: { t }, fromSide }: Cross
 export function measureManoeuvre(segment: Sample[], crossing: Crossing): Measurements | null {
   const { t, twdDeg } = crossing.sample;
   if (twdDeg === null) return null;
-  const entry = measureCourse(selectEntrySamples(segment, t), twdDeg);
-  const exit = measureCourse(selectExitSamples(segment, crossing), twdDeg);
+  const entry = measureCourse(selectEntrySamples(segment, t));
+  const exit = measureCourse(selectExitSamples(segment, crossing));
   if (!entry || !exit || entry.speedKn < MIN_SAILING_SPEED_KN) return null;
 
   const speeds = measureSpeeds(segment, t, entry.speedKn);
@@ -118,6 +110,6 @@ export function measureManoeuvre(segment: Sample[], crossing: Crossing): Measure
   return {
     ...speeds,
     turnAngleDeg: calculateSeparationDeg(entry.headingDeg, exit.headingDeg),
-    distanceLostM: measureDistanceLostM(samples, entry, exit),
+    distanceLostM: measureDistanceLostM(samples, entry, exit, twdDeg),
   };
 }

@@ -6,7 +6,7 @@ import type { ManoeuvreType } from './types';
 
 /** A heading this close to head to wind or to dead downwind belongs to neither side. */
 const NEUTRAL_ZONE_DEG = 10;
-const MIN_HOLD_DURATION_S = 10;
+const MIN_SIDE_DURATION_S = 10;
 
 /** The boat's heading passing through the wind's axis. */
 export interface Crossing {
@@ -17,7 +17,7 @@ export interface Crossing {
 }
 
 /** A period on one side. `durationS` excludes time in the neutral zone. */
-interface Hold {
+interface SidePeriod {
   side: TackSide;
   firstIndex: number;
   lastIndex: number;
@@ -28,22 +28,22 @@ function calculateAngleToAxisDeg(twaDeg: number): number {
   return Math.min(Math.abs(twaDeg), 180 - Math.abs(twaDeg));
 }
 
-function findHolds(segment: Sample[]): Hold[] {
-  const holds: Hold[] = [];
-  let hold: Hold | undefined;
+function findSidePeriods(segment: Sample[]): SidePeriod[] {
+  const periods: SidePeriod[] = [];
+  let period: SidePeriod | undefined;
   segment.forEach((sample, index) => {
     const twaDeg = calculateSmoothedTwaDeg(sample);
     if (twaDeg === null || calculateAngleToAxisDeg(twaDeg) < NEUTRAL_ZONE_DEG) return;
     const side = classifyTackSide(twaDeg);
-    if (hold?.side === side) {
-      hold.lastIndex = index;
-      hold.durationS += sample.durationS;
+    if (period?.side === side) {
+      period.lastIndex = index;
+      period.durationS += sample.durationS;
     } else {
-      hold = { side, firstIndex: index, lastIndex: index, durationS: 0 };
-      holds.push(hold);
+      period = { side, firstIndex: index, lastIndex: index, durationS: 0 };
+      periods.push(period);
     }
   });
-  return holds.filter(({ durationS }) => durationS >= MIN_HOLD_DURATION_S);
+  return periods.filter(({ durationS }) => durationS >= MIN_SIDE_DURATION_S);
 }
 
 function findCrossings(samples: Sample[], fromSide: TackSide): Crossing[] {
@@ -62,13 +62,13 @@ function findCrossings(samples: Sample[], fromSide: TackSide): Crossing[] {
 }
 
 /**
- * Returns the crossings of each change from one held side to the other. There is at least one, and
+ * Returns the crossings of each change from one side to the other. There is at least one, and
  * more if the boat weaved about the wind's axis in between.
  */
 export function findSideChanges(segment: Sample[]): Crossing[][] {
-  const holds = findHolds(segment);
-  return holds.slice(1).flatMap((next, previousIndex) => {
-    const { side, lastIndex } = holds[previousIndex];
+  const periods = findSidePeriods(segment);
+  return periods.slice(1).flatMap((next, previousIndex) => {
+    const { side, lastIndex } = periods[previousIndex];
     if (side === next.side) return [];
     return [findCrossings(segment.slice(lastIndex, next.firstIndex + 1), side)];
   });

@@ -1,10 +1,10 @@
+import { analyzeTrack } from '@test/support/buildRace';
 import { buildTackTrack, START_T } from '@test/support/buildTrack';
 
-import { analyzeSession } from '../analysis';
 import { createSpeedTrace } from './speedTrace';
 
 function createTackTrace(trackPoints) {
-  const { samples } = analyzeSession({ trackPoints, windRecords: [], polar: null });
+  const { samples } = analyzeTrack(trackPoints, []);
   return createSpeedTrace(samples, START_T + 65_000);
 }
 

@@ -1,4 +1,4 @@
-import { calculateMean } from '../track/means';
+import { calculateMean } from '../math';
 import type { Manoeuvre, ManoeuvreStatistics, ManoeuvreSummary, ManoeuvreType } from './types';
 
 function calculateManoeuvreStatistics(manoeuvres: Manoeuvre[]): ManoeuvreStatistics {

@@ -1,16 +1,13 @@
-import { calculateOffset, createLocalProjection, type Position } from '../geometry';
-import { findIndexAtOrAfter, sliceByTime } from '../track/timeSeries';
-import type { TimeRange } from '../track/types';
+import { calculateOffset, createLocalProjection } from '../geometry';
+import { findTimeInterval, sliceByTime } from '../track/timeSeries';
+import type { TimedPosition, TimeRange } from '../track/types';
 
-function interpolateVertex<Vertex extends Position & { t: number }>(
+function interpolateVertex<Vertex extends TimedPosition>(
   vertices: readonly Vertex[],
   t: number,
 ): Vertex {
-  const index = findIndexAtOrAfter(vertices, t);
-  const from = vertices[Math.max(index - 1, 0)];
-  const to = vertices[Math.min(index, vertices.length - 1)];
+  const { from, to, fraction } = findTimeInterval(vertices, t);
   if (from === to || to.t === t) return to;
-  const fraction = (t - from.t) / (to.t - from.t);
   const { x, y } = calculateOffset(from, to);
   return {
     ...to,
@@ -20,7 +17,7 @@ function interpolateVertex<Vertex extends Position & { t: number }>(
 }
 
 /** Returns the part of a simplified, non-empty track in a time range, with a vertex at each end. */
-export function clipTrack<Vertex extends Position & { t: number }>(
+export function clipTrack<Vertex extends TimedPosition>(
   vertices: readonly Vertex[],
   { startT, endT }: TimeRange,
 ): Vertex[] {

@@ -1,28 +1,24 @@
-import { METRES_PER_SECOND_PER_KN, RADIANS_PER_DEG } from '../geometry';
-import { findIndexAtOrAfter } from '../track/timeSeries';
+import { calculateComponents, METRES_PER_SECOND_PER_KN } from '../geometry';
+import { interpolateValue, MINUTE_MS } from '../math';
+import { findTimeInterval } from '../track/timeSeries';
 import type { MarineRecord } from './types';
 
-/** A record says nothing about a time that is further from it than this. */
-export const MAX_RECORD_OFFSET_MS = 30 * 60_000;
+/** A record covers the times within this offset of its own. */
+export const MAX_RECORD_OFFSET_MS = 30 * MINUTE_MS;
 
-/** Metres per second. */
-export interface Velocity {
-  east: number;
-  north: number;
+export interface CurrentVector {
+  eastMps: number;
+  northMps: number;
 }
 
-export function listCurrentVelocities(
+export function listCurrentVectors(
   records: readonly MarineRecord[],
-): (Velocity & { t: number })[] {
+): (CurrentVector & { t: number })[] {
   return records.flatMap(({ t, currentSpeedKn, currentDirDeg }) => {
     if (currentSpeedKn === null || currentDirDeg === null) return [];
-    const speed = currentSpeedKn * METRES_PER_SECOND_PER_KN;
-    const directionRadians = currentDirDeg * RADIANS_PER_DEG;
-    return {
-      t,
-      east: speed * Math.sin(directionRadians),
-      north: speed * Math.cos(directionRadians),
-    };
+    const speedMps = currentSpeedKn * METRES_PER_SECOND_PER_KN;
+    const [eastMps, northMps] = calculateComponents(speedMps, currentDirDeg);
+    return { t, eastMps, northMps };
   });
 }
 
@@ -32,18 +28,15 @@ export function listCurrentVelocities(
  */
 export function createCurrentResolver(
   records: readonly MarineRecord[],
-): (t: number) => Velocity | null {
-  const velocities = listCurrentVelocities(records);
+): (t: number) => CurrentVector | null {
+  const vectors = listCurrentVectors(records);
   return (t) => {
-    if (velocities.length === 0) return null;
-    const index = findIndexAtOrAfter(velocities, t);
-    const from = velocities[Math.max(index - 1, 0)];
-    const to = velocities[Math.min(index, velocities.length - 1)];
+    if (vectors.length === 0) return null;
+    const { from, to, fraction } = findTimeInterval(vectors, t);
     if (Math.min(Math.abs(t - from.t), Math.abs(to.t - t)) > MAX_RECORD_OFFSET_MS) return null;
-    const fraction = from === to ? 0 : (t - from.t) / (to.t - from.t);
     return {
-      east: from.east + (to.east - from.east) * fraction,
-      north: from.north + (to.north - from.north) * fraction,
+      eastMps: interpolateValue(from.eastMps, to.eastMps, fraction),
+      northMps: interpolateValue(from.northMps, to.northMps, fraction),
     };
   };
 }

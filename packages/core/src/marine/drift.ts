@@ -4,12 +4,10 @@ import {
   calculateDistanceM,
   createLocalProjection,
   type LocalPoint,
-  type Position,
 } from '../geometry';
+import type { TimedPosition } from '../track/types';
 import { createCurrentResolver } from './currentResolver';
 import type { LegDrift, MarineRecord } from './types';
-
-type TimedPosition = Position & { t: number };
 
 /** Subtracts from each point the drift since the first. */
 function createWaterTrack<Point extends TimedPosition>(
@@ -28,8 +26,8 @@ function createWaterTrack<Point extends TimedPosition>(
     const current = resolveCurrent((previousT + point.t) / 2);
     if (!current) return null;
     const durationS = (point.t - previousT) / 1000;
-    drift.x += current.east * durationS;
-    drift.y += current.north * durationS;
+    drift.x += current.eastMps * durationS;
+    drift.y += current.northMps * durationS;
     const { x, y } = project(point);
     waterTrack.push({ ...point, ...unproject({ x: x - drift.x, y: y - drift.y }) });
   }

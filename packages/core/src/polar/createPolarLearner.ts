@@ -39,7 +39,7 @@ export interface LearnedPolar {
   pointCounts: number[][];
 }
 
-export interface PolarLearner {
+interface PolarLearner {
   /** Takes one session's samples in time order, and returns the number that counted. */
   addSamples(samples: LearningSample[]): number;
   buildPolar(): LearnedPolar;

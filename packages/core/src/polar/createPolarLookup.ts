@@ -1,3 +1,4 @@
+import { interpolateValue } from '../math';
 import {
   buildPolarColumns,
   createVmgTarget,
@@ -63,8 +64,8 @@ function calculateVmgTarget(pair: ColumnPair, direction: VmgDirection): VmgTarge
   const isInRange = pair.lower.twsKn <= pair.twsKn && pair.twsKn <= pair.upper.twsKn;
   if (!lower || !upper || !isInRange) return null;
   return createVmgTarget({
-    twaDeg: lower.twaDeg + (upper.twaDeg - lower.twaDeg) * pair.upperWeight,
-    speedKn: lower.speedKn + (upper.speedKn - lower.speedKn) * pair.upperWeight,
+    twaDeg: interpolateValue(lower.twaDeg, upper.twaDeg, pair.upperWeight),
+    speedKn: interpolateValue(lower.speedKn, upper.speedKn, pair.upperWeight),
   });
 }
 

@@ -1,4 +1,5 @@
-import { RADIANS_PER_DEG } from '../geometry/angles';
+import { RADIANS_PER_DEG } from '../geometry';
+import { findMaxBy, findMinBy } from '../math';
 import type { PolarGrid, VmgDirection, VmgTarget } from './types';
 
 const MAX_FIRST_TWA_TO_EXTEND_DEG = 55;
@@ -35,8 +36,8 @@ function findVmgTargets(points: ColumnPoint[], minTwaDeg: number): PolarColumn['
   const candidates = points.filter((point) => point.twaDeg >= minTwaDeg).map(createVmgTarget);
   if (candidates.length === 0) return { upwind: null, downwind: null };
 
-  const upwind = candidates.reduce((best, next) => (next.vmgKn > best.vmgKn ? next : best));
-  const downwind = candidates.reduce((best, next) => (next.vmgKn < best.vmgKn ? next : best));
+  const upwind = findMaxBy(candidates, ({ vmgKn }) => vmgKn);
+  const downwind = findMinBy(candidates, ({ vmgKn }) => vmgKn);
   const isUpwindTruncated = upwind === candidates[0] && upwind.twaDeg > MAX_CLOSE_HAULED_TWA_DEG;
   const isDownwindTruncated =
     downwind === candidates[candidates.length - 1] && downwind.twaDeg < MIN_LAST_TWA_TO_EXTEND_DEG;

@@ -1,6 +1,6 @@
 import type { Sample } from '../analysis/types';
 import { calculateDistanceM, METRES_PER_NM, RADIANS_PER_DEG, type Position } from '../geometry';
-import { WeightedMean } from '../track/means';
+import { getMiddleItem, WeightedMean } from '../math';
 import type { CellAggregate, Heatmap } from './types';
 
 const CELL_SIZE_M = 50;
@@ -56,9 +56,12 @@ export function aggregateCells(samples: Sample[]): CellAggregate[] {
     const columnIndex = Math.round(lon / calculateCellWidthDeg(rowIndex));
     addToGrid(grid, [rowIndex, columnIndex, durationS, sogKn, pctPolar]);
   }
-  const middle = samples[Math.floor(samples.length / 2)];
+  const middleSample = getMiddleItem(samples);
   return [...grid.values()]
-    .map((cell) => ({ cell, distanceM: calculateDistanceM(middle, calculateCellCenter(cell)) }))
+    .map((cell) => ({
+      cell,
+      distanceM: calculateDistanceM(middleSample, calculateCellCenter(cell)),
+    }))
     .sort((first, second) => first.distanceM - second.distanceM)
     .slice(0, MAX_SESSION_CELL_COUNT)
     .map(({ cell: { rowIndex, columnIndex, durationS, sog, pctPolar } }) => [

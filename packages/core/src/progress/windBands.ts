@@ -2,6 +2,7 @@ import { linearRegression, linearRegressionLine } from 'simple-statistics';
 
 import type { Sample } from '../analysis/types';
 import { calculateStatistics } from '../legs/statistics';
+import { findMaxBy } from '../math';
 import type { BandAggregate, BandProgress, BandResult, ProgressSession, WindBand } from './types';
 
 const WIND_BANDS: readonly WindBand[] = [
@@ -34,8 +35,7 @@ export function aggregateBands(samples: Sample[]): BandAggregate[] {
 }
 
 function findBestResult(results: BandResult[]): BandResult | null {
-  if (results.length === 0) return null;
-  return results.reduce((best, result) => (result.value > best.value ? result : best));
+  return results.length > 0 ? findMaxBy(results, ({ value }) => value) : null;
 }
 
 function calculateTrend(results: BandResult[]): BandProgress['trend'] {

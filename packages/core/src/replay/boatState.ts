@@ -1,13 +1,6 @@
 import type { Sample } from '../analysis/types';
-import { interpolateDeg, normalizeSignedDeg, type Position } from '../geometry';
+import { interpolateDeg, interpolatePosition } from '../geometry';
 import { findIndexAtOrAfter } from '../track/timeSeries';
-
-export function interpolatePosition(from: Position, to: Position, fraction: number): Position {
-  return {
-    lat: from.lat + (to.lat - from.lat) * fraction,
-    lon: normalizeSignedDeg(from.lon + normalizeSignedDeg(to.lon - from.lon) * fraction),
-  };
-}
 
 /**
  * Returns the boat at time `t`, or null in a gap or outside the track. Position and smoothed

@@ -1,3 +1,10 @@
+import { MINUTE_MS } from '../math';
+
+/** After the gun, Sync applies only while the gun is still the nearest minute. */
+const SYNC_WINDOW_S = 30;
+/** A restart this soon after the gun is a general recall. A later one is the next race. */
+const RECALL_WINDOW_S = 600;
+
 export function convertMinutesToSeconds(minutes: number): number {
   return Math.round(minutes * 60);
 }
@@ -13,20 +20,18 @@ export function calculateNextSecondDelayMs(remainingMs: number): number {
   return remainingMs - (calculateRemainingS(remainingMs) - 1) * 1000;
 }
 
-/** After the gun, Sync applies only while the gun is still the nearest minute. */
 export function canSyncCountdown(remainingS: number): boolean {
-  return remainingS > -30;
+  return remainingS > -SYNC_WINDOW_S;
 }
 
 /** Returns the gun time that rounds the countdown displayed at `t` to a minute, half up. */
 export function calculateSyncedGunT(gunT: number, t: number): number {
   const remainingS = calculateRemainingS(gunT - t);
-  return canSyncCountdown(remainingS) ? t + Math.round(remainingS / 60) * 60_000 : gunT;
+  return canSyncCountdown(remainingS) ? t + Math.round(remainingS / 60) * MINUTE_MS : gunT;
 }
 
-/** A restart in the ten minutes after the gun is a general recall. A later one is the next race. */
 export function canRecallStart(remainingS: number): boolean {
-  return remainingS <= 0 && remainingS > -600;
+  return remainingS <= 0 && remainingS > -RECALL_WINDOW_S;
 }
 
 /** An adjustment applies only before the gun, and must leave the gun in the future. */

@@ -7,6 +7,7 @@ import {
   normalizeDeg,
   type Position,
 } from '../geometry';
+import { roundToDecimals } from '../math';
 import type { LineBias, LineOffset, OrientedLine } from './types';
 
 const MIN_FAVOURED_BIAS_DEG = 1;
@@ -24,7 +25,7 @@ export function calculateLineBias(line: OrientedLine): LineBias {
   const lineBearingDeg = calculateBearingDeg(line.pin, line.boatEnd);
   const boatBiasDeg =
     90 - calculateSeparationDeg(lineBearingDeg, calculateFirstLegBearingDeg(line));
-  const biasDeg = Math.round(Math.abs(boatBiasDeg) * 10) / 10;
+  const biasDeg = roundToDecimals(Math.abs(boatBiasDeg), 1);
   if (biasDeg < MIN_FAVOURED_BIAS_DEG) return { biasDeg, favoured: 'square' };
   return { biasDeg, favoured: boatBiasDeg > 0 ? 'boat' : 'pin' };
 }

@@ -1,6 +1,6 @@
+import { analyzeTrack } from '@test/support/buildRace';
 import { buildTrack, START_T } from '@test/support/buildTrack';
 
-import { analyzeSession } from '../analysis';
 import { resolveRaces } from './resolveRaces';
 
 const getTime = (offsetS: number) => START_T + offsetS * 1000;
@@ -9,7 +9,7 @@ function buildSamples(...steps: [durationS: number, speedKn: number][]) {
   const trackPoints = buildTrack(
     steps.map(([durationS, speedKn]) => ({ durationS, speedKn, headingDeg: 45 })),
   );
-  return analyzeSession({ trackPoints, windRecords: [], polar: null }).samples;
+  return analyzeTrack(trackPoints, []).samples;
 }
 
 function buildRace(gunS: number, overrides = {}) {

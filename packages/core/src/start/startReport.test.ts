@@ -1,9 +1,9 @@
 import { simulateSail } from '@luffline/dev/simulator';
 
+import { analyzeTrack } from '@test/support/buildRace';
 import { buildTrack, NORTHERLY_WIND, START_T } from '@test/support/buildTrack';
 import { buildLineEnds, offsetFromPin } from '@test/support/startLine';
 
-import { analyzeSession } from '../analysis';
 import { METRES_PER_SECOND_PER_KN } from '../geometry';
 import { createStartReport } from './startReport';
 
@@ -16,7 +16,7 @@ const APPROACH = buildTrack(
 );
 
 function createReport(gunS: number, { trackPoints = APPROACH, windRecords = NORTHERLY_WIND } = {}) {
-  const { samples } = analyzeSession({ trackPoints, windRecords, polar: null });
+  const { samples } = analyzeTrack(trackPoints, windRecords);
   return createStartReport({ gunT: START_T + gunS * 1000, line: LINE, samples });
 }
 
@@ -64,7 +64,7 @@ test('is null for a gun inside a gap', () => {
 
 test('finds a simulated boat within 3 m of its true distance, despite GPS noise', () => {
   const { trackPoints, meanWind, startLine, gunT } = simulateSail({ durationS: 300 });
-  const { samples } = analyzeSession({ trackPoints, windRecords: [meanWind], polar: null });
+  const { samples } = analyzeTrack(trackPoints, [meanWind]);
 
   const report = createStartReport({
     gunT,

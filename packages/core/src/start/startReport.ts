@@ -1,9 +1,9 @@
 import type { Sample } from '../analysis/types';
 import { calculateDistanceM } from '../geometry';
-import { calculateMean } from '../track/means';
+import { calculateMean, interpolateValue } from '../math';
 import {
-  findIndexAtOrAfter,
   findNearestByTime,
+  findTimeInterval,
   sliceAround,
   splitSegments,
 } from '../track/timeSeries';
@@ -27,20 +27,17 @@ interface StartInput {
 }
 
 function interpolateOffset(from: TimedOffset, to: TimedOffset, fraction: number): TimedOffset {
-  const interpolateField = (key: keyof TimedOffset): number =>
-    from[key] + (to[key] - from[key]) * fraction;
   return {
-    t: interpolateField('t'),
-    distanceM: interpolateField('distanceM'),
-    fractionFromPin: interpolateField('fractionFromPin'),
+    t: interpolateValue(from.t, to.t, fraction),
+    distanceM: interpolateValue(from.distanceM, to.distanceM, fraction),
+    fractionFromPin: interpolateValue(from.fractionFromPin, to.fractionFromPin, fraction),
   };
 }
 
 /** `t` must be within the time range of `offsets`. */
 function calculateOffsetAt(offsets: TimedOffset[], t: number): TimedOffset {
-  const index = findIndexAtOrAfter(offsets, t);
-  const [from, to] = [offsets[index - 1], offsets[index]];
-  return to.t === t ? to : interpolateOffset(from, to, (t - from.t) / (to.t - from.t));
+  const { from, to, fraction } = findTimeInterval(offsets, t);
+  return to.t === t ? to : interpolateOffset(from, to, fraction);
 }
 
 /** Returns each crossing from the pre-start side to the course side. */

@@ -1,3 +1,4 @@
+import { clampValue } from '../math';
 import type { TimeRange } from './types';
 
 const MIN_INTERVAL_MS = 30_000;
@@ -9,9 +10,10 @@ export function createChartIntervals(samples: { t: number }[]): (TimeRange & { t
   if (samples.length === 0) return [];
   const firstT = samples[0].t;
   const durationMs = samples[samples.length - 1].t - firstT;
-  const count = Math.min(Math.max(Math.floor(durationMs / MIN_INTERVAL_MS), 1), MAX_INTERVAL_COUNT);
-  const getTime = (index: number): number => firstT + Math.round((durationMs * index) / count);
-  return Array.from({ length: count }, (_, index) => ({
+  const intervalCount = clampValue(Math.floor(durationMs / MIN_INTERVAL_MS), 1, MAX_INTERVAL_COUNT);
+  const getTime = (index: number): number =>
+    firstT + Math.round((durationMs * index) / intervalCount);
+  return Array.from({ length: intervalCount }, (_, index) => ({
     startT: getTime(index),
     t: getTime(index + 0.5),
     endT: getTime(index + 1),

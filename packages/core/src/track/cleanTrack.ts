@@ -1,6 +1,7 @@
 import { median } from 'simple-statistics';
 
-import { normalizeSignedDeg } from '../geometry';
+import { interpolatePosition } from '../geometry';
+import { HOUR_MS } from '../math';
 import { joinRuns, splitRuns } from './timeSeries';
 import type { TrackPoint } from './types';
 import { calculateSpeedKn } from './velocity';
@@ -17,17 +18,18 @@ const MAX_SPIKE_POINT_COUNT = 5;
 /** 5 s plus clock jitter. Interpolating for longer makes a moored boat's noise look like motion. */
 const MAX_STALE_DURATION_MS = 5500;
 
-const MAX_NM_PER_DEG = 61;
-const MS_PER_HOUR = 3_600_000;
+/** A degree is never longer than 61 nautical miles. */
+const MAX_KN_PER_DEG_PER_MS = 61 * HOUR_MS;
 
-function getSecond({ t }: TrackPoint): number {
+function getEpochSecond({ t }: TrackPoint): number {
   return Math.floor(t / 1000);
 }
 
 /** Returns the first of `sortedPoints` in each second. */
 export function keepOnePointPerSecond(sortedPoints: TrackPoint[]): TrackPoint[] {
   return sortedPoints.filter(
-    (point, index) => index === 0 || getSecond(point) > getSecond(sortedPoints[index - 1]),
+    (point, index) =>
+      index === 0 || getEpochSecond(point) > getEpochSecond(sortedPoints[index - 1]),
   );
 }
 
@@ -37,15 +39,6 @@ function isFinitePoint({ t, lat, lon }: TrackPoint): boolean {
 
 function isGap(from: TrackPoint, to: TrackPoint): boolean {
   return from.segmentIndex !== to.segmentIndex || to.t - from.t > MAX_FIX_INTERVAL_MS;
-}
-
-function interpolatePosition(point: TrackPoint, from: TrackPoint, to: TrackPoint): TrackPoint {
-  const fraction = (point.t - from.t) / (to.t - from.t);
-  return {
-    ...point,
-    lat: from.lat + (to.lat - from.lat) * fraction,
-    lon: normalizeSignedDeg(from.lon + normalizeSignedDeg(to.lon - from.lon) * fraction),
-  };
 }
 
 /** Some loggers repeat the last position until the next fix, which looks like a stop and a jump. */
@@ -58,7 +51,9 @@ function interpolateStalePositions(segment: TrackPoint[]): TrackPoint[] {
     if (to.lat === from.lat && to.lon === from.lon) continue;
     if (to.t - from.t <= MAX_STALE_DURATION_MS) {
       for (let index = fromIndex + 1; index < toIndex; index += 1) {
-        points[index] = interpolatePosition(points[index], from, to);
+        const fraction = (points[index].t - from.t) / (to.t - from.t);
+        const { lat, lon } = interpolatePosition(from, to, fraction);
+        points[index] = { ...points[index], lat, lon };
       }
     }
     fromIndex = toIndex;
@@ -74,7 +69,7 @@ export function isSpeedSpike(speedKn: number, referenceSpeedKn: number): boolean
 /** An upper bound of the speed that needs no trigonometry, so that most steps cost little. */
 function calculateSpeedBoundKn(from: TrackPoint, to: TrackPoint): number {
   const distanceDeg = Math.abs(to.lat - from.lat) + Math.abs(to.lon - from.lon);
-  return (distanceDeg * MAX_NM_PER_DEG * MS_PER_HOUR) / (to.t - from.t);
+  return (distanceDeg * MAX_KN_PER_DEG_PER_MS) / (to.t - from.t);
 }
 
 /** Splits `segment` at each step that is impossibly fast, or much faster than its neighbours. */

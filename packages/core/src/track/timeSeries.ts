@@ -7,14 +7,28 @@ interface Timed {
 
 /** Returns the index of the first item at or after `t`, or `items.length` if there is none. */
 export function findIndexAtOrAfter(items: readonly Timed[], t: number): number {
-  let low = 0;
-  let high = items.length;
-  while (low < high) {
-    const middle = (low + high) >>> 1;
-    if (items[middle].t < t) low = middle + 1;
-    else high = middle;
+  let lowIndex = 0;
+  let highIndex = items.length;
+  while (lowIndex < highIndex) {
+    const middleIndex = (lowIndex + highIndex) >>> 1;
+    if (items[middleIndex].t < t) lowIndex = middleIndex + 1;
+    else highIndex = middleIndex;
   }
-  return low;
+  return lowIndex;
+}
+
+/**
+ * Returns the items on each side of `t`, and the fraction of their interval that precedes it.
+ * Outside the series both are its nearer end. `items` must not be empty.
+ */
+export function findTimeInterval<Item extends Timed>(
+  items: readonly Item[],
+  t: number,
+): { from: Item; to: Item; fraction: number } {
+  const index = findIndexAtOrAfter(items, t);
+  const from = items[Math.max(index - 1, 0)];
+  const to = items[Math.min(index, items.length - 1)];
+  return { from, to, fraction: from === to ? 0 : (t - from.t) / (to.t - from.t) };
 }
 
 /** Returns the item closest in time to `t`, or null if `items` is empty. */
@@ -23,10 +37,8 @@ export function findNearestByTime<Item extends Timed>(
   t: number,
 ): Item | null {
   if (items.length === 0) return null;
-  const index = findIndexAtOrAfter(items, t);
-  const before = items[Math.max(index - 1, 0)];
-  const after = items[Math.min(index, items.length - 1)];
-  return t - before.t <= after.t - t ? before : after;
+  const { from, to } = findTimeInterval(items, t);
+  return t - from.t <= to.t - t ? from : to;
 }
 
 export function sliceByTime<Item extends Timed>(items: readonly Item[], range: TimeRange): Item[] {
@@ -51,7 +63,7 @@ export function visitWindows(
   windowS: number,
   visit: (index: number, firstIndex: number, lastIndex: number) => void,
 ): void {
-  const radiusMs = windowS * 500;
+  const radiusMs = (windowS * 1000) / 2;
   let firstIndex = 0;
   let lastIndex = 0;
   for (let index = 0; index < items.length; index += 1) {

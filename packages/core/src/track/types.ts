@@ -1,9 +1,12 @@
 import type { Position } from '../geometry';
 
-/** One stored fix. An unknown value is null, never 0. */
-export interface TrackPoint extends Position {
+export interface TimedPosition extends Position {
   /** Epoch milliseconds. */
   t: number;
+}
+
+/** One stored fix. An unknown value is null, never 0. */
+export interface TrackPoint extends TimedPosition {
   /** The receiver's speed over ground. */
   sogKn: number | null;
   /** The receiver's true course over ground. */
@@ -24,6 +27,8 @@ export interface TimeRange {
   startT: number;
   endT: number;
 }
+
+export const UNBOUNDED_TIME_RANGE: TimeRange = { startT: -Infinity, endT: Infinity };
 
 /** The column that the analysis reads as the boat's heading: `cogDeg` or `headingDeg`. */
 export type HeadingSource = 'course' | 'compass';

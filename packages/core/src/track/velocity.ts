@@ -6,6 +6,7 @@ import {
   type LocalPoint,
 } from '../geometry';
 import { splitByDuration, visitWindows } from './timeSeries';
+import type { TimedPosition } from './types';
 
 export const SMOOTHING_WINDOW_S = 5;
 /** Below this a boat has no steerage, and its GPS course is mostly noise. */
@@ -16,8 +17,6 @@ const MIN_UNDER_WAY_SPEED_KN = 1;
 const STATIONARY_WINDOW_S = 120;
 /** Halfway between random motion (0) and a straight line (1). */
 const MIN_STEP_CORRELATION = 0.5;
-
-type Fix = Pick<Sample, 't' | 'lat' | 'lon'>;
 
 export interface Velocity {
   speedKn: number;
@@ -34,11 +33,11 @@ function convertToSpeedKn({ x, y }: LocalPoint, durationMs: number): number {
   return Math.sqrt(x * x + y * y) / durationS / METRES_PER_SECOND_PER_KN;
 }
 
-export function calculateSpeedKn(from: Fix, to: Fix): number {
+export function calculateSpeedKn(from: TimedPosition, to: TimedPosition): number {
   return convertToSpeedKn(calculateOffset(from, to), to.t - from.t);
 }
 
-export function calculateVelocity(from: Fix, to: Fix): Velocity {
+export function calculateVelocity(from: TimedPosition, to: TimedPosition): Velocity {
   const offset = calculateOffset(from, to);
   return {
     speedKn: convertToSpeedKn(offset, to.t - from.t),

@@ -25,23 +25,23 @@ const SCALES: Record<keyof TrackPoint, number> = {
 
 function encodeColumn(trackPoints: TrackPoint[], field: keyof TrackPoint): (number | null)[] {
   const scale = SCALES[field];
-  let previous = 0;
+  let previousScaledValue = 0;
   return trackPoints.map((trackPoint) => {
     const value = trackPoint[field];
     if (value === null) return null;
-    const delta = Math.round(value * scale) - previous;
-    previous += delta;
+    const delta = Math.round(value * scale) - previousScaledValue;
+    previousScaledValue += delta;
     return delta;
   });
 }
 
 function decodeColumn(chunk: TrackChunk, field: keyof TrackPoint): (number | null)[] {
   const scale = SCALES[field];
-  let total = 0;
+  let scaledValue = 0;
   return chunk[field].map((delta) => {
     if (delta === null) return null;
-    total += delta;
-    return total / scale;
+    scaledValue += delta;
+    return scaledValue / scale;
   });
 }
 

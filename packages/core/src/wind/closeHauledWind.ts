@@ -6,9 +6,9 @@ import {
   normalizeSignedDeg,
 } from '../geometry';
 import type { Manoeuvre } from '../manoeuvres/types';
-import { calculateMean } from '../track/means';
+import { calculateMean } from '../math';
+import { measureCourse, selectSteadySamples, type Course } from '../track/course';
 import { sliceByTime, splitByDuration } from '../track/timeSeries';
-import { measureCourse, selectSteadySamples, type Course } from './tacks';
 import { isTackingAngle } from './turns';
 
 const COURSE_DURATION_S = 10;
@@ -25,7 +25,7 @@ export interface WindReading extends Course {
 }
 
 /** The close-hauled heading on one side of a tack, and half of that tack's angle. */
-interface Reference {
+interface TackReference {
   headingDeg: number;
   twaDeg: number;
 }
@@ -47,7 +47,7 @@ function calculateReferenceHeadingDeg(courses: Course[]): number | null {
 function measureReferences(
   before: Course[],
   after: Course[],
-): Record<'entry' | 'exit', Reference> | null {
+): Record<'entry' | 'exit', TackReference> | null {
   const entryDeg = calculateReferenceHeadingDeg(before.slice(-MAX_COURSE_COUNT));
   const exitDeg = calculateReferenceHeadingDeg(after.slice(0, MAX_COURSE_COUNT));
   if (entryDeg === null || exitDeg === null) return null;
@@ -59,19 +59,25 @@ function measureReferences(
   };
 }
 
-function isCloseHauled(course: Course, reference?: Reference): boolean {
+function isCloseHauled(course: Course, reference?: TackReference): boolean {
   if (!reference) return false;
   return calculateSeparationDeg(course.headingDeg, reference.headingDeg) <= MAX_HEADING_CHANGE_DEG;
 }
 
 /** With a tack at only one end, a board is close-hauled only until it first leaves that heading. */
-function selectCloseHauled(courses: Course[], start?: Reference, end?: Reference): Course[] {
-  const flags = courses.map((course) => isCloseHauled(course, start) || isCloseHauled(course, end));
-  if (start && end) return courses.filter((_, index) => flags[index]);
-  if (!flags.includes(false)) return courses;
+function selectCloseHauled(
+  courses: Course[],
+  start?: TackReference,
+  end?: TackReference,
+): Course[] {
+  const closeHauledFlags = courses.map(
+    (course) => isCloseHauled(course, start) || isCloseHauled(course, end),
+  );
+  if (start && end) return courses.filter((_, index) => closeHauledFlags[index]);
+  if (!closeHauledFlags.includes(false)) return courses;
   return start
-    ? courses.slice(0, flags.indexOf(false))
-    : courses.slice(flags.lastIndexOf(false) + 1);
+    ? courses.slice(0, closeHauledFlags.indexOf(false))
+    : courses.slice(closeHauledFlags.lastIndexOf(false) + 1);
 }
 
 export function createReading(course: Course, twaDeg: number): WindReading {
@@ -79,7 +85,11 @@ export function createReading(course: Course, twaDeg: number): WindReading {
   return { t, durationS, speedKn, headingDeg, twaDeg, twdDeg: normalizeDeg(headingDeg - twaDeg) };
 }
 
-function createReadings(courses: Course[], start?: Reference, end?: Reference): WindReading[] {
+function createReadings(
+  courses: Course[],
+  start?: TackReference,
+  end?: TackReference,
+): WindReading[] {
   const twaDeg = calculateMean([start, end], (reference) => reference?.twaDeg ?? null);
   if (twaDeg === null) return [];
   return selectCloseHauled(courses, start, end).map((course) => createReading(course, twaDeg));

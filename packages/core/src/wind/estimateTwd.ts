@@ -7,11 +7,11 @@ import { calculateVelocity, MIN_SAILING_SPEED_KN, type Velocity } from '../track
 import { findTurns, type Turn } from './turns';
 import { calculateTwaDeg, classifyPointOfSail } from './windAngles';
 
-const CLUSTER_CENTRES_DEG = Array.from({ length: 90 }, (_, index) => index * 4);
+const CLUSTER_OFFSETS_DEG = Array.from({ length: 90 }, (_, index) => index * 4);
 const CLUSTER_RADIUS_DEG = 30;
 const MIN_TACK_COUNT = 3;
 /** Two tacks that lose this much between them are also enough. */
-const MIN_TOTAL_SPEED_LOSS = 0.7;
+const MIN_TOTAL_SPEED_LOSS_FRACTION = 0.7;
 const MIN_SCORE_RATIO = 2;
 
 const COURSE_DURATION_S = 30;
@@ -29,9 +29,9 @@ const MAX_UPWIND_SPEED_RATIO = 1.15;
 const MAX_ALTERNATIVE_SPEED_RATIO = 1.05;
 const MIN_DOWNWIND_FRACTION = 0.1;
 /** Sails flap through a tack and keep drawing through a gybe, which usually loses less than this. */
-const MIN_UNAMBIGUOUS_TACK_SPEED_LOSS = 0.25;
+const MIN_UNAMBIGUOUS_TACK_SPEED_LOSS_FRACTION = 0.25;
 
-interface Course extends Velocity {
+interface TimedVelocity extends Velocity {
   t: number;
 }
 
@@ -52,12 +52,12 @@ function selectTurnsNear(turns: Turn[], directionDeg: number, radiusDeg: number)
  * Squaring lets a few tacks outweigh more numerous gybes, which lose less speed. The geometric mean
  * gives 0 to mark roundings, which turn the same way on every lap.
  */
-function calculateScore(turns: Turn[]): number {
+function calculateClusterScore(turns: Turn[]): number {
   let clockwiseSum = 0;
   let anticlockwiseSum = 0;
-  for (const { angleDeg, speedLoss } of turns) {
-    if (angleDeg > 0) clockwiseSum += speedLoss ** 2;
-    else anticlockwiseSum += speedLoss ** 2;
+  for (const { angleDeg, speedLossFraction } of turns) {
+    if (angleDeg > 0) clockwiseSum += speedLossFraction ** 2;
+    else anticlockwiseSum += speedLossFraction ** 2;
   }
   return Math.sqrt(clockwiseSum * anticlockwiseSum);
 }
@@ -66,14 +66,14 @@ function calculateScore(turns: Turn[]): number {
 function findClusters(allTurns: Turn[]): Cluster[] {
   if (allTurns.length === 0) return [];
   // Centres are relative to a turn, so that rotating the track rotates the result exactly.
-  return CLUSTER_CENTRES_DEG.flatMap((offsetDeg) => {
+  return CLUSTER_OFFSETS_DEG.flatMap((offsetDeg) => {
     const turns = selectTurnsNear(
       allTurns,
       allTurns[0].bisectorDeg + offsetDeg,
       CLUSTER_RADIUS_DEG,
     );
     const twdDeg = calculateCircularMeanDeg(turns.map(({ bisectorDeg }) => bisectorDeg));
-    const score = calculateScore(turns);
+    const score = calculateClusterScore(turns);
     return twdDeg === null || score === 0 ? [] : { turns, twdDeg, score };
   }).sort((first, second) => second.score - first.score);
 }
@@ -81,11 +81,11 @@ function findClusters(allTurns: Turn[]): Cluster[] {
 function hasEnoughTacks({ turns }: Cluster): boolean {
   return (
     turns.length >= MIN_TACK_COUNT ||
-    sum(turns.map(({ speedLoss }) => speedLoss)) >= MIN_TOTAL_SPEED_LOSS
+    sum(turns.map(({ speedLossFraction }) => speedLossFraction)) >= MIN_TOTAL_SPEED_LOSS_FRACTION
   );
 }
 
-function measureCourses(segments: Sample[][]): Course[] {
+function measureVelocities(segments: Sample[][]): TimedVelocity[] {
   return segments
     .flatMap((segment) => splitByDuration(segment, COURSE_DURATION_S))
     .map((run) => ({ t: run[0].t, ...calculateVelocity(run[0], run[run.length - 1]) }))
@@ -94,12 +94,12 @@ function measureCourses(segments: Sample[][]): Course[] {
 
 /** A recording often continues on the road, where every junction looks like a slow tack. */
 function excludeVehicleTravel(
-  courses: Course[],
+  courses: TimedVelocity[],
   turns: Turn[],
-): { courses: Course[]; turns: Turn[] } {
+): { courses: TimedVelocity[]; turns: Turn[] } {
   if (courses.length === 0) return { courses, turns };
   const maxSpeedKn = MAX_SAILING_SPEED_RATIO * median(courses.map(({ speedKn }) => speedKn));
-  const hasSailingSpeed = ({ speedKn }: Course): boolean => speedKn <= maxSpeedKn;
+  const hasSailingSpeed = ({ speedKn }: TimedVelocity): boolean => speedKn <= maxSpeedKn;
   return {
     courses: courses.filter(hasSailingSpeed),
     turns: turns.filter(({ t }) =>
@@ -111,7 +111,7 @@ function excludeVehicleTravel(
 /** A boat does not sail straight into the wind, nor faster upwind than downwind. */
 function isSailable(
   { turns, twdDeg }: Cluster,
-  allCourses: Course[],
+  allCourses: TimedVelocity[],
   maxSpeedRatio = MAX_UPWIND_SPEED_RATIO,
 ): boolean {
   const courses = sliceByTime(allCourses, {
@@ -128,7 +128,10 @@ function isSailable(
   if (noGoCount >= speedsKn.upwind.length * MAX_NO_GO_FRACTION) return false;
   // With no run to compare, only the speed lost in its turns tells a beat from a run.
   if (speedsKn.downwind.length < courses.length * MIN_DOWNWIND_FRACTION) {
-    return mean(turns.map(({ speedLoss }) => speedLoss)) >= MIN_UNAMBIGUOUS_TACK_SPEED_LOSS;
+    return (
+      mean(turns.map(({ speedLossFraction }) => speedLossFraction)) >=
+      MIN_UNAMBIGUOUS_TACK_SPEED_LOSS_FRACTION
+    );
   }
   return mean(speedsKn.upwind) <= mean(speedsKn.downwind) * maxSpeedRatio;
 }
@@ -136,7 +139,7 @@ function isSailable(
 /** Returns the mean bisector of the tacks, or null if they cannot be told from other turns. */
 export function estimateTwdDeg(segments: Sample[][]): number | null {
   const { courses, turns } = excludeVehicleTravel(
-    measureCourses(segments),
+    measureVelocities(segments),
     segments.flatMap(findTurns),
   );
   const tacks = findClusters(turns).at(0);

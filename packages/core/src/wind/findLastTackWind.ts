@@ -1,4 +1,5 @@
 import { calculateSeparationDeg } from '../geometry';
+import { findMaxBy } from '../math';
 import { createSampleSegments } from '../track/samples';
 import type { TrackPoint } from '../track/types';
 import { findTurns } from './turns';
@@ -17,9 +18,7 @@ export function findLastTackWind(
 ): Pick<WindRecord, 't' | 'twdDeg'> | null {
   const turns = createSampleSegments(trackPoints, 'course').flatMap(findTurns);
   if (turns.length === 0) return null;
-  const slowestTurn = turns.reduce((slowest, turn) =>
-    turn.speedLoss > slowest.speedLoss ? turn : slowest,
-  );
+  const slowestTurn = findMaxBy(turns, ({ speedLossFraction }) => speedLossFraction);
   const referenceDeg = approximateTwdDeg ?? slowestTurn.bisectorDeg;
   const tack = turns.findLast(
     ({ bisectorDeg }) => calculateSeparationDeg(bisectorDeg, referenceDeg) <= MAX_SHIFT_DEG,

@@ -3,7 +3,7 @@ import { linearRegression } from 'simple-statistics';
 import { calculateSeparationDeg, METRES_PER_SECOND_PER_KN, normalizeSignedDeg } from '../geometry';
 import type { Beat } from '../legs/beats';
 import type { Manoeuvre } from '../manoeuvres/types';
-import { calculateMean } from '../track/means';
+import { calculateMean } from '../math';
 import { sliceAround, sliceByTime } from '../track/timeSeries';
 import { calculateMeanTwdDeg, createReading, type WindReading } from './closeHauledWind';
 import { calculateTwaDeg, calculateVmgKn, classifyTackSide } from './windAngles';

@@ -4,7 +4,6 @@ import { buildBeat, buildCourse, buildTrack, START_T } from '@test/support/build
 import { buildReport } from '@test/support/buildTrackReport';
 import { alternateBoards, joinBoards } from '@test/support/reviewSteps';
 
-import { analyzeSession } from '../analysis/analyzeSession';
 import { findNearestByTime } from '../track/timeSeries';
 
 /** Returns a 90° tack in a northerly, with 180 s on a different heading before and after it. */
@@ -100,7 +99,7 @@ describe('lifted tack', () => {
   test.each([5, 7])('measures a gain on leg %d of a boat that tacks on headers', (legIndex) => {
     const { trackPoints, meanWind } = simulateSail({ seed: 1, twsKn: 18, durationS: 3600 });
 
-    const { shifts } = analyzeSession({ trackPoints, windRecords: [meanWind], polar: null }).report;
+    const { shifts } = buildReport(trackPoints, { windRecords: [meanWind] });
 
     expect(shifts.legGains.find((gain) => gain.legIndex === legIndex).gainM).toBeGreaterThan(0);
   });

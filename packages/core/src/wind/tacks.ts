@@ -2,38 +2,17 @@ import { median } from 'simple-statistics';
 
 import type { Sample } from '../analysis/types';
 import type { Manoeuvre } from '../manoeuvres/types';
-import { calculateMean, calculateMeanHeadingDeg } from '../track/means';
-import { sliceAround, sliceByTime } from '../track/timeSeries';
+import { measureCourse, type Course } from '../track/course';
+import { sliceAround } from '../track/timeSeries';
 import { isTackingAngle } from './turns';
 
 const COURSE_WINDOW_S = 30;
 const MIN_COURSE_DURATION_S = 15;
 
-/** Mean values over a period of steady sailing. */
-export interface Course {
-  /** The middle of the period. */
-  t: number;
-  durationS: number;
-  headingDeg: number;
-  speedKn: number;
-}
-
 /** A tack with the steady sailing just before and after it. */
 export interface MeasuredTack extends Manoeuvre {
   entry: Course;
   exit: Course;
-}
-
-export function selectSteadySamples(samples: Sample[], startT: number, endT: number): Sample[] {
-  return sliceByTime(samples, { startT, endT }).filter(({ isSteady }) => isSteady);
-}
-
-export function measureCourse(samples: Sample[]): Course | null {
-  const headingDeg = calculateMeanHeadingDeg(samples);
-  const speedKn = calculateMean(samples, ({ sogKn }) => sogKn);
-  if (headingDeg === null || speedKn === null) return null;
-  const durationS = samples.reduce((sumS, sample) => sumS + sample.durationS, 0);
-  return { t: samples[Math.floor(samples.length / 2)].t, durationS, headingDeg, speedKn };
 }
 
 /** `before` and `after` are the steady samples on each side. Returns null if either is too short. */

@@ -2,6 +2,7 @@ import { max, min } from 'simple-statistics';
 
 import type { Sample } from '../analysis/types';
 import { interpolateDeg, normalizeSignedDeg } from '../geometry';
+import { getMiddleItem } from '../math';
 import { smoothSpeedsKn } from '../track/means';
 import { sliceAround, splitByDuration, splitRuns } from '../track/timeSeries';
 import {
@@ -19,7 +20,7 @@ const COURSE_START_S = 10;
 const COURSE_END_S = 30;
 const SEARCH_INTERVAL_S = 5;
 /** A heavy boat loses little in a tack, and a sparse track shows only part of the loss. */
-const MIN_SPEED_LOSS = 0.05;
+const MIN_SPEED_LOSS_FRACTION = 0.05;
 
 /** A change between two courses, found without knowing the wind. */
 export interface Turn {
@@ -28,7 +29,7 @@ export interface Turn {
   /** Positive clockwise. */
   angleDeg: number;
   /** The fraction lost of the lower of the entry and exit speeds. */
-  speedLoss: number;
+  speedLossFraction: number;
 }
 
 interface CourseChange {
@@ -71,15 +72,17 @@ export function findTurns(segment: Sample[]): Turn[] {
     (previous, next) => getTurnSign(previous) !== getTurnSign(next),
   );
   return runs.flatMap((run) => {
-    const { t, entry, exit, angleDeg } = run[Math.floor(run.length / 2)];
+    const { t, entry, exit, angleDeg } = getMiddleItem(run);
     if (!isTackingAngle(angleDeg)) return [];
     const samples = sliceAround(segment, t, -COURSE_START_S, COURSE_END_S);
     const turnSpeedsKn = smoothSpeedsKn(samples, SMOOTHING_WINDOW_S);
     const speedKn = Math.min(entry.speedKn, exit.speedKn);
     // The second test rejects a moored boat, whose positions move but whose speed is near 0.
     if (speedKn < MIN_SAILING_SPEED_KN || max(turnSpeedsKn) < MIN_SAILING_SPEED_KN) return [];
-    const speedLoss = 1 - min(turnSpeedsKn) / speedKn;
+    const speedLossFraction = 1 - min(turnSpeedsKn) / speedKn;
     const bisectorDeg = interpolateDeg(entry.courseDeg, exit.courseDeg, 0.5);
-    return speedLoss < MIN_SPEED_LOSS ? [] : { t, bisectorDeg, angleDeg, speedLoss };
+    return speedLossFraction < MIN_SPEED_LOSS_FRACTION
+      ? []
+      : { t, bisectorDeg, angleDeg, speedLossFraction };
   });
 }

@@ -1,30 +1,20 @@
 import { interpolateDeg } from '../geometry';
-import { findIndexAtOrAfter } from '../track/timeSeries';
+import { findTimeInterval } from '../track/timeSeries';
 import type { WindRecord, WindResolver } from './types';
 
 type SpeedRecord = WindRecord & { twsKn: number };
 
 /** Returns the sailor's records, or the model's if the sailor has none, in order of time. */
-function selectRecords<Item extends WindRecord>(records: readonly Item[]): Item[] {
+function selectPreferredRecords<Item extends WindRecord>(records: readonly Item[]): Item[] {
   const sailorRecords = records.filter(({ source }) => source !== 'marine');
   return (sailorRecords.length > 0 ? sailorRecords : [...records]).sort(
     (first, second) => first.t - second.t,
   );
 }
 
-function findInterval<Item extends WindRecord>(
-  records: Item[],
-  t: number,
-): { from: Item; to: Item; fraction: number } {
-  const index = findIndexAtOrAfter(records, t);
-  const from = records[Math.max(index - 1, 0)];
-  const to = records[Math.min(index, records.length - 1)];
-  return { from, to, fraction: from === to ? 0 : (t - from.t) / (to.t - from.t) };
-}
-
 function interpolateTwsKn(records: SpeedRecord[], t: number): number | null {
   if (records.length === 0) return null;
-  const { from, to, fraction } = findInterval(records, t);
+  const { from, to, fraction } = findTimeInterval(records, t);
   return from.twsKn + (to.twsKn - from.twsKn) * fraction;
 }
 
@@ -33,13 +23,13 @@ function interpolateTwsKn(records: SpeedRecord[], t: number): number | null {
  * The first and last values hold outside their time range.
  */
 export function createWindResolver(windRecords: readonly WindRecord[]): WindResolver {
-  const directionRecords = selectRecords(windRecords);
-  const speedRecords = selectRecords(
+  const directionRecords = selectPreferredRecords(windRecords);
+  const speedRecords = selectPreferredRecords(
     windRecords.filter((record): record is SpeedRecord => record.twsKn !== null),
   );
   const resolveWind: WindResolver = (t) => {
     if (directionRecords.length === 0) return null;
-    const { from, to, fraction } = findInterval(directionRecords, t);
+    const { from, to, fraction } = findTimeInterval(directionRecords, t);
     return {
       twdDeg: interpolateDeg(from.twdDeg, to.twdDeg, fraction),
       twsKn: interpolateTwsKn(speedRecords, t),

@@ -4,8 +4,8 @@ import { createListSchema, idSchema, queryIntegerSchema } from './primitives';
 import { syncChunkSchema } from './syncChunk';
 import { ENTITY_PAYLOAD_SCHEMAS, type EntityPayload, type EntityType } from './syncPayloads';
 
-export const MAX_PUSH_CHANGE_COUNT = 200;
-export const MAX_PUSH_CHUNK_COUNT = 6;
+const MAX_PUSH_CHANGE_COUNT = 200;
+const MAX_PUSH_CHUNK_COUNT = 6;
 /** The size of a push's JSON before compression. */
 export const MAX_PUSH_BYTES = 4 * 1024 * 1024;
 const MAX_PULL_ROW_COUNT = 500;

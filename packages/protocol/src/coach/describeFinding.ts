@@ -12,7 +12,7 @@ import {
 /** A loss is an estimate, so it is rounded to a multiple of this. */
 const LOSS_STEP_M = 5;
 
-export interface FindingText {
+interface FindingText {
   title: string;
   evidence: string;
   /** One thing to practise. */
@@ -28,7 +28,7 @@ export function formatLoss({ lostM }: Finding): string {
   return formatMetres(Math.round(lostM / LOSS_STEP_M) * LOSS_STEP_M);
 }
 
-/** The one wording of each finding, which the app shows and the server quotes. */
+/** The wording of each finding, which the app shows and the server quotes. */
 export function describeFinding(finding: Finding): FindingText {
   switch (finding.kind) {
     case 'slowManoeuvres':

@@ -1,9 +1,10 @@
+import { DAY_MS } from '@luffline/core';
 import { z } from 'zod';
 
 import { epochMsSchema, latSchema, lonSchema, queryIntegerSchema } from '../api/primitives';
 
 const MAX_MARINE_RANGE_DAYS = 7;
-const MAX_MARINE_RANGE_MS = MAX_MARINE_RANGE_DAYS * 24 * 3_600_000;
+const MAX_MARINE_RANGE_MS = MAX_MARINE_RANGE_DAYS * DAY_MS;
 
 const queryDecimalSchema = z
   .string()

@@ -1,8 +1,8 @@
 import { parseArgs } from 'node:util';
 
-import { reportFailure, runWithRepository } from './runCommand';
+import { DAY_MS } from '@luffline/core';
 
-const DAY_MS = 24 * 3_600_000;
+import { reportFailure, runWithRepository } from './runCommand';
 
 async function main(): Promise<void> {
   const { values } = parseArgs({ options: { 'keep-days': { type: 'string', default: '' } } });

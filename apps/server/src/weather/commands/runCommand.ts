@@ -14,15 +14,15 @@ export function reportFailure(subject: string, error: unknown): void {
   process.exitCode = 1;
 }
 
-/** Runs `work` on the weather store of the database at `DATABASE_URL`. */
+/** Runs `runOperation` on the weather store of the database at `DATABASE_URL`. */
 export async function runWithRepository(
-  work: (repository: WeatherRepository) => Promise<void>,
+  runOperation: (repository: WeatherRepository) => Promise<void>,
 ): Promise<void> {
   const databaseUrl = process.env.DATABASE_URL;
   if (!databaseUrl) throw new Error('DATABASE_URL is required');
   const { database, close } = await openDatabase(databaseUrl, createLogger('warn'));
   try {
-    await work(createPostgresWeatherRepository(database));
+    await runOperation(createPostgresWeatherRepository(database));
   } finally {
     await close();
   }

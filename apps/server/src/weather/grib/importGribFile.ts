@@ -11,7 +11,7 @@ export interface ImportOptions {
   onProgress?(field: WeatherField, fieldNumber: number, fieldCount: number): void;
 }
 
-export interface ImportResult {
+interface ImportResult {
   savedCount: number;
   /** The fields for which the store already has a later run. */
   outdatedCount: number;

@@ -82,7 +82,7 @@ function parseHeader(rawHeader: RawHeader): Header {
 }
 
 /** Converts a UTC date as YYYYMMDD and a time as HHMM to epoch milliseconds. */
-function convertTime(date: number, time: number): number {
+function convertToEpochMs(date: number, time: number): number {
   const monthIndex = (Math.floor(date / 100) % 100) - 1;
   return Date.UTC(
     Math.floor(date / 10_000),
@@ -120,8 +120,8 @@ function createField(header: Header, variable: WeatherVariable): WeatherField {
     // The generating process cannot name a model: GFS has one for hour 0 and one for the rest.
     model: [centreDescription, typeOfFirstFixedSurface, grid.latStepDeg.toFixed(3)].join('/'),
     grid,
-    validT: convertTime(header.validityDate, header.validityTime),
-    runT: convertTime(header.dataDate, header.dataTime),
+    validT: convertToEpochMs(header.validityDate, header.validityTime),
+    runT: convertToEpochMs(header.dataDate, header.dataTime),
     source: centreDescription,
   };
 }

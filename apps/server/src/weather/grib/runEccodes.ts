@@ -15,7 +15,7 @@ export async function* runEccodes(
   let errorOutput = '';
   child.stderr.on('data', (chunk) => (errorOutput += chunk));
 
-  const failure = new Promise<string | null>((resolve) => {
+  const failureMessage = new Promise<string | null>((resolve) => {
     child.on('error', ({ message }) =>
       resolve(`cannot run ${tool}; install the ecCodes tools (${message})`),
     );
@@ -27,7 +27,7 @@ export async function* runEccodes(
 
   try {
     yield* child.stdout.setEncoding('utf8');
-    const message = await failure;
+    const message = await failureMessage;
     if (message) throw new Error(message);
   } finally {
     child.kill();

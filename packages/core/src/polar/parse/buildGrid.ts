@@ -1,5 +1,5 @@
 import { CodedError } from '../../errors/CodedError';
-import { normalizeSignedDeg } from '../../geometry/angles';
+import { normalizeSignedDeg } from '../../geometry';
 import { POLAR_LIMITS } from '../limits';
 import type { PolarGrid } from '../types';
 import { createLineError } from './lineErrors';

@@ -1,4 +1,4 @@
-import { RADIANS_PER_DEG } from '../../geometry/angles';
+import { RADIANS_PER_DEG } from '../../geometry';
 import { readRowValues } from './gridHeader';
 import { getLabel } from './readRows';
 import type { LayoutResult, Row } from './types';

@@ -1,7 +1,7 @@
 import { max } from 'simple-statistics';
 
-import { createLineError } from './lineErrors';
 import { findGridHeader, hasAxisLabel, readRowValues } from './gridHeader';
+import { createLineError } from './lineErrors';
 import { parseBeatAndRunRows } from './parseBeatAndRunRows';
 import { getLabel, isDataRow, isNumber } from './readRows';
 import type { FilePoint, LayoutResult, Row } from './types';

@@ -1,4 +1,4 @@
-import { mean, tTest, tTestTwoSample } from 'simple-statistics';
+import { tTest, tTestTwoSample } from 'simple-statistics';
 
 /** Approximates Student's t for a one-sided p of 0.002. It is strict because many tests run. */
 function calculateCriticalT(degreesOfFreedom: number): number {
@@ -13,14 +13,4 @@ export function isSignificantlyPositive(values: number[]): boolean {
 export function isSignificantlyGreater(values: number[], otherValues: number[]): boolean {
   const criticalT = calculateCriticalT(values.length + otherValues.length - 2);
   return (tTestTwoSample(values, otherValues) ?? 0) >= criticalT;
-}
-
-/** `items` must not be empty. */
-export function calculateMeanBy<Item>(items: Item[], getValue: (item: Item) => number): number {
-  return mean(items.map(getValue));
-}
-
-/** `items` must not be empty. */
-export function findMaxBy<Item>(items: Item[], getValue: (item: Item) => number): Item {
-  return items.reduce((maximum, item) => (getValue(item) > getValue(maximum) ? item : maximum));
 }

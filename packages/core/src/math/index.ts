@@ -1,0 +1,4 @@
+export * from './arrays';
+export * from './durations';
+export * from './means';
+export * from './numbers';

@@ -1,0 +1,32 @@
+import { mean } from 'simple-statistics';
+
+/** Accumulates a weighted mean and ignores null values. */
+export class WeightedMean {
+  private sum = 0;
+  private weightSum = 0;
+
+  add(value: number | null, weight: number): void {
+    if (value === null) return;
+    this.sum += value * weight;
+    this.weightSum += weight;
+  }
+
+  get value(): number | null {
+    return this.weightSum > 0 ? this.sum / this.weightSum : null;
+  }
+}
+
+/** Returns the mean of the non-null values, or null if there is none. */
+export function calculateMean<Item>(
+  items: readonly Item[],
+  getValue: (item: Item) => number | null,
+): number | null {
+  const result = new WeightedMean();
+  for (const item of items) result.add(getValue(item), 1);
+  return result.value;
+}
+
+/** Like `calculateMean`, for `items` that are not empty and all have a value. */
+export function calculateMeanBy<Item>(items: Item[], getValue: (item: Item) => number): number {
+  return mean(items.map(getValue));
+}
