@@ -1,6 +1,7 @@
 import { median, sum } from 'simple-statistics';
 
 import { MAX_RECOVERY_S } from '../manoeuvres/measureManoeuvre';
+import { isRankable } from '../manoeuvres/rankManoeuvres';
 import type { Manoeuvre, ManoeuvreType } from '../manoeuvres/types';
 import { calculateMeanBy, findMaxBy } from '../math';
 import type { TackSide } from '../wind/types';
@@ -24,11 +25,10 @@ function getDistanceLostM({ distanceLostM }: Manoeuvre): number {
   return distanceLostM ?? 0;
 }
 
-/** Excludes turns from low speed or onto another point of sail, and those before a stop or lull. */
+/** A turn that never recovers precedes a stop or a lull. */
 function isComparable(manoeuvre: Manoeuvre): boolean {
   return (
-    !manoeuvre.overlapsPrevious &&
-    manoeuvre.distanceLostM !== null &&
+    isRankable(manoeuvre) &&
     manoeuvre.turnAngleDeg <= MAX_TURN_ANGLE_DEG[manoeuvre.type] &&
     manoeuvre.recoveryS < MAX_RECOVERY_S
   );

@@ -5,7 +5,7 @@ import type { Beat } from '../legs/beats';
 import { findMaxBy } from '../math';
 import { calculateMeanHeadingDeg } from '../track/means';
 import { joinRuns } from '../track/timeSeries';
-import type { ShiftAnalysis, TackSide } from '../wind/types';
+import { TACK_SIDES, type ShiftAnalysis, type TackSide } from '../wind/types';
 import { isSignificantlyPositive } from './significance';
 import type { CheckResult } from './types';
 
@@ -26,7 +26,7 @@ function calculateSideLiftsDeg({ boards, tacks }: Beat, side: TackSide): number[
 
 /** Returns, for each tack, how far the entry heading was above the beat's mean on that side. */
 function calculateLiftsDeg(beat: Beat): number[] {
-  return [...calculateSideLiftsDeg(beat, 'port'), ...calculateSideLiftsDeg(beat, 'starboard')];
+  return TACK_SIDES.flatMap((side) => calculateSideLiftsDeg(beat, side));
 }
 
 /** Attributes a net loss in `shifts` to the sailor only if the boat usually tacked while lifted. */

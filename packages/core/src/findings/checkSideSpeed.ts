@@ -1,7 +1,7 @@
 import type { Beat } from '../legs/beats';
 import { calculateMeanBy } from '../math';
 import { calculateCloseHauledTwaDeg, type MeasuredTack } from '../wind/tacks';
-import type { TackSide } from '../wind/types';
+import { TACK_SIDES, type TackSide } from '../wind/types';
 import { calculateVmgKn } from '../wind/windAngles';
 import { calculateBoardDistanceM, linkWorstBeat } from './beatTotals';
 import { isSignificantlyPositive } from './significance';
@@ -16,7 +16,7 @@ function getSideSpeedKn({ fromSide, entry, exit }: MeasuredTack, side: TackSide)
 }
 
 function groupByDirection(tacks: MeasuredTack[]): MeasuredTack[][] {
-  return ['port', 'starboard'].map((side) => tacks.filter(({ fromSide }) => fromSide === side));
+  return TACK_SIDES.map((side) => tacks.filter(({ fromSide }) => fromSide === side));
 }
 
 function findSlowSide(beats: Beat[], side: TackSide, otherSide: TackSide): LinkedFinding | null {

@@ -1,2 +1,3 @@
+export * from './checkNames';
 export * from './reviewSession';
 export * from './types';

@@ -14,7 +14,6 @@ import {
   CHECK_NAMES,
   type CheckName,
   type CheckResult,
-  type Finding,
   type ReviewInput,
   type SessionReview,
 } from './types';
@@ -23,22 +22,6 @@ import {
 const MIN_LOST_M = 10;
 /** Sparser fixes cut the corner of a turn, which understates the speed kept. */
 const MAX_MEAN_FIX_INTERVAL_S = 3;
-
-const CHECK_NAMES_BY_KIND = {
-  sailingLow: 'pointing',
-  pinching: 'pointing',
-  slowSide: 'sideSpeed',
-  headedTack: 'shifts',
-  overstanding: 'laylines',
-  lateStart: 'start',
-  excessHeel: 'heel',
-} as const;
-
-/** Returns the check that produces `finding`. */
-export function getCheckName(finding: Finding): CheckName {
-  if ('type' in finding) return finding.type === 'tack' ? 'tacks' : 'gybes';
-  return CHECK_NAMES_BY_KIND[finding.kind];
-}
 
 function isTrackSparse({ durationS, pointCount }: SessionTotals): boolean {
   return durationS > pointCount * MAX_MEAN_FIX_INTERVAL_S;

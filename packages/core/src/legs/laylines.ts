@@ -9,6 +9,7 @@ import {
   normalizeDeg,
   RADIANS_PER_DEG,
 } from '../geometry';
+import { getExitSide } from '../manoeuvres/exitSide';
 import type { Manoeuvre } from '../manoeuvres/types';
 import { sliceByTime } from '../track/timeSeries';
 import { calculateSmoothedTwaDeg } from '../wind/smoothedTwa';
@@ -45,7 +46,7 @@ function measureOverstand(
   { mark, twdDeg, twaDeg }: Laylines,
   beat?: Beat,
 ): Overstand {
-  const approachSide = lastTack.fromSide === 'port' ? 'starboard' : 'port';
+  const approachSide = getExitSide(lastTack);
   const twaSign = approachSide === 'port' ? 1 : -1;
   const bearingDeg = calculateBearingDeg(lastTack, mark);
   // Without other tacks to compare, both the entered wind and the tack's own angle must show it.

@@ -10,8 +10,10 @@ export interface WindRecord {
   source: WindRecordSource;
 }
 
+export const TACK_SIDES = ['port', 'starboard'] as const;
+
 /** The side that the wind comes over. A positive TWA is port tack. */
-export type TackSide = 'port' | 'starboard';
+export type TackSide = (typeof TACK_SIDES)[number];
 
 export type PointOfSail = 'upwind' | 'reach' | 'downwind';
 

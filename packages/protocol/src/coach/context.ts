@@ -1,4 +1,4 @@
-import { CHECK_NAMES, type Finding } from '@luffline/core';
+import { CHECK_NAMES, TACK_SIDES, type Finding } from '@luffline/core';
 import { z } from 'zod';
 
 import { createListSchema } from '../api/primitives';
@@ -14,7 +14,7 @@ const valueSchema = z.number().min(-1e9).max(1e9);
 const nullableValueSchema = valueSchema.nullable();
 const countSchema = z.int().min(0).max(1e6);
 const directionSchema = z.number().min(0).max(360);
-const sideSchema = z.enum(['port', 'starboard']);
+const sideSchema = z.enum(TACK_SIDES);
 
 const baseFindingSchema = z.strictObject({ lostM: valueSchema });
 const manoeuvreFindingSchema = baseFindingSchema.extend({

@@ -1,4 +1,10 @@
-import { CHECK_NAMES, getCheckName, type CheckName, type Finding } from '@luffline/core';
+import {
+  CHECK_NAMES,
+  getCheckName,
+  listPassedChecks,
+  type CheckName,
+  type Finding,
+} from '@luffline/core';
 import {
   CHECK_TEXTS,
   describeFinding,
@@ -67,8 +73,7 @@ function joinCheckNames(checkNames: CheckName[]): string {
 }
 
 function describePassedChecks({ findings, skippedChecks, statistics }: CoachContext): string[] {
-  const otherNames = [...skippedChecks, ...findings.map(getCheckName)];
-  const passedNames = joinCheckNames(CHECK_NAMES.filter((name) => !otherNames.includes(name)));
+  const passedNames = joinCheckNames(listPassedChecks(findings, skippedChecks));
   const skippedNames = joinCheckNames(skippedChecks);
   return [
     passedNames && `I found no clear fault in: ${passedNames}.`,
