@@ -1,4 +1,3 @@
-import { ToastView } from '@/components/ToastView';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
   AccessibilityInfo,
@@ -9,7 +8,8 @@ import {
   ScrollView,
 } from 'react-native';
 
-import { TrackThumbnail } from '@/components/TrackThumbnail';
+import { TrackThumbnail } from '@/components/sessions/TrackThumbnail';
+import { ToastView } from '@/components/ToastView';
 import { launchTestPhone } from '@test/support/launchTestPhone';
 import { openSummary } from '@test/support/openSummary';
 import { launchRecordingPhone, playStraightTrack } from '@test/support/recordTrack';
@@ -89,7 +89,7 @@ test('a numeric field has a Done key', async () => {
 
 test('a toast that is taller than the header repeats the countdown', async () => {
   const phone = await launchTestPhone();
-  phone.services.start.timer.start();
+  phone.services.start.timer.startTimer();
   phone.services.toastStore.getState().showToast({ message: 'Saved' });
   await renderApp(phone);
 

@@ -287,7 +287,7 @@ test.each(['Mark wind', 'Heel, Tap to level'])(
   'the sheet of "%s" repeats the countdown',
   async (name) => {
     const { phone } = await openLiveSession();
-    act(() => phone.services.start.timer.start());
+    act(() => phone.services.start.timer.startTimer());
 
     await pressControl(name);
 

@@ -85,7 +85,7 @@ describe('countdown', () => {
 
   test('a bar on Home leads back to it', async () => {
     const phone = await launchTestPhone();
-    phone.services.start.timer.start();
+    phone.services.start.timer.startTimer();
     await renderApp(phone);
     await advanceClock(phone, 10);
 
@@ -138,7 +138,7 @@ test('Record this sail starts a recording', async () => {
 test('after a kill during the countdown, the timer offers to resume the recording', async () => {
   const killedPhone = await launchTestPhone();
   await startRecording(killedPhone);
-  killedPhone.services.start.timer.start();
+  killedPhone.services.start.timer.startTimer();
   const phone = await killedPhone.restart(20_000);
   await renderApp(phone, '/timer');
 
@@ -235,7 +235,7 @@ describe('Line panel', () => {
     const { repositories, start } = phone.services;
     const sessionId = await preparePingedLine(phone);
     repositories.windRecords.saveRecord({ ...NORTHERLY_WIND[0], id: 'wind', sessionId });
-    start.timer.start();
+    start.timer.startTimer();
     phone.clock.advanceBy(239_000);
     playStraightTrack(phone, 1, point);
     await renderApp(phone, '/timer');

@@ -9,6 +9,12 @@ export function formatNumber(value: number | null | undefined, decimalCount = 0)
   return Number(text) === 0 ? (0).toFixed(decimalCount) : text;
 }
 
+/** Puts a plus sign before a value that is positive once it is rounded. */
+export function formatSignedNumber(value: number | null | undefined, decimalCount = 0): string {
+  const text = formatNumber(value, decimalCount);
+  return Number(text) > 0 ? `+${text}` : text;
+}
+
 /** Returns three digits, `000` to `359`, for `bearingDeg` in [0, 360]. */
 export function formatBearing(bearingDeg: number): string {
   return String(Math.round(bearingDeg) % 360).padStart(3, '0');
@@ -22,6 +28,11 @@ export function formatDuration(durationS: number): string {
   return hours > 0
     ? `${hours}:${String(minutes).padStart(2, '0')}:${seconds}`
     : `${minutes}:${seconds}`;
+}
+
+/** Formats the time after the gun, a negative `remainingS`, with a plus sign. */
+export function formatCountdown(remainingS: number): string {
+  return remainingS < 0 ? `+${formatDuration(-remainingS)}` : formatDuration(remainingS);
 }
 
 const TIME_PATTERNS = {

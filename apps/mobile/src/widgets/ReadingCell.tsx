@@ -5,9 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { Figure } from '@/components/Figure';
 import { Text } from '@/components/Text';
 import { MISSING_VALUE } from '@/i18n/format';
+import type { Unit } from '@/i18n/formatUnits';
 import type { Colors } from '@/theme';
-
-import type { Unit } from './metrics';
 
 export interface Reading {
   label: string;

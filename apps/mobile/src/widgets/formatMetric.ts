@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
-import { formatBearing, formatDuration, formatNumber } from '@/i18n/format';
+import { formatBearing, formatDuration, formatNumber, MISSING_VALUE } from '@/i18n/format';
+import { appendUnit } from '@/i18n/formatUnits';
 
 import { METRICS, type MetricKey } from './metrics';
 import type { Reading } from './ReadingCell';
@@ -24,4 +25,19 @@ export function formatMetric(metric: MetricKey, value: number | null, t: TFuncti
       return { ...reading, text, note: Number(text) === 0 ? '' : t(sideKey, { defaultValue: '' }) };
     }
   }
+}
+
+/** Returns the signed number alone, for a table column that names the unit. */
+export function formatMetricValue(metric: MetricKey, value: number | null): string {
+  return formatNumber(value, METRICS[metric].decimalCount);
+}
+
+/** Returns text such as `5.4 kn`, for a table whose rows differ in unit. */
+export function formatMetricWithUnit(
+  metric: MetricKey,
+  value: number | null,
+  t: TFunction,
+): string {
+  const { text, unit } = formatMetric(metric, value, t);
+  return appendUnit(text ?? MISSING_VALUE, unit, t);
 }

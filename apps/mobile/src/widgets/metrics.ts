@@ -1,6 +1,6 @@
 import type { en } from '@/i18n/en';
+import type { Unit } from '@/i18n/formatUnits';
 
-export type Unit = keyof typeof en.metrics.units;
 export type MetricKey = Exclude<keyof typeof en.metrics, 'units'>;
 
 export interface MetricDefinition {

@@ -1,2 +1,2 @@
-export { CoachChatScreen as default } from '@/screens/coach/chat/CoachChatScreen';
+export { CoachChatScreen as default } from '@/screens/coachChat/CoachChatScreen';
 export { RouteErrorBoundary as ErrorBoundary } from '@/screens/root/RouteErrorBoundary';

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import { formatNumber, formatTime, MISSING_VALUE } from '@/i18n/format';
-import { appendUnit } from '@/widgets/formatUnits';
+import { appendUnit } from '@/i18n/formatUnits';
 
 import { spansSeveralDays, type ChartLayout } from './chartLayout';
 import type { ChartAxis, ChartXAxis } from './types';

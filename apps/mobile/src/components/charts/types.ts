@@ -1,4 +1,4 @@
-import type { Unit } from '@/widgets/metrics';
+import type { Unit } from '@/i18n/formatUnits';
 
 export interface ChartPoint {
   x: number;

@@ -2,8 +2,8 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { appendUnit } from '@/i18n/formatUnits';
 import { createStylesHook, spacing } from '@/theme';
-import { appendUnit } from '@/widgets/formatUnits';
 
 import { Text } from '../Text';
 import { calculateScaleBarLength } from './scaleBarLength';

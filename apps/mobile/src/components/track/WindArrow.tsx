@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { formatBearing, formatNumber, joinDetails } from '@/i18n/format';
+import { appendUnit } from '@/i18n/formatUnits';
 import { createStylesHook, radii, spacing } from '@/theme';
-import { appendUnit } from '@/widgets/formatUnits';
 
 import { Icon } from '../Icon';
 import { Text } from '../Text';

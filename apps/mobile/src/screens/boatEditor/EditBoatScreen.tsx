@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -15,6 +15,7 @@ import { useAction } from '@/hooks/useAction';
 import { useQuery } from '@/hooks/useQuery';
 import { useServices } from '@/hooks/useServices';
 
+import { openPolars } from '../navigation';
 import { BoatDeletion } from './BoatDeletion';
 
 function BoatEditor({ boat }: { boat: Boat }): ReactElement {
@@ -37,7 +38,7 @@ function BoatEditor({ boat }: { boat: Boat }): ReactElement {
           icon="speedometer-outline"
           title={t('boats.polars.title')}
           subtitle={activePolar?.name ?? t('boats.polars.none')}
-          onPress={() => router.navigate(`/boats/${boat.id}/polars`)}
+          onPress={() => openPolars(boat.id)}
         />
       </Card>
       <BoatFields control={control} />

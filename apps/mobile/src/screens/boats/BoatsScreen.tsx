@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BoatRow } from '@/components/BoatRow';
+import { BoatRow } from '@/components/boats/BoatRow';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';

@@ -6,11 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { useGpxImport } from '@/components/gpxImport/useGpxImport';
 import { ProGate } from '@/components/pro/ProGate';
 import { Screen } from '@/components/Screen';
 import { useSessions } from '@/hooks/useSession';
 
-import { useGpxImport } from '../gpxImport/useGpxImport';
 import { ComparisonCards } from './ComparisonCards';
 import { SailCard } from './SailCard';
 import { useSails } from './useSails';

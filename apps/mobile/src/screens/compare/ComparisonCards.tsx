@@ -7,7 +7,7 @@ import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { LoadingState } from '@/components/LoadingState';
 
-import { openWindEntry } from '../summary/navigation';
+import { openWindEntry } from '../navigation';
 import { HeadToHeadCards } from './HeadToHeadCards';
 import { ManoeuvreCards } from './ManoeuvreCards';
 import { SpeedByTwaCard } from './SpeedByTwaCard';

@@ -6,10 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
 import { LineChart } from '@/components/charts/LineChart';
-import { DataTable, type TableRow } from '@/components/DataTable';
+import { DataTable } from '@/components/table/DataTable';
+import type { TableRow } from '@/components/table/DataTableRow';
 import { Text } from '@/components/Text';
-import { formatTime, joinDetails } from '@/i18n/format';
-import { formatSignedNumber } from '@/i18n/formatSignedNumber';
+import { formatSignedNumber, formatTime, joinDetails } from '@/i18n/format';
 import type { HeadToHead } from '@/services/debrief/comparison';
 import { useTheme } from '@/theme';
 

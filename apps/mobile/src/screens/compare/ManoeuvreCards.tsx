@@ -3,11 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatNumber } from '@/i18n/format';
+import { formatRecovery } from '@/i18n/formatManoeuvre';
+import { appendUnit, type Unit } from '@/i18n/formatUnits';
 import type { Comparison } from '@/services/debrief/comparison';
-import { appendUnit } from '@/widgets/formatUnits';
-import type { Unit } from '@/widgets/metrics';
 
-import { formatRecovery } from '../summary/manoeuvres/formatManoeuvre';
 import { SideBySideCard } from './SideBySideCard';
 
 interface ManoeuvreCardsProps extends Pick<Comparison, 'analyses'> {

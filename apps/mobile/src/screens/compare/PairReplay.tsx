@@ -2,11 +2,11 @@ import { simplifyTrack, type Pair } from '@luffline/core';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { createSpeedScrubber } from '@/components/replay/createSpeedScrubber';
+import { ReplayView } from '@/components/replay/ReplayView';
 import type { HeadToHead } from '@/services/debrief/comparison';
 import { useTheme } from '@/theme';
 
-import { createSpeedScrubber } from '../replay/createSpeedScrubber';
-import { ReplayView } from '../replay/ReplayView';
 import { createLeadChart } from './createLeadChart';
 import { PairInstruments } from './PairInstruments';
 import { getSailColors } from './sailColors';

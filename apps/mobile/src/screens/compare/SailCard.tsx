@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
-import { RaceSelector } from '@/components/races/RaceSelector';
-import { SessionRow } from '@/components/SessionRow';
+import { RaceSelector } from '@/components/sessions/RaceSelector';
+import { SessionRow } from '@/components/sessions/SessionRow';
 import { Sheet } from '@/components/Sheet';
 import type { Session } from '@/database/schema';
 import { spacing } from '@/theme';

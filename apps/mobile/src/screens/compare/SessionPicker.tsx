@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SessionList } from '@/components/SessionList';
+import { SessionList } from '@/components/sessions/SessionList';
 import type { Session } from '@/database/schema';
 import { useSessions } from '@/hooks/useSession';
 import { areConcurrent } from '@/services/debrief/comparison';

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card';
-import { DataTable } from '@/components/DataTable';
 import type { IconName } from '@/components/Icon';
+import { DataTable } from '@/components/table/DataTable';
 
 import { SIDES } from './useSails';
 

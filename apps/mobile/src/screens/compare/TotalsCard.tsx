@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Comparison } from '@/services/debrief/comparison';
-import { formatMetricWithUnit } from '@/widgets/formatMetricWithUnit';
+import { formatMetricWithUnit } from '@/widgets/formatMetric';
 import type { MetricKey } from '@/widgets/metrics';
 
 import { SideBySideCard, type SideBySideRow } from './SideBySideCard';

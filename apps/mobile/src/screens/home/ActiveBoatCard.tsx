@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BoatPicker } from '@/components/BoatPicker';
-import { BoatRow } from '@/components/BoatRow';
+import { BoatPicker } from '@/components/boats/BoatPicker';
+import { BoatRow } from '@/components/boats/BoatRow';
 import { Card } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { Sheet } from '@/components/Sheet';

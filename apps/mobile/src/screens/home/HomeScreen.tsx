@@ -5,12 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
+import { useGpxImport } from '@/components/gpxImport/useGpxImport';
 import { Screen } from '@/components/Screen';
-import { SessionRow } from '@/components/SessionRow';
+import { SessionRow } from '@/components/sessions/SessionRow';
 import { useRecorderState } from '@/hooks/useRecording';
 import { useSessions } from '@/hooks/useSession';
 
-import { useGpxImport } from '../gpxImport/useGpxImport';
+import { openSummary } from '../navigation';
 import { ActiveBoatCard } from './ActiveBoatCard';
 import { RecoveryPrompt } from './RecoveryPrompt';
 import { StartSessionButton } from './StartSessionButton';
@@ -21,7 +22,7 @@ export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
   const recentSessions = useSessions().slice(0, RECENT_SESSION_COUNT);
   const isIdle = useRecorderState((state) => state.status === 'idle');
-  const gpxImport = useGpxImport();
+  const gpxImport = useGpxImport(openSummary);
 
   return (
     <Screen
@@ -59,7 +60,7 @@ export function HomeScreen(): ReactElement {
             <SessionRow
               key={session.id}
               session={session}
-              onPress={() => router.navigate(`/sessions/${session.id}`)}
+              onPress={() => openSummary(session.id)}
             />
           ))}
         </Card>

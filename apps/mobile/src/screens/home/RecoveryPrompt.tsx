@@ -12,12 +12,14 @@ import { useRecorderState } from '@/hooks/useRecording';
 import { useServices } from '@/hooks/useServices';
 import { useStopSession } from '@/hooks/useStopSession';
 
+import { openSummary } from '../navigation';
+
 /** Offers Resume and Finish for a paused session, such as one that a crash interrupted. */
 export function RecoveryPrompt(): ReactElement | null {
   const { t } = useTranslation();
   const { recorder } = useServices().recording;
   const pauseReason = useRecorderState((state) => state.pauseReason);
-  const finishSession = useStopSession((sessionId) => router.navigate(`/sessions/${sessionId}`));
+  const finishSession = useStopSession(openSummary);
   const resumeSession = useAction(async () => {
     await recorder.resumeRecording();
     router.navigate('/live');

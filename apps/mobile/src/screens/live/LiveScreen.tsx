@@ -4,6 +4,7 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { useRecorderState } from '@/hooks/useRecording';
 import { useSession } from '@/hooks/useSession';
 
+import { openSummary } from '../navigation';
 import { LiveSession } from './LiveSession';
 
 /** Shows the session in progress, and leaves for its summary when the phone or a watch stops it. */
@@ -19,7 +20,7 @@ export function LiveScreen(): ReactElement | null {
       if (activeSessionId) return;
       // Start Timer may be below this screen, and Back from the summary must not lead to it.
       router.dismissTo('/');
-      if (storedSessionId) router.navigate(`/sessions/${storedSessionId}`);
+      if (storedSessionId) openSummary(storedSessionId);
     }, [activeSessionId, storedSessionId]),
   );
 

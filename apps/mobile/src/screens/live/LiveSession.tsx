@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ScrollView } from 'react-native';
@@ -12,10 +11,11 @@ import type { Session } from '@/database/schema';
 import { useKeepAwake } from '@/hooks/useKeepAwake';
 import { spacing } from '@/theme';
 
-import { MarkWindSheet } from '../wind/MarkWindSheet';
+import { openPolars, openWindEntry } from '../navigation';
 import { InstrumentPager } from './InstrumentPager';
 import { LevelSheet } from './LevelSheet';
 import type { Prerequisite } from './liveMetrics';
+import { MarkWindSheet } from './MarkWindSheet';
 import { ProblemBanner } from './ProblemBanner';
 import { RecordingControls } from './RecordingControls';
 
@@ -35,8 +35,8 @@ export function LiveSession({ session }: { session: Session }): ReactElement {
 
   function openPrerequisite(prerequisite: Prerequisite): void {
     if (prerequisite === 'level') setOverlay('level');
-    else if (prerequisite === 'polar') router.navigate(`/boats/${session.boatId}/polars`);
-    else router.navigate(`/wind?sessionId=${session.id}`);
+    else if (prerequisite === 'polar') openPolars(session.boatId);
+    else openWindEntry(session.id);
   }
 
   return (

@@ -7,11 +7,10 @@ import { Card } from '@/components/Card';
 import { GradeBadge } from '@/components/GradeBadge';
 import { Grid } from '@/components/Grid';
 import { formatNumber } from '@/i18n/format';
+import { formatRecovery, isGain } from '@/i18n/formatManoeuvre';
+import { CellGrid } from '@/widgets/CellGrid';
 import { MetricCell } from '@/widgets/MetricCell';
 import { ReadingCell } from '@/widgets/ReadingCell';
-
-import { FigureGrid } from '../summary/FigureGrid';
-import { formatRecovery, isGain } from '../summary/manoeuvres/formatManoeuvre';
 
 export function ManoeuvreFigures({ manoeuvre }: { manoeuvre: Manoeuvre }): ReactElement {
   const { t } = useTranslation();
@@ -36,7 +35,7 @@ export function ManoeuvreFigures({ manoeuvre }: { manoeuvre: Manoeuvre }): React
           </Grid>
         </View>
       </View>
-      <FigureGrid columnCount={4}>
+      <CellGrid columnCount={4}>
         <MetricCell metric="entrySpeed" value={manoeuvre.entrySpeedKn} />
         <MetricCell metric="minSpeed" value={manoeuvre.minSpeedKn} />
         <MetricCell metric="turnAngle" value={manoeuvre.turnAngleDeg} />
@@ -45,7 +44,7 @@ export function ManoeuvreFigures({ manoeuvre }: { manoeuvre: Manoeuvre }): React
           unit="metres"
           text={distanceLostM === null ? null : formatNumber(Math.abs(distanceLostM))}
         />
-      </FigureGrid>
+      </CellGrid>
     </Card>
   );
 }

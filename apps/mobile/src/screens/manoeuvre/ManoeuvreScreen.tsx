@@ -10,8 +10,8 @@ import type { Session } from '@/database/schema';
 import { useRaces } from '@/hooks/useRaces';
 import { useSession } from '@/hooks/useSession';
 import { useSessionAnalysis, useSessionReport } from '@/hooks/useSessionAnalysis';
+import { formatManoeuvreName } from '@/i18n/formatManoeuvre';
 
-import { formatManoeuvreName } from '../summary/manoeuvres/formatManoeuvre';
 import { ManoeuvreDetails } from './ManoeuvreDetails';
 import { ManoeuvreStepper } from './ManoeuvreStepper';
 

@@ -6,8 +6,7 @@ import { LineChart } from '@/components/charts/LineChart';
 import type { ChartSeries } from '@/components/charts/types';
 import { Grid } from '@/components/Grid';
 import { Text } from '@/components/Text';
-import { formatNumber } from '@/i18n/format';
-import { formatSignedNumber } from '@/i18n/formatSignedNumber';
+import { formatNumber, formatSignedNumber } from '@/i18n/format';
 import { METRICS } from '@/widgets/metrics';
 import { ReadingCell } from '@/widgets/ReadingCell';
 

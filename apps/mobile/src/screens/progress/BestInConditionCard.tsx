@@ -3,9 +3,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card';
-import { DataTable, type TableRow } from '@/components/DataTable';
+import { DataTable } from '@/components/table/DataTable';
+import type { TableRow } from '@/components/table/DataTableRow';
 import { formatTime, joinDetails } from '@/i18n/format';
-import { formatMetricWithUnit } from '@/widgets/formatMetricWithUnit';
+import { formatMetricWithUnit } from '@/widgets/formatMetric';
 
 import { BestSessionSheet } from './BestSessionSheet';
 import { formatBandName } from './formatProgress';

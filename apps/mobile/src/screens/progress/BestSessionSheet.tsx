@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { SessionRow } from '@/components/SessionRow';
+import { SessionRow } from '@/components/sessions/SessionRow';
 import { Sheet } from '@/components/Sheet';
 import { useSession } from '@/hooks/useSession';
 

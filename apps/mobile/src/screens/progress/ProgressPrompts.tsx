@@ -6,13 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { useGpxImport } from '@/components/gpxImport/useGpxImport';
 
-import { useGpxImport } from '../gpxImport/useGpxImport';
-import { openWindEntry } from '../summary/navigation';
+import { openPolars, openSummary, openWindEntry } from '../navigation';
 
 export function NoSessionsPrompt(): ReactElement {
   const { t } = useTranslation();
-  const gpxImport = useGpxImport();
+  const gpxImport = useGpxImport(openSummary);
   return (
     <EmptyState
       icon="trending-up-outline"
@@ -37,7 +37,7 @@ export function NoPolarPrompt({ boatId }: { boatId: string }): ReactElement {
       <Button
         variant="secondary"
         label={t('summary.polarPrompt.noPolar.action')}
-        onPress={() => router.navigate(`/boats/${boatId}/polars`)}
+        onPress={() => openPolars(boatId)}
       />
     </Banner>
   );

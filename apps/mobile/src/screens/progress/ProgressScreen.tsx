@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BoatPicker } from '@/components/BoatPicker';
+import { BoatPicker } from '@/components/boats/BoatPicker';
 import { Card } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { ProGate } from '@/components/pro/ProGate';

@@ -2,7 +2,7 @@ import type { Venue, WindBand } from '@luffline/core';
 import type { TFunction } from 'i18next';
 
 import { formatNumber, joinDetails } from '@/i18n/format';
-import { appendUnit } from '@/widgets/formatUnits';
+import { appendUnit } from '@/i18n/formatUnits';
 
 /** Returns text such as "6–10". */
 export function formatBandRange({ minKn, maxKn }: WindBand, t: TFunction): string {

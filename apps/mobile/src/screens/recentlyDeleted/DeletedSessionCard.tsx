@@ -6,7 +6,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { Grid } from '@/components/Grid';
-import { SessionRow } from '@/components/SessionRow';
+import { SessionRow } from '@/components/sessions/SessionRow';
 import type { Session } from '@/database/schema';
 import { useAction } from '@/hooks/useAction';
 import { useServices } from '@/hooks/useServices';

@@ -3,11 +3,10 @@ import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Grid } from '@/components/Grid';
+import { createSpeedScrubber } from '@/components/replay/createSpeedScrubber';
+import { ReplayView } from '@/components/replay/ReplayView';
 import { useTheme } from '@/theme';
 import { MetricCell } from '@/widgets/MetricCell';
-
-import { createSpeedScrubber } from './createSpeedScrubber';
-import { ReplayView } from './ReplayView';
 
 interface SessionReplayProps {
   replay: Replay;

@@ -3,20 +3,21 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
+import { useGpxImport } from '@/components/gpxImport/useGpxImport';
 import { Grid } from '@/components/Grid';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
-import { SessionList } from '@/components/SessionList';
+import { SessionList } from '@/components/sessions/SessionList';
 import { useIsPro } from '@/hooks/usePro';
 import { useSessions } from '@/hooks/useSession';
 
-import { useGpxImport } from '../gpxImport/useGpxImport';
+import { openSummary } from '../navigation';
 
 export function SessionsScreen(): ReactElement {
   const { t } = useTranslation();
   const sessions = useSessions();
   const isPro = useIsPro();
-  const gpxImport = useGpxImport();
+  const gpxImport = useGpxImport(openSummary);
 
   return (
     <Screen
@@ -46,10 +47,7 @@ export function SessionsScreen(): ReactElement {
         </Grid>
       }
     >
-      <SessionList
-        sessions={sessions}
-        onPress={(sessionId) => router.navigate(`/sessions/${sessionId}`)}
-      />
+      <SessionList sessions={sessions} onPress={openSummary} />
       {gpxImport.sheet}
     </Screen>
   );

@@ -17,7 +17,7 @@ export function MainControl(): ReactElement {
   const { timer } = useServices().start;
   const remainingS = useRemainingS();
   const isRacing = useIsRacing();
-  const syncAction = useAction(() => timer.sync());
+  const syncAction = useAction(() => timer.syncTimer());
   const finishAction = useAction(timer.finishRace);
 
   if (remainingS === null) {
@@ -26,7 +26,7 @@ export function MainControl(): ReactElement {
         size="afloat"
         icon="play-outline"
         label={t('start.start')}
-        onPress={() => timer.start()}
+        onPress={() => timer.startTimer()}
       />
     );
   }
@@ -93,7 +93,7 @@ export function RunningControls({ children }: { children?: ReactElement }): Reac
           icon="stop-outline"
           label={t('start.stop.label')}
           hint={t('start.stop.hint')}
-          onConfirm={timer.stop}
+          onConfirm={timer.stopTimer}
         />
       </Grid>
       {(remainingS > 0 || children) && (

@@ -5,14 +5,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
+import { formatLegName } from '@/i18n/formatLeg';
 import { spacing } from '@/theme';
-import { formatMetric } from '@/widgets/formatMetric';
+import { CellGrid } from '@/widgets/CellGrid';
+import { formatMetric, formatMetricValue } from '@/widgets/formatMetric';
 import { MetricCell } from '@/widgets/MetricCell';
 import { ReadingCell } from '@/widgets/ReadingCell';
 
-import { FigureGrid } from './FigureGrid';
 import { selectLeg } from './navigation';
-import { formatLegName, formatMetricValue, getMeanVmgKn } from './statisticsTable';
+import { getMeanVmgKn } from './statisticsTable';
 
 interface LegFiguresProps {
   leg: Leg;
@@ -63,7 +64,7 @@ export function LegFigures({ leg, legCount }: LegFiguresProps): ReactElement {
   return (
     <>
       <LegStepper leg={leg} legCount={legCount} />
-      <FigureGrid columnCount={3}>
+      <CellGrid columnCount={3}>
         <MetricCell metric="duration" value={leg.durationS} />
         <MetricCell metric="distance" value={leg.distanceNm} />
         <MetricCell metric="pctPolar" value={leg.avgPctPolar} />
@@ -79,7 +80,7 @@ export function LegFigures({ leg, legCount }: LegFiguresProps): ReactElement {
           {...formatMetric('vmg', getMeanVmgKn(leg, leg.type), t)}
           note={formatTarget('pctTargetVmg', leg.pctTargetVmg)}
         />
-      </FigureGrid>
+      </CellGrid>
       {leg.isTargetEstimated && (
         <Text variant="caption" color="secondaryText">
           {t('summary.legs.estimatedTarget')}

@@ -7,10 +7,10 @@ import { Card } from '@/components/Card';
 import { TrackView } from '@/components/track/TrackView';
 import { formatNumber } from '@/i18n/format';
 import { createStylesHook, spacing } from '@/theme';
+import { CellGrid } from '@/widgets/CellGrid';
 import { MetricCell } from '@/widgets/MetricCell';
 import { ReadingCell } from '@/widgets/ReadingCell';
 
-import { FigureGrid } from './FigureGrid';
 import { LegFigures } from './LegFigures';
 import { openManoeuvre } from './navigation';
 import type { SummaryTabProps } from './types';
@@ -28,7 +28,7 @@ interface TotalsProps {
 function Totals({ totals, manoeuvreCount }: TotalsProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <FigureGrid columnCount={3}>
+    <CellGrid columnCount={3}>
       <MetricCell metric="duration" value={totals.durationS} />
       <MetricCell metric="distance" value={totals.distanceNm} />
       <MetricCell metric="pctPolar" value={totals.avgPctPolar} />
@@ -39,7 +39,7 @@ function Totals({ totals, manoeuvreCount }: TotalsProps): ReactElement {
         name={t('summary.turns.name')}
         text={manoeuvreCount?.toString() ?? null}
       />
-    </FigureGrid>
+    </CellGrid>
   );
 }
 

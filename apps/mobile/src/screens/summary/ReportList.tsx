@@ -14,9 +14,9 @@ import { ProGate } from '@/components/pro/ProGate';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { spacing } from '@/theme';
 
-import { ManoeuvreRow } from './manoeuvres/ManoeuvreRow';
 import { SummaryTabBar } from './SummaryTabBar';
-import type { SummaryTab } from './summaryTabs';
+import { ManoeuvreRow } from './tabs/manoeuvres/ManoeuvreRow';
+import type { SummaryTab } from './tabs/summaryTabs';
 import type { SummaryTabProps } from './types';
 
 interface ReportListProps extends SummaryTabProps {

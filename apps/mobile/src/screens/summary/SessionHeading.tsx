@@ -2,7 +2,7 @@ import { isSameDay } from 'date-fns/isSameDay';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { RaceSelector } from '@/components/races/RaceSelector';
+import { RaceSelector } from '@/components/sessions/RaceSelector';
 import { Text } from '@/components/Text';
 import { useBoat } from '@/hooks/useBoats';
 import type { SessionRace } from '@/hooks/useRaces';

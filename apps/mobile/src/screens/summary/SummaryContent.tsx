@@ -12,12 +12,12 @@ import { useBoat } from '@/hooks/useBoats';
 import { useRaces } from '@/hooks/useRaces';
 import { useSessionReport } from '@/hooks/useSessionAnalysis';
 
-import { HeadToHeadButtons } from '../compare/HeadToHeadButtons';
 import { AnalysisFailure, useHasAnalysisFailed } from './AnalysisFailure';
+import { HeadToHeadButtons } from './HeadToHeadButtons';
 import { OverviewCard } from './OverviewCard';
 import { ReportList } from './ReportList';
 import { SessionHeading } from './SessionHeading';
-import { SUMMARY_TABS } from './summaryTabs';
+import { SUMMARY_TABS } from './tabs/summaryTabs';
 import { WindPrompt } from './WindPrompt';
 
 /** The body of a finished session's summary. The route's parameters hold what is selected. */

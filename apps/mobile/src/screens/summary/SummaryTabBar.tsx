@@ -9,7 +9,7 @@ import { Touchable } from '@/components/Touchable';
 import { useIsPro } from '@/hooks/usePro';
 import { createStylesHook, spacing } from '@/theme';
 
-import { SUMMARY_TABS, type SummaryTab } from './summaryTabs';
+import { SUMMARY_TABS, type SummaryTab } from './tabs/summaryTabs';
 
 type TabKey = SummaryTab['key'];
 

@@ -8,7 +8,7 @@ import { useAction } from '@/hooks/useAction';
 import { useServices } from '@/hooks/useServices';
 import { formatBearing } from '@/i18n/format';
 
-import { openWindEntry } from './navigation';
+import { openWindEntry } from '../navigation';
 import type { SummaryTabProps } from './types';
 
 /** Asks for a missing wind, or for confirmation of an estimated one. */

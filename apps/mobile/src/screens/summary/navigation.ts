@@ -1,10 +1,6 @@
 import type { Manoeuvre } from '@luffline/core';
 import { router } from 'expo-router';
 
-export function openWindEntry(sessionId: string): void {
-  router.navigate({ pathname: '/wind', params: { sessionId } });
-}
-
 export function openManoeuvre(
   sessionId: string,
   manoeuvre: Pick<Manoeuvre, 't'>,

@@ -1,8 +1,8 @@
-import type { Leg, PointOfSail, SailingStatistics } from '@luffline/core';
+import type { PointOfSail, SailingStatistics } from '@luffline/core';
 import type { TFunction } from 'i18next';
 
-import type { TableColumn } from '@/components/DataTable';
-import { formatNumber, joinDetails } from '@/i18n/format';
+import type { TableColumn } from '@/components/table/DataTableRow';
+import { formatMetricValue } from '@/widgets/formatMetric';
 import { METRICS, type MetricKey } from '@/widgets/metrics';
 
 /** The columns that `formatSpeedValues` fills. */
@@ -10,10 +10,6 @@ export const SPEED_METRICS: MetricKey[] = ['sog', 'vmg', 'twa', 'pctPolar'];
 
 export function createColumns(metrics: MetricKey[], t: TFunction): TableColumn[] {
   return metrics.map((key) => ({ label: t(`metrics.${key}.label`), unit: METRICS[key].unit }));
-}
-
-export function formatMetricValue(metric: MetricKey, value: number | null): string {
-  return formatNumber(value, METRICS[metric].decimalCount);
 }
 
 /** An asterisk marks a percentage of an estimated target. */
@@ -41,16 +37,4 @@ export function formatSpeedValues(statistics: SailingStatistics, type: PointOfSa
 export function createFootnote(rows: SailingStatistics[], t: TFunction, note?: string): string {
   const hasEstimate = rows.some(({ isTargetEstimated }) => isTargetEstimated);
   return [hasEstimate && t('summary.speed.estimatedTarget'), note].filter(Boolean).join('\n');
-}
-
-export function formatMinutes(durationS: number, t: TFunction): string {
-  return t('summary.legs.minutes', { count: Math.max(1, Math.round(durationS / 60)) });
-}
-
-export function formatLegName(legIndex: number, t: TFunction): string {
-  return t('summary.legs.name', { number: legIndex + 1 });
-}
-
-export function describeLeg({ type, durationS }: Leg, t: TFunction): string {
-  return joinDetails([t(`common.pointOfSail.${type}`), formatMinutes(durationS, t)]);
 }

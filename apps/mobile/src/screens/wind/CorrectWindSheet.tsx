@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
+import { WindField } from '@/components/forms/WindField';
 import { Grid } from '@/components/Grid';
 import { Sheet } from '@/components/Sheet';
 import { useWindForm } from '@/hooks/forms/useWindForm';
@@ -9,8 +10,6 @@ import { useAction } from '@/hooks/useAction';
 import { useServices } from '@/hooks/useServices';
 import { formatTime } from '@/i18n/format';
 import type { IdentifiedWindRecord } from '@/store/presetWindStore';
-
-import { WindField } from './WindField';
 
 interface CorrectWindSheetProps {
   sessionId: string | null;

@@ -6,6 +6,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { WindField } from '@/components/forms/WindField';
 import { Grid } from '@/components/Grid';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
@@ -21,7 +22,6 @@ import { spacing } from '@/theme';
 
 import { FetchWindButton } from './FetchWindButton';
 import { WindDial } from './WindDial';
-import { WindField } from './WindField';
 import { WindLog } from './WindLog';
 
 /** The note that explains Save applies once the sailor has `minNoteRecordCount` records. */

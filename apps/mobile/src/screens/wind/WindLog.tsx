@@ -15,9 +15,9 @@ import {
   type WindReading,
 } from '@/services/weather/windReadings';
 import type { IdentifiedWindRecord } from '@/store/presetWindStore';
+import { formatWindReading } from '@/widgets/formatWindReading';
 
 import { CorrectWindSheet } from './CorrectWindSheet';
-import { formatReading } from './formatReading';
 
 interface WindLogProps {
   sessionId: string | null;
@@ -45,7 +45,7 @@ export function WindLog({ sessionId, records }: WindLogProps): ReactElement {
     return (
       <IconButton
         icon="trash-outline"
-        label={t('weather.log.remove', { wind: formatReading(reading, t) })}
+        label={t('weather.log.remove', { wind: formatWindReading(reading, t) })}
         onPress={() => removeAction.run(rowRecords.map(({ id }) => id))}
       />
     );
@@ -58,7 +58,7 @@ export function WindLog({ sessionId, records }: WindLogProps): ReactElement {
           <ListRow
             key={record.id}
             icon="create-outline"
-            title={formatReading(record, t)}
+            title={formatWindReading(record, t)}
             subtitle={joinDetails([
               formatTime(record.t, 'time'),
               t(`weather.sources.${record.source}`),
@@ -70,7 +70,7 @@ export function WindLog({ sessionId, records }: WindLogProps): ReactElement {
         {modelReading && (
           <ListRow
             icon="cloud-outline"
-            title={formatReading(modelReading, t)}
+            title={formatWindReading(modelReading, t)}
             subtitle={joinDetails([
               t('weather.sources.marine'),
               sailorRecords.length > 0 && t('weather.log.modelOverridden'),

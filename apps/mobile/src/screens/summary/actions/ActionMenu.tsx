@@ -13,7 +13,7 @@ import { useServices } from '@/hooks/useServices';
 import { useSessionReport } from '@/hooks/useSessionAnalysis';
 import { useTheme } from '@/theme';
 
-import { openWindEntry } from '../navigation';
+import { openWindEntry } from '../../navigation';
 import { useSessionDeletion } from './useSessionDeletion';
 
 export type ActionForm = 'rename' | 'changeBoat' | 'heading';

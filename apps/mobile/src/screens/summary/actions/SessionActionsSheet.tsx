@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BoatPicker } from '@/components/BoatPicker';
+import { BoatPicker } from '@/components/boats/BoatPicker';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { TextField } from '@/components/forms/TextField';

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Boat } from '@/database/schema';
+import { joinDetails } from '@/i18n/format';
+
+import { ListRow } from '../ListRow';
+
+interface BoatRowProps {
+  boat: Boat;
+  onPress(): void;
+  /** Makes the row one option of a single choice. */
+  isSelected?: boolean;
+  isActive?: boolean;
+}
+
+export function BoatRow({ boat, isActive, ...rowProps }: BoatRowProps): ReactElement {
+  const { t } = useTranslation();
+  const subtitle = joinDetails([
+    isActive && t('boats.active'),
+    boat.className,
+    t(`boats.hullType.${boat.hullType}`),
+    boat.isRival && t('boats.rival'),
+  ]);
+  return <ListRow icon="boat-outline" title={boat.name} subtitle={subtitle} {...rowProps} />;
+}

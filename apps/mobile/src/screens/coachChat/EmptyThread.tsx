@@ -1,0 +1,32 @@
+import { MAX_DAILY_QUESTION_COUNT } from '@luffline/protocol';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+
+import { EmptyState } from '@/components/EmptyState';
+import { SCREEN_CONTENT_STYLE } from '@/components/Screen';
+import { SuggestedQuestions } from '@/components/SuggestedQuestions';
+import type { Session } from '@/database/schema';
+import type { SessionRace } from '@/hooks/useRaces';
+import { useSessionReview } from '@/hooks/useSessionReview';
+
+interface EmptyThreadProps {
+  session: Session;
+  race: SessionRace | null;
+  onAsk(question: string): void;
+}
+
+export function EmptyThread({ session, race, onAsk }: EmptyThreadProps): ReactElement {
+  const { t } = useTranslation();
+  const review = useSessionReview(session, race);
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={SCREEN_CONTENT_STYLE}>
+      <EmptyState
+        icon="chatbubbles-outline"
+        title={t('coach.chat.empty.title')}
+        message={t('coach.chat.empty.message', { count: MAX_DAILY_QUESTION_COUNT })}
+      />
+      {review && <SuggestedQuestions findings={review.findings} onAsk={onAsk} />}
+    </ScrollView>
+  );
+}

@@ -1,0 +1,13 @@
+import { router } from 'expo-router';
+
+export function openSummary(sessionId: string): void {
+  router.navigate(`/sessions/${sessionId}`);
+}
+
+export function openWindEntry(sessionId: string): void {
+  router.navigate({ pathname: '/wind', params: { sessionId } });
+}
+
+export function openPolars(boatId: string): void {
+  router.navigate(`/boats/${boatId}/polars`);
+}

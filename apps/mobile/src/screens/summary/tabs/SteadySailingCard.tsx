@@ -1,0 +1,48 @@
+import type { PointOfSail, SailingStatistics } from '@luffline/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/Card';
+import type { IconName } from '@/components/Icon';
+import { DataTable } from '@/components/table/DataTable';
+import { formatMinutes } from '@/i18n/formatLeg';
+
+import {
+  createColumns,
+  createFootnote,
+  formatSpeedValues,
+  SPEED_METRICS,
+} from '../statisticsTable';
+
+interface SteadySailingCardProps {
+  title: string;
+  icon: IconName;
+  groups: { label: string; type: PointOfSail; statistics: SailingStatistics }[];
+}
+
+/** A table with one row for each of `groups` that was sailed. Renders nothing if none was. */
+export function SteadySailingCard({
+  title,
+  icon,
+  groups,
+}: SteadySailingCardProps): ReactElement | null {
+  const { t } = useTranslation();
+  const sailedGroups = groups.filter(({ statistics }) => statistics.durationS > 0);
+  if (sailedGroups.length === 0) return null;
+  const rowStatistics = sailedGroups.map(({ statistics }) => statistics);
+
+  return (
+    <Card variant="flush" icon={icon} title={title}>
+      <DataTable
+        columns={createColumns(SPEED_METRICS, t)}
+        rows={sailedGroups.map(({ label, type, statistics }) => ({
+          key: label,
+          label,
+          detail: formatMinutes(statistics.durationS, t),
+          values: formatSpeedValues(statistics, type),
+        }))}
+        footnote={createFootnote(rowStatistics, t, t('summary.speed.steadyOnly'))}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,90 @@
+import {
+  calculateLegDrift,
+  clipTrack,
+  type MarineRecord,
+  type SessionReport,
+} from '@luffline/core';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { DataTable } from '@/components/table/DataTable';
+import { formatNumber, formatSignedNumber } from '@/i18n/format';
+import { describeLeg, formatLegName } from '@/i18n/formatLeg';
+import { createStylesHook } from '@/theme';
+
+import { LegDriftDiagram, SessionDriftDiagram } from './DriftDiagrams';
+import { ModelledCard } from './ModelledCard';
+
+const COLUMN_KEYS = ['moved', 'currentGain', 'shiftGain'] as const;
+
+interface DriftCardProps {
+  report: SessionReport;
+  records: MarineRecord[];
+}
+
+/** The drift diagram, and what the current and the wind shifts did on each leg. */
+export function DriftCard({ report, records }: DriftCardProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
+  const entries = useMemo(
+    () =>
+      report.legs.map((leg) => {
+        const groundTrack = clipTrack(report.vertices, leg);
+        return { leg, groundTrack, drift: calculateLegDrift(groundTrack, records) };
+      }),
+    [report, records],
+  );
+  const selectedEntry = entries.find(({ leg }) => leg.index === selectedIndex);
+  const shiftGainsM = new Map(report.shifts?.legGains.map((gain) => [gain.legIndex, gain.gainM]));
+
+  const rows = entries.map(({ leg, drift }) => ({
+    key: leg.index,
+    label: formatLegName(leg.index, t),
+    detail: describeLeg(leg, t),
+    values: [
+      formatNumber(drift?.distanceM),
+      formatSignedNumber(drift?.gainM),
+      formatSignedNumber(shiftGainsM.get(leg.index)),
+    ],
+    isSelected: leg.index === selectedIndex,
+    onPress: drift
+      ? () => setSelectedIndex(leg.index === selectedIndex ? null : leg.index)
+      : undefined,
+  }));
+
+  return (
+    <ModelledCard
+      variant="flush"
+      icon="git-branch-outline"
+      title={t('weather.conditions.drift.title')}
+    >
+      {selectedEntry?.drift ? (
+        <LegDriftDiagram
+          leg={selectedEntry.leg}
+          groundTrack={selectedEntry.groundTrack}
+          drift={selectedEntry.drift}
+        />
+      ) : (
+        <SessionDriftDiagram report={report} records={records} />
+      )}
+      {rows.length > 0 && (
+        <View style={styles.table}>
+          <DataTable
+            columns={COLUMN_KEYS.map((key) => ({
+              label: t(`weather.conditions.drift.${key}`),
+              unit: 'metres',
+            }))}
+            rows={rows}
+            footnote={t('weather.conditions.drift.footnote')}
+          />
+        </View>
+      )}
+    </ModelledCard>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  table: { borderTopWidth: 1, borderColor: colors.border },
+}));

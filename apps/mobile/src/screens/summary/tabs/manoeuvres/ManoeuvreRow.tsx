@@ -1,0 +1,102 @@
+import type { Manoeuvre } from '@luffline/core';
+import type { TFunction } from 'i18next';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { GradeBadge } from '@/components/GradeBadge';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { formatNumber, formatTime, joinDetails } from '@/i18n/format';
+import { formatManoeuvreName, formatRecovery, isGain } from '@/i18n/formatManoeuvre';
+import { createStylesHook, radii, spacing } from '@/theme';
+
+import { openManoeuvre } from '../../navigation';
+
+interface ManoeuvreRowProps {
+  manoeuvre: Manoeuvre;
+  sessionId: string;
+  raceId?: string;
+  /** Adjacent rows form one card, whose corners the first and last rows round. */
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+function describeManoeuvre(manoeuvre: Manoeuvre, t: TFunction): string {
+  const { recoveryS, turnAngleDeg, distanceLostM } = manoeuvre;
+  return joinDetails([
+    formatTime(manoeuvre.t, 'time'),
+    t('summary.manoeuvres.recovery', { value: formatRecovery(recoveryS) }),
+    t('summary.manoeuvres.turn', { value: formatNumber(turnAngleDeg) }),
+    distanceLostM !== null &&
+      t(`summary.manoeuvres.${isGain(distanceLostM) ? 'gained' : 'lost'}`, {
+        value: formatNumber(Math.abs(distanceLostM)),
+      }),
+  ]);
+}
+
+export const ManoeuvreRow = memo(function ManoeuvreRow({
+  manoeuvre,
+  sessionId,
+  raceId,
+  isFirst,
+  isLast,
+}: ManoeuvreRowProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={[styles.frame, isFirst && styles.firstFrame, isLast && styles.lastFrame]}>
+      <Touchable style={styles.row} onPress={() => openManoeuvre(sessionId, manoeuvre, raceId)}>
+        <GradeBadge grade={manoeuvre.grade} />
+        <View style={styles.text}>
+          <View style={styles.headline}>
+            <Text variant="strong">{formatManoeuvreName(manoeuvre, t)}</Text>
+            <Text variant="number">
+              {t('summary.manoeuvres.kept', { value: manoeuvre.speedKeptPct })}
+            </Text>
+          </View>
+          <Text variant="caption" color="secondaryText">
+            {describeManoeuvre(manoeuvre, t)}
+          </Text>
+        </View>
+        <Icon name="chevron-forward" />
+      </Touchable>
+    </View>
+  );
+});
+
+const useStyles = createStylesHook((colors) => ({
+  frame: {
+    marginHorizontal: spacing.md,
+    borderWidth: 1,
+    borderTopWidth: 0,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  firstFrame: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: radii.instrument,
+    borderTopRightRadius: radii.instrument,
+  },
+  lastFrame: {
+    marginBottom: spacing.md,
+    borderBottomLeftRadius: radii.instrument,
+    borderBottomRightRadius: radii.instrument,
+  },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
+    paddingVertical: spacing.sm,
+  },
+  text: { flex: 1, gap: 2, marginLeft: spacing.xs },
+  headline: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+}));

@@ -1,0 +1,81 @@
+import { sliceByTime, TACK_SIDES, type MarkLaylines, type SessionReport } from '@luffline/core';
+import { memo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card } from '@/components/Card';
+import { DataTable } from '@/components/table/DataTable';
+import { TrackView } from '@/components/track/TrackView';
+import { formatNumber, formatTime, joinDetails } from '@/i18n/format';
+import { formatLegName } from '@/i18n/formatLeg';
+import { createStylesHook, useTheme } from '@/theme';
+
+interface LaylinesCardProps {
+  /** Must have at least one entry in `laylines`. */
+  report: SessionReport;
+}
+
+const LaylinesMap = memo(function LaylinesMap({
+  report,
+  laylines: { legIndex, mark, ends, twdDeg },
+}: LaylinesCardProps & { laylines: MarkLaylines }): ReactElement {
+  const { t } = useTranslation();
+  const { colors, chartSeries } = useTheme();
+  const leg = report.legs[legIndex];
+  return (
+    <TrackView
+      description={t('summary.race.laylinesDescription', { leg: formatLegName(legIndex, t) })}
+      tracks={[{ vertices: report.vertices, color: chartSeries[0] }]}
+      highlightedRange={leg}
+      focus={[mark, ...sliceByTime(report.vertices, leg)]}
+      lines={TACK_SIDES.map((side) => ({
+        from: mark,
+        to: ends[side],
+        color: colors[side],
+        isDashed: true,
+        label: t(`summary.race.layline.${side}`),
+      }))}
+      points={[{ position: mark, label: t('summary.race.mark'), color: colors.warning }]}
+      wind={{ twdDeg, twsKn: leg.avgTwsKn }}
+    />
+  );
+});
+
+/** Shows one windward mark at a time, because the laylines of several laps would coincide. */
+export function LaylinesCard({ report }: LaylinesCardProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [selectedIndex, setSelectedIndex] = useState(0);
+  const selected = report.laylines.at(selectedIndex) ?? report.laylines[0];
+
+  const rows = report.laylines.map((laylines, index) => ({
+    key: laylines.legIndex,
+    label: formatLegName(laylines.legIndex, t),
+    detail: joinDetails([
+      formatTime(laylines.t, 'time'),
+      laylines.approachSide
+        ? t(`summary.race.layline.${laylines.approachSide}`)
+        : t('summary.race.noTack'),
+    ]),
+    values: [formatNumber(laylines.overstoodM)],
+    isSelected: laylines === selected,
+    onPress: () => setSelectedIndex(index),
+  }));
+
+  return (
+    <Card variant="flush" icon="triangle-outline" title={t('summary.race.laylines')}>
+      <View style={styles.map}>
+        <LaylinesMap report={report} laylines={selected} />
+      </View>
+      <DataTable
+        columns={[{ label: t('summary.columns.overstood'), unit: 'metres' }]}
+        rows={rows}
+        footnote={t('summary.race.laylinesFootnote', { twa: formatNumber(selected.twaDeg) })}
+      />
+    </Card>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  map: { borderBottomWidth: 1, borderColor: colors.border },
+}));

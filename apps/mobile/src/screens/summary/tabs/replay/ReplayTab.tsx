@@ -1,0 +1,69 @@
+import { REPLAY_LEAD_IN_MS } from '@luffline/core';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { ListRow } from '@/components/ListRow';
+import { DataTable } from '@/components/table/DataTable';
+import { Text } from '@/components/Text';
+import { formatTime, joinDetails } from '@/i18n/format';
+import { describeLeg, formatLegName } from '@/i18n/formatLeg';
+
+import { HeadToHeadButtons } from '../../HeadToHeadButtons';
+import type { SummaryTabProps } from '../../types';
+import { listMoments } from './listMoments';
+
+/** The player needs the whole screen, so the tab lists the times to open it at. */
+export function ReplayTab({ session, report, race }: SummaryTabProps): ReactElement {
+  const { t } = useTranslation();
+
+  function playFrom(startT: number): void {
+    router.navigate({
+      pathname: '/sessions/[sessionId]/replay',
+      params: { sessionId: session.id, raceId: race?.id, t: startT },
+    });
+  }
+
+  return (
+    <>
+      <Card>
+        <Text>{t('replay.tab.summary')}</Text>
+        <Button
+          icon="play-outline"
+          label={
+            race ? t('replay.tab.playRace', { number: race.number }) : t('replay.tab.playSession')
+          }
+          onPress={() => playFrom(report.vertices[0].t)}
+        />
+        <HeadToHeadButtons session={session} raceId={race?.id} />
+      </Card>
+      <Card variant="list" icon="bookmark-outline" title={t('replay.tab.moments')}>
+        {listMoments(report, t).map((moment) => (
+          <ListRow
+            key={moment.title}
+            icon={moment.icon}
+            title={moment.title}
+            subtitle={joinDetails([formatTime(moment.t, 'time'), moment.detail])}
+            onPress={() => playFrom(moment.t - REPLAY_LEAD_IN_MS)}
+          />
+        ))}
+      </Card>
+      {report.legs.length > 1 && (
+        <Card variant="flush" icon="git-commit-outline" title={t('replay.tab.legs')}>
+          <DataTable
+            columns={[{ label: t('replay.tab.start') }]}
+            rows={report.legs.map((leg) => ({
+              key: leg.index,
+              label: formatLegName(leg.index, t),
+              detail: describeLeg(leg, t),
+              values: [formatTime(leg.startT, 'time')],
+              onPress: () => playFrom(leg.startT),
+            }))}
+          />
+        </Card>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,85 @@
+import type { ShiftAnalysis } from '@luffline/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Badge } from '@/components/Badge';
+import { Card } from '@/components/Card';
+import { Grid } from '@/components/Grid';
+import { DataTable } from '@/components/table/DataTable';
+import { Text } from '@/components/Text';
+import { formatBearing, formatNumber, formatSignedNumber } from '@/i18n/format';
+import { formatLegName } from '@/i18n/formatLeg';
+import { ReadingCell } from '@/widgets/ReadingCell';
+
+import type { SummaryTabProps } from '../../types';
+import { WindEmptyState } from '../WindEmptyState';
+import { ShiftTimeline } from './ShiftTimeline';
+
+function ShiftFigures({ shifts }: { shifts: ShiftAnalysis }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Grid columnCount={3}>
+      <ReadingCell
+        label={t('summary.columns.lifted')}
+        name={t('summary.shifts.liftedName')}
+        unit="percent"
+        text={shifts.liftedTackPct === null ? null : formatNumber(shifts.liftedTackPct)}
+      />
+      <ReadingCell
+        label={t('summary.shifts.mean')}
+        name={t('summary.shifts.meanName')}
+        unit="degrees"
+        text={formatBearing(shifts.meanTwdDeg)}
+      />
+      <ReadingCell
+        label={t('summary.shifts.tackingAngle')}
+        name={t('summary.shifts.tackingAngleName')}
+        unit="degrees"
+        text={formatNumber(shifts.tackingAngleDeg)}
+      />
+    </Grid>
+  );
+}
+
+function LegGainsCard({ legGains }: Pick<ShiftAnalysis, 'legGains'>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card variant="flush" icon="git-commit-outline" title={t('summary.shifts.byLeg')}>
+      <DataTable
+        columns={[
+          { label: t('summary.columns.lifted'), unit: 'percent' },
+          { label: t('summary.columns.gain'), unit: 'metres' },
+        ]}
+        rows={legGains.map(({ legIndex, liftedTackPct, gainM }) => ({
+          key: legIndex,
+          label: formatLegName(legIndex, t),
+          values: [formatNumber(liftedTackPct), formatSignedNumber(gainM)],
+        }))}
+        footnote={t('summary.shifts.gainFootnote')}
+      />
+    </Card>
+  );
+}
+
+export function WindTab({ session, report }: SummaryTabProps): ReactElement {
+  const { t } = useTranslation();
+  const { shifts, manoeuvres } = report;
+  if (!shifts) return <WindEmptyState session={session} report={report} subject="shifts" />;
+
+  return (
+    <>
+      <Card
+        icon="swap-horizontal-outline"
+        title={t('summary.shifts.title')}
+        accessory={<Badge label={t('summary.estimated')} />}
+      >
+        <ShiftFigures shifts={shifts} />
+        <ShiftTimeline shifts={shifts} manoeuvres={manoeuvres} />
+        <Text variant="caption" color="secondaryText">
+          {t('summary.shifts.explanation')}
+        </Text>
+      </Card>
+      {shifts.legGains.length > 0 && <LegGainsCard legGains={shifts.legGains} />}
+    </>
+  );
+}
