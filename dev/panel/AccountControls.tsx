@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
 import { Field } from '@/components/forms/Field';
 import { Grid } from '@/components/Grid';
-import { SegmentedControl, type Option } from '@/components/SegmentedControl';
+import type { Option } from '@/components/SegmentedControl';
 import { SwitchRow } from '@/components/SwitchRow';
 import { useEntitlement } from '@/hooks/useAccount';
 import { useAction } from '@/hooks/useAction';
@@ -15,6 +15,7 @@ import { useToast } from '@/hooks/useToast';
 import type { DevEnvironment } from '../entry/launchDevEnvironment';
 import type { Fault } from '../server/faultInjector';
 import type { FakeBillingOutcome } from '../standIns/billing';
+import { SegmentedField } from './SegmentedField';
 import { setDevSubscription } from './setDevSubscription';
 
 const SUBSCRIPTION_OPTIONS: Option<EntitlementStatus>[] = [
@@ -63,22 +64,19 @@ export function AccountControls({ environment }: { environment: DevEnvironment }
   return (
     <>
       <SwitchRow label="Online" value={isOnline} onChange={network.setOnline} />
-      <Field label="Subscription" hint="Signs in to a new account when nobody is signed in.">
-        <SegmentedControl
-          label="Subscription"
-          options={SUBSCRIPTION_OPTIONS}
-          value={entitlement && isEntitled ? entitlement.status : 'expired'}
-          onChange={subscriptionAction.run}
-        />
-      </Field>
-      <Field label="Next purchase">
-        <SegmentedControl
-          label="Next purchase"
-          options={BILLING_OPTIONS}
-          value={billingOutcome}
-          onChange={billing.setOutcome}
-        />
-      </Field>
+      <SegmentedField
+        label="Subscription"
+        hint="Signs in to a new account when nobody is signed in."
+        options={SUBSCRIPTION_OPTIONS}
+        value={entitlement && isEntitled ? entitlement.status : 'expired'}
+        onChange={subscriptionAction.run}
+      />
+      <SegmentedField
+        label="Next purchase"
+        options={BILLING_OPTIONS}
+        value={billingOutcome}
+        onChange={billing.setOutcome}
+      />
       <Field label="Server fault" hint="Applies to every client of the dev server.">
         <Grid columnCount={3}>
           {FAULT_OPTIONS.map((option) => (

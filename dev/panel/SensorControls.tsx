@@ -1,13 +1,12 @@
 import type { LineEnds } from '@luffline/core';
-import { useState, type ComponentProps, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Grid } from '@/components/Grid';
-import { SegmentedControl, type Option } from '@/components/SegmentedControl';
+import type { Option } from '@/components/SegmentedControl';
 import { SwitchRow } from '@/components/SwitchRow';
-import { Text } from '@/components/Text';
 import { useAction } from '@/hooks/useAction';
 import { useLocationAccess } from '@/hooks/useRecording';
 import { useToast } from '@/hooks/useToast';
@@ -20,6 +19,7 @@ import {
   loadGpxSource,
   type PlaybackSource,
 } from '../playback/playbackSource';
+import { SegmentedField } from './SegmentedField';
 
 const SPEED_OPTIONS = [1, 5, 20, 60].map((value) => ({ value, label: `${value}×` }));
 const ACCURACY_OPTIONS = [4, 15, 35, 80].map((value) => ({ value, label: `${value} m` }));
@@ -36,17 +36,6 @@ function describeWind({ wind }: PlaybackSource): string {
   if (!wind) return 'This track does not show the wind.';
   const speedText = wind.twsKn === null ? '(estimated)' : `at ${wind.twsKn} kn`;
   return `The wind to enter is ${formatBearing(wind.twdDeg)}° ${speedText}.`;
-}
-
-function LabelledControl<Value extends string | number>(
-  props: ComponentProps<typeof SegmentedControl<Value>>,
-): ReactElement {
-  return (
-    <>
-      <Text variant="strong">{props.label}</Text>
-      <SegmentedControl {...props} />
-    </>
-  );
 }
 
 export function SensorControls({ environment }: { environment: DevEnvironment }): ReactElement {
@@ -101,19 +90,19 @@ export function SensorControls({ environment }: { environment: DevEnvironment })
           />
         )}
       </Banner>
-      <LabelledControl
+      <SegmentedField
         label="Playback speed"
         options={SPEED_OPTIONS}
         value={speed}
         onChange={changeSpeed}
       />
-      <LabelledControl
+      <SegmentedField
         label="GPS accuracy"
         options={ACCURACY_OPTIONS}
         value={accuracyM}
         onChange={(value) => playback.setState({ accuracyM: value })}
       />
-      <LabelledControl
+      <SegmentedField
         label="Location permission"
         options={ACCESS_OPTIONS}
         value={locationAccess}

@@ -1,13 +1,12 @@
 import type { WatchAction } from '@luffline/protocol';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Figure } from '@/components/Figure';
-import { Text } from '@/components/Text';
-import { spacing } from '@/theme';
+import { Grid } from '@/components/Grid';
+import { ReadingCell } from '@/widgets/ReadingCell';
 
 import type { FakeWatch } from '../standIns/watch';
 import type { WatchDisplay } from '../standIns/watch/WatchDisplay';
@@ -62,17 +61,16 @@ export function WatchScreen({ watch, display }: WatchScreenProps): ReactElement 
 
   function renderButtons(actions: WatchAction[]): ReactElement {
     return (
-      <View style={styles.row}>
+      <Grid columnCount={actions.length}>
         {actions.map((action) => (
           <Button
             key={action}
             label={ACTION_LABELS[action]}
             isDisabled={connection !== 'connected' || display.isCommandPending}
-            style={styles.cell}
             onPress={() => watch.issueCommand(action)}
           />
         ))}
-      </View>
+      </Grid>
     );
   }
 
@@ -86,30 +84,14 @@ export function WatchScreen({ watch, display }: WatchScreenProps): ReactElement 
           <Button label="OK" variant="secondary" onPress={watch.dismissCommandError} />
         </Banner>
       )}
-      <View style={styles.row}>
-        <Reading label="SESSION" text={display.elapsedText} />
-        <Reading label="SOG (kn)" text={display.sogText} />
-        <Reading label="VMG (kn)" text={display.vmgText} />
-      </View>
+      <Grid columnCount={3}>
+        <ReadingCell label="Session" text={display.elapsedText} />
+        <ReadingCell label="SOG" unit="knots" text={display.sogText} />
+        <ReadingCell label="VMG" unit="knots" text={display.vmgText} />
+      </Grid>
       {renderButtons(SESSION_ACTIONS[recording])}
       <Figure text={display.countdownText} size={48} align="center" />
       {renderButtons(listTimerActions(display))}
     </Card>
   );
 }
-
-function Reading({ label, text }: { label: string; text: string }): ReactElement {
-  return (
-    <View style={styles.cell}>
-      <Text variant="caption" color="secondaryText" align="right">
-        {label}
-      </Text>
-      <Figure text={text} size={24} />
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
-  cell: { flex: 1 },
-});

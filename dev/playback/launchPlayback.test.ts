@@ -1,6 +1,6 @@
 import { serializeGpx } from '@luffline/core';
 
-import { buildTrack } from '@test/support/buildTrack';
+import { buildTrack, removeVelocities } from '@test/support/buildTrack';
 import { launchRecordingPhone } from '@test/support/recordTrack';
 
 import { launchPlayback } from './launchPlayback';
@@ -8,7 +8,7 @@ import { loadGpxSource } from './playbackSource';
 
 test('plays one simulated fix a second', async () => {
   const { phone, listPoints } = await launchRecordingPhone();
-  await launchPlayback(phone);
+  launchPlayback(phone);
 
   phone.clock.advanceBy(60_000);
 
@@ -17,13 +17,8 @@ test('plays one simulated fix a second', async () => {
 
 test('plays a GPX file of positions with a speed and a course', async () => {
   const { phone, liveStore } = await launchRecordingPhone();
-  const playback = await launchPlayback(phone);
-  const trackPoints = buildTrack([{ durationS: 60, headingDeg: 90, speedKn: 5 }]).map((point) => ({
-    ...point,
-    sogKn: null,
-    cogDeg: null,
-    headingDeg: null,
-  }));
+  const playback = launchPlayback(phone);
+  const trackPoints = removeVelocities(buildTrack([{ durationS: 60, headingDeg: 90, speedKn: 5 }]));
   phone.standIns.files.queueFile('sail.gpx', serializeGpx({ name: 'Sail', trackPoints }));
 
   playback.setState({ source: await loadGpxSource(await phone.standIns.files.pickFile()) });

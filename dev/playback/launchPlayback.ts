@@ -28,11 +28,7 @@ interface PlaybackDependencies {
 const STEP_MS = 1000;
 
 /** Plays a track into the sensor stand-ins while the app uses them, from its start for each sail. */
-export async function launchPlayback({
-  clock,
-  services,
-  standIns,
-}: PlaybackDependencies): Promise<Playback> {
+export function launchPlayback({ clock, services, standIns }: PlaybackDependencies): Playback {
   const recorderStore = services.recording.recorder.store;
   const playback = createStore<PlaybackState>(() => ({
     source: createSimulatedSource(),

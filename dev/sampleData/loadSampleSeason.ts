@@ -1,4 +1,4 @@
-import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
+import { DAY_MS, HOUR_MS } from '@luffline/core';
 
 import type { Repositories } from '@/database/repositories';
 import type { Boat } from '@/database/schema';
@@ -24,8 +24,8 @@ function findSampleBoat({ boats }: Repositories, isRival: boolean): Boat | undef
 
 /** The season is dated from the day on which its boats were created. */
 function calculateStartT({ createdAt }: Boat, { ageDays }: SessionPlan): number {
-  const dayIndex = Math.floor(createdAt / millisecondsInDay) - ageDays;
-  return dayIndex * millisecondsInDay + START_HOUR_UTC * millisecondsInHour;
+  const dayIndex = Math.floor(createdAt / DAY_MS) - ageDays;
+  return dayIndex * DAY_MS + START_HOUR_UTC * HOUR_MS;
 }
 
 export function listMissingPlans(repositories: Repositories): SessionPlan[] {

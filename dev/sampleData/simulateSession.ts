@@ -10,7 +10,7 @@ interface SimulatedRace {
   finishT: number;
 }
 
-export interface SimulatedSession {
+interface SimulatedSession {
   trackPoints: TrackPoint[];
   races: SimulatedRace[];
 }

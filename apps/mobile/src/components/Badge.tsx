@@ -20,7 +20,11 @@ export function Badge({ label, icon, iconColor }: BadgeProps): ReactElement {
   return (
     <View style={styles.badge}>
       {icon && <Icon name={icon} color={iconColor} />}
-      <Text variant="caption" maxFontSizeMultiplier={MAX_BADGE_FONT_SCALE} style={styles.label}>
+      <Text
+        variant="strongCaption"
+        maxFontSizeMultiplier={MAX_BADGE_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </Text>
     </View>
@@ -39,5 +43,5 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.selectedSurface,
   },
-  label: { flexShrink: 1, fontWeight: '600' },
+  label: { flexShrink: 1 },
 }));

@@ -1,32 +1,12 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 
-import { radii, spacing, touchTargets, useTheme } from '@/theme';
+import { touchTargets, useTheme } from '@/theme';
 
+import { ButtonLabel } from './ButtonLabel';
+import { BUTTON_STYLES, BUTTON_VARIANTS } from './buttonStyles';
 import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
 import { Touchable } from './Touchable';
-
-export const BUTTON_VARIANTS = {
-  primary: { fill: 'primary', border: 'primary', content: 'onPrimary' },
-  secondary: { fill: 'surface', border: 'primary', content: 'primary' },
-  danger: { fill: 'error', border: 'error', content: 'onError' },
-  plain: { fill: null, border: null, content: 'primary' },
-} as const;
-
-export const BUTTON_STYLES = StyleSheet.create({
-  button: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
-    borderRadius: radii.button,
-  },
-  compact: { flexDirection: 'column', gap: 0, paddingHorizontal: 2, paddingVertical: 2 },
-  label: { flexShrink: 1 },
-});
 
 interface ButtonProps {
   label: string;
@@ -75,14 +55,7 @@ export function Button({
       {icon && !isPending && (
         <Icon name={icon} color={content} size={size === 'afloat' ? 'standalone' : 'inline'} />
       )}
-      <Text
-        variant={isCompact ? 'strongCaption' : 'section'}
-        color={content}
-        align="center"
-        style={BUTTON_STYLES.label}
-      >
-        {label}
-      </Text>
+      <ButtonLabel label={label} color={content} isCompact={isCompact} />
     </Touchable>
   );
 }

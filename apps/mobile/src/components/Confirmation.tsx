@@ -31,3 +31,18 @@ export function Confirmation({
     </>
   );
 }
+
+/** The question that precedes the loss of unsaved changes. */
+export function DiscardConfirmation(
+  props: Pick<ConfirmationProps, 'onConfirm' | 'onCancel'>,
+): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Confirmation
+      {...props}
+      message={t('common.unsavedChanges.message')}
+      confirmLabel={t('common.unsavedChanges.discard')}
+      cancelLabel={t('common.unsavedChanges.keepEditing')}
+    />
+  );
+}

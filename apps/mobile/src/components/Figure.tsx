@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useFontScale } from '@/hooks/useFontScale';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { MONOSPACE_CHARACTER_WIDTH, type Colors } from '@/theme';
 
-import { MAX_FONT_SCALE, Text } from './Text';
+import { Text } from './Text';
 
 interface FigureProps {
   text: string;
@@ -26,10 +27,11 @@ export function Figure({
   align = 'right',
 }: FigureProps): ReactElement {
   const window = useWindowDimensions();
+  const fontScale = useFontScale();
   const [layoutSize, handleLayout] = useLayoutSize();
   const characterCount = Math.max(text.length, minCharacterCount);
   const fittingSize = (layoutSize ?? window).width / (characterCount * MONOSPACE_CHARACTER_WIDTH);
-  const scaledSize = size * Math.min(window.fontScale, MAX_FONT_SCALE);
+  const scaledSize = size * fontScale;
   const fontSize = Math.max(1, Math.floor(Math.min(scaledSize, fittingSize)));
 
   return (

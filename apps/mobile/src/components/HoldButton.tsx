@@ -5,9 +5,9 @@ import { useServices } from '@/hooks/useServices';
 import { useToast } from '@/hooks/useToast';
 import { spacing, touchTargets, useTheme } from '@/theme';
 
-import { BUTTON_STYLES, BUTTON_VARIANTS } from './Button';
+import { ButtonLabel } from './ButtonLabel';
+import { BUTTON_STYLES, BUTTON_VARIANTS } from './buttonStyles';
 import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 export const HOLD_DURATION_MS = 1200;
@@ -95,14 +95,7 @@ export function HoldButton({
         style={[styles.progress, { width: progressWidth, backgroundColor: colors[content] }]}
       />
       <Icon name={icon} color={content} size="standalone" />
-      <Text
-        variant={isCompact ? 'strongCaption' : 'section'}
-        color={content}
-        align="center"
-        style={styles.label}
-      >
-        {label}
-      </Text>
+      <ButtonLabel label={label} color={content} isCompact={isCompact} />
     </Touchable>
   );
 }
@@ -116,5 +109,4 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   progress: { position: 'absolute', top: 0, bottom: 0, left: 0, opacity: 0.35 },
-  label: { ...BUTTON_STYLES.label, userSelect: 'none' },
 });

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStylesHook, radii, spacing } from '@/theme';
 
-import { Confirmation } from './Confirmation';
+import { DiscardConfirmation } from './Confirmation';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { ToastView } from './ToastView';
@@ -64,10 +64,7 @@ export function Sheet({
           {pinnedContent}
           {isConfirmingClose && (
             <View style={styles.content}>
-              <Confirmation
-                message={t('common.unsavedChanges.message')}
-                confirmLabel={t('common.unsavedChanges.discard')}
-                cancelLabel={t('common.unsavedChanges.keepEditing')}
+              <DiscardConfirmation
                 onConfirm={onClose}
                 onCancel={() => setIsConfirmingClose(false)}
               />

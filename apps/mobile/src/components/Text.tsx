@@ -1,15 +1,13 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { typography, useTheme, type Colors } from '@/theme';
+import { MAX_FONT_SCALE, typography, useTheme, type Colors } from '@/theme';
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
   color?: keyof Colors;
   align?: 'left' | 'center' | 'right';
 }
-
-export const MAX_FONT_SCALE = 2;
 
 export function Text({
   variant = 'body',

@@ -3,7 +3,8 @@ import { usePreventRemove, type NavigationAction } from 'expo-router/react-navig
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmSheet } from './ConfirmSheet';
+import { DiscardConfirmation } from './Confirmation';
+import { Sheet } from './Sheet';
 
 interface UnsavedChangesGuardProps {
   hasUnsavedChanges: boolean;
@@ -27,14 +28,13 @@ export function UnsavedChangesGuard({
   }, [isComplete]);
 
   if (!blockedAction) return null;
+  const closeSheet = (): void => setBlockedAction(null);
   return (
-    <ConfirmSheet
-      title={t('common.unsavedChanges.title')}
-      message={t('common.unsavedChanges.message')}
-      confirmLabel={t('common.unsavedChanges.discard')}
-      cancelLabel={t('common.unsavedChanges.keepEditing')}
-      onConfirm={() => navigation.dispatch(blockedAction)}
-      onCancel={() => setBlockedAction(null)}
-    />
+    <Sheet title={t('common.unsavedChanges.title')} onClose={closeSheet}>
+      <DiscardConfirmation
+        onConfirm={() => navigation.dispatch(blockedAction)}
+        onCancel={closeSheet}
+      />
+    </Sheet>
   );
 }

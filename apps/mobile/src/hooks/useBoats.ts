@@ -8,6 +8,11 @@ export function useBoats(): Boat[] {
   return useQuery(({ boats }) => boats.listBoats(), []);
 }
 
+/** Excludes rivals' boats. */
+export function useOwnBoats(): Boat[] {
+  return useBoats().filter((boat) => !boat.isRival);
+}
+
 export function useBoat(boatId: string): Boat | null {
   return useQuery(({ boats }) => boats.findBoat(boatId), [boatId]);
 }

@@ -5,6 +5,7 @@ import {
   type TimeRange,
 } from '@luffline/core';
 import { useMemo } from 'react';
+import { useStore } from 'zustand';
 
 import type { Session } from '@/database/schema';
 import { createAnalysisKey } from '@/services/sessions/analyzer';
@@ -40,4 +41,9 @@ export function useSessionReport(session: Session, timeRange?: TimeRange): Sessi
   );
   const raceAnalysis = useSessionAnalysis(timeRange ? session : null, timeRange);
   return timeRange ? (raceAnalysis?.report ?? null) : storedReport;
+}
+
+export function useHasAnalysisFailed(sessionId: string): boolean {
+  const { store } = useServices().sessions.processor;
+  return useStore(store, ({ failedSessionIds }) => failedSessionIds.includes(sessionId));
 }

@@ -1,11 +1,10 @@
 import type { SessionReview } from '@luffline/core';
-import { useEffect, useEffectEvent } from 'react';
 
 import type { Session } from '@/database/schema';
 
-import { useAction } from './useAction';
-import type { SessionRace } from './useRaces';
+import { useMarineRequest } from './useMarineRequest';
 import { useQuery } from './useQuery';
+import type { SessionRace } from './useRaces';
 import { useServices } from './useServices';
 import { useSessionAnalysis } from './useSessionAnalysis';
 
@@ -14,12 +13,11 @@ import { useSessionAnalysis } from './useSessionAnalysis';
  * the session's marine data, because a current can explain away a finding.
  */
 export function useSessionReview(session: Session, race: SessionRace | null): SessionReview | null {
-  const { coach, weather } = useServices();
+  const { coach } = useServices();
   const raceId = race?.id ?? null;
   const isAnalysed = useSessionAnalysis(session, race?.timeRange) !== null;
 
-  const ensureMarineRecords = useEffectEvent(useAction(weather.marineFetcher.ensureRecords).run);
-  useEffect(() => void ensureMarineRecords(session.id), [session.id]);
+  useMarineRequest(session.id);
 
   return useQuery(
     () => (isAnalysed ? coach.getReview(session, raceId) : null),

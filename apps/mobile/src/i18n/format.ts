@@ -38,7 +38,6 @@ export function formatCountdown(remainingS: number): string {
 const TIME_PATTERNS = {
   date: 'EEE d MMM yyyy',
   shortDate: 'd MMM',
-  month: 'MMMM yyyy',
   time: 'HH:mm',
   preciseTime: 'HH:mm:ss',
   dateTime: 'd MMM yyyy, HH:mm',

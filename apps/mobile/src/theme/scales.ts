@@ -1,6 +1,6 @@
 import { Platform, type TextStyle } from 'react-native';
 
-export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 
 export const radii = { badge: 4, input: 6, button: 8, instrument: 8, card: 12 } as const;
 
@@ -13,6 +13,9 @@ export const MONOSPACE_FONT = Platform.select({ ios: 'Menlo', default: 'monospac
 
 /** The advance width of one character of `MONOSPACE_FONT`, as a fraction of the font size. */
 export const MONOSPACE_CHARACTER_WIDTH = 0.61;
+
+/** The upper limit on the phone's text size setting. */
+export const MAX_FONT_SCALE = 2;
 
 export const typography = {
   display: { fontSize: 28, lineHeight: 36, fontWeight: '700' },

@@ -3,7 +3,7 @@ import type { Unit } from '@/i18n/formatUnits';
 
 export type MetricKey = Exclude<keyof typeof en.metrics, 'units'>;
 
-export interface MetricDefinition {
+interface MetricDefinition {
   unit: Unit | null;
   decimalCount: number;
   /** A `sided` value is shown as its magnitude, with the catalogue's word for its sign. */
@@ -16,7 +16,6 @@ export const METRICS: Record<MetricKey, MetricDefinition> = {
   vmg: { unit: 'knots', decimalCount: 2, format: 'sided' },
   pctPolar: { unit: 'percent', decimalCount: 0, format: 'number' },
   heading: { unit: 'degrees', decimalCount: 0, format: 'bearing' },
-  course: { unit: 'degrees', decimalCount: 0, format: 'bearing' },
   heel: { unit: 'degrees', decimalCount: 0, format: 'sided' },
   trim: { unit: 'degrees', decimalCount: 0, format: 'sided' },
   twa: { unit: 'degrees', decimalCount: 0, format: 'sided' },

@@ -1,21 +1,14 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { createStylesHook, radii, spacing, useTheme } from '@/theme';
+import { createStylesHook } from '@/theme';
 
-import { Text } from '../Text';
 import type { ChartLayout } from './chartLayout';
-import { formatAxisValue, formatXValue } from './chartReadings';
-import { getSeriesColor } from './chartShapes';
-import type { ChartData } from './types';
 
 interface ChartCursorProps {
   x: number;
   layout: ChartLayout;
 }
-
-const DOT_SIZE = 10;
 
 /** A view above the SVG, because any change inside an SVG rasterises all of it again. */
 export function ChartCursor({ x, layout }: ChartCursorProps): ReactElement {
@@ -25,69 +18,6 @@ export function ChartCursor({ x, layout }: ChartCursorProps): ReactElement {
   return <View style={[styles.cursor, { top, height: bottom - top, transform }]} />;
 }
 
-/** Shows the value of each series that has a point at exactly `x`. */
-export function ChartTooltip({
-  x,
-  layout,
-  data,
-}: ChartCursorProps & { data: ChartData }): ReactElement {
-  const { t } = useTranslation();
-  const theme = useTheme();
-  const styles = useStyles();
-  const left = layout.xScale(x);
-  const side = left > layout.width / 2 ? { left: layout.plotArea.left } : { right: 0 };
-  const readings = data.series.flatMap((series, index) => {
-    const point = series.points.find((candidate) => candidate.x === x);
-    const color = getSeriesColor(series, index, theme);
-    return point ? [{ label: series.label, y: point.y, color }] : [];
-  });
-
-  return (
-    <>
-      <ChartCursor x={x} layout={layout} />
-      {readings.map(({ y, color }, index) =>
-        y === null ? null : (
-          <View
-            key={index}
-            style={[styles.dot, { left, top: layout.yScale(y), backgroundColor: color }]}
-          />
-        ),
-      )}
-      <View style={[styles.tooltip, side]}>
-        <Text variant="caption" color="secondaryText">
-          {formatXValue(x, data.xAxis, layout, t)}
-        </Text>
-        {readings.map(({ label, y }, index) => (
-          <Text key={index} variant="caption" numberOfLines={1}>
-            <Text variant="number">{formatAxisValue(y, data.yAxis, t)}</Text>
-            {data.series.length > 1 && ` ${label}`}
-          </Text>
-        ))}
-      </View>
-    </>
-  );
-}
-
 const useStyles = createStylesHook((colors) => ({
   cursor: { position: 'absolute', left: -1, width: 2, backgroundColor: colors.text },
-  dot: {
-    position: 'absolute',
-    width: DOT_SIZE,
-    height: DOT_SIZE,
-    margin: -DOT_SIZE / 2,
-    borderRadius: DOT_SIZE / 2,
-    borderWidth: 1.5,
-    borderColor: colors.surface,
-  },
-  tooltip: {
-    position: 'absolute',
-    top: 0,
-    maxWidth: '80%',
-    paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.xs,
-    borderWidth: 1,
-    borderRadius: radii.input,
-    borderColor: colors.secondaryText,
-    backgroundColor: colors.surface,
-  },
 }));

@@ -1,3 +1,4 @@
+import { clampValue } from '@luffline/core';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
@@ -8,12 +9,13 @@ import { MONOSPACE_CHARACTER_WIDTH, spacing } from '@/theme';
 
 import { createHorizontalPan } from '../createHorizontalPan';
 import { Text } from '../Text';
-import { ChartCursor, ChartTooltip } from './ChartCursor';
+import { ChartCursor } from './ChartCursor';
 import { createChartLayout, type ChartLayout } from './chartLayout';
 import { ChartLegend } from './ChartLegend';
 import { ChartPlot } from './ChartPlot';
 import { formatAxisTitle, formatXValue } from './chartReadings';
 import { findNearestX } from './chartShapes';
+import { ChartTooltip } from './ChartTooltip';
 import type { ChartData } from './types';
 
 interface LineChartProps extends ChartData {
@@ -43,11 +45,7 @@ function createSliderProps(
     accessibilityRole: 'adjustable',
     accessibilityActions: [{ name: 'increment' }, { name: 'decrement' }],
     onAccessibilityAction: ({ nativeEvent: { actionName } }) =>
-      onScrub(
-        actionName === 'increment'
-          ? Math.min(cursorX + step, maxX)
-          : Math.max(cursorX - step, minX),
-      ),
+      onScrub(clampValue(cursorX + (actionName === 'increment' ? step : -step), minX, maxX)),
   };
 }
 

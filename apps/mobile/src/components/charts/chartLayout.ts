@@ -1,5 +1,5 @@
+import { DAY_MS, MINUTE_MS } from '@luffline/core';
 import { scaleLinear, scaleTime, type ScaleLinear } from 'd3-scale';
-import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 
 import { formatTime } from '@/i18n/format';
 
@@ -15,7 +15,7 @@ export interface Tick {
 }
 
 /** All lengths are in points. */
-export interface ChartDimensions {
+interface ChartDimensions {
   width: number;
   height: number;
   fontSize: number;
@@ -60,12 +60,12 @@ function createNumberTicks(scale: Scale, tickCount: number, axis: ChartAxis): Ti
 /** Whether the domain of a time scale is long enough to be labelled with dates. */
 export function spansSeveralDays(scale: Scale): boolean {
   const [startT, endT] = scale.domain();
-  return endT - startT >= 2 * millisecondsInDay;
+  return endT - startT >= 2 * DAY_MS;
 }
 
 function createTimeTicks(scale: Scale, tickCount: number): Tick[] {
   const times = scaleTime().domain(scale.domain()).ticks(tickCount).map(Number);
-  const clockStyle = times.some((t) => t % millisecondsInMinute !== 0) ? 'preciseTime' : 'time';
+  const clockStyle = times.some((t) => t % MINUTE_MS !== 0) ? 'preciseTime' : 'time';
   const style = spansSeveralDays(scale) ? 'shortDate' : clockStyle;
   return times.map((t) => ({ offset: scale(t), label: formatTime(t, style) }));
 }
@@ -104,7 +104,7 @@ export function createChartLayout(data: ChartData, dimensions: ChartDimensions):
   const xValues = listAxisValues(data, 'x');
   const xDomain =
     xAxis === 'time'
-      ? calculateDomain(xValues, 4 * millisecondsInDay)
+      ? calculateDomain(xValues, 4 * DAY_MS)
       : (xAxis.domain ?? calculateDomain(xValues, 2));
   const xScale = scaleLinear(xDomain, [left, right]).clamp(true);
   const xTicks =

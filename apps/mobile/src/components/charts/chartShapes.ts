@@ -1,3 +1,4 @@
+import { findMinBy } from '@luffline/core';
 import { line } from 'd3-shape';
 
 import type { Theme } from '@/theme/palettes';
@@ -43,11 +44,6 @@ export function groupMarkers(markers: ChartMarker[]): ChartMarker[][] {
 
 /** Returns the `x` of the point of any series that is closest to `x`, or null without points. */
 export function findNearestX(series: ChartSeries[], x: number): number | null {
-  let nearestX: number | null = null;
-  for (const { points } of series) {
-    for (const point of points) {
-      if (nearestX === null || Math.abs(point.x - x) < Math.abs(nearestX - x)) nearestX = point.x;
-    }
-  }
-  return nearestX;
+  const points = series.flatMap((entry) => entry.points);
+  return points.length > 0 ? findMinBy(points, (point) => Math.abs(point.x - x)).x : null;
 }

@@ -1,4 +1,10 @@
-import { calculateMean, splitByDuration, splitSegments, type TrackVertex } from '@luffline/core';
+import {
+  calculateMean,
+  getMiddleItem,
+  splitByDuration,
+  splitSegments,
+  type TrackVertex,
+} from '@luffline/core';
 
 import type { ChartPoint } from './types';
 
@@ -12,7 +18,7 @@ export function createSpeedPoints(vertices: TrackVertex[]): ChartPoint[] {
   const intervalS = Math.max(1, durationS / INTERVAL_COUNT);
   return splitSegments(vertices).flatMap((segment, segmentIndex) => {
     const points = splitByDuration(segment, intervalS).map((interval) => ({
-      x: interval[Math.floor(interval.length / 2)].t,
+      x: getMiddleItem(interval).t,
       y: calculateMean(interval, ({ sogKn }) => sogKn),
     }));
     return segmentIndex === 0 ? points : [{ x: segment[0].t - 1, y: null }, ...points];

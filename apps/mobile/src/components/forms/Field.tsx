@@ -7,11 +7,11 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { spacing } from '@/theme';
 
 import { Text } from '../Text';
+import { describeFieldError } from './describeFieldError';
 
 interface FieldProps {
   label: string;
   hint?: string;
-  /** Its message is a key of the i18n catalogue. */
   error?: FieldError;
   children: ReactNode;
 }
@@ -19,8 +19,7 @@ interface FieldProps {
 /** A label above an input, with its hint or error below. */
 export function Field({ label, hint, error, children }: FieldProps): ReactElement {
   const { t } = useTranslation();
-  const errorText =
-    error && t(String(error.message), { defaultValue: t('common.validation.invalid') });
+  const errorText = error && describeFieldError(error, t);
   useAnnouncement(errorText);
 
   return (

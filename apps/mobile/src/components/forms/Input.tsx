@@ -1,9 +1,7 @@
 import type { ReactElement, Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
-import { createStylesHook, radii, spacing, touchTargets, useTheme } from '@/theme';
-
-import { MAX_FONT_SCALE } from '../Text';
+import { createStylesHook, MAX_FONT_SCALE, radii, spacing, touchTargets, useTheme } from '@/theme';
 
 interface InputProps extends TextInputProps {
   isInvalid?: boolean;

@@ -3,9 +3,12 @@ import type { ScaleLinear } from 'd3-scale';
 import { pointRadial } from 'd3-shape';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { G, Line, Path, Text as SvgText } from 'react-native-svg';
+import { G, Line, Path } from 'react-native-svg';
 
-import { MONOSPACE_FONT, useTheme } from '@/theme';
+import { appendUnit } from '@/i18n/formatUnits';
+import { useTheme } from '@/theme';
+
+import { SvgLabel } from '../SvgLabel';
 
 export const RING_COUNT = 5;
 const SPOKE_ANGLES_DEG = [0, 30, 60, 90, 120, 150, 180];
@@ -20,12 +23,7 @@ export function PolarAxes({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [, outerRadius] = radiusScale.range();
-  const labelProps = {
-    dy: 4,
-    fontSize: 11,
-    fontFamily: MONOSPACE_FONT,
-    fill: colors.secondaryText,
-  };
+  const labelProps = { fontSize: 11, color: colors.secondaryText };
   const ringSpeedsKn = radiusScale.ticks(RING_COUNT).filter((speedKn) => speedKn > 0);
 
   return (
@@ -36,9 +34,13 @@ export function PolarAxes({
         return (
           <G key={speedKn}>
             <Path d={arcPath} fill="none" stroke={colors.border} />
-            <SvgText x={-6} y={-radius} textAnchor="end" {...labelProps}>
-              {t('polars.diagram.ring', { speedKn })}
-            </SvgText>
+            <SvgLabel
+              {...labelProps}
+              text={appendUnit(String(speedKn), 'knots', t)}
+              x={-6}
+              y={-radius}
+              textAnchor="end"
+            />
           </G>
         );
       })}
@@ -49,9 +51,13 @@ export function PolarAxes({
         return (
           <G key={angleDeg}>
             <Line x2={endX} y2={endY} stroke={colors.border} />
-            <SvgText x={labelX} y={labelY} textAnchor="middle" {...labelProps}>
-              {`${angleDeg}°`}
-            </SvgText>
+            <SvgLabel
+              {...labelProps}
+              text={appendUnit(String(angleDeg), 'degrees', t)}
+              x={labelX}
+              y={labelY}
+              textAnchor="middle"
+            />
           </G>
         );
       })}

@@ -6,14 +6,14 @@ import {
 } from '@luffline/core';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { formatNumber, MISSING_VALUE } from '@/i18n/format';
 
 import { Card } from '../Card';
 import { EmptyState } from '../EmptyState';
 import { Grid } from '../Grid';
-import { IconButton } from '../IconButton';
+import { Stepper } from '../Stepper';
 import { Text } from '../Text';
 import { PolarPlot, VMG_DIRECTIONS } from './PolarPlot';
 
@@ -67,7 +67,6 @@ export function PolarDiagram({ grid }: { grid: PolarGrid }): ReactElement {
   }
 
   const twsKn = twsBins.find((bin) => bin >= preferredTwsKn) ?? twsBins[twsBins.length - 1];
-  const twsIndex = twsBins.indexOf(twsKn);
 
   function describeSelection(): string {
     if (twaDeg === null) return t('polars.diagram.legend');
@@ -79,23 +78,17 @@ export function PolarDiagram({ grid }: { grid: PolarGrid }): ReactElement {
 
   return (
     <Card>
-      <View style={styles.stepper}>
-        <IconButton
-          icon="chevron-back"
-          label={t('polars.diagram.lighter')}
-          isDisabled={twsIndex === 0}
-          onPress={() => setPreferredTwsKn(twsBins[twsIndex - 1])}
-        />
-        <Text aria-live="polite" variant="section" align="center" style={styles.wind}>
+      <Stepper
+        index={twsBins.indexOf(twsKn)}
+        itemCount={twsBins.length}
+        previousLabel={t('polars.diagram.lighter')}
+        nextLabel={t('polars.diagram.stronger')}
+        onChange={(twsIndex) => setPreferredTwsKn(twsBins[twsIndex])}
+      >
+        <Text variant="section" align="center">
           {t('polars.diagram.wind', { twsKn })}
         </Text>
-        <IconButton
-          icon="chevron-forward"
-          label={t('polars.diagram.stronger')}
-          isDisabled={twsIndex === twsBins.length - 1}
-          onPress={() => setPreferredTwsKn(twsBins[twsIndex + 1])}
-        />
-      </View>
+      </Stepper>
       <Grid columnCount={2}>
         {VMG_DIRECTIONS.map((direction) => (
           <BestVmg
@@ -119,8 +112,3 @@ export function PolarDiagram({ grid }: { grid: PolarGrid }): ReactElement {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  stepper: { flexDirection: 'row', alignItems: 'center' },
-  wind: { flex: 1 },
-});

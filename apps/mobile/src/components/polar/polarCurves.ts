@@ -9,7 +9,7 @@ interface CurvePoint {
 }
 
 /** SVG paths around the origin, with the wind from the top. */
-export interface PolarCurve {
+interface PolarCurve {
   twsKn: number;
   /** Covers the angles that the polar's cells span. */
   measuredPath: string;

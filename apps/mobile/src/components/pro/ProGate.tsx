@@ -16,7 +16,7 @@ interface ProGateProps {
   feature: ProFeature;
   /** `afloat` gives a shorter card with a larger button. */
   size?: keyof typeof touchTargets;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** Renders `children` for a Pro user, and otherwise a locked card that opens the upgrade sheet. */

@@ -1,32 +1,15 @@
 import type { TFunction } from 'i18next';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { MISSING_VALUE } from '@/i18n/format';
-import { appendUnit, type Unit } from '@/i18n/formatUnits';
+import { appendUnit } from '@/i18n/formatUnits';
 import { createStylesHook, spacing } from '@/theme';
 
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
-
-export interface TableColumn {
-  label: string;
-  unit?: Unit | null;
-}
-
-export interface TableRow {
-  key: string | number;
-  label: string;
-  /** A second line below the label. */
-  detail?: string;
-  /** Shown before the label. */
-  leading?: ReactNode;
-  /** One formatted value for each column, without its unit. */
-  values: string[];
-  onPress?(): void;
-  isSelected?: boolean;
-}
+import type { TableColumn, TableRow } from './types';
 
 interface DataTableRowProps {
   row: TableRow;
@@ -47,7 +30,7 @@ function describeRow(row: TableRow, columns: TableColumn[], t: TFunction): strin
 export function DataTableRow({ row, columns, columnWidths }: DataTableRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { label, detail, leading, values, onPress, isSelected } = row;
+  const { label, detail, values, onPress, isSelected } = row;
   const containerProps = {
     'aria-label': describeRow(row, columns, t),
     style: [styles.row, isSelected && styles.selected],
@@ -57,7 +40,6 @@ export function DataTableRow({ row, columns, columnWidths }: DataTableRowProps):
     <>
       {isSelected && <View style={styles.selectionBar} />}
       <View style={styles.line}>
-        {leading}
         <View style={styles.label}>
           <Text variant="strong" color={onPress && !isSelected ? 'primary' : 'text'}>
             {label}

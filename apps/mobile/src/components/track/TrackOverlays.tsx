@@ -1,3 +1,4 @@
+import { clampValue } from '@luffline/core';
 import { Fragment, type ReactElement } from 'react';
 import { Circle, Line } from 'react-native-svg';
 
@@ -63,7 +64,7 @@ export function OverlayPoints({
         <Circle cx={x} cy={y} r={5.5} fill={color} stroke={colors.water} strokeWidth={1.5} />
         <SvgLabel
           text={label}
-          x={Math.max(margin, Math.min(viewport.width - margin, x))}
+          x={clampValue(x, margin, viewport.width - margin)}
           y={hasHigherNeighbour || y < TOP_CLEARANCE ? y + LABEL_OFFSET : y - LABEL_OFFSET}
           textAnchor="middle"
           fontSize={LABEL_FONT_SIZE}

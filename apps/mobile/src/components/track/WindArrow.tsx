@@ -27,7 +27,7 @@ export function WindArrow({ wind }: { wind: DisplayedWind }): ReactElement {
       <View style={{ transform: [{ rotate: `${wind.twdDeg}deg` }] }}>
         <Icon name="arrow-down-outline" color="primary" />
       </View>
-      <Text variant="caption" maxFontSizeMultiplier={1.2} style={styles.text}>
+      <Text variant="strongCaption" maxFontSizeMultiplier={1.2}>
         {text}
       </Text>
     </View>
@@ -51,5 +51,4 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.surface,
     pointerEvents: 'none',
   },
-  text: { fontWeight: '600' },
 }));

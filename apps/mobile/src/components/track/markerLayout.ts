@@ -1,4 +1,4 @@
-import type { Manoeuvre } from '@luffline/core';
+import { findMinBy, type Manoeuvre } from '@luffline/core';
 
 import type { Point } from './types';
 import { projectToScreen, type Viewport } from './viewport';
@@ -61,5 +61,5 @@ export function findTappedMarker(
   const measureGap = (marker: ManoeuvreMarker): number =>
     calculateDistance(marker, tapPoint) - (marker.hasLabel ? LABEL_RADIUS : 0);
   const candidates = markers.filter((marker) => calculateDistance(marker, tapPoint) <= TAP_RADIUS);
-  return candidates.sort((first, second) => measureGap(first) - measureGap(second)).at(0) ?? null;
+  return candidates.length > 0 ? findMinBy(candidates, measureGap) : null;
 }

@@ -1,4 +1,4 @@
-import { normalizeSignedDeg, RADIANS_PER_DEG, type Position } from '@luffline/core';
+import { clampValue, normalizeSignedDeg, RADIANS_PER_DEG, type Position } from '@luffline/core';
 
 import type { Point } from './types';
 
@@ -19,8 +19,7 @@ const TILE_SIZE = 256;
 const MAX_LAT = 89.9;
 
 function calculateIsometricLatitude(lat: number): number {
-  const clampedLat = Math.max(-MAX_LAT, Math.min(MAX_LAT, lat));
-  return Math.asinh(Math.tan(clampedLat * RADIANS_PER_DEG));
+  return Math.asinh(Math.tan(clampValue(lat, -MAX_LAT, MAX_LAT) * RADIANS_PER_DEG));
 }
 
 /** Longitudes are measured from `origin`, so the result is continuous across the antimeridian. */

@@ -2,7 +2,7 @@ import { METRES_PER_NM } from '@luffline/core';
 
 import type { Viewport } from './viewport';
 
-export interface ScaleBarLength {
+interface ScaleBarLength {
   distance: number;
   unit: 'metres' | 'nauticalMiles';
   /** In screen points. */

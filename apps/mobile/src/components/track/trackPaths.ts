@@ -4,7 +4,7 @@ import type { MercatorProjection } from './mercator';
 import type { ColoredCell } from './types';
 
 /** SVG path data in projected units, by colour. */
-export type ColoredPaths = Map<string, string>;
+type ColoredPaths = Map<string, string>;
 
 function appendPathData(paths: ColoredPaths, color: string, pathData: string): void {
   paths.set(color, (paths.get(color) ?? '') + pathData);

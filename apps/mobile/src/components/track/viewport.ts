@@ -1,4 +1,4 @@
-import type { Position } from '@luffline/core';
+import { clampValue, type Position } from '@luffline/core';
 
 import type { MercatorProjection } from './mercator';
 import type { Point } from './types';
@@ -70,7 +70,7 @@ export function panViewport(viewport: Viewport, change: Point): Viewport {
 }
 
 export function clampScale(scale: number, fittedScale: number): number {
-  return Math.max(fittedScale * MIN_ZOOM_FACTOR, Math.min(MAX_SCALE, scale));
+  return clampValue(scale, fittedScale * MIN_ZOOM_FACTOR, MAX_SCALE);
 }
 
 /** Changes the scale and keeps the content under the screen point `focalPoint` in position. */

@@ -1,4 +1,6 @@
-import type { PolarGrid } from '@luffline/core';
+import { POLAR_LIMITS, type PolarGrid } from '@luffline/core';
+
+import { parseNumberText } from './numberText';
 
 /** A polar whose cells hold the text that the sailor typed. */
 export interface PolarTextGrid {
@@ -18,6 +20,19 @@ export interface CellAddress {
 export function createTextGrid({ twsBins, twaBins, targets }: PolarGrid): PolarTextGrid {
   const cells = targets.map((row) => row.map((speedKn) => speedKn?.toFixed(2) ?? ''));
   return { twsBins, twaBins, cells };
+}
+
+export function isValidTargetText(text: string): boolean {
+  const speedKn = parseNumberText(text) ?? 0;
+  return speedKn >= 0 && speedKn <= POLAR_LIMITS.maxSpeedKn;
+}
+
+/** A blank, zero or invalid cell is empty. */
+export function parseTextGrid({ twsBins, twaBins, cells }: PolarTextGrid): PolarGrid {
+  const targets = cells.map((row) =>
+    row.map((text) => (isValidTargetText(text) ? parseNumberText(text) || null : null)),
+  );
+  return { twsBins, twaBins, targets };
 }
 
 export function setCellText(

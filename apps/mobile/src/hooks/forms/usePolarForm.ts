@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { countPolarTargets, POLAR_LIMITS, type PolarGrid } from '@luffline/core';
+import { countPolarTargets } from '@luffline/core';
 import { longNameSchema } from '@luffline/protocol';
 import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
@@ -7,21 +7,12 @@ import { z } from 'zod';
 
 import type { PolarDraft } from '@/services/polars/polarLibrary';
 
-import { parseNumberText } from './numberText';
-import { createTextGrid, type PolarTextGrid } from './polarTextGrid';
-
-export function isValidTargetText(text: string): boolean {
-  const speedKn = parseNumberText(text) ?? 0;
-  return speedKn >= 0 && speedKn <= POLAR_LIMITS.maxSpeedKn;
-}
-
-/** A blank, zero or invalid cell is empty. */
-export function parseTextGrid({ twsBins, twaBins, cells }: PolarTextGrid): PolarGrid {
-  const targets = cells.map((row) =>
-    row.map((text) => (isValidTargetText(text) ? parseNumberText(text) || null : null)),
-  );
-  return { twsBins, twaBins, targets };
-}
+import {
+  createTextGrid,
+  isValidTargetText,
+  parseTextGrid,
+  type PolarTextGrid,
+} from './polarTextGrid';
 
 const polarFormSchema = z.object({
   name: longNameSchema,

@@ -11,7 +11,6 @@ export const metrics = {
   vmg: { label: 'VMG', name: 'VMG', positive: 'upwind', negative: 'downwind' },
   pctPolar: { label: 'Polar', name: 'Polar speed' },
   heading: { label: 'Heading', name: 'Heading' },
-  course: { label: 'COG', name: 'Course over ground' },
   heel: { label: 'Heel', name: 'Heel', positive: 'to starboard', negative: 'to port' },
   trim: { label: 'Trim', name: 'Trim', positive: 'bow up', negative: 'bow down' },
   twa: { label: 'TWA', name: 'True wind angle', positive: 'port', negative: 'starboard' },

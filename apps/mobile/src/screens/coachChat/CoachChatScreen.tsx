@@ -11,7 +11,7 @@ import { useIsPro } from '@/hooks/usePro';
 import { useQuery } from '@/hooks/useQuery';
 import { useRaces } from '@/hooks/useRaces';
 import { useServices } from '@/hooks/useServices';
-import { useSession } from '@/hooks/useSession';
+import { useFinishedSession } from '@/hooks/useSession';
 import type { Turn } from '@/services/coach/coachChat';
 
 import { EmptyThread } from './EmptyThread';
@@ -61,13 +61,13 @@ function SessionChat({ session, raceId }: { session: Session; raceId?: string })
 export function CoachChatScreen(): ReactElement {
   const { t } = useTranslation();
   const { sessionId, raceId } = useLocalSearchParams<{ sessionId: string; raceId?: string }>();
-  const session = useSession(sessionId);
+  const session = useFinishedSession(sessionId);
   const isPro = useIsPro();
-  if (!session || session.endedAt === null) return <NotFound />;
+  if (!session) return <NotFound />;
   if (isPro) return <SessionChat session={session} raceId={raceId} />;
   return (
     <Screen title={t('coach.chat.title')}>
-      <ProGate feature="coach">{null}</ProGate>
+      <ProGate feature="coach" />
     </Screen>
   );
 }

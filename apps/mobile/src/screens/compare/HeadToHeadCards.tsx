@@ -7,7 +7,7 @@ import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
 import { LineChart } from '@/components/charts/LineChart';
 import { DataTable } from '@/components/table/DataTable';
-import type { TableRow } from '@/components/table/DataTableRow';
+import type { TableRow } from '@/components/table/types';
 import { Text } from '@/components/Text';
 import { formatSignedNumber, formatTime, joinDetails } from '@/i18n/format';
 import type { HeadToHead } from '@/services/debrief/comparison';

@@ -2,6 +2,7 @@ import { mapPair, summarizeManoeuvres, type ManoeuvreStatistics, type Pair } fro
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MANOEUVRE_ICONS } from '@/components/manoeuvreIcons';
 import { formatNumber } from '@/i18n/format';
 import { formatRecovery } from '@/i18n/formatManoeuvre';
 import { appendUnit, type Unit } from '@/i18n/formatUnits';
@@ -45,7 +46,7 @@ export function ManoeuvreCards({ analyses, names }: ManoeuvreCardsProps): ReactE
   return types.map((type) => (
     <SideBySideCard
       key={type}
-      icon={type === 'tack' ? 'return-up-forward-outline' : 'return-down-forward-outline'}
+      icon={MANOEUVRE_ICONS[type]}
       title={t(`compare.manoeuvres.${type}`)}
       names={names}
       rows={statistics.map(({ field, label, unit, formatValue = formatNumber }) => ({

@@ -7,7 +7,7 @@ import { useBoats } from '@/hooks/useBoats';
 import { useDeferredResult } from '@/hooks/useDeferredResult';
 import { useRaces, type SessionRace } from '@/hooks/useRaces';
 import { useServices } from '@/hooks/useServices';
-import { useSession } from '@/hooks/useSession';
+import { useFinishedSession } from '@/hooks/useSession';
 import { loadComparison, type Comparison } from '@/services/debrief/comparison';
 import { createAnalysisKey } from '@/services/sessions/analyzer';
 
@@ -27,8 +27,7 @@ export interface Sail {
 /** Reads the route's `first` and `firstRaceId`, or `second` and `secondRaceId`. */
 function useSail(side: Side): Sail | null {
   const params = useLocalSearchParams<Record<Side | `${Side}RaceId`, string>>();
-  const storedSession = useSession(params[side] ?? '');
-  const session = storedSession?.endedAt === null ? null : storedSession;
+  const session = useFinishedSession(params[side] ?? '');
   const races = useRaces(session);
   const race = races?.find(({ id }) => id === params[`${side}RaceId`]) ?? null;
   return session && { session, races, race };

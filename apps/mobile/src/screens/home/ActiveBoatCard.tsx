@@ -7,12 +7,12 @@ import { BoatRow } from '@/components/boats/BoatRow';
 import { Card } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { Sheet } from '@/components/Sheet';
-import { useActiveBoat, useBoats } from '@/hooks/useBoats';
+import { useActiveBoat, useOwnBoats } from '@/hooks/useBoats';
 import { useSetting } from '@/hooks/useSetting';
 
 export function ActiveBoatCard(): ReactElement {
   const { t } = useTranslation();
-  const ownBoats = useBoats().filter((boat) => !boat.isRival);
+  const ownBoats = useOwnBoats();
   const activeBoat = useActiveBoat();
   const [, setActiveBoatId] = useSetting('activeBoatId');
   const [isPickerOpen, setIsPickerOpen] = useState(false);

@@ -1,4 +1,3 @@
-import { CodedError } from '@luffline/core';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +9,7 @@ import { useAction } from '@/hooks/useAction';
 import { useActiveBoat } from '@/hooks/useBoats';
 import { useLocationAccess, useRecorderState } from '@/hooks/useRecording';
 import { useServices } from '@/hooks/useServices';
+import { hasErrorCode } from '@/services/account/apiErrors';
 import { isPreciseAccess } from '@/services/recording/sensorController';
 
 export function StartSessionButton(): ReactElement {
@@ -26,8 +26,7 @@ export function StartSessionButton(): ReactElement {
       if (isIdle) await recorder.startRecording();
       router.navigate('/live');
     } catch (error) {
-      if (!(error instanceof CodedError && error.code === 'live.errors.noLocationAccess'))
-        throw error;
+      if (!hasErrorCode(error, 'live.errors.noLocationAccess')) throw error;
       setIsAccessSheetOpen(true);
     }
   });

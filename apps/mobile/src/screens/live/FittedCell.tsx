@@ -2,11 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LINE_HEIGHT_RATIO } from '@/components/Figure';
+import { useFontScale } from '@/hooks/useFontScale';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { spacing, typography } from '@/theme';
 import { ReadingCell, type Reading } from '@/widgets/ReadingCell';
-
-import { usePageLayout } from './usePageLayout';
 
 const LABEL_AND_NOTE_HEIGHT = typography.label.lineHeight + typography.strong.lineHeight;
 const MIN_FIGURE_SIZE = 20;
@@ -19,7 +18,7 @@ export function FittedCell({
   note = '',
   ...reading
 }: Reading & { isStale?: boolean }): ReactElement {
-  const { fontScale } = usePageLayout();
+  const fontScale = useFontScale();
   const [layoutSize, handleLayout] = useLayoutSize();
   // Figure multiplies its size by the font scale, as the label and the note do.
   const lineHeight = (layoutSize?.height ?? 0) / fontScale - LABEL_AND_NOTE_HEIGHT;

@@ -10,7 +10,8 @@ import { CellRow, InstrumentPage } from './InstrumentPage';
 import { LiveCell } from './LiveCell';
 import type { LiveMetricKey, Prerequisite } from './liveMetrics';
 import { PageIndicator } from './PageIndicator';
-import { RecorderCell, RecorderStatus } from './RecorderCells';
+import { RecorderCell } from './RecorderCell';
+import { RecorderStatus } from './RecorderStatus';
 import { usePageLayout } from './usePageLayout';
 
 interface InstrumentPagerProps {

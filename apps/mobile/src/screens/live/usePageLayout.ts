@@ -1,9 +1,8 @@
 import { useWindowDimensions } from 'react-native';
 
-import { MAX_FONT_SCALE } from '@/components/Text';
+import { useFontScale } from '@/hooks/useFontScale';
 
 interface PageLayout {
-  fontScale: number;
   /** The text is too large for two cells side by side. */
   isSingleColumn: boolean;
   /** With less room than this, the screen scrolls. */
@@ -17,8 +16,8 @@ const MIN_SINGLE_COLUMN_HEIGHT = 460;
 
 export function usePageLayout(): PageLayout {
   const window = useWindowDimensions();
-  const fontScale = Math.min(window.fontScale, MAX_FONT_SCALE);
+  const fontScale = useFontScale();
   const isSingleColumn = window.width < MIN_TWO_COLUMN_WIDTH * fontScale;
   const minHeight = isSingleColumn ? MIN_SINGLE_COLUMN_HEIGHT : MIN_TWO_COLUMN_HEIGHT;
-  return { fontScale, isSingleColumn, minPageHeight: minHeight * fontScale };
+  return { isSingleColumn, minPageHeight: minHeight * fontScale };
 }

@@ -8,7 +8,7 @@ import { NotFound } from '@/components/NotFound';
 import { Screen } from '@/components/Screen';
 import type { Session } from '@/database/schema';
 import { useRaces } from '@/hooks/useRaces';
-import { useSession } from '@/hooks/useSession';
+import { useFinishedSession } from '@/hooks/useSession';
 import { useSessionAnalysis, useSessionReport } from '@/hooks/useSessionAnalysis';
 import { formatManoeuvreName } from '@/i18n/formatManoeuvre';
 
@@ -57,8 +57,8 @@ function SessionManoeuvre({ session, manoeuvreT, raceId }: SessionManoeuvreProps
 
 export function ManoeuvreScreen(): ReactElement {
   const params = useLocalSearchParams<{ sessionId: string; t: string; raceId?: string }>();
-  const session = useSession(params.sessionId);
-  if (!session || session.endedAt === null) return <NotFound />;
+  const session = useFinishedSession(params.sessionId);
+  if (!session) return <NotFound />;
   return (
     <SessionManoeuvre session={session} manoeuvreT={Number(params.t)} raceId={params.raceId} />
   );

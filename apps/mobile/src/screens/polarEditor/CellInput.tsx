@@ -8,11 +8,11 @@ import { Input } from '@/components/forms/Input';
 import { IconButton } from '@/components/IconButton';
 import {
   getAdjacentCell,
+  isValidTargetText,
   setCellText,
   type CellAddress,
   type PolarTextGrid,
 } from '@/hooks/forms/polarTextGrid';
-import { isValidTargetText } from '@/hooks/forms/usePolarForm';
 import { spacing } from '@/theme';
 
 const SPEED_ERROR = { type: 'validate', message: 'polars.validation.speed' };

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import type { CellAddress, PolarAxis } from '@/hooks/forms/polarTextGrid';
-import { isValidTargetText } from '@/hooks/forms/usePolarForm';
+import { isValidTargetText, type CellAddress, type PolarAxis } from '@/hooks/forms/polarTextGrid';
 import { createStylesHook, touchTargets } from '@/theme';
 
 export const ROW_HEIGHT = touchTargets.ashore;

@@ -6,13 +6,14 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import { describeFieldError } from '@/components/forms/describeFieldError';
 import { PolarDiagram } from '@/components/polar/PolarDiagram';
 import { Screen, SCREEN_CONTENT_STYLE } from '@/components/Screen';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { Text } from '@/components/Text';
 import { UnsavedChangesGuard } from '@/components/UnsavedChangesGuard';
-import type { CellAddress } from '@/hooks/forms/polarTextGrid';
-import { parseTextGrid, usePolarForm } from '@/hooks/forms/usePolarForm';
+import { parseTextGrid, type CellAddress } from '@/hooks/forms/polarTextGrid';
+import { usePolarForm } from '@/hooks/forms/usePolarForm';
 import { useAction } from '@/hooks/useAction';
 import { useServices } from '@/hooks/useServices';
 import { useToast } from '@/hooks/useToast';
@@ -69,10 +70,7 @@ export function PolarEditor({ draft, preview, learnedPolar }: PolarEditorProps):
 
   function renderNotice(): ReactElement | null {
     if (fieldState.error) {
-      const defaultValue = t('common.validation.invalid');
-      return (
-        <Banner tone="error" message={t(String(fieldState.error.message), { defaultValue })} />
-      );
+      return <Banner tone="error" message={describeFieldError(fieldState.error, t)} />;
     }
     if (view !== 'grid' || draft.id) return null;
     return (

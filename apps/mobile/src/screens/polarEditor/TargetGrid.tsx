@@ -3,8 +3,9 @@ import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
-import { MAX_FONT_SCALE, Text } from '@/components/Text';
+import { Text } from '@/components/Text';
 import type { CellAddress, PolarAxis, PolarTextGrid } from '@/hooks/forms/polarTextGrid';
+import { useFontScale } from '@/hooks/useFontScale';
 import { createStylesHook } from '@/theme';
 
 import { HeaderCell, ROW_HEIGHT, TargetCell } from './GridCells';
@@ -45,8 +46,9 @@ export function TargetGrid({
   const { t } = useTranslation();
   const styles = useStyles();
   const window = useWindowDimensions();
+  const fontScale = useFontScale();
   const { twsBins, twaBins, cells } = grid;
-  const angleColumnWidth = MIN_COLUMN_WIDTH * Math.min(window.fontScale, MAX_FONT_SCALE);
+  const angleColumnWidth = MIN_COLUMN_WIDTH * fontScale;
   const columnWidth = Math.max(
     angleColumnWidth,
     (window.width - angleColumnWidth) / twsBins.length,

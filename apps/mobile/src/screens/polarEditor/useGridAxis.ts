@@ -1,3 +1,4 @@
+import { clampValue } from '@luffline/core';
 import { useEffect, useRef, useState, type RefObject } from 'react';
 import { useWindowDimensions, type LayoutChangeEvent, type ScrollView } from 'react-native';
 
@@ -38,7 +39,7 @@ export function useGridAxis({
     if (selectedIndex === undefined) return;
     const maxOffset = selectedIndex * itemSize;
     const minOffset = maxOffset + itemSize - viewportSize;
-    const offset = Math.min(Math.max(offsetRef.current, minOffset), maxOffset);
+    const offset = clampValue(offsetRef.current, minOffset, maxOffset);
     scrollViewRef.current?.scrollTo({ [direction]: offset });
   }, [direction, scrollViewRef, itemSize, selectedIndex, viewportSize]);
 

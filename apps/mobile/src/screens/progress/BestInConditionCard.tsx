@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card';
 import { DataTable } from '@/components/table/DataTable';
-import type { TableRow } from '@/components/table/DataTableRow';
+import type { TableRow } from '@/components/table/types';
 import { formatTime, joinDetails } from '@/i18n/format';
 import { formatMetricWithUnit } from '@/widgets/formatMetric';
 

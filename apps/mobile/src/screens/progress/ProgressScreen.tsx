@@ -8,7 +8,7 @@ import { ProGate } from '@/components/pro/ProGate';
 import { Screen } from '@/components/Screen';
 import { Sheet } from '@/components/Sheet';
 import type { Boat } from '@/database/schema';
-import { useActiveBoat, useBoats } from '@/hooks/useBoats';
+import { useActiveBoat, useOwnBoats } from '@/hooks/useBoats';
 import { useQuery } from '@/hooks/useQuery';
 import { joinDetails } from '@/i18n/format';
 import { loadProgress } from '@/services/debrief/progress';
@@ -57,7 +57,7 @@ function BoatProgressCards({ boat, onChangeBoat }: BoatProgressCardsProps): Reac
 /** Opens on the active boat. Choosing another here does not change the boat that records. */
 function ProgressContent(): ReactElement {
   const { t } = useTranslation();
-  const ownBoats = useBoats().filter(({ isRival }) => !isRival);
+  const ownBoats = useOwnBoats();
   const activeBoat = useActiveBoat();
   const [chosenBoatId, setChosenBoatId] = useState<string | null>(null);
   const [isPickerOpen, setIsPickerOpen] = useState(false);

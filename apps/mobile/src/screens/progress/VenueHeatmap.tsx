@@ -1,8 +1,9 @@
 import type { Venue } from '@luffline/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { CardFootnote } from '@/components/CardFootnote';
 import { LoadingState } from '@/components/LoadingState';
 import { Text } from '@/components/Text';
 import { TrackView } from '@/components/track/TrackView';
@@ -13,7 +14,7 @@ import {
   loadHeatmap,
   MAX_HEATMAP_SESSION_COUNT,
 } from '@/services/debrief/progress';
-import { createStylesHook, spacing } from '@/theme';
+import { spacing } from '@/theme';
 
 import { formatVenueName } from './formatProgress';
 
@@ -21,7 +22,6 @@ const MAP_HEIGHT = 300;
 
 export function VenueHeatmap({ venue }: { venue: Venue }): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { repositories } = useServices();
   const heatmap = useDeferredResult(createHeatmapKey(venue), () =>
     loadHeatmap(repositories, venue),
@@ -52,19 +52,18 @@ export function VenueHeatmap({ venue }: { venue: Venue }): ReactElement {
         colorMetric={heatmap.metric}
         height={MAP_HEIGHT}
       />
-      <View style={[styles.note, styles.divider]}>
-        <Text variant="caption" color="secondaryText">
-          {venue.sessions.length > MAX_HEATMAP_SESSION_COUNT
+      <CardFootnote
+        text={
+          venue.sessions.length > MAX_HEATMAP_SESSION_COUNT
             ? t('progress.venues.limitedFootnote', { count: MAX_HEATMAP_SESSION_COUNT })
-            : t('progress.venues.footnote')}
-        </Text>
-      </View>
+            : t('progress.venues.footnote')
+        }
+      />
     </>
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
+const styles = StyleSheet.create({
   loading: { height: MAP_HEIGHT },
   note: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
-  divider: { borderTopWidth: 1, borderColor: colors.border },
-}));
+});

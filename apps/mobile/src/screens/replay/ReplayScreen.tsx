@@ -14,7 +14,7 @@ import { Sheet } from '@/components/Sheet';
 import type { Session } from '@/database/schema';
 import { useIsPro } from '@/hooks/usePro';
 import { useRaces } from '@/hooks/useRaces';
-import { useSession } from '@/hooks/useSession';
+import { useFinishedSession } from '@/hooks/useSession';
 import { useSessionAnalysis } from '@/hooks/useSessionAnalysis';
 import { joinDetails } from '@/i18n/format';
 
@@ -50,11 +50,11 @@ function ReplayLoader({ session, timeRange }: ReplayLoaderProps): ReactElement {
 export function ReplayScreen(): ReactElement {
   const { t } = useTranslation();
   const params = useLocalSearchParams<{ sessionId: string; raceId?: string; t?: string }>();
-  const session = useSession(params.sessionId);
+  const session = useFinishedSession(params.sessionId);
   const races = useRaces(session);
   const isPro = useIsPro();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  if (!session || session.endedAt === null) return <NotFound />;
+  if (!session) return <NotFound />;
 
   const race = races?.find(({ id }) => id === params.raceId);
   const canChooseRace = isPro && races !== null && races.length > 0;

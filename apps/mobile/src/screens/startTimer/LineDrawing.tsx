@@ -3,6 +3,7 @@ import {
   calculateCourseSideBearingDeg,
   calculateDistanceM,
   calculateLineBias,
+  clampValue,
   normalizeSignedDeg,
   type LineOffset,
   type OrientedLine,
@@ -11,9 +12,10 @@ import { scaleLinear } from 'd3-scale';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, G, Line, Path, Text as SvgText } from 'react-native-svg';
+import Svg, { Circle, G, Line, Path } from 'react-native-svg';
 
-import { MONOSPACE_FONT, radii, useTheme } from '@/theme';
+import { SvgLabel } from '@/components/SvgLabel';
+import { radii, useTheme } from '@/theme';
 
 interface LineDrawingProps {
   line: OrientedLine;
@@ -36,11 +38,7 @@ const HULL_PATH_DATA = 'M0 -11C5 -6 6 3 4.5 10H-4.5C-6 3 -5 -6 0 -11z';
 const PIN_PATH_DATA = 'M0 -8L7 6H-7z';
 const WIND_PATH_DATA = 'M0 -14V14M-6 7L0 14L6 7';
 
-const LABEL_FONT = {
-  fontFamily: MONOSPACE_FONT,
-  fontWeight: 'bold',
-  textAnchor: 'middle',
-} as const;
+const LABEL_PROPS = { fontWeight: '700', textAnchor: 'middle' } as const;
 
 const ENDS = [
   { end: 'pin', fractionFromPin: 0, pathData: PIN_PATH_DATA },
@@ -48,7 +46,7 @@ const ENDS = [
 ] as const;
 
 function clampToView(coordinate: number, size: number): number {
-  return Math.min(Math.max(coordinate, BOAT_MARGIN), size - BOAT_MARGIN);
+  return clampValue(coordinate, BOAT_MARGIN, size - BOAT_MARGIN);
 }
 
 /** Draws the line level with the course side up, as the sailor sees it on the approach. */
@@ -101,9 +99,14 @@ export function LineDrawing({
               <Circle r={15} fill={colors.surface} stroke={colors.success} strokeWidth={3} />
             )}
             <Path d={pathData} fill={colors.text} />
-            <SvgText {...LABEL_FONT} y={-22} fontSize={14} fill={colors.secondaryText}>
-              {t(`start.line.favoured.${end}`)}
-            </SvgText>
+            <SvgLabel
+              {...LABEL_PROPS}
+              text={t(`start.line.favoured.${end}`)}
+              x={0}
+              y={-27}
+              fontSize={14}
+              color={colors.secondaryText}
+            />
           </G>
         ))}
         {boatPoint && (
@@ -120,9 +123,14 @@ export function LineDrawing({
           </G>
         )}
         {isOver && (
-          <SvgText {...LABEL_FONT} x={WIDTH / 2} y={HEIGHT - 12} fontSize={56} fill={colors.error}>
-            {t('start.line.over')}
-          </SvgText>
+          <SvgLabel
+            {...LABEL_PROPS}
+            text={t('start.line.over')}
+            x={WIDTH / 2}
+            y={HEIGHT - 32}
+            fontSize={56}
+            color={colors.error}
+          />
         )}
       </Svg>
     </View>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { ButtonLabel } from '@/components/ButtonLabel';
 import { Icon, type IconName } from '@/components/Icon';
-import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { createStylesHook, radii, spacing, touchTargets } from '@/theme';
 
@@ -33,9 +33,7 @@ export function ToggleButton({
       style={[styles.button, value && styles.checked]}
     >
       {icon && <Icon name={icon} size="standalone" color={color} />}
-      <Text variant="section" color={color} align="center" style={styles.label}>
-        {label}
-      </Text>
+      <ButtonLabel label={label} color={color} />
     </Touchable>
   );
 }
@@ -54,5 +52,4 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.surface,
   },
   checked: { backgroundColor: colors.primary, borderColor: colors.primary },
-  label: { flexShrink: 1 },
 }));

@@ -1,15 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { useServices } from '@/hooks/useServices';
-
-export function useHasAnalysisFailed(sessionId: string): boolean {
-  const { store } = useServices().sessions.processor;
-  return useStore(store, ({ failedSessionIds }) => failedSessionIds.includes(sessionId));
-}
 
 export function AnalysisFailure(): ReactElement {
   const { t } = useTranslation();

@@ -10,9 +10,9 @@ import { SCREEN_CONTENT_STYLE } from '@/components/Screen';
 import type { Session } from '@/database/schema';
 import { useBoat } from '@/hooks/useBoats';
 import { useRaces } from '@/hooks/useRaces';
-import { useSessionReport } from '@/hooks/useSessionAnalysis';
+import { useHasAnalysisFailed, useSessionReport } from '@/hooks/useSessionAnalysis';
 
-import { AnalysisFailure, useHasAnalysisFailed } from './AnalysisFailure';
+import { AnalysisFailure } from './AnalysisFailure';
 import { HeadToHeadButtons } from './HeadToHeadButtons';
 import { OverviewCard } from './OverviewCard';
 import { ReportList } from './ReportList';

@@ -1,7 +1,7 @@
 import type { PointOfSail, SailingStatistics } from '@luffline/core';
 import type { TFunction } from 'i18next';
 
-import type { TableColumn } from '@/components/table/DataTableRow';
+import type { TableColumn } from '@/components/table/types';
 import { formatMetricValue } from '@/widgets/formatMetric';
 import { METRICS, type MetricKey } from '@/widgets/metrics';
 
@@ -34,7 +34,7 @@ export function formatSpeedValues(statistics: SailingStatistics, type: PointOfSa
 }
 
 /** Returns `note`, preceded by the meaning of the asterisk if any of `rows` has one. */
-export function createFootnote(rows: SailingStatistics[], t: TFunction, note?: string): string {
+export function createFootnote(rows: SailingStatistics[], note: string, t: TFunction): string {
   const hasEstimate = rows.some(({ isTargetEstimated }) => isTargetEstimated);
-  return [hasEstimate && t('summary.speed.estimatedTarget'), note].filter(Boolean).join('\n');
+  return hasEstimate ? `${t('summary.speed.estimatedTarget')}\n${note}` : note;
 }

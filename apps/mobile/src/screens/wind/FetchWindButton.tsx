@@ -12,6 +12,7 @@ import { useServices } from '@/hooks/useServices';
 import { CLIENT_ERROR_CODES, hasErrorCode } from '@/services/account/apiErrors';
 import { describeError } from '@/services/errors';
 import type { IdentifiedWindRecord } from '@/store/presetWindStore';
+import { touchTargets } from '@/theme';
 
 interface FailureBannerProps {
   /** Null until a queued request has been attempted. */
@@ -38,7 +39,7 @@ function FailureBanner({ error, isQueued }: FailureBannerProps): ReactElement {
 
 interface FetchWindButtonProps {
   sessionId: string | null;
-  size: 'ashore' | 'afloat';
+  size: keyof typeof touchTargets;
   onFetched(records: IdentifiedWindRecord[]): void;
 }
 

@@ -1,4 +1,5 @@
 import { calculateDirectionDeg, RADIANS_PER_DEG } from '@luffline/core';
+import { pointRadial } from 'd3-shape';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -29,8 +30,8 @@ const ARROW_PATH = 'M0 -46L14 -60L5 22L19 18L0 58L-19 18L-5 22L-14 -60Z';
 const RING_MARKER_PATH = 'M-9 -98L9 -98L0 -82Z';
 
 function calculatePoint(bearingDeg: number, radius: number): { x: number; y: number } {
-  const bearingRadians = bearingDeg * RADIANS_PER_DEG;
-  return { x: radius * Math.sin(bearingRadians), y: -radius * Math.cos(bearingRadians) };
+  const [x, y] = pointRadial(bearingDeg * RADIANS_PER_DEG, radius);
+  return { x, y };
 }
 
 const TICKS_PATH = Array.from({ length: 36 }, (_, index) => {

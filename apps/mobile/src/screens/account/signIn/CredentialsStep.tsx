@@ -67,7 +67,6 @@ export function CredentialsStep({
             autoComplete={isNewPassword ? 'new-password' : 'current-password'}
             autoCapitalize="none"
             autoCorrect={false}
-            enterKeyHint="done"
             onSubmitEditing={submitAction.run}
           />
           <SwitchRow

@@ -60,7 +60,6 @@ export function SessionActionsSheet({ session, onClose }: SessionActionsSheetPro
             control={nameForm.control}
             name="name"
             label={t('summary.actions.name')}
-            enterKeyHint="done"
             onSubmitEditing={submitName}
           />
           <Button label={t('common.save')} onPress={submitName} />

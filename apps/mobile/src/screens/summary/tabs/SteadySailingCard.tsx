@@ -41,7 +41,7 @@ export function SteadySailingCard({
           detail: formatMinutes(statistics.durationS, t),
           values: formatSpeedValues(statistics, type),
         }))}
-        footnote={createFootnote(rowStatistics, t, t('summary.speed.steadyOnly'))}
+        footnote={createFootnote(rowStatistics, t('summary.speed.steadyOnly'), t)}
       />
     </Card>
   );

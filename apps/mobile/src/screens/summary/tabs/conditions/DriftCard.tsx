@@ -6,12 +6,10 @@ import {
 } from '@luffline/core';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { DataTable } from '@/components/table/DataTable';
 import { formatNumber, formatSignedNumber } from '@/i18n/format';
 import { describeLeg, formatLegName } from '@/i18n/formatLeg';
-import { createStylesHook } from '@/theme';
 
 import { LegDriftDiagram, SessionDriftDiagram } from './DriftDiagrams';
 import { ModelledCard } from './ModelledCard';
@@ -26,7 +24,6 @@ interface DriftCardProps {
 /** The drift diagram, and what the current and the wind shifts did on each leg. */
 export function DriftCard({ report, records }: DriftCardProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const entries = useMemo(
     () =>
@@ -56,7 +53,7 @@ export function DriftCard({ report, records }: DriftCardProps): ReactElement {
 
   return (
     <ModelledCard
-      variant="flush"
+      variant="list"
       icon="git-branch-outline"
       title={t('weather.conditions.drift.title')}
     >
@@ -70,21 +67,15 @@ export function DriftCard({ report, records }: DriftCardProps): ReactElement {
         <SessionDriftDiagram report={report} records={records} />
       )}
       {rows.length > 0 && (
-        <View style={styles.table}>
-          <DataTable
-            columns={COLUMN_KEYS.map((key) => ({
-              label: t(`weather.conditions.drift.${key}`),
-              unit: 'metres',
-            }))}
-            rows={rows}
-            footnote={t('weather.conditions.drift.footnote')}
-          />
-        </View>
+        <DataTable
+          columns={COLUMN_KEYS.map((key) => ({
+            label: t(`weather.conditions.drift.${key}`),
+            unit: 'metres',
+          }))}
+          rows={rows}
+          footnote={t('weather.conditions.drift.footnote')}
+        />
       )}
     </ModelledCard>
   );
 }
-
-const useStyles = createStylesHook((colors) => ({
-  table: { borderTopWidth: 1, borderColor: colors.border },
-}));

@@ -1,29 +1,25 @@
 import { summarizeMarine } from '@luffline/core';
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Text } from '@/components/Text';
-import { useAction } from '@/hooks/useAction';
+import { useMarineRequest } from '@/hooks/useMarineRequest';
 import { useQuery } from '@/hooks/useQuery';
-import { useServices } from '@/hooks/useServices';
 
 import type { SummaryTabProps } from '../../types';
 import { DriftCard } from './DriftCard';
 import { MarineRequestStatus } from './MarineRequestStatus';
 import { CurrentCard, WavesCard } from './SeaStateCards';
 
-/** Fetches the session's waves and current the first time that it is shown. */
 export function MarineSection({ session, report, race }: SummaryTabProps): ReactElement {
   const { t } = useTranslation();
-  const { marineFetcher } = useServices().weather;
   const records = useQuery(
     ({ marineRecords }) => marineRecords.listRecords(session.id),
     [session.id],
   );
   const summary = summarizeMarine(records, race?.timeRange);
 
-  const ensureRecords = useEffectEvent(useAction(marineFetcher.ensureRecords).run);
-  useEffect(() => void ensureRecords(session.id), [session.id]);
+  useMarineRequest(session.id);
 
   return (
     <>

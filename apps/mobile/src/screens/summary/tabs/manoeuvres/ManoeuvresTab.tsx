@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card';
+import { MANOEUVRE_ICONS } from '@/components/manoeuvreIcons';
 import { DataTable } from '@/components/table/DataTable';
 import { formatNumber } from '@/i18n/format';
 import { formatRecovery } from '@/i18n/formatManoeuvre';
@@ -40,11 +41,7 @@ function AveragesCard({ type, summary }: AveragesCardProps): ReactElement | null
   });
 
   return (
-    <Card
-      variant="flush"
-      icon={type === 'tack' ? 'return-up-forward-outline' : 'return-down-forward-outline'}
-      title={formatCount(totalCount)}
-    >
+    <Card variant="flush" icon={MANOEUVRE_ICONS[type]} title={formatCount(totalCount)}>
       <DataTable
         columns={[
           { label: t('summary.columns.kept'), unit: 'percent' },

@@ -1,14 +1,13 @@
 import { sliceByTime, TACK_SIDES, type MarkLaylines, type SessionReport } from '@luffline/core';
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { DataTable } from '@/components/table/DataTable';
 import { TrackView } from '@/components/track/TrackView';
 import { formatNumber, formatTime, joinDetails } from '@/i18n/format';
 import { formatLegName } from '@/i18n/formatLeg';
-import { createStylesHook, useTheme } from '@/theme';
+import { useTheme } from '@/theme';
 
 interface LaylinesCardProps {
   /** Must have at least one entry in `laylines`. */
@@ -44,7 +43,6 @@ const LaylinesMap = memo(function LaylinesMap({
 /** Shows one windward mark at a time, because the laylines of several laps would coincide. */
 export function LaylinesCard({ report }: LaylinesCardProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const [selectedIndex, setSelectedIndex] = useState(0);
   const selected = report.laylines.at(selectedIndex) ?? report.laylines[0];
 
@@ -63,10 +61,8 @@ export function LaylinesCard({ report }: LaylinesCardProps): ReactElement {
   }));
 
   return (
-    <Card variant="flush" icon="triangle-outline" title={t('summary.race.laylines')}>
-      <View style={styles.map}>
-        <LaylinesMap report={report} laylines={selected} />
-      </View>
+    <Card variant="list" icon="triangle-outline" title={t('summary.race.laylines')}>
+      <LaylinesMap report={report} laylines={selected} />
       <DataTable
         columns={[{ label: t('summary.columns.overstood'), unit: 'metres' }]}
         rows={rows}
@@ -75,7 +71,3 @@ export function LaylinesCard({ report }: LaylinesCardProps): ReactElement {
     </Card>
   );
 }
-
-const useStyles = createStylesHook((colors) => ({
-  map: { borderBottomWidth: 1, borderColor: colors.border },
-}));

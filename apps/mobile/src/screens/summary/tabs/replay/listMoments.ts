@@ -9,7 +9,7 @@ import type { TFunction } from 'i18next';
 
 import type { IconName } from '@/components/Icon';
 
-export interface Moment {
+interface Moment {
   t: number;
   icon: IconName;
   title: string;

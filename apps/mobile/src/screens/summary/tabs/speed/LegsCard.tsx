@@ -35,7 +35,7 @@ export function LegsCard({ legs }: Pick<SessionReport, 'legs'>): ReactElement {
       <DataTable
         columns={createColumns(SPEED_METRICS, t)}
         rows={rows}
-        footnote={createFootnote(legs, t, t('summary.legs.hint'))}
+        footnote={createFootnote(legs, t('summary.legs.hint'), t)}
       />
     </Card>
   );

@@ -3,9 +3,10 @@ import type { ReactElement } from 'react';
 import type { SummaryTabProps } from '../../types';
 import { HeelTrimCard } from './HeelTrimCard';
 import { LegsCard } from './LegsCard';
-import { PointsOfSailCard, TargetsCard } from './PointOfSailCards';
+import { PointsOfSailCard } from './PointsOfSailCard';
 import { PolarPrompt } from './PolarPrompt';
 import { SpeedChartCard } from './SpeedChartCard';
+import { TargetsCard } from './TargetsCard';
 
 export function SpeedTab({ session, report }: SummaryTabProps): ReactElement {
   const { legs, wind, totals, pointsOfSail, heelTrimSeries } = report;

@@ -1,4 +1,4 @@
-import type { PointOfSail, SessionReport } from '@luffline/core';
+import type { SessionReport } from '@luffline/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,31 +7,15 @@ import { DataTable } from '@/components/table/DataTable';
 import { formatMetricValue } from '@/widgets/formatMetric';
 
 import { createColumns } from '../../statisticsTable';
-import { SteadySailingCard } from '../SteadySailingCard';
 
-type PointOfSailCardProps = Pick<SessionReport, 'pointsOfSail'>;
+const TARGET_TYPES = ['upwind', 'downwind'] as const;
 
-const POINTS_OF_SAIL: PointOfSail[] = ['upwind', 'reach', 'downwind'];
-
-export function PointsOfSailCard({ pointsOfSail }: PointOfSailCardProps): ReactElement {
+export function TargetsCard({
+  pointsOfSail,
+}: Pick<SessionReport, 'pointsOfSail'>): ReactElement | null {
   const { t } = useTranslation();
-  return (
-    <SteadySailingCard
-      icon="navigate-outline"
-      title={t('summary.speed.byPointOfSail')}
-      groups={POINTS_OF_SAIL.map((type) => ({
-        label: t(`common.pointOfSail.${type}`),
-        type,
-        statistics: pointsOfSail[type].both,
-      }))}
-    />
-  );
-}
-
-export function TargetsCard({ pointsOfSail }: PointOfSailCardProps): ReactElement | null {
-  const { t } = useTranslation();
-  const groups = POINTS_OF_SAIL.map((type) => ({ type, ...pointsOfSail[type].both })).filter(
-    ({ type, avgPctPolar }) => type !== 'reach' && avgPctPolar !== null,
+  const groups = TARGET_TYPES.map((type) => ({ type, ...pointsOfSail[type].both })).filter(
+    ({ avgPctPolar }) => avgPctPolar !== null,
   );
   if (groups.length === 0) return null;
   const isTargetMissing = groups.some(({ targetSpeedKn }) => targetSpeedKn === null);

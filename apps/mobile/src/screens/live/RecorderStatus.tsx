@@ -6,19 +6,6 @@ import { Figure } from '@/components/Figure';
 import { Text } from '@/components/Text';
 import { useRecorderState } from '@/hooks/useRecording';
 import { formatDuration } from '@/i18n/format';
-import { formatMetric } from '@/widgets/formatMetric';
-
-import { FittedCell } from './FittedCell';
-
-const RECORDER_FIELDS = { duration: 'elapsedS', distance: 'distanceNm' } as const;
-
-export function RecorderCell({ metric }: { metric: keyof typeof RECORDER_FIELDS }): ReactElement {
-  const { t } = useTranslation();
-  const reading = useRecorderState((state) =>
-    formatMetric(metric, state[RECORDER_FIELDS[metric]], t),
-  );
-  return <FittedCell {...reading} />;
-}
 
 /** The recorder's status and running time, which stay in view on every page. */
 export function RecorderStatus(): ReactElement {

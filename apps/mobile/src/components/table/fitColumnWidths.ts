@@ -1,0 +1,33 @@
+import { MONOSPACE_CHARACTER_WIDTH, spacing, typography } from '@/theme';
+
+import type { TableColumn, TableRow } from './types';
+
+// Widths in points at the default text size.
+const VALUE_CHARACTER_WIDTH = typography.number.fontSize * MONOSPACE_CHARACTER_WIDTH;
+const TEXT_CHARACTER_WIDTH = 7.2;
+const MIN_COLUMN_WIDTH = 32;
+const MIN_LABEL_WIDTH = 80;
+
+/** The width that the labels do not need goes to the value columns, up to this much each. */
+const MAX_COLUMN_PADDING = 20;
+
+/** Returns the width of each value column, or null if they do not fit in `tableWidth`. */
+export function fitColumnWidths(
+  columns: TableColumn[],
+  rows: TableRow[],
+  tableWidth: number,
+  fontScale: number,
+): number[] | null {
+  const minWidths = columns.map(({ label }, columnIndex) => {
+    const wordWidths = label.split(' ').map((word) => word.length * TEXT_CHARACTER_WIDTH);
+    const valueWidths = rows.map((row) => row.values[columnIndex].length * VALUE_CHARACTER_WIDTH);
+    return Math.ceil(fontScale * Math.max(MIN_COLUMN_WIDTH, ...wordWidths, ...valueWidths));
+  });
+  const columnsWidth = minWidths.reduce((sum, width) => sum + width + spacing.sm, 0);
+  const labelWidth = tableWidth - 2 * spacing.md - columnsWidth;
+  if (labelWidth < MIN_LABEL_WIDTH * fontScale) return null;
+  const textWidths = rows.map(({ label }) => label.length * TEXT_CHARACTER_WIDTH);
+  const spareWidth = Math.max(0, labelWidth - fontScale * Math.max(MIN_LABEL_WIDTH, ...textWidths));
+  const padding = Math.min(MAX_COLUMN_PADDING, Math.floor(spareWidth / (columns.length + 2)));
+  return minWidths.map((width) => width + padding);
+}

@@ -1,0 +1,17 @@
+import type { Unit } from '@/i18n/formatUnits';
+
+export interface TableColumn {
+  label: string;
+  unit?: Unit | null;
+}
+
+export interface TableRow {
+  key: string | number;
+  label: string;
+  /** A second line below the label. */
+  detail?: string;
+  /** One formatted value for each column, without its unit. */
+  values: string[];
+  onPress?(): void;
+  isSelected?: boolean;
+}

@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useRecorderState } from '@/hooks/useRecording';
+import { formatMetric } from '@/widgets/formatMetric';
+
+import { FittedCell } from './FittedCell';
+
+const RECORDER_FIELDS = { duration: 'elapsedS', distance: 'distanceNm' } as const;
+
+export function RecorderCell({ metric }: { metric: keyof typeof RECORDER_FIELDS }): ReactElement {
+  const { t } = useTranslation();
+  const reading = useRecorderState((state) =>
+    formatMetric(metric, state[RECORDER_FIELDS[metric]], t),
+  );
+  return <FittedCell {...reading} />;
+}
