@@ -62,41 +62,45 @@ export function WindDial({ twdDeg, onChange }: WindDialProps): ReactElement {
       : t('weather.dial.description', { twd: formatBearing(twdDeg) });
 
   return (
-    <GestureDetector gesture={gesture}>
-      <View
-        accessible
-        role="img"
-        aria-label={description}
-        style={styles.dial}
-        onLayout={handleLayout}
-      >
-        <Svg width="100%" height="100%" viewBox={VIEW_BOX}>
-          <Circle r={RING_RADIUS} fill={colors.water} stroke={colors.border} strokeWidth={2} />
-          <Path d={TICKS_PATH} stroke={colors.secondaryText} strokeWidth={1.5} />
-          {t('weather.dial.cardinalPoints', { returnObjects: true }).map((text, index) => (
-            <SvgLabel
-              key={text}
-              {...calculatePoint(index * 90, LABEL_RADIUS)}
-              text={text}
-              textAnchor="middle"
-              fontSize={17}
-              fontWeight="700"
-              color={colors.secondaryText}
-            />
-          ))}
-          {twdDeg !== null && (
-            <Path
-              d={ARROW_PATH + RING_MARKER_PATH}
-              fill={colors.primary}
-              transform={`rotate(${twdDeg})`}
-            />
-          )}
-        </Svg>
-      </View>
-    </GestureDetector>
+    <View style={styles.container}>
+      <GestureDetector gesture={gesture}>
+        <View
+          accessible
+          role="img"
+          aria-label={description}
+          style={styles.dial}
+          onLayout={handleLayout}
+        >
+          <Svg width="100%" height="100%" viewBox={VIEW_BOX}>
+            <Circle r={RING_RADIUS} fill={colors.water} stroke={colors.border} strokeWidth={2} />
+            <Path d={TICKS_PATH} stroke={colors.secondaryText} strokeWidth={1.5} />
+            {t('weather.dial.cardinalPoints', { returnObjects: true }).map((text, index) => (
+              <SvgLabel
+                key={text}
+                {...calculatePoint(index * 90, LABEL_RADIUS)}
+                text={text}
+                textAnchor="middle"
+                fontSize={17}
+                fontWeight="700"
+                color={colors.secondaryText}
+              />
+            ))}
+            {twdDeg !== null && (
+              <Path
+                d={ARROW_PATH + RING_MARKER_PATH}
+                fill={colors.primary}
+                transform={`rotate(${twdDeg})`}
+              />
+            )}
+          </Svg>
+        </View>
+      </GestureDetector>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  dial: { width: '100%', maxWidth: MAX_WIDTH, aspectRatio: 1, margin: 'auto' },
+  // Yoga applies `aspectRatio` before `maxWidth`, so a view with both would not be square.
+  container: { width: '100%', maxWidth: MAX_WIDTH, margin: 'auto' },
+  dial: { aspectRatio: 1 },
 });
