@@ -1,5 +1,4 @@
 import { createClockAdapter } from '@/adapters/clock';
-import type { Clock } from '@/ports/clock';
 import type { KeyValueStorage } from '@/ports/storage';
 
 import { createManualClock, type ManualClock } from '../standIns/clock';
@@ -15,7 +14,7 @@ const OFFSET_STORAGE_KEY = 'dev.clockOffsetMs';
 
 /** Keeps its lead over real time across reloads, so that time never runs backwards. */
 export async function createAcceleratedClock(storage: KeyValueStorage): Promise<AcceleratedClock> {
-  const realClock: Clock = createClockAdapter();
+  const realClock = createClockAdapter();
   let savedOffsetMs = Number(await storage.getItem(OFFSET_STORAGE_KEY));
   let previousRealMs = realClock.getTimeMs();
   let speed = 1;
@@ -28,7 +27,9 @@ export async function createAcceleratedClock(storage: KeyValueStorage): Promise<
     clock.advanceBy(elapsedMs + STEP_INTERVAL_MS * (speed - 1));
 
     const offsetMs = clock.getTimeMs() - previousRealMs;
-    if (offsetMs !== savedOffsetMs) void storage.setItem(OFFSET_STORAGE_KEY, String(offsetMs));
+    if (offsetMs !== savedOffsetMs) {
+      storage.setItem(OFFSET_STORAGE_KEY, String(offsetMs)).catch(console.error);
+    }
     savedOffsetMs = offsetMs;
   }, STEP_INTERVAL_MS);
 

@@ -44,7 +44,7 @@ export async function launchDevEnvironment(): Promise<DevEnvironment> {
     files: createDevFiles(),
     PagerView: ScrollPager,
   });
-  const playback = await launchPlayback({ clock, services, standIns });
+  const playback = launchPlayback({ clock, services, standIns });
 
   const environment = { clock, playback, services, standIns };
   // For the JavaScript console and the browser tests.

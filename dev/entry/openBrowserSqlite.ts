@@ -18,7 +18,7 @@ export async function openBrowserSqlite(): Promise<SqliteClient> {
 
   function saveDatabase(): void {
     isSaveScheduled = false;
-    void set(STORAGE_KEY, database.export());
+    set(STORAGE_KEY, database.export()).catch(console.error);
     // An export reopens the connection, which resets this pragma.
     database.run('PRAGMA foreign_keys = ON');
   }

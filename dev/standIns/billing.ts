@@ -1,6 +1,5 @@
-import { CodedError } from '@luffline/core';
+import { CodedError, DAY_MS } from '@luffline/core';
 import type { EntitlementStatus } from '@luffline/protocol';
-import { millisecondsInDay } from 'date-fns/constants';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Ports } from '@/ports';
@@ -26,7 +25,7 @@ const OFFERS: Offer[] = [
   { id: 'pro_yearly', period: 'year', price: '£39.99' },
   { id: 'pro_monthly', period: 'month', price: '£5.99' },
 ];
-const PERIOD_DURATIONS_MS = { month: 30 * millisecondsInDay, year: 365 * millisecondsInDay };
+const PERIOD_DURATIONS_MS = { month: 30 * DAY_MS, year: 365 * DAY_MS };
 /** A store remembers its subscription across restarts of the app. */
 const RECEIPT_STORAGE_KEY = 'dev.billingReceipt';
 

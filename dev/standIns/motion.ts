@@ -12,15 +12,15 @@ export interface FakeMotion extends MotionPort {
 
 function createFlatOrientation(attitude: Attitude): DeviceOrientation {
   const { sin, cos } = Math;
-  const heel = attitude.heelDeg * RADIANS_PER_DEG;
-  const pitch = attitude.pitchDeg * RADIANS_PER_DEG;
-  const heading = attitude.magneticHeadingDeg * RADIANS_PER_DEG;
+  const heelRad = attitude.heelDeg * RADIANS_PER_DEG;
+  const pitchRad = attitude.pitchDeg * RADIANS_PER_DEG;
+  const headingRad = attitude.magneticHeadingDeg * RADIANS_PER_DEG;
   return {
-    up: { x: -sin(heel) * cos(pitch), y: sin(pitch), z: cos(heel) * cos(pitch) },
+    up: { x: -sin(heelRad) * cos(pitchRad), y: sin(pitchRad), z: cos(heelRad) * cos(pitchRad) },
     north: {
-      x: cos(heading) * sin(pitch) * sin(heel) - sin(heading) * cos(heel),
-      y: cos(heading) * cos(pitch),
-      z: -cos(heading) * sin(pitch) * cos(heel) - sin(heading) * sin(heel),
+      x: cos(headingRad) * sin(pitchRad) * sin(heelRad) - sin(headingRad) * cos(heelRad),
+      y: cos(headingRad) * cos(pitchRad),
+      z: -cos(headingRad) * sin(pitchRad) * cos(heelRad) - sin(headingRad) * sin(heelRad),
     },
   };
 }

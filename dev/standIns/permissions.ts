@@ -10,9 +10,9 @@ export function createFakePermissions(): FakePermissions {
   const requests: string[] = [];
   let locationAccess: LocationAccess = 'always';
 
-  async function answerRequest<Answer>(name: string, answer: Answer): Promise<Answer> {
+  async function recordRequest<Result>(name: string, result: Result): Promise<Result> {
     requests.push(name);
-    return answer;
+    return result;
   }
 
   return {
@@ -23,10 +23,10 @@ export function createFakePermissions(): FakePermissions {
     getLocationAccess: async () => locationAccess,
     requestLocationAccess() {
       if (locationAccess === 'undetermined') locationAccess = 'always';
-      return answerRequest('location', locationAccess);
+      return recordRequest('location', locationAccess);
     },
-    requestMotionAccess: () => answerRequest('motion', true),
-    requestNotificationAccess: () => answerRequest('notifications', true),
-    openSettings: () => answerRequest('settings', undefined),
+    requestMotionAccess: () => recordRequest('motion', true),
+    requestNotificationAccess: () => recordRequest('notifications', true),
+    openSettings: () => recordRequest('settings', undefined),
   };
 }

@@ -1,4 +1,6 @@
-import { DAY_MS, setUpTestServer } from '@test/server/setUpTestServer';
+import { DAY_MS, MINUTE_MS } from '@luffline/core';
+
+import { setUpTestServer } from '@test/server/setUpTestServer';
 import { NORTHERLY_WIND, START_T } from '@test/support/buildTrack';
 import { seedBoat, seedSession } from '@test/support/seedPhone';
 
@@ -118,7 +120,7 @@ describe('download', () => {
     phone.services.repositories.sessions.updateSession(sessionId, { name: 'Renamed' });
     await syncPhones(phone);
 
-    await runDueRequests(otherPhone, 5 * 60_000);
+    await runDueRequests(otherPhone, 5 * MINUTE_MS);
 
     expect(listSessionNames(otherPhone)).toEqual(['Renamed']);
   });
@@ -194,7 +196,7 @@ describe('download', () => {
     unsubscribe();
 
     otherPhone.setDiskFull(false);
-    await runDueRequests(otherPhone, 15 * 60_000);
+    await runDueRequests(otherPhone, 15 * MINUTE_MS);
 
     expect(listSessionNames(otherPhone)).toEqual(['Club race', 'Training']);
   });

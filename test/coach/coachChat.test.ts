@@ -1,11 +1,11 @@
 import { listTopics } from '@luffline/server/src/coach/findingsAnswer/classifyQuestion';
 
 import { coach as coachTexts } from '@/i18n/en/coach';
+import { launchSignedInPhone } from '@test/account/syncPhones';
 import { setUpTestServer } from '@test/server/setUpTestServer';
 import { buildTrack } from '@test/support/buildTrack';
-import { launchTestPhone, type TestPhone } from '@test/support/launchTestPhone';
+import type { TestPhone } from '@test/support/launchTestPhone';
 import { seedSession } from '@test/support/seedPhone';
-import { signIn } from '@test/support/setPro';
 
 import { launchCoachPhone } from './launchCoachPhone';
 
@@ -133,9 +133,7 @@ describe('without a model', () => {
     const turn = await askQuestion(thread, 'How were my tacks?');
     thread.phone.clock.advanceBy(60_000);
     await waitForTurns(thread);
-    const secondPhone = await launchTestPhone({ apiUrl: server.url });
-
-    await signIn(secondPhone, thread.login);
+    const secondPhone = await launchSignedInPhone(server, thread.login);
 
     expect(await waitForTurns({ ...thread, phone: secondPhone })).toEqual([turn]);
   });

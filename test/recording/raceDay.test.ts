@@ -17,13 +17,13 @@ function finishRaceAfter(phone: TestPhone, durationS: number) {
 }
 
 test('three races keep their times through a late start, a recall and two kills', async () => {
-  let phone = await launchTestPhone({ startMs: START_T });
+  let phone = await launchTestPhone();
   const sessionId = await startRecording(phone);
 
   // Start is pressed 8 s late, and Sync corrects it at the two-minute signal.
   const timer = await startTimer(phone);
   playStraightTrack(phone, 52);
-  timer.sync();
+  timer.syncTimer();
   finishRaceAfter(phone, 828);
 
   // A general recall, and then a kill during the new countdown.

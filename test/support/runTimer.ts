@@ -8,7 +8,7 @@ export const THREE_MINUTE_CUES_S = [180, 120, ...FINAL_MINUTE_CUES_S];
 export async function startTimer({ services }: TestPhone) {
   const { sequences, timer } = services.start;
   sequences.selectSequence('3-2-1-0');
-  timer.start();
+  timer.startTimer();
   await services.recording.sensors.ensureRunning();
   return timer;
 }
@@ -34,7 +34,7 @@ export async function launchPhoneWithoutTimeouts() {
     scheduleTimeout: () => () => {},
     yieldToUi: async () => {},
   };
-  const phone = await launchTestPhone({ startMs: START_T, ports: { clock } });
+  const phone = await launchTestPhone({ ports: { clock } });
   clock.getTimeMs = phone.clock.getTimeMs;
   return phone;
 }

@@ -24,7 +24,7 @@ export async function seedSession(phone: TestPhone, seed: SessionSeed = {}) {
   const sessionId = sessions.gpx.importTrack({
     name: seed.name ?? 'Club race',
     boatId: seed.boatId ?? boats.findActiveBoat()?.id ?? seedBoat(phone),
-    trackPoints: seed.trackPoints ?? buildTackTrack({ entrySpeedKn: 6, minSpeedKn: 4.8 }),
+    trackPoints: seed.trackPoints ?? buildTackTrack(),
   });
   for (const windRecord of seed.windRecords ?? []) {
     repositories.windRecords.saveRecord({ ...windRecord, id: ports.ids.createId(), sessionId });

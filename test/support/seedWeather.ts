@@ -1,4 +1,4 @@
-import type { WindRecord } from '@luffline/core';
+import { HOUR_MS, type WindRecord } from '@luffline/core';
 
 import { buildTrack, START_T } from './buildTrack';
 import { buildFields } from './buildWeather';
@@ -14,7 +14,7 @@ export const VENUE = { lat: 50.5, lon: -2.5 };
  */
 export async function seedWeather({ repositories }: TestServer) {
   const values = { windEast: 5, windNorth: 0, waveHeight: 1.2, currentEast: 0.5, currentNorth: 0 };
-  const times = [START_T, START_T + 3 * 3_600_000];
+  const times = [START_T, START_T + 3 * HOUR_MS];
   await repositories.weather.saveFields(times.flatMap((validT) => buildFields(values, { validT })));
 }
 

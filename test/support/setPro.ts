@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
+import { DAY_MS } from '@luffline/core';
 import type { EntitlementStatus } from '@luffline/protocol';
-import { millisecondsInDay } from 'date-fns/constants';
 
 import type { TestPhone } from './launchTestPhone';
 import type { TestServer } from './startTestServer';
 
-export const PRO_DURATION_MS = 365 * millisecondsInDay;
+export const PRO_DURATION_MS = 365 * DAY_MS;
 
 function saveEntitlement({ services, clock }: TestPhone, status: EntitlementStatus) {
   const { credentials, entitlement } = services.account;

@@ -1,8 +1,7 @@
-import { setImmediate } from 'node:timers/promises';
-
 import type { WatchAction } from '@luffline/protocol';
 
 import type { TestPhone } from './launchTestPhone';
+import { flushPromises } from './recordTrack';
 
 const LATENCY_MS = 500;
 
@@ -20,7 +19,7 @@ export function openWatchApp({ clock, standIns: { watch } }: TestPhone) {
 export async function issueWatchCommand({ clock, standIns }: TestPhone, action: WatchAction) {
   standIns.watch.issueCommand(action);
   clock.advanceBy(LATENCY_MS);
-  await setImmediate();
+  await flushPromises();
   clock.advanceBy(LATENCY_MS);
 }
 

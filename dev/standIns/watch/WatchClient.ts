@@ -3,17 +3,21 @@ import {
   calculateRemainingS,
   canSyncCountdown,
   convertMinutesToSeconds,
+  roundToDecimals,
 } from '@luffline/core';
-import { WATCH_PROTOCOL_VERSION, decodePhoneMessage } from '@luffline/protocol';
-import type { PhoneMessage, WatchAction, WatchRequest } from '@luffline/protocol';
+import {
+  WATCH_PROTOCOL_VERSION,
+  decodePhoneMessage,
+  type PhoneMessage,
+  type WatchAction,
+  type WatchRequest,
+} from '@luffline/protocol';
 
-import { MISSING_VALUE, formatDuration } from '@/i18n/format';
-import { formatCountdown } from '@/i18n/formatCountdown';
+import { MISSING_VALUE, formatCountdown, formatDuration } from '@/i18n/format';
 
 import { CommandTracker } from './CommandTracker';
 import { PhoneClock } from './PhoneClock';
-import { PulseScheduler } from './PulseScheduler';
-import type { Pulse } from './PulseScheduler';
+import { PulseScheduler, type Pulse } from './PulseScheduler';
 import type { ConnectionStatus, WatchDisplay } from './WatchDisplay';
 
 const TICK_INTERVAL_MS = 1000;
@@ -25,7 +29,7 @@ const BACKGROUND_EXECUTION_TIMEOUT_MS = 600_000;
 /** Keeps the app running until the gun's pulse has finished. */
 const GUN_PULSE_MARGIN_MS = 2000;
 
-export interface TickResult {
+interface TickResult {
   display: WatchDisplay;
   request: WatchRequest | null;
   pulse: Pulse | null;
@@ -180,5 +184,5 @@ function getVmgDirection(vmgKn: number | null): WatchDisplay['vmgDirection'] {
 
 /** Formats the magnitude of `speedKn` with one decimal. */
 function formatSpeed(speedKn: number | null): string {
-  return speedKn === null ? MISSING_VALUE : (Math.round(Math.abs(speedKn) * 10) / 10).toFixed(1);
+  return speedKn === null ? MISSING_VALUE : roundToDecimals(Math.abs(speedKn), 1).toFixed(1);
 }

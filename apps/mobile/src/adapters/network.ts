@@ -5,7 +5,7 @@ import type { NetworkPort } from '@/ports/network';
 
 export function createNetworkAdapter(): NetworkPort {
   const { getState, setState, subscribe } = createStore<boolean>(() => true);
-  // NetInfo's own probe would poll a Google address. A failed request shows the same thing.
+  // NetInfo's own probe would poll a Google address. A failed request detects an outage too.
   NetInfo.configure({ reachabilityShouldRun: () => false });
   NetInfo.addEventListener(({ isConnected }) => setState(isConnected !== false));
   return { isOnline: getState, subscribe };

@@ -16,7 +16,7 @@ import {
 import type { Database } from './openDatabase';
 import { accounts, type EntityType, type EntityVersion } from './schema';
 
-/** Notes user edits for sync. Call it inside the transaction that makes the edit. */
+/** Records user edits for sync. Call it inside the transaction that makes the edit. */
 export interface ChangeLog {
   /** Call after the row is written. Sets the row's `accountId`, where it has one. */
   recordSave(entityType: EntityType, entityId: string): void;
@@ -54,7 +54,7 @@ export function createChangeLog(database: Database, clock: Clock): ChangeLog {
       isDeleted,
       status: 'pending',
       localRevision: current.localRevision + 1,
-      // An edit must beat the version that it replaces, even on a phone whose clock is behind.
+      // `updatedAt` must exceed the replaced version's, even on a phone whose clock is behind.
       updatedAt: Math.max(clock.getTimeMs(), current.updatedAt + 1),
     };
   }

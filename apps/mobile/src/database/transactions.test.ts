@@ -15,7 +15,7 @@ test('rolls back nested writes when the outer work throws', async () => {
   expect(boats.listBoats()).toEqual([]);
 });
 
-test('announces nested writes as one commit', async () => {
+test('notifies subscribers once for nested writes', async () => {
   const phone = await launchTestPhone();
   const listener = jest.fn();
   phone.services.databaseStore.subscribe(listener);

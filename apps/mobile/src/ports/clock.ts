@@ -5,6 +5,6 @@ export interface Clock {
   getTimeMs(): number;
   /** Does not fire on a locked Android phone. Work that must run then uses background ticks. */
   scheduleTimeout(callback: () => void, delayMs: number): CancelTimeout;
-  /** Resolves after pending touches and renders have had their turn. */
+  /** Resolves after pending touches and renders have been processed. */
   yieldToUi(): Promise<void>;
 }

@@ -19,7 +19,7 @@ import type { SqliteClient } from './sqlite';
 import type { KeyValueStorage } from './storage';
 import type { WatchTransport } from './watch';
 
-/** Everything that an entry point hands to the app. */
+/** Everything that an entry point passes to the app. */
 export interface Ports {
   /** The server's base URL, or null in a build that has no server. */
   apiUrl: string | null;

@@ -6,7 +6,7 @@ import type { DatabaseStore } from '@/store/databaseStore';
 import type { SettingsStore } from '@/store/settingsStore';
 import type { ToastStore } from '@/store/toastStore';
 
-/** What every feature's services are built from. */
+/** The dependencies that all services share. */
 export interface ServiceContext {
   ports: Ports;
   repositories: Repositories;

@@ -12,7 +12,7 @@ import { launchAccountServices, type AccountServices } from './account';
 import { createBoatService, type BoatService } from './boats/boatService';
 import { launchCoachServices, type CoachServices } from './coach';
 import type { ServiceContext } from './context';
-import { launchPolarServices, type PolarServices } from './polars';
+import { createPolarServices, type PolarServices } from './polars';
 import { launchRecordingServices, type RecordingServices } from './recording';
 import { launchSessionServices, type SessionServices } from './sessions';
 import { launchStartServices, type StartServices } from './start';
@@ -55,7 +55,7 @@ export async function launchServices(ports: Ports): Promise<Services> {
   const context = await createServiceContext(ports);
   const boats = createBoatService(context);
   const sessions = launchSessionServices(context);
-  const polars = launchPolarServices({ ...context, sessions });
+  const polars = createPolarServices({ ...context, sessions });
   const account = await launchAccountServices(context);
   const weather = await launchWeatherServices({ ...context, account });
   const coach = launchCoachServices({ ...context, account, sessions });

@@ -75,8 +75,14 @@ test.each([
   const { nativeSensors, motion } = createAdapters();
   const listener = jest.fn();
   motion.subscribe(listener);
-  const halfAngle = (angleDeg * Math.PI) / 360;
-  const quaternion = { w: Math.cos(halfAngle), x: 0, y: 0, z: 0, [axis]: Math.sin(halfAngle) };
+  const halfAngleRad = (angleDeg * Math.PI) / 360;
+  const quaternion = {
+    w: Math.cos(halfAngleRad),
+    x: 0,
+    y: 0,
+    z: 0,
+    [axis]: Math.sin(halfAngleRad),
+  };
 
   nativeSensors.emit('onRotation', quaternion);
 

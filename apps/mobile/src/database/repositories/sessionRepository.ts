@@ -1,7 +1,7 @@
 import { CodedError } from '@luffline/core';
 import { and, desc, eq, inArray, isNotNull, isNull, lte, ne, type SQL } from 'drizzle-orm';
 
-import { boats, sessions, type Session } from '../schema';
+import { boats, FINISHED_STATES, sessions, UNFINISHED_STATES, type Session } from '../schema';
 import { isVisible } from '../visibility';
 import type { RepositoryContext } from './context';
 import { invalidateAnalyses } from './invalidateAnalyses';
@@ -80,7 +80,7 @@ export function createSessionRepository({
     listSessions: (boatId) =>
       selectSessions(
         isNull(sessions.deletedAt),
-        inArray(sessions.state, ['finished', 'processed']),
+        inArray(sessions.state, FINISHED_STATES),
         boatId === undefined ? undefined : eq(sessions.boatId, boatId),
       ),
 
@@ -92,7 +92,7 @@ export function createSessionRepository({
     findSession,
 
     findUnfinishedSession: () =>
-      selectSessions(inArray(sessions.state, ['recording', 'paused'])).at(0) ?? null,
+      selectSessions(inArray(sessions.state, UNFINISHED_STATES)).at(0) ?? null,
 
     insertSession: (session) =>
       runTransaction(() => {

@@ -50,3 +50,6 @@ export const sessionRecordColumns = {
 };
 
 export type Session = typeof sessions.$inferSelect;
+
+export const UNFINISHED_STATES: Session['state'][] = ['recording', 'paused'];
+export const FINISHED_STATES: Session['state'][] = ['finished', 'processed'];

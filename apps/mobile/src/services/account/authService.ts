@@ -49,7 +49,7 @@ export function createAuthService({
     }
   }
 
-  async function logIn(path: string, body: LoginRequest): Promise<void> {
+  async function requestLogin(path: string, body: LoginRequest): Promise<void> {
     const login = await api.sendRequest({
       method: 'POST',
       path,
@@ -77,8 +77,8 @@ export function createAuthService({
     startRegistration: (body) => api.sendRequest({ method: 'POST', path: '/auth/register', body }),
     requestCode: (email) =>
       api.sendRequest({ method: 'POST', path: '/auth/code', body: { email } }),
-    signIn: (request) => logIn('/auth/login', request),
-    setPassword: (request) => logIn('/auth/password', request),
+    signIn: (request) => requestLogin('/auth/login', request),
+    setPassword: (request) => requestLogin('/auth/password', request),
 
     async signOut({ shouldRemoveSyncedData }) {
       const accountId = credentials.getAccountId();

@@ -8,8 +8,8 @@ beforeEach(async () => {
   await makePro(phone);
 });
 
-function acquireHold({ services, clock }: TestPhone, startedAtMs = clock.getTimeMs()) {
-  return services.account.entitlement.acquireHold(startedAtMs);
+function acquireHold({ services, clock }: TestPhone, startedAt = clock.getTimeMs()) {
+  return services.account.entitlement.acquireHold(startedAt);
 }
 
 test('keeps Pro across a restart without a server', async () => {
@@ -42,10 +42,10 @@ test('ends Pro only when the last hold is released', () => {
 });
 
 test('keeps Pro for a hold that resumes after a restart', async () => {
-  const startedAtMs = phone.clock.getTimeMs();
+  const startedAt = phone.clock.getTimeMs();
   const restartedPhone = await phone.restart(PRO_DURATION_MS + 1);
 
-  acquireHold(restartedPhone, startedAtMs);
+  acquireHold(restartedPhone, startedAt);
 
   expect(isPro(restartedPhone)).toBe(true);
 });

@@ -1,5 +1,5 @@
+import { DAY_MS, HOUR_MS } from '@luffline/core';
 import type { Entitlement } from '@luffline/protocol';
-import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 
 import type { CancelTimeout } from '@/ports/clock';
 import type { AuthStore } from '@/store/authStore';
@@ -12,10 +12,10 @@ type ReleaseHold = () => void;
 export interface EntitlementService {
   store: EntitlementStore;
   /**
-   * Until the hold is released, Pro stays unlocked for a user who had it at `startedAtMs`, and a
+   * Until the hold is released, Pro stays unlocked for a user who had it at `startedAt`, and a
    * 401 does not open sign-in. After a restart, pass the activity's original start time.
    */
-  acquireHold(startedAtMs: number): ReleaseHold;
+  acquireHold(startedAt: number): ReleaseHold;
   /** Caches the server's response. Ignores the entitlement of an account that is signed out. */
   saveEntitlement(entitlement: Entitlement): void;
 }
@@ -25,9 +25,9 @@ type EntitlementDependencies = Pick<ServiceContext, 'ports' | 'repositories'> & 
 };
 
 /** A timeout of more than 2^31 ms, about 25 days, would fire at once. */
-const MAX_TIMEOUT_MS = millisecondsInDay;
+const MAX_TIMEOUT_MS = DAY_MS;
 /** Keeps Pro unlocked when the server grants it but this phone's clock has passed `expiresAt`. */
-const MIN_CACHE_DURATION_MS = millisecondsInHour;
+const MIN_CACHE_DURATION_MS = HOUR_MS;
 
 export function launchEntitlementService({
   ports: { appState, clock },
@@ -36,7 +36,7 @@ export function launchEntitlementService({
 }: EntitlementDependencies): EntitlementService {
   const { accounts } = repositories.sync;
   const store = createEntitlementStore();
-  const holds = new Set<{ startedAtMs: number }>();
+  const holds = new Set<{ startedAt: number }>();
   let cancelExpiryTimeout: CancelTimeout | undefined;
 
   function updateStore(): void {
@@ -56,7 +56,7 @@ export function launchEntitlementService({
       entitlement: account?.entitlement ?? null,
       isEntitled,
       isHeld: holds.size > 0,
-      isPro: isEntitled || [...holds].some(({ startedAtMs }) => startedAtMs <= proEndsAt),
+      isPro: isEntitled || [...holds].some(({ startedAt }) => startedAt <= proEndsAt),
     });
   }
 
@@ -68,8 +68,8 @@ export function launchEntitlementService({
   return {
     store,
 
-    acquireHold(startedAtMs) {
-      const hold = { startedAtMs };
+    acquireHold(startedAt) {
+      const hold = { startedAt };
       holds.add(hold);
       updateStore();
       return () => {

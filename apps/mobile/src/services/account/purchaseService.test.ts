@@ -1,10 +1,12 @@
+import { DAY_MS } from '@luffline/core';
+
 import {
   launchSignedInPhone,
   runDueRequests,
   syncPhones,
   type TestAccount,
 } from '@test/account/syncPhones';
-import { DAY_MS, setUpTestServer } from '@test/server/setUpTestServer';
+import { setUpTestServer } from '@test/server/setUpTestServer';
 import type { TestPhone } from '@test/support/launchTestPhone';
 import { isPro, signIn } from '@test/support/setPro';
 

@@ -1,14 +1,14 @@
-import { CodedError } from '@luffline/core';
+import { CodedError, MINUTE_MS } from '@luffline/core';
 
 import type { StoredRequest } from '@/database/schema';
 import type { CancelTimeout } from '@/ports/clock';
 
 import type { ServiceContext } from '../context';
-import { isStorageFullError } from '../errors';
+import { convertToCodedError } from '../errors';
 import { isTransientError } from './apiErrors';
 
 const FIRST_RETRY_DELAY_MS = 5000;
-const MAX_RETRY_DELAY_MS = 15 * 60_000;
+const MAX_RETRY_DELAY_MS = 15 * MINUTE_MS;
 
 export interface QueuedRequest<Payload> {
   key: string;
@@ -38,12 +38,6 @@ interface ChannelOptions<Payload> {
   getOwnerId(): string | null;
   canSend(): boolean;
   handleRequest(payload: Payload): Promise<void>;
-}
-
-function convertToCodedError(error: unknown): CodedError {
-  if (error instanceof CodedError) return error;
-  const code = isStorageFullError(error) ? 'common.errors.storageFull' : 'common.errors.unexpected';
-  return new CodedError(code, 'handleRequest threw an error without a code');
 }
 
 function calculateRetryDelayMs(attemptCount: number, { parameters }: CodedError): number {

@@ -21,7 +21,7 @@ export function createBoatService({
   ports: { clock, ids },
   repositories: { boats },
   settingsStore,
-}: ServiceContext): BoatService {
+}: Pick<ServiceContext, 'ports' | 'repositories' | 'settingsStore'>): BoatService {
   return {
     createBoat(details) {
       const id = ids.createId();

@@ -13,7 +13,7 @@ import type { Boat, Session } from '@/database/schema';
 import type { Analyzer } from '../sessions/analyzer';
 import { findStartLine } from '../start/storedLines';
 
-/** What the findings and the coach's request are computed from. */
+/** The input of the findings and of the coach request. */
 export interface CoachInput extends ReviewInput {
   races: (ReviewedRace & { number: number })[];
   /** Null when the input covers the whole session. */

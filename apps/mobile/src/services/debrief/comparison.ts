@@ -20,10 +20,10 @@ import {
 import type { Repositories } from '@/database/repositories';
 import type { Session } from '@/database/schema';
 
-import type { Analyzer } from '../sessions/analyzer';
+import { loadSessionInput, type Analyzer } from '../sessions/analyzer';
 
 /** A session, or one race of it. */
-export interface ComparisonInput {
+interface ComparisonInput {
   session: Session;
   timeRange?: TimeRange;
 }
@@ -107,10 +107,7 @@ export function loadComparison(
     // An imported track has no races, so it takes the race that was chosen for the other boat.
     const timeRange = ownRange ?? inputs[1 - index].timeRange;
     if (index === windSourceIndex) return analyzer.getAnalysis(session, timeRange);
-    const trackPoints = repositories.tracks.listPoints(session.id);
-    const polar = repositories.polars.findActivePolar(session.boatId);
-    const { headingSource } = session;
-    return analyzeSession({ trackPoints, windRecords, polar, headingSource, timeRange });
+    return analyzeSession({ ...loadSessionInput(repositories, session), windRecords, timeRange });
   });
 
   const tracks = mapPair(analyses, ({ samples }) => sliceByTime(samples, overlap));

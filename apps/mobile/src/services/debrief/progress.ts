@@ -10,7 +10,7 @@ import {
 
 import type { Repositories } from '@/database/repositories';
 
-export interface BoatProgress {
+interface BoatProgress {
   /** Oldest first. */
   sessions: ProgressSession[];
   bands: BandProgress[];
@@ -19,7 +19,7 @@ export interface BoatProgress {
 
 type ProgressRepositories = Pick<Repositories, 'progress'>;
 
-/** Bounds the cost of a heatmap, and keeps it about recent form. */
+/** Bounds the cost of a heatmap, and limits it to recent sessions. */
 export const MAX_HEATMAP_SESSION_COUNT = 50;
 
 export function loadProgress({ progress }: ProgressRepositories, boatId: string): BoatProgress {

@@ -32,7 +32,7 @@ export function createReplayPlayer({ tracks, timeRange }: Replay, clock: Clock):
 
   function scheduleFrame(previousFrameMs: number): void {
     cancelFrame = clock.scheduleTimeout(() => {
-      // Advancing by elapsed time keeps the speed true on a phone that drops frames.
+      // Advancing by elapsed time keeps `speed` accurate on a phone that drops frames.
       const frameMs = clock.getTimeMs();
       const { t, speed } = store.getState();
       scheduleFrame(frameMs);

@@ -10,9 +10,11 @@ export interface PolarServices {
   learning: PolarLearning;
 }
 
-export function launchPolarServices(
-  dependencies: ServiceContext & { sessions: SessionServices },
-): PolarServices {
+interface PolarDependencies extends Pick<ServiceContext, 'ports' | 'repositories'> {
+  sessions: Pick<SessionServices, 'analyzer'>;
+}
+
+export function createPolarServices(dependencies: PolarDependencies): PolarServices {
   return {
     library: createPolarLibrary(dependencies),
     transfer: createPolarTransfer(dependencies.ports),

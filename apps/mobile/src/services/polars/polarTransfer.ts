@@ -1,9 +1,9 @@
 import { formatPolarCsv, parsePolar, validatePolarFileSize, type PolarGrid } from '@luffline/core';
 
+import type { Ports } from '@/ports';
 import type { PickedFile } from '@/ports/files';
 import { createPolarImportStore, type PolarImportStore } from '@/store/polarImportStore';
 
-import type { ServiceContext } from '../context';
 import { createFileName } from '../createFileName';
 
 export interface PolarTransfer {
@@ -13,7 +13,10 @@ export interface PolarTransfer {
   exportPolar(name: string, grid: PolarGrid): Promise<void>;
 }
 
-export function createPolarTransfer({ clock, files }: ServiceContext['ports']): PolarTransfer {
+export function createPolarTransfer({
+  clock,
+  files,
+}: Pick<Ports, 'clock' | 'files'>): PolarTransfer {
   const store = createPolarImportStore();
   return {
     store,

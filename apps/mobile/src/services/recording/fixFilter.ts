@@ -1,13 +1,13 @@
 import type { Fix } from '@/ports/location';
 
 const MAX_ACCURACY_M = 50;
-/** Thins fixes to 1 Hz. Comparing whole seconds would drop those that jitter around a boundary. */
+/** Downsamples fixes to 1 Hz. Comparing whole seconds would drop those that jitter around a boundary. */
 const MIN_FIX_SPACING_MS = 800;
 /** A repeat of an older fix passes, and the track's primary key then ignores it. */
 const RECENT_FIX_COUNT = 60;
 
-/** Returns the new and usable fixes of one delivery, in time order. */
-export type FixFilter = (fixes: Fix[]) => Fix[];
+/** Returns the new and usable fixes of one batch, in time order. */
+type FixFilter = (fixes: Fix[]) => Fix[];
 
 function isUsableFix({ lat, lon, accuracyM }: Fix): boolean {
   const isAccurate = accuracyM === null || accuracyM <= MAX_ACCURACY_M;
@@ -15,15 +15,15 @@ function isUsableFix({ lat, lon, accuracyM }: Fix): boolean {
 }
 
 export function createFixFilter(): FixFilter {
-  const recentTimes: number[] = [];
+  const recentTimesMs: number[] = [];
 
   return (fixes) => {
     const acceptedFixes: Fix[] = [];
     for (const fix of fixes.filter(isUsableFix).sort((first, second) => first.t - second.t)) {
-      if (recentTimes.some((t) => Math.abs(fix.t - t) < MIN_FIX_SPACING_MS)) continue;
+      if (recentTimesMs.some((t) => Math.abs(fix.t - t) < MIN_FIX_SPACING_MS)) continue;
       acceptedFixes.push(fix);
-      recentTimes.push(fix.t);
-      if (recentTimes.length > RECENT_FIX_COUNT) recentTimes.shift();
+      recentTimesMs.push(fix.t);
+      if (recentTimesMs.length > RECENT_FIX_COUNT) recentTimesMs.shift();
     }
     return acceptedFixes;
   };

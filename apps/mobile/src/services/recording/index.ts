@@ -55,9 +55,9 @@ export async function launchRecordingServices(
   function handleFixes(fixes: Fix[]): void {
     try {
       const points = filterFixes(fixes).map(attitudeTracker.createSensorPoint);
-      // Stored before it is shown, so that a subscriber's defect cannot lose a point.
+      // Stored before it is published, so that a subscriber's defect cannot lose a point.
       recorder.recordPoints(points);
-      instruments.showDelivery(fixes, points);
+      instruments.publishFixes(fixes, points);
     } catch (error) {
       crashReporter.reportError(error, 'handleFixes');
     }

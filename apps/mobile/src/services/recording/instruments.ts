@@ -23,10 +23,10 @@ import type { AttitudeTracker, SensorPoint } from './attitudeTracker';
 import { calculateWindValues } from './windValues';
 
 /** Keeps the live store current whenever the sensors run, with or without a recording. */
-export interface Instruments {
+interface Instruments {
   store: LiveStore;
-  /** `fixes` is a whole delivery, and `points` are made from its usable fixes. */
-  showDelivery(fixes: Fix[], points: SensorPoint[]): void;
+  /** `fixes` is an unfiltered batch, and `points` are made from its usable fixes. */
+  publishFixes(fixes: Fix[], points: SensorPoint[]): void;
   handleTick(): void;
 }
 
@@ -125,7 +125,7 @@ export function launchInstruments({
 
   return {
     store,
-    showDelivery(fixes, points) {
+    publishFixes(fixes, points) {
       latestFix = fixes.reduce(selectLatest, latestFix);
       latestPoint = points.reduce(selectLatest, latestPoint);
       updateStore();

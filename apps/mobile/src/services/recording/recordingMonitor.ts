@@ -4,7 +4,7 @@ import type { ServiceContext } from '../context';
 import type { Recorder } from './recorder';
 import { isPreciseAccess } from './sensorController';
 
-export interface RecordingMonitor {
+interface RecordingMonitor {
   handleTick(): void;
 }
 

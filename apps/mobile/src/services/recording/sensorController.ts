@@ -54,7 +54,7 @@ export function launchSensorController({
         title: i18n.t('live.backgroundNotification.title'),
         body: i18n.t('live.backgroundNotification.body'),
       });
-      // The first delivery can be a cached fix from another place.
+      // The first batch can hold a cached fix from an earlier position.
       await location.startUpdates((fixes) => onFixes(fixes.filter(({ t }) => t >= startT)));
     } catch (error) {
       // In the background a refusal is expected, and `isRunning` tells the caller.

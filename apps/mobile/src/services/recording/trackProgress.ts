@@ -1,5 +1,4 @@
-import { MAX_FIX_INTERVAL_MS, splitSegments, type TrackPoint } from '@luffline/core';
-import { millisecondsInHour } from 'date-fns/constants';
+import { HOUR_MS, MAX_FIX_INTERVAL_MS, splitSegments, type TrackPoint } from '@luffline/core';
 
 import { STALE_AGE_MS } from '@/store/liveStore';
 import type { RecorderState } from '@/store/recorderStore';
@@ -19,7 +18,7 @@ export interface TrackProgress {
 function calculateStepNm(from: TrackPoint, to: TrackPoint): number {
   const durationMs = to.t - from.t;
   const isGap = from.segmentIndex !== to.segmentIndex || durationMs > MAX_FIX_INTERVAL_MS;
-  return isGap ? 0 : ((to.sogKn ?? 0) * durationMs) / millisecondsInHour;
+  return isGap ? 0 : ((to.sogKn ?? 0) * durationMs) / HOUR_MS;
 }
 
 /** Continues from `storedPoints`, which are in time order. */
@@ -63,14 +62,14 @@ export function createTrackProgress(storedPoints: TrackPoint[]): TrackProgress {
     },
 
     getTotals(t) {
-      const openSegment = segment?.endT === Infinity ? segment : null;
-      const openDurationMs = openSegment ? t - openSegment.startT : 0;
+      const activeSegment = segment?.endT === Infinity ? segment : null;
+      const openDurationMs = activeSegment ? t - activeSegment.startT : 0;
       return {
         elapsedS: Math.floor((closedDurationMs + openDurationMs) / 1000),
         distanceNm,
         isReceivingFixes:
           latestPoint !== null &&
-          latestPoint.segmentIndex === openSegment?.index &&
+          latestPoint.segmentIndex === activeSegment?.index &&
           t - latestPoint.t < STALE_AGE_MS,
       };
     },

@@ -12,7 +12,7 @@ export interface TrackWriter {
   hasQueuedPoints(): boolean;
 }
 
-/** Bounds the cost of a failed retry, and spares a long queue one disk sync for each point. */
+/** Bounds the cost of a failed retry, while a long queue needs one disk sync per batch. */
 const MAX_BATCH_POINT_COUNT = 100;
 
 export function createTrackWriter(

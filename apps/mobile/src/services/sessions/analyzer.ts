@@ -1,4 +1,9 @@
-import { analyzeSession, type SessionAnalysis, type TimeRange } from '@luffline/core';
+import {
+  analyzeSession,
+  type SessionAnalysis,
+  type SessionInput,
+  type TimeRange,
+} from '@luffline/core';
 
 import type { Repositories } from '@/database/repositories';
 import type { Session } from '@/database/schema';
@@ -8,7 +13,9 @@ export interface Analyzer {
   getAnalysis(session: Session, timeRange?: TimeRange): SessionAnalysis;
 }
 
-/** Compare needs the most: two sessions and one race of each. */
+type InputRepositories = Pick<Repositories, 'polars' | 'tracks' | 'windRecords'>;
+
+/** The Compare screen reads two sessions and one race of each. */
 const MAX_CACHE_ENTRY_COUNT = 4;
 
 /** Equal keys give equal analyses. */
@@ -16,11 +23,19 @@ export function createAnalysisKey(session: Session, timeRange?: TimeRange): stri
   return [session.id, session.inputRevision, timeRange?.startT, timeRange?.endT].join();
 }
 
-export function createAnalyzer({
-  tracks,
-  windRecords,
-  polars,
-}: Pick<Repositories, 'tracks' | 'windRecords' | 'polars'>): Analyzer {
+export function loadSessionInput(
+  { polars, tracks, windRecords }: InputRepositories,
+  session: Session,
+): SessionInput {
+  return {
+    trackPoints: tracks.listPoints(session.id),
+    windRecords: windRecords.listRecords(session.id),
+    polar: polars.findActivePolar(session.boatId),
+    headingSource: session.headingSource,
+  };
+}
+
+export function createAnalyzer(repositories: InputRepositories): Analyzer {
   /** Most recently used first. */
   let cache: { key: string; analysis: SessionAnalysis }[] = [];
 
@@ -29,13 +44,7 @@ export function createAnalyzer({
       const key = createAnalysisKey(session, timeRange);
       const analysis =
         cache.find((entry) => entry.key === key)?.analysis ??
-        analyzeSession({
-          trackPoints: tracks.listPoints(session.id),
-          windRecords: windRecords.listRecords(session.id),
-          polar: polars.findActivePolar(session.boatId),
-          headingSource: session.headingSource,
-          timeRange,
-        });
+        analyzeSession({ ...loadSessionInput(repositories, session), timeRange });
       const otherEntries = cache.filter((entry) => entry.key !== key);
       cache = [{ key, analysis }, ...otherEntries].slice(0, MAX_CACHE_ENTRY_COUNT);
       return analysis;

@@ -10,7 +10,9 @@ export interface SessionServices {
   gpx: GpxTransfer;
 }
 
-export function launchSessionServices(context: ServiceContext): SessionServices {
+export function launchSessionServices(
+  context: Pick<ServiceContext, 'ports' | 'repositories' | 'databaseStore'>,
+): SessionServices {
   launchPurge(context);
   const analyzer = createAnalyzer(context.repositories);
   return {

@@ -1,7 +1,7 @@
+import { DAY_MS } from '@luffline/core';
+
 import { launchTestPhone } from '@test/support/launchTestPhone';
 import { seedSession } from '@test/support/seedPhone';
-
-const DAY_MS = 86_400_000;
 
 async function launchWithDeletedSession() {
   const phone = await launchTestPhone();

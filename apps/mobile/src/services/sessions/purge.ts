@@ -1,12 +1,12 @@
-import { millisecondsInDay } from 'date-fns/constants';
+import { DAY_MS } from '@luffline/core';
 
 import type { ServiceContext } from '../context';
 
-const RETENTION_MS = 30 * millisecondsInDay;
+const RETENTION_MS = 30 * DAY_MS;
 
 /** Returns the whole days, at least 1, until a session deleted at `deletedAt` is purged. */
 export function countDaysUntilPurge(deletedAt: number, nowMs: number): number {
-  return Math.max(1, Math.ceil((deletedAt + RETENTION_MS - nowMs) / millisecondsInDay));
+  return Math.max(1, Math.ceil((deletedAt + RETENTION_MS - nowMs) / DAY_MS));
 }
 
 /** Purges expired sessions now and whenever the app returns to the foreground. */

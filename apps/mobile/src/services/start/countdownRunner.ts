@@ -13,7 +13,7 @@ import type { RaceService } from './raceService';
 import type { SequenceService } from './sequenceService';
 
 /** Derives the display, the cues and the gun from the clock, so a late tick causes no drift. */
-export interface CountdownRunner {
+interface CountdownRunner {
   store: TimerStore;
   getCountdown(): Countdown | null;
   /** Persists and runs `countdown`. Null stops the timer. */

@@ -1,9 +1,9 @@
-import type { StartLine } from '@luffline/core';
+import { HOUR_MS, type StartLine } from '@luffline/core';
 
 import type { Ping, PingState } from '@/store/pingStore';
 
 /** Longer than a day's racing and shorter than a night. */
-const EXPIRY_AGE_MS = 8 * 3_600_000;
+const EXPIRY_AGE_MS = 8 * HOUR_MS;
 
 export interface CurrentPings {
   pin: Ping | null;

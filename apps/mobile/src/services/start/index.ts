@@ -41,7 +41,7 @@ export async function launchStartServices(
   // The end of a session ends its race. A countdown to the next one continues.
   recording.recorder.store.subscribe(({ status }) => {
     const { remainingS } = timer.store.getState();
-    if (status === 'idle' && remainingS !== null && remainingS < 0) timer.stop();
+    if (status === 'idle' && remainingS !== null && remainingS < 0) timer.stopTimer();
   });
 
   return { timer, sequences, line, races, preferenceStore };

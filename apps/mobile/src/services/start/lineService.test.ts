@@ -1,3 +1,5 @@
+import { HOUR_MS } from '@luffline/core';
+
 import { launchTestPhone } from '@test/support/launchTestPhone';
 import { playStraightTrack, startRecording } from '@test/support/recordTrack';
 import { buildLineEnds, offsetFromPin, pingAt, pingLine } from '@test/support/startLine';
@@ -73,7 +75,7 @@ test('the line survives an app restart', async () => {
 test("today's pin makes no line with yesterday's boat end", async () => {
   const { phone } = await launchPhoneWithGps();
   pingLine(phone);
-  const nextDayPhone = await phone.restart(14 * 3_600_000);
+  const nextDayPhone = await phone.restart(14 * HOUR_MS);
   await startRecording(nextDayPhone);
 
   pingAt(nextDayPhone, 'pin', offsetFromPin(0, 20));
@@ -84,7 +86,7 @@ test("today's pin makes no line with yesterday's boat end", async () => {
 test("yesterday's downwind switch does not apply to today's line", async () => {
   const { phone, line } = await launchPhoneWithGps();
   line.setDownwindStart(true);
-  const nextDayPhone = await phone.restart(14 * 3_600_000);
+  const nextDayPhone = await phone.restart(14 * HOUR_MS);
   await startRecording(nextDayPhone);
 
   pingLine(nextDayPhone);

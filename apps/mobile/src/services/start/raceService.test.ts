@@ -8,7 +8,7 @@ import { findStartLine } from './storedLines';
 
 /** Starts a recording and a 3-2-1-0 countdown at `START_T`. */
 async function startRecordedCountdown() {
-  const phone = await launchTestPhone({ startMs: START_T });
+  const phone = await launchTestPhone();
   const sessionId = await startRecording(phone);
   const timer = await startTimer(phone);
   const listRaces = () => phone.services.repositories.races.listRecords(sessionId);
@@ -29,7 +29,7 @@ test('a countdown that is stopped before the gun starts no race', async () => {
   const { phone, timer, listRaces } = await startRecordedCountdown();
   phone.clock.advanceBy(179_000);
 
-  timer.stop();
+  timer.stopTimer();
   phone.clock.advanceBy(10_000);
 
   expect(listRaces()).toEqual([]);
@@ -59,7 +59,7 @@ test("Sync just after the gun moves the race's start", async () => {
   const { phone, timer, listRaces } = await startRecordedCountdown();
   phone.clock.advanceBy(184_000);
 
-  timer.sync();
+  timer.syncTimer();
 
   expect(listRaces()).toMatchObject([{ gunT: START_T + 184_000 }]);
 });
@@ -115,7 +115,7 @@ describe('on a full disk', () => {
 });
 
 test('a race that is added afterwards gets the last line pinged before its start', async () => {
-  const phone = await launchTestPhone({ startMs: START_T });
+  const phone = await launchTestPhone();
   const { repositories, start } = phone.services;
   const sessionId = await startRecording(phone);
   pingLine(phone);

@@ -37,7 +37,7 @@ test('a custom sequence and its switches survive an app restart', async () => {
 test('a countdown keeps its marks when its sequence is deleted', async () => {
   const { repositories, start } = (await launchTestPhone()).services;
   start.sequences.saveCustomSequence({ name: 'Club', marksMin: [6, 3] }, null);
-  start.timer.start();
+  start.timer.startTimer();
 
   repositories.timerSequences.deleteSequence(start.timer.store.getState().sequence.id);
 

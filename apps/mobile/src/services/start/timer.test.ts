@@ -1,8 +1,8 @@
-import { setImmediate } from 'node:timers/promises';
+import { HOUR_MS } from '@luffline/core';
 
 import { START_T } from '@test/support/buildTrack';
 import { launchTestPhone } from '@test/support/launchTestPhone';
-import { playStraightTrack, startRecording } from '@test/support/recordTrack';
+import { flushPromises, playStraightTrack, startRecording } from '@test/support/recordTrack';
 import {
   FINAL_MINUTE_CUES_S,
   getRemainingS,
@@ -12,7 +12,7 @@ import {
   startTimer,
   THREE_MINUTE_CUES_S,
 } from '@test/support/runTimer';
-import { makeFree, makePro } from '@test/support/setPro';
+import { isPro, makeFree, makePro } from '@test/support/setPro';
 
 describe('commands', () => {
   test('stopping the session after the gun stops the timer', async () => {
@@ -31,7 +31,7 @@ describe('commands', () => {
     const timer = await startTimer(phone);
     phone.clock.advanceBy(8000);
 
-    timer.sync();
+    timer.syncTimer();
     phone.clock.advanceBy(180_000);
 
     expect(listCueTimesS(phone)).toEqual([188, 120, ...FINAL_MINUTE_CUES_S]);
@@ -42,7 +42,7 @@ describe('commands', () => {
     const timer = await startTimer(phone);
     phone.clock.advanceBy(52_000);
 
-    timer.sync();
+    timer.syncTimer();
 
     expect(listPlayedSounds(phone)).toEqual(['horn-long minutes-3', 'horn-long minutes-2']);
   });
@@ -52,17 +52,17 @@ describe('commands', () => {
     const timer = await startTimer(phone);
     phone.clock.advanceBy(184_000);
 
-    timer.sync();
+    timer.syncTimer();
 
     expect(listPlayedSounds(phone).slice(-2)).toEqual(['seconds-1', 'horn-long go']);
   });
 
   test('Sync counts from the time of the tap', async () => {
-    const phone = await launchTestPhone({ startMs: START_T });
+    const phone = await launchTestPhone();
     const timer = await startTimer(phone);
     phone.clock.advanceBy(8500);
 
-    timer.sync(START_T + 8000);
+    timer.syncTimer(START_T + 8000);
 
     expect(timer.store.getState().gunT).toBe(START_T + 188_000);
   });
@@ -72,7 +72,7 @@ describe('commands', () => {
     const timer = await startTimer(phone);
     phone.clock.advanceBy(8000);
 
-    timer.start();
+    timer.startTimer();
 
     expect(getRemainingS(phone)).toBe(172);
   });
@@ -105,7 +105,7 @@ describe('commands', () => {
     const phone = await launchTestPhone();
     const timer = await startTimer(phone);
 
-    timer.stop();
+    timer.stopTimer();
     phone.clock.advanceBy(200_000);
 
     expect(listPlayedSounds(phone)).toEqual(['horn-long minutes-3']);
@@ -136,7 +136,7 @@ describe('after an app restart', () => {
     const phone = await launchTestPhone();
     await startTimer(phone);
 
-    expect(getRemainingS(await phone.restart(14 * 3_600_000))).toBeNull();
+    expect(getRemainingS(await phone.restart(14 * HOUR_MS))).toBeNull();
   });
 });
 
@@ -147,8 +147,8 @@ describe('background execution', () => {
     const timer = await startTimer(phone);
     phone.standIns.appState.setForeground(false);
 
-    timer.stop();
-    await setImmediate();
+    timer.stopTimer();
+    await flushPromises();
     playStraightTrack(phone, 60);
 
     expect(phone.services.repositories.tracks.listPoints(sessionId)).toHaveLength(60);
@@ -161,7 +161,7 @@ describe('background execution', () => {
     phone.standIns.appState.setForeground(false);
 
     phone.services.recording.recorder.stopRecording();
-    await setImmediate();
+    await flushPromises();
     phone.clock.advanceBy(180_000);
 
     expect(listCueTimesS(phone)).toEqual(THREE_MINUTE_CUES_S);
@@ -172,7 +172,7 @@ describe('background execution', () => {
     await startTimer(phone);
 
     phone.clock.advanceBy(183_000);
-    await setImmediate();
+    await flushPromises();
 
     expect(phone.standIns.background.isExecuting()).toBe(false);
   });
@@ -185,5 +185,5 @@ test('Pro does not lock during a countdown', async () => {
 
   makeFree(phone);
 
-  expect(phone.services.account.entitlement.store.getState().isPro).toBe(true);
+  expect(isPro(phone)).toBe(true);
 });

@@ -4,6 +4,7 @@ import {
   canAdjustCountdown,
   canRecallStart,
   convertMinutesToSeconds,
+  MINUTE_MS,
   normalizeMarks,
 } from '@luffline/core';
 
@@ -24,12 +25,12 @@ export interface Timer {
   /** Loads the selected sequence's sounds, so that its first signal is on time. */
   preloadSounds(): void;
   /** Runs the selected sequence, unless one is counting down. */
-  start(atMs?: number): void;
+  startTimer(atMs?: number): void;
   /** Rounds the countdown to the nearest minute. */
-  sync(atMs?: number): void;
-  stop(): void;
+  syncTimer(atMs?: number): void;
+  stopTimer(): void;
   addMinutes(deltaMin: number): void;
-  /** Runs the sequence from the top. After a general recall, it deletes the recalled race. */
+  /** Runs the sequence from its first mark. After a general recall, it deletes the recalled race. */
   restartSequence(): void;
   /** Ends the race now and stops the timer. */
   finishRace(): void;
@@ -66,14 +67,14 @@ export function launchTimer(
   return {
     store,
     preloadSounds: () => audio.preloadSounds(listStartSounds(store.getState().sequence.marksMin)),
-    stop: () => setCountdown(null),
+    stopTimer: () => setCountdown(null),
 
-    start(atMs = clock.getTimeMs()) {
+    startTimer(atMs = clock.getTimeMs()) {
       const countdown = getCountdown();
       if (!countdown || getRemainingS(countdown) <= 0) startSequence(atMs);
     },
 
-    sync(atMs = clock.getTimeMs()) {
+    syncTimer(atMs = clock.getTimeMs()) {
       const countdown = getCountdown();
       if (!countdown) return;
       const gunT = calculateSyncedGunT(countdown.gunT, atMs);
@@ -85,7 +86,7 @@ export function launchTimer(
     addMinutes(deltaMin) {
       const countdown = getCountdown();
       if (!countdown || !canAdjustCountdown(getRemainingS(countdown), deltaMin)) return;
-      const adjustedCountdown = { ...countdown, gunT: countdown.gunT + deltaMin * 60_000 };
+      const adjustedCountdown = { ...countdown, gunT: countdown.gunT + deltaMin * MINUTE_MS };
       setCountdown({ ...adjustedCountdown, cueLimitS: getRemainingS(adjustedCountdown) });
     },
 

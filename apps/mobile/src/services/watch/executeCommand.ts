@@ -21,9 +21,9 @@ export async function executeCommand(
     pauseSession: () => recorder.pauseRecording(),
     resumeSession: () => recorder.resumeRecording(),
     stopSession: () => recorder.stopRecording(),
-    startTimer: () => timer.start(issuedAtMs),
-    syncTimer: () => timer.sync(issuedAtMs),
-    stopTimer: () => timer.stop(),
+    startTimer: () => timer.startTimer(issuedAtMs),
+    syncTimer: () => timer.syncTimer(issuedAtMs),
+    stopTimer: () => timer.stopTimer(),
   };
 
   try {

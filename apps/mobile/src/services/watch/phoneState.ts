@@ -12,7 +12,7 @@ export function getPhoneState(
   const { gunT, sequence } = timer.store.getState();
   return {
     recording: status === 'recording' && !isReceivingFixes ? 'waitingForGps' : status,
-    elapsedS: status === 'idle' ? null : Math.floor(elapsedS),
+    elapsedS: status === 'idle' ? null : elapsedS,
     sogKn: isFixStale ? null : sogKn,
     vmgKn: isFixStale ? null : vmgKn,
     gunTimeMs: gunT,

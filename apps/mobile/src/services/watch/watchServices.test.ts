@@ -122,7 +122,7 @@ describe('timer', () => {
 
   test('syncs 4:52 to 5:00 at the time of the tap', async () => {
     const phone = await launchPhoneWithWatch();
-    phone.services.start.timer.start();
+    phone.services.start.timer.startTimer();
     phone.clock.advanceBy(8000);
     const tapTimeMs = phone.clock.getTimeMs();
 
@@ -135,7 +135,7 @@ describe('timer', () => {
     const requests = createEmitter();
     const watch = { subscribe: requests.subscribe, sendMessage: jest.fn() };
     const phone = await launchTestPhone({ ports: { watch } });
-    phone.services.start.timer.start();
+    phone.services.start.timer.startTimer();
     phone.clock.advanceBy(8000);
     const command = { id: 'retried', action: 'syncTimer', issuedAtMs: phone.clock.getTimeMs() };
     const requestJson = JSON.stringify({ version: 1, sentAtMs: 0, command });
@@ -150,7 +150,7 @@ describe('timer', () => {
 
   test('stops the timer', async () => {
     const phone = await launchPhoneWithWatch();
-    phone.services.start.timer.start();
+    phone.services.start.timer.startTimer();
 
     await issueWatchCommand(phone, 'stopTimer');
 

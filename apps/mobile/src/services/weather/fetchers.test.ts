@@ -1,24 +1,22 @@
+import { setUpTestServer } from '@test/server/setUpTestServer';
 import { buildTrack } from '@test/support/buildTrack';
 import { launchTestPhone, type TestPhone } from '@test/support/launchTestPhone';
 import { startRecording } from '@test/support/recordTrack';
 import { seedSession } from '@test/support/seedPhone';
 import { seedCoveredSession, seedWeather, VENUE } from '@test/support/seedWeather';
 import { makePro, signIn } from '@test/support/setPro';
-import { startTestServer, type TestServer } from '@test/support/startTestServer';
 
 const MODEL_READING = { twdDeg: 270, twsKn: 9.7 };
 
-let server: TestServer;
+const server = setUpTestServer();
 let phone: TestPhone;
 let weather: TestPhone['services']['weather'];
 
 beforeEach(async () => {
-  server = await startTestServer();
   await seedWeather(server);
   phone = await launchTestPhone({ apiUrl: server.url });
   weather = phone.services.weather;
 });
-afterEach(() => server.close());
 
 async function fetchWindOffline(sessionId: string | null) {
   phone.standIns.network.setOnline(false);
@@ -33,7 +31,7 @@ async function drainQueue({ standIns, services } = phone) {
 }
 
 describe('windFetcher', () => {
-  test('returns a record for each hour of a session, and stores none', async () => {
+  test('returns a record for each hour of a session', async () => {
     const trackPoints = buildTrack([{ durationS: 7200, headingDeg: 0 }], { origin: VENUE });
     const sessionId = await seedSession(phone, { trackPoints });
 
@@ -43,6 +41,13 @@ describe('windFetcher', () => {
       { twdDeg: 270, source: 'marine' },
       { twdDeg: 270, source: 'marine' },
     ]);
+  });
+
+  test('stores none of the records that it returns', async () => {
+    const sessionId = await seedCoveredSession(phone);
+
+    await weather.windFetcher.fetchWind(sessionId, null);
+
     expect(weather.wind.listRecords(sessionId)).toEqual([]);
   });
 

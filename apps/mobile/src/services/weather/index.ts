@@ -17,8 +17,12 @@ export interface WeatherServices {
   adoptPresetWind(sessionId: string): void;
 }
 
+interface WeatherDependencies extends Pick<ServiceContext, 'ports' | 'repositories'> {
+  account: Pick<AccountServices, 'api' | 'queue'>;
+}
+
 export async function launchWeatherServices(
-  dependencies: ServiceContext & { account: AccountServices },
+  dependencies: WeatherDependencies,
 ): Promise<WeatherServices> {
   const { clock, ids } = dependencies.ports;
   const presetWindStore = await createPresetWindStore(dependencies.ports);

@@ -3,6 +3,7 @@ import {
   calculateMean,
   createWindResolver,
   normalizeDeg,
+  roundToDecimals,
   type WindRecord,
 } from '@luffline/core';
 
@@ -20,17 +21,17 @@ export function isSailorRecord(record: WindRecord): boolean {
 export function roundReading({ twdDeg, twsKn }: WindReading): WindReading {
   return {
     twdDeg: normalizeDeg(Math.round(twdDeg)),
-    twsKn: twsKn === null ? null : Math.round(twsKn * 10) / 10,
+    twsKn: twsKn === null ? null : roundToDecimals(twsKn, 1),
   };
 }
 
-/** Returns the rounded mean of the wind that `records` resolve to at `times`. */
+/** Returns the rounded mean of the wind that `records` resolve to at `timesMs`. */
 export function calculateMeanReading(
   records: WindRecord[],
-  times = records.map(({ t }) => t),
+  timesMs = records.map(({ t }) => t),
 ): WindReading | null {
   const resolveWind = createWindResolver(records);
-  const readings = times.flatMap((t) => resolveWind(t) ?? []);
+  const readings = timesMs.flatMap((t) => resolveWind(t) ?? []);
   const twdDeg = calculateCircularMeanDeg(readings.map((reading) => reading.twdDeg));
   if (twdDeg === null) return null;
   return roundReading({ twdDeg, twsKn: calculateMean(readings, ({ twsKn }) => twsKn) });

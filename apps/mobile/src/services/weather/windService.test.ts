@@ -1,11 +1,10 @@
-import type { WindRecord } from '@luffline/core';
+import { HOUR_MS, MINUTE_MS, type WindRecord } from '@luffline/core';
 
 import { buildTackTrack, START_T } from '@test/support/buildTrack';
 import { launchTestPhone } from '@test/support/launchTestPhone';
 import { playTrack, startRecording } from '@test/support/recordTrack';
 import { seedSession } from '@test/support/seedPhone';
 
-const HOUR_MS = 3_600_000;
 const SOUTHERLY = { twdDeg: 180, twsKn: 10 };
 const TWO_MARKS: WindRecord[] = [
   { t: START_T, twdDeg: 350, twsKn: null, source: 'observed' },
@@ -74,7 +73,7 @@ describe('during a recording', () => {
     const sessionId = await startRecording(phone);
     playTrack(phone, buildTackTrack({ entrySpeedKn: 6, minSpeedKn: 3 }));
 
-    phone.clock.advanceBy(10 * 60_000);
+    phone.clock.advanceBy(10 * MINUTE_MS);
 
     expect(wind.findLastTack(sessionId)).toBeNull();
   });

@@ -1,4 +1,4 @@
-import { findLastTackWind, type WindRecord } from '@luffline/core';
+import { findLastTackWind, MINUTE_MS, type WindRecord } from '@luffline/core';
 
 import type { IdentifiedWindRecord } from '@/store/presetWindStore';
 
@@ -14,7 +14,7 @@ import {
 import type { WindStorage } from './windStorage';
 
 /** An older tack says little about the present wind. */
-const MAX_TACK_AGE_MS = 10 * 60_000;
+const MAX_TACK_AGE_MS = 10 * MINUTE_MS;
 const MEAN_SAMPLE_COUNT = 100;
 
 /** The sailor's edits of the wind. A null `sessionId` addresses the preset wind. */
@@ -34,7 +34,7 @@ export interface WindService extends WindStorage {
   findLastTack(sessionId: string): Pick<WindRecord, 't' | 'twdDeg'> | null;
 }
 
-function listSampleTimes({ startedAt, endedAt }: FinishedSession): number[] {
+function listSampleTimesMs({ startedAt, endedAt }: FinishedSession): number[] {
   const intervalMs = (endedAt - startedAt) / MEAN_SAMPLE_COUNT;
   return Array.from(
     { length: MEAN_SAMPLE_COUNT },
@@ -64,8 +64,8 @@ export function createWindService(
 
   function findReading(sessionId: string | null): WindReading | null {
     const session = findFinishedSession(repositories.sessions, sessionId);
-    const times = session ? listSampleTimes(session) : [clock.getTimeMs()];
-    return calculateMeanReading(listRecords(sessionId), times);
+    const timesMs = session ? listSampleTimesMs(session) : [clock.getTimeMs()];
+    return calculateMeanReading(listRecords(sessionId), timesMs);
   }
 
   function saveWind(sessionId: string | null, reading: WindReading): void {

@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@luffline/core';
 import { shallow } from 'zustand/vanilla/shallow';
 
 import type { IdentifiedWindRecord, PresetWindStore } from '@/store/presetWindStore';
@@ -5,7 +6,7 @@ import type { IdentifiedWindRecord, PresetWindStore } from '@/store/presetWindSt
 import type { ServiceContext } from '../context';
 
 /** Long enough for an afternoon under the timer alone, and too short to reach the next day. */
-const PRESET_EXPIRY_AGE_MS = 6 * 3_600_000;
+const PRESET_EXPIRY_AGE_MS = 6 * HOUR_MS;
 
 /** A null `sessionId` addresses the preset wind. */
 export interface WindStorage {

@@ -99,7 +99,7 @@ function applyTombstone(database: Database, key: EntityKey, nowMs: number): void
   invalidateDependents(database, key, row, Object.keys(row));
 }
 
-/** Sessions in Recently deleted count, so that another phone cannot cut their 30 days short. */
+/** Sessions in Recently deleted count, so that another phone cannot shorten their retention. */
 function isBoatInUse(database: Database, boatId: string): boolean {
   return countRows(database, sessions, eq(sessions.boatId, boatId)) > 0;
 }
@@ -124,7 +124,7 @@ export function applyChange(
   // A tombstone is already satisfied when the account has no such entity on this phone.
   if (localVersion && localVersion.accountId !== accountId) return payload === null;
   if (parentKey && !isOwnedBy(database, parentKey, accountId)) return false;
-  // The server sends the winner again after it has received the local edit.
+  // The server sends the newer version again after it has received the local edit.
   if (localVersion?.status === 'pending') return true;
   // The server repeats the tombstone, unless an uploaded session revives the boat.
   if (entityType === 'boat' && !payload && isBoatInUse(database, entityId)) return true;

@@ -27,8 +27,8 @@ import {
   entityVersions,
   sessions,
   trackChunks,
+  UNFINISHED_STATES,
   type EntityVersion,
-  type Session,
   type UploadResult,
 } from '../../schema';
 import type { RepositoryContext } from '../context';
@@ -57,8 +57,6 @@ export interface UploadRepository {
   requeueRejectedRows(accountId: string): void;
   requeueAllRows(accountId: string): void;
 }
-
-const UNFINISHED_STATES: Session['state'][] = ['recording', 'paused'];
 
 const IS_SESSION_TOMBSTONE = and(
   eq(entityVersions.entityType, 'session'),

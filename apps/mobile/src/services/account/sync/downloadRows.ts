@@ -12,7 +12,7 @@ import { SYNC_TIMEOUT_MS, type SyncRun } from './syncRun';
 /** Each page is applied in one transaction, without yielding to the UI. */
 const MAX_PAGE_ROW_COUNT = 25;
 
-/** An invalid row, such as one that a later release wrote, becomes null and spares its page. */
+/** An invalid row, such as one from a later release, becomes null instead of failing its page. */
 const pageSchema = pullResponseSchema.extend({
   changes: z.array(syncChangeSchema.nullable().catch(null)),
   chunks: z.array(syncChunkSchema.nullable().catch(null)),

@@ -3,7 +3,7 @@ import type { SyncProgress } from '@/store/syncStore';
 import type { ServiceContext } from '../../context';
 import type { ApiClient } from '../apiClient';
 
-/** What one attempt to sync one account works with. */
+/** The context of one attempt to sync one account. */
 export interface SyncRun extends Pick<ServiceContext, 'ports' | 'repositories'> {
   api: ApiClient;
   accountId: string;

@@ -1,4 +1,4 @@
-import type { CodedError } from '@luffline/core';
+import { MINUTE_MS, type CodedError } from '@luffline/core';
 
 import type { CancelTimeout } from '@/ports/clock';
 import type { EntitlementStore } from '@/store/entitlementStore';
@@ -14,10 +14,10 @@ import { readDeletionBatch } from './uploadBatch';
 import { uploadRows } from './uploadRows';
 
 const REQUEST_KEY = 'sync';
-/** Collects a burst of edits into one upload. */
+/** Batches consecutive edits into one upload. */
 const CHANGE_DELAY_MS = 2000;
 /** How often an open app looks for changes from other devices. */
-const POLL_INTERVAL_MS = 5 * 60_000;
+const POLL_INTERVAL_MS = 5 * MINUTE_MS;
 
 interface SyncRequest {
   shouldRetryFailedRows: boolean;
@@ -102,7 +102,7 @@ export function launchSyncService(dependencies: SyncDependencies): SyncService {
       : uploads.findPendingSessionDeletion(accountId) !== null;
   }
 
-  // Neither trigger replaces a pending request, which would reset its backoff.
+  // `pollServer` and `checkForChanges` keep a pending request: replacing it would reset its backoff.
   function pollServer(): void {
     if (!ports.appState.isForeground()) return;
     enqueueSyncIf(

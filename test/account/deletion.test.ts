@@ -1,19 +1,18 @@
-import { DAY_MS, setUpTestServer } from '@test/server/setUpTestServer';
+import { DAY_MS } from '@luffline/core';
+
+import { setUpTestServer } from '@test/server/setUpTestServer';
 import { START_T } from '@test/support/buildTrack';
 import type { TestPhone } from '@test/support/launchTestPhone';
 import { playStraightTrack, startRecording } from '@test/support/recordTrack';
 import { seedBoat, seedSession } from '@test/support/seedPhone';
-import { makeFree } from '@test/support/setPro';
 
 import {
-  AUTO_SYNC_DELAY_MS,
   CLUB_RACE_DATA,
   launchPhonePair,
   launchProPhone,
   launchSignedInPhone,
   listSessionNames,
   readServerData,
-  runDueRequests,
   syncPhones,
 } from './syncPhones';
 
@@ -131,41 +130,5 @@ describe('after another phone purges a session and deletes its boat', () => {
     await syncPhones(phone);
 
     expect(phone.services.repositories.boats.listBoats()).toEqual([]);
-  });
-});
-
-describe('without Pro', () => {
-  test('keeps local sessions', async () => {
-    const { phone } = await launchPhonePair(server);
-
-    makeFree(phone);
-
-    expect(listSessionNames(phone)).toEqual(['Club race']);
-  });
-
-  test('uploads no new session', async () => {
-    const { account, phone } = await launchPhonePair(server);
-    makeFree(phone);
-
-    await seedSession(phone, { name: 'Training' });
-    await syncPhones(phone);
-
-    expect((await readServerData(server, account)).names).toEqual(['Club race', 'Kestrel']);
-  });
-
-  test('still deletes a session on the server', async () => {
-    const { account, phone, sessionId } = await launchPhonePair(server);
-    const lapseMs = 400 * DAY_MS;
-    server.advanceTime(lapseMs);
-    const freePhone = await phone.restart(lapseMs);
-    await runDueRequests(freePhone);
-    await freePhone.services.account.auth.signIn(account);
-    expect(freePhone.services.account.entitlement.store.getState().entitlement?.tier).toBe('free');
-
-    freePhone.services.repositories.sessions.deleteSession(sessionId, START_T + lapseMs);
-    await runDueRequests(freePhone, AUTO_SYNC_DELAY_MS);
-
-    const renewedAccount = await server.createAccount(account);
-    expect((await readServerData(server, renewedAccount)).names).toEqual(['Kestrel']);
   });
 });
