@@ -46,7 +46,7 @@ export function SensorControls({ environment }: { environment: DevEnvironment })
   const locationAccess = useLocationAccess();
   const [speed, setSpeed] = useState(clock.getSpeed());
 
-  const pickGpxFile = useAction(async () => {
+  const pickFileAction = useAction(async () => {
     const file = await services.ports.files.pickFile();
     if (file) playback.setState({ source: await loadGpxSource(file) });
   });
@@ -75,7 +75,7 @@ export function SensorControls({ environment }: { environment: DevEnvironment })
     <>
       <Banner tone="info" title={source.name} message={describeWind(source)}>
         <Grid columnCount={2}>
-          <Button variant="secondary" label="Play a GPX file" onPress={pickGpxFile.run} />
+          <Button variant="secondary" label="Play a GPX file" onPress={pickFileAction.run} />
           <Button
             variant="secondary"
             label="Play simulator"

@@ -22,10 +22,10 @@ const HAYLING_BAY = { lat: 50.752, lon: -0.975 };
 const SESSION_INTERVAL_DAYS = 7;
 const INITIAL_SPEED_FACTOR = 0.84;
 const FINAL_SPEED_FACTOR = 0.94;
-/** Good and bad days, in rotation. */
+/** Day-to-day variation in speed, repeated through the season. */
 const SPEED_FACTOR_OFFSETS = [-0.02, -0.03, 0.005, -0.015, 0.03, 0.025, -0.025, 0.03, 0.02, -0.02];
 
-/** In rotation, so that the coach has findings on most days. */
+/** Repeated through the season, so that the coach has findings on most days. */
 const FAULTS: SailFaults[] = [
   { slowTacksFrom: 'both' },
   { sailingLowDeg: 8 },
@@ -34,7 +34,7 @@ const FAULTS: SailFaults[] = [
 ];
 
 /** The rival is slower in a straight line and makes no mistakes, so the lead changes. */
-const RIVAL = {
+const RIVAL_OVERRIDES = {
   name: 'Tern’s championship',
   isRival: true,
   seed: 101,
@@ -43,7 +43,7 @@ const RIVAL = {
 };
 
 /** Oldest first. */
-const DAYS = [
+const SAILING_DAYS = [
   { name: 'Shakedown', twdDeg: 240, twsKn: 8 },
   { name: 'Tuning day', twdDeg: 200, twsKn: 12 },
   { name: 'Light-air practice', twdDeg: 130, twsKn: 5 },
@@ -72,15 +72,15 @@ const DAYS = [
 
 /** Returns the sailor's sessions, oldest first, and then a rival's track of the last one. */
 export function createSeasonPlan(): SessionPlan[] {
-  const plans = DAYS.map((day, index): SessionPlan => {
-    const seasonFraction = index / (DAYS.length - 1);
+  const plans = SAILING_DAYS.map((day, index): SessionPlan => {
+    const seasonFraction = index / (SAILING_DAYS.length - 1);
     const improvement = (FINAL_SPEED_FACTOR - INITIAL_SPEED_FACTOR) * seasonFraction;
     const offset = SPEED_FACTOR_OFFSETS[index % SPEED_FACTOR_OFFSETS.length];
     return {
       origin: WEYMOUTH_BAY,
       raceCount: 0,
       ...day,
-      ageDays: 1 + (DAYS.length - 1 - index) * SESSION_INTERVAL_DAYS,
+      ageDays: 1 + (SAILING_DAYS.length - 1 - index) * SESSION_INTERVAL_DAYS,
       isRival: false,
       seed: index + 1,
       speedFactor: INITIAL_SPEED_FACTOR + improvement + offset,
@@ -88,5 +88,5 @@ export function createSeasonPlan(): SessionPlan[] {
     };
   });
   const lastPlan = plans[plans.length - 1];
-  return [...plans, { ...lastPlan, ...RIVAL }];
+  return [...plans, { ...lastPlan, ...RIVAL_OVERRIDES }];
 }

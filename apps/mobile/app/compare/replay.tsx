@@ -1,2 +1,2 @@
-export { PairReplayScreen as default } from '@/screens/compare/PairReplayScreen';
+export { HeadToHeadReplayScreen as default } from '@/screens/compare/HeadToHeadReplayScreen';
 export { RouteErrorBoundary as ErrorBoundary } from '@/screens/root/RouteErrorBoundary';

@@ -14,7 +14,7 @@ interface ActivityBarProps {
   onPress(): void;
 }
 
-/** Leads back to a recording or countdown that runs behind the current screen. */
+/** A link to the screen of a running recording or countdown. */
 export function ActivityBar({ icon, label, value, onPress }: ActivityBarProps): ReactElement {
   const styles = useStyles();
   return (

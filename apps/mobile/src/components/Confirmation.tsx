@@ -32,7 +32,7 @@ export function Confirmation({
   );
 }
 
-/** The question that precedes the loss of unsaved changes. */
+/** Confirms that unsaved changes may be discarded. */
 export function DiscardConfirmation(
   props: Pick<ConfirmationProps, 'onConfirm' | 'onCancel'>,
 ): ReactElement {

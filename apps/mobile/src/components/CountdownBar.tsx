@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useOpenInstrument } from '@/hooks/useOpenInstrument';
+import { useOpenActivityScreen } from '@/hooks/useOpenActivityScreen';
 import { useRemainingS } from '@/hooks/useTimer';
 import { formatCountdown } from '@/i18n/formatCountdown';
 
@@ -15,7 +15,7 @@ interface CountdownBarProps {
 export function CountdownBar({ onPress }: CountdownBarProps): ReactElement | null {
   const { t } = useTranslation();
   const remainingS = useRemainingS();
-  const openTimer = useOpenInstrument('timer');
+  const openTimer = useOpenActivityScreen('timer');
 
   function handlePress(): void {
     onPress?.();

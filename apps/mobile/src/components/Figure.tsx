@@ -26,11 +26,12 @@ export function Figure({
   color,
   align = 'right',
 }: FigureProps): ReactElement {
-  const window = useWindowDimensions();
+  const windowSize = useWindowDimensions();
   const fontScale = useFontScale();
   const [layoutSize, handleLayout] = useLayoutSize();
   const characterCount = Math.max(text.length, minCharacterCount);
-  const fittingSize = (layoutSize ?? window).width / (characterCount * MONOSPACE_CHARACTER_WIDTH);
+  const fittingSize =
+    (layoutSize ?? windowSize).width / (characterCount * MONOSPACE_CHARACTER_WIDTH);
   const scaledSize = size * fontScale;
   const fontSize = Math.max(1, Math.floor(Math.min(scaledSize, fittingSize)));
 

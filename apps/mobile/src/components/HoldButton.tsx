@@ -19,12 +19,12 @@ interface HoldButtonProps {
   icon: IconName;
   onConfirm(): void;
   variant?: 'danger' | 'primary' | 'secondary';
-  /** As on `Button`. */
+  /** Puts a small label below the icon. */
   isCompact?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-/** A button that spray or a knock cannot press. A screen reader activates it without the hold. */
+/** Calls `onConfirm` after a press of `HOLD_DURATION_MS`, or at once for a screen reader. */
 export function HoldButton({
   label,
   hint,
@@ -56,7 +56,7 @@ export function HoldButton({
     progress.setValue(0);
   }
 
-  /** `onLongPress` is unusable afloat: it never fires once the finger has slid 10 points. */
+  /** Replaces `onLongPress`, which is cancelled when the touch moves by 10 points. */
   function startHold(): void {
     // A quick second press cancels the first one's `onPressOut`.
     cancelHold();

@@ -9,13 +9,13 @@ import { isPreciseAccess } from '@/services/recording/sensorController';
 import { Banner } from './Banner';
 import { Button } from './Button';
 
-/** Says why GPS is unavailable and offers the remedy. Renders nothing when it is available. */
+/** Shows the reason that precise location is unavailable, or nothing while it is available. */
 export function LocationAccessBanner(): ReactElement | null {
   const { t } = useTranslation();
   const { ports, recording } = useServices();
   const access = useLocationAccess();
   const canPrompt = access === 'undetermined';
-  const remedy = useAction(() =>
+  const requestAccessAction = useAction(() =>
     canPrompt ? recording.sensors.requestLocationAccess() : ports.permissions.openSettings(),
   );
 
@@ -30,7 +30,7 @@ export function LocationAccessBanner(): ReactElement | null {
         variant="secondary"
         size="afloat"
         label={t(canPrompt ? 'live.location.undetermined.action' : 'live.openSettings')}
-        onPress={remedy.run}
+        onPress={requestAccessAction.run}
       />
     </Banner>
   );

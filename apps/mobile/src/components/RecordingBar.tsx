@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useOpenInstrument } from '@/hooks/useOpenInstrument';
+import { useOpenActivityScreen } from '@/hooks/useOpenActivityScreen';
 import { useRecorderState } from '@/hooks/useRecording';
 import { formatDuration, joinDetails } from '@/i18n/format';
 
@@ -9,7 +9,7 @@ import { ActivityBar } from './ActivityBar';
 
 export function RecordingBar(): ReactElement | null {
   const { t } = useTranslation();
-  const openLiveSession = useOpenInstrument('live');
+  const openLiveSession = useOpenActivityScreen('live');
   const status = useRecorderState((state) => state.status);
   const elapsedS = useRecorderState((state) => state.elapsedS);
   const isReceivingFixes = useRecorderState((state) => state.isReceivingFixes);

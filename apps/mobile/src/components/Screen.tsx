@@ -32,7 +32,7 @@ export const SCREEN_CONTENT_STYLE: ViewStyle = {
   padding: spacing.md,
 };
 
-/** The frame of every screen: header, activity bars, safe areas and keyboard avoidance. */
+/** The layout of every screen: header, activity bars, safe areas and keyboard avoidance. */
 export function Screen({
   title,
   headerActions,

@@ -13,7 +13,7 @@ import { ToastView } from './ToastView';
 interface SheetProps {
   title: string;
   onClose(): void;
-  /** Asks before closing. */
+  /** Asks for confirmation before `onClose` is called. */
   hasUnsavedChanges?: boolean;
   /** Stays in view below the header while the content scrolls. */
   pinnedContent?: ReactNode;
@@ -22,7 +22,7 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/** The app's one dialog. It is open while it is mounted. iOS presents one at a time. */
+/** A modal dialog that is open while it is mounted. iOS can present only one at a time. */
 export function Sheet({
   title,
   onClose,
@@ -38,7 +38,7 @@ export function Sheet({
 
   function requestClose(): void {
     Keyboard.dismiss();
-    // While the question is shown, Back and Close withdraw it.
+    // While the confirmation is shown, Back and Close cancel it.
     if (hasUnsavedChanges) setIsConfirmingClose(!isConfirmingClose);
     else onClose();
   }

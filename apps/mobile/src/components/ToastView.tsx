@@ -16,11 +16,11 @@ import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
-// Of the navigation header, in points.
+// Dimensions of the navigation header, in points.
 const BACK_BUTTON_WIDTH = 52;
 const HEADER_HEIGHT = 56;
 
-/** Draws the current toast over the header's title, and leaves the Back button free. */
+/** Draws the current toast over the header's title, without covering the Back button. */
 export function ToastView(): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();

@@ -15,7 +15,7 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   style?: StyleProp<ViewStyle>;
 }
 
-/** The base of every control: a thumb-sized target, pressed and disabled looks, and a haptic. */
+/** The base of every control: a minimum size, pressed and disabled styles, and a haptic. */
 export function Touchable({ onPress, style, ...pressableProps }: TouchableProps): ReactElement {
   const { haptics } = useServices().ports;
 

@@ -8,11 +8,11 @@ import { Sheet } from './Sheet';
 
 interface UnsavedChangesGuardProps {
   hasUnsavedChanges: boolean;
-  /** Set it after a save or deletion. The guard then lifts and navigates back. */
+  /** Set it after a save or deletion. The guard is then disabled, and navigates back. */
   isComplete: boolean;
 }
 
-/** Asks before a back button or gesture discards what the sailor typed on this screen. */
+/** Asks for confirmation before navigation removes a screen that has unsaved changes. */
 export function UnsavedChangesGuard({
   hasUnsavedChanges,
   isComplete,

@@ -1,5 +1,6 @@
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 
+// Drag distances in points.
 const ACTIVATION_DISTANCE = 6;
 const FAILURE_DISTANCE = 8;
 

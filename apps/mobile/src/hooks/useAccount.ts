@@ -19,7 +19,7 @@ export function useEntitlement(): EntitlementState {
   return useStore(useServices().account.entitlement.store);
 }
 
-/** Returns the unowned data that a Pro account could adopt, and null when there is nothing to ask. */
+/** Returns the unowned data that a Pro account could adopt, or null if there is none. */
 export function useAdoptableData(): DataCounts | null {
   const { isEntitled } = useEntitlement();
   return useQuery(

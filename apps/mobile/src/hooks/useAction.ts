@@ -13,7 +13,7 @@ export interface Action<Arguments extends unknown[] = []> {
   isPending: boolean;
 }
 
-/** Wraps what a press does, so that a failure is shown to the sailor and a defect is reported. */
+/** Wraps a press handler. A failure shows a toast, and is reported unless it is a `CodedError`. */
 export function useAction<Arguments extends unknown[]>(
   action: (...actionArguments: Arguments) => unknown,
 ): Action<Arguments> {

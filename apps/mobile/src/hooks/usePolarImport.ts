@@ -1,7 +1,7 @@
 import { useAction, type Action } from './useAction';
 import { useServices } from './useServices';
 
-/** Asks for a polar file and calls `onPreviewReady` once it is read. A refusal shows its cause. */
+/** Opens the file picker, and calls `onPreviewReady` once the polar file is parsed. */
 export function usePolarImport(onPreviewReady: () => void): Action {
   const { ports, polars } = useServices();
   return useAction(async () => {

@@ -15,12 +15,12 @@ import { useSessionAnalysis } from './useSessionAnalysis';
 export function useSessionReview(session: Session, race: SessionRace | null): SessionReview | null {
   const { coach } = useServices();
   const raceId = race?.id ?? null;
-  const isAnalysed = useSessionAnalysis(session, race?.timeRange) !== null;
+  const isAnalyzed = useSessionAnalysis(session, race?.timeRange) !== null;
 
   useMarineRequest(session.id);
 
   return useQuery(
-    () => (isAnalysed ? coach.getReview(session, raceId) : null),
-    [session.id, raceId, isAnalysed],
+    () => (isAnalyzed ? coach.getReview(session, raceId) : null),
+    [session.id, raceId, isAnalyzed],
   );
 }

@@ -4,7 +4,7 @@ import { useAction, type Action } from './useAction';
 import { useServices } from './useServices';
 import { useToast } from './useToast';
 
-/** Stops the recording. Calls `onFinish` if a session was kept, and otherwise says why not. */
+/** Stops the recording. Calls `onFinish` if a session was stored, and otherwise shows a toast. */
 export function useStopSession(onFinish?: (sessionId: string) => void): Action {
   const { t } = useTranslation();
   const { recorder } = useServices().recording;

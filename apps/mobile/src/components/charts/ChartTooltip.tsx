@@ -7,8 +7,8 @@ import { createStylesHook, radii, spacing, useTheme } from '@/theme';
 import { Text } from '../Text';
 import { ChartCursor } from './ChartCursor';
 import type { ChartLayout } from './chartLayout';
-import { formatAxisValue, formatXValue } from './chartReadings';
 import { getSeriesColor } from './chartShapes';
+import { formatAxisValue, formatXValue } from './formatAxis';
 import type { ChartData } from './types';
 
 interface ChartTooltipProps {

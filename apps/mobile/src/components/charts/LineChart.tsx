@@ -13,9 +13,9 @@ import { ChartCursor } from './ChartCursor';
 import { createChartLayout, type ChartLayout } from './chartLayout';
 import { ChartLegend } from './ChartLegend';
 import { ChartPlot } from './ChartPlot';
-import { formatAxisTitle, formatXValue } from './chartReadings';
 import { findNearestX } from './chartShapes';
 import { ChartTooltip } from './ChartTooltip';
+import { formatAxisTitle, formatXValue } from './formatAxis';
 import type { ChartData } from './types';
 
 interface LineChartProps extends ChartData {
@@ -53,11 +53,11 @@ export function LineChart(props: LineChartProps): ReactElement {
   const { series, xAxis, yAxis, referenceLines, markers } = props;
   const { description, height = 180, cursorX, onScrub } = props;
   const { t } = useTranslation();
-  const window = useWindowDimensions();
+  const windowSize = useWindowDimensions();
   const [layoutSize, handleLayout] = useLayoutSize();
   const [touchedX, setTouchedX] = useState<number | null>(null);
-  const width = layoutSize?.width ?? window.width - 4 * spacing.md;
-  const fontSize = TICK_FONT_SIZE * Math.min(window.fontScale, MAX_TICK_FONT_SCALE);
+  const width = layoutSize?.width ?? windowSize.width - 4 * spacing.md;
+  const fontSize = TICK_FONT_SIZE * Math.min(windowSize.fontScale, MAX_TICK_FONT_SCALE);
 
   const data = useMemo(
     () => ({ series, xAxis, yAxis, referenceLines, markers }),

@@ -76,8 +76,8 @@ function selectLegibleTicks(ticks: Tick[], { width, characterWidth }: ChartDimen
   let minLeft = 0;
   for (const tick of ticks) {
     const halfWidth = (tick.label.length * characterWidth) / 2;
-    const isClear = tick.offset - halfWidth >= minLeft && tick.offset + halfWidth <= width;
-    if (isClear && tick.label !== legibleTicks.at(-1)?.label) {
+    const isUnobstructed = tick.offset - halfWidth >= minLeft && tick.offset + halfWidth <= width;
+    if (isUnobstructed && tick.label !== legibleTicks.at(-1)?.label) {
       legibleTicks.push(tick);
       minLeft = tick.offset + halfWidth + characterWidth;
     }

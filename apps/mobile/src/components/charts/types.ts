@@ -42,7 +42,7 @@ export interface ChartMarker {
   x: number;
   /** Without `y`, the marker is a triangle on the x axis. */
   y?: number;
-  /** Markers with equal labels share one legend entry and the look of the first of them. */
+  /** Markers with equal labels share one legend entry and the style of the first of them. */
   label: string;
   color: string;
   isHollow?: boolean;

@@ -8,7 +8,7 @@ import type { GpxPreview } from '@/services/sessions/gpxTransfer';
 import { ProgressBar } from '../ProgressBar';
 import { Sheet } from '../Sheet';
 import { Text } from '../Text';
-import { DuplicateNotice } from './DuplicateNotice';
+import { DuplicateSessionPrompt } from './DuplicateSessionPrompt';
 import { ImportForm } from './ImportForm';
 
 interface GpxImport {
@@ -59,7 +59,7 @@ export function useGpxImport(onImported: (sessionId: string) => void): GpxImport
       );
     }
     if (preview.duplicate)
-      return <DuplicateNotice session={preview.duplicate} onOpen={completeImport} />;
+      return <DuplicateSessionPrompt session={preview.duplicate} onOpen={completeImport} />;
     return (
       <ImportForm
         preview={preview}

@@ -30,10 +30,10 @@ export function PolarAxes({
     <>
       {ringSpeedsKn.map((speedKn) => {
         const radius = radiusScale(speedKn);
-        const arcPath = `M0,${-radius}A${radius},${radius} 0 0 1 0,${radius}`;
+        const arcPathData = `M0,${-radius}A${radius},${radius} 0 0 1 0,${radius}`;
         return (
           <G key={speedKn}>
-            <Path d={arcPath} fill="none" stroke={colors.border} />
+            <Path d={arcPathData} fill="none" stroke={colors.border} />
             <SvgLabel
               {...labelProps}
               text={appendUnit(String(speedKn), 'knots', t)}

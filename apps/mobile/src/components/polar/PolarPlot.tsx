@@ -70,17 +70,17 @@ export function PolarPlot({
         strokeLinecap="round"
       >
         <PolarAxes radiusScale={radiusScale} />
-        {curves.map(({ twsKn, measuredPath }) => (
-          <Path key={twsKn} d={measuredPath} stroke={chartSeries[1]} opacity={0.7} />
+        {curves.map(({ twsKn, measuredPathData }) => (
+          <Path key={twsKn} d={measuredPathData} stroke={chartSeries[1]} opacity={0.7} />
         ))}
         {selectedTwaDeg !== null && <Line x2={cursorX} y2={cursorY} stroke={colors.text} />}
         <Path
-          d={selectedCurve?.fullPath}
+          d={selectedCurve?.fullPathData}
           stroke={chartSeries[0]}
           strokeWidth={2}
           strokeDasharray="2 5"
         />
-        <Path d={selectedCurve?.measuredPath} stroke={chartSeries[0]} strokeWidth={3} />
+        <Path d={selectedCurve?.measuredPathData} stroke={chartSeries[0]} strokeWidth={3} />
         {VMG_DIRECTIONS.map((direction) => {
           const target = lookup.getVmgTarget(selectedTwsKn, direction);
           if (!target) return null;

@@ -12,9 +12,9 @@ interface CurvePoint {
 interface PolarCurve {
   twsKn: number;
   /** Covers the angles that the polar's cells span. */
-  measuredPath: string;
+  measuredPathData: string;
   /** Also covers the estimated angles. */
-  fullPath: string;
+  fullPathData: string;
 }
 
 export function createPolarCurve(
@@ -31,7 +31,7 @@ export function createPolarCurve(
     .radius(({ target }) => scaleRadius(target?.speedKn ?? 0));
   return {
     twsKn,
-    measuredPath: line.defined(({ target }) => target?.isEstimated === false)(points) ?? '',
-    fullPath: line.defined(({ target }) => target !== null)(points) ?? '',
+    measuredPathData: line.defined(({ target }) => target?.isEstimated === false)(points) ?? '',
+    fullPathData: line.defined(({ target }) => target !== null)(points) ?? '',
   };
 }

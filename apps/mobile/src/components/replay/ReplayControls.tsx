@@ -29,7 +29,11 @@ interface ReplayControlsProps {
 const MIN_CLOCK_WIDTH = 88;
 
 /** Names the manoeuvre that is under way at `replayT`, or else gives the elapsed time. */
-function describeMoment({ manoeuvres, timeRange }: Replay, replayT: number, t: TFunction): string {
+function describeReplayPosition(
+  { manoeuvres, timeRange }: Replay,
+  replayT: number,
+  t: TFunction,
+): string {
   const manoeuvre = findNearestByTime(manoeuvres, replayT);
   if (!manoeuvre || Math.abs(manoeuvre.t - replayT) > REPLAY_LEAD_IN_MS) {
     return `+${formatDuration((replayT - timeRange.startT) / 1000)}`;
@@ -51,7 +55,7 @@ export function ReplayControls({ replay, player }: ReplayControlsProps): ReactEl
       <View style={[styles.clock, { flexBasis: MIN_CLOCK_WIDTH * fontScale }]}>
         <Text variant="number">{formatTime(replayT, 'preciseTime')}</Text>
         <Text variant="caption" color="secondaryText" numberOfLines={1}>
-          {describeMoment(replay, replayT, t)}
+          {describeReplayPosition(replay, replayT, t)}
         </Text>
       </View>
       <View style={styles.buttons}>

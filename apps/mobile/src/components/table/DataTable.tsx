@@ -25,7 +25,7 @@ const PAGE_ROW_COUNT = 30;
 export function DataTable({ columns, rows, footnote }: DataTableProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const window = useWindowDimensions();
+  const windowSize = useWindowDimensions();
   const fontScale = useFontScale();
   const [layoutSize, handleLayout] = useLayoutSize();
   const [maxRowCount, setMaxRowCount] = useState(PAGE_ROW_COUNT);
@@ -34,7 +34,7 @@ export function DataTable({ columns, rows, footnote }: DataTableProps): ReactEle
   const columnWidths = fitColumnWidths(
     columns,
     visibleRows,
-    layoutSize?.width ?? window.width - 2 * spacing.md,
+    layoutSize?.width ?? windowSize.width - 2 * spacing.md,
     fontScale,
   );
 

@@ -19,12 +19,12 @@ interface DataTableRowProps {
 }
 
 function describeRow(row: TableRow, columns: TableColumn[], t: TFunction): string {
-  const readings = columns.map(({ label, unit }, index) => {
+  const spokenValues = columns.map(({ label, unit }, index) => {
     const value = row.values[index];
     if (value === MISSING_VALUE) return `${label} ${t('common.noValue')}`;
     return unit ? `${label} ${value} ${t(`metrics.units.${unit}.name`)}` : `${label} ${value}`;
   });
-  return [row.label, row.detail, ...readings].filter(Boolean).join(', ');
+  return [row.label, row.detail, ...spokenValues].filter(Boolean).join(', ');
 }
 
 export function DataTableRow({ row, columns, columnWidths }: DataTableRowProps): ReactElement {

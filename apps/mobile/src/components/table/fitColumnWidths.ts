@@ -27,7 +27,10 @@ export function fitColumnWidths(
   const labelWidth = tableWidth - 2 * spacing.md - columnsWidth;
   if (labelWidth < MIN_LABEL_WIDTH * fontScale) return null;
   const textWidths = rows.map(({ label }) => label.length * TEXT_CHARACTER_WIDTH);
-  const spareWidth = Math.max(0, labelWidth - fontScale * Math.max(MIN_LABEL_WIDTH, ...textWidths));
-  const padding = Math.min(MAX_COLUMN_PADDING, Math.floor(spareWidth / (columns.length + 2)));
+  const unusedWidth = Math.max(
+    0,
+    labelWidth - fontScale * Math.max(MIN_LABEL_WIDTH, ...textWidths),
+  );
+  const padding = Math.min(MAX_COLUMN_PADDING, Math.floor(unusedWidth / (columns.length + 2)));
   return minWidths.map((width) => width + padding);
 }

@@ -25,7 +25,7 @@ export const TrackDrawing = memo(function TrackDrawing(props: TrackDrawingProps)
   const { tracks, cells, lines, points, highlightedRange, markers, colorScale, viewport } = props;
   const { width, height, scale, projection } = viewport;
   const translation = calculateTranslation(viewport);
-  const undimmedTracks = (tracks ?? [])
+  const highlightedTracks = (tracks ?? [])
     .map(({ vertices }) => (highlightedRange ? sliceByTime(vertices, highlightedRange) : vertices))
     .filter((vertices) => vertices.length > 0);
 
@@ -51,7 +51,7 @@ export const TrackDrawing = memo(function TrackDrawing(props: TrackDrawingProps)
         {lines && <OverlayLines lines={lines} viewport={viewport} />}
         <ManoeuvreSymbols markers={markers} />
         {props.hasEndSymbols !== false &&
-          undimmedTracks.map((vertices, index) => (
+          highlightedTracks.map((vertices, index) => (
             <Fragment key={index}>
               {!highlightedRange && (
                 <FinishSymbol {...projectToScreen(viewport, vertices[vertices.length - 1])} />

@@ -53,13 +53,16 @@ export function TrackView({
 }: TrackViewProps): ReactElement {
   const { tracks, cells, highlightedRange } = layers;
   const { performanceRamp } = useTheme();
-  const window = useWindowDimensions();
+  const windowSize = useWindowDimensions();
   const [layoutSize, handleLayout] = useLayoutSize();
-  const width = layoutSize?.width ?? window.width - 2 * spacing.md;
+  const width = layoutSize?.width ?? windowSize.width - 2 * spacing.md;
   const height = isFlexible && layoutSize ? layoutSize.height : minHeight;
   const flexGrow = isFlexible ? 1 : 0;
-  const fitted = useFittedViewport(layers, focus, { width, height });
-  const { viewport, isAdjusted, isZoomedIn, controls } = useViewport(fitted, boats.at(0)?.position);
+  const fittedViewport = useFittedViewport(layers, focus, { width, height });
+  const { viewport, isAdjusted, isZoomedIn, controls } = useViewport(
+    fittedViewport,
+    boats.at(0)?.position,
+  );
 
   const colorScale = useMemo(
     () => createColorScale({ tracks, cells }, performanceRamp, colorMetric),
@@ -67,8 +70,10 @@ export function TrackView({
   );
   const markers = useMemo(() => {
     if (!manoeuvres) return [];
-    const visible = highlightedRange ? sliceByTime(manoeuvres, highlightedRange) : manoeuvres;
-    return layOutMarkers(visible, viewport);
+    const visibleManoeuvres = highlightedRange
+      ? sliceByTime(manoeuvres, highlightedRange)
+      : manoeuvres;
+    return layOutMarkers(visibleManoeuvres, viewport);
   }, [manoeuvres, highlightedRange, viewport]);
 
   const handleTap = useCallback(

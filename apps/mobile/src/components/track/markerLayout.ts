@@ -18,12 +18,12 @@ const MIN_LABEL_DISTANCE = 24;
 const DOT_CELL_SIZE = 14;
 const TAP_RADIUS = 22;
 
-function calculateDistance(first: Point, second: Point): number {
+function calculateScreenDistance(first: Point, second: Point): number {
   return Math.hypot(first.x - second.x, first.y - second.y);
 }
 
 /** Keeps one marker in each cell of a grid that moves with the content. */
-function thinMarkers(markers: ManoeuvreMarker[], gridOrigin: Point): ManoeuvreMarker[] {
+function downsampleMarkers(markers: ManoeuvreMarker[], gridOrigin: Point): ManoeuvreMarker[] {
   const markersByCell = new Map<string, ManoeuvreMarker>();
   for (const marker of markers) {
     const columnIndex = Math.round((marker.x - gridOrigin.x) / DOT_CELL_SIZE);
@@ -42,11 +42,11 @@ export function layOutMarkers(manoeuvres: Manoeuvre[], viewport: Viewport): Mano
     })
     .filter(({ x, y }) => x >= 0 && x <= viewport.width && y >= 0 && y <= viewport.height);
   if (markers.length > MAX_LABEL_COUNT) {
-    return thinMarkers(markers, projectToScreen(viewport, manoeuvres[0]));
+    return downsampleMarkers(markers, projectToScreen(viewport, manoeuvres[0]));
   }
   for (const marker of markers) {
     marker.hasLabel = !markers.some(
-      (other) => other.hasLabel && calculateDistance(marker, other) < MIN_LABEL_DISTANCE,
+      (other) => other.hasLabel && calculateScreenDistance(marker, other) < MIN_LABEL_DISTANCE,
     );
   }
   return markers;
@@ -58,8 +58,10 @@ export function findTappedMarker(
   tapPoint: Point,
 ): ManoeuvreMarker | null {
   // A label covers the dots beneath it, so its distance is measured from its edge.
-  const measureGap = (marker: ManoeuvreMarker): number =>
-    calculateDistance(marker, tapPoint) - (marker.hasLabel ? LABEL_RADIUS : 0);
-  const candidates = markers.filter((marker) => calculateDistance(marker, tapPoint) <= TAP_RADIUS);
-  return candidates.length > 0 ? findMinBy(candidates, measureGap) : null;
+  const calculateEdgeDistance = (marker: ManoeuvreMarker): number =>
+    calculateScreenDistance(marker, tapPoint) - (marker.hasLabel ? LABEL_RADIUS : 0);
+  const candidates = markers.filter(
+    (marker) => calculateScreenDistance(marker, tapPoint) <= TAP_RADIUS,
+  );
+  return candidates.length > 0 ? findMinBy(candidates, calculateEdgeDistance) : null;
 }

@@ -26,21 +26,25 @@ function createViewportKey({ projection, center, scale, width, height }: Viewpor
 }
 
 /** Shifts `viewport` towards `position`: not at all at the fitted scale, and fully at high zoom. */
-function followPosition(viewport: Viewport, fitted: Viewport, position: Position): Viewport {
+function followPosition(
+  viewport: Viewport,
+  fittedViewport: Viewport,
+  position: Position,
+): Viewport {
   const { x, y } = viewport.projection.project(position);
-  const weight = (1 - (fitted.scale / viewport.scale) ** 2) * viewport.scale;
+  const weight = (1 - (fittedViewport.scale / viewport.scale) ** 2) * viewport.scale;
   return panViewport(viewport, {
-    x: (fitted.center.x - x) * weight,
-    y: (fitted.center.y - y) * weight,
+    x: (fittedViewport.center.x - x) * weight,
+    y: (fittedViewport.center.y - y) * weight,
   });
 }
 
 /**
- * Applies the sailor's pan and zoom to `fitted`, and discards them when `fitted` changes. While
- * zoomed in, the viewport moves with `followedPosition`.
+ * Applies pan and zoom to `fittedViewport`, and discards them when it changes. While zoomed in, the
+ * viewport moves with `followedPosition`.
  */
-export function useViewport(fitted: Viewport, followedPosition?: Position): ViewportState {
-  const key = createViewportKey(fitted);
+export function useViewport(fittedViewport: Viewport, followedPosition?: Position): ViewportState {
+  const key = createViewportKey(fittedViewport);
   const [adjustment, setAdjustment] = useState<{ key: string; viewport: Viewport } | null>(null);
   const isFollowing = followedPosition !== undefined;
 
@@ -48,25 +52,27 @@ export function useViewport(fitted: Viewport, followedPosition?: Position): View
     function updateViewport(update: (viewport: Viewport) => Viewport): void {
       setAdjustment((previous) => ({
         key,
-        viewport: update(previous?.key === key ? previous.viewport : fitted),
+        viewport: update(previous?.key === key ? previous.viewport : fittedViewport),
       }));
     }
     return {
       panBy: (change) => updateViewport((viewport) => panViewport(viewport, change)),
       zoomBy: (factor, focalPoint) =>
         updateViewport((viewport) => {
-          const scale = clampScale(viewport.scale * factor, fitted.scale);
+          const scale = clampScale(viewport.scale * factor, fittedViewport.scale);
           if (!focalPoint || isFollowing) return { ...viewport, scale };
           return zoomViewport(viewport, scale, focalPoint);
         }),
       resetViewport: () => setAdjustment(null),
     };
-  }, [key, fitted, isFollowing]);
+  }, [key, fittedViewport, isFollowing]);
 
   const isAdjusted = adjustment?.key === key;
-  const adjusted = isAdjusted ? adjustment.viewport : fitted;
-  const isZoomedIn = adjusted.scale > fitted.scale;
+  const adjustedViewport = isAdjusted ? adjustment.viewport : fittedViewport;
+  const isZoomedIn = adjustedViewport.scale > fittedViewport.scale;
   const viewport =
-    isFollowing && isZoomedIn ? followPosition(adjusted, fitted, followedPosition) : adjusted;
+    isFollowing && isZoomedIn
+      ? followPosition(adjustedViewport, fittedViewport, followedPosition)
+      : adjustedViewport;
   return { viewport, isAdjusted, isZoomedIn, controls };
 }

@@ -46,7 +46,7 @@ export function setCellText(
 }
 
 /** Sorts `bins` into `axis`. A bin that the grid already has keeps its cells, and others are blank. */
-function arrangeBins(grid: PolarTextGrid, axis: PolarAxis, bins: number[]): PolarTextGrid {
+function replaceBins(grid: PolarTextGrid, axis: PolarAxis, bins: number[]): PolarTextGrid {
   const sortedBins = [...bins].sort((left, right) => left - right);
   const twsBins = axis === 'twsBins' ? sortedBins : grid.twsBins;
   const twaBins = axis === 'twaBins' ? sortedBins : grid.twaBins;
@@ -58,12 +58,12 @@ function arrangeBins(grid: PolarTextGrid, axis: PolarAxis, bins: number[]): Pola
 }
 
 export function addBin(grid: PolarTextGrid, axis: PolarAxis, bin: number): PolarTextGrid {
-  return arrangeBins(grid, axis, [...grid[axis], bin]);
+  return replaceBins(grid, axis, [...grid[axis], bin]);
 }
 
 export function removeBin(grid: PolarTextGrid, axis: PolarAxis, bin: number): PolarTextGrid {
   const remainingBins = grid[axis].filter((otherBin) => otherBin !== bin);
-  return arrangeBins(grid, axis, remainingBins);
+  return replaceBins(grid, axis, remainingBins);
 }
 
 /** The cells of `oldBin` move with it. */
@@ -74,7 +74,7 @@ export function changeBin(
   newBin: number,
 ): PolarTextGrid {
   const bins = grid[axis].map((bin) => (bin === oldBin ? newBin : bin));
-  return arrangeBins({ ...grid, [axis]: bins }, axis, bins);
+  return replaceBins({ ...grid, [axis]: bins }, axis, bins);
 }
 
 /** Returns the cell `step` cells further in reading order, and wraps at both ends. */

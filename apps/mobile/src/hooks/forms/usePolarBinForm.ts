@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { numberTextSchema } from './numberText';
 import type { PolarAxis } from './polarTextGrid';
 
-const MAX_BINS = { twsBins: POLAR_LIMITS.maxTwsKn, twaBins: POLAR_LIMITS.maxTwaDeg };
+const MAX_BIN_VALUES = { twsBins: POLAR_LIMITS.maxTwsKn, twaBins: POLAR_LIMITS.maxTwaDeg };
 
 /** The form for one wind speed or angle. `editedBin` is null when one is being added. */
 export function usePolarBinForm(
@@ -17,7 +17,7 @@ export function usePolarBinForm(
   const binSchema = z
     .number(`polars.axes.${axis}.invalid`)
     .min(0)
-    .max(MAX_BINS[axis])
+    .max(MAX_BIN_VALUES[axis])
     .refine((bin) => bin === editedBin || !bins.includes(bin), `polars.axes.${axis}.duplicate`);
   return useForm({
     resolver: zodResolver(z.object({ bin: numberTextSchema.pipe(binSchema) })),

@@ -27,7 +27,7 @@ export interface WindForm extends Pick<
   setReading(reading: WindReading): void;
 }
 
-function formatValues(reading: WindReading | null): WindFormValues {
+function createWindFormValues(reading: WindReading | null): WindFormValues {
   if (!reading) return { twdDeg: '', twsKn: '' };
   const { twdDeg, twsKn } = roundReading(reading);
   return { twdDeg: String(twdDeg), twsKn: String(twsKn ?? '') };
@@ -37,13 +37,16 @@ function formatValues(reading: WindReading | null): WindFormValues {
 export function useWindForm(storedReading: WindReading | null): WindForm {
   const { control, formState, handleSubmit, setValue } = useForm({
     resolver: zodResolver(windFormSchema),
-    values: formatValues(storedReading),
+    values: createWindFormValues(storedReading),
     resetOptions: { keepDirtyValues: true },
   });
   const values = useWatch({ control });
 
   function setField(name: keyof WindFormValues, reading: WindReading): void {
-    setValue(name, formatValues(reading)[name], { shouldDirty: true, shouldValidate: true });
+    setValue(name, createWindFormValues(reading)[name], {
+      shouldDirty: true,
+      shouldValidate: true,
+    });
   }
 
   return {

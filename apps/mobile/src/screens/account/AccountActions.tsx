@@ -15,8 +15,8 @@ export function AccountActions({ email }: { email: string }): ReactElement {
   const { t } = useTranslation();
   const isAuthenticated = useIsAuthenticated();
   const showToast = useToast();
-  const [openSheet, setOpenSheet] = useState<'password' | 'signOut' | 'deletion' | null>(null);
-  const closeSheet = (): void => setOpenSheet(null);
+  const [activeSheet, setActiveSheet] = useState<'password' | 'signOut' | 'deletion' | null>(null);
+  const closeSheet = (): void => setActiveSheet(null);
 
   function confirmPasswordChange(): void {
     closeSheet();
@@ -24,7 +24,7 @@ export function AccountActions({ email }: { email: string }): ReactElement {
   }
 
   // A 401 opens the sign-in screen, which the sheet would cover.
-  if (openSheet === 'deletion' && !isAuthenticated) closeSheet();
+  if (activeSheet === 'deletion' && !isAuthenticated) closeSheet();
 
   return (
     <>
@@ -32,29 +32,29 @@ export function AccountActions({ email }: { email: string }): ReactElement {
         <ListRow
           icon="key-outline"
           title={t('account.changePassword.title')}
-          onPress={() => setOpenSheet('password')}
+          onPress={() => setActiveSheet('password')}
         />
         <ListRow
           icon="log-out-outline"
           title={t('account.signOut.title')}
-          onPress={() => setOpenSheet('signOut')}
+          onPress={() => setActiveSheet('signOut')}
         />
         {isAuthenticated && (
           <ListRow
             isDestructive
             icon="trash-outline"
             title={t('account.deletion.title')}
-            onPress={() => setOpenSheet('deletion')}
+            onPress={() => setActiveSheet('deletion')}
           />
         )}
       </Card>
-      {openSheet === 'password' && (
+      {activeSheet === 'password' && (
         <Sheet title={t('account.changePassword.title')} onClose={closeSheet}>
           <SignInFlow mode="reset" onComplete={confirmPasswordChange} />
         </Sheet>
       )}
-      {openSheet === 'signOut' && <SignOutSheet onClose={closeSheet} />}
-      {openSheet === 'deletion' && <DeleteAccountSheet email={email} onClose={closeSheet} />}
+      {activeSheet === 'signOut' && <SignOutSheet onClose={closeSheet} />}
+      {activeSheet === 'deletion' && <DeleteAccountSheet email={email} onClose={closeSheet} />}
     </>
   );
 }

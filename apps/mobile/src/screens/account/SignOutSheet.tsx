@@ -15,7 +15,7 @@ import { useServices } from '@/hooks/useServices';
 export function SignOutSheet({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useTranslation();
   const { auth, sync } = useServices().account;
-  const hasEverSubscribed = Boolean(useEntitlement().entitlement?.expiresAt);
+  const hasSubscriptionHistory = Boolean(useEntitlement().entitlement?.expiresAt);
   const unsyncedSessionCount = useQuery(sync.getStatus, [])?.unsyncedSessionCount ?? 0;
   const [shouldRemoveSyncedData, setShouldRemoveSyncedData] = useState(false);
   const signOutAction = useAction(async () => {
@@ -26,7 +26,7 @@ export function SignOutSheet({ onClose }: { onClose(): void }): ReactElement {
   return (
     <Sheet title={t('account.signOut.title')} onClose={onClose}>
       <Text>{t('account.signOut.message')}</Text>
-      {hasEverSubscribed && (
+      {hasSubscriptionHistory && (
         <Card>
           <SwitchRow
             label={t('account.signOut.remove')}

@@ -16,7 +16,7 @@ import { useQuery } from '@/hooks/useQuery';
 import { useServices } from '@/hooks/useServices';
 
 import { openPolars } from '../navigation';
-import { BoatDeletion } from './BoatDeletion';
+import { DeleteBoatButton } from './DeleteBoatButton';
 
 function BoatEditor({ boat }: { boat: Boat }): ReactElement {
   const { t } = useTranslation();
@@ -42,7 +42,7 @@ function BoatEditor({ boat }: { boat: Boat }): ReactElement {
         />
       </Card>
       <BoatFields control={control} />
-      <BoatDeletion boat={boat} onDeleted={() => setIsComplete(true)} />
+      <DeleteBoatButton boat={boat} onDeleted={() => setIsComplete(true)} />
       <UnsavedChangesGuard hasUnsavedChanges={formState.isDirty} isComplete={isComplete} />
     </Screen>
   );

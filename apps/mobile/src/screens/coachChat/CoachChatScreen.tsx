@@ -14,15 +14,15 @@ import { useServices } from '@/hooks/useServices';
 import { useFinishedSession } from '@/hooks/useSession';
 import type { Turn } from '@/services/coach/coachChat';
 
+import { ChatTurnView } from './ChatTurnView';
 import { EmptyThread } from './EmptyThread';
 import { QuestionForm } from './QuestionForm';
-import { TurnView } from './TurnView';
 
 function SessionChat({ session, raceId }: { session: Session; raceId?: string }): ReactElement {
   const { t } = useTranslation();
   const { chat } = useServices().coach;
   const race = useRaces(session)?.find(({ id }) => id === raceId) ?? null;
-  const newestTurns = useQuery(() => chat.listTurns(session.id).reverse(), [session.id]);
+  const turnsNewestFirst = useQuery(() => chat.listTurns(session.id).reverse(), [session.id]);
   const listRef = useRef<FlatList<Turn>>(null);
   const fieldLabel = race
     ? t('coach.chat.raceField', { number: race.number })
@@ -39,16 +39,16 @@ function SessionChat({ session, raceId }: { session: Session; raceId?: string })
       isScrollable={false}
       footer={<QuestionForm label={fieldLabel} onAsk={askQuestion} />}
     >
-      {newestTurns.length === 0 ? (
+      {turnsNewestFirst.length === 0 ? (
         <EmptyThread session={session} race={race} onAsk={askQuestion} />
       ) : (
         <FlatList
           ref={listRef}
           // The newest turn stays beside the input when the keyboard opens or an answer arrives.
           inverted
-          data={newestTurns}
+          data={turnsNewestFirst}
           keyExtractor={({ question }) => question.id}
-          renderItem={({ item }) => <TurnView turn={item} />}
+          renderItem={({ item }) => <ChatTurnView turn={item} />}
           keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={SCREEN_CONTENT_STYLE}

@@ -26,7 +26,7 @@ function describeFailure(error: CodedError, t: TFunction): string {
   });
 }
 
-/** Says why a question has no answer yet. */
+/** Shows the state of an unanswered question's request. */
 export function QuestionStatus({ turn }: { turn: Turn }): ReactElement {
   const { t } = useTranslation();
   const { chat } = useServices().coach;

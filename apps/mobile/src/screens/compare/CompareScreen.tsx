@@ -13,12 +13,12 @@ import { useSessions } from '@/hooks/useSession';
 
 import { ComparisonCards } from './ComparisonCards';
 import { SailCard } from './SailCard';
-import { useSails } from './useSails';
+import { useComparedSails } from './useComparedSails';
 
 function CompareContent({ onImport }: { onImport(): void }): ReactElement {
   const { t } = useTranslation();
   const sessionCount = useSessions().length;
-  const [first, second] = useSails();
+  const [first, second] = useComparedSails();
   const sails = requireBoth([first, second]);
 
   if (sessionCount === 0) {

@@ -12,9 +12,9 @@ import { HeadToHeadCards } from './HeadToHeadCards';
 import { ManoeuvreCards } from './ManoeuvreCards';
 import { SpeedByTwaCard } from './SpeedByTwaCard';
 import { TotalsCard } from './TotalsCard';
-import { useComparison, useSailNames, type Sail } from './useSails';
+import { useComparison, useSailNames, type ComparedSail } from './useComparedSails';
 
-export function ComparisonCards({ sails }: { sails: Pair<Sail> }): ReactElement {
+export function ComparisonCards({ sails }: { sails: Pair<ComparedSail> }): ReactElement {
   const { t } = useTranslation();
   const params = useLocalSearchParams();
   const comparison = useComparison(sails);
@@ -27,7 +27,9 @@ export function ComparisonCards({ sails }: { sails: Pair<Sail> }): ReactElement 
   }
 
   const { analyses, winds, headToHead } = comparison;
-  const windlessSession = sails.find((_, index) => analyses[index].report.wind === null)?.session;
+  const sessionWithoutWind = sails.find(
+    (_, index) => analyses[index].report.wind === null,
+  )?.session;
 
   function openReplay(startT: number): void {
     router.navigate({ pathname: '/compare/replay', params: { ...params, t: startT } });
@@ -42,16 +44,16 @@ export function ComparisonCards({ sails }: { sails: Pair<Sail> }): ReactElement 
           onPress={() => openReplay(headToHead.replay.timeRange.startT)}
         />
       )}
-      {windlessSession && (
-        <Banner tone="warning" message={t('compare.noWind', { name: windlessSession.name })}>
+      {sessionWithoutWind && (
+        <Banner tone="warning" message={t('compare.noWind', { name: sessionWithoutWind.name })}>
           <Button
             variant="secondary"
             label={t('summary.windPrompt.set')}
-            onPress={() => openWindEntry(windlessSession.id)}
+            onPress={() => openWindEntry(sessionWithoutWind.id)}
           />
         </Banner>
       )}
-      {headToHead && !windlessSession && (
+      {headToHead && !sessionWithoutWind && (
         <HeadToHeadCards headToHead={headToHead} names={names} onReplay={openReplay} />
       )}
       <SpeedByTwaCard analyses={analyses} names={names} />

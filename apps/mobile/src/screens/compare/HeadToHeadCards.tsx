@@ -13,7 +13,7 @@ import { formatSignedNumber, formatTime, joinDetails } from '@/i18n/format';
 import type { HeadToHead } from '@/services/debrief/comparison';
 import { useTheme } from '@/theme';
 
-import { createLeadChart } from './createLeadChart';
+import { createLeadChartData } from './createLeadChartData';
 
 interface HeadToHeadCardsProps {
   headToHead: HeadToHead;
@@ -44,7 +44,7 @@ export function HeadToHeadCards({
   const { legs, windSourceIndex } = headToHead;
   const [first, second] = names;
   const chartData = useMemo(
-    () => createLeadChart(headToHead, first, colors, t),
+    () => createLeadChartData(headToHead, first, colors, t),
     [headToHead, first, colors, t],
   );
   const windNote = t('compare.headToHead.sharedWind', { name: names[windSourceIndex] });

@@ -12,11 +12,11 @@ import type { Session } from '@/database/schema';
 import { spacing } from '@/theme';
 
 import { SessionPicker } from './SessionPicker';
-import type { Sail, Side } from './useSails';
+import type { ComparedSail, ComparisonSide } from './useComparedSails';
 
 interface SailCardProps {
-  side: Side;
-  sail: Sail | null;
+  side: ComparisonSide;
+  sail: ComparedSail | null;
   /** The session on the other side. */
   otherSession?: Session;
 }

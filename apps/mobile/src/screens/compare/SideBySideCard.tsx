@@ -6,7 +6,7 @@ import { Card } from '@/components/Card';
 import type { IconName } from '@/components/Icon';
 import { DataTable } from '@/components/table/DataTable';
 
-import { SIDES } from './useSails';
+import { COMPARISON_SIDES } from './useComparedSails';
 
 export interface SideBySideRow {
   label: string;
@@ -35,7 +35,9 @@ export function SideBySideCard({
 }: SideBySideCardProps): ReactElement {
   const { t } = useTranslation();
   const areNamesShort = names.every((name) => name.length <= MAX_HEADING_LENGTH);
-  const headings = areNamesShort ? names : SIDES.map((side) => t(`compare.sail.${side}`));
+  const headings = areNamesShort
+    ? names
+    : COMPARISON_SIDES.map((side) => t(`compare.sail.${side}`));
   return (
     <Card variant="flush" icon={icon} title={title}>
       <DataTable

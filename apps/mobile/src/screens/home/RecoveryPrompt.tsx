@@ -19,8 +19,8 @@ export function RecoveryPrompt(): ReactElement | null {
   const { t } = useTranslation();
   const { recorder } = useServices().recording;
   const pauseReason = useRecorderState((state) => state.pauseReason);
-  const finishSession = useStopSession(openSummary);
-  const resumeSession = useAction(async () => {
+  const finishAction = useStopSession(openSummary);
+  const resumeAction = useAction(async () => {
     await recorder.resumeRecording();
     router.navigate('/live');
   });
@@ -38,15 +38,15 @@ export function RecoveryPrompt(): ReactElement | null {
             size="afloat"
             icon="play-outline"
             label={t('live.resume')}
-            isPending={resumeSession.isPending}
-            onPress={resumeSession.run}
+            isPending={resumeAction.isPending}
+            onPress={resumeAction.run}
           />
           <HoldButton
             variant="secondary"
             icon="checkmark-outline"
             label={t('live.finish.label')}
             hint={t('live.finish.hint')}
-            onConfirm={finishSession.run}
+            onConfirm={finishAction.run}
           />
         </Grid>
       </Banner>

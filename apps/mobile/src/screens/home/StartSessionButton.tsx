@@ -21,7 +21,7 @@ export function StartSessionButton(): ReactElement {
   const [isAccessSheetOpen, setIsAccessSheetOpen] = useState(false);
   if (isAccessSheetOpen && hasLocationAccess) setIsAccessSheetOpen(false);
 
-  const openSession = useAction(async () => {
+  const startAction = useAction(async () => {
     try {
       if (isIdle) await recorder.startRecording();
       router.navigate('/live');
@@ -38,8 +38,8 @@ export function StartSessionButton(): ReactElement {
         icon={isIdle ? 'play-outline' : 'speedometer-outline'}
         label={t(isIdle ? 'home.startSession' : 'home.returnToSession')}
         isDisabled={isIdle && !activeBoat}
-        isPending={openSession.isPending}
-        onPress={openSession.run}
+        isPending={startAction.isPending}
+        onPress={startAction.run}
       />
       {isAccessSheetOpen && (
         <Sheet title={t('live.cannotStart')} onClose={() => setIsAccessSheetOpen(false)}>

@@ -9,7 +9,7 @@ import { ReadingCell, type Reading } from '@/widgets/ReadingCell';
 
 const LABEL_AND_NOTE_HEIGHT = typography.label.lineHeight + typography.strong.lineHeight;
 const MIN_FIGURE_SIZE = 20;
-/** Such as `5.8` or `045`. A shorter value keeps their size instead of growing. */
+/** A shorter value gets the font size of a typical one, such as `5.8` or `045`. */
 const MIN_CHARACTER_COUNT = 3;
 
 /** A reading whose figure is as large as its share of the page allows. */

@@ -21,9 +21,9 @@ export function LevelSheet({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useTranslation();
   const { attitude } = useServices().recording;
   const showToast = useToast();
-  const isLevelled = useLiveState((state) => state.compassStatus !== 'off');
+  const isCalibrated = useLiveState((state) => state.compassStatus !== 'off');
 
-  const calibrate = useAction((mounting: Mounting) => {
+  const calibrateAction = useAction((mounting: Mounting) => {
     attitude.calibrateLevel(mounting);
     showToast({ message: t('live.level.done') });
     onClose();
@@ -47,10 +47,10 @@ export function LevelSheet({ onClose }: { onClose(): void }): ReactElement {
           size="afloat"
           icon={icon}
           label={t(`live.level.${mounting}`)}
-          onPress={() => calibrate.run(mounting)}
+          onPress={() => calibrateAction.run(mounting)}
         />
       ))}
-      {isLevelled && (
+      {isCalibrated && (
         <Button
           variant="secondary"
           size="afloat"

@@ -7,12 +7,13 @@ import { useSession } from '@/hooks/useSession';
 import { openSummary } from '../navigation';
 import { LiveSession } from './LiveSession';
 
-/** Shows the session in progress, and leaves for its summary when the phone or a watch stops it. */
+/** Shows the session in progress, and opens its summary when the phone or a watch stops it. */
 export function LiveScreen(): ReactElement | null {
   const activeSessionId = useRecorderState((state) => state.sessionId);
-  const [shownSessionId, setShownSessionId] = useState(activeSessionId ?? '');
-  if (activeSessionId && activeSessionId !== shownSessionId) setShownSessionId(activeSessionId);
-  const session = useSession(shownSessionId);
+  const [displayedSessionId, setDisplayedSessionId] = useState(activeSessionId ?? '');
+  if (activeSessionId && activeSessionId !== displayedSessionId)
+    setDisplayedSessionId(activeSessionId);
+  const session = useSession(displayedSessionId);
   const storedSessionId = session?.id;
 
   useFocusEffect(

@@ -27,7 +27,7 @@ export function LiveSession({ session }: { session: Session }): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
   useKeepAwake();
 
-  /** With large text the padlock is below the figures, and a locked screen cannot scroll back. */
+  /** Scrolls first: with large text the lock button is below the figures, and it blocks scrolling. */
   function lockTouches(): void {
     scrollViewRef.current?.scrollTo({ y: 0 });
     setOverlay('touchLock');

@@ -21,7 +21,7 @@ const PROBLEM_TONES = {
   whileInUse: 'info',
 } as const;
 
-function useMostSeriousProblem(): keyof typeof PROBLEM_TONES | null {
+function useHighestPriorityProblem(): keyof typeof PROBLEM_TONES | null {
   const { preferenceStore } = useServices().recording;
   const hasUnsavedPoints = useRecorderState((state) => state.hasUnsavedPoints);
   const pauseReason = useRecorderState((state) => state.pauseReason);
@@ -41,8 +41,8 @@ function useMostSeriousProblem(): keyof typeof PROBLEM_TONES | null {
 export function ProblemBanner(): ReactElement | null {
   const { t } = useTranslation();
   const { ports, recording } = useServices();
-  const problem = useMostSeriousProblem();
-  const openSettings = useAction(() => ports.permissions.openSettings());
+  const problem = useHighestPriorityProblem();
+  const openSettingsAction = useAction(() => ports.permissions.openSettings());
 
   if (!problem) return null;
   return (
@@ -65,7 +65,7 @@ export function ProblemBanner(): ReactElement | null {
             variant="secondary"
             size="afloat"
             label={t('live.openSettings')}
-            onPress={openSettings.run}
+            onPress={openSettingsAction.run}
           />
         </Grid>
       )}

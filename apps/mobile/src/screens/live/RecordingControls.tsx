@@ -7,7 +7,7 @@ import { HoldButton } from '@/components/HoldButton';
 import { useAction } from '@/hooks/useAction';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsTallWindow } from '@/hooks/useIsTallWindow';
-import { useOpenInstrument } from '@/hooks/useOpenInstrument';
+import { useOpenActivityScreen } from '@/hooks/useOpenActivityScreen';
 import { useRecorderState } from '@/hooks/useRecording';
 import { useServices } from '@/hooks/useServices';
 import { useStopSession } from '@/hooks/useStopSession';
@@ -23,9 +23,9 @@ export function RecordingControls({ onMarkWind }: RecordingControlsProps): React
   const isPaused = useRecorderState((state) => state.status === 'paused');
   const isCompact = !useIsTallWindow();
   const isLargeText = useIsLargeText();
-  const openTimer = useOpenInstrument('timer');
-  const stopSession = useStopSession();
-  const togglePause = useAction(() =>
+  const openTimer = useOpenActivityScreen('timer');
+  const stopAction = useStopSession();
+  const togglePauseAction = useAction(() =>
     isPaused ? recorder.resumeRecording() : recorder.pauseRecording(),
   );
 
@@ -60,15 +60,15 @@ export function RecordingControls({ onMarkWind }: RecordingControlsProps): React
           variant={isPaused ? 'primary' : 'secondary'}
           icon={isPaused ? 'play-outline' : 'pause-outline'}
           label={t(isPaused ? 'live.resume' : 'live.pause')}
-          isPending={togglePause.isPending}
-          onPress={togglePause.run}
+          isPending={togglePauseAction.isPending}
+          onPress={togglePauseAction.run}
         />
         <HoldButton
           {...buttonProps}
           icon="stop-outline"
           label={t('live.stop.label')}
           hint={t('live.stop.hint')}
-          onConfirm={stopSession.run}
+          onConfirm={stopAction.run}
         />
       </View>
     </View>

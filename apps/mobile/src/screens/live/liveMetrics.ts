@@ -15,12 +15,15 @@ interface LiveMetricDefinition {
   prerequisites: Prerequisite[];
 }
 
-type Source = Omit<LiveMetricDefinition, 'selectValue'>;
+type MetricSource = Omit<LiveMetricDefinition, 'selectValue'>;
 
-const FROM_FIX: Source = { staleFlag: 'isFixStale', prerequisites: [] };
-const FROM_WIND: Source = { ...FROM_FIX, prerequisites: ['windDirection'] };
-const FROM_POLAR: Source = { ...FROM_FIX, prerequisites: ['polar', 'windDirection', 'windSpeed'] };
-const FROM_MOTION: Source = { staleFlag: 'isMotionStale', prerequisites: ['level'] };
+const FROM_FIX: MetricSource = { staleFlag: 'isFixStale', prerequisites: [] };
+const FROM_WIND: MetricSource = { ...FROM_FIX, prerequisites: ['windDirection'] };
+const FROM_POLAR: MetricSource = {
+  ...FROM_FIX,
+  prerequisites: ['polar', 'windDirection', 'windSpeed'],
+};
+const FROM_MOTION: MetricSource = { staleFlag: 'isMotionStale', prerequisites: ['level'] };
 
 const LIVE_METRICS = {
   sog: { ...FROM_FIX, selectValue: (state) => state.sogKn },

@@ -15,9 +15,9 @@ const MIN_TWO_COLUMN_HEIGHT = 290;
 const MIN_SINGLE_COLUMN_HEIGHT = 460;
 
 export function usePageLayout(): PageLayout {
-  const window = useWindowDimensions();
+  const windowSize = useWindowDimensions();
   const fontScale = useFontScale();
-  const isSingleColumn = window.width < MIN_TWO_COLUMN_WIDTH * fontScale;
+  const isSingleColumn = windowSize.width < MIN_TWO_COLUMN_WIDTH * fontScale;
   const minHeight = isSingleColumn ? MIN_SINGLE_COLUMN_HEIGHT : MIN_TWO_COLUMN_HEIGHT;
   return { isSingleColumn, minPageHeight: minHeight * fontScale };
 }

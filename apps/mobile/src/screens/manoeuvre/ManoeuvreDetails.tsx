@@ -27,17 +27,17 @@ function TurnMap({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const vertices = sliceAround(samples, manoeuvre.t, ...TRACE_WINDOW_S);
-  const exit = vertices.at(-1);
-  if (!exit) return null;
-  const { twdDeg, twsKn, headingDeg } = exit;
+  const exitSample = vertices.at(-1);
+  if (!exitSample) return null;
+  const { twdDeg, twsKn, headingDeg } = exitSample;
 
   return (
     <Card variant="flush">
       <TrackView
         description={t('summary.manoeuvre.mapDescription')}
         tracks={[{ vertices }]}
-        highlightedRange={{ startT: vertices[0].t, endT: exit.t }}
-        boats={[{ position: exit, headingDeg, color: colors.text }]}
+        highlightedRange={{ startT: vertices[0].t, endT: exitSample.t }}
+        boats={[{ position: exitSample, headingDeg, color: colors.text }]}
         colorMetric="sog"
         manoeuvres={[manoeuvre]}
         wind={twdDeg === null ? null : { twdDeg, twsKn }}

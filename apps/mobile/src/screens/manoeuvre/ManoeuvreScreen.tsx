@@ -22,7 +22,7 @@ interface SessionManoeuvreProps {
   raceId?: string;
 }
 
-/** Editing the wind moves the time at which the boat crossed it, so a link may be slightly off. */
+/** A wind edit changes a manoeuvre's `t`, so a link may differ from it by this much. */
 const MAX_TIME_ERROR_S = 15;
 
 function SessionManoeuvre({ session, manoeuvreT, raceId }: SessionManoeuvreProps): ReactElement {

@@ -12,7 +12,7 @@ interface SpeedTraceChartProps {
   samples: Sample[];
 }
 
-/** Seconds from the moment that the boat crossed the wind. */
+/** Seconds from the time at which the boat crossed the wind. */
 export const TRACE_WINDOW_S: [number, number] = [-10, 30];
 /** Leaves room above the trace for the label of the turn. */
 const AXIS_PADDING_FACTOR = 1.2;

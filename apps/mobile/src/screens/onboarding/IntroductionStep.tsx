@@ -21,7 +21,7 @@ interface IntroductionStepProps {
   onComplete(): void;
 }
 
-/** Gives the reason for a permission before the system asks for it. A refusal also continues. */
+/** Gives the reason for a permission before the system asks for it. A denial also continues. */
 export function IntroductionStep({ step, onComplete }: IntroductionStepProps): ReactElement {
   const { t } = useTranslation();
   const { permissions } = useServices().ports;

@@ -33,7 +33,7 @@ function findEmptyCause(result: LearningResult): 'noSessions' | 'noWind' | 'tooS
   return result.usedSessionCount === 0 ? 'noWind' : 'tooShort';
 }
 
-function NothingLearned({ result }: { result: LearningResult }): ReactElement {
+function EmptyLearningResult({ result }: { result: LearningResult }): ReactElement {
   const { t } = useTranslation();
   return (
     <EmptyState
@@ -78,7 +78,7 @@ export function LearnPolarScreen(): ReactElement {
     return (
       <Screen title={t('polars.add.learn')}>
         {progress && <LearningInProgress {...progress} />}
-        {result && <NothingLearned result={result} />}
+        {result && <EmptyLearningResult result={result} />}
       </Screen>
     );
   }

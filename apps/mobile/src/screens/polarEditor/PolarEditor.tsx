@@ -21,14 +21,14 @@ import type { PolarDraft } from '@/services/polars/polarLibrary';
 
 import { CellInput } from './CellInput';
 import { DetailsView } from './DetailsView';
-import { EditorActions } from './EditorActions';
+import { PolarEditorActions } from './PolarEditorActions';
 import { TargetsView } from './TargetsView';
 
 const VIEWS = ['grid', 'diagram', 'details'] as const;
 
 interface PolarEditorProps {
   draft: PolarDraft;
-  /** Says how an imported or learned draft came about. */
+  /** Describes the source of an imported or learned draft. */
   preview?: ReactElement;
   learnedPolar?: LearnedPolar;
 }
@@ -85,11 +85,11 @@ export function PolarEditor({ draft, preview, learnedPolar }: PolarEditorProps):
   return (
     <Screen
       title={t('polars.editor.title')}
-      headerActions={!preview && <EditorActions boatId={draft.boatId} />}
+      headerActions={!preview && <PolarEditorActions boatId={draft.boatId} />}
       isScrollable={false}
       footer={renderFooter()}
     >
-      {/* While the keypad is open, the grid takes all the room that is left. */}
+      {/* While the keypad is open, the grid fills the remaining height. */}
       {!selectedCell && (
         <ScrollView
           style={styles.top}

@@ -45,13 +45,13 @@ export function TargetGrid({
 }: TargetGridProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const window = useWindowDimensions();
+  const windowSize = useWindowDimensions();
   const fontScale = useFontScale();
   const { twsBins, twaBins, cells } = grid;
   const angleColumnWidth = MIN_COLUMN_WIDTH * fontScale;
   const columnWidth = Math.max(
     angleColumnWidth,
-    (window.width - angleColumnWidth) / twsBins.length,
+    (windowSize.width - angleColumnWidth) / twsBins.length,
   );
   const bodySize = { width: twsBins.length * columnWidth, height: twaBins.length * ROW_HEIGHT };
 

@@ -31,7 +31,7 @@ export function TargetsView({ onChangeGrid, ...gridProps }: TargetsViewProps): R
   const [binSelection, setBinSelection] = useState<BinSelection | null>(null);
 
   function selectBin(selection: BinSelection): void {
-    // The selected cell may be about to move or disappear.
+    // A change to the bins can invalidate the address of the selected cell.
     onSelectCell(null);
     setBinSelection(selection);
   }

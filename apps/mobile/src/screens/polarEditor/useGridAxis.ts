@@ -29,9 +29,9 @@ export function useGridAxis({
   itemSize,
   selectedIndex,
 }: GridAxisOptions): GridAxis {
-  const window = useWindowDimensions();
+  const windowSize = useWindowDimensions();
   const [layoutSize, handleLayout] = useLayoutSize();
-  const viewportSize = (layoutSize ?? window)[direction === 'x' ? 'width' : 'height'];
+  const viewportSize = (layoutSize ?? windowSize)[direction === 'x' ? 'width' : 'height'];
   const offsetRef = useRef(0);
   const [firstVisibleIndex, setFirstVisibleIndex] = useState(0);
 

@@ -13,8 +13,8 @@ import { formatBandName } from './formatProgress';
 
 export function BestInConditionCard({ bands }: { bands: BandProgress[] }): ReactElement {
   const { t } = useTranslation();
-  const [openIndex, setOpenIndex] = useState<number | null>(null);
-  const openBand = openIndex === null ? null : bands[openIndex];
+  const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
+  const selectedBand = selectedIndex === null ? null : bands[selectedIndex];
 
   const rows = bands.map(({ band, metric, results, best }, index): TableRow => ({
     key: index,
@@ -25,7 +25,7 @@ export function BestInConditionCard({ bands }: { bands: BandProgress[] }): React
     values: [best, results.at(-1)].map((result) =>
       formatMetricWithUnit(metric, result?.value ?? null, t),
     ),
-    onPress: best ? () => setOpenIndex(index) : undefined,
+    onPress: best ? () => setSelectedIndex(index) : undefined,
   }));
 
   return (
@@ -37,8 +37,12 @@ export function BestInConditionCard({ bands }: { bands: BandProgress[] }): React
           footnote={t('progress.records.footnote')}
         />
       </Card>
-      {openBand?.best && (
-        <BestSessionSheet {...openBand} best={openBand.best} onClose={() => setOpenIndex(null)} />
+      {selectedBand?.best && (
+        <BestSessionSheet
+          {...selectedBand}
+          best={selectedBand.best}
+          onClose={() => setSelectedIndex(null)}
+        />
       )}
     </>
   );

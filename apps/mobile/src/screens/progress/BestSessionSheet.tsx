@@ -21,8 +21,8 @@ export function BestSessionSheet(props: BestSessionSheetProps): ReactElement {
   const { band, results, best, previousBest, onClose } = props;
   const { t } = useTranslation();
   const bestSession = useSession(best.session.id);
-  const latest = results[results.length - 1];
-  const isLatestBest = latest === best;
+  const latestResult = results[results.length - 1];
+  const isLatestBest = latestResult === best;
 
   function closeAndNavigate(href: Href): void {
     onClose();
@@ -53,7 +53,7 @@ export function BestSessionSheet(props: BestSessionSheetProps): ReactElement {
           label={t(isLatestBest ? 'progress.records.comparePrevious' : 'progress.records.compare')}
           onPress={() =>
             closeAndNavigate(
-              `/compare?first=${latest.session.id}&second=${previousBest.session.id}`,
+              `/compare?first=${latestResult.session.id}&second=${previousBest.session.id}`,
             )
           }
         />

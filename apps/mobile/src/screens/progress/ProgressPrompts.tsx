@@ -51,17 +51,20 @@ export function NoWindSpeedPrompt({
 }): ReactElement | null {
   const { t } = useTranslation();
   const incompleteSessions = sessions.filter(({ hasWindSpeed }) => !hasWindSpeed);
-  const latest = incompleteSessions.at(-1);
-  if (!latest) return null;
+  const latestSession = incompleteSessions.at(-1);
+  if (!latestSession) return null;
   return (
     <Banner
       tone="info"
-      message={t('progress.noWindSpeed', { count: incompleteSessions.length, name: latest.name })}
+      message={t('progress.noWindSpeed', {
+        count: incompleteSessions.length,
+        name: latestSession.name,
+      })}
     >
       <Button
         variant="secondary"
         label={t('summary.polarPrompt.noWindSpeed.action')}
-        onPress={() => openWindEntry(latest.id)}
+        onPress={() => openWindEntry(latestSession.id)}
       />
     </Banner>
   );

@@ -59,14 +59,14 @@ function ProgressContent(): ReactElement {
   const { t } = useTranslation();
   const ownBoats = useOwnBoats();
   const activeBoat = useActiveBoat();
-  const [chosenBoatId, setChosenBoatId] = useState<string | null>(null);
+  const [selectedBoatId, setSelectedBoatId] = useState<string | null>(null);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const boat = ownBoats.find(({ id }) => id === chosenBoatId) ?? activeBoat;
+  const boat = ownBoats.find(({ id }) => id === selectedBoatId) ?? activeBoat;
   if (!boat) return <NoSessionsPrompt />;
 
   function selectBoat(boatId: string): void {
     setIsPickerOpen(false);
-    setChosenBoatId(boatId);
+    setSelectedBoatId(boatId);
   }
 
   return (

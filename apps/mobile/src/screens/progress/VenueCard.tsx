@@ -18,24 +18,24 @@ function getVenueKey({ sessions }: Venue): string {
 /** `venues` must not be empty. It opens on the first. */
 export function VenueCard({ venues }: { venues: Venue[] }): ReactElement {
   const { t } = useTranslation();
-  const [chosenKey, setChosenKey] = useState<string | null>(null);
+  const [selectedKey, setSelectedKey] = useState<string | null>(null);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const selected = venues.find((venue) => getVenueKey(venue) === chosenKey) ?? venues[0];
+  const selectedVenue = venues.find((venue) => getVenueKey(venue) === selectedKey) ?? venues[0];
 
   function selectVenue(venue: Venue): void {
     setIsPickerOpen(false);
-    setChosenKey(getVenueKey(venue));
+    setSelectedKey(getVenueKey(venue));
   }
 
   return (
     <>
       <Card variant="list" icon="map-outline" title={t('progress.venues.title')}>
         <ListRow
-          title={formatVenueName(selected, t)}
-          subtitle={describeVenue(selected, t)}
+          title={formatVenueName(selectedVenue, t)}
+          subtitle={describeVenue(selectedVenue, t)}
           onPress={venues.length > 1 ? () => setIsPickerOpen(true) : undefined}
         />
-        <VenueHeatmap venue={selected} />
+        <VenueHeatmap venue={selectedVenue} />
       </Card>
       {isPickerOpen && (
         <Sheet
@@ -52,7 +52,7 @@ export function VenueCard({ venues }: { venues: Venue[] }): ReactElement {
                 <ListRow
                   title={formatVenueName(item, t)}
                   subtitle={describeVenue(item, t)}
-                  isSelected={item === selected}
+                  isSelected={item === selectedVenue}
                   onPress={() => selectVenue(item)}
                 />
               </Card>

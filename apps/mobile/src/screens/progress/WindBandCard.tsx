@@ -12,11 +12,11 @@ import { formatBandName, formatBandRange } from './formatProgress';
 /** Opens on the band that has the most sessions. */
 export function WindBandCard({ bands }: { bands: BandProgress[] }): ReactElement {
   const { t } = useTranslation();
-  const [chosenIndex, setChosenIndex] = useState<number | null>(null);
+  const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const resultCounts = bands.map(({ results }) => results.length);
-  const bandIndex = chosenIndex ?? resultCounts.indexOf(Math.max(...resultCounts));
-  const selected = bands[bandIndex];
-  const bandName = formatBandName(selected.band, t);
+  const bandIndex = selectedIndex ?? resultCounts.indexOf(Math.max(...resultCounts));
+  const selectedBand = bands[bandIndex];
+  const bandName = formatBandName(selectedBand.band, t);
 
   return (
     <>
@@ -27,11 +27,11 @@ export function WindBandCard({ bands }: { bands: BandProgress[] }): ReactElement
           label: formatBandRange(band, t),
         }))}
         value={bandIndex}
-        onChange={setChosenIndex}
+        onChange={setSelectedIndex}
       />
       <Card icon="trending-up-outline" title={t('progress.bands.title', { band: bandName })}>
-        {selected.results.length > 0 ? (
-          <BandChart key={bandIndex} {...selected} />
+        {selectedBand.results.length > 0 ? (
+          <BandChart key={bandIndex} {...selectedBand} />
         ) : (
           <Text color="secondaryText">{t('progress.bands.none', { band: bandName })}</Text>
         )}

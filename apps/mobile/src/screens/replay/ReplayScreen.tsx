@@ -57,7 +57,7 @@ export function ReplayScreen(): ReactElement {
   if (!session) return <NotFound />;
 
   const race = races?.find(({ id }) => id === params.raceId);
-  const canChooseRace = isPro && races !== null && races.length > 0;
+  const canSelectRace = isPro && races !== null && races.length > 0;
 
   function selectRace(raceId: string | null): void {
     setIsSheetOpen(false);
@@ -69,7 +69,7 @@ export function ReplayScreen(): ReactElement {
       title={joinDetails([t('replay.title'), race && t('races.name', { number: race.number })])}
       isScrollable={!isPro}
       headerActions={
-        canChooseRace && (
+        canSelectRace && (
           <IconButton
             icon="flag-outline"
             label={t('replay.chooseRace')}

@@ -3,7 +3,7 @@ import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Grid } from '@/components/Grid';
-import { createSpeedScrubber } from '@/components/replay/createSpeedScrubber';
+import { createSpeedChartData } from '@/components/replay/createSpeedChartData';
 import { ReplayView } from '@/components/replay/ReplayView';
 import { useTheme } from '@/theme';
 import { MetricCell } from '@/widgets/MetricCell';
@@ -50,7 +50,7 @@ export function SessionReplay({ replay, report }: SessionReplayProps): ReactElem
   const { vertices, manoeuvres } = report;
   const tracks = useMemo(() => [{ vertices }], [vertices]);
   const scrubberData = useMemo(
-    () => createSpeedScrubber(tracks, manoeuvres, colors, t),
+    () => createSpeedChartData(tracks, manoeuvres, colors, t),
     [tracks, manoeuvres, colors, t],
   );
 

@@ -13,7 +13,7 @@ import { AccountPrompts } from '../account/AccountPrompts';
 const REGULAR_FONT = { fontFamily: 'System', fontWeight: '400' } as const;
 const BOLD_FONT = { fontFamily: 'System', fontWeight: '600' } as const;
 
-/** Every route but onboarding. A link to one that is missing here would open with no way back. */
+/** Every route but onboarding. A deep link to an unlisted route would bypass onboarding. */
 const PROTECTED_ROUTES = [
   'boats/[boatId]/index',
   'boats/[boatId]/polars/[polarId]',

@@ -13,8 +13,12 @@ import { Text } from '@/components/Text';
 import { useLiveState } from '@/hooks/useRecording';
 import { useTimerState } from '@/hooks/useTimer';
 import { formatNumber } from '@/i18n/format';
+import {
+  formatLineBias,
+  formatLineDistance,
+  formatStartTiming,
+} from '@/widgets/formatStartReadings';
 import { ReadingCell } from '@/widgets/ReadingCell';
-import { formatBias, formatLineDistance, formatTiming } from '@/widgets/startReadings';
 
 import { LineDrawing } from './LineDrawing';
 
@@ -47,7 +51,7 @@ export function LineReadings({ line }: { line: OrientedLine }): ReactElement {
         color={isOver ? 'error' : 'text'}
       />
       <ReadingCell
-        {...formatTiming(timeToBurnS, t)}
+        {...formatStartTiming(timeToBurnS, t)}
         {...FIGURE_APPEARANCE}
         label={t('start.line.timeToBurn')}
         name={t('start.line.timeToBurnName')}
@@ -55,7 +59,7 @@ export function LineReadings({ line }: { line: OrientedLine }): ReactElement {
       />
       <LineDrawing line={line} boatOffset={offset} headingDeg={headingDeg} isOver={isOver} />
       <View>
-        <ReadingCell {...formatBias(line, t)} size={36} />
+        <ReadingCell {...formatLineBias(line, t)} size={36} />
         <Text color="secondaryText" align="right">
           {t('start.line.length', { lengthM })}
         </Text>

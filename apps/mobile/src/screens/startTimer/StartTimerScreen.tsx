@@ -21,10 +21,10 @@ import { formatMarks } from '@/services/start/sequenceService';
 import { ClassRulesNote } from './ClassRulesNote';
 import { CountdownDisplay } from './CountdownDisplay';
 import { LinePanel } from './LinePanel';
-import { RecordOffer } from './RecordOffer';
+import { RecordButton } from './RecordButton';
 import { SequencePicker } from './SequencePicker';
 import { SoundToggles } from './SoundToggles';
-import { MainControl, RunningControls } from './TimerControls';
+import { PrimaryTimerButton, RunningTimerButtons } from './TimerControls';
 
 export function StartTimerScreen(): ReactElement {
   const { t } = useTranslation();
@@ -39,7 +39,7 @@ export function StartTimerScreen(): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
   const [isLocked, setIsLocked] = useState(false);
   const hasScrollingControls = isRunning && !isTallWindow && !isLocked;
-  // Only the live readings of an approach matter more than Recall and Stop.
+  // The Line panel precedes Recall and Stop only while it shows the approach to the line.
   const isLineFirst = isPro && isCountingDown;
 
   useKeepAwake({ isForced: isCountingDown && !canRunLocked });
@@ -50,11 +50,11 @@ export function StartTimerScreen(): ReactElement {
 
   function renderFooter(): ReactElement {
     if (isLocked) return <TouchLock onUnlock={() => setIsLocked(false)} />;
-    if (!isRunning || !isTallWindow) return <MainControl />;
+    if (!isRunning || !isTallWindow) return <PrimaryTimerButton />;
     return (
-      <RunningControls>
-        <MainControl />
-      </RunningControls>
+      <RunningTimerButtons>
+        <PrimaryTimerButton />
+      </RunningTimerButtons>
     );
   }
 
@@ -88,12 +88,12 @@ export function StartTimerScreen(): ReactElement {
         )}
         {!hasLocationAccess && <Banner tone="warning" message={t('start.keepOpen')} />}
         <LocationAccessBanner />
-        <RecordOffer />
-        {hasScrollingControls && !isLineFirst && <RunningControls />}
+        <RecordButton />
+        {hasScrollingControls && !isLineFirst && <RunningTimerButtons />}
         <ProGate feature="startLine" size="afloat">
           <LinePanel />
         </ProGate>
-        {hasScrollingControls && isLineFirst && <RunningControls />}
+        {hasScrollingControls && isLineFirst && <RunningTimerButtons />}
         <SoundToggles />
       </ScrollView>
     </Screen>

@@ -12,7 +12,7 @@ import { useIsRacing, useRemainingS } from '@/hooks/useTimer';
 import { spacing } from '@/theme';
 
 /** Start, then Sync, then Finish race, all in the same position on the screen. */
-export function MainControl(): ReactElement {
+export function PrimaryTimerButton(): ReactElement {
   const { t } = useTranslation();
   const { timer } = useServices().start;
   const remainingS = useRemainingS();
@@ -71,7 +71,7 @@ function MinuteButton({ deltaMin }: { deltaMin: 1 | -1 }): ReactElement {
 }
 
 /** `children` is placed between the two minute buttons. */
-export function RunningControls({ children }: { children?: ReactElement }): ReactElement {
+export function RunningTimerButtons({ children }: { children?: ReactElement }): ReactElement {
   const { t } = useTranslation();
   const { timer } = useServices().start;
   const remainingS = useRemainingS() ?? 0;

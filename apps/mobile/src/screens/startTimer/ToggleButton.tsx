@@ -14,7 +14,7 @@ interface ToggleButtonProps {
   onChange(value: boolean): void;
 }
 
-/** An on/off control that is large enough for a wet thumb. It is filled while on. */
+/** A switch in the shape of an `afloat` button, which is filled while `value` is true. */
 export function ToggleButton({
   label,
   accessibilityLabel = label,

@@ -12,8 +12,8 @@ import { formatMetric, formatMetricValue } from '@/widgets/formatMetric';
 import { MetricCell } from '@/widgets/MetricCell';
 import { ReadingCell } from '@/widgets/ReadingCell';
 
-import { selectLeg } from './navigation';
 import { getMeanVmgKn } from './statisticsTable';
+import { selectLeg } from './summaryNavigation';
 
 interface LegFiguresProps {
   leg: Leg;

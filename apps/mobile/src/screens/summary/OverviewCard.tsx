@@ -12,20 +12,20 @@ import { MetricCell } from '@/widgets/MetricCell';
 import { ReadingCell } from '@/widgets/ReadingCell';
 
 import { LegFigures } from './LegFigures';
-import { openManoeuvre } from './navigation';
+import { openManoeuvre } from './summaryNavigation';
 import type { SummaryTabProps } from './types';
 
 interface OverviewCardProps extends SummaryTabProps {
   selectedLeg: Leg | null;
 }
 
-interface TotalsProps {
+interface SessionFiguresProps {
   totals: SessionTotals;
   /** Null without a wind direction. */
   manoeuvreCount: number | null;
 }
 
-function Totals({ totals, manoeuvreCount }: TotalsProps): ReactElement {
+function SessionFigures({ totals, manoeuvreCount }: SessionFiguresProps): ReactElement {
   const { t } = useTranslation();
   return (
     <CellGrid columnCount={3}>
@@ -75,7 +75,7 @@ export function OverviewCard({
         {selectedLeg ? (
           <LegFigures leg={selectedLeg} legCount={report.legs.length} />
         ) : (
-          <Totals totals={totals} manoeuvreCount={wind && manoeuvres.length} />
+          <SessionFigures totals={totals} manoeuvreCount={wind && manoeuvres.length} />
         )}
       </View>
     </Card>

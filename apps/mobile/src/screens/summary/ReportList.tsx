@@ -26,10 +26,10 @@ interface ReportListProps extends SummaryTabProps {
   children: ReactNode;
 }
 
-type ListItem = 'tabBar' | 'tabPanel' | Manoeuvre;
+type ReportListItem = 'tabBar' | 'tabPanel' | Manoeuvre;
 
 /** The tab bar's index among the list's children, where the list header is 0. */
-const STICKY_INDICES = [1];
+const STICKY_INDEXES = [1];
 
 function TabPanel({ tab, ...tabProps }: SummaryTabProps & { tab: SummaryTab }): ReactElement {
   const content = <tab.Content key={tabProps.race?.id} {...tabProps} />;
@@ -49,14 +49,14 @@ export function ReportList({
 }: ReportListProps): ReactElement {
   const { session, race } = tabProps;
   const { manoeuvres } = tabProps.report;
-  const listRef = useRef<FlatList<ListItem>>(null);
+  const listRef = useRef<FlatList<ReportListItem>>(null);
   const scrollOffsetRef = useRef(0);
   const [listSize, handleListLayout] = useLayoutSize();
   const [headerSize, handleHeaderLayout] = useLayoutSize();
   const headerHeight = headerSize?.height ?? 0;
   const selectedLegIndex = selectedLeg?.index;
   const items = useMemo(
-    (): ListItem[] => ['tabBar', 'tabPanel', ...(tab.key === 'manoeuvres' ? manoeuvres : [])],
+    (): ReportListItem[] => ['tabBar', 'tabPanel', ...(tab.key === 'manoeuvres' ? manoeuvres : [])],
     [tab.key, manoeuvres],
   );
 
@@ -66,7 +66,8 @@ export function ReportList({
     listRef.current?.scrollToOffset({ offset: headerHeight, animated });
   }
 
-  // Effects, because a link inside a tab also changes these. The later scroll overrides the earlier.
+  // These are effects because a link inside a tab also changes the tab and the leg. When it changes
+  // both, the second scroll overrides the first.
   const handleTabChange = useEffectEvent(scrollToTabBar);
   useEffect(() => handleTabChange(), [tab.key]);
   useEffect(() => {
@@ -78,7 +79,7 @@ export function ReportList({
     else router.setParams({ tab: key });
   }
 
-  function renderItem({ item }: { item: ListItem }): ReactElement {
+  function renderItem({ item }: { item: ReportListItem }): ReactElement {
     if (item === 'tabBar') return <SummaryTabBar selectedKey={tab.key} onSelect={selectTab} />;
     if (item === 'tabPanel') return <TabPanel tab={tab} {...tabProps} />;
     return (
@@ -103,7 +104,7 @@ export function ReportList({
           {children}
         </View>
       }
-      stickyHeaderIndices={STICKY_INDICES}
+      stickyHeaderIndices={STICKY_INDEXES}
       windowSize={5}
       // Android clips by default, which detaches the map and the sticky tab bar.
       removeClippedSubviews={false}

@@ -12,7 +12,7 @@ import { useBoat } from '@/hooks/useBoats';
 import { useRaces } from '@/hooks/useRaces';
 import { useHasAnalysisFailed, useSessionReport } from '@/hooks/useSessionAnalysis';
 
-import { AnalysisFailure } from './AnalysisFailure';
+import { AnalysisFailureBanner } from './AnalysisFailureBanner';
 import { HeadToHeadButtons } from './HeadToHeadButtons';
 import { OverviewCard } from './OverviewCard';
 import { ReportList } from './ReportList';
@@ -36,7 +36,7 @@ export function SummaryContent({ session }: { session: Session }): ReactElement 
   const heading = (
     <>
       <SessionHeading session={session} race={race} races={races} />
-      {hasFailed && <AnalysisFailure />}
+      {hasFailed && <AnalysisFailureBanner />}
     </>
   );
 

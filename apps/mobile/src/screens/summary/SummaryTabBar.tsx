@@ -22,11 +22,11 @@ export function SummaryTabBar({ selectedKey, onSelect }: SummaryTabBarProps): Re
   const { t } = useTranslation();
   const styles = useStyles();
   const isPro = useIsPro();
-  const window = useWindowDimensions();
+  const windowSize = useWindowDimensions();
   const scrollViewRef = useRef<ScrollView>(null);
   const [centerOffsets, setCenterOffsets] = useState<Partial<Record<TabKey, number>>>({});
-  const [hasTabsBeyondEdge, setHasTabsBeyondEdge] = useState(false);
-  const scrollOffset = Math.max(0, (centerOffsets[selectedKey] ?? 0) - window.width / 2);
+  const [isOverflowing, setIsOverflowing] = useState(false);
+  const scrollOffset = Math.max(0, (centerOffsets[selectedKey] ?? 0) - windowSize.width / 2);
 
   // Centring the selected tab brings its neighbours into view.
   useEffect(() => {
@@ -38,7 +38,7 @@ export function SummaryTabBar({ selectedKey, onSelect }: SummaryTabBarProps): Re
   }
 
   function updateOverflow(remainingWidth: number): void {
-    setHasTabsBeyondEdge(remainingWidth > window.width + spacing.md);
+    setIsOverflowing(remainingWidth > windowSize.width + spacing.md);
   }
 
   return (
@@ -77,7 +77,7 @@ export function SummaryTabBar({ selectedKey, onSelect }: SummaryTabBarProps): Re
           );
         })}
       </ScrollView>
-      {hasTabsBeyondEdge && (
+      {isOverflowing && (
         <View style={styles.overflowButton}>
           <IconButton
             icon="chevron-forward-outline"

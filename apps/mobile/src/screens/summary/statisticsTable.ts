@@ -8,7 +8,7 @@ import { METRICS, type MetricKey } from '@/widgets/metrics';
 /** The columns that `formatSpeedValues` fills. */
 export const SPEED_METRICS: MetricKey[] = ['sog', 'vmg', 'twa', 'pctPolar'];
 
-export function createColumns(metrics: MetricKey[], t: TFunction): TableColumn[] {
+export function createMetricColumns(metrics: MetricKey[], t: TFunction): TableColumn[] {
   return metrics.map((key) => ({ label: t(`metrics.${key}.label`), unit: METRICS[key].unit }));
 }
 
@@ -34,7 +34,7 @@ export function formatSpeedValues(statistics: SailingStatistics, type: PointOfSa
 }
 
 /** Returns `note`, preceded by the meaning of the asterisk if any of `rows` has one. */
-export function createFootnote(rows: SailingStatistics[], note: string, t: TFunction): string {
+export function createSpeedFootnote(rows: SailingStatistics[], note: string, t: TFunction): string {
   const hasEstimate = rows.some(({ isTargetEstimated }) => isTargetEstimated);
   return hasEstimate ? `${t('summary.speed.estimatedTarget')}\n${note}` : note;
 }

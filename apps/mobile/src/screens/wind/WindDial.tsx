@@ -26,15 +26,15 @@ const VIEW_BOX = '-100 -100 200 200';
 const RING_RADIUS = 98;
 const LABEL_RADIUS = 73;
 /** A northerly wind, which blows down the dial. */
-const ARROW_PATH = 'M0 -46L14 -60L5 22L19 18L0 58L-19 18L-5 22L-14 -60Z';
-const RING_MARKER_PATH = 'M-9 -98L9 -98L0 -82Z';
+const ARROW_PATH_DATA = 'M0 -46L14 -60L5 22L19 18L0 58L-19 18L-5 22L-14 -60Z';
+const RING_MARKER_PATH_DATA = 'M-9 -98L9 -98L0 -82Z';
 
 function calculatePoint(bearingDeg: number, radius: number): { x: number; y: number } {
   const [x, y] = pointRadial(bearingDeg * RADIANS_PER_DEG, radius);
   return { x, y };
 }
 
-const TICKS_PATH = Array.from({ length: 36 }, (_, index) => {
+const TICKS_PATH_DATA = Array.from({ length: 36 }, (_, index) => {
   const outer = calculatePoint(index * 10, RING_RADIUS);
   const inner = calculatePoint(index * 10, RING_RADIUS - (index % 3 === 0 ? 12 : 6));
   return `M${outer.x.toFixed(1)} ${outer.y.toFixed(1)}L${inner.x.toFixed(1)} ${inner.y.toFixed(1)}`;
@@ -73,7 +73,7 @@ export function WindDial({ twdDeg, onChange }: WindDialProps): ReactElement {
         >
           <Svg width="100%" height="100%" viewBox={VIEW_BOX}>
             <Circle r={RING_RADIUS} fill={colors.water} stroke={colors.border} strokeWidth={2} />
-            <Path d={TICKS_PATH} stroke={colors.secondaryText} strokeWidth={1.5} />
+            <Path d={TICKS_PATH_DATA} stroke={colors.secondaryText} strokeWidth={1.5} />
             {t('weather.dial.cardinalPoints', { returnObjects: true }).map((text, index) => (
               <SvgLabel
                 key={text}
@@ -87,7 +87,7 @@ export function WindDial({ twdDeg, onChange }: WindDialProps): ReactElement {
             ))}
             {twdDeg !== null && (
               <Path
-                d={ARROW_PATH + RING_MARKER_PATH}
+                d={ARROW_PATH_DATA + RING_MARKER_PATH_DATA}
                 fill={colors.primary}
                 transform={`rotate(${twdDeg})`}
               />

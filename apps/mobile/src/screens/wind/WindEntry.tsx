@@ -24,7 +24,7 @@ import { FetchWindButton } from './FetchWindButton';
 import { WindDial } from './WindDial';
 import { WindLog } from './WindLog';
 
-/** The note that explains Save applies once the sailor has `minNoteRecordCount` records. */
+/** A scope's note is shown once the sailor has entered `minNoteRecordCount` records. */
 const SCOPES = {
   preset: { buttonSize: 'afloat', minNoteRecordCount: 0 },
   recording: { buttonSize: 'afloat', minNoteRecordCount: 1 },
@@ -52,8 +52,8 @@ export function WindEntry({
   const [isComplete, setIsComplete] = useState(false);
   const { buttonSize, minNoteRecordCount } = SCOPES[scope];
   const sailorRecordCount = records.filter(isSailorRecord).length;
-  // Once the sailor changes a fetched value, the wind is theirs.
-  const holdsFetchedWind =
+  // A fetched wind that was edited is saved as a manual record.
+  const isFetchedWindUnchanged =
     form.reading !== null && shallow(form.reading, calculateMeanReading(fetchedRecords));
 
   function handleFetched(modelRecords: IdentifiedWindRecord[]): void {
@@ -65,7 +65,8 @@ export function WindEntry({
   const saveAction = useAction(
     form.handleSubmit((reading) => {
       const message = t('weather.entry.saved');
-      if (holdsFetchedWind) runEdit(message, () => wind.replaceRecords(sessionId, fetchedRecords));
+      if (isFetchedWindUnchanged)
+        runEdit(message, () => wind.replaceRecords(sessionId, fetchedRecords));
       else if (form.isDirty) runEdit(message, () => wind.saveWind(sessionId, reading));
       setIsComplete(true);
     }),
@@ -84,12 +85,12 @@ export function WindEntry({
           </View>
           <WindDial twdDeg={form.twdDeg} onChange={form.setDirection} />
         </Grid>
-        {sailorRecordCount >= minNoteRecordCount && !holdsFetchedWind && (
+        {sailorRecordCount >= minNoteRecordCount && !isFetchedWindUnchanged && (
           <Text color="secondaryText">{t(`weather.entry.scope.${scope}.note`)}</Text>
         )}
       </Card>
       <FetchWindButton sessionId={sessionId} size={buttonSize} onFetched={handleFetched} />
-      {holdsFetchedWind && (
+      {isFetchedWindUnchanged && (
         <Banner
           tone="success"
           title={t('weather.fetch.fetchedTitle')}

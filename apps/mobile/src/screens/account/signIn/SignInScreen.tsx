@@ -12,12 +12,12 @@ import { SignInFlow } from './SignInFlow';
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
-  const parameters = useLocalSearchParams<{ mode?: string }>();
+  const params = useLocalSearchParams<{ mode?: string }>();
   const account = useSignedInAccount();
   const isAuthenticated = useIsAuthenticated();
   const hasAdoptableData = useAdoptableData() !== null;
   const [mode, setMode] = useState<SignInMode>(
-    parameters.mode === 'register' ? 'register' : 'password',
+    params.mode === 'register' ? 'register' : 'password',
   );
   const [hasSignedIn, setHasSignedIn] = useState(false);
   const isComplete = hasSignedIn && !hasAdoptableData;

@@ -8,8 +8,8 @@ import { DataTable } from '@/components/table/DataTable';
 import { formatMinutes } from '@/i18n/formatLeg';
 
 import {
-  createColumns,
-  createFootnote,
+  createMetricColumns,
+  createSpeedFootnote,
   formatSpeedValues,
   SPEED_METRICS,
 } from '../statisticsTable';
@@ -34,14 +34,14 @@ export function SteadySailingCard({
   return (
     <Card variant="flush" icon={icon} title={title}>
       <DataTable
-        columns={createColumns(SPEED_METRICS, t)}
+        columns={createMetricColumns(SPEED_METRICS, t)}
         rows={sailedGroups.map(({ label, type, statistics }) => ({
           key: label,
           label,
           detail: formatMinutes(statistics.durationS, t),
           values: formatSpeedValues(statistics, type),
         }))}
-        footnote={createFootnote(rowStatistics, t('summary.speed.steadyOnly'), t)}
+        footnote={createSpeedFootnote(rowStatistics, t('summary.speed.steadyOnly'), t)}
       />
     </Card>
   );

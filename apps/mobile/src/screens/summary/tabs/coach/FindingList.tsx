@@ -7,7 +7,7 @@ import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
 import { useRaces } from '@/hooks/useRaces';
 
-import { openManoeuvre } from '../../navigation';
+import { openManoeuvre } from '../../summaryNavigation';
 import type { SummaryTabProps } from '../../types';
 import { FindingCard } from './FindingCard';
 

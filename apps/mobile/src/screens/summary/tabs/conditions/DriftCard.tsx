@@ -12,7 +12,7 @@ import { formatNumber, formatSignedNumber } from '@/i18n/format';
 import { describeLeg, formatLegName } from '@/i18n/formatLeg';
 
 import { LegDriftDiagram, SessionDriftDiagram } from './DriftDiagrams';
-import { ModelledCard } from './ModelledCard';
+import { MarineModelCard } from './MarineModelCard';
 
 const COLUMN_KEYS = ['moved', 'currentGain', 'shiftGain'] as const;
 
@@ -52,7 +52,7 @@ export function DriftCard({ report, records }: DriftCardProps): ReactElement {
   }));
 
   return (
-    <ModelledCard
+    <MarineModelCard
       variant="list"
       icon="git-branch-outline"
       title={t('weather.conditions.drift.title')}
@@ -76,6 +76,6 @@ export function DriftCard({ report, records }: DriftCardProps): ReactElement {
           footnote={t('weather.conditions.drift.footnote')}
         />
       )}
-    </ModelledCard>
+    </MarineModelCard>
   );
 }

@@ -26,7 +26,7 @@ export function MarineRequestStatus({
   const isOnline = useIsOnline();
   const request = useQuery(() => marineFetcher.findRequest(sessionId), [sessionId]);
   const refreshAction = useAction(() => marineFetcher.refreshRecords(sessionId));
-  const cause = request?.error && describeError(request.error, t);
+  const errorText = request?.error && describeError(request.error, t);
 
   if (request?.status === 'pending') {
     const message = t('weather.conditions.marine.queued');
@@ -38,7 +38,7 @@ export function MarineRequestStatus({
           message={message}
         />
       );
-    if (cause) return <Banner tone="warning" title={cause} message={message} />;
+    if (errorText) return <Banner tone="warning" title={errorText} message={message} />;
     return <LoadingState message={t('weather.conditions.marine.loading')} />;
   }
 
@@ -50,9 +50,9 @@ export function MarineRequestStatus({
       onPress={refreshAction.run}
     />
   );
-  if (hasCoverage && !cause) return refreshButton;
+  if (hasCoverage && !errorText) return refreshButton;
   return (
-    <Banner tone="info" message={cause ?? t('weather.errors.noMarineCoverage')}>
+    <Banner tone="info" message={errorText ?? t('weather.errors.noMarineCoverage')}>
       {refreshButton}
     </Banner>
   );

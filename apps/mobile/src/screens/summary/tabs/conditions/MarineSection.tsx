@@ -8,8 +8,8 @@ import { useQuery } from '@/hooks/useQuery';
 
 import type { SummaryTabProps } from '../../types';
 import { DriftCard } from './DriftCard';
+import { CurrentCard, WavesCard } from './MarineCards';
 import { MarineRequestStatus } from './MarineRequestStatus';
-import { CurrentCard, WavesCard } from './SeaStateCards';
 
 export function MarineSection({ session, report, race }: SummaryTabProps): ReactElement {
   const { t } = useTranslation();

@@ -12,7 +12,7 @@ import { formatNumber, formatTime, joinDetails } from '@/i18n/format';
 import { formatManoeuvreName, formatRecovery, isGain } from '@/i18n/formatManoeuvre';
 import { createStylesHook, radii, spacing } from '@/theme';
 
-import { openManoeuvre } from '../../navigation';
+import { openManoeuvre } from '../../summaryNavigation';
 
 interface ManoeuvreRowProps {
   manoeuvre: Manoeuvre;

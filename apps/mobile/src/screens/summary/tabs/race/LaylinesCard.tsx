@@ -44,7 +44,7 @@ const LaylinesMap = memo(function LaylinesMap({
 export function LaylinesCard({ report }: LaylinesCardProps): ReactElement {
   const { t } = useTranslation();
   const [selectedIndex, setSelectedIndex] = useState(0);
-  const selected = report.laylines.at(selectedIndex) ?? report.laylines[0];
+  const selectedLaylines = report.laylines.at(selectedIndex) ?? report.laylines[0];
 
   const rows = report.laylines.map((laylines, index) => ({
     key: laylines.legIndex,
@@ -56,17 +56,19 @@ export function LaylinesCard({ report }: LaylinesCardProps): ReactElement {
         : t('summary.race.noTack'),
     ]),
     values: [formatNumber(laylines.overstoodM)],
-    isSelected: laylines === selected,
+    isSelected: laylines === selectedLaylines,
     onPress: () => setSelectedIndex(index),
   }));
 
   return (
     <Card variant="list" icon="triangle-outline" title={t('summary.race.laylines')}>
-      <LaylinesMap report={report} laylines={selected} />
+      <LaylinesMap report={report} laylines={selectedLaylines} />
       <DataTable
         columns={[{ label: t('summary.columns.overstood'), unit: 'metres' }]}
         rows={rows}
-        footnote={t('summary.race.laylinesFootnote', { twa: formatNumber(selected.twaDeg) })}
+        footnote={t('summary.race.laylinesFootnote', {
+          twa: formatNumber(selectedLaylines.twaDeg),
+        })}
       />
     </Card>
   );

@@ -22,19 +22,19 @@ export function RaceTab({ session, report, race }: SummaryTabProps): ReactElemen
   const { t } = useTranslation();
   const races = useRaces(session);
   // A session with a single race shows that race's start without the sailor selecting it.
-  const mappedRace = race ?? (races?.length === 1 ? races[0] : null);
-  const line = useStartLine(session.id, mappedRace);
+  const displayedRace = race ?? (races?.length === 1 ? races[0] : null);
+  const line = useStartLine(session.id, displayedRace);
   const hasRaces = Boolean(races?.length);
   const analysis = useSessionAnalysis(hasRaces ? session : null);
 
-  // The first cards load last, and would push the others down.
+  // The start reports load last, and would shift the cards below them.
   if (!races || (hasRaces && !analysis)) return <LoadingState />;
   const samples = analysis?.samples ?? [];
 
   return (
     <>
       <StartReports session={session} race={race} races={races} samples={samples} />
-      {line && <StartLineCard samples={samples} report={report} race={mappedRace} line={line} />}
+      {line && <StartLineCard samples={samples} report={report} race={displayedRace} line={line} />}
       {report.laylines.length > 0 ? (
         <LaylinesCard report={report} />
       ) : (

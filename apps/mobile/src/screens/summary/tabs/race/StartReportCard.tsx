@@ -8,10 +8,10 @@ import { Grid } from '@/components/Grid';
 import { Text } from '@/components/Text';
 import { useStartLine, type SessionRace } from '@/hooks/useRaces';
 import { formatNumber, formatTime } from '@/i18n/format';
+import { formatLineDistance, formatStartTiming } from '@/widgets/formatStartReadings';
 import { ReadingCell } from '@/widgets/ReadingCell';
-import { formatLineDistance, formatTiming } from '@/widgets/startReadings';
 
-import { BiasCells } from './BiasCells';
+import { LineBiasCells } from './LineBiasCells';
 
 interface StartDetailsProps {
   gunT: number;
@@ -26,8 +26,8 @@ function describeLinePosition({ fractionFromPin, lengthM }: LineReport, t: TFunc
     const distanceM = formatNumber((1 - fractionFromPin) * lengthM);
     return t('races.report.position.boat', { distanceM });
   }
-  const third = fractionFromPin < 1 / 3 ? 'pin' : 'middle';
-  return t(`races.report.position.${third}`, {
+  const lineSection = fractionFromPin < 1 / 3 ? 'pin' : 'middle';
+  return t(`races.report.position.${lineSection}`, {
     distanceM: formatNumber(fractionFromPin * lengthM),
   });
 }
@@ -77,7 +77,7 @@ function StartDetails({ gunT, line, samples }: StartDetailsProps): ReactElement 
         />
         {speedCell}
         <ReadingCell
-          {...formatTiming(lateS === null ? null : -lateS, t)}
+          {...formatStartTiming(lateS === null ? null : -lateS, t)}
           label={t('races.report.crossing')}
           name={t('races.report.crossingName')}
         />
@@ -85,7 +85,7 @@ function StartDetails({ gunT, line, samples }: StartDetailsProps): ReactElement 
       <Text>
         {lateS === null ? t('races.report.notCrossed') : describeLinePosition(report.line, t)}
       </Text>
-      <BiasCells line={{ ...line, twdDeg }} />
+      <LineBiasCells line={{ ...line, twdDeg }} />
     </>
   );
 }

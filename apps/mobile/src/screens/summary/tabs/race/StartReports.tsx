@@ -10,7 +10,7 @@ import type { Session } from '@/database/schema';
 import { useStartLine, type SessionRace } from '@/hooks/useRaces';
 import { useSessionReport } from '@/hooks/useSessionAnalysis';
 
-import { BiasCells } from './BiasCells';
+import { LineBiasCells } from './LineBiasCells';
 import { StartReportCard } from './StartReportCard';
 
 interface StartReportsProps {
@@ -29,7 +29,7 @@ function NoRacesCard({ session }: { session: Session }): ReactElement {
   const wind = useSessionReport(session)?.wind;
   return (
     <Card icon="flag-outline" title={t('races.title')}>
-      {line && wind && <BiasCells line={{ ...line, twdDeg: wind.twdDeg }} />}
+      {line && wind && <LineBiasCells line={{ ...line, twdDeg: wind.twdDeg }} />}
       <Text color="secondaryText">{t('races.empty.message')}</Text>
       <Button
         variant="secondary"
@@ -47,8 +47,8 @@ export function StartReports({ session, race, races, samples }: StartReportsProp
 
   return (
     <>
-      {(race ? [race] : races).map((shownRace) => (
-        <StartReportCard key={shownRace.id} race={shownRace} samples={samples} />
+      {(race ? [race] : races).map((displayedRace) => (
+        <StartReportCard key={displayedRace.id} race={displayedRace} samples={samples} />
       ))}
       <Button
         variant="secondary"

@@ -13,7 +13,7 @@ import { describeLeg, formatLegName } from '@/i18n/formatLeg';
 
 import { HeadToHeadButtons } from '../../HeadToHeadButtons';
 import type { SummaryTabProps } from '../../types';
-import { listMoments } from './listMoments';
+import { listBookmarks } from './listBookmarks';
 
 /** The player needs the whole screen, so the tab lists the times to open it at. */
 export function ReplayTab({ session, report, race }: SummaryTabProps): ReactElement {
@@ -40,13 +40,13 @@ export function ReplayTab({ session, report, race }: SummaryTabProps): ReactElem
         <HeadToHeadButtons session={session} raceId={race?.id} />
       </Card>
       <Card variant="list" icon="bookmark-outline" title={t('replay.tab.moments')}>
-        {listMoments(report, t).map((moment) => (
+        {listBookmarks(report, t).map((bookmark) => (
           <ListRow
-            key={moment.title}
-            icon={moment.icon}
-            title={moment.title}
-            subtitle={joinDetails([formatTime(moment.t, 'time'), moment.detail])}
-            onPress={() => playFrom(moment.t - REPLAY_LEAD_IN_MS)}
+            key={bookmark.title}
+            icon={bookmark.icon}
+            title={bookmark.title}
+            subtitle={joinDetails([formatTime(bookmark.t, 'time'), bookmark.detail])}
+            onPress={() => playFrom(bookmark.t - REPLAY_LEAD_IN_MS)}
           />
         ))}
       </Card>

@@ -10,7 +10,7 @@ import { describeLeg, formatLegName } from '@/i18n/formatLeg';
 import { spacing } from '@/theme';
 import { formatMetricValue } from '@/widgets/formatMetric';
 
-import { createColumns } from '../../statisticsTable';
+import { createMetricColumns } from '../../statisticsTable';
 
 export const HeelTrimCard = memo(function HeelTrimCard({
   heelTrimSeries,
@@ -40,7 +40,7 @@ export const HeelTrimCard = memo(function HeelTrimCard({
       </View>
       {legs.length > 0 && (
         <DataTable
-          columns={createColumns(['heel', 'trim'], t)}
+          columns={createMetricColumns(['heel', 'trim'], t)}
           rows={legs.map((leg) => ({
             key: leg.index,
             label: formatLegName(leg.index, t),

@@ -7,13 +7,13 @@ import { Card } from '@/components/Card';
 import { DataTable } from '@/components/table/DataTable';
 import { describeLeg, formatLegName } from '@/i18n/formatLeg';
 
-import { selectLeg } from '../../navigation';
 import {
-  createColumns,
-  createFootnote,
+  createMetricColumns,
+  createSpeedFootnote,
   formatSpeedValues,
   SPEED_METRICS,
 } from '../../statisticsTable';
+import { selectLeg } from '../../summaryNavigation';
 
 export function LegsCard({ legs }: Pick<SessionReport, 'legs'>): ReactElement {
   const { t } = useTranslation();
@@ -33,9 +33,9 @@ export function LegsCard({ legs }: Pick<SessionReport, 'legs'>): ReactElement {
   return (
     <Card variant="flush" icon="git-commit-outline" title={t('summary.legs.title')}>
       <DataTable
-        columns={createColumns(SPEED_METRICS, t)}
+        columns={createMetricColumns(SPEED_METRICS, t)}
         rows={rows}
-        footnote={createFootnote(legs, t('summary.legs.hint'), t)}
+        footnote={createSpeedFootnote(legs, t('summary.legs.hint'), t)}
       />
     </Card>
   );

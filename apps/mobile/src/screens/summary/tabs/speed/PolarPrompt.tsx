@@ -14,15 +14,18 @@ interface PolarPromptProps {
   wind: SessionWind;
 }
 
-function findCause(boat: Boat | null, wind: SessionWind): 'noPolar' | 'noWindSpeed' | 'outOfRange' {
+function findMissingPctPolarCause(
+  boat: Boat | null,
+  wind: SessionWind,
+): 'noPolar' | 'noWindSpeed' | 'outOfRange' {
   if (!boat?.activePolarId) return 'noPolar';
   return wind.twsKn === null ? 'noWindSpeed' : 'outOfRange';
 }
 
-/** Says why a session has no % polar, and opens the screen that supplies the missing input. */
+/** Shows the reason that a session has no % polar, with a link to the missing input. */
 export function PolarPrompt({ session, wind }: PolarPromptProps): ReactElement {
   const { t } = useTranslation();
-  const cause = findCause(useBoat(session.boatId), wind);
+  const cause = findMissingPctPolarCause(useBoat(session.boatId), wind);
 
   function openMissingInput(): void {
     if (cause === 'noWindSpeed') openWindEntry(session.id);

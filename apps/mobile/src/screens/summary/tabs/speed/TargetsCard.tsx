@@ -6,7 +6,7 @@ import { Card } from '@/components/Card';
 import { DataTable } from '@/components/table/DataTable';
 import { formatMetricValue } from '@/widgets/formatMetric';
 
-import { createColumns } from '../../statisticsTable';
+import { createMetricColumns } from '../../statisticsTable';
 
 const TARGET_TYPES = ['upwind', 'downwind'] as const;
 
@@ -24,7 +24,7 @@ export function TargetsCard({
     <Card variant="flush" icon="locate-outline" title={t('summary.speed.targets')}>
       <DataTable
         columns={[
-          ...createColumns(['sog', 'twa'], t),
+          ...createMetricColumns(['sog', 'twa'], t),
           { label: t('summary.columns.vmgMade'), unit: 'percent' },
         ]}
         rows={groups.map((group) => ({

@@ -2,16 +2,16 @@ import { simplifyTrack, type Pair } from '@luffline/core';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { createSpeedScrubber } from '@/components/replay/createSpeedScrubber';
+import { createSpeedChartData } from '@/components/replay/createSpeedChartData';
 import { ReplayView } from '@/components/replay/ReplayView';
 import type { HeadToHead } from '@/services/debrief/comparison';
 import { useTheme } from '@/theme';
 
-import { createLeadChart } from './createLeadChart';
-import { PairInstruments } from './PairInstruments';
+import { createLeadChartData } from './createLeadChartData';
+import { HeadToHeadInstruments } from './HeadToHeadInstruments';
 import { getSailColors } from './sailColors';
 
-interface PairReplayProps {
+interface HeadToHeadReplayProps {
   headToHead: HeadToHead;
   names: Pair<string>;
 }
@@ -20,7 +20,7 @@ interface PairReplayProps {
 const MAX_VERTEX_COUNT = 1000;
 
 /** The scrubber is the chart of metres ahead, or the speed traces if the boats shared no leg. */
-export function PairReplay({ headToHead, names }: PairReplayProps): ReactElement {
+export function HeadToHeadReplay({ headToHead, names }: HeadToHeadReplayProps): ReactElement {
   const { t } = useTranslation();
   const theme = useTheme();
   const { replay, resolveLead } = headToHead;
@@ -39,8 +39,8 @@ export function PairReplay({ headToHead, names }: PairReplayProps): ReactElement
   const scrubberData = useMemo(
     () =>
       headToHead.legs.length > 0
-        ? createLeadChart(headToHead, firstName, theme.colors, t)
-        : createSpeedScrubber(tracks, headToHead.replay.manoeuvres, theme.colors, t),
+        ? createLeadChartData(headToHead, firstName, theme.colors, t)
+        : createSpeedChartData(tracks, headToHead.replay.manoeuvres, theme.colors, t),
     [headToHead, tracks, firstName, theme, t],
   );
 
@@ -51,7 +51,7 @@ export function PairReplay({ headToHead, names }: PairReplayProps): ReactElement
       tracks={tracks}
       scrubberData={scrubberData}
       renderInstruments={(frame, isCompact) => (
-        <PairInstruments
+        <HeadToHeadInstruments
           boats={frame.boats}
           lead={resolveLead(frame.t)}
           names={names}

@@ -6,7 +6,7 @@ import { formatNumber } from '@/i18n/format';
 import type { Reading } from './ReadingCell';
 
 /** The figure is the favoured end, and the note gives the bias in degrees and metres. */
-export function formatBias(line: OrientedLine, t: TFunction): Reading {
+export function formatLineBias(line: OrientedLine, t: TFunction): Reading {
   const { biasDeg, favoured } = calculateLineBias(line);
   const advantageM = formatNumber(calculateAdvantageM(line));
   return {
@@ -29,7 +29,7 @@ export function formatLineDistance(distanceM: number | null, t: TFunction): Read
 }
 
 /** Returns the magnitude of `earlyS`, with the word for its sign. A negative value is late. */
-export function formatTiming(earlyS: number | null, t: TFunction): Omit<Reading, 'label'> {
+export function formatStartTiming(earlyS: number | null, t: TFunction): Omit<Reading, 'label'> {
   if (earlyS === null) return { unit: 'seconds', text: null, note: '' };
   const text = formatNumber(Math.abs(earlyS));
   if (text === '0') return { unit: 'seconds', text, note: t('start.line.onTime') };

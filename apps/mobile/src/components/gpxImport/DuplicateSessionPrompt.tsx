@@ -8,12 +8,15 @@ import { useServices } from '@/hooks/useServices';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 
-interface DuplicateNoticeProps {
+interface DuplicateSessionPromptProps {
   session: Session;
   onOpen(sessionId: string): void;
 }
 
-export function DuplicateNotice({ session, onOpen }: DuplicateNoticeProps): ReactElement {
+export function DuplicateSessionPrompt({
+  session,
+  onOpen,
+}: DuplicateSessionPromptProps): ReactElement {
   const { t } = useTranslation();
   const { sessions } = useServices().repositories;
   const isDeleted = session.deletedAt !== null;

@@ -12,7 +12,7 @@ import { ReadingCell } from '@/widgets/ReadingCell';
 
 import { getSailColors } from './sailColors';
 
-interface ColumnProps {
+interface InstrumentColumnProps {
   heading: string;
   color: string;
   children: ReactNode;
@@ -24,7 +24,7 @@ interface LeadColumnProps {
   isCompact: boolean;
 }
 
-function Column({ heading, color, children }: ColumnProps): ReactElement {
+function InstrumentColumn({ heading, color, children }: InstrumentColumnProps): ReactElement {
   return (
     <View style={styles.column}>
       <View style={[styles.heading, { borderColor: color }]}>
@@ -47,7 +47,7 @@ function LeadColumn({ lead, names, isCompact }: LeadColumnProps): ReactElement {
   const status = t(lead ? 'compare.headToHead.level' : 'compare.headToHead.noLead');
 
   return (
-    <Column
+    <InstrumentColumn
       heading={hasLeader ? names[leaderIndex] : status}
       color={hasLeader ? getSailColors(theme)[leaderIndex] : theme.colors.border}
     >
@@ -64,11 +64,11 @@ function LeadColumn({ lead, names, isCompact }: LeadColumnProps): ReactElement {
           note={lead ? t(`common.pointOfSail.${lead.leg.type}`).toLowerCase() : ''}
         />
       )}
-    </Column>
+    </InstrumentColumn>
   );
 }
 
-export function PairInstruments({
+export function HeadToHeadInstruments({
   boats,
   ...leadProps
 }: LeadColumnProps & Pick<ReplayFrame, 'boats'>): ReactElement {
@@ -76,10 +76,10 @@ export function PairInstruments({
   const { names, isCompact } = leadProps;
 
   const renderBoat = (boat: Sample | null, index: number): ReactElement => (
-    <Column key={index} heading={names[index]} color={colors[index]}>
+    <InstrumentColumn key={index} heading={names[index]} color={colors[index]}>
       <MetricCell metric="sog" value={boat?.sogKn ?? null} />
       {!isCompact && <MetricCell metric="vmg" value={boat?.vmgKn ?? null} />}
-    </Column>
+    </InstrumentColumn>
   );
 
   return (

@@ -7,7 +7,7 @@ import { Text } from '@/components/Text';
 import { formatBearing, formatNumber } from '@/i18n/format';
 import { ReadingCell } from '@/widgets/ReadingCell';
 
-import { ModelledCard } from './ModelledCard';
+import { MarineModelCard } from './MarineModelCard';
 
 const UNITS = { waves: 'metres', current: 'knots' } as const;
 
@@ -32,7 +32,7 @@ function StatisticCell({ subject, statistic, value }: StatisticCellProps): React
 export function WavesCard({ summary }: { summary: MarineSummary }): ReactElement {
   const { t } = useTranslation();
   return (
-    <ModelledCard icon="water-outline" title={t('weather.conditions.waves.title')}>
+    <MarineModelCard icon="water-outline" title={t('weather.conditions.waves.title')}>
       {summary.meanWaveHeightM === null ? (
         <Text>{t('weather.conditions.waves.none')}</Text>
       ) : (
@@ -46,7 +46,7 @@ export function WavesCard({ summary }: { summary: MarineSummary }): ReactElement
           </Text>
         </>
       )}
-    </ModelledCard>
+    </MarineModelCard>
   );
 }
 
@@ -54,7 +54,7 @@ export function CurrentCard({ summary }: { summary: MarineSummary }): ReactEleme
   const { t } = useTranslation();
   const { currentDirDeg, meanCurrentSpeedKn, maxCurrentSpeedKn } = summary;
   return (
-    <ModelledCard icon="navigate-outline" title={t('weather.conditions.current.title')}>
+    <MarineModelCard icon="navigate-outline" title={t('weather.conditions.current.title')}>
       {meanCurrentSpeedKn === null ? (
         <Text>{t('weather.conditions.current.none')}</Text>
       ) : (
@@ -76,6 +76,6 @@ export function CurrentCard({ summary }: { summary: MarineSummary }): ReactEleme
           )}
         </>
       )}
-    </ModelledCard>
+    </MarineModelCard>
   );
 }

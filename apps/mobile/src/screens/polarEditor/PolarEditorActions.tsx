@@ -6,7 +6,7 @@ import { IconButton } from '@/components/IconButton';
 import { usePolarImport } from '@/hooks/usePolarImport';
 
 /** Import and Learn open a new polar in place of this editor, so they never overwrite one. */
-export function EditorActions({ boatId }: { boatId: string }): ReactElement {
+export function PolarEditorActions({ boatId }: { boatId: string }): ReactElement {
   const { t } = useTranslation();
   const importAction = usePolarImport(() => router.replace(`/boats/${boatId}/polars/import`));
   return (

@@ -26,7 +26,7 @@ function AnswerCard({ answer }: { answer: CoachMessage }): ReactElement {
   );
 }
 
-export function TurnView({ turn }: { turn: Turn }): ReactElement {
+export function ChatTurnView({ turn }: { turn: Turn }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { text, createdAt } = turn.question;

@@ -7,7 +7,7 @@ import { useRecorderState } from '@/hooks/useRecording';
 import { useServices } from '@/hooks/useServices';
 
 /** Starts or resumes a recording without leaving the timer. */
-export function RecordOffer(): ReactElement | null {
+export function RecordButton(): ReactElement | null {
   const { t } = useTranslation();
   const { recorder } = useServices().recording;
   const status = useRecorderState((state) => state.status);

@@ -8,7 +8,7 @@ import type { ChartData } from '../charts/types';
 import type { DrawnTrack } from '../track/types';
 
 /** Returns the speed trace of each track, with a marker at each manoeuvre. */
-export function createSpeedScrubber(
+export function createSpeedChartData(
   tracks: DrawnTrack[],
   manoeuvres: Manoeuvre[],
   colors: Colors,

@@ -9,12 +9,12 @@ import { useAction } from '@/hooks/useAction';
 import { useQuery } from '@/hooks/useQuery';
 import { useServices } from '@/hooks/useServices';
 
-interface BoatDeletionProps {
+interface DeleteBoatButtonProps {
   boat: Boat;
   onDeleted(): void;
 }
 
-export function BoatDeletion({ boat, onDeleted }: BoatDeletionProps): ReactElement {
+export function DeleteBoatButton({ boat, onDeleted }: DeleteBoatButtonProps): ReactElement {
   const { t } = useTranslation();
   const { boats } = useServices().repositories;
   const { activeCount, deletedCount } = useQuery(() => boats.countSessions(boat.id), [boat.id]);

@@ -8,7 +8,7 @@ import type { Colors } from '@/theme';
 const INTERVAL_COUNT = 360;
 
 /** Returns the first boat's lead over time, with a marker where the leader rounds each mark. */
-export function createLeadChart(
+export function createLeadChartData(
   { replay, legs, resolveLead }: HeadToHead,
   firstName: string,
   colors: Colors,

@@ -11,12 +11,12 @@ import { useFinishedSession } from '@/hooks/useSession';
 import { loadComparison, type Comparison } from '@/services/debrief/comparison';
 import { createAnalysisKey } from '@/services/sessions/analyzer';
 
-export type Side = 'first' | 'second';
+export type ComparisonSide = 'first' | 'second';
 
-export const SIDES: Pair<Side> = ['first', 'second'];
+export const COMPARISON_SIDES: Pair<ComparisonSide> = ['first', 'second'];
 
 /** One side of a comparison. */
-export interface Sail {
+export interface ComparedSail {
   session: Session;
   /** Null while the track loads. */
   races: SessionRace[] | null;
@@ -25,8 +25,8 @@ export interface Sail {
 }
 
 /** Reads the route's `first` and `firstRaceId`, or `second` and `secondRaceId`. */
-function useSail(side: Side): Sail | null {
-  const params = useLocalSearchParams<Record<Side | `${Side}RaceId`, string>>();
+function useComparedSail(side: ComparisonSide): ComparedSail | null {
+  const params = useLocalSearchParams<Record<ComparisonSide | `${ComparisonSide}RaceId`, string>>();
   const session = useFinishedSession(params[side] ?? '');
   const races = useRaces(session);
   const race = races?.find(({ id }) => id === params[`${side}RaceId`]) ?? null;
@@ -34,12 +34,12 @@ function useSail(side: Side): Sail | null {
 }
 
 /** A side is null until a finished session is chosen for it. */
-export function useSails(): Pair<Sail | null> {
-  return [useSail('first'), useSail('second')];
+export function useComparedSails(): Pair<ComparedSail | null> {
+  return [useComparedSail('first'), useComparedSail('second')];
 }
 
 /** Returns null while the tracks load. */
-export function useComparison(sails: Pair<Sail>): Comparison | null {
+export function useComparison(sails: Pair<ComparedSail>): Comparison | null {
   const { repositories, sessions } = useServices();
   const inputs = mapPair(sails, ({ session, race }) => ({ session, timeRange: race?.timeRange }));
   const key = inputs.map(({ session, timeRange }) => createAnalysisKey(session, timeRange)).join();
@@ -49,7 +49,7 @@ export function useComparison(sails: Pair<Sail>): Comparison | null {
 }
 
 /** Returns the first of the boat, session and race names that tells the two sails apart. */
-export function useSailNames(sails: Pair<Sail>): Pair<string> {
+export function useSailNames(sails: Pair<ComparedSail>): Pair<string> {
   const { t } = useTranslation();
   const boats = useBoats();
   const candidates = [
@@ -61,6 +61,6 @@ export function useSailNames(sails: Pair<Sail>): Pair<string> {
   ].map(requireBoth<string>);
   return (
     candidates.find((names) => names && names[0] !== names[1]) ??
-    mapPair(SIDES, (side) => t(`compare.sail.${side}`))
+    mapPair(COMPARISON_SIDES, (side) => t(`compare.sail.${side}`))
   );
 }

@@ -5,7 +5,9 @@ import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 
 /** A card whose figures come from a model, not from the boat. */
-export function ModelledCard(props: Omit<ComponentProps<typeof Card>, 'accessory'>): ReactElement {
+export function MarineModelCard(
+  props: Omit<ComponentProps<typeof Card>, 'accessory'>,
+): ReactElement {
   const { t } = useTranslation();
   return <Card {...props} accessory={<Badge label={t('weather.conditions.modelled')} />} />;
 }

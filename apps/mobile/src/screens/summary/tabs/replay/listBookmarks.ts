@@ -9,39 +9,39 @@ import type { TFunction } from 'i18next';
 
 import type { IconName } from '@/components/Icon';
 
-interface Moment {
+interface Bookmark {
   t: number;
   icon: IconName;
   title: string;
   detail?: string;
 }
 
-function listManoeuvreMoments(
+function listManoeuvreBookmarks(
   manoeuvres: Manoeuvre[],
   type: ManoeuvreType,
   t: TFunction,
-): Moment[] {
-  const ranked = rankManoeuvres(manoeuvres, type).map((manoeuvre) => ({
+): Bookmark[] {
+  const rankedEntries = rankManoeuvres(manoeuvres, type).map((manoeuvre) => ({
     t: manoeuvre.t,
     detail: t('summary.manoeuvres.kept', { value: manoeuvre.speedKeptPct }),
   }));
-  if (ranked.length < 2) return [];
+  if (rankedEntries.length < 2) return [];
   return [
-    { ...ranked[0], icon: 'ribbon-outline', title: t(`replay.tab.best.${type}`) },
+    { ...rankedEntries[0], icon: 'ribbon-outline', title: t(`replay.tab.best.${type}`) },
     {
-      ...ranked[ranked.length - 1],
+      ...rankedEntries[rankedEntries.length - 1],
       icon: 'trending-down-outline',
       title: t(`replay.tab.worst.${type}`),
     },
   ];
 }
 
-/** Returns the moments of a sail that a debrief looks at first. `vertices` must not be empty. */
-export function listMoments({ vertices, manoeuvres }: SessionReport, t: TFunction): Moment[] {
+/** Returns the top speed and the best and worst tack and gybe. `vertices` must not be empty. */
+export function listBookmarks({ vertices, manoeuvres }: SessionReport, t: TFunction): Bookmark[] {
   const fastestVertex = findMaxBy(vertices, ({ sogKn }) => sogKn ?? 0);
   return [
     { t: fastestVertex.t, icon: 'speedometer-outline', title: t('replay.tab.topSpeed') },
-    ...listManoeuvreMoments(manoeuvres, 'tack', t),
-    ...listManoeuvreMoments(manoeuvres, 'gybe', t),
+    ...listManoeuvreBookmarks(manoeuvres, 'tack', t),
+    ...listManoeuvreBookmarks(manoeuvres, 'gybe', t),
   ];
 }

@@ -11,16 +11,22 @@ import { ProGate } from '@/components/pro/ProGate';
 import { Screen } from '@/components/Screen';
 import { useIsPro } from '@/hooks/usePro';
 
-import { PairReplay } from './PairReplay';
-import { useComparison, useSailNames, useSails, type Sail } from './useSails';
+import { HeadToHeadReplay } from './HeadToHeadReplay';
+import {
+  useComparedSails,
+  useComparison,
+  useSailNames,
+  type ComparedSail,
+} from './useComparedSails';
 
-function PairReplayLoader({ sails }: { sails: Pair<Sail> }): ReactElement {
+function HeadToHeadReplayLoader({ sails }: { sails: Pair<ComparedSail> }): ReactElement {
   const { t } = useTranslation();
   const params = useLocalSearchParams();
   const comparison = useComparison(sails);
   const names = useSailNames(sails);
   if (!comparison) return <LoadingState />;
-  if (comparison.headToHead) return <PairReplay headToHead={comparison.headToHead} names={names} />;
+  if (comparison.headToHead)
+    return <HeadToHeadReplay headToHead={comparison.headToHead} names={names} />;
 
   return (
     <EmptyState
@@ -36,15 +42,15 @@ function PairReplayLoader({ sails }: { sails: Pair<Sail> }): ReactElement {
   );
 }
 
-export function PairReplayScreen(): ReactElement {
+export function HeadToHeadReplayScreen(): ReactElement {
   const { t } = useTranslation();
-  const sails = requireBoth(useSails());
+  const sails = requireBoth(useComparedSails());
   const isPro = useIsPro();
   if (!sails) return <NotFound />;
   return (
     <Screen title={t('compare.headToHead.title')} isScrollable={!isPro}>
       <ProGate feature="compare">
-        <PairReplayLoader sails={sails} />
+        <HeadToHeadReplayLoader sails={sails} />
       </ProGate>
     </Screen>
   );

@@ -1,7 +1,7 @@
 import { router, useNavigationContainerRef } from 'expo-router';
 
-/** Returns to the screen if it is already in the stack, so that switching never adds a copy. */
-export function useOpenInstrument(routeName: 'live' | 'timer'): () => void {
+/** Opens Live Session or Start Timer, and pops back to it if it is already in the stack. */
+export function useOpenActivityScreen(routeName: 'live' | 'timer'): () => void {
   // The upgrade sheet is mounted outside the stack, where useNavigation has no access to it.
   const navigationRef = useNavigationContainerRef();
   return () => {

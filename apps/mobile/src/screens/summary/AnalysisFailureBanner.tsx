@@ -5,7 +5,7 @@ import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { useServices } from '@/hooks/useServices';
 
-export function AnalysisFailure(): ReactElement {
+export function AnalysisFailureBanner(): ReactElement {
   const { t } = useTranslation();
   const { processor } = useServices().sessions;
   return (

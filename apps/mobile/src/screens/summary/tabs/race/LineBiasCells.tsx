@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import { Grid } from '@/components/Grid';
 import { formatNumber } from '@/i18n/format';
+import { formatLineBias } from '@/widgets/formatStartReadings';
 import { ReadingCell } from '@/widgets/ReadingCell';
-import { formatBias } from '@/widgets/startReadings';
 
-export function BiasCells({ line }: { line: OrientedLine }): ReactElement {
+export function LineBiasCells({ line }: { line: OrientedLine }): ReactElement {
   const { t } = useTranslation();
   return (
     <Grid columnCount={2}>
-      <ReadingCell {...formatBias(line, t)} />
+      <ReadingCell {...formatLineBias(line, t)} />
       <ReadingCell
         label={t('races.report.lineLength')}
         unit="metres"
