@@ -1,4 +1,3 @@
-import { interpolateValue } from '../math';
 import {
   buildPolarColumns,
   createVmgTarget,
@@ -63,9 +62,10 @@ function calculateVmgTarget(pair: ColumnPair, direction: VmgDirection): VmgTarge
   const upper = pair.upper.vmgTargets[direction];
   const isInRange = pair.lower.twsKn <= pair.twsKn && pair.twsKn <= pair.upper.twsKn;
   if (!lower || !upper || !isInRange) return null;
+  // In a changing wind this runs for every sample, where calling `interpolateValue` is slower.
   return createVmgTarget({
-    twaDeg: interpolateValue(lower.twaDeg, upper.twaDeg, pair.upperWeight),
-    speedKn: interpolateValue(lower.speedKn, upper.speedKn, pair.upperWeight),
+    twaDeg: lower.twaDeg + (upper.twaDeg - lower.twaDeg) * pair.upperWeight,
+    speedKn: lower.speedKn + (upper.speedKn - lower.speedKn) * pair.upperWeight,
   });
 }
 
