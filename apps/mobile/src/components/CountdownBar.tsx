@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useOpenActivityScreen } from '@/hooks/useOpenActivityScreen';
 import { useRemainingS } from '@/hooks/useTimer';
-import { formatCountdown } from '@/i18n/formatCountdown';
+import { formatCountdown } from '@/i18n/format';
 
 import { ActivityBar } from './ActivityBar';
 

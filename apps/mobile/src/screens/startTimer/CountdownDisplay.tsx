@@ -5,8 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Figure } from '@/components/Figure';
 import { Text } from '@/components/Text';
 import { useTimerState } from '@/hooks/useTimer';
-import { joinDetails } from '@/i18n/format';
-import { formatCountdown } from '@/i18n/formatCountdown';
+import { formatCountdown, joinDetails } from '@/i18n/format';
 import { formatMarks } from '@/services/start/sequenceService';
 import { radii, spacing, useTheme } from '@/theme';
 

@@ -12,7 +12,7 @@ import { useServices } from '@/hooks/useServices';
 import { CLIENT_ERROR_CODES, hasErrorCode } from '@/services/account/apiErrors';
 import { describeError } from '@/services/errors';
 import type { IdentifiedWindRecord } from '@/store/presetWindStore';
-import { touchTargets } from '@/theme';
+import type { touchTargets } from '@/theme';
 
 interface FailureBannerProps {
   /** Null until a queued request has been attempted. */
