@@ -1,5 +1,4 @@
-import { act } from '@testing-library/react-native';
-
+import { advanceClock } from '@test/support/advanceClock';
 import { launchTestPhone } from '@test/support/launchTestPhone';
 import { pressControl, renderApp } from '@test/support/renderApp';
 
@@ -12,7 +11,7 @@ async function runThreeMinuteSequence() {
   await pressControl('Start');
   const gunT = phone.clock.getTimeMs() + 180_000;
 
-  await act(async () => phone.clock.advanceBy(190_000));
+  await advanceClock(phone, 190_000);
 
   return phone.standIns.audio.playbacks.flatMap(({ t, soundNames }) =>
     soundNames.map((soundName) => ({ soundName, remainingS: (gunT - t) / 1000 })),

@@ -1,5 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { advanceClock } from '@test/support/advanceClock';
 import { launchTestPhone } from '@test/support/launchTestPhone';
 import { pressControl, renderApp } from '@test/support/renderApp';
 
@@ -7,7 +8,7 @@ test('check 4: Sync at 2:52 jumps the timer to 3:00', async () => {
   const phone = await launchTestPhone();
   await renderApp(phone, '/timer');
   await pressControl('Start');
-  await act(async () => phone.clock.advanceBy(128_000));
+  await advanceClock(phone, 128_000);
   expect(screen.getByRole('timer')).toHaveAccessibleName('To the gun, 2:52');
 
   await pressControl('Sync to gun');

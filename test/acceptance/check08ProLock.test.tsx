@@ -1,5 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { advanceClock } from '@test/support/advanceClock';
 import { launchTestPhone } from '@test/support/launchTestPhone';
 import { pressControl, renderApp } from '@test/support/renderApp';
 
@@ -17,7 +18,7 @@ test('check 8: the upgrade sheet shows a running countdown', async () => {
   await pressControl('Start');
 
   await pressControl('Unlock Smart Start Line');
-  await act(async () => phone.clock.advanceBy(8000));
+  await advanceClock(phone, 8000);
 
   expect(screen.getByRole('button', { name: 'To the gun' })).toHaveTextContent(/4:52/);
 });

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { advanceClock } from '@test/support/advanceClock';
 import { launchTestPhone, type TestPhone } from '@test/support/launchTestPhone';
 import { pressControl, renderApp } from '@test/support/renderApp';
 import { getWatchDisplay, openWatchApp } from '@test/support/watch';
@@ -21,7 +22,7 @@ function getGunTimeMs({ services }: TestPhone) {
 
 async function advanceCountdownTo(phone: TestPhone, remainingS: number) {
   const durationMs = getGunTimeMs(phone) - remainingS * 1000 - phone.clock.getTimeMs();
-  await act(async () => phone.clock.advanceBy(durationMs));
+  await advanceClock(phone, durationMs);
 }
 
 /** Returns the time of each pulse of `kind`, in seconds before the phone's gun. */

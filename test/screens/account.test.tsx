@@ -161,11 +161,19 @@ describe('a 401', () => {
     expect(screen.queryByLabelText('Password')).not.toBeOnTheScreen();
   });
 
-  test('opens sign-in above the summary once the recording stops', async () => {
+  test('opens sign-in once the recording stops', async () => {
     await receiveUnauthorizedWhileRecording();
 
     await holdControl('Hold to stop');
+
     expect(await screen.findByLabelText('Password')).toBeOnTheScreen();
+  });
+
+  test('keeps the summary of the stopped recording beneath sign-in', async () => {
+    await receiveUnauthorizedWhileRecording();
+    await holdControl('Hold to stop');
+    await screen.findByLabelText('Password');
+
     await act(async () => router.back());
 
     expect(await screen.findByRole('button', { name: 'Session actions' })).toBeOnTheScreen();
@@ -196,11 +204,20 @@ describe('Account & Pro', () => {
     expect(await screen.findByText('Red night')).toBeOnTheScreen();
   });
 
-  test('backs up a waiting sail with Sync now', async () => {
+  async function openWithUnsyncedSession() {
     const { phone } = await launchProPhone(server);
     await seedSession(phone);
     await renderApp(phone, '/account');
+  }
+
+  test('counts the sails that are not backed up', async () => {
+    await openWithUnsyncedSession();
+
     expect(await screen.findByText('1 sail is not backed up yet')).toBeOnTheScreen();
+  });
+
+  test('backs up a sail with Sync now', async () => {
+    await openWithUnsyncedSession();
 
     await pressControl('Sync now');
 
@@ -229,18 +246,28 @@ describe('Account & Pro', () => {
     expect(await getLoginStatus(NEW_PASSWORD)).toBe(200);
   });
 
-  test('signs out offline and removes the backed-up tracks', async () => {
+  test('signs out while offline', async () => {
+    const { phone } = await launchProPhone(server);
+    phone.standIns.network.setOnline(false);
+    await renderApp(phone, '/account');
+
+    await pressControl(/Sign out/);
+    await pressControl('Sign out of this phone');
+
+    expect(await screen.findByText('Not signed in')).toBeOnTheScreen();
+  });
+
+  test('removes the backed-up tracks on sign-out when asked to', async () => {
     const { phone } = await launchProPhone(server);
     const sessionId = await seedSession(phone);
     await syncPhones(phone);
-    phone.standIns.network.setOnline(false);
     await renderApp(phone, '/account');
 
     await pressControl(/Sign out/);
     await pressControl('Remove backed-up data', 'switch');
     await pressControl('Sign out of this phone');
+    await screen.findByText('Not signed in');
 
-    expect(await screen.findByText('Not signed in')).toBeOnTheScreen();
     expect(phone.services.repositories.tracks.listPoints(sessionId)).toEqual([]);
   });
 

@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { launchTestPhone } from '@test/support/launchTestPhone';
 import { fillField, pressControl, renderApp } from '@test/support/renderApp';
 import { seedBoat, seedSession } from '@test/support/seedPhone';
-import { router } from 'expo-router';
 
 let phone;
 
@@ -77,13 +77,21 @@ describe('boat editor', () => {
     expect(await screen.findByText('No boats yet')).toBeOnTheScreen();
   });
 
-  test('blocks the deletion of a boat that has a session, with the reason', async () => {
+  test('blocks the deletion of a boat that has a session', async () => {
     const boatId = seedBoat(phone);
     await seedSession(phone, { boatId });
 
     await renderApp(phone, `/boats/${boatId}`);
 
     expect(screen.getByRole('button', { name: 'Delete boat' })).toBeDisabled();
+  });
+
+  test('gives the reason that a boat cannot be deleted', async () => {
+    const boatId = seedBoat(phone);
+    await seedSession(phone, { boatId });
+
+    await renderApp(phone, `/boats/${boatId}`);
+
     expect(screen.getByText(/This boat has 1 session, so it cannot be deleted/)).toBeOnTheScreen();
   });
 });

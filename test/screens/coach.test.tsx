@@ -5,12 +5,9 @@ import { setUpTestServer } from '@test/server/setUpTestServer';
 import type { TestPhone } from '@test/support/launchTestPhone';
 import { openSummary } from '@test/support/openSummary';
 import { fillField, pressControl, renderApp } from '@test/support/renderApp';
+import { waitForRequests } from '@test/support/waitForRequests';
 
 const server = setUpTestServer();
-
-function waitForRequests({ services }: TestPhone) {
-  return act(() => services.account.queue.waitUntilIdle());
-}
 
 async function openSession(urlSuffix: string, sailSeed?: Parameters<typeof launchCoachPhone>[1]) {
   const { phone, sessionId } = await launchCoachPhone(server, sailSeed);

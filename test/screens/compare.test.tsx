@@ -1,6 +1,7 @@
-import { serializeGpx } from '@luffline/core';
-import { act, screen } from '@testing-library/react-native';
+import { DAY_MS, serializeGpx } from '@luffline/core';
+import { screen } from '@testing-library/react-native';
 
+import { advanceClock } from '@test/support/advanceClock';
 import { changeSpeed, TWO_LAPS } from '@test/support/buildRace';
 import { buildTrack, NORTHERLY_WIND, START_T } from '@test/support/buildTrack';
 import { launchTestPhone } from '@test/support/launchTestPhone';
@@ -8,7 +9,7 @@ import { fillField, pressControl, renderApp } from '@test/support/renderApp';
 import { seedBoat, seedSession } from '@test/support/seedPhone';
 import { makePro } from '@test/support/setPro';
 
-const YESTERDAY_T = START_T - 86_400_000;
+const YESTERDAY_T = START_T - DAY_MS;
 
 async function seedOwnSail() {
   const phone = await launchTestPhone();
@@ -84,7 +85,7 @@ test('replays both boats with the lead between them', async () => {
   const phone = await openComparison();
 
   await pressControl('Replay both boats');
-  await act(async () => phone.clock.advanceBy(10_000));
+  await advanceClock(phone, 10_000);
 
   expect(screen.getByLabelText('Kestrel ahead, 36 metres')).toBeOnTheScreen();
 });

@@ -1,42 +1,42 @@
 import { simulateSail } from '@luffline/dev/simulator';
 import { act, cleanup, screen } from '@testing-library/react-native';
 
+import { setUpTestServer } from '@test/server/setUpTestServer';
 import { NORTHERLY_WIND } from '@test/support/buildTrack';
 import { launchTestPhone, type TestPhone } from '@test/support/launchTestPhone';
 import { pressControl, renderApp } from '@test/support/renderApp';
 import { seedSession } from '@test/support/seedPhone';
 import { seedCoveredSession, seedWeather } from '@test/support/seedWeather';
 import { makePro } from '@test/support/setPro';
-import { startTestServer, type TestServer } from '@test/support/startTestServer';
+import { waitForRequests } from '@test/support/waitForRequests';
 
-let server: TestServer;
+const server = setUpTestServer();
 let phone: TestPhone;
 
 beforeEach(async () => {
-  server = await startTestServer();
   await seedWeather(server);
   phone = await launchTestPhone({ apiUrl: server.url });
 });
-afterEach(() => server.close());
-
-function waitForRequests() {
-  return act(() => phone.services.account.queue.waitUntilIdle());
-}
 
 async function openConditions(sessionId?: string) {
   sessionId ??= await seedCoveredSession(phone, NORTHERLY_WIND);
   await renderApp(phone, `/sessions/${sessionId}?tab=conditions`);
-  await waitForRequests();
+  await waitForRequests(phone);
 }
 
 describe('Conditions', () => {
   // Runs before the library's own cleanup, which first yields to FlatList's pending timer.
   afterEach(cleanup);
 
-  test('shows a free user the wind source, and locks waves and current', async () => {
+  test('shows a free user the wind source', async () => {
     await openConditions();
 
     expect(screen.getByText('Entered by you')).toBeOnTheScreen();
+  });
+
+  test('locks waves and current for a free user', async () => {
+    await openConditions();
+
     expect(screen.getByRole('button', { name: 'Unlock waves and current' })).toBeOnTheScreen();
   });
 
@@ -85,13 +85,20 @@ describe('Conditions', () => {
       expect(screen.getByText(/models do not cover this place and time/)).toBeOnTheScreen();
     });
 
-    test('queues the request while offline, and shows the result on reconnection', async () => {
+    test('says when it is offline', async () => {
+      phone.standIns.network.setOnline(false);
+
+      await openConditions();
+
+      expect(screen.getByText('You are offline')).toBeOnTheScreen();
+    });
+
+    test('fetches the waves and current on reconnection', async () => {
       phone.standIns.network.setOnline(false);
       await openConditions();
-      expect(screen.getByText('You are offline')).toBeOnTheScreen();
 
       act(() => phone.standIns.network.setOnline(true));
-      await waitForRequests();
+      await waitForRequests(phone);
 
       expect(screen.getByLabelText('Average wave height, 1.2 metres')).toBeOnTheScreen();
     });

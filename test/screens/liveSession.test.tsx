@@ -3,12 +3,14 @@ import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { THEMES } from '@/theme';
+import { advanceClock } from '@test/support/advanceClock';
 import { START_T } from '@test/support/buildTrack';
 import { holdControl } from '@test/support/holdControl';
 import { launchTestPhone } from '@test/support/launchTestPhone';
 import { launchRecordingPhone, playStraightTrack } from '@test/support/recordTrack';
 import { fillField, pressControl, renderApp } from '@test/support/renderApp';
 import { seedBoat } from '@test/support/seedPhone';
+import { seedPolar } from '@test/support/seedPolar';
 
 function playFixes(phone, durationS: number, overrides = {}) {
   return act(async () => playStraightTrack(phone, durationS, overrides));
@@ -27,12 +29,11 @@ async function openLiveSession(polar?) {
   const context = await launchRecordingPhone();
   const { phone, sessionId } = context;
   if (polar) {
-    const { boats, polars, windRecords } = phone.services.repositories;
+    const { boats, windRecords } = phone.services.repositories;
     const [{ id: boatId }] = boats.listBoats();
     const wind = { t: START_T, twdDeg: 0, twsKn: 12, source: 'manual' };
     windRecords.saveRecord({ ...wind, id: 'wind', sessionId });
-    polars.savePolar({ ...polar, id: 'polar', boatId, name: 'A', source: 'manual', updatedAt: 0 });
-    boats.updateBoat(boatId, { activePolarId: 'polar' });
+    seedPolar(phone, boatId, polar);
   }
   playStraightTrack(phone, 3);
   await renderApp(phone, '/live');
@@ -83,7 +84,7 @@ describe('figures', () => {
   test('a figure turns grey after 5 s without a fix', async () => {
     const { phone } = await openLiveSession();
 
-    await act(async () => phone.clock.advanceBy(5000));
+    await advanceClock(phone, 5000);
 
     expect(screen.getByText('6.0')).toHaveStyle({ color: THEMES.day.colors.secondaryText });
   });
@@ -143,15 +144,25 @@ describe('problems', () => {
     ['approximate', 'Precise location is off'],
     ['servicesOff', 'Location is switched off'],
     ['whileInUse', 'Location is allowed only while in use'],
-  ])('access %s shows "%s" and leads to Settings', async (access, title) => {
+  ])('access %s shows "%s"', async (access, title) => {
     const { phone } = await openLiveSession();
+
     await changeAccessInSettings(phone, access);
 
-    await pressControl('Open Settings');
-
     expect(screen.getByText(title)).toBeOnTheScreen();
-    expect(phone.standIns.permissions.requests).toContain('settings');
   });
+
+  test.each(['denied', 'approximate', 'servicesOff', 'whileInUse'])(
+    'access %s leads to Settings',
+    async (access) => {
+      const { phone } = await openLiveSession();
+      await changeAccessInSettings(phone, access);
+
+      await pressControl('Open Settings');
+
+      expect(phone.standIns.permissions.requests).toContain('settings');
+    },
+  );
 });
 
 describe('controls', () => {
@@ -173,13 +184,20 @@ describe('controls', () => {
     expect(recorder.store.getState().status).toBe('recording');
   });
 
-  test('Stop before any fix returns to Home and says why', async () => {
+  test('Stop before any fix returns to Home', async () => {
     await renderApp((await launchRecordingPhone()).phone, '/live');
 
     await holdControl('Hold to stop');
 
     expect(await screen.findByText('No sails yet')).toBeOnTheScreen();
-    expect(screen.getByText(/^No track was recorded/)).toBeOnTheScreen();
+  });
+
+  test('Stop before any fix says that nothing was saved', async () => {
+    await renderApp((await launchRecordingPhone()).phone, '/live');
+
+    await holdControl('Hold to stop');
+
+    expect(await screen.findByText(/^No track was recorded/)).toBeOnTheScreen();
   });
 
   test('a short tap does not release the touch lock', async () => {

@@ -1,13 +1,13 @@
 import { readdirSync } from 'node:fs';
-
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { BackHandler, Modal, Platform } from 'react-native';
 
 import { holdControl } from '@test/support/holdControl';
 import { launchTestPhone } from '@test/support/launchTestPhone';
 import { openSummary } from '@test/support/openSummary';
 import { launchRecordingPhone, playStraightTrack } from '@test/support/recordTrack';
-import { pressControl, renderApp, ROUTES_DIRECTORY } from '@test/support/renderApp';
+import { fillField, pressControl, renderApp, ROUTES_DIRECTORY } from '@test/support/renderApp';
 
 /** One URL for each route file, with an unknown value for each path parameter. */
 const ROUTE_URLS = readdirSync(ROUTES_DIRECTORY, { recursive: true, encoding: 'utf8' })
@@ -104,5 +104,31 @@ describe('a screen that throws', () => {
     await openFailingScreen((await launchRecordingPhone()).phone);
 
     expect(screen.getByRole('button', { name: /Recording/ })).toBeOnTheScreen();
+  });
+});
+
+describe('the Android Back button', () => {
+  test('returns to the previous step of onboarding', async () => {
+    await renderApp(await launchTestPhone(), '/', { isOnboarded: false });
+    const listenerSpy = jest.spyOn(BackHandler, 'addEventListener');
+    const platform = jest.replaceProperty(Platform, 'OS', 'android');
+    await pressControl('Continue');
+    platform.restore();
+
+    act(() => void listenerSpy.mock.lastCall[1]());
+
+    expect(screen.getByText('Welcome to Luffline')).toBeOnTheScreen();
+  });
+
+  test('withdraws the question about unsaved changes in a sheet', async () => {
+    await openSummary();
+    await pressControl('Session actions');
+    await pressControl('Rename');
+    await fillField('Session name', 'Pursuit race');
+    await pressControl('Close');
+
+    fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+
+    expect(screen.getByDisplayValue('Pursuit race')).toBeVisible();
   });
 });

@@ -1,10 +1,11 @@
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
 import { buildTrack, NORTHERLY_WIND } from '@test/support/buildTrack';
 import { launchTestPhone } from '@test/support/launchTestPhone';
 import { fillField, pressControl, renderApp } from '@test/support/renderApp';
 import { seedBoat, seedSession } from '@test/support/seedPhone';
 import { seedPolar } from '@test/support/seedPolar';
-import { act, screen } from '@testing-library/react-native';
-import { router } from 'expo-router';
 
 const GRID = { twsBins: [6, 12], twaBins: [90], targets: [[5, 7]] };
 
@@ -188,12 +189,19 @@ describe('import', () => {
     expect(findActivePolar().name).toBe('Class polar');
   });
 
-  test('refuses a bad file with its line and keeps the active polar', async () => {
+  test('names the invalid line of a file', async () => {
     await openPolars();
 
     await importFile('TWA;8;16\n90;6;fast');
 
     expect(screen.getByText('Line 2: “fast” is not a number.')).toBeOnTheScreen();
+  });
+
+  test('keeps the active polar when a file is invalid', async () => {
+    await openPolars();
+
+    await importFile('TWA;8;16\n90;6;fast');
+
     expect(findActivePolar()).toMatchObject(GRID);
   });
 });

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@luffline/core';
 import { screen } from '@testing-library/react-native';
 import { View } from 'react-native';
 
@@ -36,7 +37,7 @@ async function openProgress(
   seedBoat(phone, { name: 'Tern', isRival: true });
   if (hasPolar) seedPolar(phone, boatId, TEN_KNOT_POLAR);
   for (const [index, speedKn] of speedsKn.entries()) {
-    const startT = START_T + index * 86_400_000;
+    const startT = START_T + index * DAY_MS;
     await seedSession(phone, {
       name: `Day ${index + 1}`,
       boatId,

@@ -7,7 +7,7 @@ import { pressControl, renderApp } from '@test/support/renderApp';
 import { seedSession } from '@test/support/seedPhone';
 import { buildLineEnds, offsetFromPin } from '@test/support/startLine';
 
-const getTime = (offsetS: number) => START_T + offsetS * 1000;
+const getTrackTimeMs = (offsetS: number) => START_T + offsetS * 1000;
 
 /** Imports 300 s at 6 kn, which cross the pin's latitude after 46 s, and then 300 s at 2 kn. */
 async function seedImportedTrack() {
@@ -26,7 +26,10 @@ async function seedImportedTrack() {
     url: `/sessions/${sessionId}`,
     listRaces: () => repositories.races.listRecords(sessionId),
     addRace: (startS: number, endS: number) =>
-      start.races.addRace(sessionId, { startT: getTime(startS), endT: getTime(endS) }),
+      start.races.addRace(sessionId, {
+        startT: getTrackTimeMs(startS),
+        endT: getTrackTimeMs(endS),
+      }),
     addLine: (bearingDeg: number) =>
       saveStartLine(
         repositories,
@@ -47,7 +50,7 @@ describe('race editor', () => {
     await pressControl('1 min earlier');
     await pressControl('Save race');
 
-    expect(listRaces()).toMatchObject([{ gunT: getTime(10), finishT: getTime(540) }]);
+    expect(listRaces()).toMatchObject([{ gunT: getTrackTimeMs(10), finishT: getTrackTimeMs(540) }]);
   });
 
   test("moves a race's start", async () => {
@@ -59,7 +62,7 @@ describe('race editor', () => {
     await pressControl('1 s earlier');
     await pressControl('Save race');
 
-    expect(listRaces()).toMatchObject([{ gunT: getTime(39), finishT: getTime(290) }]);
+    expect(listRaces()).toMatchObject([{ gunT: getTrackTimeMs(39), finishT: getTrackTimeMs(290) }]);
   });
 
   test('cannot save a race that overlaps another', async () => {

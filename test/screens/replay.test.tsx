@@ -1,13 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { Path } from 'react-native-svg';
 
+import { advanceClock } from '@test/support/advanceClock';
 import { buildTrack, START_T } from '@test/support/buildTrack';
-import type { TestPhone } from '@test/support/launchTestPhone';
 import { openSummary } from '@test/support/openSummary';
 import { pressControl } from '@test/support/renderApp';
 import { makePro } from '@test/support/setPro';
-// The test support must load first, because it mocks the router's native dependencies.
-import { router } from 'expo-router';
 
 /** One beat whose speed shows the position in the replay. The tack is at 200 s. */
 const TRACK_POINTS = buildTrack([
@@ -28,9 +27,6 @@ async function openReplay(urlSuffix = '/replay') {
   });
   return phone;
 }
-
-const advanceClock = (phone: TestPhone, durationMs: number) =>
-  act(async () => phone.clock.advanceBy(durationMs));
 
 const findSpeed = (speed: string) => screen.findByLabelText(`Speed over ground, ${speed} knots`);
 

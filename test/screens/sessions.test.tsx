@@ -1,4 +1,4 @@
-import { serializeGpx } from '@luffline/core';
+import { DAY_MS, serializeGpx } from '@luffline/core';
 import { screen } from '@testing-library/react-native';
 
 import { buildTrack } from '@test/support/buildTrack';
@@ -85,7 +85,7 @@ describe('Recently deleted', () => {
 
   beforeEach(async () => {
     sessionId = await seedSession(phone);
-    repositories.sessions.deleteSession(sessionId, phone.clock.getTimeMs() - 10 * 86_400_000);
+    repositories.sessions.deleteSession(sessionId, phone.clock.getTimeMs() - 10 * DAY_MS);
     await renderApp(phone, '/recently-deleted');
   });
 

@@ -2,6 +2,7 @@ import type { TrackPoint } from '@luffline/core';
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { advanceClock } from '@test/support/advanceClock';
 import { NORTHERLY_WIND } from '@test/support/buildTrack';
 import { holdControl } from '@test/support/holdControl';
 import { launchTestPhone, type TestPhone } from '@test/support/launchTestPhone';
@@ -18,16 +19,12 @@ async function openTimer(preparePhone: (phone: TestPhone) => unknown = () => {})
   return phone;
 }
 
-async function advanceClock({ clock }: TestPhone, durationS: number) {
-  await act(async () => clock.advanceBy(durationS * 1000));
-}
-
 describe('countdown', () => {
   test('counts up after the gun', async () => {
     const phone = await openTimer();
     await pressControl('Start');
 
-    await advanceClock(phone, 307);
+    await advanceClock(phone, 307_000);
 
     expect(screen.getByRole('timer')).toHaveAccessibleName('Since the gun, +0:07');
   });
@@ -35,7 +32,7 @@ describe('countdown', () => {
   test.each(['Hold to stop', 'Hold to restart'])('ignores a tap on "%s"', async (name) => {
     const phone = await openTimer();
     await pressControl('Start');
-    await advanceClock(phone, 10);
+    await advanceClock(phone, 10_000);
 
     await pressControl(name);
 
@@ -54,7 +51,7 @@ describe('countdown', () => {
   test('restarts for a general recall', async () => {
     const phone = await openTimer();
     await pressControl('Start');
-    await advanceClock(phone, 340);
+    await advanceClock(phone, 340_000);
 
     await holdControl('Hold to recall');
 
@@ -76,7 +73,7 @@ describe('countdown', () => {
   test('Finish race readies the timer for the next start', async () => {
     const phone = await openTimer(startRecording);
     await pressControl('Start');
-    await advanceClock(phone, 400);
+    await advanceClock(phone, 400_000);
 
     await holdControl('Hold to finish race');
 
@@ -87,7 +84,7 @@ describe('countdown', () => {
     const phone = await launchTestPhone();
     phone.services.start.timer.startTimer();
     await renderApp(phone);
-    await advanceClock(phone, 10);
+    await advanceClock(phone, 10_000);
 
     await pressControl('To the gun');
 
@@ -111,7 +108,7 @@ describe('countdown', () => {
     );
     await pressControl('Start');
 
-    await advanceClock(phone, 310);
+    await advanceClock(phone, 310_000);
 
     expect(phone.standIns.keepAwake.isScreenKeptAwake()).toBe(false);
   });
@@ -120,7 +117,7 @@ describe('countdown', () => {
     const phone = await openTimer(makePro);
     await pressControl('Start');
 
-    await advanceClock(phone, 310);
+    await advanceClock(phone, 310_000);
 
     const [firstButton] = screen.getAllByRole('button', { name: /Hold to recall|Ping Pin/ });
     expect(firstButton).toHaveAccessibleName('Hold to recall');
@@ -278,7 +275,7 @@ describe('Line panel', () => {
   test('shows no distance from a stale fix', async () => {
     const phone = await approachLine(offsetFromPin(50, 100));
 
-    await advanceClock(phone, 6);
+    await advanceClock(phone, 6000);
 
     expect(screen.getByLabelText('Distance to line, no reading')).toBeOnTheScreen();
   });

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-
 import { screen } from '@testing-library/react-native';
 
 import {
@@ -18,7 +17,7 @@ import { seedPolar } from '@test/support/seedPolar';
 const FOUR_TACKS = buildTrack(buildBeat(4));
 const PORT_TACK = buildTrack([{ durationS: 120, headingDeg: 45, heelDeg: 12 }]);
 
-function addPolar(twaBins: number[], speedsKn: number[]) {
+function createPolarSeeder(twaBins: number[], speedsKn: number[]) {
   const grid = { twsBins: [10], twaBins, targets: speedsKn.map((speedKn) => [speedKn]) };
   return ({ phone, boatId }: SeededSummary) => seedPolar(phone, boatId, grid);
 }
@@ -48,19 +47,22 @@ describe('Speed/VMG', () => {
 
   test('offers to add the wind speed when only that is missing', async () => {
     const windRecords = [{ ...NORTHERLY_WIND[0], twsKn: null }];
-    await openSummary({ windRecords, prepare: addPolar([45, 90], [7.5, 8]) });
+    await openSummary({ windRecords, prepare: createPolarSeeder([45, 90], [7.5, 8]) });
 
     expect(screen.getByRole('button', { name: 'Add wind speed' })).toBeOnTheScreen();
   });
 
   test('shows % polar by leg', async () => {
-    await openSummary({ trackPoints: PORT_TACK, prepare: addPolar([45, 90], [7.5, 8]) });
+    await openSummary({ trackPoints: PORT_TACK, prepare: createPolarSeeder([45, 90], [7.5, 8]) });
 
     expect(screen.getByRole('button', { name: /^Leg 1,.*Polar 80 per cent/ })).toBeOnTheScreen();
   });
 
   test('shows the upwind targets and the share of target VMG', async () => {
-    await openSummary({ trackPoints: PORT_TACK, prepare: addPolar([35, 45, 90], [5, 7.5, 8]) });
+    await openSummary({
+      trackPoints: PORT_TACK,
+      prepare: createPolarSeeder([35, 45, 90], [5, 7.5, 8]),
+    });
 
     expect(
       screen.getByLabelText('Upwind, SOG 7.5 knots, TWA 45 degrees, VMG made 80 per cent'),
@@ -68,7 +70,7 @@ describe('Speed/VMG', () => {
   });
 
   test('marks % polar whose target is beyond the polar', async () => {
-    await openSummary({ trackPoints: PORT_TACK, prepare: addPolar([55, 90], [8, 8]) });
+    await openSummary({ trackPoints: PORT_TACK, prepare: createPolarSeeder([55, 90], [8, 8]) });
 
     expect(screen.getByRole('button', { name: /^Leg 1/ })).toHaveTextContent(/83\*/);
   });

@@ -1,9 +1,8 @@
 import type { WindRecord } from '@luffline/core';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { State } from 'react-native-gesture-handler';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { setUpTestServer } from '@test/server/setUpTestServer';
 import {
   buildBeat,
   buildTackTrack,
@@ -11,26 +10,24 @@ import {
   NORTHERLY_WIND,
   START_T,
 } from '@test/support/buildTrack';
+import { fireGesture } from '@test/support/fireGesture';
 import { launchTestPhone, type TestPhone } from '@test/support/launchTestPhone';
 import { playStraightTrack, playTrack, startRecording } from '@test/support/recordTrack';
 import { fillField, pressControl, renderApp } from '@test/support/renderApp';
 import { seedSession } from '@test/support/seedPhone';
 import { seedCoveredSession, seedWeather, VENUE } from '@test/support/seedWeather';
-import { startTestServer, type TestServer } from '@test/support/startTestServer';
 
 const TWO_MARKS: WindRecord[] = [
   { t: START_T, twdDeg: 350, twsKn: null, source: 'observed' },
   { t: START_T + 60_000, twdDeg: 20, twsKn: null, source: 'observed' },
 ];
 
-let server: TestServer;
+const server = setUpTestServer();
 let phone: TestPhone;
 
 beforeEach(async () => {
-  server = await startTestServer();
   phone = await launchTestPhone({ apiUrl: server.url });
 });
-afterEach(() => server.close());
 
 const listRecords = (sessionId: string | null) =>
   phone.services.weather.wind.listRecords(sessionId);
@@ -52,26 +49,32 @@ describe('Wind Entry', () => {
     expect(listRecords(sessionId)).toMatchObject([{ twdDeg: 0, twsKn: 8.5, source: 'manual' }]);
   });
 
-  test('refuses values beyond the limits, and says what they are', async () => {
+  test.each([
+    ['TWD (°)', '360', 'Enter a direction from 0 to 359°.'],
+    ['TWS (kn)', '61', 'Enter a speed from 0 to 60 kn.'],
+  ])('shows the limits of %s for the value %s', async (label, text, expectedMessage) => {
     await openWindEntry();
 
-    await fillField('TWD (°)', '360');
+    await fillField(label, text);
+    await pressControl('Save wind');
+
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  test('saves no direction while the speed is invalid', async () => {
+    await openWindEntry();
+
+    await fillField('TWD (°)', '180');
     await fillField('TWS (kn)', '61');
     await pressControl('Save wind');
 
-    expect(screen.getByText('Enter a direction from 0 to 359°.')).toBeOnTheScreen();
-    expect(screen.getByText('Enter a speed from 0 to 60 kn.')).toBeOnTheScreen();
     expect(listRecords(null)).toEqual([]);
   });
 
   test('sets the direction from a tap on the dial', async () => {
     await openWindEntry();
 
-    await act(async () =>
-      fireGestureHandler(getByGestureTestId('wind-dial-tap'), [
-        { state: State.ACTIVE, x: 20, y: 180 },
-      ]),
-    );
+    await fireGesture('wind-dial-tap', { x: 20, y: 180 });
 
     expect(screen.getByLabelText('TWD (°)')).toHaveDisplayValue('225');
   });
