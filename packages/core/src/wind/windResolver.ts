@@ -1,5 +1,5 @@
 import { interpolateDeg } from '../geometry';
-import { findTimeInterval } from '../track/timeSeries';
+import { findIndexAtOrAfter } from '../track/timeSeries';
 import type { WindRecord, WindResolver } from './types';
 
 type SpeedRecord = WindRecord & { twsKn: number };
@@ -12,9 +12,20 @@ function selectPreferredRecords<Item extends WindRecord>(records: readonly Item[
   );
 }
 
+/** Equivalent to `findTimeInterval`. This runs for every sample, and the shared one is slower. */
+function findInterval<Item extends WindRecord>(
+  records: Item[],
+  t: number,
+): { from: Item; to: Item; fraction: number } {
+  const index = findIndexAtOrAfter(records, t);
+  const from = records[Math.max(index - 1, 0)];
+  const to = records[Math.min(index, records.length - 1)];
+  return { from, to, fraction: from === to ? 0 : (t - from.t) / (to.t - from.t) };
+}
+
 function interpolateTwsKn(records: SpeedRecord[], t: number): number | null {
   if (records.length === 0) return null;
-  const { from, to, fraction } = findTimeInterval(records, t);
+  const { from, to, fraction } = findInterval(records, t);
   return from.twsKn + (to.twsKn - from.twsKn) * fraction;
 }
 
@@ -29,7 +40,7 @@ export function createWindResolver(windRecords: readonly WindRecord[]): WindReso
   );
   const resolveWind: WindResolver = (t) => {
     if (directionRecords.length === 0) return null;
-    const { from, to, fraction } = findTimeInterval(directionRecords, t);
+    const { from, to, fraction } = findInterval(directionRecords, t);
     return {
       twdDeg: interpolateDeg(from.twdDeg, to.twdDeg, fraction),
       twsKn: interpolateTwsKn(speedRecords, t),
