@@ -13,7 +13,7 @@ export function useRecorderState<Selection>(
   return useStore(useServices().recording.recorder.store, useShallow(selector));
 }
 
-/** Re-renders when the selection, or a field of it, changes. Select display text, not raw values. */
+/** Re-renders when the selection is not shallowly equal. Select display text, not raw values. */
 export function useLiveState<Selection>(selector: (state: LiveState) => Selection): Selection {
   return useStore(useServices().recording.liveStore, useShallow(selector));
 }

@@ -40,7 +40,7 @@ export function OverlayLines({
   });
 }
 
-/** A label is above its point, or below it near the top edge or when a close neighbour is higher. */
+/** A label is above its point, or below it near the top edge or when a nearby point is higher. */
 export function OverlayPoints({
   points,
   viewport,

@@ -45,7 +45,7 @@ export function setCellText(
   return { ...grid, cells };
 }
 
-/** Sorts `bins` into `axis`. A bin that the grid already has keeps its cells, and others are blank. */
+/** Sorts `bins` into `axis`. An existing bin keeps its cells, and a new one gets blank cells. */
 function replaceBins(grid: PolarTextGrid, axis: PolarAxis, bins: number[]): PolarTextGrid {
   const sortedBins = [...bins].sort((left, right) => left - right);
   const twsBins = axis === 'twsBins' ? sortedBins : grid.twsBins;

@@ -13,7 +13,7 @@ interface LiveCellProps {
   onPrerequisitePress(prerequisite: Prerequisite): void;
 }
 
-/** Subscribes to its own text. While a prerequisite is missing, it is the button that supplies it. */
+/** Subscribes to its own text. While a prerequisite is missing, a press opens its input. */
 export function LiveCell({ metric, onPrerequisitePress }: LiveCellProps): ReactElement {
   const { t } = useTranslation();
   const { missingPrerequisite, ...reading } = useLiveState((state) =>

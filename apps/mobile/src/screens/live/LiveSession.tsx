@@ -27,7 +27,7 @@ export function LiveSession({ session }: { session: Session }): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
   useKeepAwake();
 
-  /** Scrolls first: with large text the lock button is below the figures, and it blocks scrolling. */
+  /** The lock blocks scrolling, and with large text the figures may be out of view. */
   function lockTouches(): void {
     scrollViewRef.current?.scrollTo({ y: 0 });
     setOverlay('touchLock');
