@@ -1,0 +1,55 @@
+import { screen } from '@testing-library/react-native';
+
+import { holdControl } from '@test/support/holdControl';
+import { launchTestPhone } from '@test/support/launchTestPhone';
+import { launchRecordingPhone, playStraightTrack } from '@test/support/recordTrack';
+import { pressControl, renderApp } from '@test/support/renderApp';
+import { seedBoat } from '@test/support/seedPhone';
+
+async function openHomeAfterKill() {
+  const { phone } = await launchRecordingPhone();
+  playStraightTrack(phone, 61);
+  await renderApp(await phone.restart(60_000));
+  await screen.findByText('Recording was interrupted');
+}
+
+test('Start Session without permission names the cause', async () => {
+  const phone = await launchTestPhone();
+  seedBoat(phone);
+  phone.standIns.permissions.setLocationAccess('denied');
+  await renderApp(phone);
+
+  await pressControl('Start Session');
+
+  expect(await screen.findByText('Location is not allowed')).toBeOnTheScreen();
+});
+
+test('Resume continues an interrupted session', async () => {
+  await openHomeAfterKill();
+
+  await pressControl('Resume');
+
+  expect(await screen.findByLabelText('Recording, 1:00')).toBeOnTheScreen();
+});
+
+test('Finish opens the summary of an interrupted session', async () => {
+  await openHomeAfterKill();
+
+  await holdControl('Hold to finish');
+
+  expect(await screen.findByLabelText('Time sailed, 1:00')).toBeOnTheScreen();
+});
+
+test('a short tap does not finish an interrupted session', async () => {
+  await openHomeAfterKill();
+
+  await pressControl('Hold to finish');
+
+  expect(screen.getByText('Recording was interrupted')).toBeOnTheScreen();
+});
+
+test('Home says when the first session will be listed', async () => {
+  await openHomeAfterKill();
+
+  expect(screen.getByText('This one appears here when you stop the session.')).toBeOnTheScreen();
+});
