@@ -55,7 +55,7 @@ export async function launchServices(ports: Ports): Promise<Services> {
   const context = await createServiceContext(ports);
   const boats = createBoatService(context);
   const sessions = launchSessionServices(context);
-  const polars = createPolarServices({ ...context, sessions });
+  const polars = createPolarServices(context);
   const account = await launchAccountServices(context);
   const weather = await launchWeatherServices({ ...context, account });
   const coach = launchCoachServices({ ...context, account, sessions });

@@ -1,7 +1,7 @@
 import { stringify } from 'txml/txml';
 
 import { METRES_PER_SECOND_PER_KN } from '../geometry';
-import { splitSegments } from '../track/timeSeries';
+import { splitByDuration, splitSegments } from '../track/timeSeries';
 import type { TrackPoint } from '../track/types';
 
 export const GPX_CREATOR = 'Luffline';
@@ -40,6 +40,14 @@ function serializePoint(point: TrackPoint): string {
   return `<trkpt ${position}><time>${new Date(point.t).toISOString()}</time>${extensions}</trkpt>`;
 }
 
+/** Joins each minute first, so that a long track never holds all of its fragments at once. */
+function serializeSegment(segment: TrackPoint[]): string {
+  const minutes = splitByDuration(segment, 60).map((points) =>
+    points.map(serializePoint).join('\n'),
+  );
+  return ['<trkseg>', ...minutes, '</trkseg>'].join('\n');
+}
+
 /** Returns a GPX 1.1 document with one `trkseg` for each segment of `trackPoints`. */
 export function serializeGpx({
   name,
@@ -54,9 +62,7 @@ export function serializeGpx({
     GPX_START_TAG,
     '<trk>',
     stringify({ tagName: 'name', attributes: {}, children: [nameText] }, { encodeEntities: true }),
-    ...splitSegments(trackPoints).map(
-      (segment) => `<trkseg>\n${segment.map(serializePoint).join('\n')}\n</trkseg>`,
-    ),
+    ...splitSegments(trackPoints).map(serializeSegment),
     '</trk>',
     '</gpx>\n',
   ].join('\n');

@@ -61,13 +61,15 @@ function selectSettledSamples(samples: LearningSample[]): LearningSample[] {
 }
 
 function createLearningPoints(samples: LearningSample[]): LearningPoint[] {
-  return samples.flatMap(({ sogKn, twsKn, twaDeg }) => {
-    if (!sogKn || twsKn === null || twaDeg === null) return [];
+  const points: LearningPoint[] = [];
+  for (const { sogKn, twsKn, twaDeg } of samples) {
+    if (!sogKn || twsKn === null || twaDeg === null) continue;
     const twsBinKn = Math.round(twsKn / TWS_BIN_WIDTH_KN) * TWS_BIN_WIDTH_KN;
     const isInRange =
       twsBinKn > 0 && Math.abs(twaDeg) >= TWA_BINS[0] && sogKn <= POLAR_LIMITS.maxSpeedKn;
-    return isInRange ? { sogKn, twsBinKn, twaDeg: Math.abs(twaDeg) } : [];
-  });
+    if (isInRange) points.push({ sogKn, twsBinKn, twaDeg: Math.abs(twaDeg) });
+  }
+  return points;
 }
 
 function getTwaIndex(twaDeg: number): number {

@@ -1,6 +1,7 @@
 import {
   decodeTrackChunk,
   encodeTrackChunk,
+  joinRuns,
   MAX_CHUNK_POINT_COUNT,
   type TrackPoint,
 } from '@luffline/core';
@@ -71,14 +72,14 @@ export function createTrackRepository({
   }
 
   function listPoints(sessionId: string): TrackPoint[] {
-    return database
+    const chunkPoints = database
       .select({ columns: trackChunks.columns })
       .from(trackChunks)
       .where(eq(trackChunks.sessionId, sessionId))
       .orderBy(trackChunks.chunkIndex)
       .all()
-      .flatMap(({ columns }) => decodeTrackChunk(columns))
-      .concat(listAppendedPoints(sessionId));
+      .map(({ columns }) => decodeTrackChunk(columns));
+    return joinRuns([...chunkPoints, listAppendedPoints(sessionId)]);
   }
 
   return {

@@ -1,5 +1,4 @@
 import type { ServiceContext } from '../context';
-import type { SessionServices } from '../sessions';
 import { createPolarLearning, type PolarLearning } from './polarLearning';
 import { createPolarLibrary, type PolarLibrary } from './polarLibrary';
 import { createPolarTransfer, type PolarTransfer } from './polarTransfer';
@@ -10,14 +9,10 @@ export interface PolarServices {
   learning: PolarLearning;
 }
 
-interface PolarDependencies extends Pick<ServiceContext, 'ports' | 'repositories'> {
-  sessions: Pick<SessionServices, 'analyzer'>;
-}
-
-export function createPolarServices(dependencies: PolarDependencies): PolarServices {
+export function createPolarServices(context: ServiceContext): PolarServices {
   return {
-    library: createPolarLibrary(dependencies),
-    transfer: createPolarTransfer(dependencies.ports),
-    learning: createPolarLearning(dependencies, dependencies.sessions.analyzer),
+    library: createPolarLibrary(context),
+    transfer: createPolarTransfer(context.ports),
+    learning: createPolarLearning(context),
   };
 }

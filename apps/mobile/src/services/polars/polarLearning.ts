@@ -1,7 +1,7 @@
-import { createPolarLearner, type LearnedPolar } from '@luffline/core';
+import { analyzeSession, createPolarLearner, type LearnedPolar } from '@luffline/core';
 
 import type { ServiceContext } from '../context';
-import type { Analyzer } from '../sessions/analyzer';
+import { loadSessionInput } from '../sessions/analyzer';
 
 export interface LearningProgress {
   completedCount: number;
@@ -24,10 +24,10 @@ export interface PolarLearning {
   learnPolar(boatId: string, options?: LearningOptions): Promise<LearningResult | null>;
 }
 
-export function createPolarLearning(
-  { ports, repositories }: Pick<ServiceContext, 'ports' | 'repositories'>,
-  analyzer: Analyzer,
-): PolarLearning {
+export function createPolarLearning({
+  ports,
+  repositories,
+}: Pick<ServiceContext, 'ports' | 'repositories'>): PolarLearning {
   return {
     async learnPolar(boatId, { signal, onProgress } = {}) {
       const sessions = repositories.sessions.listSessions(boatId);
@@ -37,7 +37,8 @@ export function createPolarLearning(
         onProgress?.({ completedCount: index, totalCount: sessions.length });
         await ports.clock.yieldToUi();
         if (signal?.aborted) return null;
-        const addedCount = learner.addSamples(analyzer.getAnalysis(session).samples);
+        const input = { ...loadSessionInput(repositories, session), polar: null };
+        const addedCount = learner.addSamples(analyzeSession(input).samples);
         if (addedCount > 0) usedSessionCount++;
       }
       return { ...learner.buildPolar(), usedSessionCount, totalSessionCount: sessions.length };
