@@ -55,7 +55,7 @@ const useStyles = createStylesHook((colors) => ({
     top: '45%',
     right: 0,
     width: 8,
-    height: touchTargets.ashore,
+    height: touchTargets.regular,
     borderTopLeftRadius: radii.badge,
     borderBottomLeftRadius: radii.badge,
     backgroundColor: colors.warning,

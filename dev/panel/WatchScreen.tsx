@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { Figure } from '@/components/Figure';
+import { MetricValue } from '@/components/MetricValue';
 import { Grid } from '@/components/Grid';
 import { ReadingCell } from '@/widgets/ReadingCell';
 
@@ -90,7 +90,7 @@ export function WatchScreen({ watch, display }: WatchScreenProps): ReactElement 
         <ReadingCell label="VMG" unit="knots" text={display.vmgText} />
       </Grid>
       {renderButtons(SESSION_ACTIONS[recording])}
-      <Figure text={display.countdownText} size={48} align="center" />
+      <MetricValue text={display.countdownText} size={48} align="center" />
       {renderButtons(listTimerActions(display))}
     </Card>
   );

@@ -27,7 +27,7 @@ export function Button({
   label,
   onPress,
   variant = 'primary',
-  size = 'ashore',
+  size = 'regular',
   icon,
   isCompact = false,
   isDisabled = false,
@@ -53,7 +53,7 @@ export function Button({
     >
       {isPending && <ActivityIndicator color={colors[content]} />}
       {icon && !isPending && (
-        <Icon name={icon} color={content} size={size === 'afloat' ? 'standalone' : 'inline'} />
+        <Icon name={icon} color={content} size={size === 'large' ? 'standalone' : 'inline'} />
       )}
       <ButtonLabel label={label} color={content} isCompact={isCompact} />
     </Touchable>

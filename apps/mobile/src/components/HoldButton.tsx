@@ -103,7 +103,7 @@ export function HoldButton({
 const styles = StyleSheet.create({
   button: {
     ...BUTTON_STYLES.button,
-    minHeight: touchTargets.afloat,
+    minHeight: touchTargets.large,
     paddingHorizontal: spacing.sm,
     borderWidth: 1,
     overflow: 'hidden',

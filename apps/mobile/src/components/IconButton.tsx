@@ -21,7 +21,7 @@ export function IconButton({
   label,
   onPress,
   color = 'primary',
-  size = 'ashore',
+  size = 'regular',
   isDisabled,
 }: IconButtonProps): ReactElement {
   return (

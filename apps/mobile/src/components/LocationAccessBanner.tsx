@@ -28,7 +28,7 @@ export function LocationAccessBanner(): ReactElement | null {
     >
       <Button
         variant="secondary"
-        size="afloat"
+        size="large"
         label={t(canPrompt ? 'live.location.undetermined.action' : 'live.openSettings')}
         onPress={requestAccessAction.run}
       />

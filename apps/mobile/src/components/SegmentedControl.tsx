@@ -26,7 +26,7 @@ export function SegmentedControl<Value extends string | number>({
   options,
   value,
   onChange,
-  size = 'ashore',
+  size = 'regular',
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
   return (

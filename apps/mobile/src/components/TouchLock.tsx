@@ -9,7 +9,7 @@ import { spacing, touchTargets } from '@/theme';
 import { HoldButton } from './HoldButton';
 
 /**
- * Replaces the screen's controls. A transparent modal leaves the figures in view, and takes every
+ * Replaces the screen's controls. A transparent modal leaves the metrics in view, and takes every
  * touch, the back swipe and Android's Back.
  */
 export function TouchLock({ onUnlock }: { onUnlock(): void }): ReactElement {
@@ -41,6 +41,6 @@ export function TouchLock({ onUnlock }: { onUnlock(): void }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  buttonSpace: { height: touchTargets.afloat },
+  buttonSpace: { height: touchTargets.large },
   overlay: { flex: 1, justifyContent: 'flex-end', padding: spacing.md },
 });

@@ -40,7 +40,7 @@ export function Touchable({ onPress, style, ...pressableProps }: TouchableProps)
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: touchTargets.ashore, minWidth: touchTargets.ashore },
+  target: { minHeight: touchTargets.regular, minWidth: touchTargets.regular },
   pressed: { opacity: 0.6 },
   disabled: { opacity: 0.45 },
 });

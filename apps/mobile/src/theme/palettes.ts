@@ -8,7 +8,7 @@ export interface Colors {
   secondaryText: string;
   primary: string;
   onPrimary: string;
-  /** In the day theme, `success` and `warning` have enough contrast for icons and figures only. */
+  /** In the day theme, `success` and `warning` have enough contrast for icons and metrics only. */
   success: string;
   warning: string;
   error: string;

@@ -4,8 +4,8 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 
 export const radii = { badge: 4, input: 6, button: 8, instrument: 8, card: 12 } as const;
 
-/** `afloat` applies to Live Session and Start Timer, which are pressed with wet hands. */
-export const touchTargets = { ashore: 44, afloat: 64 } as const;
+/** `large` applies to Live Session and Start Timer, which are pressed with wet hands. */
+export const touchTargets = { regular: 44, large: 64 } as const;
 
 export const iconSizes = { inline: 20, standalone: 24, large: 48 } as const;
 
@@ -32,6 +32,6 @@ export const typography = {
     letterSpacing: 0.5,
     textTransform: 'uppercase',
   },
-  /** A number in a table or list. Large numbers use the `Figure` component. */
+  /** A number in a table or list. Large numbers use the `MetricValue` component. */
   number: { fontSize: 14, lineHeight: 20, fontWeight: '700', fontFamily: MONOSPACE_FONT },
 } as const satisfies Record<string, TextStyle>;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Figure } from '@/components/Figure';
+import { MetricValue } from '@/components/MetricValue';
 import { Text } from '@/components/Text';
 import { MISSING_VALUE } from '@/i18n/format';
 import type { Unit } from '@/i18n/formatUnits';
@@ -15,12 +15,12 @@ export interface Reading {
   unit?: Unit | null;
   /** Null when the value is unknown. */
   text: string | null;
-  /** A word below the figure, such as "port". An empty string reserves its line. */
+  /** A word below the value, such as "port". An empty string reserves its line. */
   note?: string;
 }
 
 export interface CellAppearance {
-  /** The figure's font size in points. */
+  /** The value's font size in points. */
   size?: number;
   minCharacterCount?: number;
   color?: keyof Colors;
@@ -53,7 +53,7 @@ export function ReadingCell({
           </Text>
         )}
       </Text>
-      <Figure
+      <MetricValue
         text={text ?? MISSING_VALUE}
         size={size}
         minCharacterCount={minCharacterCount}

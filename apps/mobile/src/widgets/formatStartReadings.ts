@@ -5,7 +5,7 @@ import { formatNumber } from '@/i18n/format';
 
 import type { Reading } from './ReadingCell';
 
-/** The figure is the favoured end, and the note gives the bias in degrees and metres. */
+/** The value is the favoured end, and the note gives the bias in degrees and metres. */
 export function formatLineBias(line: OrientedLine, t: TFunction): Reading {
   const { biasDeg, favoured } = calculateLineBias(line);
   const advantageM = formatNumber(calculateAdvantageM(line));

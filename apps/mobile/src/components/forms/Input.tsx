@@ -24,7 +24,7 @@ export function Input({ isInvalid = false, style, ...inputProps }: InputProps): 
 
 const useStyles = createStylesHook((colors) => ({
   input: {
-    minHeight: touchTargets.ashore,
+    minHeight: touchTargets.regular,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderWidth: 1,

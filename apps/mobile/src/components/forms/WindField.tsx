@@ -33,7 +33,7 @@ export function WindField({ form, field }: WindFieldProps): ReactElement {
 
 const styles = StyleSheet.create({
   input: {
-    minHeight: touchTargets.afloat,
+    minHeight: touchTargets.large,
     fontFamily: MONOSPACE_FONT,
     fontSize: 24,
     fontWeight: '700',

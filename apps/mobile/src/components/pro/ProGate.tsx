@@ -14,19 +14,19 @@ import { PRO_FEATURE_ICONS } from './proFeatureIcons';
 
 interface ProGateProps {
   feature: ProFeature;
-  /** `afloat` gives a shorter card with a larger button. */
+  /** `large` gives a shorter card with a larger button. */
   size?: keyof typeof touchTargets;
   children?: ReactNode;
 }
 
 /** Renders `children` for a Pro user, and otherwise a locked card that opens the upgrade sheet. */
-export function ProGate({ feature, size = 'ashore', children }: ProGateProps): ReactNode {
+export function ProGate({ feature, size = 'regular', children }: ProGateProps): ReactNode {
   const { t } = useTranslation();
   const isPro = useIsPro();
   const openUpgradeSheet = useOpenUpgradeSheet();
   if (isPro) return children;
 
-  const isAshore = size === 'ashore';
+  const isRegular = size === 'regular';
   const benefits = t(`pro.features.${feature}.benefits`, { returnObjects: true });
   return (
     <Card
@@ -34,8 +34,8 @@ export function ProGate({ feature, size = 'ashore', children }: ProGateProps): R
       title={t(`pro.features.${feature}.name`)}
       accessory={<Badge icon="lock-closed-outline" label={t('pro.badge')} />}
     >
-      <Text variant={isAshore ? 'section' : 'body'}>{t(`pro.features.${feature}.summary`)}</Text>
-      {isAshore &&
+      <Text variant={isRegular ? 'section' : 'body'}>{t(`pro.features.${feature}.summary`)}</Text>
+      {isRegular &&
         benefits.map((text) => <BenefitRow key={text} icon="checkmark-outline" text={text} />)}
       <Button
         variant="secondary"

@@ -26,7 +26,7 @@ export function SessionRow({ session, onPress }: SessionRowProps): ReactElement 
   const { t } = useTranslation();
   const boat = useBoat(session.boatId);
   const overview = useQuery(({ analyses }) => analyses.findOverview(session.id), [session.id]);
-  const figures = overview
+  const metrics = overview
     ? joinDetails([
         t('sessions.row.distance', { distance: formatNumber(session.distanceNm, 1) }),
         overview.wind && describeWind(overview.wind, t),
@@ -36,7 +36,7 @@ export function SessionRow({ session, onPress }: SessionRowProps): ReactElement 
   return (
     <ListRow
       title={session.name}
-      subtitle={`${joinDetails([formatTime(session.startedAt, 'date'), boat?.name])}\n${figures}`}
+      subtitle={`${joinDetails([formatTime(session.startedAt, 'date'), boat?.name])}\n${metrics}`}
       leading={<TrackThumbnail vertices={overview?.thumbnail ?? []} />}
       onPress={onPress}
     />

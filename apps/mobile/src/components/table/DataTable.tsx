@@ -21,7 +21,7 @@ interface DataTableProps {
 
 const PAGE_ROW_COUNT = 30;
 
-/** A table of figures. When its columns do not fit, each row lists its values below its label. */
+/** A table of metrics. When its columns do not fit, each row lists its values below its label. */
 export function DataTable({ columns, rows, footnote }: DataTableProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();

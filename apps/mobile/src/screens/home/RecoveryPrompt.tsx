@@ -35,7 +35,7 @@ export function RecoveryPrompt(): ReactElement | null {
       >
         <Grid columnCount={2}>
           <Button
-            size="afloat"
+            size="large"
             icon="play-outline"
             label={t('live.resume')}
             isPending={resumeAction.isPending}

@@ -34,7 +34,7 @@ export function StartSessionButton(): ReactElement {
   return (
     <>
       <Button
-        size="afloat"
+        size="large"
         icon={isIdle ? 'play-outline' : 'speedometer-outline'}
         label={t(isIdle ? 'home.startSession' : 'home.returnToSession')}
         isDisabled={isIdle && !activeBoat}

@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { LINE_HEIGHT_RATIO } from '@/components/Figure';
+import { LINE_HEIGHT_RATIO } from '@/components/MetricValue';
 import { useFontScale } from '@/hooks/useFontScale';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { spacing, typography } from '@/theme';
 import { ReadingCell, type Reading } from '@/widgets/ReadingCell';
 
 const LABEL_AND_NOTE_HEIGHT = typography.label.lineHeight + typography.strong.lineHeight;
-const MIN_FIGURE_SIZE = 20;
+const MIN_VALUE_SIZE = 20;
 /** A shorter value gets the font size of a typical one, such as `5.8` or `045`. */
 const MIN_CHARACTER_COUNT = 3;
 
-/** A reading whose figure is as large as its share of the page allows. */
+/** A reading whose value is as large as its share of the page allows. */
 export function FittedCell({
   isStale = false,
   note = '',
@@ -20,7 +20,7 @@ export function FittedCell({
 }: Reading & { isStale?: boolean }): ReactElement {
   const fontScale = useFontScale();
   const [layoutSize, handleLayout] = useLayoutSize();
-  // Figure multiplies its size by the font scale, as the label and the note do.
+  // MetricValue multiplies its size by the font scale, as the label and the note do.
   const lineHeight = (layoutSize?.height ?? 0) / fontScale - LABEL_AND_NOTE_HEIGHT;
 
   return (
@@ -28,7 +28,7 @@ export function FittedCell({
       <ReadingCell
         {...reading}
         note={note}
-        size={Math.max(lineHeight / LINE_HEIGHT_RATIO, MIN_FIGURE_SIZE)}
+        size={Math.max(lineHeight / LINE_HEIGHT_RATIO, MIN_VALUE_SIZE)}
         minCharacterCount={MIN_CHARACTER_COUNT}
         color={isStale ? 'secondaryText' : 'text'}
       />

@@ -51,7 +51,7 @@ export function CellRow({ weight = 1, children }: CellRowProps): ReactElement {
 const useStyles = createStylesHook((colors) => ({
   card: { flex: 1, marginHorizontal: spacing.md },
   body: { flex: 1 },
-  // Absolute, so that the figures take their size from the page and never the reverse.
+  // Absolute, so that the metrics take their size from the page and never the reverse.
   rows: { position: 'absolute', inset: 0, gap: 1, backgroundColor: colors.border },
   row: { flexDirection: 'row', gap: 1 },
   cell: { flex: 1, overflow: 'hidden', backgroundColor: colors.surface },

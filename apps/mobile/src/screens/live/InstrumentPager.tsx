@@ -41,7 +41,7 @@ export function InstrumentPager({
 
   function renderAction(label: string, prerequisite: Prerequisite): ReactElement {
     const handlePress = (): void => onPrerequisitePress(prerequisite);
-    return <Button variant="plain" size="afloat" label={label} onPress={handlePress} />;
+    return <Button variant="plain" size="large" label={label} onPress={handlePress} />;
   }
 
   const pages = [

@@ -44,7 +44,7 @@ export function LevelSheet({ onClose }: { onClose(): void }): ReactElement {
       {MOUNTING_OPTIONS.map(({ mounting, icon }) => (
         <Button
           key={mounting}
-          size="afloat"
+          size="large"
           icon={icon}
           label={t(`live.level.${mounting}`)}
           onPress={() => calibrateAction.run(mounting)}
@@ -53,7 +53,7 @@ export function LevelSheet({ onClose }: { onClose(): void }): ReactElement {
       {isCalibrated && (
         <Button
           variant="secondary"
-          size="afloat"
+          size="large"
           label={t('live.level.clear')}
           onPress={clearLevel}
         />

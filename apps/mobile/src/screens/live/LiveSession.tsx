@@ -27,7 +27,7 @@ export function LiveSession({ session }: { session: Session }): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
   useKeepAwake();
 
-  /** The lock blocks scrolling, and with large text the figures may be out of view. */
+  /** The lock blocks scrolling, and with large text the metrics may be out of view. */
   function lockTouches(): void {
     scrollViewRef.current?.scrollTo({ y: 0 });
     setOverlay('touchLock');
@@ -63,7 +63,7 @@ export function LiveSession({ session }: { session: Session }): ReactElement {
         onPrerequisitePress={openPrerequisite}
         accessory={
           <IconButton
-            size="afloat"
+            size="large"
             icon="lock-closed-outline"
             label={t('live.touchLock.lock')}
             isDisabled={isLocked}

@@ -45,7 +45,7 @@ function MeasurementButton({
     <View style={styles.measurement}>
       <Button
         variant="secondary"
-        size="afloat"
+        size="large"
         icon={icon}
         label={joinDetails([
           label,
@@ -125,7 +125,7 @@ export function MarkWindSheet({ sessionId, onClose }: MarkWindSheetProps): React
           <Button
             key={name}
             variant="secondary"
-            size="afloat"
+            size="large"
             icon={icon}
             label={t(`weather.mark.${name}`, { stepDeg: SHIFT_STEP_DEG })}
             isDisabled={form.twdDeg === null}
@@ -133,7 +133,7 @@ export function MarkWindSheet({ sessionId, onClose }: MarkWindSheetProps): React
           />
         ))}
       </Grid>
-      <Button size="afloat" label={t('weather.mark.save')} onPress={markAction.run} />
+      <Button size="large" label={t('weather.mark.save')} onPress={markAction.run} />
     </Sheet>
   );
 }

@@ -40,7 +40,7 @@ const useStyles = createStylesHook((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    minHeight: touchTargets.afloat,
+    minHeight: touchTargets.large,
     paddingHorizontal: spacing.sm,
   },
   dot: {

@@ -37,7 +37,7 @@ function useHighestPriorityProblem(): keyof typeof PROBLEM_TONES | null {
   return locationAccess === 'whileInUse' && !isWhileInUseNoticeDismissed ? 'whileInUse' : null;
 }
 
-/** Shows one problem at a time, to leave room for the figures. */
+/** Shows one problem at a time, to leave room for the metrics. */
 export function ProblemBanner(): ReactElement | null {
   const { t } = useTranslation();
   const { ports, recording } = useServices();
@@ -55,7 +55,7 @@ export function ProblemBanner(): ReactElement | null {
         <Grid columnCount={2}>
           <Button
             variant="plain"
-            size="afloat"
+            size="large"
             label={t('common.dismiss')}
             onPress={() =>
               recording.preferenceStore.setState({ isWhileInUseNoticeDismissed: true })
@@ -63,7 +63,7 @@ export function ProblemBanner(): ReactElement | null {
           />
           <Button
             variant="secondary"
-            size="afloat"
+            size="large"
             label={t('live.openSettings')}
             onPress={openSettingsAction.run}
           />

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Figure } from '@/components/Figure';
+import { MetricValue } from '@/components/MetricValue';
 import { Text } from '@/components/Text';
 import { useRecorderState } from '@/hooks/useRecording';
 import { formatDuration } from '@/i18n/format';
@@ -24,7 +24,7 @@ export function RecorderStatus(): ReactElement {
       <Text variant="label" color={isPaused ? 'secondaryText' : 'error'} numberOfLines={1}>
         {statusText}
       </Text>
-      <Figure text={elapsedText} size={24} align="left" />
+      <MetricValue text={elapsedText} size={24} align="left" />
     </View>
   );
 }

@@ -39,7 +39,7 @@ export function RecordingControls({ onMarkWind }: RecordingControlsProps): React
         <Button
           {...buttonProps}
           variant="secondary"
-          size="afloat"
+          size="large"
           icon="timer-outline"
           label={t('live.timer')}
           onPress={openTimer}
@@ -47,7 +47,7 @@ export function RecordingControls({ onMarkWind }: RecordingControlsProps): React
         <Button
           {...buttonProps}
           variant="secondary"
-          size="afloat"
+          size="large"
           icon="flag-outline"
           label={t('live.markWind')}
           onPress={onMarkWind}
@@ -56,7 +56,7 @@ export function RecordingControls({ onMarkWind }: RecordingControlsProps): React
       <View style={pairStyle}>
         <Button
           {...buttonProps}
-          size="afloat"
+          size="large"
           variant={isPaused ? 'primary' : 'secondary'}
           icon={isPaused ? 'play-outline' : 'pause-outline'}
           label={t(isPaused ? 'live.resume' : 'live.pause')}

@@ -10,7 +10,7 @@ export type Prerequisite = 'windDirection' | 'windSpeed' | 'polar' | 'level';
 
 interface LiveMetricDefinition {
   selectValue(state: LiveState): number | null;
-  /** The flag that greys the figure. The entered wind has none. */
+  /** The flag that greys the value. The entered wind has none. */
   staleFlag?: 'isFixStale' | 'isMotionStale';
   prerequisites: Prerequisite[];
 }

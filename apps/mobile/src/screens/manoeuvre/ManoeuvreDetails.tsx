@@ -8,7 +8,7 @@ import { LoadingState } from '@/components/LoadingState';
 import { TrackView } from '@/components/track/TrackView';
 import { useTheme } from '@/theme';
 
-import { ManoeuvreFigures } from './ManoeuvreFigures';
+import { ManoeuvreMetrics } from './ManoeuvreMetrics';
 import { SpeedTraceChart, TRACE_WINDOW_S } from './SpeedTraceChart';
 
 interface ManoeuvreDetailsProps {
@@ -51,7 +51,7 @@ export function ManoeuvreDetails({ manoeuvre, samples }: ManoeuvreDetailsProps):
   const { t } = useTranslation();
   return (
     <>
-      <ManoeuvreFigures manoeuvre={manoeuvre} />
+      <ManoeuvreMetrics manoeuvre={manoeuvre} />
       {manoeuvre.overlapsPrevious && (
         <Banner tone="warning" message={t('summary.manoeuvre.overlap')} />
       )}

@@ -7,7 +7,7 @@ import { Touchable } from '@/components/Touchable';
 import { isValidTargetText, type CellAddress, type PolarAxis } from '@/hooks/forms/polarTextGrid';
 import { createStylesHook, touchTargets } from '@/theme';
 
-export const ROW_HEIGHT = touchTargets.ashore;
+export const ROW_HEIGHT = touchTargets.regular;
 
 interface HeaderCellProps {
   axis: PolarAxis;

@@ -12,7 +12,7 @@ import { ReadingCell } from '@/widgets/ReadingCell';
 
 import { formatBandName } from './formatProgress';
 
-/** The figures and chart of a band that has at least one result. */
+/** The metrics and chart of a band that has at least one result. */
 export function BandChart({ band, metric, results, best, trend }: BandProgress): ReactElement {
   const { t } = useTranslation();
   const { unit, decimalCount } = METRICS[metric];

@@ -16,7 +16,7 @@ export function ClassRulesNote(): ReactElement | null {
     <Banner tone="info" title={t('start.classRules.title')} message={t('start.classRules.message')}>
       <Button
         variant="secondary"
-        size="afloat"
+        size="large"
         label={t('start.classRules.dismiss')}
         onPress={() => preferenceStore.setState({ hasReadClassRulesNote: true })}
       />

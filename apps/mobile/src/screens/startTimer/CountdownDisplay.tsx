@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Figure } from '@/components/Figure';
+import { MetricValue } from '@/components/MetricValue';
 import { Text } from '@/components/Text';
 import { useTimerState } from '@/hooks/useTimer';
 import { formatCountdown, joinDetails } from '@/i18n/format';
@@ -11,14 +11,14 @@ import { radii, spacing, useTheme } from '@/theme';
 
 /** The final minute has its own colours. A dark theme does not invert them, to avoid glare. */
 const APPEARANCES = {
-  normal: { fill: 'surface', border: 'border', caption: 'secondaryText', figure: 'text' },
+  normal: { fill: 'surface', border: 'border', caption: 'secondaryText', value: 'text' },
   lightFinalMinute: {
     fill: 'primary',
     border: 'primary',
     caption: 'onPrimary',
-    figure: 'onPrimary',
+    value: 'onPrimary',
   },
-  darkFinalMinute: { fill: 'selectedSurface', border: 'warning', caption: 'text', figure: 'text' },
+  darkFinalMinute: { fill: 'selectedSurface', border: 'warning', caption: 'text', value: 'text' },
 } as const;
 
 export function CountdownDisplay(): ReactElement {
@@ -30,7 +30,7 @@ export function CountdownDisplay(): ReactElement {
   const text = formatCountdown(remainingS ?? sequence.marksMin[0] * 60);
   const isFinalMinute = remainingS !== null && remainingS > 0 && remainingS <= 60;
   const finalMinuteKey = isDark ? 'darkFinalMinute' : 'lightFinalMinute';
-  const { fill, border, caption, figure } = APPEARANCES[isFinalMinute ? finalMinuteKey : 'normal'];
+  const { fill, border, caption, value } = APPEARANCES[isFinalMinute ? finalMinuteKey : 'normal'];
   const marks = formatMarks(sequence.marksMin);
   let status = t('start.ready');
   if (remainingS !== null) status = remainingS > 0 ? t('start.toGun') : t('start.sinceGun');
@@ -50,7 +50,7 @@ export function CountdownDisplay(): ReactElement {
           {joinDetails([marks, sequence.name !== marks && sequence.name])}
         </Text>
       </View>
-      <Figure text={text} size={width} align="center" color={figure} />
+      <MetricValue text={text} size={width} align="center" color={value} />
     </View>
   );
 }

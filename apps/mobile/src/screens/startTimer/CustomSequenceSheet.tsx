@@ -42,7 +42,7 @@ function SequenceList({ onEdit, onSelected }: SequenceListProps): ReactElement {
             }}
             trailing={
               <IconButton
-                size="afloat"
+                size="large"
                 icon="create-outline"
                 label={t('start.sequence.edit', { name: sequence.name })}
                 onPress={() => onEdit(sequence)}
@@ -53,7 +53,7 @@ function SequenceList({ onEdit, onSelected }: SequenceListProps): ReactElement {
       </Card>
       <Button
         variant="secondary"
-        size="afloat"
+        size="large"
         icon="add-outline"
         label={t('start.sequence.new')}
         onPress={() => onEdit(null)}
@@ -103,7 +103,7 @@ export function CustomSequenceSheet({ onClose }: { onClose(): void }): ReactElem
       onClose={onClose}
     >
       <SequenceFields control={control} />
-      <Button size="afloat" label={t('start.sequence.save')} onPress={saveAction.run} />
+      <Button size="large" label={t('start.sequence.save')} onPress={saveAction.run} />
       {editedSequence && (
         <ListRow
           isDestructive

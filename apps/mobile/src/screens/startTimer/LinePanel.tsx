@@ -40,7 +40,7 @@ export function LinePanel(): ReactElement {
         <PingButton end="boatEnd" ping={pings.boatEnd} />
         <Button
           variant={line && twdDeg === null ? 'primary' : 'secondary'}
-          size="afloat"
+          size="large"
           icon="compass-outline"
           label={
             twdDeg === null

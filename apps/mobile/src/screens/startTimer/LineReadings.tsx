@@ -22,7 +22,7 @@ import { ReadingCell } from '@/widgets/ReadingCell';
 
 import { LineDrawing } from './LineDrawing';
 
-const FIGURE_APPEARANCE = { size: 60, minCharacterCount: 4 };
+const VALUE_APPEARANCE = { size: 60, minCharacterCount: 4 };
 
 export function LineReadings({ line }: { line: OrientedLine }): ReactElement {
   const { t } = useTranslation();
@@ -46,13 +46,13 @@ export function LineReadings({ line }: { line: OrientedLine }): ReactElement {
     <Grid columnCount={2}>
       <ReadingCell
         {...distanceReading}
-        {...FIGURE_APPEARANCE}
+        {...VALUE_APPEARANCE}
         note={isOnCourseSide && isAfterGun ? t('start.line.courseSide') : distanceReading.note}
         color={isOver ? 'error' : 'text'}
       />
       <ReadingCell
         {...formatStartTiming(timeToBurnS, t)}
-        {...FIGURE_APPEARANCE}
+        {...VALUE_APPEARANCE}
         label={t('start.line.timeToBurn')}
         name={t('start.line.timeToBurnName')}
         color={timeToBurnS !== null && Math.round(timeToBurnS) < 0 ? 'warning' : 'text'}

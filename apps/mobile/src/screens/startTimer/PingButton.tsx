@@ -30,7 +30,7 @@ export function PingButton({ end, ping }: { end: LineEnd; ping: Ping | null }): 
     <View style={styles.container}>
       <Button
         variant={ping ? 'secondary' : 'primary'}
-        size="afloat"
+        size="large"
         icon={ping ? 'checkmark-circle-outline' : 'locate-outline'}
         label={t(`start.line.ping.${end}`)}
         onPress={pingAction.run}

@@ -18,7 +18,7 @@ export function RecordButton(): ReactElement | null {
   return (
     <Button
       variant="secondary"
-      size="afloat"
+      size="large"
       icon="radio-button-on-outline"
       label={t(isPaused ? 'start.resumeRecording' : 'start.record')}
       isPending={recordAction.isPending}

@@ -23,7 +23,7 @@ export function SequencePicker(): ReactElement {
   return (
     <>
       <SegmentedControl
-        size="afloat"
+        size="large"
         label={t('start.sequence.label')}
         options={[
           ...builtInSequences.map(({ id, name }) => ({ value: id, label: name })),

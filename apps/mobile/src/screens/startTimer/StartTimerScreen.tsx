@@ -90,7 +90,7 @@ export function StartTimerScreen(): ReactElement {
         <LocationAccessBanner />
         <RecordButton />
         {hasScrollingControls && !isLineFirst && <RunningTimerButtons />}
-        <ProGate feature="startLine" size="afloat">
+        <ProGate feature="startLine" size="large">
           <LinePanel />
         </ProGate>
         {hasScrollingControls && isLineFirst && <RunningTimerButtons />}

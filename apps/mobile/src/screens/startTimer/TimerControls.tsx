@@ -23,7 +23,7 @@ export function PrimaryTimerButton(): ReactElement {
   if (remainingS === null) {
     return (
       <Button
-        size="afloat"
+        size="large"
         icon="play-outline"
         label={t('start.start')}
         onPress={() => timer.startTimer()}
@@ -43,7 +43,7 @@ export function PrimaryTimerButton(): ReactElement {
   }
   return (
     <Button
-      size="afloat"
+      size="large"
       icon="sync-outline"
       label={t('start.sync')}
       isDisabled={!canSyncCountdown(remainingS)}
@@ -60,7 +60,7 @@ function MinuteButton({ deltaMin }: { deltaMin: 1 | -1 }): ReactElement {
   return (
     <Button
       variant="secondary"
-      size="afloat"
+      size="large"
       label={t(`start.${key}.label`)}
       accessibilityLabel={t(`start.${key}.name`)}
       isDisabled={!canAdjustCountdown(remainingS, deltaMin)}

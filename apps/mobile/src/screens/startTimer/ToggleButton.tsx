@@ -14,7 +14,7 @@ interface ToggleButtonProps {
   onChange(value: boolean): void;
 }
 
-/** A switch in the shape of an `afloat` button, which is filled while `value` is true. */
+/** A switch in the shape of an `large` button, which is filled while `value` is true. */
 export function ToggleButton({
   label,
   accessibilityLabel = label,
@@ -44,7 +44,7 @@ const useStyles = createStylesHook((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    minHeight: touchTargets.afloat,
+    minHeight: touchTargets.large,
     padding: spacing.xs,
     borderWidth: 1,
     borderColor: colors.border,

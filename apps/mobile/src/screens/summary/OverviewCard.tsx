@@ -11,7 +11,7 @@ import { CellGrid } from '@/widgets/CellGrid';
 import { MetricCell } from '@/widgets/MetricCell';
 import { ReadingCell } from '@/widgets/ReadingCell';
 
-import { LegFigures } from './LegFigures';
+import { LegMetrics } from './LegMetrics';
 import { openManoeuvre } from './summaryNavigation';
 import type { SummaryTabProps } from './types';
 
@@ -19,13 +19,13 @@ interface OverviewCardProps extends SummaryTabProps {
   selectedLeg: Leg | null;
 }
 
-interface SessionFiguresProps {
+interface SessionMetricsProps {
   totals: SessionTotals;
   /** Null without a wind direction. */
   manoeuvreCount: number | null;
 }
 
-function SessionFigures({ totals, manoeuvreCount }: SessionFiguresProps): ReactElement {
+function SessionMetrics({ totals, manoeuvreCount }: SessionMetricsProps): ReactElement {
   const { t } = useTranslation();
   return (
     <CellGrid columnCount={3}>
@@ -43,7 +43,7 @@ function SessionFigures({ totals, manoeuvreCount }: SessionFiguresProps): ReactE
   );
 }
 
-/** The map, above the totals of the report or the figures of the selected leg. */
+/** The map, above the totals of the report or the metrics of the selected leg. */
 export function OverviewCard({
   session,
   report,
@@ -71,11 +71,11 @@ export function OverviewCard({
         height={280}
         onManoeuvrePress={(manoeuvre) => openManoeuvre(session.id, manoeuvre, race?.id)}
       />
-      <View style={styles.figures}>
+      <View style={styles.metrics}>
         {selectedLeg ? (
-          <LegFigures leg={selectedLeg} legCount={report.legs.length} />
+          <LegMetrics leg={selectedLeg} legCount={report.legs.length} />
         ) : (
-          <SessionFigures totals={totals} manoeuvreCount={wind && manoeuvres.length} />
+          <SessionMetrics totals={totals} manoeuvreCount={wind && manoeuvres.length} />
         )}
       </View>
     </Card>
@@ -83,5 +83,5 @@ export function OverviewCard({
 }
 
 const useStyles = createStylesHook((colors) => ({
-  figures: { gap: spacing.sm, padding: spacing.md, borderTopWidth: 1, borderColor: colors.border },
+  metrics: { gap: spacing.sm, padding: spacing.md, borderTopWidth: 1, borderColor: colors.border },
 }));

@@ -42,7 +42,7 @@ export function CorrectWindSheet({
         <WindField form={form} field="twd" />
         <WindField form={form} field="tws" />
       </Grid>
-      <Button size="afloat" label={t('weather.log.correct')} onPress={saveAction.run} />
+      <Button size="large" label={t('weather.log.correct')} onPress={saveAction.run} />
     </Sheet>
   );
 }

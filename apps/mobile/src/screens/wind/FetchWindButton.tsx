@@ -22,7 +22,7 @@ interface FailureBannerProps {
 
 function FailureBanner({ error, isQueued }: FailureBannerProps): ReactElement {
   const { t } = useTranslation();
-  // Afloat, a phone often reports a connection that carries no data.
+  // At sea, a phone often reports a connection that carries no data.
   const isOffline = !useIsOnline() || hasErrorCode(error, CLIENT_ERROR_CODES.unreachable);
   const sentences = [
     !isOffline && error && describeError(error, t),

@@ -26,9 +26,9 @@ import { WindLog } from './WindLog';
 
 /** A scope's note is shown once the sailor has entered `minNoteRecordCount` records. */
 const SCOPES = {
-  preset: { buttonSize: 'afloat', minNoteRecordCount: 0 },
-  recording: { buttonSize: 'afloat', minNoteRecordCount: 1 },
-  finished: { buttonSize: 'ashore', minNoteRecordCount: 2 },
+  preset: { buttonSize: 'large', minNoteRecordCount: 0 },
+  recording: { buttonSize: 'large', minNoteRecordCount: 1 },
+  finished: { buttonSize: 'regular', minNoteRecordCount: 2 },
 } as const;
 
 interface WindEntryProps {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 
-/** A card whose figures come from a model, not from the boat. */
+/** A card whose metrics come from a model, not from the boat. */
 export function MarineModelCard(
   props: Omit<ComponentProps<typeof Card>, 'accessory'>,
 ): ReactElement {

@@ -15,7 +15,7 @@ import type { SummaryTabProps } from '../../types';
 import { WindEmptyState } from '../WindEmptyState';
 import { ShiftTimeline } from './ShiftTimeline';
 
-function ShiftFigures({ shifts }: { shifts: ShiftAnalysis }): ReactElement {
+function ShiftMetrics({ shifts }: { shifts: ShiftAnalysis }): ReactElement {
   const { t } = useTranslation();
   return (
     <Grid columnCount={3}>
@@ -73,7 +73,7 @@ export function WindTab({ session, report }: SummaryTabProps): ReactElement {
         title={t('summary.shifts.title')}
         accessory={<Badge label={t('summary.estimated')} />}
       >
-        <ShiftFigures shifts={shifts} />
+        <ShiftMetrics shifts={shifts} />
         <ShiftTimeline shifts={shifts} manoeuvres={manoeuvres} />
         <Text variant="caption" color="secondaryText">
           {t('summary.shifts.explanation')}

@@ -15,14 +15,14 @@ import { ReadingCell } from '@/widgets/ReadingCell';
 import { getMeanVmgKn } from './statisticsTable';
 import { selectLeg } from './summaryNavigation';
 
-interface LegFiguresProps {
+interface LegMetricsProps {
   leg: Leg;
   legCount: number;
 }
 
 type TargetMetric = 'targetSpeed' | 'targetTwa' | 'pctTargetVmg';
 
-function LegStepper({ leg, legCount }: LegFiguresProps): ReactElement {
+function LegStepper({ leg, legCount }: LegMetricsProps): ReactElement {
   const { t } = useTranslation();
   return (
     <View style={styles.stepper}>
@@ -53,7 +53,7 @@ function LegStepper({ leg, legCount }: LegFiguresProps): ReactElement {
   );
 }
 
-export function LegFigures({ leg, legCount }: LegFiguresProps): ReactElement {
+export function LegMetrics({ leg, legCount }: LegMetricsProps): ReactElement {
   const { t } = useTranslation();
 
   function formatTarget(metric: TargetMetric, value: number | null): string | undefined {

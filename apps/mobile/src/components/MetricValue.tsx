@@ -7,9 +7,9 @@ import { MONOSPACE_CHARACTER_WIDTH, type Colors } from '@/theme';
 
 import { Text } from './Text';
 
-interface FigureProps {
+interface MetricValueProps {
   text: string;
-  /** The font size in points. The figure shrinks when it would not fit its parent's width. */
+  /** The font size in points. The value shrinks when it would not fit its parent's width. */
   size: number;
   /** Fits at least this many characters, so that a changing value keeps one size. */
   minCharacterCount?: number;
@@ -19,13 +19,13 @@ interface FigureProps {
 
 export const LINE_HEIGHT_RATIO = 1.18;
 
-export function Figure({
+export function MetricValue({
   text,
   size,
   minCharacterCount = 1,
   color,
   align = 'right',
-}: FigureProps): ReactElement {
+}: MetricValueProps): ReactElement {
   const windowSize = useWindowDimensions();
   const fontScale = useFontScale();
   const [layoutSize, handleLayout] = useLayoutSize();

@@ -12,7 +12,7 @@ import { CellGrid } from '@/widgets/CellGrid';
 import { MetricCell } from '@/widgets/MetricCell';
 import { ReadingCell } from '@/widgets/ReadingCell';
 
-export function ManoeuvreFigures({ manoeuvre }: { manoeuvre: Manoeuvre }): ReactElement {
+export function ManoeuvreMetrics({ manoeuvre }: { manoeuvre: Manoeuvre }): ReactElement {
   const { t } = useTranslation();
   const { distanceLostM } = manoeuvre;
   const distanceLabels = isGain(distanceLostM)
