@@ -21,7 +21,8 @@ import type { WindRecord, WindResolver } from '../wind/types';
 import { createWindResolver } from '../wind/windResolver';
 import { assignSteadyFlags, assignTargets, assignWind } from './deriveSampleValues';
 import { createHeelTrimSeries } from './heelTrimSeries';
-import type { Sample, SessionAnalysis, SessionInput, SessionTotals, SessionWind } from './types';
+import type { SessionAnalysis, SessionInput, SessionTotals, SessionWind } from './types';
+import type { Sample } from '../track/sample';
 import { createVertices } from './vertices';
 
 /** Increase this whenever a `SessionReport` would change, so that stored ones are recomputed. */

@@ -4,7 +4,7 @@ import type { PolarLookup } from '../polar/types';
 import { isUnderWay } from '../track/velocity';
 import type { WindResolver } from '../wind/types';
 import { calculateTwaDeg, calculateVmgKn, classifyPointOfSail } from '../wind/windAngles';
-import type { Sample } from './types';
+import type { Sample } from '../track/sample';
 
 // These functions assign to the samples, because copying a long track at each step is slow.
 

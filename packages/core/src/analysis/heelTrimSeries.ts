@@ -1,7 +1,8 @@
 import { calculateMean } from '../math';
 import { createChartIntervals } from '../track/chartIntervals';
 import { sliceByTime } from '../track/timeSeries';
-import type { HeelTrimPoint, Sample } from './types';
+import type { HeelTrimPoint } from './types';
+import type { Sample } from '../track/sample';
 
 /** A plain mean over an interval that holds a tack would show the boat upright. */
 function calculateHeelDeg(samples: Sample[]): number | null {

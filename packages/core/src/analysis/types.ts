@@ -1,7 +1,7 @@
-import type { Position } from '../geometry';
 import type { Leg, MarkLaylines, SailingStatistics } from '../legs/types';
 import type { Manoeuvre } from '../manoeuvres/types';
-import type { PolarGrid, VmgTarget } from '../polar/types';
+import type { PolarGrid } from '../polar/types';
+import type { Sample } from '../track/sample';
 import type { HeadingSource, TimeRange, TrackPoint } from '../track/types';
 import type {
   PointOfSail,
@@ -19,33 +19,6 @@ export interface SessionInput {
   headingSource?: HeadingSource;
   /** Restricts the result to one race. The wind is still estimated from the whole track. */
   timeRange?: TimeRange;
-}
-
-/** A cleaned track point with its derived values. */
-export interface Sample extends Position {
-  t: number;
-  /** Increases at each pause and at each gap of more than 30 s. */
-  segmentIndex: number;
-  /** Seconds since the previous sample, and 0 at the start of a segment. */
-  durationS: number;
-  sogKn: number | null;
-  cogDeg: number | null;
-  headingDeg: number | null;
-  /** The 5 s vector mean of `headingDeg`. */
-  smoothedHeadingDeg: number | null;
-  heelDeg: number | null;
-  pitchDeg: number | null;
-  twdDeg: number | null;
-  twsKn: number | null;
-  twaDeg: number | null;
-  vmgKn: number | null;
-  pctPolar: number | null;
-  /** The polar's best VMG for this point of sail. Null on a reach. */
-  vmgTarget: VmgTarget | null;
-  /** The target behind `pctPolar` came from beyond the polar's filled cells. */
-  isTargetEstimated: boolean;
-  /** The boat is under way and outside every manoeuvre. */
-  isSteady: boolean;
 }
 
 /** A vertex of the drawn track. No line joins vertices of different segments. */

@@ -1,6 +1,7 @@
 import { WeightedMean } from '../math';
 import { simplifyTrack } from '../track/simplifyTrack';
-import type { Sample, TrackVertex } from './types';
+import type { TrackVertex } from './types';
+import type { Sample } from '../track/sample';
 
 const MAX_VERTEX_COUNT = 2000;
 

@@ -1,6 +1,6 @@
 import { max } from 'simple-statistics';
 
-import type { Sample } from '../analysis/types';
+import type { Sample } from '../track/sample';
 import type { Manoeuvre } from '../manoeuvres/types';
 import { calculateMean, clampValue, getMiddleItem } from '../math';
 import { findBoatState } from '../replay/boatState';

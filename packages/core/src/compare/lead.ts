@@ -1,4 +1,4 @@
-import type { Sample } from '../analysis/types';
+import type { Sample } from '../track/sample';
 import { calculateDistanceAlongM, calculateDistanceM, type Position } from '../geometry';
 import { findBoatState } from '../replay/boatState';
 import { findIndexAtOrAfter } from '../track/timeSeries';

@@ -1,4 +1,5 @@
-import type { Sample, SessionAnalysis } from '../analysis/types';
+import type { SessionAnalysis } from '../analysis/types';
+import type { Sample } from '../track/sample';
 import { calculateDistanceM, METRES_PER_NM } from '../geometry';
 import { calculateStatistics } from '../legs/statistics';
 import { findBoatState } from '../replay/boatState';

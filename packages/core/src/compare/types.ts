@@ -1,4 +1,4 @@
-import type { Sample } from '../analysis/types';
+import type { Sample } from '../track/sample';
 import type { TimeRange } from '../track/types';
 import type { PointOfSail } from '../wind/types';
 

@@ -1,6 +1,6 @@
 import { sum } from 'simple-statistics';
 
-import type { Sample } from '../analysis/types';
+import type { Sample } from '../track/sample';
 import { METRES_PER_SECOND_PER_KN } from '../geometry';
 import type { Beat } from '../legs/beats';
 import { calculateMean, calculateMeanBy, findMaxBy } from '../math';

@@ -1,4 +1,4 @@
-import type { Sample } from '../analysis/types';
+import type { Sample } from '../track/sample';
 import { calculateSeparationDeg } from '../geometry';
 import type { Manoeuvre } from '../manoeuvres/types';
 import { MINUTE_MS } from '../math';

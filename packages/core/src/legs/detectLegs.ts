@@ -1,4 +1,4 @@
-import type { Sample } from '../analysis/types';
+import type { Sample } from '../track/sample';
 import { sliceByTime, splitRuns } from '../track/timeSeries';
 import type { TimeRange } from '../track/types';
 import { isUnderWay } from '../track/velocity';

@@ -1,6 +1,6 @@
 import { median } from 'simple-statistics';
 
-import type { Sample } from '../analysis/types';
+import type { Sample } from '../track/sample';
 import {
   calculateBearingDeg,
   calculateDestination,

@@ -1,4 +1,5 @@
-import type { Sample, SessionReport } from '../analysis/types';
+import type { SessionReport } from '../analysis/types';
+import type { Sample } from '../track/sample';
 import { WeightedMean } from '../math';
 import type { PointOfSail, TackSide } from '../wind/types';
 import { classifyPointOfSail, classifyTackSide } from '../wind/windAngles';

@@ -1,4 +1,4 @@
-import type { Sample } from '../analysis/types';
+import type { Sample } from '../track/sample';
 import { calculateSeparationDeg } from '../geometry';
 import { findMaxBy } from '../math';
 import { sliceAround } from '../track/timeSeries';

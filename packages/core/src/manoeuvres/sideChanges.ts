@@ -1,4 +1,4 @@
-import type { Sample } from '../analysis/types';
+import type { Sample } from '../track/sample';
 import { calculateSmoothedTwaDeg } from '../wind/smoothedTwa';
 import type { TackSide } from '../wind/types';
 import { classifyTackSide } from '../wind/windAngles';

@@ -1,4 +1,4 @@
-import type { Sample } from '../analysis/types';
+import type { Sample } from '../track/sample';
 import { smoothSpeedsKn } from '../track/means';
 import { findNearestByTime, sliceAround } from '../track/timeSeries';
 import type { SpeedTracePoint } from './types';

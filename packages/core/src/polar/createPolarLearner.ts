@@ -1,6 +1,6 @@
 import { median } from 'simple-statistics';
 
-import type { Sample } from '../analysis/types';
+import type { Sample } from '../track/sample';
 import type { PointOfSail } from '../wind/types';
 import { classifyPointOfSail } from '../wind/windAngles';
 import { POLAR_LIMITS } from './limits';

@@ -1,4 +1,4 @@
-import type { Sample } from '../analysis/types';
+import type { Sample } from '../track/sample';
 import { joinRuns, sliceByTime } from '../track/timeSeries';
 import type { TimeRange } from '../track/types';
 import { aggregateCells } from './heatmap';

@@ -1,4 +1,4 @@
-import type { Sample } from '../analysis/types';
+import type { Sample } from '../track/sample';
 import { calculateDistanceM, METRES_PER_NM, RADIANS_PER_DEG, type Position } from '../geometry';
 import { getMiddleItem, WeightedMean } from '../math';
 import type { CellAggregate, Heatmap } from './types';

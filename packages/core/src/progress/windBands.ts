@@ -1,6 +1,6 @@
 import { linearRegression, linearRegressionLine } from 'simple-statistics';
 
-import type { Sample } from '../analysis/types';
+import type { Sample } from '../track/sample';
 import { calculateStatistics } from '../legs/statistics';
 import { findMaxBy } from '../math';
 import type { BandAggregate, BandProgress, BandResult, ProgressSession, WindBand } from './types';

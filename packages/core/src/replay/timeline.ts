@@ -1,4 +1,4 @@
-import type { Sample } from '../analysis/types';
+import type { Sample } from '../track/sample';
 import type { Manoeuvre } from '../manoeuvres/types';
 import { findIndexAtOrAfter } from '../track/timeSeries';
 import { findBoatState } from './boatState';

@@ -1,4 +1,4 @@
-import type { Sample } from '../analysis/types';
+import type { Sample } from '../track/sample';
 import { smoothSpeedsKn } from '../track/means';
 import { sliceByTime } from '../track/timeSeries';
 import type { RaceExtent, RaceTimes } from './types';

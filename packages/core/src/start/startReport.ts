@@ -1,4 +1,4 @@
-import type { Sample } from '../analysis/types';
+import type { Sample } from '../track/sample';
 import { calculateDistanceM } from '../geometry';
 import { calculateMean, interpolateValue } from '../math';
 import {

@@ -1,4 +1,4 @@
-import type { Sample } from '../analysis/types';
+import type { Sample } from './sample';
 import { calculateMean, getMiddleItem } from '../math';
 import { calculateMeanHeadingDeg } from './means';
 import { sliceByTime } from './timeSeries';

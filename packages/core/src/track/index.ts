@@ -1,4 +1,5 @@
 export { MAX_FIX_INTERVAL_MS } from './cleanTrack';
+export * from './sample';
 export * from './simplifyTrack';
 export * from './timeSeries';
 export * from './types';

@@ -1,4 +1,4 @@
-import type { Sample } from '../analysis/types';
+import type { Sample } from './sample';
 import { calculateCircularMeanDeg } from '../geometry';
 import { visitWindows } from './timeSeries';
 

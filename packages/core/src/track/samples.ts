@@ -1,4 +1,4 @@
-import type { Sample } from '../analysis/types';
+import type { Sample } from './sample';
 import { calculateDirectionDeg, RADIANS_PER_DEG } from '../geometry';
 import { cleanTrack } from './cleanTrack';
 import { visitWindows } from './timeSeries';
@@ -50,6 +50,7 @@ export function createSampleSegments(
       pctPolar: null,
       vmgTarget: null,
       isTargetEstimated: false,
+      isSailing: true,
       isSteady: false,
     }));
     deriveMissingVelocities(segment);

@@ -1,6 +1,6 @@
 import { mean, median, sum } from 'simple-statistics';
 
-import type { Sample } from '../analysis/types';
+import type { Sample } from '../track/sample';
 import { calculateCircularMeanDeg, calculateSeparationDeg } from '../geometry';
 import { sliceAround, sliceByTime, splitByDuration } from '../track/timeSeries';
 import { calculateVelocity, MIN_SAILING_SPEED_KN, type Velocity } from '../track/velocity';

@@ -1,6 +1,6 @@
 import { median, sum } from 'simple-statistics';
 
-import type { Sample } from '../analysis/types';
+import type { Sample } from '../track/sample';
 import { normalizeSignedDeg } from '../geometry';
 import type { Beat } from '../legs/beats';
 import { calculateMean } from '../math';

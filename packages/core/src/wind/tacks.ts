@@ -1,6 +1,6 @@
 import { median } from 'simple-statistics';
 
-import type { Sample } from '../analysis/types';
+import type { Sample } from '../track/sample';
 import type { Manoeuvre } from '../manoeuvres/types';
 import { measureCourse, type Course } from '../track/course';
 import { sliceAround } from '../track/timeSeries';

@@ -1,6 +1,6 @@
 import { max, min } from 'simple-statistics';
 
-import type { Sample } from '../analysis/types';
+import type { Sample } from '../track/sample';
 import { interpolateDeg, normalizeSignedDeg } from '../geometry';
 import { getMiddleItem } from '../math';
 import { smoothSpeedsKn } from '../track/means';

@@ -1,0 +1,31 @@
+import type { Position } from '../geometry';
+import type { VmgTarget } from '../polar/types';
+
+/** A cleaned track point with its derived values. */
+export interface Sample extends Position {
+  t: number;
+  /** Increases at each pause and at each gap of more than 30 s. */
+  segmentIndex: number;
+  /** Seconds since the previous sample, and 0 at the start of a segment. */
+  durationS: number;
+  sogKn: number | null;
+  cogDeg: number | null;
+  headingDeg: number | null;
+  /** The 5 s vector mean of `headingDeg`. */
+  smoothedHeadingDeg: number | null;
+  heelDeg: number | null;
+  pitchDeg: number | null;
+  twdDeg: number | null;
+  twsKn: number | null;
+  twaDeg: number | null;
+  vmgKn: number | null;
+  pctPolar: number | null;
+  /** The polar's best VMG for this point of sail. Null on a reach. */
+  vmgTarget: VmgTarget | null;
+  /** The target behind `pctPolar` came from beyond the polar's filled cells. */
+  isTargetEstimated: boolean;
+  /** False while the boat is moored, ashore, towed or motoring. */
+  isSailing: boolean;
+  /** The boat is sailing, under way and outside every manoeuvre. */
+  isSteady: boolean;
+}
