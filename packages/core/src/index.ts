@@ -11,6 +11,7 @@ export * from './marine';
 export * from './math';
 export * from './polar';
 export * from './progress';
+export * from './races/types';
 export * from './replay';
 export * from './start';
 export * from './track';
