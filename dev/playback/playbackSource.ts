@@ -31,5 +31,6 @@ export async function loadGpxSource(file: PickedFile): Promise<PlaybackSource> {
   assertGpxByteCount(file.byteCount);
   const { trackPoints } = parseGpx(await file.readBytes());
   const { samples, report } = analyzeSession({ trackPoints, windRecords: [], polar: null });
-  return { name: file.name, points: samples, wind: report.wind, startLine: null };
+  const points = samples.map((sample) => ({ ...sample, stwKn: null }));
+  return { name: file.name, points, wind: report.wind, startLine: null };
 }

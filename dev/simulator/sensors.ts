@@ -51,6 +51,9 @@ export function createSensors(
       // The crew sits forward upwind and aft downwind.
       pitchDeg: drawPitchDeg() - 1.5 * Math.cos(boat.twaDeg * RADIANS_PER_DEG),
       accuracyM: 3.5 + Math.abs(drawAccuracyChangeM()),
+      stwKn: null,
+      twdDeg: null,
+      twsKn: null,
       segmentIndex: 0,
     };
   };

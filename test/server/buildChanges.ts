@@ -97,6 +97,9 @@ export function buildChunk({
     heelDeg: null,
     pitchDeg: null,
     accuracyM: 4,
+    stwKn: null,
+    twdDeg: null,
+    twsKn: null,
     segmentIndex: 0,
   }));
   return { sessionId, chunkIndex, columns: encodeTrackChunk(trackPoints) };

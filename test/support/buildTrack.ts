@@ -39,6 +39,9 @@ export function buildTrack(
         heelDeg,
         pitchDeg: null,
         accuracyM: 5,
+        stwKn: null,
+        twdDeg: null,
+        twsKn: null,
         segmentIndex: 0,
       });
       position = calculateDestination(position, speedKn * METRES_PER_SECOND_PER_KN, headingDeg);

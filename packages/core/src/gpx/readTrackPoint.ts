@@ -1,7 +1,7 @@
 import type { TNode } from 'txml/txml';
 
 import { METRES_PER_SECOND_PER_KN, normalizeDeg } from '../geometry';
-import { MAX_BOAT_SPEED_KN } from '../track/cleanTrack';
+import { createTrackPoint, MAX_BOAT_SPEED_KN } from '../track/channels';
 import type { TrackPoint } from '../track/types';
 import { getLocalName, getText } from './xml';
 
@@ -78,18 +78,7 @@ export function readTrackPoint(
   const lat = parseNumber(element.attributes.lat, -90, 90);
   const lon = parseNumber(element.attributes.lon, -180, 180);
   if (lat === null || lon === null) return 'position';
-  const point: TrackPoint = {
-    t: NaN,
-    lat,
-    lon,
-    sogKn: null,
-    cogDeg: null,
-    headingDeg: null,
-    heelDeg: null,
-    pitchDeg: null,
-    accuracyM: null,
-    segmentIndex,
-  };
+  const point = { ...createTrackPoint(NaN, lat, lon), segmentIndex };
   readValues(element, point);
   // A device without a clock fix writes the epoch, or an earlier placeholder.
   return point.t > 0 ? point : 'time';

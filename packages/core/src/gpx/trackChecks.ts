@@ -1,5 +1,6 @@
 import { CodedError } from '../errors/CodedError';
-import { MAX_BOAT_SPEED_KN, MAX_FIX_INTERVAL_MS } from '../track/cleanTrack';
+import { MAX_BOAT_SPEED_KN } from '../track/channels';
+import { MAX_FIX_INTERVAL_MS } from '../track/cleanTrack';
 import { splitSegments } from '../track/timeSeries';
 import type { TrackPoint } from '../track/types';
 import { calculateSpeedKn } from '../track/velocity';

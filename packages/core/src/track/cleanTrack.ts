@@ -2,14 +2,13 @@ import { median } from 'simple-statistics';
 
 import { interpolatePosition } from '../geometry';
 import { HOUR_MS } from '../math';
+import { MAX_BOAT_SPEED_KN } from './channels';
 import { joinRuns, splitRuns } from './timeSeries';
 import type { TrackPoint } from './types';
 import { calculateSpeedKn } from './velocity';
 
 /** A longer interval without a fix is a gap. */
 export const MAX_FIX_INTERVAL_MS = 30_000;
-/** Above the top speed of a foiling race boat. */
-export const MAX_BOAT_SPEED_KN = 60;
 
 /** A spike's step is faster than this, and several times as fast as the steps around it. */
 const MIN_SPIKE_SPEED_KN = 20;

@@ -1,3 +1,4 @@
+export * from './channels';
 export { MAX_FIX_INTERVAL_MS } from './cleanTrack';
 export * from './sample';
 export * from './simplifyTrack';

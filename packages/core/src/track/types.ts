@@ -11,13 +11,18 @@ export interface TrackPoint extends TimedPosition {
   sogKn: number | null;
   /** The receiver's true course over ground. */
   cogDeg: number | null;
-  /** The true compass heading of a levelled phone, and otherwise `cogDeg`. */
+  /** The true heading from a plausible compass, and otherwise `cogDeg`. */
   headingDeg: number | null;
   /** Positive when the boat heels to starboard. */
   heelDeg: number | null;
   /** Positive when the bow is up. */
   pitchDeg: number | null;
   accuracyM: number | null;
+  /** Speed through the water, from the boat's log. */
+  stwKn: number | null;
+  /** The true direction that the wind comes from, from the boat's instruments. */
+  twdDeg: number | null;
+  twsKn: number | null;
   /** Increases after each pause. Nothing is computed across a change of segment. */
   segmentIndex: number;
 }

@@ -10,6 +10,9 @@ const TRACK_POINT = {
   heelDeg: -14.2,
   pitchDeg: 1.1,
   accuracyM: 4,
+  stwKn: 5.21,
+  twdDeg: 312.4,
+  twsKn: 11.3,
   segmentIndex: 0,
 };
 
@@ -31,4 +34,20 @@ test('encodes speed as differences in hundredths of a knot', () => {
   const trackPoints = [5.431, 5.5, 5.4].map((sogKn) => ({ ...TRACK_POINT, sogKn }));
 
   expect(encodeTrackChunk(trackPoints).sogKn).toEqual([543, 7, -10]);
+});
+
+test('writes no column for a channel without values', () => {
+  expect(encodeTrackChunk([{ ...TRACK_POINT, twsKn: null }])).not.toHaveProperty('twsKn');
+});
+
+test('decodes an absent column as null', () => {
+  const chunk = { t: [1000], lat: [50_000_000], lon: [0], segmentIndex: [0] };
+
+  expect(decodeTrackChunk(chunk)).toMatchObject([{ lat: 50, sogKn: null, twdDeg: null }]);
+});
+
+test('ignores a column that a later release added', () => {
+  const chunk = { ...encodeTrackChunk([TRACK_POINT]), rudderDeg: [30] };
+
+  expect(decodeTrackChunk(chunk)).toEqual([TRACK_POINT]);
 });

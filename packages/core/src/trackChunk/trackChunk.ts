@@ -1,30 +1,29 @@
+import {
+  createTrackPoint,
+  listPresentChannels,
+  TRACK_CHANNEL_NAMES,
+  TRACK_CHANNELS,
+  type TrackChannel,
+} from '../track/channels';
 import type { TrackPoint } from '../track/types';
 
 /** One hour at 1 Hz. */
 export const MAX_CHUNK_POINT_COUNT = 3600;
 
+type Column = (number | null)[];
+
 /**
  * Track points as columns of scaled integers. Each entry is the difference from the previous
- * non-null entry of its column, which makes the JSON short and compressible.
+ * non-null entry of its column, which makes the JSON short and compressible. A channel without a
+ * column is null at every point.
  */
-export type TrackChunk = Record<keyof TrackPoint, (number | null)[]>;
+export type TrackChunk = Record<Exclude<keyof TrackPoint, TrackChannel>, Column> &
+  Partial<Record<TrackChannel, Column>>;
 
-/** Integer steps per unit. These are part of the stored format: never change one. */
-const SCALES: Record<keyof TrackPoint, number> = {
-  t: 1,
-  lat: 1e6,
-  lon: 1e6,
-  sogKn: 100,
-  cogDeg: 10,
-  headingDeg: 10,
-  heelDeg: 10,
-  pitchDeg: 10,
-  accuracyM: 1,
-  segmentIndex: 1,
-};
+/** Integer steps per degree, about 0.1 m. Part of the stored format: never change it. */
+const POSITION_SCALE = 1e6;
 
-function encodeColumn(trackPoints: TrackPoint[], field: keyof TrackPoint): (number | null)[] {
-  const scale = SCALES[field];
+function encodeColumn(trackPoints: TrackPoint[], field: keyof TrackPoint, scale: number): Column {
   let previousScaledValue = 0;
   return trackPoints.map((trackPoint) => {
     const value = trackPoint[field];
@@ -35,39 +34,37 @@ function encodeColumn(trackPoints: TrackPoint[], field: keyof TrackPoint): (numb
   });
 }
 
-function decodeColumn(chunk: TrackChunk, field: keyof TrackPoint): (number | null)[] {
-  const scale = SCALES[field];
-  let scaledValue = 0;
-  return chunk[field].map((delta) => {
-    if (delta === null) return null;
-    scaledValue += delta;
-    return scaledValue / scale;
-  });
-}
-
-function mapColumns(createColumn: (field: keyof TrackPoint) => (number | null)[]): TrackChunk {
-  const fields = Object.keys(SCALES) as (keyof TrackPoint)[];
-  return Object.fromEntries(fields.map((field) => [field, createColumn(field)])) as TrackChunk;
-}
-
 /** Rounds each value to its scale. Encoding a decoded chunk gives the same chunk. */
 export function encodeTrackChunk(trackPoints: TrackPoint[]): TrackChunk {
-  return mapColumns((field) => encodeColumn(trackPoints, field));
+  const chunk: TrackChunk = {
+    t: encodeColumn(trackPoints, 't', 1),
+    lat: encodeColumn(trackPoints, 'lat', POSITION_SCALE),
+    lon: encodeColumn(trackPoints, 'lon', POSITION_SCALE),
+    segmentIndex: encodeColumn(trackPoints, 'segmentIndex', 1),
+  };
+  for (const channel of listPresentChannels(trackPoints)) {
+    chunk[channel] = encodeColumn(trackPoints, channel, TRACK_CHANNELS[channel].scale);
+  }
+  return chunk;
 }
 
-/** Requires columns of equal length, and no null in `t`, `lat`, `lon` or `segmentIndex`. */
+/** Requires columns of equal length. Ignores a column that a later release added. */
 export function decodeTrackChunk(chunk: TrackChunk): TrackPoint[] {
-  const columns = mapColumns((field) => decodeColumn(chunk, field));
-  return columns.t.map((t, index) => ({
-    t: t as number,
-    lat: columns.lat[index] as number,
-    lon: columns.lon[index] as number,
-    sogKn: columns.sogKn[index],
-    cogDeg: columns.cogDeg[index],
-    headingDeg: columns.headingDeg[index],
-    heelDeg: columns.heelDeg[index],
-    pitchDeg: columns.pitchDeg[index],
-    accuracyM: columns.accuracyM[index],
-    segmentIndex: columns.segmentIndex[index] as number,
-  }));
+  const trackPoints = chunk.t.map(() => createTrackPoint(0, 0, 0));
+
+  function decodeColumn(field: keyof TrackPoint, scale: number): void {
+    let scaledValue = 0;
+    chunk[field]?.forEach((delta, index) => {
+      if (delta === null) return;
+      scaledValue += delta;
+      trackPoints[index][field] = scaledValue / scale;
+    });
+  }
+
+  decodeColumn('t', 1);
+  decodeColumn('lat', POSITION_SCALE);
+  decodeColumn('lon', POSITION_SCALE);
+  decodeColumn('segmentIndex', 1);
+  for (const channel of TRACK_CHANNEL_NAMES) decodeColumn(channel, TRACK_CHANNELS[channel].scale);
+  return trackPoints;
 }

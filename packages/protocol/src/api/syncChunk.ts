@@ -22,19 +22,23 @@ const nullableColumnSchema = createColumnSchema(
   (value) => value === null || Number.isSafeInteger(value),
 );
 
+/** Leaves room for the channels of later releases, and bounds the size of a chunk. */
+const MAX_COLUMN_COUNT = 32;
+const COLUMN_NAME = /^[a-z][A-Za-z0-9]{0,31}$/;
+
+/** Every other column is a channel, so one that this release does not know survives sync. */
 const trackChunkSchema: z.ZodType<TrackChunk> = z
   .object({
     t: requiredColumnSchema,
     lat: requiredColumnSchema,
     lon: requiredColumnSchema,
-    sogKn: nullableColumnSchema,
-    cogDeg: nullableColumnSchema,
-    headingDeg: nullableColumnSchema,
-    heelDeg: nullableColumnSchema,
-    pitchDeg: nullableColumnSchema,
-    accuracyM: nullableColumnSchema,
     segmentIndex: requiredColumnSchema,
   })
+  .catchall(nullableColumnSchema)
+  .refine((chunk) => {
+    const names = Object.keys(chunk);
+    return names.length <= MAX_COLUMN_COUNT && names.every((name) => COLUMN_NAME.test(name));
+  }, `expected at most ${MAX_COLUMN_COUNT} columns with names that match ${COLUMN_NAME}`)
   .refine(
     (chunk) => Object.values(chunk).every((column) => column.length === chunk.t.length),
     'expected columns of equal length',

@@ -42,6 +42,9 @@ export function createTrackRepository({
       heelDeg: sql.placeholder('heelDeg'),
       pitchDeg: sql.placeholder('pitchDeg'),
       accuracyM: sql.placeholder('accuracyM'),
+      stwKn: sql.placeholder('stwKn'),
+      twdDeg: sql.placeholder('twdDeg'),
+      twsKn: sql.placeholder('twsKn'),
       segmentIndex: sql.placeholder('segmentIndex'),
     })
     .onConflictDoNothing()

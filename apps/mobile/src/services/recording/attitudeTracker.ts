@@ -5,6 +5,7 @@ import {
   calibrateBoatAxes,
   CodedError,
   createCompassMonitor,
+  createTrackPoint,
   normalizeDeg,
   sliceByTime,
   type Attitude,
@@ -82,13 +83,14 @@ export function createAttitudeTracker(
 
     createSensorPoint(fix) {
       const attitude = findAttitude(fix.t);
-      if (!attitude) return { ...fix, headingDeg: fix.cogDeg, heelDeg: null, pitchDeg: null };
+      const point = { ...createTrackPoint(fix.t, fix.lat, fix.lon), ...fix };
+      if (!attitude) return { ...point, headingDeg: fix.cogDeg };
 
       const { heelDeg, pitchDeg, magneticHeadingDeg } = attitude;
       const compassHeadingDeg = normalizeDeg(magneticHeadingDeg + calculateDeclinationDeg(fix));
       compassMonitor.addReading({ ...fix, headingDeg: compassHeadingDeg });
       const headingDeg = compassMonitor.isCompassRejected() ? fix.cogDeg : compassHeadingDeg;
-      return { ...fix, headingDeg, heelDeg, pitchDeg };
+      return { ...point, headingDeg, heelDeg, pitchDeg };
     },
 
     findLatestAttitude() {
