@@ -1,3 +1,4 @@
+import { getParentKey } from '@luffline/protocol';
 import { and, eq, gt } from 'drizzle-orm';
 
 import type { Clock } from '@/ports/clock';
@@ -7,7 +8,6 @@ import {
   ENTITY_TABLES,
   findEntityRow,
   findVersion,
-  getParentKey,
   requeueSessionContent,
   saveVersion,
   type EntityFields,
@@ -28,8 +28,8 @@ export interface ChangeLog {
 
 export function createChangeLog(database: Database, clock: Clock): ChangeLog {
   /** A new entity has its parent's owner or, without a parent, the signed-in Pro account. */
-  function findOwnerId(fields: EntityFields): string | null {
-    const parentKey = getParentKey(fields);
+  function findOwnerId(entityType: EntityType, fields: EntityFields): string | null {
+    const parentKey = getParentKey(entityType, fields);
     if (parentKey) return findVersion(database, parentKey)?.accountId ?? null;
 
     const proAccount = database
@@ -44,7 +44,7 @@ export function createChangeLog(database: Database, clock: Clock): ChangeLog {
     const storedVersion = findVersion(database, key);
     if (storedVersion) return storedVersion;
     const fields = findEntityRow(database, key) ?? {};
-    return createInitialVersion(key, fields, findOwnerId(fields));
+    return createInitialVersion(key, fields, findOwnerId(key.entityType, fields));
   }
 
   function createNextVersion(key: EntityKey, isDeleted: boolean): EntityVersion {

@@ -44,11 +44,6 @@ export function findEntityRow(database: Database, key: EntityKey): EntityFields 
   return database.select().from(table).where(eq(table.id, key.entityId)).get() ?? null;
 }
 
-export function getParentKey({ sessionId, boatId }: EntityFields): EntityKey | null {
-  if (sessionId) return { entityType: 'session', entityId: sessionId };
-  return boatId ? { entityType: 'boat', entityId: boatId } : null;
-}
-
 export function matchVersion({ entityType, entityId }: EntityKey): SQL | undefined {
   return and(eq(entityVersions.entityType, entityType), eq(entityVersions.entityId, entityId));
 }

@@ -1,4 +1,4 @@
-import type { EntityPayload, SyncChange, SyncChunk } from '@luffline/protocol';
+import { getParentKey, type SyncChange, type SyncChunk } from '@luffline/protocol';
 
 import type { RowVersion } from './schema';
 
@@ -14,27 +14,22 @@ export function createRowKey(type: RowVersion['type'], id: string): string {
   return `${type}/${id}`;
 }
 
-function getParentKey(payload: EntityPayload | SyncChunk | null): string | null {
-  if (payload === null) return null;
-  if ('sessionId' in payload) return createRowKey('session', payload.sessionId);
-  return 'boatId' in payload ? createRowKey('boat', payload.boatId) : null;
-}
-
 function createPayloadColumns(
   payload: RowVersion['payload'],
-): Pick<RowVersion, 'payload' | 'parentKey' | 'isDeleted' | 'byteCount'> {
+): Pick<RowVersion, 'payload' | 'isDeleted' | 'byteCount'> {
   return {
     payload,
-    parentKey: getParentKey(payload),
     isDeleted: payload === null,
     byteCount: Buffer.byteLength(JSON.stringify(payload)),
   };
 }
 
 export function convertChangeToRow(change: SyncChange, origin: PushOrigin): RowVersion {
+  const parent = change.payload && getParentKey(change.entityType, change.payload);
   return {
     key: createRowKey(change.entityType, change.entityId),
     type: change.entityType,
+    parentKey: parent && createRowKey(parent.entityType, parent.entityId),
     // A device whose clock runs ahead would otherwise win against edits that are made later.
     updatedAt: Math.min(change.updatedAt, origin.nowMs),
     deviceId: origin.deviceId,
@@ -47,6 +42,7 @@ export function convertChunkToRow(chunk: SyncChunk, origin: PushOrigin): RowVers
   return {
     key: createRowKey('trackChunk', `${chunk.sessionId}/${chunk.chunkIndex}`),
     type: 'trackChunk',
+    parentKey: createRowKey('session', chunk.sessionId),
     updatedAt: origin.nowMs,
     deviceId: origin.deviceId,
     restoreCount: 0,

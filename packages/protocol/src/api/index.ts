@@ -4,4 +4,5 @@ export * from './errors';
 export * from './primitives';
 export * from './sync';
 export * from './syncChunk';
+export * from './syncEntities';
 export * from './syncPayloads';

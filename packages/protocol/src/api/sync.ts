@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { createListSchema, idSchema, queryIntegerSchema } from './primitives';
 import { syncChunkSchema } from './syncChunk';
+import { getTransferRank } from './syncEntities';
 import { ENTITY_PAYLOAD_SCHEMAS, type EntityPayload, type EntityType } from './syncPayloads';
 
 const MAX_PUSH_CHANGE_COUNT = 200;
@@ -79,12 +80,9 @@ export type PushRequest = z.infer<typeof pushRequestSchema>;
 export type PullQuery = z.infer<typeof pullQuerySchema>;
 export type PullResponse = z.infer<typeof pullResponseSchema>;
 
-function getDependencyRank({ entityType, payload }: SyncChange): number {
-  if (entityType === 'boat') return payload === null ? 3 : 0;
-  return entityType === 'session' ? 1 : 2;
-}
-
-/** Returns the order that satisfies foreign keys: boats, sessions, the rest, boat tombstones. */
+/** Returns `changes` in the order that satisfies foreign keys. */
 export function sortChangesByDependency(changes: SyncChange[]): SyncChange[] {
-  return [...changes].sort((first, second) => getDependencyRank(first) - getDependencyRank(second));
+  const getRank = ({ entityType, payload }: SyncChange): number =>
+    getTransferRank(entityType, payload === null);
+  return [...changes].sort((first, second) => getRank(first) - getRank(second));
 }

@@ -4,7 +4,7 @@ import { and, count, eq, isNotNull } from 'drizzle-orm';
 import { boats, sessions, type Boat } from '../schema';
 import { isVisible } from '../visibility';
 import type { RepositoryContext } from './context';
-import { invalidateAnalyses } from './invalidateAnalyses';
+import { invalidateDependents } from './invalidateAnalyses';
 
 type BoatChanges = Partial<Omit<Boat, 'id' | 'accountId' | 'createdAt'>>;
 
@@ -65,9 +65,8 @@ export function createBoatRepository({
       runTransaction(() => {
         database.update(boats).set(changes).where(eq(boats.id, boatId)).run();
         changeLog.recordSave('boat', boatId);
-        if (changes.activePolarId !== undefined) {
-          invalidateAnalyses(database, eq(sessions.boatId, boatId));
-        }
+        const key = { entityType: 'boat', entityId: boatId } as const;
+        invalidateDependents(database, key, {}, Object.keys(changes));
       }),
 
     deleteBoat: (boatId) =>

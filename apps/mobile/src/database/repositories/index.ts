@@ -55,13 +55,11 @@ export function createRepositories(context: RepositoryContext): Repositories {
       table: coachMessages,
       timeColumn: coachMessages.createdAt,
       entityType: 'coachMessage',
-      isAnalysisInput: false,
     }),
     marineRecords: createSessionRecordRepository(context, {
       table: marineRecords,
       timeColumn: marineRecords.t,
       entityType: 'marineRecord',
-      isAnalysisInput: false,
     }),
     polars: createPolarRepository(context),
     progress: createProgressRepository(context),
@@ -69,14 +67,12 @@ export function createRepositories(context: RepositoryContext): Repositories {
       table: races,
       timeColumn: races.gunT,
       entityType: 'race',
-      isAnalysisInput: true,
     }),
     sessions: createSessionRepository(context),
     startLines: createSessionRecordRepository(context, {
       table: startLines,
       timeColumn: startLines.t,
       entityType: 'startLine',
-      isAnalysisInput: false,
     }),
     sync: createSyncRepositories(context),
     timerSequences: createTimerSequenceRepository(context),
@@ -85,7 +81,6 @@ export function createRepositories(context: RepositoryContext): Repositories {
       table: windRecords,
       timeColumn: windRecords.t,
       entityType: 'windRecord',
-      isAnalysisInput: true,
     }),
   };
 }

@@ -1,9 +1,9 @@
 import { eq } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
-import { sessions, type EntityType } from '../schema';
+import type { EntityType } from '../schema';
 import type { RepositoryContext } from './context';
-import { invalidateAnalyses } from './invalidateAnalyses';
+import { invalidateDependents } from './invalidateAnalyses';
 
 interface SessionRecord {
   id: string;
@@ -23,16 +23,19 @@ interface SessionRecordOptions {
   table: SQLiteTable & { id: SQLiteColumn; sessionId: SQLiteColumn };
   timeColumn: SQLiteColumn;
   entityType: EntityType;
-  /** Whether a change queues the session for analysis. */
-  isAnalysisInput: boolean;
 }
 
 export function createSessionRecordRepository<Row extends SessionRecord>(
   { database, runTransaction, changeLog }: RepositoryContext,
-  { table, timeColumn, entityType, isAnalysisInput }: SessionRecordOptions,
+  { table, timeColumn, entityType }: SessionRecordOptions,
 ): SessionRecordRepository<Row> {
-  function invalidateSession(sessionId: string): void {
-    if (isAnalysisInput) invalidateAnalyses(database, eq(sessions.id, sessionId));
+  function invalidateSession(record: SessionRecord): void {
+    invalidateDependents(
+      database,
+      { entityType, entityId: record.id },
+      record,
+      Object.keys(record),
+    );
   }
 
   return {
@@ -52,14 +55,14 @@ export function createSessionRecordRepository<Row extends SessionRecord>(
           .onConflictDoUpdate({ target: table.id, set: record })
           .run();
         changeLog.recordSave(entityType, record.id);
-        invalidateSession(record.sessionId);
+        invalidateSession(record);
       }),
 
-    deleteRecord: ({ id, sessionId }) =>
+    deleteRecord: (record) =>
       runTransaction(() => {
-        changeLog.recordDeletion(entityType, id);
-        database.delete(table).where(eq(table.id, id)).run();
-        invalidateSession(sessionId);
+        changeLog.recordDeletion(entityType, record.id);
+        database.delete(table).where(eq(table.id, record.id)).run();
+        invalidateSession(record);
       }),
   };
 }

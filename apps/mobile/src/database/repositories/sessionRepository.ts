@@ -1,14 +1,13 @@
 import { CodedError } from '@luffline/core';
+import type { EntityPayload } from '@luffline/protocol';
 import { and, desc, eq, inArray, isNotNull, isNull, lte, ne, type SQL } from 'drizzle-orm';
 
 import { boats, FINISHED_STATES, sessions, UNFINISHED_STATES, type Session } from '../schema';
 import { isVisible } from '../visibility';
 import type { RepositoryContext } from './context';
-import { invalidateAnalyses } from './invalidateAnalyses';
+import { invalidateDependents } from './invalidateAnalyses';
 
-type SessionChanges = Partial<
-  Pick<Session, 'name' | 'boatId' | 'headingSource' | 'state' | 'endedAt'>
->;
+type SessionChanges = Partial<Pick<Session, keyof EntityPayload<'session'> | 'state'>>;
 
 /** Every list is ordered by start time, newest first. */
 export interface SessionRepository {
@@ -106,9 +105,8 @@ export function createSessionRepository({
         setColumns(sessionId, changes);
         // A download may just have deleted the session, and its tombstone must stay its version.
         if (!findSession(sessionId)?.deletedAt) changeLog.recordSave('session', sessionId);
-        if (changes.boatId || changes.headingSource) {
-          invalidateAnalyses(database, eq(sessions.id, sessionId));
-        }
+        const key = { entityType: 'session', entityId: sessionId } as const;
+        invalidateDependents(database, key, {}, Object.keys(changes));
       }),
 
     deleteSession: (sessionId, deletedAt) =>

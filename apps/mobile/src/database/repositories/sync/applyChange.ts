@@ -1,52 +1,24 @@
-import type { SyncChange } from '@luffline/protocol';
-import { and, eq, inArray, isNull } from 'drizzle-orm';
+import { getParentKey, type SyncChange } from '@luffline/protocol';
+import { and, eq, isNull } from 'drizzle-orm';
 
 import {
   createInitialVersion,
   ENTITY_TABLES,
   findEntityRow,
   findVersion,
-  getParentKey,
   requeueSessionContent,
   saveVersion,
   type EntityFields,
   type EntityKey,
 } from '../../entities';
 import type { Database } from '../../openDatabase';
-import { boats, sessions, type EntityType } from '../../schema';
-import { invalidateAnalyses } from '../invalidateAnalyses';
+import { sessions } from '../../schema';
+import { invalidateDependents } from '../invalidateAnalyses';
 import { countRows } from './countRows';
 
 interface DownloadContext {
   accountId: string;
   nowMs: number;
-}
-
-/** The fields of each entity type that analyses depend on. */
-const ANALYSIS_INPUTS: Partial<Record<EntityType, string[] | 'all'>> = {
-  boat: ['activePolarId'],
-  polar: ['twsBins', 'twaBins', 'targets'],
-  session: ['boatId', 'headingSource'],
-  windRecord: 'all',
-  race: 'all',
-};
-
-function invalidateDependents(
-  database: Database,
-  { entityType, entityId }: EntityKey,
-  { sessionId }: EntityFields,
-  changedFields: string[],
-): void {
-  const inputs = ANALYSIS_INPUTS[entityType] ?? [];
-  if (inputs !== 'all' && !inputs.some((field) => changedFields.includes(field))) return;
-
-  if (entityType === 'boat' || entityType === 'polar') {
-    const column = entityType === 'boat' ? boats.id : boats.activePolarId;
-    const boatIds = database.select({ id: boats.id }).from(boats).where(eq(column, entityId));
-    invalidateAnalyses(database, inArray(sessions.boatId, boatIds));
-  } else {
-    invalidateAnalyses(database, eq(sessions.id, sessionId ?? entityId));
-  }
 }
 
 function applyPayload(
@@ -120,7 +92,7 @@ export function applyChange(
 ): boolean {
   const { entityType, entityId, updatedAt, restoreCount, payload } = change;
   const localVersion = findVersion(database, change);
-  const parentKey = payload && getParentKey(payload);
+  const parentKey = payload && getParentKey(entityType, payload);
   // A tombstone is already satisfied when the account has no such entity on this phone.
   if (localVersion && localVersion.accountId !== accountId) return payload === null;
   if (parentKey && !isOwnedBy(database, parentKey, accountId)) return false;

@@ -1,4 +1,4 @@
-import type { SyncChunk } from '@luffline/protocol';
+import { ENTITY_TYPES, getParentKey, getTransferRank, type SyncChunk } from '@luffline/protocol';
 import {
   and,
   desc,
@@ -16,7 +16,6 @@ import {
 import {
   findEntityRow,
   findVersion,
-  getParentKey,
   matchVersion,
   requeueTracks,
   requeueVersions,
@@ -63,12 +62,11 @@ const IS_SESSION_TOMBSTONE = and(
   eq(entityVersions.isDeleted, true),
 );
 
-/** Parents precede children, and a boat's tombstone follows the sessions that left the boat. */
-const UPLOAD_RANK = sql`case
-  when ${entityVersions.entityType} = 'boat' and not ${entityVersions.isDeleted} then 1
-  when ${entityVersions.entityType} = 'session' then 2
-  when ${entityVersions.entityType} = 'boat' then 4
-  else 3 end`;
+const RANK_CASES = ENTITY_TYPES.map(
+  (entityType) => sql`when ${entityType} then iif(${entityVersions.isDeleted},
+    ${getTransferRank(entityType, true)}, ${getTransferRank(entityType, false)})`,
+);
+const UPLOAD_RANK = sql`case ${entityVersions.entityType} ${sql.join(RANK_CASES, sql` `)} end`;
 
 export function createUploadRepository({
   database,
@@ -137,7 +135,7 @@ export function createUploadRepository({
 
   function readChange(version: EntityVersion): PendingChange {
     const fields = version.isDeleted ? null : readFields(version);
-    const parentKey = fields && getParentKey(fields);
+    const parentKey = fields && getParentKey(version.entityType, fields);
     const parentVersion = parentKey && findVersion(database, parentKey);
     return { version, fields, hasRejectedParent: parentVersion?.status === 'rejected' };
   }

@@ -1,0 +1,80 @@
+import type { EntityPayload, EntityType } from './syncPayloads';
+
+/** Two people who enter one start from memory or from a chart agree to within a start sequence. */
+const MAX_GUN_DIFFERENCE_MS = 5 * 60_000;
+
+export type ParentType = 'boat' | 'session';
+
+interface EntityRules<Payload> {
+  /** The payload names its parent in the field `${parentType}Id`. */
+  parentType: ParentType | null;
+  /** The fields whose change queues the dependent sessions for analysis. */
+  analysisInputs: (keyof Payload)[] | 'all';
+  /**
+   * Returns whether two entities with one parent, created on different devices, describe the same
+   * thing. Sync then keeps one, with the later edit. Omit it for a type without duplicates.
+   */
+  isDuplicate?(first: Payload, second: Payload): boolean;
+}
+
+function isSameName(first: { name: string }, second: { name: string }): boolean {
+  return first.name.toLowerCase() === second.name.toLowerCase();
+}
+
+function isSameRace(first: EntityPayload<'race'>, second: EntityPayload<'race'>): boolean {
+  const [earlier, later] = first.gunT <= second.gunT ? [first, second] : [second, first];
+  return later.gunT < (earlier.finishT ?? earlier.gunT + MAX_GUN_DIFFERENCE_MS);
+}
+
+/** The sync rules of each entity type, in transfer order: a parent precedes its children. */
+export const ENTITY_RULES: { [Type in EntityType]: EntityRules<EntityPayload<Type>> } = {
+  boat: {
+    parentType: null,
+    analysisInputs: ['activePolarId'],
+    isDuplicate: (first, second) => isSameName(first, second) && first.isRival === second.isRival,
+  },
+  session: {
+    parentType: 'boat',
+    analysisInputs: ['boatId', 'headingSource'],
+    isDuplicate: (first, second) =>
+      first.startedAt === second.startedAt && first.endedAt === second.endedAt,
+  },
+  polar: { parentType: 'boat', analysisInputs: ['twsBins', 'twaBins', 'targets'] },
+  timerSequence: { parentType: null, analysisInputs: [] },
+  windRecord: {
+    parentType: 'session',
+    analysisInputs: 'all',
+    isDuplicate: (first, second) => first.source === second.source && first.t === second.t,
+  },
+  marineRecord: {
+    parentType: 'session',
+    analysisInputs: [],
+    isDuplicate: (first, second) => first.t === second.t,
+  },
+  startLine: { parentType: 'session', analysisInputs: [] },
+  race: { parentType: 'session', analysisInputs: 'all', isDuplicate: isSameRace },
+  coachMessage: { parentType: 'session', analysisInputs: [] },
+};
+
+export const ENTITY_TYPES = Object.keys(ENTITY_RULES) as EntityType[];
+
+/** `fields` is the entity's payload or row. Returns null for a type without a parent. */
+export function getParentKey(
+  entityType: EntityType,
+  fields: Record<string, unknown>,
+): { entityType: ParentType; entityId: string } | null {
+  const { parentType } = ENTITY_RULES[entityType];
+  return parentType && { entityType: parentType, entityId: fields[`${parentType}Id`] as string };
+}
+
+/** Changes are applied in ascending rank. A boat's tombstone follows the sessions that left it. */
+export function getTransferRank(entityType: EntityType, isDeleted: boolean): number {
+  return entityType === 'boat' && isDeleted
+    ? ENTITY_TYPES.length
+    : ENTITY_TYPES.indexOf(entityType);
+}
+
+export function includesAnalysisInput(entityType: EntityType, fieldNames: string[]): boolean {
+  const inputs: string[] | 'all' = ENTITY_RULES[entityType].analysisInputs;
+  return fieldNames.some((fieldName) => inputs === 'all' || inputs.includes(fieldName));
+}
