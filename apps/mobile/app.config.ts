@@ -59,6 +59,7 @@ const config: ExpoConfig = {
 
   plugins: [
     './plugins/withBackgroundExecution',
+    './plugins/withFileTypes',
     ['expo-router', { sitemap: false }],
     [
       'expo-splash-screen',

@@ -1,32 +1,51 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Platform, Share } from 'react-native';
 
-import type { FilesPort, TextFile } from '@/ports/files';
+import type { Clock } from '@/ports/clock';
+import type { FilesPort, PickedFile } from '@/ports/files';
 
-function downloadFile({ name, mimeType, text }: TextFile): void {
+import { createMemoryFile, type FakeFiles, type SharedFile } from '../standIns/files';
+
+function downloadFile({ name, mimeType, parts }: SharedFile): void {
   const link = document.createElement('a');
-  link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+  link.href = URL.createObjectURL(new Blob(parts as BlobPart[], { type: mimeType }));
   link.download = name;
   link.click();
   URL.revokeObjectURL(link.href);
 }
 
-/** The system's file picker without react-native-fs, which Expo Go and browsers lack. */
-export function createDevFiles(): FilesPort {
-  return {
-    async pickFile() {
-      const asset = (await getDocumentAsync({ base64: false })).assets?.[0];
-      if (!asset) return null;
-      return {
-        name: asset.name,
-        byteCount: asset.size ?? 0,
-        readBytes: async () => new Uint8Array(await (await fetch(asset.uri)).arrayBuffer()),
-      };
-    },
+async function shareText({ name, parts }: SharedFile): Promise<void> {
+  if (parts.some((part) => typeof part !== 'string')) {
+    throw new Error(`${name} is binary, and the dev entry can share only text on a phone`);
+  }
+  await Share.share({ title: name, message: parts.join('') });
+}
 
-    async shareFile(file) {
-      if (Platform.OS === 'web') downloadFile(file);
-      else await Share.share({ title: file.name, message: file.text });
+async function pickDocuments(options: { multiple: boolean }): Promise<PickedFile[]> {
+  const { assets } = await getDocumentAsync({ ...options, base64: false });
+  return Promise.all(
+    (assets ?? []).map(async ({ name, uri }) =>
+      createMemoryFile(name, new Uint8Array(await (await fetch(uri)).arrayBuffer())),
+    ),
+  );
+}
+
+/** The system's file picker without react-native-fs, which Expo Go and browsers lack. */
+export function createDevFiles(fakeFiles: FakeFiles, clock: Clock): FilesPort {
+  return {
+    pickFile: async () => (await pickDocuments({ multiple: false })).at(0) ?? null,
+    pickFiles: () => pickDocuments({ multiple: true }),
+    subscribeToReceivedFiles: fakeFiles.subscribeToReceivedFiles,
+
+    async shareFile(file, signal) {
+      const parts = [];
+      for (const part of file.parts) {
+        parts.push(part);
+        await clock.yieldToUi();
+        if (signal?.aborted) return;
+      }
+      if (Platform.OS === 'web') downloadFile({ ...file, parts });
+      else await shareText({ ...file, parts });
     },
   };
 }

@@ -41,7 +41,7 @@ export async function launchDevEnvironment(): Promise<DevEnvironment> {
   const services = await launchServices({
     ...standIns,
     audio: createAudioAdapter(standIns.crashReporter),
-    files: createDevFiles(),
+    files: createDevFiles(standIns.files, clock),
     PagerView: ScrollPager,
   });
   const playback = launchPlayback({ clock, services, standIns });

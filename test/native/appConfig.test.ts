@@ -50,6 +50,13 @@ function listPermissions({ manifest }, { isRemoved }) {
     .sort();
 }
 
+/** Returns the attributes of each `<data>` in the main activity's filters for `action`. */
+function listIntentData({ manifest }, action) {
+  return manifest.application[0].activity[0]['intent-filter']
+    .filter((filter) => filter.action[0].$['android:name'] === `android.intent.action.${action}`)
+    .flatMap((filter) => filter.data.map(({ $ }) => $));
+}
+
 function listFirebasePackages({ linkedPackages }) {
   return linkedPackages.filter((name) => name.includes('firebase')).sort();
 }
@@ -108,6 +115,45 @@ describe('without any setting', () => {
       NSLocationWhenInUseUsageDescription: expect.stringContaining('track and speed'),
       NSMotionUsageDescription: expect.stringContaining('heel'),
     });
+  });
+
+  test.each(['VIEW', 'SEND', 'SEND_MULTIPLE'])(
+    'AndroidManifest accepts %s of a track',
+    (action) => {
+      expect(listIntentData(project, action)).toEqual(
+        expect.arrayContaining([
+          { 'android:mimeType': 'application/gpx+xml' },
+          { 'android:mimeType': 'application/octet-stream' },
+        ]),
+      );
+    },
+  );
+
+  test('AndroidManifest opens only deep links and content URLs', () => {
+    const schemes = listIntentData(project, 'VIEW').flatMap((data) => data['android:scheme'] ?? []);
+
+    expect(schemes).toEqual(['luffline', 'content']);
+  });
+
+  test.each(['gpx', 'fit', 'tcx', 'kml', 'kmz', 'vkx', 'nmea', 'luffline'])(
+    'Info.plist opens .%s files',
+    (extension) => {
+      const { infoPlist } = project;
+      const { UTTypeIdentifier } = [
+        ...infoPlist.UTImportedTypeDeclarations,
+        ...infoPlist.UTExportedTypeDeclarations,
+      ].find((type) =>
+        type.UTTypeTagSpecification['public.filename-extension'].includes(extension),
+      );
+
+      expect(infoPlist.CFBundleDocumentTypes.flatMap((type) => type.LSItemContentTypes)).toContain(
+        UTTypeIdentifier,
+      );
+    },
+  );
+
+  test('Info.plist requests a copy of an opened file', () => {
+    expect(project.infoPlist.LSSupportsOpeningDocumentsInPlace).toBe(false);
   });
 
   test('the iOS app has no entitlement', () => {

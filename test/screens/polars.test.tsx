@@ -156,7 +156,7 @@ describe('editor', () => {
     await pressControl('Export as CSV');
 
     expect(phone.standIns.files.sharedFiles).toEqual([
-      { name: 'Class-polar.csv', mimeType: 'text/csv', text: 'TWA\\TWS;6;12\r\n90;5;7\r\n' },
+      { name: 'Class-polar.csv', mimeType: 'text/csv', parts: ['TWA\\TWS;6;12\r\n90;5;7\r\n'] },
     ]);
   });
 

@@ -34,7 +34,7 @@ export function createPolarTransfer({
       files.shareFile({
         name: createFileName(name, 'csv'),
         mimeType: 'text/csv',
-        text: formatPolarCsv(grid),
+        parts: [formatPolarCsv(grid)],
       }),
   };
 }

@@ -95,7 +95,7 @@ export function createGpxTransfer({
       await files.shareFile({
         name: createFileName(name, 'gpx'),
         mimeType: 'application/gpx+xml',
-        text: serializeGpx({ name, trackPoints: tracks.listPoints(id) }),
+        parts: [serializeGpx({ name, trackPoints: tracks.listPoints(id) })],
       });
     },
   };
