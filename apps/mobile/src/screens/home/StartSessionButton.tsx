@@ -9,7 +9,7 @@ import { useAction } from '@/hooks/useAction';
 import { useActiveBoat } from '@/hooks/useBoats';
 import { useLocationAccess, useRecorderState } from '@/hooks/useRecording';
 import { useServices } from '@/hooks/useServices';
-import { hasErrorCode } from '@/services/account/apiErrors';
+import { hasErrorCode } from '@/services/api/apiErrors';
 import { isPreciseAccess } from '@/services/recording/sensorController';
 
 export function StartSessionButton(): ReactElement {

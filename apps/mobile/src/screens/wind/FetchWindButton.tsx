@@ -9,7 +9,7 @@ import { useAction } from '@/hooks/useAction';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useQuery } from '@/hooks/useQuery';
 import { useServices } from '@/hooks/useServices';
-import { CLIENT_ERROR_CODES, hasErrorCode } from '@/services/account/apiErrors';
+import { CLIENT_ERROR_CODES, hasErrorCode } from '@/services/api/apiErrors';
 import { describeError } from '@/services/errors';
 import type { IdentifiedWindRecord } from '@/store/presetWindStore';
 import type { touchTargets } from '@/theme';

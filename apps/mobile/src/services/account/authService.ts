@@ -8,8 +8,8 @@ import {
 } from '@luffline/protocol';
 
 import type { ServiceContext } from '../context';
-import type { ApiClient } from './apiClient';
-import { hasErrorCode, isTransientError } from './apiErrors';
+import type { ApiClient } from '../api/apiClient';
+import { hasErrorCode, isTransientError } from '../api/apiErrors';
 import type { Credentials } from './credentials';
 import type { PurchaseService } from './purchaseService';
 

@@ -4,8 +4,8 @@ import { API_ERROR_CODES, type LoginResponse } from '@luffline/protocol';
 import { createAuthStore, type AuthStore } from '@/store/authStore';
 
 import type { ServiceContext } from '../context';
-import type { ApiClient } from './apiClient';
-import { CLIENT_ERROR_CODES, hasErrorCode } from './apiErrors';
+import type { ApiClient } from '../api/apiClient';
+import { CLIENT_ERROR_CODES, hasErrorCode } from '../api/apiErrors';
 
 /** Keeps the signed-in account and its token. */
 export interface Credentials {

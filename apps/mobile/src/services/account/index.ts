@@ -1,12 +1,12 @@
 import { createUpgradeStore, type UpgradeStore } from '@/store/upgradeStore';
 
 import type { ServiceContext } from '../context';
-import { createApiClient, type ApiClient } from './apiClient';
+import { createApiClient, type ApiClient } from '../api/apiClient';
 import { createAuthService, type AuthService } from './authService';
 import { loadCredentials, type Credentials } from './credentials';
 import { launchEntitlementService, type EntitlementService } from './entitlementService';
 import { launchPurchaseService, type PurchaseService } from './purchaseService';
-import { launchRequestQueue, type RequestQueue } from './requestQueue';
+import { launchRequestQueue, type RequestQueue } from '../api/requestQueue';
 import { launchSyncService, type SyncService } from './sync/syncService';
 
 export interface AccountServices {

@@ -3,11 +3,11 @@ import { entitlementSchema, type Entitlement } from '@luffline/protocol';
 import type { StoreSubscription } from '@/ports/billing';
 
 import type { ServiceContext } from '../context';
-import type { ApiClient } from './apiClient';
-import { isTransientError } from './apiErrors';
+import type { ApiClient } from '../api/apiClient';
+import { isTransientError } from '../api/apiErrors';
 import type { Credentials } from './credentials';
 import type { EntitlementService } from './entitlementService';
-import type { RequestQueue } from './requestQueue';
+import type { RequestQueue } from '../api/requestQueue';
 
 /** The server asks the store before it responds. */
 const RECEIPT_TIMEOUT_MS = 30_000;

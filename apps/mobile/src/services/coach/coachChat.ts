@@ -9,9 +9,9 @@ import {
 
 import type { CoachMessage, Session } from '@/database/schema';
 
-import type { ApiClient } from '../account/apiClient';
-import type { QueuedRequest } from '../account/requestChannel';
-import type { RequestQueue } from '../account/requestQueue';
+import type { ApiClient } from '../api/apiClient';
+import type { QueuedRequest } from '../api/requestChannel';
+import type { RequestQueue } from '../api/requestQueue';
 import type { ServiceContext } from '../context';
 
 const REQUEST_TIMEOUT_MS = (MAX_COACH_MODEL_TIMEOUT_S + 10) * 1000;

@@ -2,8 +2,8 @@ import { CodedError, type MarineRecord } from '@luffline/core';
 import { marineResponseSchema } from '@luffline/protocol';
 
 import type { AccountServices } from '../account';
-import type { ApiClient } from '../account/apiClient';
-import type { QueuedRequest } from '../account/requestChannel';
+import type { ApiClient } from '../api/apiClient';
+import type { QueuedRequest } from '../api/requestChannel';
 import type { ServiceContext } from '../context';
 import { isSessionMissing } from './sessionLookup';
 import { listTrackIntervals } from './trackIntervals';

@@ -4,8 +4,8 @@ import { windResponseSchema, type WindQuery } from '@luffline/protocol';
 import type { IdentifiedWindRecord } from '@/store/presetWindStore';
 
 import type { AccountServices } from '../account';
-import { isTransientError } from '../account/apiErrors';
-import type { QueuedRequest } from '../account/requestChannel';
+import { isTransientError } from '../api/apiErrors';
+import type { QueuedRequest } from '../api/requestChannel';
 import type { ServiceContext } from '../context';
 import { findFinishedSession, isSessionMissing } from './sessionLookup';
 import { listTrackIntervals, roundPosition } from './trackIntervals';

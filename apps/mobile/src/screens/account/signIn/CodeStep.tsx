@@ -10,7 +10,7 @@ import { Text } from '@/components/Text';
 import { useCodeForm } from '@/hooks/forms/useCodeForm';
 import { useAction } from '@/hooks/useAction';
 import { useToast } from '@/hooks/useToast';
-import { hasErrorCode } from '@/services/account/apiErrors';
+import { hasErrorCode } from '@/services/api/apiErrors';
 
 interface CodeStepProps {
   email: string;

@@ -10,7 +10,7 @@ import { SwitchRow } from '@/components/SwitchRow';
 import { Text } from '@/components/Text';
 import type { CredentialValues, SignInMode } from '@/hooks/forms/useCredentialsForm';
 import { useAction } from '@/hooks/useAction';
-import { hasErrorCode } from '@/services/account/apiErrors';
+import { hasErrorCode } from '@/services/api/apiErrors';
 
 interface CredentialsStepProps {
   mode: SignInMode;

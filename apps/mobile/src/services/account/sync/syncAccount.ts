@@ -1,6 +1,6 @@
 import { API_ERROR_CODES } from '@luffline/protocol';
 
-import { hasErrorCode } from '../apiErrors';
+import { hasErrorCode } from '../../api/apiErrors';
 import { downloadRows } from './downloadRows';
 import type { SyncRun } from './syncRun';
 import { readNextBatch } from './uploadBatch';

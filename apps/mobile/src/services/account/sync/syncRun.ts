@@ -1,7 +1,7 @@
 import type { SyncProgress } from '@/store/syncStore';
 
 import type { ServiceContext } from '../../context';
-import type { ApiClient } from '../apiClient';
+import type { ApiClient } from '../../api/apiClient';
 
 /** The context of one attempt to sync one account. */
 export interface SyncRun extends Pick<ServiceContext, 'ports' | 'repositories'> {

@@ -5,9 +5,9 @@ import type { EntitlementStore } from '@/store/entitlementStore';
 import { createSyncStore, type SyncStore } from '@/store/syncStore';
 
 import type { ServiceContext } from '../../context';
-import type { ApiClient } from '../apiClient';
+import type { ApiClient } from '../../api/apiClient';
 import type { Credentials } from '../credentials';
-import type { RequestQueue } from '../requestQueue';
+import type { RequestQueue } from '../../api/requestQueue';
 import { requeueFailedRows, syncAccount } from './syncAccount';
 import type { SyncRun } from './syncRun';
 import { readDeletionBatch } from './uploadBatch';

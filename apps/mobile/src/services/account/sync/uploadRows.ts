@@ -1,6 +1,6 @@
 import { API_ERROR_CODES } from '@luffline/protocol';
 
-import { hasErrorCode } from '../apiErrors';
+import { hasErrorCode } from '../../api/apiErrors';
 import type { SyncRun } from './syncRun';
 import type { UploadBatch } from './uploadBatch';
 

@@ -1,11 +1,11 @@
 import { API_ERROR_CODES } from '@luffline/protocol';
 
+import type { AuthStore } from '@/store/authStore';
 import type { EntitlementStore } from '@/store/entitlementStore';
 
 import type { ServiceContext } from '../context';
 import type { ApiClient } from './apiClient';
 import { hasErrorCode } from './apiErrors';
-import type { Credentials } from './credentials';
 import { createRequestChannel, type RequestChannel } from './requestChannel';
 
 export interface RequestHandler<Payload> {
@@ -30,7 +30,7 @@ export interface RequestQueue {
 
 interface QueueDependencies extends Pick<ServiceContext, 'ports' | 'repositories'> {
   api: ApiClient;
-  credentials: Credentials;
+  credentials: { store: AuthStore; getAccountId(): string; createAccountApi(): ApiClient };
   entitlementStore: EntitlementStore;
   /** Called when the server's 403 contradicts the cached entitlement. */
   onProRequired(): void;
