@@ -16,4 +16,5 @@ export * from './replay';
 export * from './start';
 export * from './track';
 export * from './trackChunk/trackChunk';
+export * from './trackImport';
 export * from './wind';

@@ -1,0 +1,2 @@
+export type { SessionDetails } from './sessionDetails';
+export * from './types';
