@@ -65,7 +65,7 @@ function saveSession(
   const { name, twdDeg, twsKn } = plan;
   const startT = calculateStartT(boat, plan);
   const { trackPoints, races } = simulateSession(plan, startT);
-  const sessionId = sessions.gpx.importTrack({ name, boatId: boat.id, trackPoints });
+  const sessionId = sessions.library.createSession({ name, boatId: boat.id, trackPoints });
   // A rival's track arrives as a GPX file, which has no wind or races.
   if (plan.isRival) return;
 

@@ -180,7 +180,7 @@ describe('states', () => {
     jest.spyOn(phone.clock, 'yieldToUi').mockReturnValue(new Promise(() => {}));
     const track = { name: 'Sail', boatId: seedBoat(phone), trackPoints: buildTrack(buildBeat(1)) };
 
-    await renderApp(phone, `/sessions/${phone.services.sessions.gpx.importTrack(track)}`);
+    await renderApp(phone, `/sessions/${phone.services.sessions.library.createSession(track)}`);
 
     expect(screen.getByText('Analysing your sail…')).toBeOnTheScreen();
   });

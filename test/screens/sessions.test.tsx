@@ -75,7 +75,7 @@ test('filters a long list by name, ignoring case', async () => {
   await seedSession(phone, { name: 'Nationals' });
   await renderApp(phone, '/sessions');
 
-  await fillField('Search by name or boat', 'nation');
+  await fillField('Search names, boats and notes', 'nation');
 
   expect(screen.getByText(/Training|Nationals/)).toHaveTextContent('Nationals');
 });

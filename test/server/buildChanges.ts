@@ -53,6 +53,7 @@ export const DEFAULT_PAYLOADS: { [Type in EntityType]: EntityPayload<Type> } = {
     sequenceStartT: null,
     startLineId: null,
   },
+  sessionNote: { sessionId: 'session-1', field: 'result', text: '3rd of 22', createdAt: 1000 },
   coachMessage: {
     sessionId: 'session-1',
     role: 'user',

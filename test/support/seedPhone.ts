@@ -21,7 +21,7 @@ export function seedBoat({ services }: TestPhone, details: Partial<BoatDetails> 
 /** Stores and processes a session, by default one tack by the active boat. Returns its id. */
 export async function seedSession(phone: TestPhone, seed: SessionSeed = {}) {
   const { boats, ports, repositories, sessions } = phone.services;
-  const sessionId = sessions.gpx.importTrack({
+  const sessionId = sessions.library.createSession({
     name: seed.name ?? 'Club race',
     boatId: seed.boatId ?? boats.findActiveBoat()?.id ?? seedBoat(phone),
     trackPoints: seed.trackPoints ?? buildTackTrack(),

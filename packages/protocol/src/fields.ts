@@ -13,3 +13,16 @@ export const classNameSchema = createTextSchema(40);
 export const hullTypeSchema = z.enum(['keelboat', 'dinghy']);
 export const twdDegSchema = z.number('common.validation.twd').min(0).lt(360);
 export const twsKnSchema = z.number('common.validation.tws').min(0).max(60);
+
+const noteTextSchema = z.string().trim().max(4000, 'notes.tooLong');
+
+/** What a sailor writes about a session. A field without text is an empty string. */
+export const noteTextsSchema = z.object({
+  result: createTextSchema(80),
+  notes: noteTextSchema,
+  rigSettings: noteTextSchema,
+});
+export const NOTE_FIELDS = noteTextsSchema.keyof().options;
+
+export type NoteTexts = z.infer<typeof noteTextsSchema>;
+export type NoteField = keyof NoteTexts;

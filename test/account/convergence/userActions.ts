@@ -46,7 +46,7 @@ export function listUserActions({ phone, history, stepIndex, targetIndex }: Acti
   function addSession(boatId: string) {
     // Every fifth track spans two chunks.
     const trackPoints = buildStraightTrack(stepIndex % 5 === 0 ? 3700 : 20, stepIndex);
-    const sessionId = phone.services.sessions.gpx.importTrack({ name, boatId, trackPoints });
+    const sessionId = phone.services.sessions.library.createSession({ name, boatId, trackPoints });
     history.tracksBySessionId.set(sessionId, JSON.stringify(tracks.listPoints(sessionId)));
   }
 

@@ -10,6 +10,7 @@ import {
   marineRecords,
   polars,
   races,
+  sessionNotes,
   sessions,
   startLines,
   timerSequences,
@@ -36,6 +37,7 @@ export const ENTITY_TABLES: Record<EntityType, SQLiteTable & { id: SQLiteColumn 
   marineRecord: marineRecords,
   startLine: startLines,
   race: races,
+  sessionNote: sessionNotes,
   coachMessage: coachMessages,
 };
 

@@ -1,5 +1,6 @@
 import type { Session } from '@/database/schema';
 
+import { useBoats } from './useBoats';
 import { useQuery } from './useQuery';
 
 /** Returns null for a session that is unknown or deleted. */
@@ -17,4 +18,14 @@ export function useFinishedSession(sessionId: string): Session | null {
 /** Finished sessions, newest first. */
 export function useSessions(boatId?: string): Session[] {
   return useQuery(({ sessions }) => sessions.listSessions(boatId), [boatId]);
+}
+
+/** Finished sessions, newest first, divided between the sailor's boats and the rivals'. */
+export function useSessionsByOwner(): Record<'own' | 'rivals', Session[]> {
+  const sessions = useSessions();
+  const rivalIds = new Set(useBoats().flatMap(({ id, isRival }) => (isRival ? id : [])));
+  return {
+    own: sessions.filter(({ boatId }) => !rivalIds.has(boatId)),
+    rivals: sessions.filter(({ boatId }) => rivalIds.has(boatId)),
+  };
 }

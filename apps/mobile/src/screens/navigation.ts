@@ -11,3 +11,7 @@ export function openWindEntry(sessionId: string): void {
 export function openPolars(boatId: string): void {
   router.navigate(`/boats/${boatId}/polars`);
 }
+
+export function openNotes(sessionId: string): void {
+  router.navigate(`/sessions/${sessionId}/notes`);
+}

@@ -53,6 +53,7 @@ export const ENTITY_RULES: { [Type in EntityType]: EntityRules<EntityPayload<Typ
   },
   startLine: { parentType: 'session', analysisInputs: [] },
   race: { parentType: 'session', analysisInputs: 'all', isDuplicate: isSameRace },
+  sessionNote: { parentType: 'session', analysisInputs: [] },
   coachMessage: { parentType: 'session', analysisInputs: [] },
 };
 

@@ -4,6 +4,7 @@ import {
   classNameSchema,
   hullTypeSchema,
   longNameSchema,
+  NOTE_FIELDS,
   shortNameSchema,
   twdDegSchema,
 } from '../fields';
@@ -82,6 +83,12 @@ export const ENTITY_PAYLOAD_SCHEMAS = {
     finishT: epochMsSchema.nullable(),
     sequenceStartT: epochMsSchema.nullable(),
     startLineId: idSchema.nullable(),
+  }),
+  sessionNote: z.object({
+    sessionId: idSchema,
+    field: z.enum(NOTE_FIELDS),
+    text: z.string().max(MAX_MESSAGE_LENGTH),
+    createdAt: epochMsSchema,
   }),
   coachMessage: z.object({
     sessionId: idSchema,

@@ -18,10 +18,10 @@ export function DuplicateSessionPrompt({
   onOpen,
 }: DuplicateSessionPromptProps): ReactElement {
   const { t } = useTranslation();
-  const { sessions } = useServices().repositories;
+  const { library } = useServices().sessions;
   const isDeleted = session.deletedAt !== null;
   const openAction = useAction(() => {
-    if (isDeleted) sessions.restoreSession(session.id);
+    if (isDeleted) library.restoreSession(session.id);
     onOpen(session.id);
   });
 

@@ -65,7 +65,7 @@ export function ImportForm({ preview, onDirtyChange, onImported }: ImportFormPro
     const { trackPoints } = preview;
     onImported(
       services.repositories.runTransaction(() =>
-        services.sessions.gpx.importTrack({ name, boatId: getBoatId(), trackPoints }),
+        services.sessions.library.createSession({ name, boatId: getBoatId(), trackPoints }),
       ),
     );
   }

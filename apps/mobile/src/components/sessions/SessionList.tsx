@@ -1,59 +1,68 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
-import type { Boat, Session } from '@/database/schema';
-import { useBoats } from '@/hooks/useBoats';
+import type { Session } from '@/database/schema';
+import { useQuery } from '@/hooks/useQuery';
+import { spacing } from '@/theme';
 
 import { Card } from '../Card';
 import { EmptyState } from '../EmptyState';
 import { Input } from '../forms/Input';
 import { SCREEN_CONTENT_STYLE } from '../Screen';
+import { searchSessions } from './searchSessions';
 import { SessionRow } from './SessionRow';
 
 interface SessionListProps {
   sessions: Session[];
+  /** Shown above the search field. */
+  header?: ReactNode;
   /** Returns a heading for the session's card. */
   getHeading?(session: Session): string | undefined;
   onPress(sessionId: string): void;
 }
 
-/** A shorter list fits on about one screen. */
-const MIN_SEARCHABLE_SESSION_COUNT = 8;
-
-function filterSessions(sessions: Session[], boats: Boat[], searchText: string): Session[] {
-  const matchesName = ({ name }: { name: string }): boolean =>
-    name.toLowerCase().includes(searchText.trim().toLowerCase());
-  const matchingBoatIds = new Set(boats.filter(matchesName).map((boat) => boat.id));
-  return sessions.filter((session) => matchesName(session) || matchingBoatIds.has(session.boatId));
-}
-
-/** A virtualised list that can be searched by session name or boat name. */
-export function SessionList({ sessions, getHeading, onPress }: SessionListProps): ReactElement {
+/** A virtualised list that can be searched by name, boat and notes. */
+export function SessionList({
+  sessions,
+  header,
+  getHeading,
+  onPress,
+}: SessionListProps): ReactElement {
   const { t } = useTranslation();
-  const boats = useBoats();
   const [searchText, setSearchText] = useState('');
-  const isSearchable = sessions.length >= MIN_SEARCHABLE_SESSION_COUNT || searchText !== '';
+  const matches = useQuery(
+    ({ boats, sessionNotes }) =>
+      searchSessions(sessions, searchText, {
+        boats: boats.listBoats(),
+        listNotes: sessionNotes.listRecords,
+      }),
+    [searchText, ...sessions.map(({ id }) => id)],
+  );
   const emptyKey = sessions.length === 0 ? 'empty' : 'noMatch';
 
   return (
     <FlatList
-      data={filterSessions(sessions, boats, searchText)}
+      data={matches}
+      keyExtractor={({ session }) => session.id}
       contentContainerStyle={SCREEN_CONTENT_STYLE}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={
-        isSearchable ? (
-          <Input
-            aria-label={t('sessions.search')}
-            placeholder={t('sessions.search')}
-            inputMode="search"
-            autoCorrect={false}
-            clearButtonMode="while-editing"
-            value={searchText}
-            onChangeText={setSearchText}
-          />
-        ) : null
+        <View style={styles.header}>
+          {header}
+          {sessions.length > 0 && (
+            <Input
+              aria-label={t('sessions.search')}
+              placeholder={t('sessions.search')}
+              inputMode="search"
+              autoCorrect={false}
+              clearButtonMode="while-editing"
+              value={searchText}
+              onChangeText={setSearchText}
+            />
+          )}
+        </View>
       }
       ListEmptyComponent={
         <EmptyState
@@ -62,11 +71,13 @@ export function SessionList({ sessions, getHeading, onPress }: SessionListProps)
           message={t(`sessions.${emptyKey}.message`)}
         />
       }
-      renderItem={({ item }) => (
-        <Card variant="list" title={getHeading?.(item)}>
-          <SessionRow session={item} onPress={() => onPress(item.id)} />
+      renderItem={({ item: { session, excerpt } }) => (
+        <Card variant="list" title={getHeading?.(session)}>
+          <SessionRow session={session} excerpt={excerpt} onPress={() => onPress(session.id)} />
         </Card>
       )}
     />
   );
 }
+
+const styles = StyleSheet.create({ header: { gap: spacing.md } });

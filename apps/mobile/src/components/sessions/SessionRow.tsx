@@ -6,13 +6,17 @@ import { useTranslation } from 'react-i18next';
 import type { Session } from '@/database/schema';
 import { useBoat } from '@/hooks/useBoats';
 import { useQuery } from '@/hooks/useQuery';
+import { useSessionNotes } from '@/hooks/useSessionNotes';
 import { formatBearing, formatNumber, formatTime, joinDetails } from '@/i18n/format';
+import { mergeNotes } from '@/services/sessions/notesService';
 
 import { ListRow } from '../ListRow';
 import { TrackThumbnail } from './TrackThumbnail';
 
 interface SessionRowProps {
   session: Session;
+  /** The part of the notes that a search matched. */
+  excerpt?: string;
   onPress?(): void;
 }
 
@@ -22,10 +26,12 @@ function describeWind({ twdDeg, twsKn, source }: SessionWind, t: TFunction): str
   return t(twsKn === null ? 'sessions.row.windDirection' : 'sessions.row.wind', values);
 }
 
-export function SessionRow({ session, onPress }: SessionRowProps): ReactElement {
+export function SessionRow({ session, excerpt, onPress }: SessionRowProps): ReactElement {
   const { t } = useTranslation();
   const boat = useBoat(session.boatId);
   const overview = useQuery(({ analyses }) => analyses.findOverview(session.id), [session.id]);
+  const { result } = mergeNotes(useSessionNotes(session.id));
+  const heading = joinDetails([formatTime(session.startedAt, 'date'), boat?.name, result]);
   const metrics = overview
     ? joinDetails([
         t('sessions.row.distance', { distance: formatNumber(session.distanceNm, 1) }),
@@ -36,7 +42,7 @@ export function SessionRow({ session, onPress }: SessionRowProps): ReactElement 
   return (
     <ListRow
       title={session.name}
-      subtitle={`${joinDetails([formatTime(session.startedAt, 'date'), boat?.name])}\n${metrics}`}
+      subtitle={[heading, metrics, excerpt].filter(Boolean).join('\n')}
       leading={<TrackThumbnail vertices={overview?.thumbnail ?? []} />}
       onPress={onPress}
     />

@@ -2,10 +2,12 @@ import {
   coachMessages,
   marineRecords,
   races,
+  sessionNotes,
   startLines,
   windRecords,
   type CoachMessage,
   type Race,
+  type SessionNote,
   type StoredMarineRecord,
   type StoredStartLine,
   type StoredWindRecord,
@@ -38,6 +40,7 @@ export interface Repositories {
   polars: PolarRepository;
   progress: ProgressRepository;
   races: SessionRecordRepository<Race>;
+  sessionNotes: SessionRecordRepository<SessionNote>;
   sessions: SessionRepository;
   startLines: SessionRecordRepository<StoredStartLine>;
   sync: SyncRepositories;
@@ -67,6 +70,11 @@ export function createRepositories(context: RepositoryContext): Repositories {
       table: races,
       timeColumn: races.gunT,
       entityType: 'race',
+    }),
+    sessionNotes: createSessionRecordRepository(context, {
+      table: sessionNotes,
+      timeColumn: sessionNotes.createdAt,
+      entityType: 'sessionNote',
     }),
     sessions: createSessionRepository(context),
     startLines: createSessionRecordRepository(context, {

@@ -8,6 +8,7 @@ import { compare } from './compare';
 import { home } from './home';
 import { live } from './live';
 import { metrics } from './metrics';
+import { notes } from './notes';
 import { onboarding } from './onboarding';
 import { polars } from './polars';
 import { pro } from './pro';
@@ -32,6 +33,7 @@ export const en = {
   home,
   live,
   metrics,
+  notes,
   onboarding,
   polars,
   pro,

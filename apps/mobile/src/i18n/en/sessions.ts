@@ -5,8 +5,12 @@ export const sessions = {
     message: 'Record a sail from Home, or import a GPX track from a watch or plotter.',
   },
   compare: 'Compare',
-  search: 'Search by name or boat',
-  noMatch: { title: 'No match', message: 'Try part of the name of a session or a boat.' },
+  owner: { label: 'Whose sessions', own: 'Yours ({{count}})', rivals: 'Rivals ({{count}})' },
+  search: 'Search names, boats and notes',
+  noMatch: {
+    title: 'No match',
+    message: 'Try a word from a session’s name, boat, result or notes.',
+  },
   row: {
     distance: '{{distance}}\u00A0nm',
     windDirection: '{{twd}}°',

@@ -9,7 +9,7 @@ import { useGpxImport } from '@/components/gpxImport/useGpxImport';
 import { Screen } from '@/components/Screen';
 import { SessionRow } from '@/components/sessions/SessionRow';
 import { useRecorderState } from '@/hooks/useRecording';
-import { useSessions } from '@/hooks/useSession';
+import { useSessionsByOwner } from '@/hooks/useSession';
 
 import { openSummary } from '../navigation';
 import { ActiveBoatCard } from './ActiveBoatCard';
@@ -20,7 +20,7 @@ const RECENT_SESSION_COUNT = 3;
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
-  const recentSessions = useSessions().slice(0, RECENT_SESSION_COUNT);
+  const recentSessions = useSessionsByOwner().own.slice(0, RECENT_SESSION_COUNT);
   const isIdle = useRecorderState((state) => state.status === 'idle');
   const gpxImport = useGpxImport(openSummary);
 

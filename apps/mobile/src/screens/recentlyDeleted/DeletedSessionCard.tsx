@@ -16,15 +16,15 @@ import { spacing } from '@/theme';
 
 export function DeletedSessionCard({ session }: { session: Session }): ReactElement {
   const { t } = useTranslation();
-  const { ports, repositories } = useServices();
+  const { ports, sessions } = useServices();
   const showToast = useToast();
   const [isConfirming, setIsConfirming] = useState(false);
   const nowMs = ports.clock.getTimeMs();
   const dayCount = countDaysUntilPurge(session.deletedAt ?? nowMs, nowMs);
 
-  const purgeAction = useAction(() => repositories.sessions.purgeSession(session.id));
+  const purgeAction = useAction(() => sessions.library.purgeSession(session.id));
   const restoreAction = useAction(() => {
-    repositories.sessions.restoreSession(session.id);
+    sessions.library.restoreSession(session.id);
     showToast({ message: t('sessions.deleted.restored', { name: session.name }) });
   });
 

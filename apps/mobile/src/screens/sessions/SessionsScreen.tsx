@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
@@ -7,15 +7,24 @@ import { useGpxImport } from '@/components/gpxImport/useGpxImport';
 import { Grid } from '@/components/Grid';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
+import { SegmentedControl } from '@/components/SegmentedControl';
 import { SessionList } from '@/components/sessions/SessionList';
 import { useIsPro } from '@/hooks/usePro';
-import { useSessions } from '@/hooks/useSession';
+import { useSessionsByOwner } from '@/hooks/useSession';
 
 import { openSummary } from '../navigation';
 
+const OWNERS = ['own', 'rivals'] as const;
+
+type Owner = (typeof OWNERS)[number];
+
 export function SessionsScreen(): ReactElement {
   const { t } = useTranslation();
-  const sessions = useSessions();
+  const sessions = useSessionsByOwner();
+  const [selectedOwner, setSelectedOwner] = useState<Owner | null>(null);
+  const hasRivals = sessions.rivals.length > 0;
+  const defaultOwner = sessions.own.length > 0 ? 'own' : 'rivals';
+  const owner = hasRivals ? (selectedOwner ?? defaultOwner) : 'own';
   const isPro = useIsPro();
   const gpxImport = useGpxImport(openSummary);
 
@@ -47,7 +56,23 @@ export function SessionsScreen(): ReactElement {
         </Grid>
       }
     >
-      <SessionList sessions={sessions} onPress={openSummary} />
+      <SessionList
+        sessions={sessions[owner]}
+        header={
+          hasRivals && (
+            <SegmentedControl
+              label={t('sessions.owner.label')}
+              options={OWNERS.map((value) => ({
+                value,
+                label: t(`sessions.owner.${value}`, { count: sessions[value].length }),
+              }))}
+              value={owner}
+              onChange={setSelectedOwner}
+            />
+          )
+        }
+        onPress={openSummary}
+      />
       {gpxImport.sheet}
     </Screen>
   );

@@ -30,8 +30,6 @@ export interface GpxTransfer {
     file: PickedFile,
     options: { signal: AbortSignal; onProgress(fraction: number): void },
   ): Promise<GpxPreview | null>;
-  /** Stores a complete, non-empty track as a finished session, and returns the session's id. */
-  importTrack(track: { name: string; boatId: string; trackPoints: TrackPoint[] }): string;
   exportSession(session: Session): Promise<void>;
 }
 
@@ -39,8 +37,8 @@ export interface GpxTransfer {
 const PARSER_STEPS_PER_YIELD = 8;
 
 export function createGpxTransfer({
-  ports: { clock, files, ids },
-  repositories: { runTransaction, sessions, tracks },
+  ports: { clock, files },
+  repositories: { sessions, tracks },
 }: Pick<ServiceContext, 'ports' | 'repositories'>): GpxTransfer {
   function createPreview(file: PickedFile, parsedGpx: ParsedGpx): GpxPreview {
     const { name, trackPoints, skippedPointCount } = parsedGpx;
@@ -77,17 +75,6 @@ export function createGpxTransfer({
         }
       }
       return null;
-    },
-
-    importTrack({ name, boatId, trackPoints }) {
-      const id = ids.createId();
-      const startedAt = trackPoints[0].t;
-      const endedAt = trackPoints[trackPoints.length - 1].t;
-      runTransaction(() => {
-        sessions.insertSession({ id, boatId, name, startedAt, endedAt, state: 'finished' });
-        tracks.insertTrack(id, trackPoints);
-      });
-      return id;
     },
 
     async exportSession({ id, name }) {

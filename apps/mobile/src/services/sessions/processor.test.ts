@@ -3,7 +3,7 @@ import { launchTestPhone } from '@test/support/launchTestPhone';
 import { seedBoat, seedSession } from '@test/support/seedPhone';
 
 function importWithoutProcessing(phone) {
-  return phone.services.sessions.gpx.importTrack({
+  return phone.services.sessions.library.createSession({
     name: 'Race',
     boatId: seedBoat(phone),
     trackPoints: buildTackTrack(),

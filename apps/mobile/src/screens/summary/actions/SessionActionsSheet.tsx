@@ -1,18 +1,17 @@
 import type { HeadingSource } from '@luffline/core';
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BoatPicker } from '@/components/boats/BoatPicker';
+import { BoatChooser } from '@/components/boats/BoatChooser';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { TextField } from '@/components/forms/TextField';
 import { ListRow } from '@/components/ListRow';
 import { Sheet } from '@/components/Sheet';
 import type { Session } from '@/database/schema';
+import { useBoatForm } from '@/hooks/forms/useBoatForm';
 import { useSessionNameForm } from '@/hooks/forms/useSessionNameForm';
 import { useAction } from '@/hooks/useAction';
-import { useBoats } from '@/hooks/useBoats';
 import { useServices } from '@/hooks/useServices';
 
 import { ActionMenu, type ActionForm } from './ActionMenu';
@@ -22,33 +21,35 @@ interface SessionActionsSheetProps {
   onClose(): void;
 }
 
-type SessionEdit = Partial<Pick<Session, 'name' | 'boatId' | 'headingSource'>>;
+type SessionEdit = Partial<Pick<Session, 'name' | 'headingSource'>>;
 
 const HEADING_SOURCES: HeadingSource[] = ['course', 'compass'];
 
 /** The menu of actions, which the form of a chosen action replaces. */
 export function SessionActionsSheet({ session, onClose }: SessionActionsSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { repositories } = useServices();
-  const boats = useBoats();
+  const { boats, repositories, sessions } = useServices();
   const [form, setForm] = useState<ActionForm | null>(null);
   const nameForm = useSessionNameForm(session.name);
+  const newBoatForm = useBoatForm();
 
   const saveAction = useAction((edit: SessionEdit) => {
-    repositories.sessions.updateSession(session.id, edit);
+    sessions.library.updateSession(session.id, edit);
     onClose();
   });
   const submitName = (): Promise<void> => nameForm.handleSubmit(saveAction.run)();
 
-  function openBoatEditor(): void {
+  const moveAction = useAction((boatId: string) => {
+    repositories.sessions.updateSession(session.id, { boatId });
     onClose();
-    router.navigate('/boats/new');
-  }
+  });
 
   return (
     <Sheet
       title={t(`summary.actions.${form ?? 'title'}`)}
-      hasUnsavedChanges={nameForm.formState.isDirty}
+      hasUnsavedChanges={[nameForm, newBoatForm]
+        .map(({ formState }) => formState.isDirty)
+        .includes(true)}
       onClose={onClose}
     >
       {form === null && <ActionMenu session={session} onOpenForm={setForm} onClose={onClose} />}
@@ -66,11 +67,11 @@ export function SessionActionsSheet({ session, onClose }: SessionActionsSheetPro
         </>
       )}
       {form === 'changeBoat' && (
-        <BoatPicker
-          boats={boats}
+        <BoatChooser
           selectedBoatId={session.boatId}
-          onSelect={(boatId) => saveAction.run({ boatId })}
-          onAdd={openBoatEditor}
+          newBoatForm={newBoatForm}
+          onSelect={moveAction.run}
+          onAdd={(details) => moveAction.run(boats.createBoat(details))}
         />
       )}
       {form === 'heading' && (

@@ -9,12 +9,12 @@ import { useToast } from '@/hooks/useToast';
 /** Moves `session` to Recently deleted, leaves its screen, and offers Undo. */
 export function useSessionDeletion(session: Session): Action {
   const { t } = useTranslation();
-  const { ports, repositories } = useServices();
+  const { library } = useServices().sessions;
   const showToast = useToast();
-  const restoreAction = useAction(() => repositories.sessions.restoreSession(session.id));
+  const restoreAction = useAction(() => library.restoreSession(session.id));
 
   return useAction(() => {
-    repositories.sessions.deleteSession(session.id, ports.clock.getTimeMs());
+    library.deleteSession(session.id);
     if (router.canGoBack()) router.back();
     else router.replace('/sessions');
     showToast({
