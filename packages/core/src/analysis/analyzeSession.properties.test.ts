@@ -38,6 +38,11 @@ function analyzeRotatedSail(seed, angleDeg) {
   return buildReport(rotateTrack(trackPoints, angleDeg), { windRecords, polar: SIMULATOR_POLAR });
 }
 
+function estimateRotatedTwdDeg(seed, angleDeg) {
+  const { trackPoints } = simulateSail({ seed, origin: EQUATOR });
+  return buildReport(rotateTrack(trackPoints, angleDeg), { windRecords: [] }).estimatedTwdDeg;
+}
+
 /** Returns a matcher for every figure of `report` that is not a position or a true direction. */
 function matchRotationInvariants(report) {
   const excludedKeys = ['vertices', 'lat', 'lon', 'twdDeg', 'meanTwdDeg', 'estimatedTwdDeg'];
@@ -78,11 +83,11 @@ test('rotating a track and its wind together changes no result', () => {
 
 test('rotating a track rotates its estimated wind equally', () => {
   const property = fc.property(seedArbitrary, directionDegArbitrary, (seed, angleDeg) => {
-    const expectedDeg = analyzeRotatedSail(seed, 0).estimatedTwdDeg + angleDeg;
+    const expectedDeg = estimateRotatedTwdDeg(seed, 0) + angleDeg;
 
-    expect(
-      calculateSeparationDeg(analyzeRotatedSail(seed, angleDeg).estimatedTwdDeg, expectedDeg),
-    ).toBeCloseTo(0);
+    expect(calculateSeparationDeg(estimateRotatedTwdDeg(seed, angleDeg), expectedDeg)).toBeCloseTo(
+      0,
+    );
   });
 
   fc.assert(property, RUN_OPTIONS);

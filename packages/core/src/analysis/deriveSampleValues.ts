@@ -2,23 +2,10 @@ import { sliceManoeuvre } from '../manoeuvres/measureManoeuvre';
 import type { Manoeuvre } from '../manoeuvres/types';
 import type { PolarLookup } from '../polar/types';
 import { isUnderWay } from '../track/velocity';
-import type { WindResolver } from '../wind/types';
-import { calculateTwaDeg, calculateVmgKn, classifyPointOfSail } from '../wind/windAngles';
+import { classifyPointOfSail } from '../wind/windAngles';
 import type { Sample } from '../track/sample';
 
 // These functions assign to the samples, because copying a long track at each step is slow.
-
-export function assignWind(samples: Sample[], resolveWind: WindResolver): void {
-  for (const sample of samples) {
-    const wind = resolveWind(sample.t);
-    if (!wind) return;
-    sample.twdDeg = wind.twdDeg;
-    sample.twsKn = wind.twsKn;
-    if (sample.headingDeg === null) continue;
-    sample.twaDeg = calculateTwaDeg(sample.headingDeg, wind.twdDeg);
-    if (sample.sogKn !== null) sample.vmgKn = calculateVmgKn(sample.sogKn, sample.twaDeg);
-  }
-}
 
 export function assignTargets(samples: Sample[], polar: PolarLookup): void {
   for (const sample of samples) {

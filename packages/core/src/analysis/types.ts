@@ -3,17 +3,10 @@ import type { Manoeuvre } from '../manoeuvres/types';
 import type { PolarGrid } from '../polar/types';
 import type { Sample } from '../track/sample';
 import type { HeadingSource, TimeRange, TrackPoint } from '../track/types';
-import type {
-  PointOfSail,
-  ShiftAnalysis,
-  TackSide,
-  WindRecord,
-  WindRecordSource,
-} from '../wind/types';
+import type { PointOfSail, ShiftAnalysis, TackSide, WindInput, WindReport } from '../wind/types';
 
-export interface SessionInput {
+export interface SessionInput extends WindInput {
   trackPoints: TrackPoint[];
-  windRecords: WindRecord[];
   polar: PolarGrid | null;
   /** Defaults to `course`. */
   headingSource?: HeadingSource;
@@ -34,13 +27,6 @@ export interface SessionTotals {
   avgPctPolar: number | null;
 }
 
-/** The mean wind that the analysis used. */
-export interface SessionWind {
-  twdDeg: number;
-  twsKn: number | null;
-  source: WindRecordSource | 'estimated';
-}
-
 /** Mean heel and trim over one interval. Both are null where the phone was not levelled. */
 export interface HeelTrimPoint {
   /** The middle of the interval. */
@@ -51,11 +37,8 @@ export interface HeelTrimPoint {
 }
 
 /** Everything that Session Summary shows. Plain JSON, of a size that suits storing. */
-export interface SessionReport {
+export interface SessionReport extends WindReport {
   totals: SessionTotals;
-  wind: SessionWind | null;
-  /** Null when the track's evidence is weak. Computed whether or not wind records exist. */
-  estimatedTwdDeg: number | null;
   /** At most 2,000 vertices. */
   vertices: TrackVertex[];
   legs: Leg[];

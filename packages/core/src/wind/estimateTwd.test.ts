@@ -6,7 +6,7 @@ const RUN_HEADINGS_DEG = [250, 330, 250, 330, 250];
 const BEAT = buildCourse(BEAT_HEADINGS_DEG);
 
 function estimateTwdDeg(steps) {
-  return buildReport(buildTrack(steps)).estimatedTwdDeg;
+  return buildReport(buildTrack(steps), { windRecords: [] }).estimatedTwdDeg;
 }
 
 test('estimates the bisector of the tacks', () => {
@@ -14,7 +14,9 @@ test('estimates the bisector of the tacks', () => {
 });
 
 test('estimates from positions alone', () => {
-  expect(buildReport(removeVelocities(buildTrack(BEAT))).estimatedTwdDeg).toBeCloseTo(110, 0);
+  expect(
+    buildReport(removeVelocities(buildTrack(BEAT)), { windRecords: [] }).estimatedTwdDeg,
+  ).toBeCloseTo(110, 0);
 });
 
 test('prefers tacks to more numerous gybes that lose less speed', () => {

@@ -23,6 +23,63 @@ export type ResolvedWind = Omit<WindRecord, 't'>;
 /** Returns the wind at epoch milliseconds `t`, or null without wind records. */
 export type WindResolver = (t: number) => ResolvedWind | null;
 
+/** One point of a wind series. */
+export type WindPoint = Omit<WindRecord, 'source'>;
+
+/**
+ * Where the analysis got its wind direction. `track` follows the boat's tacks around a wind
+ * record, and `estimated` had no record to start from.
+ */
+export const WIND_SOURCES = [
+  'instrument',
+  'fleet',
+  'track',
+  'manual',
+  'observed',
+  'marine',
+  'estimated',
+] as const;
+
+export type WindSource = (typeof WIND_SOURCES)[number];
+
+export interface WindInput {
+  windRecords: WindRecord[];
+  /** Uses `windRecords`, if there are any, in place of every other source. */
+  isWindExact?: boolean;
+  /** The wind that boats sailing together share, in order of time. */
+  fleetWindSeries?: WindPoint[];
+}
+
+/** The wind direction that a track suggests by itself. */
+export interface WindEstimate {
+  /** Null when the evidence is weak or ambiguous. */
+  estimatedTwdDeg: number | null;
+  /** The estimate alone, or the two likeliest directions if it is ambiguous, likelier first. */
+  candidateTwdsDeg: number[];
+}
+
+/** How a track got its wind. It has an estimate only if no other source gave a direction. */
+export interface WindOrigin extends WindEstimate {
+  /** The source of most samples' direction. Null without a wind. */
+  source: WindSource | null;
+  resolveRecordedWind: WindResolver;
+}
+
+/** The mean wind that the analysis used. */
+export interface SessionWind {
+  twdDeg: number;
+  twsKn: number | null;
+  source: WindSource;
+}
+
+export interface WindReport extends WindEstimate {
+  wind: SessionWind | null;
+  /** The mean of the wind records, whether or not the analysis used them. */
+  recordedWind: ResolvedWind | null;
+  /** The mean wind of each minute that has samples. `t` is its middle sample's. */
+  windSeries: WindPoint[];
+}
+
 /** One interval of the shift timeline. Both angles are null where the wind is unknown. */
 export interface WindShift {
   /** The middle of the interval. */

@@ -9,23 +9,25 @@ test('has no wind without records', () => {
   expect(createWindResolver([])(0)).toBeNull();
 });
 
-test('interpolates between records in any order', () => {
-  expect(createWindResolver([LAST, FIRST])(2000)).toEqual({
-    twdDeg: 0,
-    twsKn: 9,
-    source: 'manual',
-  });
-});
-
 test.each([
   [0, 350],
+  [4999, 350],
+  [5000, 30],
   [9000, 30],
-])('holds the nearest direction at %d ms, outside the records', (t, expectedDeg) => {
-  expect(createWindResolver([FIRST, LAST])(t).twdDeg).toBe(expectedDeg);
+])('at %d ms gives the %d° of the record in effect', (t, expectedDeg) => {
+  expect(createWindResolver([LAST, FIRST])(t).twdDeg).toBe(expectedDeg);
 });
 
-test('ignores the model when the sailor has a record', () => {
+test('ignores a model record that follows a record of the sailor', () => {
   expect(createWindResolver([FIRST, MODELLED])(2000)).toMatchObject({ twdDeg: 350, twsKn: 8 });
+});
+
+test('keeps a fetched wind until the time of a later mark', () => {
+  expect(createWindResolver([MODELLED, LAST])(4999)).toEqual({
+    twdDeg: 180,
+    twsKn: 20,
+    source: 'marine',
+  });
 });
 
 test('takes speed from the model when the sailor gave only a direction', () => {
@@ -34,8 +36,8 @@ test('takes speed from the model when the sailor gave only a direction', () => {
   expect(resolveWind(2000)).toMatchObject({ twdDeg: 350, twsKn: 20 });
 });
 
-test('interpolates speed across a record that has none', () => {
+test('keeps the previous speed through a record that has none', () => {
   const resolveWind = createWindResolver([FIRST, { ...LAST, t: 3000, twsKn: null }, LAST]);
 
-  expect(resolveWind(3000).twsKn).toBe(10);
+  expect(resolveWind(3000).twsKn).toBe(8);
 });

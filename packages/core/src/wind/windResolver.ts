@@ -1,55 +1,33 @@
-import { interpolateDeg } from '../geometry';
 import { findIndexAtOrAfter } from '../track/timeSeries';
 import type { WindRecord, WindResolver } from './types';
 
-type SpeedRecord = WindRecord & { twsKn: number };
-
-/** Returns the sailor's records, or the model's if the sailor has none, in order of time. */
-function selectPreferredRecords<Item extends WindRecord>(records: readonly Item[]): Item[] {
-  const sailorRecords = records.filter(({ source }) => source !== 'marine');
-  return (sailorRecords.length > 0 ? sailorRecords : [...records]).sort(
-    (first, second) => first.t - second.t,
-  );
+/**
+ * Returns the records that take effect, in order of time. The model's apply only until the
+ * sailor's first, so a fetch that completes late never replaces what the sailor entered.
+ */
+export function selectEffectiveRecords(windRecords: readonly WindRecord[]): WindRecord[] {
+  const records = [...windRecords].sort((first, second) => first.t - second.t);
+  const firstSailorT = records.find(({ source }) => source !== 'marine')?.t ?? Infinity;
+  return records.filter(({ source, t }) => source !== 'marine' || t < firstSailorT);
 }
 
-/** Equivalent to `findTimeInterval`. This runs for every sample, and the shared one is slower. */
-function findInterval<Item extends WindRecord>(
-  records: Item[],
-  t: number,
-): { from: Item; to: Item; fraction: number } {
-  const index = findIndexAtOrAfter(records, t);
-  const from = records[Math.max(index - 1, 0)];
-  const to = records[Math.min(index, records.length - 1)];
-  return { from, to, fraction: from === to ? 0 : (t - from.t) / (to.t - from.t) };
-}
-
-function interpolateTwsKn(records: SpeedRecord[], t: number): number | null {
-  if (records.length === 0) return null;
-  const { from, to, fraction } = findInterval(records, t);
-  return from.twsKn + (to.twsKn - from.twsKn) * fraction;
+function findRecordInEffect(records: WindRecord[], t: number): WindRecord | undefined {
+  let nextIndex = findIndexAtOrAfter(records, t);
+  while (records.at(nextIndex)?.t === t) nextIndex += 1;
+  return records.at(Math.max(nextIndex - 1, 0));
 }
 
 /**
- * Interpolates direction and speed separately between `windRecords`, which may be in any order.
- * The first and last values hold outside their time range.
+ * Each of `windRecords`, which may be in any order, applies from its own time onward, and the first
+ * also applies before it. Direction and speed are resolved separately.
  */
 export function createWindResolver(windRecords: readonly WindRecord[]): WindResolver {
-  const directionRecords = selectPreferredRecords(windRecords);
-  const speedRecords = selectPreferredRecords(
-    windRecords.filter((record): record is SpeedRecord => record.twsKn !== null),
-  );
-  const resolveWind: WindResolver = (t) => {
-    if (directionRecords.length === 0) return null;
-    const { from, to, fraction } = findInterval(directionRecords, t);
-    return {
-      twdDeg: interpolateDeg(from.twdDeg, to.twdDeg, fraction),
-      twsKn: interpolateTwsKn(speedRecords, t),
-      source: fraction < 0.5 ? from.source : to.source,
-    };
+  const directionRecords = selectEffectiveRecords(windRecords);
+  const speedRecords = selectEffectiveRecords(windRecords.filter(({ twsKn }) => twsKn !== null));
+  return (t) => {
+    const record = findRecordInEffect(directionRecords, t);
+    if (!record) return null;
+    const twsKn = findRecordInEffect(speedRecords, t)?.twsKn ?? null;
+    return { twdDeg: record.twdDeg, twsKn, source: record.source };
   };
-  if (windRecords.length > 1) return resolveWind;
-
-  // Most sessions have one record, and the analysis resolves the wind for every sample.
-  const constantWind = resolveWind(0);
-  return () => constantWind;
 }

@@ -1,4 +1,4 @@
-import { CHECK_NAMES, TACK_SIDES, type Finding } from '@luffline/core';
+import { CHECK_NAMES, TACK_SIDES, WIND_SOURCES, type Finding } from '@luffline/core';
 import { z } from 'zod';
 
 import { createListSchema } from '../api/primitives';
@@ -146,7 +146,7 @@ const conditionsSchema = z.strictObject({
     .strictObject({
       twdDeg: directionSchema,
       twsKn: nullableValueSchema,
-      source: z.enum(['manual', 'observed', 'marine', 'estimated']),
+      source: z.enum(WIND_SOURCES),
     })
     .nullable(),
   /** From the furthest left to the furthest right, estimated from close-hauled courses. */

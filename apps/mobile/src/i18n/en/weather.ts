@@ -1,5 +1,8 @@
 export const weather = {
   sources: {
+    instrument: 'Your boat’s instruments',
+    fleet: 'The fleet’s courses',
+    track: 'Your tacks',
     manual: 'Entered by you',
     observed: 'Marked afloat',
     marine: 'Weather model',

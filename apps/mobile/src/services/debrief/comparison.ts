@@ -49,7 +49,16 @@ interface ComparisonDependencies {
   repositories: Pick<Repositories, 'polars' | 'races' | 'tracks' | 'windRecords'>;
 }
 
-const WIND_PRIORITIES = { none: 0, estimated: 1, marine: 2, manual: 3, observed: 3 };
+const WIND_PRIORITIES = {
+  none: 0,
+  estimated: 1,
+  marine: 2,
+  manual: 3,
+  observed: 3,
+  track: 3,
+  fleet: 4,
+  instrument: 5,
+};
 
 /** Whether two different sessions overlap in time. It reads no track. */
 export function areConcurrent(first: Session, second: Session): boolean {

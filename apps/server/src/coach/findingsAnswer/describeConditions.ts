@@ -5,6 +5,9 @@ import { joinPhrases } from './sentences';
 type Conditions = CoachContext['conditions'];
 
 const WIND_SOURCE_TEXTS = {
+  instrument: 'according to your instruments',
+  fleet: 'going by the courses of the fleet',
+  track: 'going by your tacks',
   manual: 'as you entered it',
   observed: 'as you marked it',
   marine: 'according to the weather model',
