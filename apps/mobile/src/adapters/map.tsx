@@ -19,7 +19,13 @@ function createMapStyle({ water, land, label }: MapColors): MapStyleElement[] {
   ];
 }
 
-function GoogleMap({ center, zoomLevel, colors, onTilesLoaded }: MapProps): ReactElement {
+function GoogleMap({
+  center,
+  zoomLevel,
+  upBearingDeg,
+  colors,
+  onTilesLoaded,
+}: MapProps): ReactElement {
   return (
     <MapView
       provider={PROVIDER_GOOGLE}
@@ -28,7 +34,7 @@ function GoogleMap({ center, zoomLevel, colors, onTilesLoaded }: MapProps): Reac
       camera={{
         center: { latitude: center.lat, longitude: center.lon },
         zoom: zoomLevel,
-        heading: 0,
+        heading: upBearingDeg,
         pitch: 0,
       }}
       customMapStyle={createMapStyle(colors)}

@@ -12,10 +12,12 @@ export interface MapProps {
   center: Position;
   /** The Web Mercator zoom level: the world is `256 * 2 ** zoomLevel` points wide. */
   zoomLevel: number;
+  /** The true bearing that points to the top of the map. */
+  upBearingDeg: number;
   colors: MapColors;
   /** May never be called, since the map reports no failure. */
   onTilesLoaded(): void;
 }
 
-/** A north-up base map that fills its parent and takes no touches. Tracks are drawn above it. */
+/** A base map that fills its parent and takes no touches. Tracks are drawn above it. */
 export type MapComponent = ComponentType<MapProps>;

@@ -54,11 +54,13 @@ export function ReplayView(props: ReplayViewProps): ReactElement {
           tracks={tracks}
           description={mapDescription}
           boats={boats}
+          followedPosition={boats.at(0)?.position}
           wind={frame.wind}
           highlightedRange={frame.legRange}
           hasEndSymbols={false}
           height={MIN_MAP_HEIGHT}
           isFlexible
+          fullScreenFooter={<ReplayControls replay={replay} player={player} />}
         />
         <View style={styles.section}>{renderInstruments(frame, isCompact)}</View>
         <View style={styles.section}>

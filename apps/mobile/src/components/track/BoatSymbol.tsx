@@ -21,7 +21,7 @@ const DOT_PATH_DATA = createCirclePathData(SIZE / 2, SIZE / 2, 7);
 export function BoatSymbol({ boat, viewport }: BoatSymbolProps): ReactElement {
   const { colors } = useTheme();
   const { x, y } = projectToScreen(viewport, boat.position);
-  const rotate = `${boat.headingDeg ?? 0}deg`;
+  const rotate = `${(boat.headingDeg ?? 0) - viewport.projection.upBearingDeg}deg`;
   return (
     <View style={[styles.boat, { transform: [{ translateX: x }, { translateY: y }, { rotate }] }]}>
       <Svg width={SIZE} height={SIZE}>

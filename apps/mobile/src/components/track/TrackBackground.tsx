@@ -66,6 +66,7 @@ function MapBackground({
         <MapView
           center={projection.unproject(center)}
           zoomLevel={projection.getZoomLevel(scale)}
+          upBearingDeg={projection.upBearingDeg}
           colors={{ water: colors.water, land: colors.border, label: colors.secondaryText }}
           onTilesLoaded={() => setStatus('loaded')}
         />

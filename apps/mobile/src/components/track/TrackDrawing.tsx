@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { G } from 'react-native-svg';
 
 import type { ColorScale } from './colorScale';
+import { CourseSymbols } from './CourseSymbols';
 import type { ManoeuvreMarker } from './markerLayout';
 import { ProjectedLayers } from './ProjectedLayers';
 import { OverlayLines, OverlayPoints } from './TrackOverlays';
@@ -59,6 +60,7 @@ export const TrackDrawing = memo(function TrackDrawing(props: TrackDrawingProps)
               <StartSymbol {...projectToScreen(viewport, vertices[0])} />
             </Fragment>
           ))}
+        {props.course && <CourseSymbols course={props.course} viewport={viewport} />}
         {points && <OverlayPoints points={points} viewport={viewport} />}
       </Svg>
     </View>

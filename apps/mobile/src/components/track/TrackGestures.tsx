@@ -1,40 +1,86 @@
 import { useMemo, type ReactElement } from 'react';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { createHorizontalPan } from '../createHorizontalPan';
+import { zoomAdjustment, type Adjustment } from './adjustment';
 import type { Point } from './types';
-import type { ViewportControls } from './useViewport';
+import { calculateZoomLimits, type Viewport } from './viewport';
 
 interface TrackGesturesProps {
-  controls: ViewportControls;
-  isZoomedIn: boolean;
+  fittedViewport: Viewport;
+  liveAdjustment: SharedValue<Adjustment>;
+  /** When false, a vertical drag scrolls the enclosing screen. */
+  canPanVertically: boolean;
+  /** A view that follows a boat zooms about its middle, and otherwise about the fingers. */
+  isFollowing: boolean;
+  /** Called at intervals during a pan or pinch, and at its end. */
+  onAdjust(adjustment: Adjustment): void;
   onTap(point: Point): void;
   children: ReactElement;
 }
 
-/** A vertical drag scrolls the enclosing screen, and pans the track only while it is zoomed in. */
+/** A redraw fills the edges that the gesture has exposed. This is about four a second at 60 Hz. */
+const CHANGES_PER_REDRAW = 15;
+
+/** Pan and pinch run as worklets on the UI thread, so they do not wait for a redraw. */
 export function TrackGestures({
-  controls: { panBy, zoomBy },
-  isZoomedIn,
+  fittedViewport,
+  liveAdjustment,
+  canPanVertically,
+  isFollowing,
+  onAdjust,
   onTap,
   children,
 }: TrackGesturesProps): ReactElement {
+  const changeCount = useSharedValue(0);
+
   const gesture = useMemo(() => {
-    const pan = (isZoomedIn ? Gesture.Pan().minDistance(4) : createHorizontalPan())
-      .runOnJS(true)
+    // A worklet copies what it captures, so it must not capture the viewport and its projection.
+    const { width, height } = fittedViewport;
+    const limits = calculateZoomLimits(fittedViewport);
+
+    const requestRedraw = (): void => {
+      'worklet';
+      scheduleOnRN(onAdjust, liveAdjustment.get());
+    };
+    const setAdjustment = (adjustment: Adjustment): void => {
+      'worklet';
+      liveAdjustment.set(adjustment);
+      changeCount.set(changeCount.get() + 1);
+      if (changeCount.get() % CHANGES_PER_REDRAW === 0) requestRedraw();
+    };
+
+    const pan = (canPanVertically ? Gesture.Pan().minDistance(4) : createHorizontalPan())
       .averageTouches(true)
-      .onChange(({ changeX, changeY }) => panBy({ x: changeX, y: changeY }))
+      .onChange(({ changeX, changeY }) => {
+        'worklet';
+        const { x, y, zoom } = liveAdjustment.get();
+        setAdjustment({ x: x + changeX, y: y + changeY, zoom });
+      })
+      .onEnd(requestRedraw)
       .withTestId('track-pan');
     const pinch = Gesture.Pinch()
-      .runOnJS(true)
-      .onChange(({ scaleChange, focalX, focalY }) => zoomBy(scaleChange, { x: focalX, y: focalY }))
+      .onChange(({ scaleChange, focalX, focalY }) => {
+        'worklet';
+        const focalOffset = isFollowing
+          ? { x: 0, y: 0 }
+          : { x: focalX - width / 2, y: focalY - height / 2 };
+        setAdjustment(zoomAdjustment(liveAdjustment.get(), scaleChange, focalOffset, limits));
+      })
+      .onEnd(requestRedraw)
       .withTestId('track-pinch');
-    const tap = Gesture.Tap().runOnJS(true).onStart(onTap).withTestId('track-tap');
-    return Gesture.Race(Gesture.Simultaneous(pan, pinch), tap);
-  }, [panBy, zoomBy, isZoomedIn, onTap]);
+    return Gesture.Simultaneous(pan, pinch);
+  }, [fittedViewport, liveAdjustment, changeCount, canPanVertically, isFollowing, onAdjust]);
+
+  const gestureWithTap = useMemo(
+    () => Gesture.Race(gesture, Gesture.Tap().runOnJS(true).onStart(onTap).withTestId('track-tap')),
+    [gesture, onTap],
+  );
 
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
+    <GestureDetector gesture={gestureWithTap} touchAction={canPanVertically ? 'none' : 'pan-y'}>
       {children}
     </GestureDetector>
   );

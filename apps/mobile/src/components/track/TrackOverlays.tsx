@@ -1,11 +1,11 @@
 import { clampValue } from '@luffline/core';
 import { Fragment, type ReactElement } from 'react';
-import { Circle, Line } from 'react-native-svg';
+import { Circle, G, Path } from 'react-native-svg';
 
 import { MONOSPACE_CHARACTER_WIDTH, spacing, useTheme } from '@/theme';
 
 import { SvgLabel } from '../SvgLabel';
-import type { OverlayLine, OverlayPoint } from './types';
+import type { OverlayLine, OverlayPoint, Point } from './types';
 import { projectToScreen, type Viewport } from './viewport';
 
 const LABEL_FONT_SIZE = 12;
@@ -14,6 +14,17 @@ const LABEL_OFFSET = 15;
 const LABEL_CLEARANCE = 60;
 /** The wind badge could cover a label above a point that is closer than this to the top edge. */
 const TOP_CLEARANCE = 64;
+const ARROWHEAD_LENGTH = 8;
+const ARROWHEAD_ANGLE_RAD = Math.PI / 6;
+
+function createArrowheadPathData(start: Point, end: Point): string {
+  const direction = Math.atan2(end.y - start.y, end.x - start.x);
+  const [left, right] = [direction - ARROWHEAD_ANGLE_RAD, direction + ARROWHEAD_ANGLE_RAD].map(
+    (angle) =>
+      `${end.x - ARROWHEAD_LENGTH * Math.cos(angle)} ${end.y - ARROWHEAD_LENGTH * Math.sin(angle)}`,
+  );
+  return `M${left}L${end.x} ${end.y}L${right}`;
+}
 
 export function OverlayLines({
   lines,
@@ -22,20 +33,17 @@ export function OverlayLines({
   lines: OverlayLine[];
   viewport: Viewport;
 }): ReactElement[] {
-  return lines.map(({ from, to, color, isDashed }, index) => {
+  return lines.map(({ from, to, color, isDashed, hasArrowhead }, index) => {
     const start = projectToScreen(viewport, from);
     const end = projectToScreen(viewport, to);
     return (
-      <Line
-        key={index}
-        x1={start.x}
-        y1={start.y}
-        x2={end.x}
-        y2={end.y}
-        stroke={color}
-        strokeWidth={2}
-        strokeDasharray={isDashed ? [6, 4] : undefined}
-      />
+      <G key={index} stroke={color} strokeWidth={2} fill="none">
+        <Path
+          d={`M${start.x} ${start.y}L${end.x} ${end.y}`}
+          strokeDasharray={isDashed ? [6, 4] : undefined}
+        />
+        {hasArrowhead && <Path d={createArrowheadPathData(start, end)} />}
+      </G>
     );
   });
 }

@@ -73,7 +73,7 @@ export const TrackToolbar = memo(function TrackToolbar({
           onPress={() => controls.zoomBy(ZOOM_STEP_FACTOR)}
         />
         <IconButton
-          icon="scan-outline"
+          icon="locate-outline"
           label={t('charts.track.recenter')}
           isDisabled={!isAdjusted}
           onPress={controls.resetViewport}

@@ -142,8 +142,22 @@ describe('viewport', () => {
     expect(getByGestureTestId('track-pan')).toMatchObject({ config: { failOffsetYEnd: 8 } });
   });
 
-  test('follows the first boat while zoomed in', async () => {
-    await renderTrack({ boats: buildBoats(0) });
+  test('is wind up when it has a wind to draw at the top', async () => {
+    await renderTrack({ windUpDeg: 225 });
+
+    expect(getMapProps().upBearingDeg).toBe(225);
+  });
+
+  test('the compass switches it to north up', async () => {
+    await renderTrack({ windUpDeg: 225 });
+
+    await pressControl('Show north up');
+
+    expect(getMapProps().upBearingDeg).toBe(0);
+  });
+
+  test('moves with the followed position while zoomed in', async () => {
+    await renderTrack({ followedPosition: VERTICES[0] });
 
     await fireGesture('track-pinch', { scale: 1 }, { scale: 10 });
 
@@ -160,6 +174,46 @@ test('a tap on a manoeuvre marker reports the manoeuvre', async () => {
 
   expect(onManoeuvrePress).toHaveBeenCalledWith(tack);
 });
+
+test('Full screen opens a second map', async () => {
+  await renderTrack();
+
+  await pressControl('Full screen');
+
+  expect(screen.UNSAFE_getAllByType(FakeMapView)).toHaveLength(2);
+});
+
+test('a tap on the water reports its position', async () => {
+  const onPositionPress = jest.fn();
+  await renderTrack({ onPositionPress });
+
+  await fireGesture('track-tap', TRACK_MIDDLE);
+
+  expect(onPositionPress.mock.calls[0][0].lon).toBeCloseTo(0.008983, 6);
+});
+
+test('a handle that is dragged by half of the track is dropped at its middle', async () => {
+  const onDrop = jest.fn();
+  await renderTrack({ handles: [{ name: 'Mark 1', label: '1', position: VERTICES[0], onDrop }] });
+
+  await fireGesture('map-handle-Mark 1', { translationX: 0 }, { translationX: 339 });
+
+  expect(onDrop.mock.calls[0][0].lon).toBeCloseTo(0.008983, 6);
+});
+
+test.each(['track-pan', 'track-pinch', 'map-handle-Pin'])(
+  'every callback of %s is a worklet, so it runs on the UI thread',
+  async (testId) => {
+    await renderTrack({
+      handles: [{ name: 'Pin', label: 'Pin', position: VERTICES[0], onDrop: () => {} }],
+    });
+
+    expect(getByGestureTestId(testId)).toHaveProperty(
+      'handlers.isWorklet',
+      expect.not.arrayContaining([false]),
+    );
+  },
+);
 
 test.each([
   ['moving a boat', () => screen.rerender(<TrackView {...PROPS} boats={buildBoats(50)} />)],

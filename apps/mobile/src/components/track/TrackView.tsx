@@ -1,127 +1,74 @@
-import { sliceByTime, type Manoeuvre, type Position } from '@luffline/core';
-import { useCallback, useMemo, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { Manoeuvre } from '@luffline/core';
+import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { Modal } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useLayoutSize } from '@/hooks/useLayoutSize';
-import { spacing, useTheme } from '@/theme';
+import { useTheme } from '@/theme';
 
-import { BoatSymbol } from './BoatSymbol';
-import { createColorScale } from './colorScale';
-import { findTappedMarker, layOutMarkers } from './markerLayout';
-import { ScaleBar } from './ScaleBar';
-import { TrackBackground } from './TrackBackground';
-import { TrackDrawing } from './TrackDrawing';
-import { TrackGestures } from './TrackGestures';
-import { TrackToolbar } from './TrackToolbar';
-import type { BoatMarker, ColorMetric, Point, TrackLayers } from './types';
-import { useFittedViewport } from './useFittedViewport';
-import { useViewport } from './useViewport';
-import { WindArrow, type DisplayedWind } from './WindArrow';
+import { TrackMap, type TrackMapProps } from './TrackMap';
 
-interface TrackViewProps extends TrackLayers {
-  /** What the view shows, for screen readers. */
-  description: string;
-  /** Defaults to % polar if a track has any, and otherwise to speed. */
-  colorMetric?: ColorMetric;
-  wind?: DisplayedWind | null;
-  /** While zoomed in, the view follows the first boat. */
-  boats?: BoatMarker[];
-  /** The positions to fit in the view, in place of every layer. */
-  focus?: Position[];
-  /** The height of the map in points, without the toolbar. */
-  height?: number;
-  /** Makes the map grow beyond `height` to fill the spare height of its parent. */
-  isFlexible?: boolean;
-  onManoeuvrePress?(manoeuvre: Manoeuvre): void;
+interface TrackViewProps extends TrackMapProps {
+  /** The controls that must stay available below the full-screen map. */
+  fullScreenFooter?: ReactNode;
 }
 
-/**
- * Draws tracks and their overlays in one SVG, above Google's map or a plain background. The map
- * only follows the viewport, so the drawing and the gestures are the same on both.
- */
-export function TrackView({
-  description,
-  colorMetric,
-  wind,
-  boats = [],
-  focus,
-  height: minHeight = 260,
-  isFlexible = false,
-  manoeuvres,
+function FullScreenMap({
+  fullScreenFooter,
   onManoeuvrePress,
-  ...layers
-}: TrackViewProps): ReactElement {
-  const { tracks, cells, highlightedRange } = layers;
-  const { performanceRamp } = useTheme();
-  const windowSize = useWindowDimensions();
-  const [layoutSize, handleLayout] = useLayoutSize();
-  const width = layoutSize?.width ?? windowSize.width - 2 * spacing.md;
-  const height = isFlexible && layoutSize ? layoutSize.height : minHeight;
-  const flexGrow = isFlexible ? 1 : 0;
-  const fittedViewport = useFittedViewport(layers, focus, { width, height });
-  const { viewport, isAdjusted, isZoomedIn, controls } = useViewport(
-    fittedViewport,
-    boats.at(0)?.position,
-  );
+  onClose,
+  ...mapProps
+}: TrackViewProps & { onClose(): void }): ReactElement {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
 
-  const colorScale = useMemo(
-    () => createColorScale({ tracks, cells }, performanceRamp, colorMetric),
-    [tracks, cells, performanceRamp, colorMetric],
-  );
-  const markers = useMemo(() => {
-    if (!manoeuvres) return [];
-    const visibleManoeuvres = highlightedRange
-      ? sliceByTime(manoeuvres, highlightedRange)
-      : manoeuvres;
-    return layOutMarkers(visibleManoeuvres, viewport);
-  }, [manoeuvres, highlightedRange, viewport]);
-
-  const handleTap = useCallback(
-    (point: Point) => {
-      const marker = findTappedMarker(markers, point);
-      if (marker) onManoeuvrePress?.(marker.manoeuvre);
-    },
-    [markers, onManoeuvrePress],
-  );
+  /** The modal would cover the screen that the press opens. */
+  function handleManoeuvrePress(manoeuvre: Manoeuvre): void {
+    onClose();
+    onManoeuvrePress?.(manoeuvre);
+  }
 
   return (
-    <View style={{ flexGrow }}>
-      <TrackGestures controls={controls} isZoomedIn={isZoomedIn} onTap={handleTap}>
-        <View
-          accessible
-          role="img"
-          aria-label={description}
-          style={{ minHeight, flexGrow }}
-          onLayout={handleLayout}
-        >
-          <View aria-hidden style={styles.drawing}>
-            <TrackBackground viewport={viewport} />
-            <TrackDrawing
-              {...layers}
-              markers={markers}
-              colorScale={colorScale}
-              viewport={viewport}
-            />
-            {/* The first boat is drawn last, on top of the others. */}
-            {[...boats].reverse().map((boat, index) => (
-              <BoatSymbol key={index} boat={boat} viewport={viewport} />
-            ))}
-            <ScaleBar viewport={viewport} />
-          </View>
-        </View>
-      </TrackGestures>
-      {wind && <WindArrow wind={wind} />}
-      <TrackToolbar
-        tracks={tracks}
-        lines={layers.lines}
-        colorScale={colorScale}
-        controls={controls}
-        isAdjusted={isAdjusted}
-      />
-    </View>
+    <Modal statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+      {/* An Android modal is a separate window, outside the app's gesture root. */}
+      <GestureHandlerRootView
+        onAccessibilityEscape={onClose}
+        style={{
+          flex: 1,
+          paddingTop: insets.top,
+          paddingBottom: insets.bottom,
+          backgroundColor: colors.surface,
+        }}
+      >
+        <TrackMap
+          {...mapProps}
+          isFlexible
+          isFullScreen
+          onManoeuvrePress={onManoeuvrePress && handleManoeuvrePress}
+          onToggleFullScreen={onClose}
+        />
+        {fullScreenFooter}
+      </GestureHandlerRootView>
+    </Modal>
   );
 }
 
-const styles = StyleSheet.create({
-  drawing: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
-});
+/** A map in a screen's layout, with a button that opens the same map full screen. */
+export function TrackView({ fullScreenFooter, ...mapProps }: TrackViewProps): ReactElement {
+  const [isFullScreen, setIsFullScreen] = useState(false);
+  const openFullScreen = useCallback(() => setIsFullScreen(true), []);
+  const closeFullScreen = useCallback(() => setIsFullScreen(false), []);
+
+  return (
+    <>
+      <TrackMap {...mapProps} isFullScreen={false} onToggleFullScreen={openFullScreen} />
+      {isFullScreen && (
+        <FullScreenMap
+          {...mapProps}
+          fullScreenFooter={fullScreenFooter}
+          onClose={closeFullScreen}
+        />
+      )}
+    </>
+  );
+}

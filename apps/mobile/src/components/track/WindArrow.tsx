@@ -12,8 +12,13 @@ import { Text } from '../Text';
 
 export type DisplayedWind = Pick<SessionWind, 'twdDeg' | 'twsKn'> & Partial<SessionWind>;
 
+interface WindArrowProps {
+  wind: DisplayedWind;
+  upBearingDeg: number;
+}
+
 /** The arrow points the way that the wind blows. */
-export function WindArrow({ wind }: { wind: DisplayedWind }): ReactElement {
+export function WindArrow({ wind, upBearingDeg }: WindArrowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const text = joinDetails([
@@ -24,7 +29,7 @@ export function WindArrow({ wind }: { wind: DisplayedWind }): ReactElement {
 
   return (
     <View accessible aria-label={t('charts.track.wind', { wind: text })} style={styles.container}>
-      <View style={{ transform: [{ rotate: `${wind.twdDeg}deg` }] }}>
+      <View style={{ transform: [{ rotate: `${wind.twdDeg - upBearingDeg}deg` }] }}>
         <Icon name="arrow-down-outline" color="primary" />
       </View>
       <Text variant="strongCaption" maxFontSizeMultiplier={1.2}>

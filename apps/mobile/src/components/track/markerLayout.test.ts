@@ -1,15 +1,15 @@
 import type { Manoeuvre } from '@luffline/core';
 
-import { findTappedMarker, layOutMarkers } from './markerLayout';
+import { findTappedMarker, groupMarks, layOutMarkers } from './markerLayout';
 import { createMercatorProjection } from './mercator';
 
 const projection = createMercatorProjection({ lat: 0, lon: 0 });
 const VIEWPORT = { projection, width: 300, height: 200, center: { x: 150, y: 100 }, scale: 1 };
 
 /** Lays out manoeuvres at these screen `x` values and `y` 100. Each one's `t` is its index. */
-function layOutRow(xValues: number[]) {
+function layOutRow(xValues: number[], hasGrades = true) {
   const manoeuvres = xValues.map((x, t) => ({ t, ...projection.unproject({ x, y: 100 }) }));
-  return layOutMarkers(manoeuvres as Manoeuvre[], VIEWPORT);
+  return layOutMarkers(manoeuvres as Manoeuvre[], VIEWPORT, hasGrades);
 }
 
 test('leaves out manoeuvres outside the view', () => {
@@ -34,4 +34,14 @@ test('a tap on a label selects it over a dot beneath it', () => {
 
 test('a tap more than 22 points from every marker selects none', () => {
   expect(findTappedMarker(layOutRow([100]), { x: 100, y: 123 })).toBeNull();
+});
+
+test('gives no marker a label when grades are hidden', () => {
+  expect(layOutRow([100, 200], false).map(({ hasLabel }) => hasLabel)).toEqual([false, false]);
+});
+
+test('groups the roundings of one buoy', () => {
+  const marks = [100, 200, 105].map((x) => projection.unproject({ x, y: 100 }));
+
+  expect(groupMarks(marks, VIEWPORT).map(({ numbers }) => numbers)).toEqual([[1, 3], [2]]);
 });

@@ -1,13 +1,18 @@
-import { findMinBy, type Manoeuvre } from '@luffline/core';
+import { findMinBy, type Manoeuvre, type Position } from '@luffline/core';
 
 import type { Point } from './types';
-import { projectToScreen, type Viewport } from './viewport';
+import { calculateTranslation, projectToScreen, type Viewport } from './viewport';
 
 /** A manoeuvre at its screen point. */
 export interface ManoeuvreMarker extends Point {
   manoeuvre: Manoeuvre;
   /** Whether there is room to show the grade. The other markers are dots. */
   hasLabel: boolean;
+}
+
+/** One or more marks at their screen point. */
+export interface MarkGroup extends Point {
+  numbers: number[];
 }
 
 /** More labels than this would hide the track. */
@@ -34,15 +39,19 @@ function downsampleMarkers(markers: ManoeuvreMarker[], gridOrigin: Point): Manoe
 }
 
 /** Returns the markers inside `viewport`. Their number is bounded by the size of the view. */
-export function layOutMarkers(manoeuvres: Manoeuvre[], viewport: Viewport): ManoeuvreMarker[] {
+export function layOutMarkers(
+  manoeuvres: Manoeuvre[],
+  viewport: Viewport,
+  hasGrades: boolean,
+): ManoeuvreMarker[] {
   const markers = manoeuvres
     .map((manoeuvre) => {
       const { x, y } = projectToScreen(viewport, manoeuvre);
       return { x, y, manoeuvre, hasLabel: false };
     })
     .filter(({ x, y }) => x >= 0 && x <= viewport.width && y >= 0 && y <= viewport.height);
-  if (markers.length > MAX_LABEL_COUNT) {
-    return downsampleMarkers(markers, projectToScreen(viewport, manoeuvres[0]));
+  if (!hasGrades || markers.length > MAX_LABEL_COUNT) {
+    return downsampleMarkers(markers, calculateTranslation(viewport));
   }
   for (const marker of markers) {
     marker.hasLabel = !markers.some(
@@ -50,6 +59,20 @@ export function layOutMarkers(manoeuvres: Manoeuvre[], viewport: Viewport): Mano
     );
   }
   return markers;
+}
+
+/** Groups the marks whose labels would overlap, as those of a buoy that is rounded on each lap. */
+export function groupMarks(marks: Position[], viewport: Viewport): MarkGroup[] {
+  const groups: MarkGroup[] = [];
+  marks.forEach((mark, index) => {
+    const point = projectToScreen(viewport, mark);
+    const group = groups.find(
+      (other) => calculateScreenDistance(point, other) < MIN_LABEL_DISTANCE,
+    );
+    if (group) group.numbers.push(index + 1);
+    else groups.push({ ...point, numbers: [index + 1] });
+  });
+  return groups;
 }
 
 /** Returns the marker closest to `tapPoint`, or null if none is within `TAP_RADIUS`. */

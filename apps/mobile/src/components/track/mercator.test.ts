@@ -3,7 +3,7 @@ import { createMercatorProjection } from './mercator';
 const ORIGIN = { lat: 60, lon: 10 };
 
 test('unproject reverses project', () => {
-  const { project, unproject } = createMercatorProjection(ORIGIN);
+  const { project, unproject } = createMercatorProjection(ORIGIN, 215);
 
   expect(unproject(project({ lat: 61.5, lon: 8 }))).toEqual({
     lat: expect.closeTo(61.5, 9),
@@ -34,4 +34,13 @@ test('projects a pole to a finite point', () => {
   const { y } = createMercatorProjection(ORIGIN).project({ lat: 90, lon: 10 });
 
   expect(Math.abs(y)).toBeLessThan(1e8);
+});
+
+test('puts east at the top when the up bearing is 90°', () => {
+  const { project } = createMercatorProjection({ lat: 0, lon: 0 }, 90);
+
+  expect(project({ lat: 0, lon: 0.001 })).toEqual({
+    x: expect.closeTo(0),
+    y: expect.closeTo(-111.32),
+  });
 });

@@ -1,4 +1,4 @@
-import type { Manoeuvre, Position, TimeRange, TrackVertex } from '@luffline/core';
+import type { LineEnds, Manoeuvre, Position, TimeRange, TrackVertex } from '@luffline/core';
 
 /** `x` increases to the right and `y` downwards. */
 export interface Point {
@@ -29,6 +29,8 @@ export interface OverlayLine {
   to: Position;
   color: string;
   isDashed?: boolean;
+  /** Draws an arrowhead at `to`. */
+  hasArrowhead?: boolean;
   /** Names the line in the legend. */
   label?: string;
 }
@@ -37,6 +39,23 @@ export interface OverlayPoint {
   position: Position;
   label: string;
   color: string;
+}
+
+/** A race's start line and marks. */
+export interface DrawnCourse {
+  line: LineEnds | null;
+  /** In rounding order. They are numbered from 1. */
+  marks: Position[];
+}
+
+/** A point that the sailor can drag. */
+export interface MapHandle {
+  /** Unique within the view. Screen readers read it. */
+  name: string;
+  /** The text on the handle: a number or one short word. */
+  label: string;
+  position: Position;
+  onDrop(position: Position): void;
 }
 
 export interface BoatMarker {
@@ -52,6 +71,7 @@ export interface TrackLayers {
   cells?: ColoredCell[];
   lines?: OverlayLine[];
   points?: OverlayPoint[];
+  course?: DrawnCourse | null;
   manoeuvres?: Manoeuvre[];
   /** Dims the tracks, and hides the manoeuvres, outside this range. No finish is marked. */
   highlightedRange?: TimeRange | null;

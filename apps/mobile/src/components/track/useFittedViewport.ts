@@ -14,9 +14,10 @@ function listOppositeCorners(cell: ColoredCell): Position[] {
 
 /** Returns the viewport that shows `focus`, or every layer when `focus` is absent or empty. */
 export function useFittedViewport(
-  { tracks, cells, lines, points }: TrackLayers,
+  { tracks, cells, lines, points, course }: TrackLayers,
   focus: Position[] | undefined,
   { width, height }: Size,
+  upBearingDeg: number,
 ): Viewport {
   const positions = useMemo(
     (): Position[] => [
@@ -24,12 +25,17 @@ export function useFittedViewport(
       ...(cells ?? []).flatMap(listOppositeCorners),
       ...(lines ?? []).flatMap(({ from, to }) => [from, to]),
       ...(points ?? []).map(({ position }) => position),
+      ...(course?.line ? [course.line.pin, course.line.boatEnd] : []),
+      ...(course?.marks ?? []),
     ],
-    [tracks, cells, lines, points],
+    [tracks, cells, lines, points, course],
   );
   // The paths depend on the projection, so it keeps its identity while the origin is unchanged.
   const { lat, lon } = positions.at(0) ?? { lat: 0, lon: 0 };
-  const projection = useMemo(() => createMercatorProjection({ lat, lon }), [lat, lon]);
+  const projection = useMemo(
+    () => createMercatorProjection({ lat, lon }, upBearingDeg),
+    [lat, lon, upBearingDeg],
+  );
   const fittedPositions = focus?.length ? focus : positions;
   return useMemo(
     () => fitViewport(fittedPositions, { projection, width, height }),

@@ -1,21 +1,25 @@
 import type { Position } from '@luffline/core';
-import { useMemo, useState } from 'react';
+import { useLayoutEffect, useMemo, useState } from 'react';
+import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 
-import type { Point } from './types';
-import { clampScale, panViewport, zoomViewport, type Viewport } from './viewport';
+import { NO_ADJUSTMENT, zoomAdjustment, type Adjustment } from './adjustment';
+import { adjustViewport, calculateZoomLimits, panViewport, type Viewport } from './viewport';
 
 export interface ViewportControls {
-  panBy(change: Point): void;
-  /** `focalPoint` defaults to the middle of the view. */
-  zoomBy(factor: number, focalPoint?: Point): void;
+  /** Renders the drawing again for `adjustment`, which a gesture has already applied. */
+  drawAdjustment(adjustment: Adjustment): void;
+  /** Zooms about the middle of the view. */
+  zoomBy(factor: number): void;
   resetViewport(): void;
 }
 
 interface ViewportState {
+  /** The viewport of `drawnAdjustment`. */
   viewport: Viewport;
-  /** The sailor has panned or zoomed. */
-  isAdjusted: boolean;
-  isZoomedIn: boolean;
+  /** What the screen shows. Gestures update it on the UI thread, on every frame. */
+  liveAdjustment: SharedValue<Adjustment>;
+  /** What React last rendered. It equals `liveAdjustment` except during a gesture. */
+  drawnAdjustment: Adjustment;
   controls: ViewportControls;
 }
 
@@ -45,34 +49,34 @@ function followPosition(
  */
 export function useViewport(fittedViewport: Viewport, followedPosition?: Position): ViewportState {
   const key = createViewportKey(fittedViewport);
-  const [adjustment, setAdjustment] = useState<{ key: string; viewport: Viewport } | null>(null);
-  const isFollowing = followedPosition !== undefined;
+  const liveAdjustment = useSharedValue(NO_ADJUSTMENT);
+  const [drawn, setDrawn] = useState({ key, adjustment: NO_ADJUSTMENT });
+  if (drawn.key !== key) setDrawn({ key, adjustment: NO_ADJUSTMENT });
+  useLayoutEffect(() => liveAdjustment.set(NO_ADJUSTMENT), [key, liveAdjustment]);
 
   const controls = useMemo((): ViewportControls => {
-    function updateViewport(update: (viewport: Viewport) => Viewport): void {
-      setAdjustment((previous) => ({
-        key,
-        viewport: update(previous?.key === key ? previous.viewport : fittedViewport),
-      }));
+    const drawAdjustment = (adjustment: Adjustment): void => setDrawn({ key, adjustment });
+    function setAdjustment(adjustment: Adjustment): void {
+      liveAdjustment.set(adjustment);
+      drawAdjustment(adjustment);
     }
+    const limits = calculateZoomLimits(fittedViewport);
     return {
-      panBy: (change) => updateViewport((viewport) => panViewport(viewport, change)),
-      zoomBy: (factor, focalPoint) =>
-        updateViewport((viewport) => {
-          const scale = clampScale(viewport.scale * factor, fittedViewport.scale);
-          if (!focalPoint || isFollowing) return { ...viewport, scale };
-          return zoomViewport(viewport, scale, focalPoint);
-        }),
-      resetViewport: () => setAdjustment(null),
+      drawAdjustment,
+      zoomBy: (factor) =>
+        setAdjustment(zoomAdjustment(liveAdjustment.get(), factor, { x: 0, y: 0 }, limits)),
+      resetViewport: () => setAdjustment(NO_ADJUSTMENT),
     };
-  }, [key, fittedViewport, isFollowing]);
+  }, [key, fittedViewport, liveAdjustment]);
 
-  const isAdjusted = adjustment?.key === key;
-  const adjustedViewport = isAdjusted ? adjustment.viewport : fittedViewport;
-  const isZoomedIn = adjustedViewport.scale > fittedViewport.scale;
+  const drawnAdjustment = drawn.adjustment;
+  const adjustedViewport = useMemo(
+    () => adjustViewport(fittedViewport, drawnAdjustment),
+    [fittedViewport, drawnAdjustment],
+  );
   const viewport =
-    isFollowing && isZoomedIn
+    followedPosition && drawnAdjustment.zoom > 1
       ? followPosition(adjustedViewport, fittedViewport, followedPosition)
       : adjustedViewport;
-  return { viewport, isAdjusted, isZoomedIn, controls };
+  return { viewport, liveAdjustment, drawnAdjustment, controls };
 }

@@ -2,9 +2,16 @@ import { calculateDestination } from '@luffline/core';
 
 import { ORIGIN } from '@test/support/buildTrack';
 
+import { NO_ADJUSTMENT, zoomAdjustment } from './adjustment';
 import { createMercatorProjection } from './mercator';
 import { calculateScaleBarLength } from './scaleBarLength';
-import { fitViewport, panViewport, projectToScreen, zoomViewport } from './viewport';
+import {
+  adjustViewport,
+  calculateZoomLimits,
+  fitViewport,
+  panViewport,
+  projectToScreen,
+} from './viewport';
 
 const FRAME = { projection: createMercatorProjection(ORIGIN), width: 348, height: 270 };
 const EAST_END = calculateDestination(ORIGIN, 1000, 90);
@@ -38,7 +45,10 @@ test('a pan moves the content by its screen distance', () => {
 test('a zoom keeps the content under the focal point', () => {
   const position = FRAME.projection.unproject({ x: 100, y: 50 });
 
-  const viewport = zoomViewport(VIEWPORT, 3, { x: 274, y: 185 });
+  const viewport = adjustViewport(
+    VIEWPORT,
+    zoomAdjustment(NO_ADJUSTMENT, 3, { x: 100, y: 50 }, calculateZoomLimits(VIEWPORT)),
+  );
 
   expect(projectToScreen(viewport, position)).toEqual({
     x: expect.closeTo(274),

@@ -1,5 +1,6 @@
-import { clampValue, type Position } from '@luffline/core';
+import type { Position } from '@luffline/core';
 
+import type { Adjustment, ZoomLimits } from './adjustment';
 import type { MercatorProjection } from './mercator';
 import type { Point } from './types';
 
@@ -21,7 +22,7 @@ const MAX_FITTED_SCALE = 2;
 /** Below Google's highest zoom level at any latitude. */
 const MAX_SCALE = 4;
 /** The furthest that the view zooms out, relative to the fitted scale. */
-const MIN_ZOOM_FACTOR = 1 / 16;
+const MIN_ZOOM = 1 / 16;
 
 /** Returns the viewport that shows all of `positions`. */
 export function fitViewport(
@@ -55,6 +56,15 @@ export function projectToScreen(viewport: Viewport, position: Position): Point {
   return { x: width / 2 + (x - center.x) * scale, y: height / 2 + (y - center.y) * scale };
 }
 
+/** Reverses `projectToScreen`. */
+export function unprojectFromScreen(viewport: Viewport, { x, y }: Point): Position {
+  const { projection, width, height, center, scale } = viewport;
+  return projection.unproject({
+    x: center.x + (x - width / 2) / scale,
+    y: center.y + (y - height / 2) / scale,
+  });
+}
+
 /** Returns the screen point of the projection's origin. */
 export function calculateTranslation({ width, height, center, scale }: Viewport): Point {
   return { x: width / 2 - center.x * scale, y: height / 2 - center.y * scale };
@@ -69,13 +79,11 @@ export function panViewport(viewport: Viewport, change: Point): Viewport {
   };
 }
 
-export function clampScale(scale: number, fittedScale: number): number {
-  return clampValue(scale, fittedScale * MIN_ZOOM_FACTOR, MAX_SCALE);
+export function calculateZoomLimits(fittedViewport: Viewport): ZoomLimits {
+  return { minZoom: MIN_ZOOM, maxZoom: MAX_SCALE / fittedViewport.scale };
 }
 
-/** Changes the scale and keeps the content under the screen point `focalPoint` in position. */
-export function zoomViewport(viewport: Viewport, scale: number, focalPoint: Point): Viewport {
-  const offset = { x: focalPoint.x - viewport.width / 2, y: focalPoint.y - viewport.height / 2 };
-  const centeredOnFocalPoint = panViewport(viewport, { x: -offset.x, y: -offset.y });
-  return panViewport({ ...centeredOnFocalPoint, scale }, offset);
+export function adjustViewport(fittedViewport: Viewport, adjustment: Adjustment): Viewport {
+  const scale = fittedViewport.scale * adjustment.zoom;
+  return panViewport({ ...fittedViewport, scale }, adjustment);
 }

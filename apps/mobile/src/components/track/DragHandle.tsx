@@ -1,0 +1,110 @@
+import { useLayoutEffect, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  type SharedValue,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { createStylesHook, MONOSPACE_CHARACTER_WIDTH, touchTargets, typography } from '@/theme';
+
+import { Text } from '../Text';
+import type { Adjustment } from './adjustment';
+import type { MapHandle, Point } from './types';
+import type { Viewport } from './viewport';
+
+interface DragHandleProps {
+  handle: MapHandle;
+  fittedViewport: Viewport;
+  liveAdjustment: SharedValue<Adjustment>;
+}
+
+const BADGE_HEIGHT = 28;
+const CHARACTER_WIDTH = typography.number.fontSize * MONOSPACE_CHARACTER_WIDTH;
+/** Large enough to show around a fingertip. */
+const DRAGGED_SCALE = 1.5;
+
+/** Follows the finger, and the map's pan and zoom, on the UI thread. */
+export function DragHandle({
+  handle: { name, label, position, onDrop },
+  fittedViewport: { projection, center, scale },
+  liveAdjustment,
+}: DragHandleProps): ReactElement {
+  const styles = useStyles();
+  const { x, y } = projection.project(position);
+  const projectedPoint = useSharedValue<Point>({ x, y });
+  const isDragged = useSharedValue(false);
+  // The owner may snap a drop back to the same position, and the handle must then return to it.
+  const [dropCount, setDropCount] = useState(0);
+  useLayoutEffect(() => projectedPoint.set({ x, y }), [projectedPoint, x, y, dropCount]);
+
+  function handleDrop(point: Point): void {
+    onDrop(projection.unproject(point));
+    setDropCount(dropCount + 1);
+  }
+
+  const drag = Gesture.Pan()
+    .minDistance(2)
+    .onBegin(() => isDragged.set(true))
+    .onChange(({ changeX, changeY }) => {
+      const liveScale = scale * liveAdjustment.get().zoom;
+      const point = projectedPoint.get();
+      projectedPoint.set({ x: point.x + changeX / liveScale, y: point.y + changeY / liveScale });
+    })
+    .onEnd(() => scheduleOnRN(handleDrop, projectedPoint.get()))
+    .onFinalize(() => isDragged.set(false))
+    .withTestId(`map-handle-${name}`);
+
+  const animatedStyle = useAnimatedStyle(() => {
+    const adjustment = liveAdjustment.get();
+    const point = projectedPoint.get();
+    return {
+      transform: [
+        { translateX: (point.x - center.x) * scale * adjustment.zoom + adjustment.x },
+        { translateY: (point.y - center.y) * scale * adjustment.zoom + adjustment.y },
+        { scale: isDragged.get() ? DRAGGED_SCALE : 1 },
+      ],
+    };
+  });
+
+  const extraWidth = (label.length - 1) * CHARACTER_WIDTH;
+  const width = touchTargets.regular + extraWidth;
+  return (
+    <GestureDetector gesture={drag}>
+      <Animated.View
+        accessible
+        aria-label={name}
+        style={[styles.target, { width, marginLeft: -width / 2 }, animatedStyle]}
+      >
+        <View style={[styles.badge, { width: BADGE_HEIGHT + extraWidth }]}>
+          <Text variant="number" color="onPrimary" allowFontScaling={false} selectable={false}>
+            {label}
+          </Text>
+        </View>
+      </Animated.View>
+    </GestureDetector>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  target: {
+    position: 'absolute',
+    left: '50%',
+    top: '50%',
+    height: touchTargets.regular,
+    marginTop: -touchTargets.regular / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  badge: {
+    height: BADGE_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 2,
+    borderRadius: BADGE_HEIGHT / 2,
+    borderColor: colors.surface,
+    backgroundColor: colors.primary,
+  },
+}));

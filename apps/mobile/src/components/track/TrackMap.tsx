@@ -1,0 +1,179 @@
+import { sliceByTime, type Manoeuvre, type Position } from '@luffline/core';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { createStylesHook, spacing, useTheme } from '@/theme';
+
+import { AdjustedLayer } from './AdjustedLayer';
+import { NO_ADJUSTMENT } from './adjustment';
+import { BoatSymbol } from './BoatSymbol';
+import { createColorScale } from './colorScale';
+import { DragHandle } from './DragHandle';
+import { MapButtons } from './MapButtons';
+import { findTappedMarker, layOutMarkers } from './markerLayout';
+import { ScaleBar } from './ScaleBar';
+import { TrackBackground } from './TrackBackground';
+import { TrackDrawing } from './TrackDrawing';
+import { TrackGestures } from './TrackGestures';
+import { TrackToolbar } from './TrackToolbar';
+import type { BoatMarker, ColorMetric, MapHandle, Point, TrackLayers } from './types';
+import { useFittedViewport } from './useFittedViewport';
+import { useViewport } from './useViewport';
+import { unprojectFromScreen } from './viewport';
+import { WindArrow, type DisplayedWind } from './WindArrow';
+
+export interface TrackMapProps extends TrackLayers {
+  /** What the view shows, for screen readers. */
+  description: string;
+  /** Defaults to % polar if a track has any, and otherwise to speed. */
+  colorMetric?: ColorMetric;
+  wind?: DisplayedWind | null;
+  /** The TWD to draw at the top, unless the sailor has switched to north up. */
+  windUpDeg?: number | null;
+  /** Shows the grades of `manoeuvres` at every zoom. By default they appear while zoomed in. */
+  hasGrades?: boolean;
+  boats?: BoatMarker[];
+  /** While zoomed in, the view moves with this position. It cannot be combined with `handles`. */
+  followedPosition?: Position;
+  handles?: MapHandle[];
+  /** The positions to fit in the view, in place of every layer. */
+  focus?: Position[];
+  /** The height of the map in points, without the toolbar. */
+  height?: number;
+  /** Makes the map grow beyond `height` to fill the spare height of its parent. */
+  isFlexible?: boolean;
+  onManoeuvrePress?(manoeuvre: Manoeuvre): void;
+  /** Called for a tap that is not on a manoeuvre. */
+  onPositionPress?(position: Position): void;
+}
+
+interface FullScreenProps {
+  isFullScreen: boolean;
+  onToggleFullScreen(): void;
+}
+
+/**
+ * Draws tracks and their overlays in one SVG, above Google's map or a plain background. The map
+ * only follows the viewport, so the drawing and the gestures are the same on both.
+ */
+export function TrackMap({
+  description,
+  colorMetric,
+  wind,
+  windUpDeg = null,
+  hasGrades = false,
+  boats = [],
+  followedPosition,
+  handles = [],
+  focus,
+  height: minHeight = 260,
+  isFlexible = false,
+  isFullScreen,
+  manoeuvres,
+  onManoeuvrePress,
+  onPositionPress,
+  onToggleFullScreen,
+  ...layers
+}: TrackMapProps & FullScreenProps): ReactElement {
+  const { tracks, cells, highlightedRange } = layers;
+  const { performanceRamp } = useTheme();
+  const styles = useStyles();
+  const windowSize = useWindowDimensions();
+  const [layoutSize, handleLayout] = useLayoutSize();
+  const [isNorthUp, setIsNorthUp] = useState(false);
+  const width = layoutSize?.width ?? windowSize.width - 2 * spacing.md;
+  const height = isFlexible && layoutSize ? layoutSize.height : minHeight;
+  const flexGrow = isFlexible ? 1 : 0;
+  const upBearingDeg = isNorthUp ? 0 : (windUpDeg ?? 0);
+  const fittedViewport = useFittedViewport(layers, focus, { width, height }, upBearingDeg);
+  const { viewport, liveAdjustment, drawnAdjustment, controls } = useViewport(
+    fittedViewport,
+    followedPosition,
+  );
+  const isZoomedIn = drawnAdjustment.zoom > 1;
+
+  const colorScale = useMemo(
+    () => createColorScale({ tracks, cells }, performanceRamp, colorMetric),
+    [tracks, cells, performanceRamp, colorMetric],
+  );
+  const markers = useMemo(() => {
+    if (!manoeuvres) return [];
+    const visibleManoeuvres = highlightedRange
+      ? sliceByTime(manoeuvres, highlightedRange)
+      : manoeuvres;
+    return layOutMarkers(visibleManoeuvres, viewport, hasGrades || isZoomedIn);
+  }, [manoeuvres, highlightedRange, viewport, hasGrades, isZoomedIn]);
+
+  const handleTap = useCallback(
+    (point: Point) => {
+      const marker = findTappedMarker(markers, point);
+      if (marker) onManoeuvrePress?.(marker.manoeuvre);
+      else onPositionPress?.(unprojectFromScreen(viewport, point));
+    },
+    [markers, viewport, onManoeuvrePress, onPositionPress],
+  );
+
+  return (
+    <View style={{ flexGrow }}>
+      <View style={[styles.map, { minHeight, flexGrow }]} onLayout={handleLayout}>
+        <TrackGestures
+          fittedViewport={fittedViewport}
+          liveAdjustment={liveAdjustment}
+          canPanVertically={isZoomedIn || isFullScreen}
+          isFollowing={followedPosition !== undefined}
+          onAdjust={controls.drawAdjustment}
+          onTap={handleTap}
+        >
+          <View accessible role="img" aria-label={description} style={styles.touchArea}>
+            <View aria-hidden style={styles.drawing}>
+              <AdjustedLayer liveAdjustment={liveAdjustment} drawnAdjustment={drawnAdjustment}>
+                <TrackBackground viewport={viewport} />
+                <TrackDrawing
+                  {...layers}
+                  markers={markers}
+                  colorScale={colorScale}
+                  viewport={viewport}
+                />
+                {/* The first boat is drawn last, on top of the others. */}
+                {[...boats].reverse().map((boat, index) => (
+                  <BoatSymbol key={index} boat={boat} viewport={viewport} />
+                ))}
+              </AdjustedLayer>
+              <ScaleBar viewport={viewport} />
+            </View>
+          </View>
+        </TrackGestures>
+        {wind && <WindArrow wind={wind} upBearingDeg={upBearingDeg} />}
+        {handles.map((handle) => (
+          <DragHandle
+            key={handle.name}
+            handle={handle}
+            fittedViewport={fittedViewport}
+            liveAdjustment={liveAdjustment}
+          />
+        ))}
+        <MapButtons
+          upBearingDeg={windUpDeg === null ? null : upBearingDeg}
+          isNorthUp={isNorthUp}
+          isFullScreen={isFullScreen}
+          onNorthUpChange={setIsNorthUp}
+          onToggleFullScreen={onToggleFullScreen}
+        />
+      </View>
+      <TrackToolbar
+        tracks={tracks}
+        lines={layers.lines}
+        colorScale={colorScale}
+        controls={controls}
+        isAdjusted={drawnAdjustment !== NO_ADJUSTMENT}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  map: { overflow: 'hidden', backgroundColor: colors.water },
+  touchArea: { position: 'absolute', inset: 0 },
+  drawing: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+}));
