@@ -53,6 +53,14 @@ export const DEFAULT_PAYLOADS: { [Type in EntityType]: EntityPayload<Type> } = {
     sequenceStartT: null,
     startLineId: null,
   },
+  dismissedRace: { sessionId: 'session-1', startT: 1000, endT: 1400 },
+  markCorrection: {
+    sessionId: 'session-1',
+    kind: 'added',
+    t: 1700,
+    positions: [{ lat: 50.61, lon: -2.4 }],
+  },
+  periodCorrection: { sessionId: 'session-1', startT: 1900, endT: 2000, isSailing: false },
   sessionNote: { sessionId: 'session-1', field: 'result', text: '3rd of 22', createdAt: 1000 },
   coachMessage: {
     sessionId: 'session-1',

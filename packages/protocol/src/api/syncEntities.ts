@@ -1,7 +1,11 @@
+import type { TimeRange } from '@luffline/core';
+
 import type { EntityPayload, EntityType } from './syncPayloads';
 
 /** Two people who enter one start from memory or from a chart agree to within a start sequence. */
 const MAX_GUN_DIFFERENCE_MS = 5 * 60_000;
+/** Shorter than the reach from a windward mark to its offset mark. */
+const MAX_MARK_DIFFERENCE_MS = 10_000;
 
 export type ParentType = 'boat' | 'session';
 
@@ -24,6 +28,22 @@ function isSameName(first: { name: string }, second: { name: string }): boolean 
 function isSameRace(first: EntityPayload<'race'>, second: EntityPayload<'race'>): boolean {
   const [earlier, later] = first.gunT <= second.gunT ? [first, second] : [second, first];
   return later.gunT < (earlier.finishT ?? earlier.gunT + MAX_GUN_DIFFERENCE_MS);
+}
+
+function isSameMark(
+  first: EntityPayload<'markCorrection'>,
+  second: EntityPayload<'markCorrection'>,
+): boolean {
+  // A mark that is added in place of a removed one does not duplicate the removal.
+  const hasSameOrigin = (first.kind === 'added') === (second.kind === 'added');
+  return hasSameOrigin && Math.abs(first.t - second.t) <= MAX_MARK_DIFFERENCE_MS;
+}
+
+/** Whether the two periods share more than half of the time that they span. */
+function isSamePeriod(first: TimeRange, second: TimeRange): boolean {
+  const sharedMs = Math.min(first.endT, second.endT) - Math.max(first.startT, second.startT);
+  const spanMs = Math.max(first.endT, second.endT) - Math.min(first.startT, second.startT);
+  return sharedMs > spanMs / 2;
 }
 
 /** The sync rules of each entity type, in transfer order: a parent precedes its children. */
@@ -51,8 +71,11 @@ export const ENTITY_RULES: { [Type in EntityType]: EntityRules<EntityPayload<Typ
     analysisInputs: [],
     isDuplicate: (first, second) => first.t === second.t,
   },
-  startLine: { parentType: 'session', analysisInputs: [] },
+  startLine: { parentType: 'session', analysisInputs: 'all' },
   race: { parentType: 'session', analysisInputs: 'all', isDuplicate: isSameRace },
+  dismissedRace: { parentType: 'session', analysisInputs: 'all', isDuplicate: isSamePeriod },
+  markCorrection: { parentType: 'session', analysisInputs: 'all', isDuplicate: isSameMark },
+  periodCorrection: { parentType: 'session', analysisInputs: 'all', isDuplicate: isSamePeriod },
   sessionNote: { parentType: 'session', analysisInputs: [] },
   coachMessage: { parentType: 'session', analysisInputs: [] },
 };

@@ -84,6 +84,23 @@ export const ENTITY_PAYLOAD_SCHEMAS = {
     sequenceStartT: epochMsSchema.nullable(),
     startLineId: idSchema.nullable(),
   }),
+  dismissedRace: z.object({
+    sessionId: idSchema,
+    startT: epochMsSchema,
+    endT: epochMsSchema,
+  }),
+  markCorrection: z.object({
+    sessionId: idSchema,
+    kind: z.enum(['added', 'moved', 'removed']),
+    t: epochMsSchema,
+    positions: createListSchema(z.object({ lat: latSchema, lon: lonSchema }), 2),
+  }),
+  periodCorrection: z.object({
+    sessionId: idSchema,
+    startT: epochMsSchema,
+    endT: epochMsSchema,
+    isSailing: z.boolean(),
+  }),
   sessionNote: z.object({
     sessionId: idSchema,
     field: z.enum(NOTE_FIELDS),

@@ -1,14 +1,20 @@
 import {
   coachMessages,
+  dismissedRaces,
   marineRecords,
+  markCorrections,
+  periodCorrections,
   races,
   sessionNotes,
   startLines,
   windRecords,
   type CoachMessage,
+  type DismissedRace,
   type Race,
   type SessionNote,
   type StoredMarineRecord,
+  type StoredMarkCorrection,
+  type StoredPeriodCorrection,
   type StoredStartLine,
   type StoredWindRecord,
 } from '../schema';
@@ -36,7 +42,10 @@ export interface Repositories {
   analyses: AnalysisRepository;
   boats: BoatRepository;
   coachMessages: SessionRecordRepository<CoachMessage>;
+  dismissedRaces: SessionRecordRepository<DismissedRace>;
   marineRecords: SessionRecordRepository<StoredMarineRecord>;
+  markCorrections: SessionRecordRepository<StoredMarkCorrection>;
+  periodCorrections: SessionRecordRepository<StoredPeriodCorrection>;
   polars: PolarRepository;
   progress: ProgressRepository;
   races: SessionRecordRepository<Race>;
@@ -59,10 +68,25 @@ export function createRepositories(context: RepositoryContext): Repositories {
       timeColumn: coachMessages.createdAt,
       entityType: 'coachMessage',
     }),
+    dismissedRaces: createSessionRecordRepository(context, {
+      table: dismissedRaces,
+      timeColumn: dismissedRaces.startT,
+      entityType: 'dismissedRace',
+    }),
     marineRecords: createSessionRecordRepository(context, {
       table: marineRecords,
       timeColumn: marineRecords.t,
       entityType: 'marineRecord',
+    }),
+    markCorrections: createSessionRecordRepository(context, {
+      table: markCorrections,
+      timeColumn: markCorrections.t,
+      entityType: 'markCorrection',
+    }),
+    periodCorrections: createSessionRecordRepository(context, {
+      table: periodCorrections,
+      timeColumn: periodCorrections.startT,
+      entityType: 'periodCorrection',
     }),
     polars: createPolarRepository(context),
     progress: createProgressRepository(context),
