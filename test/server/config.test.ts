@@ -22,6 +22,7 @@ function writeTemporaryFile(name: string, content: string | Buffer) {
 
 test('accepts .env.example, which configures no store', () => {
   expect(readConfig(EXAMPLE_VARIABLES)).toMatchObject({
+    host: '127.0.0.1',
     port: 3000,
     smtp: { host: 'smtp.example.com', from: 'Luffline <no-reply@example.com>' },
     appStore: undefined,
@@ -49,7 +50,7 @@ test.each([
     'absent.json as a service account (ENOENT)',
   ],
   [{ APP_STORE_PRIVATE_KEY_FILE: EXAMPLE_PATH }, '.env.example as a private key'],
-])('refuses %j', (variables, expectedMessage) => {
+])('rejects %j', (variables, expectedMessage) => {
   expect(() => readConfig({ ...EXAMPLE_VARIABLES, ...variables })).toThrow(expectedMessage);
 });
 
@@ -71,7 +72,6 @@ test('reads the App Store key and root certificates from their files', () => {
     appId: 123,
     privateKey,
     rootCertificates: [rootCertificate],
-    acceptsSandbox: false,
   });
 });
 

@@ -5,6 +5,7 @@ const ACCOUNT_ROUTES = [
   'DELETE /me',
   'GET /me/entitlement',
   'POST /me/receipts',
+  'POST /coach/reports',
   'DELETE /sessions/session-1',
 ];
 const PRO_ROUTES = ['POST /sync/push', 'GET /sync/pull', 'GET /marine', 'POST /coach'];

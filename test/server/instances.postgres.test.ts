@@ -103,8 +103,8 @@ test('stores no token, password or code in plain text', async () => {
   }
 });
 
-test('deleting an account leaves only the rate limit counters of IP addresses', async () => {
-  const { token, email } = await servers[0].createAccount({ tier: 'pro' });
+test('deleting an account leaves only its id and the rate limit counters of IP addresses', async () => {
+  const { token, email, accountId } = await servers[0].createAccount({ tier: 'pro' });
   const changes = [buildChange('boat'), buildChange('session')];
   const body = { deviceId: 'device-a', changes, chunks: [buildChunk()] };
   await servers[0].sendRequest('POST /sync/push', { token, body });
@@ -113,8 +113,8 @@ test('deleting an account leaves only the rate limit counters of IP addresses', 
 
   await servers[1].sendRequest('DELETE /me', { token });
 
-  const keyPrefixes = (await selectAllRows()).map(({ key }) => String(key).split(':')[0]);
-  expect(keyPrefixes.sort()).toEqual(['login', 'mail']);
+  const keys = (await selectAllRows()).map((row) => row.key?.split(':')[0] ?? row);
+  expect(keys.sort()).toEqual([{ id: accountId }, 'login', 'mail']);
 });
 
 test('reports an instance without a database connection as unavailable', async () => {

@@ -15,6 +15,7 @@ const portSchema = z.coerce.number().int().min(0).max(65_535);
 const settingsSchema = z
   .object({
     DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'expected a postgres:// URL'),
+    HOST: z.string().optional(),
     PORT: portSchema.default(3000),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
     TRUSTED_PROXY_COUNT: z
@@ -34,6 +35,7 @@ const settingsSchema = z
   })
   .transform((variables) => ({
     databaseUrl: variables.DATABASE_URL,
+    host: variables.HOST,
     port: variables.PORT,
     logLevel: variables.LOG_LEVEL,
     trustedProxyCount: variables.TRUSTED_PROXY_COUNT,

@@ -3,6 +3,8 @@ import express, { type Express, type RequestHandler } from 'express';
 import helmet from 'helmet';
 import type { Logger } from 'pino';
 
+import { createAnswerReportRouter } from './answerReports/answerReportRoutes';
+import { createAnswerReportService } from './answerReports/answerReportService';
 import { createAuthRouter } from './auth/authRoutes';
 import { createAuthService } from './auth/authService';
 import type { SecretHasher } from './auth/secretHasher';
@@ -67,6 +69,11 @@ export function createApp(dependencies: AppDependencies): Express {
     model: dependencies.coachModel,
     getNowMs,
   });
+  const answerReportService = createAnswerReportService({
+    repository: repositories.answerReports,
+    rateLimitService,
+    getNowMs,
+  });
   const guards = createGuards({ authService, billingService, rateLimitService });
 
   const app = express();
@@ -84,6 +91,7 @@ export function createApp(dependencies: AppDependencies): Express {
   app.use(createSyncRouter(createSyncService(repositories.sync, getNowMs), guards));
   app.use(createWeatherRouter(createWeatherService(repositories.weather), guards));
   app.use(createCoachRouter(coachService, guards));
+  app.use(createAnswerReportRouter(answerReportService, guards));
   app.use(handleUnknownRoute, handleError);
   return app;
 }

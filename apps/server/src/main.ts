@@ -28,8 +28,8 @@ async function main(): Promise<void> {
       getNowMs: Date.now,
     });
     const shutdownSignal = waitForShutdownSignal();
-    const server = await startHttpServer(app, { port: config.port });
-    logger.info({ port: server.port }, 'Server listening');
+    const server = await startHttpServer(app, { host: config.host, port: config.port });
+    logger.info({ host: config.host, port: server.port }, 'Server listening');
 
     logger.info({ signal: await shutdownSignal }, 'Server shutting down');
     await server.close();

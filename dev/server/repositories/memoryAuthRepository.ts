@@ -11,8 +11,10 @@ function deleteMatches<Value>(map: Map<string, Value>, isMatch: (value: Value) =
 
 export function createMemoryAuthRepository(accountMaps: AccountMaps): AuthRepository {
   const accountsById = accountMaps.createMap<Account>();
+  const deletedAccountIds = new Set<string>();
   const tokensByHash = new Map<string, AccessToken>();
-  const codesByEmail = new Map<string, SignInCode>();
+  const networkIdsByAccountId = accountMaps.createMap<Set<string>>();
+  const codesByKey = new Map<string, SignInCode>();
 
   function findByEmail(email: string): Account | undefined {
     return [...accountsById.values()].find((account) => account.email === email);
@@ -37,8 +39,11 @@ export function createMemoryAuthRepository(accountMaps: AccountMaps): AuthReposi
 
     async deleteAccount(accountId) {
       accountMaps.deleteAccount(accountId);
+      deletedAccountIds.add(accountId);
       deleteMatches(tokensByHash, (token) => token.accountId === accountId);
     },
+
+    isAccountDeleted: async (accountId) => deletedAccountIds.has(accountId),
 
     async insertToken(token) {
       tokensByHash.set(token.tokenHash, token);
@@ -57,25 +62,40 @@ export function createMemoryAuthRepository(accountMaps: AccountMaps): AuthReposi
       deleteMatches(tokensByHash, (token) => token.expiresAt < timeMs);
     },
 
-    async saveCode(code) {
-      const storedPasswordHash = codesByEmail.get(code.email)?.pendingPasswordHash ?? null;
-      const pendingPasswordHash = code.pendingPasswordHash ?? storedPasswordHash;
-      codesByEmail.set(code.email, { ...code, pendingPasswordHash });
+    async saveKnownNetwork(accountId, networkId) {
+      const networkIds = networkIdsByAccountId.get(accountId) ?? new Set<string>();
+      networkIdsByAccountId.set(accountId, networkIds.add(networkId));
     },
 
-    async incrementCodeAttempts(email) {
-      const code = codesByEmail.get(email);
-      if (code) codesByEmail.set(email, { ...code, attemptCount: code.attemptCount + 1 });
-      return codesByEmail.get(email);
+    async isKnownNetwork(email, networkId) {
+      const account = findByEmail(email);
+      return Boolean(account && networkIdsByAccountId.get(account.id)?.has(networkId));
+    },
+
+    async saveCode(code) {
+      const key = `${code.email} ${code.networkId}`;
+      const storedPasswordHash = codesByKey.get(key)?.pendingPasswordHash ?? null;
+      const pendingPasswordHash = code.pendingPasswordHash ?? storedPasswordHash;
+      codesByKey.set(key, { ...code, pendingPasswordHash });
+    },
+
+    async listValidCodes(email, nowMs) {
+      return [...codesByKey.values()]
+        .filter((code) => code.email === email && code.expiresAt > nowMs)
+        .sort((first, second) => first.expiresAt - second.expiresAt);
     },
 
     async deleteCode(email, codeHash) {
-      const isMatch = codeHash === undefined || codesByEmail.get(email)?.codeHash === codeHash;
-      return isMatch && codesByEmail.delete(email);
+      const previousSize = codesByKey.size;
+      deleteMatches(
+        codesByKey,
+        (code) => code.email === email && (codeHash === undefined || code.codeHash === codeHash),
+      );
+      return codesByKey.size < previousSize;
     },
 
     async deleteCodesExpiredBefore(timeMs) {
-      deleteMatches(codesByEmail, (code) => code.expiresAt < timeMs);
+      deleteMatches(codesByKey, (code) => code.expiresAt < timeMs);
     },
   };
 }

@@ -1,5 +1,5 @@
 import type { BillingRepository } from '@luffline/server/src/billing/billingRepository';
-import type { Subscription } from '@luffline/server/src/billing/schema';
+import type { ProGrant, Subscription } from '@luffline/server/src/billing/schema';
 
 import type { AccountMaps } from './accountMaps';
 
@@ -10,6 +10,7 @@ interface SubscriptionEntry {
 
 export function createMemoryBillingRepository(accountMaps: AccountMaps): BillingRepository {
   const entriesByAccountId = accountMaps.createMap<Set<SubscriptionEntry>>();
+  const grantsByAccountId = accountMaps.createMap<Map<string, ProGrant>>();
 
   function findEntry({ store, purchaseId }: Subscription): SubscriptionEntry | undefined {
     return [...entriesByAccountId.values()]
@@ -52,6 +53,14 @@ export function createMemoryBillingRepository(accountMaps: AccountMaps): Billing
     async markReplaced(subscription) {
       const entry = findEntry(subscription) ?? saveEntry(subscription);
       entry.isReplaced = true;
+    },
+
+    listGrants: async (accountId) => [...(grantsByAccountId.get(accountId)?.values() ?? [])],
+
+    async saveGrant(grant) {
+      const grants = grantsByAccountId.get(grant.accountId) ?? new Map<string, ProGrant>();
+      const grantCount = (grants.get(grant.source)?.grantCount ?? 0) + 1;
+      grantsByAccountId.set(grant.accountId, grants.set(grant.source, { ...grant, grantCount }));
     },
   };
 }

@@ -11,7 +11,12 @@ export function createMemoryRateLimitRepository(): RateLimitRepository {
     },
 
     async deleteCounters(key) {
-      await Promise.all(limiters.map((limiter) => limiter.delete(key)));
+      for (const limiter of limiters) {
+        const counters = limiter
+          .dump()
+          .storage.filter((counter) => `:${counter.key}`.endsWith(`:${key}`));
+        await Promise.all(counters.map((counter) => limiter.delete(counter.key)));
+      }
     },
   };
 }

@@ -27,7 +27,7 @@ export function describeAuthContract(getRepositories: GetRepositories) {
     }
 
     function saveCode(fields = {}) {
-      const code = { codeHash: 'a', pendingPasswordHash: null, attemptCount: 0, expiresAt: 5000 };
+      const code = { codeHash: 'a', pendingPasswordHash: null, networkId: 'home', expiresAt: 5000 };
       return repository.saveCode({ email: account.email, ...code, ...fields });
     }
 
@@ -93,25 +93,33 @@ export function describeAuthContract(getRepositories: GetRepositories) {
     });
 
     test('replaces a code and keeps its pending password', async () => {
-      await saveCode({ pendingPasswordHash: 'pending', attemptCount: 3 });
+      await saveCode({ pendingPasswordHash: 'pending' });
 
       await saveCode({ codeHash: 'b' });
 
-      expect(await repository.incrementCodeAttempts(account.email)).toMatchObject({
-        codeHash: 'b',
-        pendingPasswordHash: 'pending',
-        attemptCount: 1,
-      });
+      expect(await repository.listValidCodes(account.email, 0)).toMatchObject([
+        { codeHash: 'b', pendingPasswordHash: 'pending' },
+      ]);
     });
 
-    test('counts concurrent attempts separately', async () => {
-      await saveCode();
+    test('lists the unexpired code of each network, oldest first', async () => {
+      await saveCode({ networkId: 'club', expiresAt: 4000 });
+      await saveCode({ networkId: 'home', expiresAt: 3000 });
+      await saveCode({ networkId: 'office', expiresAt: 2000 });
 
-      const codes = await Promise.all(
-        [1, 2, 3].map(() => repository.incrementCodeAttempts(account.email)),
-      );
+      const codes = await repository.listValidCodes(account.email, 2000);
 
-      expect(codes.map((code) => code?.attemptCount).sort()).toEqual([1, 2, 3]);
+      expect(codes.map(({ networkId }) => networkId)).toEqual(['home', 'club']);
+    });
+
+    test('knows a network only for the account that it was saved for', async () => {
+      const otherAccount = await insertAccount(getRepositories());
+
+      await repository.saveKnownNetwork(account.id, 'home');
+
+      expect(await repository.isKnownNetwork(account.email, 'home')).toBe(true);
+      expect(await repository.isKnownNetwork(account.email, 'club')).toBe(false);
+      expect(await repository.isKnownNetwork(otherAccount.email, 'home')).toBe(false);
     });
 
     test('lets one of two concurrent calls delete a code', async () => {

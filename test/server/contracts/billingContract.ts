@@ -67,5 +67,20 @@ export function describeBillingContract(getRepositories: GetRepositories) {
 
       expect(await repository.claimSubscription(otherClaim)).toBe(true);
     });
+
+    test('replaces and counts the grants of each source separately', async () => {
+      const { billing } = getRepositories();
+      const { id: accountId } = await insertAccount(getRepositories());
+      await billing.saveGrant({ accountId, source: 'sandbox', expiresAt: 1000 });
+      await billing.saveGrant({ accountId, source: 'operator', expiresAt: 2000 });
+      await billing.saveGrant({ accountId, source: 'sandbox', expiresAt: 3000 });
+
+      expect(new Set(await billing.listGrants(accountId))).toEqual(
+        new Set([
+          { accountId, source: 'operator', expiresAt: 2000, grantCount: 1 },
+          { accountId, source: 'sandbox', expiresAt: 3000, grantCount: 2 },
+        ]),
+      );
+    });
   });
 }

@@ -1,3 +1,4 @@
+import { describeAnswerReportContract } from './answerReportContract';
 import { describeAuthContract } from './authContract';
 import { describeBillingContract } from './billingContract';
 import { describeCoachContract } from './coachContract';
@@ -8,6 +9,7 @@ import { describeWeatherContract } from './weatherContract';
 
 /** The behaviour that the PostgreSQL and in-memory repositories must share. */
 export function describeRepositoryContracts(getRepositories: GetRepositories) {
+  describeAnswerReportContract(getRepositories);
   describeAuthContract(getRepositories);
   describeBillingContract(getRepositories);
   describeCoachContract(getRepositories);

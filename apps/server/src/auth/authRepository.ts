@@ -10,6 +10,8 @@ export interface AuthRepository {
   replacePassword(accountId: string, passwordHash: string): Promise<void>;
   /** Also deletes the rows that the account owns in every other repository. */
   deleteAccount(accountId: string): Promise<void>;
+  /** Returns whether `deleteAccount` was called with `accountId`, which must be a UUID. */
+  isAccountDeleted(accountId: string): Promise<boolean>;
 
   insertToken(token: AccessToken): Promise<void>;
   /** Ignores an expired token. */
@@ -17,11 +19,14 @@ export interface AuthRepository {
   deleteToken(tokenHash: string): Promise<void>;
   deleteTokensExpiredBefore(timeMs: number): Promise<void>;
 
-  /** Replaces the address's code. A null `pendingPasswordHash` keeps the stored one. */
+  saveKnownNetwork(accountId: string, networkId: string): Promise<void>;
+  isKnownNetwork(email: string, networkId: string): Promise<boolean>;
+
+  /** Upserts by address and network. A null `pendingPasswordHash` keeps the stored one. */
   saveCode(code: SignInCode): Promise<void>;
-  /** Increments `attemptCount` atomically and returns the updated row. */
-  incrementCodeAttempts(email: string): Promise<SignInCode | undefined>;
-  /** Returns whether this call deleted the code. Without `codeHash`, any code matches. */
+  /** Returns the address's unexpired codes, oldest first. */
+  listValidCodes(email: string, nowMs: number): Promise<SignInCode[]>;
+  /** Returns whether this call deleted a code. Without `codeHash`, every code matches. */
   deleteCode(email: string, codeHash?: string): Promise<boolean>;
   deleteCodesExpiredBefore(timeMs: number): Promise<void>;
 }

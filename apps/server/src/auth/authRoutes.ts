@@ -3,39 +3,55 @@ import {
   loginRequestSchema,
   passwordResetRequestSchema,
   registerRequestSchema,
+  type DeletionStatus,
 } from '@luffline/protocol';
-import { Router } from 'express';
+import { Router, type Request } from 'express';
+import { z } from 'zod';
 
-import { getCaller, type Guards } from '../http/guards';
+import { getCaller, getNetworkId, type Guards } from '../http/guards';
 import { parseInput, parseJsonBody } from '../http/input';
+import type { RateLimit } from '../rateLimit/rateLimitService';
 import type { AuthService } from './authService';
+import type { Claimant } from './emailLimiter';
 
 const MAX_BODY_BYTES = 2 * 1024;
+
+// Sized for 60 phones behind one club's IP address, with several tries each.
+export const MAIL_LIMIT: RateLimit = { name: 'mail', maxCount: 300, windowS: 3600 };
+export const LOGIN_LIMIT: RateLimit = { name: 'login', maxCount: 300, windowS: 15 * 60 };
+
+const accountParamsSchema = z.object({ accountId: z.guid().toLowerCase() });
+
+/** Returns the parsed body with the id of the sender's network. */
+export function parseClaim<Body extends { email: string }>(
+  schema: z.ZodType<Body>,
+  request: Request,
+): Body & Claimant {
+  return { ...parseInput(schema, request.body), networkId: getNetworkId(request) };
+}
 
 export function createAuthRouter(service: AuthService, guards: Guards): Router {
   const router = Router();
   const parseBody = parseJsonBody(MAX_BODY_BYTES);
-  // A whole club may share one IP address.
-  const limitMail = guards.limitByIpAddress({ name: 'mail', maxCount: 60, windowS: 3600 });
-  const limitLogin = guards.limitByIpAddress({ name: 'login', maxCount: 100, windowS: 15 * 60 });
+  const limitMail = guards.limitByIpAddress(MAIL_LIMIT);
+  const limitLogin = guards.limitByIpAddress(LOGIN_LIMIT);
 
   router.post('/auth/register', limitMail, parseBody, async (request, response) => {
-    await service.startRegistration(parseInput(registerRequestSchema, request.body));
+    await service.startRegistration(parseClaim(registerRequestSchema, request));
     response.sendStatus(204);
   });
 
   router.post('/auth/code', limitMail, parseBody, async (request, response) => {
-    await service.sendCode(parseInput(codeRequestSchema, request.body).email);
+    await service.sendCode(parseClaim(codeRequestSchema, request), 'signIn');
     response.sendStatus(204);
   });
 
   router.post('/auth/login', limitLogin, parseBody, async (request, response) => {
-    response.json(await service.logIn(parseInput(loginRequestSchema, request.body)));
+    response.json(await service.logIn(parseClaim(loginRequestSchema, request)));
   });
 
   router.post('/auth/password', limitLogin, parseBody, async (request, response) => {
-    const passwordReset = parseInput(passwordResetRequestSchema, request.body);
-    response.json(await service.resetPassword(passwordReset));
+    response.json(await service.resetPassword(parseClaim(passwordResetRequestSchema, request)));
   });
 
   router.post('/auth/logout', guards.requireAccount, async (_request, response) => {
@@ -46,6 +62,12 @@ export function createAuthRouter(service: AuthService, guards: Guards): Router {
   router.delete('/me', guards.requireAccount, async (_request, response) => {
     await service.deleteAccount(getCaller(response));
     response.sendStatus(204);
+  });
+
+  router.get('/auth/deletions/:accountId', limitLogin, async (request, response) => {
+    const { accountId } = parseInput(accountParamsSchema, request.params);
+    const status: DeletionStatus = { isDeleted: await service.isAccountDeleted(accountId) };
+    response.json(status);
   });
 
   return router;

@@ -10,14 +10,25 @@ import {
 } from '@luffline/protocol';
 import { z } from 'zod';
 
-import { createAccountDeletedError, HttpError } from '../http/HttpError';
-import type { RateLimit } from '../rateLimit/rateLimitService';
+import {
+  createAccountDeletedError,
+  createInvalidCredentialsError,
+  HttpError,
+} from '../http/HttpError';
+import type { Mailer } from '../mail/mailer';
+import type { RateLimit, RateLimitService } from '../rateLimit/rateLimitService';
+import type { AuthRepository } from './authRepository';
+import { createEmailLimiter, type Claimant } from './emailLimiter';
+import { createHashQueue } from './hashQueue';
 import type { Account, SignInCode } from './schema';
-import { createSignInCodeService, type SignInCodeDependencies } from './signInCodeService';
+import type { SecretHasher } from './secretHasher';
+import { createSignInCodeService, type CodePurpose } from './signInCodeService';
 
 const TOKEN_LIFETIME_MS = 365 * DAY_MS;
-/** Does not apply to codes, so that guessing a password cannot lock its owner out. */
-const PASSWORD_LOGIN_LIMIT: RateLimit = { name: 'password', maxCount: 10, windowS: 15 * 60 };
+const WRONG_PASSWORD_LIMITS: RateLimit[] = [
+  { name: 'password', maxCount: 10, windowS: 15 * 60 },
+  { name: 'password-daily', maxCount: 50, windowS: 24 * 3600 },
+];
 
 /** The signed-in sender of a request. */
 export interface Caller {
@@ -27,90 +38,118 @@ export interface Caller {
 }
 
 export interface AuthService {
-  startRegistration(request: RegisterRequest): Promise<void>;
-  sendCode(email: string): Promise<void>;
-  logIn(request: LoginRequest): Promise<LoginResponse>;
-  resetPassword(request: PasswordResetRequest): Promise<LoginResponse>;
+  startRegistration(request: RegisterRequest & Claimant): Promise<void>;
+  sendCode(claimant: Claimant, purpose: CodePurpose): Promise<void>;
+  logIn(request: LoginRequest & Claimant): Promise<LoginResponse>;
+  resetPassword(request: PasswordResetRequest & Claimant): Promise<LoginResponse>;
   /** Throws a 401, whose code tells a deleted account from an invalid token. */
   verifyToken(token: string): Promise<Caller>;
   logOut(caller: Caller): Promise<void>;
   deleteAccount(caller: Caller): Promise<void>;
+  /** Returns whether the address had an account. */
+  deleteAccountByCode(claimant: Claimant, code: string): Promise<boolean>;
+  isAccountDeleted(accountId: string): Promise<boolean>;
 }
 
-/** Every failure gets the same error, so that none reveals whether an address is registered. */
-function assertCredentials(condition: unknown): asserts condition {
-  if (!condition) {
-    throw new HttpError(401, API_ERROR_CODES.invalidCredentials, 'Invalid email, password or code');
-  }
+interface AuthDependencies {
+  repository: AuthRepository;
+  hasher: SecretHasher;
+  mailer: Mailer;
+  rateLimitService: RateLimitService;
+  getNowMs(): number;
 }
 
-export function createAuthService(dependencies: SignInCodeDependencies): AuthService {
-  const { repository, hasher, rateLimitService, getNowMs } = dependencies;
-  const codeService = createSignInCodeService(dependencies);
+/** An account whose credentials have been verified. */
+type Identity = Omit<LoginResponse, 'token'>;
 
-  /** Deletes a verified code, and creates the account if the address has none. */
-  async function redeemCode({ email, codeHash }: SignInCode): Promise<Account> {
-    assertCredentials(await repository.deleteCode(email, codeHash));
-    const createdAt = getNowMs();
-    return repository.findOrCreateAccount({
-      id: randomUUID(),
-      email,
-      passwordHash: null,
-      createdAt,
-    });
+export function createAuthService(dependencies: AuthDependencies): AuthService {
+  const { repository, rateLimitService, getNowMs } = dependencies;
+  const hashQueue = createHashQueue(dependencies.hasher);
+  const emailLimiter = createEmailLimiter(repository, rateLimitService);
+  const codeService = createSignInCodeService({ ...dependencies, hashQueue, emailLimiter });
+
+  /** Deletes a verified code. Of several concurrent calls, only one succeeds. */
+  async function consumeCode({ email, codeHash }: SignInCode): Promise<void> {
+    if (!(await repository.deleteCode(email, codeHash))) throw createInvalidCredentialsError();
   }
 
-  async function verifyPassword(email: string, password: string): Promise<Account> {
-    const account = await repository.findAccountByEmail(email);
+  /** Consumes a verified code, and creates the account if the address has none. */
+  async function redeemCode(storedCode: SignInCode): Promise<Identity> {
+    await consumeCode(storedCode);
+    const { email } = storedCode;
+    const newAccount = { id: randomUUID(), email, passwordHash: null, createdAt: getNowMs() };
+    const { id } = await repository.findOrCreateAccount(newAccount);
+    return { accountId: id, email, isNewAccount: id === newAccount.id };
+  }
+
+  async function verifyPassword(claimant: Claimant, password: string): Promise<Account> {
+    const attempt = await emailLimiter.startAttempt(WRONG_PASSWORD_LIMITS, claimant);
+    const account = await repository.findAccountByEmail(claimant.email);
+    const hasher = hashQueue.getHasher(claimant.networkId);
     const isMatch = await hasher.verifySecret(password, account?.passwordHash);
-    assertCredentials(account && isMatch);
+    if (!account || !isMatch) throw createInvalidCredentialsError();
+    await attempt.refund();
     return account;
   }
 
-  async function verifyCredentials({ email, password, code }: LoginRequest): Promise<Account> {
+  async function verifyCredentials({
+    password,
+    code,
+    ...claimant
+  }: LoginRequest & Claimant): Promise<Identity> {
     if (code === undefined) {
-      assertCredentials(password);
-      await rateLimitService.enforceLimit(PASSWORD_LOGIN_LIMIT, email);
-      return verifyPassword(email, password);
+      if (password === undefined) throw createInvalidCredentialsError();
+      const { id, email } = await verifyPassword(claimant, password);
+      return { accountId: id, email, isNewAccount: false };
     }
 
-    const storedCode = await codeService.verifyCode(email, code);
-    assertCredentials(storedCode);
+    const storedCode = await codeService.verifyCode(claimant, code);
     // Anyone can register any address, so a code alone discards the unconfirmed password.
     if (password === undefined) return redeemCode(storedCode);
 
     const { pendingPasswordHash } = storedCode;
+    const hasher = hashQueue.getHasher(claimant.networkId);
     if (pendingPasswordHash && (await hasher.verifySecret(password, pendingPasswordHash))) {
-      const account = await redeemCode(storedCode);
-      await repository.replacePassword(account.id, pendingPasswordHash);
-      return account;
+      const identity = await redeemCode(storedCode);
+      await repository.replacePassword(identity.accountId, pendingPasswordHash);
+      return identity;
     }
-    await verifyPassword(email, password);
+    await verifyPassword(claimant, password);
     return redeemCode(storedCode);
   }
 
-  async function issueToken({ id: accountId, email }: Account): Promise<LoginResponse> {
+  async function issueToken(identity: Identity, networkId: string): Promise<LoginResponse> {
+    const { accountId } = identity;
     await repository.deleteTokensExpiredBefore(getNowMs());
+    await repository.saveKnownNetwork(accountId, networkId);
     // The prefix names the account after all its rows have been deleted.
     const token = `${accountId}.${randomBytes(32).toString('base64url')}`;
     const expiresAt = getNowMs() + TOKEN_LIFETIME_MS;
     await repository.insertToken({ tokenHash: hash('sha256', token), accountId, expiresAt });
-    return { token, accountId, email };
+    return { token, ...identity };
+  }
+
+  async function deleteAccount({ accountId, email }: Omit<Caller, 'tokenHash'>): Promise<void> {
+    await repository.deleteCode(email);
+    await rateLimitService.deleteCounters(email);
+    await rateLimitService.deleteCounters(accountId);
+    await repository.deleteAccount(accountId);
   }
 
   return {
-    startRegistration: ({ email, password }) => codeService.sendCode(email, password),
+    startRegistration: ({ password, ...claimant }) =>
+      codeService.sendCode(claimant, 'signIn', password),
 
-    sendCode: (email) => codeService.sendCode(email),
+    sendCode: (claimant, purpose) => codeService.sendCode(claimant, purpose),
 
-    logIn: async (request) => issueToken(await verifyCredentials(request)),
+    logIn: async (request) => issueToken(await verifyCredentials(request), request.networkId),
 
-    async resetPassword({ email, code, password }) {
-      const storedCode = await codeService.verifyCode(email, code);
-      assertCredentials(storedCode);
-      const account = await redeemCode(storedCode);
-      await repository.replacePassword(account.id, await hasher.hashSecret(password));
-      return issueToken(account);
+    async resetPassword({ code, password, ...claimant }) {
+      const storedCode = await codeService.verifyCode(claimant, code);
+      const passwordHash = await hashQueue.getHasher(claimant.networkId).hashSecret(password);
+      const identity = await redeemCode(storedCode);
+      await repository.replacePassword(identity.accountId, passwordHash);
+      return issueToken(identity, claimant.networkId);
     },
 
     async verifyToken(token) {
@@ -119,18 +158,23 @@ export function createAuthService(dependencies: SignInCodeDependencies): AuthSer
       if (account) return { accountId: account.id, email: account.email, tokenHash };
 
       const accountId = z.guid().safeParse(token.split('.')[0]).data;
-      if (accountId && !(await repository.hasAccount(accountId))) throw createAccountDeletedError();
+      if (accountId && (await repository.isAccountDeleted(accountId)))
+        throw createAccountDeletedError();
       const message = 'The bearer token is missing, expired or revoked';
       throw new HttpError(401, API_ERROR_CODES.unauthenticated, message);
     },
 
     logOut: ({ tokenHash }) => repository.deleteToken(tokenHash),
 
-    async deleteAccount({ accountId, email }) {
-      await repository.deleteCode(email);
-      await rateLimitService.deleteCounters(email);
-      await rateLimitService.deleteCounters(accountId);
-      await repository.deleteAccount(accountId);
+    deleteAccount,
+
+    isAccountDeleted: (accountId) => repository.isAccountDeleted(accountId),
+
+    async deleteAccountByCode(claimant, code) {
+      await consumeCode(await codeService.verifyCode(claimant, code));
+      const account = await repository.findAccountByEmail(claimant.email);
+      if (account) await deleteAccount({ accountId: account.id, email: account.email });
+      return account !== undefined;
     },
   };
 }

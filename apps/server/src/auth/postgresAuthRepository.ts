@@ -1,8 +1,8 @@
-import { and, eq, gt, lt, sql } from 'drizzle-orm';
+import { and, eq, gt, lt } from 'drizzle-orm';
 
 import type { Database } from '../database/openDatabase';
 import type { AuthRepository } from './authRepository';
-import { accessTokens, accounts, signInCodes } from './schema';
+import { accessTokens, accounts, deletedAccounts, knownNetworks, signInCodes } from './schema';
 
 export function createPostgresAuthRepository(database: Database): AuthRepository {
   return {
@@ -33,7 +33,14 @@ export function createPostgresAuthRepository(database: Database): AuthRepository
     },
 
     async deleteAccount(accountId) {
-      await database.delete(accounts).where(eq(accounts.id, accountId));
+      await database.transaction(async (transaction) => {
+        await transaction.delete(accounts).where(eq(accounts.id, accountId));
+        await transaction.insert(deletedAccounts).values({ id: accountId }).onConflictDoNothing();
+      });
+    },
+
+    async isAccountDeleted(accountId) {
+      return (await database.$count(deletedAccounts, eq(deletedAccounts.id, accountId))) > 0;
     },
 
     async insertToken(token) {
@@ -57,23 +64,35 @@ export function createPostgresAuthRepository(database: Database): AuthRepository
       await database.delete(accessTokens).where(lt(accessTokens.expiresAt, timeMs));
     },
 
+    async saveKnownNetwork(accountId, networkId) {
+      await database.insert(knownNetworks).values({ accountId, networkId }).onConflictDoNothing();
+    },
+
+    async isKnownNetwork(email, networkId) {
+      const rows = await database
+        .select({ id: accounts.id })
+        .from(knownNetworks)
+        .innerJoin(accounts, eq(accounts.id, knownNetworks.accountId))
+        .where(and(eq(accounts.email, email), eq(knownNetworks.networkId, networkId)));
+      return rows.length > 0;
+    },
+
     async saveCode(code) {
       await database
         .insert(signInCodes)
         .values(code)
         .onConflictDoUpdate({
-          target: signInCodes.email,
+          target: [signInCodes.email, signInCodes.networkId],
           set: { ...code, pendingPasswordHash: code.pendingPasswordHash ?? undefined },
         });
     },
 
-    async incrementCodeAttempts(email) {
-      const [code] = await database
-        .update(signInCodes)
-        .set({ attemptCount: sql`${signInCodes.attemptCount} + 1` })
-        .where(eq(signInCodes.email, email))
-        .returning();
-      return code;
+    async listValidCodes(email, nowMs) {
+      return database
+        .select()
+        .from(signInCodes)
+        .where(and(eq(signInCodes.email, email), gt(signInCodes.expiresAt, nowMs)))
+        .orderBy(signInCodes.expiresAt);
     },
 
     async deleteCode(email, codeHash) {
@@ -81,7 +100,7 @@ export function createPostgresAuthRepository(database: Database): AuthRepository
       const { rowCount } = await database
         .delete(signInCodes)
         .where(and(eq(signInCodes.email, email), hasCodeHash));
-      return rowCount === 1;
+      return Boolean(rowCount);
     },
 
     async deleteCodesExpiredBefore(timeMs) {

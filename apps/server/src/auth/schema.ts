@@ -1,8 +1,8 @@
 import type { NotNull } from 'drizzle-orm';
 import {
   index,
-  integer,
   pgTable,
+  primaryKey,
   text,
   uuid,
   type PgUUIDBuilderInitial,
@@ -18,6 +18,9 @@ export const accounts = pgTable('accounts', {
   passwordHash: text(),
   createdAt: createEpochMsColumn().notNull(),
 });
+
+/** Distinguishes a deleted account from one that is missing from a restored backup. */
+export const deletedAccounts = pgTable('deleted_accounts', { id: uuid().primaryKey() });
 
 /** The owner of a row. Deleting the account deletes the row. */
 export function createAccountIdColumn(): NotNull<PgUUIDBuilderInitial<''>> {
@@ -39,18 +42,28 @@ export const accessTokens = pgTable(
   ],
 );
 
-/** The latest code that was mailed to each address. */
+/** The client networks from which an account has signed in. */
+export const knownNetworks = pgTable(
+  'known_networks',
+  { accountId: createAccountIdColumn(), networkId: text().notNull() },
+  (table) => [primaryKey({ columns: [table.accountId, table.networkId] })],
+);
+
+/** The latest code that each client network requested for an address. */
 export const signInCodes = pgTable(
   'sign_in_codes',
   {
-    email: text().primaryKey(),
+    email: text().notNull(),
+    networkId: text().notNull().default(''),
     codeHash: text().notNull(),
     /** The password of an unconfirmed registration. */
     pendingPasswordHash: text(),
-    attemptCount: integer().notNull(),
     expiresAt: createEpochMsColumn().notNull(),
   },
-  (table) => [index('sign_in_codes_expires_at').on(table.expiresAt)],
+  (table) => [
+    primaryKey({ columns: [table.email, table.networkId] }),
+    index('sign_in_codes_expires_at').on(table.expiresAt),
+  ],
 );
 
 export type Account = typeof accounts.$inferSelect;

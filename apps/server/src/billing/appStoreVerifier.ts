@@ -1,10 +1,10 @@
 import {
   APIException,
+  Environment,
   Status,
   VerificationException,
   VerificationStatus,
   type AppStoreServerAPIClient,
-  type Environment,
   type SignedDataVerifier,
 } from '@apple/app-store-server-library';
 
@@ -74,6 +74,7 @@ async function fetchSubscription(
     buyerAccountId: transaction.appAccountToken ?? null,
     status: item.status === Status.ACTIVE ? 'active' : 'expired',
     expiresAt: transaction.expiresDate ?? 0,
+    isSandbox: name === Environment.SANDBOX,
   };
   if (item.status !== Status.BILLING_GRACE_PERIOD) return purchase;
 

@@ -1,4 +1,4 @@
-import type { Subscription } from './schema';
+import type { ProGrant, Subscription } from './schema';
 
 export interface BillingRepository {
   /** Omits replaced purchases. */
@@ -9,4 +9,9 @@ export interface BillingRepository {
   assignSubscription(subscription: Subscription): Promise<void>;
   /** Marks the purchase as permanently replaced, and inserts it if it is unknown. */
   markReplaced(subscription: Subscription): Promise<void>;
+
+  /** Includes expired grants. */
+  listGrants(accountId: string): Promise<ProGrant[]>;
+  /** Replaces the account's grant from the same source, and increments its `grantCount`. */
+  saveGrant(grant: Omit<ProGrant, 'grantCount'>): Promise<void>;
 }

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@luffline/core';
+import { DAY_MS, MINUTE_MS } from '@luffline/core';
 import {
   API_ERROR_CODES,
   type Entitlement,
@@ -20,6 +20,10 @@ import {
 import type { Subscription } from './schema';
 
 const STORE_RETRY_DELAY_MS = 5 * MINUTE_MS;
+/** A sandbox subscription can be bought again without end, so Pro does not follow its period. */
+const SANDBOX_GRANT_DURATION_MS = DAY_MS;
+/** Allows several rounds of App Review on one account. */
+const MAX_SANDBOX_GRANT_COUNT = 5;
 
 export interface BillingService {
   /** First revalidates the account's subscriptions that are due. */
@@ -34,6 +38,14 @@ interface BillingDependencies {
   logger: Logger;
   hasAccount(accountId: string): Promise<boolean>;
   getNowMs(): number;
+}
+
+function createReceiptInUseError(): HttpError {
+  return new HttpError(
+    409,
+    API_ERROR_CODES.receiptInUse,
+    'The purchase belongs to another account',
+  );
 }
 
 export function createBillingService(dependencies: BillingDependencies): BillingService {
@@ -76,6 +88,24 @@ export function createBillingService(dependencies: BillingDependencies): Billing
     return subscription.accountId === accountId;
   }
 
+  async function redeemSandboxPurchase(accountId: string, purchase: StorePurchase): Promise<void> {
+    const buyerAccountId = await findBuyerAccountId(purchase);
+    if (buyerAccountId && buyerAccountId !== accountId) throw createReceiptInUseError();
+
+    const nowMs = getNowMs();
+    const grant = (await repository.listGrants(accountId)).find(
+      ({ source }) => source === 'sandbox',
+    );
+    if (purchase.status === 'expired' || (grant && grant.expiresAt > nowMs)) return;
+    if (grant && grant.grantCount >= MAX_SANDBOX_GRANT_COUNT) {
+      throw new InvalidReceiptError(
+        `The account has used its ${MAX_SANDBOX_GRANT_COUNT} sandbox grants`,
+      );
+    }
+    const expiresAt = nowMs + SANDBOX_GRANT_DURATION_MS;
+    await repository.saveGrant({ accountId, source: 'sandbox', expiresAt });
+  }
+
   async function scheduleRetry(subscription: Subscription, error: unknown): Promise<void> {
     logger.warn({ err: error, store: subscription.store }, 'Store request failed; will retry');
     const revalidateAt = getNowMs() + STORE_RETRY_DELAY_MS;
@@ -85,7 +115,9 @@ export function createBillingService(dependencies: BillingDependencies): Billing
   async function revalidateSubscription(subscription: Subscription): Promise<void> {
     const { accountId, store, purchaseId, expiresAt } = subscription;
     try {
-      await savePurchase(accountId, store, await getVerifier(store).fetchPurchase(purchaseId));
+      const purchase = await getVerifier(store).fetchPurchase(purchaseId);
+      if (purchase.isSandbox) throw new InvalidReceiptError('A sandbox purchase does not renew');
+      await savePurchase(accountId, store, purchase);
     } catch (error) {
       if (!(error instanceof InvalidReceiptError)) return scheduleRetry(subscription, error);
       const state = calculateSubscriptionState({ status: 'expired', expiresAt }, getNowMs());
@@ -102,7 +134,8 @@ export function createBillingService(dependencies: BillingDependencies): Billing
       await Promise.all(dueSubscriptions.map(revalidateSubscription));
       subscriptions = await repository.listSubscriptions(accountId);
     }
-    return calculateEntitlement(accountId, subscriptions, getNowMs());
+    const grants = await repository.listGrants(accountId);
+    return calculateEntitlement(accountId, subscriptions, grants, getNowMs());
   }
 
   return {
@@ -110,10 +143,8 @@ export function createBillingService(dependencies: BillingDependencies): Billing
 
     async redeemReceipt(accountId, { store, receipt }) {
       const purchase = await getVerifier(store).verifyReceipt(receipt);
-      if (!(await savePurchase(accountId, store, purchase))) {
-        const message = 'The purchase belongs to another account';
-        throw new HttpError(409, API_ERROR_CODES.receiptInUse, message);
-      }
+      if (purchase.isSandbox) await redeemSandboxPurchase(accountId, purchase);
+      else if (!(await savePurchase(accountId, store, purchase))) throw createReceiptInUseError();
       return getEntitlement(accountId);
     },
   };

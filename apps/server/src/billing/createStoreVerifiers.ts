@@ -5,7 +5,7 @@ import {
 } from '@apple/app-store-server-library';
 import { androidpublisher, auth } from '@googleapis/androidpublisher';
 
-import { createAppStoreVerifier, type AppStoreEnvironment } from './appStoreVerifier';
+import { createAppStoreVerifier } from './appStoreVerifier';
 import { createGooglePlayVerifier } from './googlePlayVerifier';
 import type { ReceiptVerifier, ReceiptVerifiers } from './receiptVerifier';
 import type { AppStoreSettings, GooglePlaySettings } from './storeSettings';
@@ -13,8 +13,8 @@ import type { AppStoreSettings, GooglePlaySettings } from './storeSettings';
 function configureAppStoreVerifier(settings: AppStoreSettings): ReceiptVerifier {
   const { privateKey, keyId, issuerId, bundleId, appId, rootCertificates } = settings;
   const checksRevocation = true;
-  const names: AppStoreEnvironment['name'][] = [Environment.PRODUCTION];
-  if (settings.acceptsSandbox) names.push(Environment.SANDBOX);
+  // App Review buys in the sandbox, against the production server.
+  const names = [Environment.PRODUCTION, Environment.SANDBOX] as const;
 
   return createAppStoreVerifier(
     names.map((name) => ({

@@ -2,7 +2,7 @@ import { DAY_MS, HOUR_MS } from '@luffline/core';
 import type { Entitlement, EntitlementStatus } from '@luffline/protocol';
 
 import type { StorePurchase } from './receiptVerifier';
-import type { Subscription } from './schema';
+import type { ProGrant, Subscription } from './schema';
 
 /** Bounds the time that a refund takes to end Pro. */
 const ACTIVE_REVALIDATION_INTERVAL_MS = DAY_MS;
@@ -44,14 +44,22 @@ function calculateCurrentPeriod({ status, expiresAt }: Subscription, nowMs: numb
     : { status: 'expired', expiresAt };
 }
 
-/** Returns what the best of `subscriptions` grants. Revalidate the ones that are due first. */
+function calculateGrantPeriod({ expiresAt }: ProGrant, nowMs: number): Period {
+  return { status: expiresAt > nowMs ? 'active' : 'expired', expiresAt };
+}
+
+/** Returns the best of `subscriptions` and `grants`. Revalidate the due subscriptions first. */
 export function calculateEntitlement(
   accountId: string,
   subscriptions: Subscription[],
+  grants: ProGrant[],
   nowMs: number,
 ): Entitlement {
-  const bestPeriod = subscriptions
-    .map((subscription) => calculateCurrentPeriod(subscription, nowMs))
+  const periods = [
+    ...subscriptions.map((subscription) => calculateCurrentPeriod(subscription, nowMs)),
+    ...grants.map((grant) => calculateGrantPeriod(grant, nowMs)),
+  ];
+  const bestPeriod = periods
     .sort(
       (first, second) =>
         STATUS_RANKS[second.status] - STATUS_RANKS[first.status] ||

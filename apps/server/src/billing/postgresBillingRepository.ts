@@ -1,8 +1,8 @@
-import { and, eq, getTableColumns, not } from 'drizzle-orm';
+import { and, eq, getTableColumns, not, sql } from 'drizzle-orm';
 
 import type { Database } from '../database/openDatabase';
 import type { BillingRepository } from './billingRepository';
-import { subscriptions } from './schema';
+import { proGrants, subscriptions } from './schema';
 
 export function createPostgresBillingRepository(database: Database): BillingRepository {
   const { isReplaced, ...subscriptionColumns } = getTableColumns(subscriptions);
@@ -37,6 +37,20 @@ export function createPostgresBillingRepository(database: Database): BillingRepo
         .insert(subscriptions)
         .values({ ...subscription, isReplaced: true })
         .onConflictDoUpdate({ target, set: { isReplaced: true } });
+    },
+
+    async listGrants(accountId) {
+      return database.select().from(proGrants).where(eq(proGrants.accountId, accountId));
+    },
+
+    async saveGrant(grant) {
+      await database
+        .insert(proGrants)
+        .values({ ...grant, grantCount: 1 })
+        .onConflictDoUpdate({
+          target: [proGrants.accountId, proGrants.source],
+          set: { expiresAt: grant.expiresAt, grantCount: sql`${proGrants.grantCount} + 1` },
+        });
     },
   };
 }

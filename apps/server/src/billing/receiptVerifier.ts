@@ -13,6 +13,8 @@ export interface StorePurchase {
   status: EntitlementStatus;
   /** The end of the paid period, or of the grace period. */
   expiresAt: number;
+  /** Bought free of charge in Apple's sandbox, as App Review and TestFlight do. */
+  isSandbox?: boolean;
   /** The purchase that this one replaced in a plan change. */
   replacedPurchaseId?: string;
   /** Present while the store waits for an acknowledgement, without which it refunds the buyer. */

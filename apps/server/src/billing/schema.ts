@@ -1,5 +1,5 @@
 import type { EntitlementStatus, StoreName } from '@luffline/protocol';
-import { boolean, index, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 
 import { createAccountIdColumn } from '../auth/schema';
 import { createEpochMsColumn } from '../database/columns';
@@ -24,4 +24,18 @@ export const subscriptions = pgTable(
   ],
 );
 
+/** Pro that nobody paid for: the latest grant to an account from each source. */
+export const proGrants = pgTable(
+  'pro_grants',
+  {
+    accountId: createAccountIdColumn(),
+    source: text().$type<'operator' | 'sandbox'>().notNull(),
+    expiresAt: createEpochMsColumn().notNull(),
+    /** The number of grants that the account has had from this source. */
+    grantCount: integer().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.accountId, table.source] })],
+);
+
+export type ProGrant = typeof proGrants.$inferSelect;
 export type Subscription = Omit<typeof subscriptions.$inferSelect, 'isReplaced'>;

@@ -47,7 +47,6 @@ export const appStoreSettingsSchema = z
       .string()
       .transform((paths) => paths.split(',').map((path) => path.trim()))
       .pipe(z.array(certificateFileSchema)),
-    APP_STORE_ACCEPT_SANDBOX: z.stringbool().default(false),
   })
   .transform((variables) => ({
     bundleId: variables.APP_STORE_BUNDLE_ID,
@@ -56,7 +55,6 @@ export const appStoreSettingsSchema = z
     keyId: variables.APP_STORE_KEY_ID,
     privateKey: variables.APP_STORE_PRIVATE_KEY_FILE,
     rootCertificates: variables.APP_STORE_ROOT_CERTIFICATE_FILES,
-    acceptsSandbox: variables.APP_STORE_ACCEPT_SANDBOX,
   }));
 
 export const googlePlaySettingsSchema = z

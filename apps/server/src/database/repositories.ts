@@ -1,5 +1,7 @@
 import { sql } from 'drizzle-orm';
 
+import type { AnswerReportRepository } from '../answerReports/answerReportRepository';
+import { createPostgresAnswerReportRepository } from '../answerReports/postgresAnswerReportRepository';
 import type { AuthRepository } from '../auth/authRepository';
 import { createPostgresAuthRepository } from '../auth/postgresAuthRepository';
 import type { BillingRepository } from '../billing/billingRepository';
@@ -15,6 +17,7 @@ import type { WeatherRepository } from '../weather/weatherRepository';
 import type { Database } from './openDatabase';
 
 export interface Repositories {
+  answerReports: AnswerReportRepository;
   auth: AuthRepository;
   billing: BillingRepository;
   coach: CoachRepository;
@@ -27,6 +30,7 @@ export interface Repositories {
 
 export function createPostgresRepositories(database: Database): Repositories {
   return {
+    answerReports: createPostgresAnswerReportRepository(database),
     auth: createPostgresAuthRepository(database),
     billing: createPostgresBillingRepository(database),
     coach: createPostgresCoachRepository(database),

@@ -22,3 +22,9 @@ export function createUnavailableError(message: string, cause?: unknown): HttpEr
 export function createAccountDeletedError(): HttpError {
   return new HttpError(401, API_ERROR_CODES.accountDeleted, "The token's account has been deleted");
 }
+
+/** Every failure has the same code, so that none reveals whether an address is registered. */
+export function createInvalidCredentialsError(parameters?: ErrorParameters): HttpError {
+  const message = 'Invalid email, password or code';
+  return new HttpError(401, API_ERROR_CODES.invalidCredentials, message, parameters);
+}

@@ -1,3 +1,5 @@
+import { hash } from 'node:crypto';
+
 import { API_ERROR_CODES } from '@luffline/protocol';
 import type { Request, RequestHandler, Response } from 'express';
 import ipaddr from 'ipaddr.js';
@@ -9,7 +11,7 @@ import { HttpError } from './HttpError';
 
 const ACCOUNT_REQUEST_LIMIT: RateLimit = { name: 'account', maxCount: 1200, windowS: 60 };
 
-/** Middleware that admits or refuses a request before its body is read. */
+/** Middleware that admits or rejects a request before its body is read. */
 export interface Guards {
   requireAccount: RequestHandler;
   /** Includes `requireAccount`. */
@@ -30,9 +32,10 @@ export function getCaller(response: Response): Caller {
   return caller;
 }
 
-/** Returns an IPv4 address whole, and the /64 prefix of an IPv6 one, which one client controls. */
-function getClientNetwork({ ip = '' }: Request): string {
-  return ipaddr.isValid(ip) ? ipaddr.process(ip).toByteArray().slice(0, 8).join('.') : ip;
+/** Returns a hash of the IPv4 address, or of the IPv6 /64 prefix, which one client controls. */
+export function getNetworkId({ ip = '' }: Request): string {
+  const network = ipaddr.isValid(ip) ? ipaddr.process(ip).toByteArray().slice(0, 8).join('.') : ip;
+  return hash('sha256', network);
 }
 
 export function createGuards(dependencies: GuardDependencies): Guards {
@@ -62,7 +65,7 @@ export function createGuards(dependencies: GuardDependencies): Guards {
     },
 
     limitByIpAddress: (limit) => async (request, _response, next) => {
-      await rateLimitService.enforceLimit(limit, getClientNetwork(request));
+      await rateLimitService.enforceLimit(limit, getNetworkId(request));
       next();
     },
   };

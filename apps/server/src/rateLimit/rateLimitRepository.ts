@@ -2,6 +2,6 @@ import type { IRateLimiterOptions, RateLimiterAbstract } from 'rate-limiter-flex
 
 export interface RateLimitRepository {
   createLimiter(options: IRateLimiterOptions): RateLimiterAbstract;
-  /** Deletes the counter of `key` in every limiter. */
+  /** In every limiter, deletes the counters whose last colon-separated key segment is `key`. */
   deleteCounters(key: string): Promise<void>;
 }

@@ -13,11 +13,29 @@ export interface RateLimit {
   windowS: number;
 }
 
-/** A subject is an account id, an email address or an IP address. Only its hash is stored. */
+/**
+ * Whose requests a counter counts: an account id, an email address, a network id, or a combination
+ * of them. Only hashes are stored.
+ */
+export type Subject = string | string[];
+
 export interface RateLimitService {
+  /** Counts one request, and returns the count in the current window. */
+  countRequest(limit: RateLimit, subject: Subject): Promise<number>;
   /** Counts one request, and throws a 429 if it exceeds `limit`. */
-  enforceLimit(limit: RateLimit, subject: string): Promise<void>;
+  enforceLimit(limit: RateLimit, subject: Subject): Promise<void>;
+  /** Subtracts one request that was counted. */
+  refundRequest(limit: RateLimit, subject: Subject): Promise<void>;
+  resetCounter(limit: RateLimit, subject: Subject): Promise<void>;
+  /** Deletes the counters of `subject`, and of every combination that ends with it. */
   deleteCounters(subject: string): Promise<void>;
+}
+
+function createKey(subject: Subject): string {
+  return [subject]
+    .flat()
+    .map((part) => hash('sha256', part))
+    .join(':');
 }
 
 export function createRateLimitService(repository: RateLimitRepository): RateLimitService {
@@ -32,9 +50,13 @@ export function createRateLimitService(repository: RateLimitRepository): RateLim
   }
 
   return {
+    async countRequest(limit, subject) {
+      return (await getLimiter(limit).penalty(createKey(subject))).consumedPoints;
+    },
+
     async enforceLimit(limit, subject) {
       try {
-        await getLimiter(limit).consume(hash('sha256', subject));
+        await getLimiter(limit).consume(createKey(subject));
       } catch (rejection) {
         if (!(rejection instanceof RateLimiterRes)) throw rejection;
         const message = `Limit ${limit.name} allows ${limit.maxCount} requests in ${limit.windowS} s`;
@@ -43,6 +65,14 @@ export function createRateLimitService(repository: RateLimitRepository): RateLim
       }
     },
 
-    deleteCounters: (subject) => repository.deleteCounters(hash('sha256', subject)),
+    async refundRequest(limit, subject) {
+      await getLimiter(limit).reward(createKey(subject));
+    },
+
+    async resetCounter(limit, subject) {
+      await getLimiter(limit).delete(createKey(subject));
+    },
+
+    deleteCounters: (subject) => repository.deleteCounters(createKey(subject)),
   };
 }

@@ -6,8 +6,8 @@ import { parseInput } from '../http/input';
 import type { RateLimit } from '../rateLimit/rateLimitService';
 import type { WeatherService } from './weatherService';
 
-/** A session takes up to 12 requests, and a whole fleet may share the club's address. */
-const WIND_LIMIT: RateLimit = { name: 'wind', maxCount: 120, windowS: 60 };
+/** A session takes up to 12 requests, and 60 phones may share one club's IP address. */
+const WIND_LIMIT: RateLimit = { name: 'wind', maxCount: 1200, windowS: 60 };
 
 export function createWeatherRouter(service: WeatherService, guards: Guards): Router {
   const router = Router();

@@ -54,8 +54,13 @@ export const loginResponseSchema = z.object({
   token: z.string(),
   accountId: z.string(),
   email: z.string(),
+  /** Whether this request created the account. Servers of release 1.0.0 omit it. */
+  isNewAccount: z.boolean().optional(),
 });
 
+export const deletionStatusSchema = z.object({ isDeleted: z.boolean() });
+
+export type DeletionStatus = z.infer<typeof deletionStatusSchema>;
 export type RegisterRequest = z.infer<typeof registerRequestSchema>;
 export type LoginRequest = z.infer<typeof loginRequestSchema>;
 export type PasswordResetRequest = z.infer<typeof passwordResetRequestSchema>;

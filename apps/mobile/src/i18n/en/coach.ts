@@ -66,6 +66,20 @@ export const coach = {
       failed: 'Not answered',
     },
   },
+  report: {
+    title: 'Report this answer',
+    reasons: {
+      offensive: 'Offensive or inappropriate',
+      unsafe: 'Unsafe advice',
+      wrong: 'Wrong about my sail',
+      other: 'Something else',
+    },
+    disclosure:
+      'The Luffline team will see your question, this answer and which account sent them.',
+    send: 'Send report',
+    sending: 'Thank you. Your report is on its way.',
+    queued: 'Thank you. Your report will be sent when you are back online.',
+  },
   validation: {
     questionRequired: 'Type a question.',
     questionTooLong: 'Use 500 characters or fewer.',

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
 import type { CoachMessage } from '@/database/schema';
@@ -11,27 +12,47 @@ import type { Turn } from '@/services/coach/coachChat';
 import { createStylesHook, radii, spacing } from '@/theme';
 
 import { QuestionStatus } from './QuestionStatus';
+import type { ReportedTurn } from './ReportAnswerSheet';
 
-function AnswerCard({ answer }: { answer: CoachMessage }): ReactElement {
+interface AnswerCardProps {
+  answer: CoachMessage;
+  onReport(): void;
+}
+
+interface ChatTurnViewProps {
+  turn: Turn;
+  onReport(turn: ReportedTurn): void;
+}
+
+function AnswerCard({ answer, onReport }: AnswerCardProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Card icon="chatbubbles-outline" title={t('coach.chat.author')}>
       <Text selectable>{answer.text}</Text>
       {answer.answerSource === 'model' && (
-        <Text variant="caption" color="secondaryText">
-          {t('coach.chat.modelNote')}
-        </Text>
+        <>
+          <Text variant="caption" color="secondaryText">
+            {t('coach.chat.modelNote')}
+          </Text>
+          <Button
+            variant="plain"
+            icon="flag-outline"
+            label={t('coach.report.title')}
+            onPress={onReport}
+          />
+        </>
       )}
     </Card>
   );
 }
 
-export function ChatTurnView({ turn }: { turn: Turn }): ReactElement {
+export function ChatTurnView({ turn, onReport }: ChatTurnViewProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { text, createdAt } = turn.question;
-  const [wasUnanswered] = useState(!turn.answer);
-  useAnnouncement(wasUnanswered ? turn.answer?.text : null);
+  const { answer } = turn;
+  const { id: questionId, text, createdAt } = turn.question;
+  const [wasUnanswered] = useState(!answer);
+  useAnnouncement(wasUnanswered ? answer?.text : null);
 
   return (
     <View style={styles.turn}>
@@ -44,7 +65,14 @@ export function ChatTurnView({ turn }: { turn: Turn }): ReactElement {
         </Text>
       </View>
       <View aria-live="polite">
-        {turn.answer ? <AnswerCard answer={turn.answer} /> : <QuestionStatus turn={turn} />}
+        {answer ? (
+          <AnswerCard
+            answer={answer}
+            onReport={() => onReport({ questionId, question: text, answer: answer.text })}
+          />
+        ) : (
+          <QuestionStatus turn={turn} />
+        )}
       </View>
     </View>
   );

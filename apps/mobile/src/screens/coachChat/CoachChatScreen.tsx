@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useRef, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
@@ -17,6 +17,7 @@ import type { Turn } from '@/services/coach/coachChat';
 import { ChatTurnView } from './ChatTurnView';
 import { EmptyThread } from './EmptyThread';
 import { QuestionForm } from './QuestionForm';
+import { ReportAnswerSheet, type ReportedTurn } from './ReportAnswerSheet';
 
 function SessionChat({ session, raceId }: { session: Session; raceId?: string }): ReactElement {
   const { t } = useTranslation();
@@ -24,6 +25,7 @@ function SessionChat({ session, raceId }: { session: Session; raceId?: string })
   const race = useRaces(session)?.find(({ id }) => id === raceId) ?? null;
   const turnsNewestFirst = useQuery(() => chat.listTurns(session.id).reverse(), [session.id]);
   const listRef = useRef<FlatList<Turn>>(null);
+  const [reportedTurn, setReportedTurn] = useState<ReportedTurn | null>(null);
   const fieldLabel = race
     ? t('coach.chat.raceField', { number: race.number })
     : t('coach.chat.field');
@@ -48,11 +50,14 @@ function SessionChat({ session, raceId }: { session: Session; raceId?: string })
           inverted
           data={turnsNewestFirst}
           keyExtractor={({ question }) => question.id}
-          renderItem={({ item }) => <ChatTurnView turn={item} />}
+          renderItem={({ item }) => <ChatTurnView turn={item} onReport={setReportedTurn} />}
           keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={SCREEN_CONTENT_STYLE}
         />
+      )}
+      {reportedTurn && (
+        <ReportAnswerSheet turn={reportedTurn} onClose={() => setReportedTurn(null)} />
       )}
     </Screen>
   );

@@ -3,6 +3,7 @@ import {
   API_ERROR_CODES,
   loginResponseSchema,
   type LoginRequest,
+  type LoginResponse,
   type PasswordResetRequest,
   type RegisterRequest,
 } from '@luffline/protocol';
@@ -19,9 +20,9 @@ export interface AuthService {
   /** Mails a code. `signIn` with the password and that code confirms the registration. */
   startRegistration(request: RegisterRequest): Promise<void>;
   requestCode(email: string): Promise<void>;
-  signIn(request: LoginRequest): Promise<void>;
+  signIn(request: LoginRequest): Promise<LoginResponse>;
   /** Resets or changes the password, signs in, and signs every other device out. */
-  setPassword(request: PasswordResetRequest): Promise<void>;
+  setPassword(request: PasswordResetRequest): Promise<LoginResponse>;
   /** Works offline. The account's remaining data is hidden until it signs in again. */
   signOut(options: { shouldRemoveSyncedData: boolean }): Promise<void>;
   /** Deletes the account on the server, and makes its data on this phone unowned. */
@@ -49,7 +50,7 @@ export function createAuthService({
     }
   }
 
-  async function requestLogin(path: string, body: LoginRequest): Promise<void> {
+  async function requestLogin(path: string, body: LoginRequest): Promise<LoginResponse> {
     const login = await api.sendRequest({
       method: 'POST',
       path,
@@ -59,6 +60,7 @@ export function createAuthService({
     if (login.accountId !== credentials.store.getState().account?.id) assertAccountIsNotRecording();
     await credentials.saveLogin(login);
     await purchases.refreshEntitlement();
+    return login;
   }
 
   async function revokeToken(): Promise<void> {

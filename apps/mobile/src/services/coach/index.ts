@@ -5,12 +5,14 @@ import type { Session } from '@/database/schema';
 import type { AccountServices } from '../account';
 import type { ServiceContext } from '../context';
 import type { SessionServices } from '../sessions';
+import { launchAnswerReporter, type AnswerReporter } from './answerReporter';
 import { launchCoachChat, type CoachChat } from './coachChat';
 import { loadCoachInput, type CoachInput } from './coachInput';
 import { createCoachContext } from './createCoachContext';
 
 export interface CoachServices {
   chat: CoachChat;
+  reporter: AnswerReporter;
   /** Returns the findings of a finished session or one of its races. Blocks on its analysis. */
   getReview(session: Session, raceId: string | null): SessionReview;
 }
@@ -37,6 +39,7 @@ export function launchCoachServices({
       queue: account.queue,
       loadContext: (session, raceId) => createCoachContext(loadInput(session, raceId)),
     }),
+    reporter: launchAnswerReporter(account.queue),
     getReview: (session, raceId) => reviewSession(loadInput(session, raceId)),
   };
 }

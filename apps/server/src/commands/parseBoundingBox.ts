@@ -1,7 +1,7 @@
 import { latSchema, lonSchema } from '@luffline/protocol';
 import { z } from 'zod';
 
-import type { BoundingBox } from '../grid';
+import type { BoundingBox } from '../weather/grid';
 
 const edgesSchema = z
   .tuple([lonSchema, latSchema, lonSchema, latSchema])

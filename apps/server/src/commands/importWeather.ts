@@ -1,10 +1,10 @@
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { importGribFile } from '../grib/importGribFile';
-import type { WeatherField } from '../weatherRepository';
+import { importGribFile } from '../weather/grib/importGribFile';
+import type { WeatherField } from '../weather/weatherRepository';
 import { parseBoundingBox } from './parseBoundingBox';
-import { reportFailure, runWithRepository } from './runCommand';
+import { reportFailure, runWithRepositories } from './runCommand';
 
 const USAGE = 'expected --bbox=WEST,SOUTH,EAST,NORTH [--source=NAME] FILE...';
 /** A marine record names up to two sources within its limit of 500 characters. */
@@ -28,13 +28,13 @@ async function main(): Promise<void> {
   }
   const options = { box: parseBoundingBox(bbox), source, onProgress: printProgress };
 
-  await runWithRepository(async (repository) => {
+  await runWithRepositories(async ({ weather }) => {
     for (const fileName of fileNames) {
       console.log(fileName);
       // npm runs a script in its package's directory, and passes the caller's as INIT_CWD.
       const filePath = path.resolve(process.env.INIT_CWD ?? '', fileName);
       try {
-        const { savedCount, outdatedCount } = await importGribFile(repository, filePath, options);
+        const { savedCount, outdatedCount } = await importGribFile(weather, filePath, options);
         console.log(`  Fields stored: ${savedCount}. Skipped as outdated: ${outdatedCount}.`);
       } catch (error) {
         reportFailure(`Nothing imported from ${fileName}`, error);
