@@ -1,3 +1,5 @@
+import { encodeTrack } from '@luffline/core';
+
 import { finishSession } from '@/services/recording/finishSession';
 import { setUpTestServer } from '@test/server/setUpTestServer';
 import { START_T } from '@test/support/buildTrack';
@@ -77,7 +79,7 @@ describe('a phone restored from a backup that was made during a recording', () =
       startedAt: START_T,
       state: 'paused',
     });
-    tracks.insertTrack(SESSION_ID, TRACK_POINTS.slice(0, pointCount));
+    tracks.insertChunks(SESSION_ID, encodeTrack(TRACK_POINTS.slice(0, pointCount)));
   }
 
   // The original phone finished and uploaded 4,000 points, and the backup holds the first 100.

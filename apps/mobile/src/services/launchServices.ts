@@ -9,6 +9,7 @@ import { createSettingsStore } from '@/store/settingsStore';
 import { createToastStore } from '@/store/toastStore';
 
 import { launchAccountServices, type AccountServices } from './account';
+import { createArchiveService, type ArchiveService } from './archive';
 import { createBoatService, type BoatService } from './boats/boatService';
 import { launchCoachServices, type CoachServices } from './coach';
 import type { ServiceContext } from './context';
@@ -21,6 +22,7 @@ import { launchWeatherServices, type WeatherServices } from './weather';
 
 export interface Services extends ServiceContext {
   account: AccountServices;
+  archive: ArchiveService;
   boats: BoatService;
   coach: CoachServices;
   polars: PolarServices;
@@ -55,6 +57,7 @@ export async function launchServices(ports: Ports): Promise<Services> {
   const context = await createServiceContext(ports);
   const boats = createBoatService(context);
   const sessions = launchSessionServices(context);
+  const archive = createArchiveService(context);
   const polars = createPolarServices(context);
   const account = await launchAccountServices(context);
   const weather = await launchWeatherServices({ ...context, account });
@@ -62,5 +65,16 @@ export async function launchServices(ports: Ports): Promise<Services> {
   const recording = await launchRecordingServices({ ...context, account, boats, weather });
   const start = await launchStartServices({ ...context, account, recording });
   launchWatchServices({ ports, recording, start });
-  return { ...context, account, boats, coach, polars, recording, sessions, start, weather };
+  return {
+    ...context,
+    account,
+    archive,
+    boats,
+    coach,
+    polars,
+    recording,
+    sessions,
+    start,
+    weather,
+  };
 }

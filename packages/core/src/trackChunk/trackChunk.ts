@@ -48,6 +48,15 @@ export function encodeTrackChunk(trackPoints: TrackPoint[]): TrackChunk {
   return chunk;
 }
 
+/** Splits a whole track into chunks of `MAX_CHUNK_POINT_COUNT` points. */
+export function encodeTrack(trackPoints: TrackPoint[]): TrackChunk[] {
+  const chunks: TrackChunk[] = [];
+  for (let offset = 0; offset < trackPoints.length; offset += MAX_CHUNK_POINT_COUNT) {
+    chunks.push(encodeTrackChunk(trackPoints.slice(offset, offset + MAX_CHUNK_POINT_COUNT)));
+  }
+  return chunks;
+}
+
 /** Requires columns of equal length. Ignores a column that a later release added. */
 export function decodeTrackChunk(chunk: TrackChunk): TrackPoint[] {
   const trackPoints = chunk.t.map(() => createTrackPoint(0, 0, 0));

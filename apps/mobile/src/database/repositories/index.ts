@@ -22,6 +22,7 @@ import type { RunTransaction } from '../transactions';
 import { createAnalysisRepository, type AnalysisRepository } from './analysisRepository';
 import { createBoatRepository, type BoatRepository } from './boatRepository';
 import type { RepositoryContext } from './context';
+import { createEntityRepository, type EntityRepository } from './entityRepository';
 import { createPolarRepository, type PolarRepository } from './polarRepository';
 import { createProgressRepository, type ProgressRepository } from './progressRepository';
 import {
@@ -43,6 +44,7 @@ export interface Repositories {
   boats: BoatRepository;
   coachMessages: SessionRecordRepository<CoachMessage>;
   dismissedRaces: SessionRecordRepository<DismissedRace>;
+  entities: EntityRepository;
   marineRecords: SessionRecordRepository<StoredMarineRecord>;
   markCorrections: SessionRecordRepository<StoredMarkCorrection>;
   periodCorrections: SessionRecordRepository<StoredPeriodCorrection>;
@@ -73,6 +75,7 @@ export function createRepositories(context: RepositoryContext): Repositories {
       timeColumn: dismissedRaces.startT,
       entityType: 'dismissedRace',
     }),
+    entities: createEntityRepository(context),
     marineRecords: createSessionRecordRepository(context, {
       table: marineRecords,
       timeColumn: marineRecords.t,

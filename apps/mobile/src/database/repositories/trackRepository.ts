@@ -1,11 +1,11 @@
 import {
   decodeTrackChunk,
-  encodeTrackChunk,
+  encodeTrack,
   joinRuns,
-  MAX_CHUNK_POINT_COUNT,
+  type TrackChunk,
   type TrackPoint,
 } from '@luffline/core';
-import { and, eq, getTableColumns, gte, sql } from 'drizzle-orm';
+import { and, count, eq, getTableColumns, gte, sql } from 'drizzle-orm';
 
 import { trackChunks, trackPoints } from '../schema';
 import type { RepositoryContext } from './context';
@@ -15,8 +15,11 @@ export interface TrackRepository {
   appendPoint(sessionId: string, trackPoint: TrackPoint): void;
   /** Atomically moves the appended points into chunks, and returns the whole track. */
   sealTrack(sessionId: string): TrackPoint[];
-  /** Stores a complete track, such as an imported one, as chunks. */
-  insertTrack(sessionId: string, points: TrackPoint[]): void;
+  /** Stores a complete track, such as an imported one. */
+  insertChunks(sessionId: string, chunks: TrackChunk[]): void;
+  /** Reads each chunk only when the iteration reaches it. */
+  listChunks(sessionId: string): Iterable<TrackChunk>;
+  countChunks(sessionId: string): number;
   /** The session's points in time order, whether or not its track is sealed. */
   listPoints(sessionId: string): TrackPoint[];
   /** The points of a recording in progress from `startT` on. Reads no earlier point. */
@@ -59,29 +62,27 @@ export function createTrackRepository({
       .all();
   }
 
-  function insertChunks(sessionId: string, points: TrackPoint[]): void {
-    for (let offset = 0; offset < points.length; offset += MAX_CHUNK_POINT_COUNT) {
-      const chunkPoints = points.slice(offset, offset + MAX_CHUNK_POINT_COUNT);
-      database
-        .insert(trackChunks)
-        .values({
-          sessionId,
-          chunkIndex: offset / MAX_CHUNK_POINT_COUNT,
-          pointCount: chunkPoints.length,
-          columns: encodeTrackChunk(chunkPoints),
-        })
-        .run();
+  function insertChunks(sessionId: string, chunks: TrackChunk[]): void {
+    for (const [chunkIndex, columns] of chunks.entries()) {
+      const pointCount = columns.t.length;
+      database.insert(trackChunks).values({ sessionId, chunkIndex, pointCount, columns }).run();
+    }
+  }
+
+  function* listChunks(sessionId: string): Generator<TrackChunk> {
+    for (let chunkIndex = 0; ; chunkIndex += 1) {
+      const row = database
+        .select({ columns: trackChunks.columns })
+        .from(trackChunks)
+        .where(and(eq(trackChunks.sessionId, sessionId), eq(trackChunks.chunkIndex, chunkIndex)))
+        .get();
+      if (!row) return;
+      yield row.columns;
     }
   }
 
   function listPoints(sessionId: string): TrackPoint[] {
-    const chunkPoints = database
-      .select({ columns: trackChunks.columns })
-      .from(trackChunks)
-      .where(eq(trackChunks.sessionId, sessionId))
-      .orderBy(trackChunks.chunkIndex)
-      .all()
-      .map(({ columns }) => decodeTrackChunk(columns));
+    const chunkPoints = Array.from(listChunks(sessionId), decodeTrackChunk);
     return joinRuns([...chunkPoints, listAppendedPoints(sessionId)]);
   }
 
@@ -89,7 +90,15 @@ export function createTrackRepository({
     listPoints,
     listAppendedPoints,
     appendPoint: (sessionId, trackPoint) => void appendStatement.run({ ...trackPoint, sessionId }),
-    insertTrack: (sessionId, points) => runTransaction(() => insertChunks(sessionId, points)),
+    listChunks,
+    insertChunks: (sessionId, chunks) => runTransaction(() => insertChunks(sessionId, chunks)),
+
+    countChunks: (sessionId) =>
+      database
+        .select({ chunkCount: count() })
+        .from(trackChunks)
+        .where(eq(trackChunks.sessionId, sessionId))
+        .all()[0].chunkCount,
 
     sealTrack: (sessionId) =>
       runTransaction(() => {
@@ -97,7 +106,7 @@ export function createTrackRepository({
         const points = listPoints(sessionId);
         database.delete(trackPoints).where(eq(sessionIdColumn, sessionId)).run();
         database.delete(trackChunks).where(eq(trackChunks.sessionId, sessionId)).run();
-        insertChunks(sessionId, points);
+        insertChunks(sessionId, encodeTrack(points));
         return points;
       }),
   };

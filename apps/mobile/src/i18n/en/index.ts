@@ -1,5 +1,6 @@
 import { account } from './account';
 import { api } from './api';
+import { archive } from './archive';
 import { boats } from './boats';
 import { charts } from './charts';
 import { coach } from './coach';
@@ -25,6 +26,7 @@ import { weather } from './weather';
 export const en = {
   account,
   api,
+  archive,
   boats,
   charts,
   coach,

@@ -1,5 +1,6 @@
 import {
   assertGpxByteCount,
+  encodeTrack,
   parseGpxIncrementally,
   serializeGpx,
   type ParsedGpx,
@@ -42,14 +43,14 @@ export function createGpxTransfer({
 }: Pick<ServiceContext, 'ports' | 'repositories'>): GpxTransfer {
   function createPreview(file: PickedFile, parsedGpx: ParsedGpx): GpxPreview {
     const { name, trackPoints, skippedPointCount } = parsedGpx;
-    const fingerprint = createTrackFingerprint(trackPoints);
+    const fingerprint = createTrackFingerprint(encodeTrack(trackPoints));
     const { t } = trackPoints[Math.floor(trackPoints.length / 2)];
     const concurrentSessions = [
       ...sessions.listSessions(),
       ...sessions.listDeletedSessions(),
     ].filter(({ startedAt, endedAt }) => startedAt <= t && t <= (endedAt ?? startedAt));
     const duplicate = concurrentSessions.find(
-      ({ id }) => createTrackFingerprint(tracks.listPoints(id)) === fingerprint,
+      ({ id }) => createTrackFingerprint([...tracks.listChunks(id)]) === fingerprint,
     );
     return {
       name: name ?? file.name.replace(/\.gpx$/i, ''),

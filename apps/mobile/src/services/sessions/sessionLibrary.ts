@@ -1,4 +1,4 @@
-import type { HeadingSource, TrackPoint } from '@luffline/core';
+import { encodeTrack, type TrackPoint } from '@luffline/core';
 
 import type { Session } from '@/database/schema';
 
@@ -7,7 +7,6 @@ import type { ServiceContext } from '../context';
 interface NewSession {
   name: string;
   boatId: string;
-  headingSource?: HeadingSource;
   /** At least one point, in time order. */
   trackPoints: TrackPoint[];
 }
@@ -34,7 +33,7 @@ export function createSessionLibrary({
       const endedAt = trackPoints[trackPoints.length - 1].t;
       runTransaction(() => {
         sessions.insertSession({ ...fields, id, startedAt, endedAt, state: 'finished' });
-        tracks.insertTrack(id, trackPoints);
+        tracks.insertChunks(id, encodeTrack(trackPoints));
       });
       return id;
     },

@@ -1,11 +1,45 @@
-import type { TrackPoint } from '@luffline/core';
+import type { TrackChunk } from '@luffline/core';
 
-/**
- * Identifies a track by the second and position of its ends. Positions are rounded as storage
- * rounds them, so a parsed file and its stored copy have the same fingerprint.
- */
-export function createTrackFingerprint(trackPoints: TrackPoint[]): string {
-  return [...trackPoints.slice(0, 1), ...trackPoints.slice(-1)]
-    .flatMap(({ t, lat, lon }) => [Math.floor(t / 1000), lat * 1e6, lon * 1e6].map(Math.round))
-    .join();
+import type { TrackRepository } from '@/database/repositories/trackRepository';
+import type { Session } from '@/database/schema';
+
+export interface TrackIdentity {
+  startedAt: number;
+  endedAt: number;
+  fingerprint: string;
+}
+
+/** A column holds differences, so its sum is its last value. */
+function sumColumn(column: (number | null)[]): number {
+  return column.reduce<number>((sum, delta) => sum + (delta ?? 0), 0);
+}
+
+/** Identifies a track by the stored positions of its ends. */
+export function createTrackFingerprint(chunks: TrackChunk[]): string {
+  if (chunks.length === 0) return '';
+  const lastChunk = chunks[chunks.length - 1];
+  return [
+    chunks[0].lat[0],
+    chunks[0].lon[0],
+    sumColumn(lastChunk.lat),
+    sumColumn(lastChunk.lon),
+  ].join();
+}
+
+/** Other programs often drop the fraction of a second. */
+function isSameSecond(firstT: number, secondT: number | null): boolean {
+  return secondT !== null && Math.floor(firstT / 1000) === Math.floor(secondT / 1000);
+}
+
+/** Returns the first of `sessions` that holds `track`. */
+export function findSessionWithTrack(
+  track: TrackIdentity,
+  sessions: Session[],
+  tracks: Pick<TrackRepository, 'listChunks'>,
+): Session | null {
+  const hasTrack = ({ id, startedAt, endedAt }: Session): boolean =>
+    isSameSecond(track.startedAt, startedAt) &&
+    isSameSecond(track.endedAt, endedAt) &&
+    createTrackFingerprint([...tracks.listChunks(id)]) === track.fingerprint;
+  return sessions.find(hasTrack) ?? null;
 }

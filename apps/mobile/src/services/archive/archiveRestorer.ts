@@ -1,0 +1,122 @@
+import type { TrackChunk } from '@luffline/core';
+import { ENTITY_RULES, type EntityPayload } from '@luffline/protocol';
+
+import type { Entity } from '@/database/repositories/entityRepository';
+
+import type { ServiceContext } from '../context';
+import { createTrackFingerprint, findSessionWithTrack } from '../sessions/trackFingerprint';
+import { listSharedEntities } from './archiveLines';
+
+export interface ArchivedSession {
+  entityId: string;
+  payload: EntityPayload<'session'>;
+  records: Entity[];
+  chunks: TrackChunk[];
+}
+
+/**
+ * Adds what the phone lacks, and overwrites nothing. Each added entity gets a new id, because the
+ * archive's id may have a tombstone or belong to another account.
+ */
+export interface ArchiveRestorer {
+  /** Call it once, before the first session. */
+  restoreSharedEntities(entities: Entity[]): void;
+  /** Returns false when the phone already has the session. */
+  restoreSession(session: ArchivedSession): boolean;
+}
+
+type BoatPayload = EntityPayload<'boat'>;
+
+function isSameEntity(first: Entity, second: Entity): boolean {
+  if (first.entityType !== second.entityType) return false;
+  if (first.entityId === second.entityId) return true;
+  return first.entityType === 'boat'
+    ? Boolean(
+        ENTITY_RULES.boat.isDuplicate?.(
+          first.payload as BoatPayload,
+          second.payload as BoatPayload,
+        ),
+      )
+    : JSON.stringify(first.payload) === JSON.stringify(second.payload);
+}
+
+export function createArchiveRestorer({
+  ports: { ids },
+  repositories,
+}: Pick<ServiceContext, 'ports' | 'repositories'>): ArchiveRestorer {
+  const { boats, entities, runTransaction, sessions, tracks } = repositories;
+  const storedSessions = [...sessions.listSessions(), ...sessions.listDeletedSessions()];
+  const localIds = new Map<string, string>();
+
+  function getLocalId(archivedId: string): string {
+    const localId = localIds.get(archivedId) ?? ids.createId();
+    localIds.set(archivedId, localId);
+    return localId;
+  }
+
+  /** A field whose name ends in `Id` refers to another entity. */
+  function mapReferences(payload: Entity['payload']): Entity['payload'] {
+    return Object.fromEntries(
+      Object.entries(payload).map(([name, value]) => [
+        name,
+        name.endsWith('Id') && typeof value === 'string' ? getLocalId(value) : value,
+      ]),
+    );
+  }
+
+  function insertEntity({ entityType, entityId, payload }: Entity): void {
+    entities.insertEntity({
+      entityType,
+      entityId: getLocalId(entityId),
+      payload: mapReferences(payload),
+    });
+  }
+
+  /** A new phone's boat comes from onboarding, which needs only a name. */
+  function completeBoat({ entityId, payload }: Entity): void {
+    const boat = boats.findBoat(getLocalId(entityId));
+    if (!boat || boats.countSessions(boat.id).activeCount > 0) return;
+    const { activePolarId, className, hullType } = mapReferences(payload) as BoatPayload;
+    boats.updateBoat(boat.id, {
+      activePolarId: boat.activePolarId ?? activePolarId,
+      ...(boat.className === null && { className, hullType }),
+    });
+  }
+
+  function restoreSharedEntities(archivedEntities: Entity[]): void {
+    const unmatchedEntities = new Set(listSharedEntities(repositories));
+    const matchedBoats: Entity[] = [];
+    for (const entity of archivedEntities) {
+      const localEntity = { ...entity, payload: mapReferences(entity.payload) };
+      const match = [...unmatchedEntities].find((stored) => isSameEntity(stored, localEntity));
+      if (match) {
+        unmatchedEntities.delete(match);
+        localIds.set(entity.entityId, match.entityId);
+        if (entity.entityType === 'boat') matchedBoats.push(entity);
+      } else {
+        insertEntity(entity);
+      }
+    }
+    matchedBoats.forEach(completeBoat);
+  }
+
+  function restoreSession({ entityId, payload, records, chunks }: ArchivedSession): boolean {
+    const fingerprint = createTrackFingerprint(chunks);
+    const duplicate = findSessionWithTrack({ ...payload, fingerprint }, storedSessions, tracks);
+    if (duplicate?.deletedAt === null) return false;
+    runTransaction(() => {
+      if (duplicate) return sessions.restoreSession(duplicate.id);
+      const id = getLocalId(entityId);
+      const boatId = getLocalId(payload.boatId);
+      sessions.insertSession({ ...payload, id, boatId, chunkCount: null, state: 'finished' });
+      tracks.insertChunks(id, chunks);
+      records.forEach(insertEntity);
+    });
+    return true;
+  }
+
+  return {
+    restoreSharedEntities: (archived) => runTransaction(() => restoreSharedEntities(archived)),
+    restoreSession,
+  };
+}

@@ -1,0 +1,99 @@
+import { CodedError } from '@luffline/core';
+import { ENTITY_RULES, type EntityPayload } from '@luffline/protocol';
+
+import type { Entity } from '@/database/repositories/entityRepository';
+import type { PickedFile } from '@/ports/files';
+
+import type { ServiceContext } from '../context';
+import { createLineReader, isArchiveFile } from './archiveFile';
+import { parseArchiveLine, type ArchiveLine } from './archiveLines';
+import { createArchiveRestorer, type ArchivedSession } from './archiveRestorer';
+
+export interface TransferOptions {
+  signal: AbortSignal;
+  onProgress(fraction: number): void;
+}
+
+export interface ArchiveImportResult {
+  addedCount: number;
+  /** Sessions that the phone already had. */
+  existingCount: number;
+  /** False when the import was aborted, or when any part of the file was missing or invalid. */
+  isComplete: boolean;
+}
+
+/** A yield costs a frame, and a line is at most one hour of a track. */
+const LINES_PER_YIELD = 8;
+/** Bounds the text of one session, which is held in memory: about a month of instrument data. */
+const MAX_SESSION_TEXT_LENGTH = 150_000_000;
+/** Ends the import of a file that is mostly garbage. */
+const MAX_INVALID_PART_COUNT = 1000;
+
+/** Stores each whole session in its own transaction, so an interrupted import can be repeated. */
+export async function importArchive(
+  context: Pick<ServiceContext, 'ports' | 'repositories'>,
+  file: PickedFile,
+  { signal, onProgress }: TransferOptions,
+): Promise<ArchiveImportResult> {
+  if (!(await isArchiveFile(file))) {
+    throw new CodedError('archive.errors.notArchive', 'file lacks the gzip header of an archive');
+  }
+  const reader = createLineReader(file);
+  const restorer = createArchiveRestorer(context);
+  const result = { addedCount: 0, existingCount: 0, isComplete: false };
+  const sharedEntities: Entity[] = [];
+  const sharedEntityIds = new Set<unknown>();
+  let session: ArchivedSession | null = null;
+  let heldTextLength = 0;
+  let invalidPartCount = 0;
+
+  function storeHeldLines(): void {
+    if (sharedEntities.length > 0) restorer.restoreSharedEntities(sharedEntities.splice(0));
+    if (session) {
+      if (session.chunks.length !== session.payload.chunkCount) invalidPartCount += 1;
+      else result[restorer.restoreSession(session) ? 'addedCount' : 'existingCount'] += 1;
+    }
+    session = null;
+    heldTextLength = 0;
+  }
+
+  function hasParent(line: ArchiveLine): boolean {
+    if ('isEnd' in line) return true;
+    const { boatId, sessionId }: Entity['payload'] = 'payload' in line ? line.payload : line;
+    return sessionId ? sessionId === session?.entityId : !boatId || sharedEntityIds.has(boatId);
+  }
+
+  function handleLine(line: ArchiveLine): void {
+    if ('isEnd' in line) {
+      storeHeldLines();
+      result.isComplete = invalidPartCount === 0;
+    } else if ('columns' in line) {
+      session?.chunks.push(line.columns);
+    } else if (line.entityType === 'session') {
+      storeHeldLines();
+      const payload = line.payload as EntityPayload<'session'>;
+      session = { entityId: line.entityId, payload, records: [], chunks: [] };
+    } else if (ENTITY_RULES[line.entityType].parentType !== 'session') {
+      sharedEntities.push(line);
+      sharedEntityIds.add(line.entityId);
+    } else {
+      session?.records.push(line);
+    }
+  }
+
+  for (let lineIndex = 0; !signal.aborted; lineIndex += 1) {
+    const text = await reader.readLine();
+    if (text === null || heldTextLength > MAX_SESSION_TEXT_LENGTH) break;
+    heldTextLength += text.length;
+    const line = parseArchiveLine(text);
+    if (line && hasParent(line)) handleLine(line);
+    else invalidPartCount += 1;
+    if (invalidPartCount > MAX_INVALID_PART_COUNT) break;
+    if (lineIndex % LINES_PER_YIELD === 0) {
+      onProgress(reader.getReadFraction());
+      await context.ports.clock.yieldToUi();
+    }
+  }
+  storeHeldLines();
+  return result;
+}
