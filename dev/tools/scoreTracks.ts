@@ -2,7 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { parseGpx, splitRuns, type TrackPoint } from '@luffline/core';
+import { parseTrackFile, splitRuns, type TrackPoint } from '@luffline/core';
 
 import { parseNumberOption, resolveArgumentPath } from './arguments';
 import { runTool } from './runTool';
@@ -44,8 +44,8 @@ runTool(() => {
   const scores = names.map((name) => {
     const basePath = path.join(directory, name);
     const truth = truthSchema.parse(JSON.parse(readFileSync(basePath + TRUTH_SUFFIX, 'utf8')));
-    const { trackPoints } = parseGpx(readFileSync(`${basePath}.gpx`));
-    const degradedPoints = downsampleTrack(trackPoints, intervalS).map((point) => ({
+    const [{ points }] = parseTrackFile(readFileSync(`${basePath}.gpx`)).tracks;
+    const degradedPoints = downsampleTrack(points, intervalS).map((point) => ({
       ...point,
       ...pointOverrides,
     }));

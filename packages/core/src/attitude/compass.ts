@@ -1,12 +1,15 @@
 import { magvar } from 'magvar';
 
 import { calculateSeparationDeg } from '../geometry';
+import { DAY_MS } from '../math';
 import type { TrackPoint } from '../track/types';
 
 const MAX_DEVIATION_DEG = 20;
 const MAX_DEVIATION_DURATION_MS = 60_000;
 /** Below this, leeway and current explain a large difference between heading and course. */
 const MIN_COMPARISON_SPEED_KN = 3;
+/** Within this, the declination changes by about 0.1°. */
+const DECLINATION_CACHE_RADIUS_DEG = 0.25;
 
 type HeadingReading = Pick<TrackPoint, 't' | 'sogKn' | 'cogDeg'> & { headingDeg: number };
 
@@ -19,6 +22,19 @@ interface CompassMonitor {
 /** Returns the angle to add to a magnetic bearing to make it true. East is positive. */
 export function calculateDeclinationDeg(point: Pick<TrackPoint, 't' | 'lat' | 'lon'>): number {
   return magvar(point.lat, point.lon, 0, new Date(point.t));
+}
+
+/** Like `calculateDeclinationDeg`, but evaluates the model again only after the boat has moved. */
+export function createDeclinationLookup(): typeof calculateDeclinationDeg {
+  let cached = { t: 0, lat: Infinity, lon: Infinity, declinationDeg: 0 };
+  return (point) => {
+    const { t, lat, lon } = point;
+    const distanceDeg = Math.abs(lat - cached.lat) + Math.abs(lon - cached.lon);
+    if (distanceDeg > DECLINATION_CACHE_RADIUS_DEG || Math.abs(t - cached.t) > DAY_MS) {
+      cached = { t, lat, lon, declinationDeg: calculateDeclinationDeg(point) };
+    }
+    return cached.declinationDeg;
+  };
 }
 
 function isDeviating({ sogKn, cogDeg, headingDeg }: HeadingReading): boolean {

@@ -1,2 +1,3 @@
+export * from '../nmea';
+export * from '../trackExport';
 export * from './parseGpx';
-export { serializeGpx } from './serializeGpx';

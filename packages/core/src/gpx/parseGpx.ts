@@ -8,7 +8,7 @@ import { discardInconsistentVelocities } from './discardInconsistentVelocities';
 import { parseGpxBatches } from './gpxBatches';
 import { readTrackPoint } from './readTrackPoint';
 import { renumberSegments } from './renumberSegments';
-import { GPX_CREATOR } from './serializeGpx';
+import { GPX_CREATOR } from '../trackExport/serializeGpx';
 import { assertFixRate, assertSingleBoat, removePlaceholderPositions } from './trackChecks';
 import { findElements, getText } from './xml';
 

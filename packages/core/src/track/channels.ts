@@ -56,7 +56,18 @@ export function createTrackPoint(t: number, lat: number, lon: number): TrackPoin
 /** Returns the channels that have a value at any of `trackPoints`. */
 export function listPresentChannels(trackPoints: readonly TrackPoint[]): TrackChannel[] {
   return TRACK_CHANNEL_NAMES.filter((channel) => {
-    for (const point of trackPoints) if (point[channel] !== null) return true;
+    for (let index = 0; index < trackPoints.length; index += 1) {
+      if (trackPoints[index][channel] !== null) return true;
+    }
     return false;
   });
+}
+
+/** Returns `value` if it is in the channel's range, and otherwise null. 360° becomes 0°. */
+export function sanitizeChannelValue(
+  value: number | null,
+  { unit, min, max }: ChannelDefinition,
+): number | null {
+  if (value === null || !(value >= min && value <= max)) return null;
+  return value === max && unit === 'direction' ? 0 : value;
 }

@@ -1,2 +1,4 @@
+export { assertTrackFileByteCount, ImportQuestionError, MAX_TRACK_FILE_BYTE_COUNT } from './errors';
+export * from './parseTrackFile';
 export type { SessionDetails } from './sessionDetails';
 export * from './types';

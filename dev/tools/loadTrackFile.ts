@@ -1,0 +1,66 @@
+import {
+  findLongestTrack,
+  ImportQuestionError,
+  parseTrackFile,
+  type ImportAnswers,
+  type ImportedTrack,
+  type ParsedTrackFile,
+} from '@luffline/core';
+import { z } from 'zod';
+
+import { parseNumberOption, readArgumentFile } from './arguments';
+
+/** The option that answers each question of an ambiguous file. */
+const OPTION_NAMES = {
+  date: 'date',
+  dateOrder: 'date-order',
+  speedUnit: 'speed-unit',
+  timeColumn: 'time-column',
+  latColumn: 'lat-column',
+  lonColumn: 'lon-column',
+} as const satisfies Record<keyof ImportAnswers, string>;
+
+type OptionName = (typeof OPTION_NAMES)[keyof ImportAnswers];
+
+/** For `parseArgs`, in every tool that reads a track file. */
+export const TRACK_FILE_OPTIONS = Object.fromEntries(
+  Object.values(OPTION_NAMES).map((name) => [name, { type: 'string' }]),
+) as Record<OptionName, { type: 'string' }>;
+
+const answersSchema = z.looseObject({
+  date: z.iso.date('--date must be a date as YYYY-MM-DD').optional(),
+  dateOrder: z
+    .enum(['dayFirst', 'monthFirst'], '--date-order must be dayFirst or monthFirst')
+    .optional(),
+  speedUnit: z
+    .enum(['kn', 'mps', 'kmh', 'mph'], '--speed-unit must be kn, mps, kmh or mph')
+    .optional(),
+});
+
+/** Reads a track file of any format. For an ambiguous one, the error names the option to pass. */
+export function loadTrackFile(
+  pathArgument: string,
+  options: Partial<Record<OptionName, string>> = {},
+): ParsedTrackFile {
+  const answers = answersSchema.safeParse(
+    Object.fromEntries(Object.entries(OPTION_NAMES).map(([kind, name]) => [kind, options[name]])),
+  );
+  if (!answers.success) throw new Error(answers.error.issues[0].message);
+  try {
+    return parseTrackFile(readArgumentFile(pathArgument), answers.data);
+  } catch (error) {
+    if (!(error instanceof ImportQuestionError)) throw error;
+    const { kind, options: choices } = error.question;
+    const value = kind === 'date' ? 'YYYY-MM-DD' : `with one of: ${choices.join(', ')}`;
+    throw new Error(`${error.message}. Pass --${OPTION_NAMES[kind]} ${value}`, { cause: error });
+  }
+}
+
+/** Returns the track that `--track` numbers from 1, and by default the longest. */
+export function selectTrack(
+  { tracks }: ParsedTrackFile,
+  trackOption: string | undefined,
+): ImportedTrack {
+  const trackNumber = parseNumberOption('track', trackOption, 1, tracks.length);
+  return trackNumber === null ? findLongestTrack(tracks) : tracks[Math.floor(trackNumber) - 1];
+}

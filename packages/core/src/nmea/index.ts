@@ -1,0 +1,2 @@
+export * from './nmeaDecoder';
+export type { NmeaFix } from './sentences';

@@ -1,0 +1,128 @@
+import { createDeclinationLookup } from '../attitude/compass';
+import { normalizeDeg } from '../geometry';
+import { sanitizeChannelValue, TRACK_CHANNELS } from '../track/channels';
+import type { TimedPosition, TrackPoint } from '../track/types';
+import type { Quantity, SentenceListener } from './sentences';
+import { createSentenceScanner, type SentenceScanner } from './sentenceScanner';
+import { calculateTrueWind, type RelativeWind } from './trueWind';
+
+/** A value that has not been repeated for longer than this is unknown. */
+export const NMEA_VALUE_TIMEOUT_MS = 5000;
+
+export type InstrumentChannels = Pick<
+  TrackPoint,
+  'sogKn' | 'cogDeg' | 'headingDeg' | 'heelDeg' | 'pitchDeg' | 'stwKn' | 'twdDeg' | 'twsKn'
+>;
+
+/** The current values as they were sent, with directions made true. */
+export interface InstrumentReadings extends InstrumentChannels {
+  /** The true angle if there is one, and otherwise the apparent. */
+  relativeWind: RelativeWind | null;
+}
+
+export interface InstrumentCalibration {
+  /** Added to the wind's angle from the bow, clockwise. */
+  windAngleOffsetDeg: number;
+  headingOffsetDeg: number;
+  /** Multiplies the speed through the water. */
+  logFactor: number;
+}
+
+export const NO_CALIBRATION: InstrumentCalibration = {
+  windAngleOffsetDeg: 0,
+  headingOffsetDeg: 0,
+  logFactor: 1,
+};
+
+interface NmeaDecoderOptions extends Partial<Omit<SentenceListener, 'onValue'>> {
+  /** The clock by which values expire. */
+  getTimeMs(): number;
+}
+
+export interface NmeaDecoder extends SentenceScanner {
+  /**
+   * Where no variation is sent, the magnetic model gives it at `position`. With neither, magnetic
+   * directions are null.
+   */
+  getReadings(position: TimedPosition | null): InstrumentReadings;
+}
+
+/** Decodes NMEA 0183 from a file or a connection, in pieces of any length. */
+export function createNmeaDecoder({
+  getTimeMs,
+  onFix = () => {},
+  onDateTime = () => {},
+}: NmeaDecoderOptions): NmeaDecoder {
+  const entries = new Map<Quantity, { value: number; t: number }>();
+  const getDeclinationDeg = createDeclinationLookup();
+
+  function onValue(quantity: Quantity, value: number | null): void {
+    // A device without a magnetic model sends a variation of 0.
+    if (value === null || (value === 0 && quantity === 'variationDeg')) return;
+    entries.set(quantity, { value, t: getTimeMs() });
+  }
+
+  function getValue(quantity: Quantity): number | null {
+    const entry = entries.get(quantity);
+    return entry && getTimeMs() - entry.t <= NMEA_VALUE_TIMEOUT_MS ? entry.value : null;
+  }
+
+  function convertToTrueDeg(quantity: Quantity, position: TimedPosition | null): number | null {
+    const magneticDeg = getValue(quantity);
+    if (magneticDeg === null) return null;
+    const variationDeg = getValue('variationDeg') ?? (position && getDeclinationDeg(position));
+    return variationDeg === null ? null : normalizeDeg(magneticDeg + variationDeg);
+  }
+
+  function getRelativeWind(angle: Quantity, speed: Quantity): RelativeWind | null {
+    const angleDeg = getValue(angle);
+    if (angleDeg === null) return null;
+    return { angleDeg, speedKn: getValue(speed), isApparent: angle === 'awaDeg' };
+  }
+
+  return {
+    ...createSentenceScanner({ onValue, onFix, onDateTime }),
+    getReadings: (position) => ({
+      sogKn: getValue('sogKn'),
+      cogDeg: getValue('cogDeg'),
+      headingDeg: getValue('trueHeadingDeg') ?? convertToTrueDeg('magneticHeadingDeg', position),
+      heelDeg: getValue('heelDeg'),
+      pitchDeg: getValue('pitchDeg'),
+      stwKn: getValue('stwKn'),
+      twdDeg: getValue('twdDeg') ?? convertToTrueDeg('magneticTwdDeg', position),
+      twsKn: getValue('twsKn'),
+      relativeWind: getRelativeWind('twaDeg', 'twsKn') ?? getRelativeWind('awaDeg', 'awsKn'),
+    }),
+  };
+}
+
+function addOffset(value: number | null, offset: number): number | null {
+  return value === null ? null : normalizeDeg(value + offset);
+}
+
+/**
+ * Calibrates live `readings` and completes their true wind. For instruments without a receiver,
+ * put the phone's `sogKn` and `cogDeg` into `readings` first.
+ */
+export function resolveInstrumentChannels(
+  { relativeWind, ...readings }: InstrumentReadings,
+  { windAngleOffsetDeg, headingOffsetDeg, logFactor }: InstrumentCalibration = NO_CALIBRATION,
+): InstrumentChannels {
+  const channels: InstrumentChannels = {
+    ...readings,
+    headingDeg: addOffset(readings.headingDeg, headingOffsetDeg),
+    stwKn: readings.stwKn === null ? null : readings.stwKn * logFactor,
+    // The instruments computed this direction from the same vane and compass.
+    twdDeg: addOffset(readings.twdDeg, headingOffsetDeg + windAngleOffsetDeg),
+  };
+  if (relativeWind) {
+    const wind = { ...relativeWind, angleDeg: relativeWind.angleDeg + windAngleOffsetDeg };
+    const trueWind = calculateTrueWind(wind, channels.headingDeg ?? channels.cogDeg, channels);
+    channels.twdDeg ??= trueWind.twdDeg;
+    channels.twsKn ??= trueWind.twsKn;
+  }
+  for (const channel of Object.keys(channels) as (keyof InstrumentChannels)[]) {
+    channels[channel] = sanitizeChannelValue(channels[channel], TRACK_CHANNELS[channel]);
+  }
+  return channels;
+}

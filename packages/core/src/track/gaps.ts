@@ -1,0 +1,36 @@
+import { median } from 'simple-statistics';
+
+import { clampValue } from '../math';
+import { splitRuns } from './timeSeries';
+import type { TrackPoint } from './types';
+
+/** At the rate of a recording, a longer interval without a fix is a gap. */
+export const MAX_FIX_INTERVAL_MS = 30_000;
+/** At any rate, a longer interval is a gap: a boat can sail a whole leg in it. */
+export const MAX_SPARSE_FIX_INTERVAL_MS = 300_000;
+/** Between those limits, a gap is longer than this many of the track's usual intervals. */
+const MIN_GAP_INTERVAL_COUNT = 6;
+const MAX_SAMPLE_COUNT = 1000;
+
+/** Returns the median interval between `sortedPoints`, or 0 for fewer than two. */
+export function calculateUsualIntervalMs(sortedPoints: readonly { t: number }[]): number {
+  const stride = Math.ceil(sortedPoints.length / MAX_SAMPLE_COUNT);
+  const intervalsMs: number[] = [];
+  for (let index = 1; index < sortedPoints.length; index += stride) {
+    intervalsMs.push(sortedPoints[index].t - sortedPoints[index - 1].t);
+  }
+  return intervalsMs.length === 0 ? 0 : median(intervalsMs);
+}
+
+/** Splits `sortedPoints` at each pause, and at each interval that is far longer than usual. */
+export function splitAtGaps(sortedPoints: TrackPoint[]): TrackPoint[][] {
+  const maxIntervalMs = clampValue(
+    MIN_GAP_INTERVAL_COUNT * calculateUsualIntervalMs(sortedPoints),
+    MAX_FIX_INTERVAL_MS,
+    MAX_SPARSE_FIX_INTERVAL_MS,
+  );
+  return splitRuns(
+    sortedPoints,
+    (from, to) => from.segmentIndex !== to.segmentIndex || to.t - from.t > maxIntervalMs,
+  );
+}

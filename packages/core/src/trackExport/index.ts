@@ -1,0 +1,3 @@
+export type { ExportedSession } from './exportedSession';
+export * from './serializeCsv';
+export { serializeGpx, serializeGpxInPieces } from './serializeGpx';

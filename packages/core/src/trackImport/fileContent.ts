@@ -1,0 +1,114 @@
+import { MINUTE_MS } from '../math';
+import type { RelativeWind } from '../nmea/trueWind';
+import type { LineEnds } from '../start/types';
+import type { TrackPoint } from '../track/types';
+import { MAX_TRACK_T, sessionDetailsSchema, type SessionDetails } from './sessionDetails';
+import type { FileDamage, SkipCause } from './types';
+
+/** Points that a file lists together, in the file's order. */
+export interface PointList {
+  /** Lists with the same key belong to the same track of the file. */
+  trackKey: string | number;
+  name: string | null;
+  points: TrackPoint[];
+}
+
+/** What a reader has found in one file, in the app's units and before any cleaning. */
+export interface FileContent extends Pick<SessionDetails, 'races' | 'startLines'> {
+  /** The name of a track that has none of its own. */
+  name: string | null;
+  /** None is empty. */
+  pointLists: PointList[];
+  pointCount: number;
+  /** These become true wind once the compass has been checked. */
+  relativeWinds: Map<TrackPoint, RelativeWind>;
+  /** Set for the app's own export, whose single session is imported unchanged. */
+  exportedDetails: SessionDetails | null;
+  skippedCounts: Record<SkipCause, number>;
+  damage: FileDamage | null;
+}
+
+/** Receives a file as text or bytes, in pieces of any length, and adds to its `FileContent`. */
+export interface Reader<Piece> {
+  write(piece: Piece): void;
+  end(): void;
+}
+
+/** A line that is changed again within this time was only half set. */
+const MIN_LINE_LIFETIME_MS = 3 * MINUTE_MS;
+
+export function createFileContent(): FileContent {
+  return {
+    name: null,
+    pointLists: [],
+    pointCount: 0,
+    relativeWinds: new Map(),
+    races: [],
+    startLines: [],
+    exportedDetails: null,
+    skippedCounts: { noPosition: 0, noTime: 0, repeatedTime: 0, strayTime: 0 },
+    damage: null,
+  };
+}
+
+export function createPointList(trackKey: string | number = 0): PointList {
+  return { trackKey, name: null, points: [] };
+}
+
+function isValidPosition({ lat, lon }: LineEnds['pin']): boolean {
+  return lat >= -90 && lat <= 90 && lon >= -180 && lon <= 180;
+}
+
+/**
+ * Appends `point`, whose `t`, `lat` or `lon` may be NaN, or counts it as skipped. Only the first of
+ * each second is kept, so that memory does not grow with the rate of the logger.
+ */
+export function addPoint(
+  content: FileContent,
+  list: PointList,
+  point: TrackPoint,
+  relativeWind: RelativeWind | null = null,
+): void {
+  const { points } = list;
+  const previousT = points.length > 0 ? points[points.length - 1].t : -Infinity;
+  if (!isValidPosition(point)) {
+    content.skippedCounts.noPosition += 1;
+  } else if (!(point.t > 0 && point.t <= MAX_TRACK_T)) {
+    content.skippedCounts.noTime += 1;
+  } else if (point.t === previousT) {
+    content.skippedCounts.repeatedTime += 1;
+  } else if (point.t < previousT || point.t - (point.t % 1000) > previousT) {
+    if (points.length === 0) content.pointLists.push(list);
+    points.push(point);
+    content.pointCount += 1;
+    if (relativeWind && (point.twdDeg === null || point.twsKn === null)) {
+      content.relativeWinds.set(point, relativeWind);
+    }
+  }
+}
+
+/** Records where the line is from `t` on. Call in order of time. */
+export function addStartLine(content: FileContent, t: number, { pin, boatEnd }: LineEnds): void {
+  const hasLength = pin.lat !== boatEnd.lat || pin.lon !== boatEnd.lon;
+  if (!isValidPosition(pin) || !isValidPosition(boatEnd) || !hasLength) return;
+  const previousT = content.startLines.at(-1)?.t ?? -Infinity;
+  const wasUsed = (content.races.at(-1)?.gunT ?? -Infinity) >= previousT;
+  if (!wasUsed && t - previousT < MIN_LINE_LIFETIME_MS) content.startLines.pop();
+  content.startLines.push({ t, pin, boatEnd, isDownwindStart: false });
+}
+
+/** Records a race that starts on the current line. Call in order of time. */
+export function addGun(content: FileContent, gunT: number, sequenceStartT: number | null): void {
+  const ends = content.startLines.at(-1);
+  const line = ends ? { pin: ends.pin, boatEnd: ends.boatEnd, isDownwindStart: false } : null;
+  content.races.push({ gunT, finishT: null, sequenceStartT, line });
+}
+
+/** Reads the JSON that an export embeds. If it is invalid, the track is still imported. */
+export function readExportedDetails(content: FileContent, json: string): void {
+  try {
+    content.exportedDetails = sessionDetailsSchema.parse(JSON.parse(json));
+  } catch {
+    content.damage = 'corrupt';
+  }
+}

@@ -1,0 +1,144 @@
+import { calculateDeclinationDeg, createCompassMonitor } from '../../attitude/compass';
+import { normalizeDeg } from '../../geometry';
+import { getMiddleItem } from '../../math';
+import { calculateTrueWind } from '../../nmea/trueWind';
+import { sanitizeChannelValue, TRACK_CHANNELS } from '../../track/channels';
+import type { HeadingSource, TrackPoint } from '../../track/types';
+import type { FileContent } from '../fileContent';
+import type { TrackFormat } from '../types';
+import {
+  calculateIntervalMedian,
+  listMovingIntervals,
+  measureCourseOffsetDeg,
+  measureSpeedRatio,
+  type MovingInterval,
+} from './movingIntervals';
+
+/** Knots, km/h or mph in place of metres per second are at least 94% too high. */
+const MAX_SPEED_ERROR_RATIO = 0.5;
+const MAX_COURSE_ERROR_DEG = 30;
+const MIN_SPIKE_SPEED_KN = 20;
+const MIN_SPIKE_SPEED_RATIO = 3;
+/** A smaller offset is within the error of the comparison, and for a compass, of its alignment. */
+const MIN_MAGNETIC_OFFSETS_DEG = { cogDeg: 1.5, headingDeg: 6 };
+/** On a beat or a close reach the boat heels to leeward. Further off the wind it may not. */
+const MAX_HEELED_TWA_DEG = 90;
+/** One step of the passes that do more than compare a value. */
+const STEP_POINT_COUNT = 10_000;
+
+/** Some programs write speed in another unit, or 0 for an unknown speed or course. */
+function discardInconsistentVelocities(points: TrackPoint[], intervals: MovingInterval[]): void {
+  if (Math.abs((measureSpeedRatio(intervals) ?? 1) - 1) > MAX_SPEED_ERROR_RATIO) {
+    for (const point of points) point.sogKn = null;
+  }
+  const courseErrorDeg = calculateIntervalMedian(intervals, (interval) => {
+    const offsetDeg = measureCourseOffsetDeg(interval, 'cogDeg');
+    return offsetDeg && Math.abs(offsetDeg);
+  });
+  if ((courseErrorDeg ?? 0) > MAX_COURSE_ERROR_DEG) {
+    for (const point of points) point.cogDeg = null;
+  }
+  for (const interval of intervals) {
+    const maxSpeedKn = Math.max(MIN_SPIKE_SPEED_KN, interval.speedKn * MIN_SPIKE_SPEED_RATIO);
+    for (const point of interval.points) {
+      if (point.sogKn === null || (point.sogKn > 0 && point.sogKn <= maxSpeedKn)) continue;
+      point.sogKn = null;
+      point.cogDeg = null;
+    }
+  }
+}
+
+/** A log whose course is off its own positions by the local variation has magnetic directions. */
+function convertMagneticDirections(points: TrackPoint[], intervals: MovingInterval[]): void {
+  const channel = points.some(({ cogDeg }) => cogDeg !== null) ? 'cogDeg' : 'headingDeg';
+  const offsetDeg = calculateIntervalMedian(intervals, (interval) =>
+    measureCourseOffsetDeg(interval, channel),
+  );
+  if (offsetDeg === null || Math.abs(offsetDeg) < MIN_MAGNETIC_OFFSETS_DEG[channel]) return;
+  const declinationDeg = calculateDeclinationDeg(getMiddleItem(points));
+  if (Math.abs(offsetDeg - declinationDeg) > Math.abs(declinationDeg) / 2) return;
+  const convertDeg = (magneticDeg: number | null): number | null =>
+    magneticDeg === null ? null : normalizeDeg(magneticDeg + declinationDeg);
+  for (const point of points) {
+    point.cogDeg = convertDeg(point.cogDeg);
+    point.headingDeg = convertDeg(point.headingDeg);
+    point.twdDeg = convertDeg(point.twdDeg);
+  }
+}
+
+/** Applies the rule of a recording: a compass that leaves the course for a minute is rejected. */
+function* selectHeadingSource(
+  points: TrackPoint[],
+  intervals: MovingInterval[],
+): Generator<void, HeadingSource> {
+  if (!hasCompassHeadings(points)) return 'course';
+  const monitor = createCompassMonitor();
+  let stepPointCount = 0;
+  for (const { points: intervalPoints, speedKn, courseDeg } of intervals) {
+    for (const { t, sogKn, cogDeg, headingDeg } of intervalPoints) {
+      if (headingDeg === null) continue;
+      monitor.addReading({ t, sogKn: sogKn ?? speedKn, cogDeg: cogDeg ?? courseDeg, headingDeg });
+    }
+    stepPointCount += intervalPoints.length;
+    if (stepPointCount < STEP_POINT_COUNT) continue;
+    stepPointCount = 0;
+    yield;
+  }
+  return monitor.isCompassRejected() ? 'course' : 'compass';
+}
+
+function hasCompassHeadings(points: TrackPoint[]): boolean {
+  return points.some(({ headingDeg, cogDeg }) => headingDeg !== null && headingDeg !== cogDeg);
+}
+
+function* deriveTrueWind(
+  points: TrackPoint[],
+  { relativeWinds }: FileContent,
+  headingSource: HeadingSource,
+): Generator<void> {
+  if (relativeWinds.size === 0) return;
+  for (let index = 0; index < points.length; index += 1) {
+    if (index % STEP_POINT_COUNT === 0) yield;
+    const point = points[index];
+    const wind = relativeWinds.get(point);
+    if (!wind) continue;
+    const compassDeg = headingSource === 'compass' ? point.headingDeg : null;
+    const { twdDeg, twsKn } = calculateTrueWind(wind, compassDeg ?? point.cogDeg, point);
+    point.twdDeg ??= sanitizeChannelValue(twdDeg, TRACK_CHANNELS.twdDeg);
+    point.twsKn ??= sanitizeChannelValue(twsKn, TRACK_CHANNELS.twsKn);
+  }
+}
+
+/** The sign of heel depends on how the sensor is installed. Port tack must heel to starboard. */
+function orientHeel(points: TrackPoint[], intervals: MovingInterval[]): void {
+  const leewardHeelDeg = calculateIntervalMedian(intervals, (interval) => {
+    const twaDeg = measureCourseOffsetDeg(interval, 'twdDeg');
+    const { heelDeg } = interval.middlePoint;
+    if (twaDeg === null || heelDeg === null || Math.abs(twaDeg) > MAX_HEELED_TWA_DEG) return null;
+    return heelDeg * Math.sign(twaDeg);
+  });
+  if (leewardHeelDeg === null || leewardHeelDeg >= 0) return;
+  for (const point of points) point.heelDeg &&= -point.heelDeg;
+}
+
+/**
+ * Corrects or clears the logged values that contradict the positions, and completes the true wind.
+ * The analysis derives a speed or course that is null.
+ */
+export function* reconcileChannels(
+  points: TrackPoint[],
+  content: FileContent,
+  format: TrackFormat,
+): Generator<void, HeadingSource> {
+  const intervals = listMovingIntervals(points);
+  yield;
+  // Every other format defines its directions as true.
+  if (format === 'csv') convertMagneticDirections(points, intervals);
+  yield;
+  discardInconsistentVelocities(points, intervals);
+  yield;
+  const headingSource = yield* selectHeadingSource(points, intervals);
+  yield* deriveTrueWind(points, content, headingSource);
+  orientHeel(points, intervals);
+  return headingSource;
+}

@@ -1,0 +1,70 @@
+import { clampValue, HOUR_MS } from '../../math';
+import { keepOnePointPerSecond } from '../../track/cleanTrack';
+import { calculateUsualIntervalMs } from '../../track/gaps';
+import { joinRuns, splitRuns } from '../../track/timeSeries';
+import type { TrackPoint } from '../../track/types';
+import type { FileContent, PointList } from '../fileContent';
+
+const MAX_SESSION_GAP_MS = 4 * HOUR_MS;
+/** Fixes apart from the rest are a receiver fault if they are this few, and the rest many more. */
+const MAX_STRAY_POINT_COUNT = 60;
+const MAX_STRAY_FRACTION = 0.2;
+/** A pause is longer than this many of the track's usual intervals between fixes. */
+const MIN_PAUSE_INTERVAL_COUNT = 2.5;
+
+/** Sorts in place. The check is much faster than sorting the usual file, which is in order. */
+export function sortByTime(points: TrackPoint[]): TrackPoint[] {
+  for (let index = 1; index < points.length; index += 1) {
+    if (points[index].t < points[index - 1].t) {
+      return points.sort((first, second) => first.t - second.t);
+    }
+  }
+  return points;
+}
+
+/** Returns the points of one boat's `lists` in order of time, at most one a second. */
+export function* mergeLists(
+  lists: PointList[],
+  { skippedCounts }: FileContent,
+): Generator<void, TrackPoint[]> {
+  const points = sortByTime(joinRuns(lists.map((list) => list.points)));
+  yield;
+  for (let index = 1; index < points.length; index += 1) {
+    if (points[index].t === points[index - 1].t) skippedCounts.repeatedTime += 1;
+  }
+  yield;
+  return keepOnePointPerSecond(points);
+}
+
+/** Splits one boat's points at each long gap. Every session has at least two points. */
+export function splitSessions(points: TrackPoint[], content: FileContent): TrackPoint[][] {
+  const runs = splitRuns(points, (from, to) => to.t - from.t > MAX_SESSION_GAP_MS);
+  const longestCount = runs.reduce((count, run) => Math.max(count, run.length), 0);
+  const maxStrayCount = clampValue(longestCount * MAX_STRAY_FRACTION, 1, MAX_STRAY_POINT_COUNT);
+  for (const run of runs) {
+    if (run.length <= maxStrayCount) content.skippedCounts.strayTime += run.length;
+  }
+  return runs.filter((run) => run.length > maxStrayCount);
+}
+
+/**
+ * Renumbers `segmentIndex` from 0. Other programs start a segment at each lap or turn without
+ * pausing, so `shouldJoinContinuous` joins segments that have no pause between them.
+ */
+export function renumberSegments(
+  points: TrackPoint[],
+  { shouldJoinContinuous }: { shouldJoinContinuous: boolean },
+): void {
+  const minPauseMs = shouldJoinContinuous
+    ? MIN_PAUSE_INTERVAL_COUNT * calculateUsualIntervalMs(points)
+    : 0;
+  let { segmentIndex: fileSegmentIndex, t: previousT } = points[0];
+  let segmentIndex = 0;
+  for (const point of points) {
+    const isNewSegment = point.segmentIndex !== fileSegmentIndex;
+    if (isNewSegment && point.t - previousT > minPauseMs) segmentIndex += 1;
+    fileSegmentIndex = point.segmentIndex;
+    previousT = point.t;
+    point.segmentIndex = segmentIndex;
+  }
+}
