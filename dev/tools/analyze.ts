@@ -39,6 +39,8 @@ runTool(() => {
     candidateTwdsDeg: report.candidateTwdsDeg,
     wind: report.wind,
     windSeries: report.windSeries,
+    excludedPeriods: report.excludedPeriods,
+    races: report.races.map(({ summary, ...race }) => ({ ...race, totals: summary.totals })),
     legs: report.legs,
     manoeuvres: report.manoeuvres,
     manoeuvreSummary: summarizeManoeuvres(report.manoeuvres),

@@ -1,10 +1,4 @@
-import {
-  analyzeSession,
-  createStartReport,
-  normalizeDeg,
-  reviewSession,
-  type Finding,
-} from '@luffline/core';
+import { analyzeSession, normalizeDeg, reviewSession, type Finding } from '@luffline/core';
 
 import { simulateSail, SIMULATOR_POLAR, type SailOptions } from '../../simulator';
 
@@ -17,10 +11,9 @@ export interface Trial extends Partial<SailOptions> {
 export function reviewSimulatedSail({ twdErrorDeg = 0, ...options }: Trial): Finding[] {
   const { trackPoints, meanWind, gunT, startLine } = simulateSail(options);
   const windRecords = [{ ...meanWind, twdDeg: normalizeDeg(meanWind.twdDeg + twdErrorDeg) }];
-  const analysis = analyzeSession({ trackPoints, windRecords, polar: SIMULATOR_POLAR });
   const line = { ...startLine, isDownwindStart: false };
-  const start = createStartReport({ gunT, line, samples: analysis.samples });
-  const races = [{ timeRange: { startT: gunT, endT: Infinity }, start }];
-  const { findings } = reviewSession({ analysis, polar: SIMULATOR_POLAR, races });
+  const races = [{ id: 'race', gunT, finishT: null, sequenceStartT: null, line }];
+  const analysis = analyzeSession({ trackPoints, windRecords, races, polar: SIMULATOR_POLAR });
+  const { findings } = reviewSession({ analysis, polar: SIMULATOR_POLAR });
   return findings.map(({ finding }) => finding);
 }

@@ -11,7 +11,7 @@ export * from './marine';
 export * from './math';
 export * from './polar';
 export * from './progress';
-export * from './races/types';
+export * from './races';
 export * from './replay';
 export * from './start';
 export * from './track';

@@ -7,7 +7,7 @@ import { radii, spacing, useTheme, type Colors } from '@/theme';
 
 import { Text } from './Text';
 
-export const GRADE_COLORS: Record<Grade, keyof Colors> = {
+const GRADE_COLORS: Record<Grade, keyof Colors> = {
   A: 'success',
   B: 'primary',
   C: 'secondaryText',
@@ -15,8 +15,15 @@ export const GRADE_COLORS: Record<Grade, keyof Colors> = {
   E: 'error',
 };
 
+/** The symbol of a turn whose fixes are too far apart to grade it. */
+export const NO_GRADE_TEXT = '–';
+
+export function getGradeColor(grade: Grade | null): keyof Colors {
+  return grade ? GRADE_COLORS[grade] : 'border';
+}
+
 interface GradeBadgeProps {
-  grade: Grade;
+  grade: Grade | null;
   size?: 'regular' | 'large';
 }
 
@@ -26,10 +33,10 @@ export function GradeBadge({ grade, size = 'regular' }: GradeBadgeProps): ReactE
   return (
     <View
       accessible
-      aria-label={t('charts.grade', { grade })}
-      style={[styles.badge, styles[size], { borderColor: colors[GRADE_COLORS[grade]] }]}
+      aria-label={grade ? t('charts.grade', { grade }) : t('charts.noGrade')}
+      style={[styles.badge, styles[size], { borderColor: colors[getGradeColor(grade)] }]}
     >
-      <Text variant={size === 'large' ? 'display' : 'section'}>{grade}</Text>
+      <Text variant={size === 'large' ? 'display' : 'section'}>{grade ?? NO_GRADE_TEXT}</Text>
     </View>
   );
 }

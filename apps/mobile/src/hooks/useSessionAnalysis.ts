@@ -1,8 +1,8 @@
 import {
   ANALYSIS_VERSION,
+  selectRaceReport,
   type SessionAnalysis,
   type SessionReport,
-  type TimeRange,
 } from '@luffline/core';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
@@ -20,27 +20,30 @@ import { useServices } from './useServices';
  */
 export function useSessionAnalysis(
   session: Session | null,
-  timeRange?: TimeRange,
+  raceId?: string | null,
 ): SessionAnalysis | null {
   const { analyzer } = useServices().sessions;
-  const key = session && createAnalysisKey(session, timeRange);
-  return useDeferredResult(key, () => session && analyzer.getAnalysis(session, timeRange));
+  const key = session && createAnalysisKey(session, raceId);
+  return useDeferredResult(key, () => session && analyzer.getAnalysis(session, raceId));
 }
 
 /**
- * Returns the report of a session or of one race, or null while there is none. A whole session's
- * report is read from storage without its track, and the previous one stays during reprocessing.
+ * Returns the report of a session or of one race, or null while there is none. It is read from
+ * storage without the track, and the previous one stays during reprocessing.
  */
-export function useSessionReport(session: Session, timeRange?: TimeRange): SessionReport | null {
+export function useSessionReport(
+  session: Session | null,
+  raceId?: string | null,
+): SessionReport | null {
   const { analyses } = useServices().repositories;
-  const overview = useQuery(() => analyses.findOverview(session.id), [session.id]);
+  const sessionId = session?.id ?? '';
+  const overview = useQuery(() => analyses.findOverview(sessionId), [sessionId]);
   const revision = overview?.analysisVersion === ANALYSIS_VERSION ? overview.inputRevision : null;
-  const storedReport = useMemo(
-    () => (revision === null ? null : analyses.findReport(session.id)),
-    [analyses, session.id, revision],
+  const report = useMemo(
+    () => (revision === null ? null : analyses.findReport(sessionId)),
+    [analyses, sessionId, revision],
   );
-  const raceAnalysis = useSessionAnalysis(timeRange ? session : null, timeRange);
-  return timeRange ? (raceAnalysis?.report ?? null) : storedReport;
+  return useMemo(() => report && selectRaceReport(report, raceId), [report, raceId]);
 }
 
 export function useHasAnalysisFailed(sessionId: string): boolean {

@@ -15,7 +15,7 @@ import { useSessionAnalysis } from './useSessionAnalysis';
 export function useSessionReview(session: Session, race: SessionRace | null): SessionReview | null {
   const { coach } = useServices();
   const raceId = race?.id ?? null;
-  const isAnalyzed = useSessionAnalysis(session, race?.timeRange) !== null;
+  const isAnalyzed = useSessionAnalysis(session, raceId) !== null;
 
   useMarineRequest(session.id);
 

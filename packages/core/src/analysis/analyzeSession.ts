@@ -1,72 +1,91 @@
-import { max } from 'simple-statistics';
-
 import { measureBeats } from '../legs/beats';
-import { detectLegs } from '../legs/detectLegs';
+import { createLegs } from '../legs/createLegs';
 import { calculateLaylines } from '../legs/laylines';
-import { calculatePointOfSailStatistics, calculateStatistics } from '../legs/statistics';
 import { detectManoeuvres } from '../manoeuvres/detectManoeuvres';
+import { assignContexts } from '../manoeuvres/manoeuvreContext';
 import { createPolarLookup } from '../polar/createPolarLookup';
-import { smoothSpeedsKn } from '../track/means';
+import { assignSailingFlags } from '../races/excludedPeriods';
+import { resolveRaces } from '../races/resolveRaces';
+import { createStartReport } from '../start/startReport';
+import type { Sample } from '../track/sample';
 import { createSampleSegments } from '../track/samples';
-import { joinRuns, sliceByTime, splitSegments } from '../track/timeSeries';
+import { joinRuns, sliceByTime, splitRuns } from '../track/timeSeries';
 import { UNBOUNDED_TIME_RANGE } from '../track/types';
-import { SMOOTHING_WINDOW_S } from '../track/velocity';
 import { assignWind } from '../wind/assignWind';
 import { analyzeBeatShifts } from '../wind/beatShifts';
-import { summarizeWind } from '../wind/summarizeWind';
 import { assignSteadyFlags, assignTargets } from './deriveSampleValues';
-import { createHeelTrimSeries } from './heelTrimSeries';
-import type { SessionAnalysis, SessionInput, SessionTotals } from './types';
-import type { Sample } from '../track/sample';
+import { summarizeSamples } from './summarizeSamples';
+import type { SampleInput, SessionAnalysis, SessionInput } from './types';
 import { createVertices } from './vertices';
 
 /** Increase this whenever a `SessionReport` would change, so that stored ones are recomputed. */
-export const ANALYSIS_VERSION = 1;
+export const ANALYSIS_VERSION = 2;
 
-function calculateTotals(samples: Sample[], segments: Sample[][]): SessionTotals {
-  const { durationS, distanceNm, avgSog, avgPctPolar } = calculateStatistics(samples);
-  const maxSpeedsKn = segments.map((segment) => max(smoothSpeedsKn(segment, SMOOTHING_WINDOW_S)));
+function selectSailingRuns(segments: Sample[][]): Sample[][] {
+  return segments
+    .flatMap((segment) => splitRuns(segment, (from, to) => from.isSailing !== to.isSailing))
+    .filter((run) => run[0].isSailing);
+}
+
+/**
+ * Analyses the result of `createSampleSegments`, and assigns to its samples. It yields the fraction
+ * done between stages.
+ */
+export function* analyzeSamplesIncrementally(
+  segments: Sample[][],
+  input: SampleInput,
+): Generator<number, SessionAnalysis> {
+  const samples = joinRuns(segments);
+  const excludedPeriods = assignSailingFlags(samples, [], input.periodCorrections ?? []);
+  const windOrigin = assignWind(segments, input);
+  yield 0.5;
+
+  const sailingRuns = selectSailingRuns(segments);
+  const turns = sailingRuns.flatMap(detectManoeuvres);
+  assignSteadyFlags(samples, turns);
+  if (input.polar) assignTargets(samples, createPolarLookup(input.polar));
+  yield 0.7;
+
+  const races = resolveRaces(samples, input);
+  const legs = createLegs(samples, sailingRuns, races);
+  const manoeuvres = assignContexts(turns, races);
+  const course = { samples, legs, manoeuvres };
+  yield 0.8;
+
   return {
-    pointCount: samples.length,
-    durationS,
-    distanceNm,
-    avgSogKn: avgSog,
-    maxSogKn: avgSog === null ? null : max(maxSpeedsKn),
-    avgPctPolar,
+    samples,
+    report: {
+      ...summarizeSamples(samples, windOrigin),
+      vertices: createVertices(samples),
+      excludedPeriods,
+      races: races.map((race) => ({
+        ...race,
+        start: createStartReport({ ...race, samples }),
+        legs: legs.filter(({ raceNumber }) => raceNumber === race.number),
+        // The first sample covers the time before the gun.
+        summary: summarizeSamples(sliceByTime(samples, race.timeRange).slice(1), windOrigin),
+      })),
+      legs,
+      manoeuvres,
+      shifts: analyzeBeatShifts(course, windOrigin),
+      laylines: calculateLaylines(course, measureBeats(course, UNBOUNDED_TIME_RANGE)),
+    },
   };
+}
+
+/** Like `analyzeSession`, but yields the fraction done between stages. */
+export function* analyzeSessionIncrementally(
+  input: SessionInput,
+): Generator<number, SessionAnalysis> {
+  const segments = createSampleSegments(input.trackPoints, input.headingSource ?? 'course');
+  yield 0.3;
+  return yield* analyzeSamplesIncrementally(segments, input);
 }
 
 /** Derives everything that the app shows about a session. It does not modify `input`. */
 export function analyzeSession(input: SessionInput): SessionAnalysis {
-  const { trackPoints, polar, headingSource = 'course', timeRange = UNBOUNDED_TIME_RANGE } = input;
-  const allSegments = createSampleSegments(trackPoints, headingSource);
-  const allSamples = joinRuns(allSegments);
-
-  const windOrigin = assignWind(allSegments, input);
-
-  // A turn near either end of `timeRange` is measured with the samples outside it.
-  const allManoeuvres = allSegments.flatMap(detectManoeuvres);
-  assignSteadyFlags(allSamples, allManoeuvres);
-  const manoeuvres = sliceByTime(allManoeuvres, timeRange);
-  const samples = sliceByTime(allSamples, timeRange);
-  if (samples.length > 0) samples[0].durationS = 0;
-  if (polar) assignTargets(samples, createPolarLookup(polar));
-
-  const segments = splitSegments(samples);
-  const legs = detectLegs(segments);
-  const beats = measureBeats({ samples, legs, manoeuvres }, timeRange);
-  return {
-    samples,
-    report: {
-      totals: calculateTotals(samples, segments),
-      ...summarizeWind(samples, windOrigin),
-      vertices: createVertices(samples),
-      legs,
-      manoeuvres,
-      pointsOfSail: calculatePointOfSailStatistics(samples),
-      shifts: analyzeBeatShifts({ samples, legs, manoeuvres }, windOrigin),
-      laylines: calculateLaylines({ samples, legs, manoeuvres }, beats),
-      heelTrimSeries: createHeelTrimSeries(samples),
-    },
-  };
+  const steps = analyzeSessionIncrementally(input);
+  let step = steps.next();
+  while (!step.done) step = steps.next();
+  return step.value;
 }

@@ -1,5 +1,5 @@
 import { sliceManoeuvre } from '../manoeuvres/measureManoeuvre';
-import type { Manoeuvre } from '../manoeuvres/types';
+import type { MeasuredTurn } from '../manoeuvres/types';
 import type { PolarLookup } from '../polar/types';
 import { isUnderWay } from '../track/velocity';
 import { classifyPointOfSail } from '../wind/windAngles';
@@ -10,7 +10,7 @@ import type { Sample } from '../track/sample';
 export function assignTargets(samples: Sample[], polar: PolarLookup): void {
   for (const sample of samples) {
     const { sogKn, twaDeg, twsKn } = sample;
-    if (sogKn === null || twaDeg === null || twsKn === null) continue;
+    if (!sample.isSailing || sogKn === null || twaDeg === null || twsKn === null) continue;
     const target = polar.getTarget(twsKn, twaDeg);
     if (target) {
       sample.pctPolar = (100 * sogKn) / target.speedKn;
@@ -21,8 +21,8 @@ export function assignTargets(samples: Sample[], polar: PolarLookup): void {
   }
 }
 
-export function assignSteadyFlags(samples: Sample[], manoeuvres: Manoeuvre[]): void {
-  for (const sample of samples) sample.isSteady = isUnderWay(sample);
+export function assignSteadyFlags(samples: Sample[], manoeuvres: MeasuredTurn[]): void {
+  for (const sample of samples) sample.isSteady = sample.isSailing && isUnderWay(sample);
   for (const manoeuvre of manoeuvres) {
     for (const sample of sliceManoeuvre(samples, manoeuvre)) sample.isSteady = false;
   }

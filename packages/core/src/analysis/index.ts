@@ -1,2 +1,3 @@
 export * from './analyzeSession';
+export * from './selectRace';
 export * from './types';

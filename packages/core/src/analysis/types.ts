@@ -1,25 +1,32 @@
-import type { Leg, MarkLaylines, SailingStatistics } from '../legs/types';
+import type { Leg, MarkLaylines, PointOfSailStatistics } from '../legs/types';
 import type { Manoeuvre } from '../manoeuvres/types';
 import type { PolarGrid } from '../polar/types';
+import type { CourseInput, ExcludedPeriod, ResolvedRace } from '../races/types';
+import type { StartReport } from '../start/types';
 import type { Sample } from '../track/sample';
-import type { HeadingSource, TimeRange, TrackPoint } from '../track/types';
-import type { PointOfSail, ShiftAnalysis, TackSide, WindInput, WindReport } from '../wind/types';
+import type { HeadingSource, TrackPoint } from '../track/types';
+import type { ShiftAnalysis, WindInput, WindReport } from '../wind/types';
 
-export interface SessionInput extends WindInput {
-  trackPoints: TrackPoint[];
+/** The input of an analysis, apart from the track. */
+export interface SampleInput extends WindInput, CourseInput {
   polar: PolarGrid | null;
+}
+
+export interface SessionInput extends SampleInput {
+  trackPoints: TrackPoint[];
   /** Defaults to `course`. */
   headingSource?: HeadingSource;
-  /** Restricts the result to one race. The wind is still estimated from the whole track. */
-  timeRange?: TimeRange;
 }
 
 /** A vertex of the drawn track. No line joins vertices of different segments. */
-export type TrackVertex = Pick<Sample, 't' | 'lat' | 'lon' | 'segmentIndex' | 'sogKn' | 'pctPolar'>;
+export type TrackVertex = Pick<
+  Sample,
+  't' | 'lat' | 'lon' | 'segmentIndex' | 'isSailing' | 'sogKn' | 'pctPolar'
+>;
 
 export interface SessionTotals {
   pointCount: number;
-  /** Excludes pauses and gaps. */
+  /** Excludes pauses, gaps and periods that are not sailing, as the values below do. */
   durationS: number;
   distanceNm: number;
   avgSogKn: number | null;
@@ -36,20 +43,34 @@ export interface HeelTrimPoint {
   pitchDeg: number | null;
 }
 
-/** Everything that Session Summary shows. Plain JSON, of a size that suits storing. */
-export interface SessionReport extends WindReport {
+/** The values that are aggregated over a whole session, and again over each race. */
+export interface PeriodSummary extends WindReport {
   totals: SessionTotals;
+  /** Steady sailing only. */
+  pointsOfSail: PointOfSailStatistics;
+  /** At most 360 equal intervals. Empty if the period has no heel or trim. */
+  heelTrimSeries: HeelTrimPoint[];
+}
+
+export interface RaceReport extends ResolvedRace {
+  /** Null when the gun is outside the track or inside a gap. */
+  start: StartReport | null;
+  legs: Leg[];
+  summary: PeriodSummary;
+}
+
+/** Everything that Session Summary shows. Plain JSON, of a size that suits storing. */
+export interface SessionReport extends PeriodSummary {
   /** At most 2,000 vertices. */
   vertices: TrackVertex[];
+  excludedPeriods: ExcludedPeriod[];
+  races: RaceReport[];
+  /** The legs of every race. A session without races is divided by wind angle instead. */
   legs: Leg[];
   manoeuvres: Manoeuvre[];
-  /** Steady sailing only. */
-  pointsOfSail: Record<PointOfSail, Record<TackSide | 'both', SailingStatistics>>;
   /** Null without a tack from close-hauled to close-hauled. */
   shifts: ShiftAnalysis | null;
   laylines: MarkLaylines[];
-  /** At most 360 equal intervals. Empty if the session has no heel or trim. */
-  heelTrimSeries: HeelTrimPoint[];
 }
 
 export interface SessionAnalysis {

@@ -1,18 +1,19 @@
 import { sum } from 'simple-statistics';
 
+import type { RaceReport } from '../analysis/types';
 import { calculateMeanBy, findMaxBy } from '../math';
-import type { CheckResult, ReviewedRace } from './types';
+import type { CheckResult } from './types';
 
 const MIN_LATE_S = 5;
 /** GPS errors in the pings and in the boat's position can add up to about 10 m. */
 const MIN_DISTANCE_M = 15;
 
-/** Reads the starts that have a pinged line and a crossing. */
-export function checkStarts(races: ReviewedRace[]): CheckResult {
-  const starts = races.flatMap(({ timeRange, start }) => {
+/** Reads the starts that have a recorded gun, a pinged line and a crossing. */
+export function checkStarts(races: RaceReport[]): CheckResult {
+  const starts = races.flatMap(({ source, gunT, start }) => {
     const line = start?.line;
-    if (!line || line.lateS === null) return [];
-    return { gunT: timeRange.startT, lateS: line.lateS, distanceM: line.distanceM };
+    if (source === 'detected' || !line || line.lateS === null) return [];
+    return { gunT, lateS: line.lateS, distanceM: line.distanceM };
   });
   if (starts.length === 0) return 'insufficientData';
 

@@ -1,6 +1,4 @@
-import type { SessionTotals } from '../analysis/types';
 import { measureBeats, type Beat } from '../legs/beats';
-import { sliceByTime } from '../track/timeSeries';
 import { UNBOUNDED_TIME_RANGE } from '../track/types';
 import { checkHeel } from './checkHeel';
 import { checkLaylines } from './checkLaylines';
@@ -20,22 +18,12 @@ import {
 
 /** A smaller loss is within the error of GPS positions. */
 const MIN_LOST_M = 10;
-/** Sparser fixes cut the corner of a turn, which understates the speed kept. */
-const MAX_MEAN_FIX_INTERVAL_S = 3;
-
-function isTrackSparse({ durationS, pointCount }: SessionTotals): boolean {
-  return durationS > pointCount * MAX_MEAN_FIX_INTERVAL_S;
-}
 
 function runChecks(input: ReviewInput): Record<CheckName, CheckResult> {
-  const { analysis, polar, races = [], marineRecords = [] } = input;
+  const { analysis, polar, marineRecords = [] } = input;
   const { report, samples } = analysis;
-  const timeRanges =
-    races.length > 0 ? races.map(({ timeRange }) => timeRange) : [UNBOUNDED_TIME_RANGE];
-  const manoeuvres = isTrackSparse(report.totals)
-    ? []
-    : timeRanges.flatMap((timeRange) => sliceByTime(report.manoeuvres, timeRange));
-  const beats = timeRanges.flatMap((timeRange) => measureBeats({ ...report, samples }, timeRange));
+  const { races, manoeuvres } = report;
+  const beats = measureBeats({ ...report, samples }, UNBOUNDED_TIME_RANGE);
   const checkAgainstPolar = (checkedBeats: Beat[]): CheckResult =>
     checkPointing(checkedBeats, polar, report.wind?.twsKn ?? null);
   return {

@@ -2,8 +2,6 @@ import type { SessionAnalysis } from '../analysis/types';
 import type { ManoeuvreType } from '../manoeuvres/types';
 import type { MarineRecord } from '../marine/types';
 import type { PolarGrid } from '../polar/types';
-import type { StartReport } from '../start/types';
-import type { TimeRange } from '../track/types';
 import type { TackSide } from '../wind/types';
 
 export const CHECK_NAMES = [
@@ -66,17 +64,9 @@ export interface LinkedFinding {
 
 export type CheckResult = LinkedFinding | 'noFault' | 'insufficientData';
 
-export interface ReviewedRace {
-  /** Begins at the gun. */
-  timeRange: TimeRange;
-  start: StartReport | null;
-}
-
 export interface ReviewInput {
   analysis: SessionAnalysis;
   polar: PolarGrid | null;
-  /** If there are any, sailing outside them is ignored. */
-  races?: ReviewedRace[];
   /** In time order. A finding that their current explains is dropped. */
   marineRecords?: MarineRecord[];
 }

@@ -7,6 +7,7 @@ import { sliceByTime } from '../track/timeSeries';
 import type { TimeRange } from '../track/types';
 import { measureTack, type MeasuredTack } from '../wind/tacks';
 import type { TackSide } from '../wind/types';
+import { findLeg } from './createLegs';
 import type { Leg } from './types';
 
 // A beat's courses are compared with each other and never with TWD, so these measurements do not
@@ -97,7 +98,7 @@ function measureBeat(
   const lastTack = tacks.at(-1);
   if (!lastTack) return { ...beat, endsAtMark: false, approach: null };
 
-  const nextLeg = legs.at(legIndex + 1);
+  const nextLeg = findLeg(legs, legIndex + 1);
   const endsAtMark = nextLeg?.startT === range.endT;
   // A low approach can continue into the next leg, because it is classified as a reach.
   const after = selectSteadySamples(samples, lastTack.t, endsAtMark ? nextLeg.endT : range.endT);

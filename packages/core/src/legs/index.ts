@@ -1,1 +1,2 @@
+export { findLeg } from './createLegs';
 export * from './types';

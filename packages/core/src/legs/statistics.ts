@@ -1,9 +1,8 @@
-import type { SessionReport } from '../analysis/types';
 import type { Sample } from '../track/sample';
 import { WeightedMean } from '../math';
 import type { PointOfSail, TackSide } from '../wind/types';
 import { classifyPointOfSail, classifyTackSide } from '../wind/windAngles';
-import type { SailingStatistics } from './types';
+import type { PointOfSailStatistics, SailingStatistics } from './types';
 
 const SECONDS_PER_HOUR = 3600;
 
@@ -62,7 +61,7 @@ type SamplesBySide = Record<TackSide, Sample[]>;
 function calculateStatisticsBySide({
   port,
   starboard,
-}: SamplesBySide): SessionReport['pointsOfSail'][PointOfSail] {
+}: SamplesBySide): PointOfSailStatistics[PointOfSail] {
   return {
     port: calculateStatistics(port),
     starboard: calculateStatistics(starboard),
@@ -70,7 +69,7 @@ function calculateStatisticsBySide({
   };
 }
 
-export function calculatePointOfSailStatistics(samples: Sample[]): SessionReport['pointsOfSail'] {
+export function calculatePointOfSailStatistics(samples: Sample[]): PointOfSailStatistics {
   const groups: Record<PointOfSail, SamplesBySide> = {
     upwind: { port: [], starboard: [] },
     reach: { port: [], starboard: [] },

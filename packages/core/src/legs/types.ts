@@ -27,8 +27,26 @@ export interface SailingStatistics {
   isTargetEstimated: boolean;
 }
 
+export type PointOfSailStatistics = Record<
+  PointOfSail,
+  Record<TackSide | 'both', SailingStatistics>
+>;
+
+export type LegKind = 'beat' | 'reach' | 'run';
+
+/** "Beat 2" is the second beat of its race, or of a session without races. */
+export interface LegName {
+  kind: LegKind;
+  number: number;
+}
+
 export interface Leg extends TimeRange, SailingStatistics {
+  /** Counts through the whole session. */
   index: number;
+  /** Null in a session without races. */
+  raceNumber: number | null;
+  name: LegName;
+  /** A broad reach has the type `downwind` and the name of a reach. */
   type: PointOfSail;
 }
 

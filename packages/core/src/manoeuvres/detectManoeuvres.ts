@@ -4,7 +4,7 @@ import { findMaxBy } from '../math';
 import { sliceAround } from '../track/timeSeries';
 import { ENTRY_START_S, measureManoeuvre, TURN_END_S } from './measureManoeuvre';
 import { findSideChanges, type Crossing } from './sideChanges';
-import type { Manoeuvre } from './types';
+import type { MeasuredTurn } from './types';
 
 const MIN_TURN_DEG = 60;
 const TURN_WINDOW_S = 15;
@@ -43,8 +43,8 @@ function findSharpestCrossing(
 }
 
 /** Returns the tacks and gybes of one segment whose samples have a wind direction. */
-export function detectManoeuvres(segment: Sample[]): Manoeuvre[] {
-  const manoeuvres: Manoeuvre[] = [];
+export function detectManoeuvres(segment: Sample[]): MeasuredTurn[] {
+  const manoeuvres: MeasuredTurn[] = [];
   for (const crossings of findSideChanges(segment)) {
     const crossing = findSharpestCrossing(segment, crossings);
     const { type, fromSide, sample, turnDeg } = crossing;

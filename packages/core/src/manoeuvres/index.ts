@@ -1,7 +1,7 @@
 export * from './exitSide';
 export * from './grade';
 export { MAX_RECOVERY_S } from './measureManoeuvre';
-export { rankManoeuvres } from './rankManoeuvres';
+export * from './rankManoeuvres';
 export * from './speedTrace';
 export * from './summarizeManoeuvres';
 export * from './types';

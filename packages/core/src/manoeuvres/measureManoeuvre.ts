@@ -5,7 +5,7 @@ import {
   METRES_PER_SECOND_PER_KN,
   calculateSeparationDeg,
 } from '../geometry';
-import { findMinBy } from '../math';
+import { calculateMean, findMinBy } from '../math';
 import { measureCourse, type Course } from '../track/course';
 import { findNearestByTime, sliceAround } from '../track/timeSeries';
 import { MIN_SAILING_SPEED_KN } from '../track/velocity';
@@ -29,12 +29,19 @@ const EXIT_END_S = 30;
 /** A `recoveryS` of this value means "this long or longer". */
 export const MAX_RECOVERY_S = 60;
 const RECOVERED_SPEED_RATIO = 0.9;
+/** Sparser fixes miss the slowest moment of a turn, and cut its corner. */
+const MAX_MEAN_FIX_INTERVAL_S = 4;
 
 type SpeedMeasurements = Pick<
   Manoeuvre,
   'entrySpeedKn' | 'minSpeedKn' | 'speedKeptPct' | 'recoveryS' | 'grade'
 >;
 type Measurements = SpeedMeasurements & Pick<Manoeuvre, 'turnAngleDeg' | 'distanceLostM'>;
+
+export function hasDenseFixes(samples: Sample[]): boolean {
+  const intervalS = calculateMean(samples, ({ durationS }) => durationS);
+  return intervalS !== null && intervalS <= MAX_MEAN_FIX_INTERVAL_S;
+}
 
 function measureSpeeds(segment: Sample[], t: number, entrySpeedKn: number): SpeedMeasurements {
   const trace = createSpeedTrace(segment, t, TURN_START_S, MAX_RECOVERY_S);
@@ -51,7 +58,9 @@ function measureSpeeds(segment: Sample[], t: number, entrySpeedKn: number): Spee
     speedKeptPct,
     recoveryS:
       slowest.sogKn >= recoveredSpeedKn ? 0 : Math.round(recovered?.offsetS ?? MAX_RECOVERY_S),
-    grade: gradeSpeedKept(speedKeptPct),
+    grade: hasDenseFixes(sliceAround(segment, t, TURN_START_S, -TURN_START_S))
+      ? gradeSpeedKept(speedKeptPct)
+      : null,
   };
 }
 

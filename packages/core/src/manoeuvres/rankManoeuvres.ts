@@ -1,8 +1,7 @@
 import type { Manoeuvre, ManoeuvreType } from './types';
 
-/** Excludes a turn that follows another, or whose sides are not both upwind or both downwind. */
-export function isRankable({ overlapsPrevious, distanceLostM }: Manoeuvre): boolean {
-  return !overlapsPrevious && distanceLostM !== null;
+export function isRankable({ context, grade }: Manoeuvre): boolean {
+  return context === 'racing' && grade !== null;
 }
 
 /** Returns the rankable manoeuvres of `type`, in descending order of `speedKeptPct`. */

@@ -2,12 +2,13 @@ import { calculateMean } from '../math';
 import type { Manoeuvre, ManoeuvreStatistics, ManoeuvreSummary, ManoeuvreType } from './types';
 
 function calculateManoeuvreStatistics(manoeuvres: Manoeuvre[]): ManoeuvreStatistics {
+  const gradedManoeuvres = manoeuvres.filter(({ grade }) => grade !== null);
   return {
     count: manoeuvres.length,
-    avgSpeedKeptPct: calculateMean(manoeuvres, ({ speedKeptPct }) => speedKeptPct),
-    avgRecoveryS: calculateMean(manoeuvres, ({ recoveryS }) => recoveryS),
+    avgSpeedKeptPct: calculateMean(gradedManoeuvres, ({ speedKeptPct }) => speedKeptPct),
+    avgRecoveryS: calculateMean(gradedManoeuvres, ({ recoveryS }) => recoveryS),
     avgTurnAngleDeg: calculateMean(manoeuvres, ({ turnAngleDeg }) => turnAngleDeg),
-    avgDistanceLostM: calculateMean(manoeuvres, ({ distanceLostM }) => distanceLostM),
+    avgDistanceLostM: calculateMean(gradedManoeuvres, ({ distanceLostM }) => distanceLostM),
   };
 }
 
@@ -22,8 +23,9 @@ function summarizeBySide(manoeuvres: Manoeuvre[]): ManoeuvreSummary[ManoeuvreTyp
 }
 
 export function summarizeManoeuvres(manoeuvres: readonly Manoeuvre[]): ManoeuvreSummary {
+  const racingManoeuvres = manoeuvres.filter(({ context }) => context === 'racing');
   return {
-    tack: summarizeBySide(manoeuvres.filter(({ type }) => type === 'tack')),
-    gybe: summarizeBySide(manoeuvres.filter(({ type }) => type === 'gybe')),
+    tack: summarizeBySide(racingManoeuvres.filter(({ type }) => type === 'tack')),
+    gybe: summarizeBySide(racingManoeuvres.filter(({ type }) => type === 'gybe')),
   };
 }

@@ -4,7 +4,13 @@ import type { TackSide } from '../wind/types';
 export type ManoeuvreType = 'tack' | 'gybe';
 export type Grade = 'A' | 'B' | 'C' | 'D' | 'E';
 
-export interface Manoeuvre extends Position {
+/**
+ * Means, rankings and advice use `racing` turns only. In a session without races, those are the
+ * turns that are neither a `rounding`, which changes the point of sail, nor one of a `quickPair`.
+ */
+export type ManoeuvreContext = 'racing' | 'preStart' | 'rounding' | 'quickPair' | 'outsideRace';
+
+export interface MeasuredTurn extends Position {
   type: ManoeuvreType;
   /** Epoch milliseconds at which the boat crossed the wind. Unique within a session. */
   t: number;
@@ -14,7 +20,8 @@ export interface Manoeuvre extends Position {
   minSpeedKn: number;
   speedKeptPct: number;
   recoveryS: number;
-  grade: Grade;
+  /** Null if the fixes are too far apart to show the speed lost. */
+  grade: Grade | null;
   turnAngleDeg: number;
   /** Null unless both sides are upwind, or both are downwind. Negative is a gain. */
   distanceLostM: number | null;
@@ -23,13 +30,17 @@ export interface Manoeuvre extends Position {
   overlapsPrevious: boolean;
 }
 
+export interface Manoeuvre extends MeasuredTurn {
+  context: ManoeuvreContext;
+}
+
 export interface SpeedTracePoint {
   /** Seconds after the boat crossed the wind. */
   offsetS: number;
   sogKn: number;
 }
 
-/** Means over a set of manoeuvres. A mean without data is null. */
+/** Means over racing manoeuvres. A mean without data is null. */
 export interface ManoeuvreStatistics {
   count: number;
   avgSpeedKeptPct: number | null;

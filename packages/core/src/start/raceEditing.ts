@@ -1,10 +1,10 @@
+import type { ResolvedRace } from '../races/types';
 import type { TimeRange } from '../track/types';
-import type { RaceExtent, RaceTimes } from './types';
 
 const MIN_RACE_DURATION_MS = 10_000;
 
 /** Returns the longest part of `trackRange` outside every race. `races` must be in gun order. */
-export function suggestRaceRange(races: readonly RaceExtent[], trackRange: TimeRange): TimeRange {
+export function suggestRaceRange(races: readonly ResolvedRace[], trackRange: TimeRange): TimeRange {
   let longestRange = trackRange;
   let longestDurationMs = MIN_RACE_DURATION_MS;
   for (let index = 0; index <= races.length; index += 1) {
@@ -34,7 +34,7 @@ export function moveRaceBoundary(
 }
 
 /** A race without `finishT` ends at the next gun, so only its own gun can conflict with `range`. */
-export function findOverlappingRace<Race extends RaceTimes>(
+export function findOverlappingRace<Race extends { gunT: number; finishT: number | null }>(
   range: TimeRange,
   otherRaces: readonly Race[],
 ): Race | null {

@@ -1,5 +1,4 @@
 import type { Position } from '../geometry';
-import type { TimeRange } from '../track/types';
 
 export interface Cue {
   /** A `signal` is a mark of the sequence, an `interval` is 50 to 10 s, and a `count` is 9 to 1 s. */
@@ -39,21 +38,6 @@ export interface LineOffset {
   distanceM: number;
   /** 0 abreast of the pin and 1 abreast of the committee boat. Outside [0, 1] beyond an end. */
   fractionFromPin: number;
-}
-
-export interface RaceTimes {
-  gunT: number;
-  /** Null unless the sailor set it. */
-  finishT: number | null;
-  /** When the countdown began. Null for a race that was added afterwards. */
-  sequenceStartT: number | null;
-}
-
-export interface RaceExtent {
-  /** 1 for the session's first gun. */
-  number: number;
-  timeRange: TimeRange;
-  finishSource: 'sailor' | 'stopped' | 'nextSequence' | 'trackEnd';
 }
 
 export interface LineReport {

@@ -39,7 +39,7 @@ function describeReplayPosition(
     return `+${formatDuration((replayT - timeRange.startT) / 1000)}`;
   }
   const type = t(`common.manoeuvre.${manoeuvre.type}`);
-  return t('replay.manoeuvre', { type, grade: manoeuvre.grade });
+  return manoeuvre.grade ? t('replay.manoeuvre', { type, grade: manoeuvre.grade }) : type;
 }
 
 export function ReplayControls({ replay, player }: ReplayControlsProps): ReactElement {

@@ -3,7 +3,7 @@ import { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { useTheme } from '@/theme';
 
-import { GRADE_COLORS } from '../GradeBadge';
+import { getGradeColor, NO_GRADE_TEXT } from '../GradeBadge';
 import { SvgLabel } from '../SvgLabel';
 import { createCirclePathData } from '../svgPaths';
 import { LABEL_RADIUS, type ManoeuvreMarker } from './markerLayout';
@@ -45,11 +45,11 @@ function GradeSymbol({ x, y, manoeuvre: { grade, type } }: ManoeuvreMarker): Rea
         height={2 * LABEL_RADIUS}
         rx={type === 'tack' ? LABEL_RADIUS : 3}
         fill={colors.surface}
-        stroke={colors[GRADE_COLORS[grade]]}
+        stroke={colors[getGradeColor(grade)]}
         strokeWidth={1.5}
       />
       <SvgLabel
-        text={grade}
+        text={grade ?? NO_GRADE_TEXT}
         x={0}
         y={0}
         textAnchor="middle"

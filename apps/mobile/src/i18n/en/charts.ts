@@ -1,5 +1,6 @@
 export const charts = {
   grade: 'Grade {{grade}}',
+  noGrade: 'Not graded',
   showMore: 'Show more ({{count}})',
   track: {
     zoomIn: 'Zoom in',

@@ -12,7 +12,7 @@ export const races = {
   },
   timeRange: '{{start}} to {{finish}}',
   finishSource: {
-    stopped: 'Ends where the boat stopped',
+    detected: 'Finish found from the track',
     nextSequence: 'Ends at the next start',
     trackEnd: 'Ends with the recording',
   },

@@ -80,6 +80,8 @@ export const summary = {
   legs: {
     title: 'Legs',
     name: 'Leg {{number}}',
+    names: { beat: 'Beat {{number}}', reach: 'Reach {{number}}', run: 'Run {{number}}' },
+    nameInRace: '{{name}}, race {{number}}',
     minutes: '{{count}}\u00A0min',
     hint: 'Tap a leg to see it on the map.',
     previous: 'Previous leg',

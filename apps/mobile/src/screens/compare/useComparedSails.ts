@@ -41,8 +41,8 @@ export function useComparedSails(): Pair<ComparedSail | null> {
 /** Returns null while the tracks load. */
 export function useComparison(sails: Pair<ComparedSail>): Comparison | null {
   const { repositories, sessions } = useServices();
-  const inputs = mapPair(sails, ({ session, race }) => ({ session, timeRange: race?.timeRange }));
-  const key = inputs.map(({ session, timeRange }) => createAnalysisKey(session, timeRange)).join();
+  const inputs = mapPair(sails, ({ session, race }) => ({ session, raceId: race?.id }));
+  const key = inputs.map(({ session, raceId }) => createAnalysisKey(session, raceId)).join();
   return useDeferredResult(sails.every(({ races }) => races !== null) ? key : null, () =>
     loadComparison({ analyzer: sessions.analyzer, repositories }, inputs),
   );

@@ -7,6 +7,7 @@ import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { UnsavedChangesGuard } from '@/components/UnsavedChangesGuard';
+import type { Race } from '@/database/schema';
 import { useAction } from '@/hooks/useAction';
 import type { SessionRace } from '@/hooks/useRaces';
 import { useServices } from '@/hooks/useServices';
@@ -42,13 +43,14 @@ export function RaceEditor({
   const [isComplete, setIsComplete] = useState(false);
   const overlappingRace = findOverlappingRace(range, otherRaces);
 
+  const record = repositories.races.listRecords(sessionId).find(({ id }) => id === race?.id);
   const saveAction = useAction(() => {
-    if (race) start.races.moveRace(race, range);
+    if (record) start.races.moveRace(record, range);
     else start.races.addRace(sessionId, range);
     setIsComplete(true);
   });
   const restoreAction = useAction(repositories.races.saveRecord);
-  const removeAction = useAction((removedRace: SessionRace) => {
+  const removeAction = useAction((removedRace: Race) => {
     repositories.races.deleteRecord(removedRace);
     showToast({
       message: t('races.editor.removed'),
@@ -61,12 +63,12 @@ export function RaceEditor({
     <Screen
       title={race ? t('races.name', { number: race.number }) : t('races.editor.newTitle')}
       headerActions={
-        race && (
+        record && (
           <IconButton
             icon="trash-outline"
             color="error"
             label={t('races.editor.remove')}
-            onPress={() => removeAction.run(race)}
+            onPress={() => removeAction.run(record)}
           />
         )
       }

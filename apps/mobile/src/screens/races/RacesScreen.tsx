@@ -13,9 +13,9 @@ import { useRaces, type SessionRace } from '@/hooks/useRaces';
 import { useSession } from '@/hooks/useSession';
 import { formatDuration, formatTime, joinDetails } from '@/i18n/format';
 
-function RaceRow({ race }: { race: SessionRace }): ReactElement {
+function RaceRow({ race, sessionId }: { race: SessionRace; sessionId: string }): ReactElement {
   const { t } = useTranslation();
-  const { id, sessionId, number, timeRange, finishSource } = race;
+  const { id, number, timeRange, finishSource } = race;
   return (
     <ListRow
       icon="flag-outline"
@@ -64,7 +64,7 @@ export function RacesScreen(): ReactElement {
       {races && races.length > 0 && (
         <Card variant="list" title={session.name}>
           {races.map((race) => (
-            <RaceRow key={race.id} race={race} />
+            <RaceRow key={race.id} race={race} sessionId={sessionId} />
           ))}
         </Card>
       )}

@@ -1,4 +1,4 @@
-import { createReplay, type TimeRange } from '@luffline/core';
+import { createReplay } from '@luffline/core';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,12 +22,12 @@ import { SessionReplay } from './SessionReplay';
 
 interface ReplayLoaderProps {
   session: Session;
-  timeRange?: TimeRange;
+  raceId?: string;
 }
 
-function ReplayLoader({ session, timeRange }: ReplayLoaderProps): ReactElement {
+function ReplayLoader({ session, raceId }: ReplayLoaderProps): ReactElement {
   const { t } = useTranslation();
-  const analysis = useSessionAnalysis(session, timeRange);
+  const analysis = useSessionAnalysis(session, raceId);
   const replay = useMemo(
     () =>
       analysis &&
@@ -79,7 +79,7 @@ export function ReplayScreen(): ReactElement {
       }
     >
       <ProGate feature="replay">
-        {races ? <ReplayLoader session={session} timeRange={race?.timeRange} /> : <LoadingState />}
+        {races ? <ReplayLoader session={session} raceId={race?.id} /> : <LoadingState />}
       </ProGate>
       {isSheetOpen && (
         <Sheet title={t('replay.chooseRace')} onClose={() => setIsSheetOpen(false)}>

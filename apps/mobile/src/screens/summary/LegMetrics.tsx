@@ -17,17 +17,18 @@ import { selectLeg } from './summaryNavigation';
 
 interface LegMetricsProps {
   leg: Leg;
-  legCount: number;
+  /** The legs that the stepper moves through. */
+  legs: Leg[];
 }
 
 type TargetMetric = 'targetSpeed' | 'targetTwa' | 'pctTargetVmg';
 
-function LegStepper({ leg, legCount }: LegMetricsProps): ReactElement {
+function LegStepper({ leg, legs }: LegMetricsProps): ReactElement {
   const { t } = useTranslation();
   return (
     <View style={styles.stepper}>
       <View accessible role="heading" style={styles.title}>
-        <Text variant="section">{formatLegName(leg.index, t)}</Text>
+        <Text variant="section">{formatLegName(leg, t)}</Text>
         <Text variant="caption" color="secondaryText">
           {t(`common.pointOfSail.${leg.type}`)}
         </Text>
@@ -35,13 +36,13 @@ function LegStepper({ leg, legCount }: LegMetricsProps): ReactElement {
       <IconButton
         icon="chevron-back-outline"
         label={t('summary.legs.previous')}
-        isDisabled={leg.index === 0}
+        isDisabled={leg === legs[0]}
         onPress={() => selectLeg(leg.index - 1)}
       />
       <IconButton
         icon="chevron-forward-outline"
         label={t('summary.legs.next')}
-        isDisabled={leg.index === legCount - 1}
+        isDisabled={leg === legs.at(-1)}
         onPress={() => selectLeg(leg.index + 1)}
       />
       <IconButton
@@ -53,7 +54,7 @@ function LegStepper({ leg, legCount }: LegMetricsProps): ReactElement {
   );
 }
 
-export function LegMetrics({ leg, legCount }: LegMetricsProps): ReactElement {
+export function LegMetrics({ leg, legs }: LegMetricsProps): ReactElement {
   const { t } = useTranslation();
 
   function formatTarget(metric: TargetMetric, value: number | null): string | undefined {
@@ -63,7 +64,7 @@ export function LegMetrics({ leg, legCount }: LegMetricsProps): ReactElement {
 
   return (
     <>
-      <LegStepper leg={leg} legCount={legCount} />
+      <LegStepper leg={leg} legs={legs} />
       <CellGrid columnCount={3}>
         <MetricCell metric="duration" value={leg.durationS} />
         <MetricCell metric="distance" value={leg.distanceNm} />

@@ -73,7 +73,7 @@ export function OverviewCard({
       />
       <View style={styles.metrics}>
         {selectedLeg ? (
-          <LegMetrics leg={selectedLeg} legCount={report.legs.length} />
+          <LegMetrics leg={selectedLeg} legs={report.legs} />
         ) : (
           <SessionMetrics totals={totals} manoeuvreCount={wind && manoeuvres.length} />
         )}

@@ -1,5 +1,6 @@
+import { selectRaceReport } from '@luffline/core';
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
@@ -9,7 +10,6 @@ import { LoadingState } from '@/components/LoadingState';
 import { SCREEN_CONTENT_STYLE } from '@/components/Screen';
 import type { Session } from '@/database/schema';
 import { useBoat } from '@/hooks/useBoats';
-import { useRaces } from '@/hooks/useRaces';
 import { useHasAnalysisFailed, useSessionReport } from '@/hooks/useSessionAnalysis';
 
 import { AnalysisFailureBanner } from './AnalysisFailureBanner';
@@ -26,12 +26,13 @@ export function SummaryContent({ session }: { session: Session }): ReactElement 
   const params = useLocalSearchParams<{ tab?: string; raceId?: string; legIndex?: string }>();
   const boat = useBoat(session.boatId);
   const hasFailed = useHasAnalysisFailed(session.id);
-  // Resolving races runs the analysis again, so it would repeat the failure.
-  const races = useRaces(hasFailed ? null : session);
+  const sessionReport = useSessionReport(session);
+  const races = sessionReport?.races ?? null;
   const race = races?.find(({ id }) => id === params.raceId) ?? null;
-  const isResolvingRace = params.raceId !== undefined && races === null;
-  const loadedReport = useSessionReport(session, race?.timeRange);
-  const report = isResolvingRace ? null : loadedReport;
+  const report = useMemo(
+    () => sessionReport && selectRaceReport(sessionReport, params.raceId),
+    [sessionReport, params.raceId],
+  );
 
   const heading = (
     <>

@@ -1,21 +1,12 @@
-import {
-  createStartReport,
-  resolveRaces,
-  summarizeMarine,
-  type MarineSummary,
-  type ReviewedRace,
-  type ReviewInput,
-} from '@luffline/core';
+import { summarizeMarine, type MarineSummary, type ReviewInput } from '@luffline/core';
 
 import type { Repositories } from '@/database/repositories';
 import type { Boat, Session } from '@/database/schema';
 
 import type { Analyzer } from '../sessions/analyzer';
-import { findStartLine } from '../start/storedLines';
 
 /** The input of the findings and of the coach request. */
 export interface CoachInput extends ReviewInput {
-  races: (ReviewedRace & { number: number })[];
   /** Null when the input covers the whole session. */
   raceNumber: number | null;
   hullType: Boat['hullType'] | null;
@@ -29,18 +20,13 @@ export function loadCoachInput(
   session: Session,
   raceId: string | null,
 ): CoachInput {
-  const { samples } = analyzer.getAnalysis(session);
-  const allRaces = resolveRaces(repositories.races.listRecords(session.id), samples);
-  const selectedRace = allRaces.find(({ id }) => id === raceId);
+  const analysis = analyzer.getAnalysis(session, raceId);
+  const selectedRace = analysis.report.races.find(({ id }) => id === raceId);
   const timeRange = selectedRace?.timeRange;
   const marineRecords = repositories.marineRecords.listRecords(session.id);
   return {
-    analysis: analyzer.getAnalysis(session, timeRange),
+    analysis,
     polar: repositories.polars.findActivePolar(session.boatId),
-    races: (selectedRace ? [selectedRace] : allRaces).map((race) => {
-      const line = findStartLine(repositories, session.id, race);
-      return { ...race, start: createStartReport({ gunT: race.gunT, line, samples }) };
-    }),
     raceNumber: selectedRace?.number ?? null,
     hullType: repositories.boats.findBoat(session.boatId)?.hullType ?? null,
     marineRecords,

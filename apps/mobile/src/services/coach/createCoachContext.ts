@@ -70,7 +70,7 @@ function selectLongestLegs(input: CoachInput): CoachLeg[] {
     .map((leg) => selectLeg(leg, input));
 }
 
-function selectStarts(races: CoachInput['races']): CoachStatistics['starts'] {
+function selectStarts(races: SessionReport['races']): CoachStatistics['starts'] {
   return races.slice(0, MAX_COACH_START_COUNT).flatMap(({ number, start }) => {
     if (!start) return [];
     const { sogKn, line } = start;
@@ -87,7 +87,7 @@ function selectStarts(races: CoachInput['races']): CoachStatistics['starts'] {
 }
 
 function selectStatistics(input: CoachInput): CoachStatistics {
-  const { races, raceNumber, hullType } = input;
+  const { raceNumber, hullType } = input;
   const { report } = input.analysis;
   const { durationS, distanceNm, avgSogKn, maxSogKn, avgPctPolar } = report.totals;
   const { tack, gybe } = summarizeManoeuvres(report.manoeuvres);
@@ -107,7 +107,7 @@ function selectStatistics(input: CoachInput): CoachStatistics {
     gybes: selectManoeuvreMeans(gybe.both),
     legCount: report.legs.length,
     legs: selectLongestLegs(input),
-    starts: selectStarts(races),
+    starts: selectStarts(report.races),
   };
 }
 

@@ -5,7 +5,7 @@ import {
   detectSharedLegs,
   findOverlap,
   mapPair,
-  resolveRaces,
+  selectRaceAnalysis,
   sliceByTime,
   type LeadResolver,
   type Pair,
@@ -25,7 +25,7 @@ import { loadSessionInput, type Analyzer } from '../sessions/analyzer';
 /** A session, or one race of it. */
 interface ComparisonInput {
   session: Session;
-  timeRange?: TimeRange;
+  raceId?: string;
 }
 
 /** Two boats that sailed together, on one clock and one wind. */
@@ -46,7 +46,7 @@ export interface Comparison {
 
 interface ComparisonDependencies {
   analyzer: Analyzer;
-  repositories: Pick<Repositories, 'polars' | 'races' | 'tracks' | 'windRecords'>;
+  repositories: Pick<Repositories, 'polars' | 'races' | 'startLines' | 'tracks' | 'windRecords'>;
 }
 
 const WIND_PRIORITIES = {
@@ -81,14 +81,9 @@ function listWindRecords(
 }
 
 /** Returns each race within `overlap`, because a lead ends with its race, or else `overlap`. */
-function listRacingRanges(
-  { analyzer, repositories }: ComparisonDependencies,
-  inputs: Pair<ComparisonInput>,
-  overlap: TimeRange,
-): TimeRange[] {
-  if (inputs.some(({ timeRange }) => timeRange)) return [overlap];
-  const rangesByInput = inputs.map(({ session }) =>
-    resolveRaces(repositories.races.listRecords(session.id), analyzer.getAnalysis(session).samples)
+function listRacingRanges(analyses: Pair<SessionAnalysis>, overlap: TimeRange): TimeRange[] {
+  const rangesByInput = analyses.map(({ report }) =>
+    report.races
       .map(({ timeRange }) => timeRange)
       .filter(({ startT, endT }) => startT < overlap.endT && endT > overlap.startT),
   );
@@ -101,8 +96,8 @@ export function loadComparison(
   inputs: Pair<ComparisonInput>,
 ): Comparison {
   const { analyzer, repositories } = dependencies;
-  const ownAnalyses = mapPair(inputs, ({ session, timeRange }) =>
-    analyzer.getAnalysis(session, timeRange),
+  const ownAnalyses = mapPair(inputs, ({ session, raceId }) =>
+    analyzer.getAnalysis(session, raceId),
   );
   const winds = mapPair(ownAnalyses, ({ report }) => report.wind);
   const isOneSession = inputs[0].session.id === inputs[1].session.id;
@@ -112,15 +107,19 @@ export function loadComparison(
   const windSourceIndex = selectWindSource(winds);
   const windSession = inputs[windSourceIndex].session;
   const windRecords = listWindRecords(dependencies, windSession, winds[windSourceIndex]);
-  const analyses = mapPair(inputs, ({ session, timeRange: ownRange }, index) => {
-    // An imported track has no races, so it takes the race that was chosen for the other boat.
-    const timeRange = ownRange ?? inputs[1 - index].timeRange;
-    if (index === windSourceIndex) return analyzer.getAnalysis(session, timeRange);
-    return analyzeSession({ ...loadSessionInput(repositories, session), windRecords, timeRange });
+  const analyses = mapPair(inputs, ({ session, raceId }, index) => {
+    const input = { ...loadSessionInput(repositories, session), windRecords };
+    // A track without a recorded gun takes the other boat's races, and its choice among them.
+    const isSharingRaces = input.races?.length === 0 && raceId === undefined;
+    const otherRaces = ownAnalyses[1 - index].report.races
+      .filter(({ id, source }) => source === 'recorded' || id === inputs[1 - index].raceId)
+      .map((race) => ({ ...race, sequenceStartT: null }));
+    const analysis = analyzeSession(isSharingRaces ? { ...input, races: otherRaces } : input);
+    return selectRaceAnalysis(analysis, raceId ?? inputs[1 - index].raceId);
   });
 
   const tracks = mapPair(analyses, ({ samples }) => sliceByTime(samples, overlap));
-  const legs = listRacingRanges(dependencies, inputs, overlap).flatMap((timeRange) =>
+  const legs = listRacingRanges(analyses, overlap).flatMap((timeRange) =>
     detectSharedLegs(analyses, timeRange),
   );
   const replay = createReplay(tracks, analyses[0].report.manoeuvres, legs);

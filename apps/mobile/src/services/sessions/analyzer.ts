@@ -1,36 +1,44 @@
 import {
   analyzeSession,
+  selectRaceAnalysis,
   type SessionAnalysis,
   type SessionInput,
-  type TimeRange,
 } from '@luffline/core';
 
 import type { Repositories } from '@/database/repositories';
 import type { Session } from '@/database/schema';
 
+import { findStartLine } from '../start/storedLines';
+
 export interface Analyzer {
-  /** Analyses a finished session, or one race of it. Blocks in proportion to the track's length. */
-  getAnalysis(session: Session, timeRange?: TimeRange): SessionAnalysis;
+  /** Analyses a finished session, and filters it to `raceId`. Blocks in proportion to the track's length. */
+  getAnalysis(session: Session, raceId?: string | null): SessionAnalysis;
 }
 
-type InputRepositories = Pick<Repositories, 'polars' | 'tracks' | 'windRecords'>;
+type InputRepositories = Pick<
+  Repositories,
+  'polars' | 'races' | 'startLines' | 'tracks' | 'windRecords'
+>;
 
-/** The Compare screen reads two sessions and one race of each. */
-const MAX_CACHE_ENTRY_COUNT = 4;
+/** The Compare screen reads two sessions. */
+const MAX_CACHE_ENTRY_COUNT = 2;
 
 /** Equal keys give equal analyses. */
-export function createAnalysisKey(session: Session, timeRange?: TimeRange): string {
-  return [session.id, session.inputRevision, timeRange?.startT, timeRange?.endT].join();
+export function createAnalysisKey(session: Session, raceId?: string | null): string {
+  return [session.id, session.inputRevision, raceId].join();
 }
 
 export function loadSessionInput(
-  { polars, tracks, windRecords }: InputRepositories,
+  { polars, races, startLines, tracks, windRecords }: InputRepositories,
   session: Session,
 ): SessionInput {
   return {
     trackPoints: tracks.listPoints(session.id),
     windRecords: windRecords.listRecords(session.id),
     polar: polars.findActivePolar(session.boatId),
+    races: races
+      .listRecords(session.id)
+      .map((race) => ({ ...race, line: findStartLine({ startLines }, session.id, race) })),
     headingSource: session.headingSource,
   };
 }
@@ -40,14 +48,14 @@ export function createAnalyzer(repositories: InputRepositories): Analyzer {
   let cache: { key: string; analysis: SessionAnalysis }[] = [];
 
   return {
-    getAnalysis(session, timeRange) {
-      const key = createAnalysisKey(session, timeRange);
+    getAnalysis(session, raceId) {
+      const key = createAnalysisKey(session);
       const analysis =
         cache.find((entry) => entry.key === key)?.analysis ??
-        analyzeSession({ ...loadSessionInput(repositories, session), timeRange });
+        analyzeSession(loadSessionInput(repositories, session));
       const otherEntries = cache.filter((entry) => entry.key !== key);
       cache = [{ key, analysis }, ...otherEntries].slice(0, MAX_CACHE_ENTRY_COUNT);
-      return analysis;
+      return selectRaceAnalysis(analysis, raceId);
     },
   };
 }

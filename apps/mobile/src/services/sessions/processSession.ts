@@ -1,4 +1,4 @@
-import { aggregateSession, ANALYSIS_VERSION, resolveRaces, simplifyTrack } from '@luffline/core';
+import { aggregateSession, ANALYSIS_VERSION, simplifyTrack } from '@luffline/core';
 
 import type { Repositories } from '@/database/repositories';
 import type { Session } from '@/database/schema';
@@ -14,8 +14,7 @@ export function processSession(
   repositories: Repositories,
 ): void {
   const { report, samples } = analyzer.getAnalysis(session);
-  const races = resolveRaces(repositories.races.listRecords(session.id), samples);
-  const raceRanges = races.map(({ timeRange }) => timeRange);
+  const raceRanges = report.races.map(({ timeRange }) => timeRange);
   const aggregates = aggregateSession(samples, raceRanges);
   const source = { sessionId: session.id, inputRevision: session.inputRevision };
   repositories.runTransaction(() => {

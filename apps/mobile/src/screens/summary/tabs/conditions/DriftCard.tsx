@@ -38,7 +38,7 @@ export function DriftCard({ report, records }: DriftCardProps): ReactElement {
 
   const rows = entries.map(({ leg, drift }) => ({
     key: leg.index,
-    label: formatLegName(leg.index, t),
+    label: formatLegName(leg, t),
     detail: describeLeg(leg, t),
     values: [
       formatNumber(drift?.distanceM),

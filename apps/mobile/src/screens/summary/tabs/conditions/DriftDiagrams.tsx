@@ -80,7 +80,7 @@ export const LegDriftDiagram = memo(function LegDriftDiagram({
   return (
     <TrackView
       description={t('weather.conditions.drift.legDescription', {
-        leg: formatLegName(leg.index, t),
+        leg: formatLegName(leg, t),
       })}
       tracks={[
         {

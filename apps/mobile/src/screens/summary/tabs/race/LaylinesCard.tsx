@@ -1,4 +1,10 @@
-import { sliceByTime, TACK_SIDES, type MarkLaylines, type SessionReport } from '@luffline/core';
+import {
+  findLeg,
+  sliceByTime,
+  TACK_SIDES,
+  type MarkLaylines,
+  type SessionReport,
+} from '@luffline/core';
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,7 +12,7 @@ import { Card } from '@/components/Card';
 import { DataTable } from '@/components/table/DataTable';
 import { TrackView } from '@/components/track/TrackView';
 import { formatNumber, formatTime, joinDetails } from '@/i18n/format';
-import { formatLegName } from '@/i18n/formatLeg';
+import { formatLegNameAmong } from '@/i18n/formatLeg';
 import { useTheme } from '@/theme';
 
 interface LaylinesCardProps {
@@ -20,10 +26,12 @@ const LaylinesMap = memo(function LaylinesMap({
 }: LaylinesCardProps & { laylines: MarkLaylines }): ReactElement {
   const { t } = useTranslation();
   const { colors, chartSeries } = useTheme();
-  const leg = report.legs[legIndex];
+  const leg = findLeg(report.legs, legIndex) ?? report.legs[0];
   return (
     <TrackView
-      description={t('summary.race.laylinesDescription', { leg: formatLegName(legIndex, t) })}
+      description={t('summary.race.laylinesDescription', {
+        leg: formatLegNameAmong(report.legs, legIndex, t),
+      })}
       tracks={[{ vertices: report.vertices, color: chartSeries[0] }]}
       highlightedRange={leg}
       focus={[mark, ...sliceByTime(report.vertices, leg)]}
@@ -48,7 +56,7 @@ export function LaylinesCard({ report }: LaylinesCardProps): ReactElement {
 
   const rows = report.laylines.map((laylines, index) => ({
     key: laylines.legIndex,
-    label: formatLegName(laylines.legIndex, t),
+    label: formatLegNameAmong(report.legs, laylines.legIndex, t),
     detail: joinDetails([
       formatTime(laylines.t, 'time'),
       laylines.approachSide

@@ -23,7 +23,8 @@ export function RaceTab({ session, report, race }: SummaryTabProps): ReactElemen
   const races = useRaces(session);
   // A session with a single race shows that race's start without the sailor selecting it.
   const displayedRace = race ?? (races?.length === 1 ? races[0] : null);
-  const line = useStartLine(session.id, displayedRace);
+  const lastLine = useStartLine(session.id, null);
+  const line = displayedRace ? displayedRace.line : lastLine;
   const hasRaces = Boolean(races?.length);
   const analysis = useSessionAnalysis(hasRaces ? session : null);
 

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/Card';
 import { Grid } from '@/components/Grid';
 import { Text } from '@/components/Text';
-import { useStartLine, type SessionRace } from '@/hooks/useRaces';
+import type { SessionRace } from '@/hooks/useRaces';
 import { formatNumber, formatTime } from '@/i18n/format';
 import { formatLineDistance, formatStartTiming } from '@/widgets/formatStartReadings';
 import { ReadingCell } from '@/widgets/ReadingCell';
@@ -98,14 +98,13 @@ interface StartReportCardProps {
 
 export function StartReportCard({ race, samples }: StartReportCardProps): ReactElement {
   const { t } = useTranslation();
-  const line = useStartLine(race.sessionId, race);
   return (
     <Card
       icon="flag-outline"
       title={t('races.report.title', { number: race.number })}
       accessory={<Text variant="number">{formatTime(race.gunT, 'preciseTime')}</Text>}
     >
-      <StartDetails gunT={race.gunT} line={line} samples={samples} />
+      <StartDetails gunT={race.gunT} line={race.line} samples={samples} />
     </Card>
   );
 }

@@ -56,7 +56,7 @@ export function ReplayTab({ session, report, race }: SummaryTabProps): ReactElem
             columns={[{ label: t('replay.tab.start') }]}
             rows={report.legs.map((leg) => ({
               key: leg.index,
-              label: formatLegName(leg.index, t),
+              label: formatLegName(leg, t),
               detail: describeLeg(leg, t),
               values: [formatTime(leg.startT, 'time')],
               onPress: () => playFrom(leg.startT),

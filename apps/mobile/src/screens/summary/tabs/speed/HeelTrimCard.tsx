@@ -43,7 +43,7 @@ export const HeelTrimCard = memo(function HeelTrimCard({
           columns={createMetricColumns(['heel', 'trim'], t)}
           rows={legs.map((leg) => ({
             key: leg.index,
-            label: formatLegName(leg.index, t),
+            label: formatLegName(leg, t),
             detail: describeLeg(leg, t),
             values: [
               formatMetricValue('heel', leg.avgHeelDeg),

@@ -22,7 +22,7 @@ export function LegsCard({ legs }: Pick<SessionReport, 'legs'>): ReactElement {
     const isSelected = String(leg.index) === legIndex;
     return {
       key: leg.index,
-      label: formatLegName(leg.index, t),
+      label: formatLegName(leg, t),
       detail: describeLeg(leg, t),
       values: formatSpeedValues(leg, leg.type),
       isSelected,

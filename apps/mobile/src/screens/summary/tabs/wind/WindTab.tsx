@@ -1,4 +1,4 @@
-import type { ShiftAnalysis } from '@luffline/core';
+import type { Leg, ShiftAnalysis } from '@luffline/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,7 +8,7 @@ import { Grid } from '@/components/Grid';
 import { DataTable } from '@/components/table/DataTable';
 import { Text } from '@/components/Text';
 import { formatBearing, formatNumber, formatSignedNumber } from '@/i18n/format';
-import { formatLegName } from '@/i18n/formatLeg';
+import { formatLegNameAmong } from '@/i18n/formatLeg';
 import { ReadingCell } from '@/widgets/ReadingCell';
 
 import type { SummaryTabProps } from '../../types';
@@ -41,7 +41,10 @@ function ShiftMetrics({ shifts }: { shifts: ShiftAnalysis }): ReactElement {
   );
 }
 
-function LegGainsCard({ legGains }: Pick<ShiftAnalysis, 'legGains'>): ReactElement {
+function LegGainsCard({
+  legGains,
+  legs,
+}: Pick<ShiftAnalysis, 'legGains'> & { legs: Leg[] }): ReactElement {
   const { t } = useTranslation();
   return (
     <Card variant="flush" icon="git-commit-outline" title={t('summary.shifts.byLeg')}>
@@ -52,7 +55,7 @@ function LegGainsCard({ legGains }: Pick<ShiftAnalysis, 'legGains'>): ReactEleme
         ]}
         rows={legGains.map(({ legIndex, liftedTackPct, gainM }) => ({
           key: legIndex,
-          label: formatLegName(legIndex, t),
+          label: formatLegNameAmong(legs, legIndex, t),
           values: [formatNumber(liftedTackPct), formatSignedNumber(gainM)],
         }))}
         footnote={t('summary.shifts.gainFootnote')}
@@ -79,7 +82,7 @@ export function WindTab({ session, report }: SummaryTabProps): ReactElement {
           {t('summary.shifts.explanation')}
         </Text>
       </Card>
-      {shifts.legGains.length > 0 && <LegGainsCard legGains={shifts.legGains} />}
+      {shifts.legGains.length > 0 && <LegGainsCard legs={report.legs} legGains={shifts.legGains} />}
     </>
   );
 }

@@ -5,15 +5,12 @@ import { isUnderWay } from '../track/velocity';
 import { calculateSmoothedTwaDeg } from '../wind/smoothedTwa';
 import type { PointOfSail } from '../wind/types';
 import { classifyPointOfSail } from '../wind/windAngles';
-import { calculateStatistics } from './statistics';
-import type { Leg } from './types';
 
 const MIN_LEG_DURATION_MS = 60_000;
 /** Merging the shortest spans first stops a brief course change from splitting a leg. */
 const MERGE_THRESHOLDS_MS = [5000, 15_000, 30_000, MIN_LEG_DURATION_MS];
 /** A longer stop, such as the wait between races, would lower the means of a leg. */
 const MAX_STOP_DURATION_MS = 120_000;
-const NO_VMG_TARGETS = { targetSpeedKn: null, targetTwaDeg: null, pctTargetVmg: null };
 
 interface LegSpan extends TimeRange {
   type: PointOfSail;
@@ -60,24 +57,18 @@ function findSpans(segment: Sample[]): LegSpan[] {
   ).flatMap((samples) => MERGE_THRESHOLDS_MS.reduce(mergeShortSpans, classifySpans(samples)));
 }
 
-/** No leg crosses a gap or a long stop, and a segment without steady sailing has none. */
-export function detectLegs(segments: Sample[][]): Leg[] {
-  const legs: Leg[] = [];
-  for (const segment of segments) {
-    const spans = findSpans(segment);
-    const isWholeTrack = segments.length === 1 && spans.length === 1;
-    for (const span of spans) {
-      // The sample at `startT` covers the time before the leg.
-      const samples = sliceByTime(segment, span).slice(1);
-      const isFragment = !isWholeTrack && getDurationMs(span) < MIN_LEG_DURATION_MS;
-      if (isFragment || !samples.some(({ isSteady }) => isSteady)) continue;
-      legs.push({
-        index: legs.length,
-        ...span,
-        ...calculateStatistics(samples),
-        ...(span.type === 'reach' && NO_VMG_TARGETS),
-      });
-    }
-  }
-  return legs;
+/**
+ * Divides sailing that has no marks by its wind angle. No leg crosses a gap or a long stop, and a
+ * run without steady sailing has none.
+ */
+export function classifyLegs(sailingRuns: Sample[][]): LegSpan[] {
+  return sailingRuns.flatMap((run) => {
+    const spans = findSpans(run);
+    const isWholeTrack = sailingRuns.length === 1 && spans.length === 1;
+    return spans.filter(
+      (span) =>
+        (isWholeTrack || getDurationMs(span) >= MIN_LEG_DURATION_MS) &&
+        sliceByTime(run, span).some(({ isSteady }) => isSteady),
+    );
+  });
 }

@@ -1,0 +1,42 @@
+import { findLeg } from '../legs/createLegs';
+import { sliceByTime } from '../track/timeSeries';
+import type { SessionAnalysis, SessionReport } from './types';
+
+/** Filters `report` to one of its races. Returns the whole of it if `raceId` is not among them. */
+export function selectRaceReport(report: SessionReport, raceId?: string | null): SessionReport {
+  const race = report.races.find(({ id }) => id === raceId);
+  if (!race) return report;
+  const { timeRange, legs } = race;
+  const { shifts } = report;
+  const isOnRaceLeg = ({ legIndex }: { legIndex: number }): boolean =>
+    findLeg(legs, legIndex) !== null;
+  return {
+    ...race.summary,
+    vertices: sliceByTime(report.vertices, timeRange),
+    excludedPeriods: report.excludedPeriods.filter(
+      ({ startT, endT }) => startT < timeRange.endT && endT > timeRange.startT,
+    ),
+    races: [race],
+    legs,
+    manoeuvres: sliceByTime(report.manoeuvres, timeRange),
+    shifts: shifts && {
+      ...shifts,
+      timeline: sliceByTime(shifts.timeline, timeRange),
+      legGains: shifts.legGains.filter(isOnRaceLeg),
+    },
+    laylines: report.laylines.filter(isOnRaceLeg),
+  };
+}
+
+/** Like `selectRaceReport`, with the race's samples. */
+export function selectRaceAnalysis(
+  analysis: SessionAnalysis,
+  raceId?: string | null,
+): SessionAnalysis {
+  const race = analysis.report.races.find(({ id }) => id === raceId);
+  if (!race) return analysis;
+  return {
+    report: selectRaceReport(analysis.report, raceId),
+    samples: sliceByTime(analysis.samples, race.timeRange),
+  };
+}

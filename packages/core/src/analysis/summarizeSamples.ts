@@ -1,0 +1,37 @@
+import { max } from 'simple-statistics';
+
+import { calculatePointOfSailStatistics, calculateStatistics } from '../legs/statistics';
+import { smoothSpeedsKn } from '../track/means';
+import type { Sample } from '../track/sample';
+import { splitSegments } from '../track/timeSeries';
+import { SMOOTHING_WINDOW_S } from '../track/velocity';
+import { summarizeWind } from '../wind/summarizeWind';
+import type { WindOrigin } from '../wind/types';
+import { createHeelTrimSeries } from './heelTrimSeries';
+import type { PeriodSummary, SessionTotals } from './types';
+
+function calculateTotals(samples: Sample[]): SessionTotals {
+  const sailingSamples = samples.filter(({ isSailing }) => isSailing);
+  const { durationS, distanceNm, avgSog, avgPctPolar } = calculateStatistics(sailingSamples);
+  const maxSpeedsKn = splitSegments(sailingSamples).map((segment) =>
+    max(smoothSpeedsKn(segment, SMOOTHING_WINDOW_S)),
+  );
+  return {
+    pointCount: samples.length,
+    durationS,
+    distanceNm,
+    avgSogKn: avgSog,
+    maxSogKn: avgSog === null ? null : max(maxSpeedsKn),
+    avgPctPolar,
+  };
+}
+
+/** Summarises a whole session or one race. */
+export function summarizeSamples(samples: Sample[], windOrigin: WindOrigin): PeriodSummary {
+  return {
+    totals: calculateTotals(samples),
+    ...summarizeWind(samples, windOrigin),
+    pointsOfSail: calculatePointOfSailStatistics(samples),
+    heelTrimSeries: createHeelTrimSeries(samples),
+  };
+}

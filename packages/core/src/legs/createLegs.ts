@@ -1,0 +1,69 @@
+import type { ResolvedRace } from '../races/types';
+import type { Sample } from '../track/sample';
+import { sliceByTime } from '../track/timeSeries';
+import type { TimeRange } from '../track/types';
+import type { PointOfSail } from '../wind/types';
+import { classifyPointOfSail } from '../wind/windAngles';
+import { classifyLegs } from './classifyLegs';
+import { calculateStatistics } from './statistics';
+import type { Leg, LegKind } from './types';
+
+const NO_VMG_TARGETS = { targetSpeedKn: null, targetTwaDeg: null, pctTargetVmg: null };
+const KINDS_BY_TYPE: Record<PointOfSail, LegKind> = {
+  upwind: 'beat',
+  reach: 'reach',
+  downwind: 'run',
+};
+
+interface LegRange extends TimeRange {
+  /** Defaults to the point of sail of the mean |TWA|. */
+  type?: PointOfSail;
+}
+
+function listMarkToMarkRanges({ gunT, finishT, marks }: ResolvedRace): LegRange[] {
+  const times = [gunT, ...marks.map(({ t }) => t), finishT];
+  return times.slice(1).map((endT, index) => ({ startT: times[index], endT }));
+}
+
+/** A range without a wind direction gives no leg. */
+function measureLegs(
+  samples: Sample[],
+  ranges: LegRange[],
+  raceNumber: number | null,
+): Omit<Leg, 'index'>[] {
+  const countsByKind = { beat: 0, reach: 0, run: 0 };
+  return ranges.flatMap((range) => {
+    // The sample at `startT` covers the time before the leg.
+    const statistics = calculateStatistics(sliceByTime(samples, range).slice(1));
+    if (statistics.avgTwaDeg === null) return [];
+    const type = range.type ?? classifyPointOfSail(statistics.avgTwaDeg);
+    const kind = KINDS_BY_TYPE[type];
+    countsByKind[kind] += 1;
+    return {
+      ...range,
+      type,
+      raceNumber,
+      name: { kind, number: countsByKind[kind] },
+      ...statistics,
+      ...(kind === 'reach' && NO_VMG_TARGETS),
+    };
+  });
+}
+
+/** Returns the legs of `races`, or without any race, those that the wind angle gives. */
+export function createLegs(
+  samples: Sample[],
+  sailingRuns: Sample[][],
+  races: ResolvedRace[],
+): Leg[] {
+  const legs =
+    races.length > 0
+      ? races.flatMap((race) => measureLegs(samples, listMarkToMarkRanges(race), race.number))
+      : measureLegs(samples, classifyLegs(sailingRuns), null);
+  return legs.map((leg, index) => ({ index, ...leg }));
+}
+
+/** `legs` may be those of one race, whose first index need not be 0. */
+export function findLeg(legs: readonly Leg[], legIndex: number): Leg | null {
+  return legs.find(({ index }) => index === legIndex) ?? null;
+}

@@ -1,0 +1,31 @@
+import { MINUTE_MS } from '../math';
+import type { ResolvedRace } from '../races/types';
+import type { Manoeuvre, ManoeuvreContext, MeasuredTurn } from './types';
+
+const PRE_START_DURATION_MS = 10 * MINUTE_MS;
+/** A turn's speeds are measured this far on each side of it, so a nearer mark changes them. */
+const ROUNDING_MARGIN_MS = 20_000;
+
+function classifyContext(
+  turn: MeasuredTurn,
+  nextTurn: MeasuredTurn | undefined,
+  races: ResolvedRace[],
+): ManoeuvreContext {
+  const { t } = turn;
+  const race = races.find(({ gunT, finishT }) => t >= gunT && t <= finishT);
+  if (!race && races.length > 0) {
+    const isPreStart = races.some(({ gunT }) => t < gunT && gunT - t <= PRE_START_DURATION_MS);
+    return isPreStart ? 'preStart' : 'outsideRace';
+  }
+  const isAtMark = race?.marks.some((mark) => Math.abs(mark.t - t) <= ROUNDING_MARGIN_MS);
+  const changesPointOfSail = turn.distanceLostM === null;
+  if (isAtMark || changesPointOfSail) return 'rounding';
+  return turn.overlapsPrevious || nextTurn?.overlapsPrevious ? 'quickPair' : 'racing';
+}
+
+export function assignContexts(turns: MeasuredTurn[], races: ResolvedRace[]): Manoeuvre[] {
+  return turns.map((turn, index) => ({
+    ...turn,
+    context: classifyContext(turn, turns.at(index + 1), races),
+  }));
+}

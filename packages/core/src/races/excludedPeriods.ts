@@ -1,0 +1,39 @@
+import type { Sample } from '../track/sample';
+import { sliceByTime } from '../track/timeSeries';
+import type { TimeRange } from '../track/types';
+import type { ExcludedPeriod, PeriodCorrection } from './types';
+
+/** Returns the parts of `periods` that are outside `range`. */
+export function subtractRange<Period extends TimeRange>(
+  periods: Period[],
+  range: TimeRange,
+): Period[] {
+  return periods
+    .flatMap((period) => [
+      { ...period, endT: Math.min(period.endT, range.startT - 1) },
+      { ...period, startT: Math.max(period.startT, range.endT + 1) },
+    ])
+    .filter(({ startT, endT }) => startT < endT);
+}
+
+function applyCorrection(
+  periods: ExcludedPeriod[],
+  { startT, endT, isSailing }: PeriodCorrection,
+): ExcludedPeriod[] {
+  const otherPeriods = subtractRange(periods, { startT, endT });
+  return isSailing ? otherPeriods : [...otherPeriods, { startT, endT, reason: 'sailor' }];
+}
+
+/** Assigns `isSailing` to every sample, and returns the corrected periods in order of time. */
+export function assignSailingFlags(
+  samples: Sample[],
+  detectedPeriods: ExcludedPeriod[],
+  corrections: PeriodCorrection[],
+): ExcludedPeriod[] {
+  const periods = corrections.reduce(applyCorrection, detectedPeriods);
+  for (const sample of samples) sample.isSailing = true;
+  for (const period of periods) {
+    for (const sample of sliceByTime(samples, period)) sample.isSailing = false;
+  }
+  return [...periods].sort((first, second) => first.startT - second.startT);
+}

@@ -1,0 +1,2 @@
+export * from './resolveMarks';
+export * from './types';
