@@ -16,6 +16,6 @@ test.each([
 
   await pressControl(/Speed test/);
 
-  const legRow = await screen.findByRole('button', { name: /^Leg 1,.* VMG 4.24 knots/ });
+  const legRow = await screen.findByRole('button', { name: /^Beat 1,.* VMG 4.24 knots/ });
   expect(within(legRow).getByText('4.24')).toBeOnTheScreen();
 });

@@ -1,5 +1,3 @@
-import { resolveRaces } from '@luffline/core';
-
 import { START_T } from '@test/support/buildTrack';
 import { launchTestPhone, type TestPhone } from '@test/support/launchTestPhone';
 import { playStraightTrack, startRecording } from '@test/support/recordTrack';
@@ -39,10 +37,10 @@ test('three races keep their times through a late start, a recall and two kills'
   phone = await restartAndResume(phone);
   finishRaceAfter(phone, 560);
 
-  const { races, tracks } = phone.services.repositories;
-  const raceTimesS = resolveRaces(races.listRecords(sessionId), tracks.listPoints(sessionId)).map(
-    ({ timeRange }) => [timeRange.startT, timeRange.endT].map((t) => (t - START_T) / 1000),
-  );
+  const { races } = phone.services.repositories;
+  const raceTimesS = races
+    .listRecords(sessionId)
+    .map(({ gunT, finishT }) => [gunT, finishT].map((t) => (t - START_T) / 1000));
   expect(raceTimesS).toEqual([
     [172, 880],
     [1360, 1880],

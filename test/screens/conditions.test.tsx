@@ -54,7 +54,7 @@ describe('Conditions', () => {
       await openConditions();
 
       expect(
-        screen.getByLabelText(/^Leg 1.*Drift 100 metres, Current gain \+100 metres/),
+        screen.getByLabelText(/^Beat 1.*Drift 100 metres, Current gain \+100 metres/),
       ).toBeOnTheScreen();
     });
 
@@ -71,7 +71,7 @@ describe('Conditions', () => {
     test('draws a selected leg through the water', async () => {
       await openConditions();
 
-      await pressControl(/^Leg 1.*Drift/);
+      await pressControl(/^Beat 1.*Drift/);
 
       expect(screen.getByText('Through the water')).toBeOnTheScreen();
       expect(screen.getByText('Drift 100 m to 090°')).toBeOnTheScreen();

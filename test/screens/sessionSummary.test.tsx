@@ -66,7 +66,7 @@ describe('actions', () => {
     await fillField('TWD (°)', '5');
     await pressControl('Save wind');
 
-    expect(await screen.findByLabelText(/^Leg 1,.*TWA 40 degrees/)).toBeOnTheScreen();
+    expect(await screen.findByLabelText(/^Beat 1,.*TWA 40 degrees/)).toBeOnTheScreen();
   });
 
   test('Rename stores the new name', async () => {
@@ -117,7 +117,7 @@ describe('actions', () => {
     await pressAction('Reanalyse');
     await pressControl(/On compass heading/, 'radio');
 
-    expect(await screen.findByLabelText(/^Leg 1,.*TWA 40 degrees/)).toBeOnTheScreen();
+    expect(await screen.findByLabelText(/^Beat 1,.*TWA 40 degrees/)).toBeOnTheScreen();
   });
 
   test('Reanalyse is not offered without compass headings', async () => {

@@ -55,7 +55,7 @@ describe('Speed/VMG', () => {
   test('shows % polar by leg', async () => {
     await openSummary({ trackPoints: PORT_TACK, prepare: createPolarSeeder([45, 90], [7.5, 8]) });
 
-    expect(screen.getByRole('button', { name: /^Leg 1,.*Polar 80 per cent/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Beat 1,.*Polar 80 per cent/ })).toBeOnTheScreen();
   });
 
   test('shows the upwind targets and the share of target VMG', async () => {
@@ -72,13 +72,13 @@ describe('Speed/VMG', () => {
   test('marks % polar whose target is beyond the polar', async () => {
     await openSummary({ trackPoints: PORT_TACK, prepare: createPolarSeeder([55, 90], [8, 8]) });
 
-    expect(screen.getByRole('button', { name: /^Leg 1/ })).toHaveTextContent(/83\*/);
+    expect(screen.getByRole('button', { name: /^Beat 1/ })).toHaveTextContent(/83\*/);
   });
 
   test('shows heel by leg', async () => {
     await openSummary({ trackPoints: PORT_TACK });
 
-    expect(screen.getByLabelText(/^Leg 1,.*Heel 12 degrees/)).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Beat 1,.*Heel 12 degrees/)).toBeOnTheScreen();
   });
 
   test('has no heel chart when the phone was not levelled', async () => {
@@ -90,7 +90,7 @@ describe('Speed/VMG', () => {
   test('tapping a leg shows its figures below the map', async () => {
     await openSummary({ trackPoints: PORT_TACK });
 
-    await pressControl(/^Leg 1/);
+    await pressControl(/^Beat 1/);
 
     expect(screen.getByLabelText('VMG, 4.24 knots')).toBeOnTheScreen();
   });

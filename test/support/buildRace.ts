@@ -1,6 +1,6 @@
-import { analyzeSession, type TrackPoint } from '@luffline/core';
+import { analyzeSession, type RaceRecord, type TrackPoint } from '@luffline/core';
 
-import { NORTHERLY_WIND, type TrackStep } from './buildTrack';
+import { NORTHERLY_WIND, START_T, type TrackStep } from './buildTrack';
 
 /** 655 m into `NORTHERLY_WIND` in 300 s, with a tack at 150 s. */
 export const BEAT: TrackStep[] = [
@@ -21,6 +21,28 @@ export function changeSpeed(steps: TrackStep[], speedKn: number): TrackStep[] {
     speedKn,
     durationS: Math.round((step.durationS * 6) / speedKn),
   }));
+}
+
+/** Returns the epoch time `offsetS` seconds into a built track. */
+export function getTrackTime(offsetS: number): number {
+  return START_T + offsetS * 1000;
+}
+
+/** Returns the seconds from the start of a built track to `t`. */
+export function getTrackOffsetS(t: number): number {
+  return (t - START_T) / 1000;
+}
+
+export function buildRaceRecord(gunS: number, overrides: Partial<RaceRecord> = {}): RaceRecord {
+  const gunT = getTrackTime(gunS);
+  return {
+    id: `race-${gunS}`,
+    gunT,
+    finishT: null,
+    sequenceStartT: null,
+    line: null,
+    ...overrides,
+  };
 }
 
 /** Analyses `trackPoints` without a polar. */

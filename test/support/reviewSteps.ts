@@ -1,4 +1,4 @@
-import { analyzeSession, reviewSession, type ReviewInput } from '@luffline/core';
+import { analyzeSession, reviewSession, type CourseInput, type ReviewInput } from '@luffline/core';
 import { SIMULATOR_POLAR } from '@luffline/dev/simulator';
 
 import { buildTrack, buildTurn, START_T, type TrackStep } from './buildTrack';
@@ -33,13 +33,15 @@ export function reviewSteps(
   {
     twdDeg = 0,
     fixIntervalS = 1,
+    races,
     ...input
-  }: Partial<ReviewInput> & { twdDeg?: number; fixIntervalS?: number } = {},
+  }: Partial<ReviewInput> & CourseInput & { twdDeg?: number; fixIntervalS?: number } = {},
 ) {
   const analysis = analyzeSession({
     trackPoints: buildTrack(steps).filter((_, index) => index % fixIntervalS === 0),
     windRecords: [{ t: START_T, twdDeg, twsKn: 12, source: 'manual' }],
     polar: SIMULATOR_POLAR,
+    races,
   });
   return reviewSession({ analysis, polar: SIMULATOR_POLAR, ...input });
 }

@@ -97,17 +97,14 @@ test('finds exactly the manoeuvres of a simulated race', () => {
   const property = fc.property(seedArbitrary, directionDegArbitrary, (seed, twdDeg) => {
     const sail = simulateSail({ seed, twdDeg });
     // A turn in the last seconds has not yet held its new side.
-    const timeRange = { startT: 0, endT: sail.roundings.at(-1).t };
+    const isBeforeFinish = ({ t }) => t <= sail.roundings.at(-1).t;
 
     const { manoeuvres } = buildReport(sail.trackPoints, {
       windRecords: [sail.meanWind],
-      timeRange,
     });
 
-    expect(manoeuvres).toMatchObject(
-      sail.manoeuvres
-        .filter(({ t }) => t <= timeRange.endT)
-        .map(({ type, fromSide }) => ({ type, fromSide })),
+    expect(manoeuvres.filter(isBeforeFinish)).toMatchObject(
+      sail.manoeuvres.filter(isBeforeFinish).map(({ type, fromSide }) => ({ type, fromSide })),
     );
   });
 

@@ -1,5 +1,7 @@
-import { START_T } from '@test/support/buildTrack';
-import { reviewSteps } from '@test/support/reviewSteps';
+import { analyzeTrack } from '@test/support/buildRace';
+import { buildTrack, START_T } from '@test/support/buildTrack';
+
+import { reviewSession } from './reviewSession';
 
 function reviewStart(crossing: { distanceM: number; lateS: number | null }) {
   const bias = { biasDeg: 0, favoured: 'square' as const };
@@ -12,9 +14,9 @@ function reviewStart(crossing: { distanceM: number; lateS: number | null }) {
     ...crossing,
   };
   const start = { sogKn: 5, settledSogKn: 5.8, line };
-  return reviewSteps([{ durationS: 120, headingDeg: 320 }], {
-    races: [{ timeRange: { startT: START_T, endT: Infinity }, start }],
-  });
+  const { samples, report } = analyzeTrack(buildTrack([{ durationS: 120, headingDeg: 320 }]));
+  const races = [{ source: 'recorded', gunT: START_T, start }];
+  return reviewSession({ analysis: { samples, report: { ...report, races } }, polar: null });
 }
 
 test('counts the distance behind the line as lost', () => {

@@ -1,3 +1,4 @@
+import { buildRaceRecord } from '@test/support/buildRace';
 import { SIMULATOR_POLAR } from '@luffline/dev/simulator';
 
 import { buildTrack, START_T, type TrackStep } from '@test/support/buildTrack';
@@ -53,7 +54,7 @@ test('ranks findings by metres lost', () => {
 
 test('ignores sailing before the race', () => {
   const steps = joinBoards([...CLEAN_BOARDS, ...CLEAN_BOARDS], (index) => (index < 9 ? 1 : 4.6));
-  const races = [{ timeRange: { startT: START_T + 1_250_000, endT: Infinity }, start: null }];
+  const races = [buildRaceRecord(1250)];
 
   expect(listFindings(steps, { races })).toEqual([]);
 });

@@ -1,6 +1,6 @@
 import { rankManoeuvres } from './rankManoeuvres';
 
-const TACK = { type: 'tack', speedKeptPct: 70, distanceLostM: 8, overlapsPrevious: false };
+const TACK = { type: 'tack', speedKeptPct: 70, grade: 'C', context: 'racing' };
 
 test('puts the manoeuvre that kept most speed first', () => {
   const fasterTack = { ...TACK, speedKeptPct: 85 };
@@ -10,8 +10,8 @@ test('puts the manoeuvre that kept most speed first', () => {
 
 test.each([
   ['is of the other type', { type: 'gybe' }],
-  ['overlaps the previous one', { overlapsPrevious: true }],
-  ['changes the point of sail', { distanceLostM: null }],
+  ['is one of a quick pair', { context: 'quickPair' }],
+  ['has no grade', { grade: null }],
 ])('excludes a manoeuvre that %s', (_description, overrides) => {
   expect(rankManoeuvres([{ ...TACK, ...overrides }], 'tack')).toEqual([]);
 });

@@ -2,6 +2,8 @@ import { summarizeManoeuvres } from './summarizeManoeuvres';
 
 const TACK = {
   type: 'tack',
+  context: 'racing',
+  grade: 'B',
   fromSide: 'port',
   speedKeptPct: 80,
   recoveryS: 10,
@@ -27,6 +29,18 @@ test('averages metres lost over the manoeuvres that have it', () => {
   const { tack } = summarizeManoeuvres([TACK, { ...TACK, distanceLostM: null }]);
 
   expect(tack.both.avgDistanceLostM).toBe(8);
+});
+
+test.each(['preStart', 'rounding', 'quickPair', 'outsideRace'])('excludes a %s turn', (context) => {
+  const { tack } = summarizeManoeuvres([TACK, { ...TACK, context, turnAngleDeg: 170 }]);
+
+  expect(tack.both).toMatchObject({ count: 1, avgTurnAngleDeg: 90 });
+});
+
+test('counts an ungraded turn, and takes no speed from it', () => {
+  const { tack } = summarizeManoeuvres([TACK, { ...TACK, grade: null, speedKeptPct: 30 }]);
+
+  expect(tack.both).toMatchObject({ count: 2, avgSpeedKeptPct: 80 });
 });
 
 test('has no means for a type without manoeuvres', () => {

@@ -26,9 +26,10 @@ async function seedPair({ ownWind = NORTHERLY_WIND, rivalStartT = START_T } = {}
   return {
     ownId,
     addRace: (timeRange: TimeRange) => start.races.addRace(ownId, timeRange),
-    compareSessions: (timeRange?: TimeRange, secondId = rivalId) =>
+    getRaceId: () => repositories.races.listRecords(ownId)[0].id,
+    compareSessions: (raceId?: string, secondId = rivalId) =>
       loadComparison({ analyzer: sessions.analyzer, repositories }, [
-        { session: getSession(ownId), timeRange },
+        { session: getSession(ownId), raceId },
         { session: getSession(secondId) },
       ]),
   };
@@ -57,7 +58,10 @@ test('measures sails of different days in their own winds', async () => {
 });
 
 test('applies a chosen race to the rival’s whole track', async () => {
-  const { analyses } = (await seedPair()).compareSessions(SECOND_LAP);
+  const { addRace, compareSessions, getRaceId } = await seedPair();
+  addRace(SECOND_LAP);
+
+  const { analyses } = compareSessions(getRaceId());
 
   expect(analyses[1].report.totals.durationS).toBe(460);
 });
@@ -73,5 +77,5 @@ test('finds legs only within the races of a whole session', async () => {
 test('does not race a session against a part of itself', async () => {
   const { ownId, compareSessions } = await seedPair();
 
-  expect(compareSessions(SECOND_LAP, ownId).headToHead).toBeNull();
+  expect(compareSessions(undefined, ownId).headToHead).toBeNull();
 });
