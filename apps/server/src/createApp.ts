@@ -3,6 +3,7 @@ import express, { type Express, type RequestHandler } from 'express';
 import helmet from 'helmet';
 import type { Logger } from 'pino';
 
+import { createDeletionRouter } from './accountDeletion/deletionRoutes';
 import { createAnswerReportRouter } from './answerReports/answerReportRoutes';
 import { createAnswerReportService } from './answerReports/answerReportService';
 import { createAuthRouter } from './auth/authRoutes';
@@ -87,6 +88,7 @@ export function createApp(dependencies: AppDependencies): Express {
   );
   app.use(createHealthRouter(repositories.checkConnection));
   app.use(createAuthRouter(authService, guards));
+  app.use(createDeletionRouter(authService, guards));
   app.use(createBillingRouter(billingService, guards));
   app.use(createSyncRouter(createSyncService(repositories.sync, getNowMs), guards));
   app.use(createWeatherRouter(createWeatherService(repositories.weather), guards));

@@ -1,5 +1,5 @@
 import { API_ERROR_CODES, type ErrorResponse } from '@luffline/protocol';
-import type { ErrorRequestHandler, RequestHandler } from 'express';
+import type { ErrorRequestHandler, RequestHandler, Response } from 'express';
 
 import { HttpError } from './HttpError';
 
@@ -19,12 +19,20 @@ export const handleUnknownRoute: RequestHandler = (request) => {
   throw new HttpError(404, API_ERROR_CODES.notFound, `No ${request.method} route has this path`);
 };
 
-export const handleError: ErrorRequestHandler = (error, _request, response, next) => {
-  if (response.headersSent) return next(error);
-
-  const { status, code, message, parameters } = convertToHttpError(error);
+/** Sets the status and headers for `error`, and returns the form of it that a client may see. */
+export function prepareErrorResponse(error: Error, response: Response): HttpError {
+  const httpError = convertToHttpError(error);
+  const { status, parameters } = httpError;
   // The request logger writes `response.err` into the request's log line.
   if (status >= 500) response.err = error;
   if ('retryAfterS' in parameters) response.set('Retry-After', String(parameters.retryAfterS));
-  response.status(status).json({ code, message, parameters } satisfies ErrorResponse);
+  response.status(status);
+  return httpError;
+}
+
+export const handleError: ErrorRequestHandler = (error, _request, response, next) => {
+  if (response.headersSent) return next(error);
+
+  const { code, message, parameters } = prepareErrorResponse(error, response);
+  response.json({ code, message, parameters } satisfies ErrorResponse);
 };
