@@ -1,11 +1,10 @@
-import { spawnSync } from 'node:child_process';
-import path from 'node:path';
-
 import { DAY_MS } from '@luffline/core';
 import { createWeatherService } from '@luffline/server/src/weather/weatherService';
 
 import { buildFields, NOON_T } from '@test/support/buildWeather';
 import { createTestDatabase, type TestDatabase } from '@test/support/createTestDatabase';
+
+import { runServerScript } from '../runServerScript';
 
 const FIXTURE_PATH = 'test/fixtures/grib/regional.grib2';
 const BOX_OPTION = '--bbox=-1,50,1,51';
@@ -17,14 +16,6 @@ beforeEach(async () => {
 });
 afterEach(() => database.drop());
 
-function runScript(script: string, ...scriptArguments: string[]) {
-  return spawnSync('npm', ['run', script, '--workspace', 'apps/server', '--', ...scriptArguments], {
-    cwd: path.join(__dirname, '../../..'),
-    env: { ...process.env, DATABASE_URL: database.url },
-    encoding: 'utf8',
-  });
-}
-
 function listWind() {
   return createWeatherService(database.repositories.weather).listWind({
     lat: 50,
@@ -34,14 +25,20 @@ function listWind() {
 }
 
 test('weather:import stores a file in PostgreSQL', async () => {
-  const { status } = runScript('weather:import', BOX_OPTION, FIXTURE_PATH);
+  const { status } = runServerScript(database.url, 'weather:import', BOX_OPTION, FIXTURE_PATH);
 
   expect(status).toBe(0);
   expect(await listWind()).toEqual([{ t: NOON_T, twdDeg: 270, twsKn: 11.66 }]);
 });
 
 test('weather:import reports a bad file and imports the next', async () => {
-  const { status, stderr } = runScript('weather:import', BOX_OPTION, 'absent.grib2', FIXTURE_PATH);
+  const { status, stderr } = runServerScript(
+    database.url,
+    'weather:import',
+    BOX_OPTION,
+    'absent.grib2',
+    FIXTURE_PATH,
+  );
 
   expect(status).toBe(1);
   expect(stderr).toContain('Nothing imported from absent.grib2');
@@ -55,13 +52,13 @@ test('weather:prune deletes the fields that are older than --keep-days', async (
     ),
   );
 
-  const { stdout } = runScript('weather:prune', '--keep-days=30');
+  const { stdout } = runServerScript(database.url, 'weather:prune', '--keep-days=30');
 
   expect(stdout).toContain('Fields deleted: 1');
 });
 
 test('weather:prune refuses to run without --keep-days', () => {
-  const { status, stderr } = runScript('weather:prune');
+  const { status, stderr } = runServerScript(database.url, 'weather:prune');
 
   expect(status).toBe(1);
   expect(stderr).toContain('expected --keep-days=DAYS');

@@ -9,6 +9,7 @@ import {
 } from '@apple/app-store-server-library';
 
 import { createUnavailableError, HttpError } from '../http/HttpError';
+import { waitWithTimeout } from '../waitWithTimeout';
 import {
   InvalidReceiptError,
   STORE_TIMEOUT_MS,
@@ -42,17 +43,10 @@ function convertStoreError(error: unknown): HttpError {
 
 /** Apple's client has no timeout option. */
 async function awaitStoreResult(result: Promise<StorePurchase>): Promise<StorePurchase> {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  const timeout = new Promise<never>((_resolve, reject) => {
-    const error = new Error(`No response within ${STORE_TIMEOUT_MS} ms`);
-    timer = setTimeout(() => reject(error), STORE_TIMEOUT_MS);
-  });
   try {
-    return await Promise.race([result, timeout]);
+    return await waitWithTimeout(result, STORE_TIMEOUT_MS);
   } catch (error) {
     throw convertStoreError(error);
-  } finally {
-    clearTimeout(timer);
   }
 }
 

@@ -19,7 +19,10 @@ export async function runWithRepositories(
 ): Promise<void> {
   const databaseUrl = process.env.DATABASE_URL;
   if (!databaseUrl) throw new Error('DATABASE_URL is required');
-  const { database, close } = await openDatabase(databaseUrl, createLogger('warn'));
+  // Pruning a large weather store is one long statement.
+  const { database, close } = await openDatabase(databaseUrl, createLogger('warn'), {
+    queryTimeoutMs: 0,
+  });
   try {
     await runOperation(createPostgresRepositories(database));
   } finally {
