@@ -52,6 +52,16 @@ test('imports the wind at 10 m, and not the wind aloft', async () => {
   expect(await listWind(50, -0.5)).toEqual([{ t: NOON_T, twdDeg: 270, twsKn: 9.72 }]);
 });
 
+test.each(['overstated-corner.grib2', 'column-major.grib2'])(
+  'stores the values of %s at their nodes',
+  async (fileName) => {
+    await importFile(fileName);
+
+    expect(await listMarine(10, -99)).toMatchObject([{ waveHeightM: 2 }]);
+    expect(await listMarine(11, -98)).toMatchObject([{ waveHeightM: 6 }]);
+  },
+);
+
 test('imports each time step of a file', async () => {
   await importFile('regional.grib2');
 

@@ -63,12 +63,6 @@ function findNode(grid: Grid, rowIndex: number, unwrappedColumnIndex: number): G
   return isInside ? { rowIndex, columnIndex } : null;
 }
 
-/** Whether `lat` is within half a cell of a row. */
-export function isNearRows(grid: Grid, lat: number): boolean {
-  const rowIndex = Math.round(calculateFractionalRow(grid, lat));
-  return rowIndex >= 0 && rowIndex < grid.rowCount;
-}
-
 /** Returns null when `position` is more than half a cell outside the grid. */
 export function findNearestNode(grid: Grid, { lat, lon }: Position): GridNode | null {
   const rowIndex = Math.round(calculateFractionalRow(grid, lat));

@@ -27,9 +27,9 @@ export async function importGribFile(
   if (allMessages.length === 0) {
     throw new Error('no GRIB2 message holds surface wind, wave height or surface current');
   }
-  const messages = allMessages.flatMap(({ messageNumber, field }) => {
+  const messages = allMessages.flatMap(({ field, ...message }) => {
     const grid = cropGrid(field.grid, box);
-    return grid ? { messageNumber, field: { ...field, grid, source: source ?? field.source } } : [];
+    return grid ? { ...message, field: { ...field, grid, source: source ?? field.source } } : [];
   });
   if (messages.length === 0) throw new Error('no field overlaps the bounding box');
 

@@ -1,10 +1,10 @@
 import { text } from 'node:stream/consumers';
 
-import { normalizeDeg } from '@luffline/core';
 import { z } from 'zod';
 
 import type { Grid } from '../grid';
 import type { WeatherField, WeatherVariable } from '../weatherRepository';
+import { createGridScan, gridHeaderSchema, type GridScan } from './gridScan';
 import { runEccodes } from './runEccodes';
 
 // GRIB2 code table 4.5.
@@ -39,14 +39,7 @@ const headerSchema = z.object({
   dataTime: z.number(),
   validityDate: z.number(),
   validityTime: z.number(),
-  gridType: z.literal('regular_ll'),
-  Ni: z.number().min(2),
-  Nj: z.number().min(2),
-  iScansNegatively: z.number(),
-  latitudeOfFirstGridPointInDegrees: z.number(),
-  latitudeOfLastGridPointInDegrees: z.number(),
-  longitudeOfFirstGridPointInDegrees: z.number(),
-  longitudeOfLastGridPointInDegrees: z.number(),
+  ...gridHeaderSchema.shape,
 });
 
 type Header = z.infer<typeof headerSchema>;
@@ -57,6 +50,7 @@ export interface GribMessage {
   /** The message's position in its file, from 1. */
   messageNumber: number;
   field: WeatherField;
+  scan: GridScan;
 }
 
 function isAtSeaSurface({ typeOfFirstFixedSurface: type, level }: RawHeader): boolean {
@@ -93,27 +87,7 @@ function convertToEpochMs(date: number, time: number): number {
   );
 }
 
-/** Derives the steps from the corners, because the stated increments are rounded. */
-function createGrid(header: Header): Grid {
-  const lats = [header.latitudeOfFirstGridPointInDegrees, header.latitudeOfLastGridPointInDegrees];
-  const lons = [
-    header.longitudeOfFirstGridPointInDegrees,
-    header.longitudeOfLastGridPointInDegrees,
-  ];
-  const [westLon, eastLon] = header.iScansNegatively ? lons.toReversed() : lons;
-  const widthDeg = normalizeDeg(eastLon - westLon) || 360;
-  return {
-    southLat: Math.min(...lats),
-    westLon: normalizeDeg(westLon),
-    latStepDeg: Math.abs(lats[1] - lats[0]) / (header.Nj - 1),
-    lonStepDeg: widthDeg / (header.Ni - 1),
-    rowCount: header.Nj,
-    columnCount: header.Ni,
-  };
-}
-
-function createField(header: Header, variable: WeatherVariable): WeatherField {
-  const grid = createGrid(header);
+function createField(header: Header, variable: WeatherVariable, grid: Grid): WeatherField {
   const { centreDescription, typeOfFirstFixedSurface } = header;
   return {
     variable,
@@ -143,6 +117,7 @@ export async function readHeaders(filePath: string): Promise<GribMessage[]> {
     const variable = findVariable(rawHeader);
     if (!variable) return [];
     const header = parseHeader(rawHeader);
-    return { messageNumber: header.count, field: createField(header, variable) };
+    const scan = createGridScan(header);
+    return { messageNumber: header.count, field: createField(header, variable, scan.grid), scan };
   });
 }

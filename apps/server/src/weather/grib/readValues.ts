@@ -1,12 +1,12 @@
-import { findNearestNode, isNearRows } from '../grid';
+import type { Position } from '@luffline/core';
+
+import { findNearestNode } from '../grid';
 import type { FieldWithValues, WeatherField } from '../weatherRepository';
 import type { GribMessage } from './readHeaders';
 import { runEccodes } from './runEccodes';
 
 /** `grib_get_data` prints this before each message's lines of latitude, longitude and value. */
 const HEADING_PREFIX = 'Latitude';
-/** ecCodes leaves out the points that a bitmap masks, and prints this for other missing ones. */
-const MISSING_VALUE = 9999;
 
 /** Yields batches, because awaiting each of a global field's million lines is several times slower. */
 async function* splitLines(chunks: AsyncIterable<string>): AsyncGenerator<string[]> {
@@ -23,14 +23,12 @@ function createEmptyField(field: WeatherField): FieldWithValues {
   return { field, rows: Array.from({ length: rowCount }, () => Array(columnCount).fill(null)) };
 }
 
-function storeLine({ field, rows }: FieldWithValues, line: string): void {
-  // Splitting is most of a line's cost, and a crop of a global field needs few of its lines.
-  if (!isNearRows(field.grid, parseFloat(line))) return;
-  const [lat, lon, value] = line.split(' ').map(Number);
-  const node = findNearestNode(field.grid, { lat, lon });
-  if (node && Number.isFinite(value) && value !== MISSING_VALUE) {
-    rows[node.rowIndex][node.columnIndex] = value;
-  }
+/** Ignores the line's own coordinates, which ecCodes derives from the stated corners. */
+function storeLine({ field, rows }: FieldWithValues, position: Position, line: string): void {
+  const node = findNearestNode(field.grid, position);
+  if (!node) return;
+  const value = Number(line.slice(line.lastIndexOf(' ')));
+  if (Number.isFinite(value)) rows[node.rowIndex][node.columnIndex] = value;
 }
 
 /**
@@ -42,9 +40,11 @@ export async function* readValues(
   messages: GribMessage[],
 ): AsyncGenerator<FieldWithValues> {
   const condition = `count=${messages.map(({ messageNumber }) => messageNumber).join('/')}`;
-  const options = ['-w', condition, '-L', '%.5f %.5f', '-F', '%.4f'];
+  // With -m, a node without a value also has a line, so a line's index identifies its node.
+  const options = ['-w', condition, '-m', 'NaN', '-F', '%.4f'];
   let currentField: FieldWithValues | null = null;
   let fieldCount = 0;
+  let valueIndex = 0;
 
   for await (const lines of splitLines(runEccodes('grib_get_data', options, filePath))) {
     for (const line of lines) {
@@ -52,8 +52,10 @@ export async function* readValues(
         if (currentField) yield currentField;
         currentField = createEmptyField(messages[fieldCount].field);
         fieldCount += 1;
+        valueIndex = 0;
       } else if (currentField) {
-        storeLine(currentField, line);
+        storeLine(currentField, messages[fieldCount - 1].scan.getPosition(valueIndex), line);
+        valueIndex += 1;
       }
     }
   }
