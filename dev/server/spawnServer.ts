@@ -4,8 +4,8 @@ import { createInterface } from 'node:readline';
 
 const ENTRY_PATH = require.resolve('@luffline/server/src/main');
 
-/** The settings that the server requires. No caller makes it send mail. */
-const VARIABLES = {
+const DEFAULT_VARIABLES = {
+  HOST: '127.0.0.1',
   PORT: '0',
   LOG_LEVEL: 'info',
   TRUSTED_PROXY_COUNT: '0',
@@ -20,9 +20,12 @@ export interface ServerProcess {
 }
 
 /** Runs the production entry point on a free port. If it exits first, rejects with its last line. */
-export async function spawnServer(databaseUrl: string): Promise<ServerProcess> {
+export async function spawnServer(
+  databaseUrl: string,
+  variables: Record<string, string> = {},
+): Promise<ServerProcess> {
   const child = spawn(process.execPath, ['--import', 'tsx', ENTRY_PATH], {
-    env: { ...process.env, ...VARIABLES, DATABASE_URL: databaseUrl },
+    env: { ...process.env, ...DEFAULT_VARIABLES, ...variables, DATABASE_URL: databaseUrl },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exitCode = once(child, 'close').then(([code]) => code as number | null);

@@ -5,7 +5,8 @@ import { parseEnv } from 'node:util';
 
 import { readConfig } from '@luffline/server/src/config';
 
-import { createAppStoreSigner, generateSigningKeys } from './stores/createAppStoreSigner';
+import { generateSigningKeys } from './issueCertificate';
+import { createAppStoreSigner } from './stores/createAppStoreSigner';
 
 const EXAMPLE_PATH = path.join(__dirname, '../../apps/server/.env.example');
 const EXAMPLE_VARIABLES = parseEnv(readFileSync(EXAMPLE_PATH, 'utf8'));

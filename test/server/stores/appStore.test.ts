@@ -8,8 +8,9 @@ import { DAY_MS, MINUTE_MS } from '@luffline/core';
 import { createAppStoreVerifier } from '@luffline/server/src/billing/appStoreVerifier';
 import { Router } from 'express';
 
+import { generateSigningKeys } from '../issueCertificate';
 import { START_MS } from '../setUpTestServer';
-import { createAppStoreSigner, generateSigningKeys } from './createAppStoreSigner';
+import { createAppStoreSigner } from './createAppStoreSigner';
 import { setUpFakeStore } from './setUpFakeStore';
 
 const BUNDLE_ID = 'test.luffline';

@@ -1,41 +1,11 @@
-import { generateKeyPairSync, sign } from 'node:crypto';
+import { sign } from 'node:crypto';
 
-import { KJUR } from 'jsrsasign';
+import { issueCertificate } from '../issueCertificate';
 
 // Apple's library requires these extensions in a signing chain.
 const INTERMEDIATE_EXTENSION = { extname: '1.2.840.113635.100.6.2.1', extn: '0500' };
 const LEAF_EXTENSION = { extname: '1.2.840.113635.100.6.11.1', extn: '0500' };
 const AUTHORITY_EXTENSION = { extname: 'basicConstraints', cA: true };
-
-export function generateSigningKeys() {
-  return generateKeyPairSync('ec', {
-    namedCurve: 'P-256',
-    publicKeyEncoding: { type: 'spki', format: 'pem' },
-    privateKeyEncoding: { type: 'pkcs8', format: 'pem' },
-  });
-}
-
-/** Without an `issuer`, the certificate is self-signed. */
-function issueCertificate(
-  name: string,
-  extensions: object[],
-  issuer?: { name: string; privateKey: string },
-) {
-  const { publicKey, privateKey } = generateSigningKeys();
-  const certificate = new KJUR.asn1.x509.Certificate({
-    version: 3,
-    serial: { int: 1 },
-    issuer: { str: `/CN=${issuer?.name ?? name}` },
-    subject: { str: `/CN=${name}` },
-    notbefore: '200101000000Z',
-    notafter: '21000101000000Z',
-    sbjpubkey: publicKey,
-    ext: extensions,
-    sigalg: 'SHA256withECDSA',
-    cakey: issuer?.privateKey ?? privateKey,
-  });
-  return { name, privateKey, der: Buffer.from(certificate.tohex(), 'hex') };
-}
 
 /** Signs payloads as the App Store does, under a newly generated root certificate. */
 export function createAppStoreSigner() {
