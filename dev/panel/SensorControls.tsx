@@ -10,7 +10,7 @@ import { SwitchRow } from '@/components/SwitchRow';
 import { useAction } from '@/hooks/useAction';
 import { useLocationAccess } from '@/hooks/useRecording';
 import { useToast } from '@/hooks/useToast';
-import { formatBearing } from '@/i18n/format';
+import { formatNumber } from '@/i18n/format';
 import type { LocationAccess } from '@/ports/permissions';
 
 import type { DevEnvironment } from '../entry/launchDevEnvironment';
@@ -35,7 +35,7 @@ const ACCESS_OPTIONS: Option<LocationAccess>[] = [
 function describeWind({ wind }: PlaybackSource): string {
   if (!wind) return 'This track does not show the wind.';
   const speedText = wind.twsKn === null ? '(estimated)' : `at ${wind.twsKn} kn`;
-  return `The wind to enter is ${formatBearing(wind.twdDeg)}° ${speedText}.`;
+  return `The wind to enter is ${formatNumber(wind.twdDeg)}° ${speedText}.`;
 }
 
 export function SensorControls({ environment }: { environment: DevEnvironment }): ReactElement {

@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { MetricValue } from '@/components/MetricValue';
 import { Grid } from '@/components/Grid';
+import { MetricValue } from '@/components/MetricValue';
 import { ReadingCell } from '@/widgets/ReadingCell';
 
 import type { FakeWatch } from '../standIns/watch';
@@ -86,8 +86,8 @@ export function WatchScreen({ watch, display }: WatchScreenProps): ReactElement 
       )}
       <Grid columnCount={3}>
         <ReadingCell label="Session" text={display.elapsedText} />
-        <ReadingCell label="SOG" unit="knots" text={display.sogText} />
-        <ReadingCell label="VMG" unit="knots" text={display.vmgText} />
+        <ReadingCell label="SOG" text={display.sogText} />
+        <ReadingCell label="VMG" text={display.vmgText} />
       </Grid>
       {renderButtons(SESSION_ACTIONS[recording])}
       <MetricValue text={display.countdownText} size={48} align="center" />

@@ -15,11 +15,6 @@ export function formatSignedNumber(value: number | null | undefined, decimalCoun
   return Number(text) > 0 ? `+${text}` : text;
 }
 
-/** Returns three digits, `000` to `359`, for `bearingDeg` in [0, 360]. */
-export function formatBearing(bearingDeg: number): string {
-  return String(Math.round(bearingDeg) % 360).padStart(3, '0');
-}
-
 /** Returns `m:ss`, or `h:mm:ss` from one hour, for a non-negative duration. Rounds down. */
 export function formatDuration(durationS: number): string {
   const hours = Math.floor(durationS / 3600);

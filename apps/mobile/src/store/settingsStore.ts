@@ -1,3 +1,4 @@
+import type { DisplayUnits } from '@luffline/protocol';
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { ThemeName } from '@/theme/palettes';
@@ -12,6 +13,11 @@ export interface Settings {
   isKeepAwakeEnabled: boolean;
   /** Draws tracks on Google's map where it is available, instead of the plain background. */
   isMapEnabled: boolean;
+  speedUnit: DisplayUnits['speed'];
+  distanceUnit: DisplayUnits['distance'];
+  bearingUnit: DisplayUnits['bearing'];
+  /** The magnetic declination at the phone's last position. Null before the first fix. */
+  localDeclinationDeg: number | null;
 }
 
 export type SettingsStore = StoreApi<Settings>;
@@ -23,5 +29,9 @@ export function createSettingsStore(ports: PersistencePorts): Promise<SettingsSt
     theme: 'day',
     isKeepAwakeEnabled: true,
     isMapEnabled: true,
+    speedUnit: 'knots',
+    distanceUnit: 'nauticalMiles',
+    bearingUnit: 'degreesTrue',
+    localDeclinationDeg: null,
   });
 }

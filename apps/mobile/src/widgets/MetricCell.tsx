@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useUnits } from '@/hooks/useUnits';
+
 import { formatMetric } from './formatMetric';
 import type { MetricKey } from './metrics';
 import { ReadingCell, type CellAppearance } from './ReadingCell';
@@ -12,5 +14,6 @@ interface MetricCellProps extends CellAppearance {
 
 export function MetricCell({ metric, value, ...appearance }: MetricCellProps): ReactElement {
   const { t } = useTranslation();
-  return <ReadingCell {...formatMetric(metric, value, t)} {...appearance} />;
+  const units = useUnits();
+  return <ReadingCell {...formatMetric(metric, value, t, units)} {...appearance} />;
 }

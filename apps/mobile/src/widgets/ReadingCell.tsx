@@ -1,11 +1,12 @@
+import type { Unit } from '@luffline/protocol';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { MetricValue } from '@/components/MetricValue';
 import { Text } from '@/components/Text';
+import { useUnits } from '@/hooks/useUnits';
 import { MISSING_VALUE } from '@/i18n/format';
-import type { Unit } from '@/i18n/formatUnits';
 import type { Colors } from '@/theme';
 
 export interface Reading {
@@ -40,8 +41,9 @@ export function ReadingCell({
   color,
 }: Reading & CellAppearance): ReactElement {
   const { t } = useTranslation();
+  const units = useUnits();
   const spokenWords =
-    text === null ? [t('common.noValue')] : [text, unit && t(`metrics.units.${unit}.name`), note];
+    text === null ? [t('common.noValue')] : [text, unit && units.getName(unit), note];
 
   return (
     <View accessible aria-label={`${name}, ${spokenWords.filter(Boolean).join(' ')}`}>
@@ -49,7 +51,7 @@ export function ReadingCell({
         {label}
         {unit && (
           <Text variant="caption" color="secondaryText" style={styles.unit}>
-            {` (${t(`metrics.units.${unit}.symbol`)})`}
+            {` (${units.getSymbol(unit)})`}
           </Text>
         )}
       </Text>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useUnits } from '@/hooks/useUnits';
 import { createStylesHook, radii, spacing, useTheme } from '@/theme';
 
 import { Text } from '../Text';
@@ -21,7 +21,7 @@ const DOT_SIZE = 10;
 
 /** Shows the value of each series that has a point at exactly `x`. */
 export function ChartTooltip({ x, layout, data }: ChartTooltipProps): ReactElement {
-  const { t } = useTranslation();
+  const units = useUnits();
   const theme = useTheme();
   const styles = useStyles();
   const left = layout.xScale(x);
@@ -45,11 +45,11 @@ export function ChartTooltip({ x, layout, data }: ChartTooltipProps): ReactEleme
       )}
       <View style={[styles.tooltip, side]}>
         <Text variant="caption" color="secondaryText">
-          {formatXValue(x, data.xAxis, layout, t)}
+          {formatXValue(x, data.xAxis, layout, units)}
         </Text>
         {readings.map(({ label, y }, index) => (
           <Text key={index} variant="caption" numberOfLines={1}>
-            <Text variant="number">{formatAxisValue(y, data.yAxis, t)}</Text>
+            <Text variant="number">{formatAxisValue(y, data.yAxis, units)}</Text>
             {data.series.length > 1 && ` ${label}`}
           </Text>
         ))}

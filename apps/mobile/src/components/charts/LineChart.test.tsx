@@ -15,7 +15,7 @@ const PROPS: Props = {
   description: 'Speed through a tack',
   series: [{ label: 'SOG', points: [6, 4.8, 5.75].map((y, index) => ({ x: index * 50, y })) }],
   xAxis: { label: 'Time', unit: 'seconds' },
-  yAxis: { label: 'SOG', unit: 'knots', decimalCount: 2 },
+  yAxis: { label: 'SOG', unit: 'speed', decimalCount: 2 },
 };
 const BEYOND_RIGHT_EDGE = { x: 10_000 };
 

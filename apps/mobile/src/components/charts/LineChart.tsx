@@ -1,10 +1,10 @@
 import { clampValue } from '@luffline/core';
 import { useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useUnits } from '@/hooks/useUnits';
 import { MONOSPACE_CHARACTER_WIDTH, spacing } from '@/theme';
 
 import { createHorizontalPan } from '../createHorizontalPan';
@@ -15,6 +15,7 @@ import { ChartLegend } from './ChartLegend';
 import { ChartPlot } from './ChartPlot';
 import { findNearestX } from './chartShapes';
 import { ChartTooltip } from './ChartTooltip';
+import { convertChartData } from './convertChartData';
 import { formatAxisTitle, formatXValue } from './formatAxis';
 import type { ChartData } from './types';
 
@@ -52,7 +53,7 @@ function createSliderProps(
 export function LineChart(props: LineChartProps): ReactElement {
   const { series, xAxis, yAxis, referenceLines, markers } = props;
   const { description, height = 180, cursorX, onScrub } = props;
-  const { t } = useTranslation();
+  const units = useUnits();
   const windowSize = useWindowDimensions();
   const [layoutSize, handleLayout] = useLayoutSize();
   const [touchedX, setTouchedX] = useState<number | null>(null);
@@ -60,8 +61,8 @@ export function LineChart(props: LineChartProps): ReactElement {
   const fontSize = TICK_FONT_SIZE * Math.min(windowSize.fontScale, MAX_TICK_FONT_SCALE);
 
   const data = useMemo(
-    () => ({ series, xAxis, yAxis, referenceLines, markers }),
-    [series, xAxis, yAxis, referenceLines, markers],
+    () => convertChartData({ series, xAxis, yAxis, referenceLines, markers }, units),
+    [series, xAxis, yAxis, referenceLines, markers, units],
   );
   const layout = useMemo(() => {
     const characterWidth = fontSize * MONOSPACE_CHARACTER_WIDTH;
@@ -82,14 +83,14 @@ export function LineChart(props: LineChartProps): ReactElement {
     onScrub && cursorX !== undefined
       ? {
           ...createSliderProps(layout, cursorX, onScrub),
-          'aria-valuetext': formatXValue(cursorX, xAxis, layout, t),
+          'aria-valuetext': formatXValue(cursorX, xAxis, layout, units),
         }
       : { role: 'img' };
 
   return (
     <View style={styles.chart} onLayout={handleLayout}>
       <Text variant="caption" color="secondaryText">
-        {formatAxisTitle(yAxis, t)}
+        {formatAxisTitle(yAxis, units)}
       </Text>
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View accessible aria-label={description} {...roleProps} style={{ height }}>
@@ -102,7 +103,7 @@ export function LineChart(props: LineChartProps): ReactElement {
       </GestureDetector>
       {xAxis !== 'time' && (
         <Text variant="caption" color="secondaryText" align="right">
-          {formatAxisTitle(xAxis, t)}
+          {formatAxisTitle(xAxis, units)}
         </Text>
       )}
       <ChartLegend data={data} />

@@ -1,27 +1,35 @@
-import type { TFunction } from 'i18next';
+import { formatDisplayValue } from '@luffline/protocol';
 
 import { formatNumber, formatTime, MISSING_VALUE } from '@/i18n/format';
-import { appendUnit } from '@/i18n/formatUnits';
+import type { UnitFormatter } from '@/i18n/unitFormatter';
 
 import { spansSeveralDays, type ChartLayout } from './chartLayout';
 import type { ChartAxis, ChartXAxis } from './types';
 
-export function formatAxisTitle({ label, unit }: ChartAxis, t: TFunction): string {
-  return unit ? `${label} (${t(`metrics.units.${unit}.symbol`)})` : label;
+export function formatAxisTitle({ label, unit }: ChartAxis, units: UnitFormatter): string {
+  return unit ? `${label} (${units.getSymbol(unit)})` : label;
 }
 
-export function formatAxisValue(value: number | null, axis: ChartAxis, t: TFunction): string {
+export function formatAxisValue(
+  value: number | null,
+  axis: ChartAxis,
+  units: UnitFormatter,
+): string {
   if (value === null) return MISSING_VALUE;
-  const text = axis.formatValue?.(value) ?? formatNumber(value, axis.decimalCount);
-  return appendUnit(text, axis.unit, t);
+  const text =
+    axis.formatValue?.(value) ??
+    (axis.unit
+      ? formatDisplayValue(value, axis.unit, axis.decimalCount ?? 0)
+      : formatNumber(value, axis.decimalCount));
+  return units.appendSymbol(text, axis.unit);
 }
 
 export function formatXValue(
   x: number,
   axis: ChartXAxis,
   { xScale }: ChartLayout,
-  t: TFunction,
+  units: UnitFormatter,
 ): string {
-  if (axis !== 'time') return formatAxisValue(x, axis, t);
+  if (axis !== 'time') return formatAxisValue(x, axis, units);
   return formatTime(x, spansSeveralDays(xScale) ? 'dateTime' : 'preciseTime');
 }

@@ -1,4 +1,4 @@
-import type { Unit } from '@/i18n/formatUnits';
+import type { Unit } from '@luffline/protocol';
 
 export interface ChartPoint {
   x: number;
@@ -18,6 +18,7 @@ export interface ChartSeries {
 
 export interface ChartAxis {
   label: string;
+  /** Values are in the stored unit. The chart converts those of the y axis. */
   unit?: Unit;
   /** The precision of a value that is read by touch. Defaults to 0. */
   decimalCount?: number;

@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { WindForm } from '@/hooks/forms/useWindForm';
+import { useUnits } from '@/hooks/useUnits';
 import { MONOSPACE_FONT, touchTargets } from '@/theme';
 
 import { TextField } from './TextField';
 
 const FIELDS = {
-  twd: { name: 'twdDeg', inputMode: 'numeric' },
-  tws: { name: 'twsKn', inputMode: 'decimal' },
+  twd: { name: 'twdDeg', inputMode: 'numeric', unit: 'bearing' },
+  tws: { name: 'twsKn', inputMode: 'decimal', unit: 'speed' },
 } as const;
 
 interface WindFieldProps {
@@ -19,12 +20,15 @@ interface WindFieldProps {
 
 export function WindField({ form, field }: WindFieldProps): ReactElement {
   const { t } = useTranslation();
+  const units = useUnits();
+  const { unit, ...inputProps } = FIELDS[field];
+  const isMagnetic = units.displayUnits[unit] === 'degreesMagnetic';
   return (
     <TextField
-      {...FIELDS[field]}
+      {...inputProps}
       control={form.control}
-      label={t(`weather.fields.${field}.label`)}
-      hint={t(`weather.fields.${field}.hint`)}
+      label={t(`weather.fields.${field}.label`, { unit: units.getSymbol(unit) })}
+      hint={t(isMagnetic ? 'weather.fields.magneticHint' : `weather.fields.${field}.hint`)}
       selectTextOnFocus
       style={styles.input}
     />

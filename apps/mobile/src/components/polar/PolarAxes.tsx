@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { G, Line, Path } from 'react-native-svg';
 
-import { appendUnit } from '@/i18n/formatUnits';
+import { useUnits } from '@/hooks/useUnits';
 import { useTheme } from '@/theme';
 
 import { SvgLabel } from '../SvgLabel';
@@ -21,6 +21,7 @@ export function PolarAxes({
   radiusScale: ScaleLinear<number, number>;
 }): ReactElement {
   const { t } = useTranslation();
+  const units = useUnits();
   const { colors } = useTheme();
   const [, outerRadius] = radiusScale.range();
   const labelProps = { fontSize: 11, color: colors.secondaryText };
@@ -36,7 +37,7 @@ export function PolarAxes({
             <Path d={arcPathData} fill="none" stroke={colors.border} />
             <SvgLabel
               {...labelProps}
-              text={appendUnit(String(speedKn), 'knots', t)}
+              text={t('polars.diagram.ring', { speedKn })}
               x={-6}
               y={-radius}
               textAnchor="end"
@@ -53,7 +54,7 @@ export function PolarAxes({
             <Line x2={endX} y2={endY} stroke={colors.border} />
             <SvgLabel
               {...labelProps}
-              text={appendUnit(String(angleDeg), 'degrees', t)}
+              text={units.format(angleDeg, 'degrees')}
               x={labelX}
               y={labelY}
               textAnchor="middle"

@@ -23,7 +23,7 @@ export function createSpeedChartData(
       points: createSpeedPoints(vertices),
     })),
     xAxis: 'time',
-    yAxis: { label: axisLabel, unit: 'knots' },
+    yAxis: { label: axisLabel, unit: 'speed' },
     markers: manoeuvres.map((manoeuvre) => ({
       x: manoeuvre.t,
       label: t(`common.manoeuvre.${manoeuvre.type}`),

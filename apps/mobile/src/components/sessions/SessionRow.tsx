@@ -7,7 +7,9 @@ import type { Session } from '@/database/schema';
 import { useBoat } from '@/hooks/useBoats';
 import { useQuery } from '@/hooks/useQuery';
 import { useSessionNotes } from '@/hooks/useSessionNotes';
-import { formatBearing, formatNumber, formatTime, joinDetails } from '@/i18n/format';
+import { useSessionUnits } from '@/hooks/useUnits';
+import { formatTime, joinDetails } from '@/i18n/format';
+import type { UnitFormatter } from '@/i18n/unitFormatter';
 import { mergeNotes } from '@/services/sessions/notesService';
 
 import { ListRow } from '../ListRow';
@@ -20,22 +22,27 @@ interface SessionRowProps {
   onPress?(): void;
 }
 
-function describeWind({ twdDeg, twsKn, source }: SessionWind, t: TFunction): string {
-  const values = { twd: formatBearing(twdDeg), tws: formatNumber(twsKn) };
+function describeWind(
+  { twdDeg, twsKn, source }: SessionWind,
+  t: TFunction,
+  units: UnitFormatter,
+): string {
+  const values = { twd: units.format(twdDeg, 'bearing'), tws: units.format(twsKn, 'speed', 0) };
   if (source === 'estimated') return t('sessions.row.estimatedWind', values);
   return t(twsKn === null ? 'sessions.row.windDirection' : 'sessions.row.wind', values);
 }
 
 export function SessionRow({ session, excerpt, onPress }: SessionRowProps): ReactElement {
   const { t } = useTranslation();
+  const units = useSessionUnits(session);
   const boat = useBoat(session.boatId);
   const overview = useQuery(({ analyses }) => analyses.findOverview(session.id), [session.id]);
   const { result } = mergeNotes(useSessionNotes(session.id));
   const heading = joinDetails([formatTime(session.startedAt, 'date'), boat?.name, result]);
   const metrics = overview
     ? joinDetails([
-        t('sessions.row.distance', { distance: formatNumber(session.distanceNm, 1) }),
-        overview.wind && describeWind(overview.wind, t),
+        units.format(session.distanceNm, 'distance'),
+        overview.wind && describeWind(overview.wind, t, units),
       ])
     : t('sessions.row.analysing');
 

@@ -4,6 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { useFontScale } from '@/hooks/useFontScale';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useUnits } from '@/hooks/useUnits';
 import { createStylesHook, spacing } from '@/theme';
 
 import { Button } from '../Button';
@@ -24,6 +25,7 @@ const PAGE_ROW_COUNT = 30;
 /** A table of metrics. When its columns do not fit, each row lists its values below its label. */
 export function DataTable({ columns, rows, footnote }: DataTableProps): ReactElement {
   const { t } = useTranslation();
+  const units = useUnits();
   const styles = useStyles();
   const windowSize = useWindowDimensions();
   const fontScale = useFontScale();
@@ -49,7 +51,7 @@ export function DataTable({ columns, rows, footnote }: DataTableProps): ReactEle
               </Text>
               {hasUnits && (
                 <Text variant="caption" color="secondaryText" align="right">
-                  {unit ? t(`metrics.units.${unit}.symbol`) : ' '}
+                  {unit ? units.getSymbol(unit) : ' '}
                 </Text>
               )}
             </View>

@@ -3,8 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useUnits } from '@/hooks/useUnits';
 import { MISSING_VALUE } from '@/i18n/format';
-import { appendUnit } from '@/i18n/formatUnits';
+import type { UnitFormatter } from '@/i18n/unitFormatter';
 import { createStylesHook, spacing } from '@/theme';
 
 import { Text } from '../Text';
@@ -18,21 +19,27 @@ interface DataTableRowProps {
   columnWidths: number[] | null;
 }
 
-function describeRow(row: TableRow, columns: TableColumn[], t: TFunction): string {
+function describeRow(
+  row: TableRow,
+  columns: TableColumn[],
+  t: TFunction,
+  units: UnitFormatter,
+): string {
   const spokenValues = columns.map(({ label, unit }, index) => {
     const value = row.values[index];
     if (value === MISSING_VALUE) return `${label} ${t('common.noValue')}`;
-    return unit ? `${label} ${value} ${t(`metrics.units.${unit}.name`)}` : `${label} ${value}`;
+    return unit ? `${label} ${value} ${units.getName(unit)}` : `${label} ${value}`;
   });
   return [row.label, row.detail, ...spokenValues].filter(Boolean).join(', ');
 }
 
 export function DataTableRow({ row, columns, columnWidths }: DataTableRowProps): ReactElement {
   const { t } = useTranslation();
+  const units = useUnits();
   const styles = useStyles();
   const { label, detail, values, onPress, isSelected } = row;
   const containerProps = {
-    'aria-label': describeRow(row, columns, t),
+    'aria-label': describeRow(row, columns, t, units),
     style: [styles.row, isSelected && styles.selected],
   };
 
@@ -63,7 +70,7 @@ export function DataTableRow({ row, columns, columnWidths }: DataTableRowProps):
               {column.label}
             </Text>
             <Text variant="number" align="right" style={styles.stackedValue}>
-              {appendUnit(values[index], column.unit, t)}
+              {units.appendSymbol(values[index], column.unit)}
             </Text>
           </View>
         ))}

@@ -1,4 +1,4 @@
-import type { Unit } from '@/i18n/formatUnits';
+import type { Unit } from '@luffline/protocol';
 
 export interface TableColumn {
   label: string;

@@ -1,8 +1,7 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { appendUnit } from '@/i18n/formatUnits';
+import { useUnits } from '@/hooks/useUnits';
 import { createStylesHook, spacing } from '@/theme';
 
 import { Text } from '../Text';
@@ -11,13 +10,13 @@ import type { Viewport } from './viewport';
 
 /** Sits at the bottom right, because Google's logo must stay visible at the bottom left. */
 export const ScaleBar = memo(function ScaleBar({ viewport }: { viewport: Viewport }): ReactElement {
-  const { t } = useTranslation();
+  const units = useUnits();
   const styles = useStyles();
-  const { distance, unit, width } = calculateScaleBarLength(viewport);
+  const { distance, unit, width } = calculateScaleBarLength(viewport, units);
   return (
     <View style={styles.container}>
       <Text variant="caption" color="secondaryText" maxFontSizeMultiplier={1.2}>
-        {appendUnit(String(distance), unit, t)}
+        {units.appendSymbol(String(distance), unit)}
       </Text>
       <View style={[styles.bar, { width }]} />
     </View>

@@ -5,6 +5,7 @@ import Svg, { Path, Rect } from 'react-native-svg';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useServices } from '@/hooks/useServices';
 import { useSetting } from '@/hooks/useSetting';
+import { useUnits } from '@/hooks/useUnits';
 import type { MapComponent } from '@/ports/map';
 import { useTheme } from '@/theme';
 
@@ -30,7 +31,8 @@ function PlainBackground({ viewport }: BackgroundProps): ReactElement {
   const { colors } = useTheme();
   const { width, height } = viewport;
   const origin = calculateTranslation(viewport);
-  const step = calculateScaleBarLength(viewport).width;
+  const units = useUnits();
+  const step = calculateScaleBarLength(viewport, units).width;
   const gridLines = [
     ...listGridOffsets(origin.x, width, step).map((x) => `M${x.toFixed(1)} 0V${height}`),
     ...listGridOffsets(origin.y, height, step).map((y) => `M0 ${y.toFixed(1)}H${width}`),

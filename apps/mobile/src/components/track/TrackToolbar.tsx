@@ -3,6 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
+import { useUnits } from '@/hooks/useUnits';
 import { createStylesHook, spacing, useTheme } from '@/theme';
 
 import { LineLegendEntry } from '../charts/ChartLegend';
@@ -22,11 +23,14 @@ const ZOOM_STEP_FACTOR = 2;
 /** In points at the default text size. With less room, the buttons wrap below the legend. */
 const MIN_LEGEND_WIDTH = 130;
 
-function GradientLegend({ metric, domain: [min, max] }: ColorScale): ReactElement {
+function GradientLegend({ metric, domain }: ColorScale): ReactElement {
   const { t } = useTranslation();
+  const units = useUnits();
   const { performanceRamp } = useTheme();
   const styles = useStyles();
-  const title = t(`charts.track.${metric}`);
+  const unit = metric === 'sog' ? 'speed' : 'percent';
+  const title = t(`charts.track.${metric}`, { unit: units.getSymbol(unit) });
+  const [min, max] = domain.map((value) => Number(units.formatValue(value, unit)));
   return (
     <View accessible aria-label={t('charts.track.legend', { metric: title, min, max })}>
       <LinearGradient colors={performanceRamp} start={[0, 0]} end={[1, 0]} style={styles.ramp} />

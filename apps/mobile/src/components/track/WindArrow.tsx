@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { formatBearing, formatNumber, joinDetails } from '@/i18n/format';
-import { appendUnit } from '@/i18n/formatUnits';
+import { useUnits } from '@/hooks/useUnits';
+import { joinDetails } from '@/i18n/format';
 import { createStylesHook, radii, spacing } from '@/theme';
 
 import { Icon } from '../Icon';
@@ -20,10 +20,11 @@ interface WindArrowProps {
 /** The arrow points the way that the wind blows. */
 export function WindArrow({ wind, upBearingDeg }: WindArrowProps): ReactElement {
   const { t } = useTranslation();
+  const units = useUnits();
   const styles = useStyles();
   const text = joinDetails([
-    appendUnit(formatBearing(wind.twdDeg), 'degrees', t),
-    wind.twsKn !== null && appendUnit(formatNumber(wind.twsKn), 'knots', t),
+    units.format(wind.twdDeg, 'bearing'),
+    wind.twsKn !== null && units.format(wind.twsKn, 'speed', 0),
     wind.source === 'estimated' && t('charts.track.estimated'),
   ]);
 

@@ -1,10 +1,12 @@
 import { METRES_PER_NM } from '@luffline/core';
 
+import type { UnitFormatter } from '@/i18n/unitFormatter';
+
 import type { Viewport } from './viewport';
 
 interface ScaleBarLength {
   distance: number;
-  unit: 'metres' | 'nauticalMiles';
+  unit: 'metres' | 'distance';
   /** In screen points. */
   width: number;
 }
@@ -18,10 +20,14 @@ function roundDownToStep(value: number): number {
 }
 
 /** Returns a round distance and its width at the middle of `viewport`. */
-export function calculateScaleBarLength({ projection, center, scale }: Viewport): ScaleBarLength {
+export function calculateScaleBarLength(
+  { projection, center, scale }: Viewport,
+  units: Pick<UnitFormatter, 'convert'>,
+): ScaleBarLength {
   const pointsPerMetre = scale * projection.getUnitsPerMetre(projection.unproject(center).lat);
-  const unit = pointsPerMetre * METRES_PER_NM <= MAX_WIDTH ? 'nauticalMiles' : 'metres';
-  const pointsPerUnit = unit === 'metres' ? pointsPerMetre : pointsPerMetre * METRES_PER_NM;
+  const pointsPerDistanceUnit = (pointsPerMetre * METRES_PER_NM) / units.convert(1, 'distance');
+  const unit = pointsPerDistanceUnit <= MAX_WIDTH ? 'distance' : 'metres';
+  const pointsPerUnit = unit === 'metres' ? pointsPerMetre : pointsPerDistanceUnit;
   const distance = roundDownToStep(MAX_WIDTH / pointsPerUnit);
   return { distance, unit, width: distance * pointsPerUnit };
 }

@@ -60,9 +60,9 @@ test.each([
   [1, 50, 'metres', 50],
   [0.3, 200, 'metres', 60],
   [0.06, 1000, 'metres', 60],
-  [0.02, 2, 'nauticalMiles', 74.08],
+  [0.02, 2, 'distance', 74.08],
 ])('at scale %d the scale bar shows %d %s', (scale, distance, unit, width) => {
-  expect(calculateScaleBarLength({ ...VIEWPORT, scale })).toEqual({
+  expect(calculateScaleBarLength({ ...VIEWPORT, scale }, { convert: (value) => value })).toEqual({
     distance,
     unit,
     width: expect.closeTo(width),

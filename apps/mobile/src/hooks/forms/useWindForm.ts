@@ -1,18 +1,36 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { twdDegSchema, twsKnSchema } from '@luffline/protocol';
+import { convertToStoredUnit, twdDegSchema, twsKnSchema } from '@luffline/protocol';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
-import { roundReading, type WindReading } from '@/services/weather/windReadings';
+import type { UnitFormatter } from '@/i18n/unitFormatter';
+import type { WindReading } from '@/services/weather/windReadings';
 
+import { useUnits } from '../useUnits';
 import { numberTextSchema } from './numberText';
 
-const windFormSchema = z.object({
-  twdDeg: numberTextSchema.pipe(twdDegSchema),
-  twsKn: numberTextSchema.pipe(twsKnSchema.nullable()),
-});
+/** The fields hold text in the sailor's units, and the output is in the stored units. */
+interface WindFormValues {
+  twdDeg: string;
+  twsKn: string;
+}
 
-type WindFormValues = z.input<typeof windFormSchema>;
+function createTwdSchema({ displayUnits }: UnitFormatter): z.ZodType<number, string> {
+  return numberTextSchema
+    .pipe(twdDegSchema)
+    .transform((value) => convertToStoredUnit(value, 'bearing', displayUnits));
+}
+
+function createWindFormSchema(units: UnitFormatter): z.ZodType<WindReading, WindFormValues> {
+  return z.object({
+    twdDeg: createTwdSchema(units),
+    twsKn: numberTextSchema
+      .transform((value) =>
+        typeof value === 'number' ? convertToStoredUnit(value, 'speed', units.displayUnits) : value,
+      )
+      .pipe(twsKnSchema.nullable()),
+  });
+}
 
 export interface WindForm extends Pick<
   UseFormReturn<WindFormValues, unknown, WindReading>,
@@ -27,23 +45,27 @@ export interface WindForm extends Pick<
   setReading(reading: WindReading): void;
 }
 
-function createWindFormValues(reading: WindReading | null): WindFormValues {
+function createWindFormValues(reading: WindReading | null, units: UnitFormatter): WindFormValues {
   if (!reading) return { twdDeg: '', twsKn: '' };
-  const { twdDeg, twsKn } = roundReading(reading);
-  return { twdDeg: String(twdDeg), twsKn: String(twsKn ?? '') };
+  return {
+    twdDeg: String(Number(units.formatValue(reading.twdDeg, 'bearing'))),
+    twsKn: reading.twsKn === null ? '' : String(Number(units.formatValue(reading.twsKn, 'speed'))),
+  };
 }
 
 /** A field that the sailor has not changed follows `storedReading`. */
 export function useWindForm(storedReading: WindReading | null): WindForm {
+  const units = useUnits();
+  const windFormSchema = createWindFormSchema(units);
   const { control, formState, handleSubmit, setValue } = useForm({
     resolver: zodResolver(windFormSchema),
-    values: createWindFormValues(storedReading),
+    values: createWindFormValues(storedReading, units),
     resetOptions: { keepDirtyValues: true },
   });
   const values = useWatch({ control });
 
   function setField(name: keyof WindFormValues, reading: WindReading): void {
-    setValue(name, createWindFormValues(reading)[name], {
+    setValue(name, createWindFormValues(reading, units)[name], {
       shouldDirty: true,
       shouldValidate: true,
     });
@@ -53,7 +75,7 @@ export function useWindForm(storedReading: WindReading | null): WindForm {
     control,
     handleSubmit,
     isDirty: Object.values(formState.dirtyFields).includes(true),
-    twdDeg: windFormSchema.shape.twdDeg.safeParse(values.twdDeg).data ?? null,
+    twdDeg: createTwdSchema(units).safeParse(values.twdDeg).data ?? null,
     reading: windFormSchema.safeParse(values).data ?? null,
     setDirection: (twdDeg) => setField('twdDeg', { twdDeg, twsKn: null }),
     setReading(reading) {

@@ -12,7 +12,7 @@ export const charts = {
     openFullScreen: 'Full screen',
     closeFullScreen: 'Close full screen',
     pctPolar: '% polar',
-    sog: 'Speed (kn)',
+    sog: 'Speed ({{unit}})',
     legend: 'Colour shows {{metric}}, from {{min}} to {{max}}',
     wind: 'Wind {{wind}}',
     estimated: 'Estimated',

@@ -69,6 +69,7 @@ export const polars = {
     emptyTitle: 'Nothing to draw yet',
     emptyMessage: 'Enter some target speeds, and their curves appear here.',
     wind: '{{twsKn}} kn of wind',
+    ring: '{{speedKn}}\u00A0kn',
     lighter: 'Lighter wind',
     stronger: 'Stronger wind',
     legend: 'Dots mark best VMG. Dashed lines are estimated.',

@@ -1,8 +1,8 @@
 export const progress = {
   sailCount_one: '{{count}} sail',
   sailCount_other: '{{count}} sails',
-  band: '{{minKn}}–{{maxKn}}',
-  highestBand: '{{minKn}}+',
+  band: '{{min}}–{{max}}',
+  highestBand: '{{min}}+',
   chooseBoat: 'Show progress for',
   latest: 'Latest',
   best: 'Best',
@@ -18,7 +18,7 @@ export const progress = {
     '{{count}} sails have no wind speed, so they are in no wind band. The latest is “{{name}}”.',
   bands: {
     title: 'In {{band}} of wind',
-    selector: 'Wind band in knots',
+    selector: 'Wind band in {{unit}}',
     description: '{{metric}} over time in {{band}}. Latest {{latest}}, best {{best}}.',
     eachSail: 'Each sail',
     none: 'No sails in {{band}} yet.',

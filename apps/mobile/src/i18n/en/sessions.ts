@@ -12,10 +12,9 @@ export const sessions = {
     message: 'Try a word from a session’s name, boat, result or notes.',
   },
   row: {
-    distance: '{{distance}}\u00A0nm',
-    windDirection: '{{twd}}°',
-    wind: '{{twd}}°\u00A0{{tws}}\u00A0kn',
-    estimatedWind: '{{twd}}°\u00A0estimated',
+    windDirection: '{{twd}}',
+    wind: '{{twd}}\u00A0{{tws}}',
+    estimatedWind: '{{twd}}\u00A0estimated',
     analysing: 'Waiting for analysis',
   },
   processing: 'Analysing sail {{number}} of {{total}}',

@@ -7,6 +7,15 @@ export const settings = {
     redNight: { label: 'Red night', hint: 'Keeps your night vision' },
     system: { label: 'Match the phone', hint: 'Day or Night, as the phone is set' },
   },
+  units: {
+    title: 'Units',
+    speed: 'Speed',
+    distance: 'Distance',
+    bearings: 'Bearings',
+    degreesTrue: 'True',
+    degreesMagnetic: 'Magnetic',
+    note: 'A magnetic bearing is marked °M, and needs a GPS position first. Short distances stay in metres. Polars and the watch stay in knots.',
+  },
   display: 'Display',
   keepAwake: {
     label: 'Keep the screen on',

@@ -51,7 +51,7 @@ export const start = {
     notPinged: 'Not pinged',
     needsPings: 'Ping both ends',
     needsWind: 'Set wind',
-    wind: 'Wind {{twdDeg}}°',
+    wind: 'Wind {{twd}}',
     downwindStart: 'Downwind start',
     clear: { label: 'Hold to clear line', hint: 'Press and hold to forget both ends.' },
     drawing: 'The start line, with your boat and the wind',

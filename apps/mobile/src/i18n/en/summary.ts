@@ -1,7 +1,7 @@
 export const summary = {
   estimated: 'Estimated',
   turns: { label: 'Turns', name: 'Tacks and gybes' },
-  mapDescription: 'Map of a {{distance}} nautical mile track',
+  mapDescription: 'Map of a track of {{distance}} {{unit}}',
   tabs: {
     speed: 'Speed/VMG',
     manoeuvres: 'Manoeuvres',
@@ -55,7 +55,7 @@ export const summary = {
     deleted: 'Session moved to Recently deleted.',
   },
   windPrompt: {
-    estimatedTitle: 'Estimated wind: {{twd}}°',
+    estimatedTitle: 'Estimated wind: {{twd}}',
     estimatedMessage: 'Worked out from your tacks. Does it look right?',
     confirm: 'Confirm',
     missingTitle: 'Where was the wind from?',
@@ -94,7 +94,7 @@ export const summary = {
   },
   speed: {
     title: 'Speed',
-    description: 'Speed over time. Average {{average}} knots, top {{top}} knots.',
+    description: 'Speed over time. Average {{average}} {{unit}}, top {{top}} {{unit}}.',
     byPointOfSail: 'By point of sail',
     steadyOnly: 'Steady sailing only, without tacks and gybes.',
     targets: 'Polar targets',
@@ -153,9 +153,9 @@ export const summary = {
     next: 'Next manoeuvre',
     trace: 'Speed through the turn',
     traceDescription:
-      'Speed from 10 seconds before the turn to 30 seconds after. Entry {{entry}} knots, lowest {{lowest}} knots.',
+      'Speed from 10 seconds before the turn to 30 seconds after. Entry {{entry}} {{unit}}, lowest {{lowest}} {{unit}}.',
     offset: 'Time from the turn',
-    entryLine: 'Entry {{speed}} kn',
+    entryLine: 'Entry {{speed}}',
     recovered: 'Back to 90% of entry',
     distanceLost: 'Distance lost',
     distanceGained: 'Distance gained',
@@ -169,7 +169,7 @@ export const summary = {
     left: '{{value}}°L',
     right: '{{value}}°R',
     description:
-      'Estimated wind shifts over time, from {{left}} degrees left to {{right}} degrees right of {{mean}} degrees.',
+      'Estimated wind shifts over time, from {{left}} degrees left to {{right}} degrees right of {{mean}}.',
     mean: 'Mean',
     meanName: 'Mean wind direction',
     liftedName: 'Upwind time on the lifted tack',

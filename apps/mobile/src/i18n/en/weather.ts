@@ -9,12 +9,16 @@ export const weather = {
     estimated: 'Estimated from your track',
   },
   fields: {
-    twd: { label: 'TWD (°)', hint: 'Where it blows from, true' },
-    tws: { label: 'TWS (kn)', hint: 'Optional. Gives % polar' },
+    twd: {
+      label: 'TWD ({{unit}})',
+      hint: 'Where it blows from, true',
+    },
+    magneticHint: 'Where it blows from, magnetic',
+    tws: { label: 'TWS ({{unit}})', hint: 'Optional. Gives % polar' },
   },
   dial: {
     cardinalPoints: ['N', 'E', 'S', 'W'],
-    description: 'Compass showing the wind from {{twd}} degrees',
+    description: 'Compass showing the wind from {{twd}}',
     empty: 'Compass with no wind set',
   },
   entry: {
@@ -35,7 +39,7 @@ export const weather = {
         note: 'A new direction replaces your entries in the wind log, and a new speed applies to them all. To change only one, tap it there.',
       },
     },
-    useEstimate: 'Use the track’s estimate, {{twd}}°',
+    useEstimate: 'Use the track’s estimate, {{twd}}',
   },
   fetch: {
     action: 'Fetch Automatically',
@@ -117,7 +121,7 @@ export const weather = {
       ground: 'Over the ground',
       water: 'Through the water',
       arrows: 'Drift in {{minutes}} min',
-      legArrow: 'Drift {{distanceM}} m to {{direction}}°',
+      legArrow: 'Drift {{distanceM}} m to {{direction}}',
       moved: 'Drift',
       currentGain: 'Current gain',
       shiftGain: 'Shift gain',

@@ -1,11 +1,12 @@
 import { mapPair, summarizeManoeuvres, type ManoeuvreStatistics, type Pair } from '@luffline/core';
+import type { Unit } from '@luffline/protocol';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MANOEUVRE_ICONS } from '@/components/manoeuvreIcons';
+import { useUnits } from '@/hooks/useUnits';
 import { formatNumber } from '@/i18n/format';
 import { formatRecovery } from '@/i18n/formatManoeuvre';
-import { appendUnit, type Unit } from '@/i18n/formatUnits';
 import type { Comparison } from '@/services/debrief/comparison';
 
 import { SideBySideCard } from './SideBySideCard';
@@ -26,6 +27,7 @@ const MANOEUVRE_TYPES = ['tack', 'gybe'] as const;
 /** One table for each type of manoeuvre that either sail has. */
 export function ManoeuvreCards({ analyses, names }: ManoeuvreCardsProps): ReactElement[] {
   const { t } = useTranslation();
+  const units = useUnits();
   const summaries = mapPair(analyses, ({ report }) => summarizeManoeuvres(report.manoeuvres));
   const types = MANOEUVRE_TYPES.filter((type) =>
     summaries.some((summary) => summary[type].both.count > 0),
@@ -52,7 +54,7 @@ export function ManoeuvreCards({ analyses, names }: ManoeuvreCardsProps): ReactE
       rows={statistics.map(({ field, label, unit, formatValue = formatNumber }) => ({
         label,
         values: mapPair(summaries, (summary) =>
-          appendUnit(formatValue(summary[type].both[field]), unit, t),
+          units.appendSymbol(formatValue(summary[type].both[field]), unit),
         ),
       }))}
     />

@@ -36,7 +36,7 @@ export function SpeedByTwaCard({ analyses, names }: SpeedByTwaCardProps): ReactE
             points: curve.map(({ twaDeg, sogKn }) => ({ x: twaDeg, y: sogKn })),
           }))}
           xAxis={{ label: t('metrics.twa.name'), unit: 'degrees' }}
-          yAxis={{ label: t('metrics.sog.label'), unit: 'knots', decimalCount: 1 }}
+          yAxis={{ label: t('metrics.sog.label'), unit: 'speed', decimalCount: 1 }}
         />
       )}
       <Text variant="caption" color="secondaryText">

@@ -3,6 +3,8 @@ import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useUnits } from '@/hooks/useUnits';
+import type { UnitFormatter } from '@/i18n/unitFormatter';
 import type { Comparison } from '@/services/debrief/comparison';
 import { formatMetricWithUnit } from '@/widgets/formatMetric';
 import type { MetricKey } from '@/widgets/metrics';
@@ -13,13 +15,14 @@ interface TotalsCardProps extends Pick<Comparison, 'analyses' | 'winds'> {
   names: Pair<string>;
 }
 
-function formatWindDirection(wind: SessionWind | null, t: TFunction): string {
-  const text = formatMetricWithUnit('twd', wind?.twdDeg ?? null, t);
+function formatWindDirection(wind: SessionWind | null, t: TFunction, units: UnitFormatter): string {
+  const text = formatMetricWithUnit('twd', wind?.twdDeg ?? null, t, units);
   return wind?.source === 'estimated' ? `${text}*` : text;
 }
 
 export function TotalsCard({ analyses, winds, names }: TotalsCardProps): ReactElement {
   const { t } = useTranslation();
+  const units = useUnits();
 
   function createRow(
     metric: MetricKey,
@@ -27,7 +30,7 @@ export function TotalsCard({ analyses, winds, names }: TotalsCardProps): ReactEl
     label: string = t(`metrics.${metric}.name`),
   ): SideBySideRow {
     const values = mapPair(analyses, ({ report }) =>
-      formatMetricWithUnit(metric, getValue(report), t),
+      formatMetricWithUnit(metric, getValue(report), t, units),
     );
     return { label, values };
   }
@@ -35,11 +38,11 @@ export function TotalsCard({ analyses, winds, names }: TotalsCardProps): ReactEl
   const rows = [
     {
       label: t('metrics.twd.name'),
-      values: mapPair(winds, (wind) => formatWindDirection(wind, t)),
+      values: mapPair(winds, (wind) => formatWindDirection(wind, t, units)),
     },
     {
       label: t('metrics.tws.name'),
-      values: mapPair(winds, (wind) => formatMetricWithUnit('tws', wind?.twsKn ?? null, t)),
+      values: mapPair(winds, (wind) => formatMetricWithUnit('tws', wind?.twsKn ?? null, t, units)),
     },
     createRow('duration', ({ totals }) => totals.durationS),
     createRow('distance', ({ totals }) => totals.distanceNm),

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { Touchable } from '@/components/Touchable';
 import { useLiveState } from '@/hooks/useRecording';
+import { useUnits } from '@/hooks/useUnits';
 
 import { FittedCell } from './FittedCell';
 import { selectLiveReading, type LiveMetricKey, type Prerequisite } from './liveMetrics';
@@ -16,8 +17,9 @@ interface LiveCellProps {
 /** Subscribes to its own text. While a prerequisite is missing, a press opens its input. */
 export function LiveCell({ metric, onPrerequisitePress }: LiveCellProps): ReactElement {
   const { t } = useTranslation();
+  const units = useUnits();
   const { missingPrerequisite, ...reading } = useLiveState((state) =>
-    selectLiveReading(metric, state, t),
+    selectLiveReading(metric, state, t, units),
   );
 
   if (!missingPrerequisite) return <FittedCell {...reading} />;

@@ -13,6 +13,7 @@ import { useWindForm } from '@/hooks/forms/useWindForm';
 import { useAction } from '@/hooks/useAction';
 import { useLiveState } from '@/hooks/useRecording';
 import { useServices } from '@/hooks/useServices';
+import { useUnits } from '@/hooks/useUnits';
 import { useStoredWind, useUndoableWindEdit } from '@/hooks/useWind';
 import { formatTime, joinDetails } from '@/i18n/format';
 import { spacing } from '@/theme';
@@ -40,7 +41,7 @@ function MeasurementButton({
   twdDeg,
   onPress,
 }: MeasurementButtonProps): ReactElement {
-  const { t } = useTranslation();
+  const units = useUnits();
   return (
     <View style={styles.measurement}>
       <Button
@@ -49,7 +50,7 @@ function MeasurementButton({
         icon={icon}
         label={joinDetails([
           label,
-          twdDeg !== null && formatWindReading({ twdDeg, twsKn: null }, t),
+          twdDeg !== null && formatWindReading({ twdDeg, twsKn: null }, units),
         ])}
         isDisabled={twdDeg === null}
         onPress={() => twdDeg !== null && onPress(twdDeg)}
@@ -69,6 +70,7 @@ interface MarkWindSheetProps {
 /** Adds an observed wind to a recording: from the last tack, head to wind, or typed. */
 export function MarkWindSheet({ sessionId, onClose }: MarkWindSheetProps): ReactElement {
   const { t } = useTranslation();
+  const units = useUnits();
   const { wind } = useServices().weather;
   const { reading: storedReading } = useStoredWind(sessionId);
   // The speed starts blank, so that a mark does not repeat an old speed as a new observation.
@@ -82,7 +84,7 @@ export function MarkWindSheet({ sessionId, onClose }: MarkWindSheetProps): React
 
   const markAction = useAction(
     form.handleSubmit((reading) => {
-      const message = t('weather.mark.marked', { wind: formatWindReading(reading, t) });
+      const message = t('weather.mark.marked', { wind: formatWindReading(reading, units) });
       runEdit(message, () => wind.markWind(sessionId, reading));
       onClose();
     }),

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useRecorderState } from '@/hooks/useRecording';
+import { useUnits } from '@/hooks/useUnits';
 import { formatMetric } from '@/widgets/formatMetric';
 
 import { FittedCell } from './FittedCell';
@@ -10,8 +11,9 @@ const RECORDER_FIELDS = { duration: 'elapsedS', distance: 'distanceNm' } as cons
 
 export function RecorderCell({ metric }: { metric: keyof typeof RECORDER_FIELDS }): ReactElement {
   const { t } = useTranslation();
+  const units = useUnits();
   const reading = useRecorderState((state) =>
-    formatMetric(metric, state[RECORDER_FIELDS[metric]], t),
+    formatMetric(metric, state[RECORDER_FIELDS[metric]], t, units),
   );
   return <FittedCell {...reading} />;
 }

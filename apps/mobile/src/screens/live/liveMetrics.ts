@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 
+import type { UnitFormatter } from '@/i18n/unitFormatter';
 import type { LiveState } from '@/store/liveStore';
 import { formatMetric } from '@/widgets/formatMetric';
 import type { MetricKey } from '@/widgets/metrics';
@@ -59,9 +60,10 @@ export function selectLiveReading(
   metric: LiveMetricKey,
   state: LiveState,
   t: TFunction,
+  units: UnitFormatter,
 ): LiveReading {
   const { selectValue, staleFlag, prerequisites }: LiveMetricDefinition = LIVE_METRICS[metric];
-  const reading = formatMetric(metric, selectValue(state), t);
+  const reading = formatMetric(metric, selectValue(state), t, units);
   return {
     ...reading,
     note: metric === 'pctPolar' && state.isTargetEstimated ? t('live.estimated') : reading.note,

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { LineChart } from '@/components/charts/LineChart';
 import type { ChartMarker } from '@/components/charts/types';
-import { formatNumber } from '@/i18n/format';
+import { useUnits } from '@/hooks/useUnits';
 import { useTheme } from '@/theme';
 
 interface SpeedTraceChartProps {
@@ -19,10 +19,11 @@ const AXIS_PADDING_FACTOR = 1.2;
 
 export function SpeedTraceChart({ manoeuvre, samples }: SpeedTraceChartProps): ReactElement {
   const { t } = useTranslation();
+  const units = useUnits();
   const { colors } = useTheme();
   const { entrySpeedKn, minSpeedKn, recoveryS } = manoeuvre;
   const label = t('metrics.sog.label');
-  const entry = formatNumber(entrySpeedKn, 1);
+  const entry = units.formatValue(entrySpeedKn, 'speed');
   const trace = createSpeedTrace(samples, manoeuvre.t, ...TRACE_WINDOW_S);
   const points = trace.map(({ offsetS, sogKn }) => ({ x: offsetS, y: sogKn }));
   // The axis starts at zero, so that the depth of the dip is the share of speed that was lost.
@@ -38,16 +39,17 @@ export function SpeedTraceChart({ manoeuvre, samples }: SpeedTraceChartProps): R
     <LineChart
       description={t('summary.manoeuvre.traceDescription', {
         entry,
-        lowest: formatNumber(minSpeedKn, 1),
+        lowest: units.formatValue(minSpeedKn, 'speed'),
+        unit: units.getName('speed'),
       })}
       series={[{ label, points }]}
       xAxis={{ label: t('summary.manoeuvre.offset'), unit: 'seconds', domain: TRACE_WINDOW_S }}
-      yAxis={{ label, unit: 'knots', decimalCount: 1, domain: [0, maxSpeedKn] }}
+      yAxis={{ label, unit: 'speed', decimalCount: 1, domain: [0, maxSpeedKn] }}
       referenceLines={[
         {
           axis: 'y',
           value: entrySpeedKn,
-          label: t('summary.manoeuvre.entryLine', { speed: entry }),
+          label: t('summary.manoeuvre.entryLine', { speed: units.format(entrySpeedKn, 'speed') }),
         },
         { axis: 'x', value: 0, label: t(`common.manoeuvre.${manoeuvre.type}`) },
       ]}

@@ -6,7 +6,9 @@ import { LineChart } from '@/components/charts/LineChart';
 import type { ChartSeries } from '@/components/charts/types';
 import { Grid } from '@/components/Grid';
 import { Text } from '@/components/Text';
-import { formatNumber, formatSignedNumber } from '@/i18n/format';
+import { useUnits } from '@/hooks/useUnits';
+import { formatSignedNumber } from '@/i18n/format';
+import { formatMetricValue } from '@/widgets/formatMetric';
 import { METRICS } from '@/widgets/metrics';
 import { ReadingCell } from '@/widgets/ReadingCell';
 
@@ -15,12 +17,15 @@ import { formatBandName } from './formatProgress';
 /** The metrics and chart of a band that has at least one result. */
 export function BandChart({ band, metric, results, best, trend }: BandProgress): ReactElement {
   const { t } = useTranslation();
+  const units = useUnits();
   const { unit, decimalCount } = METRICS[metric];
   const metricName = t(`metrics.${metric}.name`);
   const points = results.map(({ session, value }) => ({ x: session.startedAt, y: value }));
   const latestPoint = points[points.length - 1];
-  const latestText = formatNumber(latestPoint.y, decimalCount);
-  const bestText = formatNumber(best?.value, decimalCount);
+  const latestText = formatMetricValue(metric, latestPoint.y, units);
+  const bestText = formatMetricValue(metric, best?.value ?? null, units);
+  const change =
+    trend && Number(formatMetricValue(metric, trend.endValue - trend.startValue, units));
 
   const series: ChartSeries[] = [{ label: t('progress.bands.eachSail'), points, hasDots: true }];
   if (trend) {
@@ -39,13 +44,13 @@ export function BandChart({ band, metric, results, best, trend }: BandProgress):
         <ReadingCell
           label={t('progress.trend')}
           unit={unit}
-          text={trend && formatSignedNumber(trend.endValue - trend.startValue, decimalCount)}
+          text={trend && formatSignedNumber(change, decimalCount)}
         />
       </Grid>
       <LineChart
         description={t('progress.bands.description', {
           metric: metricName,
-          band: formatBandName(band, t),
+          band: formatBandName(band, t, units),
           latest: latestText,
           best: bestText,
         })}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/Card';
 import { DataTable } from '@/components/table/DataTable';
 import type { TableRow } from '@/components/table/types';
+import { useUnits } from '@/hooks/useUnits';
 import { formatTime, joinDetails } from '@/i18n/format';
 import { formatMetricWithUnit } from '@/widgets/formatMetric';
 
@@ -13,17 +14,18 @@ import { formatBandName } from './formatProgress';
 
 export function BestInConditionCard({ bands }: { bands: BandProgress[] }): ReactElement {
   const { t } = useTranslation();
+  const units = useUnits();
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const selectedBand = selectedIndex === null ? null : bands[selectedIndex];
 
   const rows = bands.map(({ band, metric, results, best }, index): TableRow => ({
     key: index,
-    label: formatBandName(band, t),
+    label: formatBandName(band, t, units),
     detail: best
       ? joinDetails([best.session.name, formatTime(best.session.startedAt, 'shortDate')])
       : t('progress.records.none'),
     values: [best, results.at(-1)].map((result) =>
-      formatMetricWithUnit(metric, result?.value ?? null, t),
+      formatMetricWithUnit(metric, result?.value ?? null, t, units),
     ),
     onPress: best ? () => setSelectedIndex(index) : undefined,
   }));

@@ -9,6 +9,7 @@ import { Card } from '@/components/Card';
 import { SessionRow } from '@/components/sessions/SessionRow';
 import { Sheet } from '@/components/Sheet';
 import { useSession } from '@/hooks/useSession';
+import { useUnits } from '@/hooks/useUnits';
 
 import { formatBandName } from './formatProgress';
 
@@ -20,6 +21,7 @@ interface BestSessionSheetProps extends BandProgress {
 export function BestSessionSheet(props: BestSessionSheetProps): ReactElement {
   const { band, results, best, previousBest, onClose } = props;
   const { t } = useTranslation();
+  const units = useUnits();
   const bestSession = useSession(best.session.id);
   const latestResult = results[results.length - 1];
   const isLatestBest = latestResult === best;
@@ -31,7 +33,7 @@ export function BestSessionSheet(props: BestSessionSheetProps): ReactElement {
 
   return (
     <Sheet
-      title={t('progress.records.sheetTitle', { band: formatBandName(band, t) })}
+      title={t('progress.records.sheetTitle', { band: formatBandName(band, t, units) })}
       onClose={onClose}
     >
       {isLatestBest && previousBest && (

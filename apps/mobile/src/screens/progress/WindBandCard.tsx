@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/Card';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { Text } from '@/components/Text';
+import { useUnits } from '@/hooks/useUnits';
 
 import { BandChart } from './BandChart';
 import { formatBandName, formatBandRange } from './formatProgress';
@@ -12,19 +13,20 @@ import { formatBandName, formatBandRange } from './formatProgress';
 /** Opens on the band that has the most sessions. */
 export function WindBandCard({ bands }: { bands: BandProgress[] }): ReactElement {
   const { t } = useTranslation();
+  const units = useUnits();
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const resultCounts = bands.map(({ results }) => results.length);
   const bandIndex = selectedIndex ?? resultCounts.indexOf(Math.max(...resultCounts));
   const selectedBand = bands[bandIndex];
-  const bandName = formatBandName(selectedBand.band, t);
+  const bandName = formatBandName(selectedBand.band, t, units);
 
   return (
     <>
       <SegmentedControl
-        label={t('progress.bands.selector')}
+        label={t('progress.bands.selector', { unit: units.getName('speed') })}
         options={bands.map(({ band }, index) => ({
           value: index,
-          label: formatBandRange(band, t),
+          label: formatBandRange(band, t, units),
         }))}
         value={bandIndex}
         onChange={setSelectedIndex}

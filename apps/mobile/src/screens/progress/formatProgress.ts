@@ -2,16 +2,23 @@ import type { Venue, WindBand } from '@luffline/core';
 import type { TFunction } from 'i18next';
 
 import { formatNumber, joinDetails } from '@/i18n/format';
-import { appendUnit } from '@/i18n/formatUnits';
+import type { UnitFormatter } from '@/i18n/unitFormatter';
 
 /** Returns text such as "6–10". */
-export function formatBandRange({ minKn, maxKn }: WindBand, t: TFunction): string {
-  return t(maxKn === null ? 'progress.highestBand' : 'progress.band', { minKn, maxKn });
+export function formatBandRange(
+  { minKn, maxKn }: WindBand,
+  t: TFunction,
+  units: UnitFormatter,
+): string {
+  return t(maxKn === null ? 'progress.highestBand' : 'progress.band', {
+    min: units.formatValue(minKn, 'speed', 0),
+    max: units.formatValue(maxKn, 'speed', 0),
+  });
 }
 
 /** Returns text such as "6–10 kn". */
-export function formatBandName(band: WindBand, t: TFunction): string {
-  return appendUnit(formatBandRange(band, t), 'knots', t);
+export function formatBandName(band: WindBand, t: TFunction, units: UnitFormatter): string {
+  return units.appendSymbol(formatBandRange(band, t, units), 'speed');
 }
 
 /** A venue is named by its position, because the app does no geocoding. */

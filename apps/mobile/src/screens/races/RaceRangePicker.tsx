@@ -56,7 +56,7 @@ export function RaceRangePicker({
     () => ({
       series: [{ label: t('metrics.sog.label'), points }],
       xAxis: 'time',
-      yAxis: { label: t('metrics.sog.label'), unit: 'knots' },
+      yAxis: { label: t('metrics.sog.label'), unit: 'speed' },
       referenceLines: [{ axis: 'x', value: otherT, label: t(`races.editor.${otherBoundary}`) }],
     }),
     [t, points, otherBoundary, otherT],

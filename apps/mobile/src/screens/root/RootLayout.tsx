@@ -9,6 +9,7 @@ import { useSetting } from '@/hooks/useSetting';
 import { useTheme, type Theme } from '@/theme';
 
 import { AccountPrompts } from '../account/AccountPrompts';
+import { UnitsProvider } from './UnitsProvider';
 
 const REGULAR_FONT = { fontFamily: 'System', fontWeight: '400' } as const;
 const BOLD_FONT = { fontFamily: 'System', fontWeight: '600' } as const;
@@ -48,6 +49,13 @@ function createNavigationTheme({ isDark, colors }: Theme): NavigationTheme {
   };
 }
 
+/** `first` is the first session of a comparison. */
+function findSessionId(
+  routeParams: { sessionId?: string; first?: string } = {},
+): string | undefined {
+  return routeParams.sessionId ?? routeParams.first;
+}
+
 export function RootLayout(): ReactElement {
   const { t } = useTranslation();
   const theme = useTheme();
@@ -58,6 +66,9 @@ export function RootLayout(): ReactElement {
       <ThemeProvider value={createNavigationTheme(theme)}>
         <StatusBar style={theme.isDark ? 'light' : 'dark'} />
         <Stack
+          screenLayout={({ route, children }) => (
+            <UnitsProvider sessionId={findSessionId(route.params)}>{children}</UnitsProvider>
+          )}
           screenOptions={{
             // The default is the route's file name, which iOS shows in the Back button's menu.
             title: t('common.appName'),

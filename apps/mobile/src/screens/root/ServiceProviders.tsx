@@ -7,6 +7,8 @@ import { ServicesContext } from '@/hooks/useServices';
 import type { Services } from '@/services/launchServices';
 import { ThemeContext, THEMES } from '@/theme';
 
+import { UnitsProvider } from './UnitsProvider';
+
 interface ServiceProvidersProps {
   services: Services;
   children: ReactNode;
@@ -20,7 +22,9 @@ export function ServiceProviders({ services, children }: ServiceProvidersProps):
   return (
     <ServicesContext value={services}>
       <I18nextProvider i18n={services.i18n}>
-        <ThemeContext value={theme}>{children}</ThemeContext>
+        <ThemeContext value={theme}>
+          <UnitsProvider>{children}</UnitsProvider>
+        </ThemeContext>
       </I18nextProvider>
     </ServicesContext>
   );

@@ -9,6 +9,8 @@ import { useAction } from '@/hooks/useAction';
 import { useServices } from '@/hooks/useServices';
 import { useSetting } from '@/hooks/useSetting';
 
+import { UnitsCard } from './UnitsCard';
+
 const THEME_OPTIONS = ['day', 'night', 'redNight', 'system'] as const;
 
 export function SettingsScreen(): ReactElement {
@@ -32,6 +34,7 @@ export function SettingsScreen(): ReactElement {
           />
         ))}
       </Card>
+      <UnitsCard />
       <Card icon="phone-portrait-outline" title={t('settings.display')}>
         <SwitchRow
           label={t('settings.keepAwake.label')}

@@ -12,7 +12,7 @@ import { Text } from '@/components/Text';
 import { useForegroundGps } from '@/hooks/useForegroundGps';
 import { useLiveState } from '@/hooks/useRecording';
 import { useServices } from '@/hooks/useServices';
-import { formatBearing } from '@/i18n/format';
+import { useUnits } from '@/hooks/useUnits';
 import { createStartLine, selectCurrentPings } from '@/services/start/currentPings';
 
 import { LineReadings } from './LineReadings';
@@ -21,6 +21,7 @@ import { ToggleButton } from './ToggleButton';
 
 export function LinePanel(): ReactElement {
   const { t } = useTranslation();
+  const units = useUnits();
   const { ports, start } = useServices();
   const pings = selectCurrentPings(useStore(start.line.store), ports.clock.getTimeMs());
   const line = createStartLine(pings);
@@ -45,7 +46,7 @@ export function LinePanel(): ReactElement {
           label={
             twdDeg === null
               ? t('start.line.needsWind')
-              : t('start.line.wind', { twdDeg: formatBearing(twdDeg) })
+              : t('start.line.wind', { twd: units.format(twdDeg, 'bearing') })
           }
           onPress={() => router.navigate('/wind')}
         />

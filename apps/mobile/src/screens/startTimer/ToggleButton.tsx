@@ -14,7 +14,7 @@ interface ToggleButtonProps {
   onChange(value: boolean): void;
 }
 
-/** A switch in the shape of an `large` button, which is filled while `value` is true. */
+/** A switch in the shape of a `large` button, which is filled while `value` is true. */
 export function ToggleButton({
   label,
   accessibilityLabel = label,

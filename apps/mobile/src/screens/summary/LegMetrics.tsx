@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
+import { useUnits } from '@/hooks/useUnits';
 import { formatLegName } from '@/i18n/formatLeg';
 import { spacing } from '@/theme';
 import { CellGrid } from '@/widgets/CellGrid';
@@ -56,10 +57,11 @@ function LegStepper({ leg, legs }: LegMetricsProps): ReactElement {
 
 export function LegMetrics({ leg, legs }: LegMetricsProps): ReactElement {
   const { t } = useTranslation();
+  const units = useUnits();
 
   function formatTarget(metric: TargetMetric, value: number | null): string | undefined {
     if (value === null) return undefined;
-    return t(`summary.legs.${metric}`, { value: formatMetricValue(metric, value) });
+    return t(`summary.legs.${metric}`, { value: formatMetricValue(metric, value, units) });
   }
 
   return (
@@ -70,15 +72,15 @@ export function LegMetrics({ leg, legs }: LegMetricsProps): ReactElement {
         <MetricCell metric="distance" value={leg.distanceNm} />
         <MetricCell metric="pctPolar" value={leg.avgPctPolar} />
         <ReadingCell
-          {...formatMetric('sog', leg.avgSog, t)}
+          {...formatMetric('sog', leg.avgSog, t, units)}
           note={formatTarget('targetSpeed', leg.targetSpeedKn)}
         />
         <ReadingCell
-          {...formatMetric('twa', leg.avgTwaDeg, t)}
+          {...formatMetric('twa', leg.avgTwaDeg, t, units)}
           note={formatTarget('targetTwa', leg.targetTwaDeg)}
         />
         <ReadingCell
-          {...formatMetric('vmg', getMeanVmgKn(leg, leg.type), t)}
+          {...formatMetric('vmg', getMeanVmgKn(leg, leg.type), t, units)}
           note={formatTarget('pctTargetVmg', leg.pctTargetVmg)}
         />
       </CellGrid>

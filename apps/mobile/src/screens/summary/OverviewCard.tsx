@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { TrackView } from '@/components/track/TrackView';
-import { formatNumber } from '@/i18n/format';
+import { useUnits } from '@/hooks/useUnits';
 import { createStylesHook, spacing } from '@/theme';
 import { CellGrid } from '@/widgets/CellGrid';
 import { MetricCell } from '@/widgets/MetricCell';
@@ -51,6 +51,7 @@ export function OverviewCard({
   selectedLeg,
 }: OverviewCardProps): ReactElement {
   const { t } = useTranslation();
+  const units = useUnits();
   const styles = useStyles();
   const { vertices, totals, wind, manoeuvres } = report;
   const tracks = useMemo(() => [{ vertices }], [vertices]);
@@ -62,7 +63,10 @@ export function OverviewCard({
   return (
     <Card variant="flush">
       <TrackView
-        description={t('summary.mapDescription', { distance: formatNumber(totals.distanceNm, 1) })}
+        description={t('summary.mapDescription', {
+          distance: units.formatValue(totals.distanceNm, 'distance'),
+          unit: units.getName('distance'),
+        })}
         tracks={tracks}
         wind={wind}
         manoeuvres={manoeuvres}

@@ -6,7 +6,7 @@ import { Button } from '@/components/Button';
 import { Grid } from '@/components/Grid';
 import { useAction } from '@/hooks/useAction';
 import { useServices } from '@/hooks/useServices';
-import { formatBearing } from '@/i18n/format';
+import { useUnits } from '@/hooks/useUnits';
 
 import { openWindEntry } from '../navigation';
 import type { SummaryTabProps } from './types';
@@ -17,6 +17,7 @@ export function WindPrompt({
   report: { wind },
 }: Omit<SummaryTabProps, 'race'>): ReactElement | null {
   const { t } = useTranslation();
+  const units = useUnits();
   const { weather } = useServices();
   const editWind = (): void => openWindEntry(session.id);
   const confirmAction = useAction((twdDeg: number) =>
@@ -39,7 +40,7 @@ export function WindPrompt({
   return (
     <Banner
       tone="info"
-      title={t('summary.windPrompt.estimatedTitle', { twd: formatBearing(wind.twdDeg) })}
+      title={t('summary.windPrompt.estimatedTitle', { twd: units.format(wind.twdDeg, 'bearing') })}
       message={t('summary.windPrompt.estimatedMessage')}
     >
       <Grid columnCount={2}>

@@ -2,6 +2,7 @@ import type { PointOfSail, SailingStatistics } from '@luffline/core';
 import type { TFunction } from 'i18next';
 
 import type { TableColumn } from '@/components/table/types';
+import type { UnitFormatter } from '@/i18n/unitFormatter';
 import { formatMetricValue } from '@/widgets/formatMetric';
 import { METRICS, type MetricKey } from '@/widgets/metrics';
 
@@ -13,8 +14,11 @@ export function createMetricColumns(metrics: MetricKey[], t: TFunction): TableCo
 }
 
 /** An asterisk marks a percentage of an estimated target. */
-function formatPctPolar({ avgPctPolar, isTargetEstimated }: SailingStatistics): string {
-  const text = formatMetricValue('pctPolar', avgPctPolar);
+function formatPctPolar(
+  { avgPctPolar, isTargetEstimated }: SailingStatistics,
+  units: UnitFormatter,
+): string {
+  const text = formatMetricValue('pctPolar', avgPctPolar, units);
   return isTargetEstimated ? `${text}*` : text;
 }
 
@@ -23,13 +27,17 @@ export function getMeanVmgKn(statistics: SailingStatistics, type: PointOfSail): 
   return type === 'reach' ? null : statistics.avgVmg;
 }
 
-export function formatSpeedValues(statistics: SailingStatistics, type: PointOfSail): string[] {
+export function formatSpeedValues(
+  statistics: SailingStatistics,
+  type: PointOfSail,
+  units: UnitFormatter,
+): string[] {
   const vmgKn = getMeanVmgKn(statistics, type);
   return [
-    formatMetricValue('sog', statistics.avgSog),
-    formatMetricValue('vmg', vmgKn === null ? null : Math.abs(vmgKn)),
-    formatMetricValue('twa', statistics.avgTwaDeg),
-    formatPctPolar(statistics),
+    formatMetricValue('sog', statistics.avgSog, units),
+    formatMetricValue('vmg', vmgKn === null ? null : Math.abs(vmgKn), units),
+    formatMetricValue('twa', statistics.avgTwaDeg, units),
+    formatPctPolar(statistics, units),
   ];
 }
 

@@ -9,7 +9,7 @@ import Svg, { Circle, Path } from 'react-native-svg';
 import { createHorizontalPan } from '@/components/createHorizontalPan';
 import { SvgLabel } from '@/components/SvgLabel';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
-import { formatBearing } from '@/i18n/format';
+import { useUnits } from '@/hooks/useUnits';
 import { useTheme } from '@/theme';
 
 interface WindDialProps {
@@ -43,6 +43,7 @@ const TICKS_PATH_DATA = Array.from({ length: 36 }, (_, index) => {
 /** A compass rose whose arrow points the way that the wind blows. A tap or drag turns it. */
 export function WindDial({ twdDeg, onChange }: WindDialProps): ReactElement {
   const { t } = useTranslation();
+  const units = useUnits();
   const { colors } = useTheme();
   const [layoutSize, handleLayout] = useLayoutSize();
 
@@ -59,7 +60,7 @@ export function WindDial({ twdDeg, onChange }: WindDialProps): ReactElement {
   const description =
     twdDeg === null
       ? t('weather.dial.empty')
-      : t('weather.dial.description', { twd: formatBearing(twdDeg) });
+      : t('weather.dial.description', { twd: units.format(twdDeg, 'bearing') });
 
   return (
     <View style={styles.container}>

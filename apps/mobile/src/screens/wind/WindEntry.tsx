@@ -14,8 +14,8 @@ import { UnsavedChangesGuard } from '@/components/UnsavedChangesGuard';
 import { useWindForm } from '@/hooks/forms/useWindForm';
 import { useAction } from '@/hooks/useAction';
 import { useServices } from '@/hooks/useServices';
+import { useUnits } from '@/hooks/useUnits';
 import { useStoredWind, useUndoableWindEdit } from '@/hooks/useWind';
-import { formatBearing } from '@/i18n/format';
 import { calculateMeanReading, isSailorRecord } from '@/services/weather/windReadings';
 import type { IdentifiedWindRecord } from '@/store/presetWindStore';
 import { spacing } from '@/theme';
@@ -44,6 +44,7 @@ export function WindEntry({
   estimatedTwdDeg = null,
 }: WindEntryProps): ReactElement {
   const { t } = useTranslation();
+  const units = useUnits();
   const { wind } = useServices().weather;
   const { records, reading: storedReading } = useStoredWind(sessionId);
   const form = useWindForm(storedReading);
@@ -101,7 +102,7 @@ export function WindEntry({
         <Button
           variant="secondary"
           icon="analytics-outline"
-          label={t('weather.entry.useEstimate', { twd: formatBearing(estimatedTwdDeg) })}
+          label={t('weather.entry.useEstimate', { twd: units.format(estimatedTwdDeg, 'bearing') })}
           onPress={() => form.setDirection(estimatedTwdDeg)}
         />
       )}

@@ -6,6 +6,7 @@ import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
 import { useAction } from '@/hooks/useAction';
 import { useServices } from '@/hooks/useServices';
+import { useUnits } from '@/hooks/useUnits';
 import { useUndoableWindEdit } from '@/hooks/useWind';
 import { formatTime, joinDetails } from '@/i18n/format';
 import {
@@ -27,6 +28,7 @@ interface WindLogProps {
 /** One row for each of the sailor's records, and one for all of the model's. */
 export function WindLog({ sessionId, records }: WindLogProps): ReactElement {
   const { t } = useTranslation();
+  const units = useUnits();
   const { wind } = useServices().weather;
   const runEdit = useUndoableWindEdit(sessionId);
   const [selectedRecord, setSelectedRecord] = useState<IdentifiedWindRecord | null>(null);
@@ -45,7 +47,7 @@ export function WindLog({ sessionId, records }: WindLogProps): ReactElement {
     return (
       <IconButton
         icon="trash-outline"
-        label={t('weather.log.remove', { wind: formatWindReading(reading, t) })}
+        label={t('weather.log.remove', { wind: formatWindReading(reading, units) })}
         onPress={() => removeAction.run(rowRecords.map(({ id }) => id))}
       />
     );
@@ -58,7 +60,7 @@ export function WindLog({ sessionId, records }: WindLogProps): ReactElement {
           <ListRow
             key={record.id}
             icon="create-outline"
-            title={formatWindReading(record, t)}
+            title={formatWindReading(record, units)}
             subtitle={joinDetails([
               formatTime(record.t, 'time'),
               t(`weather.sources.${record.source}`),
@@ -70,7 +72,7 @@ export function WindLog({ sessionId, records }: WindLogProps): ReactElement {
         {modelReading && (
           <ListRow
             icon="cloud-outline"
-            title={formatWindReading(modelReading, t)}
+            title={formatWindReading(modelReading, units)}
             subtitle={joinDetails([
               t('weather.sources.marine'),
               sailorRecords.length > 0 && t('weather.log.modelOverridden'),

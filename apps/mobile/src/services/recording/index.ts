@@ -11,6 +11,7 @@ import type { BoatService } from '../boats/boatService';
 import type { ServiceContext } from '../context';
 import type { WeatherServices } from '../weather';
 import { createAttitudeTracker, type AttitudeTracker } from './attitudeTracker';
+import { createDeclinationTracker } from './declinationTracker';
 import { createFixFilter } from './fixFilter';
 import { launchInstruments } from './instruments';
 import { launchRecorder, type Recorder } from './recorder';
@@ -39,6 +40,7 @@ export async function launchRecordingServices(
   const preferenceStore = await createRecordingPreferenceStore(context.ports);
   const attitudeTracker = createAttitudeTracker(clock, preferenceStore);
   const filterFixes = createFixFilter();
+  const trackDeclination = createDeclinationTracker(context.settingsStore);
   const dependencies = { ...context, sensorStore: createSensorStore() };
 
   const instruments = launchInstruments({ ...dependencies, attitudeTracker, preferenceStore });
@@ -58,6 +60,7 @@ export async function launchRecordingServices(
       // Stored before it is published, so that a subscriber's defect cannot lose a point.
       recorder.recordPoints(points);
       instruments.publishFixes(fixes, points);
+      fixes.forEach(trackDeclination);
     } catch (error) {
       crashReporter.reportError(error, 'handleFixes');
     }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/Card';
 import type { IconName } from '@/components/Icon';
 import { DataTable } from '@/components/table/DataTable';
+import { useUnits } from '@/hooks/useUnits';
 import { formatMinutes } from '@/i18n/formatLeg';
 
 import {
@@ -27,6 +28,7 @@ export function SteadySailingCard({
   groups,
 }: SteadySailingCardProps): ReactElement | null {
   const { t } = useTranslation();
+  const units = useUnits();
   const sailedGroups = groups.filter(({ statistics }) => statistics.durationS > 0);
   if (sailedGroups.length === 0) return null;
   const rowStatistics = sailedGroups.map(({ statistics }) => statistics);
@@ -39,7 +41,7 @@ export function SteadySailingCard({
           key: label,
           label,
           detail: formatMinutes(statistics.durationS, t),
-          values: formatSpeedValues(statistics, type),
+          values: formatSpeedValues(statistics, type, units),
         }))}
         footnote={createSpeedFootnote(rowStatistics, t('summary.speed.steadyOnly'), t)}
       />

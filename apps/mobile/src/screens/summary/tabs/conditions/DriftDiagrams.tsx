@@ -15,7 +15,8 @@ import { useTranslation } from 'react-i18next';
 
 import { TrackView } from '@/components/track/TrackView';
 import type { OverlayLine } from '@/components/track/types';
-import { formatBearing, formatNumber } from '@/i18n/format';
+import { useUnits } from '@/hooks/useUnits';
+import { formatNumber } from '@/i18n/format';
 import { formatLegName } from '@/i18n/formatLeg';
 import { useTheme } from '@/theme';
 
@@ -76,6 +77,7 @@ export const LegDriftDiagram = memo(function LegDriftDiagram({
   drift: { waterTrack, distanceM, directionDeg },
 }: LegDriftDiagramProps): ReactElement {
   const { t } = useTranslation();
+  const units = useUnits();
   const { colors, chartSeries } = useTheme();
   return (
     <TrackView
@@ -102,7 +104,7 @@ export const LegDriftDiagram = memo(function LegDriftDiagram({
         color: colors.warning,
         label: t('weather.conditions.drift.legArrow', {
           distanceM: formatNumber(distanceM),
-          direction: formatBearing(directionDeg),
+          direction: units.format(directionDeg, 'bearing'),
         }),
       })}
     />

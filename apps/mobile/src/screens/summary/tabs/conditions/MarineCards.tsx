@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Grid } from '@/components/Grid';
 import { Text } from '@/components/Text';
-import { formatBearing, formatNumber } from '@/i18n/format';
+import { useUnits } from '@/hooks/useUnits';
 import { ReadingCell } from '@/widgets/ReadingCell';
 
 import { MarineModelCard } from './MarineModelCard';
 
-const UNITS = { waves: 'metres', current: 'knots' } as const;
+const UNITS = { waves: 'metres', current: 'speed' } as const;
 
 interface StatisticCellProps {
   subject: keyof typeof UNITS;
@@ -19,12 +19,13 @@ interface StatisticCellProps {
 
 function StatisticCell({ subject, statistic, value }: StatisticCellProps): ReactElement {
   const { t } = useTranslation();
+  const units = useUnits();
   return (
     <ReadingCell
       label={t(`weather.conditions.${subject}.${statistic}`)}
       name={t(`weather.conditions.${subject}.${statistic}Name`)}
       unit={UNITS[subject]}
-      text={formatNumber(value, 1)}
+      text={units.formatValue(value, UNITS[subject], 1)}
     />
   );
 }
@@ -52,6 +53,7 @@ export function WavesCard({ summary }: { summary: MarineSummary }): ReactElement
 
 export function CurrentCard({ summary }: { summary: MarineSummary }): ReactElement {
   const { t } = useTranslation();
+  const units = useUnits();
   const { currentDirDeg, meanCurrentSpeedKn, maxCurrentSpeedKn } = summary;
   return (
     <MarineModelCard icon="navigate-outline" title={t('weather.conditions.current.title')}>
@@ -63,8 +65,8 @@ export function CurrentCard({ summary }: { summary: MarineSummary }): ReactEleme
             <ReadingCell
               label={t('weather.conditions.current.set')}
               name={t('weather.conditions.current.setName')}
-              unit="degrees"
-              text={currentDirDeg === null ? null : formatBearing(currentDirDeg)}
+              unit="bearing"
+              text={currentDirDeg === null ? null : units.formatValue(currentDirDeg, 'bearing')}
             />
             <StatisticCell subject="current" statistic="mean" value={meanCurrentSpeedKn} />
             <StatisticCell subject="current" statistic="max" value={maxCurrentSpeedKn} />

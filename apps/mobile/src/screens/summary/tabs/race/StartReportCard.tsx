@@ -7,6 +7,7 @@ import { Card } from '@/components/Card';
 import { Grid } from '@/components/Grid';
 import { Text } from '@/components/Text';
 import type { SessionRace } from '@/hooks/useRaces';
+import { useUnits } from '@/hooks/useUnits';
 import { formatNumber, formatTime } from '@/i18n/format';
 import { formatLineDistance, formatStartTiming } from '@/widgets/formatStartReadings';
 import { ReadingCell } from '@/widgets/ReadingCell';
@@ -34,14 +35,15 @@ function describeLinePosition({ fractionFromPin, lengthM }: LineReport, t: TFunc
 
 function StartDetails({ gunT, line, samples }: StartDetailsProps): ReactElement {
   const { t } = useTranslation();
+  const units = useUnits();
   const report = createStartReport({ gunT, line, samples });
   if (!report) return <Text color="secondaryText">{t('races.report.noTrack')}</Text>;
 
   const speedCell = (
     <ReadingCell
       label={t('races.report.speed')}
-      unit="knots"
-      text={report.sogKn === null ? null : formatNumber(report.sogKn, 1)}
+      unit="speed"
+      text={report.sogKn === null ? null : units.formatValue(report.sogKn, 'speed')}
       note={t('races.report.atGun')}
     />
   );
@@ -54,8 +56,10 @@ function StartDetails({ gunT, line, samples }: StartDetailsProps): ReactElement 
           <ReadingCell
             label={t('races.report.settledSpeed')}
             name={t('races.report.settledSpeedName')}
-            unit="knots"
-            text={report.settledSogKn === null ? null : formatNumber(report.settledSogKn, 1)}
+            unit="speed"
+            text={
+              report.settledSogKn === null ? null : units.formatValue(report.settledSogKn, 'speed')
+            }
             note={t('races.report.afterGun')}
           />
         </Grid>

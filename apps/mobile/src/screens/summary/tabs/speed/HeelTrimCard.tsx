@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/Card';
 import { LineChart } from '@/components/charts/LineChart';
 import { DataTable } from '@/components/table/DataTable';
+import { useUnits } from '@/hooks/useUnits';
 import { describeLeg, formatLegName } from '@/i18n/formatLeg';
 import { spacing } from '@/theme';
 import { formatMetricValue } from '@/widgets/formatMetric';
@@ -17,6 +18,7 @@ export const HeelTrimCard = memo(function HeelTrimCard({
   legs,
 }: Pick<SessionReport, 'heelTrimSeries' | 'legs'>): ReactElement {
   const { t } = useTranslation();
+  const units = useUnits();
   const title = t('summary.heel.title');
   const heelPoints = heelTrimSeries.map((point) => ({
     x: point.t,
@@ -46,8 +48,8 @@ export const HeelTrimCard = memo(function HeelTrimCard({
             label: formatLegName(leg, t),
             detail: describeLeg(leg, t),
             values: [
-              formatMetricValue('heel', leg.avgHeelDeg),
-              formatMetricValue('trim', leg.avgPitchDeg),
+              formatMetricValue('heel', leg.avgHeelDeg, units),
+              formatMetricValue('trim', leg.avgPitchDeg, units),
             ],
           }))}
           footnote={t('summary.heel.footnote')}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card';
 import { DataTable } from '@/components/table/DataTable';
+import { useUnits } from '@/hooks/useUnits';
 import { describeLeg, formatLegName } from '@/i18n/formatLeg';
 
 import {
@@ -17,6 +18,7 @@ import { selectLeg } from '../../summaryNavigation';
 
 export function LegsCard({ legs }: Pick<SessionReport, 'legs'>): ReactElement {
   const { t } = useTranslation();
+  const units = useUnits();
   const { legIndex } = useLocalSearchParams<{ legIndex?: string }>();
   const rows = legs.map((leg) => {
     const isSelected = String(leg.index) === legIndex;
@@ -24,7 +26,7 @@ export function LegsCard({ legs }: Pick<SessionReport, 'legs'>): ReactElement {
       key: leg.index,
       label: formatLegName(leg, t),
       detail: describeLeg(leg, t),
-      values: formatSpeedValues(leg, leg.type),
+      values: formatSpeedValues(leg, leg.type, units),
       isSelected,
       onPress: () => selectLeg(isSelected ? undefined : leg.index),
     };

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card';
 import { DataTable } from '@/components/table/DataTable';
+import { useUnits } from '@/hooks/useUnits';
 import { formatMetricValue } from '@/widgets/formatMetric';
 
 import { createMetricColumns } from '../../statisticsTable';
@@ -14,6 +15,7 @@ export function TargetsCard({
   pointsOfSail,
 }: Pick<SessionReport, 'pointsOfSail'>): ReactElement | null {
   const { t } = useTranslation();
+  const units = useUnits();
   const groups = TARGET_TYPES.map((type) => ({ type, ...pointsOfSail[type].both })).filter(
     ({ avgPctPolar }) => avgPctPolar !== null,
   );
@@ -31,9 +33,9 @@ export function TargetsCard({
           key: group.type,
           label: t(`common.pointOfSail.${group.type}`),
           values: [
-            formatMetricValue('targetSpeed', group.targetSpeedKn),
-            formatMetricValue('targetTwa', group.targetTwaDeg),
-            formatMetricValue('pctTargetVmg', group.pctTargetVmg),
+            formatMetricValue('targetSpeed', group.targetSpeedKn, units),
+            formatMetricValue('targetTwa', group.targetTwaDeg, units),
+            formatMetricValue('pctTargetVmg', group.pctTargetVmg, units),
           ],
         }))}
         footnote={t(

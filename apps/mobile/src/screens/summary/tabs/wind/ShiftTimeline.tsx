@@ -3,7 +3,8 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LineChart } from '@/components/charts/LineChart';
-import { formatBearing, formatNumber } from '@/i18n/format';
+import { useUnits } from '@/hooks/useUnits';
+import { formatNumber } from '@/i18n/format';
 import { formatManoeuvreName } from '@/i18n/formatManoeuvre';
 import { useTheme } from '@/theme';
 
@@ -24,6 +25,7 @@ export const ShiftTimeline = memo(function ShiftTimeline({
   manoeuvres,
 }: ShiftTimelineProps): ReactElement {
   const { t } = useTranslation();
+  const units = useUnits();
   const { colors } = useTheme();
   const label = t('summary.shifts.axis');
   const points = timeline.map((shift) => ({ x: shift.t, y: shift.shiftDeg }));
@@ -43,7 +45,7 @@ export const ShiftTimeline = memo(function ShiftTimeline({
       description={t('summary.shifts.description', {
         left: formatNumber(leftDeg),
         right: formatNumber(rightDeg),
-        mean: formatBearing(meanTwdDeg),
+        mean: units.format(meanTwdDeg, 'bearing'),
       })}
       series={[{ label, points, hasDots: points.length <= MAX_DOTTED_POINT_COUNT }]}
       xAxis="time"

@@ -7,7 +7,8 @@ import { Card } from '@/components/Card';
 import { Grid } from '@/components/Grid';
 import { DataTable } from '@/components/table/DataTable';
 import { Text } from '@/components/Text';
-import { formatBearing, formatNumber, formatSignedNumber } from '@/i18n/format';
+import { useUnits } from '@/hooks/useUnits';
+import { formatNumber, formatSignedNumber } from '@/i18n/format';
 import { formatLegNameAmong } from '@/i18n/formatLeg';
 import { ReadingCell } from '@/widgets/ReadingCell';
 
@@ -17,6 +18,7 @@ import { ShiftTimeline } from './ShiftTimeline';
 
 function ShiftMetrics({ shifts }: { shifts: ShiftAnalysis }): ReactElement {
   const { t } = useTranslation();
+  const units = useUnits();
   return (
     <Grid columnCount={3}>
       <ReadingCell
@@ -28,8 +30,8 @@ function ShiftMetrics({ shifts }: { shifts: ShiftAnalysis }): ReactElement {
       <ReadingCell
         label={t('summary.shifts.mean')}
         name={t('summary.shifts.meanName')}
-        unit="degrees"
-        text={formatBearing(shifts.meanTwdDeg)}
+        unit="bearing"
+        text={units.formatValue(shifts.meanTwdDeg, 'bearing')}
       />
       <ReadingCell
         label={t('summary.shifts.tackingAngle')}
