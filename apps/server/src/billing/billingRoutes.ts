@@ -18,7 +18,7 @@ export function createBillingRouter(service: BillingService, guards: Guards): Ro
     '/me/receipts',
     guards.requireAccount,
     // Each receipt uses the store's API quota.
-    guards.limitByIpAddress({ name: 'receipt', maxCount: 60, windowS: 3600 }),
+    guards.limitByIpAddress({ name: 'receipt', maxCount: 300, windowS: 3600 }),
     parseJsonBody(MAX_BODY_BYTES),
     async (request, response) => {
       const receiptRequest = parseInput(receiptRequestSchema, request.body);
