@@ -7,8 +7,9 @@ import { useServices } from '@/hooks/useServices';
 import { ToastView } from './ToastView';
 
 const SHORT_TIMEOUT_MS = 4000;
-/** For a toast that has an action to press or an error to read. */
+/** For a toast that has an action to press, or an error or a long message to read. */
 const LONG_TIMEOUT_MS = 10_000;
+const MAX_SHORT_MESSAGE_LENGTH = 80;
 
 /** Shows, announces and dismisses the current toast. Mount it once. */
 export function ToastHost(): ReactElement {
@@ -17,7 +18,9 @@ export function ToastHost(): ReactElement {
 
   useEffect(() => {
     if (!toast) return;
-    const timeoutMs = toast.action || toast.isError ? LONG_TIMEOUT_MS : SHORT_TIMEOUT_MS;
+    const isLongMessage = toast.message.length > MAX_SHORT_MESSAGE_LENGTH;
+    const timeoutMs =
+      toast.action || toast.isError || isLongMessage ? LONG_TIMEOUT_MS : SHORT_TIMEOUT_MS;
     const timeout = setTimeout(dismissToast, timeoutMs);
     return () => clearTimeout(timeout);
   }, [toast, dismissToast]);

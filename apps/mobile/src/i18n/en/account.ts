@@ -59,6 +59,14 @@ export const account = {
       resend: 'Send a new code',
       resent: 'A new code is on its way.',
     },
+    outcomes: {
+      created: 'Your account has been created.',
+      createdInstead:
+        '{{email}} had no account, so we created one. If you expected your sails, sign out and try another address.',
+      passwordChanged: 'Your password has been changed.',
+      passwordChangedInstead:
+        '{{email}} already had an account. Its password has been changed to this one, and its other devices are signed out.',
+    },
   },
   changePassword: { title: 'Change password', complete: 'Your password has been changed.' },
   plan: {
@@ -134,6 +142,7 @@ export const account = {
   errors: {
     wrongPassword: 'That email or password is not right.',
     wrongCode: 'That code is not right, or it has expired.',
+    tooManyWrongCodes: 'Too many wrong codes. Tap “Send a new code” to get another.',
     recording: 'Stop the recording first, because it belongs to the account you are leaving.',
     differentOwner:
       'Only one of those two boats is in your account. Add this phone’s boats to it under Account first.',

@@ -24,6 +24,8 @@ export const common = {
   side: { port: 'port', starboard: 'starboard' },
   pointOfSail: { upwind: 'Upwind', reach: 'Reach', downwind: 'Downwind' },
   manoeuvre: { tack: 'Tack', gybe: 'Gybe' },
+  terms: 'Terms of use',
+  privacy: 'Privacy policy',
   unsavedChanges: {
     title: 'Discard your changes?',
     message: 'What you typed has not been saved.',

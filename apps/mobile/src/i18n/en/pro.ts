@@ -82,8 +82,6 @@ export const pro = {
     restore: 'Restore purchase',
     renewalTerms:
       'Renews automatically at {{price}}, charged to your store account, unless you cancel there at least 24 hours before the period ends. Recording is always free.',
-    terms: 'Terms of use',
-    privacy: 'Privacy policy',
   },
   welcome: {
     title: 'Welcome to Pro',

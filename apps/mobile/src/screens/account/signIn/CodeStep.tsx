@@ -1,3 +1,4 @@
+import { CodedError } from '@luffline/core';
 import { API_ERROR_CODES } from '@luffline/protocol';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,18 +23,23 @@ interface CodeStepProps {
 export function CodeStep({ email, onSubmit, onResend, onBack }: CodeStepProps): ReactElement {
   const { t } = useTranslation();
   const showToast = useToast();
-  const { control, handleSubmit, setError } = useCodeForm();
+  const { control, handleSubmit, reset, setError } = useCodeForm();
 
   const submitAction = useAction(async () => {
     try {
       await handleSubmit(({ code }) => onSubmit(code))();
     } catch (error) {
       if (!hasErrorCode(error, API_ERROR_CODES.invalidCredentials)) throw error;
-      setError('code', { message: 'account.errors.wrongCode' });
+      const needsNewCode =
+        error instanceof CodedError && error.parameters.remainingAttemptCount === 0;
+      setError('code', {
+        message: needsNewCode ? 'account.errors.tooManyWrongCodes' : 'account.errors.wrongCode',
+      });
     }
   });
   const resendAction = useAction(async () => {
     await onResend();
+    reset();
     showToast({ message: t('account.signIn.code.resent') });
   });
 

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import { LegalLinks } from '@/components/LegalLinks';
 import {
   useCredentialsForm,
   type CredentialValues,
@@ -12,6 +13,7 @@ import {
 import { useSignedInAccount } from '@/hooks/useAccount';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useServices } from '@/hooks/useServices';
+import { useToast } from '@/hooks/useToast';
 
 import { CodeStep } from './CodeStep';
 import { CredentialsStep } from './CredentialsStep';
@@ -22,6 +24,21 @@ const ALTERNATIVE_MODES: Record<SignInMode, SignInMode[]> = {
   register: ['password'],
   reset: ['password'],
 };
+
+/** Only a confirmed code reveals whether the address had an account, so the outcome follows it. */
+const NEW_ACCOUNT_OUTCOMES = {
+  password: null,
+  code: 'createdInstead',
+  register: 'created',
+  reset: 'createdInstead',
+} as const;
+
+const EXISTING_ACCOUNT_OUTCOMES = {
+  password: null,
+  code: null,
+  register: 'passwordChangedInstead',
+  reset: 'passwordChanged',
+} as const;
 
 interface SignInFlowProps {
   mode: SignInMode;
@@ -35,6 +52,7 @@ export function SignInFlow({ mode, onModeChange, onComplete }: SignInFlowProps):
   const { t } = useTranslation();
   const { auth } = useServices().account;
   const isOnline = useIsOnline();
+  const showToast = useToast();
   const form = useCredentialsForm(mode, useSignedInAccount()?.email ?? '');
   const [unconfirmedValues, setUnconfirmedValues] = useState<CredentialValues | null>(null);
 
@@ -53,8 +71,14 @@ export function SignInFlow({ mode, onModeChange, onComplete }: SignInFlowProps):
   }
 
   async function submitCode({ email, password }: CredentialValues, code: string): Promise<void> {
-    if (mode === 'reset') await auth.setPassword({ email, password, code });
-    else await auth.signIn(mode === 'register' ? { email, password, code } : { email, code });
+    const { isNewAccount } =
+      mode === 'reset'
+        ? await auth.setPassword({ email, password, code })
+        : await auth.signIn(mode === 'register' ? { email, password, code } : { email, code });
+    const outcome = (isNewAccount ? NEW_ACCOUNT_OUTCOMES : EXISTING_ACCOUNT_OUTCOMES)[mode];
+    if (outcome && isNewAccount !== undefined) {
+      showToast({ message: t(`account.signIn.outcomes.${outcome}`, { email }) });
+    }
     onComplete();
   }
 
@@ -91,6 +115,7 @@ export function SignInFlow({ mode, onModeChange, onComplete }: SignInFlowProps):
               onPress={() => changeMode(otherMode)}
             />
           ))}
+          {mode !== 'password' && <LegalLinks />}
         </View>
       )}
     </>

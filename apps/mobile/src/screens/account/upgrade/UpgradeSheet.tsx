@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { CountdownBar } from '@/components/CountdownBar';
+import { LegalLinks } from '@/components/LegalLinks';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import type { SignInMode } from '@/hooks/forms/useCredentialsForm';
@@ -16,7 +17,6 @@ import { NoServerBanner } from '../NoServerBanner';
 import { RestoreButton } from '../RestoreButton';
 import { SignInFlow } from '../signIn/SignInFlow';
 import { FeatureOverview } from './FeatureOverview';
-import { LegalLinks } from './LegalLinks';
 import { OfferPicker } from './OfferPicker';
 
 interface UpgradeSheetProps {
