@@ -80,20 +80,31 @@ export function createNmeaDecoder({
     return { angleDeg, speedKn: getValue(speed), isApparent: angle === 'awaDeg' };
   }
 
-  return {
-    ...createSentenceScanner({ onValue, onFix, onDateTime }),
-    getReadings: (position) => ({
+  function getReadings(position: TimedPosition | null): InstrumentReadings {
+    const headingDeg =
+      getValue('trueHeadingDeg') ??
+      convertToTrueDeg('magneticHeadingDeg', position) ??
+      getValue('relayedTrueHeadingDeg') ??
+      convertToTrueDeg('relayedMagneticHeadingDeg', position);
+    const trueWind = getRelativeWind('twaDeg', 'twsKn');
+    // Some plotters send an MWD that turns with the boat, so the measured angles take precedence.
+    const needsDirection = headingDeg === null || trueWind === null;
+    return {
       sogKn: getValue('sogKn'),
       cogDeg: getValue('cogDeg'),
-      headingDeg: getValue('trueHeadingDeg') ?? convertToTrueDeg('magneticHeadingDeg', position),
+      headingDeg,
       heelDeg: getValue('heelDeg'),
       pitchDeg: getValue('pitchDeg'),
       stwKn: getValue('stwKn'),
-      twdDeg: getValue('twdDeg') ?? convertToTrueDeg('magneticTwdDeg', position),
+      twdDeg: needsDirection
+        ? (getValue('twdDeg') ?? convertToTrueDeg('magneticTwdDeg', position))
+        : null,
       twsKn: getValue('twsKn'),
-      relativeWind: getRelativeWind('twaDeg', 'twsKn') ?? getRelativeWind('awaDeg', 'awsKn'),
-    }),
-  };
+      relativeWind: trueWind ?? getRelativeWind('awaDeg', 'awsKn'),
+    };
+  }
+
+  return { ...createSentenceScanner({ onValue, onFix, onDateTime }), getReadings };
 }
 
 function addOffset(value: number | null, offset: number): number | null {
@@ -117,7 +128,7 @@ export function resolveInstrumentChannels(
   };
   if (relativeWind) {
     const wind = { ...relativeWind, angleDeg: relativeWind.angleDeg + windAngleOffsetDeg };
-    const trueWind = calculateTrueWind(wind, channels.headingDeg ?? channels.cogDeg, channels);
+    const trueWind = calculateTrueWind(wind, channels.headingDeg, channels);
     channels.twdDeg ??= trueWind.twdDeg;
     channels.twsKn ??= trueWind.twsKn;
   }

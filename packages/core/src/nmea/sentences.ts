@@ -6,6 +6,8 @@ export type Quantity =
   | 'cogDeg'
   | 'trueHeadingDeg'
   | 'magneticHeadingDeg'
+  | 'relayedTrueHeadingDeg'
+  | 'relayedMagneticHeadingDeg'
   | 'variationDeg'
   | 'stwKn'
   | 'heelDeg'
@@ -145,8 +147,8 @@ export const SENTENCE_DECODERS: Record<string, SentenceDecoder | undefined> = {
   HDM: (fields, { onValue }) => onValue('magneticHeadingDeg', parseField(fields[0])),
   HDT: (fields, { onValue }) => onValue('trueHeadingDeg', parseField(fields[0])),
   VHW(fields, { onValue }) {
-    onValue('trueHeadingDeg', parseField(fields[0]));
-    onValue('magneticHeadingDeg', parseField(fields[2]));
+    onValue('relayedTrueHeadingDeg', parseField(fields[0]));
+    onValue('relayedMagneticHeadingDeg', parseField(fields[2]));
     onValue('stwKn', parseField(fields[4]) ?? parseField(fields[6], KN_PER_SPEED_UNIT.kmh));
   },
   MWV(fields, { onValue }) {

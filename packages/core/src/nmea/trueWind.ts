@@ -1,5 +1,6 @@
 import { calculateComponents, calculateDirectionDeg, normalizeDeg } from '../geometry';
 import type { TrackPoint } from '../track/types';
+import { MIN_SAILING_SPEED_KN } from '../track/velocity';
 
 /** The wind as a masthead instrument reports it. */
 export interface RelativeWind {
@@ -10,7 +11,7 @@ export interface RelativeWind {
   isApparent: boolean;
 }
 
-type BoatMotion = Pick<TrackPoint, 'stwKn' | 'sogKn'>;
+export type BoatMotion = Pick<TrackPoint, 'stwKn' | 'sogKn' | 'cogDeg'>;
 
 /** A paddle wheel that reads less than this fraction of the speed over ground is fouled. */
 const MIN_STW_FRACTION = 0.5;
@@ -19,10 +20,13 @@ function selectBoatSpeedKn({ stwKn, sogKn }: BoatMotion): number | null {
   return stwKn !== null && stwKn >= (sogKn ?? 0) * MIN_STW_FRACTION ? stwKn : sogKn;
 }
 
-/** Both values are null for an apparent wind without a wind speed or a boat speed. */
+/**
+ * Without `compassDeg` the course stands for the heading, unless the boat has no steerage. An
+ * apparent wind gives nothing without a wind speed and a boat speed.
+ */
 export function calculateTrueWind(
   wind: RelativeWind,
-  headingDeg: number | null,
+  compassDeg: number | null,
   motion: BoatMotion,
 ): Pick<TrackPoint, 'twdDeg' | 'twsKn'> {
   let { angleDeg, speedKn } = wind;
@@ -33,6 +37,8 @@ export function calculateTrueWind(
     angleDeg = calculateDirectionDeg(abeamKn, aheadKn - boatSpeedKn);
     speedKn = Math.hypot(abeamKn, aheadKn - boatSpeedKn);
   }
+  const hasSteerage = motion.sogKn === null || motion.sogKn >= MIN_SAILING_SPEED_KN;
+  const headingDeg = compassDeg ?? (hasSteerage ? motion.cogDeg : null);
   return {
     twdDeg: headingDeg === null ? null : normalizeDeg(headingDeg + angleDeg),
     twsKn: speedKn,

@@ -86,3 +86,13 @@ test('keeps the repeated position of a boat that stops for a minute', () => {
 
   expect(cleanTrack(trackPoints)).toEqual([trackPoints]);
 });
+
+test('finds no gap in a track whose fixes are 10 to 50 s apart', () => {
+  expect(countSegmentPoints([0, 10, 60, 99].map((index) => TRACK[index]))).toEqual([4]);
+});
+
+test('drops a 45 m spike among fixes that are 5 s apart', () => {
+  const trackPoints = displacePoints(50, 1, 45).filter((_, index) => index % 5 === 0);
+
+  expect(countSegmentPoints(trackPoints)).toEqual([19]);
+});

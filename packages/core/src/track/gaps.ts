@@ -1,7 +1,6 @@
 import { median } from 'simple-statistics';
 
 import { clampValue } from '../math';
-import { splitRuns } from './timeSeries';
 import type { TrackPoint } from './types';
 
 /** At the rate of a recording, a longer interval without a fix is a gap. */
@@ -22,15 +21,14 @@ export function calculateUsualIntervalMs(sortedPoints: readonly { t: number }[])
   return intervalsMs.length === 0 ? 0 : median(intervalsMs);
 }
 
-/** Splits `sortedPoints` at each pause, and at each interval that is far longer than usual. */
-export function splitAtGaps(sortedPoints: TrackPoint[]): TrackPoint[][] {
+export type GapTest = (from: TrackPoint, to: TrackPoint) => boolean;
+
+/** A gap is a pause, or an interval that is far longer than is usual in `sortedPoints`. */
+export function createGapTest(sortedPoints: TrackPoint[]): GapTest {
   const maxIntervalMs = clampValue(
     MIN_GAP_INTERVAL_COUNT * calculateUsualIntervalMs(sortedPoints),
     MAX_FIX_INTERVAL_MS,
     MAX_SPARSE_FIX_INTERVAL_MS,
   );
-  return splitRuns(
-    sortedPoints,
-    (from, to) => from.segmentIndex !== to.segmentIndex || to.t - from.t > maxIntervalMs,
-  );
+  return (from, to) => from.segmentIndex !== to.segmentIndex || to.t - from.t > maxIntervalMs;
 }

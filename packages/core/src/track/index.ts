@@ -1,5 +1,5 @@
 export * from './channels';
-export { MAX_FIX_INTERVAL_MS } from './cleanTrack';
+export { MAX_FIX_INTERVAL_MS } from './gaps';
 export * from './sample';
 export * from './simplifyTrack';
 export * from './timeSeries';

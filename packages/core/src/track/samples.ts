@@ -1,9 +1,10 @@
 import type { Sample } from './sample';
 import { calculateDirectionDeg, RADIANS_PER_DEG } from '../geometry';
 import { cleanTrack } from './cleanTrack';
+import { deriveMissingVelocities } from './deriveVelocities';
 import { visitWindows } from './timeSeries';
 import type { HeadingSource, TrackPoint } from './types';
-import { deriveMissingVelocities, SMOOTHING_WINDOW_S } from './velocity';
+import { SMOOTHING_WINDOW_S } from './velocity';
 
 function smoothHeadings(segment: Sample[]): void {
   const easts = new Float64Array(segment.length);

@@ -1,3 +1,4 @@
+import type { Position } from '../geometry';
 import { MINUTE_MS } from '../math';
 import type { RelativeWind } from '../nmea/trueWind';
 import type { LineEnds } from '../start/types';
@@ -7,8 +8,8 @@ import type { FileDamage, SkipCause } from './types';
 
 /** Points that a file lists together, in the file's order. */
 export interface PointList {
-  /** Lists with the same key belong to the same track of the file. */
-  trackKey: string | number;
+  /** Lists with the same index belong to the same track of the file. */
+  trackIndex: number;
   name: string | null;
   points: TrackPoint[];
 }
@@ -51,11 +52,11 @@ export function createFileContent(): FileContent {
   };
 }
 
-export function createPointList(trackKey: string | number = 0): PointList {
-  return { trackKey, name: null, points: [] };
+export function createPointList(trackIndex = 0, name: string | null = null): PointList {
+  return { trackIndex, name, points: [] };
 }
 
-function isValidPosition({ lat, lon }: LineEnds['pin']): boolean {
+function isValidPosition({ lat, lon }: Position): boolean {
   return lat >= -90 && lat <= 90 && lon >= -180 && lon <= 180;
 }
 

@@ -6,6 +6,8 @@ import { findIndexAtOrAfter, findTimeInterval } from '../../track/timeSeries';
 import { assertTrackCount } from '../errors';
 import type { PointList } from '../fileContent';
 
+type BoatKey = string | number;
+
 const MAX_COMPARISON_COUNT = 20;
 /** One boat's consecutive lists can share a fix or two. */
 const MIN_COMPARISON_COUNT = 3;
@@ -34,9 +36,9 @@ function areDifferentBoats(earlier: PointList, later: PointList): boolean {
 /** Adds each list to the first boat with the same key that it does not contradict. */
 function assignLists(
   sortedLists: PointList[],
-  getKey: (list: PointList) => PointList['trackKey'],
+  getKey: (list: PointList) => BoatKey,
 ): PointList[][] {
-  const boats: { key: PointList['trackKey']; lists: PointList[]; latestList: PointList }[] = [];
+  const boats: { key: BoatKey; lists: PointList[]; latestList: PointList }[] = [];
   for (const list of sortedLists) {
     const key = getKey(list);
     const boat = boats.find(
@@ -60,7 +62,7 @@ export function groupBoats(lists: PointList[]): PointList[][] {
   const sortedLists = [...lists].sort((first, second) => first.points[0].t - second.points[0].t);
   if (assignLists(sortedLists, () => 0).length === 1) return [sortedLists];
   const fileIndices = new Map(lists.map((list, index) => [list, index]));
-  return assignLists(sortedLists, ({ trackKey }) => trackKey).sort(
+  return assignLists(sortedLists, ({ name, trackIndex }) => name ?? trackIndex).sort(
     ([first], [second]) => fileIndices.get(first)! - fileIndices.get(second)!,
   );
 }

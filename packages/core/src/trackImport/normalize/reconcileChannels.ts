@@ -1,9 +1,10 @@
 import { calculateDeclinationDeg, createCompassMonitor } from '../../attitude/compass';
 import { normalizeDeg } from '../../geometry';
 import { getMiddleItem } from '../../math';
-import { calculateTrueWind } from '../../nmea/trueWind';
+import { calculateTrueWind, type BoatMotion } from '../../nmea/trueWind';
 import { sanitizeChannelValue, TRACK_CHANNELS } from '../../track/channels';
 import type { HeadingSource, TrackPoint } from '../../track/types';
+import { calculateVelocity } from '../../track/velocity';
 import type { FileContent } from '../fileContent';
 import type { TrackFormat } from '../types';
 import {
@@ -26,16 +27,21 @@ const MAX_HEELED_TWA_DEG = 90;
 /** One step of the passes that do more than compare a value. */
 const STEP_POINT_COUNT = 10_000;
 
+/** Whether the direction is usually far from the course that the positions give. */
+function contradictsCourse(intervals: MovingInterval[], channel: 'cogDeg' | 'headingDeg'): boolean {
+  const errorDeg = calculateIntervalMedian(intervals, (interval) => {
+    const offsetDeg = measureCourseOffsetDeg(interval, channel);
+    return offsetDeg && Math.abs(offsetDeg);
+  });
+  return errorDeg !== null && errorDeg > MAX_COURSE_ERROR_DEG;
+}
+
 /** Some programs write speed in another unit, or 0 for an unknown speed or course. */
 function discardInconsistentVelocities(points: TrackPoint[], intervals: MovingInterval[]): void {
   if (Math.abs((measureSpeedRatio(intervals) ?? 1) - 1) > MAX_SPEED_ERROR_RATIO) {
     for (const point of points) point.sogKn = null;
   }
-  const courseErrorDeg = calculateIntervalMedian(intervals, (interval) => {
-    const offsetDeg = measureCourseOffsetDeg(interval, 'cogDeg');
-    return offsetDeg && Math.abs(offsetDeg);
-  });
-  if ((courseErrorDeg ?? 0) > MAX_COURSE_ERROR_DEG) {
+  if (contradictsCourse(intervals, 'cogDeg')) {
     for (const point of points) point.cogDeg = null;
   }
   for (const interval of intervals) {
@@ -91,19 +97,32 @@ function hasCompassHeadings(points: TrackPoint[]): boolean {
   return points.some(({ headingDeg, cogDeg }) => headingDeg !== null && headingDeg !== cogDeg);
 }
 
+/** Where the log has no speed or course, the neighbouring positions give them. */
+function getMotion(points: TrackPoint[], index: number): BoatMotion {
+  const point = points[index];
+  if (point.sogKn !== null && point.cogDeg !== null) return point;
+  const { speedKn, courseDeg } = calculateVelocity(
+    points[index - 1] ?? point,
+    points[index + 1] ?? point,
+  );
+  return { stwKn: point.stwKn, sogKn: point.sogKn ?? speedKn, cogDeg: point.cogDeg ?? courseDeg };
+}
+
 function* deriveTrueWind(
   points: TrackPoint[],
+  intervals: MovingInterval[],
   { relativeWinds }: FileContent,
-  headingSource: HeadingSource,
 ): Generator<void> {
   if (relativeWinds.size === 0) return;
+  // The vane turns with the hull, so a compass that is only sometimes wrong still beats the course.
+  const hasCompass = !contradictsCourse(intervals, 'headingDeg');
   for (let index = 0; index < points.length; index += 1) {
     if (index % STEP_POINT_COUNT === 0) yield;
     const point = points[index];
     const wind = relativeWinds.get(point);
     if (!wind) continue;
-    const compassDeg = headingSource === 'compass' ? point.headingDeg : null;
-    const { twdDeg, twsKn } = calculateTrueWind(wind, compassDeg ?? point.cogDeg, point);
+    const compassDeg = hasCompass ? point.headingDeg : null;
+    const { twdDeg, twsKn } = calculateTrueWind(wind, compassDeg, getMotion(points, index));
     point.twdDeg ??= sanitizeChannelValue(twdDeg, TRACK_CHANNELS.twdDeg);
     point.twsKn ??= sanitizeChannelValue(twsKn, TRACK_CHANNELS.twsKn);
   }
@@ -138,7 +157,7 @@ export function* reconcileChannels(
   discardInconsistentVelocities(points, intervals);
   yield;
   const headingSource = yield* selectHeadingSource(points, intervals);
-  yield* deriveTrueWind(points, content, headingSource);
+  yield* deriveTrueWind(points, intervals, content);
   orientHeel(points, intervals);
   return headingSource;
 }

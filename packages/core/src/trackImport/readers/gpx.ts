@@ -41,7 +41,7 @@ export function createGpxReader(content: FileContent): Reader<string> {
       point.segmentIndex = segmentIndex;
     } else if (name === 'trkseg') {
       segmentIndex += 1;
-      list = { ...createPointList(trackName ?? trackCount), name: trackName };
+      list = createPointList(trackCount, trackName);
     } else if (name === 'trk') {
       trackCount += 1;
       trackName = null;

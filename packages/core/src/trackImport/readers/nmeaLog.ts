@@ -1,3 +1,4 @@
+import type { Position } from '../../geometry';
 import { createNmeaDecoder, NMEA_VALUE_TIMEOUT_MS, type NmeaFix } from '../../nmea';
 import { createTrackPoint } from '../../track/channels';
 import { addPoint, createPointList, type FileContent, type Reader } from '../fileContent';
@@ -9,8 +10,8 @@ import { parseIsoTime, requireDateT, resolveTimeOfDay } from './textValues';
  * values that arrive between two sparse fixes.
  */
 const MAX_CLOCK_STEP_MS = NMEA_VALUE_TIMEOUT_MS;
-/** GGA and GLL give the fixes once there has been no RMC for this long. */
-const RMC_TIMEOUT_MS = 60_000;
+/** GGA and GLL repeat the RMC's fix or come from a second antenna, until this many arrive alone. */
+const MIN_FIX_COUNT_WITHOUT_RMC = 12;
 /** Any date will do that the magnetic model covers. */
 const PLACEHOLDER_DATE_T = Date.UTC(2025, 0);
 
@@ -23,7 +24,7 @@ export function createNmeaReader(content: FileContent, answers: ImportAnswers): 
   let hasDate = false;
   let clockMs = 0;
   let previousFixT = -Infinity;
-  let previousRmcT = -Infinity;
+  let fixCountWithoutRmc = Infinity;
 
   function shiftTimes(offsetMs: number): void {
     for (const point of list.points) point.t += offsetMs;
@@ -38,22 +39,28 @@ export function createNmeaReader(content: FileContent, answers: ImportAnswers): 
 
   function onFix({ sentenceType, timeOfDayMs, position }: NmeaFix): void {
     const isRmc = sentenceType === 'RMC';
-    if (timeOfDayMs === null && (isRmc || referenceT === null)) {
+    if (!isRmc && position) fixCountWithoutRmc += 1;
+    const hadRmc = fixCountWithoutRmc < MIN_FIX_COUNT_WITHOUT_RMC;
+    if (!isRmc && hadRmc) return;
+
+    // An old GLL sentence has no time, and takes that of the last ZDA.
+    const t =
+      timeOfDayMs === null
+        ? referenceT
+        : resolveTimeOfDay(timeOfDayMs, referenceT ?? firstDateT + timeOfDayMs);
+    if (!position || t === null) {
       content.skippedCounts[position ? 'noTime' : 'noPosition'] += 1;
       return;
     }
-    referenceT ??= firstDateT + (timeOfDayMs ?? 0);
-    // An old GLL sentence has no time, and takes that of the last ZDA.
-    const t = timeOfDayMs === null ? referenceT : resolveTimeOfDay(timeOfDayMs, referenceT);
-    // Other sentences repeat the RMC's fix, or come from a second antenna.
-    if (!isRmc && Math.abs(t - previousRmcT) <= RMC_TIMEOUT_MS) return;
-    if (isRmc && position) previousRmcT = t;
-    if (t === previousFixT) return;
-    if (!position) {
-      content.skippedCounts.noPosition += 1;
-      return;
+    if (isRmc) fixCountWithoutRmc = 0;
+    if (t !== previousFixT) addFix(t, position);
+    else if (isRmc && !hadRmc && list.points.at(-1)?.t === t) {
+      const { sogKn, cogDeg } = decoder.getReadings(null);
+      Object.assign(list.points[list.points.length - 1], { sogKn, cogDeg });
     }
+  }
 
+  function addFix(t: number, position: Position): void {
     const point = createTrackPoint(t, position.lat, position.lon);
     const readings = decoder.getReadings(point);
     point.sogKn = readings.sogKn;

@@ -22,7 +22,7 @@ export function measureWindSteadiness(
     const point = points[index];
     const loggedWind = relativeWinds.get(point)!;
     const wind = { ...loggedWind, angleDeg: convertAngle(loggedWind.angleDeg, point) };
-    const { twdDeg } = calculateTrueWind(wind, point.headingDeg ?? point.cogDeg, point);
+    const { twdDeg } = calculateTrueWind(wind, point.headingDeg, point);
     if (twdDeg === null || Number.isNaN(twdDeg)) continue;
     const [east, north] = calculateComponents(1, twdDeg);
     eastSum += east;

@@ -33,7 +33,9 @@ export function createStartReader(
   function readLine(t: number, cells: string[]): void {
     const lineCells = lineIndices.map((index) => cells[index] ?? '');
     const lineText = lineCells.join();
-    if (lineText === previousLineText || lineCells.includes('')) return;
+    // A row that is out of order must not hide when the line was first set.
+    const isRepeated = lineText === previousLineText && t >= (content.startLines.at(-1)?.t ?? t);
+    if (isRepeated || lineCells.includes('')) return;
     previousLineText = lineText;
     const [pinLat, pinLon, lat, lon] = lineCells.map(parseCellNumber);
     addStartLine(content, t, { pin: { lat: pinLat, lon: pinLon }, boatEnd: { lat, lon } });

@@ -51,7 +51,7 @@ export function createCsvReader(
   function getList(boatName: string): PointList {
     let list = listsByBoat.get(boatName);
     if (!list) {
-      list = { ...createPointList(boatName), name: boatName || null };
+      list = createPointList(listsByBoat.size, boatName || null);
       listsByBoat.set(boatName, list);
     }
     return list;
