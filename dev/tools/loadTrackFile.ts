@@ -5,6 +5,7 @@ import {
   type ImportAnswers,
   type ImportedTrack,
   type ParsedTrackFile,
+  type SessionInput,
 } from '@luffline/core';
 import { z } from 'zod';
 
@@ -63,4 +64,23 @@ export function selectTrack(
 ): ImportedTrack {
   const trackNumber = parseNumberOption('track', trackOption, 1, tracks.length);
   return trackNumber === null ? findLongestTrack(tracks) : tracks[Math.floor(trackNumber) - 1];
+}
+
+/** Returns what the app would analyse after importing `track`, for a boat without a polar. */
+export function createSessionInput(track: ImportedTrack): SessionInput {
+  const { headingSource, windRecords, startLines, dismissedRaces, periodCorrections } = track;
+  return {
+    trackPoints: track.points,
+    polar: null,
+    headingSource,
+    windRecords,
+    startLines,
+    dismissedRaces,
+    periodCorrections,
+    races: track.races.map((race, index) => ({ ...race, id: `race-${index + 1}` })),
+    markCorrections: track.markCorrections.map((mark, index) => ({
+      ...mark,
+      id: `mark-${index + 1}`,
+    })),
+  };
 }

@@ -1,3 +1,1 @@
-export * from '../nmea';
-export * from '../trackExport';
 export * from './parseGpx';
