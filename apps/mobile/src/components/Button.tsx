@@ -18,6 +18,8 @@ interface ButtonProps {
   isCompact?: boolean;
   isDisabled?: boolean;
   isPending?: boolean;
+  /** Accepts quick repeated taps. */
+  isRepeatable?: boolean;
   /** Replaces `label` for screen readers. */
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
@@ -32,6 +34,7 @@ export function Button({
   isCompact = false,
   isDisabled = false,
   isPending = false,
+  isRepeatable,
   accessibilityLabel = label,
   style,
 }: ButtonProps): ReactElement {
@@ -42,6 +45,7 @@ export function Button({
       aria-label={accessibilityLabel}
       aria-busy={isPending}
       disabled={isDisabled || isPending}
+      isRepeatable={isRepeatable}
       onPress={onPress}
       style={[
         BUTTON_STYLES.button,

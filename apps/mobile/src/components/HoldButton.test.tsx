@@ -39,17 +39,20 @@ test('a hold confirms although the finger slides 20 points', async () => {
 test('a hold that is released early does not confirm', async () => {
   const { button, handleConfirm } = await renderButton();
 
-  fireEvent(button, 'pressIn');
+  fireEvent(button, 'pressIn', createTouchEvent(200));
   fireEvent(button, 'pressOut');
   await act(() => setTimeout(HOLD_DURATION_MS));
 
   expect(handleConfirm).not.toHaveBeenCalled();
 });
 
-test.each(['accessibilityTap', 'accessibilityAction'])('%s confirms at once', async (eventName) => {
-  const { button, handleConfirm } = await renderButton();
+test.each(['accessibilityTap', 'accessibilityAction'])(
+  '%s confirms immediately',
+  async (eventName) => {
+    const { button, handleConfirm } = await renderButton();
 
-  fireEvent(button, eventName);
+    fireEvent(button, eventName);
 
-  expect(handleConfirm).toHaveBeenCalledTimes(1);
-});
+    expect(handleConfirm).toHaveBeenCalledTimes(1);
+  },
+);

@@ -1,6 +1,14 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { Animated, Easing, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Animated,
+  Easing,
+  StyleSheet,
+  type GestureResponderEvent,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
+import { usePressGuard } from '@/hooks/usePressGuard';
 import { useServices } from '@/hooks/useServices';
 import { useToast } from '@/hooks/useToast';
 import { spacing, touchTargets, useTheme } from '@/theme';
@@ -11,6 +19,8 @@ import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
 export const HOLD_DURATION_MS = 1200;
+/** The time in which a finger reacts to the confirmation and lifts. */
+const RELEASE_DELAY_MS = 500;
 
 interface HoldButtonProps {
   label: string;
@@ -24,7 +34,7 @@ interface HoldButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** Calls `onConfirm` after a press of `HOLD_DURATION_MS`, or at once for a screen reader. */
+/** Calls `onConfirm` after a press of `HOLD_DURATION_MS`, or immediately for a screen reader. */
 export function HoldButton({
   label,
   hint,
@@ -37,6 +47,7 @@ export function HoldButton({
   const { colors } = useTheme();
   const { haptics } = useServices().ports;
   const showToast = useToast();
+  const pressGuard = usePressGuard();
   const [progress] = useState(() => new Animated.Value(0));
   const progressWidth = progress.interpolate({ inputRange: [0, 1], outputRange: ['0%', '100%'] });
   const { fill, border, content } = BUTTON_VARIANTS[variant];
@@ -47,6 +58,7 @@ export function HoldButton({
 
   function handleConfirm(): void {
     isConfirmedRef.current = true;
+    pressGuard.recordHold(HOLD_DURATION_MS + RELEASE_DELAY_MS);
     haptics.playHaptic('heavy');
     onConfirm();
   }
@@ -57,7 +69,8 @@ export function HoldButton({
   }
 
   /** Replaces `onLongPress`, which is cancelled when the touch moves by 10 points. */
-  function startHold(): void {
+  function startHold(event: GestureResponderEvent): void {
+    pressGuard.handlePressIn(event);
     // A quick second press cancels the first one's `onPressOut`.
     cancelHold();
     isConfirmedRef.current = false;

@@ -14,6 +14,8 @@ interface IconButtonProps {
   color?: keyof Colors;
   size?: keyof typeof touchTargets;
   isDisabled?: boolean;
+  /** Accepts quick repeated taps. */
+  isRepeatable?: boolean;
 }
 
 export function IconButton({
@@ -23,11 +25,13 @@ export function IconButton({
   color = 'primary',
   size = 'regular',
   isDisabled,
+  isRepeatable,
 }: IconButtonProps): ReactElement {
   return (
     <Touchable
       aria-label={label}
       disabled={isDisabled}
+      isRepeatable={isRepeatable}
       onPress={onPress}
       style={[styles.button, { width: touchTargets[size], height: touchTargets[size] }]}
     >

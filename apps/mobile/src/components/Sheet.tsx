@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStylesHook, radii, spacing } from '@/theme';
@@ -9,6 +9,7 @@ import { DiscardConfirmation } from './Confirmation';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { ToastView } from './ToastView';
+import { Touchable } from './Touchable';
 
 interface SheetProps {
   title: string;
@@ -49,7 +50,7 @@ export function Sheet({
         behavior="padding"
         style={[styles.backdrop, { paddingTop: insets.top }]}
       >
-        <Pressable aria-hidden tabIndex={-1} style={styles.outside} onPress={requestClose} />
+        <Touchable aria-hidden tabIndex={-1} style={styles.outside} onPress={requestClose} />
         <View
           aria-modal
           onAccessibilityEscape={requestClose}

@@ -25,6 +25,7 @@ export function Stepper({
   return (
     <View style={styles.stepper}>
       <IconButton
+        isRepeatable
         icon="chevron-back-outline"
         label={previousLabel}
         isDisabled={index === 0}
@@ -34,6 +35,7 @@ export function Stepper({
         {children}
       </View>
       <IconButton
+        isRepeatable
         icon="chevron-forward-outline"
         label={nextLabel}
         isDisabled={index === itemCount - 1}

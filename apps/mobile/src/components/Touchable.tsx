@@ -2,24 +2,41 @@ import type { ReactElement } from 'react';
 import {
   Pressable,
   StyleSheet,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
 
+import { usePressGuard } from '@/hooks/usePressGuard';
 import { useServices } from '@/hooks/useServices';
 import { touchTargets } from '@/theme';
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress(): void;
+  /** Accepts quick repeated taps. Any other control ignores the second tap of a double tap. */
+  isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** The base of every control: a minimum size, pressed and disabled styles, and a haptic. */
-export function Touchable({ onPress, style, ...pressableProps }: TouchableProps): ReactElement {
+export function Touchable({
+  onPress,
+  onPressIn,
+  isRepeatable,
+  style,
+  ...pressableProps
+}: TouchableProps): ReactElement {
   const { haptics } = useServices().ports;
+  const pressGuard = usePressGuard(isRepeatable);
+
+  function handlePressIn(event: GestureResponderEvent): void {
+    pressGuard.handlePressIn(event);
+    onPressIn?.(event);
+  }
 
   function handlePress(): void {
+    if (!pressGuard.acceptPress()) return;
     haptics.playHaptic('light');
     onPress();
   }
@@ -28,6 +45,7 @@ export function Touchable({ onPress, style, ...pressableProps }: TouchableProps)
     <Pressable
       role="button"
       {...pressableProps}
+      onPressIn={handlePressIn}
       onPress={handlePress}
       style={({ pressed }) => [
         styles.target,

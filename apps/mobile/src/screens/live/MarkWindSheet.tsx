@@ -126,6 +126,7 @@ export function MarkWindSheet({ sessionId, onClose }: MarkWindSheetProps): React
         {SHIFTS.map(({ name, icon, shiftDeg }) => (
           <Button
             key={name}
+            isRepeatable
             variant="secondary"
             size="large"
             icon={icon}

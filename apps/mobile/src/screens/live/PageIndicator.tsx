@@ -23,6 +23,7 @@ export function PageIndicator({
   const styles = useStyles();
   return (
     <Touchable
+      isRepeatable
       aria-label={t('live.pages.next')}
       aria-valuetext={t('live.pages.position', { pageNumber: pageIndex + 1, pageCount })}
       onPress={() => onPageChange((pageIndex + 1) % pageCount)}

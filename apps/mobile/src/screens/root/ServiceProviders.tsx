@@ -1,8 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { useColorScheme } from 'react-native';
 import { useStore } from 'zustand';
 
+import { LastPressContext, type LastPress } from '@/hooks/usePressGuard';
 import { ServicesContext } from '@/hooks/useServices';
 import type { Services } from '@/services/launchServices';
 import { ThemeContext, THEMES } from '@/theme';
@@ -18,12 +19,15 @@ export function ServiceProviders({ services, children }: ServiceProvidersProps):
   const themeSetting = useStore(services.settingsStore, (settings) => settings.theme);
   const systemThemeName = useColorScheme() === 'dark' ? 'night' : 'day';
   const theme = THEMES[themeSetting === 'system' ? systemThemeName : themeSetting];
+  const lastPressRef = useRef<LastPress | null>(null);
 
   return (
     <ServicesContext value={services}>
       <I18nextProvider i18n={services.i18n}>
         <ThemeContext value={theme}>
-          <UnitsProvider>{children}</UnitsProvider>
+          <LastPressContext value={lastPressRef}>
+            <UnitsProvider>{children}</UnitsProvider>
+          </LastPressContext>
         </ThemeContext>
       </I18nextProvider>
     </ServicesContext>

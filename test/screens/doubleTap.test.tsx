@@ -1,0 +1,102 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { holdControl } from '@test/support/holdControl';
+import { launchTestPhone } from '@test/support/launchTestPhone';
+import { launchRecordingPhone } from '@test/support/recordTrack';
+import { fillField, pressControl, renderApp } from '@test/support/renderApp';
+import { tapControl } from '@test/support/tapControl';
+
+async function openTimer() {
+  const phone = await launchTestPhone();
+  await renderApp(phone, '/timer');
+  return phone.services.start.timer.store;
+}
+
+describe('the second tap of a double tap', () => {
+  test('on Mark this wind does not pause the recording', async () => {
+    const { phone, recorder } = await launchRecordingPhone();
+    await renderApp(phone, '/live');
+    await pressControl('Mark wind');
+    await fillField('TWD (°)', '225');
+
+    await tapControl('Mark this wind', { timestamp: 0 });
+    await tapControl('Pause', { timestamp: 200 });
+
+    expect(recorder.store.getState().status).toBe('recording');
+  });
+
+  test('on Resume does not pause again', async () => {
+    const { phone, recorder } = await launchRecordingPhone();
+    recorder.pauseRecording();
+    await renderApp(phone, '/live');
+
+    await tapControl('Resume', { timestamp: 0 });
+    await tapControl('Pause', { timestamp: 200 });
+
+    expect(recorder.store.getState().status).toBe('recording');
+  });
+
+  test('on Start adds no minute', async () => {
+    const timerStore = await openTimer();
+
+    await tapControl('Start', { timestamp: 0 });
+    await tapControl('Add a minute', { timestamp: 200 });
+
+    expect(timerStore.getState().remainingS).toBe(300);
+  });
+
+  test('on Save sequence does not start the timer', async () => {
+    const timerStore = await openTimer();
+    await pressControl('Custom', 'radio');
+    await pressControl('6 minutes', 'switch');
+
+    await tapControl('Save sequence', { timestamp: 0 });
+    await tapControl('Start', { timestamp: 200 });
+
+    expect(timerStore.getState().gunT).toBeNull();
+  });
+});
+
+test.each([
+  ['half a second later', { timestamp: 500 }],
+  ['at another position', { timestamp: 200, pageX: 300 }],
+])('a second tap %s is accepted', async (_, touch) => {
+  const timerStore = await openTimer();
+
+  await tapControl('Start', { timestamp: 0 });
+  await tapControl('Add a minute', touch);
+
+  expect(timerStore.getState().remainingS).toBe(360);
+});
+
+test('a repeatable control accepts its own quick taps', async () => {
+  const { phone } = await launchRecordingPhone();
+  await renderApp(phone, '/live');
+  await pressControl('Mark wind');
+  await fillField('TWD (°)', '225');
+
+  await tapControl('Right 5°', { timestamp: 0 });
+  await tapControl('Right 5°', { timestamp: 200 });
+
+  expect(screen.getByLabelText('TWD (°)')).toHaveDisplayValue('235');
+});
+
+test('lifting the finger after a hold presses nothing', async () => {
+  await openTimer();
+  await pressControl('Start');
+  await holdControl('Hold to restart');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Hold to restart' }));
+
+  expect(screen.queryByText(/^Press and hold/)).not.toBeOnTheScreen();
+});
+
+test('a finger that bounces as it lifts after a hold does not press the replacement', async () => {
+  const timerStore = await openTimer();
+  await pressControl('Start');
+  await holdControl('Hold to stop');
+
+  await tapControl('Start', { timestamp: 1900 });
+
+  expect(timerStore.getState().gunT).toBeNull();
+});
