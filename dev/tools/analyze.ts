@@ -32,11 +32,16 @@ runTool(() => {
   const { trackPoints, skippedPointCount } = parseGpx(readArgumentFile(positionals[0]));
 
   const { report } = analyzeSession({ trackPoints, windRecords, polar });
+  // The analysis estimates the wind only when it has no record.
+  const { estimatedTwdDeg, candidateTwdsDeg } =
+    windRecords.length === 0
+      ? report
+      : analyzeSession({ trackPoints, windRecords: [], polar: null }).report;
   return {
     ...report.totals,
     skippedPointCount,
-    estimatedTwdDeg: report.estimatedTwdDeg,
-    candidateTwdsDeg: report.candidateTwdsDeg,
+    estimatedTwdDeg,
+    candidateTwdsDeg,
     wind: report.wind,
     windSeries: report.windSeries,
     excludedPeriods: report.excludedPeriods,

@@ -1,4 +1,4 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
@@ -6,12 +6,16 @@ import { parseTrackFile, splitRuns, type TrackPoint } from '@luffline/core';
 
 import { parseNumberOption, resolveArgumentPath } from './arguments';
 import { runTool } from './runTool';
-import { scoreTrack, truthSchema } from './scoring/scoreTrack';
+import { scoreLastTack } from './scoring/scoreLastTack';
+import { scoreTrack, type TrackScore } from './scoring/scoreTrack';
 import { summarizeScores } from './scoring/summarizeScores';
+import { truthSchema } from './scoring/truth';
 
 const USAGE =
-  'Usage: npm run score -- DIRECTORY [--positions-only] [--interval SECONDS] [--twd-offset=DEG]';
+  'Usage: npm run score -- DIRECTORY [--positions-only] [--interval SECONDS] [--twd-offset=DEG] [--logs DIRECTORY]';
 const TRUTH_SUFFIX = '.truth.json';
+/** The error of a wind that was judged by eye. */
+const WRONG_WIND_OFFSETS_DEG = [-15, 15];
 
 function downsampleTrack(trackPoints: TrackPoint[], intervalS: number): TrackPoint[] {
   const getIntervalIndex = ({ t }: TrackPoint): number => Math.floor(t / 1000 / intervalS);
@@ -28,6 +32,7 @@ runTool(() => {
       'positions-only': { type: 'boolean' },
       interval: { type: 'string' },
       'twd-offset': { type: 'string' },
+      logs: { type: 'string' },
     },
   });
   if (positionals.length !== 1) throw new Error(USAGE);
@@ -36,23 +41,43 @@ runTool(() => {
   const pointOverrides = values['positions-only'] ? { sogKn: null, cogDeg: null } : {};
 
   const directory = resolveArgumentPath(positionals[0]);
-  const names = readdirSync(directory)
-    .filter((fileName) => fileName.endsWith(TRUTH_SUFFIX))
-    .map((fileName) => path.basename(fileName, TRUTH_SUFFIX));
-  if (names.length === 0) throw new Error(`${directory} has no *${TRUTH_SUFFIX} files`);
-
-  const scores = names.map((name) => {
-    const basePath = path.join(directory, name);
-    const truth = truthSchema.parse(JSON.parse(readFileSync(basePath + TRUTH_SUFFIX, 'utf8')));
-    const [{ points }] = parseTrackFile(readFileSync(`${basePath}.gpx`)).tracks;
-    const degradedPoints = downsampleTrack(points, intervalS).map((point) => ({
-      ...point,
-      ...pointOverrides,
-    }));
-    return scoreTrack(degradedPoints, truth, twdOffsetDeg);
+  const trackDirectory = values.logs === undefined ? directory : resolveArgumentPath(values.logs);
+  const tracks = readdirSync(trackDirectory).flatMap((fileName) => {
+    const { name } = path.parse(fileName);
+    const truthPath = path.join(directory, name + TRUTH_SUFFIX);
+    if (!existsSync(truthPath)) return [];
+    const [{ points }] = parseTrackFile(readFileSync(path.join(trackDirectory, fileName))).tracks;
+    return {
+      name,
+      truth: truthSchema.parse(JSON.parse(readFileSync(truthPath, 'utf8'))),
+      trackPoints: downsampleTrack(points, intervalS).map((point) => ({
+        ...point,
+        ...pointOverrides,
+      })),
+    };
   });
+  if (tracks.length === 0) {
+    throw new Error(`No file in ${trackDirectory} has a *${TRUTH_SUFFIX} file in ${directory}`);
+  }
+
+  const scoreTracks = (offsetDeg: number): TrackScore[] =>
+    tracks.map(({ trackPoints, truth }) => scoreTrack(trackPoints, truth, offsetDeg));
+  const scores = scoreTracks(twdOffsetDeg);
   return {
-    tracks: scores.map((score, index) => ({ name: names[index], ...summarizeScores([score]) })),
+    tracks: scores.map((score, index) => ({
+      name: tracks[index].name,
+      ...summarizeScores([score]),
+    })),
     total: summarizeScores(scores),
+    wrongWind: WRONG_WIND_OFFSETS_DEG.map((offsetDeg) => {
+      const { medianWindErrorDeg, precisionPct, recallPct } = summarizeScores(
+        scoreTracks(offsetDeg),
+      );
+      return { twdOffsetDeg: offsetDeg, medianWindErrorDeg, precisionPct, recallPct };
+    }),
+    lastTack: {
+      withWind: scoreLastTack(tracks, twdOffsetDeg),
+      withoutWind: scoreLastTack(tracks, null),
+    },
   };
 });

@@ -2,6 +2,8 @@ import {
   calculateDestination,
   interpolateDeg,
   METRES_PER_SECOND_PER_KN,
+  normalizeDeg,
+  normalizeSignedDeg,
   type Position,
   type TrackPoint,
   type WindRecord,
@@ -78,6 +80,16 @@ export function buildBeat(tackCount: number): TrackStep[] {
 /** Returns one tack from starboard to port in `NORTHERLY_WIND`, head to wind at 65 s. */
 export function buildTackTrack({ entrySpeedKn = 6, minSpeedKn = 4.8 } = {}): TrackPoint[] {
   return buildTrack(buildCourse([315, 45], { speedKn: entrySpeedKn, turnSpeedKn: minSpeedKn }));
+}
+
+/** Returns the points of a northerly beat with the wind that puts each heading at `twaDeg`. */
+export function addLoggedWind(trackPoints: TrackPoint[], twaDeg = 45): TrackPoint[] {
+  return trackPoints.map((point) => {
+    const headingDeg = normalizeSignedDeg(point.headingDeg ?? 0);
+    const isTurning = point.sogKn !== trackPoints[0].sogKn;
+    const twdDeg = isTurning ? 0 : normalizeDeg(headingDeg - twaDeg * Math.sign(headingDeg));
+    return { ...point, twdDeg };
+  });
 }
 
 /** Returns the points as a GPX file with only positions and times would give them. */

@@ -1,7 +1,7 @@
 import { analyzeSession, reviewSession, type CourseInput, type ReviewInput } from '@luffline/core';
 import { SIMULATOR_POLAR } from '@luffline/dev/simulator';
 
-import { buildTrack, buildTurn, START_T, type TrackStep } from './buildTrack';
+import { addLoggedWind, buildTrack, buildTurn, START_T, type TrackStep } from './buildTrack';
 
 /** Joins `boards` with turns. A board is one step or several. */
 export function joinBoards(
@@ -33,12 +33,15 @@ export function reviewSteps(
   {
     twdDeg = 0,
     fixIntervalS = 1,
+    loggedTwaDeg,
     races,
     ...input
-  }: Partial<ReviewInput> & CourseInput & { twdDeg?: number; fixIntervalS?: number } = {},
+  }: Partial<ReviewInput> &
+    CourseInput & { twdDeg?: number; fixIntervalS?: number; loggedTwaDeg?: number } = {},
 ) {
+  const trackPoints = buildTrack(steps).filter((_, index) => index % fixIntervalS === 0);
   const analysis = analyzeSession({
-    trackPoints: buildTrack(steps).filter((_, index) => index % fixIntervalS === 0),
+    trackPoints: loggedTwaDeg ? addLoggedWind(trackPoints, loggedTwaDeg) : trackPoints,
     windRecords: [{ t: START_T, twdDeg, twsKn: 12, source: 'manual' }],
     polar: SIMULATOR_POLAR,
     races,

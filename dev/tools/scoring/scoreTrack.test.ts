@@ -35,6 +35,10 @@ test('counts an unmatched detection against precision', () => {
   expect(scoreManoeuvres([['tack', 65]])).toMatchObject({ precisionPct: 50, recallPct: 100 });
 });
 
-test('compares the shift timeline with the true wind', () => {
-  expect(scoreManoeuvres([])).toMatchObject({ shiftMinuteCount: 1, medianShiftErrorDeg: 3 });
+test('compares the wind series and the shift timeline with the true wind', () => {
+  const truth = { wind: [{ t: START_T + 30_000, twdDeg: 3 }], manoeuvres: [] };
+
+  const summary = summarizeScores([scoreTrack(buildTrack(buildBeat(3)), truth, 15)]);
+
+  expect(summary).toMatchObject({ medianWindErrorDeg: 3, medianShiftErrorDeg: 3 });
 });

@@ -1,34 +1,27 @@
 import {
   analyzeSession,
-  calculateCircularMeanDeg,
   calculateSeparationDeg,
-  sliceAround,
+  normalizeDeg,
   type Manoeuvre,
   type ManoeuvreType,
   type TrackPoint,
-  type WindShift,
 } from '@luffline/core';
-import { z } from 'zod';
+
+import { scoreWind, type WindScore } from './scoreWind';
+import { calculateMeanTwdDeg, type Truth } from './truth';
 
 const MATCH_TOLERANCE_MS = 20_000;
 
-export const truthSchema = z.object({
-  /** The mean of the minute that is centred on `t`. */
-  wind: z.array(z.object({ t: z.number(), twdDeg: z.number() })).min(1),
-  manoeuvres: z.array(z.object({ t: z.number(), type: z.enum(['tack', 'gybe']) })),
-});
-
-type Truth = z.infer<typeof truthSchema>;
 type ManoeuvreEvent = Pick<Manoeuvre, 't' | 'type'>;
 
-export interface TrackScore {
+export interface TrackScore extends WindScore {
   expectedCounts: Record<ManoeuvreType, number>;
   matchedCounts: Record<ManoeuvreType, number>;
   falsePositiveCount: number;
   /** Null if the analysis offered no estimate. */
   twdErrorDeg: number | null;
-  /** For each minute that the shift timeline covers: its error, and that of a constant wind. */
-  shiftErrors: { timelineDeg: number; constantDeg: number }[];
+  /** The error of the nearest of `candidateTwdsDeg`, or null if there is none. */
+  candidateErrorDeg: number | null;
 }
 
 /** Returns the `expected` events that match a `detected` event one to one, closest pairs first. */
@@ -54,36 +47,28 @@ function countByType(events: ManoeuvreEvent[]): Record<ManoeuvreType, number> {
   return { tack, gybe: events.length - tack };
 }
 
-function calculateShiftErrors(
-  timeline: WindShift[],
-  truth: Truth,
-  meanTwdDeg: number,
-): TrackScore['shiftErrors'] {
-  return truth.wind.flatMap(({ t, twdDeg }) => {
-    const minute = sliceAround(timeline, t, -30, 30);
-    const estimateDeg = calculateCircularMeanDeg(minute.flatMap((shift) => shift.twdDeg ?? []));
-    if (estimateDeg === null) return [];
-    return [
-      {
-        timelineDeg: calculateSeparationDeg(estimateDeg, twdDeg),
-        constantDeg: calculateSeparationDeg(meanTwdDeg, twdDeg),
-      },
-    ];
-  });
-}
-
 /** Analyses the track with the true mean wind direction plus `twdOffsetDeg`. */
 export function scoreTrack(
   trackPoints: TrackPoint[],
   truth: Truth,
   twdOffsetDeg: number,
 ): TrackScore {
-  const meanTwdDeg = calculateCircularMeanDeg(truth.wind.map(({ twdDeg }) => twdDeg)) ?? 0;
-  const { manoeuvres, estimatedTwdDeg, shifts } = analyzeSession({
+  const meanTwdDeg = calculateMeanTwdDeg(truth);
+  const twdDeg = normalizeDeg(meanTwdDeg + twdOffsetDeg);
+  const analysis = analyzeSession({
     trackPoints,
-    windRecords: [{ t: 0, twdDeg: meanTwdDeg + twdOffsetDeg, twsKn: null, source: 'manual' }],
+    windRecords: [{ t: 0, twdDeg, twsKn: null, source: 'manual' }],
+    polar: null,
+  });
+  const { manoeuvres } = analysis.report;
+  const { estimatedTwdDeg, candidateTwdsDeg } = analyzeSession({
+    trackPoints,
+    windRecords: [],
     polar: null,
   }).report;
+  const candidateErrorsDeg = candidateTwdsDeg.map((candidateDeg) =>
+    calculateSeparationDeg(candidateDeg, meanTwdDeg),
+  );
   const matched = matchManoeuvres(truth.manoeuvres, manoeuvres);
   return {
     expectedCounts: countByType(truth.manoeuvres),
@@ -91,6 +76,7 @@ export function scoreTrack(
     falsePositiveCount: manoeuvres.length - matched.length,
     twdErrorDeg:
       estimatedTwdDeg === null ? null : calculateSeparationDeg(estimatedTwdDeg, meanTwdDeg),
-    shiftErrors: calculateShiftErrors(shifts?.timeline ?? [], truth, meanTwdDeg),
+    candidateErrorDeg: candidateErrorsDeg.length > 0 ? Math.min(...candidateErrorsDeg) : null,
+    ...scoreWind(analysis, truth),
   };
 }

@@ -7,6 +7,10 @@ function calculatePct(count: number, totalCount: number): number | null {
   return totalCount > 0 ? roundToDecimals((100 * count) / totalCount, 1) : null;
 }
 
+export function calculateTruePct(flags: boolean[]): number | null {
+  return calculatePct(flags.filter(Boolean).length, flags.length);
+}
+
 function aggregateErrors(
   errorsDeg: number[],
   aggregate: (values: number[]) => number,
@@ -14,7 +18,7 @@ function aggregateErrors(
   return errorsDeg.length > 0 ? roundToDecimals(aggregate(errorsDeg), 1) : null;
 }
 
-/** Pools the manoeuvres and minutes of `scores`. A figure without data is null. */
+/** Pools the manoeuvres and minutes of `scores`. A value without data is null. */
 export function summarizeScores(scores: TrackScore[]): Record<string, number | null> {
   const countExpected = (type: ManoeuvreType): number =>
     sum(scores.map((score) => score.expectedCounts[type]));
@@ -24,6 +28,8 @@ export function summarizeScores(scores: TrackScore[]): Record<string, number | n
   const falsePositiveCount = sum(scores.map((score) => score.falsePositiveCount));
   const twdErrorsDeg = scores.flatMap((score) => score.twdErrorDeg ?? []);
   const shiftErrors = scores.flatMap((score) => score.shiftErrors);
+  const shownAgreements = scores.flatMap((score) => score.shownGainAgreements);
+  const withheldAgreements = scores.flatMap((score) => score.withheldGainAgreements);
   return {
     tackCount: countExpected('tack'),
     matchedTackCount: countMatched('tack'),
@@ -36,6 +42,18 @@ export function summarizeScores(scores: TrackScore[]): Record<string, number | n
     twdEstimateCount: twdErrorsDeg.length,
     medianTwdErrorDeg: aggregateErrors(twdErrorsDeg, median),
     maxTwdErrorDeg: aggregateErrors(twdErrorsDeg, max),
+    maxCandidateErrorDeg: aggregateErrors(
+      scores.flatMap((score) => score.candidateErrorDeg ?? []),
+      max,
+    ),
+    medianWindErrorDeg: aggregateErrors(
+      scores.flatMap((score) => score.windErrorsDeg),
+      median,
+    ),
+    shownShiftGainCount: shownAgreements.length,
+    shownShiftGainAgreementPct: calculateTruePct(shownAgreements),
+    withheldShiftGainCount: withheldAgreements.length,
+    withheldShiftGainAgreementPct: calculateTruePct(withheldAgreements),
     shiftMinuteCount: shiftErrors.length,
     medianShiftErrorDeg: aggregateErrors(
       shiftErrors.map((error) => error.timelineDeg),

@@ -52,10 +52,10 @@ describe('wind', () => {
     expect(buildReport(buildTrack(buildBeat(4)), { windRecords: [] }).manoeuvres).toHaveLength(4);
   });
 
-  test('comes from a record in preference to the estimate', () => {
+  test('comes from an exact record in preference to the estimate', () => {
     const windRecords = [{ t: START_T, twdDeg: 8, twsKn: 12, source: 'manual' }];
 
-    expect(buildReport(buildTrack(buildBeat(4)), { windRecords }).wind).toEqual({
+    expect(buildReport(buildTrack(buildBeat(4)), { windRecords, isWindExact: true }).wind).toEqual({
       twdDeg: 8,
       twsKn: 12,
       source: 'manual',

@@ -1,5 +1,6 @@
 import { findLeg } from '../legs/createLegs';
 import { sliceByTime } from '../track/timeSeries';
+import { selectShifts } from '../wind/beatShifts';
 import type { SessionAnalysis, SessionReport } from './types';
 
 /** Filters `report` to one of its races. Returns the whole of it if `raceId` is not among them. */
@@ -7,7 +8,6 @@ export function selectRaceReport(report: SessionReport, raceId?: string | null):
   const race = report.races.find(({ id }) => id === raceId);
   if (!race) return report;
   const { timeRange, legs } = race;
-  const { shifts } = report;
   const isOnRaceLeg = ({ legIndex }: { legIndex: number }): boolean =>
     findLeg(legs, legIndex) !== null;
   return {
@@ -19,11 +19,7 @@ export function selectRaceReport(report: SessionReport, raceId?: string | null):
     races: [race],
     legs,
     manoeuvres: sliceByTime(report.manoeuvres, timeRange),
-    shifts: shifts && {
-      ...shifts,
-      timeline: sliceByTime(shifts.timeline, timeRange),
-      legGains: shifts.legGains.filter(isOnRaceLeg),
-    },
+    shifts: selectShifts(report.shifts, timeRange),
     laylines: report.laylines.filter(isOnRaceLeg),
   };
 }

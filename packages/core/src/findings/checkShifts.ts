@@ -30,15 +30,16 @@ function calculateLiftsDeg(beat: Beat): number[] {
 }
 
 /** Attributes a net loss in `shifts` to the sailor only if the boat usually tacked while lifted. */
-export function checkShifts(beats: Beat[], shifts: ShiftAnalysis | null): CheckResult {
+export function checkShifts(allBeats: Beat[], shifts: ShiftAnalysis | null): CheckResult {
+  const gainsByLeg = new Map(shifts?.legGains.map((gain) => [gain.legIndex, gain]));
+  const beats = allBeats.filter(({ legIndex }) => gainsByLeg.has(legIndex));
   const tackCount = sum(beats.map(({ tacks }) => tacks.length));
-  if (!shifts || tackCount < MIN_TACK_COUNT) return 'insufficientData';
+  if (tackCount < MIN_TACK_COUNT) return 'insufficientData';
   const liftsDeg = beats.flatMap(calculateLiftsDeg);
   const liftDeg = mean(liftsDeg);
   if (liftDeg < MIN_LIFT_DEG || !isSignificantlyPositive(liftsDeg)) return 'noFault';
 
-  const legIndices = new Set(beats.map(({ legIndex }) => legIndex));
-  const legGains = shifts.legGains.filter(({ legIndex }) => legIndices.has(legIndex));
+  const legGains = beats.flatMap(({ legIndex }) => gainsByLeg.get(legIndex) ?? []);
   const lostM = -sum(legGains.map(({ gainM }) => gainM));
   if (lostM <= 0) return 'noFault';
   return {

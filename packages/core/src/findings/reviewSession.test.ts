@@ -1,7 +1,7 @@
 import { buildRaceRecord } from '@test/support/buildRace';
 import { SIMULATOR_POLAR } from '@luffline/dev/simulator';
 
-import { buildTrack, START_T, type TrackStep } from '@test/support/buildTrack';
+import { addLoggedWind, buildTrack, START_T, type TrackStep } from '@test/support/buildTrack';
 import { buildReport } from '@test/support/buildTrackReport';
 import {
   alternateBoards,
@@ -186,27 +186,35 @@ describe('shifts', () => {
     ];
   }
 
-  test('finds tacking on lifts', () => {
-    const boards = alternateBoards(buildShiftedBoard(STARBOARD, -5), buildShiftedBoard(PORT, 5));
+  const LIFT_TACKING_STEPS = joinBoards(
+    alternateBoards(buildShiftedBoard(STARBOARD, -5), buildShiftedBoard(PORT, 5)),
+  );
 
-    expect(listFindings(joinBoards(boards))).toMatchObject([
+  function listLoggedFindings(steps: TrackStep[]) {
+    return listFindings(steps, { loggedTwaDeg: 40 });
+  }
+
+  test('finds tacking on lifts', () => {
+    expect(listLoggedFindings(LIFT_TACKING_STEPS)).toMatchObject([
       { kind: 'headedTack', liftDeg: expect.closeTo(8, 0) },
     ]);
   });
 
   test('takes the metres lost from the report’s shift gains', () => {
-    const boards = alternateBoards(buildShiftedBoard(STARBOARD, -5), buildShiftedBoard(PORT, 5));
-    const steps = joinBoards(boards);
+    const [{ gainM }] = buildReport(addLoggedWind(buildTrack(LIFT_TACKING_STEPS), 40)).shifts
+      .legGains;
 
-    const [{ gainM }] = buildReport(buildTrack(steps)).shifts.legGains;
-
-    expect(listFindings(steps)[0].lostM).toBeCloseTo(-gainM);
+    expect(listLoggedFindings(LIFT_TACKING_STEPS)[0].lostM).toBeCloseTo(-gainM);
   });
 
   test('accepts tacking on headers', () => {
     const boards = alternateBoards(buildShiftedBoard(STARBOARD, 5), buildShiftedBoard(PORT, -5));
 
-    expect(listFindings(joinBoards(boards))).toEqual([]);
+    expect(listLoggedFindings(joinBoards(boards))).toEqual([]);
+  });
+
+  test('skips the check without a logged wind', () => {
+    expect(reviewSteps(LIFT_TACKING_STEPS).skippedChecks).toContain('shifts');
   });
 });
 

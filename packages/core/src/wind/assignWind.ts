@@ -1,21 +1,32 @@
+import { findMaxBy } from '../math';
 import type { Sample } from '../track/sample';
-import { interpolateDeg } from '../geometry';
-import { findMaxBy, getMiddleItem, interpolateValue, MINUTE_MS } from '../math';
 import { joinRuns } from '../track/timeSeries';
-import { estimateTwdDeg } from './estimateTwd';
-import { calculateMeanWind, calculateMeanWinds, type MeanWind } from './meanWind';
-import type { WindEstimate, WindInput, WindOrigin, WindPoint, WindSource } from './types';
+import { estimateWind } from './estimateWind';
+import { fillFromSeries, fillWithValue, splitByRecord } from './fillWind';
+import { followTrack } from './followTrack';
+import { calculateMeanWind, calculateMeanWinds, hasDirection, type MeanWind } from './meanWind';
+import { measureTrackEvidence } from './trackEvidence';
+import type { WindEstimate, WindInput, WindOrigin, WindSource } from './types';
 import { calculateTwaDeg, calculateVmgKn } from './windAngles';
 import { createWindResolver, selectEffectiveRecords } from './windResolver';
 
 /** A masthead unit swings with each wave, and reads wrongly through a turn. */
-const LOGGED_WIND_INTERVAL_S = 30;
-/** A series gives no value further than this from its nearest point. */
-const MAX_POINT_DISTANCE_MS = 2 * MINUTE_MS;
+export const LOGGED_WIND_INTERVAL_S = 30;
 const NO_ESTIMATE: WindEstimate = { estimatedTwdDeg: null, candidateTwdsDeg: [] };
-const INTERPOLATORS = { twdDeg: interpolateDeg, twsKn: interpolateValue };
 
-type WindField = keyof typeof INTERPOLATORS;
+/** A direction that applies from `t` onward, unless the track shows a better one near it. */
+interface Anchor {
+  t: number;
+  twdDeg: number;
+  source: WindSource;
+}
+
+/** The number of samples whose direction came from each source. */
+type SampleCounts = Map<WindSource, number>;
+
+function addSampleCount(counts: SampleCounts, source: WindSource, count: number): void {
+  if (count > 0) counts.set(source, (counts.get(source) ?? 0) + count);
+}
 
 /** Returns the smoothed series of the instrument values on `samples`, and clears those values. */
 function extractLoggedWind(samples: Sample[]): MeanWind[] {
@@ -28,46 +39,28 @@ function extractLoggedWind(samples: Sample[]): MeanWind[] {
   return series;
 }
 
-/** Interpolates `series` into the samples whose `field` is null, and returns their count. */
-function fillFromSeries(samples: Sample[], field: WindField, series: MeanWind[]): number {
-  const points = series.flatMap(({ t, [field]: value }) => (value === null ? [] : { t, value }));
-  if (points.length === 0) return 0;
-  const interpolate = INTERPOLATORS[field];
-  let filledCount = 0;
-  let nextIndex = 0;
-  for (const sample of samples) {
-    if (sample[field] !== null) continue;
-    const { t } = sample;
-    while (nextIndex < points.length && points[nextIndex].t < t) nextIndex += 1;
-    const from = points[nextIndex === 0 ? 0 : nextIndex - 1];
-    const to = nextIndex < points.length ? points[nextIndex] : from;
-    if (Math.min(Math.abs(t - from.t), Math.abs(to.t - t)) > MAX_POINT_DISTANCE_MS) continue;
-    const fraction = from === to ? 0 : (t - from.t) / (to.t - from.t);
-    sample[field] = interpolate(from.value, to.value, fraction);
-    filledCount += 1;
-  }
-  return filledCount;
-}
-
-/** Gives each sample whose `field` is null that of the record in effect, and returns their count. */
-function fillFromRecords(samples: Sample[], field: WindField, records: WindPoint[]): number {
-  if (records.length === 0) return 0;
-  let filledCount = 0;
-  let index = 0;
-  for (const sample of samples) {
-    if (sample[field] !== null) continue;
-    while (index + 1 < records.length && records[index + 1].t <= sample.t) index += 1;
-    sample[field] = records[index][field];
-    filledCount += 1;
-  }
-  return filledCount;
-}
-
-/** Where an instrument or a fleet covers part of the track, its mean serves for the remainder. */
-function findEstimate(segments: Sample[][], measuredSeries: MeanWind[]): WindEstimate {
+/** Gives a direction to the samples that `measuredSeries` does not cover. */
+function fillFromTrack(
+  segments: Sample[][],
+  records: Anchor[],
+  measuredSeries: MeanWind[],
+  counts: SampleCounts,
+): WindEstimate {
+  const evidence = measureTrackEvidence(segments);
   const measuredDeg = measuredSeries.length > 0 ? calculateMeanWind(measuredSeries).twdDeg : null;
-  const estimatedTwdDeg = measuredDeg ?? estimateTwdDeg(segments);
-  return { estimatedTwdDeg, candidateTwdsDeg: estimatedTwdDeg === null ? [] : [estimatedTwdDeg] };
+  const estimate =
+    records.length > 0 || measuredDeg !== null ? NO_ESTIMATE : estimateWind(evidence);
+  const twdDeg = measuredDeg ?? estimate.estimatedTwdDeg;
+  const anchors: Anchor[] =
+    records.length > 0 || twdDeg === null ? records : [{ t: 0, twdDeg, source: 'estimated' }];
+
+  for (const { record: anchor, startT, samples } of splitByRecord(joinRuns(segments), anchors)) {
+    // This reads no later anchor, so a later entry never changes an earlier wind.
+    const series = followTrack(evidence, anchor.twdDeg, startT);
+    addSampleCount(counts, 'track', fillFromSeries(samples, 'twdDeg', series));
+    addSampleCount(counts, anchor.source, fillWithValue(samples, 'twdDeg', anchor.twdDeg));
+  }
+  return estimate;
 }
 
 function assignWindAngles(samples: Sample[]): void {
@@ -81,46 +74,42 @@ function assignWindAngles(samples: Sample[]): void {
 /**
  * Gives each sample the wind of its best source, with TWA and VMG. The order is the boat's
  * instrument, whose values the samples hold on entry, the fleet, the track around an anchor, and the
- * anchor. The anchor is the wind record in effect, and failing that the estimate.
+ * anchor. The anchor is the wind record in effect, and failing that an estimate.
  */
 export function assignWind(segments: Sample[][], input: WindInput): WindOrigin {
-  const { windRecords, fleetWindSeries = [] } = input;
-  const samples = joinRuns(segments);
-  const loggedSeries = extractLoggedWind(samples);
-  const resolveRecordedWind = createWindResolver(windRecords);
+  const { windRecords } = input;
   const isExact = input.isWindExact === true && windRecords.length > 0;
-  const coverages: { source: WindSource; sampleCount: number }[] = [];
+  const samples = joinRuns(segments);
+  const extractedSeries = extractLoggedWind(samples);
+  const loggedSeries = isExact ? [] : extractedSeries;
+  const fleetSeries = isExact ? [] : (input.fleetWindSeries ?? []);
 
-  function applySeries(source: WindSource, series: MeanWind[]): void {
-    coverages.push({ source, sampleCount: fillFromSeries(samples, 'twdDeg', series) });
-    fillFromSeries(samples, 'twsKn', series);
-  }
-
-  if (!isExact) {
-    applySeries('instrument', loggedSeries);
-    applySeries('fleet', fleetWindSeries);
-  }
-
+  const counts: SampleCounts = new Map();
+  addSampleCount(counts, 'instrument', fillFromSeries(samples, 'twdDeg', loggedSeries));
+  addSampleCount(counts, 'fleet', fillFromSeries(samples, 'twdDeg', fleetSeries));
+  const records = selectEffectiveRecords(windRecords, 'twdDeg');
   let estimate = NO_ESTIMATE;
-  if (samples.some(({ twdDeg }) => twdDeg === null)) {
-    let anchors: WindPoint[] = selectEffectiveRecords(windRecords);
-    if (anchors.length === 0) {
-      estimate = findEstimate(segments, [...loggedSeries, ...fleetWindSeries]);
-      const twdDeg = estimate.estimatedTwdDeg;
-      anchors = twdDeg === null ? [] : [{ t: samples[0].t, twdDeg, twsKn: null }];
+  if (isExact) {
+    for (const { record, ...period } of splitByRecord(samples, records)) {
+      addSampleCount(counts, record.source, fillWithValue(period.samples, 'twdDeg', record.twdDeg));
     }
-    const source = resolveRecordedWind(getMiddleItem(samples).t)?.source ?? 'estimated';
-    coverages.push({ source, sampleCount: fillFromRecords(samples, 'twdDeg', anchors) });
+  } else if (samples.some(({ twdDeg }) => twdDeg === null)) {
+    estimate = fillFromTrack(segments, records, [...loggedSeries, ...fleetSeries], counts);
   }
 
-  const speedRecords = selectEffectiveRecords(windRecords.filter(({ twsKn }) => twsKn !== null));
-  fillFromRecords(samples, 'twsKn', speedRecords);
-  assignWindAngles(samples);
+  fillFromSeries(samples, 'twsKn', loggedSeries);
+  fillFromSeries(samples, 'twsKn', fleetSeries);
+  for (const period of splitByRecord(samples, selectEffectiveRecords(windRecords, 'twsKn'))) {
+    fillWithValue(period.samples, 'twsKn', period.record.twsKn);
+  }
 
-  const usedCoverages = coverages.filter(({ sampleCount }) => sampleCount > 0);
-  const source =
-    usedCoverages.length > 0
-      ? findMaxBy(usedCoverages, ({ sampleCount }) => sampleCount).source
-      : null;
-  return { ...estimate, source, resolveRecordedWind };
+  assignWindAngles(samples);
+  const source = counts.size > 0 ? findMaxBy([...counts], ([, count]) => count)[0] : null;
+  return {
+    ...estimate,
+    source: source === 'track' && records.length === 0 ? 'estimated' : source,
+    hasShifts: source === 'instrument' || source === 'fleet' || source === 'track',
+    loggedSeries: loggedSeries.filter(hasDirection),
+    resolveRecordedWind: createWindResolver(windRecords),
+  };
 }

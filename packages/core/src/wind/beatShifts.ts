@@ -1,14 +1,111 @@
-import { measureBeats, type BeatInput } from '../legs/beats';
-import { splitSegments } from '../track/timeSeries';
-import { UNBOUNDED_TIME_RANGE } from '../track/types';
-import { measureCloseHauledWind } from './closeHauledWind';
-import { analyzeShifts } from './shifts';
-import type { ShiftAnalysis, WindOrigin } from './types';
+import { median } from 'simple-statistics';
 
-export function analyzeBeatShifts(input: BeatInput, { source }: WindOrigin): ShiftAnalysis | null {
-  if (source === null) return null;
-  const readings = splitSegments(input.samples).flatMap((segment) =>
-    measureCloseHauledWind(segment, input.manoeuvres),
+import { calculateCircularMeanDeg, normalizeSignedDeg } from '../geometry';
+import type { Leg } from '../legs/types';
+import type { Manoeuvre } from '../manoeuvres/types';
+import { MINUTE_MS, WeightedMean } from '../math';
+import type { Sample } from '../track/sample';
+import { sliceByTime } from '../track/timeSeries';
+import type { TimeRange } from '../track/types';
+import { LOGGED_WIND_INTERVAL_S } from './assignWind';
+import { calculateMeanWinds, hasDirection } from './meanWind';
+import { measureShiftGain } from './shiftGain';
+import { isTackingAngle } from './turns';
+import type { BeatWind, ShiftAnalysis, ShiftTimeline, WindOrigin, WindPoint } from './types';
+
+/** A shorter upwind leg is usually pre-start manoeuvring. */
+const MIN_BEAT_DURATION_MS = 3 * MINUTE_MS;
+const MIN_TIMELINE_INTERVAL_S = 20;
+const MAX_TIMELINE_POINT_COUNT = 120;
+const MIN_LOGGED_FRACTION = 0.8;
+
+interface ShiftInput {
+  samples: Sample[];
+  legs: Leg[];
+  manoeuvres: Manoeuvre[];
+}
+
+function createTimeline(points: Pick<WindPoint, 't' | 'twdDeg'>[]): ShiftTimeline | null {
+  const meanTwdDeg = calculateCircularMeanDeg(points.map(({ twdDeg }) => twdDeg));
+  if (meanTwdDeg === null) return null;
+  const timeline = points.map(({ t, twdDeg }) => ({
+    t,
+    twdDeg,
+    shiftDeg: normalizeSignedDeg(twdDeg - meanTwdDeg),
+  }));
+  return { meanTwdDeg, timeline };
+}
+
+function selectTacks(manoeuvres: Manoeuvre[], timeRange: TimeRange): Manoeuvre[] {
+  return sliceByTime(manoeuvres, timeRange).filter(({ type }) => type === 'tack');
+}
+
+function measureBeatWind({ samples, manoeuvres }: ShiftInput, leg: Leg): BeatWind | null {
+  const { index: legIndex, startT, endT, durationS } = leg;
+  const intervalS = Math.max(durationS / MAX_TIMELINE_POINT_COUNT, MIN_TIMELINE_INTERVAL_S);
+  const timeline = createTimeline(
+    calculateMeanWinds(sliceByTime(samples, leg), intervalS).filter(hasDirection),
   );
-  return analyzeShifts(input.samples, readings, measureBeats(input, UNBOUNDED_TIME_RANGE));
+  const tackingAnglesDeg = selectTacks(manoeuvres, leg)
+    .map(({ turnAngleDeg }) => turnAngleDeg)
+    .filter(isTackingAngle);
+  return timeline && { legIndex, startT, endT, ...timeline, tackingAnglesDeg };
+}
+
+function isLogged(beat: TimeRange, loggedSeries: WindPoint[]): boolean {
+  const loggedMs = sliceByTime(loggedSeries, beat).length * LOGGED_WIND_INTERVAL_S * 1000;
+  return loggedMs >= MIN_LOGGED_FRACTION * (beat.endT - beat.startT);
+}
+
+function summarizeBeats(
+  beats: BeatWind[],
+  legGains: ShiftAnalysis['legGains'],
+): ShiftAnalysis | null {
+  const timeline = createTimeline(beats.flatMap((beat) => beat.timeline));
+  if (!timeline) return null;
+  const anglesDeg = beats.flatMap((beat) => beat.tackingAnglesDeg);
+  const liftedTackPct = new WeightedMean();
+  for (const gain of legGains) liftedTackPct.add(gain.liftedTackPct, gain.shiftedS);
+  return {
+    ...timeline,
+    beats,
+    tackingAngleDeg: anglesDeg.length > 0 ? median(anglesDeg) : null,
+    legGains,
+    liftedTackPct: liftedTackPct.value,
+  };
+}
+
+/**
+ * Returns null without a beat, or if the wind's source does not show shifts. Gains need an
+ * instrument: from its own courses, a boat that is lifted looks like one that points high.
+ */
+export function analyzeBeatShifts(input: ShiftInput, origin: WindOrigin): ShiftAnalysis | null {
+  if (!origin.hasShifts) return null;
+  const beats = input.legs
+    .filter(({ type, startT, endT }) => type === 'upwind' && endT - startT >= MIN_BEAT_DURATION_MS)
+    .flatMap((leg) => measureBeatWind(input, leg) ?? []);
+  const legGains = beats
+    .filter((beat) => isLogged(beat, origin.loggedSeries))
+    .filter((beat) => selectTacks(input.manoeuvres, beat).length > 0)
+    .flatMap((beat) => {
+      const gain = measureShiftGain(sliceByTime(input.samples, beat));
+      return gain ? { legIndex: beat.legIndex, ...gain } : [];
+    });
+  return summarizeBeats(beats, legGains);
+}
+
+/** Returns the part of `shifts` whose beats lie within `timeRange`. */
+export function selectShifts(
+  shifts: ShiftAnalysis | null,
+  timeRange: TimeRange,
+): ShiftAnalysis | null {
+  if (!shifts) return null;
+  const beats = shifts.beats.filter(
+    ({ startT, endT }) => startT >= timeRange.startT && endT <= timeRange.endT,
+  );
+  const legIndices = new Set(beats.map(({ legIndex }) => legIndex));
+  return summarizeBeats(
+    beats,
+    shifts.legGains.filter(({ legIndex }) => legIndices.has(legIndex)),
+  );
 }

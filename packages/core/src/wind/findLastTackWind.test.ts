@@ -26,3 +26,15 @@ test('skips a later turn that lost less speed when the wind is unknown', () => {
 test('returns null for a straight course', () => {
   expect(findLastTackWind(buildTrack([{ durationS: 300, headingDeg: 45 }]), 0)).toBeNull();
 });
+
+test('does not offer a lone gybe when the wind is unknown', () => {
+  const trackPoints = buildTrack(buildCourse([140, 220], { turnSpeedKn: 4.7 }));
+
+  expect(findLastTackWind(trackPoints, null)).toBeNull();
+});
+
+test('skips a bear-away that does not pass through the wind', () => {
+  const trackPoints = buildTrack(buildCourse([305, 15, 80]));
+
+  expect(findLastTackWind(trackPoints, 0).twdDeg).toBeCloseTo(340, 0);
+});

@@ -1,4 +1,5 @@
-export { findLastTackWind } from './findLastTackWind';
+export * from './findLastTackWind';
+export { measureShiftGain } from './shiftGain';
 export * from './types';
 export * from './windAngles';
 export * from './windResolver';

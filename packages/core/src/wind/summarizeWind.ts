@@ -1,13 +1,9 @@
 import type { Sample } from '../track/sample';
 import { getMiddleItem } from '../math';
-import { calculateMeanWind, calculateMeanWinds, type MeanWind } from './meanWind';
+import { calculateMeanWind, calculateMeanWinds, hasDirection } from './meanWind';
 import type { WindOrigin, WindPoint, WindReport } from './types';
 
 const SERIES_INTERVAL_S = 60;
-
-function hasDirection(wind: MeanWind): wind is WindPoint {
-  return wind.twdDeg !== null;
-}
 
 function summarizeSeries<Source>(
   series: (WindPoint & { source: Source })[],

@@ -1,26 +1,31 @@
 import { max, min } from 'simple-statistics';
 
-import type { Sample } from '../track/sample';
-import { interpolateDeg, normalizeSignedDeg } from '../geometry';
+import {
+  calculateDirectionDeg,
+  calculateSeparationDeg,
+  interpolateDeg,
+  normalizeSignedDeg,
+} from '../geometry';
 import { getMiddleItem } from '../math';
 import { smoothSpeedsKn } from '../track/means';
-import { sliceAround, splitByDuration, splitRuns } from '../track/timeSeries';
-import {
-  calculateVelocity,
-  MIN_SAILING_SPEED_KN,
-  SMOOTHING_WINDOW_S,
-  type Velocity,
-} from '../track/velocity';
+import type { Sample } from '../track/sample';
+import { sliceAround, splitRuns } from '../track/timeSeries';
+import { MIN_SAILING_SPEED_KN, SMOOTHING_WINDOW_S, type Velocity } from '../track/velocity';
+import { countStepsIn, type Step } from './steps';
 
+const MIN_TURN_ANGLE_DEG = 30;
 /** Over the ground, from a metre-class keelboat to a catamaran in light air. */
 const MIN_TACKING_ANGLE_DEG = 55;
 const MAX_TACKING_ANGLE_DEG = 130;
 /** The entry and exit courses are measured this far from the middle of the turn. */
 const COURSE_START_S = 10;
 const COURSE_END_S = 30;
-const SEARCH_INTERVAL_S = 5;
+/** The middle of a turn is that of the steps that show this fraction of its largest angle. */
+const PEAK_ANGLE_FRACTION = 0.7;
 /** A heavy boat loses little in a tack, and a sparse track shows only part of the loss. */
-const MIN_SPEED_LOSS_FRACTION = 0.05;
+const MIN_TACK_SPEED_LOSS_FRACTION = 0.05;
+/** A turn with one side much faster than the other has a reach on that side. */
+const MAX_TACK_SPEED_RATIO = 1.5;
 
 /** A change between two courses, found without knowing the wind. */
 export interface Turn {
@@ -30,10 +35,12 @@ export interface Turn {
   angleDeg: number;
   /** The fraction lost of the lower of the entry and exit speeds. */
   speedLossFraction: number;
+  /** The higher of the entry and exit speeds, divided by the lower. */
+  speedRatio: number;
 }
 
 interface CourseChange {
-  t: number;
+  index: number;
   entry: Velocity;
   exit: Velocity;
   angleDeg: number;
@@ -43,46 +50,80 @@ export function isTackingAngle(angleDeg: number): boolean {
   return Math.abs(angleDeg) >= MIN_TACKING_ANGLE_DEG && Math.abs(angleDeg) <= MAX_TACKING_ANGLE_DEG;
 }
 
-/** Returns the change of course across each 5 s position of `segment`. */
-function measureCourseChanges(segment: Sample[]): CourseChange[] {
-  const samples = splitByDuration(segment, SEARCH_INTERVAL_S).map((run) => run[0]);
-  if (samples.length < 2) return [];
-  const intervalS = (samples[samples.length - 1].t - samples[0].t) / 1000 / (samples.length - 1);
-  const innerOffset = Math.max(Math.round(COURSE_START_S / intervalS), 1);
-  const outerOffset = Math.max(Math.round(COURSE_END_S / intervalS), 2);
-  const changes: CourseChange[] = [];
-  for (let index = outerOffset; index < samples.length - outerOffset; index += 1) {
-    const entry = calculateVelocity(samples[index - outerOffset], samples[index - innerOffset]);
-    const exit = calculateVelocity(samples[index + innerOffset], samples[index + outerOffset]);
-    const angleDeg = normalizeSignedDeg(exit.courseDeg - entry.courseDeg);
-    changes.push({ t: samples[index].t, entry, exit, angleDeg });
+/** Whether `turn` has the angle and speed loss of a tack. Some gybes and roundings do too. */
+export function resemblesTack({ angleDeg, speedLossFraction, speedRatio }: Turn): boolean {
+  return (
+    isTackingAngle(angleDeg) &&
+    speedLossFraction >= MIN_TACK_SPEED_LOSS_FRACTION &&
+    speedRatio < MAX_TACK_SPEED_RATIO
+  );
+}
+
+/** Whether the boat's heading came within `toleranceDeg` of `directionDeg` during `turn`. */
+export function passesDirection(turn: Turn, directionDeg: number, toleranceDeg = 0): boolean {
+  const separationDeg = calculateSeparationDeg(turn.bisectorDeg, directionDeg);
+  return separationDeg < Math.abs(turn.angleDeg) / 2 + toleranceDeg;
+}
+
+export function selectTurnsNear(turns: Turn[], directionDeg: number, radiusDeg: number): Turn[] {
+  return turns.filter(
+    ({ bisectorDeg }) => calculateSeparationDeg(bisectorDeg, directionDeg) <= radiusDeg,
+  );
+}
+
+/** Returns the mean velocity of the `stepCount` steps that start at each index. */
+function measureCourses(steps: Step[], stepCount: number): Velocity[] {
+  const courses: Velocity[] = [];
+  for (let startIndex = 0; startIndex + stepCount <= steps.length; startIndex += 1) {
+    let eastKn = 0;
+    let northKn = 0;
+    for (let index = startIndex; index < startIndex + stepCount; index += 1) {
+      eastKn += steps[index].eastKn;
+      northKn += steps[index].northKn;
+    }
+    const speedKn = Math.hypot(eastKn, northKn) / stepCount;
+    courses.push({ speedKn, courseDeg: calculateDirectionDeg(eastKn, northKn) });
   }
-  return changes;
+  return courses;
 }
 
 /** Returns 1 for a clockwise turn, -1 for an anticlockwise turn and 0 for no turn. */
 function getTurnSign({ angleDeg }: CourseChange): number {
-  return Math.abs(angleDeg) < MIN_TACKING_ANGLE_DEG ? 0 : Math.sign(angleDeg);
+  return Math.abs(angleDeg) < MIN_TURN_ANGLE_DEG ? 0 : Math.sign(angleDeg);
 }
 
-/** Returns the turns with the angle and speed loss of a tack. Some are gybes or mark roundings. */
-export function findTurns(segment: Sample[]): Turn[] {
-  const runs = splitRuns(
-    measureCourseChanges(segment),
-    (previous, next) => getTurnSign(previous) !== getTurnSign(next),
-  );
-  return runs.flatMap((run) => {
-    const { t, entry, exit, angleDeg } = getMiddleItem(run);
-    if (!isTackingAngle(angleDeg)) return [];
-    const samples = sliceAround(segment, t, -COURSE_START_S, COURSE_END_S);
-    const turnSpeedsKn = smoothSpeedsKn(samples, SMOOTHING_WINDOW_S);
-    const speedKn = Math.min(entry.speedKn, exit.speedKn);
-    // The second test rejects a moored boat, whose positions move but whose speed is near 0.
-    if (speedKn < MIN_SAILING_SPEED_KN || max(turnSpeedsKn) < MIN_SAILING_SPEED_KN) return [];
-    const speedLossFraction = 1 - min(turnSpeedsKn) / speedKn;
-    const bisectorDeg = interpolateDeg(entry.courseDeg, exit.courseDeg, 0.5);
-    return speedLossFraction < MIN_SPEED_LOSS_FRACTION
-      ? []
-      : { t, bisectorDeg, angleDeg, speedLossFraction };
-  });
+function findMiddleChange(changes: CourseChange[]): CourseChange {
+  const minAngleDeg = PEAK_ANGLE_FRACTION * max(changes.map(({ angleDeg }) => Math.abs(angleDeg)));
+  return getMiddleItem(changes.filter(({ angleDeg }) => Math.abs(angleDeg) >= minAngleDeg));
+}
+
+/** Returns the turns between two courses under way. `steps` are those of `segment`. */
+export function findTurns(segment: Sample[], steps: Step[]): Turn[] {
+  const innerOffset = countStepsIn(steps, COURSE_START_S);
+  const outerOffset = countStepsIn(steps, COURSE_END_S);
+  const courses = measureCourses(steps, outerOffset - innerOffset + 1);
+  const changes: CourseChange[] = [];
+  for (let index = outerOffset; index < steps.length - outerOffset; index += 1) {
+    const entry = courses[index - outerOffset];
+    const exit = courses[index + innerOffset];
+    const angleDeg = normalizeSignedDeg(exit.courseDeg - entry.courseDeg);
+    changes.push({ index, entry, exit, angleDeg });
+  }
+
+  return splitRuns(changes, (previous, next) => getTurnSign(previous) !== getTurnSign(next))
+    .filter(([first]) => getTurnSign(first) !== 0)
+    .map(findMiddleChange)
+    .flatMap(({ index, entry, exit, angleDeg }) => {
+      const speedKn = Math.min(entry.speedKn, exit.speedKn);
+      if (speedKn < MIN_SAILING_SPEED_KN) return [];
+      const { t } = steps[index];
+      const samples = sliceAround(segment, t, -COURSE_START_S, COURSE_END_S);
+      return {
+        t,
+        bisectorDeg: interpolateDeg(entry.courseDeg, exit.courseDeg, 0.5),
+        angleDeg,
+        speedLossFraction: 1 - min(smoothSpeedsKn(samples, SMOOTHING_WINDOW_S)) / speedKn,
+        speedRatio: Math.max(entry.speedKn, exit.speedKn) / speedKn,
+      };
+    });
 }

@@ -1,3 +1,5 @@
+import type { TimeRange } from '../track/types';
+
 /** `manual` and `observed` records are the sailor's; `marine` records come from the model. */
 export type WindRecordSource = 'manual' | 'observed' | 'marine';
 
@@ -22,6 +24,8 @@ export type ResolvedWind = Omit<WindRecord, 't'>;
 
 /** Returns the wind at epoch milliseconds `t`, or null without wind records. */
 export type WindResolver = (t: number) => ResolvedWind | null;
+
+export type WindField = 'twdDeg' | 'twsKn';
 
 /** One point of a wind series. */
 export type WindPoint = Omit<WindRecord, 'source'>;
@@ -62,6 +66,10 @@ export interface WindEstimate {
 export interface WindOrigin extends WindEstimate {
   /** The source of most samples' direction. Null without a wind. */
   source: WindSource | null;
+  /** False if `source` gave one constant direction between records. */
+  hasShifts: boolean;
+  /** The instrument wind that was used. */
+  loggedSeries: WindPoint[];
   resolveRecordedWind: WindResolver;
 }
 
@@ -80,26 +88,44 @@ export interface WindReport extends WindEstimate {
   windSeries: WindPoint[];
 }
 
-/** One interval of the shift timeline. Both angles are null where the wind is unknown. */
+/** One interval of a shift timeline. */
 export interface WindShift {
   /** The middle of the interval. */
   t: number;
-  twdDeg: number | null;
+  twdDeg: number;
   /** `twdDeg` less the timeline's mean. Positive is a veer (right shift). */
-  shiftDeg: number | null;
+  shiftDeg: number;
 }
 
-/** Wind direction inferred from close-hauled headings. */
-export interface ShiftAnalysis {
+export interface ShiftTimeline {
   meanTwdDeg: number;
-  tackingAngleDeg: number;
-  /** At most 360 equal intervals that cover the whole session. */
   timeline: WindShift[];
-  /** Lifted time as a percentage of lifted and headed time. Null with no shift or few tacks. */
+}
+
+/** What the shifts were worth on one beat, against the same speeds and angles in its mean wind. */
+export interface ShiftGain {
+  /** Metres to windward. Negative is a loss. */
+  gainM: number;
+  /** Lifted time as a percentage of `shiftedS`. Null in a steady wind. */
   liftedTackPct: number | null;
-  /**
-   * Metres to windward won (positive) or lost against each beat's mean wind. A beat is left out
-   * unless its track shows which of the two it was.
-   */
-  legGains: { legIndex: number; gainM: number; liftedTackPct: number | null }[];
+  /** The time spent either lifted or headed. */
+  shiftedS: number;
+}
+
+/** The wind on one upwind leg. */
+export interface BeatWind extends ShiftTimeline, TimeRange {
+  legIndex: number;
+  /** The angle of each tack from close-hauled to close-hauled. */
+  tackingAnglesDeg: number[];
+}
+
+/** The wind on all the upwind legs together, and on each. */
+export interface ShiftAnalysis extends ShiftTimeline {
+  beats: BeatWind[];
+  /** The median of the beats' tacking angles. */
+  tackingAngleDeg: number | null;
+  /** Only the beats that have a tack, and whose wind an instrument logged. */
+  legGains: (ShiftGain & { legIndex: number })[];
+  /** Over the beats of `legGains`. */
+  liftedTackPct: number | null;
 }

@@ -1,12 +1,17 @@
 import { findIndexAtOrAfter } from '../track/timeSeries';
-import type { WindRecord, WindResolver } from './types';
+import type { WindField, WindRecord, WindResolver } from './types';
 
 /**
- * Returns the records that take effect, in order of time. The model's apply only until the
+ * Returns the records that give `field`, in order of time. The model's apply only until the
  * sailor's first, so a fetch that completes late never replaces what the sailor entered.
  */
-export function selectEffectiveRecords(windRecords: readonly WindRecord[]): WindRecord[] {
-  const records = [...windRecords].sort((first, second) => first.t - second.t);
+export function selectEffectiveRecords(
+  windRecords: readonly WindRecord[],
+  field: WindField,
+): WindRecord[] {
+  const records = windRecords
+    .filter((record) => record[field] !== null)
+    .sort((first, second) => first.t - second.t);
   const firstSailorT = records.find(({ source }) => source !== 'marine')?.t ?? Infinity;
   return records.filter(({ source, t }) => source !== 'marine' || t < firstSailorT);
 }
@@ -22,8 +27,8 @@ function findRecordInEffect(records: WindRecord[], t: number): WindRecord | unde
  * also applies before it. Direction and speed are resolved separately.
  */
 export function createWindResolver(windRecords: readonly WindRecord[]): WindResolver {
-  const directionRecords = selectEffectiveRecords(windRecords);
-  const speedRecords = selectEffectiveRecords(windRecords.filter(({ twsKn }) => twsKn !== null));
+  const directionRecords = selectEffectiveRecords(windRecords, 'twdDeg');
+  const speedRecords = selectEffectiveRecords(windRecords, 'twsKn');
   return (t) => {
     const record = findRecordInEffect(directionRecords, t);
     if (!record) return null;

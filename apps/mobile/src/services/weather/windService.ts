@@ -1,4 +1,4 @@
-import { findLastTackWind, MINUTE_MS, type WindRecord } from '@luffline/core';
+import { findRecentTackWind, type TackWind, type WindRecord } from '@luffline/core';
 
 import type { IdentifiedWindRecord } from '@/store/presetWindStore';
 
@@ -13,8 +13,6 @@ import {
 } from './windReadings';
 import type { WindStorage } from './windStorage';
 
-/** An older tack says little about the present wind. */
-const MAX_TACK_AGE_MS = 10 * MINUTE_MS;
 const MEAN_SAMPLE_COUNT = 100;
 
 /** The sailor's edits of the wind. A null `sessionId` addresses the preset wind. */
@@ -31,7 +29,7 @@ export interface WindService extends WindStorage {
   correctRecord(sessionId: string | null, recordId: string, reading: WindReading): void;
   removeRecords(sessionId: string | null, recordIds: string[]): void;
   /** Returns the time and bisector of a recording's last tack, if it is recent. */
-  findLastTack(sessionId: string): Pick<WindRecord, 't' | 'twdDeg'> | null;
+  findLastTack(sessionId: string): TackWind | null;
 }
 
 function listSampleTimesMs({ startedAt, endedAt }: FinishedSession): number[] {
@@ -106,10 +104,11 @@ export function createWindService(
       replaceRecords(sessionId, records);
     },
 
-    findLastTack(sessionId) {
-      const startT = clock.getTimeMs() - MAX_TACK_AGE_MS;
-      const points = repositories.tracks.listAppendedPoints(sessionId, startT);
-      return findLastTackWind(points, findReading(sessionId)?.twdDeg ?? null);
-    },
+    findLastTack: (sessionId) =>
+      findRecentTackWind(
+        (startT) => repositories.tracks.listAppendedPoints(sessionId, startT),
+        clock.getTimeMs(),
+        findReading(sessionId)?.twdDeg ?? null,
+      ),
   };
 }

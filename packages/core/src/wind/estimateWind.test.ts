@@ -76,3 +76,22 @@ test.each([
 ])('offers no estimate for a track with %s', (_description, steps) => {
   expect(estimateTwdDeg(steps)).toBeNull();
 });
+
+describe('candidates', () => {
+  function listCandidatesDeg(steps) {
+    return buildReport(buildTrack(steps), { windRecords: [] }).candidateTwdsDeg.map(Math.round);
+  }
+
+  test.each([
+    ['a clear beat', BEAT, [110]],
+    ['one turn, which may be a tack or a gybe', buildCourse([65, 155]), [110, 290]],
+    [
+      'tacks that lose a little more than its gybes',
+      [...buildCourse(RUN_HEADINGS_DEG, { turnSpeedKn: 4.2 }), ...BEAT],
+      [110, 290],
+    ],
+    ['no turn', [{ durationS: 300, headingDeg: 45 }], []],
+  ])('of a track with %s', (_description, steps, expectedDeg) => {
+    expect(listCandidatesDeg(steps)).toEqual(expectedDeg);
+  });
+});

@@ -1,0 +1,183 @@
+import { mean, median, sum } from 'simple-statistics';
+
+import { calculateCircularMeanDeg, calculateSeparationDeg, normalizeDeg } from '../geometry';
+import { sliceAround, sliceByTime } from '../track/timeSeries';
+import type { Step } from './steps';
+import type { TrackEvidence } from './trackEvidence';
+import { resemblesTack, selectTurnsNear, type Turn } from './turns';
+import type { WindEstimate } from './types';
+import { calculateTwaDeg, classifyPointOfSail } from './windAngles';
+
+const CLUSTER_OFFSETS_DEG = Array.from({ length: 90 }, (_, index) => index * 4);
+const CLUSTER_RADIUS_DEG = 30;
+const MIN_TACK_COUNT = 3;
+/** Two tacks that lose this much between them are also enough. */
+const MIN_TOTAL_SPEED_LOSS_FRACTION = 0.7;
+const MIN_SCORE_RATIO = 2;
+/** Single turns suggest a candidate where no cluster gives a possible one. */
+const MAX_SINGLE_TURN_COUNT = 10;
+const MIN_CANDIDATE_SEPARATION_DEG = 60;
+
+/** A multiple of the track's median speed. A faster course is in a car or a powerboat. */
+const MAX_SAILING_SPEED_RATIO = 3;
+const VEHICLE_TURN_MARGIN_S = 60;
+/** A course this long before the first tack or after the last may be under tow or engine. */
+const SAILING_PERIOD_MARGIN_MS = 600_000;
+/**
+ * Lifts put some close-hauled courses inside the mean wind's no-go zone, so `maxNoGoFraction` of
+ * upwind time may be. Upwind speed may be `maxSpeedRatio` of downwind speed, as the wind can drop.
+ */
+const BEST_CLUSTER_LIMITS = { noGoTwaDeg: 20, maxNoGoFraction: 0.2, maxSpeedRatio: 1.15 };
+/** Turns that lost less speed than the best cluster get less allowance for a change in the wind. */
+const ALTERNATIVE_LIMITS = { noGoTwaDeg: 25, maxNoGoFraction: 0.1, maxSpeedRatio: 1.05 };
+const MIN_DOWNWIND_FRACTION = 0.1;
+/** Sails flap through a tack and keep drawing through a gybe, which usually loses less than this. */
+const MIN_UNAMBIGUOUS_TACK_SPEED_LOSS_FRACTION = 0.25;
+
+/** Turns with similar bisectors, and the wind that they imply if they are tacks. */
+interface Cluster {
+  turns: Turn[];
+  twdDeg: number;
+  score: number;
+}
+
+/**
+ * Squaring lets a few tacks outweigh more numerous gybes, which lose less speed. The geometric mean
+ * gives 0 to mark roundings, which turn the same way on every lap.
+ */
+function calculateClusterScore(turns: Turn[]): number {
+  let clockwiseSum = 0;
+  let anticlockwiseSum = 0;
+  for (const { angleDeg, speedLossFraction } of turns) {
+    if (angleDeg > 0) clockwiseSum += speedLossFraction ** 2;
+    else anticlockwiseSum += speedLossFraction ** 2;
+  }
+  return Math.sqrt(clockwiseSum * anticlockwiseSum);
+}
+
+/** Returns overlapping clusters in descending order of score. */
+function findClusters(allTurns: Turn[]): Cluster[] {
+  if (allTurns.length === 0) return [];
+  // Centres are relative to a turn, so that rotating the track rotates the result exactly.
+  return CLUSTER_OFFSETS_DEG.flatMap((offsetDeg) => {
+    const turns = selectTurnsNear(
+      allTurns,
+      allTurns[0].bisectorDeg + offsetDeg,
+      CLUSTER_RADIUS_DEG,
+    );
+    const twdDeg = calculateCircularMeanDeg(turns.map(({ bisectorDeg }) => bisectorDeg));
+    const score = calculateClusterScore(turns);
+    return twdDeg === null || score === 0 ? [] : { turns, twdDeg, score };
+  }).sort((first, second) => second.score - first.score);
+}
+
+function hasEnoughTacks({ turns }: Cluster): boolean {
+  return (
+    turns.length >= MIN_TACK_COUNT ||
+    sum(turns.map(({ speedLossFraction }) => speedLossFraction)) >= MIN_TOTAL_SPEED_LOSS_FRACTION
+  );
+}
+
+/** A recording often continues on the road, where every junction looks like a slow tack. */
+function excludeVehicleTravel(steps: Step[], turns: Turn[]): { steps: Step[]; turns: Turn[] } {
+  if (steps.length === 0) return { steps, turns };
+  const maxSpeedKn = MAX_SAILING_SPEED_RATIO * median(steps.map(({ speedKn }) => speedKn));
+  const hasSailingSpeed = ({ speedKn }: Step): boolean => speedKn <= maxSpeedKn;
+  return {
+    steps: steps.filter(hasSailingSpeed),
+    turns: turns.filter(({ t }) =>
+      sliceAround(steps, t, -VEHICLE_TURN_MARGIN_S, VEHICLE_TURN_MARGIN_S).every(hasSailingSpeed),
+    ),
+  };
+}
+
+/** Whether the boat seldom held a course straight into a wind from `twdDeg`. */
+export function avoidsNoGoZone(
+  twdDeg: number,
+  steps: Step[],
+  limits = BEST_CLUSTER_LIMITS,
+): boolean {
+  const upwindTwasDeg = steps
+    .map(({ headingDeg }) => calculateSeparationDeg(headingDeg, twdDeg))
+    .filter((twaDeg) => classifyPointOfSail(twaDeg) === 'upwind');
+  const noGoCount = upwindTwasDeg.filter((twaDeg) => twaDeg < limits.noGoTwaDeg).length;
+  return noGoCount <= upwindTwasDeg.length * limits.maxNoGoFraction;
+}
+
+/** A boat does not sail straight into the wind, nor faster upwind than downwind. */
+function isSailable(
+  { turns, twdDeg }: Cluster,
+  steps: Step[],
+  limits = BEST_CLUSTER_LIMITS,
+): boolean {
+  const speedsKn = { upwind: [] as number[], reach: [] as number[], downwind: [] as number[] };
+  for (const { headingDeg, speedKn } of steps) {
+    speedsKn[classifyPointOfSail(calculateTwaDeg(headingDeg, twdDeg))].push(speedKn);
+  }
+  if (speedsKn.upwind.length === 0 || !avoidsNoGoZone(twdDeg, steps, limits)) return false;
+  // With no run to compare, only the speed lost in its turns tells a beat from a run.
+  if (speedsKn.downwind.length < steps.length * MIN_DOWNWIND_FRACTION) {
+    return (
+      mean(turns.map(({ speedLossFraction }) => speedLossFraction)) >=
+      MIN_UNAMBIGUOUS_TACK_SPEED_LOSS_FRACTION
+    );
+  }
+  return mean(speedsKn.upwind) <= mean(speedsKn.downwind) * limits.maxSpeedRatio;
+}
+
+function hasAlternative(tacks: Cluster, turns: Turn[], steps: Step[]): boolean {
+  const otherTurns = selectTurnsNear(turns, tacks.twdDeg + 180, 180 - CLUSTER_RADIUS_DEG);
+  return findClusters(otherTurns).some(
+    (cluster) =>
+      cluster.score * MIN_SCORE_RATIO >= tacks.score &&
+      isSailable(cluster, steps, ALTERNATIVE_LIMITS),
+  );
+}
+
+/**
+ * Returns the first of `bisectorsDeg`, which is in order of likelihood, and the next possible
+ * direction. Turns that may be tacks may also be gybes, in a wind from the opposite direction.
+ */
+function selectCandidatesDeg(bisectorsDeg: number[], steps: Step[]): number[] {
+  const directionsDeg = bisectorsDeg.flatMap((twdDeg) => [twdDeg, normalizeDeg(twdDeg + 180)]);
+  const [firstDeg] = bisectorsDeg;
+  const secondDeg = directionsDeg.find(
+    (twdDeg) =>
+      calculateSeparationDeg(twdDeg, firstDeg) >= MIN_CANDIDATE_SEPARATION_DEG &&
+      avoidsNoGoZone(twdDeg, steps),
+  );
+  return [firstDeg, secondDeg ?? normalizeDeg(firstDeg + 180)];
+}
+
+/** Estimates the wind as the mean bisector of the tacks, if they can be told from other turns. */
+export function estimateWind(evidence: TrackEvidence): WindEstimate {
+  const { steps: straightSteps, turns } = excludeVehicleTravel(
+    [...evidence.straightSteps],
+    evidence.turns.filter(resemblesTack),
+  );
+  if (evidence.turns.length === 0) return { estimatedTwdDeg: null, candidateTwdsDeg: [] };
+  const steps = sliceByTime(straightSteps, {
+    startT: (turns.at(0)?.t ?? -Infinity) - SAILING_PERIOD_MARGIN_MS,
+    endT: (turns.at(-1)?.t ?? Infinity) + SAILING_PERIOD_MARGIN_MS,
+  });
+
+  const clusters = findClusters(turns);
+  const tacks = clusters.at(0);
+  if (
+    tacks &&
+    hasEnoughTacks(tacks) &&
+    isSailable(tacks, steps) &&
+    !hasAlternative(tacks, turns, steps)
+  ) {
+    return { estimatedTwdDeg: tacks.twdDeg, candidateTwdsDeg: [tacks.twdDeg] };
+  }
+
+  const slowestTurns = [...(turns.length > 0 ? turns : evidence.turns)]
+    .sort((first, second) => second.speedLossFraction - first.speedLossFraction)
+    .slice(0, MAX_SINGLE_TURN_COUNT);
+  const bisectorsDeg = [
+    ...clusters.map(({ twdDeg }) => twdDeg),
+    ...slowestTurns.map(({ bisectorDeg }) => bisectorDeg),
+  ];
+  return { estimatedTwdDeg: null, candidateTwdsDeg: selectCandidatesDeg(bisectorsDeg, steps) };
+}
