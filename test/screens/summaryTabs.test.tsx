@@ -234,6 +234,6 @@ describe('Race', () => {
   test('maps a pinged start line', async () => {
     await openSummary({ trackPoints: FOUR_TACKS, urlSuffix: '?tab=race', prepare: addRace });
 
-    expect(await screen.findByRole('img', { name: 'Map of the start line' })).toBeOnTheScreen();
+    expect(await screen.findByRole('img', { name: /^Map of the start/ })).toBeOnTheScreen();
   });
 });

@@ -12,6 +12,7 @@ export function buildVertices(overrides: Partial<TrackVertex>[]): TrackVertex[] 
     lat: 0,
     lon: index * LON_STEP_DEG,
     segmentIndex: 0,
+    isSailing: true,
     sogKn: 6,
     pctPolar: null,
     ...override,

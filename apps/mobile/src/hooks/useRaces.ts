@@ -1,10 +1,14 @@
 import type { RaceReport, StartLine } from '@luffline/core';
+import { useTranslation } from 'react-i18next';
 
-import type { Race, Session } from '@/database/schema';
-import { findStartLine } from '@/services/start/storedLines';
+import type { Session } from '@/database/schema';
+import { findLastLine } from '@/services/start/storedLines';
 
+import { useAction, type Action } from './useAction';
 import { useQuery } from './useQuery';
+import { useServices } from './useServices';
 import { useSessionReport } from './useSessionAnalysis';
+import { useToast } from './useToast';
 
 export type SessionRace = RaceReport;
 
@@ -13,10 +17,24 @@ export function useRaces(session: Session | null): SessionRace[] | null {
   return useSessionReport(session)?.races ?? null;
 }
 
-/** Returns the line of `race`, or the session's last line when `race` is null. */
-export function useStartLine(sessionId: string, race: Race | null): StartLine | null {
-  return useQuery(
-    (repositories) => findStartLine(repositories, sessionId, race),
-    [sessionId, race?.id, race?.startLineId],
-  );
+/** Returns the last line that was pinged or placed at or before `maxT`. */
+export function useLastLine(sessionId: string, maxT: number): StartLine | null {
+  return useQuery((repositories) => findLastLine(repositories, sessionId, maxT), [sessionId, maxT]);
+}
+
+/** Returns an action that removes a recorded race or dismisses a detected one, and offers Undo. */
+export function useRemoveRace(sessionId: string, onRemoved?: () => void): Action<[RaceReport]> {
+  const { t } = useTranslation();
+  const { races } = useServices().start;
+  const showToast = useToast();
+  const undoAction = useAction((restoreRace: () => void) => restoreRace());
+
+  return useAction((race: RaceReport) => {
+    const restoreRace = races.removeRace(sessionId, race);
+    showToast({
+      message: t('races.editor.removed'),
+      action: { label: t('common.undo'), onPress: () => undoAction.run(restoreRace) },
+    });
+    onRemoved?.();
+  });
 }

@@ -2,6 +2,6 @@ export * from './exitSide';
 export * from './grade';
 export { MAX_RECOVERY_S } from './measureManoeuvre';
 export * from './rankManoeuvres';
-export * from './speedTrace';
 export * from './summarizeManoeuvres';
+export * from './turnTrace';
 export * from './types';

@@ -1,2 +1,3 @@
+export { subtractRange } from './excludedPeriods';
 export * from './resolveMarks';
 export * from './types';

@@ -1,6 +1,7 @@
 export * from './countdown';
 export * from './cues';
 export * from './line';
+export * from './markEditing';
 export * from './raceEditing';
 export * from './sequences';
 export * from './startReport';

@@ -1,44 +1,93 @@
-import type { ResolvedRace } from '../races/types';
-import type { TimeRange } from '../track/types';
+import {
+  calculateBearingDeg,
+  calculateDestination,
+  calculateDistanceM,
+  type Position,
+} from '../geometry';
+import { clampValue, findMaxBy, findMinBy, MINUTE_MS } from '../math';
+import { subtractRange } from '../races/excludedPeriods';
+import type { Sample } from '../track/sample';
+import { findTimeInterval, splitRuns } from '../track/timeSeries';
+import type { TimedPosition, TimeRange } from '../track/types';
+import type { StartLine } from './types';
 
-const MIN_RACE_DURATION_MS = 10_000;
+const MIN_RANGE_DURATION_MS = 10_000;
+/** About the width of a fingertip on a map of a whole race. */
+const PASS_TOLERANCE_M = 50;
+const SUGGESTED_LINE_LENGTH_M = 150;
+/** Further from the wind than a boat sails on a beat or a close reach. */
+const MIN_DOWNWIND_START_TWA_DEG = 100;
 
-/** Returns the longest part of `trackRange` outside every race. `races` must be in gun order. */
-export function suggestRaceRange(races: readonly ResolvedRace[], trackRange: TimeRange): TimeRange {
-  let longestRange = trackRange;
-  let longestDurationMs = MIN_RACE_DURATION_MS;
-  for (let index = 0; index <= races.length; index += 1) {
-    const startT = races[index - 1]?.timeRange.endT ?? trackRange.startT;
-    const endT = races[index]?.timeRange.startT ?? trackRange.endT;
-    if (endT - startT > longestDurationMs) {
-      longestRange = { startT, endT };
-      longestDurationMs = endT - startT;
-    }
-  }
-  return longestRange;
+/** `track` must not be empty. */
+export function getTrackRange(track: TimedPosition[]): TimeRange {
+  return { startT: track[0].t, endT: track[track.length - 1].t };
 }
 
-/** Moves one boundary of `range` to `t`, within `trackRange`, and pushes the other if they meet. */
-export function moveRaceBoundary(
-  range: TimeRange,
+/** Returns the longest part of `trackRange` outside `occupiedRanges`, or all of it if none is. */
+export function findLongestFreeRange(
+  trackRange: TimeRange,
+  occupiedRanges: TimeRange[],
+): TimeRange {
+  const freeRanges = occupiedRanges
+    .reduce((ranges, occupiedRange) => subtractRange(ranges, occupiedRange), [trackRange])
+    .filter(({ startT, endT }) => endT - startT >= MIN_RANGE_DURATION_MS);
+  if (freeRanges.length === 0) return trackRange;
+  return findMaxBy(freeRanges, ({ startT, endT }) => endT - startT);
+}
+
+/** Moves one boundary towards `t`. It stops at the ends of `trackRange`, and short of the other. */
+export function moveRangeBoundary(
+  { startT, endT }: TimeRange,
   boundary: keyof TimeRange,
   t: number,
   trackRange: TimeRange,
 ): TimeRange {
-  if (boundary === 'startT') {
-    const startT = Math.max(trackRange.startT, Math.min(t, trackRange.endT - MIN_RACE_DURATION_MS));
-    return { startT, endT: Math.max(range.endT, startT + MIN_RACE_DURATION_MS) };
-  }
-  const endT = Math.min(trackRange.endT, Math.max(t, trackRange.startT + MIN_RACE_DURATION_MS));
-  return { startT: Math.min(range.startT, endT - MIN_RACE_DURATION_MS), endT };
+  // The gun is before the track when the recording began late.
+  const minT = Math.min(trackRange.startT, startT);
+  return boundary === 'startT'
+    ? { startT: clampValue(t, minT, endT - MIN_RANGE_DURATION_MS), endT }
+    : { startT, endT: clampValue(t, startT + MIN_RANGE_DURATION_MS, trackRange.endT) };
 }
 
-/** A race without `finishT` ends at the next gun, so only its own gun can conflict with `range`. */
-export function findOverlappingRace<Race extends { gunT: number; finishT: number | null }>(
-  range: TimeRange,
-  otherRaces: readonly Race[],
-): Race | null {
-  const overlapsRange = ({ gunT, finishT }: Race): boolean =>
-    gunT < range.endT && (finishT === null ? gunT >= range.startT : finishT > range.startT);
-  return otherRaces.find(overlapsRange) ?? null;
+/** Ranges that only touch do not overlap. */
+export function doRangesOverlap(first: TimeRange, second: TimeRange): boolean {
+  return first.startT < second.endT && second.startT < first.endT;
+}
+
+/**
+ * Returns the time of closest approach on each pass of `position`, nearest pass first. `track` must
+ * not be empty.
+ */
+export function listPassTimes(track: TimedPosition[], position: Position): number[] {
+  const offsets = track.map((point) => ({
+    t: point.t,
+    distanceM: calculateDistanceM(position, point),
+  }));
+  const getDistanceM = ({ distanceM }: { distanceM: number }): number => distanceM;
+  const maxDistanceM = findMinBy(offsets, getDistanceM).distanceM + PASS_TOLERANCE_M;
+  const isNear = ({ distanceM }: { distanceM: number }): boolean => distanceM <= maxDistanceM;
+  return splitRuns(offsets, (previous, next) => isNear(previous) !== isNear(next))
+    .filter((run) => isNear(run[0]))
+    .map((run) => findMinBy(run, getDistanceM))
+    .sort((first, second) => first.distanceM - second.distanceM)
+    .map(({ t }) => t);
+}
+
+/**
+ * Returns a line through the boat's position at the gun, square to the wind or, without a wind, to
+ * the next minute's course. The committee boat is at the starboard end. `samples` must not be empty.
+ */
+export function suggestStartLine(samples: Sample[], gunT: number): StartLine {
+  const gunSample = findTimeInterval(samples, gunT).to;
+  const laterSample = findTimeInterval(samples, gunT + MINUTE_MS).to;
+  const isDownwindStart = Math.abs(laterSample.twaDeg ?? 0) > MIN_DOWNWIND_START_TWA_DEG;
+  const courseSideDeg =
+    gunSample.twdDeg === null
+      ? calculateBearingDeg(gunSample, laterSample)
+      : gunSample.twdDeg + (isDownwindStart ? 180 : 0);
+  return {
+    pin: calculateDestination(gunSample, SUGGESTED_LINE_LENGTH_M / 2, courseSideDeg - 90),
+    boatEnd: calculateDestination(gunSample, SUGGESTED_LINE_LENGTH_M / 2, courseSideDeg + 90),
+    isDownwindStart,
+  };
 }

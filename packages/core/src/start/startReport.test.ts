@@ -35,6 +35,13 @@ test('gives a boat that is over a negative distance and time', () => {
   });
 });
 
+test('begins the approach a minute before the gun', () => {
+  expect(createReport(70)?.approach[0]).toMatchObject({
+    t: START_T + 10_000,
+    distanceM: expect.closeTo(100, 1),
+  });
+});
+
 test('locates the crossing along the line', () => {
   expect(createReport(55)?.line?.fractionFromPin).toBeCloseTo(0.25);
 });

@@ -8,12 +8,20 @@ import {
   splitSegments,
 } from '../track/timeSeries';
 import { calculateAdvantageM, calculateLineBias, calculateLineOffset } from './line';
-import type { LineOffset, LineReport, OrientedLine, StartLine, StartReport } from './types';
+import type {
+  ApproachPoint,
+  LineOffset,
+  LineReport,
+  OrientedLine,
+  StartLine,
+  StartReport,
+} from './types';
 
 /** A crossing further than this from the gun is not part of the start. */
 const MAX_CROSSING_OFFSET_S = 180;
 const SETTLED_START_OFFSET_S = 30;
 const SETTLED_END_OFFSET_S = 90;
+const APPROACH_WINDOW_S = [-60, 20] as const;
 
 interface TimedOffset extends LineOffset {
   t: number;
@@ -68,6 +76,12 @@ function createLineReport(line: OrientedLine, gunT: number, segment: Sample[]): 
   };
 }
 
+function createApproachPoint(sample: Sample, line: OrientedLine | null): ApproachPoint {
+  const { t, lat, lon, segmentIndex, isSailing, sogKn, pctPolar, headingDeg } = sample;
+  const distanceM = line && calculateLineOffset(line, sample).distanceM;
+  return { t, lat, lon, segmentIndex, isSailing, sogKn, pctPolar, headingDeg, distanceM };
+}
+
 /** Returns null when `gunT` is outside the track or inside a gap. */
 export function createStartReport({ gunT, line, samples }: StartInput): StartReport | null {
   const nearbySamples = sliceAround(samples, gunT, -MAX_CROSSING_OFFSET_S, MAX_CROSSING_OFFSET_S);
@@ -77,11 +91,16 @@ export function createStartReport({ gunT, line, samples }: StartInput): StartRep
   const gunSample = findNearestByTime(segment, gunT);
   if (!gunSample) return null;
 
-  const { sogKn, twdDeg } = gunSample;
+  const { sogKn, twdDeg, twsKn } = gunSample;
+  const orientedLine = line && twdDeg !== null ? { ...line, twdDeg } : null;
   const settledSamples = sliceAround(segment, gunT, SETTLED_START_OFFSET_S, SETTLED_END_OFFSET_S);
   return {
+    wind: twdDeg === null ? null : { twdDeg, twsKn },
+    approach: sliceAround(segment, gunT, ...APPROACH_WINDOW_S).map((sample) =>
+      createApproachPoint(sample, orientedLine),
+    ),
     sogKn,
     settledSogKn: calculateMean(settledSamples, (sample) => sample.sogKn),
-    line: line && twdDeg !== null ? createLineReport({ ...line, twdDeg }, gunT, segment) : null,
+    line: orientedLine && createLineReport(orientedLine, gunT, segment),
   };
 }

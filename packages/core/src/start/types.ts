@@ -1,4 +1,5 @@
 import type { Position } from '../geometry';
+import type { Sample } from '../track/sample';
 
 export interface Cue {
   /** A `signal` is a mark of the sequence, an `interval` is 50 to 10 s, and a `count` is 9 to 1 s. */
@@ -53,7 +54,19 @@ export interface LineReport {
   fractionFromPin: number;
 }
 
+export interface ApproachPoint extends Pick<
+  Sample,
+  't' | 'lat' | 'lon' | 'segmentIndex' | 'isSailing' | 'sogKn' | 'pctPolar' | 'headingDeg'
+> {
+  /** To the line, and negative on the course side. Null without a line or without wind. */
+  distanceM: number | null;
+}
+
 export interface StartReport {
+  /** At the gun. */
+  wind: { twdDeg: number; twsKn: number | null } | null;
+  /** The track from a minute before the gun to 20 s after it. */
+  approach: ApproachPoint[];
   /** At the gun. */
   sogKn: number | null;
   /** The mean from 30 s to 90 s after the gun. */

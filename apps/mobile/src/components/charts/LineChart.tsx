@@ -27,6 +27,8 @@ interface LineChartProps extends ChartData {
   cursorX?: number;
   /** Makes the chart a scrubber: a touch reports its `x` and shows no tooltip. */
   onScrub?(x: number): void;
+  /** Renders a control above the plot, which then takes no touches of its own. */
+  renderOverlay?(layout: ChartLayout): ReactElement;
 }
 
 const TICK_FONT_SIZE = 11;
@@ -92,15 +94,18 @@ export function LineChart(props: LineChartProps): ReactElement {
       <Text variant="caption" color="secondaryText">
         {formatAxisTitle(yAxis, units)}
       </Text>
-      <GestureDetector gesture={gesture} touchAction="pan-y">
-        <View accessible aria-label={description} {...roleProps} style={{ height }}>
-          <View style={styles.drawing}>
-            <ChartPlot data={data} layout={layout} />
-            {cursorX !== undefined && <ChartCursor x={cursorX} layout={layout} />}
-            {tooltipX !== null && <ChartTooltip x={tooltipX} layout={layout} data={data} />}
+      <View>
+        <GestureDetector gesture={gesture} touchAction="pan-y">
+          <View accessible aria-label={description} {...roleProps} style={{ height }}>
+            <View style={styles.drawing}>
+              <ChartPlot data={data} layout={layout} />
+              {cursorX !== undefined && <ChartCursor x={cursorX} layout={layout} />}
+              {tooltipX !== null && <ChartTooltip x={tooltipX} layout={layout} data={data} />}
+            </View>
           </View>
-        </View>
-      </GestureDetector>
+        </GestureDetector>
+        {props.renderOverlay?.(layout)}
+      </View>
       {xAxis !== 'time' && (
         <Text variant="caption" color="secondaryText" align="right">
           {formatAxisTitle(xAxis, units)}

@@ -22,7 +22,10 @@ export function RaceSelector({ races, raceId, onChange }: RaceSelectorProps): Re
       label={t('races.selector')}
       options={[
         { value: WHOLE_SESSION, label: t('races.wholeSession') },
-        ...races.map(({ id, number }) => ({ value: id, label: t('races.name', { number }) })),
+        ...races.map(({ id, number, source }) => ({
+          value: id,
+          label: t(source === 'detected' ? 'races.foundName' : 'races.name', { number }),
+        })),
       ]}
       value={races.find(({ id }) => id === raceId)?.id ?? WHOLE_SESSION}
       onChange={(value) => onChange(value === WHOLE_SESSION ? null : value)}

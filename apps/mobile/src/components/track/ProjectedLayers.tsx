@@ -27,18 +27,18 @@ function TrackLine({
   colorScale,
   dashLength,
 }: DrawnTrack & DrawingContext): ReactElement[] {
-  const unknownValueColor = useTheme().colors.secondaryText;
+  const mutedColor = useTheme().colors.secondaryText;
 
   function getColor(vertex: TrackVertex): string {
+    if (!vertex.isSailing) return mutedColor;
     if (color !== undefined) return color;
     const value = colorScale && vertex[VERTEX_FIELDS[colorScale.metric]];
-    return colorScale && value !== null ? colorScale.getColor(value) : unknownValueColor;
+    return colorScale && value !== null ? colorScale.getColor(value) : mutedColor;
   }
 
   return [...createTrackPaths(vertices, projection, getColor)].map(([stroke, pathData]) => {
-    // At full strength, a line of unknown value would read as one end of the ramp.
-    const isUnknown = color === undefined && stroke === unknownValueColor;
-    const strokeOpacity = isUnknown ? 0.5 : undefined;
+    // At full strength, a muted line would read as one end of the ramp.
+    const strokeOpacity = stroke === mutedColor && stroke !== color ? 0.45 : undefined;
     return (
       <Path
         key={stroke}

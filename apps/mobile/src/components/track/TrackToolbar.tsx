@@ -68,11 +68,13 @@ export const TrackToolbar = memo(function TrackToolbar({
       <View style={styles.buttons}>
         <IconButton
           icon="remove-outline"
+          isRepeatable
           label={t('charts.track.zoomOut')}
           onPress={() => controls.zoomBy(1 / ZOOM_STEP_FACTOR)}
         />
         <IconButton
           icon="add-outline"
+          isRepeatable
           label={t('charts.track.zoomIn')}
           onPress={() => controls.zoomBy(ZOOM_STEP_FACTOR)}
         />

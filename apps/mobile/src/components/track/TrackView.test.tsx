@@ -110,6 +110,16 @@ describe('viewport', () => {
     expect(getMapProps().center.lon).toBeCloseTo(-179.99, 6);
   });
 
+  test('fits only the part of a track that is sailing', async () => {
+    await renderTrack({
+      tracks: [
+        { vertices: buildVertices([{ lon: 0 }, { lon: 0.02 }, { lon: 1, isSailing: false }]) },
+      ],
+    });
+
+    expect(getMapProps().center.lon).toBeCloseTo(0.01, 6);
+  });
+
   test('a pinch to four times the size zooms the map by two levels', async () => {
     await renderTrack();
     const { zoomLevel } = getMapProps();

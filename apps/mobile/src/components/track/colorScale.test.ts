@@ -24,6 +24,10 @@ test('leaves a speed spike out of the domain', () => {
   expect(createTrackScale(speedsKn.map((sogKn) => ({ sogKn })))?.domain).toEqual([4, 11]);
 });
 
+test('excludes the speed of a drive from the domain', () => {
+  expect(createTrackScale([{}, { sogKn: 50, isSailing: false }])?.domain).toEqual([6, 7]);
+});
+
 test('gives a constant speed a domain of one knot', () => {
   expect(createTrackScale([{}, {}])?.domain).toEqual([6, 7]);
 });

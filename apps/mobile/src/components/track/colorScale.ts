@@ -21,7 +21,9 @@ const COLOR_COUNT = 16;
 function listVertexValues(tracks: DrawnTrack[], metric: ColorMetric): number[] {
   return tracks
     .filter(({ color }) => color === undefined)
-    .flatMap(({ vertices }) => vertices.map((vertex) => vertex[VERTEX_FIELDS[metric]]))
+    .flatMap(({ vertices }) => vertices)
+    .filter(({ isSailing }) => isSailing)
+    .map((vertex) => vertex[VERTEX_FIELDS[metric]])
     .filter((value) => value !== null);
 }
 

@@ -4,12 +4,18 @@ import { useMemo } from 'react';
 import type { Size } from '@/hooks/useLayoutSize';
 
 import { createMercatorProjection } from './mercator';
-import type { ColoredCell, TrackLayers } from './types';
+import type { ColoredCell, DrawnTrack, TrackLayers } from './types';
 import { fitViewport, type Viewport } from './viewport';
 
 function listOppositeCorners(cell: ColoredCell): Position[] {
   const halfDiagonalM = cell.sizeM * Math.SQRT1_2;
   return [45, 225].map((bearingDeg) => calculateDestination(cell, halfDiagonalM, bearingDeg));
+}
+
+/** A drive home would otherwise shrink the sailing to a dot. */
+function listFittedVertices({ vertices }: DrawnTrack): Position[] {
+  const sailingVertices = vertices.filter(({ isSailing }) => isSailing);
+  return sailingVertices.length > 0 ? sailingVertices : vertices;
 }
 
 /** Returns the viewport that shows `focus`, or every layer when `focus` is absent or empty. */
@@ -21,7 +27,7 @@ export function useFittedViewport(
 ): Viewport {
   const positions = useMemo(
     (): Position[] => [
-      ...(tracks ?? []).flatMap(({ vertices }) => vertices),
+      ...(tracks ?? []).flatMap(listFittedVertices),
       ...(cells ?? []).flatMap(listOppositeCorners),
       ...(lines ?? []).flatMap(({ from, to }) => [from, to]),
       ...(points ?? []).map(({ position }) => position),

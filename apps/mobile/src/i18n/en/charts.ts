@@ -2,6 +2,26 @@ export const charts = {
   grade: 'Grade {{grade}}',
   noGrade: 'Not graded',
   showMore: 'Show more ({{count}})',
+  turn: {
+    vmgAndHeading: 'VMG and heading',
+    vmgDescription: 'VMG from 10 seconds before the turn to 30 seconds after',
+    heading: 'Change of heading',
+    headingDescription: 'Change of heading from 10 seconds before the turn to 30 seconds after',
+    tack: {
+      vmg: 'VMG upwind',
+      current: 'This tack',
+      best: 'Your best tack',
+      isBest: 'This was your best tack.',
+      bestDetails: 'Your best tack, at {{time}}, kept {{keptPct}}% of its speed.',
+    },
+    gybe: {
+      vmg: 'VMG downwind',
+      current: 'This gybe',
+      best: 'Your best gybe',
+      isBest: 'This was your best gybe.',
+      bestDetails: 'Your best gybe, at {{time}}, kept {{keptPct}}% of its speed.',
+    },
+  },
   track: {
     zoomIn: 'Zoom in',
     zoomOut: 'Zoom out',

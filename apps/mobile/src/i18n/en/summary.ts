@@ -187,14 +187,8 @@ export const summary = {
   },
   race: {
     laylines: 'Laylines',
-    startLine: 'Start line',
     laylinesDescription: 'Map of {{leg}} with the laylines to its windward mark',
-    startLineDescription: 'Map of the start line',
-    track: 'Your track',
-    approach: 'Approach, with the boat at the gun',
     mark: 'Mark',
-    pin: 'Pin',
-    boatEnd: 'Boat',
     layline: { port: 'Port layline', starboard: 'Starboard layline' },
     noTack: 'No tack on this leg',
     laylinesFootnote:

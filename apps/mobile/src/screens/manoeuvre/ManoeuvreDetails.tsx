@@ -1,4 +1,4 @@
-import { sliceAround, type Manoeuvre, type Sample } from '@luffline/core';
+import { sliceAround, TRACE_WINDOW_S, type Manoeuvre, type Sample } from '@luffline/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,10 +9,12 @@ import { TrackView } from '@/components/track/TrackView';
 import { useTheme } from '@/theme';
 
 import { ManoeuvreMetrics } from './ManoeuvreMetrics';
-import { SpeedTraceChart, TRACE_WINDOW_S } from './SpeedTraceChart';
+import { TurnCharts } from './TurnCharts';
 
 interface ManoeuvreDetailsProps {
   manoeuvre: Manoeuvre;
+  /** The best turn of the same type. Null when there are too few to compare. */
+  bestManoeuvre: Manoeuvre | null;
   /** The whole session's samples, or null while they load. */
   samples: Sample[] | null;
 }
@@ -41,13 +43,19 @@ function TurnMap({
         colorMetric="sog"
         manoeuvres={[manoeuvre]}
         wind={twdDeg === null ? null : { twdDeg, twsKn }}
+        hasGrades
+        windUpDeg={twdDeg}
         height={200}
       />
     </Card>
   );
 }
 
-export function ManoeuvreDetails({ manoeuvre, samples }: ManoeuvreDetailsProps): ReactElement {
+export function ManoeuvreDetails({
+  manoeuvre,
+  bestManoeuvre,
+  samples,
+}: ManoeuvreDetailsProps): ReactElement {
   const { t } = useTranslation();
   return (
     <>
@@ -56,13 +64,16 @@ export function ManoeuvreDetails({ manoeuvre, samples }: ManoeuvreDetailsProps):
         <Banner tone="warning" message={t('summary.manoeuvre.overlap')} />
       )}
       {manoeuvre.isShallow && <Banner tone="info" message={t('summary.manoeuvre.shallow')} />}
-      <Card icon="pulse-outline" title={t('summary.manoeuvre.trace')}>
-        {samples ? (
-          <SpeedTraceChart key={manoeuvre.t} manoeuvre={manoeuvre} samples={samples} />
-        ) : (
-          <LoadingState />
-        )}
-      </Card>
+      {samples ? (
+        <TurnCharts
+          key={manoeuvre.t}
+          manoeuvre={manoeuvre}
+          bestManoeuvre={bestManoeuvre}
+          samples={samples}
+        />
+      ) : (
+        <LoadingState />
+      )}
       {samples && <TurnMap manoeuvre={manoeuvre} samples={samples} />}
     </>
   );

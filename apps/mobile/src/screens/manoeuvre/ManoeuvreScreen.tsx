@@ -1,4 +1,4 @@
-import { findNearestByTime, sliceAround, sliceByTime } from '@luffline/core';
+import { findNearestByTime, rankManoeuvres, sliceAround, sliceByTime } from '@luffline/core';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,7 +18,7 @@ import { ManoeuvreStepper } from './ManoeuvreStepper';
 interface SessionManoeuvreProps {
   session: Session;
   manoeuvreT: number;
-  /** Limits Previous and Next to one race. */
+  /** Limits Previous, Next and the best turn to one race. */
   raceId?: string;
 }
 
@@ -44,13 +44,18 @@ function SessionManoeuvre({ session, manoeuvreT, raceId }: SessionManoeuvreProps
   const candidates = sliceAround(manoeuvres, manoeuvreT, -MAX_TIME_ERROR_S, MAX_TIME_ERROR_S);
   const manoeuvre = findNearestByTime(candidates, manoeuvreT);
   if (!manoeuvre) return <NotFound />;
+  const rankedManoeuvres = rankManoeuvres(manoeuvres, manoeuvre.type);
 
   return (
     <Screen
       title={formatManoeuvreName(manoeuvre, t)}
       footer={<ManoeuvreStepper manoeuvres={manoeuvres} index={manoeuvres.indexOf(manoeuvre)} />}
     >
-      <ManoeuvreDetails manoeuvre={manoeuvre} samples={analysis?.samples ?? null} />
+      <ManoeuvreDetails
+        manoeuvre={manoeuvre}
+        bestManoeuvre={rankedManoeuvres.length > 1 ? rankedManoeuvres[0] : null}
+        samples={analysis?.samples ?? null}
+      />
     </Screen>
   );
 }

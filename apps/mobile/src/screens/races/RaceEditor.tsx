@@ -1,74 +1,102 @@
-import { findOverlappingRace, suggestRaceRange, type SessionAnalysis } from '@luffline/core';
-import { useMemo, useState, type ReactElement } from 'react';
+import {
+  doRangesOverlap,
+  findLongestFreeRange,
+  getTrackRange,
+  suggestStartLine,
+  type MarkCorrection,
+  type RaceReport,
+  type SessionAnalysis,
+} from '@luffline/core';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
+import { SegmentedControl } from '@/components/SegmentedControl';
 import { UnsavedChangesGuard } from '@/components/UnsavedChangesGuard';
-import type { Race } from '@/database/schema';
 import { useAction } from '@/hooks/useAction';
-import type { SessionRace } from '@/hooks/useRaces';
+import { useLastLine, useRemoveRace } from '@/hooks/useRaces';
 import { useServices } from '@/hooks/useServices';
-import { useToast } from '@/hooks/useToast';
 
-import { RaceRangePicker } from './RaceRangePicker';
+import { LineEditor } from './LineEditor';
+import { MarksEditor } from './MarksEditor';
+import { RACE_EDITOR_PANELS, type RaceEditorPanel } from './raceNavigation';
+import { TimeRangePicker } from './TimeRangePicker';
 
 interface RaceEditorProps {
   sessionId: string;
   /** Of the whole session, with at least one sample. */
   analysis: SessionAnalysis;
   /** Null adds a race. */
-  race: SessionRace | null;
-  otherRaces: SessionRace[];
+  race: RaceReport | null;
+  /** Opening on `line` places a line if the race has none. */
+  initialPanel: RaceEditorPanel;
 }
 
+/** Holds a draft of one race's times, marks and line, and saves them together. */
 export function RaceEditor({
   sessionId,
   analysis,
   race,
-  otherRaces,
+  initialPanel,
 }: RaceEditorProps): ReactElement {
   const { t } = useTranslation();
   const { repositories, start } = useServices();
-  const showToast = useToast();
-  const { samples } = analysis;
-  const trackRange = useMemo(
-    () => ({ startT: samples[0].t, endT: samples[samples.length - 1].t }),
-    [samples],
-  );
-  const [initialRange] = useState(race?.timeRange ?? suggestRaceRange(otherRaces, trackRange));
-  const [range, setRange] = useState(initialRange);
-  const [isComplete, setIsComplete] = useState(false);
-  const overlappingRace = findOverlappingRace(range, otherRaces);
+  const { samples, report } = analysis;
+  const otherRaces = report.races.filter((other) => other !== race);
+  const [initial] = useState(() => ({
+    range:
+      race?.timeRange ??
+      findLongestFreeRange(getTrackRange(samples), [
+        ...otherRaces.map(({ timeRange }) => timeRange),
+        ...report.excludedPeriods,
+      ]),
+    corrections: repositories.markCorrections.listRecords(sessionId),
+  }));
 
-  const record = repositories.races.listRecords(sessionId).find(({ id }) => id === race?.id);
+  const [panel, setPanel] = useState(initialPanel);
+  const [range, setRange] = useState(initial.range);
+  const [corrections, setCorrections] = useState<MarkCorrection[]>(initial.corrections);
+  // Undefined until the sailor edits the line of a new race, which until then follows its start.
+  const [editedLine, setEditedLine] = useState(() =>
+    initialPanel === 'line' ? (race?.line ?? suggestStartLine(samples, range.startT)) : race?.line,
+  );
+  const [isComplete, setIsComplete] = useState(false);
+  const lastLine = useLastLine(sessionId, range.startT);
+  const line = editedLine === undefined ? lastLine : editedLine;
+  const overlappingRace = otherRaces.find(({ timeRange }) => doRangesOverlap(timeRange, range));
+  const hasUnsavedChanges =
+    range !== initial.range || corrections !== initial.corrections || editedLine !== race?.line;
+
   const saveAction = useAction(() => {
-    if (record) start.races.moveRace(record, range);
-    else start.races.addRace(sessionId, range);
+    const edit = {
+      line,
+      savedMarkCorrections: corrections.filter((correction) =>
+        initial.corrections.every((other) => other !== correction),
+      ),
+      deletedMarkCorrections: initial.corrections.filter(({ id }) =>
+        corrections.every((other) => other.id !== id),
+      ),
+    };
+    if (race) start.races.updateRace(sessionId, race.id, range, edit);
+    else start.races.addRace(sessionId, range, edit);
     setIsComplete(true);
   });
-  const restoreAction = useAction(repositories.races.saveRecord);
-  const removeAction = useAction((removedRace: Race) => {
-    repositories.races.deleteRecord(removedRace);
-    showToast({
-      message: t('races.editor.removed'),
-      action: { label: t('common.undo'), onPress: () => restoreAction.run(removedRace) },
-    });
-    setIsComplete(true);
-  });
+  const removeAction = useRemoveRace(sessionId, () => setIsComplete(true));
 
   return (
     <Screen
       title={race ? t('races.name', { number: race.number }) : t('races.editor.newTitle')}
       headerActions={
-        record && (
+        race && (
           <IconButton
             icon="trash-outline"
             color="error"
             label={t('races.editor.remove')}
-            onPress={() => removeAction.run(record)}
+            isDisabled={isComplete}
+            onPress={() => removeAction.run(race)}
           />
         )
       }
@@ -82,19 +110,36 @@ export function RaceEditor({
           )}
           <Button
             label={t('races.editor.save')}
-            isDisabled={overlappingRace !== null || isComplete}
+            isDisabled={overlappingRace !== undefined || isComplete}
             onPress={saveAction.run}
           />
         </>
       }
     >
-      <RaceRangePicker
-        analysis={analysis}
-        trackRange={trackRange}
-        range={range}
-        setRange={setRange}
+      <SegmentedControl
+        label={t('races.editor.panel')}
+        options={RACE_EDITOR_PANELS.map((value) => ({
+          value,
+          label: t(`races.editor.panels.${value}`),
+        }))}
+        value={panel}
+        onChange={setPanel}
       />
-      <UnsavedChangesGuard hasUnsavedChanges={range !== initialRange} isComplete={isComplete} />
+      {panel === 'times' && (
+        <TimeRangePicker subject="race" analysis={analysis} range={range} setRange={setRange} />
+      )}
+      {panel === 'marks' && (
+        <MarksEditor
+          analysis={analysis}
+          range={range}
+          corrections={corrections}
+          onChange={setCorrections}
+        />
+      )}
+      {panel === 'line' && (
+        <LineEditor analysis={analysis} gunT={range.startT} line={line} onChange={setEditedLine} />
+      )}
+      <UnsavedChangesGuard hasUnsavedChanges={hasUnsavedChanges} isComplete={isComplete} />
     </Screen>
   );
 }

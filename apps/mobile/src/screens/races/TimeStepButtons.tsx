@@ -16,15 +16,16 @@ export function TimeStepButtons({ onStep }: { onStep(deltaMs: number): void }): 
         const durationS = Math.abs(stepS);
         const step =
           durationS < 60
-            ? t('races.editor.seconds', { count: durationS })
-            : t('races.editor.minutes', { count: durationS / 60 });
+            ? t('races.range.seconds', { count: durationS })
+            : t('races.range.minutes', { count: durationS / 60 });
         const direction = stepS < 0 ? 'earlier' : 'later';
         return (
           <Button
             key={stepS}
             variant="secondary"
-            label={t(`races.editor.${direction}.label`, { step })}
-            accessibilityLabel={t(`races.editor.${direction}.name`, { step })}
+            isRepeatable
+            label={t(`races.range.${direction}.label`, { step })}
+            accessibilityLabel={t(`races.range.${direction}.name`, { step })}
             onPress={() => onStep(stepS * 1000)}
             style={styles.button}
           />

@@ -30,6 +30,7 @@ const PROTECTED_ROUTES = [
   'sessions/[sessionId]/coach',
   'sessions/[sessionId]/index',
   'sessions/[sessionId]/manoeuvres/[t]',
+  'sessions/[sessionId]/periods/new',
   'sessions/[sessionId]/races/[raceId]',
   'sessions/[sessionId]/races/index',
   'sessions/[sessionId]/races/new',

@@ -1,4 +1,5 @@
 import { sliceByTime, type Leg, type SessionTotals } from '@luffline/core';
+import { useLocalSearchParams } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,6 +12,7 @@ import { CellGrid } from '@/widgets/CellGrid';
 import { MetricCell } from '@/widgets/MetricCell';
 import { ReadingCell } from '@/widgets/ReadingCell';
 
+import { ExcludedTimeRow } from './ExcludedTimeRow';
 import { LegMetrics } from './LegMetrics';
 import { openManoeuvre } from './summaryNavigation';
 import type { SummaryTabProps } from './types';
@@ -53,7 +55,8 @@ export function OverviewCard({
   const { t } = useTranslation();
   const units = useUnits();
   const styles = useStyles();
-  const { vertices, totals, wind, manoeuvres } = report;
+  const { tab } = useLocalSearchParams<{ tab?: string }>();
+  const { vertices, totals, wind, manoeuvres, races, excludedPeriods } = report;
   const tracks = useMemo(() => [{ vertices }], [vertices]);
   const focus = useMemo(
     () => (selectedLeg ? sliceByTime(vertices, selectedLeg) : undefined),
@@ -69,7 +72,14 @@ export function OverviewCard({
         })}
         tracks={tracks}
         wind={wind}
+        windUpDeg={races.length > 0 ? wind?.twdDeg : null}
+        course={
+          races.length === 1
+            ? races[0]
+            : races.find(({ number }) => number === selectedLeg?.raceNumber)
+        }
         manoeuvres={manoeuvres}
+        hasGrades={tab === 'manoeuvres'}
         highlightedRange={selectedLeg}
         focus={focus}
         height={280}
@@ -82,6 +92,9 @@ export function OverviewCard({
           <SessionMetrics totals={totals} manoeuvreCount={wind && manoeuvres.length} />
         )}
       </View>
+      {excludedPeriods.length > 0 && (
+        <ExcludedTimeRow sessionId={session.id} periods={excludedPeriods} />
+      )}
     </Card>
   );
 }

@@ -17,10 +17,9 @@ import {
   type WindRecord,
 } from '@luffline/core';
 
-import type { Repositories } from '@/database/repositories';
 import type { Session } from '@/database/schema';
 
-import { loadSessionInput, type Analyzer } from '../sessions/analyzer';
+import { loadSessionInput, type Analyzer, type InputRepositories } from '../sessions/analyzer';
 
 /** A session, or one race of it. */
 interface ComparisonInput {
@@ -46,7 +45,7 @@ export interface Comparison {
 
 interface ComparisonDependencies {
   analyzer: Analyzer;
-  repositories: Pick<Repositories, 'polars' | 'races' | 'startLines' | 'tracks' | 'windRecords'>;
+  repositories: InputRepositories;
 }
 
 const WIND_PRIORITIES = {

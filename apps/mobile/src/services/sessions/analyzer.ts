@@ -8,17 +8,15 @@ import {
 import type { Repositories } from '@/database/repositories';
 import type { Session } from '@/database/schema';
 
-import { findStartLine } from '../start/storedLines';
+import { loadCourseInput, type CourseRepositories } from '../start/courseStorage';
 
 export interface Analyzer {
   /** Analyses a finished session, and filters it to `raceId`. Blocks in proportion to the track's length. */
   getAnalysis(session: Session, raceId?: string | null): SessionAnalysis;
 }
 
-type InputRepositories = Pick<
-  Repositories,
-  'polars' | 'races' | 'startLines' | 'tracks' | 'windRecords'
->;
+export type InputRepositories = CourseRepositories &
+  Pick<Repositories, 'polars' | 'tracks' | 'windRecords'>;
 
 /** The Compare screen reads two sessions. */
 const MAX_CACHE_ENTRY_COUNT = 2;
@@ -28,17 +26,13 @@ export function createAnalysisKey(session: Session, raceId?: string | null): str
   return [session.id, session.inputRevision, raceId].join();
 }
 
-export function loadSessionInput(
-  { polars, races, startLines, tracks, windRecords }: InputRepositories,
-  session: Session,
-): SessionInput {
+export function loadSessionInput(repositories: InputRepositories, session: Session): SessionInput {
+  const { polars, tracks, windRecords } = repositories;
   return {
+    ...loadCourseInput(repositories, session.id),
     trackPoints: tracks.listPoints(session.id),
     windRecords: windRecords.listRecords(session.id),
     polar: polars.findActivePolar(session.boatId),
-    races: races
-      .listRecords(session.id)
-      .map((race) => ({ ...race, line: findStartLine({ startLines }, session.id, race) })),
     headingSource: session.headingSource,
   };
 }

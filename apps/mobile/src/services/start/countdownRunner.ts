@@ -130,6 +130,12 @@ export function launchCountdownRunner({
     }
   }
 
+  // A sailor who is busy at the start may begin the recording only after the gun.
+  recorder.store.subscribe(({ sessionId }, previous) => {
+    const countdown = getCountdown();
+    const hasRecordingBegun = sessionId !== null && previous.sessionId === null;
+    if (hasRecordingBegun && countdown && countdown.cueLimitS <= 0) startRace(countdown);
+  });
   sequences.store.subscribe(runCountdown);
   appState.subscribe(runCountdown);
   runCountdown();

@@ -9,6 +9,8 @@ import type { AccountServices } from '../account';
 import type { ServiceContext } from '../context';
 import type { RecordingServices } from '../recording';
 import { createLineService, type LineService } from './lineService';
+import { createPeriodCorrectionService, type PeriodCorrectionService } from './periodCorrections';
+import { createRaceCorrectionService, type RaceCorrectionService } from './raceCorrections';
 import { createRaceService, type RaceService } from './raceService';
 import { launchSequenceService, type SequenceService } from './sequenceService';
 import { launchTimer, type Timer } from './timer';
@@ -17,7 +19,8 @@ export interface StartServices {
   timer: Timer;
   sequences: SequenceService;
   line: LineService;
-  races: RaceService;
+  races: Pick<RaceService, 'findLiveRace'> & RaceCorrectionService;
+  periods: PeriodCorrectionService;
   preferenceStore: TimerPreferenceStore;
 }
 
@@ -35,8 +38,8 @@ export async function launchStartServices(
 
   const sequences = launchSequenceService({ ...context, preferenceStore });
   const line = createLineService({ ...dependencies, pingStore, liveStore: recording.liveStore });
-  const races = createRaceService({ ...dependencies, findLine: line.findLine });
-  const timer = launchTimer({ ...context, countdownStore, sequences, races });
+  const liveRaces = createRaceService({ ...dependencies, findLine: line.findLine });
+  const timer = launchTimer({ ...context, countdownStore, sequences, races: liveRaces });
 
   // The end of a session ends its race. A countdown to the next one continues.
   recording.recorder.store.subscribe(({ status }) => {
@@ -44,5 +47,12 @@ export async function launchStartServices(
     if (status === 'idle' && remainingS !== null && remainingS < 0) timer.stopTimer();
   });
 
-  return { timer, sequences, line, races, preferenceStore };
+  return {
+    timer,
+    sequences,
+    line,
+    races: { findLiveRace: liveRaces.findLiveRace, ...createRaceCorrectionService(context) },
+    periods: createPeriodCorrectionService(context),
+    preferenceStore,
+  };
 }

@@ -41,14 +41,26 @@ export function createLineService({
   const getPings = (): CurrentPings => selectCurrentPings(pingStore.getState(), clock.getTimeMs());
   const findLine = (): StartLine | null => createStartLine(getPings());
 
+  /** A race keeps the line that it had at its gun. */
+  function deleteUnusedLines(sessionId: string): void {
+    const { races, startLines } = repositories;
+    const storedRaces = races.listRecords(sessionId);
+    for (const line of startLines.listRecords(sessionId)) {
+      const isUsed = storedRaces.some((race) => race.startLineId === line.id);
+      if (!isUsed) startLines.deleteRecord(line);
+    }
+  }
+
   /** The session keeps each line, for its summary and for a race that is added afterwards. */
   function updatePings(changes: Partial<PingState>): void {
     pingStore.setState(changes);
     const line = findLine();
     const { sessionId } = recorderStore.getState();
-    if (!line || !sessionId) return;
+    if (!sessionId) return;
     try {
-      saveStartLine(repositories, { id: ids.createId(), sessionId, t: clock.getTimeMs() }, line);
+      const t = clock.getTimeMs();
+      if (line) saveStartLine(repositories, { id: ids.createId(), sessionId, t }, line);
+      else deleteUnusedLines(sessionId);
     } catch (error) {
       // The live line must work on a full disk. The gun stores it again.
       crashReporter.reportError(error, 'saveStartLine');

@@ -1,9 +1,11 @@
-import { START_T } from '@test/support/buildTrack';
+import { TWO_LAPS } from '@test/support/buildRace';
+import { buildTrack, NORTHERLY_WIND, START_T } from '@test/support/buildTrack';
 import { launchTestPhone } from '@test/support/launchTestPhone';
-import { startRecording } from '@test/support/recordTrack';
+import { playTrack, startRecording } from '@test/support/recordTrack';
 import { listPlayedSounds, startTimer } from '@test/support/runTimer';
 import { buildLineEnds, offsetFromPin, pingAt, pingLine } from '@test/support/startLine';
 
+import { loadCourseInput } from './courseStorage';
 import { findStartLine } from './storedLines';
 
 /** Starts a recording and a 3-2-1-0 countdown at `START_T`. */
@@ -53,6 +55,110 @@ test('a restart ten minutes after the gun keeps the race', async () => {
   phone.clock.advanceBy(180_000);
 
   expect(listRaces()).toMatchObject([{ gunT: START_T + 180_000 }, { gunT: START_T + 960_000 }]);
+});
+
+test('a timer that is stopped before the first mark leaves no race', async () => {
+  const { phone, timer, listRaces } = await startRecordedCountdown();
+  phone.clock.advanceBy(190_000);
+
+  timer.stopTimer();
+
+  expect(listRaces()).toEqual([]);
+});
+
+test('turning back to the line after a recall is not a rounding', async () => {
+  const { phone, timer, listRaces } = await startRecordedCountdown();
+  phone.clock.advanceBy(180_000);
+  playTrack(
+    phone,
+    buildTrack([
+      { durationS: 90, headingDeg: 315 },
+      { durationS: 150, headingDeg: 150 },
+    ]),
+  );
+
+  timer.restartSequence();
+
+  expect(listRaces()).toEqual([]);
+});
+
+test('Undo restores a recalled race', async () => {
+  const { phone, timer, listRaces } = await startRecordedCountdown();
+  phone.clock.advanceBy(190_000);
+  timer.stopTimer();
+
+  phone.services.toastStore.getState().toast?.action?.onPress();
+
+  expect(listRaces()).toMatchObject([{ gunT: START_T + 180_000, finishT: null }]);
+});
+
+describe('eight minutes after the gun, with a mark rounded', () => {
+  async function sailEightMinutes() {
+    const context = await startRecordedCountdown();
+    const { windRecords } = context.phone.services.repositories;
+    windRecords.saveRecord({ ...NORTHERLY_WIND[0], id: 'wind', sessionId: context.sessionId });
+    context.phone.clock.advanceBy(180_000);
+    playTrack(context.phone, buildTrack(TWO_LAPS).slice(0, 480));
+    return context;
+  }
+
+  test('a restart keeps the race', async () => {
+    const { timer, listRaces } = await sailEightMinutes();
+
+    timer.restartSequence();
+
+    expect(listRaces()).toMatchObject([{ gunT: START_T + 180_000 }]);
+  });
+
+  test('stopping the timer ends the race', async () => {
+    const { timer, listRaces } = await sailEightMinutes();
+
+    timer.stopTimer();
+
+    expect(listRaces()).toMatchObject([{ finishT: START_T + 660_000 }]);
+  });
+});
+
+describe('a recording that begins after the gun', () => {
+  async function recordAfterGun(delayMs: number) {
+    const phone = await launchTestPhone();
+    await startTimer(phone);
+    pingLine(phone);
+    phone.clock.advanceBy(180_000 + delayMs);
+    return loadCourseInput(phone.services.repositories, await startRecording(phone));
+  }
+
+  test('by 20 s gets the race and its line', async () => {
+    const { races } = await recordAfterGun(20_000);
+
+    expect(races).toMatchObject([{ gunT: START_T + 180_000, line: buildLineEnds() }]);
+  });
+
+  test('by an hour gets no race', async () => {
+    const { races } = await recordAfterGun(3_600_000);
+
+    expect(races).toEqual([]);
+  });
+});
+
+test('a cleared line is not kept with the session', async () => {
+  const { phone, sessionId } = await startRecordedCountdown();
+  pingLine(phone);
+
+  phone.services.start.line.clearLine();
+
+  expect(phone.services.repositories.startLines.listRecords(sessionId)).toEqual([]);
+});
+
+test('clearing the line after the gun leaves the race its line', async () => {
+  const { phone, sessionId, listRaces } = await startRecordedCountdown();
+  pingLine(phone);
+  phone.clock.advanceBy(200_000);
+
+  phone.services.start.line.clearLine();
+
+  const line = findStartLine(phone.services.repositories, sessionId, listRaces()[0]);
+  expect(line).toMatchObject(buildLineEnds());
 });
 
 test("Sync just after the gun moves the race's start", async () => {

@@ -5,20 +5,31 @@ import type { Race, StoredStartLine } from '@/database/schema';
 
 type LineRepositories = Pick<Repositories, 'startLines'>;
 
-/** Returns the line of `race`, or the session's last line when `race` is null. */
-export function findStartLine(
-  { startLines }: LineRepositories,
-  sessionId: string,
-  race: Pick<Race, 'startLineId'> | null,
-): StartLine | null {
-  const rows = startLines.listRecords(sessionId);
-  const row = race ? rows.find(({ id }) => id === race.startLineId) : rows.at(-1);
-  if (!row) return null;
+export function convertToStartLine(row: StoredStartLine): StartLine {
   return {
     pin: { lat: row.pinLat, lon: row.pinLon },
     boatEnd: { lat: row.boatEndLat, lon: row.boatEndLon },
     isDownwindStart: row.isDownwindStart,
   };
+}
+
+export function findStartLine(
+  { startLines }: LineRepositories,
+  sessionId: string,
+  { startLineId }: Pick<Race, 'startLineId'>,
+): StartLine | null {
+  const row = startLines.listRecords(sessionId).find(({ id }) => id === startLineId);
+  return row ? convertToStartLine(row) : null;
+}
+
+/** Returns the last line that was pinged or placed at or before `maxT`. */
+export function findLastLine(
+  { startLines }: LineRepositories,
+  sessionId: string,
+  maxT: number,
+): StartLine | null {
+  const row = startLines.listRecords(sessionId).findLast(({ t }) => t <= maxT);
+  return row ? convertToStartLine(row) : null;
 }
 
 export function saveStartLine(

@@ -2,23 +2,22 @@ import {
   calculateRemainingS,
   calculateSyncedGunT,
   canAdjustCountdown,
-  canRecallStart,
   convertMinutesToSeconds,
   MINUTE_MS,
   normalizeMarks,
 } from '@luffline/core';
 
-import type { Race } from '@/database/schema';
 import type { Countdown } from '@/store/countdownStore';
 import type { TimerStore } from '@/store/timerStore';
 
-import type { ServiceContext } from '../context';
 import { launchCountdownRunner, type RunnerDependencies } from './countdownRunner';
 import { listStartSounds } from './cueSounds';
 
 /**
  * A command that does not apply to the timer's state does nothing. `atMs` is the time of the tap,
  * which is earlier than now for a command from the watch.
+ *
+ * Stopping or restarting between the gun and the first mark is a recall, which leaves no race.
  */
 export interface Timer {
   store: TimerStore;
@@ -28,18 +27,17 @@ export interface Timer {
   startTimer(atMs?: number): void;
   /** Rounds the countdown to the nearest minute. */
   syncTimer(atMs?: number): void;
-  stopTimer(): void;
+  /** After the first mark, this also ends the race. */
+  stopTimer(atMs?: number): void;
   addMinutes(deltaMin: number): void;
-  /** Runs the sequence from its first mark. After a general recall, it deletes the recalled race. */
-  restartSequence(): void;
-  /** Ends the race now and stops the timer. */
-  finishRace(): void;
+  /** Runs the sequence from its first signal. */
+  restartSequence(atMs?: number): void;
+  /** Ends the race, however short it was, and stops the timer. */
+  finishRace(atMs?: number): void;
 }
 
-export function launchTimer(
-  dependencies: RunnerDependencies & Pick<ServiceContext, 'repositories'>,
-): Timer {
-  const { ports, repositories, sequences, races } = dependencies;
+export function launchTimer(dependencies: RunnerDependencies): Timer {
+  const { ports, sequences, races } = dependencies;
   const { audio, clock, ids } = ports;
   const { store, getCountdown, setCountdown } = launchCountdownRunner(dependencies);
 
@@ -47,12 +45,8 @@ export function launchTimer(
     return calculateRemainingS(gunT - clock.getTimeMs());
   }
 
-  function findLiveRace(): Race | null {
-    const countdown = getCountdown();
-    return countdown && races.findLiveRace(countdown.raceId);
-  }
-
   function startSequence(sequenceStartT: number): void {
+    const previousCountdown = getCountdown();
     const marksMin = normalizeMarks(sequences.store.getState().selectedSequence.marksMin);
     const durationS = convertMinutesToSeconds(marksMin[0]);
     setCountdown({
@@ -62,12 +56,12 @@ export function launchTimer(
       gunT: sequenceStartT + durationS * 1000,
       cueLimitS: durationS + 1,
     });
+    if (previousCountdown) races.discardRecalledRace(previousCountdown.raceId, sequenceStartT);
   }
 
   return {
     store,
     preloadSounds: () => audio.preloadSounds(listStartSounds(store.getState().sequence.marksMin)),
-    stopTimer: () => setCountdown(null),
 
     startTimer(atMs = clock.getTimeMs()) {
       const countdown = getCountdown();
@@ -78,9 +72,8 @@ export function launchTimer(
       const countdown = getCountdown();
       if (!countdown) return;
       const gunT = calculateSyncedGunT(countdown.gunT, atMs);
-      const race = findLiveRace();
       setCountdown({ ...countdown, gunT });
-      if (race) repositories.races.saveRecord({ ...race, gunT });
+      races.moveGun(countdown.raceId, gunT);
     },
 
     addMinutes(deltaMin) {
@@ -90,17 +83,22 @@ export function launchTimer(
       setCountdown({ ...adjustedCountdown, cueLimitS: getRemainingS(adjustedCountdown) });
     },
 
-    restartSequence() {
-      const countdown = getCountdown();
-      if (!countdown) return;
-      const recalledRace = canRecallStart(getRemainingS(countdown)) ? findLiveRace() : null;
-      startSequence(clock.getTimeMs());
-      if (recalledRace) repositories.races.deleteRecord(recalledRace);
+    restartSequence(atMs = clock.getTimeMs()) {
+      if (getCountdown()) startSequence(atMs);
     },
 
-    finishRace() {
-      const race = findLiveRace();
-      if (race) repositories.races.saveRecord({ ...race, finishT: clock.getTimeMs() });
+    stopTimer(atMs = clock.getTimeMs()) {
+      const countdown = getCountdown();
+      if (!countdown) return;
+      setCountdown(null);
+      races.discardRecalledRace(countdown.raceId, atMs);
+      races.finishRace(countdown.raceId, atMs);
+    },
+
+    finishRace(atMs = clock.getTimeMs()) {
+      const countdown = getCountdown();
+      if (!countdown) return;
+      races.finishRace(countdown.raceId, atMs);
       setCountdown(null);
     },
   };

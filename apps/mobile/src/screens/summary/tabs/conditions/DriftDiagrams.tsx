@@ -1,12 +1,8 @@
 import {
-  calculateBearingDeg,
-  calculateDestination,
-  calculateDistanceM,
   createDriftArrows,
   type Leg,
   type LegDrift,
   type MarineRecord,
-  type Position,
   type SessionReport,
   type TrackVertex,
 } from '@luffline/core';
@@ -14,27 +10,10 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TrackView } from '@/components/track/TrackView';
-import type { OverlayLine } from '@/components/track/types';
 import { useUnits } from '@/hooks/useUnits';
 import { formatNumber } from '@/i18n/format';
 import { formatLegName } from '@/i18n/formatLeg';
 import { useTheme } from '@/theme';
-
-const HEAD_LENGTH_RATIO = 0.3;
-const HEAD_ANGLE_DEG = 25;
-
-/** Returns the shaft, which keeps its label, and the two strokes of the head. */
-function createArrowLines(shaft: OverlayLine): OverlayLine[] {
-  const { from, to, color } = shaft;
-  const headLengthM = HEAD_LENGTH_RATIO * calculateDistanceM(from, to);
-  const calculateStrokeEnd = (offsetDeg: number): Position =>
-    calculateDestination(to, headLengthM, calculateBearingDeg(to, from) + offsetDeg);
-  return [
-    shaft,
-    { from: to, to: calculateStrokeEnd(-HEAD_ANGLE_DEG), color },
-    { from: to, to: calculateStrokeEnd(HEAD_ANGLE_DEG), color },
-  ];
-}
 
 interface SessionDriftDiagramProps {
   report: SessionReport;
@@ -53,13 +32,12 @@ export const SessionDriftDiagram = memo(function SessionDriftDiagram({
     <TrackView
       description={t('weather.conditions.drift.sessionDescription')}
       tracks={[{ vertices, color: chartSeries[0], label: t('weather.conditions.drift.ground') }]}
-      lines={arrows.flatMap((arrow, index) =>
-        createArrowLines({
-          ...arrow,
-          color: colors.warning,
-          label: index === 0 ? label : undefined,
-        }),
-      )}
+      lines={arrows.map((arrow, index) => ({
+        ...arrow,
+        hasArrowhead: true,
+        color: colors.warning,
+        label: index === 0 ? label : undefined,
+      }))}
       wind={wind}
     />
   );
@@ -98,15 +76,18 @@ export const LegDriftDiagram = memo(function LegDriftDiagram({
         },
       ]}
       highlightedRange={leg}
-      lines={createArrowLines({
-        from: waterTrack[waterTrack.length - 1],
-        to: groundTrack[groundTrack.length - 1],
-        color: colors.warning,
-        label: t('weather.conditions.drift.legArrow', {
-          distanceM: formatNumber(distanceM),
-          direction: units.format(directionDeg, 'bearing'),
-        }),
-      })}
+      lines={[
+        {
+          from: waterTrack[waterTrack.length - 1],
+          to: groundTrack[groundTrack.length - 1],
+          color: colors.warning,
+          label: t('weather.conditions.drift.legArrow', {
+            distanceM: formatNumber(distanceM),
+            direction: units.format(directionDeg, 'bearing'),
+          }),
+          hasArrowhead: true,
+        },
+      ]}
     />
   );
 });

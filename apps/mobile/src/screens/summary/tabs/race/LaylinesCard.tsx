@@ -43,6 +43,7 @@ const LaylinesMap = memo(function LaylinesMap({
         label: t(`summary.race.layline.${side}`),
       }))}
       points={[{ position: mark, label: t('summary.race.mark'), color: colors.warning }]}
+      windUpDeg={twdDeg}
       wind={{ twdDeg, twsKn: leg.avgTwsKn }}
     />
   );

@@ -1,41 +1,47 @@
 import { TACK_SIDES } from '@luffline/core';
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LoadingState } from '@/components/LoadingState';
-import { useRaces, useStartLine } from '@/hooks/useRaces';
-import { useSessionAnalysis } from '@/hooks/useSessionAnalysis';
+import { ListRow } from '@/components/ListRow';
+import { useLastLine } from '@/hooks/useRaces';
 
+import { openRaces } from '../../../races/raceNavigation';
+import { RacesCard } from '../../../races/RacesCard';
 import type { SummaryTabProps } from '../../types';
 import { SteadySailingCard } from '../SteadySailingCard';
 import { WindEmptyState } from '../WindEmptyState';
 import { LaylinesCard } from './LaylinesCard';
+import { MarksCard } from './MarksCard';
 import { StartLineCard } from './StartLineCard';
-import { StartReports } from './StartReports';
+import { StartReportCard } from './StartReportCard';
 
 const BREAKDOWNS = [
   { type: 'upwind', icon: 'arrow-up-outline' },
   { type: 'downwind', icon: 'arrow-down-outline' },
 ] as const;
 
-export function RaceTab({ session, report, race }: SummaryTabProps): ReactElement {
+export function RaceTab({ session, report }: SummaryTabProps): ReactElement {
   const { t } = useTranslation();
-  const races = useRaces(session);
-  // A session with a single race shows that race's start without the sailor selecting it.
-  const displayedRace = race ?? (races?.length === 1 ? races[0] : null);
-  const lastLine = useStartLine(session.id, null);
-  const line = displayedRace ? displayedRace.line : lastLine;
-  const hasRaces = Boolean(races?.length);
-  const analysis = useSessionAnalysis(hasRaces ? session : null);
-
-  // The start reports load last, and would shift the cards below them.
-  if (!races || (hasRaces && !analysis)) return <LoadingState />;
-  const samples = analysis?.samples ?? [];
+  const { races } = report;
+  const lastLine = useLastLine(session.id, Infinity);
 
   return (
     <>
-      <StartReports session={session} race={race} races={races} samples={samples} />
-      {line && <StartLineCard samples={samples} report={report} race={displayedRace} line={line} />}
+      <RacesCard sessionId={session.id} races={races}>
+        <ListRow
+          icon="pause-circle-outline"
+          title={t('races.periods.title')}
+          onPress={() => openRaces(session.id)}
+        />
+      </RacesCard>
+      {races.length === 0 && lastLine && <StartLineCard report={report} line={lastLine} />}
+      {races.map((race) => (
+        <Fragment key={race.id}>
+          {/* Each approach mounts a base map, so a list of races shows none. */}
+          <StartReportCard sessionId={session.id} race={race} hasApproach={races.length === 1} />
+          <MarksCard sessionId={session.id} race={race} />
+        </Fragment>
+      ))}
       {report.laylines.length > 0 ? (
         <LaylinesCard report={report} />
       ) : (

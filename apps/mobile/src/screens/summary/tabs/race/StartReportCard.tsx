@@ -1,24 +1,23 @@
-import { createStartReport, type LineReport, type Sample, type StartLine } from '@luffline/core';
+import type { LineReport, RaceReport } from '@luffline/core';
+import { router } from 'expo-router';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { Grid } from '@/components/Grid';
+import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
-import type { SessionRace } from '@/hooks/useRaces';
 import { useUnits } from '@/hooks/useUnits';
 import { formatNumber, formatTime } from '@/i18n/format';
+import { spacing } from '@/theme';
 import { formatLineDistance, formatStartTiming } from '@/widgets/formatStartReadings';
+import { LineBiasCells } from '@/widgets/LineBiasCells';
 import { ReadingCell } from '@/widgets/ReadingCell';
 
-import { LineBiasCells } from './LineBiasCells';
-
-interface StartDetailsProps {
-  gunT: number;
-  line: StartLine | null;
-  samples: Sample[];
-}
+import { openRaceEditor } from '../../../races/raceNavigation';
+import { StartApproach } from './StartApproach';
 
 function describeLinePosition({ fractionFromPin, lengthM }: LineReport, t: TFunction): string {
   if (fractionFromPin < 0) return t('races.report.position.outsidePin');
@@ -33,22 +32,28 @@ function describeLinePosition({ fractionFromPin, lengthM }: LineReport, t: TFunc
   });
 }
 
-function StartDetails({ gunT, line, samples }: StartDetailsProps): ReactElement {
+function StartDetails({ race: { start, line, summary } }: { race: RaceReport }): ReactElement {
   const { t } = useTranslation();
   const units = useUnits();
-  const report = createStartReport({ gunT, line, samples });
-  if (!report) return <Text color="secondaryText">{t('races.report.noTrack')}</Text>;
+  if (!start) {
+    return (
+      <>
+        <Text color="secondaryText">{t('races.report.noTrack')}</Text>
+        {line && summary.wind && <LineBiasCells line={{ ...line, twdDeg: summary.wind.twdDeg }} />}
+      </>
+    );
+  }
 
   const speedCell = (
     <ReadingCell
       label={t('races.report.speed')}
       unit="speed"
-      text={report.sogKn === null ? null : units.formatValue(report.sogKn, 'speed')}
+      text={start.sogKn === null ? null : units.formatValue(start.sogKn, 'speed')}
       note={t('races.report.atGun')}
     />
   );
 
-  if (!line || !report.line) {
+  if (!line || !start.line) {
     return (
       <>
         <Grid columnCount={2}>
@@ -58,7 +63,7 @@ function StartDetails({ gunT, line, samples }: StartDetailsProps): ReactElement 
             name={t('races.report.settledSpeedName')}
             unit="speed"
             text={
-              report.settledSogKn === null ? null : units.formatValue(report.settledSogKn, 'speed')
+              start.settledSogKn === null ? null : units.formatValue(start.settledSogKn, 'speed')
             }
             note={t('races.report.afterGun')}
           />
@@ -70,7 +75,7 @@ function StartDetails({ gunT, line, samples }: StartDetailsProps): ReactElement 
     );
   }
 
-  const { distanceM, lateS, twdDeg } = report.line;
+  const { distanceM, lateS, twdDeg } = start.line;
   return (
     <>
       <Grid columnCount={3}>
@@ -87,7 +92,7 @@ function StartDetails({ gunT, line, samples }: StartDetailsProps): ReactElement 
         />
       </Grid>
       <Text>
-        {lateS === null ? t('races.report.notCrossed') : describeLinePosition(report.line, t)}
+        {lateS === null ? t('races.report.notCrossed') : describeLinePosition(start.line, t)}
       </Text>
       <LineBiasCells line={{ ...line, twdDeg }} />
     </>
@@ -95,20 +100,47 @@ function StartDetails({ gunT, line, samples }: StartDetailsProps): ReactElement 
 }
 
 interface StartReportCardProps {
-  race: SessionRace;
-  /** The whole session. */
-  samples: Sample[];
+  sessionId: string;
+  race: RaceReport;
+  hasApproach: boolean;
 }
 
-export function StartReportCard({ race, samples }: StartReportCardProps): ReactElement {
+export function StartReportCard({
+  sessionId,
+  race,
+  hasApproach,
+}: StartReportCardProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Card
-      icon="flag-outline"
+      variant="list"
+      icon="stopwatch-outline"
       title={t('races.report.title', { number: race.number })}
       accessory={<Text variant="number">{formatTime(race.gunT, 'preciseTime')}</Text>}
     >
-      <StartDetails gunT={race.gunT} line={race.line} samples={samples} />
+      <View style={styles.details}>
+        <StartDetails race={race} />
+        {race.source === 'detected' && (
+          <Text variant="caption" color="secondaryText">
+            {t('races.report.estimatedGun')}
+          </Text>
+        )}
+      </View>
+      {hasApproach && race.start && <StartApproach race={race} start={race.start} />}
+      {!hasApproach && race.start && (
+        <ListRow
+          icon="map-outline"
+          title={t('races.report.showApproach')}
+          onPress={() => router.setParams({ raceId: race.id, legIndex: undefined })}
+        />
+      )}
+      <ListRow
+        icon="git-commit-outline"
+        title={race.line ? t('races.line.edit') : t('races.line.place')}
+        onPress={() => openRaceEditor(sessionId, race.id, 'line')}
+      />
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ details: { gap: spacing.md, padding: spacing.md } });

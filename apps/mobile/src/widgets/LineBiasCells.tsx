@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Grid } from '@/components/Grid';
 import { formatNumber } from '@/i18n/format';
-import { formatLineBias } from '@/widgets/formatStartReadings';
-import { ReadingCell } from '@/widgets/ReadingCell';
+
+import { formatLineBias } from './formatStartReadings';
+import { ReadingCell } from './ReadingCell';
 
 export function LineBiasCells({ line }: { line: OrientedLine }): ReactElement {
   const { t } = useTranslation();

@@ -1,0 +1,108 @@
+import {
+  addMark,
+  moveMark,
+  removeMark,
+  resolveMarks,
+  sliceByTime,
+  type MarkCorrection,
+  type Position,
+  type SessionAnalysis,
+  type TimeRange,
+} from '@luffline/core';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/Card';
+import { IconButton } from '@/components/IconButton';
+import { ListRow } from '@/components/ListRow';
+import { Text } from '@/components/Text';
+import type { MapHandle } from '@/components/track/types';
+import { useServices } from '@/hooks/useServices';
+import { formatTime, joinDetails } from '@/i18n/format';
+
+import { EditorMap } from './EditorMap';
+
+interface MarksEditorProps {
+  /** Of the whole session. */
+  analysis: SessionAnalysis;
+  range: TimeRange;
+  corrections: MarkCorrection[];
+  onChange(corrections: MarkCorrection[]): void;
+}
+
+/** Fixed, because a map that resized with the list would lose its zoom at each added mark. */
+const MAP_HEIGHT = 380;
+
+export function MarksEditor({
+  analysis: { report, samples },
+  range,
+  corrections,
+  onChange,
+}: MarksEditorProps): ReactElement {
+  const { t } = useTranslation();
+  const { ids } = useServices().ports;
+  const track = useMemo(() => sliceByTime(samples, range), [samples, range]);
+  const drawnTracks = useMemo(
+    () => [{ vertices: sliceByTime(report.vertices, range) }],
+    [report, range],
+  );
+  const marks = useMemo(
+    () => resolveMarks(samples, range, corrections),
+    [samples, range, corrections],
+  );
+  if (track.length === 0) return <Text color="secondaryText">{t('races.marks.noTrack')}</Text>;
+
+  const state = { track, marks, corrections, createId: ids.createId };
+  const handles = marks.flatMap((mark) =>
+    mark.positions.map((position, index): MapHandle => {
+      const label =
+        mark.positions.length === 1 ? String(mark.number) : `${mark.number}${'ab'[index]}`;
+      const moveBuoy = (to: Position): Position[] =>
+        mark.positions.map((other) => (other === position ? to : other));
+      return {
+        name: t('races.marks.name', { number: label }),
+        label,
+        position,
+        onDrop: (to) => onChange(moveMark(state, mark, moveBuoy(to))),
+      };
+    }),
+  );
+
+  return (
+    <>
+      <Text color="secondaryText">{t('races.marks.hint')}</Text>
+      <EditorMap
+        description={t('races.marks.map')}
+        isFlexible={false}
+        height={MAP_HEIGHT}
+        tracks={drawnTracks}
+        wind={report.wind}
+        hasEndSymbols
+        handles={handles}
+        onPositionPress={(position) => onChange(addMark(state, position))}
+      />
+      {marks.length > 0 && (
+        <Card variant="list">
+          {marks.map((mark) => (
+            <ListRow
+              key={mark.number}
+              title={t('races.marks.name', { number: mark.number })}
+              subtitle={joinDetails([
+                formatTime(mark.t, 'preciseTime'),
+                mark.correctionId === null ? t('races.found') : t('races.marks.placed'),
+              ])}
+              trailing={
+                <IconButton
+                  icon="trash-outline"
+                  color="error"
+                  label={t('races.marks.remove', { number: mark.number })}
+                  onPress={() => onChange(removeMark(state, mark))}
+                />
+              }
+            />
+          ))}
+        </Card>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+import type { ExcludedPeriod } from '@luffline/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { formatDuration } from '@/i18n/format';
+import { createStylesHook, spacing } from '@/theme';
+
+import { openRaces } from '../races/raceNavigation';
+
+interface ExcludedTimeRowProps {
+  sessionId: string;
+  periods: ExcludedPeriod[];
+}
+
+/** States how much time the totals exclude, and opens the screen that corrects it. */
+export function ExcludedTimeRow({ sessionId, periods }: ExcludedTimeRowProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const durationMs = periods.reduce((sumMs, { startT, endT }) => sumMs + endT - startT, 0);
+  return (
+    <Touchable onPress={() => openRaces(sessionId)} style={styles.row}>
+      <Text color="secondaryText" style={styles.text}>
+        {t('races.periods.total', { duration: formatDuration(durationMs / 1000) })}
+      </Text>
+      <Icon name="chevron-forward" />
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: spacing.md,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
+  text: { flex: 1 },
+}));
