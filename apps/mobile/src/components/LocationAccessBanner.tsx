@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAction } from '@/hooks/useAction';
 import { useLocationAccess } from '@/hooks/useRecording';
 import { useServices } from '@/hooks/useServices';
-import { isPreciseAccess } from '@/services/recording/sensorController';
+import { isPreciseAccess } from '@/services/recording/sensorDriver';
 
 import { Banner } from './Banner';
 import { Button } from './Button';

@@ -10,7 +10,7 @@ import { useActiveBoat } from '@/hooks/useBoats';
 import { useLocationAccess, useRecorderState } from '@/hooks/useRecording';
 import { useServices } from '@/hooks/useServices';
 import { hasErrorCode } from '@/services/api/apiErrors';
-import { isPreciseAccess } from '@/services/recording/sensorController';
+import { isPreciseAccess } from '@/services/recording/sensorDriver';
 
 export function StartSessionButton(): ReactElement {
   const { t } = useTranslation();

@@ -15,7 +15,7 @@ import { useIsPro } from '@/hooks/usePro';
 import { useLocationAccess } from '@/hooks/useRecording';
 import { useServices } from '@/hooks/useServices';
 import { useTimerState } from '@/hooks/useTimer';
-import { isPreciseAccess } from '@/services/recording/sensorController';
+import { isPreciseAccess } from '@/services/recording/sensorDriver';
 import { formatMarks } from '@/services/start/sequenceService';
 
 import { ClassRulesNote } from './ClassRulesNote';

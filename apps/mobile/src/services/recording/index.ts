@@ -4,7 +4,7 @@ import {
   createRecordingPreferenceStore,
   type RecordingPreferenceStore,
 } from '@/store/recordingPreferenceStore';
-import { createSensorStore } from '@/store/sensorStore';
+import { createSensorStatusStore } from '@/store/sensorStatusStore';
 
 import type { AccountServices } from '../account';
 import type { BoatService } from '../boats/boatService';
@@ -13,22 +13,22 @@ import type { WeatherServices } from '../weather';
 import { createAttitudeTracker, type AttitudeTracker } from './attitudeTracker';
 import { createDeclinationTracker } from './declinationTracker';
 import { createFixFilter } from './fixFilter';
-import { launchInstruments } from './instruments';
+import { launchLivePublisher } from './livePublisher';
 import { launchRecorder, type Recorder } from './recorder';
 import { launchRecordingMonitor } from './recordingMonitor';
-import { launchSensorController } from './sensorController';
-import { launchSensorService, type SensorService } from './sensorService';
+import { launchSensorDriver } from './sensorDriver';
+import { launchSensorLeaseManager, type SensorLeaseManager } from './sensorLeaseManager';
 import { launchWatchdog } from './watchdog';
 
 export interface RecordingServices {
   recorder: Omit<Recorder, 'recordPoints'>;
-  sensors: SensorService;
+  sensors: SensorLeaseManager;
   attitude: Pick<AttitudeTracker, 'calibrateLevel' | 'clearLevel'>;
   liveStore: LiveStore;
   preferenceStore: RecordingPreferenceStore;
 }
 
-/** Connects the sensors to the recorder and the live instruments. None of them uses a timeout. */
+/** Connects the sensors to the recorder and the live store. None of them uses a timeout. */
 export async function launchRecordingServices(
   context: ServiceContext & {
     account: AccountServices;
@@ -41,15 +41,15 @@ export async function launchRecordingServices(
   const attitudeTracker = createAttitudeTracker(clock, preferenceStore);
   const filterFixes = createFixFilter();
   const trackDeclination = createDeclinationTracker(context.settingsStore);
-  const dependencies = { ...context, sensorStore: createSensorStore() };
+  const dependencies = { ...context, sensorStatusStore: createSensorStatusStore() };
 
-  const instruments = launchInstruments({ ...dependencies, attitudeTracker, preferenceStore });
-  const controller = launchSensorController({
+  const livePublisher = launchLivePublisher({ ...dependencies, attitudeTracker, preferenceStore });
+  const driver = launchSensorDriver({
     ...dependencies,
     onFixes: handleFixes,
     onOrientation: attitudeTracker.addOrientation,
   });
-  const sensors = await launchSensorService({ ...dependencies, controller, onTick: handleTick });
+  const sensors = await launchSensorLeaseManager({ ...dependencies, driver, onTick: handleTick });
   const recorder = launchRecorder({ ...dependencies, sensors });
   const monitor = launchRecordingMonitor({ ...dependencies, recorder });
   launchWatchdog(context, recorder.store);
@@ -59,7 +59,7 @@ export async function launchRecordingServices(
       const points = filterFixes(fixes).map(attitudeTracker.createSensorPoint);
       // Stored before it is published, so that a subscriber's defect cannot lose a point.
       recorder.recordPoints(points);
-      instruments.publishFixes(fixes, points);
+      livePublisher.publishFixes(fixes, points);
       fixes.forEach(trackDeclination);
     } catch (error) {
       crashReporter.reportError(error, 'handleFixes');
@@ -68,7 +68,7 @@ export async function launchRecordingServices(
 
   function handleTick(): void {
     monitor.handleTick();
-    instruments.handleTick();
+    livePublisher.handleTick();
   }
 
   // The phone leaves its mount after a sail, so each session is levelled anew.
@@ -80,7 +80,7 @@ export async function launchRecordingServices(
     recorder,
     sensors,
     attitude: attitudeTracker,
-    liveStore: instruments.store,
+    liveStore: livePublisher.store,
     preferenceStore,
   };
 }

@@ -15,7 +15,7 @@ import type { ServiceContext } from '../context';
 import type { WeatherServices } from '../weather';
 import type { SensorPoint } from './attitudeTracker';
 import { finishSession } from './finishSession';
-import type { ReleaseLease, SensorService } from './sensorService';
+import type { ReleaseLease, SensorLeaseManager } from './sensorLeaseManager';
 import { createSessionName } from './sessionName';
 import { createTrackProgress, type TrackProgress } from './trackProgress';
 import { createTrackWriter, type TrackWriter } from './trackWriter';
@@ -38,7 +38,7 @@ export interface Recorder {
 interface RecorderDependencies extends Pick<ServiceContext, 'ports' | 'repositories' | 'i18n'> {
   account: Pick<AccountServices, 'entitlement'>;
   boats: BoatService;
-  sensors: SensorService;
+  sensors: SensorLeaseManager;
   weather: Pick<WeatherServices, 'adoptPresetWind'>;
 }
 

@@ -1,8 +1,8 @@
-import type { SensorStore } from '@/store/sensorStore';
+import type { SensorStatusStore } from '@/store/sensorStatusStore';
 
 import type { ServiceContext } from '../context';
 import type { Recorder } from './recorder';
-import { isPreciseAccess } from './sensorController';
+import { isPreciseAccess } from './sensorDriver';
 
 interface RecordingMonitor {
   handleTick(): void;
@@ -10,7 +10,7 @@ interface RecordingMonitor {
 
 interface RecordingMonitorDependencies extends Pick<ServiceContext, 'ports' | 'i18n'> {
   recorder: Recorder;
-  sensorStore: SensorStore;
+  sensorStatusStore: SensorStatusStore;
 }
 
 /** Longer than a capsize or a bridge usually blocks the signal. */
@@ -21,7 +21,7 @@ export function launchRecordingMonitor({
   ports: { appState, clock, crashReporter, notifications, permissions },
   i18n,
   recorder,
-  sensorStore,
+  sensorStatusStore,
 }: RecordingMonitorDependencies): RecordingMonitor {
   let outage: { startT: number; isNotified: boolean } | null = null;
 
@@ -36,7 +36,7 @@ export function launchRecordingMonitor({
       .catch((error: unknown) => crashReporter.reportError(error, 'showNotification'));
   }
 
-  sensorStore.subscribe(({ locationAccess }) => {
+  sensorStatusStore.subscribe(({ locationAccess }) => {
     if (isPreciseAccess(locationAccess) || recorder.store.getState().status !== 'recording') return;
     recorder.pauseRecording('locationAccess');
     notifyProblem('locationAccess');

@@ -1,17 +1,17 @@
 import { CodedError } from '@luffline/core';
 
 import type { Unsubscribe } from '@/ports/subscription';
-import type { SensorStore } from '@/store/sensorStore';
+import type { SensorStatusStore } from '@/store/sensorStatusStore';
 
 import type { ServiceContext } from '../context';
-import { isPreciseAccess, type SensorController } from './sensorController';
+import { isPreciseAccess, type SensorDriver } from './sensorDriver';
 
 /** Calling it again has no effect. */
 export type ReleaseLease = () => void;
 
 /** Shares the sensors and background execution between the recorder and the start timer. */
-export interface SensorService {
-  store: SensorStore;
+export interface SensorLeaseManager {
+  store: SensorStatusStore;
   /**
    * Keeps the sensors on until every lease is released, and calls `onTick` about every 100 ms.
    * Without location access the ticks continue only while the app is in the foreground.
@@ -26,9 +26,9 @@ export interface SensorService {
   requestLocationAccess(): Promise<void>;
 }
 
-interface SensorServiceDependencies extends Pick<ServiceContext, 'ports'> {
-  sensorStore: SensorStore;
-  controller: SensorController;
+interface SensorLeaseManagerDependencies extends Pick<ServiceContext, 'ports'> {
+  sensorStatusStore: SensorStatusStore;
+  driver: SensorDriver;
   /** Called on each tick, before the leases' listeners. */
   onTick(): void;
 }
@@ -36,19 +36,19 @@ interface SensorServiceDependencies extends Pick<ServiceContext, 'ports'> {
 /** Neither platform has an event for a change of location access. */
 const ACCESS_POLL_INTERVAL_MS = 5000;
 
-export async function launchSensorService({
+export async function launchSensorLeaseManager({
   ports: { appState, background, clock, crashReporter, permissions },
-  sensorStore,
-  controller,
+  sensorStatusStore,
+  driver,
   onTick,
-}: SensorServiceDependencies): Promise<SensorService> {
+}: SensorLeaseManagerDependencies): Promise<SensorLeaseManager> {
   const leases = new Set<{ onTick?(): void }>();
   let unsubscribeFromTicks: Unsubscribe | null = null;
   let nextPollT = Infinity;
 
   async function reconcileSensors(): Promise<void> {
     nextPollT = Infinity;
-    await controller.reconcileSensors(leases.size > 0);
+    await driver.reconcileSensors(leases.size > 0);
     nextPollT = clock.getTimeMs() + ACCESS_POLL_INTERVAL_MS;
   }
 
@@ -75,7 +75,7 @@ export async function launchSensorService({
   await reconcileSensors();
 
   return {
-    store: sensorStore,
+    store: sensorStatusStore,
     requestLocationAccess,
 
     acquireLease(onLeaseTick) {
@@ -93,10 +93,13 @@ export async function launchSensorService({
 
     async ensureRunning() {
       await reconcileSensors();
-      if (!isPreciseAccess(sensorStore.getState().locationAccess) && appState.isForeground()) {
+      if (
+        !isPreciseAccess(sensorStatusStore.getState().locationAccess) &&
+        appState.isForeground()
+      ) {
         await requestLocationAccess();
       }
-      const { isRunning, locationAccess } = sensorStore.getState();
+      const { isRunning, locationAccess } = sensorStatusStore.getState();
       if (isRunning) return;
       throw new CodedError(
         isPreciseAccess(locationAccess)

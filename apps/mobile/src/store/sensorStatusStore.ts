@@ -2,14 +2,14 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { LocationAccess } from '@/ports/permissions';
 
-interface SensorState {
+interface SensorStatus {
   locationAccess: LocationAccess;
   /** GPS, motion and background execution are on, so fixes and ticks continue when locked. */
   isRunning: boolean;
 }
 
-export type SensorStore = StoreApi<SensorState>;
+export type SensorStatusStore = StoreApi<SensorStatus>;
 
-export function createSensorStore(): SensorStore {
-  return createStore<SensorState>(() => ({ locationAccess: 'undetermined', isRunning: false }));
+export function createSensorStatusStore(): SensorStatusStore {
+  return createStore<SensorStatus>(() => ({ locationAccess: 'undetermined', isRunning: false }));
 }

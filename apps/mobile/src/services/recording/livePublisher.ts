@@ -15,7 +15,7 @@ import {
   type LiveStore,
 } from '@/store/liveStore';
 import type { RecordingPreferenceStore } from '@/store/recordingPreferenceStore';
-import type { SensorStore } from '@/store/sensorStore';
+import type { SensorStatusStore } from '@/store/sensorStatusStore';
 
 import type { ServiceContext } from '../context';
 import type { WeatherServices } from '../weather';
@@ -23,20 +23,20 @@ import type { AttitudeTracker, SensorPoint } from './attitudeTracker';
 import { calculateWindValues } from './windValues';
 
 /** Keeps the live store current whenever the sensors run, with or without a recording. */
-interface Instruments {
+interface LivePublisher {
   store: LiveStore;
   /** `fixes` is an unfiltered batch, and `points` are made from its usable fixes. */
   publishFixes(fixes: Fix[], points: SensorPoint[]): void;
   handleTick(): void;
 }
 
-interface InstrumentDependencies extends Pick<
+interface LivePublisherDependencies extends Pick<
   ServiceContext,
   'ports' | 'repositories' | 'databaseStore'
 > {
   attitudeTracker: AttitudeTracker;
   preferenceStore: RecordingPreferenceStore;
-  sensorStore: SensorStore;
+  sensorStatusStore: SensorStatusStore;
   weather: Pick<WeatherServices, 'wind' | 'presetWindStore'>;
 }
 
@@ -47,15 +47,15 @@ function selectLatest<Item extends Fix>(latest: Item | null, item: Item): Item {
   return latest && latest.t > item.t ? latest : item;
 }
 
-export function launchInstruments({
+export function launchLivePublisher({
   ports: { clock },
   repositories: { polars, sessions },
   databaseStore,
   attitudeTracker,
   preferenceStore,
-  sensorStore,
+  sensorStatusStore,
   weather,
-}: InstrumentDependencies): Instruments {
+}: LivePublisherDependencies): LivePublisher {
   const store = createLiveStore();
   let latestFix: Fix | null = null;
   let latestPoint: SensorPoint | null = null;
@@ -72,12 +72,12 @@ export function launchInstruments({
   }
 
   function isStale(reading: { t: number } | null): boolean {
-    if (!reading || !sensorStore.getState().isRunning) return true;
+    if (!reading || !sensorStatusStore.getState().isRunning) return true;
     return clock.getTimeMs() - reading.t >= STALE_AGE_MS;
   }
 
   function getGpsStatus(): GpsStatus {
-    if (!sensorStore.getState().isRunning) return 'off';
+    if (!sensorStatusStore.getState().isRunning) return 'off';
     if (!latestFix) return 'searching';
     if (isStale(latestFix)) return 'lost';
     return (latestFix.accuracyM ?? 0) > MAX_GOOD_ACCURACY_M ? 'weak' : 'good';
@@ -113,7 +113,7 @@ export function launchInstruments({
   databaseStore.subscribe(reloadInputs);
   weather.presetWindStore.subscribe(reloadInputs);
   preferenceStore.subscribe(updateStore);
-  sensorStore.subscribe(({ isRunning }) => {
+  sensorStatusStore.subscribe(({ isRunning }) => {
     if (!isRunning) {
       latestFix = null;
       latestPoint = null;

@@ -3,11 +3,11 @@ import type { DeviceOrientation } from '@luffline/core';
 import type { Fix } from '@/ports/location';
 import type { LocationAccess } from '@/ports/permissions';
 import type { Unsubscribe } from '@/ports/subscription';
-import type { SensorStore } from '@/store/sensorStore';
+import type { SensorStatusStore } from '@/store/sensorStatusStore';
 
 import type { ServiceContext } from '../context';
 
-export interface SensorController {
+export interface SensorDriver {
   /**
    * Reads the location access, then starts or stops GPS, motion and background execution to match
    * it and `isRequired`. Calls run one at a time, and never reject.
@@ -15,8 +15,8 @@ export interface SensorController {
   reconcileSensors(isRequired: boolean): Promise<void>;
 }
 
-interface SensorControllerDependencies extends Pick<ServiceContext, 'ports' | 'i18n'> {
-  sensorStore: SensorStore;
+interface SensorDriverDependencies extends Pick<ServiceContext, 'ports' | 'i18n'> {
+  sensorStatusStore: SensorStatusStore;
   onFixes(fixes: Fix[]): void;
   onOrientation(orientation: DeviceOrientation): void;
 }
@@ -25,13 +25,13 @@ export function isPreciseAccess(access: LocationAccess): access is 'always' | 'w
   return access === 'always' || access === 'whileInUse';
 }
 
-export function launchSensorController({
+export function launchSensorDriver({
   ports: { appState, background, clock, crashReporter, location, motion, permissions },
   i18n,
-  sensorStore,
+  sensorStatusStore,
   onFixes,
   onOrientation,
-}: SensorControllerDependencies): SensorController {
+}: SensorDriverDependencies): SensorDriver {
   let unsubscribeFromMotion: Unsubscribe | null = null;
   // iOS restores the location task of a killed process.
   let lastOperation = location.stopUpdates().catch(reportError);
@@ -41,7 +41,7 @@ export function launchSensorController({
   }
 
   async function stopSensors(): Promise<void> {
-    sensorStore.setState({ isRunning: false });
+    sensorStatusStore.setState({ isRunning: false });
     unsubscribeFromMotion?.();
     unsubscribeFromMotion = null;
     await Promise.all([location.stopUpdates(), background.stopExecution()]);
@@ -62,14 +62,14 @@ export function launchSensorController({
       await stopSensors();
       return;
     }
-    sensorStore.setState({ isRunning: true });
+    sensorStatusStore.setState({ isRunning: true });
     unsubscribeFromMotion = motion.subscribe(onOrientation);
   }
 
   async function applyRequirement(isRequired: boolean): Promise<void> {
     const locationAccess = await permissions.getLocationAccess();
-    const { isRunning, locationAccess: previousAccess } = sensorStore.getState();
-    if (locationAccess !== previousAccess) sensorStore.setState({ locationAccess });
+    const { isRunning, locationAccess: previousAccess } = sensorStatusStore.getState();
+    if (locationAccess !== previousAccess) sensorStatusStore.setState({ locationAccess });
 
     const shouldRun = isRequired && isPreciseAccess(locationAccess);
     // With while-in-use access, a background start delivers nothing on iOS and crashes Android 14.
