@@ -15,6 +15,7 @@ export * from './progress';
 export * from './races';
 export * from './replay';
 export * from './start';
+export * from './tactics';
 export * from './track';
 export * from './trackChunk/trackChunk';
 export * from './trackExport';

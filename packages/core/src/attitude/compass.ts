@@ -11,7 +11,7 @@ const MIN_COMPARISON_SPEED_KN = 3;
 /** Within this, the declination changes by about 0.1°. */
 const DECLINATION_CACHE_RADIUS_DEG = 0.25;
 
-type HeadingReading = Pick<TrackPoint, 't' | 'sogKn' | 'cogDeg'> & { headingDeg: number };
+export type HeadingReading = Pick<TrackPoint, 't' | 'sogKn' | 'cogDeg'> & { headingDeg: number };
 
 /** Rejects, permanently, a compass that disagrees with the course for a minute at speed. */
 interface CompassMonitor {
@@ -37,9 +37,12 @@ export function createDeclinationLookup(): typeof calculateDeclinationDeg {
   };
 }
 
-function isDeviating({ sogKn, cogDeg, headingDeg }: HeadingReading): boolean {
+export function isDeviating(
+  { sogKn, cogDeg, headingDeg }: HeadingReading,
+  maxDeviationDeg = MAX_DEVIATION_DEG,
+): boolean {
   if (sogKn === null || cogDeg === null || sogKn < MIN_COMPARISON_SPEED_KN) return false;
-  return calculateSeparationDeg(headingDeg, cogDeg) > MAX_DEVIATION_DEG;
+  return calculateSeparationDeg(headingDeg, cogDeg) > maxDeviationDeg;
 }
 
 export function createCompassMonitor(): CompassMonitor {

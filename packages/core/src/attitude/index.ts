@@ -1,3 +1,4 @@
 export * from './attitude';
 export * from './compass';
 export * from './types';
+export * from './mountMonitor';

@@ -5,6 +5,7 @@ import {
   calculateSeparationDeg,
   METRES_PER_SECOND_PER_KN,
   normalizeDeg,
+  RADIANS_PER_DEG,
   type Position,
 } from '../geometry';
 import { roundToDecimals } from '../math';
@@ -66,4 +67,19 @@ export function calculateTimeToBurnS({
 }): number | null {
   if (sogKn === null || sogKn < MIN_TIME_TO_BURN_SPEED_KN || distanceM < 0) return null;
   return remainingS - distanceM / (sogKn * METRES_PER_SECOND_PER_KN);
+}
+
+/**
+ * Like `calculateTimeToBurnS`, for a boat that sails to the line close-hauled on starboard tack at
+ * `target`. Returns null for a downwind start.
+ */
+export function calculateTargetTimeToBurnS(
+  line: OrientedLine,
+  target: { speedKn: number; twaDeg: number },
+  approach: { remainingS: number; distanceM: number },
+): number | null {
+  if (line.isDownwindStart) return null;
+  const approachAngleDeg = line.twdDeg - target.twaDeg - calculateCourseSideBearingDeg(line);
+  const closingSpeedKn = target.speedKn * Math.cos(approachAngleDeg * RADIANS_PER_DEG);
+  return calculateTimeToBurnS({ ...approach, sogKn: closingSpeedKn });
 }

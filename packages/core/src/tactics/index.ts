@@ -1,0 +1,5 @@
+export * from './dampedMean';
+export * from './laylineTimes';
+export * from './lastRoundings';
+export * from './tackTracker';
+export * from './velocityEstimator';
