@@ -25,7 +25,11 @@ const server = setUpTestServer();
 function corruptServerSession({ accountId }: TestAccount, sessionId: string) {
   return server.repositories.sync.writeAccount(accountId, async (writer) => {
     const [row] = await writer.findRows([createRowKey('session', sessionId)]);
-    await mergeRows(writer, [{ ...row, payload: { ...row.payload, headingSource: 'masthead' } }]);
+    await mergeRows(
+      writer,
+      [{ ...row, payload: { ...row.payload, headingSource: 'masthead' } }],
+      row.updatedAt,
+    );
   });
 }
 

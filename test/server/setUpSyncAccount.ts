@@ -1,4 +1,4 @@
-import { pullResponseSchema, type SyncChange, type SyncChunk } from '@luffline/protocol';
+import { pullResponseSchema, type PushRequest, type SyncChange } from '@luffline/protocol';
 
 import { setUpTestServer } from './setUpTestServer';
 
@@ -6,19 +6,17 @@ import { setUpTestServer } from './setUpTestServer';
 export function setUpSyncAccount() {
   const server = setUpTestServer();
   let token: string;
+  let accountId: string;
 
   beforeEach(async () => {
-    ({ token } = await server.createAccount({ tier: 'pro' }));
+    ({ token, accountId } = await server.createAccount({ tier: 'pro' }));
   });
 
   function sendRequest(route: string, options = {}) {
     return server.sendRequest(route, { token, ...options });
   }
 
-  function pushChanges(
-    changes: SyncChange[],
-    fields: { chunks?: SyncChunk[]; deviceId?: string } = {},
-  ) {
+  function pushChanges(changes: SyncChange[], fields: Partial<PushRequest> = {}) {
     return sendRequest('POST /sync/push', { body: { deviceId: 'device-a', changes, ...fields } });
   }
 
@@ -34,5 +32,12 @@ export function setUpSyncAccount() {
     return pullPage({ since: latestRevision, deviceId: 'device-a' });
   }
 
-  return { server, sendRequest, pushChanges, pullPage, pullPageAfter };
+  return {
+    server,
+    getAccountId: () => accountId,
+    sendRequest,
+    pushChanges,
+    pullPage,
+    pullPageAfter,
+  };
 }

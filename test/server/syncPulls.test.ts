@@ -4,6 +4,7 @@ import { ENTITY_PAYLOAD_SCHEMAS } from '@luffline/protocol';
 
 import { buildChange, buildChunk, buildTombstone } from './buildChanges';
 import { setUpSyncAccount } from './setUpSyncAccount';
+import { START_MS } from './setUpTestServer';
 
 const BOAT = buildChange('boat');
 const SESSION = buildChange('session');
@@ -42,6 +43,8 @@ test('returns no rows to a device that is up to date', async () => {
     chunks: [],
     revision: 3,
     latestRevision: 3,
+    checkpoint: expect.any(String),
+    serverTime: START_MS,
     totalChunkCount: 1,
     hasMore: false,
   });
@@ -68,6 +71,36 @@ test('asks for a resync when the cursor is ahead of the server', async () => {
   expect([status, body.code]).toEqual([409, 'api.errors.resyncRequired']);
 });
 
+describe('checkpoints', () => {
+  beforeEach(() => pushChanges([BOAT], { nextCheckpoint: 'first' }));
+
+  test('returns the name that the latest write chose', async () => {
+    expect((await pullPage()).checkpoint).toBe('first');
+  });
+
+  test('accepts an earlier checkpoint', async () => {
+    await pushChanges([SESSION]);
+
+    expect((await sendRequest('GET /sync/pull?checkpoint=first')).status).toBe(200);
+  });
+
+  test('gives a repeated push another name', async () => {
+    await pushChanges([BOAT], { nextCheckpoint: 'first' });
+
+    expect((await pullPage()).checkpoint).toHaveLength(36);
+  });
+
+  test.each([
+    ['GET /sync/pull?checkpoint=lost', undefined],
+    ['DELETE /sessions/session-1?checkpoint=lost', undefined],
+    ['POST /sync/push', { deviceId: 'device-a', checkpoint: 'lost' }],
+  ])('asks for a resync when %s names an unknown one', async (route, requestBody) => {
+    const { status, body } = await sendRequest(route, { body: requestBody });
+
+    expect([status, body.code]).toEqual([409, 'api.errors.resyncRequired']);
+  });
+});
+
 describe('paging', () => {
   test('ends a page at the row limit', async () => {
     const boats = ['a', 'b', 'c'].map((entityId) => buildChange('boat', { entityId }));
@@ -81,7 +114,7 @@ describe('paging', () => {
   });
 
   test('ends a page at 400 KiB, which holds 3 chunks of 108 kB', async () => {
-    await pushChanges([BOAT, SESSION]);
+    await pushChanges([BOAT, buildChange('session', { chunkCount: 4 })]);
     for (let chunkIndex = 0; chunkIndex < 4; chunkIndex += 1) {
       await pushChanges([], { chunks: [buildChunk({ chunkIndex, pointCount: 3600 })] });
     }

@@ -1,9 +1,23 @@
 import type { SyncRow } from '@luffline/server/src/sync/schema';
-import type { SyncRepository, SyncWriter } from '@luffline/server/src/sync/syncRepository';
+import {
+  MAX_CHECKPOINT_COUNT,
+  type SyncRepository,
+  type SyncWriter,
+} from '@luffline/server/src/sync/syncRepository';
 
 import type { AccountMaps } from './accountMaps';
 
-function createWriter(rowsByKey: Map<string, SyncRow>): SyncWriter {
+interface AccountData {
+  rowsByKey: Map<string, SyncRow>;
+  /** Oldest first. */
+  checkpoints: string[];
+}
+
+function copyAccountData(data?: AccountData): AccountData {
+  return { rowsByKey: new Map(data?.rowsByKey), checkpoints: [...(data?.checkpoints ?? [])] };
+}
+
+function createWriter({ rowsByKey, checkpoints }: AccountData): SyncWriter {
   function selectRows(isMatch: (row: SyncRow) => boolean): SyncRow[] {
     const rows = [...rowsByKey.values()].filter(isMatch);
     return rows.sort((first, second) => first.revision - second.revision);
@@ -13,6 +27,20 @@ function createWriter(rowsByKey: Map<string, SyncRow>): SyncWriter {
     getLatestRevision: async () => selectRows(() => true).at(-1)?.revision ?? 0,
 
     countChunks: async () => selectRows((row) => row.type === 'trackChunk').length,
+
+    measureRows: async () => ({
+      rowCount: rowsByKey.size,
+      byteCount: [...rowsByKey.values()].reduce((total, row) => total + row.byteCount, 0),
+    }),
+
+    findLatestCheckpoint: async () => checkpoints.at(-1) ?? null,
+
+    hasCheckpoint: async (checkpoint) => checkpoints.includes(checkpoint),
+
+    async appendCheckpoint(checkpoint) {
+      checkpoints.push(checkpoint);
+      if (checkpoints.length > MAX_CHECKPOINT_COUNT) checkpoints.shift();
+    },
 
     findRows: async (keys) => selectRows((row) => keys.includes(row.key)),
 
@@ -39,19 +67,19 @@ function createWriter(rowsByKey: Map<string, SyncRow>): SyncWriter {
 
 /** A write changes a copy of the account's rows, which gives readers a snapshot and rolls back. */
 export function createMemorySyncRepository(accountMaps: AccountMaps): SyncRepository {
-  const rowsByAccountId = accountMaps.createMap<Map<string, SyncRow>>();
+  const dataByAccountId = accountMaps.createMap<AccountData>();
   let previousWrite: Promise<unknown> = Promise.resolve();
 
   return {
     readAccount(accountId, read) {
-      return read(createWriter(rowsByAccountId.get(accountId) ?? new Map()));
+      return read(createWriter(dataByAccountId.get(accountId) ?? copyAccountData()));
     },
 
     writeAccount(accountId, write) {
       const result = previousWrite.then(async () => {
-        const rowsByKey = new Map(rowsByAccountId.get(accountId));
-        await write(createWriter(rowsByKey));
-        rowsByAccountId.set(accountId, rowsByKey);
+        const data = copyAccountData(dataByAccountId.get(accountId));
+        await write(createWriter(data));
+        dataByAccountId.set(accountId, data);
       });
       previousWrite = Promise.allSettled([result]);
       return result;

@@ -11,6 +11,7 @@ function buildRow(key: string, revision: number, fields: Partial<SyncRow> = {}):
     parentKey: null,
     revision,
     updatedAt: 1_800_000_000_000,
+    fieldTimes: { name: 1000 },
     deviceId: 'device-a',
     restoreCount: 0,
     isDeleted: false,
@@ -86,6 +87,32 @@ export function describeSyncContract(getRepositories: GetRepositories) {
 
     test('counts chunks', async () => {
       expect(await readRows((reader) => reader.countChunks())).toBe(1);
+    });
+
+    test('measures the rows', async () => {
+      expect(await readRows((reader) => reader.measureRows())).toEqual({
+        rowCount: 5,
+        byteCount: 20,
+      });
+    });
+
+    describe('checkpoints', () => {
+      beforeEach(async () => {
+        await writeRows((writer) => writer.appendCheckpoint('b'));
+        await writeRows((writer) => writer.appendCheckpoint('a'));
+        await writeRows((writer) => writer.appendCheckpoint('other'), otherAccountId);
+      });
+
+      test('finds the latest', async () => {
+        expect(await readRows((reader) => reader.findLatestCheckpoint())).toBe('a');
+      });
+
+      test.each([
+        ['b', true],
+        ['other', false],
+      ])('reports that "%s" is known: %s', async (checkpoint, expected) => {
+        expect(await readRows((reader) => reader.hasCheckpoint(checkpoint))).toBe(expected);
+      });
     });
 
     test('lists deleted boats', async () => {

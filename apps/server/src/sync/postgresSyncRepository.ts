@@ -1,14 +1,62 @@
-import { and, eq, getTableColumns, gt, inArray, max, ne, or, type SQL } from 'drizzle-orm';
+import {
+  and,
+  count,
+  desc,
+  eq,
+  getTableColumns,
+  gt,
+  inArray,
+  lte,
+  max,
+  ne,
+  or,
+  sum,
+  type SQL,
+} from 'drizzle-orm';
 
 import { lockAccount } from '../auth/lockAccount';
 import type { Database } from '../database/openDatabase';
-import { syncRows, type SyncRow } from './schema';
-import type { SyncRepository, SyncWriter } from './syncRepository';
+import { syncCheckpoints, syncRows, type SyncRow } from './schema';
+import { MAX_CHECKPOINT_COUNT, type SyncRepository, type SyncWriter } from './syncRepository';
 
 /** PostgreSQL allows 65,535 parameters in a statement. */
 const MAX_INSERT_ROW_COUNT = 1000;
 
 type Transaction = Pick<Database, 'select' | 'insert' | 'delete' | '$count'>;
+
+function createCheckpointLog(
+  transaction: Transaction,
+  accountId: string,
+): Pick<SyncWriter, 'findLatestCheckpoint' | 'hasCheckpoint' | 'appendCheckpoint'> {
+  const isOwned = eq(syncCheckpoints.accountId, accountId);
+
+  async function findLatestEntry(): Promise<typeof syncCheckpoints.$inferSelect | undefined> {
+    const [entry] = await transaction
+      .select()
+      .from(syncCheckpoints)
+      .where(isOwned)
+      .orderBy(desc(syncCheckpoints.sequence))
+      .limit(1);
+    return entry;
+  }
+
+  return {
+    findLatestCheckpoint: async () => (await findLatestEntry())?.checkpoint ?? null,
+
+    async hasCheckpoint(checkpoint) {
+      const isMatch = and(isOwned, eq(syncCheckpoints.checkpoint, checkpoint));
+      return (await transaction.$count(syncCheckpoints, isMatch)) > 0;
+    },
+
+    async appendCheckpoint(checkpoint) {
+      const sequence = ((await findLatestEntry())?.sequence ?? 0) + 1;
+      await transaction.insert(syncCheckpoints).values({ accountId, checkpoint, sequence });
+      await transaction
+        .delete(syncCheckpoints)
+        .where(and(isOwned, lte(syncCheckpoints.sequence, sequence - MAX_CHECKPOINT_COUNT)));
+    },
+  };
+}
 
 function createWriter(transaction: Transaction, accountId: string): SyncWriter {
   const { accountId: accountIdColumn, ...rowColumns } = getTableColumns(syncRows);
@@ -27,6 +75,8 @@ function createWriter(transaction: Transaction, accountId: string): SyncWriter {
   }
 
   return {
+    ...createCheckpointLog(transaction, accountId),
+
     async getLatestRevision() {
       const [{ revision }] = await transaction
         .select({ revision: max(syncRows.revision) })
@@ -37,6 +87,14 @@ function createWriter(transaction: Transaction, accountId: string): SyncWriter {
 
     countChunks: async () =>
       transaction.$count(syncRows, and(isOwned, eq(syncRows.type, 'trackChunk'))),
+
+    async measureRows() {
+      const [{ rowCount, byteCount }] = await transaction
+        .select({ rowCount: count(), byteCount: sum(syncRows.byteCount) })
+        .from(syncRows)
+        .where(isOwned);
+      return { rowCount, byteCount: Number(byteCount) };
+    },
 
     findRows: (keys) => selectRows(inArray(syncRows.key, keys)),
 

@@ -47,7 +47,11 @@ function isDeletedBoat(row: SyncRow | undefined): boolean {
   return row?.type === 'boat' && row.isDeleted;
 }
 
-export async function readPage(reader: SyncReader, query: PullQuery): Promise<PullResponse> {
+export async function readPage(
+  reader: SyncReader,
+  query: PullQuery,
+  nowMs: number,
+): Promise<PullResponse> {
   const latestRevision = await reader.getLatestRevision();
   if (query.since > latestRevision) {
     throw createResyncError(
@@ -72,6 +76,8 @@ export async function readPage(reader: SyncReader, query: PullQuery): Promise<Pu
     chunks: rows.filter(({ type }) => type === 'trackChunk').map((row) => row.payload as SyncChunk),
     revision: hasMore ? rowSizes[keys.length - 1].revision : latestRevision,
     latestRevision,
+    checkpoint: await reader.findLatestCheckpoint(),
+    serverTime: nowMs,
     totalChunkCount: await reader.countChunks(),
     hasMore,
   };

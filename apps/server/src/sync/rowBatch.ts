@@ -10,12 +10,15 @@ export interface RowBatch {
   listChildren(parentKey: string): Promise<RowVersion[]>;
   deleteChildren(parentKey: string): Promise<void>;
   flushRows(): Promise<void>;
+  /** How much larger the published payloads are than those that they replaced. */
+  getAddedByteCount(): number;
 }
 
 export async function openRowBatch(writer: SyncWriter, keys: string[]): Promise<RowBatch> {
   let revision = await writer.getLatestRevision();
   const rowsByKey = new Map((await writer.findRows(keys)).map((row) => [row.key, row]));
   const unsavedRowsByKey = new Map<string, SyncRow>();
+  let addedByteCount = 0;
 
   async function flushRows(): Promise<void> {
     await writer.saveRows([...unsavedRowsByKey.values()]);
@@ -25,18 +28,23 @@ export async function openRowBatch(writer: SyncWriter, keys: string[]): Promise<
   return {
     flushRows,
 
+    getAddedByteCount: () => addedByteCount,
+
     getRow: (key) => rowsByKey.get(key),
 
     publishRow(version) {
       revision += 1;
       const row = { ...version, revision };
+      addedByteCount += row.byteCount - (rowsByKey.get(row.key)?.byteCount ?? 0);
       rowsByKey.set(row.key, row);
       unsavedRowsByKey.set(row.key, row);
     },
 
     async listChildren(parentKey) {
       await flushRows();
-      return writer.listChildren(parentKey);
+      const children = await writer.listChildren(parentKey);
+      for (const child of children) rowsByKey.set(child.key, child);
+      return children;
     },
 
     async deleteChildren(parentKey) {

@@ -1,52 +1,62 @@
-import { getParentKey, type SyncChange, type SyncChunk } from '@luffline/protocol';
+import {
+  getParentKey,
+  type EntityPayload,
+  type EntityType,
+  type SyncChange,
+  type SyncChunk,
+} from '@luffline/protocol';
 
 import type { RowVersion } from './schema';
 
 /** The `deviceId` of a row that belongs to no device. */
 export const NO_DEVICE_ID = '';
 
-interface PushOrigin {
-  deviceId: string;
-  nowMs: number;
-}
-
 export function createRowKey(type: RowVersion['type'], id: string): string {
   return `${type}/${id}`;
 }
 
-function createPayloadColumns(
-  payload: RowVersion['payload'],
-): Pick<RowVersion, 'payload' | 'isDeleted' | 'byteCount'> {
+function countJsonBytes(payload: RowVersion['payload']): number {
+  return Buffer.byteLength(JSON.stringify(payload));
+}
+
+/** Returns the columns that follow from an entity's payload. */
+export function createEntityColumns(
+  entityType: EntityType,
+  payload: EntityPayload | null,
+): Pick<RowVersion, 'payload' | 'parentKey' | 'isDeleted' | 'byteCount'> {
+  const parent = payload && getParentKey(entityType, payload);
   return {
     payload,
+    parentKey: parent && createRowKey(parent.entityType, parent.entityId),
     isDeleted: payload === null,
-    byteCount: Buffer.byteLength(JSON.stringify(payload)),
+    byteCount: countJsonBytes(payload),
   };
 }
 
-export function convertChangeToRow(change: SyncChange, origin: PushOrigin): RowVersion {
-  const parent = change.payload && getParentKey(change.entityType, change.payload);
+export function convertChangeToRow(change: SyncChange, deviceId: string): RowVersion {
   return {
     key: createRowKey(change.entityType, change.entityId),
     type: change.entityType,
-    parentKey: parent && createRowKey(parent.entityType, parent.entityId),
-    // A device whose clock runs ahead would otherwise win against edits that are made later.
-    updatedAt: Math.min(change.updatedAt, origin.nowMs),
-    deviceId: origin.deviceId,
+    updatedAt: change.updatedAt,
+    fieldTimes: change.fieldTimes ?? {},
+    deviceId,
     restoreCount: change.entityType === 'session' ? change.restoreCount : 0,
-    ...createPayloadColumns(change.payload),
+    ...createEntityColumns(change.entityType, change.payload),
   };
 }
 
-export function convertChunkToRow(chunk: SyncChunk, origin: PushOrigin): RowVersion {
+export function convertChunkToRow(chunk: SyncChunk, deviceId: string, nowMs: number): RowVersion {
   return {
     key: createRowKey('trackChunk', `${chunk.sessionId}/${chunk.chunkIndex}`),
     type: 'trackChunk',
     parentKey: createRowKey('session', chunk.sessionId),
-    updatedAt: origin.nowMs,
-    deviceId: origin.deviceId,
+    updatedAt: nowMs,
+    fieldTimes: {},
+    deviceId,
     restoreCount: 0,
-    ...createPayloadColumns(chunk),
+    isDeleted: false,
+    payload: chunk,
+    byteCount: countJsonBytes(chunk),
   };
 }
 
@@ -56,6 +66,7 @@ export function convertRowToChange(row: RowVersion): SyncChange {
     entityType: row.type,
     entityId: row.key.split('/')[1],
     updatedAt: row.updatedAt,
+    fieldTimes: row.fieldTimes,
     restoreCount: row.restoreCount,
     payload: row.isDeleted ? null : row.payload,
   } as SyncChange;

@@ -1,4 +1,4 @@
-import type { EntityPayload, EntityType, SyncChunk } from '@luffline/protocol';
+import type { EntityPayload, EntityType, FieldTimes, SyncChunk } from '@luffline/protocol';
 import { sql } from 'drizzle-orm';
 import {
   bigint,
@@ -28,6 +28,8 @@ export const syncRows = pgTable(
     /** The row's position in the account's change feed. */
     revision: bigint({ mode: 'number' }).notNull(),
     updatedAt: createEpochMsColumn().notNull(),
+    /** The edit time of each payload field that was last edited before `updatedAt`. */
+    fieldTimes: json().$type<FieldTimes>().notNull().default({}),
     /** The device that pushed the row. Empty if none did, or if it no longer holds the chunk. */
     deviceId: text().notNull(),
     restoreCount: integer().notNull(),
@@ -47,6 +49,21 @@ export const syncRows = pgTable(
     index('sync_rows_tombstones')
       .on(table.accountId, table.type)
       .where(sql`is_deleted`),
+  ],
+);
+
+/** The name of each recent write. A backup lacks the names of the writes that followed it. */
+export const syncCheckpoints = pgTable(
+  'sync_checkpoints',
+  {
+    accountId: createAccountIdColumn(),
+    checkpoint: text().notNull(),
+    /** Counts the account's writes. */
+    sequence: bigint({ mode: 'number' }).notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.accountId, table.checkpoint] }),
+    uniqueIndex('sync_checkpoints_sequence').on(table.accountId, table.sequence),
   ],
 );
 

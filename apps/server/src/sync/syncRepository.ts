@@ -1,5 +1,8 @@
 import type { SyncRow } from './schema';
 
+/** A device that has missed more writes than this uploads and downloads everything again. */
+export const MAX_CHECKPOINT_COUNT = 10_000;
+
 interface FeedQuery {
   since: number;
   maxRowCount: number;
@@ -13,7 +16,11 @@ export type RowSize = Pick<SyncRow, 'key' | 'revision' | 'byteCount'>;
 export interface SyncReader {
   /** Returns 0 for an account without rows. */
   getLatestRevision(): Promise<number>;
+  findLatestCheckpoint(): Promise<string | null>;
+  hasCheckpoint(checkpoint: string): Promise<boolean>;
   countChunks(): Promise<number>;
+  /** `byteCount` is the total size of the payloads. */
+  measureRows(): Promise<{ rowCount: number; byteCount: number }>;
   findRows(keys: string[]): Promise<SyncRow[]>;
   listChildren(parentKey: string): Promise<SyncRow[]>;
   listDeletedBoats(): Promise<SyncRow[]>;
@@ -25,6 +32,8 @@ export interface SyncWriter extends SyncReader {
   /** Inserts or replaces `rows`, whose keys are distinct. */
   saveRows(rows: SyncRow[]): Promise<void>;
   deleteChildren(parentKey: string): Promise<void>;
+  /** Keeps the latest `MAX_CHECKPOINT_COUNT` checkpoints. */
+  appendCheckpoint(checkpoint: string): Promise<void>;
 }
 
 export interface SyncRepository {

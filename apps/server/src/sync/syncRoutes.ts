@@ -29,8 +29,8 @@ export function createSyncRouter(service: SyncService, guards: Guards): Router {
   // A sailor whose subscription has ended can still remove their data.
   router.delete('/sessions/:id', guards.requireAccount, async (request, response) => {
     const sessionId = parseInput(idSchema, request.params.id);
-    const { restoreCount } = parseInput(deleteSessionQuerySchema, request.query);
-    await service.deleteSession(getCaller(response).accountId, sessionId, restoreCount);
+    const query = parseInput(deleteSessionQuerySchema, request.query);
+    await service.deleteSession(getCaller(response).accountId, sessionId, query);
     response.sendStatus(204);
   });
 

@@ -1,50 +1,98 @@
+import { randomUUID } from 'node:crypto';
+
 import {
+  API_ERROR_CODES,
   sortChangesByDependency,
+  type DeleteSessionQuery,
   type PullQuery,
   type PullResponse,
   type PushRequest,
   type SyncChange,
 } from '@luffline/protocol';
 
+import { HttpError } from '../http/HttpError';
+import { createResyncError } from './createResyncError';
 import { mergeRows } from './mergeRows';
 import { readPage } from './readPage';
 import { convertChangeToRow, convertChunkToRow, createRowKey, NO_DEVICE_ID } from './rowMapping';
-import type { SyncRepository } from './syncRepository';
+import type { SyncReader, SyncRepository, SyncWriter } from './syncRepository';
+
+/** About 15,000 hours of track at one point a second. */
+const STORAGE_QUOTA_GB = 2;
+/** Charged for each row beside its payload, so that the quota also bounds the number of rows. */
+const ROW_OVERHEAD_BYTES = 2000;
 
 export interface SyncService {
   pushChanges(accountId: string, request: PushRequest): Promise<void>;
   pullChanges(accountId: string, query: PullQuery): Promise<PullResponse>;
-  /** Has no effect on a session that has been restored more than `restoreCount` times. */
-  deleteSession(accountId: string, sessionId: string, restoreCount?: number): Promise<void>;
+  /** Has no effect on a session that has been restored more than `query.restoreCount` times. */
+  deleteSession(accountId: string, sessionId: string, query: DeleteSessionQuery): Promise<void>;
+}
+
+/** Writes are sequential, so a database that holds a checkpoint holds every earlier write. */
+async function assertKnownCheckpoint(reader: SyncReader, checkpoint?: string): Promise<void> {
+  if (checkpoint !== undefined && !(await reader.hasCheckpoint(checkpoint))) {
+    throw createResyncError(`checkpoint ${checkpoint} is unknown`);
+  }
+}
+
+async function assertWithinQuota(reader: SyncReader): Promise<void> {
+  const { rowCount, byteCount } = await reader.measureRows();
+  const usedGb = (byteCount + rowCount * ROW_OVERHEAD_BYTES) / 1e9;
+  if (usedGb > STORAGE_QUOTA_GB) {
+    const message = `The push would exceed the storage quota of ${STORAGE_QUOTA_GB} GB`;
+    throw new HttpError(409, API_ERROR_CODES.quotaExceeded, message, { quotaGb: STORAGE_QUOTA_GB });
+  }
 }
 
 export function createSyncService(repository: SyncRepository, getNowMs: () => number): SyncService {
+  function writeWithCheckpoint(
+    accountId: string,
+    { checkpoint, nextCheckpoint }: Pick<PushRequest, 'checkpoint' | 'nextCheckpoint'>,
+    write: (writer: SyncWriter) => Promise<unknown>,
+  ): Promise<void> {
+    return repository.writeAccount(accountId, async (writer) => {
+      await assertKnownCheckpoint(writer, checkpoint);
+      await write(writer);
+      // A repeated request is another write, so it cannot reuse the name of the first.
+      const isUnused = nextCheckpoint && !(await writer.hasCheckpoint(nextCheckpoint));
+      await writer.appendCheckpoint(isUnused ? nextCheckpoint : randomUUID());
+    });
+  }
+
   return {
-    pushChanges(accountId, { deviceId, changes, chunks }) {
-      const origin = { deviceId, nowMs: getNowMs() };
+    pushChanges(accountId, request) {
+      const { deviceId, changes, chunks } = request;
+      const nowMs = getNowMs();
       const rows = [
-        ...sortChangesByDependency(changes).map((change) => convertChangeToRow(change, origin)),
-        ...chunks.map((chunk) => convertChunkToRow(chunk, origin)),
+        ...sortChangesByDependency(changes).map((change) => convertChangeToRow(change, deviceId)),
+        ...chunks.map((chunk) => convertChunkToRow(chunk, deviceId, nowMs)),
       ];
-      return repository.writeAccount(accountId, (writer) => mergeRows(writer, rows));
+      return writeWithCheckpoint(accountId, request, async (writer) => {
+        const { addedByteCount } = await mergeRows(writer, rows, nowMs);
+        if (addedByteCount > 0) await assertWithinQuota(writer);
+      });
     },
 
     pullChanges(accountId, query) {
-      return repository.readAccount(accountId, (reader) => readPage(reader, query));
+      return repository.readAccount(accountId, async (reader) => {
+        await assertKnownCheckpoint(reader, query.checkpoint);
+        return readPage(reader, query, getNowMs());
+      });
     },
 
-    deleteSession(accountId, sessionId, restoreCount) {
-      return repository.writeAccount(accountId, async (writer) => {
+    deleteSession(accountId, sessionId, query) {
+      return writeWithCheckpoint(accountId, query, async (writer) => {
         const [stored] = await writer.findRows([createRowKey('session', sessionId)]);
         const nowMs = getNowMs();
         const tombstone: SyncChange = {
           entityType: 'session',
           entityId: sessionId,
           updatedAt: nowMs,
-          restoreCount: restoreCount ?? stored?.restoreCount ?? 0,
+          restoreCount: query.restoreCount ?? stored?.restoreCount ?? 0,
           payload: null,
         };
-        await mergeRows(writer, [convertChangeToRow(tombstone, { deviceId: NO_DEVICE_ID, nowMs })]);
+        await mergeRows(writer, [convertChangeToRow(tombstone, NO_DEVICE_ID)], nowMs);
       });
     },
   };

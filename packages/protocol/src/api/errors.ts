@@ -10,6 +10,7 @@ export const API_ERROR_CODES = {
   notFound: 'api.errors.notFound',
   receiptInUse: 'api.errors.receiptInUse',
   resyncRequired: 'api.errors.resyncRequired',
+  quotaExceeded: 'api.errors.quotaExceeded',
   payloadTooLarge: 'api.errors.payloadTooLarge',
   invalidReceipt: 'api.errors.invalidReceipt',
   rateLimited: 'api.errors.rateLimited',

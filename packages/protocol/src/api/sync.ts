@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { createListSchema, idSchema, queryIntegerSchema } from './primitives';
 import { syncChunkSchema } from './syncChunk';
-import { getTransferRank } from './syncEntities';
+import { ENTITY_TYPES, getTransferRank } from './syncEntities';
 import { ENTITY_PAYLOAD_SCHEMAS, type EntityPayload, type EntityType } from './syncPayloads';
 
 const MAX_PUSH_CHANGE_COUNT = 200;
@@ -13,13 +13,17 @@ const MAX_PULL_ROW_COUNT = 500;
 
 const restoreCountSchema = z.int().min(0).max(1_000_000);
 
+export type FieldTimes = Record<string, number>;
+
 /** One version of an entity. */
 export type SyncChange = {
   [Type in EntityType]: {
     entityType: Type;
     entityId: string;
-    /** When the user made the edit, in epoch milliseconds. */
+    /** When the user made the latest edit, in epoch milliseconds. */
     updatedAt: number;
+    /** The edit time of each payload field that was last edited before `updatedAt`. */
+    fieldTimes?: FieldTimes;
     /** How often a session has been restored. Ignored for other entity types. */
     restoreCount: number;
     /** Null for a tombstone. */
@@ -27,35 +31,80 @@ export type SyncChange = {
   };
 }[EntityType];
 
-const [firstChangeSchema, ...otherChangeSchemas] = Object.entries(ENTITY_PAYLOAD_SCHEMAS).map(
-  ([entityType, payloadSchema]) =>
-    z.object({
-      entityType: z.literal(entityType),
-      entityId: idSchema,
-      updatedAt: z.int().min(0),
-      restoreCount: restoreCountSchema.default(0),
-      payload: payloadSchema.nullable(),
-    }),
+/** Returns the edit time of every field of the payload. */
+export function getFieldTimes(version: {
+  updatedAt: number;
+  fieldTimes?: FieldTimes;
+  payload: object | null;
+}): FieldTimes {
+  const { updatedAt, fieldTimes, payload } = version;
+  const fieldNames = Object.keys(payload ?? {});
+  return Object.fromEntries(fieldNames.map((name) => [name, fieldTimes?.[name] ?? updatedAt]));
+}
+
+const editTimeSchema = z.int().min(0);
+/** Passes an object through, so that its unknown keys are never visited. */
+const objectSchema = z.custom<Record<string, unknown>>(
+  (value) => typeof value === 'object' && value !== null,
+  'expected an object',
 );
 
-// `Object.entries` loses the pairing of type and payload, which the assertion restores.
-export const syncChangeSchema = z.discriminatedUnion('entityType', [
-  firstChangeSchema,
-  ...otherChangeSchemas,
-]) as z.ZodType<SyncChange>;
+/**
+ * A field that the sender omits, because its release predates the field, gets its default value
+ * and the edit time 0. It therefore replaces no edit.
+ */
+export const syncChangeSchema: z.ZodType<SyncChange> = z
+  .object({
+    entityType: z.enum(ENTITY_TYPES),
+    entityId: idSchema,
+    updatedAt: editTimeSchema,
+    fieldTimes: objectSchema.optional(),
+    restoreCount: restoreCountSchema.default(0),
+    payload: objectSchema.nullable(),
+  })
+  .transform(({ fieldTimes: sentTimes, payload: sentPayload, ...version }, context) => {
+    function parseValue<Value>(schema: z.ZodType<Value>, value: unknown, ...path: string[]): Value {
+      const result = schema.safeParse(value);
+      if (result.success) return result.data;
+      const [issue] = result.error.issues;
+      context.addIssue({ code: 'custom', path: [...path, ...issue.path], message: issue.message });
+      return z.NEVER;
+    }
+
+    if (sentPayload === null) return { ...version, payload: null };
+    const payloadSchema = ENTITY_PAYLOAD_SCHEMAS[version.entityType];
+    const payload = parseValue<EntityPayload>(payloadSchema, sentPayload, 'payload');
+    const earlierTimes = Object.keys(payload).flatMap((name) => {
+      const sentTime = name in sentPayload ? (sentTimes?.[name] ?? version.updatedAt) : 0;
+      const timeMs = parseValue(editTimeSchema, sentTime, 'fieldTimes', name);
+      return timeMs < version.updatedAt ? [[name, timeMs]] : [];
+    });
+    const fieldTimes = earlierTimes.length > 0 ? Object.fromEntries(earlierTimes) : undefined;
+    return { ...version, fieldTimes, payload } as SyncChange;
+  });
+
+/** The latest checkpoint that the client knows. The server rejects one that it has lost. */
+const checkpointSchema = idSchema.optional();
+const writeCheckpointSchemas = {
+  checkpoint: checkpointSchema,
+  /** A random name for the account's state after this write. */
+  nextCheckpoint: idSchema.optional(),
+};
 
 export const pushRequestSchema = z.object({
+  ...writeCheckpointSchemas,
   deviceId: idSchema,
   changes: createListSchema(syncChangeSchema, MAX_PUSH_CHANGE_COUNT).default([]),
   chunks: createListSchema(syncChunkSchema, MAX_PUSH_CHUNK_COUNT).default([]),
 });
 
 export const pullQuerySchema = z.object({
+  checkpoint: checkpointSchema,
   since: queryIntegerSchema.default(0),
   limit: queryIntegerSchema
     .pipe(z.int().min(1).max(MAX_PULL_ROW_COUNT))
     .default(MAX_PULL_ROW_COUNT),
-  /** Chunks that this device uploaded are left out of the response. */
+  /** Chunks that this device uploaded are excluded from the response. */
   deviceId: idSchema.optional(),
 });
 
@@ -66,17 +115,23 @@ export const pullResponseSchema = z.object({
   revision: z.int(),
   /** The account's newest revision, for showing progress. */
   latestRevision: z.int(),
-  /** The chunks that the server holds for the account, for detecting that it has lost some. */
+  /** The name of the account's latest write. Null before the first. */
+  checkpoint: idSchema.nullable(),
+  /** The server's clock, in epoch milliseconds, by which a client corrects its edit times. */
+  serverTime: z.int(),
+  /** The chunks that the server holds for the account. */
   totalChunkCount: z.int(),
   hasMore: z.boolean(),
 });
 
 export const deleteSessionQuerySchema = z.object({
+  ...writeCheckpointSchemas,
   /** Without it, the session is deleted however often it has been restored. */
   restoreCount: queryIntegerSchema.pipe(restoreCountSchema).optional(),
 });
 
 export type PushRequest = z.infer<typeof pushRequestSchema>;
+export type DeleteSessionQuery = z.infer<typeof deleteSessionQuerySchema>;
 export type PullQuery = z.infer<typeof pullQuerySchema>;
 export type PullResponse = z.infer<typeof pullResponseSchema>;
 

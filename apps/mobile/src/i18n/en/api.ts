@@ -9,13 +9,16 @@ export const api = {
     signedOut: 'Sign in to continue.',
     invalidRequest: 'The server did not accept that. Check for an update to Luffline.',
     unauthenticated: 'Your sign-in has ended. Please sign in again.',
-    accountDeleted: 'The account has been deleted. Its sails stay on this phone.',
+    accountDeleted:
+      'The account has been deleted. Sails recorded or imported on this phone stay here.',
     invalidCredentials: 'That email, password or code is not right.',
     proRequired: 'That needs Luffline Pro.',
     notFound: 'The server could not find that.',
     receiptInUse:
       'That subscription belongs to another Luffline account. Sign in to that one to use it.',
     resyncRequired: 'The server is missing some of your data. Sync again to send it.',
+    quotaExceeded:
+      'This account has used all {{quotaGb}} GB of its backup space. New sails are kept on this phone. Delete sails you no longer need, then sync again.',
     payloadTooLarge: 'That is too large to send.',
     invalidReceipt: 'The store did not confirm that purchase.',
     rateLimited: 'Too many attempts for now. Wait a while and try again.',
