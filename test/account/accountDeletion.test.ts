@@ -1,10 +1,14 @@
 import { setUpTestServer } from '@test/server/setUpTestServer';
 import type { TestPhone } from '@test/support/launchTestPhone';
+import { seedSession } from '@test/support/seedPhone';
 import { makePro, signIn } from '@test/support/setPro';
 
 import {
+  buildStraightTrack,
   CLUB_RACE_DATA,
   launchPhoneWithSyncedSession,
+  launchSignedInPhone,
+  listSessionNames,
   readServerData,
   runDueRequests,
   syncPhones,
@@ -73,24 +77,63 @@ describe('deleting the account on another device', () => {
     await syncPhones(phone);
 
     expect(phone.services.toastStore.getState().toast?.message).toBe(
-      'The account has been deleted. Its sails stay on this phone.',
+      'The account has been deleted. Sails recorded or imported on this phone stay here.',
     );
   });
 
   test('keeps the sessions that a sign-out would have removed as backed up', async () => {
     await deleteAccountOnServer();
 
-    await phone.services.account.auth.signOut({ shouldRemoveSyncedData: true });
+    const signOut = phone.services.account.auth.signOut({ shouldRemoveSyncedData: true });
 
+    await expect(signOut).rejects.toMatchObject({ code: 'api.errors.accountDeleted' });
     expect(listSessions()).toMatchObject(UNOWNED_SESSIONS);
   });
 
   test('makes its sessions unowned on a signed-out phone when the address signs in', async () => {
     await phone.services.account.auth.signOut({ shouldRemoveSyncedData: false });
+    await runDueRequests(phone);
     await deleteAccountOnServer();
 
     await signIn(phone, await server.createAccount({ email: account.email }));
 
     expect(listSessions()).toMatchObject(UNOWNED_SESSIONS);
+  });
+});
+
+describe('a phone that downloaded the sessions of a deleted account', () => {
+  let coachPhone: TestPhone;
+
+  beforeEach(async () => {
+    coachPhone = await launchSignedInPhone(server, account);
+  });
+
+  test('has nothing of it to adopt', async () => {
+    await phone.services.account.auth.deleteAccount();
+
+    await syncPhones(coachPhone);
+
+    expect(coachPhone.services.repositories.sync.ownership.countUnownedData()).toBeNull();
+  });
+
+  test('keeps the session that it imported itself', async () => {
+    await seedSession(coachPhone, { name: 'Training', trackPoints: buildStraightTrack(20) });
+    await phone.services.account.auth.deleteAccount();
+
+    await syncPhones(coachPhone);
+
+    expect(listSessionNames(coachPhone)).toEqual(['Training']);
+  });
+
+  test('keeps them all if it chose to when deleting, even after a lost response', async () => {
+    server.setFault({ kind: 'lostResponse', count: 1 });
+    const deletion = coachPhone.services.account.auth.deleteAccount({ shouldKeepDownloads: true });
+    await expect(deletion).rejects.toMatchObject({ code: 'api.errors.unreachable' });
+
+    await syncPhones(coachPhone);
+
+    expect(coachPhone.services.repositories.sessions.listSessions()).toMatchObject(
+      UNOWNED_SESSIONS,
+    );
   });
 });

@@ -17,6 +17,7 @@ const LOCAL_SESSION_COLUMNS = [
   'distanceNm',
   'synced',
   'deletedAt',
+  'expiredAt',
 ];
 
 const server = setUpTestServer();
@@ -51,7 +52,7 @@ test.each(ENTITY_TYPES)('the payload of a %s has every column that is not local'
 
 test('uploads every entity type as it was downloaded', async () => {
   const { changes, phone } = await launchPhoneWithEveryType();
-  await phone.services.account.auth.deleteAccount();
+  await phone.services.account.auth.deleteAccount({ shouldKeepDownloads: true });
   const { token } = await makePro(phone, server);
 
   phone.services.account.sync.adoptUnownedData();

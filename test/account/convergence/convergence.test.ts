@@ -123,7 +123,8 @@ async function syncUntilConverged(phones: TestPhone[]) {
   await syncPhones(...phones, ...phones);
   // A session in Recently deleted keeps a deleted boat on its phone.
   for (const { services } of phones) {
-    services.repositories.sessions.purgeSessionsDeletedBy(Number.MAX_SAFE_INTEGER);
+    const { sessions } = services.repositories;
+    for (const { id } of sessions.listDeletedSessions()) sessions.purgeSession(id);
   }
   await syncPhones(...phones);
 }

@@ -1,82 +1,114 @@
-import { getParentKey } from '@luffline/protocol';
-import { and, eq, gt } from 'drizzle-orm';
+import { getParentKey, listEditedFields } from '@luffline/protocol';
+import { eq } from 'drizzle-orm';
 
 import type { Clock } from '@/ports/clock';
 
 import {
   createInitialVersion,
-  ENTITY_TABLES,
+  deleteEntityRow,
   findEntityRow,
   findVersion,
+  getParentColumns,
   requeueSessionContent,
+  saveEntityRow,
   saveVersion,
   type EntityFields,
   type EntityKey,
 } from './entities';
 import type { Database } from './openDatabase';
-import { accounts, type EntityType, type EntityVersion } from './schema';
+import { sessions, type EntityVersion } from './schema';
+import { findSignedInAccount } from './visibility';
 
-/** Records user edits for sync. Call it inside the transaction that makes the edit. */
+interface EditOptions {
+  /** Dates the edit just after the version that it replaces, so that any user's edit wins. */
+  isBackdated?: boolean;
+}
+
+/** Writes synced entities, and queues each edit for sync and analysis. Call it in a transaction. */
 export interface ChangeLog {
-  /** Call after the row is written. Sets the row's `accountId`, where it has one. */
-  recordSave(entityType: EntityType, entityId: string): void;
-  /** Call before the row is removed. */
-  recordDeletion(entityType: EntityType, entityId: string): void;
-  /** Call after the session's `deletedAt` is cleared. */
-  recordRestore(sessionId: string): void;
+  /** Inserts the entity, or updates the given `fields`. Only changed fields count as edited. */
+  saveEntity(key: EntityKey, fields: object, options?: EditOptions): void;
+  /** Removes the entity's row and its children. */
+  deleteEntity(key: EntityKey, options?: EditOptions): void;
+  /** Moves the session to Recently deleted. */
+  deleteSession(sessionId: string, deletedAt: number): void;
+  restoreSession(sessionId: string): void;
 }
 
 export function createChangeLog(database: Database, clock: Clock): ChangeLog {
-  /** A new entity has its parent's owner or, without a parent, the signed-in Pro account. */
-  function findOwnerId(entityType: EntityType, fields: EntityFields): string | null {
-    const parentKey = getParentKey(entityType, fields);
-    if (parentKey) return findVersion(database, parentKey)?.accountId ?? null;
-
-    const proAccount = database
-      .select({ id: accounts.id })
-      .from(accounts)
-      .where(and(eq(accounts.isSignedIn, true), gt(accounts.proEndsAt, clock.getTimeMs())))
-      .get();
-    return proAccount?.id ?? null;
+  /** A new entity has its parent's owner or, without a parent, the signed-in account. */
+  function createFirstVersion(key: EntityKey, fields: EntityFields): EntityVersion {
+    const parentKey = getParentKey(key.entityType, fields);
+    const accountId = parentKey
+      ? findVersion(database, parentKey)?.accountId
+      : findSignedInAccount(database)?.id;
+    const version = { ...createInitialVersion(key, accountId ?? null), isLocal: true };
+    // An entity that is saved again after its deletion must win over its own tombstone.
+    const tombstone = findVersion(database, key);
+    if (!tombstone) return version;
+    const { updatedAt, localRevision, restoreCount } = tombstone;
+    return { ...version, updatedAt, localRevision, restoreCount: restoreCount + 1 };
   }
 
-  function getCurrentVersion(key: EntityKey): EntityVersion {
-    const storedVersion = findVersion(database, key);
-    if (storedVersion) return storedVersion;
-    const fields = findEntityRow(database, key) ?? {};
-    return createInitialVersion(key, fields, findOwnerId(key.entityType, fields));
-  }
-
-  function createNextVersion(key: EntityKey, isDeleted: boolean): EntityVersion {
-    const current = getCurrentVersion(key);
+  function createNextVersion(current: EntityVersion, options?: EditOptions): EntityVersion {
+    const clockOffsetMs = findSignedInAccount(database)?.clockOffsetMs ?? 0;
+    const editTimeMs = options?.isBackdated ? 0 : clock.getTimeMs() + clockOffsetMs;
     return {
       ...current,
-      isDeleted,
+      isDeleted: false,
       status: 'pending',
       localRevision: current.localRevision + 1,
       // `updatedAt` must exceed the replaced version's, even on a phone whose clock is behind.
-      updatedAt: Math.max(clock.getTimeMs(), current.updatedAt + 1),
+      updatedAt: Math.max(editTimeMs, current.updatedAt + 1),
     };
   }
 
+  function saveTombstone(key: EntityKey, options?: EditOptions): void {
+    const current = findVersion(database, key);
+    if (current) saveVersion(database, { ...createNextVersion(current, options), isDeleted: true });
+  }
+
+  function setDeletedAt(sessionId: string, deletedAt: number | null): void {
+    const columns = { deletedAt, expiredAt: null };
+    database.update(sessions).set(columns).where(eq(sessions.id, sessionId)).run();
+  }
+
   return {
-    recordSave(entityType, entityId) {
-      const version = createNextVersion({ entityType, entityId }, false);
-      saveVersion(database, version);
-      const table = ENTITY_TABLES[entityType];
-      if ('accountId' in table) {
-        const { accountId } = version;
-        database.update(table).set({ accountId }).where(eq(table.id, entityId)).run();
-      }
+    saveEntity(key, fields, options) {
+      const storedRow = findEntityRow(database, key);
+      const row: EntityFields = { ...storedRow, ...fields };
+      const current = (storedRow && findVersion(database, key)) ?? createFirstVersion(key, row);
+      const changedFields = saveEntityRow(database, key, { ...fields }, current.accountId);
+      const editedFields = listEditedFields(key.entityType, changedFields);
+      // A download may just have deleted the session, and its tombstone must stay its version.
+      if (editedFields.length === 0 || typeof row.deletedAt === 'number') return;
+
+      const next = createNextVersion(current, options);
+      const editTimes = Object.fromEntries(editedFields.map((name) => [name, next.updatedAt]));
+      saveVersion(database, {
+        ...next,
+        ...getParentColumns(key, row),
+        fieldTimes: { ...current.fieldTimes, ...editTimes },
+      });
     },
 
-    recordDeletion(entityType, entityId) {
-      saveVersion(database, createNextVersion({ entityType, entityId }, true));
+    deleteEntity(key, options) {
+      saveTombstone(key, options);
+      deleteEntityRow(database, key);
     },
 
-    recordRestore(sessionId) {
-      const version = createNextVersion({ entityType: 'session', entityId: sessionId }, false);
-      saveVersion(database, { ...version, restoreCount: version.restoreCount + 1 });
+    deleteSession(sessionId, deletedAt) {
+      setDeletedAt(sessionId, deletedAt);
+      saveTombstone({ entityType: 'session', entityId: sessionId });
+    },
+
+    restoreSession(sessionId) {
+      const key = { entityType: 'session', entityId: sessionId } as const;
+      const current = findEntityRow(database, key) && findVersion(database, key);
+      if (!current) return;
+      setDeletedAt(sessionId, null);
+      const restoreCount = current.restoreCount + 1;
+      saveVersion(database, { ...createNextVersion(current), restoreCount });
       requeueSessionContent(database, sessionId);
     },
   };

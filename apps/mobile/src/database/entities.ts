@@ -1,6 +1,8 @@
-import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { ENTITY_RULES } from '@luffline/protocol';
+import { and, eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
+import { invalidateDependents } from './invalidateAnalyses';
 import type { Database } from './openDatabase';
 import {
   boats,
@@ -52,6 +54,58 @@ export function findEntityRow(database: Database, key: EntityKey): EntityFields 
   return database.select().from(table).where(eq(table.id, key.entityId)).get() ?? null;
 }
 
+/** `entityType` must have a parent. */
+export function listChildRows(
+  database: Database,
+  entityType: EntityType,
+  parentId: string,
+): { id: string }[] {
+  const table = ENTITY_TABLES[entityType];
+  const parentColumn = getTableColumns(table)[`${ENTITY_RULES[entityType].parentType}Id`];
+  return database
+    .select({ id: sql<string>`${table.id}` })
+    .from(table)
+    .where(eq(parentColumn, parentId))
+    .all();
+}
+
+/**
+ * Inserts a row owned by `accountId`, or updates `fields`, and queues the analyses that depend on
+ * the change. Returns the names of the changed columns.
+ */
+export function saveEntityRow(
+  database: Database,
+  key: EntityKey,
+  fields: EntityFields,
+  accountId: string | null,
+): string[] {
+  const table = ENTITY_TABLES[key.entityType];
+  const row = findEntityRow(database, key);
+  const isChanged = (name: string): boolean =>
+    !row ||
+    (fields[name] !== undefined && JSON.stringify(fields[name]) !== JSON.stringify(row[name]));
+  const changedFields = Object.keys(getTableColumns(table)).filter(isChanged);
+  if (changedFields.length === 0) return [];
+
+  const values = { ...fields, ...('accountId' in table && { accountId }), id: key.entityId };
+  if (row) database.update(table).set(values).where(eq(table.id, key.entityId)).run();
+  else database.insert(table).values(values).run();
+  // A new session has no analysis yet.
+  if (row || key.entityType !== 'session') {
+    invalidateDependents(database, key, { ...row, ...fields }, changedFields);
+  }
+  return changedFields;
+}
+
+/** Removes the row and its children, and queues the analyses that depended on it. */
+export function deleteEntityRow(database: Database, key: EntityKey): void {
+  const table = ENTITY_TABLES[key.entityType];
+  const row = findEntityRow(database, key);
+  if (!row) return;
+  database.delete(table).where(eq(table.id, key.entityId)).run();
+  invalidateDependents(database, key, row, Object.keys(row));
+}
+
 export function matchVersion({ entityType, entityId }: EntityKey): SQL | undefined {
   return and(eq(entityVersions.entityType, entityType), eq(entityVersions.entityId, entityId));
 }
@@ -60,19 +114,31 @@ export function findVersion(database: Database, key: EntityKey): EntityVersion |
   return database.select().from(entityVersions).where(matchVersion(key)).get() ?? null;
 }
 
+/** Returns the columns that remove a version together with the entity's parent. */
+export function getParentColumns(
+  { entityType }: EntityKey,
+  { sessionId, boatId }: EntityFields,
+): Pick<EntityVersion, 'sessionId' | 'boatId'> {
+  return {
+    sessionId: sessionId ?? null,
+    boatId: entityType === 'session' ? null : (boatId ?? null),
+  };
+}
+
 /** Returns the version that precedes an entity's first change. */
 export function createInitialVersion(
   { entityType, entityId }: EntityKey,
-  fields: EntityFields,
   accountId: string | null,
 ): EntityVersion {
   return {
     entityType,
     entityId,
     accountId,
-    sessionId: fields.sessionId ?? null,
-    boatId: entityType === 'session' ? null : (fields.boatId ?? null),
+    sessionId: null,
+    boatId: null,
     updatedAt: 0,
+    fieldTimes: {},
+    isLocal: false,
     restoreCount: 0,
     isDeleted: false,
     status: 'pending',
@@ -89,7 +155,7 @@ export function saveVersion(database: Database, version: EntityVersion): void {
     .run();
 }
 
-/** Queues the matching versions for upload again, with their `updatedAt` unchanged. */
+/** Queues the matching versions for upload again, with their edit times unchanged. */
 export function requeueVersions(database: Database, condition: SQL | undefined): void {
   database
     .update(entityVersions)

@@ -19,11 +19,11 @@ export function useEntitlement(): EntitlementState {
   return useStore(useServices().account.entitlement.store);
 }
 
-/** Returns the unowned data that a Pro account could adopt, or null if there is none. */
+/** Returns the unowned data that the signed-in account could adopt, or null if there is none. */
 export function useAdoptableData(): DataCounts | null {
-  const { isEntitled } = useEntitlement();
+  const isSignedIn = useSignedInAccount() !== null;
   return useQuery(
-    ({ sync }) => (isEntitled ? sync.ownership.countUnownedData() : null),
-    [isEntitled],
+    ({ sync }) => (isSignedIn ? sync.ownership.countUnownedData() : null),
+    [isSignedIn],
   );
 }

@@ -41,6 +41,7 @@ async function createServiceContext(ports: Ports): Promise<ServiceContext> {
       database,
       runTransaction: createTransactionRunner(database, databaseStore.getState().countCommit),
       changeLog: createChangeLog(database, ports.clock),
+      ids: ports.ids,
     }),
     i18n: await createI18n(),
     databaseStore,

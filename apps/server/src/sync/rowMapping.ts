@@ -66,7 +66,7 @@ export function convertRowToChange(row: RowVersion): SyncChange {
     entityType: row.type,
     entityId: row.key.split('/')[1],
     updatedAt: row.updatedAt,
-    fieldTimes: row.fieldTimes,
+    fieldTimes: Object.keys(row.fieldTimes).length > 0 ? row.fieldTimes : undefined,
     restoreCount: row.restoreCount,
     payload: row.isDeleted ? null : row.payload,
   } as SyncChange;

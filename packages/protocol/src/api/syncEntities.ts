@@ -1,6 +1,6 @@
 import type { TimeRange } from '@luffline/core';
 
-import type { EntityPayload, EntityType } from './syncPayloads';
+import { ENTITY_PAYLOAD_SCHEMAS, type EntityPayload, type EntityType } from './syncPayloads';
 
 /** Two people who enter one start from memory or from a chart agree to within a start sequence. */
 const MAX_GUN_DIFFERENCE_MS = 5 * 60_000;
@@ -14,6 +14,8 @@ interface EntityRules<Payload> {
   parentType: ParentType | null;
   /** The fields whose change queues the dependent sessions for analysis. */
   analysisInputs: (keyof Payload)[] | 'all';
+  /** Fields that are valid only together, so that an edit of one counts as an edit of all. */
+  linkedFields?: (keyof Payload)[] | 'all';
   /**
    * Returns whether two entities with one parent, created on different devices, describe the same
    * thing. Sync then keeps one, with the later edit. Omit it for a type without duplicates.
@@ -21,8 +23,19 @@ interface EntityRules<Payload> {
   isDuplicate?(first: Payload, second: Payload): boolean;
 }
 
-function isSameName(first: { name: string }, second: { name: string }): boolean {
-  return first.name.toLowerCase() === second.name.toLowerCase();
+/** Ignores case, spaces and punctuation, so that "J/70" equals "j70". */
+function isSameLabel(first: string, second: string): boolean {
+  const normalizeLabel = (label: string): string => label.toLowerCase().replace(/[\s./-]/g, '');
+  return normalizeLabel(first) === normalizeLabel(second);
+}
+
+function isSameBoat(first: EntityPayload<'boat'>, second: EntityPayload<'boat'>): boolean {
+  return (
+    first.isRival === second.isRival &&
+    first.hullType === second.hullType &&
+    isSameLabel(first.name, second.name) &&
+    (!first.className || !second.className || isSameLabel(first.className, second.className))
+  );
 }
 
 function isSameRace(first: EntityPayload<'race'>, second: EntityPayload<'race'>): boolean {
@@ -51,15 +64,20 @@ export const ENTITY_RULES: { [Type in EntityType]: EntityRules<EntityPayload<Typ
   boat: {
     parentType: null,
     analysisInputs: ['activePolarId'],
-    isDuplicate: (first, second) => isSameName(first, second) && first.isRival === second.isRival,
+    isDuplicate: isSameBoat,
   },
   session: {
     parentType: 'boat',
     analysisInputs: ['boatId', 'headingSource'],
+    linkedFields: ['startedAt', 'endedAt', 'chunkCount'],
     isDuplicate: (first, second) =>
       first.startedAt === second.startedAt && first.endedAt === second.endedAt,
   },
-  polar: { parentType: 'boat', analysisInputs: ['twsBins', 'twaBins', 'targets'] },
+  polar: {
+    parentType: 'boat',
+    analysisInputs: ['twsBins', 'twaBins', 'targets'],
+    linkedFields: ['source', 'twsBins', 'twaBins', 'targets'],
+  },
   timerSequence: { parentType: null, analysisInputs: [] },
   windRecord: {
     parentType: 'session',
@@ -71,11 +89,31 @@ export const ENTITY_RULES: { [Type in EntityType]: EntityRules<EntityPayload<Typ
     analysisInputs: [],
     isDuplicate: (first, second) => first.t === second.t,
   },
-  startLine: { parentType: 'session', analysisInputs: 'all' },
-  race: { parentType: 'session', analysisInputs: 'all', isDuplicate: isSameRace },
-  dismissedRace: { parentType: 'session', analysisInputs: 'all', isDuplicate: isSamePeriod },
-  markCorrection: { parentType: 'session', analysisInputs: 'all', isDuplicate: isSameMark },
-  periodCorrection: { parentType: 'session', analysisInputs: 'all', isDuplicate: isSamePeriod },
+  startLine: { parentType: 'session', analysisInputs: 'all', linkedFields: 'all' },
+  race: {
+    parentType: 'session',
+    analysisInputs: 'all',
+    linkedFields: 'all',
+    isDuplicate: isSameRace,
+  },
+  dismissedRace: {
+    parentType: 'session',
+    analysisInputs: 'all',
+    linkedFields: 'all',
+    isDuplicate: isSamePeriod,
+  },
+  markCorrection: {
+    parentType: 'session',
+    analysisInputs: 'all',
+    linkedFields: 'all',
+    isDuplicate: isSameMark,
+  },
+  periodCorrection: {
+    parentType: 'session',
+    analysisInputs: 'all',
+    linkedFields: 'all',
+    isDuplicate: isSamePeriod,
+  },
   sessionNote: { parentType: 'session', analysisInputs: [] },
   coachMessage: { parentType: 'session', analysisInputs: [] },
 };
@@ -101,4 +139,21 @@ export function getTransferRank(entityType: EntityType, isDeleted: boolean): num
 export function includesAnalysisInput(entityType: EntityType, fieldNames: string[]): boolean {
   const inputs: string[] | 'all' = ENTITY_RULES[entityType].analysisInputs;
   return fieldNames.some((fieldName) => inputs === 'all' || inputs.includes(fieldName));
+}
+
+/** Returns the payload fields that count as edited when the columns `changedFields` change. */
+export function listEditedFields(entityType: EntityType, changedFields: string[]): string[] {
+  const payloadFields = Object.keys(ENTITY_PAYLOAD_SCHEMAS[entityType].shape);
+  const rule: string[] | 'all' = ENTITY_RULES[entityType].linkedFields ?? [];
+  const linkedFields = rule === 'all' ? payloadFields : rule;
+  const hasLinkedChange = linkedFields.some((name) => changedFields.includes(name));
+  return payloadFields.filter(
+    (name) => changedFields.includes(name) || (hasLinkedChange && linkedFields.includes(name)),
+  );
+}
+
+/** `first` and `second` are payloads or rows of `entityType`. */
+export function isDuplicateEntity(entityType: EntityType, first: object, second: object): boolean {
+  const rules: Pick<EntityRules<object>, 'isDuplicate'> = ENTITY_RULES[entityType];
+  return rules.isDuplicate?.(first, second) ?? false;
 }

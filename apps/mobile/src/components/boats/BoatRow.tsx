@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Boat } from '@/database/schema';
+import { useSignedInAccount } from '@/hooks/useAccount';
 import { joinDetails } from '@/i18n/format';
 
 import { ListRow } from '../ListRow';
@@ -16,8 +17,10 @@ interface BoatRowProps {
 
 export function BoatRow({ boat, isActive, ...rowProps }: BoatRowProps): ReactElement {
   const { t } = useTranslation();
+  const isSignedIn = useSignedInAccount() !== null;
   const subtitle = joinDetails([
     isActive && t('boats.active'),
+    isSignedIn && boat.accountId === null && t('boats.unowned'),
     boat.className,
     t(`boats.hullType.${boat.hullType}`),
     boat.isRival && t('boats.rival'),

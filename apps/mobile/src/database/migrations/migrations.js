@@ -5,6 +5,7 @@ import m0000 from './0000_initial.sql';
 import m0001 from './0001_track_instrument_channels.sql';
 import m0002 from './0002_session_notes.sql';
 import m0003 from './0003_course_corrections.sql';
+import m0004 from './0004_sync_checkpoints_and_field_times.sql';
 
   export default {
     journal,
@@ -12,7 +13,8 @@ import m0003 from './0003_course_corrections.sql';
       m0000,
 m0001,
 m0002,
-m0003
+m0003,
+m0004
     }
   }
   

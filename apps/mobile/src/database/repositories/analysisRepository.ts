@@ -3,7 +3,7 @@ import { eq, getTableColumns, inArray, ne } from 'drizzle-orm';
 
 import { analyses, sessions, type StoredAnalysis } from '../schema';
 import type { RepositoryContext } from './context';
-import { invalidateAnalyses } from './invalidateAnalyses';
+import { invalidateAnalyses } from '../invalidateAnalyses';
 
 /** The small part of a stored analysis that a list row shows. */
 export type SessionOverview = Omit<StoredAnalysis, 'report'>;

@@ -1,10 +1,9 @@
 import { CodedError } from '@luffline/core';
-import { and, count, eq, isNotNull } from 'drizzle-orm';
+import { and, count, eq, isNotNull, isNull } from 'drizzle-orm';
 
 import { boats, sessions, type Boat } from '../schema';
 import { isVisible } from '../visibility';
 import type { RepositoryContext } from './context';
-import { invalidateDependents } from './invalidateAnalyses';
 
 type BoatChanges = Partial<Omit<Boat, 'id' | 'accountId' | 'createdAt'>>;
 
@@ -32,7 +31,7 @@ export function createBoatRepository({
     const [{ totalCount, deletedCount }] = database
       .select({ totalCount: count(), deletedCount: count(sessions.deletedAt) })
       .from(sessions)
-      .where(eq(sessions.boatId, boatId))
+      .where(and(eq(sessions.boatId, boatId), isNull(sessions.expiredAt)))
       .all();
     return { activeCount: totalCount - deletedCount, deletedCount };
   };
@@ -56,18 +55,10 @@ export function createBoatRepository({
         .get() ?? null,
 
     insertBoat: (boat) =>
-      runTransaction(() => {
-        database.insert(boats).values(boat).run();
-        changeLog.recordSave('boat', boat.id);
-      }),
+      runTransaction(() => changeLog.saveEntity({ entityType: 'boat', entityId: boat.id }, boat)),
 
-    updateBoat: (boatId, changes) =>
-      runTransaction(() => {
-        database.update(boats).set(changes).where(eq(boats.id, boatId)).run();
-        changeLog.recordSave('boat', boatId);
-        const key = { entityType: 'boat', entityId: boatId } as const;
-        invalidateDependents(database, key, {}, Object.keys(changes));
-      }),
+    updateBoat: (entityId, changes) =>
+      runTransaction(() => changeLog.saveEntity({ entityType: 'boat', entityId }, changes)),
 
     deleteBoat: (boatId) =>
       runTransaction(() => {
@@ -79,8 +70,9 @@ export function createBoatRepository({
             `sessionCount must be 0 to delete a boat, received ${sessionCount}`,
           );
         }
-        changeLog.recordDeletion('boat', boatId);
-        database.delete(boats).where(eq(boats.id, boatId)).run();
+        // Only expired sessions remain.
+        database.delete(sessions).where(eq(sessions.boatId, boatId)).run();
+        changeLog.deleteEntity({ entityType: 'boat', entityId: boatId });
       }),
   };
 }

@@ -1,3 +1,5 @@
+import type { Ports } from '@/ports';
+
 import type { ChangeLog } from '../changeLog';
 import type { Database } from '../openDatabase';
 import type { RunTransaction } from '../transactions';
@@ -6,4 +8,5 @@ export interface RepositoryContext {
   database: Database;
   runTransaction: RunTransaction;
   changeLog: ChangeLog;
+  ids: Ports['ids'];
 }

@@ -15,7 +15,7 @@ export interface Entity extends EntityKey {
 export interface EntityRepository {
   /** Lists the children of `parentId` or, for a type without a parent, the visible entities. */
   listEntities(entityType: EntityType, parentId?: string): Entity[];
-  /** Inserts any entity but a session, which also needs a state and a track. */
+  /** Inserts any entity but a session, as older than any version that the server has. */
   insertEntity(entity: Entity): void;
 }
 
@@ -45,13 +45,7 @@ export function createEntityRepository({
         }));
     },
 
-    insertEntity: ({ entityType, entityId, payload }) =>
-      runTransaction(() => {
-        database
-          .insert(ENTITY_TABLES[entityType])
-          .values({ ...payload, id: entityId })
-          .run();
-        changeLog.recordSave(entityType, entityId);
-      }),
+    insertEntity: ({ payload, ...key }) =>
+      runTransaction(() => changeLog.saveEntity(key, payload, { isBackdated: true })),
   };
 }

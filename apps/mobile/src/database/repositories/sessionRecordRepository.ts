@@ -3,7 +3,6 @@ import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { EntityType } from '../schema';
 import type { RepositoryContext } from './context';
-import { invalidateDependents } from './invalidateAnalyses';
 
 interface SessionRecord {
   id: string;
@@ -29,15 +28,6 @@ export function createSessionRecordRepository<Row extends SessionRecord>(
   { database, runTransaction, changeLog }: RepositoryContext,
   { table, timeColumn, entityType }: SessionRecordOptions,
 ): SessionRecordRepository<Row> {
-  function invalidateSession(record: SessionRecord): void {
-    invalidateDependents(
-      database,
-      { entityType, entityId: record.id },
-      record,
-      Object.keys(record),
-    );
-  }
-
   return {
     listRecords: (sessionId) =>
       database
@@ -48,21 +38,9 @@ export function createSessionRecordRepository<Row extends SessionRecord>(
         .all() as Row[],
 
     saveRecord: (record) =>
-      runTransaction(() => {
-        database
-          .insert(table)
-          .values(record)
-          .onConflictDoUpdate({ target: table.id, set: record })
-          .run();
-        changeLog.recordSave(entityType, record.id);
-        invalidateSession(record);
-      }),
+      runTransaction(() => changeLog.saveEntity({ entityType, entityId: record.id }, record)),
 
-    deleteRecord: (record) =>
-      runTransaction(() => {
-        changeLog.recordDeletion(entityType, record.id);
-        database.delete(table).where(eq(table.id, record.id)).run();
-        invalidateSession(record);
-      }),
+    deleteRecord: ({ id }) =>
+      runTransaction(() => changeLog.deleteEntity({ entityType, entityId: id })),
   };
 }

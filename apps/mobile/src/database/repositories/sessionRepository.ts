@@ -1,11 +1,10 @@
-import { CodedError } from '@luffline/core';
 import type { EntityPayload } from '@luffline/protocol';
-import { and, desc, eq, inArray, isNotNull, isNull, lte, ne, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray, isNotNull, isNull, lte, ne, type SQL } from 'drizzle-orm';
 
-import { boats, FINISHED_STATES, sessions, UNFINISHED_STATES, type Session } from '../schema';
-import { isVisible } from '../visibility';
+import { FINISHED_STATES, sessions, UNFINISHED_STATES, type Session } from '../schema';
+import { findSignedInAccount, isVisible } from '../visibility';
 import type { RepositoryContext } from './context';
-import { invalidateDependents } from './invalidateAnalyses';
+import { assignBoatOwner, resolveBoatId } from './sync/sessionOwnership';
 
 type SessionChanges = Partial<Pick<Session, keyof EntityPayload<'session'> | 'state'>>;
 
@@ -19,10 +18,11 @@ export interface SessionRepository {
   findSession(sessionId: string): Session | null;
   /** The session that is recording or paused. */
   findUnfinishedSession(): Session | null;
+  /** The session belongs to the signed-in account, on its copy of the boat if that is unowned. */
   insertSession(session: typeof sessions.$inferInsert): void;
   /**
-   * Setting `boatId` or `headingSource` queues the session for analysis. Throws when the new boat's
-   * owner differs from the session's.
+   * A session never loses its owner to a change of boat: it moves to the account's copy of an
+   * unowned boat. An unowned session that moves to the account's boat joins the account.
    */
   updateSession(sessionId: string, changes: SessionChanges): void;
   /** Moves the session to Recently deleted. */
@@ -30,19 +30,26 @@ export interface SessionRepository {
   restoreSession(sessionId: string): void;
   /** Permanently removes a session that is in Recently deleted. */
   purgeSession(sessionId: string): void;
-  purgeSessionsDeletedBy(maxDeletedAt: number): void;
+  /** Hides the sessions deleted by `maxDeletedAt`, and shows every later one again. */
+  expireSessionsDeletedBy(maxDeletedAt: number, nowMs: number): void;
+  purgeSessionsExpiredBy(maxExpiredAt: number): void;
 }
 
-export function createSessionRepository({
-  database,
-  runTransaction,
-  changeLog,
-}: RepositoryContext): SessionRepository {
+export function createSessionRepository(context: RepositoryContext): SessionRepository {
+  const { database, runTransaction, changeLog } = context;
+
   function selectSessions(...conditions: (SQL | undefined)[]): Session[] {
     return database
       .select()
       .from(sessions)
-      .where(and(isVisible(sessions), ne(sessions.state, 'downloading'), ...conditions))
+      .where(
+        and(
+          isVisible(sessions),
+          ne(sessions.state, 'downloading'),
+          isNull(sessions.expiredAt),
+          ...conditions,
+        ),
+      )
       .orderBy(desc(sessions.startedAt))
       .all();
   }
@@ -51,19 +58,22 @@ export function createSessionRepository({
     return selectSessions(eq(sessions.id, sessionId)).at(0) ?? null;
   }
 
-  function setColumns(sessionId: string, columns: Partial<Session>): void {
-    database.update(sessions).set(columns).where(eq(sessions.id, sessionId)).run();
+  function saveSession(entityId: string, fields: Partial<Session>): void {
+    changeLog.saveEntity({ entityType: 'session', entityId }, fields);
   }
 
-  function assertSameOwner(sessionId: string, boatId: string): void {
-    const session = findSession(sessionId);
-    const boat = database.select().from(boats).where(eq(boats.id, boatId)).get();
-    if (session?.accountId !== boat?.accountId) {
-      throw new CodedError(
-        'account.errors.differentOwner',
-        `session ${sessionId} and boat ${boatId} must have the same accountId`,
-      );
-    }
+  function moveSession(sessionId: string, boatId: string): void {
+    const accountId = findSession(sessionId)?.accountId ?? null;
+    if (accountId === null) assignBoatOwner(context, sessionId, boatId);
+    saveSession(sessionId, { boatId: resolveBoatId(context, boatId, accountId) });
+  }
+
+  function setExpiredAt(expiredAt: number | null, ...conditions: SQL[]): void {
+    database
+      .update(sessions)
+      .set({ expiredAt })
+      .where(and(...conditions))
+      .run();
   }
 
   function purgeSessions(condition: SQL): void {
@@ -95,34 +105,30 @@ export function createSessionRepository({
 
     insertSession: (session) =>
       runTransaction(() => {
-        database.insert(sessions).values(session).run();
-        changeLog.recordSave('session', session.id);
+        const accountId = findSignedInAccount(database)?.id ?? null;
+        const boatId = resolveBoatId(context, session.boatId, accountId);
+        saveSession(session.id, { ...session, boatId });
       }),
 
-    updateSession: (sessionId, changes) =>
+    updateSession: (sessionId, { boatId, ...changes }) =>
       runTransaction(() => {
-        if (changes.boatId) assertSameOwner(sessionId, changes.boatId);
-        setColumns(sessionId, changes);
-        // A download may just have deleted the session, and its tombstone must stay its version.
-        if (!findSession(sessionId)?.deletedAt) changeLog.recordSave('session', sessionId);
-        const key = { entityType: 'session', entityId: sessionId } as const;
-        invalidateDependents(database, key, {}, Object.keys(changes));
+        if (boatId) moveSession(sessionId, boatId);
+        saveSession(sessionId, changes);
       }),
 
     deleteSession: (sessionId, deletedAt) =>
-      runTransaction(() => {
-        setColumns(sessionId, { deletedAt });
-        changeLog.recordDeletion('session', sessionId);
-      }),
+      runTransaction(() => changeLog.deleteSession(sessionId, deletedAt)),
 
-    restoreSession: (sessionId) =>
-      runTransaction(() => {
-        setColumns(sessionId, { deletedAt: null, synced: false });
-        changeLog.recordRestore(sessionId);
-      }),
+    restoreSession: (sessionId) => runTransaction(() => changeLog.restoreSession(sessionId)),
 
     purgeSession: (sessionId) => purgeSessions(eq(sessions.id, sessionId)),
 
-    purgeSessionsDeletedBy: (maxDeletedAt) => purgeSessions(lte(sessions.deletedAt, maxDeletedAt)),
+    expireSessionsDeletedBy: (maxDeletedAt, nowMs) =>
+      runTransaction(() => {
+        setExpiredAt(nowMs, lte(sessions.deletedAt, maxDeletedAt), isNull(sessions.expiredAt));
+        setExpiredAt(null, gt(sessions.deletedAt, maxDeletedAt), isNotNull(sessions.expiredAt));
+      }),
+
+    purgeSessionsExpiredBy: (maxExpiredAt) => purgeSessions(lte(sessions.expiredAt, maxExpiredAt)),
   };
 }

@@ -1,5 +1,3 @@
-import { eq } from 'drizzle-orm';
-
 import { timerSequences, type TimerSequence } from '../schema';
 import { isVisible } from '../visibility';
 import type { RepositoryContext } from './context';
@@ -28,20 +26,14 @@ export function createTimerSequenceRepository({
         .all(),
 
     saveSequence: ({ id, name, marksMin, voice, horn }) =>
-      runTransaction(() => {
-        const fields = { name, marksMin, voice, horn };
-        database
-          .insert(timerSequences)
-          .values({ id, ...fields })
-          .onConflictDoUpdate({ target: timerSequences.id, set: fields })
-          .run();
-        changeLog.recordSave('timerSequence', id);
-      }),
+      runTransaction(() =>
+        changeLog.saveEntity(
+          { entityType: 'timerSequence', entityId: id },
+          { name, marksMin, voice, horn },
+        ),
+      ),
 
-    deleteSequence: (sequenceId) =>
-      runTransaction(() => {
-        changeLog.recordDeletion('timerSequence', sequenceId);
-        database.delete(timerSequences).where(eq(timerSequences.id, sequenceId)).run();
-      }),
+    deleteSequence: (entityId) =>
+      runTransaction(() => changeLog.deleteEntity({ entityType: 'timerSequence', entityId })),
   };
 }

@@ -7,10 +7,12 @@ import {
 } from '@luffline/core';
 import { and, count, eq, getTableColumns, gte, sql } from 'drizzle-orm';
 
-import { trackChunks, trackPoints } from '../schema';
+import { reservedSpace, trackChunks, trackPoints } from '../schema';
 import type { RepositoryContext } from './context';
 
 export interface TrackRepository {
+  /** Leaves at least `byteCount` bytes of free pages in the database, which a full disk cannot take. */
+  reserveSpace(byteCount: number): void;
   /** Commits one fix at once and re-runs no screen's query. A repeated `t` is ignored. */
   appendPoint(sessionId: string, trackPoint: TrackPoint): void;
   /** Atomically moves the appended points into chunks, and returns the whole track. */
@@ -89,6 +91,16 @@ export function createTrackRepository({
   return {
     listPoints,
     listAppendedPoints,
+
+    // SQLite reuses the pages of a deleted row, and shrinks neither its file nor its open log.
+    reserveSpace(byteCount) {
+      database
+        .insert(reservedSpace)
+        .values({ padding: sql`zeroblob(${byteCount})` })
+        .run();
+      database.delete(reservedSpace).run();
+    },
+
     appendPoint: (sessionId, trackPoint) => void appendStatement.run({ ...trackPoint, sessionId }),
     listChunks,
     insertChunks: (sessionId, chunks) => runTransaction(() => insertChunks(sessionId, chunks)),

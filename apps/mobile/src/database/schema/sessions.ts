@@ -33,6 +33,8 @@ export const sessions = sqliteTable(
     /** True once the server holds the session and its whole track. */
     synced: integer({ mode: 'boolean' }).notNull().default(false),
     deletedAt: integer(),
+    /** When the phone's clock first showed that the retention had ended. Hides the session. */
+    expiredAt: integer(),
   },
   (table) => [
     index('sessions_boat_id').on(table.boatId),

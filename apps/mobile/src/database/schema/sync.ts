@@ -1,4 +1,4 @@
-import type { Entitlement, EntityType, ErrorResponse } from '@luffline/protocol';
+import type { Entitlement, EntityType, ErrorResponse, FieldTimes } from '@luffline/protocol';
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { boats } from './boats';
@@ -18,9 +18,15 @@ export const accounts = sqliteTable('accounts', {
   proEndsAt: integer().notNull().default(0),
   /** The server revision up to which changes have been applied. */
   cursor: integer().notNull().default(0),
+  /** The name of the latest server write that this phone has made or downloaded. */
+  checkpoint: text(),
+  /** The server's clock minus this phone's, at the latest download. */
+  clockOffsetMs: integer().notNull().default(0),
   /** Downloaded rows before `cursor` that could not be applied. */
   skippedRowCount: integer().notNull().default(0),
   lastSyncedAt: integer(),
+  /** Whether downloaded data stays on this phone when the account is deleted. */
+  shouldKeepDownloads: integer({ mode: 'boolean' }).notNull().default(false),
 });
 
 /** The latest version of each entity, written in the same transaction as the entity. */
@@ -36,6 +42,10 @@ export const entityVersions = sqliteTable(
     /** The parent of a polar. A session has none here, because its tombstone outlives its boat. */
     boatId: text().references(() => boats.id, { onDelete: 'cascade' }),
     updatedAt: integer().notNull(),
+    /** The edit time of each payload field. A field without one has never been edited. */
+    fieldTimes: text({ mode: 'json' }).$type<FieldTimes>().notNull().default({}),
+    /** True for an entity that was created on this phone, and false for a downloaded one. */
+    isLocal: integer({ mode: 'boolean' }).notNull().default(true),
     restoreCount: integer().notNull(),
     isDeleted: integer({ mode: 'boolean' }).notNull(),
     /** A `rejected` version is invalid, and is not sent again until an edit or a manual sync. */

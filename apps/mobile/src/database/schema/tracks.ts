@@ -1,5 +1,5 @@
 import type { TrackChunk } from '@luffline/core';
-import { integer, primaryKey, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { blob, integer, primaryKey, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { sessionRecordColumns } from './sessions';
 
@@ -36,3 +36,6 @@ export const trackChunks = sqliteTable(
   },
   (table) => [primaryKey({ columns: [table.sessionId, table.chunkIndex] })],
 );
+
+/** Always empty. A row is written and deleted to enlarge the database file. */
+export const reservedSpace = sqliteTable('reserved_space', { padding: blob() });

@@ -86,7 +86,8 @@ export const account = {
         'Pro was paid until {{date}}. If it has renewed, it unlocks as soon as Luffline can check.',
       grace:
         'The store could not confirm your renewal. Check your payment details by {{date}} to keep Pro.',
-      expired: 'Pro ended on {{date}}. Your sails are still on this phone, and sync has stopped.',
+      expired:
+        'Pro ended on {{date}}. Sync has stopped. Sails on this phone stay here, and your backups are kept for when you have Pro again.',
     },
     manage: 'Manage subscription',
   },
@@ -94,6 +95,13 @@ export const account = {
     now: 'Sync now',
     phase: { upload: 'Backing up…', download: 'Fetching changes…' },
     upToDate: 'Every sail is backed up',
+    unconfirmed: 'Your backup is not confirmed',
+    incomplete_one: '{{count}} sail has not fully arrived',
+    incomplete_other: '{{count}} sails have not fully arrived',
+    incompleteHint_one:
+      'Another phone has yet to back up {{count}} track. Open Luffline on that phone, and let it finish syncing.',
+    incompleteHint_other:
+      'Another phone has yet to back up {{count}} tracks. Open Luffline on that phone, and let it finish syncing.',
     unowned_one: '{{count}} sail is only on this phone',
     unowned_other: '{{count}} sails are only on this phone',
     waiting_one: '{{count}} sail is not backed up yet',
@@ -117,6 +125,8 @@ export const account = {
     sequences_other: '{{count}} start sequences',
     question:
       'Add to {{email}}? Everything you add is backed up, and anyone who signs in to that account can see it.',
+    freeQuestion:
+      'Add to {{email}}? What you add is shown only while that account is signed in, and is backed up once it has Pro.',
     accept: 'Add to this account',
     decline: 'Keep on this phone only',
   },
@@ -129,12 +139,15 @@ export const account = {
     unsynced_other: '{{count}} sails are not backed up yet. They are kept on this phone.',
     remove: 'Remove backed-up data',
     removeHint:
-      'It stays in the account, and comes back when you sign in with Pro. The account’s Recently deleted is emptied.',
+      'Only what the server confirms it holds is removed, so you need to be online. It comes back when you sign in with Pro.',
   },
   deletion: {
     title: 'Delete account',
     message:
-      'This removes {{email}} and all its backups from the server, for everyone who uses it, and cannot be undone. Sails stay on every phone that already has them.',
+      'This removes {{email}} and all its backups from the server, for everyone who uses it, and cannot be undone. Each phone keeps only the sails that were recorded or imported on it.',
+    keep: 'Keep everything on this phone',
+    keepHint_one: 'Otherwise {{count}} sail that came from the backup is removed.',
+    keepHint_other: 'Otherwise {{count}} sails that came from the backup are removed.',
     subscription: 'This does not cancel your subscription. Cancel it in the store as well.',
     confirm: 'Delete for good',
     complete: 'Your account has been deleted.',
@@ -144,7 +157,5 @@ export const account = {
     wrongCode: 'That code is not right, or it has expired.',
     tooManyWrongCodes: 'Too many wrong codes. Tap “Send a new code” to get another.',
     recording: 'Stop the recording first, because it belongs to the account you are leaving.',
-    differentOwner:
-      'Only one of those two boats is in your account. Add this phone’s boats to it under Account first.',
   },
 };

@@ -7,6 +7,7 @@ export const boats = {
   rivals: 'Rivals',
   active: 'Active',
   rival: 'Rival',
+  unowned: 'Not in your account',
   empty: {
     title: 'No boats yet',
     message: 'Add the boat you sail. Its sessions, polars and progress are kept together.',

@@ -31,8 +31,8 @@ export function AccountScreen(): ReactElement {
           <SubscriptionCard />
           <ProGate feature="sync">
             <SyncCard />
-            <AdoptionCard />
           </ProGate>
+          <AdoptionCard />
         </>
       )}
       <Card variant="list">

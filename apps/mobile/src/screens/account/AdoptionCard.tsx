@@ -4,15 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
-import { useAdoptableData, useSignedInAccount } from '@/hooks/useAccount';
+import { useAdoptableData, useEntitlement, useSignedInAccount } from '@/hooks/useAccount';
 import { useAction } from '@/hooks/useAction';
 import { useServices } from '@/hooks/useServices';
 import { joinDetails } from '@/i18n/format';
 
-/** Asks whether the Pro account may adopt this phone's unowned data, while there is any. */
+/** Asks whether the signed-in account may adopt this phone's unowned data, while there is any. */
 export function AdoptionCard({ onDecline }: { onDecline?(): void }): ReactElement | null {
   const { t } = useTranslation();
   const account = useSignedInAccount();
+  const { isEntitled } = useEntitlement();
   const counts = useAdoptableData();
   const adoptAction = useAction(useServices().account.sync.adoptUnownedData);
   if (!account || !counts) return null;
@@ -27,7 +28,11 @@ export function AdoptionCard({ onDecline }: { onDecline?(): void }): ReactElemen
           timerSequenceCount > 0 && t('account.adoption.sequences', { count: timerSequenceCount }),
         ])}
       </Text>
-      <Text color="secondaryText">{t('account.adoption.question', { email: account.email })}</Text>
+      <Text color="secondaryText">
+        {t(isEntitled ? 'account.adoption.question' : 'account.adoption.freeQuestion', {
+          email: account.email,
+        })}
+      </Text>
       <Button
         icon="cloud-upload-outline"
         label={t('account.adoption.accept')}

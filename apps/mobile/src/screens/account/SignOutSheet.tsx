@@ -7,7 +7,7 @@ import { Card } from '@/components/Card';
 import { Sheet } from '@/components/Sheet';
 import { SwitchRow } from '@/components/SwitchRow';
 import { Text } from '@/components/Text';
-import { useEntitlement } from '@/hooks/useAccount';
+import { useEntitlement, useIsAuthenticated } from '@/hooks/useAccount';
 import { useAction } from '@/hooks/useAction';
 import { useQuery } from '@/hooks/useQuery';
 import { useServices } from '@/hooks/useServices';
@@ -15,18 +15,20 @@ import { useServices } from '@/hooks/useServices';
 export function SignOutSheet({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useTranslation();
   const { auth, sync } = useServices().account;
-  const hasSubscriptionHistory = Boolean(useEntitlement().entitlement?.expiresAt);
+  const { isEntitled } = useEntitlement();
+  // The server must confirm its copies, and only Pro can download them again.
+  const canRemoveData = useIsAuthenticated() && isEntitled;
   const unsyncedSessionCount = useQuery(sync.getStatus, [])?.unsyncedSessionCount ?? 0;
   const [shouldRemoveSyncedData, setShouldRemoveSyncedData] = useState(false);
   const signOutAction = useAction(async () => {
-    await auth.signOut({ shouldRemoveSyncedData });
+    await auth.signOut({ shouldRemoveSyncedData: canRemoveData && shouldRemoveSyncedData });
     onClose();
   });
 
   return (
     <Sheet title={t('account.signOut.title')} onClose={onClose}>
       <Text>{t('account.signOut.message')}</Text>
-      {hasSubscriptionHistory && (
+      {canRemoveData && (
         <Card>
           <SwitchRow
             label={t('account.signOut.remove')}

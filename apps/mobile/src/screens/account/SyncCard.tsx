@@ -9,7 +9,7 @@ import { Card } from '@/components/Card';
 import { PRO_FEATURE_ICONS } from '@/components/pro/proFeatureIcons';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
-import { useAdoptableData, useIsAuthenticated } from '@/hooks/useAccount';
+import { useIsAuthenticated } from '@/hooks/useAccount';
 import { useAction } from '@/hooks/useAction';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useQuery } from '@/hooks/useQuery';
@@ -24,18 +24,21 @@ export function SyncCard(): ReactElement | null {
   const status = useQuery(sync.getStatus, []);
   const isOnline = useIsOnline();
   const isAuthenticated = useIsAuthenticated();
-  const unownedSessionCount = useAdoptableData()?.sessionCount ?? 0;
   const syncAction = useAction(sync.syncNow);
   if (!status) return null;
 
-  const { lastSyncedAt, error, unsyncedSessionCount, failedRowCount } = status;
+  const { lastSyncedAt, error, failedRowCount, isBackedUp } = status;
+  const { unsyncedSessionCount, incompleteSessionCount, unownedSessionCount } = status;
   const canSync = isOnline && isAuthenticated;
 
   function getHeadline(): string {
     if (progress) return t(`account.sync.phase.${progress.phase}`);
     if (unsyncedSessionCount > 0) return t('account.sync.waiting', { count: unsyncedSessionCount });
+    if (incompleteSessionCount > 0) {
+      return t('account.sync.incomplete', { count: incompleteSessionCount });
+    }
     if (unownedSessionCount > 0) return t('account.sync.unowned', { count: unownedSessionCount });
-    return t('account.sync.upToDate');
+    return t(isBackedUp ? 'account.sync.upToDate' : 'account.sync.unconfirmed');
   }
 
   return (
@@ -51,6 +54,12 @@ export function SyncCard(): ReactElement | null {
         </Text>
       </View>
       {progress && <ProgressBar fraction={progress.fraction} label={getHeadline()} />}
+      {incompleteSessionCount > 0 && canSync && !progress && !error && (
+        <Banner
+          tone="info"
+          message={t('account.sync.incompleteHint', { count: incompleteSessionCount })}
+        />
+      )}
       {!isOnline && <Banner tone="offline" message={t('account.sync.offline')} />}
       {canSync && error && (
         <Banner tone="error" title={t('account.sync.failed')} message={describeError(error, t)} />

@@ -10,11 +10,11 @@ import {
 
 import type { ServiceContext } from '../context';
 import type { ApiClient } from '../api/apiClient';
-import { hasErrorCode, isTransientError } from '../api/apiErrors';
+import { hasErrorCode } from '../api/apiErrors';
 import type { Credentials } from './credentials';
 import type { PurchaseService } from './purchaseService';
-
-const LOGOUT_TIMEOUT_MS = 3000;
+import type { SyncService } from './sync/syncService';
+import type { RevokeToken } from './tokenRevoker';
 
 export interface AuthService {
   /** Mails a code. `signIn` with the password and that code confirms the registration. */
@@ -23,16 +23,21 @@ export interface AuthService {
   signIn(request: LoginRequest): Promise<LoginResponse>;
   /** Resets or changes the password, signs in, and signs every other device out. */
   setPassword(request: PasswordResetRequest): Promise<LoginResponse>;
-  /** Works offline. The account's remaining data is hidden until it signs in again. */
+  /**
+   * Hides the account's remaining data until it signs in again. Works offline, but a removal needs
+   * the server's confirmation, and without it the call rejects and the account stays signed in.
+   */
   signOut(options: { shouldRemoveSyncedData: boolean }): Promise<void>;
-  /** Deletes the account on the server, and makes its data on this phone unowned. */
-  deleteAccount(): Promise<void>;
+  /** Deletes the account on the server. The data that stays on this phone becomes unowned. */
+  deleteAccount(options?: { shouldKeepDownloads: boolean }): Promise<void>;
 }
 
 interface AuthDependencies extends Pick<ServiceContext, 'ports' | 'repositories'> {
   api: ApiClient;
   credentials: Credentials;
   purchases: PurchaseService;
+  revokeToken: RevokeToken;
+  confirmSyncedData: SyncService['confirmSyncedData'];
 }
 
 export function createAuthService({
@@ -41,6 +46,8 @@ export function createAuthService({
   api,
   credentials,
   purchases,
+  revokeToken,
+  confirmSyncedData,
 }: AuthDependencies): AuthService {
   /** Leaving an account hides its sessions, which would include one that is still recording. */
   function assertAccountIsNotRecording(): void {
@@ -63,18 +70,6 @@ export function createAuthService({
     return login;
   }
 
-  async function revokeToken(): Promise<void> {
-    try {
-      await credentials
-        .createAccountApi()
-        .sendRequest({ method: 'POST', path: '/auth/logout', timeoutMs: LOGOUT_TIMEOUT_MS });
-    } catch (error) {
-      // Signing out erases the only copy of the token, so it need not wait for the server.
-      if (isTransientError(error) || hasErrorCode(error, API_ERROR_CODES.accountDeleted)) return;
-      crashReporter.reportError(error, 'revokeToken');
-    }
-  }
-
   return {
     startRegistration: (body) => api.sendRequest({ method: 'POST', path: '/auth/register', body }),
     requestCode: (email) =>
@@ -85,15 +80,24 @@ export function createAuthService({
     async signOut({ shouldRemoveSyncedData }) {
       const accountId = credentials.getAccountId();
       assertAccountIsNotRecording();
-      await revokeToken();
-      // A watch can start a recording during the request.
-      assertAccountIsNotRecording();
-      if (shouldRemoveSyncedData) sync.ownership.removeSyncedData(accountId);
+      if (shouldRemoveSyncedData) {
+        await confirmSyncedData();
+        // A watch can start a recording during the request.
+        assertAccountIsNotRecording();
+        sync.ownership.removeSyncedData(accountId);
+      }
+      const token = credentials.findToken();
       await credentials.clearLogin(accountId);
+      if (token === null) return;
+      await revokeToken(accountId, token).catch((error: unknown) =>
+        crashReporter.reportError(error, 'revokeToken'),
+      );
     },
 
-    async deleteAccount() {
+    async deleteAccount(options = { shouldKeepDownloads: false }) {
       const accountId = credentials.getAccountId();
+      // Stored first, because another request may be the one that learns of the deletion.
+      sync.accounts.updateAccount(accountId, options);
       try {
         await credentials.createAccountApi().sendRequest({ method: 'DELETE', path: '/me' });
       } catch (error) {

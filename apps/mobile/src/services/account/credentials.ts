@@ -1,5 +1,5 @@
 import { CodedError } from '@luffline/core';
-import { API_ERROR_CODES, type LoginResponse } from '@luffline/protocol';
+import { API_ERROR_CODES, deletionStatusSchema, type LoginResponse } from '@luffline/protocol';
 
 import { createAuthStore, type AuthStore } from '@/store/authStore';
 
@@ -12,9 +12,10 @@ export interface Credentials {
   store: AuthStore;
   /** Throws while nobody is signed in. */
   getAccountId(): string;
+  findToken(): string | null;
   saveLogin(login: LoginResponse): Promise<void>;
   clearLogin(accountId: string): Promise<void>;
-  /** Signs out of an account that the server no longer has, and makes its data unowned. */
+  /** Signs out of a deleted account, and releases its data on this phone. */
   removeAccount(accountId: string): Promise<void>;
   /**
    * Returns a client that sends the current token. It rejects requests and responses once this
@@ -102,6 +103,20 @@ export async function loadCredentials({
     }
   }
 
+  /** An address gets a new id after its account was deleted, or lost to a restored backup. */
+  async function findReplacedAccount(
+    login: LoginResponse,
+  ): Promise<{ id: string; isDeleted: boolean } | null> {
+    const id = sync.accounts.findAccountByEmail(login.email)?.id;
+    if (!id || id === login.accountId) return null;
+    const { isDeleted } = await api.sendRequest({
+      method: 'GET',
+      path: `/auth/deletions/${id}`,
+      responseSchema: deletionStatusSchema,
+    });
+    return { id, isDeleted };
+  }
+
   await loadToken();
   appState.subscribe((isForeground) => {
     if (isForeground && hasTokenReadFailed) void loadToken();
@@ -110,17 +125,18 @@ export async function loadCredentials({
   return {
     store,
     getAccountId,
+    findToken: () => token,
     clearLogin,
     removeAccount,
 
     async saveLogin(login) {
       const account = { id: login.accountId, email: login.email };
+      const replaced = await findReplacedAccount(login);
       // Without a keychain the login lasts for this process, which still shows the account's data.
       await tokenStorage.setItem(createTokenKey(account.id), login.token).catch(reportStorageError);
       runTransaction(() => {
-        // An address gets a new id only after its previous account was deleted.
-        const previous = sync.accounts.findAccountByEmail(account.email);
-        if (previous && previous.id !== account.id) sync.ownership.releaseAccount(previous.id);
+        if (replaced?.isDeleted) sync.ownership.releaseAccount(replaced.id);
+        else if (replaced) sync.ownership.transferAccount(replaced.id, account.id);
         sync.accounts.saveSignIn(account);
       });
       token = login.token;

@@ -8,6 +8,7 @@ import { launchEntitlementService, type EntitlementService } from './entitlement
 import { launchPurchaseService, type PurchaseService } from './purchaseService';
 import { launchRequestQueue, type RequestQueue } from '../api/requestQueue';
 import { launchSyncService, type SyncService } from './sync/syncService';
+import { launchTokenRevoker } from './tokenRevoker';
 
 export interface AccountServices {
   /** Sends no token. Requests that need one go through `queue`. */
@@ -34,14 +35,22 @@ export async function launchAccountServices(context: ServiceContext): Promise<Ac
     onProRequired: () => void purchases.refreshEntitlement(),
   });
   const purchases = launchPurchaseService({ ...context, credentials, entitlement, queue });
+  const sync = launchSyncService({ ...context, credentials, entitlementStore, queue });
   return {
     api,
-    auth: createAuthService({ ...context, api, credentials, purchases }),
+    auth: createAuthService({
+      ...context,
+      api,
+      credentials,
+      purchases,
+      revokeToken: launchTokenRevoker(context, queue),
+      confirmSyncedData: sync.confirmSyncedData,
+    }),
     credentials,
     entitlement,
     purchases,
     queue,
-    sync: launchSyncService({ ...context, credentials, entitlementStore, queue }),
+    sync,
     upgradeStore: createUpgradeStore(),
   };
 }

@@ -1,3 +1,4 @@
+import { findOwnedCopy } from '@/database/repositories/sync/sessionOwnership';
 import type { Boat } from '@/database/schema';
 
 import type { ServiceContext } from '../context';
@@ -7,19 +8,27 @@ export type BoatDetails = Pick<Boat, 'name' | 'className' | 'hullType' | 'isRiva
 export interface BoatService {
   /** Returns the new boat's id. */
   createBoat(details: BoatDetails): string;
+  updateBoat(boatId: string, changes: Partial<BoatDetails>): void;
+  /** Throws while the boat has sessions, including recently deleted ones. */
+  deleteBoat(boatId: string): void;
+  moveSession(sessionId: string, boatId: string): void;
   /** The boat that the next recording uses, or null while the sailor has none. */
   findActiveBoat(): Boat | null;
 }
 
-/** Falls back to the sailor's first boat when `activeBoatId` is unset, deleted or a rival. */
+/**
+ * Falls back to the sailor's first boat when `activeBoatId` is unset, deleted or a rival. Prefers
+ * the account's copy of an unowned boat, which receives the new sessions.
+ */
 export function selectActiveBoat(boats: Boat[], activeBoatId: string | null): Boat | null {
   const ownBoats = boats.filter((boat) => !boat.isRival);
-  return ownBoats.find((boat) => boat.id === activeBoatId) ?? ownBoats.at(0) ?? null;
+  const boat = ownBoats.find(({ id }) => id === activeBoatId) ?? ownBoats.at(0) ?? null;
+  return boat?.accountId === null ? (findOwnedCopy(ownBoats, boat) ?? boat) : boat;
 }
 
 export function createBoatService({
   ports: { clock, ids },
-  repositories: { boats },
+  repositories: { boats, sessions },
   settingsStore,
 }: Pick<ServiceContext, 'ports' | 'repositories' | 'settingsStore'>): BoatService {
   return {
@@ -28,6 +37,9 @@ export function createBoatService({
       boats.insertBoat({ ...details, id, createdAt: clock.getTimeMs() });
       return id;
     },
+    updateBoat: boats.updateBoat,
+    deleteBoat: boats.deleteBoat,
+    moveSession: (sessionId, boatId) => sessions.updateSession(sessionId, { boatId }),
     findActiveBoat: () =>
       selectActiveBoat(boats.listBoats(), settingsStore.getState().activeBoatId),
   };

@@ -3,7 +3,7 @@ import type { TrackPoint } from '@luffline/core';
 import type { ServiceContext } from '../context';
 import { isStorageFullError } from '../errors';
 
-/** Writes one session's points, and queues in memory those that the database refuses. */
+/** Writes one session's points, and queues in memory those that the database rejects. */
 export interface TrackWriter {
   /** Writes the queue and then `points`. Never throws. */
   writePoints(points: TrackPoint[]): void;
@@ -14,7 +14,10 @@ export interface TrackWriter {
 
 /** Bounds the cost of a failed retry, while a long queue needs one disk sync per batch. */
 const MAX_BATCH_POINT_COUNT = 100;
+/** About twelve hours of points. */
+const RESERVED_BYTE_COUNT = 8 * 1024 * 1024;
 
+/** Reserves space for the points, so that they are stored even if the disk fills meanwhile. */
 export function createTrackWriter(
   {
     ports,
@@ -36,6 +39,13 @@ export function createTrackWriter(
       else runTransaction(() => batch.forEach(appendPoint));
       queue.splice(0, batch.length);
     }
+  }
+
+  try {
+    tracks.reserveSpace(RESERVED_BYTE_COUNT);
+  } catch (error) {
+    // A nearly full disk may still hold the whole track, so the recording starts anyway.
+    if (!isStorageFullError(error)) ports.crashReporter.reportError(error, 'reserveSpace');
   }
 
   return {

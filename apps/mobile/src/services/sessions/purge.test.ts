@@ -18,15 +18,42 @@ test('keeps a deleted session until 30 days have passed', async () => {
   expect(services.repositories.sessions.listDeletedSessions()).toHaveLength(1);
 });
 
-test('purges the track of a session deleted 30 days before a launch', async () => {
-  const { phone, sessionId } = await launchWithDeletedSession();
+test('lists no session that was deleted 30 days ago', async () => {
+  const { phone } = await launchWithDeletedSession();
 
   const { services } = await phone.restart(30 * DAY_MS);
+
+  expect(services.repositories.sessions.listDeletedSessions()).toEqual([]);
+});
+
+test('lists a deleted session again after the clock was briefly 31 days ahead', async () => {
+  const { phone } = await launchWithDeletedSession();
+  const phoneWithWrongClock = await phone.restart(31 * DAY_MS);
+
+  const { services } = await phoneWithWrongClock.restart(-30 * DAY_MS);
+
+  expect(services.repositories.sessions.listDeletedSessions()).toHaveLength(1);
+});
+
+test('an expired session does not block the deletion of its boat', async () => {
+  const { phone } = await launchWithDeletedSession();
+  const { services } = await phone.restart(30 * DAY_MS);
+
+  services.boats.deleteBoat(services.boats.findActiveBoat().id);
+
+  expect(services.repositories.boats.listBoats()).toEqual([]);
+});
+
+test('purges the track three days after the session expired', async () => {
+  const { phone, sessionId } = await launchWithDeletedSession();
+  const laterPhone = await phone.restart(30 * DAY_MS);
+
+  const { services } = await laterPhone.restart(3 * DAY_MS);
 
   expect(services.repositories.tracks.listPoints(sessionId)).toEqual([]);
 });
 
-test('purges an expired session when the app returns to the foreground', async () => {
+test('expires a session when the app returns to the foreground', async () => {
   const { phone, sessionId } = await launchWithDeletedSession();
 
   phone.standIns.appState.setForeground(false);

@@ -3,6 +3,8 @@ import { DAY_MS } from '@luffline/core';
 import type { ServiceContext } from '../context';
 
 const RETENTION_MS = 30 * DAY_MS;
+/** An expired session is only hidden for this long, in case the phone's clock is briefly ahead. */
+const PURGE_DELAY_MS = 3 * DAY_MS;
 
 /** Returns the whole days, at least 1, until a session deleted at `deletedAt` is purged. */
 export function countDaysUntilPurge(deletedAt: number, nowMs: number): number {
@@ -16,7 +18,9 @@ export function launchPurge({
 }: Pick<ServiceContext, 'ports' | 'repositories'>): void {
   function purgeExpiredSessions(): void {
     try {
-      sessions.purgeSessionsDeletedBy(clock.getTimeMs() - RETENTION_MS);
+      const nowMs = clock.getTimeMs();
+      sessions.expireSessionsDeletedBy(nowMs - RETENTION_MS, nowMs);
+      sessions.purgeSessionsExpiredBy(nowMs - PURGE_DELAY_MS);
     } catch (error) {
       crashReporter.reportError(error, 'purgeExpiredSessions');
     }

@@ -2,6 +2,7 @@ import { CodedError } from '@luffline/core';
 import { eq } from 'drizzle-orm';
 
 import { accounts, type Account } from '../../schema';
+import { findSignedInAccount } from '../../visibility';
 import type { RepositoryContext } from '../context';
 
 export interface AccountRepository {
@@ -27,8 +28,7 @@ export function createAccountRepository({
       return account;
     },
 
-    findSignedInAccount: () =>
-      database.select().from(accounts).where(eq(accounts.isSignedIn, true)).get() ?? null,
+    findSignedInAccount: () => findSignedInAccount(database),
 
     findAccountByEmail: (email) =>
       database.select().from(accounts).where(eq(accounts.email, email)).get() ?? null,

@@ -1,19 +1,20 @@
-import { getParentKey, type SyncChange } from '@luffline/protocol';
+import { getFieldTimes, getParentKey, type SyncChange } from '@luffline/protocol';
 import { and, eq, isNull } from 'drizzle-orm';
 
 import {
   createInitialVersion,
-  ENTITY_TABLES,
+  deleteEntityRow,
   findEntityRow,
   findVersion,
+  getParentColumns,
   requeueSessionContent,
+  saveEntityRow,
   saveVersion,
   type EntityFields,
   type EntityKey,
 } from '../../entities';
 import type { Database } from '../../openDatabase';
 import { sessions } from '../../schema';
-import { invalidateDependents } from '../invalidateAnalyses';
 import { countRows } from './countRows';
 
 interface DownloadContext {
@@ -27,29 +28,16 @@ function applyPayload(
   payload: EntityFields,
   { accountId, nowMs }: DownloadContext,
 ): void {
-  const table = ENTITY_TABLES[key.entityType];
-  const isSession = key.entityType === 'session';
-  const fields: EntityFields = isSession ? { ...payload, deletedAt: null } : payload;
-  const row = findEntityRow(database, key);
-  const changedFields = Object.keys(fields).filter(
-    (field) => JSON.stringify(fields[field]) !== JSON.stringify(row?.[field]),
-  );
-  if (changedFields.length === 0) return;
-
-  if (row) {
-    database.update(table).set(fields).where(eq(table.id, key.entityId)).run();
-  } else {
-    const ownerFields = 'accountId' in table ? { accountId } : {};
-    // Analyses of a removed copy of the session may still be cached under its `inputRevision`.
-    const stateFields = isSession
-      ? { state: 'downloading', synced: true, inputRevision: nowMs }
-      : {};
-    database
-      .insert(table)
-      .values({ ...fields, ...ownerFields, ...stateFields, id: key.entityId })
-      .run();
+  if (key.entityType !== 'session') {
+    saveEntityRow(database, key, payload, accountId);
+    return;
   }
-  invalidateDependents(database, key, fields, changedFields);
+  // Analyses of a removed copy of the session may still be cached under its `inputRevision`.
+  const initialState = findEntityRow(database, key)
+    ? {}
+    : { state: 'downloading', synced: true, inputRevision: nowMs };
+  const fields = { ...payload, ...initialState, deletedAt: null, expiredAt: null };
+  saveEntityRow(database, key, fields, accountId);
 }
 
 function applyTombstone(database: Database, key: EntityKey, nowMs: number): void {
@@ -66,9 +54,7 @@ function applyTombstone(database: Database, key: EntityKey, nowMs: number): void
       .run();
     return;
   }
-  const table = ENTITY_TABLES[entityType];
-  database.delete(table).where(eq(table.id, entityId)).run();
-  invalidateDependents(database, key, row, Object.keys(row));
+  deleteEntityRow(database, key);
 }
 
 /** Sessions in Recently deleted count, so that another phone cannot shorten their retention. */
@@ -104,10 +90,16 @@ export function applyChange(
   if (payload) applyPayload(database, change, payload, { accountId, nowMs });
   else applyTombstone(database, change, nowMs);
 
-  const version = localVersion ?? (payload && createInitialVersion(change, payload, accountId));
+  const version = localVersion ?? (payload && createInitialVersion(change, accountId));
   if (version) {
-    const isDeleted = payload === null;
-    saveVersion(database, { ...version, updatedAt, restoreCount, isDeleted, status: 'synced' });
+    saveVersion(database, {
+      ...version,
+      ...(payload && { ...getParentColumns(change, payload), fieldTimes: getFieldTimes(change) }),
+      updatedAt,
+      restoreCount,
+      isDeleted: payload === null,
+      status: 'synced',
+    });
   }
   if (payload && localVersion && restoreCount > localVersion.restoreCount) {
     requeueSessionContent(database, entityId);

@@ -1,16 +1,19 @@
 import type { PullResponse, SyncChange, SyncChunk } from '@luffline/protocol';
-import { and, eq, inArray, isNull, lt, lte, sql } from 'drizzle-orm';
+import { and, eq, lt, lte, sql } from 'drizzle-orm';
 
 import { findVersion } from '../../entities';
 import { accounts, chunkUploads, sessions, trackChunks } from '../../schema';
 import type { RepositoryContext } from '../context';
-import { invalidateAnalyses } from '../invalidateAnalyses';
+import { invalidateAnalyses } from '../../invalidateAnalyses';
 import { applyChange, isOwnedBy } from './applyChange';
 import { countRows } from './countRows';
 import { markSyncedSessions } from './markSyncedSessions';
 
-interface DownloadedPage extends Pick<PullResponse, 'changes' | 'chunks' | 'revision'> {
-  /** The rows that were left out because they failed validation. */
+interface DownloadedPage extends Pick<
+  PullResponse,
+  'changes' | 'chunks' | 'revision' | 'checkpoint' | 'serverTime'
+> {
+  /** The rows that were excluded because they failed validation. */
   invalidRowCount: number;
 }
 
@@ -20,8 +23,8 @@ export interface DownloadRepository {
    * page holds a boat or session whose local edit must be uploaded first.
    */
   applyPage(accountId: string, page: DownloadedPage, nowMs: number): boolean;
-  /** Counts the chunks that this phone expects the server to hold. */
-  countSyncedChunks(accountId: string): number;
+  /** Counts the sessions whose whole track has not arrived, usually because the server lacks it. */
+  countIncompleteSessions(accountId: string): number;
 }
 
 export function createDownloadRepository({
@@ -68,7 +71,8 @@ export function createDownloadRepository({
   }
 
   return {
-    applyPage(accountId, { changes, chunks, revision, invalidRowCount }, nowMs) {
+    applyPage(accountId, page, nowMs) {
+      const { changes, chunks, revision, checkpoint, serverTime, invalidRowCount } = page;
       if (changes.some((change) => isPendingParent(accountId, change))) return false;
 
       runTransaction(() => {
@@ -85,6 +89,8 @@ export function createDownloadRepository({
           .update(accounts)
           .set({
             cursor: revision,
+            checkpoint,
+            clockOffsetMs: serverTime - nowMs,
             skippedRowCount: sql`${accounts.skippedRowCount} + ${skippedRowCount}`,
           })
           .where(eq(accounts.id, accountId))
@@ -93,17 +99,12 @@ export function createDownloadRepository({
       return true;
     },
 
-    countSyncedChunks(accountId) {
-      const sessionIds = database
-        .select({ id: sessions.id })
-        .from(sessions)
-        .where(and(eq(sessions.accountId, accountId), isNull(sessions.deletedAt)));
-      return countRows(
+    countIncompleteSessions: (accountId) =>
+      countRows(
         database,
-        chunkUploads,
-        inArray(chunkUploads.sessionId, sessionIds),
-        eq(chunkUploads.status, 'synced'),
-      );
-    },
+        sessions,
+        eq(sessions.accountId, accountId),
+        eq(sessions.state, 'downloading'),
+      ),
   };
 }

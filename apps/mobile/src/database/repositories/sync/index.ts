@@ -1,6 +1,7 @@
 import type { RepositoryContext } from '../context';
 import { createAccountRepository, type AccountRepository } from './accountRepository';
 import { createDownloadRepository, type DownloadRepository } from './downloadRepository';
+import { createDuplicateRepository, type DuplicateRepository } from './duplicateRepository';
 import { createOwnershipRepository, type OwnershipRepository } from './ownershipRepository';
 import { createRequestRepository, type RequestRepository } from './requestRepository';
 import { createUploadRepository, type UploadRepository } from './uploadRepository';
@@ -8,6 +9,7 @@ import { createUploadRepository, type UploadRepository } from './uploadRepositor
 export interface SyncRepositories {
   accounts: AccountRepository;
   downloads: DownloadRepository;
+  duplicates: DuplicateRepository;
   ownership: OwnershipRepository;
   requests: RequestRepository;
   uploads: UploadRepository;
@@ -17,6 +19,7 @@ export function createSyncRepositories(context: RepositoryContext): SyncReposito
   return {
     accounts: createAccountRepository(context),
     downloads: createDownloadRepository(context),
+    duplicates: createDuplicateRepository(context),
     ownership: createOwnershipRepository(context),
     requests: createRequestRepository(context),
     uploads: createUploadRepository(context),

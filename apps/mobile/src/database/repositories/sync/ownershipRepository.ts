@@ -2,7 +2,6 @@ import {
   and,
   eq,
   exists,
-  inArray,
   isNotNull,
   isNull,
   ne,
@@ -13,14 +12,23 @@ import {
   type SQL,
 } from 'drizzle-orm';
 
-import { ENTITY_TABLES, requeueTracks, requeueVersions } from '../../entities';
+import { requeueTracks, requeueVersions } from '../../entities';
 import { accounts, boats, entityVersions, sessions, timerSequences } from '../../schema';
+import { isVisible } from '../../visibility';
 import type { RepositoryContext } from '../context';
 import { countRows } from './countRows';
+import { mergeBoats } from './mergeEntities';
+import { findOwnedCopy } from './sessionOwnership';
 
-/** The entity types that have their own `accountId`. The others belong to one of these. */
-const OWNED_ENTITY_TYPES = ['boat', 'session', 'timerSequence'] as const;
-type OwnedEntityType = (typeof OWNED_ENTITY_TYPES)[number];
+/** The tables that have their own `accountId`, children first. Other entities belong to these. */
+const OWNED_TABLES = { session: sessions, boat: boats, timerSequence: timerSequences };
+type OwnedEntityType = keyof typeof OWNED_TABLES;
+const OWNED_ENTITY_TYPES = Object.keys(OWNED_TABLES) as OwnedEntityType[];
+
+function isVersionOf(entityType: OwnedEntityType): SQL | undefined {
+  const { id } = OWNED_TABLES[entityType];
+  return and(eq(entityVersions.entityType, entityType), eq(entityVersions.entityId, id));
+}
 
 export interface DataCounts {
   sessionCount: number;
@@ -33,23 +41,29 @@ export interface OwnershipRepository {
   countUnownedData(): DataCounts | null;
   /** Counts the account's sessions whose track, details or records the server lacks. */
   countUnsyncedSessions(accountId: string): number;
-  /** Gives all unowned data to the account, which then uploads it. */
+  /** Counts the signed-in account's sessions that another phone recorded or imported. */
+  countDownloadedSessions(): number;
+  /** Gives all unowned data to the account, and merges each boat that the account also has. */
   adoptUnownedData(accountId: string): void;
-  /** Removes the account's data that has nothing left to upload. This is not a user deletion. */
+  /** Removes the account's data that the server holds whole. This is not a user deletion. */
   removeSyncedData(accountId: string): void;
-  /** Forgets an account that no longer exists on the server, and makes its data unowned. */
+  /**
+   * Forgets a deleted account. What was created on this phone becomes unowned, and the rest is
+   * removed unless the account's `shouldKeepDownloads` is set.
+   */
   releaseAccount(accountId: string): void;
+  /** Replaces an account that the server has lost with the one that its owner created again. */
+  transferAccount(lostAccountId: string, accountId: string): void;
 }
 
-export function createOwnershipRepository({
-  database,
-  runTransaction,
-}: RepositoryContext): OwnershipRepository {
+export function createOwnershipRepository(context: RepositoryContext): OwnershipRepository {
+  const { database, runTransaction } = context;
+
   /** Matches an entity when the server lacks its own latest version or that of a child. */
   function hasUnsyncedVersion(entityType: OwnedEntityType): SQL {
-    const { id } = ENTITY_TABLES[entityType];
+    const { id } = OWNED_TABLES[entityType];
     const isRelated = or(
-      and(eq(entityVersions.entityType, entityType), eq(entityVersions.entityId, id)),
+      isVersionOf(entityType),
       eq(entityVersions.sessionId, id),
       eq(entityVersions.boatId, id),
     );
@@ -58,7 +72,7 @@ export function createOwnershipRepository({
   }
 
   function changeOwner(currentOwnerId: string | null, newOwnerId: string | null): void {
-    for (const table of [boats, sessions, timerSequences, entityVersions]) {
+    for (const table of [...Object.values(OWNED_TABLES), entityVersions]) {
       const isOwned = currentOwnerId
         ? eq(table.accountId, currentOwnerId)
         : isNull(table.accountId);
@@ -66,51 +80,49 @@ export function createOwnershipRepository({
     }
   }
 
-  function deleteSyncedEntities(accountId: string): void {
-    const hasNoTrackToUpload = or(eq(sessions.synced, true), isNotNull(sessions.deletedAt));
-    const isUnused = notExists(
-      database.select().from(sessions).where(eq(sessions.boatId, boats.id)),
-    );
+  /** Removes the account's matching entities, without tombstones. A boat with sessions stays. */
+  function removeEntities(
+    accountId: string,
+    entityType: OwnedEntityType,
+    ...conditions: SQL[]
+  ): void {
+    const table = OWNED_TABLES[entityType];
+    const hasNoSessions =
+      entityType === 'boat'
+        ? notExists(database.select().from(sessions).where(eq(sessions.boatId, boats.id)))
+        : undefined;
     database
-      .delete(sessions)
-      .where(
-        and(
-          eq(sessions.accountId, accountId),
-          hasNoTrackToUpload,
-          not(hasUnsyncedVersion('session')),
-        ),
-      )
+      .delete(table)
+      .where(and(eq(table.accountId, accountId), hasNoSessions, ...conditions))
       .run();
-    database
-      .delete(boats)
-      .where(and(eq(boats.accountId, accountId), isUnused, not(hasUnsyncedVersion('boat'))))
-      .run();
-    database
-      .delete(timerSequences)
-      .where(and(eq(timerSequences.accountId, accountId), not(hasUnsyncedVersion('timerSequence'))))
-      .run();
-  }
-
-  function deleteOrphanedVersions(accountId: string, entityType: OwnedEntityType): void {
-    const table = ENTITY_TABLES[entityType];
     database
       .delete(entityVersions)
       .where(
         and(
-          eq(entityVersions.accountId, accountId),
-          eq(entityVersions.status, 'synced'),
           eq(entityVersions.entityType, entityType),
+          eq(entityVersions.isDeleted, false),
           notInArray(entityVersions.entityId, database.select({ id: table.id }).from(table)),
         ),
       )
       .run();
   }
 
-  function deletePartialDownloads(accountId: string): void {
-    const isPartial = and(eq(sessions.accountId, accountId), eq(sessions.state, 'downloading'));
-    const sessionIds = database.select({ id: sessions.id }).from(sessions).where(isPartial);
-    database.delete(entityVersions).where(inArray(entityVersions.entityId, sessionIds)).run();
-    database.delete(sessions).where(isPartial).run();
+  /** Matches an entity that was not created on this phone, and has no polar that was. */
+  function isDownloaded(entityType: OwnedEntityType): SQL {
+    const { id } = OWNED_TABLES[entityType];
+    const isRelated = or(isVersionOf(entityType), eq(entityVersions.boatId, id));
+    const isLocal = eq(entityVersions.isLocal, true);
+    return notExists(database.select().from(entityVersions).where(and(isRelated, isLocal)));
+  }
+
+  /** Deletes the account's row, and queues all its data for upload by `newOwnerId`. */
+  function replaceOwner(accountId: string, newOwnerId: string | null): void {
+    // The server no longer has the rest of a partly downloaded track.
+    removeEntities(accountId, 'session', eq(sessions.state, 'downloading'));
+    requeueVersions(database, eq(entityVersions.accountId, accountId));
+    requeueTracks(database, eq(sessions.accountId, accountId));
+    changeOwner(accountId, newOwnerId);
+    database.delete(accounts).where(eq(accounts.id, accountId)).run();
   }
 
   return {
@@ -134,7 +146,19 @@ export function createOwnershipRepository({
         sessions,
         eq(sessions.accountId, accountId),
         isNull(sessions.deletedAt),
+        ne(sessions.state, 'downloading'),
         or(eq(sessions.synced, false), hasUnsyncedVersion('session')),
+      ),
+
+    countDownloadedSessions: () =>
+      countRows(
+        database,
+        sessions,
+        isVisible(sessions),
+        isNotNull(sessions.accountId),
+        isNull(sessions.deletedAt),
+        ne(sessions.state, 'downloading'),
+        isDownloaded('session'),
       ),
 
     adoptUnownedData: (accountId) =>
@@ -145,13 +169,20 @@ export function createOwnershipRepository({
           .set({ status: 'synced' })
           .where(and(isNull(entityVersions.accountId), eq(entityVersions.isDeleted, true)))
           .run();
+        const visibleBoats = database.select().from(boats).where(isVisible(boats)).all();
         changeOwner(null, accountId);
+        for (const boat of visibleBoats) {
+          const ownedCopy = boat.accountId === null && findOwnedCopy(visibleBoats, boat);
+          if (ownedCopy) mergeBoats(context, { keptId: ownedCopy.id, removedId: boat.id });
+        }
       }),
 
     removeSyncedData: (accountId) =>
       runTransaction(() => {
-        deleteSyncedEntities(accountId);
-        for (const entityType of OWNED_ENTITY_TYPES) deleteOrphanedVersions(accountId, entityType);
+        const isOnServer = [eq(sessions.synced, true), isNull(sessions.deletedAt)];
+        removeEntities(accountId, 'session', ...isOnServer, not(hasUnsyncedVersion('session')));
+        removeEntities(accountId, 'boat', not(hasUnsyncedVersion('boat')));
+        removeEntities(accountId, 'timerSequence', not(hasUnsyncedVersion('timerSequence')));
         database
           .update(accounts)
           .set({ cursor: 0, skippedRowCount: 0, lastSyncedAt: null })
@@ -161,12 +192,16 @@ export function createOwnershipRepository({
 
     releaseAccount: (accountId) =>
       runTransaction(() => {
-        // The rest of a partly downloaded track was deleted with the account.
-        deletePartialDownloads(accountId);
-        requeueVersions(database, eq(entityVersions.accountId, accountId));
-        requeueTracks(database, eq(sessions.accountId, accountId));
-        changeOwner(accountId, null);
-        database.delete(accounts).where(eq(accounts.id, accountId)).run();
+        const account = database.select().from(accounts).where(eq(accounts.id, accountId)).get();
+        if (!account?.shouldKeepDownloads) {
+          for (const entityType of OWNED_ENTITY_TYPES) {
+            removeEntities(accountId, entityType, isDownloaded(entityType));
+          }
+        }
+        replaceOwner(accountId, null);
       }),
+
+    transferAccount: (lostAccountId, accountId) =>
+      runTransaction(() => replaceOwner(lostAccountId, accountId)),
   };
 }

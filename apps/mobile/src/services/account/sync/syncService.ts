@@ -8,10 +8,13 @@ import type { ServiceContext } from '../../context';
 import type { ApiClient } from '../../api/apiClient';
 import type { Credentials } from '../credentials';
 import type { RequestQueue } from '../../api/requestQueue';
-import { requeueFailedRows, syncAccount } from './syncAccount';
+import {
+  confirmSyncedData,
+  requeueFailedRows,
+  syncAccount,
+  uploadSessionDeletions,
+} from './syncAccount';
 import type { SyncRun } from './syncRun';
-import { readDeletionBatch } from './uploadBatch';
-import { uploadRows } from './uploadRows';
 
 const REQUEST_KEY = 'sync';
 /** Batches consecutive edits into one upload. */
@@ -28,14 +31,21 @@ interface SyncStatus {
   /** The failure of the latest attempt. */
   error: CodedError | null;
   unsyncedSessionCount: number;
+  /** Other phones' sessions whose whole track has not arrived. */
+  incompleteSessionCount: number;
+  unownedSessionCount: number;
   /** Rows that the upload rejected or the download skipped. */
   failedRowCount: number;
+  /** Whether the latest attempt showed that the server holds every session that this phone knows. */
+  isBackedUp: boolean;
 }
 
 export interface SyncService {
   store: SyncStore;
   /** Resolves after one attempt, whose result `getStatus` returns. */
   syncNow(): Promise<void>;
+  /** Resolves only if the server confirms that it holds everything that is marked as synced. */
+  confirmSyncedData(): Promise<void>;
   /** Returns null while nobody is signed in. */
   getStatus(): SyncStatus | null;
   /** Gives this phone's unowned data to the signed-in account. Ask the user first. */
@@ -53,7 +63,7 @@ interface SyncDependencies extends Pick<
 
 export function launchSyncService(dependencies: SyncDependencies): SyncService {
   const { ports, repositories, databaseStore, credentials, entitlementStore, queue } = dependencies;
-  const { accounts, ownership, uploads } = repositories.sync;
+  const { accounts, downloads, ownership, uploads } = repositories.sync;
   const store = createSyncStore();
   // Never stored, and renewed at sign-out: a phone that was restored from a backup, or whose
   // synced data was removed, lacks chunks that it uploaded earlier.
@@ -61,8 +71,8 @@ export function launchSyncService(dependencies: SyncDependencies): SyncService {
   let isChangeCheckScheduled = false;
   let cancelPoll: CancelTimeout | undefined;
 
-  async function handleRequest(request: SyncRequest, api: ApiClient): Promise<void> {
-    const run: SyncRun = {
+  function createRun(api: ApiClient): SyncRun {
+    return {
       ports,
       repositories,
       api,
@@ -71,10 +81,14 @@ export function launchSyncService(dependencies: SyncDependencies): SyncService {
       hasResynced: false,
       onProgress: (progress) => store.setState({ progress }),
     };
+  }
+
+  async function handleRequest(request: SyncRequest, api: ApiClient): Promise<void> {
+    const run = createRun(api);
     try {
       if (request.shouldRetryFailedRows) requeueFailedRows(run);
       if (entitlementStore.getState().isEntitled) await syncAccount(run);
-      else await uploadRows(run, readDeletionBatch);
+      else await uploadSessionDeletions(run);
     } finally {
       store.setState({ progress: null });
       cancelPoll?.();
@@ -97,9 +111,9 @@ export function launchSyncService(dependencies: SyncDependencies): SyncService {
   }
 
   function hasRowsToUpload(accountId: string): boolean {
-    return entitlementStore.getState().isEntitled
-      ? uploads.countPendingRows(accountId) > 0
-      : uploads.findPendingSessionDeletion(accountId) !== null;
+    if (entitlementStore.getState().isEntitled) return uploads.countPendingRows(accountId) > 0;
+    const hasHadPro = accounts.getAccount(accountId).proEndsAt > 0;
+    return hasHadPro && uploads.findPendingSessionDeletion(accountId) !== null;
   }
 
   // `pollServer` and `checkForChanges` keep a pending request: replacing it would reset its backoff.
@@ -142,16 +156,22 @@ export function launchSyncService(dependencies: SyncDependencies): SyncService {
       await requests.waitUntilIdle();
     },
 
+    confirmSyncedData: () => confirmSyncedData(createRun(credentials.createAccountApi())),
+
     getStatus() {
       const account = accounts.findSignedInAccount();
       if (!account) return null;
       const { id: accountId, lastSyncedAt, skippedRowCount } = account;
-      return {
-        lastSyncedAt,
-        error: requests.findRequest(REQUEST_KEY)?.error ?? null,
+      const error = requests.findRequest(REQUEST_KEY)?.error ?? null;
+      const counts = {
         unsyncedSessionCount: ownership.countUnsyncedSessions(accountId),
+        incompleteSessionCount: downloads.countIncompleteSessions(accountId),
+        unownedSessionCount: ownership.countUnownedData()?.sessionCount ?? 0,
         failedRowCount: skippedRowCount + uploads.countRejectedRows(accountId),
       };
+      const isComplete = Object.values(counts).every((count) => count === 0);
+      const isBackedUp = isComplete && lastSyncedAt !== null && error === null;
+      return { ...counts, lastSyncedAt, error, isBackedUp };
     },
 
     adoptUnownedData: () =>

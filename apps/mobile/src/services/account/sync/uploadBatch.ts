@@ -17,12 +17,27 @@ export interface UploadBatch {
   saveResult(result: UploadResult): void;
 }
 
+type WriteCheckpoints = { checkpoint?: string; nextCheckpoint: string };
+
+/** Names the state that a write leaves, so that a later request can ask whether the server has it. */
+async function sendWrite(
+  { accountId, ports, repositories }: SyncRun,
+  send: (checkpoints: WriteCheckpoints) => Promise<void>,
+): Promise<void> {
+  const { accounts } = repositories.sync;
+  const { checkpoint } = accounts.getAccount(accountId);
+  const nextCheckpoint = ports.ids.createId();
+  await send({ ...(checkpoint && { checkpoint }), nextCheckpoint });
+  accounts.updateAccount(accountId, { checkpoint: nextCheckpoint });
+}
+
 async function sendPush(
   { api, deviceId, ports }: SyncRun,
+  checkpoints: WriteCheckpoints,
   rows: { changes: unknown[] } | { chunks: SyncChunk[] },
 ): Promise<void> {
   // Parsing also strips the columns that are not synced.
-  const request = pushRequestSchema.safeParse({ ...rows, deviceId });
+  const request = pushRequestSchema.safeParse({ ...rows, ...checkpoints, deviceId });
   if (!request.success) {
     const [{ path, message }] = request.error.issues;
     throw new CodedError(API_ERROR_CODES.invalidRequest, `${path.join('.')}: ${message}`);
@@ -40,13 +55,22 @@ async function sendPush(
 function createDeletionBatch(run: SyncRun, tombstone: EntityVersion): UploadBatch {
   const { api, accountId, repositories } = run;
   const path = `/sessions/${encodeURIComponent(tombstone.entityId)}`;
-  const query = { restoreCount: tombstone.restoreCount };
+  const { restoreCount } = tombstone;
   return {
     rowCount: 1,
-    sendRows: () => api.sendRequest({ method: 'DELETE', path, query }),
+    sendRows: () =>
+      sendWrite(run, (checkpoints) =>
+        api.sendRequest({ method: 'DELETE', path, query: { ...checkpoints, restoreCount } }),
+      ),
     saveResult: (result) =>
       repositories.sync.uploads.saveChangeResults(accountId, [tombstone], result),
   };
+}
+
+function convertToChange({ version, fields }: PendingChange): unknown {
+  // A column that a migration added has no edit time, and must replace no other phone's edit.
+  const fieldTimes = Object.keys(fields ?? {}).map((name) => [name, version.fieldTimes[name] ?? 0]);
+  return { ...version, fieldTimes: Object.fromEntries(fieldTimes), payload: fields };
 }
 
 function createChangeBatch(run: SyncRun, pendingChanges: PendingChange[]): UploadBatch {
@@ -58,11 +82,8 @@ function createChangeBatch(run: SyncRun, pendingChanges: PendingChange[]): Uploa
       if (pendingChanges.some(({ hasRejectedParent }) => hasRejectedParent)) {
         throw new CodedError(API_ERROR_CODES.invalidRequest, 'the parent entity was rejected');
       }
-      const changes = pendingChanges.map(({ version, fields }) => ({
-        ...version,
-        payload: fields,
-      }));
-      await sendPush(run, { changes });
+      const changes = pendingChanges.map(convertToChange);
+      await sendWrite(run, (checkpoints) => sendPush(run, checkpoints, { changes }));
     },
     saveResult: (result) =>
       repositories.sync.uploads.saveChangeResults(accountId, versions, result),
@@ -73,7 +94,7 @@ function createChunkBatch(run: SyncRun, chunks: SyncChunk[]): UploadBatch {
   const { accountId, repositories } = run;
   return {
     rowCount: chunks.length,
-    sendRows: () => sendPush(run, { chunks }),
+    sendRows: () => sendWrite(run, (checkpoints) => sendPush(run, checkpoints, { chunks })),
     saveResult: (result) => repositories.sync.uploads.saveChunkResults(accountId, chunks, result),
   };
 }

@@ -1,9 +1,8 @@
 import { includesAnalysisInput } from '@luffline/protocol';
 import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 
-import type { EntityKey } from '../entities';
-import type { Database } from '../openDatabase';
-import { boats, FINISHED_STATES, sessions } from '../schema';
+import type { Database } from './openDatabase';
+import { boats, FINISHED_STATES, sessions, type EntityVersion } from './schema';
 
 /** Queues the finished sessions that match `condition` for another analysis. */
 export function invalidateAnalyses(database: Database, condition: SQL): void {
@@ -17,7 +16,7 @@ export function invalidateAnalyses(database: Database, condition: SQL): void {
 /** Queues the sessions whose analysis reads one of the entity's `changedFields`. */
 export function invalidateDependents(
   database: Database,
-  { entityType, entityId }: EntityKey,
+  { entityType, entityId }: Pick<EntityVersion, 'entityType' | 'entityId'>,
   { sessionId }: { sessionId?: string },
   changedFields: string[],
 ): void {

@@ -1,0 +1,127 @@
+import { decodeTrackChunk } from '@luffline/core';
+import { ENTITY_RULES, ENTITY_TYPES, getParentKey, isDuplicateEntity } from '@luffline/protocol';
+import { and, asc, countDistinct, desc, eq, getTableColumns, inArray, type SQL } from 'drizzle-orm';
+
+import { ENTITY_TABLES, type EntityFields } from '../../entities';
+import { boats, entityVersions, trackChunks, type EntityType } from '../../schema';
+import type { RepositoryContext } from '../context';
+import { MERGE_OPTIONS, mergeBoats, mergeSessions, type MergeIds } from './mergeEntities';
+
+interface Candidate {
+  id: string;
+  isLocal: boolean;
+  fields: EntityFields;
+}
+
+export interface DuplicateRepository {
+  /**
+   * Merges each entity that this phone created with its duplicate from another phone. Call it
+   * after a complete download, so that every phone compares the same versions.
+   */
+  mergeDuplicates(accountId: string): void;
+}
+
+/**
+ * The order in which duplicates are kept. Two phones that disagreed would delete both. A record's
+ * later edit wins over its backdated tombstone, but a session's tombstone always wins, so a
+ * session's order must never change.
+ */
+function getPreferenceOrder(entityType: EntityType): SQL[] {
+  const idOrder = asc(entityVersions.entityId);
+  if (entityType === 'session') return [idOrder];
+  return [entityType === 'boat' ? asc(boats.createdAt) : desc(entityVersions.updatedAt), idOrder];
+}
+
+export function createDuplicateRepository(context: RepositoryContext): DuplicateRepository {
+  const { database, runTransaction, changeLog } = context;
+
+  /** Returns the synced entities of each parent, in order of preference. */
+  function listSiblingGroups(accountId: string, entityType: EntityType): Candidate[][] {
+    const table = ENTITY_TABLES[entityType];
+    const { entityId: id, isLocal } = entityVersions;
+    const candidates: Candidate[] = database
+      .select({ id, isLocal, fields: getTableColumns(table) })
+      .from(table)
+      .innerJoin(entityVersions, and(eq(entityVersions.entityType, entityType), eq(id, table.id)))
+      .where(
+        and(
+          eq(entityVersions.accountId, accountId),
+          eq(entityVersions.status, 'synced'),
+          eq(entityVersions.isDeleted, false),
+          hasMixedOrigins(entityType),
+        ),
+      )
+      .orderBy(...getPreferenceOrder(entityType))
+      .all();
+
+    const groups = new Map<string | undefined, Candidate[]>();
+    for (const candidate of candidates) {
+      const parentId = getParentKey(entityType, candidate.fields)?.entityId;
+      if (!groups.has(parentId)) groups.set(parentId, []);
+      groups.get(parentId)?.push(candidate);
+    }
+    return [...groups.values()];
+  }
+
+  /** Excludes the records of a session that all come from one phone, which is nearly all of them. */
+  function hasMixedOrigins(entityType: EntityType): SQL | undefined {
+    if (ENTITY_RULES[entityType].parentType !== 'session') return undefined;
+    const sessionIds = database
+      .select({ sessionId: entityVersions.sessionId })
+      .from(entityVersions)
+      .where(eq(entityVersions.entityType, entityType))
+      .groupBy(entityVersions.sessionId)
+      .having(eq(countDistinct(entityVersions.isLocal), 2));
+    return inArray(entityVersions.sessionId, sessionIds);
+  }
+
+  function serializeTrack(sessionId: string): string {
+    const chunks = database
+      .select({ columns: trackChunks.columns })
+      .from(trackChunks)
+      .where(eq(trackChunks.sessionId, sessionId))
+      .orderBy(trackChunks.chunkIndex)
+      .all();
+    return JSON.stringify(chunks.map(({ columns }) => decodeTrackChunk(columns)));
+  }
+
+  function hasSameTrack(...sessions: [Candidate, Candidate]): boolean {
+    if (sessions.some(({ fields }) => fields.state === 'downloading')) return false;
+    return serializeTrack(sessions[0].id) === serializeTrack(sessions[1].id);
+  }
+
+  function isDuplicate(entityType: EntityType, first: Candidate, second: Candidate): boolean {
+    return (
+      first.isLocal !== second.isLocal &&
+      isDuplicateEntity(entityType, first.fields, second.fields) &&
+      (entityType !== 'session' || hasSameTrack(first, second))
+    );
+  }
+
+  function mergeEntities(entityType: EntityType, ids: MergeIds): void {
+    if (entityType === 'boat') mergeBoats(context, ids);
+    else if (entityType === 'session') mergeSessions(context, ids);
+    else changeLog.deleteEntity({ entityType, entityId: ids.removedId }, MERGE_OPTIONS);
+  }
+
+  function mergeSiblings(entityType: EntityType, siblings: Candidate[]): void {
+    const keptSiblings: Candidate[] = [];
+    for (const sibling of siblings) {
+      const original = keptSiblings.find((kept) => isDuplicate(entityType, kept, sibling));
+      if (original) mergeEntities(entityType, { keptId: original.id, removedId: sibling.id });
+      else keptSiblings.push(sibling);
+    }
+  }
+
+  return {
+    mergeDuplicates: (accountId) =>
+      runTransaction(() => {
+        for (const entityType of ENTITY_TYPES) {
+          if (!ENTITY_RULES[entityType].isDuplicate) continue;
+          for (const siblings of listSiblingGroups(accountId, entityType)) {
+            mergeSiblings(entityType, siblings);
+          }
+        }
+      }),
+  };
+}
