@@ -16,7 +16,7 @@ import type { LocationAccess } from '@/ports/permissions';
 import type { DevEnvironment } from '../entry/launchDevEnvironment';
 import {
   createSimulatedSource,
-  loadGpxSource,
+  loadFileSource,
   type PlaybackSource,
 } from '../playback/playbackSource';
 import { SegmentedField } from './SegmentedField';
@@ -48,7 +48,7 @@ export function SensorControls({ environment }: { environment: DevEnvironment })
 
   const pickFileAction = useAction(async () => {
     const file = await services.ports.files.pickFile();
-    if (file) playback.setState({ source: await loadGpxSource(file) });
+    if (file) playback.setState({ source: await loadFileSource(file) });
   });
 
   function changeSpeed(nextSpeed: number): void {
@@ -75,7 +75,7 @@ export function SensorControls({ environment }: { environment: DevEnvironment })
     <>
       <Banner tone="info" title={source.name} message={describeWind(source)}>
         <Grid columnCount={2}>
-          <Button variant="secondary" label="Play a GPX file" onPress={pickFileAction.run} />
+          <Button variant="secondary" label="Play a track file" onPress={pickFileAction.run} />
           <Button
             variant="secondary"
             label="Play simulator"

@@ -4,7 +4,7 @@ import { buildTrack, removeVelocities } from '@test/support/buildTrack';
 import { launchRecordingPhone } from '@test/support/recordTrack';
 
 import { launchPlayback } from './launchPlayback';
-import { loadGpxSource } from './playbackSource';
+import { loadFileSource } from './playbackSource';
 
 test('plays one simulated fix a second', async () => {
   const { phone, listPoints } = await launchRecordingPhone();
@@ -21,7 +21,7 @@ test('plays a GPX file of positions with a speed and a course', async () => {
   const trackPoints = removeVelocities(buildTrack([{ durationS: 60, headingDeg: 90, speedKn: 5 }]));
   phone.standIns.files.queueFile('sail.gpx', serializeGpx({ name: 'Sail', trackPoints }));
 
-  playback.setState({ source: await loadGpxSource(await phone.standIns.files.pickFile()) });
+  playback.setState({ source: await loadFileSource(await phone.standIns.files.pickFile()) });
   phone.clock.advanceBy(30_000);
 
   expect(liveStore.getState()).toMatchObject({

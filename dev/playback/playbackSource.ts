@@ -1,7 +1,9 @@
 import {
   analyzeSession,
-  assertGpxByteCount,
-  parseGpx,
+  assertTrackFileByteCount,
+  findLongestTrack,
+  parseTrackFile,
+  type ImportAnswers,
   type LineEnds,
   type TrackPoint,
 } from '@luffline/core';
@@ -20,6 +22,8 @@ export interface PlaybackSource {
 }
 
 const SIMULATED_DURATION_S = 3 * 3600;
+/** Playback replaces the times, so any date will do. */
+const DATE_ANSWERS: ImportAnswers = { date: '2020-01-01', dateOrder: 'dayFirst' };
 
 export function createSimulatedSource(): PlaybackSource {
   const { trackPoints, meanWind, startLine } = simulateSail({ durationS: SIMULATED_DURATION_S });
@@ -27,9 +31,10 @@ export function createSimulatedSource(): PlaybackSource {
 }
 
 /** Analysis supplies the speed and course that a receiver has and most files lack. */
-export async function loadGpxSource(file: PickedFile): Promise<PlaybackSource> {
-  assertGpxByteCount(file.byteCount);
-  const { trackPoints } = parseGpx(await file.readBytes());
+export async function loadFileSource(file: PickedFile): Promise<PlaybackSource> {
+  assertTrackFileByteCount(file.byteCount);
+  const { tracks } = parseTrackFile(await file.readBytes(), DATE_ANSWERS);
+  const trackPoints = findLongestTrack(tracks).points;
   const { samples, report } = analyzeSession({ trackPoints, windRecords: [], polar: null });
   const points = samples.map((sample) => ({ ...sample, stwKn: null }));
   return { name: file.name, points, wind: report.wind, startLine: null };

@@ -1,6 +1,7 @@
 import { serializeGpx } from '@luffline/core';
 import { simulateSail } from '@luffline/dev/simulator';
 
+import { DOUBLE_TAP_INTERVAL_MS } from '@/hooks/usePressGuard';
 import { launchChromium } from '@test/support/browser';
 import { startDevEntry } from '@test/support/startDevEntry';
 import { startTestServer } from '@test/support/startTestServer';
@@ -35,8 +36,10 @@ beforeEach(async () => {
 
 afterEach(() => page.close());
 
-function pressButton(name) {
-  return page.getByRole('button', { name, exact: true }).last().click();
+async function pressButton(name) {
+  // A press at the position of the previous one would otherwise count as a double tap.
+  await page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
+  await page.getByRole('button', { name, exact: true }).last().click();
 }
 
 async function completeOnboarding() {
@@ -63,7 +66,7 @@ async function recordSimulatedRace() {
 async function importSimulatedRace() {
   const gpxText = serializeGpx({ name: 'Club race', trackPoints: simulateSail().trackPoints });
   const fileChooser = page.waitForEvent('filechooser');
-  await pressButton('Import GPX');
+  await pressButton('Import tracks');
   const file = { name: 'race.gpx', mimeType: 'text/xml', buffer: Buffer.from(gpxText) };
   await (await fileChooser).setFiles(file);
   await pressButton('Import');

@@ -5,7 +5,7 @@ import { advanceClock } from '@test/support/advanceClock';
 import { changeSpeed, TWO_LAPS } from '@test/support/buildRace';
 import { buildTrack, NORTHERLY_WIND, START_T } from '@test/support/buildTrack';
 import { launchTestPhone } from '@test/support/launchTestPhone';
-import { fillField, pressControl, renderApp } from '@test/support/renderApp';
+import { pressControl, renderApp } from '@test/support/renderApp';
 import { seedBoat, seedSession } from '@test/support/seedPhone';
 import { makePro } from '@test/support/setPro';
 
@@ -126,11 +126,21 @@ test('an imported track becomes sail B', async () => {
   phone.standIns.files.queueFile('rival.gpx', serializeGpx({ name: 'Rival track', trackPoints }));
   await renderApp(phone, `/compare?first=${ownId}`);
 
-  await pressControl('Import a rival’s GPX');
-  await fillField('Boat name', 'Tern');
+  await pressControl('Import a rival’s track');
   await pressControl('Import');
 
   expect(await screen.findByText('Kestrel led at 3 of 3 marks')).toBeOnTheScreen();
+});
+
+test('an imported track from another day defaults to a rival', async () => {
+  const { phone, ownId } = await seedOwnSail();
+  const trackPoints = buildTrack(TWO_LAPS).map((point) => ({ ...point, t: point.t - DAY_MS }));
+  phone.standIns.files.queueFile('Tern.gpx', serializeGpx({ trackPoints }));
+  await renderApp(phone, `/compare?first=${ownId}`);
+
+  await pressControl('Import a rival’s track');
+
+  expect(await screen.findByText('New rival: Tern')).toBeOnTheScreen();
 });
 
 test('the summary of a rival’s track opens the comparison with the sailor’s own', async () => {

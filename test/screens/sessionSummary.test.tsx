@@ -110,6 +110,17 @@ describe('actions', () => {
     expect(await screen.findByLabelText(/^Polar speed, \d+ per cent/)).toBeOnTheScreen();
   });
 
+  test('Change boat moves the session to an added boat', async () => {
+    await openSummary();
+    await pressAction('Change boat');
+    await pressControl('Add a boat');
+
+    await fillField('Boat name', 'Tern');
+    await pressControl('Save boat');
+
+    expect(await screen.findByText(/· Tern/)).toBeOnTheScreen();
+  });
+
   test('Reanalyse on the compass takes TWA from the heading', async () => {
     const trackPoints = buildTrack([{ durationS: 120, headingDeg: 45, heelDeg: 12 }]);
     await openSummary({ trackPoints: trackPoints.map((point) => ({ ...point, headingDeg: 40 })) });
@@ -128,12 +139,15 @@ describe('actions', () => {
     expect(screen.queryByRole('button', { name: 'Reanalyse' })).toBeNull();
   });
 
-  test('Export GPX shares a file named after the session', async () => {
+  test.each([
+    ['Export GPX', 'Club-race.gpx'],
+    ['Export CSV', 'Club-race.csv'],
+  ])('%s shares the file %s', async (actionName, expectedName) => {
     const { phone } = await openSummary();
 
-    await pressAction('Export GPX');
+    await pressAction(new RegExp(actionName));
 
-    expect(phone.standIns.files.sharedFiles).toMatchObject([{ name: 'Club-race.gpx' }]);
+    expect(phone.standIns.files.sharedFiles).toMatchObject([{ name: expectedName }]);
   });
 
   test('Delete returns to a Home without the session', async () => {

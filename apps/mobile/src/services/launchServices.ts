@@ -13,6 +13,7 @@ import { createArchiveService, type ArchiveService } from './archive';
 import { createBoatService, type BoatService } from './boats/boatService';
 import { launchCoachServices, type CoachServices } from './coach';
 import type { ServiceContext } from './context';
+import { createImporter, type Importer } from './import/importer';
 import { createPolarServices, type PolarServices } from './polars';
 import { launchRecordingServices, type RecordingServices } from './recording';
 import { launchSessionServices, type SessionServices } from './sessions';
@@ -25,6 +26,7 @@ export interface Services extends ServiceContext {
   archive: ArchiveService;
   boats: BoatService;
   coach: CoachServices;
+  importer: Importer;
   polars: PolarServices;
   recording: RecordingServices;
   sessions: SessionServices;
@@ -58,6 +60,7 @@ export async function launchServices(ports: Ports): Promise<Services> {
   const context = await createServiceContext(ports);
   const boats = createBoatService(context);
   const sessions = launchSessionServices(context);
+  const importer = createImporter({ ...context, boats, sessions });
   const archive = createArchiveService(context);
   const polars = createPolarServices(context);
   const account = await launchAccountServices(context);
@@ -72,6 +75,7 @@ export async function launchServices(ports: Ports): Promise<Services> {
     archive,
     boats,
     coach,
+    importer,
     polars,
     recording,
     sessions,

@@ -8,7 +8,7 @@ export const compare = {
     title: 'Any two sessions or races',
     message: 'If two boats sailed together, you also see who was ahead, leg by leg.',
   },
-  importRival: 'Import a rival’s GPX',
+  importRival: 'Import a rival’s track',
   sameSail: 'Both sides show the same sail. Choose another session or race for one of them.',
   empty: {
     title: 'Nothing to compare yet',

@@ -7,6 +7,7 @@ import { coach } from './coach';
 import { common } from './common';
 import { compare } from './compare';
 import { home } from './home';
+import { trackImport } from './import';
 import { live } from './live';
 import { metrics } from './metrics';
 import { notes } from './notes';
@@ -20,6 +21,7 @@ import { sessions } from './sessions';
 import { settings } from './settings';
 import { start } from './start';
 import { summary } from './summary';
+import { trackFiles } from './trackFiles';
 import { weather } from './weather';
 
 /** Every text that a sailor sees, in British English. */
@@ -33,6 +35,7 @@ export const en = {
   common,
   compare,
   home,
+  import: trackImport,
   live,
   metrics,
   notes,
@@ -46,5 +49,6 @@ export const en = {
   settings,
   start,
   summary,
+  trackFiles,
   weather,
 };

@@ -2,7 +2,8 @@ export const sessions = {
   title: 'Sessions',
   empty: {
     title: 'No sessions yet',
-    message: 'Record a sail from Home, or import a GPX track from a watch or plotter.',
+    message:
+      'Record a sail from Home, or import tracks from a watch, a logger or your instruments.',
   },
   compare: 'Compare',
   owner: { label: 'Whose sessions', own: 'Yours ({{count}})', rivals: 'Rivals ({{count}})' },
@@ -18,22 +19,14 @@ export const sessions = {
     analysing: 'Waiting for analysis',
   },
   processing: 'Analysing sail {{number}} of {{total}}',
-  import: {
-    action: 'Import GPX',
-    title: 'Import a track',
-    reading: 'Reading the file…',
-    name: 'Session name',
-    boat: 'Boat',
-    save: 'Import',
-    points_one: '{{count}} point',
-    points_other: '{{count}} points',
-    skipped_one: '{{count}} point was skipped: its time or position is missing or repeated.',
-    skipped_other: '{{count}} points were skipped: their time or position is missing or repeated.',
-    concurrent: '{{name}} already has a session at this time, so this looks like a rival’s track.',
-    duplicate: 'You already have this track, as “{{name}}”.',
-    deletedDuplicate: 'This track is in Recently deleted, as “{{name}}”.',
-    openDuplicate: 'Open that session',
-    restoreDuplicate: 'Restore that session',
+  export: {
+    gpx: { label: 'Export GPX', hint: 'With wind, races and notes, for a coach' },
+    csv: { label: 'Export CSV', hint: 'One row a second, for a spreadsheet' },
+  },
+  waypoints: {
+    pin: 'Race {{race}} pin end',
+    boatEnd: 'Race {{race}} boat end',
+    mark: 'Race {{race}} mark {{mark}}',
   },
   deleted: {
     title: 'Recently deleted',
@@ -46,18 +39,5 @@ export const sessions = {
     purge: 'Delete now',
     purgeTitle: 'Delete for good?',
     purgeMessage: '“{{name}}” and its track will be removed. This cannot be undone.',
-  },
-  errors: {
-    gpxTooLarge: 'That file is over {{maxMegabytes}} MB. Export one day at a time and try again.',
-    gpxEmpty: 'That file is empty. Export the track again.',
-    gpxNotGpx: 'That is not a GPX file. Export the track as GPX and try again.',
-    gpxMalformed: 'That GPX file is damaged or cut short. Export the track again.',
-    gpxNoTrack: 'That GPX file has no recorded track. Waypoints and routes cannot be imported.',
-    gpxNoTimes: 'That track has no readable times, so it has no speeds. Export it with timestamps.',
-    gpxTooSparse:
-      'That track’s points are over {{maxIntervalS}} seconds apart, too far to work out speeds or turns. Export it in full detail, or log more often.',
-    gpxConcurrentTracks:
-      'That file has several boats sailing at once. Export one boat to each file.',
-    gpxNoPositions: 'That track has no readable positions. Export it again.',
   },
 };

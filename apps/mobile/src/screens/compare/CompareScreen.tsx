@@ -1,22 +1,28 @@
 import { requireBoth } from '@luffline/core';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useNavigation } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { useGpxImport } from '@/components/gpxImport/useGpxImport';
 import { ProGate } from '@/components/pro/ProGate';
 import { Screen } from '@/components/Screen';
 import { useSessions } from '@/hooks/useSession';
 
+import { useTrackImport } from '../import/useTrackImport';
 import { ComparisonCards } from './ComparisonCards';
 import { SailCard } from './SailCard';
 import { useComparedSails } from './useComparedSails';
 
-function CompareContent({ onImport }: { onImport(): void }): ReactElement {
+function CompareContent(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation<{ setParams(params: object): void }>();
+  const pickOwnFiles = useTrackImport({ onImported: ([first]) => navigation.setParams({ first }) });
+  const pickRivalFiles = useTrackImport({
+    isRival: true,
+    onImported: ([second]) => navigation.setParams({ second }),
+  });
   const sessionCount = useSessions().length;
   const [first, second] = useComparedSails();
   const sails = requireBoth([first, second]);
@@ -28,7 +34,7 @@ function CompareContent({ onImport }: { onImport(): void }): ReactElement {
         title={t('compare.empty.title')}
         message={t('compare.empty.message')}
       >
-        <Button icon="download-outline" label={t('sessions.import.action')} onPress={onImport} />
+        <Button icon="download-outline" label={t('import.action')} onPress={pickOwnFiles} />
       </EmptyState>
     );
   }
@@ -50,7 +56,7 @@ function CompareContent({ onImport }: { onImport(): void }): ReactElement {
             variant="secondary"
             icon="download-outline"
             label={t('compare.importRival')}
-            onPress={onImport}
+            onPress={pickRivalFiles}
           />
         </Banner>
       )}
@@ -60,16 +66,11 @@ function CompareContent({ onImport }: { onImport(): void }): ReactElement {
 
 export function CompareScreen(): ReactElement {
   const { t } = useTranslation();
-  const { first } = useLocalSearchParams<{ first?: string }>();
-  const gpxImport = useGpxImport((sessionId) =>
-    router.setParams(first ? { second: sessionId } : { first: sessionId }),
-  );
   return (
     <Screen title={t('compare.title')}>
       <ProGate feature="compare">
-        <CompareContent onImport={gpxImport.pickFile} />
+        <CompareContent />
       </ProGate>
-      {gpxImport.sheet}
     </Screen>
   );
 }

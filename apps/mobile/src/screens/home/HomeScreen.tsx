@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
-import { useGpxImport } from '@/components/gpxImport/useGpxImport';
 import { Screen } from '@/components/Screen';
 import { SessionRow } from '@/components/sessions/SessionRow';
 import { useRecorderState } from '@/hooks/useRecording';
 import { useSessionsByOwner } from '@/hooks/useSession';
 
+import { useTrackImport } from '../import/useTrackImport';
 import { openSummary } from '../navigation';
 import { ActiveBoatCard } from './ActiveBoatCard';
 import { RecoveryPrompt } from './RecoveryPrompt';
@@ -22,7 +22,7 @@ export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
   const recentSessions = useSessionsByOwner().own.slice(0, RECENT_SESSION_COUNT);
   const isIdle = useRecorderState((state) => state.status === 'idle');
-  const gpxImport = useGpxImport(openSummary);
+  const pickFiles = useTrackImport();
 
   return (
     <Screen
@@ -50,8 +50,8 @@ export function HomeScreen(): ReactElement {
           <Button
             variant="plain"
             icon="download-outline"
-            label={t('sessions.import.action')}
-            onPress={gpxImport.pickFile}
+            label={t('import.action')}
+            onPress={pickFiles}
           />
         </EmptyState>
       ) : (
@@ -65,7 +65,6 @@ export function HomeScreen(): ReactElement {
           ))}
         </Card>
       )}
-      {gpxImport.sheet}
     </Screen>
   );
 }

@@ -6,13 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { useGpxImport } from '@/components/gpxImport/useGpxImport';
 
-import { openPolars, openSummary, openWindEntry } from '../navigation';
+import { useTrackImport } from '../import/useTrackImport';
+import { openPolars, openWindEntry } from '../navigation';
 
 export function NoSessionsPrompt(): ReactElement {
   const { t } = useTranslation();
-  const gpxImport = useGpxImport(openSummary);
+  const pickFiles = useTrackImport();
   return (
     <EmptyState
       icon="trending-up-outline"
@@ -20,12 +20,7 @@ export function NoSessionsPrompt(): ReactElement {
       message={t('progress.empty.message')}
     >
       <Button label={t('common.goHome')} onPress={() => router.navigate('/')} />
-      <Button
-        variant="secondary"
-        label={t('sessions.import.action')}
-        onPress={gpxImport.pickFile}
-      />
-      {gpxImport.sheet}
+      <Button variant="secondary" label={t('import.action')} onPress={pickFiles} />
     </EmptyState>
   );
 }

@@ -9,6 +9,7 @@ import { useSetting } from '@/hooks/useSetting';
 import { useTheme, type Theme } from '@/theme';
 
 import { AccountPrompts } from '../account/AccountPrompts';
+import { ReceivedFilesListener } from '../import/ReceivedFilesListener';
 import { UnitsProvider } from './UnitsProvider';
 
 const REGULAR_FONT = { fontFamily: 'System', fontWeight: '400' } as const;
@@ -25,11 +26,13 @@ const PROTECTED_ROUTES = [
   'boats/new',
   'compare/index',
   'compare/replay',
+  'import',
   'live',
   'recently-deleted',
   'sessions/[sessionId]/coach',
   'sessions/[sessionId]/index',
   'sessions/[sessionId]/manoeuvres/[t]',
+  'sessions/[sessionId]/notes',
   'sessions/[sessionId]/periods/new',
   'sessions/[sessionId]/races/[raceId]',
   'sessions/[sessionId]/races/index',
@@ -91,6 +94,7 @@ export function RootLayout(): ReactElement {
           </Stack.Protected>
         </Stack>
         <AccountPrompts />
+        <ReceivedFilesListener />
         <ToastHost />
       </ThemeProvider>
     </GestureHandlerRootView>

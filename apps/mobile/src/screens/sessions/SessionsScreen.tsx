@@ -1,9 +1,8 @@
-import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
-import { useGpxImport } from '@/components/gpxImport/useGpxImport';
 import { Grid } from '@/components/Grid';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
@@ -12,21 +11,21 @@ import { SessionList } from '@/components/sessions/SessionList';
 import { useIsPro } from '@/hooks/usePro';
 import { useSessionsByOwner } from '@/hooks/useSession';
 
+import { useTrackImport } from '../import/useTrackImport';
 import { openSummary } from '../navigation';
 
 const OWNERS = ['own', 'rivals'] as const;
 
-type Owner = (typeof OWNERS)[number];
-
 export function SessionsScreen(): ReactElement {
   const { t } = useTranslation();
   const sessions = useSessionsByOwner();
-  const [selectedOwner, setSelectedOwner] = useState<Owner | null>(null);
+  const params = useLocalSearchParams<{ owner?: string }>();
+  const selectedOwner = OWNERS.find((value) => value === params.owner);
   const hasRivals = sessions.rivals.length > 0;
   const defaultOwner = sessions.own.length > 0 ? 'own' : 'rivals';
   const owner = hasRivals ? (selectedOwner ?? defaultOwner) : 'own';
   const isPro = useIsPro();
-  const gpxImport = useGpxImport(openSummary);
+  const pickFiles = useTrackImport();
 
   return (
     <Screen
@@ -44,8 +43,8 @@ export function SessionsScreen(): ReactElement {
           <Button
             variant="secondary"
             icon="download-outline"
-            label={t('sessions.import.action')}
-            onPress={gpxImport.pickFile}
+            label={t('import.action')}
+            onPress={pickFiles}
           />
           <Button
             variant="secondary"
@@ -67,13 +66,12 @@ export function SessionsScreen(): ReactElement {
                 label: t(`sessions.owner.${value}`, { count: sessions[value].length }),
               }))}
               value={owner}
-              onChange={setSelectedOwner}
+              onChange={(value) => router.setParams({ owner: value })}
             />
           )
         }
         onPress={openSummary}
       />
-      {gpxImport.sheet}
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card';
+import { LegalLinks } from '@/components/LegalLinks';
 import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
 import { SwitchRow } from '@/components/SwitchRow';
@@ -9,6 +10,7 @@ import { useAction } from '@/hooks/useAction';
 import { useServices } from '@/hooks/useServices';
 import { useSetting } from '@/hooks/useSetting';
 
+import { ArchiveCard } from './ArchiveCard';
 import { UnitsCard } from './UnitsCard';
 
 const THEME_OPTIONS = ['day', 'night', 'redNight', 'system'] as const;
@@ -51,6 +53,7 @@ export function SettingsScreen(): ReactElement {
           />
         )}
       </Card>
+      <ArchiveCard />
       <Card variant="list" icon="information-circle-outline" title={t('settings.about')}>
         <ListRow
           title={t('settings.phoneSettings.label')}
@@ -59,6 +62,7 @@ export function SettingsScreen(): ReactElement {
         />
         <ListRow title={t('settings.version')} subtitle={crashReporter.describeDevice()} />
       </Card>
+      <LegalLinks />
     </Screen>
   );
 }

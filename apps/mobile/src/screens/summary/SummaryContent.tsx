@@ -12,6 +12,7 @@ import type { Session } from '@/database/schema';
 import { useBoat } from '@/hooks/useBoats';
 import { useHasAnalysisFailed, useSessionReport } from '@/hooks/useSessionAnalysis';
 
+import { NotesCard } from '../notes/NotesCard';
 import { AnalysisFailureBanner } from './AnalysisFailureBanner';
 import { HeadToHeadButtons } from './HeadToHeadButtons';
 import { OverviewCard } from './OverviewCard';
@@ -71,6 +72,7 @@ export function SummaryContent({ session }: { session: Session }): ReactElement 
       {!isProcessed && !hasFailed && (
         <Banner tone="info" message={t('summary.status.reanalysing')} />
       )}
+      <NotesCard sessionId={session.id} />
     </ReportList>
   );
 }

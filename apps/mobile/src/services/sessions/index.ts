@@ -1,9 +1,9 @@
 import type { ServiceContext } from '../context';
 import { createAnalyzer, type Analyzer } from './analyzer';
-import { createGpxTransfer, type GpxTransfer } from './gpxTransfer';
 import { createNotesService, type NotesService } from './notesService';
 import { launchProcessor, type Processor } from './processor';
 import { launchPurge } from './purge';
+import { createSessionExporter, type SessionExporter } from './sessionExport';
 import { createSessionLibrary, type SessionLibrary } from './sessionLibrary';
 
 export interface SessionServices {
@@ -11,11 +11,11 @@ export interface SessionServices {
   processor: Processor;
   library: SessionLibrary;
   notes: NotesService;
-  gpx: GpxTransfer;
+  exporter: SessionExporter;
 }
 
 export function launchSessionServices(
-  context: Pick<ServiceContext, 'ports' | 'repositories' | 'databaseStore'>,
+  context: Pick<ServiceContext, 'ports' | 'repositories' | 'databaseStore' | 'i18n'>,
 ): SessionServices {
   launchPurge(context);
   const analyzer = createAnalyzer(context.repositories);
@@ -24,6 +24,6 @@ export function launchSessionServices(
     processor: launchProcessor({ ...context, analyzer }),
     library: createSessionLibrary(context),
     notes: createNotesService(context),
-    gpx: createGpxTransfer(context),
+    exporter: createSessionExporter(context),
   };
 }

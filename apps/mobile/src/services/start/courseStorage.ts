@@ -1,4 +1,4 @@
-import type { CourseInput } from '@luffline/core';
+import type { CourseInput, SessionDetails } from '@luffline/core';
 
 import type { Repositories } from '@/database/repositories';
 
@@ -33,7 +33,7 @@ export function loadCourseInput(
 export function saveCourseInput(
   { ports: { ids }, repositories }: Pick<ServiceContext, 'ports' | 'repositories'>,
   sessionId: string,
-  input: CourseInput,
+  input: Partial<Pick<SessionDetails, keyof CourseInput>>,
 ): void {
   const { dismissedRaces, markCorrections, periodCorrections, races } = repositories;
   const createKey = (): { id: string; sessionId: string } => ({ id: ids.createId(), sessionId });

@@ -11,6 +11,7 @@ import { useAction } from '@/hooks/useAction';
 import { useIsPro } from '@/hooks/usePro';
 import { useServices } from '@/hooks/useServices';
 import { useSessionReport } from '@/hooks/useSessionAnalysis';
+import type { ExportFormat } from '@/services/sessions/sessionExport';
 import { useTheme } from '@/theme';
 
 import { openWindEntry } from '../../navigation';
@@ -24,17 +25,30 @@ interface ActionMenuProps {
   onClose(): void;
 }
 
-export function ActionMenu({ session, onOpenForm, onClose }: ActionMenuProps): ReactElement {
+/** The sheet stays open: iOS cannot present the share dialog from a modal that is closing. */
+function ExportRow({ session, format }: { session: Session; format: ExportFormat }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { gpx } = useServices().sessions;
+  const { exporter } = useServices().sessions;
+  const exportAction = useAction(() => exporter.exportSession(session, format));
+  return (
+    <ListRow
+      icon="share-outline"
+      title={t(`sessions.export.${format}.label`)}
+      subtitle={t(`sessions.export.${format}.hint`)}
+      trailing={exportAction.isPending && <ActivityIndicator color={colors.primary} />}
+      onPress={exportAction.run}
+    />
+  );
+}
+
+export function ActionMenu({ session, onOpenForm, onClose }: ActionMenuProps): ReactElement {
+  const { t } = useTranslation();
   const isPro = useIsPro();
   const report = useSessionReport(session);
   // Only a levelled phone records heel, and only a levelled phone records a compass heading.
   const hasCompass = session.headingSource === 'compass' || Boolean(report?.heelTrimSeries.length);
   const deleteAction = useSessionDeletion(session);
-  // The sheet stays open: iOS cannot present the share dialog from a modal that is closing.
-  const exportAction = useAction(() => gpx.exportSession(session));
 
   function closeAndNavigate(navigate: () => void): void {
     onClose();
@@ -79,12 +93,8 @@ export function ActionMenu({ session, onOpenForm, onClose }: ActionMenuProps): R
           trailing={!isPro && <Icon name="lock-closed-outline" />}
           onPress={() => closeAndNavigate(() => router.navigate(`/compare?first=${session.id}`))}
         />
-        <ListRow
-          icon="share-outline"
-          title={t('summary.actions.exportGpx')}
-          trailing={exportAction.isPending && <ActivityIndicator color={colors.primary} />}
-          onPress={exportAction.run}
-        />
+        <ExportRow session={session} format="gpx" />
+        <ExportRow session={session} format="csv" />
         <ListRow
           isDestructive
           icon="trash-outline"

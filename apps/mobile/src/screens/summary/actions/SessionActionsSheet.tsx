@@ -3,10 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BoatChooser } from '@/components/boats/BoatChooser';
-import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { TextField } from '@/components/forms/TextField';
 import { ListRow } from '@/components/ListRow';
+import { SessionNameForm } from '@/components/sessions/SessionNameForm';
 import { Sheet } from '@/components/Sheet';
 import type { Session } from '@/database/schema';
 import { useBoatForm } from '@/hooks/forms/useBoatForm';
@@ -28,7 +27,7 @@ const HEADING_SOURCES: HeadingSource[] = ['course', 'compass'];
 /** The menu of actions, which the form of a chosen action replaces. */
 export function SessionActionsSheet({ session, onClose }: SessionActionsSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { boats, repositories, sessions } = useServices();
+  const { boats, sessions } = useServices();
   const [form, setForm] = useState<ActionForm | null>(null);
   const nameForm = useSessionNameForm(session.name);
   const newBoatForm = useBoatForm();
@@ -37,10 +36,9 @@ export function SessionActionsSheet({ session, onClose }: SessionActionsSheetPro
     sessions.library.updateSession(session.id, edit);
     onClose();
   });
-  const submitName = (): Promise<void> => nameForm.handleSubmit(saveAction.run)();
 
   const moveAction = useAction((boatId: string) => {
-    repositories.sessions.updateSession(session.id, { boatId });
+    boats.moveSession(session.id, boatId);
     onClose();
   });
 
@@ -54,17 +52,7 @@ export function SessionActionsSheet({ session, onClose }: SessionActionsSheetPro
     >
       {form === null && <ActionMenu session={session} onOpenForm={setForm} onClose={onClose} />}
       {form === 'rename' && (
-        <>
-          <TextField
-            autoFocus
-            selectTextOnFocus
-            control={nameForm.control}
-            name="name"
-            label={t('summary.actions.name')}
-            onSubmitEditing={submitName}
-          />
-          <Button label={t('common.save')} onPress={submitName} />
-        </>
+        <SessionNameForm form={nameForm} onSubmit={(name) => saveAction.run({ name })} />
       )}
       {form === 'changeBoat' && (
         <BoatChooser

@@ -1,0 +1,50 @@
+import {
+  calculateDistanceM,
+  findTimeInterval,
+  interpolatePosition,
+  interpolateValue,
+  type Position,
+  type TrackPoint,
+} from '@luffline/core';
+
+export type TrackRelation = 'unrelated' | 'sameSail' | 'differentBoats';
+
+const SAMPLE_COUNT = 40;
+/** Two receivers on one boat differ by their errors and its length. */
+const MAX_SAME_BOAT_DISTANCE_M = 25;
+/** Rivals are that close at the dock, the start and the marks, but not for most of a sail. */
+const MIN_SAME_BOAT_FRACTION = 0.75;
+const MAX_INTERPOLATED_INTERVAL_MS = 90_000;
+
+function findPosition(points: TrackPoint[], t: number): Position | null {
+  const { from, to, fraction } = findTimeInterval(points, t);
+  return to.t - from.t > MAX_INTERPOLATED_INTERVAL_MS
+    ? null
+    : interpolatePosition(from, to, fraction);
+}
+
+function getDurationMs(points: TrackPoint[]): number {
+  return points[points.length - 1].t - points[0].t;
+}
+
+/** Compares the positions of two tracks at the times that they share. */
+export function compareTracks(first: TrackPoint[], second: TrackPoint[]): TrackRelation {
+  if (first.length === 0 || second.length === 0) return 'unrelated';
+  const startT = Math.max(first[0].t, second[0].t);
+  const endT = Math.min(first[first.length - 1].t, second[second.length - 1].t);
+  if (endT <= startT) return 'unrelated';
+
+  const distancesM = Array.from({ length: SAMPLE_COUNT }, (_, index) => {
+    const t = interpolateValue(startT, endT, (index + 0.5) / SAMPLE_COUNT);
+    const firstPosition = findPosition(first, t);
+    const secondPosition = findPosition(second, t);
+    return firstPosition && secondPosition && calculateDistanceM(firstPosition, secondPosition);
+  }).filter((distanceM) => distanceM !== null);
+  const closeCount = distancesM.filter((distanceM) => distanceM <= MAX_SAME_BOAT_DISTANCE_M).length;
+  if (closeCount < MIN_SAME_BOAT_FRACTION * distancesM.length) return 'differentBoats';
+
+  // Consecutive files from one logger can overlap by a few seconds.
+  const sharedMs = ((endT - startT) * distancesM.length) / SAMPLE_COUNT;
+  const shorterMs = Math.min(getDurationMs(first), getDurationMs(second));
+  return sharedMs >= shorterMs / 2 ? 'sameSail' : 'unrelated';
+}

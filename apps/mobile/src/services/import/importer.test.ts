@@ -1,0 +1,227 @@
+import { calculateDestination, DAY_MS, serializeGpx } from '@luffline/core';
+import { createMemoryFile, readSharedFile } from '@luffline/dev/standIns/files';
+
+import { buildFleetGpx, buildFleetTrack } from '@test/support/buildFleetGpx';
+import { buildTrack, START_T } from '@test/support/buildTrack';
+import { launchTestPhone } from '@test/support/launchTestPhone';
+import { seedBoat, seedSession } from '@test/support/seedPhone';
+
+import { loadSessionDetails } from '../sessions/sessionDetails';
+
+const OWN_TRACK = buildFleetTrack(0);
+const RIVAL_TRACK = buildFleetTrack(1);
+
+let phone;
+let importer;
+let repositories;
+
+beforeEach(async () => {
+  phone = await launchTestPhone();
+  ({ importer, repositories } = phone.services);
+  seedBoat(phone);
+});
+
+function createGpxFile(fileName, trackPoints, details = {}) {
+  return createMemoryFile(fileName, serializeGpx({ ...details, trackPoints }));
+}
+
+function createFleetFile(boatNames, offsetMs?) {
+  return createMemoryFile('Race 1.gpx', buildFleetGpx(boatNames, offsetMs));
+}
+
+async function importFiles(files, options?) {
+  await importer.addFiles(files, options);
+  return importer.saveSelection();
+}
+
+/** Returns the session count of each boat, by a name that has "(rival)" appended for a rival. */
+function countSessionsByBoat() {
+  return Object.fromEntries(
+    repositories.boats
+      .listBoats()
+      .map(({ id, name, isRival }) => [
+        isRival ? `${name} (rival)` : name,
+        repositories.sessions.listSessions(id).length,
+      ]),
+  );
+}
+
+describe('the default boat', () => {
+  test('is the active boat', async () => {
+    await importFiles([createGpxFile('race.gpx', OWN_TRACK)]);
+
+    expect(countSessionsByBoat()).toEqual({ Kestrel: 1 });
+  });
+
+  test('is a rival with the isRival option', async () => {
+    await importFiles([createGpxFile('Merlin.gpx', RIVAL_TRACK)], { isRival: true });
+
+    expect(countSessionsByBoat()).toEqual({ Kestrel: 0, 'Merlin (rival)': 1 });
+  });
+
+  test('is a rival when an own boat was elsewhere at the time', async () => {
+    await seedSession(phone, { boatId: seedBoat(phone, { name: 'Tern' }), trackPoints: OWN_TRACK });
+
+    await importFiles([createGpxFile('Merlin.gpx', RIVAL_TRACK)]);
+
+    expect(countSessionsByBoat()).toEqual({ Kestrel: 0, Tern: 1, 'Merlin (rival)': 1 });
+  });
+
+  test('is the active boat when only a rival was elsewhere at the time', async () => {
+    await importFiles([createGpxFile('Merlin.gpx', RIVAL_TRACK)], { isRival: true });
+    importer.discardImport();
+
+    await importFiles([createGpxFile('race.gpx', OWN_TRACK)]);
+
+    expect(countSessionsByBoat()).toEqual({ Kestrel: 1, 'Merlin (rival)': 1 });
+  });
+
+  test('is a rival for each of two concurrent files', async () => {
+    await importFiles([createGpxFile('a.gpx', OWN_TRACK), createGpxFile('a.gpx', RIVAL_TRACK)]);
+
+    expect(countSessionsByBoat()).toEqual({ Kestrel: 0, 'a (rival)': 1, 'a 2 (rival)': 1 });
+  });
+
+  test.each([
+    ['KESTREL', { Kestrel: 1 }],
+    ['Merlin', { Kestrel: 0, 'Merlin (rival)': 1 }],
+  ])('follows the name %s in an export', async (name, expectedCounts) => {
+    const boat = { name, className: null, hullType: 'dinghy' };
+
+    await importFiles([createGpxFile('race.gpx', OWN_TRACK, { boat })]);
+
+    expect(countSessionsByBoat()).toEqual(expectedCounts);
+  });
+});
+
+describe('a fleet file', () => {
+  test('gives the chosen boat to the sailor', async () => {
+    await importer.addFiles([createFleetFile(['Merlin', 'GBR 12'])]);
+    importer.chooseOwnBoat(importer.store.getState().candidates[1].boatKey);
+
+    await importer.saveSelection();
+
+    expect(countSessionsByBoat()).toEqual({ Kestrel: 1, 'Merlin (rival)': 1 });
+  });
+
+  test('reuses the boats that have its names', async () => {
+    seedBoat(phone, { name: 'Merlin', isRival: true });
+
+    await importFiles([createFleetFile(['merlin', 'kestrel'])]);
+
+    expect(countSessionsByBoat()).toEqual({ Kestrel: 1, 'Merlin (rival)': 1 });
+  });
+
+  test('shares its boats with the next race', async () => {
+    await importFiles([createFleetFile(['A', 'B']), createFleetFile(['B', 'A'], DAY_MS)]);
+
+    expect(countSessionsByBoat()).toEqual({ Kestrel: 0, 'A (rival)': 2, 'B (rival)': 2 });
+  });
+
+  test('excludes the sail that the sailor recorded', async () => {
+    await seedSession(phone, { trackPoints: OWN_TRACK.slice(20) });
+
+    await importFiles([createFleetFile(['GBR 12', 'Merlin'])]);
+
+    expect(countSessionsByBoat()).toEqual({ Kestrel: 1, 'Merlin (rival)': 1 });
+  });
+});
+
+describe('duplicates', () => {
+  const WATCH_TRACK = OWN_TRACK.map((point) => ({
+    ...point,
+    ...calculateDestination(point, 8, 90),
+  }));
+
+  test('a file that is chosen twice is stored once', async () => {
+    await importFiles([createGpxFile('a.gpx', OWN_TRACK), createGpxFile('b.gpx', OWN_TRACK)]);
+
+    expect(countSessionsByBoat()).toEqual({ Kestrel: 1 });
+  });
+
+  test('a selected track from a second device joins the same boat', async () => {
+    await seedSession(phone, { trackPoints: OWN_TRACK });
+    await importer.addFiles([createGpxFile('watch.gpx', WATCH_TRACK)]);
+    importer.selectCandidates([importer.store.getState().candidates[0].id], true);
+
+    await importer.saveSelection();
+
+    expect(countSessionsByBoat()).toEqual({ Kestrel: 2 });
+  });
+
+  test('consecutive files that overlap briefly are both stored', async () => {
+    await importFiles([
+      createGpxFile('a.gpx', OWN_TRACK.slice(0, 155)),
+      createGpxFile('b.gpx', OWN_TRACK.slice(150)),
+    ]);
+
+    expect(countSessionsByBoat()).toEqual({ Kestrel: 2 });
+  });
+
+  test('a deleted session is restored', async () => {
+    const sessionId = await seedSession(phone, { trackPoints: OWN_TRACK });
+    phone.services.sessions.library.deleteSession(sessionId);
+
+    await importFiles([createGpxFile('race.gpx', OWN_TRACK)]);
+
+    expect(repositories.sessions.listSessions()).toMatchObject([{ id: sessionId }]);
+  });
+});
+
+test.each([
+  ['Day 2.gpx.gz', 'Day 2'],
+  [`${'x'.repeat(79)}🌊.gpx`, 'x'.repeat(79)],
+  ['', expect.stringMatching(/day .* sail$/)],
+])('names an unnamed track after the file %j', async (fileName, expectedName) => {
+  await importFiles([createGpxFile(fileName, OWN_TRACK)]);
+
+  expect(repositories.sessions.listSessions()).toMatchObject([{ name: expectedName }]);
+});
+
+test('a discarded file adds no candidate to the next import', async () => {
+  const longFile = createGpxFile('long.gpx', buildTrack([{ durationS: 7200, headingDeg: 45 }]));
+  const unsubscribe = importer.store.subscribe(({ readFraction }) => {
+    if (readFraction === 0) return;
+    unsubscribe();
+    importer.discardImport();
+    void importer.addFiles([createGpxFile('next.gpx', OWN_TRACK)]);
+  });
+
+  await importer.addFiles([longFile]);
+
+  expect(importer.store.getState().candidates).toMatchObject([{ name: 'next' }]);
+});
+
+test.each(['gpx', 'csv'])('a %s export arrives whole on another phone', async (format) => {
+  const range = { startT: START_T + 200_000, endT: START_T + 250_000 };
+  const pin = { lat: 50.6, lon: -2.401 };
+  const line = { pin, boatEnd: { lat: 50.6, lon: -2.399 }, isDownwindStart: false };
+  const details = {
+    name: 'Race "1", <final>',
+    boat: { name: 'Merlin', className: 'Snipe', hullType: 'dinghy' },
+    notes: { result: '=3rd', notes: 'Left paid\n]]> & more', rigSettings: 'Rake 6720' },
+    windRecords: [{ t: START_T, twdDeg: 315, twsKn: 12, source: 'manual' }],
+    races: [{ gunT: START_T + 60_000, finishT: START_T + 180_000, sequenceStartT: null, line }],
+    startLines: [{ ...line, t: START_T + 60_000 }],
+    dismissedRaces: [range],
+    markCorrections: [{ kind: 'added', t: START_T + 120_000, positions: [pin] }],
+    periodCorrections: [{ ...range, isSailing: false }],
+  };
+  const [sessionId] = await importFiles([createGpxFile('race.gpx', OWN_TRACK, details)]);
+  await phone.services.sessions.exporter.exportSession(
+    repositories.sessions.findSession(sessionId),
+    format,
+  );
+  const { services } = await launchTestPhone();
+
+  await services.importer.addFiles([
+    createMemoryFile('', readSharedFile(phone.standIns.files.sharedFiles[0])),
+  ]);
+  await services.importer.saveSelection();
+
+  const [session] = services.repositories.sessions.listSessions();
+  expect(loadSessionDetails(services.repositories, session)).toMatchObject(details);
+  expect(services.repositories.tracks.listPoints(session.id)).toEqual(
+    repositories.tracks.listPoints(sessionId),
+  );
+});

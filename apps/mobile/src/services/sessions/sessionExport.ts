@@ -1,0 +1,70 @@
+import {
+  decodeTrackChunk,
+  serializeCsvInPieces,
+  serializeGpxInPieces,
+  type Position,
+  type TrackPoint,
+} from '@luffline/core';
+
+import type { Session } from '@/database/schema';
+
+import type { ServiceContext } from '../context';
+import { createFileName } from '../createFileName';
+import { loadSessionDetails } from './sessionDetails';
+
+/** Each key is also the file's extension. */
+const EXPORT_FORMATS = {
+  gpx: { mimeType: 'application/gpx+xml', serialize: serializeGpxInPieces },
+  csv: { mimeType: 'text/csv', serialize: serializeCsvInPieces },
+};
+
+export type ExportFormat = keyof typeof EXPORT_FORMATS;
+
+export interface SessionExporter {
+  /** Shares the whole session as one file, with one chunk of its track in memory at a time. */
+  exportSession(session: Session, format: ExportFormat): Promise<void>;
+}
+
+export function createSessionExporter({
+  ports: { files },
+  repositories,
+  i18n: { t },
+}: Pick<ServiceContext, 'ports' | 'repositories' | 'i18n'>): SessionExporter {
+  function* readTrackChunks(sessionId: string): Generator<TrackPoint[]> {
+    for (const chunk of repositories.tracks.listChunks(sessionId)) yield decodeTrackChunk(chunk);
+  }
+
+  /** The lines and marks, in the form that other programs draw. */
+  function listWaypoints(sessionId: string): (Position & { name: string })[] {
+    const races = repositories.analyses.findReport(sessionId)?.races ?? [];
+    return races.flatMap(({ number: race, line, marks }) => [
+      ...(line
+        ? [
+            { ...line.pin, name: t('sessions.waypoints.pin', { race }) },
+            { ...line.boatEnd, name: t('sessions.waypoints.boatEnd', { race }) },
+          ]
+        : []),
+      ...marks.flatMap(({ number: mark, positions }) =>
+        positions.map((position) => ({
+          ...position,
+          name: t('sessions.waypoints.mark', { race, mark }),
+        })),
+      ),
+    ]);
+  }
+
+  return {
+    exportSession(session, format) {
+      const { mimeType, serialize } = EXPORT_FORMATS[format];
+      return files.shareFile({
+        name: createFileName(session.name, format),
+        mimeType,
+        parts: serialize({
+          ...loadSessionDetails(repositories, session),
+          waypoints: listWaypoints(session.id),
+          trackChunks: readTrackChunks(session.id),
+        }),
+      });
+    },
+  };
+}

@@ -1,0 +1,99 @@
+import type {
+  ImportAnswers,
+  ImportQuestion,
+  ParsedTrackFile,
+  SessionDetails,
+  TrackChannel,
+  TrackChunk,
+  TrackPoint,
+} from '@luffline/core';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { Boat, Session } from '@/database/schema';
+import type { PickedFile } from '@/ports/files';
+
+export type FileOutcome =
+  | { status: 'queued' | 'archive' }
+  | { status: 'read'; report: Omit<ParsedTrackFile, 'tracks'> }
+  | { status: 'question'; question: ImportQuestion }
+  | { status: 'failed'; error: unknown };
+
+export interface ImportFile {
+  id: string;
+  file: PickedFile;
+  answers: ImportAnswers;
+  outcome: FileOutcome;
+}
+
+/** A stored boat or, with a null `id`, one that the import creates. */
+export interface BoatChoice extends Pick<Boat, 'name' | 'className' | 'hullType' | 'isRival'> {
+  id: string | null;
+}
+
+export interface Duplicate {
+  /** False for the same boat at the same time, from another device or in another format. */
+  isIdentical: boolean;
+  name: string;
+  /** Null when the other copy is an earlier candidate. */
+  session: Session | null;
+}
+
+/** A track that has been read, and can be stored as a session. */
+export interface ImportCandidate {
+  id: string;
+  name: string;
+  startedAt: number;
+  endedAt: number;
+  /** The encoded track, which takes a fraction of the memory of its points. */
+  chunks: TrackChunk[];
+  fingerprint: string;
+  /** A point every few seconds. */
+  outline: TrackPoint[];
+  channels: TrackChannel[];
+  details: SessionDetails;
+  /** Equal for the candidates that one boat sailed. */
+  boatKey: string;
+  /** The boat's name, when the file gives one. */
+  boatName: string | null;
+  fileStem: string;
+  /** The stored boats that were somewhere else at the time. */
+  concurrentBoatIds: string[];
+  /** Whether another candidate was somewhere else at the time. */
+  isInFleet: boolean;
+  duplicate: Duplicate | null;
+  isSelected: boolean;
+}
+
+export interface ImportOptions {
+  /** Makes every boat a rival's by default. */
+  isRival?: boolean;
+  /** Replaces the navigation to the imported sessions. */
+  onImported?(sessionIds: string[]): void;
+}
+
+export interface ImportState {
+  options: ImportOptions;
+  files: ImportFile[];
+  /** Progress through the first queued file. */
+  readFraction: number;
+  candidates: ImportCandidate[];
+  /** The `boatKey` of the sailor's boat in a fleet. Null for none, and undefined until they say. */
+  ownBoatKey: string | null | undefined;
+  /** The sailor's choices, by `boatKey`. */
+  boatChoices: Record<string, BoatChoice | undefined>;
+  hasEdits: boolean;
+}
+
+export type ImportStore = StoreApi<ImportState>;
+
+export function createImportStore(): ImportStore {
+  return createStore<ImportState>(() => ({
+    options: {},
+    files: [],
+    readFraction: 0,
+    candidates: [],
+    ownBoatKey: undefined,
+    boatChoices: {},
+    hasEdits: false,
+  }));
+}
