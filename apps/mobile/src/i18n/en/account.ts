@@ -68,7 +68,7 @@ export const account = {
         '{{email}} already had an account. Its password has been changed to this one, and its other devices are signed out.',
     },
   },
-  changePassword: { title: 'Change password', complete: 'Your password has been changed.' },
+  changePassword: { title: 'Change password' },
   plan: {
     title: 'Subscription',
     free: 'Free',

@@ -5,7 +5,6 @@ import { Card } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { Sheet } from '@/components/Sheet';
 import { useIsAuthenticated } from '@/hooks/useAccount';
-import { useToast } from '@/hooks/useToast';
 
 import { DeleteAccountSheet } from './DeleteAccountSheet';
 import { SignInFlow } from './signIn/SignInFlow';
@@ -14,14 +13,8 @@ import { SignOutSheet } from './SignOutSheet';
 export function AccountActions({ email }: { email: string }): ReactElement {
   const { t } = useTranslation();
   const isAuthenticated = useIsAuthenticated();
-  const showToast = useToast();
   const [activeSheet, setActiveSheet] = useState<'password' | 'signOut' | 'deletion' | null>(null);
   const closeSheet = (): void => setActiveSheet(null);
-
-  function confirmPasswordChange(): void {
-    closeSheet();
-    showToast({ message: t('account.changePassword.complete') });
-  }
 
   // A 401 opens the sign-in screen, which the sheet would cover.
   if (activeSheet === 'deletion' && !isAuthenticated) closeSheet();
@@ -50,7 +43,7 @@ export function AccountActions({ email }: { email: string }): ReactElement {
       </Card>
       {activeSheet === 'password' && (
         <Sheet title={t('account.changePassword.title')} onClose={closeSheet}>
-          <SignInFlow mode="reset" onComplete={confirmPasswordChange} />
+          <SignInFlow mode="reset" onComplete={closeSheet} />
         </Sheet>
       )}
       {activeSheet === 'signOut' && <SignOutSheet onClose={closeSheet} />}

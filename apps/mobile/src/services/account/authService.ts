@@ -16,6 +16,9 @@ import type { PurchaseService } from './purchaseService';
 import type { SyncService } from './sync/syncService';
 import type { RevokeToken } from './tokenRevoker';
 
+/** The server queues password hashing, so a request waits when a whole club signs up together. */
+const AUTH_TIMEOUT_MS = 60_000;
+
 export interface AuthService {
   /** Mails a code. `signIn` with the password and that code confirms the registration. */
   startRegistration(request: RegisterRequest): Promise<void>;
@@ -62,6 +65,7 @@ export function createAuthService({
       method: 'POST',
       path,
       body,
+      timeoutMs: AUTH_TIMEOUT_MS,
       responseSchema: loginResponseSchema,
     });
     if (login.accountId !== credentials.store.getState().account?.id) assertAccountIsNotRecording();
@@ -71,9 +75,15 @@ export function createAuthService({
   }
 
   return {
-    startRegistration: (body) => api.sendRequest({ method: 'POST', path: '/auth/register', body }),
+    startRegistration: (body) =>
+      api.sendRequest({ method: 'POST', path: '/auth/register', body, timeoutMs: AUTH_TIMEOUT_MS }),
     requestCode: (email) =>
-      api.sendRequest({ method: 'POST', path: '/auth/code', body: { email } }),
+      api.sendRequest({
+        method: 'POST',
+        path: '/auth/code',
+        body: { email },
+        timeoutMs: AUTH_TIMEOUT_MS,
+      }),
     signIn: (request) => requestLogin('/auth/login', request),
     setPassword: (request) => requestLogin('/auth/password', request),
 
