@@ -149,7 +149,7 @@ describe('time not sailing', () => {
 
     await renderApp(phone, url);
 
-    expect(await screen.findByText('5:00 not sailing is left out')).toBeOnTheScreen();
+    expect(await screen.findByText('Left out as not sailing: 5:00')).toBeOnTheScreen();
   });
 
   test('the editor leaves out a stretch', async () => {

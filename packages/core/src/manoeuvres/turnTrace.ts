@@ -1,4 +1,4 @@
-import { normalizeSignedDeg, RADIANS_PER_DEG } from '../geometry';
+import { normalizeDeg, RADIANS_PER_DEG } from '../geometry';
 import { calculateMeanHeadingDeg } from '../track/means';
 import type { Sample } from '../track/sample';
 import { findTimeInterval, sliceAround } from '../track/timeSeries';
@@ -9,7 +9,7 @@ import type { Manoeuvre, SpeedTracePoint } from './types';
 export interface TurnTracePoint extends SpeedTracePoint {
   /** Positive towards the wind in a tack, and away from it in a gybe. */
   vmgKn: number | null;
-  /** From the heading before the turn. Positive in the direction of the turn. */
+  /** From the heading before the turn, in [-90, 270). Positive in the direction of the turn. */
   turnedDeg: number | null;
 }
 
@@ -35,7 +35,7 @@ export function createTurnTrace(
       turnedDeg:
         headingDeg === null || entryHeadingDeg === null
           ? null
-          : turnSign * normalizeSignedDeg(headingDeg - entryHeadingDeg),
+          : normalizeDeg(turnSign * (headingDeg - entryHeadingDeg) + 90) - 90,
     };
   });
 }

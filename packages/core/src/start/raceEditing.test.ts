@@ -4,6 +4,7 @@ import { buildTrack, START_T } from '@test/support/buildTrack';
 import { calculateBearingDeg } from '../geometry';
 import {
   doRangesOverlap,
+  findDroppedT,
   findLongestFreeRange,
   listPassTimes,
   moveRangeBoundary,
@@ -49,7 +50,17 @@ test.each([
 test('lists one pass of a position for each lap, nearest first', () => {
   const track = buildTrack(TWO_LAPS);
 
-  expect(listPassTimes(track, track[660]).map((t) => (t - START_T) / 1000)).toEqual([660, 152]);
+  expect(
+    listPassTimes(track, { position: track[660], radiusM: 50 }).map((t) => (t - START_T) / 1000),
+  ).toEqual([660, 152]);
+});
+
+test('a dragged point stays on its lap when another lap passes nearer', () => {
+  const track = buildTrack(TWO_LAPS);
+
+  const droppedT = findDroppedT(track, { position: track[660], radiusM: 50 }, START_T + 100_000);
+
+  expect(droppedT).toBe(START_T + 152_000);
 });
 
 test.each([

@@ -11,9 +11,14 @@ import { findTimeInterval, splitRuns } from '../track/timeSeries';
 import type { TimedPosition, TimeRange } from '../track/types';
 import type { StartLine } from './types';
 
+/** A position that the sailor touched on a map. */
+export interface TouchedPosition {
+  position: Position;
+  /** The ground that the fingertip covered, at the map's zoom. */
+  radiusM: number;
+}
+
 const MIN_RANGE_DURATION_MS = 10_000;
-/** About the width of a fingertip on a map of a whole race. */
-const PASS_TOLERANCE_M = 50;
 const SUGGESTED_LINE_LENGTH_M = 150;
 /** Further from the wind than a boat sails on a beat or a close reach. */
 const MIN_DOWNWIND_START_TWA_DEG = 100;
@@ -54,23 +59,37 @@ export function doRangesOverlap(first: TimeRange, second: TimeRange): boolean {
   return first.startT < second.endT && second.startT < first.endT;
 }
 
-/**
- * Returns the time of closest approach on each pass of `position`, nearest pass first. `track` must
- * not be empty.
- */
-export function listPassTimes(track: TimedPosition[], position: Position): number[] {
+/** Returns the time of closest approach on each pass under the fingertip, nearest pass first. */
+export function listPassTimes(
+  track: TimedPosition[],
+  { position, radiusM }: TouchedPosition,
+): number[] {
   const offsets = track.map((point) => ({
     t: point.t,
     distanceM: calculateDistanceM(position, point),
   }));
   const getDistanceM = ({ distanceM }: { distanceM: number }): number => distanceM;
-  const maxDistanceM = findMinBy(offsets, getDistanceM).distanceM + PASS_TOLERANCE_M;
-  const isNear = ({ distanceM }: { distanceM: number }): boolean => distanceM <= maxDistanceM;
+  const isNear = ({ distanceM }: { distanceM: number }): boolean => distanceM <= radiusM;
   return splitRuns(offsets, (previous, next) => isNear(previous) !== isNear(next))
     .filter((run) => isNear(run[0]))
     .map((run) => findMinBy(run, getDistanceM))
     .sort((first, second) => first.distanceM - second.distanceM)
     .map(({ t }) => t);
+}
+
+/**
+ * Returns the time of the pass that is closest in time to `previousT`, so that a dragged point stays
+ * on its lap. Without a pass, it returns that of the nearest point. `track` must not be empty.
+ */
+export function findDroppedT(
+  track: TimedPosition[],
+  touch: TouchedPosition,
+  previousT: number,
+): number {
+  const passTimes = listPassTimes(track, touch);
+  return passTimes.length > 0
+    ? findMinBy(passTimes, (t) => Math.abs(t - previousT))
+    : findMinBy(track, (point) => calculateDistanceM(touch.position, point)).t;
 }
 
 /**

@@ -9,6 +9,7 @@ import { createStylesHook, spacing, useTheme } from '@/theme';
 
 import { LineChart } from '../charts/LineChart';
 import type { ChartData } from '../charts/types';
+import type { RaceLayers } from '../track/raceLayers';
 import { TrackView } from '../track/TrackView';
 import type { BoatMarker, DrawnTrack } from '../track/types';
 import { ReplayControls } from './ReplayControls';
@@ -19,6 +20,7 @@ interface ReplayViewProps {
   mapDescription: string;
   /** Indexed like the replay's tracks. A boat takes the colour of its track. */
   tracks: DrawnTrack[];
+  raceLayers?: RaceLayers;
   scrubberData: ChartData;
   /** `isCompact` asks for a single row of instruments. */
   renderInstruments(frame: ReplayFrame, isCompact: boolean): ReactNode;
@@ -51,6 +53,7 @@ export function ReplayView(props: ReplayViewProps): ReactElement {
         contentContainerStyle={styles.content}
       >
         <TrackView
+          {...props.raceLayers}
           tracks={tracks}
           description={mapDescription}
           boats={boats}

@@ -12,6 +12,7 @@ import { createStylesHook, MONOSPACE_CHARACTER_WIDTH, touchTargets, typography }
 
 import { Text } from '../Text';
 import type { Adjustment } from './adjustment';
+import { TAP_RADIUS } from './markerLayout';
 import type { MapHandle, Point } from './types';
 import type { Viewport } from './viewport';
 
@@ -41,7 +42,8 @@ export function DragHandle({
   useLayoutEffect(() => projectedPoint.set({ x, y }), [projectedPoint, x, y, dropCount]);
 
   function handleDrop(point: Point): void {
-    onDrop(projection.unproject(point));
+    const radiusM = TAP_RADIUS / (scale * liveAdjustment.get().zoom);
+    onDrop({ position: projection.unproject(point), radiusM });
     setDropCount(dropCount + 1);
   }
 

@@ -25,13 +25,17 @@ function Compass({ upBearingDeg }: { upBearingDeg: number }): ReactElement {
   const { colors } = useTheme();
   return (
     <Svg width={32} height={32} viewBox="-16 -16 32 32">
-      <Path d="M0 -15L5 -8H-5z" fill={colors.primary} transform={`rotate(${-upBearingDeg})`} />
+      <Path
+        d="M0 -16L4 -7L0 -9L-4 -7z"
+        fill={colors.primary}
+        transform={`rotate(${-upBearingDeg})`}
+      />
       <SvgLabel
         text={t('charts.track.north')}
         x={0}
         y={0}
         textAnchor="middle"
-        fontSize={13}
+        fontSize={12}
         fontWeight="700"
         color={colors.primary}
       />

@@ -57,7 +57,8 @@ export const TrackDrawing = memo(function TrackDrawing(props: TrackDrawingProps)
               {!highlightedRange && (
                 <FinishSymbol {...projectToScreen(viewport, vertices[vertices.length - 1])} />
               )}
-              <StartSymbol {...projectToScreen(viewport, vertices[0])} />
+              {/* The symbol would cover a start line. */}
+              {!props.course?.line && <StartSymbol {...projectToScreen(viewport, vertices[0])} />}
             </Fragment>
           ))}
         {props.course && <CourseSymbols course={props.course} viewport={viewport} />}

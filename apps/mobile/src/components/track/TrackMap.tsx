@@ -1,4 +1,4 @@
-import { sliceByTime, type Manoeuvre, type Position } from '@luffline/core';
+import { sliceByTime, type Manoeuvre, type Position, type TouchedPosition } from '@luffline/core';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -11,7 +11,7 @@ import { BoatSymbol } from './BoatSymbol';
 import { createColorScale } from './colorScale';
 import { DragHandle } from './DragHandle';
 import { MapButtons } from './MapButtons';
-import { findTappedMarker, layOutMarkers } from './markerLayout';
+import { findTappedMarker, layOutMarkers, TAP_RADIUS } from './markerLayout';
 import { ScaleBar } from './ScaleBar';
 import { TrackBackground } from './TrackBackground';
 import { TrackDrawing } from './TrackDrawing';
@@ -45,7 +45,7 @@ export interface TrackMapProps extends TrackLayers {
   isFlexible?: boolean;
   onManoeuvrePress?(manoeuvre: Manoeuvre): void;
   /** Called for a tap that is not on a manoeuvre. */
-  onPositionPress?(position: Position): void;
+  onPositionPress?(touch: TouchedPosition): void;
 }
 
 interface FullScreenProps {
@@ -108,8 +108,9 @@ export function TrackMap({
   const handleTap = useCallback(
     (point: Point) => {
       const marker = findTappedMarker(markers, point);
+      const position = unprojectFromScreen(viewport, point);
       if (marker) onManoeuvrePress?.(marker.manoeuvre);
-      else onPositionPress?.(unprojectFromScreen(viewport, point));
+      else onPositionPress?.({ position, radiusM: TAP_RADIUS / viewport.scale });
     },
     [markers, viewport, onManoeuvrePress, onPositionPress],
   );

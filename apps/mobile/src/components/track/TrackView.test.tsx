@@ -199,7 +199,7 @@ test('a tap on the water reports its position', async () => {
 
   await fireGesture('track-tap', TRACK_MIDDLE);
 
-  expect(onPositionPress.mock.calls[0][0].lon).toBeCloseTo(0.008983, 6);
+  expect(onPositionPress.mock.calls[0][0].position.lon).toBeCloseTo(0.008983, 6);
 });
 
 test('a handle that is dragged by half of the track is dropped at its middle', async () => {
@@ -208,7 +208,7 @@ test('a handle that is dragged by half of the track is dropped at its middle', a
 
   await fireGesture('map-handle-Mark 1', { translationX: 0 }, { translationX: 339 });
 
-  expect(onDrop.mock.calls[0][0].lon).toBeCloseTo(0.008983, 6);
+  expect(onDrop.mock.calls[0][0].position.lon).toBeCloseTo(0.008983, 6);
 });
 
 test.each(['track-pan', 'track-pinch', 'map-handle-Pin'])(

@@ -21,7 +21,7 @@ const MAX_LABEL_COUNT = 40;
 export const LABEL_RADIUS = 8;
 const MIN_LABEL_DISTANCE = 24;
 const DOT_CELL_SIZE = 14;
-const TAP_RADIUS = 22;
+export const TAP_RADIUS = 22;
 
 function calculateScreenDistance(first: Point, second: Point): number {
   return Math.hypot(first.x - second.x, first.y - second.y);

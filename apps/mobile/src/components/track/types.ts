@@ -1,4 +1,11 @@
-import type { LineEnds, Manoeuvre, Position, TimeRange, TrackVertex } from '@luffline/core';
+import type {
+  LineEnds,
+  Manoeuvre,
+  Position,
+  TimeRange,
+  TouchedPosition,
+  TrackVertex,
+} from '@luffline/core';
 
 /** `x` increases to the right and `y` downwards. */
 export interface Point {
@@ -55,7 +62,7 @@ export interface MapHandle {
   /** The text on the handle: a number or one short word. */
   label: string;
   position: Position;
-  onDrop(position: Position): void;
+  onDrop(touch: TouchedPosition): void;
 }
 
 export interface BoatMarker {

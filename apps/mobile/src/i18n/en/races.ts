@@ -79,7 +79,7 @@ export const races = {
     title: 'Time not sailing',
     explanation:
       'Time moored, ashore, towed or under engine is grey on the map. It is left out of your totals, manoeuvres, polars and progress.',
-    total: '{{duration}} not sailing is left out',
+    total: 'Left out as not sailing: {{duration}}',
     leaveOut: 'Leave out {{start}} to {{end}}',
     reason: {
       stationary: 'Moored or ashore',

@@ -46,7 +46,10 @@ export function TurnCharts({ manoeuvre, bestManoeuvre, samples }: TurnChartsProp
     const series = { label: t(`charts.turn.${type}.current`), points: listPoints(trace, field) };
     if (bestTrace.length === 0) return [series];
     const points = listPoints(bestTrace, field);
-    return [series, { label: t(`charts.turn.${type}.best`), points, isDashed: true }];
+    return [
+      series,
+      { label: t(`charts.turn.${type}.best`), points, color: colors.warning, isDashed: true },
+    ];
   }
 
   const xAxis: ChartAxis = {

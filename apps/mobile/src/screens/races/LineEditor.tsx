@@ -1,4 +1,5 @@
 import {
+  calculateDistanceM,
   findNearestByTime,
   sliceAround,
   suggestStartLine,
@@ -13,6 +14,7 @@ import { Card } from '@/components/Card';
 import { SwitchRow } from '@/components/SwitchRow';
 import { Text } from '@/components/Text';
 import type { MapHandle } from '@/components/track/types';
+import { MIN_LINE_LENGTH_M } from '@/services/start/lineService';
 import { useTheme } from '@/theme';
 import { LineBiasCells } from '@/widgets/LineBiasCells';
 
@@ -52,7 +54,11 @@ export function LineEditor({
         name: t(`races.line.${end}`),
         label: t(`races.line.${end}`),
         position: line[end],
-        onDrop: (position) => onChange({ ...line, [end]: position }),
+        onDrop({ position }) {
+          const movedLine = { ...line, [end]: position };
+          const lengthM = calculateDistanceM(movedLine.pin, movedLine.boatEnd);
+          if (lengthM >= MIN_LINE_LENGTH_M) onChange(movedLine);
+        },
       }))
     : [];
 

@@ -1,11 +1,12 @@
 import {
   addMark,
+  groupBuoys,
   moveMark,
   removeMark,
   resolveMarks,
   sliceByTime,
+  type Buoy,
   type MarkCorrection,
-  type Position,
   type SessionAnalysis,
   type TimeRange,
 } from '@luffline/core';
@@ -33,6 +34,11 @@ interface MarksEditorProps {
 /** Fixed, because a map that resized with the list would lose its zoom at each added mark. */
 const MAP_HEIGHT = 380;
 
+/** The two sides of gate 4 are 4a and 4b. */
+function formatBuoyLabel({ mark, buoyIndex }: Buoy): string {
+  return `${mark.number}${mark.positions.length > 1 ? 'ab'[buoyIndex] : ''}`;
+}
+
 export function MarksEditor({
   analysis: { report, samples },
   range,
@@ -53,20 +59,21 @@ export function MarksEditor({
   if (track.length === 0) return <Text color="secondaryText">{t('races.marks.noTrack')}</Text>;
 
   const state = { track, marks, corrections, createId: ids.createId };
-  const handles = marks.flatMap((mark) =>
-    mark.positions.map((position, index): MapHandle => {
-      const label =
-        mark.positions.length === 1 ? String(mark.number) : `${mark.number}${'ab'[index]}`;
-      const moveBuoy = (to: Position): Position[] =>
-        mark.positions.map((other) => (other === position ? to : other));
-      return {
-        name: t('races.marks.name', { number: label }),
-        label,
-        position,
-        onDrop: (to) => onChange(moveMark(state, mark, moveBuoy(to))),
-      };
-    }),
-  );
+  const handles = groupBuoys(marks).map((buoys): MapHandle => {
+    const label = buoys.map(formatBuoyLabel).join(',');
+    return {
+      name: t('races.marks.name', { number: label }),
+      label,
+      position: buoys[0].position,
+      onDrop(touch) {
+        let movedCorrections = corrections;
+        for (const buoy of buoys) {
+          movedCorrections = moveMark({ ...state, corrections: movedCorrections }, buoy, touch);
+        }
+        onChange(movedCorrections);
+      },
+    };
+  });
 
   return (
     <>
@@ -79,7 +86,7 @@ export function MarksEditor({
         wind={report.wind}
         hasEndSymbols
         handles={handles}
-        onPositionPress={(position) => onChange(addMark(state, position))}
+        onPositionPress={(touch) => onChange(addMark(state, touch))}
       />
       {marks.length > 0 && (
         <Card variant="list">

@@ -1,8 +1,7 @@
 import {
-  findMinBy,
+  findDroppedT,
   findTimeInterval,
   getTrackRange,
-  listPassTimes,
   moveRangeBoundary,
   type SessionAnalysis,
   type TimeRange,
@@ -63,13 +62,7 @@ export function TimeRangePicker({
     name: t(`races.range.${subject}.${boundary}`),
     label: t(`races.range.${subject}.${boundary}`),
     position: findTimeInterval(samples, range[boundary]).to,
-    onDrop(position) {
-      const passTimes = listPassTimes(samples, position);
-      moveBoundary(
-        boundary,
-        findMinBy(passTimes, (passT) => Math.abs(passT - range[boundary])),
-      );
-    },
+    onDrop: (touch) => moveBoundary(boundary, findDroppedT(samples, touch, range[boundary])),
   }));
 
   return (

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Grid } from '@/components/Grid';
 import { createSpeedChartData } from '@/components/replay/createSpeedChartData';
 import { ReplayView } from '@/components/replay/ReplayView';
+import { selectRaceLayers } from '@/components/track/raceLayers';
 import { useTheme } from '@/theme';
 import { MetricCell } from '@/widgets/MetricCell';
 
@@ -59,6 +60,7 @@ export function SessionReplay({ replay, report }: SessionReplayProps): ReactElem
       replay={replay}
       mapDescription={t('replay.mapDescription')}
       tracks={tracks}
+      raceLayers={selectRaceLayers(report)}
       scrubberData={scrubberData}
       renderInstruments={renderInstruments}
     />

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/Card';
+import { selectRaceLayers } from '@/components/track/raceLayers';
 import { TrackView } from '@/components/track/TrackView';
 import { useUnits } from '@/hooks/useUnits';
 import { createStylesHook, spacing } from '@/theme';
@@ -56,7 +57,7 @@ export function OverviewCard({
   const units = useUnits();
   const styles = useStyles();
   const { tab } = useLocalSearchParams<{ tab?: string }>();
-  const { vertices, totals, wind, manoeuvres, races, excludedPeriods } = report;
+  const { vertices, totals, wind, manoeuvres, excludedPeriods } = report;
   const tracks = useMemo(() => [{ vertices }], [vertices]);
   const focus = useMemo(
     () => (selectedLeg ? sliceByTime(vertices, selectedLeg) : undefined),
@@ -72,17 +73,12 @@ export function OverviewCard({
         })}
         tracks={tracks}
         wind={wind}
-        windUpDeg={races.length > 0 ? wind?.twdDeg : null}
-        course={
-          races.length === 1
-            ? races[0]
-            : races.find(({ number }) => number === selectedLeg?.raceNumber)
-        }
+        {...selectRaceLayers(report, selectedLeg?.raceNumber)}
         manoeuvres={manoeuvres}
         hasGrades={tab === 'manoeuvres'}
         highlightedRange={selectedLeg}
         focus={focus}
-        height={280}
+        height={320}
         onManoeuvrePress={(manoeuvre) => openManoeuvre(session.id, manoeuvre, race?.id)}
       />
       <View style={styles.metrics}>

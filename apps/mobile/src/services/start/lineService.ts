@@ -29,7 +29,7 @@ interface LineDependencies extends Pick<ServiceContext, 'ports' | 'repositories'
 
 /** A boat at 6 kn moves 9 m in this time. */
 const MAX_FIX_AGE_MS = 3000;
-const MIN_LINE_LENGTH_M = 10;
+export const MIN_LINE_LENGTH_M = 10;
 
 export function createLineService({
   ports: { audio, clock, crashReporter, haptics, ids },
