@@ -73,7 +73,7 @@ describe('after five wrong codes', () => {
   });
 });
 
-describe.each(['/sign-in?mode=register'])('the legal links of %s', (url) => {
+describe.each(['/sign-in?mode=register', '/settings'])('the legal links of %s', (url) => {
   beforeAll(() => {
     Object.assign(process.env, {
       EXPO_PUBLIC_TERMS_URL: 'https://luffline.test/terms',
