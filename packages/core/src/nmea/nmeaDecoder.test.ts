@@ -45,6 +45,10 @@ test('derives no wind direction from the course of a stopped boat', () => {
   expect(decodeSentences(['IIVTG,90,T,,M,0.2,N', 'IIVWT,40,L,10,N']).twdDeg).toBeNull();
 });
 
+test('derives no wind from a masthead unit that reads 0', () => {
+  expect(decodeSentences(['IIVTG,90,T,,M,6,N', 'WIMWV,0,R,0,N,A']).twdDeg).toBeNull();
+});
+
 test('uses the magnetic model where no variation is sent', () => {
   const { headingDeg } = decodeText(formatSentence('IIHDM,100,M'), SAN_FRANCISCO);
 

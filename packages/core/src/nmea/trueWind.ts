@@ -30,6 +30,8 @@ export function calculateTrueWind(
   motion: BoatMotion,
 ): Pick<TrackPoint, 'twdDeg' | 'twsKn'> {
   let { angleDeg, speedKn } = wind;
+  // A vane has no direction in a calm, and a disconnected one reads 0.
+  if (speedKn === 0) return { twdDeg: null, twsKn: null };
   if (wind.isApparent) {
     const boatSpeedKn = selectBoatSpeedKn(motion);
     if (speedKn === null || boatSpeedKn === null) return { twdDeg: null, twsKn: null };

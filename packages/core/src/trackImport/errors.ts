@@ -1,8 +1,8 @@
 import { CodedError, type ErrorParameters } from '../errors/CodedError';
 import type { ImportQuestion } from './types';
 
-/** Eleven days at 1 Hz. */
-export const MAX_FILE_POINT_COUNT = 1_000_000;
+/** Ten days at 1 Hz. */
+export const MAX_FILE_POINT_COUNT = 900_000;
 /** Holds the GPX export of `MAX_FILE_POINT_COUNT` points with every channel. */
 export const MAX_TRACK_FILE_BYTE_COUNT = 500_000_000;
 

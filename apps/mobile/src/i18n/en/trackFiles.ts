@@ -3,7 +3,8 @@ export const trackFiles = {
     tooLarge: 'That file holds over {{maxMegabytes}} MB. Export one day at a time and try again.',
     expandsTooFar:
       'That archive unpacks to far more than a track would. Pick the track file itself.',
-    tooManyPoints: 'That file has over a million points. Export one day at a time and try again.',
+    tooManyPoints:
+      'That file holds over 250 hours of sailing. Export fewer boats or days and try again.',
     tooManyTracks:
       'That file has over {{maxTrackCount}} tracks. Export fewer boats or days and try again.',
     empty: 'That file is empty. Export the track again.',

@@ -99,3 +99,9 @@ test('lists only the channels that have a value in range', () => {
 
   expect(tracks[0].channels).toEqual(['sogKn', 'cogDeg', 'stwKn']);
 });
+
+test('excludes instruments that read 0 throughout', () => {
+  const { tracks } = importPoints(TRACK, { accuracyM: null, stwKn: 0, twdDeg: 0, twsKn: 0 });
+
+  expect(tracks[0].channels).toEqual(['sogKn', 'cogDeg']);
+});

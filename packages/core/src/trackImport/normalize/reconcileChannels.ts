@@ -54,6 +54,18 @@ function discardInconsistentVelocities(points: TrackPoint[], intervals: MovingIn
   }
 }
 
+/** Some programs write 0 throughout for an instrument that is not connected. */
+function discardAbsentInstruments(points: TrackPoint[]): void {
+  const isAlwaysZero = (channel: 'stwKn' | 'twsKn'): boolean =>
+    getMiddleItem(points)[channel] === 0 && points.every((point) => !point[channel]);
+  if (isAlwaysZero('stwKn')) {
+    for (const point of points) point.stwKn = null;
+  }
+  if (isAlwaysZero('twsKn')) {
+    for (const point of points) Object.assign(point, { twdDeg: null, twsKn: null });
+  }
+}
+
 /** A log whose course is off its own positions by the local variation has magnetic directions. */
 function convertMagneticDirections(points: TrackPoint[], intervals: MovingInterval[]): void {
   const channel = points.some(({ cogDeg }) => cogDeg !== null) ? 'cogDeg' : 'headingDeg';
@@ -151,6 +163,7 @@ export function* reconcileChannels(
 ): Generator<void, HeadingSource> {
   const intervals = listMovingIntervals(points);
   yield;
+  discardAbsentInstruments(points);
   // Every other format defines its directions as true.
   if (format === 'csv') convertMagneticDirections(points, intervals);
   yield;

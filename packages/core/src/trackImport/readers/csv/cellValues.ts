@@ -2,8 +2,10 @@ import { parseNumber } from '../textValues';
 
 /** A spreadsheet marks a number as text with an apostrophe, or as the formula `="5.2"`. */
 const DECORATED_NUMBER = /^[\s'="]*([+−-]?[\d.,]+)[\s"]*(?:[°º\uFFFD]|deg|kn|kts?)?\s*$/i;
+/** The accounting formats `(5.2)` and `5.2-`. */
+const ACCOUNTING_NEGATIVE = /^\s*\(?([\d.,]+)[)-]\s*$/;
 const COORDINATE_PART = /\d+(?:[.,]\d+)?/g;
-const COORDINATE = /^[NSEW−-]?[\d\s.,:°º\uFFFD'"′″’”-]+[NSEW]?$/i;
+const COORDINATE = /^[NSEW−-]?(?:\d-(?=\d)|[\d\s.,:°º\uFFFD'"′″’”]){1,40}[NSEW]?$/i;
 /** `dddmm.mmm`, as in NMEA. */
 const PACKED_MINUTES = /^(\d{2,3})(\d\d[.,]\d+\s*[NSEW])$/i;
 
@@ -11,7 +13,7 @@ const PACKED_MINUTES = /^(\d{2,3})(\d\d[.,]\d+\s*[NSEW])$/i;
 export function parseCellNumber(text: string): number {
   const value = parseNumber(text);
   if (!Number.isNaN(value) || text === '') return value;
-  return parseNumber(DECORATED_NUMBER.exec(text)?.[1] ?? '');
+  return parseNumber(DECORATED_NUMBER.exec(text.replace(ACCOUNTING_NEGATIVE, '-$1'))?.[1] ?? '');
 }
 
 /** Parses decimal degrees, or degrees, minutes and seconds with a hemisphere. Otherwise NaN. */

@@ -39,6 +39,7 @@ test.each([
 
 test.each([
   '50,6;-2,4',
+  '50.6;2.4-',
   '50.6 N;2.4 W',
   "N50° 36.0';W002° 24.0'",
   '50 36 00 N;2 24 00 W',
@@ -89,6 +90,10 @@ test('reads a row of units under the labels', () => {
 
 test('takes the unit of an unlabelled speed from the positions', () => {
   expect(parsePoints(buildCsv('speed', () => 11.112))[0].sogKn).toBeCloseTo(6);
+});
+
+test('keeps a SOG in knots that is 15% above the positions', () => {
+  expect(parsePoints(buildCsv('sog', () => 6.9))[0].sogKn).toBe(6.9);
 });
 
 test('gives a track for each value of a boat column', () => {

@@ -5,20 +5,21 @@ import type { FileContent } from '../../fileContent';
 import { listMovingIntervals, measureSpeedRatio } from '../../normalize/movingIntervals';
 import type { FileSpeedUnit, ImportAnswers } from '../../types';
 import { convertWindAnglesIfSteadier, measureWindSteadiness } from '../windAngles';
-import type { TrackColumns } from './columns';
+import type { CsvColumn, TrackColumns } from './columns';
 
 const SPEED_UNITS = Object.keys(KN_PER_SPEED_UNIT) as FileSpeedUnit[];
-/** A slow log or a noisy track moves the ratio a little, and mph is only 15% from knots. */
-const MAX_UNIT_ERROR_RATIO = 0.07;
+const MAX_UNIT_ERROR_RATIO = 0.25;
 /** Unsigned angles put the wind 90° out on one tack of a beat, which gives about 0.7. */
 const MIN_WIND_STEADINESS = 0.9;
 
 /** Returns the unit in which the logged speeds over ground match the positions. */
-function inferSogUnit({ pointLists }: FileContent): FileSpeedUnit {
+function inferSogUnit({ pointLists }: FileContent, { alias }: CsvColumn): FileSpeedUnit {
   const { points } = findMaxBy(pointLists, (list) => list.points.length);
   const ratio = measureSpeedRatio(listMovingIntervals(points)) ?? 1;
   const getError = (unit: FileSpeedUnit): number => Math.abs(ratio * KN_PER_SPEED_UNIT[unit] - 1);
-  const nearestUnit = findMinBy(SPEED_UNITS, getError);
+  // Many turns can make knots look like mph, which no marine program uses for SOG.
+  const units = SPEED_UNITS.filter((unit) => unit !== 'mph' || alias !== 'sog');
+  const nearestUnit = findMinBy(units, getError);
   return getError(nearestUnit) <= MAX_UNIT_ERROR_RATIO ? nearestUnit : 'kn';
 }
 
@@ -27,7 +28,7 @@ function resolveSpeedUnits(
   { sogKn, stwKn, twsKn, awsKn }: TrackColumns,
   answers: ImportAnswers,
 ): void {
-  const sogUnit = sogKn ? (sogKn.speedUnit ?? inferSogUnit(content)) : 'kn';
+  const sogUnit = sogKn ? (sogKn.speedUnit ?? inferSogUnit(content, sogKn)) : 'kn';
   if (sogUnit !== 'kn' && !sogKn?.speedUnit) {
     for (const { points } of content.pointLists) {
       for (const point of points) point.sogKn &&= point.sogKn * KN_PER_SPEED_UNIT[sogUnit];
