@@ -19,7 +19,8 @@ test('prints the analysis in a wind direction without a speed', () => {
 });
 
 test.each([
-  [['package.json'], 'The file has no <gpx> root element'],
+  [['package.json'], 'The file must be GPX, FIT, TCX, KML, VKX, CSV or NMEA 0183'],
+  [[GPX_PATH, '--track', '2'], '--track must be a number in [1, 1], received "2"'],
   [[GPX_PATH, '--twd', '412'], '--twd must be a number in [0, 360], received "412"'],
 ])(
   'prints the cause and exits with 1 for the arguments %j',

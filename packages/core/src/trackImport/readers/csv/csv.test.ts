@@ -194,6 +194,12 @@ describe('Expedition', () => {
     ]);
   });
 
+  test('reads rows of version 12 that have no boat number', () => {
+    const text = '!Boat,Utc,Lat,Lon\n134258220000000000,50.6,-2.4\n134258220010000000,50.6,-2.4';
+
+    expect(parsePoints(text)[0]).toMatchObject(FIRST_POINT);
+  });
+
   test('gives a race with its line where the countdown reaches zero', () => {
     const text = buildCsv('Boat,Port lat,Port lon,Stbd lat,Stbd lon,TmToGun', ({ t }) => {
       const remainingDays = (START_T + 60_000 - t) / 86_400_000;

@@ -26,7 +26,8 @@ interface Table extends RowReader {
 
 const DIGIT = /\d/;
 /** Expedition logs the boats that it tracks under the numbers after 0. */
-const TRACKED_BOAT_NUMBER = /^\s*[1-9]\d*\s*$/;
+const TRACKED_BOAT_NUMBER = /^\s*[1-9]\d?\s*$/;
+const FILE_TIME = /^\d{18}$/;
 
 /** Reads the tables of Vakaros, Expedition, spreadsheets and the app's own export. */
 export function createCsvReader(
@@ -75,6 +76,12 @@ export function createCsvReader(
     return true;
   }
 
+  /** Returns one cell for each label. Expedition 12 writes pairs, or omits the boat's cell. */
+  function alignCells(cells: string[], { boat }: TrackColumns): string[] {
+    if (boat?.label === '!Boat' && FILE_TIME.test(cells[0])) return ['0', ...cells];
+    return hasChannelPairs ? expandChannelPairs(cells, columnIndices) : cells;
+  }
+
   function readRow(rowCells: string[]): void {
     if (!table) {
       if (rowCells.join() === header.labels.join()) table = createTable(rowCells);
@@ -85,13 +92,13 @@ export function createCsvReader(
     const boatName = getCell(rowCells, columns.boat);
     if (readStart && boatName !== '0' && TRACKED_BOAT_NUMBER.test(boatName)) return;
 
-    const cells = hasChannelPairs ? expandChannelPairs(rowCells, columnIndices) : rowCells;
+    const cells = alignCells(rowCells, columns);
     const point = table.readPoint(cells);
     if (Number.isNaN(point.t)) {
       if (!readOtherRow(rowCells, table)) content.skippedCounts.noTime += 1;
       return;
     }
-    const list = getList(readStart && Number(boatName) === 0 ? '' : boatName.trim());
+    const list = getList(readStart && Number(boatName) >= 0 ? '' : boatName.trim());
     addPoint(content, list, point, table.readRelativeWind(cells));
     readStart?.(point.t, cells);
     const detailsJson = getCell(cells, columns.session);
