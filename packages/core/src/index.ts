@@ -4,7 +4,6 @@ export * from './compare';
 export * from './errors/CodedError';
 export * from './findings';
 export * from './geometry';
-export * from './gpx';
 export * from './legs';
 export * from './manoeuvres';
 export * from './marine';
