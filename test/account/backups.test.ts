@@ -1,11 +1,12 @@
 import { encodeTrack } from '@luffline/core';
 
 import { finishSession } from '@/services/recording/finishSession';
-import { setUpTestServer } from '@test/server/setUpTestServer';
-import { START_T } from '@test/support/buildTrack';
-import type { TestPhone } from '@test/support/launchTestPhone';
+import { NORTHERLY_WIND, START_T } from '@test/support/buildTrack';
+import { launchTestPhone, type TestPhone } from '@test/support/launchTestPhone';
 import { seedSession } from '@test/support/seedPhone';
+import { makePro, signIn } from '@test/support/setPro';
 
+import { setUpRestorableServer } from './setUpRestorableServer';
 import {
   buildStraightTrack,
   CLUB_RACE_DATA,
@@ -18,48 +19,71 @@ import {
   type TestAccount,
 } from './syncPhones';
 
-const server = setUpTestServer();
+const server = setUpRestorableServer();
 
-describe('a server restored from a backup', () => {
-  function readServerRows({ accountId }: TestAccount) {
-    return server.repositories.sync.readAccount(accountId, async (reader) => {
-      const rowSizes = await reader.listRowSizes({ since: 0, maxRowCount: 100 });
-      return reader.findRows(rowSizes.map(({ key }) => key));
-    });
-  }
+test('an emptied server receives everything again', async () => {
+  const { account, phone } = await launchPhoneWithSyncedSession(server);
 
-  /** Replaces the account's rows, and gives the phone a token that the restored server knows. */
-  async function restoreServer(phone: TestPhone, account: TestAccount, rows) {
-    await server.repositories.auth.deleteAccount(account.accountId);
-    const login = await server.createAccount(account);
-    await server.repositories.sync.writeAccount(login.accountId, (writer) => writer.saveRows(rows));
-    await phone.services.account.credentials.saveLogin(login);
-    return login;
-  }
+  server.restoreBackup();
+  await syncPhones(phone);
 
-  test("receives everything again when the phone's cursor is ahead of it", async () => {
-    const { account, phone } = await launchPhoneWithSyncedSession(server);
+  expect(await readServerData(server, account)).toEqual(CLUB_RACE_DATA);
+});
 
-    const login = await restoreServer(phone, account, []);
-    await syncPhones(phone);
+test('a server that lost the account receives its data when the address registers again', async () => {
+  const phone = await launchTestPhone({ apiUrl: server.url });
+  const { email } = await makePro(phone);
+  await seedSession(phone, { windRecords: NORTHERLY_WIND });
 
-    expect(await readServerData(server, login)).toEqual(CLUB_RACE_DATA);
-  });
+  const account = await server.createAccount({ email, tier: 'pro' });
+  await signIn(phone, account);
 
-  test('receives a lost session again after newer uploads have reused its revisions', async () => {
-    const { account, phone } = await launchPhoneWithSyncedSession(server);
-    const backupRows = await readServerRows(account);
+  expect(await readServerData(server, account)).toEqual(CLUB_RACE_DATA);
+});
+
+describe('a server restored from a backup that has as many tracks as it lost', () => {
+  let account: TestAccount;
+  let phone: TestPhone;
+
+  beforeEach(async () => {
+    const seed = await launchPhoneWithSyncedSession(server);
+    ({ account, phone } = seed);
+    server.createBackup();
+    phone.services.sessions.library.deleteSession(seed.sessionId);
     await seedSession(phone, { name: 'Lost' });
     await syncPhones(phone);
-    await seedSession(phone, { name: 'Newer' });
+    server.restoreBackup();
+  });
 
-    const login = await restoreServer(phone, account, backupRows);
+  test('receives the lost session and deletion with the next upload', async () => {
+    await seedSession(phone, { name: 'Newer', windRecords: NORTHERLY_WIND });
+
     await syncPhones(phone);
 
-    expect(await readServerData(server, login)).toMatchObject({
-      names: ['Club race', 'Kestrel', 'Lost', 'Newer'],
-      chunkCount: 3,
+    expect(await readServerData(server, account)).toMatchObject({
+      names: ['Kestrel', 'Lost', 'Newer'],
+      chunkCount: 2,
     });
+  });
+
+  test('exchanges everything after another phone has reused the lost revisions', async () => {
+    const otherPhone = await launchSignedInPhone(server, account);
+    const trackPoints = buildStraightTrack(20);
+    await seedSession(otherPhone, { name: 'Newer', trackPoints, windRecords: NORTHERLY_WIND });
+
+    await syncPhones(otherPhone, phone, otherPhone);
+
+    expect([phone, otherPhone].map(listSessionNames)).toEqual([
+      ['Lost', 'Newer'],
+      ['Lost', 'Newer'],
+    ]);
+  });
+
+  test('prevents the removal of backed-up data', async () => {
+    const signOut = phone.services.account.auth.signOut({ shouldRemoveSyncedData: true });
+
+    await expect(signOut).rejects.toMatchObject({ code: 'api.errors.resyncRequired' });
+    expect(listSessionNames(phone)).toEqual(['Lost']);
   });
 });
 

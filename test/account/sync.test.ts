@@ -150,16 +150,27 @@ describe('download', () => {
     ).toBeCloseTo(10);
   });
 
-  test('neither lists nor analyses a partly downloaded track', async () => {
+  async function launchPhoneAfterPartialUpload() {
     const { account, phone } = await launchProPhone(server);
     const sessionId = await seedSession(phone, { trackPoints: buildStraightTrack(4 * 3600) });
     phone.services.account.sync.store.subscribe(({ progress }) => {
       if (progress && progress.fraction > 0.5) phone.standIns.network.setOnline(false);
     });
     await syncPhones(phone);
-    const otherPhone = await launchSignedInPhone(server, account);
+    return { sessionId, otherPhone: await launchSignedInPhone(server, account) };
+  }
 
-    await syncPhones(otherPhone);
+  test("reports no backup while another phone's track is partly uploaded", async () => {
+    const { otherPhone } = await launchPhoneAfterPartialUpload();
+
+    expect(otherPhone.services.account.sync.getStatus()).toMatchObject({
+      isBackedUp: false,
+      incompleteSessionCount: 1,
+    });
+  });
+
+  test('neither lists nor analyses a partly downloaded track', async () => {
+    const { otherPhone, sessionId } = await launchPhoneAfterPartialUpload();
 
     const { analyses, tracks } = otherPhone.services.repositories;
     expect(tracks.listPoints(sessionId)).toHaveLength(3 * 3600);

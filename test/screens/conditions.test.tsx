@@ -93,6 +93,14 @@ describe('Conditions', () => {
       expect(screen.getByText('You are offline')).toBeOnTheScreen();
     });
 
+    test('asks for a new sign-in after the sign-in has ended', async () => {
+      phone.services.account.credentials.store.setState({ isAuthenticated: false });
+
+      await openConditions();
+
+      expect(screen.getByRole('button', { name: 'Sign in again' })).toBeOnTheScreen();
+    });
+
     test('fetches the waves and current on reconnection', async () => {
       phone.standIns.network.setOnline(false);
       await openConditions();

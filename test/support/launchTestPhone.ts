@@ -17,6 +17,8 @@ export interface TestPhone {
   clock: ManualClock;
   /** Makes every SQLite write fail as it does on a full disk. */
   setDiskFull(isDiskFull: boolean): void;
+  /** Fills the disk with other files, so that SQLite can write only the pages that it has. */
+  limitDatabaseSize(): void;
   /** Kills the process, and launches another on the same storage `downtimeMs` later. */
   restart(downtimeMs?: number): Promise<TestPhone>;
 }
@@ -58,6 +60,8 @@ async function launchProcess(disk: Disk, options: TestPhoneOptions): Promise<Tes
     setDiskFull(isDiskFull) {
       writeError = isDiskFull ? new Error('database or disk is full') : null;
     },
+    // SQLite raises a lower limit to the current size.
+    limitDatabaseSize: () => void disk.database.exec('PRAGMA max_page_count = 1'),
     restart(downtimeMs = 0) {
       // Promises of the killed process may still settle, so its writes must fail.
       writeError = new Error('write attempted by a killed process');

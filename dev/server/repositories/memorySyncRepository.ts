@@ -66,7 +66,9 @@ function createWriter({ rowsByKey, checkpoints }: AccountData): SyncWriter {
 }
 
 /** A write changes a copy of the account's rows, which gives readers a snapshot and rolls back. */
-export function createMemorySyncRepository(accountMaps: AccountMaps): SyncRepository {
+export function createMemorySyncRepository(
+  accountMaps: Pick<AccountMaps, 'createMap'>,
+): SyncRepository {
   const dataByAccountId = accountMaps.createMap<AccountData>();
   let previousWrite: Promise<unknown> = Promise.resolve();
 

@@ -1,146 +1,189 @@
-import { createMemoryRepositories } from '@luffline/dev/server/repositories/createMemoryRepositories';
+import { MINUTE_MS } from '@luffline/core';
+import type { SyncRepository } from '@luffline/server/src/sync/syncRepository';
 import fc from 'fast-check';
 
-import { setUpTestServer, START_MS } from '@test/server/setUpTestServer';
+import { START_MS } from '@test/server/setUpTestServer';
 import { launchTestPhone, type TestPhone } from '@test/support/launchTestPhone';
 import { signIn } from '@test/support/setPro';
 
+import { setUpRestorableServer } from '../setUpRestorableServer';
 import { launchSignedInPhone, runDueRequests, syncPhones, type TestAccount } from '../syncPhones';
+import { EVENTS, setPro, type Device } from './events';
 import { listUserActions, type History } from './userActions';
 
-const SEEDS = [1, 2, 3];
+const SEED_COUNT = Number(process.env.CONVERGENCE_SEED_COUNT ?? 3);
+const SEEDS = Array.from({ length: SEED_COUNT }, (_, index) => index + 1);
 const STEP_COUNT = 150;
 /** Shorter than the delay of automatic sync, so that edits on different phones overlap. */
 const STEP_DURATION_MS = 200;
-/** One phone's clock is correct, one runs behind the server's and one ahead. */
-const CLOCK_OFFSETS_MS = [0, -20_000, 20_000];
+/** At first one phone's clock is correct, one runs behind the server's and one ahead. */
+const CLOCK_ERRORS_MS = [0, -20_000, 20_000];
+/** Any other event has the weight 1. */
+const EVENT_WEIGHTS = { sync: 8, editDuringSync: 4, none: 4, renewPro: 3, switchAccount: 2 };
 
 const stepArbitrary = fc.record({
-  phoneIndex: fc.nat(CLOCK_OFFSETS_MS.length - 1),
+  deviceIndex: fc.nat(CLOCK_ERRORS_MS.length - 1),
   actionIndex: fc.nat(),
   // Few targets make the phones act on the same entities.
   targetIndex: fc.integer({ min: -1, max: 1 }),
-  event: fc.constantFrom('sync', 'sync', 'editDuringSync', 'restart', 'goOffline', 'none'),
+  eventName: fc.oneof(
+    ...Object.keys(EVENTS).map((name) => ({
+      arbitrary: fc.constant(name),
+      weight: EVENT_WEIGHTS[name] ?? 1,
+    })),
+  ),
+  variantIndex: fc.nat(3),
   faultKind: fc.constantFrom('unavailable', 'lostResponse', null, null),
-  /** The request of the step's sync that the fault, or the concurrent edit, coincides with. */
-  requestIndex: fc.nat(3),
 });
 
-type Step = typeof stepArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
-
 /** Overstates the size of every row, so that a page holds four and faults fall between pages. */
-function createSmallPageRepositories() {
-  const repositories = createMemoryRepositories();
-  const { readAccount } = repositories.sync;
-  repositories.sync.readAccount = (accountId, read) =>
-    readAccount(accountId, (reader) =>
-      read({
-        ...reader,
-        listRowSizes: async (query) =>
-          (await reader.listRowSizes(query)).map((row) => ({ ...row, byteCount: 100_000 })),
-      }),
-    );
-  return repositories;
+function limitPageSize(repository: SyncRepository): SyncRepository {
+  return {
+    ...repository,
+    readAccount: (accountId, read) =>
+      repository.readAccount(accountId, (reader) =>
+        read({
+          ...reader,
+          listRowSizes: async (query) =>
+            (await reader.listRowSizes(query)).map((row) => ({ ...row, byteCount: 100_000 })),
+        }),
+      ),
+  };
 }
 
-const server = setUpTestServer(() => ({ repositories: createSmallPageRepositories() }));
+const server = setUpRestorableServer(limitPageSize);
 
 /** Sequential ids make tie-breaks, and so the whole run, depend on the seed. */
-async function launchPhones(account: TestAccount) {
+async function launchDevices(account: TestAccount) {
   let idCount = 0;
-  const ids = { createId: () => `id-${(idCount += 1)}` };
-  const phones: TestPhone[] = [];
-  for (const offsetMs of CLOCK_OFFSETS_MS) {
-    const phone = await launchTestPhone({
-      apiUrl: server.url,
-      startMs: START_MS + offsetMs,
-      ports: { ids },
-    });
+  const ports = { ids: { createId: () => `id-${(idCount += 1)}` } };
+  const devices: Device[] = [];
+  for (const clockErrorMs of CLOCK_ERRORS_MS) {
+    const startMs = START_MS + clockErrorMs;
+    const phone = await launchTestPhone({ apiUrl: server.url, startMs, ports });
     await signIn(phone, account);
-    phones.push(phone);
+    devices.push({ phone, account, clockErrorMs, hasMissedRestore: false });
   }
-  return phones;
+  return devices;
 }
 
-/** Returns the phone's process after the step. */
-async function runStep(phone: TestPhone, step: Step, runAction: () => void) {
-  const { event, faultKind, requestIndex } = step;
-  if (event !== 'editDuringSync') runAction();
-  if (event === 'none') return phone;
-  if (event === 'restart') return phone.restart();
-  phone.standIns.network.setOnline(event !== 'goOffline');
+/** If the device shows "backed up", expects the server to hold each track that it knows of. */
+async function expectTruthfulStatus(device: Device, history: History) {
+  const { account, repositories } = device.phone.services;
+  const isShown = account.entitlement.store.getState().isEntitled && !device.hasMissedRestore;
+  if (!isShown || !account.sync.getStatus().isBackedUp) return;
 
-  // Sync reports progress just before each request.
-  let requestCount = 0;
-  const unsubscribe = phone.services.account.sync.store.subscribe(() => {
-    requestCount += 1;
-    if (requestCount !== requestIndex + 1) return;
-    if (event === 'editDuringSync') runAction();
-    if (faultKind) server.setFault({ kind: faultKind });
+  const sessions = repositories.boats
+    .listBoats()
+    .flatMap(({ id }) => repositories.entities.listEntities('session', id))
+    .filter(({ entityId }) => !history.deletedIds.has(entityId));
+  await server.repositories.sync.readAccount(device.account.accountId, async (reader) => {
+    for (const { entityId } of sessions) {
+      const [row] = await reader.findRows([`session/${entityId}`]);
+      const children = await reader.listChildren(`session/${entityId}`);
+      const chunks = children.filter(({ type }) => type === 'trackChunk');
+      expect([entityId, chunks.length]).toEqual([entityId, row?.payload.chunkCount]);
+    }
   });
-  await syncPhones(phone);
-  unsubscribe();
-  server.setFault(null);
-  return phone;
 }
 
-async function runRandomSteps(phones: TestPhone[], seed: number) {
-  const history: History = { tracksBySessionId: new Map(), deletedSessionIds: new Set() };
-  const steps = fc.sample(stepArbitrary, { seed, numRuns: STEP_COUNT, unbiased: true });
-  for (const [stepIndex, step] of steps.entries()) {
-    const { phoneIndex, actionIndex, targetIndex } = step;
-    const phone = phones[phoneIndex];
-    phones[phoneIndex] = await runStep(phone, step, () => {
-      const actions = listUserActions({ phone, history, stepIndex, targetIndex });
-      actions[actionIndex % actions.length]();
-    });
-    await runDueRequests(phones[phoneIndex]);
-    expect(phones[phoneIndex].standIns.crashReporter.reports).toEqual([]);
+async function runRandomSteps(accounts: TestAccount[], devices: Device[], seed: number) {
+  const history: History = {
+    addedSessions: [],
+    deletedIds: new Set(),
+    parentIds: new Map(),
+    misdatedIds: new Set(),
+    allowedValues: new Map(),
+  };
+  let actionNumber = 0;
+  for (const step of fc.sample(stepArbitrary, { seed, numRuns: STEP_COUNT, unbiased: true })) {
+    const device = devices[step.deviceIndex];
+    const runUserAction = () => {
+      actionNumber += 1;
+      const actions = listUserActions({ ...step, device, history, actionNumber });
+      actions[(step.actionIndex + actionNumber) % actions.length]();
+    };
+    runUserAction();
+    await EVENTS[step.eventName]({ ...step, server, accounts, devices, device, runUserAction });
+    for (const { phone } of devices) await runDueRequests(phone);
 
     server.advanceTime(STEP_DURATION_MS);
-    for (const eachPhone of phones) await runDueRequests(eachPhone, STEP_DURATION_MS);
+    for (const { phone } of devices) await runDueRequests(phone, STEP_DURATION_MS);
+    for (const eachDevice of devices) await expectTruthfulStatus(eachDevice, history);
+    expect(device.phone.standIns.crashReporter.reports).toEqual([]);
   }
   return history;
 }
 
-function readVisibleData({ services }: TestPhone) {
-  const { boats, polars, sessions, tracks, windRecords } = services.repositories;
-  const sessionEntries = sessions.listSessions().map(({ id, name, boatId, synced }) => {
-    const track = JSON.stringify(tracks.listPoints(id));
-    return [id, { name, boatId, synced, track, windRecords: windRecords.listRecords(id) }] as const;
-  });
-  return {
-    boats: Object.fromEntries(
-      boats.listBoats().map((boat) => [boat.id, { ...boat, polars: polars.listPolars(boat.id) }]),
-    ),
-    sessions: Object.fromEntries(sessionEntries),
-  };
-}
-
-async function syncUntilConverged(phones: TestPhone[]) {
-  for (const { standIns } of phones) standIns.network.setOnline(true);
+async function syncUntilConverged(phones: TestPhone[], account: TestAccount) {
+  // Starts a new window of the account's rate limit.
+  server.advanceTime(MINUTE_MS);
+  await setPro(server, account, true);
+  for (const phone of phones) {
+    phone.standIns.network.setOnline(true);
+    await signIn(phone, account);
+  }
   // A phone that learns of a restore in the second round uploads its records for the third.
   await syncPhones(...phones, ...phones);
   // A session in Recently deleted keeps a deleted boat on its phone.
   for (const { services } of phones) {
-    const { sessions } = services.repositories;
-    for (const { id } of sessions.listDeletedSessions()) sessions.purgeSession(id);
+    services.repositories.sessions.expireSessionsDeletedBy(Number.MAX_SAFE_INTEGER, 0);
+    services.repositories.sessions.purgeSessionsExpiredBy(Number.MAX_SAFE_INTEGER);
   }
   await syncPhones(...phones);
 }
 
-test.each(SEEDS)('three phones converge with every point intact (seed %i)', async (seed) => {
-  const account = await server.createAccount({ tier: 'pro' });
-  const phones = await launchPhones(account);
+/** Returns every visible boat, polar, session and wind record by its id. */
+function readVisibleEntities({ services }: TestPhone) {
+  const { boats, polars, sessions, tracks, windRecords } = services.repositories;
+  const entities = [
+    ...boats.listBoats().flatMap((boat) => [boat, ...polars.listPolars(boat.id)]),
+    ...sessions
+      .listSessions()
+      .flatMap(({ id, name, boatId, synced }) => [
+        { id, name, boatId, synced, track: JSON.stringify(tracks.listPoints(id)) },
+        ...windRecords.listRecords(id),
+      ]),
+  ];
+  return Object.fromEntries(entities.map((entity) => [entity.id, entity]));
+}
 
-  const { tracksBySessionId, deletedSessionIds } = await runRandomSteps(phones, seed);
-  await syncUntilConverged(phones);
-
-  const serverData = readVisibleData(await launchSignedInPhone(server, account));
-  for (const phone of phones) expect(readVisibleData(phone)).toEqual(serverData);
-  for (const [sessionId, track] of tracksBySessionId) {
-    const session = serverData.sessions[sessionId];
-    if (session || !deletedSessionIds.has(sessionId)) expect(session?.track).toBe(track);
+/** Expects each track in its owner's account, unless a user deleted it, and in no other. */
+function expectTracks(entities, account: TestAccount, { addedSessions, deletedIds }: History) {
+  for (const { id, accountId, track } of addedSessions) {
+    if (deletedIds.has(id) && !entities[id]) continue;
+    expect([id, entities[id]?.track === track]).toEqual([id, accountId === account.accountId]);
   }
-  expect(Object.keys(serverData.sessions).length).toBeGreaterThan(0);
-});
+}
+
+/** Expects the winning edit of each field. A deletion may discard the edits concurrent with it. */
+function expectEdits(entities, { allowedValues, deletedIds, parentIds }: History) {
+  for (const [id, valuesByField] of allowedValues) {
+    if (deletedIds.has(id) || deletedIds.has(parentIds.get(id))) continue;
+    for (const [field, values] of Object.entries(valuesByField)) {
+      expect(values).toContain(entities[id]?.[field]);
+    }
+  }
+}
+
+test.each(SEEDS)(
+  'three phones and two accounts converge and lose nothing (seed %i)',
+  async (seed) => {
+    const accounts = [await server.createAccount(), await server.createAccount()];
+    for (const account of accounts) await setPro(server, account, true);
+    const devices = await launchDevices(accounts[0]);
+
+    const history = await runRandomSteps(accounts, devices, seed);
+
+    const phones = devices.map(({ phone }) => phone);
+    const allEntities = {};
+    for (const account of accounts) {
+      await syncUntilConverged(phones, account);
+      const entities = readVisibleEntities(await launchSignedInPhone(server, account));
+      for (const phone of phones) expect(readVisibleEntities(phone)).toEqual(entities);
+      expectTracks(entities, account, history);
+      Object.assign(allEntities, entities);
+    }
+    expectEdits(allEntities, history);
+  },
+);

@@ -143,7 +143,10 @@ describe('a database from version 1.0.0', () => {
     const accountId = services.account.credentials.getAccountId();
 
     expect(repositories.sync.uploads.listPendingChanges(accountId, 10)).toMatchObject([
-      { fields: { text: 'How was my start?' } },
+      {
+        fields: { text: 'How was my start?' },
+        version: { fieldTimes: { text: STARTED_AT + 600_000 } },
+      },
     ]);
   });
 

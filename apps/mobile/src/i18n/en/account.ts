@@ -14,6 +14,8 @@ export const account = {
   expired: {
     title: 'Your sign-in has ended',
     message: 'Your sails are safe on this phone. Sign in again to carry on syncing.',
+    coachMessage: 'Your question is saved, and goes to the coach when you sign in again.',
+    marineMessage: 'Waves and current are fetched when you sign in again.',
     action: 'Sign in again',
   },
   settings: { title: 'Settings', subtitle: 'Theme, display and permissions' },

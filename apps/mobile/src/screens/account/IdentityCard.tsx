@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Grid } from '@/components/Grid';
 import { ListRow } from '@/components/ListRow';
+import { SignInPrompt } from '@/components/SignInPrompt';
 import { Text } from '@/components/Text';
 import { useIsAuthenticated, useSignedInAccount } from '@/hooks/useAccount';
 
@@ -42,15 +42,7 @@ export function IdentityCard(): ReactElement {
           subtitle={isAuthenticated ? t('account.signedIn') : undefined}
         />
       </Card>
-      {!isAuthenticated && (
-        <Banner
-          tone="warning"
-          title={t('account.expired.title')}
-          message={t('account.expired.message')}
-        >
-          <Button label={t('account.expired.action')} onPress={() => router.navigate('/sign-in')} />
-        </Banner>
-      )}
+      {!isAuthenticated && <SignInPrompt message={t('account.expired.message')} />}
     </>
   );
 }

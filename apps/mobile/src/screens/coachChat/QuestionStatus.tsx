@@ -8,6 +8,8 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { LoadingState } from '@/components/LoadingState';
+import { SignInPrompt } from '@/components/SignInPrompt';
+import { useIsAuthenticated } from '@/hooks/useAccount';
 import { useAction } from '@/hooks/useAction';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useServices } from '@/hooks/useServices';
@@ -31,11 +33,15 @@ export function QuestionStatus({ turn }: { turn: Turn }): ReactElement {
   const { t } = useTranslation();
   const { chat } = useServices().coach;
   const isOnline = useIsOnline();
+  const isAuthenticated = useIsAuthenticated();
   const retryAction = useAction(() => chat.retryQuestion(turn));
   const removeAction = useAction(() => chat.removeQuestion(turn));
   const isPending = turn.request?.status === 'pending';
   const error = turn.request?.error;
 
+  if (isPending && !isAuthenticated) {
+    return <SignInPrompt message={t('account.expired.coachMessage')} />;
+  }
   if (isPending && !isOnline)
     return <Banner tone="offline" message={t('coach.chat.status.offline')} />;
   if (isPending && !error) return <LoadingState message={t('coach.chat.status.sending')} />;

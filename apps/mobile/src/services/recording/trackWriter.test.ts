@@ -9,6 +9,16 @@ async function recordOntoFullDisk() {
   return context;
 }
 
+test('keeps the points that arrive between the disk filling and a kill', async () => {
+  const { phone, sessionId } = await launchRecordingPhone();
+  phone.limitDatabaseSize();
+  playStraightTrack(phone, 250);
+
+  const { services } = await phone.restart();
+
+  expect(services.repositories.tracks.listPoints(sessionId)).toHaveLength(250);
+});
+
 test('writes the queued points with the first fix after space is freed', async () => {
   const { phone, listPoints } = await recordOntoFullDisk();
   phone.setDiskFull(false);

@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { LoadingState } from '@/components/LoadingState';
+import { SignInPrompt } from '@/components/SignInPrompt';
+import { useIsAuthenticated } from '@/hooks/useAccount';
 import { useAction } from '@/hooks/useAction';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useQuery } from '@/hooks/useQuery';
@@ -24,12 +26,14 @@ export function MarineRequestStatus({
   const { t } = useTranslation();
   const { marineFetcher } = useServices().weather;
   const isOnline = useIsOnline();
+  const isAuthenticated = useIsAuthenticated();
   const request = useQuery(() => marineFetcher.findRequest(sessionId), [sessionId]);
   const refreshAction = useAction(() => marineFetcher.refreshRecords(sessionId));
   const errorText = request?.error && describeError(request.error, t);
 
   if (request?.status === 'pending') {
     const message = t('weather.conditions.marine.queued');
+    if (!isAuthenticated) return <SignInPrompt message={t('account.expired.marineMessage')} />;
     if (!isOnline)
       return (
         <Banner
