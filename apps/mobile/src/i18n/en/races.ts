@@ -53,7 +53,7 @@ export const races = {
     entry: 'Entry',
     exit: 'Exit',
     footnote:
-      'Entry is your speed 30 to 15 s before the mark, and exit 5 to 15 s after it. Lost is against your steady speed on the legs either side.',
+      'Entry and exit are your speed about 10 s before and after the mark. Lost compares the minute around it with your steady speed on each leg.',
     none: 'No roundings were found. You can add them.',
     edit: 'Edit marks',
     hint: 'Drag a mark to move it. Tap the track to add one.',

@@ -1,7 +1,7 @@
 import { TWO_LAPS } from '@test/support/buildRace';
 import { buildTrack, NORTHERLY_WIND, START_T } from '@test/support/buildTrack';
 import { launchTestPhone } from '@test/support/launchTestPhone';
-import { playTrack, startRecording } from '@test/support/recordTrack';
+import { playStraightTrack, playTrack, startRecording } from '@test/support/recordTrack';
 import { listPlayedSounds, startTimer } from '@test/support/runTimer';
 import { buildLineEnds, offsetFromPin, pingAt, pingLine } from '@test/support/startLine';
 
@@ -14,7 +14,13 @@ async function startRecordedCountdown() {
   const sessionId = await startRecording(phone);
   const timer = await startTimer(phone);
   const listRaces = () => phone.services.repositories.races.listRecords(sessionId);
-  return { phone, sessionId, timer, listRaces };
+  const saveWind = () =>
+    phone.services.repositories.windRecords.saveRecord({
+      ...NORTHERLY_WIND[0],
+      id: 'wind',
+      sessionId,
+    });
+  return { phone, sessionId, timer, listRaces, saveWind };
 }
 
 test('a gun during a recording starts a race', async () => {
@@ -67,7 +73,8 @@ test('a timer that is stopped before the first mark leaves no race', async () =>
 });
 
 test('turning back to the line after a recall is not a rounding', async () => {
-  const { phone, timer, listRaces } = await startRecordedCountdown();
+  const { phone, timer, listRaces, saveWind } = await startRecordedCountdown();
+  saveWind();
   phone.clock.advanceBy(180_000);
   playTrack(
     phone,
@@ -80,6 +87,15 @@ test('turning back to the line after a recall is not a rounding', async () => {
   timer.restartSequence();
 
   expect(listRaces()).toEqual([]);
+});
+
+test('without a wind, a restart eight minutes after the gun keeps the race', async () => {
+  const { phone, timer, listRaces } = await startRecordedCountdown();
+  playStraightTrack(phone, 660);
+
+  timer.restartSequence();
+
+  expect(listRaces()).toMatchObject([{ gunT: START_T + 180_000 }]);
 });
 
 test('Undo restores a recalled race', async () => {
@@ -95,8 +111,7 @@ test('Undo restores a recalled race', async () => {
 describe('eight minutes after the gun, with a mark rounded', () => {
   async function sailEightMinutes() {
     const context = await startRecordedCountdown();
-    const { windRecords } = context.phone.services.repositories;
-    windRecords.saveRecord({ ...NORTHERLY_WIND[0], id: 'wind', sessionId: context.sessionId });
+    context.saveWind();
     context.phone.clock.advanceBy(180_000);
     playTrack(context.phone, buildTrack(TWO_LAPS).slice(0, 480));
     return context;

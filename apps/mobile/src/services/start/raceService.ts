@@ -82,6 +82,8 @@ export function createRaceService({
       polar: null,
       races: [{ ...race, finishT: atMs, line: null }],
     });
+    // Without a wind no mark is detected. A recall then lasts as long as sailing out and back.
+    if (!report.wind) return atMs - gunT > 2 * MIN_FIRST_LEG_MS;
     return report.races.some(({ marks }) => marks.some(({ t }) => t - gunT > MIN_FIRST_LEG_MS));
   }
 
