@@ -8,6 +8,9 @@ export const DEFAULT_PAYLOADS: { [Type in EntityType]: EntityPayload<Type> } = {
     className: null,
     activePolarId: null,
     isRival: false,
+    lengthM: null,
+    bowOffsetM: null,
+    instruments: null,
     createdAt: 1000,
   },
   polar: {

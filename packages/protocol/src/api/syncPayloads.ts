@@ -1,8 +1,11 @@
 import { z } from 'zod';
 
 import {
+  boatLengthMSchema,
+  bowOffsetMSchema,
   classNameSchema,
   hullTypeSchema,
+  instrumentSettingsSchema,
   longNameSchema,
   NOTE_FIELDS,
   shortNameSchema,
@@ -27,6 +30,9 @@ export const ENTITY_PAYLOAD_SCHEMAS = {
     className: classNameSchema.nullable(),
     activePolarId: idSchema.nullable(),
     isRival: z.boolean(),
+    lengthM: boatLengthMSchema.nullable().default(null),
+    bowOffsetM: bowOffsetMSchema.nullable().default(null),
+    instruments: instrumentSettingsSchema.nullable().default(null),
     createdAt: epochMsSchema,
   }),
   polar: z.object({

@@ -6,6 +6,7 @@ import m0001 from './0001_track_instrument_channels.sql';
 import m0002 from './0002_session_notes.sql';
 import m0003 from './0003_course_corrections.sql';
 import m0004 from './0004_sync_checkpoints_and_field_times.sql';
+import m0005 from './0005_boat_dimensions_and_instruments.sql';
 
   export default {
     journal,
@@ -14,7 +15,8 @@ import m0004 from './0004_sync_checkpoints_and_field_times.sql';
 m0001,
 m0002,
 m0003,
-m0004
+m0004,
+m0005
     }
   }
   

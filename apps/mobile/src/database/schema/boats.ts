@@ -1,5 +1,6 @@
 import type { PolarGrid, PolarSource } from '@luffline/core';
-import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import type { InstrumentSettings } from '@luffline/protocol';
+import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 export const boats = sqliteTable('boats', {
   id: text().primaryKey(),
@@ -11,6 +12,10 @@ export const boats = sqliteTable('boats', {
   activePolarId: text(),
   /** Another sailor's boat, which holds imported tracks and is never offered for recording. */
   isRival: integer({ mode: 'boolean' }).notNull().default(false),
+  lengthM: real(),
+  /** From the phone forward to the bow. */
+  bowOffsetM: real(),
+  instruments: text({ mode: 'json' }).$type<InstrumentSettings>(),
   createdAt: integer().notNull(),
 });
 

@@ -3,7 +3,8 @@ import type { Boat } from '@/database/schema';
 
 import type { ServiceContext } from '../context';
 
-export type BoatDetails = Pick<Boat, 'name' | 'className' | 'hullType' | 'isRival'>;
+export type BoatDetails = Pick<Boat, 'name' | 'className' | 'hullType' | 'isRival'> &
+  Partial<Pick<Boat, 'lengthM' | 'bowOffsetM' | 'instruments'>>;
 
 export interface BoatService {
   /** Returns the new boat's id. */
