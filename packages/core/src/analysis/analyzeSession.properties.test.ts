@@ -43,9 +43,17 @@ function estimateRotatedTwdDeg(seed, angleDeg) {
   return buildReport(rotateTrack(trackPoints, angleDeg), { windRecords: [] }).estimatedTwdDeg;
 }
 
-/** Returns a matcher for every figure of `report` that is not a position or a true direction. */
+/** Returns a matcher for every value of `report` that is not a position or a true direction. */
 function matchRotationInvariants(report) {
-  const excludedKeys = ['vertices', 'lat', 'lon', 'twdDeg', 'meanTwdDeg', 'estimatedTwdDeg'];
+  const excludedKeys = [
+    'vertices',
+    'headingDeg',
+    'lat',
+    'lon',
+    'twdDeg',
+    'meanTwdDeg',
+    'estimatedTwdDeg',
+  ];
   const json = JSON.stringify(report, (key, value) =>
     excludedKeys.includes(key) ? undefined : value,
   );

@@ -4,13 +4,19 @@ import { calculateLaylines } from '../legs/laylines';
 import { detectManoeuvres } from '../manoeuvres/detectManoeuvres';
 import { assignContexts } from '../manoeuvres/manoeuvreContext';
 import { createPolarLookup } from '../polar/createPolarLookup';
+import {
+  createSteps,
+  detectStationaryPeriods,
+  detectTowsAndMotoring,
+  detectVehiclePeriods,
+  joinPeriods,
+} from '../races/detectExcludedPeriods';
 import { assignSailingFlags } from '../races/excludedPeriods';
 import { resolveRaces } from '../races/resolveRaces';
 import { createStartReport } from '../start/startReport';
 import type { Sample } from '../track/sample';
 import { createSampleSegments } from '../track/samples';
-import { joinRuns, sliceByTime, splitRuns } from '../track/timeSeries';
-import { UNBOUNDED_TIME_RANGE } from '../track/types';
+import { findNearestByTime, joinRuns, sliceByTime, splitRuns } from '../track/timeSeries';
 import { assignWind } from '../wind/assignWind';
 import { analyzeBeatShifts } from '../wind/beatShifts';
 import { assignSteadyFlags, assignTargets } from './deriveSampleValues';
@@ -19,7 +25,7 @@ import type { SampleInput, SessionAnalysis, SessionInput } from './types';
 import { createVertices } from './vertices';
 
 /** Increase this whenever a `SessionReport` would change, so that stored ones are recomputed. */
-export const ANALYSIS_VERSION = 2;
+export const ANALYSIS_VERSION = 3;
 
 function selectSailingRuns(segments: Sample[][]): Sample[][] {
   return segments
@@ -36,18 +42,23 @@ export function* analyzeSamplesIncrementally(
   input: SampleInput,
 ): Generator<number, SessionAnalysis> {
   const samples = joinRuns(segments);
-  const excludedPeriods = assignSailingFlags(samples, [], input.periodCorrections ?? []);
+  const steps = createSteps(samples);
+  const shorePeriods = [...detectStationaryPeriods(steps), ...detectVehiclePeriods(steps)];
+  assignSailingFlags(samples, joinPeriods(shorePeriods, steps), input);
   const windOrigin = assignWind(segments, input);
   yield 0.5;
 
-  const sailingRuns = selectSailingRuns(segments);
-  const turns = sailingRuns.flatMap(detectManoeuvres);
+  const allTurns = selectSailingRuns(segments).flatMap(detectManoeuvres);
+  const tows = detectTowsAndMotoring(steps, allTurns, windOrigin.source === 'instrument');
+  const detectedPeriods = joinPeriods([...shorePeriods, ...tows], steps);
+  const excludedPeriods = assignSailingFlags(samples, detectedPeriods, input);
+  const turns = allTurns.filter(({ t }) => findNearestByTime(samples, t)?.isSailing);
   assignSteadyFlags(samples, turns);
   if (input.polar) assignTargets(samples, createPolarLookup(input.polar));
   yield 0.7;
 
   const races = resolveRaces(samples, input);
-  const legs = createLegs(samples, sailingRuns, races);
+  const legs = createLegs(samples, selectSailingRuns(segments), races);
   const manoeuvres = assignContexts(turns, races);
   const course = { samples, legs, manoeuvres };
   yield 0.8;
@@ -56,7 +67,11 @@ export function* analyzeSamplesIncrementally(
     samples,
     report: {
       ...summarizeSamples(samples, windOrigin),
-      vertices: createVertices(samples),
+      vertices: createVertices(
+        samples,
+        races.map(({ timeRange }) => timeRange),
+        excludedPeriods,
+      ),
       excludedPeriods,
       races: races.map((race) => ({
         ...race,
@@ -68,7 +83,11 @@ export function* analyzeSamplesIncrementally(
       legs,
       manoeuvres,
       shifts: analyzeBeatShifts(course, windOrigin),
-      laylines: calculateLaylines(course, measureBeats(course, UNBOUNDED_TIME_RANGE)),
+      laylines: calculateLaylines(
+        course,
+        measureBeats(course),
+        races.flatMap(({ marks }) => marks),
+      ),
     },
   };
 }

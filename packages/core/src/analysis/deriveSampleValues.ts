@@ -13,7 +13,7 @@ export function assignTargets(samples: Sample[], polar: PolarLookup): void {
     if (!sample.isSailing || sogKn === null || twaDeg === null || twsKn === null) continue;
     const target = polar.getTarget(twsKn, twaDeg);
     if (target) {
-      sample.pctPolar = (100 * sogKn) / target.speedKn;
+      sample.pctPolar = (100 * (sample.stwKn ?? sogKn)) / target.speedKn;
       sample.isTargetEstimated = target.isEstimated;
     }
     const pointOfSail = classifyPointOfSail(twaDeg);

@@ -1,22 +1,59 @@
+import { sum } from 'simple-statistics';
+
 import { WeightedMean } from '../math';
-import { simplifyTrack } from '../track/simplifyTrack';
-import type { TrackVertex } from './types';
 import type { Sample } from '../track/sample';
+import { simplifyTrack } from '../track/simplifyTrack';
+import { findIndexAtOrAfter } from '../track/timeSeries';
+import type { TimeRange } from '../track/types';
+import type { TrackVertex } from './types';
 
 const MAX_VERTEX_COUNT = 2000;
+const MIN_SECTION_VERTEX_COUNT = 2;
+/** A race's map is drawn from the session's vertices, so a race gets more of them a minute. */
+const DENSITIES = { racing: 1, sailing: 0.4, excluded: 0.05 };
+
+/** Simplifies each race, each excluded period and each part between them separately. */
+function selectVertexSamples(
+  samples: Sample[],
+  races: TimeRange[],
+  excluded: TimeRange[],
+): Sample[] {
+  if (samples.length <= MAX_VERTEX_COUNT) return samples;
+  const boundaryIndexes = [...races, ...excluded]
+    .flatMap(({ startT, endT }) => [startT, endT + 1])
+    .map((t) => findIndexAtOrAfter(samples, t))
+    .sort((first, second) => first - second);
+  const sections = [0, ...boundaryIndexes]
+    .map((startIndex, index) => samples.slice(startIndex, boundaryIndexes.at(index)))
+    .filter((section) => section.length > 0);
+  const weights = sections.map((section) => {
+    const { t, isSailing } = section[0];
+    if (!isSailing) return section.length * DENSITIES.excluded;
+    const isRacing = races.some(({ startT, endT }) => t >= startT && t <= endT);
+    return section.length * (isRacing ? DENSITIES.racing : DENSITIES.sailing);
+  });
+  const spareCount = Math.max(MAX_VERTEX_COUNT - sections.length * MIN_SECTION_VERTEX_COUNT, 0);
+  const countPerWeight = spareCount / sum(weights);
+  return sections.flatMap((section, index) =>
+    simplifyTrack(section, MIN_SECTION_VERTEX_COUNT + Math.floor(weights[index] * countPerWeight)),
+  );
+}
 
 /** Each vertex holds the mean speed and % polar of the line that ends at it. */
-export function createVertices(samples: Sample[]): TrackVertex[] {
+export function createVertices(
+  samples: Sample[],
+  races: TimeRange[],
+  excludedPeriods: TimeRange[],
+): TrackVertex[] {
   let sampleIndex = 0;
-  return simplifyTrack(samples, MAX_VERTEX_COUNT).map(
-    ({ t, lat, lon, segmentIndex, isSailing }) => {
-      const sog = new WeightedMean();
-      const pctPolar = new WeightedMean();
-      for (; sampleIndex < samples.length && samples[sampleIndex].t <= t; sampleIndex += 1) {
-        sog.add(samples[sampleIndex].sogKn, 1);
-        pctPolar.add(samples[sampleIndex].pctPolar, 1);
-      }
-      return { t, lat, lon, segmentIndex, isSailing, sogKn: sog.value, pctPolar: pctPolar.value };
-    },
-  );
+  return selectVertexSamples(samples, races, excludedPeriods).map((sample) => {
+    const { t, lat, lon, segmentIndex, isSailing } = sample;
+    const sog = new WeightedMean();
+    const pctPolar = new WeightedMean();
+    for (; sampleIndex < samples.length && samples[sampleIndex].t <= t; sampleIndex += 1) {
+      sog.add(samples[sampleIndex].sogKn, 1);
+      pctPolar.add(samples[sampleIndex].pctPolar, 1);
+    }
+    return { t, lat, lon, segmentIndex, isSailing, sogKn: sog.value, pctPolar: pctPolar.value };
+  });
 }

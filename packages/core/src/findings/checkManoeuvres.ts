@@ -29,6 +29,7 @@ function getDistanceLostM({ distanceLostM }: Manoeuvre): number {
 function isComparable(manoeuvre: Manoeuvre): boolean {
   return (
     isRankable(manoeuvre) &&
+    manoeuvre.distanceLostM !== null &&
     manoeuvre.turnAngleDeg <= MAX_TURN_ANGLE_DEG[manoeuvre.type] &&
     manoeuvre.recoveryS < MAX_RECOVERY_S
   );

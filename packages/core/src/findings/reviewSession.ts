@@ -1,5 +1,4 @@
 import { measureBeats, type Beat } from '../legs/beats';
-import { UNBOUNDED_TIME_RANGE } from '../track/types';
 import { checkHeel } from './checkHeel';
 import { checkLaylines } from './checkLaylines';
 import { checkManoeuvres } from './checkManoeuvres';
@@ -23,7 +22,7 @@ function runChecks(input: ReviewInput): Record<CheckName, CheckResult> {
   const { analysis, polar, marineRecords = [] } = input;
   const { report, samples } = analysis;
   const { races, manoeuvres } = report;
-  const beats = measureBeats({ ...report, samples }, UNBOUNDED_TIME_RANGE);
+  const beats = measureBeats({ ...report, samples });
   const checkAgainstPolar = (checkedBeats: Beat[]): CheckResult =>
     checkPointing(checkedBeats, polar, report.wind?.twsKn ?? null);
   return {

@@ -3,9 +3,10 @@ import { calculateSeparationDeg } from '../geometry';
 import type { Manoeuvre } from '../manoeuvres/types';
 import { MINUTE_MS } from '../math';
 import { measureCourse, selectSteadySamples, type Course } from '../track/course';
-import { sliceByTime } from '../track/timeSeries';
+import { getDurationMs, sliceByTime } from '../track/timeSeries';
 import type { TimeRange } from '../track/types';
 import { measureTack, type MeasuredTack } from '../wind/tacks';
+import { isTackingAngle } from '../wind/turns';
 import type { TackSide } from '../wind/types';
 import { findLeg } from './createLegs';
 import type { Leg } from './types';
@@ -15,6 +16,7 @@ import type { Leg } from './types';
 
 /** A shorter upwind leg is usually pre-start manoeuvring. */
 const MIN_BEAT_DURATION_MS = 180_000;
+const MIN_APPROACH_DURATION_MS = 20_000;
 const MAX_STRAIGHT_DEVIATION_DEG = 25;
 /** A shift during a tack changes its angle by several degrees, so one tack is not enough. */
 const MIN_REFERENCE_TACK_COUNT = 3;
@@ -77,43 +79,50 @@ function measureApproach(lastTack: Manoeuvre, before: Sample[], after: Sample[])
   return { tack, course, end: samples[samples.length - 1], speedRatio };
 }
 
+/**
+ * Excludes a tack around the mark itself, so that the last one begins the approach. Outside a race
+ * a leg also ends at a tack onto a low approach, which turns less than a rounding.
+ */
+export function listBeatTacks(manoeuvres: Manoeuvre[], leg: Leg): Manoeuvre[] {
+  const isRounding = ({ t, turnAngleDeg }: Manoeuvre): boolean =>
+    leg.endT - t < MIN_APPROACH_DURATION_MS &&
+    (leg.raceNumber !== null || !isTackingAngle(turnAngleDeg));
+  return sliceByTime(manoeuvres, leg).filter((turn) => turn.type === 'tack' && !isRounding(turn));
+}
+
 function measureBeat(
   { samples, legs, manoeuvres }: BeatInput,
-  legIndex: number,
-  range: TimeRange,
+  leg: Leg,
 ): Omit<Beat, 'referenceTacks'> {
-  const tacks = sliceByTime(manoeuvres, range).filter(({ type }) => type === 'tack');
+  const { index: legIndex, startT, endT } = leg;
+  const tacks = listBeatTacks(manoeuvres, leg);
   // `tacks[index]` ends `boards[index]`.
   const boards = tacks.map(({ t, fromSide }, index) => ({
     side: fromSide,
     endT: t,
-    samples: selectSteadySamples(samples, tacks[index - 1]?.t ?? range.startT, t),
+    samples: selectSteadySamples(samples, tacks[index - 1]?.t ?? startT, t),
   }));
   const measuredTacks = tacks
     .slice(0, -1)
     .flatMap(
       (tack, index) => measureTack(tack, boards[index].samples, boards[index + 1].samples) ?? [],
     );
-  const beat = { ...range, legIndex, tacks: measuredTacks, boards };
+  const beat = { startT, endT, legIndex, tacks: measuredTacks, boards };
   const lastTack = tacks.at(-1);
   if (!lastTack) return { ...beat, endsAtMark: false, approach: null };
 
   const nextLeg = findLeg(legs, legIndex + 1);
-  const endsAtMark = nextLeg?.startT === range.endT;
+  const endsAtMark = nextLeg?.startT === endT;
   // A low approach can continue into the next leg, because it is classified as a reach.
-  const after = selectSteadySamples(samples, lastTack.t, endsAtMark ? nextLeg.endT : range.endT);
+  const after = selectSteadySamples(samples, lastTack.t, endsAtMark ? nextLeg.endT : endT);
   const approach = measureApproach(lastTack, boards[boards.length - 1].samples, after);
   return { ...beat, endsAtMark, approach };
 }
 
-/** Measures the part of each upwind leg that is inside `timeRange`. */
-export function measureBeats(input: BeatInput, timeRange: TimeRange): Beat[] {
-  const beats = input.legs.flatMap((leg) => {
-    const startT = Math.max(leg.startT, timeRange.startT);
-    const endT = Math.min(leg.endT, timeRange.endT);
-    const isBeat = leg.type === 'upwind' && endT - startT >= MIN_BEAT_DURATION_MS;
-    return isBeat ? measureBeat(input, leg.index, { startT, endT }) : [];
-  });
+export function measureBeats(input: BeatInput): Beat[] {
+  const beats = input.legs
+    .filter((leg) => leg.type === 'upwind' && getDurationMs(leg) >= MIN_BEAT_DURATION_MS)
+    .map((leg) => measureBeat(input, leg));
   const allTacks = beats.flatMap(({ tacks }) => tacks);
   return beats.map((beat) => {
     const tacks = sliceByTime(allTacks, {

@@ -9,11 +9,9 @@ import { calculateStatistics } from './statistics';
 import type { Leg, LegKind } from './types';
 
 const NO_VMG_TARGETS = { targetSpeedKn: null, targetTwaDeg: null, pctTargetVmg: null };
-const KINDS_BY_TYPE: Record<PointOfSail, LegKind> = {
-  upwind: 'beat',
-  reach: 'reach',
-  downwind: 'run',
-};
+/** A downwind leg that is sailed on one tack, and closer to the wind than this, is a broad reach. */
+const MAX_BROAD_REACH_TWA_DEG = 140;
+const MIN_ONE_TACK_FRACTION = 0.9;
 
 interface LegRange extends TimeRange {
   /** Defaults to the point of sail of the mean |TWA|. */
@@ -25,6 +23,13 @@ function listMarkToMarkRanges({ gunT, finishT, marks }: ResolvedRace): LegRange[
   return times.slice(1).map((endT, index) => ({ startT: times[index], endT }));
 }
 
+function classifyKind(type: PointOfSail, avgTwaDeg: number, samples: Sample[]): LegKind {
+  if (type !== 'downwind') return type === 'upwind' ? 'beat' : 'reach';
+  if (avgTwaDeg > MAX_BROAD_REACH_TWA_DEG) return 'run';
+  const portFraction = samples.filter(({ twaDeg }) => (twaDeg ?? 0) > 0).length / samples.length;
+  return Math.max(portFraction, 1 - portFraction) >= MIN_ONE_TACK_FRACTION ? 'reach' : 'run';
+}
+
 /** A range without a wind direction gives no leg. */
 function measureLegs(
   samples: Sample[],
@@ -34,10 +39,13 @@ function measureLegs(
   const countsByKind = { beat: 0, reach: 0, run: 0 };
   return ranges.flatMap((range) => {
     // The sample at `startT` covers the time before the leg.
-    const statistics = calculateStatistics(sliceByTime(samples, range).slice(1));
+    const legSamples = sliceByTime(samples, range).filter(
+      ({ t, isSailing }) => isSailing && t > range.startT,
+    );
+    const statistics = calculateStatistics(legSamples);
     if (statistics.avgTwaDeg === null) return [];
     const type = range.type ?? classifyPointOfSail(statistics.avgTwaDeg);
-    const kind = KINDS_BY_TYPE[type];
+    const kind = classifyKind(type, statistics.avgTwaDeg, legSamples);
     countsByKind[kind] += 1;
     return {
       ...range,

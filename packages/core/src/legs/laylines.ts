@@ -11,11 +11,12 @@ import {
 } from '../geometry';
 import { getExitSide } from '../manoeuvres/exitSide';
 import type { Manoeuvre } from '../manoeuvres/types';
+import type { Mark } from '../races/types';
 import { sliceByTime } from '../track/timeSeries';
 import { calculateSmoothedTwaDeg } from '../wind/smoothedTwa';
 import { calculateCloseHauledTwaDeg } from '../wind/tacks';
 import { calculateTwaDeg, classifyPointOfSail } from '../wind/windAngles';
-import type { Beat, BeatInput } from './beats';
+import { listBeatTacks, type Beat, type BeatInput } from './beats';
 import type { MarkLaylines } from './types';
 
 /** A lower course gains little to windward: the boat tacked around the mark and began a reach. */
@@ -89,25 +90,31 @@ function findMarkSample(legSamples: Sample[], beat?: Beat): Sample | undefined {
 export function calculateLaylines(
   { samples, legs, manoeuvres }: BeatInput,
   beats: Beat[],
+  marks: Mark[],
 ): MarkLaylines[] {
   const twaDeg = calculateMedianUpwindTwaDeg(samples);
   if (twaDeg === null) return [];
   const beatsByLegIndex = new Map(beats.map((beat) => [beat.legIndex, beat]));
-  // Consecutive upwind legs are one beat that a gap divided.
+  // Outside a race, consecutive upwind legs are one beat that a gap divided.
   const markLegs = legs.filter(
-    ({ type, index }) => type === 'upwind' && legs[index + 1]?.type !== 'upwind',
+    ({ type, index, raceNumber }) =>
+      type === 'upwind' && (raceNumber !== null || legs[index + 1]?.type !== 'upwind'),
   );
   return markLegs.flatMap((leg) => {
     const beat = beatsByLegIndex.get(leg.index);
     const legSamples = sliceByTime(samples, leg);
-    const end = findMarkSample(legSamples, beat);
-    if (!end || end.twdDeg === null) return [];
+    const end =
+      leg.raceNumber === null
+        ? findMarkSample(legSamples, beat)
+        : marks.find(({ t }) => t === leg.endT);
+    const twdDeg = legSamples.at(-1)?.twdDeg ?? null;
+    if (!end || twdDeg === null) return [];
 
     const mark = { lat: end.lat, lon: end.lon };
-    const lastTack = sliceByTime(manoeuvres, leg).findLast(({ type }) => type === 'tack');
+    const lastTack = listBeatTacks(manoeuvres, leg).at(-1);
     const overstand = lastTack
-      ? measureOverstand(lastTack, { mark, twdDeg: end.twdDeg, twaDeg }, beat)
-      : { twdDeg: end.twdDeg, approachSide: null, overstoodM: null };
+      ? measureOverstand(lastTack, { mark, twdDeg, twaDeg }, beat)
+      : { twdDeg, approachSide: null, overstoodM: null };
     const lengthM = calculateDistanceM(legSamples[0], mark);
     const ends = {
       port: calculateDestination(mark, -lengthM, overstand.twdDeg + twaDeg),

@@ -2,7 +2,7 @@ import type { Position } from '../geometry';
 import type { TimeRange } from '../track/types';
 import type { PointOfSail, TackSide } from '../wind/types';
 
-/** Time-weighted figures for a set of samples. A mean without data is null. */
+/** Time-weighted values for a set of samples. A mean without data is null. */
 export interface SailingStatistics {
   durationS: number;
   distanceNm: number;
@@ -11,6 +11,8 @@ export interface SailingStatistics {
   /** Knots, signed: positive towards the wind. */
   avgVmg: number | null;
   avgPctPolar: number | null;
+  /** The speed behind `avgPctPolar`: through the water, over the ground, or each in part. */
+  polarSpeedSource: 'water' | 'ground' | 'mixed' | null;
   /** Mean of |TWA|. */
   avgTwaDeg: number | null;
   avgTwsKn: number | null;

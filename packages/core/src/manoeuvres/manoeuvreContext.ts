@@ -1,10 +1,9 @@
 import { MINUTE_MS } from '../math';
+import { ROUNDING_WINDOW_S } from '../races/measureRounding';
 import type { ResolvedRace } from '../races/types';
 import type { Manoeuvre, ManoeuvreContext, MeasuredTurn } from './types';
 
 const PRE_START_DURATION_MS = 10 * MINUTE_MS;
-/** A turn's speeds are measured this far on each side of it, so a nearer mark changes them. */
-const ROUNDING_MARGIN_MS = 20_000;
 
 function classifyContext(
   turn: MeasuredTurn,
@@ -17,9 +16,11 @@ function classifyContext(
     const isPreStart = races.some(({ gunT }) => t < gunT && gunT - t <= PRE_START_DURATION_MS);
     return isPreStart ? 'preStart' : 'outsideRace';
   }
-  const isAtMark = race?.marks.some((mark) => Math.abs(mark.t - t) <= ROUNDING_MARGIN_MS);
   const changesPointOfSail = turn.distanceLostM === null;
-  if (isAtMark || changesPointOfSail) return 'rounding';
+  const isRounding = race
+    ? race.marks.some((mark) => Math.abs(mark.t - t) <= ROUNDING_WINDOW_S * 1000)
+    : changesPointOfSail;
+  if (isRounding) return 'rounding';
   return turn.overlapsPrevious || nextTurn?.overlapsPrevious ? 'quickPair' : 'racing';
 }
 

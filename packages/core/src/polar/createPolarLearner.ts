@@ -17,10 +17,10 @@ const BUCKETS_PER_KN = 100;
 const MIN_COURSE_CHANGE_DEG = 20;
 const SETTLING_TIME_MS = 20_000;
 
-type LearningSample = Pick<Sample, 't' | 'sogKn' | 'twsKn' | 'twaDeg' | 'isSteady'>;
+type LearningSample = Pick<Sample, 't' | 'sogKn' | 'stwKn' | 'twsKn' | 'twaDeg' | 'isSteady'>;
 
 interface LearningPoint {
-  sogKn: number;
+  speedKn: number;
   twsBinKn: number;
   /** Unsigned. */
   twaDeg: number;
@@ -62,12 +62,13 @@ function selectSettledSamples(samples: LearningSample[]): LearningSample[] {
 
 function createLearningPoints(samples: LearningSample[]): LearningPoint[] {
   const points: LearningPoint[] = [];
-  for (const { sogKn, twsKn, twaDeg } of samples) {
-    if (!sogKn || twsKn === null || twaDeg === null) continue;
+  for (const { sogKn, stwKn, twsKn, twaDeg } of samples) {
+    const speedKn = stwKn ?? sogKn;
+    if (!speedKn || twsKn === null || twaDeg === null) continue;
     const twsBinKn = Math.round(twsKn / TWS_BIN_WIDTH_KN) * TWS_BIN_WIDTH_KN;
     const isInRange =
-      twsBinKn > 0 && Math.abs(twaDeg) >= TWA_BINS[0] && sogKn <= POLAR_LIMITS.maxSpeedKn;
-    if (isInRange) points.push({ sogKn, twsBinKn, twaDeg: Math.abs(twaDeg) });
+      twsBinKn > 0 && Math.abs(twaDeg) >= TWA_BINS[0] && speedKn <= POLAR_LIMITS.maxSpeedKn;
+    if (isInRange) points.push({ speedKn, twsBinKn, twaDeg: Math.abs(twaDeg) });
   }
   return points;
 }
@@ -116,7 +117,7 @@ function calculateTargetKn({ pointCount, countByBucket }: SpeedHistogram): numbe
   return null;
 }
 
-/** Learns the 95th percentile of SOG in steady sailing, in bins centred on 2 kn and 10° steps. */
+/** Learns the 95th percentile of speed in steady sailing, in bins centred on 2 kn and 10° steps. */
 export function createPolarLearner(): PolarLearner {
   const columnsByTws = new Map<number, SpeedHistogram[]>();
 
@@ -131,9 +132,9 @@ export function createPolarLearner(): PolarLearner {
 
   function addSamples(samples: LearningSample[]): number {
     const points = excludeWindShifts(createLearningPoints(selectSettledSamples(samples)));
-    for (const { sogKn, twsBinKn, twaDeg } of points) {
+    for (const { speedKn, twsBinKn, twaDeg } of points) {
       const histogram = getColumn(twsBinKn)[getTwaIndex(twaDeg)];
-      const bucket = Math.round(sogKn * BUCKETS_PER_KN);
+      const bucket = Math.round(speedKn * BUCKETS_PER_KN);
       histogram.countByBucket.set(bucket, (histogram.countByBucket.get(bucket) ?? 0) + 1);
       histogram.pointCount++;
     }

@@ -1,6 +1,7 @@
 import { analyzeTrack } from '@test/support/buildRace';
 import { buildTrack, NORTHERLY_WIND, START_T, type TrackStep } from '@test/support/buildTrack';
 
+import { selectRacingSamples } from '../races';
 import type { TimeRange } from '../track/types';
 import { aggregateSession } from './aggregateSession';
 
@@ -15,7 +16,9 @@ function aggregateSteps(
   windRecords = NORTHERLY_WIND,
   raceRanges: TimeRange[] = [],
 ) {
-  return aggregateSession(analyzeTrack(buildTrack(steps), windRecords).samples, raceRanges);
+  const { samples } = analyzeTrack(buildTrack(steps), windRecords);
+  const races = raceRanges.map((timeRange) => ({ timeRange }));
+  return aggregateSession(selectRacingSamples(samples, races));
 }
 
 test.each([
@@ -36,7 +39,7 @@ test('splits a session between the bands that its wind passed through', () => {
   expect(bands).toMatchObject([{ bandIndex: 1 }, { bandIndex: 2 }]);
 });
 
-test('leaves out a band that the wind reached for under five minutes', () => {
+test('excludes a band that the wind reached for under five minutes', () => {
   const { bands } = aggregateSteps([REACH, REACH], [buildWind(7), buildWind(10.5, 1000)]);
 
   expect(bands).toMatchObject([{ bandIndex: 1 }]);
@@ -50,7 +53,7 @@ test('counts only the races of a session that has them', () => {
   expect(bands[0].avgSogKn).toBe(6);
 });
 
-test('leaves out the time for which the boat was stopped', () => {
+test('excludes the time for which the boat was stopped', () => {
   expect(aggregateSteps([REACH, { ...REACH, speedKn: 0.3 }]).bands[0].avgSogKn).toBe(6);
 });
 
@@ -66,5 +69,5 @@ test('keeps at most 800 cells of a long passage', () => {
 });
 
 test('accepts a session without samples', () => {
-  expect(aggregateSession([], [])).toMatchObject({ bands: [], cells: [] });
+  expect(aggregateSession([])).toMatchObject({ bands: [], cells: [] });
 });

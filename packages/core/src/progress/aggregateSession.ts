@@ -1,19 +1,13 @@
 import type { Sample } from '../track/sample';
-import { joinRuns, sliceByTime } from '../track/timeSeries';
-import type { TimeRange } from '../track/types';
 import { aggregateCells } from './heatmap';
 import type { SessionAggregates } from './types';
 import { aggregateBands } from './windBands';
 
-/** Aggregates the steady sailing within `raceRanges`, or in the whole session without any. */
-export function aggregateSession(samples: Sample[], raceRanges: TimeRange[]): SessionAggregates {
-  const racingSamples =
-    raceRanges.length > 0
-      ? joinRuns(raceRanges.map((range) => sliceByTime(samples, range)))
-      : samples;
-  const steadySamples = racingSamples.filter(({ isSteady }) => isSteady);
+/** Aggregates the steady sailing among the result of `selectRacingSamples`. */
+export function aggregateSession(samples: Sample[]): SessionAggregates {
+  const steadySamples = samples.filter(({ isSteady }) => isSteady);
   return {
-    hasWindSpeed: samples.every(({ twsKn }) => twsKn !== null),
+    hasWindSpeed: samples.length === 0 || samples.some(({ twsKn }) => twsKn !== null),
     bands: aggregateBands(steadySamples),
     cells: aggregateCells(steadySamples),
   };

@@ -1,7 +1,7 @@
 import type { Sample } from '../track/sample';
 import { sliceByTime } from '../track/timeSeries';
 import type { TimeRange } from '../track/types';
-import type { ExcludedPeriod, PeriodCorrection } from './types';
+import type { CourseInput, ExcludedPeriod, PeriodCorrection } from './types';
 
 /** Returns the parts of `periods` that are outside `range`. */
 export function subtractRange<Period extends TimeRange>(
@@ -24,13 +24,19 @@ function applyCorrection(
   return isSailing ? otherPeriods : [...otherPeriods, { startT, endT, reason: 'sailor' }];
 }
 
-/** Assigns `isSailing` to every sample, and returns the corrected periods in order of time. */
+/**
+ * Assigns `isSailing` to every sample, and returns the corrected periods in order of time. A race
+ * with a recorded finish was sailed throughout.
+ */
 export function assignSailingFlags(
   samples: Sample[],
   detectedPeriods: ExcludedPeriod[],
-  corrections: PeriodCorrection[],
+  { races = [], periodCorrections = [] }: CourseInput,
 ): ExcludedPeriod[] {
-  const periods = corrections.reduce(applyCorrection, detectedPeriods);
+  const timedRaces = races.flatMap(({ gunT, finishT }) =>
+    finishT === null ? [] : { startT: gunT, endT: finishT, isSailing: true },
+  );
+  const periods = [...timedRaces, ...periodCorrections].reduce(applyCorrection, detectedPeriods);
   for (const sample of samples) sample.isSailing = true;
   for (const period of periods) {
     for (const sample of sliceByTime(samples, period)) sample.isSailing = false;

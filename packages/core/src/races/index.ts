@@ -1,3 +1,5 @@
 export { subtractRange } from './excludedPeriods';
+export { ROUNDING_WINDOW_S } from './measureRounding';
 export * from './resolveMarks';
+export { selectRacingSamples } from './resolveRaces';
 export * from './types';

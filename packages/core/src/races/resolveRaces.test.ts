@@ -1,65 +1,132 @@
-import { analyzeTrack } from '@test/support/buildRace';
-import { buildTrack, START_T } from '@test/support/buildTrack';
+import { BEAT, buildRaceRecord, getTrackTime, insertGap, TWO_LAPS } from '@test/support/buildRace';
+import {
+  buildStop,
+  buildWaiting,
+  listLegNames,
+  listRaceOffsetsS,
+  reportSteps,
+} from '@test/support/buildRaceDay';
+import { buildTrack, ORIGIN } from '@test/support/buildTrack';
+import { buildReport } from '@test/support/buildTrackReport';
 
-import { resolveRaces as resolveInput } from './resolveRaces';
+import { calculateDestination } from '../geometry';
 
-const resolveRaces = (races, samples) => resolveInput(samples, { races });
-const getTime = (offsetS: number) => START_T + offsetS * 1000;
+/** The gun is at 360 s and the finish at 1,380 s. */
+const RACE_DAY = [...buildWaiting(6), ...TWO_LAPS, ...buildWaiting(6)];
+const STRAIGHT_TRACK = [{ durationS: 900, headingDeg: 45 }];
 
-function buildSamples(...steps: [durationS: number, speedKn: number][]) {
-  const trackPoints = buildTrack(
-    steps.map(([durationS, speedKn]) => ({ durationS, speedKn, headingDeg: 45 })),
-  );
-  return analyzeTrack(trackPoints, []).samples;
-}
+describe('without a timer', () => {
+  test('detects a race between two periods of waiting', () => {
+    expect(listRaceOffsetsS(reportSteps(RACE_DAY))).toEqual([[360, 1380]]);
+  });
 
-function buildRace(gunS: number, overrides = {}) {
-  return { gunT: getTime(gunS), finishT: null, sequenceStartT: null, ...overrides };
-}
+  test('detects two races that a starting sequence separates', () => {
+    expect(listRaceOffsetsS(reportSteps([...RACE_DAY, ...TWO_LAPS]))).toEqual([
+      [360, 1380],
+      [1740, 2759],
+    ]);
+  });
 
-test('numbers races by gun time', () => {
-  const races = resolveRaces([buildRace(500), buildRace(100)], buildSamples([900, 6]));
+  test('gives no leg to the sailing before the gun or after the finish', () => {
+    expect(listLegNames(reportSteps(RACE_DAY))).toEqual(['beat 1', 'run 1', 'beat 2', 'run 2']);
+  });
 
-  expect(races).toMatchObject([
-    { number: 1, gunT: getTime(100) },
-    { number: 2, gunT: getTime(500) },
-  ]);
+  test('includes a short, fast reach to the finish', () => {
+    const reach = { durationS: 60, headingDeg: 100, speedKn: 8 };
+    const steps = [...TWO_LAPS, reach, { ...reach, durationS: 300, speedKn: 3 }];
+
+    expect(listRaceOffsetsS(reportSteps(steps))).toEqual([[0, 1080]]);
+  });
+
+  test('excludes the long beat home from the finish', () => {
+    const steps = [...TWO_LAPS, ...BEAT, ...BEAT, ...BEAT];
+
+    expect(listRaceOffsetsS(reportSteps(steps))).toEqual([[0, 1020]]);
+  });
+
+  test('detects no race in a passage that never comes back', () => {
+    const steps = [...buildWaiting(6), ...BEAT, ...BEAT, { durationS: 600, headingDeg: 100 }];
+
+    expect(reportSteps(steps).races).toEqual([]);
+  });
+
+  test('takes the gun from the crossing of a pinged line', () => {
+    const middle = calculateDestination(ORIGIN, 45, 0);
+    const [pin, boatEnd] = [270, 90].map((deg) => calculateDestination(middle, 100, deg));
+    const startLines = [{ t: getTrackTime(0), pin, boatEnd, isDownwindStart: false }];
+
+    expect(listRaceOffsetsS(reportSteps(RACE_DAY, { startLines }))).toEqual([[380, 1380]]);
+  });
+
+  test('drops a race that the sailor dismissed', () => {
+    const dismissedRaces = [{ startT: getTrackTime(350), endT: getTrackTime(1370) }];
+
+    expect(reportSteps(RACE_DAY, { dismissedRaces }).races).toEqual([]);
+  });
 });
 
-test("ends a race at the sailor's finish, even after a stop", () => {
-  const samples = buildSamples([300, 6], [200, 0], [400, 6]);
+describe('with a recorded gun', () => {
+  const races = [buildRaceRecord(360)];
 
-  const [race] = resolveRaces([buildRace(10, { finishT: getTime(800) })], samples);
+  test('detects the finish, and no second race', () => {
+    expect(reportSteps(RACE_DAY, { races }).races).toMatchObject([
+      { source: 'recorded', finishT: getTrackTime(1380), finishSource: 'detected' },
+    ]);
+  });
 
-  expect(race).toMatchObject({ finishSource: 'sailor', timeRange: { endT: getTime(800) } });
-});
+  test.each([
+    ['on a beat', 7],
+    ['at the windward mark', 8],
+    ['at the leeward mark', 9],
+  ])('continues through a lull of 150 s %s', (_position, stepIndex) => {
+    const steps = RACE_DAY.toSpliced(stepIndex, 0, buildStop(150));
 
-test('continues a race through a stop of 100 s', () => {
-  const [race] = resolveRaces([buildRace(10)], buildSamples([300, 6], [100, 0], [400, 6]));
+    expect(listRaceOffsetsS(reportSteps(steps, { races }))).toEqual([[360, 1530]]);
+  });
 
-  expect(race).toMatchObject({ finishSource: 'trackEnd', timeRange: { endT: getTime(799) } });
-});
+  test('continues through ten minutes of calm in the middle of a beat', () => {
+    const steps = RACE_DAY.toSpliced(7, 0, buildStop(600));
 
-test('ignores a stop before the boat is first under way', () => {
-  const [race] = resolveRaces([buildRace(10)], buildSamples([200, 0], [400, 6]));
+    expect(listRaceOffsetsS(reportSteps(steps, { races }))).toEqual([[360, 1980]]);
+  });
 
-  expect(race.timeRange.endT).toBe(getTime(599));
-});
+  test.each([
+    [400, 550],
+    [600, 750],
+    [780, 1000],
+    [500, 1100],
+  ])('continues through a gap from %d s to %d s', (startS, endS) => {
+    const trackPoints = insertGap(buildTrack(RACE_DAY), startS, endS);
 
-test("ends an unfinished race when the next race's countdown begins", () => {
-  const nextRace = buildRace(700, { sequenceStartT: getTime(400) });
+    expect(listRaceOffsetsS(buildReport(trackPoints, { races }))).toEqual([[360, 1380]]);
+  });
 
-  const [race] = resolveRaces([buildRace(10), nextRace], buildSamples([900, 6]));
+  test("ends at the sailor's finish", () => {
+    const record = buildRaceRecord(10, { finishT: getTrackTime(800) });
 
-  expect(race).toMatchObject({ finishSource: 'nextSequence', timeRange: { endT: getTime(400) } });
-});
+    expect(reportSteps(STRAIGHT_TRACK, { races: [record] }).races).toMatchObject([
+      { finishT: getTrackTime(800), finishSource: 'sailor' },
+    ]);
+  });
 
-test('ends an unfinished race at the gun of a race that was added afterwards', () => {
-  const [race] = resolveRaces([buildRace(10), buildRace(700)], buildSamples([900, 6]));
+  test("ends an unfinished race when the next race's countdown begins", () => {
+    const nextRace = buildRaceRecord(700, { sequenceStartT: getTrackTime(400) });
 
-  expect(race.timeRange.endT).toBe(getTime(700));
-});
+    const [race] = reportSteps(STRAIGHT_TRACK, { races: [buildRaceRecord(10), nextRace] }).races;
 
-test('leaves out a race whose gun is after the track', () => {
-  expect(resolveRaces([buildRace(100)], buildSamples([60, 6]))).toEqual([]);
+    expect(race).toMatchObject({ finishT: getTrackTime(400), finishSource: 'nextSequence' });
+  });
+
+  test('ends a race at the gun of one that overlaps it', () => {
+    const records = [buildRaceRecord(500), buildRaceRecord(100, { finishT: getTrackTime(800) })];
+
+    expect(listRaceOffsetsS(reportSteps(STRAIGHT_TRACK, { races: records }))).toEqual([
+      [100, 500],
+      [500, 899],
+    ]);
+  });
+
+  test('excludes a race whose gun is after the track', () => {
+    expect(reportSteps(STRAIGHT_TRACK, { races: [buildRaceRecord(1000)] }).races).toEqual([]);
+  });
 });

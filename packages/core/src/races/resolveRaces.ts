@@ -1,31 +1,108 @@
+import { createStartReport } from '../start/startReport';
 import type { Sample } from '../track/sample';
+import { getDurationMs, joinRuns, sliceByTime } from '../track/timeSeries';
+import type { TimeRange } from '../track/types';
+import { detectFinishT, detectRaces, excludeWarmUps } from './detectRaces';
+import { subtractRange } from './excludedPeriods';
+import { foldTrack, type FoldedPoint } from './foldedTrack';
 import { resolveMarks } from './resolveMarks';
-import type { CourseInput, RaceRecord, ResolvedRace } from './types';
+import type { CourseInput, RaceRecord, ResolvedRace, TimedStartLine } from './types';
 
-function resolveFinish(
-  { gunT, finishT }: RaceRecord,
-  nextRace: RaceRecord | undefined,
-  trackEndT: number,
-): Pick<ResolvedRace, 'finishT' | 'finishSource'> {
-  if (finishT !== null) return { finishT, finishSource: 'sailor' };
-  if (!nextRace) return { finishT: trackEndT, finishSource: 'trackEnd' };
-  // An edit can move this race's gun past the start of the next race's countdown.
-  const { sequenceStartT } = nextRace;
-  const limitT = sequenceStartT !== null && sequenceStartT > gunT ? sequenceStartT : nextRace.gunT;
-  return { finishT: limitT, finishSource: 'nextSequence' };
+/** A race that is detected to end this close to the end of its track was still being sailed. */
+const MIN_TIME_AFTER_FINISH_MS = 10_000;
+/** In line lengths from the middle of a line. A boat that crossed further out used another line. */
+const MAX_LINE_OFFSET = 1;
+
+type RaceTimes = Omit<ResolvedRace, 'number' | 'timeRange' | 'marks'>;
+
+function getTimeRange({ gunT, finishT }: RaceTimes): TimeRange {
+  return { startT: gunT, endT: finishT };
 }
 
-/** Returns a session's races in gun order. A race whose gun is after the last sample is excluded. */
+function resolveRecordedRace(
+  { id, gunT, finishT, line }: RaceRecord,
+  nextRace: RaceRecord | undefined,
+  points: FoldedPoint[],
+  trackEndT: number,
+): RaceTimes {
+  const race = { id, source: 'recorded' as const, gunT, line };
+  if (finishT !== null && finishT <= (nextRace?.gunT ?? Infinity)) {
+    return { ...race, finishT, finishSource: 'sailor' };
+  }
+  let limitT = trackEndT;
+  if (nextRace) {
+    // An edit can move this race's gun past the start of the next race's countdown.
+    const { sequenceStartT } = nextRace;
+    limitT = sequenceStartT !== null && sequenceStartT > gunT ? sequenceStartT : nextRace.gunT;
+  }
+  const detectedT = detectFinishT(sliceByTime(points, { startT: gunT, endT: limitT }));
+  return detectedT !== null && limitT - detectedT >= MIN_TIME_AFTER_FINISH_MS
+    ? { ...race, finishT: detectedT, finishSource: 'detected' }
+    : { ...race, finishT: limitT, finishSource: nextRace ? 'nextSequence' : 'trackEnd' };
+}
+
+/** If the boat crossed a pinged line as it accelerated, the crossing is the better gun time. */
+function resolveDetectedStart(
+  samples: Sample[],
+  startT: number,
+  startLines: TimedStartLine[],
+): Pick<RaceTimes, 'gunT' | 'line'> {
+  const line = startLines.findLast(({ t }) => t <= startT) ?? null;
+  const crossing = createStartReport({ gunT: startT, line, samples })?.line;
+  if (!crossing || crossing.lateS === null) return { gunT: startT, line: null };
+  return Math.abs(crossing.fractionFromPin - 0.5) <= MAX_LINE_OFFSET
+    ? { gunT: startT + Math.floor(crossing.lateS) * 1000, line }
+    : { gunT: startT, line: null };
+}
+
+function isMostlyWithin(range: TimeRange, other: TimeRange): boolean {
+  const overlapMs = Math.min(range.endT, other.endT) - Math.max(range.startT, other.startT);
+  return overlapMs > getDurationMs(range) / 2;
+}
+
+/**
+ * Returns a session's recorded races, and those detected outside them, in gun order. A race whose
+ * gun is after the last sample, as in a paused recording, is excluded.
+ */
 export function resolveRaces(samples: Sample[], input: CourseInput): ResolvedRace[] {
-  const trackEndT = samples.at(-1)?.t ?? -Infinity;
-  const records = (input.races ?? [])
-    .filter(({ gunT }) => gunT <= trackEndT)
-    .sort((first, second) => first.gunT - second.gunT);
-  return records.map((record, index) => {
-    const { id, gunT, line } = record;
-    const finish = resolveFinish(record, records[index + 1], trackEndT);
-    const timeRange = { startT: gunT, endT: finish.finishT };
-    const marks = resolveMarks(samples, timeRange, input.markCorrections);
-    return { id, number: index + 1, source: 'recorded', gunT, ...finish, timeRange, line, marks };
-  });
+  if (samples.length === 0) return [];
+  const { races = [], startLines = [], dismissedRaces = [], markCorrections } = input;
+  const trackRange = { startT: samples[0].t, endT: samples[samples.length - 1].t };
+  const points = foldTrack(samples);
+  const recordedRaces = races
+    .filter(({ gunT }) => gunT <= trackRange.endT)
+    .sort((first, second) => first.gunT - second.gunT)
+    .map((record, index, records) =>
+      resolveRecordedRace(record, records.at(index + 1), points, trackRange.endT),
+    );
+  const recordedRanges = recordedRaces.map(getTimeRange);
+  const detectedRanges = recordedRanges
+    .reduce(subtractRange, [trackRange])
+    .flatMap((range) => detectRaces(sliceByTime(points, range)));
+  const detectedRaces = excludeWarmUps(detectedRanges, recordedRanges, trackRange.endT)
+    .filter((range) => !dismissedRaces.some((dismissed) => isMostlyWithin(range, dismissed)))
+    .map(({ startT, endT }): RaceTimes => {
+      const start = resolveDetectedStart(samples, startT, startLines);
+      const isFinished = trackRange.endT - endT >= MIN_TIME_AFTER_FINISH_MS;
+      return {
+        id: `detected-${start.gunT}`,
+        source: 'detected',
+        ...start,
+        finishT: endT,
+        finishSource: isFinished ? 'detected' : 'trackEnd',
+      };
+    });
+  return [...recordedRaces, ...detectedRaces]
+    .sort((first, second) => first.gunT - second.gunT)
+    .map((race, index) => {
+      const timeRange = getTimeRange(race);
+      const marks = resolveMarks(samples, timeRange, markCorrections);
+      return { ...race, number: index + 1, timeRange, marks };
+    });
+}
+
+/** Returns the samples within `races`, or all of them in a session without races. */
+export function selectRacingSamples(samples: Sample[], races: ResolvedRace[]): Sample[] {
+  if (races.length === 0) return samples;
+  return joinRuns(races.map(({ timeRange }) => sliceByTime(samples, timeRange)));
 }

@@ -53,7 +53,7 @@ export interface ExcludedPeriod extends TimeRange {
 }
 
 export interface Rounding {
-  /** The mean from 30 s to 15 s before the mark. */
+  /** The mean from 15 s to 5 s before the mark. */
   entrySpeedKn: number;
   /** The mean from 5 s to 15 s after the mark. */
   exitSpeedKn: number;
@@ -74,12 +74,14 @@ export interface Mark extends TimedPosition {
   rounding: Rounding | null;
 }
 
+export type RaceSource = 'recorded' | 'detected';
+
 export interface ResolvedRace {
   /** The id of the `RaceRecord`, or `detected-` and the gun time. */
   id: string;
   /** 1 for the session's first gun. */
   number: number;
-  source: 'recorded' | 'detected';
+  source: RaceSource;
   gunT: number;
   finishT: number;
   /** From `gunT` to `finishT`. */

@@ -9,6 +9,8 @@ export interface Sample extends Position {
   /** Seconds since the previous sample, and 0 at the start of a segment. */
   durationS: number;
   sogKn: number | null;
+  /** Null without a log, and while its reading is implausible. % polar then uses `sogKn`. */
+  stwKn: number | null;
   cogDeg: number | null;
   headingDeg: number | null;
   /** The 5 s vector mean of `headingDeg`. */

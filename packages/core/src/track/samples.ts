@@ -1,10 +1,11 @@
-import type { Sample } from './sample';
 import { calculateDirectionDeg, RADIANS_PER_DEG } from '../geometry';
 import { cleanTrack } from './cleanTrack';
 import { deriveMissingVelocities } from './deriveVelocities';
+import type { Sample } from './sample';
 import { visitWindows } from './timeSeries';
 import type { HeadingSource, TrackPoint } from './types';
 import { SMOOTHING_WINDOW_S } from './velocity';
+import { discardImplausibleWaterSpeeds } from './waterSpeed';
 
 function smoothHeadings(segment: Sample[]): void {
   const easts = new Float64Array(segment.length);
@@ -26,7 +27,7 @@ function smoothHeadings(segment: Sample[]): void {
   });
 }
 
-/** Returns the samples of each continuous segment, with every wind-dependent field unset. */
+/** Returns the samples of each continuous segment, with the wind that the points logged. */
 export function createSampleSegments(
   trackPoints: TrackPoint[],
   headingSource: HeadingSource,
@@ -39,6 +40,7 @@ export function createSampleSegments(
       segmentIndex,
       durationS: index === 0 ? 0 : (point.t - points[index - 1].t) / 1000,
       sogKn: point.sogKn,
+      stwKn: point.stwKn,
       cogDeg: point.cogDeg,
       headingDeg: headingSource === 'compass' ? (point.headingDeg ?? point.cogDeg) : point.cogDeg,
       smoothedHeadingDeg: null,
@@ -55,6 +57,7 @@ export function createSampleSegments(
       isSteady: false,
     }));
     deriveMissingVelocities(segment);
+    discardImplausibleWaterSpeeds(segment);
     smoothHeadings(segment);
     return segment;
   });

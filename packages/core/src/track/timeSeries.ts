@@ -5,6 +5,10 @@ interface Timed {
   t: number;
 }
 
+export function getDurationMs({ startT, endT }: TimeRange): number {
+  return endT - startT;
+}
+
 /** Returns the index of the first item at or after `t`, or `items.length` if there is none. */
 export function findIndexAtOrAfter(items: readonly Timed[], t: number): number {
   let lowIndex = 0;

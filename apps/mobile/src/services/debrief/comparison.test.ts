@@ -66,12 +66,12 @@ test('applies a chosen race to the rival’s whole track', async () => {
   expect(analyses[1].report.totals.durationS).toBe(460);
 });
 
-test('finds legs only within the races of a whole session', async () => {
+test('numbers the legs of each race of a whole session from 1', async () => {
   const { addRace, compareSessions } = await seedPair();
 
   addRace(SECOND_LAP);
 
-  expect(compareSessions().headToHead?.legs).toHaveLength(2);
+  expect(compareSessions().headToHead?.legs.map(({ number }) => number)).toEqual([1, 2, 1, 2]);
 });
 
 test('does not race a session against a part of itself', async () => {

@@ -1,4 +1,9 @@
-import { analyzeSession, createPolarLearner, type LearnedPolar } from '@luffline/core';
+import {
+  analyzeSession,
+  createPolarLearner,
+  selectRacingSamples,
+  type LearnedPolar,
+} from '@luffline/core';
 
 import type { ServiceContext } from '../context';
 import { loadSessionInput } from '../sessions/analyzer';
@@ -38,7 +43,8 @@ export function createPolarLearning({
         await ports.clock.yieldToUi();
         if (signal?.aborted) return null;
         const input = { ...loadSessionInput(repositories, session), polar: null };
-        const addedCount = learner.addSamples(analyzeSession(input).samples);
+        const { samples, report } = analyzeSession(input);
+        const addedCount = learner.addSamples(selectRacingSamples(samples, report.races));
         if (addedCount > 0) usedSessionCount++;
       }
       return { ...learner.buildPolar(), usedSessionCount, totalSessionCount: sessions.length };

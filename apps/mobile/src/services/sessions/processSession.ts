@@ -1,4 +1,9 @@
-import { aggregateSession, ANALYSIS_VERSION, simplifyTrack } from '@luffline/core';
+import {
+  aggregateSession,
+  ANALYSIS_VERSION,
+  selectRacingSamples,
+  simplifyTrack,
+} from '@luffline/core';
 
 import type { Repositories } from '@/database/repositories';
 import type { Session } from '@/database/schema';
@@ -14,8 +19,7 @@ export function processSession(
   repositories: Repositories,
 ): void {
   const { report, samples } = analyzer.getAnalysis(session);
-  const raceRanges = report.races.map(({ timeRange }) => timeRange);
-  const aggregates = aggregateSession(samples, raceRanges);
+  const aggregates = aggregateSession(selectRacingSamples(samples, report.races));
   const source = { sessionId: session.id, inputRevision: session.inputRevision };
   repositories.runTransaction(() => {
     repositories.analyses.saveAnalysis({

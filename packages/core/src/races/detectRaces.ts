@@ -1,0 +1,114 @@
+import { calculateBearingDeg, calculateDistanceAlongM, calculateDistanceM } from '../geometry';
+import { MINUTE_MS } from '../math';
+import { findNearestByTime, getDurationMs } from '../track/timeSeries';
+import type { TimeRange } from '../track/types';
+import type { FoldedPoint } from './foldedTrack';
+import {
+  calculateSpeedRatio,
+  followCourse,
+  getMaxLengthM,
+  isDirect,
+  listTrimmedStretches,
+  MIN_RACING_PACE_RATIO,
+} from './followCourse';
+import { isBeat, type Stretch } from './stretches';
+
+const MIN_FIRST_LEG_DURATION_MS = 3 * MINUTE_MS;
+const MIN_FIRST_LEG_LENGTH_M = 150;
+/** A leg that is closer to the wind was made under engine. */
+const MIN_BEAT_TWA_DEG = 22;
+/** Longer than the beats and runs of a warm-up. */
+const LONG_LEG_DURATION_MS = 10 * MINUTE_MS;
+const PRE_START_DURATION_MS = 4 * MINUTE_MS;
+const MIN_PRE_START_STRETCH_COUNT = 3;
+/** Of the longest leg. A gate, a finishing line and the start are seldom further apart. */
+const MAX_RETURN_DISTANCE_RATIO = 0.2;
+/** The same for a boat whose track ends while it is on its way back. */
+const MAX_UNFINISHED_RETURN_DISTANCE_RATIO = 0.5;
+/** Of the longest leg. A smaller first lap was sailed before the start. */
+const MIN_FIRST_LAP_RATIO = 0.5;
+/** Of the track's mean speed, which includes the waiting. A slower lap was not raced. */
+const MIN_RACE_SPEED_RATIO = 0.75;
+/** Of the day's longest race. A shorter one is a warm-up. */
+const MIN_RACE_DURATION_RATIO = 0.3;
+
+function isSubstantialLeg(stretch: Stretch): boolean {
+  return (
+    getDurationMs(stretch) >= MIN_FIRST_LEG_DURATION_MS &&
+    stretch.lengthM >= MIN_FIRST_LEG_LENGTH_M &&
+    stretch.twaDeg >= MIN_BEAT_TWA_DEG &&
+    isDirect(stretch)
+  );
+}
+
+/** Whether the boat neither arrived down a run nor was already on its way before `leg`. */
+function hasWaitedBefore(leg: Stretch, points: FoldedPoint[]): boolean {
+  const earlier = findNearestByTime(points, leg.startT - PRE_START_DURATION_MS) ?? leg.start;
+  const bearingDeg = calculateBearingDeg(leg.start, leg.end);
+  const madeGoodM = calculateDistanceAlongM(earlier, leg.start, bearingDeg);
+  const racingM = (leg.lengthM * PRE_START_DURATION_MS) / getDurationMs(leg);
+  return Math.abs(madeGoodM) < racingM * MIN_RACING_PACE_RATIO;
+}
+
+/** Nearly every race starts with a beat, so any other first leg needs more evidence. */
+function isFirstLeg(stretches: Stretch[], index: number, points: FoldedPoint[]): boolean {
+  const leg = stretches[index];
+  if (!isSubstantialLeg(leg)) return false;
+  const isLong = getDurationMs(leg) >= LONG_LEG_DURATION_MS;
+  if (isBeat(leg)) return isLong || hasWaitedBefore(leg, points);
+  const circlingStartT = stretches[index - MIN_PRE_START_STRETCH_COUNT]?.endT ?? -Infinity;
+  const hasCircled = leg.startT - circlingStartT <= LONG_LEG_DURATION_MS;
+  return isLong && hasCircled && hasWaitedBefore(leg, points);
+}
+
+/** A course comes back to its start or to one of its marks, and a passage does not. */
+function isCourse(legs: Stretch[], trackEndT: number): boolean {
+  const maxLengthM = getMaxLengthM(legs);
+  if (getMaxLengthM(legs.slice(0, 2)) < maxLengthM * MIN_FIRST_LAP_RATIO) return false;
+  return legs.some(({ end }, index) => {
+    const maxRatio =
+      end.t === trackEndT ? MAX_UNFINISHED_RETURN_DISTANCE_RATIO : MAX_RETURN_DISTANCE_RATIO;
+    return legs
+      .slice(0, index)
+      .some(({ start }) => calculateDistanceM(start, end) <= maxLengthM * maxRatio);
+  });
+}
+
+/** Returns the time range of each race in a folded track, from the gun to the finish. */
+export function detectRaces(points: FoldedPoint[]): TimeRange[] {
+  const stretches = listTrimmedStretches(points);
+  const races: TimeRange[] = [];
+  stretches.forEach(({ start, startT }, index) => {
+    const isInRace = startT < (races.at(-1)?.endT ?? -Infinity);
+    if (isInRace || !isFirstLeg(stretches, index, points)) return;
+    const legs = followCourse(stretches, index, 'detected');
+    const { end } = legs[legs.length - 1];
+    const track = { start: points[0], end: points[points.length - 1] };
+    const hasRacingSpeed = calculateSpeedRatio({ start, end }, track) >= MIN_RACE_SPEED_RATIO;
+    if (hasRacingSpeed && isCourse(legs, track.end.t)) {
+      races.push({ startT, endT: end.t });
+    }
+  });
+  return races;
+}
+
+/** A race that the end of the track cuts short may have any duration. */
+export function excludeWarmUps(
+  detectedRaces: TimeRange[],
+  recordedRaces: TimeRange[],
+  trackEndT: number,
+): TimeRange[] {
+  const maxDurationMs = Math.max(...[...detectedRaces, ...recordedRaces].map(getDurationMs));
+  return detectedRaces.filter(
+    (race) =>
+      race.endT === trackEndT || getDurationMs(race) >= maxDurationMs * MIN_RACE_DURATION_RATIO,
+  );
+}
+
+/** `points` begins at a known gun. Returns null if the track shows no leg after it. */
+export function detectFinishT(points: FoldedPoint[]): number | null {
+  const stretches = listTrimmedStretches(points);
+  const firstIndex = stretches.findIndex(isSubstantialLeg);
+  if (firstIndex === -1) return null;
+  return followCourse(stretches, firstIndex, 'recorded').at(-1)?.endT ?? null;
+}

@@ -1,0 +1,84 @@
+import {
+  BEAT,
+  buildRaceRecord,
+  getTrackOffsetS,
+  getTrackTime,
+  TWO_LAPS,
+} from '@test/support/buildRace';
+import { buildStop, reportSteps } from '@test/support/buildRaceDay';
+
+/** 2,040 s and 3.4 nm at 6 kn. */
+const SAILING = [...TWO_LAPS, ...TWO_LAPS];
+const DRIVE = { durationS: 900, headingDeg: 100, speedKn: 30 };
+
+function listPeriods(...parameters: Parameters<typeof reportSteps>) {
+  return reportSteps(...parameters).excludedPeriods.map(({ reason, startT, endT }) => [
+    reason,
+    Math.round(getTrackOffsetS(startT)),
+    Math.round(getTrackOffsetS(endT)),
+  ]);
+}
+
+test.each([
+  ['a tow at 9 kn close to the wind', { durationS: 900, headingDeg: 40, speedKn: 9 }],
+  ['motoring into the wind', { durationS: 900, headingDeg: 5, speedKn: 5 }],
+])('excludes %s', (_description, step) => {
+  expect(listPeriods([...SAILING, step])).toEqual([['powered', 2040, 2939]]);
+});
+
+test('excludes the time at the berth', () => {
+  expect(listPeriods([buildStop(300), ...SAILING])).toEqual([['stationary', 0, 300]]);
+});
+
+test('excludes slow traffic between two parts of a drive', () => {
+  const steps = [...SAILING, DRIVE, { ...DRIVE, durationS: 240, speedKn: 5 }, DRIVE];
+
+  expect(listPeriods(steps)).toEqual([['powered', 2010, 4079]]);
+});
+
+test('keeps a drive out of the totals', () => {
+  expect(reportSteps([...SAILING, DRIVE]).totals).toMatchObject({
+    distanceNm: expect.closeTo(3.35, 2),
+    maxSogKn: 6,
+  });
+});
+
+test('keeps the first seconds of a drive out of the top speed', () => {
+  const steps = [...SAILING, { durationS: 27, headingDeg: 180, speedKn: 2 }, DRIVE];
+
+  expect(reportSteps(steps).totals.maxSogKn).toBe(6);
+});
+
+test('keeps a lull of five minutes', () => {
+  expect(listPeriods([...TWO_LAPS, buildStop(300), ...TWO_LAPS])).toEqual([]);
+});
+
+test("keeps a foiler's runs at 25 kn between slow beats", () => {
+  const lap = [...BEAT, { durationS: 90, headingDeg: 140, speedKn: 25 }];
+
+  expect(listPeriods([...lap, ...lap, ...lap, ...lap])).toEqual([]);
+});
+
+test('keeps all of a race that has a recorded finish', () => {
+  const races = [buildRaceRecord(0, { finishT: getTrackTime(3200) })];
+
+  expect(listPeriods([...TWO_LAPS, buildStop(1200), ...TWO_LAPS], { races })).toEqual([]);
+});
+
+test('keeps a period that the sailor marked as sailing', () => {
+  const periodCorrections = [
+    { startT: getTrackTime(2000), endT: getTrackTime(2500), isSailing: true },
+  ];
+
+  expect(listPeriods([...SAILING, DRIVE], { periodCorrections })).toEqual([
+    ['powered', 2500, 2939],
+  ]);
+});
+
+test('finds no manoeuvre in a period that the sailor marked as not sailing', () => {
+  const periodCorrections = [
+    { startT: getTrackTime(0), endT: getTrackTime(200), isSailing: false },
+  ];
+
+  expect(reportSteps(BEAT, { periodCorrections }).manoeuvres).toEqual([]);
+});

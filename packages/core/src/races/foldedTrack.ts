@@ -1,0 +1,76 @@
+import { createLocalProjection, RADIANS_PER_DEG } from '../geometry';
+import type { Sample } from '../track/sample';
+import type { TimedPosition } from '../track/types';
+
+// The folded track mirrors starboard tack onto port. Tacks and gybes vanish from it, so each leg is
+// one straight line, and it turns only where the direction made good changes.
+
+const POINT_INTERVAL_MS = 5000;
+const MAX_STEP_DURATION_MS = 65_000;
+/** About 1 kn. */
+const BECALMED_SPEED_M_PER_MS = 0.0005;
+
+/** Each distance and duration is a running total from the first point. */
+export interface FoldedPoint extends TimedPosition {
+  /** Decreases downwind. */
+  upwindM: number;
+  /** Increases on either tack. */
+  acrossM: number;
+  sailedM: number;
+  /** The time for which the boat was becalmed or had no fixes. */
+  idleMs: number;
+}
+
+/** Returns a point for every 5 s that has a wind. A period that is not sailing adds no distance. */
+export function foldTrack(samples: Sample[]): FoldedPoint[] {
+  if (samples.length === 0) return [];
+  const { project } = createLocalProjection(samples[0]);
+  const lastSample = samples[samples.length - 1];
+  const points: FoldedPoint[] = [];
+  let previous = project(samples[0]);
+  let previousT = samples[0].t - POINT_INTERVAL_MS;
+  let upwindM = 0;
+  let acrossM = 0;
+  let sailedM = 0;
+  let idleMs = 0;
+  for (const sample of samples) {
+    const stepMs = sample.t - previousT;
+    if (stepMs < POINT_INTERVAL_MS && sample !== lastSample) continue;
+    const { t, lat, lon, twdDeg, isSailing } = sample;
+    const current = project(sample);
+    const eastM = current.x - previous.x;
+    const northM = current.y - previous.y;
+    previous = current;
+    previousT = t;
+    if (twdDeg === null || !isSailing) continue;
+    const sine = Math.sin(twdDeg * RADIANS_PER_DEG);
+    const cosine = Math.cos(twdDeg * RADIANS_PER_DEG);
+    upwindM += eastM * sine + northM * cosine;
+    acrossM += Math.abs(eastM * cosine - northM * sine);
+    const stepM = Math.sqrt(eastM * eastM + northM * northM);
+    sailedM += stepM;
+    if (stepMs > MAX_STEP_DURATION_MS || stepM < stepMs * BECALMED_SPEED_M_PER_MS) idleMs += stepMs;
+    points.push({ t, lat, lon, upwindM, acrossM, sailedM, idleMs });
+  }
+  return points;
+}
+
+export function calculateFoldedDistanceM(from: FoldedPoint, to: FoldedPoint): number {
+  const upwindM = to.upwindM - from.upwindM;
+  const acrossM = to.acrossM - from.acrossM;
+  return Math.sqrt(upwindM * upwindM + acrossM * acrossM);
+}
+
+/** Returns the mean |TWA| over the ground, weighted by distance, so that drifting has no effect. */
+export function calculateFoldedTwaDeg(from: FoldedPoint, to: FoldedPoint): number {
+  return Math.atan2(to.acrossM - from.acrossM, to.upwindM - from.upwindM) / RADIANS_PER_DEG;
+}
+
+/** Returns how much longer the folded way from `from` to `to` is when it passes through `via`. */
+export function calculateDetourM(from: FoldedPoint, via: FoldedPoint, to: FoldedPoint): number {
+  return (
+    calculateFoldedDistanceM(from, via) +
+    calculateFoldedDistanceM(via, to) -
+    calculateFoldedDistanceM(from, to)
+  );
+}

@@ -1,0 +1,118 @@
+import { calculateDistanceM } from '../geometry';
+import { clampValue, findMaxBy } from '../math';
+import { sliceByTime } from '../track/timeSeries';
+import type { TimeRange } from '../track/types';
+import { classifyPointOfSail } from '../wind/windAngles';
+import {
+  calculateDetourM,
+  calculateFoldedDistanceM,
+  calculateFoldedTwaDeg,
+  type FoldedPoint,
+} from './foldedTrack';
+
+/** Excludes a penalty turn, a duck and the way to a spacer mark. */
+const MIN_STRETCH_DURATION_MS = 50_000;
+/** Angles beyond these count as equal, or an error in the wind would make a mark of each tack. */
+const BEATING_TWA_DEG = 55;
+const RUNNING_TWA_DEG = 160;
+const MIN_TWA_CHANGE_DEG = 22;
+/** A small change of course must last longer than a large one to add this much to the way. */
+const MIN_DETOUR_MS = 15_000;
+/** The reaches of an equilateral triangle. Fast boats gybe down a run at little more than this. */
+const MAX_REACHING_TWA_DEG = 122;
+
+/** Sailing at one angle to the wind, on either tack. In a race it is a leg. */
+export interface Stretch extends TimeRange {
+  points: FoldedPoint[];
+  start: FoldedPoint;
+  end: FoldedPoint;
+  /** Unsigned. */
+  twaDeg: number;
+  /** In a straight line from `start` to `end`. */
+  lengthM: number;
+  sailedM: number;
+}
+
+/** `range` must hold at least one of `allPoints`. */
+export function sliceStretch(allPoints: FoldedPoint[], range: TimeRange): Stretch {
+  const points = sliceByTime(allPoints, range);
+  const start = points[0];
+  const end = points[points.length - 1];
+  return {
+    points,
+    start,
+    end,
+    startT: start.t,
+    endT: end.t,
+    twaDeg: calculateFoldedTwaDeg(start, end),
+    lengthM: calculateDistanceM(start, end),
+    sailedM: calculateFoldedDistanceM(start, end),
+  };
+}
+
+export function isBeat({ twaDeg }: Stretch): boolean {
+  return classifyPointOfSail(twaDeg) === 'upwind';
+}
+
+export function isReach(stretch: Stretch): boolean {
+  return !isBeat(stretch) && stretch.twaDeg <= MAX_REACHING_TWA_DEG;
+}
+
+function calculateClampedTwaDeg(from: FoldedPoint, to: FoldedPoint): number {
+  return clampValue(calculateFoldedTwaDeg(from, to), BEATING_TWA_DEG, RUNNING_TWA_DEG);
+}
+
+function isCourseChange(from: FoldedPoint, via: FoldedPoint, to: FoldedPoint): boolean {
+  if (Math.min(via.t - from.t, to.t - via.t) < MIN_STRETCH_DURATION_MS) return false;
+  const changeDeg = Math.abs(calculateClampedTwaDeg(from, via) - calculateClampedTwaDeg(via, to));
+  const sailedM = calculateFoldedDistanceM(from, via) + calculateFoldedDistanceM(via, to);
+  const detourMs = (calculateDetourM(from, via, to) / sailedM) * (to.t - from.t);
+  return changeDeg >= MIN_TWA_CHANGE_DEG && detourMs >= MIN_DETOUR_MS;
+}
+
+/**
+ * Removes the inner points that are not course changes, smallest detour first. Each pass removes
+ * every local minimum, which is about a third of them, so the total time is linear.
+ */
+function selectCourseChanges(allPoints: FoldedPoint[]): FoldedPoint[] {
+  let points = allPoints;
+  for (;;) {
+    const detoursM = new Float64Array(points.length).fill(Infinity);
+    for (let index = 1; index < points.length - 1; index += 1) {
+      const from = points[index - 1];
+      const to = points[index + 1];
+      if (isCourseChange(from, points[index], to)) continue;
+      // Rounding makes ties on a straight course, of which every second point is then removed.
+      detoursM[index] = Math.round(calculateDetourM(from, points[index], to));
+    }
+    let isRemoved = false;
+    const remainingPoints = points.filter((_, index) => {
+      const detourM = detoursM[index];
+      const isMinimum = detourM <= detoursM[index - 1] && detourM <= detoursM[index + 1];
+      isRemoved = !isRemoved && isMinimum && detourM < Infinity;
+      return !isRemoved;
+    });
+    if (remainingPoints.length === points.length) return points;
+    points = remainingPoints;
+  }
+}
+
+/** Moves each inner boundary to the point that is furthest from the line between its neighbours. */
+function refineBoundaries(boundaries: FoldedPoint[], points: FoldedPoint[]): FoldedPoint[] {
+  const refined = [...boundaries];
+  for (let index = 1; index < refined.length - 1; index += 1) {
+    const from = refined[index - 1];
+    const to = refined[index + 1];
+    const candidates = sliceByTime(points, { startT: from.t + 1, endT: to.t - 1 });
+    refined[index] = findMaxBy(candidates, (via) => calculateDetourM(from, via, to));
+  }
+  return refined;
+}
+
+/** Divides a folded track wherever the direction made good changes. */
+export function splitIntoStretches(points: FoldedPoint[]): Stretch[] {
+  const boundaries = selectCourseChanges(refineBoundaries(selectCourseChanges(points), points));
+  return boundaries
+    .slice(1)
+    .map(({ t }, index) => sliceStretch(points, { startT: boundaries[index].t, endT: t }));
+}
