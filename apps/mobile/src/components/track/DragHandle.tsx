@@ -1,5 +1,6 @@
 import { useLayoutEffect, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { View, type AccessibilityActionEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
@@ -26,6 +27,13 @@ const BADGE_HEIGHT = 28;
 const CHARACTER_WIDTH = typography.number.fontSize * MONOSPACE_CHARACTER_WIDTH;
 /** Large enough to show around a fingertip. */
 const DRAGGED_SCALE = 1.5;
+/** What a screen reader offers in place of a drag, in screen points. */
+const NUDGES = [
+  { name: 'up', changeX: 0, changeY: -10 },
+  { name: 'down', changeX: 0, changeY: 10 },
+  { name: 'left', changeX: -10, changeY: 0 },
+  { name: 'right', changeX: 10, changeY: 0 },
+] as const;
 
 /** Follows the finger, and the map's pan and zoom, on the UI thread. */
 export function DragHandle({
@@ -33,6 +41,7 @@ export function DragHandle({
   fittedViewport: { projection, center, scale },
   liveAdjustment,
 }: DragHandleProps): ReactElement {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { x, y } = projection.project(position);
   const projectedPoint = useSharedValue<Point>({ x, y });
@@ -47,14 +56,22 @@ export function DragHandle({
     setDropCount(dropCount + 1);
   }
 
+  const calculateMovedPoint = (change: { changeX: number; changeY: number }): Point => {
+    'worklet';
+    const liveScale = scale * liveAdjustment.get().zoom;
+    const point = projectedPoint.get();
+    return { x: point.x + change.changeX / liveScale, y: point.y + change.changeY / liveScale };
+  };
+
+  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
+    const nudge = NUDGES.find((candidate) => candidate.name === nativeEvent.actionName);
+    if (nudge) handleDrop(calculateMovedPoint(nudge));
+  }
+
   const drag = Gesture.Pan()
     .minDistance(2)
     .onBegin(() => isDragged.set(true))
-    .onChange(({ changeX, changeY }) => {
-      const liveScale = scale * liveAdjustment.get().zoom;
-      const point = projectedPoint.get();
-      projectedPoint.set({ x: point.x + changeX / liveScale, y: point.y + changeY / liveScale });
-    })
+    .onChange((change) => projectedPoint.set(calculateMovedPoint(change)))
     .onEnd(() => scheduleOnRN(handleDrop, projectedPoint.get()))
     .onFinalize(() => isDragged.set(false))
     .withTestId(`map-handle-${name}`);
@@ -78,6 +95,11 @@ export function DragHandle({
       <Animated.View
         accessible
         aria-label={name}
+        accessibilityActions={NUDGES.map((nudge) => ({
+          name: nudge.name,
+          label: t(`charts.track.move.${nudge.name}`),
+        }))}
+        onAccessibilityAction={handleAccessibilityAction}
         style={[styles.target, { width, marginLeft: -width / 2 }, animatedStyle]}
       >
         <View style={[styles.badge, { width: BADGE_HEIGHT + extraWidth }]}>

@@ -1,5 +1,5 @@
 import type { Manoeuvre } from '@luffline/core';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { ComponentProps } from 'react';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -209,6 +209,17 @@ test('a handle that is dragged by half of the track is dropped at its middle', a
   await fireGesture('map-handle-Mark 1', { translationX: 0 }, { translationX: 339 });
 
   expect(onDrop.mock.calls[0][0].position.lon).toBeCloseTo(0.008983, 6);
+});
+
+test('a screen reader moves a handle by ten points', async () => {
+  const onDrop = jest.fn();
+  await renderTrack({ handles: [{ name: 'Mark 1', label: '1', position: VERTICES[0], onDrop }] });
+
+  fireEvent(screen.getByLabelText('Mark 1'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'right' },
+  });
+
+  expect(onDrop.mock.calls[0][0].position.lon).toBeCloseTo(0.000265, 6);
 });
 
 test.each(['track-pan', 'track-pinch', 'map-handle-Pin'])(

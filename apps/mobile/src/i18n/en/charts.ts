@@ -29,6 +29,7 @@ export const charts = {
     northUp: 'Show north up',
     windUp: 'Show wind up',
     north: 'N',
+    move: { up: 'Move up', down: 'Move down', left: 'Move left', right: 'Move right' },
     openFullScreen: 'Full screen',
     closeFullScreen: 'Close full screen',
     pctPolar: '% polar',
