@@ -173,14 +173,14 @@ describe('a fleet', () => {
     await pressControl(/Which boat is yours/);
     await pressControl(/GBR 12/, 'radio');
 
-    await pressControl('Import 3 sessions');
+    await pressControl('Import 3');
 
     expect(await screen.findByRole('button', { name: 'Session actions' })).toBeOnTheScreen();
     expect(screen.getByText(/· Kestrel/)).toBeOnTheScreen();
   });
 
   test('opens the list of rivals when no boat is chosen', async () => {
-    await pressControl('Import 3 sessions');
+    await pressControl('Import 3');
 
     expect(await screen.findByRole('radio', { name: 'Rivals (3)' })).toBeChecked();
   });
@@ -210,7 +210,7 @@ describe('a file from another app', () => {
 
     await act(async () => phone.standIns.files.receiveFile('', serializeGpx({ trackPoints })));
 
-    expect(await screen.findByRole('button', { name: 'Import 2 sessions' })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Import 2' })).toBeOnTheScreen();
   });
 
   test('is restored when it is an archive', async () => {

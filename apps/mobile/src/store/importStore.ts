@@ -34,7 +34,7 @@ export interface Duplicate {
   /** False for the same boat at the same time, from another device or in another format. */
   isIdentical: boolean;
   name: string;
-  /** Null when the other copy is an earlier candidate. */
+  /** Null when the other copy is also a candidate. */
   session: Session | null;
 }
 
@@ -53,13 +53,13 @@ export interface ImportCandidate {
   details: SessionDetails;
   /** Equal for the candidates that one boat sailed. */
   boatKey: string;
+  /** Equal for the candidates of boats that sailed together. Null for a boat that sailed alone. */
+  fleetKey: string | null;
   /** The boat's name, when the file gives one. */
   boatName: string | null;
   fileStem: string;
   /** The stored boats that were somewhere else at the time. */
   concurrentBoatIds: string[];
-  /** Whether another candidate was somewhere else at the time. */
-  isInFleet: boolean;
   duplicate: Duplicate | null;
   isSelected: boolean;
 }
@@ -77,8 +77,8 @@ export interface ImportState {
   /** Progress through the first queued file. */
   readFraction: number;
   candidates: ImportCandidate[];
-  /** The `boatKey` of the sailor's boat in a fleet. Null for none, and undefined until they say. */
-  ownBoatKey: string | null | undefined;
+  /** The sailor's answers about the boats of each fleet. */
+  isOwnByBoatKey: Record<string, boolean | undefined>;
   /** The sailor's choices, by `boatKey`. */
   boatChoices: Record<string, BoatChoice | undefined>;
   hasEdits: boolean;
@@ -92,7 +92,7 @@ export function createImportStore(): ImportStore {
     files: [],
     readFraction: 0,
     candidates: [],
-    ownBoatKey: undefined,
+    isOwnByBoatKey: {},
     boatChoices: {},
     hasEdits: false,
   }));

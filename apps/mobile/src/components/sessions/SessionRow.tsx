@@ -38,18 +38,19 @@ export function SessionRow({ session, excerpt, onPress }: SessionRowProps): Reac
   const boat = useBoat(session.boatId);
   const overview = useQuery(({ analyses }) => analyses.findOverview(session.id), [session.id]);
   const { result } = mergeNotes(useSessionNotes(session.id));
-  const heading = joinDetails([formatTime(session.startedAt, 'date'), boat?.name, result]);
+  const heading = joinDetails([formatTime(session.startedAt, 'date'), boat?.name]);
   const metrics = overview
     ? joinDetails([
         units.format(session.distanceNm, 'distance'),
         overview.wind && describeWind(overview.wind, t, units),
       ])
     : t('sessions.row.analysing');
+  const lines = [heading, metrics, result && t('sessions.row.result', { result }), excerpt];
 
   return (
     <ListRow
       title={session.name}
-      subtitle={[heading, metrics, excerpt].filter(Boolean).join('\n')}
+      subtitle={lines.filter(Boolean).join('\n')}
       leading={<TrackThumbnail vertices={overview?.thumbnail ?? []} />}
       onPress={onPress}
     />

@@ -19,7 +19,7 @@ export interface SessionRepository {
   /** The session that is recording or paused. */
   findUnfinishedSession(): Session | null;
   /** The session belongs to the signed-in account, on its copy of the boat if that is unowned. */
-  insertSession(session: typeof sessions.$inferInsert): void;
+  insertSession(session: typeof sessions.$inferInsert, options?: { isBackdated: boolean }): void;
   /**
    * A session never loses its owner to a change of boat: it moves to the account's copy of an
    * unowned boat. An unowned session that moves to the account's boat joins the account.
@@ -103,11 +103,12 @@ export function createSessionRepository(context: RepositoryContext): SessionRepo
     findUnfinishedSession: () =>
       selectSessions(inArray(sessions.state, UNFINISHED_STATES)).at(0) ?? null,
 
-    insertSession: (session) =>
+    insertSession: (session, options) =>
       runTransaction(() => {
         const accountId = findSignedInAccount(database)?.id ?? null;
         const boatId = resolveBoatId(context, session.boatId, accountId);
-        saveSession(session.id, { ...session, boatId });
+        const key = { entityType: 'session', entityId: session.id } as const;
+        changeLog.saveEntity(key, { ...session, boatId }, options);
       }),
 
     updateSession: (sessionId, { boatId, ...changes }) =>

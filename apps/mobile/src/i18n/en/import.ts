@@ -18,7 +18,7 @@ export const trackImport = {
   selectNone: 'Select none',
   save_zero: 'Import',
   save_one: 'Import',
-  save_other: 'Import {{count}} sessions',
+  save_other: 'Import {{count}}',
   saved: '{{count}} sessions imported.',
   channels: {
     position: 'GPS',
@@ -46,12 +46,11 @@ export const trackImport = {
   ownName: 'My boat',
   ownBoat: {
     question: 'Which boat is yours?',
-    hint: '{{count}} boats sailed at the same time. All but yours are saved as rivals.',
+    hint: '{{count}} boats sailed together on {{date}}. All but yours are saved as rivals.',
     none: 'None of them',
   },
   duplicate: {
     stored: 'You already have this track, as “{{name}}”.',
-    listed: 'This is a second copy of “{{name}}”, above.',
     deleted:
       'This track is in Recently deleted, as “{{name}}”. Importing it restores that session.',
     sameSail:

@@ -16,11 +16,12 @@ export const sessions = {
     windDirection: '{{twd}}',
     wind: '{{twd}}\u00A0{{tws}}',
     estimatedWind: '{{twd}}\u00A0estimated',
+    result: 'Result: {{result}}',
     analysing: 'Waiting for analysis',
   },
   processing: 'Analysing sail {{number}} of {{total}}',
   export: {
-    gpx: { label: 'Export GPX', hint: 'With wind, races and notes, for a coach' },
+    gpx: { label: 'Export GPX', hint: 'With its wind, races and notes' },
     csv: { label: 'Export CSV', hint: 'One row a second, for a spreadsheet' },
   },
   waypoints: {

@@ -14,7 +14,7 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useServices } from '@/hooks/useServices';
 import { formatDuration, formatTime, joinDetails } from '@/i18n/format';
-import { isSelectable } from '@/services/import/candidates';
+import { isSelectable } from '@/services/import/candidateList';
 import { THUMBNAIL_VERTEX_COUNT } from '@/services/sessions/processSession';
 import type { BoatChoice, Duplicate, ImportCandidate } from '@/store/importStore';
 import { spacing } from '@/theme';
@@ -43,8 +43,7 @@ function describeContents({ channels, details }: ImportCandidate, t: TFunction):
 
 function describeDuplicate({ isIdentical, name, session }: Duplicate, t: TFunction): string {
   if (session?.deletedAt) return t('import.duplicate.deleted', { name });
-  if (!isIdentical) return t('import.duplicate.sameSail', { name });
-  return t(session ? 'import.duplicate.stored' : 'import.duplicate.listed', { name });
+  return t(isIdentical ? 'import.duplicate.stored' : 'import.duplicate.sameSail', { name });
 }
 
 function DuplicateNote({ duplicate }: { duplicate: Duplicate }): ReactElement {

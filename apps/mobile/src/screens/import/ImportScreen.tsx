@@ -43,6 +43,7 @@ export function ImportScreen(): ReactElement {
   const { saveAction, isSaved } = useImportSave();
   const isReading = files.some(({ outcome }) => outcome.status === 'queued');
   const selectedCount = candidates.filter(({ isSelected }) => isSelected).length;
+  const fleetKeys = new Set(candidates.flatMap(({ fleetKey }) => fleetKey ?? []));
   const closeSheet = (): void => setEdit(null);
 
   useEffect(() => importer.discardImport, [importer]);
@@ -81,7 +82,14 @@ export function ImportScreen(): ReactElement {
             {files.map((file) => (
               <FileNotice key={file.id} importFile={file} />
             ))}
-            <OwnBoatQuestion state={state} assignedBoats={assignedBoats} />
+            {[...fleetKeys].map((fleetKey) => (
+              <OwnBoatQuestion
+                key={fleetKey}
+                fleetKey={fleetKey}
+                state={state}
+                assignedBoats={assignedBoats}
+              />
+            ))}
             <SelectionBar candidates={candidates} />
           </View>
         }

@@ -5,34 +5,41 @@ import { Card } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { Sheet } from '@/components/Sheet';
 import { useServices } from '@/hooks/useServices';
-import { isSelectable } from '@/services/import/candidates';
+import { formatTime } from '@/i18n/format';
+import { isSelectable } from '@/services/import/candidateList';
 import type { BoatChoice, ImportState } from '@/store/importStore';
 
 interface OwnBoatQuestionProps {
-  state: Pick<ImportState, 'candidates' | 'ownBoatKey'>;
+  fleetKey: string;
+  state: Pick<ImportState, 'candidates' | 'isOwnByBoatKey'>;
   assignedBoats: Record<string, BoatChoice>;
 }
 
 /** Asks which of several boats that sailed at the same time is the sailor's. */
 export function OwnBoatQuestion({
+  fleetKey,
   state,
   assignedBoats,
 }: OwnBoatQuestionProps): ReactElement | null {
   const { t } = useTranslation();
   const { importer } = useServices();
   const [isOpen, setIsOpen] = useState(false);
-  const fleet = state.candidates.filter(({ isInFleet }) => isInFleet);
+  const fleet = state.candidates.filter((candidate) => candidate.fleetKey === fleetKey);
   if (!fleet.some(isSelectable)) return null;
 
   const labelsByKey = new Map(
     fleet.map(({ boatKey, boatName, fileStem, name }) => [boatKey, boatName ?? (fileStem || name)]),
   );
   const ownKey = [...labelsByKey.keys()].find((key) => !assignedBoats[key].isRival) ?? null;
-  const isAnswered = ownKey !== null || state.ownBoatKey !== undefined;
+  const isAnswered = ownKey !== null || fleet[0].boatKey in state.isOwnByBoatKey;
   const answer = ownKey === null ? t('import.ownBoat.none') : labelsByKey.get(ownKey);
+  const hint = t('import.ownBoat.hint', {
+    count: labelsByKey.size,
+    date: formatTime(fleet[0].startedAt, 'date'),
+  });
 
   function selectKey(boatKey: string | null): void {
-    importer.chooseOwnBoat(boatKey);
+    importer.chooseOwnBoat(fleetKey, boatKey);
     setIsOpen(false);
   }
 
@@ -42,7 +49,7 @@ export function OwnBoatQuestion({
         <ListRow
           icon="help-circle-outline"
           title={t('import.ownBoat.question')}
-          subtitle={isAnswered ? answer : t('import.ownBoat.hint', { count: labelsByKey.size })}
+          subtitle={isAnswered ? answer : hint}
           onPress={() => setIsOpen(true)}
         />
       </Card>

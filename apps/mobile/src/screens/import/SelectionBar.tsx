@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
 import { useServices } from '@/hooks/useServices';
-import { isSelectable } from '@/services/import/candidates';
+import { isSelectable } from '@/services/import/candidateList';
 import type { ImportCandidate } from '@/store/importStore';
 
 export function SelectionBar({

@@ -1,5 +1,5 @@
 import type { TrackChunk } from '@luffline/core';
-import { ENTITY_RULES, type EntityPayload } from '@luffline/protocol';
+import type { EntityPayload } from '@luffline/protocol';
 
 import type { Entity } from '@/database/repositories/entityRepository';
 
@@ -27,16 +27,16 @@ export interface ArchiveRestorer {
 
 type BoatPayload = EntityPayload<'boat'>;
 
+/** Ignores class and hull type, which a boat from onboarding may not have been given. */
+function hasSameName(first: BoatPayload, second: BoatPayload): boolean {
+  return first.isRival === second.isRival && first.name.toLowerCase() === second.name.toLowerCase();
+}
+
 function isSameEntity(first: Entity, second: Entity): boolean {
   if (first.entityType !== second.entityType) return false;
   if (first.entityId === second.entityId) return true;
   return first.entityType === 'boat'
-    ? Boolean(
-        ENTITY_RULES.boat.isDuplicate?.(
-          first.payload as BoatPayload,
-          second.payload as BoatPayload,
-        ),
-      )
+    ? hasSameName(first.payload as BoatPayload, second.payload as BoatPayload)
     : JSON.stringify(first.payload) === JSON.stringify(second.payload);
 }
 
@@ -108,7 +108,10 @@ export function createArchiveRestorer({
       if (duplicate) return sessions.restoreSession(duplicate.id);
       const id = getLocalId(entityId);
       const boatId = getLocalId(payload.boatId);
-      sessions.insertSession({ ...payload, id, boatId, chunkCount: null, state: 'finished' });
+      sessions.insertSession(
+        { ...payload, id, boatId, chunkCount: null, state: 'finished' },
+        { isBackdated: true },
+      );
       tracks.insertChunks(id, chunks);
       records.forEach(insertEntity);
     });

@@ -36,9 +36,9 @@ export function assignBoats(
   {
     candidates,
     boatChoices,
-    ownBoatKey,
+    isOwnByBoatKey,
     options,
-  }: Pick<ImportState, 'candidates' | 'boatChoices' | 'ownBoatKey' | 'options'>,
+  }: Pick<ImportState, 'candidates' | 'boatChoices' | 'isOwnByBoatKey' | 'options'>,
   { boats, activeBoat, t }: AssignmentContext,
 ): Record<string, BoatChoice> {
   const assignedBoats: Record<string, BoatChoice> = {};
@@ -57,7 +57,7 @@ export function assignBoats(
   /** `group` holds the candidates of one `boatKey`. */
   function suggestBoat(group: ImportCandidate[]): BoatChoice {
     const [{ boatKey, boatName, fileStem }] = group;
-    const isInFleet = group.some((candidate) => candidate.isInFleet);
+    const isInFleet = group.some(({ fleetKey }) => fleetKey !== null);
     const wasElsewhere = (boat: Boat): boolean =>
       group.some(({ concurrentBoatIds }) => concurrentBoatIds.includes(boat.id));
     const isAvailable = (boat: Boat): boolean =>
@@ -66,15 +66,15 @@ export function assignBoats(
     const getOwnBoat = (): BoatChoice =>
       namedOwnBoat ?? activeBoat ?? createBoat(group[0], boatName ?? t('import.ownName'), false);
 
-    if (boatKey === ownBoatKey) return getOwnBoat();
+    const isOwn = isOwnByBoatKey[boatKey];
+    if (isOwn) return getOwnBoat();
 
     const storedBoat = boats.find((boat) =>
       group.some(({ duplicate }) => duplicate?.session?.boatId === boat.id),
     );
     if (storedBoat) return storedBoat;
 
-    const isKnownRival =
-      options.isRival || ownBoats.some(wasElsewhere) || (isInFleet && ownBoatKey !== undefined);
+    const isKnownRival = isOwn === false || options.isRival || ownBoats.some(wasElsewhere);
     const isLikelyOwn = namedOwnBoat || (!isInFleet && (boatName === null || !activeBoat));
     if (isLikelyOwn && !isKnownRival) return getOwnBoat();
 

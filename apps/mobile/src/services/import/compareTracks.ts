@@ -2,14 +2,14 @@ import {
   calculateDistanceM,
   findTimeInterval,
   interpolatePosition,
-  interpolateValue,
+  sliceByTime,
   type Position,
   type TrackPoint,
 } from '@luffline/core';
 
 export type TrackRelation = 'unrelated' | 'sameSail' | 'differentBoats';
 
-const SAMPLE_COUNT = 40;
+const MAX_SAMPLE_COUNT = 60;
 /** Two receivers on one boat differ by their errors and its length. */
 const MAX_SAME_BOAT_DISTANCE_M = 25;
 /** Rivals are that close at the dock, the start and the marks, but not for most of a sail. */
@@ -32,19 +32,20 @@ export function compareTracks(first: TrackPoint[], second: TrackPoint[]): TrackR
   if (first.length === 0 || second.length === 0) return 'unrelated';
   const startT = Math.max(first[0].t, second[0].t);
   const endT = Math.min(first[first.length - 1].t, second[second.length - 1].t);
-  if (endT <= startT) return 'unrelated';
+  const sharedPoints = sliceByTime(first, { startT, endT });
+  const stride = Math.ceil(sharedPoints.length / MAX_SAMPLE_COUNT);
+  const distancesM = sharedPoints
+    .filter((_, index) => index % stride === 0)
+    .flatMap((point) => {
+      const position = findPosition(second, point.t);
+      return position ? calculateDistanceM(point, position) : [];
+    });
+  if (distancesM.length === 0) return 'unrelated';
 
-  const distancesM = Array.from({ length: SAMPLE_COUNT }, (_, index) => {
-    const t = interpolateValue(startT, endT, (index + 0.5) / SAMPLE_COUNT);
-    const firstPosition = findPosition(first, t);
-    const secondPosition = findPosition(second, t);
-    return firstPosition && secondPosition && calculateDistanceM(firstPosition, secondPosition);
-  }).filter((distanceM) => distanceM !== null);
   const closeCount = distancesM.filter((distanceM) => distanceM <= MAX_SAME_BOAT_DISTANCE_M).length;
   if (closeCount < MIN_SAME_BOAT_FRACTION * distancesM.length) return 'differentBoats';
 
   // Consecutive files from one logger can overlap by a few seconds.
-  const sharedMs = ((endT - startT) * distancesM.length) / SAMPLE_COUNT;
   const shorterMs = Math.min(getDurationMs(first), getDurationMs(second));
-  return sharedMs >= shorterMs / 2 ? 'sameSail' : 'unrelated';
+  return endT - startT >= shorterMs / 2 ? 'sameSail' : 'unrelated';
 }

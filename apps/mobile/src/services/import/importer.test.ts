@@ -34,6 +34,11 @@ async function importFiles(files, options?) {
   return importer.saveSelection();
 }
 
+function chooseOwnCandidate(index) {
+  const { fleetKey, boatKey } = importer.store.getState().candidates[index];
+  importer.chooseOwnBoat(fleetKey, boatKey);
+}
+
 /** Returns the session count of each boat, by a name that has "(rival)" appended for a rival. */
 function countSessionsByBoat() {
   return Object.fromEntries(
@@ -97,11 +102,31 @@ describe('the default boat', () => {
 describe('a fleet file', () => {
   test('gives the chosen boat to the sailor', async () => {
     await importer.addFiles([createFleetFile(['Merlin', 'GBR 12'])]);
-    importer.chooseOwnBoat(importer.store.getState().candidates[1].boatKey);
+    chooseOwnCandidate(1);
 
     await importer.saveSelection();
 
     expect(countSessionsByBoat()).toEqual({ Kestrel: 1, 'Merlin (rival)': 1 });
+  });
+
+  test('takes the latest choice only', async () => {
+    await importer.addFiles([createFleetFile(['A', 'B']), createFleetFile(['C', 'B'], DAY_MS)]);
+    chooseOwnCandidate(0);
+    chooseOwnCandidate(3);
+
+    await importer.saveSelection();
+
+    expect(countSessionsByBoat()).toEqual({ Kestrel: 2, 'A (rival)': 1, 'C (rival)': 1 });
+  });
+
+  test('takes a separate choice from an unrelated fleet', async () => {
+    await importer.addFiles([createFleetFile(['A', 'B']), createFleetFile(['C', 'D'], DAY_MS)]);
+    chooseOwnCandidate(0);
+    chooseOwnCandidate(3);
+
+    await importer.saveSelection();
+
+    expect(countSessionsByBoat()).toEqual({ Kestrel: 2, 'B (rival)': 1, 'C (rival)': 1 });
   });
 
   test('reuses the boats that have its names', async () => {
@@ -137,6 +162,26 @@ describe('duplicates', () => {
     await importFiles([createGpxFile('a.gpx', OWN_TRACK), createGpxFile('b.gpx', OWN_TRACK)]);
 
     expect(countSessionsByBoat()).toEqual({ Kestrel: 1 });
+  });
+
+  test('two copies of a mostly paused track are stored once', async () => {
+    const longTrack = buildTrack([{ durationS: 1800, headingDeg: 45 }]);
+    const trackPoints = [...longTrack.slice(0, 60), ...longTrack.slice(-60)];
+
+    await importFiles([createGpxFile('a.gpx', trackPoints), createGpxFile('b.gpx', trackPoints)]);
+
+    expect(countSessionsByBoat()).toEqual({ Kestrel: 1 });
+  });
+
+  test('the copy with more channels is the one that is stored', async () => {
+    const windTrack = OWN_TRACK.map((point) => ({ ...point, twdDeg: 45, twsKn: 12 }));
+
+    await importFiles([
+      createGpxFile('watch.gpx', WATCH_TRACK),
+      createGpxFile('log.gpx', windTrack),
+    ]);
+
+    expect(repositories.sessions.listSessions()).toMatchObject([{ name: 'log' }]);
   });
 
   test('a selected track from a second device joins the same boat', async () => {

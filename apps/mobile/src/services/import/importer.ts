@@ -14,7 +14,8 @@ import {
 import { isArchiveFile } from '../archive/archiveFile';
 import type { ServiceContext } from '../context';
 import { assignBoats } from './assignBoats';
-import { createCandidateAdder } from './candidates';
+import { appendCandidate } from './candidateList';
+import { createCandidates } from './createCandidates';
 import { readTrackFile } from './readTrackFile';
 import { saveCandidates, type SaveDependencies } from './saveCandidates';
 
@@ -29,7 +30,7 @@ export interface Importer {
   renameCandidate(candidateId: string, name: string): void;
   chooseBoat(boatKey: string, boat: BoatChoice): void;
   /** Sets which boat of a fleet is the sailor's, or that none is. */
-  chooseOwnBoat(boatKey: string | null): void;
+  chooseOwnBoat(fleetKey: string, boatKey: string | null): void;
   /** Stores the selected candidates, and resolves to their sessions' ids. */
   saveSelection(): Promise<string[]>;
   /** Stops reading, and empties the store. */
@@ -76,10 +77,9 @@ export function createImporter(
     if (!parsedFile) return null;
 
     const { tracks, ...report } = parsedFile;
-    const addCandidate = createCandidateAdder(dependencies, importFile);
-    for (const track of tracks) {
+    for (const candidate of createCandidates(dependencies, importFile, tracks)) {
       if (!(await reportProgress(importFile.id, 1))) return null;
-      store.setState(({ candidates }) => ({ candidates: addCandidate(candidates, track) }));
+      store.setState(({ candidates }) => ({ candidates: appendCandidate(candidates, candidate) }));
     }
     return { status: 'read', report };
   }
@@ -138,13 +138,17 @@ export function createImporter(
         hasEdits: true,
       })),
 
-    chooseOwnBoat(ownBoatKey) {
-      const boatChoices = { ...store.getState().boatChoices };
-      for (const { boatKey, isInFleet } of store.getState().candidates) {
-        const isContradicted = boatChoices[boatKey]?.isRival === (boatKey === ownBoatKey);
-        if (isInFleet && isContradicted) delete boatChoices[boatKey];
+    chooseOwnBoat(fleetKey, ownBoatKey) {
+      const state = store.getState();
+      const boatChoices = { ...state.boatChoices };
+      const isOwnByBoatKey = { ...state.isOwnByBoatKey };
+      for (const { boatKey } of state.candidates.filter((each) => each.fleetKey === fleetKey)) {
+        const isOwn = boatKey === ownBoatKey;
+        isOwnByBoatKey[boatKey] = isOwn;
+        // The answer replaces an earlier choice that contradicts it.
+        if (boatChoices[boatKey]?.isRival === isOwn) delete boatChoices[boatKey];
       }
-      store.setState({ ownBoatKey, boatChoices });
+      store.setState({ boatChoices, isOwnByBoatKey });
     },
 
     async saveSelection() {

@@ -73,3 +73,22 @@ describe('when the analysis cannot be stored', () => {
     expect(await readStateWhenIdle(phone, sessionId)).toBe('processed');
   });
 });
+
+test('processes an own session before a later session of a rival', async () => {
+  const phone = await launchTestPhone();
+  const { databaseStore, repositories, sessions } = phone.services;
+  sessions.library.createSession({
+    name: 'Rival race',
+    boatId: seedBoat(phone, { isRival: true }),
+    trackPoints: buildTackTrack().slice(10),
+  });
+  importWithoutProcessing(phone);
+  const queuedNames = [];
+  databaseStore.subscribe(() =>
+    queuedNames.push(...repositories.sessions.listUnprocessedSessions().map(({ name }) => name)),
+  );
+
+  await sessions.processor.waitUntilIdle();
+
+  expect(queuedNames).toEqual(['Rival race']);
+});

@@ -30,10 +30,14 @@ export function launchProcessor({
   const store = createProcessingStore();
   let activeRun: Promise<void> | null = null;
 
+  /** The sailor's own sessions come first, so that they do not wait for a whole fleet. */
   function listQueuedIds(): string[] {
     const { failedSessionIds } = store.getState();
-    return repositories.sessions
-      .listUnprocessedSessions()
+    const sessions = repositories.sessions.listUnprocessedSessions();
+    const rivalSessions = sessions.filter(
+      ({ boatId }) => repositories.boats.findBoat(boatId)?.isRival,
+    );
+    return [...sessions.filter((session) => !rivalSessions.includes(session)), ...rivalSessions]
       .map((session) => session.id)
       .filter((sessionId) => !failedSessionIds.includes(sessionId));
   }

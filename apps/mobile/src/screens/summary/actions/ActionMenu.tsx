@@ -1,3 +1,4 @@
+import type { TrackChunk } from '@luffline/core';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,8 +10,8 @@ import { ListRow } from '@/components/ListRow';
 import type { Session } from '@/database/schema';
 import { useAction } from '@/hooks/useAction';
 import { useIsPro } from '@/hooks/usePro';
+import { useQuery } from '@/hooks/useQuery';
 import { useServices } from '@/hooks/useServices';
-import { useSessionReport } from '@/hooks/useSessionAnalysis';
 import type { ExportFormat } from '@/services/sessions/sessionExport';
 import { useTheme } from '@/theme';
 
@@ -23,6 +24,15 @@ interface ActionMenuProps {
   session: Session;
   onOpenForm(form: ActionForm): void;
   onClose(): void;
+}
+
+/** A recording without a compass stores its course as the heading. */
+function hasCompassHeadings(chunks: Iterable<TrackChunk>): boolean {
+  for (const { headingDeg, cogDeg } of chunks) {
+    if (headingDeg?.some((delta, index) => delta !== null && delta !== cogDeg?.[index]))
+      return true;
+  }
+  return false;
 }
 
 /** The sheet stays open: iOS cannot present the share dialog from a modal that is closing. */
@@ -45,9 +55,10 @@ function ExportRow({ session, format }: { session: Session; format: ExportFormat
 export function ActionMenu({ session, onOpenForm, onClose }: ActionMenuProps): ReactElement {
   const { t } = useTranslation();
   const isPro = useIsPro();
-  const report = useSessionReport(session);
-  // Only a levelled phone records heel, and only a levelled phone records a compass heading.
-  const hasCompass = session.headingSource === 'compass' || Boolean(report?.heelTrimSeries.length);
+  const hasCompass = useQuery(
+    ({ tracks }) => hasCompassHeadings(tracks.listChunks(session.id)),
+    [session.id],
+  );
   const deleteAction = useSessionDeletion(session);
 
   function closeAndNavigate(navigate: () => void): void {

@@ -1,0 +1,58 @@
+import type { ImportCandidate } from '@/store/importStore';
+
+import { compareTracks, type TrackRelation } from './compareTracks';
+
+/** An identical copy of a stored track cannot be imported, unless its session is deleted. */
+export function isSelectable({ duplicate }: ImportCandidate): boolean {
+  return !duplicate?.isIdentical || Boolean(duplicate.session?.deletedAt);
+}
+
+/** Grows with the track's duration and with its number of channels. */
+function countValues({ outline, channels }: ImportCandidate): number {
+  return outline.length * (channels.length + 1);
+}
+
+/**
+ * Returns `candidates` followed by `addition`. Candidates of one boat get one `boatKey`, and boats
+ * that sailed together get one `fleetKey`. Of two copies of a sail, the fuller one stays selected.
+ */
+export function appendCandidate(
+  candidates: ImportCandidate[],
+  addition: ImportCandidate,
+): ImportCandidate[] {
+  const others = candidates.map((candidate) => ({ ...candidate }));
+  const added = { ...addition };
+  const listRelated = (relation: TrackRelation): ImportCandidate[] =>
+    others.filter(({ outline }) => compareTracks(added.outline, outline) === relation);
+  const concurrentOthers = listRelated('differentBoats');
+
+  // A name identifies a boat across files, unless two boats share it.
+  const nameKey = added.boatName && `name/${added.boatName.toLowerCase()}`;
+  if (nameKey && concurrentOthers.every(({ boatKey }) => boatKey !== nameKey)) {
+    added.boatKey = nameKey;
+  }
+
+  const copy = listRelated('sameSail').find(({ duplicate }) => duplicate === null);
+  if (copy && added.duplicate === null) {
+    const [kept, excluded] = countValues(added) > countValues(copy) ? [added, copy] : [copy, added];
+    excluded.duplicate = { isIdentical: false, name: kept.name, session: null };
+    excluded.isSelected = false;
+    const { boatKey, boatName } = added.boatName ? added : copy;
+    for (const candidate of [added, copy]) Object.assign(candidate, { boatKey, boatName });
+  }
+
+  const relatives = [
+    added,
+    ...concurrentOthers,
+    ...others.filter(({ boatKey }) => boatKey === added.boatKey),
+  ];
+  const fleetKeys = new Set(relatives.flatMap(({ fleetKey }) => fleetKey ?? []));
+  if (concurrentOthers.length > 0 || fleetKeys.size > 0) {
+    const [mergedKey = added.id] = fleetKeys;
+    for (const candidate of [...others, added]) {
+      const isMember = relatives.includes(candidate) || fleetKeys.has(candidate.fleetKey ?? '');
+      if (isMember) candidate.fleetKey = mergedKey;
+    }
+  }
+  return [...others, added];
+}

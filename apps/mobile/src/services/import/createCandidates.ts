@@ -1,0 +1,86 @@
+import { encodeTrack, splitByDuration, type ImportedTrack, type TrackPoint } from '@luffline/core';
+import { longNameSchema, shortNameSchema } from '@luffline/protocol';
+import type { TFunction } from 'i18next';
+
+import type { Session } from '@/database/schema';
+import type { ImportCandidate, ImportFile } from '@/store/importStore';
+
+import type { ServiceContext } from '../context';
+import { createSessionName } from '../recording/sessionName';
+import { createTrackFingerprint, findSessionWithTrack } from '../sessions/trackFingerprint';
+import { compareTracks, type TrackRelation } from './compareTracks';
+import { sanitizeText } from './sanitizeText';
+
+const OUTLINE_INTERVAL_S = 5;
+
+function createOutline(points: TrackPoint[]): TrackPoint[] {
+  return splitByDuration(points, OUTLINE_INTERVAL_S).map(([point]) => point);
+}
+
+function createNames(
+  track: ImportedTrack,
+  fileName: string,
+  t: TFunction,
+): Pick<ImportCandidate, 'name' | 'boatName' | 'fileStem'> {
+  const fileStem = fileName.replace(/(\.[a-z]{2,4})?\.(gz|zip)$|\.[a-z]{2,4}$/i, '');
+  const isOneOfSeveralBoats = track.boatIndex !== null;
+  const boatName = isOneOfSeveralBoats ? track.name : track.boat?.name;
+  const nameParts = isOneOfSeveralBoats ? [track.name, fileStem] : [track.name ?? fileStem];
+  const name = sanitizeText(nameParts.filter(Boolean).join(' – '), longNameSchema);
+  return {
+    name: name || createSessionName(track.points[0].t, t),
+    boatName: sanitizeText(boatName ?? '', shortNameSchema) || null,
+    fileStem,
+  };
+}
+
+/** Yields a candidate for each of a file's tracks, after comparing it with the stored sessions. */
+export function* createCandidates(
+  { ports, repositories, i18n }: Pick<ServiceContext, 'ports' | 'repositories' | 'i18n'>,
+  { id: fileId, file }: ImportFile,
+  importedTracks: ImportedTrack[],
+): Generator<ImportCandidate> {
+  const { sessions, tracks } = repositories;
+  const activeSessions = sessions.listSessions();
+  const allSessions = [...activeSessions, ...sessions.listDeletedSessions()];
+  const hasSeveralEntries = new Set(importedTracks.map(({ entryName }) => entryName)).size > 1;
+  const storedOutlines = new Map<string, TrackPoint[]>();
+
+  function listRelatedSessions(outline: TrackPoint[], relation: TrackRelation): Session[] {
+    return activeSessions.filter(({ id, startedAt, endedAt }) => {
+      if (outline[outline.length - 1].t < startedAt || (endedAt ?? 0) < outline[0].t) return false;
+      const storedOutline = storedOutlines.get(id) ?? createOutline(tracks.listPoints(id));
+      storedOutlines.set(id, storedOutline);
+      return compareTracks(outline, storedOutline) === relation;
+    });
+  }
+
+  for (const track of importedTracks) {
+    const { points, channels, boatIndex, entryName, ...details } = track;
+    const chunks = encodeTrack(points);
+    const outline = createOutline(points);
+    const identity = {
+      startedAt: points[0].t,
+      endedAt: points[points.length - 1].t,
+      fingerprint: createTrackFingerprint(chunks),
+    };
+    const identicalSession = findSessionWithTrack(identity, allSessions, tracks);
+    const session = identicalSession ?? listRelatedSessions(outline, 'sameSail').at(0) ?? null;
+
+    yield {
+      ...identity,
+      ...createNames(track, (hasSeveralEntries && entryName) || file.name, i18n.t),
+      id: ports.ids.createId(),
+      chunks,
+      outline,
+      channels,
+      details,
+      boatKey: [fileId, entryName, boatIndex].join('/'),
+      fleetKey: boatIndex === null ? null : fileId,
+      concurrentBoatIds: listRelatedSessions(outline, 'differentBoats').map(({ boatId }) => boatId),
+      duplicate: session && { isIdentical: identicalSession !== null, name: session.name, session },
+      // Importing a deleted session restores it. Any other duplicate would count a sail twice.
+      isSelected: session === null || session.deletedAt !== null,
+    };
+  }
+}
