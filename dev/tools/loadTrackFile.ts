@@ -74,6 +74,7 @@ export function createSessionInput(track: ImportedTrack): SessionInput {
     polar: null,
     headingSource,
     windRecords,
+    isWindExact: track.isWindExact,
     startLines,
     dismissedRaces,
     periodCorrections,

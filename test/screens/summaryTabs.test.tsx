@@ -203,21 +203,6 @@ describe('Manoeuvre Detail', () => {
   });
 });
 
-describe('Wind', () => {
-  test('labels the shift timeline as estimated', async () => {
-    await openSummary({ trackPoints: FOUR_TACKS, urlSuffix: '?tab=wind' });
-
-    expect(screen.getByRole('img', { name: /^Estimated wind shifts/ })).toBeOnTheScreen();
-    expect(screen.getByText('Estimated')).toBeOnTheScreen();
-  });
-
-  test('explains that shifts need a tack', async () => {
-    await openSummary({ trackPoints: PORT_TACK, urlSuffix: '?tab=wind' });
-
-    expect(screen.getByText('No shifts to show')).toBeOnTheScreen();
-  });
-});
-
 describe('Race', () => {
   test('shows the distance overstood', async () => {
     // About 180 m sailed 15° below the layline's course: 180 × sin 15° is about 47 m.

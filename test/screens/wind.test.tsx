@@ -2,6 +2,7 @@ import type { WindRecord } from '@luffline/core';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { formatTime } from '@/i18n/format';
 import { setUpTestServer } from '@test/server/setUpTestServer';
 import {
   buildBeat,
@@ -130,6 +131,45 @@ describe('Wind Entry', () => {
   });
 });
 
+describe('a wind change', () => {
+  const CHANGE_T = START_T + 120_000;
+  let sessionId: string;
+
+  async function saveWindChange(timeText: string) {
+    const trackPoints = buildTrack(buildBeat(4));
+    sessionId = await seedSession(phone, { trackPoints, windRecords: NORTHERLY_WIND });
+    await openWindEntry(sessionId);
+    await pressControl('Add a wind change');
+    await fillField('From (24-hour time)', timeText);
+    const [, sheetField] = screen.getAllByLabelText('TWD (°)');
+    await act(async () => fireEvent.changeText(sheetField, '30'));
+    await pressControl('Save wind change');
+  }
+
+  test('is added at a time that is typed without a colon', async () => {
+    await saveWindChange(formatTime(CHANGE_T, 'time').replace(':', ''));
+
+    expect(listRecords(sessionId)).toMatchObject([NORTHERLY_WIND[0], { t: CHANGE_T, twdDeg: 30 }]);
+  });
+
+  test('is rejected at a time after the session', async () => {
+    await saveWindChange(formatTime(START_T + 3_600_000, 'time'));
+
+    expect(screen.getByText('Enter a time during this session.')).toBeOnTheScreen();
+  });
+
+  test('is added by saving unchanged values during a recording', async () => {
+    sessionId = await startRecording(phone);
+    phone.services.weather.wind.saveWind(sessionId, { twdDeg: 90, twsKn: 8 });
+    playStraightTrack(phone, 3);
+    await openWindEntry();
+
+    await pressControl('Save wind');
+
+    expect(listRecords(sessionId)).toHaveLength(2);
+  });
+});
+
 describe('Fetch Automatically', () => {
   async function fetchWind() {
     await seedWeather(server);
@@ -167,7 +207,16 @@ describe('Fetch Automatically', () => {
     expect(screen.getByLabelText('TWD (°)')).toHaveDisplayValue('270');
   });
 
-  test('says when the model has no coverage', async () => {
+  test('does not mention a manual wind when it is offline without one', async () => {
+    phone.standIns.network.setOnline(false);
+    await openWindEntry(await seedSession(phone));
+
+    await pressControl('Fetch Automatically');
+
+    expect(await screen.findByText('Offline – no wind fetched')).toBeOnTheScreen();
+  });
+
+  test('shows an error when the model has no coverage', async () => {
     await openWindEntry(await seedSession(phone));
 
     await pressControl('Fetch Automatically');

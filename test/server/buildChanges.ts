@@ -29,6 +29,7 @@ export const DEFAULT_PAYLOADS: { [Type in EntityType]: EntityPayload<Type> } = {
     startedAt: 1000,
     endedAt: 2000,
     headingSource: 'course',
+    isWindExact: false,
     chunkCount: 1,
   },
   windRecord: { sessionId: 'session-1', t: 1000, twdDeg: 180, twsKn: null, source: 'manual' },

@@ -60,12 +60,7 @@ export function scoreTrack(
     windRecords: [{ t: 0, twdDeg, twsKn: null, source: 'manual' }],
     polar: null,
   });
-  const { manoeuvres } = analysis.report;
-  const { estimatedTwdDeg, candidateTwdsDeg } = analyzeSession({
-    trackPoints,
-    windRecords: [],
-    polar: null,
-  }).report;
+  const { manoeuvres, estimatedTwdDeg, candidateTwdsDeg } = analysis.report;
   const candidateErrorsDeg = candidateTwdsDeg.map((candidateDeg) =>
     calculateSeparationDeg(candidateDeg, meanTwdDeg),
   );

@@ -19,7 +19,7 @@ export function selectRaceReport(report: SessionReport, raceId?: string | null):
     races: [race],
     legs,
     manoeuvres: sliceByTime(report.manoeuvres, timeRange),
-    shifts: selectShifts(report.shifts, timeRange),
+    shifts: selectShifts(report.shifts, timeRange, report.manoeuvres),
     laylines: report.laylines.filter(isOnRaceLeg),
   };
 }

@@ -27,6 +27,7 @@ function createListSchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<Item[]> 
 export const sessionDetailsSchema = z.object({
   name: z.string().nullable().default(null),
   headingSource: z.enum(['course', 'compass']).default('course'),
+  isWindExact: z.boolean().default(false),
   boat: z
     .object({
       name: z.string(),

@@ -5,10 +5,11 @@ import { estimateWind } from './estimateWind';
 import { fillFromSeries, fillWithValue, splitByRecord } from './fillWind';
 import { followTrack } from './followTrack';
 import { calculateMeanWind, calculateMeanWinds, hasDirection, type MeanWind } from './meanWind';
-import { measureTrackEvidence } from './trackEvidence';
-import type { WindEstimate, WindInput, WindOrigin, WindSource } from './types';
+import { measureTrackEvidence, type TrackEvidence } from './trackEvidence';
+import type { WindEstimate, WindInput, WindOrigin } from './types';
 import { calculateTwaDeg, calculateVmgKn } from './windAngles';
 import { createWindResolver, selectEffectiveRecords } from './windResolver';
+import { isSeriesSource, type WindSource } from './windSources';
 
 /** A masthead unit swings with each wave, and reads wrongly through a turn. */
 export const LOGGED_WIND_INTERVAL_S = 30;
@@ -31,7 +32,7 @@ function addSampleCount(counts: SampleCounts, source: WindSource, count: number)
 /** Returns the smoothed series of the instrument values on `samples`, and clears those values. */
 function extractLoggedWind(samples: Sample[]): MeanWind[] {
   const loggedSamples = samples.filter(({ twdDeg, twsKn }) => twdDeg !== null || twsKn !== null);
-  const series = calculateMeanWinds(loggedSamples, LOGGED_WIND_INTERVAL_S);
+  const series = calculateMeanWinds(loggedSamples, LOGGED_WIND_INTERVAL_S, Infinity);
   for (const sample of loggedSamples) {
     sample.twdDeg = null;
     sample.twsKn = null;
@@ -39,28 +40,33 @@ function extractLoggedWind(samples: Sample[]): MeanWind[] {
   return series;
 }
 
-/** Gives a direction to the samples that `measuredSeries` does not cover. */
-function fillFromTrack(
-  segments: Sample[][],
+function selectAnchors(
   records: Anchor[],
   measuredSeries: MeanWind[],
-  counts: SampleCounts,
-): WindEstimate {
-  const evidence = measureTrackEvidence(segments);
+  estimate: WindEstimate,
+): Anchor[] {
+  if (records.length > 0) return records;
+  // An instrument or a fleet that covers part of the track is better than any estimate.
   const measuredDeg = measuredSeries.length > 0 ? calculateMeanWind(measuredSeries).twdDeg : null;
-  const estimate =
-    records.length > 0 || measuredDeg !== null ? NO_ESTIMATE : estimateWind(evidence);
   const twdDeg = measuredDeg ?? estimate.estimatedTwdDeg;
-  const anchors: Anchor[] =
-    records.length > 0 || twdDeg === null ? records : [{ t: 0, twdDeg, source: 'estimated' }];
+  return twdDeg === null ? [] : [{ t: 0, twdDeg, source: 'estimated' }];
+}
 
-  for (const { record: anchor, startT, samples } of splitByRecord(joinRuns(segments), anchors)) {
+/** Gives a direction to the samples that have none. Without `evidence` it is the anchor's own. */
+function fillFromAnchors(
+  allSamples: Sample[],
+  anchors: Anchor[],
+  evidence: TrackEvidence | null,
+  counts: SampleCounts,
+): void {
+  for (const { record: anchor, startT, samples } of splitByRecord(allSamples, anchors)) {
     // This reads no later anchor, so a later entry never changes an earlier wind.
-    const series = followTrack(evidence, anchor.twdDeg, startT);
-    addSampleCount(counts, 'track', fillFromSeries(samples, 'twdDeg', series));
+    const series = evidence ? followTrack(evidence, anchor.twdDeg, startT) : [];
+    const followedCount = fillFromSeries(samples, 'twdDeg', series);
+    addSampleCount(counts, 'track', followedCount);
+    if (followedCount === samples.length) continue;
     addSampleCount(counts, anchor.source, fillWithValue(samples, 'twdDeg', anchor.twdDeg));
   }
-  return estimate;
 }
 
 function assignWindAngles(samples: Sample[]): void {
@@ -88,14 +94,11 @@ export function assignWind(segments: Sample[][], input: WindInput): WindOrigin {
   addSampleCount(counts, 'instrument', fillFromSeries(samples, 'twdDeg', loggedSeries));
   addSampleCount(counts, 'fleet', fillFromSeries(samples, 'twdDeg', fleetSeries));
   const records = selectEffectiveRecords(windRecords, 'twdDeg');
-  let estimate = NO_ESTIMATE;
-  if (isExact) {
-    for (const { record, ...period } of splitByRecord(samples, records)) {
-      addSampleCount(counts, record.source, fillWithValue(period.samples, 'twdDeg', record.twdDeg));
-    }
-  } else if (samples.some(({ twdDeg }) => twdDeg === null)) {
-    estimate = fillFromTrack(segments, records, [...loggedSeries, ...fleetSeries], counts);
-  }
+  const needsTrack = !isExact && samples.some(({ twdDeg }) => twdDeg === null);
+  const evidence = needsTrack ? measureTrackEvidence(segments) : null;
+  const estimate = evidence ? estimateWind(evidence) : NO_ESTIMATE;
+  const anchors = selectAnchors(records, [...loggedSeries, ...fleetSeries], estimate);
+  fillFromAnchors(samples, anchors, evidence, counts);
 
   fillFromSeries(samples, 'twsKn', loggedSeries);
   fillFromSeries(samples, 'twsKn', fleetSeries);
@@ -108,7 +111,7 @@ export function assignWind(segments: Sample[][], input: WindInput): WindOrigin {
   return {
     ...estimate,
     source: source === 'track' && records.length === 0 ? 'estimated' : source,
-    hasShifts: source === 'instrument' || source === 'fleet' || source === 'track',
+    hasSeries: source !== null && isSeriesSource(source),
     loggedSeries: loggedSeries.filter(hasDirection),
     resolveRecordedWind: createWindResolver(windRecords),
   };

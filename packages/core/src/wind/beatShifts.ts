@@ -1,7 +1,6 @@
-import { median } from 'simple-statistics';
-
 import { calculateCircularMeanDeg, normalizeSignedDeg } from '../geometry';
 import type { Leg } from '../legs/types';
+import { summarizeManoeuvres } from '../manoeuvres/summarizeManoeuvres';
 import type { Manoeuvre } from '../manoeuvres/types';
 import { MINUTE_MS, WeightedMean } from '../math';
 import type { Sample } from '../track/sample';
@@ -10,13 +9,11 @@ import type { TimeRange } from '../track/types';
 import { LOGGED_WIND_INTERVAL_S } from './assignWind';
 import { calculateMeanWinds, hasDirection } from './meanWind';
 import { measureShiftGain } from './shiftGain';
-import { isTackingAngle } from './turns';
 import type { BeatWind, ShiftAnalysis, ShiftTimeline, WindOrigin, WindPoint } from './types';
 
 /** A shorter upwind leg is usually pre-start manoeuvring. */
 const MIN_BEAT_DURATION_MS = 3 * MINUTE_MS;
-const MIN_TIMELINE_INTERVAL_S = 20;
-const MAX_TIMELINE_POINT_COUNT = 120;
+const TIMELINE_INTERVAL_S = 20;
 const MIN_LOGGED_FRACTION = 0.8;
 
 interface ShiftInput {
@@ -36,20 +33,10 @@ function createTimeline(points: Pick<WindPoint, 't' | 'twdDeg'>[]): ShiftTimelin
   return { meanTwdDeg, timeline };
 }
 
-function selectTacks(manoeuvres: Manoeuvre[], timeRange: TimeRange): Manoeuvre[] {
-  return sliceByTime(manoeuvres, timeRange).filter(({ type }) => type === 'tack');
-}
-
-function measureBeatWind({ samples, manoeuvres }: ShiftInput, leg: Leg): BeatWind | null {
-  const { index: legIndex, startT, endT, durationS } = leg;
-  const intervalS = Math.max(durationS / MAX_TIMELINE_POINT_COUNT, MIN_TIMELINE_INTERVAL_S);
-  const timeline = createTimeline(
-    calculateMeanWinds(sliceByTime(samples, leg), intervalS).filter(hasDirection),
-  );
-  const tackingAnglesDeg = selectTacks(manoeuvres, leg)
-    .map(({ turnAngleDeg }) => turnAngleDeg)
-    .filter(isTackingAngle);
-  return timeline && { legIndex, startT, endT, ...timeline, tackingAnglesDeg };
+function measureBeatWind(samples: Sample[], leg: Leg): BeatWind | null {
+  const winds = calculateMeanWinds(sliceByTime(samples, leg), TIMELINE_INTERVAL_S);
+  const timeline = createTimeline(winds.filter(hasDirection));
+  return timeline && { legIndex: leg.index, startT: leg.startT, endT: leg.endT, ...timeline };
 }
 
 function isLogged(beat: TimeRange, loggedSeries: WindPoint[]): boolean {
@@ -60,16 +47,16 @@ function isLogged(beat: TimeRange, loggedSeries: WindPoint[]): boolean {
 function summarizeBeats(
   beats: BeatWind[],
   legGains: ShiftAnalysis['legGains'],
+  manoeuvres: Manoeuvre[],
 ): ShiftAnalysis | null {
   const timeline = createTimeline(beats.flatMap((beat) => beat.timeline));
   if (!timeline) return null;
-  const anglesDeg = beats.flatMap((beat) => beat.tackingAnglesDeg);
   const liftedTackPct = new WeightedMean();
   for (const gain of legGains) liftedTackPct.add(gain.liftedTackPct, gain.shiftedS);
   return {
     ...timeline,
     beats,
-    tackingAngleDeg: anglesDeg.length > 0 ? median(anglesDeg) : null,
+    tackingAngleDeg: summarizeManoeuvres(manoeuvres).tack.both.avgTurnAngleDeg,
     legGains,
     liftedTackPct: liftedTackPct.value,
   };
@@ -80,24 +67,25 @@ function summarizeBeats(
  * instrument: from its own courses, a boat that is lifted looks like one that points high.
  */
 export function analyzeBeatShifts(input: ShiftInput, origin: WindOrigin): ShiftAnalysis | null {
-  if (!origin.hasShifts) return null;
+  if (!origin.hasSeries) return null;
   const beats = input.legs
     .filter(({ type, startT, endT }) => type === 'upwind' && endT - startT >= MIN_BEAT_DURATION_MS)
-    .flatMap((leg) => measureBeatWind(input, leg) ?? []);
+    .flatMap((leg) => measureBeatWind(input.samples, leg) ?? []);
   const legGains = beats
     .filter((beat) => isLogged(beat, origin.loggedSeries))
-    .filter((beat) => selectTacks(input.manoeuvres, beat).length > 0)
+    .filter((beat) => sliceByTime(input.manoeuvres, beat).some(({ type }) => type === 'tack'))
     .flatMap((beat) => {
       const gain = measureShiftGain(sliceByTime(input.samples, beat));
       return gain ? { legIndex: beat.legIndex, ...gain } : [];
     });
-  return summarizeBeats(beats, legGains);
+  return summarizeBeats(beats, legGains, input.manoeuvres);
 }
 
 /** Returns the part of `shifts` whose beats lie within `timeRange`. */
 export function selectShifts(
   shifts: ShiftAnalysis | null,
   timeRange: TimeRange,
+  manoeuvres: Manoeuvre[],
 ): ShiftAnalysis | null {
   if (!shifts) return null;
   const beats = shifts.beats.filter(
@@ -107,5 +95,6 @@ export function selectShifts(
   return summarizeBeats(
     beats,
     shifts.legGains.filter(({ legIndex }) => legIndices.has(legIndex)),
+    sliceByTime(manoeuvres, timeRange),
   );
 }

@@ -9,23 +9,31 @@ import type { WindField } from './types';
 const MAX_POINT_DISTANCE_MS = 2 * MINUTE_MS;
 const INTERPOLATORS = { twdDeg: interpolateDeg, twsKn: interpolateValue };
 
+function isNear(t: number, pointT: number): boolean {
+  return t >= pointT - MAX_POINT_DISTANCE_MS && t <= pointT + MAX_POINT_DISTANCE_MS;
+}
+
 /** Interpolates `series` into the samples whose `field` is null, and returns their count. */
 export function fillFromSeries(samples: Sample[], field: WindField, series: MeanWind[]): number {
-  const points = series.flatMap(({ t, [field]: value }) => (value === null ? [] : { t, value }));
-  if (points.length === 0) return 0;
+  const points = series.filter((point) => point[field] !== null);
   const interpolate = INTERPOLATORS[field];
   let filledCount = 0;
-  let nextIndex = 0;
-  for (const sample of samples) {
-    if (sample[field] !== null) continue;
-    const { t } = sample;
-    while (nextIndex < points.length && points[nextIndex].t < t) nextIndex += 1;
-    const from = points[nextIndex === 0 ? 0 : nextIndex - 1];
-    const to = nextIndex < points.length ? points[nextIndex] : from;
-    if (Math.min(Math.abs(t - from.t), Math.abs(to.t - t)) > MAX_POINT_DISTANCE_MS) continue;
-    const fraction = from === to ? 0 : (t - from.t) / (to.t - from.t);
-    sample[field] = interpolate(from.value, to.value, fraction);
-    filledCount += 1;
+  let sampleIndex = 0;
+  // The first and last intervals lie outside the series, and have one point at both ends.
+  for (let index = 0; points.length > 0 && index <= points.length; index += 1) {
+    const from = points[index > 0 ? index - 1 : 0];
+    const to = index < points.length ? points[index] : from;
+    const endT = index < points.length ? to.t : Infinity;
+    const fromValue = from[field] ?? 0;
+    const toValue = to[field] ?? 0;
+    for (; sampleIndex < samples.length && samples[sampleIndex].t <= endT; sampleIndex += 1) {
+      const sample = samples[sampleIndex];
+      const { t } = sample;
+      if (sample[field] !== null || !(isNear(t, from.t) || isNear(t, to.t))) continue;
+      const fraction = from === to ? 0 : (t - from.t) / (to.t - from.t);
+      sample[field] = interpolate(fromValue, toValue, fraction);
+      filledCount += 1;
+    }
   }
   return filledCount;
 }

@@ -38,3 +38,9 @@ test('skips a bear-away that does not pass through the wind', () => {
 
   expect(findLastTackWind(trackPoints, 0).twdDeg).toBeCloseTo(340, 0);
 });
+
+test('offers nothing when the wind is unknown and a gybe was as slow as a tack', () => {
+  const trackPoints = buildTrack([...buildCourse([315, 45]), ...buildCourse([140, 220])]);
+
+  expect(findLastTackWind(trackPoints, null)).toBeNull();
+});

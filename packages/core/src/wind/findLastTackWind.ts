@@ -1,3 +1,4 @@
+import { calculateSeparationDeg } from '../geometry';
 import { HOUR_MS, MINUTE_MS } from '../math';
 import { createSampleSegments } from '../track/samples';
 import type { TrackPoint } from '../track/types';
@@ -17,13 +18,30 @@ const ESTIMATE_HISTORY_MS = HOUR_MS;
 
 export type TackWind = Pick<WindRecord, 't' | 'twdDeg'>;
 
-/** Whether a turn that resembles a tack is one, with no wind to tell it from a gybe or rounding. */
+/** Whether `turn` is a tack, with no wind to tell it from a gybe or rounding. */
 function isCertainTack(turn: Turn, { straightSteps }: TrackEvidence): boolean {
   return (
+    resemblesTack(turn) &&
     turn.speedLossFraction >= MIN_CERTAIN_TACK_SPEED_LOSS_FRACTION &&
     turn.speedRatio <= MAX_CERTAIN_TACK_SPEED_RATIO &&
     avoidsNoGoZone(turn.bisectorDeg, [...straightSteps])
   );
+}
+
+function findLastTackThrough(turns: Turn[], twdDeg: number): Turn | undefined {
+  return turns.findLast((turn) => resemblesTack(turn) && passesDirection(turn, twdDeg));
+}
+
+function findLastTackWithoutWind(evidence: TrackEvidence): Turn | undefined {
+  const certainTacks = evidence.turns.filter((turn) => isCertainTack(turn, evidence));
+  const twdDeg = estimateWind(evidence).estimatedTwdDeg;
+  const tack = twdDeg === null ? certainTacks.at(-1) : findLastTackThrough(evidence.turns, twdDeg);
+  if (!tack) return undefined;
+  // Slow turns in opposite directions mean that this boat's gybes look like its tacks.
+  const isContradicted = certainTacks.some(
+    ({ bisectorDeg }) => calculateSeparationDeg(bisectorDeg, tack.bisectorDeg) > 90,
+  );
+  return isContradicted ? undefined : tack;
 }
 
 /** Returns the time and bisector of the last tack that has 30 s of sailing on either side. */
@@ -32,12 +50,10 @@ export function findLastTackWind(
   approximateTwdDeg: number | null,
 ): TackWind | null {
   const evidence = measureTrackEvidence(createSampleSegments(trackPoints, 'course'));
-  const twdDeg = approximateTwdDeg ?? estimateWind(evidence).estimatedTwdDeg;
-  const tack = evidence.turns
-    .filter(resemblesTack)
-    .findLast((turn) =>
-      twdDeg === null ? isCertainTack(turn, evidence) : passesDirection(turn, twdDeg),
-    );
+  const tack =
+    approximateTwdDeg === null
+      ? findLastTackWithoutWind(evidence)
+      : findLastTackThrough(evidence.turns, approximateTwdDeg);
   return tack ? { t: tack.t, twdDeg: tack.bisectorDeg } : null;
 }
 

@@ -1,8 +1,11 @@
 import type { Sample } from '../track/sample';
 import { calculateCircularMeanDeg } from '../geometry';
-import { calculateMean, getMiddleItem } from '../math';
+import { getMiddleItem, WeightedMean } from '../math';
 import { splitByDuration } from '../track/timeSeries';
 import type { WindPoint } from './types';
+
+/** The wind that `assignWind` gives is already smooth, so a few samples give its mean. */
+const SMOOTH_WIND_SAMPLE_COUNT = 4;
 
 /** The mean wind of consecutive samples. A value is null if none of them has it. */
 export type MeanWind = Pick<Sample, 't' | 'twdDeg' | 'twsKn'>;
@@ -11,17 +14,26 @@ export function hasDirection(wind: MeanWind): wind is WindPoint {
   return wind.twdDeg !== null;
 }
 
-/** `winds` must not be empty. */
-export function calculateMeanWind(winds: MeanWind[]): MeanWind {
-  return {
-    t: getMiddleItem(winds).t,
-    twdDeg: calculateCircularMeanDeg(
-      winds.map(({ twdDeg }) => twdDeg).filter((twdDeg) => twdDeg !== null),
-    ),
-    twsKn: calculateMean(winds, ({ twsKn }) => twsKn),
-  };
+/** Averages every `stride`th of `winds`, which must not be empty. */
+export function calculateMeanWind(winds: MeanWind[], stride = 1): MeanWind {
+  const directionsDeg: number[] = [];
+  const speedKn = new WeightedMean();
+  for (let index = Math.floor(stride / 2); index < winds.length; index += stride) {
+    const { twdDeg, twsKn } = winds[index];
+    if (twdDeg !== null) directionsDeg.push(twdDeg);
+    speedKn.add(twsKn, 1);
+  }
+  const { t } = getMiddleItem(winds);
+  return { t, twdDeg: calculateCircularMeanDeg(directionsDeg), twsKn: speedKn.value };
 }
 
-export function calculateMeanWinds(samples: Sample[], intervalS: number): MeanWind[] {
-  return splitByDuration(samples, intervalS).map(calculateMeanWind);
+/** Returns a mean for each `intervalS` seconds, of at most `maxSampleCount` evenly spaced samples. */
+export function calculateMeanWinds(
+  samples: Sample[],
+  intervalS: number,
+  maxSampleCount = SMOOTH_WIND_SAMPLE_COUNT,
+): MeanWind[] {
+  return splitByDuration(samples, intervalS).map((run) =>
+    calculateMeanWind(run, Math.max(Math.ceil(run.length / maxSampleCount), 1)),
+  );
 }

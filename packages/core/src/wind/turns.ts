@@ -81,7 +81,7 @@ function measureCourses(steps: Step[], stepCount: number): Velocity[] {
       eastKn += steps[index].eastKn;
       northKn += steps[index].northKn;
     }
-    const speedKn = Math.hypot(eastKn, northKn) / stepCount;
+    const speedKn = Math.sqrt(eastKn * eastKn + northKn * northKn) / stepCount;
     courses.push({ speedKn, courseDeg: calculateDirectionDeg(eastKn, northKn) });
   }
   return courses;

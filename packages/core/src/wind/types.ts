@@ -1,4 +1,5 @@
 import type { TimeRange } from '../track/types';
+import type { WindSource } from './windSources';
 
 /** `manual` and `observed` records are the sailor's; `marine` records come from the model. */
 export type WindRecordSource = 'manual' | 'observed' | 'marine';
@@ -30,22 +31,6 @@ export type WindField = 'twdDeg' | 'twsKn';
 /** One point of a wind series. */
 export type WindPoint = Omit<WindRecord, 'source'>;
 
-/**
- * Where the analysis got its wind direction. `track` follows the boat's tacks around a wind
- * record, and `estimated` had no record to start from.
- */
-export const WIND_SOURCES = [
-  'instrument',
-  'fleet',
-  'track',
-  'manual',
-  'observed',
-  'marine',
-  'estimated',
-] as const;
-
-export type WindSource = (typeof WIND_SOURCES)[number];
-
 export interface WindInput {
   windRecords: WindRecord[];
   /** Uses `windRecords`, if there are any, in place of every other source. */
@@ -62,12 +47,12 @@ export interface WindEstimate {
   candidateTwdsDeg: number[];
 }
 
-/** How a track got its wind. It has an estimate only if no other source gave a direction. */
+/** How a track got its wind. A wind that is exact, or measured throughout, has no estimate. */
 export interface WindOrigin extends WindEstimate {
   /** The source of most samples' direction. Null without a wind. */
   source: WindSource | null;
   /** False if `source` gave one constant direction between records. */
-  hasShifts: boolean;
+  hasSeries: boolean;
   /** The instrument wind that was used. */
   loggedSeries: WindPoint[];
   resolveRecordedWind: WindResolver;
@@ -115,14 +100,12 @@ export interface ShiftGain {
 /** The wind on one upwind leg. */
 export interface BeatWind extends ShiftTimeline, TimeRange {
   legIndex: number;
-  /** The angle of each tack from close-hauled to close-hauled. */
-  tackingAnglesDeg: number[];
 }
 
 /** The wind on all the upwind legs together, and on each. */
 export interface ShiftAnalysis extends ShiftTimeline {
   beats: BeatWind[];
-  /** The median of the beats' tacking angles. */
+  /** The mean of `summarizeManoeuvres`. */
   tackingAngleDeg: number | null;
   /** Only the beats that have a tack, and whose wind an instrument logged. */
   legGains: (ShiftGain & { legIndex: number })[];

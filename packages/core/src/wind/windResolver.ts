@@ -16,6 +16,11 @@ export function selectEffectiveRecords(
   return records.filter(({ source, t }) => source !== 'marine' || t < firstSailorT);
 }
 
+/** Whether two records of equal precedence apply from the same time, so that only one can. */
+export function areConflictingWindRecords(first: WindRecord, second: WindRecord): boolean {
+  return first.t === second.t && (first.source === 'marine') === (second.source === 'marine');
+}
+
 function findRecordInEffect(records: WindRecord[], t: number): WindRecord | undefined {
   let nextIndex = findIndexAtOrAfter(records, t);
   while (records.at(nextIndex)?.t === t) nextIndex += 1;

@@ -1,4 +1,4 @@
-import type { TimeRange } from '@luffline/core';
+import { areConflictingWindRecords, type TimeRange } from '@luffline/core';
 
 import { ENTITY_PAYLOAD_SCHEMAS, type EntityPayload, type EntityType } from './syncPayloads';
 
@@ -68,7 +68,7 @@ export const ENTITY_RULES: { [Type in EntityType]: EntityRules<EntityPayload<Typ
   },
   session: {
     parentType: 'boat',
-    analysisInputs: ['boatId', 'headingSource'],
+    analysisInputs: ['boatId', 'headingSource', 'isWindExact'],
     linkedFields: ['startedAt', 'endedAt', 'chunkCount'],
     isDuplicate: (first, second) =>
       first.startedAt === second.startedAt && first.endedAt === second.endedAt,
@@ -82,7 +82,7 @@ export const ENTITY_RULES: { [Type in EntityType]: EntityRules<EntityPayload<Typ
   windRecord: {
     parentType: 'session',
     analysisInputs: 'all',
-    isDuplicate: (first, second) => first.source === second.source && first.t === second.t,
+    isDuplicate: areConflictingWindRecords,
   },
   marineRecord: {
     parentType: 'session',

@@ -56,6 +56,7 @@ export const ENTITY_PAYLOAD_SCHEMAS = {
     startedAt: epochMsSchema,
     endedAt: epochMsSchema,
     headingSource: z.enum(['course', 'compass']),
+    isWindExact: z.boolean().default(false),
     /** The track is complete once chunks 0 to `chunkCount - 1` are present. 0 means no points. */
     chunkCount: z.int().min(0).max(MAX_SESSION_CHUNK_COUNT),
   }),

@@ -25,6 +25,8 @@ export const sessions = sqliteTable(
     /** Increases whenever an input of the analysis changes. */
     inputRevision: integer().notNull().default(0),
     headingSource: text().$type<HeadingSource>().notNull().default('course'),
+    /** The analysis uses the wind records in place of every other source. */
+    isWindExact: integer({ mode: 'boolean' }).notNull().default(false),
     venueLat: real(),
     venueLon: real(),
     distanceNm: real().notNull().default(0),

@@ -1,5 +1,4 @@
 export const summary = {
-  estimated: 'Estimated',
   turns: { label: 'Turns', name: 'Tacks and gybes' },
   mapDescription: 'Map of a track of {{distance}} {{unit}}',
   tabs: {
@@ -54,25 +53,10 @@ export const summary = {
     delete: 'Delete session',
     deleted: 'Session moved to Recently deleted.',
   },
-  windPrompt: {
-    estimatedTitle: 'Estimated wind: {{twd}}',
-    estimatedMessage: 'Worked out from your tacks. Does it look right?',
-    confirm: 'Confirm',
-    missingTitle: 'Where was the wind from?',
-    missingMessage: 'This track does not show it clearly. Set it for legs, VMG and manoeuvres.',
-    set: 'Set wind',
-    check: 'Check the wind',
-    required: {
-      title: 'No wind yet',
-      message: 'Tacks, gybes, shifts and laylines all depend on the wind direction.',
-      action: 'Enter the wind',
-    },
-  },
   columns: {
     kept: 'Kept',
     recovery: 'Recovery',
     lost: 'Lost',
-    lifted: 'Lifted',
     gain: 'Gained',
     overstood: 'Overstood',
     vmgMade: 'VMG made',
@@ -162,28 +146,6 @@ export const summary = {
     mapDescription: 'Map of the track through the turn',
     overlap: 'This turn came soon after the last one, so its entry speed may be low.',
     shallow: 'The boat changed side downwind with only a small change of course.',
-  },
-  shifts: {
-    title: 'Wind shifts',
-    axis: 'Shift left (L) or right (R) of the mean',
-    left: '{{value}}°L',
-    right: '{{value}}°R',
-    description:
-      'Estimated wind shifts over time, from {{left}} degrees left to {{right}} degrees right of {{mean}}.',
-    mean: 'Mean',
-    meanName: 'Mean wind direction',
-    liftedName: 'Upwind time on the lifted tack',
-    tackingAngle: 'Tacking',
-    tackingAngleName: 'Tacking angle',
-    explanation:
-      'Read from your close-hauled headings, so it is blank off the wind. Lifted is the share of upwind time on the lifted tack. It is a rough guide, and needs several tacks.',
-    byLeg: 'Shifts by leg',
-    gainFootnote:
-      'Estimated metres won or lost to windward before the layline, against a steady wind. A beat that is too close to call is left out.',
-    none: {
-      title: 'No shifts to show',
-      message: 'Shifts are read from close-hauled sailing either side of a tack.',
-    },
   },
   race: {
     laylines: 'Laylines',

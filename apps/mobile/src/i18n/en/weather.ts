@@ -8,6 +8,72 @@ export const weather = {
     marine: 'Weather model',
     estimated: 'Estimated from your track',
   },
+  comparison: {
+    text: '{{used}}; {{recorded}}',
+    contradicted: 'Your track suggests {{twd}}. Check that you entered where the wind blew from.',
+    used: {
+      instrument: '{{twd}} from your instruments',
+      fleet: '{{twd}} from the fleet',
+      track: '{{twd}} from your tacks',
+    },
+    recorded: {
+      manual: 'you entered {{twd}}',
+      observed: 'you marked {{twd}}',
+      marine: 'the weather model gave {{twd}}',
+    },
+  },
+  exact: {
+    label: 'Use my wind exactly',
+    hints: {
+      exact: 'On: the wind log is used as it stands, with no shifts.',
+      track: 'Off: with three tacks or more, the wind follows your tacks.',
+      instrument: 'Off: your instruments come before the wind log.',
+      fleet: 'Off: the fleet’s courses come before the wind log.',
+    },
+  },
+  prompt: {
+    estimatedTitle: 'Estimated wind: {{twd}}',
+    estimatedMessage: 'Worked out from your tacks. Does it look right?',
+    confirm: 'Confirm',
+    missingTitle: 'Where was the wind from?',
+    missingMessage: 'This track does not show it clearly. Set it for legs, VMG and manoeuvres.',
+    candidatesMessage: 'Your turns suggest one of these. Tap it for legs, VMG and manoeuvres.',
+    candidate: 'From {{twd}}',
+    set: 'Set wind',
+    setOther: 'Set another wind',
+    check: 'Check the wind',
+    required: {
+      title: 'No wind yet',
+      message: 'Tacks, gybes, shifts and laylines all depend on the wind direction.',
+      action: 'Enter the wind',
+    },
+  },
+  shifts: {
+    overTime: 'Wind over time',
+    estimated: 'Estimated',
+    axis: 'Shift left (L) or right (R) of the mean',
+    left: '{{value}}°L',
+    right: '{{value}}°R',
+    description: '{{name}}: from {{left}} degrees left to {{right}} degrees right of {{mean}}.',
+    mean: 'Mean',
+    meanName: 'Mean wind direction',
+    range: 'Range',
+    rangeName: 'Range of the shifts',
+    tacks: 'Tacks',
+    lifted: 'Lifted',
+    liftedName: 'Time on the lifted tack',
+    more: 'Show more beats',
+    estimatedNote:
+      'A right shift lifts starboard tack, and a left shift lifts port. These shifts are read from close-hauled courses, where pointing high looks like a lift, so it takes a wind instrument to say what they gained you.',
+    loggedNote:
+      'A right shift lifts starboard tack, and a left shift lifts port. Shift gain is what you won or lost to windward against a steady wind from the beat’s mean. An instrument that reads differently on each tack skews it.',
+    none: {
+      title: 'No shifts to show',
+      message:
+        'Shifts need a beat of three minutes or more, and either three tacks or a wind instrument.',
+      exact: 'Switch off Use my wind exactly to see the shifts on each beat.',
+    },
+  },
   fields: {
     twd: {
       label: 'TWD ({{unit}})',
@@ -44,6 +110,7 @@ export const weather = {
   fetch: {
     action: 'Fetch Automatically',
     offline: 'Offline – using manual wind',
+    offlineWithoutWind: 'Offline – no wind fetched',
     failed: 'No wind fetched',
     queued: 'Luffline will fetch it when it can, and will never replace a wind that you set.',
     fetchedTitle: 'Fetched from the weather model',
@@ -55,6 +122,16 @@ export const weather = {
     modelOverridden: 'Used only where you gave no value',
     remove: 'Remove {{wind}}',
     removed: 'Wind removed',
+    add: 'Add a wind change',
+    addTitle: 'Wind change',
+    saveChange: 'Save wind change',
+    fromRace: 'From race {{number}}',
+    time: {
+      label: 'From (24-hour time)',
+      hint: 'Between {{start}} and {{end}}. The colon is optional.',
+      invalid: 'Enter a time such as 14:35 or 1435.',
+      outsideSession: 'Enter a time during this session.',
+    },
     correctTitle: 'Wind at {{time}}',
     correct: 'Save correction',
   },
@@ -67,7 +144,8 @@ export const weather = {
     lastTack: {
       label: 'From last tack',
       hint: 'Halfway between your courses either side of the tack at {{time}}.',
-      unavailable: 'Needs a recent tack, with half a minute of sailing either side.',
+      unavailable:
+        'Needs a recent tack, with half a minute either side. With no wind set, it can take three.',
     },
     headToWind: {
       label: 'Head to wind',
@@ -126,7 +204,7 @@ export const weather = {
       currentGain: 'Current gain',
       shiftGain: 'Shift gain',
       footnote:
-        'Tap a leg to draw it, and again for the whole track. Drift is how far the current moved you, and current gain the part of that along the leg. Shift gain is what you won or lost to windward in the wind shifts, on beats where that is clear.',
+        'Tap a leg to draw it, and again for the whole track. Drift is how far the current moved you, and current gain the part of that along the leg. Shift gain is what you won or lost to windward in the wind shifts, on beats whose wind an instrument logged.',
     },
   },
   errors: {

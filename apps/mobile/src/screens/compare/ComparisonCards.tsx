@@ -26,7 +26,7 @@ export function ComparisonCards({ sails }: { sails: Pair<ComparedSail> }): React
     return <Banner tone="info" message={t('compare.sameSail')} />;
   }
 
-  const { analyses, winds, headToHead } = comparison;
+  const { analyses, headToHead } = comparison;
   const sessionWithoutWind = sails.find(
     (_, index) => analyses[index].report.wind === null,
   )?.session;
@@ -48,7 +48,7 @@ export function ComparisonCards({ sails }: { sails: Pair<ComparedSail> }): React
         <Banner tone="warning" message={t('compare.noWind', { name: sessionWithoutWind.name })}>
           <Button
             variant="secondary"
-            label={t('summary.windPrompt.set')}
+            label={t('weather.prompt.set')}
             onPress={() => openWindEntry(sessionWithoutWind.id)}
           />
         </Banner>
@@ -57,7 +57,7 @@ export function ComparisonCards({ sails }: { sails: Pair<ComparedSail> }): React
         <HeadToHeadCards headToHead={headToHead} names={names} onReplay={openReplay} />
       )}
       <SpeedByTwaCard analyses={analyses} names={names} />
-      <TotalsCard analyses={analyses} winds={winds} names={names} />
+      <TotalsCard analyses={analyses} names={names} />
       <ManoeuvreCards analyses={analyses} names={names} />
     </>
   );

@@ -11,7 +11,7 @@ import type { MetricKey } from '@/widgets/metrics';
 
 import { SideBySideCard, type SideBySideRow } from './SideBySideCard';
 
-interface TotalsCardProps extends Pick<Comparison, 'analyses' | 'winds'> {
+interface TotalsCardProps extends Pick<Comparison, 'analyses'> {
   names: Pair<string>;
 }
 
@@ -20,9 +20,10 @@ function formatWindDirection(wind: SessionWind | null, t: TFunction, units: Unit
   return wind?.source === 'estimated' ? `${text}*` : text;
 }
 
-export function TotalsCard({ analyses, winds, names }: TotalsCardProps): ReactElement {
+export function TotalsCard({ analyses, names }: TotalsCardProps): ReactElement {
   const { t } = useTranslation();
   const units = useUnits();
+  const winds = mapPair(analyses, ({ report }) => report.wind);
 
   function createRow(
     metric: MetricKey,

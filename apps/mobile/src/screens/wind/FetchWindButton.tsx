@@ -9,8 +9,10 @@ import { useAction } from '@/hooks/useAction';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useQuery } from '@/hooks/useQuery';
 import { useServices } from '@/hooks/useServices';
+import { useStoredWind } from '@/hooks/useWind';
 import { CLIENT_ERROR_CODES, hasErrorCode } from '@/services/api/apiErrors';
 import { describeError } from '@/services/errors';
+import { isSailorRecord } from '@/services/weather/windReadings';
 import type { IdentifiedWindRecord } from '@/store/presetWindStore';
 import type { touchTargets } from '@/theme';
 
@@ -18,12 +20,16 @@ interface FailureBannerProps {
   /** Null until a queued request has been attempted. */
   error: CodedError | null;
   isQueued: boolean;
+  hasSailorWind: boolean;
 }
 
-function FailureBanner({ error, isQueued }: FailureBannerProps): ReactElement {
+function FailureBanner({ error, isQueued, hasSailorWind }: FailureBannerProps): ReactElement {
   const { t } = useTranslation();
   // At sea, a phone often reports a connection that carries no data.
   const isOffline = !useIsOnline() || hasErrorCode(error, CLIENT_ERROR_CODES.unreachable);
+  const offlineTitleKey = hasSailorWind
+    ? 'weather.fetch.offline'
+    : 'weather.fetch.offlineWithoutWind';
   const sentences = [
     !isOffline && error && describeError(error, t),
     isQueued && t('weather.fetch.queued'),
@@ -31,7 +37,7 @@ function FailureBanner({ error, isQueued }: FailureBannerProps): ReactElement {
   return (
     <Banner
       tone={isOffline ? 'offline' : 'warning'}
-      title={t(isOffline ? 'weather.fetch.offline' : 'weather.fetch.failed')}
+      title={t(isOffline ? offlineTitleKey : 'weather.fetch.failed')}
       message={sentences.filter(Boolean).join(' ')}
     />
   );
@@ -53,6 +59,7 @@ export function FetchWindButton({
   const { recording, weather } = useServices();
   const { fetchWind, findRequest } = weather.windFetcher;
   const request = useQuery(() => findRequest(sessionId), [sessionId]);
+  const hasSailorWind = useStoredWind(sessionId).records.some(isSailorRecord);
   const [unqueuedError, setUnqueuedError] = useState<CodedError | null>(null);
 
   const fetchAction = useAction(async () => {
@@ -71,7 +78,11 @@ export function FetchWindButton({
   return (
     <>
       {(request || error) && (
-        <FailureBanner error={error} isQueued={request?.status === 'pending'} />
+        <FailureBanner
+          error={error}
+          isQueued={request?.status === 'pending'}
+          hasSailorWind={hasSailorWind}
+        />
       )}
       {hasErrorCode(error, 'weather.errors.noPosition') && <LocationAccessBanner />}
       <Button

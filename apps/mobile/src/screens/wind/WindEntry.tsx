@@ -1,7 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { shallow } from 'zustand/vanilla/shallow';
 
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
@@ -19,6 +18,7 @@ import { useStoredWind, useUndoableWindEdit } from '@/hooks/useWind';
 import { calculateMeanReading, isSailorRecord } from '@/services/weather/windReadings';
 import type { IdentifiedWindRecord } from '@/store/presetWindStore';
 import { spacing } from '@/theme';
+import { formatWindReading } from '@/widgets/formatWindReading';
 
 import { FetchWindButton } from './FetchWindButton';
 import { WindDial } from './WindDial';
@@ -36,12 +36,15 @@ interface WindEntryProps {
   sessionId: string | null;
   scope: keyof typeof SCOPES;
   estimatedTwdDeg?: number | null;
+  /** Shown below the fields. */
+  children?: ReactNode;
 }
 
 export function WindEntry({
   sessionId,
   scope,
   estimatedTwdDeg = null,
+  children,
 }: WindEntryProps): ReactElement {
   const { t } = useTranslation();
   const units = useUnits();
@@ -53,9 +56,13 @@ export function WindEntry({
   const [isComplete, setIsComplete] = useState(false);
   const { buttonSize, minNoteRecordCount } = SCOPES[scope];
   const sailorRecordCount = records.filter(isSailorRecord).length;
-  // A fetched wind that was edited is saved as a manual record.
+  const fetchedReading = calculateMeanReading(fetchedRecords);
+  // Compared as text, because the form rounds to the sailor's units. An edited wind is `manual`.
   const isFetchedWindUnchanged =
-    form.reading !== null && shallow(form.reading, calculateMeanReading(fetchedRecords));
+    form.reading !== null &&
+    fetchedReading !== null &&
+    formatWindReading(form.reading, units) === formatWindReading(fetchedReading, units);
+  const isRecording = scope === 'recording';
 
   function handleFetched(modelRecords: IdentifiedWindRecord[]): void {
     const reading = calculateMeanReading(modelRecords);
@@ -66,9 +73,11 @@ export function WindEntry({
   const saveAction = useAction(
     form.handleSubmit((reading) => {
       const message = t('weather.entry.saved');
-      if (isFetchedWindUnchanged)
-        runEdit(message, () => wind.replaceRecords(sessionId, fetchedRecords));
-      else if (form.isDirty) runEdit(message, () => wind.saveWind(sessionId, reading));
+      if (isFetchedWindUnchanged) {
+        runEdit(message, () => wind.saveFetchedWind(sessionId, fetchedRecords));
+      } else if (form.isDirty || isRecording) {
+        runEdit(message, () => wind.saveWind(sessionId, reading));
+      }
       setIsComplete(true);
     }),
   );
@@ -89,13 +98,18 @@ export function WindEntry({
         {sailorRecordCount >= minNoteRecordCount && !isFetchedWindUnchanged && (
           <Text color="secondaryText">{t(`weather.entry.scope.${scope}.note`)}</Text>
         )}
+        {children}
       </Card>
       <FetchWindButton sessionId={sessionId} size={buttonSize} onFetched={handleFetched} />
       {isFetchedWindUnchanged && (
         <Banner
           tone="success"
           title={t('weather.fetch.fetchedTitle')}
-          message={t(sailorRecordCount > 0 ? 'weather.fetch.replaces' : 'weather.fetch.fetched')}
+          message={t(
+            sailorRecordCount > 0 && !isRecording
+              ? 'weather.fetch.replaces'
+              : 'weather.fetch.fetched',
+          )}
         />
       )}
       {estimatedTwdDeg !== null && (

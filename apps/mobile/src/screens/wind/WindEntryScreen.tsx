@@ -8,6 +8,7 @@ import { useRecorderState } from '@/hooks/useRecording';
 import { useSession } from '@/hooks/useSession';
 import { useSessionReport } from '@/hooks/useSessionAnalysis';
 
+import { ExactWindSwitch } from './ExactWindSwitch';
 import { WindEntry } from './WindEntry';
 
 /** Runs GPS, because Fetch Automatically needs the boat's position. */
@@ -17,8 +18,12 @@ function LiveWindEntry({ sessionId }: { sessionId: string | null }): ReactElemen
 }
 
 function FinishedWindEntry({ session }: { session: Session }): ReactElement {
-  const estimatedTwdDeg = useSessionReport(session)?.estimatedTwdDeg;
-  return <WindEntry sessionId={session.id} scope="finished" estimatedTwdDeg={estimatedTwdDeg} />;
+  const report = useSessionReport(session);
+  return (
+    <WindEntry sessionId={session.id} scope="finished" estimatedTwdDeg={report?.estimatedTwdDeg}>
+      <ExactWindSwitch session={session} windSource={report?.wind?.source} />
+    </WindEntry>
+  );
 }
 
 /** Without a `sessionId` parameter it edits the recording's wind, or else the preset wind. */

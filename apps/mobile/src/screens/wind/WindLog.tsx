@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
@@ -18,7 +19,7 @@ import {
 import type { IdentifiedWindRecord } from '@/store/presetWindStore';
 import { formatWindReading } from '@/widgets/formatWindReading';
 
-import { CorrectWindSheet } from './CorrectWindSheet';
+import { WindRecordSheet } from './WindRecordSheet';
 
 interface WindLogProps {
   sessionId: string | null;
@@ -32,6 +33,7 @@ export function WindLog({ sessionId, records }: WindLogProps): ReactElement {
   const { wind } = useServices().weather;
   const runEdit = useUndoableWindEdit(sessionId);
   const [selectedRecord, setSelectedRecord] = useState<IdentifiedWindRecord | null>(null);
+  const [isAdding, setIsAdding] = useState(false);
   const sailorRecords = records.filter(isSailorRecord);
   const modelRecords = records.filter(isModelRecord);
   const modelReading = calculateMeanReading(modelRecords);
@@ -81,10 +83,29 @@ export function WindLog({ sessionId, records }: WindLogProps): ReactElement {
           />
         )}
       </Card>
+      {sessionId !== null && (
+        <Button
+          variant="secondary"
+          icon="add-outline"
+          label={t('weather.log.add')}
+          onPress={() => setIsAdding(true)}
+        />
+      )}
+      {sessionId !== null && isAdding && (
+        <WindRecordSheet
+          sessionId={sessionId}
+          record={null}
+          onSave={(point) =>
+            runEdit(t('weather.entry.saved'), () => wind.addWindChange(sessionId, point))
+          }
+          onClose={() => setIsAdding(false)}
+        />
+      )}
       {selectedRecord && (
-        <CorrectWindSheet
+        <WindRecordSheet
           sessionId={sessionId}
           record={selectedRecord}
+          onSave={(point) => wind.correctRecord(sessionId, selectedRecord.id, point)}
           onClose={() => setSelectedRecord(null)}
         />
       )}

@@ -36,7 +36,7 @@ interface ChannelOptions<Payload> {
   kind: string;
   /** Returns the `accountId` of a new request. */
   getOwnerId(): string | null;
-  canSend(): boolean;
+  canSend(payload: Payload): boolean;
   handleRequest(payload: Payload): Promise<void>;
 }
 
@@ -57,9 +57,9 @@ export function createRequestChannel<Payload>(
   let cancelRetry: CancelTimeout | undefined;
 
   function listSendableRequests(): StoredRequest[] {
-    return canSend()
-      ? requests.listRequests(kind).filter(({ status }) => status === 'pending')
-      : [];
+    return requests
+      .listRequests(kind)
+      .filter(({ status, payload }) => status === 'pending' && canSend(payload as Payload));
   }
 
   function getRemainingDelayMs({ id }: StoredRequest): number {

@@ -16,6 +16,8 @@ export interface RequestHandler<Payload> {
    * and wait while it is signed out or, for `pro`, not entitled.
    */
   access: 'public' | 'account' | 'pro';
+  /** A request waits while this returns false. */
+  canHandle?(payload: Payload): boolean;
   /** Must be idempotent: it runs again after a transient error, a lost response or a kill. */
   handleRequest(payload: Payload, api: ApiClient): Promise<void>;
 }
@@ -62,7 +64,10 @@ export function launchRequestQueue(dependencies: QueueDependencies): RequestQueu
     const channel = createRequestChannel<Payload>(dependencies, {
       kind: handler.kind,
       getOwnerId: () => (isPublic ? null : credentials.getAccountId()),
-      canSend: () => ports.network.isOnline() && hasAccess(handler.access),
+      canSend: (payload) =>
+        ports.network.isOnline() &&
+        hasAccess(handler.access) &&
+        (handler.canHandle?.(payload) ?? true),
       async handleRequest(payload) {
         try {
           await handler.handleRequest(payload, isPublic ? api : credentials.createAccountApi());

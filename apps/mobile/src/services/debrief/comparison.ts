@@ -11,12 +11,13 @@ import {
   type Pair,
   type Replay,
   type SessionAnalysis,
-  type SessionWind,
+  type SessionInput,
   type SharedLeg,
   type TimeRange,
-  type WindRecord,
+  type WindSource,
 } from '@luffline/core';
 
+import type { Repositories } from '@/database/repositories';
 import type { Session } from '@/database/schema';
 
 import { loadSessionInput, type Analyzer, type InputRepositories } from '../sessions/analyzer';
@@ -38,18 +39,15 @@ export interface HeadToHead {
 
 export interface Comparison {
   analyses: Pair<SessionAnalysis>;
-  /** Each input's own wind, whichever wind its analysis used. */
-  winds: Pair<SessionWind | null>;
   headToHead: HeadToHead | null;
 }
 
 interface ComparisonDependencies {
   analyzer: Analyzer;
-  repositories: InputRepositories;
+  repositories: InputRepositories & Pick<Repositories, 'boats'>;
 }
 
-const WIND_PRIORITIES = {
-  none: 0,
+const WIND_PRIORITIES: Record<WindSource, number> = {
   estimated: 1,
   marine: 2,
   manual: 3,
@@ -65,18 +63,28 @@ export function areConcurrent(first: Session, second: Session): boolean {
   return first.id !== second.id && Math.max(first.startedAt, second.startedAt) < endT;
 }
 
-function selectWindSource(winds: Comparison['winds']): 0 | 1 {
-  const [first, second] = mapPair(winds, (wind) => WIND_PRIORITIES[wind?.source ?? 'none']);
-  return second > first ? 1 : 0;
+/** A rival's wind is used only if the sailor has none, so the sailor's values match the summary. */
+function selectWindSource(analyses: Pair<SessionAnalysis>, rivalFlags: Pair<boolean>): 0 | 1 {
+  const [first, second] = mapPair(analyses, ({ report }) => report.wind);
+  if (!first || !second) return second ? 1 : 0;
+  if (rivalFlags[0] !== rivalFlags[1]) return rivalFlags[0] ? 1 : 0;
+  return WIND_PRIORITIES[second.source] > WIND_PRIORITIES[first.source] ? 1 : 0;
 }
 
-function listWindRecords(
-  { repositories }: ComparisonDependencies,
+/** Returns the input that analyses `session` in the wind of `windSession`. */
+function loadInputInWind(
+  { analyzer, repositories }: ComparisonDependencies,
   session: Session,
-  wind: SessionWind | null,
-): WindRecord[] {
-  if (wind?.source !== 'estimated') return repositories.windRecords.listRecords(session.id);
-  return [{ ...wind, t: session.startedAt, source: 'observed' }];
+  windSession: Session,
+): SessionInput {
+  const input = loadSessionInput(repositories, session);
+  if (session.id === windSession.id) return input;
+  return {
+    ...input,
+    trackPoints: input.trackPoints.map((point) => ({ ...point, twdDeg: null })),
+    fleetWindSeries: analyzer.getAnalysis(windSession).report.windSeries,
+    isWindExact: false,
+  };
 }
 
 /** Returns each race within `overlap`, because a lead ends with its race, or else `overlap`. */
@@ -98,16 +106,18 @@ export function loadComparison(
   const ownAnalyses = mapPair(inputs, ({ session, raceId }) =>
     analyzer.getAnalysis(session, raceId),
   );
-  const winds = mapPair(ownAnalyses, ({ report }) => report.wind);
   const isOneSession = inputs[0].session.id === inputs[1].session.id;
   const overlap = isOneSession ? null : findOverlap(mapPair(ownAnalyses, ({ samples }) => samples));
-  if (!overlap) return { analyses: ownAnalyses, winds, headToHead: null };
+  if (!overlap) return { analyses: ownAnalyses, headToHead: null };
 
-  const windSourceIndex = selectWindSource(winds);
+  const rivalFlags = mapPair(
+    inputs,
+    ({ session }) => repositories.boats.findBoat(session.boatId)?.isRival === true,
+  );
+  const windSourceIndex = selectWindSource(ownAnalyses, rivalFlags);
   const windSession = inputs[windSourceIndex].session;
-  const windRecords = listWindRecords(dependencies, windSession, winds[windSourceIndex]);
   const analyses = mapPair(inputs, ({ session, raceId }, index) => {
-    const input = { ...loadSessionInput(repositories, session), windRecords };
+    const input = loadInputInWind(dependencies, session, windSession);
     // A track without a recorded gun takes the other boat's races, and its choice among them.
     const isSharingRaces = input.races?.length === 0 && raceId === undefined;
     const otherRaces = ownAnalyses[1 - index].report.races
@@ -123,5 +133,5 @@ export function loadComparison(
   );
   const replay = createReplay(tracks, analyses[0].report.manoeuvres, legs);
   const resolveLead = createLeadResolver(tracks, legs);
-  return { analyses, winds, headToHead: replay && { windSourceIndex, replay, legs, resolveLead } };
+  return { analyses, headToHead: replay && { windSourceIndex, replay, legs, resolveLead } };
 }

@@ -44,6 +44,7 @@ export function saveCandidates(
       endedAt,
       boatId: getBoatId(assignedBoats[candidate.boatKey]),
       headingSource: details.headingSource,
+      isWindExact: details.isWindExact,
       state: 'finished',
     });
     repositories.tracks.insertChunks(id, candidate.chunks);

@@ -34,6 +34,7 @@ export function loadSessionInput(repositories: InputRepositories, session: Sessi
     windRecords: windRecords.listRecords(session.id),
     polar: polars.findActivePolar(session.boatId),
     headingSource: session.headingSource,
+    isWindExact: session.isWindExact,
   };
 }
 

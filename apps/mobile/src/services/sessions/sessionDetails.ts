@@ -13,6 +13,7 @@ export function loadSessionDetails(repositories: Repositories, session: Session)
     ...loadCourseInput(repositories, session.id),
     name: session.name,
     headingSource: session.headingSource,
+    isWindExact: session.isWindExact,
     boat: repositories.boats.findBoat(session.boatId),
     notes: mergeNotes(repositories.sessionNotes.listRecords(session.id)),
     windRecords: repositories.windRecords.listRecords(session.id),

@@ -67,6 +67,19 @@ describe('windFetcher', () => {
     expect(restartedPhone.services.weather.wind.findReading(sessionId)).toEqual(MODEL_READING);
   });
 
+  test('keeps a queued fetch while the session’s account is signed out', async () => {
+    const login = await makePro(phone, server);
+    const sessionId = await seedCoveredSession(phone);
+    await fetchWindOffline(sessionId);
+    await phone.services.account.auth.signOut({ shouldRemoveSyncedData: false });
+    await drainQueue();
+
+    await signIn(phone, login);
+    await drainQueue();
+
+    expect(weather.wind.findReading(sessionId)).toEqual(MODEL_READING);
+  });
+
   test('retries a fetch that got status 503', async () => {
     const sessionId = await seedCoveredSession(phone);
     server.setFault({ kind: 'unavailable', count: 1 });

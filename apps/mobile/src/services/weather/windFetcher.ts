@@ -41,26 +41,31 @@ export function launchWindFetcher(
   { ports: { clock, ids }, repositories, account: { api, queue } }: WindFetcherDependencies,
   { listRecords, replaceRecords }: WindStorage,
 ): WindFetcher {
-  function listQueries({ sessionId, query }: WindRequest): WindQuery[] {
+  /** Pairs each query with the time from which its record applies. */
+  function listQueries({ sessionId, query }: WindRequest): { query: WindQuery; startT: number }[] {
     const session = findFinishedSession(repositories.sessions, sessionId);
     if (session) {
       const intervals = listTrackIntervals(repositories, session.id);
-      return intervals.map(({ position, middleT }) => ({ ...position, t: middleT }));
+      return intervals.map(({ position, startT, middleT }) => ({
+        query: { ...position, t: middleT },
+        startT,
+      }));
     }
     if (!query) throw new CodedError('weather.errors.noPosition', 'position is null');
-    return [query];
+    return [{ query, startT: query.t }];
   }
 
   async function downloadRecords(request: WindRequest): Promise<IdentifiedWindRecord[]> {
     const responses = await Promise.all(
-      listQueries(request).map((query) =>
-        api.sendRequest({
+      listQueries(request).map(async ({ query, startT }) => {
+        const winds = await api.sendRequest({
           method: 'GET',
           path: '/wind',
           query,
           responseSchema: windResponseSchema,
-        }),
-      ),
+        });
+        return winds.map((wind) => ({ ...wind, t: startT }));
+      }),
     );
     const items = responses.flat();
     if (items.length === 0) {
@@ -72,6 +77,9 @@ export function launchWindFetcher(
   const requests = queue.registerHandler<WindRequest>({
     kind: 'wind',
     access: 'public',
+    // A session is hidden while its account is signed out.
+    canHandle: ({ sessionId }) =>
+      sessionId === null || repositories.sessions.findSession(sessionId) !== null,
     async handleRequest(request) {
       if (isSessionMissing(repositories.sessions, request.sessionId)) return;
       const modelRecords = await downloadRecords(request);

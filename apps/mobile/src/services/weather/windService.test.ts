@@ -57,6 +57,18 @@ describe('during a recording', () => {
     expect(wind.listRecords(sessionId)).toMatchObject([{ twdDeg: 180 }, { twdDeg: 200 }]);
   });
 
+  test('a fetched wind takes effect and keeps the earlier entries', async () => {
+    const { phone, wind } = await launchPhone();
+    const sessionId = await startRecording(phone);
+    wind.saveWind(sessionId, SOUTHERLY);
+    phone.clock.advanceBy(1000);
+
+    wind.saveFetchedWind(sessionId, [{ id: 'a', t: 0, twdDeg: 200, twsKn: 12, source: 'marine' }]);
+
+    expect(wind.listRecords(sessionId)).toMatchObject([{ twdDeg: 180 }, { twdDeg: 200 }]);
+    expect(wind.findReading(sessionId)).toEqual({ twdDeg: 200, twsKn: 12 });
+  });
+
   test('a mark without a speed keeps the earlier speed', async () => {
     const { phone, wind } = await launchPhone();
     const sessionId = await startRecording(phone);

@@ -1,4 +1,10 @@
-import { findRecentTackWind, type TackWind, type WindRecord } from '@luffline/core';
+import {
+  areConflictingWindRecords,
+  findRecentTackWind,
+  type TackWind,
+  type WindPoint,
+  type WindRecord,
+} from '@luffline/core';
 
 import type { IdentifiedWindRecord } from '@/store/presetWindStore';
 
@@ -24,10 +30,15 @@ export interface WindService extends WindStorage {
    * When only the speed differs from `findReading`, a finished session keeps its directions.
    */
   saveWind(sessionId: string | null, reading: WindReading): void;
+  /** Adds to the records of a session that is recording, and otherwise replaces them all. */
+  saveFetchedWind(sessionId: string | null, modelRecords: IdentifiedWindRecord[]): void;
+  /** Adds a `manual` record that applies from `point.t` onward. */
+  addWindChange(sessionId: string, point: WindPoint): void;
   /** Adds an `observed` record at the present time. */
   markWind(sessionId: string, reading: WindReading): void;
-  correctRecord(sessionId: string | null, recordId: string, reading: WindReading): void;
+  correctRecord(sessionId: string | null, recordId: string, point: WindPoint): void;
   removeRecords(sessionId: string | null, recordIds: string[]): void;
+  setWindExact(sessionId: string, isWindExact: boolean): void;
   /** Returns the time and bisector of a recording's last tack, if it is recent. */
   findLastTack(sessionId: string): TackWind | null;
 }
@@ -48,10 +59,10 @@ export function createWindService(
     return { ...roundReading(reading), id: ids.createId(), t: clock.getTimeMs(), source };
   }
 
-  function addRecord(sessionId: string, record: IdentifiedWindRecord): void {
-    // Two records at one time would make the wind at that time ambiguous.
+  /** Replaces any record that has the id of `record`, or that would conflict with it. */
+  function saveRecord(sessionId: string | null, record: IdentifiedWindRecord): void {
     const otherRecords = listRecords(sessionId).filter(
-      (other) => isModelRecord(other) || other.t !== record.t,
+      (other) => other.id !== record.id && !areConflictingWindRecords(other, record),
     );
     replaceRecords(sessionId, [...otherRecords, record]);
   }
@@ -71,7 +82,7 @@ export function createWindService(
     if (sessionId === null) return replaceSailorRecords(null, [record]);
 
     const session = findFinishedSession(repositories.sessions, sessionId);
-    if (!session) return addRecord(sessionId, record);
+    if (!session) return saveRecord(sessionId, record);
 
     const sailorRecords = listRecords(sessionId).filter(isSailorRecord);
     const keepsDirections =
@@ -84,25 +95,41 @@ export function createWindService(
     );
   }
 
+  function saveFetchedWind(sessionId: string | null, modelRecords: IdentifiedWindRecord[]): void {
+    if (sessionId === null || findFinishedSession(repositories.sessions, sessionId)) {
+      return replaceRecords(sessionId, modelRecords);
+    }
+    const reading = calculateMeanReading(modelRecords);
+    // A model record would have no effect after one of the sailor's.
+    const source = listRecords(sessionId).some(isSailorRecord) ? 'manual' : 'marine';
+    if (reading) saveRecord(sessionId, createRecord(reading, source));
+  }
+
   return {
     listRecords,
     replaceRecords,
     findReading,
     saveWind,
+    saveFetchedWind,
 
-    markWind: (sessionId, reading) => addRecord(sessionId, createRecord(reading, 'observed')),
+    addWindChange: (sessionId, point) =>
+      saveRecord(sessionId, { ...createRecord(point, 'manual'), t: point.t }),
 
-    correctRecord(sessionId, recordId, reading) {
-      const records = listRecords(sessionId).map((record) =>
-        record.id === recordId ? { ...record, ...roundReading(reading) } : record,
-      );
-      replaceRecords(sessionId, records);
+    markWind: (sessionId, reading) => saveRecord(sessionId, createRecord(reading, 'observed')),
+
+    correctRecord(sessionId, recordId, point) {
+      // Sync can remove the record while it is being edited.
+      const source = listRecords(sessionId).find(({ id }) => id === recordId)?.source ?? 'manual';
+      saveRecord(sessionId, { ...roundReading(point), id: recordId, t: point.t, source });
     },
 
     removeRecords(sessionId, recordIds) {
       const records = listRecords(sessionId).filter(({ id }) => !recordIds.includes(id));
       replaceRecords(sessionId, records);
     },
+
+    setWindExact: (sessionId, isWindExact) =>
+      repositories.sessions.updateSession(sessionId, { isWindExact }),
 
     findLastTack: (sessionId) =>
       findRecentTackWind(

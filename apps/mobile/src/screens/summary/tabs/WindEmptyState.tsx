@@ -9,15 +9,14 @@ import type { SummaryTabProps } from '../types';
 
 interface WindEmptyStateProps extends Omit<SummaryTabProps, 'race'> {
   /** What the tab found none of, although the wind is known. */
-  subject: 'manoeuvres' | 'shifts' | 'race';
+  subject?: 'manoeuvres' | 'race';
 }
 
 /** The empty state of a tab whose content depends on the wind direction. */
 export function WindEmptyState({ session, report, subject }: WindEmptyStateProps): ReactElement {
   const { t } = useTranslation();
-  const textKey = report.wind
-    ? (`summary.${subject}.none` as const)
-    : 'summary.windPrompt.required';
+  const textKey =
+    report.wind && subject ? (`summary.${subject}.none` as const) : 'weather.prompt.required';
   return (
     <EmptyState
       icon="compass-outline"
@@ -26,7 +25,7 @@ export function WindEmptyState({ session, report, subject }: WindEmptyStateProps
     >
       <Button
         variant="secondary"
-        label={t(report.wind ? 'summary.windPrompt.check' : 'summary.windPrompt.required.action')}
+        label={t(report.wind ? 'weather.prompt.check' : 'weather.prompt.required.action')}
         onPress={() => openWindEntry(session.id)}
       />
     </EmptyState>

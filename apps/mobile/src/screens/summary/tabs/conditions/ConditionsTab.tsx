@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { ProGate } from '@/components/pro/ProGate';
 
 import type { SummaryTabProps } from '../../types';
+import { WindSourceCard } from '../WindSourceCard';
 import { MarineSection } from './MarineSection';
-import { WindSourceCard } from './WindSourceCard';
 
 export function ConditionsTab(props: SummaryTabProps): ReactElement {
   return (
     <>
-      <WindSourceCard sessionId={props.session.id} wind={props.report.wind} />
+      <WindSourceCard session={props.session} report={props.report} />
       <ProGate feature="marine">
         <MarineSection {...props} />
       </ProGate>

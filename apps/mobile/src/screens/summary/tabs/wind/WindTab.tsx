@@ -1,90 +1,78 @@
-import type { Leg, ShiftAnalysis } from '@luffline/core';
-import type { ReactElement } from 'react';
+import type { SessionReport, ShiftAnalysis } from '@luffline/core';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge } from '@/components/Badge';
-import { Card } from '@/components/Card';
-import { Grid } from '@/components/Grid';
-import { DataTable } from '@/components/table/DataTable';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
 import { Text } from '@/components/Text';
-import { useUnits } from '@/hooks/useUnits';
-import { formatNumber, formatSignedNumber } from '@/i18n/format';
-import { formatLegNameAmong } from '@/i18n/formatLeg';
-import { ReadingCell } from '@/widgets/ReadingCell';
 
 import type { SummaryTabProps } from '../../types';
 import { WindEmptyState } from '../WindEmptyState';
+import { WindSourceCard } from '../WindSourceCard';
+import { BeatWindCard } from './BeatWindCard';
 import { ShiftTimeline } from './ShiftTimeline';
 
-function ShiftMetrics({ shifts }: { shifts: ShiftAnalysis }): ReactElement {
-  const { t } = useTranslation();
-  const units = useUnits();
-  return (
-    <Grid columnCount={3}>
-      <ReadingCell
-        label={t('summary.columns.lifted')}
-        name={t('summary.shifts.liftedName')}
-        unit="percent"
-        text={shifts.liftedTackPct === null ? null : formatNumber(shifts.liftedTackPct)}
-      />
-      <ReadingCell
-        label={t('summary.shifts.mean')}
-        name={t('summary.shifts.meanName')}
-        unit="bearing"
-        text={units.formatValue(shifts.meanTwdDeg, 'bearing')}
-      />
-      <ReadingCell
-        label={t('summary.shifts.tackingAngle')}
-        name={t('summary.shifts.tackingAngleName')}
-        unit="degrees"
-        text={formatNumber(shifts.tackingAngleDeg)}
-      />
-    </Grid>
-  );
-}
+/** A long day has dozens of beats, and drawing all their charts would delay the tab. */
+const BEAT_PAGE_SIZE = 6;
 
-function LegGainsCard({
-  legGains,
-  legs,
-}: Pick<ShiftAnalysis, 'legGains'> & { legs: Leg[] }): ReactElement {
+function BeatList({
+  report,
+  shifts,
+}: {
+  report: SessionReport;
+  shifts: ShiftAnalysis;
+}): ReactElement {
   const { t } = useTranslation();
+  const [visibleCount, setVisibleCount] = useState(BEAT_PAGE_SIZE);
   return (
-    <Card variant="flush" icon="git-commit-outline" title={t('summary.shifts.byLeg')}>
-      <DataTable
-        columns={[
-          { label: t('summary.columns.lifted'), unit: 'percent' },
-          { label: t('summary.columns.gain'), unit: 'metres' },
-        ]}
-        rows={legGains.map(({ legIndex, liftedTackPct, gainM }) => ({
-          key: legIndex,
-          label: formatLegNameAmong(legs, legIndex, t),
-          values: [formatNumber(liftedTackPct), formatSignedNumber(gainM)],
-        }))}
-        footnote={t('summary.shifts.gainFootnote')}
-      />
-    </Card>
+    <>
+      {shifts.beats.slice(0, visibleCount).map((beat) => (
+        <BeatWindCard key={beat.legIndex} beat={beat} report={report} />
+      ))}
+      {shifts.beats.length > visibleCount && (
+        <Button
+          variant="secondary"
+          label={t('weather.shifts.more')}
+          onPress={() => setVisibleCount(visibleCount + BEAT_PAGE_SIZE)}
+        />
+      )}
+      <Text variant="caption" color="secondaryText">
+        {t(
+          report.wind?.source === 'instrument'
+            ? 'weather.shifts.loggedNote'
+            : 'weather.shifts.estimatedNote',
+        )}
+      </Text>
+    </>
   );
 }
 
 export function WindTab({ session, report }: SummaryTabProps): ReactElement {
   const { t } = useTranslation();
-  const { shifts, manoeuvres } = report;
-  if (!shifts) return <WindEmptyState session={session} report={report} subject="shifts" />;
+  const { wind, windSeries, shifts, manoeuvres } = report;
+  if (!wind) return <WindEmptyState session={session} report={report} />;
 
   return (
     <>
-      <Card
-        icon="swap-horizontal-outline"
-        title={t('summary.shifts.title')}
-        accessory={<Badge label={t('summary.estimated')} />}
-      >
-        <ShiftMetrics shifts={shifts} />
-        <ShiftTimeline shifts={shifts} manoeuvres={manoeuvres} />
-        <Text variant="caption" color="secondaryText">
-          {t('summary.shifts.explanation')}
-        </Text>
-      </Card>
-      {shifts.legGains.length > 0 && <LegGainsCard legs={report.legs} legGains={shifts.legGains} />}
+      <WindSourceCard session={session} report={report}>
+        <ShiftTimeline
+          name={t('weather.shifts.overTime')}
+          winds={windSeries}
+          meanTwdDeg={wind.twdDeg}
+          manoeuvres={manoeuvres}
+        />
+      </WindSourceCard>
+      {shifts ? (
+        <BeatList report={report} shifts={shifts} />
+      ) : (
+        <EmptyState
+          icon="swap-horizontal-outline"
+          title={t('weather.shifts.none.title')}
+          message={t(
+            session.isWindExact ? 'weather.shifts.none.exact' : 'weather.shifts.none.message',
+          )}
+        />
+      )}
     </>
   );
 }

@@ -1,0 +1,1 @@
+ALTER TABLE `sessions` ADD `is_wind_exact` integer DEFAULT false NOT NULL;
