@@ -1,6 +1,7 @@
 import { calculateComponents, calculateDirectionDeg, normalizeDeg } from '../geometry';
 import type { TrackPoint } from '../track/types';
 import { MIN_SAILING_SPEED_KN } from '../track/velocity';
+import { isWaterSpeedPlausible } from '../track/waterSpeed';
 
 /** The wind as a masthead instrument reports it. */
 export interface RelativeWind {
@@ -13,11 +14,9 @@ export interface RelativeWind {
 
 export type BoatMotion = Pick<TrackPoint, 'stwKn' | 'sogKn' | 'cogDeg'>;
 
-/** A paddle wheel that reads less than this fraction of the speed over ground is fouled. */
-const MIN_STW_FRACTION = 0.5;
-
 function selectBoatSpeedKn({ stwKn, sogKn }: BoatMotion): number | null {
-  return stwKn !== null && stwKn >= (sogKn ?? 0) * MIN_STW_FRACTION ? stwKn : sogKn;
+  if (stwKn === null || sogKn === null) return stwKn ?? sogKn;
+  return isWaterSpeedPlausible(stwKn, sogKn) ? stwKn : sogKn;
 }
 
 /**
