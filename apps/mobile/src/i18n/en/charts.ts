@@ -3,6 +3,12 @@ export const charts = {
   noGrade: 'Not graded',
   showMore: 'Show more ({{count}})',
   turn: {
+    uncounted: {
+      preStart: 'This turn was before the start, so your averages leave it out.',
+      rounding: 'This turn was part of a rounding, so your averages leave it out.',
+      quickPair: 'This turn was one of a quick pair, so your averages leave it out.',
+      outsideRace: 'You were not racing, so your averages leave this turn out.',
+    },
     vmgAndHeading: 'VMG and heading',
     vmgDescription: 'VMG from 10 seconds before the turn to 30 seconds after',
     heading: 'Change of heading',

@@ -63,6 +63,9 @@ export function ManoeuvreDetails({
       {manoeuvre.overlapsPrevious && (
         <Banner tone="warning" message={t('summary.manoeuvre.overlap')} />
       )}
+      {manoeuvre.context !== 'racing' && (
+        <Banner tone="info" message={t(`charts.turn.uncounted.${manoeuvre.context}`)} />
+      )}
       {manoeuvre.isShallow && <Banner tone="info" message={t('summary.manoeuvre.shallow')} />}
       {samples ? (
         <TurnCharts

@@ -73,7 +73,8 @@ export function TimeRangePicker({
         wind={report.wind}
         focus={subject === 'period' ? report.vertices : undefined}
         highlightedRange={range}
-        handles={handles}
+        // A race often finishes where it started, so the selected end is drawn on top.
+        handles={selectedBoundary === 'startT' ? [...handles].reverse() : handles}
       />
       <Card>
         <LineChart
