@@ -33,7 +33,7 @@ test('has a rival who sailed both races of the last day', () => {
     second,
   ]);
 
-  expect(headToHead?.legs.map(({ number }) => number)).toEqual([1, 2, 3, 4, 1, 2, 3, 4]);
+  expect(headToHead?.legs.map(({ raceNumber }) => raceNumber)).toEqual([1, 1, 1, 1, 2, 2, 2, 2]);
 });
 
 test('gives the coach findings on the last day', () => {

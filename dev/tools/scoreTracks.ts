@@ -7,12 +7,13 @@ import { parseTrackFile, splitRuns, type TrackPoint } from '@luffline/core';
 import { parseNumberOption, resolveArgumentPath } from './arguments';
 import { runTool } from './runTool';
 import { scoreLastTack } from './scoring/scoreLastTack';
+import { scoreRaces } from './scoring/scoreRaces';
 import { scoreTrack, type TrackScore } from './scoring/scoreTrack';
 import { summarizeScores } from './scoring/summarizeScores';
 import { truthSchema } from './scoring/truth';
 
 const USAGE =
-  'Usage: npm run score -- DIRECTORY [--positions-only] [--interval SECONDS] [--twd-offset=DEG] [--logs DIRECTORY]';
+  'Usage: npm run score -- DIRECTORY [--positions-only] [--interval SECONDS] [--twd-offset=DEG] [--logs DIRECTORY] [--races DIRECTORY]';
 const TRUTH_SUFFIX = '.truth.json';
 /** The error of a wind that was judged by eye. */
 const WRONG_WIND_OFFSETS_DEG = [-15, 15];
@@ -33,6 +34,7 @@ runTool(() => {
       interval: { type: 'string' },
       'twd-offset': { type: 'string' },
       logs: { type: 'string' },
+      races: { type: 'string' },
     },
   });
   if (positionals.length !== 1) throw new Error(USAGE);
@@ -75,6 +77,7 @@ runTool(() => {
       );
       return { twdOffsetDeg: offsetDeg, medianWindErrorDeg, precisionPct, recallPct };
     }),
+    races: scoreRaces(values.races === undefined ? directory : resolveArgumentPath(values.races)),
     lastTack: {
       withWind: scoreLastTack(tracks, twdOffsetDeg),
       withoutWind: scoreLastTack(tracks, null),

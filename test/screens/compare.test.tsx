@@ -64,7 +64,7 @@ test('names the boat that led at the marks', async () => {
 test('lists the seconds gained on a leg', async () => {
   await openComparison();
 
-  expect(await screen.findByLabelText(/^Leg 2, Downwind.*Gained \+42 seconds/)).toBeOnTheScreen();
+  expect(await screen.findByLabelText(/^Run 1,.*Gained \+42 seconds/)).toBeOnTheScreen();
 });
 
 test('shows each sail’s own wind', async () => {

@@ -41,7 +41,7 @@ async function openProgress(
     await seedSession(phone, {
       name: `Day ${index + 1}`,
       boatId,
-      trackPoints: buildTrack([{ durationS: 100, headingDeg: 90, speedKn }], { startT }),
+      trackPoints: buildTrack([{ durationS: 310, headingDeg: 90, speedKn }], { startT }),
       windRecords: hasWind ? NORTHERLY_WIND : [],
     });
   }
@@ -132,7 +132,7 @@ test.each([
 ])('draws the heatmap over the %s', async (testId, MapView) => {
   await openProgress([7], { ports: { MapView } });
 
-  const heatmap = await screen.findByLabelText('Heatmap of % polar at 50.60°N 2.40°W');
+  const heatmap = await screen.findByLabelText('Heatmap of % polar at 50.60°N 2.39°W');
 
   expect(heatmap).toContainElement(screen.getByTestId(testId, { includeHiddenElements: true }));
 });

@@ -15,6 +15,7 @@ export * from './races';
 export * from './replay';
 export * from './start';
 export * from './tactics';
+export * from './steps/runToCompletion';
 export * from './track';
 export * from './trackChunk/trackChunk';
 export * from './trackExport';

@@ -24,7 +24,7 @@ export function useSessionAnalysis(
 ): SessionAnalysis | null {
   const { analyzer } = useServices().sessions;
   const key = session && createAnalysisKey(session, raceId);
-  return useDeferredResult(key, () => session && analyzer.getAnalysis(session, raceId));
+  return useDeferredResult(key, () => session && analyzer.loadAnalysis(session, raceId));
 }
 
 /**

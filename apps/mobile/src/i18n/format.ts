@@ -33,6 +33,8 @@ export function formatCountdown(remainingS: number): string {
 const TIME_PATTERNS = {
   date: 'EEE d MMM yyyy',
   shortDate: 'd MMM',
+  dateWithYear: 'd MMM yyyy',
+  month: 'MMM yyyy',
   time: 'HH:mm',
   preciseTime: 'HH:mm:ss',
   dateTime: 'd MMM yyyy, HH:mm',

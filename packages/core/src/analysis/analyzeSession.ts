@@ -1,11 +1,12 @@
 import { measureBeats } from '../legs/beats';
-import { createLegs } from '../legs/createLegs';
+import { createAngleLegs, createRaceLegs } from '../legs/createLegs';
 import { calculateLaylines } from '../legs/laylines';
 import { detectManoeuvres } from '../manoeuvres/detectManoeuvres';
 import { assignContexts } from '../manoeuvres/manoeuvreContext';
+import type { MeasuredTurn } from '../manoeuvres/types';
 import { createPolarLookup } from '../polar/createPolarLookup';
 import {
-  createSteps,
+  createTrackSteps,
   detectStationaryPeriods,
   detectTowsAndMotoring,
   detectVehiclePeriods,
@@ -13,12 +14,15 @@ import {
 } from '../races/detectExcludedPeriods';
 import { assignSailingFlags } from '../races/excludedPeriods';
 import { resolveRaces } from '../races/resolveRaces';
+import type { ExcludedPeriod } from '../races/types';
 import { createStartReport } from '../start/startReport';
+import { runToCompletion, type Steps } from '../steps/runToCompletion';
 import type { Sample } from '../track/sample';
 import { createSampleSegments } from '../track/samples';
 import { findNearestByTime, joinRuns, sliceByTime, splitRuns } from '../track/timeSeries';
 import { assignWind } from '../wind/assignWind';
 import { analyzeBeatShifts } from '../wind/beatShifts';
+import type { WindOrigin } from '../wind/types';
 import { assignSteadyFlags, assignTargets } from './deriveSampleValues';
 import { summarizeSamples } from './summarizeSamples';
 import type { SampleInput, SessionAnalysis, SessionInput } from './types';
@@ -33,78 +37,95 @@ function selectSailingRuns(segments: Sample[][]): Sample[][] {
     .filter((run) => run[0].isSailing);
 }
 
-/**
- * Analyses the result of `createSampleSegments`, and assigns to its samples. It yields the fraction
- * done between stages.
- */
-export function* analyzeSamplesIncrementally(
+interface Sailing {
+  windOrigin: WindOrigin;
+  excludedPeriods: ExcludedPeriod[];
+  turns: MeasuredTurn[];
+}
+
+/** A drive must be excluded before the wind is estimated, and a tow shows only against the wind. */
+function* detectSailing(
   segments: Sample[][],
+  samples: Sample[],
   input: SampleInput,
-): Generator<number, SessionAnalysis> {
-  const samples = joinRuns(segments);
-  const steps = createSteps(samples);
-  const shorePeriods = [...detectStationaryPeriods(steps), ...detectVehiclePeriods(steps)];
-  assignSailingFlags(samples, joinPeriods(shorePeriods, steps), input);
+): Steps<Sailing> {
+  const trackSteps = createTrackSteps(samples);
+  const shorePeriods = [
+    ...detectStationaryPeriods(trackSteps),
+    ...detectVehiclePeriods(trackSteps),
+  ];
+  assignSailingFlags(samples, joinPeriods(shorePeriods, trackSteps), input);
   const windOrigin = assignWind(segments, input);
   yield 0.5;
 
-  const allTurns = selectSailingRuns(segments).flatMap(detectManoeuvres);
-  const tows = detectTowsAndMotoring(steps, allTurns, windOrigin.source === 'instrument');
-  const detectedPeriods = joinPeriods([...shorePeriods, ...tows], steps);
+  const turns = selectSailingRuns(segments).flatMap(detectManoeuvres);
+  const tows = detectTowsAndMotoring(trackSteps, turns, windOrigin.source === 'instrument');
+  const detectedPeriods = joinPeriods([...shorePeriods, ...tows], trackSteps);
   const excludedPeriods = assignSailingFlags(samples, detectedPeriods, input);
-  const turns = allTurns.filter(({ t }) => findNearestByTime(samples, t)?.isSailing);
+  return {
+    windOrigin,
+    excludedPeriods,
+    turns: turns.filter(({ t }) => findNearestByTime(samples, t)?.isSailing),
+  };
+}
+
+/** Analyses the result of `createSampleSegments`. It assigns to those samples, so call it once. */
+export function* analyzeSamplesInSteps(
+  segments: Sample[][],
+  input: SampleInput,
+): Steps<SessionAnalysis> {
+  const samples = joinRuns(segments);
+  const { windOrigin, excludedPeriods, turns } = yield* detectSailing(segments, samples, input);
+  yield 0.6;
+
   assignSteadyFlags(samples, turns);
   if (input.polar) assignTargets(samples, createPolarLookup(input.polar));
   yield 0.7;
 
-  const races = resolveRaces(samples, input);
-  const legs = createLegs(samples, selectSailingRuns(segments), races);
-  const manoeuvres = assignContexts(turns, races);
-  const course = { samples, legs, manoeuvres };
-  yield 0.8;
+  const resolvedRaces = resolveRaces(samples, input);
+  yield 0.75;
 
-  return {
-    samples,
-    report: {
-      ...summarizeSamples(samples, windOrigin),
-      vertices: createVertices(
-        samples,
-        races.map(({ timeRange }) => timeRange),
-        excludedPeriods,
-      ),
-      excludedPeriods,
-      races: races.map((race) => ({
-        ...race,
-        start: createStartReport({ ...race, samples }),
-        legs: legs.filter(({ raceNumber }) => raceNumber === race.number),
-        // The first sample covers the time before the gun.
-        summary: summarizeSamples(sliceByTime(samples, race.timeRange).slice(1), windOrigin),
-      })),
-      legs,
-      manoeuvres,
-      shifts: analyzeBeatShifts(course, windOrigin),
-      laylines: calculateLaylines(
-        course,
-        measureBeats(course),
-        races.flatMap(({ marks }) => marks),
-      ),
-    },
+  const legs =
+    resolvedRaces.length > 0
+      ? createRaceLegs(samples, resolvedRaces)
+      : createAngleLegs(samples, selectSailingRuns(segments));
+  const manoeuvres = assignContexts(turns, resolvedRaces);
+  const course = { samples, legs, manoeuvres };
+  const marks = resolvedRaces.flatMap((race) => race.marks);
+  const laylines = calculateLaylines(course, measureBeats(course), marks);
+  const shifts = analyzeBeatShifts(course, windOrigin);
+  yield 0.85;
+
+  const races = resolvedRaces.map((race) => ({
+    ...race,
+    start: createStartReport({ ...race, samples }),
+    legs: legs.filter(({ raceNumber }) => raceNumber === race.number),
+    // The first sample covers the time before the gun.
+    summary: summarizeSamples(sliceByTime(samples, race.timeRange).slice(1), windOrigin),
+  }));
+  yield 0.9;
+
+  const raceRanges = races.map(({ timeRange }) => timeRange);
+  const report = {
+    ...summarizeSamples(samples, windOrigin),
+    vertices: createVertices(samples, raceRanges, excludedPeriods),
+    excludedPeriods,
+    races,
+    legs,
+    manoeuvres,
+    shifts,
+    laylines,
   };
+  return { samples, report };
 }
 
-/** Like `analyzeSession`, but yields the fraction done between stages. */
-export function* analyzeSessionIncrementally(
-  input: SessionInput,
-): Generator<number, SessionAnalysis> {
+export function* analyzeSessionInSteps(input: SessionInput): Steps<SessionAnalysis> {
   const segments = createSampleSegments(input.trackPoints, input.headingSource ?? 'course');
   yield 0.3;
-  return yield* analyzeSamplesIncrementally(segments, input);
+  return yield* analyzeSamplesInSteps(segments, input);
 }
 
 /** Derives everything that the app shows about a session. It does not modify `input`. */
 export function analyzeSession(input: SessionInput): SessionAnalysis {
-  const steps = analyzeSessionIncrementally(input);
-  let step = steps.next();
-  while (!step.done) step = steps.next();
-  return step.value;
+  return runToCompletion(analyzeSessionInSteps(input));
 }

@@ -1,25 +1,12 @@
 import type { Sample } from '../track/sample';
-import { calculateDistanceAlongM, calculateDistanceM } from '../geometry';
+import { calculateDistanceAlongM } from '../geometry';
 import { interpolateValue } from '../math';
 import { findBoatState } from '../replay/boatState';
 import { sliceByTime } from '../track/timeSeries';
+import type { TimeRange } from '../track/types';
 import { calculateLegAxis } from './legAxis';
 import { mapPair, requireBoth } from './pairs';
 import type { Checkpoint, Pair } from './types';
-
-/** A boat that comes back by this distance has finished its leg. */
-const MIN_RETURN_DISTANCE_M = 50;
-
-/** Returns the track from `origin` to where the boat stopped sailing away from it. */
-function sliceOutwardTrack(samples: Sample[], origin: Sample): Sample[] {
-  let furthest = { t: origin.t, distanceM: 0 };
-  for (const sample of sliceByTime(samples, { startT: origin.t, endT: Infinity })) {
-    const distanceM = calculateDistanceM(origin, sample);
-    if (distanceM < furthest.distanceM - MIN_RETURN_DISTANCE_M) break;
-    if (distanceM > furthest.distanceM) furthest = { t: sample.t, distanceM };
-  }
-  return sliceByTime(samples, { startT: origin.t, endT: furthest.t });
-}
 
 /** Returns the boat as `getRemainingM` last fell to 0, or null if it was always negative. */
 function findCrossing(samples: Sample[], getRemainingM: (sample: Sample) => number): Sample | null {
@@ -33,8 +20,14 @@ function findCrossing(samples: Sample[], getRemainingM: (sample: Sample) => numb
 }
 
 /** Returns the boats as they crossed the last line, square to the leg, that both reached. */
-export function findFinish(tracks: Pair<Sample[]>, start: Checkpoint): Checkpoint | null {
-  const legTracks = mapPair(tracks, (samples, index) => sliceOutwardTrack(samples, start[index]));
+export function findFinish(
+  tracks: Pair<Sample[]>,
+  start: Checkpoint,
+  lastLegs: Pair<TimeRange>,
+): Checkpoint | null {
+  const legTracks = mapPair(tracks, (samples, index) =>
+    sliceByTime(samples, { startT: start[index].t, endT: lastLegs[index].endT }),
+  );
   const ends = requireBoth(mapPair(legTracks, (samples) => samples.at(-1) ?? null));
   if (!ends) return null;
   const { bearingDeg } = calculateLegAxis(start, ends);

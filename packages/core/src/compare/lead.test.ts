@@ -1,10 +1,10 @@
 import { analyzeTrack, BEAT, changeSpeed, insertGap, RUN, TWO_LAPS } from '@test/support/buildRace';
 import { buildTrack, START_T } from '@test/support/buildTrack';
 
-import { UNBOUNDED_TIME_RANGE, type TrackPoint } from '../track/types';
+import type { TrackPoint } from '../track/types';
 import { createLeadResolver } from './lead';
 import { mapPair } from './pairs';
-import { detectSharedLegs } from './sharedLegs';
+import { matchSharedLegs } from './sharedLegs';
 
 /** The precision argument of `toBeCloseTo`. */
 const WITHIN_5_M = -1;
@@ -13,7 +13,7 @@ const SLOW_BOAT = buildTrack(changeSpeed(TWO_LAPS, 5));
 
 function measureLeadM(first: TrackPoint[], second: TrackPoint[], elapsedS: number) {
   const analyses = mapPair([first, second], (trackPoints) => analyzeTrack(trackPoints));
-  const legs = detectSharedLegs(analyses, UNBOUNDED_TIME_RANGE);
+  const legs = matchSharedLegs(analyses);
   const resolveLead = createLeadResolver(
     mapPair(analyses, ({ samples }) => samples),
     legs,

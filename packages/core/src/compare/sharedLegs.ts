@@ -1,124 +1,145 @@
 import type { SessionAnalysis } from '../analysis/types';
-import type { Sample } from '../track/sample';
-import { calculateDistanceM, METRES_PER_NM } from '../geometry';
-import { calculateStatistics } from '../legs/statistics';
+import { calculateDistanceM } from '../geometry';
+import type { Leg } from '../legs/types';
+import { findMinBy, MINUTE_MS } from '../math';
 import { findBoatState } from '../replay/boatState';
-import { sliceByTime } from '../track/timeSeries';
-import type { TimeRange } from '../track/types';
-import { detectCorners } from './corners';
+import type { Sample } from '../track/sample';
+import { sliceAround, splitRuns } from '../track/timeSeries';
 import { findFinish } from './finish';
 import { calculateLegAxis } from './legAxis';
-import { detectMarks, ROUNDING_WINDOW_S } from './marks';
 import { calculateMidpoint, mapPair, requireBoth } from './pairs';
-import type { Checkpoint, Corner, Pair, SharedLeg } from './types';
+import type { Checkpoint, Pair, SharedLeg } from './types';
 
-interface Boats {
-  tracks: Pair<Sample[]>;
-  corners: Pair<Corner[]>;
+/** Allows for a spacer mark, and for the two sides of a gate. */
+const MAX_MARK_SEPARATION_M = 150;
+const SAME_MARK_DISTANCE_M = 40;
+const PASSAGE_DISTANCE_M = 10;
+const MAX_APPROACH_S = 120;
+const MAX_GAP_MS = 30 * MINUTE_MS;
+/** Boats that sailed apart have no common way of this length. */
+const MIN_LEG_LENGTH_M = 100;
+
+/** The end of one leg of each boat, at the same position. The start has the indexes -1. */
+interface SharedMark {
+  legIndexes: Pair<number>;
+  checkpoint: Checkpoint;
 }
 
-/** Excludes a spacer leg and the turns before a start. */
-const MIN_LEG_LENGTH_M = 200;
-/** A shorter reach before any other leg is the approach to the start line. */
-const MIN_FIRST_REACH_LENGTH_M = 500;
-/** Distance sailed, as a multiple of the leg's length. A beat is about 1.5. */
-const MAX_DETOUR_RATIO = 2.2;
-
-function findCheckpointAt(tracks: Pair<Sample[]>, t: number): Checkpoint | null {
-  return requireBoth(mapPair(tracks, (samples) => findBoatState(samples, t)));
-}
-
-function calculateLegLengthM(start: Checkpoint, end: Checkpoint): number {
-  return calculateDistanceM(calculateMidpoint(start), calculateMidpoint(end));
-}
-
-/** Returns a boat's corners after `departure` and before `arrival`, without those of either turn. */
-function listCornersBetween(
-  corners: Corner[],
-  departure: Sample | null,
-  arrival: Sample,
-): Corner[] {
-  const startT = departure ? departure.t + ROUNDING_WINDOW_S * 1000 : -Infinity;
-  return sliceByTime(corners, { startT, endT: arrival.t }).filter(
-    (corner) => calculateDistanceM(corner, arrival) >= MIN_LEG_LENGTH_M,
-  );
-}
-
-/** Whether each boat sailed from `start` to `end` without a corner, or without a long detour. */
-function isLeg({ tracks, corners }: Boats, start: Checkpoint, end: Checkpoint): boolean {
-  const lengthM = calculateLegLengthM(start, end);
-  if (lengthM < MIN_LEG_LENGTH_M) return false;
-  return tracks.every((samples, index) => {
-    const legSamples = sliceByTime(samples, { startT: start[index].t, endT: end[index].t });
-    if (legSamples.length === 0) return false;
-    if (listCornersBetween(corners[index], start[index], end[index]).length === 0) return true;
-    return calculateStatistics(legSamples).distanceNm * METRES_PER_NM <= lengthM * MAX_DETOUR_RATIO;
-  });
-}
-
-/** Returns `origin` if a leg leads from it to `end`, and otherwise tries the boats' last corner. */
-function findLegStart(boats: Boats, origin: Checkpoint | null, end: Checkpoint): Checkpoint | null {
-  if (origin && isLeg(boats, origin, end)) return origin;
-  const lastCornerTs = mapPair(boats.corners, (corners, index) => {
-    const departure = origin && origin[index];
-    return listCornersBetween(corners, departure, end[index]).at(-1)?.t ?? -Infinity;
-  });
-  const start = findCheckpointAt(boats.tracks, Math.max(...lastCornerTs));
-  return start && isLeg(boats, start, end) ? start : null;
-}
-
-function createLeg(
-  start: Checkpoint,
-  end: Checkpoint,
-  previous?: SharedLeg,
-): Omit<SharedLeg, 'endsAtMark'> {
-  const gapS = Math.round((end[1].t - end[0].t) / 1000);
-  // The boats are level at the gun, so the first leg's gain includes the start.
-  const isStartGapKnown = !previous || start === previous.end;
-  return {
-    ...calculateLegAxis(start, end),
-    number: (previous?.number ?? 0) + 1,
-    startT: Math.min(start[0].t, start[1].t),
-    endT: Math.max(end[0].t, end[1].t),
-    start,
-    end,
-    gapS,
-    gainS: isStartGapKnown ? gapS - (previous?.gapS ?? 0) : null,
-  };
-}
-
-function isApproachToLine({ number, type, start, end, endsAtMark }: SharedLeg): boolean {
-  const isFirstReach = number === 1 && type === 'reach' && endsAtMark;
-  return isFirstReach && calculateLegLengthM(start, end) < MIN_FIRST_REACH_LENGTH_M;
+function listLegCounts(from: SharedMark, to: SharedMark): Pair<number> {
+  return mapPair(to.legIndexes, (legIndex, index) => legIndex - from.legIndexes[index]);
 }
 
 /**
- * Infers the course that two boats raced within `timeRange`. Both analyses must use the same wind.
- * Time that the boats spent otherwise, such as before the start, belongs to no leg.
+ * A boat that alters course for a mark ends its leg early, and then passes through the other boat's
+ * rounding. At a gate it does not, and keeps its own.
  */
-export function detectSharedLegs(
-  analyses: Pair<SessionAnalysis>,
-  timeRange: TimeRange,
-): SharedLeg[] {
-  const tracks = mapPair(analyses, ({ samples }) => sliceByTime(samples, timeRange));
-  const hasWind = analyses.every(({ report }) => report.wind !== null);
-  if (!hasWind || tracks.some((samples) => samples.length === 0)) return [];
-  const corners = mapPair(analyses, ({ report }, index) =>
-    detectCorners(tracks[index], report.manoeuvres),
+function findPassage(samples: Sample[], own: Sample, other: Sample): Sample {
+  if (calculateDistanceM(own, other) <= SAME_MARK_DISTANCE_M) return own;
+  const getDistanceM = (sample: Sample): number => calculateDistanceM(sample, other);
+  const closest = findMinBy([own, ...sliceAround(samples, own.t, 0, MAX_APPROACH_S)], getDistanceM);
+  return getDistanceM(closest) <= PASSAGE_DISTANCE_M ? closest : own;
+}
+
+/** Pairs the leg ends that both boats have at one position, in an order that holds for both. */
+function matchMarks(tracks: Pair<Sample[]>, courses: Pair<Leg[]>): SharedMark[] {
+  const [firstEnds, secondEnds] = mapPair(courses, (legs, boatIndex) =>
+    legs.slice(0, -1).map(({ endT }) => findBoatState(tracks[boatIndex], endT)),
   );
-  const legs: SharedLeg[] = [];
-  let origin = findCheckpointAt(tracks, Math.max(tracks[0][0].t, tracks[1][0].t));
+  const candidates = firstEnds.flatMap((first, firstIndex) =>
+    secondEnds.flatMap((second, secondIndex): SharedMark[] =>
+      first &&
+      second &&
+      Math.abs(first.t - second.t) <= MAX_GAP_MS &&
+      calculateDistanceM(first, second) <= MAX_MARK_SEPARATION_M
+        ? [{ legIndexes: [firstIndex, secondIndex], checkpoint: [first, second] }]
+        : [],
+    ),
+  );
+  // Taking the pair that is complete first keeps each lap with the same lap of the other boat.
+  const getCompletionT = ({ checkpoint }: SharedMark): number =>
+    Math.max(checkpoint[0].t, checkpoint[1].t);
+  candidates.sort((left, right) => getCompletionT(left) - getCompletionT(right));
 
-  function addLeg(end: Checkpoint, endsAtMark: boolean): void {
-    const start = findLegStart({ tracks, corners }, origin, end);
-    const leg = start && { ...createLeg(start, end, legs.at(-1)), endsAtMark };
-    if (!leg || isApproachToLine(leg)) return;
-    legs.push(leg);
-    origin = end;
+  const marks: SharedMark[] = [];
+  for (const candidate of candidates) {
+    const last = marks.at(-1);
+    if (!last || listLegCounts(last, candidate).every((count) => count > 0)) marks.push(candidate);
   }
+  return marks.map(({ legIndexes, checkpoint }) => ({
+    legIndexes,
+    checkpoint: mapPair(checkpoint, (own, index) =>
+      findPassage(tracks[index], own, checkpoint[1 - index]),
+    ),
+  }));
+}
 
-  for (const mark of detectMarks(tracks, corners)) addLeg(mark, true);
-  const finish = origin && findFinish(tracks, origin);
-  if (finish) addLeg(finish, false);
-  return legs;
+function calculateGapS([first, second]: Checkpoint): number {
+  return Math.round((second.t - first.t) / 1000);
+}
+
+/** False across a mark that a gap hid, where each boat sailed more than one leg. */
+function isOneLeg(from: SharedMark, to: SharedMark): boolean {
+  const [start, end] = [from, to].map(({ checkpoint }) => calculateMidpoint(checkpoint));
+  return listLegCounts(from, to).includes(1) && calculateDistanceM(start, end) >= MIN_LEG_LENGTH_M;
+}
+
+function compareCourses(tracks: Pair<Sample[]>, courses: Pair<Leg[]>): SharedLeg[] {
+  // The boats are level at the gun, so the first leg's gain includes the start.
+  const startT = Math.max(
+    ...courses.map((legs) => legs[0].startT),
+    ...tracks.map((samples) => samples[0].t),
+  );
+  const start = requireBoth(mapPair(tracks, (samples) => findBoatState(samples, startT)));
+  const marks = matchMarks(tracks, courses).filter(({ checkpoint }) =>
+    checkpoint.every(({ t }) => t > startT),
+  );
+  const points: SharedMark[] = start ? [{ legIndexes: [-1, -1], checkpoint: start }] : [];
+  points.push(...marks);
+  const last = points.at(-1);
+  if (!last) return [];
+
+  const legIndexes = mapPair(last.legIndexes, (legIndex) => legIndex + 1);
+  const lastLegs = mapPair(courses, (legs, index) => legs[legIndexes[index]]);
+  const finish = findFinish(tracks, last.checkpoint, lastLegs);
+  if (finish) points.push({ legIndexes, checkpoint: finish });
+
+  return points.slice(1).flatMap((to, index) => {
+    const from = points[index];
+    if (!isOneLeg(from, to)) return [];
+    const { name, raceNumber } = courses[0][to.legIndexes[0]];
+    return {
+      ...calculateLegAxis(from.checkpoint, to.checkpoint),
+      name,
+      raceNumber,
+      startT: Math.min(...from.checkpoint.map(({ t }) => t)),
+      endT: Math.max(...to.checkpoint.map(({ t }) => t)),
+      start: from.checkpoint,
+      end: to.checkpoint,
+      endsAtMark: marks.includes(to),
+      gapS: calculateGapS(to.checkpoint),
+      gainS: calculateGapS(to.checkpoint) - calculateGapS(from.checkpoint),
+    };
+  });
+}
+
+function areConcurrent(first: Leg[], second: Leg[]): boolean {
+  return (
+    first[0].startT < second[second.length - 1].endT &&
+    second[0].startT < first[first.length - 1].endT
+  );
+}
+
+/**
+ * Pairs the legs of two boats' analyses, race by race. A shared leg has the name of the first
+ * boat's leg that ends with it, and continues past a mark that only one boat has.
+ */
+export function matchSharedLegs(analyses: Pair<SessionAnalysis>): SharedLeg[] {
+  const tracks = mapPair(analyses, ({ samples }) => samples);
+  const [firstCourses, secondCourses] = mapPair(analyses, ({ report }) =>
+    splitRuns(report.legs, (previous, next) => previous.raceNumber !== next.raceNumber),
+  );
+  return firstCourses.flatMap((first) => {
+    const second = secondCourses.find((legs) => areConcurrent(first, legs));
+    return second ? compareCourses(tracks, [first, second]) : [];
+  });
 }

@@ -1,15 +1,10 @@
+import type { Leg } from '../legs/types';
 import type { Sample } from '../track/sample';
 import type { TimeRange } from '../track/types';
 import type { PointOfSail } from '../wind/types';
 
 /** One value for the first boat and one for the second. */
 export type Pair<Value> = [Value, Value];
-
-/** A lasting change of wind angle by one boat, which may be a mark rounding. */
-export interface Corner extends Sample {
-  /** A `sideChange` is a tack or gybe from one reach to another. */
-  kind: 'bearAway' | 'headUp' | 'sideChange';
-}
 
 /** Each boat as it passed a mark, or the point where a comparison starts or ends. */
 export type Checkpoint = Pair<Sample>;
@@ -26,17 +21,15 @@ export interface LegAxis {
  * A leg that both boats sailed, from the earlier boat's start to the later boat's end. Positive
  * gaps and gains favour the first boat.
  */
-export interface SharedLeg extends LegAxis, TimeRange {
-  /** 1 for the first leg of a race. */
-  number: number;
+export interface SharedLeg extends LegAxis, TimeRange, Pick<Leg, 'name' | 'raceNumber'> {
   start: Checkpoint;
   end: Checkpoint;
   /** False for a leg that ends where the comparison does. */
   endsAtMark: boolean;
   /** How long before the second boat the first one reached `end`. */
   gapS: number;
-  /** The change of `gapS` over the leg. Null if the gap at `start` is unknown. */
-  gainS: number | null;
+  /** The change of `gapS` over the leg. */
+  gainS: number;
 }
 
 export interface Lead {

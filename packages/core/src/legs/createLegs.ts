@@ -1,3 +1,4 @@
+import { MAX_BROAD_REACH_TWA_DEG } from '../races/stretches';
 import type { ResolvedRace } from '../races/types';
 import type { Sample } from '../track/sample';
 import { sliceByTime } from '../track/timeSeries';
@@ -9,8 +10,7 @@ import { calculateStatistics } from './statistics';
 import type { Leg, LegKind } from './types';
 
 const NO_VMG_TARGETS = { targetSpeedKn: null, targetTwaDeg: null, pctTargetVmg: null };
-/** A downwind leg that is sailed on one tack, and closer to the wind than this, is a broad reach. */
-const MAX_BROAD_REACH_TWA_DEG = 140;
+/** A broad reach is sailed on one tack, and a run at the same angle on both. */
 const MIN_ONE_TACK_FRACTION = 0.9;
 
 interface LegRange extends TimeRange {
@@ -58,17 +58,19 @@ function measureLegs(
   });
 }
 
-/** Returns the legs of `races`, or without any race, those that the wind angle gives. */
-export function createLegs(
-  samples: Sample[],
-  sailingRuns: Sample[][],
-  races: ResolvedRace[],
-): Leg[] {
-  const legs =
-    races.length > 0
-      ? races.flatMap((race) => measureLegs(samples, listMarkToMarkRanges(race), race.number))
-      : measureLegs(samples, classifyLegs(sailingRuns), null);
-  return legs.map((leg, index) => ({ index, ...leg }));
+/** Returns the legs from mark to mark, with indexes that count through all of `races`. */
+export function createRaceLegs(samples: Sample[], races: ResolvedRace[]): Leg[] {
+  return races
+    .flatMap((race) => measureLegs(samples, listMarkToMarkRanges(race), race.number))
+    .map((leg, index) => ({ index, ...leg }));
+}
+
+/** Returns the legs of a session without races, which the wind angle alone gives. */
+export function createAngleLegs(samples: Sample[], sailingRuns: Sample[][]): Leg[] {
+  return measureLegs(samples, classifyLegs(sailingRuns), null).map((leg, index) => ({
+    index,
+    ...leg,
+  }));
 }
 
 /** `legs` may be those of one race, whose first index need not be 0. */

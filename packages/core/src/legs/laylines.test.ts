@@ -92,3 +92,14 @@ test('has no distance overstood for a low approach that gained no speed', () => 
 test('measures an approach that is low enough to be classified as a reach', () => {
   expect(calculateLaylines(buildApproach(285, 6.8))[0].overstoodM).toBeCloseTo(180, -1);
 });
+
+test('judges the layline on the approach, and not on a tack around the mark', () => {
+  const steps = [
+    { durationS: 200, headingDeg: 315 },
+    { durationS: 200, headingDeg: 45 },
+    { durationS: 12, headingDeg: 315 },
+    { durationS: 280, headingDeg: 185 },
+  ];
+
+  expect(calculateLaylines(steps)).toMatchObject([{ approachSide: 'port' }]);
+});

@@ -66,3 +66,29 @@ test.each([
 
   expect(upwind.both.isTargetEstimated).toBe(expected);
 });
+
+test('gives no % polar to a leg that has a target for a tenth of its time', () => {
+  const trackPoints = buildTrack([
+    { durationS: 30, headingDeg: 45 },
+    { durationS: 270, headingDeg: 25 },
+  ]);
+
+  expect(buildReport(trackPoints, { polar: POLAR }).legs).toMatchObject([{ avgPctPolar: null }]);
+});
+
+test.each([
+  [5.4, 90, 'water'],
+  [2, 100, 'ground'],
+])(
+  'with a log of %d kn at 6 kn SOG, gives %d%% by %s speed',
+  (stwKn, pctPolar, polarSpeedSource) => {
+    const trackPoints = buildTrack([{ durationS: 200, headingDeg: 45 }]).map((point) => ({
+      ...point,
+      stwKn,
+    }));
+
+    expect(buildReport(trackPoints, { polar: POLAR }).legs).toMatchObject([
+      { avgPctPolar: expect.closeTo(pctPolar), polarSpeedSource },
+    ]);
+  },
+);

@@ -45,6 +45,10 @@ test('excludes a band that the wind reached for under five minutes', () => {
   expect(bands).toMatchObject([{ bandIndex: 1 }]);
 });
 
+test('puts a session of 40 s in no band', () => {
+  expect(aggregateSteps([{ ...REACH, durationS: 40 }]).bands).toEqual([]);
+});
+
 test('counts only the races of a session that has them', () => {
   const race = { startT: START_T, endT: START_T + 599_000 };
 

@@ -33,6 +33,6 @@ test('uses speed when no session has a % polar', () => {
   expect(calculateLightestBand([null])).toMatchObject({ metric: 'sog', results: [{ value: 4 }] });
 });
 
-test('never mixes speed with % polar', () => {
-  expect(calculateLightestBand([null, 90]).results).toMatchObject([{ value: 90 }]);
+test('uses speed for every session when one is outside the polar', () => {
+  expect(calculateLightestBand([null, 90]).results).toMatchObject([{ value: 4 }, { value: 4 }]);
 });

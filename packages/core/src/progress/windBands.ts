@@ -13,7 +13,7 @@ const WIND_BANDS: readonly WindBand[] = [
   { minKn: 18, maxKn: null },
 ];
 
-/** A shorter time counts only in the session's main band, so that a brief gust sets no record. */
+/** Neither a brief gust nor a brief recording sets a record. */
 const MIN_BAND_DURATION_S = 300;
 const MIN_TREND_RESULT_COUNT = 3;
 
@@ -25,10 +25,8 @@ export function aggregateBands(samples: Sample[]): BandAggregate[] {
       ),
     ),
   );
-  const maxDurationS = Math.max(...statistics.map(({ durationS }) => durationS));
-  const minDurationS = Math.min(MIN_BAND_DURATION_S, maxDurationS);
   return statistics.flatMap(({ durationS, avgSog, avgPctPolar }, bandIndex) =>
-    avgSog !== null && durationS >= minDurationS
+    avgSog !== null && durationS >= MIN_BAND_DURATION_S
       ? { bandIndex, avgSogKn: avgSog, avgPctPolar }
       : [],
   );
@@ -55,7 +53,9 @@ export function calculateBandProgress(sessions: ProgressSession[]): BandProgress
       const aggregate = session.bands.find((candidate) => candidate.bandIndex === bandIndex);
       return aggregate ? { session, aggregate } : [];
     });
-    const hasTargets = entries.some(({ aggregate }) => aggregate.avgPctPolar !== null);
+    // One session outside the polar's wind range puts its band on speed, so that none is dropped.
+    const hasTargets =
+      entries.length > 0 && entries.every(({ aggregate }) => aggregate.avgPctPolar !== null);
     const results = entries.flatMap(({ session, aggregate }) => {
       const value = hasTargets ? aggregate.avgPctPolar : aggregate.avgSogKn;
       return value === null ? [] : { session, value };

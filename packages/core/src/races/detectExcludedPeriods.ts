@@ -53,7 +53,7 @@ interface Step extends Velocity {
   to: Sample;
 }
 
-export function createSteps(samples: Sample[]): Step[] {
+export function createTrackSteps(samples: Sample[]): Step[] {
   const steps: Step[] = [];
   const lastIndex = samples.length - 1;
   for (let index = 0; index < lastIndex;) {

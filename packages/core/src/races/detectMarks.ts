@@ -1,15 +1,25 @@
 import { calculateDistanceM, calculateSeparationDeg } from '../geometry';
+import { hasDenseFixes } from '../manoeuvres/measureManoeuvre';
 import { findMaxBy } from '../math';
 import type { Sample } from '../track/sample';
 import { findNearestByTime, getDurationMs, sliceAround, sliceByTime } from '../track/timeSeries';
 import type { TimedPosition } from '../track/types';
 import { foldTrack } from './foldedTrack';
-import { isBeat, isReach, sliceStretch, splitIntoStretches, type Stretch } from './stretches';
+import {
+  isBeat,
+  isReach,
+  MAX_BROAD_REACH_TWA_DEG,
+  sliceStretch,
+  splitIntoStretches,
+  type Stretch,
+} from './stretches';
 
-/** A boat that sails high after a windward mark turns the folded track this much later. */
-const REFINEMENT_WINDOW_S = 25;
+/** A spacer leg after a windward mark turns the folded track up to this much later. */
+const REFINEMENT_WINDOW_S = 55;
 /** Below the beat's mean angle. Waves and shifts change the course by less. */
 const MIN_BEAR_AWAY_DEG = 30;
+/** A boat that runs this much deeper elsewhere in the race was not gybing downwind by choice. */
+const MIN_RUN_DEPTH_DEG = 25;
 /** The way round a gybe mark is at least this much longer than the straight line. */
 const MIN_GYBE_MARK_DETOUR_RATIO = 1.3;
 const MIN_REACH_DURATION_MS = 60_000;
@@ -26,15 +36,16 @@ function findFurthestPoint(points: TimedPosition[]): TimedPosition {
 }
 
 /** A tack or gybe from one reach to another is a mark that the folded track does not show. */
-function splitAtSideChanges(stretch: Stretch): Stretch[] {
-  const { points, start, end, lengthM } = stretch;
-  if (!isReach(stretch)) return [stretch];
+function splitAtSideChanges(stretch: Stretch, runTwaDeg: number): Stretch[] {
+  const { points, start, end, twaDeg, lengthM } = stretch;
+  const isBroadReach = twaDeg <= Math.min(runTwaDeg - MIN_RUN_DEPTH_DEG, MAX_BROAD_REACH_TWA_DEG);
+  if (isBeat(stretch) || !(isReach(stretch) || isBroadReach)) return [stretch];
   const { t } = findFurthestPoint(points);
   if (Math.min(t - start.t, end.t - t) < MIN_REACH_DURATION_MS) return [stretch];
   const before = sliceStretch(points, { startT: start.t, endT: t });
   const after = sliceStretch(points, { startT: t, endT: end.t });
   if (before.lengthM + after.lengthM < lengthM * MIN_GYBE_MARK_DETOUR_RATIO) return [stretch];
-  return [before, after].flatMap(splitAtSideChanges);
+  return [before, after].flatMap((part) => splitAtSideChanges(part, runTwaDeg));
 }
 
 /** Returns the boat as it left close-hauled at the end of `beat`, or reached it at the start. */
@@ -52,7 +63,8 @@ function findBeatEnd(samples: Sample[], beat: Stretch, other: Stretch): TimedPos
   ).filter(
     (sample, index, nearby) => index > 0 && isOnNextLeg(sample) && !isOnNextLeg(nearby[index - 1]),
   );
-  return findNearestByTime(crossings, boundary.t) ?? boundary;
+  const crossing = findNearestByTime(crossings, boundary.t);
+  return crossing && hasDenseFixes([crossing]) ? crossing : boundary;
 }
 
 function findMarkPosition(samples: Sample[], before: Stretch, after: Stretch): TimedPosition {
@@ -66,6 +78,8 @@ function findMarkPosition(samples: Sample[], before: Stretch, after: Stretch): T
 
 /** Returns where the direction made good changed in the samples of one race. */
 export function detectMarks(raceSamples: Sample[]): TimedPosition[] {
-  const legs = splitIntoStretches(foldTrack(raceSamples)).flatMap(splitAtSideChanges);
+  const stretches = splitIntoStretches(foldTrack(raceSamples));
+  const runTwaDeg = Math.max(...stretches.map(({ twaDeg }) => twaDeg));
+  const legs = stretches.flatMap((stretch) => splitAtSideChanges(stretch, runTwaDeg));
   return legs.slice(1).map((leg, index) => findMarkPosition(raceSamples, legs[index], leg));
 }

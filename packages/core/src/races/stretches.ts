@@ -20,6 +20,8 @@ const MIN_TWA_CHANGE_DEG = 22;
 const MIN_DETOUR_MS = 15_000;
 /** The reaches of an equilateral triangle. Fast boats gybe down a run at little more than this. */
 const MAX_REACHING_TWA_DEG = 122;
+/** The reaches of a right-angled triangle or a trapezoid, which need more evidence. */
+export const MAX_BROAD_REACH_TWA_DEG = 140;
 
 /** Sailing at one angle to the wind, on either tack. In a race it is a leg. */
 export interface Stretch extends TimeRange {

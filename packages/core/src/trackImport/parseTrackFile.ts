@@ -1,5 +1,6 @@
 import { CodedError } from '../errors/CodedError';
 import { findMaxBy } from '../math';
+import { runToCompletion } from '../steps/runToCompletion';
 import {
   assertTrackCount,
   assertTrackFileByteCount,
@@ -148,10 +149,7 @@ export function* parseTrackFileInSteps(
 
 /** Reads a file of any format. Throws a `CodedError`, which may be an `ImportQuestionError`. */
 export function parseTrackFile(bytes: Uint8Array, answers?: ImportAnswers): ParsedTrackFile {
-  const steps = parseTrackFileInSteps(bytes, answers);
-  let step = steps.next();
-  while (!step.done) step = steps.next();
-  return step.value;
+  return runToCompletion(parseTrackFileInSteps(bytes, answers));
 }
 
 /** Returns the track with the most points. `tracks` must not be empty. */

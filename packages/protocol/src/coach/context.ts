@@ -90,8 +90,12 @@ const pointOfSailSchema = speedsSchema.extend({
 });
 
 const legSchema = speedsSchema.extend({
-  /** From 1, as the app shows it. */
+  /** From 1, through the whole session. */
   number: countSchema,
+  /** As the app shows it. Absent in a request from release 1.0.0. */
+  name: z.strictObject({ kind: z.enum(['beat', 'reach', 'run']), number: countSchema }).optional(),
+  /** Present if the legs are from several races. */
+  raceNumber: countSchema.optional(),
   type: z.enum(['upwind', 'reach', 'downwind']),
   /** A negative gain is a loss. */
   shiftGainM: nullableValueSchema,

@@ -55,5 +55,5 @@ test('labels a season with dates', () => {
 test('labels each day of a weekend once', () => {
   const labels = listTimeLabels(new Date(2026, 5, 12, 18), new Date(2026, 5, 14, 18));
 
-  expect(labels).toEqual(['13 Jun', '14 Jun']);
+  expect(labels).toEqual(['13 Jun 2026', '14 Jun 2026']);
 });

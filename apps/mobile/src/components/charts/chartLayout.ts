@@ -66,7 +66,8 @@ export function spansSeveralDays(scale: Scale): boolean {
 function createTimeTicks(scale: Scale, tickCount: number): Tick[] {
   const times = scaleTime().domain(scale.domain()).ticks(tickCount).map(Number);
   const clockStyle = times.some((t) => t % MINUTE_MS !== 0) ? 'preciseTime' : 'time';
-  const style = spansSeveralDays(scale) ? 'shortDate' : clockStyle;
+  const dateStyle = times.every((t) => new Date(t).getDate() === 1) ? 'month' : 'dateWithYear';
+  const style = spansSeveralDays(scale) ? dateStyle : clockStyle;
   return times.map((t) => ({ offset: scale(t), label: formatTime(t, style) }));
 }
 

@@ -45,7 +45,6 @@ export const compare = {
     title: 'Gained and lost by leg',
     gain: 'Gained',
     gap: 'Lead',
-    lastLeg: 'Leg {{number}} (last)',
     footnote:
       'Plus is in favour of {{name}}. Lead is at the end of the leg. Tap a leg to replay it.',
   },

@@ -23,7 +23,9 @@ export const progress = {
     eachSail: 'Each sail',
     none: 'No sails in {{band}} yet.',
     noTrend: 'A trend appears after three sails in this wind.',
-    footnote: 'Steady sailing only. On a race day, only the races count.',
+    footnote:
+      'A sail counts with five minutes of steady sailing in this wind. On a race day, only the races count.',
+    speedOnly: 'Shown as speed, because not every sail in this wind has a polar target.',
   },
   records: {
     title: 'Best in condition',

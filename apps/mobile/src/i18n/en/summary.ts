@@ -63,8 +63,8 @@ export const summary = {
   },
   legs: {
     title: 'Legs',
-    name: 'Leg {{number}}',
-    names: { beat: 'Beat {{number}}', reach: 'Reach {{number}}', run: 'Run {{number}}' },
+    name: '{{kind}} {{number}}',
+    kinds: { beat: 'Beat', reach: 'Reach', run: 'Run' },
     nameInRace: '{{name}}, race {{number}}',
     minutes: '{{count}}\u00A0min',
     hint: 'Tap a leg to see it on the map.',
@@ -81,6 +81,12 @@ export const summary = {
     description: 'Speed over time. Average {{average}} {{unit}}, top {{top}} {{unit}}.',
     byPointOfSail: 'By point of sail',
     steadyOnly: 'Steady sailing only, without tacks and gybes.',
+    polarSpeedSource: {
+      water: '% polar uses your speed through the water.',
+      ground: '% polar uses your speed over the ground.',
+      mixed:
+        '% polar uses your speed through the water, and over the ground where the log read wrongly.',
+    },
     targets: 'Polar targets',
     targetsFootnote:
       'Your polar’s speed and angle for best VMG, and the share of that VMG you made.',
@@ -97,7 +103,8 @@ export const summary = {
       action: 'Add wind speed',
     },
     outOfRange: {
-      message: 'This boat’s polar has no targets for this wind, so there is no % polar.',
+      message:
+        'This boat’s polar has no targets for most of this sail’s wind, so there is no % polar.',
       action: 'Open polars',
     },
   },
@@ -112,6 +119,17 @@ export const summary = {
     gradeCount_one: 'Grade {{grade}}, {{count}} manoeuvre',
     gradeCount_other: 'Grade {{grade}}, {{count}} manoeuvres',
     gradeRule: 'Graded on speed kept: A from 85%, B from 75%, C from 65% and D from 55%.',
+    context: {
+      preStart: 'Before the start',
+      rounding: 'Rounding',
+      quickPair: 'Quick pair',
+      outsideRace: 'Not racing',
+    },
+    uncounted_one: 'One turn in the list has a label, and is left out of the grades and averages.',
+    uncounted_other:
+      '{{count}} turns in the list have a label, and are left out of the grades and averages.',
+    ungraded:
+      'A turn marked – has GPS positions too far apart to grade it. Set your device to record every second.',
     count: {
       tack_one: '{{count}} tack',
       tack_other: '{{count}} tacks',

@@ -10,6 +10,7 @@ import { DataTable } from '@/components/table/DataTable';
 import type { TableRow } from '@/components/table/types';
 import { Text } from '@/components/Text';
 import { formatSignedNumber, formatTime, joinDetails } from '@/i18n/format';
+import { formatLegName, formatLegRace } from '@/i18n/formatLeg';
 import type { HeadToHead } from '@/services/debrief/comparison';
 import { useTheme } from '@/theme';
 
@@ -53,12 +54,12 @@ export function HeadToHeadCards({
   }
 
   const headline = describeMarksLed(legs, names, t);
-  const rows = legs.map(({ number, type, startT, endsAtMark, gainS, gapS }, index): TableRow => ({
+  const rows = legs.map((leg, index): TableRow => ({
     key: index,
-    label: t(endsAtMark ? 'summary.legs.name' : 'compare.legs.lastLeg', { number }),
-    detail: joinDetails([t(`common.pointOfSail.${type}`), formatTime(startT, 'time')]),
-    values: [formatSignedNumber(gainS), formatSignedNumber(gapS)],
-    onPress: () => onReplay(startT),
+    label: formatLegName(leg, t),
+    detail: joinDetails([formatLegRace(leg, legs, t), formatTime(leg.startT, 'time')]),
+    values: [formatSignedNumber(leg.gainS), formatSignedNumber(leg.gapS)],
+    onPress: () => onReplay(leg.startT),
   }));
 
   return (

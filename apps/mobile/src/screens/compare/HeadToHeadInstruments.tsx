@@ -59,9 +59,8 @@ function LeadColumn({ lead, names, isCompact }: LeadColumnProps): ReactElement {
       />
       {!isCompact && (
         <ReadingCell
-          label={t('compare.headToHead.leg')}
-          text={lead && formatNumber(lead.leg.number)}
-          note={lead ? t(`common.pointOfSail.${lead.leg.type}`).toLowerCase() : ''}
+          label={lead ? t(`summary.legs.kinds.${lead.leg.name.kind}`) : t('compare.headToHead.leg')}
+          text={lead && formatNumber(lead.leg.name.number)}
         />
       )}
     </InstrumentColumn>

@@ -60,6 +60,7 @@ export function BandChart({ band, metric, results, best, trend }: BandProgress):
       />
       <Text variant="caption" color="secondaryText">
         {t(trend ? 'progress.bands.footnote' : 'progress.bands.noTrend')}
+        {metric === 'sog' && `\n${t('progress.bands.speedOnly')}`}
       </Text>
     </>
   );

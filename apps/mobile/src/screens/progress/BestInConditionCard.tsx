@@ -22,7 +22,7 @@ export function BestInConditionCard({ bands }: { bands: BandProgress[] }): React
     key: index,
     label: formatBandName(band, t, units),
     detail: best
-      ? joinDetails([best.session.name, formatTime(best.session.startedAt, 'shortDate')])
+      ? joinDetails([best.session.name, formatTime(best.session.startedAt, 'dateWithYear')])
       : t('progress.records.none'),
     values: [best, results.at(-1)].map((result) =>
       formatMetricWithUnit(metric, result?.value ?? null, t, units),

@@ -6,7 +6,8 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { useUnits } from '@/hooks/useUnits';
-import { formatLegName } from '@/i18n/formatLeg';
+import { joinDetails } from '@/i18n/format';
+import { formatLegName, formatLegRace } from '@/i18n/formatLeg';
 import { spacing } from '@/theme';
 import { CellGrid } from '@/widgets/CellGrid';
 import { formatMetric, formatMetricValue } from '@/widgets/formatMetric';
@@ -31,7 +32,7 @@ function LegStepper({ leg, legs }: LegMetricsProps): ReactElement {
       <View accessible role="heading" style={styles.title}>
         <Text variant="section">{formatLegName(leg, t)}</Text>
         <Text variant="caption" color="secondaryText">
-          {t(`common.pointOfSail.${leg.type}`)}
+          {joinDetails([formatLegRace(leg, legs, t), t(`common.pointOfSail.${leg.type}`)])}
         </Text>
       </View>
       <IconButton

@@ -41,8 +41,16 @@ export function formatSpeedValues(
   ];
 }
 
-/** Returns `note`, preceded by the meaning of the asterisk if any of `rows` has one. */
+/** Returns `note`, preceded by the meaning of any asterisk and by the speed behind % polar. */
 export function createSpeedFootnote(rows: SailingStatistics[], note: string, t: TFunction): string {
   const hasEstimate = rows.some(({ isTargetEstimated }) => isTargetEstimated);
-  return hasEstimate ? `${t('summary.speed.estimatedTarget')}\n${note}` : note;
+  const sources = [...new Set(rows.flatMap(({ polarSpeedSource }) => polarSpeedSource ?? []))];
+  const source = sources.length > 1 ? 'mixed' : sources.at(0);
+  return [
+    hasEstimate && t('summary.speed.estimatedTarget'),
+    source && t(`summary.speed.polarSpeedSource.${source}`),
+    note,
+  ]
+    .filter(Boolean)
+    .join('\n');
 }

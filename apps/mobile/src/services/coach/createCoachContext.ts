@@ -54,6 +54,8 @@ function selectLeg(leg: Leg, { analysis: { report }, marineRecords = [] }: Coach
   const isForLeg = ({ legIndex }: { legIndex: number }): boolean => legIndex === leg.index;
   return {
     number: leg.index + 1,
+    name: leg.name,
+    ...(report.races.length > 1 && { raceNumber: leg.raceNumber ?? undefined }),
     type: leg.type,
     ...selectSpeeds(leg, leg.type),
     shiftGainM: report.shifts?.legGains.find(isForLeg)?.gainM ?? null,

@@ -70,12 +70,14 @@ test('applies a chosen race to the rival’s whole track', async () => {
   expect(analyses[1].report.totals.durationS).toBe(460);
 });
 
-test('numbers the legs of each race of a whole session from 1', async () => {
+test('compares the legs of each race of a whole session', async () => {
   const { addRace, compareSessions } = await seedPair();
 
   addRace(SECOND_LAP);
 
-  expect(compareSessions().headToHead?.legs.map(({ number }) => number)).toEqual([1, 2, 1, 2]);
+  expect(compareSessions().headToHead?.legs.map(({ raceNumber }) => raceNumber)).toEqual([
+    1, 1, 2, 2,
+  ]);
 });
 
 test('does not race a session against a part of itself', async () => {

@@ -2,9 +2,9 @@ import {
   analyzeSession,
   createLeadResolver,
   createReplay,
-  detectSharedLegs,
   findOverlap,
   mapPair,
+  matchSharedLegs,
   selectRaceAnalysis,
   sliceByTime,
   type LeadResolver,
@@ -13,7 +13,6 @@ import {
   type SessionAnalysis,
   type SessionInput,
   type SharedLeg,
-  type TimeRange,
   type WindSource,
 } from '@luffline/core';
 
@@ -87,16 +86,6 @@ function loadInputInWind(
   };
 }
 
-/** Returns each race within `overlap`, because a lead ends with its race, or else `overlap`. */
-function listRacingRanges(analyses: Pair<SessionAnalysis>, overlap: TimeRange): TimeRange[] {
-  const rangesByInput = analyses.map(({ report }) =>
-    report.races
-      .map(({ timeRange }) => timeRange)
-      .filter(({ startT, endT }) => startT < overlap.endT && endT > overlap.startT),
-  );
-  return rangesByInput.find((ranges) => ranges.length > 0) ?? [overlap];
-}
-
 /** Blocks in proportion to the length of the tracks. */
 export function loadComparison(
   dependencies: ComparisonDependencies,
@@ -123,14 +112,14 @@ export function loadComparison(
     const otherRaces = ownAnalyses[1 - index].report.races
       .filter(({ id, source }) => source === 'recorded' || id === inputs[1 - index].raceId)
       .map((race) => ({ ...race, sequenceStartT: null }));
+    const isUnchanged = index === windSourceIndex && (!isSharingRaces || otherRaces.length === 0);
+    if (isUnchanged) return ownAnalyses[index];
     const analysis = analyzeSession(isSharingRaces ? { ...input, races: otherRaces } : input);
     return selectRaceAnalysis(analysis, raceId ?? inputs[1 - index].raceId);
   });
 
   const tracks = mapPair(analyses, ({ samples }) => sliceByTime(samples, overlap));
-  const legs = listRacingRanges(analyses, overlap).flatMap((timeRange) =>
-    detectSharedLegs(analyses, timeRange),
-  );
+  const legs = matchSharedLegs(analyses);
   const replay = createReplay(tracks, analyses[0].report.manoeuvres, legs);
   const resolveLead = createLeadResolver(tracks, legs);
   return { analyses, headToHead: replay && { windSourceIndex, replay, legs, resolveLead } };

@@ -1,11 +1,12 @@
 import {
-  analyzeSession,
+  analyzeSessionInSteps,
   createPolarLearner,
   selectRacingSamples,
   type LearnedPolar,
 } from '@luffline/core';
 
 import type { ServiceContext } from '../context';
+import { runWithYields } from '../runWithYields';
 import { loadSessionInput } from '../sessions/analyzer';
 
 export interface LearningProgress {
@@ -43,7 +44,7 @@ export function createPolarLearning({
         await ports.clock.yieldToUi();
         if (signal?.aborted) return null;
         const input = { ...loadSessionInput(repositories, session), polar: null };
-        const { samples, report } = analyzeSession(input);
+        const { samples, report } = await runWithYields(analyzeSessionInSteps(input), ports.clock);
         const addedCount = learner.addSamples(selectRacingSamples(samples, report.races));
         if (addedCount > 0) usedSessionCount++;
       }

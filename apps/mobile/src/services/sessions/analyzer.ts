@@ -1,17 +1,23 @@
 import {
-  analyzeSession,
+  analyzeSessionInSteps,
+  runToCompletion,
   selectRaceAnalysis,
   type SessionAnalysis,
   type SessionInput,
+  type Steps,
 } from '@luffline/core';
 
 import type { Repositories } from '@/database/repositories';
 import type { Session } from '@/database/schema';
+import type { Clock } from '@/ports/clock';
 
+import { runWithYields } from '../runWithYields';
 import { loadCourseInput, type CourseRepositories } from '../start/courseStorage';
 
 export interface Analyzer {
-  /** Analyses a finished session, and filters it to `raceId`. Blocks in proportion to the track's length. */
+  /** Analyses a finished session, and filters the result to `raceId`. It yields between stages. */
+  loadAnalysis(session: Session, raceId?: string | null): Promise<SessionAnalysis>;
+  /** Like `loadAnalysis`, but blocks in proportion to the track's length unless it is cached. */
   getAnalysis(session: Session, raceId?: string | null): SessionAnalysis;
 }
 
@@ -38,19 +44,22 @@ export function loadSessionInput(repositories: InputRepositories, session: Sessi
   };
 }
 
-export function createAnalyzer(repositories: InputRepositories): Analyzer {
+export function createAnalyzer(repositories: InputRepositories, clock: Clock): Analyzer {
   /** Most recently used first. */
   let cache: { key: string; analysis: SessionAnalysis }[] = [];
 
+  function* analyzeInSteps(session: Session, raceId?: string | null): Steps<SessionAnalysis> {
+    const key = createAnalysisKey(session);
+    const analysis =
+      cache.find((entry) => entry.key === key)?.analysis ??
+      (yield* analyzeSessionInSteps(loadSessionInput(repositories, session)));
+    const otherEntries = cache.filter((entry) => entry.key !== key);
+    cache = [{ key, analysis }, ...otherEntries].slice(0, MAX_CACHE_ENTRY_COUNT);
+    return selectRaceAnalysis(analysis, raceId);
+  }
+
   return {
-    getAnalysis(session, raceId) {
-      const key = createAnalysisKey(session);
-      const analysis =
-        cache.find((entry) => entry.key === key)?.analysis ??
-        analyzeSession(loadSessionInput(repositories, session));
-      const otherEntries = cache.filter((entry) => entry.key !== key);
-      cache = [{ key, analysis }, ...otherEntries].slice(0, MAX_CACHE_ENTRY_COUNT);
-      return selectRaceAnalysis(analysis, raceId);
-    },
+    getAnalysis: (session, raceId) => runToCompletion(analyzeInSteps(session, raceId)),
+    loadAnalysis: (session, raceId) => runWithYields(analyzeInSteps(session, raceId), clock),
   };
 }

@@ -18,7 +18,7 @@ export function launchSessionServices(
   context: Pick<ServiceContext, 'ports' | 'repositories' | 'databaseStore' | 'i18n'>,
 ): SessionServices {
   launchPurge(context);
-  const analyzer = createAnalyzer(context.repositories);
+  const analyzer = createAnalyzer(context.repositories, context.ports.clock);
   return {
     analyzer,
     processor: launchProcessor({ ...context, analyzer }),

@@ -13,12 +13,16 @@ import type { Analyzer } from './analyzer';
 export const THUMBNAIL_VERTEX_COUNT = 60;
 
 /** Analyses `session` and stores everything that is derived from it, atomically. */
-export function processSession(
+export async function processSession(
   session: Session,
   analyzer: Analyzer,
   repositories: Repositories,
-): void {
-  const { report, samples } = analyzer.getAnalysis(session);
+): Promise<void> {
+  const { report, samples } = await analyzer.loadAnalysis(session);
+  // A session that changed during the analysis stays in the queue.
+  const current = repositories.sessions.findSession(session.id);
+  if (current?.state !== 'finished' || current.inputRevision !== session.inputRevision) return;
+
   const aggregates = aggregateSession(selectRacingSamples(samples, report.races));
   const source = { sessionId: session.id, inputRevision: session.inputRevision };
   repositories.runTransaction(() => {

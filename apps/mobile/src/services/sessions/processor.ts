@@ -42,12 +42,12 @@ export function launchProcessor({
       .filter((sessionId) => !failedSessionIds.includes(sessionId));
   }
 
-  function processIfQueued(sessionId: string): void {
+  async function processIfQueued(sessionId: string): Promise<void> {
     // Read again, because the sailor or sync may have changed it since the batch was listed.
     const session = repositories.sessions.findSession(sessionId);
     if (session?.state !== 'finished') return;
     try {
-      processSession(session, analyzer, repositories);
+      await processSession(session, analyzer, repositories);
     } catch (error) {
       crashReporter.reportError(error, 'processSession');
       store.setState((state) => ({ failedSessionIds: [...state.failedSessionIds, sessionId] }));
@@ -58,7 +58,7 @@ export function launchProcessor({
     for (const [index, sessionId] of sessionIds.entries()) {
       store.setState({ completedCount: index, totalCount: sessionIds.length });
       await clock.yieldToUi();
-      processIfQueued(sessionId);
+      await processIfQueued(sessionId);
     }
     store.setState({ completedCount: 0, totalCount: 0 });
   }

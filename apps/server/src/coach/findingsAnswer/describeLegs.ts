@@ -15,6 +15,7 @@ const INDICES_BY_ORDINAL: Record<string, number> = {
   last: -1,
   final: -1,
 };
+const LEG_KIND_TEXTS = { beat: 'Beat', reach: 'Reach', run: 'Run' };
 const LEG_TYPES_BY_NOUN: Record<string, CoachLeg['type']> = {
   beat: 'upwind',
   upwind: 'upwind',
@@ -37,8 +38,14 @@ function formatGain(gainM: number, cause: string): string {
     : `gained about ${distance} from ${cause}`;
 }
 
+function formatLegName({ number, name, raceNumber }: CoachLeg): string {
+  if (!name) return `leg ${number}`;
+  const text = `${LEG_KIND_TEXTS[name.kind]} ${name.number}`;
+  return raceNumber === undefined ? text : `${text} of race ${raceNumber}`;
+}
+
 function describeLegSpeeds(leg: CoachLeg): string {
-  return `On leg ${leg.number}, ${POINT_OF_SAIL_TEXTS[leg.type]}, you averaged ${formatSpeeds(leg)}.`;
+  return `On ${formatLegName(leg)}, ${POINT_OF_SAIL_TEXTS[leg.type]}, you averaged ${formatSpeeds(leg)}.`;
 }
 
 function describeLeg(leg: CoachLeg): string {
@@ -76,7 +83,7 @@ function describeRanking(
   if (rankedLegs.length < 2) return null;
   const [best, worst] = [rankedLegs[0], rankedLegs[rankedLegs.length - 1]];
   return joinSentences([
-    `Comparing ${rankedLegs.length} ${basis}, leg ${best.number} was your best and leg ${worst.number} your worst.`,
+    `Comparing ${rankedLegs.length} ${basis}, ${formatLegName(best)} was your best and ${formatLegName(worst)} your worst.`,
     describeLegSpeeds(best),
     describeLegSpeeds(worst),
     'A change in the wind can also cause that difference.',
@@ -109,12 +116,12 @@ export function describeShiftGains({ legs }: CoachStatistics): string {
   const measuredLegs = legs.filter(({ shiftGainM }) => shiftGainM !== null);
   if (measuredLegs.length === 0) return '';
   const gainM = measuredLegs.reduce((sumM, { shiftGainM }) => sumM + (shiftGainM ?? 0), 0);
-  const legNames = joinPhrases(measuredLegs.map(({ number }) => `leg ${number}`));
+  const legNames = joinPhrases(measuredLegs.map(formatLegName));
   return `You ${formatGain(gainM, 'wind shifts')} on ${legNames}.`;
 }
 
 export function describeOverstands({ legs }: CoachStatistics): string {
   const [furthest] = legs.toSorted((a, b) => (b.overstoodM ?? 0) - (a.overstoodM ?? 0));
   if (!furthest?.overstoodM) return '';
-  return `Your widest approach to a mark began about ${formatMetres(furthest.overstoodM)} beyond the layline on leg ${furthest.number}.`;
+  return `Your widest approach to a mark began about ${formatMetres(furthest.overstoodM)} beyond the layline on ${formatLegName(furthest)}.`;
 }

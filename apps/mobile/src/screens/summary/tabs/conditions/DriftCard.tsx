@@ -39,7 +39,7 @@ export function DriftCard({ report, records }: DriftCardProps): ReactElement {
   const rows = entries.map(({ leg, drift }) => ({
     key: leg.index,
     label: formatLegName(leg, t),
-    detail: describeLeg(leg, t),
+    detail: describeLeg(leg, report.legs, t),
     values: [
       formatNumber(drift?.distanceM),
       formatSignedNumber(drift?.gainM),

@@ -4,6 +4,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Badge } from '@/components/Badge';
 import { GradeBadge } from '@/components/GradeBadge';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
@@ -24,12 +25,13 @@ interface ManoeuvreRowProps {
 }
 
 function describeManoeuvre(manoeuvre: Manoeuvre, t: TFunction): string {
-  const { recoveryS, turnAngleDeg, distanceLostM } = manoeuvre;
+  const { grade, recoveryS, turnAngleDeg, distanceLostM } = manoeuvre;
   return joinDetails([
     formatTime(manoeuvre.t, 'time'),
-    t('summary.manoeuvres.recovery', { value: formatRecovery(recoveryS) }),
+    grade && t('summary.manoeuvres.recovery', { value: formatRecovery(recoveryS) }),
     t('summary.manoeuvres.turn', { value: formatNumber(turnAngleDeg) }),
-    distanceLostM !== null &&
+    grade &&
+      distanceLostM !== null &&
       t(`summary.manoeuvres.${isGain(distanceLostM) ? 'gained' : 'lost'}`, {
         value: formatNumber(Math.abs(distanceLostM)),
       }),
@@ -52,13 +54,20 @@ export const ManoeuvreRow = memo(function ManoeuvreRow({
         <View style={styles.text}>
           <View style={styles.headline}>
             <Text variant="strong">{formatManoeuvreName(manoeuvre, t)}</Text>
-            <Text variant="number">
-              {t('summary.manoeuvres.kept', { value: manoeuvre.speedKeptPct })}
-            </Text>
+            {manoeuvre.grade && (
+              <Text variant="number">
+                {t('summary.manoeuvres.kept', { value: manoeuvre.speedKeptPct })}
+              </Text>
+            )}
           </View>
           <Text variant="caption" color="secondaryText">
             {describeManoeuvre(manoeuvre, t)}
           </Text>
+          {manoeuvre.context !== 'racing' && (
+            <View style={styles.context}>
+              <Badge label={t(`summary.manoeuvres.context.${manoeuvre.context}`)} />
+            </View>
+          )}
         </View>
         <Icon name="chevron-forward" />
       </Touchable>
@@ -93,6 +102,7 @@ const useStyles = createStylesHook((colors) => ({
     paddingVertical: spacing.sm,
   },
   text: { flex: 1, gap: 2, marginLeft: spacing.xs },
+  context: { flexDirection: 'row' },
   headline: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,10 +1,17 @@
-import { summarizeManoeuvres, type ManoeuvreSummary, type ManoeuvreType } from '@luffline/core';
+import {
+  isRankable,
+  summarizeManoeuvres,
+  type ManoeuvreSummary,
+  type ManoeuvreType,
+} from '@luffline/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
 import { MANOEUVRE_ICONS } from '@/components/manoeuvreIcons';
 import { DataTable } from '@/components/table/DataTable';
+import { Text } from '@/components/Text';
 import { formatNumber } from '@/i18n/format';
 import { formatRecovery } from '@/i18n/formatManoeuvre';
 
@@ -57,15 +64,27 @@ function AveragesCard({ type, summary }: AveragesCardProps): ReactElement | null
 
 /** `ReportList` renders a row for each manoeuvre below this content. */
 export function ManoeuvresTab({ session, report }: SummaryTabProps): ReactElement {
-  if (report.manoeuvres.length === 0) {
+  const { t } = useTranslation();
+  const { manoeuvres } = report;
+  if (manoeuvres.length === 0) {
     return <WindEmptyState session={session} report={report} subject="manoeuvres" />;
   }
-  const summary = summarizeManoeuvres(report.manoeuvres);
+  const summary = summarizeManoeuvres(manoeuvres);
+  const gradedManoeuvres = manoeuvres.filter(isRankable);
+  const uncountedCount = manoeuvres.filter(({ context }) => context !== 'racing').length;
   return (
     <>
-      <GradesCard manoeuvres={report.manoeuvres} />
+      {manoeuvres.some(({ grade }) => grade === null) && (
+        <Banner tone="info" message={t('summary.manoeuvres.ungraded')} />
+      )}
+      {gradedManoeuvres.length > 0 && <GradesCard manoeuvres={gradedManoeuvres} />}
       <AveragesCard type="tack" summary={summary} />
       <AveragesCard type="gybe" summary={summary} />
+      {uncountedCount > 0 && (
+        <Text variant="caption" color="secondaryText">
+          {t('summary.manoeuvres.uncounted', { count: uncountedCount })}
+        </Text>
+      )}
     </>
   );
 }

@@ -57,7 +57,7 @@ export function ReplayTab({ session, report, race }: SummaryTabProps): ReactElem
             rows={report.legs.map((leg) => ({
               key: leg.index,
               label: formatLegName(leg, t),
-              detail: describeLeg(leg, t),
+              detail: describeLeg(leg, report.legs, t),
               values: [formatTime(leg.startT, 'time')],
               onPress: () => playFrom(leg.startT),
             }))}

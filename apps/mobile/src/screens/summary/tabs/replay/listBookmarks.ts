@@ -38,7 +38,9 @@ function listManoeuvreBookmarks(
 
 /** Returns the top speed and the best and worst tack and gybe. `vertices` must not be empty. */
 export function listBookmarks({ vertices, manoeuvres }: SessionReport, t: TFunction): Bookmark[] {
-  const fastestVertex = findMaxBy(vertices, ({ sogKn }) => sogKn ?? 0);
+  const fastestVertex = findMaxBy(vertices, ({ isSailing, sogKn }) =>
+    isSailing ? (sogKn ?? 0) : 0,
+  );
   return [
     { t: fastestVertex.t, icon: 'speedometer-outline', title: t('replay.tab.topSpeed') },
     ...listManoeuvreBookmarks(manoeuvres, 'tack', t),

@@ -46,7 +46,7 @@ export const HeelTrimCard = memo(function HeelTrimCard({
           rows={legs.map((leg) => ({
             key: leg.index,
             label: formatLegName(leg, t),
-            detail: describeLeg(leg, t),
+            detail: describeLeg(leg, legs, t),
             values: [
               formatMetricValue('heel', leg.avgHeelDeg, units),
               formatMetricValue('trim', leg.avgPitchDeg, units),

@@ -25,7 +25,7 @@ export function LegsCard({ legs }: Pick<SessionReport, 'legs'>): ReactElement {
     return {
       key: leg.index,
       label: formatLegName(leg, t),
-      detail: describeLeg(leg, t),
+      detail: describeLeg(leg, legs, t),
       values: formatSpeedValues(leg, leg.type, units),
       isSelected,
       onPress: () => selectLeg(isSelected ? undefined : leg.index),
