@@ -45,6 +45,7 @@ export function SensorControls({ environment }: { environment: DevEnvironment })
   const showToast = useToast();
   const locationAccess = useLocationAccess();
   const [speed, setSpeed] = useState(clock.getSpeed());
+  const [isGatewayOn, setIsGatewayOn] = useState(standIns.sockets.isReachable());
 
   const pickFileAction = useAction(async () => {
     const file = await services.ports.files.pickFile();
@@ -112,6 +113,15 @@ export function SensorControls({ environment }: { environment: DevEnvironment })
         label="Fixes arrive"
         value={hasSignal}
         onChange={(value) => playback.setState({ hasSignal: value })}
+      />
+      <SwitchRow
+        label="Instrument gateway"
+        hint="Answers at whatever address a boat's Instruments screen holds."
+        value={isGatewayOn}
+        onChange={(value) => {
+          standIns.sockets.setReachable(value);
+          setIsGatewayOn(value);
+        }}
       />
       <SwitchRow
         label="Hold the boat level"

@@ -6,6 +6,7 @@ import type { Services } from '@/services/launchServices';
 
 import type { StandIns } from '../standIns';
 import { scheduleInterval } from '../standIns/scheduleInterval';
+import { formatNmeaPoint } from '../trackFiles/formatNmea';
 import { emitTrackPoint } from './emitTrackPoint';
 import { createSimulatedSource, type PlaybackSource } from './playbackSource';
 
@@ -50,7 +51,9 @@ export function launchPlayback({ clock, services, standIns }: PlaybackDependenci
     const isAtEnd = startT >= source.points[source.points.length - 1].t;
     offsetMs = isAtEnd ? 0 : offsetMs + STEP_MS;
 
-    if (!point || !hasSignal) return;
+    if (!point) return;
+    standIns.sockets.sendText(formatNmeaPoint({ ...point, accuracyM }));
+    if (!hasSignal) return;
     const attitude = isBoatLevel ? { heelDeg: 0, pitchDeg: 0 } : null;
     emitTrackPoint(standIns, { ...point, ...attitude, accuracyM });
   }

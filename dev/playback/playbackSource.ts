@@ -10,6 +10,7 @@ import {
 
 import type { PickedFile } from '@/ports/files';
 
+import { addInstrumentChannels } from '../nmea/simulateInstruments';
 import { simulateSail } from '../simulator';
 
 export interface PlaybackSource {
@@ -26,8 +27,13 @@ const SIMULATED_DURATION_S = 3 * 3600;
 const DATE_ANSWERS: ImportAnswers = { date: '2020-01-01', dateOrder: 'dayFirst' };
 
 export function createSimulatedSource(): PlaybackSource {
-  const { trackPoints, meanWind, startLine } = simulateSail({ durationS: SIMULATED_DURATION_S });
-  return { name: 'Simulated race', points: trackPoints, wind: meanWind, startLine };
+  const sail = simulateSail({ durationS: SIMULATED_DURATION_S });
+  return {
+    name: 'Simulated race',
+    points: addInstrumentChannels(sail),
+    wind: sail.meanWind,
+    startLine: sail.startLine,
+  };
 }
 
 /** Analysis supplies the speed and course that a receiver has and most files lack. */

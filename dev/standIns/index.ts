@@ -14,6 +14,7 @@ import { createFakeNetwork, type FakeNetwork } from './network';
 import { createFakeNotifications, type FakeNotifications } from './notifications';
 import { SinglePagePager } from './pager';
 import { createFakePermissions, type FakePermissions } from './permissions';
+import { createFakeSockets, type FakeSockets } from './sockets';
 import { createFakeWatch, type FakeWatch } from './watch';
 
 /** The ports that differ between the dev entry and the tests. */
@@ -37,6 +38,7 @@ export interface StandIns extends Ports {
   network: FakeNetwork;
   notifications: FakeNotifications;
   permissions: FakePermissions;
+  sockets: FakeSockets;
   watch: FakeWatch;
 }
 
@@ -62,6 +64,7 @@ export function createStandIns(hostPorts: HostPorts): StandIns {
     network: createFakeNetwork(),
     notifications: createFakeNotifications(),
     PagerView: SinglePagePager,
+    sockets: createFakeSockets(),
     watch: createFakeWatch(device),
   };
 }

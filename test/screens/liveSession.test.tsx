@@ -171,7 +171,7 @@ describe('controls', () => {
     await pressControl('Pause');
     await playFixes(phone, 10);
 
-    expect(screen.getByLabelText('Paused, 0:03')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Paused, 0:02')).toBeOnTheScreen();
   });
 
   test('a short tap on Stop only says to hold', async () => {

@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 
 import type { Ports } from '@/ports';
 
+import { loadBackgroundSensorsModule } from '../../modules/background-sensors';
 import { createAppStateAdapter } from './appState';
 import { createAudioAdapter } from './audio';
 import { createBillingAdapter } from './billing';
@@ -19,6 +20,7 @@ import { PagerAdapter } from './pager';
 import { createPermissionsAdapter } from './permissions';
 import { createSensorAdapters } from './sensors';
 import { alignFixTimes } from './sensors/alignFixTimes';
+import { createSocketAdapter } from './socket';
 import { openDeviceSqlite } from './sqlite';
 import { createTokenStorageAdapter } from './tokenStorage';
 import { createWatchAdapter } from './watch';
@@ -54,6 +56,7 @@ export function createDevicePorts(): Ports {
     PagerView: PagerAdapter,
     permissions: createPermissionsAdapter(),
     preferenceStorage: AsyncStorage,
+    sockets: createSocketAdapter(Platform.OS === 'android' ? loadBackgroundSensorsModule() : null),
     tokenStorage: createTokenStorageAdapter(),
     watch: createWatchAdapter(),
   };

@@ -15,6 +15,7 @@ import type { NetworkPort } from './network';
 import type { NotificationsPort } from './notifications';
 import type { PagerComponent } from './pager';
 import type { PermissionsPort } from './permissions';
+import type { SocketPort } from './socket';
 import type { SqliteClient } from './sqlite';
 import type { KeyValueStorage } from './storage';
 import type { WatchTransport } from './watch';
@@ -43,6 +44,7 @@ export interface Ports {
   PagerView: PagerComponent;
   permissions: PermissionsPort;
   preferenceStorage: KeyValueStorage;
+  sockets: SocketPort;
   tokenStorage: KeyValueStorage;
   watch: WatchTransport;
 }

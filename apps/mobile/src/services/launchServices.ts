@@ -18,6 +18,7 @@ import { createPolarServices, type PolarServices } from './polars';
 import { launchRecordingServices, type RecordingServices } from './recording';
 import { launchSessionServices, type SessionServices } from './sessions';
 import { launchStartServices, type StartServices } from './start';
+import { launchTacticsServices, type TacticsServices } from './tactics';
 import { launchWatchServices } from './watch';
 import { launchWeatherServices, type WeatherServices } from './weather';
 
@@ -31,6 +32,7 @@ export interface Services extends ServiceContext {
   recording: RecordingServices;
   sessions: SessionServices;
   start: StartServices;
+  tactics: TacticsServices;
   weather: WeatherServices;
 }
 
@@ -68,6 +70,7 @@ export async function launchServices(ports: Ports): Promise<Services> {
   const coach = launchCoachServices({ ...context, account, sessions });
   const recording = await launchRecordingServices({ ...context, account, boats, weather });
   const start = await launchStartServices({ ...context, account, recording });
+  const tactics = await launchTacticsServices({ ...context, recording });
   launchWatchServices({ ports, recording, start });
   return {
     ...context,
@@ -80,6 +83,7 @@ export async function launchServices(ports: Ports): Promise<Services> {
     recording,
     sessions,
     start,
+    tactics,
     weather,
   };
 }

@@ -11,7 +11,7 @@ export interface RecorderState {
   pauseReason: PauseReason | null;
   /** A point was recorded in the last 5 s. False unless recording. */
   isReceivingFixes: boolean;
-  /** Whole seconds of recording, without pauses. */
+  /** Whole seconds of recorded track, without pauses and gaps. */
   elapsedS: number;
   distanceNm: number;
   /** Points are waiting in memory because the database refused them, as on a full disk. */

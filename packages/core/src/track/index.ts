@@ -4,3 +4,4 @@ export * from './sample';
 export * from './simplifyTrack';
 export * from './timeSeries';
 export * from './types';
+export { isWaterSpeedPlausible } from './waterSpeed';

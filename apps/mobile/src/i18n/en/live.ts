@@ -18,6 +18,7 @@ export const live = {
     level: 'Tap to level',
   },
   nothingRecorded: 'No track was recorded, so there was nothing to save.',
+  abandonedSessionSaved: '“{{name}}” was left unfinished, and is now saved.',
   touchLock: {
     lock: 'Lock the screen against touches',
     unlock: 'Hold to unlock',

@@ -96,3 +96,29 @@ test('Level does not carry over to the next session', async () => {
 
   expect(liveStore.getState().compassStatus).toBe('off');
 });
+
+describe('a levelled phone that leaves its mount', () => {
+  test.each([
+    ['picked up', { headingDeg: 80, pitchDeg: 50 }],
+    ['stowed on its side', { headingDeg: 45, heelDeg: 90 }],
+    ['turned round', { headingDeg: 315 }],
+  ])('records the course and no heel when %s', async (_, attitude) => {
+    const { phone, listPoints } = await recordOnLevelledPhone();
+
+    playStraightTrack(phone, 1, attitude);
+
+    expect(listPoints().at(-1)).toMatchObject({ headingDeg: 45, heelDeg: null, pitchDeg: null });
+  });
+
+  test.each([
+    [9, 'unmounted'],
+    [10, 'on'],
+  ])('%i s after its return has the compass status %s', async (durationS, expectedStatus) => {
+    const { phone, liveStore } = await recordOnLevelledPhone();
+    playStraightTrack(phone, 120, { headingDeg: 200, heelDeg: 90 });
+
+    playStraightTrack(phone, durationS);
+
+    expect(liveStore.getState().compassStatus).toBe(expectedStatus);
+  });
+});

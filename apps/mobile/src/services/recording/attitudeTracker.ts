@@ -1,26 +1,23 @@
 import {
   calculateAttitude,
-  calculateDeclinationDeg,
   calculateMeanOrientation,
   calibrateBoatAxes,
   CodedError,
   createCompassMonitor,
+  createDeclinationLookup,
+  createMountMonitor,
   createTrackPoint,
   normalizeDeg,
   sliceByTime,
   type Attitude,
   type DeviceOrientation,
   type Mounting,
-  type TrackPoint,
 } from '@luffline/core';
 
 import type { Clock } from '@/ports/clock';
 import type { Fix } from '@/ports/location';
-import type { LiveState } from '@/store/liveStore';
+import type { LiveState, SensorPoint } from '@/store/liveStore';
 import type { RecordingPreferenceStore } from '@/store/recordingPreferenceStore';
-
-/** A fix with the heading, heel and trim at its time. */
-export type SensorPoint = Omit<TrackPoint, 'segmentIndex'>;
 
 export interface AttitudeTracker {
   addOrientation(orientation: DeviceOrientation): void;
@@ -29,7 +26,7 @@ export interface AttitudeTracker {
   clearLevel(): void;
   /** Also checks the compass against the course of `fix`. */
   createSensorPoint(fix: Fix): SensorPoint;
-  /** Returns the attitude in the last second of motion, or null before Level. */
+  /** Returns the attitude in the last second of motion, or null unless levelled and mounted. */
   findLatestAttitude(): (Attitude & { t: number }) | null;
   getCompassStatus(): LiveState['compassStatus'];
 }
@@ -45,7 +42,9 @@ export function createAttitudeTracker(
   preferenceStore: RecordingPreferenceStore,
 ): AttitudeTracker {
   const samples: (DeviceOrientation & { t: number })[] = [];
+  const getDeclinationDeg = createDeclinationLookup();
   let compassMonitor = createCompassMonitor();
+  let mountMonitor = createMountMonitor();
 
   function findMeanOrientation(endT: number, windowMs: number): DeviceOrientation | null {
     const windowSamples = sliceByTime(samples, { startT: endT - windowMs + 1, endT });
@@ -76,6 +75,7 @@ export function createAttitudeTracker(
         throw new CodedError('live.errors.mountingMismatch', message);
       }
       compassMonitor = createCompassMonitor();
+      mountMonitor = createMountMonitor();
       preferenceStore.setState({ boatAxes });
     },
 
@@ -87,7 +87,10 @@ export function createAttitudeTracker(
       if (!attitude) return { ...point, headingDeg: fix.cogDeg };
 
       const { heelDeg, pitchDeg, magneticHeadingDeg } = attitude;
-      const compassHeadingDeg = normalizeDeg(magneticHeadingDeg + calculateDeclinationDeg(fix));
+      const compassHeadingDeg = normalizeDeg(magneticHeadingDeg + getDeclinationDeg(fix));
+      mountMonitor.addReading({ ...fix, headingDeg: compassHeadingDeg, heelDeg, pitchDeg });
+      if (!mountMonitor.isMounted()) return { ...point, headingDeg: fix.cogDeg };
+
       compassMonitor.addReading({ ...fix, headingDeg: compassHeadingDeg });
       const headingDeg = compassMonitor.isCompassRejected() ? fix.cogDeg : compassHeadingDeg;
       return { ...point, headingDeg, heelDeg, pitchDeg };
@@ -95,13 +98,14 @@ export function createAttitudeTracker(
 
     findLatestAttitude() {
       const latestSample = samples.at(-1);
-      if (!latestSample) return null;
+      if (!latestSample || !mountMonitor.isMounted()) return null;
       const attitude = findAttitude(latestSample.t);
       return attitude && { ...attitude, t: latestSample.t };
     },
 
     getCompassStatus() {
       if (!preferenceStore.getState().boatAxes) return 'off';
+      if (!mountMonitor.isMounted()) return 'unmounted';
       return compassMonitor.isCompassRejected() ? 'rejected' : 'on';
     },
   };

@@ -9,8 +9,11 @@ import { createSensorStatusStore } from '@/store/sensorStatusStore';
 import type { AccountServices } from '../account';
 import type { BoatService } from '../boats/boatService';
 import type { ServiceContext } from '../context';
+import { launchInstrumentService, type InstrumentService } from '../instruments/instrumentService';
+import { mergeChannels } from '../instruments/mergeChannels';
 import type { WeatherServices } from '../weather';
 import { createAttitudeTracker, type AttitudeTracker } from './attitudeTracker';
+import { launchCurrentBoatService, type CurrentBoatService } from './currentBoat';
 import { createDeclinationTracker } from './declinationTracker';
 import { createFixFilter } from './fixFilter';
 import { launchLivePublisher } from './livePublisher';
@@ -24,6 +27,8 @@ export interface RecordingServices {
   recorder: Omit<Recorder, 'recordPoints'>;
   sensors: SensorLeaseManager;
   attitude: Pick<AttitudeTracker, 'calibrateLevel' | 'clearLevel'>;
+  currentBoat: CurrentBoatService;
+  instruments: Pick<InstrumentService, 'store' | 'retryConnection'>;
   liveStore: LiveStore;
   preferenceStore: RecordingPreferenceStore;
 }
@@ -41,9 +46,20 @@ export async function launchRecordingServices(
   const attitudeTracker = createAttitudeTracker(clock, preferenceStore);
   const filterFixes = createFixFilter();
   const trackDeclination = createDeclinationTracker(context.settingsStore);
-  const dependencies = { ...context, sensorStatusStore: createSensorStatusStore() };
+  const currentBoat = launchCurrentBoatService(context);
+  const dependencies = {
+    ...context,
+    currentBoatStore: currentBoat.store,
+    sensorStatusStore: createSensorStatusStore(),
+  };
 
-  const livePublisher = launchLivePublisher({ ...dependencies, attitudeTracker, preferenceStore });
+  const instruments = launchInstrumentService(dependencies);
+  const livePublisher = launchLivePublisher({
+    ...dependencies,
+    attitudeTracker,
+    instrumentStore: instruments.store,
+    preferenceStore,
+  });
   const driver = launchSensorDriver({
     ...dependencies,
     onFixes: handleFixes,
@@ -52,11 +68,13 @@ export async function launchRecordingServices(
   const sensors = await launchSensorLeaseManager({ ...dependencies, driver, onTick: handleTick });
   const recorder = launchRecorder({ ...dependencies, sensors });
   const monitor = launchRecordingMonitor({ ...dependencies, recorder });
-  launchWatchdog(context, recorder.store);
+  const watchdog = launchWatchdog(context, recorder.store);
 
   function handleFixes(fixes: Fix[]): void {
     try {
-      const points = filterFixes(fixes).map(attitudeTracker.createSensorPoint);
+      const points = filterFixes(fixes).map((fix) =>
+        mergeChannels(attitudeTracker.createSensorPoint(fix), instruments.readChannels(fix)),
+      );
       // Stored before it is published, so that a subscriber's defect cannot lose a point.
       recorder.recordPoints(points);
       livePublisher.publishFixes(fixes, points);
@@ -67,19 +85,26 @@ export async function launchRecordingServices(
   }
 
   function handleTick(): void {
+    watchdog.handleTick();
     monitor.handleTick();
+    instruments.handleTick();
     livePublisher.handleTick();
   }
 
   // The phone leaves its mount after a sail, so each session is levelled anew.
-  recorder.store.subscribe(({ status }) => {
-    if (status === 'idle') attitudeTracker.clearLevel();
-  });
+  function clearLevelWhenIdle(): void {
+    if (recorder.store.getState().status === 'idle') attitudeTracker.clearLevel();
+  }
+
+  recorder.store.subscribe(clearLevelWhenIdle);
+  clearLevelWhenIdle();
 
   return {
     recorder,
     sensors,
     attitude: attitudeTracker,
+    currentBoat,
+    instruments,
     liveStore: livePublisher.store,
     preferenceStore,
   };

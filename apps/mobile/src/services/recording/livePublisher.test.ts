@@ -52,3 +52,14 @@ test('discarded fixes leave the last usable speed, marked stale', async () => {
 
   expect(liveStore.getState()).toMatchObject({ sogKn: 6, isFixStale: true });
 });
+
+test('fixes without speed or course give both from their positions', async () => {
+  const { phone, liveStore } = await launchRecordingPhone();
+
+  playStraightTrack(phone, 5, { sogKn: null, cogDeg: null });
+
+  expect(liveStore.getState()).toMatchObject({
+    sogKn: expect.closeTo(6),
+    headingDeg: expect.closeTo(45),
+  });
+});

@@ -1,5 +1,6 @@
 import {
   createPolarLookup,
+  createVelocityEstimator,
   createWindResolver,
   type PolarLookup,
   type WindResolver,
@@ -7,19 +8,24 @@ import {
 import { shallow } from 'zustand/vanilla/shallow';
 
 import type { Fix } from '@/ports/location';
+import type { CurrentBoatStore } from '@/store/currentBoatStore';
+import type { InstrumentStore } from '@/store/instrumentStore';
 import {
   createLiveStore,
   STALE_AGE_MS,
   type GpsStatus,
   type LiveState,
   type LiveStore,
+  type SensorPoint,
 } from '@/store/liveStore';
 import type { RecordingPreferenceStore } from '@/store/recordingPreferenceStore';
 import type { SensorStatusStore } from '@/store/sensorStatusStore';
 
 import type { ServiceContext } from '../context';
+import { createDisplayFilter } from '../instruments/displayFilter';
+import { INSTRUMENT_SAMPLE_INTERVAL_MS } from '../instruments/instrumentService';
 import type { WeatherServices } from '../weather';
-import type { AttitudeTracker, SensorPoint } from './attitudeTracker';
+import type { AttitudeTracker } from './attitudeTracker';
 import { calculateWindValues } from './windValues';
 
 /** Keeps the live store current whenever the sensors run, with or without a recording. */
@@ -30,11 +36,10 @@ interface LivePublisher {
   handleTick(): void;
 }
 
-interface LivePublisherDependencies extends Pick<
-  ServiceContext,
-  'ports' | 'repositories' | 'databaseStore'
-> {
+interface LivePublisherDependencies extends Pick<ServiceContext, 'ports' | 'repositories'> {
   attitudeTracker: AttitudeTracker;
+  currentBoatStore: CurrentBoatStore;
+  instrumentStore: InstrumentStore;
   preferenceStore: RecordingPreferenceStore;
   sensorStatusStore: SensorStatusStore;
   weather: Pick<WeatherServices, 'wind' | 'presetWindStore'>;
@@ -43,20 +48,19 @@ interface LivePublisherDependencies extends Pick<
 const MAX_GOOD_ACCURACY_M = 25;
 const UPDATE_INTERVAL_MS = 1000;
 
-function selectLatest<Item extends Fix>(latest: Item | null, item: Item): Item {
-  return latest && latest.t > item.t ? latest : item;
-}
-
 export function launchLivePublisher({
   ports: { clock },
   repositories: { polars, sessions },
-  databaseStore,
   attitudeTracker,
+  currentBoatStore,
+  instrumentStore,
   preferenceStore,
   sensorStatusStore,
   weather,
 }: LivePublisherDependencies): LivePublisher {
   const store = createLiveStore();
+  const estimateVelocity = createVelocityEstimator();
+  let filterChannels = createDisplayFilter();
   let latestFix: Fix | null = null;
   let latestPoint: SensorPoint | null = null;
   let updatedAtMs = -Infinity;
@@ -64,7 +68,8 @@ export function launchLivePublisher({
 
   function readInputs(): { resolveWind: WindResolver; polar: PolarLookup | null } {
     const session = sessions.findUnfinishedSession();
-    const polar = session && polars.findActivePolar(session.boatId);
+    const { boat } = currentBoatStore.getState();
+    const polar = boat && polars.findActivePolar(boat.id);
     return {
       resolveWind: createWindResolver(weather.wind.listRecords(session?.id ?? null)),
       polar: polar && createPolarLookup(polar),
@@ -85,22 +90,46 @@ export function launchLivePublisher({
 
   function updateStore(): void {
     updatedAtMs = clock.getTimeMs();
+    const channels = instrumentStore.getState();
+    const measured = filterChannels(channels, updatedAtMs);
+    const enteredWind = inputs.resolveWind(updatedAtMs);
+    const twdDeg = measured.twdDeg?.value ?? enteredWind?.twdDeg ?? null;
+    const twsKn = measured.twsKn?.value ?? enteredWind?.twsKn ?? null;
+
     const attitude = attitudeTracker.findLatestAttitude();
+    const compassStatus = attitudeTracker.getCompassStatus();
+    const boatHeadingDeg = channels.isCompassRejected ? null : channels.headingDeg;
+    const boatHeel = measured.heelDeg?.isStale && attitude ? null : measured.heelDeg;
+    const isFixStale = isStale(latestPoint);
+    const hasPhoneCompass = compassStatus === 'on' && !isFixStale && !isStale(attitude);
     const sogKn = latestPoint?.sogKn ?? null;
-    const headingDeg = latestPoint?.headingDeg ?? null;
+    const currentStwKn = measured.stwKn?.isStale ? undefined : measured.stwKn?.value;
+    const headingDeg = boatHeadingDeg ?? latestPoint?.headingDeg ?? null;
+
     const state: LiveState = {
-      ...calculateWindValues({ sogKn, headingDeg }, inputs.resolveWind(updatedAtMs), inputs.polar),
+      ...calculateWindValues(
+        { sogKn, headingDeg, stwKn: currentStwKn },
+        { twdDeg, twsKn },
+        inputs.polar,
+      ),
+      isWindMeasured: measured.twdDeg !== null,
+      isWindStale: (measured.twdDeg ?? measured.twsKn)?.isStale ?? false,
       gpsStatus: getGpsStatus(),
       accuracyM: latestFix?.accuracyM ?? null,
       fix: latestPoint,
-      isFixStale: isStale(latestPoint),
+      isFixStale,
       sogKn,
+      stwKn: measured.stwKn?.value ?? null,
+      isStwStale: measured.stwKn?.isStale ?? false,
       headingDeg,
-      compassStatus: attitudeTracker.getCompassStatus(),
-      heelDeg: attitude?.heelDeg ?? null,
-      pitchDeg: attitude?.pitchDeg ?? null,
-      isMotionStale: isStale(attitude),
+      isHeadingStale: boatHeadingDeg === null && isFixStale,
+      hasCompassHeading: boatHeadingDeg !== null || hasPhoneCompass,
+      compassStatus,
+      heelDeg: boatHeel?.value ?? attitude?.heelDeg ?? null,
+      pitchDeg: (boatHeel && measured.pitchDeg?.value) ?? attitude?.pitchDeg ?? null,
+      isMotionStale: boatHeel?.isStale ?? isStale(attitude),
       hasPolar: inputs.polar !== null,
+      bowOffsetM: currentBoatStore.getState().boat?.bowOffsetM ?? 0,
     };
     if (!shallow(state, store.getState())) store.setState(state);
   }
@@ -110,9 +139,15 @@ export function launchLivePublisher({
     updateStore();
   }
 
-  databaseStore.subscribe(reloadInputs);
+  // This store changes after every commit, so it also reports an edited wind or polar.
+  currentBoatStore.subscribe(reloadInputs);
   weather.presetWindStore.subscribe(reloadInputs);
   preferenceStore.subscribe(updateStore);
+  instrumentStore.subscribe(({ status }) => {
+    if (status !== 'off') return;
+    filterChannels = createDisplayFilter();
+    updateStore();
+  });
   sensorStatusStore.subscribe(({ isRunning }) => {
     if (!isRunning) {
       latestFix = null;
@@ -126,12 +161,18 @@ export function launchLivePublisher({
   return {
     store,
     publishFixes(fixes, points) {
-      latestFix = fixes.reduce(selectLatest, latestFix);
-      latestPoint = points.reduce(selectLatest, latestPoint);
+      for (const fix of fixes) if (fix.t >= (latestFix?.t ?? -Infinity)) latestFix = fix;
+      for (const point of points) {
+        if (point.t <= (latestPoint?.t ?? -Infinity)) continue;
+        const velocity = estimateVelocity(point);
+        latestPoint = { ...point, ...velocity, headingDeg: point.headingDeg ?? velocity.cogDeg };
+      }
       updateStore();
     },
     handleTick() {
-      if (clock.getTimeMs() - updatedAtMs >= UPDATE_INTERVAL_MS) updateStore();
+      const hasInstruments = instrumentStore.getState().status !== 'off';
+      const intervalMs = hasInstruments ? INSTRUMENT_SAMPLE_INTERVAL_MS : UPDATE_INTERVAL_MS;
+      if (clock.getTimeMs() - updatedAtMs >= intervalMs) updateStore();
     },
   };
 }

@@ -1,9 +1,12 @@
-import { START_T } from '@test/support/buildTrack';
+import { analyzeSession } from '@luffline/core';
+
+import { buildTrack, START_T } from '@test/support/buildTrack';
 import { launchTestPhone } from '@test/support/launchTestPhone';
 import {
   flushPromises,
   launchRecordingPhone,
   playStraightTrack,
+  playTrack,
   startRecording,
 } from '@test/support/recordTrack';
 import { isPro, makeFree, makePro } from '@test/support/setPro';
@@ -142,7 +145,7 @@ describe('pause', () => {
     const { recorder } = await recordWithPause();
 
     expect(recorder.store.getState()).toMatchObject({
-      elapsedS: 5,
+      elapsedS: 3,
       distanceNm: expect.closeTo(0.005, 5),
     });
   });
@@ -215,5 +218,72 @@ describe('stop', () => {
     phone.services.recording.recorder.stopRecording();
 
     expect(isPro(phone)).toBe(false);
+  });
+});
+
+test("after a GPS gap, the running time equals the summary's", async () => {
+  const { phone, recorder, sessionId } = await launchRecordingPhone();
+  const points = buildTrack([{ durationS: 420, headingDeg: 45 }]);
+  playTrack(phone, points.slice(0, 60));
+  phone.clock.advanceBy(300_000);
+  playTrack(phone, points.slice(360));
+  const trackPoints = phone.services.repositories.tracks.listPoints(sessionId);
+
+  const { totals } = analyzeSession({ trackPoints, windRecords: [], polar: null }).report;
+
+  expect([recorder.store.getState().elapsedS, totals.durationS]).toEqual([118, 118]);
+});
+
+test.each([
+  ['an empty session', 0],
+  ['a session with a track', 10],
+])('the wind outlasts %s', async (_, durationS) => {
+  const { phone, recorder, sessionId, liveStore } = await launchRecordingPhone();
+  const { wind } = phone.services.weather;
+  wind.saveWind(sessionId, { twdDeg: 200, twsKn: 12 });
+  phone.clock.advanceBy(1000);
+  wind.markWind(sessionId, { twdDeg: 210, twsKn: null });
+  playStraightTrack(phone, durationS);
+
+  recorder.stopRecording();
+
+  expect(liveStore.getState()).toMatchObject({ twdDeg: 210, twsKn: 12 });
+});
+
+describe('a session that was left for a week', () => {
+  const WEEK_MS = 7 * 24 * 3_600_000;
+
+  async function pauseLevelledSession() {
+    const context = await launchRecordingPhone();
+    context.phone.services.weather.wind.saveWind(context.sessionId, { twdDeg: 200, twsKn: 12 });
+    playStraightTrack(context.phone, 5);
+    context.attitude.calibrateLevel('flat');
+    context.recorder.pauseRecording('locationAccess');
+    return context;
+  }
+
+  test('is finished at launch with its track', async () => {
+    const { phone, sessionId } = await pauseLevelledSession();
+
+    const { repositories } = (await phone.restart(WEEK_MS)).services;
+
+    expect(repositories.sessions.findSession(sessionId).endedAt).toBe(START_T + 5000);
+  });
+
+  test('leaves no wind or level after a launch', async () => {
+    const { phone } = await pauseLevelledSession();
+
+    const { recording } = (await phone.restart(WEEK_MS)).services;
+
+    expect(recording.liveStore.getState()).toMatchObject({ twdDeg: null, compassStatus: 'off' });
+  });
+
+  test('is replaced by a new session on Resume', async () => {
+    const { phone, recorder } = await pauseLevelledSession();
+    phone.clock.advanceBy(WEEK_MS);
+
+    await recorder.resumeRecording();
+
+    expect(recorder.store.getState()).toMatchObject({ status: 'recording', elapsedS: 0 });
   });
 });

@@ -1,7 +1,9 @@
-import { CodedError } from '@luffline/core';
+import { CodedError, HOUR_MS, selectEffectiveRecords } from '@luffline/core';
 import { shallow } from 'zustand/vanilla/shallow';
 
 import type { Session } from '@/database/schema';
+import type { SensorPoint } from '@/store/liveStore';
+import type { IdentifiedWindRecord } from '@/store/presetWindStore';
 import {
   createRecorderStore,
   type PauseReason,
@@ -13,7 +15,6 @@ import type { AccountServices } from '../account';
 import type { BoatService } from '../boats/boatService';
 import type { ServiceContext } from '../context';
 import type { WeatherServices } from '../weather';
-import type { SensorPoint } from './attitudeTracker';
 import { finishSession } from './finishSession';
 import type { ReleaseLease, SensorLeaseManager } from './sensorLeaseManager';
 import { createSessionName } from './sessionName';
@@ -26,6 +27,7 @@ export interface Recorder {
   /** Starts a session on the active boat. When it rejects, no session was created. */
   startRecording(): Promise<void>;
   pauseRecording(reason?: PauseReason): void;
+  /** A session that has been paused too long is finished instead, and a new one is started. */
   resumeRecording(): Promise<void>;
   /**
    * Returns the finished session's id, or null when there was no track to keep. When it throws, as
@@ -35,11 +37,14 @@ export interface Recorder {
   recordPoints(points: SensorPoint[]): void;
 }
 
-interface RecorderDependencies extends Pick<ServiceContext, 'ports' | 'repositories' | 'i18n'> {
+interface RecorderDependencies extends Pick<
+  ServiceContext,
+  'ports' | 'repositories' | 'i18n' | 'toastStore'
+> {
   account: Pick<AccountServices, 'entitlement'>;
   boats: BoatService;
   sensors: SensorLeaseManager;
-  weather: Pick<WeatherServices, 'adoptPresetWind'>;
+  weather: Pick<WeatherServices, 'adoptPresetWind' | 'wind'>;
 }
 
 interface Recording {
@@ -52,10 +57,13 @@ interface Recording {
 
 type SessionStart = Pick<Session, 'id' | 'startedAt'>;
 
+/** Longer than a break between races and shorter than a night. */
+const MAX_PAUSE_DURATION_MS = 8 * HOUR_MS;
+
 /** Finds the session that the previous process left unfinished, and presents it as paused. */
 export function launchRecorder(dependencies: RecorderDependencies): Recorder {
-  const { ports, repositories, i18n, account, boats, sensors, weather } = dependencies;
-  const { clock, crashReporter, ids } = ports;
+  const { ports, repositories, i18n, toastStore, account, boats, sensors, weather } = dependencies;
+  const { appState, clock, crashReporter, ids } = ports;
   const store = createRecorderStore();
   let recording: Recording | null = null;
   let releaseLease: ReleaseLease | null = null;
@@ -147,45 +155,86 @@ export function launchRecorder(dependencies: RecorderDependencies): Recorder {
     publishState();
   }
 
+  async function startRecording(): Promise<void> {
+    const boat = boats.findActiveBoat();
+    if (!boat) throw new CodedError('live.errors.noBoat', 'recording requires an active boat');
+    await runWithSensors(() => {
+      if (recording) return;
+      recording = loadRecording(insertSession(boat.id), null);
+      openSegment(recording);
+    });
+  }
+
+  /** The wind outlasts its session, as the pings do, and expires from the time it was entered. */
+  function listPresentWind(sessionId: string): IdentifiedWindRecord[] {
+    const record = selectEffectiveRecords(weather.wind.listRecords(sessionId), 'twdDeg').at(-1);
+    return record
+      ? [
+          {
+            id: ids.createId(),
+            t: record.t,
+            source: record.source,
+            twdDeg: record.twdDeg,
+            twsKn: weather.wind.findReading(sessionId)?.twsKn ?? null,
+          },
+        ]
+      : [];
+  }
+
+  function stopRecording(): string | null {
+    if (!recording) return null;
+    const { sessionId, writer, releaseEntitlementHold } = recording;
+    try {
+      writer.flushQueue();
+      const presetRecords = listPresentWind(sessionId);
+      const outcome = finishSession(dependencies, sessionId);
+      weather.wind.replaceRecords(null, presetRecords);
+      recording = null;
+      releaseSensors();
+      publishState();
+      releaseEntitlementHold();
+      return outcome === 'finished' ? sessionId : null;
+    } catch (error) {
+      pauseRecording();
+      throw error;
+    }
+  }
+
+  /** Another day's sailing must not inherit a session's wind and level. Returns whether it ended. */
+  function finishAbandonedRecording(): boolean {
+    const session =
+      recording?.pauseReason && repositories.sessions.findSession(recording.sessionId);
+    if (!recording || !session) return false;
+    const latestT = recording.progress.getLatestPointT() ?? session.startedAt;
+    if (clock.getTimeMs() - latestT <= MAX_PAUSE_DURATION_MS) return false;
+    try {
+      const message = i18n.t('live.abandonedSessionSaved', { name: session.name });
+      if (stopRecording()) toastStore.getState().showToast({ message });
+      return true;
+    } catch (error) {
+      crashReporter.reportError(error, 'finishAbandonedRecording');
+      return false;
+    }
+  }
+
   recoverRecording();
+  finishAbandonedRecording();
+  appState.subscribe(finishAbandonedRecording);
 
   return {
     store,
+    startRecording,
     pauseRecording,
+    stopRecording,
 
-    async startRecording() {
-      const boat = boats.findActiveBoat();
-      if (!boat) throw new CodedError('live.errors.noBoat', 'recording requires an active boat');
-      await runWithSensors(() => {
-        if (recording) return;
-        recording = loadRecording(insertSession(boat.id), null);
-        openSegment(recording);
-      });
-    },
-
-    resumeRecording: () =>
-      runWithSensors(() => {
+    resumeRecording() {
+      if (finishAbandonedRecording()) return startRecording();
+      return runWithSensors(() => {
         if (!recording?.pauseReason) return;
         recording.pauseReason = null;
         saveSessionState(recording.sessionId, 'recording');
         openSegment(recording);
-      }),
-
-    stopRecording() {
-      if (!recording) return null;
-      const { sessionId, writer, releaseEntitlementHold } = recording;
-      try {
-        writer.flushQueue();
-        const outcome = finishSession(dependencies, sessionId);
-        recording = null;
-        releaseSensors();
-        publishState();
-        releaseEntitlementHold();
-        return outcome === 'finished' ? sessionId : null;
-      } catch (error) {
-        pauseRecording();
-        throw error;
-      }
+      });
     },
 
     recordPoints(points) {

@@ -36,7 +36,8 @@ export function launchRecordingMonitor({
       .catch((error: unknown) => crashReporter.reportError(error, 'showNotification'));
   }
 
-  sensorStatusStore.subscribe(({ locationAccess }) => {
+  sensorStatusStore.subscribe(({ locationAccess }, previousStatus) => {
+    if (locationAccess === previousStatus.locationAccess) return;
     if (isPreciseAccess(locationAccess) || recorder.store.getState().status !== 'recording') return;
     recorder.pauseRecording('locationAccess');
     notifyProblem('locationAccess');

@@ -81,12 +81,14 @@ export async function launchSensorLeaseManager({
     acquireLease(onLeaseTick) {
       const lease = { onTick: onLeaseTick };
       leases.add(lease);
+      if (leases.size === 1) sensorStatusStore.setState({ isLeased: true });
       unsubscribeFromTicks ??= background.subscribeToTicks(handleTick);
       void reconcileSensors();
       return () => {
         if (!leases.delete(lease) || leases.size > 0) return;
         unsubscribeFromTicks?.();
         unsubscribeFromTicks = null;
+        sensorStatusStore.setState({ isLeased: false });
         void reconcileSensors();
       };
     },

@@ -1,9 +1,12 @@
-import { HOUR_MS, MAX_FIX_INTERVAL_MS, splitSegments, type TrackPoint } from '@luffline/core';
+import {
+  createVelocityEstimator,
+  HOUR_MS,
+  MAX_FIX_INTERVAL_MS,
+  type TrackPoint,
+} from '@luffline/core';
 
-import { STALE_AGE_MS } from '@/store/liveStore';
+import { STALE_AGE_MS, type SensorPoint } from '@/store/liveStore';
 import type { RecorderState } from '@/store/recorderStore';
-
-import type { SensorPoint } from './attitudeTracker';
 
 /** The current segment and running totals of a recording. It keeps no list of points. */
 export interface TrackProgress {
@@ -12,43 +15,45 @@ export interface TrackProgress {
   closeSegment(t: number): void;
   /** Counts and returns the `points` whose time is in the latest segment, even a closed one. */
   acceptPoints(points: SensorPoint[]): TrackPoint[];
+  getLatestPointT(): number | null;
   getTotals(t: number): Pick<RecorderState, 'elapsedS' | 'distanceNm' | 'isReceivingFixes'>;
 }
 
-function calculateStepNm(from: TrackPoint, to: TrackPoint): number {
+/** As in the summary, a pause or a gap adds no time or distance. */
+function calculateStepMs(from: TrackPoint, to: TrackPoint): number {
   const durationMs = to.t - from.t;
   const isGap = from.segmentIndex !== to.segmentIndex || durationMs > MAX_FIX_INTERVAL_MS;
-  return isGap ? 0 : ((to.sogKn ?? 0) * durationMs) / HOUR_MS;
+  return isGap ? 0 : durationMs;
 }
 
 /** Continues from `storedPoints`, which are in time order. */
 export function createTrackProgress(storedPoints: TrackPoint[]): TrackProgress {
+  const estimateVelocity = createVelocityEstimator();
   let segment: { index: number; startT: number; endT: number } | null = null;
   let latestPoint: TrackPoint | null = null;
-  let closedDurationMs = 0;
+  let durationMs = 0;
   let distanceNm = 0;
 
   function countPoint(point: TrackPoint): void {
     if (latestPoint && point.t <= latestPoint.t) return;
-    if (latestPoint) distanceNm += calculateStepNm(latestPoint, point);
+    const stepMs = latestPoint ? calculateStepMs(latestPoint, point) : 0;
+    durationMs += stepMs;
+    distanceNm += ((estimateVelocity(point).sogKn ?? 0) * stepMs) / HOUR_MS;
     latestPoint = point;
   }
 
   storedPoints.forEach(countPoint);
-  for (const points of splitSegments(storedPoints)) {
-    closedDurationMs += points[points.length - 1].t - points[0].t;
-  }
 
   return {
+    getLatestPointT: () => latestPoint?.t ?? null,
+
     openSegment(t) {
       const index = latestPoint ? latestPoint.segmentIndex + 1 : 0;
       segment = { index, startT: t, endT: Infinity };
     },
 
     closeSegment(t) {
-      if (segment?.endT !== Infinity) return;
-      segment.endT = t;
-      closedDurationMs += t - segment.startT;
+      if (segment?.endT === Infinity) segment.endT = t;
     },
 
     acceptPoints(points) {
@@ -63,9 +68,8 @@ export function createTrackProgress(storedPoints: TrackPoint[]): TrackProgress {
 
     getTotals(t) {
       const activeSegment = segment?.endT === Infinity ? segment : null;
-      const openDurationMs = activeSegment ? t - activeSegment.startT : 0;
       return {
-        elapsedS: Math.floor((closedDurationMs + openDurationMs) / 1000),
+        elapsedS: Math.round(durationMs / 1000),
         distanceNm,
         isReceivingFixes:
           latestPoint !== null &&

@@ -13,12 +13,13 @@ const RENEWAL_INTERVAL_MS = 30_000;
 export function launchWatchdog(
   { ports: { clock, crashReporter, notifications }, i18n }: Pick<ServiceContext, 'ports' | 'i18n'>,
   recorderStore: RecorderStore,
-): void {
+): { handleTick(): void } {
   let nextRenewalT = -Infinity;
   const reportError = (error: unknown): void => crashReporter.reportError(error, 'updateWatchdog');
 
   function renewNotification(): void {
     const nowMs = clock.getTimeMs();
+    if (recorderStore.getState().status !== 'recording' || nowMs < nextRenewalT) return;
     nextRenewalT = nowMs + RENEWAL_INTERVAL_MS;
     notifications
       .scheduleNotification({
@@ -38,9 +39,10 @@ export function launchWatchdog(
   // The previous process may have left one.
   cancelNotification();
 
-  // `elapsedS` changes the store every second of a recording.
   recorderStore.subscribe(({ status }, previousState) => {
-    if (status === 'recording' && clock.getTimeMs() >= nextRenewalT) renewNotification();
+    renewNotification();
     if (status !== 'recording' && previousState.status === 'recording') cancelNotification();
   });
+
+  return { handleTick: renewNotification };
 }

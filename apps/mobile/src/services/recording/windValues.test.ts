@@ -27,9 +27,18 @@ test('a reach has no VMG target', () => {
 });
 
 test.each([
-  ['wind', null, POLAR],
+  ['wind', { twdDeg: null, twsKn: null }, POLAR],
   ['a wind speed', { ...WIND, twsKn: null }, POLAR],
   ['a polar', WIND, null],
 ])('there is no polar percentage without %s', (_name, wind, polar) => {
   expect(calculateWindValues({ sogKn: 6, headingDeg: 45 }, wind, polar).pctPolar).toBeNull();
+});
+
+test.each([
+  ['a plausible water speed', 5.8, 100],
+  ['SOG when the log is fouled', 1, 90],
+])('the polar percentage uses %s', (_name, stwKn, expectedPct) => {
+  const boat = { sogKn: 5.22, headingDeg: 40, stwKn };
+
+  expect(calculateWindValues(boat, WIND, POLAR).pctPolar).toBeCloseTo(expectedPct);
 });

@@ -8,6 +8,7 @@ import {
 import type { AccountServices } from '../account';
 import type { ServiceContext } from '../context';
 import type { RecordingServices } from '../recording';
+import { launchApproachPublisher, type ApproachStore } from './approachPublisher';
 import { createLineService, type LineService } from './lineService';
 import { createPeriodCorrectionService, type PeriodCorrectionService } from './periodCorrections';
 import { createRaceCorrectionService, type RaceCorrectionService } from './raceCorrections';
@@ -19,6 +20,7 @@ export interface StartServices {
   timer: Timer;
   sequences: SequenceService;
   line: LineService;
+  approachStore: ApproachStore;
   races: Pick<RaceService, 'findLiveRace'> & RaceCorrectionService;
   periods: PeriodCorrectionService;
   preferenceStore: TimerPreferenceStore;
@@ -51,6 +53,7 @@ export async function launchStartServices(
     timer,
     sequences,
     line,
+    approachStore: launchApproachPublisher(line, recording.liveStore, timer.store),
     races: { findLiveRace: liveRaces.findLiveRace, ...createRaceCorrectionService(context) },
     periods: createPeriodCorrectionService(context),
     preferenceStore,

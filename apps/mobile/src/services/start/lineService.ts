@@ -5,6 +5,7 @@ import type { Ping, PingState, PingStore } from '@/store/pingStore';
 import type { RecorderStore } from '@/store/recorderStore';
 
 import type { ServiceContext } from '../context';
+import { createBowPing } from '../recording/pingPosition';
 import { createStartLine, selectCurrentPings, type CurrentPings } from './currentPings';
 import { saveStartLine } from './storedLines';
 
@@ -13,7 +14,7 @@ export type LineEnd = keyof LineEnds;
 export interface LineService {
   store: PingStore;
   findLine(): StartLine | null;
-  /** Sets `end` to the boat's position, or throws a `CodedError` that says why it cannot. */
+  /** Sets `end` to the bow's position, or throws a `CodedError` that says why it cannot. */
   pingEnd(end: LineEnd): void;
   /** Undoes a ping. */
   restorePing(end: LineEnd, ping: Ping): void;
@@ -27,8 +28,6 @@ interface LineDependencies extends Pick<ServiceContext, 'ports' | 'repositories'
   recorderStore: RecorderStore;
 }
 
-/** A boat at 6 kn moves 9 m in this time. */
-const MAX_FIX_AGE_MS = 3000;
 export const MIN_LINE_LENGTH_M = 10;
 
 export function createLineService({
@@ -68,15 +67,8 @@ export function createLineService({
   }
 
   function createPing(otherEnd: Ping | null): Ping {
-    const { fix, gpsStatus, accuracyM } = liveStore.getState();
-    const nowMs = clock.getTimeMs();
-    if (gpsStatus === 'weak') {
-      throw new CodedError('start.errors.weakFix', `gpsStatus is weak at accuracyM ${accuracyM}`);
-    }
-    if (!fix || nowMs - fix.t > MAX_FIX_AGE_MS) {
-      throw new CodedError('start.errors.staleFix', `no fix in the last ${MAX_FIX_AGE_MS} ms`);
-    }
-    const lengthM = otherEnd ? calculateDistanceM(fix, otherEnd) : Infinity;
+    const ping = createBowPing(liveStore.getState(), clock.getTimeMs());
+    const lengthM = otherEnd ? calculateDistanceM(ping, otherEnd) : Infinity;
     if (lengthM < MIN_LINE_LENGTH_M) {
       throw new CodedError(
         'start.errors.endsTooClose',
@@ -84,7 +76,7 @@ export function createLineService({
         { minLengthM: MIN_LINE_LENGTH_M },
       );
     }
-    return { lat: fix.lat, lon: fix.lon, t: nowMs };
+    return ping;
   }
 
   return {

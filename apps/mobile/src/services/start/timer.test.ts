@@ -47,6 +47,20 @@ describe('commands', () => {
     expect(listPlayedSounds(phone)).toEqual(['horn-long minutes-3', 'horn-long minutes-2']);
   });
 
+  test('Sync from 0:38 to 1:00 plays the cues from 0:50', async () => {
+    const phone = await launchTestPhone();
+    const timer = await startTimer(phone);
+    phone.clock.advanceBy(142_000);
+
+    timer.syncTimer();
+    phone.clock.advanceBy(10_000);
+
+    expect(listPlayedSounds(phone).slice(-2)).toEqual([
+      'horn-short seconds-40',
+      'horn-short seconds-50',
+    ]);
+  });
+
   test('Sync just after the gun does not repeat the gun', async () => {
     const phone = await launchTestPhone();
     const timer = await startTimer(phone);

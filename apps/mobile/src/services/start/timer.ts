@@ -72,7 +72,9 @@ export function launchTimer(dependencies: RunnerDependencies): Timer {
       const countdown = getCountdown();
       if (!countdown) return;
       const gunT = calculateSyncedGunT(countdown.gunT, atMs);
-      setCountdown({ ...countdown, gunT });
+      // Rounding up from 0:38 must let the cues at 0:50 and 0:40 play again.
+      const cueLimitS = Math.max(countdown.cueLimitS, calculateRemainingS(gunT - atMs));
+      setCountdown({ ...countdown, gunT, cueLimitS });
       races.moveGun(countdown.raceId, gunT);
     },
 

@@ -17,7 +17,7 @@ export function launchWatchServices({ ports, recording, start }: WatchDependenci
     executeCommand: (command) => executeCommand(command, recording, start),
   });
 
-  // Native ticks update these stores each second, also while timeouts do not fire.
+  // Fixes and native ticks update these stores, also while timeouts do not fire.
   recording.recorder.store.subscribe(publishState);
   recording.liveStore.subscribe(publishState);
   start.timer.store.subscribe(publishState);

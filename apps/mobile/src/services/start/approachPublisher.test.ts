@@ -1,0 +1,52 @@
+import { SIMULATOR_POLAR } from '@luffline/dev/simulator';
+
+import { connectInstruments, INSTRUMENT_TEXT } from '@test/support/instruments';
+import { launchRecordingPhone, playStraightTrack } from '@test/support/recordTrack';
+import { offsetFromPin, pingLine } from '@test/support/startLine';
+
+/** Pings a square line in a northerly, and starts a five-minute countdown. */
+async function prepareStart(boatDetails = {}) {
+  const { phone, sessionId } = await launchRecordingPhone();
+  const { boats, polars, start, weather } = phone.services;
+  const boatId = boats.findActiveBoat().id;
+  polars.library.savePolar({ ...SIMULATOR_POLAR, boatId, name: 'Class', source: 'manual' });
+  weather.wind.saveWind(sessionId, { twdDeg: 0, twsKn: 12 });
+  pingLine(phone);
+  boats.updateBoat(boatId, { name: 'Kestrel', ...boatDetails });
+  start.timer.startTimer();
+  return phone;
+}
+
+/** Delivers a fix 100 m behind the line, with 299 s to go. */
+function readApproach(phone, overrides = {}) {
+  playStraightTrack(phone, 1, { ...offsetFromPin(50, 100), ...overrides });
+  return phone.services.start.approachStore.getState().approach;
+}
+
+test.each([
+  ['towards the line', { cogDeg: 0 }, 92],
+  ['along the line', { cogDeg: 90 }, 100],
+  ['stopped, whatever its course', { cogDeg: 180, sogKn: 0.3 }, 92],
+])('with a bow offset of 8 m, the distance of a boat %s', async (_, overrides, expectedM) => {
+  const phone = await prepareStart({ bowOffsetM: 8 });
+
+  expect(readApproach(phone, overrides).distanceM).toBeCloseTo(expectedM, 0);
+});
+
+test('the time to burn is at the present speed', async () => {
+  expect(readApproach(await prepareStart()).timeToBurnS).toBeCloseTo(266.6, 0);
+});
+
+test('the target time to burn is at 5.8 kn and 40°, although the boat is stopped', async () => {
+  expect(readApproach(await prepareStart(), { sogKn: 0 }).targetTimeToBurnS).toBeCloseTo(255.3, 0);
+});
+
+test("the instruments' wind tells the course side without an entered wind", async () => {
+  const { phone } = await launchRecordingPhone();
+  pingLine(phone);
+  await connectInstruments(phone);
+
+  phone.standIns.sockets.sendText(INSTRUMENT_TEXT);
+
+  expect(readApproach(phone).distanceM).toBeCloseTo(100, 0);
+});

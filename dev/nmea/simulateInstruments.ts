@@ -1,0 +1,13 @@
+import type { TrackPoint } from '@luffline/core';
+
+import type { SimulatedSail } from '../simulator';
+
+/** Returns the track with the wind and water speed that instruments would measure in no current. */
+export function addInstrumentChannels({ trackPoints, trueWind }: SimulatedSail): TrackPoint[] {
+  return trackPoints.map((point, index) => ({
+    ...point,
+    stwKn: point.sogKn,
+    twdDeg: trueWind[index].twdDeg,
+    twsKn: trueWind[index].twsKn,
+  }));
+}

@@ -1,0 +1,220 @@
+import { createNodeSockets } from '@luffline/dev/nmea/nodeSockets';
+import { addInstrumentChannels } from '@luffline/dev/nmea/simulateInstruments';
+import { startNmeaServer } from '@luffline/dev/nmea/startNmeaServer';
+import { simulateSail } from '@luffline/dev/simulator';
+import { formatNmeaPoint, formatSentence } from '@luffline/dev/trackFiles/formatNmea';
+
+import { START_T } from '@test/support/buildTrack';
+import { connectInstruments, INSTRUMENT_TEXT } from '@test/support/instruments';
+import { launchTestPhone } from '@test/support/launchTestPhone';
+import { parsePoints } from '@test/support/parseTrackText';
+import { flushPromises, playStraightTrack, startRecording } from '@test/support/recordTrack';
+
+const EXPECTED_CHANNELS = { headingDeg: 40, stwKn: 5.5, heelDeg: 15, twdDeg: 0, twsKn: 12 };
+const INSTRUMENT_CHANNELS = ['headingDeg', 'heelDeg', 'pitchDeg', 'stwKn', 'twdDeg', 'twsKn'];
+
+let server;
+let phone;
+let sessionId;
+let socketEvents;
+
+async function waitUntil(isMet) {
+  const deadlineMs = Date.now() + 5000;
+  while (!isMet()) {
+    if (Date.now() > deadlineMs) throw new Error(`condition not met in 5000 ms: ${isMet}`);
+    await flushPromises();
+  }
+}
+
+function createCountingSockets(counts) {
+  return {
+    openSocket: (address, listener) =>
+      createNodeSockets().openSocket(address, {
+        onConnect() {
+          listener.onConnect();
+          counts.connectCount += 1;
+        },
+        onData(text) {
+          listener.onData(text);
+          counts.byteCount += text.length;
+        },
+        onClose() {
+          listener.onClose();
+          counts.closeCount += 1;
+        },
+      }),
+  };
+}
+
+/** Resolves once the phone has received all of `text`, so each call is a separate packet. */
+async function sendText(text) {
+  const expectedByteCount = socketEvents.byteCount + text.length;
+  server.sendText(text);
+  await waitUntil(() => socketEvents.byteCount === expectedByteCount);
+}
+
+function waitForConnection(connectCount) {
+  return waitUntil(
+    () => socketEvents.connectCount === connectCount && server.getClientCount() === 1,
+  );
+}
+
+async function waitForClose(closeConnection) {
+  const { closeCount } = socketEvents;
+  await closeConnection();
+  await waitUntil(() => socketEvents.closeCount > closeCount);
+}
+
+const getStatus = () => phone.services.recording.instruments.store.getState().status;
+const listPoints = () => phone.services.repositories.tracks.listPoints(sessionId);
+
+function recordPoint() {
+  playStraightTrack(phone, 1);
+  return listPoints().at(-1);
+}
+
+// The phone is locked, and none of the app's timeouts ever fires.
+beforeEach(async () => {
+  server = await startNmeaServer();
+  socketEvents = { connectCount: 0, byteCount: 0, closeCount: 0 };
+  phone = null;
+  const clock = {
+    getTimeMs: () => phone?.clock.getTimeMs() ?? START_T,
+    scheduleTimeout: () => () => {},
+    yieldToUi: () => new Promise(() => {}),
+  };
+  phone = await launchTestPhone({ ports: { clock, sockets: createCountingSockets(socketEvents) } });
+  sessionId = await startRecording(phone);
+  phone.standIns.appState.setForeground(false);
+  await connectInstruments(phone, server.address);
+  await waitForConnection(1);
+});
+
+afterEach(() => server.close());
+
+test.each([
+  ['true', formatNmeaPoint],
+  [
+    'apparent',
+    (point) =>
+      formatSentence(`WIMWV,${point.heelDeg > 0 ? 330 : 30},R,14.2,N,A`) +
+      formatNmeaPoint({ ...point, twdDeg: null }),
+  ],
+])('a log with the %s wind is recorded as it is imported', async (_, formatPoint) => {
+  const texts = addInstrumentChannels(simulateSail({ durationS: 400 })).map(formatPoint);
+  const importedPoints = parsePoints(texts.join(''));
+  const selectChannels = (point) =>
+    INSTRUMENT_CHANNELS.map((channel) => point[channel]?.toFixed(6) ?? null);
+
+  for (const [index, { lat, lon, sogKn, cogDeg }] of importedPoints.entries()) {
+    phone.clock.advanceBy(1000);
+    await sendText(texts[index]);
+    phone.standIns.location.emitFixes([
+      { t: phone.clock.getTimeMs(), lat, lon, sogKn, cogDeg, accuracyM: 5 },
+    ]);
+  }
+
+  expect(importedPoints.flatMap(selectChannels)).not.toContain(null);
+  expect(listPoints().map(selectChannels)).toEqual(importedPoints.map(selectChannels));
+});
+
+describe('the channels are recorded', () => {
+  test('from sentences merged into one packet', async () => {
+    await sendText(INSTRUMENT_TEXT);
+
+    expect(recordPoint()).toMatchObject(EXPECTED_CHANNELS);
+  });
+
+  test('from sentences split into single bytes', async () => {
+    for (const character of INSTRUMENT_TEXT) await sendText(character);
+
+    expect(recordPoint()).toMatchObject(EXPECTED_CHANNELS);
+  });
+
+  test('between binary garbage', async () => {
+    const garbage = String.fromCharCode(
+      ...Array.from({ length: 4096 }, (_, index) => (index * 37) % 256),
+    );
+
+    await sendText(garbage + INSTRUMENT_TEXT + garbage);
+
+    expect(recordPoint()).toMatchObject(EXPECTED_CHANNELS);
+  });
+
+  test('after a line of 10 MB', async () => {
+    await sendText(`$IIHDT,${'9'.repeat(10_000_000)}`);
+    await sendText(INSTRUMENT_TEXT);
+
+    expect(recordPoint()).toMatchObject(EXPECTED_CHANNELS);
+  });
+});
+
+test('a connection without usable sentences has the status noData', async () => {
+  await sendText('HTTP/1.1 400 Bad Request\r\n');
+  phone.clock.advanceBy(1000);
+
+  expect(getStatus()).toBe('noData');
+});
+
+describe('silence', () => {
+  beforeEach(() => sendText(INSTRUMENT_TEXT));
+
+  test('of 6 s marks the displayed values as stale', () => {
+    playStraightTrack(phone, 6);
+
+    expect(phone.services.recording.liveStore.getState()).toMatchObject({
+      twsKn: 12,
+      isWindStale: true,
+      stwKn: 5.5,
+      isStwStale: true,
+    });
+  });
+
+  test('of 6 s leaves the phone recording alone', () => {
+    playStraightTrack(phone, 5);
+
+    expect(recordPoint()).toMatchObject({ sogKn: 6, headingDeg: 45, stwKn: null, twdDeg: null });
+  });
+
+  test('of 15 s opens a new connection', async () => {
+    playStraightTrack(phone, 17);
+    await waitForConnection(2);
+    await sendText(INSTRUMENT_TEXT);
+
+    expect(recordPoint()).toMatchObject(EXPECTED_CHANNELS);
+  });
+});
+
+describe('disconnection', () => {
+  test('has the status unreachable', async () => {
+    await waitForClose(server.disconnectClients);
+    phone.clock.advanceBy(500);
+
+    expect(getStatus()).toBe('unreachable');
+  });
+
+  test('loses no point of the phone', async () => {
+    await waitForClose(server.disconnectClients);
+
+    playStraightTrack(phone, 10);
+
+    expect(listPoints()).toHaveLength(10);
+  });
+
+  test('is followed by a new connection after a second', async () => {
+    await waitForClose(server.disconnectClients);
+    phone.clock.advanceBy(1100);
+    await waitForConnection(2);
+    await sendText(INSTRUMENT_TEXT);
+
+    expect(recordPoint()).toMatchObject(EXPECTED_CHANNELS);
+  });
+});
+
+test('stopping the session closes the connection', async () => {
+  phone.services.recording.recorder.stopRecording();
+
+  await waitUntil(() => server.getClientCount() === 0);
+
+  expect(getStatus()).toBe('off');
+});
