@@ -1,0 +1,59 @@
+import { median, sum } from 'simple-statistics';
+
+import type { FleetRace, GainCause, GainReference, LegGain, LegPerformance } from './types';
+
+function calculateMedianPerformance(legs: LegPerformance[]): LegPerformance {
+  const calculateMedian = (key: keyof LegPerformance): number => median(legs.map((leg) => leg[key]));
+  return {
+    durationS: calculateMedian('durationS'),
+    startLossS: calculateMedian('startLossS'),
+    manoeuvreLossS: calculateMedian('manoeuvreLossS'),
+    sailedM: calculateMedian('sailedM'),
+  };
+}
+
+function listReferenceLegs({ boats }: FleetRace, reference: GainReference): LegPerformance[] {
+  if (reference === 'winner') return boats[0].legs;
+  if (reference === 'median') {
+    return boats[0].legs.map((_, index) =>
+      calculateMedianPerformance(boats.flatMap(({ legs }) => legs.at(index) ?? [])),
+    );
+  }
+  return boats.find(({ sessionId }) => sessionId === reference.sessionId)?.legs ?? [];
+}
+
+/** Distance is valued at the reference's speed, and speed is the remainder. */
+function splitGain(leg: LegPerformance, reference: LegPerformance): LegGain {
+  const gainS = reference.durationS - leg.durationS;
+  const start = reference.startLossS - leg.startLossS;
+  const manoeuvres = reference.manoeuvreLossS - leg.manoeuvreLossS;
+  const sailingS = reference.durationS - reference.startLossS - reference.manoeuvreLossS;
+  const distance = reference.sailedM > 0 ? sailingS * (1 - leg.sailedM / reference.sailedM) : 0;
+  const speed = gainS - start - manoeuvres - distance;
+  return { gainS, gainsByCauseS: { start, manoeuvres, distance, speed } };
+}
+
+/** Returns a gain for each leg that both the boat and `reference` completed. */
+export function calculateLegGains(
+  race: FleetRace,
+  sessionId: string,
+  reference: GainReference,
+): LegGain[] {
+  const referenceLegs = listReferenceLegs(race, reference);
+  return listReferenceLegs(race, { sessionId })
+    .slice(0, referenceLegs.length)
+    .map((leg, index) => splitGain(leg, referenceLegs[index]));
+}
+
+export function sumGains(gains: LegGain[]): LegGain {
+  const sumCause = (cause: GainCause): number => sum(gains.map((gain) => gain.gainsByCauseS[cause]));
+  return {
+    gainS: sum(gains.map(({ gainS }) => gainS)),
+    gainsByCauseS: {
+      start: sumCause('start'),
+      manoeuvres: sumCause('manoeuvres'),
+      distance: sumCause('distance'),
+      speed: sumCause('speed'),
+    },
+  };
+}

@@ -1,0 +1,4 @@
+export * from './gains';
+export * from './leaderboard';
+export * from './speedTest';
+export * from './types';

@@ -1,0 +1,139 @@
+import type { Position } from '../geometry';
+import type { LegName } from '../legs/types';
+import type { RaceSource } from '../races/types';
+import type { StartLine } from '../start/types';
+import type { Sample } from '../track/sample';
+import type { TimeRange } from '../track/types';
+import type { WindPoint } from '../wind/types';
+
+/** A boat at the gun. The values that need a line are null without one. */
+export interface BoatStart {
+  sogKn: number | null;
+  /** Behind the line. Negative when the boat was over. */
+  distanceM: number | null;
+  /** From the gun to the crossing. */
+  lateS: number | null;
+  /** 0 at the pin and 1 at the committee boat. */
+  fractionFromPin: number | null;
+}
+
+/** Looking along a leg towards its mark. */
+export type CourseSide = 'left' | 'middle' | 'right';
+
+/** The values of a leg that `calculateLegGains` compares. */
+export interface LegPerformance {
+  durationS: number;
+  /** From the gun to the line on the first leg, and 0 on the others. */
+  startLossS: number;
+  manoeuvreLossS: number;
+  /** Over the ground. The first leg's begins at the line. */
+  sailedM: number;
+}
+
+/** One boat on one leg. `endT` is its rounding of the leg's mark, or its finish. */
+export interface BoatLeg extends TimeRange, LegPerformance {
+  /** At `endT`. 1 is the leader. */
+  rank: number;
+  /** Behind the leader at `endT`. */
+  gapS: number;
+  /** Positive for places gained. Null on the first leg. */
+  rankGain: number | null;
+  /** `distanceNm`, `avgSogKn` and `avgVmgKn` equal those of the leg in the boat's own report. */
+  distanceNm: number;
+  avgSogKn: number | null;
+  avgVmgKn: number | null;
+  manoeuvreCount: number;
+  /** The mean distance from the straight line between the leg's ends. Positive is right. */
+  lateralOffsetM: number;
+}
+
+export interface BoatResult {
+  sessionId: string;
+  /** `rank`, `finishT` and `gapS` are null for a boat that retired or whose track ends early. */
+  rank: number | null;
+  finishT: number | null;
+  /** Behind the winner. */
+  gapS: number | null;
+  /** Null if the track has no fix at the gun. */
+  start: BoatStart | null;
+  /** The legs that the boat completed, indexed like those of its race. */
+  legs: BoatLeg[];
+}
+
+export interface SideGroup {
+  side: CourseSide;
+  sessionIds: string[];
+  medianDurationS: number;
+}
+
+/** The boats of a beat, divided by how far left or right of each other they sailed. */
+export interface BeatSides {
+  /** From left to right. A small fleet has no middle. */
+  groups: SideGroup[];
+  /** Null if the difference is within the spread of the boats' times. */
+  favouredSide: CourseSide | null;
+  /** The slowest group's median less the fastest group's. */
+  advantageS: number;
+}
+
+export interface FleetLeg {
+  name: LegName;
+  /** The middle of the line, mark or gate at each end. */
+  from: Position;
+  to: Position;
+  /** The mean while the fleet sailed the leg. */
+  twdDeg: number;
+  /** Null except on a beat on which the boats separated. */
+  sides: BeatSides | null;
+}
+
+export interface FleetMark {
+  /** 1 for the first mark of the race. */
+  number: number;
+  /** One position, or two for a gate. */
+  positions: Position[];
+}
+
+export interface FleetRace {
+  /** As in each boat's own report. Classes that race separately each have a race 1. */
+  number: number;
+  source: RaceSource;
+  /** Equals the `gunT` of this race in each boat's own report. */
+  gunT: number;
+  /** From the gun until the last boat finished. */
+  timeRange: TimeRange;
+  line: StartLine | null;
+  /** Without the start and the finish. */
+  marks: FleetMark[];
+  /** Leg `index` ends at mark `index`, and the last leg at the finish. */
+  legs: FleetLeg[];
+  /** At least two, in finishing order. Those that did not finish are last. */
+  boats: BoatResult[];
+}
+
+/** Everything that is derived from boats that sailed together. Plain JSON. */
+export interface FleetReport {
+  /** One point a minute. Empty if the wind is unknown. */
+  windSeries: WindPoint[];
+  /** Empty for boats that only trained together. */
+  races: FleetRace[];
+}
+
+export type GainReference = 'median' | 'winner' | { sessionId: string };
+
+export const GAIN_CAUSES = ['start', 'manoeuvres', 'distance', 'speed'] as const;
+
+export type GainCause = (typeof GAIN_CAUSES)[number];
+
+/** Seconds gained on the reference over one leg. Negative is a loss. */
+export interface LegGain {
+  gainS: number;
+  /** These sum to `gainS`. */
+  gainsByCauseS: Record<GainCause, number>;
+}
+
+/** A boat's analysed samples, thinned so that a whole fleet fits in memory. */
+export interface FleetTrack {
+  sessionId: string;
+  samples: Sample[];
+}
