@@ -3,6 +3,7 @@ export * from './attitude';
 export * from './compare';
 export * from './errors/CodedError';
 export * from './findings';
+export * from './fleet';
 export * from './geometry';
 export * from './legs';
 export * from './manoeuvres';

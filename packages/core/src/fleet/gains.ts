@@ -3,7 +3,8 @@ import { median, sum } from 'simple-statistics';
 import type { FleetRace, GainCause, GainReference, LegGain, LegPerformance } from './types';
 
 function calculateMedianPerformance(legs: LegPerformance[]): LegPerformance {
-  const calculateMedian = (key: keyof LegPerformance): number => median(legs.map((leg) => leg[key]));
+  const calculateMedian = (key: keyof LegPerformance): number =>
+    median(legs.map((leg) => leg[key]));
   return {
     durationS: calculateMedian('durationS'),
     startLossS: calculateMedian('startLossS'),
@@ -46,7 +47,8 @@ export function calculateLegGains(
 }
 
 export function sumGains(gains: LegGain[]): LegGain {
-  const sumCause = (cause: GainCause): number => sum(gains.map((gain) => gain.gainsByCauseS[cause]));
+  const sumCause = (cause: GainCause): number =>
+    sum(gains.map((gain) => gain.gainsByCauseS[cause]));
   return {
     gainS: sum(gains.map(({ gainS }) => gainS)),
     gainsByCauseS: {

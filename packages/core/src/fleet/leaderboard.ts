@@ -58,7 +58,8 @@ export function createLeaderboard(race: FleetRace, tracks: FleetTrack[], t: numb
     let remainingM = status === 'finished' ? 0 : Number.MAX_VALUE;
     if (status === 'racing' && samples) {
       const laterLegsM = sum(lengthsM.slice(legIndex + 1));
-      remainingM = calculateRemainingM(race.legs[legIndex], findPositionAt(samples, t)) + laterLegsM;
+      remainingM =
+        calculateRemainingM(race.legs[legIndex], findPositionAt(samples, t)) + laterLegsM;
     }
     const gapS = completedLegs.at(-1)?.gapS ?? null;
     return { sessionId: boat.sessionId, status, legIndex, gapS, remainingM };
