@@ -7,7 +7,7 @@ import type { PickedFile } from '@/ports/files';
 
 const CONTENT_NAME = 'luffline-archive-1.jsonl';
 const GZIP_NAME_OFFSET = 10;
-/** Within a tenth of the best size for a track, in half the time. */
+/** Tracks come out a tenth larger than at the default level, in a third of the time. */
 const COMPRESSION_LEVEL = 3;
 const READ_BYTE_COUNT = 128 * 1024;
 /** Deflate expands at most 1,032 times, so one push allocates at most 9 MB. */

@@ -72,15 +72,17 @@ export function createArchiveRestorer({
     });
   }
 
-  /** A new phone's boat comes from onboarding, which needs only a name. */
+  /** Fills the empty fields of a boat that has the archived boat's name, as from onboarding. */
   function completeBoat({ entityId, payload }: Entity): void {
     const boat = boats.findBoat(getLocalId(entityId));
-    if (!boat || boats.countSessions(boat.id).activeCount > 0) return;
-    const { activePolarId, className, hullType } = mapReferences(payload) as BoatPayload;
-    boats.updateBoat(boat.id, {
-      activePolarId: boat.activePolarId ?? activePolarId,
-      ...(boat.className === null && { className, hullType }),
-    });
+    if (!boat || boat.id === entityId) return;
+    const missingFields = Object.entries(mapReferences(payload)).filter(
+      ([name]) => boat[name as keyof BoatPayload] === null,
+    );
+    // The hull type is never empty, so it may be the form's default.
+    const isUnused = boat.className === null && boats.countSessions(boat.id).activeCount === 0;
+    const { hullType } = isUnused ? (payload as BoatPayload) : boat;
+    boats.updateBoat(boat.id, { ...Object.fromEntries(missingFields), hullType });
   }
 
   function restoreSharedEntities(archivedEntities: Entity[]): void {
