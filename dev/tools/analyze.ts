@@ -16,18 +16,13 @@ runTool(() => {
   const { input, file } = loadAnalysisInput(positionals[0], values);
 
   const { report } = analyzeSession(input);
-  // The analysis estimates the wind only when it has no record.
-  const { estimatedTwdDeg, candidateTwdsDeg } =
-    input.windRecords.length === 0
-      ? report
-      : analyzeSession({ ...input, windRecords: [], polar: null }).report;
   return {
     ...report.totals,
     trackCount: file.tracks.length,
     skippedPointCount: file.skippedPointCount,
     damage: file.damage,
-    estimatedTwdDeg,
-    candidateTwdsDeg,
+    estimatedTwdDeg: report.estimatedTwdDeg,
+    candidateTwdsDeg: report.candidateTwdsDeg,
     wind: report.wind,
     windSeries: report.windSeries,
     excludedPeriods: report.excludedPeriods,

@@ -14,11 +14,7 @@ function simulateSeason(seasonIndex: number, hasTrueWind: boolean): LearningSess
     const seed = FIRST_SEED + 100 * seasonIndex + twsKn;
     // The start time selects the phase of the shifts and gusts.
     const sail = simulateSail({ seed, twsKn, durationS: 7200, startT: seed * 20_000_000 });
-    return {
-      ...sail,
-      windRecords: hasTrueWind ? sail.trueWind : [sail.meanWind],
-      isWindExact: hasTrueWind,
-    };
+    return { ...sail, windRecords: hasTrueWind ? sail.trueWind : [sail.meanWind] };
   });
 }
 

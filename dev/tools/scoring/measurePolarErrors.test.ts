@@ -5,7 +5,7 @@ describe('a polar learned from five sails and their true wind', () => {
   const errorsPct = measurePolarErrorsPct(
     [8, 10, 12, 14, 16].map((twsKn) => {
       const { trackPoints, trueWind } = simulateSail({ twsKn, seed: twsKn, durationS: 3600 });
-      return { trackPoints, windRecords: trueWind, isWindExact: true };
+      return { trackPoints, windRecords: trueWind };
     }),
   );
 

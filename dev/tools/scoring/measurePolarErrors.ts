@@ -7,7 +7,7 @@ import {
 
 import { SIMULATOR_POLAR } from '../../simulator';
 
-export type LearningSession = Pick<SessionInput, 'trackPoints' | 'windRecords' | 'isWindExact'>;
+export type LearningSession = Pick<SessionInput, 'trackPoints' | 'windRecords'>;
 
 /** Learns one polar from `sessions`, and returns each filled bin's error from `SIMULATOR_POLAR`. */
 export function measurePolarErrorsPct(sessions: LearningSession[]): number[] {

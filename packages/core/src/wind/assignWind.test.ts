@@ -1,6 +1,8 @@
-import { buildCourse, buildTrack, START_T } from '@test/support/buildTrack';
+import { buildRaceRecord } from '@test/support/buildRace';
+import { buildCourse, buildTrack, ORIGIN, START_T } from '@test/support/buildTrack';
 import { buildReport } from '@test/support/buildTrackReport';
 
+import { calculateDestination } from '../geometry';
 import { findNearestByTime } from '../track/timeSeries';
 
 /** Four tacks in a wind from 110°, over 344 s. */
@@ -76,6 +78,20 @@ describe('order of sources', () => {
     expect(wind.source).toBe('estimated');
   });
 
+  test('names the source that was used while sailing, however long the boat was moored', () => {
+    const moored = { durationS: 3600, headingDeg: 200, speedKn: 0 };
+
+    const { wind } = buildReport(logWind(buildTrack([...REACH, moored]), 1200), { windRecords });
+
+    expect(wind.source).toBe('instrument');
+  });
+
+  test('uses more than 100 records as they are', () => {
+    const manyRecords = Array.from({ length: 101 }, (_, index) => buildRecord(120, index));
+
+    expect(buildReport(buildTrack(BEAT), { windRecords: manyRecords }).wind.twdDeg).toBe(120);
+  });
+
   test('returns to the entry after the instrument stops', () => {
     const report = buildReport(logWind(buildTrack(REACH), 600), { windRecords });
 
@@ -118,6 +134,22 @@ describe('following the track', () => {
     });
 
     expect(after.windSeries.slice(0, 10)).toEqual(before.windSeries.slice(0, 10));
+  });
+
+  test('a wind for a later race leaves the first race’s favoured end', () => {
+    // The line bears 205°, so the pin is favoured in a wind from 110°, and the boat in one from 140°.
+    const line = {
+      pin: ORIGIN,
+      boatEnd: calculateDestination(ORIGIN, 200, 205),
+      isDownwindStart: false,
+    };
+
+    const { races } = buildReport(TWO_BEATS, {
+      windRecords: [buildRecord(110), buildRecord(140, 600)],
+      races: [buildRaceRecord(200, { line })],
+    });
+
+    expect(races[0].start.line.bias.favoured).toBe('pin');
   });
 
   test('a mark overrides the tacks before it', () => {

@@ -13,6 +13,8 @@ import { isSeriesSource, type WindSource } from './windSources';
 
 /** A masthead unit swings with each wave, and reads wrongly through a turn. */
 export const LOGGED_WIND_INTERVAL_S = 30;
+/** More records than this are a series already, and following the track from each would be slow. */
+const MAX_ANCHOR_COUNT = 100;
 const NO_ESTIMATE: WindEstimate = { estimatedTwdDeg: null, candidateTwdsDeg: [] };
 
 /** A direction that applies from `t` onward, unless the track shows a better one near it. */
@@ -22,11 +24,14 @@ interface Anchor {
   source: WindSource;
 }
 
-/** The number of samples whose direction came from each source. */
+/** The number of sailing samples whose direction came from each source. */
 type SampleCounts = Map<WindSource, number>;
 
-function addSampleCount(counts: SampleCounts, source: WindSource, count: number): void {
-  if (count > 0) counts.set(source, (counts.get(source) ?? 0) + count);
+function addSampleCount(counts: SampleCounts, source: WindSource, samples: Sample[]): void {
+  if (samples.length === 0) return;
+  let count = counts.get(source) ?? 0;
+  for (const { isSailing } of samples) if (isSailing) count += 1;
+  counts.set(source, count);
 }
 
 /** Returns the smoothed series of the instrument values on `samples`, and clears those values. */
@@ -62,9 +67,9 @@ function fillFromAnchors(
   for (const { record: anchor, startT, samples } of splitByRecord(allSamples, anchors)) {
     // This reads no later anchor, so a later entry never changes an earlier wind.
     const series = evidence ? followTrack(evidence, anchor.twdDeg, startT) : [];
-    const followedCount = fillFromSeries(samples, 'twdDeg', series);
-    addSampleCount(counts, 'track', followedCount);
-    if (followedCount === samples.length) continue;
+    const followedSamples = fillFromSeries(samples, 'twdDeg', series);
+    addSampleCount(counts, 'track', followedSamples);
+    if (followedSamples.length === samples.length) continue;
     addSampleCount(counts, anchor.source, fillWithValue(samples, 'twdDeg', anchor.twdDeg));
   }
 }
@@ -84,7 +89,7 @@ function assignWindAngles(samples: Sample[]): void {
  */
 export function assignWind(segments: Sample[][], input: WindInput): WindOrigin {
   const { windRecords } = input;
-  const isExact = input.isWindExact === true && windRecords.length > 0;
+  const isExact = windRecords.length > (input.isWindExact ? 0 : MAX_ANCHOR_COUNT);
   const samples = joinRuns(segments);
   const extractedSeries = extractLoggedWind(samples);
   const loggedSeries = isExact ? [] : extractedSeries;

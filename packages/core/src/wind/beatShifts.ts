@@ -4,14 +4,14 @@ import { summarizeManoeuvres } from '../manoeuvres/summarizeManoeuvres';
 import type { Manoeuvre } from '../manoeuvres/types';
 import { MINUTE_MS, WeightedMean } from '../math';
 import type { Sample } from '../track/sample';
-import { sliceByTime } from '../track/timeSeries';
+import { getDurationMs, sliceByTime } from '../track/timeSeries';
 import type { TimeRange } from '../track/types';
 import { LOGGED_WIND_INTERVAL_S } from './assignWind';
 import { calculateMeanWinds, hasDirection } from './meanWind';
 import { measureShiftGain } from './shiftGain';
 import type { BeatWind, ShiftAnalysis, ShiftTimeline, WindOrigin, WindPoint } from './types';
 
-/** A shorter upwind leg is usually pre-start manoeuvring. */
+/** Outside a race, a shorter upwind leg is usually manoeuvring. */
 const MIN_BEAT_DURATION_MS = 3 * MINUTE_MS;
 const TIMELINE_INTERVAL_S = 20;
 const MIN_LOGGED_FRACTION = 0.8;
@@ -33,6 +33,12 @@ function createTimeline(points: Pick<WindPoint, 't' | 'twdDeg'>[]): ShiftTimelin
   return { meanTwdDeg, timeline };
 }
 
+function isBeat(leg: Leg): boolean {
+  return (
+    leg.type === 'upwind' && (leg.raceNumber !== null || getDurationMs(leg) >= MIN_BEAT_DURATION_MS)
+  );
+}
+
 function measureBeatWind(samples: Sample[], leg: Leg): BeatWind | null {
   const winds = calculateMeanWinds(sliceByTime(samples, leg), TIMELINE_INTERVAL_S);
   const timeline = createTimeline(winds.filter(hasDirection));
@@ -41,7 +47,7 @@ function measureBeatWind(samples: Sample[], leg: Leg): BeatWind | null {
 
 function isLogged(beat: TimeRange, loggedSeries: WindPoint[]): boolean {
   const loggedMs = sliceByTime(loggedSeries, beat).length * LOGGED_WIND_INTERVAL_S * 1000;
-  return loggedMs >= MIN_LOGGED_FRACTION * (beat.endT - beat.startT);
+  return loggedMs >= MIN_LOGGED_FRACTION * getDurationMs(beat);
 }
 
 function summarizeBeats(
@@ -69,7 +75,7 @@ function summarizeBeats(
 export function analyzeBeatShifts(input: ShiftInput, origin: WindOrigin): ShiftAnalysis | null {
   if (!origin.hasSeries) return null;
   const beats = input.legs
-    .filter(({ type, startT, endT }) => type === 'upwind' && endT - startT >= MIN_BEAT_DURATION_MS)
+    .filter(isBeat)
     .flatMap((leg) => measureBeatWind(input.samples, leg) ?? []);
   const legGains = beats
     .filter((beat) => isLogged(beat, origin.loggedSeries))

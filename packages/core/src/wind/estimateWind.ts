@@ -1,7 +1,7 @@
-import { mean, median, sum } from 'simple-statistics';
+import { mean, sum } from 'simple-statistics';
 
 import { calculateCircularMeanDeg, calculateSeparationDeg, normalizeDeg } from '../geometry';
-import { sliceAround, sliceByTime } from '../track/timeSeries';
+import { sliceByTime } from '../track/timeSeries';
 import type { Step } from './steps';
 import type { TrackEvidence } from './trackEvidence';
 import { resemblesTack, selectTurnsNear, type Turn } from './turns';
@@ -18,9 +18,6 @@ const MIN_SCORE_RATIO = 2;
 const MAX_SINGLE_TURN_COUNT = 10;
 const MIN_CANDIDATE_SEPARATION_DEG = 60;
 
-/** A multiple of the track's median speed. A faster course is in a car or a powerboat. */
-const MAX_SAILING_SPEED_RATIO = 3;
-const VEHICLE_TURN_MARGIN_S = 60;
 /** A course this long before the first tack or after the last may be under tow or engine. */
 const SAILING_PERIOD_MARGIN_MS = 600_000;
 /**
@@ -76,19 +73,6 @@ function hasEnoughTacks({ turns }: Cluster): boolean {
     turns.length >= MIN_TACK_COUNT ||
     sum(turns.map(({ speedLossFraction }) => speedLossFraction)) >= MIN_TOTAL_SPEED_LOSS_FRACTION
   );
-}
-
-/** A recording often continues on the road, where every junction looks like a slow tack. */
-function excludeVehicleTravel(steps: Step[], turns: Turn[]): { steps: Step[]; turns: Turn[] } {
-  if (steps.length === 0) return { steps, turns };
-  const maxSpeedKn = MAX_SAILING_SPEED_RATIO * median(steps.map(({ speedKn }) => speedKn));
-  const hasSailingSpeed = ({ speedKn }: Step): boolean => speedKn <= maxSpeedKn;
-  return {
-    steps: steps.filter(hasSailingSpeed),
-    turns: turns.filter(({ t }) =>
-      sliceAround(steps, t, -VEHICLE_TURN_MARGIN_S, VEHICLE_TURN_MARGIN_S).every(hasSailingSpeed),
-    ),
-  };
 }
 
 /** Whether the boat seldom held a course straight into a wind from `twdDeg`. */
@@ -151,12 +135,9 @@ function selectCandidatesDeg(bisectorsDeg: number[], steps: Step[]): number[] {
 
 /** Estimates the wind as the mean bisector of the tacks, if they can be told from other turns. */
 export function estimateWind(evidence: TrackEvidence): WindEstimate {
-  const { steps: straightSteps, turns } = excludeVehicleTravel(
-    [...evidence.straightSteps],
-    evidence.turns.filter(resemblesTack),
-  );
   if (evidence.turns.length === 0) return { estimatedTwdDeg: null, candidateTwdsDeg: [] };
-  const steps = sliceByTime(straightSteps, {
+  const turns = evidence.turns.filter(resemblesTack);
+  const steps = sliceByTime([...evidence.straightSteps], {
     startT: (turns.at(0)?.t ?? -Infinity) - SAILING_PERIOD_MARGIN_MS,
     endT: (turns.at(-1)?.t ?? Infinity) + SAILING_PERIOD_MARGIN_MS,
   });

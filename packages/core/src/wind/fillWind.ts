@@ -13,11 +13,11 @@ function isNear(t: number, pointT: number): boolean {
   return t >= pointT - MAX_POINT_DISTANCE_MS && t <= pointT + MAX_POINT_DISTANCE_MS;
 }
 
-/** Interpolates `series` into the samples whose `field` is null, and returns their count. */
-export function fillFromSeries(samples: Sample[], field: WindField, series: MeanWind[]): number {
+/** Interpolates `series` into the samples whose `field` is null, and returns them. */
+export function fillFromSeries(samples: Sample[], field: WindField, series: MeanWind[]): Sample[] {
   const points = series.filter((point) => point[field] !== null);
   const interpolate = INTERPOLATORS[field];
-  let filledCount = 0;
+  const filledSamples: Sample[] = [];
   let sampleIndex = 0;
   // The first and last intervals lie outside the series, and have one point at both ends.
   for (let index = 0; points.length > 0 && index <= points.length; index += 1) {
@@ -32,21 +32,21 @@ export function fillFromSeries(samples: Sample[], field: WindField, series: Mean
       if (sample[field] !== null || !(isNear(t, from.t) || isNear(t, to.t))) continue;
       const fraction = from === to ? 0 : (t - from.t) / (to.t - from.t);
       sample[field] = interpolate(fromValue, toValue, fraction);
-      filledCount += 1;
+      filledSamples.push(sample);
     }
   }
-  return filledCount;
+  return filledSamples;
 }
 
-/** Assigns `value` to the samples whose `field` is null, and returns their count. */
-export function fillWithValue(samples: Sample[], field: WindField, value: number | null): number {
-  let filledCount = 0;
+/** Assigns `value` to the samples whose `field` is null, and returns them. */
+export function fillWithValue(samples: Sample[], field: WindField, value: number | null): Sample[] {
+  const filledSamples: Sample[] = [];
   for (const sample of samples) {
     if (sample[field] !== null) continue;
     sample[field] = value;
-    filledCount += 1;
+    filledSamples.push(sample);
   }
-  return filledCount;
+  return filledSamples;
 }
 
 /** Pairs each of `records` with the time from which it applies and the samples until the next. */

@@ -1,5 +1,5 @@
-import type { Sample } from '../track/sample';
 import { getMiddleItem } from '../math';
+import type { Sample } from '../track/sample';
 import { calculateMeanWind, calculateMeanWinds, hasDirection } from './meanWind';
 import type { WindOrigin, WindPoint, WindReport } from './types';
 

@@ -49,7 +49,7 @@ export interface WindEstimate {
 
 /** How a track got its wind. A wind that is exact, or measured throughout, has no estimate. */
 export interface WindOrigin extends WindEstimate {
-  /** The source of most samples' direction. Null without a wind. */
+  /** The source of most sailing samples' direction. Null without a wind. */
   source: WindSource | null;
   /** False if `source` gave one constant direction between records. */
   hasSeries: boolean;

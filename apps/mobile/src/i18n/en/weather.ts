@@ -69,8 +69,7 @@ export const weather = {
       'A right shift lifts starboard tack, and a left shift lifts port. Shift gain is what you won or lost to windward against a steady wind from the beat’s mean. An instrument that reads differently on each tack skews it.',
     none: {
       title: 'No shifts to show',
-      message:
-        'Shifts need a beat of three minutes or more, and either three tacks or a wind instrument.',
+      message: 'Shifts need a beat, and either three tacks or a wind instrument.',
       exact: 'Switch off Use my wind exactly to see the shifts on each beat.',
     },
   },
