@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS } from '@luffline/core';
 
-import type { Repositories } from '@/database/repositories';
+import type { ReadOnlyRepositories } from '@/database/repositories';
 import type { Boat } from '@/database/schema';
 import type { Services } from '@/services/launchServices';
 import { saveStartLine } from '@/services/start/storedLines';
@@ -16,7 +16,7 @@ const SEASON_PLAN = createSeasonPlan();
 
 export const SAMPLE_SESSION_COUNT = SEASON_PLAN.length;
 
-function findSampleBoat({ boats }: Repositories, isRival: boolean): Boat | undefined {
+function findSampleBoat({ boats }: ReadOnlyRepositories, isRival: boolean): Boat | undefined {
   return boats
     .listBoats()
     .find((boat) => boat.className === CLASS_NAME && boat.isRival === isRival);
@@ -28,7 +28,7 @@ function calculateStartT({ createdAt }: Boat, { ageDays }: SessionPlan): number 
   return dayIndex * DAY_MS + START_HOUR_UTC * HOUR_MS;
 }
 
-export function listMissingPlans(repositories: Repositories): SessionPlan[] {
+export function listMissingPlans(repositories: ReadOnlyRepositories): SessionPlan[] {
   const { sessions } = repositories;
   const storedSessions = [...sessions.listSessions(), ...sessions.listDeletedSessions()];
   const ownBoat = findSampleBoat(repositories, false);

@@ -91,6 +91,15 @@ describe('Coach Chat', () => {
     expect(screen.getByLabelText('Your question')).toHaveDisplayValue('');
   });
 
+  test('asks for a new sign-in while a question waits for one', async () => {
+    const phone = await openSession('/coach');
+    act(() => phone.services.account.credentials.store.setState({ isAuthenticated: false }));
+
+    await sendQuestion(phone, 'How were my tacks?');
+
+    expect(screen.getByRole('button', { name: 'Sign in again' })).toBeOnTheScreen();
+  });
+
   test('keeps the typed question when it cannot be stored', async () => {
     const phone = await openSession('/coach');
     phone.setDiskFull(true);

@@ -2,7 +2,7 @@ import { buildChange, buildChunk } from './buildChanges';
 import { fillStorageQuota } from './fillStorageQuota';
 import { setUpSyncAccount } from './setUpSyncAccount';
 
-const { server, getAccountId, sendRequest, pushChanges, pullPage } = setUpSyncAccount();
+const { server, getAccountId, sendRequest, pushChanges, pullPage, pullPageAfter } = setUpSyncAccount();
 
 beforeEach(() => pushChanges([buildChange('boat'), buildChange('session', { chunkCount: 1 })]));
 
@@ -32,6 +32,12 @@ describe('at the storage quota', () => {
     const { status } = await pushChanges([buildChange('boat', { name: 'Tern', updatedAt: 2000 })]);
 
     expect(status).toBe(204);
+  });
+
+  test('stores no tombstone for an unknown session', async () => {
+    const { changes } = await pullPageAfter(() => sendRequest('DELETE /sessions/unknown'));
+
+    expect(changes).toEqual([]);
   });
 
   test('accepts data again after a session is deleted', async () => {

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import type { Repositories } from '@/database/repositories';
+import type { ReadOnlyRepositories } from '@/database/repositories';
 
 import { useServices } from './useServices';
 
@@ -10,7 +10,7 @@ import { useServices } from './useServices';
  * entry of `dependencies` changes. List every value that `query` closes over.
  */
 export function useQuery<Result>(
-  query: (repositories: Repositories) => Result,
+  query: (repositories: ReadOnlyRepositories) => Result,
   dependencies: (string | number | boolean | null | undefined)[],
 ): Result {
   const { repositories, databaseStore } = useServices();

@@ -1,10 +1,15 @@
 import { createContext, useContext } from 'react';
 
+import type { ReadOnlyRepositories } from '@/database/repositories';
 import type { Services } from '@/services/launchServices';
 
-export const ServicesContext = createContext<Services | null>(null);
+interface UiServices extends Omit<Services, 'repositories'> {
+  repositories: ReadOnlyRepositories;
+}
 
-export function useServices(): Services {
+export const ServicesContext = createContext<UiServices | null>(null);
+
+export function useServices(): UiServices {
   const services = useContext(ServicesContext);
   if (!services) throw new Error('useServices requires a ServicesContext provider');
   return services;

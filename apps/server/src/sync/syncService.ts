@@ -36,10 +36,13 @@ async function assertKnownCheckpoint(reader: SyncReader, checkpoint?: string): P
   }
 }
 
-async function assertWithinQuota(reader: SyncReader): Promise<void> {
+async function isOverQuota(reader: SyncReader): Promise<boolean> {
   const { rowCount, byteCount } = await reader.measureRows();
-  const usedGb = (byteCount + rowCount * ROW_OVERHEAD_BYTES) / 1e9;
-  if (usedGb > STORAGE_QUOTA_GB) {
+  return byteCount + rowCount * ROW_OVERHEAD_BYTES > STORAGE_QUOTA_GB * 1e9;
+}
+
+async function assertWithinQuota(reader: SyncReader): Promise<void> {
+  if (await isOverQuota(reader)) {
     const message = `The push would exceed the storage quota of ${STORAGE_QUOTA_GB} GB`;
     throw new HttpError(409, API_ERROR_CODES.quotaExceeded, message, { quotaGb: STORAGE_QUOTA_GB });
   }
@@ -84,6 +87,8 @@ export function createSyncService(repository: SyncRepository, getNowMs: () => nu
     deleteSession(accountId, sessionId, query) {
       return writeWithCheckpoint(accountId, query, async (writer) => {
         const [stored] = await writer.findRows([createRowKey('session', sessionId)]);
+        // The tombstone of an unknown session is one more row.
+        if (!stored && (await isOverQuota(writer))) return;
         const nowMs = getNowMs();
         const tombstone: SyncChange = {
           entityType: 'session',

@@ -16,13 +16,13 @@ interface DeleteBoatButtonProps {
 
 export function DeleteBoatButton({ boat, onDeleted }: DeleteBoatButtonProps): ReactElement {
   const { t } = useTranslation();
-  const { boats } = useServices().repositories;
-  const { activeCount, deletedCount } = useQuery(() => boats.countSessions(boat.id), [boat.id]);
+  const { deleteBoat } = useServices().boats;
+  const { activeCount, deletedCount } = useQuery(({ boats }) => boats.countSessions(boat.id), [boat.id]);
   const isBlocked = activeCount + deletedCount > 0;
   const [isConfirming, setIsConfirming] = useState(false);
   const deleteAction = useAction(() => {
     setIsConfirming(false);
-    boats.deleteBoat(boat.id);
+    deleteBoat(boat.id);
     onDeleted();
   });
 

@@ -20,13 +20,15 @@ import { DeleteBoatButton } from './DeleteBoatButton';
 
 function BoatEditor({ boat }: { boat: Boat }): ReactElement {
   const { t } = useTranslation();
-  const { repositories } = useServices();
+  const { boats } = useServices();
   const activePolar = useQuery(({ polars }) => polars.findActivePolar(boat.id), [boat.id]);
   const { control, handleSubmit, formState } = useBoatForm(boat);
   const [isComplete, setIsComplete] = useState(false);
   const saveAction = useAction(
     handleSubmit((details) => {
-      repositories.boats.updateBoat(boat.id, details);
+      // Another phone's edit to an untouched field may have arrived while the form was open.
+      const changes = Object.entries(details).filter(([name, value]) => value !== boat[name as keyof Boat]);
+      boats.updateBoat(boat.id, Object.fromEntries(changes));
       setIsComplete(true);
     }),
   );

@@ -64,7 +64,7 @@ function SequenceList({ onEdit, onSelected }: SequenceListProps): ReactElement {
 
 export function CustomSequenceSheet({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useTranslation();
-  const { repositories, start } = useServices();
+  const { start } = useServices();
   const { control, formState, handleSubmit, reset } = useSequenceForm();
   const [page, setPage] = useState<SheetPage>(() =>
     start.sequences.store.getState().customSequences.length > 0
@@ -80,7 +80,7 @@ export function CustomSequenceSheet({ onClose }: { onClose(): void }): ReactElem
     }),
   );
   const deleteAction = useAction((sequenceId: string) => {
-    repositories.timerSequences.deleteSequence(sequenceId);
+    start.sequences.deleteCustomSequence(sequenceId);
     onClose();
   });
 

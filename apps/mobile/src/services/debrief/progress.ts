@@ -8,7 +8,7 @@ import {
   type Venue,
 } from '@luffline/core';
 
-import type { Repositories } from '@/database/repositories';
+import type { ReadOnlyRepositories } from '@/database/repositories';
 
 interface BoatProgress {
   /** Oldest first. */
@@ -17,7 +17,7 @@ interface BoatProgress {
   venues: Venue[];
 }
 
-type ProgressRepositories = Pick<Repositories, 'progress'>;
+type ProgressRepositories = Pick<ReadOnlyRepositories, 'progress'>;
 
 /** Bounds the cost of a heatmap, and limits it to recent sessions. */
 export const MAX_HEATMAP_SESSION_COUNT = 50;

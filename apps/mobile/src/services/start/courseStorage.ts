@@ -1,12 +1,12 @@
 import type { CourseInput, SessionDetails } from '@luffline/core';
 
-import type { Repositories } from '@/database/repositories';
+import type { ReadOnlyRepositories } from '@/database/repositories';
 
 import type { ServiceContext } from '../context';
 import { convertToStartLine, findStartLine, saveStartLine } from './storedLines';
 
 export type CourseRepositories = Pick<
-  Repositories,
+  ReadOnlyRepositories,
   'dismissedRaces' | 'markCorrections' | 'periodCorrections' | 'races' | 'startLines'
 >;
 

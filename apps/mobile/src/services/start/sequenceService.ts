@@ -30,6 +30,7 @@ export interface SequenceService {
   setSoundSwitches(switches: SoundSwitches): void;
   /** Updates `sequence`, or creates one when it is null, and selects it. */
   saveCustomSequence(details: SequenceDetails, sequence: TimerSequence | null): void;
+  deleteCustomSequence(sequenceId: string): void;
 }
 
 type SequenceDependencies = Pick<ServiceContext, 'ports' | 'repositories' | 'databaseStore'> & {
@@ -71,6 +72,7 @@ export function launchSequenceService({
   return {
     store,
     selectSequence,
+    deleteCustomSequence: timerSequences.deleteSequence,
 
     setSoundSwitches(switches) {
       const { selectedSequence, customSequences } = store.getState();

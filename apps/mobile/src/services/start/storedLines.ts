@@ -1,9 +1,9 @@
 import type { StartLine } from '@luffline/core';
 
-import type { Repositories } from '@/database/repositories';
+import type { ReadOnlyRepositories, Repositories } from '@/database/repositories';
 import type { Race, StoredStartLine } from '@/database/schema';
 
-type LineRepositories = Pick<Repositories, 'startLines'>;
+type LineRepositories = Pick<ReadOnlyRepositories, 'startLines'>;
 
 export function convertToStartLine(row: StoredStartLine): StartLine {
   return {
@@ -33,7 +33,7 @@ export function findLastLine(
 }
 
 export function saveStartLine(
-  { startLines }: LineRepositories,
+  { startLines }: Pick<Repositories, 'startLines'>,
   record: Pick<StoredStartLine, 'id' | 'sessionId' | 't'>,
   { pin, boatEnd, isDownwindStart }: StartLine,
 ): void {
