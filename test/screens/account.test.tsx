@@ -3,11 +3,13 @@ import { router } from 'expo-router';
 
 import {
   buildStraightTrack,
+  launchPhoneWithSyncedSession,
   launchProPhone,
   launchSignedInPhone,
   readServerData,
   syncPhones,
 } from '@test/account/syncPhones';
+import { fillStorageQuota } from '@test/server/fillStorageQuota';
 import { setUpTestServer } from '@test/server/setUpTestServer';
 import { holdControl } from '@test/support/holdControl';
 import { launchTestPhone, type TestPhone } from '@test/support/launchTestPhone';
@@ -231,6 +233,17 @@ describe('Account & Pro', () => {
     await pressControl('Sync now');
 
     expect(await screen.findByText(/The server is unavailable/)).toBeOnTheScreen();
+  });
+
+  test('says what to do at the storage quota', async () => {
+    const { account, phone, sessionId } = await launchPhoneWithSyncedSession(server);
+    await fillStorageQuota(server, account.accountId, sessionId);
+    await seedSession(phone);
+    await renderApp(phone, '/account');
+
+    await pressControl('Sync now');
+
+    expect(await screen.findByText(/used all 2 GB.*Delete sails/)).toBeOnTheScreen();
   });
 
   test('changes the password', async () => {

@@ -42,6 +42,17 @@ describe('edits', () => {
     expect(payload).toMatchObject({ name: 'Osprey', activePolarId: 'polar-1' });
   });
 
+  test('keeps a field that a later push from version 1.0.0 omits', async () => {
+    await pushChanges([BOAT, buildChange('session', { isWindExact: true })]);
+
+    await pushChanges([
+      buildChange('session', { name: 'Renamed', isWindExact: undefined, updatedAt: 2000 }),
+    ]);
+
+    const [, { payload }] = (await pullPage()).changes;
+    expect(payload).toMatchObject({ name: 'Renamed', isWindExact: true });
+  });
+
   test('rejects a field time that is not a number', async () => {
     const { status } = await pushChanges([{ ...BOAT, fieldTimes: { name: 'yesterday' } }]);
 

@@ -2,7 +2,8 @@ import { buildChange, buildChunk } from './buildChanges';
 import { fillStorageQuota } from './fillStorageQuota';
 import { setUpSyncAccount } from './setUpSyncAccount';
 
-const { server, getAccountId, sendRequest, pushChanges, pullPage, pullPageAfter } = setUpSyncAccount();
+const { server, getAccountId, sendRequest, pushChanges, pullPage, pullPageAfter } =
+  setUpSyncAccount();
 
 beforeEach(() => pushChanges([buildChange('boat'), buildChange('session', { chunkCount: 1 })]));
 

@@ -32,7 +32,6 @@ function isSameLabel(first: string, second: string): boolean {
 function isSameBoat(first: EntityPayload<'boat'>, second: EntityPayload<'boat'>): boolean {
   return (
     first.isRival === second.isRival &&
-    first.hullType === second.hullType &&
     isSameLabel(first.name, second.name) &&
     (!first.className || !second.className || isSameLabel(first.className, second.className))
   );

@@ -64,9 +64,11 @@ type ReadMethodName = `${'find' | 'list' | 'count' | 'get'}${string}`;
 
 /** Keeps the read methods of a repository, or of each one in a group. */
 type ReadMethods<Group> = {
-  [Key in keyof Group as Group[Key] extends (...parameters: never[]) => unknown
-    ? Extract<Key, ReadMethodName>
-    : Key]: Key extends ReadMethodName ? Group[Key] : ReadMethods<Group[Key]>;
+  [
+    Key in keyof Group as Group[Key] extends (...parameters: never[]) => unknown
+      ? Extract<Key, ReadMethodName>
+      : Key
+  ]: Key extends ReadMethodName ? Group[Key] : ReadMethods<Group[Key]>;
 };
 
 /** What the UI gets. Only services write to the database. */

@@ -17,7 +17,10 @@ interface DeleteBoatButtonProps {
 export function DeleteBoatButton({ boat, onDeleted }: DeleteBoatButtonProps): ReactElement {
   const { t } = useTranslation();
   const { deleteBoat } = useServices().boats;
-  const { activeCount, deletedCount } = useQuery(({ boats }) => boats.countSessions(boat.id), [boat.id]);
+  const { activeCount, deletedCount } = useQuery(
+    ({ boats }) => boats.countSessions(boat.id),
+    [boat.id],
+  );
   const isBlocked = activeCount + deletedCount > 0;
   const [isConfirming, setIsConfirming] = useState(false);
   const deleteAction = useAction(() => {

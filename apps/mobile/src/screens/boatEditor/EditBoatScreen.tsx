@@ -27,7 +27,9 @@ function BoatEditor({ boat }: { boat: Boat }): ReactElement {
   const saveAction = useAction(
     handleSubmit((details) => {
       // Another phone's edit to an untouched field may have arrived while the form was open.
-      const changes = Object.entries(details).filter(([name, value]) => value !== boat[name as keyof Boat]);
+      const changes = Object.entries(details).filter(
+        ([name, value]) => value !== boat[name as keyof Boat],
+      );
       boats.updateBoat(boat.id, Object.fromEntries(changes));
       setIsComplete(true);
     }),

@@ -1,0 +1,66 @@
+import { readFileSync } from 'node:fs';
+
+import { DAY_MS } from '@luffline/core';
+
+import { buildChange } from '@test/server/buildChanges';
+import { setUpTestServer, START_MS } from '@test/server/setUpTestServer';
+import { launchTestPhone, type TestPhone } from '@test/support/launchTestPhone';
+import { signIn } from '@test/support/setPro';
+
+import { listSessionNames, readServerData, type TestAccount } from './syncPhones';
+
+const ACCOUNT = { accountId: '602d9afb-bb07-4217-97dd-4afdb8ebfa44', email: 'sam@luffline.test' };
+
+const server = setUpTestServer();
+
+describe('a phone that was upgraded from version 1.0.0', () => {
+  const databaseDump = readFileSync(require.resolve('@test/fixtures/databases/1.0.0.sql'), 'utf8');
+  let account: TestAccount;
+
+  beforeEach(async () => {
+    server.advanceTime(DAY_MS);
+    account = await server.createAccount({ ...ACCOUNT, tier: 'pro' });
+  });
+
+  async function launchUpgradedPhone(extraSql = ''): Promise<TestPhone> {
+    const phone = await launchTestPhone({
+      apiUrl: server.url,
+      databaseDump: databaseDump + extraSql,
+      startMs: START_MS + DAY_MS,
+    });
+    await signIn(phone, account);
+    return phone;
+  }
+
+  test('uploads a track that it had marked as synced and that the server lacks', async () => {
+    await launchUpgradedPhone();
+
+    expect((await readServerData(server, account)).chunkCount).toBe(1);
+  });
+
+  test("keeps another phone's earlier edit to a field that 1.0.0 lacked", async () => {
+    const body = { deviceId: 'other', changes: [buildChange('boat', { lengthM: 7 })] };
+    await server.sendRequest('POST /sync/push', { token: account.token, body });
+
+    const { services } = await launchUpgradedPhone();
+
+    const boat = services.repositories.boats.findBoat('boat-1');
+    expect(boat).toMatchObject({ className: 'J/70', lengthM: 7 });
+  });
+
+  test.each([
+    ['keeps a recorded', 1, ['Club race']],
+    ['removes a downloaded', START_MS, []],
+  ])(
+    '%s session when the account is deleted',
+    async (_description, inputRevision, expectedNames) => {
+      const phone = await launchUpgradedPhone(
+        `UPDATE sessions SET input_revision = ${inputRevision} WHERE id = 'finished-session';`,
+      );
+
+      await phone.services.account.auth.deleteAccount();
+
+      expect(listSessionNames(phone)).toEqual(expectedNames);
+    },
+  );
+});
