@@ -146,6 +146,14 @@ describe('deleting a session', () => {
   );
 });
 
+test('revives a boat whose tombstone arrived first, as after a restored backup', async () => {
+  await pushChanges([buildTombstone('boat')]);
+
+  await pushChanges([BOAT, SESSION]);
+
+  expect((await pullPage()).changes).toMatchObject([{ payload: BOAT.payload }, SESSION]);
+});
+
 describe('deleting a boat', () => {
   const BOAT_TOMBSTONE = buildTombstone('boat');
 

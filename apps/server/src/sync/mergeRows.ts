@@ -39,6 +39,10 @@ async function republishChildren(batch: RowBatch, parentKey: string): Promise<vo
 }
 
 async function rejectRow(batch: RowBatch, incoming: RowVersion, stored: RowVersion): Promise<void> {
+  // A restored server may have only the boat's tombstone, and a revival needs its fields.
+  if (stored.type === 'boat' && !stored.payload && incoming.payload) {
+    return acceptTombstone(batch, stored, incoming);
+  }
   // The sender's cursor may be past the winner, which it has since overwritten locally.
   batch.publishRow(stored);
   if (incoming.isDeleted && !stored.isDeleted) await republishChildren(batch, stored.key);

@@ -17,7 +17,7 @@ import { readPage } from './readPage';
 import { convertChangeToRow, convertChunkToRow, createRowKey, NO_DEVICE_ID } from './rowMapping';
 import type { SyncReader, SyncRepository, SyncWriter } from './syncRepository';
 
-/** About 15,000 hours of track at one point a second. */
+/** About 18,000 hours of track at one point a second. */
 const STORAGE_QUOTA_GB = 2;
 /** Charged for each row beside its payload, so that the quota also bounds the number of rows. */
 const ROW_OVERHEAD_BYTES = 2000;

@@ -16,7 +16,7 @@ import {
   type WindSource,
 } from '@luffline/core';
 
-import type { Repositories } from '@/database/repositories';
+import type { ReadOnlyRepositories } from '@/database/repositories';
 import type { Session } from '@/database/schema';
 
 import { loadSessionInput, type Analyzer, type InputRepositories } from '../sessions/analyzer';
@@ -43,7 +43,7 @@ export interface Comparison {
 
 interface ComparisonDependencies {
   analyzer: Analyzer;
-  repositories: InputRepositories & Pick<Repositories, 'boats'>;
+  repositories: InputRepositories & Pick<ReadOnlyRepositories, 'boats'>;
 }
 
 const WIND_PRIORITIES: Record<WindSource, number> = {

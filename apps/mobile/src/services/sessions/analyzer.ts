@@ -7,7 +7,7 @@ import {
   type Steps,
 } from '@luffline/core';
 
-import type { Repositories } from '@/database/repositories';
+import type { ReadOnlyRepositories } from '@/database/repositories';
 import type { Session } from '@/database/schema';
 import type { Clock } from '@/ports/clock';
 
@@ -22,7 +22,7 @@ export interface Analyzer {
 }
 
 export type InputRepositories = CourseRepositories &
-  Pick<Repositories, 'polars' | 'tracks' | 'windRecords'>;
+  Pick<ReadOnlyRepositories, 'polars' | 'tracks' | 'windRecords'>;
 
 /** The Compare screen reads two sessions. */
 const MAX_CACHE_ENTRY_COUNT = 2;
