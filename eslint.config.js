@@ -46,6 +46,7 @@ const LIBRARIES_BEHIND_PORTS = [
   '/expo-keep-awake',
   '/expo-location',
   '/expo-notifications',
+  '/expo-print',
   '/expo-secure-store',
   '/expo-sensors',
   '/expo-sharing',

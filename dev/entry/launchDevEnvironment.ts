@@ -10,6 +10,7 @@ import { createStandIns, type StandIns } from '../standIns';
 import { ScrollPager } from '../standIns/ScrollPager';
 import { createAcceleratedClock, type AcceleratedClock } from './acceleratedClock';
 import { createDevFiles } from './devFiles';
+import { createDevPdf } from './devPdf';
 import { openDevSqlite } from './openDevSqlite';
 
 export interface DevEnvironment {
@@ -38,11 +39,13 @@ export async function launchDevEnvironment(): Promise<DevEnvironment> {
     tokenStorage: AsyncStorage,
   });
   standIns.crashReporter.subscribe(({ operation, error }) => console.error(operation, error));
+  const files = createDevFiles(standIns.files, clock);
   const services = await launchServices({
     ...standIns,
     audio: createAudioAdapter(standIns.crashReporter),
-    files: createDevFiles(standIns.files, clock),
+    files,
     PagerView: ScrollPager,
+    pdf: createDevPdf(files),
   });
   const playback = launchPlayback({ clock, services, standIns });
 

@@ -41,7 +41,9 @@ test('gives the coach findings on the last day', () => {
     services.boats.findActiveBoat()!.id,
   );
 
-  expect(services.coach.getReview(session, null).findings.length).toBeGreaterThan(0);
+  expect(
+    services.repositories.analyses.findReport(session.id).review.findings.length,
+  ).toBeGreaterThan(0);
 });
 
 test('adds nothing when it is loaded again', async () => {

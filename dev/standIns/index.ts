@@ -13,6 +13,7 @@ import { createFakeMotion, type FakeMotion } from './motion';
 import { createFakeNetwork, type FakeNetwork } from './network';
 import { createFakeNotifications, type FakeNotifications } from './notifications';
 import { SinglePagePager } from './pager';
+import { createFakePdf, type FakePdf } from './pdf';
 import { createFakePermissions, type FakePermissions } from './permissions';
 import { createFakeSockets, type FakeSockets } from './sockets';
 import { createFakeWatch, type FakeWatch } from './watch';
@@ -37,6 +38,7 @@ export interface StandIns extends Ports {
   motion: FakeMotion;
   network: FakeNetwork;
   notifications: FakeNotifications;
+  pdf: FakePdf;
   permissions: FakePermissions;
   sockets: FakeSockets;
   watch: FakeWatch;
@@ -65,6 +67,7 @@ export function createStandIns(hostPorts: HostPorts): StandIns {
     notifications: createFakeNotifications(),
     PagerView: SinglePagePager,
     sockets: createFakeSockets(),
+    pdf: createFakePdf(),
     watch: createFakeWatch(device),
   };
 }

@@ -1,6 +1,6 @@
 import { parseArgs } from 'node:util';
 
-import { analyzeSession, summarizeManoeuvres } from '@luffline/core';
+import { analyzeSession, createDebrief, summarizeManoeuvres } from '@luffline/core';
 
 import { ANALYSIS_OPTIONS, ANALYSIS_OPTIONS_USAGE, loadAnalysisInput } from './loadAnalysisInput';
 import { runTool } from './runTool';
@@ -16,6 +16,8 @@ runTool(() => {
   const { input, file } = loadAnalysisInput(positionals[0], values);
 
   const { report } = analyzeSession(input);
+  const { debrief, events } = createDebrief(report);
+  const { losses, findings, ...otherResults } = debrief;
   return {
     ...report.totals,
     trackCount: file.tracks.length,
@@ -33,5 +35,9 @@ runTool(() => {
     pointsOfSail: report.pointsOfSail,
     laylines: report.laylines,
     shifts: report.shifts,
+    losses,
+    findings,
+    lossEvents: events,
+    debrief: otherResults,
   };
 });

@@ -1,21 +1,19 @@
 import { parseArgs } from 'node:util';
 
-import { getCheckName, type CheckName } from '@luffline/core';
-
 import type { SailFaults } from '../simulator';
 import { parseNumberOption } from './arguments';
 import { runTool } from './runTool';
-import { reviewSimulatedSail, type Trial } from './scoring/reviewSimulatedSail';
+import { getPracticeKind, reviewSimulatedSail, type Trial } from './scoring/reviewSimulatedSail';
 
 const DEFAULT_SAIL_COUNT = 200;
 
-const SCENARIOS: { faults: SailFaults; expectedCheck?: CheckName }[] = [
+const SCENARIOS: { faults: SailFaults; expectedKind?: string }[] = [
   { faults: {} },
-  { faults: { slowTacksFrom: 'port' }, expectedCheck: 'tacks' },
-  { faults: { slowTacksFrom: 'starboard' }, expectedCheck: 'tacks' },
-  { faults: { slowTacksFrom: 'both' }, expectedCheck: 'tacks' },
-  { faults: { sailingLowDeg: 10 }, expectedCheck: 'pointing' },
-  { faults: { overstandDeg: 20 }, expectedCheck: 'laylines' },
+  { faults: { slowTacksFrom: 'port' }, expectedKind: 'slowDirection' },
+  { faults: { slowTacksFrom: 'starboard' }, expectedKind: 'slowDirection' },
+  { faults: { slowTacksFrom: 'both' }, expectedKind: 'slowManoeuvres' },
+  { faults: { sailingLowDeg: 10 }, expectedKind: 'sailingLow' },
+  { faults: { overstandDeg: 20 }, expectedKind: 'overstand' },
 ];
 
 function createTrial(seed: number, faults: SailFaults): Trial {
@@ -35,7 +33,7 @@ function createTrial(seed: number, faults: SailFaults): Trial {
   };
 }
 
-// Prints how often an injected fault is the top finding, and how often any other finding appears.
+// Prints how often an injected fault is the thing to practise, and how often another habit is found.
 runTool(() => {
   const { values } = parseArgs({
     options: { count: { type: 'string' }, 'first-seed': { type: 'string' } },
@@ -43,17 +41,18 @@ runTool(() => {
   const sailCount = parseNumberOption('count', values.count, 1, 100_000) ?? DEFAULT_SAIL_COUNT;
   const firstSeed = parseNumberOption('first-seed', values['first-seed'], 1, 1e9) ?? 1;
 
-  return SCENARIOS.map(({ faults, expectedCheck }) => {
-    const checksBySail = Array.from({ length: sailCount }, (_, index) =>
-      reviewSimulatedSail(createTrial(firstSeed + index, faults)).map(getCheckName),
+  return SCENARIOS.map(({ faults, expectedKind }) => {
+    const debriefs = Array.from({ length: sailCount }, (_, index) =>
+      reviewSimulatedSail(createTrial(firstSeed + index, faults)),
     );
     return {
       faults,
       sailCount,
       topFindingCount:
-        expectedCheck && checksBySail.filter(([name]) => name === expectedCheck).length,
-      unexpectedFindingCount: checksBySail.filter((names) =>
-        names.some((name) => name !== expectedCheck),
+        expectedKind &&
+        debriefs.filter((debrief) => getPracticeKind(debrief) === expectedKind).length,
+      unexpectedFindingCount: debriefs.filter(({ findings }) =>
+        findings.some(({ kind }) => kind !== expectedKind),
       ).length,
     };
   });

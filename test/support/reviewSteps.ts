@@ -1,7 +1,12 @@
-import { analyzeSession, reviewSession, type CourseInput, type ReviewInput } from '@luffline/core';
-import { SIMULATOR_POLAR } from '@luffline/dev/simulator';
+import {
+  analyzeSession,
+  createDebrief,
+  type DebriefOptions,
+  type SessionInput,
+  type TrackPoint,
+} from '@luffline/core';
 
-import { addLoggedWind, buildTrack, buildTurn, START_T, type TrackStep } from './buildTrack';
+import { buildTrack, buildTurn, START_T, type TrackStep } from './buildTrack';
 
 /** Joins `boards` with turns. A board is one step or several. */
 export function joinBoards(
@@ -27,30 +32,25 @@ export function alternateBoards<Board>(first: Board, second: Board) {
   return Array.from({ length: 10 }, (_, index) => (index % 2 === 0 ? first : second));
 }
 
-/** Reviews `steps` in 12 kn of wind against the simulator's polar. */
-export function reviewSteps(
-  steps: TrackStep[],
-  {
-    twdDeg = 0,
-    fixIntervalS = 1,
-    loggedTwaDeg,
-    races,
-    ...input
-  }: Partial<ReviewInput> &
-    CourseInput & { twdDeg?: number; fixIntervalS?: number; loggedTwaDeg?: number } = {},
-) {
-  const trackPoints = buildTrack(steps).filter((_, index) => index % fixIntervalS === 0);
-  const analysis = analyzeSession({
-    trackPoints: loggedTwaDeg ? addLoggedWind(trackPoints, loggedTwaDeg) : trackPoints,
-    windRecords: [{ t: START_T, twdDeg, twsKn: 12, source: 'manual' }],
-    polar: SIMULATOR_POLAR,
-    races,
-  });
-  return reviewSession({ analysis, polar: SIMULATOR_POLAR, ...input });
+interface ReviewOptions extends DebriefOptions, Partial<SessionInput> {
+  twdDeg?: number;
+  /** Adds instrument values to the points, or removes some of them. */
+  editTrack?(trackPoints: TrackPoint[]): TrackPoint[];
 }
 
-export function listFindings(...parameters: Parameters<typeof reviewSteps>) {
-  return reviewSteps(...parameters).findings.map(({ finding }) => finding);
+/** Returns the debrief of `steps` in 12 kn of wind, for a boat without a polar by default. */
+export function reviewSteps(
+  steps: TrackStep[],
+  { twdDeg = 0, editTrack = (trackPoints) => trackPoints, ...options }: ReviewOptions = {},
+) {
+  const { report } = analyzeSession({
+    trackPoints: editTrack(buildTrack(steps)),
+    windRecords: [{ t: START_T, twdDeg, twsKn: 12, source: 'manual' }],
+    polar: null,
+    ...options,
+  });
+  const { debrief, events } = createDebrief(report, options);
+  return { ...debrief, events, report };
 }
 
 /** Returns marine records that cover the first 30 minutes of a track. */

@@ -1,4 +1,4 @@
-import { reviewSimulatedSail } from './reviewSimulatedSail';
+import { getPracticeKind, reviewSimulatedSail } from './reviewSimulatedSail';
 
 describe.each([
   { seed: 11, twsKn: 8, twdDeg: 355, twdErrorDeg: 8 },
@@ -8,15 +8,20 @@ describe.each([
   const trial = { ...conditions, durationS: 4800 };
 
   test('a clean sail has no finding', () => {
-    expect(reviewSimulatedSail(trial)).toEqual([]);
+    expect(reviewSimulatedSail(trial).findings).toEqual([]);
   });
 
   test.each([
     [{ slowTacksFrom: 'port' }, { kind: 'slowDirection', type: 'tack', toSide: 'starboard' }],
     [{ slowTacksFrom: 'both' }, { kind: 'slowManoeuvres', type: 'tack' }],
     [{ sailingLowDeg: 10 }, { kind: 'sailingLow' }],
-    [{ overstandDeg: 20 }, { kind: 'overstanding' }],
   ] as const)('the injected fault %j is the only finding', (faults, expectedFinding) => {
-    expect(reviewSimulatedSail({ ...trial, faults })).toMatchObject([expectedFinding]);
+    expect(reviewSimulatedSail({ ...trial, faults }).findings).toMatchObject([expectedFinding]);
+  });
+
+  test('an injected overstand is the thing to practise', () => {
+    expect(getPracticeKind(reviewSimulatedSail({ ...trial, faults: { overstandDeg: 20 } }))).toBe(
+      'overstand',
+    );
   });
 });

@@ -1,4 +1,4 @@
-import { analyzeSession, normalizeDeg, reviewSession, type Finding } from '@luffline/core';
+import { analyzeSession, createDebrief, normalizeDeg, type Debrief } from '@luffline/core';
 
 import { simulateSail, SIMULATOR_POLAR, type SailOptions } from '../../simulator';
 
@@ -7,13 +7,17 @@ export interface Trial extends Partial<SailOptions> {
   twdErrorDeg?: number;
 }
 
-/** Returns the findings of a simulated race whose line was pinged. */
-export function reviewSimulatedSail({ twdErrorDeg = 0, ...options }: Trial): Finding[] {
+/** Returns the debrief of a simulated race whose line was pinged. */
+export function reviewSimulatedSail({ twdErrorDeg = 0, ...options }: Trial): Debrief {
   const { trackPoints, meanWind, gunT, startLine } = simulateSail(options);
   const windRecords = [{ ...meanWind, twdDeg: normalizeDeg(meanWind.twdDeg + twdErrorDeg) }];
   const line = { ...startLine, isDownwindStart: false };
   const races = [{ id: 'race', gunT, finishT: null, sequenceStartT: null, line }];
-  const analysis = analyzeSession({ trackPoints, windRecords, races, polar: SIMULATOR_POLAR });
-  const { findings } = reviewSession({ analysis, polar: SIMULATOR_POLAR });
-  return findings.map(({ finding }) => finding);
+  const { report } = analyzeSession({ trackPoints, windRecords, races, polar: SIMULATOR_POLAR });
+  return createDebrief(report).debrief;
+}
+
+/** Returns the kind of the loss or finding that the debrief says to practise. */
+export function getPracticeKind({ practice }: Debrief): string | undefined {
+  return practice?.source === 'finding' ? practice.finding.kind : practice?.kind;
 }

@@ -1,5 +1,6 @@
 export * from './api';
 export * from './coach';
+export * from './debrief';
 export * from './fields';
 export * from './units';
 export * from './watch';

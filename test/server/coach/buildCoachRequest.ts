@@ -82,11 +82,9 @@ export function buildCoachRequest(overrides: Partial<CoachRequest> = {}): CoachR
     },
     findings: [
       {
-        kind: 'overstanding',
-        count: 1,
-        markCount: 1,
-        excessAngleDeg: 26,
-        overstoodM: 170,
+        kind: 'headedTack',
+        tackCount: 12,
+        liftDeg: 6,
         lostM: 88,
       },
       {

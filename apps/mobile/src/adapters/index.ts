@@ -17,6 +17,7 @@ import { createMapAdapter } from './map';
 import { createNetworkAdapter } from './network';
 import { createNotificationsAdapter } from './notifications';
 import { PagerAdapter } from './pager';
+import { createPdfAdapter } from './pdf';
 import { createPermissionsAdapter } from './permissions';
 import { createSensorAdapters } from './sensors';
 import { alignFixTimes } from './sensors/alignFixTimes';
@@ -28,6 +29,7 @@ import { createWatchAdapter } from './watch';
 export function createDevicePorts(): Ports {
   // Created first, so that it also covers a failure in another adapter.
   const crashReporter = createCrashReporterAdapter();
+  const files = createFilesAdapter();
   const clock = createClockAdapter();
   const { background, location, motion } = createSensorAdapters();
   const googleMapsKey = Platform.select({
@@ -43,7 +45,7 @@ export function createDevicePorts(): Ports {
     billing: createBillingAdapter(),
     clock,
     crashReporter,
-    files: createFilesAdapter(),
+    files,
     haptics: createHapticsAdapter(crashReporter),
     ids: createIdAdapter(),
     keepAwake: createKeepAwakeAdapter(crashReporter),
@@ -54,6 +56,7 @@ export function createDevicePorts(): Ports {
     notifications: createNotificationsAdapter(clock),
     openSqlite: openDeviceSqlite,
     PagerView: PagerAdapter,
+    pdf: createPdfAdapter(files),
     permissions: createPermissionsAdapter(),
     preferenceStorage: AsyncStorage,
     sockets: createSocketAdapter(Platform.OS === 'android' ? loadBackgroundSensorsModule() : null),

@@ -1,4 +1,4 @@
-import { getCheckName, type LinkedFinding } from '@luffline/core';
+import { getCheckName, type Finding } from '@luffline/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,16 +12,14 @@ const MAX_FINDING_SUGGESTION_COUNT = 2;
 const GENERAL_TOPICS = ['legs', 'speed', 'overview'] as const;
 
 interface SuggestedQuestionsProps {
-  findings: LinkedFinding[];
+  findings: Finding[];
   onAsk(question: string): void;
 }
 
 export function SuggestedQuestions({ findings, onAsk }: SuggestedQuestionsProps): ReactElement {
   const { t } = useTranslation();
   const askAction = useAction(onAsk);
-  const findingTopics = findings
-    .slice(0, MAX_FINDING_SUGGESTION_COUNT)
-    .map(({ finding }) => getCheckName(finding));
+  const findingTopics = findings.slice(0, MAX_FINDING_SUGGESTION_COUNT).map(getCheckName);
   const questions = [...findingTopics, ...GENERAL_TOPICS]
     .slice(0, SUGGESTION_COUNT)
     .map((topic) => t(`coach.suggestions.questions.${topic}`));

@@ -14,6 +14,7 @@ import type { MotionPort } from './motion';
 import type { NetworkPort } from './network';
 import type { NotificationsPort } from './notifications';
 import type { PagerComponent } from './pager';
+import type { PdfPort } from './pdf';
 import type { PermissionsPort } from './permissions';
 import type { SocketPort } from './socket';
 import type { SqliteClient } from './sqlite';
@@ -42,6 +43,7 @@ export interface Ports {
   notifications: NotificationsPort;
   openSqlite: () => Promise<SqliteClient>;
   PagerView: PagerComponent;
+  pdf: PdfPort;
   permissions: PermissionsPort;
   preferenceStorage: KeyValueStorage;
   sockets: SocketPort;

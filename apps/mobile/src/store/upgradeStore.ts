@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 export const PRO_FEATURES = [
   'startLine',
+  'debrief',
   'coach',
   'sync',
   'marine',

@@ -1,3 +1,4 @@
+import { reviewSession } from '../debrief/reviewSession';
 import { measureBeats } from '../legs/beats';
 import { createAngleLegs, createRaceLegs } from '../legs/createLegs';
 import { calculateLaylines } from '../legs/laylines';
@@ -29,7 +30,7 @@ import type { SampleInput, SessionAnalysis, SessionInput } from './types';
 import { createVertices } from './vertices';
 
 /** Increase this whenever a `SessionReport` would change, so that stored ones are recomputed. */
-export const ANALYSIS_VERSION = 3;
+export const ANALYSIS_VERSION = 4;
 
 function selectSailingRuns(segments: Sample[][]): Sample[][] {
   return segments
@@ -92,7 +93,8 @@ export function* analyzeSamplesInSteps(
   const manoeuvres = assignContexts(turns, resolvedRaces);
   const course = { samples, legs, manoeuvres };
   const marks = resolvedRaces.flatMap((race) => race.marks);
-  const laylines = calculateLaylines(course, measureBeats(course), marks);
+  const beats = measureBeats(course);
+  const laylines = calculateLaylines(course, beats, marks);
   const shifts = analyzeBeatShifts(course, windOrigin);
   yield 0.85;
 
@@ -116,7 +118,10 @@ export function* analyzeSamplesInSteps(
     shifts,
     laylines,
   };
-  return { samples, report };
+  yield 0.95;
+
+  const review = reviewSession({ ...report, samples, beats, polar: input.polar });
+  return { samples, report: { ...report, review } };
 }
 
 export function* analyzeSessionInSteps(input: SessionInput): Steps<SessionAnalysis> {

@@ -21,6 +21,7 @@ export function selectRaceReport(report: SessionReport, raceId?: string | null):
     manoeuvres: sliceByTime(report.manoeuvres, timeRange),
     shifts: selectShifts(report.shifts, timeRange, report.manoeuvres),
     laylines: report.laylines.filter(isOnRaceLeg),
+    review: report.review,
   };
 }
 

@@ -3,7 +3,7 @@ import { max } from 'simple-statistics';
 import { calculatePointOfSailStatistics, calculateStatistics } from '../legs/statistics';
 import { smoothSpeedsKn } from '../track/means';
 import type { Sample } from '../track/sample';
-import { splitSegments } from '../track/timeSeries';
+import { joinRuns, splitSegments } from '../track/timeSeries';
 import { SMOOTHING_WINDOW_S } from '../track/velocity';
 import { summarizeWind } from '../wind/summarizeWind';
 import type { WindOrigin } from '../wind/types';
@@ -13,15 +13,17 @@ import type { PeriodSummary, SessionTotals } from './types';
 function calculateTotals(samples: Sample[]): SessionTotals {
   const sailingSamples = samples.filter(({ isSailing }) => isSailing);
   const { durationS, distanceNm, avgSog, avgPctPolar } = calculateStatistics(sailingSamples);
-  const maxSpeedsKn = splitSegments(sailingSamples).map((segment) =>
-    max(smoothSpeedsKn(segment, SMOOTHING_WINDOW_S)),
+  const speedsKn = joinRuns(
+    splitSegments(sailingSamples).map((segment) => smoothSpeedsKn(segment, SMOOTHING_WINDOW_S)),
   );
+  const maxSogKn = avgSog === null ? null : max(speedsKn);
   return {
     pointCount: samples.length,
     durationS,
     distanceNm,
     avgSogKn: avgSog,
-    maxSogKn: avgSog === null ? null : max(maxSpeedsKn),
+    maxSogKn,
+    maxSogT: maxSogKn === null ? null : sailingSamples[speedsKn.indexOf(maxSogKn)].t,
     avgPctPolar,
   };
 }

@@ -1,3 +1,4 @@
+import type { SessionReview } from '../debrief/types';
 import type { Leg, MarkLaylines, PointOfSailStatistics } from '../legs/types';
 import type { Manoeuvre } from '../manoeuvres/types';
 import type { PolarGrid } from '../polar/types';
@@ -31,6 +32,7 @@ export interface SessionTotals {
   distanceNm: number;
   avgSogKn: number | null;
   maxSogKn: number | null;
+  maxSogT: number | null;
   avgPctPolar: number | null;
 }
 
@@ -71,6 +73,8 @@ export interface SessionReport extends PeriodSummary {
   /** Null without a tack from close-hauled to close-hauled. */
   shifts: ShiftAnalysis | null;
   laylines: MarkLaylines[];
+  /** The input of `createDebrief`. */
+  review: SessionReview;
 }
 
 export interface SessionAnalysis {

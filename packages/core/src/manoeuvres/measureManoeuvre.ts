@@ -1,5 +1,6 @@
 import type { Sample } from '../track/sample';
 import {
+  calculateCircularMeanDeg,
   calculateDistanceAlongM,
   interpolateDeg,
   METRES_PER_SECOND_PER_KN,
@@ -64,22 +65,35 @@ function measureSpeeds(segment: Sample[], t: number, entrySpeedKn: number): Spee
   };
 }
 
-/** Returns the distance along the wind that `entry` would have made, less the distance made. */
+function isWindwardOrLeewardTurn(entry: Course, exit: Course, twdDeg: number): boolean {
+  const entryPointOfSail = classifyPointOfSail(calculateTwaDeg(entry.headingDeg, twdDeg));
+  const exitPointOfSail = classifyPointOfSail(calculateTwaDeg(exit.headingDeg, twdDeg));
+  return entryPointOfSail !== 'reach' && entryPointOfSail === exitPointOfSail;
+}
+
+/** Positions include leeway and current, so they are compared with courses over the ground. */
+function convertToGround(course: Course, samples: Sample[]): Course {
+  const cogDeg = calculateCircularMeanDeg(samples.flatMap((sample) => sample.cogDeg ?? []));
+  return { ...course, headingDeg: cogDeg ?? course.headingDeg };
+}
+
+/**
+ * Returns the distance along the wind that `entry` would have made, less the distance made. A boat
+ * that does not recover has sailed into less wind, so its expected speed falls to its last speed.
+ */
 function measureDistanceLostM(
   samples: Sample[],
   entry: Course,
   exit: Course,
-  twdDeg: number,
-): number | null {
-  const entryPointOfSail = classifyPointOfSail(calculateTwaDeg(entry.headingDeg, twdDeg));
-  const exitPointOfSail = classifyPointOfSail(calculateTwaDeg(exit.headingDeg, twdDeg));
-  if (entryPointOfSail === 'reach' || entryPointOfSail !== exitPointOfSail) return null;
-  // The wind of the moment bisects the turn. In the session's wind, a tack on a header is a gain.
-  const bisectorDeg = interpolateDeg(entry.headingDeg, exit.headingDeg, 0.5);
-  const entryVmgKn = calculateVmgKn(entry.speedKn, entry.headingDeg - bisectorDeg);
+  recoveryS: number,
+): number {
   const first = samples[0];
   const last = samples[samples.length - 1];
-  const expectedM = (entryVmgKn * METRES_PER_SECOND_PER_KN * (last.t - first.t)) / 1000;
+  const endSpeedKn = recoveryS < MAX_RECOVERY_S ? entry.speedKn : (last.sogKn ?? entry.speedKn);
+  // The wind of the moment bisects the turn. In the session's wind, a tack on a header is a gain.
+  const bisectorDeg = interpolateDeg(entry.headingDeg, exit.headingDeg, 0.5);
+  const vmgKn = calculateVmgKn((entry.speedKn + endSpeedKn) / 2, entry.headingDeg - bisectorDeg);
+  const expectedM = (vmgKn * METRES_PER_SECOND_PER_KN * (last.t - first.t)) / 1000;
   return expectedM - calculateDistanceAlongM(first, last, bisectorDeg);
 }
 
@@ -110,15 +124,21 @@ function selectExitSamples(segment: Sample[], { sample: { t }, fromSide }: Cross
 export function measureManoeuvre(segment: Sample[], crossing: Crossing): Measurements | null {
   const { t, twdDeg } = crossing.sample;
   if (twdDeg === null) return null;
-  const entry = measureCourse(selectEntrySamples(segment, t));
-  const exit = measureCourse(selectExitSamples(segment, crossing));
+  const entrySamples = selectEntrySamples(segment, t);
+  const exitSamples = selectExitSamples(segment, crossing);
+  const entry = measureCourse(entrySamples);
+  const exit = measureCourse(exitSamples);
   if (!entry || !exit || entry.speedKn < MIN_SAILING_SPEED_KN) return null;
 
   const speeds = measureSpeeds(segment, t, entry.speedKn);
   const samples = sliceManoeuvre(segment, { t, recoveryS: speeds.recoveryS });
+  const groundEntry = convertToGround(entry, entrySamples);
+  const groundExit = convertToGround(exit, exitSamples);
   return {
     ...speeds,
     turnAngleDeg: calculateSeparationDeg(entry.headingDeg, exit.headingDeg),
-    distanceLostM: measureDistanceLostM(samples, entry, exit, twdDeg),
+    distanceLostM: isWindwardOrLeewardTurn(entry, exit, twdDeg)
+      ? measureDistanceLostM(samples, groundEntry, groundExit, speeds.recoveryS)
+      : null,
   };
 }

@@ -1,7 +1,12 @@
 import { analyzeTrack } from '@test/support/buildRace';
-import { buildTrack, NORTHERLY_WIND, START_T, type TrackStep } from '@test/support/buildTrack';
+import {
+  buildBeat,
+  buildTrack,
+  NORTHERLY_WIND,
+  START_T,
+  type TrackStep,
+} from '@test/support/buildTrack';
 
-import { selectRacingSamples } from '../races';
 import type { TimeRange } from '../track/types';
 import { aggregateSession } from './aggregateSession';
 
@@ -16,9 +21,9 @@ function aggregateSteps(
   windRecords = NORTHERLY_WIND,
   raceRanges: TimeRange[] = [],
 ) {
-  const { samples } = analyzeTrack(buildTrack(steps), windRecords);
+  const { samples, report } = analyzeTrack(buildTrack(steps), windRecords);
   const races = raceRanges.map((timeRange) => ({ timeRange }));
-  return aggregateSession(selectRacingSamples(samples, races));
+  return aggregateSession({ samples, report: { ...report, races } });
 }
 
 test.each([
@@ -61,6 +66,13 @@ test('excludes the time for which the boat was stopped', () => {
   expect(aggregateSteps([REACH, { ...REACH, speedKn: 0.3 }]).bands[0].avgSogKn).toBe(6);
 });
 
+test.each([10, 20])('gives %d equal tacks the same loss rate', (tackCount) => {
+  expect(aggregateSteps(buildBeat(tackCount)).bands[0].lossRatesS).toEqual({
+    speed: 0,
+    tacks: expect.closeTo(1.5, 1),
+  });
+});
+
 test('has no band without a wind speed', () => {
   expect(aggregateSteps([REACH], [buildWind(null)])).toMatchObject({
     hasWindSpeed: false,
@@ -73,5 +85,5 @@ test('keeps at most 800 cells of a long passage', () => {
 });
 
 test('accepts a session without samples', () => {
-  expect(aggregateSession([])).toMatchObject({ bands: [], cells: [] });
+  expect(aggregateSession(analyzeTrack([]))).toMatchObject({ bands: [], cells: [] });
 });

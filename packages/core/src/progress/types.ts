@@ -1,3 +1,4 @@
+import type { LossCause } from '../debrief/causes';
 import type { Position } from '../geometry';
 
 /** Speed stands in for % polar where there is no target. */
@@ -9,12 +10,17 @@ export interface WindBand {
   maxKn: number | null;
 }
 
+/** Seconds lost in an hour for `speed`, and otherwise at each start, turn, mark or beat. */
+export type LossRates = Partial<Record<LossCause, number>>;
+
 /** One session's steady sailing in one wind band. */
 export interface BandAggregate {
   /** An index into `WIND_BANDS`. */
   bandIndex: number;
   avgSogKn: number;
   avgPctPolar: number | null;
+  /** Absent in a row that release 1.0.0 stored, until its session is analysed again. */
+  lossRatesS?: LossRates;
 }
 
 /** One session's steady sailing in one grid square. A tuple, because hundreds are stored as JSON. */
@@ -45,20 +51,29 @@ export interface ProgressSession extends Omit<SessionAggregates, 'cells'> {
 
 export interface BandResult {
   session: ProgressSession;
-  /** In the unit of the band's metric. */
+  /** In the unit of the band's metric, or a loss rate. */
   value: number;
 }
 
-export interface BandProgress {
-  band: WindBand;
-  metric: ProgressMetric;
+export interface ResultSeries {
   /** Oldest first. */
   results: BandResult[];
+  /** The least-squares line at the first and last result. Null with fewer than three results. */
+  trend: { startValue: number; endValue: number } | null;
+}
+
+export interface CauseProgress extends ResultSeries {
+  cause: LossCause;
+}
+
+export interface BandProgress extends ResultSeries {
+  band: WindBand;
+  metric: ProgressMetric;
   best: BandResult | null;
   /** The best result other than the latest. */
   previousBest: BandResult | null;
-  /** The least-squares line at the first and last result. Null with fewer than three results. */
-  trend: { startValue: number; endValue: number } | null;
+  /** The causes that have at least one result. */
+  causes: CauseProgress[];
 }
 
 /** The position is that of the venue's first session. */

@@ -1,9 +1,19 @@
 import { linearRegression, linearRegressionLine } from 'simple-statistics';
 
+import type { SessionReport } from '../analysis/types';
+import { LOSS_CAUSES } from '../debrief/causes';
 import type { Sample } from '../track/sample';
 import { calculateStatistics } from '../legs/statistics';
 import { findMaxBy } from '../math';
-import type { BandAggregate, BandProgress, BandResult, ProgressSession, WindBand } from './types';
+import { calculateLossRatesS } from './lossRates';
+import type {
+  BandAggregate,
+  BandProgress,
+  BandResult,
+  ProgressSession,
+  ResultSeries,
+  WindBand,
+} from './types';
 
 const WIND_BANDS: readonly WindBand[] = [
   { minKn: 0, maxKn: 6 },
@@ -17,19 +27,25 @@ const WIND_BANDS: readonly WindBand[] = [
 const MIN_BAND_DURATION_S = 300;
 const MIN_TREND_RESULT_COUNT = 3;
 
-export function aggregateBands(samples: Sample[]): BandAggregate[] {
-  const statistics = WIND_BANDS.map(({ minKn, maxKn }) =>
-    calculateStatistics(
-      samples.filter(
-        ({ twsKn }) => twsKn !== null && twsKn >= minKn && twsKn < (maxKn ?? Infinity),
-      ),
-    ),
-  );
-  return statistics.flatMap(({ durationS, avgSog, avgPctPolar }, bandIndex) =>
-    avgSog !== null && durationS >= MIN_BAND_DURATION_S
-      ? { bandIndex, avgSogKn: avgSog, avgPctPolar }
-      : [],
-  );
+function isInBand(twsKn: number | null, { minKn, maxKn }: WindBand): boolean {
+  return twsKn !== null && twsKn >= minKn && twsKn < (maxKn ?? Infinity);
+}
+
+/** A leg's losses count in the band of its mean wind speed. */
+export function aggregateBands(samples: Sample[], report: SessionReport): BandAggregate[] {
+  return WIND_BANDS.flatMap((band, bandIndex) => {
+    const { durationS, avgSog, avgPctPolar } = calculateStatistics(
+      samples.filter(({ twsKn }) => isInBand(twsKn, band)),
+    );
+    if (avgSog === null || durationS < MIN_BAND_DURATION_S) return [];
+    const legs = report.legs.filter(({ avgTwsKn }) => isInBand(avgTwsKn, band));
+    return {
+      bandIndex,
+      avgSogKn: avgSog,
+      avgPctPolar,
+      lossRatesS: calculateLossRatesS(report, legs),
+    };
+  });
 }
 
 function findBestResult(results: BandResult[]): BandResult | null {
@@ -56,17 +72,27 @@ export function calculateBandProgress(sessions: ProgressSession[]): BandProgress
     // One session outside the polar's wind range puts its band on speed, so that none is dropped.
     const hasTargets =
       entries.length > 0 && entries.every(({ aggregate }) => aggregate.avgPctPolar !== null);
-    const results = entries.flatMap(({ session, aggregate }) => {
-      const value = hasTargets ? aggregate.avgPctPolar : aggregate.avgSogKn;
-      return value === null ? [] : { session, value };
-    });
+    const createSeries = (getValue: (aggregate: BandAggregate) => number | null): ResultSeries => {
+      const results = entries.flatMap(({ session, aggregate }) => {
+        const value = getValue(aggregate);
+        return value === null ? [] : { session, value };
+      });
+      return { results, trend: calculateTrend(results) };
+    };
+    const { results, trend } = createSeries(({ avgPctPolar, avgSogKn }) =>
+      hasTargets ? avgPctPolar : avgSogKn,
+    );
     return {
       band,
       metric: hasTargets ? 'pctPolar' : 'sog',
       results,
       best: findBestResult(results),
       previousBest: findBestResult(results.slice(0, -1)),
-      trend: calculateTrend(results),
+      trend,
+      causes: LOSS_CAUSES.map((cause) => ({
+        cause,
+        ...createSeries(({ lossRatesS }) => lossRatesS?.[cause] ?? null),
+      })).filter((series) => series.results.length > 0),
     };
   });
 }

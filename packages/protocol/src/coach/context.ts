@@ -1,7 +1,8 @@
-import { CHECK_NAMES, TACK_SIDES, WIND_SOURCES, type Finding } from '@luffline/core';
+import { CHECK_NAMES, WIND_SOURCES } from '@luffline/core';
 import { z } from 'zod';
 
 import { createListSchema } from '../api/primitives';
+import { findingSchema } from '../debrief/schema';
 import { hullTypeSchema } from '../fields';
 
 // Every object here is strict and holds only numbers and enums, so that no position, time of day,
@@ -14,63 +15,6 @@ const valueSchema = z.number().min(-1e9).max(1e9);
 const nullableValueSchema = valueSchema.nullable();
 const countSchema = z.int().min(0).max(1e6);
 const directionSchema = z.number().min(0).max(360);
-const sideSchema = z.enum(TACK_SIDES);
-
-const baseFindingSchema = z.strictObject({ lostM: valueSchema });
-const manoeuvreFindingSchema = baseFindingSchema.extend({
-  type: z.enum(['tack', 'gybe']),
-  count: countSchema,
-  speedKeptPct: valueSchema,
-});
-
-const findingSchema: z.ZodType<Finding> = z.discriminatedUnion('kind', [
-  manoeuvreFindingSchema.extend({ kind: z.literal('slowManoeuvres'), recoveryS: valueSchema }),
-  manoeuvreFindingSchema.extend({
-    kind: z.literal('slowDirection'),
-    toSide: sideSchema,
-    otherSpeedKeptPct: valueSchema,
-  }),
-  manoeuvreFindingSchema.extend({
-    kind: z.literal('slowOutliers'),
-    otherSpeedKeptPct: valueSchema,
-  }),
-  baseFindingSchema.extend({
-    kind: z.enum(['sailingLow', 'pinching']),
-    tackCount: countSchema,
-    twaDeg: valueSchema,
-    targetTwaDeg: valueSchema,
-  }),
-  baseFindingSchema.extend({
-    kind: z.literal('slowSide'),
-    side: sideSchema,
-    tackCount: countSchema,
-    speedKn: valueSchema,
-    otherSpeedKn: valueSchema,
-  }),
-  baseFindingSchema.extend({
-    kind: z.literal('headedTack'),
-    tackCount: countSchema,
-    liftDeg: valueSchema,
-  }),
-  baseFindingSchema.extend({
-    kind: z.literal('overstanding'),
-    count: countSchema,
-    markCount: countSchema,
-    excessAngleDeg: valueSchema,
-    overstoodM: valueSchema,
-  }),
-  baseFindingSchema.extend({
-    kind: z.literal('lateStart'),
-    count: countSchema,
-    lateS: valueSchema,
-  }),
-  baseFindingSchema.extend({
-    kind: z.literal('excessHeel'),
-    heelDeg: valueSchema,
-    otherHeelDeg: valueSchema,
-    speedLossKn: valueSchema,
-  }),
-]);
 
 /** Means over a period. `vmgKn` is a magnitude, and null on a reach. */
 const speedsSchema = z.strictObject({

@@ -4,6 +4,7 @@ import type { IconName } from '../Icon';
 
 export const PRO_FEATURE_ICONS: Record<ProFeature, IconName> = {
   startLine: 'flag-outline',
+  debrief: 'stopwatch-outline',
   coach: 'chatbubbles-outline',
   sync: 'cloud-outline',
   marine: 'water-outline',

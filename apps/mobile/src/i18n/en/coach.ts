@@ -1,29 +1,4 @@
 export const coach = {
-  loading: 'Looking through your sail…',
-  findings: {
-    heading: 'What cost you most',
-    loss: '−{{loss}}',
-    lossLabel: 'About {{loss}} lost',
-    practice: 'Practise this',
-    footnote: 'Losses are estimates, measured along the wind from your GPS track.',
-    showMore: 'Show {{count}} more',
-    showLeg: 'See leg {{number}}',
-    showManoeuvre: { tack: 'See the tack at {{time}}', gybe: 'See the gybe at {{time}}' },
-    showStart: 'See the start',
-    noFault: {
-      title: 'No clear fault',
-      message: 'Nothing that the coach could check cost you a clear distance.',
-    },
-    noData: {
-      title: 'Not enough racing to judge',
-      message:
-        'The coach needs the wind direction and a few beats. You can still ask about your figures.',
-    },
-  },
-  checks: {
-    passed: 'Checked, no fault found',
-    skipped: 'Too little data to judge',
-  },
   suggestions: {
     title: 'Ask the coach',
     questions: {
@@ -35,6 +10,7 @@ export const coach = {
       pointing: 'How was my pointing?',
       sideSpeed: 'Was I faster on port or starboard?',
       shifts: 'How well did I play the shifts?',
+      roundings: 'How were my roundings?',
       laylines: 'How were my laylines?',
       start: 'How was my start?',
       heel: 'Did heel cost me speed?',

@@ -6,6 +6,7 @@ import { charts } from './charts';
 import { coach } from './coach';
 import { common } from './common';
 import { compare } from './compare';
+import { debrief } from './debrief';
 import { home } from './home';
 import { trackImport } from './import';
 import { live } from './live';
@@ -34,6 +35,7 @@ export const en = {
   coach,
   common,
   compare,
+  debrief,
   home,
   import: trackImport,
   live,

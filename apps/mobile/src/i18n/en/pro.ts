@@ -11,15 +11,21 @@ export const pro = {
         'A report on every start',
       ],
     },
+    debrief: {
+      name: 'Full debrief',
+      unlock: 'Unlock the full debrief',
+      summary: 'See everything that cost you time, and what to do about it.',
+      benefits: [
+        'Losses at the start, the marks and the laylines',
+        'Habits that show over a whole sail',
+        'One thing to practise, with a drill',
+      ],
+    },
     coach: {
       name: 'Coach',
       unlock: 'Unlock the coach',
       summary: 'Ask about any sail and get answers from your own numbers.',
-      benefits: [
-        'The three things that cost you most',
-        'The leg or manoeuvre behind each one',
-        'One thing to practise next time',
-      ],
+      benefits: ['Ask about any race, leg or manoeuvre', 'Answers that agree with your debrief'],
     },
     sync: {
       name: 'Sync and backup',

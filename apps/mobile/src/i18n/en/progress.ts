@@ -27,6 +27,24 @@ export const progress = {
       'A sail counts with five minutes of steady sailing in this wind. On a race day, only the races count.',
     speedOnly: 'Shown as speed, because not every sail in this wind has a polar target.',
   },
+  losses: {
+    title: 'Time lost in {{band}}',
+    mean: 'Mean',
+    chartLabel: '{{cause}}, {{rate}}',
+    description: '{{label}}: seconds lost over time in {{band}}',
+    footnote:
+      'Lower is better, so a falling trend means that practice is working. Tap a cause to chart it.',
+    rates: {
+      start: 'each start',
+      speed: 'each hour',
+      tacks: 'each tack',
+      gybes: 'each gybe',
+      roundings: 'each mark',
+      overstanding: 'each beat',
+      shifts: 'each beat',
+      distance: 'each leg',
+    },
+  },
   records: {
     title: 'Best in condition',
     none: 'No sails yet',

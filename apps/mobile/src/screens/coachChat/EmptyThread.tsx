@@ -8,7 +8,7 @@ import { SCREEN_CONTENT_STYLE } from '@/components/Screen';
 import { SuggestedQuestions } from '@/components/SuggestedQuestions';
 import type { Session } from '@/database/schema';
 import type { SessionRace } from '@/hooks/useRaces';
-import { useSessionReview } from '@/hooks/useSessionReview';
+import { useSessionReport } from '@/hooks/useSessionAnalysis';
 
 interface EmptyThreadProps {
   session: Session;
@@ -18,7 +18,7 @@ interface EmptyThreadProps {
 
 export function EmptyThread({ session, race, onAsk }: EmptyThreadProps): ReactElement {
   const { t } = useTranslation();
-  const review = useSessionReview(session, race);
+  const review = useSessionReport(session, race?.id)?.review;
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={SCREEN_CONTENT_STYLE}>
       <EmptyState

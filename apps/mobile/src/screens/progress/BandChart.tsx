@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LineChart } from '@/components/charts/LineChart';
-import type { ChartSeries } from '@/components/charts/types';
 import { Grid } from '@/components/Grid';
 import { Text } from '@/components/Text';
 import { useUnits } from '@/hooks/useUnits';
@@ -12,6 +11,7 @@ import { formatMetricValue } from '@/widgets/formatMetric';
 import { METRICS } from '@/widgets/metrics';
 import { ReadingCell } from '@/widgets/ReadingCell';
 
+import { createTrendSeries } from './createTrendSeries';
 import { formatBandName } from './formatProgress';
 
 /** The metrics and chart of a band that has at least one result. */
@@ -20,21 +20,10 @@ export function BandChart({ band, metric, results, best, trend }: BandProgress):
   const units = useUnits();
   const { unit, decimalCount } = METRICS[metric];
   const metricName = t(`metrics.${metric}.name`);
-  const points = results.map(({ session, value }) => ({ x: session.startedAt, y: value }));
-  const latestPoint = points[points.length - 1];
-  const latestText = formatMetricValue(metric, latestPoint.y, units);
+  const latestText = formatMetricValue(metric, results[results.length - 1].value, units);
   const bestText = formatMetricValue(metric, best?.value ?? null, units);
   const change =
     trend && Number(formatMetricValue(metric, trend.endValue - trend.startValue, units));
-
-  const series: ChartSeries[] = [{ label: t('progress.bands.eachSail'), points, hasDots: true }];
-  if (trend) {
-    const trendPoints = [
-      { x: points[0].x, y: trend.startValue },
-      { x: latestPoint.x, y: trend.endValue },
-    ];
-    series.push({ label: t('progress.trend'), points: trendPoints, isDashed: true });
-  }
 
   return (
     <>
@@ -54,7 +43,7 @@ export function BandChart({ band, metric, results, best, trend }: BandProgress):
           latest: latestText,
           best: bestText,
         })}
-        series={series}
+        series={createTrendSeries({ results, trend }, t)}
         xAxis="time"
         yAxis={{ label: metricName, unit: unit ?? undefined, decimalCount }}
       />

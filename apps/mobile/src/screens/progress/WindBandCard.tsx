@@ -9,6 +9,7 @@ import { useUnits } from '@/hooks/useUnits';
 
 import { BandChart } from './BandChart';
 import { formatBandName, formatBandRange } from './formatProgress';
+import { LossProgressCard } from './LossProgressCard';
 
 /** Opens on the band that has the most sessions. */
 export function WindBandCard({ bands }: { bands: BandProgress[] }): ReactElement {
@@ -38,6 +39,9 @@ export function WindBandCard({ bands }: { bands: BandProgress[] }): ReactElement
           <Text color="secondaryText">{t('progress.bands.none', { band: bandName })}</Text>
         )}
       </Card>
+      {selectedBand.causes.length > 0 && (
+        <LossProgressCard bandName={bandName} causes={selectedBand.causes} />
+      )}
     </>
   );
 }

@@ -11,9 +11,11 @@ import {
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { ProGate } from '@/components/pro/ProGate';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { spacing } from '@/theme';
 
+import { DebriefHeadline } from './DebriefHeadline';
 import { SummaryTabBar } from './SummaryTabBar';
 import { ManoeuvreRow } from './tabs/manoeuvres/ManoeuvreRow';
 import type { SummaryTab } from './tabs/summaryTabs';
@@ -22,7 +24,9 @@ import type { SummaryTabProps } from './types';
 interface ReportListProps extends SummaryTabProps {
   tab: SummaryTab;
   selectedLeg: Leg | null;
-  /** The content above the tab bar. */
+  /** The content above the debrief's headline. */
+  overview: ReactNode;
+  /** The content between the headline and the tab bar. */
   children: ReactNode;
 }
 
@@ -44,11 +48,13 @@ function TabPanel({ tab, ...tabProps }: SummaryTabProps & { tab: SummaryTab }): 
 export function ReportList({
   tab,
   selectedLeg,
+  overview,
   children,
   ...tabProps
 }: ReportListProps): ReactElement {
   const { session, race } = tabProps;
   const { manoeuvres } = tabProps.report;
+  const isLargeText = useIsLargeText();
   const listRef = useRef<FlatList<ReportListItem>>(null);
   const scrollOffsetRef = useRef(0);
   const [listSize, handleListLayout] = useLayoutSize();
@@ -101,10 +107,13 @@ export function ReportList({
       keyExtractor={(item) => (typeof item === 'string' ? item : String(item.t))}
       ListHeaderComponent={
         <View style={styles.header} onLayout={handleHeaderLayout}>
+          {overview}
+          <DebriefHeadline {...tabProps} onPress={() => selectTab('debrief')} />
           {children}
         </View>
       }
-      stickyHeaderIndices={STICKY_INDEXES}
+      // With large text the tab bar has several rows, and would cover much of the screen.
+      stickyHeaderIndices={isLargeText ? undefined : STICKY_INDEXES}
       windowSize={5}
       // Android clips by default, which detaches the map and the sticky tab bar.
       removeClippedSubviews={false}

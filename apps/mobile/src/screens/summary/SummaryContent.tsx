@@ -63,10 +63,15 @@ export function SummaryContent({ session }: { session: Session }): ReactElement 
   const tabProps = { session, report, race };
   const isProcessed = session.state === 'processed';
 
-  return (
-    <ReportList {...tabProps} tab={tab} selectedLeg={selectedLeg}>
+  const overview = (
+    <>
       {heading}
       <OverviewCard {...tabProps} selectedLeg={selectedLeg} />
+    </>
+  );
+
+  return (
+    <ReportList {...tabProps} tab={tab} selectedLeg={selectedLeg} overview={overview}>
       {boat?.isRival && <HeadToHeadButtons session={session} raceId={race?.id} />}
       {isProcessed && <WindPrompt session={session} report={report} />}
       {!isProcessed && !hasFailed && (

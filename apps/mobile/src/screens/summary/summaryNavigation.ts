@@ -16,3 +16,7 @@ export function openManoeuvre(
 export function selectLeg(legIndex: number | undefined): void {
   router.setParams({ legIndex: legIndex?.toString() });
 }
+
+export function openReplay(sessionId: string, t: number, raceId?: string): void {
+  router.navigate({ pathname: '/sessions/[sessionId]/replay', params: { sessionId, raceId, t } });
+}

@@ -1,12 +1,22 @@
-import { summarizeMarine, type MarineSummary, type ReviewInput } from '@luffline/core';
+import {
+  summarizeMarine,
+  type Debrief,
+  type MarineRecord,
+  type MarineSummary,
+  type SessionAnalysis,
+} from '@luffline/core';
 
 import type { Repositories } from '@/database/repositories';
 import type { Boat, Session } from '@/database/schema';
 
+import { loadDebrief } from '../debrief/loadDebrief';
 import type { Analyzer } from '../sessions/analyzer';
 
-/** The input of the findings and of the coach request. */
-export interface CoachInput extends ReviewInput {
+/** The input of the coach request. */
+export interface CoachInput {
+  analysis: SessionAnalysis;
+  debrief: Debrief;
+  marineRecords: MarineRecord[];
   /** Null when the input covers the whole session. */
   raceNumber: number | null;
   hullType: Boat['hullType'] | null;
@@ -26,7 +36,7 @@ export function loadCoachInput(
   const marineRecords = repositories.marineRecords.listRecords(session.id);
   return {
     analysis,
-    polar: repositories.polars.findActivePolar(session.boatId),
+    debrief: loadDebrief(repositories, session.id, analysis.report, 'pro').debrief,
     raceNumber: selectedRace?.number ?? null,
     hullType: repositories.boats.findBoat(session.boatId)?.hullType ?? null,
     marineRecords,

@@ -1,7 +1,6 @@
 import {
   calculateLegDrift,
   clipTrack,
-  reviewSession,
   summarizeManoeuvres,
   type Leg,
   type ManoeuvreStatistics,
@@ -50,7 +49,7 @@ function selectManoeuvreMeans(statistics: ManoeuvreStatistics): CoachStatistics[
   };
 }
 
-function selectLeg(leg: Leg, { analysis: { report }, marineRecords = [] }: CoachInput): CoachLeg {
+function selectLeg(leg: Leg, { analysis: { report }, marineRecords }: CoachInput): CoachLeg {
   const isForLeg = ({ legIndex }: { legIndex: number }): boolean => legIndex === leg.index;
   return {
     number: leg.index + 1,
@@ -126,11 +125,11 @@ function selectConditions({ analysis, marine }: CoachInput): CoachContext['condi
 }
 
 export function createCoachContext(input: CoachInput): CoachContext {
-  const { findings, skippedChecks } = reviewSession(input);
+  const { findings, skippedChecks } = input.debrief;
   return {
     statistics: selectStatistics(input),
     conditions: selectConditions(input),
-    findings: findings.map(({ finding }) => finding),
+    findings,
     skippedChecks,
   };
 }

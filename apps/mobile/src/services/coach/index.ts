@@ -1,5 +1,3 @@
-import { reviewSession, type SessionReview } from '@luffline/core';
-
 import type { Session } from '@/database/schema';
 
 import type { AccountServices } from '../account';
@@ -13,8 +11,6 @@ import { createCoachContext } from './createCoachContext';
 export interface CoachServices {
   chat: CoachChat;
   reporter: AnswerReporter;
-  /** Returns the findings of a finished session or one of its races. Blocks on its analysis. */
-  getReview(session: Session, raceId: string | null): SessionReview;
 }
 
 interface CoachDependencies extends Pick<ServiceContext, 'ports' | 'repositories'> {
@@ -40,6 +36,5 @@ export function launchCoachServices({
       loadContext: (session, raceId) => createCoachContext(loadInput(session, raceId)),
     }),
     reporter: launchAnswerReporter(account.queue),
-    getReview: (session, raceId) => reviewSession(loadInput(session, raceId)),
   };
 }

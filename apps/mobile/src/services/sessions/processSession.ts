@@ -1,9 +1,4 @@
-import {
-  aggregateSession,
-  ANALYSIS_VERSION,
-  selectRacingSamples,
-  simplifyTrack,
-} from '@luffline/core';
+import { aggregateSession, ANALYSIS_VERSION, simplifyTrack } from '@luffline/core';
 
 import type { Repositories } from '@/database/repositories';
 import type { Session } from '@/database/schema';
@@ -23,7 +18,7 @@ export async function processSession(
   const current = repositories.sessions.findSession(session.id);
   if (current?.state !== 'finished' || current.inputRevision !== session.inputRevision) return;
 
-  const aggregates = aggregateSession(selectRacingSamples(samples, report.races));
+  const aggregates = aggregateSession({ report, samples });
   const source = { sessionId: session.id, inputRevision: session.inputRevision };
   repositories.runTransaction(() => {
     repositories.analyses.saveAnalysis({

@@ -1,14 +1,8 @@
-import {
-  CHECK_NAMES,
-  getCheckName,
-  listPassedChecks,
-  type CheckName,
-  type Finding,
-} from '@luffline/core';
+import { CHECK_NAMES, getCheckName, type CheckName, type Finding } from '@luffline/core';
 import {
   CHECK_TEXTS,
   describeFinding,
-  formatLoss,
+  STORED_UNITS,
   type CoachContext,
   type CoachRequest,
 } from '@luffline/protocol';
@@ -48,8 +42,8 @@ const TOPIC_LIST_TEXT =
   'You can ask about your tacks, gybes, speed, pointing, legs, shifts, laylines, start, heel or the conditions, or what to practise.';
 
 function quoteFinding(finding: Finding): string {
-  const { title, evidence, practice } = describeFinding(finding);
-  return `${title}: about ${formatLoss(finding)} lost. ${evidence}\nTo practise: ${practice}`;
+  const { title, evidence, drill } = describeFinding(finding, STORED_UNITS);
+  return `${title}. ${evidence}\nTo practise: ${drill}`;
 }
 
 function quoteFindings({ findings }: CoachContext, checkNames: readonly CheckName[]): string[] {
@@ -62,23 +56,21 @@ function quoteFindings({ findings }: CoachContext, checkNames: readonly CheckNam
 function describeCheck({ findings, skippedChecks }: CoachContext, checkName: CheckName): string {
   const finding = findings.find((candidate) => getCheckName(candidate) === checkName);
   if (finding) return quoteFinding(finding);
-  const { name, noFault, requirement } = CHECK_TEXTS[checkName];
+  const { name, requirement } = CHECK_TEXTS[checkName];
   return skippedChecks.includes(checkName)
     ? `${name}: there is too little data to judge. ${requirement}`
-    : noFault;
+    : '';
 }
 
 function joinCheckNames(checkNames: CheckName[]): string {
   return joinPhrases(checkNames.map((checkName) => CHECK_TEXTS[checkName].name.toLowerCase()));
 }
 
-function describePassedChecks({ findings, skippedChecks, statistics }: CoachContext): string[] {
-  const passedNames = joinCheckNames(listPassedChecks(findings, skippedChecks));
+function describeSkippedChecks({ skippedChecks, statistics }: CoachContext): string[] {
   const skippedNames = joinCheckNames(skippedChecks);
   return [
-    passedNames && `I found no clear fault in: ${passedNames}.`,
-    skippedNames && `There is too little data to judge: ${skippedNames}.`,
     describeTotals(statistics),
+    skippedNames && `There is too little data to judge: ${skippedNames}.`,
   ];
 }
 
@@ -134,11 +126,11 @@ function describeTopic(topic: Topic, request: CoachRequest): string[] {
     case 'totals':
       return [describeTotals(statistics)];
     case 'strengths':
-      return describePassedChecks(request);
+      return describeSkippedChecks(request);
     case 'overview':
       return request.findings.length > 0
         ? quoteFindings(request, CHECK_NAMES)
-        : describePassedChecks(request);
+        : describeSkippedChecks(request);
   }
 }
 

@@ -3,7 +3,15 @@ import type { CheckName, PointOfSail } from '@luffline/core';
 import { LEG_RANKING_PATTERN, LEG_REFERENCE_PATTERN } from './describeLegs';
 
 export type Topic =
-  CheckName | PointOfSail | 'legs' | 'wind' | 'sea' | 'speed' | 'totals' | 'strengths' | 'overview';
+  | Exclude<CheckName, 'roundings'>
+  | PointOfSail
+  | 'legs'
+  | 'wind'
+  | 'sea'
+  | 'speed'
+  | 'totals'
+  | 'strengths'
+  | 'overview';
 
 /** Each pattern is a regular expression that must match whole words. */
 type Rule<Value> = [value: Value, pattern: string];

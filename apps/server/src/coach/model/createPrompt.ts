@@ -1,7 +1,7 @@
 import {
   CHECK_TEXTS,
   describeFinding,
-  formatLoss,
+  STORED_UNITS,
   type CoachContext,
   type CoachRequest,
 } from '@luffline/protocol';
@@ -29,10 +29,7 @@ function serializeContext({
   const sessionData = {
     statistics,
     conditions,
-    findings: findings.map((finding) => ({
-      ...describeFinding(finding),
-      estimatedLoss: formatLoss(finding),
-    })),
+    findings: findings.map((finding) => describeFinding(finding, STORED_UNITS)),
     skippedChecks: skippedChecks.map((checkName) => {
       const { name, requirement } = CHECK_TEXTS[checkName];
       return { name, requirement };

@@ -1,5 +1,4 @@
 import { REPLAY_LEAD_IN_MS } from '@luffline/core';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,22 +7,22 @@ import { Card } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { DataTable } from '@/components/table/DataTable';
 import { Text } from '@/components/Text';
+import { useUnits } from '@/hooks/useUnits';
 import { formatTime, joinDetails } from '@/i18n/format';
 import { describeLeg, formatLegName } from '@/i18n/formatLeg';
 
 import { HeadToHeadButtons } from '../../HeadToHeadButtons';
+import { openReplay } from '../../summaryNavigation';
 import type { SummaryTabProps } from '../../types';
 import { listBookmarks } from './listBookmarks';
 
 /** The player needs the whole screen, so the tab lists the times to open it at. */
 export function ReplayTab({ session, report, race }: SummaryTabProps): ReactElement {
   const { t } = useTranslation();
+  const units = useUnits();
 
   function playFrom(startT: number): void {
-    router.navigate({
-      pathname: '/sessions/[sessionId]/replay',
-      params: { sessionId: session.id, raceId: race?.id, t: startT },
-    });
+    openReplay(session.id, startT, race?.id);
   }
 
   return (
@@ -40,7 +39,7 @@ export function ReplayTab({ session, report, race }: SummaryTabProps): ReactElem
         <HeadToHeadButtons session={session} raceId={race?.id} />
       </Card>
       <Card variant="list" icon="bookmark-outline" title={t('replay.tab.moments')}>
-        {listBookmarks(report, t).map((bookmark) => (
+        {listBookmarks(report, units, t).map((bookmark) => (
           <ListRow
             key={bookmark.title}
             icon={bookmark.icon}

@@ -1,13 +1,14 @@
 import {
-  findMaxBy,
   rankManoeuvres,
   type Manoeuvre,
   type ManoeuvreType,
   type SessionReport,
+  type SessionTotals,
 } from '@luffline/core';
 import type { TFunction } from 'i18next';
 
 import type { IconName } from '@/components/Icon';
+import type { UnitFormatter } from '@/i18n/unitFormatter';
 
 interface Bookmark {
   t: number;
@@ -36,13 +37,30 @@ function listManoeuvreBookmarks(
   ];
 }
 
-/** Returns the top speed and the best and worst tack and gybe. `vertices` must not be empty. */
-export function listBookmarks({ vertices, manoeuvres }: SessionReport, t: TFunction): Bookmark[] {
-  const fastestVertex = findMaxBy(vertices, ({ isSailing, sogKn }) =>
-    isSailing ? (sogKn ?? 0) : 0,
-  );
+function listSpeedBookmarks(
+  { maxSogKn, maxSogT }: SessionTotals,
+  units: UnitFormatter,
+  t: TFunction,
+): Bookmark[] {
+  if (maxSogT === null) return [];
   return [
-    { t: fastestVertex.t, icon: 'speedometer-outline', title: t('replay.tab.topSpeed') },
+    {
+      t: maxSogT,
+      icon: 'speedometer-outline',
+      title: t('replay.tab.topSpeed'),
+      detail: units.format(maxSogKn, 'speed'),
+    },
+  ];
+}
+
+/** Returns the top speed and the best and worst tack and gybe, with the summary's values. */
+export function listBookmarks(
+  { totals, manoeuvres }: SessionReport,
+  units: UnitFormatter,
+  t: TFunction,
+): Bookmark[] {
+  return [
+    ...listSpeedBookmarks(totals, units, t),
     ...listManoeuvreBookmarks(manoeuvres, 'tack', t),
     ...listManoeuvreBookmarks(manoeuvres, 'gybe', t),
   ];

@@ -1,0 +1,94 @@
+import type { Cost } from '@luffline/core';
+import { formatCost, formatLostDistance, formatLostTime } from '@luffline/protocol';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { createStylesHook, radii, spacing } from '@/theme';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface LossBarProps {
+  name: string;
+  detail?: string;
+  cost: Cost;
+  /** The loss or gain that fills the width. */
+  maxS: number;
+  /** Set if a press shows or hides content below the bar. */
+  isExpanded?: boolean;
+  onPress(): void;
+}
+
+/** Returns the `maxS` of a list of bars. */
+export function findMaxCostS(costs: Cost[]): number {
+  return Math.max(1, ...costs.map(({ lostS }) => Math.abs(lostS)));
+}
+
+/** One row of a bar chart of losses. A gain has an outlined bar. */
+export function LossBar({
+  name,
+  detail,
+  cost,
+  maxS,
+  isExpanded,
+  onPress,
+}: LossBarProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isGain = cost.lostS <= -0.5;
+  const costText = isGain
+    ? t('debrief.losses.gained', { cost: formatCost(cost) })
+    : formatCost(cost);
+  const expansionIcon = isExpanded ? 'chevron-up' : 'chevron-down';
+  return (
+    <Touchable
+      aria-label={t('debrief.losses.barLabel', { name, cost: costText })}
+      accessibilityHint={detail}
+      aria-expanded={isExpanded}
+      onPress={onPress}
+      style={styles.row}
+    >
+      <View style={styles.content}>
+        <View style={styles.labels}>
+          <Text variant="strong" style={styles.name}>
+            {name}
+          </Text>
+          <Text variant="caption" color="secondaryText">
+            {isGain ? t('debrief.losses.gainedShort') : formatLostDistance(cost.lostM)}
+          </Text>
+          <Text variant="number">{formatLostTime(cost.lostS)}</Text>
+        </View>
+        <View
+          style={[
+            styles.bar,
+            isGain && styles.gainBar,
+            { width: `${(100 * Math.abs(cost.lostS)) / maxS}%` },
+          ]}
+        />
+        {detail ? (
+          <Text variant="caption" color="secondaryText">
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+      <Icon name={isExpanded === undefined ? 'chevron-forward' : expansionIcon} />
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  content: { flex: 1, gap: spacing.xs },
+  labels: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
+  name: { flexGrow: 1 },
+  bar: { height: 10, borderRadius: radii.badge, backgroundColor: colors.primary },
+  gainBar: { borderWidth: 2, borderColor: colors.success, backgroundColor: colors.surface },
+}));

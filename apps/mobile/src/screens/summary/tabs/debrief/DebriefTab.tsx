@@ -1,0 +1,122 @@
+import { getCheckName, listOtherFindings, type Observation } from '@luffline/core';
+import {
+  describeFinding,
+  describeObservation,
+  describePractice,
+  describeStrength,
+} from '@luffline/protocol';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { ProGate } from '@/components/pro/ProGate';
+import { useAction } from '@/hooks/useAction';
+import { useDebrief } from '@/hooks/useDebrief';
+import { useMarineRequest } from '@/hooks/useMarineRequest';
+import { useServices } from '@/hooks/useServices';
+import { useUnits } from '@/hooks/useUnits';
+import { shareDebriefPdf } from '@/services/debrief/shareDebriefPdf';
+
+import { openRaces } from '../../../races/raceNavigation';
+import type { SummaryTabProps } from '../../types';
+import { WindEmptyState } from '../WindEmptyState';
+import { LegLossesCard } from './LegLossesCard';
+import { LossesCard } from './LossesCard';
+import { RemarksCard } from './RemarksCard';
+import { SkippedChecks } from './SkippedChecks';
+
+/** The modelled current can explain a finding about pointing. */
+function CurrentRequest({ sessionId }: { sessionId: string }): null {
+  useMarineRequest(sessionId);
+  return null;
+}
+
+export function DebriefTab(tabProps: SummaryTabProps): ReactElement {
+  const { session, report, race } = tabProps;
+  const { t } = useTranslation();
+  const services = useServices();
+  const units = useUnits();
+  const { debrief, events } = useDebrief(session.id, report);
+  const shareAction = useAction(() =>
+    shareDebriefPdf(services, {
+      session,
+      raceNumber: race?.number ?? null,
+      report,
+      debrief,
+      units,
+    }),
+  );
+  if (!report.wind) return <WindEmptyState {...tabProps} />;
+
+  const { displayUnits } = units;
+  const { losses, legs, practice, findings, strengths, observations } = debrief;
+  const describeObservations = (kind: Observation['kind']): string[] =>
+    observations
+      .filter((observation) => observation.kind === kind)
+      .map((observation) => describeObservation(observation, displayUnits));
+
+  return (
+    <>
+      {describeObservations('missedLine').map((message) => (
+        <Banner key={message} tone="warning" message={message} />
+      ))}
+      {legs.length > 0 ? (
+        <LossesCard {...tabProps} debrief={debrief} events={events} />
+      ) : (
+        <EmptyState
+          icon="stopwatch-outline"
+          title={t('debrief.empty.title')}
+          message={t('debrief.empty.message')}
+        />
+      )}
+      {losses.length > 0 && report.races.length === 0 && (
+        <Banner tone="info" message={t('debrief.noRace.message')}>
+          <Button
+            variant="secondary"
+            label={t('debrief.noRace.action')}
+            onPress={() => openRaces(session.id)}
+          />
+        </Banner>
+      )}
+      <RemarksCard
+        icon="barbell-outline"
+        title={t('debrief.practice')}
+        remarks={practice ? [describePractice(practice, displayUnits)] : []}
+      />
+      <RemarksCard
+        icon="thumbs-up-outline"
+        title={t('debrief.strengths')}
+        remarks={strengths.map((strength) => ({
+          evidence: describeStrength(strength, displayUnits),
+        }))}
+      />
+      {legs.length > 1 && <LegLossesCard legs={legs} />}
+      <RemarksCard
+        icon="repeat-outline"
+        title={t('debrief.findings')}
+        remarks={listOtherFindings(debrief).map((finding) =>
+          describeFinding(finding, displayUnits),
+        )}
+      />
+      <RemarksCard
+        icon="water-outline"
+        title={t('debrief.observations')}
+        remarks={describeObservations('sideDifference').map((evidence) => ({ evidence }))}
+      />
+      {findings.map(getCheckName).includes('pointing') && <CurrentRequest sessionId={session.id} />}
+      <ProGate feature="debrief" />
+      {legs.length > 0 && (
+        <Button
+          variant="secondary"
+          icon="share-outline"
+          label={t('debrief.pdf.share')}
+          isPending={shareAction.isPending}
+          onPress={shareAction.run}
+        />
+      )}
+      <SkippedChecks checkNames={debrief.skippedChecks} />
+    </>
+  );
+}

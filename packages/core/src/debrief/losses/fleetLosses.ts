@@ -1,0 +1,38 @@
+import type { SessionReport } from '../../analysis/types';
+import type { Leg } from '../../legs/types';
+import type { LossKind } from '../causes';
+import type { FleetComparison, FleetLegLoss, LossEvent } from '../types';
+import { createCostFromSeconds } from './costs';
+import { SPEED_LOSS_KINDS } from './speedLosses';
+import { findRangeAt, overlapsAny } from './timeRanges';
+
+export function coversEveryRace(fleet: FleetComparison, { races, legs }: SessionReport): boolean {
+  return (
+    legs.some((leg) => overlapsAny(leg, fleet.legs)) &&
+    races.every(({ timeRange }) => overlapsAny(timeRange, fleet.legs))
+  );
+}
+
+/** The losses belong to the one of `legs` that was being sailed in the middle of `fleetLeg`. */
+export function listFleetLosses(fleetLeg: FleetLegLoss, legs: Leg[]): LossEvent[] {
+  const { startT, endT, startS, manoeuvresS, distanceS, speedS } = fleetLeg;
+  const leg = findRangeAt(legs, (startT + endT) / 2);
+  if (!leg) return [];
+  const lossesS: [LossKind, number][] = [
+    ['lateStart', startS],
+    [leg.name.kind === 'beat' ? 'tack' : 'gybe', manoeuvresS],
+    ['extraDistance', distanceS],
+    [SPEED_LOSS_KINDS[leg.name.kind], speedS],
+  ];
+  return lossesS
+    .filter(([, lostS]) => lostS !== 0)
+    .map(([kind, lostS]) => ({
+      kind,
+      legIndex: leg.index,
+      t: startT,
+      startT,
+      endT,
+      ...createCostFromSeconds(lostS, leg),
+      avoidableS: lostS,
+    }));
+}

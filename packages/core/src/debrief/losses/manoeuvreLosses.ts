@@ -1,0 +1,72 @@
+import { sum } from 'simple-statistics';
+
+import type { BeatInput } from '../../legs/beats';
+import { sliceManoeuvre } from '../../manoeuvres/measureManoeuvre';
+import type { Manoeuvre } from '../../manoeuvres/types';
+import type { Sample } from '../../track/sample';
+import { sliceByTime, splitRuns } from '../../track/timeSeries';
+import type { TimeRange } from '../../track/types';
+import type { LossEvent } from '../types';
+import {
+  compareWithBetterHalf,
+  createCostFromMetres,
+  createCostFromSeconds,
+  type MeasuredEvent,
+} from './costs';
+import { findRangeAt, overlapsAny } from './timeRanges';
+
+const DOUBLE_KINDS = { tack: 'doubleTack', gybe: 'doubleGybe' } as const;
+
+type RangedTurn = Manoeuvre & TimeRange;
+
+/** From the start of the turn to the end of its recovery. */
+export function getManoeuvreRange(manoeuvre: Manoeuvre, samples: Sample[]): TimeRange {
+  const turnSamples = sliceManoeuvre(samples, manoeuvre);
+  return { startT: turnSamples[0].t, endT: turnSamples[turnSamples.length - 1].t };
+}
+
+/** The first of `samples` covers the time before the turn. */
+function measureSpeedLossS(samples: Sample[], entrySpeedKn: number): number {
+  const lossesS = samples
+    .slice(1)
+    .map(({ sogKn, durationS }) => (1 - (sogKn ?? entrySpeedKn) / entrySpeedKn) * durationS);
+  return Math.max(sum(lossesS), 0);
+}
+
+/** Measures `turns` together, because each begins before the previous one has ended. */
+function measureTurns(turns: RangedTurn[], { samples, legs }: BeatInput): MeasuredEvent | null {
+  const [{ type, t, startT, distanceLostM, entrySpeedKn }] = turns;
+  const leg = findRangeAt(legs, t);
+  if (!leg) return null;
+  const range = { startT, endT: turns[turns.length - 1].endT };
+  const isSingle = turns.length === 1;
+  const cost =
+    isSingle && distanceLostM !== null
+      ? createCostFromMetres(distanceLostM, leg)
+      : createCostFromSeconds(measureSpeedLossS(sliceByTime(samples, range), entrySpeedKn), leg);
+  return { kind: isSingle ? type : DOUBLE_KINDS[type], legIndex: leg.index, t, ...range, ...cost };
+}
+
+/**
+ * Measures the tacks and gybes on open water. Turns that overlap one of `countedRanges` are part of
+ * that start or rounding, and so is the other half of a double tack into a mark.
+ */
+export function measureManoeuvreLosses(input: BeatInput, countedRanges: TimeRange[]): LossEvent[] {
+  const turns = input.manoeuvres.map((turn) => ({
+    ...turn,
+    ...getManoeuvreRange(turn, input.samples),
+  }));
+  const events = splitRuns(
+    turns,
+    (previous, next) => !next.overlapsPrevious && next.startT >= previous.endT,
+  )
+    .filter((run) => run.every(({ context }) => context === 'racing' || context === 'quickPair'))
+    .flatMap((run) => measureTurns(run, input) ?? [])
+    .filter((event) => !overlapsAny(event, countedRanges));
+  const doubleEvents = events.filter(({ kind }) => kind !== 'tack' && kind !== 'gybe');
+  return [
+    ...compareWithBetterHalf(events.filter(({ kind }) => kind === 'tack')),
+    ...compareWithBetterHalf(events.filter(({ kind }) => kind === 'gybe')),
+    ...doubleEvents.map((event) => ({ ...event, avoidableS: event.lostS })),
+  ];
+}

@@ -1,0 +1,116 @@
+import { median } from 'simple-statistics';
+
+import type { Leg } from '../../legs/types';
+import type { Sample } from '../../track/sample';
+import { sliceAround, sliceByTime, splitByDuration } from '../../track/timeSeries';
+import type { TimeRange } from '../../track/types';
+
+/** Long enough to average out waves and GPS noise. */
+const INTERVAL_DURATION_S = 10;
+/** Over a longer time, changes of speed mostly follow the wind's strength. */
+const COMPARISON_WINDOW_S = 150;
+const MIN_COMPARISON_COUNT = 6;
+/** Boat speed changes with the wind angle, so only similar angles on one tack are compared. */
+const MAX_TWA_DIFFERENCE_DEG = 25;
+
+/** Means over a short period of straight sailing. */
+interface Interval extends TimeRange {
+  /** Equal to `startT`. */
+  t: number;
+  durationS: number;
+  sogKn: number;
+  /** The mean of |TWA|, with the sign of the tack. */
+  twaDeg: number;
+  /** Towards the leg's end: VMG, or speed on a reach. */
+  progressKn: number;
+  /** Null unless every sample has one, as `pctPolar` is. */
+  twsKn: number | null;
+  pctPolar: number | null;
+}
+
+export interface SpeedInterval extends Interval {
+  /** The progress made, as a fraction of the boat's usual progress around that time. */
+  paceRatio: number;
+}
+
+/** Returns null if the boat was not sailing throughout. It sums in one loop, for speed. */
+function measureInterval(samples: Sample[], { name }: Leg): Interval | null {
+  const sums = { durationS: 0, sogKn: 0, vmgKn: 0, twaDeg: 0, side: 0, twsKn: 0, pctPolar: 0 };
+  for (const { isSailing, durationS, sogKn, vmgKn, twaDeg, twsKn, pctPolar } of samples) {
+    if (!isSailing || sogKn === null || vmgKn === null || twaDeg === null) return null;
+    sums.durationS += durationS;
+    sums.sogKn += sogKn;
+    sums.vmgKn += vmgKn;
+    sums.twaDeg += Math.abs(twaDeg);
+    sums.side += Math.sign(twaDeg);
+    sums.twsKn += twsKn ?? NaN;
+    sums.pctPolar += pctPolar ?? NaN;
+  }
+  const count = samples.length;
+  const endT = samples[count - 1].t;
+  const startT = endT - sums.durationS * 1000;
+  return {
+    t: startT,
+    startT,
+    endT,
+    durationS: sums.durationS,
+    sogKn: sums.sogKn / count,
+    twaDeg: (sums.side < 0 ? -sums.twaDeg : sums.twaDeg) / count,
+    progressKn: { beat: sums.vmgKn, reach: sums.sogKn, run: -sums.vmgKn }[name.kind] / count,
+    twsKn: Number.isNaN(sums.twsKn) ? null : sums.twsKn / count,
+    pctPolar: Number.isNaN(sums.pctPolar) ? null : sums.pctPolar / count,
+  };
+}
+
+/** Returns the parts of `leg` that no range covers. `ranges` must be in order of `startT`. */
+function subtractRanges(leg: TimeRange, ranges: TimeRange[]): TimeRange[] {
+  const remainingRanges: TimeRange[] = [];
+  let { startT } = leg;
+  for (const range of [...ranges, { startT: leg.endT, endT: leg.endT }]) {
+    const endT = Math.min(range.startT, leg.endT);
+    if (endT > startT) remainingRanges.push({ startT, endT });
+    startT = Math.max(startT, range.endT);
+  }
+  return remainingRanges;
+}
+
+function calculatePaceRatio(
+  interval: Interval,
+  neighbours: Interval[],
+  hasLoggedWind: boolean,
+): number {
+  if (neighbours.length < MIN_COMPARISON_COUNT) return 1;
+  const calculateRatio = (key: 'sogKn' | 'progressKn' | 'twsKn'): number => {
+    const usualValue = median(neighbours.map((neighbour) => neighbour[key] ?? 0));
+    return usualValue > 0 ? (interval[key] ?? usualValue) / usualValue : 1;
+  };
+  const speedRatio = calculateRatio('sogKn');
+  if (speedRatio >= 1) return 1;
+  // A boat slows at most in proportion to the wind, so a lull explains that much.
+  const expectedRatio = hasLoggedWind ? Math.min(calculateRatio('twsKn'), 1) : 1;
+  if (speedRatio >= expectedRatio) return 1;
+  // A slower boat that points higher, or runs deeper, may have lost nothing.
+  return Math.max(calculateRatio('progressKn'), 0) / expectedRatio;
+}
+
+/** Divides the straight sailing of `leg` into intervals, and compares each with those around it. */
+export function measureSpeedIntervals(
+  samples: Sample[],
+  leg: Leg,
+  countedRanges: TimeRange[],
+  hasLoggedWind: boolean,
+): SpeedInterval[] {
+  const intervals = subtractRanges(leg, countedRanges)
+    // The first sample covers the time before the range.
+    .flatMap((range) => splitByDuration(sliceByTime(samples, range).slice(1), INTERVAL_DURATION_S))
+    .flatMap((intervalSamples) => measureInterval(intervalSamples, leg) ?? []);
+  return intervals.map((interval) => {
+    const neighbours = sliceAround(
+      intervals,
+      interval.t,
+      -COMPARISON_WINDOW_S,
+      COMPARISON_WINDOW_S,
+    ).filter(({ twaDeg }) => Math.abs(twaDeg - interval.twaDeg) <= MAX_TWA_DIFFERENCE_DEG);
+    return { ...interval, paceRatio: calculatePaceRatio(interval, neighbours, hasLoggedWind) };
+  });
+}

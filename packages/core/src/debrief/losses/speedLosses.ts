@@ -1,0 +1,67 @@
+import { sum } from 'simple-statistics';
+
+import type { Leg } from '../../legs/types';
+import { splitRuns } from '../../track/timeSeries';
+import type { LossEvent, OwnReference } from '../types';
+import { createCostFromSeconds } from './costs';
+import type { SpeedInterval } from './speedIntervals';
+
+export const SPEED_LOSS_KINDS = { beat: 'slowBeat', reach: 'slowReach', run: 'slowRun' } as const;
+
+const MIN_STRETCH_DURATION_S = 20;
+const MIN_STRETCH_LOSS_S = 2;
+/** A stretch that is less than this far below its reference is within the noise of waves. */
+const MIN_LOSS_FRACTION = 0.05;
+/** Without a logged wind, this fraction of a slow stretch is assumed not to be a lull. */
+const AVOIDABLE_FRACTION_WITHOUT_WIND = 0.5;
+
+type RatioGetter = (interval: SpeedInterval) => number;
+
+const getPaceRatio: RatioGetter = ({ paceRatio }) => paceRatio;
+const getPolarRatio: RatioGetter = ({ pctPolar, paceRatio }) =>
+  pctPolar === null ? paceRatio : pctPolar / 100;
+
+function calculateLostS(intervals: SpeedInterval[], getRatio: RatioGetter): number {
+  return sum(intervals.map((interval) => (1 - getRatio(interval)) * interval.durationS));
+}
+
+function findSlowStretches(intervals: SpeedInterval[], getRatio: RatioGetter): SpeedInterval[][] {
+  const slowIntervals = intervals.filter((interval) => getRatio(interval) < 1);
+  return splitRuns(slowIntervals, (previous, next) => next.startT - previous.endT >= 1000).filter(
+    (stretch) => {
+      const durationS = sum(stretch.map((interval) => interval.durationS));
+      const minLostS = Math.max(MIN_STRETCH_LOSS_S, MIN_LOSS_FRACTION * durationS);
+      return durationS >= MIN_STRETCH_DURATION_S && calculateLostS(stretch, getRatio) >= minLostS;
+    },
+  );
+}
+
+/**
+ * Returns the stretches of `leg` that were slower than `reference`. A polar or an entered wind
+ * speed can be wrong all day, so only what is below the boat's own pace is avoidable.
+ */
+export function listSpeedLosses(
+  intervals: SpeedInterval[],
+  leg: Leg,
+  { kind, hasLoggedWind }: OwnReference,
+): LossEvent[] {
+  const getRatio = kind === 'polar' ? getPolarRatio : getPaceRatio;
+  return findSlowStretches(intervals, getRatio).map((stretch) => {
+    const lostS = calculateLostS(stretch, getRatio);
+    const belowPaceS = calculateLostS(
+      findSlowStretches(stretch, getPaceRatio).flat(),
+      getPaceRatio,
+    );
+    const [{ startT }] = stretch;
+    return {
+      kind: SPEED_LOSS_KINDS[leg.name.kind],
+      legIndex: leg.index,
+      t: startT,
+      startT,
+      endT: stretch[stretch.length - 1].endT,
+      ...createCostFromSeconds(lostS, leg),
+      avoidableS:
+        Math.min(lostS, belowPaceS) * (hasLoggedWind ? 1 : AVOIDABLE_FRACTION_WITHOUT_WIND),
+    };
+  });
+}

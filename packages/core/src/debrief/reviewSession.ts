@@ -1,0 +1,99 @@
+import type { SessionReport } from '../analysis/types';
+import type { Beat } from '../legs/beats';
+import type { PolarGrid } from '../polar/types';
+import type { Sample } from '../track/sample';
+import { CHECK_NAMES, type CheckName } from './causes';
+import { checkHeel } from './findings/checkHeel';
+import { checkManoeuvres } from './findings/checkManoeuvres';
+import { checkPointing } from './findings/checkPointing';
+import { checkShifts } from './findings/checkShifts';
+import { checkSideSpeed } from './findings/checkSideSpeed';
+import type { CheckResult } from './findings/types';
+import { listShiftLosses, measureOverstandLoss } from './losses/beatLosses';
+import { getManoeuvreRange, measureManoeuvreLosses } from './losses/manoeuvreLosses';
+import { getRoundingRange, listRoundingLosses } from './losses/roundingLosses';
+import { measureSpeedIntervals } from './losses/speedIntervals';
+import { listSpeedLosses } from './losses/speedLosses';
+import { isStartMeasurable, measureStartLosses } from './losses/startLosses';
+import type { LossEvent, OwnReference, SessionReview } from './types';
+
+/** A habit that costs less is within the error of GPS positions. */
+const MIN_FINDING_LOST_M = 10;
+
+interface ReviewInput extends Omit<SessionReport, 'review'> {
+  samples: Sample[];
+  beats: Beat[];
+  polar: PolarGrid | null;
+}
+
+function selectReference({ polar, totals, wind }: ReviewInput): OwnReference {
+  // A learned polar holds the fastest 5% of earlier sailing, which no whole leg can match.
+  const hasPolar = polar?.source !== 'learned' && totals.avgPctPolar !== null;
+  return {
+    kind: hasPolar ? 'polar' : 'own',
+    hasLoggedWind: wind?.source === 'instrument' && wind.twsKn !== null,
+  };
+}
+
+/**
+ * Each second belongs to one cause, in this order: the start, a rounding, a tack or gybe, an
+ * overstood approach, and straight sailing.
+ */
+function measureLosses(input: ReviewInput, reference: OwnReference): LossEvent[] {
+  const { samples, races, legs, manoeuvres, laylines, beats } = input;
+  const starts = races.flatMap((race) => measureStartLosses(race, samples));
+  const startAndRoundingRanges = [
+    ...starts,
+    ...races.flatMap(({ marks }) => marks.map(getRoundingRange)),
+  ];
+  const overstands = laylines.flatMap((mark) => measureOverstandLoss(mark, input, beats) ?? []);
+  const countedRanges = [
+    ...startAndRoundingRanges,
+    ...manoeuvres.map((manoeuvre) => getManoeuvreRange(manoeuvre, samples)),
+    ...overstands,
+  ].sort((first, second) => first.startT - second.startT);
+  const slowStretches = legs.flatMap((leg) => {
+    const intervals = measureSpeedIntervals(samples, leg, countedRanges, reference.hasLoggedWind);
+    return listSpeedLosses(intervals, leg, reference);
+  });
+  return [
+    ...starts,
+    ...listRoundingLosses(races),
+    ...measureManoeuvreLosses(input, startAndRoundingRanges),
+    ...overstands,
+    ...slowStretches,
+    ...listShiftLosses(input.shifts, legs),
+  ].sort((first, second) => first.t - second.t);
+}
+
+function runChecks(input: ReviewInput): Record<CheckName, CheckResult> {
+  const { races, manoeuvres, laylines, beats } = input;
+  // The first three have losses and no habit, so they report only whether there was data.
+  const checkData = (hasData: boolean): CheckResult => (hasData ? 'noFault' : 'insufficientData');
+  return {
+    start: checkData(races.some((race) => isStartMeasurable(race) && race.start?.line)),
+    roundings: checkData(races.some(({ marks }) => marks.some(({ rounding }) => rounding))),
+    laylines: checkData(races.length > 0 && laylines.some(({ overstoodM }) => overstoodM !== null)),
+    tacks: checkManoeuvres(manoeuvres, 'tack'),
+    gybes: checkManoeuvres(manoeuvres, 'gybe'),
+    shifts: checkShifts(beats, input.shifts),
+    pointing: checkPointing(beats, input.polar, input.wind?.twsKn ?? null),
+    sideSpeed: checkSideSpeed(beats),
+    heel: checkHeel(beats),
+  };
+}
+
+/** Measures a session's losses, and tests it for habits. */
+export function reviewSession(input: ReviewInput): SessionReview {
+  const reference = selectReference(input);
+  const results = runChecks(input);
+  return {
+    reference,
+    events: measureLosses(input, reference),
+    findings: Object.values(results)
+      .filter((result) => typeof result === 'object')
+      .filter(({ lostM }) => lostM >= MIN_FINDING_LOST_M)
+      .sort((first, second) => second.lostM - first.lostM),
+    skippedChecks: CHECK_NAMES.filter((name) => results[name] === 'insufficientData'),
+  };
+}

@@ -1,3 +1,0 @@
-export * from './checkNames';
-export * from './reviewSession';
-export * from './types';

@@ -1,0 +1,139 @@
+import type {
+  Debrief,
+  FleetReference,
+  LegLoss,
+  Loss,
+  LossCause,
+  LossKind,
+  LossPart,
+  OwnReference,
+  Reference,
+} from '@luffline/core';
+
+import { formatCount } from '../coach/quantities';
+import { CAUSE_NAMES, formatCost, formatLegLabel, formatLostTime } from './phrases';
+
+const SUBJECTS: Record<LossCause, string> = {
+  start: 'Starting',
+  speed: 'Boat speed',
+  tacks: 'Tacking',
+  gybes: 'Gybing',
+  roundings: 'Mark roundings',
+  overstanding: 'Overstanding',
+  shifts: 'Sailing the headed tack',
+  distance: 'Extra distance',
+};
+
+/** Each has a regular plural. */
+const PART_NOUNS: Record<LossKind, string> = {
+  lateStart: 'late start',
+  earlyStart: 'early start',
+  slowStart: 'slow getaway',
+  wrongEnd: 'unfavoured line position',
+  slowBeat: 'slow upwind spell',
+  slowReach: 'slow reaching spell',
+  slowRun: 'slow downwind spell',
+  tack: 'tack',
+  doubleTack: 'double tack',
+  gybe: 'gybe',
+  doubleGybe: 'double gybe',
+  windwardRounding: 'windward rounding',
+  leewardRounding: 'leeward rounding',
+  wingRounding: 'wing-mark rounding',
+  overstand: 'overstood layline',
+  shifts: 'beat',
+  extraDistance: 'leg',
+};
+
+function formatFleetReference({ basis, boatCount }: FleetReference): string {
+  if (basis === 'winner') return 'the winner';
+  return basis === 'boat' ? 'the other boat' : `the middle of ${boatCount} boats`;
+}
+
+function formatComparison(cause: LossCause | null, reference: Reference): string {
+  if (reference.kind === 'fleet') return ` against ${formatFleetReference(reference)}`;
+  return reference.kind === 'polar' && cause === 'speed' ? ' against your polar' : '';
+}
+
+function stateLoss(loss: Loss, reference: Reference, verb: string): string {
+  const isOwnSpeed = loss.cause === 'speed' && reference.kind === 'own';
+  const subject = isOwnSpeed ? 'Slow spells' : SUBJECTS[loss.cause];
+  return `${subject} ${verb} ${formatCost(loss)}${formatComparison(loss.cause, reference)}.`;
+}
+
+function formatSignedTime(lostS: number): string {
+  return Math.round(lostS) < 0 ? `${formatLostTime(lostS)} gained` : formatLostTime(lostS);
+}
+
+function describeParts(parts: LossPart[]): string {
+  const formatPart = ({ count, kind }: LossPart): string => formatCount(count, PART_NOUNS[kind]);
+  if (parts.length === 1) return `That is from ${formatPart(parts[0])}.`;
+  const phrases = parts.map((part) => `${formatSignedTime(part.lostS)} from ${formatPart(part)}`);
+  return `That is ${phrases.slice(0, -1).join(', ')} and ${phrases.at(-1)}.`;
+}
+
+function describeSpeedLimits({ kind, hasLoggedWind }: OwnReference): string {
+  if (hasLoggedWind) return 'Lulls that your wind instrument showed are not counted.';
+  return kind === 'polar'
+    ? 'The targets assume the wind speed that was entered, so a lull or too high an entry also counts.'
+    : 'Without a wind instrument, a slow spell can be a lull, dirty air or waves as well as trim or steering.';
+}
+
+/** One sentence on what cost most. Null without a loss. */
+export function describeHeadline({ losses, reference }: Debrief): string | null {
+  return losses.length > 0 ? stateLoss(losses[0], reference, 'cost you most:') : null;
+}
+
+/** What `loss` is made of, and what it is measured against. */
+export function describeLossDetail(loss: Loss, reference: Reference): string {
+  const { cause, parts, avoidable, worstLeg } = loss;
+  const isOneLeg = Math.round(worstLeg.lostS) === Math.round(loss.lostS);
+  const legText = isOneLeg
+    ? `It was on ${formatLegLabel(worstLeg)}.`
+    : `The most, ${formatLostTime(worstLeg.lostS)}, was on ${formatLegLabel(worstLeg)}.`;
+  if (reference.kind === 'fleet') return legText;
+  const isTurn = cause === 'tacks' || cause === 'gybes' || cause === 'roundings';
+  return [
+    describeParts(parts),
+    cause !== 'start' && legText,
+    isTurn &&
+      avoidable.lostS >= 1 &&
+      `Matching your better ${cause} of the day would save ${formatCost(avoidable)}.`,
+    cause === 'speed' && describeSpeedLimits(reference),
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+export function describeLossTotal(loss: Loss, reference: Reference): string {
+  return stateLoss(loss, reference, 'cost you');
+}
+
+export function describeLoss(loss: Loss, reference: Reference): string {
+  return `${describeLossTotal(loss, reference)} ${describeLossDetail(loss, reference)}`;
+}
+
+/** Returns text such as `24 s speed, 11 s extra distance, 4 s gained on tacks`. */
+export function describeLegCauses({ causes }: LegLoss): string {
+  return causes
+    .filter(({ lostS }) => Math.abs(lostS) >= 0.5)
+    .map(
+      ({ cause, lostS }) =>
+        `${formatLostTime(lostS)} ${lostS < 0 ? 'gained on ' : ''}${CAUSE_NAMES[cause].toLowerCase()}`,
+    )
+    .join(', ');
+}
+
+export function describeLegLoss(leg: LegLoss, reference: Reference): string {
+  const verb = leg.lostS < 0 ? 'gained' : 'cost';
+  const total = `${formatLegLabel(leg)} ${verb} you ${formatLostTime(leg.lostS)}${formatComparison(null, reference)}`;
+  const causes = describeLegCauses(leg);
+  return causes ? `${total}: ${causes}.` : `${total}.`;
+}
+
+export function describeReference(reference: Reference): string {
+  if (reference.kind === 'fleet') return `Measured against ${formatFleetReference(reference)}.`;
+  return reference.kind === 'polar'
+    ? 'Speed is measured against your polar, and the rest against your own sailing that day.'
+    : 'Measured against your own sailing that day, so being slow all day does not show.';
+}

@@ -1,0 +1,37 @@
+import type { Cost, LegLabel, LossCause } from '@luffline/core';
+
+import { formatQuantity, STORED_UNITS } from '../units';
+
+export const CAUSE_NAMES: Record<LossCause, string> = {
+  start: 'Start',
+  speed: 'Speed',
+  tacks: 'Tacks',
+  gybes: 'Gybes',
+  roundings: 'Roundings',
+  overstanding: 'Overstanding',
+  shifts: 'Shifts',
+  distance: 'Extra distance',
+};
+
+const LEG_KIND_NAMES = { beat: 'Beat', reach: 'Reach', run: 'Run' };
+
+/** Returns text such as `Beat 2` or `Beat 2, race 1`. */
+export function formatLegLabel({ name, raceNumber }: Omit<LegLabel, 'index'>): string {
+  const text = `${LEG_KIND_NAMES[name.kind]} ${name.number}`;
+  return raceNumber === null ? text : `${text}, race ${raceNumber}`;
+}
+
+// Seconds and metres are the same in every choice of display units.
+
+export function formatLostTime(lostS: number): string {
+  return formatQuantity(Math.abs(lostS), 'seconds', STORED_UNITS);
+}
+
+export function formatLostDistance(lostM: number): string {
+  return formatQuantity(Math.abs(lostM), 'metres', STORED_UNITS);
+}
+
+/** Returns the size of a loss or a gain, such as `31 s (54 m)`. */
+export function formatCost({ lostM, lostS }: Cost): string {
+  return `${formatLostTime(lostS)} (${formatLostDistance(lostM)})`;
+}
