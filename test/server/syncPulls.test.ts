@@ -113,16 +113,16 @@ describe('paging', () => {
     expect(lastPage).toMatchObject({ changes: [boats[2]], hasMore: false });
   });
 
-  test('ends a page at 400 KiB, which holds 3 chunks of 108 kB', async () => {
-    await pushChanges([BOAT, buildChange('session', { chunkCount: 4 })]);
-    for (let chunkIndex = 0; chunkIndex < 4; chunkIndex += 1) {
+  test('ends a page at 400 KiB, which holds 5 chunks of 72 kB', async () => {
+    await pushChanges([BOAT, buildChange('session', { chunkCount: 6 })]);
+    for (let chunkIndex = 0; chunkIndex < 6; chunkIndex += 1) {
       await pushChanges([], { chunks: [buildChunk({ chunkIndex, pointCount: 3600 })] });
     }
 
     const firstPage = await pullPage();
     const lastPage = await pullPage({ since: firstPage.revision });
 
-    expect([firstPage.chunks.length, lastPage.chunks.length]).toEqual([3, 1]);
+    expect([firstPage.chunks.length, lastPage.chunks.length]).toEqual([5, 1]);
   });
 
   test('sends a record with its session and boat, although both were edited later', async () => {

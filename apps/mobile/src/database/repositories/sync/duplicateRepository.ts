@@ -1,9 +1,20 @@
 import { decodeTrackChunk } from '@luffline/core';
 import { ENTITY_RULES, ENTITY_TYPES, getParentKey, isDuplicateEntity } from '@luffline/protocol';
-import { and, asc, countDistinct, desc, eq, getTableColumns, inArray, type SQL } from 'drizzle-orm';
+import {
+  and,
+  asc,
+  count,
+  countDistinct,
+  desc,
+  eq,
+  getTableColumns,
+  gt,
+  inArray,
+  type SQL,
+} from 'drizzle-orm';
 
 import { ENTITY_TABLES, type EntityFields } from '../../entities';
-import { boats, entityVersions, trackChunks, type EntityType } from '../../schema';
+import { boats, entityVersions, sessions, trackChunks, type EntityType } from '../../schema';
 import type { RepositoryContext } from '../context';
 import { MERGE_OPTIONS, mergeBoats, mergeSessions, type MergeIds } from './mergeEntities';
 
@@ -48,7 +59,7 @@ export function createDuplicateRepository(context: RepositoryContext): Duplicate
           eq(entityVersions.accountId, accountId),
           eq(entityVersions.status, 'synced'),
           eq(entityVersions.isDeleted, false),
-          hasMixedOrigins(entityType),
+          mayHaveDuplicate(entityType),
         ),
       )
       .orderBy(...getPreferenceOrder(entityType))
@@ -63,16 +74,24 @@ export function createDuplicateRepository(context: RepositoryContext): Duplicate
     return [...groups.values()];
   }
 
-  /** Excludes the records of a session that all come from one phone, which is nearly all of them. */
-  function hasMixedOrigins(entityType: EntityType): SQL | undefined {
+  /** Excludes nearly every session and record in SQL, so that a large library is never loaded. */
+  function mayHaveDuplicate(entityType: EntityType): SQL | undefined {
+    if (entityType === 'session') {
+      const repeatedStartTimes = database
+        .select({ startedAt: sessions.startedAt })
+        .from(sessions)
+        .groupBy(sessions.boatId, sessions.startedAt)
+        .having(gt(count(), 1));
+      return inArray(sessions.startedAt, repeatedStartTimes);
+    }
     if (ENTITY_RULES[entityType].parentType !== 'session') return undefined;
-    const sessionIds = database
+    const sessionIdsWithTwoOrigins = database
       .select({ sessionId: entityVersions.sessionId })
       .from(entityVersions)
       .where(eq(entityVersions.entityType, entityType))
       .groupBy(entityVersions.sessionId)
       .having(eq(countDistinct(entityVersions.isLocal), 2));
-    return inArray(entityVersions.sessionId, sessionIds);
+    return inArray(entityVersions.sessionId, sessionIdsWithTwoOrigins);
   }
 
   function serializeTrack(sessionId: string): string {
@@ -85,9 +104,9 @@ export function createDuplicateRepository(context: RepositoryContext): Duplicate
     return JSON.stringify(chunks.map(({ columns }) => decodeTrackChunk(columns)));
   }
 
-  function hasSameTrack(...sessions: [Candidate, Candidate]): boolean {
-    if (sessions.some(({ fields }) => fields.state === 'downloading')) return false;
-    return serializeTrack(sessions[0].id) === serializeTrack(sessions[1].id);
+  function hasSameTrack(first: Candidate, second: Candidate): boolean {
+    if ([first, second].some(({ fields }) => fields.state === 'downloading')) return false;
+    return serializeTrack(first.id) === serializeTrack(second.id);
   }
 
   function isDuplicate(entityType: EntityType, first: Candidate, second: Candidate): boolean {
