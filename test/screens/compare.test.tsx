@@ -67,12 +67,10 @@ test('lists the seconds gained on a leg', async () => {
   expect(await screen.findByLabelText(/^Run 1,.*Gained \+42 seconds/)).toBeOnTheScreen();
 });
 
-test('shows each sail’s own wind', async () => {
+test('shows the wind that both boats were measured in', async () => {
   await openComparison();
 
-  expect(
-    await screen.findByLabelText('Wind speed, Kestrel 10 kn, Tern no reading'),
-  ).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Wind speed, Kestrel 10 kn, Tern 10 kn')).toBeOnTheScreen();
 });
 
 test('shows manoeuvre statistics side by side', async () => {

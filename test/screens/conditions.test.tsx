@@ -1,3 +1,4 @@
+import { findNearestByTime } from '@luffline/core';
 import { simulateSail } from '@luffline/dev/simulator';
 import { act, cleanup, screen } from '@testing-library/react-native';
 
@@ -54,24 +55,28 @@ describe('Conditions', () => {
       await openConditions();
 
       expect(
-        screen.getByLabelText(/^Beat 1.*Drift 100 metres, Current gain \+100 metres/),
+        screen.getByLabelText(/^Reach 1.*Drift 100 metres, Current gain \+100 metres/),
       ).toBeOnTheScreen();
     });
 
-    test('shows the shift gain of a beat beside its current gain', async () => {
-      const { trackPoints, meanWind } = simulateSail({ twsKn: 18, durationS: 1800 });
+    test('shows the shift gain of a logged beat beside its current gain', async () => {
+      const { trackPoints, trueWind } = simulateSail({ twsKn: 18, durationS: 1800 });
+      const loggedPoints = trackPoints.map((point) => ({
+        ...point,
+        twdDeg: findNearestByTime(trueWind, point.t).twdDeg,
+      }));
 
-      await openConditions(await seedSession(phone, { trackPoints, windRecords: [meanWind] }));
+      await openConditions(await seedSession(phone, { trackPoints: loggedPoints }));
 
       expect(
-        screen.getAllByLabelText(/Upwind.*Current gain -\d+ metres, Shift gain [+-]\d+ metres/)[0],
+        screen.getAllByLabelText(/^Beat 1.*Current gain -\d+ metres, Shift gain [+-]\d+ metres/)[0],
       ).toBeOnTheScreen();
     });
 
     test('draws a selected leg through the water', async () => {
       await openConditions();
 
-      await pressControl(/^Beat 1.*Drift/);
+      await pressControl(/^Reach 1.*Drift/);
 
       expect(screen.getByText('Through the water')).toBeOnTheScreen();
       expect(screen.getByText('Drift 100 m to 090°')).toBeOnTheScreen();

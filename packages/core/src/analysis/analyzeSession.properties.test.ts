@@ -53,6 +53,7 @@ function matchRotationInvariants(report) {
     'twdDeg',
     'meanTwdDeg',
     'estimatedTwdDeg',
+    'candidateTwdsDeg',
   ];
   const json = JSON.stringify(report, (key, value) =>
     excludedKeys.includes(key) ? undefined : value,

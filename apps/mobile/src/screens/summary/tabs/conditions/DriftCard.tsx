@@ -35,6 +35,7 @@ export function DriftCard({ report, records }: DriftCardProps): ReactElement {
   );
   const selectedEntry = entries.find(({ leg }) => leg.index === selectedIndex);
   const shiftGainsM = new Map(report.shifts?.legGains.map((gain) => [gain.legIndex, gain.gainM]));
+  const columnKeys = COLUMN_KEYS.filter((key) => key !== 'shiftGain' || shiftGainsM.size > 0);
 
   const rows = entries.map(({ leg, drift }) => ({
     key: leg.index,
@@ -44,7 +45,7 @@ export function DriftCard({ report, records }: DriftCardProps): ReactElement {
       formatNumber(drift?.distanceM),
       formatSignedNumber(drift?.gainM),
       formatSignedNumber(shiftGainsM.get(leg.index)),
-    ],
+    ].slice(0, columnKeys.length),
     isSelected: leg.index === selectedIndex,
     onPress: drift
       ? () => setSelectedIndex(leg.index === selectedIndex ? null : leg.index)
@@ -68,7 +69,7 @@ export function DriftCard({ report, records }: DriftCardProps): ReactElement {
       )}
       {rows.length > 0 && (
         <DataTable
-          columns={COLUMN_KEYS.map((key) => ({
+          columns={columnKeys.map((key) => ({
             label: t(`weather.conditions.drift.${key}`),
             unit: 'metres',
           }))}
