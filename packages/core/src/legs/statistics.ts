@@ -1,5 +1,4 @@
 import type { Sample } from '../track/sample';
-import { WeightedMean } from '../math';
 import type { PointOfSail, TackSide } from '../wind/types';
 import { classifyPointOfSail, classifyTackSide } from '../wind/windAngles';
 import type { PointOfSailStatistics, SailingStatistics } from './types';
@@ -15,75 +14,128 @@ function classifySpeedSource(waterFraction: number | null): SailingStatistics['p
   return 1 - waterFraction >= MIN_SINGLE_SOURCE_FRACTION ? 'ground' : 'mixed';
 }
 
-/** Weights each sample by its `durationS`. VMG values need samples of one point of sail. */
-export function calculateStatistics(samples: readonly Sample[]): SailingStatistics {
-  const sog = new WeightedMean();
-  const vmg = new WeightedMean();
-  const pctPolar = new WeightedMean();
-  const twa = new WeightedMean();
-  const tws = new WeightedMean();
-  const heel = new WeightedMean();
-  const pitch = new WeightedMean();
-  const targetSpeed = new WeightedMean();
-  const targetTwa = new WeightedMean();
-  const pctTargetVmg = new WeightedMean();
-  const estimatedFraction = new WeightedMean();
-  const waterSpeedFraction = new WeightedMean();
-  let totalDurationS = 0;
-  let polarDurationS = 0;
-  let vmgTargetDurationS = 0;
+/** Each value is summed over time, and each `...S` is the time for which its group is known. */
+const EMPTY_SUMS = {
+  durationS: 0,
+  sogS: 0,
+  sog: 0,
+  twsS: 0,
+  tws: 0,
+  twaS: 0,
+  twa: 0,
+  vmgS: 0,
+  vmg: 0,
+  heelS: 0,
+  heel: 0,
+  pitchS: 0,
+  pitch: 0,
+  polarS: 0,
+  pctPolar: 0,
+  estimatedTargetS: 0,
+  waterSpeedS: 0,
+  targetS: 0,
+  targetSpeed: 0,
+  targetTwa: 0,
+  pctTargetVmg: 0,
+};
+
+type Sums = typeof EMPTY_SUMS;
+
+/** Plain sums, because a `WeightedMean` call for each value doubles the time without a JIT. */
+function sumSamples(samples: readonly Sample[]): Sums {
+  const sums = { ...EMPTY_SUMS };
   for (const sample of samples) {
-    const { durationS, vmgKn, vmgTarget } = sample;
-    totalDurationS += durationS;
-    sog.add(sample.sogKn, durationS);
-    vmg.add(vmgKn, durationS);
-    tws.add(sample.twsKn, durationS);
-    pitch.add(sample.pitchDeg, durationS);
-    if (sample.twaDeg !== null) twa.add(Math.abs(sample.twaDeg), durationS);
-    if (sample.heelDeg !== null) heel.add(Math.abs(sample.heelDeg), durationS);
-    if (sample.pctPolar !== null) {
-      pctPolar.add(sample.pctPolar, durationS);
-      polarDurationS += durationS;
-      waterSpeedFraction.add(sample.stwKn === null ? 0 : 1, durationS);
-      estimatedFraction.add(sample.isTargetEstimated ? 1 : 0, durationS);
+    const { durationS, sogKn, twsKn, twaDeg, vmgKn, heelDeg, pitchDeg, pctPolar, vmgTarget } =
+      sample;
+    sums.durationS += durationS;
+    if (sogKn !== null) {
+      sums.sogS += durationS;
+      sums.sog += sogKn * durationS;
+    }
+    if (twsKn !== null) {
+      sums.twsS += durationS;
+      sums.tws += twsKn * durationS;
+    }
+    if (twaDeg !== null) {
+      sums.twaS += durationS;
+      sums.twa += Math.abs(twaDeg) * durationS;
+    }
+    if (vmgKn !== null) {
+      sums.vmgS += durationS;
+      sums.vmg += vmgKn * durationS;
+    }
+    if (heelDeg !== null) {
+      sums.heelS += durationS;
+      sums.heel += Math.abs(heelDeg) * durationS;
+    }
+    if (pitchDeg !== null) {
+      sums.pitchS += durationS;
+      sums.pitch += pitchDeg * durationS;
+    }
+    if (pctPolar !== null) {
+      sums.polarS += durationS;
+      sums.pctPolar += pctPolar * durationS;
+      if (sample.isTargetEstimated) sums.estimatedTargetS += durationS;
+      if (sample.stwKn !== null) sums.waterSpeedS += durationS;
     }
     if (vmgTarget !== null && vmgKn !== null) {
-      vmgTargetDurationS += durationS;
-      targetSpeed.add(vmgTarget.speedKn, durationS);
-      targetTwa.add(vmgTarget.twaDeg, durationS);
-      pctTargetVmg.add((100 * vmgKn) / vmgTarget.vmgKn, durationS);
+      sums.targetS += durationS;
+      sums.targetSpeed += vmgTarget.speedKn * durationS;
+      sums.targetTwa += vmgTarget.twaDeg * durationS;
+      sums.pctTargetVmg += ((100 * vmgKn) / vmgTarget.vmgKn) * durationS;
     }
   }
-  const hasPolar = polarDurationS >= totalDurationS * MIN_TARGET_COVERAGE;
-  const hasVmgTarget = vmgTargetDurationS >= totalDurationS * MIN_TARGET_COVERAGE;
+  return sums;
+}
+
+function addSums(first: Sums, second: Sums): Sums {
+  const sums = { ...first };
+  for (const key of Object.keys(sums) as (keyof Sums)[]) sums[key] += second[key];
+  return sums;
+}
+
+function divideSum(sum: number, durationS: number): number | null {
+  return durationS > 0 ? sum / durationS : null;
+}
+
+function createStatistics(sums: Sums): SailingStatistics {
+  const { durationS } = sums;
+  const [polarS, targetS] = [sums.polarS, sums.targetS].map((coveredS) =>
+    coveredS >= durationS * MIN_TARGET_COVERAGE ? coveredS : 0,
+  );
+  const avgSog = divideSum(sums.sog, sums.sogS);
   return {
-    durationS: totalDurationS,
-    distanceNm: ((sog.value ?? 0) * totalDurationS) / SECONDS_PER_HOUR,
-    avgSog: sog.value,
-    avgVmg: vmg.value,
-    avgPctPolar: hasPolar ? pctPolar.value : null,
-    polarSpeedSource: hasPolar ? classifySpeedSource(waterSpeedFraction.value) : null,
-    avgTwaDeg: twa.value,
-    avgTwsKn: tws.value,
-    avgHeelDeg: heel.value,
-    avgPitchDeg: pitch.value,
-    targetSpeedKn: hasVmgTarget ? targetSpeed.value : null,
-    targetTwaDeg: hasVmgTarget ? targetTwa.value : null,
-    pctTargetVmg: hasVmgTarget ? pctTargetVmg.value : null,
-    isTargetEstimated: hasPolar && (estimatedFraction.value ?? 0) > 0.5,
+    durationS,
+    distanceNm: ((avgSog ?? 0) * durationS) / SECONDS_PER_HOUR,
+    avgSog,
+    avgVmg: divideSum(sums.vmg, sums.vmgS),
+    avgPctPolar: divideSum(sums.pctPolar, polarS),
+    polarSpeedSource: classifySpeedSource(divideSum(sums.waterSpeedS, polarS)),
+    avgTwaDeg: divideSum(sums.twa, sums.twaS),
+    avgTwsKn: divideSum(sums.tws, sums.twsS),
+    avgHeelDeg: divideSum(sums.heel, sums.heelS),
+    avgPitchDeg: divideSum(sums.pitch, sums.pitchS),
+    targetSpeedKn: divideSum(sums.targetSpeed, targetS),
+    targetTwaDeg: divideSum(sums.targetTwa, targetS),
+    pctTargetVmg: divideSum(sums.pctTargetVmg, targetS),
+    isTargetEstimated: (divideSum(sums.estimatedTargetS, polarS) ?? 0) > 0.5,
   };
+}
+
+/** Weights each sample by its `durationS`. VMG values need samples of one point of sail. */
+export function calculateStatistics(samples: readonly Sample[]): SailingStatistics {
+  return createStatistics(sumSamples(samples));
 }
 
 type SamplesBySide = Record<TackSide, Sample[]>;
 
-function calculateStatisticsBySide({
-  port,
-  starboard,
-}: SamplesBySide): PointOfSailStatistics[PointOfSail] {
+function calculateStatisticsBySide(samples: SamplesBySide): PointOfSailStatistics[PointOfSail] {
+  const port = sumSamples(samples.port);
+  const starboard = sumSamples(samples.starboard);
   return {
-    port: calculateStatistics(port),
-    starboard: calculateStatistics(starboard),
-    both: calculateStatistics(port.concat(starboard)),
+    port: createStatistics(port),
+    starboard: createStatistics(starboard),
+    both: createStatistics(addSums(port, starboard)),
   };
 }
 

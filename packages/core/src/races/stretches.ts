@@ -18,6 +18,8 @@ const RUNNING_TWA_DEG = 160;
 const MIN_TWA_CHANGE_DEG = 22;
 /** A small change of course must last longer than a large one to add this much to the way. */
 const MIN_DETOUR_MS = 15_000;
+/** Course changes are searched for at this interval, and then refined. */
+const COARSE_INTERVAL_MS = 10_000;
 /** The reaches of an equilateral triangle. Fast boats gybe down a run at little more than this. */
 const MAX_REACHING_TWA_DEG = 122;
 /** The reaches of a right-angled triangle or a trapezoid, which need more evidence. */
@@ -113,7 +115,15 @@ function refineBoundaries(boundaries: FoldedPoint[], points: FoldedPoint[]): Fol
 
 /** Divides a folded track wherever the direction made good changes. */
 export function splitIntoStretches(points: FoldedPoint[]): Stretch[] {
-  const boundaries = selectCourseChanges(refineBoundaries(selectCourseChanges(points), points));
+  const coarsePoints = points.filter(
+    ({ t }, index) =>
+      index === 0 ||
+      index === points.length - 1 ||
+      Math.floor(t / COARSE_INTERVAL_MS) > Math.floor(points[index - 1].t / COARSE_INTERVAL_MS),
+  );
+  const boundaries = selectCourseChanges(
+    refineBoundaries(selectCourseChanges(coarsePoints), points),
+  );
   return boundaries
     .slice(1)
     .map(({ t }, index) => sliceStretch(points, { startT: boundaries[index].t, endT: t }));
