@@ -37,7 +37,9 @@ const WIND_ERROR_DEG = 10;
 const MIN_MOTORING_SPEED_KN = 2.5;
 const MAX_CLOSE_HAULED_TWA_DEG = 55;
 /** Of the best speeds before the day's tacks. Upwind, more wind adds little speed. */
-const MIN_TOW_SPEED_RATIO = 1.35;
+const MIN_TOW_SPEED_RATIO = 1.3;
+/** Between the first tack and the last, a fast period is more likely a band of wind. */
+const MIN_MID_SESSION_TOW_SPEED_RATIO = 1.6;
 const TACK_MARGIN_MS = 2 * MINUTE_MS;
 const MIN_TACK_COUNT = 3;
 /** An engine holds its speed within this fraction on any course. */
@@ -67,6 +69,13 @@ export function createTrackSteps(samples: Sample[]): Step[] {
 
 function createPeriod(run: Step[], reason: ExcludedPeriod['reason']): ExcludedPeriod {
   return { startT: run[0].t, endT: run[run.length - 1].to.t, reason };
+}
+
+/** Includes the step on each side of `run`, which holds the acceleration or the braking. */
+function createFastPeriod(steps: Step[], run: Step[]): ExcludedPeriod {
+  const startIndex = findIndexAtOrAfter(steps, run[0].t);
+  const paddedRun = steps.slice(Math.max(startIndex - 1, 0), startIndex + run.length + 1);
+  return createPeriod(paddedRun, 'powered');
 }
 
 function findRuns(steps: Step[], isIncluded: (step: Step) => boolean): Step[][] {
@@ -120,12 +129,7 @@ export function detectVehiclePeriods(steps: Step[]): ExcludedPeriod[] {
   );
   return findRuns(steps, ({ speedKn }) => speedKn > sailingKn * (1 + ENGINE_SPEED_TOLERANCE))
     .filter((run) => run.filter(({ speedKn }) => speedKn > vehicleKn).length > 1)
-    .map((run) => {
-      // The step on each side holds the acceleration or the braking.
-      const startIndex = findIndexAtOrAfter(steps, run[0].t);
-      const paddedRun = steps.slice(Math.max(startIndex - 1, 0), startIndex + run.length + 1);
-      return createPeriod(paddedRun, 'powered');
-    });
+    .map((run) => createFastPeriod(steps, run));
 }
 
 /** Unsigned and over the ground. Without a wind it is 180, which no rule below matches. */
@@ -179,10 +183,12 @@ function findTowRuns(steps: Step[], tacks: MeasuredTurn[]): Step[][] {
     .sort((first, second) => second - first);
   if (beatingSpeedsKn.length < MIN_TACK_COUNT) return [];
   // The fastest may be a turn at the end of the tow itself.
-  const towKn = beatingSpeedsKn[1] * MIN_TOW_SPEED_RATIO;
-  return findLongRuns(steps, (step) => step.speedKn > towKn && isCloseHauled(step)).map((run) =>
-    extendAtEngineSpeed(steps, run),
-  );
+  const [, beatingKn] = beatingSpeedsKn;
+  return findLongRuns(steps, (step) => {
+    const isMidSession = step.t > tacks[0].t && step.t < tacks[tacks.length - 1].t;
+    const minRatio = isMidSession ? MIN_MID_SESSION_TOW_SPEED_RATIO : MIN_TOW_SPEED_RATIO;
+    return step.speedKn > beatingKn * minRatio && isCloseHauled(step);
+  }).map((run) => extendAtEngineSpeed(steps, run));
 }
 
 /** Finds travel that no sail could drive: straight into the wind, or far too fast close to it. */
@@ -192,8 +198,10 @@ export function detectTowsAndMotoring(
   isWindMeasured: boolean,
 ): ExcludedPeriod[] {
   const tacks = turns.filter(({ type }) => type === 'tack');
-  const runs = [...findMotoringRuns(steps, tacks, isWindMeasured), ...findTowRuns(steps, tacks)];
-  return runs.map((run) => createPeriod(run, 'powered'));
+  return [
+    ...findMotoringRuns(steps, tacks, isWindMeasured).map((run) => createPeriod(run, 'powered')),
+    ...findTowRuns(steps, tacks).map((run) => createFastPeriod(steps, run)),
+  ];
 }
 
 /** Sorts `periods`, and closes each interval between them that has too little travel to be a sail. */

@@ -20,10 +20,10 @@ function listPeriods(...parameters: Parameters<typeof reportSteps>) {
 }
 
 test.each([
-  ['a tow at 9 kn close to the wind', { durationS: 900, headingDeg: 40, speedKn: 9 }],
-  ['motoring into the wind', { durationS: 900, headingDeg: 5, speedKn: 5 }],
-])('excludes %s', (_description, step) => {
-  expect(listPeriods([...SAILING, step])).toEqual([['powered', 2040, 2939]]);
+  ['a tow at 9 kn close to the wind', { durationS: 900, headingDeg: 40, speedKn: 9 }, 2010],
+  ['motoring into the wind', { durationS: 900, headingDeg: 5, speedKn: 5 }, 2040],
+])('excludes %s', (_description, step, startS) => {
+  expect(listPeriods([...SAILING, step])).toEqual([['powered', startS, 2939]]);
 });
 
 test('excludes the time at the berth', () => {
@@ -47,6 +47,12 @@ test('keeps the first seconds of a drive out of the top speed', () => {
   const steps = [...SAILING, { durationS: 27, headingDeg: 180, speedKn: 2 }, DRIVE];
 
   expect(reportSteps(steps).totals.maxSogKn).toBe(6);
+});
+
+test('keeps a board that a band of wind makes 40% faster', () => {
+  const board = [8.4, 6].map((speedKn) => ({ durationS: 300, headingDeg: 45, speedKn }));
+
+  expect(listPeriods([...SAILING, ...board, ...SAILING])).toEqual([]);
 });
 
 test('keeps a lull of five minutes', () => {

@@ -16,6 +16,7 @@ const MIN_DIRECTNESS = 0.4;
 /** The shortest usual starting sequence. A longer course allows a longer pause between legs. */
 const MIN_SEQUENCE_DURATION_MS = 3 * MINUTE_MS;
 const MAX_PAUSE_RATIO = 0.3;
+const MAX_UNTIMED_LULL_MS = 150_000;
 /** A longer pause before the last leg was the finish. */
 const MAX_LAST_PAUSE_MS = MINUTE_MS;
 const MAX_LAST_PAUSE_RATIO = 0.15;
@@ -74,17 +75,27 @@ export function listTrimmedStretches(points: FoldedPoint[]): Stretch[] {
   return splitIntoStretches(points).map(trimToRacingPace);
 }
 
-/** A sailor who times one start times the next, so after a recorded gun idle time is no pause. */
+/**
+ * Discounts a lull or a gap. A long one may hide a starting sequence, except after a recorded gun,
+ * because a sailor who times one start also times the next.
+ */
 function measurePauseMs(previous: Stretch, next: Stretch, source: RaceSource): number {
-  const idleMs = source === 'recorded' ? next.start.idleMs - previous.end.idleMs : 0;
-  return next.startT - previous.endT - idleMs;
+  const idleMs = next.start.idleMs - previous.end.idleMs;
+  const lullMs = source === 'recorded' ? idleMs : Math.min(idleMs, MAX_UNTIMED_LULL_MS);
+  return next.startT - previous.endT - lullMs;
 }
 
 /** Boats often sail on from the finish, and no later leg confirms that the last one was raced. */
 function isLastLegRaced(legs: Stretch[], source: RaceSource): boolean {
   if (legs.length <= 2) return true;
   const [previous, last] = legs.slice(-2);
-  const maxPauseMs = Math.max(MAX_LAST_PAUSE_MS, getDurationMs(last) * MAX_LAST_PAUSE_RATIO);
+  // Trimming a lull near a mark also removes about as much time of full-speed sailing.
+  const lullMs = Math.min(last.start.idleMs - previous.end.idleMs, MAX_UNTIMED_LULL_MS);
+  const maxPauseMs = Math.max(
+    MAX_LAST_PAUSE_MS,
+    getDurationMs(last) * MAX_LAST_PAUSE_RATIO,
+    lullMs,
+  );
   const hasPaused =
     isBeat(last) !== isBeat(previous) && measurePauseMs(previous, last, source) > maxPauseMs;
   const isWayHome = last.lengthM > getMaxLengthM(legs.slice(0, -1)) * MAX_LAST_LEG_LENGTH_RATIO;

@@ -31,6 +31,12 @@ describe('without a timer', () => {
     expect(listLegNames(reportSteps(RACE_DAY))).toEqual(['beat 1', 'run 1', 'beat 2', 'run 2']);
   });
 
+  test('continues through a lull of four minutes at the leeward mark', () => {
+    const steps = RACE_DAY.toSpliced(9, 0, buildStop(240));
+
+    expect(listRaceOffsetsS(reportSteps(steps))).toEqual([[360, 1620]]);
+  });
+
   test('includes a short, fast reach to the finish', () => {
     const reach = { durationS: 60, headingDeg: 100, speedKn: 8 };
     const steps = [...TWO_LAPS, reach, { ...reach, durationS: 300, speedKn: 3 }];
