@@ -32,10 +32,10 @@ describe('Ask Coach', () => {
   test('answers a suggested question in the chat', async () => {
     const phone = await openSession('?tab=coach');
 
-    await pressControl('Which was my best leg?');
+    await pressControl('Which was my worst tack?');
     await waitForRequests(phone);
 
-    expect(await screen.findByText(/was your best and leg/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^Tack \d+ of \d+ .* was worst/)).toBeOnTheScreen();
   });
 });
 
@@ -89,7 +89,7 @@ describe('Coach Chat', () => {
     act(() => phone.standIns.network.setOnline(true));
     await waitForRequests(phone);
 
-    expect(screen.getByText(/^You made \d+ tacks/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Your tacking was/)).toBeOnTheScreen();
   });
 
   describe('after a 429', () => {
@@ -116,7 +116,7 @@ describe('Coach Chat', () => {
       await pressControl('Try again');
       await waitForRequests(phone);
 
-      expect(screen.getByText(/^You made \d+ tacks/)).toBeOnTheScreen();
+      expect(screen.getByText(/^Your tacking was/)).toBeOnTheScreen();
     });
 
     test('Remove deletes the question', async () => {

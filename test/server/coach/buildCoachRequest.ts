@@ -1,7 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import type { CoachRequest } from '@luffline/protocol';
-
 const NO_SAILING = {
   durationS: 0,
   sogKn: null,
@@ -15,8 +13,8 @@ const NO_SAILING = {
   targetTwaDeg: null,
 };
 
-/** Returns a new question about a session with overstanding and slow tacks to port. */
-export function buildCoachRequest(overrides: Partial<CoachRequest> = {}): CoachRequest {
+/** Returns a new question as release 1.0.0 sends it, which is also the smallest valid request. */
+export function buildCoachRequest(overrides = {}) {
   return {
     questionId: randomUUID(),
     question: 'How were my tacks?',
@@ -82,9 +80,11 @@ export function buildCoachRequest(overrides: Partial<CoachRequest> = {}): CoachR
     },
     findings: [
       {
-        kind: 'headedTack',
-        tackCount: 12,
-        liftDeg: 6,
+        kind: 'overstanding',
+        count: 1,
+        markCount: 1,
+        excessAngleDeg: 26,
+        overstoodM: 170,
         lostM: 88,
       },
       {

@@ -56,7 +56,21 @@ async function captureModelRequest(overrides = {}) {
 test('returns the model’s answer', async () => {
   const { postQuestion } = await startModel(createReply('\nTack slower.\n'));
 
-  expect((await postQuestion()).body).toEqual({ answer: 'Tack slower.', source: 'model' });
+  expect((await postQuestion()).body).toEqual({
+    answer: 'Tack slower.',
+    source: 'model',
+    isAnswered: true,
+  });
+});
+
+test('discards the text of a model that cannot answer', async () => {
+  const { postQuestion } = await startModel(createReply('NO_ANSWER Paris.'));
+
+  expect((await postQuestion({ question: 'What is the capital of France?' })).body).toEqual({
+    answer: expect.stringMatching(/^I cannot answer that/),
+    source: 'findings',
+    isAnswered: false,
+  });
 });
 
 test('sends the configured model name and API key', async () => {
@@ -66,7 +80,7 @@ test('sends the configured model name and API key', async () => {
   });
 });
 
-test.each(['Your 6 tacks to port kept 48%', '"maxSogKn":7.4', '"twsKn":12'])(
+test.each(['12 tacks you kept 64%', 'a top speed of 7.4', 'The wind averaged 12'])(
   'puts %s in the system message',
   async (expectedText) => {
     const { body } = await captureModelRequest();

@@ -18,11 +18,26 @@ function postQuestions(count: number, overrides = {}) {
   return Promise.all(Array.from({ length: count }, () => postQuestion(overrides)));
 }
 
-test('answers from the findings when no model is configured', async () => {
+test('answers from the request when no model is configured', async () => {
   expect((await postQuestion()).body).toEqual({
-    answer: expect.stringContaining('Slow tacks to port'),
+    answer: expect.stringContaining('On average over 12 tacks you kept 64% of your speed'),
     source: 'findings',
+    isAnswered: true,
   });
+});
+
+test.each([
+  ['What should I practise?', /^Overstanding the windward mark cost you about 90\sm/],
+  ['How were my tacks?', /Slow tacks cost you about 60\sm/],
+  ['Which was my best leg?', /^Leg 1 was best: you sailed at 96% of polar/],
+  ['How was the first run?', /^On Leg 2 you averaged 6.1\skn/],
+  ['How was my start?', /^At the gun you were 4\sm behind the line and doing 5.1\skn/],
+  ['How were my laylines?', /overstanding by 170\sm/],
+  ['Did the shifts pay?', /^On Leg 1 you gained 45\sm on the shifts/],
+  ['Did the tide hurt on leg 1?', /^On Leg 1 you lost 120\sm in the modelled current/],
+  ['Which was my worst tack?', /^I have only your averages here/],
+])('answers "%s" from release 1.0.0', async (question, expectedPattern) => {
+  expect((await postQuestion({ question })).body.answer).toMatch(expectedPattern);
 });
 
 test('accepts a question of 500 characters outside the Basic Multilingual Plane', async () => {
@@ -46,13 +61,13 @@ describe('validation', () => {
     ],
     ['coordinates in the conditions', { conditions: { ...conditions, lat: 50.6, lon: -2.4 } }],
     ['coordinates in a finding', { findings: [{ ...findings[0], lat: 50.6, lon: -2.4 }] }],
-  ])('refuses %s', async (_description, overrides) => {
+  ])('rejects %s', async (_description, overrides) => {
     expect((await postQuestion(overrides)).status).toBe(400);
   });
 });
 
 describe('daily limit', () => {
-  test('refuses question 31 with its own code and the next UTC midnight', async () => {
+  test('rejects question 31 with its own code and the next UTC midnight', async () => {
     server.advanceTime(22 * HOUR_MS);
     await postQuestions(30);
 
@@ -78,6 +93,13 @@ describe('daily limit', () => {
     await postQuestions(30);
 
     expect((await postQuestion({}, await server.createAccount({ tier: 'pro' }))).status).toBe(200);
+  });
+
+  test('does not count a question that it cannot answer', async () => {
+    await postQuestions(15, { question: 'What is the capital of France?' });
+    await postQuestions(15, { question: 'How much did I heel?' });
+
+    expect((await postQuestion()).status).toBe(200);
   });
 
   test('does not count retries of one question', async () => {
@@ -113,7 +135,7 @@ describe('repeated questionId', () => {
       question: 'How were my gybes?',
     });
 
-    expect(body.answer).toContain('You made 12 tacks.');
+    expect(body.answer).toContain('12 tacks');
   });
 
   test('gets its own answer in another account', async () => {
@@ -125,7 +147,7 @@ describe('repeated questionId', () => {
       otherAccount,
     );
 
-    expect(body.answer).toContain('You made 5 gybes.');
+    expect(body.answer).toContain('5 gybes');
   });
 
   test('gets status 503 while the first attempt is in progress', async () => {

@@ -1,28 +1,40 @@
-import { getCheckName, type Finding } from '@luffline/core';
+import type { SessionReport } from '@luffline/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAction } from '@/hooks/useAction';
+import { useDebrief } from '@/hooks/useDebrief';
+import { useQuery } from '@/hooks/useQuery';
+import { useServices } from '@/hooks/useServices';
+import { suggestQuestions } from '@/services/coach/suggestQuestions';
 
 import { Card } from './Card';
 import { ListRow } from './ListRow';
 
-const SUGGESTION_COUNT = 3;
-const MAX_FINDING_SUGGESTION_COUNT = 2;
-const GENERAL_TOPICS = ['legs', 'speed', 'overview'] as const;
+const SUGGESTION_COUNT = 4;
 
 interface SuggestedQuestionsProps {
-  findings: Finding[];
+  sessionId: string;
+  /** Of the session, or of the selected race. */
+  report: SessionReport;
   onAsk(question: string): void;
 }
 
-export function SuggestedQuestions({ findings, onAsk }: SuggestedQuestionsProps): ReactElement {
+/** Excludes the questions that the session's thread already has. */
+export function SuggestedQuestions({
+  sessionId,
+  report,
+  onAsk,
+}: SuggestedQuestionsProps): ReactElement | null {
   const { t } = useTranslation();
+  const { chat } = useServices().coach;
+  const { debrief } = useDebrief(sessionId, report);
+  const turns = useQuery(() => chat.listTurns(sessionId), [sessionId]);
   const askAction = useAction(onAsk);
-  const findingTopics = findings.slice(0, MAX_FINDING_SUGGESTION_COUNT).map(getCheckName);
-  const questions = [...findingTopics, ...GENERAL_TOPICS]
-    .slice(0, SUGGESTION_COUNT)
-    .map((topic) => t(`coach.suggestions.questions.${topic}`));
+  const questions = suggestQuestions(report, debrief, t)
+    .filter((text) => turns.every(({ question }) => question.text !== text))
+    .slice(0, SUGGESTION_COUNT);
+  if (questions.length === 0) return null;
   return (
     <Card variant="list" icon="chatbubbles-outline" title={t('coach.suggestions.title')}>
       {questions.map((question) => (

@@ -1,4 +1,7 @@
+import { formatDuration } from '@luffline/protocol';
 import { format } from 'date-fns/format';
+
+export { formatDuration };
 
 export const MISSING_VALUE = '—';
 
@@ -13,16 +16,6 @@ export function formatNumber(value: number | null | undefined, decimalCount = 0)
 export function formatSignedNumber(value: number | null | undefined, decimalCount = 0): string {
   const text = formatNumber(value, decimalCount);
   return Number(text) > 0 ? `+${text}` : text;
-}
-
-/** Returns `m:ss`, or `h:mm:ss` from one hour, for a non-negative duration. Rounds down. */
-export function formatDuration(durationS: number): string {
-  const hours = Math.floor(durationS / 3600);
-  const minutes = Math.floor(durationS / 60) % 60;
-  const seconds = String(Math.floor(durationS) % 60).padStart(2, '0');
-  return hours > 0
-    ? `${hours}:${String(minutes).padStart(2, '0')}:${seconds}`
-    : `${minutes}:${seconds}`;
 }
 
 /** Formats the time after the gun, a negative `remainingS`, with a plus sign. */

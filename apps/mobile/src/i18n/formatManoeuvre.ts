@@ -1,7 +1,8 @@
-import { getExitSide, MAX_RECOVERY_S, type Manoeuvre } from '@luffline/core';
+import { getExitSide, type Manoeuvre } from '@luffline/core';
+import { formatRecoveryTime } from '@luffline/protocol';
 import type { TFunction } from 'i18next';
 
-import { formatNumber } from './format';
+import { MISSING_VALUE } from './format';
 
 /** Returns a name such as "Tack to port". */
 export function formatManoeuvreName(manoeuvre: Manoeuvre, t: TFunction): string {
@@ -11,9 +12,8 @@ export function formatManoeuvreName(manoeuvre: Manoeuvre, t: TFunction): string 
   return t('summary.manoeuvres.name', { type, side: t(`common.side.${getExitSide(manoeuvre)}`) });
 }
 
-/** Returns whole seconds, with a plus sign at the cap. */
 export function formatRecovery(recoveryS: number | null): string {
-  return recoveryS === MAX_RECOVERY_S ? `${MAX_RECOVERY_S}+` : formatNumber(recoveryS);
+  return recoveryS === null ? MISSING_VALUE : formatRecoveryTime(recoveryS);
 }
 
 /** Whether `distanceLostM` is negative once it is rounded for display. */

@@ -5,7 +5,7 @@ import { getCaller, type Guards } from '../http/guards';
 import { parseInput, parseJsonBody } from '../http/input';
 import type { CoachService } from './coachService';
 
-const MAX_BODY_BYTES = 96 * 1024;
+const MAX_BODY_BYTES = 640 * 1024;
 
 export function createCoachRouter(service: CoachService, guards: Guards): Router {
   const router = Router();

@@ -8,10 +8,10 @@ import {
 } from '@luffline/protocol';
 
 import { createUnavailableError, HttpError } from '../http/HttpError';
+import { composeAnswer } from './answer/composeAnswer';
 import type { CoachRepository } from './coachRepository';
-import { answerFromFindings } from './findingsAnswer/answerFromFindings';
+import { askModel } from './model/askModel';
 import type { ChatModel } from './model/chatModel';
-import { createPrompt } from './model/createPrompt';
 import type { CoachQuestion } from './schema';
 
 /** A phone that missed a response may stay offline for days before it retries. */
@@ -26,7 +26,7 @@ export interface CoachService {
 
 interface CoachDependencies {
   repository: CoachRepository;
-  /** Without it, answers are composed from the findings and statistics. */
+  /** Without it, answers are composed from the request's values. */
   model?: ChatModel;
   getNowMs(): number;
 }
@@ -68,9 +68,7 @@ export function createCoachService({
   getNowMs,
 }: CoachDependencies): CoachService {
   async function createResponse(request: CoachRequest): Promise<CoachResponse> {
-    return model
-      ? { answer: await model.completeChat(createPrompt(request)), source: 'model' }
-      : { answer: answerFromFindings(request), source: 'findings' };
+    return model ? askModel(model, request) : { ...composeAnswer(request), source: 'findings' };
   }
 
   return {
@@ -87,7 +85,8 @@ export function createCoachService({
 
       try {
         const response = await createResponse(request);
-        await repository.saveResponse(reservation, response);
+        if (response.isAnswered) await repository.saveResponse(reservation, response);
+        else await repository.deleteReservation(reservation);
         return response;
       } catch (error) {
         await repository.deleteReservation(reservation);

@@ -5,7 +5,7 @@ import { coachContextSchema } from './context';
 
 /** Lengths are in Unicode code points. */
 export const MAX_QUESTION_LENGTH = 500;
-const MAX_ANSWER_LENGTH = 6000;
+export const MAX_ANSWER_LENGTH = 6000;
 export const MAX_DAILY_QUESTION_COUNT = 30;
 export const MAX_COACH_TURN_COUNT = 3;
 /** The longest that a server may be configured to wait for its model. */
@@ -41,6 +41,8 @@ export const coachRequestSchema = coachContextSchema.extend({
 export const coachResponseSchema = z.object({
   answer: answerTextSchema,
   source: z.enum(['model', 'findings']),
+  /** False if `answer` only says why it cannot answer. Release 1.0.0 omits it. */
+  isAnswered: z.boolean().default(true),
 });
 
 export type CoachRequest = z.infer<typeof coachRequestSchema>;

@@ -1,8 +1,6 @@
-// Quantities as the coach writes them in a sentence.
+import { MAX_RECOVERY_S } from '@luffline/core';
 
-export function formatKnots(speedKn: number): string {
-  return `${speedKn.toFixed(1)} kn`;
-}
+// Formats that the screens and the coach's sentences share.
 
 export function formatDegrees(angleDeg: number): string {
   return `${Math.round(angleDeg)}°`;
@@ -12,12 +10,19 @@ export function formatPercent(percentage: number): string {
   return `${Math.round(percentage)}%`;
 }
 
-export function formatMetres(distanceM: number): string {
-  return `${Math.round(distanceM)} m`;
+/** Returns `m:ss`, or `h:mm:ss` from one hour, for a non-negative duration. Rounds down. */
+export function formatDuration(durationS: number): string {
+  const hours = Math.floor(durationS / 3600);
+  const minutes = Math.floor(durationS / 60) % 60;
+  const seconds = String(Math.floor(durationS) % 60).padStart(2, '0');
+  return hours > 0
+    ? `${hours}:${String(minutes).padStart(2, '0')}:${seconds}`
+    : `${minutes}:${seconds}`;
 }
 
-export function formatSeconds(durationS: number): string {
-  return `${Math.round(durationS)} s`;
+/** Returns whole seconds, with a plus sign at the cap. */
+export function formatRecoveryTime(recoveryS: number): string {
+  return recoveryS === MAX_RECOVERY_S ? `${MAX_RECOVERY_S}+` : recoveryS.toFixed(0);
 }
 
 /** `noun` must have a regular plural. */

@@ -1,19 +1,26 @@
 export const coach = {
   suggestions: {
     title: 'Ask the coach',
-    questions: {
-      overview: 'What should I practise next?',
-      legs: 'Which was my best leg?',
-      speed: 'How was my speed?',
+    causes: {
+      start: 'What did my start cost me?',
+      speed: 'Where was I slow?',
       tacks: 'How can I improve my tacks?',
       gybes: 'How can I improve my gybes?',
-      pointing: 'How was my pointing?',
-      sideSpeed: 'Was I faster on port or starboard?',
+      roundings: 'Which was my worst rounding?',
+      overstanding: 'Where did I overstand?',
       shifts: 'How well did I play the shifts?',
-      roundings: 'How were my roundings?',
-      laylines: 'How were my laylines?',
-      start: 'How was my start?',
-      heel: 'Did heel cost me speed?',
+      distance: 'Where did I sail extra distance?',
+    },
+    questions: {
+      fleet: 'How did I do against the others?',
+      leg: 'What happened on {{leg}}?',
+      races: 'Which was my best race?',
+      worstTack: 'Which was my worst tack?',
+      strengths: 'What went well?',
+      bestLeg: 'Which was my best leg?',
+      practice: 'What should I practise next?',
+      speed: 'How was my speed?',
+      distance: 'How far did I sail?',
     },
   },
   chat: {
@@ -23,7 +30,7 @@ export const coach = {
     empty: {
       title: 'Ask about this sail',
       message:
-        'The coach gets your question and this sail’s summary figures, never your track, name or contact details. You can ask {{count}} questions a day.',
+        'The coach gets your question and this sail’s summary figures, never your track, notes, name or contact details. It answers up to {{count}} questions a day.',
     },
     field: 'Your question',
     raceField: 'Your question about race {{number}}',
@@ -34,6 +41,7 @@ export const coach = {
     questionLabel: 'You asked: {{text}}',
     author: 'Coach',
     modelNote: 'Written by AI from this sail’s figures. It can be wrong.',
+    findingsNote: 'From this sail’s figures, without AI.',
     remove: 'Remove',
     status: {
       sending: 'The coach is working on it…',

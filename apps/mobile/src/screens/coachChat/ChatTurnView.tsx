@@ -26,21 +26,20 @@ interface ChatTurnViewProps {
 
 function AnswerCard({ answer, onReport }: AnswerCardProps): ReactElement {
   const { t } = useTranslation();
+  const isFromModel = answer.answerSource === 'model';
   return (
     <Card icon="chatbubbles-outline" title={t('coach.chat.author')}>
       <Text selectable>{answer.text}</Text>
-      {answer.answerSource === 'model' && (
-        <>
-          <Text variant="caption" color="secondaryText">
-            {t('coach.chat.modelNote')}
-          </Text>
-          <Button
-            variant="plain"
-            icon="flag-outline"
-            label={t('coach.report.title')}
-            onPress={onReport}
-          />
-        </>
+      <Text variant="caption" color="secondaryText">
+        {t(isFromModel ? 'coach.chat.modelNote' : 'coach.chat.findingsNote')}
+      </Text>
+      {isFromModel && (
+        <Button
+          variant="plain"
+          icon="flag-outline"
+          label={t('coach.report.title')}
+          onPress={onReport}
+        />
       )}
     </Card>
   );

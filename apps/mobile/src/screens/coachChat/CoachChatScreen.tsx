@@ -7,6 +7,7 @@ import { NotFound } from '@/components/NotFound';
 import { ProGate } from '@/components/pro/ProGate';
 import { Screen, SCREEN_CONTENT_STYLE } from '@/components/Screen';
 import type { Session } from '@/database/schema';
+import { useMarineRequest } from '@/hooks/useMarineRequest';
 import { useIsPro } from '@/hooks/usePro';
 import { useQuery } from '@/hooks/useQuery';
 import { useRaces } from '@/hooks/useRaces';
@@ -24,6 +25,8 @@ function SessionChat({ session, raceId }: { session: Session; raceId?: string })
   const { chat } = useServices().coach;
   const race = useRaces(session)?.find(({ id }) => id === raceId) ?? null;
   const turnsNewestFirst = useQuery(() => chat.listTurns(session.id).reverse(), [session.id]);
+  // The coach can quote waves and current only once they are stored.
+  useMarineRequest(session.id);
   const listRef = useRef<FlatList<Turn>>(null);
   const [reportedTurn, setReportedTurn] = useState<ReportedTurn | null>(null);
   const fieldLabel = race

@@ -18,7 +18,7 @@ interface EmptyThreadProps {
 
 export function EmptyThread({ session, race, onAsk }: EmptyThreadProps): ReactElement {
   const { t } = useTranslation();
-  const review = useSessionReport(session, race?.id)?.review;
+  const report = useSessionReport(session, race?.id);
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={SCREEN_CONTENT_STYLE}>
       <EmptyState
@@ -26,7 +26,7 @@ export function EmptyThread({ session, race, onAsk }: EmptyThreadProps): ReactEl
         title={t('coach.chat.empty.title')}
         message={t('coach.chat.empty.message', { count: MAX_DAILY_QUESTION_COUNT })}
       />
-      {review && <SuggestedQuestions findings={review.findings} onAsk={onAsk} />}
+      {report && <SuggestedQuestions sessionId={session.id} report={report} onAsk={onAsk} />}
     </ScrollView>
   );
 }

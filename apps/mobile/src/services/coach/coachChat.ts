@@ -16,7 +16,7 @@ import type { ServiceContext } from '../context';
 
 const REQUEST_TIMEOUT_MS = (MAX_COACH_MODEL_TIMEOUT_S + 10) * 1000;
 
-/** The figures are read when the question is sent, so they reflect edits made while offline. */
+/** The values are read when the question is sent, so they reflect edits made while offline. */
 interface QuestionPayload {
   sessionId: string;
   questionId: string;
@@ -31,7 +31,7 @@ export interface Turn {
   request: QueuedRequest<QuestionPayload> | null;
 }
 
-/** Each session has one thread. A `raceId` limits a question to the figures of that race. */
+/** Each session has one thread. A question is about the race of `raceId` unless it names another. */
 export interface CoachChat {
   /** Oldest first. */
   listTurns(sessionId: string): Turn[];
@@ -44,7 +44,7 @@ export interface CoachChat {
 
 interface ChatDependencies extends Pick<ServiceContext, 'ports' | 'repositories'> {
   queue: RequestQueue;
-  loadContext(session: Session, raceId: string | null): CoachContext;
+  loadContext(session: Session, raceId: string | null): Promise<CoachContext>;
 }
 
 function selectRecentTurns(turns: Turn[]): CoachRequest['recentTurns'] {
@@ -102,7 +102,7 @@ export function launchCoachChat({
       questionId,
       question: question.text,
       recentTurns: selectRecentTurns(earlierTurns),
-      ...loadContext(session, raceId),
+      ...(await loadContext(session, raceId)),
     };
     const { answer, source } = await api.sendRequest({
       method: 'POST',

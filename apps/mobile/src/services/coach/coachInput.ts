@@ -1,45 +1,41 @@
-import {
-  summarizeMarine,
-  type Debrief,
-  type MarineRecord,
-  type MarineSummary,
-  type SessionAnalysis,
-} from '@luffline/core';
+import type { Debrief, FleetRace, MarineRecord, SessionReport } from '@luffline/core';
+import type { DisplayUnits } from '@luffline/protocol';
 
-import type { Repositories } from '@/database/repositories';
 import type { Boat, Session } from '@/database/schema';
 
+import type { ServiceContext } from '../context';
 import { loadDebrief } from '../debrief/loadDebrief';
-import type { Analyzer } from '../sessions/analyzer';
+import { resolveDisplayUnits } from '../displayUnits';
 
-/** The input of the coach request. */
+/** The results that the screens show, from which a coach request is copied. */
 export interface CoachInput {
-  analysis: SessionAnalysis;
-  debrief: Debrief;
-  marineRecords: MarineRecord[];
-  /** Null when the input covers the whole session. */
-  raceNumber: number | null;
+  sessionId: string;
+  /** Of the whole session. */
+  report: SessionReport;
+  selectedRaceId: string | null;
   hullType: Boat['hullType'] | null;
-  marine: MarineSummary | null;
+  units: DisplayUnits;
+  marineRecords: MarineRecord[];
+  fleetRaces: FleetRace[];
+  /** `periodReport` is `report`, or that of one of its races. */
+  getDebrief(periodReport: SessionReport): Debrief;
 }
 
-/** Covers the whole session unless `raceId` is one of its races. Blocks while the track is analysed. */
 export function loadCoachInput(
-  repositories: Repositories,
-  analyzer: Analyzer,
+  { repositories, settingsStore }: Pick<ServiceContext, 'repositories' | 'settingsStore'>,
   session: Session,
-  raceId: string | null,
+  report: SessionReport,
+  selectedRaceId: string | null,
 ): CoachInput {
-  const analysis = analyzer.getAnalysis(session, raceId);
-  const selectedRace = analysis.report.races.find(({ id }) => id === raceId);
-  const timeRange = selectedRace?.timeRange;
-  const marineRecords = repositories.marineRecords.listRecords(session.id);
   return {
-    analysis,
-    debrief: loadDebrief(repositories, session.id, analysis.report, 'pro').debrief,
-    raceNumber: selectedRace?.number ?? null,
+    sessionId: session.id,
+    report,
+    selectedRaceId,
     hullType: repositories.boats.findBoat(session.boatId)?.hullType ?? null,
-    marineRecords,
-    marine: summarizeMarine(marineRecords, timeRange),
+    units: resolveDisplayUnits(settingsStore.getState(), session),
+    marineRecords: repositories.marineRecords.listRecords(session.id),
+    fleetRaces: [],
+    getDebrief: (periodReport) =>
+      loadDebrief(repositories, session.id, periodReport, 'pro').debrief,
   };
 }

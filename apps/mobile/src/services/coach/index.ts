@@ -1,3 +1,5 @@
+import type { CoachContext } from '@luffline/protocol';
+
 import type { Session } from '@/database/schema';
 
 import type { AccountServices } from '../account';
@@ -5,7 +7,7 @@ import type { ServiceContext } from '../context';
 import type { SessionServices } from '../sessions';
 import { launchAnswerReporter, type AnswerReporter } from './answerReporter';
 import { launchCoachChat, type CoachChat } from './coachChat';
-import { loadCoachInput, type CoachInput } from './coachInput';
+import { loadCoachInput } from './coachInput';
 import { createCoachContext } from './createCoachContext';
 
 export interface CoachServices {
@@ -13,28 +15,24 @@ export interface CoachServices {
   reporter: AnswerReporter;
 }
 
-interface CoachDependencies extends Pick<ServiceContext, 'ports' | 'repositories'> {
+interface CoachDependencies extends Pick<
+  ServiceContext,
+  'ports' | 'repositories' | 'settingsStore'
+> {
   account: Pick<AccountServices, 'queue'>;
   sessions: Pick<SessionServices, 'analyzer'>;
 }
 
-export function launchCoachServices({
-  ports,
-  repositories,
-  account,
-  sessions,
-}: CoachDependencies): CoachServices {
-  function loadInput(session: Session, raceId: string | null): CoachInput {
-    return loadCoachInput(repositories, sessions.analyzer, session, raceId);
+export function launchCoachServices(dependencies: CoachDependencies): CoachServices {
+  const { ports, repositories, account, sessions } = dependencies;
+
+  async function loadContext(session: Session, raceId: string | null): Promise<CoachContext> {
+    const { report } = await sessions.analyzer.loadAnalysis(session);
+    return createCoachContext(loadCoachInput(dependencies, session, report, raceId));
   }
 
   return {
-    chat: launchCoachChat({
-      ports,
-      repositories,
-      queue: account.queue,
-      loadContext: (session, raceId) => createCoachContext(loadInput(session, raceId)),
-    }),
+    chat: launchCoachChat({ ports, repositories, queue: account.queue, loadContext }),
     reporter: launchAnswerReporter(account.queue),
   };
 }

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { SuggestedQuestions } from '@/components/SuggestedQuestions';
-import { useDebrief } from '@/hooks/useDebrief';
 import { useQuery } from '@/hooks/useQuery';
 import { useServices } from '@/hooks/useServices';
 
@@ -13,7 +12,6 @@ import type { SummaryTabProps } from '../../types';
 export function CoachTab({ session, report, race }: SummaryTabProps): ReactElement {
   const { t } = useTranslation();
   const { chat } = useServices().coach;
-  const { debrief } = useDebrief(session.id, report);
   const hasThread = useQuery(() => chat.listTurns(session.id).length > 0, [session.id]);
 
   function openChat(): void {
@@ -30,7 +28,7 @@ export function CoachTab({ session, report, race }: SummaryTabProps): ReactEleme
 
   return (
     <>
-      <SuggestedQuestions findings={debrief.findings} onAsk={askQuestion} />
+      <SuggestedQuestions sessionId={session.id} report={report} onAsk={askQuestion} />
       <Button
         icon="chatbubble-ellipses-outline"
         label={t(hasThread ? 'coach.chat.resume' : 'coach.chat.start')}

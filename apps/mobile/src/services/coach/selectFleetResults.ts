@@ -1,0 +1,49 @@
+import { calculateLegGains, sumGains, type RaceReport } from '@luffline/core';
+import type { CoachLeg, CoachPeriod } from '@luffline/protocol';
+
+import type { CoachInput } from './coachInput';
+
+interface FleetResults {
+  result: CoachPeriod['result'];
+  /** Indexed like the legs of the race. */
+  standings: CoachLeg['standing'][];
+}
+
+/** The rival is the best-placed other boat. No boat is identified. */
+export function selectFleetResults(
+  race: RaceReport | undefined,
+  { fleetRaces, sessionId }: CoachInput,
+): FleetResults {
+  const fleetRace = fleetRaces.find(
+    ({ gunT, boats }) => gunT === race?.gunT && boats.some((boat) => boat.sessionId === sessionId),
+  );
+  const ownBoat = fleetRace?.boats.find((boat) => boat.sessionId === sessionId);
+  const rival = fleetRace?.boats.find((boat) => boat !== ownBoat);
+  if (!fleetRace || !ownBoat || !rival) return { result: null, standings: [] };
+
+  const gains = calculateLegGains(fleetRace, sessionId, rival);
+  return {
+    result: {
+      boatCount: fleetRace.boats.length,
+      rank: ownBoat.rank,
+      gapS: ownBoat.gapS,
+      rivalGain: sumGains(gains),
+    },
+    standings: ownBoat.legs.map(({ rank, gapS, rankGain }, index) => {
+      const { sides } = fleetRace.legs[index];
+      return {
+        rank,
+        gapS,
+        rankGain,
+        rivalGain: gains.at(index) ?? null,
+        rivalSogKn: rival.legs.at(index)?.avgSogKn ?? null,
+        sides: sides && {
+          favouredSide: sides.favouredSide,
+          ownSide:
+            sides.groups.find(({ sessionIds }) => sessionIds.includes(sessionId))?.side ?? null,
+          advantageS: sides.advantageS,
+        },
+      };
+    }),
+  };
+}

@@ -1,0 +1,204 @@
+import type { LossCause } from '@luffline/core';
+
+import { SPECIFIC_SUBJECTS, type Question, type SpecificSubject } from '../question/types';
+import { answerCurrent, answerShifts, answerWaves, answerWind } from './conditions';
+import { answerCourseSide, answerFleet, listFleetRaces } from './fleet';
+import { listRankings } from './items';
+import { answerLegs } from './legs';
+import { answerLosses, answerPractice, compareCauses } from './losses';
+import { answerManoeuvres, compareManoeuvreTypes } from './manoeuvres';
+import { answerLaylines, answerMarks } from './marks';
+import { MISSING_DATA_TEXTS } from './missingData';
+import { answerOverview, answerStrengths } from './overview';
+import { listReferences, selectLegs, type Scope } from './scope';
+import { createNoDataAnswer, mergeAnswers, type Answer } from './sentences';
+import {
+  answerDistanceAndTime,
+  answerHeel,
+  answerPointsOfSail,
+  answerPolar,
+  answerSides,
+  answerSpeed,
+  answerTopSpeed,
+} from './speeds';
+import { answerStarts } from './starts';
+
+const MAX_SUBJECT_COUNT = 3;
+
+export const NOT_UNDERSTOOD_ANSWER = createNoDataAnswer(
+  'I cannot answer that from this sail’s figures. Ask about a race, leg, mark, tack or gybe, the start, your speed, the wind, where you lost time or what to practise.',
+);
+
+const CAUSES_BY_SUBJECT: Partial<Record<SpecificSubject, LossCause>> = {
+  tacks: 'tacks',
+  gybes: 'gybes',
+  marks: 'roundings',
+  start: 'start',
+  laylines: 'overstanding',
+  shifts: 'shifts',
+};
+
+function replaceParts(scope: Scope, parts: Partial<Question>): Scope {
+  return { ...scope, question: { ...scope.question, ...parts } };
+}
+
+function answerFinish(scope: Scope): Answer {
+  if (scope.question.metrics[0] === 'duration') return answerDistanceAndTime(scope);
+  if (listFleetRaces(scope).length > 0) return answerFleet(scope);
+  const references = [{ subject: 'legs', pointOfSail: null, ordinal: -1 } as const];
+  return answerLegs(
+    scope.question.subjects.includes('legs')
+      ? scope
+      : replaceParts(scope, { subjects: ['legs'], references }),
+  );
+}
+
+const SUBJECT_HANDLERS: Record<SpecificSubject, (scope: Scope) => Answer> = {
+  tacks: (scope) => answerManoeuvres('tack', scope),
+  gybes: (scope) => answerManoeuvres('gybe', scope),
+  marks: answerMarks,
+  start: answerStarts,
+  finish: answerFinish,
+  laylines: answerLaylines,
+  shifts: answerShifts,
+  courseSide: answerCourseSide,
+  sides: answerSides,
+  wind: answerWind,
+  heel: answerHeel,
+  current: answerCurrent,
+  waves: answerWaves,
+  fleet: answerFleet,
+};
+
+export function listSpecificSubjects({ subjects }: Question): SpecificSubject[] {
+  const hasManoeuvres = subjects.includes('tacks') || subjects.includes('gybes');
+  // The answer on manoeuvres compares their two directions itself.
+  return SPECIFIC_SUBJECTS.filter(
+    (subject) => subjects.includes(subject) && !(subject === 'sides' && hasManoeuvres),
+  );
+}
+
+/** Answers a question whose only subject is the sail itself. */
+function answerMetric(scope: Scope): Answer {
+  const { question } = scope;
+  const { subjects, operations, metrics } = question;
+  const isRanking = listRankings(question).length > 0;
+  const isByLeg = isRanking || operations.includes('trend') || operations.includes('spread');
+  if (subjects.includes('strengths')) {
+    const hasSecondPart = metrics.includes('loss') || operations.includes('advise');
+    return mergeAnswers([
+      answerStrengths(scope),
+      ...(hasSecondPart ? [answerPractice(scope)] : []),
+    ]);
+  }
+  switch (metrics.at(0)) {
+    case 'bias':
+    case 'lineDistance':
+      return answerStarts(scope);
+    case 'recovery':
+    case 'grade':
+    case 'entrySpeed':
+    case 'exitSpeed':
+      return answerScope(replaceParts(scope, { subjects: ['tacks', 'gybes'] }));
+    case 'speedKept':
+      return metrics.includes('loss')
+        ? answerLosses(scope)
+        : answerScope(replaceParts(scope, { subjects: ['tacks', 'gybes'] }));
+    case 'loss':
+      return operations.includes('advise') ? answerPractice(scope) : answerLosses(scope);
+    case 'gain':
+      return operations.includes('advise') ? answerPractice(scope) : answerStrengths(scope);
+    case 'polar':
+      return isByLeg ? answerLegs(scope) : answerPolar(scope);
+    case 'vmg':
+    case 'angle':
+      return isByLeg ? answerLegs(scope) : answerPointsOfSail(scope);
+    case 'topSpeed':
+      return answerTopSpeed(scope);
+    case 'distance':
+    case 'duration':
+      return operations.includes('advise') ? answerPractice(scope) : answerDistanceAndTime(scope);
+    case 'speed':
+      if (operations.includes('advise')) return answerPractice(scope);
+      return isByLeg && scope.legs.length > 1 ? answerLegs(scope) : answerSpeed(scope);
+    case 'count':
+      return subjects.includes('races') ? answerOverview(scope) : NOT_UNDERSTOOD_ANSWER;
+    case undefined:
+      if (operations.includes('advise')) return answerPractice(scope);
+      if (operations.includes('worst')) return answerLosses(scope);
+      if (operations.includes('best')) return answerStrengths(scope);
+      if (isByLeg && !isRanking) return answerLegs(scope);
+      return subjects.length > 0 || question.isWholeSession
+        ? answerOverview(scope)
+        : NOT_UNDERSTOOD_ANSWER;
+  }
+}
+
+function answerSailing(scope: Scope): Answer {
+  const { question } = scope;
+  const { subjects, pointsOfSail, metrics, operations } = question;
+  // A course without a leg named as a reach can still include reaching.
+  const hasLegs =
+    listReferences(question, 'legs').length > 0 ||
+    pointsOfSail.length === 0 ||
+    selectLegs(scope).length > 0;
+  if (subjects.includes('legs') && hasLegs) return answerLegs(scope);
+  if (pointsOfSail.length === 0) return answerMetric(scope);
+  const isByLeg =
+    listRankings(question).length > 0 ||
+    operations.includes('trend') ||
+    operations.includes('spread');
+  const legScope = replaceParts(scope, { subjects: ['legs'] });
+  return isByLeg &&
+    pointsOfSail.length === 1 &&
+    metrics[0] !== 'topSpeed' &&
+    selectLegs(legScope).length > 1
+    ? answerLegs(legScope)
+    : answerPointsOfSail(scope);
+}
+
+/** Says that there is no fleet, and answers the rest of the question from the boat's own track. */
+function answerWithoutFleet(scope: Scope): Answer {
+  const subjects = scope.question.subjects.map((subject) => {
+    if (subject === 'fleet') return 'overview';
+    return subject === 'courseSide' ? 'shifts' : subject;
+  });
+  const ownAnswer = answerScope(replaceParts(scope, { subjects }));
+  return createNoDataAnswer(
+    MISSING_DATA_TEXTS.fleet,
+    ...(ownAnswer.isAnswered ? ownAnswer.paragraphs : []),
+  );
+}
+
+/** Returns null unless the question sets the totals of several subjects against each other. */
+function compareSubjects(subjects: SpecificSubject[], scope: Scope): Answer | null {
+  const { question } = scope;
+  const causes = subjects.flatMap((subject) => CAUSES_BY_SUBJECT[subject] ?? []);
+  const isAboutTotals =
+    !question.subjects.includes('legs') &&
+    question.references.every(({ subject }) => subject === 'races');
+  const isComparison = question.operations.includes('compare');
+  if (causes.length < 2 || !isAboutTotals || (listRankings(question).length > 0 && !isComparison))
+    return null;
+  if (question.metrics[0] === 'loss') return compareCauses(causes, scope);
+  return isComparison && causes.join() === 'tacks,gybes' ? compareManoeuvreTypes(scope) : null;
+}
+
+/** Answers the question for the one race, or the whole session, of `scope`. */
+export function answerScope(scope: Scope): Answer {
+  const { question } = scope;
+  const allSubjects = listSpecificSubjects(question);
+  if (allSubjects.length === 0) return answerSailing(scope);
+  const needsFleet = allSubjects.includes('fleet') || allSubjects.includes('courseSide');
+  if (needsFleet && listFleetRaces(scope).length === 0) return answerWithoutFleet(scope);
+  if (allSubjects.every((subject) => subject === 'fleet' || subject === 'marks') && needsFleet) {
+    return answerFleet(scope);
+  }
+
+  // With a fleet, each other subject quotes its loss against that fleet.
+  const subjects = allSubjects.filter((subject) => subject !== 'fleet').slice(0, MAX_SUBJECT_COUNT);
+  return (
+    compareSubjects(subjects, scope) ??
+    mergeAnswers(subjects.map((subject) => SUBJECT_HANDLERS[subject](scope)))
+  );
+}

@@ -1,0 +1,112 @@
+import {
+  formatCount,
+  MAX_ANSWER_LENGTH,
+  type CoachContext,
+  type CoachPeriod,
+  type CoachRequest,
+  type CoachResponse,
+} from '@luffline/protocol';
+
+import { parseQuestion } from '../question/parseQuestion';
+import type { Question } from '../question/types';
+import { answerScope, NOT_UNDERSTOOD_ANSWER } from './answerScope';
+import { findDefinition } from './glossary';
+import { MISSING_DATA_TEXTS, UNSUPPORTED_SUBJECT_TEXTS } from './missingData';
+import { answerRaces } from './races';
+import { createScope, listReferences, selectByOrdinal } from './scope';
+import {
+  createAnswer,
+  createNoDataAnswer,
+  extendAnswer,
+  mergeAnswers,
+  selectTexts,
+  type Answer,
+} from './sentences';
+
+const NOT_COUNTED_TEXT = 'This question does not count towards your daily limit.';
+
+/** Returns the races that the question is about. An empty list stands for the whole session. */
+function selectRaces(
+  question: Question,
+  { races, selectedRaceNumber }: CoachContext,
+): CoachPeriod[] {
+  const selectRace = (number: number | null): CoachPeriod[] =>
+    races.filter(({ statistics }) => statistics.raceNumber === number);
+  const references = listReferences(question, 'races');
+  const isEveryRace = question.subjects.includes('eachRace');
+  if (references.length > 0 && !(isEveryRace && references.length === 1)) {
+    return [
+      ...new Set(
+        references.flatMap(({ ordinal }) =>
+          ordinal > 0 ? selectRace(ordinal) : selectByOrdinal(races, ordinal),
+        ),
+      ),
+    ];
+  }
+  if (isEveryRace) return races;
+  if (question.isWholeSession) return [];
+  return question.subjects.includes('races') && selectedRaceNumber === null
+    ? races
+    : selectRace(selectedRaceNumber);
+}
+
+function answerPeriod(question: Question, context: CoachContext, period: CoachPeriod): Answer {
+  const answer = answerScope(createScope(question, context, period));
+  const { raceNumber } = period.statistics;
+  if (raceNumber === null || answer === NOT_UNDERSTOOD_ANSWER) return answer;
+  const [firstParagraph, ...paragraphs] = new Set(selectTexts(answer.paragraphs));
+  return { ...answer, paragraphs: [`Race ${raceNumber}: ${firstParagraph}`, ...paragraphs] };
+}
+
+function answerSupportedQuestion(question: Question, context: CoachContext): Answer {
+  const races = selectRaces(question, context);
+  const raceCountText = `This session has ${formatCount(context.races.length, 'race')}.`;
+  if (races.length > 1) return answerRaces(races, createScope(question, context, context));
+
+  const references = listReferences(question, 'races');
+  if (races.length === 1) {
+    const answer = answerPeriod(question, context, races[0]);
+    const isPartial = references.length > 1 || question.subjects.includes('eachRace');
+    return { ...answer, paragraphs: [isPartial && raceCountText, ...answer.paragraphs] };
+  }
+  const answer = answerPeriod(question, context, context);
+  if (context.races.length > 0) {
+    return references.length > 0
+      ? createNoDataAnswer(
+          `I found no such race. ${raceCountText} You can add one with Edit races.`,
+        )
+      : answer;
+  }
+  const isRaceAsked = question.subjects.includes('races') && context.statistics.raceNumber === null;
+  return extendAnswer(
+    answer,
+    isRaceAsked && answer.isAnswered && `That is for the whole session. ${MISSING_DATA_TEXTS.race}`,
+  );
+}
+
+/** `earlierTexts` are the thread's previous questions, oldest first. */
+export function answerQuestionText(
+  text: string,
+  earlierTexts: string[],
+  context: CoachContext,
+): Answer {
+  const question = parseQuestion(text, earlierTexts);
+  const { unsupportedSubject } = question;
+  const answer = answerSupportedQuestion(question, context);
+  if (unsupportedSubject) {
+    // Only trim has a bearing on the values that the rest of the question names.
+    const paragraphs = unsupportedSubject === 'setup' && answer.isAnswered ? answer.paragraphs : [];
+    return createNoDataAnswer(UNSUPPORTED_SUBJECT_TEXTS[unsupportedSubject], ...paragraphs);
+  }
+  const definition = findDefinition(question);
+  return definition ? mergeAnswers([createAnswer(definition), answer]) : answer;
+}
+
+/** Answers without a model, by quoting the values in the request. */
+export function composeAnswer(request: CoachRequest): Omit<CoachResponse, 'source'> {
+  const earlierTexts = request.recentTurns.map(({ question }) => question);
+  const { paragraphs, isAnswered } = answerQuestionText(request.question, earlierTexts, request);
+  // Related subjects can quote the same paragraph.
+  const distinctParagraphs = new Set(selectTexts([...paragraphs, !isAnswered && NOT_COUNTED_TEXT]));
+  return { answer: [...distinctParagraphs].join('\n\n').slice(0, MAX_ANSWER_LENGTH), isAnswered };
+}

@@ -1,0 +1,106 @@
+import type { WindSource } from '@luffline/core';
+import { formatDegrees, formatPercent, formatQuantity, type CoachLeg } from '@luffline/protocol';
+
+import { describeValues, listRankings } from './items';
+import { answerLegs, createLegItem } from './legs';
+import { quoteCause, quoteDrill, quoteFinding } from './losses';
+import { MISSING_DATA_TEXTS } from './missingData';
+import { formatSpeed, formatWindSpeed, listPhrases } from './quantities';
+import { formatLegName, listReferences, selectLegs, type Scope } from './scope';
+import {
+  createAnswer,
+  createNoDataAnswer,
+  joinLines,
+  joinPhrases,
+  joinSentences,
+  type Answer,
+} from './sentences';
+
+const WIND_SOURCE_TEXTS: Record<WindSource, string> = {
+  instrument: 'according to your instruments',
+  fleet: 'going by the courses of the fleet',
+  track: 'going by your tacks',
+  manual: 'as you entered it',
+  observed: 'as you marked it',
+  marine: 'according to the weather model',
+  estimated: 'estimated from your track',
+};
+
+function describeLegWind(leg: CoachLeg, scope: Scope): string {
+  const wind = joinSentences([
+    leg.twsKn !== null && formatWindSpeed(leg.twsKn, scope.units),
+    leg.twdDeg !== null && `from ${formatQuantity(leg.twdDeg, 'bearing', scope.units)}`,
+  ]);
+  return wind && `On ${formatLegName(leg, scope)} the wind was ${wind}.`;
+}
+
+export function answerWind(scope: Scope): Answer {
+  const { period, question, units } = scope;
+  const { wind } = period.conditions;
+  if (!wind) return createNoDataAnswer(MISSING_DATA_TEXTS.wind);
+  const speed = wind.twsKn === null ? 'was' : `averaged ${formatWindSpeed(wind.twsKn, units)}`;
+  const meanWind = joinSentences([
+    `The wind ${speed} from ${formatQuantity(wind.twdDeg, 'bearing', units)}, ${WIND_SOURCE_TEXTS[wind.source]}.`,
+    wind.twsKn === null && MISSING_DATA_TEXTS.windSpeed,
+  ]);
+  const legs = selectLegs(scope);
+  const isVarying = new Set(legs.map(({ twsKn }) => twsKn && Math.round(twsKn))).size > 1;
+  if (isVarying && listRankings(question).length > 0) return answerLegs(scope, 'twsKn');
+  const legWinds = joinLines(legs.map((leg) => describeLegWind(leg, scope)));
+  if (question.subjects.includes('legs')) return createAnswer(legWinds, `Overall: ${meanWind}`);
+  const isChangeAsked = question.operations.some(
+    (operation) => operation === 'trend' || operation === 'spread',
+  );
+  return createAnswer(meanWind, (isVarying || isChangeAsked) && legWinds);
+}
+
+function describeBeatShifts(leg: CoachLeg, scope: Scope): string {
+  const { shiftRangeDeg, twdDeg, liftedTackPct } = leg;
+  const introduction = `On ${formatLegName(leg, scope)}`;
+  const result = joinPhrases([
+    liftedTackPct !== null && `were on the lifted tack ${formatPercent(liftedTackPct)} of the time`,
+    ...listPhrases(leg, ['shiftGainM'], scope.units),
+  ]);
+  if (shiftRangeDeg === null || twdDeg === null) return result && `${introduction} you ${result}.`;
+  return joinSentences([
+    `${introduction} the wind swung through ${formatDegrees(shiftRangeDeg)} around ${formatQuantity(twdDeg, 'bearing', scope.units)}.`,
+    result && `You ${result}.`,
+  ]);
+}
+
+export function answerShifts(scope: Scope): Answer {
+  const legs = selectLegs(scope);
+  const lines = joinLines(legs.map((leg) => describeBeatShifts(leg, scope)));
+  if (!lines) return createNoDataAnswer(MISSING_DATA_TEXTS.shifts, ...answerWind(scope).paragraphs);
+  return createAnswer(
+    listReferences(scope.question, 'legs').length === 0 && quoteCause('shifts', scope),
+    lines,
+    legs.every(({ shiftGainM }) => shiftGainM === null) && MISSING_DATA_TEXTS.shiftGain,
+    quoteFinding('shifts', scope) || quoteDrill('shifts', 'shifts', scope),
+  );
+}
+
+export function answerCurrent(scope: Scope): Answer {
+  const { period, question, units } = scope;
+  const { currentSpeedKn, currentDirDeg } = period.conditions;
+  if (currentSpeedKn === null) return createNoDataAnswer(MISSING_DATA_TEXTS.sea);
+  const set =
+    currentDirDeg === null
+      ? ''
+      : `, setting towards ${formatQuantity(currentDirDeg, 'bearing', units)}`;
+  const current = `The current averaged ${formatSpeed(currentSpeedKn, units)}${set}. That is modelled, not measured on your boat.`;
+  if (question.subjects.includes('legs'))
+    return createAnswer(...answerLegs(scope, 'currentGainM').paragraphs, current);
+  const lines = scope.legs.map((leg) =>
+    describeValues(createLegItem(leg, scope), ['currentGainM'], scope),
+  );
+  return createAnswer(current, joinLines(lines));
+}
+
+export function answerWaves({ period, units }: Scope): Answer {
+  const { waveHeightM } = period.conditions;
+  if (waveHeightM === null) return createNoDataAnswer(MISSING_DATA_TEXTS.sea);
+  return createAnswer(
+    `The weather model gives waves of ${formatQuantity(waveHeightM, 'metres', units, 1)} on average.`,
+  );
+}

@@ -1,0 +1,21 @@
+import type { Question, Term } from '../question/types';
+
+const DEFINITIONS: Partial<Record<Term, string>> = {
+  vmg: 'VMG is how fast you move straight towards the wind, or straight away from it.',
+  polar:
+    'A polar gives your boat’s target speed for each wind speed and angle. % polar is your speed as a share of that target.',
+  angle: 'TWA is the angle between your course and the true wind.',
+  speed: 'SOG is your speed over the ground, so it includes any current.',
+  wind: 'TWD is the direction that the true wind comes from, and TWS is its speed.',
+  speedKept: 'Speed kept is your lowest speed in a turn, as a share of your speed going in.',
+  recovery: 'Recovery is the time from a turn until you are back to 90% of your entry speed.',
+  grade:
+    'Turns are graded on speed kept: A from 85%, B from 75%, C from 65%, D from 55% and E below that.',
+  laylines:
+    'A layline is the course on which you just reach the mark close-hauled. To overstand is to tack beyond it.',
+};
+
+export function findDefinition({ operations, metrics, subjects }: Question): string | undefined {
+  if (!operations.includes('define')) return undefined;
+  return [...metrics, ...subjects].flatMap((term) => DEFINITIONS[term] ?? []).at(0);
+}

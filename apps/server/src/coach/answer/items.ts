@@ -1,0 +1,158 @@
+import { RANKINGS, type Metric, type Question, type Ranking } from '../question/types';
+import { getQuantityText, listPhrases, type Quantity, type QuantityValues } from './quantities';
+import type { Scope } from './scope';
+import { capitalizeText, joinLines, joinPhrases, joinSentences } from './sentences';
+
+// The operations that races, legs, marks, manoeuvres and points of sail share.
+
+export interface Item {
+  /** Such as `Beat 1`. */
+  name: string;
+  /** Such as `On Beat 1`. */
+  introduction: string;
+  values: QuantityValues;
+  /** Sentences that follow the values, except in a long list. */
+  note?: string;
+}
+
+export interface ItemQuery {
+  /** It ranks the items, and is quoted first. */
+  quantity: Quantity;
+  /** They are quoted after it, unless the question names `quantity` and there are several items. */
+  details: Quantity[];
+  isQuantityNamed: boolean;
+  /** The items' notes explain `quantity`, so every item that is quoted has its note. */
+  isExplainedByNotes?: boolean;
+}
+
+const MAX_NOTED_ITEM_COUNT = 3;
+
+export function listRankings({ operations }: Question): Ranking[] {
+  return RANKINGS.filter((ranking) => operations.includes(ranking));
+}
+
+export function isComparison(question: Question): boolean {
+  return (
+    listRankings(question).length > 0 ||
+    question.operations.includes('compare') ||
+    question.operations.includes('trend')
+  );
+}
+
+export function hasValue({ values }: Item, quantity: Quantity): boolean {
+  return typeof values[quantity] === 'number';
+}
+
+/** Returns the quantity of the question's first metric that is in `quantitiesByMetric`. */
+export function findNamedQuantity(
+  { metrics }: Question,
+  quantitiesByMetric: Partial<Record<Metric, Quantity>>,
+): Quantity | undefined {
+  return metrics.flatMap((metric) => quantitiesByMetric[metric] ?? []).at(0);
+}
+
+export function describeValues(item: Item, quantities: Quantity[], { units }: Scope): string {
+  const phrases = listPhrases(item.values, quantities, units);
+  return phrases.length > 0 ? `${item.introduction} you ${joinPhrases(phrases)}.` : '';
+}
+
+function describeItem(
+  item: Item,
+  { quantity, details, isQuantityNamed }: ItemQuery,
+  scope: Scope,
+): string {
+  if (!isQuantityNamed) return joinSentences([describeValues(item, details, scope), item.note]);
+  const otherQuantities = details.filter((detail) => detail !== quantity);
+  const otherPhrases = joinPhrases(listPhrases(item.values, otherQuantities, scope.units));
+  return joinSentences([
+    describeValues(item, [quantity], scope),
+    otherPhrases && `You ${otherPhrases}.`,
+    item.note,
+  ]);
+}
+
+function isHighestRequested(ranking: Ranking, quantity: Quantity, { metrics }: Question): boolean {
+  const { isLowerBetter = false } = getQuantityText(quantity);
+  if (ranking === 'best' || ranking === 'worst') return (ranking === 'best') !== isLowerBetter;
+  // The most gained is the least lost, and the reverse.
+  const isInverted = isLowerBetter ? metrics[0] === 'gain' : metrics.includes('loss');
+  return (ranking === 'most') !== isInverted;
+}
+
+/** Every item must have `quantity`. Ties resolve as in `rankManoeuvres`, which Replay uses. */
+function findExtreme(
+  items: Item[],
+  quantity: Quantity,
+  ranking: Ranking,
+  { question }: Scope,
+): { item: Item; verdict: string } {
+  const sortedItems = items.toSorted(
+    (a, b) => (b.values[quantity] ?? 0) - (a.values[quantity] ?? 0),
+  );
+  const [highestText, lowestText] = getQuantityText(quantity).extremes;
+  const isHighest = isHighestRequested(ranking, quantity, question);
+  const item = sortedItems[isHighest ? 0 : items.length - 1];
+  return { item, verdict: `${capitalizeText(item.name)} ${isHighest ? highestText : lowestText}` };
+}
+
+export function describeExtreme(
+  items: Item[],
+  query: ItemQuery,
+  ranking: Ranking,
+  scope: Scope,
+): string {
+  const { item, verdict } = findExtreme(items, query.quantity, ranking, scope);
+  const phrases = listPhrases(item.values, [query.quantity, ...query.details], scope.units);
+  return joinSentences([
+    `${verdict}: you ${joinPhrases(phrases)}.`,
+    (query.isExplainedByNotes || query.details.length > 0) && item.note,
+  ]);
+}
+
+function rankItems(
+  items: Item[],
+  query: ItemQuery,
+  [ranking, otherRanking]: Ranking[],
+  scope: Scope,
+): string[] {
+  const oppositeRanking = ({ best: 'worst', worst: 'best', most: 'least', least: 'most' } as const)[
+    ranking
+  ];
+  const details = otherRanking === oppositeRanking ? query.details : [];
+  return [
+    describeExtreme(items, query, ranking, scope),
+    describeExtreme(items, { ...query, details }, oppositeRanking, scope),
+  ];
+}
+
+function listItems(items: Item[], query: ItemQuery, scope: Scope): string {
+  const { quantity, details, isQuantityNamed, isExplainedByNotes } = query;
+  const hasNotes = isExplainedByNotes || (!isQuantityNamed && items.length <= MAX_NOTED_ITEM_COUNT);
+  const quantities = isQuantityNamed ? [quantity] : [quantity, ...details];
+  return joinLines(
+    items.map((item) =>
+      joinSentences([describeValues(item, quantities, scope), hasNotes && item.note]),
+    ),
+  );
+}
+
+/** Describes, ranks or compares the items that have `query.quantity`. Returns paragraphs. */
+export function describeItems(allItems: Item[], query: ItemQuery, scope: Scope): string[] {
+  const { quantity } = query;
+  const items = allItems.filter((item) => hasValue(item, quantity));
+  if (items.length <= 1) return items.map((item) => describeItem(item, query, scope));
+
+  if (!isComparison(scope.question)) return [listItems(items, query, scope)];
+
+  const phrases = items.flatMap(({ values }) => listPhrases(values, [quantity], scope.units));
+  if (new Set(phrases).size === 1) {
+    return [`You ${phrases[0]} each time.`, listItems(items, query, scope)];
+  }
+  const rankings = listRankings(scope.question);
+  if (rankings.length > 0) return rankItems(items, query, rankings, scope);
+  const ranking = scope.question.metrics[0] === 'loss' ? 'worst' : 'best';
+  return [
+    `${findExtreme(items, quantity, ranking, scope).verdict}.`,
+    listItems(items, query, scope),
+  ];
+}

@@ -1,0 +1,35 @@
+import type { UnsupportedSubject } from '../question/types';
+
+/** Each says what is missing, and how the sailor can get it. */
+export const MISSING_DATA_TEXTS = {
+  wind: 'This session has no wind direction, so I cannot see legs, tacks or gybes. Set it with Edit wind and ask again.',
+  windSpeed: 'The wind speed was not recorded. You can add it with Edit wind.',
+  polar:
+    'I have no targets to judge against. That takes a polar for this boat, under Polars, and a wind speed that it covers.',
+  targetAngle: 'To judge that angle I need a polar for this boat, and the wind speed.',
+  race: 'No race was found in this session. If you raced, mark it with Add a race in the summary.',
+  line: 'I cannot say where you were on the line, or which end was favoured, until you use Place the line on the Race tab.',
+  marks: 'I have no mark roundings here. You can add them with Edit marks on the Race tab.',
+  sparseFixes:
+    'The GPS fixes are too far apart to measure the speed through a turn. That takes a fix every few seconds.',
+  manoeuvres: 'I have only your averages here. The Manoeuvres tab lists each turn.',
+  heel: 'No heel was recorded. Mount the phone on the boat and level it before you sail.',
+  sea: 'This session has no wave or current data. Open the Conditions tab while online to fetch it, where the model has cover.',
+  shifts:
+    'I cannot see the shifts here. That takes a wind instrument, or three or more tacks on a beat.',
+  shiftGain: 'It takes a wind instrument to say what the shifts gained or cost you.',
+  fleet:
+    'I have no other boat to compare you with. Import a rival’s track from the same race, and I can give places, gaps and which side paid.',
+};
+
+export const UNSUPPORTED_SUBJECT_TEXTS: Record<UnsupportedSubject, string> = {
+  rules: 'I cannot judge the racing rules from a track.',
+  forecast: 'I have no forecast, only the conditions of this sail.',
+  otherDays:
+    'I see only this sail. Progress shows how you change over the season, and Compare sets two sails side by side.',
+  timeOfDay: 'I am not sent positions or times of day. The map and the Race tab show them.',
+  equipment: 'I have no data on that, only on how you sailed.',
+  crew: 'I have no data on the crew, only on how the boat moved.',
+  setup:
+    'I have no data on sail trim or rig settings, so I cannot say. Keep them in the session’s notes to compare one day with another.',
+};

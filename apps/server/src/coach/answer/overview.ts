@@ -1,0 +1,60 @@
+import { describeHeadline, describePractice, formatCost, formatPercent } from '@luffline/protocol';
+
+import { describeResults, listFleetRaces } from './fleet';
+import { describeLegacyFindings } from './legacyFindings';
+import { answerLegs } from './legs';
+import { listStrengths } from './losses';
+import type { Scope } from './scope';
+import { createAnswer, joinLines, joinSentences, type Answer } from './sentences';
+import { describeDistanceAndTime, describeTotals } from './speeds';
+
+const MIN_ON_PACE_PCT_POLAR = 95;
+const MIN_NEAR_PACE_PCT_POLAR = 88;
+/** Of the time sailed. */
+const MAX_TIDY_LOSS_FRACTION = 0.04;
+
+/** Judges against the fleet, or else the polar, or else the sailor's own best that day. */
+function describeVerdict(scope: Scope): string {
+  const { statistics, debrief } = scope.period;
+  if (debrief?.reference.kind === 'fleet') {
+    const hasWon = listFleetRaces(scope).every(({ result }) => result.rank === 1);
+    return hasWon || debrief.total.lostS <= 0 ? 'You sailed well.' : 'There is time to find.';
+  }
+  const { avgPctPolar } = statistics;
+  if (avgPctPolar !== null) {
+    const pace = avgPctPolar >= MIN_NEAR_PACE_PCT_POLAR ? 'a little off the pace' : 'off the pace';
+    return `You were ${avgPctPolar >= MIN_ON_PACE_PCT_POLAR ? 'on the pace' : pace}, at ${formatPercent(avgPctPolar)} of polar.`;
+  }
+  if (!debrief || debrief.total.lostS < 1) return '';
+  const isTidy = debrief.total.lostS <= MAX_TIDY_LOSS_FRACTION * statistics.durationS;
+  return `${isTidy ? 'You sailed tidily' : 'There is time to find'}: against your own best that day you gave away ${formatCost(debrief.total)}.`;
+}
+
+export function answerOverview(scope: Scope): Answer {
+  const { debrief } = scope.period;
+  const practice = debrief?.practice && describePractice(debrief.practice, scope.units);
+  return createAnswer(
+    joinSentences([
+      describeVerdict(scope),
+      describeResults(scope),
+      describeDistanceAndTime(scope),
+      describeTotals(['sogKn', 'maxSogKn'], scope),
+    ]),
+    joinSentences([
+      listStrengths(scope).at(0),
+      debrief && describeHeadline(debrief),
+      practice && `Work on this first: ${practice.title.toLowerCase()}.`,
+    ]),
+    describeLegacyFindings(scope).at(0),
+  );
+}
+
+export function answerStrengths(scope: Scope): Answer {
+  const strengths = listStrengths(scope);
+  if (strengths.length > 0) return createAnswer(joinLines(strengths));
+  if (scope.legs.length < 2) return answerOverview(scope);
+  return answerLegs({
+    ...scope,
+    question: { ...scope.question, metrics: [], operations: ['best'] },
+  });
+}

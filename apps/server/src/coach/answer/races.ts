@@ -1,0 +1,113 @@
+import { describeHeadline, formatCount, type CoachPeriod } from '@luffline/protocol';
+
+import { answerScope, listSpecificSubjects } from './answerScope';
+import { describeItems, findNamedQuantity, hasValue, type Item, type ItemQuery } from './items';
+import { SAILING_QUANTITIES } from './legs';
+import { createManoeuvreQuery, createMeansItem } from './manoeuvres';
+import type { Quantity } from './quantities';
+import { createScope, type Scope } from './scope';
+import { createAnswer, mergeAnswers, selectTexts, type Answer } from './sentences';
+
+const QUANTITIES = { ...SAILING_QUANTITIES, topSpeed: 'maxSogKn' } as const;
+/** The first that every race has decides which was best. */
+const RANKING_QUANTITIES: Quantity[] = ['rank', 'pctPolar', 'vmgKn', 'sogKn'];
+const MAX_SEPARATE_RACE_COUNT = 4;
+
+function createRaceItem(
+  { statistics, conditions, debrief, result }: CoachPeriod,
+  { question }: Scope,
+): Item {
+  const { raceNumber, avgSogKn, avgPctPolar, tacks, gybes } = statistics;
+  const name = `race ${raceNumber}`;
+  const isUpwindMetric = question.metrics.includes('vmg') || question.metrics.includes('angle');
+  const type = question.pointsOfSail.at(0) ?? (isUpwindMetric ? 'upwind' : null);
+  if (type) {
+    return {
+      name,
+      introduction: `In ${name}, ${type === 'reach' ? 'reaching' : type},`,
+      values: statistics[type],
+    };
+  }
+  return {
+    name,
+    introduction: `In ${name}`,
+    values: {
+      ...statistics,
+      sogKn: avgSogKn,
+      pctPolar: avgPctPolar,
+      twsKn: conditions.wind?.twsKn,
+      lostS: debrief?.total.lostS,
+      rank: result?.rank,
+      tackCount: tacks.count,
+      gybeCount: gybes.count,
+    },
+    note: (debrief && describeHeadline(debrief)) ?? undefined,
+  };
+}
+
+/** Returns no paragraph unless one value of each race answers the question. */
+function compareRaceValues(races: CoachPeriod[], scope: Scope): string[] {
+  const { question } = scope;
+  const subjects = listSpecificSubjects(question);
+  if (subjects.length > 1 || question.subjects.includes('legs')) return [];
+  const items = races.map((race) => createRaceItem(race, scope));
+  const compareItems = (namedQuantity?: Quantity): string[] => {
+    const commonQuantity = RANKING_QUANTITIES.find((key) =>
+      items.every((item) => hasValue(item, key)),
+    );
+    const query: ItemQuery = {
+      quantity: namedQuantity ?? commonQuantity ?? 'durationS',
+      details: ['sogKn', 'distanceNm', 'durationS'],
+      isQuantityNamed: namedQuantity !== undefined,
+    };
+    return describeItems(items, query, scope);
+  };
+
+  const [subject] = subjects;
+  if (!subject) return compareItems(findNamedQuantity(question, QUANTITIES));
+  if (subject === 'wind' && question.operations.includes('most')) return compareItems('twsKn');
+  if (subject !== 'tacks' && subject !== 'gybes') return [];
+  const type = subject === 'tacks' ? 'tack' : 'gybe';
+  const isCount =
+    question.metrics.length === 0
+      ? question.operations.includes('most')
+      : question.metrics[0] === 'count';
+  if (isCount) return compareItems(`${type}Count`);
+  const meansItems = races.map(({ statistics }) =>
+    createMeansItem(statistics[subject], type, ` in race ${statistics.raceNumber}`),
+  );
+  return describeItems(meansItems, createManoeuvreQuery(scope), scope);
+}
+
+/** Answers a question about several races. `scope` is the whole session's. */
+export function answerRaces(races: CoachPeriod[], scope: Scope): Answer {
+  const { question, context } = scope;
+  const paragraphs = compareRaceValues(races, scope);
+  if (paragraphs.length > 0) {
+    const isCount = question.metrics[0] === 'count' && listSpecificSubjects(question).length === 0;
+    return createAnswer(
+      isCount && `You sailed ${formatCount(races.length, 'race')}.`,
+      ...paragraphs,
+    );
+  }
+  // An answer for the whole session already compares its starts, legs, marks and results.
+  const isComparedBySubject = question.subjects.some((subject) =>
+    ['start', 'legs', 'marks', 'fleet'].includes(subject),
+  );
+  if (isComparedBySubject) {
+    const raceNumbers = races.map(({ statistics }) => statistics.raceNumber);
+    return answerScope({
+      ...scope,
+      legs: scope.legs.filter(({ raceNumber }) => raceNumbers.includes(raceNumber)),
+    });
+  }
+  return mergeAnswers(
+    races.slice(0, MAX_SEPARATE_RACE_COUNT).map((race) => {
+      const { paragraphs: raceParagraphs, isAnswered } = answerScope(
+        createScope(question, context, race),
+      );
+      const text = selectTexts(raceParagraphs).slice(0, 2).join('\n');
+      return { paragraphs: [`Race ${race.statistics.raceNumber}: ${text}`], isAnswered };
+    }),
+  );
+}

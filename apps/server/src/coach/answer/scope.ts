@@ -1,0 +1,98 @@
+import type { LegKind, PointOfSail } from '@luffline/core';
+import {
+  formatLegLabel,
+  type CoachContext,
+  type CoachLeg,
+  type CoachPeriod,
+  type DisplayUnits,
+} from '@luffline/protocol';
+
+import type { Question, Reference } from '../question/types';
+
+/** A question with the part of the session that it is about: the whole of it, or one race. */
+export interface Scope {
+  question: Question;
+  context: CoachContext;
+  units: DisplayUnits;
+  period: CoachPeriod;
+  /** The legs of `period`. */
+  legs: CoachLeg[];
+}
+
+export const LEG_KINDS: Record<PointOfSail, LegKind> = {
+  upwind: 'beat',
+  reach: 'reach',
+  downwind: 'run',
+};
+
+export function isInPeriod({ statistics }: CoachPeriod, raceNumber: number | null): boolean {
+  return (
+    statistics.raceNumber === null || raceNumber === null || raceNumber === statistics.raceNumber
+  );
+}
+
+export function createScope(question: Question, context: CoachContext, period: CoachPeriod): Scope {
+  const legs = context.statistics.legs.filter(({ raceNumber }) => isInPeriod(period, raceNumber));
+  return { question, context, units: context.units, period, legs };
+}
+
+export function listReferences(
+  { references }: Question,
+  subject: Reference['subject'],
+): Reference[] {
+  return references.filter((reference) => reference.subject === subject);
+}
+
+/** Returns a list of the one item at `ordinal`, or an empty list. */
+export function selectByOrdinal<Value>(values: Value[], ordinal: number): Value[] {
+  const value = ordinal > 0 ? values[ordinal - 1] : values[values.length + ordinal];
+  return value ? [value] : [];
+}
+
+export function splitByRace(legs: CoachLeg[]): CoachLeg[][] {
+  const raceNumbers = new Set(legs.map(({ raceNumber }) => raceNumber));
+  return [...raceNumbers].map((number) => legs.filter(({ raceNumber }) => raceNumber === number));
+}
+
+export function getLegKind({ name, type }: CoachLeg): LegKind {
+  return name?.kind ?? LEG_KINDS[type];
+}
+
+export function isOnPointOfSail(leg: CoachLeg, pointOfSail: PointOfSail | null): boolean {
+  return pointOfSail === null || getLegKind(leg) === LEG_KINDS[pointOfSail];
+}
+
+/** Returns the legs that the question names, in every race of the scope, or else all of them. */
+export function selectLegs({ question, legs }: Scope): CoachLeg[] {
+  const references = listReferences(question, 'legs');
+  const { subjects, pointsOfSail } = question;
+  if (!subjects.includes('legs') || references.length + pointsOfSail.length === 0) return legs;
+
+  const numberedLegs = splitByRace(legs).flatMap((raceLegs) =>
+    references.flatMap(({ pointOfSail, ordinal }) =>
+      selectByOrdinal(
+        raceLegs.filter((leg) => isOnPointOfSail(leg, pointOfSail)),
+        ordinal,
+      ),
+    ),
+  );
+  // "Upwind speed on the first beat" names one leg, and "the first beat against the run" two.
+  const isComparison = question.operations.includes('compare');
+  const unnumberedPointsOfSail =
+    references.length === 0 || (references.length === 1 && isComparison) ? pointsOfSail : [];
+  return legs.filter(
+    (leg) =>
+      numberedLegs.includes(leg) ||
+      unnumberedPointsOfSail.some((pointOfSail) => isOnPointOfSail(leg, pointOfSail)),
+  );
+}
+
+/** Returns the race number of `leg` if the scope has several races, and otherwise null. */
+export function getDisplayedRaceNumber(leg: CoachLeg, { legs }: Scope): number | null {
+  return legs.every(({ raceNumber }) => raceNumber === leg.raceNumber) ? null : leg.raceNumber;
+}
+
+export function formatLegName(leg: CoachLeg, scope: Scope): string {
+  if (!leg.name) return `Leg ${leg.number}`;
+  return formatLegLabel({ name: leg.name, raceNumber: getDisplayedRaceNumber(leg, scope) });
+}

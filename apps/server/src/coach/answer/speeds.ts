@@ -1,0 +1,234 @@
+import type { PointOfSail } from '@luffline/core';
+import {
+  describeObservation,
+  formatDegrees,
+  formatDuration,
+  formatPercent,
+  formatQuantity,
+} from '@luffline/protocol';
+
+import {
+  describeItems,
+  describeValues,
+  findNamedQuantity,
+  hasValue,
+  isComparison,
+  type Item,
+} from './items';
+import { answerLegs, SAILING_QUANTITIES } from './legs';
+import { quoteCause, quoteFinding, quoteLegLoss, quoteSpeedDrill } from './losses';
+import { MISSING_DATA_TEXTS } from './missingData';
+import { formatSpeed, formatVmg, listPhrases, type Quantity } from './quantities';
+import { isOnPointOfSail, LEG_KINDS, type Scope } from './scope';
+import {
+  capitalizeText,
+  createAnswer,
+  createNoDataAnswer,
+  joinLines,
+  joinPhrases,
+  joinSentences,
+  type Answer,
+} from './sentences';
+
+const POINT_OF_SAIL_NAMES: Record<PointOfSail, string> = {
+  upwind: 'upwind',
+  reach: 'reaching',
+  downwind: 'downwind',
+};
+const ALL_POINTS_OF_SAIL: PointOfSail[] = ['upwind', 'reach', 'downwind'];
+const DETAILS: Quantity[] = ['sogKn', 'vmgKn', 'twaDeg', 'pctPolar'];
+
+function createItem(type: PointOfSail, { period }: Scope): Item {
+  const name = POINT_OF_SAIL_NAMES[type];
+  return { name, introduction: capitalizeText(name), values: period.statistics[type] };
+}
+
+/** Returns those that the question names, or else `defaults`, if they were sailed. */
+function selectPointsOfSail(
+  { question, period }: Scope,
+  defaults = ALL_POINTS_OF_SAIL,
+): PointOfSail[] {
+  const types = question.pointsOfSail.length > 0 ? question.pointsOfSail : defaults;
+  return types.filter((type) => period.statistics[type].sogKn !== null);
+}
+
+function createNoSailingAnswer({ period, question }: Scope): Answer {
+  if (!period.conditions.wind) return createNoDataAnswer(MISSING_DATA_TEXTS.wind);
+  const names = question.pointsOfSail.map((type) => `${POINT_OF_SAIL_NAMES[type]} `);
+  return createNoDataAnswer(`I found no steady ${names.join('or ')}sailing here.`);
+}
+
+function describeTarget(type: PointOfSail, { period, units }: Scope): string {
+  const { targetSpeedKn, targetTwaDeg, pctTargetVmg } = period.statistics[type];
+  if (targetSpeedKn === null || targetTwaDeg === null) return '';
+  const share =
+    pctTargetVmg === null ? '' : `, and you made ${formatPercent(pctTargetVmg)} of that VMG`;
+  return `Your polar’s ${type} target is ${formatSpeed(targetSpeedKn, units)} at ${formatDegrees(targetTwaDeg)}${share}.`;
+}
+
+function describeByPointOfSail(quantity: Quantity, scope: Scope): string {
+  return joinSentences(
+    selectPointsOfSail(scope).map((type) =>
+      describeValues(createItem(type, scope), [quantity], scope),
+    ),
+  );
+}
+
+export function answerPointsOfSail(scope: Scope): Answer {
+  const { question } = scope;
+  const types = selectPointsOfSail(scope);
+  if (types.length === 0) return createNoSailingAnswer(scope);
+  const items = types.map((type) => createItem(type, scope));
+  const quantity = findNamedQuantity(question, SAILING_QUANTITIES);
+  const isQuantityNamed = quantity !== undefined && items.some((item) => hasValue(item, quantity));
+  const query = {
+    quantity: isQuantityNamed ? quantity : 'sogKn',
+    details: DETAILS,
+    isQuantityNamed,
+  } as const;
+  const isSpeedComparison =
+    ['sogKn', 'pctPolar'].includes(query.quantity) && isComparison(question);
+  const hasPolar = items.every((item) => hasValue(item, 'pctPolar'));
+  // A VMG or an angle upwind is neither better nor worse than one downwind.
+  const values =
+    items.length === 1 || isSpeedComparison
+      ? describeItems(
+          items,
+          !isQuantityNamed && hasPolar ? { ...query, quantity: 'pctPolar' } : query,
+          scope,
+        )
+      : [
+          joinLines(
+            items.map((item) =>
+              describeValues(item, isQuantityNamed ? [query.quantity] : DETAILS, scope),
+            ),
+          ),
+        ];
+
+  const legs = scope.legs.filter((leg) => types.some((type) => isOnPointOfSail(leg, type)));
+  const legLosses = joinLines(legs.map((leg) => quoteLegLoss(leg, scope)));
+  const isTotal = quantity === 'durationS' || quantity === 'distanceNm';
+  const targets = joinSentences(types.map((type) => describeTarget(type, scope)));
+  const paragraphs = [
+    quoteSpeedDrill(LEG_KINDS[types[0]], scope),
+    quantity === 'lostS' && legLosses,
+    ...values,
+    isTotal ? 'That is steady sailing only, without tacks and gybes.' : targets,
+    quantity === 'twaDeg' && !targets && MISSING_DATA_TEXTS.targetAngle,
+    question.metrics.includes('topSpeed') &&
+      describeTotals(['maxSogKn'], scope, 'Over all points of sail you'),
+    (!quantity || question.operations.includes('explain')) && legLosses,
+    !isTotal && types.includes('upwind') && quoteFinding('pointing', scope),
+  ];
+  return quantity === 'pctPolar' && !isQuantityNamed
+    ? createNoDataAnswer(MISSING_DATA_TEXTS.polar, ...paragraphs)
+    : createAnswer(...paragraphs);
+}
+
+export function describeTotals(
+  quantities: Quantity[],
+  { period: { statistics }, units }: Scope,
+  introduction = 'You',
+): string {
+  const values = { ...statistics, sogKn: statistics.avgSogKn, pctPolar: statistics.avgPctPolar };
+  const phrases = joinPhrases(listPhrases(values, quantities, units));
+  return phrases && `${introduction} ${phrases}.`;
+}
+
+export function describeDistanceAndTime({ period: { statistics }, units }: Scope): string {
+  return `You sailed ${formatQuantity(statistics.distanceNm, 'distance', units, 2)} in ${formatDuration(statistics.durationS)}.`;
+}
+
+export function answerDistanceAndTime(scope: Scope): Answer {
+  return createAnswer(
+    joinSentences([describeDistanceAndTime(scope), describeTotals(['sogKn'], scope)]),
+  );
+}
+
+export function answerTopSpeed(scope: Scope): Answer {
+  const speeds = describeTotals(['maxSogKn', 'sogKn'], scope);
+  if (!speeds) return createNoSailingAnswer(scope);
+  return createAnswer(`${speeds} Top speed, on the Replay tab, jumps to that moment.`);
+}
+
+export function answerSpeed(scope: Scope): Answer {
+  const speeds = describeTotals(['sogKn', 'maxSogKn', 'pctPolar'], scope);
+  if (!speeds) return createNoSailingAnswer(scope);
+  const cost = quoteCause('speed', scope);
+  const { metrics, operations } = scope.question;
+  return createAnswer(
+    (metrics.includes('loss') || operations.includes('explain')) && cost,
+    joinSentences([speeds, describeByPointOfSail('sogKn', scope)]),
+    cost,
+  );
+}
+
+export function answerPolar(scope: Scope): Answer {
+  const total = describeTotals(['pctPolar'], scope, 'Overall you');
+  if (!total) {
+    return createNoDataAnswer(
+      MISSING_DATA_TEXTS.polar,
+      joinSentences([describeTotals(['sogKn'], scope), describeByPointOfSail('sogKn', scope)]),
+    );
+  }
+  return createAnswer(
+    joinSentences([total, describeByPointOfSail('pctPolar', scope)]),
+    joinSentences(ALL_POINTS_OF_SAIL.map((type) => describeTarget(type, scope))),
+  );
+}
+
+function describeSides(type: PointOfSail, { period, question, units }: Scope): string {
+  const { portSogKn, starboardSogKn, portVmgKn, starboardVmgKn, portTwaDeg, starboardTwaDeg } =
+    period.statistics[type];
+  if (portSogKn === null || starboardSogKn === null) return '';
+  const [portSpeed, starboardSpeed] = [
+    formatSpeed(portSogKn, units),
+    formatSpeed(starboardSogKn, units),
+  ];
+  const fasterSide = portSogKn > starboardSogKn ? 'port' : 'starboard';
+  const verdict =
+    portSpeed === starboardSpeed ? 'equally fast on both tacks' : `faster on ${fasterSide}`;
+  const sentences = [
+    `${capitalizeText(POINT_OF_SAIL_NAMES[type])} you were ${verdict}: ${portSpeed} on port and ${starboardSpeed} on starboard.`,
+    portVmgKn !== null &&
+      starboardVmgKn !== null &&
+      portTwaDeg !== null &&
+      starboardTwaDeg !== null &&
+      `Your ${POINT_OF_SAIL_NAMES[type]} VMG was ${formatVmg(portVmgKn, units)} at ${formatDegrees(portTwaDeg)} on port, and ${formatVmg(starboardVmgKn, units)} at ${formatDegrees(starboardTwaDeg)} on starboard.`,
+  ];
+  const isVmgAsked = question.metrics.includes('vmg') || question.metrics.includes('angle');
+  return joinSentences(isVmgAsked ? sentences.reverse() : sentences);
+}
+
+export function answerSides(scope: Scope): Answer {
+  const types = selectPointsOfSail(scope, ['upwind', 'downwind']);
+  const lines = joinLines(types.map((type) => describeSides(type, scope)));
+  if (types.length === 0) return createNoSailingAnswer(scope);
+  if (!lines)
+    return createNoDataAnswer(
+      'That takes steady sailing on both tacks, and I found it on only one.',
+    );
+  const observation = scope.period.debrief?.observations.find(
+    ({ kind }) => kind === 'sideDifference',
+  );
+  const explanation =
+    quoteFinding('sideSpeed', scope) ||
+    (observation && describeObservation(observation, scope.units));
+  return createAnswer(
+    lines,
+    (types.includes('upwind') && explanation) ||
+      'Tide, waves or more wind on one tack can also make a difference.',
+  );
+}
+
+export function answerHeel(scope: Scope): Answer {
+  const heel = describeByPointOfSail('heelDeg', scope);
+  if (!heel) return createNoDataAnswer(MISSING_DATA_TEXTS.heel);
+  if (scope.question.subjects.includes('legs')) return answerLegs(scope, 'heelDeg');
+  const wasChecked = scope.period.debrief?.skippedChecks.includes('heel') === false;
+  return createAnswer(
+    heel,
+    quoteFinding('heel', scope) ||
+      (wasChecked && 'You were not clearly slower when you heeled more.'),
+  );
+}

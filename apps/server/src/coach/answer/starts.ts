@@ -1,0 +1,117 @@
+import { findMaxBy, findMinBy } from '@luffline/core';
+import {
+  describeObservation,
+  formatDegrees,
+  formatLostDistance,
+  formatLostTime,
+  type CoachStart,
+} from '@luffline/protocol';
+
+import { isComparison } from './items';
+import { quoteCause, quoteDrill, quoteFinding } from './losses';
+import { MISSING_DATA_TEXTS } from './missingData';
+import { formatSpeed } from './quantities';
+import { isInPeriod, type Scope } from './scope';
+import {
+  createAnswer,
+  createNoDataAnswer,
+  joinLines,
+  joinPhrases,
+  joinSentences,
+  type Answer,
+} from './sentences';
+
+type Line = NonNullable<CoachStart['line']>;
+
+function formatLinePosition(fractionFromPin: number): string {
+  if (fractionFromPin < 0) return 'outside the pin';
+  if (fractionFromPin > 1) return 'outside the committee boat';
+  if (fractionFromPin > 2 / 3) return 'at the committee boat end';
+  return fractionFromPin < 1 / 3 ? 'at the pin end' : 'mid-line';
+}
+
+function describeBias({ favoured, biasDeg }: Line): string {
+  return favoured === 'square'
+    ? 'The line was square.'
+    : `The ${favoured} end was favoured by ${formatDegrees(biasDeg)}.`;
+}
+
+function describeCrossing({ lateS, fractionFromPin }: Line): string {
+  if (lateS === null || fractionFromPin === null) return '';
+  const timing =
+    Math.round(lateS) === 0
+      ? 'on time'
+      : `${formatLostTime(lateS)} ${lateS > 0 ? 'late' : 'early'}`;
+  return `You crossed ${timing}, ${formatLinePosition(fractionFromPin)}.`;
+}
+
+function describeStart(
+  { raceNumber, sogKn, settledSogKn, line }: CoachStart,
+  { context, question, units }: Scope,
+): string {
+  const gun = context.statistics.starts.length > 1 ? `the gun of race ${raceNumber}` : 'the gun';
+  const state = joinPhrases([
+    line &&
+      `${formatLostDistance(line.distanceM)} ${line.distanceM < 0 ? 'over' : 'behind'} the line`,
+    sogKn !== null && `doing ${formatSpeed(sogKn, units)}`,
+  ]);
+  // The Race tab shows the later speed only for a start without a line.
+  const settledSpeed =
+    !line && settledSogKn !== null ? `, against ${formatSpeed(settledSogKn, units)} once away` : '';
+  const start = joinSentences([
+    state && `At ${gun} you were ${state}${settledSpeed}.`,
+    line && describeCrossing(line),
+  ]);
+  const bias = line && describeBias(line);
+  return joinSentences(question.metrics.includes('bias') ? [bias, start] : [start, bias]);
+}
+
+/** Ranks by the distance from the line if every start has one, and otherwise by speed. */
+function describeExtremeStart(starts: CoachStart[], { question }: Scope): string {
+  const hasLines = starts.every(({ line }) => line);
+  const scoreStart = ({ line, sogKn, settledSogKn }: CoachStart): number => {
+    if (!hasLines || !line) return (sogKn ?? 0) / (settledSogKn || 1);
+    return line.distanceM < 0 ? -Infinity : -line.distanceM;
+  };
+  const isWorst = question.operations.includes('worst');
+  const { raceNumber } = (isWorst ? findMinBy : findMaxBy)(starts, scoreStart);
+  return `Race ${raceNumber} was your ${isWorst ? 'worst' : 'best'} start, going by how near ${hasLines ? 'the line' : 'full speed'} you were at the gun.`;
+}
+
+export function answerStarts(scope: Scope): Answer {
+  const { context, period, question, units } = scope;
+  const starts = context.statistics.starts.filter(({ raceNumber }) =>
+    isInPeriod(period, raceNumber),
+  );
+  if (starts.length === 0) {
+    return createNoDataAnswer(
+      context.races.length > 0
+        ? 'Nothing was recorded at the gun. Start recording before the sequence.'
+        : MISSING_DATA_TEXTS.race,
+    );
+  }
+  const lines = joinLines(starts.map((start) => describeStart(start, scope)));
+  const needsLine = question.metrics.includes('bias') || question.metrics.includes('lineDistance');
+  if (needsLine && starts.every(({ line }) => !line))
+    return createNoDataAnswer(MISSING_DATA_TEXTS.line, lines);
+  const cost = quoteCause('start', scope);
+  const missedLines =
+    period.debrief?.observations.filter(({ kind }) => kind === 'missedLine') ?? [];
+  return createAnswer(
+    quoteDrill('start', 'lateStart', scope),
+    question.metrics.includes('loss') && cost,
+    starts.length > 1 &&
+      !needsLine &&
+      isComparison(question) &&
+      describeExtremeStart(starts, scope),
+    lines,
+    cost,
+    joinLines(missedLines.map((observation) => describeObservation(observation, units))),
+    joinSentences([
+      starts.some(({ isGunEstimated }) => isGunEstimated) &&
+        'The time of the gun is estimated from your track.',
+      starts.some(({ line }) => !line) && MISSING_DATA_TEXTS.line,
+    ]),
+    quoteFinding('start', scope),
+  );
+}

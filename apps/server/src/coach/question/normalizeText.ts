@@ -1,0 +1,71 @@
+import measureEditDistance from 'damerau-levenshtein';
+
+import { isKnownWord } from './vocabulary';
+
+/** Spellings and abbreviations, with the one form that the vocabulary uses. */
+const VARIANTS: [pattern: RegExp, replacement: string][] = [
+  [/\b[gj][iy]be?(e|es|ed|ing)\b/g, 'gyb$1'],
+  [/\bman[oeu]+v[eo]?r(e|ing)?(s?)\b/g, 'manoeuvre$2'],
+  [/\b(stbd|stb|sb|starbord)\b/g, 'starboard'],
+  [/\b(up|down|off) wind\b/g, '$1wind'],
+  [/\b(uw|uphill)\b/g, 'upwind'],
+  [/\b(dw|downhill|offwind)\b/g, 'downwind'],
+  [/\blay line/g, 'layline'],
+  [/\bover (st[ao]|la[iy]|sh[o]|power)/g, 'over$1'],
+  [/\b(boat|wind)(speed|shift|handling)/g, '$1 $2'],
+  [/\bpractic(e|ing)\b/g, 'practis$1'],
+  [/\bfavor/g, 'favour'],
+  [/\b(kilo)?meter/g, '$1metre'],
+  [/\b(versus|v)\b/g, 'vs'],
+  [/\b(avg|ave)\b/g, 'average'],
+  [/\bhowd\b/g, 'how did'],
+  [/\b(how|what|where)s\b/g, '$1 is'],
+  [/\br(\d)\b/g, 'race $1'],
+  [/([a-z])(\d)/g, '$1 $2'],
+];
+
+/** The words whose misspellings are corrected. */
+const KEYWORDS =
+  `tack tacks tacking gybe gybes gybing manoeuvre manoeuvres start speed wind beat best
+  worst first second third last race legs mark marks reach heel tide waves polar shift shifts angle
+  grade grades fleet upwind downwind windward leeward starboard layline laylines overstand rounding
+  roundings recovery recover distance average fastest slowest faster slower current practise improve
+  compare pointing target summary conditions better favoured consistent session performance
+  direction biggest mistake longest maximum finish`.split(/\s+/);
+
+const MIN_CORRECTED_LENGTH = 3;
+/** One wrong letter in a shorter keyword usually makes another word, such as "track" or "spend". */
+const MIN_SUBSTITUTION_LENGTH = 6;
+const MIN_TWO_EDIT_LENGTH = 9;
+
+function isMisspelling(word: string, keyword: string): boolean {
+  const maxEditCount = keyword.length >= MIN_TWO_EDIT_LENGTH ? 2 : 1;
+  return (
+    word[0] === keyword[0] &&
+    Math.abs(word.length - keyword.length) <= maxEditCount &&
+    (keyword.length >= MIN_SUBSTITUTION_LENGTH ||
+      [...word].every((letter) => keyword.includes(letter))) &&
+    measureEditDistance(word, keyword).steps <= maxEditCount
+  );
+}
+
+function correctSpelling(word: string): string {
+  if (word.length < MIN_CORRECTED_LENGTH || KEYWORDS.includes(word)) return word;
+  const keyword = KEYWORDS.find((candidate) => isMisspelling(word, candidate));
+  return keyword && !isKnownWord(word) ? keyword : word;
+}
+
+/** Returns lower-case words in the vocabulary's spelling, separated by single spaces. */
+export function normalizeText(text: string): string {
+  const plainText = text
+    .toLowerCase()
+    .replaceAll('œ', 'oe')
+    .replaceAll('%', ' percent ')
+    .replace(/['’]/g, '')
+    .replace(/[^\p{L}\d]+/gu, ' ')
+    .trim();
+  return VARIANTS.reduce((result, [pattern, form]) => result.replace(pattern, form), plainText)
+    .split(' ')
+    .map(correctSpelling)
+    .join(' ');
+}

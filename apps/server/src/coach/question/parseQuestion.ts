@@ -1,0 +1,155 @@
+import { TACK_SIDES } from '@luffline/core';
+
+import { extractReferences } from './extractReferences';
+import { normalizeText } from './normalizeText';
+import {
+  METRICS,
+  OPERATIONS,
+  SPECIFIC_SUBJECTS,
+  SUBJECTS,
+  UNSUPPORTED_SUBJECTS,
+  type Question,
+  type Subject,
+  type Term,
+} from './types';
+import { extractTerms } from './vocabulary';
+
+const POINTS_OF_SAIL = ['upwind', 'reach', 'downwind'] as const;
+
+/** "Did I tack on the layline?" is about laylines, and not also about tacks. */
+const OVERRIDDEN_TERMS: [term: Term, overriddenTerms: Term[]][] = [
+  ['laylines', ['tacks', 'gybes', 'marks', 'sides']],
+  ['courseSide', ['sides', 'shifts']],
+  ['shifts', ['tacks', 'gybes', 'wind', 'sides', 'start']],
+  ['heel', ['wind', 'sides']],
+  ['current', ['start', 'sides', 'marks']],
+  ['start', ['sides', 'courseSide', 'finish']],
+  ['fleet', ['finish']],
+];
+
+const SAILING_TERMS: Term[] = [
+  ...SPECIFIC_SUBJECTS,
+  ...POINTS_OF_SAIL,
+  'legs',
+  'races',
+  'vmg',
+  'polar',
+];
+/** Their words, such as "who won", are also common outside sailing. */
+const AMBIGUOUS_TERMS: Term[] = [
+  'start',
+  'finish',
+  'current',
+  'fleet',
+  'sides',
+  'legs',
+  'races',
+  'downwind',
+  'polar',
+];
+
+const OWN_SAIL_PATTERN = /\b(i|we|my|our|us|today|session)\b/;
+const HOW_TO_PATTERN = /\b(how (do|can|should) (i|we)|how to)\b/;
+const CONTINUATION_PATTERN = /^(and|what about|how about|same for)\b/;
+const BACK_REFERENCE_PATTERN =
+  /\b(that|those|them|they|it|which one)\b|^(why|how|tell me more|explain)$/;
+
+/** The more a question shows that it is about this sail, the more unknown words it may have. */
+function isAboutSail(text: string, terms: Set<Term>, unknownWordCount: number): boolean {
+  const sailingTerms = SAILING_TERMS.filter((term) => terms.has(term));
+  const isOwnSail = OWN_SAIL_PATTERN.test(text) && !HOW_TO_PATTERN.test(text);
+  if (sailingTerms.some((term) => isOwnSail || !AMBIGUOUS_TERMS.includes(term))) return true;
+  if (isOwnSail) return unknownWordCount <= terms.size;
+  return unknownWordCount < (sailingTerms.length > 0 || terms.has('advise') ? terms.size : 1);
+}
+
+function addImpliedTerms(terms: Set<Term>): void {
+  const hasTurn = terms.has('tacks') || terms.has('gybes');
+  if ((terms.has('port') || terms.has('starboard')) && !hasTurn) terms.add('sides');
+  if (terms.has('courseSide') && terms.has('wind')) {
+    // "Did the wind go left?"
+    terms.delete('courseSide');
+    terms.add('shifts');
+  }
+  for (const [term, overriddenTerms] of OVERRIDDEN_TERMS) {
+    if (terms.has(term)) overriddenTerms.forEach((overriddenTerm) => terms.delete(overriddenTerm));
+  }
+}
+
+function parseText(text: string, previous: Question | null): Question {
+  const { references, remainingText } = extractReferences(text, previous?.references[0]);
+  const { terms, unknownWords } = extractTerms(remainingText);
+  references.forEach(({ subject }) => terms.add(subject));
+  // "How did I do against Kestrel?"
+  if (
+    unknownWords.some((word) =>
+      new RegExp(`(against|than|vs|compared? (to|with)|behind|ahead of) ${word}`).test(text),
+    )
+  ) {
+    terms.add('fleet');
+  }
+  addImpliedTerms(terms);
+
+  const isUnderstood = references.length > 0 || isAboutSail(text, terms, unknownWords.length);
+  const selectTerms = <Value extends Term>(values: readonly Value[]): Value[] =>
+    values.filter((value) => isUnderstood && terms.has(value));
+  return {
+    subjects: selectTerms(SUBJECTS),
+    metrics: selectTerms(METRICS),
+    operations: selectTerms(OPERATIONS),
+    references,
+    pointsOfSail: selectTerms(POINTS_OF_SAIL),
+    sides: selectTerms(TACK_SIDES),
+    isWholeSession: terms.has('wholeSession'),
+    unsupportedSubject: UNSUPPORTED_SUBJECTS.find((subject) => terms.has(subject)) ?? null,
+  };
+}
+
+function listOwnSubjects({ subjects }: Question): Subject[] {
+  return subjects.filter((subject) => !['races', 'verdict', 'overview'].includes(subject));
+}
+
+function selectNonEmpty<Value>(values: Value[], fallbackValues: Value[]): Value[] {
+  return values.length > 0 ? values : fallbackValues;
+}
+
+/** Fills in the parts that a follow-up such as "And in race 2?" or "Why was that?" omits. */
+function inheritParts(text: string, question: Question, previous: Question): Question {
+  const hasOwnSubject = listOwnSubjects(question).length + question.pointsOfSail.length > 0;
+  const isContinuation = CONTINUATION_PATTERN.test(text);
+  const isBackReference =
+    BACK_REFERENCE_PATTERN.test(text) &&
+    question.subjects.every((subject) => subject === 'verdict') &&
+    !hasOwnSubject &&
+    !question.metrics.includes('topSpeed');
+  const isEmpty =
+    !hasOwnSubject &&
+    [question.subjects, question.metrics, question.operations].flat().length === 0;
+  if (isEmpty || !(isContinuation || isBackReference)) return question;
+
+  const inheritedReferences = previous.references.filter(
+    ({ subject }) =>
+      !question.subjects.includes(subject) && (subject === 'races' || !hasOwnSubject),
+  );
+  return {
+    ...question,
+    references: [...question.references, ...inheritedReferences],
+    ...(!hasOwnSubject && {
+      subjects: [...new Set([...previous.subjects, ...question.subjects])],
+      pointsOfSail: previous.pointsOfSail,
+    }),
+    metrics: selectNonEmpty(question.metrics, previous.metrics),
+    operations: question.operations.every((operation) => operation === 'explain')
+      ? [...previous.operations, ...question.operations]
+      : question.operations,
+  };
+}
+
+/** `earlierTexts` are the thread's previous questions, oldest first. */
+export function parseQuestion(rawText: string, earlierTexts: string[] = []): Question {
+  const previousText = earlierTexts.at(-1);
+  const previous = previousText ? parseQuestion(previousText, earlierTexts.slice(0, -1)) : null;
+  const text = normalizeText(rawText);
+  const question = parseText(text, previous);
+  return previous ? inheritParts(text, question, previous) : question;
+}

@@ -1,0 +1,102 @@
+import type { PointOfSail, TackSide } from '@luffline/core';
+
+/** The subjects that have their own data. */
+export const SPECIFIC_SUBJECTS = [
+  'tacks',
+  'gybes',
+  'marks',
+  'start',
+  'finish',
+  'laylines',
+  'shifts',
+  'courseSide',
+  'sides',
+  'wind',
+  'heel',
+  'current',
+  'waves',
+  'fleet',
+] as const;
+
+/** These apply only to a question without a specific subject. */
+const GENERAL_SUBJECTS = ['legs', 'races', 'eachRace', 'strengths', 'verdict', 'overview'] as const;
+
+export const SUBJECTS = [...SPECIFIC_SUBJECTS, ...GENERAL_SUBJECTS] as const;
+
+/** In order of precedence: "time lost" is a loss, and "how long to recover" is a recovery. */
+export const METRICS = [
+  'bias',
+  'lineDistance',
+  'recovery',
+  'grade',
+  'entrySpeed',
+  'exitSpeed',
+  'speedKept',
+  'loss',
+  'gain',
+  'polar',
+  'vmg',
+  'angle',
+  'topSpeed',
+  'count',
+  'distance',
+  'duration',
+  'speed',
+] as const;
+
+export const RANKINGS = ['best', 'worst', 'most', 'least'] as const;
+
+export const OPERATIONS = [
+  ...RANKINGS,
+  'compare',
+  'list',
+  'trend',
+  'spread',
+  'advise',
+  'explain',
+  'define',
+] as const;
+
+/** Subjects on which a request holds no data. */
+export const UNSUPPORTED_SUBJECTS = [
+  'rules',
+  'forecast',
+  'otherDays',
+  'timeOfDay',
+  'equipment',
+  'crew',
+  'setup',
+] as const;
+
+export type SpecificSubject = (typeof SPECIFIC_SUBJECTS)[number];
+export type Subject = (typeof SUBJECTS)[number];
+export type Metric = (typeof METRICS)[number];
+export type Ranking = (typeof RANKINGS)[number];
+export type Operation = (typeof OPERATIONS)[number];
+export type UnsupportedSubject = (typeof UNSUPPORTED_SUBJECTS)[number];
+
+/** The meaning of one word or phrase. */
+export type Term =
+  Subject | Metric | Operation | UnsupportedSubject | PointOfSail | TackSide | 'wholeSession';
+
+/** One numbered thing, such as "the second beat" or "mark 3". */
+export interface Reference {
+  subject: 'races' | 'legs' | 'marks' | 'tacks' | 'gybes';
+  /** Of a leg, or of the leg that ends at a mark. Null for any. */
+  pointOfSail: PointOfSail | null;
+  /** 1 is the first, and -1 the last. */
+  ordinal: number;
+}
+
+/** The independent parts of a question. Each list is empty if the question lacks that part. */
+export interface Question {
+  subjects: Subject[];
+  metrics: Metric[];
+  operations: Operation[];
+  references: Reference[];
+  pointsOfSail: PointOfSail[];
+  sides: TackSide[];
+  /** Overrides the race that is selected in the app. */
+  isWholeSession: boolean;
+  unsupportedSubject: UnsupportedSubject | null;
+}

@@ -1,0 +1,294 @@
+import type { Term } from './types';
+
+/** `pattern` is a regular expression that must match whole words of normalised text. */
+type Entry = [pattern: string, ...terms: Term[]];
+
+const WE = '(?:i|we)';
+const OUR = '(?:my|our|the)';
+const SIDE = '(?:port|starboard)';
+const MARK = '(?:mark roundings?|marks?|roundings?|buoys?|gates?)';
+
+/** Phrases that contain a keyword in another sense. */
+const IDIOMS: Entry[] = [
+  [`(my|our) current|rhumb line|at least|at all|as well|by the way|fast enough to|a bit|right now`],
+  [
+    '(run|talk|walk|take) (me |us )?through|(quick|short|brief) (summary|overview|recap)',
+    'overview',
+  ],
+  [
+    '(for|before|in) (the |my |our )?next \\w+|next (time|race|week|weekend|session|regatta)',
+    'advise',
+  ],
+  [`where (should|do) ${WE} (start|begin)$|start (practising|working on)`, 'advise'],
+  [
+    `what (is|are)( an?)?(?= (vmg|twa|twd|tws|sog|polars?|percent polar|laylines?|line bias|speed kept|recovery time|overstanding)$)`,
+    'define',
+  ],
+  [
+    'what (do|does)(?=.* mean)|meaning of|meant by|stand for|define|how (is|are|do you)(?=.* (calculated?|measured?|work(ed)? out|graded?)\\b)',
+    'define',
+  ],
+];
+
+const UNSUPPORTED: Entry[] = [
+  [
+    'rules?|protest\\w*|penalty|penalties|right of way|give way|mark room|foul(ed)?(?! (tide|current))|redress',
+    'rules',
+  ],
+  [
+    'forecasts?|will (the|it|there)\\b.*|(wind|weather|tide).* (tomorrow|tonight|next \\w+)|tomorrows',
+    'forecast',
+  ],
+  [
+    `yesterdays?|season|(am i|are we) (getting (better|faster)|improving)|personal best|ever$|(last|previous|other|earlier) (time|weeks?|weekends?|months?|years?|sails?|sessions?|days?|regattas?|\\w+day)`,
+    'otherDays',
+  ],
+  [
+    `what time (did|was|is)|time of day|when (did|was) (the|_) (\\w+ )?(gun|start|finish|end)|coordinates|latitude|where (was i|were we|did ${WE}) sail(ing)?$`,
+    'timeOfDay',
+  ],
+  [
+    'buy|price|sell|wear|antifoul\\w*|insurance|subscription|password|battery|new (sails?|boat|jib|main\\w*|mast)|handicap|rating|corrected time',
+    'equipment',
+  ],
+  [
+    'heart rate|calories|fitness|(crew|body) (weight|position\\w*)|capsiz\\w+|who (was|were) (on|helming|steering|crewing)',
+    'crew',
+  ],
+  [
+    'trim\\w*|rig|rigging|rake|tun(e|ing)|shrouds?|backstay|forestay|vang|kicker|cunningham|outhaul|travell?er|twist|battens?|jib|genoa|mainsail|mainsheet|cent(re|er)board|hoists?|douse|reef\\w*|(which|what|right|wrong) (sails?|spinnaker|kite)|sail (shape|choice|selection)|leeway',
+    'setup',
+  ],
+];
+
+const SUBJECT_ENTRIES: Entry[] = [
+  ['points? of sail\\w*', 'upwind', 'reach', 'downwind'],
+  [
+    `(?<=${WE} )beat(?! (${OUR} )?(polar|target))|beat (me|us|him|her|them)|beaten|${WE} (win|won)|who (won|was|is|had|sailed|gained|lost|\\w+ed)|where did ${WE} (finish|come|place|end up|rank)|(what|which|my|our|finishing|final) (position|place|rank\\w*)(?! (on|along) the (start )?line)`,
+    'fleet',
+  ],
+  [
+    'fleets?|rivals?|opponents?|competitors?|competition|opposition|(other|another|lead|leading|top|winning) (boats?|guys?|sailors?|teams?|crews?)|others|(every|any)(one|body)( else)?|the rest(?! of)|winners?|leaders?|places|positions|results?|gaps?|overt(ake|ook|aken)|training partner|he|she|him|boat [ab]',
+    'fleet',
+  ],
+  ['laylines?|over(stand|stood|laid|lay|shoot|shot)\\w*|underst(ood)|(lay|fetch) the', 'laylines'],
+  [
+    `side of (the )?(course|beat|run|track|_)|(left|right|favoured|correct|wrong)( hand)? side|side (paid|pay|was favoured)|(go|gone|went|going) (left|right)(?<!(what|things) (went|go) right)|(left|right) (pay|paid)|(?<!(shift|go|swing|wind) )left or (the )?right|corners?`,
+    'courseSide',
+  ],
+  [
+    '(lifted|headed|wrong|right|favoured) tack|(wind )?shift\\w*|lift(s|ed)?|headers?|headed|knock(s|ed)?|(in|out of) phase|oscillat\\w+|veer\\w*|backed|backing|wind (back|swing|swung|move|clock)\\w*|tactic\\w*|strateg\\w+',
+    'shifts',
+  ],
+  ['tack(ing)? angles?|tack(ing)? through', 'tacks', 'angle'],
+  [
+    `(?<=${SIDE} )(tack|gybe|board)|(on|by) (one|each|either|which|both|the other) (tacks?|gybes?)(?! (did i|did we) lose)|(one|each|either|which|both|other|better|weaker|faster|slower|weak|strong) sides?|(which|one) tack (was i|were we|(was |is )?(faster|slower|quicker|better))|tack to tack|between (the )?(two )?tacks$|symmetr\\w+`,
+    'sides',
+  ],
+  ['port', 'port'],
+  ['starboard', 'starboard'],
+  [`(windward|top|weather|upwind) ${MARK}|bear ?aways?`, 'marks', 'upwind'],
+  [`(leeward|bottom|downwind) ${MARK}|gates?`, 'marks', 'downwind'],
+  [`(wing|gybe|reach|reaching) ${MARK}`, 'marks', 'reach'],
+  ['marks? out of \\w+|out of (ten|10)', 'verdict'],
+  [`${MARK}|round(ed)?(?! the course)`, 'marks'],
+  ['tack(s|ed|ing)?|(go|going|went|come|coming|came) about', 'tacks'],
+  ['gyb(e|es|ed|ing)', 'gybes'],
+  [
+    'turn(ing)? angles?|turn(ed|ing)? (through|too (far|much|wide))|over ?(steer|turn|rotat)\\w*',
+    'angle',
+  ],
+  ['manoeuvres?|turns|(best|worst|each|per|a|which|slowest) turn|handling', 'tacks', 'gybes'],
+  ['(from )?start to finish', 'races'],
+  ['finish\\w*( line)?', 'finish', 'races'],
+  [
+    'pin( end)?|bias(ed)?|(favoured|right|wrong|correct|which|boat) end|committee|square',
+    'start',
+    'bias',
+  ],
+  [
+    'ocs|over early|(behind|from|over|to|on|along|cross\\w*) the (start\\w* )?line|(?<=(was i|were we) (too )?)(late|early|on time|over)(?=$| (at|to|for|on) (the|my|our) (start|gun|_)| or| in _)|how late',
+    'start',
+    'lineDistance',
+  ],
+  [`(pre ?)?start(s|ed|ing)?|gun|line|getaway`, 'start'],
+  [
+    'heel\\w*( angles?)?|angle of heel|flat(ter)?(?! water)|hik(e|ed|ing)|(over|under|de)power\\w*|lean\\w*|upright',
+    'heel',
+  ],
+  ['currents?|tides?|tidal|drift|stream', 'current'],
+  ['waves?( height)?|wavy|swell|chop|choppy|seas?( state)?|lumpy|rough|flat water', 'waves'],
+  ['(true )?wind angles?|(angles?|close|closer) (to|off) the wind', 'angle'],
+  [
+    '(?<!degrees |far )off the wind|(with|before) the wind|(with|under) (the )?(kite|spinnaker)',
+    'downwind',
+  ],
+  ['(into|against) the wind|to (windward|weather)|close hauled', 'upwind'],
+  ['windiest|strongest (wind|breeze|gust)|(wind|breeze) (the )?strongest', 'wind', 'most'],
+  ['lightest', 'wind', 'least'],
+  [
+    'wind (speed|strength|direction)s?|winds?|wind(y|ier)|breez[ey]|gust\\w*|puff\\w*|lulls?|pressure|blow\\w*|tw[ds]',
+    'wind',
+  ],
+  ['conditions|weather', 'wind', 'waves'],
+  ['beats?|upwinds', 'legs', 'upwind'],
+  ['runs?|downwinds', 'legs', 'downwind'],
+  ['reaches|(?<=(the|a|my|our|which|each|best|worst|est) )reach', 'legs', 'reach'],
+  ['upwind|windward|beating', 'upwind'],
+  ['downwind|leeward|running|spinnaker|kite|gennaker', 'downwind'],
+  ['reaching|reach(?= (speed|leg))', 'reach'],
+  ['leg by leg|splits', 'legs', 'list'],
+  [
+    'legs?|laps?|(part|section|bit) of the (race|course)|(the|what) course(?= did|$)(?<!round the course)',
+    'legs',
+  ],
+  ['(whole|entire|full) (session|day|sail)|all day|(of|for) the (day|session)', 'wholeSession'],
+  [
+    'races|race by race|(?<=(which|what|each|every|per|best|worst|est|better) )race',
+    'races',
+    'eachRace',
+  ],
+  ['race', 'races'],
+];
+
+const METRIC_ENTRIES: Entry[] = [
+  [
+    'recover\\w*|accelerat\\w+|(back )?up to (full )?speed|back to (full )?speed|(re)?(build|gain)(ing)? (up )?speed|speed back|get going',
+    'recovery',
+  ],
+  ['grad(e|es|ed|ing)|scores?|scored|how many(?=.* (good|bad|poor|slow|clean|decent)\\b)', 'grade'],
+  [
+    'entry( speeds?)?|enter\\w*|(go|going|come|coming|went|came|speed) in(to)?(?= (my|our|the|a|each|and|_))',
+    'entrySpeed',
+  ],
+  [
+    'exit\\w*( speeds?)?|(come|coming|came|speed) out|(min|minimum|lowest|bottom) speed',
+    'exitSpeed',
+  ],
+  [`speed (\\w+ ${WE} )?(los|drop)\\w*|(los[et]|losing) (\\w+ ){0,2}speed`, 'speedKept', 'loss'],
+  [
+    `speed (\\w+ ${WE} )?(keep|kept|carry|reten|retain|hold|maintain)\\w*|(keep|kept|carry|retain|maintain)\\w* (\\w+ ){0,2}speed`,
+    'speedKept',
+  ],
+  ['(costliest|most (costly|expensive))', 'loss', 'most'],
+  [
+    'los[et]|loose|losing|loss(es)?|costs?|costing|costly|expensive|wasted?|(give|gave|throw|threw) (\\w+ )?(away|up)|hurt\\w*|(slow(ed|ing|s)?|let|letting) (me|us) down|(held|hold|holding) (me|us) back|mistakes?|errors?|wrong|weak\\w*|problems?|issues?|faults?|(mess|screw|stuff)(ed)? (it )?up|blow it|bl[e]+d|leak\\w*|on the table|badly|poorly|struggl\\w+|killed|saved?|(didnt|not) (go|work)( so)?( well)?',
+    'loss',
+  ],
+  ['gain\\w*|ma[kd]e up', 'gain'],
+  ['polars?|targets?|potential', 'polar'],
+  ['vmg|(velocity )?made good', 'vmg'],
+  ['point(ing|ed)|(?<=(i|we|to) )point|pinch\\w*|foot(ing|ed)?|height', 'angle', 'upwind'],
+  ['deep\\w*|soak\\w*|hot(ter)?', 'angle', 'downwind'],
+  [
+    'angles?|twa|(how many )?degrees|(too|sail\\w*|how) (high|low)(er)?|(high|low) enough|wide\\w*',
+    'angle',
+  ],
+  [
+    `(top|max|maximum|peak|highest|best|fastest) (boat )?(speed|sog)|(fastest|quickest) (that )?${WE} \\w+|top(ped)? out|max(ed)? out|vmax`,
+    'topSpeed',
+  ],
+  [
+    'how many (nautical )?(miles|kilometres|km|nm|metres)|distances?|how far|miles|mileage|ground',
+    'distance',
+  ],
+  ['f[ua]rthest', 'distance', 'most'],
+  ['f[ua]rther', 'distance', 'compare'],
+  [
+    'how many (hours|minutes|seconds)|how (long|much time)|durations?|elapsed|(?<!many |each |every )times?',
+    'duration',
+  ],
+  ['longest', 'duration', 'most'],
+  ['shortest', 'duration', 'least'],
+  ['longer|shorter', 'duration', 'compare'],
+  [
+    `(go|get|be|sail|make (me|us)) (any )?(faster|quicker)(?<=(can|could|do|to|would|will) .*)`,
+    'advise',
+  ],
+  ['fastest|quickest', 'speed', 'best'],
+  ['slowest', 'speed', 'worst'],
+  ['(get|got|getting) (faster|slower|quicker)|slow(ed)? down|speed up', 'speed', 'trend'],
+  ['faster|quicker|slower', 'speed', 'compare'],
+  ['slow|slowly|sluggish', 'speed', 'explain'],
+  ['how many knots|speeds?|fast|quick|quickly|pace|knots|kts|sog', 'speed'],
+  ['how (many|often)|number of|count|too (many|often|few)|(?<=_ )too much$', 'count'],
+];
+
+const OPERATION_ENTRIES: Entry[] = [
+  [
+    `what (\\w+ ){0,3}(well|right)|(anything|something) (\\w+ ){0,2}(well|right|good)|what (worked|was good)|strengths?|strong(est)? (points?|areas?|suit)|(good|best) at|positives?|highlights?|proud|(happy|pleased) (with|about)|good (news|bits?|things?|points?)|keep doing|best (thing|part|bit)|(do|did) best|where (did ${WE} (do|sail) well|(was i|were we) (good|strong\\w*))|nail(ed)?$`,
+    'strengths',
+  ],
+  [
+    `(?<=(did|have|has) .*)(improved?|(get|got|gotten) (any )?(better|worse))|trends?|over time|as (the )?(\\w+ )?(went|wore) on|(first|second) half|fade[d]?|tired?|progress\\w*|(towards|by|at|near) the end|later|chang(e|ed|ing)|build|built|drop(ped)?|die[d]?|increase[d]?|pick(ed)? up`,
+    'trend',
+  ],
+  [
+    `improv\\w+|practis\\w+|work(ing)? on|needs? (the most )?work|(get|do|done|be) (\\w+ )?(better|differently)(?! than)|(?<=how (can|could|do|should|to) .*)(better|less)|focus\\w*|concentrate|fix|drills?|exercises?|train|training plan|advice|advise|tips?|suggest\\w*|recommend\\w*|priorit\\w+|take ?aways?|lessons?|learn|homework|one thing|should ${WE} do|reduce|avoid`,
+    'advise',
+  ],
+  ['(in)?consisten\\w+|steady|stable|vary|varied|variation|spread|range', 'spread'],
+  ['best|cleanest|smoothest|strongest|nicest|top', 'best'],
+  ['worst|poorest|sloppiest|messiest|(any|which|what) (\\w+ ){0,2}bad|botch\\w*', 'worst'],
+  ['most|biggest|largest|greatest|highest|max|maximum|main', 'most'],
+  ['least|smallest|lowest|fewest|minimum', 'least'],
+  [
+    'compar\\w+|which|vs|against|differen\\w+|better|worse|than|stack up|relative|(?<=_ )or(?= (\\w+ ){0,2}_)',
+    'compare',
+  ],
+  ['each|every|list|all|break ?down|break (\\w+ )?down|per|by(?= _)|rank|individual\\w*', 'list'],
+  [
+    'why|how come|reasons?|caused?|explain|happen\\w*|tell me more|more details?|elaborate',
+    'explain',
+  ],
+  [
+    `well|any good|good|bad|ok|okay|alright|decent|rubbish|terrible|shit|suck|rate|verdict|how did ${WE} (do|sail|go|perform|get on)|how (am i|are we) doing|how (was i|were we)$|perform\\w*`,
+    'verdict',
+  ],
+  [
+    'summar\\w+|sum (\\w+ )?up|overview|overall|debrief|recap|review|report|rundown|feedback|analy[sz]\\w+|assess\\w*|stats|statistics|numbers|thoughts|think|findings?|insights?|st(an|oo)ds? out|tl ?dr|how (did|was) (it|that|today)|session|sail|sailing|today|day',
+    'overview',
+  ],
+];
+
+/** Words that carry no meaning of their own in a question about a sail. */
+const FILLER_WORDS = new Set(
+  `a about actually after again am an and any anything are area areas around as at average be been
+  before between big boat both but by can coach could course cover covered did didnt do does doing
+  done during else enough exactly far few for from gave general generally get getting give go going
+  gone got had has have hell hello hey hi hit how i if im in into is it its ive just key kind know
+  less like look looked looking lot made make managed many me mean mine more moment much my need no
+  not now of off on one ones only or our ours out over part percent percentage please point race
+  raced racing reach reached really recorded sailed say see should show single so some something spend spent
+  take taken tell thanks that the their them then there these they thing things this those three through tie to
+  todays too took total track travel traveled travelled two typical up us very was wasnt water way we went were
+  what when where which while will win with would you your averaged feet rare seconds taking tracking`.split(
+    /\s+/,
+  ),
+);
+
+/** In order of precedence: an entry consumes its words, so "port tack" is not also about tacks. */
+const MATCHERS = [
+  ...IDIOMS,
+  ...UNSUPPORTED,
+  ...SUBJECT_ENTRIES,
+  ...METRIC_ENTRIES,
+  ...OPERATION_ENTRIES,
+].map(([pattern, ...terms]) => ({ pattern: new RegExp(`\\b(?:${pattern})\\b`, 'g'), terms }));
+
+export function isKnownWord(word: string): boolean {
+  return FILLER_WORDS.has(word) || MATCHERS.some(({ pattern }) => word.search(pattern) >= 0);
+}
+
+/** In `text`, as in the patterns above, `_` stands for words that have been consumed. */
+export function extractTerms(text: string): { terms: Set<Term>; unknownWords: string[] } {
+  const terms = new Set<Term>();
+  let remainingText = text;
+  for (const matcher of MATCHERS) {
+    const unmatchedText = remainingText.replace(matcher.pattern, '_');
+    if (unmatchedText !== remainingText) matcher.terms.forEach((term) => terms.add(term));
+    remainingText = unmatchedText;
+  }
+  const words = remainingText.match(/\p{L}+/gu) ?? [];
+  return { terms, unknownWords: words.filter((word) => !FILLER_WORDS.has(word)) };
+}
