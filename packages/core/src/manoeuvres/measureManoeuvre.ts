@@ -6,7 +6,7 @@ import {
   METRES_PER_SECOND_PER_KN,
   calculateSeparationDeg,
 } from '../geometry';
-import { calculateMean, findMinBy } from '../math';
+import { findMinBy, WeightedMean } from '../math';
 import { measureCourse, type Course } from '../track/course';
 import { findNearestByTime, sliceAround } from '../track/timeSeries';
 import { MIN_SAILING_SPEED_KN } from '../track/velocity';
@@ -31,7 +31,7 @@ const EXIT_END_S = 30;
 export const MAX_RECOVERY_S = 60;
 const RECOVERED_SPEED_RATIO = 0.9;
 /** Sparser fixes miss the slowest moment of a turn, and cut its corner. */
-const MAX_MEAN_FIX_INTERVAL_S = 4;
+const MAX_MEAN_FIX_INTERVAL_S = 3.2;
 
 type SpeedMeasurements = Pick<
   Manoeuvre,
@@ -39,9 +39,11 @@ type SpeedMeasurements = Pick<
 >;
 type Measurements = SpeedMeasurements & Pick<Manoeuvre, 'turnAngleDeg' | 'distanceLostM'>;
 
+/** Weights each interval by its length, because a watch mixes bursts of fixes with long intervals. */
 export function hasDenseFixes(samples: Sample[]): boolean {
-  const intervalS = calculateMean(samples, ({ durationS }) => durationS);
-  return intervalS !== null && intervalS <= MAX_MEAN_FIX_INTERVAL_S;
+  const intervalS = new WeightedMean();
+  for (const { durationS } of samples) intervalS.add(durationS, durationS);
+  return intervalS.value !== null && intervalS.value <= MAX_MEAN_FIX_INTERVAL_S;
 }
 
 function measureSpeeds(segment: Sample[], t: number, entrySpeedKn: number): SpeedMeasurements {
@@ -59,7 +61,7 @@ function measureSpeeds(segment: Sample[], t: number, entrySpeedKn: number): Spee
     speedKeptPct,
     recoveryS:
       slowest.sogKn >= recoveredSpeedKn ? 0 : Math.round(recovered?.offsetS ?? MAX_RECOVERY_S),
-    grade: hasDenseFixes(sliceAround(segment, t, TURN_START_S, -TURN_START_S))
+    grade: hasDenseFixes(sliceAround(segment, t, ENTRY_START_S, TURN_END_S))
       ? gradeSpeedKept(speedKeptPct)
       : null,
   };
