@@ -2,14 +2,14 @@ import type { SessionReview } from '../debrief/types';
 import type { Leg, MarkLaylines, PointOfSailStatistics } from '../legs/types';
 import type { Manoeuvre } from '../manoeuvres/types';
 import type { PolarGrid } from '../polar/types';
-import type { CourseInput, ExcludedPeriod, ResolvedRace } from '../races/types';
+import type { ExcludedPeriod, RaceInput, ResolvedRace } from '../races/types';
 import type { StartReport } from '../start/types';
 import type { Sample } from '../track/sample';
 import type { HeadingSource, TrackPoint } from '../track/types';
 import type { ShiftAnalysis, WindInput, WindReport } from '../wind/types';
 
 /** The input of an analysis, apart from the track. */
-export interface SampleInput extends WindInput, CourseInput {
+export interface SampleInput extends WindInput, RaceInput {
   polar: PolarGrid | null;
 }
 

@@ -1,4 +1,10 @@
+export * from './analyzeFleets';
 export * from './gains';
+export { groupByTime } from './grouping';
 export * from './leaderboard';
+export * from './planFleets';
+export * from './results/createFleetReport';
+export * from './results/measureMember';
 export * from './speedTest';
+export * from './survey';
 export * from './types';

@@ -8,7 +8,7 @@ import {
   normalizeDeg,
   type Position,
 } from '../geometry';
-import { findPositionAt } from './trackGeometry';
+import { findPositionAt } from './path';
 import type { BoatResult, FleetLeg, FleetRace, FleetTrack } from './types';
 
 export interface Standing {
@@ -28,7 +28,7 @@ export interface Standing {
 const LAYLINE_RATIO = Math.SQRT1_2;
 
 /** Returns the direction of progress: into the wind, away from it, or straight down a reach. */
-function calculateAxisDeg({ name, from, to, twdDeg }: FleetLeg): number {
+export function calculateAxisDeg({ name, from, to, twdDeg }: FleetLeg): number {
   if (name.kind === 'reach') return calculateBearingDeg(from, to);
   return name.kind === 'beat' ? twdDeg : normalizeDeg(twdDeg + 180);
 }

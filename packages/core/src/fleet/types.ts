@@ -1,19 +1,42 @@
 import type { Position } from '../geometry';
 import type { LegName } from '../legs/types';
-import type { RaceSource } from '../races/types';
+import type { RaceSource, SharedRace } from '../races/types';
 import type { StartLine } from '../start/types';
 import type { Sample } from '../track/sample';
 import type { TimeRange } from '../track/types';
 import type { WindPoint } from '../wind/types';
 
-/** A boat at the gun. The values that need a line are null without one. */
+/** What a fleet adds to the input of one member's analysis. */
+export interface FleetInput {
+  fleetWindSeries: WindPoint[];
+  /** Absent for a boat that raced against no other member. */
+  sharedRaces?: SharedRace[];
+}
+
+export interface PlannedEntry {
+  sessionId: string;
+  race: SharedRace;
+  /** The end of each leg that the boat completed. */
+  legEndTs: number[];
+  hasFinished: boolean;
+}
+
+/** The shared wind and races of sessions that overlap in time and position. */
+export interface FleetPlan {
+  sessionIds: string[];
+  windSeries: WindPoint[];
+  /** The entries of each race, in gun order. A race may have a single one. */
+  races: PlannedEntry[][];
+}
+
+/** A boat at the gun. */
 export interface BoatStart {
   sogKn: number | null;
   /** Behind the line. Negative when the boat was over. */
-  distanceM: number | null;
+  distanceM: number;
   /** From the gun to the crossing. */
   lateS: number | null;
-  /** 0 at the pin and 1 at the committee boat. */
+  /** 0 at the pin and 1 at the committee boat. Null if too few boats show an inferred line's ends. */
   fractionFromPin: number | null;
 }
 
@@ -102,7 +125,9 @@ export interface FleetRace {
   gunT: number;
   /** From the gun until the last boat finished. */
   timeRange: TimeRange;
-  line: StartLine | null;
+  line: StartLine;
+  /** Nobody placed `line`, so it runs through the front row of boats at the gun. */
+  isLineInferred: boolean;
   /** Without the start and the finish. */
   marks: FleetMark[];
   /** Leg `index` ends at mark `index`, and the last leg at the finish. */

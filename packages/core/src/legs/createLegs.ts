@@ -16,11 +16,13 @@ const MIN_ONE_TACK_FRACTION = 0.9;
 interface LegRange extends TimeRange {
   /** Defaults to the point of sail of the mean |TWA|. */
   type?: PointOfSail;
+  /** Defaults to what the boat's own angles show. */
+  kind?: LegKind;
 }
 
-function listMarkToMarkRanges({ gunT, finishT, marks }: ResolvedRace): LegRange[] {
+function listMarkToMarkRanges({ gunT, finishT, marks, legKinds }: ResolvedRace): LegRange[] {
   const times = [gunT, ...marks.map(({ t }) => t), finishT];
-  return times.slice(1).map((endT, index) => ({ startT: times[index], endT }));
+  return times.slice(1).map((endT, index) => ({ startT: times[index], endT, kind: legKinds?.[index] }));
 }
 
 function classifyKind(type: PointOfSail, avgTwaDeg: number, samples: Sample[]): LegKind {
@@ -37,7 +39,7 @@ function measureLegs(
   raceNumber: number | null,
 ): Omit<Leg, 'index'>[] {
   const countsByKind = { beat: 0, reach: 0, run: 0 };
-  return ranges.flatMap((range) => {
+  return ranges.flatMap(({ kind: sharedKind, ...range }) => {
     // The sample at `startT` covers the time before the leg.
     const legSamples = sliceByTime(samples, range).filter(
       ({ t, isSailing }) => isSailing && t > range.startT,
@@ -45,7 +47,7 @@ function measureLegs(
     const statistics = calculateStatistics(legSamples);
     if (statistics.avgTwaDeg === null) return [];
     const type = range.type ?? classifyPointOfSail(statistics.avgTwaDeg);
-    const kind = classifyKind(type, statistics.avgTwaDeg, legSamples);
+    const kind = sharedKind ?? classifyKind(type, statistics.avgTwaDeg, legSamples);
     countsByKind[kind] += 1;
     return {
       ...range,

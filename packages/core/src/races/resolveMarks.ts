@@ -8,7 +8,7 @@ import { measureRounding } from './measureRounding';
 import type { Mark, MarkCorrection } from './types';
 
 /** A change of wind can move a detected mark by this much after the sailor has corrected it. */
-const MAX_CORRECTION_OFFSET_MS = 45_000;
+export const MAX_CORRECTION_OFFSET_MS = 45_000;
 /** Shorter than a lap, so that a placed mark is not timed at its next rounding. */
 const PASSAGE_WINDOW_S = 120;
 

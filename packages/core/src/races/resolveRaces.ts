@@ -5,8 +5,9 @@ import type { TimeRange } from '../track/types';
 import { detectFinishT, detectRaces, excludeWarmUps } from './detectRaces';
 import { subtractRange } from './excludedPeriods';
 import { foldTrack, type FoldedPoint } from './foldedTrack';
+import { measureRounding } from './measureRounding';
 import { resolveMarks } from './resolveMarks';
-import type { CourseInput, RaceRecord, ResolvedRace, TimedStartLine } from './types';
+import type { RaceInput, RaceRecord, ResolvedRace, SharedRace, TimedStartLine } from './types';
 
 /** A race that is detected to end this close to the end of its track was still being sailed. */
 const MIN_TIME_AFTER_FINISH_MS = 10_000;
@@ -55,17 +56,23 @@ function resolveDetectedStart(
     : { gunT: startT, line: null };
 }
 
-function isMostlyWithin(range: TimeRange, other: TimeRange): boolean {
+export function isMostlyWithin(range: TimeRange, other: TimeRange): boolean {
   const overlapMs = Math.min(range.endT, other.endT) - Math.max(range.startT, other.startT);
   return overlapMs > getDurationMs(range) / 2;
+}
+
+function resolveSharedRace(samples: Sample[], race: SharedRace): ResolvedRace {
+  const marks = race.marks.map((mark) => ({ ...mark, rounding: measureRounding(samples, mark.t) }));
+  return { ...race, timeRange: getTimeRange(race), marks };
 }
 
 /**
  * Returns a session's recorded races, and those detected outside them, in gun order. A race whose
  * gun is after the last sample, as in a paused recording, is excluded.
  */
-export function resolveRaces(samples: Sample[], input: CourseInput): ResolvedRace[] {
+export function resolveRaces(samples: Sample[], input: RaceInput): ResolvedRace[] {
   if (samples.length === 0) return [];
+  if (input.sharedRaces) return input.sharedRaces.map((race) => resolveSharedRace(samples, race));
   const { races = [], startLines = [], dismissedRaces = [], markCorrections } = input;
   const trackRange = { startT: samples[0].t, endT: samples[samples.length - 1].t };
   const points = foldTrack(samples);

@@ -1,4 +1,5 @@
 import type { Position } from '../geometry';
+import type { LegKind } from '../legs/types';
 import type { StartLine } from '../start/types';
 import type { TimedPosition, TimeRange } from '../track/types';
 
@@ -90,4 +91,16 @@ export interface ResolvedRace {
   line: StartLine | null;
   /** In the order of rounding, without the start and the finish. */
   marks: Mark[];
+  /** Set in a fleet's race, so that every boat gives a leg the same name. */
+  legKinds?: LegKind[];
+}
+
+/** One boat's part in a race that was resolved from its whole fleet. */
+export interface SharedRace extends Omit<ResolvedRace, 'timeRange' | 'marks'> {
+  marks: Omit<Mark, 'rounding'>[];
+}
+
+export interface RaceInput extends CourseInput {
+  /** Replaces the races and marks that the track and the other lists would give. */
+  sharedRaces?: SharedRace[];
 }

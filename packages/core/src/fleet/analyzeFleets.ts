@@ -1,0 +1,26 @@
+import { analyzeSession } from '../analysis/analyzeSession';
+import type { SessionInput } from '../analysis/types';
+import { runToCompletion } from '../steps/runToCompletion';
+import { planFleets, selectFleetInput } from './planFleets';
+import { createFleetReport } from './results/createFleetReport';
+import { measureMember } from './results/measureMember';
+import { surveySession } from './survey';
+import type { FleetReport } from './types';
+
+export interface FleetMember {
+  sessionId: string;
+  input: SessionInput;
+}
+
+/** Runs every stage for sessions that are in memory. The app runs them one session at a time. */
+export function analyzeFleets(members: FleetMember[]): { sessionIds: string[]; report: FleetReport }[] {
+  const surveys = members.map(({ sessionId, input }) => surveySession(sessionId, input));
+  return runToCompletion(planFleets(surveys)).map((plan) => {
+    const measuredRaces = members
+      .filter(({ sessionId }) => plan.sessionIds.includes(sessionId))
+      .flatMap(({ sessionId, input }) =>
+        measureMember(sessionId, analyzeSession({ ...input, ...selectFleetInput(plan, sessionId) })),
+      );
+    return { sessionIds: plan.sessionIds, report: createFleetReport(plan, measuredRaces) };
+  });
+}

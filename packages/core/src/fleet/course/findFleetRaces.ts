@@ -1,0 +1,170 @@
+import type { LocalProjection } from '../../geometry';
+import { isMostlyWithin } from '../../races/resolveRaces';
+import type { ResolvedRace } from '../../races/types';
+import { doRangesOverlap } from '../../start/raceEditing';
+import type { Steps } from '../../steps/runToCompletion';
+import type { TimeRange } from '../../track/types';
+import { calculateMedianPoint, findPathPosition, measureDistanceM } from '../path';
+import { correctCourse } from './correctCourse';
+import { detectCourse } from './detectCourse';
+import { MIN_CONVERGING_BOAT_COUNT } from './findNextMark';
+import { listPasses } from './passes';
+import {
+  groupDepartures,
+  groupOwnStarts,
+  isAtStart,
+  listDepartures,
+  resolveOwnRaces,
+  selectGunT,
+  type StartVote,
+} from './starts';
+import type { Boat, Entry, Pass, Waypoint } from './types';
+
+/** Of the longest leg. A course comes back to its start or to a mark, and a channel does not. */
+const MAX_RETURN_DISTANCE_RATIO = 0.2;
+/** Of the boats that raced together that day. A few that lap the course are warming up. */
+const MIN_STARTER_FRACTION = 1 / 3;
+
+/** An entry that sailed at least the first leg. Its time range ends at its last pass. */
+export interface TimedEntry extends Entry, TimeRange {
+  passes: Pass[];
+}
+
+export interface FoundRace {
+  gunT: number;
+  /** Empty for the race of a single boat, which its `ownRace` describes. */
+  course: Waypoint[];
+  entries: TimedEntry[];
+}
+
+function timeEntry({ boat, ownRace }: Entry, gunT: number, course: Waypoint[]): TimedEntry {
+  const passes = listPasses(boat.path, findPathPosition(boat.path, gunT), course);
+  return { boat, ownRace, passes, startT: gunT, endT: passes.at(-1)?.t ?? gunT };
+}
+
+function isRacing(boat: Boat, range: TimeRange, races: FoundRace[]): boolean {
+  return races.some(({ entries }) =>
+    entries.some((entry) => entry.boat === boat && doRangesOverlap(entry, range)),
+  );
+}
+
+/** The boats that finished define the gun and the course, so that the others cannot move a mark. */
+function* detectRace(votes: StartVote[], projection: LocalProjection): Steps<FoundRace> {
+  let gunT = selectGunT(votes);
+  let course = yield* detectCourse(votes, gunT);
+  const finishers = votes.filter((vote) => timeEntry(vote, gunT, course).passes.length === course.length);
+  if (finishers.length < votes.length && finishers.length >= MIN_CONVERGING_BOAT_COUNT) {
+    gunT = selectGunT(finishers);
+    course = yield* detectCourse(finishers, gunT);
+  }
+  // The first boat's corrections take precedence, so they are applied last.
+  for (const { boat } of [...votes].reverse()) course = correctCourse(course, boat, gunT, projection);
+  const entries = votes.map((vote) => timeEntry(vote, gunT, course));
+  return { gunT, course, entries: entries.filter(({ passes }) => passes.length > 0) };
+}
+
+function hasReturn({ gunT, course, entries }: FoundRace): boolean {
+  const start = calculateMedianPoint(entries.map(({ boat }) => findPathPosition(boat.path, gunT)));
+  const points = [start, ...course.map(({ buoys }) => buoys[0])];
+  const maxDistanceM = Math.max(...course.map(({ legM }) => legM)) * MAX_RETURN_DISTANCE_RATIO;
+  return points.some((point, index) =>
+    points.slice(index + 2).some((later) => measureDistanceM(point, later) <= maxDistanceM),
+  );
+}
+
+/** Returns the boats that sailed the course although their own track shows no start at its gun. */
+function listOtherStarters(race: FoundRace, boats: Boat[], races: FoundRace[]): TimedEntry[] {
+  const { gunT, course, entries } = race;
+  const start = findPathPosition(entries[0].boat.path, gunT);
+  const lastRoundingT = Math.max(...entries.map(({ passes }) => passes[0].t));
+  const maxRoundingT = lastRoundingT + (lastRoundingT - gunT);
+  return boats
+    .filter((boat) => !entries.some((entry) => entry.boat === boat) && isAtStart(boat, start))
+    .map((boat) => timeEntry({ boat, ownRace: null }, gunT, course))
+    .filter(({ passes }) => passes.length > 0 && passes[0].t <= maxRoundingT)
+    .filter((entry) => !isRacing(entry.boat, entry, races));
+}
+
+function listSoloRaces(boat: Boat, ownRaces: ResolvedRace[], races: FoundRace[]): FoundRace[] {
+  return ownRaces
+    .filter(({ timeRange }) => !isRacing(boat, timeRange, races))
+    .map((ownRace) => ({
+      gunT: ownRace.gunT,
+      course: [],
+      entries: [{ boat, ownRace, passes: [], ...ownRace.timeRange }],
+    }));
+}
+
+export function shareBoat(first: FoundRace, second: FoundRace): boolean {
+  return first.entries.some(({ boat }) => second.entries.some((entry) => entry.boat === boat));
+}
+
+export function isRecorded({ entries }: FoundRace): boolean {
+  return entries.some(({ ownRace }) => ownRace?.source === 'recorded');
+}
+
+function isWarmUp(race: FoundRace, races: FoundRace[]): boolean {
+  const { startT, endT } = race.entries[0];
+  const wasOnWater = ({ boat: { path } }: Entry): boolean =>
+    path[0].t <= startT && path[path.length - 1].t >= endT;
+  return races.some(
+    (other) =>
+      shareBoat(race, other) &&
+      race.entries.length < other.entries.filter(wasOnWater).length * MIN_STARTER_FRACTION,
+  );
+}
+
+function hasDismissed({ boat: { input }, ownRace, ...range }: TimedEntry): boolean {
+  if (input.races?.some(({ id }) => id === ownRace?.id)) return false;
+  return (input.dismissedRaces ?? []).some((dismissed) => isMostlyWithin(range, dismissed));
+}
+
+/** Dismissing a detected race removes it for every boat. A recorded one loses only that boat. */
+function applyDismissals(race: FoundRace): FoundRace[] {
+  const entries = race.entries.filter((entry) => !hasDismissed(entry));
+  const minEntryCount = isRecorded(race) ? 1 : race.entries.length;
+  return entries.length >= minEntryCount ? [{ ...race, entries }] : [];
+}
+
+/** Returns the races of all `boats`, in gun order. No boat is in two races at one time. */
+export function* findFleetRaces(boats: Boat[], projection: LocalProjection): Steps<FoundRace[]> {
+  const ownRaces = new Map<Boat, ResolvedRace[]>();
+  for (const boat of boats) {
+    ownRaces.set(boat, resolveOwnRaces(boat, boats));
+    yield 0;
+  }
+  const races: FoundRace[] = [];
+  const isFree = ({ boat, start: { t } }: StartVote): boolean =>
+    !isRacing(boat, { startT: t, endT: t + 1 }, races);
+
+  for (const allVotes of groupOwnStarts(ownRaces)) {
+    const votes = allVotes.filter(isFree);
+    if (votes.length < 2) continue;
+    const race = yield* detectRace(votes, projection);
+    const entries = race.entries.filter((entry) => !isRacing(entry.boat, entry, races));
+    if (entries.length >= 2) races.push({ ...race, entries });
+  }
+  for (const race of races) race.entries.push(...listOtherStarters(race, boats, races));
+
+  // One track shows no race on a short course or after a reaching start, but a fleet does.
+  const departures: StartVote[] = [];
+  for (const boat of boats) {
+    const ranges = races.flatMap(({ entries }) => entries.filter((entry) => entry.boat === boat));
+    departures.push(...listDepartures(boat, ranges));
+    yield 0;
+  }
+  for (const allVotes of groupDepartures(departures)) {
+    const votes = allVotes.filter(isFree);
+    if (votes.length < MIN_CONVERGING_BOAT_COUNT) continue;
+    const race = yield* detectRace(votes, projection);
+    const isNew = race.entries.every((entry) => !isRacing(entry.boat, entry, races));
+    if (race.entries.length < 2 || !isNew || !hasReturn(race)) continue;
+    races.push({ ...race, entries: [...race.entries, ...listOtherStarters(race, boats, races)] });
+  }
+
+  const soloRaces = [...ownRaces].flatMap(([boat, own]) => listSoloRaces(boat, own, races));
+  return [...races, ...soloRaces]
+    .filter((race) => isRecorded(race) || !isWarmUp(race, races))
+    .flatMap(applyDismissals)
+    .sort((first, second) => first.gunT - second.gunT);
+}

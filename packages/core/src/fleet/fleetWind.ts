@@ -1,0 +1,187 @@
+import { mean, median, quantile } from 'simple-statistics';
+
+import { calculateSeparationDeg, normalizeDeg, normalizeSignedDeg } from '../geometry';
+import { calculateMeanBy, findMaxBy, findMinBy, MINUTE_MS } from '../math';
+import type { Steps } from '../steps/runToCompletion';
+import type { Sample } from '../track/sample';
+import { findNearestByTime } from '../track/timeSeries';
+import { MIN_SAILING_SPEED_KN } from '../track/velocity';
+import { assignWind } from '../wind/assignWind';
+import { smoothOffsetsDeg } from '../wind/smoothOffsets';
+import type { WindPoint, WindRecord } from '../wind/types';
+import { createWindResolver } from '../wind/windResolver';
+import type { Survey } from './survey';
+
+/** The first estimate is the median of this many boats' own winds. */
+const ESTIMATING_BOAT_COUNT = 5;
+
+const COURSE_BIN_DEG = 10;
+const COURSE_BIN_COUNT = 360 / COURSE_BIN_DEG;
+/** Reaches from the wind's eye to close-hauled on each side. */
+const UPWIND_BIN_OFFSETS = [-5, -4, -3, -2, -1, 0, 1, 2, 3, 4, 5];
+/** High enough to ignore the time spent waiting for a start. */
+const FULL_SPEED_QUANTILE = 0.9;
+const MAX_UPWIND_SPEED_RATIO = 0.9;
+
+const MIN_CLOSE_HAULED_TWA_DEG = 22;
+const MAX_CLOSE_HAULED_TWA_DEG = 65;
+const MAX_STEADY_TURN_DEG = 15;
+/** Of a boat's samples in a minute. */
+const MIN_CLOSE_HAULED_SAMPLE_COUNT = 4;
+/** A few boats that head upwind while the others run or wait are not racing close-hauled. */
+const MIN_CLOSE_HAULED_FRACTION = 0.25;
+const TREND_TIME_CONSTANT_MS = 3 * MINUTE_MS;
+
+type Direction = Pick<WindPoint, 't' | 'twdDeg'>;
+
+/** Every sailor's entries apply. The boats fetched the same forecast, so one copy of it does. */
+function poolRecords(surveys: Survey[]): WindRecord[] {
+  const recordLists = surveys.map(({ input }) => input.windRecords);
+  const isForecast = ({ source }: WindRecord): boolean => source === 'marine';
+  const forecast = recordLists.find((records) => records.some(isForecast)) ?? [];
+  const entries = recordLists.flat().filter((record) => !isForecast(record));
+  // Of two entries with one time, the resolver uses the later in the list.
+  return [...forecast.filter(isForecast), ...entries.reverse()];
+}
+
+/** A fleet steers every course, and is slowest towards the wind. Null if that is not clear. */
+function findSlowestCourseDeg(surveys: Survey[]): number | null {
+  const bins = Array.from({ length: COURSE_BIN_COUNT }, (): number[] => []);
+  for (const { samples } of surveys) {
+    for (const { isSailing, cogDeg, sogKn } of samples) {
+      if (!isSailing || cogDeg === null || sogKn === null) continue;
+      bins[Math.round(cogDeg / COURSE_BIN_DEG) % COURSE_BIN_COUNT].push(sogKn);
+    }
+  }
+  const speedsKn = bins.map((bin) => (bin.length > 0 ? quantile(bin, FULL_SPEED_QUANTILE) : null));
+  const sectors = speedsKn.flatMap((_, index) => {
+    const sectorSpeedsKn = UPWIND_BIN_OFFSETS.flatMap(
+      (offset) => speedsKn.at((index + offset) % COURSE_BIN_COUNT) ?? [],
+    );
+    const isSailed = sectorSpeedsKn.length > UPWIND_BIN_OFFSETS.length / 2;
+    return isSailed ? { courseDeg: index * COURSE_BIN_DEG, speedKn: mean(sectorSpeedsKn) } : [];
+  });
+  if (sectors.length < COURSE_BIN_COUNT) return null;
+  const slowest = findMinBy(sectors, ({ speedKn }) => speedKn);
+  const isClear = sectors
+    .filter(({ courseDeg }) => calculateSeparationDeg(courseDeg, slowest.courseDeg) >= 90)
+    .every(({ speedKn }) => slowest.speedKn < speedKn * MAX_UPWIND_SPEED_RATIO);
+  return isClear ? slowest.courseDeg : null;
+}
+
+/** Gives the longest tracks their own wind, and returns those that got one. */
+function* assignOwnWinds(surveys: Survey[], windRecords: WindRecord[]): Steps<Sample[][]> {
+  const tracks: Sample[][] = [];
+  const byLength = [...surveys].sort((first, second) => second.samples.length - first.samples.length);
+  for (const { segments, samples } of byLength) {
+    if (assignWind(segments, { windRecords }).source !== null) tracks.push(samples);
+    if (tracks.length === ESTIMATING_BOAT_COUNT) break;
+    yield 0;
+  }
+  return tracks;
+}
+
+/** Returns the direction that is closest to the others, so that one wrong estimate has no effect. */
+function findCentralDirection(tracks: Sample[][], t: number): Direction {
+  const directionsDeg = tracks.flatMap((samples) => findNearestByTime(samples, t)?.twdDeg ?? []);
+  const twdDeg = findMinBy(directionsDeg, (directionDeg) =>
+    calculateMeanBy(directionsDeg, (otherDeg) => calculateSeparationDeg(directionDeg, otherDeg)),
+  );
+  return { t, twdDeg };
+}
+
+/** Returns, for each minute of `estimate`, the boat's mean close-hauled TWA on each tack sailed. */
+function listCloseHauledTwasDeg(samples: Sample[], estimate: Direction[]): number[][] {
+  const minutes = estimate.map((): [number[], number[]] => [[], []]);
+  samples.forEach(({ t, isSailing, sogKn, cogDeg }, index) => {
+    const previousDeg = samples[index - 1]?.cogDeg ?? null;
+    if (!isSailing || cogDeg === null || previousDeg === null) return;
+    if ((sogKn ?? 0) < MIN_SAILING_SPEED_KN) return;
+    if (calculateSeparationDeg(cogDeg, previousDeg) > MAX_STEADY_TURN_DEG) return;
+    const minuteIndex = Math.round((t - estimate[0].t) / MINUTE_MS);
+    const twaDeg = normalizeSignedDeg(cogDeg - estimate[minuteIndex].twdDeg);
+    const isCloseHauled =
+      Math.abs(twaDeg) >= MIN_CLOSE_HAULED_TWA_DEG && Math.abs(twaDeg) <= MAX_CLOSE_HAULED_TWA_DEG;
+    if (isCloseHauled) minutes[minuteIndex][twaDeg > 0 ? 0 : 1].push(twaDeg);
+  });
+  return minutes.map((sides) =>
+    sides.filter(({ length }) => length >= MIN_CLOSE_HAULED_SAMPLE_COUNT).map(mean),
+  );
+}
+
+/** Each minute's wind is the median, over close-hauled boats, of course less half the tacking angle. */
+function correctEstimate(estimate: Direction[], twasByMinuteDeg: number[][]): Direction[] {
+  const portTwasDeg = twasByMinuteDeg.flat().filter((twaDeg) => twaDeg > 0);
+  const starboardTwasDeg = twasByMinuteDeg.flat().filter((twaDeg) => twaDeg < 0);
+  if (portTwasDeg.length === 0 || starboardTwasDeg.length === 0) return estimate;
+  const closeHauledDeg = (median(portTwasDeg) - median(starboardTwasDeg)) / 2;
+  const maxCount = findMaxBy(twasByMinuteDeg, ({ length }) => length).length;
+  const offsetsDeg = twasByMinuteDeg.map((twasDeg) =>
+    twasDeg.length > Math.max(maxCount * MIN_CLOSE_HAULED_FRACTION, 1)
+      ? median(twasDeg.map((twaDeg) => twaDeg - Math.sign(twaDeg) * closeHauledDeg))
+      : null,
+  );
+  const trendsDeg = smoothOffsetsDeg(estimate, offsetsDeg, TREND_TIME_CONSTANT_MS);
+  return estimate.map(({ t, twdDeg }, index) => ({
+    t,
+    twdDeg: normalizeDeg(twdDeg + (offsetsDeg[index] ?? trendsDeg[index])),
+  }));
+}
+
+function* measureDirections(
+  surveys: Survey[],
+  records: WindRecord[],
+  minuteTs: number[],
+): Steps<Direction[]> {
+  let tracks = yield* assignOwnWinds(surveys, records);
+  if (tracks.length === 0) {
+    const twdDeg = findSlowestCourseDeg(surveys);
+    if (twdDeg === null) return [];
+    tracks = yield* assignOwnWinds(surveys, [{ t: 0, twdDeg, twsKn: null, source: 'observed' }]);
+  }
+  const estimate = minuteTs.map((t) => findCentralDirection(tracks, t));
+  const twasByMinuteDeg = estimate.map((): number[] => []);
+  for (const { samples } of surveys) {
+    listCloseHauledTwasDeg(samples, estimate).forEach((twasDeg, index) =>
+      twasByMinuteDeg[index].push(...twasDeg),
+    );
+    yield 0;
+  }
+  return correctEstimate(estimate, twasByMinuteDeg);
+}
+
+function listMinuteTs(surveys: Survey[]): number[] {
+  const firstMinute = Math.floor(Math.min(...surveys.map(({ samples }) => samples[0].t)) / MINUTE_MS);
+  const endT = Math.max(...surveys.map(({ samples }) => samples[samples.length - 1].t));
+  const length = Math.ceil(endT / MINUTE_MS) - firstMinute + 1;
+  return Array.from({ length }, (_, index) => (firstMinute + index) * MINUTE_MS);
+}
+
+/**
+ * Returns the wind of each minute, or nothing if it is unknown, and assigns it to the surveys'
+ * samples. If one session uses its records exactly, so does the fleet.
+ */
+export function* assignFleetWind(surveys: Survey[]): Steps<WindPoint[]> {
+  const exactRecords = surveys.find(({ input }) => input.isWindExact && input.windRecords.length > 0)
+    ?.input.windRecords;
+  const records = exactRecords ?? poolRecords(surveys);
+  const resolveWind = createWindResolver(records);
+  const minuteTs = listMinuteTs(surveys);
+  const directions = exactRecords
+    ? minuteTs.map((t) => ({ t, twdDeg: resolveWind(t)?.twdDeg ?? 0 }))
+    : yield* measureDirections(surveys, records, minuteTs);
+  const fleetWindSeries = directions.map(({ t, twdDeg }) => ({
+    t,
+    twdDeg,
+    twsKn: resolveWind(t)?.twsKn ?? null,
+  }));
+  if (fleetWindSeries.length === 0) return [];
+
+  for (const { segments, samples } of surveys) {
+    // `assignWind` would take a direction that is already there for an instrument's.
+    for (const sample of samples) sample.twdDeg = null;
+    assignWind(segments, { windRecords: [], fleetWindSeries });
+    yield 0;
+  }
+  return fleetWindSeries;
+}

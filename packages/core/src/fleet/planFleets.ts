@@ -1,0 +1,45 @@
+import { createLocalProjection } from '../geometry';
+import type { Steps } from '../steps/runToCompletion';
+import { findFleetRaces } from './course/findFleetRaces';
+import type { Boat } from './course/types';
+import { assignFleetWind } from './fleetWind';
+import { groupByPosition } from './grouping';
+import { createPath, findTurns } from './path';
+import { createPlannedRaces } from './plannedRaces';
+import type { Survey } from './survey';
+import type { FleetInput, FleetPlan } from './types';
+
+function* planFleet(surveys: Survey[]): Steps<FleetPlan> {
+  const sessionIds = surveys.map(({ sessionId }) => sessionId);
+  const windSeries = yield* assignFleetWind(surveys);
+  // A leg has no name without a wind.
+  if (windSeries.length === 0) return { sessionIds, windSeries, races: [] };
+
+  const projection = createLocalProjection(surveys[0].samples[0]);
+  const boats: Boat[] = [];
+  for (const survey of surveys) {
+    const path = createPath(survey.samples, projection);
+    boats.push({ ...survey, path, turns: findTurns(path) });
+    yield 0;
+  }
+  const races = yield* findFleetRaces(boats, projection);
+  return { sessionIds, windSeries, races: createPlannedRaces(races, projection) };
+}
+
+/**
+ * Finds the fleets among `surveys`, with the wind, races and marks of each. Where sailors' entries
+ * conflict, those of the earlier survey apply. It assigns to the surveys' samples, so call it once.
+ */
+export function* planFleets(surveys: Survey[]): Steps<FleetPlan[]> {
+  const plans: FleetPlan[] = [];
+  for (const group of groupByPosition(surveys)) plans.push(yield* planFleet(group));
+  return plans;
+}
+
+/** A boat that raced against no other member keeps the races that its own track gives. */
+export function selectFleetInput({ windSeries, races }: FleetPlan, sessionId: string): FleetInput {
+  const isOwn = (entry: { sessionId: string }): boolean => entry.sessionId === sessionId;
+  const hasRival = races.some((entries) => entries.length > 1 && entries.some(isOwn));
+  const sharedRaces = races.flatMap((entries) => entries.find(isOwn)?.race ?? []);
+  return { fleetWindSeries: windSeries, ...(hasRival && { sharedRaces }) };
+}

@@ -1,0 +1,80 @@
+import { modeFast } from 'simple-statistics';
+
+import type { LocalProjection } from '../geometry';
+import { createRaceLegs } from '../legs/createLegs';
+import type { LegKind } from '../legs/types';
+import { resolveMarks } from '../races/resolveMarks';
+import { resolveRaces } from '../races/resolveRaces';
+import { isRecorded, shareBoat, type FoundRace, type TimedEntry } from './course/findFleetRaces';
+import type { PlannedEntry } from './types';
+
+/** The boats whose angles to the wind name the legs. */
+const NAMING_BOAT_COUNT = 3;
+
+function createPlannedEntry(
+  race: FoundRace,
+  { boat, ownRace, passes, endT }: TimedEntry,
+  number: number,
+  { unproject }: LocalProjection,
+): PlannedEntry {
+  const { gunT, course, entries } = race;
+  const { sessionId, samples, input } = boat;
+  const { markCorrections = [] } = input;
+  if (ownRace && course.length === 0) {
+    const marks = resolveMarks(samples, ownRace.timeRange, markCorrections);
+    return { sessionId, race: { ...ownRace, number, marks }, legEndTs: [...marks.map(({ t }) => t), ownRace.finishT], hasFinished: true };
+  }
+  // Whole seconds from the gun make the times, gaps and gains that are shown add up exactly.
+  const roundTime = (t: number): number => gunT + 1000 * Math.round((t - gunT) / 1000);
+  const isSailorFinish = ownRace?.finishSource === 'sailor';
+  const finishT = isSailorFinish ? ownRace.finishT : roundTime(endT);
+  const marks = passes.slice(0, course.length - 1).map(({ t, buoy }, index) => ({
+    ...unproject(buoy),
+    t: roundTime(t),
+    number: index + 1,
+    positions: course[index].buoys.map(unproject),
+    correctionId: markCorrections.find(({ id }) => id === course[index].correctionId)?.id ?? null,
+  }));
+  const roundedMarks = marks.filter(({ t }) => t < finishT);
+  const hasFinished = passes.length === course.length && roundedMarks.length === marks.length;
+  const roundingTs = marks.map(({ t }) => t).filter((t) => t <= finishT);
+  return {
+ sessionId,
+ legEndTs: hasFinished ? [...roundingTs, finishT] : roundingTs,
+ hasFinished,
+ race: {
+    id: ownRace?.source === 'recorded' ? ownRace.id : `detected-${gunT}`,
+    number,
+    source: isRecorded(race) ? 'recorded' : 'detected',
+    gunT,
+    finishT,
+    finishSource: isSailorFinish ? 'sailor' : 'detected',
+    line: entries.find((entry) => entry.ownRace?.line)?.ownRace?.line ?? null,
+    marks: roundedMarks,
+},
+  };
+}
+
+/** `planned` is indexed like `entries`. */
+function selectLegKinds(entries: TimedEntry[], planned: PlannedEntry[]): LegKind[] {
+  const legLists = planned
+    .map(({ race }, index) => ({ race, samples: entries[index].boat.samples }))
+    .sort((first, second) => second.race.marks.length - first.race.marks.length)
+    .slice(0, NAMING_BOAT_COUNT)
+    .map(({ race, samples }) => createRaceLegs(samples, resolveRaces(samples, { sharedRaces: [race] })));
+  return legLists[0].map((_, index) =>
+    modeFast(legLists.flatMap((legs) => legs.at(index)?.name.kind ?? [])),
+  );
+}
+
+/** Returns each boat's part in each of `races`. A race is numbered after those that its boats sailed. */
+export function createPlannedRaces(races: FoundRace[], projection: LocalProjection): PlannedEntry[][] {
+  const numbers: number[] = [];
+  return races.map((race) => {
+    const number = 1 + Math.max(0, ...numbers.filter((_, index) => shareBoat(race, races[index])));
+    numbers.push(number);
+    const planned = race.entries.map((entry) => createPlannedEntry(race, entry, number, projection));
+    const legKinds = selectLegKinds(race.entries, planned);
+    return planned.map((entry) => ({ ...entry, race: { ...entry.race, legKinds } }));
+  });
+}

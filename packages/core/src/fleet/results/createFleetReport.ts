@@ -1,0 +1,158 @@
+import { sum } from 'simple-statistics';
+
+import {
+  calculateBearingDeg,
+  calculateDistanceAlongM,
+  createLocalProjection,
+  METRES_PER_SECOND_PER_KN,
+  type Position,
+} from '../../geometry';
+import { findMaxBy, MINUTE_MS } from '../../math';
+import { getDurationMs, sliceByTime } from '../../track/timeSeries';
+import { calculateMeanWind } from '../../wind/meanWind';
+import type { WindPoint } from '../../wind/types';
+import { calculateMedianPoint } from '../path';
+import type {
+  BoatLeg,
+  BoatResult,
+  BoatStart,
+  FleetLeg,
+  FleetPlan,
+  FleetRace,
+  FleetReport,
+  PlannedEntry,
+} from '../types';
+import { compareSides } from './beatSides';
+import type { MeasuredRace } from './measureMember';
+import { inferStartLine, measureStart, MIN_LINE_BOAT_COUNT } from './startResults';
+
+type Starter = PlannedEntry & MeasuredRace;
+
+function calculateMedianPosition(positions: Position[]): Position {
+  const { project, unproject } = createLocalProjection(positions[0]);
+  return unproject(calculateMedianPoint(positions.map(project)));
+}
+
+function listGunPositions(starters: Starter[]): Position[] {
+  return starters.map(({ legs }) => legs[0].start);
+}
+
+/** `furthest` is a boat that completed the most legs. */
+function createLegs(starters: Starter[], furthest: Starter, windSeries: WindPoint[]): FleetLeg[] {
+  let from = calculateMedianPosition(listGunPositions(starters));
+  return furthest.legs.map(({ leg: { name } }, index) => {
+    const boatLegs = starters.flatMap(({ legs }) => legs.at(index) ?? []);
+    const ends = furthest.race.marks.at(index)?.positions ?? boatLegs.map(({ end }) => end);
+    const winds = sliceByTime(windSeries, {
+      startT: Math.min(...boatLegs.map(({ leg }) => leg.startT)) - MINUTE_MS / 2,
+      endT: Math.max(...boatLegs.map(({ leg }) => leg.endT)) + MINUTE_MS / 2,
+    });
+    const twdDeg = calculateMeanWind(winds).twdDeg ?? 0;
+    const leg = { name, from, to: calculateMedianPosition(ends), twdDeg, sides: null };
+    from = leg.to;
+    return leg;
+  });
+}
+
+/** `endTsByLeg` holds every boat's times, in ascending order. */
+function createBoatLegs(
+  { legs, gunT, startSamples }: Starter,
+  start: BoatStart | null,
+  fleetLegs: FleetLeg[],
+  endTsByLeg: number[][],
+): BoatLeg[] {
+  const ranks = legs.map(({ leg }, index) => endTsByLeg[index].indexOf(leg.endT) + 1);
+  const lateS = Math.max(start?.lateS ?? 0, 0);
+  const beforeLineM = sum(
+    sliceByTime(startSamples, { startT: gunT + 1, endT: gunT + lateS * 1000 }).map(
+      ({ sogKn, durationS }) => (sogKn ?? 0) * METRES_PER_SECOND_PER_KN * durationS,
+    ),
+  );
+  return legs.map(({ leg, meanPosition, manoeuvreCount, manoeuvreLossS }, index) => {
+    const { from, to } = fleetLegs[index];
+    const durationS = getDurationMs(leg) / 1000;
+    // Through a gap, the boat is taken to have kept the leg's mean speed.
+    const sailedM = (leg.avgSog ?? 0) * METRES_PER_SECOND_PER_KN * durationS;
+    return {
+      startT: leg.startT,
+      endT: leg.endT,
+      durationS,
+      startLossS: index === 0 ? lateS : 0,
+      manoeuvreLossS,
+      sailedM: index === 0 ? sailedM - beforeLineM : sailedM,
+      rank: ranks[index],
+      gapS: (leg.endT - endTsByLeg[index][0]) / 1000,
+      rankGain: index === 0 ? null : ranks[index - 1] - ranks[index],
+      distanceNm: leg.distanceNm,
+      avgSogKn: leg.avgSog,
+      avgVmgKn: leg.avgVmg,
+      manoeuvreCount,
+      lateralOffsetM: calculateDistanceAlongM(from, meanPosition, calculateBearingDeg(from, to) + 90),
+    };
+  });
+}
+
+function compareResults(first: BoatResult, second: BoatResult): number {
+  const getEndT = ({ legs }: BoatResult): number => legs[legs.length - 1].endT;
+  return second.legs.length - first.legs.length || getEndT(first) - getEndT(second);
+}
+
+function createRace(starters: Starter[], windSeries: WindPoint[]): FleetRace {
+  const furthest = findMaxBy(starters, ({ legs }) => legs.length);
+  const { number, source, gunT, marks, line: placedLine } = furthest.race;
+  const legs = createLegs(starters, furthest, windSeries);
+  const line = placedLine ?? inferStartLine(listGunPositions(starters), legs[0]);
+  const areEndsKnown = placedLine !== null || starters.length >= MIN_LINE_BOAT_COUNT;
+  const endTsByLeg = legs.map((_, index) =>
+    starters
+      .flatMap((starter) => starter.legs.at(index)?.leg.endT ?? [])
+      .sort((first, second) => first - second),
+  );
+  const boats = starters
+    .map((starter): BoatResult => {
+      const start = measureStart(starter, line, areEndsKnown);
+      const boatLegs = createBoatLegs(starter, start, legs, endTsByLeg);
+      const finish = starter.hasFinished ? boatLegs.at(-1) : undefined;
+      return {
+        sessionId: starter.sessionId,
+        rank: finish?.rank ?? null,
+        finishT: finish?.endT ?? null,
+        gapS: finish?.gapS ?? null,
+        start,
+        legs: boatLegs,
+      };
+    })
+    .sort(compareResults);
+  const listBoatLegs = (index: number): (BoatLeg & { sessionId: string })[] =>
+    boats.flatMap((boat) => (boat.legs[index] ? { ...boat.legs[index], sessionId: boat.sessionId } : []));
+  return {
+    number,
+    source,
+    gunT,
+    timeRange: { startT: gunT, endT: Math.max(...endTsByLeg.flat()) },
+    line,
+    isLineInferred: placedLine === null,
+    marks: marks.map((mark) => ({ number: mark.number, positions: mark.positions })),
+    legs: legs.map((leg, index) =>
+      leg.name.kind === 'beat' ? { ...leg, sides: compareSides(listBoatLegs(index)) } : leg,
+    ),
+    boats,
+  };
+}
+
+/** `measuredRaces` holds the results of `measureMember` for all of the plan's sessions. */
+export function createFleetReport(plan: FleetPlan, measuredRaces: MeasuredRace[]): FleetReport {
+  const races = plan.races.flatMap((entries) => {
+    const starters = entries.flatMap((entry) => {
+      const measured = measuredRaces.find(
+        ({ sessionId, gunT }) => sessionId === entry.sessionId && gunT === entry.race.gunT,
+      );
+      // A leg without any fix is absent from the boat's report, so later ones would be misnumbered.
+      const legs = measured?.legs.filter(({ leg }, index) => leg.endT === entry.legEndTs[index]) ?? [];
+      const hasFinished = entry.hasFinished && legs.length === entry.legEndTs.length;
+      return measured && legs.length > 0 ? { ...entry, ...measured, legs, hasFinished } : [];
+    });
+    return starters.length > 1 ? createRace(starters, plan.windSeries) : [];
+  });
+  return { windSeries: plan.windSeries, races };
+}

@@ -1,0 +1,54 @@
+import type { SessionInput } from '../analysis/types';
+import {
+  createTrackSteps,
+  detectStationaryPeriods,
+  detectVehiclePeriods,
+  joinPeriods,
+} from '../races/detectExcludedPeriods';
+import { assignSailingFlags } from '../races/excludedPeriods';
+import type { Sample } from '../track/sample';
+import { createSampleSegments } from '../track/samples';
+import { joinRuns } from '../track/timeSeries';
+import type { FleetTrack } from './types';
+
+/** Enough to place marks and time roundings, at a quarter of the cost of every fix. */
+const SURVEY_INTERVAL_MS = 4000;
+const TRACK_INTERVAL_MS = 2000;
+
+/** What the fleet needs of one session to find the shared wind and course. */
+export interface Survey {
+  sessionId: string;
+  input: Omit<SessionInput, 'trackPoints'>;
+  segments: Sample[][];
+  samples: Sample[];
+}
+
+/** Keeps the first item of each `intervalMs` of the clock, and both ends of each segment. */
+function thinSeries<Item extends { t: number; segmentIndex: number }>(
+  items: Item[],
+  intervalMs: number,
+): Item[] {
+  return items.filter(
+    ({ t, segmentIndex }, index) =>
+      segmentIndex !== items[index - 1]?.segmentIndex ||
+      segmentIndex !== items[index + 1]?.segmentIndex ||
+      items[index - 1].t < t - (t % intervalMs),
+  );
+}
+
+export function surveySession(sessionId: string, { trackPoints, ...input }: SessionInput): Survey {
+  const segments = createSampleSegments(thinSeries(trackPoints, SURVEY_INTERVAL_MS), 'course');
+  const samples = joinRuns(segments);
+  const steps = createTrackSteps(samples);
+  const shorePeriods = [...detectStationaryPeriods(steps), ...detectVehiclePeriods(steps)];
+  assignSailingFlags(samples, joinPeriods(shorePeriods, steps), input);
+  return { sessionId, input, segments, samples };
+}
+
+export function createFleetTrack(sessionId: string, allSamples: Sample[]): FleetTrack {
+  const samples = thinSeries(allSamples, TRACK_INTERVAL_MS).map((sample, index, thinned) => ({
+    ...sample,
+    durationS: index === 0 || sample.durationS === 0 ? 0 : (sample.t - thinned[index - 1].t) / 1000,
+  }));
+  return { sessionId, samples };
+}
