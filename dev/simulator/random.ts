@@ -2,7 +2,7 @@
 export type RandomSource = () => number;
 
 /** Returns a source of values in (0, 1), from a 32-bit linear congruential generator. */
-function createUniformSource(seed: number): RandomSource {
+export function createUniformSource(seed: number): RandomSource {
   // Multiplying by a large odd constant separates the sequences of consecutive seeds.
   let state = Math.imul(seed, 0x9e3779b1);
   return () => {

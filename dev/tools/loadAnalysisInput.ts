@@ -26,7 +26,7 @@ export const ANALYSIS_OPTIONS = {
 export const ANALYSIS_OPTIONS_USAGE =
   '[--twd DEG [--tws KN]] [--polar FILE] [--track N] [--date YYYY-MM-DD]';
 
-function parseWindRecords(options: { twd?: string; tws?: string }): WindRecord[] {
+export function parseWindRecords(options: { twd?: string; tws?: string }): WindRecord[] {
   const twdDeg = parseNumberOption('twd', options.twd, 0, 360);
   const twsKn = parseNumberOption('tws', options.tws, 0, 60);
   if (twdDeg === null && twsKn !== null) throw new Error('--tws requires --twd');

@@ -19,12 +19,12 @@ const MAX_GUN_ERROR_S = 30;
 const MAX_MARK_ERROR_S = 20;
 
 /** An event's timing data, with each boat under its track's name. */
-const timingSchema = z.object({
+export const timingSchema = z.object({
   gunT: z.number(),
   boats: z.record(z.string(), z.object({ roundingTs: z.array(z.number()), finishT: z.number() })),
 });
 
-type Timing = z.infer<typeof timingSchema>;
+export type Timing = z.infer<typeof timingSchema>;
 
 interface TimeScore {
   /** The boats whose time is within the limit. */

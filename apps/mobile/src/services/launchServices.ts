@@ -13,6 +13,7 @@ import { createArchiveService, type ArchiveService } from './archive';
 import { createBoatService, type BoatService } from './boats/boatService';
 import { launchCoachServices, type CoachServices } from './coach';
 import type { ServiceContext } from './context';
+import { createFleetService, type FleetService } from './fleet/fleetService';
 import { createImporter, type Importer } from './import/importer';
 import { createPolarServices, type PolarServices } from './polars';
 import { launchRecordingServices, type RecordingServices } from './recording';
@@ -27,6 +28,7 @@ export interface Services extends ServiceContext {
   archive: ArchiveService;
   boats: BoatService;
   coach: CoachServices;
+  fleet: FleetService;
   importer: Importer;
   polars: PolarServices;
   recording: RecordingServices;
@@ -62,6 +64,7 @@ export async function launchServices(ports: Ports): Promise<Services> {
   const context = await createServiceContext(ports);
   const boats = createBoatService(context);
   const sessions = launchSessionServices(context);
+  const fleet = createFleetService(context.repositories, sessions.analyzer);
   const importer = createImporter({ ...context, boats, sessions });
   const archive = createArchiveService(context);
   const polars = createPolarServices(context);
@@ -78,6 +81,7 @@ export async function launchServices(ports: Ports): Promise<Services> {
     archive,
     boats,
     coach,
+    fleet,
     importer,
     polars,
     recording,

@@ -13,13 +13,18 @@ export interface FleetMember {
 }
 
 /** Runs every stage for sessions that are in memory. The app runs them one session at a time. */
-export function analyzeFleets(members: FleetMember[]): { sessionIds: string[]; report: FleetReport }[] {
+export function analyzeFleets(
+  members: FleetMember[],
+): { sessionIds: string[]; report: FleetReport }[] {
   const surveys = members.map(({ sessionId, input }) => surveySession(sessionId, input));
   return runToCompletion(planFleets(surveys)).map((plan) => {
     const measuredRaces = members
       .filter(({ sessionId }) => plan.sessionIds.includes(sessionId))
       .flatMap(({ sessionId, input }) =>
-        measureMember(sessionId, analyzeSession({ ...input, ...selectFleetInput(plan, sessionId) })),
+        measureMember(
+          sessionId,
+          analyzeSession({ ...input, ...selectFleetInput(plan, sessionId) }),
+        ),
       );
     return { sessionIds: plan.sessionIds, report: createFleetReport(plan, measuredRaces) };
   });

@@ -72,7 +72,9 @@ function findSlowestCourseDeg(surveys: Survey[]): number | null {
 /** Gives the longest tracks their own wind, and returns those that got one. */
 function* assignOwnWinds(surveys: Survey[], windRecords: WindRecord[]): Steps<Sample[][]> {
   const tracks: Sample[][] = [];
-  const byLength = [...surveys].sort((first, second) => second.samples.length - first.samples.length);
+  const byLength = [...surveys].sort(
+    (first, second) => second.samples.length - first.samples.length,
+  );
   for (const { segments, samples } of byLength) {
     if (assignWind(segments, { windRecords }).source !== null) tracks.push(samples);
     if (tracks.length === ESTIMATING_BOAT_COUNT) break;
@@ -151,7 +153,9 @@ function* measureDirections(
 }
 
 function listMinuteTs(surveys: Survey[]): number[] {
-  const firstMinute = Math.floor(Math.min(...surveys.map(({ samples }) => samples[0].t)) / MINUTE_MS);
+  const firstMinute = Math.floor(
+    Math.min(...surveys.map(({ samples }) => samples[0].t)) / MINUTE_MS,
+  );
   const endT = Math.max(...surveys.map(({ samples }) => samples[samples.length - 1].t));
   const length = Math.ceil(endT / MINUTE_MS) - firstMinute + 1;
   return Array.from({ length }, (_, index) => (firstMinute + index) * MINUTE_MS);
@@ -162,8 +166,9 @@ function listMinuteTs(surveys: Survey[]): number[] {
  * samples. If one session uses its records exactly, so does the fleet.
  */
 export function* assignFleetWind(surveys: Survey[]): Steps<WindPoint[]> {
-  const exactRecords = surveys.find(({ input }) => input.isWindExact && input.windRecords.length > 0)
-    ?.input.windRecords;
+  const exactRecords = surveys.find(
+    ({ input }) => input.isWindExact && input.windRecords.length > 0,
+  )?.input.windRecords;
   const records = exactRecords ?? poolRecords(surveys);
   const resolveWind = createWindResolver(records);
   const minuteTs = listMinuteTs(surveys);

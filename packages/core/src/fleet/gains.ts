@@ -46,6 +46,12 @@ export function calculateLegGains(
     .map((leg, index) => splitGain(leg, referenceLegs[index]));
 }
 
+/** The median of two boats would halve every gain, so each is compared with the other. */
+export function getDefaultReference({ boats }: FleetRace, sessionId: string): GainReference {
+  const rivals = boats.filter((boat) => boat.sessionId !== sessionId);
+  return rivals.length === 1 ? { sessionId: rivals[0].sessionId } : 'median';
+}
+
 export function sumGains(gains: LegGain[]): LegGain {
   const sumCause = (cause: GainCause): number =>
     sum(gains.map((gain) => gain.gainsByCauseS[cause]));

@@ -67,7 +67,11 @@ export function createPath(samples: Sample[], { project }: LocalProjection): Pat
   });
 }
 
-export function interpolatePath(from: PathPosition, to: PathPosition, fraction: number): PathPosition {
+export function interpolatePath(
+  from: PathPosition,
+  to: PathPosition,
+  fraction: number,
+): PathPosition {
   return {
     t: interpolateValue(from.t, to.t, fraction),
     x: interpolateValue(from.x, to.x, fraction),

@@ -22,7 +22,12 @@ function createPlannedEntry(
   const { markCorrections = [] } = input;
   if (ownRace && course.length === 0) {
     const marks = resolveMarks(samples, ownRace.timeRange, markCorrections);
-    return { sessionId, race: { ...ownRace, number, marks }, legEndTs: [...marks.map(({ t }) => t), ownRace.finishT], hasFinished: true };
+    return {
+      sessionId,
+      race: { ...ownRace, number, marks },
+      legEndTs: [...marks.map(({ t }) => t), ownRace.finishT],
+      hasFinished: true,
+    };
   }
   // Whole seconds from the gun make the times, gaps and gains that are shown add up exactly.
   const roundTime = (t: number): number => gunT + 1000 * Math.round((t - gunT) / 1000);
@@ -39,19 +44,19 @@ function createPlannedEntry(
   const hasFinished = passes.length === course.length && roundedMarks.length === marks.length;
   const roundingTs = marks.map(({ t }) => t).filter((t) => t <= finishT);
   return {
- sessionId,
- legEndTs: hasFinished ? [...roundingTs, finishT] : roundingTs,
- hasFinished,
- race: {
-    id: ownRace?.source === 'recorded' ? ownRace.id : `detected-${gunT}`,
-    number,
-    source: isRecorded(race) ? 'recorded' : 'detected',
-    gunT,
-    finishT,
-    finishSource: isSailorFinish ? 'sailor' : 'detected',
-    line: entries.find((entry) => entry.ownRace?.line)?.ownRace?.line ?? null,
-    marks: roundedMarks,
-},
+    sessionId,
+    legEndTs: hasFinished ? [...roundingTs, finishT] : roundingTs,
+    hasFinished,
+    race: {
+      id: ownRace?.source === 'recorded' ? ownRace.id : `detected-${gunT}`,
+      number,
+      source: isRecorded(race) ? 'recorded' : 'detected',
+      gunT,
+      finishT,
+      finishSource: isSailorFinish ? 'sailor' : 'detected',
+      line: entries.find((entry) => entry.ownRace?.line)?.ownRace?.line ?? null,
+      marks: roundedMarks,
+    },
   };
 }
 
@@ -61,19 +66,26 @@ function selectLegKinds(entries: TimedEntry[], planned: PlannedEntry[]): LegKind
     .map(({ race }, index) => ({ race, samples: entries[index].boat.samples }))
     .sort((first, second) => second.race.marks.length - first.race.marks.length)
     .slice(0, NAMING_BOAT_COUNT)
-    .map(({ race, samples }) => createRaceLegs(samples, resolveRaces(samples, { sharedRaces: [race] })));
+    .map(({ race, samples }) =>
+      createRaceLegs(samples, resolveRaces(samples, { sharedRaces: [race] })),
+    );
   return legLists[0].map((_, index) =>
     modeFast(legLists.flatMap((legs) => legs.at(index)?.name.kind ?? [])),
   );
 }
 
 /** Returns each boat's part in each of `races`. A race is numbered after those that its boats sailed. */
-export function createPlannedRaces(races: FoundRace[], projection: LocalProjection): PlannedEntry[][] {
+export function createPlannedRaces(
+  races: FoundRace[],
+  projection: LocalProjection,
+): PlannedEntry[][] {
   const numbers: number[] = [];
   return races.map((race) => {
     const number = 1 + Math.max(0, ...numbers.filter((_, index) => shareBoat(race, races[index])));
     numbers.push(number);
-    const planned = race.entries.map((entry) => createPlannedEntry(race, entry, number, projection));
+    const planned = race.entries.map((entry) =>
+      createPlannedEntry(race, entry, number, projection),
+    );
     const legKinds = selectLegKinds(race.entries, planned);
     return planned.map((entry) => ({ ...entry, race: { ...entry.race, legKinds } }));
   });

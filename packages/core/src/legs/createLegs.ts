@@ -22,7 +22,9 @@ interface LegRange extends TimeRange {
 
 function listMarkToMarkRanges({ gunT, finishT, marks, legKinds }: ResolvedRace): LegRange[] {
   const times = [gunT, ...marks.map(({ t }) => t), finishT];
-  return times.slice(1).map((endT, index) => ({ startT: times[index], endT, kind: legKinds?.[index] }));
+  return times
+    .slice(1)
+    .map((endT, index) => ({ startT: times[index], endT, kind: legKinds?.[index] }));
 }
 
 function classifyKind(type: PointOfSail, avgTwaDeg: number, samples: Sample[]): LegKind {

@@ -8,6 +8,7 @@ import m0003 from './0003_course_corrections.sql';
 import m0004 from './0004_sync_checkpoints_and_field_times.sql';
 import m0005 from './0005_boat_dimensions_and_instruments.sql';
 import m0006 from './0006_session_exact_wind.sql';
+import m0007 from './0007_fleets.sql';
 
   export default {
     journal,
@@ -18,7 +19,8 @@ m0002,
 m0003,
 m0004,
 m0005,
-m0006
+m0006,
+m0007
     }
   }
   

@@ -23,6 +23,7 @@ import { createAnalysisRepository, type AnalysisRepository } from './analysisRep
 import { createBoatRepository, type BoatRepository } from './boatRepository';
 import type { RepositoryContext } from './context';
 import { createEntityRepository, type EntityRepository } from './entityRepository';
+import { createFleetRepository, type FleetRepository } from './fleetRepository';
 import { createPolarRepository, type PolarRepository } from './polarRepository';
 import { createProgressRepository, type ProgressRepository } from './progressRepository';
 import {
@@ -45,6 +46,7 @@ export interface Repositories {
   coachMessages: SessionRecordRepository<CoachMessage>;
   dismissedRaces: SessionRecordRepository<DismissedRace>;
   entities: EntityRepository;
+  fleets: FleetRepository;
   marineRecords: SessionRecordRepository<StoredMarineRecord>;
   markCorrections: SessionRecordRepository<StoredMarkCorrection>;
   periodCorrections: SessionRecordRepository<StoredPeriodCorrection>;
@@ -90,6 +92,7 @@ export function createRepositories(context: RepositoryContext): Repositories {
       entityType: 'dismissedRace',
     }),
     entities: createEntityRepository(context),
+    fleets: createFleetRepository(context),
     marineRecords: createSessionRecordRepository(context, {
       table: marineRecords,
       timeColumn: marineRecords.t,

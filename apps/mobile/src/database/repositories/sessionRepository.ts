@@ -1,5 +1,5 @@
 import type { EntityPayload } from '@luffline/protocol';
-import { and, desc, eq, gt, inArray, isNotNull, isNull, lte, ne, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray, isNotNull, isNull, lte, ne, sql, type SQL } from 'drizzle-orm';
 
 import { FINISHED_STATES, sessions, UNFINISHED_STATES, type Session } from '../schema';
 import { findSignedInAccount, isVisible } from '../visibility';
@@ -13,7 +13,11 @@ export interface SessionRepository {
   /** Finished sessions that are not deleted, of one boat or of all. */
   listSessions(boatId?: string): Session[];
   listDeletedSessions(): Session[];
-  listUnprocessedSessions(): Session[];
+  /**
+   * Returns a value that changes whenever one of `sessionIds`, or by default any session, enters or
+   * leaves `listSessions` or has a new input. It is much cheaper than listing them.
+   */
+  getInputRevision(sessionIds?: string[]): string;
   /** Also finds a session that is deleted or still recording. */
   findSession(sessionId: string): Session | null;
   /** The session that is recording or paused. */
@@ -95,8 +99,21 @@ export function createSessionRepository(context: RepositoryContext): SessionRepo
 
     listDeletedSessions: () => selectSessions(isNotNull(sessions.deletedAt)),
 
-    listUnprocessedSessions: () =>
-      selectSessions(isNull(sessions.deletedAt), eq(sessions.state, 'finished')),
+    getInputRevision: (sessionIds) =>
+      database
+        .select({
+          revision: sql<string>`json_array(count(*), sum(${sessions.startedAt}), sum(${sessions.inputRevision}))`,
+        })
+        .from(sessions)
+        .where(
+          and(
+            isVisible(sessions),
+            isNull(sessions.deletedAt),
+            inArray(sessions.state, FINISHED_STATES),
+            sessionIds && inArray(sessions.id, sessionIds),
+          ),
+        )
+        .all()[0].revision,
 
     findSession,
 

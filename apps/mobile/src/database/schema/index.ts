@@ -2,6 +2,7 @@ export * from './analyses';
 export * from './boats';
 export * from './coach';
 export * from './corrections';
+export * from './fleets';
 export * from './notes';
 export * from './progress';
 export * from './sessions';

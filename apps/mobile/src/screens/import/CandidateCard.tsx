@@ -15,7 +15,7 @@ import { Touchable } from '@/components/Touchable';
 import { useServices } from '@/hooks/useServices';
 import { formatDuration, formatTime, joinDetails } from '@/i18n/format';
 import { isSelectable } from '@/services/import/candidateList';
-import { THUMBNAIL_VERTEX_COUNT } from '@/services/sessions/processSession';
+import { THUMBNAIL_VERTEX_COUNT } from '@/services/sessions/saveSessionAnalysis';
 import type { BoatChoice, Duplicate, ImportCandidate } from '@/store/importStore';
 import { spacing } from '@/theme';
 

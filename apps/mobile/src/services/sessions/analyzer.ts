@@ -22,7 +22,7 @@ export interface Analyzer {
 }
 
 export type InputRepositories = CourseRepositories &
-  Pick<ReadOnlyRepositories, 'polars' | 'tracks' | 'windRecords'>;
+  Pick<ReadOnlyRepositories, 'fleets' | 'polars' | 'tracks' | 'windRecords'>;
 
 /** The Compare screen reads two sessions. */
 const MAX_CACHE_ENTRY_COUNT = 2;
@@ -33,9 +33,10 @@ export function createAnalysisKey(session: Session, raceId?: string | null): str
 }
 
 export function loadSessionInput(repositories: InputRepositories, session: Session): SessionInput {
-  const { polars, tracks, windRecords } = repositories;
+  const { fleets, polars, tracks, windRecords } = repositories;
   return {
     ...loadCourseInput(repositories, session.id),
+    ...fleets.findInput(session.id),
     trackPoints: tracks.listPoints(session.id),
     windRecords: windRecords.listRecords(session.id),
     polar: polars.findActivePolar(session.boatId),

@@ -85,7 +85,12 @@ test('processes an own session before a later session of a rival', async () => {
   importWithoutProcessing(phone);
   const queuedNames = [];
   databaseStore.subscribe(() =>
-    queuedNames.push(...repositories.sessions.listUnprocessedSessions().map(({ name }) => name)),
+    queuedNames.push(
+      ...repositories.sessions
+        .listSessions()
+        .filter(({ state }) => state === 'finished')
+        .map(({ name }) => name),
+    ),
   );
 
   await sessions.processor.waitUntilIdle();

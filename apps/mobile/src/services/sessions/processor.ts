@@ -4,7 +4,8 @@ import { createProcessingStore, type ProcessingStore } from '@/store/processingS
 
 import type { ServiceContext } from '../context';
 import type { Analyzer } from './analyzer';
-import { processSession } from './processSession';
+import { processGroup } from './processGroup';
+import { listOutdatedGroups, type SessionGroup } from './sessionGroups';
 
 export interface Processor {
   store: ProcessingStore;
@@ -18,8 +19,8 @@ type ProcessorDependencies = Pick<ServiceContext, 'ports' | 'repositories' | 'da
 };
 
 /**
- * Processes every session in state `finished`, now and after each commit. That state is the
- * queue, so work that a kill interrupts resumes at the next launch.
+ * Processes every session in state `finished`, and its fleet, now and after each commit. That
+ * state is the queue, so work that a kill interrupts resumes at the next launch.
  */
 export function launchProcessor({
   ports: { clock, crashReporter },
@@ -29,36 +30,33 @@ export function launchProcessor({
 }: ProcessorDependencies): Processor {
   const store = createProcessingStore();
   let activeRun: Promise<void> | null = null;
+  let listedRevision: string | null = null;
 
-  /** The sailor's own sessions come first, so that they do not wait for a whole fleet. */
-  function listQueuedIds(): string[] {
-    const { failedSessionIds } = store.getState();
-    const sessions = repositories.sessions.listUnprocessedSessions();
-    const rivalSessions = sessions.filter(
-      ({ boatId }) => repositories.boats.findBoat(boatId)?.isRival,
-    );
-    return [...sessions.filter((session) => !rivalSessions.includes(session)), ...rivalSessions]
-      .map((session) => session.id)
-      .filter((sessionId) => !failedSessionIds.includes(sessionId));
+  /** Most commits change no session, and then cost one small query. */
+  function listBatch(): SessionGroup[] {
+    const revision = repositories.sessions.getInputRevision();
+    if (revision === listedRevision) return [];
+    const groups = listOutdatedGroups(repositories, store.getState().failedSessionIds);
+    listedRevision = groups.length === 0 ? revision : null;
+    return groups;
   }
 
-  async function processIfQueued(sessionId: string): Promise<void> {
-    // Read again, because the sailor or sync may have changed it since the batch was listed.
-    const session = repositories.sessions.findSession(sessionId);
-    if (session?.state !== 'finished') return;
-    try {
-      await processSession(session, analyzer, repositories);
-    } catch (error) {
-      crashReporter.reportError(error, 'processSession');
-      store.setState((state) => ({ failedSessionIds: [...state.failedSessionIds, sessionId] }));
-    }
+  function onFailure(sessionIds: string[], error: unknown): void {
+    crashReporter.reportError(error, 'processSession');
+    store.setState((state) => ({ failedSessionIds: [...state.failedSessionIds, ...sessionIds] }));
   }
 
-  async function processBatch(sessionIds: string[]): Promise<void> {
-    for (const [index, sessionId] of sessionIds.entries()) {
-      store.setState({ completedCount: index, totalCount: sessionIds.length });
-      await clock.yieldToUi();
-      await processIfQueued(sessionId);
+  async function processBatch(groups: SessionGroup[]): Promise<void> {
+    const totalCount = groups.flatMap(({ sessions }) => sessions).length;
+    let earlierCount = 0;
+    for (const group of groups) {
+      const onProgress = (fraction: number): void => {
+        const completedCount = earlierCount + Math.floor(fraction * group.sessions.length);
+        store.setState({ completedCount, totalCount });
+      };
+      onProgress(0);
+      await processGroup(group, { analyzer, clock, repositories, onProgress, onFailure });
+      earlierCount += group.sessions.length;
     }
     store.setState({ completedCount: 0, totalCount: 0 });
   }
@@ -66,7 +64,7 @@ export function launchProcessor({
   async function drainQueue(): Promise<void> {
     try {
       await clock.yieldToUi();
-      for (let batch = listQueuedIds(); batch.length > 0; batch = listQueuedIds()) {
+      for (let batch = listBatch(); batch.length > 0; batch = listBatch()) {
         await processBatch(batch);
       }
     } catch (error) {
@@ -94,6 +92,7 @@ export function launchProcessor({
     waitUntilIdle: startRun,
     retryFailedSessions() {
       store.setState({ failedSessionIds: [] });
+      listedRevision = null;
       void startRun();
     },
   };

@@ -18,7 +18,10 @@ export function correctCourse(
   const passes = listPasses(path, start, course);
   const endT = passes.at(-1)?.t ?? gunT;
   // A waypoint that the boat did not reach stays after every correction.
-  let waypoints = course.map((waypoint, index) => ({ ...waypoint, t: passes[index]?.t ?? Infinity }));
+  let waypoints = course.map((waypoint, index) => ({
+    ...waypoint,
+    t: passes[index]?.t ?? Infinity,
+  }));
   const uncorrectedMarks = waypoints.slice(0, -1);
 
   for (const { id, kind, t, positions } of input.markCorrections) {

@@ -58,7 +58,8 @@ function locateFinish(fleet: Progress[]): Waypoint | null {
   const lastMark = calculateMedianPoint(cluster.map(({ from }) => from));
   const crossingCourseDeg = measureBearingDeg(lastMark, middle);
   const distancesM = cluster.map((end) => measureDistanceAlongM(lastMark, end, crossingCourseDeg));
-  const ratio = quantile(distancesM, FINISH_LINE_QUANTILE) / (measureDistanceM(lastMark, middle) || 1);
+  const ratio =
+    quantile(distancesM, FINISH_LINE_QUANTILE) / (measureDistanceM(lastMark, middle) || 1);
   const buoy = {
     x: lastMark.x + (middle.x - lastMark.x) * ratio,
     y: lastMark.y + (middle.y - lastMark.y) * ratio,

@@ -52,13 +52,16 @@ function isRacing(boat: Boat, range: TimeRange, races: FoundRace[]): boolean {
 function* detectRace(votes: StartVote[], projection: LocalProjection): Steps<FoundRace> {
   let gunT = selectGunT(votes);
   let course = yield* detectCourse(votes, gunT);
-  const finishers = votes.filter((vote) => timeEntry(vote, gunT, course).passes.length === course.length);
+  const finishers = votes.filter(
+    (vote) => timeEntry(vote, gunT, course).passes.length === course.length,
+  );
   if (finishers.length < votes.length && finishers.length >= MIN_CONVERGING_BOAT_COUNT) {
     gunT = selectGunT(finishers);
     course = yield* detectCourse(finishers, gunT);
   }
   // The first boat's corrections take precedence, so they are applied last.
-  for (const { boat } of [...votes].reverse()) course = correctCourse(course, boat, gunT, projection);
+  for (const { boat } of [...votes].reverse())
+    course = correctCourse(course, boat, gunT, projection);
   const entries = votes.map((vote) => timeEntry(vote, gunT, course));
   return { gunT, course, entries: entries.filter(({ passes }) => passes.length > 0) };
 }

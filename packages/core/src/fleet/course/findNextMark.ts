@@ -72,7 +72,8 @@ function isTack({ boat }: Progress, { t, entryCourseDeg, angleDeg }: Turn): bool
   const twdDeg = findNearestByTime(boat.samples, t)?.twdDeg ?? null;
   return [entryCourseDeg, entryCourseDeg + angleDeg].every(
     (courseDeg) =>
-      twdDeg !== null && classifyPointOfSail(calculateSeparationDeg(courseDeg, twdDeg)) === 'upwind',
+      twdDeg !== null &&
+      classifyPointOfSail(calculateSeparationDeg(courseDeg, twdDeg)) === 'upwind',
   );
 }
 
@@ -131,8 +132,14 @@ function locateBuoys(visits: Visit[], seed: Waypoint): LocalPoint[] {
   return isGate && measureDistanceM(buoys[0], buoys[1]) >= MIN_GATE_WIDTH_M ? buoys : [buoy];
 }
 
-function testSeed(seed: Waypoint, fleet: Progress[], ownMarks: PathPosition[][]): DetectedMark | null {
-  const visits = fleet.flatMap((progress, index) => findVisit(progress, ownMarks[index], seed) ?? []);
+function testSeed(
+  seed: Waypoint,
+  fleet: Progress[],
+  ownMarks: PathPosition[][],
+): DetectedMark | null {
+  const visits = fleet.flatMap(
+    (progress, index) => findVisit(progress, ownMarks[index], seed) ?? [],
+  );
   if (visits.length < fleet.length / 2) return null;
   const voters = visits.filter(({ progress }) => progress.ownRace);
   const ownMarkCount = voters.filter(({ ownMark }) => ownMark).length;
@@ -146,7 +153,9 @@ function testSeed(seed: Waypoint, fleet: Progress[], ownMarks: PathPosition[][])
   const passes = listVisitPasses(visits, { ...seed, buoys });
   const closeCount = passes.filter(({ distanceM }) => distanceM <= CLOSE_PASS_M).length;
   if (!isInOwnTracks && closeCount < fleet.length * MIN_CLOSE_FRACTION) return null;
-  const legM = median(passes.map(({ sailedM }, index) => sailedM - visits[index].progress.from.sailedM));
+  const legM = median(
+    passes.map(({ sailedM }, index) => sailedM - visits[index].progress.from.sailedM),
+  );
   return { ...createWaypoint(buoys, legM), isInOwnTracks };
 }
 
@@ -160,9 +169,10 @@ export function findNextMark(fleet: Progress[], previousLegM: number): DetectedM
     .flatMap((progress, index) => {
       const hasTurnSeeds = fleet.length >= MIN_CONVERGING_BOAT_COUNT && index < SEED_BOAT_COUNT;
       const turns = hasTurnSeeds ? listDirectTurns(progress) : [];
-      return [...turns.filter((turn) => !isTack(progress, turn)), ...ownMarks[index].slice(0, 2)].map(
-        ({ x, y, sailedM }) => createWaypoint([{ x, y }], sailedM - progress.from.sailedM),
-      );
+      return [
+        ...turns.filter((turn) => !isTack(progress, turn)),
+        ...ownMarks[index].slice(0, 2),
+      ].map(({ x, y, sailedM }) => createWaypoint([{ x, y }], sailedM - progress.from.sailedM));
     })
     .sort((first, second) => first.legM - second.legM);
   for (const seed of seeds) {

@@ -59,7 +59,8 @@ export function resolveOwnRaces(boat: Boat, boats: Boat[]): ResolvedRace[] {
         (race) =>
           isSameGun(race, record) || (race.gunT < record.gunT && record.gunT < (race.finishT ?? 0)),
       );
-      if (!isKnown && hasStartedWith(boat, other, record.gunT)) races.push({ ...record, finishT: null });
+      if (!isKnown && hasStartedWith(boat, other, record.gunT))
+        races.push({ ...record, finishT: null });
     }
   }
   return resolveRaces(boat.samples, { races, startLines: boat.input.startLines });
@@ -98,7 +99,8 @@ export function groupOwnStarts(ownRaces: Map<Boat, ResolvedRace[]>): StartVote[]
 /** Returns each time outside `races` at which the boat stopped waiting and sailed away. It needs no wind. */
 export function listDepartures(boat: Boat, races: TimeRange[]): StartVote[] {
   const candidates = boat.path.flatMap((start) => {
-    if (races.some(({ startT, endT }) => start.t >= startT - SAME_START_MS && start.t <= endT)) return [];
+    if (races.some(({ startT, endT }) => start.t >= startT - SAME_START_MS && start.t <= endT))
+      return [];
     const afterM = measureMadeGoodM(boat, start.t, DEPARTURE_DURATION_MS);
     if (afterM < MIN_DEPARTURE_M) return [];
     const beforeM = measureMadeGoodM(boat, start.t, -DEPARTURE_DURATION_MS);

@@ -20,14 +20,17 @@ export function compareSides(allLegs: SideLeg[]): BeatSides | null {
   if (allLegs.length < 2) return null;
   const legs = [...allLegs].sort((first, second) => first.lateralOffsetM - second.lateralOffsetM);
   const sideCount =
-    legs.length >= MIN_BOAT_COUNT_WITH_MIDDLE ? Math.round(legs.length / 3) : Math.floor(legs.length / 2);
+    legs.length >= MIN_BOAT_COUNT_WITH_MIDDLE
+      ? Math.round(legs.length / 3)
+      : Math.floor(legs.length / 2);
   const legsBySide: Record<CourseSide, SideLeg[]> = {
     left: legs.slice(0, sideCount),
     middle: legs.slice(sideCount, -sideCount),
     right: legs.slice(-sideCount),
   };
   const separationM =
-    calculateMedian(legsBySide.right, 'lateralOffsetM') - calculateMedian(legsBySide.left, 'lateralOffsetM');
+    calculateMedian(legsBySide.right, 'lateralOffsetM') -
+    calculateMedian(legsBySide.left, 'lateralOffsetM');
   if (separationM < calculateMedian(legs, 'sailedM') * MIN_SEPARATION_RATIO) return null;
 
   const groups = (['left', 'middle', 'right'] as const)

@@ -87,7 +87,11 @@ function createBoatLegs(
       avgSogKn: leg.avgSog,
       avgVmgKn: leg.avgVmg,
       manoeuvreCount,
-      lateralOffsetM: calculateDistanceAlongM(from, meanPosition, calculateBearingDeg(from, to) + 90),
+      lateralOffsetM: calculateDistanceAlongM(
+        from,
+        meanPosition,
+        calculateBearingDeg(from, to) + 90,
+      ),
     };
   });
 }
@@ -124,7 +128,9 @@ function createRace(starters: Starter[], windSeries: WindPoint[]): FleetRace {
     })
     .sort(compareResults);
   const listBoatLegs = (index: number): (BoatLeg & { sessionId: string })[] =>
-    boats.flatMap((boat) => (boat.legs[index] ? { ...boat.legs[index], sessionId: boat.sessionId } : []));
+    boats.flatMap((boat) =>
+      boat.legs[index] ? { ...boat.legs[index], sessionId: boat.sessionId } : [],
+    );
   return {
     number,
     source,
@@ -148,7 +154,8 @@ export function createFleetReport(plan: FleetPlan, measuredRaces: MeasuredRace[]
         ({ sessionId, gunT }) => sessionId === entry.sessionId && gunT === entry.race.gunT,
       );
       // A leg without any fix is absent from the boat's report, so later ones would be misnumbered.
-      const legs = measured?.legs.filter(({ leg }, index) => leg.endT === entry.legEndTs[index]) ?? [];
+      const legs =
+        measured?.legs.filter(({ leg }, index) => leg.endT === entry.legEndTs[index]) ?? [];
       const hasFinished = entry.hasFinished && legs.length === entry.legEndTs.length;
       return measured && legs.length > 0 ? { ...entry, ...measured, legs, hasFinished } : [];
     });

@@ -1,11 +1,7 @@
 import { sum } from 'simple-statistics';
 
 import type { SessionAnalysis } from '../../analysis/types';
-import {
-  interpolatePosition,
-  METRES_PER_SECOND_PER_KN,
-  type Position,
-} from '../../geometry';
+import { interpolatePosition, METRES_PER_SECOND_PER_KN, type Position } from '../../geometry';
 import type { Leg } from '../../legs/types';
 import type { Sample } from '../../track/sample';
 import { getDurationMs, sliceAround, sliceByTime } from '../../track/timeSeries';
@@ -33,7 +29,10 @@ export interface MeasuredRace {
 
 function measureLeg({ report, samples }: SessionAnalysis, leg: Leg): MeasuredLeg {
   const positions = Array.from({ length: MEAN_POSITION_COUNT }, (_, index) =>
-    findPositionAt(samples, leg.startT + (getDurationMs(leg) * (index + 0.5)) / MEAN_POSITION_COUNT),
+    findPositionAt(
+      samples,
+      leg.startT + (getDurationMs(leg) * (index + 0.5)) / MEAN_POSITION_COUNT,
+    ),
   );
   const manoeuvres = sliceByTime(report.manoeuvres, leg).filter(
     ({ context }) => context === 'racing' || context === 'quickPair',
@@ -45,7 +44,9 @@ function measureLeg({ report, samples }: SessionAnalysis, leg: Leg): MeasuredLeg
     leg,
     start: findPositionAt(samples, leg.startT),
     end: findPositionAt(samples, leg.endT),
-    meanPosition: positions.reduce((mean, next, index) => interpolatePosition(mean, next, 1 / (index + 1))),
+    meanPosition: positions.reduce((mean, next, index) =>
+      interpolatePosition(mean, next, 1 / (index + 1)),
+    ),
     manoeuvreCount: manoeuvres.length,
     manoeuvreLossS: leg.type !== 'reach' && vmgMPerS > 0 ? lostM / vmgMPerS : 0,
   };

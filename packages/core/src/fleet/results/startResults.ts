@@ -37,7 +37,11 @@ export function inferStartLine(positions: Position[], firstLeg: FleetLeg): Start
     FRONT_ROW_QUANTILE,
   );
   const createEnd = (rightM: number): Position =>
-    calculateDestination(calculateDestination(from, rightM, axisDeg + 90), frontM + slope * rightM, axisDeg);
+    calculateDestination(
+      calculateDestination(from, rightM, axisDeg + 90),
+      frontM + slope * rightM,
+      axisDeg,
+    );
   const rightsM = points.map(([rightM]) => rightM);
   const courseSideDeg = axisDeg - Math.atan(slope) / RADIANS_PER_DEG;
   return {
@@ -55,5 +59,10 @@ export function measureStart(
   const report = createStartReport({ gunT, line, samples: startSamples });
   if (!report?.line) return null;
   const { distanceM, lateS, fractionFromPin } = report.line;
-  return { sogKn: report.sogKn, distanceM, lateS, fractionFromPin: areEndsKnown ? fractionFromPin : null };
+  return {
+    sogKn: report.sogKn,
+    distanceM,
+    lateS,
+    fractionFromPin: areEndsKnown ? fractionFromPin : null,
+  };
 }

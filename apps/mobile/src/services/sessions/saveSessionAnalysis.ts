@@ -1,23 +1,21 @@
-import { aggregateSession, ANALYSIS_VERSION, simplifyTrack } from '@luffline/core';
+import {
+  aggregateSession,
+  ANALYSIS_VERSION,
+  simplifyTrack,
+  type SessionAnalysis,
+} from '@luffline/core';
 
 import type { Repositories } from '@/database/repositories';
 import type { Session } from '@/database/schema';
 
-import type { Analyzer } from './analyzer';
-
 export const THUMBNAIL_VERTEX_COUNT = 60;
 
-/** Analyses `session` and stores everything that is derived from it, atomically. */
-export async function processSession(
-  session: Session,
-  analyzer: Analyzer,
+/** Stores everything that is derived from one session, atomically. */
+export function saveSessionAnalysis(
   repositories: Repositories,
-): Promise<void> {
-  const { report, samples } = await analyzer.loadAnalysis(session);
-  // A session that changed during the analysis stays in the queue.
-  const current = repositories.sessions.findSession(session.id);
-  if (current?.state !== 'finished' || current.inputRevision !== session.inputRevision) return;
-
+  session: Session,
+  { report, samples }: SessionAnalysis,
+): void {
   const aggregates = aggregateSession({ report, samples });
   const source = { sessionId: session.id, inputRevision: session.inputRevision };
   repositories.runTransaction(() => {

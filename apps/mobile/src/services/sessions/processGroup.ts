@@ -1,0 +1,102 @@
+import {
+  createFleetReport,
+  measureMember,
+  planFleets,
+  surveySession,
+  type FleetPlan,
+  type MeasuredRace,
+  type Steps,
+  type Survey,
+} from '@luffline/core';
+
+import type { Repositories } from '@/database/repositories';
+import type { Session } from '@/database/schema';
+import type { Clock } from '@/ports/clock';
+
+import { loadSessionInput, type Analyzer } from './analyzer';
+import { saveSessionAnalysis } from './saveSessionAnalysis';
+import type { SessionGroup } from './sessionGroups';
+
+/** The part of a fleet's work that comes before its members' analyses. */
+const PLAN_FRACTION = 0.3;
+
+export interface GroupDependencies {
+  analyzer: Analyzer;
+  clock: Clock;
+  repositories: Repositories;
+  onProgress(fraction: number): void;
+  onFailure(sessionIds: string[], error: unknown): void;
+}
+
+/** Where the sailors' entries conflict, the session that was edited last applies. */
+function* planGroup(repositories: Repositories, sessions: Session[]): Steps<FleetPlan[]> {
+  const sortedSessions = sessions
+    .map((session) => ({ ...session, editedAt: repositories.fleets.getCourseEditedAt(session.id) }))
+    .sort((first, second) => second.editedAt - first.editedAt || (first.id < second.id ? -1 : 1));
+  const surveys: Survey[] = [];
+  for (const session of sortedSessions) {
+    surveys.push(surveySession(session.id, loadSessionInput(repositories, session)));
+    yield surveys.length / sessions.length;
+  }
+  return yield* planFleets(surveys);
+}
+
+/** Stores the group's fleets. Returns null if one of its sessions changed in the meantime. */
+async function savePlans(
+  { sessions, key }: SessionGroup,
+  { clock, repositories, onProgress }: GroupDependencies,
+): Promise<FleetPlan[] | null> {
+  const sessionIds = sessions.map(({ id }) => id);
+  const revision = repositories.sessions.getInputRevision(sessionIds);
+  const steps = planGroup(repositories, sessions);
+  let step = steps.next();
+  for (; !step.done; step = steps.next()) {
+    if (step.value > 0) onProgress(step.value * PLAN_FRACTION);
+    await clock.yieldToUi();
+    if (repositories.sessions.getInputRevision(sessionIds) !== revision) return null;
+  }
+  repositories.fleets.savePlans(sessionIds, key, step.value);
+  return step.value;
+}
+
+/**
+ * Analyses the queued sessions of `group`, each with its fleet's wind and races, and holds one
+ * whole track at a time. It stops if a session changes or fails, which leaves the group outdated.
+ */
+export async function processGroup(
+  group: SessionGroup,
+  dependencies: GroupDependencies,
+): Promise<void> {
+  const { analyzer, clock, repositories, onProgress, onFailure } = dependencies;
+  const sessionIds = group.sessions.map(({ id }) => id);
+  let activeIds = sessionIds;
+  try {
+    const plans = group.needsPlan ? await savePlans(group, dependencies) : [];
+    if (!plans) return;
+
+    const revision = repositories.sessions.getInputRevision(sessionIds);
+    const queue = sessionIds
+      .flatMap((id) => repositories.sessions.findSession(id) ?? [])
+      .filter(({ state }) => state === 'finished');
+    const measuredRaces: MeasuredRace[] = [];
+    for (const [index, session] of queue.entries()) {
+      activeIds = [session.id];
+      onProgress(PLAN_FRACTION + ((1 - PLAN_FRACTION) * index) / queue.length);
+      await clock.yieldToUi();
+      const analysis = await analyzer.loadAnalysis(session);
+      if (repositories.sessions.getInputRevision(sessionIds) !== revision) return;
+
+      if (plans.length > 0) measuredRaces.push(...measureMember(session.id, analysis));
+      // With the last analysis, so that a kill never leaves a processed fleet without its report.
+      const completedPlans = index === queue.length - 1 ? plans : [];
+      repositories.runTransaction(() => {
+        saveSessionAnalysis(repositories, session, analysis);
+        for (const plan of completedPlans) {
+          repositories.fleets.saveReport(plan, createFleetReport(plan, measuredRaces));
+        }
+      });
+    }
+  } catch (error) {
+    onFailure(activeIds, error);
+  }
+}
