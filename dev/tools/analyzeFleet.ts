@@ -8,7 +8,8 @@ import { loadFleet } from './loadFleet';
 import { TRACK_FILE_OPTIONS } from './loadTrackFile';
 import { runTool } from './runTool';
 
-const USAGE = 'Usage: npm run analyze-fleet -- FILE... [--twd DEG] [--gun TIME] [--date YYYY-MM-DD]';
+const USAGE =
+  'Usage: npm run analyze-fleet -- FILE... [--twd DEG] [--gun TIME] [--date YYYY-MM-DD]';
 
 function parseGunT(text: string): number {
   if (/^\d+$/.test(text)) return Number(text);

@@ -1,6 +1,11 @@
 import { parseArgs } from 'node:util';
 
-import { calculateDestination, calculateMeanBy, roundToDecimals, type TrackPoint } from '@luffline/core';
+import {
+  calculateDestination,
+  calculateMeanBy,
+  roundToDecimals,
+  type TrackPoint,
+} from '@luffline/core';
 import { median, sample } from 'simple-statistics';
 
 import { createUniformSource } from '../simulator/random';
@@ -48,7 +53,9 @@ runTool(() => {
   const setCount = parseNumberOption('sets', values.sets, 1, 10_000) ?? DEFAULT_SET_COUNT;
   const drawUniform = createUniformSource(parseNumberOption('seed', values.seed, 1, 1e9) ?? 1);
   const members = loadFleet([positionals[0]]);
-  const truth = timingSchema.parse(JSON.parse(new TextDecoder().decode(readArgumentFile(positionals[1]))));
+  const truth = timingSchema.parse(
+    JSON.parse(new TextDecoder().decode(readArgumentFile(positionals[1]))),
+  );
 
   const scoreSets = (size: number): FleetScore[] =>
     Array.from({ length: setCount }, () => scoreFleet(sample(members, size, drawUniform), truth));
@@ -56,10 +63,16 @@ runTool(() => {
   const measure = (points: TrackPoint[]): number => measureDisturbanceS(others, points);
   return {
     all: summarizeScores([scoreFleet(members, truth)]),
-    ...Object.fromEntries(SET_SIZES.map((size) => [`setsOf${size}`, summarizeScores(scoreSets(size))])),
+    ...Object.fromEntries(
+      SET_SIZES.map((size) => [`setsOf${size}`, summarizeScores(scoreSets(size))]),
+    ),
     maxChangeOfOtherBoatsS: {
-      retired: [0.1, 0.35, 0.6, 0.8].map((fraction) => measure(createRetiredTrack(input.trackPoints, fraction))),
-      otherCourse: [300, 1000, 3000].map((distanceM) => measure(moveTrack(input.trackPoints, distanceM))),
+      retired: [0.1, 0.35, 0.6, 0.8].map((fraction) =>
+        measure(createRetiredTrack(input.trackPoints, fraction)),
+      ),
+      otherCourse: [300, 1000, 3000].map((distanceM) =>
+        measure(moveTrack(input.trackPoints, distanceM)),
+      ),
     },
   };
 });

@@ -1,9 +1,4 @@
-import {
-  analyzeFleets,
-  calculateLegGains,
-  type FleetRace,
-  type TrackPoint,
-} from '@luffline/core';
+import { analyzeFleets, calculateLegGains, type FleetRace, type TrackPoint } from '@luffline/core';
 import { sum } from 'simple-statistics';
 
 import type { NamedMember } from '../loadFleet';
@@ -42,10 +37,14 @@ export function scoreFleet(members: NamedMember[], truth: Timing): FleetScore {
     return results.filter(Boolean).length / results.length;
   };
   const causeErrorsS = races
-    .flatMap((race) => race.boats.flatMap(({ sessionId }) => calculateLegGains(race, sessionId, 'median')))
+    .flatMap((race) =>
+      race.boats.flatMap(({ sessionId }) => calculateLegGains(race, sessionId, 'median')),
+    )
     .map(({ gainS, gainsByCauseS }) => Math.abs(gainS - sum(Object.values(gainsByCauseS))));
   return {
-    hasCourse: races.length === 1 && races[0].marks.length === truth.boats[members[0].name].roundingTs.length,
+    hasCourse:
+      races.length === 1 &&
+      races[0].marks.length === truth.boats[members[0].name].roundingTs.length,
     gunErrorS: Math.abs((races.at(0)?.gunT ?? Infinity) - truth.gunT) / 1000,
     roundingFraction: calculateFoundFraction((name) => truth.boats[name].roundingTs),
     finishFraction: calculateFoundFraction((name) => [truth.boats[name].finishT]),
@@ -61,7 +60,9 @@ export function measureDisturbanceS(members: NamedMember[], trackPoints: TrackPo
   const changesMs = members.flatMap((member) => {
     const beforeTs = listEndTs(before, member);
     const afterTs = listEndTs(after, member);
-    return afterTs.length === beforeTs.length ? afterTs.map((t, index) => Math.abs(t - beforeTs[index])) : Infinity;
+    return afterTs.length === beforeTs.length
+      ? afterTs.map((t, index) => Math.abs(t - beforeTs[index]))
+      : Infinity;
   });
   return Math.max(...changesMs) / 1000;
 }

@@ -1,4 +1,5 @@
 export * from './analyzeFleets';
+export * from './fleetComparison';
 export * from './gains';
 export { groupByTime } from './grouping';
 export * from './leaderboard';

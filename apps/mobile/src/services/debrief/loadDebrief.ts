@@ -1,5 +1,6 @@
 import {
   createDebrief,
+  createFleetComparison,
   type DebriefTier,
   type DebriefWithEvents,
   type SessionReport,
@@ -12,10 +13,16 @@ import type { ReadOnlyRepositories } from '@/database/repositories';
  * session or of one race. It reads stored results only.
  */
 export function loadDebrief(
-  { marineRecords }: Pick<ReadOnlyRepositories, 'marineRecords'>,
+  { fleets, marineRecords }: Pick<ReadOnlyRepositories, 'fleets' | 'marineRecords'>,
   sessionId: string,
   report: SessionReport,
   tier: DebriefTier,
 ): DebriefWithEvents {
-  return createDebrief(report, { tier, marineRecords: marineRecords.listRecords(sessionId) });
+  const fleetReport = fleets.findReport(sessionId);
+  const fleet = fleetReport && createFleetComparison(fleetReport, sessionId, report.races);
+  return createDebrief(report, {
+    tier,
+    fleet,
+    marineRecords: marineRecords.listRecords(sessionId),
+  });
 }

@@ -71,7 +71,9 @@ describe('library', () => {
 
     library.savePolar({ ...findActivePolar(), name: 'Flat water' });
 
-    expect(phone.services.repositories.sessions.listSessions()).toMatchObject([{ state: 'processed' }]);
+    expect(phone.services.repositories.sessions.listSessions()).toMatchObject([
+      { state: 'processed' },
+    ]);
   });
 
   test('clears % polar when the active polar is deleted', async () => {

@@ -1,0 +1,37 @@
+import type { FleetComparison, FleetLegLoss } from '../debrief/types';
+import { calculateLegGains, getDefaultReference } from './gains';
+import type { FleetRace, FleetReport } from './types';
+
+function listLegLosses(race: FleetRace, sessionId: string): FleetLegLoss[] {
+  const legs = race.boats.find((boat) => boat.sessionId === sessionId)?.legs ?? [];
+  return calculateLegGains(race, sessionId, getDefaultReference(race, sessionId)).map(
+    ({ gainsByCauseS: { start, manoeuvres, distance, speed } }, index) => ({
+      startT: legs[index].startT,
+      endT: legs[index].endT,
+      startS: -start,
+      manoeuvresS: -manoeuvres,
+      distanceS: -distance,
+      speedS: -speed,
+    }),
+  );
+}
+
+/** Returns the reference for the debrief of a session's `ownRaces`, or null if it had no rival in them. */
+export function createFleetComparison(
+  report: FleetReport,
+  sessionId: string,
+  ownRaces: { gunT: number }[],
+): FleetComparison | null {
+  const races = report.races.filter(
+    ({ gunT, boats }) =>
+      ownRaces.some((race) => race.gunT === gunT) &&
+      boats.some((boat) => boat.sessionId === sessionId),
+  );
+  if (races.length === 0) return null;
+  const boatCount = Math.max(...races.map(({ boats }) => boats.length));
+  return {
+    basis: boatCount === 2 ? 'boat' : 'median',
+    boatCount,
+    legs: races.flatMap((race) => listLegLosses(race, sessionId)),
+  };
+}
