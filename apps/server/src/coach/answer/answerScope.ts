@@ -1,14 +1,19 @@
 import type { LossCause } from '@luffline/core';
 
-import { SPECIFIC_SUBJECTS, type Question, type SpecificSubject } from '../question/types';
+import {
+  SPECIFIC_SUBJECTS,
+  type Question,
+  type SpecificSubject,
+  type Subject,
+} from '../question/types';
 import { answerCurrent, answerShifts, answerWaves, answerWind } from './conditions';
-import { answerCourseSide, answerFleet, listFleetRaces } from './fleet';
+import { answerCourseSide, answerFleet, answerRoute, listFleetRaces } from './fleet';
 import { listRankings } from './items';
 import { answerLegs } from './legs';
 import { answerLosses, answerPractice, compareCauses } from './losses';
 import { answerManoeuvres, compareManoeuvreTypes } from './manoeuvres';
 import { answerLaylines, answerMarks } from './marks';
-import { MISSING_DATA_TEXTS } from './missingData';
+import { MISSING_DATA_TEXTS, SUBJECT_LIST_TEXT } from './missingData';
 import { answerOverview, answerStrengths } from './overview';
 import { listReferences, selectLegs, type Scope } from './scope';
 import { createNoDataAnswer, mergeAnswers, type Answer } from './sentences';
@@ -26,7 +31,7 @@ import { answerStarts } from './starts';
 const MAX_SUBJECT_COUNT = 3;
 
 export const NOT_UNDERSTOOD_ANSWER = createNoDataAnswer(
-  'I cannot answer that from this sail’s figures. Ask about a race, leg, mark, tack or gybe, the start, your speed, the wind, where you lost time or what to practise.',
+  `I cannot answer that from this sail’s figures. ${SUBJECT_LIST_TEXT}`,
 );
 
 const CAUSES_BY_SUBJECT: Partial<Record<SpecificSubject, LossCause>> = {
@@ -36,6 +41,13 @@ const CAUSES_BY_SUBJECT: Partial<Record<SpecificSubject, LossCause>> = {
   start: 'start',
   laylines: 'overstanding',
   shifts: 'shifts',
+};
+
+/** The subjects that need a fleet, each with the nearest subject that does not. */
+const FLEET_SUBJECT_FALLBACKS: Partial<Record<Subject, Subject>> = {
+  fleet: 'overview',
+  courseSide: 'shifts',
+  route: 'overview',
 };
 
 function replaceParts(scope: Scope, parts: Partial<Question>): Scope {
@@ -62,6 +74,7 @@ const SUBJECT_HANDLERS: Record<SpecificSubject, (scope: Scope) => Answer> = {
   laylines: answerLaylines,
   shifts: answerShifts,
   courseSide: answerCourseSide,
+  route: answerRoute,
   sides: answerSides,
   wind: answerWind,
   heel: answerHeel,
@@ -119,7 +132,6 @@ function answerMetric(scope: Scope): Answer {
     case 'duration':
       return operations.includes('advise') ? answerPractice(scope) : answerDistanceAndTime(scope);
     case 'speed':
-      if (operations.includes('advise')) return answerPractice(scope);
       return isByLeg && scope.legs.length > 1 ? answerLegs(scope) : answerSpeed(scope);
     case 'count':
       return subjects.includes('races') ? answerOverview(scope) : NOT_UNDERSTOOD_ANSWER;
@@ -159,10 +171,9 @@ function answerSailing(scope: Scope): Answer {
 
 /** Says that there is no fleet, and answers the rest of the question from the boat's own track. */
 function answerWithoutFleet(scope: Scope): Answer {
-  const subjects = scope.question.subjects.map((subject) => {
-    if (subject === 'fleet') return 'overview';
-    return subject === 'courseSide' ? 'shifts' : subject;
-  });
+  const subjects = scope.question.subjects.map(
+    (subject) => FLEET_SUBJECT_FALLBACKS[subject] ?? subject,
+  );
   const ownAnswer = answerScope(replaceParts(scope, { subjects }));
   return createNoDataAnswer(
     MISSING_DATA_TEXTS.fleet,
@@ -174,6 +185,12 @@ function answerWithoutFleet(scope: Scope): Answer {
 function compareSubjects(subjects: SpecificSubject[], scope: Scope): Answer | null {
   const { question } = scope;
   const causes = subjects.flatMap((subject) => CAUSES_BY_SUBJECT[subject] ?? []);
+  if (
+    question.metrics.includes('speed') &&
+    question.operations.includes('compare') &&
+    question.metrics[0] === 'loss'
+  )
+    causes.push('speed');
   const isAboutTotals =
     !question.subjects.includes('legs') &&
     question.references.every(({ subject }) => subject === 'races');
@@ -189,7 +206,7 @@ export function answerScope(scope: Scope): Answer {
   const { question } = scope;
   const allSubjects = listSpecificSubjects(question);
   if (allSubjects.length === 0) return answerSailing(scope);
-  const needsFleet = allSubjects.includes('fleet') || allSubjects.includes('courseSide');
+  const needsFleet = allSubjects.some((subject) => subject in FLEET_SUBJECT_FALLBACKS);
   if (needsFleet && listFleetRaces(scope).length === 0) return answerWithoutFleet(scope);
   if (allSubjects.every((subject) => subject === 'fleet' || subject === 'marks') && needsFleet) {
     return answerFleet(scope);

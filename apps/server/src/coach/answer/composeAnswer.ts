@@ -94,8 +94,8 @@ export function answerQuestionText(
   const { unsupportedSubject } = question;
   const answer = answerSupportedQuestion(question, context);
   if (unsupportedSubject) {
-    // Only trim has a bearing on the values that the rest of the question names.
-    const paragraphs = unsupportedSubject === 'setup' && answer.isAnswered ? answer.paragraphs : [];
+    const affectsSpeed = unsupportedSubject === 'setup' || unsupportedSubject === 'traffic';
+    const paragraphs = affectsSpeed && answer.isAnswered ? answer.paragraphs : [];
     return createNoDataAnswer(UNSUPPORTED_SUBJECT_TEXTS[unsupportedSubject], ...paragraphs);
   }
   const definition = findDefinition(question);

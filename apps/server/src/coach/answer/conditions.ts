@@ -39,10 +39,9 @@ export function answerWind(scope: Scope): Answer {
   const { wind } = period.conditions;
   if (!wind) return createNoDataAnswer(MISSING_DATA_TEXTS.wind);
   const speed = wind.twsKn === null ? 'was' : `averaged ${formatWindSpeed(wind.twsKn, units)}`;
-  const meanWind = joinSentences([
-    `The wind ${speed} from ${formatQuantity(wind.twdDeg, 'bearing', units)}, ${WIND_SOURCE_TEXTS[wind.source]}.`,
-    wind.twsKn === null && MISSING_DATA_TEXTS.windSpeed,
-  ]);
+  const meanWind = `The wind ${speed} from ${formatQuantity(wind.twdDeg, 'bearing', units)}, ${WIND_SOURCE_TEXTS[wind.source]}.`;
+  if (wind.twsKn === null && question.metrics.includes('speed'))
+    return createNoDataAnswer(MISSING_DATA_TEXTS.windSpeed, meanWind);
   const legs = selectLegs(scope);
   const isVarying = new Set(legs.map(({ twsKn }) => twsKn && Math.round(twsKn))).size > 1;
   if (isVarying && listRankings(question).length > 0) return answerLegs(scope, 'twsKn');
@@ -51,7 +50,11 @@ export function answerWind(scope: Scope): Answer {
   const isChangeAsked = question.operations.some(
     (operation) => operation === 'trend' || operation === 'spread',
   );
-  return createAnswer(meanWind, (isVarying || isChangeAsked) && legWinds);
+  return createAnswer(
+    meanWind,
+    (isVarying || isChangeAsked) && legWinds,
+    question.operations.includes('spread') && 'I have only averages, not single gusts and lulls.',
+  );
 }
 
 function describeBeatShifts(leg: CoachLeg, scope: Scope): string {

@@ -7,7 +7,7 @@ import {
   type CoachPeriod,
 } from '@luffline/protocol';
 
-import { quoteLegLoss } from './losses';
+import { quoteCause, quoteLegCause, quoteLegLoss } from './losses';
 import { selectMarkLegs } from './marks';
 import { formatOrdinal, formatSpeed } from './quantities';
 import { formatLegName, isInPeriod, isOnPointOfSail, selectLegs, type Scope } from './scope';
@@ -144,4 +144,10 @@ export function answerCourseSide(scope: Scope): Answer {
   return lines
     ? createAnswer(lines)
     : createNoDataAnswer('I can tell which side paid only on a beat where the boats split.');
+}
+
+/** The scope must have a fleet race. */
+export function answerRoute(scope: Scope): Answer {
+  const lines = joinLines(selectLegs(scope).map((leg) => quoteLegCause(leg, 'distance', scope)));
+  return lines ? createAnswer(quoteCause('distance', scope), lines) : answerFleet(scope);
 }

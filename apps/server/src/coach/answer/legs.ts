@@ -19,8 +19,16 @@ import {
 import { findLegLoss, quoteLegLoss, quoteSpeedDrill } from './losses';
 import { MISSING_DATA_TEXTS } from './missingData';
 import type { Quantity } from './quantities';
-import { formatLegName, getLegKind, listReferences, selectLegs, type Scope } from './scope';
 import {
+  formatLegName,
+  getLegKind,
+  listReferences,
+  selectLegs,
+  splitByRace,
+  type Scope,
+} from './scope';
+import {
+  capitalizeText,
   createAnswer,
   createNoDataAnswer,
   joinPhrases,
@@ -40,6 +48,8 @@ export const SAILING_QUANTITIES: Partial<Record<Metric, Quantity>> = {
   speed: 'sogKn',
 };
 
+const KIND_PLURALS = { beat: 'beats', reach: 'reaches', run: 'runs' };
+const MAX_NAMED_LEG_COUNT = 8;
 const DETAILS: Quantity[] = ['sogKn', 'vmgKn', 'pctPolar', 'durationS'];
 
 export function createLegItem(leg: CoachLeg, scope: Scope): Item {
@@ -57,26 +67,26 @@ export function createLegItem(leg: CoachLeg, scope: Scope): Item {
   };
 }
 
-export function describeLegList(legs: CoachLeg[], scope: Scope): string {
-  const kinds = [...new Set(legs.map(getLegKind))];
-  const counts = kinds.map((kind) => {
-    const { length } = legs.filter((leg) => getLegKind(leg) === kind);
-    return kind === 'reach' && length > 1 ? `${length} reaches` : formatCount(length, kind);
+function splitByKind(legs: CoachLeg[]): CoachLeg[][] {
+  return [...new Set(legs.map(getLegKind))].map((kind) =>
+    legs.filter((leg) => getLegKind(leg) === kind),
+  );
+}
+
+function describeLegList(legs: CoachLeg[], scope: Scope): string {
+  const counts = splitByKind(legs).map((group) => {
+    const kind = getLegKind(group[0]);
+    return `${group.length} ${group.length === 1 ? kind : KIND_PLURALS[kind]}`;
   });
-  const names = legs.length <= 8 ? legs.map((leg) => formatLegName(leg, scope)) : counts;
-  return `You sailed ${kinds.length === 1 ? counts[0] : formatCount(legs.length, 'leg')}: ${joinPhrases(scope.context.races.length > 1 ? counts : names)}.`;
+  const isNamed = legs.length <= MAX_NAMED_LEG_COUNT && splitByRace(legs).length === 1;
+  const names = isNamed ? legs.map((leg) => formatLegName(leg, scope)) : counts;
+  return `You sailed ${formatCount(legs.length, 'leg')}${legs === scope.legs ? '' : ' of that kind'}: ${joinPhrases(names)}.`;
 }
 
 export function createMissingLegAnswer(scope: Scope): Answer {
   if (!scope.period.conditions.wind) return createNoDataAnswer(MISSING_DATA_TEXTS.wind);
   if (scope.legs.length === 0) return createNoDataAnswer('I found no legs in this session.');
   return createNoDataAnswer(`I found no such leg. ${describeLegList(scope.legs, scope)}`);
-}
-
-/** Returns a quantity that compares legs of any kind, if there is one. */
-function findCommonQuantity(items: Item[], { period, question }: Scope): Quantity | undefined {
-  if (period.debrief?.reference.kind === 'fleet' && isComparison(question)) return 'lostS';
-  return items.every((item) => hasValue(item, 'pctPolar')) ? 'pctPolar' : undefined;
 }
 
 function describeLegLosses(legs: CoachLeg[], scope: Scope): string[] {
@@ -96,18 +106,24 @@ function describeLegLosses(legs: CoachLeg[], scope: Scope): string[] {
   return [...describeItems(items, query, scope), describeReference(debrief.reference)];
 }
 
-function describeLegs(
+/** Returns the fairest measure of how well `legs` were sailed. */
+function selectDefaultQuantity(legs: CoachLeg[], { period, question }: Scope): Quantity {
+  const isRankedByLoss = period.debrief !== null && legs.length > 1 && isComparison(question);
+  if (isRankedByLoss && period.debrief?.reference.kind === 'fleet') return 'lostS';
+  if (legs.every(({ pctPolar }) => pctPolar !== null)) return 'pctPolar';
+  if (splitByKind(legs).length > 1)
+    return isRankedByLoss && listRankings(question).length > 0 ? 'lostS' : 'sogKn';
+  return legs.every((leg) => getLegKind(leg) !== 'reach' && leg.vmgKn !== null) ? 'vmgKn' : 'sogKn';
+}
+
+export function describeLegs(
   legs: CoachLeg[],
   namedQuantity: Quantity | undefined,
   scope: Scope,
 ): string[] {
-  const items = legs.map((leg) => createLegItem(leg, scope));
-  const isVmgComparable = legs.every(
-    (leg) => leg.type === legs[0].type && getLegKind(leg) !== 'reach' && leg.vmgKn !== null,
-  );
-  const quantity =
-    namedQuantity ?? findCommonQuantity(items, scope) ?? (isVmgComparable ? 'vmgKn' : 'sogKn');
+  const quantity = namedQuantity ?? selectDefaultQuantity(legs, scope);
   if (quantity === 'lostS') return describeLegLosses(legs, scope);
+  const items = legs.map((leg) => createLegItem(leg, scope));
   return describeItems(
     items,
     { quantity, details: DETAILS, isQuantityNamed: Boolean(namedQuantity) },
@@ -115,27 +131,36 @@ function describeLegs(
   );
 }
 
-/** VMG compares a beat only with other beats, so legs of different kinds are ranked by their loss. */
-function describeByKind(
+/** Compares beats with beats and runs with runs. Returns nothing if any leg compares with any. */
+function compareWithinKinds(
   legs: CoachLeg[],
   namedQuantity: Quantity | undefined,
   scope: Scope,
 ): string[] {
-  const kinds = [...new Set(legs.map(getLegKind))];
-  if (kinds.length === 1) return [];
-  const paragraphs = kinds.flatMap((kind) => {
-    const kindLegs = legs.filter((leg) => getLegKind(leg) === kind);
-    if (kindLegs.length < 2) return [];
-    const items = kindLegs.map((leg) => createLegItem(leg, scope));
-    const quantity =
-      kind !== 'reach' && items.every((item) => hasValue(item, 'vmgKn')) ? 'vmgKn' : 'sogKn';
-    return `Of your ${kind === 'reach' ? 'reaches' : `${kind}s`}, ${joinSentences(describeItems(items, { quantity, details: [], isQuantityNamed: true }, scope))}`;
-  });
-  if (namedQuantity) return paragraphs;
-  const lossParagraphs = describeLegLosses(legs, scope);
-  return paragraphs.length === 0
-    ? lossParagraphs
-    : [...paragraphs, ...lossParagraphs.slice(0, 1).map((text) => `Of all your legs, ${text}`)];
+  const { question, period } = scope;
+  const quantity = namedQuantity ?? selectDefaultQuantity(legs, scope);
+  const isRanking = listRankings(question).length > 0;
+  const isAcrossKinds = namedQuantity
+    ? quantity === 'lostS' || (isRanking && quantity !== 'vmgKn')
+    : quantity === 'pctPolar' || period.debrief?.reference.kind === 'fleet';
+  const groups = splitByKind(legs);
+  if (!isComparison(question) || isAcrossKinds || groups.length === 1) return [];
+
+  const paragraphs = groups
+    .filter((group) => group.length > 1)
+    .map((group) => {
+      const items = group.map((leg) => createLegItem(leg, scope));
+      const query = {
+        quantity: namedQuantity ?? selectDefaultQuantity(group, scope),
+        details: [],
+        isQuantityNamed: true,
+      };
+      return `${capitalizeText(KIND_PLURALS[getLegKind(group[0])])}: ${joinSentences(describeItems(items, query, scope))}`;
+    });
+  const hasLossRanking = paragraphs.length > 0 && quantity === 'lostS';
+  return hasLossRanking
+    ? [...paragraphs, `All legs: ${describeLegLosses(legs, scope)[0]}`]
+    : paragraphs;
 }
 
 /** `subjectQuantity` replaces the question's metric, as in "Which beat had the most wind?" */
@@ -144,25 +169,22 @@ export function answerLegs(scope: Scope, subjectQuantity?: Quantity): Answer {
   const legs = selectLegs(scope);
   if (legs.length === 0) return createMissingLegAnswer(scope);
   const quantity = subjectQuantity ?? findNamedQuantity(question, SAILING_QUANTITIES);
-  const isNumbered = listReferences(question, 'legs').length > 0;
-  if (!quantity && !isNumbered && question.metrics.includes('count')) {
+  const referenceCount = listReferences(question, 'legs').length;
+  if (!quantity && referenceCount === 0 && question.metrics.includes('count')) {
     return createAnswer(describeLegList(legs, scope));
   }
 
-  const items = legs.map((leg) => createLegItem(leg, scope));
-  const hasQuantity = quantity && items.some((item) => hasValue(item, quantity));
+  const hasQuantity = quantity && legs.some((leg) => hasValue(createLegItem(leg, scope), quantity));
   const namedQuantity = hasQuantity ? quantity : undefined;
-  const isRankedByVmg =
-    listRankings(question).length > 0 &&
-    (namedQuantity ?? findCommonQuantity(items, scope) ?? 'vmgKn') === 'vmgKn';
-  const kindParagraphs = isRankedByVmg ? describeByKind(legs, namedQuantity, scope) : [];
+  const kindParagraphs = compareWithinKinds(legs, namedQuantity, scope);
+  const kind = getLegKind(legs[0]);
   const paragraphs = [
-    quoteSpeedDrill(getLegKind(legs[0]), scope),
+    quoteSpeedDrill(kind, scope),
     legs.length === 1 &&
-      !isNumbered &&
-      listRankings(question).length > 0 &&
-      `You sailed only one ${getLegKind(legs[0])}.`,
-    legs.length < listReferences(question, 'legs').length &&
+      referenceCount === 0 &&
+      isComparison(question) &&
+      `You sailed only one ${kind}.`,
+    legs.length < referenceCount &&
       `I found only part of that. ${describeLegList(scope.legs, scope)}`,
     ...(kindParagraphs.length > 0 ? kindParagraphs : describeLegs(legs, namedQuantity, scope)),
     question.metrics.includes('topSpeed') &&

@@ -18,6 +18,7 @@ import {
   describeReference,
   describeStrength,
   DRILLS,
+  formatCost,
   formatLostTime,
   type Advice,
   type CoachLeg,
@@ -113,7 +114,7 @@ export function answerLosses(scope: Scope): Answer {
   return createAnswer(
     joinSentences([describeHeadline(debrief), describeLossDetail(largestLoss, reference)]),
     joinLines(otherLosses.map((loss) => describeLossTotal(loss, reference))),
-    reference.kind !== 'fleet' && describeReference(reference),
+    `In all you ${debrief.total.lostS < 0 ? 'gained' : 'lost'} ${formatCost(debrief.total)}. ${describeReference(reference)}`,
   );
 }
 

@@ -3,6 +3,7 @@ import { DRILLS, formatCount, formatLostDistance, type CoachLeg } from '@lufflin
 
 import type { Metric } from '../question/types';
 import { describeItems, findNamedQuantity, listRankings, type Item } from './items';
+import { describeLegs } from './legs';
 import { quoteCause, quoteDrill, quoteFinding } from './losses';
 import { MISSING_DATA_TEXTS } from './missingData';
 import type { Quantity } from './quantities';
@@ -21,6 +22,11 @@ import { createAnswer, createNoDataAnswer, joinLines, type Answer } from './sent
 const QUANTITIES: Partial<Record<Metric, Quantity>> = {
   entrySpeed: 'entrySpeedKn',
   exitSpeed: 'exitSpeedKn',
+};
+const LEG_QUANTITIES: Partial<Record<Metric, Quantity>> = {
+  vmg: 'vmgKn',
+  distance: 'distanceNm',
+  duration: 'durationS',
 };
 const DETAILS: Quantity[] = ['entrySpeedKn', 'exitSpeedKn', 'lostM'];
 /** The Race tab states this accuracy for an overstand. */
@@ -81,6 +87,12 @@ export function answerMarks(scope: Scope): Answer {
   const items = selectMarkLegs(scope).map((leg) => createMarkItem(leg, scope));
   const countText = `You rounded ${formatCount(markCount, 'mark')}.`;
   if (items.length === 0) return createNoDataAnswer(`I found no such mark. ${countText}`);
+
+  // "How long did it take to reach the windward mark?" is about the leg before it.
+  const legQuantity = question.metrics.includes('loss')
+    ? undefined
+    : findNamedQuantity(question, LEG_QUANTITIES);
+  if (legQuantity) return createAnswer(...describeLegs(selectMarkLegs(scope), legQuantity, scope));
 
   const quantity = findNamedQuantity(question, QUANTITIES) ?? 'lostM';
   const paragraphs = describeItems(

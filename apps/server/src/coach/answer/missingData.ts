@@ -1,5 +1,8 @@
 import type { UnsupportedSubject } from '../question/types';
 
+export const SUBJECT_LIST_TEXT =
+  'Ask about a race, leg, mark, tack or gybe, the start, your speed, the wind, where you lost time or what to practise.';
+
 /** Each says what is missing, and how the sailor can get it. */
 export const MISSING_DATA_TEXTS = {
   wind: 'This session has no wind direction, so I cannot see legs, tacks or gybes. Set it with Edit wind and ask again.',
@@ -28,7 +31,9 @@ export const UNSUPPORTED_SUBJECT_TEXTS: Record<UnsupportedSubject, string> = {
   otherDays:
     'I see only this sail. Progress shows how you change over the season, and Compare sets two sails side by side.',
   timeOfDay: 'I am not sent positions or times of day. The map and the Race tab show them.',
-  equipment: 'I have no data on that, only on how you sailed.',
+  smallTalk: `Glad to help. ${SUBJECT_LIST_TEXT}`,
+  unrelated: 'I have no data on that, only on how you sailed.',
+  traffic: 'I cannot see dirty air, only where you were slow.',
   crew: 'I have no data on the crew, only on how the boat moved.',
   setup:
     'I have no data on sail trim or rig settings, so I cannot say. Keep them in the session’s notes to compare one day with another.',

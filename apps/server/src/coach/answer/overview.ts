@@ -27,7 +27,7 @@ function describeVerdict(scope: Scope): string {
   }
   if (!debrief || debrief.total.lostS < 1) return '';
   const isTidy = debrief.total.lostS <= MAX_TIDY_LOSS_FRACTION * statistics.durationS;
-  return `${isTidy ? 'You sailed tidily' : 'There is time to find'}: against your own best that day you gave away ${formatCost(debrief.total)}.`;
+  return `${isTidy ? 'You sailed tidily' : 'There is time to find'}: against your own best that day you gave away ${formatCost(debrief.total)}. It takes a polar or a rival’s track to say whether you were fast.`;
 }
 
 export function answerOverview(scope: Scope): Answer {

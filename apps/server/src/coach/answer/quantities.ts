@@ -62,7 +62,7 @@ const QUANTITY_TEXTS = {
     extremes: ['was best', 'was worst'],
   },
   twaDeg: {
-    formatPhrase: (value) => `sailed ${formatDegrees(value)} off the wind`,
+    formatPhrase: (value) => `were ${formatDegrees(value)} off the wind`,
     extremes: ['was furthest off the wind', 'was closest to the wind'],
     isLowerBetter: true,
   },

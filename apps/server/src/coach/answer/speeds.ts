@@ -1,4 +1,4 @@
-import type { PointOfSail } from '@luffline/core';
+import { findMaxBy, type PointOfSail } from '@luffline/core';
 import {
   describeObservation,
   formatDegrees,
@@ -16,7 +16,14 @@ import {
   type Item,
 } from './items';
 import { answerLegs, SAILING_QUANTITIES } from './legs';
-import { quoteCause, quoteFinding, quoteLegLoss, quoteSpeedDrill } from './losses';
+import {
+  findLegLoss,
+  quoteCause,
+  quoteDrill,
+  quoteFinding,
+  quoteLegLoss,
+  quoteSpeedDrill,
+} from './losses';
 import { MISSING_DATA_TEXTS } from './missingData';
 import { formatSpeed, formatVmg, listPhrases, type Quantity } from './quantities';
 import { isOnPointOfSail, LEG_KINDS, type Scope } from './scope';
@@ -74,6 +81,15 @@ function describeByPointOfSail(quantity: Quantity, scope: Scope): string {
   );
 }
 
+function describeCostliestPointOfSail(types: PointOfSail[], scope: Scope): string {
+  const costliestType = findMaxBy(types, (type) =>
+    scope.legs
+      .filter((leg) => isOnPointOfSail(leg, type))
+      .reduce((sumS, leg) => sumS + (findLegLoss(leg, scope)?.lostS ?? 0), 0),
+  );
+  return `You lost most ${POINT_OF_SAIL_NAMES[costliestType]}.`;
+}
+
 export function answerPointsOfSail(scope: Scope): Answer {
   const { question } = scope;
   const types = selectPointsOfSail(scope);
@@ -111,6 +127,10 @@ export function answerPointsOfSail(scope: Scope): Answer {
   const targets = joinSentences(types.map((type) => describeTarget(type, scope)));
   const paragraphs = [
     quoteSpeedDrill(LEG_KINDS[types[0]], scope),
+    quantity === 'lostS' &&
+      types.length > 1 &&
+      legLosses &&
+      describeCostliestPointOfSail(types, scope),
     quantity === 'lostS' && legLosses,
     ...values,
     isTotal ? 'That is steady sailing only, without tacks and gybes.' : targets,
@@ -157,6 +177,7 @@ export function answerSpeed(scope: Scope): Answer {
   const cost = quoteCause('speed', scope);
   const { metrics, operations } = scope.question;
   return createAnswer(
+    quoteDrill('speed', 'slowBeat', scope),
     (metrics.includes('loss') || operations.includes('explain')) && cost,
     joinSentences([speeds, describeByPointOfSail('sogKn', scope)]),
     cost,

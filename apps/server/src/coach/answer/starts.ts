@@ -23,6 +23,9 @@ import {
 
 type Line = NonNullable<CoachStart['line']>;
 
+const MAX_ON_TIME_S = 5;
+const MIN_FULL_SPEED_FRACTION = 0.85;
+
 function formatLinePosition(fractionFromPin: number): string {
   if (fractionFromPin < 0) return 'outside the pin';
   if (fractionFromPin > 1) return 'outside the committee boat';
@@ -47,9 +50,12 @@ function describeCrossing({ lateS, fractionFromPin }: Line): string {
 
 function describeStart(
   { raceNumber, sogKn, settledSogKn, line }: CoachStart,
-  { context, question, units }: Scope,
+  { context, period, question, units }: Scope,
 ): string {
-  const gun = context.statistics.starts.length > 1 ? `the gun of race ${raceNumber}` : 'the gun';
+  const gun =
+    period === context && context.statistics.starts.length > 1
+      ? `the gun of race ${raceNumber}`
+      : 'the gun';
   const state = joinPhrases([
     line &&
       `${formatLostDistance(line.distanceM)} ${line.distanceM < 0 ? 'over' : 'behind'} the line`,
@@ -64,6 +70,15 @@ function describeStart(
   ]);
   const bias = line && describeBias(line);
   return joinSentences(question.metrics.includes('bias') ? [bias, start] : [start, bias]);
+}
+
+function describeVerdict({ line, sogKn, settledSogKn }: CoachStart): string {
+  if (line && line.distanceM < 0) return 'You were over early.';
+  if (line?.lateS && line.lateS > MAX_ON_TIME_S) return 'You were late.';
+  if (sogKn === null || settledSogKn === null) return '';
+  if (sogKn < MIN_FULL_SPEED_FRACTION * settledSogKn) return 'You were not yet up to speed.';
+  if (!line) return 'You were up to speed.';
+  return line.lateS === null ? '' : 'That was a good start.';
 }
 
 /** Ranks by the distance from the line if every start has one, and otherwise by speed. */
@@ -104,7 +119,10 @@ export function answerStarts(scope: Scope): Answer {
       !needsLine &&
       isComparison(question) &&
       describeExtremeStart(starts, scope),
-    lines,
+    joinSentences([
+      starts.length === 1 && question.metrics[0] !== 'bias' && describeVerdict(starts[0]),
+      lines,
+    ]),
     cost,
     joinLines(missedLines.map((observation) => describeObservation(observation, units))),
     joinSentences([

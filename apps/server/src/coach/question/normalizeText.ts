@@ -20,6 +20,7 @@ const VARIANTS: [pattern: RegExp, replacement: string][] = [
   [/\b(avg|ave)\b/g, 'average'],
   [/\bhowd\b/g, 'how did'],
   [/\b(how|what|where)s\b/g, '$1 is'],
+  [/\b(beat|run|reach|leg) (to the finish|home)\b/g, 'last $1'],
   [/\br(\d)\b/g, 'race $1'],
   [/([a-z])(\d)/g, '$1 $2'],
 ];

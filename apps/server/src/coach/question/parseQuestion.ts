@@ -49,7 +49,8 @@ const AMBIGUOUS_TERMS: Term[] = [
 ];
 
 const OWN_SAIL_PATTERN = /\b(i|we|my|our|us|today|session)\b/;
-const HOW_TO_PATTERN = /\b(how (do|can|should) (i|we)|how to)\b/;
+const HOW_TO_PATTERN =
+  /\b(how (do|can|could|should) (i|we)|how to)\b(?! (compare|stack|rank|look))/;
 const CONTINUATION_PATTERN = /^(and|what about|how about|same for)\b/;
 const BACK_REFERENCE_PATTERN =
   /\b(that|those|them|they|it|which one)\b|^(why|how|tell me more|explain)$/;
@@ -59,8 +60,9 @@ function isAboutSail(text: string, terms: Set<Term>, unknownWordCount: number): 
   const sailingTerms = SAILING_TERMS.filter((term) => terms.has(term));
   const isOwnSail = OWN_SAIL_PATTERN.test(text) && !HOW_TO_PATTERN.test(text);
   if (sailingTerms.some((term) => isOwnSail || !AMBIGUOUS_TERMS.includes(term))) return true;
-  if (isOwnSail) return unknownWordCount <= terms.size;
-  return unknownWordCount < (sailingTerms.length > 0 || terms.has('advise') ? terms.size : 1);
+  if (HOW_TO_PATTERN.test(text)) return unknownWordCount < terms.size;
+  const hasContext = isOwnSail || sailingTerms.length > 0 || terms.has('advise');
+  return unknownWordCount <= (hasContext ? terms.size : 0);
 }
 
 function addImpliedTerms(terms: Set<Term>): void {
@@ -91,6 +93,7 @@ function parseText(text: string, previous: Question | null): Question {
   addImpliedTerms(terms);
 
   const isUnderstood = references.length > 0 || isAboutSail(text, terms, unknownWords.length);
+  if (HOW_TO_PATTERN.test(text)) terms.add('advise');
   const selectTerms = <Value extends Term>(values: readonly Value[]): Value[] =>
     values.filter((value) => isUnderstood && terms.has(value));
   return {

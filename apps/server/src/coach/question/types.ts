@@ -10,6 +10,7 @@ export const SPECIFIC_SUBJECTS = [
   'laylines',
   'shifts',
   'courseSide',
+  'route',
   'sides',
   'wind',
   'heel',
@@ -63,8 +64,10 @@ export const UNSUPPORTED_SUBJECTS = [
   'forecast',
   'otherDays',
   'timeOfDay',
-  'equipment',
+  'unrelated',
+  'smallTalk',
   'crew',
+  'traffic',
   'setup',
 ] as const;
 

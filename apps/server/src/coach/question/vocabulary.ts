@@ -32,6 +32,10 @@ const IDIOMS: Entry[] = [
 
 const UNSUPPORTED: Entry[] = [
   [
+    '^(hi|hello|hey|thanks|thank you|cheers|help)( coach)?$|what can (i ask|you do)|who are you',
+    'smallTalk',
+  ],
+  [
     'rules?|protest\\w*|penalty|penalties|right of way|give way|mark room|foul(ed)?(?! (tide|current))|redress',
     'rules',
   ],
@@ -48,8 +52,14 @@ const UNSUPPORTED: Entry[] = [
     'timeOfDay',
   ],
   [
-    'buy|price|sell|wear|antifoul\\w*|insurance|subscription|password|battery|new (sails?|boat|jib|main\\w*|mast)|handicap|rating|corrected time',
-    'equipment',
+    'poem|joke|song|buy|price|sell|wear|antifoul\\w*|insurance|subscription|password|battery|new (sails?|boat|jib|main\\w*|mast)|handicap|rating|corrected time',
+    'unrelated',
+  ],
+  [
+    '(dirty|bad|clear|clean) (air|wind|lanes?)|wind shadow|(get|got) rolled',
+    'traffic',
+    'speed',
+    'explain',
   ],
   [
     'heart rate|calories|fitness|(crew|body) (weight|position\\w*)|capsiz\\w+|who (was|were) (on|helming|steering|crewing)',
@@ -71,7 +81,10 @@ const SUBJECT_ENTRIES: Entry[] = [
     'fleets?|rivals?|opponents?|competitors?|competition|opposition|(other|another|lead|leading|top|winning) (boats?|guys?|sailors?|teams?|crews?)|others|(every|any)(one|body)( else)?|the rest(?! of)|winners?|leaders?|places|positions|results?|gaps?|overt(ake|ook|aken)|training partner|he|she|him|boat [ab]',
     'fleet',
   ],
-  ['laylines?|over(stand|stood|laid|lay|shoot|shot)\\w*|underst(ood)|(lay|fetch) the', 'laylines'],
+  [
+    'laylines?|over(stand|stood|laid|lay|shoot|shot)\\w*|(lay|fetch) the|(?<!start )approach(es|ed)?(?! (to |at )?the (start|line|gun|leeward|bottom|gate))|tack(ed|ing)? too (early|late|soon)(?=.* (mark|_))',
+    'laylines',
+  ],
   [
     `side of (the )?(course|beat|run|track|_)|(left|right|favoured|correct|wrong)( hand)? side|side (paid|pay|was favoured)|(go|gone|went|going) (left|right)(?<!(what|things) (went|go) right)|(left|right) (pay|paid)|(?<!(shift|go|swing|wind) )left or (the )?right|corners?`,
     'courseSide',
@@ -82,8 +95,13 @@ const SUBJECT_ENTRIES: Entry[] = [
   ],
   ['tack(ing)? angles?|tack(ing)? through', 'tacks', 'angle'],
   [
-    `(?<=${SIDE} )(tack|gybe|board)|(on|by) (one|each|either|which|both|the other) (tacks?|gybes?)(?! (did i|did we) lose)|(one|each|either|which|both|other|better|weaker|faster|slower|weak|strong) sides?|(which|one) tack (was i|were we|(was |is )?(faster|slower|quicker|better))|tack to tack|between (the )?(two )?tacks$|symmetr\\w+`,
+    `(?<=${SIDE} )(tack|gybe|board)|(on|by) (one|each|either|which|both|the other) (tacks?|gybes?)(?! (did i|did we) lose)|(one|each|either|which|both|other|better|weaker|faster|slower|weak|strong) sides?|(which|one) tack (was i|were we|(was |is )?(faster|slower|quicker|better))|which (way|direction)(?= \\w+ ${WE} (tack|gybe))|one way|tack to tack|between (the )?(two )?tacks$|symmetr\\w+`,
     'sides',
+  ],
+  [
+    '(extra|more|less|unnecessary|additional) (distance|metres)|route|sail too far',
+    'route',
+    'distance',
   ],
   ['port', 'port'],
   ['starboard', 'starboard'],
@@ -107,7 +125,7 @@ const SUBJECT_ENTRIES: Entry[] = [
     'bias',
   ],
   [
-    'ocs|over early|(behind|from|over|to|on|along|cross\\w*) the (start\\w* )?line|(?<=(was i|were we) (too )?)(late|early|on time|over)(?=$| (at|to|for|on) (the|my|our) (start|gun|_)| or| in _)|how late',
+    'ocs|over early|(behind|from|over|to|on|along|cross\\w*) the (start\\w* )?line|(?<=(was i|were we) (too )?)(late|early|on time|over)(?=$| (at|to|for|on) (the|my|our) (start|gun|_)| or| in _)|(how|seconds) (late|early)',
     'start',
     'lineDistance',
   ],
@@ -125,11 +143,14 @@ const SUBJECT_ENTRIES: Entry[] = [
   ],
   ['(into|against) the wind|to (windward|weather)|close hauled', 'upwind'],
   ['windiest|strongest (wind|breeze|gust)|(wind|breeze) (the )?strongest', 'wind', 'most'],
+  ['gust\\w*|puff\\w*|lulls?', 'wind', 'spread'],
   ['lightest', 'wind', 'least'],
   [
-    'wind (speed|strength|direction)s?|winds?|wind(y|ier)|breez[ey]|gust\\w*|puff\\w*|lulls?|pressure|blow\\w*|tw[ds]',
+    'wind (speed|strength)s?|wind(y|ier)|breezy|blow\\w*|tws|how (much|strong was the) (wind|breeze)',
     'wind',
+    'speed',
   ],
+  ['wind direction|winds?|breeze|pressure|twd', 'wind'],
   ['conditions|weather', 'wind', 'waves'],
   ['beats?|upwinds', 'legs', 'upwind'],
   ['runs?|downwinds', 'legs', 'downwind'],
@@ -158,26 +179,33 @@ const METRIC_ENTRIES: Entry[] = [
   ],
   ['grad(e|es|ed|ing)|scores?|scored|how many(?=.* (good|bad|poor|slow|clean|decent)\\b)', 'grade'],
   [
-    'entry( speeds?)?|enter\\w*|(go|going|come|coming|went|came|speed) in(to)?(?= (my|our|the|a|each|and|_))',
+    'entry( speeds?)?|enter\\w*|(go|going|come|coming|went|came|speed) into|(going|coming) in$|in and out',
     'entrySpeed',
   ],
   [
-    'exit\\w*( speeds?)?|(come|coming|came|speed) out|(min|minimum|lowest|bottom) speed',
+    'exit\\w*( speeds?)?|(come|coming|came|speed) out|(min|minimum|lowest|bottom) speed|how slow (do|did) (i|we) (get|go)',
     'exitSpeed',
   ],
-  [`speed (\\w+ ${WE} )?(los|drop)\\w*|(los[et]|losing) (\\w+ ){0,2}speed`, 'speedKept', 'loss'],
+  [
+    `speed (\\w+ ${WE} )?(los|drop)\\w*|(los[et]|losing) (\\w+ ){0,2}speed|slow(ing)? down (too much )?(in|during|through|when)(?! the _$)`,
+    'speedKept',
+    'loss',
+  ],
   [
     `speed (\\w+ ${WE} )?(keep|kept|carry|reten|retain|hold|maintain)\\w*|(keep|kept|carry|retain|maintain)\\w* (\\w+ ){0,2}speed`,
     'speedKept',
   ],
   ['(costliest|most (costly|expensive))', 'loss', 'most'],
   [
-    'los[et]|loose|losing|loss(es)?|costs?|costing|costly|expensive|wasted?|(give|gave|throw|threw) (\\w+ )?(away|up)|hurt\\w*|(slow(ed|ing|s)?|let|letting) (me|us) down|(held|hold|holding) (me|us) back|mistakes?|errors?|wrong|weak\\w*|problems?|issues?|faults?|(mess|screw|stuff)(ed)? (it )?up|blow it|bl[e]+d|leak\\w*|on the table|badly|poorly|struggl\\w+|killed|saved?|(didnt|not) (go|work)( so)?( well)?',
+    'los[et]|loose|losing|loss(es)?|costs?|costing|costly|expensive|wasted?|(give|gave|throw|threw) (\\w+ )?(away|up)|hurt\\w*|(slow(ed|ing|s)?|let|letting) (me|us) down|(held|hold|holding) (me|us) back|mistakes?|errors?|wrong|weak\\w*|problems?|issues?|faults?|(mess|screw|stuff)(ed)? (it )?up|blow it|bl[e]+d|leak\\w*|on the table|badly|poorly|struggl\\w+|killed|saved?|worr\\w+|(key|decisive|critical) (moments?|points?)|turning point|than (my|our) best|concern\\w*|habits?|(didnt|not) (go|work)( so)?( well)?',
     'loss',
   ],
+  [`(?<=(can|could|would) ${WE} )(gain|find|make up)|(?<=to )gain|opportunit\\w+`, 'advise'],
   ['gain\\w*|ma[kd]e up', 'gain'],
   ['polars?|targets?|potential', 'polar'],
   ['vmg|(velocity )?made good', 'vmg'],
+  ['point\\w* (the )?highest', 'angle', 'upwind', 'least'],
+  ['deepest', 'angle', 'downwind', 'most'],
   ['point(ing|ed)|(?<=(i|we|to) )point|pinch\\w*|foot(ing|ed)?|height', 'angle', 'upwind'],
   ['deep\\w*|soak\\w*|hot(ter)?', 'angle', 'downwind'],
   [
@@ -189,7 +217,7 @@ const METRIC_ENTRIES: Entry[] = [
     'topSpeed',
   ],
   [
-    'how many (nautical )?(miles|kilometres|km|nm|metres)|distances?|how far|miles|mileage|ground',
+    'how many (nautical )?(miles|kilometres|km|nm|metres)|distances?|length|how far|miles|mileage|ground',
     'distance',
   ],
   ['f[ua]rthest', 'distance', 'most'],
@@ -209,7 +237,11 @@ const METRIC_ENTRIES: Entry[] = [
   ['slowest', 'speed', 'worst'],
   ['(get|got|getting) (faster|slower|quicker)|slow(ed)? down|speed up', 'speed', 'trend'],
   ['faster|quicker|slower', 'speed', 'compare'],
-  ['slow|slowly|sluggish', 'speed', 'explain'],
+  [
+    'slow|slowly|sluggish|stall\\w*|parked|stopped|(?<=did (i|we) (ever )?)(stop|park)',
+    'speed',
+    'explain',
+  ],
   ['how many knots|speeds?|fast|quick|quickly|pace|knots|kts|sog', 'speed'],
   ['how (many|often)|number of|count|too (many|often|few)|(?<=_ )too much$', 'count'],
 ];
@@ -224,7 +256,7 @@ const OPERATION_ENTRIES: Entry[] = [
     'trend',
   ],
   [
-    `improv\\w+|practis\\w+|work(ing)? on|needs? (the most )?work|(get|do|done|be) (\\w+ )?(better|differently)(?! than)|(?<=how (can|could|do|should|to) .*)(better|less)|focus\\w*|concentrate|fix|drills?|exercises?|train|training plan|advice|advise|tips?|suggest\\w*|recommend\\w*|priorit\\w+|take ?aways?|lessons?|learn|homework|one thing|should ${WE} do|reduce|avoid`,
+    `improv\\w+|practis\\w+|work(ing)? on|needs? (\\w+ ){0,2}(work|attention)|(biggest|most) difference|low hanging|(quick|easy|easiest) wins?|(get|do|done|be) (\\w+ )?(better|differently)(?! than)|(?<=how (can|could|do|should|to) .*)(better|less)|focus\\w*|concentrate|fix|drills?|exercises?|train|training plan|advice|advise|tips?|suggest\\w*|recommend\\w*|priorit\\w+|take ?aways?|lessons?|learn|homework|one thing|(should|could|would) (${WE}|you) (do|change|have done)|reduce|avoid`,
     'advise',
   ],
   ['(in)?consisten\\w+|steady|stable|vary|varied|variation|spread|range', 'spread'],
@@ -238,7 +270,7 @@ const OPERATION_ENTRIES: Entry[] = [
   ],
   ['each|every|list|all|break ?down|break (\\w+ )?down|per|by(?= _)|rank|individual\\w*', 'list'],
   [
-    'why|how come|reasons?|caused?|explain|happen\\w*|tell me more|more details?|elaborate',
+    'why|double|how come|reasons?|caused?|explain|happen\\w*|tell me more|more details?|elaborate',
     'explain',
   ],
   [
@@ -246,7 +278,7 @@ const OPERATION_ENTRIES: Entry[] = [
     'verdict',
   ],
   [
-    'summar\\w+|sum (\\w+ )?up|overview|overall|debrief|recap|review|report|rundown|feedback|analy[sz]\\w+|assess\\w*|stats|statistics|numbers|thoughts|think|findings?|insights?|st(an|oo)ds? out|tl ?dr|how (did|was) (it|that|today)|session|sail|sailing|today|day',
+    'summar\\w+|sum (\\w+ )?up|overview|overall|debrief|recap|review|report|rundown|feedback|analy[sz]\\w+|assess\\w*|stats|statistics|numbers|thoughts|think|findings?|insights?|st(an|oo)ds? out|tl ?dr|what can you tell|how (did|was) (it|that|today)|session|sail|sailing|today|day',
     'overview',
   ],
 ];
@@ -260,7 +292,7 @@ const FILLER_WORDS = new Set(
   less like look looked looking lot made make managed many me mean mine more moment much my need no
   not now of off on one ones only or our ours out over part percent percentage please point race
   raced racing reach reached really recorded sailed say see should show single so some something spend spent
-  take taken tell thanks that the their them then there these they thing things this those three through tie to
+  take taken tell thanks that the their them then there these they thing things this those three through tie to honest honestly roughly mate
   todays too took total track travel traveled travelled two typical up us very was wasnt water way we went were
   what when where which while will win with would you your averaged feet rare seconds taking tracking`.split(
     /\s+/,
