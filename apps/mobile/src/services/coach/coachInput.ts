@@ -34,7 +34,7 @@ export function loadCoachInput(
     hullType: repositories.boats.findBoat(session.boatId)?.hullType ?? null,
     units: resolveDisplayUnits(settingsStore.getState(), session),
     marineRecords: repositories.marineRecords.listRecords(session.id),
-    fleetRaces: [],
+    fleetRaces: repositories.fleets.findReport(session.id)?.races ?? [],
     getDebrief: (periodReport) =>
       loadDebrief(repositories, session.id, periodReport, 'pro').debrief,
   };
