@@ -29,7 +29,8 @@ const config: ExpoConfig = {
   scheme: 'luffline',
   version,
   platforms: ['ios', 'android'],
-  orientation: 'portrait',
+  // Each route sets its own orientation.
+  orientation: 'default',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   primaryColor: BRAND_COLOR,
@@ -39,6 +40,10 @@ const config: ExpoConfig = {
     bundleIdentifier: APPLICATION_ID,
     appleTeamId: process.env.APPLE_TEAM_ID,
     googleServicesFile: firebaseFiles?.ios,
+    infoPlist: {
+      NSLocalNetworkUsageDescription:
+        'Luffline receives wind and boat speed from your boat’s instruments over Wi-Fi.',
+    },
     config: { usesNonExemptEncryption: false },
   },
 

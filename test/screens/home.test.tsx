@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { holdControl } from '@test/support/holdControl';
 import { launchTestPhone } from '@test/support/launchTestPhone';
 import { launchRecordingPhone, playStraightTrack } from '@test/support/recordTrack';
-import { pressControl, renderApp } from '@test/support/renderApp';
+import { fillField, pressControl, renderApp } from '@test/support/renderApp';
 import { seedBoat } from '@test/support/seedPhone';
 
 async function openHomeAfterKill() {
@@ -29,7 +29,7 @@ test('Resume continues an interrupted session', async () => {
 
   await pressControl('Resume');
 
-  expect(await screen.findByLabelText('Recording, 1:00')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('No track, 1:00')).toBeOnTheScreen();
 });
 
 test('Finish opens the summary of an interrupted session', async () => {
@@ -52,4 +52,34 @@ test('Home says when the first session will be listed', async () => {
   await openHomeAfterKill();
 
   expect(screen.getByText('This one appears here when you stop the session.')).toBeOnTheScreen();
+});
+
+test('the recovery prompt names the session', async () => {
+  await openHomeAfterKill();
+
+  expect(screen.getByText(/^Saturday \w+ sail · 13 Jun 2026, \d\d:00 · 1:00$/)).toBeOnTheScreen();
+});
+
+test("a boat that is added from Home's picker is selected", async () => {
+  const phone = await launchTestPhone();
+  seedBoat(phone);
+  await renderApp(phone);
+  await pressControl(/Kestrel/);
+  await pressControl('Add a boat');
+
+  await fillField('Boat name', 'Tern');
+  await pressControl('Save boat');
+
+  expect(phone.services.boats.findActiveBoat().name).toBe('Tern');
+});
+
+test('picking a boat during a recording moves the session to it', async () => {
+  const { phone, sessionId } = await launchRecordingPhone();
+  const boatId = seedBoat(phone, { name: 'Tern' });
+  await renderApp(phone);
+
+  await pressControl(/Kestrel/);
+  await pressControl(/Tern/, 'radio');
+
+  expect(phone.services.repositories.sessions.findSession(sessionId).boatId).toBe(boatId);
 });

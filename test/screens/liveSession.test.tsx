@@ -7,6 +7,7 @@ import { advanceClock } from '@test/support/advanceClock';
 import { START_T } from '@test/support/buildTrack';
 import { holdControl } from '@test/support/holdControl';
 import { launchTestPhone } from '@test/support/launchTestPhone';
+import { openLivePage } from '@test/support/openLivePage';
 import { launchRecordingPhone, playStraightTrack } from '@test/support/recordTrack';
 import { fillField, pressControl, renderApp } from '@test/support/renderApp';
 import { seedPolar } from '@test/support/seedPolar';
@@ -39,7 +40,7 @@ async function openLiveSession(polar?) {
   return context;
 }
 
-describe('figures', () => {
+describe('values', () => {
   test('the first page shows speed, VMG, % polar and heading', async () => {
     const { phone } = await openLiveSession(SIMULATOR_POLAR);
 
@@ -51,10 +52,10 @@ describe('figures', () => {
     expect(screen.getByLabelText('Heading, 040 degrees')).toBeOnTheScreen();
   });
 
-  test('the second page shows the targets', async () => {
+  test('the Targets page shows the targets', async () => {
     await openLiveSession(SIMULATOR_POLAR);
 
-    await pressControl('Next page');
+    await openLivePage('Targets');
 
     expect(screen.getByLabelText('Target speed, 5.8 knots')).toBeOnTheScreen();
     expect(screen.getByLabelText('Target wind angle, 40 degrees')).toBeOnTheScreen();
@@ -80,7 +81,7 @@ describe('figures', () => {
     expect(renderedNames).toEqual(['VMG']);
   });
 
-  test('a figure turns grey after 5 s without a fix', async () => {
+  test('a value turns grey after 5 s without a fix', async () => {
     const { phone } = await openLiveSession();
 
     await advanceClock(phone, 5000);
@@ -127,6 +128,15 @@ describe('problems', () => {
 
     expect(screen.getByText('Weak GPS')).toBeOnTheScreen();
     expect(screen.getByText('GPS ±26 m')).toBeOnTheScreen();
+  });
+
+  test('fixes that are too weak to keep are not called a recording', async () => {
+    const { phone } = await openLiveSession();
+
+    await playFixes(phone, 10, { accuracyM: 80 });
+
+    expect(screen.getByText('GPS is too weak to record')).toBeOnTheScreen();
+    expect(screen.getByRole('timer')).toHaveAccessibleName('No track, 0:02');
   });
 
   test('a full disk is shown', async () => {

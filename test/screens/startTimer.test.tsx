@@ -201,6 +201,17 @@ describe('custom sequence', () => {
     expect(screen.getByRole('timer')).toHaveAccessibleName('Ready, 6:00');
   });
 
+  test('Undo restores it after a deletion', async () => {
+    await saveSequence(['3 minutes', '6 minutes']);
+    await pressControl('Custom', 'radio');
+    await pressControl('Edit 6-3-0');
+    await pressControl('Delete sequence');
+
+    await pressControl('Undo');
+
+    expect(screen.getByRole('timer')).toHaveAccessibleName('Ready, 6:00');
+  });
+
   test('needs a signal', async () => {
     await saveSequence([]);
 
@@ -272,6 +283,36 @@ describe('Line panel', () => {
     expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
   });
 
+  test('a good ping removes the message of a rejected one', async () => {
+    const phone = await openTimer(makePro);
+    await pressControl('Ping Pin');
+    await act(async () => playStraightTrack(phone, 1));
+
+    await pressControl('Ping Pin');
+
+    expect(screen.queryByText(/Not pinged:/)).toBeNull();
+  });
+
+  test('gives the distance in boat lengths', async () => {
+    const { boats } = (await approachLine(offsetFromPin(50, 100))).services;
+
+    act(() => boats.updateBoat(boats.findActiveBoat().id, { lengthM: 12 }));
+
+    expect(screen.getByLabelText('Distance to line, 100 metres 8.3 lengths')).toBeOnTheScreen();
+  });
+
+  test('the last minute shows the speed', async () => {
+    await approachLine({ ...offsetFromPin(50, 100), sogKn: 5 });
+
+    expect(screen.getByLabelText('Speed over ground, 5.0 knots')).toBeOnTheScreen();
+  });
+
+  test.each(['Ping Pin', 'Voice'])('the last minute hides %s', async (label) => {
+    await approachLine(offsetFromPin(50, 100));
+
+    expect(screen.queryByLabelText(label)).toBeNull();
+  });
+
   test('shows no distance from a stale fix', async () => {
     const phone = await approachLine(offsetFromPin(50, 100));
 
@@ -281,7 +322,8 @@ describe('Line panel', () => {
   });
 
   test('Undo reverts an accidental ping', async () => {
-    const phone = await approachLine(offsetFromPin(50, 100));
+    const phone = await openTimer(preparePingedLine);
+    await act(async () => playStraightTrack(phone, 1, offsetFromPin(50, 100)));
     await pressControl('Ping Pin');
 
     await pressControl('Undo');

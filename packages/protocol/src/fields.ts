@@ -17,23 +17,23 @@ export const twsKnSchema = z.number('common.validation.tws').min(0).max(60);
 export const boatLengthMSchema = z.number('boats.errors.length').min(1).max(60);
 export const bowOffsetMSchema = z.number('boats.errors.bowOffset').min(0).max(60);
 
-const offsetDegSchema = z.number('instruments.errors.offset').min(-180).max(180);
+const offsetDegSchema = z.number('boats.instruments.errors.offset').min(-180).max(180);
 
 /** How to reach a boat's NMEA 0183 gateway, and the corrections to what it sends. */
 export const instrumentSettingsSchema = z.object({
   isEnabled: z.boolean(),
   host: z
-    .string('instruments.errors.host')
+    .string('boats.instruments.errors.host')
     .trim()
     .max(253)
     .refine(
       (host) => (/^[\d.]*$/.test(host) ? z.ipv4() : z.hostname()).safeParse(host).success,
-      'instruments.errors.host',
+      'boats.instruments.errors.host',
     ),
-  port: z.int('instruments.errors.port').min(1).max(65_535),
+  port: z.int('boats.instruments.errors.port').min(1).max(65_535),
   windAngleOffsetDeg: offsetDegSchema,
   headingOffsetDeg: offsetDegSchema,
-  logFactor: z.number('instruments.errors.logFactor').min(0.5).max(2),
+  logFactor: z.number('boats.instruments.errors.logFactor').min(0.5).max(2),
 });
 
 export type InstrumentSettings = z.infer<typeof instrumentSettingsSchema>;

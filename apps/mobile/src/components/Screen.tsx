@@ -4,6 +4,7 @@ import { useLayoutEffect, type ReactElement, type ReactNode, type Ref } from 're
 import { KeyboardAvoidingView, ScrollView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useIsTabScreen } from '@/hooks/useIsTabScreen';
 import { createStylesHook, spacing } from '@/theme';
 
@@ -18,12 +19,14 @@ interface ScreenProps {
   /** Pass false when the content is a virtualised list or fills the screen. */
   isScrollable?: boolean;
   scrollViewRef?: Ref<ScrollView>;
-  /** Stays at the bottom, above the keyboard and the home bar. */
+  /** Stays at the bottom, above the keyboard. With `activity`, landscape puts it at the side. */
   footer?: ReactNode;
   /** The activity that this screen shows in full, so that its bar is left out. */
   activity?: 'recording' | 'countdown';
   children: ReactNode;
 }
+
+export const SIDE_FOOTER_WIDTH = 236;
 
 /** The padding of a screen's content, for a list that scrolls by itself. */
 export const SCREEN_CONTENT_STYLE: ViewStyle = {
@@ -48,6 +51,7 @@ export function Screen({
   const headerHeight = useHeaderHeight();
   const insets = useSafeAreaInsets();
   const isTabScreen = useIsTabScreen();
+  const hasSideFooter = useIsLandscape() && activity !== undefined;
 
   useLayoutEffect(() => {
     const renderActions = (): ReactElement => <View style={styles.actions}>{headerActions}</View>;
@@ -61,11 +65,17 @@ export function Screen({
     <KeyboardAvoidingView
       behavior="padding"
       keyboardVerticalOffset={headerHeight}
-      style={styles.screen}
+      style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}
     >
       {isFocused && activity !== 'countdown' && <CountdownBar />}
       {isFocused && activity !== 'recording' && <RecordingBar />}
-      <View style={[styles.body, !isTabScreen && { paddingBottom: insets.bottom }]}>
+      <View
+        style={[
+          styles.body,
+          hasSideFooter && styles.row,
+          !isTabScreen && { paddingBottom: insets.bottom },
+        ]}
+      >
         {isScrollable ? (
           <ScrollView
             ref={scrollViewRef}
@@ -77,8 +87,10 @@ export function Screen({
         ) : (
           <View style={styles.body}>{children}</View>
         )}
-        {isFocused && <ProcessingBar />}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {isFocused && !hasSideFooter && <ProcessingBar />}
+        {footer ? (
+          <View style={[styles.footer, hasSideFooter && styles.sideFooter]}>{footer}</View>
+        ) : null}
       </View>
     </KeyboardAvoidingView>
   );
@@ -88,5 +100,12 @@ const useStyles = createStylesHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   actions: { flexDirection: 'row', alignItems: 'center' },
   body: { flex: 1 },
+  row: { flexDirection: 'row' },
+  sideFooter: {
+    width: SIDE_FOOTER_WIDTH,
+    justifyContent: 'flex-end',
+    borderTopWidth: 0,
+    borderLeftWidth: 1,
+  },
   footer: { gap: spacing.sm, padding: spacing.md, borderTopWidth: 1, borderColor: colors.border },
 }));

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { createStylesHook, radii, spacing } from '@/theme';
 
 import { DiscardConfirmation } from './Confirmation';
@@ -35,6 +36,7 @@ export function Sheet({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isLandscape = useIsLandscape();
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
 
   function requestClose(): void {
@@ -45,7 +47,13 @@ export function Sheet({
   }
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={requestClose}>
+    <Modal
+      transparent
+      supportedOrientations={isLandscape ? ['portrait', 'landscape'] : ['portrait']}
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={requestClose}
+    >
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.backdrop, { paddingTop: insets.top }]}
@@ -54,7 +62,10 @@ export function Sheet({
         <View
           aria-modal
           onAccessibilityEscape={requestClose}
-          style={[styles.sheet, { paddingBottom: insets.bottom }]}
+          style={[
+            styles.sheet,
+            { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right },
+          ]}
         >
           <View style={styles.header}>
             <Text role="heading" variant="title" style={styles.title}>

@@ -34,7 +34,8 @@ export function ToastView(): ReactElement | null {
   const { message, isError, action } = toast;
   const position = {
     top: insets.top + spacing.xs,
-    left: hasBackButton ? BACK_BUTTON_WIDTH : spacing.xs,
+    left: insets.left + (hasBackButton ? BACK_BUTTON_WIDTH : spacing.xs),
+    right: insets.right + spacing.xs,
   };
   const coversCountdown = layoutSize !== null && layoutSize.height > HEADER_HEIGHT;
 
@@ -72,7 +73,6 @@ export function ToastView(): ReactElement | null {
 const useStyles = createStylesHook((colors) => ({
   toast: {
     position: 'absolute',
-    right: spacing.xs,
     borderRadius: radii.card,
     borderWidth: 2,
     borderColor: colors.primary,

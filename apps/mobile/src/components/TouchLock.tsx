@@ -3,10 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useToast } from '@/hooks/useToast';
 import { spacing, touchTargets } from '@/theme';
 
 import { HoldButton } from './HoldButton';
+import { SIDE_FOOTER_WIDTH } from './Screen';
 
 /**
  * Replaces the screen's controls. A transparent modal leaves the metrics in view, and takes every
@@ -15,6 +17,7 @@ import { HoldButton } from './HoldButton';
 export function TouchLock({ onUnlock }: { onUnlock(): void }): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isLandscape = useIsLandscape();
   const showToast = useToast();
   const hint = t('live.touchLock.hint');
 
@@ -22,17 +25,24 @@ export function TouchLock({ onUnlock }: { onUnlock(): void }): ReactElement {
     <View style={styles.buttonSpace}>
       <Modal
         transparent
+        supportedOrientations={['portrait', 'landscape']}
         statusBarTranslucent
         navigationBarTranslucent
         onRequestClose={() => showToast({ message: hint })}
       >
-        <View style={[styles.overlay, { paddingBottom: insets.bottom + spacing.md }]}>
+        <View
+          style={[
+            styles.overlay,
+            { paddingBottom: insets.bottom + spacing.md, paddingRight: insets.right + spacing.md },
+          ]}
+        >
           <HoldButton
             variant="primary"
             icon="lock-closed-outline"
             label={t('live.touchLock.unlock')}
             hint={hint}
             onConfirm={onUnlock}
+            style={isLandscape && styles.sideButton}
           />
         </View>
       </Modal>
@@ -42,5 +52,6 @@ export function TouchLock({ onUnlock }: { onUnlock(): void }): ReactElement {
 
 const styles = StyleSheet.create({
   buttonSpace: { height: touchTargets.large },
+  sideButton: { alignSelf: 'flex-end', width: SIDE_FOOTER_WIDTH - 2 * spacing.md },
   overlay: { flex: 1, justifyContent: 'flex-end', padding: spacing.md },
 });

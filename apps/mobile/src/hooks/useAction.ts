@@ -18,7 +18,7 @@ export function useAction<Arguments extends unknown[]>(
   action: (...actionArguments: Arguments) => unknown,
 ): Action<Arguments> {
   const { t } = useTranslation();
-  const { crashReporter } = useServices().ports;
+  const { ports, toastStore } = useServices();
   const showToast = useToast();
   const [isPending, setIsPending] = useState(false);
   // A second press can arrive before the state update has rendered.
@@ -28,10 +28,13 @@ export function useAction<Arguments extends unknown[]>(
     if (isPendingRef.current) return;
     isPendingRef.current = true;
     setIsPending(true);
+    // An earlier failure's message would otherwise read as the result of this press.
+    const { toast, dismissToast } = toastStore.getState();
+    if (toast?.isError) dismissToast();
     try {
       await action(...actionArguments);
     } catch (error) {
-      if (!(error instanceof CodedError)) crashReporter.reportError(error, 'runAction');
+      if (!(error instanceof CodedError)) ports.crashReporter.reportError(error, 'runAction');
       showToast({ message: describeError(error, t), isError: true });
     } finally {
       isPendingRef.current = false;

@@ -1,5 +1,7 @@
 import { useStore } from 'zustand';
 
+import type { Approach } from '@/services/start/approachPublisher';
+import { selectCurrentPings, type CurrentPings } from '@/services/start/currentPings';
 import type { TimerState } from '@/store/timerStore';
 
 import { useQuery } from './useQuery';
@@ -24,4 +26,17 @@ export function useIsRacing(): boolean {
     () => raceId !== null && races.findLiveRace(raceId) !== null,
     [raceId, sessionId],
   );
+}
+
+export function useIsAfterGun(): boolean {
+  return useTimerState(({ remainingS }) => remainingS !== null && remainingS < 0);
+}
+
+export function useApproach(): Approach | null {
+  return useStore(useServices().start.approachStore, (state) => state.approach);
+}
+
+export function useCurrentPings(): CurrentPings {
+  const { ports, start } = useServices();
+  return selectCurrentPings(useStore(start.line.store), ports.clock.getTimeMs());
 }

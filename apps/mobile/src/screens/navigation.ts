@@ -15,3 +15,7 @@ export function openPolars(boatId: string): void {
 export function openNotes(sessionId: string): void {
   router.navigate(`/sessions/${sessionId}/notes`);
 }
+
+export function openInstruments(boatId: string): void {
+  router.navigate({ pathname: '/boats/[boatId]/instruments', params: { boatId } });
+}

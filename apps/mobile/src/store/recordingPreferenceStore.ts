@@ -7,6 +7,8 @@ interface RecordingPreferences {
   /** The result of Level. It lasts until the session finishes, across restarts. */
   boatAxes: BoatAxes | null;
   isWhileInUseNoticeDismissed: boolean;
+  /** The cells of each Live Session page that the sailor has changed. */
+  cellsByPage: Partial<Record<string, string[]>>;
 }
 
 export type RecordingPreferenceStore = StoreApi<RecordingPreferences>;
@@ -17,5 +19,6 @@ export function createRecordingPreferenceStore(
   return createPersistedStore<RecordingPreferences>(ports, 'recording', {
     boatAxes: null,
     isWhileInUseNoticeDismissed: false,
+    cellsByPage: {},
   });
 }

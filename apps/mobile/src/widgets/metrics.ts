@@ -14,6 +14,8 @@ interface MetricDefinition {
 /** How each metric is displayed. Its label and spoken name are in the catalogue, under its key. */
 export const METRICS: Record<MetricKey, MetricDefinition> = {
   sog: { unit: 'speed', decimalCount: 1, format: 'number' },
+  stw: { unit: 'speed', decimalCount: 1, format: 'number' },
+  cog: { unit: 'bearing', decimalCount: 0, format: 'number' },
   vmg: { unit: 'speed', decimalCount: 2, format: 'sided' },
   pctPolar: { unit: 'percent', decimalCount: 0, format: 'number' },
   heading: { unit: 'bearing', decimalCount: 0, format: 'number' },

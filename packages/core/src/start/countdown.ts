@@ -20,6 +20,11 @@ export function calculateNextSecondDelayMs(remainingMs: number): number {
   return remainingMs - (calculateRemainingS(remainingMs) - 1) * 1000;
 }
 
+/** `remainingS` is null while the timer is stopped. */
+export function isInFinalMinute(remainingS: number | null): boolean {
+  return remainingS !== null && remainingS > 0 && remainingS <= 60;
+}
+
 export function canSyncCountdown(remainingS: number): boolean {
   return remainingS > -SYNC_WINDOW_S;
 }

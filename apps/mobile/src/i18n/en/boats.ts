@@ -1,3 +1,5 @@
+import { instruments } from './instruments';
+
 export const boats = {
   title: 'Boats',
   add: 'Add a boat',
@@ -17,11 +19,25 @@ export const boats = {
     className: 'Class (optional)',
     classHint: 'For example ILCA 7, Snipe or J/70.',
     hullType: 'Hull type',
+    lengthM: {
+      label: 'Length (m, optional)',
+      hint: 'Gives the distance to the start line in boat lengths.',
+    },
+    bowOffsetM: {
+      label: 'Phone to bow (m, optional)',
+      hint: 'Pings and the distance to the line are then measured from the bow.',
+    },
     isRival: 'A rival’s boat',
     rivalHint: 'For tracks you import to compare with yours.',
   },
+  errors: {
+    hasSessions: 'This boat still has sessions, so it cannot be deleted.',
+    length: 'Enter a length from 1 to 60 m, or leave it empty.',
+    bowOffset: 'Enter a distance from 0 m up to the boat’s length, or leave it empty.',
+  },
   hullType: { keelboat: 'Keelboat', dinghy: 'Dinghy' },
   polars: { title: 'Polars', none: 'Add one to see your speed against target' },
+  instruments,
   deletion: {
     action: 'Delete boat',
     title: 'Delete {{name}}?',
@@ -35,5 +51,4 @@ export const boats = {
     blockedByDeleted_other:
       'This boat has {{count}} sessions in Recently deleted. Delete them for good before you delete the boat.',
   },
-  errors: { hasSessions: 'This boat still has sessions, so it cannot be deleted.' },
 };

@@ -15,6 +15,8 @@ export const metrics = {
     seconds: 'seconds',
   },
   sog: { label: 'SOG', name: 'Speed over ground' },
+  stw: { label: 'STW', name: 'Speed through water' },
+  cog: { label: 'COG', name: 'Course over ground' },
   vmg: { label: 'VMG', name: 'VMG', positive: 'upwind', negative: 'downwind' },
   pctPolar: { label: 'Polar', name: 'Polar speed' },
   heading: { label: 'Heading', name: 'Heading' },

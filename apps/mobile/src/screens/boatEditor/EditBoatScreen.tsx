@@ -12,16 +12,19 @@ import { UnsavedChangesGuard } from '@/components/UnsavedChangesGuard';
 import type { Boat } from '@/database/schema';
 import { useBoatForm } from '@/hooks/forms/useBoatForm';
 import { useAction } from '@/hooks/useAction';
+import { useBoat } from '@/hooks/useBoats';
 import { useQuery } from '@/hooks/useQuery';
 import { useServices } from '@/hooks/useServices';
 
-import { openPolars } from '../navigation';
+import { openInstruments, openPolars } from '../navigation';
 import { DeleteBoatButton } from './DeleteBoatButton';
+import { DimensionFields } from './DimensionFields';
 
 function BoatEditor({ boat }: { boat: Boat }): ReactElement {
   const { t } = useTranslation();
   const { boats } = useServices();
   const activePolar = useQuery(({ polars }) => polars.findActivePolar(boat.id), [boat.id]);
+  const instruments = useBoat(boat.id)?.instruments;
   const { control, handleSubmit, formState } = useBoatForm(boat);
   const [isComplete, setIsComplete] = useState(false);
   const saveAction = useAction(
@@ -44,8 +47,25 @@ function BoatEditor({ boat }: { boat: Boat }): ReactElement {
           subtitle={activePolar?.name ?? t('boats.polars.none')}
           onPress={() => openPolars(boat.id)}
         />
+        {!boat.isRival && (
+          <ListRow
+            icon="wifi-outline"
+            title={t('boats.instruments.title')}
+            subtitle={
+              instruments?.isEnabled
+                ? `${instruments.host}:${instruments.port}`
+                : t(
+                    instruments
+                      ? 'boats.instruments.summary.off'
+                      : 'boats.instruments.summary.none',
+                  )
+            }
+            onPress={() => openInstruments(boat.id)}
+          />
+        )}
       </Card>
       <BoatFields control={control} />
+      <DimensionFields control={control} />
       <DeleteBoatButton boat={boat} onDeleted={() => setIsComplete(true)} />
       <UnsavedChangesGuard hasUnsavedChanges={formState.isDirty} isComplete={isComplete} />
     </Screen>

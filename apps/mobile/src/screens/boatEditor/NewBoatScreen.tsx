@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,14 +10,19 @@ import { useBoatForm } from '@/hooks/forms/useBoatForm';
 import { useAction } from '@/hooks/useAction';
 import { useServices } from '@/hooks/useServices';
 
+import { DimensionFields } from './DimensionFields';
+
 export function NewBoatScreen(): ReactElement {
   const { t } = useTranslation();
-  const { boats } = useServices();
+  const { boats, recording } = useServices();
+  // Home's picker passes `select`, because the sailor was choosing the boat to sail.
+  const { select } = useLocalSearchParams<{ select?: string }>();
   const { control, handleSubmit, formState } = useBoatForm();
   const [isComplete, setIsComplete] = useState(false);
   const saveAction = useAction(
     handleSubmit((details) => {
-      boats.createBoat(details);
+      const boatId = boats.createBoat(details);
+      if (select && !details.isRival) recording.currentBoat.selectBoat(boatId);
       setIsComplete(true);
     }),
   );
@@ -27,6 +33,7 @@ export function NewBoatScreen(): ReactElement {
       footer={<Button label={t('boats.save')} isDisabled={isComplete} onPress={saveAction.run} />}
     >
       <BoatFields control={control} />
+      <DimensionFields control={control} />
       <UnsavedChangesGuard hasUnsavedChanges={formState.isDirty} isComplete={isComplete} />
     </Screen>
   );

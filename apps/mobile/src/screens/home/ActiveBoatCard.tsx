@@ -7,24 +7,26 @@ import { BoatRow } from '@/components/boats/BoatRow';
 import { Card } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { Sheet } from '@/components/Sheet';
-import { useActiveBoat, useOwnBoats } from '@/hooks/useBoats';
-import { useSetting } from '@/hooks/useSetting';
+import { useAction } from '@/hooks/useAction';
+import { useOwnBoats } from '@/hooks/useBoats';
+import { useCurrentBoat } from '@/hooks/useRecording';
+import { useServices } from '@/hooks/useServices';
 
 export function ActiveBoatCard(): ReactElement {
   const { t } = useTranslation();
   const ownBoats = useOwnBoats();
-  const activeBoat = useActiveBoat();
-  const [, setActiveBoatId] = useSetting('activeBoatId');
+  const activeBoat = useCurrentBoat((boat) => boat);
+  const { currentBoat } = useServices().recording;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
-  function selectBoat(boatId: string): void {
+  const selectAction = useAction((boatId: string) => {
     setIsPickerOpen(false);
-    setActiveBoatId(boatId);
-  }
+    currentBoat.selectBoat(boatId);
+  });
 
   function addBoat(): void {
     setIsPickerOpen(false);
-    router.navigate('/boats/new');
+    router.navigate('/boats/new?select=1');
   }
 
   return (
@@ -46,7 +48,7 @@ export function ActiveBoatCard(): ReactElement {
           <BoatPicker
             boats={ownBoats}
             selectedBoatId={activeBoat?.id}
-            onSelect={selectBoat}
+            onSelect={selectAction.run}
             onAdd={addBoat}
           />
         </Sheet>

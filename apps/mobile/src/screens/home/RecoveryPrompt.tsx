@@ -7,10 +7,13 @@ import { Button } from '@/components/Button';
 import { Grid } from '@/components/Grid';
 import { HoldButton } from '@/components/HoldButton';
 import { LocationAccessBanner } from '@/components/LocationAccessBanner';
+import { Text } from '@/components/Text';
 import { useAction } from '@/hooks/useAction';
 import { useRecorderState } from '@/hooks/useRecording';
 import { useServices } from '@/hooks/useServices';
+import { useSession } from '@/hooks/useSession';
 import { useStopSession } from '@/hooks/useStopSession';
+import { formatDuration, formatTime, joinDetails } from '@/i18n/format';
 
 import { openSummary } from '../navigation';
 
@@ -19,13 +22,15 @@ export function RecoveryPrompt(): ReactElement | null {
   const { t } = useTranslation();
   const { recorder } = useServices().recording;
   const pauseReason = useRecorderState((state) => state.pauseReason);
+  const elapsedS = useRecorderState((state) => (state.pauseReason ? state.elapsedS : 0));
+  const session = useSession(useRecorderState((state) => state.sessionId) ?? '');
   const finishAction = useStopSession(openSummary);
   const resumeAction = useAction(async () => {
     await recorder.resumeRecording();
     router.navigate('/live');
   });
 
-  if (!pauseReason) return null;
+  if (!pauseReason || !session) return null;
   return (
     <>
       <Banner
@@ -33,6 +38,13 @@ export function RecoveryPrompt(): ReactElement | null {
         title={t(`live.problems.${pauseReason}.title`)}
         message={t(`live.problems.${pauseReason}.message`)}
       >
+        <Text variant="strong">
+          {joinDetails([
+            session.name,
+            formatTime(session.startedAt, 'dateTime'),
+            formatDuration(elapsedS),
+          ])}
+        </Text>
         <Grid columnCount={2}>
           <Button
             size="large"

@@ -5,7 +5,7 @@ import { LINE_HEIGHT_RATIO } from '@/components/MetricValue';
 import { useFontScale } from '@/hooks/useFontScale';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { spacing, typography } from '@/theme';
-import { ReadingCell, type Reading } from '@/widgets/ReadingCell';
+import { ReadingCell, type CellAppearance, type Reading } from '@/widgets/ReadingCell';
 
 const LABEL_AND_NOTE_HEIGHT = typography.label.lineHeight + typography.strong.lineHeight;
 const MIN_VALUE_SIZE = 20;
@@ -16,8 +16,9 @@ const MIN_CHARACTER_COUNT = 3;
 export function FittedCell({
   isStale = false,
   note = '',
+  color = 'text',
   ...reading
-}: Reading & { isStale?: boolean }): ReactElement {
+}: Reading & Pick<CellAppearance, 'color'> & { isStale?: boolean }): ReactElement {
   const fontScale = useFontScale();
   const [layoutSize, handleLayout] = useLayoutSize();
   // MetricValue multiplies its size by the font scale, as the label and the note do.
@@ -30,7 +31,7 @@ export function FittedCell({
         note={note}
         size={Math.max(lineHeight / LINE_HEIGHT_RATIO, MIN_VALUE_SIZE)}
         minCharacterCount={MIN_CHARACTER_COUNT}
-        color={isStale ? 'secondaryText' : 'text'}
+        color={isStale ? 'secondaryText' : color}
       />
     </View>
   );

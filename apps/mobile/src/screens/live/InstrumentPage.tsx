@@ -1,59 +1,108 @@
-import { Children, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import type { IconName } from '@/components/Icon';
+import { IconButton } from '@/components/IconButton';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
+import { useIsTallWindow } from '@/hooks/useIsTallWindow';
 import { createStylesHook, spacing } from '@/theme';
 
+import { LiveCell } from './LiveCell';
+import type { Prerequisite } from './liveMetrics';
+import { arrangeRows, PAGES, type PageName } from './pages';
+import { usePageCells } from './usePageCells';
 import { usePageLayout } from './usePageLayout';
 
-interface InstrumentPageProps {
-  title: string;
-  icon: IconName;
-  /** A button below the rows. */
-  action?: ReactNode;
-  children: ReactNode;
+export interface PageHandlers {
+  onEdit(pageName: PageName): void;
+  onPrerequisitePress(prerequisite: Prerequisite): void;
 }
 
-interface CellRowProps {
-  /** The row's share of the page's height. */
-  weight?: number;
-  children: ReactNode;
-}
+const MAX_PORTRAIT_ROW_COUNT = 3;
+const MAX_LANDSCAPE_COLUMN_COUNT = 3;
+/** The height of a first row that has fewer cells than the last, relative to the other rows. */
+const MAIN_ROW_WEIGHT = 1.5;
 
-/** One card that fills a page of the pager. Its children are `CellRow`s. */
+/** One card that fills a page of the pager. */
 export function InstrumentPage({
-  title,
-  icon,
-  action,
-  children,
-}: InstrumentPageProps): ReactElement {
+  pageName,
+  onEdit,
+  onPrerequisitePress,
+}: PageHandlers & { pageName: PageName }): ReactElement {
+  const { t } = useTranslation();
   const styles = useStyles();
+  const isLandscape = useIsLandscape();
+  const { isSingleColumn } = usePageLayout();
+  // A short window needs the height for the cells.
+  const buttonSize = useIsTallWindow() ? 'large' : 'regular';
+  const [cells] = usePageCells(pageName);
+  const { icon, action } = PAGES[pageName];
+  const title = t(`live.pages.${pageName}`);
+  const portraitRowCount = isSingleColumn ? cells.length : MAX_PORTRAIT_ROW_COUNT;
+  const rows = arrangeRows(
+    cells,
+    isLandscape ? Math.ceil(cells.length / MAX_LANDSCAPE_COLUMN_COUNT) : portraitRowCount,
+  );
+  const hasMainRow = !isLandscape && rows[0].length < rows[rows.length - 1].length;
+
+  const buttons = (
+    <View style={styles.buttons}>
+      {action && (
+        <Button
+          variant="plain"
+          size={buttonSize}
+          label={t(`live.actions.${action}`)}
+          onPress={() => onPrerequisitePress(action)}
+          style={styles.action}
+        />
+      )}
+      <IconButton
+        size={buttonSize}
+        icon="options-outline"
+        label={t('live.editor.open', { page: title })}
+        onPress={() => onEdit(pageName)}
+      />
+    </View>
+  );
+
   return (
-    <Card variant="flush" title={title} icon={icon} style={styles.card}>
+    <Card
+      variant="flush"
+      title={title}
+      icon={icon}
+      accessory={!isSingleColumn && buttons}
+      style={styles.card}
+    >
       <View style={styles.body}>
-        <View style={styles.rows}>{children}</View>
+        <View style={styles.rows}>
+          {rows.map((row, rowIndex) => (
+            <View
+              key={row[0]}
+              style={[styles.row, { flex: hasMainRow && rowIndex === 0 ? MAIN_ROW_WEIGHT : 1 }]}
+            >
+              {row.map((cell) => (
+                <View key={cell} style={styles.cell}>
+                  <LiveCell cell={cell} onPrerequisitePress={onPrerequisitePress} />
+                </View>
+              ))}
+            </View>
+          ))}
+        </View>
       </View>
-      {action ? <View style={styles.action}>{action}</View> : null}
+      {isSingleColumn && buttons}
     </Card>
   );
 }
 
-export function CellRow({ weight = 1, children }: CellRowProps): ReactElement {
-  const styles = useStyles();
-  const { isSingleColumn } = usePageLayout();
-  const cells = Children.map(children, (cell) => <View style={styles.cell}>{cell}</View>);
-
-  if (isSingleColumn) return <>{cells}</>;
-  return <View style={[styles.row, { flex: weight }]}>{cells}</View>;
-}
-
 const useStyles = createStylesHook((colors) => ({
   card: { flex: 1, marginHorizontal: spacing.md },
+  buttons: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
+  action: { flexShrink: 1, paddingHorizontal: spacing.sm },
   body: { flex: 1 },
   // Absolute, so that the metrics take their size from the page and never the reverse.
   rows: { position: 'absolute', inset: 0, gap: 1, backgroundColor: colors.border },
   row: { flexDirection: 'row', gap: 1 },
   cell: { flex: 1, overflow: 'hidden', backgroundColor: colors.surface },
-  action: { borderTopWidth: 1, borderColor: colors.border },
 }));

@@ -77,9 +77,8 @@ export function MarkWindSheet({ sessionId, onClose }: MarkWindSheetProps): React
   const form = useWindForm(storedReading && { ...storedReading, twsKn: null });
   const runEdit = useUndoableWindEdit(sessionId);
   const [lastTack] = useState(() => wind.findLastTack(sessionId));
-  const compassHeadingDeg = useLiveState(
-    ({ compassStatus, headingDeg, isFixStale, isMotionStale }) =>
-      compassStatus === 'on' && !isFixStale && !isMotionStale ? headingDeg : null,
+  const compassHeadingDeg = useLiveState(({ hasCompassHeading, headingDeg }) =>
+    hasCompassHeading ? headingDeg : null,
   );
 
   const markAction = useAction(

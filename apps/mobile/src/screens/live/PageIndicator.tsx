@@ -2,7 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { createStylesHook, spacing, touchTargets } from '@/theme';
 
 interface PageIndicatorProps {
@@ -13,7 +16,10 @@ interface PageIndicatorProps {
 
 const DOT_SIZE = 8;
 
-/** A pager's dots. A press turns the page, because a wet screen often misreads a swipe. */
+/**
+ * A pager's dots, or its page number where they do not fit.
+ * A press turns the page, because a wet screen often misreads a swipe.
+ */
 export function PageIndicator({
   pageIndex,
   pageCount,
@@ -21,17 +27,26 @@ export function PageIndicator({
 }: PageIndicatorProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isLandscape = useIsLandscape();
+  const isLargeText = useIsLargeText();
+  const position = { pageNumber: pageIndex + 1, pageCount };
   return (
     <Touchable
       isRepeatable
       aria-label={t('live.pages.next')}
-      aria-valuetext={t('live.pages.position', { pageNumber: pageIndex + 1, pageCount })}
+      aria-valuetext={t('live.pages.position', position)}
       onPress={() => onPageChange((pageIndex + 1) % pageCount)}
       style={styles.indicator}
     >
-      {Array.from({ length: pageCount }, (_, index) => (
-        <View key={index} style={[styles.dot, index === pageIndex && styles.activeDot]} />
-      ))}
+      {isLandscape || isLargeText ? (
+        <Text variant="strong" color="primary">
+          {t('live.pages.shortPosition', position)}
+        </Text>
+      ) : (
+        Array.from({ length: pageCount }, (_, index) => (
+          <View key={index} style={[styles.dot, index === pageIndex && styles.activeDot]} />
+        ))
+      )}
     </Touchable>
   );
 }
@@ -40,7 +55,7 @@ const useStyles = createStylesHook((colors) => ({
   indicator: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
+    gap: 6,
     minHeight: touchTargets.large,
     paddingHorizontal: spacing.sm,
   },

@@ -16,7 +16,10 @@ const PROBLEM_TONES = {
   user: 'warning',
   searching: 'info',
   lost: 'error',
+  unusable: 'error',
   weak: 'warning',
+  instrumentsLost: 'warning',
+  unmounted: 'warning',
   compassRejected: 'warning',
   whileInUse: 'info',
 } as const;
@@ -26,13 +29,18 @@ function useHighestPriorityProblem(): keyof typeof PROBLEM_TONES | null {
   const hasUnsavedPoints = useRecorderState((state) => state.hasUnsavedPoints);
   const pauseReason = useRecorderState((state) => state.pauseReason);
   const gpsStatus = useLiveState((state) => state.gpsStatus);
+  const isFixStale = useLiveState((state) => state.isFixStale);
+  const areInstrumentsStale = useLiveState((state) => state.isWindStale || state.isStwStale);
   const compassStatus = useLiveState((state) => state.compassStatus);
   const locationAccess = useLocationAccess();
   const { isWhileInUseNoticeDismissed } = useStore(preferenceStore);
 
   if (hasUnsavedPoints) return 'storageFull';
   if (pauseReason) return pauseReason;
+  if (gpsStatus === 'weak' && isFixStale) return 'unusable';
   if (gpsStatus !== 'good' && gpsStatus !== 'off') return gpsStatus;
+  if (areInstrumentsStale) return 'instrumentsLost';
+  if (compassStatus === 'unmounted') return 'unmounted';
   if (compassStatus === 'rejected') return 'compassRejected';
   return locationAccess === 'whileInUse' && !isWhileInUseNoticeDismissed ? 'whileInUse' : null;
 }

@@ -10,9 +10,12 @@ import { formatDuration } from '@/i18n/format';
 /** The recorder's status and running time, which stay in view on every page. */
 export function RecorderStatus(): ReactElement {
   const { t } = useTranslation();
-  const isPaused = useRecorderState((state) => state.status === 'paused');
+  const status = useRecorderState(({ status: recorderStatus, isReceivingFixes }) => {
+    if (recorderStatus === 'paused') return 'paused';
+    return isReceivingFixes ? 'recording' : 'waiting';
+  });
   const elapsedText = useRecorderState((state) => formatDuration(state.elapsedS));
-  const statusText = t(isPaused ? 'live.status.paused' : 'live.status.recording');
+  const statusText = t(`live.status.${status}`);
 
   return (
     <View
@@ -21,7 +24,11 @@ export function RecorderStatus(): ReactElement {
       aria-label={`${statusText}, ${elapsedText}`}
       style={styles.status}
     >
-      <Text variant="label" color={isPaused ? 'secondaryText' : 'error'} numberOfLines={1}>
+      <Text
+        variant="label"
+        color={status === 'recording' ? 'error' : 'secondaryText'}
+        numberOfLines={1}
+      >
         {statusText}
       </Text>
       <MetricValue text={elapsedText} size={24} align="left" />

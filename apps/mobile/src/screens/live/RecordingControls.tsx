@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { HoldButton } from '@/components/HoldButton';
 import { useAction } from '@/hooks/useAction';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsTallWindow } from '@/hooks/useIsTallWindow';
 import { useOpenActivityScreen } from '@/hooks/useOpenActivityScreen';
@@ -23,6 +24,7 @@ export function RecordingControls({ onMarkWind }: RecordingControlsProps): React
   const isPaused = useRecorderState((state) => state.status === 'paused');
   const isCompact = !useIsTallWindow();
   const isLargeText = useIsLargeText();
+  const isLandscape = useIsLandscape();
   const openTimer = useOpenActivityScreen('timer');
   const stopAction = useStopSession();
   const togglePauseAction = useAction(() =>
@@ -30,7 +32,7 @@ export function RecordingControls({ onMarkWind }: RecordingControlsProps): React
   );
 
   const buttonProps = { isCompact, style: styles.equalWidth };
-  const isSingleRow = isCompact && !isLargeText;
+  const isSingleRow = isCompact && !isLargeText && !isLandscape;
   const pairStyle = [styles.row, isSingleRow && styles.equalWidth];
 
   return (

@@ -18,6 +18,7 @@ const BOLD_FONT = { fontFamily: 'System', fontWeight: '600' } as const;
 /** Every route but onboarding. A deep link to an unlisted route would bypass onboarding. */
 const PROTECTED_ROUTES = [
   'boats/[boatId]/index',
+  'boats/[boatId]/instruments',
   'boats/[boatId]/polars/[polarId]',
   'boats/[boatId]/polars/import',
   'boats/[boatId]/polars/index',
@@ -44,6 +45,9 @@ const PROTECTED_ROUTES = [
   'wind',
   '+not-found',
 ];
+
+/** A mounted phone may lie on its side. */
+const ROTATING_ROUTES = ['live', 'timer'];
 
 function createNavigationTheme({ isDark, colors }: Theme): NavigationTheme {
   return {
@@ -80,13 +84,18 @@ export function RootLayout(): ReactElement {
             // From iOS 26, a swipe anywhere goes back by default, including on a chart or a map.
             fullScreenGestureEnabled: false,
             headerBackButtonDisplayMode: 'minimal',
+            orientation: 'portrait_up',
             headerTintColor: theme.colors.text,
           }}
         >
           <Stack.Protected guard={hasCompletedOnboarding}>
             <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
             {PROTECTED_ROUTES.map((name) => (
-              <Stack.Screen key={name} name={name} />
+              <Stack.Screen
+                key={name}
+                name={name}
+                options={ROTATING_ROUTES.includes(name) ? { orientation: 'default' } : undefined}
+              />
             ))}
           </Stack.Protected>
           <Stack.Protected guard={!hasCompletedOnboarding}>

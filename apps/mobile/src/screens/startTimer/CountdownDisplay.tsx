@@ -1,3 +1,4 @@
+import { isInFinalMinute } from '@luffline/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -21,14 +22,17 @@ const APPEARANCES = {
   darkFinalMinute: { fill: 'selectedSurface', border: 'warning', caption: 'text', value: 'text' },
 } as const;
 
+/** Of the window, so that in landscape the digits leave room below them. */
+const MAX_HEIGHT_FRACTION = 0.35;
+
 export function CountdownDisplay(): ReactElement {
   const { t } = useTranslation();
   const { colors, isDark } = useTheme();
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const { remainingS, sequence } = useTimerState((state) => state);
 
   const text = formatCountdown(remainingS ?? sequence.marksMin[0] * 60);
-  const isFinalMinute = remainingS !== null && remainingS > 0 && remainingS <= 60;
+  const isFinalMinute = isInFinalMinute(remainingS);
   const finalMinuteKey = isDark ? 'darkFinalMinute' : 'lightFinalMinute';
   const { fill, border, caption, value } = APPEARANCES[isFinalMinute ? finalMinuteKey : 'normal'];
   const marks = formatMarks(sequence.marksMin);
@@ -50,7 +54,12 @@ export function CountdownDisplay(): ReactElement {
           {joinDetails([marks, sequence.name !== marks && sequence.name])}
         </Text>
       </View>
-      <MetricValue text={text} size={width} align="center" color={value} />
+      <MetricValue
+        text={text}
+        size={Math.min(width, height * MAX_HEIGHT_FRACTION)}
+        align="center"
+        color={value}
+      />
     </View>
   );
 }

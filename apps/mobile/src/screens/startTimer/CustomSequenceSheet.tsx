@@ -11,6 +11,7 @@ import type { TimerSequence } from '@/database/schema';
 import { createSequenceFormValues, useSequenceForm } from '@/hooks/forms/useSequenceForm';
 import { useAction } from '@/hooks/useAction';
 import { useServices } from '@/hooks/useServices';
+import { useToast } from '@/hooks/useToast';
 import { formatMarks } from '@/services/start/sequenceService';
 
 import { SequenceFields } from './SequenceFields';
@@ -65,6 +66,7 @@ function SequenceList({ onEdit, onSelected }: SequenceListProps): ReactElement {
 export function CustomSequenceSheet({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useTranslation();
   const { start } = useServices();
+  const showToast = useToast();
   const { control, formState, handleSubmit, reset } = useSequenceForm();
   const [page, setPage] = useState<SheetPage>(() =>
     start.sequences.store.getState().customSequences.length > 0
@@ -79,8 +81,15 @@ export function CustomSequenceSheet({ onClose }: { onClose(): void }): ReactElem
       onClose();
     }),
   );
-  const deleteAction = useAction((sequenceId: string) => {
-    start.sequences.deleteCustomSequence(sequenceId);
+  const restoreAction = useAction((sequence: TimerSequence) =>
+    start.sequences.saveCustomSequence(sequence, sequence),
+  );
+  const deleteAction = useAction((sequence: TimerSequence) => {
+    start.sequences.deleteCustomSequence(sequence.id);
+    showToast({
+      message: t('start.sequence.deleted', { name: sequence.name }),
+      action: { label: t('common.undo'), onPress: () => restoreAction.run(sequence) },
+    });
     onClose();
   });
 
@@ -109,7 +118,7 @@ export function CustomSequenceSheet({ onClose }: { onClose(): void }): ReactElem
           isDestructive
           icon="trash-outline"
           title={t('start.sequence.delete')}
-          onPress={() => deleteAction.run(editedSequence.id)}
+          onPress={() => deleteAction.run(editedSequence)}
         />
       )}
     </Sheet>

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -9,23 +8,26 @@ import { GpsBadge } from '@/components/GpsBadge';
 import { Grid } from '@/components/Grid';
 import { HoldButton } from '@/components/HoldButton';
 import { Text } from '@/components/Text';
+import { ToggleButton } from '@/components/ToggleButton';
 import { useForegroundGps } from '@/hooks/useForegroundGps';
 import { useLiveState } from '@/hooks/useRecording';
 import { useServices } from '@/hooks/useServices';
+import { useCurrentPings } from '@/hooks/useTimer';
 import { useUnits } from '@/hooks/useUnits';
-import { createStartLine, selectCurrentPings } from '@/services/start/currentPings';
+import { createStartLine } from '@/services/start/currentPings';
 
 import { LineReadings } from './LineReadings';
 import { PingButton } from './PingButton';
-import { ToggleButton } from './ToggleButton';
 
 export function LinePanel(): ReactElement {
   const { t } = useTranslation();
   const units = useUnits();
-  const { ports, start } = useServices();
-  const pings = selectCurrentPings(useStore(start.line.store), ports.clock.getTimeMs());
+  const { start } = useServices();
+  const pings = useCurrentPings();
   const line = createStartLine(pings);
   const twdDeg = useLiveState((state) => state.twdDeg);
+  const isWindMeasured = useLiveState((state) => state.isWindMeasured);
+  const isWindStale = useLiveState((state) => state.isWindStale);
   useForegroundGps();
 
   return (
@@ -36,6 +38,11 @@ export function LinePanel(): ReactElement {
         </Text>
       )}
       {line && twdDeg !== null && <LineReadings line={{ ...line, twdDeg }} />}
+      {isWindMeasured && (
+        <Text variant="caption" color="secondaryText" align="center">
+          {t(isWindStale ? 'start.line.staleWind' : 'start.line.measuredWind')}
+        </Text>
+      )}
       <Grid columnCount={2}>
         <PingButton end="pin" ping={pings.pin} />
         <PingButton end="boatEnd" ping={pings.boatEnd} />

@@ -6,9 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { Field } from '@/components/forms/Field';
 import { TextField } from '@/components/forms/TextField';
 import { Grid } from '@/components/Grid';
+import { ToggleButton } from '@/components/ToggleButton';
 import { formatMarks, type SequenceDetails } from '@/services/start/sequenceService';
-
-import { ToggleButton } from './ToggleButton';
 
 const SELECTABLE_MARKS_MIN = Array.from({ length: MAX_MARK_MIN }, (_, index) => index + 1);
 

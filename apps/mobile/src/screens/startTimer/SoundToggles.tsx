@@ -2,11 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Grid } from '@/components/Grid';
+import { ToggleButton } from '@/components/ToggleButton';
 import { useAction } from '@/hooks/useAction';
 import { useServices } from '@/hooks/useServices';
 import { useTimerState } from '@/hooks/useTimer';
-
-import { ToggleButton } from './ToggleButton';
 
 export function SoundToggles(): ReactElement {
   const { t } = useTranslation();

@@ -1,6 +1,7 @@
+import { isInFinalMinute } from '@luffline/core';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Banner } from '@/components/Banner';
@@ -9,15 +10,19 @@ import { LocationAccessBanner } from '@/components/LocationAccessBanner';
 import { ProGate } from '@/components/pro/ProGate';
 import { Screen, SCREEN_CONTENT_STYLE } from '@/components/Screen';
 import { TouchLock } from '@/components/TouchLock';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useIsTallWindow } from '@/hooks/useIsTallWindow';
 import { useKeepAwake } from '@/hooks/useKeepAwake';
 import { useIsPro } from '@/hooks/usePro';
-import { useLocationAccess } from '@/hooks/useRecording';
+import { useLiveState, useLocationAccess } from '@/hooks/useRecording';
 import { useServices } from '@/hooks/useServices';
-import { useTimerState } from '@/hooks/useTimer';
+import { useCurrentPings, useTimerState } from '@/hooks/useTimer';
 import { isPreciseAccess } from '@/services/recording/sensorDriver';
+import { createStartLine } from '@/services/start/currentPings';
 import { formatMarks } from '@/services/start/sequenceService';
+import { spacing } from '@/theme';
 
+import { ApproachCard } from './ApproachCard';
 import { ClassRulesNote } from './ClassRulesNote';
 import { CountdownDisplay } from './CountdownDisplay';
 import { LinePanel } from './LinePanel';
@@ -35,21 +40,36 @@ export function StartTimerScreen(): ReactElement {
   const hasLocationAccess = isPreciseAccess(useLocationAccess());
   const canRunLocked = useStore(recording.sensors.store, (state) => state.isRunning);
   const isTallWindow = useIsTallWindow();
+  const isLandscape = useIsLandscape();
   const isPro = useIsPro();
+  const isFinalMinute = useTimerState(({ remainingS }) => isInFinalMinute(remainingS));
+  const isPinged = createStartLine(useCurrentPings()) !== null;
+  const hasWind = useLiveState((state) => state.twdDeg !== null);
+  const hasLine = isPro && isPinged && hasWind;
   const scrollViewRef = useRef<ScrollView>(null);
   const [isLocked, setIsLocked] = useState(false);
-  const hasScrollingControls = isRunning && !isTallWindow && !isLocked;
+  const hasScrollingControls = isRunning && !isTallWindow && !isLandscape && !isLocked;
   // The Line panel precedes Recall and Stop only while it shows the approach to the line.
   const isLineFirst = isPro && isCountingDown;
+  const hasApproach = hasLine || isFinalMinute;
+  // The last minute keeps the panel only for a sailor who has yet to complete the line.
+  const hasLinePanel = !isFinalMinute || (isPro && !hasLine);
 
   useKeepAwake({ isForced: isCountingDown && !canRunLocked });
   useEffect(() => start.timer.preloadSounds(), [start, marks]);
   useEffect(() => {
     scrollViewRef.current?.scrollTo({ y: 0, animated: false });
-  }, [isRunning]);
+  }, [isRunning, isFinalMinute]);
 
   function renderFooter(): ReactElement {
     if (isLocked) return <TouchLock onUnlock={() => setIsLocked(false)} />;
+    if (isRunning && isLandscape)
+      return (
+        <>
+          <RunningTimerButtons />
+          <PrimaryTimerButton />
+        </>
+      );
     if (!isRunning || !isTallWindow) return <PrimaryTimerButton />;
     return (
       <RunningTimerButtons>
@@ -79,7 +99,21 @@ export function StartTimerScreen(): ReactElement {
         keyboardShouldPersistTaps="handled"
         stickyHeaderIndices={isTallWindow ? [0] : undefined}
       >
-        <CountdownDisplay />
+        {isLandscape ? (
+          <View style={styles.row}>
+            <View style={styles.countdown}>
+              <CountdownDisplay />
+            </View>
+            {hasApproach && (
+              <View style={styles.approach}>
+                <ApproachCard hasLine={hasLine} />
+              </View>
+            )}
+          </View>
+        ) : (
+          <CountdownDisplay />
+        )}
+        {hasApproach && !isLandscape && isRunning && <ApproachCard hasLine={hasLine} />}
         {!isRunning && (
           <>
             <ClassRulesNote />
@@ -90,12 +124,21 @@ export function StartTimerScreen(): ReactElement {
         <LocationAccessBanner />
         <RecordButton />
         {hasScrollingControls && !isLineFirst && <RunningTimerButtons />}
-        <ProGate feature="startLine" size="large">
-          <LinePanel />
-        </ProGate>
+        {hasLine && !isLandscape && !isRunning && <ApproachCard hasLine />}
+        {hasLinePanel && (
+          <ProGate feature="startLine" size="large">
+            <LinePanel />
+          </ProGate>
+        )}
         {hasScrollingControls && isLineFirst && <RunningTimerButtons />}
-        <SoundToggles />
+        {!isFinalMinute && <SoundToggles />}
       </ScrollView>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.md },
+  countdown: { flex: 1 },
+  approach: { flex: 1, minWidth: 210 },
+});

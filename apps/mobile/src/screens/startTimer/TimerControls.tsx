@@ -7,6 +7,7 @@ import { Button } from '@/components/Button';
 import { Grid } from '@/components/Grid';
 import { HoldButton } from '@/components/HoldButton';
 import { useAction } from '@/hooks/useAction';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useServices } from '@/hooks/useServices';
 import { useIsRacing, useRemainingS } from '@/hooks/useTimer';
 import { spacing } from '@/theme';
@@ -77,11 +78,14 @@ export function RunningTimerButtons({ children }: { children?: ReactElement }): 
   const remainingS = useRemainingS() ?? 0;
   const restartKey = canRecallStart(remainingS) ? 'recall' : 'restart';
   const restartAction = useAction(timer.restartSequence);
+  const stopAction = useAction(() => timer.stopTimer());
+  const isLandscape = useIsLandscape();
 
   return (
     <>
       <Grid columnCount={2}>
         <HoldButton
+          isCompact={isLandscape}
           variant="secondary"
           icon="refresh-outline"
           label={t(`start.${restartKey}.label`)}
@@ -89,11 +93,12 @@ export function RunningTimerButtons({ children }: { children?: ReactElement }): 
           onConfirm={restartAction.run}
         />
         <HoldButton
+          isCompact={isLandscape}
           variant="secondary"
           icon="stop-outline"
           label={t('start.stop.label')}
           hint={t('start.stop.hint')}
-          onConfirm={timer.stopTimer}
+          onConfirm={stopAction.run}
         />
       </Grid>
       {(remainingS > 0 || children) && (

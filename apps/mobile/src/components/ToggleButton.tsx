@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { ButtonLabel } from '@/components/ButtonLabel';
-import { Icon, type IconName } from '@/components/Icon';
-import { Touchable } from '@/components/Touchable';
 import { createStylesHook, radii, spacing, touchTargets } from '@/theme';
+
+import { ButtonLabel } from './ButtonLabel';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
 
 interface ToggleButtonProps {
   label: string;
