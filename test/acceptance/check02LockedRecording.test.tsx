@@ -12,7 +12,7 @@ async function recordFiveMinutesLocked() {
   seedBoat(phone);
   await renderApp(phone);
   await pressControl('Start Session');
-  await screen.findByText('Recording');
+  await screen.findByText('Waiting for GPS');
   await act(async () => {
     phone.standIns.appState.setForeground(false);
     playTrack(phone, simulateSail({ durationS: 300 }).trackPoints);
