@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import { DAY_MS } from '@luffline/core';
+import { HOUR_MS } from '@luffline/core';
 
 import { buildChange } from '@test/server/buildChanges';
 import { setUpTestServer, START_MS } from '@test/server/setUpTestServer';
@@ -9,6 +9,8 @@ import { signIn } from '@test/support/setPro';
 
 import { listSessionNames, readServerData, type TestAccount } from './syncPhones';
 
+/** An hour after the fixture's first session began. */
+const UPGRADE_MS = START_MS + 12 * HOUR_MS;
 const ACCOUNT = { accountId: '602d9afb-bb07-4217-97dd-4afdb8ebfa44', email: 'sam@luffline.test' };
 
 const server = setUpTestServer();
@@ -18,7 +20,7 @@ describe('a phone that was upgraded from version 1.0.0', () => {
   let account: TestAccount;
 
   beforeEach(async () => {
-    server.advanceTime(DAY_MS);
+    server.advanceTime(UPGRADE_MS - START_MS);
     account = await server.createAccount({ ...ACCOUNT, tier: 'pro' });
   });
 
@@ -26,7 +28,7 @@ describe('a phone that was upgraded from version 1.0.0', () => {
     const phone = await launchTestPhone({
       apiUrl: server.url,
       databaseDump: databaseDump + extraSql,
-      startMs: START_MS + DAY_MS,
+      startMs: UPGRADE_MS,
     });
     await signIn(phone, account);
     return phone;
