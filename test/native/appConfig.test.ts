@@ -105,12 +105,13 @@ describe('without any setting', () => {
     expect(project.infoPlist.UIBackgroundModes).toEqual(['location', 'audio']);
   });
 
-  test('Info.plist describes location and motion use, and no other', () => {
+  test('Info.plist describes location, motion and local network use, and no other', () => {
     const entries = Object.entries(project.infoPlist).filter(([key]) =>
       /UsageDescription/.test(key),
     );
 
     expect(Object.fromEntries(entries)).toEqual({
+      NSLocalNetworkUsageDescription: expect.stringContaining('instruments'),
       NSLocationAlwaysAndWhenInUseUsageDescription: expect.stringContaining('screen locked'),
       NSLocationWhenInUseUsageDescription: expect.stringContaining('track and speed'),
       NSMotionUsageDescription: expect.stringContaining('heel'),

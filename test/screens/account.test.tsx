@@ -141,7 +141,7 @@ describe('a 401', () => {
   async function receiveUnauthorizedWhileRecording() {
     const phone = await renderWithRevokedToken();
     await pressControl('Start Session');
-    await screen.findByText('Recording');
+    await screen.findByText('Waiting for GPS');
     await act(async () => {
       playTrack(phone, buildStraightTrack(60));
       await syncPhones(phone);
