@@ -36,6 +36,8 @@ const ACTION_LABELS: Record<WatchAction, string> = {
   startTimer: 'Start timer',
   syncTimer: 'Sync',
   stopTimer: 'Stop timer',
+  recallStart: 'Recall',
+  finishRace: 'Finish race',
 };
 
 const SESSION_ACTIONS: Record<WatchDisplay['recording'], WatchAction[]> = {
@@ -57,7 +59,7 @@ interface WatchScreenProps {
 
 /** All the pages of the watch apps on one card. */
 export function WatchScreen({ watch, display }: WatchScreenProps): ReactElement {
-  const { connection, recording, commandError } = display;
+  const { connection, recording, commandError, line, speedSymbol } = display;
 
   function renderButtons(actions: WatchAction[]): ReactElement {
     return (
@@ -86,12 +88,28 @@ export function WatchScreen({ watch, display }: WatchScreenProps): ReactElement 
       )}
       <Grid columnCount={3}>
         <ReadingCell label="Session" text={display.elapsedText} />
-        <ReadingCell label="SOG" text={display.sogText} />
-        <ReadingCell label="VMG" text={display.vmgText} />
+        <ReadingCell label={`SOG (${speedSymbol})`} text={display.sogText} />
+        <ReadingCell label={`VMG (${speedSymbol})`} text={display.vmgText} />
       </Grid>
       {renderButtons(SESSION_ACTIONS[recording])}
       <MetricValue text={display.countdownText} size={48} align="center" />
+      {line && (
+        <Grid columnCount={2}>
+          <ReadingCell
+            label={line.isOver ? 'Over' : 'To line'}
+            unit="metres"
+            text={line.distanceText}
+          />
+          <ReadingCell
+            label={line.isLate ? 'Late' : 'To burn'}
+            unit="seconds"
+            text={line.timeToBurnText}
+          />
+        </Grid>
+      )}
       {renderButtons(listTimerActions(display))}
+      {display.canRecallStart && renderButtons(['recallStart'])}
+      {display.canFinishRace && renderButtons(['finishRace'])}
     </Card>
   );
 }

@@ -6,6 +6,7 @@ import {
   roundToDecimals,
 } from '@luffline/core';
 import {
+  DEFAULT_WATCH_SPEED_UNIT,
   WATCH_PROTOCOL_VERSION,
   decodePhoneMessage,
   type PhoneMessage,
@@ -13,12 +14,12 @@ import {
   type WatchRequest,
 } from '@luffline/protocol';
 
-import { MISSING_VALUE, formatCountdown, formatDuration } from '@/i18n/format';
+import { MISSING_VALUE, formatCountdown, formatDuration, formatNumber } from '@/i18n/format';
 
 import { CommandTracker } from './CommandTracker';
 import { PhoneClock } from './PhoneClock';
 import { PulseScheduler, type Pulse } from './PulseScheduler';
-import type { ConnectionStatus, WatchDisplay } from './WatchDisplay';
+import type { ConnectionStatus, LineDisplay, WatchDisplay } from './WatchDisplay';
 
 const TICK_INTERVAL_MS = 1000;
 const REQUEST_INTERVAL_MS = 2000;
@@ -28,6 +29,7 @@ const REACHABILITY_TIMEOUT_MS = 5000;
 const BACKGROUND_EXECUTION_TIMEOUT_MS = 600_000;
 /** Keeps the app running until the gun's pulse has finished. */
 const GUN_PULSE_MARGIN_MS = 2000;
+const STARTING_ACTIONS: WatchAction[] = ['startSession', 'startTimer', 'recallStart'];
 
 interface TickResult {
   display: WatchDisplay;
@@ -77,6 +79,10 @@ export class WatchClient {
     }
     if (this.isStale(message, nowMs) || this.isReordered(message)) return;
 
+    const hasGunMoved = message.gunTimeMs !== this.latestMessage?.gunTimeMs;
+    if (hasGunMoved && this.getConnectionStatus(nowMs) === 'connected') {
+      this.pulseScheduler.allowLateSignal();
+    }
     this.latestMessage = message;
     this.recordContact('connected', nowMs);
     if (message.commandResult !== null) this.commandTracker.applyResult(message.commandResult);
@@ -147,7 +153,7 @@ export class WatchClient {
   private needsBackgroundExecution(remainingMs: number | null, nowMs: number): boolean {
     // It can begin only in the foreground, and the wrist may be down before the result arrives.
     const pendingAction = this.commandTracker.pendingCommand?.action;
-    if (pendingAction === 'startSession' || pendingAction === 'startTimer') return true;
+    if (pendingAction && STARTING_ACTIONS.includes(pendingAction)) return true;
     if (remainingMs !== null && remainingMs > -GUN_PULSE_MARGIN_MS) return true;
     const hasSession = (this.latestMessage?.recording ?? 'idle') !== 'idle';
     return hasSession && nowMs - this.lastContactAtMs < BACKGROUND_EXECUTION_TIMEOUT_MS;
@@ -158,6 +164,7 @@ export class WatchClient {
     const liveMessage = connection === 'connected' ? this.latestMessage : null;
     const elapsedS = liveMessage?.elapsedS ?? null;
     const vmgKn = liveMessage?.vmgKn ?? null;
+    const speedUnit = this.latestMessage?.speedUnit ?? DEFAULT_WATCH_SPEED_UNIT;
     const firstMarkMin = this.latestMessage?.marksMin.at(0);
     const sequenceS = firstMarkMin === undefined ? null : convertMinutesToSeconds(firstMarkMin);
     const countdownS = remainingS ?? sequenceS;
@@ -165,12 +172,16 @@ export class WatchClient {
       connection,
       recording: this.latestMessage?.recording ?? 'idle',
       elapsedText: elapsedS === null ? MISSING_VALUE : formatDuration(elapsedS),
-      sogText: formatSpeed(liveMessage?.sogKn ?? null),
-      vmgText: formatSpeed(vmgKn),
+      sogText: formatSpeed(liveMessage?.sogKn ?? null, speedUnit.factor),
+      vmgText: formatSpeed(vmgKn, speedUnit.factor),
       vmgDirection: getVmgDirection(vmgKn),
+      speedSymbol: speedUnit.symbol,
+      line: liveMessage && buildLineDisplay(liveMessage, remainingS),
       countdownText: countdownS === null ? MISSING_VALUE : formatCountdown(countdownS),
       isTimerRunning: remainingS !== null,
       canSyncTimer: remainingS !== null && canSyncCountdown(remainingS),
+      canRecallStart: liveMessage?.canRecallStart ?? false,
+      canFinishRace: liveMessage?.canFinishRace ?? false,
       isCommandPending: this.commandTracker.pendingCommand !== null,
       commandError: this.commandTracker.error,
     };
@@ -182,7 +193,22 @@ function getVmgDirection(vmgKn: number | null): WatchDisplay['vmgDirection'] {
   return vmgKn < 0 ? 'downwind' : 'upwind';
 }
 
-/** Formats the magnitude of `speedKn` with one decimal. */
-function formatSpeed(speedKn: number | null): string {
-  return speedKn === null ? MISSING_VALUE : roundToDecimals(Math.abs(speedKn), 1).toFixed(1);
+function buildLineDisplay(
+  { lineDistanceM, timeToBurnS }: PhoneMessage,
+  remainingS: number | null,
+): LineDisplay | null {
+  if (lineDistanceM === null) return null;
+  const isAfterGun = remainingS !== null && remainingS < 0;
+  return {
+    distanceText: formatNumber(lineDistanceM),
+    isOver: lineDistanceM < 0 && !isAfterGun,
+    timeToBurnText: timeToBurnS === null ? MISSING_VALUE : formatNumber(Math.abs(timeToBurnS)),
+    isLate: timeToBurnS !== null && Math.round(timeToBurnS) < 0,
+  };
+}
+
+/** Formats the magnitude of `speedKn * unitFactor` with one decimal. */
+function formatSpeed(speedKn: number | null, unitFactor: number): string {
+  if (speedKn === null) return MISSING_VALUE;
+  return roundToDecimals(Math.abs(speedKn * unitFactor), 1).toFixed(1);
 }

@@ -2,6 +2,14 @@ import type { PhoneState, WatchCommandError } from '@luffline/protocol';
 
 export type ConnectionStatus = 'connecting' | 'connected' | 'unreachable' | 'incompatible';
 
+export interface LineDisplay {
+  distanceText: string;
+  /** On the course side before the gun. */
+  isOver: boolean;
+  timeToBurnText: string;
+  isLate: boolean;
+}
+
 /** Everything that the watch screens render. */
 export interface WatchDisplay {
   connection: ConnectionStatus;
@@ -10,9 +18,13 @@ export interface WatchDisplay {
   sogText: string;
   vmgText: string;
   vmgDirection: 'upwind' | 'downwind' | null;
+  speedSymbol: string;
+  line: LineDisplay | null;
   countdownText: string;
   isTimerRunning: boolean;
   canSyncTimer: boolean;
+  canRecallStart: boolean;
+  canFinishRace: boolean;
   isCommandPending: boolean;
   commandError: WatchCommandError | null;
 }

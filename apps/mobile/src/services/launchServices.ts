@@ -74,7 +74,7 @@ export async function launchServices(ports: Ports): Promise<Services> {
   const recording = await launchRecordingServices({ ...context, account, boats, weather });
   const start = await launchStartServices({ ...context, account, recording });
   const tactics = await launchTacticsServices({ ...context, recording });
-  launchWatchServices({ ports, recording, start });
+  launchWatchServices({ ...context, account, recording, start });
   return {
     ...context,
     account,

@@ -1,10 +1,15 @@
 import { z } from 'zod';
 
-/** Incremented when a field or enum value changes. Adding a field keeps the version. */
+/**
+ * Incremented when a field or enum value changes. The two apps update separately, so an added field
+ * has a default, and the watch offers an added action only when the phone's state allows it.
+ */
 export const WATCH_PROTOCOL_VERSION = 1;
 
 /** The watch stops retrying a command, and the phone stops accepting it, at this age. */
 export const WATCH_COMMAND_TIMEOUT_MS = 5000;
+
+export const DEFAULT_WATCH_SPEED_UNIT = { symbol: 'kn', factor: 1 };
 
 const watchCommandSchema = z.object({
   /** Identical in every retry of the command. */
@@ -17,6 +22,8 @@ const watchCommandSchema = z.object({
     'startTimer',
     'syncTimer',
     'stopTimer',
+    'recallStart',
+    'finishRace',
   ]),
   /** The time of the tap, converted to the phone's clock. */
   issuedAtMs: z.int(),
@@ -46,6 +53,14 @@ const phoneStateSchema = z.object({
   gunTimeMs: z.int().nullable(),
   /** The signals of the selected start sequence, in minutes before the gun, in descending order. */
   marksMin: z.array(z.number()),
+  canRecallStart: z.boolean().default(false),
+  canFinishRace: z.boolean().default(false),
+  /** Negative on the course side. Null without Pro, both pings, a wind or a current fix. */
+  lineDistanceM: z.number().nullable().default(null),
+  /** Positive is early. */
+  timeToBurnS: z.number().nullable().default(null),
+  /** The sailor's unit of speed. `factor` multiplies a speed in knots. */
+  speedUnit: z.object({ symbol: z.string(), factor: z.number() }).default(DEFAULT_WATCH_SPEED_UNIT),
 });
 
 /** Phone to watch. Every message carries the complete state, so a lost one needs no retry. */

@@ -3,6 +3,7 @@ import type { WatchAction, WatchCommand, WatchCommandError } from '@luffline/pro
 
 import type { RecordingServices } from '../recording';
 import type { StartServices } from '../start';
+import { getRaceActions } from './phoneState';
 
 const WATCH_ERRORS_BY_CODE: Partial<Record<string, WatchCommandError>> = {
   'live.errors.noBoat': 'noBoat',
@@ -14,8 +15,11 @@ const WATCH_ERRORS_BY_CODE: Partial<Record<string, WatchCommandError>> = {
 export async function executeCommand(
   { action, issuedAtMs }: WatchCommand,
   { recorder }: RecordingServices,
-  { timer }: StartServices,
+  start: StartServices,
 ): Promise<WatchCommandError | null> {
+  const { timer } = start;
+  // The phone may have begun another sequence since the watch showed the button.
+  const { canRecallStart, canFinishRace } = getRaceActions(start);
   const handlers: Record<WatchAction, () => unknown> = {
     startSession: () => recorder.startRecording(),
     pauseSession: () => recorder.pauseRecording(),
@@ -23,7 +27,9 @@ export async function executeCommand(
     stopSession: () => recorder.stopRecording(),
     startTimer: () => timer.startTimer(issuedAtMs),
     syncTimer: () => timer.syncTimer(issuedAtMs),
-    stopTimer: () => timer.stopTimer(),
+    stopTimer: () => timer.stopTimer(issuedAtMs),
+    recallStart: () => canRecallStart && timer.restartSequence(issuedAtMs),
+    finishRace: () => canFinishRace && timer.finishRace(issuedAtMs),
   };
 
   try {

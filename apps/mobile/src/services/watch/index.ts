@@ -1,19 +1,15 @@
 import type { ServiceContext } from '../context';
-import type { RecordingServices } from '../recording';
-import type { StartServices } from '../start';
 import { executeCommand } from './executeCommand';
-import { getPhoneState } from './phoneState';
+import { getPhoneState, type PhoneStateDependencies } from './phoneState';
 import { launchWatchMirror } from './watchMirror';
 
-interface WatchDependencies extends Pick<ServiceContext, 'ports'> {
-  recording: RecordingServices;
-  start: StartServices;
-}
+type WatchDependencies = Pick<ServiceContext, 'ports'> & PhoneStateDependencies;
 
-export function launchWatchServices({ ports, recording, start }: WatchDependencies): void {
+export function launchWatchServices(dependencies: WatchDependencies): void {
+  const { ports, recording, start } = dependencies;
   const { publishState } = launchWatchMirror({
     ports,
-    getPhoneState: () => getPhoneState(recording, start),
+    getPhoneState: () => getPhoneState(dependencies),
     executeCommand: (command) => executeCommand(command, recording, start),
   });
 
@@ -21,4 +17,5 @@ export function launchWatchServices({ ports, recording, start }: WatchDependenci
   recording.recorder.store.subscribe(publishState);
   recording.liveStore.subscribe(publishState);
   start.timer.store.subscribe(publishState);
+  start.approachStore.subscribe(publishState);
 }

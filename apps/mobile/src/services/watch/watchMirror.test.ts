@@ -20,6 +20,11 @@ function launchMirror() {
     vmgKn: null,
     gunTimeMs: null,
     marksMin: [3, 2, 1, 0],
+    canRecallStart: false,
+    canFinishRace: false,
+    lineDistanceM: null,
+    timeToBurnS: null,
+    speedUnit: { symbol: 'kn', factor: 1 },
   };
   const executeCommand = jest.fn().mockResolvedValue(null);
   const watch = {
@@ -46,7 +51,7 @@ describe('state', () => {
     expect(sentMessages).toEqual([{ ...baseMessage, requestSentAtMs: 7000 }]);
   });
 
-  test('sends a change at once', async () => {
+  test('sends a change immediately', async () => {
     const { mirror, state, sendRequest, sentMessages } = launchMirror();
     await sendRequest();
 

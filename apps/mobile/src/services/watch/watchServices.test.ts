@@ -2,6 +2,8 @@ import { createEmitter } from '@luffline/dev/standIns/emitter';
 import { launchTestPhone } from '@test/support/launchTestPhone';
 import { playStraightTrack, startRecording } from '@test/support/recordTrack';
 import { seedBoat } from '@test/support/seedPhone';
+import { makePro } from '@test/support/setPro';
+import { offsetFromPin, pingLine } from '@test/support/startLine';
 import { getWatchDisplay, issueWatchCommand, openWatchApp } from '@test/support/watch';
 
 async function launchPhoneWithWatch({ hasBoat = true } = {}) {
@@ -43,6 +45,16 @@ describe('sessions', () => {
     expect(getWatchDisplay(phone)).toMatchObject({ sogText: '6.0', vmgText: '4.2' });
   });
 
+  test("shows speed in the sailor's unit", async () => {
+    const phone = await launchPhoneWithWatch();
+    await startRecording(phone);
+    phone.services.settingsStore.setState({ speedUnit: 'kilometresPerHour' });
+
+    playStraightTrack(phone, 10);
+
+    expect(getWatchDisplay(phone)).toMatchObject({ sogText: '11.1', speedSymbol: 'km/h' });
+  });
+
   test('shows no speed after fixes stop', async () => {
     const phone = await launchPhoneWithWatch();
     await startRecording(phone);
@@ -79,7 +91,7 @@ describe('sessions', () => {
   });
 });
 
-describe('a refused start', () => {
+describe('a rejected start', () => {
   test('reports a locked phone', async () => {
     const phone = await launchPhoneWithWatch();
     phone.standIns.appState.setForeground(false);
@@ -120,6 +132,14 @@ describe('timer', () => {
     expect(phone.services.start.timer.store.getState().gunT - tapTimeMs).toBe(300_000);
   });
 
+  test('plays the first pulse of a sequence that the watch starts', async () => {
+    const phone = await launchPhoneWithWatch();
+
+    await issueWatchCommand(phone, 'startTimer');
+
+    expect(phone.standIns.watch.store.getState().playedPulses).toMatchObject([{ pulse: 'long' }]);
+  });
+
   test('syncs 4:52 to 5:00 at the time of the tap', async () => {
     const phone = await launchPhoneWithWatch();
     phone.services.start.timer.startTimer();
@@ -155,5 +175,96 @@ describe('timer', () => {
     await issueWatchCommand(phone, 'stopTimer');
 
     expect(phone.services.start.timer.store.getState().gunT).toBeNull();
+  });
+});
+
+describe('a race', () => {
+  async function sailUntilAfterGun(raceDurationS) {
+    const phone = await launchPhoneWithWatch();
+    const sessionId = await startRecording(phone);
+    const { timer } = phone.services.start;
+    timer.startTimer();
+    playStraightTrack(phone, 300 + raceDurationS);
+    const listRaces = () => phone.services.repositories.races.listRecords(sessionId);
+    return { phone, timer, listRaces };
+  }
+
+  test.each([
+    [-10, { canRecallStart: false, canFinishRace: false }],
+    [10, { canRecallStart: true, canFinishRace: false }],
+    [60, { canRecallStart: true, canFinishRace: true }],
+    [610, { canRecallStart: false, canFinishRace: true }],
+  ])('%i s after the gun, the watch has %j', async (raceDurationS, expectedActions) => {
+    const { phone } = await sailUntilAfterGun(raceDurationS);
+
+    expect(getWatchDisplay(phone)).toMatchObject(expectedActions);
+  });
+
+  test('Recall restarts the sequence at the time of the tap', async () => {
+    const { phone, timer } = await sailUntilAfterGun(20);
+    const tapTimeMs = phone.clock.getTimeMs();
+
+    await issueWatchCommand(phone, 'recallStart');
+
+    expect(timer.store.getState().gunT - tapTimeMs).toBe(300_000);
+  });
+
+  test('Recall deletes the race', async () => {
+    const { phone, listRaces } = await sailUntilAfterGun(20);
+
+    await issueWatchCommand(phone, 'recallStart');
+
+    expect(listRaces()).toEqual([]);
+  });
+
+  test('Finish race ends the race at the time of the tap', async () => {
+    const { phone, listRaces } = await sailUntilAfterGun(90);
+
+    await issueWatchCommand(phone, 'finishRace');
+
+    expect(listRaces().map(({ gunT, finishT }) => finishT - gunT)).toEqual([90_000]);
+  });
+
+  test('Finish race does not stop a sequence that the phone has just begun', async () => {
+    const { phone, timer } = await sailUntilAfterGun(90);
+    timer.restartSequence();
+
+    await issueWatchCommand(phone, 'finishRace');
+
+    expect(timer.store.getState().remainingS).toBe(299);
+  });
+});
+
+describe('the start line', () => {
+  /** Delivers a fix 100 m behind the line, at 6 kn and with 299 s to go. */
+  async function approachLine(phone) {
+    const sessionId = await startRecording(phone);
+    phone.services.weather.wind.saveWind(sessionId, { twdDeg: 0, twsKn: 12 });
+    pingLine(phone);
+    phone.services.start.timer.startTimer();
+    playStraightTrack(phone, 1, offsetFromPin(50, 100));
+    phone.clock.advanceBy(500);
+  }
+
+  test('mirrors the distance and the time to burn with Pro', async () => {
+    const phone = await launchPhoneWithWatch();
+    await makePro(phone);
+
+    await approachLine(phone);
+
+    expect(getWatchDisplay(phone).line).toEqual({
+      distanceText: '100',
+      isOver: false,
+      timeToBurnText: '267',
+      isLate: false,
+    });
+  });
+
+  test('is hidden without Pro', async () => {
+    const phone = await launchPhoneWithWatch();
+
+    await approachLine(phone);
+
+    expect(getWatchDisplay(phone).line).toBeNull();
   });
 });
