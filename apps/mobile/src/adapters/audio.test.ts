@@ -1,7 +1,7 @@
-import { MAX_MARK_MIN } from '@luffline/core';
+import { listCues, MAX_MARK_MIN } from '@luffline/core';
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 
-import { listStartSounds } from '@/services/start/cueSounds';
+import { listCueSounds } from '@/services/start/cueSounds';
 
 import { createAudioAdapter } from './audio';
 import { SOUND_ASSETS } from './soundAssets';
@@ -31,8 +31,13 @@ function createPreloadedAdapter() {
 
 test('bundles a file for every sound that a sequence can play', () => {
   const everyMarkMin = Array.from({ length: MAX_MARK_MIN }, (_, index) => MAX_MARK_MIN - index);
+  const cueSounds = listCues(everyMarkMin).flatMap((cue) =>
+    listCueSounds(cue, { voice: true, horn: true }),
+  );
 
-  expect(Object.keys(SOUND_ASSETS).sort()).toEqual(listStartSounds(everyMarkMin).sort());
+  expect(new Set(Object.keys(SOUND_ASSETS))).toEqual(
+    new Set([...cueSounds, 'ping-accepted', 'ping-refused']),
+  );
 });
 
 test('enables playback on silent and in the background', () => {
@@ -89,6 +94,26 @@ test('releases only the sounds that a later preload omits', () => {
 
   expect(voice.release).toHaveBeenCalledTimes(1);
   expect(horn.release).not.toHaveBeenCalled();
+});
+
+test('keeps a playing sound, and the one queued after it, through a preload', () => {
+  const { audio, horn, voice } = createPreloadedAdapter();
+  audio.playSounds(['horn-long', 'go']);
+
+  audio.preloadSounds([]);
+
+  expect(horn.release).not.toHaveBeenCalled();
+  expect(voice.release).not.toHaveBeenCalled();
+});
+
+test('releases a sound at the first preload after it has finished', () => {
+  const { audio, horn, emitHornStatus } = createPreloadedAdapter();
+  audio.playSounds(['horn-long']);
+  emitHornStatus({ didJustFinish: true });
+
+  audio.preloadSounds([]);
+
+  expect(horn.release).toHaveBeenCalledTimes(1);
 });
 
 test('reports a playback failure without throwing', () => {

@@ -14,7 +14,7 @@ const AUDIO_MODE: Partial<AudioMode> = {
 
 export function createAudioAdapter(crashReporter: CrashReporter): AudioPort {
   const players = new Map<SoundName, AudioPlayer>();
-  /** The sounds that wait for a playing sound to end. */
+  /** Maps each playing sound to the sounds that wait for it to end. */
   const queuedSounds = new Map<SoundName, SoundName[]>();
 
   function playQueuedSounds(finishedSoundName: SoundName): void {
@@ -73,7 +73,8 @@ export function createAudioAdapter(crashReporter: CrashReporter): AudioPort {
 
     preloadSounds(soundNames) {
       try {
-        [...players.keys()].filter((name) => !soundNames.includes(name)).forEach(releasePlayer);
+        const retainedNames = new Set([...soundNames, ...[...queuedSounds].flat(2)]);
+        [...players.keys()].filter((name) => !retainedNames.has(name)).forEach(releasePlayer);
         soundNames.forEach(loadPlayer);
       } catch (error) {
         crashReporter.reportError(error, 'preloadSounds');

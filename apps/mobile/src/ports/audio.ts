@@ -10,8 +10,8 @@ export type SoundName =
 
 /** Plays on silent and while the phone is locked. Failures are reported and never thrown. */
 export interface AudioPort {
-  /** Loads `soundNames`, so that they start without delay, and releases every other sound. */
+  /** Loads `soundNames`, so that they start without delay, and releases every other idle sound. */
   preloadSounds(soundNames: SoundName[]): void;
-  /** Plays the first sound at once, and each later one when the previous one ends. */
+  /** Plays the first sound immediately, and each later one when the previous one ends. */
   playSounds(soundNames: SoundName[]): void;
 }

@@ -58,6 +58,22 @@ describe('cues', () => {
       18,
     );
   });
+
+  test('preloads only the horns and the next three cues', async () => {
+    const phone = await launchTestPhone();
+    const preloadSounds = jest.spyOn(phone.standIns.audio, 'preloadSounds');
+    await startTimer(phone);
+
+    phone.clock.advanceBy(65_000);
+
+    expect(preloadSounds).toHaveBeenLastCalledWith([
+      'horn-long',
+      'horn-short',
+      'minutes-1',
+      'seconds-50',
+      'seconds-40',
+    ]);
+  });
 });
 
 describe('on a locked phone whose timeouts never fire', () => {

@@ -7,7 +7,7 @@ import { createTimerStore, STOPPED_TIMER, type TimerStore } from '@/store/timerS
 import type { AccountServices } from '../account';
 import type { ServiceContext } from '../context';
 import type { RecordingServices } from '../recording';
-import { listCueSounds, listStartSounds } from './cueSounds';
+import { listCueSounds, listUpcomingSounds } from './cueSounds';
 import { hasExpired } from './currentPings';
 import type { RaceService } from './raceService';
 import type { SequenceService } from './sequenceService';
@@ -47,8 +47,7 @@ export function launchCountdownRunner({
 
   const getCountdown = (): Countdown | null => countdownStore.getState().countdown;
 
-  function acquireLeases({ marksMin, sequenceStartT }: Countdown): () => void {
-    audio.preloadSounds(listStartSounds(marksMin));
+  function acquireLeases({ sequenceStartT }: Countdown): () => void {
     const releaseSensors = sensors.acquireLease(handleTick);
     const releaseEntitlement = entitlement.acquireHold(sequenceStartT);
     return () => {
@@ -115,6 +114,7 @@ export function launchCountdownRunner({
       cancelTimeout = clock.scheduleTimeout(runCountdown, calculateNextSecondDelayMs(remainingMs));
       if (remainingS > -LEASE_AFTER_GUN_S) releaseLeases ??= acquireLeases(countdown);
       else releaseLeases?.();
+      if (remainingS >= 0) audio.preloadSounds(listUpcomingSounds(countdown.marksMin, remainingS));
       runDueEvents(countdown, remainingS);
     } else {
       releaseLeases?.();

@@ -3,6 +3,9 @@ import { listCues, type Cue } from '@luffline/core';
 import type { SoundName } from '@/ports/audio';
 import type { SoundSwitches } from '@/store/timerPreferenceStore';
 
+/** Each loaded sound holds a native player, and a phone has a limited number of audio tracks. */
+const PRELOADED_CUE_COUNT = 3;
+
 const HORN_SOUNDS: Record<Cue['kind'], SoundName[]> = {
   signal: ['horn-long'],
   interval: ['horn-short'],
@@ -19,10 +22,9 @@ export function listCueSounds(cue: Cue, { voice, horn }: SoundSwitches): SoundNa
   return [...(horn ? HORN_SOUNDS[cue.kind] : []), ...(voice ? [getVoiceSound(cue)] : [])];
 }
 
-/** Returns every sound that a start on `marksMin` can play, including those of a ping. */
-export function listStartSounds(marksMin: number[]): SoundName[] {
-  const cueSounds = listCues(marksMin).flatMap((cue) =>
-    listCueSounds(cue, { voice: true, horn: true }),
-  );
-  return [...new Set(cueSounds), 'ping-accepted', 'ping-refused'];
+/** Returns both horns, and the voices of the next cues from the displayed second `remainingS`. */
+export function listUpcomingSounds(marksMin: number[], remainingS: number): SoundName[] {
+  const upcomingCues = listCues(marksMin).filter((cue) => cue.remainingS <= remainingS);
+  const voiceSounds = upcomingCues.slice(0, PRELOADED_CUE_COUNT).map(getVoiceSound);
+  return ['horn-long', 'horn-short', ...voiceSounds];
 }

@@ -11,7 +11,7 @@ import type { Countdown } from '@/store/countdownStore';
 import type { TimerStore } from '@/store/timerStore';
 
 import { launchCountdownRunner, type RunnerDependencies } from './countdownRunner';
-import { listStartSounds } from './cueSounds';
+import { listUpcomingSounds } from './cueSounds';
 
 /**
  * A command that does not apply to the timer's state does nothing. `atMs` is the time of the tap,
@@ -21,7 +21,7 @@ import { listStartSounds } from './cueSounds';
  */
 export interface Timer {
   store: TimerStore;
-  /** Loads the selected sequence's sounds, so that its first signal is on time. */
+  /** Loads the selected sequence's first sounds, so that its first signal is on time. */
   preloadSounds(): void;
   /** Runs the selected sequence, unless one is counting down. */
   startTimer(atMs?: number): void;
@@ -61,7 +61,11 @@ export function launchTimer(dependencies: RunnerDependencies): Timer {
 
   return {
     store,
-    preloadSounds: () => audio.preloadSounds(listStartSounds(store.getState().sequence.marksMin)),
+
+    preloadSounds() {
+      const { sequence, remainingS } = store.getState();
+      audio.preloadSounds(listUpcomingSounds(sequence.marksMin, remainingS ?? Infinity));
+    },
 
     startTimer(atMs = clock.getTimeMs()) {
       const countdown = getCountdown();
