@@ -3,13 +3,14 @@ import { screen } from '@testing-library/react-native';
 import { launchTestPhone } from '@test/support/launchTestPhone';
 import { fillField, pressControl, renderApp } from '@test/support/renderApp';
 
-const ONBOARDING_STEP_COUNT = 5;
+const INTRODUCTION_COUNT = 4;
 
 async function openHomeOnFreshInstall() {
   await renderApp(await launchTestPhone(), '/', { isOnboarded: false });
-  for (let stepIndex = 0; stepIndex < ONBOARDING_STEP_COUNT; stepIndex += 1) {
-    await pressControl('Skip');
+  for (let stepIndex = 0; stepIndex < INTRODUCTION_COUNT; stepIndex += 1) {
+    await pressControl('Continue');
   }
+  await pressControl('Skip');
 }
 
 test('check 1: a fresh install shows "No sails yet" on Home', async () => {

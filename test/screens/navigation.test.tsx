@@ -74,12 +74,23 @@ test('Back from the summary of a stopped session skips Start Timer', async () =>
 test('onboarding offers sign-in in place of adding a boat', async () => {
   const phone = await launchTestPhone({ apiUrl: 'https://api.luffline.test' });
   await renderApp(phone, '/', { isOnboarded: false });
-  while (!screen.queryByText('What do you sail?')) await pressControl('Skip');
+  while (!screen.queryByText('What do you sail?')) await pressControl('Continue');
 
   await pressControl('Already have an account? Sign in');
 
   expect(screen.getByLabelText('Email')).toBeOnTheScreen();
 });
+
+test.each(['Record with the screen locked', 'Measure heel and trim', 'Know if a recording stops'])(
+  'onboarding offers no Skip before the permission prompt of "%s"',
+  async (title) => {
+    await renderApp(await launchTestPhone(), '/', { isOnboarded: false });
+
+    while (!screen.queryByText(title)) await pressControl('Continue');
+
+    expect(screen.queryByRole('button', { name: 'Skip' })).toBeNull();
+  },
+);
 
 describe('a screen that throws', () => {
   async function openFailingScreen(phone) {

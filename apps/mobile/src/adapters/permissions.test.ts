@@ -1,5 +1,6 @@
 import * as Location from 'expo-location';
 import * as Notifications from 'expo-notifications';
+import { Alert, Platform } from 'react-native';
 
 import { createPermissionsAdapter } from './permissions';
 
@@ -14,6 +15,8 @@ jest.mock('expo-notifications', () => ({
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
 }));
+
+const DISCLOSURE = { title: 'Title', message: 'Message', acceptLabel: 'Yes', declineLabel: 'No' };
 
 function mockPermissions({ isServiceOn = true, isAlways = false, ...response }) {
   const foreground = { granted: true, ...response };
@@ -45,7 +48,7 @@ test.each([
 ])('a first prompt with granted %p leads to %i prompts for Always', async (granted, count) => {
   mockPermissions({ granted });
 
-  await createPermissionsAdapter().requestLocationAccess();
+  await createPermissionsAdapter().requestLocationAccess(DISCLOSURE);
 
   expect(Location.requestBackgroundPermissionsAsync).toHaveBeenCalledTimes(count);
 });
@@ -60,4 +63,46 @@ test.each([
   await createPermissionsAdapter().requestNotificationAccess();
 
   expect(Notifications.requestPermissionsAsync).toHaveBeenCalledTimes(promptCount);
+});
+
+describe('the disclosure on Android', () => {
+  let platform;
+  beforeAll(() => {
+    platform = jest.replaceProperty(Platform, 'OS', 'android');
+  });
+  afterAll(() => platform.restore());
+
+  /** Presses the button with the label `answer`, or dismisses the dialog if there is none. */
+  async function answerDisclosure(answer) {
+    jest.spyOn(Alert, 'alert').mockImplementation((_title, _message, buttons, { onDismiss }) => {
+      const button = buttons.find(({ text }) => text === answer);
+      if (button) button.onPress();
+      else onDismiss();
+    });
+    await createPermissionsAdapter().requestLocationAccess(DISCLOSURE);
+  }
+
+  test.each([
+    ['Yes', 1],
+    ['No', 0],
+    ['Back', 0],
+  ])('%s leads to %i requests for each location permission', async (answer, requestCount) => {
+    mockPermissions({});
+
+    await answerDisclosure(answer);
+
+    expect(Location.requestForegroundPermissionsAsync).toHaveBeenCalledTimes(requestCount);
+    expect(Location.requestBackgroundPermissionsAsync).toHaveBeenCalledTimes(requestCount);
+  });
+
+  test.each([{ isAlways: true }, { granted: false, canAskAgain: false }, { isServiceOn: false }])(
+    'is not shown for %j',
+    async (permissions) => {
+      mockPermissions(permissions);
+
+      await answerDisclosure('Yes');
+
+      expect(Alert.alert).not.toHaveBeenCalled();
+    },
+  );
 });

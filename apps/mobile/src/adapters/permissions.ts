@@ -1,9 +1,9 @@
 import * as Location from 'expo-location';
 import * as Notifications from 'expo-notifications';
 import { DeviceMotion } from 'expo-sensors';
-import { Linking, Platform } from 'react-native';
+import { Alert, Linking, Platform, type AlertButton } from 'react-native';
 
-import type { LocationAccess, PermissionsPort } from '@/ports/permissions';
+import type { LocationAccess, LocationDisclosure, PermissionsPort } from '@/ports/permissions';
 
 /** An approximate permission also reports `granted`. */
 function isApproximate({ ios, android }: Location.LocationPermissionResponse): boolean {
@@ -18,15 +18,34 @@ async function getLocationAccess(): Promise<LocationAccess> {
   return (await Location.getBackgroundPermissionsAsync()).granted ? 'always' : 'whileInUse';
 }
 
+/** Resolves to false, without a dialog, when no system prompt could improve the access. */
+async function requestConsent(disclosure: LocationDisclosure): Promise<boolean> {
+  const access = await getLocationAccess();
+  if (access === 'always' || access === 'denied' || access === 'servicesOff') return false;
+  return new Promise((resolve) => {
+    const buttons: AlertButton[] = [
+      { text: disclosure.declineLabel, style: 'cancel', onPress: () => resolve(false) },
+      { text: disclosure.acceptLabel, onPress: () => resolve(true) },
+    ];
+    const options = { cancelable: true, onDismiss: () => resolve(false) };
+    Alert.alert(disclosure.title, disclosure.message, buttons, options);
+  });
+}
+
+async function showLocationPrompts(): Promise<void> {
+  const foreground = await Location.requestForegroundPermissionsAsync();
+  if (foreground.granted && !isApproximate(foreground)) {
+    await Location.requestBackgroundPermissionsAsync();
+  }
+}
+
 export function createPermissionsAdapter(): PermissionsPort {
   return {
     getLocationAccess,
 
-    async requestLocationAccess() {
-      const foreground = await Location.requestForegroundPermissionsAsync();
-      if (foreground.granted && !isApproximate(foreground)) {
-        await Location.requestBackgroundPermissionsAsync();
-      }
+    async requestLocationAccess(disclosure) {
+      if (Platform.OS !== 'android' || (await requestConsent(disclosure)))
+        await showLocationPrompts();
       return getLocationAccess();
     },
 

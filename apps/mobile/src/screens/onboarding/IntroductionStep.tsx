@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import type { IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { useAction } from '@/hooks/useAction';
 import { useServices } from '@/hooks/useServices';
@@ -9,24 +10,42 @@ import { spacing } from '@/theme';
 
 import { StepLayout } from './StepLayout';
 
-export const INTRODUCTION_STEPS = [
-  { name: 'welcome', icon: 'compass-outline', request: null },
-  { name: 'location', icon: 'location-outline', request: 'requestLocationAccess' },
-  { name: 'motion', icon: 'phone-portrait-outline', request: 'requestMotionAccess' },
-  { name: 'notifications', icon: 'notifications-outline', request: 'requestNotificationAccess' },
-] as const;
+interface Introduction {
+  name: 'welcome' | 'location' | 'motion' | 'notifications';
+  icon: IconName;
+  requestAccess?(services: ReturnType<typeof useServices>): Promise<unknown>;
+}
+
+export const INTRODUCTION_STEPS: Introduction[] = [
+  { name: 'welcome', icon: 'compass-outline' },
+  {
+    name: 'location',
+    icon: 'location-outline',
+    requestAccess: ({ recording }) => recording.sensors.requestLocationAccess(),
+  },
+  {
+    name: 'motion',
+    icon: 'phone-portrait-outline',
+    requestAccess: ({ ports }) => ports.permissions.requestMotionAccess(),
+  },
+  {
+    name: 'notifications',
+    icon: 'notifications-outline',
+    requestAccess: ({ ports }) => ports.permissions.requestNotificationAccess(),
+  },
+];
 
 interface IntroductionStepProps {
-  step: (typeof INTRODUCTION_STEPS)[number];
+  step: Introduction;
   onComplete(): void;
 }
 
 /** Gives the reason for a permission before the system asks for it. A denial also continues. */
 export function IntroductionStep({ step, onComplete }: IntroductionStepProps): ReactElement {
   const { t } = useTranslation();
-  const { permissions } = useServices().ports;
+  const services = useServices();
   const continueAction = useAction(async () => {
-    if (step.request) await permissions[step.request]();
+    await step.requestAccess?.(services);
     onComplete();
   });
 

@@ -46,7 +46,8 @@ export function OnboardingScreen(): ReactElement {
               label={t('onboarding.progress', { step: stepIndex + 1, stepCount: STEP_COUNT })}
             />
           </View>
-          <Button variant="plain" label={t('onboarding.skip')} onPress={completeStep} />
+          {/* App Review rejects a screen from which a permission prompt can be skipped. */}
+          {!step && <Button variant="plain" label={t('onboarding.skip')} onPress={completeStep} />}
         </View>
         {step ? (
           <IntroductionStep key={step.name} step={step} onComplete={completeStep} />
@@ -64,8 +65,8 @@ const useStyles = createStylesHook((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    padding: spacing.sm,
-    paddingLeft: spacing.lg,
+    minHeight: 64,
+    paddingHorizontal: spacing.lg,
   },
   progress: { flex: 1 },
 }));

@@ -26,7 +26,7 @@ export interface SensorLeaseManager {
   requestLocationAccess(): Promise<void>;
 }
 
-interface SensorLeaseManagerDependencies extends Pick<ServiceContext, 'ports'> {
+interface SensorLeaseManagerDependencies extends Pick<ServiceContext, 'ports' | 'i18n'> {
   sensorStatusStore: SensorStatusStore;
   driver: SensorDriver;
   /** Called on each tick, before the leases' listeners. */
@@ -38,6 +38,7 @@ const ACCESS_POLL_INTERVAL_MS = 5000;
 
 export async function launchSensorLeaseManager({
   ports: { appState, background, clock, crashReporter, permissions },
+  i18n,
   sensorStatusStore,
   driver,
   onTick,
@@ -65,7 +66,12 @@ export async function launchSensorLeaseManager({
   }
 
   async function requestLocationAccess(): Promise<void> {
-    await permissions.requestLocationAccess();
+    await permissions.requestLocationAccess({
+      title: i18n.t('onboarding.disclosure.title'),
+      message: i18n.t('onboarding.disclosure.message'),
+      acceptLabel: i18n.t('onboarding.disclosure.accept'),
+      declineLabel: i18n.t('onboarding.disclosure.decline'),
+    });
     await reconcileSensors();
   }
 
