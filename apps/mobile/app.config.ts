@@ -13,15 +13,21 @@ const androidGoogleMapsApiKey = process.env.EXPO_PUBLIC_GOOGLE_MAPS_ANDROID_KEY;
 const iosGoogleMapsApiKey = process.env.EXPO_PUBLIC_GOOGLE_MAPS_IOS_KEY;
 const firebaseFiles = findFirebaseFiles();
 
+const buildNumber = process.env.BUILD_NUMBER || '1';
+// The Wear OS app's versionCode is this number plus 1,000,000.
+if (!/^[1-9]\d{0,5}$/.test(buildNumber)) {
+  throw new Error(`BUILD_NUMBER must be an integer from 1 to 999999, received ${buildNumber}`);
+}
+
 /** Firebase's default, Swift Package Manager, needs dynamic frameworks, which break Google Maps. */
 const FIREBASE_PLUGINS: Plugins = [
   ['@react-native-firebase/app', { ios: { disableSPM: true } }],
   '@react-native-firebase/crashlytics',
-  [
-    'expo-build-properties',
-    { ios: { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] } },
-  ],
 ];
+const FIREBASE_IOS_PROPERTIES = {
+  useFrameworks: 'static',
+  forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'],
+};
 
 const config: ExpoConfig = {
   name: 'Luffline',
@@ -38,6 +44,7 @@ const config: ExpoConfig = {
 
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    buildNumber,
     appleTeamId: process.env.APPLE_TEAM_ID,
     googleServicesFile: firebaseFiles?.ios,
     infoPlist: {
@@ -49,6 +56,7 @@ const config: ExpoConfig = {
 
   android: {
     package: APPLICATION_ID,
+    versionCode: Number(buildNumber),
     googleServicesFile: firebaseFiles?.android,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND_COLOR },
     permissions: ['android.permission.POST_NOTIFICATIONS', 'android.permission.WAKE_LOCK'],
@@ -64,7 +72,14 @@ const config: ExpoConfig = {
 
   plugins: [
     './plugins/withBackgroundExecution',
+    './plugins/withDatabaseBackup',
     './plugins/withFileTypes',
+    './plugins/withReleaseSigning',
+    // A build with the iOS 27 SDK does not launch without the scene lifecycle.
+    [
+      'expo-build-properties',
+      { ios: { enableSceneSupport: true, ...(firebaseFiles && FIREBASE_IOS_PROPERTIES) } },
+    ],
     ['expo-router', { sitemap: false }],
     [
       'expo-splash-screen',
@@ -89,7 +104,7 @@ const config: ExpoConfig = {
       { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
     ],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
-    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     ['react-native-maps', { androidGoogleMapsApiKey, iosGoogleMapsApiKey }],
     ...(firebaseFiles ? FIREBASE_PLUGINS : []),
     ...(process.env.PHONE_APP_ONLY === '1' ? [] : ['./plugins/withWatchApps']),

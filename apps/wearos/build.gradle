@@ -33,10 +33,10 @@ android {
   }
   buildTypes {
     debug {
-      signingConfig phone.buildTypes.debug.signingConfig
+      signingConfig = phone.buildTypes.debug.signingConfig
     }
     release {
-      signingConfig phone.buildTypes.release.signingConfig
+      signingConfig = phone.buildTypes.release.signingConfig
       // R8 can break ambient mode and the Ongoing Activity without keep rules tested on a watch.
       minifyEnabled false
     }

@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { readdirSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 const MOBILE_DIRECTORY = path.join(__dirname, '../../apps/mobile');
@@ -12,8 +12,21 @@ function listLinkedLocalModules(platform) {
 }
 
 test.each([
-  ['apple', ['store-billing', 'watch-link']],
-  ['android', ['background-sensors', 'store-billing', 'watch-link']],
+  ['apple', ['location-task-cleanup', 'store-billing', 'watch-link']],
+  ['android', ['background-sensors', 'database-backup', 'store-billing', 'watch-link']],
 ])('links the local modules on %s', (platform, expectedNames) => {
   expect(listLinkedLocalModules(platform)).toEqual(expectedNames);
+});
+
+test.each([
+  ['location-task-cleanup', 'expo-task-manager/ios/TaskManagerModule.swift', '"mainApplication"'],
+  [
+    'database-backup',
+    'expo-sqlite/android/src/main/java/expo/modules/sqlite/SQLiteModule.kt',
+    'filesDir.canonicalPath + File.separator + "SQLite"',
+  ],
+])('%s relies on a value that %s still has', (_moduleName, libraryFile, expectedSource) => {
+  const libraryPath = path.join(__dirname, '../../node_modules', libraryFile);
+
+  expect(readFileSync(libraryPath, 'utf8')).toContain(expectedSource);
 });

@@ -1,5 +1,5 @@
 #!/usr/bin/env bash
-# Compiles and tests the watch apps' logic, and parses every other Swift and Kotlin file.
+# Compiles and tests the Swift and Kotlin that import no platform, and parses every other file.
 # KOTLIN_TEST_CLASSPATH lists the JUnit 4, Hamcrest and Gson jars. It defaults to Debian's.
 set -euo pipefail
 cd "$(dirname "$0")/../.."
@@ -42,12 +42,16 @@ run_kotlin_tests() (
   output_directory=$(mktemp -d)
   trap 'rm -rf "$output_directory"' EXIT
   cd apps/wearos
+  backup_sources=../mobile/modules/database-backup/android/src
   # The generated Gradle project compiles with React Native's version of Kotlin.
   kotlinc -Werror -language-version 2.1 -api-version 2.1 \
     -include-runtime -classpath "$classpath" -d "$output_directory/tests.jar" \
-    src/main/kotlin/app/luffline/wear/logic src/test/kotlin
+    src/main/kotlin/app/luffline/wear/logic src/test/kotlin \
+    "$backup_sources/main/java/app/luffline/databasebackup/DirectoryArchive.kt" \
+    "$backup_sources/test"
   java -classpath "$output_directory/tests.jar:$classpath" \
-    org.junit.runner.JUnitCore app.luffline.wear.logic.WatchClientTest
+    org.junit.runner.JUnitCore app.luffline.wear.logic.WatchClientTest \
+    app.luffline.databasebackup.DirectoryArchiveTest
 )
 
 check_prerequisites
@@ -55,5 +59,5 @@ echo 'Parsing Swift and Kotlin sources'
 check_syntax
 echo 'Testing the watchOS logic'
 run_swift_tests
-echo 'Testing the Wear OS logic'
+echo 'Testing the Wear OS logic and the Android backup archive'
 run_kotlin_tests

@@ -107,6 +107,17 @@ describe('received files', () => {
     expect(mockDisk.has('/Documents/Inbox/race 1.vkx')).toBe(false);
   });
 
+  test('clears the iOS launch URL after a file arrives while the app runs', async () => {
+    mockDisk.set('/Documents/Inbox/race.vkx', Buffer.from('log'));
+    const receivedFiles = waitForFiles('ios');
+
+    const [[, emitUrl]] = jest.mocked(Linking.addEventListener).mock.calls;
+    emitUrl({ url: 'file:///Documents/Inbox/race.vkx' });
+
+    expect(await receivedFiles).toEqual([['race.vkx', 'log']]);
+    expect(Linking.clearInitialURL).toHaveBeenCalledTimes(1);
+  });
+
   test('reads an unnamed content URL that arrives while the app runs', async () => {
     mockDisk.set('content://mail/attachments/17', Buffer.from('log'));
     const receivedFiles = waitForFiles('android');

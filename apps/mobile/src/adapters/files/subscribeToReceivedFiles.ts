@@ -36,21 +36,21 @@ async function loadFiles(url: string): Promise<PickedFile[]> {
 }
 
 /** Reads the launch URL from where expo-router does. */
-async function takeLaunchUrl(): Promise<string | null> {
-  if (Platform.OS !== 'ios') return getInitialURL();
-  const url = getLinkingURL();
-  if (url && isReceivedFileUrl(url)) clearInitialURL();
-  return url;
+async function getLaunchUrl(): Promise<string | null> {
+  return Platform.OS === 'ios' ? getLinkingURL() : getInitialURL();
 }
 
 export function subscribeToReceivedFiles(
   listener: (files: Promise<PickedFile[]>) => void,
 ): Unsubscribe {
   function handleUrl(url: string | null): void {
-    if (url && isReceivedFileUrl(url)) listener(loadFiles(url));
+    if (!url || !isReceivedFileUrl(url)) return;
+    // iOS keeps every URL as the launch URL, which a reconnected scene would then receive again.
+    if (Platform.OS === 'ios') clearInitialURL();
+    listener(loadFiles(url));
   }
 
-  void takeLaunchUrl().then(handleUrl);
+  void getLaunchUrl().then(handleUrl);
   const subscription = addEventListener('url', ({ url }) => handleUrl(url));
   return () => subscription.remove();
 }
