@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { createStylesHook, radii, spacing } from '@/theme';
+import { createStylesHook, iconSizes, radii, spacing } from '@/theme';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -18,7 +18,7 @@ interface LossBarProps {
   maxS: number;
   /** Set if a press shows or hides content below the bar. */
   isExpanded?: boolean;
-  onPress(): void;
+  onPress?(): void;
 }
 
 /** Returns the `maxS` of a list of bars. */
@@ -42,14 +42,8 @@ export function LossBar({
     ? t('debrief.losses.gained', { cost: formatCost(cost) })
     : formatCost(cost);
   const expansionIcon = isExpanded ? 'chevron-up' : 'chevron-down';
-  return (
-    <Touchable
-      aria-label={t('debrief.losses.barLabel', { name, cost: costText })}
-      accessibilityHint={detail}
-      aria-expanded={isExpanded}
-      onPress={onPress}
-      style={styles.row}
-    >
+  const label = t('debrief.losses.barLabel', { name, cost: costText });
+  const content = (
       <View style={styles.content}>
         <View style={styles.labels}>
           <Text variant="strong" style={styles.name}>
@@ -73,6 +67,18 @@ export function LossBar({
           </Text>
         ) : null}
       </View>
+);
+  if (!onPress) {
+    return (<View accessible aria-label={label} style={[styles.row, styles.staticRow]}>{content}</View>);
+  }
+  return (
+    <Touchable aria-label={label}
+      accessibilityHint={detail}
+      aria-expanded={isExpanded}
+      onPress={onPress}
+      style={styles.row}
+    >
+{content}
       <Icon name={isExpanded === undefined ? 'chevron-forward' : expansionIcon} />
     </Touchable>
   );
@@ -86,6 +92,8 @@ const useStyles = createStylesHook((colors) => ({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },
+  // Aligns the bar with those that have a chevron.
+  staticRow: { paddingRight: spacing.md + spacing.sm + iconSizes.inline },
   content: { flex: 1, gap: spacing.xs },
   labels: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
   name: { flexGrow: 1 },

@@ -31,10 +31,10 @@ function findGoodStart(race: RaceReport, report: SessionReport): Strength | null
   return isGood ? { kind: 'goodStart', raceNumber: getRaceNumber(race, report), sogKn } : null;
 }
 
-/** Returns null unless at least half of `outcomes`, and at least one, are true. */
+/** Returns null unless at least two thirds of `outcomes`, and at least one, are true. */
 function countSuccesses(outcomes: boolean[]): { count: number; totalCount: number } | null {
   const count = outcomes.filter(Boolean).length;
-  return count > 0 && count >= outcomes.length / 2 ? { count, totalCount: outcomes.length } : null;
+  return count > 0 && 3 * count >= 2 * outcomes.length ? { count, totalCount: outcomes.length } : null;
 }
 
 function findManoeuvreStrength(
@@ -71,8 +71,8 @@ export function listRaceStrengths(report: SessionReport): Strength[] {
   );
   const strengths: (Strength | null)[] = [
     races.flatMap((race) => findGoodStart(race, report) ?? []).at(0) ?? null,
-    laylineCounts && { kind: 'goodLaylines', ...laylineCounts },
     roundingCounts && { kind: 'cleanRoundings', ...roundingCounts },
+    laylineCounts && { kind: 'goodLaylines', ...laylineCounts },
   ];
   return strengths.filter((strength) => strength !== null);
 }

@@ -1,7 +1,8 @@
-import type { SessionReport } from '../analysis/types';
+import type { RaceReport, SessionReport } from '../analysis/types';
 import type { Beat } from '../legs/beats';
 import type { PolarGrid } from '../polar/types';
 import type { Sample } from '../track/sample';
+import type { TimeRange } from '../track/types';
 import { CHECK_NAMES, type CheckName } from './causes';
 import { checkHeel } from './findings/checkHeel';
 import { checkManoeuvres } from './findings/checkManoeuvres';
@@ -19,6 +20,9 @@ import type { LossEvent, OwnReference, SessionReview } from './types';
 
 /** A habit that costs less is within the error of GPS positions. */
 const MIN_FINDING_LOST_M = 10;
+/** A found gun can be early and a finish late, and a boat slows on purpose outside its race. */
+const FOUND_GUN_MARGIN_MS = 60_000;
+const FINISH_MARGIN_MS = 30_000;
 
 interface ReviewInput extends Omit<SessionReport, 'review'> {
   samples: Sample[];
@@ -35,6 +39,14 @@ function selectReference({ polar, totals, wind }: ReviewInput): OwnReference {
   };
 }
 
+function listMarkAndLineRanges({ source, gunT, finishT, marks }: RaceReport): TimeRange[] {
+  return [
+    { startT: gunT, endT: source === 'detected' ? gunT + FOUND_GUN_MARGIN_MS : gunT },
+    ...marks.map(getRoundingRange),
+    { startT: finishT - FINISH_MARGIN_MS, endT: finishT },
+  ];
+}
+
 /**
  * Each second belongs to one cause, in this order: the start, a rounding, a tack or gybe, an
  * overstood approach, and straight sailing.
@@ -42,13 +54,10 @@ function selectReference({ polar, totals, wind }: ReviewInput): OwnReference {
 function measureLosses(input: ReviewInput, reference: OwnReference): LossEvent[] {
   const { samples, races, legs, manoeuvres, laylines, beats } = input;
   const starts = races.flatMap((race) => measureStartLosses(race, samples));
-  const startAndRoundingRanges = [
-    ...starts,
-    ...races.flatMap(({ marks }) => marks.map(getRoundingRange)),
-  ];
+  const raceRanges = [...starts, ...races.flatMap(listMarkAndLineRanges)];
   const overstands = laylines.flatMap((mark) => measureOverstandLoss(mark, input, beats) ?? []);
   const countedRanges = [
-    ...startAndRoundingRanges,
+    ...raceRanges,
     ...manoeuvres.map((manoeuvre) => getManoeuvreRange(manoeuvre, samples)),
     ...overstands,
   ].sort((first, second) => first.startT - second.startT);
@@ -59,7 +68,7 @@ function measureLosses(input: ReviewInput, reference: OwnReference): LossEvent[]
   return [
     ...starts,
     ...listRoundingLosses(races),
-    ...measureManoeuvreLosses(input, startAndRoundingRanges),
+    ...measureManoeuvreLosses(input, raceRanges),
     ...overstands,
     ...slowStretches,
     ...listShiftLosses(input.shifts, legs),

@@ -30,6 +30,9 @@ const EXIT_END_S = 30;
 /** A `recoveryS` of this value means "this long or longer". */
 export const MAX_RECOVERY_S = 60;
 const RECOVERED_SPEED_RATIO = 0.9;
+const SETTLED_WINDOW_S = 10;
+/** A lull rarely slows a boat below this fraction of its entry speed within a minute. */
+const MIN_LULL_SPEED_RATIO = 0.7;
 /** Sparser fixes miss the slowest moment of a turn, and cut its corner. */
 const MAX_MEAN_FIX_INTERVAL_S = 3.2;
 
@@ -80,9 +83,17 @@ function convertToGround(course: Course, samples: Sample[]): Course {
 }
 
 /**
- * Returns the distance along the wind that `entry` would have made, less the distance made. A boat
- * that does not recover has sailed into less wind, so its expected speed falls to its last speed.
+ * Returns the speed that `samples` would have had without the turn. A boat that does not recover
+ * has usually sailed into less wind, so the speed that it settles at is expected instead.
  */
+export function calculateExpectedSpeedKn(samples: Sample[], entrySpeedKn: number, recoveryS: number): number {
+  if (recoveryS < MAX_RECOVERY_S) return entrySpeedKn;
+  const lastSamples = sliceAround(samples, samples[samples.length - 1].t, -SETTLED_WINDOW_S, 0);
+  const settledSpeedKn = calculateMean(lastSamples, ({ sogKn }) => sogKn) ?? entrySpeedKn;
+  return Math.max(settledSpeedKn, entrySpeedKn * MIN_LULL_SPEED_RATIO);
+}
+
+/** Returns the distance along the wind that `entry` would have made, less the distance made. */
 function measureDistanceLostM(
   samples: Sample[],
   entry: Course,
@@ -91,10 +102,10 @@ function measureDistanceLostM(
 ): number {
   const first = samples[0];
   const last = samples[samples.length - 1];
-  const endSpeedKn = recoveryS < MAX_RECOVERY_S ? entry.speedKn : (last.sogKn ?? entry.speedKn);
+  const speedKn = calculateExpectedSpeedKn(samples, entry.speedKn, recoveryS);
   // The wind of the moment bisects the turn. In the session's wind, a tack on a header is a gain.
   const bisectorDeg = interpolateDeg(entry.headingDeg, exit.headingDeg, 0.5);
-  const vmgKn = calculateVmgKn((entry.speedKn + endSpeedKn) / 2, entry.headingDeg - bisectorDeg);
+  const vmgKn = calculateVmgKn(speedKn, entry.headingDeg - bisectorDeg);
   const expectedM = (vmgKn * METRES_PER_SECOND_PER_KN * (last.t - first.t)) / 1000;
   return expectedM - calculateDistanceAlongM(first, last, bisectorDeg);
 }

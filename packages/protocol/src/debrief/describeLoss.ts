@@ -11,7 +11,7 @@ import type {
 } from '@luffline/core';
 
 import { formatCount } from '../coach/quantities';
-import { CAUSE_NAMES, formatCost, formatLegLabel, formatLostTime } from './phrases';
+import { CAUSE_NAMES, formatCost, formatLegLabel, formatLostTime, GAIN_PHRASES } from './phrases';
 
 const SUBJECTS: Record<LossCause, string> = {
   start: 'Starting',
@@ -55,7 +55,7 @@ function formatComparison(cause: LossCause | null, reference: Reference): string
   return reference.kind === 'polar' && cause === 'speed' ? ' against your polar' : '';
 }
 
-function stateLoss(loss: Loss, reference: Reference, verb: string): string {
+function stateCost(loss: Loss, reference: Reference, verb: string): string {
   const isOwnSpeed = loss.cause === 'speed' && reference.kind === 'own';
   const subject = isOwnSpeed ? 'Slow spells' : SUBJECTS[loss.cause];
   return `${subject} ${verb} ${formatCost(loss)}${formatComparison(loss.cause, reference)}.`;
@@ -79,9 +79,12 @@ function describeSpeedLimits({ kind, hasLoggedWind }: OwnReference): string {
     : 'Without a wind instrument, a slow spell can be a lull, dirty air or waves as well as trim or steering.';
 }
 
-/** One sentence on what cost most. Null without a loss. */
-export function describeHeadline({ losses, reference }: Debrief): string | null {
-  return losses.length > 0 ? stateLoss(losses[0], reference, 'cost you most:') : null;
+/** One sentence on what cost most, or on what gained most if nothing cost. Null without either. */
+export function describeHeadline({ losses, gains, reference }: Debrief): string | null {
+  if (losses.length > 0) return stateCost(losses[0], reference, 'cost you most:');
+  if (gains.length === 0) return null;
+  const [gain] = gains;
+  return `You gained most ${GAIN_PHRASES[gain.cause]}: ${formatCost(gain)}${formatComparison(gain.cause, reference)}.`;
 }
 
 /** What `loss` is made of, and what it is measured against. */
@@ -99,6 +102,7 @@ export function describeLossDetail(loss: Loss, reference: Reference): string {
     isTurn &&
       avoidable.lostS >= 1 &&
       `Matching your better ${cause} of the day would save ${formatCost(avoidable)}.`,
+    cause === 'roundings' && 'A tack or gybe at a mark counts here.',
     cause === 'speed' && describeSpeedLimits(reference),
   ]
     .filter(Boolean)
@@ -106,7 +110,7 @@ export function describeLossDetail(loss: Loss, reference: Reference): string {
 }
 
 export function describeLossTotal(loss: Loss, reference: Reference): string {
-  return stateLoss(loss, reference, 'cost you');
+  return stateCost(loss, reference, 'cost you');
 }
 
 export function describeLoss(loss: Loss, reference: Reference): string {
@@ -117,10 +121,11 @@ export function describeLoss(loss: Loss, reference: Reference): string {
 export function describeLegCauses({ causes }: LegLoss): string {
   return causes
     .filter(({ lostS }) => Math.abs(lostS) >= 0.5)
-    .map(
-      ({ cause, lostS }) =>
-        `${formatLostTime(lostS)} ${lostS < 0 ? 'gained on ' : ''}${CAUSE_NAMES[cause].toLowerCase()}`,
-    )
+    .map(({ cause, lostS }) => {
+      const name = CAUSE_NAMES[cause].toLowerCase();
+      if (lostS < 0) return `${formatLostTime(lostS)} gained on ${name}`;
+      return `${formatLostTime(lostS)} ${cause === 'distance' ? 'extra distance' : name}`;
+    })
     .join(', ');
 }
 

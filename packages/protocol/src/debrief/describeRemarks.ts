@@ -2,18 +2,7 @@ import type { Observation, Strength } from '@luffline/core';
 
 import { formatCount, formatPercent } from '../coach/quantities';
 import { formatQuantity, type DisplayUnits } from '../units';
-import { formatLegLabel, formatLostDistance, formatLostTime } from './phrases';
-
-const GAIN_PHRASES = {
-  start: 'at the start',
-  speed: 'on boat speed',
-  tacks: 'in your tacks',
-  gybes: 'in your gybes',
-  roundings: 'at the marks',
-  overstanding: 'on the laylines',
-  shifts: 'by sailing the lifted tack',
-  distance: 'by sailing a shorter course',
-};
+import { formatLegLabel, formatLostDistance, formatLostTime, GAIN_PHRASES } from './phrases';
 
 function formatGun(raceNumber: number | null): string {
   return raceNumber === null ? 'the gun' : `the gun of race ${raceNumber}`;
@@ -24,6 +13,7 @@ function formatShare(
   noun: string,
 ): string {
   if (totalCount === 1) return `your one ${noun}`;
+  if (count === totalCount) return count === 2 ? `both ${noun}s` : `all ${count} ${noun}s`;
   return `${count} of ${formatCount(totalCount, noun)}`;
 }
 
@@ -38,7 +28,7 @@ export function describeStrength(strength: Strength, units: DisplayUnits): strin
     case 'bestManoeuvre':
       return `Your best ${strength.type}, on ${formatLegLabel(strength.leg)}, kept ${formatPercent(strength.speedKeptPct)} of your speed.`;
     case 'goodLaylines':
-      return `You did not overstand ${formatShare(strength, 'measured layline')}.`;
+      return `You made ${formatShare(strength, 'layline call')} without overstanding.`;
     case 'cleanRoundings':
       return `You kept your speed through ${formatShare(strength, 'rounding')}.`;
   }
@@ -47,7 +37,7 @@ export function describeStrength(strength: Strength, units: DisplayUnits): strin
 export function describeObservation(observation: Observation, units: DisplayUnits): string {
   if (observation.kind === 'sideDifference') {
     const { slowSide, speedKn, otherSpeedKn } = observation;
-    return `Upwind you were slower on ${slowSide}: ${formatQuantity(speedKn, 'speed', units)} against ${formatQuantity(otherSpeedKn, 'speed', units)}. Tide, waves or more wind on one tack do that to every boat, so it is not counted as your loss.`;
+    return `Upwind you were slower over the ground on ${slowSide}: ${formatQuantity(speedKn, 'speed', units)} against ${formatQuantity(otherSpeedKn, 'speed', units)}. Tide, waves or more wind on one tack can do that to every boat, so it is not counted as your loss.`;
   }
   const { raceNumber, distanceM } = observation;
   const distance = formatLostDistance(distanceM);

@@ -10,7 +10,18 @@ export const CAUSE_NAMES: Record<LossCause, string> = {
   roundings: 'Roundings',
   overstanding: 'Overstanding',
   shifts: 'Shifts',
-  distance: 'Extra distance',
+  distance: 'Distance',
+};
+
+export const GAIN_PHRASES: Record<LossCause, string> = {
+  start: 'at the start',
+  speed: 'on boat speed',
+  tacks: 'in your tacks',
+  gybes: 'in your gybes',
+  roundings: 'at the marks',
+  overstanding: 'on the laylines',
+  shifts: 'by sailing the lifted tack',
+  distance: 'by sailing a shorter course',
 };
 
 const LEG_KIND_NAMES = { beat: 'Beat', reach: 'Reach', run: 'Run' };

@@ -10,6 +10,8 @@ import { createCostFromMetres } from './costs';
 export const LAYLINE_MARGIN_M = 15;
 /** A smaller angle below close-hauled is within the wind's ordinary shifts. */
 const MIN_EXCESS_ANGLE_DEG = 8;
+/** A shorter approach is all tack and rounding, and its line often leads to a spacer mark. */
+const MIN_APPROACH_DURATION_MS = 60_000;
 
 /** The extra speed of the lower approach wins back part of its extra distance. */
 export function measureOverstandLoss(
@@ -21,6 +23,7 @@ export function measureOverstandLoss(
   const lastTack = leg && listBeatTacks(manoeuvres, leg).at(-1);
   // Outside a race, a beat need not end at a mark.
   if (!lastTack || leg.raceNumber === null) return null;
+  if (endT - lastTack.t < MIN_APPROACH_DURATION_MS) return null;
   if (overstoodM === null || overstoodM <= LAYLINE_MARGIN_M) return null;
 
   const approachM = calculateDistanceM(lastTack, mark);

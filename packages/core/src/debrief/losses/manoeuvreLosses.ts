@@ -1,7 +1,7 @@
 import { sum } from 'simple-statistics';
 
 import type { BeatInput } from '../../legs/beats';
-import { sliceManoeuvre } from '../../manoeuvres/measureManoeuvre';
+import { calculateExpectedSpeedKn, sliceManoeuvre } from '../../manoeuvres/measureManoeuvre';
 import type { Manoeuvre } from '../../manoeuvres/types';
 import type { Sample } from '../../track/sample';
 import { sliceByTime, splitRuns } from '../../track/timeSeries';
@@ -26,25 +26,29 @@ export function getManoeuvreRange(manoeuvre: Manoeuvre, samples: Sample[]): Time
 }
 
 /** The first of `samples` covers the time before the turn. */
-function measureSpeedLossS(samples: Sample[], entrySpeedKn: number): number {
-  const lossesS = samples
-    .slice(1)
-    .map(({ sogKn, durationS }) => (1 - (sogKn ?? entrySpeedKn) / entrySpeedKn) * durationS);
-  return Math.max(sum(lossesS), 0);
+function measureSpeedLossS(samples: Sample[], expectedKn: number): number {
+  return sum(
+    samples.slice(1).map(({ sogKn, durationS }) => Math.max(1 - (sogKn ?? expectedKn) / expectedKn, 0) * durationS),
+  );
 }
 
-/** Measures `turns` together, because each begins before the previous one has ended. */
+/**
+ * Measures overlapping `turns` together, by the speed that they lost. It does the same for a single
+ * turn whose metres are unknown, or whose fixes are too sparse for a grade.
+ */
 function measureTurns(turns: RangedTurn[], { samples, legs }: BeatInput): MeasuredEvent | null {
-  const [{ type, t, startT, distanceLostM, entrySpeedKn }] = turns;
+  const [{ type, t, startT, grade, distanceLostM, entrySpeedKn }] = turns;
   const leg = findRangeAt(legs, t);
   if (!leg) return null;
-  const range = { startT, endT: turns[turns.length - 1].endT };
+  const { endT, recoveryS } = turns[turns.length - 1];
+  const turnSamples = sliceByTime(samples, { startT, endT });
+  const expectedSpeedKn = calculateExpectedSpeedKn(turnSamples, entrySpeedKn, recoveryS);
   const isSingle = turns.length === 1;
   const cost =
-    isSingle && distanceLostM !== null
+    isSingle && grade !== null && distanceLostM !== null
       ? createCostFromMetres(distanceLostM, leg)
-      : createCostFromSeconds(measureSpeedLossS(sliceByTime(samples, range), entrySpeedKn), leg);
-  return { kind: isSingle ? type : DOUBLE_KINDS[type], legIndex: leg.index, t, ...range, ...cost };
+      : createCostFromSeconds(measureSpeedLossS(turnSamples, expectedSpeedKn), leg);
+  return { kind: isSingle ? type : DOUBLE_KINDS[type], legIndex: leg.index, t, startT, endT, ...cost };
 }
 
 /**

@@ -12,6 +12,10 @@ const COMPARISON_WINDOW_S = 150;
 const MIN_COMPARISON_COUNT = 6;
 /** Boat speed changes with the wind angle, so only similar angles on one tack are compared. */
 const MAX_TWA_DIFFERENCE_DEG = 25;
+/** A boat below this fraction of its leg's mean speed has stopped, as in a capsize or a wrap. */
+const STOPPED_SPEED_FRACTION = 0.5;
+/** A stop can last minutes, at any angle to the wind. */
+const STOP_COMPARISON_WINDOW_S = 600;
 
 /** Means over a short period of straight sailing. */
 interface Interval extends TimeRange {
@@ -19,6 +23,7 @@ interface Interval extends TimeRange {
   t: number;
   durationS: number;
   sogKn: number;
+  isStopped: boolean;
   /** The mean of |TWA|, with the sign of the tack. */
   twaDeg: number;
   /** Towards the leg's end: VMG, or speed on a reach. */
@@ -34,15 +39,16 @@ export interface SpeedInterval extends Interval {
 }
 
 /** Returns null if the boat was not sailing throughout. It sums in one loop, for speed. */
-function measureInterval(samples: Sample[], { name }: Leg): Interval | null {
+function measureInterval(samples: Sample[], { name, avgSog }: Leg): Interval | null {
   const sums = { durationS: 0, sogKn: 0, vmgKn: 0, twaDeg: 0, side: 0, twsKn: 0, pctPolar: 0 };
   for (const { isSailing, durationS, sogKn, vmgKn, twaDeg, twsKn, pctPolar } of samples) {
-    if (!isSailing || sogKn === null || vmgKn === null || twaDeg === null) return null;
+    if (!isSailing || sogKn === null) return null;
     sums.durationS += durationS;
     sums.sogKn += sogKn;
-    sums.vmgKn += vmgKn;
-    sums.twaDeg += Math.abs(twaDeg);
-    sums.side += Math.sign(twaDeg);
+    // A stopped boat may have no course.
+    sums.vmgKn += vmgKn ?? 0;
+    sums.twaDeg += Math.abs(twaDeg ?? 0);
+    sums.side += Math.sign(twaDeg ?? 0);
     sums.twsKn += twsKn ?? NaN;
     sums.pctPolar += pctPolar ?? NaN;
   }
@@ -55,6 +61,7 @@ function measureInterval(samples: Sample[], { name }: Leg): Interval | null {
     endT,
     durationS: sums.durationS,
     sogKn: sums.sogKn / count,
+    isStopped: sums.sogKn / count < (avgSog ?? 0) * STOPPED_SPEED_FRACTION,
     twaDeg: (sums.side < 0 ? -sums.twaDeg : sums.twaDeg) / count,
     progressKn: { beat: sums.vmgKn, reach: sums.sogKn, run: -sums.vmgKn }[name.kind] / count,
     twsKn: Number.isNaN(sums.twsKn) ? null : sums.twsKn / count,
@@ -72,6 +79,13 @@ function subtractRanges(leg: TimeRange, ranges: TimeRange[]): TimeRange[] {
     startT = Math.max(startT, range.endT);
   }
   return remainingRanges;
+}
+
+function selectNeighbours({ t, twaDeg, isStopped }: Interval, intervals: Interval[]): Interval[] {
+  const windowS = isStopped ? STOP_COMPARISON_WINDOW_S : COMPARISON_WINDOW_S;
+  return sliceAround(intervals, t, -windowS, windowS).filter(
+    (other) => !other.isStopped && (isStopped || Math.abs(other.twaDeg - twaDeg) <= MAX_TWA_DIFFERENCE_DEG),
+  );
 }
 
 function calculatePaceRatio(
@@ -105,12 +119,7 @@ export function measureSpeedIntervals(
     .flatMap((range) => splitByDuration(sliceByTime(samples, range).slice(1), INTERVAL_DURATION_S))
     .flatMap((intervalSamples) => measureInterval(intervalSamples, leg) ?? []);
   return intervals.map((interval) => {
-    const neighbours = sliceAround(
-      intervals,
-      interval.t,
-      -COMPARISON_WINDOW_S,
-      COMPARISON_WINDOW_S,
-    ).filter(({ twaDeg }) => Math.abs(twaDeg - interval.twaDeg) <= MAX_TWA_DIFFERENCE_DEG);
+    const neighbours = selectNeighbours(interval, intervals);
     return { ...interval, paceRatio: calculatePaceRatio(interval, neighbours, hasLoggedWind) };
   });
 }

@@ -9,9 +9,9 @@ import type { SpeedInterval } from './speedIntervals';
 export const SPEED_LOSS_KINDS = { beat: 'slowBeat', reach: 'slowReach', run: 'slowRun' } as const;
 
 const MIN_STRETCH_DURATION_S = 20;
-const MIN_STRETCH_LOSS_S = 2;
+const MIN_STRETCH_LOSS_S = 3;
 /** A stretch that is less than this far below its reference is within the noise of waves. */
-const MIN_LOSS_FRACTION = 0.05;
+const MIN_LOSS_FRACTION = 0.07;
 /** Without a logged wind, this fraction of a slow stretch is assumed not to be a lull. */
 const AVOIDABLE_FRACTION_WITHOUT_WIND = 0.5;
 
@@ -46,7 +46,11 @@ export function listSpeedLosses(
   { kind, hasLoggedWind }: OwnReference,
 ): LossEvent[] {
   const getRatio = kind === 'polar' ? getPolarRatio : getPaceRatio;
-  return findSlowStretches(intervals, getRatio).map((stretch) => {
+  // Outside a race, a stop is usually deliberate.
+  const stretches = findSlowStretches(intervals, getRatio).filter(
+    (stretch) => leg.raceNumber !== null || !stretch.some(({ isStopped }) => isStopped),
+  );
+  return stretches.map((stretch) => {
     const lostS = calculateLostS(stretch, getRatio);
     const belowPaceS = calculateLostS(
       findSlowStretches(stretch, getPaceRatio).flat(),

@@ -21,8 +21,8 @@ export function LossesCard({
 }: SummaryTabProps & DebriefWithEvents): ReactElement {
   const { t } = useTranslation();
   const [expandedCause, setExpandedCause] = useState<LossCause | null>(null);
-  const { losses, reference } = debrief;
-  const maxS = findMaxCostS(losses);
+  const { losses, gains, reference } = debrief;
+  const maxS = findMaxCostS([...losses, ...gains]);
   return (
     <Card variant="flush" icon="stopwatch-outline" title={t('debrief.losses.title')}>
       {losses.map((loss) => {
@@ -45,6 +45,7 @@ export function LossesCard({
           </View>
         );
       })}
+      {gains.map((gain) => (<LossBar key={gain.cause} name={CAUSE_NAMES[gain.cause]} cost={gain} maxS={maxS} />))}
       <CardFootnote text={describeReference(reference)} />
     </Card>
   );
