@@ -14,7 +14,8 @@ import { ReadingCell } from '@/widgets/ReadingCell';
 
 export function ManoeuvreMetrics({ manoeuvre }: { manoeuvre: Manoeuvre }): ReactElement {
   const { t } = useTranslation();
-  const { distanceLostM } = manoeuvre;
+  // Fixes that are too sparse for a grade also miss the entry speed.
+  const distanceLostM = manoeuvre.grade === null ? null : manoeuvre.distanceLostM;
   const distanceLabels = isGain(distanceLostM)
     ? { label: t('summary.columns.gain'), name: t('summary.manoeuvre.distanceGained') }
     : { label: t('summary.columns.lost'), name: t('summary.manoeuvre.distanceLost') };

@@ -16,6 +16,10 @@ const MAX_TWA_DIFFERENCE_DEG = 25;
 const STOPPED_SPEED_FRACTION = 0.5;
 /** A stop can last minutes, at any angle to the wind. */
 const STOP_COMPARISON_WINDOW_S = 600;
+/** A boat takes about this long to regain its speed after a lull. */
+const LULL_LAG_S = 30;
+/** In a deeper lull the sails can collapse, so it explains any loss of speed. */
+const DEEP_LULL_WIND_RATIO = 0.75;
 
 /** Means over a short period of straight sailing. */
 interface Interval extends TimeRange {
@@ -88,23 +92,30 @@ function selectNeighbours({ t, twaDeg, isStopped }: Interval, intervals: Interva
   );
 }
 
-function calculatePaceRatio(
-  interval: Interval,
-  neighbours: Interval[],
-  hasLoggedWind: boolean,
-): number {
+function calculateMedianRatio(value: number, usualValues: number[]): number {
+  const usualValue = median(usualValues);
+  return usualValue > 0 ? value / usualValue : 1;
+}
+
+/** Returns the lowest wind of the last `LULL_LAG_S` as a fraction of the usual wind, and at most 1. */
+function calculateWindRatio(interval: Interval, neighbours: Interval[]): number {
+  const listWindsKn = (intervals: Interval[]): number[] => intervals.flatMap(({ twsKn }) => twsKn ?? []);
+  const recentWindsKn = listWindsKn([interval, ...sliceAround(neighbours, interval.t, -LULL_LAG_S, 0)]);
+  const usualWindsKn = listWindsKn(neighbours);
+  if (usualWindsKn.length === 0) return 1;
+  return Math.min(calculateMedianRatio(Math.min(...recentWindsKn), usualWindsKn), 1);
+}
+
+function calculatePaceRatio(interval: Interval, neighbours: Interval[], hasLoggedWind: boolean): number {
   if (neighbours.length < MIN_COMPARISON_COUNT) return 1;
-  const calculateRatio = (key: 'sogKn' | 'progressKn' | 'twsKn'): number => {
-    const usualValue = median(neighbours.map((neighbour) => neighbour[key] ?? 0));
-    return usualValue > 0 ? (interval[key] ?? usualValue) / usualValue : 1;
-  };
-  const speedRatio = calculateRatio('sogKn');
+  const speedRatio = calculateMedianRatio(interval.sogKn, neighbours.map(({ sogKn }) => sogKn));
   if (speedRatio >= 1) return 1;
-  // A boat slows at most in proportion to the wind, so a lull explains that much.
-  const expectedRatio = hasLoggedWind ? Math.min(calculateRatio('twsKn'), 1) : 1;
-  if (speedRatio >= expectedRatio) return 1;
+  // A boat slows about in proportion to the wind, so a lull explains that much.
+  const windRatio = hasLoggedWind ? calculateWindRatio(interval, neighbours) : 1;
+  if (speedRatio >= windRatio || windRatio < DEEP_LULL_WIND_RATIO) return 1;
   // A slower boat that points higher, or runs deeper, may have lost nothing.
-  return Math.max(calculateRatio('progressKn'), 0) / expectedRatio;
+  const progressRatio = calculateMedianRatio(interval.progressKn, neighbours.map(({ progressKn }) => progressKn));
+  return Math.max(speedRatio, progressRatio) / windRatio;
 }
 
 /** Divides the straight sailing of `leg` into intervals, and compares each with those around it. */

@@ -9,10 +9,10 @@ import type { SpeedInterval } from './speedIntervals';
 export const SPEED_LOSS_KINDS = { beat: 'slowBeat', reach: 'slowReach', run: 'slowRun' } as const;
 
 const MIN_STRETCH_DURATION_S = 20;
-const MIN_STRETCH_LOSS_S = 3;
+const MIN_STRETCH_LOSS_S = 2;
 /** A stretch that is less than this far below its reference is within the noise of waves. */
-const MIN_LOSS_FRACTION = 0.07;
-/** Without a logged wind, this fraction of a slow stretch is assumed not to be a lull. */
+const MIN_LOSS_FRACTION = 0.05;
+/** On boats with a wind instrument, lulls explain about half of the time lost. */
 const AVOIDABLE_FRACTION_WITHOUT_WIND = 0.5;
 
 type RatioGetter = (interval: SpeedInterval) => number;

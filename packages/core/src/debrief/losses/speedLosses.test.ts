@@ -1,0 +1,67 @@
+import { SIMULATOR_POLAR } from '@luffline/dev/simulator';
+
+import { buildRaceRecord, getTrackTime } from '@test/support/buildRace';
+import type { TrackStep } from '@test/support/buildTrack';
+import { reviewSteps } from '@test/support/reviewSteps';
+
+// In 12 kn from the north, the polar's upwind target is 5.8 kn at 40°.
+const BOARD = { durationS: 301, headingDeg: 40, speedKn: 5 };
+const SLOW = { durationS: 50, speedKn: 4 };
+const RACES = [buildRaceRecord(0, { finishT: getTrackTime(640) })];
+
+function reviewSpell(spell: Partial<TrackStep>, options = {}) {
+  return reviewSteps([BOARD, { ...BOARD, ...spell }, BOARD], options);
+}
+
+function logWind(spellTwsKn: number) {
+  return (points) => points.map((point) => ({ ...point, twdDeg: 0, twsKn: point.sogKn < 5 ? spellTwsKn : 10 }));
+}
+
+test('measures 50 s at 80% of the usual speed as 10 s', () => {
+  expect(reviewSpell(SLOW).events).toMatchObject([
+    { kind: 'slowBeat', lostS: expect.closeTo(10), startT: getTrackTime(300), endT: getTrackTime(350) },
+  ]);
+});
+
+test('counts half of a slow spell as avoidable without a wind instrument', () => {
+  expect(reviewSpell(SLOW).losses[0].avoidable.lostS).toBeCloseTo(5);
+});
+
+test('counts all of a slow spell as avoidable in a steady logged wind', () => {
+  expect(reviewSpell(SLOW, { editTrack: logWind(10) }).losses[0].avoidable.lostS).toBeCloseTo(10);
+});
+
+test('counts no loss in a lull that the instrument shows', () => {
+  expect(reviewSpell(SLOW, { editTrack: logWind(8) }).losses).toEqual([]);
+});
+
+test('counts no loss for a slower, higher course with the same VMG', () => {
+  expect(reviewSpell({ durationS: 50, speedKn: 4.45, headingDeg: 30 }).losses).toEqual([]);
+});
+
+test('counts the whole of a stop in a race', () => {
+  const { total } = reviewSpell({ durationS: 50, speedKn: 0, headingDeg: 200 }, { races: RACES });
+
+  expect(total.lostS).toBeCloseTo(50, -1);
+});
+
+test('counts no stop outside a race', () => {
+  expect(reviewSpell({ durationS: 50, speedKn: 1.2 }).losses).toEqual([]);
+});
+
+describe('with a polar', () => {
+  const steps = [{ durationS: 601, headingDeg: 40, speedKn: 5.22 }];
+
+  test('measures ten minutes at 90% as 60 s, none of it known to be avoidable', () => {
+    expect(reviewSteps(steps, { polar: SIMULATOR_POLAR })).toMatchObject({
+      reference: { kind: 'polar' },
+      losses: [{ cause: 'speed', lostS: expect.closeTo(60, 0), avoidable: { lostS: 0 } }],
+    });
+  });
+
+  test('does not use a learned polar as the reference', () => {
+    const polar = { ...SIMULATOR_POLAR, source: 'learned' as const };
+
+    expect(reviewSteps(steps, { polar }).reference.kind).toBe('own');
+  });
+});

@@ -1,0 +1,76 @@
+import { alternateBoards, joinBoards, reviewSteps } from '@test/support/reviewSteps';
+
+import { debriefSchema, describeHeadline, describeLegLoss, describeLoss, describeObservation, describeStrength } from '.';
+import { STORED_UNITS } from '../units';
+
+const OWN = { kind: 'own', hasLoggedWind: false } as const;
+const FLEET = { kind: 'fleet', basis: 'winner', boatCount: 8 } as const;
+const LEG = { index: 2, name: { kind: 'beat', number: 2 }, raceNumber: null } as const;
+const TACKS = {
+  cause: 'tacks',
+  lostM: 54,
+  lostS: 30,
+  avoidable: { lostM: 31, lostS: 17 },
+  parts: [{ kind: 'tack', count: 9, lostM: 54, lostS: 30 }],
+  worstLeg: { ...LEG, lostM: 36, lostS: 20 },
+};
+
+function normalizeSpaces(text: string) {
+  return text.replaceAll('\u00A0', ' ');
+}
+
+test('states a loss, its worst leg and what could be saved', () => {
+  expect(normalizeSpaces(describeLoss(TACKS, OWN))).toBe(
+    'Tacking cost you 30 s (54 m). That is from 9 tacks. The most, 20 s, was on Beat 2. Matching your better tacks of the day would save 17 s (31 m).',
+  );
+});
+
+test.each([
+  [OWN, 'a slow spell can be a lull'],
+  [{ kind: 'own', hasLoggedWind: true }, 'Lulls that your wind instrument showed are not counted'],
+  [{ kind: 'polar', hasLoggedWind: false }, 'against your polar'],
+  [FLEET, 'against the winner'],
+])('qualifies a loss of speed against %j with "%s"', (reference, expectedText) => {
+  expect(describeLoss({ ...TACKS, cause: 'speed' }, reference)).toContain(expectedText);
+});
+
+test('leads with the largest gain when nothing was lost', () => {
+  const gains = [{ cause: 'speed', lostM: -40, lostS: -20 }];
+
+  expect(normalizeSpaces(describeHeadline({ losses: [], gains, reference: FLEET }))).toMatch(/^You gained most on boat speed: 20 s \(40 m\)/);
+});
+
+test('splits a leg by cause', () => {
+  const causes = [{ cause: 'speed', lostS: 24 }, { cause: 'distance', lostS: 11 }, { cause: 'tacks', lostS: -4 }];
+
+  expect(normalizeSpaces(describeLegLoss({ ...LEG, lostS: 31, causes }, FLEET))).toBe(
+    'Beat 2 cost you 31 s against the winner: 24 s speed, 11 s extra distance, 4 s gained on tacks.',
+  );
+});
+
+test('gives speeds in the sailor’s unit', () => {
+  const observation = { kind: 'sideDifference', slowSide: 'port', speedKn: 5, otherSpeedKn: 6 };
+
+  const text = describeObservation(observation, { ...STORED_UNITS, speed: 'kilometresPerHour' });
+
+  expect(normalizeSpaces(text)).toContain('9.3 km/h against 11.1 km/h');
+});
+
+test.each([
+  [1, 1, 'your one gybe'],
+  [2, 2, 'both gybes'],
+  [3, 3, 'all 3 gybes'],
+  [3, 4, '3 of 4 gybes'],
+])('words %d of %d as "%s"', (count, totalCount, expectedText) => {
+  const strength = { kind: 'goodManoeuvres', type: 'gybe', count, totalCount };
+
+  expect(describeStrength(strength, STORED_UNITS)).toContain(expectedText);
+});
+
+test('the schema accepts a debrief unchanged', () => {
+  const { events: _events, report: _report, ...debrief } = reviewSteps(
+    joinBoards(alternateBoards({ durationS: 120, headingDeg: 320 }, { durationS: 120, headingDeg: 40, speedKn: 5 }), () => 2),
+  );
+
+  expect(debriefSchema.parse(debrief)).toEqual(debrief);
+});

@@ -1,0 +1,88 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildTrack } from '@test/support/buildTrack';
+import { openSummary } from '@test/support/openSummary';
+import { pressControl } from '@test/support/renderApp';
+import { alternateBoards, joinBoards } from '@test/support/reviewSteps';
+import { makePro } from '@test/support/setPro';
+
+const STARBOARD = { durationS: 120, headingDeg: 320 };
+const RUN = { durationS: 900, headingDeg: 185, speedKn: 7 };
+/** One lap, with a slow second tack and a slow exit from the windward mark. */
+const TRACK_POINTS = buildTrack([
+  ...joinBoards(alternateBoards({ ...STARBOARD, headingDeg: 40 }, STARBOARD), (index) => (index === 1 ? 1.5 : 4)),
+  { ...RUN, durationS: 20, speedKn: 3.5 },
+  RUN,
+]);
+
+function openDebrief({ tier = 'pro', urlSuffix = '?tab=debrief', notes = '' } = {}) {
+  return openSummary({
+    trackPoints: TRACK_POINTS,
+    urlSuffix,
+    async prepare({ phone, sessionId }) {
+      if (tier === 'pro') await makePro(phone);
+      phone.services.sessions.notes.saveNotes(sessionId, { result: '', notes, rigSettings: '' }, []);
+    },
+  });
+}
+
+async function sharePdf(options = {}) {
+  const { phone } = await openDebrief(options);
+  await pressControl('Share as PDF');
+  return phone.standIns.pdf.sharedDocuments[0].html;
+}
+
+test('the summary leads with the largest loss, which opens the debrief', async () => {
+  await openDebrief({ urlSuffix: '' });
+
+  await pressControl(/Tacking cost you most/);
+
+  expect(await screen.findByRole('heading', { name: 'Consistent tacks' })).toBeOnTheScreen();
+});
+
+test('a bar opens its costliest turn', async () => {
+  await openDebrief();
+
+  await pressControl(/^Tacks, \d+/);
+  await pressControl('See the turn');
+
+  expect(await screen.findByLabelText(/^Speed kept.*25/)).toBeOnTheScreen();
+});
+
+test('a bar opens its moment in Replay', async () => {
+  await openDebrief();
+
+  await pressControl(/^Roundings, 10/);
+  await pressControl('Watch in Replay');
+
+  expect(await screen.findByRole('button', { name: 'Pause' })).toBeOnTheScreen();
+});
+
+test('Replay’s bookmarks have the summary’s top speed and slowest tack', async () => {
+  await openDebrief({ urlSuffix: '?tab=replay' });
+
+  expect(await screen.findByRole('button', { name: /Top speed.*7\.0\skn/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /Slowest tack.*25%/ })).toBeOnTheScreen();
+});
+
+test('a free user sees the tacks, with the rest locked', async () => {
+  await openDebrief({ tier: 'free' });
+
+  expect(await screen.findByRole('button', { name: /^Tacks, \d+/ })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Roundings/ })).toBeNull();
+  expect(screen.getByRole('button', { name: 'Unlock the full debrief' })).toBeOnTheScreen();
+});
+
+describe('the PDF', () => {
+  test('has the map, losses, legs and notes', async () => {
+    expect(await sharePdf({ notes: 'Kite stuck' })).toMatch(/<polyline.*Roundings.*<td>Beat 1.*Kite stuck/s);
+  });
+
+  test('keeps the sailor’s text as text', async () => {
+    expect(await sharePdf({ notes: '<img src="x"> & co' })).toContain('&lt;img src=&quot;x&quot;&gt; &amp; co');
+  });
+
+  test('has no Pro loss for a free user', async () => {
+    expect(await sharePdf({ tier: 'free' })).not.toMatch(/roundings/i);
+  });
+});
