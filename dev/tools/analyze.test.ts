@@ -15,6 +15,8 @@ test('prints the analysis in a wind direction without a speed', () => {
     wind: { twdDeg: 0, twsKn: null },
     legs: [{ type: 'upwind' }],
     manoeuvres: [],
+    losses: [],
+    findings: [],
   });
 });
 

@@ -36,3 +36,18 @@ test('uses speed when no session has a % polar', () => {
 test('uses speed for every session when one is outside the polar', () => {
   expect(calculateLightestBand([null, 90]).results).toMatchObject([{ value: 4 }, { value: 4 }]);
 });
+
+test('follows each cause through the sessions that measured it', () => {
+  const sessions = [{ tacks: 6 }, { tacks: 5, start: 9 }, { tacks: 4 }].map((lossRatesS, index) =>
+    buildProgressSession({ startedAt: index * 1000, bands: [{ bandIndex: 0, avgSogKn: 4, avgPctPolar: null, lossRatesS }] }),
+  );
+
+  expect(calculateBandProgress(sessions)[0].causes).toMatchObject([
+    { cause: 'start', results: [{ value: 9 }], trend: null },
+    { cause: 'tacks', trend: { startValue: 6, endValue: 4 } },
+  ]);
+});
+
+test('accepts totals that were stored without loss rates', () => {
+  expect(calculateLightestBand([80]).causes).toEqual([]);
+});

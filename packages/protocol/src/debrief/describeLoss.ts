@@ -65,8 +65,12 @@ function formatSignedTime(lostS: number): string {
   return Math.round(lostS) < 0 ? `${formatLostTime(lostS)} gained` : formatLostTime(lostS);
 }
 
+/** Turns beside a mark or a line are not counted, so `count` can be less than the list of turns has. */
+function formatPart({ count, kind }: LossPart): string {
+  return kind === 'tack' || kind === 'gybe' ? `${count} of your ${PART_NOUNS[kind]}s` : formatCount(count, PART_NOUNS[kind]);
+}
+
 function describeParts(parts: LossPart[]): string {
-  const formatPart = ({ count, kind }: LossPart): string => formatCount(count, PART_NOUNS[kind]);
   if (parts.length === 1) return `That is from ${formatPart(parts[0])}.`;
   const phrases = parts.map((part) => `${formatSignedTime(part.lostS)} from ${formatPart(part)}`);
   return `That is ${phrases.slice(0, -1).join(', ')} and ${phrases.at(-1)}.`;

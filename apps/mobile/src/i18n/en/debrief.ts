@@ -6,11 +6,13 @@ export const debrief = {
     message: 'The debrief needs a few minutes of steady sailing, with some tacks or gybes.',
   },
   noRace: {
-    message: 'No race was found, so stops and easy sailing count as losses too.',
+    message: 'No race was found, so time when you were not trying counts too.',
     action: 'Mark a race',
   },
   losses: {
     title: 'Where the time went',
+    totalLost: 'In all, {{cost}} lost.',
+    totalGained: 'In all, {{cost}} gained.',
     gained: '{{cost}} gained',
     gainedShort: 'gained',
     barLabel: '{{name}}, {{cost}}',

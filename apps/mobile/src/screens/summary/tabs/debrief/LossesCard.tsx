@@ -1,5 +1,5 @@
 import { selectCauseEvents, type DebriefWithEvents, type LossCause } from '@luffline/core';
-import { CAUSE_NAMES, describeLossDetail, describeReference } from '@luffline/protocol';
+import { CAUSE_NAMES, describeLossDetail, describeReference, formatCost } from '@luffline/protocol';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -21,8 +21,9 @@ export function LossesCard({
 }: SummaryTabProps & DebriefWithEvents): ReactElement {
   const { t } = useTranslation();
   const [expandedCause, setExpandedCause] = useState<LossCause | null>(null);
-  const { losses, gains, reference } = debrief;
+  const { losses, gains, total, reference } = debrief;
   const maxS = findMaxCostS([...losses, ...gains]);
+  const totalText = t(`debrief.losses.${total.lostS < 0 ? 'totalGained' : 'totalLost'}`, { cost: formatCost(total) });
   return (
     <Card variant="flush" icon="stopwatch-outline" title={t('debrief.losses.title')}>
       {losses.map((loss) => {
@@ -46,7 +47,7 @@ export function LossesCard({
         );
       })}
       {gains.map((gain) => (<LossBar key={gain.cause} name={CAUSE_NAMES[gain.cause]} cost={gain} maxS={maxS} />))}
-      <CardFootnote text={describeReference(reference)} />
+      <CardFootnote text={`${totalText} ${describeReference(reference)}`} />
     </Card>
   );
 }
