@@ -2,20 +2,30 @@ import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { analyzeSession, createDebrief, type Debrief, type ImportedTrack, type SessionReport } from '@luffline/core';
+import {
+  analyzeSession,
+  createDebrief,
+  type Debrief,
+  type ImportedTrack,
+  type SessionReport,
+} from '@luffline/core';
 import { describeLoss, describePractice, STORED_UNITS } from '@luffline/protocol';
 import { sum } from 'simple-statistics';
-import { z } from 'zod';
 
 import { resolveArgumentPath } from './arguments';
 import { createSessionInput, loadTrackFile } from './loadTrackFile';
 import { runTool } from './runTool';
-import { addTrueWind, correlateWithFinish, getLostS, isCovered, listRaceDebriefs } from './scoring/scoreDebrief';
+import {
+  addTrueWind,
+  correlateWithFinish,
+  getLostS,
+  isCovered,
+  listRaceDebriefs,
+} from './scoring/scoreDebrief';
+import { timingSchema } from './scoring/scoreRaces';
 import { calculateMeanTwdDeg, truthSchema } from './scoring/truth';
 
 const USAGE = 'Usage: npm run score:debrief -- FILE...';
-
-const finishTimesSchema = z.object({ boats: z.record(z.string(), z.object({ finishT: z.number() })) });
 
 interface ScoredTrack {
   name: string;
@@ -40,16 +50,17 @@ function scoreFile(pathArgument: string): ScoredTrack[] {
   const truthPath = resolveArgumentPath(pathArgument).replace(/(\.\w+)*$/, '.truth.json');
   const json: unknown = existsSync(truthPath) && JSON.parse(readFileSync(truthPath, 'utf8'));
   const truth = truthSchema.safeParse(json).data;
-  const finishTimes = finishTimesSchema.safeParse(json).data;
+  const timing = timingSchema.safeParse(json).data;
   return loadTrackFile(pathArgument).tracks.map((track, index) => {
     const report = analyzeTrack(track, truth && calculateMeanTwdDeg(truth));
-    const instrumentReport = truth && analyzeTrack({ ...track, points: addTrueWind(track.points, truth) });
+    const instrumentReport =
+      truth && analyzeTrack({ ...track, points: addTrueWind(track.points, truth) });
     return {
       name: `${path.basename(pathArgument)}, track ${index + 1}`,
       debrief: createDebrief(report).debrief,
       raceDebriefs: listRaceDebriefs(report),
       instrumentDebrief: instrumentReport ? createDebrief(instrumentReport).debrief : null,
-      finishT: finishTimes?.boats[track.name ?? '']?.finishT ?? null,
+      finishT: timing?.boats[track.name ?? '']?.finishT ?? null,
     };
   });
 }
@@ -62,7 +73,9 @@ runTool(() => {
   const tracks = files.flat();
   const raceDebriefs = tracks.flatMap((track) => track.raceDebriefs);
   const speedLossesS = tracks.flatMap(({ debrief, instrumentDebrief }) =>
-    instrumentDebrief ? { withoutS: getLostS(debrief, 'speed'), withS: getLostS(instrumentDebrief, 'speed') } : [],
+    instrumentDebrief
+      ? { withoutS: getLostS(debrief, 'speed'), withS: getLostS(instrumentDebrief, 'speed') }
+      : [],
   );
   return {
     tracks: tracks.map((track) => ({
@@ -74,14 +87,22 @@ runTool(() => {
     })),
     raceCount: raceDebriefs.length,
     coveredRaceCount: raceDebriefs.filter(isCovered).length,
-    tracksWithUncoveredRace: tracks.filter((track) => !track.raceDebriefs.every(isCovered)).map(({ name }) => name),
-    tracksWithoutRace: tracks.filter((track) => track.raceDebriefs.length === 0).map(({ name }) => name),
+    tracksWithUncoveredRace: tracks
+      .filter((track) => !track.raceDebriefs.every(isCovered))
+      .map(({ name }) => name),
+    tracksWithoutRace: tracks
+      .filter((track) => track.raceDebriefs.length === 0)
+      .map(({ name }) => name),
     slowSpells: {
       withoutInstrumentS: Math.round(sum(speedLossesS.map(({ withoutS }) => withoutS))),
       withInstrumentS: Math.round(sum(speedLossesS.map(({ withS }) => withS))),
     },
     finishCorrelations: files
-      .map((fileTracks) => fileTracks.flatMap(({ debrief, finishT }) => (finishT === null ? [] : { debrief, finishT })))
+      .map((fileTracks) =>
+        fileTracks.flatMap(({ debrief, finishT }) =>
+          finishT === null ? [] : { debrief, finishT },
+        ),
+      )
       .filter((boats) => boats.length > 2)
       .map((boats) => ({ boatCount: boats.length, ...correlateWithFinish(boats) })),
   };

@@ -10,7 +10,9 @@ const STARBOARD = { durationS: 120, headingDeg: 320 };
 const RUN = { durationS: 900, headingDeg: 185, speedKn: 7 };
 /** One lap, with a slow second tack and a slow exit from the windward mark. */
 const TRACK_POINTS = buildTrack([
-  ...joinBoards(alternateBoards({ ...STARBOARD, headingDeg: 40 }, STARBOARD), (index) => (index === 1 ? 1.5 : 4)),
+  ...joinBoards(alternateBoards({ ...STARBOARD, headingDeg: 40 }, STARBOARD), (index) =>
+    index === 1 ? 1.5 : 4,
+  ),
   { ...RUN, durationS: 20, speedKn: 3.5 },
   RUN,
 ]);
@@ -21,7 +23,11 @@ function openDebrief({ tier = 'pro', urlSuffix = '?tab=debrief', notes = '' } = 
     urlSuffix,
     async prepare({ phone, sessionId }) {
       if (tier === 'pro') await makePro(phone);
-      phone.services.sessions.notes.saveNotes(sessionId, { result: '', notes, rigSettings: '' }, []);
+      phone.services.sessions.notes.saveNotes(
+        sessionId,
+        { result: '', notes, rigSettings: '' },
+        [],
+      );
     },
   });
 }
@@ -61,8 +67,8 @@ test('a bar opens its moment in Replay', async () => {
 test('Replay’s bookmarks have the summary’s top speed and slowest tack', async () => {
   await openDebrief({ urlSuffix: '?tab=replay' });
 
-  expect(await screen.findByRole('button', { name: /Top speed.*7\.0\skn/ })).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: /Slowest tack.*25%/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Top speed' })).toHaveTextContent(/7\.0\skn/);
+  expect(screen.getByRole('button', { name: 'Slowest tack' })).toHaveTextContent(/25%/);
 });
 
 test('a free user sees the tacks, with the rest locked', async () => {
@@ -75,11 +81,15 @@ test('a free user sees the tacks, with the rest locked', async () => {
 
 describe('the PDF', () => {
   test('has the map, losses, legs and notes', async () => {
-    expect(await sharePdf({ notes: 'Kite stuck' })).toMatch(/<polyline.*Roundings.*<td>Beat 1.*Kite stuck/s);
+    expect(await sharePdf({ notes: 'Kite stuck' })).toMatch(
+      /<polyline.*Roundings.*<td>Beat 1.*Kite stuck/s,
+    );
   });
 
   test('keeps the sailor’s text as text', async () => {
-    expect(await sharePdf({ notes: '<img src="x"> & co' })).toContain('&lt;img src=&quot;x&quot;&gt; &amp; co');
+    expect(await sharePdf({ notes: '<img src="x"> & co' })).toContain(
+      '&lt;img src=&quot;x&quot;&gt; &amp; co',
+    );
   });
 
   test('has no Pro loss for a free user', async () => {

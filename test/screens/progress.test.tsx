@@ -136,3 +136,11 @@ test.each([
 
   expect(heatmap).toContainElement(screen.getByTestId(testId, { includeHiddenElements: true }));
 });
+
+test('lists each cause of lost time without a polar', async () => {
+  await openProgress([5, 6, 7], { hasPolar: false });
+
+  expect(
+    await screen.findByRole('button', { name: /^Speed, each hour, Latest 0\.0/ }),
+  ).toBeOnTheScreen();
+});

@@ -36,11 +36,21 @@ export function addTrueWind(points: TrackPoint[], truth: Truth): TrackPoint[] {
 }
 
 /** Returns Pearson's r between finishing time and the total loss, and each cause that a boat has. */
-export function correlateWithFinish(boats: { debrief: Debrief; finishT: number }[]): Record<string, number> {
+export function correlateWithFinish(
+  boats: { debrief: Debrief; finishT: number }[],
+): Record<string, number> {
   const finishTs = boats.map(({ finishT }) => finishT);
   const correlateLosses = (getLossS: (debrief: Debrief) => number): number =>
-    roundToDecimals(sampleCorrelation(finishTs, boats.map(({ debrief }) => getLossS(debrief))), 2);
-  const causes = LOSS_CAUSES.filter((cause) => boats.some(({ debrief }) => getLostS(debrief, cause) > 0));
+    roundToDecimals(
+      sampleCorrelation(
+        finishTs,
+        boats.map(({ debrief }) => getLossS(debrief)),
+      ),
+      2,
+    );
+  const causes = LOSS_CAUSES.filter((cause) =>
+    boats.some(({ debrief }) => getLostS(debrief, cause) > 0),
+  );
   return Object.fromEntries([
     ['total', correlateLosses(({ total }) => total.lostS)],
     ...causes.map((cause) => [cause, correlateLosses((debrief) => getLostS(debrief, cause))]),

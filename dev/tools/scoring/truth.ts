@@ -3,7 +3,9 @@ import { z } from 'zod';
 
 export const truthSchema = z.object({
   /** The mean of the minute that is centred on `t`. */
-  wind: z.array(z.object({ t: z.number(), twdDeg: z.number(), twsKn: z.number().nullish() })).min(1),
+  wind: z
+    .array(z.object({ t: z.number(), twdDeg: z.number(), twsKn: z.number().nullish() }))
+    .min(1),
   manoeuvres: z.array(z.object({ t: z.number(), type: z.enum(['tack', 'gybe']) })),
 });
 

@@ -44,41 +44,46 @@ export function LossBar({
   const expansionIcon = isExpanded ? 'chevron-up' : 'chevron-down';
   const label = t('debrief.losses.barLabel', { name, cost: costText });
   const content = (
-      <View style={styles.content}>
-        <View style={styles.labels}>
-          <Text variant="strong" style={styles.name}>
-            {name}
-          </Text>
-          <Text variant="caption" color="secondaryText">
-            {isGain ? t('debrief.losses.gainedShort') : formatLostDistance(cost.lostM)}
-          </Text>
-          <Text variant="number">{formatLostTime(cost.lostS)}</Text>
-        </View>
-        <View
-          style={[
-            styles.bar,
-            isGain && styles.gainBar,
-            { width: `${(100 * Math.abs(cost.lostS)) / maxS}%` },
-          ]}
-        />
-        {detail ? (
-          <Text variant="caption" color="secondaryText">
-            {detail}
-          </Text>
-        ) : null}
+    <View style={styles.content}>
+      <View style={styles.labels}>
+        <Text variant="strong" style={styles.name}>
+          {name}
+        </Text>
+        <Text variant="caption" color="secondaryText">
+          {isGain ? t('debrief.losses.gainedShort') : formatLostDistance(cost.lostM)}
+        </Text>
+        <Text variant="number">{formatLostTime(cost.lostS)}</Text>
       </View>
-);
+      <View
+        style={[
+          styles.bar,
+          isGain && styles.gainBar,
+          { width: `${(100 * Math.abs(cost.lostS)) / maxS}%` },
+        ]}
+      />
+      {detail ? (
+        <Text variant="caption" color="secondaryText">
+          {detail}
+        </Text>
+      ) : null}
+    </View>
+  );
   if (!onPress) {
-    return (<View accessible aria-label={label} style={[styles.row, styles.staticRow]}>{content}</View>);
+    return (
+      <View accessible aria-label={label} style={[styles.row, styles.staticRow]}>
+        {content}
+      </View>
+    );
   }
   return (
-    <Touchable aria-label={label}
+    <Touchable
+      aria-label={label}
       accessibilityHint={detail}
       aria-expanded={isExpanded}
       onPress={onPress}
       style={styles.row}
     >
-{content}
+      {content}
       <Icon name={isExpanded === undefined ? 'chevron-forward' : expansionIcon} />
     </Touchable>
   );

@@ -20,8 +20,6 @@ import type {
   Strength,
 } from './types';
 
-/** A cause with a smaller net loss or gain is excluded. */
-const MIN_CAUSE_S = 1;
 export const MAX_STRENGTH_COUNT = 3;
 
 function selectEvents(
@@ -37,6 +35,12 @@ function selectEvents(
   }
   const events = review.events.filter(({ legIndex }) => findLeg(legs, legIndex));
   return { reference: review.reference, events };
+}
+
+/** Whole seconds and metres make every displayed sum agree with its displayed parts. */
+function roundEvent(event: LossEvent): LossEvent {
+  const lostS = Math.round(event.lostS);
+  return { ...event, lostM: lostS === 0 ? 0 : Math.round(event.lostM), lostS };
 }
 
 function selectFindings({ review, wind }: SessionReport, options: DebriefOptions): Finding[] {
@@ -70,17 +74,14 @@ export function createDebrief(
   options: DebriefOptions = {},
 ): DebriefWithEvents {
   const isPro = options.tier !== 'free';
-  const { reference, events: allEvents } = selectEvents(report, options);
+  const { reference, events: exactEvents } = selectEvents(report, options);
+  const allEvents = exactEvents.map(roundEvent);
   const includedCauses = isPro ? LOSS_CAUSES : FREE_LOSS_CAUSES;
   const totals = sumByCause(allEvents).filter(({ cause }) => includedCauses.includes(cause));
   const losses = totals
-    .filter(({ lostS }) => lostS >= MIN_CAUSE_S)
+    .filter(({ lostS }) => lostS > 0)
     .map((total) => createLoss(total, allEvents, report.legs));
-  // Without a fleet, turns with a net gain were made in gusts, and the gain is not the sailor's.
-  const gains = totals
-    .filter(({ lostS }) => lostS <= -MIN_CAUSE_S)
-    .filter(({ cause }) => reference.kind === 'fleet' || cause === 'shifts')
-    .reverse();
+  const gains = totals.filter(({ lostS }) => lostS < 0).reverse();
   const events = [...losses, ...gains].flatMap(({ cause }) => selectCauseEvents(allEvents, cause));
   const findings = selectFindings(report, options);
   const strengths = [

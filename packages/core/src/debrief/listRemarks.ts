@@ -1,4 +1,4 @@
-import type { RaceReport, SessionReport } from '../analysis/types';
+import type { PeriodSummary, RaceReport, SessionReport } from '../analysis/types';
 import { rankManoeuvres } from '../manoeuvres/rankManoeuvres';
 import type { ManoeuvreType } from '../manoeuvres/types';
 import type { Finding } from './findings/types';
@@ -34,7 +34,9 @@ function findGoodStart(race: RaceReport, report: SessionReport): Strength | null
 /** Returns null unless at least two thirds of `outcomes`, and at least one, are true. */
 function countSuccesses(outcomes: boolean[]): { count: number; totalCount: number } | null {
   const count = outcomes.filter(Boolean).length;
-  return count > 0 && 3 * count >= 2 * outcomes.length ? { count, totalCount: outcomes.length } : null;
+  return count > 0 && 3 * count >= 2 * outcomes.length
+    ? { count, totalCount: outcomes.length }
+    : null;
 }
 
 function findManoeuvreStrength(
@@ -89,7 +91,7 @@ function findMissedLine(race: RaceReport, report: SessionReport): Observation | 
 }
 
 /** Uses the speeds of the Speed/VMG table. */
-function findSideDifference({ pointsOfSail }: SessionReport): Observation | null {
+function findSideDifference({ pointsOfSail }: PeriodSummary): Observation | null {
   const { port, starboard } = pointsOfSail.upwind;
   if (port.avgSog === null || starboard.avgSog === null) return null;
   if (Math.min(port.durationS, starboard.durationS) < MIN_SIDE_DURATION_S) return null;
@@ -102,8 +104,10 @@ function findSideDifference({ pointsOfSail }: SessionReport): Observation | null
 
 export function listObservations(report: SessionReport, findings: Finding[]): Observation[] {
   const hasSlowSide = findings.some(({ kind }) => kind === 'slowSide');
+  const isOnlyOutsideRaces =
+    report.races.length > 0 && !report.races.some(({ summary }) => findSideDifference(summary));
   return [
     ...report.races.map((race) => findMissedLine(race, report)),
-    hasSlowSide ? null : findSideDifference(report),
+    hasSlowSide || isOnlyOutsideRaces ? null : findSideDifference(report),
   ].filter((observation) => observation !== null);
 }

@@ -6,7 +6,7 @@ import {
   METRES_PER_SECOND_PER_KN,
   calculateSeparationDeg,
 } from '../geometry';
-import { findMinBy, WeightedMean } from '../math';
+import { calculateMean, findMinBy, WeightedMean } from '../math';
 import { measureCourse, type Course } from '../track/course';
 import { findNearestByTime, sliceAround } from '../track/timeSeries';
 import { MIN_SAILING_SPEED_KN } from '../track/velocity';
@@ -86,7 +86,11 @@ function convertToGround(course: Course, samples: Sample[]): Course {
  * Returns the speed that `samples` would have had without the turn. A boat that does not recover
  * has usually sailed into less wind, so the speed that it settles at is expected instead.
  */
-export function calculateExpectedSpeedKn(samples: Sample[], entrySpeedKn: number, recoveryS: number): number {
+export function calculateExpectedSpeedKn(
+  samples: Sample[],
+  entrySpeedKn: number,
+  recoveryS: number,
+): number {
   if (recoveryS < MAX_RECOVERY_S) return entrySpeedKn;
   const lastSamples = sliceAround(samples, samples[samples.length - 1].t, -SETTLED_WINDOW_S, 0);
   const settledSpeedKn = calculateMean(lastSamples, ({ sogKn }) => sogKn) ?? entrySpeedKn;

@@ -39,7 +39,10 @@ test('uses speed for every session when one is outside the polar', () => {
 
 test('follows each cause through the sessions that measured it', () => {
   const sessions = [{ tacks: 6 }, { tacks: 5, start: 9 }, { tacks: 4 }].map((lossRatesS, index) =>
-    buildProgressSession({ startedAt: index * 1000, bands: [{ bandIndex: 0, avgSogKn: 4, avgPctPolar: null, lossRatesS }] }),
+    buildProgressSession({
+      startedAt: index * 1000,
+      bands: [{ bandIndex: 0, avgSogKn: 4, avgPctPolar: null, lossRatesS }],
+    }),
   );
 
   expect(calculateBandProgress(sessions)[0].causes).toMatchObject([

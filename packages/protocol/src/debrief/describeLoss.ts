@@ -11,18 +11,14 @@ import type {
 } from '@luffline/core';
 
 import { formatCount } from '../coach/quantities';
-import { CAUSE_NAMES, formatCost, formatLegLabel, formatLostTime, GAIN_PHRASES } from './phrases';
-
-const SUBJECTS: Record<LossCause, string> = {
-  start: 'Starting',
-  speed: 'Boat speed',
-  tacks: 'Tacking',
-  gybes: 'Gybing',
-  roundings: 'Mark roundings',
-  overstanding: 'Overstanding',
-  shifts: 'Sailing the headed tack',
-  distance: 'Extra distance',
-};
+import {
+  CAUSE_NAMES,
+  CAUSE_SUBJECTS,
+  formatCost,
+  formatLegLabel,
+  formatLostTime,
+  GAIN_PHRASES,
+} from './phrases';
 
 /** Each has a regular plural. */
 const PART_NOUNS: Record<LossKind, string> = {
@@ -57,7 +53,7 @@ function formatComparison(cause: LossCause | null, reference: Reference): string
 
 function stateCost(loss: Loss, reference: Reference, verb: string): string {
   const isOwnSpeed = loss.cause === 'speed' && reference.kind === 'own';
-  const subject = isOwnSpeed ? 'Slow spells' : SUBJECTS[loss.cause];
+  const subject = isOwnSpeed ? 'Slow spells' : CAUSE_SUBJECTS[loss.cause];
   return `${subject} ${verb} ${formatCost(loss)}${formatComparison(loss.cause, reference)}.`;
 }
 
@@ -67,7 +63,9 @@ function formatSignedTime(lostS: number): string {
 
 /** Turns beside a mark or a line are not counted, so `count` can be less than the list of turns has. */
 function formatPart({ count, kind }: LossPart): string {
-  return kind === 'tack' || kind === 'gybe' ? `${count} of your ${PART_NOUNS[kind]}s` : formatCount(count, PART_NOUNS[kind]);
+  return kind === 'tack' || kind === 'gybe'
+    ? `${count} of your ${PART_NOUNS[kind]}s`
+    : formatCount(count, PART_NOUNS[kind]);
 }
 
 function describeParts(parts: LossPart[]): string {

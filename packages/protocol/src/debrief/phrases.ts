@@ -13,6 +13,19 @@ export const CAUSE_NAMES: Record<LossCause, string> = {
   distance: 'Distance',
 };
 
+/** Each begins a sentence. */
+export const CAUSE_SUBJECTS: Record<LossCause, string> = {
+  start: 'Starting',
+  speed: 'Boat speed',
+  tacks: 'Tacking',
+  gybes: 'Gybing',
+  roundings: 'Mark roundings',
+  overstanding: 'Overstanding',
+  shifts: 'Sailing the headed tack',
+  distance: 'Extra distance',
+};
+
+/** Each follows "You gained 5 s". */
 export const GAIN_PHRASES: Record<LossCause, string> = {
   start: 'at the start',
   speed: 'on boat speed',

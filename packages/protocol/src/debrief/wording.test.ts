@@ -1,6 +1,13 @@
 import { alternateBoards, joinBoards, reviewSteps } from '@test/support/reviewSteps';
 
-import { debriefSchema, describeHeadline, describeLegLoss, describeLoss, describeObservation, describeStrength } from '.';
+import {
+  debriefSchema,
+  describeHeadline,
+  describeLegLoss,
+  describeLoss,
+  describeObservation,
+  describeStrength,
+} from '.';
 import { STORED_UNITS } from '../units';
 
 const OWN = { kind: 'own', hasLoggedWind: false } as const;
@@ -37,11 +44,17 @@ test.each([
 test('leads with the largest gain when nothing was lost', () => {
   const gains = [{ cause: 'speed', lostM: -40, lostS: -20 }];
 
-  expect(normalizeSpaces(describeHeadline({ losses: [], gains, reference: FLEET }))).toMatch(/^You gained most on boat speed: 20 s \(40 m\)/);
+  expect(normalizeSpaces(describeHeadline({ losses: [], gains, reference: FLEET }))).toMatch(
+    /^You gained most on boat speed: 20 s \(40 m\)/,
+  );
 });
 
 test('splits a leg by cause', () => {
-  const causes = [{ cause: 'speed', lostS: 24 }, { cause: 'distance', lostS: 11 }, { cause: 'tacks', lostS: -4 }];
+  const causes = [
+    { cause: 'speed', lostS: 24 },
+    { cause: 'distance', lostS: 11 },
+    { cause: 'tacks', lostS: -4 },
+  ];
 
   expect(normalizeSpaces(describeLegLoss({ ...LEG, lostS: 31, causes }, FLEET))).toBe(
     'Beat 2 cost you 31 s against the winner: 24 s speed, 11 s extra distance, 4 s gained on tacks.',
@@ -68,8 +81,18 @@ test.each([
 });
 
 test('the schema accepts a debrief unchanged', () => {
-  const { events: _events, report: _report, ...debrief } = reviewSteps(
-    joinBoards(alternateBoards({ durationS: 120, headingDeg: 320 }, { durationS: 120, headingDeg: 40, speedKn: 5 }), () => 2),
+  const {
+    events: _events,
+    report: _report,
+    ...debrief
+  } = reviewSteps(
+    joinBoards(
+      alternateBoards(
+        { durationS: 120, headingDeg: 320 },
+        { durationS: 120, headingDeg: 40, speedKn: 5 },
+      ),
+      () => 2,
+    ),
   );
 
   expect(debriefSchema.parse(debrief)).toEqual(debrief);

@@ -30,8 +30,8 @@ export const progress = {
   losses: {
     title: 'Time lost in {{band}}',
     mean: 'Mean',
-    chartLabel: '{{cause}}, {{rate}}',
-    description: '{{label}}: seconds lost over time in {{band}}',
+    chartLabel: '{{cause}}: time lost {{rate}}',
+    description: '{{label}}, over the season in {{band}}',
     footnote:
       'Lower is better, so a falling trend means that practice is working. Tap a cause to chart it.',
     rates: {

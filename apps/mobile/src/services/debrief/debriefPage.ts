@@ -18,7 +18,6 @@ import {
   describeReference,
   describeStrength,
   formatCost,
-  NOTE_FIELDS,
   type NoteTexts,
 } from '@luffline/protocol';
 import type { TFunction } from 'i18next';
@@ -40,7 +39,8 @@ import {
   renderUserText,
 } from '../pdf/page';
 
-const MAX_LEG_COUNT = 12;
+const MAX_LEG_COUNT = 10;
+const LONG_NOTE_FIELDS = ['notes', 'rigSettings'] as const;
 
 interface DebriefPage {
   title: string;
@@ -135,6 +135,7 @@ export function renderDebriefPage(page: DebriefPage): string {
     title,
     subtitle: joinDetails([
       boatName,
+      notes.result,
       formatTime(vertices[0].t, 'dateTime'),
       formatDuration(totals.durationS),
       units.format(totals.distanceNm, 'distance'),
@@ -152,7 +153,7 @@ export function renderDebriefPage(page: DebriefPage): string {
       ]),
       renderLegs(page),
       renderColumns(
-        NOTE_FIELDS.filter((field) => notes[field]).map((field) =>
+        LONG_NOTE_FIELDS.filter((field) => notes[field]).map((field) =>
           renderSection(t(`notes.fields.${field}.label`), [renderUserText(notes[field])]),
         ),
       ),

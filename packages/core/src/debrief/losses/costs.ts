@@ -40,6 +40,6 @@ export function compareWithBetterHalf(events: MeasuredEvent[]): LossEvent[] {
   const betterEvents = [...events]
     .sort((first, second) => first.lostS - second.lostS)
     .slice(0, Math.ceil(events.length / 2));
-  const baselineS = calculateMeanBy(betterEvents, ({ lostS }) => Math.max(lostS, 0));
+  const baselineS = calculateMeanBy(betterEvents, ({ lostS }) => lostS);
   return events.map((event) => ({ ...event, avoidableS: event.lostS - baselineS }));
 }

@@ -28,7 +28,11 @@ export function getManoeuvreRange(manoeuvre: Manoeuvre, samples: Sample[]): Time
 /** The first of `samples` covers the time before the turn. */
 function measureSpeedLossS(samples: Sample[], expectedKn: number): number {
   return sum(
-    samples.slice(1).map(({ sogKn, durationS }) => Math.max(1 - (sogKn ?? expectedKn) / expectedKn, 0) * durationS),
+    samples
+      .slice(1)
+      .map(
+        ({ sogKn, durationS }) => Math.max(1 - (sogKn ?? expectedKn) / expectedKn, 0) * durationS,
+      ),
   );
 }
 
@@ -44,11 +48,19 @@ function measureTurns(turns: RangedTurn[], { samples, legs }: BeatInput): Measur
   const turnSamples = sliceByTime(samples, { startT, endT });
   const expectedSpeedKn = calculateExpectedSpeedKn(turnSamples, entrySpeedKn, recoveryS);
   const isSingle = turns.length === 1;
+  // A turn gains only when it meets a gust or a lift, which does not offset another turn's loss.
   const cost =
     isSingle && grade !== null && distanceLostM !== null
-      ? createCostFromMetres(distanceLostM, leg)
+      ? createCostFromMetres(Math.max(distanceLostM, 0), leg)
       : createCostFromSeconds(measureSpeedLossS(turnSamples, expectedSpeedKn), leg);
-  return { kind: isSingle ? type : DOUBLE_KINDS[type], legIndex: leg.index, t, startT, endT, ...cost };
+  return {
+    kind: isSingle ? type : DOUBLE_KINDS[type],
+    legIndex: leg.index,
+    t,
+    startT,
+    endT,
+    ...cost,
+  };
 }
 
 /**

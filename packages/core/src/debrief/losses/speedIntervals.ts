@@ -1,5 +1,3 @@
-import { median } from 'simple-statistics';
-
 import type { Leg } from '../../legs/types';
 import type { Sample } from '../../track/sample';
 import { sliceAround, sliceByTime, splitByDuration } from '../../track/timeSeries';
@@ -88,33 +86,49 @@ function subtractRanges(leg: TimeRange, ranges: TimeRange[]): TimeRange[] {
 function selectNeighbours({ t, twaDeg, isStopped }: Interval, intervals: Interval[]): Interval[] {
   const windowS = isStopped ? STOP_COMPARISON_WINDOW_S : COMPARISON_WINDOW_S;
   return sliceAround(intervals, t, -windowS, windowS).filter(
-    (other) => !other.isStopped && (isStopped || Math.abs(other.twaDeg - twaDeg) <= MAX_TWA_DIFFERENCE_DEG),
+    (other) =>
+      !other.isStopped && (isStopped || Math.abs(other.twaDeg - twaDeg) <= MAX_TWA_DIFFERENCE_DEG),
   );
 }
 
 function calculateMedianRatio(value: number, usualValues: number[]): number {
-  const usualValue = median(usualValues);
+  // A typed array sorts natively, which is faster than a selection in JavaScript without a JIT.
+  const usualValue = new Float64Array(usualValues).sort()[Math.floor(usualValues.length / 2)];
   return usualValue > 0 ? value / usualValue : 1;
 }
 
 /** Returns the lowest wind of the last `LULL_LAG_S` as a fraction of the usual wind, and at most 1. */
 function calculateWindRatio(interval: Interval, neighbours: Interval[]): number {
-  const listWindsKn = (intervals: Interval[]): number[] => intervals.flatMap(({ twsKn }) => twsKn ?? []);
-  const recentWindsKn = listWindsKn([interval, ...sliceAround(neighbours, interval.t, -LULL_LAG_S, 0)]);
+  const listWindsKn = (intervals: Interval[]): number[] =>
+    intervals.flatMap(({ twsKn }) => twsKn ?? []);
+  const recentWindsKn = listWindsKn([
+    interval,
+    ...sliceAround(neighbours, interval.t, -LULL_LAG_S, 0),
+  ]);
   const usualWindsKn = listWindsKn(neighbours);
   if (usualWindsKn.length === 0) return 1;
   return Math.min(calculateMedianRatio(Math.min(...recentWindsKn), usualWindsKn), 1);
 }
 
-function calculatePaceRatio(interval: Interval, neighbours: Interval[], hasLoggedWind: boolean): number {
+function calculatePaceRatio(
+  interval: Interval,
+  neighbours: Interval[],
+  hasLoggedWind: boolean,
+): number {
   if (neighbours.length < MIN_COMPARISON_COUNT) return 1;
-  const speedRatio = calculateMedianRatio(interval.sogKn, neighbours.map(({ sogKn }) => sogKn));
+  const speedRatio = calculateMedianRatio(
+    interval.sogKn,
+    neighbours.map(({ sogKn }) => sogKn),
+  );
   if (speedRatio >= 1) return 1;
   // A boat slows about in proportion to the wind, so a lull explains that much.
   const windRatio = hasLoggedWind ? calculateWindRatio(interval, neighbours) : 1;
   if (speedRatio >= windRatio || windRatio < DEEP_LULL_WIND_RATIO) return 1;
   // A slower boat that points higher, or runs deeper, may have lost nothing.
-  const progressRatio = calculateMedianRatio(interval.progressKn, neighbours.map(({ progressKn }) => progressKn));
+  const progressRatio = calculateMedianRatio(
+    interval.progressKn,
+    neighbours.map(({ progressKn }) => progressKn),
+  );
   return Math.max(speedRatio, progressRatio) / windRatio;
 }
 

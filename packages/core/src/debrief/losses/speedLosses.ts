@@ -12,8 +12,8 @@ const MIN_STRETCH_DURATION_S = 20;
 const MIN_STRETCH_LOSS_S = 2;
 /** A stretch that is less than this far below its reference is within the noise of waves. */
 const MIN_LOSS_FRACTION = 0.05;
-/** On boats with a wind instrument, lulls explain about half of the time lost. */
-const AVOIDABLE_FRACTION_WITHOUT_WIND = 0.5;
+/** On boats with a wind instrument, lulls explain about 60% of the time lost. */
+const AVOIDABLE_FRACTION_WITHOUT_WIND = 0.4;
 
 type RatioGetter = (interval: SpeedInterval) => number;
 

@@ -21,11 +21,16 @@ function reviewStart(distanceM: number, { steps = [BOARD] as TrackStep[], biasDe
 }
 
 test('measures a late start by its distance and delay', () => {
-  expect(reviewStart(22).events).toMatchObject([{ kind: 'lateStart', lostM: expect.closeTo(22, 0), lostS: expect.closeTo(10, 0) }]);
+  expect(reviewStart(22).events).toMatchObject([
+    { kind: 'lateStart', lostM: expect.closeTo(22, 0), lostS: expect.closeTo(10, 0) },
+  ]);
 });
 
 test('praises a start within GPS error of the line', () => {
-  expect(reviewStart(3)).toMatchObject({ losses: [], strengths: [{ kind: 'goodStart', sogKn: 6 }] });
+  expect(reviewStart(3)).toMatchObject({
+    losses: [],
+    strengths: [{ kind: 'goodStart', sogKn: 6 }],
+  });
 });
 
 test('reports a boat that was 215 m over and did not return', () => {
@@ -44,9 +49,13 @@ test('measures an early start until the boat crosses again', () => {
 test('measures 10 s at half speed after the gun as 5 s', () => {
   const steps = [{ ...BOARD, durationS: 10, speedKn: 3 }, BOARD];
 
-  expect(reviewStart(1, { steps }).events).toMatchObject([{ kind: 'slowStart', lostS: expect.closeTo(5, 0) }]);
+  expect(reviewStart(1, { steps }).events).toMatchObject([
+    { kind: 'slowStart', lostS: expect.closeTo(5, 0) },
+  ]);
 });
 
 test('charges half of the favoured end’s advantage in the middle of the line', () => {
-  expect(reviewStart(1, { biasDeg: 10 }).events).toMatchObject([{ kind: 'wrongEnd', lostM: expect.closeTo(17, 0) }]);
+  expect(reviewStart(1, { biasDeg: 10 }).events).toMatchObject([
+    { kind: 'wrongEnd', lostM: expect.closeTo(17, 0) },
+  ]);
 });
