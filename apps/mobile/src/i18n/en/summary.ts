@@ -10,7 +10,6 @@ export const summary = {
     debrief: 'Debrief',
     replay: 'Replay',
     coach: 'Ask Coach',
-    more: 'More tabs',
     locked: '{{tab}}, locked',
   },
   status: {
