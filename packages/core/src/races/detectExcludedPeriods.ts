@@ -36,10 +36,14 @@ const NO_GO_TWA_DEG = 22;
 const WIND_ERROR_DEG = 10;
 const MIN_MOTORING_SPEED_KN = 2.5;
 const MAX_CLOSE_HAULED_TWA_DEG = 55;
-/** Of the best speeds before the day's tacks. Upwind, more wind adds little speed. */
+/** Of the day's best speeds: those before tacks for a close-hauled course, or those off the wind. */
 const MIN_TOW_SPEED_RATIO = 1.3;
 /** Between the first tack and the last, a fast period is more likely a band of wind. */
 const MIN_MID_SESSION_TOW_SPEED_RATIO = 1.6;
+const MIN_STEADY_TOW_DURATION_MS = 5 * MINUTE_MS;
+/** A breeze that fills in after a light day can hold a boat at any speed up to here. */
+const MIN_STEADY_TOW_SPEED_KN = 7;
+const BEAM_TWA_DEG = 90;
 const TACK_MARGIN_MS = 2 * MINUTE_MS;
 const MIN_TACK_COUNT = 3;
 /** An engine holds its speed within this fraction on any course. */
@@ -171,19 +175,17 @@ function extendAtEngineSpeed(steps: Step[], run: Step[]): Step[] {
   return steps.slice(startIndex, endIndex);
 }
 
-function findTowRuns(steps: Step[], tacks: MeasuredTurn[]): Step[][] {
+function findUpwindTowRuns(steps: Step[], tacks: MeasuredTurn[]): Step[][] {
   const isCloseHauled = (step: Step): boolean =>
     calculateStepTwaDeg(step) <= MAX_CLOSE_HAULED_TWA_DEG;
-  const beatingSpeedsKn = tacks
-    .flatMap(({ t }) => {
-      const approach = sliceByTime(steps, { startT: t - TACK_MARGIN_MS, endT: t });
-      const speedsKn = approach.filter(isCloseHauled).map(({ speedKn }) => speedKn);
-      return speedsKn.length > 0 ? Math.max(...speedsKn) : [];
-    })
-    .sort((first, second) => second - first);
+  const beatingSpeedsKn = tacks.flatMap(({ t }) => {
+    const approach = sliceByTime(steps, { startT: t - TACK_MARGIN_MS, endT: t });
+    const speedsKn = approach.filter(isCloseHauled).map(({ speedKn }) => speedKn);
+    return speedsKn.length > 0 ? Math.max(...speedsKn) : [];
+  });
   if (beatingSpeedsKn.length < MIN_TACK_COUNT) return [];
-  // The fastest may be a turn at the end of the tow itself.
-  const [, beatingKn] = beatingSpeedsKn;
+  // The fastest are turns from a reach, and those at the end of the tow itself.
+  const beatingKn = quantile(beatingSpeedsKn, 0.75);
   return findLongRuns(steps, (step) => {
     const isMidSession = step.t > tacks[0].t && step.t < tacks[tacks.length - 1].t;
     const minRatio = isMidSession ? MIN_MID_SESSION_TOW_SPEED_RATIO : MIN_TOW_SPEED_RATIO;
@@ -191,16 +193,44 @@ function findTowRuns(steps: Step[], tacks: MeasuredTurn[]): Step[][] {
   }).map((run) => extendAtEngineSpeed(steps, run));
 }
 
-/** Finds travel that no sail could drive: straight into the wind, or far too fast close to it. */
+/**
+ * Finds a tow on any course before the first tack or after the last. A gust can be as fast, but only
+ * an engine holds that speed. The best speed is unknown until the boat has sailed off the wind.
+ */
+function findSteadyTowRuns(steps: Step[], tacks: MeasuredTurn[]): Step[][] {
+  if (tacks.length < MIN_TACK_COUNT) return [];
+  const startT = tacks[0].t;
+  const endT = tacks[tacks.length - 1].t;
+  const offwindSteps = sliceByTime(steps, { startT, endT }).filter(
+    (step) => step.speedKn >= MIN_SAILING_SPEED_KN && calculateStepTwaDeg(step) >= BEAM_TWA_DEG,
+  );
+  if (offwindSteps.length * STEP_DURATION_MS < MIN_STEADY_TOW_DURATION_MS) return [];
+  const minSpeedKn = Math.max(
+    calculateSpeedQuantileKn(offwindSteps, 0.95) * MIN_TOW_SPEED_RATIO,
+    MIN_STEADY_TOW_SPEED_KN,
+  );
+  return findRuns(
+    steps,
+    ({ t, speedKn }) => speedKn > minSpeedKn && (t < startT || t > endT),
+  ).filter(
+    (run) =>
+      run.length * STEP_DURATION_MS >= MIN_STEADY_TOW_DURATION_MS &&
+      calculateSpeedQuantileKn(run, 0.8) <=
+        calculateSpeedQuantileKn(run, 0.2) * (1 + ENGINE_SPEED_TOLERANCE),
+  );
+}
+
+/** Finds travel that no sail could drive: straight into the wind, or far too fast. */
 export function detectTowsAndMotoring(
   steps: Step[],
   turns: MeasuredTurn[],
   isWindMeasured: boolean,
 ): ExcludedPeriod[] {
   const tacks = turns.filter(({ type }) => type === 'tack');
+  const tows = [...findUpwindTowRuns(steps, tacks), ...findSteadyTowRuns(steps, tacks)];
   return [
     ...findMotoringRuns(steps, tacks, isWindMeasured).map((run) => createPeriod(run, 'powered')),
-    ...findTowRuns(steps, tacks).map((run) => createFastPeriod(steps, run)),
+    ...tows.map((run) => createFastPeriod(steps, run)),
   ];
 }
 

@@ -1,15 +1,17 @@
-import { calculateBearingDeg, calculateDistanceAlongM, calculateDistanceM } from '../geometry';
+import { calculateBearingDeg, calculateDistanceAlongM } from '../geometry';
 import { MINUTE_MS } from '../math';
 import { findNearestByTime, getDurationMs } from '../track/timeSeries';
 import type { TimeRange } from '../track/types';
-import type { FoldedPoint } from './foldedTrack';
+import { calculateUnderwayMs, type FoldedPoint } from './foldedTrack';
 import {
-  calculateSpeedRatio,
+  calculateReturnDistanceRatio,
   followCourse,
   getMaxLengthM,
   isDirect,
   listTrimmedStretches,
+  MAX_RETURN_DISTANCE_RATIO,
   MIN_RACING_PACE_RATIO,
+  MIN_SEQUENCE_DURATION_MS,
 } from './followCourse';
 import { isBeat, type Stretch } from './stretches';
 
@@ -21,20 +23,16 @@ const MIN_BEAT_TWA_DEG = 22;
 const LONG_LEG_DURATION_MS = 10 * MINUTE_MS;
 const PRE_START_DURATION_MS = 4 * MINUTE_MS;
 const MIN_PRE_START_STRETCH_COUNT = 3;
-/** Of the longest leg. A gate, a finishing line and the start are seldom further apart. */
-const MAX_RETURN_DISTANCE_RATIO = 0.2;
-/** The same for a boat whose track ends while it is on its way back. */
+/** Replaces `MAX_RETURN_DISTANCE_RATIO` for a boat whose track ends while it is on its way back. */
 const MAX_UNFINISHED_RETURN_DISTANCE_RATIO = 0.5;
 /** Of the longest leg. A smaller first lap was sailed before the start. */
 const MIN_FIRST_LAP_RATIO = 0.5;
-/** Of the track's mean speed, which includes the waiting. A slower lap was not raced. */
-const MIN_RACE_SPEED_RATIO = 0.75;
 /** Of the day's longest race. A shorter one is a warm-up. */
 const MIN_RACE_DURATION_RATIO = 0.3;
 
 function isSubstantialLeg(stretch: Stretch): boolean {
   return (
-    getDurationMs(stretch) >= MIN_FIRST_LEG_DURATION_MS &&
+    calculateUnderwayMs(stretch.start, stretch.end) >= MIN_FIRST_LEG_DURATION_MS &&
     stretch.lengthM >= MIN_FIRST_LEG_LENGTH_M &&
     stretch.twaDeg >= MIN_BEAT_TWA_DEG &&
     isDirect(stretch)
@@ -63,14 +61,11 @@ function isFirstLeg(stretches: Stretch[], index: number, points: FoldedPoint[]):
 
 /** A course comes back to its start or to one of its marks, and a passage does not. */
 function isCourse(legs: Stretch[], trackEndT: number): boolean {
-  const maxLengthM = getMaxLengthM(legs);
-  if (getMaxLengthM(legs.slice(0, 2)) < maxLengthM * MIN_FIRST_LAP_RATIO) return false;
+  if (getMaxLengthM(legs.slice(0, 2)) < getMaxLengthM(legs) * MIN_FIRST_LAP_RATIO) return false;
   return legs.some(({ end }, index) => {
     const maxRatio =
       end.t === trackEndT ? MAX_UNFINISHED_RETURN_DISTANCE_RATIO : MAX_RETURN_DISTANCE_RATIO;
-    return legs
-      .slice(0, index)
-      .some(({ start }) => calculateDistanceM(start, end) <= maxLengthM * maxRatio);
+    return calculateReturnDistanceRatio(legs, index) <= maxRatio;
   });
 }
 
@@ -78,31 +73,34 @@ function isCourse(legs: Stretch[], trackEndT: number): boolean {
 export function detectRaces(points: FoldedPoint[]): TimeRange[] {
   const stretches = listTrimmedStretches(points);
   const races: TimeRange[] = [];
-  stretches.forEach(({ start, startT }, index) => {
+  stretches.forEach(({ startT }, index) => {
     const isInRace = startT < (races.at(-1)?.endT ?? -Infinity);
     if (isInRace || !isFirstLeg(stretches, index, points)) return;
     const legs = followCourse(stretches, index, 'detected');
-    const { end } = legs[legs.length - 1];
-    const track = { start: points[0], end: points[points.length - 1] };
-    const hasRacingSpeed = calculateSpeedRatio({ start, end }, track) >= MIN_RACE_SPEED_RATIO;
-    if (hasRacingSpeed && isCourse(legs, track.end.t)) {
-      races.push({ startT, endT: end.t });
+    if (isCourse(legs, points[points.length - 1].t)) {
+      races.push({ startT, endT: legs[legs.length - 1].endT });
     }
   });
   return races;
 }
 
-/** A race that the end of the track cuts short may have any duration. */
+/**
+ * A warm-up is much shorter than a race, or continues into a race's starting sequence. A race that
+ * the end of the track cuts short may have any duration.
+ */
 export function excludeWarmUps(
   detectedRaces: TimeRange[],
   recordedRaces: TimeRange[],
   trackEndT: number,
 ): TimeRange[] {
   const maxDurationMs = Math.max(...[...detectedRaces, ...recordedRaces].map(getDurationMs));
-  return detectedRaces.filter(
-    (race) =>
-      race.endT === trackEndT || getDurationMs(race) >= maxDurationMs * MIN_RACE_DURATION_RATIO,
-  );
+  return detectedRaces.filter((race) => {
+    const isShort = getDurationMs(race) < maxDurationMs * MIN_RACE_DURATION_RATIO;
+    const endsInSequence = recordedRaces.some(
+      ({ startT }) => startT >= race.endT && startT - race.endT < MIN_SEQUENCE_DURATION_MS,
+    );
+    return race.endT === trackEndT || !(isShort || endsInSequence);
+  });
 }
 
 /** `points` begins at a known gun. Returns null if the track shows no leg after it. */

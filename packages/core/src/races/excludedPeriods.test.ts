@@ -21,6 +21,7 @@ function listPeriods(...parameters: Parameters<typeof reportSteps>) {
 
 test.each([
   ['a tow at 9 kn close to the wind', { durationS: 900, headingDeg: 40, speedKn: 9 }, 2010],
+  ['a tow at 9 kn across the wind', { durationS: 900, headingDeg: 100, speedKn: 9 }, 2010],
   ['motoring into the wind', { durationS: 900, headingDeg: 5, speedKn: 5 }, 2040],
 ])('excludes %s', (_description, step, startS) => {
   expect(listPeriods([...SAILING, step])).toEqual([['powered', startS, 2939]]);
@@ -53,6 +54,18 @@ test('keeps a board that a band of wind makes 40% faster', () => {
   const board = [8.4, 6].map((speedKn) => ({ durationS: 300, headingDeg: 45, speedKn }));
 
   expect(listPeriods([...SAILING, ...board, ...SAILING])).toEqual([]);
+});
+
+test('keeps a fast reach home whose speed varies with the gusts', () => {
+  const gust = [9, 11].map((speedKn) => ({ durationS: 120, headingDeg: 100, speedKn }));
+
+  expect(listPeriods([...SAILING, ...gust, ...gust, ...gust])).toEqual([]);
+});
+
+test('keeps a fast reach home after sailing only upwind', () => {
+  const reach = { durationS: 900, headingDeg: 100, speedKn: 9 };
+
+  expect(listPeriods([...BEAT, ...BEAT, ...BEAT, reach])).toEqual([]);
 });
 
 test('keeps a lull of five minutes', () => {

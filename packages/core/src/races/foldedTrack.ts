@@ -55,6 +55,11 @@ export function foldTrack(samples: Sample[]): FoldedPoint[] {
   return points;
 }
 
+/** Excludes lulls and gaps. */
+export function calculateUnderwayMs(from: FoldedPoint, to: FoldedPoint): number {
+  return to.t - from.t - (to.idleMs - from.idleMs);
+}
+
 export function calculateFoldedDistanceM(from: FoldedPoint, to: FoldedPoint): number {
   const upwindM = to.upwindM - from.upwindM;
   const acrossM = to.acrossM - from.acrossM;

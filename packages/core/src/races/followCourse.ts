@@ -1,3 +1,4 @@
+import { calculateDistanceM } from '../geometry';
 import { findMaxBy, findMinBy, MINUTE_MS } from '../math';
 import { getDurationMs, sliceByTime } from '../track/timeSeries';
 import { calculateFoldedDistanceM, type FoldedPoint } from './foldedTrack';
@@ -14,14 +15,17 @@ const MIN_LEG_LENGTH_RATIO = 0.25;
 /** Length over distance sailed. A beat gives about 0.7, and reaching to and fro nearly 0. */
 const MIN_DIRECTNESS = 0.4;
 /** The shortest usual starting sequence. A longer course allows a longer pause between legs. */
-const MIN_SEQUENCE_DURATION_MS = 3 * MINUTE_MS;
+export const MIN_SEQUENCE_DURATION_MS = 3 * MINUTE_MS;
 const MAX_PAUSE_RATIO = 0.3;
-const MAX_UNTIMED_LULL_MS = 150_000;
+/** A longer lull or gap between two legs may hide a starting sequence. */
+const MAX_LULL_MS = 150_000;
 /** A longer pause before the last leg was the finish. */
 const MAX_LAST_PAUSE_MS = MINUTE_MS;
 const MAX_LAST_PAUSE_RATIO = 0.15;
-/** A last leg that is this much longer than any other is the way home. */
-const MAX_LAST_LEG_LENGTH_RATIO = 1.5;
+/** Of the longest leg. A gate, a finishing line and the start are seldom further apart. */
+export const MAX_RETURN_DISTANCE_RATIO = 0.2;
+/** Of the longest leg. The outer loop of a trapezoid lies two thirds of a leg from the inner loop. */
+const MAX_NEW_MARK_DISTANCE_RATIO = 0.75;
 /** A boat that is still racing reaches faster than it beats or runs. */
 const MIN_REACH_SPEED_RATIO = 1.05;
 const MIN_FINISHING_REACH_DURATION_MS = 50_000;
@@ -37,13 +41,11 @@ export function isDirect({ lengthM, sailedM }: Stretch): boolean {
   return lengthM > sailedM * MIN_DIRECTNESS;
 }
 
-type Endpoints = Pick<Stretch, 'start' | 'end'>;
-
-function calculateSpeedMPerMs({ start, end }: Endpoints): number {
+function calculateSpeedMPerMs({ start, end }: Stretch): number {
   return (end.sailedM - start.sailedM) / (end.t - start.t);
 }
 
-export function calculateSpeedRatio(part: Endpoints, reference: Endpoints): number {
+function calculateSpeedRatio(part: Stretch, reference: Stretch): number {
   return calculateSpeedMPerMs(part) / calculateSpeedMPerMs(reference);
 }
 
@@ -75,35 +77,57 @@ export function listTrimmedStretches(points: FoldedPoint[]): Stretch[] {
   return splitIntoStretches(points).map(trimToRacingPace);
 }
 
-/**
- * Discounts a lull or a gap. A long one may hide a starting sequence, except after a recorded gun,
- * because a sailor who times one start also times the next.
- */
-function measurePauseMs(previous: Stretch, next: Stretch, source: RaceSource): number {
-  const idleMs = next.start.idleMs - previous.end.idleMs;
-  const lullMs = source === 'recorded' ? idleMs : Math.min(idleMs, MAX_UNTIMED_LULL_MS);
+/** Returns the time between two legs, less up to `maxLullMs` of a lull or a gap. */
+function measurePauseMs(previous: Stretch, next: Stretch, maxLullMs: number): number {
+  const lullMs = Math.min(next.start.idleMs - previous.end.idleMs, maxLullMs);
   return next.startT - previous.endT - lullMs;
+}
+
+/** Returns how far `legs[index]` ends from the start or an earlier mark, in longest legs so far. */
+export function calculateReturnDistanceRatio(legs: Stretch[], index: number): number {
+  const distancesM = legs
+    .slice(0, index)
+    .map(({ start }) => calculateDistanceM(start, legs[index].end));
+  return Math.min(...distancesM) / getMaxLengthM(legs.slice(0, index + 1));
+}
+
+/** Returns the index of the last leg that completes a lap, or -1. */
+function findLapEndIndex(legs: Stretch[]): number {
+  return legs.findLastIndex(
+    (_, index) => calculateReturnDistanceRatio(legs, index) <= MAX_RETURN_DISTANCE_RATIO,
+  );
+}
+
+/** After the last completed lap, a leg that leaves the area of the course begins the way home. */
+function removeWayHome(legs: Stretch[]): Stretch[] {
+  const lapEndIndex = findLapEndIndex(legs);
+  if (lapEndIndex === -1) return legs;
+  const laps = legs.slice(0, lapEndIndex + 1);
+  const maxDistanceM = getMaxLengthM(laps) * MAX_NEW_MARK_DISTANCE_RATIO;
+  const homeIndex = legs.findIndex(({ end }) =>
+    laps.every(({ start }) => calculateDistanceM(start, end) > maxDistanceM),
+  );
+  return homeIndex > lapEndIndex ? legs.slice(0, homeIndex) : legs;
 }
 
 /** Boats often sail on from the finish, and no later leg confirms that the last one was raced. */
 function isLastLegRaced(legs: Stretch[], source: RaceSource): boolean {
-  if (legs.length <= 2) return true;
+  if (findLapEndIndex(legs.slice(0, -1)) === -1) return true;
   const [previous, last] = legs.slice(-2);
   // Trimming a lull near a mark also removes about as much time of full-speed sailing.
-  const lullMs = Math.min(last.start.idleMs - previous.end.idleMs, MAX_UNTIMED_LULL_MS);
+  const lullMs = Math.min(last.start.idleMs - previous.end.idleMs, MAX_LULL_MS);
   const maxPauseMs = Math.max(
     MAX_LAST_PAUSE_MS,
     getDurationMs(last) * MAX_LAST_PAUSE_RATIO,
     lullMs,
   );
-  const hasPaused =
-    isBeat(last) !== isBeat(previous) && measurePauseMs(previous, last, source) > maxPauseMs;
-  const isWayHome = last.lengthM > getMaxLengthM(legs.slice(0, -1)) * MAX_LAST_LEG_LENGTH_RATIO;
+  const pauseMs = measurePauseMs(previous, last, source === 'recorded' ? Infinity : MAX_LULL_MS);
+  const hasPaused = isBeat(last) !== isBeat(previous) && pauseMs > maxPauseMs;
   const isSlowReach =
     isReach(last) &&
     !isReach(previous) &&
     calculateSpeedRatio(last, previous) < MIN_REACH_SPEED_RATIO;
-  return !hasPaused && !isWayHome && !isSlowReach;
+  return !hasPaused && !isSlowReach;
 }
 
 /** Returns the part of `next` that was a short reach from the end of `last` to the finish. */
@@ -116,8 +140,8 @@ function findFinishingReach(last: Stretch, next: Stretch | undefined): Stretch |
   return isDirect(reach) && getDurationMs(reach) >= MIN_FINISHING_REACH_DURATION_MS ? reach : null;
 }
 
-/** Returns the main legs of the race that begins with `stretches[firstIndex]`, up to its finish. */
-export function followCourse(
+/** Returns `stretches[firstIndex]` and the long stretches that follow it without a pause. */
+function listConsecutiveLegs(
   stretches: Stretch[],
   firstIndex: number,
   source: RaceSource,
@@ -130,17 +154,27 @@ export function followCourse(
       MIN_SEQUENCE_DURATION_MS,
       ...legs.map((leg) => getDurationMs(leg) * MAX_PAUSE_RATIO),
     );
-    // A pause at a mark is a lull, unless a beat follows it, as after a start.
-    const isLull = stretches[index - 1] === previous && !isBeat(stretch);
-    if (measurePauseMs(previous, stretch, source) > maxPauseMs && !isLull) break;
+    // A boat that only stops at a mark is in a lull. Before a beat, it may await an untimed start.
+    const isLull = stretches[index - 1] === previous && (source === 'recorded' || !isBeat(stretch));
+    if (measurePauseMs(previous, stretch, MAX_LULL_MS) > maxPauseMs && !isLull) break;
     const isLong = stretch.lengthM >= getMaxLengthM(legs) * MIN_LEG_LENGTH_RATIO;
     const isDrifting =
       isReach(stretch) && calculateSpeedRatio(stretch, previous) < MIN_RACING_PACE_RATIO;
     if (isLong && isDirect(stretch) && !isDrifting) legs.push(stretch);
   }
-  if (!isLastLegRaced(legs, source)) legs.pop();
+  return legs;
+}
+
+/** Returns the main legs of the race that begins with `stretches[firstIndex]`, up to its finish. */
+export function followCourse(
+  stretches: Stretch[],
+  firstIndex: number,
+  source: RaceSource,
+): Stretch[] {
+  const legs = removeWayHome(listConsecutiveLegs(stretches, firstIndex, source));
+  while (!isLastLegRaced(legs, source)) legs.pop();
 
   const last = legs[legs.length - 1];
   const reach = findFinishingReach(last, stretches.at(stretches.indexOf(last, firstIndex) + 1));
-  return reach ? [...legs, reach] : legs;
+  return reach ? removeWayHome([...legs, reach]) : legs;
 }

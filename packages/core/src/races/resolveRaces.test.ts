@@ -50,6 +50,25 @@ describe('without a timer', () => {
     expect(listRaceOffsetsS(reportSteps(steps))).toEqual([[0, 1020]]);
   });
 
+  test('keeps a race that is followed by a long, fast reach home', () => {
+    const steps = [...TWO_LAPS, { durationS: 1200, headingDeg: 90, speedKn: 7.5 }];
+
+    expect(listRaceOffsetsS(reportSteps(steps))).toEqual([[0, 1020]]);
+  });
+
+  test('excludes a way home of several legs', () => {
+    const steps = [...TWO_LAPS, { durationS: 300, headingDeg: 100, speedKn: 6.5 }, ...BEAT];
+
+    expect(listRaceOffsetsS(reportSteps(steps))).toEqual([[0, 1020]]);
+  });
+
+  test('keeps a slow reach that completes the only lap', () => {
+    const run = { durationS: 260, headingDeg: 215 };
+    const steps = [...BEAT, run, { durationS: 180, headingDeg: 90, speedKn: 5 }];
+
+    expect(listRaceOffsetsS(reportSteps(steps))).toEqual([[0, 739]]);
+  });
+
   test('detects no race in a passage that never comes back', () => {
     const steps = [...buildWaiting(6), ...BEAT, ...BEAT, { durationS: 600, headingDeg: 100 }];
 
@@ -105,6 +124,30 @@ describe('with a recorded gun', () => {
     const trackPoints = insertGap(buildTrack(RACE_DAY), startS, endS);
 
     expect(listRaceOffsetsS(buildReport(trackPoints, { races }))).toEqual([[360, 1380]]);
+  });
+
+  test('adds no leg for a gap across a mark', () => {
+    const trackPoints = insertGap(buildTrack(RACE_DAY), 590, 720);
+
+    expect(buildReport(trackPoints, { races }).legs).toHaveLength(4);
+  });
+
+  test('ends before an untimed race for which the boat mostly waited stopped', () => {
+    const waiting = [...buildWaiting(1), buildStop(600), ...buildWaiting(1)];
+    const steps = [...buildWaiting(6), ...TWO_LAPS, ...waiting, ...TWO_LAPS];
+
+    expect(listRaceOffsetsS(reportSteps(steps, { races }))).toEqual([
+      [360, 1380],
+      [2100, 3119],
+    ]);
+  });
+
+  test('detects no race in laps that continue into the starting sequence', () => {
+    const steps = [...TWO_LAPS, ...buildWaiting(2), ...TWO_LAPS];
+
+    expect(listRaceOffsetsS(reportSteps(steps, { races: [buildRaceRecord(1140)] }))).toEqual([
+      [1140, 2159],
+    ]);
   });
 
   test("ends at the sailor's finish", () => {

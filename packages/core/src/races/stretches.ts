@@ -7,10 +7,11 @@ import {
   calculateDetourM,
   calculateFoldedDistanceM,
   calculateFoldedTwaDeg,
+  calculateUnderwayMs,
   type FoldedPoint,
 } from './foldedTrack';
 
-/** Excludes a penalty turn, a duck and the way to a spacer mark. */
+/** Time under way. Excludes a penalty turn, a duck, the way to a spacer mark, a lull and a gap. */
 const MIN_STRETCH_DURATION_MS = 50_000;
 /** Angles beyond these count as equal, or an error in the wind would make a mark of each tack. */
 const BEATING_TWA_DEG = 55;
@@ -67,10 +68,11 @@ function calculateClampedTwaDeg(from: FoldedPoint, to: FoldedPoint): number {
 }
 
 function isCourseChange(from: FoldedPoint, via: FoldedPoint, to: FoldedPoint): boolean {
-  if (Math.min(via.t - from.t, to.t - via.t) < MIN_STRETCH_DURATION_MS) return false;
+  if (calculateUnderwayMs(from, via) < MIN_STRETCH_DURATION_MS) return false;
+  if (calculateUnderwayMs(via, to) < MIN_STRETCH_DURATION_MS) return false;
   const changeDeg = Math.abs(calculateClampedTwaDeg(from, via) - calculateClampedTwaDeg(via, to));
   const sailedM = calculateFoldedDistanceM(from, via) + calculateFoldedDistanceM(via, to);
-  const detourMs = (calculateDetourM(from, via, to) / sailedM) * (to.t - from.t);
+  const detourMs = (calculateDetourM(from, via, to) / sailedM) * calculateUnderwayMs(from, to);
   return changeDeg >= MIN_TWA_CHANGE_DEG && detourMs >= MIN_DETOUR_MS;
 }
 
