@@ -88,9 +88,16 @@ export function Screen({
           <View style={styles.body}>{children}</View>
         )}
         {isFocused && !hasSideFooter && <ProcessingBar />}
-        {footer ? (
-          <View style={[styles.footer, hasSideFooter && styles.sideFooter]}>{footer}</View>
-        ) : null}
+        {footer && !hasSideFooter ? <View style={styles.footer}>{footer}</View> : null}
+        {hasSideFooter && (
+          <ScrollView
+            alwaysBounceVertical={false}
+            style={styles.sideFooter}
+            contentContainerStyle={styles.sideFooterContent}
+          >
+            {footer}
+          </ScrollView>
+        )}
       </View>
     </KeyboardAvoidingView>
   );
@@ -102,10 +109,16 @@ const useStyles = createStylesHook((colors) => ({
   body: { flex: 1 },
   row: { flexDirection: 'row' },
   sideFooter: {
+    flexGrow: 0,
     width: SIDE_FOOTER_WIDTH,
-    justifyContent: 'flex-end',
-    borderTopWidth: 0,
     borderLeftWidth: 1,
+    borderColor: colors.border,
+  },
+  sideFooterContent: {
+    flexGrow: 1,
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+    padding: spacing.md,
   },
   footer: { gap: spacing.sm, padding: spacing.md, borderTopWidth: 1, borderColor: colors.border },
 }));
