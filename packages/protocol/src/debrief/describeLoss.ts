@@ -1,4 +1,5 @@
 import type {
+  CauseCost,
   Debrief,
   FleetReference,
   LegLoss,
@@ -81,12 +82,17 @@ function describeSpeedLimits({ kind, hasLoggedWind }: OwnReference): string {
     : 'Without a wind instrument, a slow spell can be a lull, dirty air or waves as well as trim or steering.';
 }
 
-/** One sentence on what cost most, or on what gained most if nothing cost. Null without either. */
-export function describeHeadline({ losses, gains, reference }: Debrief): string | null {
-  if (losses.length > 0) return stateCost(losses[0], reference, 'cost you most:');
-  if (gains.length === 0) return null;
-  const [gain] = gains;
+function stateLargestGain(gain: CauseCost, reference: Reference): string {
   return `You gained most ${GAIN_PHRASES[gain.cause]}: ${formatCost(gain)}${formatComparison(gain.cause, reference)}.`;
+}
+
+/** States what cost most, after what gained most if the total is a gain. Null without either. */
+export function describeHeadline({ losses, gains, total, reference }: Debrief): string | null {
+  const sentences = [
+    total.lostS < 0 && gains.length > 0 && stateLargestGain(gains[0], reference),
+    losses.length > 0 && stateCost(losses[0], reference, 'cost you most:'),
+  ];
+  return sentences.filter(Boolean).join(' ') || null;
 }
 
 /** What `loss` is made of, and what it is measured against. */

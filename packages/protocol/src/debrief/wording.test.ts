@@ -41,12 +41,14 @@ test.each([
   expect(describeLoss({ ...TACKS, cause: 'speed' }, reference)).toContain(expectedText);
 });
 
-test('leads with the largest gain when nothing was lost', () => {
+test('leads with the largest gain when the total is a gain', () => {
   const gains = [{ cause: 'speed', lostM: -40, lostS: -20 }];
 
-  expect(normalizeSpaces(describeHeadline({ losses: [], gains, reference: FLEET }))).toMatch(
-    /^You gained most on boat speed: 20 s \(40 m\)/,
-  );
+  expect(
+    normalizeSpaces(
+      describeHeadline({ losses: [TACKS], gains, total: { lostS: -1 }, reference: FLEET }),
+    ),
+  ).toMatch(/^You gained most on boat speed: 20 s \(40 m\)/);
 });
 
 test('splits a leg by cause', () => {
