@@ -1,8 +1,10 @@
 import { launchSignedInPhone } from '@test/account/syncPhones';
 import { setUpTestServer } from '@test/server/setUpTestServer';
-import { buildTrack } from '@test/support/buildTrack';
+import { changeSpeed, TWO_LAPS } from '@test/support/buildRace';
+import { buildWaiting } from '@test/support/buildRaceDay';
+import { buildTrack, NORTHERLY_WIND } from '@test/support/buildTrack';
 import type { TestPhone } from '@test/support/launchTestPhone';
-import { seedSession } from '@test/support/seedPhone';
+import { seedBoat, seedSession } from '@test/support/seedPhone';
 
 import { launchCoachPhone } from './launchCoachPhone';
 
@@ -60,6 +62,30 @@ describe('without a model', () => {
     const { answer } = await askQuestion(thread, 'Which was my best leg?');
 
     expect(answer?.text).toMatch(/^(Beat|Run) \d+.* was best/);
+  });
+
+  test('compares the boat with a rival in the same race', async () => {
+    const { phone } = await launchCoachPhone(server, { durationS: 60 });
+    const seedRacer = (speedKn: number) =>
+      seedSession(phone, {
+        boatId: seedBoat(phone),
+        trackPoints: buildTrack([
+          ...buildWaiting(6),
+          ...changeSpeed(TWO_LAPS, speedKn),
+          ...buildWaiting(6),
+        ]),
+        windRecords: NORTHERLY_WIND,
+      });
+    await seedRacer(6);
+    const sessionId = await seedRacer(5.7);
+    await phone.services.sessions.processor.waitUntilIdle();
+
+    const { answer } = await askQuestion(
+      { phone, sessionId },
+      'What place was I at the first mark?',
+    );
+
+    expect(answer?.text).toMatch(/^At Mark 1 \(end of Beat 1\) you were 2nd, 16\ss behind/);
   });
 
   test('keeps a question pending while offline', async () => {

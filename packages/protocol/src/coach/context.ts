@@ -186,6 +186,8 @@ const periodSchema = z.strictObject({
       rank: nullableCountSchema,
       gapS: nullableValueSchema,
       rivalGain: gainSchema,
+      /** Behind the fleet's line at the gun. That line may be inferred from the tracks. */
+      lineDistanceM: nullableValueSchema,
     })
     .nullable()
     .default(null),

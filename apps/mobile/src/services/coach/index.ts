@@ -27,7 +27,9 @@ export function launchCoachServices(dependencies: CoachDependencies): CoachServi
   const { ports, repositories, account, sessions } = dependencies;
 
   async function loadContext(session: Session, raceId: string | null): Promise<CoachContext> {
-    const { report } = await sessions.analyzer.loadAnalysis(session);
+    const storedReport =
+      session.state === 'processed' ? repositories.analyses.findReport(session.id) : null;
+    const report = storedReport ?? (await sessions.analyzer.loadAnalysis(session)).report;
     return createCoachContext(loadCoachInput(dependencies, session, report, raceId));
   }
 

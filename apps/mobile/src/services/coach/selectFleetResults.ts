@@ -28,6 +28,7 @@ export function selectFleetResults(
       rank: ownBoat.rank,
       gapS: ownBoat.gapS,
       rivalGain: sumGains(gains),
+      lineDistanceM: ownBoat.start?.distanceM ?? null,
     },
     standings: ownBoat.legs.map(({ rank, gapS, rankGain }, index) => {
       const { sides } = fleetRace.legs[index];

@@ -7,7 +7,13 @@ import {
   type Subject,
 } from '../question/types';
 import { answerCurrent, answerShifts, answerWaves, answerWind } from './conditions';
-import { answerCourseSide, answerFleet, answerRoute, listFleetRaces } from './fleet';
+import {
+  answerCourseSide,
+  answerFleet,
+  answerRoute,
+  describeCauseInFleet,
+  listFleetRaces,
+} from './fleet';
 import { listRankings } from './items';
 import { answerLegs } from './legs';
 import { answerLosses, answerPractice, compareCauses } from './losses';
@@ -16,7 +22,7 @@ import { answerLaylines, answerMarks } from './marks';
 import { MISSING_DATA_TEXTS, SUBJECT_LIST_TEXT } from './missingData';
 import { answerOverview, answerStrengths } from './overview';
 import { listReferences, selectLegs, type Scope } from './scope';
-import { createNoDataAnswer, mergeAnswers, type Answer } from './sentences';
+import { createNoDataAnswer, mergeAnswers, prefixAnswer, type Answer } from './sentences';
 import {
   answerDistanceAndTime,
   answerHeel,
@@ -105,6 +111,8 @@ function answerMetric(scope: Scope): Answer {
     ]);
   }
   switch (metrics.at(0)) {
+    case 'rank':
+      return answerOverview(scope);
     case 'bias':
     case 'lineDistance':
       return answerStarts(scope);
@@ -169,16 +177,21 @@ function answerSailing(scope: Scope): Answer {
     : answerPointsOfSail(scope);
 }
 
-/** Says that there is no fleet, and answers the rest of the question from the boat's own track. */
-function answerWithoutFleet(scope: Scope): Answer {
+/** Gives `reason`, and answers the rest of the question from the boat's own track. */
+function answerWithoutFleet(reason: string, scope: Scope): Answer {
   const subjects = scope.question.subjects.map(
     (subject) => FLEET_SUBJECT_FALLBACKS[subject] ?? subject,
   );
   const ownAnswer = answerScope(replaceParts(scope, { subjects }));
-  return createNoDataAnswer(
-    MISSING_DATA_TEXTS.fleet,
-    ...(ownAnswer.isAnswered ? ownAnswer.paragraphs : []),
-  );
+  return createNoDataAnswer(reason, ...(ownAnswer.isAnswered ? ownAnswer.paragraphs : []));
+}
+
+function answerSubject(subject: SpecificSubject, scope: Scope): Answer {
+  const cause = CAUSES_BY_SUBJECT[subject];
+  const answer = SUBJECT_HANDLERS[subject](scope);
+  return cause && scope.question.subjects.includes('fleet')
+    ? prefixAnswer(describeCauseInFleet(cause, scope), answer)
+    : answer;
 }
 
 /** Returns null unless the question sets the totals of several subjects against each other. */
@@ -207,15 +220,18 @@ export function answerScope(scope: Scope): Answer {
   const allSubjects = listSpecificSubjects(question);
   if (allSubjects.length === 0) return answerSailing(scope);
   const needsFleet = allSubjects.some((subject) => subject in FLEET_SUBJECT_FALLBACKS);
-  if (needsFleet && listFleetRaces(scope).length === 0) return answerWithoutFleet(scope);
+  if (needsFleet && listFleetRaces(scope).length === 0)
+    return answerWithoutFleet(MISSING_DATA_TEXTS.fleet, scope);
+  if (needsFleet && (question.metrics.includes('angle') || question.metrics.includes('topSpeed'))) {
+    return answerWithoutFleet(MISSING_DATA_TEXTS.rivalDetails, scope);
+  }
   if (allSubjects.every((subject) => subject === 'fleet' || subject === 'marks') && needsFleet) {
     return answerFleet(scope);
   }
 
-  // With a fleet, each other subject quotes its loss against that fleet.
   const subjects = allSubjects.filter((subject) => subject !== 'fleet').slice(0, MAX_SUBJECT_COUNT);
   return (
     compareSubjects(subjects, scope) ??
-    mergeAnswers(subjects.map((subject) => SUBJECT_HANDLERS[subject](scope)))
+    mergeAnswers(subjects.map((subject) => answerSubject(subject, scope)))
   );
 }

@@ -19,6 +19,7 @@ import {
   createNoDataAnswer,
   extendAnswer,
   mergeAnswers,
+  prefixAnswer,
   selectTexts,
   type Answer,
 } from './sentences';
@@ -67,7 +68,7 @@ function answerSupportedQuestion(question: Question, context: CoachContext): Ans
   if (races.length === 1) {
     const answer = answerPeriod(question, context, races[0]);
     const isPartial = references.length > 1 || question.subjects.includes('eachRace');
-    return { ...answer, paragraphs: [isPartial && raceCountText, ...answer.paragraphs] };
+    return prefixAnswer(isPartial && raceCountText, answer);
   }
   const answer = answerPeriod(question, context, context);
   if (context.races.length > 0) {

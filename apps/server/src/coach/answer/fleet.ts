@@ -1,13 +1,23 @@
-import { GAIN_CAUSES, type GainCause, type LegGain } from '@luffline/core';
 import {
+  findMaxBy,
+  findMinBy,
+  GAIN_CAUSES,
+  type GainCause,
+  type LegGain,
+  type LossCause,
+} from '@luffline/core';
+import {
+  CAUSE_NAMES,
   describeHeadline,
+  describeReference,
   formatCount,
   formatLostTime,
   type CoachLeg,
   type CoachPeriod,
 } from '@luffline/protocol';
 
-import { quoteCause, quoteLegCause, quoteLegLoss } from './losses';
+import { listRankings } from './items';
+import { quoteCause, quoteLegCause } from './losses';
 import { selectMarkLegs } from './marks';
 import { formatOrdinal, formatSpeed } from './quantities';
 import { formatLegName, isInPeriod, isOnPointOfSail, selectLegs, type Scope } from './scope';
@@ -64,7 +74,7 @@ export function describeResults(scope: Scope): string {
       const { rank, boatCount, gapS, rivalGain } = result;
       const introduction = races.length > 1 ? `In race ${statistics.raceNumber} you` : 'You';
       const gap = gapS ? `, ${formatLostTime(gapS)} behind ${formatRivalName(result)}` : '';
-      const causes = formatCauses(rivalGain);
+      const causes = scope.question.subjects.includes('fleet') && formatCauses(rivalGain);
       return joinSentences([
         rank === null
           ? `${introduction} did not finish on this track.`
@@ -75,22 +85,23 @@ export function describeResults(scope: Scope): string {
   );
 }
 
-function describeStanding({ standing, mark }: CoachLeg): string {
-  if (!standing) return '';
-  const { rank, gapS, rankGain } = standing;
+function describeStanding(leg: CoachLeg, scope: Scope): string {
+  if (!leg.standing) return '';
+  const { rank, gapS, rankGain } = leg.standing;
+  const end = leg.mark ? `Mark ${leg.mark.number}` : 'the finish';
   const change = rankGain
     ? `, ${rankGain > 0 ? 'up' : 'down'} ${formatCount(Math.abs(rankGain), 'place')}`
     : '';
   const gap = rank === 1 ? '' : `, ${formatLostTime(gapS)} behind the leader`;
-  return `You were ${formatOrdinal(rank)} at ${mark ? `Mark ${mark.number}` : 'the finish'}${change}${gap}.`;
+  return `At ${end} (end of ${formatLegName(leg, scope)}) you were ${rankGain === 0 ? 'still ' : ''}${formatOrdinal(rank)}${change}${gap}.`;
 }
 
-function describeFleetLeg(leg: CoachLeg, hasDetail: boolean, scope: Scope): string {
+function describeRivalGain(leg: CoachLeg, hasCauses: boolean, scope: Scope): string {
   const { standing, sogKn } = leg;
   const race = listFleetRaces(scope).find(
     ({ statistics }) => statistics.raceNumber === leg.raceNumber,
   );
-  if (!race || !standing?.rivalGain) return describeStanding(leg);
+  if (!race || !standing?.rivalGain) return '';
   const { rivalGain, rivalSogKn } = standing;
   const hasSpeeds =
     scope.question.metrics.includes('speed') && sogKn !== null && rivalSogKn !== null;
@@ -100,30 +111,59 @@ function describeFleetLeg(leg: CoachLeg, hasDetail: boolean, scope: Scope): stri
   const causes = formatCauses(rivalGain);
   return joinSentences([
     `On ${formatLegName(leg, scope)} you ${formatGain(rivalGain.gainS)} ${rivalGain.gainS < 0 ? 'to' : 'on'} ${formatRivalName(race.result)}${speeds}.`,
-    hasDetail && causes && `You ${causes}.`,
-    describeStanding(leg),
-    hasDetail && race.result.boatCount > 2 && quoteLegLoss(leg, scope),
+    hasCauses && causes && `You ${causes}.`,
   ]);
+}
+
+/** Returns the leg with the largest gain or loss, in places if the question is about them. */
+function findExtremeLeg(legs: CoachLeg[], { question: { metrics, operations } }: Scope): CoachLeg {
+  const isGain =
+    operations.includes('best') || metrics.includes('gain') !== operations.includes('least');
+  return (isGain ? findMaxBy : findMinBy)(
+    legs,
+    ({ standing }) =>
+      (metrics.includes('rank') ? standing?.rankGain : standing?.rivalGain?.gainS) ?? 0,
+  );
+}
+
+function selectFleetLegs(scope: Scope): CoachLeg[] {
+  const { subjects, pointsOfSail } = scope.question;
+  if (subjects.includes('marks')) return selectMarkLegs(scope);
+  if (subjects.includes('legs') || pointsOfSail.length === 0) return selectLegs(scope);
+  return scope.legs.filter((leg) => pointsOfSail.some((type) => isOnPointOfSail(leg, type)));
 }
 
 /** The scope must have a fleet race. */
 export function answerFleet(scope: Scope): Answer {
-  const { subjects, pointsOfSail } = scope.question;
-  const { debrief } = scope.period;
-  const legs = subjects.includes('marks')
-    ? selectMarkLegs(scope)
-    : selectLegs(scope).filter(
-        (leg) =>
-          subjects.includes('legs') ||
-          pointsOfSail.length === 0 ||
-          pointsOfSail.some((type) => isOnPointOfSail(leg, type)),
-      );
-  const isWholeRace = legs.length === scope.legs.length || legs.length === 0;
-  const lines = joinLines(legs.map((leg) => describeFleetLeg(leg, !isWholeRace, scope)));
+  const {
+    question,
+    period: { debrief },
+  } = scope;
+  const legs = selectFleetLegs(scope);
+  const isWholeRace = legs.length === scope.legs.length;
+  const describeLeg = (leg: CoachLeg, hasCauses: boolean): string =>
+    question.metrics.includes('rank') || question.subjects.includes('marks')
+      ? describeStanding(leg, scope)
+      : describeRivalGain(leg, hasCauses, scope);
+  const lines = joinLines(legs.map((leg) => describeLeg(leg, !isWholeRace)));
+  if (lines && listRankings(question).length > 0) {
+    return createAnswer(describeLeg(findExtremeLeg(legs, scope), true), describeResults(scope));
+  }
   const hasMedian = debrief?.reference.kind === 'fleet' && debrief.reference.basis === 'median';
   return isWholeRace || !lines
     ? createAnswer(describeResults(scope), lines, hasMedian && describeHeadline(debrief))
     : createAnswer(lines);
+}
+
+/** Returns an empty string for a cause that the fleet's results do not measure. */
+export function describeCauseInFleet(cause: LossCause, { period: { debrief } }: Scope): string {
+  if (debrief?.reference.kind !== 'fleet' || !['start', 'tacks', 'gybes'].includes(cause))
+    return '';
+  const cost = [...debrief.losses, ...debrief.gains].find((candidate) => candidate.cause === cause);
+  const outcome = cost
+    ? `did ${cost.lostS < 0 ? 'better' : 'worse'}, by ${formatLostTime(cost.lostS)}`
+    : 'were level';
+  return `${CAUSE_NAMES[cause]}: you ${outcome}. ${describeReference(debrief.reference)}`;
 }
 
 function describeCourseSide(leg: CoachLeg, scope: Scope): string {

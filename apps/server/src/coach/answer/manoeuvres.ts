@@ -30,6 +30,7 @@ import {
   joinLines,
   joinPhrases,
   joinSentences,
+  prefixAnswer,
   type Answer,
 } from './sentences';
 
@@ -240,8 +241,7 @@ export function answerManoeuvres(type: ManoeuvreType, scope: Scope): Answer {
   const advice =
     scope.question.operations.includes('advise') &&
     (quoteFinding(`${type}s`, scope) || quoteDrill(`${type}s`, type, scope));
-  const answer = answerWithoutDrill(type, scope);
-  return { ...answer, paragraphs: [advice, ...answer.paragraphs] };
+  return prefixAnswer(advice, answerWithoutDrill(type, scope));
 }
 
 /** Answers "Were my gybes better than my tacks?" Returns null unless both were measured. */

@@ -11,7 +11,7 @@ export const MISSING_DATA_TEXTS = {
     'I have no targets to judge against. That takes a polar for this boat, under Polars, and a wind speed that it covers.',
   targetAngle: 'To judge that angle I need a polar for this boat, and the wind speed.',
   race: 'No race was found in this session. If you raced, mark it with Add a race in the summary.',
-  line: 'I cannot say where you were on the line, or which end was favoured, until you use Place the line on the Race tab.',
+  line: 'To say when and where you crossed, and which end was favoured, I need the line. Use Place the line on the Race tab.',
   marks: 'I have no mark roundings here. You can add them with Edit marks on the Race tab.',
   sparseFixes:
     'The GPS fixes are too far apart to measure the speed through a turn. That takes a fix every few seconds.',
@@ -20,6 +20,8 @@ export const MISSING_DATA_TEXTS = {
   sea: 'This session has no wave or current data. Open the Conditions tab while online to fetch it, where the model has cover.',
   shifts:
     'I cannot see the shifts here. That takes a wind instrument, or three or more tacks on a beat.',
+  rivalDetails:
+    'For the other boats I have only times and average speeds. A speed test in Compare shows the rest.',
   shiftGain: 'It takes a wind instrument to say what the shifts gained or cost you.',
   fleet:
     'I have no other boat to compare you with. Import a rival’s track from the same race, and I can give places, gaps and which side paid.',

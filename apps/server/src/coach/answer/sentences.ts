@@ -42,6 +42,10 @@ export function createNoDataAnswer(reason: string, ...paragraphs: OptionalText[]
   return { paragraphs: [reason, ...paragraphs], isAnswered: false };
 }
 
+export function prefixAnswer(paragraph: OptionalText, answer: Answer): Answer {
+  return { ...answer, paragraphs: [paragraph, ...answer.paragraphs] };
+}
+
 export function extendAnswer(answer: Answer, ...paragraphs: OptionalText[]): Answer {
   return { ...answer, paragraphs: [...answer.paragraphs, ...paragraphs] };
 }

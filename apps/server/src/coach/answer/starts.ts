@@ -33,6 +33,17 @@ function formatLinePosition(fractionFromPin: number): string {
   return fractionFromPin < 1 / 3 ? 'at the pin end' : 'mid-line';
 }
 
+function formatLineDistance(distanceM: number): string {
+  return `${formatLostDistance(distanceM)} ${distanceM < 0 ? 'over' : 'behind'} the line`;
+}
+
+function findFleetLineDistanceM(raceNumber: number, { races }: Scope['context']): number | null {
+  return (
+    races.find(({ statistics }) => statistics.raceNumber === raceNumber)?.result?.lineDistanceM ??
+    null
+  );
+}
+
 function describeBias({ favoured, biasDeg }: Line): string {
   return favoured === 'square'
     ? 'The line was square.'
@@ -57,8 +68,7 @@ function describeStart(
       ? `the gun of race ${raceNumber}`
       : 'the gun';
   const state = joinPhrases([
-    line &&
-      `${formatLostDistance(line.distanceM)} ${line.distanceM < 0 ? 'over' : 'behind'} the line`,
+    line && formatLineDistance(line.distanceM),
     sogKn !== null && `doing ${formatSpeed(sogKn, units)}`,
   ]);
   // The Race tab shows the later speed only for a start without a line.
@@ -68,6 +78,12 @@ function describeStart(
     state && `At ${gun} you were ${state}${settledSpeed}.`,
     line && describeCrossing(line),
   ]);
+  const fleetDistanceM = line ? null : findFleetLineDistanceM(raceNumber, context);
+  if (fleetDistanceM !== null)
+    return joinSentences([
+      start,
+      `Going by the other boats, you were ${formatLineDistance(fleetDistanceM)}.`,
+    ]);
   const bias = line && describeBias(line);
   return joinSentences(question.metrics.includes('bias') ? [bias, start] : [start, bias]);
 }

@@ -26,6 +26,7 @@ export const SUBJECTS = [...SPECIFIC_SUBJECTS, ...GENERAL_SUBJECTS] as const;
 
 /** In order of precedence: "time lost" is a loss, and "how long to recover" is a recovery. */
 export const METRICS = [
+  'rank',
   'bias',
   'lineDistance',
   'recovery',

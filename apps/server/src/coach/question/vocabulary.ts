@@ -74,11 +74,16 @@ const UNSUPPORTED: Entry[] = [
 const SUBJECT_ENTRIES: Entry[] = [
   ['points? of sail\\w*', 'upwind', 'reach', 'downwind'],
   [
-    `(?<=${WE} )beat(?! (${OUR} )?(polar|target))|beat (me|us|him|her|them)|beaten|${WE} (win|won)|who (won|was|is|had|sailed|gained|lost|\\w+ed)|where did ${WE} (finish|come|place|end up|rank)|(what|which|my|our|finishing|final) (position|place|rank\\w*)(?! (on|along) the (start )?line)`,
+    `(?<=${WE} )beat(?! (${OUR} )?(polar|target))|beat (me|us|him|her|them)|beaten|${WE} (win|won)|who (won|was|is|had|sailed|gained|lost|\\w+ed)`,
     'fleet',
   ],
   [
-    'fleets?|rivals?|opponents?|competitors?|competition|opposition|(other|another|lead|leading|top|winning) (boats?|guys?|sailors?|teams?|crews?)|others|(every|any)(one|body)( else)?|the rest(?! of)|winners?|leaders?|places|positions|results?|gaps?|overt(ake|ook|aken)|training partner|he|she|him|boat [ab]',
+    `where did ${WE} (finish|come|place|end up|rank)|(what|which|my|our|finishing|final) (position|place|rank\\w*)(?! (on|along) the (start )?line)|places|positions|gaps?|overt(ake|ook|aken)|(how far|was i|were we) (behind|ahead|leading)(?! the (start )?line)`,
+    'fleet',
+    'rank',
+  ],
+  [
+    'fleets?|rivals?|opponents?|competitors?|competition|opposition|(other|another|lead|leading|top|winning) (boats?|guys?|sailors?|teams?|crews?)|others|(every|any)(one|body)( else)?|the rest(?! of)|winners?|leaders?|results?|training partner|he|she|him|boat [ab]',
     'fleet',
   ],
   [

@@ -1,0 +1,98 @@
+import { parseQuestion } from './parseQuestion';
+
+test.each([
+  ['HOW WERE MY TACKS', ['tacks']],
+  ['How were my jibes?', ['gybes']],
+  ['How were my manuevers?', ['tacks', 'gybes']],
+  ['Why are my tacks onto port slow?', ['tacks']],
+  ['Was I slower on port tack?', ['sides']],
+  ['was i quicker on stbd', ['sides']],
+  ['Did I tack on the headers?', ['shifts']],
+  ['Did I tack beyond the lay line?', ['laylines']],
+  ['Did the wind go left?', ['shifts']],
+  ['Which side of the course paid?', ['courseSide']],
+  ['Was I late?', ['start']],
+  ['Did I beat Jenny?', ['fleet']],
+  ['Was I faster than Kestrel?', ['fleet']],
+  ['What did I do right?', ['strengths']],
+  ['What is my current average speed?', []],
+])('finds the subjects of "%s"', (text, expectedSubjects) => {
+  expect(parseQuestion(text).subjects).toEqual(expectedSubjects);
+});
+
+test.each([
+  ['What was my top speed in the last race?', 'topSpeed'],
+  ['How long did it take to get back up to speed?', 'recovery'],
+  ['Where did I lose the most distance?', 'loss'],
+  ['How much speed did I lose in my tacks?', 'speedKept'],
+  ['How many bad tacks did I have?', 'grade'],
+  ['How many times did we gybe?', 'count'],
+  ['How many miles did we do?', 'distance'],
+  ['Was I pinching?', 'angle'],
+])('finds the metric of "%s"', (text, expectedMetric) => {
+  expect(parseQuestion(text).metrics[0]).toBe(expectedMetric);
+});
+
+test.each([
+  ['second beat', [['legs', 'upwind', 2]]],
+  ['my final downwind leg', [['legs', 'downwind', -1]]],
+  ['the second to last tack', [['tacks', null, -2]]],
+  ['the 1st top mark', [['marks', 'upwind', 1]]],
+  ['the second start', [['races', null, 2]]],
+  ['r2', [['races', null, 2]]],
+  [
+    'races one and two',
+    [
+      ['races', null, 1],
+      ['races', null, 2],
+    ],
+  ],
+  [
+    'the last two gybes',
+    [
+      ['gybes', null, -2],
+      ['gybes', null, -1],
+    ],
+  ],
+  [
+    'was run 2 better than the first',
+    [
+      ['legs', 'downwind', 2],
+      ['legs', 'downwind', 1],
+    ],
+  ],
+  ['did I tack 3 times', []],
+])('finds the references in "%s"', (text, expectedReferences) => {
+  expect(parseQuestion(text).references.map(Object.values)).toEqual(expectedReferences);
+});
+
+test('corrects misspelt keywords', () => {
+  expect(parseQuestion('hows my upwnd sped')).toEqual(parseQuestion('How is my upwind speed?'));
+});
+
+test.each(['How long was my track?', 'How long did I spend?'])(
+  'corrects no word of "%s"',
+  (text) => {
+    expect(parseQuestion(text)).toMatchObject({ subjects: [], metrics: ['duration'] });
+  },
+);
+
+test.each([
+  'What is the speed of light?',
+  'How long should I boil an egg?',
+  'How do I start my outboard?',
+  'Who won the America’s Cup?',
+])('ignores the keywords in "%s"', (text) => {
+  expect(parseQuestion(text)).toMatchObject({ subjects: [], metrics: [], operations: [] });
+});
+
+test.each([
+  ['How were my gybes?', 'How do I improve that?', { subjects: ['gybes'], operations: ['advise'] }],
+  ['What was my best tack?', 'And the worst?', { subjects: ['tacks'], operations: ['worst'] }],
+  ['What was my VMG upwind?', 'And downwind?', { metrics: ['vmg'], pointsOfSail: ['downwind'] }],
+  ['How was the first beat?', 'What about the second?', { references: [{ ordinal: 2 }] }],
+  ['How were my gybes?', 'How windy was it?', { subjects: ['wind'] }],
+  ['How were my gybes?', 'What is for lunch?', { subjects: [] }],
+])('after "%s", completes "%s"', (earlierText, text, expectedParts) => {
+  expect(parseQuestion(text, [earlierText])).toMatchObject(expectedParts);
+});

@@ -1,0 +1,157 @@
+import { analyzeSession, createDebrief, type SessionInput } from '@luffline/core';
+import { createTrackContext } from '@luffline/dev/tools/createTrackContext';
+import { coachRequestSchema } from '@luffline/protocol';
+import { composeAnswer } from '@luffline/server/src/coach/answer/composeAnswer';
+import fc from 'fast-check';
+
+import { createI18n } from '@/i18n/createI18n';
+import { suggestQuestions } from '@/services/coach/suggestQuestions';
+import { buildRaceRecord, getTrackTime } from '@test/support/buildRace';
+import { buildWaiting } from '@test/support/buildRaceDay';
+import { buildTrack, buildTurn, NORTHERLY_WIND } from '@test/support/buildTrack';
+
+/** Returns a beat of 322 s whose two tacks slow to `turnSpeedsKn`, then a run of 218 s. */
+function buildLap(speedKn: number, turnSpeedsKn: number[]) {
+  return [
+    { durationS: 75, headingDeg: 315, speedKn },
+    ...buildTurn(315, 45, turnSpeedsKn[0]),
+    { durationS: 150, headingDeg: 45, speedKn },
+    ...buildTurn(45, 315, turnSpeedsKn[1]),
+    { durationS: 75, headingDeg: 315, speedKn },
+    { durationS: 218, headingDeg: 180, speedKn: speedKn + 0.5 },
+  ];
+}
+
+const TWO_RACES: SessionInput = {
+  trackPoints: buildTrack([
+    ...buildWaiting(2),
+    ...buildLap(5, [4, 3]),
+    ...buildLap(6, [2.4, 4.2]),
+    ...buildWaiting(4),
+    ...buildLap(7, [6.3, 5.6]),
+  ]),
+  windRecords: NORTHERLY_WIND,
+  polar: null,
+  races: [
+    buildRaceRecord(120, { finishT: getTrackTime(1199) }),
+    buildRaceRecord(1440, { finishT: getTrackTime(1979) }),
+  ],
+};
+
+const CONTEXT = createTrackContext(TWO_RACES);
+const EMPTY_CONTEXT = createTrackContext({ trackPoints: [], windRecords: [], polar: null });
+const SPARSE_CONTEXT = createTrackContext({
+  ...TWO_RACES,
+  trackPoints: TWO_RACES.trackPoints.filter((_, index) => index % 6 === 0),
+});
+
+function askQuestion(question: string, overrides = {}) {
+  const request = { ...CONTEXT, questionId: 'question-1', question, recentTurns: [], ...overrides };
+  const { answer, isAnswered } = composeAnswer(coachRequestSchema.parse(request));
+  return { answer: answer.replaceAll('\u00A0', ' '), isAnswered };
+}
+
+test.each([
+  ['How was the second beat?', 'On Beat 2, race 1 you averaged 5.8 kn'],
+  ['How fast was the last leg of race 1?', 'Race 1: On Run 2 you averaged 6.5 kn.'],
+  ['Which leg was fastest?', 'Run 1, race 2 was fastest: you averaged 7.5 kn'],
+  ['Which was my best leg?', 'Beats: Beat 1, race 2 was best'],
+  ['Was run 2 quicker than run 1 in race 1?', 'Race 1: Run 2 was fastest.'],
+  ['How many legs were there?', 'You sailed 6 legs: 3 beats and 3 runs.'],
+  ['Which was my worst tack?', 'Tack 3 of 6 (to port, on Beat 2, race 1) was worst: you kept 40%'],
+  ['How was my second tack?', 'In tack 2 of 6 (to starboard, on Beat 1, race 1) you kept 60%'],
+  [
+    'What grades did my tacks get?',
+    'Your 6 tacks were graded 1 × A, 2 × B, 1 × C, 1 × D and 1 × E.',
+  ],
+  ['What was my recovery time?', 'On average over 6 tacks you took 5 s to recover.'],
+  ['How were my tacks in race 2?', 'Race 2: Your tacking was excellent.'],
+  ['In which race did I tack better?', 'Tacking in race 2 was best.'],
+  ['How many tacks on the second beat?', 'You made 2 tacks on Beat 2, race 1.'],
+  ['How was the leeward mark?', 'At Mark 2 (end of Run 1, race 1) you went in at 5.5 kn'],
+  ['Which was my best race?', 'Race 2 was fastest'],
+  ['How fast was I downwind?', 'Downwind you averaged 6.5 kn.'],
+  ['Was I too high downwind?', 'Downwind you were 180° off the wind.'],
+  ['What was my top speed in the first race?', 'Race 1: You reached a top speed of 6.5 kn'],
+  ['Where did I lose time?', 'Tacking cost you most'],
+  ['What should I practise?', 'Work on this first'],
+  ['How can I tack better?', 'Try this: Sail ten tacks'],
+  ['Did I sail well?', 'You sailed tidily'],
+  ['What is VMG?', 'VMG is how fast'],
+])('begins the answer to "%s" with "%s"', (question, expectedText) => {
+  expect(askQuestion(question).answer.slice(0, expectedText.length)).toBe(expectedText);
+});
+
+test.each([
+  ['What is the capital of France?', 'I cannot answer that'],
+  ['Was my jib too tight?', 'I have no data on sail trim or rig settings'],
+  ['What is the wind tomorrow?', 'I have no forecast'],
+  ['Am I getting better?', 'Progress shows'],
+  ['Was I faster than the other boats?', 'Import a rival’s track'],
+  ['Did I heel too much?', 'Mount the phone'],
+  ['Did I hit my targets?', 'takes a polar'],
+  ['Which end was favoured?', 'Place the line'],
+  ['Was there much tide?', 'Open the Conditions tab'],
+  ['How was leg 9?', 'I found no such leg. You sailed 6 legs'],
+  ['How was race 3?', 'This session has 2 races.'],
+  ['How was tack 7?', 'there are 6'],
+])('says what is missing for "%s"', (question, expectedText) => {
+  expect(askQuestion(question)).toEqual({
+    answer: expect.stringContaining(expectedText),
+    isAnswered: false,
+  });
+});
+
+test.each([
+  ['What was my top speed?', 'Race 1: You reached a top speed of 6.5 kn'],
+  ['What was my top speed in race 2?', 'Race 2: You reached a top speed of 7.5 kn'],
+  ['What was my top speed of the day?', 'You reached a top speed of 7.5 kn'],
+])('with race 1 selected, answers "%s" with "%s"', (question, expectedText) => {
+  expect(askQuestion(question, { selectedRaceNumber: 1 }).answer).toContain(expectedText);
+});
+
+test('names the faster tack when the speeds differ', () => {
+  const upwind = { ...CONTEXT.statistics.upwind, portSogKn: 8.1, starboardSogKn: 5.8 };
+
+  const { answer } = askQuestion('Port or starboard?', {
+    statistics: { ...CONTEXT.statistics, upwind },
+  });
+
+  expect(answer).toMatch(/^Upwind you were faster on port: 8.1 kn on port and 5.8 kn on starboard/);
+});
+
+test('ranks no tack on a track with sparse fixes', () => {
+  expect(askQuestion('Which was my worst tack?', SPARSE_CONTEXT).answer).toMatch(
+    /^The GPS fixes are too far apart/,
+  );
+});
+
+test('answers every suggested question', () => {
+  const { report } = analyzeSession(TWO_RACES);
+
+  const questions = suggestQuestions(report, createDebrief(report).debrief, createI18n().t);
+
+  expect(questions.filter((question) => !askQuestion(question).isAnswered)).toEqual([]);
+});
+
+test('gives complete sentences for any combination of question parts', () => {
+  const partArbitrary = fc.constantFrom(
+    ...'tacks gybes marks start finish laylines shifts wind heel current waves fleet port'.split(
+      ' ',
+    ),
+    ...'legs races beat run upwind downwind reaching'.split(' '),
+    ...['race 1', 'race 2', 'last leg', 'second beat', 'tack 3', 'gybe 1', 'mark 2'],
+    ...'speed vmg polar angle distance time lost gain recovery grade exit count'.split(' '),
+    ...'best worst most least compare list trend consistent improve why'.split(' '),
+  );
+  const partsArbitrary = fc.array(partArbitrary, { minLength: 1, maxLength: 4 });
+  const contextArbitrary = fc.constantFrom(CONTEXT, EMPTY_CONTEXT, SPARSE_CONTEXT);
+
+  fc.assert(
+    fc.property(partsArbitrary, contextArbitrary, (parts, context) => {
+      const { answer } = askQuestion(`my ${parts.join(' ')}`, context);
+      expect(answer).not.toMatch(/undefined|null|NaN|Infinity|false| \.|^$|^This question/);
+    }),
+    { numRuns: 1000, seed: 1 },
+  );
+});
