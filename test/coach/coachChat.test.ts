@@ -42,7 +42,9 @@ describe('without a model', () => {
 
     const { answer } = await askQuestion(thread, 'How was my start?', 'race-1');
 
-    expect(answer?.text).toMatch(/^Race 1: At the gun you were \d+\sm behind the line/);
+    expect(answer?.text).toMatch(
+      /^Race 1: You were late\. At the gun you were \d+\sm behind the line/,
+    );
   });
 
   test('answers for a session without wind', async () => {

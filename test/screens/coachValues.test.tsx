@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { launchCoachPhone } from '@test/coach/launchCoachPhone';
@@ -24,19 +24,24 @@ function listValues(text: string): string[] {
 
 test.each([
   {
-    tabs: ['speed', 'debrief'],
+    views: [{ tab: 'speed' }, { tab: 'debrief' }],
     questions: [
       'Did I sail well?',
       'What was my top speed?',
-      'Which was my best leg?',
-      'Compare the first and second beats',
-      'How was the last run?',
       'How was I downwind?',
       'Did I hit my targets?',
     ],
   },
   {
-    tabs: ['manoeuvres'],
+    views: [{ tab: 'debrief', legIndex: '0' }, { legIndex: '1' }, { legIndex: '2' }],
+    questions: [
+      'Which was my best leg?',
+      'Compare the first and second beats',
+      'How was the last run?',
+    ],
+  },
+  {
+    views: [{ tab: 'manoeuvres' }, { tab: 'replay' }],
     questions: [
       'Which was my worst tack?',
       'How was my third tack?',
@@ -46,7 +51,7 @@ test.each([
     ],
   },
   {
-    tabs: ['race'],
+    views: [{ tab: 'race' }],
     questions: [
       'How was the windward mark?',
       'Which was my worst rounding?',
@@ -54,10 +59,10 @@ test.each([
       'Was I faster on port or starboard?',
     ],
   },
-  { tabs: ['race', 'debrief'], questions: ['How was my start?'] },
-  { tabs: ['wind'], questions: ['How windy was it?', 'How shifty was the first beat?'] },
+  { views: [{ tab: 'race' }, { tab: 'debrief' }], questions: ['How was my start?'] },
+  { views: [{ tab: 'wind' }], questions: ['How windy was it?', 'How shifty was the first beat?'] },
   {
-    tabs: ['debrief'],
+    views: [{ tab: 'debrief' }],
     questions: [
       'Where did I lose time?',
       'Which leg cost most?',
@@ -84,9 +89,12 @@ test.each([
 
     await renderApp(phone, `/sessions/${sessionId}`);
     const displayedValues: string[] = [];
-    for (const tab of tabs) {
-      act(() => router.setParams({ tab }));
+    for (const params of views) {
+      act(() => router.setParams(params));
       await waitForRequests(phone);
+      // The debrief shows the details of a loss once it is expanded.
+      const [largestLoss] = screen.queryAllByRole('button', { expanded: false });
+      if (largestLoss) fireEvent.press(largestLoss);
       displayedValues.push(...listTexts(screen.toJSON()).flatMap(listValues));
     }
 

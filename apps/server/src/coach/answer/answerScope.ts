@@ -145,10 +145,10 @@ function answerMetric(scope: Scope): Answer {
       return subjects.includes('races') ? answerOverview(scope) : NOT_UNDERSTOOD_ANSWER;
     case undefined:
       if (operations.includes('advise')) return answerPractice(scope);
-      if (operations.includes('worst')) return answerLosses(scope);
+      if (operations.includes('worst') || operations.includes('most')) return answerLosses(scope);
       if (operations.includes('best')) return answerStrengths(scope);
       if (isByLeg && !isRanking) return answerLegs(scope);
-      return subjects.length > 0 || question.isWholeSession
+      return subjects.length > 0 || question.isWholeSession || operations.includes('explain')
         ? answerOverview(scope)
         : NOT_UNDERSTOOD_ANSWER;
   }

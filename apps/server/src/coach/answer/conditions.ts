@@ -1,4 +1,4 @@
-import type { WindSource } from '@luffline/core';
+import { normalizeSignedDeg, type WindSource } from '@luffline/core';
 import { formatDegrees, formatPercent, formatQuantity, type CoachLeg } from '@luffline/protocol';
 
 import { describeValues, listRankings } from './items';
@@ -15,6 +15,8 @@ import {
   joinSentences,
   type Answer,
 } from './sentences';
+
+const MIN_TREND_DEG = 5;
 
 const WIND_SOURCE_TEXTS: Record<WindSource, string> = {
   instrument: 'according to your instruments',
@@ -34,6 +36,18 @@ function describeLegWind(leg: CoachLeg, scope: Scope): string {
   return wind && `On ${formatLegName(leg, scope)} the wind was ${wind}.`;
 }
 
+function describeWindTrend(scope: Scope): string {
+  const directionsDeg = selectLegs(scope).flatMap(({ twdDeg }) => twdDeg ?? []);
+  if (directionsDeg.length < 2) return '';
+  const [firstDeg, lastDeg] = [directionsDeg[0], directionsDeg[directionsDeg.length - 1]];
+  const shiftDeg = normalizeSignedDeg(lastDeg - firstDeg);
+  const shift = shiftDeg > 0 ? 'went right (veered)' : 'went left (backed)';
+  const [first, last] = [firstDeg, lastDeg].map((twdDeg) =>
+    formatQuantity(twdDeg, 'bearing', scope.units),
+  );
+  return `From your first beat to your last its direction ${Math.abs(shiftDeg) < MIN_TREND_DEG ? 'hardly changed' : shift}: ${first}, then ${last}.`;
+}
+
 export function answerWind(scope: Scope): Answer {
   const { period, question, units } = scope;
   const { wind } = period.conditions;
@@ -51,7 +65,7 @@ export function answerWind(scope: Scope): Answer {
     (operation) => operation === 'trend' || operation === 'spread',
   );
   return createAnswer(
-    meanWind,
+    joinSentences([meanWind, describeWindTrend(scope)]),
     (isVarying || isChangeAsked) && legWinds,
     question.operations.includes('spread') && 'I have only averages, not single gusts and lulls.',
   );
@@ -78,6 +92,7 @@ export function answerShifts(scope: Scope): Answer {
   return createAnswer(
     listReferences(scope.question, 'legs').length === 0 && quoteCause('shifts', scope),
     lines,
+    describeWindTrend(scope),
     legs.every(({ shiftGainM }) => shiftGainM === null) && MISSING_DATA_TEXTS.shiftGain,
     quoteFinding('shifts', scope) || quoteDrill('shifts', 'shifts', scope),
   );

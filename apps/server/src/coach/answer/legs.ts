@@ -131,7 +131,7 @@ export function describeLegs(
   );
 }
 
-/** Compares beats with beats and runs with runs. Returns nothing if any leg compares with any. */
+/** Compares beats with beats and runs with runs. Returns nothing if the measure suits all legs. */
 function compareWithinKinds(
   legs: CoachLeg[],
   namedQuantity: Quantity | undefined,
@@ -155,12 +155,10 @@ function compareWithinKinds(
         details: [],
         isQuantityNamed: true,
       };
-      return `${capitalizeText(KIND_PLURALS[getLegKind(group[0])])}: ${joinSentences(describeItems(items, query, scope))}`;
+      return `${capitalizeText(KIND_PLURALS[getLegKind(group[0])])}${query.quantity === 'vmgKn' ? ', by VMG' : ''}: ${joinSentences(describeItems(items, query, scope))}`;
     });
   const hasLossRanking = paragraphs.length > 0 && quantity === 'lostS';
-  return hasLossRanking
-    ? [...paragraphs, `All legs: ${describeLegLosses(legs, scope)[0]}`]
-    : paragraphs;
+  return hasLossRanking ? [describeLegLosses(legs, scope)[0], ...paragraphs] : paragraphs;
 }
 
 /** `subjectQuantity` replaces the question's metric, as in "Which beat had the most wind?" */

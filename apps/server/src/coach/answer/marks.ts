@@ -103,7 +103,8 @@ export function answerMarks(scope: Scope): Answer {
   const isCount = question.metrics[0] === 'count';
   if (paragraphs.length === 0 && !isCount)
     return createNoDataAnswer(MISSING_DATA_TEXTS.sparseFixes, countText);
-  const isOverview = items.length === markCount && listRankings(question).length === 0;
+  const isOverview =
+    items.length === markCount && markCount > 1 && listRankings(question).length === 0;
   return createAnswer(
     quoteRoundingDrill(scope),
     isCount ? countText : isOverview && quoteCause('roundings', scope),

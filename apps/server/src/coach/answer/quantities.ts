@@ -87,7 +87,7 @@ const QUANTITY_TEXTS = {
   },
   lostS: {
     formatPhrase: (value) => `${value < 0 ? 'gained' : 'lost'} ${formatLostTime(value)}`,
-    extremes: ['cost you most', 'went best'],
+    extremes: ['cost you most', 'cost you least'],
     isLowerBetter: true,
   },
   lostM: {

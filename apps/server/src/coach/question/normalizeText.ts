@@ -1,6 +1,6 @@
 import measureEditDistance from 'damerau-levenshtein';
 
-import { isKnownWord } from './vocabulary';
+import { isKnownWord } from './extractTerms';
 
 /** Spellings and abbreviations, with the one form that the vocabulary uses. */
 const VARIANTS: [pattern: RegExp, replacement: string][] = [

@@ -1,6 +1,7 @@
 import { TACK_SIDES } from '@luffline/core';
 
 import { extractReferences } from './extractReferences';
+import { extractTerms } from './extractTerms';
 import { normalizeText } from './normalizeText';
 import {
   METRICS,
@@ -12,7 +13,6 @@ import {
   type Subject,
   type Term,
 } from './types';
-import { extractTerms } from './vocabulary';
 
 const POINTS_OF_SAIL = ['upwind', 'reach', 'downwind'] as const;
 

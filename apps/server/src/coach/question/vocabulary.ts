@@ -1,6 +1,9 @@
 import type { Term } from './types';
 
-/** `pattern` is a regular expression that must match whole words of normalised text. */
+/**
+ * `pattern` is a regular expression that must match whole words of normalised text, in which `_`
+ * stands for the words that an earlier entry consumed.
+ */
 type Entry = [pattern: string, ...terms: Term[]];
 
 const WE = '(?:i|we)';
@@ -125,7 +128,7 @@ const SUBJECT_ENTRIES: Entry[] = [
   ['(from )?start to finish', 'races'],
   ['finish\\w*( line)?', 'finish', 'races'],
   [
-    'pin( end)?|bias(ed)?|(favoured|right|wrong|correct|which|boat) end|committee|square',
+    'pin( end)?|bias(ed)?|(favoured|right|wrong|correct|which|boat) end|committee|square(?=.* line)|(?<=line )square',
     'start',
     'bias',
   ],
@@ -182,7 +185,10 @@ const METRIC_ENTRIES: Entry[] = [
     'recover\\w*|accelerat\\w+|(back )?up to (full )?speed|back to (full )?speed|(re)?(build|gain)(ing)? (up )?speed|speed back|get going',
     'recovery',
   ],
-  ['grad(e|es|ed|ing)|scores?|scored|how many(?=.* (good|bad|poor|slow|clean|decent)\\b)', 'grade'],
+  [
+    'grad(e|es|ed|ing)|(any|many) [bcde]s|scores?|scored|how many(?=.* (good|bad|poor|slow|clean|decent)\\b)',
+    'grade',
+  ],
   [
     'entry( speeds?)?|enter\\w*|(go|going|come|coming|went|came|speed) into|(going|coming) in$|in and out',
     'entrySpeed',
@@ -202,7 +208,7 @@ const METRIC_ENTRIES: Entry[] = [
   ],
   ['(costliest|most (costly|expensive))', 'loss', 'most'],
   [
-    'los[et]|loose|losing|loss(es)?|costs?|costing|costly|expensive|wasted?|(give|gave|throw|threw) (\\w+ )?(away|up)|hurt\\w*|(slow(ed|ing|s)?|let|letting) (me|us) down|(held|hold|holding) (me|us) back|mistakes?|errors?|wrong|weak\\w*|problems?|issues?|faults?|(mess|screw|stuff)(ed)? (it )?up|blow it|bl[e]+d|leak\\w*|on the table|badly|poorly|struggl\\w+|killed|saved?|worr\\w+|(key|decisive|critical) (moments?|points?)|turning point|than (my|our) best|concern\\w*|habits?|(didnt|not) (go|work)( so)?( well)?',
+    'los[et]|loose|losing|loss(es)?|costs?|costing|costly|costlier|expensive|wasted?|(give|gave|throw|threw) (\\w+ )?(away|up)|hurt\\w*|(slow(ed|ing|s)?|let|letting) (me|us) down|(held|hold|holding) (me|us) back|mistakes?|errors?|wrong|weak\\w*|problems?|issues?|faults?|(mess|screw|stuff)(ed)? (it )?up|blow it|bl[e]+d|leak\\w*|on the table|badly|poorly|struggl\\w+|killed|saved?|worr\\w+|(key|decisive|critical) (moments?|points?)|turning point|than (my|our) best|concern\\w*|habits?|(didnt|not) (go|work)( so)?( well)?',
     'loss',
   ],
   [`(?<=(can|could|would) ${WE} )(gain|find|make up)|(?<=to )gain|opportunit\\w+`, 'advise'],
@@ -212,7 +218,7 @@ const METRIC_ENTRIES: Entry[] = [
   ['point\\w* (the )?highest', 'angle', 'upwind', 'least'],
   ['deepest', 'angle', 'downwind', 'most'],
   ['point(ing|ed)|(?<=(i|we|to) )point|pinch\\w*|foot(ing|ed)?|height', 'angle', 'upwind'],
-  ['deep\\w*|soak\\w*|hot(ter)?', 'angle', 'downwind'],
+  ['deep\\w*|soak\\w*|square|hot(ter)?', 'angle', 'downwind'],
   [
     'angles?|twa|(how many )?degrees|(too|sail\\w*|how) (high|low)(er)?|(high|low) enough|wide\\w*',
     'angle',
@@ -248,7 +254,10 @@ const METRIC_ENTRIES: Entry[] = [
     'explain',
   ],
   ['how many knots|speeds?|fast|quick|quickly|pace|knots|kts|sog', 'speed'],
-  ['how (many|often)|number of|count|too (many|often|few)|(?<=_ )too much$', 'count'],
+  [
+    'how (many|often)|number of|count|too (many|often|few)|(?<=_ )(less|more)( often)?$|(?<=_ )too much$',
+    'count',
+  ],
 ];
 
 const OPERATION_ENTRIES: Entry[] = [
@@ -261,12 +270,15 @@ const OPERATION_ENTRIES: Entry[] = [
     'trend',
   ],
   [
-    `improv\\w+|practis\\w+|work(ing)? on|needs? (\\w+ ){0,2}(work|attention)|(biggest|most) difference|low hanging|(quick|easy|easiest) wins?|(get|do|done|be) (\\w+ )?(better|differently)(?! than)|(?<=how (can|could|do|should|to) .*)(better|less)|focus\\w*|concentrate|fix|drills?|exercises?|train|training plan|advice|advise|tips?|suggest\\w*|recommend\\w*|priorit\\w+|take ?aways?|lessons?|learn|homework|one thing|(should|could|would) (${WE}|you) (do|change|have done)|reduce|avoid`,
+    `improv\\w+|practis\\w+|work(ing)? on|needs? (\\w+ ){0,2}(work|attention)|(biggest|most) difference|help(ed)? (me |us )?(the )?most|low hanging|(quick|easy|easiest) wins?|(get|do|done|be) (\\w+ )?(better|differently)(?! than)|(?<=how (can|could|do|should|to) .*)(better|less)|focus\\w*|concentrate|fix|drills?|exercises?|train|training plan|advice|advise|tips?|suggest\\w*|recommend\\w*|priorit\\w+|take ?aways?|lessons?|learn|homework|one thing|(should|could|would) (${WE}|you) (do|change|have done)|reduce|avoid`,
     'advise',
   ],
   ['(in)?consisten\\w+|steady|stable|vary|varied|variation|spread|range', 'spread'],
   ['best|cleanest|smoothest|strongest|nicest|top', 'best'],
-  ['worst|poorest|sloppiest|messiest|(any|which|what) (\\w+ ){0,2}bad|botch\\w*', 'worst'],
+  [
+    'worst|poorest|sloppiest|messiest|(any|which|what) (\\w+ ){0,2}bad|botch\\w*|(?<=should (i|we) )(review|look at|replay|watch|study)',
+    'worst',
+  ],
   ['most|biggest|largest|greatest|highest|max|maximum|main', 'most'],
   ['least|smallest|lowest|fewest|minimum', 'least'],
   [
@@ -283,49 +295,16 @@ const OPERATION_ENTRIES: Entry[] = [
     'verdict',
   ],
   [
-    'summar\\w+|sum (\\w+ )?up|overview|overall|debrief|recap|review|report|rundown|feedback|analy[sz]\\w+|assess\\w*|stats|statistics|numbers|thoughts|think|findings?|insights?|st(an|oo)ds? out|tl ?dr|what can you tell|how (did|was) (it|that|today)|session|sail|sailing|today|day',
+    'summar\\w+|sum (\\w+ )?up|overview|overall|debrief|recap|review|report|rundown|feedback|analy[sz]\\w+|assess\\w*|stats|statistics|numbers|thoughts|think|findings?|insights?|st(an|oo)ds? out|tl ?dr|what (can|did|do) you (tell|notice|see|make of|reckon)|(should|need to) know|patterns?|how (did|was) (it|that|today)|session|sail|sailing|racing|regatta|nutshell|today|day',
     'overview',
   ],
 ];
 
-/** Words that carry no meaning of their own in a question about a sail. */
-const FILLER_WORDS = new Set(
-  `a about actually after again am an and any anything are area areas around as at average be been
-  before between big boat both but by can coach could course cover covered did didnt do does doing
-  done during else enough exactly far few for from gave general generally get getting give go going
-  gone got had has have hell hello hey hi hit how i if im in into is it its ive just key kind know
-  less like look looked looking lot made make managed many me mean mine more moment much my need no
-  not now of off on one ones only or our ours out over part percent percentage please point race
-  raced racing reach reached really recorded sailed say see should show single so some something spend spent
-  take taken tell thanks that the their them then there these they thing things this those three through tie to honest honestly roughly mate
-  todays too took total track travel traveled travelled two typical up us very was wasnt water way we went were
-  what when where which while will win with would you your averaged feet rare seconds taking tracking`.split(
-    /\s+/,
-  ),
-);
-
 /** In order of precedence: an entry consumes its words, so "port tack" is not also about tacks. */
-const MATCHERS = [
+export const VOCABULARY = [
   ...IDIOMS,
   ...UNSUPPORTED,
   ...SUBJECT_ENTRIES,
   ...METRIC_ENTRIES,
   ...OPERATION_ENTRIES,
-].map(([pattern, ...terms]) => ({ pattern: new RegExp(`\\b(?:${pattern})\\b`, 'g'), terms }));
-
-export function isKnownWord(word: string): boolean {
-  return FILLER_WORDS.has(word) || MATCHERS.some(({ pattern }) => word.search(pattern) >= 0);
-}
-
-/** In `text`, as in the patterns above, `_` stands for words that have been consumed. */
-export function extractTerms(text: string): { terms: Set<Term>; unknownWords: string[] } {
-  const terms = new Set<Term>();
-  let remainingText = text;
-  for (const matcher of MATCHERS) {
-    const unmatchedText = remainingText.replace(matcher.pattern, '_');
-    if (unmatchedText !== remainingText) matcher.terms.forEach((term) => terms.add(term));
-    remainingText = unmatchedText;
-  }
-  const words = remainingText.match(/\p{L}+/gu) ?? [];
-  return { terms, unknownWords: words.filter((word) => !FILLER_WORDS.has(word)) };
-}
+];
