@@ -60,6 +60,10 @@ test.each([
   ['Was run 2 quicker than run 1 in race 1?', 'Race 1: Run 2 was fastest.'],
   ['How many legs were there?', 'You sailed 6 legs: 3 beats and 3 runs.'],
   ['Which was my worst tack?', 'Tack 3 of 6 (to port, on Beat 2, race 1) was worst: you kept 40%'],
+  [
+    'What was the entry speed of my worst tack?',
+    'Tack 3 of 6 (to port, on Beat 2, race 1) was worst: you kept 40% of your speed, went in at 6.0 kn',
+  ],
   ['How was my second tack?', 'In tack 2 of 6 (to starboard, on Beat 1, race 1) you kept 60%'],
   [
     'What grades did my tacks get?',

@@ -71,8 +71,8 @@ test.each([
     ],
   },
 ])(
-  'every value, unit and name in the answers is on the tabs $tabs',
-  async ({ tabs, questions }) => {
+  'every value, unit and name in the answers is on the summary at $views',
+  async ({ views, questions }) => {
     const { phone, sessionId } = await launchCoachPhone(server, {
       durationS: 1500,
       faults: { slowTacksFrom: 'port' },

@@ -166,7 +166,10 @@ export function answerLegs(scope: Scope, subjectQuantity?: Quantity): Answer {
   const { question } = scope;
   const legs = selectLegs(scope);
   if (legs.length === 0) return createMissingLegAnswer(scope);
-  const quantity = subjectQuantity ?? findNamedQuantity(question, SAILING_QUANTITIES);
+  const metricQuantity = question.operations.includes('rankOverall')
+    ? undefined
+    : findNamedQuantity(question, SAILING_QUANTITIES);
+  const quantity = subjectQuantity ?? metricQuantity;
   const referenceCount = listReferences(question, 'legs').length;
   if (!quantity && referenceCount === 0 && question.metrics.includes('count')) {
     return createAnswer(describeLegList(legs, scope));

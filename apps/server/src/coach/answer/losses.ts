@@ -44,6 +44,10 @@ function quoteAdvice({ title, evidence, drill }: Advice): string {
   return `${title}. ${evidence}\nTry this: ${drill}`;
 }
 
+function describeNoLoss(cause: LossCause): string {
+  return `Your debrief shows no loss under ${CAUSE_NAMES[cause]}.`;
+}
+
 function createNoLossAnswer(scope: Scope): Answer {
   const legacyFindings = describeLegacyFindings(scope);
   if (legacyFindings.length > 0) return createAnswer(...legacyFindings);
@@ -74,7 +78,8 @@ export function quoteCause(
   const gain = debrief?.gains.find((cost) => cost.cause === cause);
   if (gain) return describeStrength({ kind: 'gain', cause, gainS: -gain.lostS }, units);
   const loss = debrief?.losses.find((cost) => cost.cause === cause);
-  if (!debrief || !loss) return '';
+  if (!debrief) return '';
+  if (!loss) return question.metrics[0] === 'loss' ? describeNoLoss(cause) : '';
   const hasDetail = question.metrics.includes('loss') || question.operations.includes('explain');
   return (hasDetail ? describeLoss : describeLossTotal)(loss, debrief.reference);
 }
@@ -126,7 +131,7 @@ export function compareCauses(causes: LossCause[], { period: { debrief } }: Scop
   return createAnswer(
     joinSentences([
       ...losses.map((loss) => describeLossTotal(loss, debrief.reference)),
-      ...otherCauses.map((cause) => `I measured no loss under ${CAUSE_NAMES[cause]}.`),
+      ...otherCauses.map(describeNoLoss),
     ]),
   );
 }

@@ -57,6 +57,9 @@ const VERDICTS: Record<Grade, string> = {
 
 export function createManoeuvreQuery({ question }: Scope): ItemQuery {
   const quantity = findNamedQuantity(question, QUANTITIES);
+  if (quantity && question.operations.includes('rankOverall')) {
+    return { quantity: 'speedKeptPct', details: [quantity, ...DETAILS], isQuantityNamed: false };
+  }
   return {
     quantity: quantity ?? 'speedKeptPct',
     details: DETAILS,

@@ -50,6 +50,8 @@ export const RANKINGS = ['best', 'worst', 'most', 'least'] as const;
 
 export const OPERATIONS = [
   ...RANKINGS,
+  // "The angle of my best tack" ranks by the usual measure, and only quotes the angle.
+  'rankOverall',
   'compare',
   'list',
   'trend',

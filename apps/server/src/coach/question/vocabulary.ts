@@ -9,10 +9,19 @@ type Entry = [pattern: string, ...terms: Term[]];
 const WE = '(?:i|we)';
 const OUR = '(?:my|our|the)';
 const SIDE = '(?:port|starboard)';
+/** Excludes "best beat for VMG", which names the measure to rank by. */
+const RANKED_NOUN =
+  '(?:tack|gybe|manoeuvre|leg|beat|run|reach|race)\\b(?! (?:for|by|in terms|speed|vmg|angle|time|recovery))';
 const MARK = '(?:mark roundings?|marks?|roundings?|buoys?|gates?)';
 
 /** Phrases that contain a keyword in another sense. */
 const IDIOMS: Entry[] = [
+  [`best(?= ${RANKED_NOUN})`, 'best', 'rankOverall'],
+  [`worst(?= ${RANKED_NOUN})`, 'worst', 'rankOverall'],
+  ['(?<=(tacks?|gybes?|_) )(before|after) the (start|gun)'],
+  ['(move|moving|climb|get) up the fleet', 'advise'],
+  ['(time|seconds|metres) go|off the pace', 'loss'],
+  ['(drop|fall|tail)\\w* off', 'trend'],
   [`(my|our) current|rhumb line|at least|at all|as well|by the way|fast enough to|a bit|right now`],
   [
     '(run|talk|walk|take) (me |us )?through|(quick|short|brief) (summary|overview|recap)',
@@ -103,7 +112,7 @@ const SUBJECT_ENTRIES: Entry[] = [
   ],
   ['tack(ing)? angles?|tack(ing)? through', 'tacks', 'angle'],
   [
-    `(?<=${SIDE} )(tack|gybe|board)|(on|by) (one|each|either|which|both|the other) (tacks?|gybes?)(?! (did i|did we) lose)|(one|each|either|which|both|other|better|weaker|faster|slower|weak|strong) sides?|(which|one) tack (was i|were we|(was |is )?(faster|slower|quicker|better))|which (way|direction)(?= \\w+ ${WE} (tack|gybe))|one way|tack to tack|between (the )?(two )?tacks$|symmetr\\w+`,
+    `(?<=${SIDE} )(tack|gybe|board)|(on|by) (one|each|either|which|both|the other) (tacks?|gybes?)(?! (did i|did we) lose)|(one|each|either|which|both|other|better|weaker|faster|slower|weak|strong) sides?|(which|one) tack(?= (\\w+ ${WE} )?point)|(which|one) tack (was i|were we|(was |is )?(faster|slower|quicker|better))|which (way|direction)(?= \\w+ ${WE} (tack|gybe))|one way|tack to tack|between (the )?(two )?tacks$|symmetr\\w+`,
     'sides',
   ],
   [
@@ -137,7 +146,7 @@ const SUBJECT_ENTRIES: Entry[] = [
     'start',
     'lineDistance',
   ],
-  [`(pre ?)?start(s|ed|ing)?|gun|line|getaway`, 'start'],
+  [`(pre ?)?start(s|ed|ing)?|gun|line|getaway|at go|first (\\w+ )?(seconds|minutes?)`, 'start'],
   [
     'heel\\w*( angles?)?|angle of heel|flat(ter)?(?! water)|hik(e|ed|ing)|(over|under|de)power\\w*|lean\\w*|upright',
     'heel',
@@ -213,7 +222,7 @@ const METRIC_ENTRIES: Entry[] = [
   ],
   [`(?<=(can|could|would) ${WE} )(gain|find|make up)|(?<=to )gain|opportunit\\w+`, 'advise'],
   ['gain\\w*|ma[kd]e up', 'gain'],
-  ['polars?|targets?|potential', 'polar'],
+  ['polars?|targets?|potential|optim\\w+|theoretical', 'polar'],
   ['vmg|(velocity )?made good', 'vmg'],
   ['point\\w* (the )?highest', 'angle', 'upwind', 'least'],
   ['deepest', 'angle', 'downwind', 'most'],
@@ -224,7 +233,7 @@ const METRIC_ENTRIES: Entry[] = [
     'angle',
   ],
   [
-    `(top|max|maximum|peak|highest|best|fastest) (boat )?(speed|sog)|(fastest|quickest) (that )?${WE} \\w+|top(ped)? out|max(ed)? out|vmax`,
+    `(top|max|maximum|peak|highest|best|fastest) (boat )?(speed|sog)|(fastest|quickest) (that )?${WE} \\w+|top(ped)? out|max(ed)? out|vmax|plan(e|ing)|surf\\w*|foil\\w*`,
     'topSpeed',
   ],
   [
@@ -234,7 +243,7 @@ const METRIC_ENTRIES: Entry[] = [
   ['f[ua]rthest', 'distance', 'most'],
   ['f[ua]rther', 'distance', 'compare'],
   [
-    'how many (hours|minutes|seconds)|how (long|much time)|durations?|elapsed|(?<!many |each |every )times?',
+    'how many (hours|minutes|seconds)|how (long|much time)|durations?|(proportion|share|percentage|percent|much) of the (?=_)|elapsed|(?<!many |each |every )times?',
     'duration',
   ],
   ['longest', 'duration', 'most'],
@@ -246,7 +255,11 @@ const METRIC_ENTRIES: Entry[] = [
   ],
   ['fastest|quickest', 'speed', 'best'],
   ['slowest', 'speed', 'worst'],
-  ['(get|got|getting) (faster|slower|quicker)|slow(ed)? down|speed up', 'speed', 'trend'],
+  [
+    '(get|got|getting) (faster|slower|quicker)|slow(ed)? down|(?<=did (i|we) )speed up',
+    'speed',
+    'trend',
+  ],
   ['faster|quicker|slower', 'speed', 'compare'],
   [
     'slow|slowly|sluggish|stall\\w*|parked|stopped|(?<=did (i|we) (ever )?)(stop|park)',
@@ -262,7 +275,7 @@ const METRIC_ENTRIES: Entry[] = [
 
 const OPERATION_ENTRIES: Entry[] = [
   [
-    `what (\\w+ ){0,3}(well|right)|(anything|something) (\\w+ ){0,2}(well|right|good)|what (worked|was good)|strengths?|strong(est)? (points?|areas?|suit)|(good|best) at|positives?|highlights?|proud|(happy|pleased) (with|about)|good (news|bits?|things?|points?)|keep doing|best (thing|part|bit)|(do|did) best|where (did ${WE} (do|sail) well|(was i|were we) (good|strong\\w*))|nail(ed)?$`,
+    `what (\\w+ ){0,3}(well|right)|(anything|something) (\\w+ ){0,2}(well|right|good)|what (worked|was good)|strengths?|strong(est)? (points?|areas?|suit)|(good|best) at|positives?|highlights?|proud|(happy|pleased) (with|about)|good (news|bits?|things?|points?)|keep doing|best (thing|part|bit)|(do|did) best|what did ${WE} do better|where (did ${WE} (do|sail) well|(was i|were we) (good|strong\\w*))|nail(ed)?$`,
     'strengths',
   ],
   [
@@ -270,13 +283,13 @@ const OPERATION_ENTRIES: Entry[] = [
     'trend',
   ],
   [
-    `improv\\w+|practis\\w+|work(ing)? on|needs? (\\w+ ){0,2}(work|attention)|(biggest|most) difference|help(ed)? (me |us )?(the )?most|low hanging|(quick|easy|easiest) wins?|(get|do|done|be) (\\w+ )?(better|differently)(?! than)|(?<=how (can|could|do|should|to) .*)(better|less)|focus\\w*|concentrate|fix|drills?|exercises?|train|training plan|advice|advise|tips?|suggest\\w*|recommend\\w*|priorit\\w+|take ?aways?|lessons?|learn|homework|one thing|(should|could|would) (${WE}|you) (do|change|have done)|reduce|avoid`,
+    `improv\\w+|practis\\w+|work(ing)? on|needs? (\\w+ ){0,2}(work|attention)|(biggest|most) difference|help(ed)? (me |us )?(the )?most|low hanging|(quick|easy|easiest) wins?|(?<!did ${WE} )(get|do|done|be) (\\w+ )?(better|differently)(?! than)|(?<=how (can|could|do|should|to) .*)(better|less)|focus\\w*|concentrate|fix|drills?|exercises?|train|(next|in|for) training|training plan|need to do|advice|advise|tips?|suggest\\w*|recommend\\w*|priorit\\w+|take ?aways?|lessons?|learn|homework|one thing|(should|could|would) (${WE}|you) (do|change|have done)|reduce|avoid`,
     'advise',
   ],
   ['(in)?consisten\\w+|steady|stable|vary|varied|variation|spread|range', 'spread'],
   ['best|cleanest|smoothest|strongest|nicest|top', 'best'],
   [
-    'worst|poorest|sloppiest|messiest|(any|which|what) (\\w+ ){0,2}bad|botch\\w*|(?<=should (i|we) )(review|look at|replay|watch|study)',
+    'worst|poorest|sloppiest|messiest|(any|which|what|there) (\\w+ ){0,2}bad|botch\\w*|(?<=should (i|we) )(review|look at|replay|watch|study)',
     'worst',
   ],
   ['most|biggest|largest|greatest|highest|max|maximum|main', 'most'],
