@@ -67,7 +67,7 @@ test.each([
   ['How was my second tack?', 'In tack 2 of 6 (to starboard, on Beat 1, race 1) you kept 60%'],
   [
     'What grades did my tacks get?',
-    'Your 6 tacks were graded 1 × A, 2 × B, 1 × C, 1 × D and 1 × E.',
+    'Your 6 tacks were graded 1 × A (tack 5), 2 × B (tacks 1, 6), 1 × C (tack 4)',
   ],
   ['What was my recovery time?', 'On average over 6 tacks you took 6 s to recover.'],
   ['How were my tacks in race 2?', 'Race 2: Your tacking was excellent.'],

@@ -71,7 +71,7 @@ test.each([
     ],
   },
 ])(
-  'every value, unit and name in the answers is on the summary at $views',
+  'the summary shows every value, unit and name in the answers from $questions.0',
   async ({ views, questions }) => {
     const { phone, sessionId } = await launchCoachPhone(server, {
       durationS: 1500,

@@ -13,7 +13,7 @@ import { answerScope, NOT_UNDERSTOOD_ANSWER } from './answerScope';
 import { findDefinition } from './glossary';
 import { MISSING_DATA_TEXTS, UNSUPPORTED_SUBJECT_TEXTS } from './missingData';
 import { answerRaces } from './races';
-import { createScope, listReferences, selectByOrdinal } from './scope';
+import { createScope, listReferences, selectByOrdinal, type Scope } from './scope';
 import {
   createAnswer,
   createNoDataAnswer,
@@ -51,9 +51,9 @@ function selectRaces(
     : selectRace(selectedRaceNumber);
 }
 
-function answerPeriod(question: Question, context: CoachContext, period: CoachPeriod): Answer {
-  const answer = answerScope(createScope(question, context, period));
-  const { raceNumber } = period.statistics;
+function answerPeriod(scope: Scope): Answer {
+  const answer = answerScope(scope);
+  const { raceNumber } = scope.period.statistics;
   if (raceNumber === null || answer === NOT_UNDERSTOOD_ANSWER) return answer;
   const [firstParagraph, ...paragraphs] = new Set(selectTexts(answer.paragraphs));
   return { ...answer, paragraphs: [`Race ${raceNumber}: ${firstParagraph}`, ...paragraphs] };
@@ -62,15 +62,15 @@ function answerPeriod(question: Question, context: CoachContext, period: CoachPe
 function answerSupportedQuestion(question: Question, context: CoachContext): Answer {
   const races = selectRaces(question, context);
   const raceCountText = `This session has ${formatCount(context.races.length, 'race')}.`;
-  if (races.length > 1) return answerRaces(races, createScope(question, context, context));
+  const scope = createScope(question, context, races);
+  if (races.length > 1) return answerRaces(races, scope);
 
+  const answer = answerPeriod(scope);
   const references = listReferences(question, 'races');
   if (races.length === 1) {
-    const answer = answerPeriod(question, context, races[0]);
     const isPartial = references.length > 1 || question.subjects.includes('eachRace');
     return prefixAnswer(isPartial && raceCountText, answer);
   }
-  const answer = answerPeriod(question, context, context);
   if (context.races.length > 0) {
     return references.length > 0
       ? createNoDataAnswer(
@@ -95,8 +95,8 @@ export function answerQuestionText(
   const { unsupportedSubject } = question;
   const answer = answerSupportedQuestion(question, context);
   if (unsupportedSubject) {
-    const affectsSpeed = unsupportedSubject === 'setup' || unsupportedSubject === 'traffic';
-    const paragraphs = affectsSpeed && answer.isAnswered ? answer.paragraphs : [];
+    const hasRelatedValues = ['setup', 'traffic', 'instruments'].includes(unsupportedSubject);
+    const paragraphs = hasRelatedValues && answer.isAnswered ? answer.paragraphs : [];
     return createNoDataAnswer(UNSUPPORTED_SUBJECT_TEXTS[unsupportedSubject], ...paragraphs);
   }
   const definition = findDefinition(question);

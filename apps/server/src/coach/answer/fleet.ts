@@ -20,7 +20,7 @@ import { listRankings } from './items';
 import { quoteCause, quoteLegCause } from './losses';
 import { selectMarkLegs } from './marks';
 import { formatOrdinal, formatSpeed } from './quantities';
-import { formatLegName, isInPeriod, isOnPointOfSail, selectLegs, type Scope } from './scope';
+import { formatLegName, includesRace, isOnPointOfSail, selectLegs, type Scope } from './scope';
 import {
   createAnswer,
   createNoDataAnswer,
@@ -40,9 +40,9 @@ const CAUSE_TEXTS: Record<GainCause, string> = {
 };
 
 /** Returns the races of the scope that the boat sailed in a fleet. */
-export function listFleetRaces({ context, period }: Scope): (CoachPeriod & { result: Result })[] {
-  return context.races.flatMap((race) =>
-    race.result && isInPeriod(period, race.statistics.raceNumber)
+export function listFleetRaces(scope: Scope): (CoachPeriod & { result: Result })[] {
+  return scope.context.races.flatMap((race) =>
+    race.result && includesRace(scope, race.statistics.raceNumber)
       ? { ...race, result: race.result }
       : [],
   );

@@ -2,14 +2,17 @@ import { calculateMean, type Grade, type ManoeuvreType } from '@luffline/core';
 import { formatCount, formatPercent, type CoachManoeuvre } from '@luffline/protocol';
 
 import type { Item } from './items';
-import { formatLegName, isInPeriod, selectLegs, type Scope } from './scope';
+import { formatLegName, includesRace, selectLegs, type Scope } from './scope';
 import { joinPhrases } from './sentences';
 
 export interface ManoeuvreItem extends Item {
   manoeuvre: CoachManoeuvre;
+  /** From 1, among the racing manoeuvres of its type. 0 for any other. */
+  number: number;
 }
 
 const GRADES: Grade[] = ['A', 'B', 'C', 'D', 'E'];
+const MAX_NAMED_COUNT = 5;
 const MIN_TREND_COUNT = 4;
 /** A smaller change in speed kept between the first and second halves is noise. */
 const MIN_TREND_PCT = 5;
@@ -28,14 +31,16 @@ function createItem(
   scope: Scope,
 ): ManoeuvreItem {
   const { type, toSide, context, grade, legNumber, turnAngleDeg, distanceLostM } = manoeuvre;
-  const leg = scope.legs.find(({ number }) => number === legNumber);
+  const leg = scope.legs.find((candidate) => candidate.number === legNumber);
   const detail = `(to ${toSide}${leg ? `, on ${formatLegName(leg, scope)}` : ''})`;
+  const number = racingManoeuvres.indexOf(manoeuvre) + 1;
   const name =
     context === 'racing'
-      ? `${type} ${racingManoeuvres.indexOf(manoeuvre) + 1} of ${racingManoeuvres.length} ${detail}`
+      ? `${type} ${number} of ${racingManoeuvres.length} ${detail}`
       : `a ${type} ${CONTEXT_TEXTS[context]} ${detail}`;
   return {
     manoeuvre,
+    number,
     name,
     introduction: `In ${name}`,
     // The app hides the speeds of an ungraded turn.
@@ -46,12 +51,9 @@ function createItem(
 
 /** Returns the manoeuvres of `type` on the legs and to the side that the question names. */
 export function listManoeuvreItems(type: ManoeuvreType, scope: Scope): ManoeuvreItem[] {
-  const { context, period, question } = scope;
+  const { context, question } = scope;
   const manoeuvres = (context.manoeuvres ?? []).filter(
-    (manoeuvre) =>
-      manoeuvre.type === type &&
-      (period === context ||
-        (manoeuvre.raceNumber !== null && isInPeriod(period, manoeuvre.raceNumber))),
+    (manoeuvre) => manoeuvre.type === type && includesRace(scope, manoeuvre.raceNumber),
   );
   const racingManoeuvres = manoeuvres.filter((manoeuvre) => manoeuvre.context === 'racing');
   const legs = selectLegs(scope);
@@ -78,17 +80,23 @@ export function describeUncountedItems(items: ManoeuvreItem[]): string {
 }
 
 export function describeGrades(type: ManoeuvreType, items: ManoeuvreItem[]): string {
-  const grades = items.flatMap(({ manoeuvre }) =>
-    manoeuvre.context === 'racing' ? (manoeuvre.grade ?? []) : [],
+  const gradedItems = items.filter(
+    ({ manoeuvre }) => manoeuvre.context === 'racing' && manoeuvre.grade,
   );
-  if (grades.length === 1) return `Your one ${type} was grade ${grades[0]}.`;
+  if (gradedItems.length === 0) return '';
+  if (gradedItems.length === 1)
+    return `Your one ${type} was grade ${gradedItems[0].manoeuvre.grade}.`;
   const phrases = GRADES.map((grade) => {
-    const { length } = grades.filter((candidate) => candidate === grade);
-    return length > 0 && `${length} × ${grade}`;
+    const numbers = gradedItems
+      .filter(({ manoeuvre }) => manoeuvre.grade === grade)
+      .map(({ number }) => number);
+    const names =
+      numbers.length <= MAX_NAMED_COUNT
+        ? ` (${type}${numbers.length > 1 ? 's' : ''} ${numbers.join(', ')})`
+        : '';
+    return numbers.length > 0 && `${numbers.length} × ${grade}${names}`;
   });
-  return grades.length > 0
-    ? `Your ${formatCount(grades.length, type)} were graded ${joinPhrases(phrases)}.`
-    : '';
+  return `Your ${formatCount(gradedItems.length, type)} were graded ${joinPhrases(phrases)}.`;
 }
 
 /** Every item must be graded. */

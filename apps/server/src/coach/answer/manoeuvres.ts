@@ -139,7 +139,11 @@ function applyOperation(type: ManoeuvreType, scope: Scope): string[] {
     hasValue(item, query.quantity),
   );
   if (items.length === 0) return [];
-  if (listRankings(question).length > 0) return describeItems(items, query, scope);
+  if (listRankings(question).length > 0) {
+    const meansItem = createMeansItem(scope.period.statistics[`${type}s`], type);
+    const mean = items.length > 1 ? describeValues(meansItem, [query.quantity], scope) : '';
+    return [...describeItems(items, query, scope), mean];
+  }
   if (question.operations.includes('trend') && items.every(({ note }) => note))
     return [describeTrend(type, items)];
   // "How much did each tack cost?" asks for the mean.

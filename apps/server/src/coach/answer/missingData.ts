@@ -9,7 +9,8 @@ export const MISSING_DATA_TEXTS = {
   windSpeed: 'The wind speed was not recorded. You can add it with Edit wind.',
   polar:
     'I have no targets to judge against. That takes a polar for this boat, under Polars, and a wind speed that it covers.',
-  targetAngle: 'To judge that angle I need a polar for this boat, and the wind speed.',
+  targetAngle:
+    'To judge that angle I need the wind speed, and a polar that reaches the angle for best VMG.',
   race: 'No race was found in this session. If you raced, mark it with Add a race in the summary.',
   line: 'To say when and where you crossed, and which end was favoured, I need the line. Use Place the line on the Race tab.',
   marks: 'I have no mark roundings here. You can add them with Edit marks on the Race tab.',
@@ -36,6 +37,8 @@ export const UNSUPPORTED_SUBJECT_TEXTS: Record<UnsupportedSubject, string> = {
   smallTalk: `Glad to help. ${SUBJECT_LIST_TEXT}`,
   unrelated: 'I have no data on that, only on how you sailed.',
   traffic: 'I cannot see dirty air, only where you were slow.',
+  instruments:
+    'I have no headings, apparent wind or speed through the water, only speed over the ground and the true wind.',
   crew: 'I have no data on the crew, only on how the boat moved.',
   setup:
     'I have no data on sail trim or rig settings, so I cannot say. Keep them in the session’s notes to compare one day with another.',

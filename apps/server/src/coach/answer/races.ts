@@ -1,17 +1,26 @@
 import { describeHeadline, formatCount, type CoachPeriod } from '@luffline/protocol';
 
+import type { Subject } from '../question/types';
 import { answerScope, listSpecificSubjects } from './answerScope';
-import { describeItems, findNamedQuantity, hasValue, type Item, type ItemQuery } from './items';
+import {
+  describeItems,
+  findNamedQuantity,
+  hasValue,
+  listRankings,
+  type Item,
+  type ItemQuery,
+} from './items';
 import { SAILING_QUANTITIES } from './legs';
 import { createManoeuvreQuery, createMeansItem } from './manoeuvres';
 import type { Quantity } from './quantities';
-import { createScope, type Scope } from './scope';
+import { createScope, listReferences, type Scope } from './scope';
 import { createAnswer, mergeAnswers, selectTexts, type Answer } from './sentences';
 
 const QUANTITIES = { ...SAILING_QUANTITIES, topSpeed: 'maxSogKn' } as const;
 /** The first that every race has decides which was best. */
 const RANKING_QUANTITIES: Quantity[] = ['rank', 'pctPolar', 'vmgKn', 'sogKn'];
-const MAX_SEPARATE_RACE_COUNT = 4;
+/** Their own answers compare the starts, legs, marks or results of several races. */
+const CROSS_RACE_SUBJECTS: Subject[] = ['start', 'legs', 'marks', 'fleet'];
 
 function createRaceItem(
   { statistics, conditions, debrief, result }: CoachPeriod,
@@ -49,7 +58,9 @@ function createRaceItem(
 function compareRaceValues(races: CoachPeriod[], scope: Scope): string[] {
   const { question } = scope;
   const subjects = listSpecificSubjects(question);
-  if (subjects.length > 1 || question.subjects.includes('legs')) return [];
+  const isAboutAdvice =
+    question.operations.includes('advise') || question.subjects.includes('strengths');
+  if (subjects.length > 1 || question.subjects.includes('legs') || isAboutAdvice) return [];
   const items = races.map((race) => createRaceItem(race, scope));
   const compareItems = (namedQuantity?: Quantity): string[] => {
     const commonQuantity = RANKING_QUANTITIES.find((key) =>
@@ -59,6 +70,7 @@ function compareRaceValues(races: CoachPeriod[], scope: Scope): string[] {
       quantity: namedQuantity ?? commonQuantity ?? 'durationS',
       details: ['sogKn', 'distanceNm', 'durationS'],
       isQuantityNamed: namedQuantity !== undefined,
+      isExplainedByNotes: namedQuantity === 'lostS',
     };
     return describeItems(items, query, scope);
   };
@@ -67,6 +79,13 @@ function compareRaceValues(races: CoachPeriod[], scope: Scope): string[] {
   if (!subject) return compareItems(findNamedQuantity(question, QUANTITIES));
   if (subject === 'wind' && question.operations.includes('most')) return compareItems('twsKn');
   if (subject !== 'tacks' && subject !== 'gybes') return [];
+  // "My worst tack of the race" is one manoeuvre in each race, not a mean.
+  if (
+    listRankings(question).length > 0
+      ? !question.subjects.includes('eachRace')
+      : listReferences(question, subject).length > 0
+  )
+    return [];
   const type = subject === 'tacks' ? 'tack' : 'gybe';
   const isCount =
     question.metrics.length === 0
@@ -79,7 +98,7 @@ function compareRaceValues(races: CoachPeriod[], scope: Scope): string[] {
   return describeItems(meansItems, createManoeuvreQuery(scope), scope);
 }
 
-/** Answers a question about several races. `scope` is the whole session's. */
+/** Answers a question about several races. */
 export function answerRaces(races: CoachPeriod[], scope: Scope): Answer {
   const { question, context } = scope;
   const paragraphs = compareRaceValues(races, scope);
@@ -90,21 +109,12 @@ export function answerRaces(races: CoachPeriod[], scope: Scope): Answer {
       ...paragraphs,
     );
   }
-  // An answer for the whole session already compares its starts, legs, marks and results.
-  const isComparedBySubject = question.subjects.some((subject) =>
-    ['start', 'legs', 'marks', 'fleet'].includes(subject),
-  );
-  if (isComparedBySubject) {
-    const raceNumbers = races.map(({ statistics }) => statistics.raceNumber);
-    return answerScope({
-      ...scope,
-      legs: scope.legs.filter(({ raceNumber }) => raceNumbers.includes(raceNumber)),
-    });
-  }
+  if (question.subjects.some((subject) => CROSS_RACE_SUBJECTS.includes(subject)))
+    return answerScope(scope);
   return mergeAnswers(
-    races.slice(0, MAX_SEPARATE_RACE_COUNT).map((race) => {
+    races.map((race) => {
       const { paragraphs: raceParagraphs, isAnswered } = answerScope(
-        createScope(question, context, race),
+        createScope(question, context, [race]),
       );
       const text = selectTexts(raceParagraphs).slice(0, 2).join('\n');
       return { paragraphs: [`Race ${race.statistics.raceNumber}: ${text}`], isAnswered };

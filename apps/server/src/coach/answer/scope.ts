@@ -9,13 +9,15 @@ import {
 
 import type { Question, Reference } from '../question/types';
 
-/** A question with the part of the session that it is about: the whole of it, or one race. */
+/** A question with the part of the session that it is about: the whole of it, or some races. */
 export interface Scope {
   question: Question;
   context: CoachContext;
   units: DisplayUnits;
+  /** Empty for the whole session. */
+  raceNumbers: (number | null)[];
+  /** The race if there is exactly one, and otherwise the whole session. */
   period: CoachPeriod;
-  /** The legs of `period`. */
   legs: CoachLeg[];
 }
 
@@ -25,15 +27,25 @@ export const LEG_KINDS: Record<PointOfSail, LegKind> = {
   downwind: 'run',
 };
 
-export function isInPeriod({ statistics }: CoachPeriod, raceNumber: number | null): boolean {
-  return (
-    statistics.raceNumber === null || raceNumber === null || raceNumber === statistics.raceNumber
-  );
+export function includesRace(
+  { raceNumbers }: Pick<Scope, 'raceNumbers'>,
+  raceNumber: number | null,
+): boolean {
+  return raceNumbers.length === 0 || raceNumbers.includes(raceNumber);
 }
 
-export function createScope(question: Question, context: CoachContext, period: CoachPeriod): Scope {
-  const legs = context.statistics.legs.filter(({ raceNumber }) => isInPeriod(period, raceNumber));
-  return { question, context, units: context.units, period, legs };
+/** An empty `races` stands for the whole session. */
+export function createScope(
+  question: Question,
+  context: CoachContext,
+  races: CoachPeriod[],
+): Scope {
+  const raceNumbers = races.map(({ statistics }) => statistics.raceNumber);
+  const legs = context.statistics.legs.filter(({ raceNumber }) =>
+    includesRace({ raceNumbers }, raceNumber),
+  );
+  const period = races.length === 1 ? races[0] : context;
+  return { question, context, units: context.units, raceNumbers, period, legs };
 }
 
 export function listReferences(

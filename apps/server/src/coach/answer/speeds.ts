@@ -229,6 +229,12 @@ export function answerSides(scope: Scope): Answer {
     return createNoDataAnswer(
       'That takes steady sailing on both tacks, and I found it on only one.',
     );
+  if (['duration', 'distance'].includes(scope.question.metrics[0])) {
+    return createNoDataAnswer(
+      'I have your speed on each tack, but not the time or distance.',
+      lines,
+    );
+  }
   const observation = scope.period.debrief?.observations.find(
     ({ kind }) => kind === 'sideDifference',
   );

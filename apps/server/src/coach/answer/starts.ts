@@ -11,7 +11,7 @@ import { isComparison } from './items';
 import { quoteCause, quoteDrill, quoteFinding } from './losses';
 import { MISSING_DATA_TEXTS } from './missingData';
 import { formatSpeed } from './quantities';
-import { isInPeriod, type Scope } from './scope';
+import { includesRace, type Scope } from './scope';
 import {
   createAnswer,
   createNoDataAnswer,
@@ -112,7 +112,7 @@ function describeExtremeStart(starts: CoachStart[], { question }: Scope): string
 export function answerStarts(scope: Scope): Answer {
   const { context, period, question, units } = scope;
   const starts = context.statistics.starts.filter(({ raceNumber }) =>
-    isInPeriod(period, raceNumber),
+    includesRace(scope, raceNumber),
   );
   if (starts.length === 0) {
     return createNoDataAnswer(

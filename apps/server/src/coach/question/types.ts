@@ -70,6 +70,7 @@ export const UNSUPPORTED_SUBJECTS = [
   'unrelated',
   'smallTalk',
   'crew',
+  'instruments',
   'traffic',
   'setup',
 ] as const;

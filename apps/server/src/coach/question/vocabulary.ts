@@ -73,6 +73,7 @@ const UNSUPPORTED: Entry[] = [
     'speed',
     'explain',
   ],
+  ['through the water|stw|headings?|compass|bearings?|apparent|aw[as]', 'instruments'],
   [
     'heart rate|calories|fitness|(crew|body) (weight|position\\w*)|capsiz\\w+|who (was|were) (on|helming|steering|crewing)',
     'crew',
@@ -268,7 +269,7 @@ const METRIC_ENTRIES: Entry[] = [
   ],
   ['how many knots|speeds?|fast|quick|quickly|pace|knots|kts|sog', 'speed'],
   [
-    'how (many|often)|number of|count|too (many|often|few)|(?<=_ )(less|more)( often)?$|(?<=_ )too much$',
+    'how (many|often)|number of|count|too (many|often|few)|(?<=_ )(less|more)( often)?(?=$| than)|(?<=_ )too much$',
     'count',
   ],
 ];
