@@ -40,6 +40,16 @@ describe('a phone that was upgraded from version 1.0.0', () => {
     expect((await readServerData(server, account)).chunkCount).toBe(1);
   });
 
+  test('gets an answer to the coach question that 1.0.0 queued', async () => {
+    const { services } = await launchUpgradedPhone();
+    await services.account.queue.waitUntilIdle();
+
+    expect(services.coach.chat.listTurns('finished-session').at(-1)).toMatchObject({
+      question: { id: 'id-10' },
+      answer: { answerSource: 'findings' },
+    });
+  });
+
   test("keeps another phone's earlier edit to a field that 1.0.0 lacked", async () => {
     const body = { deviceId: 'other', changes: [buildChange('boat', { lengthM: 7 })] };
     await server.sendRequest('POST /sync/push', { token: account.token, body });

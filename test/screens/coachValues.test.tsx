@@ -8,7 +8,7 @@ import { waitForRequests } from '@test/support/waitForRequests';
 
 const VALUE_PATTERN = /(?:Beat|Reach|Run|Mark) \d+|\d+(?:[.:]\d+)*|km\/h|\bk[mn]\b|\bnm\b|°M/g;
 /** The Manoeuvres tab shows this by the order of its rows. */
-const ORDINAL_PATTERN = /(?:tack|gybe) \d+ of/gi;
+const ORDINAL_PATTERN = /(?:tack|gybe) \d+ of|\((?:tack|gybe)s? [\d, ]+\)/gi;
 
 const server = setUpTestServer();
 
