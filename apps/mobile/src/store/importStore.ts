@@ -60,6 +60,8 @@ export interface ImportCandidate {
   fileStem: string;
   /** The stored boats that were somewhere else at the time. */
   concurrentBoatIds: string[];
+  /** The stored boats that sailed within a few days. */
+  eventBoatIds: string[];
   duplicate: Duplicate | null;
   isSelected: boolean;
 }

@@ -36,9 +36,25 @@ test.each([
   ['a true angle to port and the course', ['IIVTG,90,T,,M,5,N', 'IIVWT,40,L,10,N'], 50],
   ['an apparent wind', ['IIHDT,0,T', 'IIVHW,,T,,M,10,N', 'IIVWR,90,R,10,N'], 135],
   ['a fouled log', ['IIVTG,0,T,,M,10,N', 'IIVHW,,T,,M,0,N', 'IIVWR,90,R,10,N'], 135],
+  ['an MWD near the angles', ['IIHDT,0,T', 'WIMWV,40,T,9,N,A', 'WIMWD,46,T,,M,9,N'], 46],
   ['angles that MWD contradicts', ['IIHDT,0,T', 'WIMWV,40,T,9,N,A', 'WIMWD,180,T,,M,9,N'], 40],
 ])('derives the wind direction from %s', (_description, bodies, expectedTwdDeg) => {
   expect(decodeSentences(bodies).twdDeg).toBeCloseTo(expectedTwdDeg);
+});
+
+test.each([
+  ['keeps an MWD that lags briefly', [...Array(60).fill(42), 90, 90], 90],
+  ['ignores an unreliable MWD that agrees briefly', [...Array(60).fill(180), 50, 50], 40],
+])('%s', (_description, sentDirectionsDeg, expectedTwdDeg) => {
+  const decoder = createNmeaDecoder({ getTimeMs: () => 0 });
+  decoder.write(['IIHDT,0,T', 'WIMWV,40,T,9,N,A'].map(formatSentence).join(''));
+
+  const directionsDeg = sentDirectionsDeg.map((sentDeg) => {
+    decoder.write(formatSentence(`WIMWD,${sentDeg},T,,M,9,N`));
+    return resolveInstrumentChannels(decoder.getReadings(null)).twdDeg;
+  });
+
+  expect(directionsDeg.at(-1)).toBe(expectedTwdDeg);
 });
 
 test('derives no wind direction from the course of a stopped boat', () => {

@@ -1,5 +1,5 @@
 import { createDeclinationLookup } from '../attitude/compass';
-import { normalizeDeg } from '../geometry';
+import { normalizeDeg, normalizeSignedDeg } from '../geometry';
 import { sanitizeChannelValue, TRACK_CHANNELS } from '../track/channels';
 import type { TimedPosition, TrackPoint } from '../track/types';
 import type { Quantity, SentenceListener } from './sentences';
@@ -47,6 +47,33 @@ export interface NmeaDecoder extends SentenceScanner {
   getReadings(position: TimedPosition | null): InstrumentReadings;
 }
 
+const MAX_WIND_DIFFERENCE_DEG = 30;
+/** MWD is damped, so it can lag the measured angle for this many readings in a turn. */
+const MAX_CONTRADICTION_COUNT = 20;
+/** An MWD that turns with the boat agrees on some legs by chance, so agreement counts for less. */
+const AGREEMENT_WEIGHT = 0.25;
+
+/**
+ * Returns a function that takes each set of readings in turn, and tells whether MWD is reliable.
+ * MWD has the instruments' own calibration, but some plotters send one that turns with the boat.
+ */
+function createWindDirectionCheck(): (readings: InstrumentReadings) => boolean {
+  // Starting at the limit lets the first comparison decide.
+  let contradictionCount = MAX_CONTRADICTION_COUNT;
+  return (readings) => {
+    const { twdDeg, relativeWind, headingDeg } = readings;
+    if (twdDeg === null) return false;
+    const measuredDeg =
+      relativeWind && calculateTrueWind(relativeWind, headingDeg, readings).twdDeg;
+    if (measuredDeg !== null) {
+      const differenceDeg = Math.abs(normalizeSignedDeg(twdDeg - measuredDeg));
+      const change = differenceDeg > MAX_WIND_DIFFERENCE_DEG ? 1 : -AGREEMENT_WEIGHT;
+      contradictionCount = Math.max(contradictionCount + change, 0);
+    }
+    return contradictionCount <= MAX_CONTRADICTION_COUNT;
+  };
+}
+
 /** Decodes NMEA 0183 from a file or a connection, in pieces of any length. */
 export function createNmeaDecoder({
   getTimeMs,
@@ -55,6 +82,7 @@ export function createNmeaDecoder({
 }: NmeaDecoderOptions): NmeaDecoder {
   const entries = new Map<Quantity, { value: number; t: number }>();
   const getDeclinationDeg = createDeclinationLookup();
+  const checkWindDirection = createWindDirectionCheck();
 
   function onValue(quantity: Quantity, value: number | null): void {
     // A device without a magnetic model sends a variation of 0.
@@ -86,22 +114,19 @@ export function createNmeaDecoder({
       convertToTrueDeg('magneticHeadingDeg', position) ??
       getValue('relayedTrueHeadingDeg') ??
       convertToTrueDeg('relayedMagneticHeadingDeg', position);
-    const trueWind = getRelativeWind('twaDeg', 'twsKn');
-    // Some plotters send an MWD that turns with the boat, so the measured angles take precedence.
-    const needsDirection = headingDeg === null || trueWind === null;
-    return {
+    const readings = {
       sogKn: getValue('sogKn'),
       cogDeg: getValue('cogDeg'),
       headingDeg,
       heelDeg: getValue('heelDeg'),
       pitchDeg: getValue('pitchDeg'),
       stwKn: getValue('stwKn'),
-      twdDeg: needsDirection
-        ? (getValue('twdDeg') ?? convertToTrueDeg('magneticTwdDeg', position))
-        : null,
+      twdDeg: getValue('twdDeg') ?? convertToTrueDeg('magneticTwdDeg', position),
       twsKn: getValue('twsKn'),
-      relativeWind: trueWind ?? getRelativeWind('awaDeg', 'awsKn'),
+      relativeWind: getRelativeWind('twaDeg', 'twsKn') ?? getRelativeWind('awaDeg', 'awsKn'),
     };
+    if (!checkWindDirection(readings)) readings.twdDeg = null;
+    return readings;
   }
 
   return { ...createSentenceScanner({ onValue, onFix, onDateTime }), getReadings };

@@ -1,3 +1,4 @@
+import { createTrackPoint } from '../track/channels';
 import { decodeTrackChunk, encodeTrackChunk } from './trackChunk';
 
 const TRACK_POINT = {
@@ -36,7 +37,22 @@ test('encodes speed as differences in hundredths of a knot', () => {
   expect(encodeTrackChunk(trackPoints).sogKn).toEqual([543, 7, -10]);
 });
 
-test('writes no column for a channel without values', () => {
+test('writes every column that release 1.0.0 requires', () => {
+  expect(encodeTrackChunk([createTrackPoint(1000, 50, 0)])).toEqual({
+    t: [1000],
+    lat: [50_000_000],
+    lon: [0],
+    segmentIndex: [0],
+    sogKn: [null],
+    cogDeg: [null],
+    headingDeg: [null],
+    heelDeg: [null],
+    pitchDeg: [null],
+    accuracyM: [null],
+  });
+});
+
+test('writes no column for a later channel without values', () => {
   expect(encodeTrackChunk([{ ...TRACK_POINT, twsKn: null }])).not.toHaveProperty('twsKn');
 });
 

@@ -22,6 +22,15 @@ export type TrackChunk = Record<Exclude<keyof TrackPoint, TrackChannel>, Column>
 
 /** Integer steps per degree, about 0.1 m. Part of the stored format: never change it. */
 const POSITION_SCALE = 1e6;
+/** A phone on release 1.0.0 rejects a synced chunk that lacks one of these columns. */
+const REQUIRED_CHANNELS: TrackChannel[] = [
+  'sogKn',
+  'cogDeg',
+  'headingDeg',
+  'heelDeg',
+  'pitchDeg',
+  'accuracyM',
+];
 
 function encodeColumn(trackPoints: TrackPoint[], field: keyof TrackPoint, scale: number): Column {
   let previousScaledValue = 0;
@@ -42,7 +51,7 @@ export function encodeTrackChunk(trackPoints: TrackPoint[]): TrackChunk {
     lon: encodeColumn(trackPoints, 'lon', POSITION_SCALE),
     segmentIndex: encodeColumn(trackPoints, 'segmentIndex', 1),
   };
-  for (const channel of listPresentChannels(trackPoints)) {
+  for (const channel of new Set([...REQUIRED_CHANNELS, ...listPresentChannels(trackPoints)])) {
     chunk[channel] = encodeColumn(trackPoints, channel, TRACK_CHANNELS[channel].scale);
   }
   return chunk;

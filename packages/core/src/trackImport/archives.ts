@@ -1,6 +1,8 @@
-import { Gunzip, Unzip, UnzipInflate } from 'fflate';
+import { Gunzip } from 'fflate';
 
+import { CodedError } from '../errors/CodedError';
 import type { FileDamage } from './types';
+import { createZipDecompressor, type Decompressor } from './zipEntries';
 
 /** Receives the bytes of one file. Both functions yield between short steps of work. */
 export interface ByteSink {
@@ -23,7 +25,7 @@ type OutputQueue = { sink: ByteSink; bytes: Uint8Array }[];
 const STEP_BYTE_COUNT = 4096;
 
 function createArchiveSink(
-  decompressor: Gunzip | Unzip,
+  decompressor: Decompressor,
   queue: OutputQueue,
   listener: ArchiveListener,
 ): ByteSink {
@@ -34,7 +36,8 @@ function createArchiveSink(
     if (hasFailed) return;
     try {
       decompressor.push(bytes, isFinal);
-    } catch {
+    } catch (error) {
+      if (error instanceof CodedError) throw error;
       hasFailed = true;
       listener.onDamage(isFinal ? 'cutOff' : 'corrupt');
     }
@@ -68,15 +71,9 @@ export function createGzipSink(listener: ArchiveListener): ByteSink {
 
 export function createZipSink(listener: ArchiveListener): ByteSink {
   const queue: OutputQueue = [];
-  const unzip = new Unzip((entry) => {
-    const sink = listener.createEntrySink(entry.name.slice(entry.name.lastIndexOf('/') + 1));
-    entry.ondata = (error, bytes) => {
-      if (error) throw error;
-      queue.push({ sink, bytes });
-    };
-    // fflate keeps the bytes of an entry that is not started, so every entry is.
-    entry.start();
+  const decompressor = createZipDecompressor((path) => {
+    const sink = listener.createEntrySink(path.split(/[/\\]/).pop()!);
+    return (bytes) => queue.push({ sink, bytes });
   });
-  unzip.register(UnzipInflate);
-  return createArchiveSink(unzip, queue, listener);
+  return createArchiveSink(decompressor, queue, listener);
 }

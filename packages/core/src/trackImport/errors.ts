@@ -13,6 +13,7 @@ type ImportErrorName =
   | 'tooManyTracks'
   | 'empty'
   | 'unknownFormat'
+  | 'unsupportedZip'
   | 'damaged'
   | 'noTrack'
   | 'noTimes'

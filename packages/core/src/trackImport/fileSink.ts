@@ -5,6 +5,7 @@ import { createFileContent, type FileContent } from './fileContent';
 import { createReader } from './readers';
 import { concatenateBytes, hasSignature } from './readers/bytes';
 import type { ImportAnswers, TrackFormat } from './types';
+import { ZIP_ENTRY_SIGNATURE } from './zipEntries';
 
 /** The imported file, or one track file within it. */
 export interface TrackFile {
@@ -77,7 +78,7 @@ export function createFileSink(
     };
     if (depth < MAX_ARCHIVE_DEPTH) {
       if (hasSignature(head, '\x1f\x8b')) return createGzipSink(listener);
-      if (hasSignature(head, 'PK\x03\x04')) return createZipSink(listener);
+      if (hasSignature(head, ZIP_ENTRY_SIGNATURE)) return createZipSink(listener);
     }
     const trackFileSink = createTrackFileSink(
       head.subarray(0, STEP_BYTE_COUNT),

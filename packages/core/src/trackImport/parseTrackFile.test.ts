@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { gzipSync, zipSync } from 'fflate';
+import { gzipSync, Zip, ZipPassThrough, zipSync } from 'fflate';
 
 import { buildTrack, START_T } from '@test/support/buildTrack';
 
@@ -86,6 +86,28 @@ describe('archives', () => {
       { entryName: 'a.gpx' },
       { entryName: 'b.fit.gz' },
     ]);
+  });
+
+  test('a zip that states its sizes after its entries can hold a KMZ', () => {
+    const pieces = [];
+    const zip = new Zip((_error, piece) => pieces.push(piece));
+    const entry = new ZipPassThrough('race.kmz');
+    zip.add(entry);
+    entry.push(zipSync({ 'doc.kml': encodeTrackFile('kml', TRACK) }), true);
+    zip.end();
+
+    expect(parseTrackFile(Buffer.concat(pieces))).toMatchObject({
+      damage: null,
+      tracks: [{ points: { length: 3000 } }],
+    });
+  });
+
+  test('an encrypted zip is rejected as unsupported', () => {
+    const zip = zipSync({ 'a.gpx': GPX });
+    const flagsOffset = 6;
+    zip[flagsOffset] |= 1;
+
+    expect(() => parseTrackFile(zip)).toThrow(matchError('unsupportedZip'));
   });
 
   test('a zip reports an entry that has no track', () => {

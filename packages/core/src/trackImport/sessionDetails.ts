@@ -47,6 +47,15 @@ export const sessionDetailsSchema = z.object({
       source: z.enum(['manual', 'observed', 'marine']),
     }),
   ),
+  marineRecords: createListSchema(
+    z.object({
+      t: timeSchema,
+      waveHeightM: z.number().min(0).nullable(),
+      currentSpeedKn: z.number().min(0).nullable(),
+      currentDirDeg: z.number().min(0).max(360).nullable(),
+      source: z.string().max(500),
+    }),
+  ),
   races: createListSchema(
     z.object({
       gunT: timeSchema,

@@ -10,6 +10,8 @@ export const trackFiles = {
     empty: 'That file is empty. Export the track again.',
     unknownFormat:
       'That is not a track file. Luffline opens GPX, FIT, TCX, KML, VKX, CSV and NMEA logs, zipped or not. Save a spreadsheet as CSV first.',
+    unsupportedZip:
+      'That zip has a password, or is packed in a way Luffline cannot open. Unzip it and pick the files inside.',
     damaged: 'That file is too damaged to read. Export the track again.',
     noTrack: 'That file has no recorded track. Waypoints and routes cannot be imported.',
     noTimes: 'That track has no readable times, so it has no speeds. Export it with timestamps.',

@@ -4,6 +4,7 @@ import type { TFunction } from 'i18next';
 import type { Boat } from '@/database/schema';
 import type { BoatChoice, ImportCandidate, ImportState } from '@/store/importStore';
 
+import { isGenericName } from './boatNames';
 import { sanitizeText } from './sanitizeText';
 
 interface AssignmentContext {
@@ -13,7 +14,8 @@ interface AssignmentContext {
 }
 
 /** Leaves room in a boat's name for a number. */
-const MAX_NUMBERED_NAME_LENGTH = 35;
+const MAX_NUMBERED_NAME_LENGTH = 34;
+const NUMBER_SUFFIX = / \(\d+\)$/;
 
 function hasName(boat: BoatChoice, name: string | null): boolean {
   return boat.name.toLowerCase() === name?.toLowerCase();
@@ -23,7 +25,7 @@ function createUniqueName(name: string, boats: BoatChoice[]): string {
   const stem = sanitizeText(name.slice(0, MAX_NUMBERED_NAME_LENGTH), shortNameSchema);
   let uniqueName = name;
   for (let number = 2; boats.some((boat) => hasName(boat, uniqueName)); number += 1) {
-    uniqueName = `${stem} ${number}`;
+    uniqueName = `${stem} (${number})`;
   }
   return uniqueName;
 }
@@ -79,7 +81,12 @@ export function assignBoats(
     if (isLikelyOwn && !isKnownRival) return getOwnBoat();
 
     const name = boatName ?? (sanitizeText(fileStem, shortNameSchema) || t('boats.rival'));
-    const rival = boats.find((boat) => boat.isRival && hasName(boat, name) && isAvailable(boat));
+    const isNamedBoat = (boat: Boat): boolean =>
+      isGenericName(name)
+        ? hasName({ ...boat, name: boat.name.replace(NUMBER_SUFFIX, '') }, name) &&
+          group.some(({ eventBoatIds }) => eventBoatIds.includes(boat.id))
+        : hasName(boat, name);
+    const rival = boats.find((boat) => boat.isRival && isNamedBoat(boat) && isAvailable(boat));
     return rival ?? createBoat(group[0], name, true);
   }
 

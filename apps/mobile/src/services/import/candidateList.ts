@@ -1,5 +1,6 @@
 import type { ImportCandidate } from '@/store/importStore';
 
+import { areInSameEvent, isGenericName } from './boatNames';
 import { compareTracks, type TrackRelation } from './compareTracks';
 
 /** An identical copy of a stored track cannot be imported, unless its session is deleted. */
@@ -10,6 +11,12 @@ export function isSelectable({ duplicate }: ImportCandidate): boolean {
 /** Grows with the track's duration and with its number of channels. */
 function countValues({ outline, channels }: ImportCandidate): number {
   return outline.length * (channels.length + 1);
+}
+
+function areNamedAsOneBoat(first: ImportCandidate, second: ImportCandidate): boolean {
+  const name = first.boatName?.toLowerCase();
+  if (!name || name !== second.boatName?.toLowerCase()) return false;
+  return !isGenericName(name) || areInSameEvent(first, second);
 }
 
 /**
@@ -27,10 +34,12 @@ export function appendCandidate(
   const concurrentOthers = listRelated('differentBoats');
 
   // A name identifies a boat across files, unless two boats share it.
-  const nameKey = added.boatName && `name/${added.boatName.toLowerCase()}`;
-  if (nameKey && concurrentOthers.every(({ boatKey }) => boatKey !== nameKey)) {
-    added.boatKey = nameKey;
-  }
+  const namesake = others.find(
+    (other) =>
+      areNamedAsOneBoat(added, other) &&
+      concurrentOthers.every(({ boatKey }) => boatKey !== other.boatKey),
+  );
+  if (namesake) added.boatKey = namesake.boatKey;
 
   const copy = listRelated('sameSail').find(({ duplicate }) => duplicate === null);
   if (copy && added.duplicate === null) {

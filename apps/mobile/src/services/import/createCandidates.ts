@@ -1,4 +1,11 @@
-import { encodeTrack, splitByDuration, type ImportedTrack, type TrackPoint } from '@luffline/core';
+import {
+  encodeTrackChunk,
+  MAX_CHUNK_POINT_COUNT,
+  splitByDuration,
+  type ImportedTrack,
+  type TrackChunk,
+  type TrackPoint,
+} from '@luffline/core';
 import { longNameSchema, shortNameSchema } from '@luffline/protocol';
 import type { TFunction } from 'i18next';
 
@@ -8,6 +15,7 @@ import type { ImportCandidate, ImportFile } from '@/store/importStore';
 import type { ServiceContext } from '../context';
 import { createSessionName } from '../recording/sessionName';
 import { createTrackFingerprint, findSessionWithTrack } from '../sessions/trackFingerprint';
+import { areInSameEvent } from './boatNames';
 import { compareTracks, type TrackRelation } from './compareTracks';
 import { sanitizeText } from './sanitizeText';
 
@@ -15,6 +23,20 @@ const OUTLINE_INTERVAL_S = 5;
 
 function createOutline(points: TrackPoint[]): TrackPoint[] {
   return splitByDuration(points, OUTLINE_INTERVAL_S).map(([point]) => point);
+}
+
+function* encodeInSteps(
+  points: TrackPoint[],
+): Generator<void, Pick<ImportCandidate, 'chunks' | 'outline'>> {
+  const chunks: TrackChunk[] = [];
+  const outline: TrackPoint[] = [];
+  for (let offset = 0; offset < points.length; offset += MAX_CHUNK_POINT_COUNT) {
+    const chunkPoints = points.slice(offset, offset + MAX_CHUNK_POINT_COUNT);
+    chunks.push(encodeTrackChunk(chunkPoints));
+    outline.push(...createOutline(chunkPoints));
+    yield;
+  }
+  return { chunks, outline };
 }
 
 function createNames(
@@ -34,12 +56,12 @@ function createNames(
   };
 }
 
-/** Yields a candidate for each of a file's tracks, after comparing it with the stored sessions. */
+/** Returns a candidate for each of a file's tracks, after comparing it with the stored sessions. */
 export function* createCandidates(
   { ports, repositories, i18n }: Pick<ServiceContext, 'ports' | 'repositories' | 'i18n'>,
   { id: fileId, file }: ImportFile,
   importedTracks: ImportedTrack[],
-): Generator<ImportCandidate> {
+): Generator<void, ImportCandidate[]> {
   const { sessions, tracks } = repositories;
   const activeSessions = sessions.listSessions();
   const allSessions = [...activeSessions, ...sessions.listDeletedSessions()];
@@ -55,10 +77,10 @@ export function* createCandidates(
     });
   }
 
+  const candidates: ImportCandidate[] = [];
   for (const track of importedTracks) {
     const { points, channels, boatIndex, entryName, ...details } = track;
-    const chunks = encodeTrack(points);
-    const outline = createOutline(points);
+    const { chunks, outline } = yield* encodeInSteps(points);
     const identity = {
       startedAt: points[0].t,
       endedAt: points[points.length - 1].t,
@@ -67,7 +89,7 @@ export function* createCandidates(
     const identicalSession = findSessionWithTrack(identity, allSessions, tracks);
     const session = identicalSession ?? listRelatedSessions(outline, 'sameSail').at(0) ?? null;
 
-    yield {
+    candidates.push({
       ...identity,
       ...createNames(track, (hasSeveralEntries && entryName) || file.name, i18n.t),
       id: ports.ids.createId(),
@@ -78,9 +100,13 @@ export function* createCandidates(
       boatKey: [fileId, entryName, boatIndex].join('/'),
       fleetKey: boatIndex === null ? null : fileId,
       concurrentBoatIds: listRelatedSessions(outline, 'differentBoats').map(({ boatId }) => boatId),
+      eventBoatIds: activeSessions
+        .filter((other) => areInSameEvent(identity, other))
+        .map(({ boatId }) => boatId),
       duplicate: session && { isIdentical: identicalSession !== null, name: session.name, session },
       // Importing a deleted session restores it. Any other duplicate would count a sail twice.
       isSelected: session === null || session.deletedAt !== null,
-    };
+    });
   }
+  return candidates;
 }

@@ -84,7 +84,7 @@ describe('the default boat', () => {
   test('is a rival for each of two concurrent files', async () => {
     await importFiles([createGpxFile('a.gpx', OWN_TRACK), createGpxFile('a.gpx', RIVAL_TRACK)]);
 
-    expect(countSessionsByBoat()).toEqual({ Kestrel: 0, 'a (rival)': 1, 'a 2 (rival)': 1 });
+    expect(countSessionsByBoat()).toEqual({ Kestrel: 0, 'a (rival)': 1, 'a (2) (rival)': 1 });
   });
 
   test.each([
@@ -141,6 +141,25 @@ describe('a fleet file', () => {
     await importFiles([createFleetFile(['A', 'B']), createFleetFile(['B', 'A'], DAY_MS)]);
 
     expect(countSessionsByBoat()).toEqual({ Kestrel: 0, 'A (rival)': 2, 'B (rival)': 2 });
+  });
+
+  describe.each([
+    ['one import', [[0, 7, 8]]],
+    ['separate imports', [[0], [7], [8]]],
+  ])('in %s', (_description, dayLists) => {
+    test('shares a numbered boat only within its event', async () => {
+      for (const days of dayLists) {
+        await importFiles(days.map((day) => createFleetFile(['Boat 1', 'Merlin'], day * DAY_MS)));
+        importer.discardImport();
+      }
+
+      expect(countSessionsByBoat()).toEqual({
+        Kestrel: 0,
+        'Boat 1 (rival)': 1,
+        'Boat 1 (2) (rival)': 2,
+        'Merlin (rival)': 3,
+      });
+    });
   });
 
   test('excludes the sail that the sailor recorded', async () => {
@@ -245,9 +264,16 @@ test.each(['gpx', 'csv'])('a %s export arrives whole on another phone', async (f
     name: 'Race "1", <final>',
     boat: { name: 'Merlin', className: 'Snipe', hullType: 'dinghy' },
     notes: { result: '=3rd', notes: 'Left paid\n]]> & more', rigSettings: 'Rake 6720' },
+    isWindExact: true,
+    marineRecords: [
+      { t: START_T, waveHeightM: 0.4, currentSpeedKn: 1.2, currentDirDeg: 90, source: 'RTOFS' },
+    ],
     windRecords: [{ t: START_T, twdDeg: 315, twsKn: 12, source: 'manual' }],
     races: [{ gunT: START_T + 60_000, finishT: START_T + 180_000, sequenceStartT: null, line }],
-    startLines: [{ ...line, t: START_T + 60_000 }],
+    startLines: [
+      { ...line, t: START_T + 10_000 },
+      { ...line, t: START_T + 260_000, isDownwindStart: true },
+    ],
     dismissedRaces: [range],
     markCorrections: [{ kind: 'added', t: START_T + 120_000, positions: [pin] }],
     periodCorrections: [{ ...range, isSailing: false }],

@@ -15,7 +15,6 @@ import { isArchiveFile } from '../archive/archiveFile';
 import type { ServiceContext } from '../context';
 import { assignBoats } from './assignBoats';
 import { appendCandidate } from './candidateList';
-import { createCandidates } from './createCandidates';
 import { readTrackFile } from './readTrackFile';
 import { saveCandidates, type SaveDependencies } from './saveCandidates';
 
@@ -71,17 +70,16 @@ export function createImporter(
   /** Resolves to null when the file has been discarded. */
   async function readFile(importFile: ImportFile): Promise<FileOutcome | null> {
     if (await isArchiveFile(importFile.file)) return { status: 'archive' };
-    const parsedFile = await readTrackFile(importFile, (fraction) =>
+    const result = await readTrackFile(dependencies, importFile, (fraction) =>
       reportProgress(importFile.id, fraction),
     );
-    if (!parsedFile) return null;
+    if (!result) return null;
 
-    const { tracks, ...report } = parsedFile;
-    for (const candidate of createCandidates(dependencies, importFile, tracks)) {
+    for (const candidate of result.candidates) {
       if (!(await reportProgress(importFile.id, 1))) return null;
       store.setState(({ candidates }) => ({ candidates: appendCandidate(candidates, candidate) }));
     }
-    return { status: 'read', report };
+    return { status: 'read', report: result.report };
   }
 
   function convertToOutcome(error: unknown): FileOutcome {

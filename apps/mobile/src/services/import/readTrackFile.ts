@@ -1,28 +1,34 @@
 import { createTrackFileParser, type ParsedTrackFile } from '@luffline/core';
 
-import type { ImportFile } from '@/store/importStore';
+import type { ImportCandidate, ImportFile } from '@/store/importStore';
+
+import type { ServiceContext } from '../context';
+import { createCandidates } from './createCandidates';
 
 const READ_BYTE_COUNT = 1024 * 1024;
-/** A yield costs a frame, so it follows about 250 kB of text. */
-const PARSER_STEPS_PER_YIELD = 8;
+/** A yield costs a frame, and steps differ in length, so one follows this much work. */
+const YIELD_INTERVAL_MS = 40;
 
 /**
  * Parses the file a piece at a time. `reportProgress` must yield to the UI, and resolves to whether
  * to continue. The result is null when it did not.
  */
 export async function readTrackFile(
-  { file, answers }: Pick<ImportFile, 'file' | 'answers'>,
+  context: Pick<ServiceContext, 'ports' | 'repositories' | 'i18n'>,
+  importFile: ImportFile,
   reportProgress: (fraction: number) => Promise<boolean>,
-): Promise<ParsedTrackFile | null> {
+): Promise<{ report: Omit<ParsedTrackFile, 'tracks'>; candidates: ImportCandidate[] } | null> {
+  const { clock } = context.ports;
+  const { file, answers } = importFile;
   const parser = createTrackFileParser(file.byteCount, answers);
-  let stepCount = 0;
 
-  async function runSteps<Result>(steps: Generator<number, Result>): Promise<Result | null> {
+  async function runSteps<Result>(steps: Generator<number | void, Result>): Promise<Result | null> {
+    let nextYieldT = -Infinity;
     for (let step = steps.next(); ; step = steps.next()) {
       if (step.done) return step.value;
-      stepCount += 1;
-      if (stepCount % PARSER_STEPS_PER_YIELD === 0 && !(await reportProgress(step.value)))
-        return null;
+      if (clock.getTimeMs() < nextYieldT) continue;
+      if (!(await reportProgress(step.value ?? 1))) return null;
+      nextYieldT = clock.getTimeMs() + YIELD_INTERVAL_MS;
     }
   }
 
@@ -30,5 +36,9 @@ export async function readTrackFile(
     const bytes = await file.readRange(offset, READ_BYTE_COUNT);
     if ((await runSteps(parser.write(bytes))) === null) return null;
   }
-  return runSteps(parser.finish());
+  const parsedFile = await runSteps(parser.finish());
+  if (!parsedFile) return null;
+  const { tracks, ...report } = parsedFile;
+  const candidates = await runSteps(createCandidates(context, importFile, tracks));
+  return candidates && { report, candidates };
 }

@@ -1,4 +1,4 @@
-import type { SessionDetails, StartLine } from '@luffline/core';
+import type { SessionDetails } from '@luffline/core';
 
 import type { Repositories } from '@/database/repositories';
 import type { Session } from '@/database/schema';
@@ -17,14 +17,11 @@ export function loadSessionDetails(repositories: Repositories, session: Session)
     boat: repositories.boats.findBoat(session.boatId),
     notes: mergeNotes(repositories.sessionNotes.listRecords(session.id)),
     windRecords: repositories.windRecords.listRecords(session.id),
+    marineRecords: repositories.marineRecords.listRecords(session.id),
   };
 }
 
-function serializeEnds({ pin, boatEnd }: StartLine): string {
-  return [pin.lat, pin.lon, boatEnd.lat, boatEnd.lon].join();
-}
-
-/** Adds the wind, races, lines and corrections in `details` to a session. */
+/** Adds the weather, races, lines and corrections in `details` to a session. */
 export function saveSessionRecords(
   context: Pick<ServiceContext, 'ports' | 'repositories'>,
   sessionId: string,
@@ -34,8 +31,9 @@ export function saveSessionRecords(
   for (const windRecord of details.windRecords) {
     repositories.windRecords.saveRecord({ ...windRecord, id: ports.ids.createId(), sessionId });
   }
-  // A race's line is also in `details.startLines`, and is saved with its race.
-  const raceLines = details.races.map(({ line }) => line && serializeEnds(line));
-  const startLines = details.startLines.filter((line) => !raceLines.includes(serializeEnds(line)));
-  saveCourseInput(context, sessionId, { ...details, startLines });
+  for (const record of details.marineRecords) {
+    // The id is the marine fetcher's, so that a refresh replaces the record.
+    repositories.marineRecords.saveRecord({ ...record, id: `${sessionId}:${record.t}`, sessionId });
+  }
+  saveCourseInput(context, sessionId, details);
 }

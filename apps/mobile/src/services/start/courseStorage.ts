@@ -1,4 +1,4 @@
-import type { CourseInput, SessionDetails } from '@luffline/core';
+import type { CourseInput, SessionDetails, StartLine } from '@luffline/core';
 
 import type { ReadOnlyRepositories } from '@/database/repositories';
 
@@ -29,6 +29,10 @@ export function loadCourseInput(
   };
 }
 
+function serializeLine({ pin, boatEnd, isDownwindStart }: StartLine): string {
+  return [pin.lat, pin.lon, boatEnd.lat, boatEnd.lon, isDownwindStart].join();
+}
+
 /** Adds everything in `input` to a session, under new ids. */
 export function saveCourseInput(
   { ports: { ids }, repositories }: Pick<ServiceContext, 'ports' | 'repositories'>,
@@ -38,15 +42,20 @@ export function saveCourseInput(
   const { dismissedRaces, markCorrections, periodCorrections, races } = repositories;
   const createKey = (): { id: string; sessionId: string } => ({ id: ids.createId(), sessionId });
 
+  const lineIds = new Map<string, string>();
+
+  function saveLine(line: StartLine, t: number): string {
+    const key = createKey();
+    saveStartLine(repositories, { ...key, t }, line);
+    lineIds.set(serializeLine(line), key.id);
+    return key.id;
+  }
+
   repositories.runTransaction(() => {
+    for (const line of input.startLines ?? []) saveLine(line, line.t);
     for (const { gunT, finishT, sequenceStartT, line } of input.races ?? []) {
-      const lineKey = createKey();
-      if (line) saveStartLine(repositories, { ...lineKey, t: gunT }, line);
-      const startLineId = line && lineKey.id;
+      const startLineId = line && (lineIds.get(serializeLine(line)) ?? saveLine(line, gunT));
       races.saveRecord({ ...createKey(), gunT, finishT, sequenceStartT, startLineId });
-    }
-    for (const line of input.startLines ?? []) {
-      saveStartLine(repositories, { ...createKey(), t: line.t }, line);
     }
     for (const range of input.dismissedRaces ?? []) {
       dismissedRaces.saveRecord({ ...range, ...createKey() });

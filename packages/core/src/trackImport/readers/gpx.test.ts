@@ -45,6 +45,16 @@ test.each(['logger-1.0.gpx', 'watch-1.1.gpx'])('reads %s', (fileName) => {
   });
 });
 
+test('reads the speed that Navionics writes', () => {
+  const text = buildEastboundGpx('<extensions><navionics_speed>3</navionics_speed></extensions>');
+
+  expect(parsePoints(text)[0].sogKn).toBeCloseTo(5.83);
+});
+
+test('ignores the name of another format in a comment', () => {
+  expect(parseText(`<!-- From <kml> -->${buildGpx(buildPoints(0, 2))}`).format).toBe('gpx');
+});
+
 test('reads UTF-16', () => {
   const bytes = Buffer.from(`\uFEFF${buildGpx(buildPoints(0, 2))}`, 'utf16le');
 

@@ -18,6 +18,7 @@ const ELEMENT_CHANNELS = new Map<string, TrackChannel>([
   ),
   ['bearing', 'cogDeg'],
   ['cog', 'cogDeg'],
+  ['navionics_speed', 'sogKn'],
 ]);
 const LAT_ATTRIBUTE = /\slat\s*=\s*["']([^"']*)/i;
 const LON_ATTRIBUTE = /\slon\s*=\s*["']([^"']*)/i;

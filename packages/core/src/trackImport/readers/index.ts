@@ -14,6 +14,7 @@ import { createVkxReader, hasVkxRows } from './vkx';
 type FormatReader<Piece> = Reader<Piece> & { format: TrackFormat };
 
 const XML_ROOT = /<(?:[\w.-]{1,40}:)?(gpx|kml|TrainingCenterDatabase)[\s>/]/i;
+const XML_COMMENT = /<!--[^]*?(?:-->|$)/g;
 const NMEA_ADDRESS = /\$[A-Z][A-Z0-9][A-Z]{3},|!AIVD[MO],/;
 
 function createTextReader(
@@ -21,7 +22,7 @@ function createTextReader(
   content: FileContent,
   answers: ImportAnswers,
 ): FormatReader<string> | null {
-  const rootName = XML_ROOT.exec(head)?.[1].toLowerCase();
+  const rootName = XML_ROOT.exec(head.replace(XML_COMMENT, ''))?.[1].toLowerCase();
   if (rootName === 'gpx') return { format: 'gpx', ...createGpxReader(content) };
   if (rootName === 'kml') return { format: 'kml', ...createKmlReader(content) };
   if (rootName) return { format: 'tcx', ...createTcxReader(content) };

@@ -1,4 +1,5 @@
 import { createTrackPoint } from '../../track/channels';
+import type { TrackPoint } from '../../track/types';
 import {
   addPoint,
   createPointList,
@@ -9,9 +10,18 @@ import {
 import { parseIsoTime, parseNumber } from './textValues';
 import { createXmlScanner } from './xmlScanner';
 
-const GENERIC_NAME = /^(?:tracks?|path)?$/i;
+const GENERIC_NAME = /^(?:tracks?|path|(?:track )?points)?$/i;
 
-/** Reads each `gx:Track`, which lists its times and then a coordinate for each. */
+/** `text` is a longitude, a latitude and possibly an altitude. */
+function parsePoint(t: number, text: string): TrackPoint {
+  const [lon, lat = ''] = text.trim().split(text.includes(',') ? ',' : /\s+/);
+  return createTrackPoint(t, parseNumber(lat), parseNumber(lon));
+}
+
+/**
+ * Reads each `gx:Track`, which lists its times and then a coordinate for each. A file without one
+ * may have a placemark with a time for each fix, and a folder for each track.
+ */
 export function createKmlReader(content: FileContent): Reader<string> {
   const folderNames: (string | null)[] = [];
   const folderNamesByList = new Map<PointList, string>();
@@ -20,6 +30,9 @@ export function createKmlReader(content: FileContent): Reader<string> {
   let coordinateCount = 0;
   let segmentIndex = 0;
   let untimedLineCount = 0;
+  const placemarkLists = new Set<PointList>();
+  let placemarkList = createPointList();
+  let placemark = { t: NaN, coordinates: '' };
 
   function readName(text: string, parentName: string | undefined): void {
     const name = GENERIC_NAME.test(text) ? null : text;
@@ -29,9 +42,7 @@ export function createKmlReader(content: FileContent): Reader<string> {
   }
 
   function readCoordinate(text: string): void {
-    const values = text.split(text.includes(',') ? ',' : ' ');
-    const t = times[coordinateCount] ?? NaN;
-    const point = createTrackPoint(t, parseNumber(values[1] ?? ''), parseNumber(values[0]));
+    const point = parsePoint(times[coordinateCount] ?? NaN, text);
     point.segmentIndex = segmentIndex;
     addPoint(content, list, point);
     coordinateCount += 1;
@@ -46,14 +57,30 @@ export function createKmlReader(content: FileContent): Reader<string> {
     segmentIndex += 1;
   }
 
+  function endPlacemark(): void {
+    if (placemark.t && placemark.coordinates) {
+      placemarkList.name = folderNames.findLast(Boolean) ?? null;
+      placemarkLists.add(placemarkList);
+      addPoint(content, placemarkList, parsePoint(placemark.t, placemark.coordinates));
+    }
+  }
+
   const scanner = createXmlScanner(content, {
     onOpen(name) {
-      if (name === 'folder') folderNames.push(null);
-      else if (name === 'placemark') list = createPointList(content.pointLists.length);
+      if (name === 'folder') {
+        folderNames.push(null);
+        placemarkList = createPointList(content.pointLists.length);
+      } else if (name === 'placemark') {
+        list = createPointList(content.pointLists.length);
+        placemark = { t: NaN, coordinates: '' };
+      }
     },
     onClose(name, text, parentName) {
       if (name === 'when' && parentName === 'track') times.push(parseIsoTime(text));
-      else if (name === 'coord') readCoordinate(text.trim());
+      else if (name === 'coord') readCoordinate(text);
+      else if (name === 'when' || name === 'begin') placemark.t = parseIsoTime(text);
+      else if (name === 'coordinates' && parentName === 'point') placemark.coordinates = text;
+      else if (name === 'placemark') endPlacemark();
       else if (name === 'track') endTrack();
       else if (name === 'name') readName(text.trim(), parentName);
       else if (name === 'folder') folderNames.pop();
@@ -67,6 +94,9 @@ export function createKmlReader(content: FileContent): Reader<string> {
       scanner.end();
       endTrack();
       if (content.pointCount === 0) content.skippedCounts.noTime += untimedLineCount;
+      // Beside a track, placemarks with times are marks or photos.
+      const trackLists = content.pointLists.filter((each) => !placemarkLists.has(each));
+      if (trackLists.length > 0) content.pointLists = trackLists;
       // Where placemarks share a name, their folders tell the boats apart.
       const { pointLists } = content;
       const hasDistinctNames =

@@ -17,6 +17,30 @@ const MAX_TEXT_LENGTH = 2_000_000;
 const MAX_CACHED_NAME_COUNT = 1000;
 const COMMENT_START = '<!--';
 const CDATA_START = '<![CDATA[';
+const TAG_WITH_ATTRIBUTES = /<[^<>"']*(?:(?:"[^<"]*"|'[^<']*')[^<>"']*){1,100}>/y;
+
+function findIndexAfter(xml: string, terminator: string, startIndex: number): number {
+  const index = xml.indexOf(terminator, startIndex);
+  return index < 0 ? -1 : index + terminator.length;
+}
+
+/** Returns the index after the markup that begins at `startIndex`, or -1 if it is incomplete. */
+function findMarkupEndIndex(xml: string, startIndex: number): number {
+  const firstCharacter = xml[startIndex + 1];
+  if (firstCharacter === '!') {
+    if (xml.startsWith(COMMENT_START, startIndex)) return findIndexAfter(xml, '-->', startIndex);
+    if (xml.startsWith(CDATA_START, startIndex)) return findIndexAfter(xml, ']]>', startIndex);
+  }
+  const bracketIndex = xml.indexOf('>', startIndex);
+  if (bracketIndex < 0) return -1;
+  if (firstCharacter === '/' || xml[bracketIndex + 1] === '<') return bracketIndex + 1;
+  if (!xml.slice(startIndex, bracketIndex).includes('=')) return bracketIndex + 1;
+
+  // An attribute's value may hold `>` but not `<`, which therefore shows an unbalanced quote.
+  TAG_WITH_ATTRIBUTES.lastIndex = startIndex;
+  if (TAG_WITH_ATTRIBUTES.test(xml)) return TAG_WITH_ATTRIBUTES.lastIndex;
+  return xml.includes('<', bracketIndex) ? bracketIndex + 1 : -1;
+}
 
 /**
  * Reports the elements of GPX, TCX or KML as they arrive, and records damage in `content`. It does
@@ -66,17 +90,6 @@ export function createXmlScanner(content: FileContent, listener: XmlListener): R
       if (tag[tag.length - 1] === '/') closeElement(name);
     }
     text = '';
-  }
-
-  /** Returns the index after the markup that begins at `startIndex`, or -1 if it is incomplete. */
-  function findMarkupEndIndex(xml: string, startIndex: number): number {
-    let terminator = '>';
-    if (xml[startIndex + 1] === '!') {
-      if (xml.startsWith(COMMENT_START, startIndex)) terminator = '-->';
-      if (xml.startsWith(CDATA_START, startIndex)) terminator = ']]>';
-    }
-    const index = xml.indexOf(terminator, startIndex);
-    return index < 0 ? -1 : index + terminator.length;
   }
 
   return {

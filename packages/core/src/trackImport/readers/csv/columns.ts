@@ -3,19 +3,19 @@ import type { FileSpeedUnit, ImportAnswers } from '../../types';
 
 /** The labels of each field, without units, spaces or punctuation. An earlier one is preferred. */
 const FIELD_ALIASES = {
-  time: 'utc isodatetime timestamp datetime dateandtime time gpstime localtime epoch unixtime zeit heure hora tijd ora t',
+  time: 'utc isodatetime timestamp datetime dateandtime time gpstime localtime epoch unixtime zeit uhrzeit heure hora tijd tid ora t',
   date: 'date gpsdate localdate datum fecha day',
   lat: 'lat latitude gpslat gpslatitude positionlat breite breitengrad latitud latitudine',
   lon: 'lon lng long longitude gpslon gpslong gpslongitude positionlong länge längengrad longitud longitudine',
   latHemisphere: 'ns',
   lonHemisphere: 'ew',
-  boat: 'boat boatname boatid sailnumber sailno competitor vessel yacht team device deviceid name',
+  boat: 'boat boatname boatid sailnumber sailno competitor vessel yacht team sailor mmsi device deviceid trackerid name',
   sogKn: 'sog speedoverground gpsspeed groundspeed speed',
   cogDeg: 'cog courseoverground gpscourse course bearing',
   headingDeg: 'hdg heading hdt hdm compass',
   heelDeg: 'heel heelangle roll',
-  pitchDeg: 'pitch trim',
-  accuracyM: 'accuracy horizontalaccuracy',
+  pitchDeg: 'pitch trim trimforeaft',
+  accuracyM: 'accuracy horizontalaccuracy gpshacc',
   stwKn: 'stw bsp speedthroughwater waterspeed boatspeed bs',
   twdDeg: 'twd winddirection winddir',
   twsKn: 'tws windspeed',
@@ -42,6 +42,8 @@ export interface CsvColumn {
   speedUnit: FileSpeedUnit | null;
   isMagnetic: boolean;
   isRadians: boolean;
+  /** `+2` for the label `Time (UTC+2)`, and otherwise empty. */
+  utcOffset: string;
 }
 
 export type CsvColumns = Partial<Record<CsvField, CsvColumn>>;
@@ -61,8 +63,11 @@ const SPEED_UNITS: [FileSpeedUnit, RegExp][] = [
 const MAGNETIC = /^hdm|^mag| (?:m|mag|magnetic)(?= |$)/;
 const RADIANS = / rad(?:ians)?(?= |$)/;
 const UTC = /\b(?:utc|gmt)\b/;
+const UTC_OFFSET = /(?:utc|gmt) ?([+-]\d[\d:]*)/i;
+/** Sailmon explains each abbreviation, as in `SOG - Speed over Ground`. */
+const ABBREVIATION = /^[a-z]{3} - (?=\w+ \w)/i;
 const QUALIFIERS =
-  /^(?:utc|true|mag|magnetic) | (?:deg|degrees|dd|decimal|rad|radians|true|t|m|mag|magnetic|utc|gmt|s|in)(?= |$)/g;
+  /^(?:utc|true|mag|magnetic) | (?:deg|degrees|dd|decimal|rad|radians|true|t|m|mag|magnetic|utc|gmt|n s|e w|wgs ?84|s|in)(?= |$)/g;
 
 /** Returns `Speed (km/h)` as `speed km h`, and `sogKn` as `sog kn`. */
 function splitWords(label: string): string {
@@ -74,7 +79,7 @@ function splitWords(label: string): string {
 }
 
 function describeColumn(label: string, index: number): CsvColumn {
-  const words = splitWords(label);
+  const words = splitWords(label.replace(ABBREVIATION, '').replace(UTC_OFFSET, ''));
   const [speedUnit = null, unitPattern = ''] =
     SPEED_UNITS.find(([, pattern]) => pattern.test(words)) ?? [];
   const fullAlias = words.replaceAll(' ', '');
@@ -82,7 +87,8 @@ function describeColumn(label: string, index: number): CsvColumn {
     ? fullAlias
     : words.replace(unitPattern, '').replace(QUALIFIERS, '').replaceAll(' ', '');
   const isMagnetic = MAGNETIC.test(words);
-  return { index, label, alias, speedUnit, isMagnetic, isRadians: RADIANS.test(words) };
+  const utcOffset = UTC_OFFSET.exec(label)?.[1] ?? '';
+  return { index, label, alias, speedUnit, isMagnetic, isRadians: RADIANS.test(words), utcOffset };
 }
 
 /** Returns the best column for each field that `labels` name. UTC and true north are preferred. */

@@ -28,6 +28,7 @@ test.each([
   '13/06/2026 11:00:00',
   '6/13/26 11:00:00 AM',
   '13.06.2026 13:00:00 +02:00',
+  '13.6.2026 11.00.00',
   '13-Jun-2026 11:00:00',
   '20260613T110000Z',
   '1781348400',
@@ -63,6 +64,8 @@ test.each([
   ['True Wind Speed [m/s]', '5', { twsKn: expect.closeTo(9.72) }],
   ['Course;COG', '40;45', { cogDeg: 45 }],
   ['hdg_mag', '100', { headingDeg: expect.closeTo(100.5, 0) }],
+  ['HDT - Heading True;SOG - Speed over Ground', '40;6', { headingDeg: 40, sogKn: 6 }],
+  ['cog;twd', '-35;-1', { cogDeg: 325, twdDeg: null }],
   ['roll;Trim', '-20;', { heelDeg: -20, pitchDeg: null }],
 ])('reads the columns %s', (labels, cells, expectedValues) => {
   expect(parseFirstRow(`time;lat;lon;${labels}`, `${START_T};50.6;-2.4;${cells}`)).toMatchObject(
@@ -80,6 +83,38 @@ test.each([
   const text = buildCsv('sog', () => 6);
 
   expect(parseText(changeText(text))).toEqual(parseText(text));
+});
+
+test('applies the UTC offset in the label of the time column', () => {
+  const text = 'Time (UTC+2),lat,lon\n2026-06-13 13:00:00,50.6,-2.4\n2026-06-13 13:00:01,50.6,-2.4';
+
+  expect(parsePoints(text)[0].t).toBe(START_T);
+});
+
+test('converts unlabelled angles that are in radians', () => {
+  const text = buildCsv('cog,twd', ({ cogDeg }) => `${(cogDeg * Math.PI) / 180},0.1745`);
+
+  expect(parsePoints(text)[0].twdDeg).toBeCloseTo(10);
+});
+
+test('reads points that each have a name as one unnamed track', () => {
+  expect(parseText(buildCsv('name,speed', ({ t }) => `P${t},3.087`)).tracks).toMatchObject([
+    { name: null, points: { 0: { sogKn: expect.closeTo(6) } } },
+  ]);
+});
+
+test.each([
+  ['runs out', (elapsedS) => 60 - elapsedS, [START_T + 60_000]],
+  [
+    'changes less often than the rows',
+    (elapsedS) => 60 - elapsedS + (elapsedS % 2),
+    [START_T + 60_000],
+  ],
+  ['is cancelled', (elapsedS) => (elapsedS < 20 ? 60 - elapsedS : 0), []],
+])('finds the guns of a countdown that %s', (_description, getRemainingS, expectedGunTs) => {
+  const text = buildCsv('Time to Gun', ({ t }) => getRemainingS((t - START_T) / 1000));
+
+  expect(parseText(text).tracks[0].races.map(({ gunT }) => gunT)).toEqual(expectedGunTs);
 });
 
 test('reads a row of units under the labels', () => {
@@ -173,24 +208,47 @@ describe('the date 01/02/2026', () => {
 describe('Expedition', () => {
   test('excludes the other boats that it tracks', () => {
     const text =
-      'Boat,Utc,Lat,Lon\n0,46186.5,50.6,-2.4\n1,46186.5,50.7,-2.4\n0,46186.50002,50.6,-2.4';
+      'Boat,Utc,Lat,Lon,Bsp\n0,46186.5,50.6,-2.4\n235012345,46186.5,50.7,-2.4\n0,46186.50002,50.6,-2.4';
 
     expect(parseText(text)).toMatchObject({ skippedPointCount: 0, tracks: [{ name: null }] });
   });
 
-  test('reads the channel pairs of version 12', () => {
+  test('is not assumed for a table of sail numbers', () => {
+    const rows = BEAT.flatMap(({ t, lat, lon }) => [
+      `7,${t},${lat},${lon}`,
+      `12,${t},${lat + 0.001},${lon}`,
+    ]);
+
+    expect(parseText(['Boat,UTC,Lat,Lon', ...rows].join('\n')).tracks).toMatchObject([
+      { name: '7' },
+      { name: '12' },
+    ]);
+  });
+
+  test('keeps the value of a channel pair for five seconds', () => {
+    const text = [
+      '!Boat,Utc,TWD,Lat,Lon',
+      '!boat,0,6,48,49',
+      '0,46186.50000,6,225',
+      '0,46186.50001,48,50.6,49,-2.4',
+      '0,46186.50010,48,50.6,49,-2.4',
+    ].join('\n');
+
+    expect(parsePoints(text)).toMatchObject([{ twdDeg: 225 }, { twdDeg: null }]);
+  });
+
+  test.each(['!v12.5.1', '!v12.9.2\n!log=v3'])('reads channel pairs after %j', (versionLines) => {
     const text = [
       '!Boat,Utc,BSP,TWD,Lat,Lon',
       '!boat,0,1,6,48,49',
-      '!v12.9.2',
-      '!log=v3',
+      versionLines,
       '0,134258220000000000,6,225,48,50.6,49,-2.4',
       '0,134258220010000000,1,5.5,48,50.6,49,-2.4',
     ].join('\n');
 
     expect(parsePoints(text)).toMatchObject([
       { ...FIRST_POINT, twdDeg: 225, stwKn: null },
-      { twdDeg: null, stwKn: 5.5 },
+      { twdDeg: 225, stwKn: 5.5 },
     ]);
   });
 

@@ -1,61 +1,63 @@
-import { addGun, addStartLine, type FileContent } from '../../fileContent';
-import { parseCellNumber } from './cellValues';
+import { NMEA_VALUE_TIMEOUT_MS } from '../../../nmea';
 import type { TrackColumns } from './columns';
+import { getCell } from './rowReader';
+import { convertNumericTime } from './timeParser';
 
-const LINE_FIELDS = ['pinLat', 'pinLon', 'boatEndLat', 'boatEndLon'] as const;
-/** The countdown reaches zero if it is this close to it, at its current rate. */
-const MAX_GUN_OFFSET_MS = 3000;
+const FILE_TIME = /^\d{18}$/;
 
-export function isExpeditionLog({ boat, time }: TrackColumns): boolean {
-  return boat?.alias === 'boat' && time.alias === 'utc';
+export function isExpeditionLog({ boat, time, stwKn }: TrackColumns): boolean {
+  const hasItsLabels = boat?.alias === 'boat' && time.alias === 'utc' && stwKn?.alias === 'bsp';
+  return hasItsLabels || boat?.label === '!Boat';
 }
 
-/** Converts an Expedition 12 row of channel numbers and values to one cell for each column. */
-export function expandChannelPairs(pairs: string[], columnIndices: Map<string, number>): string[] {
-  const cells: string[] = [];
-  for (let index = 0; index + 1 < pairs.length; index += 2) {
-    const columnIndex = columnIndices.get(pairs[index]);
-    if (columnIndex !== undefined) cells[columnIndex] = pairs[index + 1];
+/** In a row with a cell for each column, the latitude or the longitude fails this test. */
+function hasChannelPairs(cells: string[]): boolean {
+  for (let index = 2; index < cells.length - 1; index += 2) {
+    const isPadding = cells[index] === '' && cells[index + 1] === '';
+    if (!isPadding && !Number.isInteger(parseFloat(cells[index]))) return false;
   }
-  return cells;
+  return true;
 }
 
-/** Returns a function that reads the start line and the countdown, which every row repeats. */
-export function createStartReader(
-  content: FileContent,
+/**
+ * Returns a function that converts a row of Expedition's log to one cell for each column, or to
+ * null if the row is not about the sailor's boat. Version 12 numbers its columns in a second header
+ * line. Its rows are a boat, a time, and then a number and a value for each updated channel.
+ */
+export function createExpeditionRowConverter(
   columns: TrackColumns,
-): (t: number, cells: string[]) => void {
-  const lineIndices = LINE_FIELDS.map((field) => columns[field]?.index ?? -1);
-  const countdownIndex = columns.timeToGun?.index ?? -1;
-  let previousLineText = '';
-  let previousCountdown = { t: NaN, value: NaN };
+): (cells: string[]) => string[] | null {
+  /** These describe one instant, so a later row does not inherit them. */
+  const instantIndices = [columns.lat.index, columns.lon.index, columns.timeToGun?.index];
+  const usedIndices = Object.values(columns).flatMap((column) => column?.index ?? []);
+  const latestValues = new Map<number, { t: number; text: string }>();
+  let columnIndices: Map<string, number> | null = null;
 
-  function readLine(t: number, cells: string[]): void {
-    const lineCells = lineIndices.map((index) => cells[index] ?? '');
-    const lineText = lineCells.join();
-    // A row that is out of order must not hide when the line was first set.
-    const isRepeated = lineText === previousLineText && t >= (content.startLines.at(-1)?.t ?? t);
-    if (isRepeated || lineCells.includes('')) return;
-    previousLineText = lineText;
-    const [pinLat, pinLon, lat, lon] = lineCells.map(parseCellNumber);
-    addStartLine(content, t, { pin: { lat: pinLat, lon: pinLon }, boatEnd: { lat, lon } });
-  }
-
-  /** The countdown's unit differs between versions, so only its rate is used. */
-  function readCountdown(t: number, value: number): void {
-    const decrease = previousCountdown.value - value;
-    const intervalMs = t - previousCountdown.t;
-    const gunT = Math.round(t + (value * intervalMs) / decrease);
-    const isRunning = previousCountdown.value > 0 && decrease > 0 && intervalMs > 0;
-    const isNew = gunT - (content.races.at(-1)?.gunT ?? -Infinity) > 2 * MAX_GUN_OFFSET_MS;
-    if (isRunning && isNew && gunT - previousCountdown.t <= MAX_GUN_OFFSET_MS) {
-      addGun(content, gunT, null);
+  function expandPairs(pairs: string[]): string[] {
+    const cells = pairs.slice(0, 2);
+    const t = convertNumericTime(Number(pairs[1]));
+    latestValues.forEach((value, columnIndex) => {
+      if (Math.abs(t - value.t) <= NMEA_VALUE_TIMEOUT_MS) cells[columnIndex] = value.text;
+    });
+    for (let index = 2; index < pairs.length - 1; index += 2) {
+      const columnIndex = columnIndices?.get(pairs[index]);
+      if (columnIndex === undefined) continue;
+      const text = pairs[index + 1];
+      cells[columnIndex] = text;
+      if (!instantIndices.includes(columnIndex)) latestValues.set(columnIndex, { t, text });
     }
-    previousCountdown = { t, value };
+    return cells;
   }
 
-  return (t, cells) => {
-    readLine(t, cells);
-    if (cells[countdownIndex]) readCountdown(t, parseCellNumber(cells[countdownIndex]));
+  return (cells) => {
+    if (cells[0].toLowerCase() === '!boat' && cells[1] === '0') {
+      columnIndices = new Map(usedIndices.map((index) => [cells[index], index]));
+      return null;
+    }
+    // An export of version 12 omits the boat's cell.
+    if (columns.boat?.index === 0 && FILE_TIME.test(cells[0])) return ['0', ...cells];
+    // The other numbers are competitors and AIS targets.
+    if (Number(getCell(cells, columns.boat)) > 0) return null;
+    return columnIndices && hasChannelPairs(cells) ? expandPairs(cells) : cells;
   };
 }

@@ -8,11 +8,12 @@ import {
 } from '../../fileContent';
 import type { ImportAnswers } from '../../types';
 import { appendUnit, findColumns, requireTrackColumns, type TrackColumns } from './columns';
-import { createStartReader, expandChannelPairs, isExpeditionLog } from './expedition';
+import { createExpeditionRowConverter, isExpeditionLog } from './expedition';
 import type { CsvHeader } from './header';
 import { resolveAmbiguities } from './resolveAmbiguities';
 import { createRowReader, getCell, type RowReader } from './rowReader';
 import { createRowSplitter } from './rowSplitter';
+import { createStartReader } from './startReader';
 
 export { findCsvHeader } from './header';
 
@@ -21,15 +22,12 @@ interface Table extends RowReader {
   labels: string[];
   columns: TrackColumns;
   /** Null unless Expedition wrote the file. */
-  readStart: ReturnType<typeof createStartReader> | null;
+  convertRow: ReturnType<typeof createExpeditionRowConverter> | null;
 }
 
 const DIGIT = /\d/;
-/** Expedition logs the boats that it tracks under the numbers after 0. */
-const TRACKED_BOAT_NUMBER = /^\s*[1-9]\d?\s*$/;
-const FILE_TIME = /^\d{18}$/;
 
-/** Reads the tables of Vakaros, Expedition, spreadsheets and the app's own export. */
+/** Reads the tables of Vakaros, Sailmon, Expedition, spreadsheets and the app's own export. */
 export function createCsvReader(
   content: FileContent,
   answers: ImportAnswers,
@@ -38,15 +36,13 @@ export function createCsvReader(
   const listsByBoat = new Map<string, PointList>();
   /** Null above the header. */
   let table: Table | null = null;
-  /** Expedition 12 numbers its columns, and after `!log=v3` writes pairs of number and value. */
-  let columnIndices = new Map<string, number>();
-  let hasChannelPairs = false;
+  const readStart = createStartReader(content);
 
   function createTable(cells: string[]): Table {
     const labels = cells.map((cell) => cell.trim());
     const columns = requireTrackColumns(labels, answers);
-    const readStart = isExpeditionLog(columns) ? createStartReader(content, columns) : null;
-    return { ...createRowReader(columns, answers), labels, columns, readStart };
+    const convertRow = isExpeditionLog(columns) ? createExpeditionRowConverter(columns) : null;
+    return { ...createRowReader(columns, answers), labels, columns, convertRow };
   }
 
   function getList(boatName: string): PointList {
@@ -60,11 +56,7 @@ export function createCsvReader(
 
   /** Reads a row without a time. Returns false if it is a damaged row of data. */
   function readOtherRow(cells: string[], { labels }: Table): boolean {
-    if (cells[0] === '!boat' && DIGIT.test(cells[1])) {
-      columnIndices = new Map(cells.map((channelNumber, index) => [channelNumber, index]));
-    } else if (cells[0].startsWith('!log=')) {
-      hasChannelPairs = cells[0].trim() === '!log=v3';
-    } else if (cells[0] === header.labels[0] && findColumns(cells).lat) {
+    if (cells[0] === header.labels[0] && findColumns(cells).lat) {
       // A logger that restarts writes its header again, possibly with other columns.
       table = createTable(cells);
     } else if (cells.some((cell) => DIGIT.test(cell))) {
@@ -76,31 +68,27 @@ export function createCsvReader(
     return true;
   }
 
-  /** Returns one cell for each label. Expedition 12 writes pairs, or omits the boat's cell. */
-  function alignCells(cells: string[], { boat }: TrackColumns): string[] {
-    if (boat?.label === '!Boat' && FILE_TIME.test(cells[0])) return ['0', ...cells];
-    return hasChannelPairs ? expandChannelPairs(cells, columnIndices) : cells;
-  }
-
   function readRow(rowCells: string[]): void {
     if (!table) {
       if (rowCells.join() === header.labels.join()) table = createTable(rowCells);
       return;
     }
     if (rowCells.length <= 1 && !rowCells[0]) return;
-    const { columns, readStart } = table;
-    const boatName = getCell(rowCells, columns.boat);
-    if (readStart && boatName !== '0' && TRACKED_BOAT_NUMBER.test(boatName)) return;
+    const { columns, convertRow } = table;
+    const cells = convertRow ? convertRow(rowCells) : rowCells;
+    if (!cells) return;
 
-    const cells = alignCells(rowCells, columns);
     const point = table.readPoint(cells);
     if (Number.isNaN(point.t)) {
       if (!readOtherRow(rowCells, table)) content.skippedCounts.noTime += 1;
       return;
     }
-    const list = getList(readStart && Number(boatName) >= 0 ? '' : boatName.trim());
+    readStart(point.t, cells, columns);
+    // Expedition writes instruments' values between its fixes.
+    if (convertRow && getCell(cells, columns.lat) === '' && content.pointCount > 0) return;
+    const boatName = getCell(cells, columns.boat).trim();
+    const list = getList(convertRow && Number(boatName) === 0 ? '' : boatName);
     addPoint(content, list, point, table.readRelativeWind(cells));
-    readStart?.(point.t, cells);
     const detailsJson = getCell(cells, columns.session);
     if (detailsJson) readExportedDetails(content, detailsJson);
   }

@@ -45,8 +45,15 @@ export function createRowReader(columns: TrackColumns, answers: ImportAnswers): 
     if (!column) return [];
     const { unit } = TRACK_CHANNELS[channel];
     const factor = unit === 'kn' ? getSpeedFactor(column) : getAngleFactor(column);
-    return { channel, column, factor, isMagnetic: unit === 'direction' && column.isMagnetic };
+    return { channel, column, factor, isDirection: unit === 'direction' };
   });
+
+  /** Some programs write directions from -180° to 180°, and phones write -1 for an unknown one. */
+  function convertDirectionDeg(value: number, column: CsvColumn, point: TrackPoint): number | null {
+    if (value === -1 || value < -180 || value > 360) return null;
+    if (column.isMagnetic) return normalizeDeg(value + getDeclinationDeg(point));
+    return value < 0 ? value + 360 : value;
+  }
 
   function readWind(cells: string[], isApparent: boolean): RelativeWind | null {
     const angleColumn = isApparent ? columns.awaDeg : columns.twaDeg;
@@ -64,15 +71,18 @@ export function createRowReader(columns: TrackColumns, answers: ImportAnswers): 
   return {
     readPoint(cells) {
       const point = createTrackPoint(
-        parseTime(getCell(cells, columns.time), getCell(cells, columns.date)),
+        parseTime(
+          getCell(cells, columns.time) + columns.time.utcOffset,
+          getCell(cells, columns.date),
+        ),
         parseCoordinateDeg(getCell(cells, columns.lat) + getCell(cells, columns.latHemisphere)),
         parseCoordinateDeg(getCell(cells, columns.lon) + getCell(cells, columns.lonHemisphere)),
       );
       if (Number.isNaN(point.t + point.lat + point.lon)) return point;
-      for (const { channel, column, factor, isMagnetic } of channelColumns) {
+      for (const { channel, column, factor, isDirection } of channelColumns) {
         const value = readValue(cells, column, factor);
         if (value === null) continue;
-        point[channel] = isMagnetic ? normalizeDeg(value + getDeclinationDeg(point)) : value;
+        point[channel] = isDirection ? convertDirectionDeg(value, column, point) : value;
       }
       point.segmentIndex = readValue(cells, columns.segmentIndex, 1) ?? 0;
       return point;

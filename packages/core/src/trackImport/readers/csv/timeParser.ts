@@ -20,10 +20,12 @@ const MAX_TIME_LENGTH = 80;
 
 const MONTH_NAMES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 const COMPACT_TIME = /^(\d{8})[T _-]?(\d\d)(\d\d)(\d\d)(?!\d)/;
+/** As in Finland and Denmark: `13.6.2026 11.00.00`. */
+const DOTTED_TIME = /(\d \d\d?)\.(\d\d)\.(\d\d)$/;
 const TIME_OF_DAY =
   /(\d\d?):(\d\d)(?::(\d\d(?:[.,]\d+)?))?\s*(?:([ap])\.?m\.?)?\s*(?:Z|UTC|GMT)?(?:([+-])(\d\d?):?(\d\d)?)?$/i;
 
-function convertNumericTime(value: number): number {
+export function convertNumericTime(value: number): number {
   for (const { epochT, unitMs } of NUMERIC_TIME_SCALES) {
     const t = Math.round(epochT + value * unitMs);
     if (t >= MIN_NUMERIC_T && t <= MAX_TRACK_T) return t;
@@ -86,7 +88,10 @@ export function createTimeParser(
   }
 
   function parseSpelledTime(timeText: string, dateCellText: string): number {
-    const text = timeText.trim().replace(COMPACT_TIME, '$1 $2:$3:$4');
+    const text = timeText
+      .trim()
+      .replace(COMPACT_TIME, '$1 $2:$3:$4')
+      .replace(DOTTED_TIME, '$1:$2:$3');
     const match = TIME_OF_DAY.exec(text);
     const timeOfDayMs = match ? convertTimeOfDayMs(match) : NaN;
     if (!match || Number.isNaN(timeOfDayMs)) return NaN;
