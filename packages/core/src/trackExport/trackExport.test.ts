@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import { buildTrack, ORIGIN, START_T } from '@test/support/buildTrack';
 import { parseText } from '@test/support/parseTrackText';
 
@@ -95,13 +97,18 @@ test('CSV has no formula, even for a spreadsheet that splits cells at semicolons
   expect([...serializeCsvInPieces(session)].join('')).not.toMatch(/[=;@]/);
 });
 
-test('imports an export of release 1.0.0 with its name and heel', () => {
-  const text = serializeGpx({
-    name: 'Race',
-    trackPoints: [{ ...TRACK[0], heelDeg: 12 }, TRACK[1]],
-  });
+test('imports an export of release 1.0.0 whole', () => {
+  const text = readFileSync('test/fixtures/gpx/luffline-1.0.0.gpx', 'utf8');
 
-  expect(parseText(text.replace(/<metadata>.*<\/metadata>/, '')).tracks).toMatchObject([
-    { name: 'Race', points: [{ heelDeg: 12 }, { heelDeg: null }] },
+  expect(parseText(text).tracks).toMatchObject([
+    {
+      name: 'Race & "final"',
+      headingSource: 'compass',
+      points: [
+        { sogKn: expect.closeTo(5.43), cogDeg: 45, headingDeg: 48.5, heelDeg: 12, pitchDeg: -1.5 },
+        { heelDeg: null, segmentIndex: 0 },
+        { segmentIndex: 1 },
+      ],
+    },
   ]);
 });

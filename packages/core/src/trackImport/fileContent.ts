@@ -25,6 +25,8 @@ export interface FileContent extends Pick<SessionDetails, 'races' | 'startLines'
   relativeWinds: Map<TrackPoint, RelativeWind>;
   /** Set for the app's own export, whose single session is imported unchanged. */
   exportedDetails: SessionDetails | null;
+  /** An export of release 1.0.0 has no details, so its compass is checked like another file's. */
+  isLegacyExport: boolean;
   skippedCounts: Record<SkipCause, number>;
   damage: FileDamage | null;
 }
@@ -47,6 +49,7 @@ export function createFileContent(): FileContent {
     races: [],
     startLines: [],
     exportedDetails: null,
+    isLegacyExport: false,
     skippedCounts: { noPosition: 0, noTime: 0, repeatedTime: 0, strayTime: 0 },
     damage: null,
   };

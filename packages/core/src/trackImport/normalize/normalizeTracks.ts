@@ -13,7 +13,7 @@ import type { FileContent } from '../fileContent';
 import { sessionDetailsSchema } from '../sessionDetails';
 import type { ImportedTrack, TrackFormat } from '../types';
 import { groupBoats } from './groupBoats';
-import { reconcileChannels } from './reconcileChannels';
+import { reconcileChannels, selectHeadingSource } from './reconcileChannels';
 import { selectRacing } from './selectRacing';
 import { mergeLists, renumberSegments, sortByTime, splitSessions } from './splitSessions';
 
@@ -82,6 +82,7 @@ function* normalizeTrack(
     ...selectRacing(points, content),
     headingSource: yield* reconcileChannels(points, content, format),
   };
+  if (content.isLegacyExport) details.headingSource = yield* selectHeadingSource(points);
   yield;
   const channels = listPresentChannels(points).filter(
     (channel) => channel !== 'headingDeg' || details.headingSource === 'compass',

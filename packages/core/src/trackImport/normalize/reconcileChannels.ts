@@ -85,9 +85,9 @@ function convertMagneticDirections(points: TrackPoint[], intervals: MovingInterv
 }
 
 /** Applies the rule of a recording: a compass that leaves the course for a minute is rejected. */
-function* selectHeadingSource(
+export function* selectHeadingSource(
   points: TrackPoint[],
-  intervals: MovingInterval[],
+  intervals: MovingInterval[] = listMovingIntervals(points),
 ): Generator<void, HeadingSource> {
   if (!hasCompassHeadings(points)) return 'course';
   const monitor = createCompassMonitor();

@@ -47,8 +47,8 @@ export function createGpxReader(content: FileContent): Reader<string> {
       trackCount += 1;
       trackName = null;
     } else if (name === 'gpx' && tag.includes(`creator="${GPX_CREATOR}"`)) {
-      // The exports of release 1.0.0 have no <luffline:session>.
       readExportedDetails(content, '{}');
+      content.isLegacyExport = true;
     }
   }
 
@@ -73,6 +73,7 @@ export function createGpxReader(content: FileContent): Reader<string> {
       content.name = text.trim() || null;
     } else if (name === 'session' && content.exportedDetails) {
       readExportedDetails(content, text);
+      content.isLegacyExport = false;
     }
   }
 

@@ -64,8 +64,6 @@ const MAGNETIC = /^hdm|^mag| (?:m|mag|magnetic)(?= |$)/;
 const RADIANS = / rad(?:ians)?(?= |$)/;
 const UTC = /\b(?:utc|gmt)\b/;
 const UTC_OFFSET = /(?:utc|gmt) ?([+-]\d[\d:]*)/i;
-/** Sailmon explains each abbreviation, as in `SOG - Speed over Ground`. */
-const ABBREVIATION = /^[a-z]{3} - (?=\w+ \w)/i;
 const QUALIFIERS =
   /^(?:utc|true|mag|magnetic) | (?:deg|degrees|dd|decimal|rad|radians|true|t|m|mag|magnetic|utc|gmt|n s|e w|wgs ?84|s|in)(?= |$)/g;
 
@@ -78,14 +76,25 @@ function splitWords(label: string): string {
     .trim();
 }
 
+function getAlias(words: string, unitPattern: RegExp | string): string {
+  const fullAlias = words.replaceAll(' ', '');
+  if (FIELDS_BY_ALIAS.has(fullAlias)) return fullAlias;
+  return words.replace(unitPattern, '').replace(QUALIFIERS, '').replaceAll(' ', '');
+}
+
+/** Sailmon follows an abbreviation with its meaning, as in `SOG - Speed over Ground`. */
+function findExplainedAlias(words: string, unitPattern: RegExp | string): string | null {
+  const [abbreviation, ...otherWords] = words.split(' ');
+  const field = FIELDS_BY_ALIAS.get(abbreviation)?.field;
+  const meaning = field && FIELDS_BY_ALIAS.get(getAlias(otherWords.join(' '), unitPattern));
+  return meaning && meaning.field === field ? abbreviation : null;
+}
+
 function describeColumn(label: string, index: number): CsvColumn {
-  const words = splitWords(label.replace(ABBREVIATION, '').replace(UTC_OFFSET, ''));
+  const words = splitWords(label.replace(UTC_OFFSET, ''));
   const [speedUnit = null, unitPattern = ''] =
     SPEED_UNITS.find(([, pattern]) => pattern.test(words)) ?? [];
-  const fullAlias = words.replaceAll(' ', '');
-  const alias = FIELDS_BY_ALIAS.has(fullAlias)
-    ? fullAlias
-    : words.replace(unitPattern, '').replace(QUALIFIERS, '').replaceAll(' ', '');
+  const alias = findExplainedAlias(words, unitPattern) ?? getAlias(words, unitPattern);
   const isMagnetic = MAGNETIC.test(words);
   const utcOffset = UTC_OFFSET.exec(label)?.[1] ?? '';
   return { index, label, alias, speedUnit, isMagnetic, isRadians: RADIANS.test(words), utcOffset };

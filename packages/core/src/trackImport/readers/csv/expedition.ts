@@ -31,7 +31,7 @@ export function createExpeditionRowConverter(
   const instantIndices = [columns.lat.index, columns.lon.index, columns.timeToGun?.index];
   const usedIndices = Object.values(columns).flatMap((column) => column?.index ?? []);
   const latestValues = new Map<number, { t: number; text: string }>();
-  let columnIndices: Map<string, number> | null = null;
+  let columnIndices: Map<number, number> | null = null;
 
   function expandPairs(pairs: string[]): string[] {
     const cells = pairs.slice(0, 2);
@@ -40,7 +40,7 @@ export function createExpeditionRowConverter(
       if (Math.abs(t - value.t) <= NMEA_VALUE_TIMEOUT_MS) cells[columnIndex] = value.text;
     });
     for (let index = 2; index < pairs.length - 1; index += 2) {
-      const columnIndex = columnIndices?.get(pairs[index]);
+      const columnIndex = columnIndices?.get(parseFloat(pairs[index]));
       if (columnIndex === undefined) continue;
       const text = pairs[index + 1];
       cells[columnIndex] = text;
@@ -50,8 +50,10 @@ export function createExpeditionRowConverter(
   }
 
   return (cells) => {
-    if (cells[0].toLowerCase() === '!boat' && cells[1] === '0') {
-      columnIndices = new Map(usedIndices.map((index) => [cells[index], index]));
+    if (cells[0].trim().toLowerCase() === '!boat' && parseFloat(cells[1]) === 0) {
+      columnIndices = new Map(usedIndices.map((index) => [parseFloat(cells[index]), index]));
+      // The line of numbers can be shorter than the line of labels.
+      columnIndices.delete(NaN);
       return null;
     }
     // An export of version 12 omits the boat's cell.
