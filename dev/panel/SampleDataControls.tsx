@@ -9,13 +9,18 @@ import { useAction } from '@/hooks/useAction';
 import { useQuery } from '@/hooks/useQuery';
 
 import type { DevEnvironment } from '../entry/launchDevEnvironment';
+import { hasSampleFleet, loadSampleFleet } from '../sampleData/loadSampleFleet';
 import {
   listMissingPlans,
   loadSampleSeason,
   SAMPLE_SESSION_COUNT,
 } from '../sampleData/loadSampleSeason';
 
-export function SampleDataControls({ environment }: { environment: DevEnvironment }): ReactElement {
+interface SampleDataProps {
+  environment: DevEnvironment;
+}
+
+function SampleSeasonCard({ environment }: SampleDataProps): ReactElement {
   const loadedCount = SAMPLE_SESSION_COUNT - useQuery(listMissingPlans, []).length;
   const loadAction = useAction(() => loadSampleSeason(environment.services));
   const status = `${loadedCount} of ${SAMPLE_SESSION_COUNT} sessions loaded`;
@@ -44,5 +49,35 @@ export function SampleDataControls({ environment }: { environment: DevEnvironmen
         onPress={loadAction.run}
       />
     </Card>
+  );
+}
+
+function SampleFleetCard({ environment }: SampleDataProps): ReactElement {
+  const isLoaded = useQuery(hasSampleFleet, []);
+  const loadAction = useAction(() => loadSampleFleet(environment.services));
+
+  if (isLoaded) {
+    return (
+      <Banner
+        tone="success"
+        title="Sample fleet loaded"
+        message="Open it from Sessions, with Pro."
+      />
+    );
+  }
+  return (
+    <Card title="Sample fleet">
+      <Text>The tracks of eight simulated boats in two races.</Text>
+      <Button label="Load sample fleet" isPending={loadAction.isPending} onPress={loadAction.run} />
+    </Card>
+  );
+}
+
+export function SampleDataControls({ environment }: SampleDataProps): ReactElement {
+  return (
+    <>
+      <SampleSeasonCard environment={environment} />
+      <SampleFleetCard environment={environment} />
+    </>
   );
 }

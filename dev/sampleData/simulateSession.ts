@@ -1,9 +1,9 @@
 import type { LineEnds, TrackPoint } from '@luffline/core';
 
-import { simulateSail } from '../simulator';
+import { simulateSail, type SailOptions } from '../simulator';
 import type { SessionPlan } from './seasonPlan';
 
-interface SimulatedRace {
+export interface SimulatedRace {
   trackPoints: TrackPoint[];
   line: LineEnds;
   gunT: number;
@@ -22,7 +22,11 @@ const RACE_INTERVAL_S = 3000;
 const RACE_LEG_COUNT = 4;
 const POST_FINISH_DURATION_MS = 40_000;
 
-function simulateRace(plan: SessionPlan, sessionStartT: number, raceIndex: number): SimulatedRace {
+export function simulateRace(
+  plan: Partial<SailOptions> & { seed: number },
+  sessionStartT: number,
+  raceIndex: number,
+): SimulatedRace {
   const { trackPoints, roundings, startLine, gunT } = simulateSail({
     ...plan,
     seed: plan.seed + 1000 * raceIndex,

@@ -72,7 +72,7 @@ export function simulateSail(overrides: Partial<SailOptions> = {}): SimulatedSai
     calculateCourseWind(startT + second * 1000, twsKn),
   );
 
-  const gunPoint = { rightM: 40 + 8 * drawNormal(), upwindM: -3 };
+  const gunPoint = options.gunPoint ?? { rightM: 40 + 8 * drawNormal(), upwindM: -3 };
   const states = simulatePreStart(options, winds, advanceBoat, gunPoint).slice(0, durationS);
   const roundings: MarkRounding[] = [];
   for (let second = states.length; second < durationS; second++) {

@@ -33,6 +33,8 @@ export interface SailOptions {
   /** The mean boat speed in steady sailing, as a fraction of `SIMULATOR_POLAR`. */
   speedFactor: number;
   faults: SailFaults;
+  /** Where the boat is at the gun. By default it is on the line, near the committee boat. */
+  gunPoint?: CoursePoint;
 }
 
 export type TrueManoeuvre = Pick<Manoeuvre, 'type' | 't' | 'fromSide'>;

@@ -1,4 +1,4 @@
-import { mean, median, quantile } from 'simple-statistics';
+import { mean, median } from 'simple-statistics';
 
 import { calculateSeparationDeg, normalizeDeg, normalizeSignedDeg } from '../geometry';
 import { calculateMeanBy, findMaxBy, findMinBy, MINUTE_MS } from '../math';
@@ -10,18 +10,11 @@ import { assignWind } from '../wind/assignWind';
 import { smoothOffsetsDeg } from '../wind/smoothOffsets';
 import type { WindPoint, WindRecord } from '../wind/types';
 import { createWindResolver } from '../wind/windResolver';
+import { resolveAmbiguousWind } from './resolveAmbiguousWind';
 import type { Survey } from './survey';
 
 /** The first estimate is the median of this many boats' own winds. */
 const ESTIMATING_BOAT_COUNT = 5;
-
-const COURSE_BIN_DEG = 10;
-const COURSE_BIN_COUNT = 360 / COURSE_BIN_DEG;
-/** Reaches from the wind's eye to close-hauled on each side. */
-const UPWIND_BIN_OFFSETS = [-5, -4, -3, -2, -1, 0, 1, 2, 3, 4, 5];
-/** High enough to ignore the time spent waiting for a start. */
-const FULL_SPEED_QUANTILE = 0.9;
-const MAX_UPWIND_SPEED_RATIO = 0.9;
 
 const MIN_CLOSE_HAULED_TWA_DEG = 22;
 const MAX_CLOSE_HAULED_TWA_DEG = 65;
@@ -44,43 +37,24 @@ function poolRecords(surveys: Survey[]): WindRecord[] {
   return [...forecast.filter(isForecast), ...entries.reverse()];
 }
 
-/** A fleet steers every course, and is slowest towards the wind. Null if that is not clear. */
-function findSlowestCourseDeg(surveys: Survey[]): number | null {
-  const bins = Array.from({ length: COURSE_BIN_COUNT }, (): number[] => []);
-  for (const { samples } of surveys) {
-    for (const { isSailing, cogDeg, sogKn } of samples) {
-      if (!isSailing || cogDeg === null || sogKn === null) continue;
-      bins[Math.round(cogDeg / COURSE_BIN_DEG) % COURSE_BIN_COUNT].push(sogKn);
-    }
-  }
-  const speedsKn = bins.map((bin) => (bin.length > 0 ? quantile(bin, FULL_SPEED_QUANTILE) : null));
-  const sectors = speedsKn.flatMap((_, index) => {
-    const sectorSpeedsKn = UPWIND_BIN_OFFSETS.flatMap(
-      (offset) => speedsKn.at((index + offset) % COURSE_BIN_COUNT) ?? [],
-    );
-    const isSailed = sectorSpeedsKn.length > UPWIND_BIN_OFFSETS.length / 2;
-    return isSailed ? { courseDeg: index * COURSE_BIN_DEG, speedKn: mean(sectorSpeedsKn) } : [];
-  });
-  if (sectors.length < COURSE_BIN_COUNT) return null;
-  const slowest = findMinBy(sectors, ({ speedKn }) => speedKn);
-  const isClear = sectors
-    .filter(({ courseDeg }) => calculateSeparationDeg(courseDeg, slowest.courseDeg) >= 90)
-    .every(({ speedKn }) => slowest.speedKn < speedKn * MAX_UPWIND_SPEED_RATIO);
-  return isClear ? slowest.courseDeg : null;
-}
-
-/** Gives the longest tracks their own wind, and returns those that got one. */
-function* assignOwnWinds(surveys: Survey[], windRecords: WindRecord[]): Steps<Sample[][]> {
+/** Gives the longest tracks their own wind. Returns those that got one, and the others' candidates. */
+function* assignOwnWinds(
+  surveys: Survey[],
+  windRecords: WindRecord[],
+): Steps<{ tracks: Sample[][]; candidateLists: number[][] }> {
   const tracks: Sample[][] = [];
+  const candidateLists: number[][] = [];
   const byLength = [...surveys].sort(
     (first, second) => second.samples.length - first.samples.length,
   );
   for (const { segments, samples } of byLength) {
-    if (assignWind(segments, { windRecords }).source !== null) tracks.push(samples);
+    const { source, candidateTwdsDeg } = assignWind(segments, { windRecords });
+    if (source === null) candidateLists.push(candidateTwdsDeg);
+    else tracks.push(samples);
     if (tracks.length === ESTIMATING_BOAT_COUNT) break;
     yield 0;
   }
-  return tracks;
+  return { tracks, candidateLists };
 }
 
 /** Returns the direction that is closest to the others, so that one wrong estimate has no effect. */
@@ -111,15 +85,21 @@ function listCloseHauledTwasDeg(samples: Sample[], estimate: Direction[]): numbe
   );
 }
 
+/** On one tack, a shift cannot be told from boats that all sail low, as on the way home. */
+function hasBothTacks(twasDeg: number[]): boolean {
+  return twasDeg.some((twaDeg) => twaDeg > 0) && twasDeg.some((twaDeg) => twaDeg < 0);
+}
+
 /** Each minute's wind is the median, over close-hauled boats, of course less half the tacking angle. */
 function correctEstimate(estimate: Direction[], twasByMinuteDeg: number[][]): Direction[] {
+  if (!hasBothTacks(twasByMinuteDeg.flat())) return estimate;
   const portTwasDeg = twasByMinuteDeg.flat().filter((twaDeg) => twaDeg > 0);
   const starboardTwasDeg = twasByMinuteDeg.flat().filter((twaDeg) => twaDeg < 0);
-  if (portTwasDeg.length === 0 || starboardTwasDeg.length === 0) return estimate;
+
   const closeHauledDeg = (median(portTwasDeg) - median(starboardTwasDeg)) / 2;
   const maxCount = findMaxBy(twasByMinuteDeg, ({ length }) => length).length;
   const offsetsDeg = twasByMinuteDeg.map((twasDeg) =>
-    twasDeg.length > Math.max(maxCount * MIN_CLOSE_HAULED_FRACTION, 1)
+    twasDeg.length > maxCount * MIN_CLOSE_HAULED_FRACTION && hasBothTacks(twasDeg)
       ? median(twasDeg.map((twaDeg) => twaDeg - Math.sign(twaDeg) * closeHauledDeg))
       : null,
   );
@@ -135,13 +115,16 @@ function* measureDirections(
   records: WindRecord[],
   minuteTs: number[],
 ): Steps<Direction[]> {
-  let tracks = yield* assignOwnWinds(surveys, records);
-  if (tracks.length === 0) {
-    const twdDeg = findSlowestCourseDeg(surveys);
+  let ownWinds = yield* assignOwnWinds(surveys, records);
+  if (ownWinds.tracks.length === 0) {
+    const twdDeg = resolveAmbiguousWind(
+      surveys.map(({ samples }) => samples),
+      ownWinds.candidateLists,
+    );
     if (twdDeg === null) return [];
-    tracks = yield* assignOwnWinds(surveys, [{ t: 0, twdDeg, twsKn: null, source: 'observed' }]);
+    ownWinds = yield* assignOwnWinds(surveys, [{ t: 0, twdDeg, twsKn: null, source: 'observed' }]);
   }
-  const estimate = minuteTs.map((t) => findCentralDirection(tracks, t));
+  const estimate = minuteTs.map((t) => findCentralDirection(ownWinds.tracks, t));
   const twasByMinuteDeg = estimate.map((): number[] => []);
   for (const { samples } of surveys) {
     listCloseHauledTwasDeg(samples, estimate).forEach((twasDeg, index) =>

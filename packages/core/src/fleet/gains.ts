@@ -23,13 +23,19 @@ function listReferenceLegs({ boats }: FleetRace, reference: GainReference): LegP
   return boats.find(({ sessionId }) => sessionId === reference.sessionId)?.legs ?? [];
 }
 
-/** Distance is valued at the reference's speed, and speed is the remainder. */
+/**
+ * Distance is valued at the reference's speed, and speed is the remainder. The values are whole
+ * seconds, so that they add up as they are shown.
+ */
 function splitGain(leg: LegPerformance, reference: LegPerformance): LegGain {
-  const gainS = reference.durationS - leg.durationS;
-  const start = reference.startLossS - leg.startLossS;
-  const manoeuvres = reference.manoeuvreLossS - leg.manoeuvreLossS;
+  const calculateGainS = (getS: (performance: LegPerformance) => number): number =>
+    Math.round(getS(reference)) - Math.round(getS(leg));
   const sailingS = reference.durationS - reference.startLossS - reference.manoeuvreLossS;
-  const distance = reference.sailedM > 0 ? sailingS * (1 - leg.sailedM / reference.sailedM) : 0;
+  const secondsPerM = reference.sailedM > 0 ? sailingS / reference.sailedM : 0;
+  const gainS = calculateGainS(({ durationS }) => durationS);
+  const start = calculateGainS(({ startLossS }) => startLossS);
+  const manoeuvres = calculateGainS(({ manoeuvreLossS }) => manoeuvreLossS);
+  const distance = calculateGainS(({ sailedM }) => sailedM * secondsPerM);
   const speed = gainS - start - manoeuvres - distance;
   return { gainS, gainsByCauseS: { start, manoeuvres, distance, speed } };
 }

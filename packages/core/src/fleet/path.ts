@@ -86,6 +86,31 @@ export function findPathPosition(path: PathPoint[], t: number): PathPosition {
   return interpolatePath(from, to, fraction);
 }
 
+/** Returns the index of the first item at or beyond `sailedM`, or `items.length` if there is none. */
+export function findIndexAtDistance(items: PathPosition[], sailedM: number): number {
+  let lowIndex = 0;
+  let highIndex = items.length;
+  while (lowIndex < highIndex) {
+    const middleIndex = (lowIndex + highIndex) >>> 1;
+    if (items[middleIndex].sailedM < sailedM) lowIndex = middleIndex + 1;
+    else highIndex = middleIndex;
+  }
+  return lowIndex;
+}
+
+/** Returns the items from `startOffsetM` to `endOffsetM` sailed after `origin`. */
+export function sliceByDistance<Item extends PathPosition>(
+  items: Item[],
+  origin: PathPosition,
+  startOffsetM: number,
+  endOffsetM: number,
+): Item[] {
+  return items.slice(
+    findIndexAtDistance(items, origin.sailedM + startOffsetM),
+    findIndexAtDistance(items, origin.sailedM + endOffsetM),
+  );
+}
+
 /** Like `findPathPosition`, for a track that is not projected. */
 export function findPositionAt(track: readonly TimedPosition[], t: number): Position {
   const { from, to, fraction } = findTimeInterval(track, t);

@@ -36,10 +36,8 @@ export function* planFleets(surveys: Survey[]): Steps<FleetPlan[]> {
   return plans;
 }
 
-/** A boat that raced against no other member keeps the races that its own track gives. */
 export function selectFleetInput({ windSeries, races }: FleetPlan, sessionId: string): FleetInput {
-  const isOwn = (entry: { sessionId: string }): boolean => entry.sessionId === sessionId;
-  const hasRival = races.some((entries) => entries.length > 1 && entries.some(isOwn));
-  const sharedRaces = races.flatMap((entries) => entries.find(isOwn)?.race ?? []);
-  return { fleetWindSeries: windSeries, ...(hasRival && { sharedRaces }) };
+  if (windSeries.length === 0) return {};
+  const ownEntries = races.flat().filter((entry) => entry.sessionId === sessionId);
+  return { fleetWindSeries: windSeries, sharedRaces: ownEntries.map(({ race }) => race) };
 }

@@ -62,16 +62,19 @@ function createPlannedEntry(
 
 /** `planned` is indexed like `entries`. */
 function selectLegKinds(entries: TimedEntry[], planned: PlannedEntry[]): LegKind[] {
-  const legLists = planned
-    .map(({ race }, index) => ({ race, samples: entries[index].boat.samples }))
-    .sort((first, second) => second.race.marks.length - first.race.marks.length)
-    .slice(0, NAMING_BOAT_COUNT)
-    .map(({ race, samples }) =>
-      createRaceLegs(samples, resolveRaces(samples, { sharedRaces: [race] })),
-    );
-  return legLists[0].map((_, index) =>
-    modeFast(legLists.flatMap((legs) => legs.at(index)?.name.kind ?? [])),
-  );
+  const length = Math.max(...planned.map(({ legEndTs }) => legEndTs.length));
+  const kindLists = Array.from({ length }, (): LegKind[] => []);
+  for (const [index, { race, legEndTs }] of planned.entries()) {
+    if (kindLists.every((kinds) => kinds.length >= NAMING_BOAT_COUNT)) break;
+    const { samples } = entries[index].boat;
+    for (const { endT, name } of createRaceLegs(
+      samples,
+      resolveRaces(samples, { sharedRaces: [race] }),
+    )) {
+      kindLists[legEndTs.indexOf(endT)]?.push(name.kind);
+    }
+  }
+  return kindLists.map((kinds) => (kinds.length > 0 ? modeFast(kinds) : 'reach'));
 }
 
 /** Returns each boat's part in each of `races`. A race is numbered after those that its boats sailed. */

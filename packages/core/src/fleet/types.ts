@@ -6,10 +6,9 @@ import type { Sample } from '../track/sample';
 import type { TimeRange } from '../track/types';
 import type { WindPoint } from '../wind/types';
 
-/** What a fleet adds to the input of one member's analysis. */
+/** What a fleet adds to the input of one member's analysis. It is empty if the wind is unknown. */
 export interface FleetInput {
-  fleetWindSeries: WindPoint[];
-  /** Absent for a boat that raced against no other member. */
+  fleetWindSeries?: WindPoint[];
   sharedRaces?: SharedRace[];
 }
 

@@ -54,6 +54,11 @@ function locateFinish(fleet: Progress[]): Waypoint | null {
     ends.filter((other) => measureDistanceM(end, other) <= MAX_FINISH_SPREAD_M),
   );
   const cluster = findMaxBy(clusters, ({ length }) => length);
+  const areTracksCutShort = fleet.every(
+    ({ ownRace }) => !ownRace || ownRace.finishSource === 'trackEnd',
+  );
+  if (areTracksCutShort && cluster.length <= ends.length / 2) return null;
+
   const middle = calculateMedianPoint(cluster);
   const lastMark = calculateMedianPoint(cluster.map(({ from }) => from));
   const crossingCourseDeg = measureBearingDeg(lastMark, middle);
@@ -77,7 +82,7 @@ export function removeWaypoint<Item extends Waypoint>(waypoints: Item[], removed
   });
 }
 
-/** Boats also gybe at one point on the layline to a mark, where the course does not turn. */
+/** Boats also turn at one point round an obstruction or in a bend of the wind. */
 function turnsCourse(points: LocalPoint[], index: number): boolean {
   const [from, via, to] = points.slice(index - 1, index + 2);
   if (!to) return true;

@@ -1,48 +1,40 @@
 import { median } from 'simple-statistics';
 
-import { calculateSeparationDeg, type LocalPoint } from '../../geometry';
-import { calculateMeanBy, findMaxBy, findMinBy } from '../../math';
+import { findMaxBy, findMinBy } from '../../math';
 import { findNearestByTime } from '../../track/timeSeries';
-import { classifyPointOfSail } from '../../wind/windAngles';
+import { calculateTwaDeg, classifyPointOfSail } from '../../wind/windAngles';
 import {
-  calculateMedianPoint,
   findPathPosition,
   measureDistanceM,
+  sliceByDistance,
   type PathPosition,
   type Turn,
 } from '../path';
+import { isSharp, locateBuoys, MAX_OVERRUN_RATIO } from './locateBuoys';
 import { createWaypoint, findPass } from './passes';
-import type { Pass, Progress, Waypoint } from './types';
+import type { Progress, Visit, Waypoint } from './types';
 
 /** A shorter leg is the way to a spacer mark, which is part of the rounding. */
 export const MIN_LEG_M = 130;
 /** The boats whose turns are tried as marks. */
-const SEED_BOAT_COUNT = 4;
+const SEED_BOAT_COUNT = 8;
 /** Straight distance over distance sailed. A beat gives about 0.7. */
 const MIN_DIRECTNESS = 0.45;
-/** Of the leg before a mark. One track can show a shallow turn this much too late. */
-const MAX_OWN_MARK_ERROR_RATIO = 0.4;
 
-/** A boat length or two, and the GPS error. */
-const CLOSE_PASS_M = 15;
 /** Fewer boats turn at one point by chance, as when one covers another. */
 export const MIN_CONVERGING_BOAT_COUNT = 5;
-const MIN_CLOSE_FRACTION = 0.7;
-const MIN_GATE_WIDTH_M = 30;
+/** The part of the fleet that must pass close to a mark. */
+const MIN_CLOSE_FRACTION = 0.8;
+/** At a shallow mark, the other boats hold their course for a while. */
+const MIN_TURNING_FRACTION = 0.25;
+/** Two boat lengths. A sharp turn or a change of wind angle is evidence enough for a wider pass. */
+const CLOSE_PASS_M = 12;
+const WIDE_PASS_M = 30;
+const MAX_TACK_ANGLE_DEG = 110;
 
 export interface DetectedMark extends Waypoint {
   /** Most boats changed their angle to the wind here. */
   isInOwnTracks: boolean;
-}
-
-/** One boat near a possible mark. */
-interface Visit {
-  progress: Progress;
-  pass: Pass;
-  /** The mark that the boat's own track shows here. */
-  ownMark: PathPosition | null;
-  /** The turn at `ownMark`, or without one the sharpest of the visit. */
-  turn: Turn | null;
 }
 
 function listOwnMarks({ boat, ownRace }: Progress): PathPosition[] {
@@ -55,81 +47,86 @@ function listRemainingOwnMarks(progress: Progress, previousLegM: number): PathPo
   const marks = listOwnMarks(progress);
   if (marks.length === 0) return [];
   const nearest = findMinBy(marks, (mark) => Math.abs(getOffsetM(mark)));
-  const isAccountedFor = getOffsetM(nearest) < previousLegM * MAX_OWN_MARK_ERROR_RATIO;
+  const isAccountedFor = getOffsetM(nearest) < previousLegM * MAX_OVERRUN_RATIO;
   return marks.filter((mark) => getOffsetM(mark) > 0 && !(mark === nearest && isAccountedFor));
 }
 
 /** Returns the turns that can end the leg that the boat is on. */
 function listDirectTurns({ boat, from }: Progress): Turn[] {
-  const turns = boat.turns.filter(({ sailedM }) => sailedM - from.sailedM >= MIN_LEG_M);
+  const turns = sliceByDistance(boat.turns, from, MIN_LEG_M, Infinity);
   const endIndex = turns.findIndex(
     (turn) => measureDistanceM(from, turn) < (turn.sailedM - from.sailedM) * MIN_DIRECTNESS,
   );
   return endIndex === -1 ? turns : turns.slice(0, endIndex);
 }
 
-function isTack({ boat }: Progress, { t, entryCourseDeg, angleDeg }: Turn): boolean {
-  const twdDeg = findNearestByTime(boat.samples, t)?.twdDeg ?? null;
-  return [entryCourseDeg, entryCourseDeg + angleDeg].every(
-    (courseDeg) =>
-      twdDeg !== null &&
-      classifyPointOfSail(calculateSeparationDeg(courseDeg, twdDeg)) === 'upwind',
+function holdsForHalf(visits: Visit[], predicate: (visit: Visit) => boolean): boolean {
+  return visits.length > 0 && visits.filter(predicate).length >= visits.length / 2;
+}
+
+function listTwasDeg(
+  { boat }: Progress,
+  { t, entryCourseDeg, angleDeg }: Turn,
+): [entry: number, exit: number] {
+  const twdDeg = findNearestByTime(boat.samples, t)?.twdDeg ?? 0;
+  return [
+    calculateTwaDeg(entryCourseDeg, twdDeg),
+    calculateTwaDeg(entryCourseDeg + angleDeg, twdDeg),
+  ];
+}
+
+function isUpwind(twaDeg: number): boolean {
+  return classifyPointOfSail(twaDeg) === 'upwind';
+}
+
+function isTack(progress: Progress, turn: Turn): boolean {
+  const twasDeg = listTwasDeg(progress, turn);
+  return (
+    twasDeg[0] * twasDeg[1] < 0 &&
+    twasDeg.every(isUpwind) &&
+    Math.abs(turn.angleDeg) <= MAX_TACK_ANGLE_DEG
+  );
+}
+
+function isGybe(progress: Progress, turn: Turn): boolean {
+  const twasDeg = listTwasDeg(progress, turn);
+  return (
+    twasDeg[0] * twasDeg[1] < 0 &&
+    twasDeg.every((twaDeg) => classifyPointOfSail(twaDeg) === 'downwind')
   );
 }
 
 function findVisit(progress: Progress, ownMarks: PathPosition[], seed: Waypoint): Visit | null {
   const pass = findPass(progress.boat.path, progress.from, seed);
   if (!pass) return null;
-  const isNear = ({ sailedM }: PathPosition): boolean =>
-    Math.abs(sailedM - pass.sailedM) <= seed.radiusM;
-  const ownMark = ownMarks.find(isNear) ?? null;
-  const turns = progress.boat.turns.filter((turn) => isNear(turn) && !isTack(progress, turn));
-  if (turns.length === 0) return { progress, pass, ownMark, turn: null };
-  const turn = ownMark
-    ? findNearestByTime(turns, ownMark.t)
-    : findMaxBy(turns, ({ angleDeg }) => Math.abs(angleDeg));
-  return { progress, pass, ownMark, turn };
-}
-
-function listVisitPasses(visits: Visit[], waypoint: Waypoint): Pass[] {
-  return visits.map(
-    ({ progress, pass }) =>
-      findPass(progress.boat.path, progress.from, waypoint) ?? { ...pass, distanceM: Infinity },
+  const { radiusM } = seed;
+  const turns = sliceByDistance(progress.boat.turns, pass, -radiusM, radiusM).filter(
+    (turn) => !isTack(progress, turn),
   );
+  const turn = turns.length > 0 ? findMaxBy(turns, ({ angleDeg }) => Math.abs(angleDeg)) : null;
+  return {
+    ...progress,
+    pass,
+    turn,
+    hasOwnMark: sliceByDistance(ownMarks, pass, -radiusM, radiusM).length > 0,
+  };
 }
 
-/** Of the points at which the boats turned, the buoy is at the one that all tracks pass closest. */
-function locateBuoy(visits: Visit[], seed: Waypoint): LocalPoint {
-  const points = visits.flatMap(({ ownMark, turn }) => ownMark ?? turn ?? []);
-  const middle = calculateMedianPoint(points);
-  const closePoints = points.filter((point) => measureDistanceM(point, middle) <= CLOSE_PASS_M);
-  if (closePoints.length >= points.length * MIN_CLOSE_FRACTION) return middle;
-
-  const scores = visits
-    .flatMap(({ ownMark, turn }) => [ownMark ?? [], turn ?? []].flat())
-    .map(({ x, y }) => ({
-      buoy: { x, y },
-      spreadM: calculateMeanBy(listVisitPasses(visits, { ...seed, buoys: [{ x, y }] }), (pass) =>
-        Math.min(pass.distanceM, 2 * CLOSE_PASS_M),
-      ),
-    }));
-  return findMinBy(scores, ({ spreadM }) => spreadM).buoy;
+/** A turn onto or off a beat is never tactical. */
+function isBeatEnd(visit: Visit): boolean {
+  return visit.hasOwnMark && visit.turn !== null && listTwasDeg(visit, visit.turn).some(isUpwind);
 }
 
-/** The two sides of a gate are rounded in opposite directions. */
-function locateBuoys(visits: Visit[], seed: Waypoint): LocalPoint[] {
-  const sides = [-1, 1]
-    .map((sign) => visits.filter(({ turn }) => turn && Math.sign(turn.angleDeg) === sign))
-    .filter((side) => side.length > 0);
-  const buoy = locateBuoy(visits, seed);
-  if (sides.length < 2) return [buoy];
-  const buoys = sides.map((side) => locateBuoy(side, seed));
-  // A boat that turned the other way and then passed the same buoy made a gybe, not a rounding.
-  const isGate = sides.every((side, index) => {
-    const passes = listVisitPasses(side, { ...seed, buoys: [buoys[1 - index]] });
-    return median(passes.map(({ distanceM }) => Math.min(distanceM, seed.radiusM))) > CLOSE_PASS_M;
-  });
-  return isGate && measureDistanceM(buoys[0], buoys[1]) >= MIN_GATE_WIDTH_M ? buoys : [buoy];
+function isCommonTurn(visits: Visit[]): boolean {
+  if (visits.length < MIN_CONVERGING_BOAT_COUNT) return false;
+  // Boats in a procession gybe at one point of the layline. A gybe mark shows in their own tracks.
+  const gybeCount = visits.filter((visit) => visit.turn && isGybe(visit, visit.turn)).length;
+  if (gybeCount >= visits.length * MIN_CLOSE_FRACTION) return false;
+  if (isSharp(visits)) return true;
+  return (
+    holdsForHalf(visits, ({ pass }) => pass.distanceM <= CLOSE_PASS_M) &&
+    visits.filter(({ turn }) => turn).length >= visits.length * MIN_TURNING_FRACTION
+  );
 }
 
 function testSeed(
@@ -141,22 +138,21 @@ function testSeed(
     (progress, index) => findVisit(progress, ownMarks[index], seed) ?? [],
   );
   if (visits.length < fleet.length / 2) return null;
-  const voters = visits.filter(({ progress }) => progress.ownRace);
-  const ownMarkCount = voters.filter(({ ownMark }) => ownMark).length;
-  const isInOwnTracks = ownMarkCount > 0 && ownMarkCount >= voters.length / 2;
-  const canConverge =
-    visits.length >= MIN_CONVERGING_BOAT_COUNT &&
-    visits.filter(({ turn }) => turn).length >= visits.length / 2;
-  if (!isInOwnTracks && !canConverge) return null;
+  const voters = visits.filter(({ ownRace }) => ownRace);
+  const isInOwnTracks = holdsForHalf(voters, ({ hasOwnMark }) => hasOwnMark);
+  if (!isInOwnTracks && !isCommonTurn(visits)) return null;
 
   const buoys = locateBuoys(visits, seed);
-  const passes = listVisitPasses(visits, { ...seed, buoys });
-  const closeCount = passes.filter(({ distanceM }) => distanceM <= CLOSE_PASS_M).length;
-  if (!isInOwnTracks && closeCount < fleet.length * MIN_CLOSE_FRACTION) return null;
-  const legM = median(
-    passes.map(({ sailedM }, index) => sailedM - visits[index].progress.from.sailedM),
-  );
-  return { ...createWaypoint(buoys, legM), isInOwnTracks };
+  const maxDistanceM = isInOwnTracks || isSharp(visits) ? WIDE_PASS_M : CLOSE_PASS_M;
+  const passes = fleet.flatMap(({ boat, from }) => {
+    const pass = findPass(boat.path, from, { ...seed, buoys });
+    return pass ? { distanceM: pass.distanceM, legM: pass.sailedM - from.sailedM } : [];
+  });
+  const closeCount = passes.filter(({ distanceM }) => distanceM <= maxDistanceM).length;
+  const isMark = closeCount >= fleet.length * MIN_CLOSE_FRACTION || holdsForHalf(voters, isBeatEnd);
+  if (!isMark || passes.length === 0) return null;
+  const legM = median(passes.map((pass) => pass.legM));
+  return legM >= MIN_LEG_M ? { ...createWaypoint(buoys, legM), isInOwnTracks } : null;
 }
 
 /**
@@ -178,7 +174,7 @@ export function findNextMark(fleet: Progress[], previousLegM: number): DetectedM
   for (const seed of seeds) {
     const mark = testSeed(seed, fleet, ownMarks);
     // The first seed to succeed can be at the edge of the rounding, so the mark is centred again.
-    if (mark && mark.legM >= MIN_LEG_M) return testSeed(mark, fleet, ownMarks) ?? mark;
+    if (mark) return testSeed(mark, fleet, ownMarks) ?? mark;
   }
   return null;
 }

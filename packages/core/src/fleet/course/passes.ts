@@ -1,10 +1,11 @@
 import { calculateComponents, type LocalPoint } from '../../geometry';
-import { clampValue } from '../../math';
-import { findIndexAtOrAfter } from '../../track/timeSeries';
+import { clampValue, findMinBy } from '../../math';
 import {
+  findIndexAtDistance,
   findPathPosition,
   interpolatePath,
   measureDistanceM,
+  sliceByDistance,
   type PathPoint,
   type PathPosition,
 } from '../path';
@@ -16,9 +17,13 @@ const MAX_LEG_RATIO = 1.8;
 /** Allows for penalty turns, or for returning to the line, on a short leg. */
 const MAX_DETOUR_M = 300;
 /** Of the leg's distance. The largest radius covers both sides of a gate from either one. */
-const RADIUS_RATIO = 0.25;
-const MIN_RADIUS_M = 50;
+const RADIUS_RATIO = 0.5;
+const MIN_RADIUS_M = 100;
 const MAX_RADIUS_M = 150;
+/** Of the leg's distance, for a mark that was placed wrongly or moved during the race. */
+const WIDE_RADIUS_RATIO = 0.3;
+/** A track that ends further from a waypoint did not reach it. */
+const MAX_SHORTFALL_M = 50;
 /** Added to the distance of a pass inside a gap, so that a recorded pass is preferred. */
 const GAP_PENALTY_M = 30;
 const DEPARTURE_DURATION_MS = 30_000;
@@ -32,8 +37,8 @@ function findClosestApproach(from: PathPoint, to: PathPoint, buoy: LocalPoint): 
   const northM = to.y - from.y;
   const product = (buoy.x - from.x) * eastM + (buoy.y - from.y) * northM;
   const fraction = product > 0 ? Math.min(product / (eastM * eastM + northM * northM), 1) : 0;
-  const position = interpolatePath(from, to, fraction);
-  return { ...position, buoy, distanceM: measureDistanceM(position, buoy) };
+  const { t, x, y, sailedM } = interpolatePath(from, to, fraction);
+  return { t, x, y, sailedM, buoy, distanceM: measureDistanceM({ x, y }, buoy) };
 }
 
 /** A boat rounded without a signal if it had the time to, and was then sailing away from the buoy. */
@@ -53,27 +58,37 @@ function estimateApproachInGap(path: PathPoint[], toIndex: number, buoy: LocalPo
   };
 }
 
+/** Returns the closest approach to any of `buoys` on the way to `path[toIndex]`. */
+function findApproach(path: PathPoint[], toIndex: number, buoys: LocalPoint[]): Pass {
+  const to = path[toIndex];
+  const passes = buoys.map((buoy) =>
+    to.isAfterGap
+      ? estimateApproachInGap(path, toIndex, buoy)
+      : findClosestApproach(path[toIndex - 1], to, buoy),
+  );
+  return findMinBy(passes, ({ distanceM }) => distanceM);
+}
+
 /** Returns the closest approach of the boat's first visit to `waypoint` after `from`. */
 export function findPass(path: PathPoint[], from: PathPosition, waypoint: Waypoint): Pass | null {
   const { buoys, legM, radiusM } = waypoint;
-  const minSailedM = from.sailedM + legM * MIN_LEG_RATIO;
   const maxSailedM = from.sailedM + legM * MAX_LEG_RATIO + MAX_DETOUR_M;
   let closest: Pass | null = null;
-  for (let index = findIndexAtOrAfter(path, from.t) + 1; index < path.length; index += 1) {
-    const previous = path[index - 1];
-    const point = path[index];
-    if (point.sailedM < minSailedM) continue;
-    if (previous.sailedM > maxSailedM) break;
-    let isInside = false;
-    for (const buoy of buoys) {
-      if (measureDistanceM(point, buoy) > radiusM + point.sailedM - previous.sailedM) continue;
-      const pass = point.isAfterGap
-        ? estimateApproachInGap(path, index, buoy)
-        : findClosestApproach(previous, point, buoy);
-      isInside ||= pass.distanceM <= radiusM;
-      if (pass.distanceM < (closest?.distanceM ?? radiusM)) closest = pass;
+  let index = Math.max(findIndexAtDistance(path, from.sailedM + legM * MIN_LEG_RATIO), 1);
+  while (index < path.length && path[index - 1].sailedM <= maxSailedM) {
+    const pass = findApproach(path, index, buoys);
+    if (pass.distanceM <= radiusM) {
+      if (!closest || pass.distanceM < closest.distanceM) closest = pass;
+      index += 1;
+    } else if (closest) {
+      break;
+    } else {
+      // The boat cannot be within the radius until it has sailed the rest of the distance.
+      index = Math.max(
+        findIndexAtDistance(path, pass.sailedM + pass.distanceM - radiusM),
+        index + 1,
+      );
     }
-    if (closest && !isInside) break;
   }
   return closest;
 }
@@ -85,7 +100,7 @@ export function measureDistanceAlongM(from: LocalPoint, to: LocalPoint, courseDe
 
 /** A boat that turned away just short of the estimated line finishes at its closest approach. */
 function findCrossing(path: PathPoint[], pass: Pass, courseDeg: number, radiusM: number): Pass {
-  const nearby = path.filter(({ sailedM }) => Math.abs(sailedM - pass.sailedM) <= radiusM);
+  const nearby = sliceByDistance(path, pass, -radiusM, radiusM);
   const beyondM = nearby.map((point) => measureDistanceAlongM(pass.buoy, point, courseDeg));
   const index = beyondM.findIndex((distanceM) => distanceM >= 0);
   if (index <= 0) return pass;
@@ -93,14 +108,25 @@ function findCrossing(path: PathPoint[], pass: Pass, courseDeg: number, radiusM:
   return { ...pass, ...interpolatePath(nearby[index - 1], nearby[index], fraction) };
 }
 
+/** A boat that passed far from a waypoint was still racing if it went on to the next one. */
+function findWidePass(
+  path: PathPoint[],
+  from: PathPosition,
+  waypoint: Waypoint,
+  next?: Waypoint,
+): Pass | null {
+  const pass = findPass(path, from, { ...waypoint, radiusM: waypoint.legM * WIDE_RADIUS_RATIO });
+  return pass && next && findPass(path, pass, next) ? pass : null;
+}
+
 /** Returns the boat's pass of each of `waypoints` in turn, up to the first that it did not reach. */
 export function listPasses(path: PathPoint[], start: PathPosition, waypoints: Waypoint[]): Pass[] {
   const passes: Pass[] = [];
-  for (const waypoint of waypoints) {
-    const pass = findPass(path, passes.at(-1) ?? start, waypoint);
-    if (!pass) break;
-    const isCutShort = pass.t === path[path.length - 1].t && pass.distanceM > MIN_RADIUS_M;
-    if (isCutShort) break;
+  for (const [index, waypoint] of waypoints.entries()) {
+    const from = passes.at(-1) ?? start;
+    const pass =
+      findPass(path, from, waypoint) ?? findWidePass(path, from, waypoint, waypoints[index + 1]);
+    if (!pass || (pass.t === path[path.length - 1].t && pass.distanceM > MAX_SHORTFALL_M)) break;
     const { crossingCourseDeg: courseDeg, radiusM } = waypoint;
     passes.push(courseDeg === undefined ? pass : findCrossing(path, pass, courseDeg, radiusM));
   }

@@ -111,11 +111,9 @@ export function listDepartures(boat: Boat, races: TimeRange[]): StartVote[] {
   );
 }
 
-/** Returns the groups of boats that sailed away together, in order of time. */
+/** Returns the groups of boats that sailed away together, largest first. */
 export function groupDepartures(departures: StartVote[]): StartVote[][] {
-  return clusterVotes(departures, SAME_DEPARTURE_MS).sort(
-    ([first], [second]) => first.start.t - second.start.t,
-  );
+  return clusterVotes(departures, SAME_DEPARTURE_MS);
 }
 
 /** A recorded gun is certain, and the first boat's takes precedence. */

@@ -39,3 +39,12 @@ export interface Pass extends PathPosition {
   buoy: LocalPoint;
   distanceM: number;
 }
+
+/** One boat near a possible mark. */
+export interface Visit extends Progress {
+  pass: Pass;
+  /** The sharpest turn nearby that is not a tack. */
+  turn: Turn | null;
+  /** The boat's own track shows a mark nearby. */
+  hasOwnMark: boolean;
+}

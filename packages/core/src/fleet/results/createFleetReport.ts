@@ -1,10 +1,7 @@
-import { sum } from 'simple-statistics';
-
 import {
   calculateBearingDeg,
   calculateDistanceAlongM,
   createLocalProjection,
-  METRES_PER_SECOND_PER_KN,
   type Position,
 } from '../../geometry';
 import { findMaxBy, MINUTE_MS } from '../../math';
@@ -23,7 +20,7 @@ import type {
   PlannedEntry,
 } from '../types';
 import { compareSides } from './beatSides';
-import type { MeasuredRace } from './measureMember';
+import { measureSailedM, type MeasuredRace } from './measureMember';
 import { inferStartLine, measureStart, MIN_LINE_BOAT_COUNT } from './startResults';
 
 type Starter = PlannedEntry & MeasuredRace;
@@ -63,16 +60,10 @@ function createBoatLegs(
 ): BoatLeg[] {
   const ranks = legs.map(({ leg }, index) => endTsByLeg[index].indexOf(leg.endT) + 1);
   const lateS = Math.max(start?.lateS ?? 0, 0);
-  const beforeLineM = sum(
-    sliceByTime(startSamples, { startT: gunT + 1, endT: gunT + lateS * 1000 }).map(
-      ({ sogKn, durationS }) => (sogKn ?? 0) * METRES_PER_SECOND_PER_KN * durationS,
-    ),
-  );
-  return legs.map(({ leg, meanPosition, manoeuvreCount, manoeuvreLossS }, index) => {
+  const beforeLineM = measureSailedM(startSamples, { startT: gunT, endT: gunT + lateS * 1000 });
+  return legs.map(({ leg, meanPosition, sailedM, manoeuvreCount, manoeuvreLossS }, index) => {
     const { from, to } = fleetLegs[index];
     const durationS = getDurationMs(leg) / 1000;
-    // Through a gap, the boat is taken to have kept the leg's mean speed.
-    const sailedM = (leg.avgSog ?? 0) * METRES_PER_SECOND_PER_KN * durationS;
     return {
       startT: leg.startT,
       endT: leg.endT,

@@ -1,7 +1,12 @@
 import { sum } from 'simple-statistics';
 
 import type { SessionAnalysis } from '../../analysis/types';
-import { interpolatePosition, METRES_PER_SECOND_PER_KN, type Position } from '../../geometry';
+import {
+  calculateDistanceM,
+  interpolatePosition,
+  METRES_PER_SECOND_PER_KN,
+  type Position,
+} from '../../geometry';
 import type { Leg } from '../../legs/types';
 import type { Sample } from '../../track/sample';
 import { getDurationMs, sliceAround, sliceByTime } from '../../track/timeSeries';
@@ -9,13 +14,15 @@ import { findPositionAt } from '../path';
 
 /** Covers the gun and the crossing of a late starter. */
 const START_WINDOW_S = [-30, 120] as const;
-const MEAN_POSITION_COUNT = 20;
+/** Shorter chords add each receiver's own noise to the distance sailed. */
+const CHORD_DURATION_MS = 8000;
 
 export interface MeasuredLeg {
   leg: Leg;
   start: Position;
   end: Position;
   meanPosition: Position;
+  sailedM: number;
   manoeuvreCount: number;
   manoeuvreLossS: number;
 }
@@ -27,13 +34,23 @@ export interface MeasuredRace {
   legs: MeasuredLeg[];
 }
 
-function measureLeg({ report, samples }: SessionAnalysis, leg: Leg): MeasuredLeg {
-  const positions = Array.from({ length: MEAN_POSITION_COUNT }, (_, index) =>
-    findPositionAt(
-      samples,
-      leg.startT + (getDurationMs(leg) * (index + 0.5)) / MEAN_POSITION_COUNT,
-    ),
+function listPositions(samples: Sample[], range: TimeRange): Position[] {
+  const chordCount = Math.max(Math.ceil(getDurationMs(range) / CHORD_DURATION_MS), 1);
+  return Array.from({ length: chordCount + 1 }, (_, index) =>
+    findPositionAt(samples, range.startT + (getDurationMs(range) * index) / chordCount),
   );
+}
+
+function measureLengthM(positions: Position[]): number {
+  return sum(positions.slice(1).map((to, index) => calculateDistanceM(positions[index], to)));
+}
+
+export function measureSailedM(samples: Sample[], range: TimeRange): number {
+  return measureLengthM(listPositions(samples, range));
+}
+
+function measureLeg({ report, samples }: SessionAnalysis, leg: Leg): MeasuredLeg {
+  const positions = listPositions(samples, leg);
   const manoeuvres = sliceByTime(report.manoeuvres, leg).filter(
     ({ context }) => context === 'racing' || context === 'quickPair',
   );
@@ -42,8 +59,9 @@ function measureLeg({ report, samples }: SessionAnalysis, leg: Leg): MeasuredLeg
   const vmgMPerS = Math.abs(leg.avgVmg ?? 0) * METRES_PER_SECOND_PER_KN;
   return {
     leg,
-    start: findPositionAt(samples, leg.startT),
-    end: findPositionAt(samples, leg.endT),
+    start: positions[0],
+    end: positions[positions.length - 1],
+    sailedM: measureLengthM(positions),
     meanPosition: positions.reduce((mean, next, index) =>
       interpolatePosition(mean, next, 1 / (index + 1)),
     ),

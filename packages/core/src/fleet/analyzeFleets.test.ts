@@ -1,0 +1,182 @@
+import { simulateFleet } from '@luffline/dev/sampleData/simulateFleet';
+import {
+  analyzeFirstRace,
+  buildFollower,
+  buildLeader,
+  buildMember,
+  buildNeighbour,
+  LEFT_BEAT,
+  listRoundingsS,
+  matchApproximately,
+} from '@test/support/buildFleet';
+import {
+  BEAT,
+  buildRaceRecord,
+  changeSpeed,
+  getTrackTime,
+  insertGap,
+  RUN,
+} from '@test/support/buildRace';
+import { ORIGIN, START_T } from '@test/support/buildTrack';
+
+import { calculateDestination } from '../geometry';
+import { analyzeFleets } from './analyzeFleets';
+
+const RETIRED_BOAT = buildMember('retired', changeSpeed([...BEAT, ...RUN, BEAT[0]], 5.5));
+
+describe('grouping', () => {
+  test('makes no fleet of boats 5 km apart', () => {
+    expect(analyzeFleets([buildLeader(), buildNeighbour(5000)])).toEqual([]);
+  });
+
+  test('makes no fleet of two receivers on one boat', () => {
+    expect(analyzeFleets([buildLeader(), buildNeighbour(4)])).toEqual([]);
+  });
+
+  test('excludes a boat on the next course from the race', () => {
+    const { boats } = analyzeFirstRace([buildNeighbour(400), buildLeader(), buildFollower()]);
+
+    expect(boats.map(({ sessionId }) => sessionId)).toEqual(['leader', 'follower']);
+  });
+});
+
+describe('the course', () => {
+  test('gives each boat its own roundings', () => {
+    const race = analyzeFirstRace([buildLeader(), buildFollower()]);
+
+    expect(listRoundingsS(race, 'follower')).toEqual(matchApproximately([360, 612, 972]));
+  });
+
+  test('has a rounding that was sailed without a signal', () => {
+    const trackPoints = insertGap(buildFollower().input.trackPoints, 320, 420);
+
+    const race = analyzeFirstRace([buildLeader(), buildFollower({ trackPoints }), RETIRED_BOAT]);
+
+    expect(listRoundingsS(race, 'follower')).toEqual(matchApproximately([360, 612, 972]));
+  });
+
+  test('has a gate where two boats round apart in opposite directions', () => {
+    const buildGateBoat = (sessionId, headingDeg, beat) =>
+      buildMember(sessionId, [...beat, { durationS: 210, headingDeg }, ...beat, ...RUN]);
+
+    const { marks } = analyzeFirstRace([
+      buildGateBoat('east', 177, BEAT),
+      buildGateBoat('west', 183, LEFT_BEAT),
+    ]);
+
+    expect(marks[1].positions).toHaveLength(2);
+  });
+
+  test('is found after a reaching start with legs too short for one track to show', () => {
+    const lap = [90, 210, 330].map((headingDeg) => ({ durationS: 80, headingDeg }));
+    const wait = { durationS: 120, headingDeg: 90, speedKn: 1.2 };
+    const members = [6, 6.4, 6.8, 7.2, 7.6].map((speedKn) =>
+      buildMember(`${speedKn} kn`, [wait, ...changeSpeed([...lap, ...lap], speedKn), wait]),
+    );
+
+    expect(listRoundingsS(analyzeFirstRace(members), '6 kn')).toEqual(
+      matchApproximately([200, 280, 360, 440, 520]),
+    );
+  });
+
+  test('has no mark where boats in a procession gybe', () => {
+    const members = simulateFleet(8, Date.UTC(2026, 5, 13, 11), 1).map(({ trackPoints }, index) =>
+      buildMember(`${index}`, BEAT, { trackPoints, windRecords: [] }),
+    );
+
+    expect(analyzeFirstRace(members).legs.map(({ name }) => name.kind)).toEqual([
+      'beat',
+      'run',
+      'beat',
+      'run',
+    ]);
+  });
+});
+
+describe('results', () => {
+  test('rank the finishers, and list a retired boat last', () => {
+    expect(analyzeFirstRace([RETIRED_BOAT, buildFollower(), buildLeader()]).boats).toMatchObject([
+      { sessionId: 'leader', rank: 1 },
+      { sessionId: 'follower', rank: 2 },
+      { sessionId: 'retired', rank: null },
+    ]);
+  });
+
+  test('count the rank gained on a leg', () => {
+    const { boats } = analyzeFirstRace([RETIRED_BOAT, buildFollower(), buildLeader()]);
+
+    expect(boats[1].legs.map(({ rankGain }) => rankGain)).toEqual([null, 0, 1, 0]);
+  });
+
+  test('name the side of the faster boat', () => {
+    expect(analyzeFirstRace([buildLeader(), buildFollower()]).legs[0].sides.favouredSide).toBe(
+      'right',
+    );
+  });
+});
+
+describe('an entry on one boat serves all:', () => {
+  test('a gun', () => {
+    const race = analyzeFirstRace([buildLeader(), buildFollower({ races: [buildRaceRecord(20)] })]);
+
+    expect(race.boats.map(({ legs }) => legs[0].startT)).toEqual([
+      getTrackTime(20),
+      getTrackTime(20),
+    ]);
+  });
+
+  test('a line', () => {
+    const middle = calculateDestination(ORIGIN, 30, 0);
+    const line = {
+      pin: calculateDestination(middle, 100, 270),
+      boatEnd: calculateDestination(middle, 100, 90),
+      isDownwindStart: false,
+    };
+
+    const race = analyzeFirstRace([
+      buildLeader(),
+      buildFollower({ races: [buildRaceRecord(0, { line })] }),
+    ]);
+
+    expect(race.boats[0].start.distanceM).toBeCloseTo(30, 0);
+  });
+
+  test('an exact wind', () => {
+    const windRecords = [{ t: START_T, twdDeg: 8, twsKn: 15, source: 'manual' }];
+
+    const [{ report }] = analyzeFleets([
+      buildLeader(),
+      buildFollower({ windRecords, isWindExact: true }),
+    ]);
+
+    expect(report.windSeries[5]).toMatchObject({ twdDeg: 8, twsKn: 15 });
+  });
+
+  test('an added mark', () => {
+    const { t, lat, lon } = buildLeader().input.trackPoints[400];
+    const markCorrections = [{ id: 'added', kind: 'added', t, positions: [{ lat, lon }] }];
+
+    const race = analyzeFirstRace([buildLeader({ markCorrections }), buildFollower()]);
+
+    expect(listRoundingsS(race, 'follower')).toEqual(matchApproximately([360, 480, 612, 972]));
+  });
+
+  test('a removed mark', () => {
+    const markCorrections = [
+      { id: 'removed', kind: 'removed', t: getTrackTime(300), positions: [] },
+    ];
+
+    const race = analyzeFirstRace([buildLeader({ markCorrections }), buildFollower()]);
+
+    expect(listRoundingsS(race, 'follower')).toEqual(matchApproximately([612, 972]));
+  });
+
+  test('a dismissal', () => {
+    const dismissedRaces = [{ startT: START_T, endT: getTrackTime(1020) }];
+
+    expect(
+      analyzeFleets([buildLeader({ dismissedRaces }), buildFollower(), RETIRED_BOAT])[0].report
+        .races,
+    ).toEqual([]);
+  });
+});

@@ -1,0 +1,32 @@
+import { analyzeTrack, getTrackTime } from '@test/support/buildRace';
+import { buildTrack } from '@test/support/buildTrack';
+
+import { runSpeedTest } from './speedTest';
+import { createFleetTrack } from './survey';
+
+const PERIOD = { startT: getTrackTime(10), endT: getTrackTime(110) };
+
+function buildFleetTrack(sessionId, step) {
+  return createFleetTrack(
+    sessionId,
+    analyzeTrack(buildTrack([{ durationS: 120, ...step }])).samples,
+  );
+}
+
+test('ranks a high, slow boat above a low, fast one that makes less to windward', () => {
+  const tracks = [
+    buildFleetTrack('low', { headingDeg: 60, speedKn: 7 }),
+    buildFleetTrack('high', { headingDeg: 40, speedKn: 6 }),
+  ];
+
+  expect(runSpeedTest(tracks, PERIOD).boats).toMatchObject([
+    { sessionId: 'high', lostM: 0 },
+    { sessionId: 'low', lostM: expect.closeTo(56.4, 0) },
+  ]);
+});
+
+test('excludes a boat whose track ends within the period', () => {
+  expect(
+    runSpeedTest([buildFleetTrack('short', { durationS: 60, headingDeg: 40 })], PERIOD).boats,
+  ).toEqual([]);
+});
