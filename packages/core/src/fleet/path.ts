@@ -127,7 +127,8 @@ export function findTurns(path: PathPoint[]): Turn[] {
     while (path[fromIndex + 1]?.sailedM <= sailedM - TURN_CHORD_M) fromIndex += 1;
     while (path[toIndex]?.sailedM < sailedM + TURN_CHORD_M) toIndex += 1;
     if (toIndex === path.length) break;
-    if (sailedM < TURN_CHORD_M) continue;
+    const isBesideGap = path[toIndex].isAfterGap || path[fromIndex + 1].isAfterGap;
+    if (sailedM < TURN_CHORD_M || isBesideGap) continue;
     const entryCourseDeg = measureBearingDeg(path[fromIndex], point);
     const angleDeg = normalizeSignedDeg(measureBearingDeg(point, path[toIndex]) - entryCourseDeg);
     if (Math.abs(angleDeg) < MIN_TURN_DEG) continue;

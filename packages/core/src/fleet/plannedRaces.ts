@@ -31,7 +31,10 @@ function createPlannedEntry(
   }
   // Whole seconds from the gun make the times, gaps and gains that are shown add up exactly.
   const roundTime = (t: number): number => gunT + 1000 * Math.round((t - gunT) / 1000);
-  const isSailorFinish = ownRace?.finishSource === 'sailor';
+  const hasFinished = passes.length === course.length;
+  // Finishers are all timed at one line, however late a sailor stopped the timer.
+  const isSailorFinish =
+    !hasFinished && ownRace?.finishSource === 'sailor' && ownRace.finishT > endT;
   const finishT = isSailorFinish ? ownRace.finishT : roundTime(endT);
   const marks = passes.slice(0, course.length - 1).map(({ t, buoy }, index) => ({
     ...unproject(buoy),
@@ -40,12 +43,10 @@ function createPlannedEntry(
     positions: course[index].buoys.map(unproject),
     correctionId: markCorrections.find(({ id }) => id === course[index].correctionId)?.id ?? null,
   }));
-  const roundedMarks = marks.filter(({ t }) => t < finishT);
-  const hasFinished = passes.length === course.length && roundedMarks.length === marks.length;
-  const roundingTs = marks.map(({ t }) => t).filter((t) => t <= finishT);
+
   return {
     sessionId,
-    legEndTs: hasFinished ? [...roundingTs, finishT] : roundingTs,
+    legEndTs: passes.map(({ t }) => roundTime(t)),
     hasFinished,
     race: {
       id: ownRace?.source === 'recorded' ? ownRace.id : `detected-${gunT}`,
@@ -55,7 +56,7 @@ function createPlannedEntry(
       finishT,
       finishSource: isSailorFinish ? 'sailor' : 'detected',
       line: entries.find((entry) => entry.ownRace?.line)?.ownRace?.line ?? null,
-      marks: roundedMarks,
+      marks: marks.filter(({ t }) => t < finishT),
     },
   };
 }

@@ -54,7 +54,7 @@ test('measures a member’s debrief against its rival', async () => {
 test('applies the gun that was edited last to every member', async () => {
   const { phone, repositories, start, ownId, rivalId, waitUntilIdle } = await seedPair();
   start.races.addRace(ownId, { startT: getTrackTime(10), endT: getTrackTime(1220) });
-  await phone.clock.advance(60_000);
+  phone.clock.advanceBy(60_000);
 
   start.races.addRace(rivalId, { startT: getTrackTime(20), endT: getTrackTime(1015) });
   await waitUntilIdle();

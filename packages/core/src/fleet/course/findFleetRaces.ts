@@ -48,6 +48,17 @@ function isRacing(boat: Boat, range: TimeRange, races: FoundRace[]): boolean {
   );
 }
 
+/** A boat is in one race at a time, and never leaves a race that its sailor recorded. */
+function canEnter(entry: TimedEntry, races: FoundRace[]): boolean {
+  const otherRecords = (entry.boat.input.races ?? []).filter(({ id }) => id !== entry.ownRace?.id);
+  return (
+    !isRacing(entry.boat, entry, races) &&
+    !otherRecords.some(({ gunT, finishT }) =>
+      doRangesOverlap(entry, { startT: gunT, endT: finishT ?? gunT + 1 }),
+    )
+  );
+}
+
 /** The boats that finished define the gun and the course, so that the others cannot move a mark. */
 function* detectRace(votes: StartVote[], projection: LocalProjection): Steps<FoundRace> {
   let gunT = selectGunT(votes);
@@ -85,7 +96,7 @@ function listOtherStarters(race: FoundRace, boats: Boat[], races: FoundRace[]): 
     .filter((boat) => !entries.some((entry) => entry.boat === boat) && isAtStart(boat, start))
     .map((boat) => timeEntry({ boat, ownRace: null }, gunT, course))
     .filter(({ passes }) => passes.length > 0 && passes[0].t <= maxRoundingT)
-    .filter((entry) => !isRacing(entry.boat, entry, races));
+    .filter((entry) => canEnter(entry, races));
 }
 
 function listSoloRaces(boat: Boat, ownRaces: ResolvedRace[], races: FoundRace[]): FoundRace[] {
@@ -144,7 +155,7 @@ export function* findFleetRaces(boats: Boat[], projection: LocalProjection): Ste
     const votes = allVotes.filter(isFree);
     if (votes.length < 2) continue;
     const race = yield* detectRace(votes, projection);
-    const entries = race.entries.filter((entry) => !isRacing(entry.boat, entry, races));
+    const entries = race.entries.filter((entry) => canEnter(entry, races));
     if (entries.length >= 2) races.push({ ...race, entries });
   }
   for (const race of races) race.entries.push(...listOtherStarters(race, boats, races));
@@ -160,7 +171,7 @@ export function* findFleetRaces(boats: Boat[], projection: LocalProjection): Ste
     const votes = allVotes.filter(isFree);
     if (votes.length < MIN_CONVERGING_BOAT_COUNT) continue;
     const race = yield* detectRace(votes, projection);
-    const isNew = race.entries.every((entry) => !isRacing(entry.boat, entry, races));
+    const isNew = race.entries.every((entry) => canEnter(entry, races));
     if (race.entries.length < 2 || !isNew || !hasReturn(race)) continue;
     races.push({ ...race, entries: [...race.entries, ...listOtherStarters(race, boats, races)] });
   }

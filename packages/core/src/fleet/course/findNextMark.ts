@@ -23,8 +23,9 @@ const MIN_DIRECTNESS = 0.45;
 
 /** Fewer boats turn at one point by chance, as when one covers another. */
 export const MIN_CONVERGING_BOAT_COUNT = 5;
-/** The part of the fleet that must pass close to a mark. */
-const MIN_CLOSE_FRACTION = 0.8;
+/** The part of the fleet that must pass close to a mark, without and with its own tracks' evidence. */
+const MIN_CLOSE_FRACTION = 0.75;
+const MIN_OWN_MARK_CLOSE_FRACTION = 0.6;
 /** At a shallow mark, the other boats hold their course for a while. */
 const MIN_TURNING_FRACTION = 0.25;
 /** Two boat lengths. A sharp turn or a change of wind angle is evidence enough for a wider pass. */
@@ -122,7 +123,7 @@ function isCommonTurn(visits: Visit[]): boolean {
   // Boats in a procession gybe at one point of the layline. A gybe mark shows in their own tracks.
   const gybeCount = visits.filter((visit) => visit.turn && isGybe(visit, visit.turn)).length;
   if (gybeCount >= visits.length * MIN_CLOSE_FRACTION) return false;
-  if (isSharp(visits)) return true;
+  if (isSharp(visits) || visits.some(({ hasOwnMark }) => hasOwnMark)) return true;
   return (
     holdsForHalf(visits, ({ pass }) => pass.distanceM <= CLOSE_PASS_M) &&
     visits.filter(({ turn }) => turn).length >= visits.length * MIN_TURNING_FRACTION
@@ -149,7 +150,8 @@ function testSeed(
     return pass ? { distanceM: pass.distanceM, legM: pass.sailedM - from.sailedM } : [];
   });
   const closeCount = passes.filter(({ distanceM }) => distanceM <= maxDistanceM).length;
-  const isMark = closeCount >= fleet.length * MIN_CLOSE_FRACTION || holdsForHalf(voters, isBeatEnd);
+  const minFraction = isInOwnTracks ? MIN_OWN_MARK_CLOSE_FRACTION : MIN_CLOSE_FRACTION;
+  const isMark = closeCount >= fleet.length * minFraction || holdsForHalf(voters, isBeatEnd);
   if (!isMark || passes.length === 0) return null;
   const legM = median(passes.map((pass) => pass.legM));
   return legM >= MIN_LEG_M ? { ...createWaypoint(buoys, legM), isInOwnTracks } : null;

@@ -10,6 +10,7 @@ import {
 import type { Leg } from '../../legs/types';
 import type { Sample } from '../../track/sample';
 import { getDurationMs, sliceAround, sliceByTime } from '../../track/timeSeries';
+import type { TimeRange } from '../../track/types';
 import { findPositionAt } from '../path';
 
 /** Covers the gun and the crossing of a late starter. */

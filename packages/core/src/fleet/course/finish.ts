@@ -1,0 +1,107 @@
+import { median, quantile } from 'simple-statistics';
+
+import { findMaxBy, getMiddleItem, interpolateValue } from '../../math';
+import {
+  calculateMedianPoint,
+  findPathPosition,
+  measureBearingDeg,
+  measureDistanceM,
+  type PathPosition,
+} from '../path';
+import { createWaypoint, listPasses, measureDistanceAlongM } from './passes';
+import type { Boat, Progress, Waypoint } from './types';
+
+/** A boat's own track shows its finish to within this time. */
+const FINISH_TOLERANCE_MS = 20_000;
+/** Of the usual distance raced. A boat that stops sooner has retired. */
+const MIN_RACED_RATIO = 0.8;
+const MAX_FINISH_SPREAD_M = 150;
+/** Boats sail on past the line for different distances, and none stops before it. */
+const FINISH_LINE_QUANTILE = 0.25;
+
+/** Where each boat's own track shows that it finished. */
+type OwnFinishes = Map<Boat, PathPosition>;
+
+interface Finisher extends Progress {
+  end: PathPosition;
+  legM: number;
+}
+
+/** `fleet` is at the gun. Retired boats are absent from the result. */
+export function findOwnFinishes(fleet: Progress[]): OwnFinishes {
+  const ends = new Map(
+    fleet.flatMap(({ boat, ownRace }) =>
+      ownRace ? [[boat, findPathPosition(boat.path, ownRace.finishT)]] : [],
+    ),
+  );
+  const finishers = listFinishers(fleet, ends);
+  return new Map(
+    finishers
+      .filter(({ legM }) => legM >= getMiddleItem(finishers).legM * MIN_RACED_RATIO)
+      .map(({ boat, end }) => [boat, end]),
+  );
+}
+
+/** Returns the boats whose finish is still ahead, nearest first. */
+function listFinishers(fleet: Progress[], ownFinishes: OwnFinishes): Finisher[] {
+  return fleet
+    .flatMap((progress) => {
+      const end = ownFinishes.get(progress.boat);
+      if (!end || end.t - progress.from.t <= FINISH_TOLERANCE_MS) return [];
+      return { ...progress, end, legM: end.sailedM - progress.from.sailedM };
+    })
+    .sort((first, second) => first.legM - second.legM);
+}
+
+/** The tracks also converge and turn at the finishing line, and on the way home. */
+export function hasFinished(fleet: Progress[], ownFinishes: OwnFinishes): boolean {
+  return (
+    ownFinishes.size > 0 &&
+    listFinishers(fleet, ownFinishes).length <=
+      fleet.filter(({ boat }) => ownFinishes.has(boat)).length / 2
+  );
+}
+
+/** The line is square to the last leg. */
+function createFinishLine(finishers: Finisher[]): Waypoint {
+  const middle = calculateMedianPoint(finishers.map(({ end }) => end));
+  const lastMark = calculateMedianPoint(finishers.map(({ from }) => from));
+  const crossingCourseDeg = measureBearingDeg(lastMark, middle);
+  const distancesM = finishers.map(({ end }) =>
+    measureDistanceAlongM(lastMark, end, crossingCourseDeg),
+  );
+  const fraction =
+    quantile(distancesM, FINISH_LINE_QUANTILE) / (measureDistanceM(lastMark, middle) || 1);
+  const buoy = {
+    x: interpolateValue(lastMark.x, middle.x, fraction),
+    y: interpolateValue(lastMark.y, middle.y, fraction),
+  };
+  const legM = median(finishers.map((finisher) => finisher.legM)) * fraction;
+  return { ...createWaypoint([buoy], legM), crossingCourseDeg };
+}
+
+/**
+ * The finish is one that a sailor set and most boats passed, or else where most boats stopped
+ * racing. `fleet` is at the last mark. Returns null if the tracks end scattered along a leg.
+ */
+export function locateFinish(fleet: Progress[], ownFinishes: OwnFinishes): Waypoint | null {
+  const finishers = listFinishers(fleet, ownFinishes);
+  if (finishers.length === 0) return null;
+  const isMajority = ({ length }: Finisher[]): boolean => length > finishers.length / 2;
+  const sailorLine = finishers
+    .filter(({ ownRace }) => ownRace?.finishSource === 'sailor')
+    .map((finisher) => createFinishLine([finisher]))
+    .find((line) =>
+      isMajority(
+        finishers.filter(({ boat, from }) => listPasses(boat.path, from, [line]).length > 0),
+      ),
+    );
+  if (sailorLine) return sailorLine;
+
+  const clusters = finishers.map(({ end }) =>
+    finishers.filter((other) => measureDistanceM(end, other.end) <= MAX_FINISH_SPREAD_M),
+  );
+  const cluster = findMaxBy(clusters, ({ length }) => length);
+  const cutShort = finishers.filter(({ ownRace }) => ownRace?.finishSource === 'trackEnd');
+  return isMajority(cutShort) && !isMajority(cluster) ? null : createFinishLine(cluster);
+}
