@@ -1,9 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { Path } from 'react-native-svg';
 
 import { advanceClock } from '@test/support/advanceClock';
 import { buildTrack, START_T } from '@test/support/buildTrack';
+import { fireGesture } from '@test/support/fireGesture';
 import { openSummary } from '@test/support/openSummary';
 import { pressControl } from '@test/support/renderApp';
 import { makePro } from '@test/support/setPro';
@@ -101,21 +103,61 @@ test('pauses when another screen covers it', async () => {
   expect(await findSpeed('4.0')).toBeOnTheScreen();
 });
 
-test.each([0, 2])(
-  'does not rebuild the track between frames after zooming in %d times',
-  async (zoomCount) => {
-    // A path that is rendered again receives a new props object, even if its data is equal.
-    const getTrackProps = () =>
-      screen.UNSAFE_getAllByType(Path).find(({ props }) => String(props.stroke).startsWith('rgb'))!
-        .props;
-    const phone = await openReplay();
-    for (let index = 0; index < zoomCount; index += 1) await pressControl('Zoom in');
-    await pressControl('Play');
-    const initialProps = getTrackProps();
+function listTrackProps() {
+  return screen
+    .UNSAFE_getAllByType(Path)
+    .map(({ props }) => props)
+    .filter(({ stroke }) => String(stroke).startsWith('rgb'));
+}
 
-    await advanceClock(phone, 11_000);
+test('draws no track ahead of the boat', async () => {
+  await openReplay();
+
+  await findSpeed('4.0');
+
+  expect(listTrackProps()).toEqual([]);
+});
+
+test('shows no instrument that the track has no value for', async () => {
+  await openReplay();
+
+  await findSpeed('4.0');
+
+  expect(screen.queryByLabelText(/^Heel/)).toBeNull();
+});
+
+test('pauses at the time that the timeline is dragged to', async () => {
+  await openReplay();
+  await pressControl('Play');
+
+  await fireGesture('timeline-pan', { x: 24 }, { x: 375 });
+
+  expect(screen.getByText('+2:29')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Play' })).toBeOnTheScreen();
+});
+
+test('drags the timeline on the UI thread', async () => {
+  await openReplay();
+
+  await findSpeed('4.0');
+
+  expect(getByGestureTestId('timeline-pan')).toHaveProperty(
+    'handlers.isWorklet',
+    expect.not.arrayContaining([false]),
+  );
+});
+
+test.each(['Zoom in', 'Camera: Course'])(
+  'does not rebuild the track between ticks after pressing %s',
+  async (controlName) => {
+    const phone = await openReplay(`/replay?t=${START_T + 90_000}`);
+    await pressControl(controlName);
+    // A path that is rendered again receives a new props object, even if its data is equal.
+    const [initialProps] = listTrackProps();
+
+    await advanceClock(phone, 2000);
     await findSpeed('5.0');
 
-    expect(getTrackProps()).toBe(initialProps);
+    expect(listTrackProps()).toContain(initialProps);
   },
 );

@@ -1,2 +1,2 @@
-export { HeadToHeadReplayScreen as default } from '@/screens/compare/HeadToHeadReplayScreen';
+export { CompareReplayRedirect as default } from '@/screens/compare/CompareReplayRedirect';
 export { RouteErrorBoundary as ErrorBoundary } from '@/screens/root/RouteErrorBoundary';

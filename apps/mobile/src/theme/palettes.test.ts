@@ -26,3 +26,12 @@ describe.each(Object.values(THEMES))('$name theme', ({ colors }) => {
     expect(calculateContrast(colors[foreground], colors[background])).toBeGreaterThanOrEqual(4.5);
   });
 });
+
+test.each(Object.values(THEMES))(
+  'boat names have a contrast of at least 4.5 in the $name theme',
+  ({ colors, boatColors }) => {
+    const contrasts = boatColors.map((color) => calculateContrast(colors.onPrimary, color));
+
+    expect(Math.min(...contrasts)).toBeGreaterThanOrEqual(4.5);
+  },
+);

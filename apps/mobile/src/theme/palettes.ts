@@ -26,6 +26,8 @@ export interface Theme {
   isDark: boolean;
   colors: Colors;
   chartSeries: readonly [string, string];
+  /** For highlighted boats, with the sailor's own first. `onPrimary` text is legible on each. */
+  boatColors: readonly [string, string, string, string, string];
   /** Slow to fast. Lightness is monotonic, so the order survives colour blindness. */
   performanceRamp: readonly [string, string, ...string[]];
 }
@@ -53,6 +55,7 @@ export const THEMES: Record<ThemeName, Theme> = {
       backdrop: '#0F172A80',
     },
     chartSeries: ['#0284C7', '#64748B'],
+    boatColors: ['#0369A1', '#B45309', '#7E22CE', '#0F766E', '#BE185D'],
     performanceRamp: ['#2A0593', '#7E03A8', '#C5407E', '#EA6A47', '#F59E0B'],
   },
   night: {
@@ -77,6 +80,7 @@ export const THEMES: Record<ThemeName, Theme> = {
       backdrop: '#000000A6',
     },
     chartSeries: ['#CBD5E1', '#94A3B8'],
+    boatColors: ['#F1F5F9', '#FBBF24', '#A78BFA', '#2DD4BF', '#F472B6'],
     performanceRamp: ['#6366F1', '#B060E0', '#F472A0', '#FBA55C', '#FDE047'],
   },
   redNight: {
@@ -102,6 +106,7 @@ export const THEMES: Record<ThemeName, Theme> = {
       backdrop: '#000000BF',
     },
     chartSeries: ['#FCA5A5', '#DC2626'],
+    boatColors: ['#FECACA', '#EF4444', '#F98080', '#E63232', '#F56060'],
     performanceRamp: ['#991B1B', '#C81E1E', '#EF4444', '#F98080', '#FECACA'],
   },
 };

@@ -1,6 +1,4 @@
-export * from './lead';
-export * from './overlap';
+export * from './leadSeries';
 export * from './pairs';
-export * from './sharedLegs';
 export * from './speedByTwa';
-export type { Lead, Pair, SharedLeg } from './types';
+export type { Pair } from './types';

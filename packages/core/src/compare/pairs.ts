@@ -1,4 +1,3 @@
-import { interpolatePosition, type Position } from '../geometry';
 import type { Pair } from './types';
 
 export function mapPair<Value, Result>(
@@ -11,8 +10,4 @@ export function mapPair<Value, Result>(
 /** Returns `pair` if neither value is null, and otherwise null. */
 export function requireBoth<Value>([first, second]: Pair<Value | null>): Pair<Value> | null {
   return first === null || second === null ? null : [first, second];
-}
-
-export function calculateMidpoint([first, second]: Pair<Position>): Position {
-  return interpolatePosition(first, second, 0.5);
 }

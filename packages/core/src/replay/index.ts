@@ -1,2 +1,3 @@
+export * from './boatState';
 export * from './replay';
 export * from './timeline';

@@ -7,7 +7,7 @@ import { findNextManoeuvreT, findPreviousManoeuvreT, skipGap } from './timeline'
 
 const getTime = (elapsedS: number) => START_T + elapsedS * 1000;
 const { samples, report } = analyzeTrack(insertGap(buildTrack(TWO_LAPS), 70, 130));
-const replay = createReplay([samples], report.manoeuvres, report.legs)!;
+const replay = createReplay([samples], report.manoeuvres)!;
 
 describe('frame', () => {
   test('interpolates the position between two fixes', () => {
@@ -26,10 +26,6 @@ describe('frame', () => {
 
   test('has the wind', () => {
     expect(createReplayFrame(replay, getTime(10)).wind).toEqual({ twdDeg: 0, twsKn: 10 });
-  });
-
-  test('has the leg that the boat is on', () => {
-    expect(createReplayFrame(replay, getTime(400)).legRange).toMatchObject({ type: 'downwind' });
   });
 });
 
@@ -67,5 +63,5 @@ describe('manoeuvre jumps', () => {
 });
 
 test('a track of one sample has no replay', () => {
-  expect(createReplay([samples.slice(0, 1)], [], [])).toBeNull();
+  expect(createReplay([samples.slice(0, 1)], [])).toBeNull();
 });

@@ -1,6 +1,6 @@
 import type { Sample } from '../track/sample';
 import type { Manoeuvre } from '../manoeuvres/types';
-import { findIndexAtOrAfter, sliceByTime } from '../track/timeSeries';
+import { sliceByTime } from '../track/timeSeries';
 import type { TimeRange } from '../track/types';
 import { findBoatState } from './boatState';
 
@@ -10,8 +10,6 @@ export interface Replay {
   timeRange: TimeRange;
   /** The first boat's. */
   manoeuvres: Manoeuvre[];
-  /** `t` is the start of the leg. */
-  legs: { t: number; timeRange: TimeRange }[];
 }
 
 export interface ReplayFrame {
@@ -19,17 +17,11 @@ export interface ReplayFrame {
   /** Indexed like the replay's tracks. Null for a boat that is in a gap. */
   boats: (Sample | null)[];
   wind: { twdDeg: number; twsKn: number | null } | null;
-  /** The current leg. It keeps its identity from frame to frame. */
-  legRange: TimeRange | null;
 }
 
-/** Returns null unless every track has at least two samples. */
-export function createReplay(
-  tracks: Sample[][],
-  manoeuvres: Manoeuvre[],
-  legRanges: TimeRange[],
-): Replay | null {
-  if (tracks.some((samples) => samples.length < 2)) return null;
+/** Returns null unless there is a track, and each has at least two samples. */
+export function createReplay(tracks: Sample[][], manoeuvres: Manoeuvre[]): Replay | null {
+  if (tracks.length === 0 || tracks.some((samples) => samples.length < 2)) return null;
   const timeRange = {
     startT: Math.min(...tracks.map((samples) => samples[0].t)),
     endT: Math.max(...tracks.map((samples) => samples[samples.length - 1].t)),
@@ -38,20 +30,16 @@ export function createReplay(
     tracks,
     timeRange,
     manoeuvres: sliceByTime(manoeuvres, timeRange),
-    legs: legRanges.map((range) => ({ t: range.startT, timeRange: range })),
   };
 }
 
 /** Takes logarithmic time in the length of the tracks. */
-export function createReplayFrame({ tracks, legs }: Replay, t: number): ReplayFrame {
+export function createReplayFrame({ tracks }: Replay, t: number): ReplayFrame {
   const boats = tracks.map((samples) => findBoatState(samples, t));
   const { twdDeg = null, twsKn = null } = boats.find((boat) => boat !== null) ?? {};
-  const legIndex = findIndexAtOrAfter(legs, t + 1) - 1;
-  const isOnLeg = legIndex >= 0 && t <= legs[legIndex].timeRange.endT;
   return {
     t,
     boats,
     wind: twdDeg === null ? null : { twdDeg, twsKn },
-    legRange: isOnLeg ? legs[legIndex].timeRange : null,
   };
 }

@@ -49,7 +49,7 @@ test('labels a sail with clock times', () => {
 test('labels a season with dates', () => {
   const labels = listTimeLabels(new Date(2026, 3, 20), new Date(2026, 7, 20));
 
-  expect(labels).toEqual(['1 May', '1 Jun', '1 Jul', '1 Aug']);
+  expect(labels).toEqual(['May 2026', 'Jun 2026', 'Jul 2026', 'Aug 2026']);
 });
 
 test('labels each day of a weekend once', () => {

@@ -23,6 +23,8 @@ import { Touchable } from '../Touchable';
 interface ReplayControlsProps {
   replay: Replay;
   player: ReplayPlayer;
+  /** The time that the clock counts from, such as a gun. */
+  originT: number;
 }
 
 /** In points at the default text size. With less room, the buttons wrap below the clock. */
@@ -30,19 +32,22 @@ const MIN_CLOCK_WIDTH = 88;
 
 /** Names the manoeuvre that is under way at `replayT`, or else gives the elapsed time. */
 function describeReplayPosition(
-  { manoeuvres, timeRange }: Replay,
+  { manoeuvres }: Replay,
   replayT: number,
+  originT: number,
   t: TFunction,
 ): string {
   const manoeuvre = findNearestByTime(manoeuvres, replayT);
   if (!manoeuvre || Math.abs(manoeuvre.t - replayT) > REPLAY_LEAD_IN_MS) {
-    return `+${formatDuration((replayT - timeRange.startT) / 1000)}`;
+    const elapsedS = Math.floor((replayT - originT) / 1000);
+    const duration = formatDuration(Math.abs(elapsedS));
+    return elapsedS < 0 ? t('replay.beforeGun', { duration }) : `+${duration}`;
   }
   const type = t(`common.manoeuvre.${manoeuvre.type}`);
   return manoeuvre.grade ? t('replay.manoeuvre', { type, grade: manoeuvre.grade }) : type;
 }
 
-export function ReplayControls({ replay, player }: ReplayControlsProps): ReactElement {
+export function ReplayControls({ replay, player, originT }: ReplayControlsProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
@@ -55,7 +60,7 @@ export function ReplayControls({ replay, player }: ReplayControlsProps): ReactEl
       <View style={[styles.clock, { flexBasis: MIN_CLOCK_WIDTH * fontScale }]}>
         <Text variant="number">{formatTime(replayT, 'preciseTime')}</Text>
         <Text variant="caption" color="secondaryText" numberOfLines={1}>
-          {describeReplayPosition(replay, replayT, t)}
+          {describeReplayPosition(replay, replayT, originT, t)}
         </Text>
       </View>
       <View style={styles.buttons}>
@@ -63,7 +68,8 @@ export function ReplayControls({ replay, player }: ReplayControlsProps): ReactEl
           icon="play-skip-back-outline"
           label={t('summary.manoeuvre.previous')}
           isDisabled={previousT === null}
-          onPress={() => player.seekTo(previousT ?? replayT)}
+          isRepeatable
+          onPress={player.seekToPreviousManoeuvre}
         />
         <Touchable
           aria-label={t(isPlaying ? 'replay.pause' : 'replay.play')}
@@ -76,10 +82,12 @@ export function ReplayControls({ replay, player }: ReplayControlsProps): ReactEl
           icon="play-skip-forward-outline"
           label={t('summary.manoeuvre.next')}
           isDisabled={nextT === null}
-          onPress={() => player.seekTo(nextT ?? replayT)}
+          isRepeatable
+          onPress={player.seekToNextManoeuvre}
         />
         <Touchable
           aria-label={t('replay.speedLabel', { speed })}
+          isRepeatable
           onPress={player.selectNextSpeed}
           style={styles.button}
         >
@@ -98,7 +106,7 @@ const useStyles = createStylesHook((colors) => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.xs,
     borderTopWidth: 1,
     borderColor: colors.border,
   },

@@ -1,49 +1,91 @@
-import { createReplayFrame, type Replay, type ReplayFrame } from '@luffline/core';
-import type { ReactElement, ReactNode } from 'react';
+import type { Replay, ReplayFrame } from '@luffline/core';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { useStore } from 'zustand';
 
-import { useIsTallWindow } from '@/hooks/useIsTallWindow';
-import { createStylesHook, spacing, useTheme } from '@/theme';
+import type { ReplayPlayer } from '@/services/debrief/replayPlayer';
+import { createStylesHook } from '@/theme';
 
-import { LineChart } from '../charts/LineChart';
-import type { ChartData } from '../charts/types';
-import type { RaceLayers } from '../track/raceLayers';
+import type { TrackMapProps } from '../track/TrackMap';
 import { TrackView } from '../track/TrackView';
-import type { BoatMarker, DrawnTrack } from '../track/types';
+import type { BoatHighlight } from '../track/types';
+import { CameraButton } from './CameraButton';
 import { ReplayControls } from './ReplayControls';
-import { useReplayPlayer } from './useReplayPlayer';
+import { Timeline } from './Timeline';
+import type { TimelineEvent } from './TimelineTrace';
+import { useLiveTime } from './useLiveTime';
 
-interface ReplayViewProps {
+interface ReplayViewProps extends TrackMapProps {
   replay: Replay;
-  mapDescription: string;
-  /** Indexed like the replay's tracks. A boat takes the colour of its track. */
-  tracks: DrawnTrack[];
-  raceLayers?: RaceLayers;
-  scrubberData: ChartData;
-  /** `isCompact` asks for a single row of instruments. */
-  renderInstruments(frame: ReplayFrame, isCompact: boolean): ReactNode;
+  player: ReplayPlayer;
+  frame: ReplayFrame;
+  /** The camera can follow each of them. */
+  highlights: BoatHighlight[];
+  events: TimelineEvent[];
+  /** The clock counts from it, and otherwise from the start of the replay. */
+  gunT?: number;
+  /** The instruments or the leaderboard. */
+  children: ReactNode;
+}
+
+interface CameraOption {
+  key: string | number;
+  name: string;
+  followedIndices: number[];
 }
 
 /** In points. */
-const MIN_MAP_HEIGHT = 140;
+const MIN_MAP_HEIGHT = 200;
 
-/** Fills the screen. The map takes the height that the instruments, scrubber and controls leave. */
-export function ReplayView(props: ReplayViewProps): ReactElement {
-  const { replay, mapDescription, tracks, scrubberData, renderInstruments } = props;
+/** The first option is the default: the fleet if there is one, and otherwise the whole course. */
+function useCameraOptions({ tracks }: Replay, highlights: BoatHighlight[]): CameraOption[] {
   const { t } = useTranslation();
-  const { colors } = useTheme();
-  const styles = useStyles();
-  const isCompact = !useIsTallWindow();
-  const player = useReplayPlayer(replay);
-  const replayT = useStore(player.store, (state) => state.t);
+  return useMemo(() => {
+    const course = { key: 'course', name: t('replay.camera.course'), followedIndices: [] };
+    const fleet = {
+      key: 'fleet',
+      name: t('replay.camera.fleet'),
+      followedIndices: [...tracks.keys()],
+    };
+    const boats = highlights.map(({ trackIndex, name }) => ({
+      key: trackIndex,
+      name,
+      followedIndices: [trackIndex],
+    }));
+    return tracks.length > 1 ? [fleet, ...boats, course] : [course, ...boats];
+  }, [tracks, highlights, t]);
+}
 
-  const frame = createReplayFrame(replay, replayT);
-  const boats = frame.boats.flatMap((boat, index): BoatMarker[] => {
-    const color = tracks[index].color ?? colors.text;
-    return boat ? [{ position: boat, headingDeg: boat.smoothedHeadingDeg, color }] : [];
-  });
+/** Fills the screen. The map takes the height that `children` and the controls leave. */
+export function ReplayView({
+  replay,
+  player,
+  frame,
+  highlights,
+  events,
+  gunT,
+  children,
+  ...mapProps
+}: ReplayViewProps): ReactElement {
+  const styles = useStyles();
+  const { tracks, timeRange } = replay;
+  const { liveT, draggedT } = useLiveTime(player.store, timeRange.endT);
+  const cameras = useCameraOptions(replay, highlights);
+  const [cameraKey, setCameraKey] = useState(cameras[0].key);
+  const cameraIndex = Math.max(
+    0,
+    cameras.findIndex(({ key }) => key === cameraKey),
+  );
+  const { name: cameraName, followedIndices } = cameras[cameraIndex];
+  const selectNextCamera = (): void =>
+    setCameraKey(cameras[(cameraIndex + 1) % cameras.length].key);
+
+  const controls = (
+    <>
+      <Timeline replay={replay} player={player} events={events} liveT={liveT} draggedT={draggedT} />
+      <ReplayControls replay={replay} player={player} originT={gunT ?? timeRange.startT} />
+    </>
+  );
 
   return (
     <>
@@ -53,30 +95,18 @@ export function ReplayView(props: ReplayViewProps): ReactElement {
         contentContainerStyle={styles.content}
       >
         <TrackView
-          {...props.raceLayers}
-          tracks={tracks}
-          description={mapDescription}
-          boats={boats}
-          followedPosition={boats.at(0)?.position}
+          {...mapProps}
+          playback={{ t: frame.t, liveT, tracks, highlights, followedIndices }}
           wind={frame.wind}
-          highlightedRange={frame.legRange}
           hasEndSymbols={false}
           height={MIN_MAP_HEIGHT}
           isFlexible
-          fullScreenFooter={<ReplayControls replay={replay} player={player} />}
+          overlay={<CameraButton name={cameraName} onPress={selectNextCamera} />}
+          fullScreenFooter={controls}
         />
-        <View style={styles.section}>{renderInstruments(frame, isCompact)}</View>
-        <View style={styles.section}>
-          <LineChart
-            {...scrubberData}
-            description={t('replay.scrubber')}
-            height={isCompact ? 64 : 96}
-            cursorX={replayT}
-            onScrub={player.seekTo}
-          />
-        </View>
+        <View style={styles.panel}>{children}</View>
       </ScrollView>
-      <ReplayControls replay={replay} player={player} />
+      {controls}
     </>
   );
 }
@@ -84,10 +114,5 @@ export function ReplayView(props: ReplayViewProps): ReactElement {
 const useStyles = createStylesHook((colors) => ({
   view: { flex: 1, backgroundColor: colors.surface },
   content: { flexGrow: 1 },
-  section: {
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
-    borderTopWidth: 1,
-    borderColor: colors.border,
-  },
+  panel: { borderTopWidth: 1, borderColor: colors.border },
 }));

@@ -1,6 +1,7 @@
-import type { Replay } from '@luffline/core';
+import { createReplayFrame, type Replay, type ReplayFrame } from '@luffline/core';
 import { useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { useCallback, useEffect, useMemo } from 'react';
+import { useStore } from 'zustand';
 
 import { useServices } from '@/hooks/useServices';
 import { createReplayPlayer, type ReplayPlayer } from '@/services/debrief/replayPlayer';
@@ -9,7 +10,7 @@ import { createReplayPlayer, type ReplayPlayer } from '@/services/debrief/replay
  * The player plays from the route's `t` parameter, and without one opens paused at the start. It
  * pauses when its screen loses focus or the app leaves the foreground.
  */
-export function useReplayPlayer(replay: Replay): ReplayPlayer {
+export function useReplayPlayer(replay: Replay): { player: ReplayPlayer; frame: ReplayFrame } {
   const { appState, clock } = useServices().ports;
   const autoplayT = Number(useLocalSearchParams<{ t?: string }>().t);
   const player = useMemo(() => createReplayPlayer(replay, clock), [replay, clock]);
@@ -32,5 +33,6 @@ export function useReplayPlayer(replay: Replay): ReplayPlayer {
     [appState, player],
   );
 
-  return player;
+  const replayT = useStore(player.store, (state) => state.t);
+  return { player, frame: createReplayFrame(replay, replayT) };
 }

@@ -10,6 +10,8 @@ import { Card } from '../Card';
 import { EmptyState } from '../EmptyState';
 import { Input } from '../forms/Input';
 import { SCREEN_CONTENT_STYLE } from '../Screen';
+import { FleetCard } from './FleetCard';
+import { groupByFleet, type SessionGroup } from './groupByFleet';
 import { searchSessions } from './searchSessions';
 import { SessionRow } from './SessionRow';
 
@@ -20,6 +22,8 @@ interface SessionListProps {
   /** Returns a heading for the session's card. */
   getHeading?(session: Session): string | undefined;
   onPress(sessionId: string): void;
+  /** Groups the sessions of each fleet under a row that calls it with one of them. */
+  onFleetPress?(sessionId: string): void;
 }
 
 /** A virtualised list that can be searched by name, boat and notes. */
@@ -28,6 +32,7 @@ export function SessionList({
   header,
   getHeading,
   onPress,
+  onFleetPress,
 }: SessionListProps): ReactElement {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
@@ -39,12 +44,36 @@ export function SessionList({
       }),
     [searchText, ...sessions.map(({ id }) => id)],
   );
+  const allFleets = useQuery(({ fleets }) => fleets.listFleets(), []);
+  // A collapsed fleet would hide the matches of a search.
+  const groups = groupByFleet(matches, onFleetPress && searchText === '' ? allFleets : []);
   const emptyKey = sessions.length === 0 ? 'empty' : 'noMatch';
+
+  function renderGroup({ fleet, matches: groupMatches }: SessionGroup): ReactElement {
+    const firstSession = groupMatches[0].session;
+    const rows = groupMatches.map(({ session, excerpt }) => (
+      <SessionRow
+        key={session.id}
+        session={session}
+        excerpt={excerpt}
+        onPress={() => onPress(session.id)}
+      />
+    ));
+    return fleet ? (
+      <FleetCard fleet={fleet} onPress={() => onFleetPress?.(firstSession.id)}>
+        {rows}
+      </FleetCard>
+    ) : (
+      <Card variant="list" title={getHeading?.(firstSession)}>
+        {rows}
+      </Card>
+    );
+  }
 
   return (
     <FlatList
-      data={matches}
-      keyExtractor={({ session }) => session.id}
+      data={groups}
+      keyExtractor={(group) => group.matches[0].session.id}
       contentContainerStyle={SCREEN_CONTENT_STYLE}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
@@ -71,11 +100,7 @@ export function SessionList({
           message={t(`sessions.${emptyKey}.message`)}
         />
       }
-      renderItem={({ item: { session, excerpt } }) => (
-        <Card variant="list" title={getHeading?.(session)}>
-          <SessionRow session={session} excerpt={excerpt} onPress={() => onPress(session.id)} />
-        </Card>
-      )}
+      renderItem={({ item }) => renderGroup(item)}
     />
   );
 }

@@ -1,20 +1,21 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
 
 import type { Adjustment } from './adjustment';
 
 interface AdjustedLayerProps {
-  liveAdjustment: SharedValue<Adjustment>;
+  liveAdjustment: DerivedValue<Adjustment>;
   /** The adjustment that `children` were drawn for. */
   drawnAdjustment: Adjustment;
   children: ReactNode;
 }
 
 /**
- * Moves a finished drawing with a gesture. The inner view undoes `drawnAdjustment` and the outer
- * one applies `liveAdjustment`, so they cancel at rest. React commits the inner transform together
- * with the drawing. One combined transform would reach the screen a frame after it, and flicker.
+ * Moves a finished drawing with a gesture or the camera. The inner view undoes `drawnAdjustment`
+ * and the outer one applies `liveAdjustment`, so they cancel at rest. React commits the inner
+ * transform together with the drawing. One combined transform would reach the screen a frame after
+ * it, and flicker.
  */
 export function AdjustedLayer({
   liveAdjustment,

@@ -1,4 +1,4 @@
-import { clampValue, type LineEnds } from '@luffline/core';
+import { clampValue, findMaxBy, type LineEnds } from '@luffline/core';
 import type { ReactElement } from 'react';
 import { Circle, G, Path, Rect } from 'react-native-svg';
 
@@ -74,16 +74,23 @@ export function CourseSymbols({
   viewport,
 }: CourseSymbolsProps): ReactElement {
   const { colors } = useTheme();
+  const buoys = marks.flatMap((mark) => mark.positions ?? mark);
+  // A gate is labelled beside its outer buoy, so that the label covers neither.
+  const labelledBuoys = marks.map((mark) =>
+    findMaxBy(mark.positions ?? [mark], (buoy) =>
+      Math.abs(projectToScreen(viewport, buoy).x - viewport.width / 2),
+    ),
+  );
   return (
     <>
       {line && <LineSymbol line={line} viewport={viewport} />}
       <G fill={colors.warning} stroke={colors.text} strokeWidth={1.5}>
-        {marks.map((mark, index) => {
-          const { x, y } = projectToScreen(viewport, mark);
+        {buoys.map((buoy, index) => {
+          const { x, y } = projectToScreen(viewport, buoy);
           return <Circle key={index} cx={x} cy={y} r={BUOY_RADIUS} />;
         })}
       </G>
-      {groupMarks(marks, viewport)
+      {groupMarks(labelledBuoys, viewport)
         .filter(({ x }) => x >= 0 && x <= viewport.width)
         .map((group) => (
           <MarkLabel key={group.numbers[0]} group={group} viewport={viewport} />

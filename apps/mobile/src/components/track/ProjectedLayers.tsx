@@ -17,12 +17,13 @@ interface DrawingContext {
 }
 
 type ProjectedLayersProps = DrawingContext &
-  Pick<TrackLayers, 'tracks' | 'cells' | 'highlightedRange'>;
+  Pick<TrackLayers, 'tracks' | 'cells' | 'highlightedRange' | 'hasDimmedTracks'>;
 
 function TrackLine({
   vertices,
   color,
   isDashed,
+  opacity,
   projection,
   colorScale,
   dashLength,
@@ -44,7 +45,7 @@ function TrackLine({
         key={stroke}
         d={pathData}
         stroke={stroke}
-        strokeOpacity={strokeOpacity}
+        strokeOpacity={opacity ?? strokeOpacity}
         strokeDasharray={isDashed ? dashLength : undefined}
         fill="none"
       />
@@ -57,6 +58,7 @@ export const ProjectedLayers = memo(function ProjectedLayers({
   tracks = [],
   cells = [],
   highlightedRange,
+  hasDimmedTracks = true,
   ...context
 }: ProjectedLayersProps): ReactElement {
   const { colors } = useTheme();
@@ -68,20 +70,22 @@ export const ProjectedLayers = memo(function ProjectedLayers({
       {cellPaths.map(([fill, pathData]) => (
         <Path key={fill} d={pathData} fill={fill} fillOpacity={0.85} />
       ))}
-      {highlightedRange && (
+      {highlightedRange && hasDimmedTracks && (
         <G strokeOpacity={0.25}>
           {tracks.map(({ vertices }, index) => (
             <TrackLine key={index} {...context} vertices={vertices} color={colors.secondaryText} />
           ))}
         </G>
       )}
-      {tracks.map(({ vertices, color, isDashed }, index) => (
+      {/* The first track is drawn last, on top of the others. */}
+      {[...tracks].reverse().map(({ vertices, color, isDashed, opacity }, index) => (
         <TrackLine
           key={index}
           {...context}
           vertices={highlightedRange ? sliceByTime(vertices, highlightedRange) : vertices}
           color={color}
           isDashed={isDashed}
+          opacity={opacity}
         />
       ))}
     </>

@@ -43,6 +43,7 @@ export const TrackDrawing = memo(function TrackDrawing(props: TrackDrawingProps)
             tracks={tracks}
             cells={cells}
             highlightedRange={highlightedRange}
+            hasDimmedTracks={props.hasDimmedTracks}
             projection={projection}
             colorScale={colorScale}
             // Omitted for solid tracks, so that zooming does not rebuild them.

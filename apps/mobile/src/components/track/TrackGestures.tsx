@@ -1,22 +1,21 @@
 import { useMemo, type ReactElement } from 'react';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { createHorizontalPan } from '../createHorizontalPan';
 import { zoomAdjustment, type Adjustment } from './adjustment';
 import type { Point } from './types';
-import { calculateZoomLimits, type Viewport } from './viewport';
+import type { ViewportControls } from './useViewport';
+import type { Viewport } from './viewport';
 
 interface TrackGesturesProps {
   fittedViewport: Viewport;
-  liveAdjustment: SharedValue<Adjustment>;
+  controls: ViewportControls;
   /** When false, a vertical drag scrolls the enclosing screen. */
   canPanVertically: boolean;
   /** A view that follows a boat zooms about its middle, and otherwise about the fingers. */
   isFollowing: boolean;
-  /** Called at intervals during a pan or pinch, and at its end. */
-  onAdjust(adjustment: Adjustment): void;
   onTap(point: Point): void;
   children: ReactElement;
 }
@@ -27,10 +26,9 @@ const CHANGES_PER_REDRAW = 15;
 /** Pan and pinch run as worklets on the UI thread, so they do not wait for a redraw. */
 export function TrackGestures({
   fittedViewport,
-  liveAdjustment,
+  controls,
   canPanVertically,
   isFollowing,
-  onAdjust,
   onTap,
   children,
 }: TrackGesturesProps): ReactElement {
@@ -39,15 +37,15 @@ export function TrackGestures({
   const gesture = useMemo(() => {
     // A worklet copies what it captures, so it must not capture the viewport and its projection.
     const { width, height } = fittedViewport;
-    const limits = calculateZoomLimits(fittedViewport);
+    const { gestureAdjustment, zoomLimits, drawAdjustment } = controls;
 
     const requestRedraw = (): void => {
       'worklet';
-      scheduleOnRN(onAdjust, liveAdjustment.get());
+      scheduleOnRN(drawAdjustment, gestureAdjustment.get());
     };
     const setAdjustment = (adjustment: Adjustment): void => {
       'worklet';
-      liveAdjustment.set(adjustment);
+      gestureAdjustment.set(adjustment);
       changeCount.set(changeCount.get() + 1);
       if (changeCount.get() % CHANGES_PER_REDRAW === 0) requestRedraw();
     };
@@ -56,7 +54,7 @@ export function TrackGestures({
       .averageTouches(true)
       .onChange(({ changeX, changeY }) => {
         'worklet';
-        const { x, y, zoom } = liveAdjustment.get();
+        const { x, y, zoom } = gestureAdjustment.get();
         setAdjustment({ x: x + changeX, y: y + changeY, zoom });
       })
       .onEnd(requestRedraw)
@@ -67,12 +65,14 @@ export function TrackGestures({
         const focalOffset = isFollowing
           ? { x: 0, y: 0 }
           : { x: focalX - width / 2, y: focalY - height / 2 };
-        setAdjustment(zoomAdjustment(liveAdjustment.get(), scaleChange, focalOffset, limits));
+        setAdjustment(
+          zoomAdjustment(gestureAdjustment.get(), scaleChange, focalOffset, zoomLimits),
+        );
       })
       .onEnd(requestRedraw)
       .withTestId('track-pinch');
     return Gesture.Simultaneous(pan, pinch);
-  }, [fittedViewport, liveAdjustment, changeCount, canPanVertically, isFollowing, onAdjust]);
+  }, [fittedViewport, controls, changeCount, canPanVertically, isFollowing]);
 
   const gestureWithTap = useMemo(
     () => Gesture.Race(gesture, Gesture.Tap().runOnJS(true).onStart(onTap).withTestId('track-tap')),

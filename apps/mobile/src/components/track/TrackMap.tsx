@@ -1,23 +1,25 @@
 import { sliceByTime, type Manoeuvre, type Position, type TouchedPosition } from '@luffline/core';
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { createStylesHook, spacing, useTheme } from '@/theme';
 
 import { AdjustedLayer } from './AdjustedLayer';
-import { NO_ADJUSTMENT } from './adjustment';
+import { createBoatPath } from './boatPaths';
 import { BoatSymbol } from './BoatSymbol';
 import { createColorScale } from './colorScale';
 import { DragHandle } from './DragHandle';
 import { MapButtons } from './MapButtons';
 import { findTappedMarker, layOutMarkers, TAP_RADIUS } from './markerLayout';
+import { MovingBoats } from './MovingBoats';
 import { ScaleBar } from './ScaleBar';
 import { TrackBackground } from './TrackBackground';
 import { TrackDrawing } from './TrackDrawing';
 import { TrackGestures } from './TrackGestures';
 import { TrackToolbar } from './TrackToolbar';
-import type { BoatMarker, ColorMetric, MapHandle, Point, TrackLayers } from './types';
+import type { BoatMarker, ColorMetric, MapHandle, Playback, Point, TrackLayers } from './types';
+import { useCamera } from './useCamera';
 import { useFittedViewport } from './useFittedViewport';
 import { useViewport } from './useViewport';
 import { unprojectFromScreen } from './viewport';
@@ -34,8 +36,7 @@ export interface TrackMapProps extends TrackLayers {
   /** Shows the grades of `manoeuvres` at every zoom. By default they appear while zoomed in. */
   hasGrades?: boolean;
   boats?: BoatMarker[];
-  /** While zoomed in, the view moves with this position. It cannot be combined with `handles`. */
-  followedPosition?: Position;
+  playback?: Playback;
   handles?: MapHandle[];
   /** The positions to fit in the view, in place of every layer. */
   focus?: Position[];
@@ -43,6 +44,8 @@ export interface TrackMapProps extends TrackLayers {
   height?: number;
   /** Makes the map grow beyond `height` to fill the spare height of its parent. */
   isFlexible?: boolean;
+  /** A control that positions itself above the map. */
+  overlay?: ReactNode;
   onManoeuvrePress?(manoeuvre: Manoeuvre): void;
   /** Called for a tap that is not on a manoeuvre. */
   onPositionPress?(touch: TouchedPosition): void;
@@ -64,13 +67,14 @@ export function TrackMap({
   windUpDeg = null,
   hasGrades = false,
   boats = [],
-  followedPosition,
+  playback,
   handles = [],
   focus,
   height: minHeight = 260,
   isFlexible = false,
   isFullScreen,
   manoeuvres,
+  overlay,
   onManoeuvrePress,
   onPositionPress,
   onToggleFullScreen,
@@ -87,9 +91,16 @@ export function TrackMap({
   const flexGrow = isFlexible ? 1 : 0;
   const upBearingDeg = isNorthUp ? 0 : (windUpDeg ?? 0);
   const fittedViewport = useFittedViewport(layers, focus, { width, height }, upBearingDeg);
-  const { viewport, liveAdjustment, drawnAdjustment, controls } = useViewport(
+  const { projection } = fittedViewport;
+  const movingTracks = playback?.tracks;
+  const paths = useMemo(
+    () => movingTracks?.map((samples) => createBoatPath(samples, projection)) ?? [],
+    [movingTracks, projection],
+  );
+  const camera = useCamera(fittedViewport, paths, playback);
+  const { viewport, liveAdjustment, drawnAdjustment, isAdjusted, controls } = useViewport(
     fittedViewport,
-    followedPosition,
+    camera,
   );
   const isZoomedIn = drawnAdjustment.zoom > 1;
 
@@ -120,10 +131,9 @@ export function TrackMap({
       <View style={[styles.map, { minHeight, flexGrow }]} onLayout={handleLayout}>
         <TrackGestures
           fittedViewport={fittedViewport}
-          liveAdjustment={liveAdjustment}
+          controls={controls}
           canPanVertically={isZoomedIn || isFullScreen}
-          isFollowing={followedPosition !== undefined}
-          onAdjust={controls.drawAdjustment}
+          isFollowing={camera.isFollowing}
           onTap={handleTap}
         >
           <View accessible role="img" aria-label={description} style={styles.touchArea}>
@@ -141,6 +151,15 @@ export function TrackMap({
                   <BoatSymbol key={index} boat={boat} viewport={viewport} />
                 ))}
               </AdjustedLayer>
+              {playback && (
+                <MovingBoats
+                  paths={paths}
+                  highlights={playback.highlights}
+                  liveT={playback.liveT}
+                  fittedViewport={fittedViewport}
+                  liveAdjustment={liveAdjustment}
+                />
+              )}
               <ScaleBar viewport={viewport} />
             </View>
           </View>
@@ -154,6 +173,7 @@ export function TrackMap({
             liveAdjustment={liveAdjustment}
           />
         ))}
+        {overlay}
         <MapButtons
           upBearingDeg={windUpDeg === null ? null : upBearingDeg}
           isNorthUp={isNorthUp}
@@ -167,7 +187,7 @@ export function TrackMap({
         lines={layers.lines}
         colorScale={colorScale}
         controls={controls}
-        isAdjusted={drawnAdjustment !== NO_ADJUSTMENT}
+        isAdjusted={isAdjusted}
       />
     </View>
   );

@@ -33,11 +33,11 @@ export function OverlayLines({
   lines: OverlayLine[];
   viewport: Viewport;
 }): ReactElement[] {
-  return lines.map(({ from, to, color, isDashed, hasArrowhead }, index) => {
+  return lines.map(({ from, to, color, isDashed, isThin, hasArrowhead }, index) => {
     const start = projectToScreen(viewport, from);
     const end = projectToScreen(viewport, to);
     return (
-      <G key={index} stroke={color} strokeWidth={2} fill="none">
+      <G key={index} stroke={color} strokeWidth={isThin ? 0.75 : 2} fill="none">
         <Path
           d={`M${start.x} ${start.y}L${end.x} ${end.y}`}
           strokeDasharray={isDashed ? [6, 4] : undefined}

@@ -32,7 +32,11 @@ function GradientLegend({ metric, domain }: ColorScale): ReactElement {
   const title = t(`charts.track.${metric}`, { unit: units.getSymbol(unit) });
   const [min, max] = domain.map((value) => Number(units.formatValue(value, unit)));
   return (
-    <View accessible aria-label={t('charts.track.legend', { metric: title, min, max })}>
+    <View
+      accessible
+      aria-label={t('charts.track.legend', { metric: title, min, max })}
+      style={styles.gradient}
+    >
       <LinearGradient colors={performanceRamp} start={[0, 0]} end={[1, 0]} style={styles.ramp} />
       <View style={styles.rampLabels}>
         {[min, title, max].map((label) => (
@@ -99,11 +103,15 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.border,
   },
   legend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
     flexGrow: 1,
     flexShrink: 1,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
   },
+  gradient: { width: '100%' },
   ramp: { height: 6, marginTop: spacing.xs, marginBottom: 2, borderRadius: 3 },
   rampLabels: { flexDirection: 'row', justifyContent: 'space-between' },
   buttons: { flexDirection: 'row' },

@@ -1,4 +1,4 @@
-import type { Manoeuvre } from '@luffline/core';
+import type { Manoeuvre, Sample } from '@luffline/core';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { ComponentProps } from 'react';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
@@ -42,6 +42,11 @@ function getBackgrounds() {
 
 function buildBoats(vertexIndex: number) {
   return [{ position: VERTICES[vertexIndex], headingDeg: 90, color: 'red' }];
+}
+
+function buildPlayback(t: number) {
+  const tracks = [VERTICES.map((vertex) => ({ ...vertex, smoothedHeadingDeg: 90 }) as Sample)];
+  return { t, liveT: { get: () => t }, tracks, highlights: [], followedIndices: [0] };
 }
 
 describe('background', () => {
@@ -166,12 +171,18 @@ describe('viewport', () => {
     expect(getMapProps().upBearingDeg).toBe(0);
   });
 
-  test('moves with the followed position while zoomed in', async () => {
-    await renderTrack({ followedPosition: VERTICES[0] });
+  test('centres on the followed boat', async () => {
+    await renderTrack({ playback: buildPlayback(VERTICES[50].t) });
 
-    await fireGesture('track-pinch', { scale: 1 }, { scale: 10 });
+    expect(getMapProps().center.lon).toBeCloseTo(0.004492, 5);
+  });
 
-    expect(getMapProps().center.lon).toBeCloseTo(0, 3);
+  test('stays centred on the followed boat through a pinch', async () => {
+    await renderTrack({ playback: buildPlayback(VERTICES[50].t) });
+
+    await fireGesture('track-pinch', { scale: 1 }, { scale: 2, focalX: 10, focalY: 10 });
+
+    expect(getMapProps().center.lon).toBeCloseTo(0.004492, 5);
   });
 });
 

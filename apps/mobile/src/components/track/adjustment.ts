@@ -1,7 +1,7 @@
 import type { Point } from './types';
 
 /**
- * The sailor's pan and zoom. The fitted drawing is scaled by `zoom` about the middle of the view,
+ * A pan and zoom. The fitted drawing is scaled by `zoom` about the middle of the view,
  * and then moved by `x` and `y` screen points.
  */
 export interface Adjustment extends Point {
@@ -28,5 +28,15 @@ export function zoomAdjustment(
     x: focalOffset.x + ((x - focalOffset.x) * nextZoom) / zoom,
     y: focalOffset.y + ((y - focalOffset.y) * nextZoom) / zoom,
     zoom: nextZoom,
+  };
+}
+
+/** Returns the adjustment that applies `first` and then `second`. */
+export function combineAdjustments(first: Adjustment, second: Adjustment): Adjustment {
+  'worklet';
+  return {
+    x: first.x * second.zoom + second.x,
+    y: first.y * second.zoom + second.y,
+    zoom: first.zoom * second.zoom,
   };
 }

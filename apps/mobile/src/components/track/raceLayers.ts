@@ -1,4 +1,4 @@
-import type { SessionReport } from '@luffline/core';
+import type { FleetRace, SessionReport } from '@luffline/core';
 
 import type { TrackMapProps } from './TrackMap';
 
@@ -15,5 +15,15 @@ export function selectRaceLayers(
   return {
     windUpDeg: races.length > 0 ? wind?.twdDeg : null,
     course: races.length === 1 ? races[0] : races.find(({ number }) => number === raceNumber),
+  };
+}
+
+export function selectFleetRaceLayers({ line, marks, legs }: FleetRace): RaceLayers {
+  return {
+    windUpDeg: legs[0].twdDeg,
+    course: {
+      line,
+      marks: marks.map(({ positions }) => ({ ...positions[0], positions })),
+    },
   };
 }

@@ -2,10 +2,12 @@ import type {
   LineEnds,
   Manoeuvre,
   Position,
+  Sample,
   TimeRange,
   TouchedPosition,
   TrackVertex,
 } from '@luffline/core';
+import type { DerivedValue } from 'react-native-reanimated';
 
 /** `x` increases to the right and `y` downwards. */
 export interface Point {
@@ -21,6 +23,8 @@ export interface DrawnTrack {
   /** Without a colour, the track is coloured by the view's `colorMetric`. */
   color?: string;
   isDashed?: boolean;
+  /** In (0, 1]. Defaults to 1. */
+  opacity?: number;
   /** Names a one-colour track in the legend. */
   label?: string;
 }
@@ -36,6 +40,8 @@ export interface OverlayLine {
   to: Position;
   color: string;
   isDashed?: boolean;
+  /** A hairline, for a guide that must not compete with the tracks. */
+  isThin?: boolean;
   /** Draws an arrowhead at `to`. */
   hasArrowhead?: boolean;
   /** Names the line in the legend. */
@@ -51,8 +57,8 @@ export interface OverlayPoint {
 /** A race's start line and marks. */
 export interface DrawnCourse {
   line: LineEnds | null;
-  /** In rounding order. They are numbered from 1. */
-  marks: Position[];
+  /** In rounding order. They are numbered from 1. A gate has two `positions`. */
+  marks: (Position & { positions?: Position[] })[];
 }
 
 /** A point that the sailor can drag. */
@@ -70,6 +76,28 @@ export interface BoatMarker {
   /** Null draws a dot in place of a hull. */
   headingDeg: number | null;
   color: string;
+  /** Draws the boat smaller and translucent, as one of a crowd. */
+  isMuted?: boolean;
+}
+
+/** A boat that is drawn larger, with its name and a longer tail. */
+export interface BoatHighlight {
+  trackIndex: number;
+  name: string;
+  color: string;
+}
+
+/** Boats that move with a replay. The arrays must keep their identity while it plays. */
+export interface Playback {
+  /** The time that React renders, which changes a few times a second. */
+  t: number;
+  /** The time on the screen. It advances on the UI thread, on every frame. */
+  liveT: DerivedValue<number>;
+  /** None is empty. */
+  tracks: Sample[][];
+  highlights: BoatHighlight[];
+  /** The tracks that the camera keeps in view. With none, the view does not move. */
+  followedIndices: number[];
 }
 
 /** The SVG is redrawn only when one of these changes identity, or the viewport moves. */
@@ -82,6 +110,8 @@ export interface TrackLayers {
   manoeuvres?: Manoeuvre[];
   /** Dims the tracks, and hides the manoeuvres, outside this range. No finish is marked. */
   highlightedRange?: TimeRange | null;
+  /** Whether the tracks are drawn at all outside `highlightedRange`. Defaults to true. */
+  hasDimmedTracks?: boolean;
   /** Whether the start and finish of each track are marked. Defaults to true. */
   hasEndSymbols?: boolean;
 }

@@ -29,15 +29,15 @@ export function useFittedViewport(
     (): Position[] => [
       ...(tracks ?? []).flatMap(listFittedVertices),
       ...(cells ?? []).flatMap(listOppositeCorners),
-      ...(lines ?? []).flatMap(({ from, to }) => [from, to]),
-      ...(points ?? []).map(({ position }) => position),
       ...(course?.line ? [course.line.pin, course.line.boatEnd] : []),
       ...(course?.marks ?? []),
+      ...(lines ?? []).flatMap(({ from, to }) => [from, to]),
+      ...(points ?? []).map(({ position }) => position),
     ],
     [tracks, cells, lines, points, course],
   );
   // The paths depend on the projection, so it keeps its identity while the origin is unchanged.
-  const { lat, lon } = positions.at(0) ?? { lat: 0, lon: 0 };
+  const { lat, lon } = positions.at(0) ?? focus?.at(0) ?? { lat: 0, lon: 0 };
   const projection = useMemo(
     () => createMercatorProjection({ lat, lon }, upBearingDeg),
     [lat, lon, upBearingDeg],

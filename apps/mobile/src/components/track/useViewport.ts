@@ -1,11 +1,25 @@
-import type { Position } from '@luffline/core';
 import { useLayoutEffect, useMemo, useState } from 'react';
-import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+import {
+  useDerivedValue,
+  useSharedValue,
+  type DerivedValue,
+  type SharedValue,
+} from 'react-native-reanimated';
 
-import { NO_ADJUSTMENT, zoomAdjustment, type Adjustment } from './adjustment';
-import { adjustViewport, calculateZoomLimits, panViewport, type Viewport } from './viewport';
+import {
+  combineAdjustments,
+  NO_ADJUSTMENT,
+  zoomAdjustment,
+  type Adjustment,
+  type ZoomLimits,
+} from './adjustment';
+import type { Camera } from './useCamera';
+import { adjustViewport, calculateZoomLimits, type Viewport } from './viewport';
 
 export interface ViewportControls {
+  /** The sailor's pan and zoom. Gestures update it on the UI thread, on every frame. */
+  gestureAdjustment: SharedValue<Adjustment>;
+  zoomLimits: ZoomLimits;
   /** Renders the drawing again for `adjustment`, which a gesture has already applied. */
   drawAdjustment(adjustment: Adjustment): void;
   /** Zooms about the middle of the view. */
@@ -16,12 +30,17 @@ export interface ViewportControls {
 interface ViewportState {
   /** The viewport of `drawnAdjustment`. */
   viewport: Viewport;
-  /** What the screen shows. Gestures update it on the UI thread, on every frame. */
-  liveAdjustment: SharedValue<Adjustment>;
-  /** What React last rendered. It equals `liveAdjustment` except during a gesture. */
+  /** What the screen shows: the camera's adjustment, and then the sailor's. */
+  liveAdjustment: DerivedValue<Adjustment>;
+  /** What React last rendered. It equals `liveAdjustment` while nothing moves. */
   drawnAdjustment: Adjustment;
+  /** The sailor has panned or zoomed. */
+  isAdjusted: boolean;
   controls: ViewportControls;
 }
+
+/** Relative to the scale that a following camera chooses. */
+const FOLLOWING_ZOOM_LIMITS: ZoomLimits = { minZoom: 1 / 32, maxZoom: 4 };
 
 /** Equal keys mean equal viewports, whatever their identity. */
 function createViewportKey({ projection, center, scale, width, height }: Viewport): string {
@@ -29,54 +48,46 @@ function createViewportKey({ projection, center, scale, width, height }: Viewpor
   return [lat, lon, center.x, center.y, scale, width, height].join();
 }
 
-/** Shifts `viewport` towards `position`: not at all at the fitted scale, and fully at high zoom. */
-function followPosition(
-  viewport: Viewport,
-  fittedViewport: Viewport,
-  position: Position,
-): Viewport {
-  const { x, y } = viewport.projection.project(position);
-  const weight = (1 - (fittedViewport.scale / viewport.scale) ** 2) * viewport.scale;
-  return panViewport(viewport, {
-    x: (fittedViewport.center.x - x) * weight,
-    y: (fittedViewport.center.y - y) * weight,
-  });
-}
-
 /**
- * Applies pan and zoom to `fittedViewport`, and discards them when it changes. While zoomed in, the
- * viewport moves with `followedPosition`.
+ * Applies `camera`, and then pan and zoom, to `fittedViewport`. Pan and zoom are discarded when the
+ * viewport or the followed boats change.
  */
-export function useViewport(fittedViewport: Viewport, followedPosition?: Position): ViewportState {
-  const key = createViewportKey(fittedViewport);
-  const liveAdjustment = useSharedValue(NO_ADJUSTMENT);
+export function useViewport(fittedViewport: Viewport, camera: Camera): ViewportState {
+  const { isFollowing, liveAdjustment: liveCamera, drawnAdjustment: drawnCamera } = camera;
+  const key = `${createViewportKey(fittedViewport)}/${camera.key}`;
+  const gestureAdjustment = useSharedValue(NO_ADJUSTMENT);
   const [drawn, setDrawn] = useState({ key, adjustment: NO_ADJUSTMENT });
   if (drawn.key !== key) setDrawn({ key, adjustment: NO_ADJUSTMENT });
-  useLayoutEffect(() => liveAdjustment.set(NO_ADJUSTMENT), [key, liveAdjustment]);
+  useLayoutEffect(() => gestureAdjustment.set(NO_ADJUSTMENT), [key, gestureAdjustment]);
 
   const controls = useMemo((): ViewportControls => {
     const drawAdjustment = (adjustment: Adjustment): void => setDrawn({ key, adjustment });
     function setAdjustment(adjustment: Adjustment): void {
-      liveAdjustment.set(adjustment);
+      gestureAdjustment.set(adjustment);
       drawAdjustment(adjustment);
     }
-    const limits = calculateZoomLimits(fittedViewport);
+    const zoomLimits = isFollowing ? FOLLOWING_ZOOM_LIMITS : calculateZoomLimits(fittedViewport);
     return {
+      gestureAdjustment,
+      zoomLimits,
       drawAdjustment,
       zoomBy: (factor) =>
-        setAdjustment(zoomAdjustment(liveAdjustment.get(), factor, { x: 0, y: 0 }, limits)),
+        setAdjustment(zoomAdjustment(gestureAdjustment.get(), factor, { x: 0, y: 0 }, zoomLimits)),
       resetViewport: () => setAdjustment(NO_ADJUSTMENT),
     };
-  }, [key, fittedViewport, liveAdjustment]);
+  }, [key, isFollowing, fittedViewport, gestureAdjustment]);
 
-  const drawnAdjustment = drawn.adjustment;
-  const adjustedViewport = useMemo(
+  const liveAdjustment = useDerivedValue(() =>
+    combineAdjustments(liveCamera.get(), gestureAdjustment.get()),
+  );
+  const drawnAdjustment = useMemo(
+    () => combineAdjustments(drawnCamera, drawn.adjustment),
+    [drawnCamera, drawn.adjustment],
+  );
+  const viewport = useMemo(
     () => adjustViewport(fittedViewport, drawnAdjustment),
     [fittedViewport, drawnAdjustment],
   );
-  const viewport =
-    followedPosition && drawnAdjustment.zoom > 1
-      ? followPosition(adjustedViewport, fittedViewport, followedPosition)
-      : adjustedViewport;
-  return { viewport, liveAdjustment, drawnAdjustment, controls };
+  const isAdjusted = drawn.adjustment !== NO_ADJUSTMENT;
+  return { viewport, liveAdjustment, drawnAdjustment, isAdjusted, controls };
 }

@@ -7,6 +7,7 @@ import { coach } from './coach';
 import { common } from './common';
 import { compare } from './compare';
 import { debrief } from './debrief';
+import { fleet } from './fleet';
 import { home } from './home';
 import { trackImport } from './import';
 import { live } from './live';
@@ -36,6 +37,7 @@ export const en = {
   common,
   compare,
   debrief,
+  fleet,
   home,
   import: trackImport,
   live,

@@ -58,11 +58,11 @@ export const pro = {
     compare: {
       name: 'Compare',
       unlock: 'Unlock Compare',
-      summary: 'Put two sails side by side and see where one was faster.',
+      summary: 'Put two sails or a whole fleet side by side, and see who was faster and why.',
       benefits: [
-        'Speed at every wind angle, overlaid',
-        'Tacks and gybes head to head',
-        'Your own sails, or a rival’s track',
+        'Speed at every wind angle, tacks and gybes',
+        'Every boat’s place and gains, leg by leg',
+        'Fleet replay with a live leaderboard',
       ],
     },
     progress: {

@@ -7,6 +7,9 @@ export const replay = {
   chooseRace: 'Choose a race',
   mapDescription: 'Map of the boat on its track',
   scrubber: 'Replay position',
+  beforeGun: '{{duration}} to the gun',
+  gunLabel: 'R{{number}}',
+  camera: { label: 'Camera: {{name}}', course: 'Course', fleet: 'Fleet' },
   manoeuvre: '{{type}}, grade {{grade}}',
   empty: {
     title: 'Nothing to replay',

@@ -12,8 +12,8 @@ import { useSessions } from '@/hooks/useSession';
 
 import { useTrackImport } from '../import/useTrackImport';
 import { ComparisonCards } from './ComparisonCards';
-import { SailCard } from './SailCard';
-import { useComparedSails } from './useComparedSails';
+import { SessionCard } from './SessionCard';
+import { useComparedSessions } from './useComparedSessions';
 
 function CompareContent(): ReactElement {
   const { t } = useTranslation();
@@ -24,8 +24,8 @@ function CompareContent(): ReactElement {
     onImported: ([second]) => navigation.setParams({ second }),
   });
   const sessionCount = useSessions().length;
-  const [first, second] = useComparedSails();
-  const sails = requireBoth([first, second]);
+  const [first, second] = useComparedSessions();
+  const selections = requireBoth([first, second]);
 
   if (sessionCount === 0) {
     return (
@@ -42,10 +42,10 @@ function CompareContent(): ReactElement {
   const hintKey = sessionCount === 1 ? 'oneSession' : 'hint';
   return (
     <>
-      <SailCard side="first" sail={first} otherSession={second?.session} />
-      <SailCard side="second" sail={second} otherSession={first?.session} />
-      {sails ? (
-        <ComparisonCards sails={sails} />
+      <SessionCard side="first" selection={first} otherSession={second?.session} />
+      <SessionCard side="second" selection={second} otherSession={first?.session} />
+      {selections ? (
+        <ComparisonCards selections={selections} />
       ) : (
         <Banner
           tone="info"

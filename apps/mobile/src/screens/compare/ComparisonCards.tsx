@@ -1,48 +1,63 @@
-import type { Pair } from '@luffline/core';
-import { router, useLocalSearchParams } from 'expo-router';
+import { requireBoth, type Pair } from '@luffline/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { LoadingState } from '@/components/LoadingState';
+import { useSessionAnalysis } from '@/hooks/useSessionAnalysis';
 
+import { FleetButton } from '../fleet/FleetButton';
+import { openFleetReplay } from '../fleet/fleetNavigation';
 import { openWindEntry } from '../navigation';
-import { HeadToHeadCards } from './HeadToHeadCards';
 import { ManoeuvreCards } from './ManoeuvreCards';
 import { SpeedByTwaCard } from './SpeedByTwaCard';
 import { TotalsCard } from './TotalsCard';
-import { useComparison, useSailNames, type ComparedSail } from './useComparedSails';
+import { useComparedNames, useSharedFleet, type ComparedSession } from './useComparedSessions';
 
-export function ComparisonCards({ sails }: { sails: Pair<ComparedSail> }): ReactElement {
+/** A race that is chosen on one side applies to another boat that sailed it too. */
+function findRaceId(
+  { session, race, races }: ComparedSession,
+  other: ComparedSession,
+): string | undefined {
+  if (race || session.id === other.session.id) return race?.id;
+  return races?.find(({ gunT }) => gunT === other.race?.gunT)?.id;
+}
+
+export function ComparisonCards({
+  selections,
+}: {
+  selections: Pair<ComparedSession>;
+}): ReactElement {
   const { t } = useTranslation();
-  const params = useLocalSearchParams();
-  const comparison = useComparison(sails);
-  const names = useSailNames(sails);
-  if (!comparison) return <LoadingState message={t('compare.loading')} />;
+  const [first, second] = selections;
+  const analyses = requireBoth([
+    useSessionAnalysis(first.session, findRaceId(first, second)),
+    useSessionAnalysis(second.session, findRaceId(second, first)),
+  ]);
+  const names = useComparedNames(selections);
+  const fleetParams = useSharedFleet(selections);
+  if (!analyses) return <LoadingState message={t('compare.loading')} />;
 
-  const [first, second] = sails;
   if (first.session.id === second.session.id && first.race?.id === second.race?.id) {
     return <Banner tone="info" message={t('compare.sameSail')} />;
   }
 
-  const { analyses, headToHead } = comparison;
-  const sessionWithoutWind = sails.find(
+  const sessionWithoutWind = selections.find(
     (_, index) => analyses[index].report.wind === null,
   )?.session;
 
-  function openReplay(startT: number): void {
-    router.navigate({ pathname: '/compare/replay', params: { ...params, t: startT } });
-  }
-
   return (
     <>
-      {headToHead && (
-        <Button
-          icon="play-outline"
-          label={t('compare.headToHead.replay')}
-          onPress={() => openReplay(headToHead.replay.timeRange.startT)}
-        />
+      {fleetParams && (
+        <>
+          <FleetButton {...fleetParams} />
+          <Button
+            icon="play-outline"
+            label={t('fleet.replay.openPair')}
+            onPress={() => openFleetReplay(fleetParams, first.session.startedAt)}
+          />
+        </>
       )}
       {sessionWithoutWind && (
         <Banner tone="warning" message={t('compare.noWind', { name: sessionWithoutWind.name })}>
@@ -52,9 +67,6 @@ export function ComparisonCards({ sails }: { sails: Pair<ComparedSail> }): React
             onPress={() => openWindEntry(sessionWithoutWind.id)}
           />
         </Banner>
-      )}
-      {headToHead && !sessionWithoutWind && (
-        <HeadToHeadCards headToHead={headToHead} names={names} onReplay={openReplay} />
       )}
       <SpeedByTwaCard analyses={analyses} names={names} />
       <TotalsCard analyses={analyses} names={names} />

@@ -1,4 +1,10 @@
-import { mapPair, summarizeManoeuvres, type ManoeuvreStatistics, type Pair } from '@luffline/core';
+import {
+  mapPair,
+  summarizeManoeuvres,
+  type ManoeuvreStatistics,
+  type Pair,
+  type SessionAnalysis,
+} from '@luffline/core';
 import type { Unit } from '@luffline/protocol';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,11 +13,11 @@ import { MANOEUVRE_ICONS } from '@/components/manoeuvreIcons';
 import { useUnits } from '@/hooks/useUnits';
 import { formatNumber } from '@/i18n/format';
 import { formatRecovery } from '@/i18n/formatManoeuvre';
-import type { Comparison } from '@/services/debrief/comparison';
 
 import { SideBySideCard } from './SideBySideCard';
 
-interface ManoeuvreCardsProps extends Pick<Comparison, 'analyses'> {
+interface ManoeuvreCardsProps {
+  analyses: Pair<SessionAnalysis>;
   names: Pair<string>;
 }
 
@@ -24,7 +30,7 @@ interface Statistic {
 
 const MANOEUVRE_TYPES = ['tack', 'gybe'] as const;
 
-/** One table for each type of manoeuvre that either sail has. */
+/** One table for each type of manoeuvre that either session has. */
 export function ManoeuvreCards({ analyses, names }: ManoeuvreCardsProps): ReactElement[] {
   const { t } = useTranslation();
   const units = useUnits();

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { SessionList } from '@/components/sessions/SessionList';
 import type { Session } from '@/database/schema';
+import { useQuery } from '@/hooks/useQuery';
 import { useSessions } from '@/hooks/useSession';
-import { areConcurrent } from '@/services/debrief/comparison';
 
 interface SessionPickerProps {
-  /** Sessions that overlap it in time are listed first. */
+  /** The other members of its fleet are listed first. */
   otherSession?: Session;
   onSelect(sessionId: string): void;
 }
@@ -15,8 +15,12 @@ interface SessionPickerProps {
 export function SessionPicker({ otherSession, onSelect }: SessionPickerProps): ReactElement {
   const { t } = useTranslation();
   const sessions = useSessions();
-  const isConcurrent = (session: Session): boolean =>
-    otherSession !== undefined && areConcurrent(session, otherSession);
+  const otherId = otherSession?.id ?? '';
+  const memberIds = useQuery(
+    ({ fleets }) => fleets.findFleet(otherId)?.sessionIds ?? [],
+    [otherId],
+  );
+  const isConcurrent = ({ id }: Session): boolean => id !== otherId && memberIds.includes(id);
 
   return (
     <SessionList

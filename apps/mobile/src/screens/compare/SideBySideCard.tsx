@@ -6,7 +6,7 @@ import { Card } from '@/components/Card';
 import type { IconName } from '@/components/Icon';
 import { DataTable } from '@/components/table/DataTable';
 
-import { COMPARISON_SIDES } from './useComparedSails';
+import { COMPARISON_SIDES } from './useComparedSessions';
 
 export interface SideBySideRow {
   label: string;
@@ -25,7 +25,7 @@ interface SideBySideCardProps {
 /** A longer name would not fit above a column. */
 const MAX_HEADING_LENGTH = 10;
 
-/** A table with one column for each sail. */
+/** A table with one column for each session. */
 export function SideBySideCard({
   icon,
   title,

@@ -1,22 +1,20 @@
-import { calculateSpeedByTwa, type Pair } from '@luffline/core';
+import { calculateSpeedByTwa, type Pair, type SessionAnalysis } from '@luffline/core';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card';
 import { LineChart } from '@/components/charts/LineChart';
 import { Text } from '@/components/Text';
-import type { Comparison } from '@/services/debrief/comparison';
 import { useTheme } from '@/theme';
 
-import { getSailColors } from './sailColors';
-
-interface SpeedByTwaCardProps extends Pick<Comparison, 'analyses'> {
+interface SpeedByTwaCardProps {
+  analyses: Pair<SessionAnalysis>;
   names: Pair<string>;
 }
 
 export function SpeedByTwaCard({ analyses, names }: SpeedByTwaCardProps): ReactElement {
   const { t } = useTranslation();
-  const colors = getSailColors(useTheme());
+  const { boatColors } = useTheme();
   const curves = useMemo(
     () => analyses.map(({ samples }) => calculateSpeedByTwa(samples)),
     [analyses],
@@ -30,7 +28,7 @@ export function SpeedByTwaCard({ analyses, names }: SpeedByTwaCardProps): ReactE
           description={t('compare.speed.description', { first: names[0], second: names[1] })}
           series={curves.map((curve, index) => ({
             label: names[index],
-            color: colors[index],
+            color: boatColors[index],
             isDashed: index === 1,
             hasDots: true,
             points: curve.map(({ twaDeg, sogKn }) => ({ x: twaDeg, y: sogKn })),

@@ -1,17 +1,23 @@
-import { mapPair, type Pair, type SessionReport, type SessionWind } from '@luffline/core';
+import {
+  mapPair,
+  type Pair,
+  type SessionAnalysis,
+  type SessionReport,
+  type SessionWind,
+} from '@luffline/core';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useUnits } from '@/hooks/useUnits';
 import type { UnitFormatter } from '@/i18n/unitFormatter';
-import type { Comparison } from '@/services/debrief/comparison';
 import { formatMetricWithUnit } from '@/widgets/formatMetric';
 import type { MetricKey } from '@/widgets/metrics';
 
 import { SideBySideCard, type SideBySideRow } from './SideBySideCard';
 
-interface TotalsCardProps extends Pick<Comparison, 'analyses'> {
+interface TotalsCardProps {
+  analyses: Pair<SessionAnalysis>;
   names: Pair<string>;
 }
 

@@ -12,6 +12,7 @@ import { Screen } from '@/components/Screen';
 import { RaceSelector } from '@/components/sessions/RaceSelector';
 import { Sheet } from '@/components/Sheet';
 import type { Session } from '@/database/schema';
+import { useBoat } from '@/hooks/useBoats';
 import { useIsPro } from '@/hooks/usePro';
 import { useRaces } from '@/hooks/useRaces';
 import { useFinishedSession } from '@/hooks/useSession';
@@ -27,11 +28,10 @@ interface ReplayLoaderProps {
 
 function ReplayLoader({ session, raceId }: ReplayLoaderProps): ReactElement {
   const { t } = useTranslation();
+  const boatName = useBoat(session.boatId)?.name ?? session.name;
   const analysis = useSessionAnalysis(session, raceId);
   const replay = useMemo(
-    () =>
-      analysis &&
-      createReplay([analysis.samples], analysis.report.manoeuvres, analysis.report.legs),
+    () => analysis && createReplay([analysis.samples], analysis.report.manoeuvres),
     [analysis],
   );
   if (!analysis) return <LoadingState />;
@@ -44,7 +44,7 @@ function ReplayLoader({ session, raceId }: ReplayLoaderProps): ReactElement {
       />
     );
   }
-  return <SessionReplay replay={replay} report={analysis.report} />;
+  return <SessionReplay replay={replay} report={analysis.report} boatName={boatName} />;
 }
 
 export function ReplayScreen(): ReactElement {

@@ -1,68 +1,98 @@
-import type { Replay, ReplayFrame, SessionReport } from '@luffline/core';
+import type { Replay, SessionReport } from '@luffline/core';
+import type { TFunction } from 'i18next';
 import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { Grid } from '@/components/Grid';
-import { createSpeedChartData } from '@/components/replay/createSpeedChartData';
 import { ReplayView } from '@/components/replay/ReplayView';
+import type { TimelineEvent } from '@/components/replay/TimelineTrace';
+import { useReplayPlayer } from '@/components/replay/useReplayPlayer';
+import { HIGHLIGHTED_TAIL_MS } from '@/components/track/MovingBoats';
 import { selectRaceLayers } from '@/components/track/raceLayers';
-import { useTheme } from '@/theme';
+import { useFontScale } from '@/hooks/useFontScale';
+import { spacing, useTheme } from '@/theme';
 import { MetricCell } from '@/widgets/MetricCell';
 
 interface SessionReplayProps {
   replay: Replay;
   report: SessionReport;
+  boatName: string;
 }
 
-/** The field of a sample that each instrument shows. */
-const SAMPLE_FIELDS = {
-  sog: 'sogKn',
-  vmg: 'vmgKn',
-  twa: 'twaDeg',
-  pctPolar: 'pctPolar',
-  heading: 'headingDeg',
-  heel: 'heelDeg',
-} as const;
+/** Each instrument, and the field of a sample that it shows. */
+const INSTRUMENTS = [
+  { metric: 'sog', field: 'sogKn' },
+  { metric: 'vmg', field: 'vmgKn' },
+  { metric: 'twa', field: 'twaDeg' },
+  { metric: 'pctPolar', field: 'pctPolar' },
+  { metric: 'heel', field: 'heelDeg' },
+  { metric: 'heading', field: 'headingDeg' },
+] as const;
 
-const ALL_METRICS = ['sog', 'pctPolar', 'heading', 'vmg', 'twa', 'heel'] as const;
-const COMPACT_METRICS = ['sog', 'vmg', 'twa'] as const;
+/** In points at the default text size. */
+const CELL_WIDTH = 84;
+/** The drawn track grows in steps this long, and the boat's tail covers its end. */
+const TRACK_STEP_MS = HIGHLIGHTED_TAIL_MS / 2;
 
-/** Most frames fall within one sample, and change no value. */
 const MemoizedMetricCell = memo(MetricCell);
 
-function renderInstruments({ boats: [boat] }: ReplayFrame, isCompact: boolean): ReactElement {
-  return (
-    <Grid columnCount={3}>
-      {(isCompact ? COMPACT_METRICS : ALL_METRICS).map((metric) => (
-        <MemoizedMetricCell
-          key={metric}
-          metric={metric}
-          value={boat?.[SAMPLE_FIELDS[metric]] ?? null}
-          minCharacterCount={5}
-        />
-      ))}
-    </Grid>
-  );
+/** The marks of several races would not fit on the timeline. */
+function listEvents({ races }: SessionReport, t: TFunction): TimelineEvent[] {
+  return races.flatMap(({ number, gunT, marks }) => [
+    { t: gunT, label: t('replay.gunLabel', { number }) },
+    ...(races.length === 1 ? marks.map((mark) => ({ t: mark.t, label: String(mark.number) })) : []),
+  ]);
 }
 
-export function SessionReplay({ replay, report }: SessionReplayProps): ReactElement {
+export function SessionReplay({ replay, report, boatName }: SessionReplayProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
-  const { vertices, manoeuvres } = report;
-  const tracks = useMemo(() => [{ vertices }], [vertices]);
-  const scrubberData = useMemo(
-    () => createSpeedChartData(tracks, manoeuvres, colors, t),
-    [tracks, manoeuvres, colors, t],
+  const [color] = useTheme().boatColors;
+  const width = CELL_WIDTH * useFontScale();
+  const { player, frame } = useReplayPlayer(replay);
+  const tracks = useMemo(() => [{ vertices: report.vertices }], [report]);
+  const events = useMemo(() => listEvents(report, t), [report, t]);
+  const highlights = useMemo(() => [{ trackIndex: 0, name: boatName, color }], [boatName, color]);
+  const instruments = useMemo(
+    () =>
+      INSTRUMENTS.filter(({ field }) => replay.tracks[0].some((sample) => sample[field] !== null)),
+    [replay],
   );
+  const drawnUntilT = frame.t - (frame.t % TRACK_STEP_MS);
+  const sailedRange = useMemo(() => ({ startT: 0, endT: drawnUntilT }), [drawnUntilT]);
 
   return (
     <ReplayView
+      {...selectRaceLayers(report)}
+      description={t('replay.mapDescription')}
       replay={replay}
-      mapDescription={t('replay.mapDescription')}
+      player={player}
+      frame={frame}
+      highlights={highlights}
+      events={events}
       tracks={tracks}
-      raceLayers={selectRaceLayers(report)}
-      scrubberData={scrubberData}
-      renderInstruments={renderInstruments}
-    />
+      highlightedRange={sailedRange}
+      hasDimmedTracks={false}
+    >
+      <ScrollView horizontal persistentScrollbar contentContainerStyle={styles.instruments}>
+        {instruments.map(({ metric, field }) => (
+          <View key={metric} style={{ width }}>
+            <MemoizedMetricCell
+              metric={metric}
+              value={frame.boats[0]?.[field] ?? null}
+              minCharacterCount={5}
+            />
+          </View>
+        ))}
+      </ScrollView>
+    </ReplayView>
   );
 }
+
+const styles = StyleSheet.create({
+  instruments: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    paddingRight: spacing.md,
+    paddingVertical: spacing.xs,
+  },
+});

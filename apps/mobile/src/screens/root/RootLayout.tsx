@@ -31,6 +31,8 @@ const PROTECTED_ROUTES = [
   'live',
   'recently-deleted',
   'sessions/[sessionId]/coach',
+  'sessions/[sessionId]/fleet/index',
+  'sessions/[sessionId]/fleet/replay',
   'sessions/[sessionId]/index',
   'sessions/[sessionId]/manoeuvres/[t]',
   'sessions/[sessionId]/notes',

@@ -11,6 +11,7 @@ import { SessionList } from '@/components/sessions/SessionList';
 import { useIsPro } from '@/hooks/usePro';
 import { useSessionsByOwner } from '@/hooks/useSession';
 
+import { openFleet } from '../fleet/fleetNavigation';
 import { useTrackImport } from '../import/useTrackImport';
 import { openSummary } from '../navigation';
 
@@ -71,6 +72,7 @@ export function SessionsScreen(): ReactElement {
           )
         }
         onPress={openSummary}
+        onFleetPress={(sessionId) => openFleet({ sessionId })}
       />
     </Screen>
   );

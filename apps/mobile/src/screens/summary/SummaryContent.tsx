@@ -9,12 +9,11 @@ import { EmptyState } from '@/components/EmptyState';
 import { LoadingState } from '@/components/LoadingState';
 import { SCREEN_CONTENT_STYLE } from '@/components/Screen';
 import type { Session } from '@/database/schema';
-import { useBoat } from '@/hooks/useBoats';
 import { useHasAnalysisFailed, useSessionReport } from '@/hooks/useSessionAnalysis';
 
+import { FleetButton } from '../fleet/FleetButton';
 import { NotesCard } from '../notes/NotesCard';
 import { AnalysisFailureBanner } from './AnalysisFailureBanner';
-import { HeadToHeadButtons } from './HeadToHeadButtons';
 import { OverviewCard } from './OverviewCard';
 import { ReportList } from './ReportList';
 import { SessionHeading } from './SessionHeading';
@@ -25,7 +24,6 @@ import { WindPrompt } from './WindPrompt';
 export function SummaryContent({ session }: { session: Session }): ReactElement {
   const { t } = useTranslation();
   const params = useLocalSearchParams<{ tab?: string; raceId?: string; legIndex?: string }>();
-  const boat = useBoat(session.boatId);
   const hasFailed = useHasAnalysisFailed(session.id);
   const sessionReport = useSessionReport(session);
   const races = sessionReport?.races ?? null;
@@ -72,7 +70,7 @@ export function SummaryContent({ session }: { session: Session }): ReactElement 
 
   return (
     <ReportList {...tabProps} tab={tab} selectedLeg={selectedLeg} overview={overview}>
-      {boat?.isRival && <HeadToHeadButtons session={session} raceId={race?.id} />}
+      <FleetButton sessionId={session.id} gunT={race?.gunT} />
       {isProcessed && <WindPrompt session={session} report={report} />}
       {!isProcessed && !hasFailed && (
         <Banner tone="info" message={t('summary.status.reanalysing')} />

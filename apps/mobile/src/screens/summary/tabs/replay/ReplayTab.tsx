@@ -11,7 +11,6 @@ import { useUnits } from '@/hooks/useUnits';
 import { formatTime, joinDetails } from '@/i18n/format';
 import { describeLeg, formatLegName } from '@/i18n/formatLeg';
 
-import { HeadToHeadButtons } from '../../HeadToHeadButtons';
 import { openReplay } from '../../summaryNavigation';
 import type { SummaryTabProps } from '../../types';
 import { listBookmarks } from './listBookmarks';
@@ -36,7 +35,6 @@ export function ReplayTab({ session, report, race }: SummaryTabProps): ReactElem
           }
           onPress={() => playFrom(report.vertices[0].t)}
         />
-        <HeadToHeadButtons session={session} raceId={race?.id} />
       </Card>
       <Card variant="list" icon="bookmark-outline" title={t('replay.tab.moments')}>
         {listBookmarks(report, units, t).map((bookmark) => (

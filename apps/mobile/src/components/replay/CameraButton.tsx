@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { createStylesHook, spacing, touchTargets } from '@/theme';
+
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+
+interface CameraButtonProps {
+  /** What the camera shows now. */
+  name: string;
+  onPress(): void;
+}
+
+const FACE_HEIGHT = 34;
+
+/** Sits on the map, below its other buttons. */
+export function CameraButton({ name, onPress }: CameraButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Touchable
+      aria-label={t('replay.camera.label', { name })}
+      isRepeatable
+      onPress={onPress}
+      style={styles.button}
+    >
+      <View style={styles.face}>
+        <Icon name="videocam-outline" color="primary" />
+        <Text
+          variant="strongCaption"
+          color="primary"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.2}
+          style={styles.name}
+        >
+          {name}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  button: {
+    position: 'absolute',
+    top: touchTargets.regular,
+    right: spacing.sm - 1,
+    maxWidth: '50%',
+  },
+  face: {
+    height: FACE_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    borderWidth: 1,
+    borderRadius: FACE_HEIGHT / 2,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  name: { flexShrink: 1 },
+}));

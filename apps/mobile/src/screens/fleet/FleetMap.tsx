@@ -1,0 +1,69 @@
+import { simplifyTrack, sliceByTime, type TimeRange } from '@luffline/core';
+import { useMemo, type ReactElement } from 'react';
+
+import type { TrackMapProps } from '@/components/track/TrackMap';
+import { TrackView } from '@/components/track/TrackView';
+import type { DrawnTrack } from '@/components/track/types';
+import type { BoatNames } from '@/i18n/formatFleet';
+import { touchTargets, useTheme, type Theme } from '@/theme';
+
+import { TrackProgress } from './TrackProgress';
+import type { TrackLoad } from './useFleet';
+
+/** A period of one boat's track. Without a colour it is faint. */
+export interface TrackSection extends TimeRange, Omit<DrawnTrack, 'vertices'> {
+  sessionId: string;
+}
+
+interface FleetMapProps extends Omit<TrackMapProps, 'tracks'> {
+  load: TrackLoad;
+  sections: TrackSection[];
+}
+
+/** For all the sections together, so that a larger fleet takes no longer to draw. */
+const MAX_VERTEX_COUNT = 4000;
+const FAINT_OPACITY = 0.12;
+
+/** Names and colours the first two sections: the subject's and its rival's. */
+export function highlightPair(
+  sections: TrackSection[],
+  names: BoatNames,
+  { boatColors }: Theme,
+): TrackSection[] {
+  return sections.map((section, index) =>
+    index < 2
+      ? {
+          ...section,
+          color: boatColors[index],
+          label: names[section.sessionId],
+          isDashed: index === 1,
+        }
+      : section,
+  );
+}
+
+/** Draws sections of many tracks, with the first on top. */
+export function FleetMap({
+  load: { tracks, fraction },
+  sections,
+  height = 260,
+  ...mapProps
+}: FleetMapProps): ReactElement {
+  const faintColor = useTheme().colors.text;
+  const drawnTracks = useMemo(
+    () =>
+      sections.map(({ sessionId, startT, endT, ...style }) => {
+        const samples = tracks?.find((track) => track.sessionId === sessionId)?.samples ?? [];
+        const vertexCount = Math.ceil(MAX_VERTEX_COUNT / sections.length);
+        const vertices = simplifyTrack(sliceByTime(samples, { startT, endT }), vertexCount);
+        return style.color
+          ? { ...style, vertices }
+          : { vertices, color: faintColor, opacity: FAINT_OPACITY };
+      }),
+    [tracks, sections, faintColor],
+  );
+
+  if (!tracks)
+    return <TrackProgress fraction={fraction} minHeight={height + touchTargets.regular} />;
+  return <TrackView {...mapProps} tracks={drawnTracks} height={height} hasEndSymbols={false} />;
+}

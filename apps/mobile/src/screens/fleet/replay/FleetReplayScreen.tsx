@@ -1,0 +1,93 @@
+import {
+  createReplay,
+  MINUTE_MS,
+  REPLAY_LEAD_IN_MS,
+  sliceByTime,
+  type FleetRace,
+  type FleetTrack,
+} from '@luffline/core';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/EmptyState';
+import { Screen } from '@/components/Screen';
+import { useSession } from '@/hooks/useSession';
+import { useSessionReport } from '@/hooks/useSessionAnalysis';
+import { joinDetails } from '@/i18n/format';
+
+import { FleetLoader, type FleetContentProps } from '../FleetLoader';
+import { TrackProgress } from '../TrackProgress';
+import { FleetReplay } from './FleetReplay';
+
+const PRE_START_MS = 3 * MINUTE_MS;
+
+/** Each boat leaves shortly after its finish, so that the camera does not follow it home. */
+function selectRaceTracks(
+  { boats, gunT, timeRange }: FleetRace,
+  tracks: FleetTrack[],
+): FleetTrack[] {
+  return boats.map(({ sessionId, finishT }) => ({
+    sessionId,
+    samples: sliceByTime(tracks.find((track) => track.sessionId === sessionId)?.samples ?? [], {
+      startT: gunT - PRE_START_MS,
+      endT: (finishT ?? timeRange.endT) + REPLAY_LEAD_IN_MS,
+    }),
+  }));
+}
+
+function FleetReplayContent({
+  fleet,
+  selection: { subjectId, raceSelection },
+  load,
+}: FleetContentProps): ReactElement {
+  const { t } = useTranslation();
+  const race = raceSelection?.race ?? null;
+  const manoeuvres = useSessionReport(useSession(subjectId))?.manoeuvres;
+  const tracks = useMemo(() => {
+    const allTracks = load.tracks ?? [];
+    return (race ? selectRaceTracks(race, allTracks) : allTracks)
+      .filter(({ samples }) => samples.length > 1)
+      .sort(
+        (first, second) =>
+          Number(second.sessionId === subjectId) - Number(first.sessionId === subjectId),
+      );
+  }, [load.tracks, race, subjectId]);
+  const replay = useMemo(
+    () =>
+      createReplay(
+        tracks.map(({ samples }) => samples),
+        manoeuvres ?? [],
+      ),
+    [tracks, manoeuvres],
+  );
+
+  return (
+    <Screen
+      title={joinDetails([t('replay.title'), race && t('races.name', { number: race.number })])}
+      isScrollable={false}
+    >
+      {!load.tracks && <TrackProgress fraction={load.fraction} />}
+      {load.tracks && !replay && (
+        <EmptyState
+          icon="play-circle-outline"
+          title={t('replay.empty.title')}
+          message={t('replay.empty.message')}
+        />
+      )}
+      {replay && (
+        <FleetReplay
+          replay={replay}
+          tracks={tracks}
+          race={race}
+          names={fleet.names}
+          rivalId={raceSelection?.rival.sessionId}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function FleetReplayScreen(): ReactElement {
+  const { t } = useTranslation();
+  return <FleetLoader title={t('replay.title')} Content={FleetReplayContent} />;
+}

@@ -1,0 +1,56 @@
+import type { FleetTrack } from '@luffline/core';
+import { useMemo, useState } from 'react';
+
+import type { BoatHighlight } from '@/components/track/types';
+import type { BoatNames } from '@/i18n/formatFleet';
+import { useTheme } from '@/theme';
+
+export interface HighlightSelection {
+  highlights: BoatHighlight[];
+  maxCount: number;
+  /** Returns undefined for a boat that is not highlighted. */
+  getColor(sessionId: string): string | undefined;
+  toggleBoat(sessionId: string): void;
+}
+
+const DEFAULT_COUNT = 3;
+
+/** Highlights the first track, `rivalId` and the next tracks. A boat keeps its colour throughout. */
+export function useHighlights(
+  tracks: FleetTrack[],
+  names: BoatNames,
+  rivalId?: string,
+): HighlightSelection {
+  const { boatColors } = useTheme();
+  // Indexed like `boatColors`.
+  const [slots, setSlots] = useState(() => {
+    const [subjectId, ...otherIds] = tracks.map(({ sessionId }) => sessionId);
+    const ids = [...new Set([subjectId, rivalId ?? subjectId, ...otherIds])].slice(
+      0,
+      DEFAULT_COUNT,
+    );
+    return boatColors.map((_, index) => ids.at(index));
+  });
+  const highlights = useMemo(
+    () =>
+      tracks.flatMap(({ sessionId }, trackIndex) => {
+        const slotIndex = slots.indexOf(sessionId);
+        return slotIndex < 0
+          ? []
+          : { trackIndex, name: names[sessionId], color: boatColors[slotIndex] };
+      }),
+    [tracks, names, slots, boatColors],
+  );
+
+  return {
+    highlights,
+    maxCount: boatColors.length,
+    getColor: (sessionId) => boatColors[slots.indexOf(sessionId)],
+    toggleBoat(sessionId) {
+      const isHighlighted = slots.includes(sessionId);
+      const slotIndex = slots.indexOf(isHighlighted ? sessionId : undefined);
+      const occupant = isHighlighted ? undefined : sessionId;
+      setSlots(slots.map((id, index) => (index === slotIndex ? occupant : id)));
+    },
+  };
+}

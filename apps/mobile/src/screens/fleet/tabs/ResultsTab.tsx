@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/Card';
+import { DataTable } from '@/components/table/DataTable';
+import { Text } from '@/components/Text';
+import { selectFleetRaceLayers } from '@/components/track/raceLayers';
+import { formatNumber, formatSignedNumber } from '@/i18n/format';
+import { formatGap } from '@/i18n/formatFleet';
+import { formatLegName } from '@/i18n/formatLeg';
+
+import { FleetMap } from '../FleetMap';
+import { openFleetReplay } from '../fleetNavigation';
+import { EditRaceButton } from './EditRaceButton';
+import { MarkOrderCard } from './MarkOrderCard';
+import type { RaceTabProps } from './types';
+import { useRaceSections } from './useRaceSections';
+
+export function ResultsTab(props: RaceTabProps): ReactElement {
+  const { fleet, race, subject, params, load } = props;
+  const { t } = useTranslation();
+  const sections = useRaceSections(props, race.timeRange);
+  const name = fleet.names[subject.sessionId];
+
+  return (
+    <>
+      <Card variant="flush">
+        <FleetMap
+          description={t('fleet.results.map', { name })}
+          load={load}
+          sections={sections}
+          height={300}
+          {...selectFleetRaceLayers(race)}
+        />
+      </Card>
+      <Card variant="flush" icon="git-commit-outline" title={t('fleet.results.byLeg', { name })}>
+        <DataTable
+          columns={[
+            { label: t('fleet.results.place') },
+            { label: t('fleet.results.placesGained') },
+            { label: t('fleet.results.behind') },
+          ]}
+          rows={subject.legs.map(({ rank, rankGain, gapS, startT }, index) => ({
+            key: index,
+            label: formatLegName(race.legs[index], t),
+            detail:
+              index < race.marks.length
+                ? t('fleet.results.toMark', { number: index + 1 })
+                : t('fleet.results.toFinish'),
+            values: [formatNumber(rank), formatSignedNumber(rankGain), formatGap(gapS)],
+            onPress: () => openFleetReplay(params, startT),
+          }))}
+          footnote={t('fleet.results.legFootnote')}
+        />
+      </Card>
+      <MarkOrderCard {...props} />
+      <EditRaceButton race={race} subject={subject} label={t('races.marks.edit')} panel="marks" />
+      <Text variant="caption" color="secondaryText" align="center">
+        {t('fleet.results.editHint')}
+      </Text>
+    </>
+  );
+}

@@ -1,0 +1,176 @@
+import {
+  clampValue,
+  getDurationMs,
+  getTrackRange,
+  MINUTE_MS,
+  moveRangeBoundary,
+  sliceByTime,
+  type FleetRace,
+  type FleetTrack,
+  type Sample,
+  type TimeRange,
+} from '@luffline/core';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Banner } from '@/components/Banner';
+import { Card } from '@/components/Card';
+import { createSpeedPoints } from '@/components/charts/createSpeedPoints';
+import { LineChart } from '@/components/charts/LineChart';
+import { RangeSelector } from '@/components/charts/RangeSelector';
+import type { ChartData } from '@/components/charts/types';
+import { IconButton } from '@/components/IconButton';
+import { SegmentedControl } from '@/components/SegmentedControl';
+import { Text } from '@/components/Text';
+import { formatTime } from '@/i18n/format';
+import type { BoatNames } from '@/i18n/formatFleet';
+
+import { TrackProgress } from '../TrackProgress';
+import type { TrackLoad } from '../useFleet';
+import { SpeedTestResults } from './SpeedTestResults';
+
+interface SpeedTestProps {
+  names: BoatNames;
+  subjectId: string;
+  /** The time in which a period can be chosen. */
+  timeRange: TimeRange;
+  /** Limits the test to the boats of this race. */
+  race?: FleetRace;
+  load: TrackLoad;
+}
+
+interface PeriodTestProps extends Pick<SpeedTestProps, 'names' | 'subjectId'> {
+  tracks: FleetTrack[];
+  /** The subject's, with at least two. */
+  samples: Sample[];
+}
+
+const DEFAULT_PERIOD_MS = 2 * MINUTE_MS;
+const DURATION_OPTIONS_MIN = [1, 2, 3, 5];
+const STEP_MS = 20_000;
+
+/** Keeps the duration of `period` as far as `limits` allow. */
+function shiftPeriod(period: TimeRange, deltaMs: number, limits: TimeRange): TimeRange {
+  const durationMs = Math.min(getDurationMs(period), getDurationMs(limits));
+  const startT = clampValue(period.startT + deltaMs, limits.startT, limits.endT - durationMs);
+  return { startT, endT: startT + durationMs };
+}
+
+function PeriodTest({ names, subjectId, tracks, samples }: PeriodTestProps): ReactElement {
+  const { t } = useTranslation();
+  const limits = getTrackRange(samples);
+  const firstPeriod = { startT: limits.startT, endT: limits.startT + DEFAULT_PERIOD_MS };
+  // A race's first minute measures the start more than boat speed.
+  const [period, setPeriod] = useState(shiftPeriod(firstPeriod, MINUTE_MS, limits));
+  const [movedBoundary, setMovedBoundary] = useState<keyof TimeRange>('startT');
+  const deferredPeriod = useDeferredValue(period);
+  const chartData = useMemo((): ChartData => {
+    const label = t('metrics.sog.label');
+    return {
+      series: [{ label, points: createSpeedPoints(samples) }],
+      xAxis: 'time',
+      yAxis: { label, unit: 'speed' },
+    };
+  }, [samples, t]);
+
+  function moveBoundary(boundary: keyof TimeRange, timeMs: number): void {
+    setPeriod((previous) => moveRangeBoundary(previous, boundary, Math.round(timeMs), limits));
+    setMovedBoundary(boundary);
+  }
+
+  /** Keeps the end that the sailor moved last. */
+  function resizePeriod(durationMs: number): void {
+    const startT = period[movedBoundary];
+    const deltaMs = movedBoundary === 'endT' ? -durationMs : 0;
+    setPeriod(shiftPeriod({ startT, endT: startT + durationMs }, deltaMs, limits));
+  }
+
+  return (
+    <>
+      <Card icon="speedometer-outline" title={t('fleet.speed.title')}>
+        <LineChart
+          {...chartData}
+          description={t('fleet.speed.chart', { name: names[subjectId] })}
+          height={80}
+          renderOverlay={(layout) => (
+            <RangeSelector layout={layout} range={period} onMoveBoundary={moveBoundary} />
+          )}
+        />
+        <View style={styles.stepper}>
+          <IconButton
+            icon="chevron-back-outline"
+            label={t('fleet.speed.earlier')}
+            isRepeatable
+            onPress={() => setPeriod(shiftPeriod(period, -STEP_MS, limits))}
+          />
+          <View style={styles.period}>
+            <Text variant="number" align="center">
+              {t('races.timeRange', {
+                start: formatTime(period.startT, 'preciseTime'),
+                finish: formatTime(period.endT, 'preciseTime'),
+              })}
+            </Text>
+            <Text variant="caption" color="secondaryText" align="center">
+              {t('fleet.speed.hint')}
+            </Text>
+          </View>
+          <IconButton
+            icon="chevron-forward-outline"
+            label={t('fleet.speed.later')}
+            isRepeatable
+            onPress={() => setPeriod(shiftPeriod(period, STEP_MS, limits))}
+          />
+        </View>
+        <SegmentedControl
+          label={t('fleet.speed.duration')}
+          options={DURATION_OPTIONS_MIN.map((count) => ({
+            value: count * MINUTE_MS,
+            label: t('races.range.minutes', { count }),
+          }))}
+          value={getDurationMs(period)}
+          onChange={resizePeriod}
+        />
+      </Card>
+      <SpeedTestResults
+        names={names}
+        subjectId={subjectId}
+        tracks={tracks}
+        period={deferredPeriod}
+      />
+    </>
+  );
+}
+
+export function SpeedTest({
+  names,
+  subjectId,
+  timeRange,
+  race,
+  load,
+}: SpeedTestProps): ReactElement {
+  const { t } = useTranslation();
+  const tracks = useMemo(
+    () =>
+      load.tracks?.filter(
+        (track) => !race || race.boats.some(({ sessionId }) => sessionId === track.sessionId),
+      ),
+    [load.tracks, race],
+  );
+  const samples = useMemo(
+    () =>
+      sliceByTime(
+        tracks?.find(({ sessionId }) => sessionId === subjectId)?.samples ?? [],
+        timeRange,
+      ),
+    [tracks, subjectId, timeRange],
+  );
+  if (!tracks) return <TrackProgress fraction={load.fraction} />;
+  if (samples.length < 2) return <Banner tone="info" message={t('replay.empty.message')} />;
+  return <PeriodTest names={names} subjectId={subjectId} tracks={tracks} samples={samples} />;
+}
+
+const styles = StyleSheet.create({
+  stepper: { flexDirection: 'row', alignItems: 'center' },
+  period: { flex: 1 },
+});

@@ -1,0 +1,212 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { advanceClock } from '@test/support/advanceClock';
+import { changeSpeed, getTrackTime, TWO_LAPS } from '@test/support/buildRace';
+import { buildTrack, NORTHERLY_WIND } from '@test/support/buildTrack';
+import { launchTestPhone } from '@test/support/launchTestPhone';
+import { pressControl, renderApp } from '@test/support/renderApp';
+import { seedBoat, seedSession } from '@test/support/seedPhone';
+import { makeFree, makePro } from '@test/support/setPro';
+
+/** Kestrel is the sailor's own. */
+const SPEEDS_KN = { Kestrel: 5.5, Tern: 6, Petrel: 5.25, Skua: 5 };
+
+async function seedBoats(speedsKn: Record<string, number> = SPEEDS_KN, steps = TWO_LAPS) {
+  const phone = await launchTestPhone();
+  await makePro(phone);
+  const ids: Record<string, string> = {};
+  for (const [name, speedKn] of Object.entries(speedsKn)) {
+    ids[name] = await seedSession(phone, {
+      name: `${name} track`,
+      boatId: seedBoat(phone, { name, isRival: name !== 'Kestrel' }),
+      trackPoints: buildTrack(changeSpeed(steps, speedKn)),
+      windRecords: NORTHERLY_WIND,
+    });
+  }
+  return { phone, ids };
+}
+
+/** Opens the fleet through a rival's session. */
+async function openFleet(urlSuffix = '') {
+  const { phone, ids } = await seedBoats();
+  await renderApp(phone, `/sessions/${ids.Skua}/fleet${urlSuffix}`);
+  return { phone, ids };
+}
+
+async function openReplay() {
+  const context = await openFleet(`/replay?t=${getTrackTime(100)}`);
+  await screen.findByRole('button', { name: 'Pause' });
+  return context;
+}
+
+describe('Sessions', () => {
+  test('opens overlapping sessions as a fleet', async () => {
+    await renderApp((await seedBoats()).phone, '/sessions');
+
+    await pressControl(/Fleet of 4 boats/);
+
+    expect(await screen.findByText('Tern led at 3 of 3 marks')).toBeOnTheScreen();
+  });
+
+  test('lists the rivals of a fleet on request', async () => {
+    await renderApp((await seedBoats()).phone, '/sessions?owner=rivals');
+
+    await pressControl('Show 3 sessions');
+
+    expect(screen.getByText('Petrel track')).toBeOnTheScreen();
+  });
+});
+
+test.each(['fleet', 'fleet/replay'])('locks %s for a free user', async (route) => {
+  const { phone, ids } = await seedBoats();
+  makeFree(phone);
+
+  await renderApp(phone, `/sessions/${ids.Kestrel}/${route}`);
+
+  expect(screen.getByRole('button', { name: 'Unlock Compare' })).toBeOnTheScreen();
+});
+
+test('shows the next step for a session without a fleet', async () => {
+  const { phone, ids } = await seedBoats({ Kestrel: 6 });
+
+  await renderApp(phone, `/sessions/${ids.Kestrel}/fleet`);
+
+  expect(screen.getByRole('button', { name: 'Import tracks' })).toBeOnTheScreen();
+});
+
+test('shows the sailor’s win as a gain when opened from the rival’s summary', async () => {
+  const { phone, ids } = await seedBoats({ Kestrel: 6, Tern: 5 });
+  await renderApp(phone, `/sessions/${ids.Tern}`);
+
+  await pressControl('Head to head with Kestrel');
+  await pressControl('Gains', 'tab');
+
+  expect(await screen.findByText(/^Kestrel gained 20\d s on Tern$/)).toBeOnTheScreen();
+});
+
+describe('results', () => {
+  test('give each boat’s rank and gap at a chosen mark', async () => {
+    await openFleet();
+
+    await pressControl('1', 'radio');
+
+    expect(screen.getByLabelText(/^4\. Skua, .*Behind 1:00$/)).toBeOnTheScreen();
+  });
+
+  test('change to the boat that is pressed', async () => {
+    await openFleet();
+
+    await pressControl(/^3\. Petrel/);
+
+    expect(screen.getByText(/^3rd of 4/)).toBeOnTheScreen();
+  });
+
+  test('exclude a boat whose session is deleted', async () => {
+    const { phone, ids } = await openFleet();
+
+    await act(async () => phone.services.sessions.library.deleteSession(ids.Tern));
+
+    expect(await screen.findByText('Kestrel led at 3 of 3 marks')).toBeOnTheScreen();
+  });
+
+  test('are shown for one named race at a time', async () => {
+    const { phone, ids } = await seedBoats({ Kestrel: 6, Tern: 5.9 });
+    const { sessions, start } = phone.services;
+    start.races.addRace(ids.Kestrel, { startT: getTrackTime(0), endT: getTrackTime(480) });
+    start.races.addRace(ids.Kestrel, { startT: getTrackTime(540), endT: getTrackTime(1000) });
+    await sessions.processor.waitUntilIdle();
+    await renderApp(phone, `/sessions/${ids.Kestrel}/fleet`);
+
+    await pressControl('Race 2', 'radio');
+
+    expect(screen.getByText(/^Race 2 ·/)).toBeOnTheScreen();
+    expect(screen.getAllByLabelText(/^Beat 1,/)).toHaveLength(1);
+  });
+});
+
+describe('gains', () => {
+  test('are measured against the winner on request', async () => {
+    await openFleet('?tab=gains');
+
+    await pressControl('Winner', 'radio');
+
+    expect(screen.getByLabelText(/^Run 1, lost 19 seconds, Speed\s-19\ss/)).toBeOnTheScreen();
+  });
+
+  test('are measured against any chosen boat', async () => {
+    await openFleet('?tab=gains');
+
+    await pressControl('A boat', 'radio');
+    await pressControl(/Skua/, 'radio');
+
+    expect(screen.getByLabelText(/^Run 1, gained 23 seconds/)).toBeOnTheScreen();
+  });
+});
+
+test('a line that is placed for one boat is the fleet’s line', async () => {
+  await openFleet('?tab=start');
+
+  await pressControl('Place the line');
+  await pressControl('Save race');
+  await pressControl('Change boat');
+  await pressControl(/Tern/, 'radio');
+
+  expect(await screen.findByRole('button', { name: 'Move the line' })).toBeOnTheScreen();
+});
+
+test('boats that did not race get a speed test', async () => {
+  const { phone, ids } = await seedBoats({ Kestrel: 6, Tern: 5 }, [
+    { durationS: 300, headingDeg: 45 },
+  ]);
+
+  await renderApp(phone, `/sessions/${ids.Kestrel}/fleet`);
+
+  expect(
+    await screen.findByLabelText('Tern, 44 m lost, SOG 5.00 knots, TWA 45 degrees, VMG 3.54 knots'),
+  ).toBeOnTheScreen();
+});
+
+test('the PDF lists a boat’s name as text', async () => {
+  const { phone, ids } = await seedBoats({ Kestrel: 6, '<b>Tern': 5 });
+  await renderApp(phone, `/sessions/${ids.Kestrel}/fleet`);
+  await screen.findByRole('button', { name: 'Full screen' });
+
+  await pressControl('Share as PDF');
+
+  expect(phone.standIns.pdf.sharedDocuments[0].html).toContain('<td>2. &lt;b&gt;Tern</td>');
+});
+
+describe('replay', () => {
+  test('ranks the boats with their distance behind the leader', async () => {
+    await openReplay();
+
+    expect(screen.getByLabelText('2, Kestrel, +18 m, 5.5 kn')).toBeOnTheScreen();
+  });
+
+  test('adds a ticked boat to the leaderboard', async () => {
+    await openReplay();
+
+    await pressControl(/Tern leads/);
+    await pressControl(/Skua/, 'checkbox');
+    await pressControl('Close');
+
+    expect(screen.getByLabelText('4, Skua, +36 m, 5.0 kn')).toBeOnTheScreen();
+  });
+
+  test('moves the camera from the fleet to the sailor’s boat', async () => {
+    await openReplay();
+
+    await pressControl('Camera: Fleet');
+
+    expect(screen.getByRole('button', { name: 'Camera: Kestrel' })).toBeOnTheScreen();
+  });
+
+  test('keeps its position through an unrelated commit', async () => {
+    const { phone } = await openReplay();
+    await advanceClock(phone, 10_000);
+
+    await act(async () => seedBoat(phone, { name: 'Gannet' }));
+
+    expect(screen.getByLabelText('2, Kestrel, +36 m, 5.5 kn')).toBeOnTheScreen();
+  });
+});
