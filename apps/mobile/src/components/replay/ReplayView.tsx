@@ -12,7 +12,7 @@ import type { BoatHighlight } from '../track/types';
 import { CameraButton } from './CameraButton';
 import { ReplayControls } from './ReplayControls';
 import { Timeline } from './Timeline';
-import type { TimelineEvent } from './TimelineTrace';
+import type { TimelineRace } from './TimelineTrace';
 import { useLiveTime } from './useLiveTime';
 
 interface ReplayViewProps extends TrackMapProps {
@@ -21,7 +21,9 @@ interface ReplayViewProps extends TrackMapProps {
   frame: ReplayFrame;
   /** The camera can follow each of them. */
   highlights: BoatHighlight[];
-  events: TimelineEvent[];
+  /** The tracks that the camera can follow together. Absent for one boat. */
+  fleetIndices?: number[];
+  races: TimelineRace[];
   /** The clock counts from it, and otherwise from the start of the replay. */
   gunT?: number;
   /** The instruments or the leaderboard. */
@@ -38,22 +40,19 @@ interface CameraOption {
 const MIN_MAP_HEIGHT = 200;
 
 /** The first option is the default: the fleet if there is one, and otherwise the whole course. */
-function useCameraOptions({ tracks }: Replay, highlights: BoatHighlight[]): CameraOption[] {
+function useCameraOptions(highlights: BoatHighlight[], fleetIndices?: number[]): CameraOption[] {
   const { t } = useTranslation();
   return useMemo(() => {
     const course = { key: 'course', name: t('replay.camera.course'), followedIndices: [] };
-    const fleet = {
-      key: 'fleet',
-      name: t('replay.camera.fleet'),
-      followedIndices: [...tracks.keys()],
-    };
     const boats = highlights.map(({ trackIndex, name }) => ({
       key: trackIndex,
       name,
       followedIndices: [trackIndex],
     }));
-    return tracks.length > 1 ? [fleet, ...boats, course] : [course, ...boats];
-  }, [tracks, highlights, t]);
+    if (!fleetIndices) return [course, ...boats];
+    const fleet = { key: 'fleet', name: t('replay.camera.fleet'), followedIndices: fleetIndices };
+    return [fleet, ...boats, course];
+  }, [highlights, fleetIndices, t]);
 }
 
 /** Fills the screen. The map takes the height that `children` and the controls leave. */
@@ -62,7 +61,8 @@ export function ReplayView({
   player,
   frame,
   highlights,
-  events,
+  fleetIndices,
+  races,
   gunT,
   children,
   ...mapProps
@@ -70,7 +70,7 @@ export function ReplayView({
   const styles = useStyles();
   const { tracks, timeRange } = replay;
   const { liveT, draggedT } = useLiveTime(player.store, timeRange.endT);
-  const cameras = useCameraOptions(replay, highlights);
+  const cameras = useCameraOptions(highlights, fleetIndices);
   const [cameraKey, setCameraKey] = useState(cameras[0].key);
   const cameraIndex = Math.max(
     0,
@@ -82,7 +82,7 @@ export function ReplayView({
 
   const controls = (
     <>
-      <Timeline replay={replay} player={player} events={events} liveT={liveT} draggedT={draggedT} />
+      <Timeline replay={replay} player={player} races={races} liveT={liveT} draggedT={draggedT} />
       <ReplayControls replay={replay} player={player} originT={gunT ?? timeRange.startT} />
     </>
   );

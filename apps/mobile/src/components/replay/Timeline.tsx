@@ -14,13 +14,13 @@ import type { ReplayPlayer } from '@/services/debrief/replayPlayer';
 import { createStylesHook, spacing } from '@/theme';
 
 import { createHorizontalPan } from '../createHorizontalPan';
-import { TIMELINE_HEIGHT, TimelineTrace, type TimelineEvent } from './TimelineTrace';
+import { TIMELINE_HEIGHT, TimelineTrace, type TimelineRace } from './TimelineTrace';
 import type { LiveTime } from './useLiveTime';
 
 interface TimelineProps extends LiveTime {
   replay: Replay;
   player: ReplayPlayer;
-  events: TimelineEvent[];
+  races: TimelineRace[];
 }
 
 /** Keeps both ends clear of the system's back swipe. */
@@ -28,7 +28,7 @@ const SIDE_MARGIN = spacing.xl;
 const ACCESSIBILITY_STEP_COUNT = 50;
 
 /** A tap seeks, and a drag pauses and seeks. The cursor moves on the UI thread. */
-export function Timeline({ replay, player, events, liveT, draggedT }: TimelineProps): ReactElement {
+export function Timeline({ replay, player, races, liveT, draggedT }: TimelineProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const windowSize = useWindowDimensions();
@@ -90,7 +90,7 @@ export function Timeline({ replay, player, events, liveT, draggedT }: TimelinePr
         style={styles.timeline}
       >
         <View style={styles.drawing}>
-          <TimelineTrace replay={replay} events={events} xScale={xScale} width={width} />
+          <TimelineTrace replay={replay} races={races} xScale={xScale} width={width} />
           <Animated.View style={[styles.cursor, cursorStyle]}>
             <View style={styles.grip} />
           </Animated.View>

@@ -6,7 +6,7 @@ import type { SessionRace } from '@/hooks/useRaces';
 import { SegmentedControl } from '../SegmentedControl';
 
 interface RaceSelectorProps {
-  races: SessionRace[] | null;
+  races: Pick<SessionRace, 'id' | 'number' | 'source'>[] | null;
   /** Null selects the whole session. */
   raceId: string | null;
   onChange(raceId: string | null): void;

@@ -28,11 +28,19 @@ interface BoatLabelProps {
 }
 
 const FONT_SIZE = 11;
-const MAX_CHARACTER_COUNT = 12;
+/** On each side of the ellipsis. */
+const KEPT_CHARACTER_COUNT = 6;
+
+/** Omits the middle of a long name, because boats' names often differ only at the end. */
+function abbreviateName(name: string): string {
+  const characters = [...name];
+  const omittedCount = characters.length - 2 * KEPT_CHARACTER_COUNT;
+  if (omittedCount > 1) characters.splice(KEPT_CHARACTER_COUNT, omittedCount, '…');
+  return characters.join('');
+}
 
 function calculateLabelWidth(name: string): number {
-  const characterCount = Math.min(name.length, MAX_CHARACTER_COUNT);
-  return characterCount * FONT_SIZE * MONOSPACE_CHARACTER_WIDTH + spacing.sm;
+  return abbreviateName(name).length * FONT_SIZE * MONOSPACE_CHARACTER_WIDTH + spacing.sm;
 }
 
 function BoatLabel({ highlight: { name, color }, points, index }: BoatLabelProps): ReactElement {
@@ -51,11 +59,10 @@ function BoatLabel({ highlight: { name, color }, points, index }: BoatLabelProps
         color="onPrimary"
         align="center"
         numberOfLines={1}
-        ellipsizeMode="middle"
         allowFontScaling={false}
         style={styles.text}
       >
-        {name}
+        {abbreviateName(name)}
       </Text>
     </Animated.View>
   );

@@ -29,6 +29,7 @@ export const fleet = {
     finished: '{{place}} of {{count}}, {{gap}} behind',
     noFinish: 'No finish recorded',
   },
+  change: 'Change',
   changeBoat: 'Change boat',
   chooseBoat: 'Choose a boat',
   tabs: {
@@ -50,7 +51,7 @@ export const fleet = {
     placesGained: 'Places gained',
     behind: 'Behind',
     legFootnote:
-      'Place and time behind the leader are at the end of the leg. Tap a leg to replay it.',
+      'Place and time behind the leader are at the end of the leg. A minus is a lead. Tap a leg to replay it.',
     orderFootnote: 'Places gained are on {{leg}}. Tap a boat to see the race from its side.',
     marksLed_one: '{{name}} led at the mark',
     marksLed_other: '{{name}} led at {{ledCount}} of {{count}} marks',
@@ -74,6 +75,7 @@ export const fleet = {
       distance: 'Distance',
       speed: 'Speed',
     },
+    medianNote: 'Mid-fleet is the middle time of each leg, so no one boat sailed it.',
     extraDistance: 'Extra distance',
     manoeuvres: { beat: 'Tacks', reach: 'Gybes', run: 'Gybes' },
     spoken: {
@@ -99,8 +101,7 @@ export const fleet = {
       over: '{{name}} was {{distance}} over the line at the gun',
       frontRow: '{{name}} was in the front row at the gun',
     },
-    behind: 'Behind line',
-    speed: 'Speed',
+    behind: 'To line',
     late: 'Late',
     sections: { pin: 'Pin end', middle: 'Middle', boat: 'Boat end' },
     footnote: 'A minus means over the line. “Then” is the boat’s place at the first mark.',
@@ -132,6 +133,7 @@ export const fleet = {
   },
   speed: {
     title: 'Speed test',
+    thisRace: 'This race',
     chart: 'Speed of {{name}}, with the test period highlighted',
     hint: 'Tap the chart or drag an end.',
     earlier: '20 seconds earlier',
@@ -173,7 +175,7 @@ export const fleet = {
     boat: 'Boat',
     mark: 'M{{number}}',
     gainNote:
-      'M1 is the boat’s place at mark 1. The last four columns are seconds gained (+) or lost (-) over the race against {{reference}}. Behind line is at the gun.',
+      'M1 is the boat’s place at mark 1. The last four columns are seconds gained (+) or lost (-) over the race against {{reference}}. “To line” is at the gun.',
     otherBoat: 'the other boat',
     windRange: 'Mean {{direction}}, from {{left}}° left to {{right}}° right.',
     leg: 'Leg',

@@ -55,7 +55,7 @@ export function ComparisonCards({
           <Button
             icon="play-outline"
             label={t('fleet.replay.openPair')}
-            onPress={() => openFleetReplay(fleetParams, first.session.startedAt)}
+            onPress={() => openFleetReplay(fleetParams, Math.max(first.session.startedAt, second.session.startedAt))}
           />
         </>
       )}

@@ -13,22 +13,10 @@ import { BoatSheet } from './BoatSheet';
 import { FleetRaceSelector } from './FleetRaceSelector';
 import { GainsTab } from './tabs/GainsTab';
 import { ResultsTab } from './tabs/ResultsTab';
-import { SpeedTest } from './tabs/SpeedTest';
+import { SpeedTab } from './tabs/SpeedTab';
 import { StartTab } from './tabs/StartTab';
 import type { RaceTabProps } from './tabs/types';
 import { WindTab } from './tabs/WindTab';
-
-function SpeedTab({ fleet, race, subject, load }: RaceTabProps): ReactElement {
-  return (
-    <SpeedTest
-      names={fleet.names}
-      subjectId={subject.sessionId}
-      timeRange={race.timeRange}
-      race={race}
-      load={load}
-    />
-  );
-}
 
 const TABS = [
   { key: 'results', Content: ResultsTab },
@@ -51,24 +39,21 @@ export function RaceDebrief(props: RaceTabProps): ReactElement {
       <FleetRaceSelector races={fleet.report.races} gunT={race.gunT} />
       <View>
         <View style={styles.heading}>
-          <Text role="heading" variant="title" style={styles.name}>
-            {fleet.names[subject.sessionId]}
-          </Text>
-          <Button
-            variant="plain"
-            label={t('fleet.changeBoat')}
-            onPress={() => setIsSheetOpen(true)}
-            style={styles.button}
-          />
+          <View style={styles.result}>
+            <Text role="heading" variant="title">
+              {fleet.names[subject.sessionId]}
+            </Text>
+            <Text variant="section">{describeResult(race, subject, t)}</Text>
+          </View>
+          <Button variant="plain" label={t('fleet.change')} accessibilityLabel={t('fleet.changeBoat')} onPress={() => setIsSheetOpen(true)} style={styles.button} />
         </View>
-        <Text variant="section">{describeResult(race, subject, t)}</Text>
         <TabBar
           rows={[TABS.map(({ key }) => ({ key, label: t(`fleet.tabs.${key}`) }))]}
           selectedKey={tab.key}
           onSelect={(key) => router.setParams({ tab: key })}
         />
       </View>
-      <tab.Content key={race.gunT} {...props} />
+      <tab.Content key={[fleet.revision, race.gunT].join()} {...props} />
       {isSheetOpen && (
         <BoatSheet
           title={t('fleet.chooseBoat')}
@@ -84,13 +69,7 @@ export function RaceDebrief(props: RaceTabProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // The button's touch target is taller than its text.
-  heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    marginVertical: -spacing.sm,
-  },
-  name: { flexGrow: 1, flexShrink: 1 },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  result: { flex: 1 },
   button: { paddingHorizontal: 0 },
 });

@@ -7,7 +7,7 @@ export const START_LEAD_IN_MS = 60_000;
 export type FleetParams = {
   /** Any member of the fleet. */
   sessionId: string;
-  /** Selects the race. */
+  /** Selects a race. Without it, the results are of the first, and a replay is of the whole day. */
   gunT?: string | number;
   /** The session that the race is seen from. */
   boat?: string;

@@ -78,6 +78,6 @@ export function resolveSelection(
   return {
     subjectId: subject.sessionId,
     raceSelection: { race, subject, reference, rival },
-    params,
+    params: { ...params, gunT: race.gunT },
   };
 }

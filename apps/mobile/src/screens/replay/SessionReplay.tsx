@@ -1,11 +1,9 @@
 import type { Replay, SessionReport } from '@luffline/core';
-import type { TFunction } from 'i18next';
 import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ReplayView } from '@/components/replay/ReplayView';
-import type { TimelineEvent } from '@/components/replay/TimelineTrace';
 import { useReplayPlayer } from '@/components/replay/useReplayPlayer';
 import { HIGHLIGHTED_TAIL_MS } from '@/components/track/MovingBoats';
 import { selectRaceLayers } from '@/components/track/raceLayers';
@@ -30,19 +28,11 @@ const INSTRUMENTS = [
 ] as const;
 
 /** In points at the default text size. */
-const CELL_WIDTH = 84;
+const CELL_WIDTH = 104;
 /** The drawn track grows in steps this long, and the boat's tail covers its end. */
 const TRACK_STEP_MS = HIGHLIGHTED_TAIL_MS / 2;
 
 const MemoizedMetricCell = memo(MetricCell);
-
-/** The marks of several races would not fit on the timeline. */
-function listEvents({ races }: SessionReport, t: TFunction): TimelineEvent[] {
-  return races.flatMap(({ number, gunT, marks }) => [
-    { t: gunT, label: t('replay.gunLabel', { number }) },
-    ...(races.length === 1 ? marks.map((mark) => ({ t: mark.t, label: String(mark.number) })) : []),
-  ]);
-}
 
 export function SessionReplay({ replay, report, boatName }: SessionReplayProps): ReactElement {
   const { t } = useTranslation();
@@ -50,7 +40,6 @@ export function SessionReplay({ replay, report, boatName }: SessionReplayProps):
   const width = CELL_WIDTH * useFontScale();
   const { player, frame } = useReplayPlayer(replay);
   const tracks = useMemo(() => [{ vertices: report.vertices }], [report]);
-  const events = useMemo(() => listEvents(report, t), [report, t]);
   const highlights = useMemo(() => [{ trackIndex: 0, name: boatName, color }], [boatName, color]);
   const instruments = useMemo(
     () =>
@@ -68,7 +57,7 @@ export function SessionReplay({ replay, report, boatName }: SessionReplayProps):
       player={player}
       frame={frame}
       highlights={highlights}
-      events={events}
+      races={report.races}
       tracks={tracks}
       highlightedRange={sailedRange}
       hasDimmedTracks={false}

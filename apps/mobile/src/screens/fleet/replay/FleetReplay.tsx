@@ -11,7 +11,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ReplayView } from '@/components/replay/ReplayView';
-import type { TimelineEvent } from '@/components/replay/TimelineTrace';
+import type { TimelineRace } from '@/components/replay/TimelineTrace';
 import { useReplayPlayer } from '@/components/replay/useReplayPlayer';
 import { selectFleetRaceLayers } from '@/components/track/raceLayers';
 import { useUnits } from '@/hooks/useUnits';
@@ -26,7 +26,8 @@ interface FleetReplayProps {
   replay: Replay;
   /** Indexed like the replay's tracks. The subject is first. */
   tracks: FleetTrack[];
-  race: FleetRace | null;
+  /** The subject's races within the replay, in gun order. */
+  races: FleetRace[];
   names: BoatNames;
   rivalId?: string;
 }
@@ -35,19 +36,19 @@ const LADDER_SPACING_M = 100;
 /** One sample in this many is enough to fit the course in the view. */
 const FOCUS_STRIDE = 10;
 
-/** Returns the gun and the roundings of one boat. */
-function listEvents(
-  { number, gunT, marks, boats }: FleetRace,
-  sessionId: string,
-  t: TFunction,
-): TimelineEvent[] {
-  const legs = boats.find((boat) => boat.sessionId === sessionId)?.legs ?? [];
-  return [
-    { t: gunT, label: t('replay.gunLabel', { number }) },
-    ...legs
-      .slice(0, marks.length)
-      .map(({ endT }, index) => ({ t: endT, label: String(index + 1) })),
-  ];
+/** Returns each race with the roundings of one boat. */
+function listTimelineRaces(races: FleetRace[], sessionId: string): TimelineRace[] {
+  return races.map(({ number, gunT, marks, boats }) => {
+    const legs = boats.find((boat) => boat.sessionId === sessionId)?.legs ?? [];
+    return { number, gunT, marks: legs.slice(0, marks.length).map(({ endT }) => ({ t: endT })) };
+  });
+}
+
+/** Returns the tracks that the fleet camera follows. A boat that retires would draw it away. */
+function listFleetIndices(tracks: FleetTrack[], race: FleetRace | undefined): number[] {
+  const finisherIds = race?.boats.filter(({ finishT }) => finishT !== null).map(({ sessionId }) => sessionId);
+  const indices = [...tracks.keys()];
+  return finisherIds?.length ? indices.filter((index) => finisherIds.includes(tracks[index].sessionId)) : indices;
 }
 
 function describeRaceState(
@@ -66,7 +67,7 @@ function describeRaceState(
 export function FleetReplay({
   replay,
   tracks,
-  race,
+  races,
   names,
   rivalId,
 }: FleetReplayProps): ReactElement {
@@ -76,7 +77,9 @@ export function FleetReplay({
   const { player, frame } = useReplayPlayer(replay);
   const selection = useHighlights(tracks, names, rivalId);
   const subjectId = tracks[0].sessionId;
-  const events = useMemo(() => (race ? listEvents(race, subjectId, t) : []), [race, subjectId, t]);
+  const race = races.find(({ timeRange }) => frame.t <= timeRange.endT) ?? races.at(-1);
+  const timelineRaces = useMemo(() => listTimelineRaces(races, subjectId), [races, subjectId]);
+  const fleetIndices = useMemo(() => listFleetIndices(tracks, race), [tracks, race]);
   const raceLayers = useMemo(() => race && selectFleetRaceLayers(race), [race]);
   const focus = useMemo(
     () =>
@@ -115,7 +118,7 @@ export function FleetReplay({
       player={player}
       frame={frame}
       highlights={selection.highlights}
-      events={events}
+      races={timelineRaces} fleetIndices={fleetIndices}
       gunT={race?.gunT}
       course={raceLayers?.course}
       lines={ladderLines}

@@ -6,11 +6,15 @@ import {
   type FleetRace,
   type FleetTrack,
 } from '@luffline/core';
-import { useMemo, type ReactElement } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/EmptyState';
+import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
+import { RaceSelector } from '@/components/sessions/RaceSelector';
+import { Sheet } from '@/components/Sheet';
 import { useSession } from '@/hooks/useSession';
 import { useSessionReport } from '@/hooks/useSessionAnalysis';
 import { joinDetails } from '@/i18n/format';
@@ -41,8 +45,16 @@ function FleetReplayContent({
   load,
 }: FleetContentProps): ReactElement {
   const { t } = useTranslation();
-  const race = raceSelection?.race ?? null;
-  const manoeuvres = useSessionReport(useSession(subjectId))?.manoeuvres;
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { gunT } = useLocalSearchParams<{ gunT?: string }>();
+  const race = gunT === undefined ? undefined : raceSelection?.race;
+  const subjectReport = useSessionReport(useSession(subjectId));
+  const manoeuvres = subjectReport?.manoeuvres;
+  const subjectRaces = useMemo(
+    () => fleet.report.races.filter(({ boats }) => boats.some(({ sessionId }) => sessionId === subjectId)),
+    [fleet, subjectId],
+  );
+  const playedRaces = useMemo(() => (race ? [race] : subjectRaces), [race, subjectRaces]);
   const tracks = useMemo(() => {
     const allTracks = load.tracks ?? [];
     return (race ? selectRaceTracks(race, allTracks) : allTracks)
@@ -61,10 +73,18 @@ function FleetReplayContent({
     [tracks, manoeuvres],
   );
 
+  function selectRace(nextGunT: string | null): void {
+    setIsSheetOpen(false);
+    router.setParams({ gunT: nextGunT ?? undefined, t: undefined });
+  }
+
   return (
     <Screen
       title={joinDetails([t('replay.title'), race && t('races.name', { number: race.number })])}
       isScrollable={false}
+      headerActions={
+        subjectRaces.length > 0 && <IconButton icon="flag-outline" label={t('replay.chooseRace')} onPress={() => setIsSheetOpen(true)} />
+      }
     >
       {!load.tracks && <TrackProgress fraction={load.fraction} />}
       {load.tracks && !replay && (
@@ -76,12 +96,18 @@ function FleetReplayContent({
       )}
       {replay && (
         <FleetReplay
+ key={gunT}
           replay={replay}
           tracks={tracks}
-          race={race}
+          races={playedRaces}
           names={fleet.names}
           rivalId={raceSelection?.rival.sessionId}
         />
+      )}
+      {isSheetOpen && (
+        <Sheet title={t('replay.chooseRace')} onClose={() => setIsSheetOpen(false)}>
+          <RaceSelector races={subjectRaces.map((entry) => ({ ...entry, id: String(entry.gunT) }))} raceId={gunT ?? null} onChange={selectRace} />
+        </Sheet>
       )}
     </Screen>
   );

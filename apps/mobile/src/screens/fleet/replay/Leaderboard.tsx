@@ -90,7 +90,7 @@ export function Leaderboard({
   const rows = entries
     .map((entry) => ({ entry, color: getColor(entry.sessionId) }))
     .sort(
-      (first, second) => (first.entry.standing?.rank ?? 0) - (second.entry.standing?.rank ?? 0),
+      (first, second) => (first.entry.standing?.rank ?? entries.length) - (second.entry.standing?.rank ?? entries.length),
     );
 
   function openSheet(): void {

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { useRaces } from '@/hooks/useRaces';
@@ -25,7 +26,10 @@ export function EditRaceButton({
     <Button
       variant="secondary"
       label={label}
+      style={styles.button}
       onPress={() => openRaceEditor(sessionId, ownRace.id, panel)}
     />
   );
 }
+
+const styles = StyleSheet.create({ button: { paddingHorizontal: 0 } });

@@ -112,7 +112,8 @@ export function GainsTab(props: RaceTabProps): ReactElement {
         ))}
       </Card>
       <Text variant="caption" color="secondaryText">
-        {t('fleet.gains.footnote')}
+        {reference === 'median' && `${t('fleet.gains.medianNote')} `}
+{t('fleet.gains.footnote')}
       </Text>
       <Card>
         {load.tracks ? (

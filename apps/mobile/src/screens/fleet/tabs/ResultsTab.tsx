@@ -1,3 +1,4 @@
+import type { FleetRace } from '@luffline/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -15,6 +16,12 @@ import { EditRaceButton } from './EditRaceButton';
 import { MarkOrderCard } from './MarkOrderCard';
 import type { RaceTabProps } from './types';
 import { useRaceSections } from './useRaceSections';
+
+/** Returns the leader's margin at the end of a leg, as a negative gap. */
+function formatLead({ boats }: FleetRace, legIndex: number): string {
+  const [, marginS = 0] = boats.flatMap(({ legs }) => legs.at(legIndex)?.gapS ?? []).sort((first, second) => first - second);
+  return marginS > 0 ? `-${formatGap(marginS)}` : formatGap(0);
+}
 
 export function ResultsTab(props: RaceTabProps): ReactElement {
   const { fleet, race, subject, params, load } = props;
@@ -47,7 +54,7 @@ export function ResultsTab(props: RaceTabProps): ReactElement {
               index < race.marks.length
                 ? t('fleet.results.toMark', { number: index + 1 })
                 : t('fleet.results.toFinish'),
-            values: [formatNumber(rank), formatSignedNumber(rankGain), formatGap(gapS)],
+            values: [formatNumber(rank), formatSignedNumber(rankGain), gapS > 0 ? formatGap(gapS) : formatLead(race, index)],
             onPress: () => openFleetReplay(params, startT),
           }))}
           footnote={t('fleet.results.legFootnote')}

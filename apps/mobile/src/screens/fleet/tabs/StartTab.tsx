@@ -135,7 +135,7 @@ export function StartTab(props: RaceTabProps): ReactElement {
         <DataTable
           columns={[
             { label: t('fleet.start.behind'), unit: 'metres' },
-            { label: t('fleet.start.speed'), unit: 'speed' },
+            { label: t('metrics.sog.label'), unit: 'speed' },
             { label: t('fleet.start.late'), unit: 'seconds' },
           ]}
           rows={starters.map(({ sessionId, start, rank }) => {
