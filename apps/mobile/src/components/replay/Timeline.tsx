@@ -4,7 +4,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useStore } from 'zustand';
 
@@ -38,6 +38,7 @@ export function Timeline({ replay, player, races, liveT, draggedT }: TimelinePro
   const { startT, endT } = replay.timeRange;
   const { pausePlayback, seekTo } = player;
   const right = width - SIDE_MARGIN;
+  const msPerPoint = (endT - startT) / (right - SIDE_MARGIN);
   const stepMs = (endT - startT) / ACCESSIBILITY_STEP_COUNT;
   const xScale = useMemo(
     () => scaleLinear([startT, endT], [SIDE_MARGIN, right]),
@@ -47,7 +48,7 @@ export function Timeline({ replay, player, races, liveT, draggedT }: TimelinePro
   const gesture = useMemo(() => {
     const convertToTime = (x: number): number => {
       'worklet';
-      return interpolate(x, [SIDE_MARGIN, right], [startT, endT], 'clamp');
+      return Math.min(endT, startT + Math.max(0, x - SIDE_MARGIN) * msPerPoint);
     };
     const pan = createHorizontalPan()
       .onStart(() => {
@@ -68,10 +69,10 @@ export function Timeline({ replay, player, races, liveT, draggedT }: TimelinePro
       .runOnJS(true)
       .onStart(({ x }) => seekTo(convertToTime(x)));
     return Gesture.Race(pan, tap);
-  }, [startT, endT, right, draggedT, pausePlayback, seekTo]);
+  }, [startT, endT, msPerPoint, draggedT, pausePlayback, seekTo]);
 
   const cursorStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: interpolate(liveT.get(), [startT, endT], [SIDE_MARGIN, right]) }],
+    transform: [{ translateX: SIDE_MARGIN + (liveT.get() - startT) / msPerPoint }],
   }));
 
   return (

@@ -43,7 +43,10 @@ export const TimelineTrace = memo(function TimelineTrace({
   const events = races.flatMap(({ number, gunT, marks }) => [
     { x: xScale(gunT), label: t('replay.gunLabel', { number }) },
     // The marks of several races would not fit.
-    ...(races.length === 1 ? marks : []).map((mark, index) => ({ x: xScale(mark.t), label: String(index + 1) })),
+    ...(races.length === 1 ? marks : []).map((mark, index) => ({
+      x: xScale(mark.t),
+      label: String(index + 1),
+    })),
   ]);
   const points = createSpeedPoints(tracks[0]);
   const maxKn = Math.max(1, ...points.map(({ y }) => y ?? 0));

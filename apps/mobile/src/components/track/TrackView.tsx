@@ -61,7 +61,13 @@ export function TrackView({ fullScreenFooter, ...mapProps }: TrackViewProps): Re
 
   return (
     <>
-      <TrackMap {...mapProps} isFullScreen={false} onToggleFullScreen={openFullScreen} />
+      <TrackMap
+        {...mapProps}
+        // Boats that the full-screen map covers would double the work of each frame.
+        playback={isFullScreen ? undefined : mapProps.playback}
+        isFullScreen={false}
+        onToggleFullScreen={openFullScreen}
+      />
       {isFullScreen && (
         <FullScreenMap
           {...mapProps}

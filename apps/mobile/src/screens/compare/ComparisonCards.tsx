@@ -55,7 +55,12 @@ export function ComparisonCards({
           <Button
             icon="play-outline"
             label={t('fleet.replay.openPair')}
-            onPress={() => openFleetReplay(fleetParams, Math.max(first.session.startedAt, second.session.startedAt))}
+            onPress={() =>
+              openFleetReplay(
+                fleetParams,
+                Math.max(first.session.startedAt, second.session.startedAt),
+              )
+            }
           />
         </>
       )}

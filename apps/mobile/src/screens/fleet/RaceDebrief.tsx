@@ -45,7 +45,13 @@ export function RaceDebrief(props: RaceTabProps): ReactElement {
             </Text>
             <Text variant="section">{describeResult(race, subject, t)}</Text>
           </View>
-          <Button variant="plain" label={t('fleet.change')} accessibilityLabel={t('fleet.changeBoat')} onPress={() => setIsSheetOpen(true)} style={styles.button} />
+          <Button
+            variant="plain"
+            label={t('fleet.change')}
+            accessibilityLabel={t('fleet.changeBoat')}
+            onPress={() => setIsSheetOpen(true)}
+            style={styles.button}
+          />
         </View>
         <TabBar
           rows={[TABS.map(({ key }) => ({ key, label: t(`fleet.tabs.${key}`) }))]}

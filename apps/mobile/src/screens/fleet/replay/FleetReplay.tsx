@@ -46,9 +46,13 @@ function listTimelineRaces(races: FleetRace[], sessionId: string): TimelineRace[
 
 /** Returns the tracks that the fleet camera follows. A boat that retires would draw it away. */
 function listFleetIndices(tracks: FleetTrack[], race: FleetRace | undefined): number[] {
-  const finisherIds = race?.boats.filter(({ finishT }) => finishT !== null).map(({ sessionId }) => sessionId);
+  const finisherIds = race?.boats
+    .filter(({ finishT }) => finishT !== null)
+    .map(({ sessionId }) => sessionId);
   const indices = [...tracks.keys()];
-  return finisherIds?.length ? indices.filter((index) => finisherIds.includes(tracks[index].sessionId)) : indices;
+  return finisherIds?.length
+    ? indices.filter((index) => finisherIds.includes(tracks[index].sessionId))
+    : indices;
 }
 
 function describeRaceState(
@@ -118,7 +122,8 @@ export function FleetReplay({
       player={player}
       frame={frame}
       highlights={selection.highlights}
-      races={timelineRaces} fleetIndices={fleetIndices}
+      races={timelineRaces}
+      fleetIndices={fleetIndices}
       gunT={race?.gunT}
       course={raceLayers?.course}
       lines={ladderLines}

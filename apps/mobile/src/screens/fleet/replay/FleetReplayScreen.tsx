@@ -51,7 +51,10 @@ function FleetReplayContent({
   const subjectReport = useSessionReport(useSession(subjectId));
   const manoeuvres = subjectReport?.manoeuvres;
   const subjectRaces = useMemo(
-    () => fleet.report.races.filter(({ boats }) => boats.some(({ sessionId }) => sessionId === subjectId)),
+    () =>
+      fleet.report.races.filter(({ boats }) =>
+        boats.some(({ sessionId }) => sessionId === subjectId),
+      ),
     [fleet, subjectId],
   );
   const playedRaces = useMemo(() => (race ? [race] : subjectRaces), [race, subjectRaces]);
@@ -83,7 +86,13 @@ function FleetReplayContent({
       title={joinDetails([t('replay.title'), race && t('races.name', { number: race.number })])}
       isScrollable={false}
       headerActions={
-        subjectRaces.length > 0 && <IconButton icon="flag-outline" label={t('replay.chooseRace')} onPress={() => setIsSheetOpen(true)} />
+        subjectRaces.length > 0 && (
+          <IconButton
+            icon="flag-outline"
+            label={t('replay.chooseRace')}
+            onPress={() => setIsSheetOpen(true)}
+          />
+        )
       }
     >
       {!load.tracks && <TrackProgress fraction={load.fraction} />}
@@ -96,7 +105,7 @@ function FleetReplayContent({
       )}
       {replay && (
         <FleetReplay
- key={gunT}
+          key={gunT}
           replay={replay}
           tracks={tracks}
           races={playedRaces}
@@ -106,7 +115,11 @@ function FleetReplayContent({
       )}
       {isSheetOpen && (
         <Sheet title={t('replay.chooseRace')} onClose={() => setIsSheetOpen(false)}>
-          <RaceSelector races={subjectRaces.map((entry) => ({ ...entry, id: String(entry.gunT) }))} raceId={gunT ?? null} onChange={selectRace} />
+          <RaceSelector
+            races={subjectRaces.map((entry) => ({ ...entry, id: String(entry.gunT) }))}
+            raceId={gunT ?? null}
+            onChange={selectRace}
+          />
         </Sheet>
       )}
     </Screen>

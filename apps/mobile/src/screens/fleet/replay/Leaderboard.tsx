@@ -90,7 +90,9 @@ export function Leaderboard({
   const rows = entries
     .map((entry) => ({ entry, color: getColor(entry.sessionId) }))
     .sort(
-      (first, second) => (first.entry.standing?.rank ?? entries.length) - (second.entry.standing?.rank ?? entries.length),
+      (first, second) =>
+        (first.entry.standing?.rank ?? entries.length) -
+        (second.entry.standing?.rank ?? entries.length),
     );
 
   function openSheet(): void {

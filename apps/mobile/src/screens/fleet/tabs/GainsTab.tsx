@@ -113,7 +113,7 @@ export function GainsTab(props: RaceTabProps): ReactElement {
       </Card>
       <Text variant="caption" color="secondaryText">
         {reference === 'median' && `${t('fleet.gains.medianNote')} `}
-{t('fleet.gains.footnote')}
+        {t('fleet.gains.footnote')}
       </Text>
       <Card>
         {load.tracks ? (

@@ -19,7 +19,9 @@ import { useRaceSections } from './useRaceSections';
 
 /** Returns the leader's margin at the end of a leg, as a negative gap. */
 function formatLead({ boats }: FleetRace, legIndex: number): string {
-  const [, marginS = 0] = boats.flatMap(({ legs }) => legs.at(legIndex)?.gapS ?? []).sort((first, second) => first - second);
+  const [, marginS = 0] = boats
+    .flatMap(({ legs }) => legs.at(legIndex)?.gapS ?? [])
+    .sort((first, second) => first - second);
   return marginS > 0 ? `-${formatGap(marginS)}` : formatGap(0);
 }
 
@@ -54,7 +56,11 @@ export function ResultsTab(props: RaceTabProps): ReactElement {
               index < race.marks.length
                 ? t('fleet.results.toMark', { number: index + 1 })
                 : t('fleet.results.toFinish'),
-            values: [formatNumber(rank), formatSignedNumber(rankGain), gapS > 0 ? formatGap(gapS) : formatLead(race, index)],
+            values: [
+              formatNumber(rank),
+              formatSignedNumber(rankGain),
+              gapS > 0 ? formatGap(gapS) : formatLead(race, index),
+            ],
             onPress: () => openFleetReplay(params, startT),
           }))}
           footnote={t('fleet.results.legFootnote')}

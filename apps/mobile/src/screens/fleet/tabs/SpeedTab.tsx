@@ -29,7 +29,13 @@ export function SpeedTab({ fleet, race, subject, load }: RaceTabProps): ReactEle
           onChange={setScope}
         />
       )}
-      <SpeedTest key={scope} {...scopeProps} names={fleet.names} subjectId={subject.sessionId} load={load} />
+      <SpeedTest
+        key={scope}
+        {...scopeProps}
+        names={fleet.names}
+        subjectId={subject.sessionId}
+        load={load}
+      />
     </>
   );
 }

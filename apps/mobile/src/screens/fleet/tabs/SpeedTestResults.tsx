@@ -39,7 +39,9 @@ export const SpeedTestResults = memo(function SpeedTestResults({
   const { pointOfSail, boats } = runSpeedTest(tracks, period);
   if (boats.length === 0) return <Banner tone="info" message={t('fleet.speed.empty')} />;
 
-  const columns = COLUMNS.filter(({ field }) => boats.some((boat) => boat[field] !== null)).filter(({ metric }) => metric !== 'vmg' || pointOfSail !== 'reach');
+  const columns = COLUMNS.filter(({ field }) => boats.some((boat) => boat[field] !== null)).filter(
+    ({ metric }) => metric !== 'vmg' || pointOfSail !== 'reach',
+  );
   const sessionIds = [...new Set([subjectId, ...boats.map(({ sessionId }) => sessionId)])];
   const sections = highlightPair(
     sessionIds.map((sessionId) => ({ ...period, sessionId })),
