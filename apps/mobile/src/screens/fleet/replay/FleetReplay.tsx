@@ -29,7 +29,8 @@ interface FleetReplayProps {
   /** The subject's races within the replay, in gun order. */
   races: FleetRace[];
   names: BoatNames;
-  rivalId?: string;
+  /** The boats to highlight after the subject, in order of priority. */
+  rivalIds: string[];
 }
 
 const LADDER_SPACING_M = 100;
@@ -73,13 +74,13 @@ export function FleetReplay({
   tracks,
   races,
   names,
-  rivalId,
+  rivalIds,
 }: FleetReplayProps): ReactElement {
   const { t } = useTranslation();
   const units = useUnits();
   const { colors } = useTheme();
   const { player, frame } = useReplayPlayer(replay);
-  const selection = useHighlights(tracks, names, rivalId);
+  const selection = useHighlights(tracks, names, rivalIds);
   const subjectId = tracks[0].sessionId;
   const race = races.find(({ timeRange }) => frame.t <= timeRange.endT) ?? races.at(-1);
   const timelineRaces = useMemo(() => listTimelineRaces(races, subjectId), [races, subjectId]);

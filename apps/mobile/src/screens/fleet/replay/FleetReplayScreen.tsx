@@ -48,8 +48,8 @@ function FleetReplayContent({
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { gunT } = useLocalSearchParams<{ gunT?: string }>();
   const race = gunT === undefined ? undefined : raceSelection?.race;
-  const subjectReport = useSessionReport(useSession(subjectId));
-  const manoeuvres = subjectReport?.manoeuvres;
+  const rivals = raceSelection ? [raceSelection.rival, ...raceSelection.race.boats] : [];
+  const manoeuvres = useSessionReport(useSession(subjectId))?.manoeuvres;
   const subjectRaces = useMemo(
     () =>
       fleet.report.races.filter(({ boats }) =>
@@ -110,7 +110,7 @@ function FleetReplayContent({
           tracks={tracks}
           races={playedRaces}
           names={fleet.names}
-          rivalId={raceSelection?.rival.sessionId}
+          rivalIds={rivals.map(({ sessionId }) => sessionId)}
         />
       )}
       {isSheetOpen && (

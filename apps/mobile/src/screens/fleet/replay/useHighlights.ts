@@ -15,20 +15,17 @@ export interface HighlightSelection {
 
 const DEFAULT_COUNT = 3;
 
-/** Highlights the first track, `rivalId` and the next tracks. A boat keeps its colour throughout. */
+/** Starts with the first track and the first of `rivalIds`. A boat keeps its colour throughout. */
 export function useHighlights(
   tracks: FleetTrack[],
   names: BoatNames,
-  rivalId?: string,
+  rivalIds: string[],
 ): HighlightSelection {
   const { boatColors } = useTheme();
   // Indexed like `boatColors`.
   const [slots, setSlots] = useState(() => {
     const [subjectId, ...otherIds] = tracks.map(({ sessionId }) => sessionId);
-    const ids = [...new Set([subjectId, rivalId ?? subjectId, ...otherIds])].slice(
-      0,
-      DEFAULT_COUNT,
-    );
+    const ids = [...new Set([subjectId, ...rivalIds, ...otherIds])].slice(0, DEFAULT_COUNT);
     return boatColors.map((_, index) => ids.at(index));
   });
   const highlights = useMemo(
