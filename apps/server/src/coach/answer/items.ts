@@ -92,7 +92,12 @@ function findExtreme(
   const [highestText, lowestText] = getQuantityText(quantity).extremes;
   const isHighest = isHighestRequested(ranking, quantity, question);
   const item = sortedItems[isHighest ? 0 : items.length - 1];
-  return { item, verdict: `${capitalizeText(item.name)} ${isHighest ? highestText : lowestText}` };
+  const text = isHighest ? highestText : lowestText;
+  const prefix =
+    quantity === 'lostS' && question.operations.includes('rankOverall')
+      ? `was ${ranking}, as it `
+      : '';
+  return { item, verdict: `${capitalizeText(item.name)} ${prefix}${text}` };
 }
 
 export function describeExtreme(
@@ -150,7 +155,8 @@ export function describeItems(allItems: Item[], query: ItemQuery, scope: Scope):
   }
   const rankings = listRankings(scope.question);
   if (rankings.length > 0) return rankItems(items, query, rankings, scope);
-  const ranking = scope.question.metrics[0] === 'loss' ? 'worst' : 'best';
+  const { metrics, operations } = scope.question;
+  const ranking = metrics[0] === 'loss' || operations.includes('nameWorse') ? 'worst' : 'best';
   return [
     `${findExtreme(items, quantity, ranking, scope).verdict}.`,
     listItems(items, query, scope),

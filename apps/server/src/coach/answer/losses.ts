@@ -117,9 +117,13 @@ export function answerLosses(scope: Scope): Answer {
     reference,
   } = debrief;
   return createAnswer(
-    joinSentences([describeHeadline(debrief), describeLossDetail(largestLoss, reference)]),
+    joinSentences([
+      `In all you ${debrief.total.lostS < 0 ? 'gained' : 'lost'} ${formatCost(debrief.total)}.`,
+      describeHeadline(debrief),
+      describeLossDetail(largestLoss, reference),
+    ]),
     joinLines(otherLosses.map((loss) => describeLossTotal(loss, reference))),
-    `In all you ${debrief.total.lostS < 0 ? 'gained' : 'lost'} ${formatCost(debrief.total)}. ${describeReference(reference)}`,
+    describeReference(reference),
   );
 }
 

@@ -5,7 +5,7 @@ import type { Item } from './items';
 import { formatLegName, includesRace, selectLegs, type Scope } from './scope';
 import { joinPhrases } from './sentences';
 
-export interface ManoeuvreItem extends Item {
+interface ManoeuvreItem extends Item {
   manoeuvre: CoachManoeuvre;
   /** From 1, among the racing manoeuvres of its type. 0 for any other. */
   number: number;

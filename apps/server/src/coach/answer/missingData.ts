@@ -18,7 +18,7 @@ export const MISSING_DATA_TEXTS = {
     'The GPS fixes are too far apart to measure the speed through a turn. That takes a fix every few seconds.',
   manoeuvres: 'I have only your averages here. The Manoeuvres tab lists each turn.',
   heel: 'No heel was recorded. Mount the phone on the boat and level it before you sail.',
-  sea: 'This session has no wave or current data. Open the Conditions tab while online to fetch it, where the model has cover.',
+  sea: 'This session has no wave or current data. Open the Conditions tab while online to see whether any is available.',
   shifts:
     'I cannot see the shifts here. That takes a wind instrument, or three or more tacks on a beat.',
   rivalDetails:

@@ -100,7 +100,7 @@ export function selectLegs({ question, legs }: Scope): CoachLeg[] {
 }
 
 /** Returns the race number of `leg` if the scope has several races, and otherwise null. */
-export function getDisplayedRaceNumber(leg: CoachLeg, { legs }: Scope): number | null {
+function getDisplayedRaceNumber(leg: CoachLeg, { legs }: Scope): number | null {
   return legs.every(({ raceNumber }) => raceNumber === leg.raceNumber) ? null : leg.raceNumber;
 }
 

@@ -1,5 +1,5 @@
 /** A falsy value stands for a part whose data is absent. */
-export type OptionalText = string | false | null | undefined;
+type OptionalText = string | false | null | undefined;
 
 export interface Answer {
   paragraphs: OptionalText[];

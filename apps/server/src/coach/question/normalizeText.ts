@@ -10,6 +10,7 @@ const VARIANTS: [pattern: RegExp, replacement: string][] = [
   [/\b(up|down|off) wind\b/g, '$1wind'],
   [/\b(uw|uphill)\b/g, 'upwind'],
   [/\b(dw|downhill|offwind)\b/g, 'downwind'],
+  [/\b(up|down)(?:wind)? (or|and|than|vs) (up|down)(?:wind)?\b(?<=wind.*)/g, '$1wind $2 $3wind'],
   [/\blay line/g, 'layline'],
   [/\bover (st[ao]|la[iy]|sh[o]|power)/g, 'over$1'],
   [/\b(boat|wind)(speed|shift|handling)/g, '$1 $2'],

@@ -15,6 +15,7 @@ test.each([
   ['Did I beat Jenny?', ['fleet']],
   ['Was I faster than Kestrel?', ['fleet']],
   ['What did I do right?', ['strengths']],
+  ['What angle did I hold to the wind?', []],
   ['What is my current average speed?', []],
 ])('finds the subjects of "%s"', (text, expectedSubjects) => {
   expect(parseQuestion(text).subjects).toEqual(expectedSubjects);
@@ -92,6 +93,7 @@ test.each([
   ['What was my VMG upwind?', 'And downwind?', { metrics: ['vmg'], pointsOfSail: ['downwind'] }],
   ['How was the first beat?', 'What about the second?', { references: [{ ordinal: 2 }] }],
   ['How were my gybes?', 'How windy was it?', { subjects: ['wind'] }],
+  ['How were my gybes?', 'What is the thing that cost me most?', { subjects: [] }],
   ['How were my gybes?', 'What is for lunch?', { subjects: [] }],
 ])('after "%s", completes "%s"', (earlierText, text, expectedParts) => {
   expect(parseQuestion(text, [earlierText])).toMatchObject(expectedParts);

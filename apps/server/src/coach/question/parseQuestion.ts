@@ -53,7 +53,9 @@ const HOW_TO_PATTERN =
   /\b(how (do|can|could|should) (i|we)|how to)\b(?! (compare|stack|rank|look))/;
 const CONTINUATION_PATTERN = /^(and|what about|how about|same for)\b/;
 const BACK_REFERENCE_PATTERN =
-  /\b(that|those|them|they|it|which one)\b|^(why|how|tell me more|explain)$/;
+  /\b(is|was|are|were|did|does) (that|those|they|it)\b|\b(that|those|them|it)$|\bwhich one\b|^(why|tell me more|explain)$/;
+/** In a longer question, "it" and "that" usually refer to something in the same question. */
+const MAX_BACK_REFERENCE_WORD_COUNT = 7;
 
 /** The more a question shows that it is about this sail, the more unknown words it may have. */
 function isAboutSail(text: string, terms: Set<Term>, unknownWordCount: number): boolean {
@@ -122,6 +124,7 @@ function inheritParts(text: string, question: Question, previous: Question): Que
   const isContinuation = CONTINUATION_PATTERN.test(text);
   const isBackReference =
     BACK_REFERENCE_PATTERN.test(text) &&
+    text.split(' ').length <= MAX_BACK_REFERENCE_WORD_COUNT &&
     question.subjects.every((subject) => subject === 'verdict') &&
     !hasOwnSubject &&
     !question.metrics.includes('topSpeed');

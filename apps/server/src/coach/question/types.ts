@@ -53,6 +53,8 @@ export const OPERATIONS = [
   // "The angle of my best tack" ranks by the usual measure, and only quotes the angle.
   'rankOverall',
   'compare',
+  // "Which beat was slower?" is a comparison that names the worse item.
+  'nameWorse',
   'list',
   'trend',
   'spread',
@@ -79,7 +81,7 @@ export type SpecificSubject = (typeof SPECIFIC_SUBJECTS)[number];
 export type Subject = (typeof SUBJECTS)[number];
 export type Metric = (typeof METRICS)[number];
 export type Ranking = (typeof RANKINGS)[number];
-export type Operation = (typeof OPERATIONS)[number];
+type Operation = (typeof OPERATIONS)[number];
 export type UnsupportedSubject = (typeof UNSUPPORTED_SUBJECTS)[number];
 
 /** The meaning of one word or phrase. */

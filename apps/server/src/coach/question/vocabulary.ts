@@ -20,7 +20,7 @@ const IDIOMS: Entry[] = [
   [`worst(?= ${RANKED_NOUN})`, 'worst', 'rankOverall'],
   ['(?<=(tacks?|gybes?|_) )(before|after) the (start|gun)'],
   ['(move|moving|climb|get) up the fleet', 'advise'],
-  ['(time|seconds|metres) go|off the pace', 'loss'],
+  [`(time|seconds|metres) go|off the pace|how much (faster|quicker|better) could ${WE}`, 'loss'],
   ['(drop|fall|tail)\\w* off', 'trend'],
   [`(my|our) current|rhumb line|at least|at all|as well|by the way|fast enough to|a bit|right now`],
   [
@@ -56,7 +56,7 @@ const UNSUPPORTED: Entry[] = [
     'forecast',
   ],
   [
-    `yesterdays?|season|(am i|are we) (getting (better|faster)|improving)|personal best|ever$|(last|previous|other|earlier) (time|weeks?|weekends?|months?|years?|sails?|sessions?|days?|regattas?|\\w+day)`,
+    `yesterdays?|season|(am i|are we) (getting (better|faster)|improving)|personal best|than (usual|normal|before)|ever$|(last|previous|other|earlier) (time|weeks?|weekends?|months?|years?|sails?|sessions?|days?|regattas?|\\w+day)`,
     'otherDays',
   ],
   [
@@ -100,7 +100,7 @@ const SUBJECT_ENTRIES: Entry[] = [
     'fleet',
   ],
   [
-    'laylines?|over(stand|stood|laid|lay|shoot|shot)\\w*|(lay|fetch) the|(?<!start )approach(es|ed)?(?! (to |at )?the (start|line|gun|leeward|bottom|gate))|tack(ed|ing)? too (early|late|soon)(?=.* (mark|_))',
+    'laylines?|over(stand|stood|laid|lay|shoot|shot)\\w*|(lay|fetch) the|c[oa]me in(to .*)? on (port|starboard)|(?<!start )approach(es|ed)?(?! (to |at )?the (start|line|gun|leeward|bottom|gate))|tack(ed|ing)? too (early|late|soon)(?=.* (mark|_))',
     'laylines',
   ],
   [
@@ -108,7 +108,7 @@ const SUBJECT_ENTRIES: Entry[] = [
     'courseSide',
   ],
   [
-    '(lifted|headed|wrong|right|favoured) tack|(wind )?shift\\w*|lift(s|ed)?|headers?|headed|knock(s|ed)?|(in|out of) phase|oscillat\\w+|veer\\w*|backed|backing|wind (back|swing|swung|move|clock)\\w*|tactic\\w*|strateg\\w+',
+    '(lifted|headed|wrong|right|favoured) tack|tack was favoured|(wind )?shift\\w*|lift(s|ed)?|headers?|headed|knock(s|ed)?|(in|out of) phase|oscillat\\w+|veer\\w*|backed|backing|wind (back|swing|swung|move|clock)\\w*|tactic\\w*|strateg\\w+',
     'shifts',
   ],
   ['tack(ing)? angles?|tack(ing)? through', 'tacks', 'angle'],
@@ -136,7 +136,7 @@ const SUBJECT_ENTRIES: Entry[] = [
   ],
   ['manoeuvres?|turns|(best|worst|each|per|a|which|slowest) turn|handling', 'tacks', 'gybes'],
   ['(from )?start to finish', 'races'],
-  ['finish\\w*( line)?', 'finish', 'races'],
+  ['finish\\w*( line)?|(?<=(at|was) the )end of the race', 'finish', 'races'],
   [
     'pin( end)?|bias(ed)?|(favoured|right|wrong|correct|which|boat) end|committee|square(?=.* line)|(?<=line )square',
     'start',
@@ -154,7 +154,10 @@ const SUBJECT_ENTRIES: Entry[] = [
   ],
   ['currents?|tides?|tidal|drift|stream', 'current'],
   ['waves?( height)?|wavy|swell|chop|choppy|seas?( state)?|lumpy|rough|flat water', 'waves'],
-  ['(true )?wind angles?|(angles?|close|closer) (to|off) the wind', 'angle'],
+  [
+    '(true )?wind angles?|(close|closer) to the wind|(?<=(angle|degrees|close|high|point).*)(to|off|from) the wind',
+    'angle',
+  ],
   [
     '(?<!degrees |far )off the wind|(with|before) the wind|(with|under) (the )?(kite|spinnaker)',
     'downwind',
@@ -221,7 +224,10 @@ const METRIC_ENTRIES: Entry[] = [
     'los[et]|loose|losing|loss(es)?|costs?|costing|costly|costlier|expensive|wasted?|(give|gave|throw|threw) (\\w+ )?(away|up)|hurt\\w*|(slow(ed|ing|s)?|let|letting) (me|us) down|(held|hold|holding) (me|us) back|mistakes?|errors?|wrong|weak\\w*|problems?|issues?|faults?|(mess|screw|stuff)(ed)? (it )?up|blow it|bl[e]+d|leak\\w*|on the table|badly|poorly|struggl\\w+|killed|saved?|worr\\w+|(key|decisive|critical) (moments?|points?)|turning point|than (my|our) best|concern\\w*|habits?|(didnt|not) (go|work)( so)?( well)?',
     'loss',
   ],
-  [`(?<=(can|could|would) ${WE} )(gain|find|make up)|(?<=to )gain|opportunit\\w+`, 'advise'],
+  [
+    `(?<=(can|could|would|will) (${WE} )?(have )?)(gain\\w*|find|make up)|(?<=to )gain|opportunit\\w+`,
+    'advise',
+  ],
   ['gain\\w*|ma[kd]e up', 'gain'],
   ['polars?|targets?|potential|optim\\w+|theoretical', 'polar'],
   ['vmg|(velocity )?made good', 'vmg'],
@@ -242,14 +248,15 @@ const METRIC_ENTRIES: Entry[] = [
     'distance',
   ],
   ['f[ua]rthest', 'distance', 'most'],
-  ['f[ua]rther', 'distance', 'compare'],
+  ['f[ua]rther', 'distance', 'compare', 'nameWorse'],
   [
     'how many (hours|minutes|seconds)|how (long|much time)|durations?|(proportion|share|percentage|percent|much) of the (?=_)|elapsed|(?<!many |each |every )times?',
     'duration',
   ],
   ['longest', 'duration', 'most'],
   ['shortest', 'duration', 'least'],
-  ['longer|shorter', 'duration', 'compare'],
+  ['longer', 'duration', 'compare', 'nameWorse'],
+  ['shorter', 'duration', 'compare'],
   [
     `(go|get|be|sail|make (me|us)) (any )?(faster|quicker)(?<=(can|could|do|to|would|will) .*)`,
     'advise',
@@ -261,7 +268,8 @@ const METRIC_ENTRIES: Entry[] = [
     'speed',
     'trend',
   ],
-  ['faster|quicker|slower', 'speed', 'compare'],
+  ['faster|quicker', 'speed', 'compare'],
+  ['slower', 'speed', 'compare', 'nameWorse'],
   [
     'slow|slowly|sluggish|stall\\w*|parked|stopped|(?<=did (i|we) (ever )?)(stop|park)',
     'speed',
@@ -284,7 +292,7 @@ const OPERATION_ENTRIES: Entry[] = [
     'trend',
   ],
   [
-    `improv\\w+|practis\\w+|work(ing)? on|needs? (\\w+ ){0,2}(work|attention)|(biggest|most) difference|help(ed)? (me |us )?(the )?most|low hanging|(quick|easy|easiest) wins?|(?<!did ${WE} )(get|do|done|be) (\\w+ )?(better|differently)(?! than)|(?<=how (can|could|do|should|to) .*)(better|less)|focus\\w*|concentrate|fix|drills?|exercises?|train|(next|in|for) training|training plan|need to do|advice|advise|tips?|suggest\\w*|recommend\\w*|priorit\\w+|take ?aways?|lessons?|learn|homework|one thing|(should|could|would) (${WE}|you) (do|change|have done)|reduce|avoid`,
+    `improv\\w+|practis\\w+|work(ing)? on|needs? (\\w+ ){0,2}(work|attention)|(biggest|most) difference|help(ed)? (me |us )?(the )?most|low hanging|(quick|easy|easiest) wins?|(?<!did ${WE} )(get|do|done|be) (\\w+ )?(better|differently)(?! than)|(?<=how (can|could|do|should|to) .*)(better|less)|focus\\w*|concentrate|fix|drills?|exercises?|train|(next|in|for) training|training plan|need to do|advice|advise|tips?|suggest\\w*|recommend\\w*|priorit\\w+|take ?aways?|lessons?|learn|homework|one (thing|change)|(should|could|would) (${WE}|you) (do|change|have done)|reduce|avoid`,
     'advise',
   ],
   ['(in)?consisten\\w+|steady|stable|vary|varied|variation|spread|range', 'spread'],
@@ -294,9 +302,10 @@ const OPERATION_ENTRIES: Entry[] = [
     'worst',
   ],
   ['most|biggest|largest|greatest|highest|max|maximum|main', 'most'],
+  ['worse', 'compare', 'nameWorse'],
   ['least|smallest|lowest|fewest|minimum', 'least'],
   [
-    'compar\\w+|which|vs|against|differen\\w+|better|worse|than|stack up|relative|(?<=_ )or(?= (\\w+ ){0,2}_)',
+    'compar\\w+|which|vs|against|differen\\w+|better|than|stack up|relative|(?<=_ )or(?= (\\w+ ){0,2}_)',
     'compare',
   ],
   ['each|every|list|all|break ?down|break (\\w+ )?down|per|by(?= _)|rank|individual\\w*', 'list'],
