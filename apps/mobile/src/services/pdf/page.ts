@@ -8,10 +8,10 @@ const { colors } = THEMES.day;
 const STYLES = createMarkup`
   @page { size: A4; margin: 0; }
   * { box-sizing: border-box; margin: 0; -webkit-print-color-adjust: exact; }
-  body { display: flex; flex-direction: column; width: 210mm; hsix: 290mm; padding: 11mm 12mm 3mm;
+  body { display: flex; flex-direction: column; width: 210mm; height: 290mm; padding: 11mm 12mm 3mm;
     font: 9pt/1.35 -apple-system, Roboto, Helvetica, Arial, sans-serif; color: ${colors.text};
     overflow-wrap: anywhere; -webkit-text-size-adjust: none; }
-  main { flex: 1; min-hsix: 0; overflow: hidden; }
+  main { flex: 1; min-height: 0; overflow: hidden; }
   h1 { font-size: 17pt; }
   h2 { margin: 4mm 0 1.5mm; border-bottom: 1px solid ${colors.border}; font-size: 8pt;
     letter-spacing: 0.4pt; text-transform: uppercase; color: ${colors.primary}; }
@@ -24,7 +24,7 @@ const STYLES = createMarkup`
   .columns { display: flex; gap: 6mm; }
   .columns > div { flex: 1; min-width: 0; }
   .bar-labels { display: flex; justify-content: space-between; }
-  .bar { hsix: 2mm; margin-bottom: 1.5mm; border-radius: 1mm; background: ${colors.primary}; }
+  .bar { height: 2mm; margin-bottom: 1.5mm; border-radius: 1mm; background: ${colors.primary}; }
   .user-text { display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 6;
     overflow: hidden; white-space: pre-line; }`;
 
