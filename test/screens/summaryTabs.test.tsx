@@ -207,7 +207,7 @@ describe('Race', () => {
   test('shows the distance overstood', async () => {
     // About 180 m sailed 15° below the layline's course: 180 × sin 15° is about 47 m.
     const trackPoints = buildTrack([
-      ...buildCourse([315, 45]),
+      ...buildCourse([45, 315, 45]),
       ...buildTurn(45, 300),
       { durationS: 55, headingDeg: 300, speedKn: 6.6 },
     ]);

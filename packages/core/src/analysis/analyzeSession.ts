@@ -30,7 +30,7 @@ import type { SampleInput, SessionAnalysis, SessionInput } from './types';
 import { createVertices } from './vertices';
 
 /** Increase this whenever a `SessionReport` would change, so that stored ones are recomputed. */
-export const ANALYSIS_VERSION = 5;
+export const ANALYSIS_VERSION = 6;
 
 function selectSailingRuns(segments: Sample[][]): Sample[][] {
   return segments
@@ -94,7 +94,7 @@ export function* analyzeSamplesInSteps(
   const course = { samples, legs, manoeuvres };
   const marks = resolvedRaces.flatMap((race) => race.marks);
   const beats = measureBeats(course);
-  const laylines = calculateLaylines(course, beats, marks);
+  const laylines = calculateLaylines(course, beats, marks, windOrigin);
   const shifts = analyzeBeatShifts(course, windOrigin);
   yield 0.85;
 

@@ -15,6 +15,7 @@ import type { Mark } from '../races/types';
 import { sliceByTime } from '../track/timeSeries';
 import { calculateSmoothedTwaDeg } from '../wind/smoothedTwa';
 import { calculateCloseHauledTwaDeg } from '../wind/tacks';
+import type { WindOrigin } from '../wind/types';
 import { calculateTwaDeg, classifyPointOfSail } from '../wind/windAngles';
 import { listBeatTacks, type Beat, type BeatInput } from './beats';
 import type { MarkLaylines } from './types';
@@ -29,10 +30,17 @@ const MIN_EASED_SPEED_RATIO = 1.05;
 type Laylines = Pick<MarkLaylines, 'mark' | 'twdDeg' | 'twaDeg'>;
 type Overstand = Pick<MarkLaylines, 'twdDeg' | 'approachSide' | 'overstoodM'>;
 
-/** Returns how far below close-hauled the approach was, or null if the tacks cannot show it. */
-export function measureExcessAngleDeg({ approach, referenceTacks }: Beat): number | null {
-  if (!approach || referenceTacks.length === 0) return null;
-  const closeHauledTwaDeg = calculateCloseHauledTwaDeg(referenceTacks);
+/**
+ * Returns how far below close-hauled the approach was, or null if the tacks cannot show it.
+ * `defaultTwaDeg` is close-hauled on a beat without reference tacks.
+ */
+function measureExcessAngleDeg(
+  { approach, referenceTacks }: Beat,
+  defaultTwaDeg: number | null,
+): number | null {
+  const closeHauledTwaDeg =
+    referenceTacks.length > 0 ? calculateCloseHauledTwaDeg(referenceTacks) : defaultTwaDeg;
+  if (!approach || closeHauledTwaDeg === null) return null;
   const { tack, course } = approach;
   // The course must be low both just after the tack and on average to the mark.
   const meanAngleDeg = calculateSeparationDeg(tack.entry.headingDeg, course.headingDeg);
@@ -45,14 +53,15 @@ export function measureExcessAngleDeg({ approach, referenceTacks }: Beat): numbe
 function measureOverstand(
   lastTack: Manoeuvre,
   { mark, twdDeg, twaDeg }: Laylines,
-  beat?: Beat,
+  beat: Beat | undefined,
+  measuredAngleDeg: number | null,
 ): Overstand {
   const approachSide = getExitSide(lastTack);
   const twaSign = approachSide === 'port' ? 1 : -1;
   const bearingDeg = calculateBearingDeg(lastTack, mark);
   // Without other tacks to compare, both the entered wind and the tack's own angle must show it.
   const excessAngleDeg =
-    (beat && measureExcessAngleDeg(beat)) ??
+    measuredAngleDeg ??
     Math.min(
       twaSign * calculateTwaDeg(bearingDeg, twdDeg) - twaDeg,
       Math.max(lastTack.turnAngleDeg - 2 * twaDeg, 0),
@@ -79,18 +88,19 @@ function calculateMedianUpwindTwaDeg(samples: Sample[]): number | null {
   return anglesDeg.length > 0 ? median(anglesDeg) : null;
 }
 
-function findMarkSample(legSamples: Sample[], beat?: Beat): Sample | undefined {
+function findMarkSample(legSamples: Sample[], approach?: Beat['approach']): Sample | undefined {
   // A short reach after the mark may have been merged into the leg.
   const lastUpwind = legSamples.findLast((sample) => isUpwind(calculateSmoothedTwaDeg(sample)));
-  if (!lastUpwind || !beat?.approach || measureExcessAngleDeg(beat) === null) return lastUpwind;
+  if (!lastUpwind || !approach) return lastUpwind;
   // An approach that is mostly outside the leg was low enough to be classified as a reach.
-  return beat.approach.course.t > lastUpwind.t ? beat.approach.end : lastUpwind;
+  return approach.course.t > lastUpwind.t ? approach.end : lastUpwind;
 }
 
 export function calculateLaylines(
   { samples, legs, manoeuvres }: BeatInput,
   beats: Beat[],
   marks: Mark[],
+  { hasSeries }: WindOrigin,
 ): MarkLaylines[] {
   const twaDeg = calculateMedianUpwindTwaDeg(samples);
   if (twaDeg === null) return [];
@@ -102,10 +112,12 @@ export function calculateLaylines(
   );
   return markLegs.flatMap((leg) => {
     const beat = beatsByLegIndex.get(leg.index);
+    // An error in a constant wind is also in `twaDeg`.
+    const excessAngleDeg = beat ? measureExcessAngleDeg(beat, hasSeries ? twaDeg : null) : null;
     const legSamples = sliceByTime(samples, leg);
     const end =
       leg.raceNumber === null
-        ? findMarkSample(legSamples, beat)
+        ? findMarkSample(legSamples, excessAngleDeg === null ? null : beat?.approach)
         : marks.find(({ t }) => t === leg.endT);
     const twdDeg = legSamples.at(-1)?.twdDeg ?? null;
     if (!end || twdDeg === null) return [];
@@ -113,7 +125,7 @@ export function calculateLaylines(
     const mark = { lat: end.lat, lon: end.lon };
     const lastTack = listBeatTacks(manoeuvres, leg).at(-1);
     const overstand = lastTack
-      ? measureOverstand(lastTack, { mark, twdDeg, twaDeg }, beat)
+      ? measureOverstand(lastTack, { mark, twdDeg, twaDeg }, beat, excessAngleDeg)
       : { twdDeg, approachSide: null, overstoodM: null };
     const lengthM = calculateDistanceM(legSamples[0], mark);
     const ends = {

@@ -32,8 +32,8 @@ const MIN_VEHICLE_SPEED_RATIO = 2;
 const OUTER_FRACTION = 0.2;
 
 const MIN_POWERED_DURATION_MS = 3 * MINUTE_MS;
-const NO_GO_TWA_DEG = 22;
-const WIND_ERROR_DEG = 10;
+/** An uncalibrated instrument, like a rough entry, can put a close-hauled course at 20°. */
+const MAX_MOTORING_TWA_DEG = 12;
 const MIN_MOTORING_SPEED_KN = 2.5;
 const MAX_CLOSE_HAULED_TWA_DEG = 55;
 /** Of the day's best speeds: those before tacks for a close-hauled course, or those off the wind. */
@@ -154,13 +154,13 @@ function findLongRuns(steps: Step[], isIncluded: (step: Step) => boolean): Step[
 function findMotoringRuns(steps: Step[], tacks: MeasuredTurn[], isWindMeasured: boolean): Step[][] {
   return findLongRuns(steps, (step) => {
     if (step.speedKn < MIN_MOTORING_SPEED_KN) return false;
-    if (isWindMeasured) return calculateStepTwaDeg(step) <= NO_GO_TWA_DEG;
+    if (isWindMeasured) return calculateStepTwaDeg(step) <= MAX_MOTORING_TWA_DEG;
     if (tacks.length < MIN_TACK_COUNT) return false;
     const tackT = clampValue(step.t, tacks[0].t, tacks[tacks.length - 1].t);
     if (Math.abs(step.t - tackT) <= TACK_MARGIN_MS) return false;
     const twdDeg = findNearestByTime(steps, tackT)?.from.twdDeg;
-    return calculateStepTwaDeg(step, twdDeg) <= NO_GO_TWA_DEG - WIND_ERROR_DEG;
-  });
+    return calculateStepTwaDeg(step, twdDeg) <= MAX_MOTORING_TWA_DEG;
+  }).map((run) => extendAtEngineSpeed(steps, run));
 }
 
 /** Returns the run of `steps` around `run` that was travelled at the same speed. */
@@ -185,11 +185,11 @@ function findUpwindTowRuns(steps: Step[], tacks: MeasuredTurn[]): Step[][] {
   });
   if (beatingSpeedsKn.length < MIN_TACK_COUNT) return [];
   // The fastest are turns from a reach, and those at the end of the tow itself.
-  const beatingKn = quantile(beatingSpeedsKn, 0.75);
+  const minSpeedKn = quantile(beatingSpeedsKn, 0.75) * MIN_TOW_SPEED_RATIO;
+  const minMidSessionSpeedKn = quantile(beatingSpeedsKn, 0.9) * MIN_MID_SESSION_TOW_SPEED_RATIO;
   return findLongRuns(steps, (step) => {
     const isMidSession = step.t > tacks[0].t && step.t < tacks[tacks.length - 1].t;
-    const minRatio = isMidSession ? MIN_MID_SESSION_TOW_SPEED_RATIO : MIN_TOW_SPEED_RATIO;
-    return step.speedKn > beatingKn * minRatio && isCloseHauled(step);
+    return step.speedKn > (isMidSession ? minMidSessionSpeedKn : minSpeedKn) && isCloseHauled(step);
   }).map((run) => extendAtEngineSpeed(steps, run));
 }
 

@@ -6,6 +6,8 @@ import {
   TWO_LAPS,
 } from '@test/support/buildRace';
 import { buildStop, reportSteps } from '@test/support/buildRaceDay';
+import { buildTrack } from '@test/support/buildTrack';
+import { buildReport } from '@test/support/buildTrackReport';
 
 /** 2,040 s and 3.4 nm at 6 kn. */
 const SAILING = [...TWO_LAPS, ...TWO_LAPS];
@@ -66,6 +68,13 @@ test('keeps a fast reach home after sailing only upwind', () => {
   const reach = { durationS: 900, headingDeg: 100, speedKn: 9 };
 
   expect(listPeriods([...BEAT, ...BEAT, ...BEAT, reach])).toEqual([]);
+});
+
+test('keeps a board that an uncalibrated instrument puts 20° from the wind', () => {
+  const steps = [...BEAT, { durationS: 300, headingDeg: 45 }, ...BEAT];
+  const trackPoints = buildTrack(steps).map((point) => ({ ...point, twdDeg: 25 }));
+
+  expect(buildReport(trackPoints).excludedPeriods).toEqual([]);
 });
 
 test('keeps a lull of five minutes', () => {

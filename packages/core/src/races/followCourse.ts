@@ -154,9 +154,11 @@ function listConsecutiveLegs(
       MIN_SEQUENCE_DURATION_MS,
       ...legs.map((leg) => getDurationMs(leg) * MAX_PAUSE_RATIO),
     );
-    // A boat that only stops at a mark is in a lull. Before a beat, it may await an untimed start.
-    const isLull = stretches[index - 1] === previous && (source === 'recorded' || !isBeat(stretch));
-    if (measurePauseMs(previous, stretch, MAX_LULL_MS) > maxPauseMs && !isLull) break;
+    const isAtMark = stretches[index - 1] === previous;
+    const maxLullMs = isAtMark && source === 'recorded' ? Infinity : MAX_LULL_MS;
+    // A pause at a mark is a lull, unless a beat follows it, as after a start.
+    const isLull = isAtMark && !isBeat(stretch);
+    if (measurePauseMs(previous, stretch, maxLullMs) > maxPauseMs && !isLull) break;
     const isLong = stretch.lengthM >= getMaxLengthM(legs) * MIN_LEG_LENGTH_RATIO;
     const isDrifting =
       isReach(stretch) && calculateSpeedRatio(stretch, previous) < MIN_RACING_PACE_RATIO;

@@ -1,7 +1,8 @@
 import { TWO_LAPS } from '@test/support/buildRace';
 import { buildTrack, START_T } from '@test/support/buildTrack';
 
-import { addMark, groupBuoys, moveMark, removeMark } from './markEditing';
+import { calculateDistanceM } from '../geometry';
+import { addMark, groupBuoys, moveMark, removeMark, toggleGate } from './markEditing';
 
 const TRACK = buildTrack(TWO_LAPS);
 const getPosition = (second: number) => ({ lat: TRACK[second].lat, lon: TRACK[second].lon });
@@ -47,6 +48,19 @@ test('a mark that is dragged far along the track is replaced by one at the new t
     { kind: 'removed', t: START_T + 300_000 },
     { kind: 'added', t: START_T + 150_000 },
   ]);
+});
+
+test('a mark becomes a gate that is 60 m wide', () => {
+  const [{ positions }] = toggleGate(buildState(), { ...WINDWARD_MARK, ...getPosition(300) });
+
+  expect(calculateDistanceM(positions[0], positions[1])).toBeCloseTo(60, 0);
+});
+
+test('a gate becomes the buoy that was rounded', () => {
+  const positions = [getPosition(280), getPosition(300)];
+  const gate = { ...WINDWARD_MARK, ...getPosition(300), positions };
+
+  expect(toggleGate(buildState(), gate)).toMatchObject([{ positions: [getPosition(300)] }]);
 });
 
 test('a tap away from the track adds no mark', () => {

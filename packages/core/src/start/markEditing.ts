@@ -1,4 +1,9 @@
-import { calculateDistanceM, type Position } from '../geometry';
+import {
+  calculateBearingDeg,
+  calculateDestination,
+  calculateDistanceM,
+  type Position,
+} from '../geometry';
 import type { Mark, MarkCorrection } from '../races/types';
 import type { TimedPosition } from '../track/types';
 import { findDroppedT, listPassTimes, type TouchedPosition } from './raceEditing';
@@ -26,6 +31,9 @@ const SAME_BUOY_DISTANCE_M = 40;
 const SAME_ROUNDING_MS = 10_000;
 /** A mark that is dragged further along the track than this is a different rounding. */
 const MAX_MOVE_MS = 60_000;
+
+/** About ten boat lengths. */
+const SUGGESTED_GATE_WIDTH_M = 60;
 
 /** Groups the roundings of each buoy that is used on more than one lap. */
 export function groupBuoys(marks: Mark[]): Buoy[][] {
@@ -82,6 +90,21 @@ export function moveMark(
   if (positions.length === 1 && Math.abs(t - correction.t) > MAX_MOVE_MS) {
     return [...removeMark(state, mark), { id: createId(), kind: 'added', t, positions }];
   }
+  return [...corrections.filter((other) => other !== correction), { ...correction, positions }];
+}
+
+/**
+ * Reduces a gate to the buoy that was rounded, or gives a single mark a second buoy, square to the
+ * leg that leads to it.
+ */
+export function toggleGate(state: MarkEditState, mark: Mark): MarkCorrection[] {
+  const { track, marks, corrections } = state;
+  const buoy = { lat: mark.lat, lon: mark.lon };
+  const legStart = marks.findLast(({ t }) => t < mark.t) ?? track[0];
+  const acrossDeg = calculateBearingDeg(legStart, buoy) + 90;
+  const otherBuoy = calculateDestination(buoy, SUGGESTED_GATE_WIDTH_M, acrossDeg);
+  const positions = mark.positions.length > 1 ? [buoy] : [buoy, otherBuoy];
+  const correction = findOrCreateCorrection(state, mark);
   return [...corrections.filter((other) => other !== correction), { ...correction, positions }];
 }
 

@@ -5,6 +5,8 @@ import type { TableColumn, TableRow } from './types';
 // Widths in points at the default text size.
 const VALUE_CHARACTER_WIDTH = typography.number.fontSize * MONOSPACE_CHARACTER_WIDTH;
 const TEXT_CHARACTER_WIDTH = 7.2;
+/** Headings are bold. */
+const HEADING_CHARACTER_WIDTH = 7.9;
 const MIN_COLUMN_WIDTH = 32;
 const MIN_LABEL_WIDTH = 80;
 
@@ -19,7 +21,7 @@ export function fitColumnWidths(
   fontScale: number,
 ): number[] | null {
   const minWidths = columns.map(({ label }, columnIndex) => {
-    const wordWidths = label.split(' ').map((word) => word.length * TEXT_CHARACTER_WIDTH);
+    const wordWidths = label.split(' ').map((word) => word.length * HEADING_CHARACTER_WIDTH);
     const valueWidths = rows.map((row) => row.values[columnIndex].length * VALUE_CHARACTER_WIDTH);
     return Math.ceil(fontScale * Math.max(MIN_COLUMN_WIDTH, ...wordWidths, ...valueWidths));
   });

@@ -56,9 +56,12 @@ export const races = {
       'Entry and exit are your speed about 10 s before and after the mark. Lost compares the minute around it with your steady speed on each leg.',
     none: 'No roundings were found. You can add them.',
     edit: 'Edit marks',
-    hint: 'Drag a mark to move it. Tap the track to add one.',
+    hint: 'Drag a mark to move it. Tap the track to add one. The fork in the list makes a gate.',
     map: 'Map of the race with its marks',
     placed: 'Placed by you',
+    gate: 'Gate',
+    makeGate: 'Make Mark {{number}} a gate',
+    makeSingle: 'Make Mark {{number}} a single mark',
     remove: 'Remove Mark {{number}}',
     noTrack: 'Nothing was recorded between this start and finish. Move them under Times.',
   },
@@ -73,6 +76,9 @@ export const races = {
     remove: 'Remove line',
     none: 'This race has no start line.',
     hint: 'Drag the pin and the committee boat to where they lay. The hull shows you at the gun.',
+    unplaced: 'Drag the line’s ends to where they lay, or remove the line.',
+    estimatedGun:
+      'The gun was estimated from your track. Check Start under Times, because your start is timed against it once you save.',
     downwind: 'Downwind start',
   },
   periods: {

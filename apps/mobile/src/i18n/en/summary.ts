@@ -174,6 +174,8 @@ export const summary = {
       'Laylines are drawn at your usual upwind angle, {{twa}}°, from where each beat ended. Overstood is how far beyond one you made your last tack, to within about 40 m. It is blank where a wind shift could explain your course.',
     none: { title: 'No laylines', message: 'Laylines need an upwind leg, and this sail has none.' },
     byTack: { upwind: 'Upwind by tack', downwind: 'Downwind by tack' },
+    byTackNote:
+      'The two tacks were sailed at different times, so a difference between them may be the wind, the waves or the current.',
     side: { port: 'Port', starboard: 'Starboard' },
   },
 };

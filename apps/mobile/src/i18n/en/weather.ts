@@ -69,7 +69,8 @@ export const weather = {
       'A right shift lifts starboard tack, and a left shift lifts port. Shift gain is what you won or lost to windward against a steady wind from the beat’s mean. An instrument that reads differently on each tack skews it.',
     none: {
       title: 'No shifts to show',
-      message: 'Shifts need a beat, and either three tacks or a wind instrument.',
+      message:
+        'Shifts need a beat, and either a wind instrument or three tacks between close-hauled courses.',
       exact: 'Switch off Use my wind exactly to see the shifts on each beat.',
     },
   },

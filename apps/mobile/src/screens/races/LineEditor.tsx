@@ -24,7 +24,9 @@ interface LineEditorProps {
   /** Of the whole session, with at least one sample. */
   analysis: SessionAnalysis;
   gunT: number;
+  isGunEstimated: boolean;
   line: StartLine | null;
+  onAdd(): void;
   onChange(line: StartLine | null): void;
 }
 
@@ -35,7 +37,9 @@ const TRACK_WINDOW_S = [-300, 60] as const;
 export function LineEditor({
   analysis: { report, samples },
   gunT,
+  isGunEstimated,
   line,
+  onAdd,
   onChange,
 }: LineEditorProps): ReactElement {
   const { t } = useTranslation();
@@ -77,6 +81,7 @@ export function LineEditor({
         <Text color="secondaryText">{line ? t('races.line.hint') : t('races.line.none')}</Text>
         {line ? (
           <>
+            {isGunEstimated && <Text color="secondaryText">{t('races.line.estimatedGun')}</Text>}
             {twdDeg !== null && <LineBiasCells line={{ ...line, twdDeg }} />}
             <SwitchRow
               label={t('races.line.downwind')}
@@ -95,7 +100,7 @@ export function LineEditor({
             variant="secondary"
             icon="add-outline"
             label={t('races.line.place')}
-            onPress={() => onChange(suggestStartLine(samples, gunT))}
+            onPress={onAdd}
           />
         )}
       </Card>

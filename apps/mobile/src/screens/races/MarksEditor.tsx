@@ -5,6 +5,7 @@ import {
   removeMark,
   resolveMarks,
   sliceByTime,
+  toggleGate,
   type Buoy,
   type MarkCorrection,
   type SessionAnalysis,
@@ -12,6 +13,7 @@ import {
 } from '@luffline/core';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
@@ -96,15 +98,26 @@ export function MarksEditor({
               title={t('races.marks.name', { number: mark.number })}
               subtitle={joinDetails([
                 formatTime(mark.t, 'preciseTime'),
+                mark.positions.length > 1 && t('races.marks.gate'),
                 mark.correctionId === null ? t('races.found') : t('races.marks.placed'),
               ])}
               trailing={
-                <IconButton
-                  icon="trash-outline"
-                  color="error"
-                  label={t('races.marks.remove', { number: mark.number })}
-                  onPress={() => onChange(removeMark(state, mark))}
-                />
+                <View style={styles.actions}>
+                  <IconButton
+                    icon={mark.positions.length > 1 ? 'git-merge-outline' : 'git-branch-outline'}
+                    label={t(
+                      `races.marks.${mark.positions.length > 1 ? 'makeSingle' : 'makeGate'}`,
+                      { number: mark.number },
+                    )}
+                    onPress={() => onChange(toggleGate(state, mark))}
+                  />
+                  <IconButton
+                    icon="trash-outline"
+                    color="error"
+                    label={t('races.marks.remove', { number: mark.number })}
+                    onPress={() => onChange(removeMark(state, mark))}
+                  />
+                </View>
               }
             />
           ))}
@@ -113,3 +126,5 @@ export function MarksEditor({
     </>
   );
 }
+
+const styles = StyleSheet.create({ actions: { flexDirection: 'row' } });

@@ -59,16 +59,25 @@ export function RaceEditor({
   const [panel, setPanel] = useState(initialPanel);
   const [range, setRange] = useState(initial.range);
   const [corrections, setCorrections] = useState<MarkCorrection[]>(initial.corrections);
+  const [suggestedLine, setSuggestedLine] = useState(() => suggestStartLine(samples, range.startT));
   // Undefined until the sailor edits the line of a new race, which until then follows its start.
-  const [editedLine, setEditedLine] = useState(() =>
-    initialPanel === 'line' ? (race?.line ?? suggestStartLine(samples, range.startT)) : race?.line,
+  const [editedLine, setEditedLine] = useState(
+    initialPanel === 'line' ? (race?.line ?? suggestedLine) : race?.line,
   );
   const [isComplete, setIsComplete] = useState(false);
   const lastLine = useLastLine(sessionId, range.startT);
   const line = editedLine === undefined ? lastLine : editedLine;
   const overlappingRace = otherRaces.find(({ timeRange }) => doRangesOverlap(timeRange, range));
-  const hasUnsavedChanges =
-    range !== initial.range || corrections !== initial.corrections || editedLine !== race?.line;
+  // The suggested line passes through the boat at the gun, so it would report a perfect start.
+  const isLineUnplaced = line?.pin === suggestedLine.pin && line.boatEnd === suggestedLine.boatEnd;
+  const hasRaceChanges = range !== initial.range || editedLine !== race?.line;
+  const hasUnsavedChanges = hasRaceChanges || corrections !== initial.corrections;
+
+  function addLine(): void {
+    const newLine = suggestStartLine(samples, range.startT);
+    setSuggestedLine(newLine);
+    setEditedLine(newLine);
+  }
 
   const saveAction = useAction(() => {
     const edit = {
@@ -80,8 +89,9 @@ export function RaceEditor({
         corrections.every((other) => other.id !== id),
       ),
     };
-    if (race) start.races.updateRace(sessionId, race.id, range, edit);
-    else start.races.addRace(sessionId, range, edit);
+    if (!race) start.races.addRace(sessionId, range, edit);
+    else if (hasRaceChanges) start.races.updateRace(sessionId, race.id, range, edit);
+    else start.races.saveMarks(sessionId, edit);
     setIsComplete(true);
   });
   const removeAction = useRemoveRace(sessionId, () => setIsComplete(true));
@@ -108,9 +118,10 @@ export function RaceEditor({
               message={t('races.editor.overlap', { number: overlappingRace.number })}
             />
           )}
+          {isLineUnplaced && <Banner tone="info" message={t('races.line.unplaced')} />}
           <Button
             label={t('races.editor.save')}
-            isDisabled={overlappingRace !== undefined || isComplete}
+            isDisabled={overlappingRace !== undefined || isLineUnplaced || isComplete}
             onPress={saveAction.run}
           />
         </>
@@ -137,7 +148,14 @@ export function RaceEditor({
         />
       )}
       {panel === 'line' && (
-        <LineEditor analysis={analysis} gunT={range.startT} line={line} onChange={setEditedLine} />
+        <LineEditor
+          analysis={analysis}
+          gunT={range.startT}
+          isGunEstimated={race?.source === 'detected' && range.startT === race.gunT}
+          line={line}
+          onAdd={addLine}
+          onChange={setEditedLine}
+        />
       )}
       <UnsavedChangesGuard hasUnsavedChanges={hasUnsavedChanges} isComplete={isComplete} />
     </Screen>

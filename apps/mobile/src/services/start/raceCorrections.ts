@@ -12,11 +12,14 @@ import type { Race } from '@/database/schema';
 import type { ServiceContext } from '../context';
 import { findLastLine, saveStartLine } from './storedLines';
 
-export interface CourseEdit {
-  /** Defaults to the last line that was pinged before the gun. Null removes the line. */
-  line?: StartLine | null;
+interface MarkEdit {
   savedMarkCorrections?: MarkCorrection[];
   deletedMarkCorrections?: MarkCorrection[];
+}
+
+export interface CourseEdit extends MarkEdit {
+  /** Defaults to the last line that was pinged before the gun. Null removes the line. */
+  line?: StartLine | null;
 }
 
 /** Saving throws a `CodedError` if the race would overlap another recorded one. */
@@ -24,6 +27,8 @@ export interface RaceCorrectionService {
   addRace(sessionId: string, timeRange: TimeRange, edit?: CourseEdit): void;
   /** A detected race becomes a recorded one, with a new id. */
   updateRace(sessionId: string, raceId: string, timeRange: TimeRange, edit: CourseEdit): void;
+  /** Records no race, so a detected gun or finish remains an estimate. */
+  saveMarks(sessionId: string, edit: MarkEdit): void;
   /** Also prevents the race from being detected. Returns the function that undoes the removal. */
   removeRace(sessionId: string, race: Pick<ResolvedRace, 'id' | 'timeRange'>): () => void;
 }
@@ -48,17 +53,25 @@ export function createRaceCorrectionService({
     return id;
   }
 
+  function saveMarks(sessionId: string, edit: MarkEdit): void {
+    const { savedMarkCorrections = [], deletedMarkCorrections = [] } = edit;
+    runTransaction(() => {
+      for (const correction of savedMarkCorrections) {
+        markCorrections.saveRecord({ ...correction, t: Math.round(correction.t), sessionId });
+      }
+      for (const correction of deletedMarkCorrections) {
+        markCorrections.deleteRecord({ ...correction, sessionId });
+      }
+    });
+  }
+
   function saveRace(
     sessionId: string,
     raceId: string | null,
     timeRange: TimeRange,
     edit: CourseEdit = {},
   ): void {
-    const {
-      line = findLastLine(repositories, sessionId, timeRange.startT),
-      savedMarkCorrections = [],
-      deletedMarkCorrections = [],
-    } = edit;
+    const { line = findLastLine(repositories, sessionId, timeRange.startT) } = edit;
     const storedRaces = races.listRecords(sessionId);
     const storedRace = storedRaces.find(({ id }) => id === raceId);
     const otherRaces = storedRaces.filter((other) => other !== storedRace);
@@ -82,18 +95,14 @@ export function createRaceCorrectionService({
     };
     runTransaction(() => {
       races.saveRecord({ ...race, startLineId: saveRaceLine(race, line, otherRaces) });
-      for (const correction of savedMarkCorrections) {
-        markCorrections.saveRecord({ ...correction, t: Math.round(correction.t), sessionId });
-      }
-      for (const correction of deletedMarkCorrections) {
-        markCorrections.deleteRecord({ ...correction, sessionId });
-      }
+      saveMarks(sessionId, edit);
     });
   }
 
   return {
     addRace: (sessionId, timeRange, edit) => saveRace(sessionId, null, timeRange, edit),
     updateRace: saveRace,
+    saveMarks,
 
     removeRace(sessionId, { id, timeRange }) {
       const storedRace = races.listRecords(sessionId).find((race) => race.id === id);

@@ -3,6 +3,7 @@ import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ListRow';
+import { Text } from '@/components/Text';
 import { useLastLine } from '@/hooks/useRaces';
 
 import { openRaces } from '../../../races/raceNavigation';
@@ -59,6 +60,11 @@ export function RaceTab({ session, report }: SummaryTabProps): ReactElement {
           }))}
         />
       ))}
+      {report.pointsOfSail.upwind.both.durationS > 0 && (
+        <Text variant="caption" color="secondaryText">
+          {t('summary.race.byTackNote')}
+        </Text>
+      )}
     </>
   );
 }

@@ -24,7 +24,9 @@ export const BeatWindCard = memo(function BeatWindCard({
   const { t } = useTranslation();
   const units = useUnits();
   const name = formatLegNameAmong(report.legs, beat.legIndex, t);
-  const manoeuvres = sliceByTime(report.manoeuvres, beat);
+  const manoeuvres = sliceByTime(report.manoeuvres, beat).filter(
+    ({ context }) => context !== 'rounding',
+  );
   const gain = report.shifts?.legGains.find(({ legIndex }) => legIndex === beat.legIndex);
   const shiftsDeg = beat.timeline.map(({ shiftDeg }) => shiftDeg);
 

@@ -49,15 +49,18 @@ function BeatList({
 
 export function WindTab({ session, report }: SummaryTabProps): ReactElement {
   const { t } = useTranslation();
-  const { wind, windSeries, shifts, manoeuvres } = report;
+  const { wind, windSeries, shifts, manoeuvres, excludedPeriods } = report;
   if (!wind) return <WindEmptyState session={session} report={report} />;
+  const sailingWinds = windSeries.filter((point) =>
+    excludedPeriods.every(({ startT, endT }) => point.t < startT || point.t > endT),
+  );
 
   return (
     <>
       <WindSourceCard session={session} report={report}>
         <ShiftTimeline
           name={t('weather.shifts.overTime')}
-          winds={windSeries}
+          winds={sailingWinds}
           meanTwdDeg={wind.twdDeg}
           manoeuvres={manoeuvres}
         />
