@@ -102,6 +102,21 @@ describe('results', () => {
     ]);
   });
 
+  test('do not rank a boat that turned back before the last mark', () => {
+    const shortLap = [...BEAT, ...RUN].map((step) => ({
+      ...step,
+      durationS: step.durationS * 0.7,
+    }));
+
+    const race = analyzeFirstRace([
+      buildMember('short', [...BEAT, ...RUN, ...shortLap]),
+      buildFollower(),
+      buildLeader(),
+    ]);
+
+    expect(race.boats.at(-1)).toMatchObject({ sessionId: 'short', rank: null });
+  });
+
   test('count the rank gained on a leg', () => {
     const { boats } = analyzeFirstRace([RETIRED_BOAT, buildFollower(), buildLeader()]);
 

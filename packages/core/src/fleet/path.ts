@@ -98,6 +98,19 @@ export function findIndexAtDistance(items: PathPosition[], sailedM: number): num
   return lowIndex;
 }
 
+/** Returns the boat `offsetM` sailed after `origin`, or the nearer end outside `path`. */
+export function findPositionAfter(
+  path: PathPoint[],
+  origin: PathPosition,
+  offsetM: number,
+): PathPosition {
+  const sailedM = origin.sailedM + offsetM;
+  const index = findIndexAtDistance(path, sailedM);
+  const [from, to] = [path[index - 1], path[index]];
+  if (!from || !to) return from ?? to;
+  return interpolatePath(from, to, (sailedM - from.sailedM) / (to.sailedM - from.sailedM));
+}
+
 /** Returns the items from `startOffsetM` to `endOffsetM` sailed after `origin`. */
 export function sliceByDistance<Item extends PathPosition>(
   items: Item[],

@@ -41,9 +41,11 @@ function turnsCourse(points: LocalPoint[], index: number): boolean {
 
 /** Returns the marks that `entries` rounded after `gunT`. The last waypoint is the finish. */
 export function* detectCourse(entries: Entry[], gunT: number): Steps<Waypoint[]> {
+  // The order at the gun makes the result independent of the order of the sessions.
   let fleet = entries
-    .slice(0, MAX_BOAT_COUNT)
-    .map((entry): Progress => ({ ...entry, from: findPathPosition(entry.boat.path, gunT) }));
+    .map((entry): Progress => ({ ...entry, from: findPathPosition(entry.boat.path, gunT) }))
+    .sort((first, second) => first.from.x - second.from.x)
+    .slice(0, MAX_BOAT_COUNT);
   const start = calculateMedianPoint(fleet.map(({ from }) => from));
   const ownFinishes = findOwnFinishes(fleet);
   const marks: DetectedMark[] = [];

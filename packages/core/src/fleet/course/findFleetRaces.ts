@@ -14,6 +14,7 @@ import {
   groupOwnStarts,
   isAtStart,
   listDepartures,
+  listStandingStartTs,
   resolveOwnRaces,
   selectGunT,
   type StartVote,
@@ -24,6 +25,8 @@ import type { Boat, Entry, Pass, Waypoint } from './types';
 const MAX_RETURN_DISTANCE_RATIO = 0.2;
 /** Of the boats that raced together that day. A few that lap the course are warming up. */
 const MIN_STARTER_FRACTION = 1 / 3;
+/** With fewer finishers, the finish is in doubt, and not the other boats. */
+const MIN_FINISHER_FRACTION = 2 / 3;
 
 /** An entry that sailed at least the first leg. Its time range ends at its last pass. */
 export interface TimedEntry extends Entry, TimeRange {
@@ -66,7 +69,8 @@ function* detectRace(votes: StartVote[], projection: LocalProjection): Steps<Fou
   const finishers = votes.filter(
     (vote) => timeEntry(vote, gunT, course).passes.length === course.length,
   );
-  if (finishers.length < votes.length && finishers.length >= MIN_CONVERGING_BOAT_COUNT) {
+  const minCount = Math.max(votes.length * MIN_FINISHER_FRACTION, MIN_CONVERGING_BOAT_COUNT);
+  if (finishers.length < votes.length && finishers.length >= minCount) {
     gunT = selectGunT(finishers);
     course = yield* detectCourse(finishers, gunT);
   }
@@ -142,9 +146,18 @@ function applyDismissals(race: FoundRace): FoundRace[] {
 
 /** Returns the races of all `boats`, in gun order. No boat is in two races at one time. */
 export function* findFleetRaces(boats: Boat[], projection: LocalProjection): Steps<FoundRace[]> {
+  const departures: StartVote[] = [];
+  for (const boat of boats) {
+    departures.push(...listDepartures(boat));
+    yield 0;
+  }
+  const fleetStarts = groupDepartures(departures, boats).filter(
+    ({ length }) => length >= MIN_CONVERGING_BOAT_COUNT,
+  );
+  const standingStartTs = listStandingStartTs(fleetStarts);
   const ownRaces = new Map<Boat, ResolvedRace[]>();
   for (const boat of boats) {
-    ownRaces.set(boat, resolveOwnRaces(boat, boats));
+    ownRaces.set(boat, resolveOwnRaces(boat, boats, standingStartTs));
     yield 0;
   }
   const races: FoundRace[] = [];
@@ -161,13 +174,7 @@ export function* findFleetRaces(boats: Boat[], projection: LocalProjection): Ste
   for (const race of races) race.entries.push(...listOtherStarters(race, boats, races));
 
   // One track shows no race on a short course or after a reaching start, but a fleet does.
-  const departures: StartVote[] = [];
-  for (const boat of boats) {
-    const ranges = races.flatMap(({ entries }) => entries.filter((entry) => entry.boat === boat));
-    departures.push(...listDepartures(boat, ranges));
-    yield 0;
-  }
-  for (const allVotes of groupDepartures(departures)) {
+  for (const allVotes of fleetStarts) {
     const votes = allVotes.filter(isFree);
     if (votes.length < MIN_CONVERGING_BOAT_COUNT) continue;
     const race = yield* detectRace(votes, projection);

@@ -5,6 +5,8 @@ import { findNearestByTime } from '../../track/timeSeries';
 import { calculateTwaDeg, classifyPointOfSail } from '../../wind/windAngles';
 import {
   findPathPosition,
+  findPositionAfter,
+  measureBearingDeg,
   measureDistanceM,
   sliceByDistance,
   type PathPosition,
@@ -12,7 +14,7 @@ import {
 } from '../path';
 import { isSharp, locateBuoys, MAX_OVERRUN_RATIO } from './locateBuoys';
 import { createWaypoint, findPass } from './passes';
-import type { Progress, Visit, Waypoint } from './types';
+import type { Boat, Progress, Visit, Waypoint } from './types';
 
 /** A shorter leg is the way to a spacer mark, which is part of the rounding. */
 export const MIN_LEG_M = 130;
@@ -65,11 +67,15 @@ function holdsForHalf(visits: Visit[], predicate: (visit: Visit) => boolean): bo
   return visits.length > 0 && visits.filter(predicate).length >= visits.length / 2;
 }
 
+function findTwdDeg({ samples }: Boat, t: number): number {
+  return findNearestByTime(samples, t)?.twdDeg ?? 0;
+}
+
 function listTwasDeg(
   { boat }: Progress,
   { t, entryCourseDeg, angleDeg }: Turn,
 ): [entry: number, exit: number] {
-  const twdDeg = findNearestByTime(boat.samples, t)?.twdDeg ?? 0;
+  const twdDeg = findTwdDeg(boat, t);
   return [
     calculateTwaDeg(entryCourseDeg, twdDeg),
     calculateTwaDeg(entryCourseDeg + angleDeg, twdDeg),
@@ -114,8 +120,15 @@ function findVisit(progress: Progress, ownMarks: PathPosition[], seed: Waypoint)
 }
 
 /** A turn onto or off a beat is never tactical. */
-function isBeatEnd(visit: Visit): boolean {
-  return visit.hasOwnMark && visit.turn !== null && listTwasDeg(visit, visit.turn).some(isUpwind);
+function isBeatEnd({ boat, pass }: Visit, radiusM: number): boolean {
+  const isUpwindFrom = (offsetM: number): boolean => {
+    const [from, to] = [offsetM, offsetM + radiusM / 2].map((distanceM) =>
+      findPositionAfter(boat.path, pass, distanceM),
+    );
+    const courseDeg = measureBearingDeg(from, to);
+    return isUpwind(calculateTwaDeg(courseDeg, findTwdDeg(boat, pass.t)));
+  };
+  return isUpwindFrom(-radiusM) !== isUpwindFrom(radiusM / 2);
 }
 
 function isCommonTurn(visits: Visit[]): boolean {
@@ -144,15 +157,18 @@ function testSeed(
   if (!isInOwnTracks && !isCommonTurn(visits)) return null;
 
   const buoys = locateBuoys(visits, seed);
-  const maxDistanceM = isInOwnTracks || isSharp(visits) ? WIDE_PASS_M : CLOSE_PASS_M;
+  const endsBeat = holdsForHalf(visits, (visit) => isBeatEnd(visit, seed.radiusM));
+  const maxDistanceM = isInOwnTracks || endsBeat || isSharp(visits) ? WIDE_PASS_M : CLOSE_PASS_M;
   const passes = fleet.flatMap(({ boat, from }) => {
     const pass = findPass(boat.path, from, { ...seed, buoys });
     return pass ? { distanceM: pass.distanceM, legM: pass.sailedM - from.sailedM } : [];
   });
   const closeCount = passes.filter(({ distanceM }) => distanceM <= maxDistanceM).length;
   const minFraction = isInOwnTracks ? MIN_OWN_MARK_CLOSE_FRACTION : MIN_CLOSE_FRACTION;
-  const isMark = closeCount >= fleet.length * minFraction || holdsForHalf(voters, isBeatEnd);
-  if (!isMark || passes.length === 0) return null;
+  const isMark = closeCount >= fleet.length * minFraction || (isInOwnTracks && endsBeat);
+  // A boat that does not pass has retired. In a small fleet, one such boat is a large fraction.
+  const maxAbsentCount = Math.max(fleet.length * (1 - MIN_CLOSE_FRACTION), endsBeat ? 1 : 0);
+  if (!isMark || passes.length < Math.max(fleet.length - maxAbsentCount, 1)) return null;
   const legM = median(passes.map((pass) => pass.legM));
   return legM >= MIN_LEG_M ? { ...createWaypoint(buoys, legM), isInOwnTracks } : null;
 }

@@ -20,8 +20,8 @@ const MAX_DETOUR_M = 300;
 const RADIUS_RATIO = 0.5;
 const MIN_RADIUS_M = 100;
 const MAX_RADIUS_M = 150;
-/** Of the leg's distance, for a mark that was placed wrongly or moved during the race. */
-const WIDE_RADIUS_RATIO = 0.3;
+/** Of the usual distance of the legs on each side of a mark. A boat that sails less has cut it out. */
+const MIN_WIDE_PASS_RATIO = 0.92;
 /** A track that ends further from a waypoint did not reach it. */
 const MAX_SHORTFALL_M = 50;
 /** Added to the distance of a pass inside a gap, so that a recorded pass is preferred. */
@@ -108,15 +108,19 @@ function findCrossing(path: PathPoint[], pass: Pass, courseDeg: number, radiusM:
   return { ...pass, ...interpolatePath(nearby[index - 1], nearby[index], fraction) };
 }
 
-/** A boat that passed far from a waypoint was still racing if it went on to the next one. */
+/** A mark can be placed wrongly, so a boat that sailed the full way to the next one has passed it. */
 function findWidePass(
   path: PathPoint[],
   from: PathPosition,
   waypoint: Waypoint,
   next?: Waypoint,
 ): Pass | null {
-  const pass = findPass(path, from, { ...waypoint, radiusM: waypoint.legM * WIDE_RADIUS_RATIO });
-  return pass && next && findPass(path, pass, next) ? pass : null;
+  const pass = findPass(path, from, { ...waypoint, radiusM: waypoint.legM });
+  const nextPass = pass && next && findPass(path, pass, next);
+  if (!nextPass) return null;
+  return nextPass.sailedM - from.sailedM >= (waypoint.legM + next.legM) * MIN_WIDE_PASS_RATIO
+    ? pass
+    : null;
 }
 
 /** Returns the boat's pass of each of `waypoints` in turn, up to the first that it did not reach. */

@@ -8,6 +8,7 @@ import {
   type Position,
 } from '../../geometry';
 import type { Leg } from '../../legs/types';
+import type { Manoeuvre } from '../../manoeuvres/types';
 import type { Sample } from '../../track/sample';
 import { getDurationMs, sliceAround, sliceByTime } from '../../track/timeSeries';
 import type { TimeRange } from '../../track/types';
@@ -17,6 +18,8 @@ import { findPositionAt } from '../path';
 const START_WINDOW_S = [-30, 120] as const;
 /** Shorter chords add each receiver's own noise to the distance sailed. */
 const CHORD_DURATION_MS = 8000;
+/** The whole duration of a turn. A larger loss was measured from an entry on another leg. */
+const MAX_TURN_LOSS_S = 30;
 
 export interface MeasuredLeg {
   leg: Leg;
@@ -50,14 +53,21 @@ export function measureSailedM(samples: Sample[], range: TimeRange): number {
   return measureLengthM(listPositions(samples, range));
 }
 
+/** A turn's distance is lost along the wind. A net gain came from gusts, and is part of speed. */
+function measureManoeuvreLossS(manoeuvres: Manoeuvre[], { name, avgVmg }: Leg): number {
+  if (name.kind === 'reach' || !avgVmg) return 0;
+  const vmgMPerS = Math.abs(avgVmg) * METRES_PER_SECOND_PER_KN;
+  const lossesS = manoeuvres.map(({ distanceLostM }) =>
+    Math.min((distanceLostM ?? 0) / vmgMPerS, MAX_TURN_LOSS_S),
+  );
+  return Math.max(sum(lossesS), 0);
+}
+
 function measureLeg({ report, samples }: SessionAnalysis, leg: Leg): MeasuredLeg {
   const positions = listPositions(samples, leg);
   const manoeuvres = sliceByTime(report.manoeuvres, leg).filter(
     ({ context }) => context === 'racing' || context === 'quickPair',
   );
-  // A turn's distance is lost along the wind. A net gain came from gusts, and is part of speed.
-  const lostM = Math.max(sum(manoeuvres.map(({ distanceLostM }) => distanceLostM ?? 0)), 0);
-  const vmgMPerS = Math.abs(leg.avgVmg ?? 0) * METRES_PER_SECOND_PER_KN;
   return {
     leg,
     start: positions[0],
@@ -67,7 +77,7 @@ function measureLeg({ report, samples }: SessionAnalysis, leg: Leg): MeasuredLeg
       interpolatePosition(mean, next, 1 / (index + 1)),
     ),
     manoeuvreCount: manoeuvres.length,
-    manoeuvreLossS: leg.type !== 'reach' && vmgMPerS > 0 ? lostM / vmgMPerS : 0,
+    manoeuvreLossS: measureManoeuvreLossS(manoeuvres, leg),
   };
 }
 
