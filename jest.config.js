@@ -24,10 +24,10 @@ const sharedOptions = {
   ],
 };
 
-function createTransform(platform) {
+function createTransform(platform, babelOptions) {
   const configFile = path.join(__dirname, 'babel.config.js');
   const caller = { name: 'metro', bundler: 'metro', platform };
-  const transformer = ['babel-jest', { configFile, caller }];
+  const transformer = ['babel-jest', { configFile, caller, ...babelOptions }];
   return { '\\.[jt]sx?$': transformer, '\\.mjs$': transformer };
 }
 
@@ -52,7 +52,13 @@ function createPhoneProject(displayName, platform, options) {
   };
 }
 
-const ACCEPTANCE_TESTS = { testMatch: ['<rootDir>/test/acceptance/**/*.test.tsx'] };
+function createAcceptanceProject(platform) {
+  const plugins = [path.join(__dirname, 'test/support/requireContextPlugin.js')];
+  return createPhoneProject(`acceptance-${platform}`, platform, {
+    testMatch: ['<rootDir>/test/acceptance/**/*.test.tsx'],
+    transform: createTransform(platform, { plugins }),
+  });
+}
 
 module.exports = {
   // Cold transforms run inside the first test of a file.
@@ -67,8 +73,8 @@ module.exports = {
       testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/apps/mobile/src/adapters/**/*.test.ts'],
       testPathIgnorePatterns: ['/node_modules/', '/test/acceptance/'],
     }),
-    createPhoneProject('acceptance-ios', 'ios', ACCEPTANCE_TESTS),
-    createPhoneProject('acceptance-android', 'android', ACCEPTANCE_TESTS),
+    createAcceptanceProject('ios'),
+    createAcceptanceProject('android'),
     createNodeProject('postgres', { testMatch: ['<rootDir>/**/*.postgres.test.ts'] }),
     createNodeProject('browser', { testMatch: ['<rootDir>/**/*.browser.test.ts'] }),
     createNodeProject('grib', { testMatch: ['<rootDir>/**/*.grib.test.ts'] }),

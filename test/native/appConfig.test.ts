@@ -22,7 +22,9 @@ function generateProject(settings = {}, firebaseFiles = {}) {
     ...settings,
   };
   const runCommand = (...command: string[]) =>
-    JSON.parse(execFileSync('npx', [...command, '--json'], { cwd: MOBILE_DIRECTORY, env }));
+    JSON.parse(
+      execFileSync('npx', [...command, '--json'], { cwd: MOBILE_DIRECTORY, env, stdio: 'pipe' }),
+    );
 
   try {
     for (const [name, text] of Object.entries(firebaseFiles)) {
@@ -199,4 +201,8 @@ describe('with Maps keys and Firebase files', () => {
   test('iOS frameworks are static', () => {
     expect(project.podfileProperties['ios.useFrameworks']).toBe('static');
   });
+});
+
+test('rejects a BUILD_NUMBER that is not an integer', () => {
+  expect(() => generateProject({ BUILD_NUMBER: '1.2' })).toThrow('BUILD_NUMBER must be an integer');
 });
