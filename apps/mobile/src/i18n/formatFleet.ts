@@ -1,4 +1,10 @@
-import type { BeatSides, BoatResult, FleetRace, GainReference } from '@luffline/core';
+import {
+  findMaxBy,
+  type BeatSides,
+  type BoatResult,
+  type FleetRace,
+  type GainReference,
+} from '@luffline/core';
 import { enGB } from 'date-fns/locale/en-GB';
 import type { TFunction } from 'i18next';
 
@@ -76,5 +82,10 @@ export function classifyGain(gainS: number): 'gained' | 'lost' | 'level' {
 export function describeSides(sides: BeatSides | null, t: TFunction): string {
   if (!sides) return t('fleet.wind.together');
   if (!sides.favouredSide) return t('fleet.wind.even');
-  return t(`fleet.wind.paid.${sides.favouredSide}`, { seconds: Math.round(sides.advantageS) });
+  const slowestSide = findMaxBy(sides.groups, ({ medianDurationS }) => medianDurationS).side;
+  return t('fleet.wind.paid', {
+    best: t(`fleet.wind.sides.${sides.favouredSide}`).toLowerCase(),
+    worst: t(`fleet.wind.sides.${slowestSide}`).toLowerCase(),
+    seconds: Math.round(sides.advantageS),
+  });
 }

@@ -119,11 +119,7 @@ export const fleet = {
     mean: 'Mean {{direction}}. Every boat is measured in this wind.',
     none: 'The wind could not be found from these tracks. Set it once for every boat.',
     sides: { left: 'Left', middle: 'Middle', right: 'Right' },
-    paid: {
-      left: 'The left paid, by {{seconds}} s',
-      middle: 'The middle paid, by {{seconds}} s',
-      right: 'The right paid, by {{seconds}} s',
-    },
+    paid: 'The {{best}} paid: {{seconds}} s faster than the {{worst}}',
     even: 'Neither side clearly paid',
     together: 'The boats went the same way',
     map: 'Map of {{leg}}, with the boats coloured by side',
@@ -145,9 +141,10 @@ export const fleet = {
       downwind: '{{name}} made the most ground to leeward',
       reach: '{{name}} made the most ground',
     },
+    rounding: 'A boat rounded a mark in this period, so it is not a fair test',
     lost: '{{distance}} lost',
     madeGood: '{{distance}} made',
-    footnote: 'A fair test has the boats close together, in clear air, with no mark in the period.',
+    footnote: 'A fair test has the boats close together and in clear air.',
     empty: 'No boat has a position at both ends of this period. Move it.',
   },
   replay: {
@@ -177,7 +174,7 @@ export const fleet = {
     gainNote:
       'M1 is the boat’s place at mark 1. The last four columns are seconds gained (+) or lost (-) over the race against {{reference}}. “To line” is at the gun.',
     otherBoat: 'the other boat',
-    windRange: 'Mean {{direction}}, from {{left}}° left to {{right}}° right.',
+    windRange: 'Mean {{direction}}, and from {{left}}° left to {{right}}° right on the beats.',
     leg: 'Leg',
     fastest: 'Fastest',
     legs: 'Legs',

@@ -76,7 +76,7 @@ function FleetContent({ fleet, selection, load }: FleetContentProps): ReactEleme
               onPress={() => openRaces(subjectId)}
             />
           </Banner>
-          <SpeedTest names={names} subjectId={subjectId} timeRange={fleet} load={load} />
+          <SpeedTest fleet={fleet} subjectId={subjectId} timeRange={fleet} load={load} />
           <FleetWindCard windSeries={windSeries} sessionId={subjectId} />
         </>
       )}

@@ -119,11 +119,15 @@ function renderWind({ race, windSeries, units, t }: FleetPage): Markup | null {
   const directionsDeg = sliceByTime(windSeries, race.timeRange).map(({ twdDeg }) => twdDeg);
   const meanDeg = calculateCircularMeanDeg(directionsDeg);
   if (meanDeg === null) return null;
-  const shiftsDeg = directionsDeg.map((twdDeg) => normalizeSignedDeg(twdDeg - meanDeg));
+  // Only close-hauled boats measure the wind.
+  const shiftsDeg = race.boats[0].legs
+    .filter((_, index) => race.legs[index].name.kind === 'beat')
+    .flatMap((leg) => sliceByTime(windSeries, leg))
+    .map(({ twdDeg }) => normalizeSignedDeg(twdDeg - meanDeg));
   const text = t('fleet.pdf.windRange', {
     direction: units.format(meanDeg, 'bearing'),
-    left: formatNumber(-Math.min(...shiftsDeg)),
-    right: formatNumber(Math.max(...shiftsDeg)),
+    left: formatNumber(-Math.min(0, ...shiftsDeg)),
+    right: formatNumber(Math.max(0, ...shiftsDeg)),
   });
   return renderSection(t('fleet.wind.title'), [renderParagraph(text)]);
 }

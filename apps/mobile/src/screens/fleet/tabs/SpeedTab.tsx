@@ -32,7 +32,7 @@ export function SpeedTab({ fleet, race, subject, load }: RaceTabProps): ReactEle
       <SpeedTest
         key={scope}
         {...scopeProps}
-        names={fleet.names}
+        fleet={fleet}
         subjectId={subject.sessionId}
         load={load}
       />

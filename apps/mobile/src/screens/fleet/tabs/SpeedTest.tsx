@@ -1,5 +1,4 @@
 import {
-  clampValue,
   getDurationMs,
   getTrackRange,
   MINUTE_MS,
@@ -24,14 +23,15 @@ import { IconButton } from '@/components/IconButton';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { Text } from '@/components/Text';
 import { formatTime } from '@/i18n/format';
-import type { BoatNames } from '@/i18n/formatFleet';
 
+import type { LoadedFleet } from '../fleetSelection';
 import { TrackProgress } from '../TrackProgress';
 import type { TrackLoad } from '../useFleet';
 import { SpeedTestResults } from './SpeedTestResults';
+import { shiftPeriod, suggestPeriod } from './testPeriod';
 
 interface SpeedTestProps {
-  names: BoatNames;
+  fleet: LoadedFleet;
   subjectId: string;
   /** The time in which a period can be chosen. */
   timeRange: TimeRange;
@@ -40,29 +40,19 @@ interface SpeedTestProps {
   load: TrackLoad;
 }
 
-interface PeriodTestProps extends Pick<SpeedTestProps, 'names' | 'subjectId'> {
+interface PeriodTestProps extends Pick<SpeedTestProps, 'fleet' | 'subjectId'> {
   tracks: FleetTrack[];
   /** The subject's, with at least two. */
   samples: Sample[];
 }
 
-const DEFAULT_PERIOD_MS = 2 * MINUTE_MS;
 const DURATION_OPTIONS_MIN = [1, 2, 3, 5];
 const STEP_MS = 20_000;
 
-/** Keeps the duration of `period` as far as `limits` allow. */
-function shiftPeriod(period: TimeRange, deltaMs: number, limits: TimeRange): TimeRange {
-  const durationMs = Math.min(getDurationMs(period), getDurationMs(limits));
-  const startT = clampValue(period.startT + deltaMs, limits.startT, limits.endT - durationMs);
-  return { startT, endT: startT + durationMs };
-}
-
-function PeriodTest({ names, subjectId, tracks, samples }: PeriodTestProps): ReactElement {
+function PeriodTest({ fleet, subjectId, tracks, samples }: PeriodTestProps): ReactElement {
   const { t } = useTranslation();
   const limits = getTrackRange(samples);
-  const firstPeriod = { startT: limits.startT, endT: limits.startT + DEFAULT_PERIOD_MS };
-  // A race's first minute measures the start more than boat speed.
-  const [period, setPeriod] = useState(shiftPeriod(firstPeriod, MINUTE_MS, limits));
+  const [period, setPeriod] = useState(() => suggestPeriod(fleet.report.races, limits));
   const [movedBoundary, setMovedBoundary] = useState<keyof TimeRange>('startT');
   const deferredPeriod = useDeferredValue(period);
   const chartData = useMemo((): ChartData => {
@@ -91,7 +81,7 @@ function PeriodTest({ names, subjectId, tracks, samples }: PeriodTestProps): Rea
       <Card icon="speedometer-outline" title={t('fleet.speed.title')}>
         <LineChart
           {...chartData}
-          description={t('fleet.speed.chart', { name: names[subjectId] })}
+          description={t('fleet.speed.chart', { name: fleet.names[subjectId] })}
           height={80}
           renderOverlay={(layout) => (
             <RangeSelector layout={layout} range={period} onMoveBoundary={moveBoundary} />
@@ -133,7 +123,7 @@ function PeriodTest({ names, subjectId, tracks, samples }: PeriodTestProps): Rea
         />
       </Card>
       <SpeedTestResults
-        names={names}
+        fleet={fleet}
         subjectId={subjectId}
         tracks={tracks}
         period={deferredPeriod}
@@ -143,7 +133,7 @@ function PeriodTest({ names, subjectId, tracks, samples }: PeriodTestProps): Rea
 }
 
 export function SpeedTest({
-  names,
+  fleet,
   subjectId,
   timeRange,
   race,
@@ -167,7 +157,7 @@ export function SpeedTest({
   );
   if (!tracks) return <TrackProgress fraction={load.fraction} />;
   if (samples.length < 2) return <Banner tone="info" message={t('replay.empty.message')} />;
-  return <PeriodTest names={names} subjectId={subjectId} tracks={tracks} samples={samples} />;
+  return <PeriodTest fleet={fleet} subjectId={subjectId} tracks={tracks} samples={samples} />;
 }
 
 const styles = StyleSheet.create({

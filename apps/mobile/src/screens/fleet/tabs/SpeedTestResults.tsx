@@ -1,4 +1,10 @@
-import { findBoatState, runSpeedTest, type FleetTrack, type TimeRange } from '@luffline/core';
+import {
+  findBoatState,
+  runSpeedTest,
+  type FleetTrack,
+  type SpeedTestBoat,
+  type TimeRange,
+} from '@luffline/core';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,14 +12,15 @@ import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
 import { DataTable } from '@/components/table/DataTable';
 import { useUnits } from '@/hooks/useUnits';
-import type { BoatNames } from '@/i18n/formatFleet';
 import { useTheme } from '@/theme';
 
 import { FleetMap, highlightPair } from '../FleetMap';
+import type { LoadedFleet } from '../fleetSelection';
 import { CardHeadline } from './CardHeadline';
+import { listRoundingTs } from './testPeriod';
 
 interface SpeedTestResultsProps {
-  names: BoatNames;
+  fleet: LoadedFleet;
   subjectId: string;
   tracks: FleetTrack[];
   period: TimeRange;
@@ -28,7 +35,7 @@ const COLUMNS = [
 ] as const;
 
 export const SpeedTestResults = memo(function SpeedTestResults({
-  names,
+  fleet: { names, report },
   subjectId,
   tracks,
   period,
@@ -51,11 +58,22 @@ export const SpeedTestResults = memo(function SpeedTestResults({
   const twdDeg = tracks
     .map(({ samples }) => findBoatState(samples, period.startT))
     .find(Boolean)?.twdDeg;
+  const hasRounding = listRoundingTs(report.races, period).length > 0;
+
+  function describeGround(boat: SpeedTestBoat): string {
+    return boat === boats[0]
+      ? t('fleet.speed.madeGood', { distance: units.format(boat.madeGoodM, 'metres') })
+      : t('fleet.speed.lost', { distance: units.format(boat.lostM, 'metres') });
+  }
 
   return (
     <Card variant="list">
       <CardHeadline
-        text={t(`fleet.speed.best.${pointOfSail ?? 'reach'}`, { name: names[boats[0].sessionId] })}
+        text={
+          hasRounding
+            ? t('fleet.speed.rounding')
+            : t(`fleet.speed.best.${pointOfSail ?? 'reach'}`, { name: names[boats[0].sessionId] })
+        }
       />
       <FleetMap
         description={t('fleet.speed.map')}
@@ -66,13 +84,10 @@ export const SpeedTestResults = memo(function SpeedTestResults({
       />
       <DataTable
         columns={columns.map(({ metric, unit }) => ({ label: t(`metrics.${metric}.label`), unit }))}
-        rows={boats.map((boat, index) => ({
+        rows={boats.map((boat) => ({
           key: boat.sessionId,
           label: names[boat.sessionId],
-          detail:
-            index === 0
-              ? t('fleet.speed.madeGood', { distance: units.format(boat.madeGoodM, 'metres') })
-              : t('fleet.speed.lost', { distance: units.format(boat.lostM, 'metres') }),
+          detail: hasRounding ? undefined : describeGround(boat),
           values: columns.map(({ field, unit, decimalCount }) => {
             const value = boat[field];
             return units.formatValue(value && Math.abs(value), unit, decimalCount);
