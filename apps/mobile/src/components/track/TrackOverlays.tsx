@@ -37,7 +37,7 @@ export function OverlayLines({
     const start = projectToScreen(viewport, from);
     const end = projectToScreen(viewport, to);
     return (
-      <G key={index} stroke={color} strokeWidth={isThin ? 0.75 : 2} fill="none">
+      <G key={index} stroke={color} strokeWidth={isThin ? 0.5 : 2} fill="none">
         <Path
           d={`M${start.x} ${start.y}L${end.x} ${end.y}`}
           strokeDasharray={isDashed ? [6, 4] : undefined}

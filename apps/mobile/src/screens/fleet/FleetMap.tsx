@@ -22,7 +22,9 @@ interface FleetMapProps extends Omit<TrackMapProps, 'tracks'> {
 
 /** For all the sections together, so that a larger fleet takes no longer to draw. */
 const MAX_VERTEX_COUNT = 4000;
-const FAINT_OPACITY = 0.12;
+/** The faint tracks share this opacity, so that a large fleet does not merge into a dark band. */
+const TOTAL_FAINT_OPACITY = 4;
+const MAX_FAINT_OPACITY = 0.3;
 
 /** Names and colours the first two sections: the subject's and its rival's. */
 export function highlightPair(
@@ -44,26 +46,25 @@ export function highlightPair(
 
 /** Draws sections of many tracks, with the first on top. */
 export function FleetMap({
-  load: { tracks, fraction },
+  load,
   sections,
   height = 260,
   ...mapProps
 }: FleetMapProps): ReactElement {
-  const faintColor = useTheme().colors.text;
+  const { tracks } = load;
+  const faintColor = useTheme().colors.secondaryText;
   const drawnTracks = useMemo(
     () =>
       sections.map(({ sessionId, startT, endT, ...style }) => {
         const samples = tracks?.find((track) => track.sessionId === sessionId)?.samples ?? [];
         const vertexCount = Math.ceil(MAX_VERTEX_COUNT / sections.length);
         const vertices = simplifyTrack(sliceByTime(samples, { startT, endT }), vertexCount);
-        return style.color
-          ? { ...style, vertices }
-          : { vertices, color: faintColor, opacity: FAINT_OPACITY };
+        const opacity = Math.min(MAX_FAINT_OPACITY, TOTAL_FAINT_OPACITY / sections.length);
+        return style.color ? { ...style, vertices } : { vertices, color: faintColor, opacity };
       }),
     [tracks, sections, faintColor],
   );
 
-  if (!tracks)
-    return <TrackProgress fraction={fraction} minHeight={height + touchTargets.regular} />;
+  if (!tracks) return <TrackProgress load={load} minHeight={height + touchTargets.regular} />;
   return <TrackView {...mapProps} tracks={drawnTracks} height={height} hasEndSymbols={false} />;
 }

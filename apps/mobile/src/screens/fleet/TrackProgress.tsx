@@ -1,19 +1,23 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
 import { spacing } from '@/theme';
 
+import type { TrackLoad } from './useFleet';
+
 interface TrackProgressProps {
-  fraction: number;
+  load: TrackLoad;
   /** That of the content that replaces it, in points, so that nothing below it moves. */
   minHeight?: number;
 }
 
-export function TrackProgress({ fraction, minHeight }: TrackProgressProps): ReactElement {
+export function TrackProgress({ load, minHeight }: TrackProgressProps): ReactElement {
   const { t } = useTranslation();
+  const fraction = useStore(load.progressStore);
   return (
     <View style={[styles.container, { minHeight }]}>
       <Text color="secondaryText" align="center">

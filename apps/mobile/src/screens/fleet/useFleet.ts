@@ -1,5 +1,6 @@
 import type { FleetTrack } from '@luffline/core';
 import { useEffect, useMemo, useRef, useState } from 'react';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { ReadOnlyRepositories } from '@/database/repositories';
 import { useDeferredResult } from '@/hooks/useDeferredResult';
@@ -11,8 +12,8 @@ import type { LoadedFleet } from './fleetSelection';
 export interface TrackLoad {
   /** Null until every track has loaded. */
   tracks: FleetTrack[] | null;
-  /** In [0, 1]. */
-  fraction: number;
+  /** The loaded fraction. It is a store, so that only the progress bar renders for each boat. */
+  progressStore: StoreApi<number>;
 }
 
 function loadFleet(
@@ -55,7 +56,7 @@ export function useFleet(sessionId: string): LoadedFleet | null {
 /** Loads the tracks after the screen has rendered, and stops when the screen closes. */
 export function useFleetTracks(fleet: LoadedFleet | null): TrackLoad {
   const { loadTracks } = useServices().fleet;
-  const [fraction, setFraction] = useState(0);
+  const [progressStore] = useState(() => createStore(() => 0));
   const controllerRef = useRef<AbortController>(null);
   const key = fleet && [fleet.revision, ...fleet.sessionIds].join();
   useEffect(() => () => controllerRef.current?.abort(), [key]);
@@ -66,9 +67,10 @@ export function useFleetTracks(fleet: LoadedFleet | null): TrackLoad {
       fleet &&
       loadTracks(fleet, {
         signal: controllerRef.current.signal,
-        onProgress: (completedCount, totalCount) => setFraction(completedCount / totalCount),
+        onProgress: (completedCount, totalCount) =>
+          progressStore.setState(completedCount / totalCount),
       })
     );
   });
-  return { tracks, fraction };
+  return { tracks, progressStore };
 }

@@ -74,5 +74,5 @@ export function renderTable(headings: string[], rows: string[][]): Markup {
   const renderRow = (cells: string[]): Markup =>
     createMarkup`<tr>${cells.map((cell) => createMarkup`<td>${cell}</td>`)}</tr>`;
   const headingCells = headings.map((heading) => createMarkup`<th>${heading}</th>`);
-  return createMarkup`<table><tr>${headingCells}</tr>${rows.map(renderRow)}</table>`;
+  return createMarkup`<table><thead><tr>${headingCells}</tr></thead>${rows.map(renderRow)}</table>`;
 }

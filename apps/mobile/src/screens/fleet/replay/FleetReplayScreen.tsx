@@ -95,7 +95,7 @@ function FleetReplayContent({
         )
       }
     >
-      {!load.tracks && <TrackProgress fraction={load.fraction} />}
+      {!load.tracks && <TrackProgress load={load} />}
       {load.tracks && !replay && (
         <EmptyState
           icon="play-circle-outline"

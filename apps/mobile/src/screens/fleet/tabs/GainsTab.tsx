@@ -119,7 +119,7 @@ export function GainsTab(props: RaceTabProps): ReactElement {
         {load.tracks ? (
           <LeadChart {...props} tracks={load.tracks} />
         ) : (
-          <TrackProgress fraction={load.fraction} />
+          <TrackProgress load={load} />
         )}
       </Card>
     </>

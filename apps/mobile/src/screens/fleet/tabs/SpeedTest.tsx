@@ -40,7 +40,7 @@ interface SpeedTestProps {
   load: TrackLoad;
 }
 
-interface PeriodTestProps extends Pick<SpeedTestProps, 'fleet' | 'subjectId'> {
+interface PeriodTestProps extends Pick<SpeedTestProps, 'fleet' | 'subjectId' | 'load'> {
   tracks: FleetTrack[];
   /** The subject's, with at least two. */
   samples: Sample[];
@@ -49,7 +49,7 @@ interface PeriodTestProps extends Pick<SpeedTestProps, 'fleet' | 'subjectId'> {
 const DURATION_OPTIONS_MIN = [1, 2, 3, 5];
 const STEP_MS = 20_000;
 
-function PeriodTest({ fleet, subjectId, tracks, samples }: PeriodTestProps): ReactElement {
+function PeriodTest({ fleet, subjectId, load, tracks, samples }: PeriodTestProps): ReactElement {
   const { t } = useTranslation();
   const limits = getTrackRange(samples);
   const [period, setPeriod] = useState(() => suggestPeriod(fleet.report.races, limits));
@@ -123,6 +123,7 @@ function PeriodTest({ fleet, subjectId, tracks, samples }: PeriodTestProps): Rea
         />
       </Card>
       <SpeedTestResults
+        load={load}
         fleet={fleet}
         subjectId={subjectId}
         tracks={tracks}
@@ -155,9 +156,11 @@ export function SpeedTest({
       ),
     [tracks, subjectId, timeRange],
   );
-  if (!tracks) return <TrackProgress fraction={load.fraction} />;
+  if (!tracks) return <TrackProgress load={load} />;
   if (samples.length < 2) return <Banner tone="info" message={t('replay.empty.message')} />;
-  return <PeriodTest fleet={fleet} subjectId={subjectId} tracks={tracks} samples={samples} />;
+  return (
+    <PeriodTest load={load} fleet={fleet} subjectId={subjectId} tracks={tracks} samples={samples} />
+  );
 }
 
 const styles = StyleSheet.create({

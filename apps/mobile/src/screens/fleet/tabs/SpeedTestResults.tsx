@@ -16,12 +16,15 @@ import { useTheme } from '@/theme';
 
 import { FleetMap, highlightPair } from '../FleetMap';
 import type { LoadedFleet } from '../fleetSelection';
+import type { TrackLoad } from '../useFleet';
 import { CardHeadline } from './CardHeadline';
 import { listRoundingTs } from './testPeriod';
 
 interface SpeedTestResultsProps {
   fleet: LoadedFleet;
   subjectId: string;
+  load: TrackLoad;
+  /** Those of `load` that take part. */
   tracks: FleetTrack[];
   period: TimeRange;
 }
@@ -37,6 +40,7 @@ const COLUMNS = [
 export const SpeedTestResults = memo(function SpeedTestResults({
   fleet: { names, report },
   subjectId,
+  load,
   tracks,
   period,
 }: SpeedTestResultsProps): ReactElement {
@@ -77,7 +81,7 @@ export const SpeedTestResults = memo(function SpeedTestResults({
       />
       <FleetMap
         description={t('fleet.speed.map')}
-        load={{ tracks, fraction: 1 }}
+        load={load}
         sections={sections}
         windUpDeg={twdDeg}
         height={200}
