@@ -13,6 +13,16 @@ function countValues({ outline, channels }: ImportCandidate): number {
   return outline.length * (channels.length + 1);
 }
 
+function isFromSameFile(first: ImportCandidate, second: ImportCandidate): boolean {
+  return (
+    first.startedAt === second.startedAt &&
+    first.fingerprint === second.fingerprint &&
+    first.name === second.name &&
+    countValues(first) === countValues(second) &&
+    JSON.stringify(first.details) === JSON.stringify(second.details)
+  );
+}
+
 function areNamedAsOneBoat(first: ImportCandidate, second: ImportCandidate): boolean {
   const name = first.boatName?.toLowerCase();
   if (!name || name !== second.boatName?.toLowerCase()) return false;
@@ -27,6 +37,7 @@ export function appendCandidate(
   candidates: ImportCandidate[],
   addition: ImportCandidate,
 ): ImportCandidate[] {
+  if (candidates.some((candidate) => isFromSameFile(candidate, addition))) return candidates;
   const others = candidates.map((candidate) => ({ ...candidate }));
   const added = { ...addition };
   const listRelated = (relation: TrackRelation): ImportCandidate[] =>

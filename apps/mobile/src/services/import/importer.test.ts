@@ -177,7 +177,13 @@ describe('duplicates', () => {
     ...calculateDestination(point, 8, 90),
   }));
 
-  test('a file that is chosen twice is stored once', async () => {
+  test('a file that is chosen twice is listed once', async () => {
+    await importer.addFiles([createGpxFile('a.gpx', OWN_TRACK), createGpxFile('a.gpx', OWN_TRACK)]);
+
+    expect(importer.store.getState().candidates).toHaveLength(1);
+  });
+
+  test('a track in two files is stored once', async () => {
     await importFiles([createGpxFile('a.gpx', OWN_TRACK), createGpxFile('b.gpx', OWN_TRACK)]);
 
     expect(countSessionsByBoat()).toEqual({ Kestrel: 1 });
