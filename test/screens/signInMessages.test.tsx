@@ -48,6 +48,19 @@ test('a password reset on an unknown address reports the new account', async () 
   expect(await screen.findByText(/had no account, so we created one/)).toBeOnTheScreen();
 });
 
+test('suggests a code when the password attempts are exhausted', async () => {
+  for (let index = 0; index < 10; index += 1) {
+    await server.sendRequest('POST /auth/login', { body: { email: EMAIL, password: 'wrong' } });
+  }
+  await openScreen('/sign-in');
+  await fillField('Email', EMAIL);
+  await fillField('Password', 'port-tack-flyer');
+
+  await pressControl('Sign in');
+
+  expect(await screen.findByText(/^Too many wrong passwords.*code instead/)).toBeOnTheScreen();
+});
+
 describe('after five wrong codes', () => {
   async function submitWrongCodes() {
     await openSignInMode('Email me a code instead');

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@luffline/core';
 import { createUnavailableError } from '@luffline/server/src/http/HttpError';
 
 import { setUpTestServer } from './setUpTestServer';
@@ -9,6 +10,7 @@ const OWNER_HOST = 200;
 const STRANGER_HOST = 201;
 
 let isMailFailing: boolean;
+let mailCount: number;
 let codesByEmail: Map<string, string>;
 
 const server = setUpTestServer(() => ({
@@ -16,13 +18,15 @@ const server = setUpTestServer(() => ({
   mailer: {
     async sendMail({ to, text }) {
       if (isMailFailing) throw createUnavailableError('The SMTP server is down');
-      codesByEmail.set(to, text.match(/\d{6}/)[0]);
+      mailCount += 1;
+      codesByEmail.set(to, text.match(/\d{6,}/)[0]);
     },
   },
 }));
 
 beforeEach(async () => {
   isMailFailing = false;
+  mailCount = 0;
   codesByEmail = new Map();
   await server.createAccount({ email: EMAIL, password: PASSWORD });
 });
@@ -101,10 +105,14 @@ describe('guessing from many networks', () => {
     expect(await countStatuses(110, guessPassword)).toEqual({ 401: 100, 429: 10 });
   });
 
-  test('stops at 150 codes', async () => {
-    await requestCode(OWNER_HOST);
+  test.each([
+    [149, 200],
+    [150, 401],
+  ])('after %i wrong codes, answers a correct one with %i', async (guessCount, expectedStatus) => {
+    const code = await requestCode(OWNER_HOST);
+    await countStatuses(guessCount, guessCode);
 
-    expect(await countStatuses(160, guessCode)).toEqual({ 401: 150, 429: 10 });
+    expect(await postAuth(STRANGER_HOST, 'login', { code })).toBe(expectedStatus);
   });
 
   test.each([
@@ -116,6 +124,64 @@ describe('guessing from many networks', () => {
 
     expect(await postAuth(OWNER_HOST, 'login', { [field]: await getSecret() })).toBe(200);
   });
+});
+
+describe('after a stranger has exhausted the limits of all unknown networks', () => {
+  const NEW_PASSWORD = 'broad-reach';
+
+  beforeEach(async () => {
+    for (let host = 1; host <= 11; host += 1) await exhaustLimits(host);
+    // Every code that the stranger requested expires.
+    server.advanceTime(10 * MINUTE_MS);
+  });
+
+  test('a requested code has 16 digits', async () => {
+    expect(await requestCode(OWNER_HOST)).toHaveLength(16);
+  });
+
+  test('the owner signs in by code from an unknown network', async () => {
+    const code = await requestCode(OWNER_HOST);
+    await exhaustLimits(STRANGER_HOST);
+
+    expect(await postAuth(OWNER_HOST, 'login', { code })).toBe(200);
+  });
+
+  test('the owner confirms a registration with its password', async () => {
+    await postAuth(OWNER_HOST, 'register', { password: NEW_PASSWORD });
+    await postAuth(OWNER_HOST, 'login', { password: NEW_PASSWORD, code: codesByEmail.get(EMAIL) });
+
+    expect(await postAuth(OWNER_HOST, 'login', { password: NEW_PASSWORD })).toBe(200);
+  });
+
+  test('a long code works once', async () => {
+    const code = await requestCode(OWNER_HOST);
+
+    const statuses = await countStatuses(2, () => postAuth(OWNER_HOST, 'login', { code }));
+
+    expect(statuses).toEqual({ 200: 1, 401: 1 });
+  });
+
+  test('concurrent requests from 20 more networks send one mail', async () => {
+    mailCount = 0;
+
+    await Promise.all(Array.from({ length: 20 }, (_, index) => requestCode(20 + index)));
+
+    expect(mailCount).toBe(1);
+  });
+
+  test('a failed mail does not delay the next code', async () => {
+    isMailFailing = true;
+    await requestCode(OWNER_HOST);
+    isMailFailing = false;
+
+    expect(await postAuth(OWNER_HOST, 'login', { code: await requestCode(OWNER_HOST) })).toBe(200);
+  });
+});
+
+test('the owner signs in by code after a stranger has only guessed 150 codes', async () => {
+  await countStatuses(150, guessCode);
+
+  expect(await postAuth(OWNER_HOST, 'login', { code: await requestCode(OWNER_HOST) })).toBe(200);
 });
 
 test('accepts a code on another network than the one that requested it', async () => {

@@ -23,6 +23,10 @@ interface Attempt {
 export interface EmailLimiter {
   /** Counts an attempt, or throws a 429 and counts nothing. `limits` are those of one network. */
   startAttempt(limits: RateLimit[], claimant: Claimant): Promise<Attempt>;
+  /** Like `startAttempt` without the shared counters, for a secret that is too long to guess. */
+  startNetworkAttempt(limits: RateLimit[], claimant: Claimant): Promise<Attempt>;
+  /** Returns whether a shared counter would reject the claimant's next attempt. */
+  isSharedLimitExhausted(limits: RateLimit[], claimant: Claimant): Promise<boolean>;
 }
 
 interface Counter {
@@ -34,38 +38,52 @@ function createSharedLimit({ name, maxCount, windowS }: RateLimit): RateLimit {
   return { name: `${name}-shared`, maxCount: maxCount * SHARED_LIMIT_FACTOR, windowS };
 }
 
+function listNetworkCounters(limits: RateLimit[], { email, networkId }: Claimant): Counter[] {
+  return limits.map((limit) => ({ limit, subject: [networkId, email] }));
+}
+
 export function createEmailLimiter(
   repository: Pick<AuthRepository, 'isKnownNetwork'>,
   rateLimitService: RateLimitService,
 ): EmailLimiter {
-  async function listCounters(
+  async function listSharedCounters(
     limits: RateLimit[],
     { email, networkId }: Claimant,
   ): Promise<Counter[]> {
-    const networkCounters = limits.map((limit) => ({ limit, subject: [networkId, email] }));
-    if (await repository.isKnownNetwork(email, networkId)) return networkCounters;
-    const sharedCounters = limits
-      .map(createSharedLimit)
-      .map((limit) => ({ limit, subject: email }));
-    return [...networkCounters, ...sharedCounters];
+    if (await repository.isKnownNetwork(email, networkId)) return [];
+    return limits.map((limit) => ({ limit: createSharedLimit(limit), subject: email }));
   }
 
   async function refundCounters(counters: Counter[]): Promise<void> {
     for (const { limit, subject } of counters) await rateLimitService.refundRequest(limit, subject);
   }
 
-  return {
-    async startAttempt(limits, claimant) {
-      const counters = await listCounters(limits, claimant);
-      for (const [index, { limit, subject }] of counters.entries()) {
-        try {
-          await rateLimitService.enforceLimit(limit, subject);
-        } catch (error) {
-          await refundCounters(counters.slice(0, index + 1));
-          throw error;
-        }
+  async function countAttempt(counters: Counter[]): Promise<Attempt> {
+    for (const [index, { limit, subject }] of counters.entries()) {
+      try {
+        await rateLimitService.enforceLimit(limit, subject);
+      } catch (error) {
+        await refundCounters(counters.slice(0, index + 1));
+        throw error;
       }
-      return { refund: () => refundCounters(counters) };
+    }
+    return { refund: () => refundCounters(counters) };
+  }
+
+  return {
+    startAttempt: async (limits, claimant) =>
+      countAttempt([
+        ...listNetworkCounters(limits, claimant),
+        ...(await listSharedCounters(limits, claimant)),
+      ]),
+
+    startNetworkAttempt: (limits, claimant) => countAttempt(listNetworkCounters(limits, claimant)),
+
+    async isSharedLimitExhausted(limits, claimant) {
+      for (const { limit, subject } of await listSharedCounters(limits, claimant)) {
+        if (await rateLimitService.isExhausted(limit, subject)) return true;
+      }
+      return false;
     },
   };
 }

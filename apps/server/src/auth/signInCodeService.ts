@@ -26,6 +26,16 @@ const ATTEMPT_LIMIT: RateLimit = {
   windowS: CODE_LIFETIME_MIN * 60,
 };
 
+const CODE_LENGTH = 6;
+/**
+ * Strangers can exhaust an address's shared limits. Its owner then gets a long code, which is too
+ * long to need them. An address has one at a time, which works on every network.
+ */
+const LONG_CODE_LENGTH = 16;
+const LONG_CODE_NETWORK_ID = 'any';
+/** Lets one of several concurrent requests mail the long code. */
+const LONG_CODE_LOCK: RateLimit = { name: 'long-code-lock', maxCount: 1, windowS: 120 };
+
 /** Selects the wording of the mail. Any code proves the address. */
 export type CodePurpose = 'signIn' | 'deleteAccount';
 
@@ -50,12 +60,22 @@ interface SignInCodeService {
   verifyCode(claimant: Claimant, code: string): Promise<SignInCode>;
 }
 
+function createCode(digitCount: number): string {
+  return Array.from({ length: digitCount }, () => randomInt(10)).join('');
+}
+
 function createCodeMessage(email: string, code: string, purpose: CodePurpose): MailMessage {
+  const lengthNotice =
+    code.length === LONG_CODE_LENGTH
+      ? 'It is longer than usual because of many recent attempts to sign in with your address. ' +
+        `Enter all ${LONG_CODE_LENGTH} digits where Luffline asks for six.\n\n`
+      : '';
   return {
     to: email,
     subject: 'Your Luffline code',
     text:
       `Your Luffline code is ${code}.\n\n` +
+      lengthNotice +
       `${INSTRUCTIONS[purpose]} within ${CODE_LIFETIME_MIN} minutes, and share it with nobody. ` +
       'If you did not ask for a code, you can ignore this email.\n',
   };
@@ -64,33 +84,88 @@ function createCodeMessage(email: string, code: string, purpose: CodePurpose): M
 export function createSignInCodeService(dependencies: SignInCodeDependencies): SignInCodeService {
   const { repository, hashQueue, mailer, emailLimiter, rateLimitService, getNowMs } = dependencies;
 
-  /** Falls back to the address's latest code, because a phone can change network while it waits. */
-  async function findValidCode({ email, networkId }: Claimant): Promise<SignInCode | undefined> {
+  /** Falls back to the address's latest short code, because a phone can change network. */
+  async function findValidCodes({
+    email,
+    networkId,
+  }: Claimant): Promise<{ shortCode?: SignInCode; longCode?: SignInCode }> {
     const codes = await repository.listValidCodes(email, getNowMs());
-    return codes.find((code) => code.networkId === networkId) ?? codes.at(-1);
+    const longCode = codes.find((code) => code.networkId === LONG_CODE_NETWORK_ID);
+    const shortCodes = codes.filter((code) => code !== longCode);
+    const shortCode = shortCodes.find((code) => code.networkId === networkId) ?? shortCodes.at(-1);
+    return { shortCode, longCode };
+  }
+
+  function saveCode(code: Omit<SignInCode, 'expiresAt'>): Promise<void> {
+    return repository.saveCode({ ...code, expiresAt: getNowMs() + CODE_LIFETIME_MIN * MINUTE_MS });
+  }
+
+  /** Does nothing while the address has a valid long code, so that no stranger can replace it. */
+  async function sendLongCode(claimant: Claimant, purpose: CodePurpose): Promise<void> {
+    const { email, networkId } = claimant;
+    if ((await rateLimitService.countRequest(LONG_CODE_LOCK, email)) > 1) return;
+    try {
+      if ((await findValidCodes(claimant)).longCode) return;
+      const code = createCode(LONG_CODE_LENGTH);
+      const codeHash = await hashQueue.getHasher(networkId).hashCode(code);
+      await mailer.sendMail(createCodeMessage(email, code, purpose));
+      await saveCode({
+        email,
+        networkId: LONG_CODE_NETWORK_ID,
+        codeHash,
+        pendingPasswordHash: null,
+      });
+    } finally {
+      await rateLimitService.resetCounter(LONG_CODE_LOCK, email);
+    }
+  }
+
+  async function matchLongCode(claimant: Claimant, code: string): Promise<SignInCode | null> {
+    const { shortCode, longCode } = await findValidCodes(claimant);
+    const hasher = hashQueue.getHasher(claimant.networkId);
+    if (!longCode || !(await hasher.verifySecret(code, longCode.codeHash))) return null;
+    return { ...longCode, pendingPasswordHash: shortCode?.pendingPasswordHash ?? null };
+  }
+
+  async function matchShortCode(claimant: Claimant, code: string): Promise<SignInCode | null> {
+    // The client then asks for a new code, which will be long.
+    if (await emailLimiter.isSharedLimitExhausted(WRONG_CODE_LIMITS, claimant)) {
+      throw createInvalidCredentialsError({ remainingAttemptCount: 0 });
+    }
+    const attempt = await emailLimiter.startAttempt(WRONG_CODE_LIMITS, claimant);
+    const { shortCode } = await findValidCodes(claimant);
+    const hasher = hashQueue.getHasher(claimant.networkId);
+    if (!shortCode || !(await hasher.verifySecret(code, shortCode.codeHash))) return null;
+    await attempt.refund();
+    return shortCode;
   }
 
   return {
     async sendCode(claimant, purpose, pendingPassword) {
       const { email, networkId } = claimant;
       const hasher = hashQueue.getHasher(networkId);
-      const code = String(randomInt(1_000_000)).padStart(6, '0');
+      const code = createCode(CODE_LENGTH);
+      const limits = [...MAILED_CODE_LIMITS, ...WRONG_CODE_LIMITS];
+      const needsLongCode = await emailLimiter.isSharedLimitExhausted(limits, claimant);
 
-      const attempt = await emailLimiter.startAttempt(MAILED_CODE_LIMITS, claimant);
+      const attempt = needsLongCode
+        ? await emailLimiter.startNetworkAttempt(MAILED_CODE_LIMITS, claimant)
+        : await emailLimiter.startAttempt(MAILED_CODE_LIMITS, claimant);
       const [codeHash, pendingPasswordHash] = await Promise.all([
         hasher.hashCode(code),
         pendingPassword ? hasher.hashSecret(pendingPassword) : null,
       ]);
       try {
-        await mailer.sendMail(createCodeMessage(email, code, purpose));
+        if (needsLongCode) await sendLongCode(claimant, purpose);
+        else await mailer.sendMail(createCodeMessage(email, code, purpose));
       } catch (error) {
         await attempt.refund();
         throw error;
       }
 
-      const expiresAt = getNowMs() + CODE_LIFETIME_MIN * MINUTE_MS;
       await repository.deleteCodesExpiredBefore(getNowMs() - EXPIRED_CODE_RETENTION_MS);
-      await repository.saveCode({ email, networkId, codeHash, pendingPasswordHash, expiresAt });
+      // The row also holds the network's unconfirmed password, which a long code needs too.
+      await saveCode({ email, networkId, codeHash, pendingPasswordHash });
       await rateLimitService.resetCounter(ATTEMPT_LIMIT, [networkId, email]);
     },
 
@@ -101,13 +176,9 @@ export function createSignInCodeService(dependencies: SignInCodeDependencies): S
       if (remainingAttemptCount < 0)
         throw createInvalidCredentialsError({ remainingAttemptCount: 0 });
 
-      const attempt = await emailLimiter.startAttempt(WRONG_CODE_LIMITS, claimant);
-      const storedCode = await findValidCode(claimant);
-      const hasher = hashQueue.getHasher(networkId);
-      if (!storedCode || !(await hasher.verifySecret(code, storedCode.codeHash))) {
-        throw createInvalidCredentialsError({ remainingAttemptCount });
-      }
-      await attempt.refund();
+      const matchCode = code.length === LONG_CODE_LENGTH ? matchLongCode : matchShortCode;
+      const storedCode = await matchCode(claimant, code);
+      if (!storedCode) throw createInvalidCredentialsError({ remainingAttemptCount });
       return storedCode;
     },
   };

@@ -24,6 +24,8 @@ export interface RateLimitService {
   countRequest(limit: RateLimit, subject: Subject): Promise<number>;
   /** Counts one request, and throws a 429 if it exceeds `limit`. */
   enforceLimit(limit: RateLimit, subject: Subject): Promise<void>;
+  /** Returns whether the next request would exceed `limit`. Counts nothing. */
+  isExhausted(limit: RateLimit, subject: Subject): Promise<boolean>;
   /** Subtracts one request that was counted. */
   refundRequest(limit: RateLimit, subject: Subject): Promise<void>;
   resetCounter(limit: RateLimit, subject: Subject): Promise<void>;
@@ -63,6 +65,11 @@ export function createRateLimitService(repository: RateLimitRepository): RateLim
         const retryAfterS = Math.ceil(rejection.msBeforeNext / 1000);
         throw new HttpError(429, API_ERROR_CODES.rateLimited, message, { retryAfterS });
       }
+    },
+
+    async isExhausted(limit, subject) {
+      const counter = await getLimiter(limit).get(createKey(subject));
+      return (counter?.consumedPoints ?? 0) >= limit.maxCount;
     },
 
     async refundRequest(limit, subject) {

@@ -28,10 +28,11 @@ export const newPasswordSchema = passwordSchema.min(
   'api.validation.passwordTooShort',
 );
 
+/** Six digits, or 16 once the shared limits on an address are exhausted. */
 export const signInCodeSchema = z
   .string()
   .trim()
-  .regex(/^\d{6}$/, 'api.validation.code');
+  .regex(/^(\d{6}|\d{16})$/, 'api.validation.code');
 
 export const codeRequestSchema = z.object({ email: emailSchema });
 

@@ -97,6 +97,7 @@ export const account = {
     now: 'Sync now',
     phase: { upload: 'Backing up…', download: 'Fetching changes…' },
     upToDate: 'Every sail is backed up',
+    wasUpToDate: 'Every sail was backed up at the last sync',
     unconfirmed: 'Your backup is not confirmed',
     incomplete_one: '{{count}} sail has not fully arrived',
     incomplete_other: '{{count}} sails have not fully arrived',
@@ -157,6 +158,7 @@ export const account = {
   errors: {
     wrongPassword: 'That email or password is not right.',
     wrongCode: 'That code is not right, or it has expired.',
+    tooManyWrongPasswords: 'Too many wrong passwords. Tap “Email me a code instead” to sign in.',
     tooManyWrongCodes: 'Too many wrong codes. Tap “Send a new code” to get another.',
     recording: 'Stop the recording first, because it belongs to the account you are leaving.',
   },

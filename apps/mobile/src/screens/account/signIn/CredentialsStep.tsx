@@ -35,8 +35,13 @@ export function CredentialsStep({
     try {
       await handleSubmit(onSubmit)();
     } catch (error) {
-      if (!hasErrorCode(error, API_ERROR_CODES.invalidCredentials)) throw error;
-      setError('password', { message: 'account.errors.wrongPassword' });
+      if (hasErrorCode(error, API_ERROR_CODES.invalidCredentials)) {
+        setError('password', { message: 'account.errors.wrongPassword' });
+      } else if (mode === 'password' && hasErrorCode(error, API_ERROR_CODES.rateLimited)) {
+        setError('password', { message: 'account.errors.tooManyWrongPasswords' });
+      } else {
+        throw error;
+      }
     }
   });
 
