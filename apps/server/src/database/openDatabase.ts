@@ -68,8 +68,9 @@ export async function openDatabase(
 
   const pool = new Pool({
     ...clientConfig,
-    // PostgreSQL enforces the first. The client enforces the second, for a host that is silent.
-    statement_timeout: queryTimeoutMs,
+    // A connection pooler would reject this setting as a startup parameter.
+    onConnect: (client) => client.query(`set statement_timeout = ${queryTimeoutMs}`),
+    // The client enforces this one, for a host that is silent.
     query_timeout: queryTimeoutMs,
   });
   pool.on('error', logError);

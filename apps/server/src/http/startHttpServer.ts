@@ -3,6 +3,8 @@ import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
 const SHUTDOWN_TIMEOUT_MS = 25_000;
+/** Exceeds a proxy's usual 60 s, so that no request is sent on a connection that is closing. */
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
 export interface HttpServer {
   port: number;
@@ -15,7 +17,7 @@ export async function startHttpServer(
   app: RequestListener,
   address: { port: number; host?: string },
 ): Promise<HttpServer> {
-  const server = createServer(app);
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
   // `server.close` ends only the keep-alive connections that are idle at that moment.
   server.on('request', (_request, response) => {
     response.on('close', () => {
