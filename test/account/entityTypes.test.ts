@@ -17,6 +17,7 @@ const LOCAL_SESSION_COLUMNS = [
   'distanceNm',
   'synced',
   'deletedAt',
+  'minDeletedAt',
   'expiredAt',
 ];
 

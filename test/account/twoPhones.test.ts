@@ -1,4 +1,4 @@
-import { DAY_MS, MINUTE_MS } from '@luffline/core';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@luffline/core';
 
 import { DEFAULT_PAYLOADS } from '@test/server/buildChanges';
 import { setUpTestServer } from '@test/server/setUpTestServer';
@@ -99,8 +99,44 @@ describe('concurrent edits', () => {
   });
 });
 
+describe.each([
+  ['an hour back', -HOUR_MS],
+  ['31 days back', -31 * DAY_MS],
+  ['an hour forward', HOUR_MS],
+])("after an offline phone's clock is set %s", (_description, stepMs) => {
+  beforeEach(() => {
+    otherPhone.standIns.network.setOnline(false);
+    otherPhone.clock.advanceBy(stepMs);
+  });
+
+  async function renameInTurn(firstPhone: TestPhone, secondPhone: TestPhone) {
+    firstPhone.services.boats.updateBoat(boatId, { name: 'Earlier' });
+    advanceClocks();
+    secondPhone.services.boats.updateBoat(boatId, { name: 'Later' });
+    advanceClocks();
+    await syncPhones(phone);
+    otherPhone.standIns.network.setOnline(true);
+  }
+
+  test('its later edit wins', async () => {
+    await renameInTurn(phone, otherPhone);
+
+    await expectOnBothPhones(({ boats }) => boats.findBoat(boatId).name, 'Later');
+  });
+
+  test('its earlier edit loses', async () => {
+    await renameInTurn(otherPhone, phone);
+
+    await expectOnBothPhones(({ boats }) => boats.findBoat(boatId).name, 'Later');
+  });
+});
+
 describe('the same thing added on both phones', () => {
   const TRAINING = { name: 'Training', trackPoints: buildStraightTrack(20) };
+
+  function buildEarlierTrack(offsetMs: number) {
+    return TRAINING.trackPoints.map((point) => ({ ...point, t: point.t - offsetMs }));
+  }
 
   test('keeps only the later wind', async () => {
     phone.services.weather.wind.saveWind(sessionId, { twdDeg: 200, twsKn: 10 });
@@ -178,7 +214,7 @@ describe('the same thing added on both phones', () => {
     await seedSession(phone, { ...TRAINING, boatId: seedBoat(phone, { name: 'Osprey' }) });
     advanceClocks();
     const laterBoatId = seedBoat(otherPhone, { name: 'osprey', className: 'J70' });
-    await seedSession(otherPhone, { boatId: laterBoatId });
+    await seedSession(otherPhone, { boatId: laterBoatId, trackPoints: buildEarlierTrack(DAY_MS) });
     saveActivePolar(otherPhone, { boatId: laterBoatId });
 
     await expectOnBothPhones(
@@ -192,6 +228,34 @@ describe('the same thing added on both phones', () => {
     seedBoat(otherPhone, { name: 'Kestrel', className: 'Dragon' });
 
     await expectOnBothPhones(({ boats }) => boats.listBoats().length, 2);
+  });
+
+  test('keeps two boats of one name that have different hull types', async () => {
+    seedBoat(otherPhone, { name: 'Kestrel', className: null, hullType: 'dinghy' });
+
+    await expectOnBothPhones(({ boats }) => boats.listBoats().length, 2);
+  });
+
+  test('keeps two boats of one name that sailed different tracks at the same time', async () => {
+    await seedSession(phone, { ...TRAINING, boatId: seedBoat(phone, { name: 'Laser' }) });
+    await seedSession(otherPhone, { boatId: seedBoat(otherPhone, { name: 'Laser' }) });
+
+    await expectOnBothPhones(({ boats }) => boats.listBoats().length, 3);
+  });
+
+  test.each([
+    ['one rival when they share a track', 0, 1],
+    ['both rivals when they share no track', DAY_MS, 2],
+  ])('of two rivals of one name, keeps %s', async (_description, offsetMs, expectedCount) => {
+    const rival = { name: 'Rival', isRival: true };
+    const trackPoints = buildEarlierTrack(offsetMs);
+    await seedSession(phone, { ...TRAINING, boatId: seedBoat(phone, rival) });
+    await seedSession(otherPhone, { trackPoints, boatId: seedBoat(otherPhone, rival) });
+
+    await expectOnBothPhones(
+      ({ boats }) => boats.listBoats().filter(({ isRival }) => isRival).length,
+      expectedCount,
+    );
   });
 
   test('keeps two boats of one name that one phone added', async () => {

@@ -206,42 +206,51 @@ describe('Account & Pro', () => {
     expect(await screen.findByText('Red night')).toBeOnTheScreen();
   });
 
-  async function openWithUnsyncedSession() {
-    const { phone } = await launchProPhone(server);
-    await seedSession(phone);
-    await renderApp(phone, '/account');
-  }
-
   test('counts the sails that are not backed up', async () => {
-    await openWithUnsyncedSession();
+    const { phone } = await launchProPhone(server);
+    phone.standIns.network.setOnline(false);
+    await seedSession(phone);
+
+    await renderApp(phone, '/account');
 
     expect(await screen.findByText('1 sail is not backed up yet')).toBeOnTheScreen();
   });
 
   test('backs up a sail with Sync now', async () => {
-    await openWithUnsyncedSession();
+    const { phone } = await launchProPhone(server);
+    await renderApp(phone, '/account');
+    await act(() => phone.services.account.queue.waitUntilIdle());
+    await act(() => seedSession(phone));
 
     await pressControl('Sync now');
 
     expect(await screen.findByText('Every sail is backed up')).toBeOnTheScreen();
   });
 
-  test('shows why a sync failed', async () => {
-    await renderApp((await launchProPhone(server)).phone, '/account');
+  test('asks the server when it opens, and shows why that failed', async () => {
+    const { phone } = await launchPhoneWithSyncedSession(server);
     server.setFault({ kind: 'unavailable' });
 
-    await pressControl('Sync now');
+    await renderApp(phone, '/account');
 
     expect(await screen.findByText(/The server is unavailable/)).toBeOnTheScreen();
+  });
+
+  test('dates the backup status while offline', async () => {
+    const { phone } = await launchPhoneWithSyncedSession(server);
+    phone.standIns.network.setOnline(false);
+
+    await renderApp(phone, '/account');
+
+    expect(await screen.findByText('Every sail was backed up at the last sync')).toBeOnTheScreen();
   });
 
   test('says what to do at the storage quota', async () => {
     const { account, phone, sessionId } = await launchPhoneWithSyncedSession(server);
     await fillStorageQuota(server, account.accountId, sessionId);
     await seedSession(phone);
-    await renderApp(phone, '/account');
 
-    await pressControl('Sync now');
+    await renderApp(phone, '/account');
 
     expect(await screen.findByText(/used all 2 GB.*Delete sails/)).toBeOnTheScreen();
   });

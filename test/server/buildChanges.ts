@@ -11,6 +11,7 @@ export const DEFAULT_PAYLOADS: { [Type in EntityType]: EntityPayload<Type> } = {
     lengthM: null,
     bowOffsetM: null,
     instruments: null,
+    mergedIds: [],
     createdAt: 1000,
   },
   polar: {
@@ -30,6 +31,7 @@ export const DEFAULT_PAYLOADS: { [Type in EntityType]: EntityPayload<Type> } = {
     endedAt: 2000,
     headingSource: 'course',
     isWindExact: false,
+    mergedIds: [],
     chunkCount: 1,
   },
   windRecord: { sessionId: 'session-1', t: 1000, twdDeg: 180, twsKn: null, source: 'manual' },

@@ -12,7 +12,8 @@ import { EVENTS, setPro, type Device } from './events';
 import { listUserActions, type History } from './userActions';
 
 const SEED_COUNT = Number(process.env.CONVERGENCE_SEED_COUNT ?? 3);
-const SEEDS = Array.from({ length: SEED_COUNT }, (_, index) => index + 1);
+const FIRST_SEED = Number(process.env.CONVERGENCE_FIRST_SEED ?? 1);
+const SEEDS = Array.from({ length: SEED_COUNT }, (_, index) => FIRST_SEED + index);
 const STEP_COUNT = 150;
 /** Shorter than the delay of automatic sync, so that edits on different phones overlap. */
 const STEP_DURATION_MS = 200;

@@ -15,14 +15,18 @@ import {
   type EntityFields,
   type EntityKey,
 } from './entities';
+import { createDeletionColumns } from './latestKnownTime';
 import type { Database } from './openDatabase';
-import { sessions, type EntityVersion } from './schema';
+import { sessions, type EntityVersion, type Session } from './schema';
 import { findSignedInAccount } from './visibility';
 
 interface EditOptions {
-  /** Dates the edit just after the version that it replaces, so that any user's edit wins. */
-  isBackdated?: boolean;
+  /** Replaces the current time. An edit is always dated after the version that it replaces. */
+  editTimeMs: number;
 }
+
+/** Dates an edit just after the version that it replaces, so that any user's edit wins. */
+export const BACKDATED: EditOptions = { editTimeMs: 0 };
 
 /** Writes synced entities, and queues each edit for sync and analysis. Call it in a transaction. */
 export interface ChangeLog {
@@ -52,14 +56,15 @@ export function createChangeLog(database: Database, clock: Clock): ChangeLog {
 
   function createNextVersion(current: EntityVersion, options?: EditOptions): EntityVersion {
     const clockOffsetMs = findSignedInAccount(database)?.clockOffsetMs ?? 0;
-    const editTimeMs = options?.isBackdated ? 0 : clock.getTimeMs() + clockOffsetMs;
+    const readingMs = clock.getTimeMs() + clockOffsetMs;
+    const updatedAt = Math.max(options?.editTimeMs ?? readingMs, current.updatedAt + 1);
     return {
       ...current,
       isDeleted: false,
       status: 'pending',
       localRevision: current.localRevision + 1,
-      // `updatedAt` must exceed the replaced version's, even on a phone whose clock is behind.
-      updatedAt: Math.max(editTimeMs, current.updatedAt + 1),
+      updatedAt,
+      clockReadings: { ...current.clockReadings, ...(!options && { [updatedAt]: readingMs }) },
     };
   }
 
@@ -68,8 +73,7 @@ export function createChangeLog(database: Database, clock: Clock): ChangeLog {
     if (current) saveVersion(database, { ...createNextVersion(current, options), isDeleted: true });
   }
 
-  function setDeletedAt(sessionId: string, deletedAt: number | null): void {
-    const columns = { deletedAt, expiredAt: null };
+  function updateSession(sessionId: string, columns: Partial<Session>): void {
     database.update(sessions).set(columns).where(eq(sessions.id, sessionId)).run();
   }
 
@@ -98,7 +102,7 @@ export function createChangeLog(database: Database, clock: Clock): ChangeLog {
     },
 
     deleteSession(sessionId, deletedAt) {
-      setDeletedAt(sessionId, deletedAt);
+      updateSession(sessionId, createDeletionColumns(database, deletedAt));
       saveTombstone({ entityType: 'session', entityId: sessionId });
     },
 
@@ -106,7 +110,7 @@ export function createChangeLog(database: Database, clock: Clock): ChangeLog {
       const key = { entityType: 'session', entityId: sessionId } as const;
       const current = findEntityRow(database, key) && findVersion(database, key);
       if (!current) return;
-      setDeletedAt(sessionId, null);
+      updateSession(sessionId, { deletedAt: null, expiredAt: null });
       const restoreCount = current.restoreCount + 1;
       saveVersion(database, { ...createNextVersion(current), restoreCount });
       requeueSessionContent(database, sessionId);

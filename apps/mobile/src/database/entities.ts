@@ -54,6 +54,11 @@ export function findEntityRow(database: Database, key: EntityKey): EntityFields 
   return database.select().from(table).where(eq(table.id, key.entityId)).get() ?? null;
 }
 
+/** Returns whether the entity's row exists and belongs to the account. */
+export function isOwnedBy(database: Database, key: EntityKey, accountId: string): boolean {
+  return findEntityRow(database, key)?.accountId === accountId;
+}
+
 /** `entityType` must have a parent. */
 export function listChildRows(
   database: Database,
@@ -138,6 +143,7 @@ export function createInitialVersion(
     boatId: null,
     updatedAt: 0,
     fieldTimes: {},
+    clockReadings: {},
     isLocal: false,
     restoreCount: 0,
     isDeleted: false,

@@ -1,5 +1,5 @@
 import {
-  sortChangesByDependency,
+  ENTITY_TYPES,
   type PullQuery,
   type PullResponse,
   type SyncChunk,
@@ -69,10 +69,10 @@ export async function readPage(
   // A device keeps a deleted boat until its last session has moved or been purged. The cursor has
   // passed the tombstone by then, so every last page repeats all of them.
   const deletedBoats = hasMore ? [] : await reader.listDeletedBoats();
-  const entityRows = [...rows.filter(({ type }) => type !== 'trackChunk'), ...deletedBoats];
+  const entityRows = ENTITY_TYPES.flatMap((type) => rows.filter((row) => row.type === type));
 
   return {
-    changes: sortChangesByDependency(entityRows.map(convertRowToChange)),
+    changes: [...entityRows, ...deletedBoats].map(convertRowToChange),
     chunks: rows.filter(({ type }) => type === 'trackChunk').map((row) => row.payload as SyncChunk),
     revision: hasMore ? rowSizes[keys.length - 1].revision : latestRevision,
     latestRevision,

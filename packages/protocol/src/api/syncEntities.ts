@@ -32,6 +32,7 @@ function isSameLabel(first: string, second: string): boolean {
 function isSameBoat(first: EntityPayload<'boat'>, second: EntityPayload<'boat'>): boolean {
   return (
     first.isRival === second.isRival &&
+    first.hullType === second.hullType &&
     isSameLabel(first.name, second.name) &&
     (!first.className || !second.className || isSameLabel(first.className, second.className))
   );
@@ -128,11 +129,11 @@ export function getParentKey(
   return parentType && { entityType: parentType, entityId: fields[`${parentType}Id`] as string };
 }
 
-/** Changes are applied in ascending rank. A boat's tombstone follows the sessions that left it. */
+/** Changes are applied in ascending rank. A parent's tombstone follows the children that left it. */
 export function getTransferRank(entityType: EntityType, isDeleted: boolean): number {
-  return entityType === 'boat' && isDeleted
-    ? ENTITY_TYPES.length
-    : ENTITY_TYPES.indexOf(entityType);
+  if (isDeleted && entityType === 'session') return ENTITY_TYPES.length;
+  if (isDeleted && entityType === 'boat') return ENTITY_TYPES.length + 1;
+  return ENTITY_TYPES.indexOf(entityType);
 }
 
 export function includesAnalysisInput(entityType: EntityType, fieldNames: string[]): boolean {

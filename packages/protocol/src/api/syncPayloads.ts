@@ -21,6 +21,7 @@ const MAX_SESSION_CHUNK_COUNT = 10_000;
 
 const numberListSchema = createListSchema(z.number(), MAX_LIST_LENGTH);
 const magnitudeSchema = z.number().min(0).nullable();
+const mergedIdsSchema = createListSchema(idSchema, MAX_LIST_LENGTH).default([]);
 
 /** The synced fields of each entity type. A field added later needs a `.default()`. */
 export const ENTITY_PAYLOAD_SCHEMAS = {
@@ -33,6 +34,7 @@ export const ENTITY_PAYLOAD_SCHEMAS = {
     lengthM: boatLengthMSchema.nullable().default(null),
     bowOffsetM: bowOffsetMSchema.nullable().default(null),
     instruments: instrumentSettingsSchema.nullable().default(null),
+    mergedIds: mergedIdsSchema,
     createdAt: epochMsSchema,
   }),
   polar: z.object({
@@ -57,6 +59,7 @@ export const ENTITY_PAYLOAD_SCHEMAS = {
     endedAt: epochMsSchema,
     headingSource: z.enum(['course', 'compass']),
     isWindExact: z.boolean().default(false),
+    mergedIds: mergedIdsSchema,
     /** The track is complete once chunks 0 to `chunkCount - 1` are present. 0 means no points. */
     chunkCount: z.int().min(0).max(MAX_SESSION_CHUNK_COUNT),
   }),

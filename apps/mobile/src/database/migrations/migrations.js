@@ -9,6 +9,7 @@ import m0004 from './0004_sync_checkpoints_and_field_times.sql';
 import m0005 from './0005_boat_dimensions_and_instruments.sql';
 import m0006 from './0006_session_exact_wind.sql';
 import m0007 from './0007_fleets.sql';
+import m0008 from './0008_merged_ids_and_clock_readings.sql';
 
   export default {
     journal,
@@ -20,7 +21,8 @@ m0003,
 m0004,
 m0005,
 m0006,
-m0007
+m0007,
+m0008
     }
   }
   

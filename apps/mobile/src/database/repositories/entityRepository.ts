@@ -1,6 +1,7 @@
 import { ENTITY_PAYLOAD_SCHEMAS, ENTITY_RULES } from '@luffline/protocol';
 import { eq, getTableColumns } from 'drizzle-orm';
 
+import { BACKDATED } from '../changeLog';
 import { ENTITY_TABLES, type EntityKey } from '../entities';
 import type { EntityType } from '../schema';
 import { isVisible } from '../visibility';
@@ -46,6 +47,6 @@ export function createEntityRepository({
     },
 
     insertEntity: ({ payload, ...key }) =>
-      runTransaction(() => changeLog.saveEntity(key, payload, { isBackdated: true })),
+      runTransaction(() => changeLog.saveEntity(key, payload, BACKDATED)),
   };
 }

@@ -1,6 +1,9 @@
+import { DAY_MS } from '@luffline/core';
 import type { EntityPayload } from '@luffline/protocol';
 import { and, desc, eq, gt, inArray, isNotNull, isNull, lte, ne, sql, type SQL } from 'drizzle-orm';
 
+import { BACKDATED } from '../changeLog';
+import { saveKnownTime } from '../latestKnownTime';
 import { FINISHED_STATES, sessions, UNFINISHED_STATES, type Session } from '../schema';
 import { findSignedInAccount, isVisible } from '../visibility';
 import type { RepositoryContext } from './context';
@@ -34,6 +37,8 @@ export interface SessionRepository {
   restoreSession(sessionId: string): void;
   /** Permanently removes a session that is in Recently deleted. */
   purgeSession(sessionId: string): void;
+  /** Dates at `nowMs` each deletion whose clock was over a day behind and has since caught up. */
+  correctDeletionTimes(nowMs: number): void;
   /** Hides the sessions deleted by `maxDeletedAt`, and shows every later one again. */
   expireSessionsDeletedBy(maxDeletedAt: number, nowMs: number): void;
   purgeSessionsExpiredBy(maxExpiredAt: number): void;
@@ -125,7 +130,11 @@ export function createSessionRepository(context: RepositoryContext): SessionRepo
         const accountId = findSignedInAccount(database)?.id ?? null;
         const boatId = resolveBoatId(context, session.boatId, accountId);
         const key = { entityType: 'session', entityId: session.id } as const;
-        changeLog.saveEntity(key, { ...session, boatId }, options);
+        changeLog.saveEntity(
+          key,
+          { ...session, boatId },
+          options?.isBackdated ? BACKDATED : undefined,
+        );
       }),
 
     updateSession: (sessionId, { boatId, ...changes }) =>
@@ -140,6 +149,17 @@ export function createSessionRepository(context: RepositoryContext): SessionRepo
     restoreSession: (sessionId) => runTransaction(() => changeLog.restoreSession(sessionId)),
 
     purgeSession: (sessionId) => purgeSessions(eq(sessions.id, sessionId)),
+
+    correctDeletionTimes: (nowMs) =>
+      runTransaction(() => {
+        saveKnownTime(database, nowMs);
+        const wasClockBehind = gt(sql`${sessions.minDeletedAt} - ${sessions.deletedAt}`, DAY_MS);
+        database
+          .update(sessions)
+          .set({ deletedAt: nowMs })
+          .where(and(wasClockBehind, lte(sessions.minDeletedAt, nowMs), isNull(sessions.expiredAt)))
+          .run();
+      }),
 
     expireSessionsDeletedBy: (maxDeletedAt, nowMs) =>
       runTransaction(() => {

@@ -16,6 +16,8 @@ export const boats = sqliteTable('boats', {
   /** From the phone forward to the bow. */
   bowOffsetM: real(),
   instruments: text({ mode: 'json' }).$type<InstrumentSettings>(),
+  /** The duplicates that were merged into this boat. Another phone may still hold and edit one. */
+  mergedIds: text({ mode: 'json' }).$type<string[]>().notNull().default([]),
   createdAt: integer().notNull(),
 });
 

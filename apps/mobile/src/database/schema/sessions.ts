@@ -27,6 +27,8 @@ export const sessions = sqliteTable(
     headingSource: text().$type<HeadingSource>().notNull().default('course'),
     /** The analysis uses the wind records in place of every other source. */
     isWindExact: integer({ mode: 'boolean' }).notNull().default(false),
+    /** The duplicates that were merged into this session. Another phone may still hold and edit one. */
+    mergedIds: text({ mode: 'json' }).$type<string[]>().notNull().default([]),
     venueLat: real(),
     venueLon: real(),
     distanceNm: real().notNull().default(0),
@@ -35,6 +37,8 @@ export const sessions = sqliteTable(
     /** True once the server holds the session and its whole track. */
     synced: integer({ mode: 'boolean' }).notNull().default(false),
     deletedAt: integer(),
+    /** The latest time known to precede the deletion. It exceeds `deletedAt` if the clock was behind. */
+    minDeletedAt: integer(),
     /** When the phone's clock first showed that the retention had ended. Hides the session. */
     expiredAt: integer(),
   },
@@ -44,6 +48,12 @@ export const sessions = sqliteTable(
     index('sessions_started_at').on(table.startedAt),
   ],
 );
+
+/** One row, with the latest time that the phone's or the server's clock has shown. */
+export const latestKnownTime = sqliteTable('latest_known_time', {
+  id: integer().primaryKey(),
+  timeMs: integer().notNull(),
+});
 
 /** The columns of every record that belongs to a session and is removed with it. */
 export const sessionRecordColumns = {

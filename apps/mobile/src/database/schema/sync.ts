@@ -20,8 +20,10 @@ export const accounts = sqliteTable('accounts', {
   cursor: integer().notNull().default(0),
   /** The name of the latest server write that this phone has made or downloaded. */
   checkpoint: text(),
-  /** The server's clock minus this phone's, at the latest download. */
+  /** The server's clock minus this phone's, at `clockMeasuredAt`. */
   clockOffsetMs: integer().notNull().default(0),
+  /** The server's time in the latest pull. */
+  clockMeasuredAt: integer().notNull().default(0),
   /** Downloaded rows before `cursor` that could not be applied. */
   skippedRowCount: integer().notNull().default(0),
   lastSyncedAt: integer(),
@@ -44,6 +46,8 @@ export const entityVersions = sqliteTable(
     updatedAt: integer().notNull(),
     /** The edit time of each payload field. A field without one has never been edited. */
     fieldTimes: text({ mode: 'json' }).$type<FieldTimes>().notNull().default({}),
+    /** Maps each edit time since `clockMeasuredAt` to the phone's clock plus `clockOffsetMs`. */
+    clockReadings: text({ mode: 'json' }).$type<Record<number, number>>().notNull().default({}),
     /** True for an entity that was created on this phone, and false for a downloaded one. */
     isLocal: integer({ mode: 'boolean' }).notNull().default(true),
     restoreCount: integer().notNull(),

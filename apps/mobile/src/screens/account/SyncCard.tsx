@@ -1,3 +1,4 @@
+import { useFocusEffect } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -25,6 +26,7 @@ export function SyncCard(): ReactElement | null {
   const isOnline = useIsOnline();
   const isAuthenticated = useIsAuthenticated();
   const syncAction = useAction(sync.syncNow);
+  useFocusEffect(sync.refreshStatus);
   if (!status) return null;
 
   const { lastSyncedAt, error, failedRowCount, isBackedUp } = status;
@@ -38,7 +40,8 @@ export function SyncCard(): ReactElement | null {
       return t('account.sync.incomplete', { count: incompleteSessionCount });
     }
     if (unownedSessionCount > 0) return t('account.sync.unowned', { count: unownedSessionCount });
-    return t(isBackedUp ? 'account.sync.upToDate' : 'account.sync.unconfirmed');
+    if (!isBackedUp) return t('account.sync.unconfirmed');
+    return t(canSync ? 'account.sync.upToDate' : 'account.sync.wasUpToDate');
   }
 
   return (

@@ -35,6 +35,30 @@ test('lists a deleted session again after the clock was briefly 31 days ahead', 
   expect(services.repositories.sessions.listDeletedSessions()).toHaveLength(1);
 });
 
+describe.each([
+  ['a new session', 0],
+  ['a 100-day-old session', 100 * DAY_MS],
+])('%s that was deleted while the clock was 40 days behind', (_description, ageMs) => {
+  async function launchWithCorrectedClock() {
+    const phone = await launchTestPhone();
+    const sessionId = await seedSession(phone);
+    const phoneWithWrongClock = await (await phone.restart(ageMs)).restart(-40 * DAY_MS);
+    phoneWithWrongClock.services.sessions.library.deleteSession(sessionId);
+    return phoneWithWrongClock.restart(41 * DAY_MS);
+  }
+
+  test.each([
+    [29, 1],
+    [30, 0],
+  ])('%i days after the correction, is listed %i times', async (dayCount, expectedCount) => {
+    const phone = await launchWithCorrectedClock();
+
+    const { services } = await phone.restart(dayCount * DAY_MS);
+
+    expect(services.repositories.sessions.listDeletedSessions()).toHaveLength(expectedCount);
+  });
+});
+
 test('an expired session does not block the deletion of its boat', async () => {
   const { phone } = await launchWithDeletedSession();
   const { services } = await phone.restart(30 * DAY_MS);

@@ -19,6 +19,7 @@ export function launchPurge({
   function purgeExpiredSessions(): void {
     try {
       const nowMs = clock.getTimeMs();
+      sessions.correctDeletionTimes(nowMs);
       sessions.expireSessionsDeletedBy(nowMs - RETENTION_MS, nowMs);
       sessions.purgeSessionsExpiredBy(nowMs - PURGE_DELAY_MS);
     } catch (error) {

@@ -1,9 +1,11 @@
 import { CodedError } from '@luffline/core';
 import { eq } from 'drizzle-orm';
 
+import { saveKnownTime } from '../../latestKnownTime';
 import { accounts, type Account } from '../../schema';
 import { findSignedInAccount } from '../../visibility';
 import type { RepositoryContext } from '../context';
+import { correctEditTimes } from './correctEditTimes';
 
 export interface AccountRepository {
   /** Throws once the account has been deleted. */
@@ -13,20 +15,22 @@ export interface AccountRepository {
   /** Signs any other account out. */
   saveSignIn(account: Pick<Account, 'id' | 'email'>): void;
   updateAccount(accountId: string, changes: Partial<Omit<Account, 'id'>>): void;
+  /** Stores the offset of the server's clock, and corrects the times of pending edits by it. */
+  saveServerTime(accountId: string, serverTime: number, nowMs: number): void;
 }
 
 export function createAccountRepository({
   database,
   runTransaction,
 }: RepositoryContext): AccountRepository {
+  function getAccount(accountId: string): Account {
+    const account = database.select().from(accounts).where(eq(accounts.id, accountId)).get();
+    if (!account) throw new CodedError('api.errors.signedOut', 'accountId names no stored account');
+    return account;
+  }
+
   return {
-    getAccount(accountId) {
-      const account = database.select().from(accounts).where(eq(accounts.id, accountId)).get();
-      if (!account) {
-        throw new CodedError('api.errors.signedOut', 'accountId names no stored account');
-      }
-      return account;
-    },
+    getAccount,
 
     findSignedInAccount: () => findSignedInAccount(database),
 
@@ -46,6 +50,14 @@ export function createAccountRepository({
     updateAccount: (accountId, changes) =>
       runTransaction(() => {
         database.update(accounts).set(changes).where(eq(accounts.id, accountId)).run();
+      }),
+
+    saveServerTime: (accountId, serverTime, nowMs) =>
+      runTransaction(() => {
+        const measurement = { clockOffsetMs: serverTime - nowMs, clockMeasuredAt: serverTime };
+        correctEditTimes(database, getAccount(accountId), measurement);
+        saveKnownTime(database, serverTime);
+        database.update(accounts).set(measurement).where(eq(accounts.id, accountId)).run();
       }),
   };
 }

@@ -7,15 +7,18 @@ import {
   findEntityRow,
   findVersion,
   getParentColumns,
+  isOwnedBy,
   requeueSessionContent,
   saveEntityRow,
   saveVersion,
   type EntityFields,
   type EntityKey,
 } from '../../entities';
+import { createDeletionColumns } from '../../latestKnownTime';
 import type { Database } from '../../openDatabase';
 import { sessions } from '../../schema';
 import { countRows } from './countRows';
+import { listUnappliedMerges } from './mergeEntities';
 
 interface DownloadContext {
   accountId: string;
@@ -49,7 +52,7 @@ function applyTombstone(database: Database, key: EntityKey, nowMs: number): void
   if (entityType === 'session' && row.state !== 'downloading') {
     database
       .update(sessions)
-      .set({ deletedAt: nowMs })
+      .set(createDeletionColumns(database, nowMs))
       .where(and(eq(sessions.id, entityId), isNull(sessions.deletedAt)))
       .run();
     return;
@@ -57,14 +60,15 @@ function applyTombstone(database: Database, key: EntityKey, nowMs: number): void
   deleteEntityRow(database, key);
 }
 
-/** Sessions in Recently deleted count, so that another phone cannot shorten their retention. */
-function isBoatInUse(database: Database, boatId: string): boolean {
-  return countRows(database, sessions, eq(sessions.boatId, boatId)) > 0;
-}
-
-/** Returns whether the entity's row exists and belongs to the account. */
-export function isOwnedBy(database: Database, key: EntityKey, accountId: string): boolean {
-  return findEntityRow(database, key)?.accountId === accountId;
+/**
+ * Sessions in Recently deleted count, so that another phone cannot shorten their retention. A boat
+ * that another phone merged is in use until its content has been transferred on this one.
+ */
+function isBoatInUse(database: Database, boatId: string, accountId: string): boolean {
+  return (
+    countRows(database, sessions, eq(sessions.boatId, boatId)) > 0 ||
+    listUnappliedMerges(database, 'boat', accountId).some(({ removedId }) => removedId === boatId)
+  );
 }
 
 /**
@@ -85,7 +89,7 @@ export function applyChange(
   // The server sends the newer version again after it has received the local edit.
   if (localVersion?.status === 'pending') return true;
   // The server repeats the tombstone, unless an uploaded session revives the boat.
-  if (entityType === 'boat' && !payload && isBoatInUse(database, entityId)) return true;
+  if (entityType === 'boat' && !payload && isBoatInUse(database, entityId, accountId)) return true;
 
   if (payload) applyPayload(database, change, payload, { accountId, nowMs });
   else applyTombstone(database, change, nowMs);

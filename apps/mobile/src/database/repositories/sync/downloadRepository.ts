@@ -1,17 +1,17 @@
 import type { PullResponse, SyncChange, SyncChunk } from '@luffline/protocol';
 import { and, eq, lt, lte, sql } from 'drizzle-orm';
 
-import { findVersion } from '../../entities';
+import { findVersion, isOwnedBy } from '../../entities';
 import { accounts, chunkUploads, sessions, trackChunks } from '../../schema';
 import type { RepositoryContext } from '../context';
 import { invalidateAnalyses } from '../../invalidateAnalyses';
-import { applyChange, isOwnedBy } from './applyChange';
+import { applyChange } from './applyChange';
 import { countRows } from './countRows';
 import { markSyncedSessions } from './markSyncedSessions';
 
 interface DownloadedPage extends Pick<
   PullResponse,
-  'changes' | 'chunks' | 'revision' | 'checkpoint' | 'serverTime'
+  'changes' | 'chunks' | 'revision' | 'checkpoint'
 > {
   /** The rows that were excluded because they failed validation. */
   invalidRowCount: number;
@@ -72,7 +72,7 @@ export function createDownloadRepository({
 
   return {
     applyPage(accountId, page, nowMs) {
-      const { changes, chunks, revision, checkpoint, serverTime, invalidRowCount } = page;
+      const { changes, chunks, revision, checkpoint, invalidRowCount } = page;
       if (changes.some((change) => isPendingParent(accountId, change))) return false;
 
       runTransaction(() => {
@@ -90,7 +90,6 @@ export function createDownloadRepository({
           .set({
             cursor: revision,
             checkpoint,
-            clockOffsetMs: serverTime - nowMs,
             skippedRowCount: sql`${accounts.skippedRowCount} + ${skippedRowCount}`,
           })
           .where(eq(accounts.id, accountId))

@@ -1,5 +1,10 @@
-import { decodeTrackChunk } from '@luffline/core';
-import { ENTITY_RULES, ENTITY_TYPES, getParentKey, isDuplicateEntity } from '@luffline/protocol';
+import {
+  ENTITY_RULES,
+  ENTITY_TYPES,
+  getParentKey,
+  isDuplicateEntity,
+  type ParentType,
+} from '@luffline/protocol';
 import {
   and,
   asc,
@@ -13,10 +18,19 @@ import {
   type SQL,
 } from 'drizzle-orm';
 
+import { BACKDATED } from '../../changeLog';
 import { ENTITY_TABLES, type EntityFields } from '../../entities';
-import { boats, entityVersions, sessions, trackChunks, type EntityType } from '../../schema';
+import {
+  boats,
+  entityVersions,
+  sessions,
+  type Boat,
+  type EntityType,
+  type Session,
+} from '../../schema';
 import type { RepositoryContext } from '../context';
-import { MERGE_OPTIONS, mergeBoats, mergeSessions, type MergeIds } from './mergeEntities';
+import { hasSameTrack, hasTracksOfOneBoat } from './compareTracks';
+import { listUnappliedMerges, mergeBoats, mergeSessions, type MergeIds } from './mergeEntities';
 
 interface Candidate {
   id: string;
@@ -26,7 +40,8 @@ interface Candidate {
 
 export interface DuplicateRepository {
   /**
-   * Merges each entity that this phone created with its duplicate from another phone. Call it
+   * Repeats other phones' merges on this phone's copies, which may have edits that they lacked.
+   * Then merges each entity that this phone created with its duplicate from another phone. Call it
    * after a complete download, so that every phone compares the same versions.
    */
   mergeDuplicates(accountId: string): void;
@@ -94,33 +109,23 @@ export function createDuplicateRepository(context: RepositoryContext): Duplicate
     return inArray(entityVersions.sessionId, sessionIdsWithTwoOrigins);
   }
 
-  function serializeTrack(sessionId: string): string {
-    const chunks = database
-      .select({ columns: trackChunks.columns })
-      .from(trackChunks)
-      .where(eq(trackChunks.sessionId, sessionId))
-      .orderBy(trackChunks.chunkIndex)
-      .all();
-    return JSON.stringify(chunks.map(({ columns }) => decodeTrackChunk(columns)));
-  }
-
-  function hasSameTrack(first: Candidate, second: Candidate): boolean {
-    if ([first, second].some(({ fields }) => fields.state === 'downloading')) return false;
-    return serializeTrack(first.id) === serializeTrack(second.id);
+  function hasMatchingTracks(entityType: EntityType, first: object, second: object): boolean {
+    if (entityType === 'boat') return hasTracksOfOneBoat(database, first as Boat, second as Boat);
+    return entityType !== 'session' || hasSameTrack(database, first as Session, second as Session);
   }
 
   function isDuplicate(entityType: EntityType, first: Candidate, second: Candidate): boolean {
     return (
       first.isLocal !== second.isLocal &&
       isDuplicateEntity(entityType, first.fields, second.fields) &&
-      (entityType !== 'session' || hasSameTrack(first, second))
+      hasMatchingTracks(entityType, first.fields, second.fields)
     );
   }
 
   function mergeEntities(entityType: EntityType, ids: MergeIds): void {
     if (entityType === 'boat') mergeBoats(context, ids);
     else if (entityType === 'session') mergeSessions(context, ids);
-    else changeLog.deleteEntity({ entityType, entityId: ids.removedId }, MERGE_OPTIONS);
+    else changeLog.deleteEntity({ entityType, entityId: ids.removedId }, BACKDATED);
   }
 
   function mergeSiblings(entityType: EntityType, siblings: Candidate[]): void {
@@ -132,9 +137,19 @@ export function createDuplicateRepository(context: RepositoryContext): Duplicate
     }
   }
 
+  /** Lists the merges again after each one, which may have removed an entity of the next. */
+  function repeatMerges(accountId: string, entityType: ParentType): void {
+    const ids = listUnappliedMerges(database, entityType, accountId).at(0);
+    if (!ids) return;
+    mergeEntities(entityType, ids);
+    repeatMerges(accountId, entityType);
+  }
+
   return {
     mergeDuplicates: (accountId) =>
       runTransaction(() => {
+        repeatMerges(accountId, 'boat');
+        repeatMerges(accountId, 'session');
         for (const entityType of ENTITY_TYPES) {
           if (!ENTITY_RULES[entityType].isDuplicate) continue;
           for (const siblings of listSiblingGroups(accountId, entityType)) {

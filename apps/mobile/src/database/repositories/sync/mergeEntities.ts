@@ -1,22 +1,46 @@
 import { ENTITY_RULES, ENTITY_TYPES, type ParentType } from '@luffline/protocol';
-import { eq, isNull } from 'drizzle-orm';
+import { and, eq, inArray, isNull, ne, sql } from 'drizzle-orm';
 
+import { BACKDATED } from '../../changeLog';
 import {
   findEntityRow,
   findVersion,
+  isOwnedBy,
   listChildRows,
   matchVersion,
   type EntityKey,
 } from '../../entities';
-import { boats, entityVersions, polars, type Polar } from '../../schema';
+import type { Database } from '../../openDatabase';
+import { boats, entityVersions, FINISHED_STATES, polars, sessions, type Polar } from '../../schema';
 import type { RepositoryContext } from '../context';
 
-/** A merge is not a user's edit, so it must lose to one that another phone makes concurrently. */
-export const MERGE_OPTIONS = { isBackdated: true };
+// A merge is not a user's edit, so its writes are backdated and lose to another phone's edits.
 
 export interface MergeIds {
   keptId: string;
   removedId: string;
+}
+
+/** Lists the merges that another phone made, of which this phone still holds both entities. */
+export function listUnappliedMerges(
+  database: Database,
+  entityType: ParentType,
+  accountId: string,
+): MergeIds[] {
+  const table = entityType === 'boat' ? boats : sessions;
+  const isOwned = eq(table.accountId, accountId);
+  const isListed =
+    entityType === 'session'
+      ? and(isNull(sessions.deletedAt), inArray(sessions.state, FINISHED_STATES))
+      : undefined;
+  return database
+    .select({ keptId: table.id, mergedIds: table.mergedIds })
+    .from(table)
+    .where(and(isOwned, isListed, ne(table.mergedIds, sql`'[]'`)))
+    .all()
+    .flatMap(({ keptId, mergedIds }) => mergedIds.map((removedId) => ({ keptId, removedId })))
+    .filter(({ keptId, removedId }) => removedId !== keptId)
+    .filter(({ removedId: entityId }) => isOwnedBy(database, { entityType, entityId }, accountId));
 }
 
 /** Returns the edit time of each field that was edited after the entity's creation. */
@@ -35,18 +59,20 @@ function transferContent(
   const { database, changeLog } = context;
   const keptKey = { entityType: parentType, entityId: keptId };
   const removedKey = { entityType: parentType, entityId: removedId };
-  const removedRow = findEntityRow(database, removedKey);
+  const [kept, removed] = [keptKey, removedKey].map((key) => findEntityRow(database, key));
   const keptEdits = findLaterEdits(context, keptKey);
-  const laterValues = [...findLaterEdits(context, removedKey)]
-    .filter(([name, timeMs]) => timeMs > (keptEdits.get(name) ?? 0))
-    .map(([name]) => [name, removedRow?.[name]]);
-  changeLog.saveEntity(keptKey, Object.fromEntries(laterValues), MERGE_OPTIONS);
+  for (const [name, editTimeMs] of findLaterEdits(context, removedKey)) {
+    if (editTimeMs <= (keptEdits.get(name) ?? 0)) continue;
+    changeLog.saveEntity(keptKey, { [name]: removed?.[name] }, { editTimeMs });
+  }
+  const mergedIds = [...new Set([kept?.mergedIds, removed?.mergedIds, removedId].flat())];
+  changeLog.saveEntity(keptKey, { mergedIds }, BACKDATED);
 
   const parentField = { [`${parentType}Id`]: keptId };
   for (const entityType of ENTITY_TYPES) {
     if (ENTITY_RULES[entityType].parentType !== parentType) continue;
     for (const { id } of listChildRows(database, entityType, removedId)) {
-      changeLog.saveEntity({ entityType, entityId: id }, parentField, MERGE_OPTIONS);
+      changeLog.saveEntity({ entityType, entityId: id }, parentField, BACKDATED);
     }
   }
 }
@@ -67,7 +93,7 @@ function deleteRepeatedPolars({ database, changeLog }: RepositoryContext, boatId
   const keptPolars = new Set<string>();
   for (const { polar } of rows) {
     if (keptPolars.has(serializePolar(polar))) {
-      changeLog.deleteEntity({ entityType: 'polar', entityId: polar.id }, MERGE_OPTIONS);
+      changeLog.deleteEntity({ entityType: 'polar', entityId: polar.id }, BACKDATED);
     }
     keptPolars.add(serializePolar(polar));
   }
@@ -81,20 +107,23 @@ export function mergeBoats(context: RepositoryContext, ids: MergeIds): void {
   transferContent(context, 'boat', ids);
 
   const [kept, removed] = [keptKey, removedKey].map((key) => findEntityRow(database, key));
-  const optionalFields = {
-    className: kept?.className ?? removed?.className,
-    activePolarId: kept?.activePolarId ?? removed?.activePolarId,
-  };
-  changeLog.saveEntity(keptKey, optionalFields, MERGE_OPTIONS);
-  changeLog.deleteEntity(removedKey, MERGE_OPTIONS);
+  const keptEdits = findLaterEdits(context, keptKey);
+  const missingFields = Object.entries(removed ?? {}).filter(
+    ([name]) => kept?.[name] === null && !keptEdits.has(name),
+  );
+  changeLog.saveEntity(keptKey, Object.fromEntries(missingFields), BACKDATED);
+  changeLog.deleteEntity(removedKey, BACKDATED);
   deleteRepeatedPolars(context, ids.keptId);
 }
 
-/** Both sessions must have the same track, which this phone recorded or imported. */
+/** Both sessions must have the same track. */
 export function mergeSessions(context: RepositoryContext, ids: MergeIds): void {
   const { database, changeLog } = context;
+  const keptKey = { entityType: 'session', entityId: ids.keptId } as const;
+  const removedKey = { entityType: 'session', entityId: ids.removedId } as const;
   transferContent(context, 'session', ids);
-  const isKeptVersion = matchVersion({ entityType: 'session', entityId: ids.keptId });
-  database.update(entityVersions).set({ isLocal: true }).where(isKeptVersion).run();
-  changeLog.deleteEntity({ entityType: 'session', entityId: ids.removedId });
+  if (findVersion(database, removedKey)?.isLocal) {
+    database.update(entityVersions).set({ isLocal: true }).where(matchVersion(keptKey)).run();
+  }
+  changeLog.deleteEntity(removedKey);
 }

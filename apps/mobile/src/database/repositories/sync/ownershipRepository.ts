@@ -16,6 +16,7 @@ import { requeueTracks, requeueVersions } from '../../entities';
 import { accounts, boats, entityVersions, sessions, timerSequences } from '../../schema';
 import { isVisible } from '../../visibility';
 import type { RepositoryContext } from '../context';
+import { hasTracksOfOneBoat } from './compareTracks';
 import { countRows } from './countRows';
 import { mergeBoats } from './mergeEntities';
 import { findOwnedCopy } from './sessionOwnership';
@@ -173,7 +174,11 @@ export function createOwnershipRepository(context: RepositoryContext): Ownership
         changeOwner(null, accountId);
         for (const boat of visibleBoats) {
           const ownedCopy = boat.accountId === null && findOwnedCopy(visibleBoats, boat);
-          if (ownedCopy) mergeBoats(context, { keptId: ownedCopy.id, removedId: boat.id });
+          if (!ownedCopy) continue;
+          const wasCopiedFromBoat = ownedCopy.createdAt === boat.createdAt;
+          if (wasCopiedFromBoat || hasTracksOfOneBoat(database, ownedCopy, boat)) {
+            mergeBoats(context, { keptId: ownedCopy.id, removedId: boat.id });
+          }
         }
       }),
 

@@ -31,6 +31,7 @@ import {
   type UploadResult,
 } from '../../schema';
 import type { RepositoryContext } from '../context';
+import { hasClockReadings } from './correctEditTimes';
 import { countRows } from './countRows';
 import { markSyncedSessions } from './markSyncedSessions';
 
@@ -43,6 +44,7 @@ export interface PendingChange {
 
 /** Nothing of an unfinished session is pending, and of a deleted one only its tombstone. */
 export interface UploadRepository {
+  /** Omits a merged session, whose tombstone must follow the records that left it. */
   findPendingSessionDeletion(accountId: string): EntityVersion | null;
   /** In the order in which the server must receive them. */
   listPendingChanges(accountId: string, maxCount: number): PendingChange[];
@@ -50,6 +52,8 @@ export interface UploadRepository {
   listPendingChunks(accountId: string, maxCount: number): SyncChunk[];
   countPendingRows(accountId: string): number;
   countRejectedRows(accountId: string): number;
+  /** Counts the pending changes whose times no pull has yet checked against the server's clock. */
+  countUncheckedChanges(accountId: string): number;
   /** Skips a version that was queued again after it was listed. */
   saveChangeResults(accountId: string, versions: EntityVersion[], status: UploadResult): void;
   saveChunkResults(accountId: string, chunks: SyncChunk[], status: UploadResult): void;
@@ -60,6 +64,11 @@ export interface UploadRepository {
 const IS_SESSION_TOMBSTONE = and(
   eq(entityVersions.entityType, 'session'),
   eq(entityVersions.isDeleted, true),
+);
+
+const IS_UNMERGED = notInArray(
+  entityVersions.entityId,
+  sql`(select value from ${sessions}, json_each(${sessions.mergedIds}))`,
 );
 
 const RANK_CASES = ENTITY_TYPES.map(
@@ -145,7 +154,7 @@ export function createUploadRepository({
       database
         .select()
         .from(entityVersions)
-        .where(and(isPendingVersion(accountId), IS_SESSION_TOMBSTONE))
+        .where(and(isPendingVersion(accountId), IS_SESSION_TOMBSTONE, IS_UNMERGED))
         .limit(1)
         .get() ?? null,
 
@@ -184,13 +193,16 @@ export function createUploadRepository({
       countRows(database, entityVersions, isRejectedVersion(accountId)) +
       countRows(database, chunkUploads, isRejectedChunk(accountId)),
 
+    countUncheckedChanges: (accountId) =>
+      countRows(database, entityVersions, hasClockReadings(accountId)),
+
     saveChangeResults: (accountId, versions, status) =>
       runTransaction(() => {
         for (const version of versions) {
           const isUnchanged = eq(entityVersions.localRevision, version.localRevision);
           database
             .update(entityVersions)
-            .set({ status })
+            .set({ status, clockReadings: {} })
             .where(and(matchVersion(version), isUnchanged))
             .run();
         }

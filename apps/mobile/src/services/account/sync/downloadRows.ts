@@ -12,19 +12,22 @@ const pageSchema = pullResponseSchema.extend({
   chunks: z.array(syncChunkSchema.nullable().catch(null)),
 });
 
-/** Returns the rows after the account's cursor. */
-export function fetchPage(
-  { api, accountId, deviceId, repositories }: SyncRun,
+/** Returns the rows after the account's cursor, and measures the server's clock. */
+export async function fetchPage(
+  { api, accountId, deviceId, ports, repositories }: SyncRun,
   maxRowCount: number,
 ): Promise<z.infer<typeof pageSchema>> {
-  const { cursor, checkpoint } = repositories.sync.accounts.getAccount(accountId);
-  return api.sendRequest({
+  const { accounts } = repositories.sync;
+  const { cursor, checkpoint } = accounts.getAccount(accountId);
+  const page = await api.sendRequest({
     method: 'GET',
     path: '/sync/pull',
     query: { since: cursor, deviceId, limit: maxRowCount, ...(checkpoint && { checkpoint }) },
     timeoutMs: SYNC_TIMEOUT_MS,
     responseSchema: pageSchema,
   });
+  accounts.saveServerTime(accountId, page.serverTime, ports.clock.getTimeMs());
+  return page;
 }
 
 /** Applies every page. Returns false when one must wait for the upload of a local edit. */

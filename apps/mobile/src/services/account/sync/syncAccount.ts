@@ -46,6 +46,9 @@ async function runWithResync(
 async function exchangeRows(run: SyncRun): Promise<void> {
   const { accountId, ports } = run;
   const { accounts, uploads } = run.repositories.sync;
+  // A pull corrects the times of edits that followed a change of the phone's clock.
+  if (uploads.countUncheckedChanges(accountId) > 0) await fetchPage(run, 1);
+
   let isComplete: boolean;
   do {
     await uploadRows(run, readNextBatch).catch(async (error: unknown) => {

@@ -44,6 +44,8 @@ export interface SyncService {
   store: SyncStore;
   /** Resolves after one attempt, whose result `getStatus` returns. */
   syncNow(): Promise<void>;
+  /** Starts a sync unless one is pending, so that `getStatus` describes the server as it is now. */
+  refreshStatus(): void;
   /** Resolves only if the server confirms that it holds everything that is marked as synced. */
   confirmSyncedData(): Promise<void>;
   /** Returns null while nobody is signed in. */
@@ -155,6 +157,8 @@ export function launchSyncService(dependencies: SyncDependencies): SyncService {
       requests.enqueueRequest(REQUEST_KEY, { shouldRetryFailedRows: true });
       await requests.waitUntilIdle();
     },
+
+    refreshStatus: pollServer,
 
     confirmSyncedData: () => confirmSyncedData(createRun(credentials.createAccountApi())),
 
