@@ -113,7 +113,7 @@ describe('paging', () => {
     expect(lastPage).toMatchObject({ changes: [boats[2]], hasMore: false });
   });
 
-  test('ends a page at 400 KiB, which holds 5 chunks of 72 kB', async () => {
+  test('ends a page at 400 KiB, which holds 3 chunks of 108 kB', async () => {
     await pushChanges([BOAT, buildChange('session', { chunkCount: 6 })]);
     for (let chunkIndex = 0; chunkIndex < 6; chunkIndex += 1) {
       await pushChanges([], { chunks: [buildChunk({ chunkIndex, pointCount: 3600 })] });
@@ -122,7 +122,7 @@ describe('paging', () => {
     const firstPage = await pullPage();
     const lastPage = await pullPage({ since: firstPage.revision });
 
-    expect([firstPage.chunks.length, lastPage.chunks.length]).toEqual([5, 1]);
+    expect([firstPage.chunks.length, lastPage.chunks.length]).toEqual([3, 3]);
   });
 
   test('sends a record with its session and boat, although both were edited later', async () => {
