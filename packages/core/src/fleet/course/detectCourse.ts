@@ -48,8 +48,9 @@ export function* detectCourse(entries: Entry[], gunT: number): Steps<Waypoint[]>
     .slice(0, MAX_BOAT_COUNT);
   const start = calculateMedianPoint(fleet.map(({ from }) => from));
   const ownFinishes = findOwnFinishes(fleet);
+  fleet = fleet.filter(({ boat, ownRace }) => !ownRace || ownFinishes.has(boat));
   const marks: DetectedMark[] = [];
-  for (let mark = findNextMark(fleet, 0); mark; mark = findNextMark(fleet, mark.legM)) {
+  for (let mark = findNextMark(fleet); mark; mark = findNextMark(fleet, mark)) {
     const advancedFleet = advanceFleet(fleet, mark);
     if (advancedFleet.length === 0 || hasFinished(advancedFleet, ownFinishes)) break;
     marks.push(mark);

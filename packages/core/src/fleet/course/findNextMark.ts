@@ -34,10 +34,12 @@ const MIN_TURNING_FRACTION = 0.25;
 const CLOSE_PASS_M = 12;
 const WIDE_PASS_M = 30;
 const MAX_TACK_ANGLE_DEG = 110;
+const CENTRING_COUNT = 2;
 
 export interface DetectedMark extends Waypoint {
   /** Most boats changed their angle to the wind here. */
   isInOwnTracks: boolean;
+  isShallow: boolean;
 }
 
 function listOwnMarks({ boat, ownRace }: Progress): PathPosition[] {
@@ -170,15 +172,22 @@ function testSeed(
   const maxAbsentCount = Math.max(fleet.length * (1 - MIN_CLOSE_FRACTION), endsBeat ? 1 : 0);
   if (!isMark || passes.length < Math.max(fleet.length - maxAbsentCount, 1)) return null;
   const legM = median(passes.map((pass) => pass.legM));
-  return legM >= MIN_LEG_M ? { ...createWaypoint(buoys, legM), isInOwnTracks } : null;
+  return legM >= MIN_LEG_M
+    ? { ...createWaypoint(buoys, legM), isInOwnTracks, isShallow: !isSharp(visits) }
+    : null;
+}
+
+/** Boats that sailed on past a shallow mark also turn together a little later. */
+function isOverrun(mark: DetectedMark, previous?: DetectedMark): boolean {
+  return mark.isShallow && !!previous?.isShallow && mark.legM < previous.legM * MAX_OVERRUN_RATIO;
 }
 
 /**
  * Returns the nearest point ahead of `fleet` at which most boats changed their angle to the wind,
  * or at which their tracks converge and turn.
  */
-export function findNextMark(fleet: Progress[], previousLegM: number): DetectedMark | null {
-  const ownMarks = fleet.map((progress) => listRemainingOwnMarks(progress, previousLegM));
+export function findNextMark(fleet: Progress[], previous?: DetectedMark): DetectedMark | null {
+  const ownMarks = fleet.map((progress) => listRemainingOwnMarks(progress, previous?.legM ?? 0));
   const seeds = fleet
     .flatMap((progress, index) => {
       const hasTurnSeeds = fleet.length >= MIN_CONVERGING_BOAT_COUNT && index < SEED_BOAT_COUNT;
@@ -190,9 +199,12 @@ export function findNextMark(fleet: Progress[], previousLegM: number): DetectedM
     })
     .sort((first, second) => first.legM - second.legM);
   for (const seed of seeds) {
-    const mark = testSeed(seed, fleet, ownMarks);
+    let mark = testSeed(seed, fleet, ownMarks);
+    if (!mark) continue;
     // The first seed to succeed can be at the edge of the rounding, so the mark is centred again.
-    if (mark) return testSeed(mark, fleet, ownMarks) ?? mark;
+    for (let count = 0; count < CENTRING_COUNT; count += 1)
+      mark = testSeed(mark, fleet, ownMarks) ?? mark;
+    if (!isOverrun(mark, previous)) return mark;
   }
   return null;
 }

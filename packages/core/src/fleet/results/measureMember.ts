@@ -15,7 +15,7 @@ import type { TimeRange } from '../../track/types';
 import { findPositionAt } from '../path';
 
 /** Covers the gun and the crossing of a late starter. */
-const START_WINDOW_S = [-30, 120] as const;
+const START_WINDOW_S = [-20, 90] as const;
 /** Shorter chords add each receiver's own noise to the distance sailed. */
 const CHORD_DURATION_MS = 8000;
 /** The whole duration of a turn. A larger loss was measured from an entry on another leg. */
