@@ -7,7 +7,12 @@ import {
   measureDistanceM,
   MIN_TURN_DEG,
 } from '../path';
-import { findNextMark, MIN_LEG_M, type DetectedMark } from './findNextMark';
+import {
+  findNextMark,
+  MIN_CONVERGING_BOAT_COUNT,
+  MIN_LEG_M,
+  type DetectedMark,
+} from './findNextMark';
 import { findOwnFinishes, hasFinished, locateFinish } from './finish';
 import { findPass } from './passes';
 import type { Entry, Progress, Waypoint } from './types';
@@ -48,7 +53,9 @@ export function* detectCourse(entries: Entry[], gunT: number): Steps<Waypoint[]>
     .slice(0, MAX_BOAT_COUNT);
   const start = calculateMedianPoint(fleet.map(({ from }) => from));
   const ownFinishes = findOwnFinishes(fleet);
-  fleet = fleet.filter(({ boat, ownRace }) => !ownRace || ownFinishes.has(boat));
+  // Boats that retire on one leg would hide its mark. A small fleet needs all of its tracks.
+  const unretired = fleet.filter(({ boat, ownRace }) => !ownRace || ownFinishes.has(boat));
+  if (unretired.length >= MIN_CONVERGING_BOAT_COUNT) fleet = unretired;
   const marks: DetectedMark[] = [];
   for (let mark = findNextMark(fleet); mark; mark = findNextMark(fleet, mark)) {
     const advancedFleet = advanceFleet(fleet, mark);

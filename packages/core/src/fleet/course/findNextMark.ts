@@ -34,7 +34,6 @@ const MIN_TURNING_FRACTION = 0.25;
 const CLOSE_PASS_M = 12;
 const WIDE_PASS_M = 30;
 const MAX_TACK_ANGLE_DEG = 110;
-const CENTRING_COUNT = 2;
 
 export interface DetectedMark extends Waypoint {
   /** Most boats changed their angle to the wind here. */
@@ -199,11 +198,10 @@ export function findNextMark(fleet: Progress[], previous?: DetectedMark): Detect
     })
     .sort((first, second) => first.legM - second.legM);
   for (const seed of seeds) {
-    let mark = testSeed(seed, fleet, ownMarks);
-    if (!mark) continue;
+    const candidate = testSeed(seed, fleet, ownMarks);
+    if (!candidate) continue;
     // The first seed to succeed can be at the edge of the rounding, so the mark is centred again.
-    for (let count = 0; count < CENTRING_COUNT; count += 1)
-      mark = testSeed(mark, fleet, ownMarks) ?? mark;
+    const mark = testSeed(candidate, fleet, ownMarks) ?? candidate;
     if (!isOverrun(mark, previous)) return mark;
   }
   return null;

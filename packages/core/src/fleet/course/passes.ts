@@ -1,5 +1,5 @@
 import { calculateComponents, type LocalPoint } from '../../geometry';
-import { clampValue, findMinBy } from '../../math';
+import { clampValue } from '../../math';
 import {
   findIndexAtDistance,
   findPathPosition,
@@ -61,12 +61,14 @@ function estimateApproachInGap(path: PathPoint[], toIndex: number, buoy: LocalPo
 /** Returns the closest approach to any of `buoys` on the way to `path[toIndex]`. */
 function findApproach(path: PathPoint[], toIndex: number, buoys: LocalPoint[]): Pass {
   const to = path[toIndex];
-  const passes = buoys.map((buoy) =>
-    to.isAfterGap
+  let closest: Pass | undefined;
+  for (const buoy of buoys) {
+    const pass = to.isAfterGap
       ? estimateApproachInGap(path, toIndex, buoy)
-      : findClosestApproach(path[toIndex - 1], to, buoy),
-  );
-  return findMinBy(passes, ({ distanceM }) => distanceM);
+      : findClosestApproach(path[toIndex - 1], to, buoy);
+    if (!closest || pass.distanceM < closest.distanceM) closest = pass;
+  }
+  return closest ?? { ...to, buoy: to, distanceM: Infinity };
 }
 
 /** Returns the closest approach of the boat's first visit to `waypoint` after `from`. */
