@@ -110,6 +110,15 @@ function listTrackProps() {
     .filter(({ stroke }) => String(stroke).startsWith('rgb'));
 }
 
+test.each([
+  ['the course from the start', START_T, 'Camera: Course'],
+  ['the boat from a later moment', START_T + 90_000, 'Camera: Kestrel'],
+])('shows %s', async (_, t, name) => {
+  await openReplay(`/replay?t=${t}`);
+
+  expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+});
+
 test('draws no track ahead of the boat', async () => {
   await openReplay();
 
@@ -147,7 +156,7 @@ test('drags the timeline on the UI thread', async () => {
   );
 });
 
-test.each(['Zoom in', 'Camera: Course'])(
+test.each(['Zoom in', 'Camera: Kestrel'])(
   'does not rebuild the track between ticks after pressing %s',
   async (controlName) => {
     const phone = await openReplay(`/replay?t=${START_T + 90_000}`);

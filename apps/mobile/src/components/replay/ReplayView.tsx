@@ -23,6 +23,8 @@ interface ReplayViewProps extends TrackMapProps {
   highlights: BoatHighlight[];
   /** The tracks that the camera can follow together. Absent for one boat. */
   fleetIndices?: number[];
+  /** The highlighted track that the camera follows at first, in place of its default. */
+  initialFollowedIndex?: number;
   races: TimelineRace[];
   /** The clock counts from it, and otherwise from the start of the replay. */
   gunT?: number;
@@ -31,6 +33,7 @@ interface ReplayViewProps extends TrackMapProps {
 }
 
 interface CameraOption {
+  /** A boat's is its track index. */
   key: string | number;
   name: string;
   followedIndices: number[];
@@ -62,6 +65,7 @@ export function ReplayView({
   frame,
   highlights,
   fleetIndices,
+  initialFollowedIndex,
   races,
   gunT,
   children,
@@ -71,7 +75,7 @@ export function ReplayView({
   const { tracks, timeRange } = replay;
   const { liveT, draggedT } = useLiveTime(player.store, timeRange.endT);
   const cameras = useCameraOptions(highlights, fleetIndices);
-  const [cameraKey, setCameraKey] = useState(cameras[0].key);
+  const [cameraKey, setCameraKey] = useState(initialFollowedIndex ?? cameras[0].key);
   const cameraIndex = Math.max(
     0,
     cameras.findIndex(({ key }) => key === cameraKey),

@@ -1,4 +1,5 @@
 import type { Replay, SessionReport } from '@luffline/core';
+import { useLocalSearchParams } from 'expo-router';
 import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -39,6 +40,9 @@ export function SessionReplay({ replay, report, boatName }: SessionReplayProps):
   const [color] = useTheme().boatColors;
   const width = CELL_WIDTH * useFontScale();
   const { player, frame } = useReplayPlayer(replay);
+  // A link to a moment, such as a tack, shows nothing at the scale of the whole course.
+  const isOpenedAtMoment =
+    Number(useLocalSearchParams<{ t?: string }>().t) > replay.timeRange.startT;
   const tracks = useMemo(() => [{ vertices: report.vertices }], [report]);
   const highlights = useMemo(() => [{ trackIndex: 0, name: boatName, color }], [boatName, color]);
   const instruments = useMemo(
@@ -57,6 +61,7 @@ export function SessionReplay({ replay, report, boatName }: SessionReplayProps):
       player={player}
       frame={frame}
       highlights={highlights}
+      initialFollowedIndex={isOpenedAtMoment ? 0 : undefined}
       races={report.races}
       tracks={tracks}
       highlightedRange={sailedRange}
