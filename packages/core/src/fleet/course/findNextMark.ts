@@ -34,6 +34,8 @@ const MIN_TURNING_FRACTION = 0.25;
 const CLOSE_PASS_M = 12;
 const WIDE_PASS_M = 30;
 const MAX_TACK_ANGLE_DEG = 110;
+/** Beyond this distance from a mark, the boats have spread out. */
+const MAX_COMMON_OVERRUN_M = 300;
 
 export interface DetectedMark extends Waypoint {
   /** Most boats changed their angle to the wind here. */
@@ -178,7 +180,7 @@ function testSeed(
 
 /** Boats that sailed on past a shallow mark also turn together a little later. */
 function isOverrun(mark: DetectedMark, previous?: DetectedMark): boolean {
-  return mark.isShallow && !!previous?.isShallow && mark.legM < previous.legM * MAX_OVERRUN_RATIO;
+  return mark.isShallow && !!previous?.isShallow && mark.legM < MAX_COMMON_OVERRUN_M;
 }
 
 /**
