@@ -1,11 +1,11 @@
-import type { Sample } from '../track/sample';
 import { calculateSeparationDeg } from '../geometry';
+import { measureTack, type MeasuredTack } from '../manoeuvres/measureTack';
 import type { Manoeuvre } from '../manoeuvres/types';
 import { MINUTE_MS } from '../math';
 import { measureCourse, selectSteadySamples, type Course } from '../track/course';
+import type { Sample } from '../track/sample';
 import { getDurationMs, sliceByTime } from '../track/timeSeries';
 import type { TimeRange } from '../track/types';
-import { measureTack, type MeasuredTack } from '../wind/tacks';
 import { isTackingAngle } from '../wind/turns';
 import type { TackSide } from '../wind/types';
 import { findLeg } from './createLegs';

@@ -1,6 +1,5 @@
 import { median } from 'simple-statistics';
 
-import type { Sample } from '../track/sample';
 import {
   calculateBearingDeg,
   calculateDestination,
@@ -10,11 +9,12 @@ import {
   RADIANS_PER_DEG,
 } from '../geometry';
 import { getExitSide } from '../manoeuvres/exitSide';
+import { calculateCloseHauledTwaDeg } from '../manoeuvres/measureTack';
 import type { Manoeuvre } from '../manoeuvres/types';
 import type { Mark } from '../races/types';
+import type { Sample } from '../track/sample';
 import { sliceByTime } from '../track/timeSeries';
 import { calculateSmoothedTwaDeg } from '../wind/smoothedTwa';
-import { calculateCloseHauledTwaDeg } from '../wind/tacks';
 import type { WindOrigin } from '../wind/types';
 import { calculateTwaDeg, classifyPointOfSail } from '../wind/windAngles';
 import { listBeatTacks, type Beat, type BeatInput } from './beats';

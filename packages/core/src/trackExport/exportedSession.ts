@@ -1,7 +1,7 @@
 import type { Position } from '../geometry';
 import { TRACK_CHANNELS, type TrackChannel } from '../track/channels';
 import type { TrackPoint } from '../track/types';
-import { sessionDetailsSchema, type SessionDetails } from '../trackImport/sessionDetails';
+import { sessionDetailsSchema, type SessionDetails } from './sessionDetails';
 
 export interface ExportedSession extends Partial<SessionDetails> {
   /** The track in order of time. It is read once, so a long one can be loaded in parts. */

@@ -3,7 +3,11 @@ import { MINUTE_MS } from '../math';
 import type { RelativeWind } from '../nmea/trueWind';
 import type { LineEnds } from '../start/types';
 import type { TrackPoint } from '../track/types';
-import { MAX_TRACK_T, sessionDetailsSchema, type SessionDetails } from './sessionDetails';
+import {
+  MAX_TRACK_T,
+  sessionDetailsSchema,
+  type SessionDetails,
+} from '../trackExport/sessionDetails';
 import type { FileDamage, SkipCause } from './types';
 
 /** Points that a file lists together, in the file's order. */

@@ -1,4 +1,3 @@
 export { assertTrackFileByteCount, ImportQuestionError, MAX_TRACK_FILE_BYTE_COUNT } from './errors';
 export * from './parseTrackFile';
-export type { SessionDetails } from './sessionDetails';
 export * from './types';

@@ -1,6 +1,6 @@
 import type { TrackChannel } from '../track/channels';
 import type { TrackPoint } from '../track/types';
-import type { SessionDetails } from './sessionDetails';
+import type { SessionDetails } from '../trackExport/sessionDetails';
 
 export type TrackFormat = 'gpx' | 'tcx' | 'kml' | 'fit' | 'vkx' | 'csv' | 'nmea';
 

@@ -1,11 +1,11 @@
 import { sum } from 'simple-statistics';
 
-import type { Sample } from '../../track/sample';
 import { METRES_PER_SECOND_PER_KN } from '../../geometry';
 import type { Beat } from '../../legs/beats';
+import { calculateCloseHauledTwaDeg } from '../../manoeuvres/measureTack';
 import { calculateMean, calculateMeanBy } from '../../math';
+import type { Sample } from '../../track/sample';
 import { splitByDuration } from '../../track/timeSeries';
-import { calculateCloseHauledTwaDeg } from '../../wind/tacks';
 import { calculateVmgKn } from '../../wind/windAngles';
 import { isSignificantlyPositive } from './significance';
 import type { CheckResult } from './types';

@@ -1,8 +1,8 @@
 import type { Beat } from '../../legs/beats';
+import { calculateCloseHauledTwaDeg, type MeasuredTack } from '../../manoeuvres/measureTack';
 import { calculateMeanBy } from '../../math';
 import { createPolarLookup } from '../../polar/createPolarLookup';
 import type { PolarGrid } from '../../polar/types';
-import { calculateCloseHauledTwaDeg, type MeasuredTack } from '../../wind/tacks';
 import { calculateVmgKn } from '../../wind/windAngles';
 import { calculateBoardDistanceM } from './boardDistance';
 import { isSignificantlyPositive } from './significance';

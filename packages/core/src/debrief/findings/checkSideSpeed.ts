@@ -1,7 +1,7 @@
 import type { Beat, Board } from '../../legs/beats';
+import { calculateCloseHauledTwaDeg, type MeasuredTack } from '../../manoeuvres/measureTack';
 import { calculateMean, calculateMeanBy } from '../../math';
 import { joinRuns } from '../../track/timeSeries';
-import { calculateCloseHauledTwaDeg, type MeasuredTack } from '../../wind/tacks';
 import { TACK_SIDES, type TackSide } from '../../wind/types';
 import { calculateVmgKn } from '../../wind/windAngles';
 import { calculateBoardDistanceM } from './boardDistance';

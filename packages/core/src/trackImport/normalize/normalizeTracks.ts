@@ -8,9 +8,9 @@ import {
 } from '../../track/channels';
 import { calculateUsualIntervalMs, MAX_SPARSE_FIX_INTERVAL_MS } from '../../track/gaps';
 import type { TrackPoint } from '../../track/types';
+import { sessionDetailsSchema } from '../../trackExport/sessionDetails';
 import { assertTrackCount, createImportError } from '../errors';
 import type { FileContent } from '../fileContent';
-import { sessionDetailsSchema } from '../sessionDetails';
 import type { ImportedTrack, TrackFormat } from '../types';
 import { groupBoats } from './groupBoats';
 import { reconcileChannels, selectHeadingSource } from './reconcileChannels';

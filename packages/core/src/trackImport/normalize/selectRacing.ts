@@ -2,8 +2,8 @@ import { calculateDistanceM } from '../../geometry';
 import { clampValue } from '../../math';
 import type { LineEnds } from '../../start/types';
 import type { TrackPoint } from '../../track/types';
+import type { SessionDetails } from '../../trackExport/sessionDetails';
 import type { FileContent } from '../fileContent';
-import type { SessionDetails } from '../sessionDetails';
 
 /** Instruments remember the line of the last regatta, which the boat may never come near. */
 const MAX_LINE_DISTANCE_M = 2000;

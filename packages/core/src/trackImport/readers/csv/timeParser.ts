@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../math';
+import { MAX_TRACK_T } from '../../../trackExport/sessionDetails';
 import { ImportQuestionError } from '../../errors';
-import { MAX_TRACK_T } from '../../sessionDetails';
 import type { ImportAnswers } from '../../types';
 import { parseIsoTime, parseNumber, requireDateT, resolveTimeOfDay } from '../textValues';
 

@@ -1,10 +1,10 @@
 import { median } from 'simple-statistics';
 
-import type { Sample } from '../track/sample';
-import type { Manoeuvre } from '../manoeuvres/types';
 import { measureCourse, type Course } from '../track/course';
+import type { Sample } from '../track/sample';
 import { sliceAround } from '../track/timeSeries';
-import { isTackingAngle } from './turns';
+import { isTackingAngle } from '../wind/turns';
+import type { Manoeuvre } from './types';
 
 const COURSE_WINDOW_S = 30;
 const MIN_COURSE_DURATION_S = 15;
