@@ -3,6 +3,7 @@ export * from './attitude';
 export * from './compare';
 export * from './debrief';
 export * from './errors/CodedError';
+export type { ErrorCode } from './errors/errorCodes';
 export * from './fleet';
 export * from './geometry';
 export * from './legs';

@@ -1,5 +1,5 @@
 import { CodedError } from '@luffline/core';
-import type { TFunction } from 'i18next';
+import type { ParseKeys, TFunction } from 'i18next';
 
 const STORAGE_FULL_CODE = 'common.errors.storageFull';
 const UNEXPECTED_CODE = 'common.errors.unexpected';
@@ -21,6 +21,6 @@ export function describeError(error: unknown, t: TFunction): string {
   if (isStorageFullError(error)) return t(STORAGE_FULL_CODE);
   const defaultValue = t(UNEXPECTED_CODE);
   return error instanceof CodedError
-    ? t(error.code, { ...error.parameters, defaultValue })
+    ? t(error.code satisfies ParseKeys, { ...error.parameters, defaultValue })
     : defaultValue;
 }

@@ -1,11 +1,11 @@
-import { CodedError, type ErrorParameters } from '@luffline/core';
+import { CodedError, type ErrorCode, type ErrorParameters } from '@luffline/core';
 import { API_ERROR_CODES } from '@luffline/protocol';
 
 /** An expected failure, which the error handler sends to the client. */
 export class HttpError extends CodedError {
   constructor(
     readonly status: number,
-    code: string,
+    code: ErrorCode,
     message: string,
     parameters?: ErrorParameters,
   ) {

@@ -1,12 +1,14 @@
+import type { ErrorCode } from './errorCodes';
+
 export type ErrorParameters = Record<string, string | number>;
 
 /**
- * An expected failure. `message` is technical. Screens translate `code`, which is a key of the
- * i18n catalogue such as `polars.errors.tooLarge`, and interpolate `parameters` into the text.
+ * An expected failure. `message` is technical. Screens translate `code` and interpolate
+ * `parameters` into the text.
  */
 export class CodedError extends Error {
   constructor(
-    readonly code: string,
+    readonly code: ErrorCode,
     message: string,
     readonly parameters: ErrorParameters = {},
   ) {

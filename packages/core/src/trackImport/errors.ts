@@ -1,4 +1,5 @@
 import { CodedError, type ErrorParameters } from '../errors/CodedError';
+import type { ErrorNames } from '../errors/errorCodes';
 import type { ImportQuestion } from './types';
 
 /** Ten days at 1 Hz. */
@@ -6,23 +7,8 @@ export const MAX_FILE_POINT_COUNT = 900_000;
 /** Holds the GPX export of `MAX_FILE_POINT_COUNT` points with every channel. */
 export const MAX_TRACK_FILE_BYTE_COUNT = 500_000_000;
 
-type ImportErrorName =
-  | 'tooLarge'
-  | 'expandsTooFar'
-  | 'tooManyPoints'
-  | 'tooManyTracks'
-  | 'empty'
-  | 'unknownFormat'
-  | 'unsupportedZip'
-  | 'damaged'
-  | 'noTrack'
-  | 'noTimes'
-  | 'noSeconds'
-  | 'noPositions'
-  | 'tooSparse';
-
 export function createImportError(
-  name: ImportErrorName,
+  name: ErrorNames['trackFiles'],
   message: string,
   parameters?: ErrorParameters,
 ): CodedError {

@@ -1,3 +1,4 @@
+import type { ErrorCode } from '../errors/errorCodes';
 import type { TrackChannel } from '../track/channels';
 import type { TrackPoint } from '../track/types';
 import type { SessionDetails } from '../trackExport/sessionDetails';
@@ -32,7 +33,7 @@ export interface ParsedTrackFile {
   skippedCounts: Record<SkipCause, number>;
   damage: FileDamage | null;
   /** The track files of a zip archive that gave no track, each with the code of its error. */
-  failedEntries: { entryName: string; code: string }[];
+  failedEntries: { entryName: string; code: ErrorCode }[];
 }
 
 export type FileSpeedUnit = 'kn' | 'mps' | 'kmh' | 'mph';

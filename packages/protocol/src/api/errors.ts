@@ -1,4 +1,7 @@
+import type { CodedError } from '@luffline/core';
 import { z } from 'zod';
+
+import { COACH_DAILY_LIMIT_CODE } from '../coach/messages';
 
 /** Each value is a key of the app's i18n catalogue. */
 export const API_ERROR_CODES = {
@@ -18,11 +21,16 @@ export const API_ERROR_CODES = {
   unavailable: 'api.errors.unavailable',
 } as const;
 
+/** A newer server can send a code that this release does not know. */
+const responseCodeSchema = z
+  .enum([...Object.values(API_ERROR_CODES), COACH_DAILY_LIMIT_CODE, 'common.errors.unexpected'])
+  .catch('common.errors.unexpected');
+
 /** The body of every response with a status of 400 or above. */
-export const errorResponseSchema = z.object({
-  code: z.string(),
+export type ErrorResponse = Pick<CodedError, 'code' | 'message' | 'parameters'>;
+
+export const errorResponseSchema: z.ZodType<ErrorResponse> = z.object({
+  code: z.string().pipe(responseCodeSchema),
   message: z.string(),
   parameters: z.record(z.string(), z.union([z.string(), z.number()])),
 });
-
-export type ErrorResponse = z.infer<typeof errorResponseSchema>;

@@ -14,8 +14,13 @@ const app = express()
   .get('/bad-gateway', (_request, response) => response.status(502).send('Bad Gateway'))
   .get('/reset', (_request, response) => response.destroy())
   .get('/no-response', () => {})
+  .get('/unknown-code', (_request, response) =>
+    response.status(409).json({ code: 'api.errors.addedLater', message: 'm', parameters: {} }),
+  )
   .get('/limited', (_request, response) =>
-    response.status(429).json({ code: 'limit', message: 'm', parameters: { retryAfterS: 9 } }),
+    response
+      .status(429)
+      .json({ code: 'api.errors.rateLimited', message: 'm', parameters: { retryAfterS: 9 } }),
   );
 
 let server: Awaited<ReturnType<typeof startHttpServer>>;
@@ -39,7 +44,7 @@ test('returns the parsed response', async () => {
 
 test("rejects with the server's code and parameters", async () => {
   await expect(sendRequest('/limited')).rejects.toMatchObject({
-    code: 'limit',
+    code: 'api.errors.rateLimited',
     parameters: { retryAfterS: 9 },
   });
 });
@@ -48,6 +53,7 @@ test.each([
   ['/wrong-shape', 'api.errors.invalidResponse'],
   ['/captive-portal', 'api.errors.invalidResponse'],
   ['/bad-gateway', 'api.errors.unavailable'],
+  ['/unknown-code', 'common.errors.unexpected'],
   ['/reset', 'api.errors.unreachable'],
 ])('rejects %s with %s', async (path, code) => {
   await expect(sendRequest(path)).rejects.toMatchObject({ code });

@@ -1,4 +1,4 @@
-import { CodedError } from '@luffline/core';
+import { CodedError, type ErrorCode } from '@luffline/core';
 import { API_ERROR_CODES, errorResponseSchema } from '@luffline/protocol';
 import axios, { AxiosError, HttpStatusCode, type AxiosResponse } from 'axios';
 import type { z } from 'zod';
@@ -33,7 +33,7 @@ function throwTransportError(error: Error): never {
 }
 
 /** Classifies a response that a proxy or a captive portal wrote. */
-function getFallbackErrorCode(status: number): string {
+function getFallbackErrorCode(status: number): ErrorCode {
   if (status === HttpStatusCode.PayloadTooLarge) return API_ERROR_CODES.payloadTooLarge;
   if (status >= HttpStatusCode.InternalServerError) return API_ERROR_CODES.unavailable;
   return CLIENT_ERROR_CODES.invalidResponse;

@@ -1,4 +1,4 @@
-import { CodedError } from '@luffline/core';
+import { CodedError, type ErrorCode } from '@luffline/core';
 import { API_ERROR_CODES } from '@luffline/protocol';
 
 import { isStorageFullError } from '../errors';
@@ -28,7 +28,7 @@ const TRANSIENT_ERROR_CODES = [
   API_ERROR_CODES.proRequired,
 ];
 
-export function hasErrorCode(error: unknown, ...codes: string[]): boolean {
+export function hasErrorCode(error: unknown, ...codes: ErrorCode[]): boolean {
   return error instanceof CodedError && codes.includes(error.code);
 }
 

@@ -1,11 +1,11 @@
-import { CodedError } from '@luffline/core';
+import { CodedError, type ErrorCode } from '@luffline/core';
 import type { WatchAction, WatchCommand, WatchCommandError } from '@luffline/protocol';
 
 import type { RecordingServices } from '../recording';
 import type { StartServices } from '../start';
 import { getRaceActions } from './phoneState';
 
-const WATCH_ERRORS_BY_CODE: Partial<Record<string, WatchCommandError>> = {
+const WATCH_ERRORS_BY_CODE: Partial<Record<ErrorCode, WatchCommandError>> = {
   'live.errors.noBoat': 'noBoat',
   'live.errors.noLocationAccess': 'locationUnavailable',
   'live.errors.sensorStartRefused': 'phoneInBackground',

@@ -1,10 +1,11 @@
 import { CodedError, type ErrorParameters } from '../../errors/CodedError';
+import type { ErrorNames } from '../../errors/errorCodes';
 
 const MAX_QUOTED_CELL_LENGTH = 30;
 
 /** Returns the error `polars.errors.<name>`, with `lineNumber` in its message and parameters. */
 export function createLineError(
-  name: string,
+  name: ErrorNames['polars'],
   { lineNumber }: { lineNumber: number },
   message: string,
   parameters: ErrorParameters = {},
