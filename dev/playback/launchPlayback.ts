@@ -28,7 +28,7 @@ interface PlaybackDependencies {
 
 const STEP_MS = 1000;
 
-/** Plays a track into the sensor stand-ins while they are in use, and restarts it for each sail. */
+/** Plays a track into the sensor stand-ins while they are in use, and restarts it on each use. */
 export function launchPlayback({ clock, services, standIns }: PlaybackDependencies): Playback {
   const recorderStore = services.recording.recorder.store;
   const playback = createStore<PlaybackState>(() => ({

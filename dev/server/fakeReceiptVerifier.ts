@@ -11,7 +11,7 @@ export interface FakeReceiptVerifier extends ReceiptVerifier {
   setPurchase(purchase: FakePurchase): void;
 }
 
-/** Accepts the receipts of `createFakeReceipt`, and remembers the latest state of each purchase. */
+/** Accepts the receipts of `createFakeReceipt`, and stores the latest state of each purchase. */
 export function createFakeReceiptVerifier(): FakeReceiptVerifier {
   const purchasesById = new Map<string, StorePurchase>();
 

@@ -44,7 +44,7 @@ function calculateValues(t: number): Record<WeatherVariable, number> {
 
 /**
  * Adds hourly sample weather at the simulator's venue to what `repository` holds. It is computed
- * on each read, so it covers a sail on any date and never reaches a database.
+ * on each read, so it covers a session on any date and never reaches a database.
  */
 export function addSampleWeather(repository: WeatherRepository): WeatherRepository {
   return {

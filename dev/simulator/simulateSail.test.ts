@@ -10,7 +10,7 @@ function listTackMinimaKn(sail, fromSide) {
     );
 }
 
-test('repeats a sail for the same seed', () => {
+test('repeats a track for the same seed', () => {
   expect(simulateSail({ durationS: 300 })).toEqual(simulateSail({ durationS: 300 }));
 });
 

@@ -11,7 +11,7 @@ export interface FakeBackground extends BackgroundPort {
   setTickDelay(getDelayMs: () => number): void;
 }
 
-/** Behaves as Android does: it refuses a background start, and suspends an idle locked app. */
+/** Behaves as Android does: it rejects a background start, and suspends an idle locked app. */
 export function createFakeBackground({
   appState,
   clock,

@@ -26,7 +26,7 @@ const OFFERS: Offer[] = [
   { id: 'pro_monthly', period: 'month', price: '£5.99' },
 ];
 const PERIOD_DURATIONS_MS = { month: 30 * DAY_MS, year: 365 * DAY_MS };
-/** A store remembers its subscription across restarts of the app. */
+/** A store retains its subscription across restarts of the app. */
 const RECEIPT_STORAGE_KEY = 'dev.billingReceipt';
 
 export function createFakeBilling({

@@ -5,7 +5,7 @@ import { launchTestPhone } from '@test/support/launchTestPhone';
 import { pressControl, renderApp } from '@test/support/renderApp';
 import { seedSession } from '@test/support/seedPhone';
 
-test('check 10: fetching without a network says so and keeps the manual wind', async () => {
+test('check 10: fetching without a network shows the error message and keeps the manual wind', async () => {
   const phone = await launchTestPhone();
   const manualWind = { t: START_T, twdDeg: 10, twsKn: 14, source: 'manual' } as const;
   const sessionId = await seedSession(phone, { windRecords: [manualWind] });

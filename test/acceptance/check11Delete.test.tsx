@@ -38,13 +38,13 @@ async function deleteSyncedSession() {
   return { account, secondPhone };
 }
 
-test('check 11: a deleted session is gone from the phone', async () => {
+test('check 11: a deleted session is removed from the phone', async () => {
   await deleteSyncedSession();
 
   expect(await screen.findByText('No sails yet')).toBeOnTheScreen();
 });
 
-test('check 11: a deleted session and its track are gone from the server', async () => {
+test('check 11: a deleted session and its track are removed from the server', async () => {
   const { account } = await deleteSyncedSession();
 
   await pressSyncNow();

@@ -41,7 +41,7 @@ async function sailLocked(trackPoints) {
   setAppState('active');
 }
 
-test('the production entry launches, records a locked sail and reviews it', async () => {
+test('the production entry launches, records a session while locked and reviews it', async () => {
   jest
     .spyOn(Alert, 'alert')
     .mockImplementation((_title, _message, buttons) =>

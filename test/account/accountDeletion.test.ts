@@ -71,7 +71,7 @@ describe('deleting the account on another device', () => {
     expect(listSessions()).toMatchObject(UNOWNED_SESSIONS);
   });
 
-  test('tells the user', async () => {
+  test('notifies the user', async () => {
     await deleteAccountOnServer();
 
     await syncPhones(phone);

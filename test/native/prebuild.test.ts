@@ -105,7 +105,7 @@ describe('with the watch apps', () => {
     });
   });
 
-  test('tells the wearer that a sail is saved as a workout', () => {
+  test('discloses that a session is saved as a workout', () => {
     expect(readWatchPlist('INFOPLIST_FILE').NSHealthUpdateUsageDescription).toContain(
       'saves each sail as a workout',
     );

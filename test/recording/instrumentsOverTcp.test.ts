@@ -131,7 +131,7 @@ describe('the channels are recorded', () => {
     expect(recordPoint()).toMatchObject(EXPECTED_CHANNELS);
   });
 
-  test('between binary garbage', async () => {
+  test('between arbitrary bytes', async () => {
     const garbage = String.fromCharCode(
       ...Array.from({ length: 4096 }, (_, index) => (index * 37) % 256),
     );

@@ -90,7 +90,7 @@ describe('signing in', () => {
     expect(await getLoginStatus(NEW_PASSWORD)).toBe(200);
   });
 
-  test('refuses to register a short password', async () => {
+  test('rejects a short password at registration', async () => {
     await openSignIn();
 
     await pressControl('Create an account');
@@ -206,7 +206,7 @@ describe('Account & Pro', () => {
     expect(await screen.findByText('Red night')).toBeOnTheScreen();
   });
 
-  test('counts the sails that are not backed up', async () => {
+  test('counts the sessions that are not backed up', async () => {
     const { phone } = await launchProPhone(server);
     phone.standIns.network.setOnline(false);
     await seedSession(phone);
@@ -216,7 +216,7 @@ describe('Account & Pro', () => {
     expect(await screen.findByText('1 sail is not backed up yet')).toBeOnTheScreen();
   });
 
-  test('backs up a sail with Sync now', async () => {
+  test('backs up a session with Sync now', async () => {
     const { phone } = await launchProPhone(server);
     await renderApp(phone, '/account');
     await act(() => phone.services.account.queue.waitUntilIdle());
@@ -245,7 +245,7 @@ describe('Account & Pro', () => {
     expect(await screen.findByText('Every sail was backed up at the last sync')).toBeOnTheScreen();
   });
 
-  test('says what to do at the storage quota', async () => {
+  test('shows instructions at the storage quota', async () => {
     const { account, phone, sessionId } = await launchPhoneWithSyncedSession(server);
     await fillStorageQuota(server, account.accountId, sessionId);
     await seedSession(phone);

@@ -37,7 +37,7 @@ describe('boat editor', () => {
   test.each([
     ['   ', 'Enter a name.'],
     ['x'.repeat(41), 'Use 40 characters or fewer.'],
-  ])('refuses the name %j', async (name, expectedMessage) => {
+  ])('rejects the name %j', async (name, expectedMessage) => {
     await renderApp(phone, '/boats/new');
 
     await fillField('Boat name', name);

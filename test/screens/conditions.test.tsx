@@ -82,7 +82,7 @@ describe('Conditions', () => {
       expect(screen.getByText('Drift 100 m to 090°')).toBeOnTheScreen();
     });
 
-    test('says when the models have no coverage', async () => {
+    test('shows a notice when the models have no coverage', async () => {
       await server.repositories.weather.deleteFieldsBefore(Infinity);
 
       await openConditions();
@@ -90,7 +90,7 @@ describe('Conditions', () => {
       expect(screen.getByText(/models do not cover this place and time/)).toBeOnTheScreen();
     });
 
-    test('says when it is offline', async () => {
+    test('shows a notice when it is offline', async () => {
       phone.standIns.network.setOnline(false);
 
       await openConditions();

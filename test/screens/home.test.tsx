@@ -48,7 +48,7 @@ test('a short tap does not finish an interrupted session', async () => {
   expect(screen.getByText('Recording was interrupted')).toBeOnTheScreen();
 });
 
-test('Home says when the first session will be listed', async () => {
+test('Home explains when the first session will be listed', async () => {
   await openHomeAfterKill();
 
   expect(screen.getByText('This one appears here when you stop the session.')).toBeOnTheScreen();

@@ -35,7 +35,7 @@ test('a toast leaves the Back button free', async () => {
   expect(screen.UNSAFE_getByType(ToastView).findByType('View')).toHaveStyle({ left: 52 });
 });
 
-test('locking Live Session scrolls back to the figures', async () => {
+test('locking Live Session scrolls back to the metrics', async () => {
   await renderApp((await launchRecordingPhone()).phone, '/live');
   const scrollToMock = jest.mocked(ScrollView.prototype.scrollTo).mockClear();
 
@@ -52,7 +52,7 @@ test('Live Session has compact controls on a small phone', async () => {
   expect(screen.getByRole('button', { name: 'Timer' })).toHaveStyle({ flexDirection: 'column' });
 });
 
-test('a session row leaves out its thumbnail for large text', async () => {
+test('a session row omits its thumbnail for large text', async () => {
   setWindow(320, 568, 2);
   const phone = await launchTestPhone();
   await seedSession(phone);

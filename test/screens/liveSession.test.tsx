@@ -184,7 +184,7 @@ describe('controls', () => {
     expect(screen.getByLabelText('Paused, 0:02')).toBeOnTheScreen();
   });
 
-  test('a short tap on Stop only says to hold', async () => {
+  test('a short tap on Stop only shows the hold hint', async () => {
     const { recorder } = await openLiveSession();
 
     await pressControl('Hold to stop');
@@ -201,7 +201,7 @@ describe('controls', () => {
     expect(await screen.findByText('No sails yet')).toBeOnTheScreen();
   });
 
-  test('Stop before any fix says that nothing was saved', async () => {
+  test('Stop before any fix reports that nothing was saved', async () => {
     await renderApp((await launchRecordingPhone()).phone, '/live');
 
     await holdControl('Hold to stop');

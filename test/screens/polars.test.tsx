@@ -68,7 +68,7 @@ describe('editor', () => {
     expect(findActivePolar().targets).toEqual([[5, 7.4]]);
   });
 
-  test('refuses to save an impossible speed', async () => {
+  test('rejects an impossible speed', async () => {
     await openEditor();
 
     await typeTarget('74');
@@ -78,7 +78,7 @@ describe('editor', () => {
     expect(findActivePolar().targets).toEqual([[5, 7]]);
   });
 
-  test('refuses to save a polar without targets', async () => {
+  test('rejects a polar without targets', async () => {
     await openPolars();
 
     await pressControl(/Build by hand/);
@@ -111,7 +111,7 @@ describe('editor', () => {
   test.each([
     ['12', 'That wind speed already has a column.'],
     ['120', 'Enter a wind speed from 0 to 100 kn.'],
-  ])('refuses a column at %s kn', async (text, message) => {
+  ])('rejects a column at %s kn', async (text, message) => {
     await openEditor();
 
     await pressControl('Add a wind speed');

@@ -54,7 +54,7 @@ test('is locked for a free user', async () => {
   expect(screen.getByRole('button', { name: 'Unlock Progress' })).toBeOnTheScreen();
 });
 
-test('says what to do without a session', async () => {
+test('shows instructions without a session', async () => {
   await openProgress([]);
 
   expect(screen.getByText('Your season starts here')).toBeOnTheScreen();
@@ -74,7 +74,7 @@ test('charts speed for a boat without a polar', async () => {
   expect(screen.getByLabelText(/Speed over ground over time.*Latest 7.0/)).toBeOnTheScreen();
 });
 
-test('says when a band has no sessions', async () => {
+test('shows the empty state when a band has no sessions', async () => {
   await openProgress([7]);
 
   await pressControl('18+', 'radio');

@@ -180,7 +180,7 @@ describe('race editor', () => {
 });
 
 describe('time not sailing', () => {
-  test('a stretch that is left out is stated below the totals', async () => {
+  test('a stretch that is excluded is stated below the totals', async () => {
     const { phone, url, excludePeriod } = await seedImportedTrack();
     excludePeriod(300, 600);
 
@@ -189,7 +189,7 @@ describe('time not sailing', () => {
     expect(await screen.findByText('Left out as not sailing: 5:00')).toBeOnTheScreen();
   });
 
-  test('the editor leaves out a stretch', async () => {
+  test('the editor excludes a stretch', async () => {
     const { phone, url } = await seedImportedTrack();
     await renderApp(phone, `${url}/races`);
 

@@ -263,7 +263,7 @@ describe('Line panel', () => {
     expect(screen.queryByLabelText(/Distance to line/)).toBeNull();
   });
 
-  test('says why a ping is refused', async () => {
+  test('shows the reason for a rejected ping', async () => {
     await openTimer(makePro);
 
     await pressControl('Ping Pin');

@@ -87,7 +87,7 @@ describe('Speed/VMG', () => {
     expect(screen.queryByText('Heel and trim')).toBeNull();
   });
 
-  test('tapping a leg shows its figures below the map', async () => {
+  test('tapping a leg shows its metrics below the map', async () => {
     await openSummary({ trackPoints: PORT_TACK });
 
     await pressControl(/^Beat 1/);

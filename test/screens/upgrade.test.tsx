@@ -64,7 +64,7 @@ test.each([
   expect((await screen.findAllByText(message))[0]).toBeOnTheScreen();
 });
 
-test('a refused purchase leaves the user on Free', async () => {
+test('a rejected purchase leaves the user on Free', async () => {
   const phone = await launchFreePhone();
   phone.standIns.billing.setOutcome('refused');
   await openUpgradeSheet(phone);

@@ -89,7 +89,7 @@ test("a receipt cannot take or end another account's subscription", async () => 
 test.each([
   ['POST /auth/login', 'POST /auth/register'],
   ['POST /auth/password', 'POST /auth/code'],
-])('%s refuses a code that %s mailed to another address', async (route, mailRoute) => {
+])('%s rejects a code that %s mailed to another address', async (route, mailRoute) => {
   const password = 'another-password';
   await server.sendRequest(mailRoute, { body: { email: otherAccount.email, password } });
   const code = server.getLatestCode(otherAccount.email);

@@ -222,7 +222,7 @@ describe('tokens', () => {
     expect(await getTokenStatus(token)).toBe(401);
   });
 
-  test("tells the holder of a deleted account's token that it was deleted", async () => {
+  test("answers a deleted account's token with accountDeleted", async () => {
     const { token } = await createRegisteredAccount();
     await server.sendRequest('DELETE /me', { token });
 

@@ -73,7 +73,7 @@ async function exhaustLimits(host: number) {
   }
 }
 
-describe('after a stranger has exhausted the limits of one network', () => {
+describe('after an attacker has exhausted the limits of one network', () => {
   test('the owner signs in by password', async () => {
     await exhaustLimits(STRANGER_HOST);
 
@@ -126,12 +126,12 @@ describe('guessing from many networks', () => {
   });
 });
 
-describe('after a stranger has exhausted the limits of all unknown networks', () => {
+describe('after an attacker has exhausted the limits of all unknown networks', () => {
   const NEW_PASSWORD = 'broad-reach';
 
   beforeEach(async () => {
     for (let host = 1; host <= 11; host += 1) await exhaustLimits(host);
-    // Every code that the stranger requested expires.
+    // Every code that the attacker requested expires.
     server.advanceTime(10 * MINUTE_MS);
   });
 
@@ -178,7 +178,7 @@ describe('after a stranger has exhausted the limits of all unknown networks', ()
   });
 });
 
-test('the owner signs in by code after a stranger has only guessed 150 codes', async () => {
+test('the owner signs in by code after an attacker has only guessed 150 codes', async () => {
   await countStatuses(150, guessCode);
 
   expect(await postAuth(OWNER_HOST, 'login', { code: await requestCode(OWNER_HOST) })).toBe(200);

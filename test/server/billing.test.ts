@@ -50,13 +50,13 @@ test.each([
   expect(body).toMatchObject({ status, tier });
 });
 
-test('answers a receipt that the store refuses with a coded 422', async () => {
+test('answers a receipt that the store rejects with a coded 422', async () => {
   const { status, body } = await postReceipt(buyer, 'not a receipt');
 
   expect([status, body.code]).toEqual([422, 'api.errors.invalidReceipt']);
 });
 
-test('leaves the account free when the store refuses the receipt', async () => {
+test('leaves the account free when the store rejects the receipt', async () => {
   await postReceipt(buyer, 'not a receipt');
 
   expect((await getEntitlement(buyer)).tier).toBe('free');
@@ -72,7 +72,7 @@ test('keeps Pro when an older, expired purchase is restored', async () => {
 });
 
 describe('binding', () => {
-  test('refuses a receipt from any account but its buyer', async () => {
+  test('rejects a receipt from any account but its buyer', async () => {
     const { status, body } = await postReceipt(await server.createAccount());
 
     expect([status, body.code]).toEqual([409, 'api.errors.receiptInUse']);

@@ -35,7 +35,7 @@ test('requires TLS for mail by default', () => {
   expect(readConfig({ ...EXAMPLE_VARIABLES, SMTP_REQUIRE_TLS: '' }).smtp.requireTls).toBe(true);
 });
 
-test('names every missing variable at once', () => {
+test('names every missing variable in one error', () => {
   expect(() => readConfig({})).toThrow(
     'DATABASE_URL is required; TRUSTED_PROXY_COUNT is required; SMTP_HOST is required; MAIL_FROM is required',
   );

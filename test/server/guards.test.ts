@@ -16,14 +16,14 @@ describe.each([...ACCOUNT_ROUTES, ...PRO_ROUTES])('%s', (route) => {
   test.each([
     ['a missing', undefined],
     ['an unknown', 'unknown'],
-  ])('refuses %s token', async (_description, token) => {
+  ])('rejects %s token', async (_description, token) => {
     const { status, body } = await server.sendRequest(route, { token });
 
     expect([status, body.code]).toEqual([401, 'api.errors.unauthenticated']);
   });
 });
 
-test.each(PRO_ROUTES)('%s refuses a free account', async (route) => {
+test.each(PRO_ROUTES)('%s rejects a free account', async (route) => {
   const { token } = await server.createAccount();
 
   const { status, body } = await server.sendRequest(route, { token });

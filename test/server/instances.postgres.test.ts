@@ -20,7 +20,7 @@ function startInstance({ database }: DatabaseConnection) {
   return startTestServer({ repositories: createPostgresRepositories(database) });
 }
 
-// Both instances start at once on an empty database, so their migrations race.
+// Both instances start concurrently on an empty database, so their migrations race.
 beforeEach(async () => {
   temporaryDatabase = await createTemporaryDatabase();
   connections = await Promise.all([connectDatabase(), connectDatabase()]);

@@ -57,7 +57,7 @@ describe.each([
     ['POST /auth/register', { email: 'sailor@luffline.test', password: text }],
     ['POST /me/receipts', { store: 'googlePlay', receipt: text }],
     ['POST /sync/push', { deviceId: text }],
-  ])('is refused by %s', async (route, body) => {
+  ])('is rejected by %s', async (route, body) => {
     expect(await sendRequest(route, { body })).toMatchObject(INVALID_REQUEST);
   });
 });
@@ -82,7 +82,7 @@ test.each([
   ['a fraction', { sogKn: [1, 1.5, 1] }],
   ['a missing column', { t: undefined }],
   ['more than an hour of points', buildChunk({ pointCount: 3601 }).columns],
-])('refuses a chunk with %s', async (_description, columns) => {
+])('rejects a chunk with %s', async (_description, columns) => {
   const chunk = buildChunk();
   Object.assign(chunk.columns, columns);
 
@@ -96,11 +96,11 @@ test('names the invalid field', async () => {
   });
 });
 
-test('refuses a push of 201 changes', async () => {
+test('rejects a push of 201 changes', async () => {
   expect(await pushChanges(Array(201).fill(buildChange('boat')))).toMatchObject(INVALID_REQUEST);
 });
 
-test('refuses a push with a million invalid values', async () => {
+test('rejects a push with a million invalid values', async () => {
   const polar = buildChange('polar', { targets: Array(400).fill(Array(400).fill('')) });
 
   expect(await pushChanges(Array(7).fill(polar))).toMatchObject(INVALID_REQUEST);

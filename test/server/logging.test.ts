@@ -45,7 +45,7 @@ test('logs the cause of a failed query without its parameters', async () => {
   expect(logLines.at(-1)).not.toContain('50.761234');
 });
 
-test('tells the client nothing about an internal error', async () => {
+test('sends the client no details of an internal error', async () => {
   expect((await sendFailingRequest()).body).toEqual({
     code: 'api.errors.internal',
     message: 'Internal server error',

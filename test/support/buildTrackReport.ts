@@ -7,7 +7,7 @@ import {
 
 import { NORTHERLY_WIND } from './buildTrack';
 
-/** Analyses `trackPoints` in `NORTHERLY_WIND` without a polar, unless `input` says otherwise. */
+/** Analyses `trackPoints` in `NORTHERLY_WIND` without a polar, unless `input` overrides them. */
 export function buildReport(
   trackPoints: TrackPoint[],
   input: Partial<SessionInput> = {},

@@ -46,7 +46,7 @@ export async function makePro(phone: TestPhone, server?: TestServer) {
   return login;
 }
 
-/** Ends Pro on the phone, as a refreshed entitlement would. The server is not told. */
+/** Ends Pro on the phone, as a refreshed entitlement would. The server is not notified. */
 export function makeFree(phone: TestPhone) {
   saveEntitlement(phone, 'expired');
 }

@@ -29,7 +29,7 @@ export async function startTestServer(overrides: Partial<AppDependencies> = {}) 
     return sendHttpRequest<Body>(url, route, options);
   }
 
-  /** Creates a confirmed account, free unless `tier` says otherwise, and signs in. */
+  /** Creates a confirmed account, free unless `tier` is set, and signs in. */
   async function createAccount(options: Partial<TestLogin> = {}) {
     const accountId = randomUUID();
     const email = `${accountId}@luffline.test`;

@@ -17,7 +17,7 @@ export function reviewSimulatedSail({ twdErrorDeg = 0, ...options }: Trial): Deb
   return createDebrief(report).debrief;
 }
 
-/** Returns the kind of the loss or finding that the debrief says to practise. */
+/** Returns the kind of the loss or finding that the debrief recommends practising. */
 export function getPracticeKind({ practice }: Debrief): string | undefined {
   return practice?.source === 'finding' ? practice.finding.kind : practice?.kind;
 }

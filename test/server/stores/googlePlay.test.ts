@@ -68,17 +68,17 @@ test.each([
   expect((await postReceipt('token-1')).body).toMatchObject(expectedEntitlement);
 });
 
-test('refuses an unknown purchase token', async () => {
+test('rejects an unknown purchase token', async () => {
   expect((await postReceipt('token-1')).status).toBe(422);
 });
 
-test("refuses another account's purchase token", async () => {
+test("rejects another account's purchase token", async () => {
   addPurchase('token-1');
 
   expect((await postReceipt('token-1', await server.createAccount())).status).toBe(409);
 });
 
-test("refuses another account's resubscription in the Play Store", async () => {
+test("rejects another account's resubscription in the Play Store", async () => {
   addPurchase('token-1', {
     externalAccountIdentifiers: undefined,
     outOfAppPurchaseContext: {

@@ -57,7 +57,7 @@ test('weather:prune deletes the fields that are older than --keep-days', async (
   expect(stdout).toContain('Fields deleted: 1');
 });
 
-test('weather:prune refuses to run without --keep-days', () => {
+test('weather:prune fails without --keep-days', () => {
   const { status, stderr } = runServerScript(database.url, 'weather:prune');
 
   expect(status).toBe(1);

@@ -138,7 +138,7 @@ test('stores nothing from a truncated file', async () => {
   expect(await listWind(50, 0)).toEqual([]);
 });
 
-test('refuses an error page that was saved as a download', async () => {
+test('rejects an error page that was saved as a download', async () => {
   await expect(importFile(writeTemporaryFile('<html>404</html>'))).rejects.toThrow(
     'no GRIB message',
   );
@@ -148,11 +148,11 @@ test.each([
   ['temperature.grib2', 'no GRIB2 message holds surface wind'],
   ['projected.grib2', 'message 1 has the unsupported gridType polar_stereographic'],
   ['absent.grib2', 'No such file'],
-])('refuses %s and names the cause', async (fileName, message) => {
+])('rejects %s and names the cause', async (fileName, message) => {
   await expect(importFile(fileName)).rejects.toThrow(message);
 });
 
-test('refuses a bounding box that misses the file', async () => {
+test('rejects a bounding box that misses the file', async () => {
   const box = { west: 10, south: 50, east: 20, north: 51 };
 
   await expect(importFile('regional.grib2', { box })).rejects.toThrow(

@@ -113,7 +113,7 @@ describe('GET /wind', () => {
     ['lat=0&lon=0&t=noon', 't'],
     ['lat=0&lon=0&t=2026-06-13T12:00:00', 't'],
     ['lat=0&lon=0&t=2026-02-30T12:00:00Z', 't'],
-  ])('refuses %s and names %s', async (query, field) => {
+  ])('rejects %s and names %s', async (query, field) => {
     const response = await server.sendRequest(`GET /wind?${query}`);
 
     expect(response).toMatchObject({ status: 400, body: { parameters: { field } } });
@@ -186,7 +186,7 @@ describe('GET /marine', () => {
     expect(await getMarine(NOON_T, NOON_T, 'lat=51&lon=-3')).toEqual([]);
   });
 
-  test.each([-1, 7 * DAY_MS + 1])('refuses a range of %d ms', async (durationMs) => {
+  test.each([-1, 7 * DAY_MS + 1])('rejects a range of %d ms', async (durationMs) => {
     expect(await getMarine(NOON_T, NOON_T + durationMs)).toMatchObject({
       parameters: { field: 'to' },
     });

@@ -19,7 +19,7 @@ test('reports a store without products as unavailable', async () => {
   await expect(billing.getOffers()).rejects.toMatchObject({ code: 'pro.errors.storeUnavailable' });
 });
 
-test('reports a native purchase failure as a refusal', async () => {
+test('reports a native purchase failure as a rejection', async () => {
   const billing = createAdapter({ purchaseProduct: () => Promise.reject(new Error('declined')) });
 
   await expect(billing.purchase('pro_yearly', 'account')).rejects.toMatchObject({

@@ -8,7 +8,7 @@ const IDLE_INTERVAL_MS = 60_000;
 /**
  * Ignores a backward step of the system time until the app is idle, because the step would delay
  * the gun and drop or interleave track points. A forward step is indistinguishable from sleep,
- * which the monotonic time omits, so it applies at once.
+ * which the monotonic time omits, so it applies immediately.
  */
 export function createClockAdapter(): Clock {
   let timeMs = Date.now();

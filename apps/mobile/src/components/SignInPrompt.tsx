@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from './Banner';
 import { Button } from './Button';
 
-/** Asks for a new sign-in. `message` says what waits for it. */
+/** Asks for a new sign-in. `message` names the operation that requires it. */
 export function SignInPrompt({ message }: { message: string }): ReactElement {
   const { t } = useTranslation();
   return (

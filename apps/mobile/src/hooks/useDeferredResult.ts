@@ -6,7 +6,7 @@ type Outcome<Result> = { key: string; result: Result } | { key: string; error: u
 
 /**
  * Runs a slow `computeResult` once for each `key`, after the screen has rendered. Returns null
- * until then, and while `key` is null. A failure goes to the error boundary.
+ * until then, and while `key` is null. A failure reaches the error boundary.
  */
 export function useDeferredResult<Result>(
   key: string | null,

@@ -5,7 +5,7 @@ import { launchServices, type Services } from './launchServices';
 /** Returns the running services, and launches them again only after a failure. */
 export type Launcher = () => Promise<Services>;
 
-/** Launches at once, because the system can start the process without mounting a screen. */
+/** Launches immediately, because the system can start the process without mounting a screen. */
 export function createLauncher(ports: Ports): Launcher {
   let launch: Promise<Services> | null = startLaunch();
 

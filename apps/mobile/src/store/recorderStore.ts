@@ -14,7 +14,7 @@ export interface RecorderState {
   /** Whole seconds of recorded track, without pauses and gaps. */
   elapsedS: number;
   distanceNm: number;
-  /** Points are waiting in memory because the database refused them, as on a full disk. */
+  /** Points are waiting in memory because the database rejected them, as on a full disk. */
   hasUnsavedPoints: boolean;
 }
 

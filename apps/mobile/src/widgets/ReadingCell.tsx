@@ -11,7 +11,7 @@ import type { Colors } from '@/theme';
 
 export interface Reading {
   label: string;
-  /** What a screen reader says in place of `label`. */
+  /** The screen reader's text, which replaces `label`. */
   name?: string;
   unit?: Unit | null;
   /** Null when the value is unknown. */

@@ -42,7 +42,7 @@ export interface AuthService {
   sendCode(claimant: Claimant, purpose: CodePurpose): Promise<void>;
   logIn(request: LoginRequest & Claimant): Promise<LoginResponse>;
   resetPassword(request: PasswordResetRequest & Claimant): Promise<LoginResponse>;
-  /** Throws a 401, whose code tells a deleted account from an invalid token. */
+  /** Throws a 401, whose code distinguishes a deleted account from an invalid token. */
   verifyToken(token: string): Promise<Caller>;
   logOut(caller: Caller): Promise<void>;
   deleteAccount(caller: Caller): Promise<void>;

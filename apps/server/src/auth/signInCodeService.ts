@@ -100,7 +100,7 @@ export function createSignInCodeService(dependencies: SignInCodeDependencies): S
     return repository.saveCode({ ...code, expiresAt: getNowMs() + CODE_LIFETIME_MIN * MINUTE_MS });
   }
 
-  /** Does nothing while the address has a valid long code, so that no stranger can replace it. */
+  /** Does nothing while the address has a valid long code, so that no attacker can replace it. */
   async function sendLongCode(claimant: Claimant, purpose: CodePurpose): Promise<void> {
     const { email, networkId } = claimant;
     if ((await rateLimitService.countRequest(LONG_CODE_LOCK, email)) > 1) return;

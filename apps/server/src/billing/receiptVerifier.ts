@@ -21,7 +21,7 @@ export interface StorePurchase {
   acknowledgePurchase?(): Promise<void>;
 }
 
-/** Both methods throw an `InvalidReceiptError` for a refusal, and a 503 for an outage. */
+/** Both methods throw an `InvalidReceiptError` for a rejection, and a 503 for an outage. */
 export interface ReceiptVerifier {
   verifyReceipt(receipt: string): Promise<StorePurchase>;
   fetchPurchase(purchaseId: string): Promise<StorePurchase>;

@@ -59,7 +59,7 @@ test('delivers a message to an SMTP server that requires a login', async () => {
   ]);
 });
 
-test('reports a refused login as a 503', async () => {
+test('reports a rejected login as a 503', async () => {
   await expect(sendMessage({ password: 'wrong' })).rejects.toMatchObject({ status: 503 });
 });
 

@@ -9,7 +9,7 @@ const IMPLICIT_TLS_PORT = 465;
 interface SmtpSettings {
   host: string;
   port: number;
-  /** Refuses to send unless the connection is encrypted. */
+  /** Sending fails unless the connection is encrypted. */
   requireTls: boolean;
   user?: string;
   password?: string;

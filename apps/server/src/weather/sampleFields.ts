@@ -10,7 +10,7 @@ export interface FieldSample extends WeatherField {
 
 /**
  * Interpolates each field bilinearly at `position`, over the surrounding nodes that have a value.
- * A field that has none there is left out.
+ * A field that has none there is excluded.
  */
 export async function sampleFields(
   repository: Pick<WeatherRepository, 'readValues'>,

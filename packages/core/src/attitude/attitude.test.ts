@@ -52,7 +52,7 @@ test('calibration cancels the tilt of a bracket', () => {
 test.each([
   ['upright', FLAT_HEADING_NORTH],
   ['flat', UPRIGHT_HEADING_NORTH],
-])('refuses the mounting %s when the phone lies the other way', (mounting, orientation) => {
+])('rejects the mounting %s when the phone lies the other way', (mounting, orientation) => {
   expect(calibrateBoatAxes(orientation, mounting)).toBeNull();
 });
 

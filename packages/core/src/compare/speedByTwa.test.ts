@@ -22,12 +22,12 @@ test('gives the mean speed at each angle that was sailed', () => {
   ]);
 });
 
-test('leaves out the speed lost in a tack', () => {
+test('excludes the speed lost in a tack', () => {
   expect(listSailedBins(buildTackTrack({ entrySpeedKn: 6, minSpeedKn: 3 }))).toEqual([
     { twaDeg: 50, sogKn: 6 },
   ]);
 });
 
-test('leaves out an angle that was held for under 20 s', () => {
+test('excludes an angle that was held for under 20 s', () => {
   expect(listSailedBins(buildTrack([{ durationS: 15, headingDeg: 90 }]))).toEqual([]);
 });

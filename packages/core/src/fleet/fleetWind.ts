@@ -85,7 +85,7 @@ function listCloseHauledTwasDeg(samples: Sample[], estimate: Direction[]): numbe
   );
 }
 
-/** On one tack, a shift cannot be told from boats that all sail low, as on the way home. */
+/** On one tack, a shift is indistinguishable from boats that all sail low, as after a race. */
 function hasBothTacks(twasDeg: number[]): boolean {
   return twasDeg.some((twaDeg) => twaDeg > 0) && twasDeg.some((twaDeg) => twaDeg < 0);
 }

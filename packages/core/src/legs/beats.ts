@@ -40,7 +40,7 @@ interface Approach {
   speedRatio: number;
 }
 
-/** `tacks` and `boards` leave out the approach, because the mark dictates its course. */
+/** `tacks` and `boards` exclude the approach, because the mark dictates its course. */
 export interface Beat extends TimeRange {
   legIndex: number;
   tacks: MeasuredTack[];

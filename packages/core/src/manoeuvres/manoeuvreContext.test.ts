@@ -12,7 +12,7 @@ function listTackContexts(steps, gunS: number, finishS: number) {
     .map(({ context }) => context);
 }
 
-test('tells a racing tack from those before the gun and after the finish', () => {
+test('distinguishes a racing tack from those before the gun and after the finish', () => {
   expect(listTackContexts([...BEAT, ...BEAT], 200, 400)).toEqual([
     'preStart',
     'racing',

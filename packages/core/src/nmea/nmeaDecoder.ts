@@ -54,7 +54,7 @@ const MAX_CONTRADICTION_COUNT = 20;
 const AGREEMENT_WEIGHT = 0.25;
 
 /**
- * Returns a function that takes each set of readings in turn, and tells whether MWD is reliable.
+ * Returns a function that takes each set of readings in turn, and returns whether MWD is reliable.
  * MWD has the instruments' own calibration, but some plotters send one that turns with the boat.
  */
 function createWindDirectionCheck(): (readings: InstrumentReadings) => boolean {

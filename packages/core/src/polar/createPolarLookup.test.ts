@@ -66,7 +66,7 @@ describe('getTarget', () => {
     [14, { speedKn: 8, isEstimated: true }],
     [5.9, null],
     [14.1, null],
-  ])('goes at most 2 kn outside the wind range: %d kn', (twsKn, expected) => {
+  ])('extrapolates at most 2 kn outside the wind range: %d kn', (twsKn, expected) => {
     expect(lookup.getTarget(twsKn, 60)).toEqual(expected);
   });
 

@@ -25,6 +25,6 @@ test('lists the most recently sailed venue first', () => {
   expect(countSessionsByVenue([0, 0, 20_000])).toEqual([1, 2]);
 });
 
-test('leaves out a session without a position', () => {
+test('excludes a session without a position', () => {
   expect(clusterVenues([buildProgressSession({ venueLat: null, venueLon: null })])).toEqual([]);
 });

@@ -69,7 +69,7 @@ describe('without a timer', () => {
     expect(listRaceOffsetsS(reportSteps(steps))).toEqual([[0, 739]]);
   });
 
-  test('detects no race in a passage that never comes back', () => {
+  test('detects no race in a passage that never returns', () => {
     const steps = [...buildWaiting(6), ...BEAT, ...BEAT, { durationS: 600, headingDeg: 100 }];
 
     expect(reportSteps(steps).races).toEqual([]);

@@ -21,7 +21,7 @@ test('an added mark takes the time at which the boat passed it', () => {
   ]);
 });
 
-test('a mark that is added at a marked buoy goes on the next lap', () => {
+test('a mark that is added at a marked buoy is assigned to the next lap', () => {
   expect(addMark(buildState({ marks: [WINDWARD_MARK] }), touchTrack(300))[0].t).toBeGreaterThan(
     START_T + 800_000,
   );

@@ -86,7 +86,7 @@ export function moveMark(
   );
   const correction = findOrCreateCorrection(state, mark);
   const t = findDroppedT(track, touch, mark.t);
-  // The boat passes only one side of a gate, so the other side says nothing about the time.
+  // The boat passes only one side of a gate, so the other side does not determine the time.
   if (positions.length === 1 && Math.abs(t - correction.t) > MAX_MOVE_MS) {
     return [...removeMark(state, mark), { id: createId(), kind: 'added', t, positions }];
   }

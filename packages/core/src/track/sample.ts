@@ -26,7 +26,7 @@ export interface Sample extends Position {
   vmgTarget: VmgTarget | null;
   /** The target behind `pctPolar` came from beyond the polar's filled cells. */
   isTargetEstimated: boolean;
-  /** False while the boat is moored, ashore, towed or motoring. */
+  /** False while the boat is moored, on land, towed or motoring. */
   isSailing: boolean;
   /** The boat is sailing, under way and outside every manoeuvre. */
   isSteady: boolean;

@@ -11,7 +11,7 @@ test('returns the requested number of distinct vertices', () => {
   expect(new Set(simplifyTrack(TRACK, 599)).size).toBe(599);
 });
 
-test('keeps both ends and the corner', () => {
+test('keeps both ends and the course change', () => {
   expect(simplifyTrack(TRACK, 3)).toEqual([TRACK[0], TRACK[130], TRACK[599]]);
 });
 

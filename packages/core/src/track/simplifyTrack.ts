@@ -26,7 +26,7 @@ function findCornerIndex(
 }
 
 /**
- * Returns at most `maxVertexCount` (2 or more) of `points`: both ends, and the sharpest corner of
+ * Returns at most `maxVertexCount` (2 or more) of `points`: both ends, and the farthest point of
  * each equal interval. Unlike Douglas-Peucker, it takes linear time and keeps straight legs dense.
  */
 export function simplifyTrack<Point extends Position>(

@@ -38,7 +38,7 @@ export interface ParsedTrackFile {
 
 export type FileSpeedUnit = 'kn' | 'mps' | 'kmh' | 'mph';
 
-/** What the sailor has said about an ambiguous file. Each key is the `kind` of a question. */
+/** The sailor's answers about an ambiguous file. Each key is the `kind` of a question. */
 export interface ImportAnswers {
   /** The UTC date of the first fix, as YYYY-MM-DD. */
   date?: string;

@@ -31,14 +31,14 @@ test('estimates from three tacks that each lose 8% of speed', () => {
   expect(estimateTwdDeg([...beat, { durationS: 120, headingDeg: 290 }])).toBeCloseTo(110, 0);
 });
 
-test('tells tacks from similar gybes by a dead run', () => {
+test('distinguishes tacks from similar gybes by a dead run', () => {
   const run = [...buildCourse(RUN_HEADINGS_DEG), { durationS: 300, headingDeg: 290 }];
   const beat = buildCourse(BEAT_HEADINGS_DEG, { turnSpeedKn: 3.8 });
 
   expect(estimateTwdDeg([...beat, ...run])).toBeCloseTo(110, 0);
 });
 
-test('tells tacks from similar gybes by a faster run', () => {
+test('distinguishes tacks from similar gybes by a faster run', () => {
   const run = buildCourse(RUN_HEADINGS_DEG, { speedKn: 6.6, turnSpeedKn: 4.8 });
 
   expect(estimateTwdDeg([...BEAT, ...run])).toBeCloseTo(110, 0);

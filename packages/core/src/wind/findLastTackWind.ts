@@ -11,14 +11,14 @@ import type { WindRecord } from './types';
 const MIN_CERTAIN_TACK_SPEED_LOSS_FRACTION = 0.33;
 /** A boat is as fast on one tack as on the other, and a rounding changes its speed. */
 const MAX_CERTAIN_TACK_SPEED_RATIO = 1.15;
-/** An older tack says little about the present wind. */
+/** An older tack is a poor estimate of the present wind. */
 const MAX_TACK_AGE_MS = 10 * MINUTE_MS;
 /** In a shorter history, the gybes of one run can pass for tacks. */
 const ESTIMATE_HISTORY_MS = HOUR_MS;
 
 export type TackWind = Pick<WindRecord, 't' | 'twdDeg'>;
 
-/** Whether `turn` is a tack, with no wind to tell it from a gybe or rounding. */
+/** Whether `turn` is a tack, with no wind to distinguish it from a gybe or rounding. */
 function isCertainTack(turn: Turn, { straightSteps }: TrackEvidence): boolean {
   return (
     resemblesTack(turn) &&

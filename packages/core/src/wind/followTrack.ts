@@ -44,7 +44,7 @@ function measureShiftDeg(twaDeg: number, closeHauledTwaDeg: number): number | nu
 
 /**
  * Returns the wind direction at each step from `startT` onward, or nothing if the track has fewer
- * than three tacks. `anchorTwdDeg` tells the tacks from other turns. Their median bisector is the
+ * than three tacks. `anchorTwdDeg` identifies the tacks. Their median bisector is the
  * base, nearby tacks and gybes add a trend, and close-hauled courses add the shifts.
  */
 export function followTrack(

@@ -3,7 +3,7 @@ import { z } from 'zod';
 /** A `Date` holds times up to this far from 1970, in either direction. */
 const MAX_EPOCH_MS = 8.64e15;
 
-/** Refuses NUL and lone surrogates, which PostgreSQL's `text` and `jsonb` types cannot store. */
+/** Rejects NUL and lone surrogates, which PostgreSQL's `text` and `jsonb` types cannot store. */
 export const storableTextCheck = z.regex(
   /^[^\0\uD800-\uDFFF]*$/u,
   'api.validation.unsupportedCharacter',

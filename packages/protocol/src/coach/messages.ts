@@ -41,7 +41,7 @@ export const coachRequestSchema = coachContextSchema.extend({
 export const coachResponseSchema = z.object({
   answer: answerTextSchema,
   source: z.enum(['model', 'findings']),
-  /** False if `answer` only says why it cannot answer. Release 1.0.0 omits it. */
+  /** False if `answer` only gives the reason for having no answer. Release 1.0.0 omits it. */
   isAnswered: z.boolean().default(true),
 });
 

@@ -105,7 +105,7 @@ function createBackgroundAdapter(nativeSensors: BackgroundSensorsModule): Backgr
       });
 
       // start() resolves before the service is in the foreground. Until the task runs, Android can
-      // still refuse the service silently, and stopping it would crash the app.
+      // still reject the service silently, and stopping it would crash the app.
       for (let elapsedMs = 0; !isTaskRunning; elapsedMs += TICK_INTERVAL_MS) {
         if (elapsedMs >= SERVICE_START_TIMEOUT_MS) {
           throw new Error(`foreground service did not start within ${SERVICE_START_TIMEOUT_MS} ms`);

@@ -40,7 +40,7 @@ test('lays out a chart without points', () => {
   expect(layOutChart([]).layout.yScale.domain()).toEqual([0, 2]);
 });
 
-test('labels a sail with clock times', () => {
+test('labels a session with clock times', () => {
   const labels = listTimeLabels(new Date(2026, 5, 13, 10, 50), new Date(2026, 5, 13, 12, 50));
 
   expect(labels).toEqual(['11:00', '11:30', '12:00', '12:30']);

@@ -35,7 +35,7 @@ export interface ReferenceLine {
   /** The axis that `value` lies on, so `y` gives a horizontal line. */
   axis: 'x' | 'y';
   value: number;
-  /** A horizontal line's label goes in the legend, because a series may run along the line. */
+  /** A horizontal line's label is drawn in the legend, because a series may run along the line. */
   label?: string;
 }
 

@@ -10,7 +10,7 @@ const HEADING_CHARACTER_WIDTH = 7.9;
 const MIN_COLUMN_WIDTH = 32;
 const MIN_LABEL_WIDTH = 80;
 
-/** The width that the labels do not need goes to the value columns, up to this much each. */
+/** The width that the labels do not need is added to the value columns, up to this much each. */
 const MAX_COLUMN_PADDING = 20;
 
 /** Returns the width of each value column, or null if they do not fit in `tableWidth`. */

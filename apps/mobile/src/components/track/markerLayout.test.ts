@@ -12,7 +12,7 @@ function layOutRow(xValues: number[], hasGrades = true) {
   return layOutMarkers(manoeuvres as Manoeuvre[], VIEWPORT, hasGrades);
 }
 
-test('leaves out manoeuvres outside the view', () => {
+test('excludes manoeuvres outside the view', () => {
   expect(layOutRow([-20, 100, 320]).map(({ manoeuvre }) => manoeuvre.t)).toEqual([1]);
 });
 

@@ -19,7 +19,7 @@ const sequenceFormSchema = z
   .transform(({ name, marksMin }) => ({ name: name || formatMarks(marksMin), marksMin }))
   .pipe(z.object({ name: shortNameSchema, marksMin: z.array(z.number()) }));
 
-/** The form leaves out the gun's 0, and a blank name stands for the marks. */
+/** The form omits the gun's 0, and a blank name stands for the marks. */
 export function createSequenceFormValues(sequence: SequenceDetails | null): SequenceDetails {
   if (!sequence) return { name: '', marksMin: [] };
   return {

@@ -52,7 +52,7 @@ export function useSharedFleet(selections: Pair<ComparedSession> | null): FleetP
   return { sessionId: subject.id, boat: subject.id, reference: rival.id, gunT };
 }
 
-/** Returns the first of the boat, session and race names that tells the two selections apart. */
+/** Returns the first of the boat, session and race names that differs between the selections. */
 export function useComparedNames(selections: Pair<ComparedSession>): Pair<string> {
   const { t } = useTranslation();
   const boats = useBoats();

@@ -63,7 +63,7 @@ function DateForm({
   );
 }
 
-/** Asks what a reader cannot tell from the file. */
+/** Asks what a reader cannot infer from the file. */
 export function QuestionCard({ fileId, fileName, question }: QuestionCardProps): ReactElement {
   const { t } = useTranslation();
   const { importer } = useServices();

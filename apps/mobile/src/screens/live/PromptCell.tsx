@@ -14,7 +14,7 @@ interface PromptCellProps {
   onPress(prerequisite: Prerequisite): void;
 }
 
-/** A cell that says what it lacks, and opens the input for it. */
+/** A cell that names its missing prerequisite, and opens the input for it. */
 export function PromptCell({ reading, prerequisite, onPress }: PromptCellProps): ReactElement {
   const { t } = useTranslation();
   const prompt = t(`live.prompts.${prerequisite}`);

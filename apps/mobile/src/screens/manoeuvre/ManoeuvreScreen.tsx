@@ -28,7 +28,7 @@ const MAX_TIME_ERROR_S = 15;
 function SessionManoeuvre({ session, manoeuvreT, raceId }: SessionManoeuvreProps): ReactElement {
   const { t } = useTranslation();
   const analysis = useSessionAnalysis(session);
-  // The stored report shows the metrics at once, while the track is read for the trace.
+  // The stored report shows the metrics immediately, while the track is read for the trace.
   const storedReport = useSessionReport(session);
   const report = analysis?.report ?? storedReport;
   const race = useRaces(session)?.find(({ id }) => id === raceId);

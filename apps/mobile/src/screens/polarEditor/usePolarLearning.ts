@@ -9,7 +9,7 @@ interface LearningState {
   error?: unknown;
 }
 
-/** Learns while the caller is mounted. A failure goes to the route's error boundary. */
+/** Learns while the caller is mounted. A failure reaches the route's error boundary. */
 export function usePolarLearning(boatId: string): Omit<LearningState, 'error'> {
   const { learning } = useServices().polars;
   const [state, setState] = useState<LearningState>({});

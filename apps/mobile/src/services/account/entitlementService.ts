@@ -24,7 +24,7 @@ type EntitlementDependencies = Pick<ServiceContext, 'ports' | 'repositories'> & 
   authStore: AuthStore;
 };
 
-/** A timeout of more than 2^31 ms, about 25 days, would fire at once. */
+/** A timeout of more than 2^31 ms, about 25 days, would fire immediately. */
 const MAX_TIMEOUT_MS = DAY_MS;
 /** Keeps Pro unlocked when the server grants it but this phone's clock has passed `expiresAt`. */
 const MIN_CACHE_DURATION_MS = HOUR_MS;

@@ -84,7 +84,7 @@ test('sends the receipt of a purchase that was made outside the app', async () =
   expect(isPro(phone)).toBe(true);
 });
 
-test("refuses to restore another account's subscription", async () => {
+test("rejects restoring another account's subscription", async () => {
   await purchaseOffer();
   await signIn(phone, await server.createAccount());
 

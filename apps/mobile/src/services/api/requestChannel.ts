@@ -51,7 +51,7 @@ export function createRequestChannel<Payload>(
   { kind, getOwnerId, canSend, handleRequest }: ChannelOptions<Payload>,
 ): RequestChannel<Payload> {
   const { requests } = repositories.sync;
-  /** By request id. Not stored, because a launch retries every request at once. */
+  /** By request id. Not stored, because a launch retries every request immediately. */
   const retryTimesMs = new Map<number, number>();
   let activeRun: Promise<void> | null = null;
   let cancelRetry: CancelTimeout | undefined;

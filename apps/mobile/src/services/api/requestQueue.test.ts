@@ -92,7 +92,7 @@ test("waits for the server's retryAfterS", async () => {
   expect(handlePayload).toHaveBeenCalledTimes(1);
 });
 
-test('retries at once on reconnect', async () => {
+test('retries immediately on reconnect', async () => {
   const { phone, handlePayload } = await launchFailingQueue(TRANSIENT_ERROR);
 
   phone.standIns.network.setOnline(false);
@@ -102,7 +102,7 @@ test('retries at once on reconnect', async () => {
   expect(handlePayload).toHaveBeenCalledTimes(2);
 });
 
-test('retries at once on return to the foreground', async () => {
+test('retries immediately on return to the foreground', async () => {
   const { phone, handlePayload } = await launchFailingQueue(TRANSIENT_ERROR);
 
   phone.standIns.appState.setForeground(false);
@@ -112,7 +112,7 @@ test('retries at once on return to the foreground', async () => {
   expect(handlePayload).toHaveBeenCalledTimes(2);
 });
 
-test('retries at once after a restart', async () => {
+test('retries immediately after a restart', async () => {
   const { phone } = await launchFailingQueue(TRANSIENT_ERROR);
 
   const { channel, handlePayload } = registerMockHandler(await phone.restart());

@@ -26,7 +26,7 @@ export interface ArchiveImportResult {
 const LINES_PER_YIELD = 8;
 /** Bounds the text of one session, which is held in memory: about a month of instrument data. */
 const MAX_SESSION_TEXT_LENGTH = 150_000_000;
-/** Ends the import of a file that is mostly garbage. */
+/** Ends the import of a file that is mostly invalid lines. */
 const MAX_INVALID_PART_COUNT = 1000;
 
 /** Stores each whole session in its own transaction, so an interrupted import can be repeated. */

@@ -67,7 +67,7 @@ test('recomputes % polar when another polar becomes active', async () => {
   expect((await readProgress()).bands[2].best?.value).toBeCloseTo(50);
 });
 
-test('leaves out a deleted session', async () => {
+test('excludes a deleted session', async () => {
   const { repositories, sessionId, readProgress } = await seedSail(await launchTestPhone());
 
   repositories.sessions.deleteSession(sessionId, START_T);
@@ -75,7 +75,7 @@ test('leaves out a deleted session', async () => {
   expect((await readProgress()).sessions).toEqual([]);
 });
 
-test('leaves out a session that is moved to a rival’s boat', async () => {
+test('excludes a session that is moved to a rival’s boat', async () => {
   const { phone, repositories, sessionId, readProgress } = await seedSail(await launchTestPhone());
 
   repositories.sessions.updateSession(sessionId, { boatId: seedBoat(phone, { isRival: true }) });
@@ -91,7 +91,7 @@ test('has no sessions for a rival’s boat', async () => {
   expect((await readProgress()).sessions).toEqual([]);
 });
 
-test('leaves out the sessions of an account that is signed out', async () => {
+test('excludes the sessions of an account that is signed out', async () => {
   const { phone, readProgress } = await seedSail((await launchProPhone(server)).phone);
   await syncPhones(phone);
 

@@ -31,7 +31,7 @@ function areNamedAsOneBoat(first: ImportCandidate, second: ImportCandidate): boo
 
 /**
  * Returns `candidates` followed by `addition`. Candidates of one boat get one `boatKey`, and boats
- * that sailed together get one `fleetKey`. Of two copies of a sail, the fuller one stays selected.
+ * that sailed together get one `fleetKey`. Of two copies of a track, the fuller one stays selected.
  */
 export function appendCandidate(
   candidates: ImportCandidate[],

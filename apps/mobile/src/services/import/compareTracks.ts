@@ -12,7 +12,7 @@ export type TrackRelation = 'unrelated' | 'sameSail' | 'differentBoats';
 const MAX_SAMPLE_COUNT = 60;
 /** Two receivers on one boat differ by their errors and its length. */
 const MAX_SAME_BOAT_DISTANCE_M = 25;
-/** Rivals are that close at the dock, the start and the marks, but not for most of a sail. */
+/** Rivals are that close at the dock, the start and the marks, but not for most of a track. */
 const MIN_SAME_BOAT_FRACTION = 0.75;
 const MAX_INTERPOLATED_INTERVAL_MS = 90_000;
 

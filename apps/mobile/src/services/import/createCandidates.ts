@@ -104,7 +104,7 @@ export function* createCandidates(
         .filter((other) => areInSameEvent(identity, other))
         .map(({ boatId }) => boatId),
       duplicate: session && { isIdentical: identicalSession !== null, name: session.name, session },
-      // Importing a deleted session restores it. Any other duplicate would count a sail twice.
+      // Importing a deleted session restores it. Any other duplicate would count it twice.
       isSelected: session === null || session.deletedAt !== null,
     });
   }

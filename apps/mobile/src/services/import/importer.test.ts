@@ -162,7 +162,7 @@ describe('a fleet file', () => {
     });
   });
 
-  test('excludes the sail that the sailor recorded', async () => {
+  test('excludes the session that the sailor recorded', async () => {
     await seedSession(phone, { trackPoints: OWN_TRACK.slice(20) });
 
     await importFiles([createFleetFile(['GBR 12', 'Merlin'])]);

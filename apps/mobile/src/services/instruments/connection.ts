@@ -1,7 +1,7 @@
 import type { Ports } from '@/ports';
 import type { CloseSocket, SocketAddress } from '@/ports/socket';
 
-/** A gateway that loses power or goes out of range closes nothing, so silence must count as that. */
+/** A gateway that loses power or signal closes nothing, so the connection needs a timeout. */
 const SILENCE_TIMEOUT_MS = 15_000;
 const FIRST_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 20_000;

@@ -87,7 +87,7 @@ describe('library', () => {
 });
 
 describe('transfer', () => {
-  test('refuses a file over 1 MB without reading it', async () => {
+  test('rejects a file over 1 MB without reading it', async () => {
     const file = { name: 'video.csv', byteCount: 1024 * 1024 + 1, readBytes: jest.fn() };
 
     const preview = phone.services.polars.transfer.previewFile(file);
@@ -100,7 +100,7 @@ describe('transfer', () => {
 describe('learning', () => {
   const learnPolar = (options) => phone.services.polars.learning.learnPolar(boatId, options);
 
-  test('leaves out a session that has no wind speed', async () => {
+  test('excludes a session that has no wind speed', async () => {
     await seedSession(phone, BEAM_REACH);
     await seedSession(phone, { trackPoints: simulateSail({ durationS: 600 }).trackPoints });
 

@@ -4,7 +4,7 @@ import type { ServiceContext } from '../context';
 const MIN_TRACK_POINT_COUNT = 2;
 
 /**
- * Atomically seals the session's track and queues it for analysis. A session without a track is
+ * Atomically finalizes the track and queues it for analysis. A session without a track is
  * removed instead.
  */
 export function finishSession(

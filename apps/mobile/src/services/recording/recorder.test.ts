@@ -26,7 +26,7 @@ describe('start', () => {
     expect(session.name).toBe('Saturday evening sail');
   });
 
-  test('is refused without a boat', async () => {
+  test('is rejected without a boat', async () => {
     const { recorder } = (await launchTestPhone()).services.recording;
 
     await expect(recorder.startRecording()).rejects.toMatchObject({ code: 'live.errors.noBoat' });
@@ -53,7 +53,7 @@ describe('start', () => {
     expect(phone.standIns.permissions.requests).toContain('location');
   });
 
-  test('leaves no session when the system refuses a background start', async () => {
+  test('leaves no session when the system rejects a background start', async () => {
     const phone = await launchTestPhone();
     phone.standIns.appState.setForeground(false);
 

@@ -137,7 +137,7 @@ export function launchRecorder(dependencies: RecorderDependencies): Recorder {
   }
 
   function pauseRecording(reason: PauseReason = 'user'): void {
-    // Otherwise the sensors stay on, because a locked phone may refuse to start them for a watch.
+    // Otherwise the sensors stay on, because a locked phone may reject starting them for a watch.
     if (reason === 'locationAccess') releaseSensors();
     if (!recording || recording.pauseReason) return;
     recording.pauseReason = reason;

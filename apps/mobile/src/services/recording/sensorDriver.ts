@@ -57,7 +57,7 @@ export function launchSensorDriver({
       // The first batch can hold a cached fix from an earlier position.
       await location.startUpdates((fixes) => onFixes(fixes.filter(({ t }) => t >= startT)));
     } catch (error) {
-      // In the background a refusal is expected, and `isRunning` tells the caller.
+      // In the background a rejection is expected, and `isRunning` reports it.
       if (appState.isForeground()) reportError(error);
       await stopSensors();
       return;

@@ -30,7 +30,7 @@ test('a ping is confirmed by a haptic and a sound', async () => {
   expect(phone.standIns.audio.playbacks).toMatchObject([{ soundNames: ['ping-accepted'] }]);
 });
 
-test('a refused ping has its own haptic and sound', async () => {
+test('a rejected ping has its own haptic and sound', async () => {
   const { phone, line } = await launchPhoneWithGps();
 
   expect(() => line.pingEnd('pin')).toThrow();
@@ -39,7 +39,7 @@ test('a refused ping has its own haptic and sound', async () => {
   expect(phone.standIns.audio.playbacks).toMatchObject([{ soundNames: ['ping-refused'] }]);
 });
 
-test('refuses a ping on a fix that is 4 s old', async () => {
+test('rejects a ping on a fix that is 4 s old', async () => {
   const { phone, line } = await launchPhoneWithGps();
   playStraightTrack(phone, 1);
   phone.clock.advanceBy(4000);
@@ -47,14 +47,14 @@ test('refuses a ping on a fix that is 4 s old', async () => {
   expect(() => line.pingEnd('pin')).toThrow(matchErrorCode('start.errors.staleFix'));
 });
 
-test.each([26, 80])('refuses a ping at an accuracy of %i m', async (accuracyM) => {
+test.each([26, 80])('rejects a ping at an accuracy of %i m', async (accuracyM) => {
   const { phone, line } = await launchPhoneWithGps();
   playStraightTrack(phone, 1, { accuracyM });
 
   expect(() => line.pingEnd('pin')).toThrow(matchErrorCode('start.errors.weakFix'));
 });
 
-test('refuses a ping 9 m from the other end', async () => {
+test('rejects a ping 9 m from the other end', async () => {
   const { phone } = await launchPhoneWithGps();
   pingAt(phone, 'pin', offsetFromPin(0, 0));
 

@@ -14,7 +14,7 @@ export type LineEnd = keyof LineEnds;
 export interface LineService {
   store: PingStore;
   findLine(): StartLine | null;
-  /** Sets `end` to the bow's position, or throws a `CodedError` that says why it cannot. */
+  /** Sets `end` to the bow's position, or throws a `CodedError` if the fix is unusable. */
   pingEnd(end: LineEnd): void;
   /** Undoes a ping. */
   restorePing(end: LineEnd, ping: Ping): void;

@@ -225,7 +225,7 @@ describe('on a full disk', () => {
     expect(listPlayedSounds(phone).at(-1)).toBe('horn-long go');
   });
 
-  test('the sailor is told that the race was not saved', async () => {
+  test('the sailor is notified that the race was not saved', async () => {
     const { phone } = await startRecordedCountdown();
     phone.setDiskFull(true);
 

@@ -14,7 +14,7 @@ const BUILT_IN_MARKS_MIN = [
 ];
 const DEFAULT_SOUND_SWITCHES: SoundSwitches = { voice: true, horn: true };
 
-/** `marksMin` may be in any order, and may leave out the gun. */
+/** `marksMin` may be in any order, and may omit the gun. */
 export type SequenceDetails = Pick<TimerSequence, 'name' | 'marksMin'>;
 
 interface SequenceState {

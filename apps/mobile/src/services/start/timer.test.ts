@@ -37,7 +37,7 @@ describe('commands', () => {
     expect(listCueTimesS(phone)).toEqual([188, 120, ...FINAL_MINUTE_CUES_S]);
   });
 
-  test('Sync at 2:08 plays the two-minute signal at once', async () => {
+  test('Sync at 2:08 plays the two-minute signal immediately', async () => {
     const phone = await launchTestPhone();
     const timer = await startTimer(phone);
     phone.clock.advanceBy(52_000);

@@ -14,7 +14,7 @@ const MAX_LAP_DURATION_MS = 1.5 * HOUR_MS;
 
 export interface MarkService {
   store: MarkStore;
-  /** Puts the mark at the bow, or throws a `CodedError` that says why it cannot. */
+  /** Puts the mark at the bow, or throws a `CodedError` if the fix is unusable. */
   pingMark(kind: MarkKind): void;
   setMark(kind: MarkKind, mark: Ping | null): void;
   /** Returns where the session in progress last rounded each mark. */

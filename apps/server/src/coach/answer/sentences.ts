@@ -37,7 +37,7 @@ export function createAnswer(...paragraphs: OptionalText[]): Answer {
   return { paragraphs, isAnswered: true };
 }
 
-/** `reason` says what is missing and how to get it. The rest is the nearest data that exists. */
+/** `reason` names the missing data and how to get it. The rest is the nearest data that exists. */
 export function createNoDataAnswer(reason: string, ...paragraphs: OptionalText[]): Answer {
   return { paragraphs: [reason, ...paragraphs], isAnswered: false };
 }

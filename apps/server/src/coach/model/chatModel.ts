@@ -7,7 +7,7 @@ import type { ModelSettings } from './modelSettings';
 
 const MAX_ANSWER_TOKEN_COUNT = 800;
 const MAX_RESPONSE_BYTES = 256 * 1024;
-/** Low, so that the model repeats the figures that it is given. */
+/** Low, so that the model repeats the values that it is given. */
 const TEMPERATURE = 0.2;
 
 const completionSchema = z.object({

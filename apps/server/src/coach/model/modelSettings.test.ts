@@ -10,6 +10,6 @@ test.each([
   { COACH_MODEL_NAME: 'club-model' },
   { COACH_MODEL_URL: 'localhost:8080' },
   { COACH_MODEL_URL: url, COACH_MODEL_TIMEOUT_S: '61' },
-])('refuses %j', (variables) => {
+])('rejects %j', (variables) => {
   expect(modelSettingsSchema.safeParse(variables).success).toBe(false);
 });

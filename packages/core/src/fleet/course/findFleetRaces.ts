@@ -21,7 +21,7 @@ import {
 } from './starts';
 import type { Boat, Entry, Pass, Waypoint } from './types';
 
-/** Of the longest leg. A course comes back to its start or to a mark, and a channel does not. */
+/** Of the longest leg. A course returns to its start or to a mark, and a channel does not. */
 const MAX_RETURN_DISTANCE_RATIO = 0.2;
 /** Of the boats that raced together that day. A few that lap the course are warming up. */
 const MIN_STARTER_FRACTION = 1 / 3;

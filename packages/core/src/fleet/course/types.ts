@@ -24,7 +24,7 @@ export interface Progress extends Entry {
 export interface Waypoint {
   /** One point, or two for a gate. */
   buoys: LocalPoint[];
-  /** The usual distance sailed from the previous waypoint, which tells one lap from the next. */
+  /** The usual distance sailed from the previous waypoint, which distinguishes the laps. */
   legM: number;
   /** A boat that stays further away has not passed the waypoint. */
   radiusM: number;

@@ -178,7 +178,7 @@ describe('one point a row', () => {
   });
 });
 
-describe('refusals', () => {
+describe('rejections', () => {
   test.each([
     ['a mistyped number', 'TWA;6;12\n90;5.z;7.3', 'notANumber', 2],
     ['a short row', 'TWA 6 12\n45 4.1 6\n90 7.3', 'valueCount', 3],
@@ -205,7 +205,7 @@ describe('refusals', () => {
     ['row numbers before the angles', ',TWA,6,8,12\n0,90,5,6,7\n1,150,4,5,6', 'valueCount', 2],
     ['a mistyped angle', 'TWA;6;12\n9O;5;7\n150;4;6', 'notANumber', 2],
     ['apparent wind', 'AWA\\AWS;6;12\n90;5;7', 'apparentWind', 1],
-  ])('refuses %s and names the line', (_, text, errorName, lineNumber) => {
+  ])('rejects %s and names the line', (_, text, errorName, lineNumber) => {
     expect(() => parseLines(text)).toThrow(matchError(errorName, { lineNumber }));
   });
 
@@ -215,11 +215,11 @@ describe('refusals', () => {
     ['a grid of zeros', 'TWA;6;12\n90;0;0', 'noTargets'],
     ['a binary file', 'PK\x03\x04\0\0', 'notText'],
     ['a file over 1 MB', ' '.repeat(1024 * 1024 + 1), 'tooLarge'],
-  ])('refuses %s', (_, text, errorName) => {
+  ])('rejects %s', (_, text, errorName) => {
     expect(() => parseLines(text)).toThrow(matchError(errorName));
   });
 
-  test('refuses an instrument log, which has too many wind speeds', () => {
+  test('rejects an instrument log, which has too many wind speeds', () => {
     const lines = Array.from({ length: 102 }, (_, index) => `${5 + index / 10},90,6`);
 
     expect(() => parseLines('TWS,TWA,BSP', ...lines)).toThrow(matchError('tooManyBins'));

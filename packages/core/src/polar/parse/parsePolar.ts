@@ -14,7 +14,7 @@ import type { ParsedPolar, Row } from './types';
 const MAX_LINE_COUNT = 40_000;
 const OTHER_SPEED_UNIT_PATTERN = /(?:^|[^a-z])(m\/s(?:ec)?|mps|ms-1|km\/?h|kph|mph)(?![a-z])/i;
 
-/** Lets a caller refuse a file before it loads the bytes. */
+/** Lets a caller reject a file before it loads the bytes. */
 export function validatePolarFileSize(byteCount: number): void {
   if (byteCount > POLAR_LIMITS.maxFileBytes) {
     const message = `The file must be at most ${POLAR_LIMITS.maxFileBytes} bytes, received ${byteCount}`;

@@ -62,7 +62,7 @@ test.each([
   expect(importPoints([...TRACK, ...laterTrack]).tracks).toHaveLength(expectedCount);
 });
 
-test('skips and counts a few fixes with a stray date', () => {
+test('skips and counts a few fixes with an outlying date', () => {
   const points = TRACK.map((point, index) =>
     index < 8 ? { ...point, t: point.t - 7168 * DAY_MS } : point,
   );

@@ -5,7 +5,7 @@ import type { TrackPoint } from '../../track/types';
 import type { SessionDetails } from '../../trackExport/sessionDetails';
 import type { FileContent } from '../fileContent';
 
-/** Instruments remember the line of the last regatta, which the boat may never come near. */
+/** Instruments retain the line of the last regatta, which the boat may never come near. */
 const MAX_LINE_DISTANCE_M = 2000;
 const MAX_LINE_COMPARISON_COUNT = 500;
 

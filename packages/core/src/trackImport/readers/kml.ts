@@ -97,7 +97,7 @@ export function createKmlReader(content: FileContent): Reader<string> {
       // Beside a track, placemarks with times are marks or photos.
       const trackLists = content.pointLists.filter((each) => !placemarkLists.has(each));
       if (trackLists.length > 0) content.pointLists = trackLists;
-      // Where placemarks share a name, their folders tell the boats apart.
+      // Where placemarks share a name, their folders distinguish the boats.
       const { pointLists } = content;
       const hasDistinctNames =
         new Set(pointLists.map(({ name }) => name)).size === pointLists.length;

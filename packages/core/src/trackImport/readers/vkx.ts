@@ -145,7 +145,7 @@ export function createVkxReader(content: FileContent): Reader<Uint8Array> {
 
     end() {
       if (pendingBytes.length > 0) content.damage ??= 'cutOff';
-      // The specification does not say whether the wind's direction is from the bow or from north.
+      // The specification does not define whether the wind's direction is from the bow or from north.
       convertWindAnglesIfSteadier(
         content,
         (angleDeg, { headingDeg, cogDeg }) => angleDeg - (headingDeg ?? cogDeg ?? 0),

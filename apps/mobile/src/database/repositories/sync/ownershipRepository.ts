@@ -49,7 +49,7 @@ export interface OwnershipRepository {
   /** Removes the account's data that the server holds whole. This is not a user deletion. */
   removeSyncedData(accountId: string): void;
   /**
-   * Forgets a deleted account. What was created on this phone becomes unowned, and the rest is
+   * Removes a deleted account. What was created on this phone becomes unowned, and the rest is
    * removed unless the account's `shouldKeepDownloads` is set.
    */
   releaseAccount(accountId: string): void;

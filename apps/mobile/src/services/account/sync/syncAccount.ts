@@ -8,7 +8,7 @@ import { uploadRows } from './uploadRows';
 
 const INITIAL_CURSOR = { cursor: 0, skippedRowCount: 0 };
 
-/** Forgets what the server is thought to hold, so that this phone sends and fetches everything. */
+/** Resets the record of what the server stores, so that this phone sends and fetches everything. */
 function resetSyncState({ accountId, repositories }: SyncRun): void {
   const { accounts, uploads } = repositories.sync;
   repositories.runTransaction(() => {
