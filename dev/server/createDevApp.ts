@@ -43,10 +43,10 @@ export function createDevApp(overrides: Partial<AppDependencies> = {}): DevApp {
     receiptVerifiers: { appStore: verifier, googlePlay: verifier },
     logger: createLogger('silent'),
     trustedProxyCount: 0,
-    getNowMs: () => Date.now(),
+    getTimeMs: () => Date.now(),
     ...overrides,
   };
-  const { repositories, hasher, getNowMs } = dependencies;
+  const { repositories, hasher, getTimeMs } = dependencies;
   const { injectFault, setFault } = createFaultInjector();
 
   async function seedAccount({ accountId, email, password, tier }: TestLogin): Promise<void> {
@@ -54,13 +54,13 @@ export function createDevApp(overrides: Partial<AppDependencies> = {}): DevApp {
       id: accountId,
       email,
       passwordHash: await hasher.hashSecret(password),
-      createdAt: getNowMs(),
+      createdAt: getTimeMs(),
     });
     if (tier === 'free') return;
 
-    const expiresAt = getNowMs() + SEEDED_PRO_DURATION_MS;
+    const expiresAt = getTimeMs() + SEEDED_PRO_DURATION_MS;
     const ids = { accountId: account.id, purchaseId: `seeded-${account.id}` };
-    const state = calculateSubscriptionState({ status: 'active', expiresAt }, getNowMs());
+    const state = calculateSubscriptionState({ status: 'active', expiresAt }, getTimeMs());
     verifier.setPurchase({ ...ids, status: 'active', expiresAt });
     await repositories.billing.assignSubscription({ ...ids, ...state, store: 'appStore' });
   }

@@ -36,8 +36,8 @@ function summarizeScores(scores: FleetScore[]): Record<string, number> {
 function createRetiredTrack(points: TrackPoint[], fraction: number): TrackPoint[] {
   const outbound = points.slice(0, Math.round(points.length * fraction));
   const turnT = outbound[outbound.length - 1].t;
-  const homebound = outbound.map((point) => ({ ...point, t: 2 * turnT - point.t, cogDeg: null }));
-  return [...outbound, ...homebound.reverse().slice(1)];
+  const inbound = outbound.map((point) => ({ ...point, t: 2 * turnT - point.t, cogDeg: null }));
+  return [...outbound, ...inbound.reverse().slice(1)];
 }
 
 function moveTrack(points: TrackPoint[], distanceM: number): TrackPoint[] {
@@ -60,7 +60,7 @@ runTool(() => {
   const scoreSets = (size: number): FleetScore[] =>
     Array.from({ length: setCount }, () => scoreFleet(sample(members, size, drawUniform), truth));
   const [{ input }, ...others] = members;
-  const measure = (points: TrackPoint[]): number => measureDisturbanceS(others, points);
+  const measureErrorS = (points: TrackPoint[]): number => measureDisturbanceS(others, points);
   return {
     all: summarizeScores([scoreFleet(members, truth)]),
     ...Object.fromEntries(
@@ -68,10 +68,10 @@ runTool(() => {
     ),
     maxChangeOfOtherBoatsS: {
       retired: [0.1, 0.35, 0.6, 0.8].map((fraction) =>
-        measure(createRetiredTrack(input.trackPoints, fraction)),
+        measureErrorS(createRetiredTrack(input.trackPoints, fraction)),
       ),
       otherCourse: [300, 1000, 3000].map((distanceM) =>
-        measure(moveTrack(input.trackPoints, distanceM)),
+        measureErrorS(moveTrack(input.trackPoints, distanceM)),
       ),
     },
   };

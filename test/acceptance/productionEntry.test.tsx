@@ -30,7 +30,7 @@ function setAppState(state) {
 }
 
 /** Steps the system time forward by a second before each fix. */
-async function sailLocked(trackPoints) {
+async function playTrackInBackground(trackPoints) {
   const startMs = Date.now();
   const getTimeMs = jest.spyOn(Date, 'now');
   setAppState('background');
@@ -54,7 +54,7 @@ test('the production entry launches, records a session while locked and reviews 
 
   await pressControl('Start Session');
   await screen.findByRole('button', { name: 'Hold to stop' });
-  await act(() => sailLocked(simulateSail({ durationS: 900 }).trackPoints));
+  await act(() => playTrackInBackground(simulateSail({ durationS: 900 }).trackPoints));
   await holdControl('Hold to stop');
 
   expect(await screen.findByLabelText('Time sailed, 14:59')).toBeOnTheScreen();

@@ -37,14 +37,14 @@ describe('without Pro', () => {
 
   test('still deletes a session on the server', async () => {
     const { account, phone, sessionId } = await launchPhonePair(server);
-    const lapseMs = 400 * DAY_MS;
-    server.advanceTime(lapseMs);
-    const freePhone = await phone.restart(lapseMs);
+    const elapsedMs = 400 * DAY_MS;
+    server.advanceTime(elapsedMs);
+    const freePhone = await phone.restart(elapsedMs);
     await runDueRequests(freePhone);
     await freePhone.services.account.auth.signIn(account);
     expect(freePhone.services.account.entitlement.store.getState().entitlement?.tier).toBe('free');
 
-    freePhone.services.repositories.sessions.deleteSession(sessionId, START_T + lapseMs);
+    freePhone.services.repositories.sessions.deleteSession(sessionId, START_T + elapsedMs);
     await runDueRequests(freePhone, AUTO_SYNC_DELAY_MS);
 
     const renewedAccount = await server.createAccount(account);

@@ -109,7 +109,7 @@ describe.each([
     otherPhone.clock.advanceBy(stepMs);
   });
 
-  async function renameInTurn(firstPhone: TestPhone, secondPhone: TestPhone) {
+  async function renameSequentially(firstPhone: TestPhone, secondPhone: TestPhone) {
     firstPhone.services.boats.updateBoat(boatId, { name: 'Earlier' });
     advanceClocks();
     secondPhone.services.boats.updateBoat(boatId, { name: 'Later' });
@@ -119,13 +119,13 @@ describe.each([
   }
 
   test('its later edit wins', async () => {
-    await renameInTurn(phone, otherPhone);
+    await renameSequentially(phone, otherPhone);
 
     await expectOnBothPhones(({ boats }) => boats.findBoat(boatId).name, 'Later');
   });
 
   test('its earlier edit loses', async () => {
-    await renameInTurn(otherPhone, phone);
+    await renameSequentially(otherPhone, phone);
 
     await expectOnBothPhones(({ boats }) => boats.findBoat(boatId).name, 'Later');
   });

@@ -132,11 +132,11 @@ describe('the channels are recorded', () => {
   });
 
   test('between arbitrary bytes', async () => {
-    const garbage = String.fromCharCode(
+    const arbitraryBytes = String.fromCharCode(
       ...Array.from({ length: 4096 }, (_, index) => (index * 37) % 256),
     );
 
-    await sendText(garbage + INSTRUMENT_TEXT + garbage);
+    await sendText(arbitraryBytes + INSTRUMENT_TEXT + arbitraryBytes);
 
     expect(recordPoint()).toMatchObject(EXPECTED_CHANNELS);
   });

@@ -93,7 +93,7 @@ describe('Coach Chat', () => {
   });
 
   describe('after a 429', () => {
-    async function openRefusedQuestion() {
+    async function openRejectedQuestion() {
       const phone = await openSession('/coach');
       server.setFault({ kind: 'rateLimited', path: '/coach', count: 1 });
       await sendQuestion(phone, 'How were my tacks?');
@@ -101,7 +101,7 @@ describe('Coach Chat', () => {
     }
 
     test('shows the daily limit and its reset time', async () => {
-      await openRefusedQuestion();
+      await openRejectedQuestion();
 
       expect(
         screen.getByText(
@@ -111,7 +111,7 @@ describe('Coach Chat', () => {
     });
 
     test('Try again sends the question again', async () => {
-      const phone = await openRefusedQuestion();
+      const phone = await openRejectedQuestion();
 
       await pressControl('Try again');
       await waitForRequests(phone);
@@ -120,7 +120,7 @@ describe('Coach Chat', () => {
     });
 
     test('Remove deletes the question', async () => {
-      const phone = await openRefusedQuestion();
+      const phone = await openRejectedQuestion();
 
       await pressControl('Remove');
       await waitForRequests(phone);

@@ -7,7 +7,7 @@ const EMAIL = 'sailor@luffline.test';
 const PASSWORD = 'close-hauled';
 // The last byte of the client's IP address.
 const OWNER_HOST = 200;
-const STRANGER_HOST = 201;
+const ATTACKER_HOST = 201;
 
 let isMailFailing: boolean;
 let mailCount: number;
@@ -75,26 +75,26 @@ async function exhaustLimits(host: number) {
 
 describe('after an attacker has exhausted the limits of one network', () => {
   test('the owner signs in by password', async () => {
-    await exhaustLimits(STRANGER_HOST);
+    await exhaustLimits(ATTACKER_HOST);
 
     expect(await postAuth(OWNER_HOST, 'login', { password: PASSWORD })).toBe(200);
   });
 
   test('the owner signs in by a new code', async () => {
-    await exhaustLimits(STRANGER_HOST);
+    await exhaustLimits(ATTACKER_HOST);
 
     expect(await postAuth(OWNER_HOST, 'login', { code: await requestCode(OWNER_HOST) })).toBe(200);
   });
 
   test('the owner signs in by a code that was requested earlier', async () => {
     const code = await requestCode(OWNER_HOST);
-    await exhaustLimits(STRANGER_HOST);
+    await exhaustLimits(ATTACKER_HOST);
 
     expect(await postAuth(OWNER_HOST, 'login', { code })).toBe(200);
   });
 
   test('its rejected requests do not count towards the shared limit', async () => {
-    await countStatuses(110, () => guessPassword(STRANGER_HOST));
+    await countStatuses(110, () => guessPassword(ATTACKER_HOST));
 
     expect(await postAuth(OWNER_HOST, 'login', { password: PASSWORD })).toBe(200);
   });
@@ -112,7 +112,7 @@ describe('guessing from many networks', () => {
     const code = await requestCode(OWNER_HOST);
     await countStatuses(guessCount, guessCode);
 
-    expect(await postAuth(STRANGER_HOST, 'login', { code })).toBe(expectedStatus);
+    expect(await postAuth(ATTACKER_HOST, 'login', { code })).toBe(expectedStatus);
   });
 
   test.each([
@@ -141,7 +141,7 @@ describe('after an attacker has exhausted the limits of all unknown networks', (
 
   test('the owner signs in by code from an unknown network', async () => {
     const code = await requestCode(OWNER_HOST);
-    await exhaustLimits(STRANGER_HOST);
+    await exhaustLimits(ATTACKER_HOST);
 
     expect(await postAuth(OWNER_HOST, 'login', { code })).toBe(200);
   });

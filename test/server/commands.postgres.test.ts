@@ -15,7 +15,7 @@ beforeEach(async () => {
   database = await createTestDatabase();
   server = await startTestServer({
     repositories: database.repositories,
-    getNowMs: () => Date.now() + clockOffsetMs,
+    getTimeMs: () => Date.now() + clockOffsetMs,
   });
   ({ token } = await server.createAccount({ email: 'sailor@luffline.test' }));
 });

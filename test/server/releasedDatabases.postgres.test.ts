@@ -25,7 +25,7 @@ describe('a server database from version 1.0.0', () => {
 
     connection = await openDatabase(temporaryDatabase.url, createLogger('silent'));
     const repositories = createPostgresRepositories(connection.database);
-    server = await startTestServer({ repositories, getNowMs: () => nowMs });
+    server = await startTestServer({ repositories, getTimeMs: () => nowMs });
   });
 
   afterEach(async () => {

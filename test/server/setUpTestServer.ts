@@ -18,7 +18,7 @@ export function setUpTestServer(createOverrides: () => Partial<AppDependencies> 
 
   beforeEach(async () => {
     nowMs = START_MS;
-    Object.assign(server, await startTestServer({ getNowMs: () => nowMs, ...createOverrides() }));
+    Object.assign(server, await startTestServer({ getTimeMs: () => nowMs, ...createOverrides() }));
   });
   afterEach(() => server.close());
   return server;

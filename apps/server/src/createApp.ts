@@ -39,7 +39,7 @@ export interface AppDependencies {
   logger: Logger;
   /** The number of reverse proxies whose `X-Forwarded-For` entries are trusted. */
   trustedProxyCount: number;
-  getNowMs(): number;
+  getTimeMs(): number;
 }
 
 const preventCaching: RequestHandler = (_request, response, next) => {
@@ -48,7 +48,7 @@ const preventCaching: RequestHandler = (_request, response, next) => {
 };
 
 export function createApp(dependencies: AppDependencies): Express {
-  const { repositories, mailer, hasher, receiptVerifiers, logger, getNowMs } = dependencies;
+  const { repositories, mailer, hasher, receiptVerifiers, logger, getTimeMs } = dependencies;
 
   const rateLimitService = createRateLimitService(repositories.rateLimit);
   const authService = createAuthService({
@@ -56,24 +56,24 @@ export function createApp(dependencies: AppDependencies): Express {
     hasher,
     mailer,
     rateLimitService,
-    getNowMs,
+    getTimeMs,
   });
   const billingService = createBillingService({
     repository: repositories.billing,
     hasAccount: repositories.auth.hasAccount,
     receiptVerifiers,
     logger,
-    getNowMs,
+    getTimeMs,
   });
   const coachService = createCoachService({
     repository: repositories.coach,
     model: dependencies.coachModel,
-    getNowMs,
+    getTimeMs,
   });
   const answerReportService = createAnswerReportService({
     repository: repositories.answerReports,
     rateLimitService,
-    getNowMs,
+    getTimeMs,
   });
   const guards = createGuards({ authService, billingService, rateLimitService });
 
@@ -90,7 +90,7 @@ export function createApp(dependencies: AppDependencies): Express {
   app.use(createAuthRouter(authService, guards));
   app.use(createDeletionRouter(authService, guards));
   app.use(createBillingRouter(billingService, guards));
-  app.use(createSyncRouter(createSyncService(repositories.sync, getNowMs), guards));
+  app.use(createSyncRouter(createSyncService(repositories.sync, getTimeMs), guards));
   app.use(createWeatherRouter(createWeatherService(repositories.weather), guards));
   app.use(createCoachRouter(coachService, guards));
   app.use(createAnswerReportRouter(answerReportService, guards));

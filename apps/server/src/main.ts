@@ -25,7 +25,7 @@ async function main(): Promise<void> {
       coachModel: config.coachModel && createChatModel(config.coachModel),
       logger,
       trustedProxyCount: config.trustedProxyCount,
-      getNowMs: Date.now,
+      getTimeMs: Date.now,
     });
     const shutdownSignal = waitForShutdownSignal();
     const server = await startHttpServer(app, { host: config.host, port: config.port });

@@ -14,7 +14,7 @@ function throwStoreUnavailable({ message }: { message: string }): never {
   throw new CodedError('pro.errors.storeUnavailable', message);
 }
 
-function throwPurchaseRefused({ message }: Error): never {
+function throwPurchaseError({ message }: Error): never {
   throw new CodedError('pro.errors.purchaseRefused', message);
 }
 
@@ -33,7 +33,7 @@ export function createBillingAdapter(storeBilling = loadStoreBillingModule()): B
     async purchase(offerId, accountId) {
       const result = await storeBilling
         .purchaseProduct(offerId, accountId)
-        .catch(throwPurchaseRefused);
+        .catch(throwPurchaseError);
       if (result.outcome === 'alreadyOwned') {
         throw new CodedError('pro.errors.alreadyOwned', `the store user already owns ${offerId}`);
       }

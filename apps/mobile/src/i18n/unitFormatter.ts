@@ -21,22 +21,22 @@ export interface UnitFormatter {
   format(value: StoredValue, unit: Unit, decimalCount?: number): string;
   /** Returns the number alone, for a cell or column that names the unit. */
   formatValue(value: StoredValue, unit: Unit, decimalCount?: number): string;
-  convert(value: number, unit: Unit): number;
+  convertValue(value: number, unit: Unit): number;
   /** `text` must already be in the sailor's unit. */
   appendSymbol(text: string, unit: Unit | null | undefined): string;
   getSymbol(unit: Unit): string;
-  /** Returns the screen reader's text for the unit. */
+  /** Returns what a screen reader says for the unit. */
   getName(unit: Unit): string;
 }
 
 export function createUnitFormatter(displayUnits: DisplayUnits, t: TFunction): UnitFormatter {
-  function convert(value: number, unit: Unit): number {
+  function convertValue(value: number, unit: Unit): number {
     return convertToDisplayUnit(value, unit, displayUnits);
   }
 
   function formatValue(value: StoredValue, unit: Unit, decimalCount?: number): string {
     if (value === null || value === undefined) return MISSING_VALUE;
-    return formatDisplayValue(convert(value, unit), unit, decimalCount);
+    return formatDisplayValue(convertValue(value, unit), unit, decimalCount);
   }
 
   function appendSymbol(text: string, unit: Unit | null | undefined): string {
@@ -45,7 +45,7 @@ export function createUnitFormatter(displayUnits: DisplayUnits, t: TFunction): U
 
   return {
     displayUnits,
-    convert,
+    convertValue,
     formatValue,
     appendSymbol,
     format: (value, unit, decimalCount) =>

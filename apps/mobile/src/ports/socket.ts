@@ -5,7 +5,7 @@ export interface SocketAddress {
 
 export interface SocketListener {
   onConnect(): void;
-  /** One character for each byte, in pieces of any length. */
+  /** One character for each byte, in chunks of any length. */
   onData(text: string): void;
   /** The attempt failed or the connection ended. It can be called more than once. */
   onClose(): void;

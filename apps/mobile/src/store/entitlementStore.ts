@@ -7,8 +7,8 @@ export interface EntitlementState {
   /** Whether that entitlement grants Pro at this moment. Requests depend on it. */
   isEntitled: boolean;
   /** Whether a recording or countdown is running. */
-  isHeld: boolean;
-  /** Whether Pro features are unlocked. A hold keeps it true after the entitlement ends. */
+  isLeased: boolean;
+  /** Whether Pro features are unlocked. A lease keeps it true after the entitlement ends. */
   isPro: boolean;
 }
 
@@ -18,7 +18,7 @@ export function createEntitlementStore(): EntitlementStore {
   return createStore<EntitlementState>(() => ({
     entitlement: null,
     isEntitled: false,
-    isHeld: false,
+    isLeased: false,
     isPro: false,
   }));
 }

@@ -7,7 +7,7 @@ import express, {
 } from 'express';
 import { z } from 'zod';
 
-import { LOGIN_LIMIT, MAIL_LIMIT, parseClaim } from '../auth/authRoutes';
+import { LOGIN_LIMIT, MAIL_LIMIT, parseEmailRequest } from '../auth/authRoutes';
 import type { AuthService } from '../auth/authService';
 import { prepareErrorResponse } from '../http/errorHandlers';
 import type { Guards } from '../http/guards';
@@ -63,15 +63,15 @@ export function createDeletionRouter(service: AuthService, guards: Guards): Rout
   };
 
   async function sendCode(request: Request): Promise<string> {
-    const claimant = parseClaim(codeRequestSchema, request);
-    await service.sendCode(claimant, 'deleteAccount');
-    return renderCodePage(claimant);
+    const requester = parseEmailRequest(codeRequestSchema, request);
+    await service.sendCode(requester, 'deleteAccount');
+    return renderCodePage(requester);
   }
 
   async function deleteAccount(request: Request): Promise<string> {
-    const { code, ...claimant } = parseClaim(confirmationSchema, request);
-    const wasDeleted = await service.deleteAccountByCode(claimant, code);
-    return wasDeleted ? renderDeletedPage(claimant.email) : renderNoAccountPage(claimant.email);
+    const { code, ...requester } = parseEmailRequest(confirmationSchema, request);
+    const wasDeleted = await service.deleteAccountByCode(requester, code);
+    return wasDeleted ? renderDeletedPage(requester.email) : renderNoAccountPage(requester.email);
   }
 
   const submitForm: RequestHandler = async (request, response) => {

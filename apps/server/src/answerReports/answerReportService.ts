@@ -13,18 +13,18 @@ export interface AnswerReportService {
 interface AnswerReportDependencies {
   repository: AnswerReportRepository;
   rateLimitService: RateLimitService;
-  getNowMs(): number;
+  getTimeMs(): number;
 }
 
 export function createAnswerReportService({
   repository,
   rateLimitService,
-  getNowMs,
+  getTimeMs,
 }: AnswerReportDependencies): AnswerReportService {
   return {
     async reportAnswer(accountId, request) {
       await rateLimitService.enforceLimit(REPORT_LIMIT, accountId);
-      await repository.saveReport({ ...request, accountId, reportedAt: getNowMs() });
+      await repository.saveReport({ ...request, accountId, reportedAt: getTimeMs() });
     },
   };
 }

@@ -12,7 +12,7 @@ import { getCaller, getNetworkId, type Guards } from '../http/guards';
 import { parseInput, parseJsonBody } from '../http/input';
 import type { RateLimit } from '../rateLimit/rateLimitService';
 import type { AuthService } from './authService';
-import type { Claimant } from './emailLimiter';
+import type { Requester } from './emailLimiter';
 
 const MAX_BODY_BYTES = 2 * 1024;
 
@@ -23,10 +23,10 @@ export const LOGIN_LIMIT: RateLimit = { name: 'login', maxCount: 300, windowS: 1
 const accountParamsSchema = z.object({ accountId: z.guid().toLowerCase() });
 
 /** Returns the parsed body with the id of the sender's network. */
-export function parseClaim<Body extends { email: string }>(
+export function parseEmailRequest<Body extends { email: string }>(
   schema: z.ZodType<Body>,
   request: Request,
-): Body & Claimant {
+): Body & Requester {
   return { ...parseInput(schema, request.body), networkId: getNetworkId(request) };
 }
 
@@ -37,21 +37,23 @@ export function createAuthRouter(service: AuthService, guards: Guards): Router {
   const limitLogin = guards.limitByIpAddress(LOGIN_LIMIT);
 
   router.post('/auth/register', limitMail, parseBody, async (request, response) => {
-    await service.startRegistration(parseClaim(registerRequestSchema, request));
+    await service.startRegistration(parseEmailRequest(registerRequestSchema, request));
     response.sendStatus(204);
   });
 
   router.post('/auth/code', limitMail, parseBody, async (request, response) => {
-    await service.sendCode(parseClaim(codeRequestSchema, request), 'signIn');
+    await service.sendCode(parseEmailRequest(codeRequestSchema, request), 'signIn');
     response.sendStatus(204);
   });
 
   router.post('/auth/login', limitLogin, parseBody, async (request, response) => {
-    response.json(await service.logIn(parseClaim(loginRequestSchema, request)));
+    response.json(await service.logIn(parseEmailRequest(loginRequestSchema, request)));
   });
 
   router.post('/auth/password', limitLogin, parseBody, async (request, response) => {
-    response.json(await service.resetPassword(parseClaim(passwordResetRequestSchema, request)));
+    response.json(
+      await service.resetPassword(parseEmailRequest(passwordResetRequestSchema, request)),
+    );
   });
 
   router.post('/auth/logout', guards.requireAccount, async (_request, response) => {

@@ -18,7 +18,7 @@ import {
 import type { Mailer } from '../mail/mailer';
 import type { RateLimit, RateLimitService } from '../rateLimit/rateLimitService';
 import type { AuthRepository } from './authRepository';
-import { createEmailLimiter, type Claimant } from './emailLimiter';
+import { createEmailLimiter, type Requester } from './emailLimiter';
 import { createHashQueue } from './hashQueue';
 import type { Account, SignInCode } from './schema';
 import type { SecretHasher } from './secretHasher';
@@ -38,16 +38,16 @@ export interface Caller {
 }
 
 export interface AuthService {
-  startRegistration(request: RegisterRequest & Claimant): Promise<void>;
-  sendCode(claimant: Claimant, purpose: CodePurpose): Promise<void>;
-  logIn(request: LoginRequest & Claimant): Promise<LoginResponse>;
-  resetPassword(request: PasswordResetRequest & Claimant): Promise<LoginResponse>;
+  startRegistration(request: RegisterRequest & Requester): Promise<void>;
+  sendCode(requester: Requester, purpose: CodePurpose): Promise<void>;
+  logIn(request: LoginRequest & Requester): Promise<LoginResponse>;
+  resetPassword(request: PasswordResetRequest & Requester): Promise<LoginResponse>;
   /** Throws a 401, whose code distinguishes a deleted account from an invalid token. */
   verifyToken(token: string): Promise<Caller>;
   logOut(caller: Caller): Promise<void>;
   deleteAccount(caller: Caller): Promise<void>;
   /** Returns whether the address had an account. */
-  deleteAccountByCode(claimant: Claimant, code: string): Promise<boolean>;
+  deleteAccountByCode(requester: Requester, code: string): Promise<boolean>;
   isAccountDeleted(accountId: string): Promise<boolean>;
 }
 
@@ -56,14 +56,14 @@ interface AuthDependencies {
   hasher: SecretHasher;
   mailer: Mailer;
   rateLimitService: RateLimitService;
-  getNowMs(): number;
+  getTimeMs(): number;
 }
 
 /** An account whose credentials have been verified. */
 type Identity = Omit<LoginResponse, 'token'>;
 
 export function createAuthService(dependencies: AuthDependencies): AuthService {
-  const { repository, rateLimitService, getNowMs } = dependencies;
+  const { repository, rateLimitService, getTimeMs } = dependencies;
   const hashQueue = createHashQueue(dependencies.hasher);
   const emailLimiter = createEmailLimiter(repository, rateLimitService);
   const codeService = createSignInCodeService({ ...dependencies, hashQueue, emailLimiter });
@@ -77,15 +77,15 @@ export function createAuthService(dependencies: AuthDependencies): AuthService {
   async function redeemCode(storedCode: SignInCode): Promise<Identity> {
     await consumeCode(storedCode);
     const { email } = storedCode;
-    const newAccount = { id: randomUUID(), email, passwordHash: null, createdAt: getNowMs() };
+    const newAccount = { id: randomUUID(), email, passwordHash: null, createdAt: getTimeMs() };
     const { id } = await repository.findOrCreateAccount(newAccount);
     return { accountId: id, email, isNewAccount: id === newAccount.id };
   }
 
-  async function verifyPassword(claimant: Claimant, password: string): Promise<Account> {
-    const attempt = await emailLimiter.startAttempt(WRONG_PASSWORD_LIMITS, claimant);
-    const account = await repository.findAccountByEmail(claimant.email);
-    const hasher = hashQueue.getHasher(claimant.networkId);
+  async function verifyPassword(requester: Requester, password: string): Promise<Account> {
+    const attempt = await emailLimiter.startAttempt(WRONG_PASSWORD_LIMITS, requester);
+    const account = await repository.findAccountByEmail(requester.email);
+    const hasher = hashQueue.getHasher(requester.networkId);
     const isMatch = await hasher.verifySecret(password, account?.passwordHash);
     if (!account || !isMatch) throw createInvalidCredentialsError();
     await attempt.refund();
@@ -95,36 +95,36 @@ export function createAuthService(dependencies: AuthDependencies): AuthService {
   async function verifyCredentials({
     password,
     code,
-    ...claimant
-  }: LoginRequest & Claimant): Promise<Identity> {
+    ...requester
+  }: LoginRequest & Requester): Promise<Identity> {
     if (code === undefined) {
       if (password === undefined) throw createInvalidCredentialsError();
-      const { id, email } = await verifyPassword(claimant, password);
+      const { id, email } = await verifyPassword(requester, password);
       return { accountId: id, email, isNewAccount: false };
     }
 
-    const storedCode = await codeService.verifyCode(claimant, code);
+    const storedCode = await codeService.verifyCode(requester, code);
     // Anyone can register any address, so a code alone discards the unconfirmed password.
     if (password === undefined) return redeemCode(storedCode);
 
     const { pendingPasswordHash } = storedCode;
-    const hasher = hashQueue.getHasher(claimant.networkId);
+    const hasher = hashQueue.getHasher(requester.networkId);
     if (pendingPasswordHash && (await hasher.verifySecret(password, pendingPasswordHash))) {
       const identity = await redeemCode(storedCode);
       await repository.replacePassword(identity.accountId, pendingPasswordHash);
       return identity;
     }
-    await verifyPassword(claimant, password);
+    await verifyPassword(requester, password);
     return redeemCode(storedCode);
   }
 
   async function issueToken(identity: Identity, networkId: string): Promise<LoginResponse> {
     const { accountId } = identity;
-    await repository.deleteTokensExpiredBefore(getNowMs());
+    await repository.deleteTokensExpiredBefore(getTimeMs());
     await repository.saveKnownNetwork(accountId, networkId);
     // The prefix names the account after all its rows have been deleted.
     const token = `${accountId}.${randomBytes(32).toString('base64url')}`;
-    const expiresAt = getNowMs() + TOKEN_LIFETIME_MS;
+    const expiresAt = getTimeMs() + TOKEN_LIFETIME_MS;
     await repository.insertToken({ tokenHash: hash('sha256', token), accountId, expiresAt });
     return { token, ...identity };
   }
@@ -137,24 +137,24 @@ export function createAuthService(dependencies: AuthDependencies): AuthService {
   }
 
   return {
-    startRegistration: ({ password, ...claimant }) =>
-      codeService.sendCode(claimant, 'signIn', password),
+    startRegistration: ({ password, ...requester }) =>
+      codeService.sendCode(requester, 'signIn', password),
 
-    sendCode: (claimant, purpose) => codeService.sendCode(claimant, purpose),
+    sendCode: (requester, purpose) => codeService.sendCode(requester, purpose),
 
     logIn: async (request) => issueToken(await verifyCredentials(request), request.networkId),
 
-    async resetPassword({ code, password, ...claimant }) {
-      const storedCode = await codeService.verifyCode(claimant, code);
-      const passwordHash = await hashQueue.getHasher(claimant.networkId).hashSecret(password);
+    async resetPassword({ code, password, ...requester }) {
+      const storedCode = await codeService.verifyCode(requester, code);
+      const passwordHash = await hashQueue.getHasher(requester.networkId).hashSecret(password);
       const identity = await redeemCode(storedCode);
       await repository.replacePassword(identity.accountId, passwordHash);
-      return issueToken(identity, claimant.networkId);
+      return issueToken(identity, requester.networkId);
     },
 
     async verifyToken(token) {
       const tokenHash = hash('sha256', token);
-      const account = await repository.findAccountByToken(tokenHash, getNowMs());
+      const account = await repository.findAccountByToken(tokenHash, getTimeMs());
       if (account) return { accountId: account.id, email: account.email, tokenHash };
 
       const accountId = z.guid().safeParse(token.split('.')[0]).data;
@@ -170,9 +170,9 @@ export function createAuthService(dependencies: AuthDependencies): AuthService {
 
     isAccountDeleted: (accountId) => repository.isAccountDeleted(accountId),
 
-    async deleteAccountByCode(claimant, code) {
-      await consumeCode(await codeService.verifyCode(claimant, code));
-      const account = await repository.findAccountByEmail(claimant.email);
+    async deleteAccountByCode(requester, code) {
+      await consumeCode(await codeService.verifyCode(requester, code));
+      const account = await repository.findAccountByEmail(requester.email);
       if (account) await deleteAccount({ accountId: account.id, email: account.email });
       return account !== undefined;
     },

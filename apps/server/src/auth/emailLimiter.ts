@@ -5,7 +5,7 @@ import type { AuthRepository } from './authRepository';
 const SHARED_LIMIT_FACTOR = 10;
 
 /** The sender of a request that names an email address, which it has not yet proved to own. */
-export interface Claimant {
+export interface Requester {
   email: string;
   networkId: string;
 }
@@ -22,11 +22,11 @@ interface Attempt {
  */
 export interface EmailLimiter {
   /** Counts an attempt, or throws a 429 and counts nothing. `limits` are those of one network. */
-  startAttempt(limits: RateLimit[], claimant: Claimant): Promise<Attempt>;
+  startAttempt(limits: RateLimit[], requester: Requester): Promise<Attempt>;
   /** Like `startAttempt` without the shared counters, for a secret that is too long to guess. */
-  startNetworkAttempt(limits: RateLimit[], claimant: Claimant): Promise<Attempt>;
-  /** Returns whether a shared counter would reject the claimant's next attempt. */
-  isSharedLimitExhausted(limits: RateLimit[], claimant: Claimant): Promise<boolean>;
+  startNetworkAttempt(limits: RateLimit[], requester: Requester): Promise<Attempt>;
+  /** Returns whether a shared counter would reject the requester's next attempt. */
+  isSharedLimitExhausted(limits: RateLimit[], requester: Requester): Promise<boolean>;
 }
 
 interface Counter {
@@ -38,7 +38,7 @@ function createSharedLimit({ name, maxCount, windowS }: RateLimit): RateLimit {
   return { name: `${name}-shared`, maxCount: maxCount * SHARED_LIMIT_FACTOR, windowS };
 }
 
-function listNetworkCounters(limits: RateLimit[], { email, networkId }: Claimant): Counter[] {
+function listNetworkCounters(limits: RateLimit[], { email, networkId }: Requester): Counter[] {
   return limits.map((limit) => ({ limit, subject: [networkId, email] }));
 }
 
@@ -48,7 +48,7 @@ export function createEmailLimiter(
 ): EmailLimiter {
   async function listSharedCounters(
     limits: RateLimit[],
-    { email, networkId }: Claimant,
+    { email, networkId }: Requester,
   ): Promise<Counter[]> {
     if (await repository.isKnownNetwork(email, networkId)) return [];
     return limits.map((limit) => ({ limit: createSharedLimit(limit), subject: email }));
@@ -71,16 +71,17 @@ export function createEmailLimiter(
   }
 
   return {
-    startAttempt: async (limits, claimant) =>
+    startAttempt: async (limits, requester) =>
       countAttempt([
-        ...listNetworkCounters(limits, claimant),
-        ...(await listSharedCounters(limits, claimant)),
+        ...listNetworkCounters(limits, requester),
+        ...(await listSharedCounters(limits, requester)),
       ]),
 
-    startNetworkAttempt: (limits, claimant) => countAttempt(listNetworkCounters(limits, claimant)),
+    startNetworkAttempt: (limits, requester) =>
+      countAttempt(listNetworkCounters(limits, requester)),
 
-    async isSharedLimitExhausted(limits, claimant) {
-      for (const { limit, subject } of await listSharedCounters(limits, claimant)) {
+    async isSharedLimitExhausted(limits, requester) {
+      for (const { limit, subject } of await listSharedCounters(limits, requester)) {
         if (await rateLimitService.isExhausted(limit, subject)) return true;
       }
       return false;

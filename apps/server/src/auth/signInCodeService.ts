@@ -6,7 +6,7 @@ import { createInvalidCredentialsError } from '../http/HttpError';
 import type { Mailer, MailMessage } from '../mail/mailer';
 import type { RateLimit, RateLimitService } from '../rateLimit/rateLimitService';
 import type { AuthRepository } from './authRepository';
-import type { Claimant, EmailLimiter } from './emailLimiter';
+import type { Requester, EmailLimiter } from './emailLimiter';
 import type { HashQueue } from './hashQueue';
 import type { SignInCode } from './schema';
 
@@ -50,14 +50,14 @@ interface SignInCodeDependencies {
   mailer: Mailer;
   emailLimiter: EmailLimiter;
   rateLimitService: RateLimitService;
-  getNowMs(): number;
+  getTimeMs(): number;
 }
 
 interface SignInCodeService {
   /** Mails a code, which replaces the network's earlier one. A failed mail changes nothing. */
-  sendCode(claimant: Claimant, purpose: CodePurpose, pendingPassword?: string): Promise<void>;
+  sendCode(requester: Requester, purpose: CodePurpose, pendingPassword?: string): Promise<void>;
   /** Returns the stored row, or throws a 401 with the parameter `remainingAttemptCount`. */
-  verifyCode(claimant: Claimant, code: string): Promise<SignInCode>;
+  verifyCode(requester: Requester, code: string): Promise<SignInCode>;
 }
 
 function createCode(digitCount: number): string {
@@ -82,14 +82,14 @@ function createCodeMessage(email: string, code: string, purpose: CodePurpose): M
 }
 
 export function createSignInCodeService(dependencies: SignInCodeDependencies): SignInCodeService {
-  const { repository, hashQueue, mailer, emailLimiter, rateLimitService, getNowMs } = dependencies;
+  const { repository, hashQueue, mailer, emailLimiter, rateLimitService, getTimeMs } = dependencies;
 
   /** Falls back to the address's latest short code, because a phone can change network. */
   async function findValidCodes({
     email,
     networkId,
-  }: Claimant): Promise<{ shortCode?: SignInCode; longCode?: SignInCode }> {
-    const codes = await repository.listValidCodes(email, getNowMs());
+  }: Requester): Promise<{ shortCode?: SignInCode; longCode?: SignInCode }> {
+    const codes = await repository.listValidCodes(email, getTimeMs());
     const longCode = codes.find((code) => code.networkId === LONG_CODE_NETWORK_ID);
     const shortCodes = codes.filter((code) => code !== longCode);
     const shortCode = shortCodes.find((code) => code.networkId === networkId) ?? shortCodes.at(-1);
@@ -97,15 +97,15 @@ export function createSignInCodeService(dependencies: SignInCodeDependencies): S
   }
 
   function saveCode(code: Omit<SignInCode, 'expiresAt'>): Promise<void> {
-    return repository.saveCode({ ...code, expiresAt: getNowMs() + CODE_LIFETIME_MIN * MINUTE_MS });
+    return repository.saveCode({ ...code, expiresAt: getTimeMs() + CODE_LIFETIME_MIN * MINUTE_MS });
   }
 
   /** Does nothing while the address has a valid long code, so that no attacker can replace it. */
-  async function sendLongCode(claimant: Claimant, purpose: CodePurpose): Promise<void> {
-    const { email, networkId } = claimant;
+  async function sendLongCode(requester: Requester, purpose: CodePurpose): Promise<void> {
+    const { email, networkId } = requester;
     if ((await rateLimitService.countRequest(LONG_CODE_LOCK, email)) > 1) return;
     try {
-      if ((await findValidCodes(claimant)).longCode) return;
+      if ((await findValidCodes(requester)).longCode) return;
       const code = createCode(LONG_CODE_LENGTH);
       const codeHash = await hashQueue.getHasher(networkId).hashCode(code);
       await mailer.sendMail(createCodeMessage(email, code, purpose));
@@ -120,64 +120,64 @@ export function createSignInCodeService(dependencies: SignInCodeDependencies): S
     }
   }
 
-  async function matchLongCode(claimant: Claimant, code: string): Promise<SignInCode | null> {
-    const { shortCode, longCode } = await findValidCodes(claimant);
-    const hasher = hashQueue.getHasher(claimant.networkId);
+  async function matchLongCode(requester: Requester, code: string): Promise<SignInCode | null> {
+    const { shortCode, longCode } = await findValidCodes(requester);
+    const hasher = hashQueue.getHasher(requester.networkId);
     if (!longCode || !(await hasher.verifySecret(code, longCode.codeHash))) return null;
     return { ...longCode, pendingPasswordHash: shortCode?.pendingPasswordHash ?? null };
   }
 
-  async function matchShortCode(claimant: Claimant, code: string): Promise<SignInCode | null> {
+  async function matchShortCode(requester: Requester, code: string): Promise<SignInCode | null> {
     // The client then asks for a new code, which will be long.
-    if (await emailLimiter.isSharedLimitExhausted(WRONG_CODE_LIMITS, claimant)) {
+    if (await emailLimiter.isSharedLimitExhausted(WRONG_CODE_LIMITS, requester)) {
       throw createInvalidCredentialsError({ remainingAttemptCount: 0 });
     }
-    const attempt = await emailLimiter.startAttempt(WRONG_CODE_LIMITS, claimant);
-    const { shortCode } = await findValidCodes(claimant);
-    const hasher = hashQueue.getHasher(claimant.networkId);
+    const attempt = await emailLimiter.startAttempt(WRONG_CODE_LIMITS, requester);
+    const { shortCode } = await findValidCodes(requester);
+    const hasher = hashQueue.getHasher(requester.networkId);
     if (!shortCode || !(await hasher.verifySecret(code, shortCode.codeHash))) return null;
     await attempt.refund();
     return shortCode;
   }
 
   return {
-    async sendCode(claimant, purpose, pendingPassword) {
-      const { email, networkId } = claimant;
+    async sendCode(requester, purpose, pendingPassword) {
+      const { email, networkId } = requester;
       const hasher = hashQueue.getHasher(networkId);
       const code = createCode(CODE_LENGTH);
       const limits = [...MAILED_CODE_LIMITS, ...WRONG_CODE_LIMITS];
-      const needsLongCode = await emailLimiter.isSharedLimitExhausted(limits, claimant);
+      const needsLongCode = await emailLimiter.isSharedLimitExhausted(limits, requester);
 
       const attempt = needsLongCode
-        ? await emailLimiter.startNetworkAttempt(MAILED_CODE_LIMITS, claimant)
-        : await emailLimiter.startAttempt(MAILED_CODE_LIMITS, claimant);
+        ? await emailLimiter.startNetworkAttempt(MAILED_CODE_LIMITS, requester)
+        : await emailLimiter.startAttempt(MAILED_CODE_LIMITS, requester);
       const [codeHash, pendingPasswordHash] = await Promise.all([
         hasher.hashCode(code),
         pendingPassword ? hasher.hashSecret(pendingPassword) : null,
       ]);
       try {
-        if (needsLongCode) await sendLongCode(claimant, purpose);
+        if (needsLongCode) await sendLongCode(requester, purpose);
         else await mailer.sendMail(createCodeMessage(email, code, purpose));
       } catch (error) {
         await attempt.refund();
         throw error;
       }
 
-      await repository.deleteCodesExpiredBefore(getNowMs() - EXPIRED_CODE_RETENTION_MS);
+      await repository.deleteCodesExpiredBefore(getTimeMs() - EXPIRED_CODE_RETENTION_MS);
       // The row also holds the network's unconfirmed password, which a long code needs too.
       await saveCode({ email, networkId, codeHash, pendingPasswordHash });
       await rateLimitService.resetCounter(ATTEMPT_LIMIT, [networkId, email]);
     },
 
-    async verifyCode(claimant, code) {
-      const { email, networkId } = claimant;
+    async verifyCode(requester, code) {
+      const { email, networkId } = requester;
       const attemptCount = await rateLimitService.countRequest(ATTEMPT_LIMIT, [networkId, email]);
       const remainingAttemptCount = ATTEMPT_LIMIT.maxCount - attemptCount;
       if (remainingAttemptCount < 0)
         throw createInvalidCredentialsError({ remainingAttemptCount: 0 });
 
       const matchCode = code.length === LONG_CODE_LENGTH ? matchLongCode : matchShortCode;
-      const storedCode = await matchCode(claimant, code);
+      const storedCode = await matchCode(requester, code);
       if (!storedCode) throw createInvalidCredentialsError({ remainingAttemptCount });
       return storedCode;
     },

@@ -37,7 +37,7 @@ interface BillingDependencies {
   receiptVerifiers: ReceiptVerifiers;
   logger: Logger;
   hasAccount(accountId: string): Promise<boolean>;
-  getNowMs(): number;
+  getTimeMs(): number;
 }
 
 function createReceiptInUseError(): HttpError {
@@ -49,7 +49,7 @@ function createReceiptInUseError(): HttpError {
 }
 
 export function createBillingService(dependencies: BillingDependencies): BillingService {
-  const { repository, receiptVerifiers, logger, hasAccount, getNowMs } = dependencies;
+  const { repository, receiptVerifiers, logger, hasAccount, getTimeMs } = dependencies;
 
   function getVerifier(store: StoreName): ReceiptVerifier {
     const verifier = receiptVerifiers[store];
@@ -76,7 +76,7 @@ export function createBillingService(dependencies: BillingDependencies): Billing
       store,
       purchaseId: purchase.purchaseId,
       accountId: buyerAccountId ?? accountId,
-      ...calculateSubscriptionState(purchase, getNowMs()),
+      ...calculateSubscriptionState(purchase, getTimeMs()),
     };
     if (buyerAccountId) await repository.assignSubscription(subscription);
     else if (!(await repository.claimSubscription(subscription))) return false;
@@ -92,7 +92,7 @@ export function createBillingService(dependencies: BillingDependencies): Billing
     const buyerAccountId = await findBuyerAccountId(purchase);
     if (buyerAccountId && buyerAccountId !== accountId) throw createReceiptInUseError();
 
-    const nowMs = getNowMs();
+    const nowMs = getTimeMs();
     const grant = (await repository.listGrants(accountId)).find(
       ({ source }) => source === 'sandbox',
     );
@@ -108,7 +108,7 @@ export function createBillingService(dependencies: BillingDependencies): Billing
 
   async function scheduleRetry(subscription: Subscription, error: unknown): Promise<void> {
     logger.warn({ err: error, store: subscription.store }, 'Store request failed; will retry');
-    const revalidateAt = getNowMs() + STORE_RETRY_DELAY_MS;
+    const revalidateAt = getTimeMs() + STORE_RETRY_DELAY_MS;
     await repository.claimSubscription({ ...subscription, revalidateAt });
   }
 
@@ -120,7 +120,7 @@ export function createBillingService(dependencies: BillingDependencies): Billing
       await savePurchase(accountId, store, purchase);
     } catch (error) {
       if (!(error instanceof InvalidReceiptError)) return scheduleRetry(subscription, error);
-      const state = calculateSubscriptionState({ status: 'expired', expiresAt }, getNowMs());
+      const state = calculateSubscriptionState({ status: 'expired', expiresAt }, getTimeMs());
       await repository.claimSubscription({ ...subscription, ...state });
     }
   }
@@ -128,14 +128,14 @@ export function createBillingService(dependencies: BillingDependencies): Billing
   async function getEntitlement(accountId: string): Promise<Entitlement> {
     let subscriptions = await repository.listSubscriptions(accountId);
     const dueSubscriptions = subscriptions.filter(
-      ({ revalidateAt }) => revalidateAt !== null && revalidateAt <= getNowMs(),
+      ({ revalidateAt }) => revalidateAt !== null && revalidateAt <= getTimeMs(),
     );
     if (dueSubscriptions.length > 0) {
       await Promise.all(dueSubscriptions.map(revalidateSubscription));
       subscriptions = await repository.listSubscriptions(accountId);
     }
     const grants = await repository.listGrants(accountId);
-    return calculateEntitlement(accountId, subscriptions, grants, getNowMs());
+    return calculateEntitlement(accountId, subscriptions, grants, getTimeMs());
   }
 
   return {

@@ -17,7 +17,7 @@ const STATUSES_BY_STATE: Partial<Record<string, EntitlementStatus>> = {
 };
 
 /** The token is malformed, unknown, or expired too long ago. */
-const REFUSAL_STATUSES = [400, 404, 410];
+const REJECTION_STATUSES = [400, 404, 410];
 const REQUEST_OPTIONS = { timeout: STORE_TIMEOUT_MS, retry: false };
 
 interface GoogleClientError {
@@ -32,7 +32,7 @@ function throwStoreError({ status, code, config }: GoogleClientError): never {
   const isPurchaseRequest = String(config?.url).includes('/purchases/');
   const operation = isPurchaseRequest ? 'request' : 'authentication';
   const message = `Google Play ${operation} failed: ${status ?? code ?? 'no response'}`;
-  throw isPurchaseRequest && status && REFUSAL_STATUSES.includes(status)
+  throw isPurchaseRequest && status && REJECTION_STATUSES.includes(status)
     ? new InvalidReceiptError(message)
     : createUnavailableError(message);
 }

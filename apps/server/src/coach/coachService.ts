@@ -28,7 +28,7 @@ interface CoachDependencies {
   repository: CoachRepository;
   /** Without it, answers are composed from the request's values. */
   model?: ChatModel;
-  getNowMs(): number;
+  getTimeMs(): number;
 }
 
 /** The quota's days are UTC days. */
@@ -65,7 +65,7 @@ function admitQuestion(
 export function createCoachService({
   repository,
   model,
-  getNowMs,
+  getTimeMs,
 }: CoachDependencies): CoachService {
   async function createResponse(request: CoachRequest): Promise<CoachResponse> {
     return model ? askModel(model, request) : { ...composeAnswer(request), source: 'findings' };
@@ -73,7 +73,7 @@ export function createCoachService({
 
   return {
     async answerQuestion(accountId, request) {
-      const askedAt = getNowMs();
+      const askedAt = getTimeMs();
       await repository.deleteQuestionsBefore(askedAt - RETENTION_MS);
 
       // Reserving first keeps the limit exact without holding a lock during the model call.

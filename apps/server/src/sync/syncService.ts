@@ -48,7 +48,10 @@ async function assertWithinQuota(reader: SyncReader): Promise<void> {
   }
 }
 
-export function createSyncService(repository: SyncRepository, getNowMs: () => number): SyncService {
+export function createSyncService(
+  repository: SyncRepository,
+  getTimeMs: () => number,
+): SyncService {
   function writeWithCheckpoint(
     accountId: string,
     { checkpoint, nextCheckpoint }: Pick<PushRequest, 'checkpoint' | 'nextCheckpoint'>,
@@ -66,7 +69,7 @@ export function createSyncService(repository: SyncRepository, getNowMs: () => nu
   return {
     pushChanges(accountId, request) {
       const { deviceId, changes, chunks } = request;
-      const nowMs = getNowMs();
+      const nowMs = getTimeMs();
       const rows = [
         ...sortChangesByDependency(changes).map((change) => convertChangeToRow(change, deviceId)),
         ...chunks.map((chunk) => convertChunkToRow(chunk, deviceId, nowMs)),
@@ -80,7 +83,7 @@ export function createSyncService(repository: SyncRepository, getNowMs: () => nu
     pullChanges(accountId, query) {
       return repository.readAccount(accountId, async (reader) => {
         await assertKnownCheckpoint(reader, query.checkpoint);
-        return readPage(reader, query, getNowMs());
+        return readPage(reader, query, getTimeMs());
       });
     },
 
@@ -89,7 +92,7 @@ export function createSyncService(repository: SyncRepository, getNowMs: () => nu
         const [stored] = await writer.findRows([createRowKey('session', sessionId)]);
         // The tombstone of an unknown session is one more row.
         if (!stored && (await isOverQuota(writer))) return;
-        const nowMs = getNowMs();
+        const nowMs = getTimeMs();
         const tombstone: SyncChange = {
           entityType: 'session',
           entityId: sessionId,

@@ -32,8 +32,11 @@ function selectVertexSamples(
     const isRacing = races.some(({ startT, endT }) => t >= startT && t <= endT);
     return section.length * (isRacing ? DENSITIES.racing : DENSITIES.sailing);
   });
-  const spareCount = Math.max(MAX_VERTEX_COUNT - sections.length * MIN_SECTION_VERTEX_COUNT, 0);
-  const countPerWeight = spareCount / sum(weights);
+  const remainingVertexCount = Math.max(
+    MAX_VERTEX_COUNT - sections.length * MIN_SECTION_VERTEX_COUNT,
+    0,
+  );
+  const countPerWeight = remainingVertexCount / sum(weights);
   return sections.flatMap((section, index) =>
     simplifyTrack(section, MIN_SECTION_VERTEX_COUNT + Math.floor(weights[index] * countPerWeight)),
   );

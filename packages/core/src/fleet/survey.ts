@@ -24,7 +24,7 @@ export interface Survey {
 }
 
 /** Keeps the first item of each `intervalMs` of the clock, and both ends of each segment. */
-function thinSeries<Item extends { t: number; segmentIndex: number }>(
+function downsampleSeries<Item extends { t: number; segmentIndex: number }>(
   items: Item[],
   intervalMs: number,
 ): Item[] {
@@ -37,7 +37,10 @@ function thinSeries<Item extends { t: number; segmentIndex: number }>(
 }
 
 export function surveySession(sessionId: string, { trackPoints, ...input }: SessionInput): Survey {
-  const segments = createSampleSegments(thinSeries(trackPoints, SURVEY_INTERVAL_MS), 'course');
+  const segments = createSampleSegments(
+    downsampleSeries(trackPoints, SURVEY_INTERVAL_MS),
+    'course',
+  );
   const samples = joinRuns(segments);
   const steps = createTrackSteps(samples);
   const shorePeriods = [...detectStationaryPeriods(steps), ...detectVehiclePeriods(steps)];
@@ -46,7 +49,7 @@ export function surveySession(sessionId: string, { trackPoints, ...input }: Sess
 }
 
 export function createFleetTrack(sessionId: string, allSamples: Sample[]): FleetTrack {
-  const samples = thinSeries(allSamples, TRACK_INTERVAL_MS).map((sample, index, thinned) => ({
+  const samples = downsampleSeries(allSamples, TRACK_INTERVAL_MS).map((sample, index, thinned) => ({
     ...sample,
     durationS: index === 0 || sample.durationS === 0 ? 0 : (sample.t - thinned[index - 1].t) / 1000,
   }));

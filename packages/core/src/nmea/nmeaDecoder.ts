@@ -74,7 +74,7 @@ function createWindDirectionCheck(): (readings: InstrumentReadings) => boolean {
   };
 }
 
-/** Decodes NMEA 0183 from a file or a connection, in pieces of any length. */
+/** Decodes NMEA 0183 from a file or a connection, in chunks of any length. */
 export function createNmeaDecoder({
   getTimeMs,
   onFix = () => {},

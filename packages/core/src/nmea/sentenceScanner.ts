@@ -18,7 +18,7 @@ function hasValidChecksum(sentence: string, starIndex: number): boolean {
   return checksum === parseInt(sentence.slice(starIndex + 1, starIndex + 3), 16);
 }
 
-/** Finds the sentences in text that arrives in pieces, and ignores whatever is between them. */
+/** Finds the sentences in text that arrives in chunks, and ignores whatever is between them. */
 export function createSentenceScanner(listener: SentenceListener): SentenceScanner {
   const checksummedAddresses = new Set<string>();
   let pendingText = '';

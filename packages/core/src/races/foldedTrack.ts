@@ -8,7 +8,7 @@ import type { TimedPosition } from '../track/types';
 const POINT_INTERVAL_MS = 5000;
 const MAX_STEP_DURATION_MS = 65_000;
 /** About 1 kn. */
-const BECALMED_SPEED_M_PER_MS = 0.0005;
+const MAX_IDLE_SPEED_M_PER_MS = 0.0005;
 
 /** Each distance and duration is a running total from the first point. */
 export interface FoldedPoint extends TimedPosition {
@@ -49,7 +49,7 @@ export function foldTrack(samples: Sample[]): FoldedPoint[] {
     acrossM += Math.abs(eastM * cosine - northM * sine);
     const stepM = Math.sqrt(eastM * eastM + northM * northM);
     sailedM += stepM;
-    if (stepMs > MAX_STEP_DURATION_MS || stepM < stepMs * BECALMED_SPEED_M_PER_MS) idleMs += stepMs;
+    if (stepMs > MAX_STEP_DURATION_MS || stepM < stepMs * MAX_IDLE_SPEED_M_PER_MS) idleMs += stepMs;
     points.push({ t, lat, lon, upwindM, acrossM, sailedM, idleMs });
   }
   return points;

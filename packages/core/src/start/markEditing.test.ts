@@ -6,7 +6,7 @@ import { addMark, groupBuoys, moveMark, removeMark, toggleGate } from './markEdi
 
 const TRACK = buildTrack(TWO_LAPS);
 const getPosition = (second: number) => ({ lat: TRACK[second].lat, lon: TRACK[second].lon });
-const touchTrack = (second: number) => ({ position: getPosition(second), radiusM: 50 });
+const buildTouchAt = (second: number) => ({ position: getPosition(second), radiusM: 50 });
 const WINDWARD_MARK = { t: START_T + 300_000, positions: [getPosition(300)], correctionId: null };
 const CORRECTED_MARK = { ...WINDWARD_MARK, correctionId: 'old' };
 
@@ -16,19 +16,19 @@ function buildState({ marks = [], kind = null } = {}) {
 }
 
 test('an added mark takes the time at which the boat passed it', () => {
-  expect(addMark(buildState(), touchTrack(300))).toMatchObject([
+  expect(addMark(buildState(), buildTouchAt(300))).toMatchObject([
     { kind: 'added', t: START_T + 300_000 },
   ]);
 });
 
 test('a mark that is added at a marked buoy is assigned to the next lap', () => {
-  expect(addMark(buildState({ marks: [WINDWARD_MARK] }), touchTrack(300))[0].t).toBeGreaterThan(
+  expect(addMark(buildState({ marks: [WINDWARD_MARK] }), buildTouchAt(300))[0].t).toBeGreaterThan(
     START_T + 800_000,
   );
 });
 
 test('moving a detected mark adds a correction at its time', () => {
-  expect(moveMark(buildState(), { mark: WINDWARD_MARK, buoyIndex: 0 }, touchTrack(280))).toEqual([
+  expect(moveMark(buildState(), { mark: WINDWARD_MARK, buoyIndex: 0 }, buildTouchAt(280))).toEqual([
     { id: 'new', kind: 'moved', t: START_T + 300_000, positions: [getPosition(280)] },
   ]);
 });
@@ -36,7 +36,7 @@ test('moving a detected mark adds a correction at its time', () => {
 test('moving a mark again updates its correction', () => {
   const buoy = { mark: CORRECTED_MARK, buoyIndex: 0 };
 
-  expect(moveMark(buildState({ kind: 'moved' }), buoy, touchTrack(280))).toMatchObject([
+  expect(moveMark(buildState({ kind: 'moved' }), buoy, buildTouchAt(280))).toMatchObject([
     { id: 'old', positions: [getPosition(280)] },
   ]);
 });
@@ -44,7 +44,7 @@ test('moving a mark again updates its correction', () => {
 test('a mark that is dragged far along the track is replaced by one at the new time', () => {
   const buoy = { mark: WINDWARD_MARK, buoyIndex: 0 };
 
-  expect(moveMark(buildState(), buoy, touchTrack(150))).toMatchObject([
+  expect(moveMark(buildState(), buoy, buildTouchAt(150))).toMatchObject([
     { kind: 'removed', t: START_T + 300_000 },
     { kind: 'added', t: START_T + 150_000 },
   ]);

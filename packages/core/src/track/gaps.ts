@@ -12,7 +12,7 @@ const MIN_GAP_INTERVAL_COUNT = 6;
 const MAX_SAMPLE_COUNT = 1000;
 
 /** Returns the median interval between `sortedPoints`, or 0 for fewer than two. */
-export function calculateUsualIntervalMs(sortedPoints: readonly { t: number }[]): number {
+export function calculateTypicalIntervalMs(sortedPoints: readonly { t: number }[]): number {
   const stride = Math.ceil(sortedPoints.length / MAX_SAMPLE_COUNT);
   const intervalsMs: number[] = [];
   for (let index = 1; index < sortedPoints.length; index += stride) {
@@ -26,7 +26,7 @@ export type GapTest = (from: TrackPoint, to: TrackPoint) => boolean;
 /** A gap is a pause, or an interval that is far longer than is usual in `sortedPoints`. */
 export function createGapTest(sortedPoints: TrackPoint[]): GapTest {
   const maxIntervalMs = clampValue(
-    MIN_GAP_INTERVAL_COUNT * calculateUsualIntervalMs(sortedPoints),
+    MIN_GAP_INTERVAL_COUNT * calculateTypicalIntervalMs(sortedPoints),
     MAX_FIX_INTERVAL_MS,
     MAX_SPARSE_FIX_INTERVAL_MS,
   );

@@ -1,7 +1,7 @@
 import { normalizeSignedDeg, type Position } from '../geometry';
 
 /** Returns the index of the point between the two indices that is furthest from their chord. */
-function findCornerIndex(
+function findFarthestIndex(
   points: readonly Position[],
   startIndex: number,
   endIndex: number,
@@ -39,7 +39,7 @@ export function simplifyTrack<Point extends Position>(
   const corners = Array.from({ length: intervalCount }, (_, index) => {
     const startIndex = Math.round(index * intervalLength);
     const endIndex = Math.round((index + 1) * intervalLength) + 1;
-    return points[findCornerIndex(points, startIndex, endIndex)];
+    return points[findFarthestIndex(points, startIndex, endIndex)];
   });
   return [points[0], ...corners, points[points.length - 1]];
 }

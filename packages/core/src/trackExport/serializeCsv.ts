@@ -11,7 +11,7 @@ import {
 const LABELS = ['time', 'lat', 'lon', ...TRACK_CHANNEL_NAMES, 'segmentIndex', 'lufflineSession'];
 
 /**
- * Yields a table with one row for each point, in pieces. The sailor's text is only in the last cell
+ * Yields a table with one row for each point, in chunks. The sailor's text is only in the last cell
  * of the first row, within a JSON object, so no spreadsheet reads it as a formula.
  */
 export function* serializeCsvInPieces(session: ExportedSession): Generator<string> {

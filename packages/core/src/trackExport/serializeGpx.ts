@@ -68,7 +68,7 @@ function serializePoint(point: TrackPoint): string {
   return `<trkpt ${serializePosition(point)}>${time}${serializeElement('extensions', extensions)}</trkpt>\n`;
 }
 
-/** Yields a GPX 1.1 document in pieces, with one `trkseg` for each segment of the track. */
+/** Yields a GPX 1.1 document in chunks, with one `trkseg` for each segment of the track. */
 export function* serializeGpxInPieces(session: ExportedSession): Generator<string> {
   const details = serializeElement('luffline:session', serializeDetails(session));
   yield [

@@ -35,9 +35,9 @@ export interface FileContent extends Pick<SessionDetails, 'races' | 'startLines'
   damage: FileDamage | null;
 }
 
-/** Receives a file as text or bytes, in pieces of any length, and adds to its `FileContent`. */
-export interface Reader<Piece> {
-  write(piece: Piece): void;
+/** Receives a file as text or bytes, in chunks of any length, and adds to its `FileContent`. */
+export interface Reader<Chunk> {
+  write(chunk: Chunk): void;
   end(): void;
 }
 

@@ -30,7 +30,7 @@ describe.each(TRACK_FORMATS)('%s', (format) => {
     });
   });
 
-  test('gives the same result when it arrives in small pieces', () => {
+  test('gives the same result when it arrives in small chunks', () => {
     const parser = createTrackFileParser(bytes.length);
     for (let offset = 0; offset < bytes.length; offset += 97) {
       Array.from(parser.write(bytes.subarray(offset, offset + 97)));
@@ -89,14 +89,14 @@ describe('archives', () => {
   });
 
   test('a zip that states its sizes after its entries can hold a KMZ', () => {
-    const pieces = [];
-    const zip = new Zip((_error, piece) => pieces.push(piece));
+    const chunks = [];
+    const zip = new Zip((_error, chunk) => chunks.push(chunk));
     const entry = new ZipPassThrough('race.kmz');
     zip.add(entry);
     entry.push(zipSync({ 'doc.kml': encodeTrackFile('kml', TRACK) }), true);
     zip.end();
 
-    expect(parseTrackFile(Buffer.concat(pieces))).toMatchObject({
+    expect(parseTrackFile(Buffer.concat(chunks))).toMatchObject({
       damage: null,
       tracks: [{ points: { length: 3000 } }],
     });

@@ -91,7 +91,7 @@ function* assembleFiles(
   };
 }
 
-/** Parses a file of `byteCount` bytes that arrives in pieces, and keeps only its points in memory. */
+/** Parses a file of `byteCount` bytes that arrives in chunks, and keeps only its points in memory. */
 export function createTrackFileParser(
   byteCount: number,
   answers: ImportAnswers = {},
@@ -124,10 +124,10 @@ export function createTrackFileParser(
   return {
     *write(bytes) {
       for (let offset = 0; offset < bytes.length; offset += STEP_BYTE_COUNT) {
-        const piece = bytes.subarray(offset, offset + STEP_BYTE_COUNT);
-        readByteCount += piece.length;
+        const chunk = bytes.subarray(offset, offset + STEP_BYTE_COUNT);
+        readByteCount += chunk.length;
         assertTrackFileByteCount(readByteCount);
-        yield* reportProgress(sink.write(piece));
+        yield* reportProgress(sink.write(chunk));
       }
     },
     *finish() {

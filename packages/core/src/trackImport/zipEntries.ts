@@ -110,8 +110,8 @@ export function createZipDecompressor(
   }
 
   return {
-    push(piece, isFinal) {
-      bytes = concatenateBytes([bytes, piece]);
+    push(chunk, isFinal) {
+      bytes = concatenateBytes([bytes, chunk]);
       while (entry ? readData(entry) : readHeader());
       if (isFinal && (entry || hasSignature(bytes, ZIP_ENTRY_SIGNATURE))) {
         throw new Error('The zip ends within an entry');

@@ -18,7 +18,7 @@ interface RangeSelectorProps {
   onMoveBoundary(boundary: Boundary, t: number): void;
 }
 
-const GRIP_WIDTH = 14;
+const HANDLE_WIDTH = 14;
 
 /** Covers a time chart. A drag or a tap moves the nearer end of `range`. */
 export function RangeSelector({ layout, range, onMoveBoundary }: RangeSelectorProps): ReactElement {
@@ -74,8 +74,8 @@ export function RangeSelector({ layout, range, onMoveBoundary }: RangeSelectorPr
       <View style={StyleSheet.absoluteFill}>
         <Animated.View style={[styles.selection, { top, height: bottom - top }, selectionStyle]}>
           <View style={styles.fill} />
-          <View style={[styles.grip, { left: -GRIP_WIDTH / 2 - 1 }]} />
-          <View style={[styles.grip, { right: -GRIP_WIDTH / 2 - 1 }]} />
+          <View style={[styles.handle, { left: -HANDLE_WIDTH / 2 - 1 }]} />
+          <View style={[styles.handle, { right: -HANDLE_WIDTH / 2 - 1 }]} />
         </Animated.View>
       </View>
     </GestureDetector>
@@ -92,12 +92,12 @@ const useStyles = createStylesHook((colors) => ({
     pointerEvents: 'none',
   },
   fill: { position: 'absolute', inset: 0, opacity: 0.12, backgroundColor: colors.primary },
-  grip: {
+  handle: {
     position: 'absolute',
-    width: GRIP_WIDTH,
+    width: HANDLE_WIDTH,
     height: 36,
     borderWidth: 2,
-    borderRadius: GRIP_WIDTH / 2,
+    borderRadius: HANDLE_WIDTH / 2,
     borderColor: colors.surface,
     backgroundColor: colors.primary,
   },

@@ -6,20 +6,22 @@ import type { ChartData } from './types';
 export function convertChartData(data: ChartData, units: UnitFormatter): ChartData {
   const { series, yAxis, referenceLines, markers } = data;
   const { unit, domain } = yAxis;
-  if (!unit || units.convert(1, unit) === 1) return data;
+  if (!unit || units.convertValue(1, unit) === 1) return data;
 
   // A series of bearings may continue past north, so the declination is subtracted unwrapped.
-  const convert = (value: number): number =>
-    unit === 'bearing' ? value - units.displayUnits.declinationDeg : units.convert(value, unit);
+  const convertValue = (value: number): number =>
+    unit === 'bearing'
+      ? value - units.displayUnits.declinationDeg
+      : units.convertValue(value, unit);
   const convertPoint = <Point extends { y?: number | null }>(point: Point): Point =>
-    typeof point.y === 'number' ? { ...point, y: convert(point.y) } : point;
+    typeof point.y === 'number' ? { ...point, y: convertValue(point.y) } : point;
 
   return {
     ...data,
     series: series.map((entry) => ({ ...entry, points: entry.points.map(convertPoint) })),
-    yAxis: { ...yAxis, domain: domain && [convert(domain[0]), convert(domain[1])] },
+    yAxis: { ...yAxis, domain: domain && [convertValue(domain[0]), convertValue(domain[1])] },
     referenceLines: referenceLines?.map((line) =>
-      line.axis === 'y' ? { ...line, value: convert(line.value) } : line,
+      line.axis === 'y' ? { ...line, value: convertValue(line.value) } : line,
     ),
     markers: markers?.map(convertPoint),
   };

@@ -28,7 +28,7 @@ const CHARACTER_WIDTH = typography.number.fontSize * MONOSPACE_CHARACTER_WIDTH;
 /** Large enough to show around a fingertip. */
 const DRAGGED_SCALE = 1.5;
 /** What a screen reader offers in place of a drag, in screen points. */
-const NUDGES = [
+const MOVE_ACTIONS = [
   { name: 'up', changeX: 0, changeY: -10 },
   { name: 'down', changeX: 0, changeY: 10 },
   { name: 'left', changeX: -10, changeY: 0 },
@@ -64,8 +64,8 @@ export function DragHandle({
   };
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
-    const nudge = NUDGES.find((candidate) => candidate.name === nativeEvent.actionName);
-    if (nudge) handleDrop(calculateMovedPoint(nudge));
+    const moveAction = MOVE_ACTIONS.find((candidate) => candidate.name === nativeEvent.actionName);
+    if (moveAction) handleDrop(calculateMovedPoint(moveAction));
   }
 
   const drag = Gesture.Pan()
@@ -95,9 +95,9 @@ export function DragHandle({
       <Animated.View
         accessible
         aria-label={name}
-        accessibilityActions={NUDGES.map((nudge) => ({
-          name: nudge.name,
-          label: t(`charts.track.move.${nudge.name}`),
+        accessibilityActions={MOVE_ACTIONS.map((moveAction) => ({
+          name: moveAction.name,
+          label: t(`charts.track.move.${moveAction.name}`),
         }))}
         onAccessibilityAction={handleAccessibilityAction}
         style={[styles.target, { width, marginLeft: -width / 2 }, animatedStyle]}

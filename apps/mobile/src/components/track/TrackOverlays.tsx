@@ -63,7 +63,7 @@ export function OverlayPoints({
     .sort((first, second) => first.y - second.y);
 
   return screenPoints.map(({ x, y, label, color }, index) => {
-    const hasHigherNeighbor = screenPoints
+    const hasHigherNeighbour = screenPoints
       .slice(0, index)
       .some((other) => Math.hypot(other.x - x, other.y - y) < LABEL_CLEARANCE);
     const margin = (label.length * LABEL_FONT_SIZE * MONOSPACE_CHARACTER_WIDTH) / 2 + spacing.xs;
@@ -73,7 +73,7 @@ export function OverlayPoints({
         <SvgLabel
           text={label}
           x={clampValue(x, margin, viewport.width - margin)}
-          y={hasHigherNeighbor || y < TOP_CLEARANCE ? y + LABEL_OFFSET : y - LABEL_OFFSET}
+          y={hasHigherNeighbour || y < TOP_CLEARANCE ? y + LABEL_OFFSET : y - LABEL_OFFSET}
           textAnchor="middle"
           fontSize={LABEL_FONT_SIZE}
           fontWeight="700"

@@ -19,17 +19,17 @@ export function calculateCameraAdjustment(
   'worklet';
   if (paths.length === 0) return NO_ADJUSTMENT;
   const poses = paths.map((path) => findPose(path, t));
-  const frameAxis = (values: number[], length: number): { middle: number; scale: number } => {
+  const fitAxis = (values: number[], length: number): { middle: number; scale: number } => {
     const min = Math.min(...values);
     const max = Math.max(...values);
     const usableLength = Math.max(length / 2, length - 2 * CAMERA_PADDING);
     return { middle: (min + max) / 2, scale: usableLength / Math.max(MIN_SPAN, max - min) };
   };
-  const horizontal = frameAxis(
+  const horizontal = fitAxis(
     poses.map(({ x }) => x),
     fitted.width,
   );
-  const vertical = frameAxis(
+  const vertical = fitAxis(
     poses.map(({ y }) => y),
     fitted.height,
   );

@@ -22,10 +22,11 @@ function roundDownToStep(value: number): number {
 /** Returns a round distance and its width at the middle of `viewport`. */
 export function calculateScaleBarLength(
   { projection, center, scale }: Viewport,
-  units: Pick<UnitFormatter, 'convert'>,
+  units: Pick<UnitFormatter, 'convertValue'>,
 ): ScaleBarLength {
   const pointsPerMetre = scale * projection.getUnitsPerMetre(projection.unproject(center).lat);
-  const pointsPerDistanceUnit = (pointsPerMetre * METRES_PER_NM) / units.convert(1, 'distance');
+  const pointsPerDistanceUnit =
+    (pointsPerMetre * METRES_PER_NM) / units.convertValue(1, 'distance');
   const unit = pointsPerDistanceUnit <= MAX_WIDTH ? 'distance' : 'metres';
   const pointsPerUnit = unit === 'metres' ? pointsPerMetre : pointsPerDistanceUnit;
   const distance = roundDownToStep(MAX_WIDTH / pointsPerUnit);

@@ -12,9 +12,9 @@ export function AccountPrompts(): ReactElement | null {
   const { credentials, upgradeStore } = useServices().account;
   const { feature } = useStore(upgradeStore);
   const { isSignInDue } = useStore(credentials.store);
-  const { isHeld } = useEntitlement();
+  const { isLeased } = useEntitlement();
   // The upgrade sheet offers sign-in itself.
-  const shouldOpenSignIn = isSignInDue && !isHeld && feature === null;
+  const shouldOpenSignIn = isSignInDue && !isLeased && feature === null;
 
   useEffect(() => {
     if (!shouldOpenSignIn) return;

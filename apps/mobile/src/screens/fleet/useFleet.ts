@@ -34,8 +34,8 @@ function loadFleet(
       return { id, name: boat?.name ?? name, isOwn: boat?.isRival === false };
     });
   const nameEntries = members.map((member) => {
-    const namesakes = members.filter(({ name }) => name === member.name);
-    const suffix = namesakes.length > 1 ? ` (${namesakes.indexOf(member) + 1})` : '';
+    const sameNameMembers = members.filter(({ name }) => name === member.name);
+    const suffix = sameNameMembers.length > 1 ? ` (${sameNameMembers.indexOf(member) + 1})` : '';
     return [member.id, member.name + suffix];
   });
   const ownSessionIds = members.filter(({ isOwn }) => isOwn).map(({ id }) => id);

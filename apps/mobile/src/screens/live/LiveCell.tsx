@@ -44,14 +44,14 @@ function TacticsCell({ cell, onPrerequisitePress }: CellProps<TacticsKey>): Reac
   const { t } = useTranslation();
   const units = useUnits();
   const reading = useTacticsState((state) => selectTacticsReading(cell, state, t, units));
-  const lacksMark = useTacticsState((state) => cell !== 'lift' && !state.hasMark);
+  const isMarkMissing = useTacticsState((state) => cell !== 'lift' && !state.hasMark);
   const needsWind = cell !== 'markBearing' && cell !== 'markDistance';
-  const lacksWind = useLiveState((state) => needsWind && state.twdDeg === null);
-  if (!lacksMark && !lacksWind) return <FittedCell {...reading} />;
+  const isWindMissing = useLiveState((state) => needsWind && state.twdDeg === null);
+  if (!isMarkMissing && !isWindMissing) return <FittedCell {...reading} />;
   return (
     <PromptCell
       reading={reading}
-      prerequisite={lacksMark ? 'mark' : 'windDirection'}
+      prerequisite={isMarkMissing ? 'mark' : 'windDirection'}
       onPress={onPrerequisitePress}
     />
   );

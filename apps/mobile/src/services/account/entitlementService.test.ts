@@ -8,8 +8,8 @@ beforeEach(async () => {
   await makePro(phone);
 });
 
-function acquireHold({ services, clock }: TestPhone, startedAt = clock.getTimeMs()) {
-  return services.account.entitlement.acquireHold(startedAt);
+function acquireLease({ services, clock }: TestPhone, startedAt = clock.getTimeMs()) {
+  return services.account.entitlement.acquireLease(startedAt);
 }
 
 test('keeps Pro across a restart without a server', async () => {
@@ -22,38 +22,38 @@ test('ends Pro when the cached entitlement expires', () => {
   expect(isPro(phone)).toBe(false);
 });
 
-test('keeps Pro past its expiry during a hold', () => {
-  acquireHold(phone);
+test('keeps Pro past its expiry during a lease', () => {
+  acquireLease(phone);
 
   phone.clock.advanceBy(PRO_DURATION_MS);
 
   expect(isPro(phone)).toBe(true);
 });
 
-test('ends Pro only when the last hold is released', () => {
-  const releaseFirstHold = acquireHold(phone);
-  const releaseSecondHold = acquireHold(phone);
+test('ends Pro only when the last lease is released', () => {
+  const releaseFirstLease = acquireLease(phone);
+  const releaseSecondLease = acquireLease(phone);
   makeFree(phone);
 
-  releaseFirstHold();
+  releaseFirstLease();
   expect(isPro(phone)).toBe(true);
-  releaseSecondHold();
+  releaseSecondLease();
   expect(isPro(phone)).toBe(false);
 });
 
-test('keeps Pro for a hold that resumes after a restart', async () => {
+test('keeps Pro for a lease that resumes after a restart', async () => {
   const startedAt = phone.clock.getTimeMs();
   const restartedPhone = await phone.restart(PRO_DURATION_MS + 1);
 
-  acquireHold(restartedPhone, startedAt);
+  acquireLease(restartedPhone, startedAt);
 
   expect(isPro(restartedPhone)).toBe(true);
 });
 
-test('grants nothing to a hold that starts after Pro has ended', () => {
+test('grants nothing to a lease that starts after Pro has ended', () => {
   phone.clock.advanceBy(PRO_DURATION_MS + 1);
 
-  acquireHold(phone);
+  acquireLease(phone);
 
   expect(isPro(phone)).toBe(false);
 });

@@ -7,15 +7,15 @@ import { createEntitlementStore, type EntitlementStore } from '@/store/entitleme
 
 import type { ServiceContext } from '../context';
 
-type ReleaseHold = () => void;
+type ReleaseLease = () => void;
 
 export interface EntitlementService {
   store: EntitlementStore;
   /**
-   * Until the hold is released, Pro stays unlocked for a user who had it at `startedAt`, and a
+   * Until the lease is released, Pro stays unlocked for a user who had it at `startedAt`, and a
    * 401 does not open sign-in. After a restart, pass the activity's original start time.
    */
-  acquireHold(startedAt: number): ReleaseHold;
+  acquireLease(startedAt: number): ReleaseLease;
   /** Caches the server's response. Ignores the entitlement of an account that is signed out. */
   saveEntitlement(entitlement: Entitlement): void;
 }
@@ -36,7 +36,7 @@ export function launchEntitlementService({
 }: EntitlementDependencies): EntitlementService {
   const { accounts } = repositories.sync;
   const store = createEntitlementStore();
-  const holds = new Set<{ startedAt: number }>();
+  const leases = new Set<{ startedAt: number }>();
   let cancelExpiryTimeout: CancelTimeout | undefined;
 
   function updateStore(): void {
@@ -55,8 +55,8 @@ export function launchEntitlementService({
     store.setState({
       entitlement: account?.entitlement ?? null,
       isEntitled,
-      isHeld: holds.size > 0,
-      isPro: isEntitled || [...holds].some(({ startedAt }) => startedAt <= proEndsAt),
+      isLeased: leases.size > 0,
+      isPro: isEntitled || [...leases].some(({ startedAt }) => startedAt <= proEndsAt),
     });
   }
 
@@ -68,12 +68,12 @@ export function launchEntitlementService({
   return {
     store,
 
-    acquireHold(startedAt) {
-      const hold = { startedAt };
-      holds.add(hold);
+    acquireLease(startedAt) {
+      const lease = { startedAt };
+      leases.add(lease);
       updateStore();
       return () => {
-        if (holds.delete(hold)) updateStore();
+        if (leases.delete(lease)) updateStore();
       };
     },
 

@@ -44,17 +44,17 @@ export async function importArchive(
   const sharedEntities: Entity[] = [];
   const sharedEntityIds = new Set<unknown>();
   let session: ArchivedSession | null = null;
-  let heldTextLength = 0;
+  let bufferedTextLength = 0;
   let invalidPartCount = 0;
 
-  function storeHeldLines(): void {
+  function storeBufferedLines(): void {
     if (sharedEntities.length > 0) restorer.restoreSharedEntities(sharedEntities.splice(0));
     if (session) {
       if (session.chunks.length !== session.payload.chunkCount) invalidPartCount += 1;
       else result[restorer.restoreSession(session) ? 'addedCount' : 'existingCount'] += 1;
     }
     session = null;
-    heldTextLength = 0;
+    bufferedTextLength = 0;
   }
 
   function hasParent(line: ArchiveLine): boolean {
@@ -65,12 +65,12 @@ export async function importArchive(
 
   function handleLine(line: ArchiveLine): void {
     if ('isEnd' in line) {
-      storeHeldLines();
+      storeBufferedLines();
       result.isComplete = invalidPartCount === 0;
     } else if ('columns' in line) {
       session?.chunks.push(line.columns);
     } else if (line.entityType === 'session') {
-      storeHeldLines();
+      storeBufferedLines();
       const payload = line.payload as EntityPayload<'session'>;
       session = { entityId: line.entityId, payload, records: [], chunks: [] };
     } else if (ENTITY_RULES[line.entityType].parentType !== 'session') {
@@ -83,8 +83,8 @@ export async function importArchive(
 
   for (let lineIndex = 0; !signal.aborted; lineIndex += 1) {
     const text = await reader.readLine();
-    if (text === null || heldTextLength > MAX_SESSION_TEXT_LENGTH) break;
-    heldTextLength += text.length;
+    if (text === null || bufferedTextLength > MAX_SESSION_TEXT_LENGTH) break;
+    bufferedTextLength += text.length;
     const line = parseArchiveLine(text);
     if (line && hasParent(line)) handleLine(line);
     else invalidPartCount += 1;
@@ -94,6 +94,6 @@ export async function importArchive(
       await context.ports.clock.yieldToUi();
     }
   }
-  storeHeldLines();
+  storeBufferedLines();
   return result;
 }

@@ -86,8 +86,8 @@ export function createReplayPlayer(
 
     seekToPreviousManoeuvre() {
       const { t, speed, isPlaying } = store.getState();
-      const seenT = isPlaying ? Math.max(lastSeekT, t - REACTION_TIME_MS * speed) : t;
-      const nearestT = findPreviousManoeuvreT(manoeuvres, seenT);
+      const perceivedT = isPlaying ? Math.max(lastSeekT, t - REACTION_TIME_MS * speed) : t;
+      const nearestT = findPreviousManoeuvreT(manoeuvres, perceivedT);
       const isRepeat = nearestT === lastSeekT;
       const targetT = isRepeat ? findPreviousManoeuvreT(manoeuvres, lastSeekT) : nearestT;
       seekTo(targetT ?? timeRange.startT);

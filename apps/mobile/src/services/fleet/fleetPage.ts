@@ -57,7 +57,7 @@ interface FleetPage {
 }
 
 const { boatColors, colors } = THEMES.day;
-const PODIUM_COUNT = 3;
+const TOP_FINISHER_COUNT = 3;
 const MAX_VERTEX_COUNT = 200;
 /** Marks that are closer than this share a label. */
 const LABEL_CLEARANCE_M = 100;
@@ -78,10 +78,10 @@ function labelMarks({ marks, legs }: FleetRace): PdfMap['marks'] {
   const labels: PdfMap['marks'] = [];
   marks.forEach(({ number }, index) => {
     const position = legs[index].to;
-    const neighbor = labels.find(
+    const neighbour = labels.find(
       (other) => calculateDistanceM(other, position) < LABEL_CLEARANCE_M,
     );
-    if (neighbor) neighbor.label += `,${number}`;
+    if (neighbour) neighbour.label += `,${number}`;
     else labels.push({ ...position, label: String(number) });
   });
   return labels;
@@ -92,7 +92,7 @@ function renderCourse({ race, tracks, names, t }: FleetPage): Markup {
     const samples = tracks.find((track) => track.sessionId === sessionId)?.samples ?? [];
     const range = { startT: race.gunT, endT: finishT ?? race.timeRange.endT };
     const style =
-      index < PODIUM_COUNT
+      index < TOP_FINISHER_COUNT
         ? { color: boatColors[index], width: 1.5 }
         : { color: colors.border, width: 1 };
     return splitSegments(simplifyTrack(sliceByTime(samples, range), MAX_VERTEX_COUNT)).map(
@@ -107,7 +107,7 @@ function renderCourse({ race, tracks, names, t }: FleetPage): Markup {
     windLabel: t('debrief.pdf.windLabel'),
   });
   const legend = race.boats
-    .slice(0, PODIUM_COUNT)
+    .slice(0, TOP_FINISHER_COUNT)
     .map(
       ({ sessionId }, index) =>
         createMarkup`<b style="color: ${boatColors[index]}; margin-right: 3mm">— ${names[sessionId]}</b> `,

@@ -60,10 +60,10 @@ export function assignBoats(
   function suggestBoat(group: ImportCandidate[]): BoatChoice {
     const [{ boatKey, boatName, fileStem }] = group;
     const isInFleet = group.some(({ fleetKey }) => fleetKey !== null);
-    const wasElsewhere = (boat: Boat): boolean =>
+    const hasConflictingTrack = (boat: Boat): boolean =>
       group.some(({ concurrentBoatIds }) => concurrentBoatIds.includes(boat.id));
     const isAvailable = (boat: Boat): boolean =>
-      !wasElsewhere(boat) && !(isInFleet && Object.values(assignedBoats).includes(boat));
+      !hasConflictingTrack(boat) && !(isInFleet && Object.values(assignedBoats).includes(boat));
     const namedOwnBoat = ownBoats.find((boat) => hasName(boat, boatName) && isAvailable(boat));
     const getOwnBoat = (): BoatChoice =>
       namedOwnBoat ?? activeBoat ?? createBoat(group[0], boatName ?? t('import.ownName'), false);
@@ -76,7 +76,7 @@ export function assignBoats(
     );
     if (storedBoat) return storedBoat;
 
-    const isKnownRival = isOwn === false || options.isRival || ownBoats.some(wasElsewhere);
+    const isKnownRival = isOwn === false || options.isRival || ownBoats.some(hasConflictingTrack);
     const isLikelyOwn = namedOwnBoat || (!isInFleet && (boatName === null || !activeBoat));
     if (isLikelyOwn && !isKnownRival) return getOwnBoat();
 

@@ -45,12 +45,12 @@ export function appendCandidate(
   const concurrentOthers = listRelated('differentBoats');
 
   // A name identifies a boat across files, unless two boats share it.
-  const namesake = others.find(
+  const sameNameCandidate = others.find(
     (other) =>
       areNamedAsOneBoat(added, other) &&
       concurrentOthers.every(({ boatKey }) => boatKey !== other.boatKey),
   );
-  if (namesake) added.boatKey = namesake.boatKey;
+  if (sameNameCandidate) added.boatKey = sameNameCandidate.boatKey;
 
   const copy = listRelated('sameSail').find(({ duplicate }) => duplicate === null);
   if (copy && added.duplicate === null) {

@@ -10,7 +10,7 @@ const READ_BYTE_COUNT = 1024 * 1024;
 const YIELD_INTERVAL_MS = 40;
 
 /**
- * Parses the file a piece at a time. `reportProgress` must yield to the UI, and resolves to whether
+ * Parses the file a chunk at a time. `reportProgress` must yield to the UI, and resolves to whether
  * to continue. The result is null when it did not.
  */
 export async function readTrackFile(

@@ -2,7 +2,7 @@ import type { Ports } from '@/ports';
 import type { CloseSocket, SocketAddress } from '@/ports/socket';
 
 /** A gateway that loses power or signal closes nothing, so the connection needs a timeout. */
-const SILENCE_TIMEOUT_MS = 15_000;
+const IDLE_TIMEOUT_MS = 15_000;
 const FIRST_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 20_000;
 
@@ -40,14 +40,14 @@ export function createConnection(
 
   function openSocket(): CloseSocket {
     let isClosed = false;
-    deadlineT = clock.getTimeMs() + SILENCE_TIMEOUT_MS;
+    deadlineT = clock.getTimeMs() + IDLE_TIMEOUT_MS;
     const closePortSocket = sockets.openSocket(address, {
       onConnect() {
         if (!isClosed) status = 'connected';
       },
       onData(text) {
         if (isClosed) return;
-        deadlineT = clock.getTimeMs() + SILENCE_TIMEOUT_MS;
+        deadlineT = clock.getTimeMs() + IDLE_TIMEOUT_MS;
         retryDelayMs = FIRST_RETRY_DELAY_MS;
         try {
           onData(text);

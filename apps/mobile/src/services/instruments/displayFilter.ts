@@ -1,7 +1,7 @@
 import { createDampedMean, type InstrumentChannels } from '@luffline/core';
 
 /** A lost value stays in view, marked as stale, for this long. */
-const STALE_HOLD_MS = 60_000;
+const MAX_STALE_AGE_MS = 60_000;
 /** A masthead unit swings with every wave. */
 const WIND_WINDOW_S = 10;
 const HULL_WINDOW_S = 2;
@@ -30,7 +30,7 @@ function createChannelFilter(kind: 'direction' | 'scalar', windowS: number): Cha
       receivedT = t;
     }
     const meanValue = mean.getMean();
-    if (meanValue === null || t - receivedT > STALE_HOLD_MS) return null;
+    if (meanValue === null || t - receivedT > MAX_STALE_AGE_MS) return null;
     return { value: meanValue, isStale: value === null };
   };
 }

@@ -52,7 +52,7 @@ interface Recording {
   pauseReason: PauseReason | null;
   progress: TrackProgress;
   writer: TrackWriter;
-  releaseEntitlementHold(): void;
+  releaseEntitlementLease(): void;
 }
 
 type SessionStart = Pick<Session, 'id' | 'startedAt'>;
@@ -90,7 +90,7 @@ export function launchRecorder(dependencies: RecorderDependencies): Recorder {
       pauseReason,
       progress: createTrackProgress(repositories.tracks.listPoints(id)),
       writer: createTrackWriter(dependencies, id),
-      releaseEntitlementHold: account.entitlement.acquireHold(startedAt),
+      releaseEntitlementLease: account.entitlement.acquireLease(startedAt),
     };
   }
 
@@ -183,7 +183,7 @@ export function launchRecorder(dependencies: RecorderDependencies): Recorder {
 
   function stopRecording(): string | null {
     if (!recording) return null;
-    const { sessionId, writer, releaseEntitlementHold } = recording;
+    const { sessionId, writer, releaseEntitlementLease } = recording;
     try {
       writer.flushQueue();
       const presetRecords = listPresentWind(sessionId);
@@ -192,7 +192,7 @@ export function launchRecorder(dependencies: RecorderDependencies): Recorder {
       recording = null;
       releaseSensors();
       publishState();
-      releaseEntitlementHold();
+      releaseEntitlementLease();
       return outcome === 'finished' ? sessionId : null;
     } catch (error) {
       pauseRecording();

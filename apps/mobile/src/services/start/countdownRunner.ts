@@ -49,7 +49,7 @@ export function launchCountdownRunner({
 
   function acquireLeases({ sequenceStartT }: Countdown): () => void {
     const releaseSensors = sensors.acquireLease(handleTick);
-    const releaseEntitlement = entitlement.acquireHold(sequenceStartT);
+    const releaseEntitlement = entitlement.acquireLease(sequenceStartT);
     return () => {
       releaseLeases = null;
       releaseSensors();
@@ -133,8 +133,8 @@ export function launchCountdownRunner({
   // A sailor who is busy at the start may begin the recording only after the gun.
   recorder.store.subscribe(({ sessionId }, previous) => {
     const countdown = getCountdown();
-    const hasRecordingBegun = sessionId !== null && previous.sessionId === null;
-    if (hasRecordingBegun && countdown && countdown.cueLimitS <= 0) startRace(countdown);
+    const hasRecordingStarted = sessionId !== null && previous.sessionId === null;
+    if (hasRecordingStarted && countdown && countdown.cueLimitS <= 0) startRace(countdown);
   });
   sequences.store.subscribe(runCountdown);
   appState.subscribe(runCountdown);

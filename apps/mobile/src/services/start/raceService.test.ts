@@ -109,7 +109,7 @@ test('Undo restores a recalled race', async () => {
 });
 
 describe('eight minutes after the gun, with a mark rounded', () => {
-  async function sailEightMinutes() {
+  async function playEightMinuteTrack() {
     const context = await startRecordedCountdown();
     context.saveWind();
     context.phone.clock.advanceBy(180_000);
@@ -118,7 +118,7 @@ describe('eight minutes after the gun, with a mark rounded', () => {
   }
 
   test('a restart keeps the race', async () => {
-    const { timer, listRaces } = await sailEightMinutes();
+    const { timer, listRaces } = await playEightMinuteTrack();
 
     timer.restartSequence();
 
@@ -126,7 +126,7 @@ describe('eight minutes after the gun, with a mark rounded', () => {
   });
 
   test('stopping the timer ends the race', async () => {
-    const { timer, listRaces } = await sailEightMinutes();
+    const { timer, listRaces } = await playEightMinuteTrack();
 
     timer.stopTimer();
 

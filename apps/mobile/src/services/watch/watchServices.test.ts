@@ -179,7 +179,7 @@ describe('timer', () => {
 });
 
 describe('a race', () => {
-  async function sailUntilAfterGun(raceDurationS) {
+  async function playTrackPastGun(raceDurationS) {
     const phone = await launchPhoneWithWatch();
     const sessionId = await startRecording(phone);
     const { timer } = phone.services.start;
@@ -195,13 +195,13 @@ describe('a race', () => {
     [60, { canRecallStart: true, canFinishRace: true }],
     [610, { canRecallStart: false, canFinishRace: true }],
   ])('%i s after the gun, the watch has %j', async (raceDurationS, expectedActions) => {
-    const { phone } = await sailUntilAfterGun(raceDurationS);
+    const { phone } = await playTrackPastGun(raceDurationS);
 
     expect(getWatchDisplay(phone)).toMatchObject(expectedActions);
   });
 
   test('Recall restarts the sequence at the time of the tap', async () => {
-    const { phone, timer } = await sailUntilAfterGun(20);
+    const { phone, timer } = await playTrackPastGun(20);
     const tapTimeMs = phone.clock.getTimeMs();
 
     await issueWatchCommand(phone, 'recallStart');
@@ -210,7 +210,7 @@ describe('a race', () => {
   });
 
   test('Recall deletes the race', async () => {
-    const { phone, listRaces } = await sailUntilAfterGun(20);
+    const { phone, listRaces } = await playTrackPastGun(20);
 
     await issueWatchCommand(phone, 'recallStart');
 
@@ -218,7 +218,7 @@ describe('a race', () => {
   });
 
   test('Finish race ends the race at the time of the tap', async () => {
-    const { phone, listRaces } = await sailUntilAfterGun(90);
+    const { phone, listRaces } = await playTrackPastGun(90);
 
     await issueWatchCommand(phone, 'finishRace');
 
@@ -226,7 +226,7 @@ describe('a race', () => {
   });
 
   test('Finish race does not stop a sequence that the phone has just begun', async () => {
-    const { phone, timer } = await sailUntilAfterGun(90);
+    const { phone, timer } = await playTrackPastGun(90);
     timer.restartSequence();
 
     await issueWatchCommand(phone, 'finishRace');

@@ -37,7 +37,7 @@ export function removeWaypoint<Item extends Waypoint>(waypoints: Item[], removed
 }
 
 /** Boats also turn at one point round an obstruction or in a bend of the wind. */
-function turnsCourse(points: LocalPoint[], index: number): boolean {
+function isCourseChange(points: LocalPoint[], index: number): boolean {
   const [from, via, to] = points.slice(index - 1, index + 2);
   if (!to) return true;
   const turnDeg = calculateSeparationDeg(measureBearingDeg(from, via), measureBearingDeg(via, to));
@@ -68,6 +68,6 @@ export function* detectCourse(entries: Entry[], gunT: number): Steps<Waypoint[]>
   const waypoints = finish ? [...marks, finish] : marks;
   const points = [start, ...waypoints.map(({ buoys }) => calculateMedianPoint(buoys))];
   return marks
-    .filter((mark, index) => !mark.isInOwnTracks && !turnsCourse(points, index + 1))
+    .filter((mark, index) => !mark.isInOwnTracks && !isCourseChange(points, index + 1))
     .reduce(removeWaypoint, waypoints);
 }

@@ -40,7 +40,7 @@ export interface FoundRace {
   entries: TimedEntry[];
 }
 
-function timeEntry({ boat, ownRace }: Entry, gunT: number, course: Waypoint[]): TimedEntry {
+function createTimedEntry({ boat, ownRace }: Entry, gunT: number, course: Waypoint[]): TimedEntry {
   const passes = listPasses(boat.path, findPathPosition(boat.path, gunT), course);
   return { boat, ownRace, passes, startT: gunT, endT: passes.at(-1)?.t ?? gunT };
 }
@@ -67,7 +67,7 @@ function* detectRace(votes: StartVote[], projection: LocalProjection): Steps<Fou
   let gunT = selectGunT(votes);
   let course = yield* detectCourse(votes, gunT);
   const finishers = votes.filter(
-    (vote) => timeEntry(vote, gunT, course).passes.length === course.length,
+    (vote) => createTimedEntry(vote, gunT, course).passes.length === course.length,
   );
   const minCount = Math.max(votes.length * MIN_FINISHER_FRACTION, MIN_CONVERGING_BOAT_COUNT);
   if (finishers.length < votes.length && finishers.length >= minCount) {
@@ -77,7 +77,7 @@ function* detectRace(votes: StartVote[], projection: LocalProjection): Steps<Fou
   // The first boat's corrections take precedence, so they are applied last.
   for (const { boat } of [...votes].reverse())
     course = correctCourse(course, boat, gunT, projection);
-  const entries = votes.map((vote) => timeEntry(vote, gunT, course));
+  const entries = votes.map((vote) => createTimedEntry(vote, gunT, course));
   return { gunT, course, entries: entries.filter(({ passes }) => passes.length > 0) };
 }
 
@@ -98,7 +98,7 @@ function listOtherStarters(race: FoundRace, boats: Boat[], races: FoundRace[]): 
   const maxRoundingT = lastRoundingT + (lastRoundingT - gunT);
   return boats
     .filter((boat) => !entries.some((entry) => entry.boat === boat) && isAtStart(boat, start))
-    .map((boat) => timeEntry({ boat, ownRace: null }, gunT, course))
+    .map((boat) => createTimedEntry({ boat, ownRace: null }, gunT, course))
     .filter(({ passes }) => passes.length > 0 && passes[0].t <= maxRoundingT)
     .filter((entry) => canEnter(entry, races));
 }

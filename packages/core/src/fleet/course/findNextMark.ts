@@ -66,7 +66,7 @@ function listDirectTurns({ boat, from }: Progress): Turn[] {
   return endIndex === -1 ? turns : turns.slice(0, endIndex);
 }
 
-function holdsForHalf(visits: Visit[], predicate: (visit: Visit) => boolean): boolean {
+function isTrueForHalf(visits: Visit[], predicate: (visit: Visit) => boolean): boolean {
   return visits.length > 0 && visits.filter(predicate).length >= visits.length / 2;
 }
 
@@ -141,12 +141,12 @@ function isCommonTurn(visits: Visit[]): boolean {
   if (gybeCount >= visits.length * MIN_CLOSE_FRACTION) return false;
   if (isSharp(visits) || visits.some(({ hasOwnMark }) => hasOwnMark)) return true;
   return (
-    holdsForHalf(visits, ({ pass }) => pass.distanceM <= CLOSE_PASS_M) &&
+    isTrueForHalf(visits, ({ pass }) => pass.distanceM <= CLOSE_PASS_M) &&
     visits.filter(({ turn }) => turn).length >= visits.length * MIN_TURNING_FRACTION
   );
 }
 
-function testSeed(
+function evaluateSeed(
   seed: Waypoint,
   fleet: Progress[],
   ownMarks: PathPosition[][],
@@ -156,11 +156,11 @@ function testSeed(
   );
   if (visits.length < fleet.length / 2) return null;
   const voters = visits.filter(({ ownRace }) => ownRace);
-  const isInOwnTracks = holdsForHalf(voters, ({ hasOwnMark }) => hasOwnMark);
+  const isInOwnTracks = isTrueForHalf(voters, ({ hasOwnMark }) => hasOwnMark);
   if (!isInOwnTracks && !isCommonTurn(visits)) return null;
 
   const buoys = locateBuoys(visits, seed);
-  const endsBeat = holdsForHalf(visits, (visit) => isBeatEnd(visit, seed.radiusM));
+  const endsBeat = isTrueForHalf(visits, (visit) => isBeatEnd(visit, seed.radiusM));
   const maxDistanceM = isInOwnTracks || endsBeat || isSharp(visits) ? WIDE_PASS_M : CLOSE_PASS_M;
   const passes = fleet.flatMap(({ boat, from }) => {
     const pass = findPass(boat.path, from, { ...seed, buoys });
@@ -200,10 +200,10 @@ export function findNextMark(fleet: Progress[], previous?: DetectedMark): Detect
     })
     .sort((first, second) => first.legM - second.legM);
   for (const seed of seeds) {
-    const candidate = testSeed(seed, fleet, ownMarks);
+    const candidate = evaluateSeed(seed, fleet, ownMarks);
     if (!candidate) continue;
     // The first seed to succeed can be at the edge of the rounding, so the mark is centred again.
-    const mark = testSeed(candidate, fleet, ownMarks) ?? candidate;
+    const mark = evaluateSeed(candidate, fleet, ownMarks) ?? candidate;
     if (!isOverrun(mark, previous)) return mark;
   }
   return null;

@@ -6,7 +6,7 @@ import {
   TRACK_CHANNEL_NAMES,
   TRACK_CHANNELS,
 } from '../../track/channels';
-import { calculateUsualIntervalMs, MAX_SPARSE_FIX_INTERVAL_MS } from '../../track/gaps';
+import { calculateTypicalIntervalMs, MAX_SPARSE_FIX_INTERVAL_MS } from '../../track/gaps';
 import type { TrackPoint } from '../../track/types';
 import { sessionDetailsSchema } from '../../trackExport/sessionDetails';
 import { assertTrackCount, createImportError } from '../errors';
@@ -113,7 +113,7 @@ function assertFixRate(sessions: Session[], content: FileContent): void {
     throw createImportError('noSeconds', 'The times have no seconds, so most of them repeat');
   }
   const isTooSparse = ({ points }: Session): boolean =>
-    calculateUsualIntervalMs(points) > MAX_SPARSE_FIX_INTERVAL_MS;
+    calculateTypicalIntervalMs(points) > MAX_SPARSE_FIX_INTERVAL_MS;
   if (sessions.length > 0 && sessions.every(isTooSparse)) {
     const maxIntervalS = MAX_SPARSE_FIX_INTERVAL_MS / 1000;
     const message = `Fixes must usually be at most ${maxIntervalS} s apart`;

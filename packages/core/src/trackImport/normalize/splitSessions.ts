@@ -1,14 +1,14 @@
 import { clampValue, HOUR_MS } from '../../math';
 import { keepOnePointPerSecond } from '../../track/cleanTrack';
-import { calculateUsualIntervalMs } from '../../track/gaps';
+import { calculateTypicalIntervalMs } from '../../track/gaps';
 import { joinRuns, splitRuns } from '../../track/timeSeries';
 import type { TrackPoint } from '../../track/types';
 import type { FileContent, PointList } from '../fileContent';
 
 const MAX_SESSION_GAP_MS = 4 * HOUR_MS;
 /** Fixes apart from the rest are a receiver fault if they are this few, and the rest many more. */
-const MAX_STRAY_POINT_COUNT = 60;
-const MAX_STRAY_FRACTION = 0.2;
+const MAX_OUTLIER_POINT_COUNT = 60;
+const MAX_OUTLIER_FRACTION = 0.2;
 /** A pause is longer than this many of the track's usual intervals between fixes. */
 const MIN_PAUSE_INTERVAL_COUNT = 2.5;
 
@@ -40,11 +40,15 @@ export function* mergeLists(
 export function splitSessions(points: TrackPoint[], content: FileContent): TrackPoint[][] {
   const runs = splitRuns(points, (from, to) => to.t - from.t > MAX_SESSION_GAP_MS);
   const longestCount = runs.reduce((count, run) => Math.max(count, run.length), 0);
-  const maxStrayCount = clampValue(longestCount * MAX_STRAY_FRACTION, 1, MAX_STRAY_POINT_COUNT);
+  const maxOutlierCount = clampValue(
+    longestCount * MAX_OUTLIER_FRACTION,
+    1,
+    MAX_OUTLIER_POINT_COUNT,
+  );
   for (const run of runs) {
-    if (run.length <= maxStrayCount) content.skippedCounts.strayTime += run.length;
+    if (run.length <= maxOutlierCount) content.skippedCounts.strayTime += run.length;
   }
-  return runs.filter((run) => run.length > maxStrayCount);
+  return runs.filter((run) => run.length > maxOutlierCount);
 }
 
 /**
@@ -56,7 +60,7 @@ export function renumberSegments(
   { shouldJoinContinuous }: { shouldJoinContinuous: boolean },
 ): void {
   const minPauseMs = shouldJoinContinuous
-    ? MIN_PAUSE_INTERVAL_COUNT * calculateUsualIntervalMs(points)
+    ? MIN_PAUSE_INTERVAL_COUNT * calculateTypicalIntervalMs(points)
     : 0;
   let { segmentIndex: fileSegmentIndex, t: previousT } = points[0];
   let segmentIndex = 0;

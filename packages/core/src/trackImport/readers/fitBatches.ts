@@ -134,9 +134,9 @@ export function createFitBatcher(
   }
 
   return {
-    write(piece) {
+    write(chunk) {
       if (isStopped) return;
-      bytes = concatenateBytes([bytes, piece]);
+      bytes = concatenateBytes([bytes, chunk]);
       while (readNextPart());
     },
     end() {

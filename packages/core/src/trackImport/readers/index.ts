@@ -11,7 +11,7 @@ import { createNmeaReader } from './nmeaLog';
 import { createTcxReader } from './tcx';
 import { createVkxReader, hasVkxRows } from './vkx';
 
-type FormatReader<Piece> = Reader<Piece> & { format: TrackFormat };
+type FormatReader<Chunk> = Reader<Chunk> & { format: TrackFormat };
 
 const XML_ROOT = /<(?:[\w.-]{1,40}:)?(gpx|kml|TrainingCenterDatabase)[\s>/]/i;
 const XML_COMMENT = /<!--[^]*?(?:-->|$)/g;

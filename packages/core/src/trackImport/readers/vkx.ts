@@ -121,8 +121,8 @@ export function createVkxReader(content: FileContent): Reader<Uint8Array> {
   }
 
   return {
-    write(piece) {
-      const bytes = concatenateBytes([pendingBytes, piece]);
+    write(chunk) {
+      const bytes = concatenateBytes([pendingBytes, chunk]);
       view = new DataView(bytes.buffer);
       let offset = 0;
       while (offset < bytes.length) {
@@ -145,7 +145,7 @@ export function createVkxReader(content: FileContent): Reader<Uint8Array> {
 
     end() {
       if (pendingBytes.length > 0) content.damage ??= 'cutOff';
-      // The specification does not define whether the wind's direction is from the bow or from north.
+      // The specification does not define whether the direction is from the bow or from north.
       convertWindAnglesIfSteadier(
         content,
         (angleDeg, { headingDeg, cogDeg }) => angleDeg - (headingDeg ?? cogDeg ?? 0),

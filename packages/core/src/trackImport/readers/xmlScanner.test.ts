@@ -1,14 +1,14 @@
 import { createFileContent } from '../fileContent';
 import { createXmlScanner } from './xmlScanner';
 
-function scanPieces(pieces) {
+function scanChunks(chunks) {
   const content = createFileContent();
   const elements = [];
   const scanner = createXmlScanner(content, {
     onOpen: () => {},
     onClose: (name, text) => elements.push(`${name}=${text}`),
   });
-  pieces.forEach((piece) => scanner.write(piece));
+  chunks.forEach((chunk) => scanner.write(chunk));
   scanner.end();
   return { elements, damage: content.damage };
 }
@@ -24,10 +24,10 @@ describe.each([
   ['an unbalanced quote', '<a b="1>2</a>', ['a=2']],
 ])('XML with %s', (_description, xml, elements) => {
   test('is read whole', () => {
-    expect(scanPieces([xml])).toEqual({ elements, damage: null });
+    expect(scanChunks([xml])).toEqual({ elements, damage: null });
   });
 
   test('is read one character at a time', () => {
-    expect(scanPieces([...xml])).toEqual({ elements, damage: null });
+    expect(scanChunks([...xml])).toEqual({ elements, damage: null });
   });
 });

@@ -93,9 +93,9 @@ export function createXmlScanner(content: FileContent, listener: XmlListener): R
   }
 
   return {
-    write(piece) {
+    write(chunk) {
       // Unlike `+`, `join` gives a flat string, which is faster to scan.
-      const xml = [pendingXml, piece].join('');
+      const xml = [pendingXml, chunk].join('');
       const hasEntities = xml.includes('&');
       let index = 0;
       for (;;) {

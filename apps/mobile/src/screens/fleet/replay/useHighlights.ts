@@ -46,8 +46,8 @@ export function useHighlights(
     toggleBoat(sessionId) {
       const isHighlighted = slots.includes(sessionId);
       const slotIndex = slots.indexOf(isHighlighted ? sessionId : undefined);
-      const occupant = isHighlighted ? undefined : sessionId;
-      setSlots(slots.map((id, index) => (index === slotIndex ? occupant : id)));
+      const slotSessionId = isHighlighted ? undefined : sessionId;
+      setSlots(slots.map((id, index) => (index === slotIndex ? slotSessionId : id)));
     },
   };
 }

@@ -21,8 +21,8 @@ export function createRowSplitter(
   }
 
   return {
-    write(piece) {
-      const text = pendingText + piece.replaceAll('\r\n', '\n').replaceAll('\r', '\n');
+    write(chunk) {
+      const text = pendingText + chunk.replaceAll('\r\n', '\n').replaceAll('\r', '\n');
       const endIndex = text.lastIndexOf('\n');
       pendingText = text.slice(endIndex + 1);
       if (pendingText.length > MAX_LINE_LENGTH) {
