@@ -1,3 +1,5 @@
+import { DAY_MS } from '@luffline/core';
+
 import { DEFAULT_PAYLOADS } from '@test/server/buildChanges';
 import { NORTHERLY_WIND } from '@test/support/buildTrack';
 import { seedBoat } from '@test/support/seedPhone';
@@ -94,7 +96,12 @@ export function listUserActions({ device, history, actionNumber, targetIndex }: 
 
   function addSession() {
     // Every fifth track spans two chunks.
-    const trackPoints = buildStraightTrack(actionNumber % 5 === 0 ? 3700 : 20, actionNumber);
+    const pointCount = actionNumber % 5 === 0 ? 3700 : 20;
+    // Each track has its own day, because concurrent ones would be analysed as a fleet.
+    const trackPoints = buildStraightTrack(pointCount, actionNumber).map((point) => ({
+      ...point,
+      t: point.t - actionNumber * DAY_MS,
+    }));
     const id = phone.services.sessions.library.createSession({
       name,
       boatId: boat.id,
