@@ -65,7 +65,7 @@ test('the heading returns to the course after a minute of disagreement', async (
   expect(liveStore.getState()).toMatchObject({ compassStatus: 'rejected', headingDeg: 45 });
 });
 
-test('Level is refused without motion samples', async () => {
+test('Level is rejected without motion samples', async () => {
   const { attitude } = await launchRecordingPhone();
 
   expect(() => attitude.calibrateLevel('flat')).toThrow('no motion sample');
@@ -120,5 +120,50 @@ describe('a levelled phone that leaves its mount', () => {
     playStraightTrack(phone, durationS);
 
     expect(liveStore.getState().compassStatus).toBe(expectedStatus);
+  });
+
+  test('records the course while it lies level across a slow boat', async () => {
+    const { phone, listPoints } = await recordOnLevelledPhone();
+    playStraightTrack(phone, 3, { sogKn: 2, pitchDeg: 50 });
+
+    playStraightTrack(phone, 30, { sogKn: 2, headingDeg: 135 });
+
+    expect(listPoints().at(-1).headingDeg).toBe(45);
+  });
+});
+
+describe('a levelled phone that stays in its mount', () => {
+  test.each([
+    ['a steep wave', { pitchDeg: 28 }],
+    ['a roll tack that the GPS course lags', { headingDeg: 325 }],
+  ])('records heel in the second after %s', async (_, attitude) => {
+    const { phone, listPoints } = await recordOnLevelledPhone();
+    playStraightTrack(phone, 2, attitude);
+
+    playStraightTrack(phone, 1, { heelDeg: 30 });
+
+    expect(listPoints().at(-1).heelDeg).toBeCloseTo(30);
+  });
+
+  test('is not reported as unmounted on a steep wave', async () => {
+    const { phone, liveStore } = await recordOnLevelledPhone();
+
+    playStraightTrack(phone, 2, { pitchDeg: 28 });
+
+    expect(liveStore.getState().compassStatus).toBe('on');
+  });
+
+  test.each([
+    ['dinghy', expect.closeTo(85)],
+    ['keelboat', null],
+  ])('in a %s that stops on its side records a heel of %s', async (hullType, expectedHeelDeg) => {
+    const { phone, listPoints } = await recordOnLevelledPhone();
+    const { boats } = phone.services;
+    boats.updateBoat(boats.findActiveBoat().id, { hullType });
+    playStraightTrack(phone, 2, { heelDeg: 70 });
+
+    playStraightTrack(phone, 30, { heelDeg: 85, sogKn: 0.5, cogDeg: 180 });
+
+    expect(listPoints().at(-1).heelDeg).toEqual(expectedHeelDeg);
   });
 });

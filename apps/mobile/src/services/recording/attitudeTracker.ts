@@ -16,6 +16,7 @@ import {
 
 import type { Clock } from '@/ports/clock';
 import type { Fix } from '@/ports/location';
+import type { CurrentBoatStore } from '@/store/currentBoatStore';
 import type { LiveState, SensorPoint } from '@/store/liveStore';
 import type { RecordingPreferenceStore } from '@/store/recordingPreferenceStore';
 
@@ -40,6 +41,7 @@ const MAX_SAMPLE_COUNT = 600;
 export function createAttitudeTracker(
   clock: Clock,
   preferenceStore: RecordingPreferenceStore,
+  currentBoatStore: CurrentBoatStore,
 ): AttitudeTracker {
   const samples: (DeviceOrientation & { t: number })[] = [];
   const getDeclinationDeg = createDeclinationLookup();
@@ -88,24 +90,26 @@ export function createAttitudeTracker(
 
       const { heelDeg, pitchDeg, magneticHeadingDeg } = attitude;
       const compassHeadingDeg = normalizeDeg(magneticHeadingDeg + getDeclinationDeg(fix));
-      mountMonitor.addReading({ ...fix, headingDeg: compassHeadingDeg, heelDeg, pitchDeg });
-      if (!mountMonitor.isMounted()) return { ...point, headingDeg: fix.cogDeg };
+      const reading = { ...fix, headingDeg: compassHeadingDeg };
+      const canCapsize = currentBoatStore.getState().boat?.hullType === 'dinghy';
+      mountMonitor.addReading({ ...reading, heelDeg, pitchDeg, canCapsize });
+      if (mountMonitor.getStatus() !== 'mounted') return { ...point, headingDeg: fix.cogDeg };
 
-      compassMonitor.addReading({ ...fix, headingDeg: compassHeadingDeg });
+      compassMonitor.addReading(reading);
       const headingDeg = compassMonitor.isCompassRejected() ? fix.cogDeg : compassHeadingDeg;
       return { ...point, headingDeg, heelDeg, pitchDeg };
     },
 
     findLatestAttitude() {
       const latestSample = samples.at(-1);
-      if (!latestSample || !mountMonitor.isMounted()) return null;
+      if (!latestSample || mountMonitor.getStatus() === 'unmounted') return null;
       const attitude = findAttitude(latestSample.t);
       return attitude && { ...attitude, t: latestSample.t };
     },
 
     getCompassStatus() {
       if (!preferenceStore.getState().boatAxes) return 'off';
-      if (!mountMonitor.isMounted()) return 'unmounted';
+      if (mountMonitor.getStatus() === 'unmounted') return 'unmounted';
       return compassMonitor.isCompassRejected() ? 'rejected' : 'on';
     },
   };

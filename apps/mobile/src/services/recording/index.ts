@@ -43,10 +43,10 @@ export async function launchRecordingServices(
 ): Promise<RecordingServices> {
   const { clock, crashReporter } = context.ports;
   const preferenceStore = await createRecordingPreferenceStore(context.ports);
-  const attitudeTracker = createAttitudeTracker(clock, preferenceStore);
   const filterFixes = createFixFilter();
   const trackDeclination = createDeclinationTracker(context.settingsStore);
   const currentBoat = launchCurrentBoatService(context);
+  const attitudeTracker = createAttitudeTracker(clock, preferenceStore, currentBoat.store);
   const dependencies = {
     ...context,
     currentBoatStore: currentBoat.store,
