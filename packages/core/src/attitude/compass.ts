@@ -6,6 +6,8 @@ import type { TrackPoint } from '../track/types';
 
 const MAX_DEVIATION_DEG = 20;
 const MAX_DEVIATION_DURATION_MS = 60_000;
+/** A compass that is usually this far from the course is stuck or disconnected. */
+const MIN_FAULTY_DEVIATION_DEG = 30;
 /** Below this, leeway and current explain a large difference between heading and course. */
 const MIN_COMPARISON_SPEED_KN = 3;
 /** Within this, the declination changes by about 0.1°. */
@@ -17,6 +19,8 @@ export type HeadingReading = Pick<TrackPoint, 't' | 'sogKn' | 'cogDeg'> & { head
 interface CompassMonitor {
   addReading(reading: HeadingReading): void;
   isCompassRejected(): boolean;
+  /** The compass is rejected, and has been far from the course at most of its readings at speed. */
+  isCompassFaulty(): boolean;
 }
 
 /** Returns the angle to add to a magnetic bearing to make it true. East is positive. */
@@ -48,9 +52,13 @@ export function isDeviating(
 export function createCompassMonitor(): CompassMonitor {
   let deviationStartT: number | null = null;
   let isRejected = false;
+  let faultyMajorityCount = 0;
   return {
     isCompassRejected: () => isRejected,
+    isCompassFaulty: () => isRejected && faultyMajorityCount > 0,
     addReading(reading) {
+      if ((reading.sogKn ?? 0) >= MIN_COMPARISON_SPEED_KN)
+        faultyMajorityCount += isDeviating(reading, MIN_FAULTY_DEVIATION_DEG) ? 1 : -1;
       if (!isDeviating(reading)) {
         deviationStartT = null;
         return;

@@ -1,4 +1,5 @@
 export * from './attitude';
 export * from './compass';
-export * from './types';
+export * from './heelSign';
 export * from './mountMonitor';
+export * from './types';

@@ -75,6 +75,50 @@ test("the boat's compass is replaced by the course after a minute of disagreemen
   expect(listPoints().at(-1).headingDeg).toBe(45);
 });
 
+test('the course replaces a stuck compass in the wind direction', async () => {
+  const { phone, listPoints } = await recordWithInstruments();
+
+  playText(phone, 63, INSTRUMENT_TEXT + formatSentence('IIHDT,200,T'));
+
+  expect(listPoints().at(-1).twdDeg).toBe(5);
+});
+
+describe('on port tack', () => {
+  const createHeelText = (heelDeg) => INSTRUMENT_TEXT + formatSentence(`IIXDR,A,${heelDeg},D,HEEL`);
+
+  test.each([
+    [-15, 15],
+    [15, 15],
+    [-3, -3],
+  ])(
+    'a sensor that sends %i° of heel for 10 s is recorded as %i°',
+    async (heelDeg, expectedDeg) => {
+      const { phone, listPoints } = await recordWithInstruments();
+
+      playText(phone, 10, createHeelText(heelDeg));
+
+      expect(listPoints().at(-1).heelDeg).toBe(expectedDeg);
+    },
+  );
+
+  test('a reversed heel sensor is displayed as heel to starboard', async () => {
+    const { phone, liveStore } = await recordWithInstruments();
+
+    playText(phone, 30, createHeelText(-15));
+
+    expect(liveStore.getState().heelDeg).toBeCloseTo(15, 0);
+  });
+
+  test('20 s of windward heel after a minute of leeward heel keeps its sign', async () => {
+    const { phone, listPoints } = await recordWithInstruments();
+    playText(phone, 60, createHeelText(15));
+
+    playText(phone, 20, createHeelText(-8));
+
+    expect(listPoints().at(-1).heelDeg).toBe(-8);
+  });
+});
+
 test.each([
   [0, { twdDeg: 0, isWindMeasured: true }],
   [70, { twdDeg: 200, isWindMeasured: false }],

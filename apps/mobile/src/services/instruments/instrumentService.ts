@@ -1,8 +1,10 @@
 import {
   createCompassMonitor,
+  createHeelSignMonitor,
   createNmeaDecoder,
   findNearestByTime,
   resolveInstrumentChannels,
+  type HeelSignMonitor,
   type InstrumentChannels,
   type NmeaDecoder,
 } from '@luffline/core';
@@ -49,6 +51,8 @@ interface Source {
   connection: Connection;
   decoder: NmeaDecoder;
   compassMonitor: ReturnType<typeof createCompassMonitor>;
+  heelSignMonitor: HeelSignMonitor;
+  /** Their heel has the sensor's own sign. */
   samples: { t: number; channels: InstrumentChannels }[];
 }
 
@@ -56,6 +60,10 @@ function getStatus({ connection }: Source, channels: InstrumentChannels): Instru
   const status = connection.getStatus();
   if (status !== 'connected') return status;
   return shallow(channels, NO_CHANNELS) ? 'noData' : 'receiving';
+}
+
+function orientHeel({ heelSignMonitor }: Source, heelDeg: number | null): number | null {
+  return heelDeg && heelSignMonitor.isReversed() ? -heelDeg : heelDeg;
 }
 
 export function launchInstrumentService({
@@ -80,6 +88,7 @@ export function launchInstrumentService({
       decoder,
       connection: createConnection(ports, address, decoder.write),
       compassMonitor: createCompassMonitor(),
+      heelSignMonitor: createHeelSignMonitor(),
       samples: [],
     };
   }
@@ -98,13 +107,18 @@ export function launchInstrumentService({
     });
   }
 
-  function resolveChannels({ decoder, settings }: Source): InstrumentChannels {
+  function resolveChannels({ compassMonitor, decoder, settings }: Source): InstrumentChannels {
     const readings = decoder.getReadings(latestFix);
     const fix = latestFix && clock.getTimeMs() - latestFix.t < STALE_AGE_MS ? latestFix : null;
     const { sogKn, cogDeg } = readings;
     // The phone's speed and course complete the true wind, and are not reported as the boat's.
     const motion = { sogKn: sogKn ?? fix?.sogKn ?? null, cogDeg: cogDeg ?? fix?.cogDeg ?? null };
-    return { ...resolveInstrumentChannels({ ...readings, ...motion }, settings), sogKn, cogDeg };
+    const channels = resolveInstrumentChannels({ ...readings, ...motion }, settings);
+    // As in an import, the course replaces a faulty compass in the wind direction.
+    const { twdDeg } = compassMonitor.isCompassFaulty()
+      ? resolveInstrumentChannels({ ...readings, ...motion, headingDeg: null }, settings)
+      : channels;
+    return { ...channels, sogKn, cogDeg, twdDeg };
   }
 
   function findChannels(currentSource: Source, t: number): InstrumentChannels {
@@ -133,10 +147,14 @@ export function launchInstrumentService({
       if (!latestFix || fix.t > latestFix.t) latestFix = fix;
       if (!source) return NO_CHANNELS;
       const channels = findChannels(source, fix.t);
-      const { compassMonitor } = source;
-      if (channels.headingDeg !== null)
-        compassMonitor.addReading({ ...fix, headingDeg: channels.headingDeg });
-      return compassMonitor.isCompassRejected() ? { ...channels, headingDeg: null } : channels;
+      const { headingDeg, heelDeg, twdDeg } = channels;
+      if (headingDeg !== null) source.compassMonitor.addReading({ ...fix, headingDeg });
+      source.heelSignMonitor.addReading({ ...fix, heelDeg, twdDeg });
+      return {
+        ...channels,
+        headingDeg: source.compassMonitor.isCompassRejected() ? null : headingDeg,
+        heelDeg: orientHeel(source, heelDeg),
+      };
     },
 
     handleTick() {
@@ -150,6 +168,7 @@ export function launchInstrumentService({
       if (samples.length > MAX_SAMPLE_COUNT) samples.shift();
       publishState({
         ...channels,
+        heelDeg: orientHeel(source, channels.heelDeg),
         status: getStatus(source, channels),
         isCompassRejected: compassMonitor.isCompassRejected(),
       });

@@ -1,4 +1,5 @@
 import { calculateDeclinationDeg, createCompassMonitor } from '../../attitude/compass';
+import { calculateLeewardHeelDeg } from '../../attitude/heelSign';
 import { normalizeDeg } from '../../geometry';
 import { getMiddleItem } from '../../math';
 import { calculateTrueWind, type BoatMotion } from '../../nmea/trueWind';
@@ -22,8 +23,6 @@ const MIN_SPIKE_SPEED_KN = 20;
 const MIN_SPIKE_SPEED_RATIO = 3;
 /** A smaller offset is within the error of the comparison, and for a compass, of its alignment. */
 const MIN_MAGNETIC_OFFSETS_DEG = { cogDeg: 1.5, headingDeg: 6 };
-/** On a beat or a close reach the boat heels to leeward. Further off the wind it may not. */
-const MAX_HEELED_TWA_DEG = 90;
 /** One step of the passes that do more than compare a value. */
 const STEP_POINT_COUNT = 10_000;
 
@@ -128,13 +127,18 @@ function* deriveTrueWind(
   if (relativeWinds.size === 0) return;
   // The vane turns with the hull, so a compass that is only sometimes wrong still beats the course.
   const hasCompass = !contradictsCourse(intervals, 'headingDeg');
+  const monitor = createCompassMonitor();
   for (let index = 0; index < points.length; index += 1) {
     if (index % STEP_POINT_COUNT === 0) yield;
     const point = points[index];
     const wind = relativeWinds.get(point);
     if (!wind) continue;
-    const compassDeg = hasCompass ? point.headingDeg : null;
-    const { twdDeg, twsKn } = calculateTrueWind(wind, compassDeg, getMotion(points, index));
+    const { t, headingDeg } = point;
+    const motion = getMotion(points, index);
+    const compassDeg = hasCompass && !monitor.isCompassFaulty() ? headingDeg : null;
+    const { twdDeg, twsKn } = calculateTrueWind(wind, compassDeg, motion);
+    if (headingDeg !== null)
+      monitor.addReading({ t, headingDeg, sogKn: motion.sogKn, cogDeg: motion.cogDeg });
     point.twdDeg ??= sanitizeChannelValue(twdDeg, TRACK_CHANNELS.twdDeg);
     point.twsKn ??= sanitizeChannelValue(twsKn, TRACK_CHANNELS.twsKn);
   }
@@ -145,8 +149,7 @@ function orientHeel(points: TrackPoint[], intervals: MovingInterval[]): void {
   const leewardHeelDeg = calculateIntervalMedian(intervals, (interval) => {
     const twaDeg = measureCourseOffsetDeg(interval, 'twdDeg');
     const { heelDeg } = interval.middlePoint;
-    if (twaDeg === null || heelDeg === null || Math.abs(twaDeg) > MAX_HEELED_TWA_DEG) return null;
-    return heelDeg * Math.sign(twaDeg);
+    return twaDeg === null || heelDeg === null ? null : calculateLeewardHeelDeg(heelDeg, twaDeg);
   });
   if (leewardHeelDeg === null || leewardHeelDeg >= 0) return;
   for (const point of points) point.heelDeg &&= -point.heelDeg;
