@@ -1,7 +1,9 @@
 import { calculateDestination } from '@luffline/core';
+import { formatSentence } from '@luffline/dev/trackFiles/formatNmea';
 import { act, screen } from '@testing-library/react-native';
 
 import { buildTrack, ORIGIN } from '@test/support/buildTrack';
+import { connectInstruments } from '@test/support/instruments';
 import { openLivePage } from '@test/support/openLivePage';
 import { launchRecordingPhone, playStraightTrack, playTrack } from '@test/support/recordTrack';
 import { pressControl, renderApp } from '@test/support/renderApp';
@@ -17,9 +19,9 @@ async function openPageAfter(title: string, steps: number[][]) {
 }
 
 test.each([
-  [325, 'Lifted or headed, +9 degrees LIFTED'],
-  [305, 'Lifted or headed, -9 degrees HEADED'],
-  [316, 'Lifted or headed, +1 degrees on the mean'],
+  [325, 'Lifted or headed, +9 degrees likely LIFTED'],
+  [305, 'Lifted or headed, -9 degrees likely HEADED'],
+  [319, 'Lifted or headed, +4 degrees near the mean'],
   [270, 'Lifted or headed, no reading'],
 ])('after a beat on 315°, a heading of %i° shows "%s"', async (headingDeg, expectedLabel) => {
   await openPageAfter('Shifts', [
@@ -28,6 +30,21 @@ test.each([
   ]);
 
   expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
+});
+
+test('a measured back of 4° on port tack shows LIFTED without a qualifier', async () => {
+  const { phone } = await launchRecordingPhone();
+  await connectInstruments(phone);
+  for (let second = 0; second < 440; second += 1) {
+    const twdDeg = second < 400 ? 5 : 1;
+    phone.standIns.sockets.sendText(formatSentence(`WIMWD,${twdDeg},T,,M,12,N,,M`));
+    playStraightTrack(phone, 1);
+  }
+
+  await renderApp(phone, '/live');
+  await openLivePage('Shifts');
+
+  expect(screen.getByLabelText('Lifted or headed, +4 degrees LIFTED')).toBeOnTheScreen();
 });
 
 describe('marks', () => {

@@ -20,6 +20,7 @@ const MAX_MEAN_AGE_MS = 30 * MINUTE_MS;
 /** Closer to the wind than this, the boat is turning or luffing. */
 const MIN_TWA_DEG = 15;
 
+/** Without a compass, `headingDeg` equals `cogDeg`. */
 export interface TackSample extends Pick<TrackPoint, 't' | 'sogKn' | 'cogDeg' | 'headingDeg'> {
   /** The best known wind, which tells the tack and the point of sail. */
   twdDeg: number | null;
@@ -38,18 +39,21 @@ export interface SteadyTack {
   tackingAngleDeg: number | null;
   /** Against this tack's mean, and negative when headed. Downwind, it needs instruments. */
   liftDeg: number | null;
+  /** `liftDeg` is a change of the instruments' wind, and not of the boat's heading. */
+  isLiftMeasured: boolean;
 }
 
 /** Takes samples in time order. Returns null in a turn, on a reach and without wind. */
 export type TackTracker = (sample: TackSample) => SteadyTack | null;
 
 type Tack = Pick<SteadyTack, 'side' | 'direction'>;
-type Means = Record<'cogDeg' | 'headingDeg' | 'measuredTwdDeg', DampedMean>;
+/** Leeway and deviation separate the compass from the course, so one mean cannot take both. */
+type Means = Record<'cogDeg' | 'compassDeg' | 'measuredTwdDeg', DampedMean>;
 
 function createMeans(windowS: number): Means {
   return {
     cogDeg: createDampedMean('direction', windowS),
-    headingDeg: createDampedMean('direction', windowS),
+    compassDeg: createDampedMean('direction', windowS),
     measuredTwdDeg: createDampedMean('direction', windowS),
   };
 }
@@ -86,7 +90,7 @@ export function createTackTracker(): TackTracker {
   }
 
   return (sample) => {
-    const { t, sogKn, cogDeg } = sample;
+    const { t, sogKn, cogDeg, headingDeg, measuredTwdDeg } = sample;
     const intervalMs = t - previousT;
     previousT = t;
     const tack = classifyTack(sample);
@@ -105,9 +109,8 @@ export function createTackTracker(): TackTracker {
     meansByTack.set(tack.side + tack.direction, { means: tackMeans, t });
     const durationS = intervalMs / 1000;
 
-    /** Adds the sample's `field`, and returns how far that has turned towards the wind. */
-    function measureLiftDeg(field: keyof Means): number | null {
-      const valueDeg = sample[field];
+    /** Adds `valueDeg` to both means of `field`, and returns how far it has turned to windward. */
+    function measureLiftDeg(field: keyof Means, valueDeg: number | null): number | null {
       if (valueDeg === null) return null;
       const presentDeg = presentMeans[field].addValue(valueDeg, durationS);
       tackMeans[field].addValue(valueDeg, durationS);
@@ -119,16 +122,18 @@ export function createTackTracker(): TackTracker {
       );
     }
 
-    const windLiftDeg = measureLiftDeg('measuredTwdDeg');
+    const windLiftDeg = measureLiftDeg('measuredTwdDeg', measuredTwdDeg);
+    const compassLiftDeg = measureLiftDeg('compassDeg', headingDeg === cogDeg ? null : headingDeg);
+    const courseLiftDeg = measureLiftDeg('cogDeg', cogDeg);
     // Downwind, the helm steers for gusts and waves, so the heading does not show the wind.
-    const headingLiftDeg = tack.direction === 'upwind' ? measureLiftDeg('headingDeg') : null;
-    tackMeans.cogDeg.addValue(cogDeg, durationS);
+    const headingLiftDeg = tack.direction === 'upwind' ? (compassLiftDeg ?? courseLiftDeg) : null;
     return {
       ...tack,
-      courseDeg: presentMeans.cogDeg.addValue(cogDeg, durationS),
+      courseDeg: presentMeans.cogDeg.getMean() ?? cogDeg,
       speedKn: present.speed.addValue(sogKn, durationS),
       tackingAngleDeg: findTackingAngleDeg(tack.direction, t),
       liftDeg: windLiftDeg ?? headingLiftDeg,
+      isLiftMeasured: windLiftDeg !== null,
     };
   };
 }

@@ -86,6 +86,17 @@ describe('createTackTracker', () => {
     ).toBeCloseTo(9, 0);
   });
 
+  test('levelling the phone on a beat with 8° of leeway is no lift', () => {
+    const trackTack = createTackTracker();
+    const sample = { sogKn: 6, cogDeg: 310, twdDeg: 0, measuredTwdDeg: null };
+
+    const tacks = Array.from({ length: 360 }, (_, second) =>
+      trackTack({ ...sample, t: second * 1000, headingDeg: second < 300 ? 310 : 318 }),
+    );
+
+    expect(tacks.at(-1).liftDeg).toBeCloseTo(0);
+  });
+
   test('measures the tacking angle between the two mean courses', () => {
     expect(
       trackSteps([

@@ -62,9 +62,9 @@ export const live = {
     starboardLayline: { label: 'Stbd layline', name: 'Starboard layline' },
   },
   lift: {
-    lifted: 'LIFTED',
-    headed: 'HEADED',
-    steady: 'on the mean',
+    wind: { label: 'Wind shift', lifted: 'LIFTED', headed: 'HEADED' },
+    heading: { label: 'Heading shift', lifted: 'likely LIFTED', headed: 'likely HEADED' },
+    steady: 'near the mean',
     learning: 'finding the mean',
     needsBeat: 'on a steady beat',
   },
@@ -162,7 +162,7 @@ export const live = {
     },
     unmounted: {
       title: 'The phone has left its mount',
-      message: 'Heel and compass return when it is back.',
+      message: 'Put it back and sail on to restore heel and compass.',
     },
     compassRejected: {
       title: 'Compass disagrees with GPS',

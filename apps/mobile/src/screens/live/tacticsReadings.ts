@@ -15,11 +15,11 @@ export const TACTICS_KEYS = [
 ] as const;
 export type TacticsKey = (typeof TACTICS_KEYS)[number];
 
-/** A smaller change is within a helm's ordinary steering. */
-const MIN_SHIFT_DEG = 3;
+/** A smaller change is within the noise of a vane, or within a helm's ordinary steering. */
+const MIN_SHIFTS_DEG = { wind: 3, heading: 5 };
 const MAX_DISTANCE_IN_METRES = 1000;
 
-type TacticsValue = Omit<Reading, 'label'> & Pick<CellAppearance, 'color'>;
+type TacticsValue = Partial<Reading> & Pick<Reading, 'text'> & Pick<CellAppearance, 'color'>;
 
 const NO_VALUE: TacticsValue = { text: null };
 
@@ -28,12 +28,17 @@ function formatLift({ tack }: TacticsState, t: TFunction): TacticsValue {
     const note = tack?.direction === 'upwind' ? t('live.lift.learning') : t('live.lift.needsBeat');
     return { unit: 'degrees', text: null, note };
   }
-  const value = { unit: 'degrees', text: formatSignedNumber(tack.liftDeg) } as const;
-  if (Math.abs(Number(value.text)) < MIN_SHIFT_DEG)
+  const source = tack.isLiftMeasured ? 'wind' : 'heading';
+  const value = {
+    label: t(`live.lift.${source}.label`),
+    unit: 'degrees',
+    text: formatSignedNumber(tack.liftDeg),
+  } as const;
+  if (Math.round(Math.abs(tack.liftDeg)) < MIN_SHIFTS_DEG[source])
     return { ...value, note: t('live.lift.steady') };
   return tack.liftDeg > 0
-    ? { ...value, note: t('live.lift.lifted'), color: 'primary' }
-    : { ...value, note: t('live.lift.headed'), color: 'warning' };
+    ? { ...value, note: t(`live.lift.${source}.lifted`), color: 'primary' }
+    : { ...value, note: t(`live.lift.${source}.headed`), color: 'warning' };
 }
 
 function formatLayline(side: TackSide, { mark, tack }: TacticsState, t: TFunction): TacticsValue {
