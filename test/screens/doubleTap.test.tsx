@@ -59,7 +59,7 @@ describe('the second tap of a double tap', () => {
 
 test.each([
   ['half a second later', { timestamp: 500 }],
-  ['at another position', { timestamp: 200, pageX: 300 }],
+  ['30 points away', { timestamp: 200, pageX: 130 }],
 ])('a second tap %s is accepted', async (_, touch) => {
   const timerStore = await openTimer();
 
@@ -67,6 +67,44 @@ test.each([
   await tapControl('Add a minute', touch);
 
   expect(timerStore.getState().remainingS).toBe(360);
+});
+
+test('a rejected tap does not delay the next', async () => {
+  const timerStore = await openTimer();
+
+  await tapControl('Start', { timestamp: 0 });
+  await tapControl('Add a minute', { timestamp: 300 });
+  await tapControl('Add a minute', { timestamp: 600 });
+
+  expect(timerStore.getState().remainingS).toBe(360);
+});
+
+test('a screen reader can press immediately after a tap', async () => {
+  const timerStore = await openTimer();
+
+  await tapControl('Start', { timestamp: 0 });
+  await pressControl('Add a minute');
+
+  expect(timerStore.getState().remainingS).toBe(360);
+});
+
+test('two quick taps on +1 min add two minutes', async () => {
+  const timerStore = await openTimer();
+  await pressControl('Start');
+
+  await tapControl('Add a minute', { timestamp: 0 });
+  await tapControl('Add a minute', { timestamp: 200 });
+
+  expect(timerStore.getState().remainingS).toBe(420);
+});
+
+test('a finger that bounces after a slow press on Start adds no minute', async () => {
+  const timerStore = await openTimer();
+
+  await tapControl('Start', { timestamp: 0, durationMs: 2000 });
+  await tapControl('Add a minute', { timestamp: 2100 });
+
+  expect(timerStore.getState().remainingS).toBe(300);
 });
 
 test('a repeatable control accepts its own quick taps', async () => {

@@ -7,11 +7,12 @@ export function createTouchEvent(touch: { timestamp?: number; pageX?: number } =
 /** Presses with a touch that has a time and a position, which `pressControl` omits. */
 export async function tapControl(
   name: string | RegExp,
-  touch: { timestamp: number; pageX?: number },
+  { durationMs = 50, ...touch }: { timestamp: number; pageX?: number; durationMs?: number },
 ) {
   const control = await screen.findByRole('button', { name, disabled: false });
   await act(async () => {
     fireEvent(control, 'pressIn', createTouchEvent(touch));
+    fireEvent(control, 'pressOut', createTouchEvent({ timestamp: touch.timestamp + durationMs }));
     fireEvent.press(control);
   });
 }

@@ -40,7 +40,7 @@ test('a hold that is released early does not confirm', async () => {
   const { button, handleConfirm } = await renderButton();
 
   fireEvent(button, 'pressIn', createTouchEvent(200));
-  fireEvent(button, 'pressOut');
+  fireEvent(button, 'pressOut', createTouchEvent(200));
   await act(() => setTimeout(HOLD_DURATION_MS));
 
   expect(handleConfirm).not.toHaveBeenCalled();

@@ -23,6 +23,7 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
 export function Touchable({
   onPress,
   onPressIn,
+  onPressOut,
   isRepeatable,
   style,
   ...pressableProps
@@ -33,6 +34,11 @@ export function Touchable({
   function handlePressIn(event: GestureResponderEvent): void {
     pressGuard.handlePressIn(event);
     onPressIn?.(event);
+  }
+
+  function handlePressOut(event: GestureResponderEvent): void {
+    pressGuard.handlePressOut(event);
+    onPressOut?.(event);
   }
 
   function handlePress(): void {
@@ -46,6 +52,7 @@ export function Touchable({
       role="button"
       {...pressableProps}
       onPressIn={handlePressIn}
+      onPressOut={handlePressOut}
       onPress={handlePress}
       style={({ pressed }) => [
         styles.target,

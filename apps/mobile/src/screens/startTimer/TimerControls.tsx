@@ -60,6 +60,7 @@ function MinuteButton({ deltaMin }: { deltaMin: 1 | -1 }): ReactElement {
   const key = deltaMin > 0 ? 'addMinute' : 'subtractMinute';
   return (
     <Button
+      isRepeatable
       variant="secondary"
       size="large"
       label={t(`start.${key}.label`)}
