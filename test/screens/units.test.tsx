@@ -50,6 +50,16 @@ test('a typed wind is stored in degrees true and knots', async () => {
   expect(phone.services.weather.wind.findReading(sessionId)).toEqual({ twdDeg: 3, twsKn: 10 });
 });
 
+test('the range of a wind speed is given in the chosen unit', async () => {
+  await openLiveSession();
+
+  await pressControl('Mark wind');
+  await fillField('TWS (km/h)', '120');
+  await pressControl('Mark this wind');
+
+  expect(await screen.findByText(/^Enter a speed from 0 to 111\skm\/h/)).toBeOnTheScreen();
+});
+
 test("a session's bearings use the declination of its venue, not of the phone", async () => {
   const { phone, recorder, sessionId } = await launchRecordingPhone();
   const { sessions, settingsStore, weather } = phone.services;

@@ -13,13 +13,14 @@ interface FieldProps {
   label: string;
   hint?: string;
   error?: FieldError;
+  errorValues?: Record<string, string>;
   children: ReactNode;
 }
 
 /** A label above an input, with its hint or error below. */
-export function Field({ label, hint, error, children }: FieldProps): ReactElement {
+export function Field({ label, hint, error, errorValues, children }: FieldProps): ReactElement {
   const { t } = useTranslation();
-  const errorText = error && describeFieldError(error, t);
+  const errorText = error && describeFieldError(error, t, errorValues);
   useAnnouncement(errorText);
 
   return (

@@ -10,6 +10,8 @@ interface TextFieldProps<Values extends FieldValues, Output> extends TextInputPr
   name: FieldPath<Values>;
   label: string;
   hint?: string;
+  /** Fills the placeholders of the error's text. */
+  errorValues?: Record<string, string>;
 }
 
 /** For a number, pass `inputMode="decimal"` and validate with `numberTextSchema`. */
@@ -18,6 +20,7 @@ export function TextField<Values extends FieldValues, Output>({
   name,
   label,
   hint,
+  errorValues,
   ...inputProps
 }: TextFieldProps<Values, Output>): ReactElement {
   const {
@@ -25,7 +28,7 @@ export function TextField<Values extends FieldValues, Output>({
     fieldState,
   } = useController({ control, name });
   return (
-    <Field label={label} hint={hint} error={fieldState.error}>
+    <Field label={label} hint={hint} error={fieldState.error} errorValues={errorValues}>
       <Input
         ref={ref}
         aria-label={label}

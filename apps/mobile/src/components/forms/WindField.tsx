@@ -1,3 +1,4 @@
+import { twsKnSchema } from '@luffline/protocol';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -29,6 +30,7 @@ export function WindField({ form, field }: WindFieldProps): ReactElement {
       control={form.control}
       label={t(`weather.fields.${field}.label`, { unit: units.getSymbol(unit) })}
       hint={t(isMagnetic ? 'weather.fields.magneticHint' : `weather.fields.${field}.hint`)}
+      errorValues={{ maxSpeed: units.format(twsKnSchema.maxValue, 'speed', 0) }}
       selectTextOnFocus
       style={styles.input}
     />

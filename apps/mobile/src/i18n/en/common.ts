@@ -46,7 +46,7 @@ export const common = {
     max40Characters: 'Use 40 characters or fewer.',
     max80Characters: 'Use 80 characters or fewer.',
     twd: 'Enter a direction from 0 to 359°.',
-    tws: 'Enter a speed from 0 to 60 kn.',
+    tws: 'Enter a speed from 0 to {{maxSpeed}}.',
   },
   errors: {
     unexpected: 'That did not work, and nothing was lost. Please try again.',

@@ -14,7 +14,7 @@ export const settings = {
     bearings: 'Bearings',
     degreesTrue: 'True',
     degreesMagnetic: 'Magnetic',
-    note: 'A magnetic bearing is marked °M, and needs a GPS position first. Short distances stay in metres. Polars and the watch stay in knots.',
+    note: 'A magnetic bearing is marked °M, and needs a GPS position first. Short distances stay in metres. Polars stay in knots.',
   },
   display: 'Display',
   keepAwake: {
