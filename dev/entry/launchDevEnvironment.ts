@@ -7,10 +7,10 @@ import { launchServices, type Services } from '@/services/launchServices';
 
 import { launchPlayback, type Playback } from '../playback/launchPlayback';
 import { createStandIns, type StandIns } from '../standIns';
-import { ScrollPager } from '../standIns/ScrollPager';
 import { createAcceleratedClock, type AcceleratedClock } from './acceleratedClock';
 import { createDevFiles } from './devFiles';
 import { createDevPdf } from './devPdf';
+import { loadPlatformPorts } from './loadPlatformPorts';
 import { openDevSqlite } from './openDevSqlite';
 
 export interface DevEnvironment {
@@ -42,9 +42,9 @@ export async function launchDevEnvironment(): Promise<DevEnvironment> {
   const files = createDevFiles(standIns.files, clock);
   const services = await launchServices({
     ...standIns,
+    ...(await loadPlatformPorts(standIns.crashReporter)),
     audio: createAudioAdapter(standIns.crashReporter),
     files,
-    PagerView: ScrollPager,
     pdf: createDevPdf(files),
   });
   const playback = launchPlayback({ clock, services, standIns });
