@@ -67,8 +67,6 @@ export function Screen({
       keyboardVerticalOffset={headerHeight}
       style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}
     >
-      {isFocused && activity !== 'countdown' && <CountdownBar />}
-      {isFocused && activity !== 'recording' && <RecordingBar />}
       <View
         style={[
           styles.body,
@@ -76,17 +74,21 @@ export function Screen({
           !isTabScreen && { paddingBottom: insets.bottom },
         ]}
       >
-        {isScrollable ? (
-          <ScrollView
-            ref={scrollViewRef}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={SCREEN_CONTENT_STYLE}
-          >
-            {children}
-          </ScrollView>
-        ) : (
-          <View style={styles.body}>{children}</View>
-        )}
+        <View style={styles.body}>
+          {isFocused && activity !== 'countdown' && <CountdownBar />}
+          {isFocused && activity !== 'recording' && <RecordingBar />}
+          {isScrollable ? (
+            <ScrollView
+              ref={scrollViewRef}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={SCREEN_CONTENT_STYLE}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={styles.body}>{children}</View>
+          )}
+        </View>
         {isFocused && !hasSideFooter && <ProcessingBar />}
         {footer && !hasSideFooter ? <View style={styles.footer}>{footer}</View> : null}
         {hasSideFooter && (

@@ -50,7 +50,13 @@ export function CountdownDisplay(): ReactElement {
         <Text variant="label" color={caption}>
           {status}
         </Text>
-        <Text variant="label" color={caption} numberOfLines={1} style={styles.sequence}>
+        <Text
+          variant="label"
+          color={caption}
+          align="right"
+          numberOfLines={1}
+          style={styles.sequence}
+        >
           {joinDetails([marks, sequence.name !== marks && sequence.name])}
         </Text>
       </View>
@@ -71,6 +77,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radii.instrument,
   },
-  caption: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.md },
-  sequence: { flexShrink: 1 },
+  caption: { flexDirection: 'row', gap: spacing.xs },
+  sequence: { flex: 1 },
 });

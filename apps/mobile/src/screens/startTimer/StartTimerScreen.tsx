@@ -105,7 +105,7 @@ export function StartTimerScreen(): ReactElement {
               <CountdownDisplay />
             </View>
             {hasApproach && (
-              <View style={styles.approach}>
+              <View style={hasLine ? styles.approach : styles.speed}>
                 <ApproachCard hasLine={hasLine} />
               </View>
             )}
@@ -141,4 +141,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
   countdown: { flex: 1 },
   approach: { flex: 1, minWidth: 210 },
+  speed: { flex: 0.6 },
 });
