@@ -30,7 +30,7 @@ import type { SampleInput, SessionAnalysis, SessionInput } from './types';
 import { createVertices } from './vertices';
 
 /** Increase this whenever a `SessionReport` would change, so that stored ones are recomputed. */
-export const ANALYSIS_VERSION = 6;
+export const ANALYSIS_VERSION = 7;
 
 function selectSailingRuns(segments: Sample[][]): Sample[][] {
   return segments
@@ -100,7 +100,7 @@ export function* analyzeSamplesInSteps(
 
   const races = resolvedRaces.map((race) => ({
     ...race,
-    start: createStartReport({ ...race, samples }),
+    start: createStartReport({ ...race, samples, bowOffsetM: input.bowOffsetM }),
     legs: legs.filter(({ raceNumber }) => raceNumber === race.number),
     // The first sample covers the time before the gun.
     summary: summarizeSamples(sliceByTime(samples, race.timeRange).slice(1), windOrigin),

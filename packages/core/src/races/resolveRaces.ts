@@ -7,7 +7,7 @@ import { subtractRange } from './excludedPeriods';
 import { foldTrack, type FoldedPoint } from './foldedTrack';
 import { measureRounding } from './measureRounding';
 import { resolveMarks } from './resolveMarks';
-import type { RaceInput, RaceRecord, ResolvedRace, SharedRace, TimedStartLine } from './types';
+import type { RaceInput, RaceRecord, ResolvedRace, SharedRace } from './types';
 
 /** A race that is detected to end this close to the end of its track was still being sailed. */
 const MIN_TIME_AFTER_FINISH_MS = 10_000;
@@ -46,10 +46,10 @@ function resolveRecordedRace(
 function resolveDetectedStart(
   samples: Sample[],
   startT: number,
-  startLines: TimedStartLine[],
+  { startLines = [], bowOffsetM }: RaceInput,
 ): Pick<RaceTimes, 'gunT' | 'line'> {
   const line = startLines.findLast(({ t }) => t <= startT) ?? null;
-  const crossing = createStartReport({ gunT: startT, line, samples })?.line;
+  const crossing = createStartReport({ gunT: startT, line, samples, bowOffsetM })?.line;
   if (!crossing || crossing.lateS === null) return { gunT: startT, line: null };
   return Math.abs(crossing.fractionFromPin - 0.5) <= MAX_LINE_OFFSET
     ? { gunT: startT + Math.floor(crossing.lateS) * 1000, line }
@@ -73,7 +73,7 @@ function resolveSharedRace(samples: Sample[], race: SharedRace): ResolvedRace {
 export function resolveRaces(samples: Sample[], input: RaceInput): ResolvedRace[] {
   if (samples.length === 0) return [];
   if (input.sharedRaces) return input.sharedRaces.map((race) => resolveSharedRace(samples, race));
-  const { races = [], startLines = [], dismissedRaces = [], markCorrections } = input;
+  const { races = [], dismissedRaces = [], markCorrections } = input;
   const trackRange = { startT: samples[0].t, endT: samples[samples.length - 1].t };
   const points = foldTrack(samples);
   const recordedRaces = races
@@ -89,7 +89,7 @@ export function resolveRaces(samples: Sample[], input: RaceInput): ResolvedRace[
   const detectedRaces = excludeWarmUps(detectedRanges, recordedRanges, trackRange.endT)
     .filter((range) => !dismissedRaces.some((dismissed) => isMostlyWithin(range, dismissed)))
     .map(({ startT, endT }): RaceTimes => {
-      const start = resolveDetectedStart(samples, startT, startLines);
+      const start = resolveDetectedStart(samples, startT, input);
       const isFinished = trackRange.endT - endT >= MIN_TIME_AFTER_FINISH_MS;
       return {
         id: `detected-${start.gunT}`,

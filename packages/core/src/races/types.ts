@@ -103,4 +103,6 @@ export interface SharedRace extends Omit<ResolvedRace, 'timeRange' | 'marks'> {
 export interface RaceInput extends CourseInput {
   /** Replaces the races and marks that the track and the other lists would give. */
   sharedRaces?: SharedRace[];
+  /** From the receiver forward to the bow, which is what crosses a start line. Defaults to 0. */
+  bowOffsetM?: number;
 }

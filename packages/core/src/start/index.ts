@@ -1,3 +1,4 @@
+export * from './bow';
 export * from './countdown';
 export * from './cues';
 export * from './line';

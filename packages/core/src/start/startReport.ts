@@ -7,6 +7,7 @@ import {
   sliceAround,
   splitSegments,
 } from '../track/timeSeries';
+import { calculateBowPosition } from './bow';
 import { calculateAdvantageM, calculateLineBias, calculateLineOffset } from './line';
 import type {
   ApproachPoint,
@@ -32,6 +33,19 @@ interface StartInput {
   line: StartLine | null;
   /** The whole session, since the report reads samples from before the gun. */
   samples: Sample[];
+  /** From the receiver forward to the bow. Defaults to 0. */
+  bowOffsetM?: number;
+}
+
+/** Measures from the bow, as the timer does before the gun. */
+export function calculateBowLineOffset(
+  line: OrientedLine,
+  sample: Sample,
+  bowOffsetM: number,
+): LineOffset {
+  const hasCompassHeading = sample.headingDeg !== sample.cogDeg;
+  const bow = calculateBowPosition(sample, { ...sample, hasCompassHeading, bowOffsetM });
+  return calculateLineOffset(line, bow);
 }
 
 function interpolateOffset(from: TimedOffset, to: TimedOffset, fraction: number): TimedOffset {
@@ -57,8 +71,16 @@ function listCrossings(offsets: TimedOffset[]): TimedOffset[] {
   });
 }
 
-function createLineReport(line: OrientedLine, gunT: number, segment: Sample[]): LineReport {
-  const offsets = segment.map((sample) => ({ t: sample.t, ...calculateLineOffset(line, sample) }));
+function createLineReport(
+  line: OrientedLine,
+  gunT: number,
+  segment: Sample[],
+  bowOffsetM: number,
+): LineReport {
+  const offsets = segment.map((sample) => ({
+    t: sample.t,
+    ...calculateBowLineOffset(line, sample, bowOffsetM),
+  }));
   const gunOffset = calculateOffsetAt(offsets, gunT);
   const crossings = listCrossings(offsets);
   const crossing =
@@ -76,14 +98,23 @@ function createLineReport(line: OrientedLine, gunT: number, segment: Sample[]): 
   };
 }
 
-function createApproachPoint(sample: Sample, line: OrientedLine | null): ApproachPoint {
+function createApproachPoint(
+  sample: Sample,
+  line: OrientedLine | null,
+  bowOffsetM: number,
+): ApproachPoint {
   const { t, lat, lon, segmentIndex, isSailing, sogKn, pctPolar, headingDeg } = sample;
-  const distanceM = line && calculateLineOffset(line, sample).distanceM;
+  const distanceM = line && calculateBowLineOffset(line, sample, bowOffsetM).distanceM;
   return { t, lat, lon, segmentIndex, isSailing, sogKn, pctPolar, headingDeg, distanceM };
 }
 
 /** Returns null when `gunT` is outside the track or inside a gap. */
-export function createStartReport({ gunT, line, samples }: StartInput): StartReport | null {
+export function createStartReport({
+  gunT,
+  line,
+  samples,
+  bowOffsetM = 0,
+}: StartInput): StartReport | null {
   const nearbySamples = sliceAround(samples, gunT, -MAX_CROSSING_OFFSET_S, MAX_CROSSING_OFFSET_S);
   const segment =
     splitSegments(nearbySamples).find((run) => run[0].t <= gunT && gunT <= run[run.length - 1].t) ??
@@ -97,10 +128,11 @@ export function createStartReport({ gunT, line, samples }: StartInput): StartRep
   return {
     wind: twdDeg === null ? null : { twdDeg, twsKn },
     approach: sliceAround(segment, gunT, ...APPROACH_WINDOW_S).map((sample) =>
-      createApproachPoint(sample, orientedLine),
+      createApproachPoint(sample, orientedLine, bowOffsetM),
     ),
     sogKn,
     settledSogKn: calculateMean(settledSamples, (sample) => sample.sogKn),
-    line: orientedLine && createLineReport(orientedLine, gunT, segment),
+    line: orientedLine && createLineReport(orientedLine, gunT, segment, bowOffsetM),
+    bowOffsetM,
   };
 }

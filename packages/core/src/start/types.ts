@@ -73,4 +73,6 @@ export interface StartReport {
   settledSogKn: number | null;
   /** Null without a line or without wind. */
   line: LineReport | null;
+  /** Distances and crossings are those of the bow, this far ahead of the track. */
+  bowOffsetM: number;
 }

@@ -25,7 +25,7 @@ export const boats = {
     },
     bowOffsetM: {
       label: 'Phone to bow (m, optional)',
-      hint: 'Pings and the distance to the line are then measured from the bow.',
+      hint: 'Pings, the distance to the line and start reports are then measured from the bow.',
     },
     isRival: 'A rival’s boat',
     rivalHint: 'For tracks you import to compare with yours.',

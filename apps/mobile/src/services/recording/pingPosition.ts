@@ -1,21 +1,10 @@
-import { calculateDestination, CodedError, type Position } from '@luffline/core';
+import { calculateBowPosition, CodedError } from '@luffline/core';
 
 import type { LiveState } from '@/store/liveStore';
 import type { Ping } from '@/store/pingStore';
 
 /** A boat at 6 kn moves 9 m in this time. */
 const MAX_FIX_AGE_MS = 3000;
-/** Below this, the course does not show where the bow points. */
-const MIN_STEERAGE_SPEED_KN = 1;
-
-/** Without a compass, a stopped boat is taken to be head to wind, as it is before a start. */
-export function calculateBowPosition(position: Position, state: LiveState): Position {
-  const { hasCompassHeading, headingDeg, sogKn, twdDeg, bowOffsetM } = state;
-  const hasHeading = hasCompassHeading || (sogKn ?? 0) >= MIN_STEERAGE_SPEED_KN;
-  const bowBearingDeg = hasHeading ? headingDeg : twdDeg;
-  if (bowOffsetM === 0 || bowBearingDeg === null) return { lat: position.lat, lon: position.lon };
-  return calculateDestination(position, bowOffsetM, bowBearingDeg);
-}
 
 /** Returns the bow's position, or throws a `CodedError` that says why the fix is unusable. */
 export function createBowPing(state: LiveState, nowMs: number): Ping {

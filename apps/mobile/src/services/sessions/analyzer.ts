@@ -22,7 +22,7 @@ export interface Analyzer {
 }
 
 export type InputRepositories = CourseRepositories &
-  Pick<ReadOnlyRepositories, 'fleets' | 'polars' | 'tracks' | 'windRecords'>;
+  Pick<ReadOnlyRepositories, 'boats' | 'fleets' | 'polars' | 'tracks' | 'windRecords'>;
 
 /** The Compare screen reads two sessions. */
 const MAX_CACHE_ENTRY_COUNT = 2;
@@ -33,13 +33,14 @@ export function createAnalysisKey(session: Session, raceId?: string | null): str
 }
 
 export function loadSessionInput(repositories: InputRepositories, session: Session): SessionInput {
-  const { fleets, polars, tracks, windRecords } = repositories;
+  const { boats, fleets, polars, tracks, windRecords } = repositories;
   return {
     ...loadCourseInput(repositories, session.id),
     ...fleets.findInput(session.id),
     trackPoints: tracks.listPoints(session.id),
     windRecords: windRecords.listRecords(session.id),
     polar: polars.findActivePolar(session.boatId),
+    bowOffsetM: boats.findBoat(session.boatId)?.bowOffsetM ?? 0,
     headingSource: session.headingSource,
     isWindExact: session.isWindExact,
   };

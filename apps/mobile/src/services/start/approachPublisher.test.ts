@@ -1,7 +1,8 @@
 import { SIMULATOR_POLAR } from '@luffline/dev/simulator';
 
+import { buildTrack } from '@test/support/buildTrack';
 import { connectInstruments, INSTRUMENT_TEXT } from '@test/support/instruments';
-import { launchRecordingPhone, playStraightTrack } from '@test/support/recordTrack';
+import { launchRecordingPhone, playStraightTrack, playTrack } from '@test/support/recordTrack';
 import { offsetFromPin, pingLine } from '@test/support/startLine';
 
 /** Pings a square line in a northerly, and starts a five-minute countdown. */
@@ -49,4 +50,37 @@ test("the instruments' wind tells the course side without an entered wind", asyn
   phone.standIns.sockets.sendText(INSTRUMENT_TEXT);
 
   expect(readApproach(phone).distanceM).toBeCloseTo(100, 0);
+});
+
+describe('with the phone 20 m behind the line at the gun, close-hauled', () => {
+  async function recordStart(bowOffsetM) {
+    const phone = await prepareStart({ bowOffsetM });
+    const { recording, repositories, sessions, start } = phone.services;
+    const run = { durationS: 60, headingDeg: 315 };
+    const [gunPoint, ...laterPoints] = buildTrack([run], { origin: offsetFromPin(50, 20) });
+    phone.clock.advanceBy(299_000);
+    playTrack(phone, [gunPoint]);
+    const liveDistanceM = start.approachStore.getState().approach.distanceM;
+    playTrack(phone, laterPoints);
+    const sessionId = recording.recorder.stopRecording();
+
+    async function loadReportedDistanceM() {
+      await sessions.processor.waitUntilIdle();
+      const { report } = sessions.analyzer.getAnalysis(
+        repositories.sessions.findSession(sessionId),
+      );
+      return report.races[0].start.line.distanceM;
+    }
+
+    return { phone, liveDistanceM, loadReportedDistanceM };
+  }
+
+  test('the timer and the start report both measure from the bow', async () => {
+    const { liveDistanceM, loadReportedDistanceM } = await recordStart(8);
+
+    expect([liveDistanceM, await loadReportedDistanceM()]).toEqual([
+      expect.closeTo(14.34, 1),
+      expect.closeTo(14.34, 1),
+    ]);
+  });
 });

@@ -1,4 +1,5 @@
 import {
+  calculateBowPosition,
   calculateLineOffset,
   calculateTargetTimeToBurnS,
   calculateTimeToBurnS,
@@ -9,7 +10,6 @@ import { shallow } from 'zustand/vanilla/shallow';
 import type { LiveStore } from '@/store/liveStore';
 import type { TimerStore } from '@/store/timerStore';
 
-import { calculateBowPosition } from '../recording/pingPosition';
 import type { LineService } from './lineService';
 
 /** The bow's approach to the start line. The times are null unless the timer is counting down. */

@@ -1,5 +1,6 @@
 import {
   calculateBearingDeg,
+  calculateBowPosition,
   calculateDistanceM,
   calculateLaylineTimes,
   createTackTracker,
@@ -19,7 +20,6 @@ import {
   type TacticsStore,
 } from '@/store/tacticsStore';
 
-import { calculateBowPosition } from '../recording/pingPosition';
 import { selectCurrentMarks } from './markService';
 
 /** With both marks set, the point of sail tells which is next. */

@@ -1,7 +1,7 @@
 import type { RaceReport } from '../../analysis/types';
 import type { Leg } from '../../legs/types';
 import { calculateMean, clampValue } from '../../math';
-import { calculateLineOffset } from '../../start/line';
+import { calculateBowLineOffset } from '../../start/startReport';
 import type { LineReport, OrientedLine } from '../../start/types';
 import type { Sample } from '../../track/sample';
 import { sliceAround } from '../../track/timeSeries';
@@ -21,9 +21,14 @@ interface StartCost extends Cost {
 }
 
 /** Returns the seconds from the gun until a boat that was over is behind the line again. */
-function measureReturnS(line: OrientedLine, gunT: number, samples: Sample[]): number | null {
+function measureReturnS(
+  line: OrientedLine,
+  gunT: number,
+  samples: Sample[],
+  bowOffsetM: number,
+): number | null {
   const returnSample = sliceAround(samples, gunT, 0, MAX_RETURN_DURATION_S).findLast(
-    (sample) => calculateLineOffset(line, sample).distanceM >= 0,
+    (sample) => calculateBowLineOffset(line, sample, bowOffsetM).distanceM >= 0,
   );
   return returnSample ? (returnSample.t - gunT) / 1000 : null;
 }
@@ -36,7 +41,7 @@ function measureDelay(
   if (!line || !start?.line) return null;
   const { distanceM, lateS, twdDeg } = start.line;
   if (distanceM < 0) {
-    const returnS = measureReturnS({ ...line, twdDeg }, gunT, samples);
+    const returnS = measureReturnS({ ...line, twdDeg }, gunT, samples, start.bowOffsetM);
     return returnS === null ? null : { kind: 'earlyStart', ...createCostFromSeconds(returnS, leg) };
   }
   if (distanceM <= LINE_TOLERANCE_M || lateS === null) return null;
