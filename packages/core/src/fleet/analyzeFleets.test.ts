@@ -140,7 +140,10 @@ describe('an entry on one boat serves all:', () => {
     ]);
   });
 
-  test('a line', () => {
+  test.each([
+    [0, 30],
+    [10, 23],
+  ])('a line, which a bow %i m ahead of the receiver is %i m from', (bowOffsetM, expectedM) => {
     const middle = calculateDestination(ORIGIN, 30, 0);
     const line = {
       pin: calculateDestination(middle, 100, 270),
@@ -149,11 +152,11 @@ describe('an entry on one boat serves all:', () => {
     };
 
     const race = analyzeFirstRace([
-      buildLeader(),
+      buildLeader({ bowOffsetM }),
       buildFollower({ races: [buildRaceRecord(0, { line })] }),
     ]);
 
-    expect(race.boats[0].start.distanceM).toBeCloseTo(30, 0);
+    expect(race.boats[0].start.distanceM).toBeCloseTo(expectedM, 0);
   });
 
   test('an exact wind', () => {

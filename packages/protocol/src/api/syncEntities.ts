@@ -63,7 +63,7 @@ function isSamePeriod(first: TimeRange, second: TimeRange): boolean {
 export const ENTITY_RULES: { [Type in EntityType]: EntityRules<EntityPayload<Type>> } = {
   boat: {
     parentType: null,
-    analysisInputs: ['activePolarId'],
+    analysisInputs: ['activePolarId', 'bowOffsetM'],
     isDuplicate: isSameBoat,
   },
   session: {

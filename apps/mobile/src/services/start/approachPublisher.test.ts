@@ -83,4 +83,14 @@ describe('with the phone 20 m behind the line at the gun, close-hauled', () => {
       expect.closeTo(14.34, 1),
     ]);
   });
+
+  test('a bow offset that is entered afterwards corrects the start report', async () => {
+    const { phone, loadReportedDistanceM } = await recordStart(null);
+    const { boats } = phone.services;
+    await loadReportedDistanceM();
+
+    boats.updateBoat(boats.findActiveBoat().id, { bowOffsetM: 8 });
+
+    expect(await loadReportedDistanceM()).toBeCloseTo(14.34, 1);
+  });
 });

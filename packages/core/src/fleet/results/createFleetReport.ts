@@ -105,7 +105,9 @@ function createRace(starters: Starter[], windSeries: WindPoint[]): FleetRace {
   );
   const boats = starters
     .map((starter): BoatResult => {
-      const start = measureStart(starter, line, areEndsKnown);
+      // An inferred line passes through the fleet's receivers, and not through its bows.
+      const bowOffsetM = placedLine ? starter.bowOffsetM : 0;
+      const start = measureStart({ ...starter, bowOffsetM }, line, areEndsKnown);
       const boatLegs = createBoatLegs(starter, start, legs, endTsByLeg);
       const finish = starter.hasFinished ? boatLegs.at(-1) : undefined;
       return {

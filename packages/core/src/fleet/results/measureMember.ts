@@ -35,6 +35,7 @@ export interface MeasuredRace {
   sessionId: string;
   gunT: number;
   startSamples: Sample[];
+  bowOffsetM: number;
   legs: MeasuredLeg[];
 }
 
@@ -83,10 +84,11 @@ function measureLeg({ report, samples }: SessionAnalysis, leg: Leg): MeasuredLeg
 
 /** Keeps what the fleet's report needs of one member's analysis, so that the rest can be freed. */
 export function measureMember(sessionId: string, analysis: SessionAnalysis): MeasuredRace[] {
-  return analysis.report.races.map(({ gunT, legs }) => ({
+  return analysis.report.races.map(({ gunT, legs, start }) => ({
     sessionId,
     gunT,
     startSamples: sliceAround(analysis.samples, gunT, ...START_WINDOW_S),
+    bowOffsetM: start?.bowOffsetM ?? 0,
     legs: legs.map((leg) => measureLeg(analysis, leg)),
   }));
 }

@@ -52,11 +52,11 @@ export function inferStartLine(positions: Position[], firstLeg: FleetLeg): Start
 }
 
 export function measureStart(
-  { gunT, startSamples }: MeasuredRace,
+  { gunT, startSamples, bowOffsetM }: MeasuredRace,
   line: StartLine,
   areEndsKnown: boolean,
 ): BoatStart | null {
-  const report = createStartReport({ gunT, line, samples: startSamples });
+  const report = createStartReport({ gunT, line, samples: startSamples, bowOffsetM });
   if (!report?.line) return null;
   const { distanceM, lateS, fractionFromPin } = report.line;
   return {
