@@ -63,7 +63,7 @@ export const live = {
   },
   lift: {
     wind: { label: 'Wind shift', lifted: 'LIFTED', headed: 'HEADED' },
-    heading: { label: 'Heading shift', lifted: 'likely LIFTED', headed: 'likely HEADED' },
+    heading: { label: 'Hdg shift', lifted: 'likely LIFTED', headed: 'likely HEADED' },
     steady: 'near the mean',
     learning: 'finding the mean',
     needsBeat: 'on a steady beat',
