@@ -20,4 +20,4 @@ export function ButtonLabel({ label, color, isCompact }: ButtonLabelProps): Reac
   );
 }
 
-const styles = StyleSheet.create({ label: { flexShrink: 1, userSelect: 'none' } });
+const styles = StyleSheet.create({ label: { flexShrink: 1 } });

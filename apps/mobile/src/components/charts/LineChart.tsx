@@ -64,7 +64,7 @@ export function LineChart(props: LineChartProps): ReactElement {
         {formatAxisTitle(yAxis, units)}
       </Text>
       <View>
-        <GestureDetector gesture={gesture} touchAction="pan-y">
+        <GestureDetector gesture={gesture}>
           <View accessible aria-label={description} role="img" style={{ height }}>
             <View style={styles.drawing}>
               <ChartPlot data={data} layout={layout} />

@@ -70,7 +70,7 @@ export function RangeSelector({ layout, range, onMoveBoundary }: RangeSelectorPr
   }));
 
   return (
-    <GestureDetector gesture={Gesture.Race(pan, tap)} touchAction="pan-y">
+    <GestureDetector gesture={Gesture.Race(pan, tap)}>
       <View style={StyleSheet.absoluteFill}>
         <Animated.View style={[styles.selection, { top, height: bottom - top }, selectionStyle]}>
           <View style={styles.fill} />

@@ -80,7 +80,7 @@ export function TrackGestures({
   );
 
   return (
-    <GestureDetector gesture={gestureWithTap} touchAction={canPanVertically ? 'none' : 'pan-y'}>
+    <GestureDetector gesture={gestureWithTap}>
       {children}
     </GestureDetector>
   );
