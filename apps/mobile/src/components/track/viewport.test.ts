@@ -62,7 +62,9 @@ test.each([
   [0.06, 1000, 'metres', 60],
   [0.02, 2, 'distance', 74.08],
 ])('at scale %d the scale bar shows %d %s', (scale, distance, unit, width) => {
-  expect(calculateScaleBarLength({ ...VIEWPORT, scale }, { convert: (value) => value })).toEqual({
+  expect(
+    calculateScaleBarLength({ ...VIEWPORT, scale }, { convertValue: (value) => value }),
+  ).toEqual({
     distance,
     unit,
     width: expect.closeTo(width),
