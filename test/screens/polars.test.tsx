@@ -180,6 +180,14 @@ describe('import', () => {
     expect(screen.getByText('Line 1: Sloop 24')).toBeOnTheScreen();
   });
 
+  test('previews a file with separate angles for each wind speed as a diagram', async () => {
+    await openPolars();
+
+    await importFile('!Expedition polar\n8 44 5 90 6 145 5\n16 38 7 90 8 170 7');
+
+    expect(screen.getByRole('img', { name: /^Polar diagram/ })).toBeOnTheScreen();
+  });
+
   test('saves nothing until Save is pressed', async () => {
     await openPolars();
 

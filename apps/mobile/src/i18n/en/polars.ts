@@ -88,6 +88,7 @@ export const polars = {
     title_one: '{{count}} target read from {{name}}',
     title_other: '{{count}} targets read from {{name}}',
     message: 'Save makes this the active polar and keeps your others.',
+    blankCells: 'Blank cells in the grid are normal. Luffline works out the speeds in between.',
     skipped_one: '{{count}} line was skipped',
     skipped_other: '{{count}} lines were skipped',
     skippedLine: 'Line {{lineNumber}}: {{text}}',

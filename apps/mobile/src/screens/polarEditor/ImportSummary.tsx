@@ -21,7 +21,16 @@ function SkippedLine({ lineNumber, text }: PolarFileLine): ReactElement {
   );
 }
 
-export function ImportSummary({ name, grid, skippedLines }: PolarImport): ReactElement {
+interface ImportSummaryProps extends PolarImport {
+  isSparse: boolean;
+}
+
+export function ImportSummary({
+  name,
+  grid,
+  skippedLines,
+  isSparse,
+}: ImportSummaryProps): ReactElement {
   const { t } = useTranslation();
   const [isShowingAll, setIsShowingAll] = useState(false);
   const skippedTitle = t('polars.preview.skipped', { count: skippedLines.length });
@@ -31,6 +40,7 @@ export function ImportSummary({ name, grid, skippedLines }: PolarImport): ReactE
       title={t('polars.preview.title', { name, count: countPolarTargets(grid) })}
       message={t('polars.preview.message')}
     >
+      {isSparse && <Text color="secondaryText">{t('polars.preview.blankCells')}</Text>}
       {skippedLines.length > 0 && (
         <View>
           <Text variant="strong">{skippedTitle}</Text>

@@ -31,15 +31,22 @@ interface PolarEditorProps {
   /** Describes the source of an imported or learned draft. */
   preview?: ReactElement;
   learnedPolar?: LearnedPolar;
+  /** Also the view that shows `preview`. */
+  initialView?: (typeof VIEWS)[number];
 }
 
-export function PolarEditor({ draft, preview, learnedPolar }: PolarEditorProps): ReactElement {
+export function PolarEditor({
+  draft,
+  preview,
+  learnedPolar,
+  initialView = 'grid',
+}: PolarEditorProps): ReactElement {
   const { t } = useTranslation();
   const { library } = useServices().polars;
   const showToast = useToast();
   const form = usePolarForm(draft);
   const { field, fieldState } = useController({ control: form.control, name: 'grid' });
-  const [view, setView] = useState<(typeof VIEWS)[number]>('grid');
+  const [view, setView] = useState(initialView);
   const [selectedCell, setSelectedCell] = useState<CellAddress | null>(null);
   const [isComplete, setIsComplete] = useState(false);
   const editingProps = {
@@ -72,7 +79,7 @@ export function PolarEditor({ draft, preview, learnedPolar }: PolarEditorProps):
     if (fieldState.error) {
       return <Banner tone="error" message={describeFieldError(fieldState.error, t)} />;
     }
-    if (view !== 'grid' || draft.id) return null;
+    if (view !== initialView || draft.id) return null;
     return (
       preview ?? (
         <Text variant="caption" color="secondaryText">

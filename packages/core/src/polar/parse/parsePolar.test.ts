@@ -75,6 +75,12 @@ describe('grids', () => {
     expect(grid.targets[0]).toEqual([null, 6]);
   });
 
+  test('omits a comment above the table from the skipped lines', () => {
+    const { skippedLines } = parseLines('!Expedition polar', '6 45 4.1 90 5.2', '12 42 6 90 7.3');
+
+    expect(skippedLines).toEqual([]);
+  });
+
   test('lists the title, comments and unknown rows as skipped', () => {
     const { skippedLines } = parseLines(
       'Sloop 24',

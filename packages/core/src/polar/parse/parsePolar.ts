@@ -7,7 +7,7 @@ import { createNumberError, createUnitError } from './lineErrors';
 import { parseGrid } from './parseGrid';
 import { parsePairRows } from './parsePairRows';
 import { parsePointRows } from './parsePointRows';
-import { getLabel, readRows } from './readRows';
+import { getLabel, isCommentRow, readRows } from './readRows';
 import type { ParsedPolar, Row } from './types';
 
 /** Enough for the largest polar at one point a line. */
@@ -64,6 +64,8 @@ export function parsePolar(bytes: Uint8Array): ParsedPolar {
   skippedRows.filter((row) => row.lineNumber > firstLineNumber).forEach(validateSkippedRow);
   return {
     grid: buildGrid(layout?.points ?? []),
-    skippedLines: skippedRows.map(({ lineNumber, text }) => ({ lineNumber, text })),
+    skippedLines: skippedRows
+      .filter((row) => row.lineNumber > firstLineNumber || !isCommentRow(row))
+      .map(({ lineNumber, text }) => ({ lineNumber, text })),
   };
 }

@@ -85,7 +85,7 @@ function normalizeLine(line: string): string {
     .replace(UNIT_PATTERN, '$1 ');
 }
 
-/** Returns the lines that hold more than separators. A comment line has only a blank cell. */
+/** Returns the lines that hold more than separators. */
 export function readRows(lines: string[]): Row[] {
   return lines.flatMap((text, index) => {
     if (!/[^\s;,|"]/.test(text)) return [];
@@ -99,6 +99,11 @@ export function getLabel(row: Row): string {
   const numberIndex = row.cells.findIndex(isNumber);
   const labelCells = numberIndex === -1 ? row.cells : row.cells.slice(0, numberIndex);
   return labelCells.join(' ').trim().toLowerCase();
+}
+
+/** `readRows` removes comments, so a comment line has only a blank cell. */
+export function isCommentRow(row: Row): boolean {
+  return row.cells.every((cell) => cell === null);
 }
 
 /** A data row starts with a number and has at least one more. */

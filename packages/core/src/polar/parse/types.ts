@@ -31,6 +31,6 @@ export interface LayoutResult {
 
 export interface ParsedPolar {
   grid: PolarGrid;
-  /** The titles, comments and other lines that contributed nothing. Blank lines are omitted. */
+  /** The lines that contributed nothing, except blank lines and comments above the table. */
   skippedLines: PolarFileLine[];
 }
