@@ -25,7 +25,7 @@ export interface UnitFormatter {
   /** `text` must already be in the sailor's unit. */
   appendSymbol(text: string, unit: Unit | null | undefined): string;
   getSymbol(unit: Unit): string;
-  /** Returns what a screen reader says for the unit. */
+  /** Returns the screen reader's text for the unit. */
   getName(unit: Unit): string;
 }
 
