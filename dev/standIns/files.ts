@@ -1,3 +1,5 @@
+import { concatenateBytes } from '@luffline/core';
+
 import type { FilesPort, OutputFile, PickedFile } from '@/ports/files';
 
 import { createEmitter } from './emitter';
@@ -32,14 +34,7 @@ export function createMemoryFile(name: string, content: FileContent): PickedFile
 
 /** Returns the bytes that the device would have written for `file`. */
 export function readSharedFile({ parts }: SharedFile): Uint8Array {
-  const byteParts = parts.map(encodeContent);
-  const bytes = new Uint8Array(byteParts.reduce((sum, part) => sum + part.length, 0));
-  let offset = 0;
-  for (const part of byteParts) {
-    bytes.set(part, offset);
-    offset += part.length;
-  }
-  return bytes;
+  return concatenateBytes(parts.map(encodeContent));
 }
 
 export function createFakeFiles(): FakeFiles {

@@ -17,7 +17,7 @@ export interface FleetScore {
   maxCauseErrorS: number;
 }
 
-export function analyzeRaces(members: NamedMember[]): FleetRace[] {
+function analyzeRaces(members: NamedMember[]): FleetRace[] {
   return analyzeFleets(members).flatMap(({ report }) => report.races);
 }
 

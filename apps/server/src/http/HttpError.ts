@@ -28,3 +28,8 @@ export function createInvalidCredentialsError(parameters?: ErrorParameters): Htt
   const message = 'Invalid email, password or code';
   return new HttpError(401, API_ERROR_CODES.invalidCredentials, message, parameters);
 }
+
+/** The client relies on data that the server lacks, as after a restore from an older backup. */
+export function createResyncError(message: string): HttpError {
+  return new HttpError(409, API_ERROR_CODES.resyncRequired, message);
+}

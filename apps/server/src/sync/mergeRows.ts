@@ -5,8 +5,7 @@ import {
   type SyncChunk,
 } from '@luffline/protocol';
 
-import { HttpError } from '../http/HttpError';
-import { createResyncError } from './createResyncError';
+import { createResyncError, HttpError } from '../http/HttpError';
 import { clampEditTimes, mergeFields } from './mergeFields';
 import { openRowBatch, type RowBatch } from './rowBatch';
 import { NO_DEVICE_ID } from './rowMapping';

@@ -5,7 +5,7 @@ import {
   type SyncChunk,
 } from '@luffline/protocol';
 
-import { createResyncError } from './createResyncError';
+import { createResyncError } from '../http/HttpError';
 import { convertRowToChange } from './rowMapping';
 import type { SyncRow } from './schema';
 import type { RowSize, SyncReader } from './syncRepository';

@@ -10,8 +10,7 @@ import {
   type SyncChange,
 } from '@luffline/protocol';
 
-import { HttpError } from '../http/HttpError';
-import { createResyncError } from './createResyncError';
+import { createResyncError, HttpError } from '../http/HttpError';
 import { mergeRows } from './mergeRows';
 import { readPage } from './readPage';
 import { convertChangeToRow, convertChunkToRow, createRowKey, NO_DEVICE_ID } from './rowMapping';

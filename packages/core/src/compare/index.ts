@@ -1,4 +1,3 @@
 export * from './leadSeries';
 export * from './pairs';
 export * from './speedByTwa';
-export type { Pair } from './types';

@@ -1,4 +1,5 @@
-import type { Pair } from './types';
+/** One value for the first boat and one for the second. */
+export type Pair<Value> = [Value, Value];
 
 export function mapPair<Value, Result>(
   pair: Pair<Value>,

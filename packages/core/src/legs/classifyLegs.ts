@@ -2,9 +2,8 @@ import type { Sample } from '../track/sample';
 import { sliceByTime, splitRuns } from '../track/timeSeries';
 import type { TimeRange } from '../track/types';
 import { isUnderWay } from '../track/velocity';
-import { calculateSmoothedTwaDeg } from '../wind/smoothedTwa';
 import type { PointOfSail } from '../wind/types';
-import { classifyPointOfSail } from '../wind/windAngles';
+import { calculateSmoothedTwaDeg, classifyPointOfSail } from '../wind/windAngles';
 
 const MIN_LEG_DURATION_MS = 60_000;
 /** Merging the shortest spans first stops a brief course change from splitting a leg. */

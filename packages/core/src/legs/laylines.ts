@@ -14,9 +14,8 @@ import type { Manoeuvre } from '../manoeuvres/types';
 import type { Mark } from '../races/types';
 import type { Sample } from '../track/sample';
 import { sliceByTime } from '../track/timeSeries';
-import { calculateSmoothedTwaDeg } from '../wind/smoothedTwa';
 import type { WindOrigin } from '../wind/types';
-import { calculateTwaDeg, classifyPointOfSail } from '../wind/windAngles';
+import { calculateSmoothedTwaDeg, calculateTwaDeg, classifyPointOfSail } from '../wind/windAngles';
 import { listBeatTacks, type Beat, type BeatInput } from './beats';
 import type { MarkLaylines } from './types';
 

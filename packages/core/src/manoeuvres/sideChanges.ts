@@ -1,7 +1,6 @@
 import type { Sample } from '../track/sample';
-import { calculateSmoothedTwaDeg } from '../wind/smoothedTwa';
 import type { TackSide } from '../wind/types';
-import { classifyTackSide } from '../wind/windAngles';
+import { calculateSmoothedTwaDeg, classifyTackSide } from '../wind/windAngles';
 import type { ManoeuvreType } from './types';
 
 /** A heading this close to head to wind or to dead downwind belongs to neither side. */

@@ -1,3 +1,4 @@
+import type { VmgTarget } from '../track/sample';
 import {
   buildPolarColumns,
   createVmgTarget,
@@ -5,7 +6,7 @@ import {
   isOutsideColumn,
   type PolarColumn,
 } from './polarColumn';
-import type { PolarGrid, PolarLookup, PolarTarget, VmgDirection, VmgTarget } from './types';
+import type { PolarGrid, PolarLookup, PolarTarget, VmgDirection } from './types';
 
 const MAX_TWS_EXTRAPOLATION_KN = 2;
 

@@ -1,6 +1,7 @@
 import { RADIANS_PER_DEG } from '../geometry';
 import { findMaxBy, findMinBy } from '../math';
-import type { PolarGrid, VmgDirection, VmgTarget } from './types';
+import type { VmgTarget } from '../track/sample';
+import type { PolarGrid, VmgDirection } from './types';
 
 const MAX_FIRST_TWA_TO_EXTEND_DEG = 55;
 const MIN_EXTENDED_TWA_DEG = 35;

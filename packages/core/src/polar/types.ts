@@ -1,3 +1,5 @@
+import type { VmgTarget } from '../track/sample';
+
 export type PolarSource = 'manual' | 'imported' | 'learned';
 
 /** Target boat speeds. Both axes ascend. */
@@ -19,15 +21,6 @@ export interface PolarTarget {
 }
 
 export type VmgDirection = 'upwind' | 'downwind';
-
-/** The angle and speed that give the best VMG. */
-export interface VmgTarget {
-  /** In (0, 180]. */
-  twaDeg: number;
-  speedKn: number;
-  /** Signed: positive upwind and negative downwind. */
-  vmgKn: number;
-}
 
 /** Every method returns null where the polar has no target. `twaDeg` may have either sign. */
 export interface PolarLookup {

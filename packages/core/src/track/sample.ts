@@ -1,5 +1,13 @@
 import type { Position } from '../geometry';
-import type { VmgTarget } from '../polar/types';
+
+/** The angle and speed that give the best VMG. */
+export interface VmgTarget {
+  /** In (0, 180]. */
+  twaDeg: number;
+  speedKn: number;
+  /** Signed: positive upwind and negative downwind. */
+  vmgKn: number;
+}
 
 /** A cleaned track point with its derived values. */
 export interface Sample extends Position {

@@ -1,7 +1,8 @@
 import { Inflate, strFromU8 } from 'fflate';
 
+import { concatenateBytes } from '../math';
 import { createImportError } from './errors';
-import { concatenateBytes, hasSignature } from './readers/bytes';
+import { hasSignature } from './readers/bytes';
 
 export const ZIP_ENTRY_SIGNATURE = 'PK\x03\x04';
 const DESCRIPTOR_SIGNATURE = 'PK\x07\x08';

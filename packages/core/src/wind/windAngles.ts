@@ -1,4 +1,5 @@
 import { normalizeSignedDeg, RADIANS_PER_DEG } from '../geometry';
+import type { Sample } from '../track/sample';
 import type { PointOfSail, TackSide } from './types';
 
 const MAX_UPWIND_TWA_DEG = 70;
@@ -21,4 +22,10 @@ export function classifyPointOfSail(twaDeg: number): PointOfSail {
 
 export function classifyTackSide(twaDeg: number): TackSide {
   return twaDeg > 0 ? 'port' : 'starboard';
+}
+
+export function calculateSmoothedTwaDeg({ smoothedHeadingDeg, twdDeg }: Sample): number | null {
+  return smoothedHeadingDeg === null || twdDeg === null
+    ? null
+    : calculateTwaDeg(smoothedHeadingDeg, twdDeg);
 }

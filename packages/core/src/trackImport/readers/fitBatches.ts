@@ -1,5 +1,6 @@
+import { concatenateBytes } from '../../math';
 import type { FileContent, Reader } from '../fileContent';
-import { concatenateBytes, hasSignature } from './bytes';
+import { hasSignature } from './bytes';
 
 const BATCH_BYTE_COUNT = 8000;
 const HEADER_BYTE_COUNT = 12;

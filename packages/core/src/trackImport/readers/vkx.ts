@@ -1,4 +1,5 @@
 import { KN_PER_SPEED_UNIT, normalizeDeg, RADIANS_PER_DEG } from '../../geometry';
+import { concatenateBytes } from '../../math';
 import { NMEA_VALUE_TIMEOUT_MS } from '../../nmea';
 import type { LineEnds } from '../../start/types';
 import { createTrackPoint } from '../../track/channels';
@@ -11,7 +12,6 @@ import {
   type FileContent,
   type Reader,
 } from '../fileContent';
-import { concatenateBytes } from './bytes';
 import { convertWindAnglesIfSteadier } from './windAngles';
 
 const KEYS = {

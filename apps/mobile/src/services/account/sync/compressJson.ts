@@ -1,3 +1,4 @@
+import { concatenateBytes } from '@luffline/core';
 import { Gzip, strToU8 } from 'fflate';
 
 import type { Clock } from '@/ports/clock';
@@ -20,12 +21,5 @@ export async function compressJson(
     await clock.yieldToUi();
     gzip.push(input.subarray(start, end), end >= input.length);
   }
-
-  const output = new Uint8Array(parts.reduce((byteCount, part) => byteCount + part.length, 0));
-  let offset = 0;
-  for (const part of parts) {
-    output.set(part, offset);
-    offset += part.length;
-  }
-  return output.buffer;
+  return concatenateBytes(parts).buffer;
 }
