@@ -32,14 +32,14 @@ test('has a rival who sailed both races of the last day', () => {
   expect(races.map(({ boats }) => boats.length)).toEqual([2, 2]);
 });
 
-test('gives the coach findings on the last day', () => {
+test('has a slow direction of tacking on the last day', () => {
   const [session] = services.repositories.sessions.listSessions(
     services.boats.findActiveBoat()!.id,
   );
 
   const { findings } = services.repositories.analyses.findReport(session.id).review;
 
-  expect(findings.map(({ kind }) => kind)).toEqual(['XX']);
+  expect(findings.map(({ kind }) => kind)).toEqual(['slowDirection']);
 });
 
 test('adds nothing when it is loaded again', async () => {

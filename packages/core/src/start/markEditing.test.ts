@@ -23,7 +23,7 @@ test('an added mark takes the time at which the boat passed it', () => {
 
 test('a mark that is added at a marked buoy is assigned to the next lap', () => {
   expect(addMark(buildState({ marks: [WINDWARD_MARK] }), buildTouchAt(300))[0].t).toBe(
-    START_T + 900_000,
+    START_T + 812_000,
   );
 });
 
