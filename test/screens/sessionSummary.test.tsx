@@ -5,7 +5,7 @@ import { launchTestPhone } from '@test/support/launchTestPhone';
 import { openSummary, type SeededSummary } from '@test/support/openSummary';
 import { startRecording } from '@test/support/recordTrack';
 import { fillField, pressControl, renderApp } from '@test/support/renderApp';
-import { seedBoat } from '@test/support/seedPhone';
+import { seedBoat, seedSeason } from '@test/support/seedPhone';
 import { seedPolar } from '@test/support/seedPolar';
 
 async function pressAction(name: string) {
@@ -17,6 +17,15 @@ function failAnalysis({ phone, sessionId }: SeededSummary) {
   phone.services.repositories.sessions.updateSession(sessionId, { headingSource: 'compass' });
   phone.setDiskFull(true);
 }
+
+test('a session that is too old to have a stored report has its summary', async () => {
+  const phone = await launchTestPhone();
+  const [oldestId] = await seedSeason(phone, 21);
+
+  await renderApp(phone, `/sessions/${oldestId}`);
+
+  expect(await screen.findByLabelText(/^Colour shows Speed/)).toBeOnTheScreen();
+});
 
 describe('map', () => {
   test('is coloured by speed without a polar', async () => {

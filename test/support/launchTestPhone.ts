@@ -15,6 +15,7 @@ export interface TestPhone {
   services: Services;
   standIns: StandIns;
   clock: ManualClock;
+  sqlite: Database;
   /** Makes every SQLite write fail as it does on a full disk. */
   setDiskFull(isDiskFull: boolean): void;
   /** Fills the disk with other files, so that SQLite can write only the pages that it has. */
@@ -57,6 +58,7 @@ async function launchProcess(disk: Disk, options: TestPhoneOptions): Promise<Tes
     services: await launchServices({ ...standIns, ...options.ports }),
     standIns,
     clock,
+    sqlite: disk.database,
     setDiskFull(isDiskFull) {
       writeError = isDiskFull ? new Error('database or disk is full') : null;
     },

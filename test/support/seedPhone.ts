@@ -1,8 +1,8 @@
-import type { TrackPoint, WindRecord } from '@luffline/core';
+import { DAY_MS, type TrackPoint, type WindRecord } from '@luffline/core';
 
 import type { BoatDetails } from '@/services/boats/boatService';
 
-import { buildTackTrack } from './buildTrack';
+import { buildTackTrack, NORTHERLY_WIND } from './buildTrack';
 import type { TestPhone } from './launchTestPhone';
 
 interface SessionSeed {
@@ -31,4 +31,20 @@ export async function seedSession(phone: TestPhone, seed: SessionSeed = {}) {
   }
   await sessions.processor.waitUntilIdle();
   return sessionId;
+}
+
+/** Seeds one tack a day in a northerly wind, and returns the sessions' ids, oldest first. */
+export async function seedSeason(phone: TestPhone, sessionCount: number) {
+  const sessionIds = [];
+  for (let day = 0; day < sessionCount; day += 1) {
+    const moveToDay = <Item extends { t: number }>(item: Item) => ({
+      ...item,
+      t: item.t + day * DAY_MS,
+    });
+    const trackPoints = buildTackTrack().map(moveToDay);
+    sessionIds.push(
+      await seedSession(phone, { trackPoints, windRecords: NORTHERLY_WIND.map(moveToDay) }),
+    );
+  }
+  return sessionIds;
 }

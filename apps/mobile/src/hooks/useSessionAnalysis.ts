@@ -4,7 +4,7 @@ import {
   type SessionAnalysis,
   type SessionReport,
 } from '@luffline/core';
-import { useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
 import type { Session } from '@/database/schema';
@@ -27,22 +27,43 @@ export function useSessionAnalysis(
   return useDeferredResult(key, () => session && analyzer.loadAnalysis(session, raceId));
 }
 
+/** Computes the session's report, and returns its previous one until then. */
+function useComputedReport(session: Session | null): SessionReport | null {
+  const report = useSessionAnalysis(session)?.report;
+  const [latest, setLatest] = useState<{ sessionId: string; report: SessionReport } | null>(null);
+  if (!session) return null;
+  if (report && report !== latest?.report) setLatest({ sessionId: session.id, report });
+  return latest?.sessionId === session.id ? latest.report : null;
+}
+
+/** Moves a session that is on screen to the front of the processor's queue. */
+export function useAnalysisPriority(session: Session | null): void {
+  const { processor } = useServices().sessions;
+  const queuedId = session?.state === 'finished' ? session.id : null;
+  useEffect(() => {
+    if (queuedId !== null) processor.prioritizeSession(queuedId);
+  }, [processor, queuedId]);
+}
+
 /**
- * Returns the report of a session or of one race, or null while there is none. It is read from
- * storage without the track, and the previous one stays during reprocessing.
+ * Returns the report of a session or of one race, or null while there is none. That of a recent
+ * session is read from storage without the track. The previous one stays during reprocessing.
  */
 export function useSessionReport(
   session: Session | null,
   raceId?: string | null,
 ): SessionReport | null {
+  useAnalysisPriority(session);
   const { analyses } = useServices().repositories;
   const sessionId = session?.id ?? '';
   const overview = useQuery(() => analyses.findOverview(sessionId), [sessionId]);
   const revision = overview?.analysisVersion === ANALYSIS_VERSION ? overview.inputRevision : null;
-  const report = useMemo(
+  const storedReport = useMemo(
     () => (revision === null ? null : analyses.findReport(sessionId)),
     [analyses, sessionId, revision],
   );
+  const computedReport = useComputedReport(revision !== null && !storedReport ? session : null);
+  const report = storedReport ?? computedReport;
   return useMemo(() => report && selectRaceReport(report, raceId), [report, raceId]);
 }
 

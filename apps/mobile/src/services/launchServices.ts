@@ -39,11 +39,13 @@ export interface Services extends ServiceContext {
 }
 
 async function createServiceContext(ports: Ports): Promise<ServiceContext> {
-  const database = await openDatabase(await ports.openSqlite());
+  const client = await ports.openSqlite();
+  const database = await openDatabase(client);
   const databaseStore = createDatabaseStore();
   return {
     ports,
     repositories: createRepositories({
+      client,
       database,
       runTransaction: createTransactionRunner(database, databaseStore.getState().countCommit),
       changeLog: createChangeLog(database, ports.clock),

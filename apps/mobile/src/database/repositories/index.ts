@@ -31,6 +31,7 @@ import {
   type SessionRecordRepository,
 } from './sessionRecordRepository';
 import { createSessionRepository, type SessionRepository } from './sessionRepository';
+import { createStorageRepository, type StorageRepository } from './storageRepository';
 import { createSyncRepositories, type SyncRepositories } from './sync';
 import {
   createTimerSequenceRepository,
@@ -56,6 +57,7 @@ export interface Repositories {
   sessionNotes: SessionRecordRepository<SessionNote>;
   sessions: SessionRepository;
   startLines: SessionRecordRepository<StoredStartLine>;
+  storage: StorageRepository;
   sync: SyncRepositories;
   timerSequences: TimerSequenceRepository;
   tracks: TrackRepository;
@@ -126,6 +128,7 @@ export function createRepositories(context: RepositoryContext): Repositories {
       timeColumn: startLines.t,
       entityType: 'startLine',
     }),
+    storage: createStorageRepository(context),
     sync: createSyncRepositories(context),
     timerSequences: createTimerSequenceRepository(context),
     tracks: createTrackRepository(context),

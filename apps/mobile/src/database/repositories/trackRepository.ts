@@ -5,14 +5,17 @@ import {
   type TrackChunk,
   type TrackPoint,
 } from '@luffline/core';
-import { and, count, eq, getTableColumns, gte, sql } from 'drizzle-orm';
+import { and, count, eq, getTableColumns, gte, sql, type SQL } from 'drizzle-orm';
 
-import { reservedSpace, trackChunks, trackPoints } from '../schema';
+import { trackChunks, trackPoints } from '../schema';
 import type { RepositoryContext } from './context';
 
+interface ChunkKey {
+  sessionId: string;
+  chunkIndex: number;
+}
+
 export interface TrackRepository {
-  /** Leaves at least `byteCount` bytes of free pages in the database, which a full disk cannot take. */
-  reserveSpace(byteCount: number): void;
   /** Commits one fix at once and re-runs no screen's query. A repeated `t` is ignored. */
   appendPoint(sessionId: string, trackPoint: TrackPoint): void;
   /** Atomically moves the appended points into chunks, and returns the whole track. */
@@ -26,6 +29,14 @@ export interface TrackRepository {
   listPoints(sessionId: string): TrackPoint[];
   /** The points of a recording in progress from `startT` on. Reads no earlier point. */
   listAppendedPoints(sessionId: string, startT?: number): TrackPoint[];
+  /** The chunks that are still stored as release 1.0.0's JSON. */
+  listJsonChunkKeys(): ChunkKey[];
+  /** Stores the same chunk in packed form, if it still exists. It re-runs no screen's query. */
+  packChunk(key: ChunkKey): void;
+}
+
+function matchChunk({ sessionId, chunkIndex }: ChunkKey): SQL | undefined {
+  return and(eq(trackChunks.sessionId, sessionId), eq(trackChunks.chunkIndex, chunkIndex));
 }
 
 export function createTrackRepository({
@@ -71,15 +82,19 @@ export function createTrackRepository({
     }
   }
 
+  function findChunk(key: ChunkKey): TrackChunk | undefined {
+    return database
+      .select({ columns: trackChunks.columns })
+      .from(trackChunks)
+      .where(matchChunk(key))
+      .get()?.columns;
+  }
+
   function* listChunks(sessionId: string): Generator<TrackChunk> {
     for (let chunkIndex = 0; ; chunkIndex += 1) {
-      const row = database
-        .select({ columns: trackChunks.columns })
-        .from(trackChunks)
-        .where(and(eq(trackChunks.sessionId, sessionId), eq(trackChunks.chunkIndex, chunkIndex)))
-        .get();
-      if (!row) return;
-      yield row.columns;
+      const chunk = findChunk({ sessionId, chunkIndex });
+      if (!chunk) return;
+      yield chunk;
     }
   }
 
@@ -92,13 +107,16 @@ export function createTrackRepository({
     listPoints,
     listAppendedPoints,
 
-    // SQLite reuses the pages of a deleted row, and shrinks neither its file nor its open log.
-    reserveSpace(byteCount) {
+    listJsonChunkKeys: () =>
       database
-        .insert(reservedSpace)
-        .values({ padding: sql`zeroblob(${byteCount})` })
-        .run();
-      database.delete(reservedSpace).run();
+        .select({ sessionId: trackChunks.sessionId, chunkIndex: trackChunks.chunkIndex })
+        .from(trackChunks)
+        .where(sql`typeof(${trackChunks.columns}) = 'text'`)
+        .all(),
+
+    packChunk(key) {
+      const columns = findChunk(key);
+      if (columns) database.update(trackChunks).set({ columns }).where(matchChunk(key)).run();
     },
 
     appendPoint: (sessionId, trackPoint) => void appendStatement.run({ ...trackPoint, sessionId }),

@@ -14,8 +14,11 @@ export const analyses = sqliteTable('analyses', {
   totals: text({ mode: 'json' }).$type<SessionTotals>().notNull(),
   wind: text({ mode: 'json' }).$type<SessionWind>(),
   thumbnail: text({ mode: 'json' }).$type<TrackVertex[]>().notNull(),
-  /** The largest column is last, so that SQLite reads the others without loading it. */
-  report: text({ mode: 'json' }).$type<SessionReport>().notNull(),
+  /**
+   * JSON null unless the session is recent, because a report is several times larger than its
+   * track. The largest column is last, so that SQLite reads the others without loading it.
+   */
+  report: text({ mode: 'json' }).$type<SessionReport | null>().notNull(),
 });
 
 export type StoredAnalysis = typeof analyses.$inferSelect;

@@ -1,6 +1,7 @@
 import type { TrackChunk } from '@luffline/core';
-import { blob, integer, primaryKey, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { blob, integer, primaryKey, real, sqliteTable } from 'drizzle-orm/sqlite-core';
 
+import { createPackedType } from '../integerColumns';
 import { sessionRecordColumns } from './sessions';
 
 /** The points of a recording in progress, one row a fix. Finishing moves them into chunks. */
@@ -25,14 +26,16 @@ export const trackPoints = sqliteTable(
   (table) => [primaryKey({ columns: [table.sessionId, table.t] })],
 );
 
-/** The immutable track of a finished session, in the form that sync transfers. */
+const packedChunk = createPackedType<TrackChunk>('text');
+
+/** The immutable track of a finished session, in the chunks that sync transfers. */
 export const trackChunks = sqliteTable(
   'track_chunks',
   {
     sessionId: sessionRecordColumns.sessionId,
     chunkIndex: integer().notNull(),
     pointCount: integer().notNull(),
-    columns: text({ mode: 'json' }).$type<TrackChunk>().notNull(),
+    columns: packedChunk().notNull(),
   },
   (table) => [primaryKey({ columns: [table.sessionId, table.chunkIndex] })],
 );

@@ -6,7 +6,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { LoadingState } from '@/components/LoadingState';
 import type { Session } from '@/database/schema';
 import { useQuery } from '@/hooks/useQuery';
-import { useHasAnalysisFailed } from '@/hooks/useSessionAnalysis';
+import { useAnalysisPriority, useHasAnalysisFailed } from '@/hooks/useSessionAnalysis';
 
 import { useTrackImport } from '../import/useTrackImport';
 import { AnalysisFailureBanner } from '../summary/AnalysisFailureBanner';
@@ -17,6 +17,7 @@ export function FleetUnavailable({ session }: { session: Session }): ReactElemen
   const hasFailed = useHasAnalysisFailed(session.id);
   const fleet = useQuery(({ fleets }) => fleets.findFleet(session.id), [session.id]);
   const pickFiles = useTrackImport({ isRival: true });
+  useAnalysisPriority(session);
 
   if (hasFailed) return <AnalysisFailureBanner />;
   if (fleet || session.state !== 'processed')

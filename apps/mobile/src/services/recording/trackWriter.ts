@@ -14,14 +14,12 @@ export interface TrackWriter {
 
 /** Bounds the cost of a failed retry, while a long queue needs one disk sync per batch. */
 const MAX_BATCH_POINT_COUNT = 100;
-/** About twelve hours of points. */
-const RESERVED_BYTE_COUNT = 8 * 1024 * 1024;
 
 /** Reserves space for the points, so that they are stored even if the disk fills meanwhile. */
 export function createTrackWriter(
   {
     ports,
-    repositories: { runTransaction, tracks },
+    repositories: { runTransaction, storage, tracks },
   }: Pick<ServiceContext, 'ports' | 'repositories'>,
   sessionId: string,
 ): TrackWriter {
@@ -42,7 +40,7 @@ export function createTrackWriter(
   }
 
   try {
-    tracks.reserveSpace(RESERVED_BYTE_COUNT);
+    storage.reserveSpace();
   } catch (error) {
     // A nearly full disk may still hold the whole track, so the recording starts anyway.
     if (!isStorageFullError(error)) ports.crashReporter.reportError(error, 'reserveSpace');

@@ -1,5 +1,6 @@
 import type { ServiceContext } from '../context';
 import { createAnalyzer, type Analyzer } from './analyzer';
+import { launchCompactor, type Compactor } from './compactor';
 import { createNotesService, type NotesService } from './notesService';
 import { launchProcessor, type Processor } from './processor';
 import { launchPurge } from './purge';
@@ -9,6 +10,7 @@ import { createSessionLibrary, type SessionLibrary } from './sessionLibrary';
 export interface SessionServices {
   analyzer: Analyzer;
   processor: Processor;
+  compactor: Compactor;
   library: SessionLibrary;
   notes: NotesService;
   exporter: SessionExporter;
@@ -22,8 +24,9 @@ export function launchSessionServices(
   return {
     analyzer,
     processor: launchProcessor({ ...context, analyzer }),
+    compactor: launchCompactor(context),
     library: createSessionLibrary(context),
     notes: createNotesService(context),
-    exporter: createSessionExporter(context),
+    exporter: createSessionExporter({ ...context, analyzer }),
   };
 }

@@ -1,6 +1,6 @@
 import { buildTackTrack, NORTHERLY_WIND } from '@test/support/buildTrack';
 import { launchTestPhone } from '@test/support/launchTestPhone';
-import { seedBoat, seedSession } from '@test/support/seedPhone';
+import { seedBoat, seedSeason, seedSession } from '@test/support/seedPhone';
 
 function importWithoutProcessing(phone) {
   return phone.services.sessions.library.createSession({
@@ -96,4 +96,63 @@ test('processes an own session before a later session of a rival', async () => {
   await sessions.processor.waitUntilIdle();
 
   expect(queuedNames.at(-1)).toBe('Rival race');
+});
+
+test('stores the reports of only the 20 latest sessions', async () => {
+  const phone = await launchTestPhone();
+
+  const sessionIds = await seedSeason(phone, 22);
+
+  const { analyses } = phone.services.repositories;
+  expect(sessionIds.filter((id) => !analyses.findReport(id))).toEqual(sessionIds.slice(0, 2));
+});
+
+describe('with four sessions queued', () => {
+  let phone;
+  let sessionIds;
+
+  const listStates = () =>
+    sessionIds.map((id) => phone.services.repositories.sessions.findSession(id).state);
+
+  const queueSessions = () => phone.services.repositories.analyses.invalidateOtherVersions(0);
+
+  async function waitUntilProcessed(index) {
+    while (listStates()[index] !== 'processed') await phone.clock.yieldToUi();
+  }
+
+  beforeEach(async () => {
+    phone = await launchTestPhone();
+    sessionIds = await seedSeason(phone, 4);
+  });
+
+  test('processes a prioritized session directly after the current one', async () => {
+    const { processor } = phone.services.sessions;
+    queueSessions();
+    while (processor.store.getState().totalCount === 0) await phone.clock.yieldToUi();
+
+    processor.prioritizeSession(sessionIds[0]);
+    await waitUntilProcessed(0);
+
+    expect(listStates()).toEqual(['processed', 'finished', 'finished', 'processed']);
+  });
+
+  test('processes only the latest session in the background', async () => {
+    phone.standIns.appState.setForeground(false);
+    queueSessions();
+
+    await phone.services.sessions.processor.waitUntilIdle();
+
+    expect(listStates()).toEqual(['finished', 'finished', 'finished', 'processed']);
+  });
+
+  test('processes the rest when the app returns to the foreground', async () => {
+    phone.standIns.appState.setForeground(false);
+    queueSessions();
+    await phone.services.sessions.processor.waitUntilIdle();
+
+    phone.standIns.appState.setForeground(true);
+    await new Promise((resolve) => setTimeout(resolve));
+
+    expect(listStates()).toEqual(['processed', 'processed', 'processed', 'processed']);
+  });
 });

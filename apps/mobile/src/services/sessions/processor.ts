@@ -9,8 +9,10 @@ import { listOutdatedGroups, type SessionGroup } from './sessionGroups';
 
 export interface Processor {
   store: ProcessingStore;
+  /** Analyses a queued session, with its fleet, before the rest of the queue. */
+  prioritizeSession(sessionId: string): void;
   retryFailedSessions(): void;
-  /** Resolves once no session is waiting for analysis. */
+  /** Resolves once no session is waiting for analysis, or the app is in the background. */
   waitUntilIdle(): Promise<void>;
 }
 
@@ -23,7 +25,7 @@ type ProcessorDependencies = Pick<ServiceContext, 'ports' | 'repositories' | 'da
  * state is the queue, so work that a kill interrupts resumes at the next launch.
  */
 export function launchProcessor({
-  ports: { clock, crashReporter },
+  ports: { appState, clock, crashReporter },
   repositories,
   databaseStore,
   analyzer,
@@ -31,12 +33,15 @@ export function launchProcessor({
   const store = createProcessingStore();
   let activeRun: Promise<void> | null = null;
   let listedRevision: string | null = null;
+  let priorityId: string | null = null;
+  let isBatchOutdated = false;
 
   /** Most commits change no session, and then cost one small query. */
   function listBatch(): SessionGroup[] {
     const revision = repositories.sessions.getInputRevision();
     if (revision === listedRevision) return [];
-    const groups = listOutdatedGroups(repositories, store.getState().failedSessionIds);
+    const groups = listOutdatedGroups(repositories, store.getState().failedSessionIds, priorityId);
+    isBatchOutdated = false;
     listedRevision = groups.length === 0 ? revision : null;
     return groups;
   }
@@ -56,6 +61,7 @@ export function launchProcessor({
       };
       onProgress(0);
       await processGroup(group, { analyzer, clock, repositories, onProgress, onFailure });
+      if (isBatchOutdated || !appState.isForeground()) break;
       earlierCount += group.sessions.length;
     }
     store.setState({ completedCount: 0, totalCount: 0 });
@@ -66,6 +72,8 @@ export function launchProcessor({
       await clock.yieldToUi();
       for (let batch = listBatch(); batch.length > 0; batch = listBatch()) {
         await processBatch(batch);
+        // In the background `yieldToUi` does not wait, so a long queue would delay fixes and start signals.
+        if (!appState.isForeground()) break;
       }
     } catch (error) {
       crashReporter.reportError(error, 'drainProcessingQueue');
@@ -84,12 +92,19 @@ export function launchProcessor({
     // A full disk must not stop the app from opening.
     crashReporter.reportError(error, 'invalidateOtherVersions');
   }
+  appState.subscribe((isForeground) => {
+    if (isForeground) void startRun();
+  });
   databaseStore.subscribe(() => void startRun());
   void startRun();
 
   return {
     store,
     waitUntilIdle: startRun,
+    prioritizeSession(sessionId) {
+      priorityId = sessionId;
+      isBatchOutdated = true;
+    },
     retryFailedSessions() {
       store.setState({ failedSessionIds: [] });
       listedRevision = null;

@@ -3,6 +3,7 @@ import {
   serializeCsvInPieces,
   serializeGpxInPieces,
   type Position,
+  type RaceReport,
   type TrackPoint,
 } from '@luffline/core';
 
@@ -10,6 +11,7 @@ import type { Session } from '@/database/schema';
 
 import type { ServiceContext } from '../context';
 import { createFileName } from '../createFileName';
+import type { Analyzer } from './analyzer';
 import { loadSessionDetails } from './sessionDetails';
 
 /** Each key is also the file's extension. */
@@ -25,18 +27,22 @@ export interface SessionExporter {
   exportSession(session: Session, format: ExportFormat): Promise<void>;
 }
 
+type ExporterDependencies = Pick<ServiceContext, 'ports' | 'repositories' | 'i18n'> & {
+  analyzer: Analyzer;
+};
+
 export function createSessionExporter({
   ports: { files },
   repositories,
   i18n: { t },
-}: Pick<ServiceContext, 'ports' | 'repositories' | 'i18n'>): SessionExporter {
+  analyzer,
+}: ExporterDependencies): SessionExporter {
   function* readTrackChunks(sessionId: string): Generator<TrackPoint[]> {
     for (const chunk of repositories.tracks.listChunks(sessionId)) yield decodeTrackChunk(chunk);
   }
 
   /** The lines and marks, in the form that other programs draw. */
-  function listWaypoints(sessionId: string): (Position & { name: string })[] {
-    const races = repositories.analyses.findReport(sessionId)?.races ?? [];
+  function listWaypoints(races: RaceReport[]): (Position & { name: string })[] {
     return races.flatMap(({ number: race, line, marks }) => [
       ...(line
         ? [
@@ -54,14 +60,17 @@ export function createSessionExporter({
   }
 
   return {
-    exportSession(session, format) {
+    async exportSession(session, format) {
+      const { races } =
+        repositories.analyses.findReport(session.id) ??
+        (await analyzer.loadAnalysis(session)).report;
       const { mimeType, serialize } = EXPORT_FORMATS[format];
       return files.shareFile({
         name: createFileName(session.name, format),
         mimeType,
         parts: serialize({
           ...loadSessionDetails(repositories, session),
-          waypoints: listWaypoints(session.id),
+          waypoints: listWaypoints(races),
           trackChunks: readTrackChunks(session.id),
         }),
       });

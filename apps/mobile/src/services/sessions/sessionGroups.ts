@@ -16,15 +16,19 @@ export interface SessionGroup {
 type GroupRepositories = Pick<ReadOnlyRepositories, 'boats' | 'fleets' | 'sessions'>;
 
 /**
- * Returns the groups in which a session is queued, has arrived or has gone. Those with one of the
- * sailor's own sessions come first.
+ * Returns the groups in which a session is queued, has arrived or has gone. That of `priorityId`
+ * comes first, and then those with one of the sailor's own sessions.
  */
 export function listOutdatedGroups(
   { boats, fleets, sessions }: GroupRepositories,
   excludedIds: string[],
+  priorityId: string | null,
 ): SessionGroup[] {
   const storedKeys = fleets.getGroupKeys();
-  const getRivalOrder = ({ boatId }: Session): number => (boats.findBoat(boatId)?.isRival ? 1 : 0);
+  const rivalIds = new Set(boats.listBoats().flatMap(({ id, isRival }) => (isRival ? id : [])));
+  const getRivalOrder = ({ boatId }: Session): number => (rivalIds.has(boatId) ? 1 : 0);
+  const getPriorityOrder = (group: SessionGroup): number =>
+    group.sessions.some(({ id }) => id === priorityId) ? 0 : 1;
   const compareSessions = (first: Session, second: Session): number =>
     getRivalOrder(first) - getRivalOrder(second) || second.startedAt - first.startedAt;
 
@@ -48,5 +52,9 @@ export function listOutdatedGroups(
         needsPlan: hasChanged || group.length > 1,
       };
     })
-    .sort((first, second) => compareSessions(first.sessions[0], second.sessions[0]));
+    .sort(
+      (first, second) =>
+        getPriorityOrder(first) - getPriorityOrder(second) ||
+        compareSessions(first.sessions[0], second.sessions[0]),
+    );
 }
