@@ -17,6 +17,7 @@ const VARINT_BASE = 128;
 type Column = (number | null)[];
 /** Named columns of integers with a magnitude below 2^52. */
 type IntegerColumns = Partial<Record<string, Column>>;
+type PackedType<Columns> = { data: Columns; driverData: Uint8Array | string };
 
 /** A value that is not finite becomes null, as it does in JSON. */
 function encodeEntry(entry: number | null): number {
@@ -107,8 +108,8 @@ export function unpackColumns(bytes: Uint8Array): IntegerColumns {
  * Returns a column type that writes `packColumns` blobs. It also reads the JSON that release 1.0.0
  * wrote. SQLite stores a blob unchanged in a text column, so that release's table needs no copy.
  */
-export function createPackedType<Columns extends IntegerColumns>(dataType: 'blob' | 'text'): ReturnType<typeof customType<{ data: Columns; driverData: Uint8Array | string }>> {
-  return customType({
+export function createPackedType<Columns extends IntegerColumns>(dataType: 'blob' | 'text'): ReturnType<typeof customType<PackedType<Columns>>> {
+  return customType<PackedType<Columns>>({
     dataType: () => dataType,
     toDriver: packColumns,
     fromDriver: (value) =>
