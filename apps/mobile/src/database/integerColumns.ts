@@ -108,7 +108,9 @@ export function unpackColumns(bytes: Uint8Array): IntegerColumns {
  * Returns a column type that writes `packColumns` blobs. It also reads the JSON that release 1.0.0
  * wrote. SQLite stores a blob unchanged in a text column, so that release's table needs no copy.
  */
-export function createPackedType<Columns extends IntegerColumns>(dataType: 'blob' | 'text'): ReturnType<typeof customType<PackedType<Columns>>> {
+export function createPackedType<Columns extends IntegerColumns>(
+  dataType: 'blob' | 'text',
+): ReturnType<typeof customType<PackedType<Columns>>> {
   return customType<PackedType<Columns>>({
     dataType: () => dataType,
     toDriver: packColumns,

@@ -57,7 +57,9 @@ describe('a database from version 1.0.0', () => {
     clock.yieldToUi = () => new Promise((resolve) => pendingYields.push(resolve));
     resumeWork = () => pendingYields.splice(0).forEach((resolve) => resolve());
     phone = await launchTestPhone({ databaseDump, ports: { clock } });
-    originalChunks = readColumn(phone, 'SELECT columns FROM track_chunks').map((json) => JSON.parse(json));
+    originalChunks = readColumn(phone, 'SELECT columns FROM track_chunks').map((json) =>
+      JSON.parse(json),
+    );
     while (listChunkTypes()[0] === 'text') await resumeWork();
     clock.yieldToUi = () => Promise.resolve();
   });
