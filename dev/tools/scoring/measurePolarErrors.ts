@@ -1,5 +1,6 @@
 import {
   analyzeSession,
+  countSpeeds,
   createPolarLearner,
   createPolarLookup,
   type SessionInput,
@@ -13,7 +14,7 @@ export type LearningSession = Pick<SessionInput, 'trackPoints' | 'windRecords'>;
 export function measurePolarErrorsPct(sessions: LearningSession[]): number[] {
   const learner = createPolarLearner();
   for (const session of sessions) {
-    learner.addSamples(analyzeSession({ ...session, polar: null }).samples);
+    learner.addCounts(countSpeeds(analyzeSession({ ...session, polar: null }).samples));
   }
 
   const { twsBins, twaBins, targets } = learner.buildPolar().grid;

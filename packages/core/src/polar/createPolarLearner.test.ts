@@ -1,4 +1,4 @@
-import { createPolarLearner } from './createPolarLearner';
+import { countSpeeds, createPolarLearner } from './createPolarLearner';
 
 function buildSamples(count, overrides = {}, startT = 0) {
   return Array.from({ length: count }, (_, index) => ({
@@ -14,7 +14,7 @@ function buildSamples(count, overrides = {}, startT = 0) {
 /** Returns every bin that received a point. */
 function learnBins(...sessions) {
   const learner = createPolarLearner();
-  sessions.forEach((samples) => learner.addSamples(samples));
+  sessions.forEach((samples) => learner.addCounts(countSpeeds(samples)));
   const { grid, pointCounts } = learner.buildPolar();
   return grid.twaBins
     .flatMap((twaDeg, twaIndex) =>

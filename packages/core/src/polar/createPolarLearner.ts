@@ -39,9 +39,11 @@ export interface LearnedPolar {
   pointCounts: number[][];
 }
 
+/** The points of one session, counted by bin and speed. The columns have equal lengths. */
+export type SpeedCounts = Record<'twsBinKn' | 'twaIndex' | 'speedBucket' | 'pointCount', number[]>;
+
 interface PolarLearner {
-  /** Takes one session's samples in time order, and returns the number that counted. */
-  addSamples(samples: LearningSample[]): number;
+  addCounts(counts: SpeedCounts): void;
   buildPolar(): LearnedPolar;
 }
 
@@ -77,32 +79,30 @@ function getTwaIndex(twaDeg: number): number {
   return Math.round((twaDeg - TWA_BINS[0]) / TWA_BIN_WIDTH_DEG);
 }
 
-function selectPointOfSail(points: LearningPoint[], pointOfSail: PointOfSail): LearningPoint[] {
-  return points.filter(({ twaDeg }) => classifyPointOfSail(twaDeg) === pointOfSail);
-}
-
 /**
  * On a beat or a run the helm follows the wind, so a shift that the wind records miss looks like
  * the same speed at a better angle. Excludes the bins just beyond that of the median angle.
  */
 function selectUnshiftedPoints(
-  allPoints: LearningPoint[],
+  points: LearningPoint[],
   direction: VmgDirection,
 ): LearningPoint[] {
-  const points = selectPointOfSail(allPoints, direction);
   if (points.length === 0) return [];
   const medianDeg = median(points.map(({ twaDeg }) => twaDeg));
+  const medianIndex = getTwaIndex(medianDeg);
   return points.filter(({ twaDeg }) => {
-    const binOffset = getTwaIndex(twaDeg) - getTwaIndex(medianDeg);
+    const binOffset = getTwaIndex(twaDeg) - medianIndex;
     const isBetterAngle = direction === 'upwind' ? binOffset < 0 : binOffset > 0;
     return !isBetterAngle || Math.abs(twaDeg - medianDeg) > MIN_COURSE_CHANGE_DEG;
   });
 }
 
 function excludeWindShifts(points: LearningPoint[]): LearningPoint[] {
-  return selectPointOfSail(points, 'reach').concat(
-    selectUnshiftedPoints(points, 'upwind'),
-    selectUnshiftedPoints(points, 'downwind'),
+  const groups: Record<PointOfSail, LearningPoint[]> = { upwind: [], reach: [], downwind: [] };
+  for (const point of points) groups[classifyPointOfSail(point.twaDeg)].push(point);
+  return groups.reach.concat(
+    selectUnshiftedPoints(groups.upwind, 'upwind'),
+    selectUnshiftedPoints(groups.downwind, 'downwind'),
   );
 }
 
@@ -117,33 +117,59 @@ function calculateTargetKn({ pointCount, countByBucket }: SpeedHistogram): numbe
   return null;
 }
 
-/** Learns the 95th percentile of speed in steady sailing, in bins centred on 2 kn and 10° steps. */
-export function createPolarLearner(): PolarLearner {
-  const columnsByTws = new Map<number, SpeedHistogram[]>();
+/** Each column is indexed like `TWA_BINS`. */
+type ColumnsByTws = Map<number, SpeedHistogram[]>;
 
-  function getColumn(twsBinKn: number): SpeedHistogram[] {
-    let column = columnsByTws.get(twsBinKn);
-    if (!column) {
-      column = TWA_BINS.map(() => ({ pointCount: 0, countByBucket: new Map() }));
-      columnsByTws.set(twsBinKn, column);
-    }
-    return column;
+function getHistogram(columnsByTws: ColumnsByTws, twsBinKn: number, twaIndex: number): SpeedHistogram {
+  let column = columnsByTws.get(twsBinKn);
+  if (!column) {
+    column = TWA_BINS.map(() => ({ pointCount: 0, countByBucket: new Map() }));
+    columnsByTws.set(twsBinKn, column);
+  }
+  return column[twaIndex];
+}
+
+function addPoints(histogram: SpeedHistogram, bucket: number, pointCount: number): void {
+  histogram.countByBucket.set(bucket, (histogram.countByBucket.get(bucket) ?? 0) + pointCount);
+  histogram.pointCount += pointCount;
+}
+
+/** Returns all that learning needs of one session's samples, which must be in time order. */
+export function countSpeeds(samples: LearningSample[]): SpeedCounts {
+  const columnsByTws: ColumnsByTws = new Map();
+  const points = excludeWindShifts(createLearningPoints(selectSettledSamples(samples)));
+  for (const { speedKn, twsBinKn, twaDeg } of points) {
+    const histogram = getHistogram(columnsByTws, twsBinKn, getTwaIndex(twaDeg));
+    addPoints(histogram, Math.round(speedKn * BUCKETS_PER_KN), 1);
   }
 
-  function addSamples(samples: LearningSample[]): number {
-    const points = excludeWindShifts(createLearningPoints(selectSettledSamples(samples)));
-    for (const { speedKn, twsBinKn, twaDeg } of points) {
-      const histogram = getColumn(twsBinKn)[getTwaIndex(twaDeg)];
-      const bucket = Math.round(speedKn * BUCKETS_PER_KN);
-      histogram.countByBucket.set(bucket, (histogram.countByBucket.get(bucket) ?? 0) + 1);
-      histogram.pointCount++;
-    }
-    return points.length;
+  const counts: SpeedCounts = { twsBinKn: [], twaIndex: [], speedBucket: [], pointCount: [] };
+  for (const [twsBinKn, column] of columnsByTws) {
+    column.forEach(({ countByBucket }, twaIndex) =>
+      countByBucket.forEach((pointCount, bucket) => {
+        counts.twsBinKn.push(twsBinKn);
+        counts.twaIndex.push(twaIndex);
+        counts.speedBucket.push(bucket);
+        counts.pointCount.push(pointCount);
+      }),
+    );
+  }
+  return counts;
+}
+
+/** Learns the 95th percentile of speed in steady sailing, in bins centred on 2 kn and 10° steps. */
+export function createPolarLearner(): PolarLearner {
+  const columnsByTws: ColumnsByTws = new Map();
+
+  function addCounts({ twsBinKn, twaIndex, speedBucket, pointCount }: SpeedCounts): void {
+    speedBucket.forEach((bucket, index) =>
+      addPoints(getHistogram(columnsByTws, twsBinKn[index], twaIndex[index]), bucket, pointCount[index]),
+    );
   }
 
   function buildPolar(): LearnedPolar {
     const twsBins = [...columnsByTws.keys()].sort((left, right) => left - right);
-    const rows = TWA_BINS.map((_, twaIndex) => twsBins.map((twsKn) => getColumn(twsKn)[twaIndex]));
+    const rows = TWA_BINS.map((_, twaIndex) => twsBins.map((twsKn) => getHistogram(columnsByTws, twsKn, twaIndex)));
     const targets = rows.map((row) => row.map(calculateTargetKn));
     return {
       grid: { twsBins, twaBins: [...TWA_BINS], targets, source: 'learned' },
@@ -151,5 +177,5 @@ export function createPolarLearner(): PolarLearner {
     };
   }
 
-  return { addSamples, buildPolar };
+  return { addCounts, buildPolar };
 }

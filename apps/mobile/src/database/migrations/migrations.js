@@ -10,6 +10,7 @@ import m0005 from './0005_boat_dimensions_and_instruments.sql';
 import m0006 from './0006_session_exact_wind.sql';
 import m0007 from './0007_fleets.sql';
 import m0008 from './0008_merged_ids_and_clock_readings.sql';
+import m0009 from './0009_polar_aggregates.sql';
 
   export default {
     journal,
@@ -22,7 +23,8 @@ m0004,
 m0005,
 m0006,
 m0007,
-m0008
+m0008,
+m0009
     }
   }
   

@@ -1,6 +1,7 @@
-import { eq, getTableColumns } from 'drizzle-orm';
+import type { SpeedCounts } from '@luffline/core';
+import { and, eq, getTableColumns } from 'drizzle-orm';
 
-import { boats, polars, type Polar } from '../schema';
+import { boats, polarAggregates, polars, sessions, type Polar } from '../schema';
 import type { RepositoryContext } from './context';
 
 export interface PolarRepository {
@@ -10,6 +11,9 @@ export interface PolarRepository {
   /** Inserts or updates. New targets in the active polar queue the boat's sessions for analysis. */
   savePolar(polar: Polar): void;
   deletePolar(polarId: string): void;
+  /** Null while the session waits for analysis. */
+  findSpeedCounts(sessionId: string): SpeedCounts | null;
+  saveAggregates(aggregates: typeof polarAggregates.$inferInsert): void;
 }
 
 export function createPolarRepository({
@@ -38,5 +42,19 @@ export function createPolarRepository({
 
     deletePolar: (entityId) =>
       runTransaction(() => changeLog.deleteEntity({ entityType: 'polar', entityId })),
+
+    findSpeedCounts: (sessionId) =>
+      database
+        .select({ speedCounts: polarAggregates.speedCounts })
+        .from(polarAggregates)
+        .innerJoin(sessions, eq(sessions.id, polarAggregates.sessionId))
+        .where(and(eq(sessions.id, sessionId), eq(sessions.state, 'processed')))
+        .get()?.speedCounts ?? null,
+
+    saveAggregates: (aggregates) =>
+      runTransaction(() => {
+        database.delete(polarAggregates).where(eq(polarAggregates.sessionId, aggregates.sessionId)).run();
+        database.insert(polarAggregates).values(aggregates).run();
+      }),
   };
 }

@@ -1,6 +1,7 @@
-import type { SessionReport, SessionTotals, SessionWind, TrackVertex } from '@luffline/core';
+import type { SessionReport, SessionTotals, SessionWind, SpeedCounts, TrackVertex, TwsRange } from '@luffline/core';
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
+import { createPackedType } from '../integerColumns';
 import { sessions } from './sessions';
 
 /** Derived data. It is never synced, and can be recomputed from the other tables. */
@@ -19,6 +20,19 @@ export const analyses = sqliteTable('analyses', {
    * track. The largest column is last, so that SQLite reads the others without loading it.
    */
   report: text({ mode: 'json' }).$type<SessionReport | null>().notNull(),
+});
+
+const packedCounts = createPackedType<SpeedCounts>('blob');
+
+/** Derived data that learning or editing a polar reads in place of the track. It is never synced. */
+export const polarAggregates = sqliteTable('polar_aggregates', {
+  sessionId: text()
+    .primaryKey()
+    .references(() => sessions.id, { onDelete: 'cascade' }),
+  twsRange: text({ mode: 'json' }).$type<TwsRange>(),
+  /** Identifies the polar columns that the analysis read. See `createPolarKeyResolver`. */
+  polarKey: text().notNull(),
+  speedCounts: packedCounts().notNull(),
 });
 
 export type StoredAnalysis = typeof analyses.$inferSelect;

@@ -1,13 +1,20 @@
 import {
   analyzeSessionInSteps,
+  countSpeeds,
   createPolarLearner,
   selectRacingSamples,
   type LearnedPolar,
+  type SpeedCounts,
 } from '@luffline/core';
+
+import type { Session } from '@/database/schema';
 
 import type { ServiceContext } from '../context';
 import { runWithYields } from '../runWithYields';
 import { loadSessionInput } from '../sessions/analyzer';
+
+/** A yield takes a frame, which is far longer than adding one session's stored counts. */
+const SESSIONS_PER_YIELD = 10;
 
 export interface LearningProgress {
   completedCount: number;
@@ -34,6 +41,12 @@ export function createPolarLearning({
   ports,
   repositories,
 }: Pick<ServiceContext, 'ports' | 'repositories'>): PolarLearning {
+  async function analyzeSpeeds(session: Session): Promise<SpeedCounts> {
+    const input = { ...loadSessionInput(repositories, session), polar: null };
+    const { samples, report } = await runWithYields(analyzeSessionInSteps(input), ports.clock);
+    return countSpeeds(selectRacingSamples(samples, report.races));
+  }
+
   return {
     async learnPolar(boatId, { signal, onProgress } = {}) {
       const sessions = repositories.sessions.listSessions(boatId);
@@ -41,12 +54,11 @@ export function createPolarLearning({
       let usedSessionCount = 0;
       for (const [index, session] of sessions.entries()) {
         onProgress?.({ completedCount: index, totalCount: sessions.length });
-        await ports.clock.yieldToUi();
+        if (index % SESSIONS_PER_YIELD === 0) await ports.clock.yieldToUi();
         if (signal?.aborted) return null;
-        const input = { ...loadSessionInput(repositories, session), polar: null };
-        const { samples, report } = await runWithYields(analyzeSessionInSteps(input), ports.clock);
-        const addedCount = learner.addSamples(selectRacingSamples(samples, report.races));
-        if (addedCount > 0) usedSessionCount++;
+        const counts = repositories.polars.findSpeedCounts(session.id) ?? (await analyzeSpeeds(session));
+        learner.addCounts(counts);
+        if (counts.pointCount.length > 0) usedSessionCount++;
       }
       return { ...learner.buildPolar(), usedSessionCount, totalSessionCount: sessions.length };
     },

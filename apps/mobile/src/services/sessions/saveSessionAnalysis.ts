@@ -1,6 +1,10 @@
 import {
   aggregateSession,
   ANALYSIS_VERSION,
+  countSpeeds,
+  createPolarKeyResolver,
+  findTwsRange,
+  selectRacingSamples,
   simplifyTrack,
   type SessionAnalysis,
 } from '@luffline/core';
@@ -17,6 +21,9 @@ export function saveSessionAnalysis(
   { report, samples }: SessionAnalysis,
 ): void {
   const aggregates = aggregateSession({ report, samples });
+  const speedCounts = countSpeeds(selectRacingSamples(samples, report.races));
+  const twsRange = findTwsRange(samples);
+  const polarKey = createPolarKeyResolver(repositories.polars.findActivePolar(session.boatId))(twsRange);
   const source = { sessionId: session.id, inputRevision: session.inputRevision };
   repositories.runTransaction(() => {
     repositories.analyses.saveAnalysis({
@@ -28,5 +35,6 @@ export function saveSessionAnalysis(
       report,
     });
     repositories.progress.saveAggregates({ ...source, ...aggregates });
+    repositories.polars.saveAggregates({ sessionId: session.id, twsRange, polarKey, speedCounts });
   });
 }
