@@ -83,10 +83,7 @@ function getTwaIndex(twaDeg: number): number {
  * On a beat or a run the helm follows the wind, so a shift that the wind records miss looks like
  * the same speed at a better angle. Excludes the bins just beyond that of the median angle.
  */
-function selectUnshiftedPoints(
-  points: LearningPoint[],
-  direction: VmgDirection,
-): LearningPoint[] {
+function selectUnshiftedPoints(points: LearningPoint[], direction: VmgDirection): LearningPoint[] {
   if (points.length === 0) return [];
   const medianDeg = median(points.map(({ twaDeg }) => twaDeg));
   const medianIndex = getTwaIndex(medianDeg);
@@ -120,7 +117,11 @@ function calculateTargetKn({ pointCount, countByBucket }: SpeedHistogram): numbe
 /** Each column is indexed like `TWA_BINS`. */
 type ColumnsByTws = Map<number, SpeedHistogram[]>;
 
-function getHistogram(columnsByTws: ColumnsByTws, twsBinKn: number, twaIndex: number): SpeedHistogram {
+function getHistogram(
+  columnsByTws: ColumnsByTws,
+  twsBinKn: number,
+  twaIndex: number,
+): SpeedHistogram {
   let column = columnsByTws.get(twsBinKn);
   if (!column) {
     column = TWA_BINS.map(() => ({ pointCount: 0, countByBucket: new Map() }));
@@ -163,13 +164,19 @@ export function createPolarLearner(): PolarLearner {
 
   function addCounts({ twsBinKn, twaIndex, speedBucket, pointCount }: SpeedCounts): void {
     speedBucket.forEach((bucket, index) =>
-      addPoints(getHistogram(columnsByTws, twsBinKn[index], twaIndex[index]), bucket, pointCount[index]),
+      addPoints(
+        getHistogram(columnsByTws, twsBinKn[index], twaIndex[index]),
+        bucket,
+        pointCount[index],
+      ),
     );
   }
 
   function buildPolar(): LearnedPolar {
     const twsBins = [...columnsByTws.keys()].sort((left, right) => left - right);
-    const rows = TWA_BINS.map((_, twaIndex) => twsBins.map((twsKn) => getHistogram(columnsByTws, twsKn, twaIndex)));
+    const rows = TWA_BINS.map((_, twaIndex) =>
+      twsBins.map((twsKn) => getHistogram(columnsByTws, twsKn, twaIndex)),
+    );
     const targets = rows.map((row) => row.map(calculateTargetKn));
     return {
       grid: { twsBins, twaBins: [...TWA_BINS], targets, source: 'learned' },

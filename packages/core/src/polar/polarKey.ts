@@ -30,7 +30,10 @@ export function createPolarKeyResolver(grid: PolarGrid | null): (range: TwsRange
 
   /** A column is read at every wind speed between those of its neighbours. */
   function isColumnRead(index: number, { minKn, maxKn }: TwsRange): boolean {
-    return maxKn > (columns[index - 1]?.twsKn ?? -Infinity) && minKn < (columns[index + 1]?.twsKn ?? Infinity);
+    return (
+      maxKn > (columns[index - 1]?.twsKn ?? -Infinity) &&
+      minKn < (columns[index + 1]?.twsKn ?? Infinity)
+    );
   }
 
   return (range) => columnKeys.filter((_, index) => range && isColumnRead(index, range)).join(';');

@@ -53,7 +53,10 @@ export function createPolarRepository({
 
     saveAggregates: (aggregates) =>
       runTransaction(() => {
-        database.delete(polarAggregates).where(eq(polarAggregates.sessionId, aggregates.sessionId)).run();
+        database
+          .delete(polarAggregates)
+          .where(eq(polarAggregates.sessionId, aggregates.sessionId))
+          .run();
         database.insert(polarAggregates).values(aggregates).run();
       }),
   };

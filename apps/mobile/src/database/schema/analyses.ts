@@ -1,4 +1,11 @@
-import type { SessionReport, SessionTotals, SessionWind, SpeedCounts, TrackVertex, TwsRange } from '@luffline/core';
+import type {
+  SessionReport,
+  SessionTotals,
+  SessionWind,
+  SpeedCounts,
+  TrackVertex,
+  TwsRange,
+} from '@luffline/core';
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { createPackedType } from '../integerColumns';

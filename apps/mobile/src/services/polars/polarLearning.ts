@@ -56,7 +56,8 @@ export function createPolarLearning({
         onProgress?.({ completedCount: index, totalCount: sessions.length });
         if (index % SESSIONS_PER_YIELD === 0) await ports.clock.yieldToUi();
         if (signal?.aborted) return null;
-        const counts = repositories.polars.findSpeedCounts(session.id) ?? (await analyzeSpeeds(session));
+        const counts =
+          repositories.polars.findSpeedCounts(session.id) ?? (await analyzeSpeeds(session));
         learner.addCounts(counts);
         if (counts.pointCount.length > 0) usedSessionCount++;
       }

@@ -23,7 +23,9 @@ export function saveSessionAnalysis(
   const aggregates = aggregateSession({ report, samples });
   const speedCounts = countSpeeds(selectRacingSamples(samples, report.races));
   const twsRange = findTwsRange(samples);
-  const polarKey = createPolarKeyResolver(repositories.polars.findActivePolar(session.boatId))(twsRange);
+  const polarKey = createPolarKeyResolver(repositories.polars.findActivePolar(session.boatId))(
+    twsRange,
+  );
   const source = { sessionId: session.id, inputRevision: session.inputRevision };
   repositories.runTransaction(() => {
     repositories.analyses.saveAnalysis({
