@@ -1,5 +1,6 @@
+import { DAY_MS } from '@luffline/core';
 import { simulateSail } from '@luffline/dev/simulator';
-import { buildTrack, NORTHERLY_WIND } from '@test/support/buildTrack';
+import { buildTrack, NORTHERLY_WIND, START_T } from '@test/support/buildTrack';
 import { launchTestPhone } from '@test/support/launchTestPhone';
 import { seedBoat, seedSession } from '@test/support/seedPhone';
 import { seedPolar } from '@test/support/seedPolar';
@@ -76,6 +77,17 @@ describe('library', () => {
     ]);
   });
 
+  test('queues no session when only a column outside its wind changes', async () => {
+    seedPolar(phone, boatId, { twsBins: [10, 14], twaBins: [90], targets: [[8, 9]] });
+    await phone.services.sessions.processor.waitUntilIdle();
+
+    library.savePolar({ ...findActivePolar(), targets: [[8, 10]] });
+
+    expect(phone.services.repositories.sessions.listSessions()).toMatchObject([
+      { state: 'processed' },
+    ]);
+  });
+
   test('clears % polar when the active polar is deleted', async () => {
     const polarId = seedReachPolar(8);
     expect(await readPctPolar()).toBe(75);
@@ -102,9 +114,30 @@ describe('learning', () => {
 
   test('excludes a session that has no wind speed', async () => {
     await seedSession(phone, BEAM_REACH);
-    await seedSession(phone, { trackPoints: simulateSail({ durationS: 600 }).trackPoints });
+    const { trackPoints } = simulateSail({ startT: START_T + DAY_MS, durationS: 600 });
+    await seedSession(phone, { trackPoints });
 
     expect(await learnPolar()).toMatchObject({ usedSessionCount: 1, totalSessionCount: 2 });
+  });
+
+  test('gives the same polar from stored counts as from the track', async () => {
+    const { trackPoints, meanWind } = simulateSail({ durationS: 1200 });
+    await seedSession(phone, { trackPoints, windRecords: [meanWind] });
+    const storedResult = await learnPolar();
+
+    phone.sqlite.run('DELETE FROM polar_aggregates');
+
+    expect(await learnPolar()).toEqual({ ...storedResult, usedSessionCount: 1 });
+  });
+
+  test('uses a corrected wind that the processor has not stored yet', async () => {
+    const { windRecords } = phone.services.repositories;
+    const [record] = windRecords.listRecords(await seedSession(phone, BEAM_REACH));
+
+    windRecords.saveRecord({ ...record, twsKn: 16 });
+    phone.setDiskFull(true);
+
+    expect((await learnPolar()).grid.twsBins).toEqual([16]);
   });
 
   test('ignores the sessions of other boats', async () => {
