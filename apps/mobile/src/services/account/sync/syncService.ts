@@ -134,7 +134,9 @@ export function launchSyncService(dependencies: SyncDependencies): SyncService {
   }
 
   function scheduleChangeCheck(): void {
-    if (!isChangeCheckScheduled) ports.clock.scheduleTimeout(checkForChanges, CHANGE_DELAY_MS);
+    // Without an account nothing is uploaded, and signing in calls `pollServer`.
+    if (isChangeCheckScheduled || !credentials.store.getState().account) return;
+    ports.clock.scheduleTimeout(checkForChanges, CHANGE_DELAY_MS);
     isChangeCheckScheduled = true;
   }
 
