@@ -8,7 +8,7 @@ import { fireGesture } from '@test/support/fireGesture';
 import { launchTestPhone } from '@test/support/launchTestPhone';
 import { pressControl, renderApp } from '@test/support/renderApp';
 import { seedSession } from '@test/support/seedPhone';
-import { buildLineEnds, offsetFromPin } from '@test/support/startLine';
+import { buildLineEnds, getPositionFromPin } from '@test/support/startLine';
 
 const getTrackTimeMs = (offsetS: number) => START_T + offsetS * 1000;
 
@@ -21,7 +21,7 @@ async function seedImportedTrack() {
       { durationS: 300, headingDeg: 315, speedKn: 6 },
       { durationS: 301, headingDeg: 315, speedKn: 2 },
     ],
-    { origin: offsetFromPin(120, 100) },
+    { origin: getPositionFromPin(120, 100) },
   );
   const sessionId = await seedSession(phone, { trackPoints, windRecords: NORTHERLY_WIND });
   return {

@@ -10,7 +10,7 @@ import { playStraightTrack, startRecording } from '@test/support/recordTrack';
 import { pressControl, renderApp } from '@test/support/renderApp';
 import { seedBoat } from '@test/support/seedPhone';
 import { makePro } from '@test/support/setPro';
-import { buildLineEnds, offsetFromPin, pingLine } from '@test/support/startLine';
+import { buildLineEnds, getPositionFromPin, pingLine } from '@test/support/startLine';
 
 async function openTimer(preparePhone: (phone: TestPhone) => unknown = () => {}) {
   const phone = await launchTestPhone();
@@ -278,7 +278,7 @@ describe('Line panel', () => {
     [100, 2, 'Time to burn, 37 seconds late'],
     [100, 0.4, 'Time to burn, no reading'],
   ])('at %i m and %d kn with 60 s left, shows "%s"', async (southM, sogKn, expectedLabel) => {
-    await approachLine({ ...offsetFromPin(50, southM), sogKn });
+    await approachLine({ ...getPositionFromPin(50, southM), sogKn });
 
     expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
   });
@@ -294,7 +294,7 @@ describe('Line panel', () => {
   });
 
   test('gives the distance in boat lengths', async () => {
-    const { boats } = (await approachLine(offsetFromPin(50, 100))).services;
+    const { boats } = (await approachLine(getPositionFromPin(50, 100))).services;
 
     act(() => boats.updateBoat(boats.findActiveBoat().id, { lengthM: 12 }));
 
@@ -302,19 +302,19 @@ describe('Line panel', () => {
   });
 
   test('the last minute shows the speed', async () => {
-    await approachLine({ ...offsetFromPin(50, 100), sogKn: 5 });
+    await approachLine({ ...getPositionFromPin(50, 100), sogKn: 5 });
 
     expect(screen.getByLabelText('Speed over ground, 5.0 knots')).toBeOnTheScreen();
   });
 
   test.each(['Ping Pin', 'Voice'])('the last minute hides %s', async (label) => {
-    await approachLine(offsetFromPin(50, 100));
+    await approachLine(getPositionFromPin(50, 100));
 
     expect(screen.queryByLabelText(label)).toBeNull();
   });
 
   test('shows no distance from a stale fix', async () => {
-    const phone = await approachLine(offsetFromPin(50, 100));
+    const phone = await approachLine(getPositionFromPin(50, 100));
 
     await advanceClock(phone, 6000);
 
@@ -323,7 +323,7 @@ describe('Line panel', () => {
 
   test('Undo reverts an accidental ping', async () => {
     const phone = await openTimer(preparePingedLine);
-    await act(async () => playStraightTrack(phone, 1, offsetFromPin(50, 100)));
+    await act(async () => playStraightTrack(phone, 1, getPositionFromPin(50, 100)));
     await pressControl('Ping Pin');
 
     await pressControl('Undo');

@@ -10,7 +10,7 @@ export function buildLineEnds(bearingDeg = 90) {
 }
 
 /** Returns the position `eastM` east and `southM` south of the pin. */
-export function offsetFromPin(eastM: number, southM: number) {
+export function getPositionFromPin(eastM: number, southM: number) {
   return calculateDestination(calculateDestination(ORIGIN, eastM, 90), southM, 180);
 }
 

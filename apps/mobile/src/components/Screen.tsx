@@ -21,7 +21,7 @@ interface ScreenProps {
   scrollViewRef?: Ref<ScrollView>;
   /** Stays at the bottom, above the keyboard. With `activity`, landscape puts it at the side. */
   footer?: ReactNode;
-  /** The activity that this screen shows in full, so that its bar is left out. */
+  /** The activity that this screen shows in full, so that its bar is omitted. */
   activity?: 'recording' | 'countdown';
   children: ReactNode;
 }

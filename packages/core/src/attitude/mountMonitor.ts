@@ -19,7 +19,7 @@ interface MountReading extends HeadingReading, Pick<Attitude, 'heelDeg' | 'pitch
   canCapsize: boolean;
 }
 
-/** Tells when a levelled phone has left its mount, and when it is back. */
+/** Detects when a levelled phone has left its mount, and when it is back. */
 interface MountMonitor {
   addReading(reading: MountReading): void;
   getStatus(): MountStatus;

@@ -49,7 +49,7 @@ export interface CourseInput {
 
 /** A period that no total, manoeuvre, leg or learned polar includes. */
 export interface ExcludedPeriod extends TimeRange {
-  /** `stationary` is moored or ashore. `powered` is towed, motoring or in a vehicle. */
+  /** `stationary` is moored or on land. `powered` is towed, motoring or in a vehicle. */
   reason: 'stationary' | 'powered' | 'sailor';
 }
 

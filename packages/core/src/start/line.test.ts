@@ -1,4 +1,4 @@
-import { buildLineEnds, offsetFromPin } from '@test/support/startLine';
+import { buildLineEnds, getPositionFromPin } from '@test/support/startLine';
 
 import {
   calculateAdvantageM,
@@ -50,27 +50,33 @@ describe('calculateLineOffset', () => {
   const line = { ...buildLineEnds(90), twdDeg: 0 };
 
   test('is positive downwind of the line', () => {
-    expect(calculateLineOffset(line, offsetFromPin(25, 40)).distanceM).toBeCloseTo(40, 1);
+    expect(calculateLineOffset(line, getPositionFromPin(25, 40)).distanceM).toBeCloseTo(40, 1);
   });
 
   test('is negative on the course side', () => {
-    expect(calculateLineOffset(line, offsetFromPin(25, -3)).distanceM).toBeCloseTo(-3, 1);
+    expect(calculateLineOffset(line, getPositionFromPin(25, -3)).distanceM).toBeCloseTo(-3, 1);
   });
 
   test('keeps its sign when the ends are swapped', () => {
     const swappedLine = { ...line, pin: line.boatEnd, boatEnd: line.pin };
 
-    expect(calculateLineOffset(swappedLine, offsetFromPin(25, 40)).distanceM).toBeCloseTo(40, 1);
+    expect(calculateLineOffset(swappedLine, getPositionFromPin(25, 40)).distanceM).toBeCloseTo(
+      40,
+      1,
+    );
   });
 
   test('changes its sign in a downwind start', () => {
     const downwindLine = { ...line, isDownwindStart: true };
 
-    expect(calculateLineOffset(downwindLine, offsetFromPin(25, 40)).distanceM).toBeCloseTo(-40, 1);
+    expect(calculateLineOffset(downwindLine, getPositionFromPin(25, 40)).distanceM).toBeCloseTo(
+      -40,
+      1,
+    );
   });
 
   test('measures to the extension of the line beyond an end', () => {
-    expect(calculateLineOffset(line, offsetFromPin(130, 40))).toEqual({
+    expect(calculateLineOffset(line, getPositionFromPin(130, 40))).toEqual({
       distanceM: expect.closeTo(40, 1),
       fractionFromPin: expect.closeTo(1.3),
     });

@@ -2,7 +2,7 @@ import { simulateSail } from '@luffline/dev/simulator';
 
 import { analyzeTrack } from '@test/support/buildRace';
 import { buildTrack, NORTHERLY_WIND, START_T } from '@test/support/buildTrack';
-import { buildLineEnds, offsetFromPin } from '@test/support/startLine';
+import { buildLineEnds, getPositionFromPin } from '@test/support/startLine';
 
 import { METRES_PER_SECOND_PER_KN } from '../geometry';
 import { createStartReport } from './startReport';
@@ -12,7 +12,7 @@ const LINE = { ...buildLineEnds(90), isDownwindStart: false };
 /** Sails north at 2 m/s and crosses the line, 25 m from the pin, after 60 s. */
 const APPROACH = buildTrack(
   [{ durationS: 200, headingDeg: 0, speedKn: 2 / METRES_PER_SECOND_PER_KN }],
-  { origin: offsetFromPin(25, 120) },
+  { origin: getPositionFromPin(25, 120) },
 );
 
 function createReport(gunS: number, { trackPoints = APPROACH, windRecords = NORTHERLY_WIND } = {}) {
@@ -59,7 +59,7 @@ test('has no lateness when the track never crosses the line', () => {
   expect(createReport(30, { trackPoints: APPROACH.slice(0, 50) })?.line?.lateS).toBeNull();
 });
 
-test('has no line figures without wind', () => {
+test('has no line metrics without wind', () => {
   expect(createReport(55, { windRecords: [] })?.line).toBeNull();
 });
 

@@ -22,7 +22,7 @@ const MIN_TWA_DEG = 15;
 
 /** Without a compass, `headingDeg` equals `cogDeg`. */
 export interface TackSample extends Pick<TrackPoint, 't' | 'sogKn' | 'cogDeg' | 'headingDeg'> {
-  /** The best known wind, which tells the tack and the point of sail. */
+  /** The best known wind, which determines the tack and the point of sail. */
   twdDeg: number | null;
   /** The undamped wind from the boat's instruments. */
   measuredTwdDeg: number | null;

@@ -7,7 +7,7 @@ import { createTackTracker } from './tackTracker';
 import { createVelocityEstimator } from './velocityEstimator';
 
 /** Sails each `[durationS, headingDeg, measuredTwdDeg]` in a northerly, and returns the last result. */
-function trackSteps(steps) {
+function runTrackerSteps(steps) {
   const trackTack = createTackTracker();
   const samples = steps.flatMap(([durationS, headingDeg, measuredTwdDeg = null]) =>
     Array(durationS).fill({ sogKn: 6, cogDeg: headingDeg, headingDeg, twdDeg: 0, measuredTwdDeg }),
@@ -22,7 +22,7 @@ describe('createTackTracker', () => {
     ['port', 45, 35, 9],
     ['port', 45, 55, -9],
   ])('on %s, a turn from %i° to %i° is a lift of %i°', (_, meanDeg, headingDeg, expectedDeg) => {
-    const tack = trackSteps([
+    const tack = runTrackerSteps([
       [600, meanDeg],
       [40, headingDeg],
     ]);
@@ -32,7 +32,7 @@ describe('createTackTracker', () => {
 
   test('keeps the mean of a tack while the other is sailed', () => {
     expect(
-      trackSteps([
+      runTrackerSteps([
         [600, 315],
         [300, 45],
         [20, 305],
@@ -42,7 +42,7 @@ describe('createTackTracker', () => {
 
   test('discards a mean after half an hour', () => {
     expect(
-      trackSteps([
+      runTrackerSteps([
         [600, 315],
         [1900, 90],
         [20, 305],
@@ -52,7 +52,7 @@ describe('createTackTracker', () => {
 
   test('reports nothing until the boat has settled after a tack', () => {
     expect(
-      trackSteps([
+      runTrackerSteps([
         [600, 315],
         [10, 45],
       ]),
@@ -61,7 +61,7 @@ describe('createTackTracker', () => {
 
   test('with instruments, bearing away in a steady wind is no header', () => {
     expect(
-      trackSteps([
+      runTrackerSteps([
         [600, 315, 0],
         [40, 300, 0],
       ]).liftDeg,
@@ -70,7 +70,7 @@ describe('createTackTracker', () => {
 
   test('downwind, the heading alone gives no lift', () => {
     expect(
-      trackSteps([
+      runTrackerSteps([
         [600, 210],
         [40, 220],
       ]).liftDeg,
@@ -79,7 +79,7 @@ describe('createTackTracker', () => {
 
   test('downwind, a measured veer lifts starboard gybe', () => {
     expect(
-      trackSteps([
+      runTrackerSteps([
         [600, 210, 0],
         [40, 210, 10],
       ]).liftDeg,
@@ -99,7 +99,7 @@ describe('createTackTracker', () => {
 
   test('measures the tacking angle between the two mean courses', () => {
     expect(
-      trackSteps([
+      runTrackerSteps([
         [100, 310],
         [100, 48],
       ]).tackingAngleDeg,

@@ -124,12 +124,12 @@ test.each([
   [70, { twdDeg: 200, isWindMeasured: false }],
 ])(
   '%i s after the last sentence, with 200° entered, the wind is %j',
-  async (silenceS, expectedState) => {
+  async (idleS, expectedState) => {
     const { phone, sessionId, liveStore } = await recordWithInstruments();
     phone.services.weather.wind.saveWind(sessionId, { twdDeg: 200, twsKn: 8 });
     playText(phone, 1);
 
-    playStraightTrack(phone, silenceS);
+    playStraightTrack(phone, idleS);
 
     expect(liveStore.getState()).toMatchObject(expectedState);
   },

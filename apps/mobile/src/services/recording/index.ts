@@ -91,7 +91,7 @@ export async function launchRecordingServices(
     livePublisher.handleTick();
   }
 
-  // The phone leaves its mount after a sail, so each session is levelled anew.
+  // The phone leaves its mount after a session, so each session is levelled again.
   function clearLevelWhenIdle(): void {
     if (recorder.store.getState().status === 'idle') attitudeTracker.clearLevel();
   }

@@ -6,7 +6,7 @@ import type { Ping } from '@/store/pingStore';
 /** A boat at 6 kn moves 9 m in this time. */
 const MAX_FIX_AGE_MS = 3000;
 
-/** Returns the bow's position, or throws a `CodedError` that says why the fix is unusable. */
+/** Returns the bow's position, or throws a `CodedError` if the fix is unusable. */
 export function createBowPing(state: LiveState, nowMs: number): Ping {
   const { fix, gpsStatus, accuracyM } = state;
   if (gpsStatus === 'weak') {

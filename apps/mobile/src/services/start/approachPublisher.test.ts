@@ -3,7 +3,7 @@ import { SIMULATOR_POLAR } from '@luffline/dev/simulator';
 import { buildTrack } from '@test/support/buildTrack';
 import { connectInstruments, INSTRUMENT_TEXT } from '@test/support/instruments';
 import { launchRecordingPhone, playStraightTrack, playTrack } from '@test/support/recordTrack';
-import { offsetFromPin, pingLine } from '@test/support/startLine';
+import { getPositionFromPin, pingLine } from '@test/support/startLine';
 
 /** Pings a square line in a northerly, and starts a five-minute countdown. */
 async function prepareStart(boatDetails = {}) {
@@ -20,7 +20,7 @@ async function prepareStart(boatDetails = {}) {
 
 /** Delivers a fix 100 m behind the line, with 299 s to go. */
 function readApproach(phone, overrides = {}) {
-  playStraightTrack(phone, 1, { ...offsetFromPin(50, 100), ...overrides });
+  playStraightTrack(phone, 1, { ...getPositionFromPin(50, 100), ...overrides });
   return phone.services.start.approachStore.getState().approach;
 }
 
@@ -42,7 +42,7 @@ test('the target time to burn is at 5.8 kn and 40°, although the boat is stoppe
   expect(readApproach(await prepareStart(), { sogKn: 0 }).targetTimeToBurnS).toBeCloseTo(255.3, 0);
 });
 
-test("the instruments' wind tells the course side without an entered wind", async () => {
+test("the instruments' wind determines the course side without an entered wind", async () => {
   const { phone } = await launchRecordingPhone();
   pingLine(phone);
   await connectInstruments(phone);
@@ -57,7 +57,7 @@ describe('with the phone 20 m behind the line at the gun, close-hauled', () => {
     const phone = await prepareStart({ bowOffsetM });
     const { recording, repositories, sessions, start } = phone.services;
     const run = { durationS: 60, headingDeg: 315 };
-    const [gunPoint, ...laterPoints] = buildTrack([run], { origin: offsetFromPin(50, 20) });
+    const [gunPoint, ...laterPoints] = buildTrack([run], { origin: getPositionFromPin(50, 20) });
     phone.clock.advanceBy(299_000);
     playTrack(phone, [gunPoint]);
     const liveDistanceM = start.approachStore.getState().approach.distanceM;

@@ -2,7 +2,7 @@ import { HOUR_MS } from '@luffline/core';
 
 import { launchTestPhone } from '@test/support/launchTestPhone';
 import { playStraightTrack, startRecording } from '@test/support/recordTrack';
-import { buildLineEnds, offsetFromPin, pingAt, pingLine } from '@test/support/startLine';
+import { buildLineEnds, getPositionFromPin, pingAt, pingLine } from '@test/support/startLine';
 
 async function launchPhoneWithGps() {
   const phone = await launchTestPhone();
@@ -24,7 +24,7 @@ test('two pings make a line without a recording', async () => {
 test('a ping is confirmed by a haptic and a sound', async () => {
   const { phone } = await launchPhoneWithGps();
 
-  pingAt(phone, 'pin', offsetFromPin(0, 0));
+  pingAt(phone, 'pin', getPositionFromPin(0, 0));
 
   expect(phone.standIns.haptics.playedPatterns).toEqual(['success']);
   expect(phone.standIns.audio.playbacks).toMatchObject([{ soundNames: ['ping-accepted'] }]);
@@ -56,9 +56,9 @@ test.each([26, 80])('rejects a ping at an accuracy of %i m', async (accuracyM) =
 
 test('rejects a ping 9 m from the other end', async () => {
   const { phone } = await launchPhoneWithGps();
-  pingAt(phone, 'pin', offsetFromPin(0, 0));
+  pingAt(phone, 'pin', getPositionFromPin(0, 0));
 
-  expect(() => pingAt(phone, 'boatEnd', offsetFromPin(9, 0))).toThrow(
+  expect(() => pingAt(phone, 'boatEnd', getPositionFromPin(9, 0))).toThrow(
     matchErrorCode('start.errors.endsTooClose'),
   );
 });
@@ -78,7 +78,7 @@ test("today's pin makes no line with yesterday's boat end", async () => {
   const nextDayPhone = await phone.restart(14 * HOUR_MS);
   await startRecording(nextDayPhone);
 
-  pingAt(nextDayPhone, 'pin', offsetFromPin(0, 20));
+  pingAt(nextDayPhone, 'pin', getPositionFromPin(0, 20));
 
   expect(nextDayPhone.services.start.line.findLine()).toBeNull();
 });

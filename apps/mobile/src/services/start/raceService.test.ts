@@ -3,7 +3,7 @@ import { buildTrack, NORTHERLY_WIND, START_T } from '@test/support/buildTrack';
 import { launchTestPhone } from '@test/support/launchTestPhone';
 import { playStraightTrack, playTrack, startRecording } from '@test/support/recordTrack';
 import { listPlayedSounds, startTimer } from '@test/support/runTimer';
-import { buildLineEnds, offsetFromPin, pingAt, pingLine } from '@test/support/startLine';
+import { buildLineEnds, getPositionFromPin, pingAt, pingLine } from '@test/support/startLine';
 
 import { loadCourseInput } from './courseStorage';
 import { findStartLine } from './storedLines';
@@ -199,7 +199,7 @@ test('a race keeps the line as it was at the gun', async () => {
   pingLine(phone);
   phone.clock.advanceBy(200_000);
 
-  pingAt(phone, 'pin', offsetFromPin(0, 30));
+  pingAt(phone, 'pin', getPositionFromPin(0, 30));
 
   const line = findStartLine(phone.services.repositories, sessionId, listRaces()[0]);
   expect(line).toMatchObject(buildLineEnds());
@@ -241,7 +241,7 @@ test('a race that is added afterwards gets the last line pinged before its start
   const sessionId = await startRecording(phone);
   pingLine(phone);
   phone.clock.advanceBy(600_000);
-  pingAt(phone, 'pin', offsetFromPin(0, 30));
+  pingAt(phone, 'pin', getPositionFromPin(0, 30));
 
   start.races.addRace(sessionId, { startT: START_T + 300_000, endT: START_T + 500_000 });
 

@@ -22,7 +22,7 @@ import {
 
 import { selectCurrentMarks } from './markService';
 
-/** With both marks set, the point of sail tells which is next. */
+/** With both marks set, the point of sail determines which is next. */
 function selectMarkKind({ windward, leeward }: Marks, twaDeg: number | null): MarkKind {
   const isSailingDownwind = Math.abs(twaDeg ?? 0) > 90;
   return leeward && (isSailingDownwind || !windward) ? 'leeward' : 'windward';

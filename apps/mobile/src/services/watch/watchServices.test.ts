@@ -3,7 +3,7 @@ import { launchTestPhone } from '@test/support/launchTestPhone';
 import { playStraightTrack, startRecording } from '@test/support/recordTrack';
 import { seedBoat } from '@test/support/seedPhone';
 import { makePro } from '@test/support/setPro';
-import { offsetFromPin, pingLine } from '@test/support/startLine';
+import { getPositionFromPin, pingLine } from '@test/support/startLine';
 import { getWatchDisplay, issueWatchCommand, openWatchApp } from '@test/support/watch';
 
 async function launchPhoneWithWatch({ hasBoat = true } = {}) {
@@ -242,7 +242,7 @@ describe('the start line', () => {
     phone.services.weather.wind.saveWind(sessionId, { twdDeg: 0, twsKn: 12 });
     pingLine(phone);
     phone.services.start.timer.startTimer();
-    playStraightTrack(phone, 1, offsetFromPin(50, 100));
+    playStraightTrack(phone, 1, getPositionFromPin(50, 100));
     phone.clock.advanceBy(500);
   }
 
