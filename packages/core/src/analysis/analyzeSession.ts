@@ -1,9 +1,9 @@
 import { reviewSession } from '../debrief/reviewSession';
 import { measureBeats } from '../legs/beats';
+import { analyzeBeatShifts } from '../legs/beatShifts';
 import { createAngleLegs, createRaceLegs } from '../legs/createLegs';
 import { calculateLaylines } from '../legs/laylines';
 import { detectManoeuvres } from '../manoeuvres/detectManoeuvres';
-import { assignContexts } from '../manoeuvres/manoeuvreContext';
 import type { MeasuredTurn } from '../manoeuvres/types';
 import { createPolarLookup } from '../polar/createPolarLookup';
 import {
@@ -14,6 +14,7 @@ import {
   joinPeriods,
 } from '../races/detectExcludedPeriods';
 import { assignSailingFlags } from '../races/excludedPeriods';
+import { assignContexts } from '../races/manoeuvreContext';
 import { resolveRaces } from '../races/resolveRaces';
 import type { ExcludedPeriod } from '../races/types';
 import { createStartReport } from '../start/startReport';
@@ -22,7 +23,6 @@ import type { Sample } from '../track/sample';
 import { createSampleSegments } from '../track/samples';
 import { findNearestByTime, joinRuns, sliceByTime, splitRuns } from '../track/timeSeries';
 import { assignWind } from '../wind/assignWind';
-import { analyzeBeatShifts } from '../wind/beatShifts';
 import type { WindOrigin } from '../wind/types';
 import { assignSteadyFlags, assignTargets } from './deriveSampleValues';
 import { summarizeSamples } from './summarizeSamples';
@@ -71,10 +71,7 @@ function* detectSailing(
 }
 
 /** Analyses the result of `createSampleSegments`. It assigns to those samples, so call it once. */
-export function* analyzeSamplesInSteps(
-  segments: Sample[][],
-  input: SampleInput,
-): Steps<SessionAnalysis> {
+function* analyzeSamplesInSteps(segments: Sample[][], input: SampleInput): Steps<SessionAnalysis> {
   const samples = joinRuns(segments);
   const { windOrigin, excludedPeriods, turns } = yield* detectSailing(segments, samples, input);
   yield 0.6;

@@ -1,6 +1,6 @@
+import { selectShifts } from '../legs/beatShifts';
 import { findLeg } from '../legs/createLegs';
 import { sliceByTime } from '../track/timeSeries';
-import { selectShifts } from '../wind/beatShifts';
 import type { SessionAnalysis, SessionReport } from './types';
 
 /** Filters `report` to one of its races. Returns the whole of it if `raceId` is not among them. */

@@ -1,20 +1,7 @@
 import type { Sample } from '../track/sample';
+import { subtractRange } from '../track/timeRanges';
 import { sliceByTime } from '../track/timeSeries';
-import type { TimeRange } from '../track/types';
 import type { CourseInput, ExcludedPeriod, PeriodCorrection } from './types';
-
-/** Returns the parts of `periods` that are outside `range`. */
-export function subtractRange<Period extends TimeRange>(
-  periods: Period[],
-  range: TimeRange,
-): Period[] {
-  return periods
-    .flatMap((period) => [
-      { ...period, endT: Math.min(period.endT, range.startT - 1) },
-      { ...period, startT: Math.max(period.startT, range.endT + 1) },
-    ])
-    .filter(({ startT, endT }) => startT < endT);
-}
 
 function applyCorrection(
   periods: ExcludedPeriod[],

@@ -1,4 +1,4 @@
-export { subtractRange } from './excludedPeriods';
+export * from './markEditing';
 export { ROUNDING_WINDOW_S } from './measureRounding';
 export * from './resolveMarks';
 export { selectRacingSamples } from './resolveRaces';

@@ -1,9 +1,9 @@
 import { createStartReport } from '../start/startReport';
 import type { Sample } from '../track/sample';
+import { subtractRange } from '../track/timeRanges';
 import { getDurationMs, joinRuns, sliceByTime } from '../track/timeSeries';
 import type { TimeRange } from '../track/types';
 import { detectFinishT, detectRaces, excludeWarmUps } from './detectRaces';
-import { subtractRange } from './excludedPeriods';
 import { foldTrack, type FoldedPoint } from './foldedTrack';
 import { measureRounding } from './measureRounding';
 import { resolveMarks } from './resolveMarks';

@@ -5,8 +5,8 @@ import {
   type Position,
 } from '../geometry';
 import { clampValue, findMaxBy, findMinBy, MINUTE_MS } from '../math';
-import { subtractRange } from '../races/excludedPeriods';
 import type { Sample } from '../track/sample';
+import { subtractRange } from '../track/timeRanges';
 import { findTimeInterval, splitRuns } from '../track/timeSeries';
 import type { TimedPosition, TimeRange } from '../track/types';
 import type { StartLine } from './types';
@@ -22,11 +22,6 @@ const MIN_RANGE_DURATION_MS = 10_000;
 const SUGGESTED_LINE_LENGTH_M = 150;
 /** Further from the wind than a boat sails on a beat or a close reach. */
 const MIN_DOWNWIND_START_TWA_DEG = 100;
-
-/** `track` must not be empty. */
-export function getTrackRange(track: TimedPosition[]): TimeRange {
-  return { startT: track[0].t, endT: track[track.length - 1].t };
-}
 
 /** Returns the longest part of `trackRange` outside `occupiedRanges`, or all of it if none is. */
 export function findLongestFreeRange(

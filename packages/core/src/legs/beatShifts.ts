@@ -1,15 +1,15 @@
 import { calculateCircularMeanDeg, normalizeSignedDeg } from '../geometry';
-import type { Leg } from '../legs/types';
 import { summarizeManoeuvres } from '../manoeuvres/summarizeManoeuvres';
 import type { Manoeuvre } from '../manoeuvres/types';
 import { MINUTE_MS, WeightedMean } from '../math';
 import type { Sample } from '../track/sample';
 import { getDurationMs, sliceByTime } from '../track/timeSeries';
 import type { TimeRange } from '../track/types';
-import { LOGGED_WIND_INTERVAL_S } from './assignWind';
-import { calculateMeanWinds, hasDirection } from './meanWind';
-import { measureShiftGain } from './shiftGain';
-import type { BeatWind, ShiftAnalysis, ShiftTimeline, WindOrigin, WindPoint } from './types';
+import { LOGGED_WIND_INTERVAL_S } from '../wind/assignWind';
+import { calculateMeanWinds, hasDirection } from '../wind/meanWind';
+import { measureShiftGain } from '../wind/shiftGain';
+import type { BeatWind, ShiftAnalysis, ShiftTimeline, WindOrigin, WindPoint } from '../wind/types';
+import type { Leg } from './types';
 
 /** Outside a race, a shorter upwind leg is usually manoeuvring. */
 const MIN_BEAT_DURATION_MS = 3 * MINUTE_MS;

@@ -1,7 +1,7 @@
+import type { Manoeuvre, ManoeuvreContext, MeasuredTurn } from '../manoeuvres/types';
 import { MINUTE_MS } from '../math';
-import { ROUNDING_WINDOW_S } from '../races/measureRounding';
-import type { ResolvedRace } from '../races/types';
-import type { Manoeuvre, ManoeuvreContext, MeasuredTurn } from './types';
+import { ROUNDING_WINDOW_S } from './measureRounding';
+import type { ResolvedRace } from './types';
 
 const PRE_START_DURATION_MS = 10 * MINUTE_MS;
 

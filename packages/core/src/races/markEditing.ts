@@ -4,9 +4,9 @@ import {
   calculateDistanceM,
   type Position,
 } from '../geometry';
-import type { Mark, MarkCorrection } from '../races/types';
+import { findDroppedT, listPassTimes, type TouchedPosition } from '../start/raceEditing';
 import type { TimedPosition } from '../track/types';
-import { findDroppedT, listPassTimes, type TouchedPosition } from './raceEditing';
+import type { Mark, MarkCorrection } from './types';
 
 /** A race's marks as the sailor sees them. Each function here returns the new `corrections`. */
 export interface MarkEditState {
