@@ -16,13 +16,23 @@ import {
   getTrackTime,
   insertGap,
   RUN,
+  TWO_LAPS,
 } from '@test/support/buildRace';
-import { ORIGIN, START_T } from '@test/support/buildTrack';
+import { buildTrack, ORIGIN, START_T } from '@test/support/buildTrack';
 
 import { calculateDestination } from '../geometry';
 import { analyzeFleets } from './analyzeFleets';
 
 const RETIRED_BOAT = buildMember('retired', changeSpeed([...BEAT, ...RUN, BEAT[0]], 5.5));
+
+/** After a reaching start at 120 s, the 6 kn boat rounds a mark every 80 s. */
+function buildShortCourseFleet(speedsKn, input = {}) {
+  const lap = [90, 210, 330].map((headingDeg) => ({ durationS: 80, headingDeg }));
+  const wait = { durationS: 120, headingDeg: 90, speedKn: 1.2 };
+  return speedsKn.map((speedKn) =>
+    buildMember(`${speedKn} kn`, [wait, ...changeSpeed([...lap, ...lap], speedKn), wait], input),
+  );
+}
 
 describe('grouping', () => {
   test('makes no fleet of boats 5 km apart', () => {
@@ -35,6 +45,18 @@ describe('grouping', () => {
 
   test('excludes a boat on the next course from the race', () => {
     const { boats } = analyzeFirstRace([buildNeighbour(400), buildLeader(), buildFollower()]);
+
+    expect(boats.map(({ sessionId }) => sessionId)).toEqual(['leader', 'follower']);
+  });
+
+  test('excludes a powerboat that drives straight up each beat from the race', () => {
+    const lap = [{ durationS: 212, headingDeg: 0 }, ...RUN];
+
+    const { boats } = analyzeFirstRace([
+      buildMember('coach', [...lap, ...lap]),
+      buildLeader(),
+      buildFollower(),
+    ]);
 
     expect(boats.map(({ sessionId }) => sessionId)).toEqual(['leader', 'follower']);
   });
@@ -67,15 +89,43 @@ describe('the course', () => {
     expect(marks[1].positions).toHaveLength(2);
   });
 
+  test('has the roundings of a boat whose recording begins on the first beat', () => {
+    const trackPoints = buildFollower().input.trackPoints.slice(200);
+
+    const race = analyzeFirstRace([
+      buildLeader(),
+      buildNeighbour(20),
+      buildFollower({ trackPoints }),
+    ]);
+
+    expect(listRoundingsS(race, 'follower')).toEqual(matchApproximately([360, 612, 972]));
+  });
+
+  test('of two boats is unchanged by a third that retires', () => {
+    const trackPoints = buildNeighbour(40).input.trackPoints.slice(0, 700);
+    const pair = [buildNeighbour(20), buildFollower()];
+
+    const race = analyzeFirstRace([buildMember('retired', BEAT, { trackPoints }), ...pair]);
+
+    expect(listRoundingsS(race, 'follower')).toEqual(
+      listRoundingsS(analyzeFirstRace(pair), 'follower'),
+    );
+  });
+
   test('is found after a reaching start with legs too short for one track to show', () => {
-    const lap = [90, 210, 330].map((headingDeg) => ({ durationS: 80, headingDeg }));
-    const wait = { durationS: 120, headingDeg: 90, speedKn: 1.2 };
-    const members = [6, 6.4, 6.8, 7.2, 7.6].map((speedKn) =>
-      buildMember(`${speedKn} kn`, [wait, ...changeSpeed([...lap, ...lap], speedKn), wait]),
+    const race = analyzeFirstRace(buildShortCourseFleet([6, 6.4, 6.8, 7.2, 7.6]));
+
+    expect(listRoundingsS(race, '6 kn')).toEqual(matchApproximately([200, 280, 360, 440, 520]));
+  });
+
+  test('with short legs is found from three boats and a gun', () => {
+    const race = analyzeFirstRace(
+      buildShortCourseFleet([6, 6.8, 7.6], { races: [buildRaceRecord(120)] }),
     );
 
-    expect(listRoundingsS(analyzeFirstRace(members), '6 kn')).toEqual(
-      matchApproximately([200, 280, 360, 440, 520]),
+    // A race with a gun continues from the turn at 600 s to the end of the tracks.
+    expect(listRoundingsS(race, '6 kn')).toEqual(
+      matchApproximately([200, 280, 360, 440, 520, 600]),
     );
   });
 
@@ -94,6 +144,33 @@ describe('the course', () => {
 });
 
 describe('results', () => {
+  test('are identical for any order of the sessions', () => {
+    const members = [buildLeader(), buildNeighbour(20)];
+
+    expect(analyzeFirstRace([...members].reverse())).toEqual(analyzeFirstRace(members));
+  });
+
+  test('count the distance sailed without a signal', () => {
+    const trackPoints = insertGap(buildFollower().input.trackPoints, 120, 240);
+
+    const { boats } = analyzeFirstRace([buildLeader(), buildFollower({ trackPoints })]);
+
+    expect(boats[1].legs[0].sailedM).toBeCloseTo(926, -2);
+  });
+
+  test('attribute a start two minutes late to the start', () => {
+    const origin = calculateDestination(ORIGIN, 5, 180);
+    const steps = [{ durationS: 120, headingDeg: 45, speedKn: 0 }, ...TWO_LAPS];
+    const lateBoat = buildMember('late', steps, { trackPoints: buildTrack(steps, { origin }) });
+
+    const { boats } = analyzeFirstRace([buildLeader(), buildFollower(), lateBoat]);
+
+    expect(boats.find(({ sessionId }) => sessionId === 'late').legs[0].startLossS).toBeCloseTo(
+      122,
+      -1,
+    );
+  });
+
   test('rank the finishers, and list a retired boat last', () => {
     expect(analyzeFirstRace([RETIRED_BOAT, buildFollower(), buildLeader()]).boats).toMatchObject([
       { sessionId: 'leader', rank: 1 },

@@ -86,6 +86,13 @@ export function findPathPosition(path: PathPoint[], t: number): PathPosition {
   return interpolatePath(from, to, fraction);
 }
 
+/** A recording that begins after `gunT` is taken to have missed as much as it next sails in that time. */
+export function findGunPosition(path: PathPoint[], gunT: number): PathPosition {
+  const missedMs = path[0].t - gunT;
+  if (missedMs <= 0) return findPathPosition(path, gunT);
+  return { ...path[0], sailedM: -findPathPosition(path, path[0].t + missedMs).sailedM };
+}
+
 /** Returns the index of the first item at or beyond `sailedM`, or `items.length` if there is none. */
 export function findIndexAtDistance(items: PathPosition[], sailedM: number): number {
   let lowIndex = 0;

@@ -9,6 +9,20 @@ import { createPlannedRaces } from './plannedRaces';
 import type { Survey } from './survey';
 import type { FleetInput, FleetPlan } from './types';
 
+function hasCourseEntry({ input: { races, startLines, markCorrections } }: Survey): boolean {
+  return [races, startLines, markCorrections].some((entries) => entries?.length);
+}
+
+function compareFirstFixes({ samples: [first] }: Survey, { samples: [second] }: Survey): number {
+  return first.t - second.t || first.lat - second.lat || first.lon - second.lon;
+}
+
+/** Entries keep their precedence. The tracks order the rest, so that import order changes nothing. */
+function sortSurveys(surveys: Survey[]): Survey[] {
+  const unedited = surveys.filter((survey) => !hasCourseEntry(survey));
+  return [...surveys.filter(hasCourseEntry), ...unedited.sort(compareFirstFixes)];
+}
+
 function* planFleet(surveys: Survey[]): Steps<FleetPlan> {
   const sessionIds = surveys.map(({ sessionId }) => sessionId);
   const windSeries = yield* assignFleetWind(surveys);
@@ -32,7 +46,7 @@ function* planFleet(surveys: Survey[]): Steps<FleetPlan> {
  */
 export function* planFleets(surveys: Survey[]): Steps<FleetPlan[]> {
   const plans: FleetPlan[] = [];
-  for (const group of groupByPosition(surveys)) plans.push(yield* planFleet(group));
+  for (const group of groupByPosition(surveys)) plans.push(yield* planFleet(sortSurveys(group)));
   return plans;
 }
 

@@ -5,7 +5,8 @@ import { createRaceLegs } from '../legs/createLegs';
 import type { LegKind } from '../legs/types';
 import { resolveMarks } from '../races/resolveMarks';
 import { resolveRaces } from '../races/resolveRaces';
-import { isRecorded, shareBoat, type FoundRace, type TimedEntry } from './course/findFleetRaces';
+import { isRecorded, shareBoat } from './course/findFleetRaces';
+import type { FoundRace, TimedEntry } from './course/types';
 import type { PlannedEntry } from './types';
 
 /** The boats whose angles to the wind name the legs. */

@@ -1,7 +1,7 @@
 import type { LocalProjection } from '../../geometry';
 import { MAX_CORRECTION_OFFSET_MS } from '../../races/resolveMarks';
 import { findIndexAtOrAfter, findNearestByTime } from '../../track/timeSeries';
-import { findPathPosition, measureDistanceM } from '../path';
+import { findGunPosition, findPathPosition, measureDistanceM } from '../path';
 import { removeWaypoint } from './detectCourse';
 import { createWaypoint, listPasses } from './passes';
 import type { Boat, Waypoint } from './types';
@@ -14,7 +14,7 @@ export function correctCourse(
   { project }: LocalProjection,
 ): Waypoint[] {
   if (!input.markCorrections?.length) return course;
-  const start = findPathPosition(path, gunT);
+  const start = findGunPosition(path, gunT);
   const passes = listPasses(path, start, course);
   const endT = passes.at(-1)?.t ?? gunT;
   // A waypoint that the boat did not reach stays after every correction.

@@ -3,47 +3,25 @@ import { isMostlyWithin } from '../../races/resolveRaces';
 import type { ResolvedRace } from '../../races/types';
 import { doRangesOverlap } from '../../start/raceEditing';
 import type { Steps } from '../../steps/runToCompletion';
+import { findIndexAtOrAfter } from '../../track/timeSeries';
 import type { TimeRange } from '../../track/types';
-import { calculateMedianPoint, findPathPosition, measureDistanceM } from '../path';
-import { correctCourse } from './correctCourse';
-import { detectCourse } from './detectCourse';
+import { findPathPosition } from '../path';
+import { createTimedEntry, detectRace, hasReturn } from './detectRace';
 import { MIN_CONVERGING_BOAT_COUNT } from './findNextMark';
-import { listPasses } from './passes';
+import { excludePowerboats } from './powerboats';
 import {
   groupDepartures,
   groupOwnStarts,
-  isAtStart,
+  isNearby,
   listDepartures,
   listStandingStartTs,
   resolveOwnRaces,
-  selectGunT,
   type StartVote,
 } from './starts';
-import type { Boat, Entry, Pass, Waypoint } from './types';
+import type { Boat, Entry, FoundRace, TimedEntry } from './types';
 
-/** Of the longest leg. A course returns to its start or to a mark, and a channel does not. */
-const MAX_RETURN_DISTANCE_RATIO = 0.2;
 /** Of the boats that raced together that day. A few that lap the course are warming up. */
 const MIN_STARTER_FRACTION = 1 / 3;
-/** With fewer finishers, the finish is in doubt, and not the other boats. */
-const MIN_FINISHER_FRACTION = 2 / 3;
-
-/** An entry that sailed at least the first leg. Its time range ends at its last pass. */
-export interface TimedEntry extends Entry, TimeRange {
-  passes: Pass[];
-}
-
-export interface FoundRace {
-  gunT: number;
-  /** Empty for the race of a single boat, which its `ownRace` describes. */
-  course: Waypoint[];
-  entries: TimedEntry[];
-}
-
-function createTimedEntry({ boat, ownRace }: Entry, gunT: number, course: Waypoint[]): TimedEntry {
-  const passes = listPasses(boat.path, findPathPosition(boat.path, gunT), course);
-  return { boat, ownRace, passes, startT: gunT, endT: passes.at(-1)?.t ?? gunT };
-}
 
 function isRacing(boat: Boat, range: TimeRange, races: FoundRace[]): boolean {
   return races.some(({ entries }) =>
@@ -62,45 +40,28 @@ function canEnter(entry: TimedEntry, races: FoundRace[]): boolean {
   );
 }
 
-/** The boats that finished define the gun and the course, so that the others cannot move a mark. */
-function* detectRace(votes: StartVote[], projection: LocalProjection): Steps<FoundRace> {
-  let gunT = selectGunT(votes);
-  let course = yield* detectCourse(votes, gunT);
-  const finishers = votes.filter(
-    (vote) => createTimedEntry(vote, gunT, course).passes.length === course.length,
-  );
-  const minCount = Math.max(votes.length * MIN_FINISHER_FRACTION, MIN_CONVERGING_BOAT_COUNT);
-  if (finishers.length < votes.length && finishers.length >= minCount) {
-    gunT = selectGunT(finishers);
-    course = yield* detectCourse(finishers, gunT);
-  }
-  // The first boat's corrections take precedence, so they are applied last.
-  for (const { boat } of [...votes].reverse())
-    course = correctCourse(course, boat, gunT, projection);
-  const entries = votes.map((vote) => createTimedEntry(vote, gunT, course));
-  return { gunT, course, entries: entries.filter(({ passes }) => passes.length > 0) };
-}
-
-function hasReturn({ gunT, course, entries }: FoundRace): boolean {
-  const start = calculateMedianPoint(entries.map(({ boat }) => findPathPosition(boat.path, gunT)));
-  const points = [start, ...course.map(({ buoys }) => buoys[0])];
-  const maxDistanceM = Math.max(...course.map(({ legM }) => legM)) * MAX_RETURN_DISTANCE_RATIO;
-  return points.some((point, index) =>
-    points.slice(index + 2).some((later) => measureDistanceM(point, later) <= maxDistanceM),
-  );
-}
-
 /** Returns the boats that sailed the course although their own track shows no start at its gun. */
 function listOtherStarters(race: FoundRace, boats: Boat[], races: FoundRace[]): TimedEntry[] {
   const { gunT, course, entries } = race;
-  const start = findPathPosition(entries[0].boat.path, gunT);
+  // A recording can begin, or regain its signal, at any time on the first leg.
+  const wasWithFleet = (boat: Boat): boolean => {
+    const firstT = boat.path.at(findIndexAtOrAfter(boat.path, gunT))?.t ?? Infinity;
+    return entries.some(
+      (entry) =>
+        firstT < entry.passes[0].t && isNearby(boat, findPathPosition(entry.boat.path, firstT)),
+    );
+  };
   const lastRoundingT = Math.max(...entries.map(({ passes }) => passes[0].t));
   const maxRoundingT = lastRoundingT + (lastRoundingT - gunT);
   return boats
-    .filter((boat) => !entries.some((entry) => entry.boat === boat) && isAtStart(boat, start))
+    .filter((boat) => !entries.some((entry) => entry.boat === boat) && wasWithFleet(boat))
     .map((boat) => createTimedEntry({ boat, ownRace: null }, gunT, course))
     .filter(({ passes }) => passes.length > 0 && passes[0].t <= maxRoundingT)
     .filter((entry) => canEnter(entry, races));
+}
+
+function completeEntries(race: FoundRace, boats: Boat[], races: FoundRace[]): TimedEntry[] {
+  return excludePowerboats([...race.entries, ...listOtherStarters(race, boats, races)]);
 }
 
 function listSoloRaces(boat: Boat, ownRaces: ResolvedRace[], races: FoundRace[]): FoundRace[] {
@@ -171,7 +132,7 @@ export function* findFleetRaces(boats: Boat[], projection: LocalProjection): Ste
     const entries = race.entries.filter((entry) => canEnter(entry, races));
     if (entries.length >= 2) races.push({ ...race, entries });
   }
-  for (const race of races) race.entries.push(...listOtherStarters(race, boats, races));
+  for (const race of races) race.entries = completeEntries(race, boats, races);
 
   // One track shows no race on a short course or after a reaching start, but a fleet does.
   for (const allVotes of fleetStarts) {
@@ -180,7 +141,7 @@ export function* findFleetRaces(boats: Boat[], projection: LocalProjection): Ste
     const race = yield* detectRace(votes, projection);
     const isNew = race.entries.every((entry) => canEnter(entry, races));
     if (race.entries.length < 2 || !isNew || !hasReturn(race)) continue;
-    races.push({ ...race, entries: [...race.entries, ...listOtherStarters(race, boats, races)] });
+    races.push({ ...race, entries: completeEntries(race, boats, races) });
   }
 
   const soloRaces = [...ownRaces].flatMap(([boat, own]) => listSoloRaces(boat, own, races));

@@ -134,8 +134,14 @@ function isBeatEnd({ boat, pass }: Visit, radiusM: number): boolean {
   return isUpwindFrom(-radiusM) !== isUpwindFrom(radiusM / 2);
 }
 
+/** Without marks in their own tracks, a common turn is the best evidence that a few boats have. */
+function canShowCommonTurn(fleet: Progress[]): boolean {
+  const hasOwnMarks = fleet.some(({ ownRace }) => ownRace?.marks.length);
+  return fleet.length >= (hasOwnMarks ? MIN_CONVERGING_BOAT_COUNT : 2);
+}
+
 function isCommonTurn(visits: Visit[]): boolean {
-  if (visits.length < MIN_CONVERGING_BOAT_COUNT) return false;
+  if (!canShowCommonTurn(visits)) return false;
   // Boats in a procession gybe at one point of the layline. A gybe mark shows in their own tracks.
   const gybeCount = visits.filter((visit) => visit.turn && isGybe(visit, visit.turn)).length;
   if (gybeCount >= visits.length * MIN_CLOSE_FRACTION) return false;
@@ -191,7 +197,7 @@ export function findNextMark(fleet: Progress[], previous?: DetectedMark): Detect
   const ownMarks = fleet.map((progress) => listRemainingOwnMarks(progress, previous?.legM ?? 0));
   const seeds = fleet
     .flatMap((progress, index) => {
-      const hasTurnSeeds = fleet.length >= MIN_CONVERGING_BOAT_COUNT && index < SEED_BOAT_COUNT;
+      const hasTurnSeeds = canShowCommonTurn(fleet) && index < SEED_BOAT_COUNT;
       const turns = hasTurnSeeds ? listDirectTurns(progress) : [];
       return [
         ...turns.filter((turn) => !isTack(progress, turn)),

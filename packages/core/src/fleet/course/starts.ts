@@ -22,6 +22,8 @@ const MIN_DEPARTURE_COUNT = 3;
 const MIN_DEPARTURE_FRACTION = 1 / 3;
 /** Many boats sail away after the gun, and few before it. */
 const GUN_QUANTILE = 0.1;
+/** Departures give the gun to within this time, and a committee usually starts on a whole minute. */
+const MAX_GUN_ERROR_MS = 12_000;
 
 /** One boat's evidence of a start. */
 export interface StartVote extends Entry {
@@ -32,19 +34,19 @@ function measureMadeGoodM({ path }: Boat, t: number, durationMs: number): number
   return measureDistanceM(findPathPosition(path, t), findPathPosition(path, t + durationMs));
 }
 
-/** A recording that begins just after the gun also counts. */
-export function isAtStart({ path }: Boat, start: PathPosition): boolean {
-  const position = findPathPosition(path, start.t);
+/** A recording that begins just after `other.t` also counts. */
+export function isNearby({ path }: Boat, other: PathPosition): boolean {
+  const position = findPathPosition(path, other.t);
   return (
-    Math.abs(position.t - start.t) <= SAME_START_MS &&
-    measureDistanceM(position, start) <= START_AREA_M
+    Math.abs(position.t - other.t) <= SAME_START_MS &&
+    measureDistanceM(position, other) <= START_AREA_M
   );
 }
 
 /** The next class waits in the same area. */
 function hasStartedWith(boat: Boat, starter: Boat, gunT: number): boolean {
   return (
-    isAtStart(boat, findPathPosition(starter.path, gunT)) &&
+    isNearby(boat, findPathPosition(starter.path, gunT)) &&
     measureMadeGoodM(boat, gunT, SAME_START_MS) >=
       measureMadeGoodM(starter, gunT, SAME_START_MS) * MAX_WAITING_RATIO
   );
@@ -144,6 +146,15 @@ export function listDepartures(boat: Boat): StartVote[] {
   );
 }
 
+function estimateGunT(departures: StartVote[]): number {
+  const t = quantile(
+    departures.map(({ start }) => start.t),
+    GUN_QUANTILE,
+  );
+  const minuteT = Math.round(t / MINUTE_MS) * MINUTE_MS;
+  return Math.abs(t - minuteT) <= MAX_GUN_ERROR_MS ? minuteT : t;
+}
+
 /** Returns the groups of `boats` that sailed away together, the most simultaneous first. */
 export function groupDepartures(departures: StartVote[], boats: Boat[]): StartVote[][] {
   return clusterVotes(departures, SAME_DEPARTURE_MS)
@@ -152,10 +163,7 @@ export function groupDepartures(departures: StartVote[], boats: Boat[]): StartVo
         length >= Math.max(MIN_DEPARTURE_COUNT, boats.length * MIN_DEPARTURE_FRACTION),
     )
     .map((votes) => {
-      const t = quantile(
-        votes.map(({ start }) => start.t),
-        GUN_QUANTILE,
-      );
+      const t = estimateGunT(votes);
       return boats
         .filter((boat) => hasStartedWith(boat, votes[0].boat, t))
         .map((boat) => ({ boat, ownRace: null, start: { ...findPathPosition(boat.path, t), t } }));

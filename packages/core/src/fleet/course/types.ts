@@ -1,5 +1,6 @@
 import type { LocalPoint } from '../../geometry';
 import type { ResolvedRace } from '../../races/types';
+import type { TimeRange } from '../../track/types';
 import type { PathPoint, PathPosition, Turn } from '../path';
 import type { Survey } from '../survey';
 
@@ -47,4 +48,16 @@ export interface Visit extends Progress {
   turn: Turn | null;
   /** The boat's own track shows a mark nearby. */
   hasOwnMark: boolean;
+}
+
+/** An entry that sailed at least the first leg. Its time range ends at its last pass. */
+export interface TimedEntry extends Entry, TimeRange {
+  passes: Pass[];
+}
+
+export interface FoundRace {
+  gunT: number;
+  /** Empty for the race of a single boat, which its `ownRace` describes. */
+  course: Waypoint[];
+  entries: TimedEntry[];
 }

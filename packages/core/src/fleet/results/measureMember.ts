@@ -10,12 +10,12 @@ import {
 import type { Leg } from '../../legs/types';
 import type { Manoeuvre } from '../../manoeuvres/types';
 import type { Sample } from '../../track/sample';
-import { getDurationMs, sliceAround, sliceByTime } from '../../track/timeSeries';
+import { getDurationMs, sliceAround, sliceByTime, splitSegments } from '../../track/timeSeries';
 import type { TimeRange } from '../../track/types';
 import { findPositionAt } from '../path';
 
 /** Covers the gun and the crossing of a late starter. */
-const START_WINDOW_S = [-20, 90] as const;
+const START_WINDOW_S = [-20, 180] as const;
 /** Shorter chords add each receiver's own noise to the distance sailed. */
 const CHORD_DURATION_MS = 8000;
 /** The whole duration of a turn. A larger loss was measured from an entry on another leg. */
@@ -50,8 +50,16 @@ function measureLengthM(positions: Position[]): number {
   return sum(positions.slice(1).map((to, index) => calculateDistanceM(positions[index], to)));
 }
 
+/** Where `range` has no fixes, the boat is taken to have kept its mean speed. */
 export function measureSailedM(samples: Sample[], range: TimeRange): number {
-  return measureLengthM(listPositions(samples, range));
+  let recordedM = 0;
+  let recordedMs = 0;
+  for (const run of splitSegments(sliceByTime(samples, range))) {
+    const runRange = { startT: run[0].t, endT: run[run.length - 1].t };
+    recordedM += measureLengthM(listPositions(run, runRange));
+    recordedMs += getDurationMs(runRange);
+  }
+  return recordedMs > 0 ? (recordedM * getDurationMs(range)) / recordedMs : 0;
 }
 
 /** A turn's distance is lost along the wind. A net gain came from gusts, and is part of speed. */
@@ -73,7 +81,7 @@ function measureLeg({ report, samples }: SessionAnalysis, leg: Leg): MeasuredLeg
     leg,
     start: positions[0],
     end: positions[positions.length - 1],
-    sailedM: measureLengthM(positions),
+    sailedM: measureSailedM(samples, leg),
     meanPosition: positions.reduce((mean, next, index) =>
       interpolatePosition(mean, next, 1 / (index + 1)),
     ),
