@@ -11,6 +11,9 @@ export type Database = BaseSQLiteDatabase<'sync', { changes: number }>;
 
 type DriverClient = Parameters<typeof drizzle>[0];
 
+/** A large transaction leaves the log this long. It exceeds the space that a recording reserves. */
+const MAX_IDLE_LOG_BYTE_COUNT = 16 * 1024 * 1024;
+
 /** Drizzle's driver prepares a statement for every query and never finalizes it, so reuse them. */
 function cacheStatements(client: SqliteClient): Pick<SqliteClient, 'prepareSync'> {
   const statements = new Map<string, SqliteStatement>();
@@ -40,6 +43,7 @@ export async function openDatabase(
   if (readPragma(database, 'page_count') === 0) client.execSync('PRAGMA auto_vacuum = INCREMENTAL');
   // FULL syncs the log at each commit, so a stored fix survives a power loss.
   client.execSync('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL');
+  client.execSync(`PRAGMA journal_size_limit = ${MAX_IDLE_LOG_BYTE_COUNT}`);
   // A migration alters a column by dropping its table, which would cascade to every child row. The
   // migration's own `foreign_keys` pragma has no effect, because it runs inside a transaction.
   client.execSync('PRAGMA foreign_keys = OFF');
