@@ -4,12 +4,11 @@ import type {
   ParsedTrackFile,
   SessionDetails,
   TrackChannel,
-  TrackChunk,
   TrackPoint,
 } from '@luffline/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Boat, Session } from '@/database/schema';
+import type { Boat, PackedChunk, Session } from '@/database/schema';
 import type { PickedFile } from '@/ports/files';
 
 export type FileOutcome =
@@ -45,7 +44,7 @@ export interface ImportCandidate {
   startedAt: number;
   endedAt: number;
   /** The encoded track, which takes a fraction of the memory of its points. */
-  chunks: TrackChunk[];
+  chunks: PackedChunk[];
   fingerprint: string;
   /** A point every few seconds. */
   outline: TrackPoint[];

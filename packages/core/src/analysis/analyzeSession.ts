@@ -15,18 +15,18 @@ import {
 } from '../races/detectExcludedPeriods';
 import { assignSailingFlags } from '../races/excludedPeriods';
 import { assignContexts } from '../races/manoeuvreContext';
-import { resolveRaces } from '../races/resolveRaces';
+import { resolveRacesInSteps } from '../races/resolveRaces';
 import type { ExcludedPeriod } from '../races/types';
 import { createStartReport } from '../start/startReport';
-import { runToCompletion, type Steps } from '../steps/runToCompletion';
+import { mapInSteps, runToCompletion, type Steps } from '../steps/runToCompletion';
 import type { Sample } from '../track/sample';
-import { createSampleSegments } from '../track/samples';
+import { createSampleSegmentsInSteps } from '../track/samples';
 import { findNearestByTime, joinRuns, sliceByTime, splitRuns } from '../track/timeSeries';
 import { assignWind } from '../wind/assignWind';
 import type { WindOrigin } from '../wind/types';
 import { assignSteadyFlags, assignTargets } from './deriveSampleValues';
 import { summarizeSamples } from './summarizeSamples';
-import type { SampleInput, SessionAnalysis, SessionInput } from './types';
+import type { RaceReport, SampleInput, SessionAnalysis, SessionInput } from './types';
 import { createVertices } from './vertices';
 
 /** Increase this whenever a `SessionReport` would change, so that stored ones are recomputed. */
@@ -56,10 +56,12 @@ function* detectSailing(
     ...detectVehiclePeriods(trackSteps),
   ];
   assignSailingFlags(samples, joinPeriods(shorePeriods, trackSteps), input);
-  const windOrigin = assignWind(segments, input);
-  yield 0.5;
+  yield;
 
-  const turns = selectSailingRuns(segments).flatMap(detectManoeuvres);
+  const windOrigin = yield* assignWind(segments, input);
+  yield;
+
+  const turns = joinRuns(yield* mapInSteps(selectSailingRuns(segments), detectManoeuvres));
   const tows = detectTowsAndMotoring(trackSteps, turns, windOrigin.source === 'instrument');
   const detectedPeriods = joinPeriods([...shorePeriods, ...tows], trackSteps);
   const excludedPeriods = assignSailingFlags(samples, detectedPeriods, input);
@@ -70,43 +72,52 @@ function* detectSailing(
   };
 }
 
-/** Analyses the result of `createSampleSegments`. It assigns to those samples, so call it once. */
-function* analyzeSamplesInSteps(segments: Sample[][], input: SampleInput): Steps<SessionAnalysis> {
+export function* analyzeSessionInSteps(input: SessionInput): Steps<SessionAnalysis> {
+  const segments = yield* createSampleSegmentsInSteps(
+    input.trackPoints,
+    input.headingSource ?? 'course',
+  );
   const samples = joinRuns(segments);
   const { windOrigin, excludedPeriods, turns } = yield* detectSailing(segments, samples, input);
-  yield 0.6;
+  yield;
 
   assignSteadyFlags(samples, turns);
   if (input.polar) assignTargets(samples, createPolarLookup(input.polar));
-  yield 0.7;
+  yield;
 
-  const resolvedRaces = resolveRaces(samples, input);
-  yield 0.75;
+  const resolvedRaces = yield* resolveRacesInSteps(samples, input);
+  yield;
 
   const legs =
     resolvedRaces.length > 0
       ? createRaceLegs(samples, resolvedRaces)
       : createAngleLegs(samples, selectSailingRuns(segments));
+  yield;
+
   const manoeuvres = assignContexts(turns, resolvedRaces);
   const course = { samples, legs, manoeuvres };
   const marks = resolvedRaces.flatMap((race) => race.marks);
   const beats = measureBeats(course);
   const laylines = calculateLaylines(course, beats, marks, windOrigin);
   const shifts = analyzeBeatShifts(course, windOrigin);
-  yield 0.85;
+  yield;
 
-  const races = resolvedRaces.map((race) => ({
-    ...race,
-    start: createStartReport({ ...race, samples, bowOffsetM: input.bowOffsetM }),
-    legs: legs.filter(({ raceNumber }) => raceNumber === race.number),
-    // The first sample covers the time before the gun.
-    summary: summarizeSamples(sliceByTime(samples, race.timeRange).slice(1), windOrigin),
-  }));
-  yield 0.9;
+  const races: RaceReport[] = [];
+  for (const race of resolvedRaces) {
+    races.push({
+      ...race,
+      start: createStartReport({ ...race, samples, bowOffsetM: input.bowOffsetM }),
+      legs: legs.filter(({ raceNumber }) => raceNumber === race.number),
+      // The first sample covers the time before the gun.
+      summary: yield* summarizeSamples(sliceByTime(samples, race.timeRange).slice(1), windOrigin),
+    });
+  }
+  const summary = yield* summarizeSamples(samples, windOrigin);
+  yield;
 
   const raceRanges = races.map(({ timeRange }) => timeRange);
   const report = {
-    ...summarizeSamples(samples, windOrigin),
+    ...summary,
     vertices: createVertices(samples, raceRanges, excludedPeriods),
     excludedPeriods,
     races,
@@ -115,16 +126,10 @@ function* analyzeSamplesInSteps(segments: Sample[][], input: SampleInput): Steps
     shifts,
     laylines,
   };
-  yield 0.95;
+  yield;
 
   const review = reviewSession({ ...report, samples, beats, polar: input.polar });
   return { samples, report: { ...report, review } };
-}
-
-export function* analyzeSessionInSteps(input: SessionInput): Steps<SessionAnalysis> {
-  const segments = createSampleSegments(input.trackPoints, input.headingSource ?? 'course');
-  yield 0.3;
-  return yield* analyzeSamplesInSteps(segments, input);
 }
 
 /** Derives everything that the app shows about a session. It does not modify `input`. */

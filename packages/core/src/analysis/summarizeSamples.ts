@@ -1,6 +1,7 @@
 import { max } from 'simple-statistics';
 
 import { calculatePointOfSailStatistics, calculateStatistics } from '../legs/statistics';
+import type { Steps } from '../steps/runToCompletion';
 import { smoothSpeedsKn } from '../track/means';
 import type { Sample } from '../track/sample';
 import { joinRuns, splitSegments } from '../track/timeSeries';
@@ -10,9 +11,10 @@ import type { WindOrigin } from '../wind/types';
 import { createHeelTrimSeries } from './heelTrimSeries';
 import type { PeriodSummary, SessionTotals } from './types';
 
-function calculateTotals(samples: Sample[]): SessionTotals {
+function* calculateTotals(samples: Sample[]): Steps<SessionTotals> {
   const sailingSamples = samples.filter(({ isSailing }) => isSailing);
   const { durationS, distanceNm, avgSog, avgPctPolar } = calculateStatistics(sailingSamples);
+  yield;
   const speedsKn = joinRuns(
     splitSegments(sailingSamples).map((segment) => smoothSpeedsKn(segment, SMOOTHING_WINDOW_S)),
   );
@@ -29,11 +31,12 @@ function calculateTotals(samples: Sample[]): SessionTotals {
 }
 
 /** Summarises a whole session or one race. */
-export function summarizeSamples(samples: Sample[], windOrigin: WindOrigin): PeriodSummary {
-  return {
-    totals: calculateTotals(samples),
-    ...summarizeWind(samples, windOrigin),
-    pointsOfSail: calculatePointOfSailStatistics(samples),
-    heelTrimSeries: createHeelTrimSeries(samples),
-  };
+export function* summarizeSamples(samples: Sample[], windOrigin: WindOrigin): Steps<PeriodSummary> {
+  const totals = yield* calculateTotals(samples);
+  yield;
+  const pointsOfSail = calculatePointOfSailStatistics(samples);
+  yield;
+  const heelTrimSeries = createHeelTrimSeries(samples);
+  yield;
+  return { totals, ...summarizeWind(samples, windOrigin), pointsOfSail, heelTrimSeries };
 }

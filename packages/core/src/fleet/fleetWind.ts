@@ -48,7 +48,7 @@ function* assignOwnWinds(
     (first, second) => second.samples.length - first.samples.length,
   );
   for (const { segments, samples } of byLength) {
-    const { source, candidateTwdsDeg } = assignWind(segments, { windRecords });
+    const { source, candidateTwdsDeg } = yield* assignWind(segments, { windRecords });
     if (source === null) candidateLists.push(candidateTwdsDeg);
     else tracks.push(samples);
     if (tracks.length === ESTIMATING_BOAT_COUNT) break;
@@ -168,7 +168,7 @@ export function* assignFleetWind(surveys: Survey[]): Steps<WindPoint[]> {
   for (const { segments, samples } of surveys) {
     // `assignWind` would take a direction that is already there for an instrument's.
     for (const sample of samples) sample.twdDeg = null;
-    assignWind(segments, { windRecords: [], fleetWindSeries });
+    yield* assignWind(segments, { windRecords: [], fleetWindSeries });
     yield 0;
   }
   return fleetWindSeries;

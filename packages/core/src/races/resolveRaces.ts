@@ -1,4 +1,5 @@
 import { createStartReport } from '../start/startReport';
+import { mapInSteps, runToCompletion, type Steps } from '../steps/runToCompletion';
 import type { Sample } from '../track/sample';
 import { subtractRange } from '../track/timeRanges';
 import { getDurationMs, joinRuns, sliceByTime } from '../track/timeSeries';
@@ -70,12 +71,13 @@ function resolveSharedRace(samples: Sample[], race: SharedRace): ResolvedRace {
  * Returns a session's recorded races, and those detected outside them, in gun order. A race whose
  * gun is after the last sample, as in a paused recording, is excluded.
  */
-export function resolveRaces(samples: Sample[], input: RaceInput): ResolvedRace[] {
+export function* resolveRacesInSteps(samples: Sample[], input: RaceInput): Steps<ResolvedRace[]> {
   if (samples.length === 0) return [];
   if (input.sharedRaces) return input.sharedRaces.map((race) => resolveSharedRace(samples, race));
   const { races = [], dismissedRaces = [], markCorrections } = input;
   const trackRange = { startT: samples[0].t, endT: samples[samples.length - 1].t };
   const points = foldTrack(samples);
+  yield;
   const recordedRaces = races
     .filter(({ gunT }) => gunT <= trackRange.endT)
     .sort((first, second) => first.gunT - second.gunT)
@@ -99,13 +101,18 @@ export function resolveRaces(samples: Sample[], input: RaceInput): ResolvedRace[
         finishSource: isFinished ? 'detected' : 'trackEnd',
       };
     });
-  return [...recordedRaces, ...detectedRaces]
-    .sort((first, second) => first.gunT - second.gunT)
-    .map((race, index) => {
-      const timeRange = getTimeRange(race);
-      const marks = resolveMarks(samples, timeRange, markCorrections);
-      return { ...race, number: index + 1, timeRange, marks };
-    });
+  const sortedRaces = [...recordedRaces, ...detectedRaces].sort(
+    (first, second) => first.gunT - second.gunT,
+  );
+  return yield* mapInSteps(sortedRaces.entries(), ([index, race]) => {
+    const timeRange = getTimeRange(race);
+    const marks = resolveMarks(samples, timeRange, markCorrections);
+    return { ...race, number: index + 1, timeRange, marks };
+  });
+}
+
+export function resolveRaces(samples: Sample[], input: RaceInput): ResolvedRace[] {
+  return runToCompletion(resolveRacesInSteps(samples, input));
 }
 
 /** Returns the samples within `races`, or all of them in a session without races. */

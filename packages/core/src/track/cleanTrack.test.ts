@@ -1,7 +1,10 @@
 import { buildTrack } from '@test/support/buildTrack';
 
 import { calculateDestination } from '../geometry';
-import { cleanTrack } from './cleanTrack';
+import { runToCompletion } from '../steps/runToCompletion';
+import { cleanTrackInSteps } from './cleanTrack';
+
+const cleanTrack = (trackPoints) => runToCompletion(cleanTrackInSteps(trackPoints));
 
 const TRACK = buildTrack([{ durationS: 100, headingDeg: 0 }]);
 

@@ -1,4 +1,5 @@
 import { interpolatePosition } from '../geometry';
+import { mapInSteps, type Steps } from '../steps/runToCompletion';
 import { MAX_BOAT_SPEED_KN } from './channels';
 import { createGapTest, type GapTest } from './gaps';
 import { splitAtJumps } from './jumps';
@@ -11,16 +12,24 @@ const MIN_RUN_DURATION_MS = 5000;
 /** 5 s plus clock jitter. Interpolating for longer makes a moored boat's noise look like motion. */
 const MAX_STALE_DURATION_MS = 5500;
 
-function getEpochSecond({ t }: TrackPoint): number {
-  return Math.floor(t / 1000);
+/** Sorts in place. The check is much faster than sorting the usual file, which is in order. */
+export function sortByTime(points: TrackPoint[]): TrackPoint[] {
+  for (let index = 1; index < points.length; index += 1) {
+    if (points[index].t < points[index - 1].t) {
+      return points.sort((first, second) => first.t - second.t);
+    }
+  }
+  return points;
 }
 
 /** Returns the first of `sortedPoints` in each second. */
 export function keepOnePointPerSecond(sortedPoints: TrackPoint[]): TrackPoint[] {
-  return sortedPoints.filter(
-    (point, index) =>
-      index === 0 || getEpochSecond(point) > getEpochSecond(sortedPoints[index - 1]),
-  );
+  let nextSecondT = -Infinity;
+  return sortedPoints.filter(({ t }) => {
+    if (t < nextSecondT) return false;
+    nextSecondT = (Math.floor(t / 1000) + 1) * 1000;
+    return true;
+  });
 }
 
 function isFinitePoint({ t, lat, lon }: TrackPoint): boolean {
@@ -58,13 +67,10 @@ function removeSpikes(segment: TrackPoint[], isGap: GapTest): TrackPoint[][] {
 }
 
 /** Returns the continuous segments of a track, at one point a second and without spikes. */
-export function cleanTrack(trackPoints: TrackPoint[]): TrackPoint[][] {
-  const sortedPoints = trackPoints
-    .filter(isFinitePoint)
-    .sort((first, second) => first.t - second.t);
-  const points = keepOnePointPerSecond(sortedPoints);
+export function* cleanTrackInSteps(trackPoints: TrackPoint[]): Steps<TrackPoint[][]> {
+  const points = keepOnePointPerSecond(sortByTime(trackPoints.filter(isFinitePoint)));
+  yield;
   const isGap = createGapTest(points);
-  return splitRuns(points, isGap).flatMap((segment) =>
-    removeSpikes(interpolateStalePositions(segment), isGap),
-  );
+  const segments = yield* mapInSteps(splitRuns(points, isGap), interpolateStalePositions);
+  return joinRuns(yield* mapInSteps(segments, (segment) => removeSpikes(segment, isGap)));
 }

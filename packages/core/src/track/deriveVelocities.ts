@@ -5,9 +5,10 @@ import {
   METRES_PER_SECOND_PER_KN,
 } from '../geometry';
 import { clampValue } from '../math';
+import type { Steps } from '../steps/runToCompletion';
 import { splitAtJumps } from './jumps';
 import type { Sample } from './sample';
-import { splitByDuration, visitWindows } from './timeSeries';
+import { splitByDuration, visitWindowsInSteps } from './timeSeries';
 import {
   calculateVelocity,
   MIN_SAILING_SPEED_KN,
@@ -75,9 +76,9 @@ function calculateStepSpeedKn(run: Sample[], toIndex: number): number {
   );
 }
 
-function deriveRunVelocities(run: Sample[]): void {
+function* deriveRunVelocities(run: Sample[]): Steps<void> {
   const chords: Velocity[] = [];
-  visitWindows(run, SMOOTHING_WINDOW_S, (_index, firstIndex, lastIndex) => {
+  yield* visitWindowsInSteps(run, SMOOTHING_WINDOW_S, (_index, firstIndex, lastIndex) => {
     // A window that holds one fix uses the step that leads to it.
     const toIndex = Math.max(lastIndex, 1);
     chords.push(calculateVelocity(run[Math.min(firstIndex, toIndex - 1)], run[toIndex]));
@@ -96,7 +97,7 @@ function deriveRunVelocities(run: Sample[]): void {
       : speedKn;
   }
 
-  visitWindows(run, SMOOTHING_WINDOW_S, (index, firstIndex, lastIndex) => {
+  yield* visitWindowsInSteps(run, SMOOTHING_WINDOW_S, (index, firstIndex, lastIndex) => {
     const sample = run[index];
     sample.sogKn ??= calculateSampleSpeedKn(index, firstIndex, lastIndex);
     if (chords[index].speedKn > 0) sample.cogDeg ??= chords[index].courseDeg;
@@ -105,11 +106,12 @@ function deriveRunVelocities(run: Sample[]): void {
 }
 
 /** Assigns a speed and course from positions to each sample that has none from the receiver. */
-export function deriveMissingVelocities(segment: Sample[]): void {
+export function* deriveMissingVelocities(segment: Sample[]): Steps<void> {
   if (segment.every(({ sogKn, cogDeg }) => sogKn !== null && cogDeg !== null)) return;
   deriveStationarySpeeds(segment);
+  yield;
   // The position can jump and stay, as when a receiver finds more satellites. That is not motion.
   for (const run of splitAtJumps(segment)) {
-    if (run.length >= 2) deriveRunVelocities(run);
+    if (run.length >= 2) yield* deriveRunVelocities(run);
   }
 }

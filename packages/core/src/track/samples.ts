@@ -1,13 +1,14 @@
 import { calculateDirectionDeg, RADIANS_PER_DEG } from '../geometry';
-import { cleanTrack } from './cleanTrack';
+import { runToCompletion, type Steps } from '../steps/runToCompletion';
+import { cleanTrackInSteps } from './cleanTrack';
 import { deriveMissingVelocities } from './deriveVelocities';
 import type { Sample } from './sample';
-import { visitWindows } from './timeSeries';
+import { visitWindowsInSteps } from './timeSeries';
 import type { HeadingSource, TrackPoint } from './types';
 import { SMOOTHING_WINDOW_S } from './velocity';
 import { discardImplausibleWaterSpeeds } from './waterSpeed';
 
-function smoothHeadings(segment: Sample[]): void {
+function* smoothHeadings(segment: Sample[]): Steps<void> {
   const easts = new Float64Array(segment.length);
   const norths = new Float64Array(segment.length);
   segment.forEach(({ headingDeg }, index) => {
@@ -15,7 +16,7 @@ function smoothHeadings(segment: Sample[]): void {
     easts[index] = Math.sin(headingDeg * RADIANS_PER_DEG);
     norths[index] = Math.cos(headingDeg * RADIANS_PER_DEG);
   });
-  visitWindows(segment, SMOOTHING_WINDOW_S, (index, firstIndex, lastIndex) => {
+  yield* visitWindowsInSteps(segment, SMOOTHING_WINDOW_S, (index, firstIndex, lastIndex) => {
     if (segment[index].headingDeg === null) return;
     let east = 0;
     let north = 0;
@@ -28,11 +29,13 @@ function smoothHeadings(segment: Sample[]): void {
 }
 
 /** Returns the samples of each continuous segment, with the wind that the points logged. */
-export function createSampleSegments(
+export function* createSampleSegmentsInSteps(
   trackPoints: TrackPoint[],
   headingSource: HeadingSource,
-): Sample[][] {
-  return cleanTrack(trackPoints).map((points, segmentIndex) => {
+): Steps<Sample[][]> {
+  const segments: Sample[][] = [];
+  for (const points of yield* cleanTrackInSteps(trackPoints)) {
+    const segmentIndex = segments.length;
     const segment = points.map((point, index): Sample => ({
       t: point.t,
       lat: point.lat,
@@ -56,9 +59,18 @@ export function createSampleSegments(
       isSailing: true,
       isSteady: false,
     }));
-    deriveMissingVelocities(segment);
+    yield;
+    yield* deriveMissingVelocities(segment);
     discardImplausibleWaterSpeeds(segment);
-    smoothHeadings(segment);
-    return segment;
-  });
+    yield* smoothHeadings(segment);
+    segments.push(segment);
+  }
+  return segments;
+}
+
+export function createSampleSegments(
+  trackPoints: TrackPoint[],
+  headingSource: HeadingSource,
+): Sample[][] {
+  return runToCompletion(createSampleSegmentsInSteps(trackPoints, headingSource));
 }

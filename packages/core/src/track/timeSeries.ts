@@ -1,4 +1,7 @@
+import { runToCompletion, type Steps } from '../steps/runToCompletion';
 import type { TimeRange } from './types';
+
+const WINDOWS_PER_STEP = 2000;
 
 /** Every function here requires items in ascending order of `t`. */
 interface Timed {
@@ -61,12 +64,14 @@ export function sliceAround<Item extends Timed>(
   return sliceByTime(items, { startT: t + startOffsetS * 1000, endT: t + endOffsetS * 1000 });
 }
 
+type WindowVisitor = (index: number, firstIndex: number, lastIndex: number) => void;
+
 /** Calls `visit` for each item with the inclusive index range of the window centred on it. */
-export function visitWindows(
+export function* visitWindowsInSteps(
   items: readonly Timed[],
   windowS: number,
-  visit: (index: number, firstIndex: number, lastIndex: number) => void,
-): void {
+  visit: WindowVisitor,
+): Steps<void> {
   const radiusMs = (windowS * 1000) / 2;
   let firstIndex = 0;
   let lastIndex = 0;
@@ -75,7 +80,12 @@ export function visitWindows(
     while (items[firstIndex].t < t - radiusMs) firstIndex += 1;
     while (lastIndex + 1 < items.length && items[lastIndex + 1].t <= t + radiusMs) lastIndex += 1;
     visit(index, firstIndex, lastIndex);
+    if (index % WINDOWS_PER_STEP === 0) yield;
   }
+}
+
+export function visitWindows(items: readonly Timed[], windowS: number, visit: WindowVisitor): void {
+  runToCompletion(visitWindowsInSteps(items, windowS, visit));
 }
 
 /** Splits `items` between each adjacent pair for which `isBoundary` is true. */
@@ -120,6 +130,7 @@ export function splitByDuration<Item extends Timed>(
 
 /** Equivalent to `runs.flat()`, which is much slower on a long track. */
 export function joinRuns<Item>(runs: Item[][]): Item[] {
+  if (runs.length === 1) return runs[0].slice();
   const items: Item[] = [];
   for (const run of runs) for (const item of run) items.push(item);
   return items;

@@ -1,4 +1,5 @@
 import { findMaxBy } from '../math';
+import type { Steps } from '../steps/runToCompletion';
 import type { Sample } from '../track/sample';
 import { joinRuns } from '../track/timeSeries';
 import { estimateWind } from './estimateWind';
@@ -87,7 +88,7 @@ function assignWindAngles(samples: Sample[]): void {
  * instrument, whose values the samples hold on entry, the fleet, the track around an anchor, and the
  * anchor. The anchor is the wind record in effect, and failing that an estimate.
  */
-export function assignWind(segments: Sample[][], input: WindInput): WindOrigin {
+export function* assignWind(segments: Sample[][], input: WindInput): Steps<WindOrigin> {
   const { windRecords } = input;
   const isExact = windRecords.length > (input.isWindExact ? 0 : MAX_ANCHOR_COUNT);
   const samples = joinRuns(segments);
@@ -101,9 +102,12 @@ export function assignWind(segments: Sample[][], input: WindInput): WindOrigin {
   const records = selectEffectiveRecords(windRecords, 'twdDeg');
   const needsTrack = !isExact && samples.some(({ twdDeg }) => twdDeg === null);
   const evidence = needsTrack ? measureTrackEvidence(segments) : null;
+  yield;
   const estimate = evidence ? estimateWind(evidence) : NO_ESTIMATE;
   const anchors = selectAnchors(records, [...loggedSeries, ...fleetSeries], estimate);
+  yield;
   fillFromAnchors(samples, anchors, evidence, counts);
+  yield;
 
   fillFromSeries(samples, 'twsKn', loggedSeries);
   fillFromSeries(samples, 'twsKn', fleetSeries);

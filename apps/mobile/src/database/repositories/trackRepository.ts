@@ -7,7 +7,8 @@ import {
 } from '@luffline/core';
 import { and, count, eq, getTableColumns, gte, sql, type SQL } from 'drizzle-orm';
 
-import { trackChunks, trackPoints } from '../schema';
+import { packColumns } from '../integerColumns';
+import { trackChunks, trackPoints, type PackedChunk } from '../schema';
 import type { RepositoryContext } from './context';
 
 interface ChunkKey {
@@ -22,6 +23,8 @@ export interface TrackRepository {
   sealTrack(sessionId: string): TrackPoint[];
   /** Stores a complete track, such as an imported one. */
   insertChunks(sessionId: string, chunks: TrackChunk[]): void;
+  /** Like `insertChunks`, for a caller that has packed a long track in steps. */
+  insertPackedChunks(sessionId: string, chunks: PackedChunk[]): void;
   /** Reads each chunk only when the iteration reaches it. */
   listChunks(sessionId: string): Iterable<TrackChunk>;
   countChunks(sessionId: string): number;
@@ -32,7 +35,11 @@ export interface TrackRepository {
   /** The chunks that are still stored as release 1.0.0's JSON. */
   listJsonChunkKeys(): ChunkKey[];
   /** Stores the same chunk in packed form, if it still exists. It re-runs no screen's query. */
-  packChunk(key: ChunkKey): void;
+  convertJsonChunk(key: ChunkKey): void;
+}
+
+export function packTrackChunk(chunk: TrackChunk): PackedChunk {
+  return { pointCount: chunk.t.length, bytes: packColumns(chunk) };
 }
 
 function matchChunk({ sessionId, chunkIndex }: ChunkKey): SQL | undefined {
@@ -75,11 +82,17 @@ export function createTrackRepository({
       .all();
   }
 
+  function insertPackedChunks(sessionId: string, chunks: PackedChunk[]): void {
+    runTransaction(() => {
+      for (const [chunkIndex, { pointCount, bytes }] of chunks.entries()) {
+        const columns = sql`${bytes}`;
+        database.insert(trackChunks).values({ sessionId, chunkIndex, pointCount, columns }).run();
+      }
+    });
+  }
+
   function insertChunks(sessionId: string, chunks: TrackChunk[]): void {
-    for (const [chunkIndex, columns] of chunks.entries()) {
-      const pointCount = columns.t.length;
-      database.insert(trackChunks).values({ sessionId, chunkIndex, pointCount, columns }).run();
-    }
+    insertPackedChunks(sessionId, chunks.map(packTrackChunk));
   }
 
   function findChunk(key: ChunkKey): TrackChunk | undefined {
@@ -114,14 +127,15 @@ export function createTrackRepository({
         .where(sql`typeof(${trackChunks.columns}) = 'text'`)
         .all(),
 
-    packChunk(key) {
+    convertJsonChunk(key) {
       const columns = findChunk(key);
       if (columns) database.update(trackChunks).set({ columns }).where(matchChunk(key)).run();
     },
 
     appendPoint: (sessionId, trackPoint) => void appendStatement.run({ ...trackPoint, sessionId }),
     listChunks,
-    insertChunks: (sessionId, chunks) => runTransaction(() => insertChunks(sessionId, chunks)),
+    insertChunks,
+    insertPackedChunks,
 
     countChunks: (sessionId) =>
       database

@@ -26,6 +26,12 @@ export const trackPoints = sqliteTable(
   (table) => [primaryKey({ columns: [table.sessionId, table.t] })],
 );
 
+/** A chunk in its stored form. */
+export interface PackedChunk {
+  pointCount: number;
+  bytes: Uint8Array;
+}
+
 const packedChunk = createPackedType<TrackChunk>('text');
 
 /** The immutable track of a finished session, in the chunks that sync transfers. */

@@ -1,14 +1,17 @@
 import {
   encodeTrackChunk,
+  mapInSteps,
   MAX_CHUNK_POINT_COUNT,
   splitByDuration,
   type ImportedTrack,
+  type Steps,
   type TrackChunk,
   type TrackPoint,
 } from '@luffline/core';
 import { longNameSchema, shortNameSchema } from '@luffline/protocol';
 import type { TFunction } from 'i18next';
 
+import { packTrackChunk } from '@/database/repositories/trackRepository';
 import type { Session } from '@/database/schema';
 import type { ImportCandidate, ImportFile } from '@/store/importStore';
 
@@ -27,7 +30,7 @@ function createOutline(points: TrackPoint[]): TrackPoint[] {
 
 function* encodeInSteps(
   points: TrackPoint[],
-): Generator<void, Pick<ImportCandidate, 'chunks' | 'outline'>> {
+): Steps<{ chunks: TrackChunk[]; outline: TrackPoint[] }> {
   const chunks: TrackChunk[] = [];
   const outline: TrackPoint[] = [];
   for (let offset = 0; offset < points.length; offset += MAX_CHUNK_POINT_COUNT) {
@@ -61,7 +64,7 @@ export function* createCandidates(
   { ports, repositories, i18n }: Pick<ServiceContext, 'ports' | 'repositories' | 'i18n'>,
   { id: fileId, file }: ImportFile,
   importedTracks: ImportedTrack[],
-): Generator<void, ImportCandidate[]> {
+): Steps<ImportCandidate[]> {
   const { sessions, tracks } = repositories;
   const activeSessions = sessions.listSessions();
   const allSessions = [...activeSessions, ...sessions.listDeletedSessions()];
@@ -93,7 +96,7 @@ export function* createCandidates(
       ...identity,
       ...createNames(track, (hasSeveralEntries && entryName) || file.name, i18n.t),
       id: ports.ids.createId(),
-      chunks,
+      chunks: yield* mapInSteps(chunks, packTrackChunk),
       outline,
       channels,
       details,

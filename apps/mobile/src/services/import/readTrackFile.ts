@@ -3,11 +3,10 @@ import { createTrackFileParser, type ParsedTrackFile } from '@luffline/core';
 import type { ImportCandidate, ImportFile } from '@/store/importStore';
 
 import type { ServiceContext } from '../context';
+import { YIELD_INTERVAL_MS } from '../runWithYields';
 import { createCandidates } from './createCandidates';
 
 const READ_BYTE_COUNT = 1024 * 1024;
-/** A yield costs a frame, and steps differ in length, so one follows this much work. */
-const YIELD_INTERVAL_MS = 40;
 
 /**
  * Parses the file a chunk at a time. `reportProgress` must yield to the UI, and resolves to whether

@@ -47,7 +47,7 @@ export function saveCandidates(
       isWindExact: details.isWindExact,
       state: 'finished',
     });
-    repositories.tracks.insertChunks(id, candidate.chunks);
+    repositories.tracks.insertPackedChunks(id, candidate.chunks);
     saveSessionRecords(dependencies, id, details);
     const { shape } = noteTextsSchema;
     const noteTexts = {

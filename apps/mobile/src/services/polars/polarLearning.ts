@@ -1,5 +1,4 @@
 import {
-  analyzeSessionInSteps,
   countSpeeds,
   createPolarLearner,
   selectRacingSamples,
@@ -11,7 +10,7 @@ import type { Session } from '@/database/schema';
 
 import type { ServiceContext } from '../context';
 import { runWithYields } from '../runWithYields';
-import { loadSessionInput } from '../sessions/analyzer';
+import { analyzeStoredSession } from '../sessions/analyzer';
 
 /** A yield takes a frame, which is far longer than adding one session's stored counts. */
 const SESSIONS_PER_YIELD = 10;
@@ -42,8 +41,8 @@ export function createPolarLearning({
   repositories,
 }: Pick<ServiceContext, 'ports' | 'repositories'>): PolarLearning {
   async function analyzeSpeeds(session: Session): Promise<SpeedCounts> {
-    const input = { ...loadSessionInput(repositories, session), polar: null };
-    const { samples, report } = await runWithYields(analyzeSessionInSteps(input), ports.clock);
+    const steps = analyzeStoredSession(repositories, session);
+    const { samples, report } = await runWithYields(steps, ports.clock);
     return countSpeeds(selectRacingSamples(samples, report.races));
   }
 

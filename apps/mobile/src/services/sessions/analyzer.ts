@@ -1,6 +1,8 @@
 import {
   analyzeSessionInSteps,
-  runToCompletion,
+  decodeTrackChunk,
+  joinRuns,
+  mapInSteps,
   selectRaceAnalysis,
   type SessionAnalysis,
   type SessionInput,
@@ -17,8 +19,6 @@ import { loadCourseInput, type CourseRepositories } from '../start/courseStorage
 export interface Analyzer {
   /** Analyses a finished session, and filters the result to `raceId`. It yields between stages. */
   loadAnalysis(session: Session, raceId?: string | null): Promise<SessionAnalysis>;
-  /** Like `loadAnalysis`, but blocks in proportion to the track's length unless it is cached. */
-  getAnalysis(session: Session, raceId?: string | null): SessionAnalysis;
 }
 
 export type InputRepositories = CourseRepositories &
@@ -32,36 +32,51 @@ export function createAnalysisKey(session: Session, raceId?: string | null): str
   return [session.id, session.inputRevision, raceId].join();
 }
 
-export function loadSessionInput(repositories: InputRepositories, session: Session): SessionInput {
+/** Reads every editable input in its first step, and the track in later ones. */
+export function* loadSessionInput(
+  repositories: InputRepositories,
+  session: Session,
+): Steps<SessionInput> {
   const { boats, fleets, polars, tracks, windRecords } = repositories;
   return {
     ...loadCourseInput(repositories, session.id),
     ...fleets.findInput(session.id),
-    trackPoints: tracks.listPoints(session.id),
     windRecords: windRecords.listRecords(session.id),
     polar: polars.findActivePolar(session.boatId),
     bowOffsetM: boats.findBoat(session.boatId)?.bowOffsetM ?? 0,
     headingSource: session.headingSource,
     isWindExact: session.isWindExact,
+    trackPoints: joinRuns(yield* mapInSteps(tracks.listChunks(session.id), decodeTrackChunk)),
   };
 }
 
-export function createAnalyzer(repositories: InputRepositories, clock: Clock): Analyzer {
-  /** Most recently used first. */
-  let cache: { key: string; analysis: SessionAnalysis }[] = [];
+export function* analyzeStoredSession(
+  repositories: InputRepositories,
+  session: Session,
+): Steps<SessionAnalysis> {
+  return yield* analyzeSessionInSteps(yield* loadSessionInput(repositories, session));
+}
 
-  function* analyzeInSteps(session: Session, raceId?: string | null): Steps<SessionAnalysis> {
-    const key = createAnalysisKey(session);
-    const analysis =
-      cache.find((entry) => entry.key === key)?.analysis ??
-      (yield* analyzeSessionInSteps(loadSessionInput(repositories, session)));
-    const otherEntries = cache.filter((entry) => entry.key !== key);
-    cache = [{ key, analysis }, ...otherEntries].slice(0, MAX_CACHE_ENTRY_COUNT);
-    return selectRaceAnalysis(analysis, raceId);
-  }
+export function createAnalyzer(repositories: InputRepositories, clock: Clock): Analyzer {
+  /** Most recently used first. It holds promises, so that concurrent callers share one analysis. */
+  let cache: { key: string; analysis: Promise<SessionAnalysis> }[] = [];
+
+  const listOtherEntries = (key: string): typeof cache =>
+    cache.filter((entry) => entry.key !== key);
 
   return {
-    getAnalysis: (session, raceId) => runToCompletion(analyzeInSteps(session, raceId)),
-    loadAnalysis: (session, raceId) => runWithYields(analyzeInSteps(session, raceId), clock),
+    async loadAnalysis(session, raceId) {
+      const key = createAnalysisKey(session);
+      const analysis =
+        cache.find((entry) => entry.key === key)?.analysis ??
+        runWithYields(analyzeStoredSession(repositories, session), clock);
+      cache = [{ key, analysis }, ...listOtherEntries(key)].slice(0, MAX_CACHE_ENTRY_COUNT);
+      try {
+        return selectRaceAnalysis(await analysis, raceId);
+      } catch (error) {
+        cache = listOtherEntries(key);
+        throw error;
+      }
+    },
   };
 }

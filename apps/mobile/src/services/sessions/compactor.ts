@@ -29,7 +29,7 @@ export function launchCompactor({
       for (const sessionId of analyses.listOutdatedReportIds(ANALYSIS_VERSION)) {
         yield analyses.discardOutdatedReport(sessionId, ANALYSIS_VERSION);
       }
-      for (const chunkKey of tracks.listJsonChunkKeys()) yield tracks.packChunk(chunkKey);
+      for (const chunkKey of tracks.listJsonChunkKeys()) yield tracks.convertJsonChunk(chunkKey);
       areRowsConverted = true;
     }
     while (storage.releaseFreePages()) yield;

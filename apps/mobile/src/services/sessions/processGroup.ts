@@ -13,8 +13,9 @@ import type { Repositories } from '@/database/repositories';
 import type { Session } from '@/database/schema';
 import type { Clock } from '@/ports/clock';
 
+import { runWithYields } from '../runWithYields';
 import { loadSessionInput, type Analyzer } from './analyzer';
-import { saveSessionAnalysis } from './saveSessionAnalysis';
+import { aggregateAnalysis, saveSessionAnalysis } from './saveSessionAnalysis';
 import type { SessionGroup } from './sessionGroups';
 
 /** The part of a fleet's work that comes before its members' analyses. */
@@ -35,7 +36,7 @@ function* planGroup(repositories: Repositories, sessions: Session[]): Steps<Flee
     .sort((first, second) => second.editedAt - first.editedAt || (first.id < second.id ? -1 : 1));
   const surveys: Survey[] = [];
   for (const session of sortedSessions) {
-    surveys.push(surveySession(session.id, loadSessionInput(repositories, session)));
+    surveys.push(surveySession(session.id, yield* loadSessionInput(repositories, session)));
     yield surveys.length / sessions.length;
   }
   return yield* planFleets(surveys);
@@ -49,14 +50,12 @@ async function savePlans(
   const sessionIds = sessions.map(({ id }) => id);
   const revision = repositories.sessions.getInputRevision(sessionIds);
   const steps = planGroup(repositories, sessions);
-  let step = steps.next();
-  for (; !step.done; step = steps.next()) {
-    if (step.value > 0) onProgress(step.value * PLAN_FRACTION);
-    await clock.yieldToUi();
-    if (repositories.sessions.getInputRevision(sessionIds) !== revision) return null;
-  }
-  repositories.fleets.savePlans(sessionIds, key, step.value);
-  return step.value;
+  const plans = await runWithYields(steps, clock, (fraction) =>
+    onProgress(fraction * PLAN_FRACTION),
+  );
+  if (repositories.sessions.getInputRevision(sessionIds) !== revision) return null;
+  repositories.fleets.savePlans(sessionIds, key, plans);
+  return plans;
 }
 
 /**
@@ -84,13 +83,14 @@ export async function processGroup(
       onProgress(PLAN_FRACTION + ((1 - PLAN_FRACTION) * index) / queue.length);
       await clock.yieldToUi();
       const analysis = await analyzer.loadAnalysis(session);
+      const aggregates = await runWithYields(aggregateAnalysis(analysis), clock);
       if (repositories.sessions.getInputRevision(sessionIds) !== revision) return;
 
       if (plans.length > 0) measuredRaces.push(...measureMember(session.id, analysis));
       // With the last analysis, so that a kill never leaves a processed fleet without its report.
       const completedPlans = index === queue.length - 1 ? plans : [];
       repositories.runTransaction(() => {
-        saveSessionAnalysis(repositories, session, analysis);
+        saveSessionAnalysis(repositories, session, analysis.report, aggregates);
         for (const plan of completedPlans) {
           repositories.fleets.saveReport(plan, createFleetReport(plan, measuredRaces));
         }

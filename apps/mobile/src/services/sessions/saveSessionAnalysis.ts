@@ -6,7 +6,12 @@ import {
   findTwsRange,
   selectRacingSamples,
   simplifyTrack,
+  type SessionAggregates,
   type SessionAnalysis,
+  type SessionReport,
+  type SpeedCounts,
+  type Steps,
+  type TwsRange,
 } from '@luffline/core';
 
 import type { Repositories } from '@/database/repositories';
@@ -14,15 +19,33 @@ import type { Session } from '@/database/schema';
 
 export const THUMBNAIL_VERTEX_COUNT = 60;
 
+interface AnalysisAggregates {
+  progress: SessionAggregates;
+  speedCounts: SpeedCounts;
+  twsRange: TwsRange | null;
+}
+
+/** Reduces the samples to what Progress and the polars read in place of the track. */
+export function* aggregateAnalysis({
+  report,
+  samples,
+}: SessionAnalysis): Steps<AnalysisAggregates> {
+  const twsRange = findTwsRange(samples);
+  yield;
+  const progress = aggregateSession({ report, samples });
+  yield;
+  const speedCounts = countSpeeds(selectRacingSamples(samples, report.races));
+  yield;
+  return { progress, speedCounts, twsRange };
+}
+
 /** Stores everything that is derived from one session, atomically. */
 export function saveSessionAnalysis(
   repositories: Repositories,
   session: Session,
-  { report, samples }: SessionAnalysis,
+  report: SessionReport,
+  { progress, speedCounts, twsRange }: AnalysisAggregates,
 ): void {
-  const aggregates = aggregateSession({ report, samples });
-  const speedCounts = countSpeeds(selectRacingSamples(samples, report.races));
-  const twsRange = findTwsRange(samples);
   const polarKey = createPolarKeyResolver(repositories.polars.findActivePolar(session.boatId))(
     twsRange,
   );
@@ -36,7 +59,7 @@ export function saveSessionAnalysis(
       thumbnail: simplifyTrack(report.vertices, THUMBNAIL_VERTEX_COUNT),
       report,
     });
-    repositories.progress.saveAggregates({ ...source, ...aggregates });
+    repositories.progress.saveAggregates({ ...source, ...progress });
     repositories.polars.saveAggregates({ sessionId: session.id, twsRange, polarKey, speedCounts });
   });
 }

@@ -6,6 +6,7 @@ import {
   TRACK_CHANNEL_NAMES,
   TRACK_CHANNELS,
 } from '../../track/channels';
+import { sortByTime } from '../../track/cleanTrack';
 import { calculateTypicalIntervalMs, MAX_SPARSE_FIX_INTERVAL_MS } from '../../track/gaps';
 import type { TrackPoint } from '../../track/types';
 import { sessionDetailsSchema } from '../../trackExport/sessionDetails';
@@ -15,7 +16,7 @@ import type { ImportedTrack, TrackFormat } from '../types';
 import { groupBoats } from './groupBoats';
 import { reconcileChannels, selectHeadingSource } from './reconcileChannels';
 import { selectRacing } from './selectRacing';
-import { mergeLists, renumberSegments, sortByTime, splitSessions } from './splitSessions';
+import { mergeLists, renumberSegments, splitSessions } from './splitSessions';
 
 type NormalizedTrack = Omit<ImportedTrack, 'entryName'>;
 type Session = Pick<ImportedTrack, 'name' | 'points' | 'boatIndex'>;

@@ -1,5 +1,5 @@
 import { clampValue, HOUR_MS } from '../../math';
-import { keepOnePointPerSecond } from '../../track/cleanTrack';
+import { keepOnePointPerSecond, sortByTime } from '../../track/cleanTrack';
 import { calculateTypicalIntervalMs } from '../../track/gaps';
 import { joinRuns, splitRuns } from '../../track/timeSeries';
 import type { TrackPoint } from '../../track/types';
@@ -11,16 +11,6 @@ const MAX_OUTLIER_POINT_COUNT = 60;
 const MAX_OUTLIER_FRACTION = 0.2;
 /** A pause is longer than this many of the track's usual intervals between fixes. */
 const MIN_PAUSE_INTERVAL_COUNT = 2.5;
-
-/** Sorts in place. The check is much faster than sorting the usual file, which is in order. */
-export function sortByTime(points: TrackPoint[]): TrackPoint[] {
-  for (let index = 1; index < points.length; index += 1) {
-    if (points[index].t < points[index - 1].t) {
-      return points.sort((first, second) => first.t - second.t);
-    }
-  }
-  return points;
-}
 
 /** Returns the points of one boat's `lists` in order of time, at most one a second. */
 export function* mergeLists(

@@ -1,5 +1,6 @@
 import { KN_PER_SPEED_UNIT, normalizeSignedDeg, RADIANS_PER_DEG } from '../../../geometry';
 import { findMaxBy, findMinBy } from '../../../math';
+import { sortByTime } from '../../../track/cleanTrack';
 import { ImportQuestionError } from '../../errors';
 import { createPointList, type FileContent } from '../../fileContent';
 import {
@@ -8,7 +9,6 @@ import {
   measureSpeedRatio,
   type MovingInterval,
 } from '../../normalize/movingIntervals';
-import { sortByTime } from '../../normalize/splitSessions';
 import type { FileSpeedUnit, ImportAnswers } from '../../types';
 import { convertWindAnglesIfSteadier, measureWindSteadiness } from '../windAngles';
 import type { CsvColumn, TrackColumns } from './columns';
