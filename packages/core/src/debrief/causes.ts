@@ -25,6 +25,7 @@ export const CAUSES_BY_LOSS_KIND = {
   slowBeat: 'speed',
   slowReach: 'speed',
   slowRun: 'speed',
+  stop: 'speed',
   tack: 'tacks',
   doubleTack: 'tacks',
   gybe: 'gybes',

@@ -58,6 +58,16 @@ describe('tacks', () => {
     ]);
   });
 
+  test('are measured separately when the second starts before the first has recovered', () => {
+    const boards = [STARBOARD, { ...PORT, durationS: 45, speedKn: 5 }, STARBOARD];
+
+    const { events, report } = reviewSteps(joinBoards(boards, () => 2));
+
+    expect(events.toSorted((a, b) => a.t - b.t)).toMatchObject(
+      report.manoeuvres.map((turn) => ({ kind: 'tack', lostM: Math.round(turn.distanceLostM) })),
+    );
+  });
+
   test('belong to the rounding when they are a double tack into the mark', () => {
     const boards = [
       { ...STARBOARD, durationS: 600 },
@@ -101,6 +111,23 @@ describe('tacks', () => {
         ),
       ).losses,
     ).toEqual([]);
+  });
+});
+
+describe('a slow spell that exceeds the tacks, without a wind instrument', () => {
+  const board = { ...PORT, durationS: 300 };
+  const steps = [
+    ...joinBoards([STARBOARD, board], () => 2),
+    { ...board, durationS: 100, speedKn: 3.5 },
+    board,
+  ];
+
+  test('is ranked last', () => {
+    expect(reviewSteps(steps).losses).toMatchObject([{ cause: 'tacks' }, { cause: 'speed' }]);
+  });
+
+  test('is not the practice', () => {
+    expect(reviewSteps(steps).practice).toMatchObject({ kind: 'tack' });
   });
 });
 
@@ -200,6 +227,19 @@ describe('with a fleet', () => {
       cause: 'start',
       gainS: 3,
     });
+  });
+
+  test('takes the practice from the boat’s own track when no cause lost 5 s', () => {
+    const legs = [{ ...beat, startS: 1, manoeuvresS: -5, distanceS: -14, speedS: -94 }];
+    const steps = [...joinBoards([...BOARDS, STARBOARD], () => 3.5), RUN];
+
+    expect(reviewRace(steps, { fleet: { ...fleet, legs } }).practice.source).toBe('ownTrack');
+  });
+
+  test('does not count extra distance as avoidable where it gained speed', () => {
+    const legs = [{ ...beat, distanceS: 50, speedS: -30 }];
+
+    expect(reviewRace(LAP, { fleet: { ...fleet, legs } }).practice.avoidable.lostS).toBe(20);
   });
 
   test('ignores a fleet that did not sail the race', () => {

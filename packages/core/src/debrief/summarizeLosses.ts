@@ -4,7 +4,7 @@ import type { Leg } from '../legs/types';
 import { clampValue, findMaxBy } from '../math';
 import { CAUSES_BY_LOSS_KIND, type LossCause } from './causes';
 import { sumCosts } from './losses/costs';
-import type { CauseCost, Cost, LegLabel, LegLoss, Loss, LossEvent } from './types';
+import type { CauseCost, Cost, LegLabel, LegLoss, Loss, LossEvent, Reference } from './types';
 
 export function sortByLoss<Item extends Cost>(items: Item[]): Item[] {
   return [...items].sort((first, second) => second.lostS - first.lostS);
@@ -39,7 +39,7 @@ export function sumByLeg(events: LossEvent[], legs: Leg[]): LegLoss[] {
   });
 }
 
-export function createLoss(total: CauseCost, allEvents: LossEvent[], legs: Leg[]): Loss {
+function createLoss(total: CauseCost, allEvents: LossEvent[], legs: Leg[]): Loss {
   const events = selectCauseEvents(allEvents, total.cause);
   const parts = [...new Set(events.map(({ kind }) => kind))].map((kind) => {
     const kindEvents = events.filter((event) => event.kind === kind);
@@ -57,4 +57,25 @@ export function createLoss(total: CauseCost, allEvents: LossEvent[], legs: Leg[]
     parts: sortByLoss(parts),
     worstLeg,
   };
+}
+
+/** Without a wind instrument, a polar or a fleet, a slow spell is more often a lull than a fault. */
+export function mayBeLulls({ cause, lostS, avoidable }: Loss, reference: Reference): boolean {
+  return (
+    cause === 'speed' &&
+    reference.kind === 'own' &&
+    !reference.hasLoggedWind &&
+    avoidable.lostS < lostS / 2
+  );
+}
+
+/** Returns the causes with a net loss, in the order of `Debrief.losses`. */
+export function rankLosses(events: LossEvent[], legs: Leg[], reference: Reference): Loss[] {
+  const losses = sumByCause(events)
+    .filter(({ lostS }) => lostS > 0)
+    .map((total) => createLoss(total, events, legs));
+  return [
+    ...losses.filter((loss) => !mayBeLulls(loss, reference)),
+    ...losses.filter((loss) => mayBeLulls(loss, reference)),
+  ];
 }

@@ -116,15 +116,17 @@ export type Observation =
   /** `distanceM` is behind the line at the gun, and negative when over it. */
   | { kind: 'missedLine'; raceNumber: number | null; distanceM: number };
 
+/** `ownTrack` is a loss measured without the fleet, for a boat that lost nothing clear to it. */
 export type Practice =
-  { source: 'loss'; kind: LossKind; avoidable: Cost } | { source: 'finding'; finding: Finding };
+  | { source: 'loss' | 'ownTrack'; kind: LossKind; avoidable: Cost }
+  | { source: 'finding'; finding: Finding };
 
 /** Numbers and enums only, with no time or position, so that the coach may receive all of it. */
 export interface Debrief {
   reference: Reference;
   /** The sum of `losses` and `gains`, which is also the sum of `legs`. */
   total: Cost;
-  /** In descending order of `lostS`. */
+  /** In descending order of `lostS`, except that a loss that may be lulls is last. */
   losses: Loss[];
   /** The causes with a negative net cost, largest gain first. */
   gains: CauseCost[];

@@ -13,6 +13,8 @@ const SHALLOW_GYBE_WINDOW_S = 30;
 /** On a sparse track, even an instant turn changes the course of two consecutive steps. */
 const MIN_WINDOW_STEP_COUNT = 2.5;
 
+type TurnCrossing = Crossing & { turnDeg: number };
+
 /** Returns the largest change of heading in any `windowS` seconds that include `sample`. */
 function measureTurnDeg(segment: Sample[], sample: Sample, windowS: number): number {
   const durationS = Math.max(windowS, sample.durationS * MIN_WINDOW_STEP_COUNT);
@@ -31,10 +33,7 @@ function measureTurnDeg(segment: Sample[], sample: Sample, windowS: number): num
   return turnDeg;
 }
 
-function findSharpestCrossing(
-  segment: Sample[],
-  crossings: Crossing[],
-): Crossing & { turnDeg: number } {
+function findSharpestCrossing(segment: Sample[], crossings: Crossing[]): TurnCrossing {
   const measuredCrossings = crossings.map((crossing) => ({
     ...crossing,
     turnDeg: measureTurnDeg(segment, crossing.sample, TURN_WINDOW_S),
@@ -42,18 +41,25 @@ function findSharpestCrossing(
   return findMaxBy(measuredCrossings, ({ turnDeg }) => turnDeg);
 }
 
+function isTurn(segment: Sample[], { type, sample, turnDeg }: TurnCrossing): boolean {
+  return (
+    turnDeg > MIN_TURN_DEG ||
+    (type === 'gybe' &&
+      measureTurnDeg(segment, sample, SHALLOW_GYBE_WINDOW_S) > MIN_SHALLOW_GYBE_DEG)
+  );
+}
+
 /** Returns the tacks and gybes of one segment whose samples have a wind direction. */
 export function detectManoeuvres(segment: Sample[]): MeasuredTurn[] {
+  const turnCrossings = findSideChanges(segment)
+    .map((crossings) => findSharpestCrossing(segment, crossings))
+    .filter((crossing) => isTurn(segment, crossing));
   const manoeuvres: MeasuredTurn[] = [];
-  for (const crossings of findSideChanges(segment)) {
-    const crossing = findSharpestCrossing(segment, crossings);
+  for (const [index, crossing] of turnCrossings.entries()) {
     const { type, fromSide, sample, turnDeg } = crossing;
     const isShallow = turnDeg <= MIN_TURN_DEG;
-    const isTurn =
-      !isShallow ||
-      (type === 'gybe' &&
-        measureTurnDeg(segment, sample, SHALLOW_GYBE_WINDOW_S) > MIN_SHALLOW_GYBE_DEG);
-    const measurements = isTurn && measureManoeuvre(segment, crossing);
+    const nextT = turnCrossings.at(index + 1)?.sample.t ?? Infinity;
+    const measurements = measureManoeuvre(segment, crossing, nextT);
     if (!measurements) continue;
     const { t, lat, lon } = sample;
     const previous = manoeuvres.at(-1);

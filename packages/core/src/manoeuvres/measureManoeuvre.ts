@@ -137,8 +137,15 @@ function selectExitSamples(segment: Sample[], { sample: { t }, fromSide }: Cross
   return sliceAround(samples, samples.at(-1)?.t ?? t, TURN_END_S - EXIT_END_S, 0);
 }
 
-/** Returns null if the boat was not sailing before `crossing`. */
-export function measureManoeuvre(segment: Sample[], crossing: Crossing): Measurements | null {
+/**
+ * Returns null if the boat was not sailing before `crossing`. A slow recovery is measured only
+ * until the turn at `nextT` starts, so that it includes none of that turn's loss.
+ */
+export function measureManoeuvre(
+  segment: Sample[],
+  crossing: Crossing,
+  nextT: number,
+): Measurements | null {
   const { t, twdDeg } = crossing.sample;
   if (twdDeg === null) return null;
   const entrySamples = selectEntrySamples(segment, t);
@@ -148,7 +155,11 @@ export function measureManoeuvre(segment: Sample[], crossing: Crossing): Measure
   if (!entry || !exit || entry.speedKn < MIN_SAILING_SPEED_KN) return null;
 
   const speeds = measureSpeeds(segment, t, entry.speedKn);
-  const samples = sliceManoeuvre(segment, { t, recoveryS: speeds.recoveryS });
+  const nextTurnStartS = (nextT - t) / 1000 + TURN_START_S;
+  const samples = sliceManoeuvre(segment, {
+    t,
+    recoveryS: Math.min(speeds.recoveryS, nextTurnStartS),
+  });
   const groundEntry = convertToGround(entry, entrySamples);
   const groundExit = convertToGround(exit, exitSamples);
   return {

@@ -1,14 +1,16 @@
-import type {
-  CauseCost,
-  Debrief,
-  FleetReference,
-  LegLoss,
-  Loss,
-  LossCause,
-  LossKind,
-  LossPart,
-  OwnReference,
-  Reference,
+import {
+  mayBeLulls,
+  type CauseCost,
+  type Debrief,
+  type DebriefTier,
+  type FleetReference,
+  type LegLoss,
+  type Loss,
+  type LossCause,
+  type LossKind,
+  type LossPart,
+  type OwnReference,
+  type Reference,
 } from '@luffline/core';
 
 import { formatCount } from '../coach/quantities';
@@ -30,6 +32,7 @@ const PART_NOUNS: Record<LossKind, string> = {
   slowBeat: 'slow upwind spell',
   slowReach: 'slow reaching spell',
   slowRun: 'slow downwind spell',
+  stop: 'stop',
   tack: 'tack',
   doubleTack: 'double tack',
   gybe: 'gybe',
@@ -53,6 +56,8 @@ function formatComparison(cause: LossCause | null, reference: Reference): string
 }
 
 function stateCost(loss: Loss, reference: Reference, verb: string): string {
+  if (mayBeLulls(loss, reference))
+    return `Slow spells came to ${formatCost(loss)}, but may be lulls.`;
   const isOwnSpeed = loss.cause === 'speed' && reference.kind === 'own';
   const subject = isOwnSpeed ? 'Slow spells' : CAUSE_SUBJECTS[loss.cause];
   return `${subject} ${verb} ${formatCost(loss)}${formatComparison(loss.cause, reference)}.`;
@@ -79,33 +84,47 @@ function describeSpeedLimits({ kind, hasLoggedWind }: OwnReference): string {
   if (hasLoggedWind) return 'Lulls that your wind instrument showed are not counted.';
   return kind === 'polar'
     ? 'The targets assume the wind speed that was entered, so a lull or too high an entry also counts.'
-    : 'Without a wind instrument, a slow spell can be a lull, dirty air or waves as well as trim or steering.';
+    : 'A track alone cannot tell a lull from dirty air, trim or steering. Replay each spell and ask what changed.';
 }
 
 function stateLargestGain(gain: CauseCost, reference: Reference): string {
   return `You gained most ${GAIN_PHRASES[gain.cause]}: ${formatCost(gain)}${formatComparison(gain.cause, reference)}.`;
 }
 
-/** States what cost most, after what gained most if the total is a gain. Null without either. */
-export function describeHeadline({ losses, gains, total, reference }: Debrief): string | null {
-  const sentences = [
-    total.lostS < 0 && gains.length > 0 && stateLargestGain(gains[0], reference),
-    losses.length > 0 && stateCost(losses[0], reference, 'cost you most:'),
-  ];
-  return sentences.filter(Boolean).join(' ') || null;
+/**
+ * States what cost most, after what gained most if the total is a gain, and before any larger loss
+ * that may be lulls. Null without a loss or a gain. A cause that the free tier lacks may have cost
+ * more, so its sentence does not say "most".
+ */
+export function describeHeadline(
+  { losses, gains, total, reference }: Debrief,
+  tier: DebriefTier = 'pro',
+): string | null {
+  const sentences = losses
+    .filter((loss, index) => index === 0 || loss.lostS > losses[0].lostS)
+    .map((loss) => stateCost(loss, reference, tier === 'pro' ? 'cost you most:' : 'cost you'));
+  if (total.lostS < 0 && gains.length > 0) sentences.unshift(stateLargestGain(gains[0], reference));
+  return sentences.join(' ') || null;
+}
+
+function describeWorstLeg({ lostS, worstLeg }: Loss): string {
+  const [name, time] = [formatLegLabel(worstLeg), formatLostTime(worstLeg.lostS)];
+  if (worstLeg.lostS > lostS) return `You lost ${time} on ${name}, and won some back elsewhere.`;
+  return worstLeg.lostS === lostS ? `It was on ${name}.` : `The most, ${time}, was on ${name}.`;
 }
 
 /** What `loss` is made of, and what it is measured against. */
 export function describeLossDetail(loss: Loss, reference: Reference): string {
-  const { cause, parts, avoidable, worstLeg } = loss;
-  const isOneLeg = Math.round(worstLeg.lostS) === Math.round(loss.lostS);
-  const legText = isOneLeg
-    ? `It was on ${formatLegLabel(worstLeg)}.`
-    : `The most, ${formatLostTime(worstLeg.lostS)}, was on ${formatLegLabel(worstLeg)}.`;
-  if (reference.kind === 'fleet') return legText;
+  const { cause, parts, avoidable } = loss;
+  const legText = describeWorstLeg(loss);
+  if (reference.kind === 'fleet') {
+    return cause === 'speed' || cause === 'distance'
+      ? `${legText} Sailing wider angles buys speed with distance, so read those two together.`
+      : legText;
+  }
   const isTurn = cause === 'tacks' || cause === 'gybes' || cause === 'roundings';
   return [
-    describeParts(parts),
+    describeParts(parts.filter(({ lostS }) => lostS !== 0)),
     cause !== 'start' && legText,
     isTurn &&
       avoidable.lostS >= 1 &&
@@ -148,5 +167,5 @@ export function describeReference(reference: Reference): string {
   if (reference.kind === 'fleet') return `Measured against ${formatFleetReference(reference)}.`;
   return reference.kind === 'polar'
     ? 'Speed is measured against your polar, and the rest against your own sailing that day.'
-    : 'Measured against your own sailing that day, so being slow all day does not show.';
+    : 'Measured against your own sailing that day. It takes a rival’s track to show being slow all day, or on the wrong side.';
 }

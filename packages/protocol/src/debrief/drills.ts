@@ -42,6 +42,11 @@ export const DRILLS: Record<LossKind, Omit<Advice, 'evidence'>> = {
     drill:
       'Sail a run calling the pressure in the sheet. Head up as soon as it goes light, before the speed drops, and soak down only when it is back. Look astern for gusts and clear air.',
   },
+  stop: {
+    title: 'Getting going after a stop',
+    drill:
+      'Watch the stop in Replay and name its cause: a capsize, a penalty turn, a wrap or a hole in the wind. Rehearse that recovery five times, timing each from stopped to full speed.',
+  },
   tack: {
     title: 'Consistent tacks',
     drill:

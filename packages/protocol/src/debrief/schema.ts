@@ -127,7 +127,7 @@ const observationSchema = z.discriminatedUnion('kind', [
 ]);
 
 const practiceSchema = z.discriminatedUnion('source', [
-  z.strictObject({ source: z.literal('loss'), kind: kindSchema, avoidable: costSchema }),
+  z.strictObject({ source: z.enum(['loss', 'ownTrack']), kind: kindSchema, avoidable: costSchema }),
   z.strictObject({ source: z.literal('finding'), finding: findingSchema }),
 ]);
 

@@ -33,7 +33,7 @@ test('states a loss, its worst leg and what could be saved', () => {
 });
 
 test.each([
-  [OWN, 'a slow spell can be a lull'],
+  [OWN, 'cannot tell a lull'],
   [{ kind: 'own', hasLoggedWind: true }, 'Lulls that your wind instrument showed are not counted'],
   [{ kind: 'polar', hasLoggedWind: false }, 'against your polar'],
   [FLEET, 'against the winner'],
@@ -49,6 +49,17 @@ test('leads with the largest gain when the total is a gain', () => {
       describeHeadline({ losses: [TACKS], gains, total: { lostS: -1 }, reference: FLEET }),
     ),
   ).toMatch(/^You gained most on boat speed: 20 s \(40 m\)/);
+});
+
+test('does not say that slow spells cost most when they may be lulls', () => {
+  const losses = [
+    TACKS,
+    { ...TACKS, cause: 'speed', lostS: 40, avoidable: { lostM: 0, lostS: 0 } },
+  ];
+
+  expect(
+    normalizeSpaces(describeHeadline({ losses, gains: [], total: TACKS, reference: OWN })),
+  ).toBe('Tacking cost you most: 30 s (54 m). Slow spells came to 40 s (54 m), but may be lulls.');
 });
 
 test('splits a leg by cause', () => {

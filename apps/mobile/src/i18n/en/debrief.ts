@@ -15,6 +15,7 @@ export const debrief = {
     totalGained: 'In all, {{cost}} gained.',
     gained: '{{cost}} gained',
     gainedShort: 'gained',
+    mayBeLulls: 'Slow spells that may be lulls, so not ranked',
     barLabel: '{{name}}, {{cost}}',
   },
   events: {
@@ -29,6 +30,7 @@ export const debrief = {
       slowBeat: 'Slow upwind',
       slowReach: 'Slow on the reach',
       slowRun: 'Slow downwind',
+      stop: 'Stopped',
       tack: 'Tacking',
       doubleTack: 'Double tack',
       gybe: 'Gybing',
@@ -55,6 +57,7 @@ export const debrief = {
     raceTitle: '{{name}}, race {{number}}',
     wind: 'Wind {{wind}}',
     windLabel: 'Wind',
+    speedOrLulls: 'Speed (may be lulls)',
     legs: { leg: 'Leg', time: 'Time', sog: 'SOG', vmg: 'VMG', lost: 'Lost', causes: 'Why' },
     otherLegs: 'These are the {{count}} costliest of {{totalCount}} legs.',
     footer: 'Debrief by Luffline. Losses are estimates from a GPS track.',

@@ -1,4 +1,4 @@
-import { describeHeadline, describeLossTotal } from '@luffline/protocol';
+import { describeHeadline } from '@luffline/protocol';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -18,10 +18,8 @@ export function DebriefHeadline({
   const { t } = useTranslation();
   const isPro = useIsPro();
   const { debrief } = useDebrief(session.id, report);
-  const headline = describeHeadline(debrief);
-  if (!headline) return null;
-  // A cause that the free tier lacks may have cost more, so its sentence does not say "most".
-  const title = isPro ? headline : describeLossTotal(debrief.losses[0], debrief.reference);
+  const title = describeHeadline(debrief, isPro ? 'pro' : 'free');
+  if (!title) return null;
   return (
     <Card variant="flush">
       <ListRow

@@ -1,11 +1,13 @@
 import {
   groupBuoys,
   listOtherFindings,
+  mayBeLulls,
   selectCostliest,
   sliceByTime,
   splitRuns,
   splitSegments,
   type Debrief,
+  type Loss,
   type SessionReport,
 } from '@luffline/core';
 import {
@@ -77,10 +79,11 @@ function renderTrack({ report: { vertices, races, wind }, t }: DebriefPage): Mar
 
 function renderLosses({ debrief: { losses, reference }, t }: DebriefPage): Markup | null {
   if (losses.length === 0) return null;
+  const maxLostS = Math.max(...losses.map(({ lostS }) => lostS));
+  const formatName = (loss: Loss): string =>
+    mayBeLulls(loss, reference) ? t('debrief.pdf.speedOrLulls') : CAUSE_NAMES[loss.cause];
   return renderSection(t('debrief.losses.title'), [
-    losses.map((loss) =>
-      renderBar(CAUSE_NAMES[loss.cause], formatCost(loss), loss.lostS / losses[0].lostS),
-    ),
+    losses.map((loss) => renderBar(formatName(loss), formatCost(loss), loss.lostS / maxLostS)),
     renderParagraph(describeLoss(losses[0], reference)),
     createMarkup`<small>${describeReference(reference)}</small>`,
   ]);

@@ -1,5 +1,6 @@
 import type { SessionReport } from '../../analysis/types';
 import type { Leg } from '../../legs/types';
+import { clampValue } from '../../math';
 import type { LossKind } from '../causes';
 import type { FleetComparison, FleetLegLoss, LossEvent } from '../types';
 import { createCostFromSeconds } from './costs';
@@ -18,21 +19,22 @@ export function listFleetLosses(fleetLeg: FleetLegLoss, legs: Leg[]): LossEvent[
   const { startT, endT, startS, manoeuvresS, distanceS, speedS } = fleetLeg;
   const leg = findRangeAt(legs, (startT + endT) / 2);
   if (!leg) return [];
-  const lossesS: [LossKind, number][] = [
+  // A wider angle buys speed with distance, so a gain on either offsets a loss on the other.
+  const lossesS: [kind: LossKind, lostS: number, counterpartS?: number][] = [
     ['lateStart', startS],
     [leg.name.kind === 'beat' ? 'tack' : 'gybe', manoeuvresS],
-    ['extraDistance', distanceS],
-    [SPEED_LOSS_KINDS[leg.name.kind], speedS],
+    ['extraDistance', distanceS, speedS],
+    [SPEED_LOSS_KINDS[leg.name.kind], speedS, distanceS],
   ];
   return lossesS
     .filter(([, lostS]) => lostS !== 0)
-    .map(([kind, lostS]) => ({
+    .map(([kind, lostS, counterpartS = 0]) => ({
       kind,
       legIndex: leg.index,
       t: startT,
       startT,
       endT,
       ...createCostFromSeconds(lostS, leg),
-      avoidableS: lostS,
+      avoidableS: lostS > 0 ? clampValue(lostS + counterpartS, 0, lostS) : lostS,
     }));
 }

@@ -37,7 +37,7 @@ function measureSpeedLossS(samples: Sample[], expectedKn: number): number {
 }
 
 /**
- * Measures overlapping `turns` together, by the speed that they lost. It does the same for a single
+ * Measures a quick pair of `turns` together, by the speed that they lost. It does the same for a single
  * turn whose metres are unknown, or whose fixes are too sparse for a grade.
  */
 function measureTurns(turns: RangedTurn[], { samples, legs }: BeatInput): MeasuredEvent | null {
@@ -68,14 +68,13 @@ function measureTurns(turns: RangedTurn[], { samples, legs }: BeatInput): Measur
  * that start or rounding, and so is the other half of a double tack into a mark.
  */
 export function measureManoeuvreLosses(input: BeatInput, countedRanges: TimeRange[]): LossEvent[] {
-  const turns = input.manoeuvres.map((turn) => ({
+  const ranges = input.manoeuvres.map((turn) => getManoeuvreRange(turn, input.samples));
+  const turns = input.manoeuvres.map((turn, index) => ({
     ...turn,
-    ...getManoeuvreRange(turn, input.samples),
+    startT: ranges[index].startT,
+    endT: Math.min(ranges[index].endT, ranges.at(index + 1)?.startT ?? Infinity),
   }));
-  const events = splitRuns(
-    turns,
-    (previous, next) => !next.overlapsPrevious && next.startT >= previous.endT,
-  )
+  const events = splitRuns(turns, (_previous, next) => !next.overlapsPrevious)
     .filter((run) => run.every(({ context }) => context === 'racing' || context === 'quickPair'))
     .flatMap((run) => measureTurns(run, input) ?? [])
     .filter((event) => !overlapsAny(event, countedRanges));

@@ -10,10 +10,10 @@ const COMPARISON_WINDOW_S = 150;
 const MIN_COMPARISON_COUNT = 6;
 /** Boat speed changes with the wind angle, so only similar angles on one tack are compared. */
 const MAX_TWA_DIFFERENCE_DEG = 25;
-/** A boat below this fraction of its leg's mean speed has stopped, as in a capsize or a wrap. */
-const STOPPED_SPEED_FRACTION = 0.5;
-/** A stop can last minutes, at any angle to the wind. */
-const STOP_COMPARISON_WINDOW_S = 600;
+/** A boat below this fraction of its leg's mean speed has stalled, as in a capsize or a calm. */
+const STALLED_SPEED_FRACTION = 0.5;
+/** A stall can last minutes, at any angle to the wind. */
+const STALL_COMPARISON_WINDOW_S = 600;
 /** A boat takes about this long to regain its speed after a lull. */
 const LULL_LAG_S = 30;
 /** In a deeper lull the sails can collapse, so it explains any loss of speed. */
@@ -25,7 +25,7 @@ interface Interval extends TimeRange {
   t: number;
   durationS: number;
   sogKn: number;
-  isStopped: boolean;
+  isStalled: boolean;
   /** The mean of |TWA|, with the sign of the tack. */
   twaDeg: number;
   /** Towards the leg's end: VMG, or speed on a reach. */
@@ -63,7 +63,7 @@ function measureInterval(samples: Sample[], { name, avgSog }: Leg): Interval | n
     endT,
     durationS: sums.durationS,
     sogKn: sums.sogKn / count,
-    isStopped: sums.sogKn / count < (avgSog ?? 0) * STOPPED_SPEED_FRACTION,
+    isStalled: sums.sogKn / count < (avgSog ?? 0) * STALLED_SPEED_FRACTION,
     twaDeg: (sums.side < 0 ? -sums.twaDeg : sums.twaDeg) / count,
     progressKn: { beat: sums.vmgKn, reach: sums.sogKn, run: -sums.vmgKn }[name.kind] / count,
     twsKn: Number.isNaN(sums.twsKn) ? null : sums.twsKn / count,
@@ -83,11 +83,11 @@ function subtractRanges(leg: TimeRange, ranges: TimeRange[]): TimeRange[] {
   return remainingRanges;
 }
 
-function selectNeighbours({ t, twaDeg, isStopped }: Interval, intervals: Interval[]): Interval[] {
-  const windowS = isStopped ? STOP_COMPARISON_WINDOW_S : COMPARISON_WINDOW_S;
+function selectNeighbours({ t, twaDeg, isStalled }: Interval, intervals: Interval[]): Interval[] {
+  const windowS = isStalled ? STALL_COMPARISON_WINDOW_S : COMPARISON_WINDOW_S;
   return sliceAround(intervals, t, -windowS, windowS).filter(
     (other) =>
-      !other.isStopped && (isStopped || Math.abs(other.twaDeg - twaDeg) <= MAX_TWA_DIFFERENCE_DEG),
+      !other.isStalled && (isStalled || Math.abs(other.twaDeg - twaDeg) <= MAX_TWA_DIFFERENCE_DEG),
   );
 }
 

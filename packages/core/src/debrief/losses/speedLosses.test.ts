@@ -29,8 +29,8 @@ test('measures 50 s at 80% of the usual speed as 10 s', () => {
   ]);
 });
 
-test('counts 40% of a slow spell as avoidable without a wind instrument', () => {
-  expect(reviewSpell(SLOW).losses[0].avoidable.lostS).toBeCloseTo(4);
+test('counts none of a slow spell as avoidable without a wind instrument', () => {
+  expect(reviewSpell(SLOW).losses[0].avoidable.lostS).toBe(0);
 });
 
 test('counts all of a slow spell as avoidable in a steady logged wind', () => {
@@ -49,6 +49,12 @@ test('counts the whole of a stop in a race', () => {
   const { total } = reviewSpell({ durationS: 50, speedKn: 0, headingDeg: 200 }, { races: RACES });
 
   expect(total.lostS).toBeCloseTo(50, -1);
+});
+
+test('makes a stop in a race the practice, without a wind instrument', () => {
+  const stop = { durationS: 50, speedKn: 0.5 };
+
+  expect(reviewSpell(stop, { races: RACES }).practice).toMatchObject({ kind: 'stop' });
 });
 
 test('counts no stop outside a race', () => {

@@ -12,8 +12,8 @@ const MIN_STRETCH_DURATION_S = 20;
 const MIN_STRETCH_LOSS_S = 2;
 /** A stretch that is less than this far below its reference is within the noise of waves. */
 const MIN_LOSS_FRACTION = 0.05;
-/** On boats with a wind instrument, lulls explain about 60% of the time lost. */
-const AVOIDABLE_FRACTION_WITHOUT_WIND = 0.4;
+/** A lull rarely slows a boat below this fraction of its leg's mean speed, and a capsize does. */
+const MAX_STOP_SPEED_FRACTION = 0.25;
 
 type RatioGetter = (interval: SpeedInterval) => number;
 
@@ -37,8 +37,9 @@ function findSlowStretches(intervals: SpeedInterval[], getRatio: RatioGetter): S
 }
 
 /**
- * Returns the stretches of `leg` that were slower than `reference`. A polar or an entered wind
- * speed can be wrong all day, so only what is below the boat's own pace is avoidable.
+ * Returns the stretches of `leg` that were slower than `reference`. A polar can be wrong all day,
+ * so only what is below the boat's own pace is avoidable. Without a logged wind that is mostly
+ * lulls, so then only a stop is avoidable.
  */
 export function listSpeedLosses(
   intervals: SpeedInterval[],
@@ -46,9 +47,9 @@ export function listSpeedLosses(
   { kind, hasLoggedWind }: OwnReference,
 ): LossEvent[] {
   const getRatio = kind === 'polar' ? getPolarRatio : getPaceRatio;
-  // Outside a race, a stop is usually deliberate.
+  // Outside a race, a stall is usually deliberate.
   const stretches = findSlowStretches(intervals, getRatio).filter(
-    (stretch) => leg.raceNumber !== null || !stretch.some(({ isStopped }) => isStopped),
+    (stretch) => leg.raceNumber !== null || !stretch.some(({ isStalled }) => isStalled),
   );
   return stretches.map((stretch) => {
     const lostS = calculateLostS(stretch, getRatio);
@@ -57,15 +58,15 @@ export function listSpeedLosses(
       getPaceRatio,
     );
     const [{ startT }] = stretch;
+    const isStop = stretch.some(({ sogKn }) => sogKn < (leg.avgSog ?? 0) * MAX_STOP_SPEED_FRACTION);
     return {
-      kind: SPEED_LOSS_KINDS[leg.name.kind],
+      kind: isStop ? 'stop' : SPEED_LOSS_KINDS[leg.name.kind],
       legIndex: leg.index,
       t: startT,
       startT,
       endT: stretch[stretch.length - 1].endT,
       ...createCostFromSeconds(lostS, leg),
-      avoidableS:
-        Math.min(lostS, belowPaceS) * (hasLoggedWind ? 1 : AVOIDABLE_FRACTION_WITHOUT_WIND),
+      avoidableS: hasLoggedWind || isStop ? Math.min(lostS, belowPaceS) : 0,
     };
   });
 }

@@ -1,4 +1,4 @@
-import { selectCauseEvents, type DebriefWithEvents, type Loss } from '@luffline/core';
+import { mayBeLulls, selectCauseEvents, type DebriefWithEvents, type Loss } from '@luffline/core';
 import { CAUSE_NAMES, describeLossDetail, describeReference, formatCost } from '@luffline/protocol';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,16 +15,18 @@ import { LossEvents } from './LossEvents';
 
 interface ExpandableLossProps {
   loss: Loss;
+  detail?: string;
   maxS: number;
   children: ReactNode;
 }
 
-function ExpandableLoss({ loss, maxS, children }: ExpandableLossProps): ReactElement {
+function ExpandableLoss({ loss, detail, maxS, children }: ExpandableLossProps): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
   return (
     <>
       <LossBar
         name={CAUSE_NAMES[loss.cause]}
+        detail={detail}
         cost={loss}
         maxS={maxS}
         isExpanded={isExpanded}
@@ -50,7 +52,12 @@ export function LossesCard({
   return (
     <Card variant="flush" icon="stopwatch-outline" title={t('debrief.losses.title')}>
       {losses.map((loss) => (
-        <ExpandableLoss key={loss.cause} loss={loss} maxS={maxS}>
+        <ExpandableLoss
+          key={loss.cause}
+          loss={loss}
+          detail={mayBeLulls(loss, reference) ? t('debrief.losses.mayBeLulls') : undefined}
+          maxS={maxS}
+        >
           <Text>{describeLossDetail(loss, reference)}</Text>
           <LossEvents {...tabProps} events={selectCauseEvents(events, loss.cause)} />
         </ExpandableLoss>
