@@ -9,6 +9,7 @@ export function createTrackContext(input: SessionInput): CoachContext {
     sessionId: '',
     report: analyzeSession(input).report,
     selectedRaceId: null,
+    rivalSessionId: null,
     hullType: null,
     units: STORED_UNITS,
     marineRecords: [],

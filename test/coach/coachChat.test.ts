@@ -1,12 +1,10 @@
 import { launchSignedInPhone } from '@test/account/syncPhones';
 import { setUpTestServer } from '@test/server/setUpTestServer';
-import { changeSpeed, TWO_LAPS } from '@test/support/buildRace';
-import { buildWaiting } from '@test/support/buildRaceDay';
-import { buildTrack, NORTHERLY_WIND } from '@test/support/buildTrack';
+import { buildTrack } from '@test/support/buildTrack';
 import type { TestPhone } from '@test/support/launchTestPhone';
-import { seedBoat, seedSession } from '@test/support/seedPhone';
+import { seedSession } from '@test/support/seedPhone';
 
-import { launchCoachPhone } from './launchCoachPhone';
+import { launchCoachPhone, launchFleetPhone } from './launchCoachPhone';
 
 interface Thread {
   phone: TestPhone;
@@ -66,26 +64,18 @@ describe('without a model', () => {
     expect(answer?.text).toMatch(/^(Beat|Run) \d+.* was best/);
   });
 
-  test('compares the boat with a rival in the same race', async () => {
-    const { phone } = await launchCoachPhone(server, { durationS: 60 });
-    const seedRacer = (speedKn: number) =>
-      seedSession(phone, {
-        boatId: seedBoat(phone),
-        trackPoints: buildTrack([
-          ...buildWaiting(6),
-          ...changeSpeed(TWO_LAPS, speedKn),
-          ...buildWaiting(6),
-        ]),
-        windRecords: NORTHERLY_WIND,
-      });
-    await seedRacer(6);
-    const sessionId = await seedRacer(5.7);
-    await phone.services.sessions.processor.waitUntilIdle();
+  test('compares the boat with the rival that the question names', async () => {
+    const thread = await launchFleetPhone(server, { Tern: 6, 'Tern II': 5.4 });
 
-    const { answer } = await askQuestion(
-      { phone, sessionId },
-      'What place was I at the first mark?',
-    );
+    const { answer } = await askQuestion(thread, 'Was I quicker than tern ii?');
+
+    expect(answer?.text).toMatch(/^Over the race you gained \d+\ss on that boat. You finished 2nd/);
+  });
+
+  test('compares the boat with a rival in the same race', async () => {
+    const thread = await launchFleetPhone(server, { Tern: 6 });
+
+    const { answer } = await askQuestion(thread, 'What place was I at the first mark?');
 
     expect(answer?.text).toMatch(/^At Mark 1 \(end of Beat 1\) you were 2nd, 16\ss behind/);
   });

@@ -56,7 +56,7 @@ test.each([
   ['How fast was the last leg of race 1?', 'Race 1: On Run 2 you averaged 6.5 kn.'],
   ['Which leg was fastest?', 'Run 1, race 2 was fastest: you averaged 7.5 kn'],
   ['Which was my best beat?', 'Beat 1, race 2 was best'],
-  ['Which was my worst leg?', 'Beat 2, race 1 was worst, as it cost you most'],
+  ['Which was my worst leg?', 'Beat 2, race 1 was worst for its length'],
   ['Which beat of race 1 was slower?', 'Race 1: Beat 1 was slowest.'],
   ['Was run 2 quicker than run 1 in race 1?', 'Race 1: Run 2 was fastest.'],
   ['How many legs were there?', 'You sailed 6 legs: 3 beats and 3 runs.'],
@@ -81,7 +81,20 @@ test.each([
   ['What was my top speed in the first race?', 'Race 1: You reached a top speed of 6.5 kn'],
   ['What should I practise?', 'Work on this first'],
   ['How can I tack better?', 'Try this: Sail ten tacks'],
-  ['Did I sail well?', 'You sailed tidily'],
+  ['Did I sail well?', 'Your own track shows'],
+  ['summary pls', 'Your own track shows'],
+  ['How fast were we at our quickest?', 'You reached a top speed of 7.5 kn'],
+  ['Was it boat handling or tactics?', 'Tacking cost you most'],
+  ['Which manoeuvre lost the most?', 'Tack 3 of 6'],
+  ['When was my worst moment?', 'Beat 2, race 1 cost you most'],
+  ['How do you work out time lost?', 'Time lost is'],
+  ['Was I faster on the second beat of race 1?', 'Race 1: Beat 2 was fastest.'],
+  ['How was the kite drop?', 'At Mark 2 (end of Run 1, race 1)'],
+  ['What does grade C mean?', 'Turns are graded'],
+  ['Did I capsize?', 'I found no stop'],
+  ['Was I better upwind or downwind?', 'You lost most upwind.'],
+  ['How much sooner could I have finished?', 'Tacking cost you most'],
+  ['How long was I on port upwind?', 'Upwind you sailed steadily for 7 min on port'],
   ['What is VMG?', 'VMG is how fast'],
 ])('begins the answer to "%s" with "%s"', (question, expectedText) => {
   expect(askQuestion(question).answer.slice(0, expectedText.length)).toBe(expectedText);
@@ -93,6 +106,7 @@ test.each([
   ['What is the wind tomorrow?', 'I have no forecast'],
   ['Am I getting better?', 'Progress shows'],
   ['Was I faster than the other boats?', 'Import a rival’s track'],
+  ['Did I go the right way?', 'which side paid'],
   ['Did I heel too much?', 'Mount the phone'],
   ['Did I hit my targets?', 'takes a polar'],
   ['Which end was favoured?', 'Place the line'],
@@ -115,16 +129,26 @@ test.each([
   expect(askQuestion(question, { selectedRaceNumber: 1 }).answer).toContain(expectedText);
 });
 
-test('gives the total loss and then its largest cause', () => {
+test('gives the largest cause and then the total loss', () => {
   expect(askQuestion('Where did I lose time?').answer).toMatch(
-    /^In all you lost [^.]+\. Tacking cost you most/,
+    /^Tacking cost you most.*In all you lost/s,
   );
 });
 
-test('ranks two runs without a polar', () => {
-  expect(askQuestion('Which was my best leg in race 1?').answer).toContain(
-    'Runs, by VMG: Run 2 was best',
+test('ranks two runs by VMG without a polar', () => {
+  expect(askQuestion('Which was my best run in race 1?').answer).toContain('Run 2 was best on VMG');
+});
+
+test('compares the runs of two laps as well as their beats', () => {
+  expect(askQuestion('In race 1, was the first lap better than the second?').answer).toContain(
+    'Runs: Run 2 was best',
   );
+});
+
+test('does not say whether the wind built without a wind speed', () => {
+  const conditions = { ...CONTEXT.conditions, wind: { ...CONTEXT.conditions.wind, twsKn: null } };
+
+  expect(askQuestion('Did the wind build?', { conditions }).isAnswered).toBe(false);
 });
 
 test('names the faster tack when the speeds differ', () => {

@@ -1,6 +1,9 @@
 import { simulateSail, type SailFaults } from '@luffline/dev/simulator';
 
 import { saveStartLine } from '@/services/start/storedLines';
+import { changeSpeed, TWO_LAPS } from '@test/support/buildRace';
+import { buildWaiting } from '@test/support/buildRaceDay';
+import { buildTrack, NORTHERLY_WIND } from '@test/support/buildTrack';
 import { launchTestPhone } from '@test/support/launchTestPhone';
 import { seedBoat, seedSession } from '@test/support/seedPhone';
 import { seedPolar } from '@test/support/seedPolar';
@@ -48,4 +51,30 @@ export async function launchCoachPhone(
   await sessions.processor.waitUntilIdle();
   await account.queue.waitUntilIdle();
   return { phone, login, sessionId };
+}
+
+/** Launches a Pro phone with one race, sailed at 5.7 kn by the session's boat and by each named rival. */
+export async function launchFleetPhone(
+  server: TestServer,
+  speedsByRivalKn: Record<string, number>,
+) {
+  const phone = await launchTestPhone({ apiUrl: server.url });
+  await makePro(phone, server);
+  const seedRacer = (boatId: string, speedKn: number) =>
+    seedSession(phone, {
+      boatId,
+      trackPoints: buildTrack([
+        ...buildWaiting(6),
+        ...changeSpeed(TWO_LAPS, speedKn),
+        ...buildWaiting(6),
+      ]),
+      windRecords: NORTHERLY_WIND,
+    });
+  const sessionId = await seedRacer(seedBoat(phone), 5.7);
+  for (const [name, speedKn] of Object.entries(speedsByRivalKn)) {
+    await seedRacer(seedBoat(phone, { name, isRival: true }), speedKn);
+  }
+  await phone.services.sessions.processor.waitUntilIdle();
+  await phone.services.account.queue.waitUntilIdle();
+  return { phone, sessionId };
 }

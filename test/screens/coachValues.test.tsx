@@ -1,14 +1,20 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { launchCoachPhone } from '@test/coach/launchCoachPhone';
+import { launchCoachPhone, launchFleetPhone } from '@test/coach/launchCoachPhone';
 import { setUpTestServer } from '@test/server/setUpTestServer';
+import { buildTrack, NORTHERLY_WIND } from '@test/support/buildTrack';
+import { launchTestPhone, type TestPhone } from '@test/support/launchTestPhone';
 import { renderApp } from '@test/support/renderApp';
+import { seedSession } from '@test/support/seedPhone';
+import { seedWeather, VENUE } from '@test/support/seedWeather';
+import { makePro } from '@test/support/setPro';
 import { waitForRequests } from '@test/support/waitForRequests';
 
-const VALUE_PATTERN = /(?:Beat|Reach|Run|Mark) \d+|\d+(?:[.:]\d+)*|km\/h|\bk[mn]\b|\bnm\b|°M/g;
-/** The Manoeuvres tab shows this by the order of its rows. */
-const ORDINAL_PATTERN = /(?:tack|gybe) \d+ of|\((?:tack|gybe)s? [\d, ]+\)/gi;
+const VALUE_PATTERN =
+  /(?:beat|reach|run|mark|tack|gybe) \d+|\d+(?:[.:]\d+)*|km\/h|\bk[mn]\b|\bnm\b|°m/g;
+/** The Manoeuvres tab has each of these numbers on its own row. */
+const ORDINAL_LIST_PATTERN = /\((?:tacks|gybes) [\d, ]+\)/g;
 
 const server = setUpTestServer();
 
@@ -19,7 +25,43 @@ function listTexts(node: ReturnType<typeof screen.toJSON> | string): string[] {
 }
 
 function listValues(text: string): string[] {
-  return text.replace(ORDINAL_PATTERN, '').match(VALUE_PATTERN) ?? [];
+  return text.toLowerCase().replace(ORDINAL_LIST_PATTERN, '').match(VALUE_PATTERN) ?? [];
+}
+
+/** Asks `questions`, and returns each value of an answer that no view of the screen displays. */
+async function listUndisplayedValues(
+  { phone, sessionId }: { phone: TestPhone; sessionId: string },
+  questions: string[],
+  views: Record<string, string>[],
+  urlSuffix = '',
+) {
+  const { coach, account, settingsStore } = phone.services;
+  settingsStore.setState({
+    speedUnit: 'kilometresPerHour',
+    distanceUnit: 'kilometres',
+    bearingUnit: 'degreesMagnetic',
+  });
+  for (const question of questions) coach.chat.askQuestion(sessionId, question);
+  await account.queue.waitUntilIdle();
+
+  await renderApp(phone, `/sessions/${sessionId}${urlSuffix}`);
+  const displayedValues: string[] = [];
+  for (const params of views) {
+    act(() => router.setParams(params));
+    await waitForRequests(phone);
+    // The debrief shows the details of a loss once it is expanded.
+    const [largestLoss] = screen.queryAllByRole('button', { expanded: false });
+    if (largestLoss) fireEvent.press(largestLoss);
+    displayedValues.push(...listTexts(screen.toJSON()).flatMap(listValues));
+  }
+
+  return coach.chat.listTurns(sessionId).flatMap(({ question, answer }) => {
+    const values = listValues(answer?.text ?? '');
+    if (values.length === 0) throw new Error(`the answer to "${question.text}" has no value`);
+    return values
+      .filter((value) => !displayedValues.includes(value))
+      .map((value) => ({ answer: answer?.text, value }));
+  });
 }
 
 test.each([
@@ -57,6 +99,7 @@ test.each([
       'Which was my worst rounding?',
       'Did I overstand on the first beat?',
       'Was I faster on port or starboard?',
+      'How long was I on port?',
     ],
   },
   { views: [{ tab: 'race' }, { tab: 'debrief' }], questions: ['How was my start?'] },
@@ -78,34 +121,38 @@ test.each([
       faults: { slowTacksFrom: 'port' },
       lateS: 12,
     });
-    const { coach, account, settingsStore } = phone.services;
-    settingsStore.setState({
-      speedUnit: 'kilometresPerHour',
-      distanceUnit: 'kilometres',
-      bearingUnit: 'degreesMagnetic',
-    });
-    for (const question of questions) coach.chat.askQuestion(sessionId, question);
-    await account.queue.waitUntilIdle();
 
-    await renderApp(phone, `/sessions/${sessionId}`);
-    const displayedValues: string[] = [];
-    for (const params of views) {
-      act(() => router.setParams(params));
-      await waitForRequests(phone);
-      // The debrief shows the details of a loss once it is expanded.
-      const [largestLoss] = screen.queryAllByRole('button', { expanded: false });
-      if (largestLoss) fireEvent.press(largestLoss);
-      displayedValues.push(...listTexts(screen.toJSON()).flatMap(listValues));
-    }
-
-    const results = coach.chat.listTurns(sessionId).map(({ question, answer }) => {
-      const values = listValues(answer?.text ?? '');
-      return [
-        question.text,
-        values.length > 0,
-        values.filter((value) => !displayedValues.includes(value)),
-      ];
-    });
-    expect(results).toEqual(questions.map((question) => [question, true, []]));
+    expect(await listUndisplayedValues({ phone, sessionId }, questions, views)).toEqual([]);
   },
 );
+
+test('the fleet debrief shows every value in the answers about a rival', async () => {
+  const thread = await launchFleetPhone(server, { Tern: 6 });
+  const questions = ['Where did Tern beat me?', 'Which leg did I lose most to Tern?'];
+
+  expect(await listUndisplayedValues(thread, questions, [{ tab: 'gains' }], '/fleet')).toEqual([]);
+});
+
+test('the debrief shows every value in the answers about losses to a fleet', async () => {
+  const thread = await launchFleetPhone(server, { Tern: 6 });
+  const questions = ['Where did I lose time?', 'Which leg cost most?', 'What should I practise?'];
+
+  expect(await listUndisplayedValues(thread, questions, [{ tab: 'debrief' }])).toEqual([]);
+});
+
+test.each([
+  ['How much did I heel?', 'speed'],
+  ['Was there much tide?', 'conditions'],
+])('the answer to "%s" has only values of the %s tab', async (question, tab) => {
+  await seedWeather(server);
+  const phone = await launchTestPhone({ apiUrl: server.url });
+  await makePro(phone, server);
+  const trackPoints = buildTrack([{ durationS: 201, headingDeg: 45 }], { origin: VENUE }).map(
+    (point) => ({ ...point, heelDeg: 17, pitchDeg: 0 }),
+  );
+  const sessionId = await seedSession(phone, { trackPoints, windRecords: NORTHERLY_WIND });
+  await phone.services.weather.marineFetcher.ensureRecords(sessionId);
+  await phone.services.account.queue.waitUntilIdle();
+
+  expect(await listUndisplayedValues({ phone, sessionId }, [question], [{ tab }])).toEqual([]);
+});

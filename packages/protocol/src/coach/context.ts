@@ -22,7 +22,7 @@ const sideSchema = z.enum(TACK_SIDES);
 const courseSideSchema = z.enum(['left', 'middle', 'right']).nullable();
 const manoeuvreTypeSchema = z.enum(['tack', 'gybe']);
 
-/** Against the rival, which is the best-placed other boat. */
+/** Against the rival, which is the boat that the question names, or else the best-placed other. */
 const gainSchema = z.strictObject({
   gainS: valueSchema,
   gainsByCauseS: z.record(z.enum(GAIN_CAUSES), valueSchema),
@@ -40,9 +40,11 @@ const sailingSchema = z.strictObject({
 });
 
 const pointOfSailSchema = sailingSchema.extend({
+  portDurationS: nullableValueSchema,
   portSogKn: nullableValueSchema,
   portVmgKn: nullableValueSchema,
   portTwaDeg: nullableValueSchema,
+  starboardDurationS: nullableValueSchema,
   starboardSogKn: nullableValueSchema,
   starboardVmgKn: nullableValueSchema,
   starboardTwaDeg: nullableValueSchema,
@@ -186,6 +188,7 @@ const periodSchema = z.strictObject({
       rank: nullableCountSchema,
       gapS: nullableValueSchema,
       rivalGain: gainSchema,
+      isRivalNamed: z.boolean().default(false),
       /** Behind the fleet's line at the gun. That line may be inferred from the tracks. */
       lineDistanceM: nullableValueSchema,
     })

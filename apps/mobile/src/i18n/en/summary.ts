@@ -114,6 +114,7 @@ export const summary = {
     footnote: 'Heel is to either side. Trim is positive with the bow up.',
   },
   manoeuvres: {
+    numbered: { tack: 'Tack {{number}}', gybe: 'Gybe {{number}}' },
     grades: 'Grades',
     gradeCount_one: 'Grade {{grade}}, {{count}} manoeuvre',
     gradeCount_other: 'Grade {{grade}}, {{count}} manoeuvres',

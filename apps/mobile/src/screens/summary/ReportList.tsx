@@ -17,7 +17,7 @@ import { spacing } from '@/theme';
 
 import { DebriefHeadline } from './DebriefHeadline';
 import { SummaryTabBar } from './SummaryTabBar';
-import { ManoeuvreRow } from './tabs/manoeuvres/ManoeuvreRow';
+import { getRacingNumber, ManoeuvreRow } from './tabs/manoeuvres/ManoeuvreRow';
 import type { SummaryTab } from './tabs/summaryTabs';
 import type { SummaryTabProps } from './types';
 
@@ -91,6 +91,7 @@ export function ReportList({
     return (
       <ManoeuvreRow
         manoeuvre={item}
+        number={getRacingNumber(item, manoeuvres)}
         sessionId={session.id}
         raceId={race?.id}
         isFirst={item === manoeuvres[0]}

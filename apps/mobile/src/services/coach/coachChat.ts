@@ -2,6 +2,7 @@ import {
   coachResponseSchema,
   MAX_COACH_MODEL_TIMEOUT_S,
   MAX_COACH_TURN_COUNT,
+  MAX_QUESTION_LENGTH,
   questionTextSchema,
   type CoachContext,
   type CoachRequest,
@@ -13,6 +14,8 @@ import type { ApiClient } from '../api/apiClient';
 import type { QueuedRequest } from '../api/requestChannel';
 import type { RequestQueue } from '../api/requestQueue';
 import type { ServiceContext } from '../context';
+import type { CoachSelection } from './coachInput';
+import { resolveRival } from './resolveRival';
 
 const REQUEST_TIMEOUT_MS = (MAX_COACH_MODEL_TIMEOUT_S + 10) * 1000;
 
@@ -44,7 +47,7 @@ export interface CoachChat {
 
 interface ChatDependencies extends Pick<ServiceContext, 'ports' | 'repositories'> {
   queue: RequestQueue;
-  loadContext(session: Session, raceId: string | null): Promise<CoachContext>;
+  loadContext(session: Session, selection: CoachSelection): Promise<CoachContext>;
 }
 
 function selectRecentTurns(turns: Turn[]): CoachRequest['recentTurns'] {
@@ -98,11 +101,12 @@ export function launchCoachChat({
     const earlierTurns = listTurns(sessionId).filter(
       (turn) => turn.question.createdAt < question.createdAt,
     );
+    const { text, rivalSessionId } = resolveRival(repositories, sessionId, question.text);
     const body: CoachRequest = {
       questionId,
-      question: question.text,
+      question: text.slice(0, MAX_QUESTION_LENGTH),
       recentTurns: selectRecentTurns(earlierTurns),
-      ...(await loadContext(session, raceId)),
+      ...(await loadContext(session, { selectedRaceId: raceId, rivalSessionId })),
     };
     const { answer, source } = await api.sendRequest({
       method: 'POST',

@@ -7,12 +7,18 @@ import type { ServiceContext } from '../context';
 import { loadDebrief } from '../debrief/loadDebrief';
 import { resolveDisplayUnits } from '../displayUnits';
 
+/** What a question is about, besides its session. */
+export interface CoachSelection {
+  selectedRaceId: string | null;
+  /** Null for the best-placed other boat. */
+  rivalSessionId: string | null;
+}
+
 /** The results that the screens show, from which a coach request is copied. */
-export interface CoachInput {
+export interface CoachInput extends CoachSelection {
   sessionId: string;
   /** Of the whole session. */
   report: SessionReport;
-  selectedRaceId: string | null;
   hullType: Boat['hullType'] | null;
   units: DisplayUnits;
   marineRecords: MarineRecord[];
@@ -25,12 +31,12 @@ export function loadCoachInput(
   { repositories, settingsStore }: Pick<ServiceContext, 'repositories' | 'settingsStore'>,
   session: Session,
   report: SessionReport,
-  selectedRaceId: string | null,
+  selection: CoachSelection,
 ): CoachInput {
   return {
     sessionId: session.id,
     report,
-    selectedRaceId,
+    ...selection,
     hullType: repositories.boats.findBoat(session.boatId)?.hullType ?? null,
     units: resolveDisplayUnits(settingsStore.getState(), session),
     marineRecords: repositories.marineRecords.listRecords(session.id),

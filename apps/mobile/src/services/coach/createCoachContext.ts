@@ -54,9 +54,11 @@ function selectPointOfSail(report: SessionReport, type: PointOfSail): Statistics
   const { both, port, starboard } = report.pointsOfSail[type];
   return {
     ...selectSailing(both, type),
+    portDurationS: port.durationS,
     portSogKn: port.avgSog,
     portVmgKn: selectSailing(port, type).vmgKn,
     portTwaDeg: port.avgTwaDeg,
+    starboardDurationS: starboard.durationS,
     starboardSogKn: starboard.avgSog,
     starboardVmgKn: selectSailing(starboard, type).vmgKn,
     starboardTwaDeg: starboard.avgTwaDeg,

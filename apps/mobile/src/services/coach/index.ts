@@ -7,7 +7,7 @@ import type { ServiceContext } from '../context';
 import type { SessionServices } from '../sessions';
 import { launchAnswerReporter, type AnswerReporter } from './answerReporter';
 import { launchCoachChat, type CoachChat } from './coachChat';
-import { loadCoachInput } from './coachInput';
+import { loadCoachInput, type CoachSelection } from './coachInput';
 import { createCoachContext } from './createCoachContext';
 
 export interface CoachServices {
@@ -26,11 +26,11 @@ interface CoachDependencies extends Pick<
 export function launchCoachServices(dependencies: CoachDependencies): CoachServices {
   const { ports, repositories, account, sessions } = dependencies;
 
-  async function loadContext(session: Session, raceId: string | null): Promise<CoachContext> {
+  async function loadContext(session: Session, selection: CoachSelection): Promise<CoachContext> {
     const storedReport =
       session.state === 'processed' ? repositories.analyses.findReport(session.id) : null;
     const report = storedReport ?? (await sessions.analyzer.loadAnalysis(session)).report;
-    return createCoachContext(loadCoachInput(dependencies, session, report, raceId));
+    return createCoachContext(loadCoachInput(dependencies, session, report, selection));
   }
 
   return {

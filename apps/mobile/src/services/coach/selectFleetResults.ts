@@ -9,16 +9,17 @@ interface FleetResults {
   standings: CoachLeg['standing'][];
 }
 
-/** The rival is the best-placed other boat. No boat is identified. */
+/** The results identify no boat. */
 export function selectFleetResults(
   race: RaceReport | undefined,
-  { fleetRaces, sessionId }: CoachInput,
+  { fleetRaces, sessionId, rivalSessionId }: CoachInput,
 ): FleetResults {
   const fleetRace = fleetRaces.find(
     ({ gunT, boats }) => gunT === race?.gunT && boats.some((boat) => boat.sessionId === sessionId),
   );
   const ownBoat = fleetRace?.boats.find((boat) => boat.sessionId === sessionId);
-  const rival = fleetRace?.boats.find((boat) => boat !== ownBoat);
+  const namedRival = fleetRace?.boats.find((boat) => boat.sessionId === rivalSessionId);
+  const rival = namedRival ?? fleetRace?.boats.find((boat) => boat !== ownBoat);
   if (!fleetRace || !ownBoat || !rival) return { result: null, standings: [] };
 
   const gains = calculateLegGains(fleetRace, sessionId, rival);
@@ -28,6 +29,7 @@ export function selectFleetResults(
       rank: ownBoat.rank,
       gapS: ownBoat.gapS,
       rivalGain: sumGains(gains),
+      isRivalNamed: rival === namedRival,
       lineDistanceM: ownBoat.start?.distanceM ?? null,
     },
     standings: ownBoat.legs.map(({ rank, gapS, rankGain }, index) => {

@@ -16,8 +16,8 @@ import {
 } from './fleet';
 import { listRankings } from './items';
 import { answerLegs } from './legs';
-import { answerLosses, answerPractice, compareCauses } from './losses';
-import { answerManoeuvres, compareManoeuvreTypes } from './manoeuvres';
+import { answerLosses, answerPractice, answerStops, compareCauses } from './losses';
+import { answerManoeuvres, compareManoeuvreTypes, rankAllManoeuvres } from './manoeuvres';
 import { answerLaylines, answerMarks } from './marks';
 import { MISSING_DATA_TEXTS, SUBJECT_LIST_TEXT } from './missingData';
 import { answerOverview, answerStrengths } from './overview';
@@ -53,7 +53,7 @@ const CAUSES_BY_SUBJECT: Partial<Record<SpecificSubject, LossCause>> = {
 const FLEET_SUBJECT_FALLBACKS: Partial<Record<Subject, Subject>> = {
   fleet: 'overview',
   courseSide: 'shifts',
-  route: 'overview',
+  route: 'laylines',
 };
 
 function replaceParts(scope: Scope, parts: Partial<Question>): Scope {
@@ -81,6 +81,7 @@ const SUBJECT_HANDLERS: Record<SpecificSubject, (scope: Scope) => Answer> = {
   shifts: answerShifts,
   courseSide: answerCourseSide,
   route: answerRoute,
+  stops: answerStops,
   sides: answerSides,
   wind: answerWind,
   heel: answerHeel,
@@ -140,14 +141,17 @@ function answerMetric(scope: Scope): Answer {
     case 'duration':
       return operations.includes('advise') ? answerPractice(scope) : answerDistanceAndTime(scope);
     case 'speed':
-      return isByLeg && scope.legs.length > 1 ? answerLegs(scope) : answerSpeed(scope);
+      return isByLeg && !operations.includes('spread') && scope.legs.length > 1
+        ? answerLegs(scope)
+        : answerSpeed(scope);
     case 'count':
       return subjects.includes('races') ? answerOverview(scope) : NOT_UNDERSTOOD_ANSWER;
     case undefined:
       if (operations.includes('advise')) return answerPractice(scope);
       if (operations.includes('worst') || operations.includes('most')) return answerLosses(scope);
       if (operations.includes('best')) return answerStrengths(scope);
-      if (isByLeg && !isRanking) return answerLegs(scope);
+      if (isByLeg && !isRanking)
+        return mergeAnswers([answerManoeuvres('tack', scope), answerLegs(scope)]);
       return subjects.length > 0 || question.isWholeSession || operations.includes('explain')
         ? answerOverview(scope)
         : NOT_UNDERSTOOD_ANSWER;
@@ -231,6 +235,7 @@ export function answerScope(scope: Scope): Answer {
 
   const subjects = allSubjects.filter((subject) => subject !== 'fleet').slice(0, MAX_SUBJECT_COUNT);
   return (
+    rankAllManoeuvres(scope) ??
     compareSubjects(subjects, scope) ??
     mergeAnswers(subjects.map((subject) => answerSubject(subject, scope)))
   );

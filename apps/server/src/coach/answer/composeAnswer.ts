@@ -95,7 +95,9 @@ export function answerQuestionText(
   const { unsupportedSubject } = question;
   const answer = answerSupportedQuestion(question, context);
   if (unsupportedSubject) {
-    const hasRelatedValues = ['setup', 'traffic', 'instruments'].includes(unsupportedSubject);
+    const hasRelatedValues = ['setup', 'traffic', 'steering', 'instruments'].includes(
+      unsupportedSubject,
+    );
     const paragraphs = hasRelatedValues && answer.isAnswered ? answer.paragraphs : [];
     return createNoDataAnswer(UNSUPPORTED_SUBJECT_TEXTS[unsupportedSubject], ...paragraphs);
   }

@@ -48,6 +48,15 @@ function describeWindTrend(scope: Scope): string {
   return `From your first beat to your last its direction ${Math.abs(shiftDeg) < MIN_TREND_DEG ? 'hardly changed' : shift}: ${first}, then ${last}.`;
 }
 
+function describeWindSpeedTrend(scope: Scope): string {
+  const speedsKn = selectLegs(scope).flatMap(({ twsKn }) => twsKn ?? []);
+  if (speedsKn.length < 2) return '';
+  const [firstKn, lastKn] = [speedsKn[0], speedsKn[speedsKn.length - 1]];
+  const [first, last] = [firstKn, lastKn].map((twsKn) => formatWindSpeed(twsKn, scope.units));
+  if (first === last) return '';
+  return `It ${lastKn > firstKn ? 'built' : 'eased'} from ${first} on your first leg to ${last} on your last.`;
+}
+
 export function answerWind(scope: Scope): Answer {
   const { period, question, units } = scope;
   const { wind } = period.conditions;
@@ -65,7 +74,7 @@ export function answerWind(scope: Scope): Answer {
     (operation) => operation === 'trend' || operation === 'spread',
   );
   return createAnswer(
-    joinSentences([meanWind, describeWindTrend(scope)]),
+    joinSentences([meanWind, describeWindSpeedTrend(scope), describeWindTrend(scope)]),
     (isVarying || isChangeAsked) && legWinds,
     question.operations.includes('spread') && 'I have only averages, not single gusts and lulls.',
   );
@@ -89,11 +98,12 @@ export function answerShifts(scope: Scope): Answer {
   const legs = selectLegs(scope);
   const lines = joinLines(legs.map((leg) => describeBeatShifts(leg, scope)));
   if (!lines) return createNoDataAnswer(MISSING_DATA_TEXTS.shifts, ...answerWind(scope).paragraphs);
+  const hasGains = legs.some(({ shiftGainM }) => shiftGainM !== null);
   return createAnswer(
-    listReferences(scope.question, 'legs').length === 0 && quoteCause('shifts', scope),
+    hasGains && listReferences(scope.question, 'legs').length === 0 && quoteCause('shifts', scope),
     lines,
     describeWindTrend(scope),
-    legs.every(({ shiftGainM }) => shiftGainM === null) && MISSING_DATA_TEXTS.shiftGain,
+    !hasGains && MISSING_DATA_TEXTS.shiftGain,
     quoteFinding('shifts', scope) || quoteDrill('shifts', 'shifts', scope),
   );
 }

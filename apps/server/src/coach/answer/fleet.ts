@@ -49,13 +49,18 @@ export function listFleetRaces(scope: Scope): (CoachPeriod & { result: Result })
 }
 
 /** A request holds no boat's name. */
-function formatRivalName({ boatCount, rank }: Result): string {
+function formatRivalName({ boatCount, rank, isRivalNamed }: Result): string {
+  if (isRivalNamed) return 'that boat';
   if (boatCount === 2) return 'the other boat';
   return rank === 1 ? 'the runner-up' : 'the winner';
 }
 
 function formatGain(gainS: number): string {
   return `${gainS < 0 ? 'lost' : 'gained'} ${formatLostTime(gainS)}`;
+}
+
+function formatGainOnRival(gainS: number, result: Result): string {
+  return `${formatGain(gainS)} ${gainS < 0 ? 'to' : 'on'} ${formatRivalName(result)}`;
 }
 
 function formatCauses({ gainsByCauseS }: LegGain): string {
@@ -73,9 +78,10 @@ export function describeResults(scope: Scope): string {
     races.map(({ result, statistics }) => {
       const { rank, boatCount, gapS, rivalGain } = result;
       const introduction = races.length > 1 ? `In race ${statistics.raceNumber} you` : 'You';
-      const gap = gapS ? `, ${formatLostTime(gapS)} behind ${formatRivalName(result)}` : '';
+      const gap = gapS ? `, ${formatLostTime(gapS)} behind the winner` : '';
       const causes = scope.question.subjects.includes('fleet') && formatCauses(rivalGain);
       return joinSentences([
+        result.isRivalNamed && `Over the race you ${formatGainOnRival(rivalGain.gainS, result)}.`,
         rank === null
           ? `${introduction} did not finish on this track.`
           : `${introduction} finished ${formatOrdinal(rank)} of the ${boatCount} boats tracked${gap}.`,
@@ -110,7 +116,7 @@ function describeRivalGain(leg: CoachLeg, hasCauses: boolean, scope: Scope): str
     : '';
   const causes = formatCauses(rivalGain);
   return joinSentences([
-    `On ${formatLegName(leg, scope)} you ${formatGain(rivalGain.gainS)} ${rivalGain.gainS < 0 ? 'to' : 'on'} ${formatRivalName(race.result)}${speeds}.`,
+    `On ${formatLegName(leg, scope)} you ${formatGainOnRival(rivalGain.gainS, race.result)}${speeds}.`,
     hasCauses && causes && `You ${causes}.`,
   ]);
 }
@@ -150,8 +156,13 @@ export function answerFleet(scope: Scope): Answer {
     return createAnswer(describeLeg(findExtremeLeg(legs, scope), true), describeResults(scope));
   }
   const hasMedian = debrief?.reference.kind === 'fleet' && debrief.reference.basis === 'median';
+  const isRivalNamed = listFleetRaces(scope).some(({ result }) => result.isRivalNamed);
   return isWholeRace || !lines
-    ? createAnswer(describeResults(scope), lines, hasMedian && describeHeadline(debrief))
+    ? createAnswer(
+        describeResults(scope),
+        lines,
+        hasMedian && !isRivalNamed && describeHeadline(debrief),
+      )
     : createAnswer(lines);
 }
 

@@ -9,6 +9,7 @@ const DEFINITIONS: Partial<Record<Term, string>> = {
   wind: 'TWD is the direction that the true wind comes from, and TWS is its speed.',
   speedKept: 'Speed kept is your lowest speed in a turn, as a share of your speed going in.',
   recovery: 'Recovery is the time from a turn until you are back to 90% of your entry speed.',
+  loss: 'Time lost is how much longer you took than the other boats. Without their tracks, it is what each start, turn, rounding and slow spell cost against your pace around it.',
   grade:
     'Turns are graded on speed kept: A from 85%, B from 75%, C from 65%, D from 55% and E below that.',
   laylines:

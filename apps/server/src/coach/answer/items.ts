@@ -23,9 +23,12 @@ export interface ItemQuery {
   isQuantityNamed: boolean;
   /** The items' notes explain `quantity`, so every item that is quoted has its note. */
   isExplainedByNotes?: boolean;
+  /** Ranks by `quantity` divided by `durationS`, so that a short item has no advantage. */
+  isRankedByRate?: boolean;
 }
 
 const MAX_NOTED_ITEM_COUNT = 3;
+const RATE_EXTREMES = ['was worst for its length', 'was best for its length'];
 
 export function listRankings({ operations }: Question): Ranking[] {
   return RANKINGS.filter((ranking) => operations.includes(ranking));
@@ -82,22 +85,19 @@ function isHighestRequested(ranking: Ranking, quantity: Quantity, { metrics }: Q
 /** Every item must have `quantity`. Ties resolve as in `rankManoeuvres`, which Replay uses. */
 function findExtreme(
   items: Item[],
-  quantity: Quantity,
+  { quantity, isRankedByRate }: ItemQuery,
   ranking: Ranking,
   { question }: Scope,
 ): { item: Item; verdict: string } {
-  const sortedItems = items.toSorted(
-    (a, b) => (b.values[quantity] ?? 0) - (a.values[quantity] ?? 0),
-  );
-  const [highestText, lowestText] = getQuantityText(quantity).extremes;
+  const getScore = ({ values }: Item): number =>
+    (values[quantity] ?? 0) / (isRankedByRate ? values.durationS || 1 : 1);
+  const sortedItems = items.toSorted((a, b) => getScore(b) - getScore(a));
+  const [highestText, lowestText] = isRankedByRate
+    ? RATE_EXTREMES
+    : getQuantityText(quantity).extremes;
   const isHighest = isHighestRequested(ranking, quantity, question);
   const item = sortedItems[isHighest ? 0 : items.length - 1];
-  const text = isHighest ? highestText : lowestText;
-  const prefix =
-    quantity === 'lostS' && question.operations.includes('rankOverall')
-      ? `was ${ranking}, as it `
-      : '';
-  return { item, verdict: `${capitalizeText(item.name)} ${prefix}${text}` };
+  return { item, verdict: `${capitalizeText(item.name)} ${isHighest ? highestText : lowestText}` };
 }
 
 export function describeExtreme(
@@ -106,7 +106,7 @@ export function describeExtreme(
   ranking: Ranking,
   scope: Scope,
 ): string {
-  const { item, verdict } = findExtreme(items, query.quantity, ranking, scope);
+  const { item, verdict } = findExtreme(items, query, ranking, scope);
   const phrases = listPhrases(item.values, [query.quantity, ...query.details], scope.units);
   return joinSentences([
     `${verdict}: you ${joinPhrases(phrases)}.`,
@@ -157,8 +157,5 @@ export function describeItems(allItems: Item[], query: ItemQuery, scope: Scope):
   if (rankings.length > 0) return rankItems(items, query, rankings, scope);
   const { metrics, operations } = scope.question;
   const ranking = metrics[0] === 'loss' || operations.includes('nameWorse') ? 'worst' : 'best';
-  return [
-    `${findExtreme(items, quantity, ranking, scope).verdict}.`,
-    listItems(items, query, scope),
-  ];
+  return [`${findExtreme(items, query, ranking, scope).verdict}.`, listItems(items, query, scope)];
 }

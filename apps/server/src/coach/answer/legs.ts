@@ -97,9 +97,12 @@ function describeLegLosses(legs: CoachLeg[], scope: Scope): string[] {
     const causes = legLoss && describeLegCauses(legLoss);
     return { ...createLegItem(leg, scope), note: causes && `That is ${causes}.` };
   });
+  // "Which leg cost most?" asks for a total, and "Which leg was best?" does not.
+  const isRankedByRate = findNamedQuantity(scope.question, SAILING_QUANTITIES) !== 'lostS';
   const query: ItemQuery = {
     quantity: 'lostS',
-    details: [],
+    details: isRankedByRate ? ['durationS'] : [],
+    isRankedByRate,
     isQuantityNamed: true,
     isExplainedByNotes: true,
   };
@@ -137,16 +140,16 @@ function compareWithinKinds(
   namedQuantity: Quantity | undefined,
   scope: Scope,
 ): string[] {
-  const { question, period } = scope;
+  const { question } = scope;
   const quantity = namedQuantity ?? selectDefaultQuantity(legs, scope);
   const isRanking = listRankings(question).length > 0;
-  const isAcrossKinds = namedQuantity
-    ? quantity === 'lostS' || (isRanking && quantity !== 'vmgKn')
-    : quantity === 'pctPolar' || period.debrief?.reference.kind === 'fleet';
+  const isAcrossKinds =
+    quantity === 'lostS' ||
+    (namedQuantity ? isRanking && quantity !== 'vmgKn' : quantity === 'pctPolar');
   const groups = splitByKind(legs);
   if (!isComparison(question) || isAcrossKinds || groups.length === 1) return [];
 
-  const paragraphs = groups
+  return groups
     .filter((group) => group.length > 1)
     .map((group) => {
       const items = group.map((leg) => createLegItem(leg, scope));
@@ -155,10 +158,8 @@ function compareWithinKinds(
         details: [],
         isQuantityNamed: true,
       };
-      return `${capitalizeText(KIND_PLURALS[getLegKind(group[0])])}${query.quantity === 'vmgKn' ? ', by VMG' : ''}: ${joinSentences(describeItems(items, query, scope))}`;
+      return `${capitalizeText(KIND_PLURALS[getLegKind(group[0])])}: ${joinSentences(describeItems(items, query, scope))}`;
     });
-  const hasLossRanking = paragraphs.length > 0 && quantity === 'lostS';
-  return hasLossRanking ? [describeLegLosses(legs, scope)[0], ...paragraphs] : paragraphs;
 }
 
 /** `subjectQuantity` replaces the question's metric, as in "Which beat had the most wind?" */

@@ -19,6 +19,7 @@ import {
   describeStrength,
   DRILLS,
   formatCost,
+  formatCount,
   formatLostTime,
   type Advice,
   type CoachLeg,
@@ -80,7 +81,9 @@ export function quoteCause(
   const loss = debrief?.losses.find((cost) => cost.cause === cause);
   if (!debrief) return '';
   if (!loss) return question.metrics[0] === 'loss' ? describeNoLoss(cause) : '';
-  const hasDetail = question.metrics.includes('loss') || question.operations.includes('explain');
+  const hasDetail =
+    question.metrics.includes('loss') ||
+    question.operations.some((operation) => operation === 'explain' || operation === 'spread');
   return (hasDetail ? describeLoss : describeLossTotal)(loss, debrief.reference);
 }
 
@@ -118,12 +121,28 @@ export function answerLosses(scope: Scope): Answer {
   } = debrief;
   return createAnswer(
     joinSentences([
-      `In all you ${debrief.total.lostS < 0 ? 'gained' : 'lost'} ${formatCost(debrief.total)}.`,
-      describeHeadline(debrief),
+      describeHeadline({ ...debrief, losses: [largestLoss] }),
       describeLossDetail(largestLoss, reference),
     ]),
     joinLines(otherLosses.map((loss) => describeLossTotal(loss, reference))),
-    describeReference(reference),
+    `In all you ${debrief.total.lostS < 0 ? 'gained' : 'lost'} ${formatCost(debrief.total)}. ${describeReference(reference)}`,
+  );
+}
+
+export function answerStops(scope: Scope): Answer {
+  const { debrief } = scope.period;
+  if (!debrief || debrief.losses.length === 0) return createNoLossAnswer(scope);
+  const loss = debrief.losses.find(({ cause }) => cause === 'speed');
+  const cost = loss && describeLoss(loss, debrief.reference);
+  if (debrief.reference.kind === 'fleet' || scope.context.races.length === 0) {
+    return createNoDataAnswer(MISSING_DATA_TEXTS.stops, cost);
+  }
+  const stops = loss?.parts.find(({ kind }) => kind === 'stop');
+  return createAnswer(
+    stops
+      ? `You lost ${formatLostTime(stops.lostS)} in ${formatCount(stops.count, 'stop')}. A track cannot show whether that was a capsize.`
+      : 'I found no stop between your turns while you were racing.',
+    cost,
   );
 }
 

@@ -262,3 +262,16 @@ export function compareManoeuvreTypes(scope: Scope): Answer | null {
     joinSentences([quoteCause('tacks', scope), quoteCause('gybes', scope)]),
   );
 }
+
+/** Returns null unless the question ranks tacks and gybes in one list, and some were measured. */
+export function rankAllManoeuvres(scope: Scope): Answer | null {
+  const { question } = scope;
+  if (!question.operations.includes('rankTogether') || listRankings(question).length === 0)
+    return null;
+  const items = selectCountedItems([
+    ...listManoeuvreItems('tack', scope),
+    ...listManoeuvreItems('gybe', scope),
+  ]);
+  const paragraphs = describeItems(items, createManoeuvreQuery(scope), scope);
+  return paragraphs.length > 0 ? createAnswer(...paragraphs) : null;
+}

@@ -17,6 +17,7 @@ export const MISSING_DATA_TEXTS = {
   sparseFixes:
     'The GPS fixes are too far apart to measure the speed through a turn. That takes a fix every few seconds.',
   manoeuvres: 'I have only your averages here. The Manoeuvres tab lists each turn.',
+  stops: 'I have no count of stops here. The speed chart on the Speed/VMG tab shows any.',
   heel: 'No heel was recorded. Mount the phone on the boat and level it before you sail.',
   sea: 'This session has no wave or current data. Open the Conditions tab while online to see whether any is available.',
   shifts:
@@ -37,6 +38,7 @@ export const UNSUPPORTED_SUBJECT_TEXTS: Record<UnsupportedSubject, string> = {
   smallTalk: `Glad to help. ${SUBJECT_LIST_TEXT}`,
   unrelated: 'I have no data on that, only on how you sailed.',
   traffic: 'I cannot see dirty air, only where you were slow.',
+  steering: 'I cannot see your steering, only the speed and angle that came of it.',
   instruments:
     'I have no headings, apparent wind or speed through the water, only speed over the ground and the true wind.',
   crew: 'I have no data on the crew, only on how the boat moved.',

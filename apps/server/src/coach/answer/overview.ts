@@ -10,10 +10,8 @@ import { describeDistanceAndTime, describeTotals } from './speeds';
 
 const MIN_ON_PACE_PCT_POLAR = 95;
 const MIN_NEAR_PACE_PCT_POLAR = 88;
-/** Of the time sailed. */
-const MAX_TIDY_LOSS_FRACTION = 0.04;
 
-/** Judges against the fleet, or else the polar, or else the sailor's own best that day. */
+/** Judges against the fleet, or else the polar. A boat's own losses do not predict its result. */
 function describeVerdict(scope: Scope): string {
   const { statistics, debrief } = scope.period;
   if (debrief?.reference.kind === 'fleet') {
@@ -26,8 +24,7 @@ function describeVerdict(scope: Scope): string {
     return `You were ${avgPctPolar >= MIN_ON_PACE_PCT_POLAR ? 'on the pace' : pace}, at ${formatPercent(avgPctPolar)} of polar.`;
   }
   if (!debrief || debrief.total.lostS < 1) return '';
-  const isTidy = debrief.total.lostS <= MAX_TIDY_LOSS_FRACTION * statistics.durationS;
-  return `${isTidy ? 'You sailed tidily' : 'There is time to find'}: against your own best that day you gave away ${formatCost(debrief.total)}. It takes a polar or a rival’s track to say whether you were fast.`;
+  return `Your own track shows ${formatCost(debrief.total)} lost. It takes a polar or a rival’s track to say whether you were fast.`;
 }
 
 export function answerOverview(scope: Scope): Answer {

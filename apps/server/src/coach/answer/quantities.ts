@@ -32,6 +32,10 @@ export function formatSpeed(speedKn: number, units: DisplayUnits): string {
   return formatQuantity(speedKn, 'speed', units);
 }
 
+export function formatMinutes(durationS: number): string {
+  return `${Math.max(1, Math.round(durationS / 60))} min`;
+}
+
 export function formatVmg(vmgKn: number, units: DisplayUnits): string {
   return formatQuantity(vmgKn, 'speed', units, 2);
 }
@@ -55,7 +59,7 @@ const QUANTITY_TEXTS = {
   },
   vmgKn: {
     formatPhrase: (value, units) => `made a VMG of ${formatVmg(value, units)}`,
-    extremes: ['was best', 'was worst'],
+    extremes: ['was best on VMG', 'was worst on VMG'],
   },
   pctPolar: {
     formatPhrase: (value) => `sailed at ${formatPercent(value)} of polar`,

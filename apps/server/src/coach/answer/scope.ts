@@ -7,7 +7,7 @@ import {
   type DisplayUnits,
 } from '@luffline/protocol';
 
-import type { Question, Reference } from '../question/types';
+import { SPECIFIC_SUBJECTS, type Question, type Reference } from '../question/types';
 
 /** A question with the part of the session that it is about: the whole of it, or some races. */
 export interface Scope {
@@ -92,6 +92,20 @@ export function selectLegs({ question, legs }: Scope): CoachLeg[] {
   const isComparison = question.operations.includes('compare');
   const unnumberedPointsOfSail =
     references.length === 0 || (references.length === 1 && isComparison) ? pointsOfSail : [];
+  // "Was I better on the second beat?" compares it with the other beats.
+  const isImplicitComparison =
+    isComparison &&
+    pointsOfSail.length === 0 &&
+    !SPECIFIC_SUBJECTS.some((subject) => subjects.includes(subject)) &&
+    references.every(
+      ({ ordinal, pointOfSail }) =>
+        pointOfSail && ordinal === references[0].ordinal && ordinal !== 1,
+    );
+  if (isImplicitComparison && splitByRace(legs).length === 1) {
+    return legs.filter((leg) =>
+      references.some(({ pointOfSail }) => isOnPointOfSail(leg, pointOfSail)),
+    );
+  }
   return legs.filter(
     (leg) =>
       numberedLegs.includes(leg) ||

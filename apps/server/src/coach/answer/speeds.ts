@@ -25,7 +25,7 @@ import {
   quoteSpeedDrill,
 } from './losses';
 import { MISSING_DATA_TEXTS } from './missingData';
-import { formatSpeed, formatVmg, listPhrases, type Quantity } from './quantities';
+import { formatMinutes, formatSpeed, formatVmg, listPhrases, type Quantity } from './quantities';
 import { isOnPointOfSail, LEG_KINDS, type Scope } from './scope';
 import {
   capitalizeText,
@@ -95,7 +95,11 @@ export function answerPointsOfSail(scope: Scope): Answer {
   const types = selectPointsOfSail(scope);
   if (types.length === 0) return createNoSailingAnswer(scope);
   const items = types.map((type) => createItem(type, scope));
-  const quantity = findNamedQuantity(question, SAILING_QUANTITIES);
+  const hasPolar = items.every((item) => hasValue(item, 'pctPolar'));
+  // Most boats are faster downwind, so without a polar the better of the two is the one that lost less.
+  const defaultQuantity =
+    types.length > 1 && isComparison(question) && !hasPolar ? 'lostS' : undefined;
+  const quantity = findNamedQuantity(question, SAILING_QUANTITIES) ?? defaultQuantity;
   const isQuantityNamed = quantity !== undefined && items.some((item) => hasValue(item, quantity));
   const query = {
     quantity: isQuantityNamed ? quantity : 'sogKn',
@@ -103,8 +107,9 @@ export function answerPointsOfSail(scope: Scope): Answer {
     isQuantityNamed,
   } as const;
   const isSpeedComparison =
-    ['sogKn', 'pctPolar'].includes(query.quantity) && isComparison(question);
-  const hasPolar = items.every((item) => hasValue(item, 'pctPolar'));
+    quantity !== 'lostS' &&
+    ['sogKn', 'pctPolar'].includes(query.quantity) &&
+    isComparison(question);
   // A VMG or an angle upwind is neither better nor worse than one downwind.
   const values =
     items.length === 1 || isSpeedComparison
@@ -178,7 +183,8 @@ export function answerSpeed(scope: Scope): Answer {
   const { metrics, operations } = scope.question;
   return createAnswer(
     quoteDrill('speed', 'slowBeat', scope),
-    (metrics.includes('loss') || operations.includes('explain')) && cost,
+    (metrics.includes('loss') || operations.includes('explain') || operations.includes('spread')) &&
+      cost,
     joinSentences([speeds, describeByPointOfSail('sogKn', scope)]),
     cost,
   );
@@ -221,6 +227,12 @@ function describeSides(type: PointOfSail, { period, question, units }: Scope): s
   return joinSentences(isVmgAsked ? sentences.reverse() : sentences);
 }
 
+function describeSideDurations(type: PointOfSail, { period }: Scope): string {
+  const { portDurationS, starboardDurationS } = period.statistics[type];
+  if (!portDurationS || !starboardDurationS) return '';
+  return `${capitalizeText(POINT_OF_SAIL_NAMES[type])} you sailed steadily for ${formatMinutes(portDurationS)} on port and ${formatMinutes(starboardDurationS)} on starboard.`;
+}
+
 export function answerSides(scope: Scope): Answer {
   const types = selectPointsOfSail(scope, ['upwind', 'downwind']);
   const lines = joinLines(types.map((type) => describeSides(type, scope)));
@@ -230,10 +242,7 @@ export function answerSides(scope: Scope): Answer {
       'That takes steady sailing on both tacks, and I found it on only one.',
     );
   if (['duration', 'distance'].includes(scope.question.metrics[0])) {
-    return createNoDataAnswer(
-      'I have your speed on each tack, but not the time or distance.',
-      lines,
-    );
+    return createAnswer(joinLines(types.map((type) => describeSideDurations(type, scope))), lines);
   }
   const observation = scope.period.debrief?.observations.find(
     ({ kind }) => kind === 'sideDifference',

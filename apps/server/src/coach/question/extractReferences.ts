@@ -93,8 +93,15 @@ export function extractReferences(
     .replace(SUFFIX_PATTERN, (_, noun, numbers) => addReferences(noun, parseOrdinals(numbers)))
     .replace(ELLIPSIS_PATTERN, (match, number) => {
       const model = references.at(0) ?? previousReference;
-      if (model) references.push({ ...model, ordinal: parseOrdinal(number) });
-      return model ? '_' : match;
+      if (!model) return match;
+      // A lap is two references with one ordinal.
+      const siblings = references.filter(
+        (other) =>
+          other !== model && other.subject === model.subject && other.ordinal === model.ordinal,
+      );
+      const ordinal = parseOrdinal(number);
+      references.push(...[model, ...siblings].map((reference) => ({ ...reference, ordinal })));
+      return '_';
     });
   return { references: references.slice(0, MAX_REFERENCE_COUNT), remainingText };
 }

@@ -17,7 +17,7 @@ const FILLER_WORDS = new Set(
   may maybe me mean meant middle might mine minute minutes miss missed moment more morning much
   must my myself near need needed never next no normal not note notice noticed now of off on once
   one ones only or other our ours ourselves out over own part parts past pattern patterns percent
-  percentage perhaps pick piece please point pretty put question quite race raced rare rather
+  percentage perhaps pick piece please pls plz point pretty put question quite race raced rare rather
   reach reached real really reckon recorded right roughly said sailed same saw say says second
   seconds see seem seemed seems sentence should shouldve show shows simple since single so some
   something somewhere sort spend spent spot still stuff such sure take taken taking talk tell
@@ -35,7 +35,7 @@ const MATCHERS = VOCABULARY.map(([pattern, ...terms]) => ({
 }));
 
 function isFillerWord(word: string): boolean {
-  return FILLER_WORDS.has(word) || word.endsWith('ly');
+  return word.length === 1 || FILLER_WORDS.has(word) || word.endsWith('ly');
 }
 
 export function isKnownWord(word: string): boolean {

@@ -11,6 +11,10 @@ const VARIANTS: [pattern: RegExp, replacement: string][] = [
   [/\b(uw|uphill)\b/g, 'upwind'],
   [/\b(dw|downhill|offwind)\b/g, 'downwind'],
   [/\b(up|down)(?:wind)? (or|and|than|vs) (up|down)(?:wind)?\b(?<=wind.*)/g, '$1wind $2 $3wind'],
+  [
+    /\b(top|windward|weather) (or|and|vs) (?:the )?(bottom|leeward) (mark|rounding)/g,
+    '$1 $4 $2 $3 $4',
+  ],
   [/\blay line/g, 'layline'],
   [/\bover (st[ao]|la[iy]|sh[o]|power)/g, 'over$1'],
   [/\b(boat|wind)(speed|shift|handling)/g, '$1 $2'],

@@ -48,7 +48,7 @@ const AMBIGUOUS_TERMS: Term[] = [
   'polar',
 ];
 
-const OWN_SAIL_PATTERN = /\b(i|we|my|our|us|today|session)\b/;
+const OWN_SAIL_PATTERN = /\b(i|im|we|my|our|us|today|session|debrief|(this|that) (race|sail))\b/;
 const HOW_TO_PATTERN =
   /\b(how (do|can|could|should) (i|we)|how to)\b(?! (compare|stack|rank|look))/;
 const CONTINUATION_PATTERN = /^(and|what about|how about|same for)\b/;

@@ -11,6 +11,7 @@ export const SPECIFIC_SUBJECTS = [
   'shifts',
   'courseSide',
   'route',
+  'stops',
   'sides',
   'wind',
   'heel',
@@ -52,6 +53,8 @@ export const OPERATIONS = [
   ...RANKINGS,
   // "The angle of my best tack" ranks by the usual measure, and only quotes the angle.
   'rankOverall',
+  // "My worst manoeuvre" ranks tacks and gybes in one list.
+  'rankTogether',
   'compare',
   // "Which beat was slower?" is a comparison that names the worse item.
   'nameWorse',
@@ -74,6 +77,7 @@ export const UNSUPPORTED_SUBJECTS = [
   'crew',
   'instruments',
   'traffic',
+  'steering',
   'setup',
 ] as const;
 

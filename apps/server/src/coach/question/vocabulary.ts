@@ -18,13 +18,21 @@ const MARK = '(?:mark roundings?|marks?|roundings?|buoys?|gates?)';
 const IDIOMS: Entry[] = [
   [`best(?= ${RANKED_NOUN})`, 'best', 'rankOverall'],
   [`worst(?= ${RANKED_NOUN})`, 'worst', 'rankOverall'],
+  ['(worst|costliest) (moment|part|bit|spell|patch)', 'legs', 'loss', 'most'],
   ['(?<=(tacks?|gybes?|_) )(before|after) the (start|gun)'],
   ['(move|moving|climb|get) up the fleet', 'advise'],
-  [`(time|seconds|metres) go|off the pace|how much (faster|quicker|better) could ${WE}`, 'loss'],
+  [
+    `(time|seconds|metres) go|(get|got|slip\\w*) away( from (me|us))?$|off the pace|how much (faster|quicker|better|sooner|earlier) (could|would) ${WE}( have)?( finish\\w*)?|how much (can|could|would) ${WE} (have )?gain(ed)?`,
+    'loss',
+  ],
+  [
+    '(handling|speed) or (\\w+ )?(tactics|strategy)|(tactics|strategy) or (\\w+ ){0,2}(handling|speed)',
+    'loss',
+  ],
   ['(drop|fall|tail)\\w* off', 'trend'],
   [`(my|our) current|rhumb line|at least|at all|as well|by the way|fast enough to|a bit|right now`],
   [
-    '(run|talk|walk|take) (me |us )?through|(quick|short|brief) (summary|overview|recap)',
+    '(run|talk|walk|take) (me |us )?through|(quick|short|brief) (summary|overview|recap|version)',
     'overview',
   ],
   [
@@ -56,7 +64,7 @@ const UNSUPPORTED: Entry[] = [
     'forecast',
   ],
   [
-    `yesterdays?|season|(am i|are we) (getting (better|faster)|improving)|personal best|than (usual|normal|before)|ever$|(last|previous|other|earlier) (time|weeks?|weekends?|months?|years?|sails?|sessions?|days?|regattas?|\\w+day)`,
+    `yesterdays?|season|(am i|are we) (getting (better|faster)|improving)|personal best|than (usual|normal|before)|(with|to) (my |our )?(usual|normal)|ever$|(last|previous|other|earlier) (time|weeks?|weekends?|months?|years?|sails?|sessions?|days?|regattas?|\\w+day)`,
     'otherDays',
   ],
   [
@@ -73,13 +81,14 @@ const UNSUPPORTED: Entry[] = [
     'speed',
     'explain',
   ],
+  ['(?<!(over|was) )(steering|helming)', 'steering', 'speed', 'explain'],
   ['through the water|stw|headings?|compass|bearings?|apparent|aw[as]', 'instruments'],
   [
-    'heart rate|calories|fitness|(crew|body) (weight|position\\w*)|capsiz\\w+|who (was|were) (on|helming|steering|crewing)',
+    'heart rate|calories|fitness|(crew|body) (weight|position\\w*)|who (was|were) (on|helming|steering|crewing)',
     'crew',
   ],
   [
-    'trim\\w*|rig|rigging|rake|tun(e|ing)|shrouds?|backstay|forestay|vang|kicker|cunningham|outhaul|travell?er|twist|battens?|jib|genoa|mainsail|mainsheet|cent(re|er)board|hoists?|douse|reef\\w*|(which|what|right|wrong) (sails?|spinnaker|kite)|sail (shape|choice|selection)|leeway',
+    'trim\\w*|rig|rigging|rake|tun(e|ing)|shrouds?|backstay|forestay|vang|kicker|cunningham|outhaul|travell?er|twist|battens?|jib|genoa|mainsail|mainsheet|cent(re|er)board|reef\\w*|(which|what|right|wrong) (sails?|spinnaker|kite)|sail (shape|choice|selection)|leeway',
     'setup',
   ],
 ];
@@ -87,7 +96,7 @@ const UNSUPPORTED: Entry[] = [
 const SUBJECT_ENTRIES: Entry[] = [
   ['points? of sail\\w*', 'upwind', 'reach', 'downwind'],
   [
-    `(?<=${WE} )beat(?! (${OUR} )?(polar|target))|beat (me|us|him|her|them)|beaten|${WE} (win|won)|who (won|was|is|had|sailed|gained|lost|\\w+ed)`,
+    `(?<=${WE} )beat(?! (${OUR} )?(polar|target))|beat (me|us|him|her|them)|beaten|${WE} (win|won|have won)|who (won|was|is|had|sailed|gained|lost|\\w+ed)`,
     'fleet',
   ],
   [
@@ -100,42 +109,56 @@ const SUBJECT_ENTRIES: Entry[] = [
     'fleet',
   ],
   [
-    'laylines?|over(stand|stood|laid|lay|shoot|shot)\\w*|(lay|fetch) the|c[oa]me in(to .*)? on (port|starboard)|(?<!start )approach(es|ed)?(?! (to |at )?the (start|line|gun|leeward|bottom|gate))|tack(ed|ing)? too (early|late|soon)(?=.* (mark|_))',
+    'laylines?|over(stand|stood|laid|lay|shoot|shot)\\w*|(lay|fetch) the|c[oa]me in(to .*)? on (port|starboard)|(?<!start )approach(es|ed)?(?! (to |at )?the (start|line|gun|leeward|bottom|gate))|tack(ed|ing)? (too (early|late|soon)|earlier|later|sooner)$|tack(ed|ing)? too (early|late|soon)(?=.* (mark|_))|tack(ed|ing)? for the mark',
     'laylines',
   ],
   [
-    `side of (the )?(course|beat|run|track|_)|(left|right|favoured|correct|wrong)( hand)? side|side (paid|pay|was favoured)|(go|gone|went|going) (left|right)(?<!(what|things) (went|go) right)|(left|right) (pay|paid)|(?<!(shift|go|swing|wind) )left or (the )?right|corners?`,
+    `side of (the )?(course|beat|run|track|_)|(left|right|favoured|correct|wrong)( hand)? side|(right|wrong) way|side (paid|pay|was favoured)|(go|gone|went|going) (left|right)(?<!(what|things) (went|go) right)|(left|right) (pay|paid)|(?<!(shift|go|swing|wind) )left or (the )?right|corners?`,
     'courseSide',
   ],
   [
     '(lifted|headed|wrong|right|favoured) tack|tack was favoured|(wind )?shift\\w*|lift(s|ed)?|headers?|headed|knock(s|ed)?|(in|out of) phase|oscillat\\w+|veer\\w*|backed|backing|wind (back|swing|swung|move|clock)\\w*|tactic\\w*|strateg\\w+',
     'shifts',
   ],
+  ['(double|quick pairs? of)(?= (tack|gybe))', 'count'],
   ['tack(ing)? angles?|tack(ing)? through', 'tacks', 'angle'],
   [
     `(?<=${SIDE} )(tack|gybe|board)|(on|by) (one|each|either|which|both|the other) (tacks?|gybes?)(?! (did i|did we) lose)|(one|each|either|which|both|other|better|weaker|faster|slower|weak|strong) sides?|(which|one) tack(?= (\\w+ ${WE} )?point)|(which|one) tack (was i|were we|(was |is )?(faster|slower|quicker|better))|which (way|direction)(?= \\w+ ${WE} (tack|gybe))|one way|tack to tack|between (the )?(two )?tacks$|symmetr\\w+`,
     'sides',
   ],
   [
-    '(extra|more|less|unnecessary|additional) (distance|metres)|route|sail too far',
+    '(extra|more|less|unnecessary|additional) (distance|metres)|route|sail too far|(shortest|shorter|longer|long|direct) (course|way|path)',
     'route',
     'distance',
   ],
+  [
+    'capsiz\\w+|in irons|standstill|parked( up)?|stopped|(?<=did (i|we) .*)(stop|park)( up)?',
+    'stops',
+  ],
   ['port', 'port'],
   ['starboard', 'starboard'],
-  [`(windward|top|weather|upwind) ${MARK}|bear ?aways?`, 'marks', 'upwind'],
-  [`(leeward|bottom|downwind) ${MARK}|gates?`, 'marks', 'downwind'],
+  [
+    `(windward|top|weather|upwind) ${MARK}|bear ?aways?|((kite|spinnaker) )?hoists?|(kite|spinnaker) sets?`,
+    'marks',
+    'upwind',
+  ],
+  [
+    `(leeward|bottom|downwind) ${MARK}|gates?|douses?|(the|my|our|kite|spinnaker) drops?(?! in)`,
+    'marks',
+    'downwind',
+  ],
   [`(wing|gybe|reach|reaching) ${MARK}`, 'marks', 'reach'],
   ['marks? out of \\w+|out of (ten|10)', 'verdict'],
   [`${MARK}|round(ed)?(?! the course)`, 'marks'],
   ['tack(s|ed|ing)?|(go|going|went|come|coming|came) about', 'tacks'],
   ['gyb(e|es|ed|ing)', 'gybes'],
-  [
-    'turn(ing)? angles?|turn(ed|ing)? (through|too (far|much|wide))|over ?(steer|turn|rotat)\\w*',
-    'angle',
-  ],
-  ['manoeuvres?|turns|(best|worst|each|per|a|which|slowest) turn|handling', 'tacks', 'gybes'],
+  ['turn(ing)? angles?|turn(ed|ing)? (through|too (far|much|wide))', 'angle'],
+  ['over ?(steer|turn|rotat)\\w*(?!.* _)', 'tacks', 'angle'],
+  ['over ?(steer|turn|rotat)\\w*', 'angle'],
+  ['(?<=(which|_|est) )(manoeuvre|turn)', 'tacks', 'gybes', 'rankTogether'],
+  ['manoeuvres?|turns|(each|per|a) turn|handling', 'tacks', 'gybes'],
   ['(from )?start to finish', 'races'],
+  ['elapsed', 'races', 'duration'],
   ['finish\\w*( line)?|(?<=(at|was) the )end of the race', 'finish', 'races'],
   [
     'pin( end)?|bias(ed)?|(favoured|right|wrong|correct|which|boat) end|committee|square(?=.* line)|(?<=line )square',
@@ -164,6 +187,13 @@ const SUBJECT_ENTRIES: Entry[] = [
   ],
   ['(into|against) the wind|to (windward|weather)|close hauled', 'upwind'],
   ['windiest|strongest (wind|breeze|gust)|(wind|breeze) (the )?strongest', 'wind', 'most'],
+  ['(in|through) the (lulls?|light (patches|spots|stuff))', 'speed', 'explain'],
+  [
+    '(wind|breeze) (build|built|drop(ped)?|died?|increased?|eased?|pick(ed)? up|fill(ed)? in)',
+    'wind',
+    'speed',
+    'trend',
+  ],
   ['gust\\w*|puff\\w*|lulls?', 'wind', 'spread'],
   ['lightest', 'wind', 'least'],
   [
@@ -240,7 +270,7 @@ const METRIC_ENTRIES: Entry[] = [
     'angle',
   ],
   [
-    `(top|max|maximum|peak|highest|best|fastest) (boat )?(speed|sog)|(fastest|quickest) (that )?${WE} \\w+|top(ped)? out|max(ed)? out|vmax|plan(e|ing)|surf\\w*|foil\\w*`,
+    `(top|max|maximum|peak|highest|best|fastest) (boat )?(speed|sog)|(fastest|quickest) (that )?${WE} \\w+|at ${OUR} (fastest|quickest)|top(ped)? out|max(ed)? out|vmax|plan(e|ing)|surf\\w*|foil\\w*`,
     'topSpeed',
   ],
   [
@@ -250,7 +280,7 @@ const METRIC_ENTRIES: Entry[] = [
   ['f[ua]rthest', 'distance', 'most'],
   ['f[ua]rther', 'distance', 'compare', 'nameWorse'],
   [
-    'how many (hours|minutes|seconds)|how (long|much time)|durations?|(proportion|share|percentage|percent|much) of the (?=_)|elapsed|(?<!many |each |every )times?',
+    'how many (hours|minutes|seconds)|how (long|much time)|durations?|(proportion|share|percentage|percent|much) of the (?=_)|(?<!many |each |every )times?',
     'duration',
   ],
   ['longest', 'duration', 'most'],
@@ -270,11 +300,7 @@ const METRIC_ENTRIES: Entry[] = [
   ],
   ['faster|quicker', 'speed', 'compare'],
   ['slower', 'speed', 'compare', 'nameWorse'],
-  [
-    'slow|slowly|sluggish|stall\\w*|parked|stopped|(?<=did (i|we) (ever )?)(stop|park)',
-    'speed',
-    'explain',
-  ],
+  ['slow|slowly|sluggish|stall\\w*', 'speed', 'explain'],
   ['how many knots|speeds?|fast|quick|quickly|pace|knots|kts|sog', 'speed'],
   [
     'how (many|often)|number of|count|too (many|often|few)|(?<=_ )(less|more)( often)?(?=$| than)|(?<=_ )too much$',
@@ -288,11 +314,11 @@ const OPERATION_ENTRIES: Entry[] = [
     'strengths',
   ],
   [
-    `(?<=(did|have|has) .*)(improved?|(get|got|gotten) (any )?(better|worse))|trends?|over time|as (the )?(\\w+ )?(went|wore) on|(first|second) half|fade[d]?|tired?|progress\\w*|(towards|by|at|near) the end|later|chang(e|ed|ing)|build|built|drop(ped)?|die[d]?|increase[d]?|pick(ed)? up`,
+    `(?<=(did|have|has) .*)(improved?|(get|got|gotten) (any )?(better|worse))|trends?|over time|as (the )?(\\w+ )?(went|wore) on|(first|second) half|fade[d]?|tired?|progress\\w*|(towards|by|at|near) the (end|beginning)|later|chang(e|ed|ing)|build|built|drop(ped)?|die[d]?|increase[d]?|pick(ed)? up`,
     'trend',
   ],
   [
-    `improv\\w+|practis\\w+|work(ing)? on|needs? (\\w+ ){0,2}(work|attention)|(biggest|most) difference|help(ed)? (me |us )?(the )?most|low hanging|(quick|easy|easiest) wins?|(?<!did ${WE} )(get|do|done|be) (\\w+ )?(better|differently)(?! than)|(?<=how (can|could|do|should|to) .*)(better|less)|focus\\w*|concentrate|fix|drills?|exercises?|train|(next|in|for) training|training plan|need to do|advice|advise|tips?|suggest\\w*|recommend\\w*|priorit\\w+|take ?aways?|lessons?|learn|homework|one (thing|change)|(should|could|would) (${WE}|you) (do|change|have done)|reduce|avoid`,
+    `improv\\w+|practis\\w+|work(ing)? on|needs? (\\w+ ){0,2}(work|attention)|(biggest|most) difference|help(ed)? (me |us )?(the )?most|low hanging|(quick|easy|easiest) wins?|(?<!did ${WE} )(get|do|done|be) (\\w+ )?(better|differently)(?! than)|(?<=how (can|could|do|should|to) .*)(better|less)|focus\\w*|concentrate|fix|drills?|exercises?|train|(next|in|for) training|training plan|need to do|advice|advise|tips?|suggest\\w*|recommend\\w*|priorit\\w+|take ?aways?|lessons?|learn|homework|tell ${OUR} (crew|helm|team)|one (thing|change)|(should|could|would) (${WE}|you) (do|change|have done)|reduce|avoid`,
     'advise',
   ],
   ['(in)?consisten\\w+|steady|stable|vary|varied|variation|spread|range', 'spread'],
@@ -310,7 +336,7 @@ const OPERATION_ENTRIES: Entry[] = [
   ],
   ['each|every|list|all|break ?down|break (\\w+ )?down|per|by(?= _)|rank|individual\\w*', 'list'],
   [
-    'why|double|how come|reasons?|caused?|explain|happen\\w*|tell me more|more details?|elaborate',
+    'why|how come|reasons?|caused?|explain|happen\\w*|tell me more|more details?|elaborate',
     'explain',
   ],
   [

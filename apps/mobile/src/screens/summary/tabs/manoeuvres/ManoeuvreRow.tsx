@@ -17,6 +17,7 @@ import { openManoeuvre } from '../../summaryNavigation';
 
 interface ManoeuvreRowProps {
   manoeuvre: Manoeuvre;
+  number: number | null;
   sessionId: string;
   raceId?: string;
   /** Adjacent rows form one card, whose corners the first and last rows round. */
@@ -24,9 +25,18 @@ interface ManoeuvreRowProps {
   isLast: boolean;
 }
 
-function describeManoeuvre(manoeuvre: Manoeuvre, t: TFunction): string {
+/** Counts from 1 among the racing turns of the same type, as the coach does. Null for any other turn. */
+export function getRacingNumber(manoeuvre: Manoeuvre, manoeuvres: Manoeuvre[]): number | null {
+  const index = manoeuvres
+    .filter(({ type, context }) => type === manoeuvre.type && context === 'racing')
+    .indexOf(manoeuvre);
+  return index < 0 ? null : index + 1;
+}
+
+function describeManoeuvre(manoeuvre: Manoeuvre, number: number | null, t: TFunction): string {
   const { grade, recoveryS, turnAngleDeg, distanceLostM } = manoeuvre;
   return joinDetails([
+    number !== null && t(`summary.manoeuvres.numbered.${manoeuvre.type}`, { number }),
     formatTime(manoeuvre.t, 'time'),
     grade && t('summary.manoeuvres.recovery', { value: formatRecovery(recoveryS) }),
     t('summary.manoeuvres.turn', { value: formatNumber(turnAngleDeg) }),
@@ -40,6 +50,7 @@ function describeManoeuvre(manoeuvre: Manoeuvre, t: TFunction): string {
 
 export const ManoeuvreRow = memo(function ManoeuvreRow({
   manoeuvre,
+  number,
   sessionId,
   raceId,
   isFirst,
@@ -61,7 +72,7 @@ export const ManoeuvreRow = memo(function ManoeuvreRow({
             )}
           </View>
           <Text variant="caption" color="secondaryText">
-            {describeManoeuvre(manoeuvre, t)}
+            {describeManoeuvre(manoeuvre, number, t)}
           </Text>
           {manoeuvre.context !== 'racing' && (
             <View style={styles.context}>
