@@ -128,7 +128,7 @@ export function* analyzeSessionInSteps(input: SessionInput): Steps<SessionAnalys
   };
   yield;
 
-  const review = reviewSession({ ...report, samples, beats, polar: input.polar });
+  const review = yield* reviewSession({ ...report, samples, beats, polar: input.polar });
   return { samples, report: { ...report, review } };
 }
 

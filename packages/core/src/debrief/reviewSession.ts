@@ -1,6 +1,7 @@
 import type { RaceReport, SessionReport } from '../analysis/types';
 import type { Beat } from '../legs/beats';
 import type { PolarGrid } from '../polar/types';
+import { mapInSteps, type Steps } from '../steps/runToCompletion';
 import type { Sample } from '../track/sample';
 import type { TimeRange } from '../track/types';
 import { CHECK_NAMES, type CheckName } from './causes';
@@ -51,7 +52,7 @@ function listMarkAndLineRanges({ source, gunT, finishT, marks }: RaceReport): Ti
  * Each second belongs to one cause, in this order: the start, a rounding, a tack or gybe, an
  * overstood approach, and straight sailing.
  */
-function measureLosses(input: ReviewInput, reference: OwnReference): LossEvent[] {
+function* measureLosses(input: ReviewInput, reference: OwnReference): Steps<LossEvent[]> {
   const { samples, races, legs, manoeuvres, laylines, beats } = input;
   const starts = races.flatMap((race) => measureStartLosses(race, samples));
   const raceRanges = [...starts, ...races.flatMap(listMarkAndLineRanges)];
@@ -61,7 +62,7 @@ function measureLosses(input: ReviewInput, reference: OwnReference): LossEvent[]
     ...manoeuvres.map((manoeuvre) => getManoeuvreRange(manoeuvre, samples)),
     ...overstands,
   ].sort((first, second) => first.startT - second.startT);
-  const slowStretches = legs.flatMap((leg) => {
+  const slowStretches = yield* mapInSteps(legs, (leg) => {
     const intervals = measureSpeedIntervals(samples, leg, countedRanges, reference.hasLoggedWind);
     return listSpeedLosses(intervals, leg, reference);
   });
@@ -70,7 +71,7 @@ function measureLosses(input: ReviewInput, reference: OwnReference): LossEvent[]
     ...listRoundingLosses(races),
     ...measureManoeuvreLosses(input, raceRanges),
     ...overstands,
-    ...slowStretches,
+    ...slowStretches.flat(),
     ...listShiftLosses(input.shifts, legs),
   ].sort((first, second) => first.t - second.t);
 }
@@ -93,12 +94,13 @@ function runChecks(input: ReviewInput): Record<CheckName, CheckResult> {
 }
 
 /** Measures a session's losses, and tests it for habits. */
-export function reviewSession(input: ReviewInput): SessionReview {
+export function* reviewSession(input: ReviewInput): Steps<SessionReview> {
   const reference = selectReference(input);
   const results = runChecks(input);
+  yield;
   return {
     reference,
-    events: measureLosses(input, reference),
+    events: yield* measureLosses(input, reference),
     findings: Object.values(results)
       .filter((result) => typeof result === 'object')
       .filter(({ lostM }) => lostM >= MIN_FINDING_LOST_M)

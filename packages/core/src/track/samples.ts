@@ -3,7 +3,7 @@ import { runToCompletion, type Steps } from '../steps/runToCompletion';
 import { cleanTrackInSteps } from './cleanTrack';
 import { deriveMissingVelocities } from './deriveVelocities';
 import type { Sample } from './sample';
-import { visitWindowsInSteps } from './timeSeries';
+import { ITEMS_PER_STEP, visitWindowsInSteps } from './timeSeries';
 import type { HeadingSource, TrackPoint } from './types';
 import { SMOOTHING_WINDOW_S } from './velocity';
 import { discardImplausibleWaterSpeeds } from './waterSpeed';
@@ -28,15 +28,15 @@ function* smoothHeadings(segment: Sample[]): Steps<void> {
   });
 }
 
-/** Returns the samples of each continuous segment, with the wind that the points logged. */
-export function* createSampleSegmentsInSteps(
-  trackPoints: TrackPoint[],
+function* createSamples(
+  points: TrackPoint[],
+  segmentIndex: number,
   headingSource: HeadingSource,
-): Steps<Sample[][]> {
-  const segments: Sample[][] = [];
-  for (const points of yield* cleanTrackInSteps(trackPoints)) {
-    const segmentIndex = segments.length;
-    const segment = points.map((point, index): Sample => ({
+): Steps<Sample[]> {
+  const samples: Sample[] = [];
+  for (let index = 0; index < points.length; index += 1) {
+    const point = points[index];
+    samples.push({
       t: point.t,
       lat: point.lat,
       lon: point.lon,
@@ -58,8 +58,20 @@ export function* createSampleSegmentsInSteps(
       isTargetEstimated: false,
       isSailing: true,
       isSteady: false,
-    }));
-    yield;
+    });
+    if (index % ITEMS_PER_STEP === 0) yield;
+  }
+  return samples;
+}
+
+/** Returns the samples of each continuous segment, with the wind that the points logged. */
+export function* createSampleSegmentsInSteps(
+  trackPoints: TrackPoint[],
+  headingSource: HeadingSource,
+): Steps<Sample[][]> {
+  const segments: Sample[][] = [];
+  for (const points of yield* cleanTrackInSteps(trackPoints)) {
+    const segment = yield* createSamples(points, segments.length, headingSource);
     yield* deriveMissingVelocities(segment);
     discardImplausibleWaterSpeeds(segment);
     yield* smoothHeadings(segment);

@@ -1,7 +1,8 @@
 import { runToCompletion, type Steps } from '../steps/runToCompletion';
 import type { TimeRange } from './types';
 
-const WINDOWS_PER_STEP = 2000;
+/** A loop over a whole track pauses after this many items. */
+export const ITEMS_PER_STEP = 2000;
 
 /** Every function here requires items in ascending order of `t`. */
 interface Timed {
@@ -80,7 +81,7 @@ export function* visitWindowsInSteps(
     while (items[firstIndex].t < t - radiusMs) firstIndex += 1;
     while (lastIndex + 1 < items.length && items[lastIndex + 1].t <= t + radiusMs) lastIndex += 1;
     visit(index, firstIndex, lastIndex);
-    if (index % WINDOWS_PER_STEP === 0) yield;
+    if (index % ITEMS_PER_STEP === 0) yield;
   }
 }
 
