@@ -33,6 +33,8 @@ export const polars = {
     added: '{{name}} is now the active polar',
   },
   grid: {
+    blankCells:
+      'Blank cells are normal: each wind speed can have its own angles, and Luffline works out the speeds between them.',
     corner: 'TWA',
     hint: 'Boat speed in knots. Tap a cell or heading to change it.',
     cell: 'Target at {{twaDeg}}° in {{twsKn}} kn',
@@ -88,7 +90,6 @@ export const polars = {
     title_one: '{{count}} target read from {{name}}',
     title_other: '{{count}} targets read from {{name}}',
     message: 'Save makes this the active polar and keeps your others.',
-    blankCells: 'Blank cells in the grid are normal. Luffline works out the speeds in between.',
     skipped_one: '{{count}} line was skipped',
     skipped_other: '{{count}} lines were skipped',
     skippedLine: 'Line {{lineNumber}}: {{text}}',

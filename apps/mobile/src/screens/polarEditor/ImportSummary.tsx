@@ -21,16 +21,7 @@ function SkippedLine({ lineNumber, text }: PolarFileLine): ReactElement {
   );
 }
 
-interface ImportSummaryProps extends PolarImport {
-  isSparse: boolean;
-}
-
-export function ImportSummary({
-  name,
-  grid,
-  skippedLines,
-  isSparse,
-}: ImportSummaryProps): ReactElement {
+export function ImportSummary({ name, grid, skippedLines }: PolarImport): ReactElement {
   const { t } = useTranslation();
   const [isShowingAll, setIsShowingAll] = useState(false);
   const skippedTitle = t('polars.preview.skipped', { count: skippedLines.length });
@@ -40,7 +31,6 @@ export function ImportSummary({
       title={t('polars.preview.title', { name, count: countPolarTargets(grid) })}
       message={t('polars.preview.message')}
     >
-      {isSparse && <Text color="secondaryText">{t('polars.preview.blankCells')}</Text>}
       {skippedLines.length > 0 && (
         <View>
           <Text variant="strong">{skippedTitle}</Text>

@@ -1,4 +1,4 @@
-import type { LearnedPolar } from '@luffline/core';
+import { countPolarTargets, type LearnedPolar } from '@luffline/core';
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -25,28 +25,30 @@ import { PolarEditorActions } from './PolarEditorActions';
 import { TargetsView } from './TargetsView';
 
 const VIEWS = ['grid', 'diagram', 'details'] as const;
+const MIN_FILLED_CELL_FRACTION = 0.75;
+
+/** A file that gives each wind speed its own angles fills few cells of the grid. */
+function isSparseImport(draft: PolarDraft): boolean {
+  const minTargetCount = draft.twaBins.length * draft.twsBins.length * MIN_FILLED_CELL_FRACTION;
+  return draft.source === 'imported' && countPolarTargets(draft) < minTargetCount;
+}
 
 interface PolarEditorProps {
   draft: PolarDraft;
   /** Describes the source of an imported or learned draft. */
   preview?: ReactElement;
   learnedPolar?: LearnedPolar;
-  /** Also the view that shows `preview`. */
-  initialView?: (typeof VIEWS)[number];
 }
 
-export function PolarEditor({
-  draft,
-  preview,
-  learnedPolar,
-  initialView = 'grid',
-}: PolarEditorProps): ReactElement {
+export function PolarEditor({ draft, preview, learnedPolar }: PolarEditorProps): ReactElement {
   const { t } = useTranslation();
   const { library } = useServices().polars;
   const showToast = useToast();
   const form = usePolarForm(draft);
   const { field, fieldState } = useController({ control: form.control, name: 'grid' });
-  const [view, setView] = useState(initialView);
+  const isSparse = isSparseImport(draft);
+  const initialView = isSparse && preview ? 'diagram' : 'grid';
+  const [view, setView] = useState<(typeof VIEWS)[number]>(initialView);
   const [selectedCell, setSelectedCell] = useState<CellAddress | null>(null);
   const [isComplete, setIsComplete] = useState(false);
   const editingProps = {
@@ -79,13 +81,12 @@ export function PolarEditor({
     if (fieldState.error) {
       return <Banner tone="error" message={describeFieldError(fieldState.error, t)} />;
     }
-    if (view !== initialView || draft.id) return null;
+    if (preview && view === initialView) return preview;
+    if (view !== 'grid' || (draft.id && !isSparse)) return null;
     return (
-      preview ?? (
-        <Text variant="caption" color="secondaryText">
-          {t('polars.grid.hint')}
-        </Text>
-      )
+      <Text variant="caption" color="secondaryText">
+        {t(isSparse ? 'polars.grid.blankCells' : 'polars.grid.hint')}
+      </Text>
     );
   }
 
