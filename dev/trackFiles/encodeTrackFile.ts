@@ -1,6 +1,6 @@
 import {
   METRES_PER_SECOND_PER_KN,
-  serializeCsvInPieces,
+  serializeCsvInChunks,
   serializeGpx,
   type TrackFormat,
   type TrackPoint,
@@ -42,7 +42,7 @@ const ENCODERS: Record<TrackFormat, (points: TrackPoint[]) => string | Uint8Arra
   fit: encodeFit,
   vkx: encodeVkx,
   csv: (points) =>
-    [...serializeCsvInPieces({ trackChunks: [points] })].join('').replace('lufflineSession', 'x'),
+    [...serializeCsvInChunks({ trackChunks: [points] })].join('').replace('lufflineSession', 'x'),
   nmea: (points) => points.map(formatNmeaPoint).join(''),
 };
 

@@ -100,7 +100,7 @@ describe('without a model', () => {
     expect(turn.answer?.text).toMatch(/^Your tacking was/);
   });
 
-  test('answers about the whole session if the selected race is gone', async () => {
+  test('answers about the whole session if the selected race no longer exists', async () => {
     const thread = await launchCoachPhone(server);
 
     const { answer } = await askQuestion(thread, 'How far did I sail?', 'removed-race');

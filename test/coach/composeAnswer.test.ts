@@ -114,7 +114,7 @@ test.each([
   ['How was leg 9?', 'I found no such leg. You sailed 6 legs'],
   ['How was race 3?', 'This session has 2 races.'],
   ['How was tack 7?', 'there are 6'],
-])('says what is missing for "%s"', (question, expectedText) => {
+])('names the missing data for "%s"', (question, expectedText) => {
   expect(askQuestion(question)).toEqual({
     answer: expect.stringContaining(expectedText),
     isAnswered: false,
@@ -145,7 +145,7 @@ test('compares the runs of two laps as well as their beats', () => {
   );
 });
 
-test('does not say whether the wind built without a wind speed', () => {
+test('does not define whether the wind built without a wind speed', () => {
   const conditions = { ...CONTEXT.conditions, wind: { ...CONTEXT.conditions.wind, twsKn: null } };
 
   expect(askQuestion('Did the wind build?', { conditions }).isAnswered).toBe(false);

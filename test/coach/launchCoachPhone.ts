@@ -10,7 +10,7 @@ import { seedPolar } from '@test/support/seedPolar';
 import { makePro } from '@test/support/setPro';
 import type { TestServer } from '@test/support/startTestServer';
 
-interface SailSeed {
+interface SessionSeed {
   faults?: SailFaults;
   durationS?: number;
   /** Adds a race with a pinged line, whose gun is this long before the boat reaches the line. */
@@ -20,7 +20,7 @@ interface SailSeed {
 /** Launches a phone that is signed in to Pro on `server` and holds one simulated session. */
 export async function launchCoachPhone(
   server: TestServer,
-  { lateS, ...sailOptions }: SailSeed = {},
+  { lateS, ...sailOptions }: SessionSeed = {},
 ) {
   const phone = await launchTestPhone({ apiUrl: server.url });
   const login = await makePro(phone, server);

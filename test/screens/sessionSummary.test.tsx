@@ -88,7 +88,7 @@ describe('actions', () => {
     expect(phone.services.repositories.sessions.findSession(sessionId)?.name).toBe('Spring series');
   });
 
-  test('Rename refuses a blank name', async () => {
+  test('Rename rejects a blank name', async () => {
     await openSummary();
 
     await pressAction('Rename');
@@ -184,7 +184,7 @@ describe('states', () => {
     expect(screen.getByText('Nothing here')).toBeOnTheScreen();
   });
 
-  test('a session that is recording says so', async () => {
+  test('a session that is recording shows the recording notice', async () => {
     const phone = await launchTestPhone();
 
     await renderApp(phone, `/sessions/${await startRecording(phone)}`);
@@ -198,7 +198,7 @@ describe('states', () => {
     expect(screen.getByText('No track to show')).toBeOnTheScreen();
   });
 
-  test('a session that waits for analysis says so', async () => {
+  test('a session that waits for analysis shows the processing notice', async () => {
     const phone = await launchTestPhone();
     jest.spyOn(phone.clock, 'yieldToUi').mockReturnValue(new Promise(() => {}));
     const track = { name: 'Sail', boatId: seedBoat(phone), trackPoints: buildTrack(buildBeat(1)) };

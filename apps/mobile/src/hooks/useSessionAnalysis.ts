@@ -16,7 +16,7 @@ import { useServices } from './useServices';
 
 /**
  * Returns the analysis of a session or of one race, with its samples. It reads the whole track
- * after the screen has rendered, and is null until then. A failure goes to the error boundary.
+ * after the screen has rendered, and is null until then. A failure reaches the error boundary.
  */
 export function useSessionAnalysis(
   session: Session | null,

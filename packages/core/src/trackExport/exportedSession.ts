@@ -30,7 +30,7 @@ export function roundChannelValue(value: number, channel: TrackChannel): number 
   return Math.round(value * scale) / scale;
 }
 
-const PIECE_POINT_COUNT = 600;
+const TEXT_CHUNK_POINT_COUNT = 600;
 
 /** Yields the text of the track, a few hundred points at a time. */
 export function* serializePoints(
@@ -38,9 +38,9 @@ export function* serializePoints(
   serializePoint: (point: TrackPoint) => string,
 ): Generator<string> {
   for (const points of trackChunks) {
-    for (let index = 0; index < points.length; index += PIECE_POINT_COUNT) {
+    for (let index = 0; index < points.length; index += TEXT_CHUNK_POINT_COUNT) {
       yield points
-        .slice(index, index + PIECE_POINT_COUNT)
+        .slice(index, index + TEXT_CHUNK_POINT_COUNT)
         .map(serializePoint)
         .join('');
     }

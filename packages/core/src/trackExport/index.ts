@@ -1,4 +1,4 @@
 export type { ExportedSession } from './exportedSession';
 export * from './serializeCsv';
-export { serializeGpx, serializeGpxInPieces } from './serializeGpx';
+export { serializeGpx, serializeGpxInChunks } from './serializeGpx';
 export type { SessionDetails } from './sessionDetails';

@@ -14,7 +14,7 @@ const LABELS = ['time', 'lat', 'lon', ...TRACK_CHANNEL_NAMES, 'segmentIndex', 'l
  * Yields a table with one row for each point, in chunks. The sailor's text is only in the last cell
  * of the first row, within a JSON object, so no spreadsheet reads it as a formula.
  */
-export function* serializeCsvInPieces(session: ExportedSession): Generator<string> {
+export function* serializeCsvInChunks(session: ExportedSession): Generator<string> {
   yield `${LABELS.join()}\r\n`;
   let detailsCell = Papa.unparse([[serializeDetails(session)]]);
   yield* serializePoints(session, (point) => {

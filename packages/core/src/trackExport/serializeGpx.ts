@@ -69,7 +69,7 @@ function serializePoint(point: TrackPoint): string {
 }
 
 /** Yields a GPX 1.1 document in chunks, with one `trkseg` for each segment of the track. */
-export function* serializeGpxInPieces(session: ExportedSession): Generator<string> {
+export function* serializeGpxInChunks(session: ExportedSession): Generator<string> {
   const details = serializeElement('luffline:session', serializeDetails(session));
   yield [
     '<?xml version="1.0" encoding="UTF-8"?>',
@@ -91,10 +91,10 @@ export function* serializeGpxInPieces(session: ExportedSession): Generator<strin
   yield '</trkseg>\n</trk>\n</gpx>\n';
 }
 
-/** Like `serializeGpxInPieces`, for a track that is short enough to hold as one string. */
+/** Like `serializeGpxInChunks`, for a track that is short enough to hold as one string. */
 export function serializeGpx({
   trackPoints,
   ...session
 }: Omit<ExportedSession, 'trackChunks'> & { trackPoints: TrackPoint[] }): string {
-  return [...serializeGpxInPieces({ ...session, trackChunks: [trackPoints] })].join('');
+  return [...serializeGpxInChunks({ ...session, trackChunks: [trackPoints] })].join('');
 }

@@ -3,8 +3,8 @@ import { readFileSync } from 'node:fs';
 import { buildTrack, ORIGIN, START_T } from '@test/support/buildTrack';
 import { parseText } from '@test/support/parseTrackText';
 
-import { serializeCsvInPieces } from './serializeCsv';
-import { serializeGpx, serializeGpxInPieces } from './serializeGpx';
+import { serializeCsvInChunks } from './serializeCsv';
+import { serializeGpx, serializeGpxInChunks } from './serializeGpx';
 
 const TRACK = buildTrack([{ durationS: 3, headingDeg: 45 }]);
 const LINE = { pin: ORIGIN, boatEnd: { lat: 50.6, lon: -2.399 }, isDownwindStart: true };
@@ -21,11 +21,11 @@ const DETAILS = {
 };
 
 describe.each([
-  ['GPX', serializeGpxInPieces],
-  ['CSV', serializeCsvInPieces],
-])('%s', (_format, serializeInPieces) => {
+  ['GPX', serializeGpxInChunks],
+  ['CSV', serializeCsvInChunks],
+])('%s', (_format, serializeInChunks) => {
   function roundTripSession(points, details = {}) {
-    const text = [...serializeInPieces({ ...details, trackChunks: [points] })].join('');
+    const text = [...serializeInChunks({ ...details, trackChunks: [points] })].join('');
     return parseText(text).tracks[0];
   }
 
@@ -94,7 +94,7 @@ test('GPX has a waypoint for each mark', () => {
 test('CSV has no formula, even for a spreadsheet that splits cells at semicolons', () => {
   const session = { name: '=1+1;@SUM(A1);-2', trackChunks: [TRACK] };
 
-  expect([...serializeCsvInPieces(session)].join('')).not.toMatch(/[=;@]/);
+  expect([...serializeCsvInChunks(session)].join('')).not.toMatch(/[=;@]/);
 });
 
 test('imports an export of release 1.0.0 whole', () => {

@@ -55,7 +55,7 @@ function formatComparison(cause: LossCause | null, reference: Reference): string
   return reference.kind === 'polar' && cause === 'speed' ? ' against your polar' : '';
 }
 
-function stateCost(loss: Loss, reference: Reference, verb: string): string {
+function describeLossCost(loss: Loss, reference: Reference, verb: string): string {
   if (mayBeLulls(loss, reference))
     return `Slow spells came to ${formatCost(loss)}, but may be lulls.`;
   const isOwnSpeed = loss.cause === 'speed' && reference.kind === 'own';
@@ -87,7 +87,7 @@ function describeSpeedLimits({ kind, hasLoggedWind }: OwnReference): string {
     : 'A track alone cannot tell a lull from dirty air, trim or steering. Replay each spell and ask what changed.';
 }
 
-function stateLargestGain(gain: CauseCost, reference: Reference): string {
+function describeLargestGain(gain: CauseCost, reference: Reference): string {
   return `You gained most ${GAIN_PHRASES[gain.cause]}: ${formatCost(gain)}${formatComparison(gain.cause, reference)}.`;
 }
 
@@ -102,8 +102,11 @@ export function describeHeadline(
 ): string | null {
   const sentences = losses
     .filter((loss, index) => index === 0 || loss.lostS > losses[0].lostS)
-    .map((loss) => stateCost(loss, reference, tier === 'pro' ? 'cost you most:' : 'cost you'));
-  if (total.lostS < 0 && gains.length > 0) sentences.unshift(stateLargestGain(gains[0], reference));
+    .map((loss) =>
+      describeLossCost(loss, reference, tier === 'pro' ? 'cost you most:' : 'cost you'),
+    );
+  if (total.lostS < 0 && gains.length > 0)
+    sentences.unshift(describeLargestGain(gains[0], reference));
   return sentences.join(' ') || null;
 }
 
@@ -137,7 +140,7 @@ export function describeLossDetail(loss: Loss, reference: Reference): string {
 }
 
 export function describeLossTotal(loss: Loss, reference: Reference): string {
-  return stateCost(loss, reference, 'cost you');
+  return describeLossCost(loss, reference, 'cost you');
 }
 
 export function describeLoss(loss: Loss, reference: Reference): string {

@@ -17,10 +17,10 @@ interface ChunkKey {
 }
 
 export interface TrackRepository {
-  /** Commits one fix at once and re-runs no screen's query. A repeated `t` is ignored. */
+  /** Commits one fix immediately and re-runs no screen's query. A repeated `t` is ignored. */
   appendPoint(sessionId: string, trackPoint: TrackPoint): void;
   /** Atomically moves the appended points into chunks, and returns the whole track. */
-  sealTrack(sessionId: string): TrackPoint[];
+  finalizeTrack(sessionId: string): TrackPoint[];
   /** Stores a complete track, such as an imported one. */
   insertChunks(sessionId: string, chunks: TrackChunk[]): void;
   /** Like `insertChunks`, for a caller that has packed a long track in steps. */
@@ -28,7 +28,7 @@ export interface TrackRepository {
   /** Reads each chunk only when the iteration reaches it. */
   listChunks(sessionId: string): Iterable<TrackChunk>;
   countChunks(sessionId: string): number;
-  /** The session's points in time order, whether or not its track is sealed. */
+  /** The session's points in time order, whether or not its track is finalized. */
   listPoints(sessionId: string): TrackPoint[];
   /** The points of a recording in progress from `startT` on. Reads no earlier point. */
   listAppendedPoints(sessionId: string, startT?: number): TrackPoint[];
@@ -144,9 +144,9 @@ export function createTrackRepository({
         .where(eq(trackChunks.sessionId, sessionId))
         .all()[0].chunkCount,
 
-    sealTrack: (sessionId) =>
+    finalizeTrack: (sessionId) =>
       runTransaction(() => {
-        // Existing chunks are rewritten, so that sealing a second time loses nothing.
+        // Existing chunks are rewritten, so that a second call loses nothing.
         const points = listPoints(sessionId);
         database.delete(trackPoints).where(eq(sessionIdColumn, sessionId)).run();
         database.delete(trackChunks).where(eq(trackChunks.sessionId, sessionId)).run();

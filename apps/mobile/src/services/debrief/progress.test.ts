@@ -10,7 +10,7 @@ import { loadHeatmap, loadProgress } from './progress';
 const server = setUpTestServer();
 
 /** Stores 300 s at 6 kn and 300 s at 2 kn, in 10 kn of wind. */
-async function seedSail(phone: TestPhone) {
+async function seedSimulatedSession(phone: TestPhone) {
   const { repositories, sessions } = phone.services;
   const boatId = seedBoat(phone);
   const trackPoints = buildTrack([
@@ -26,13 +26,13 @@ async function seedSail(phone: TestPhone) {
 }
 
 test('aggregates a session when it is processed', async () => {
-  const { readProgress } = await seedSail(await launchTestPhone());
+  const { readProgress } = await seedSimulatedSession(await launchTestPhone());
 
   expect((await readProgress()).bands[2]).toMatchObject({ metric: 'sog', best: { value: 4 } });
 });
 
 test('counts only the race once one is added', async () => {
-  const { phone, sessionId, readProgress } = await seedSail(await launchTestPhone());
+  const { phone, sessionId, readProgress } = await seedSimulatedSession(await launchTestPhone());
 
   phone.services.start.races.addRace(sessionId, { startT: START_T, endT: START_T + 300_000 });
 
@@ -40,7 +40,9 @@ test('counts only the race once one is added', async () => {
 });
 
 test('maps % polar once the boat has a polar', async () => {
-  const { phone, repositories, boatId, readProgress } = await seedSail(await launchTestPhone());
+  const { phone, repositories, boatId, readProgress } = await seedSimulatedSession(
+    await launchTestPhone(),
+  );
 
   seedPolar(phone, boatId);
 
@@ -48,7 +50,7 @@ test('maps % polar once the boat has a polar', async () => {
 });
 
 test('moves a session to the band of its edited wind speed', async () => {
-  const { phone, sessionId, readProgress } = await seedSail(await launchTestPhone());
+  const { phone, sessionId, readProgress } = await seedSimulatedSession(await launchTestPhone());
 
   phone.services.weather.wind.saveWind(sessionId, { twdDeg: 0, twsKn: 18 });
 
@@ -58,7 +60,7 @@ test('moves a session to the band of its edited wind speed', async () => {
 });
 
 test('recomputes % polar when another polar becomes active', async () => {
-  const { phone, boatId, readProgress } = await seedSail(await launchTestPhone());
+  const { phone, boatId, readProgress } = await seedSimulatedSession(await launchTestPhone());
   seedPolar(phone, boatId);
   await readProgress();
 
@@ -68,7 +70,9 @@ test('recomputes % polar when another polar becomes active', async () => {
 });
 
 test('excludes a deleted session', async () => {
-  const { repositories, sessionId, readProgress } = await seedSail(await launchTestPhone());
+  const { repositories, sessionId, readProgress } = await seedSimulatedSession(
+    await launchTestPhone(),
+  );
 
   repositories.sessions.deleteSession(sessionId, START_T);
 
@@ -76,7 +80,9 @@ test('excludes a deleted session', async () => {
 });
 
 test('excludes a session that is moved to a rival’s boat', async () => {
-  const { phone, repositories, sessionId, readProgress } = await seedSail(await launchTestPhone());
+  const { phone, repositories, sessionId, readProgress } = await seedSimulatedSession(
+    await launchTestPhone(),
+  );
 
   repositories.sessions.updateSession(sessionId, { boatId: seedBoat(phone, { isRival: true }) });
 
@@ -84,7 +90,9 @@ test('excludes a session that is moved to a rival’s boat', async () => {
 });
 
 test('has no sessions for a rival’s boat', async () => {
-  const { repositories, boatId, readProgress } = await seedSail(await launchTestPhone());
+  const { repositories, boatId, readProgress } = await seedSimulatedSession(
+    await launchTestPhone(),
+  );
 
   repositories.boats.updateBoat(boatId, { isRival: true });
 
@@ -92,7 +100,7 @@ test('has no sessions for a rival’s boat', async () => {
 });
 
 test('excludes the sessions of an account that is signed out', async () => {
-  const { phone, readProgress } = await seedSail((await launchProPhone(server)).phone);
+  const { phone, readProgress } = await seedSimulatedSession((await launchProPhone(server)).phone);
   await syncPhones(phone);
 
   await phone.services.account.auth.signOut({ shouldRemoveSyncedData: false });

@@ -13,7 +13,7 @@ export function finishSession(
 ): 'finished' | 'removed' {
   const { runTransaction, sessions, tracks } = repositories;
   return runTransaction(() => {
-    const points = tracks.sealTrack(sessionId);
+    const points = tracks.finalizeTrack(sessionId);
     if (points.length < MIN_TRACK_POINT_COUNT) {
       sessions.deleteSession(sessionId, ports.clock.getTimeMs());
       sessions.purgeSession(sessionId);

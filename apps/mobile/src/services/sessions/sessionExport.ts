@@ -1,7 +1,7 @@
 import {
   decodeTrackChunk,
-  serializeCsvInPieces,
-  serializeGpxInPieces,
+  serializeCsvInChunks,
+  serializeGpxInChunks,
   type Position,
   type RaceReport,
   type TrackPoint,
@@ -16,8 +16,8 @@ import { loadSessionDetails } from './sessionDetails';
 
 /** Each key is also the file's extension. */
 const EXPORT_FORMATS = {
-  gpx: { mimeType: 'application/gpx+xml', serialize: serializeGpxInPieces },
-  csv: { mimeType: 'text/csv', serialize: serializeCsvInPieces },
+  gpx: { mimeType: 'application/gpx+xml', serialize: serializeGpxInChunks },
+  csv: { mimeType: 'text/csv', serialize: serializeCsvInChunks },
 };
 
 export type ExportFormat = keyof typeof EXPORT_FORMATS;

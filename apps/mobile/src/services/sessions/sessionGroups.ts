@@ -16,7 +16,7 @@ export interface SessionGroup {
 type GroupRepositories = Pick<ReadOnlyRepositories, 'boats' | 'fleets' | 'sessions'>;
 
 /**
- * Returns the groups in which a session is queued, has arrived or has gone. That of `priorityId`
+ * Returns the groups in which a session is queued, was added or removed. That of `priorityId`
  * comes first, and then those with one of the sailor's own sessions.
  */
 export function listOutdatedGroups(

@@ -98,7 +98,7 @@ export function listSpecificSubjects({ subjects }: Question): SpecificSubject[] 
   );
 }
 
-/** Answers a question whose only subject is the sail itself. */
+/** Answers a question whose only subject is the session itself. */
 function answerMetric(scope: Scope): Answer {
   const { question } = scope;
   const { subjects, operations, metrics } = question;

@@ -3,7 +3,7 @@ import type { UnsupportedSubject } from '../question/types';
 export const SUBJECT_LIST_TEXT =
   'Ask about a race, leg, mark, tack or gybe, the start, your speed, the wind, where you lost time or what to practise.';
 
-/** Each says what is missing, and how the sailor can get it. */
+/** Each names the missing data, and how the sailor can get it. */
 export const MISSING_DATA_TEXTS = {
   wind: 'This session has no wind direction, so I cannot see legs, tacks or gybes. Set it with Edit wind and ask again.',
   windSpeed: 'The wind speed was not recorded. You can add it with Edit wind.',

@@ -48,7 +48,7 @@ const AMBIGUOUS_TERMS: Term[] = [
   'polar',
 ];
 
-const OWN_SAIL_PATTERN = /\b(i|im|we|my|our|us|today|session|debrief|(this|that) (race|sail))\b/;
+const OWN_SESSION_PATTERN = /\b(i|im|we|my|our|us|today|session|debrief|(this|that) (race|sail))\b/;
 const HOW_TO_PATTERN =
   /\b(how (do|can|could|should) (i|we)|how to)\b(?! (compare|stack|rank|look))/;
 const CONTINUATION_PATTERN = /^(and|what about|how about|same for)\b/;
@@ -57,13 +57,13 @@ const BACK_REFERENCE_PATTERN =
 /** In a longer question, "it" and "that" usually refer to something in the same question. */
 const MAX_BACK_REFERENCE_WORD_COUNT = 7;
 
-/** The more a question shows that it is about this sail, the more unknown words it may have. */
-function isAboutSail(text: string, terms: Set<Term>, unknownWordCount: number): boolean {
+/** The more clearly a question refers to this session, the more unknown words it may have. */
+function isAboutSession(text: string, terms: Set<Term>, unknownWordCount: number): boolean {
   const sailingTerms = SAILING_TERMS.filter((term) => terms.has(term));
-  const isOwnSail = OWN_SAIL_PATTERN.test(text) && !HOW_TO_PATTERN.test(text);
-  if (sailingTerms.some((term) => isOwnSail || !AMBIGUOUS_TERMS.includes(term))) return true;
+  const isOwnSession = OWN_SESSION_PATTERN.test(text) && !HOW_TO_PATTERN.test(text);
+  if (sailingTerms.some((term) => isOwnSession || !AMBIGUOUS_TERMS.includes(term))) return true;
   if (HOW_TO_PATTERN.test(text)) return unknownWordCount < terms.size;
-  const hasContext = isOwnSail || sailingTerms.length > 0 || terms.has('advise');
+  const hasContext = isOwnSession || sailingTerms.length > 0 || terms.has('advise');
   return unknownWordCount <= (hasContext ? terms.size : 0);
 }
 
@@ -94,7 +94,7 @@ function parseText(text: string, previous: Question | null): Question {
   }
   addImpliedTerms(terms);
 
-  const isUnderstood = references.length > 0 || isAboutSail(text, terms, unknownWords.length);
+  const isUnderstood = references.length > 0 || isAboutSession(text, terms, unknownWords.length);
   if (HOW_TO_PATTERN.test(text)) terms.add('advise');
   const selectTerms = <Value extends Term>(values: readonly Value[]): Value[] =>
     values.filter((value) => isUnderstood && terms.has(value));
