@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsLargeText } from '@/hooks/useWindow';
 import { spacing } from '@/theme';
 
 import { Icon, type IconName } from './Icon';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { useFontScale } from '@/hooks/useFontScale';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useFontScale } from '@/hooks/useWindow';
 import { MONOSPACE_CHARACTER_WIDTH, type Colors } from '@/theme';
 
 import { Text } from './Text';

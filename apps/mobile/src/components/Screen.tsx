@@ -4,8 +4,8 @@ import { useLayoutEffect, type ReactElement, type ReactNode, type Ref } from 're
 import { KeyboardAvoidingView, ScrollView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useIsTabScreen } from '@/hooks/useIsTabScreen';
+import { useIsLandscape } from '@/hooks/useWindow';
 import { createStylesHook, spacing } from '@/theme';
 
 import { CountdownBar } from './CountdownBar';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useIsLandscape } from '@/hooks/useIsLandscape';
+import { useIsLandscape } from '@/hooks/useWindow';
 import { createStylesHook, radii, spacing } from '@/theme';
 
 import { DiscardConfirmation } from './Confirmation';

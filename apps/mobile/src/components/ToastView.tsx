@@ -5,9 +5,9 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useServices } from '@/hooks/useServices';
+import { useIsLargeText } from '@/hooks/useWindow';
 import { createStylesHook, radii, spacing } from '@/theme';
 
 import { Button } from './Button';

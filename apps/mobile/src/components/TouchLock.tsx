@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useToast } from '@/hooks/useToast';
+import { useIsLandscape } from '@/hooks/useWindow';
 import { spacing, touchTargets } from '@/theme';
 
 import { HoldButton } from './HoldButton';

@@ -2,9 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import { useFontScale } from '@/hooks/useFontScale';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useUnits } from '@/hooks/useUnits';
+import { useFontScale } from '@/hooks/useWindow';
 import { createStylesHook, spacing } from '@/theme';
 
 import { Button } from '../Button';

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LINE_HEIGHT_RATIO } from '@/components/MetricValue';
-import { useFontScale } from '@/hooks/useFontScale';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useFontScale } from '@/hooks/useWindow';
 import { spacing, typography } from '@/theme';
 import { ReadingCell, type CellAppearance, type Reading } from '@/widgets/ReadingCell';
 

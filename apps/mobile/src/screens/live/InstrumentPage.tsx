@@ -5,8 +5,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
-import { useIsLandscape } from '@/hooks/useIsLandscape';
-import { useIsTallWindow } from '@/hooks/useIsTallWindow';
+import { useIsLandscape, useIsTallWindow } from '@/hooks/useWindow';
 import { createStylesHook, spacing } from '@/theme';
 
 import { LiveCell } from './LiveCell';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useServices } from '@/hooks/useServices';
+import { useIsLandscape } from '@/hooks/useWindow';
 import { spacing } from '@/theme';
 
 import { InstrumentPage, type PageHandlers } from './InstrumentPage';

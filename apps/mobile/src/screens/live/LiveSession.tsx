@@ -8,9 +8,9 @@ import { LocationAccessBanner } from '@/components/LocationAccessBanner';
 import { Screen, SCREEN_CONTENT_STYLE } from '@/components/Screen';
 import { TouchLock } from '@/components/TouchLock';
 import type { Session } from '@/database/schema';
-import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useKeepAwake } from '@/hooks/useKeepAwake';
 import { useCurrentBoat } from '@/hooks/useRecording';
+import { useIsLandscape } from '@/hooks/useWindow';
 import { spacing } from '@/theme';
 
 import { openInstruments, openPolars, openWindEntry } from '../navigation';

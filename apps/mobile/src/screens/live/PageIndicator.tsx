@@ -4,8 +4,7 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { useIsLandscape } from '@/hooks/useIsLandscape';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsLandscape, useIsLargeText } from '@/hooks/useWindow';
 import { createStylesHook, spacing, touchTargets } from '@/theme';
 
 interface PageIndicatorProps {

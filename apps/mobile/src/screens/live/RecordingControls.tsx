@@ -5,13 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { HoldButton } from '@/components/HoldButton';
 import { useAction } from '@/hooks/useAction';
-import { useIsLandscape } from '@/hooks/useIsLandscape';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
-import { useIsTallWindow } from '@/hooks/useIsTallWindow';
 import { useOpenActivityScreen } from '@/hooks/useOpenActivityScreen';
 import { useRecorderState } from '@/hooks/useRecording';
 import { useServices } from '@/hooks/useServices';
 import { useStopSession } from '@/hooks/useStopSession';
+import { useIsLandscape, useIsLargeText, useIsTallWindow } from '@/hooks/useWindow';
 import { spacing } from '@/theme';
 
 interface RecordingControlsProps {

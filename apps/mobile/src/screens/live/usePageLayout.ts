@@ -1,7 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-import { useFontScale } from '@/hooks/useFontScale';
-import { useIsLandscape } from '@/hooks/useIsLandscape';
+import { useFontScale, useIsLandscape } from '@/hooks/useWindow';
 
 interface PageLayout {
   /** The text is too large for two cells side by side. */

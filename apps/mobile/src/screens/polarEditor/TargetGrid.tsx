@@ -5,7 +5,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@/components/Text';
 import type { CellAddress, PolarAxis, PolarTextGrid } from '@/hooks/forms/polarTextGrid';
-import { useFontScale } from '@/hooks/useFontScale';
+import { useFontScale } from '@/hooks/useWindow';
 import { createStylesHook } from '@/theme';
 
 import { HeaderCell, ROW_HEIGHT, TargetCell } from './GridCells';

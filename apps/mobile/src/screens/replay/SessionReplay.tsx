@@ -8,7 +8,7 @@ import { ReplayView } from '@/components/replay/ReplayView';
 import { useReplayPlayer } from '@/components/replay/useReplayPlayer';
 import { HIGHLIGHTED_TAIL_MS } from '@/components/track/MovingBoats';
 import { selectRaceLayers } from '@/components/track/raceLayers';
-import { useFontScale } from '@/hooks/useFontScale';
+import { useFontScale } from '@/hooks/useWindow';
 import { spacing, useTheme } from '@/theme';
 import { MetricCell } from '@/widgets/MetricCell';
 

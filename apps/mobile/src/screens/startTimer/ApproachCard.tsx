@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card';
 import { Grid } from '@/components/Grid';
-import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useCurrentBoat, useLiveState } from '@/hooks/useRecording';
 import { useApproach, useIsAfterGun, useTimerState } from '@/hooks/useTimer';
+import { useIsLandscape } from '@/hooks/useWindow';
 import { formatNumber } from '@/i18n/format';
 import { formatLineDistance, formatStartTiming } from '@/widgets/formatStartReadings';
 import { MetricCell } from '@/widgets/MetricCell';

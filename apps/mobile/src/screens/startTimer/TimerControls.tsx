@@ -7,9 +7,9 @@ import { Button } from '@/components/Button';
 import { Grid } from '@/components/Grid';
 import { HoldButton } from '@/components/HoldButton';
 import { useAction } from '@/hooks/useAction';
-import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useServices } from '@/hooks/useServices';
 import { useIsRacing, useRemainingS } from '@/hooks/useTimer';
+import { useIsLandscape } from '@/hooks/useWindow';
 import { spacing } from '@/theme';
 
 /** Start, then Sync, then Finish race, all in the same position on the screen. */

@@ -11,8 +11,8 @@ import {
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { ProGate } from '@/components/pro/ProGate';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useIsLargeText } from '@/hooks/useWindow';
 import { spacing } from '@/theme';
 
 import { DebriefHeadline } from './DebriefHeadline';

@@ -1,0 +1,29 @@
+import { useWindowDimensions } from 'react-native';
+
+import { MAX_FONT_SCALE } from '@/theme';
+
+/** Returns the factor by which the app's text is scaled. */
+export function useFontScale(): number {
+  return Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+}
+
+const MIN_LARGE_FONT_SCALE = 1.5;
+
+/** Whether the phone's text size is so large that text needs the whole width of its row. */
+export function useIsLargeText(): boolean {
+  return useWindowDimensions().fontScale >= MIN_LARGE_FONT_SCALE;
+}
+
+export function useIsLandscape(): boolean {
+  const { width, height } = useWindowDimensions();
+  return width > height;
+}
+
+/** In points at the default text size. */
+const MIN_TALL_WINDOW_HEIGHT = 740;
+
+/** Whether the window has room for large metrics above two rows of controls. */
+export function useIsTallWindow(): boolean {
+  const { height, fontScale } = useWindowDimensions();
+  return height / fontScale >= MIN_TALL_WINDOW_HEIGHT;
+}
