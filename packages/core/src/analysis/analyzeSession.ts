@@ -17,6 +17,7 @@ import { assignSailingFlags } from '../races/excludedPeriods';
 import { assignContexts } from '../races/manoeuvreContext';
 import { resolveRacesInSteps } from '../races/resolveRaces';
 import type { ExcludedPeriod } from '../races/types';
+import type { RaceReport } from '../report/types';
 import { createStartReport } from '../start/startReport';
 import { mapInSteps, runToCompletion, type Steps } from '../steps/runToCompletion';
 import type { Sample } from '../track/sample';
@@ -26,7 +27,7 @@ import { assignWind } from '../wind/assignWind';
 import type { WindOrigin } from '../wind/types';
 import { assignSteadyFlags, assignTargets } from './deriveSampleValues';
 import { summarizeSamples } from './summarizeSamples';
-import type { RaceReport, SampleInput, SessionAnalysis, SessionInput } from './types';
+import type { SampleInput, SessionAnalysis, SessionInput } from './types';
 import { createVertices } from './vertices';
 
 /** Increase this whenever a `SessionReport` would change, so that stored ones are recomputed. */

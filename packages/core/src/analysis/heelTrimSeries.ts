@@ -1,8 +1,8 @@
 import { calculateMean } from '../math';
+import type { HeelTrimPoint } from '../report/types';
 import { createChartIntervals } from '../track/chartIntervals';
-import { sliceByTime } from '../track/timeSeries';
-import type { HeelTrimPoint } from './types';
 import type { Sample } from '../track/sample';
+import { sliceByTime } from '../track/timeSeries';
 
 /** A plain mean over an interval that holds a tack would show the boat upright. */
 function calculateHeelDeg(samples: Sample[]): number | null {

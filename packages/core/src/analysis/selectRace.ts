@@ -1,7 +1,9 @@
+import type { SessionReport } from '../debrief/types';
 import { selectShifts } from '../legs/beatShifts';
 import { findLeg } from '../legs/createLegs';
+import { doRangesOverlap } from '../track/timeRanges';
 import { sliceByTime } from '../track/timeSeries';
-import type { SessionAnalysis, SessionReport } from './types';
+import type { SessionAnalysis } from './types';
 
 /** Filters `report` to one of its races. Returns the whole of it if `raceId` is not among them. */
 export function selectRaceReport(report: SessionReport, raceId?: string | null): SessionReport {
@@ -13,9 +15,7 @@ export function selectRaceReport(report: SessionReport, raceId?: string | null):
   return {
     ...race.summary,
     vertices: sliceByTime(report.vertices, timeRange),
-    excludedPeriods: report.excludedPeriods.filter(
-      ({ startT, endT }) => startT < timeRange.endT && endT > timeRange.startT,
-    ),
+    excludedPeriods: report.excludedPeriods.filter((period) => doRangesOverlap(period, timeRange)),
     races: [race],
     legs,
     manoeuvres: sliceByTime(report.manoeuvres, timeRange),

@@ -1,6 +1,7 @@
 import { max } from 'simple-statistics';
 
 import { calculatePointOfSailStatistics, calculateStatistics } from '../legs/statistics';
+import type { PeriodSummary, SessionTotals } from '../report/types';
 import type { Steps } from '../steps/runToCompletion';
 import { smoothSpeedsKn } from '../track/means';
 import type { Sample } from '../track/sample';
@@ -9,7 +10,6 @@ import { SMOOTHING_WINDOW_S } from '../track/velocity';
 import { summarizeWind } from '../wind/summarizeWind';
 import type { WindOrigin } from '../wind/types';
 import { createHeelTrimSeries } from './heelTrimSeries';
-import type { PeriodSummary, SessionTotals } from './types';
 
 function* calculateTotals(samples: Sample[]): Steps<SessionTotals> {
   const sailingSamples = samples.filter(({ isSailing }) => isSailing);

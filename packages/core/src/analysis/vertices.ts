@@ -1,11 +1,11 @@
 import { sum } from 'simple-statistics';
 
 import { WeightedMean } from '../math';
+import type { TrackVertex } from '../report/types';
 import type { Sample } from '../track/sample';
 import { simplifyTrack } from '../track/simplifyTrack';
 import { findIndexAtOrAfter } from '../track/timeSeries';
 import type { TimeRange } from '../track/types';
-import type { TrackVertex } from './types';
 
 const MAX_VERTEX_COUNT = 2000;
 const MIN_SECTION_VERTEX_COUNT = 2;

@@ -1,4 +1,3 @@
-import type { SessionReport } from '../analysis/types';
 import { findLeg } from '../legs/createLegs';
 import type { Leg } from '../legs/types';
 import { summarizeMarine } from '../marine/summarizeMarine';
@@ -17,6 +16,7 @@ import type {
   FleetComparison,
   LossEvent,
   Reference,
+  SessionReport,
   Strength,
 } from './types';
 

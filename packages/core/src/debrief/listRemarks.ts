@@ -1,13 +1,13 @@
-import type { PeriodSummary, RaceReport, SessionReport } from '../analysis/types';
 import { rankManoeuvres } from '../manoeuvres/rankManoeuvres';
 import type { ManoeuvreType } from '../manoeuvres/types';
+import type { PeriodSummary, RaceReport } from '../report/types';
+import { findRangeAt } from '../track/timeRanges';
 import type { Finding } from './findings/types';
 import { LAYLINE_MARGIN_M } from './losses/beatLosses';
 import { sumCosts } from './losses/costs';
 import { isStartMeasurable, LINE_TOLERANCE_M } from './losses/startLosses';
-import { findRangeAt } from './losses/timeRanges';
 import { createLegLabel, selectCauseEvents } from './summarizeLosses';
-import type { LossEvent, Observation, Strength } from './types';
+import type { LossEvent, Observation, SessionReport, Strength } from './types';
 
 /** A start or a rounding that lost less went well. */
 const MAX_CLEAN_LOSS_S = 2.5;

@@ -1,6 +1,6 @@
-import type { RaceReport, SessionReport } from '../analysis/types';
 import type { Beat } from '../legs/beats';
 import type { PolarGrid } from '../polar/types';
+import type { RaceReport, SessionMeasurements } from '../report/types';
 import { mapInSteps, type Steps } from '../steps/runToCompletion';
 import type { Sample } from '../track/sample';
 import type { TimeRange } from '../track/types';
@@ -25,7 +25,7 @@ const MIN_FINDING_LOST_M = 10;
 const FOUND_GUN_MARGIN_MS = 60_000;
 const FINISH_MARGIN_MS = 30_000;
 
-interface ReviewInput extends Omit<SessionReport, 'review'> {
+interface ReviewInput extends SessionMeasurements {
   samples: Sample[];
   beats: Beat[];
   polar: PolarGrid | null;

@@ -1,6 +1,7 @@
 import type { LegName } from '../legs/types';
 import type { ManoeuvreType } from '../manoeuvres/types';
 import type { MarineRecord } from '../marine/types';
+import type { SessionMeasurements } from '../report/types';
 import type { TimeRange } from '../track/types';
 import type { TackSide } from '../wind/types';
 import type { CheckName, LossCause, LossKind } from './causes';
@@ -145,4 +146,10 @@ export interface DebriefWithEvents {
   debrief: Debrief;
   /** The events behind `debrief`, in descending order of `lostS`. */
   events: LossEvent[];
+}
+
+/** Everything that Session Summary shows. Plain JSON, of a size that suits storing. */
+export interface SessionReport extends SessionMeasurements {
+  /** The input of `createDebrief`. */
+  review: SessionReview;
 }

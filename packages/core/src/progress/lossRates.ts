@@ -1,10 +1,10 @@
 import { sum } from 'simple-statistics';
 
-import type { SessionReport } from '../analysis/types';
 import { LOSS_CAUSES, type LossCause } from '../debrief/causes';
 import { sumCosts } from '../debrief/losses/costs';
 import { isStartMeasurable } from '../debrief/losses/startLosses';
 import { selectCauseEvents } from '../debrief/summarizeLosses';
+import type { SessionReport } from '../debrief/types';
 import { findLeg } from '../legs/createLegs';
 import type { Leg } from '../legs/types';
 import { HOUR_MS } from '../math';

@@ -1,10 +1,10 @@
 import { linearRegression, linearRegressionLine } from 'simple-statistics';
 
-import type { SessionReport } from '../analysis/types';
 import { LOSS_CAUSES } from '../debrief/causes';
-import type { Sample } from '../track/sample';
+import type { SessionReport } from '../debrief/types';
 import { calculateStatistics } from '../legs/statistics';
 import { findMaxBy } from '../math';
+import type { Sample } from '../track/sample';
 import { calculateLossRatesS } from './lossRates';
 import type {
   BandAggregate,

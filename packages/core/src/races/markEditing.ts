@@ -4,8 +4,8 @@ import {
   calculateDistanceM,
   type Position,
 } from '../geometry';
-import { findDroppedT, listPassTimes, type TouchedPosition } from '../start/raceEditing';
 import type { TimedPosition } from '../track/types';
+import { findDroppedT, listPassTimes, type TouchedPosition } from './raceEditing';
 import type { Mark, MarkCorrection } from './types';
 
 /** A race's marks as the sailor sees them. Each function here returns the new `corrections`. */

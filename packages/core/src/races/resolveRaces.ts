@@ -1,8 +1,8 @@
 import { createStartReport } from '../start/startReport';
 import { mapInSteps, runToCompletion, type Steps } from '../steps/runToCompletion';
 import type { Sample } from '../track/sample';
-import { subtractRange } from '../track/timeRanges';
-import { getDurationMs, joinRuns, sliceByTime } from '../track/timeSeries';
+import { isMostlyWithin, subtractRange } from '../track/timeRanges';
+import { joinRuns, sliceByTime } from '../track/timeSeries';
 import type { TimeRange } from '../track/types';
 import { detectFinishT, detectRaces, excludeWarmUps } from './detectRaces';
 import { foldTrack, type FoldedPoint } from './foldedTrack';
@@ -55,11 +55,6 @@ function resolveDetectedStart(
   return Math.abs(crossing.fractionFromPin - 0.5) <= MAX_LINE_OFFSET
     ? { gunT: startT + Math.floor(crossing.lateS) * 1000, line }
     : { gunT: startT, line: null };
-}
-
-export function isMostlyWithin(range: TimeRange, other: TimeRange): boolean {
-  const overlapMs = Math.min(range.endT, other.endT) - Math.max(range.startT, other.startT);
-  return overlapMs > getDurationMs(range) / 2;
 }
 
 function resolveSharedRace(samples: Sample[], race: SharedRace): ResolvedRace {

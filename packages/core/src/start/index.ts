@@ -2,7 +2,6 @@ export * from './bow';
 export * from './countdown';
 export * from './cues';
 export * from './line';
-export * from './raceEditing';
 export * from './sequences';
 export * from './startReport';
 export * from './types';

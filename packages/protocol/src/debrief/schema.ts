@@ -41,7 +41,7 @@ const manoeuvreFindingSchema = baseFindingSchema.extend({
   speedKeptPct: valueSchema,
 });
 
-export const findingSchema: z.ZodType<Finding> = z.discriminatedUnion('kind', [
+const findingSchema: z.ZodType<Finding> = z.discriminatedUnion('kind', [
   manoeuvreFindingSchema.extend({ kind: z.literal('slowManoeuvres'), recoveryS: valueSchema }),
   manoeuvreFindingSchema.extend({
     kind: z.literal('slowDirection'),

@@ -1,11 +1,10 @@
-import type { SessionReport } from '../../analysis/types';
 import type { Leg } from '../../legs/types';
 import { clampValue } from '../../math';
+import { findRangeAt, overlapsAny } from '../../track/timeRanges';
 import type { LossKind } from '../causes';
-import type { FleetComparison, FleetLegLoss, LossEvent } from '../types';
+import type { FleetComparison, FleetLegLoss, LossEvent, SessionReport } from '../types';
 import { createCostFromSeconds } from './costs';
 import { SPEED_LOSS_KINDS } from './speedLosses';
-import { findRangeAt, overlapsAny } from './timeRanges';
 
 export function coversEveryRace(fleet: FleetComparison, { races, legs }: SessionReport): boolean {
   return (

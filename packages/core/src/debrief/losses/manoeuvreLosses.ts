@@ -4,6 +4,7 @@ import type { BeatInput } from '../../legs/beats';
 import { calculateExpectedSpeedKn, sliceManoeuvre } from '../../manoeuvres/measureManoeuvre';
 import type { Manoeuvre } from '../../manoeuvres/types';
 import type { Sample } from '../../track/sample';
+import { findRangeAt, overlapsAny } from '../../track/timeRanges';
 import { sliceByTime, splitRuns } from '../../track/timeSeries';
 import type { TimeRange } from '../../track/types';
 import type { LossEvent } from '../types';
@@ -13,7 +14,6 @@ import {
   createCostFromSeconds,
   type MeasuredEvent,
 } from './costs';
-import { findRangeAt, overlapsAny } from './timeRanges';
 
 const DOUBLE_KINDS = { tack: 'doubleTack', gybe: 'doubleGybe' } as const;
 

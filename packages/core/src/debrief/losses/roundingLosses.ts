@@ -1,7 +1,7 @@
-import type { RaceReport } from '../../analysis/types';
 import type { Leg } from '../../legs/types';
 import { ROUNDING_WINDOW_S } from '../../races/measureRounding';
 import type { Mark } from '../../races/types';
+import type { RaceReport } from '../../report/types';
 import type { TimeRange } from '../../track/types';
 import type { LossKind } from '../causes';
 import type { LossEvent } from '../types';

@@ -1,6 +1,6 @@
-import type { RaceReport } from '../../analysis/types';
 import type { Leg } from '../../legs/types';
 import { calculateMean, clampValue } from '../../math';
+import type { RaceReport } from '../../report/types';
 import { calculateBowLineOffset } from '../../start/startReport';
 import type { LineReport, OrientedLine } from '../../start/types';
 import type { Sample } from '../../track/sample';

@@ -1,8 +1,7 @@
 import type { LocalProjection } from '../../geometry';
-import { isMostlyWithin } from '../../races/resolveRaces';
 import type { ResolvedRace } from '../../races/types';
-import { doRangesOverlap } from '../../start/raceEditing';
 import type { Steps } from '../../steps/runToCompletion';
+import { doRangesOverlap, isMostlyWithin } from '../../track/timeRanges';
 import { findIndexAtOrAfter } from '../../track/timeSeries';
 import type { TimeRange } from '../../track/types';
 import { findPathPosition } from '../path';

@@ -2,8 +2,8 @@ import { analyzeTrack, TWO_LAPS } from '@test/support/buildRace';
 import { buildTrack, START_T } from '@test/support/buildTrack';
 
 import { calculateBearingDeg } from '../geometry';
+import { doRangesOverlap } from '../track/timeRanges';
 import {
-  doRangesOverlap,
   findDroppedT,
   findLongestFreeRange,
   listPassTimes,

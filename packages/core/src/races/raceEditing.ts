@@ -5,11 +5,11 @@ import {
   type Position,
 } from '../geometry';
 import { clampValue, findMaxBy, findMinBy, MINUTE_MS } from '../math';
+import type { StartLine } from '../start/types';
 import type { Sample } from '../track/sample';
 import { subtractRange } from '../track/timeRanges';
 import { findTimeInterval, splitRuns } from '../track/timeSeries';
 import type { TimedPosition, TimeRange } from '../track/types';
-import type { StartLine } from './types';
 
 /** A position that the sailor touched on a map. */
 export interface TouchedPosition {
@@ -47,11 +47,6 @@ export function moveRangeBoundary(
   return boundary === 'startT'
     ? { startT: clampValue(t, minT, endT - MIN_RANGE_DURATION_MS), endT }
     : { startT, endT: clampValue(t, startT + MIN_RANGE_DURATION_MS, trackRange.endT) };
-}
-
-/** Ranges that only touch do not overlap. */
-export function doRangesOverlap(first: TimeRange, second: TimeRange): boolean {
-  return first.startT < second.endT && second.startT < first.endT;
 }
 
 /** Returns the time of closest approach on each pass under the fingertip, nearest pass first. */
