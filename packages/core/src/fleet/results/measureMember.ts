@@ -9,6 +9,7 @@ import {
 } from '../../geometry';
 import type { Leg } from '../../legs/types';
 import type { Manoeuvre } from '../../manoeuvres/types';
+import { clampValue } from '../../math';
 import type { Sample } from '../../track/sample';
 import { getDurationMs, sliceAround, sliceByTime, splitSegments } from '../../track/timeSeries';
 import type { TimeRange } from '../../track/types';
@@ -62,14 +63,14 @@ export function measureSailedM(samples: Sample[], range: TimeRange): number {
   return recordedMs > 0 ? (recordedM * getDurationMs(range)) / recordedMs : 0;
 }
 
-/** A turn's distance is lost along the wind. A net gain came from gusts, and is part of speed. */
+/** A turn's distance is lost along the wind. As in the debrief, a gain is a gust, so it counts as speed. */
 function measureManoeuvreLossS(manoeuvres: Manoeuvre[], { name, avgVmg }: Leg): number {
   if (name.kind === 'reach' || !avgVmg) return 0;
   const vmgMPerS = Math.abs(avgVmg) * METRES_PER_SECOND_PER_KN;
   const lossesS = manoeuvres.map(({ distanceLostM }) =>
-    Math.min((distanceLostM ?? 0) / vmgMPerS, MAX_TURN_LOSS_S),
+    clampValue((distanceLostM ?? 0) / vmgMPerS, 0, MAX_TURN_LOSS_S),
   );
-  return Math.max(sum(lossesS), 0);
+  return sum(lossesS);
 }
 
 function measureLeg({ report, samples }: SessionAnalysis, leg: Leg): MeasuredLeg {
