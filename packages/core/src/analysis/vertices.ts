@@ -4,6 +4,7 @@ import { WeightedMean } from '../math';
 import type { TrackVertex } from '../report/types';
 import type { Sample } from '../track/sample';
 import { simplifyTrack } from '../track/simplifyTrack';
+import { findRangeAt } from '../track/timeRanges';
 import { findIndexAtOrAfter } from '../track/timeSeries';
 import type { TimeRange } from '../track/types';
 
@@ -29,7 +30,7 @@ function selectVertexSamples(
   const weights = sections.map((section) => {
     const { t, isSailing } = section[0];
     if (!isSailing) return section.length * DENSITIES.excluded;
-    const isRacing = races.some(({ startT, endT }) => t >= startT && t <= endT);
+    const isRacing = findRangeAt(races, t) !== null;
     return section.length * (isRacing ? DENSITIES.racing : DENSITIES.sailing);
   });
   const remainingVertexCount = Math.max(

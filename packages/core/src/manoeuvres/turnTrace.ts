@@ -1,7 +1,8 @@
-import { normalizeDeg, RADIANS_PER_DEG } from '../geometry';
+import { normalizeDeg } from '../geometry';
 import { calculateMeanHeadingDeg } from '../track/means';
 import type { Sample } from '../track/sample';
 import { findTimeInterval, sliceAround } from '../track/timeSeries';
+import { calculateVmgKn } from '../wind/windAngles';
 import { createSpeedTrace } from './speedTrace';
 import type { Manoeuvre, SpeedTracePoint } from './types';
 
@@ -31,7 +32,7 @@ export function createTurnTrace(
     return {
       offsetS,
       sogKn,
-      vmgKn: twaDeg === null ? null : vmgSign * sogKn * Math.cos(twaDeg * RADIANS_PER_DEG),
+      vmgKn: twaDeg === null ? null : vmgSign * calculateVmgKn(sogKn, twaDeg),
       turnedDeg:
         headingDeg === null || entryHeadingDeg === null
           ? null

@@ -1,6 +1,7 @@
 import { RADIANS_PER_DEG } from '../geometry';
 import { findMaxBy, findMinBy } from '../math';
 import type { VmgTarget } from '../track/sample';
+import { calculateVmgKn } from '../wind/windAngles';
 import type { PolarGrid, VmgDirection } from './types';
 
 const MAX_FIRST_TWA_TO_EXTEND_DEG = 55;
@@ -29,7 +30,7 @@ export interface PolarColumn {
 }
 
 export function createVmgTarget({ twaDeg, speedKn }: ColumnPoint): VmgTarget {
-  return { twaDeg, speedKn, vmgKn: speedKn * Math.cos(twaDeg * RADIANS_PER_DEG) };
+  return { twaDeg, speedKn, vmgKn: calculateVmgKn(speedKn, twaDeg) };
 }
 
 /** A column that stops short of racing angles has no target: its best VMG is only its edge. */

@@ -1,7 +1,7 @@
 import { createStartReport } from '../start/startReport';
 import { mapInSteps, runToCompletion, type Steps } from '../steps/runToCompletion';
 import type { Sample } from '../track/sample';
-import { isMostlyWithin, subtractRange } from '../track/timeRanges';
+import { getTrackRange, isMostlyWithin, subtractRange } from '../track/timeRanges';
 import { joinRuns, sliceByTime } from '../track/timeSeries';
 import type { TimeRange } from '../track/types';
 import { detectFinishT, detectRaces, excludeWarmUps } from './detectRaces';
@@ -70,7 +70,7 @@ export function* resolveRacesInSteps(samples: Sample[], input: RaceInput): Steps
   if (samples.length === 0) return [];
   if (input.sharedRaces) return input.sharedRaces.map((race) => resolveSharedRace(samples, race));
   const { races = [], dismissedRaces = [], markCorrections } = input;
-  const trackRange = { startT: samples[0].t, endT: samples[samples.length - 1].t };
+  const trackRange = getTrackRange(samples);
   const points = foldTrack(samples);
   yield;
   const recordedRaces = races

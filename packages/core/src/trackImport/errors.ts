@@ -5,7 +5,7 @@ import type { ImportQuestion } from './types';
 /** Ten days at 1 Hz. */
 export const MAX_FILE_POINT_COUNT = 900_000;
 /** Holds the GPX export of `MAX_FILE_POINT_COUNT` points with every channel. */
-export const MAX_TRACK_FILE_BYTE_COUNT = 500_000_000;
+const MAX_TRACK_FILE_BYTE_COUNT = 500_000_000;
 
 export function createImportError(
   name: ErrorNames['trackFiles'],

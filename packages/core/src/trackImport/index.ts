@@ -1,3 +1,3 @@
-export { assertTrackFileByteCount, ImportQuestionError, MAX_TRACK_FILE_BYTE_COUNT } from './errors';
+export { assertTrackFileByteCount, ImportQuestionError } from './errors';
 export * from './parseTrackFile';
 export * from './types';

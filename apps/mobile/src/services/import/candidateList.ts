@@ -52,7 +52,7 @@ export function appendCandidate(
   );
   if (sameNameCandidate) added.boatKey = sameNameCandidate.boatKey;
 
-  const copy = listRelated('sameSail').find(({ duplicate }) => duplicate === null);
+  const copy = listRelated('sameSession').find(({ duplicate }) => duplicate === null);
   if (copy && added.duplicate === null) {
     const [kept, excluded] = countValues(added) > countValues(copy) ? [added, copy] : [copy, added];
     excluded.duplicate = { isIdentical: false, name: kept.name, session: null };

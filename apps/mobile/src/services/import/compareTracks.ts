@@ -1,13 +1,15 @@
 import {
   calculateDistanceM,
   findTimeInterval,
+  getDurationMs,
+  getTrackRange,
   interpolatePosition,
   sliceByTime,
   type Position,
   type TrackPoint,
 } from '@luffline/core';
 
-export type TrackRelation = 'unrelated' | 'sameSail' | 'differentBoats';
+export type TrackRelation = 'unrelated' | 'sameSession' | 'differentBoats';
 
 const MAX_SAMPLE_COUNT = 60;
 /** Two receivers on one boat differ by their errors and its length. */
@@ -21,10 +23,6 @@ function findPosition(points: TrackPoint[], t: number): Position | null {
   return to.t - from.t > MAX_INTERPOLATED_INTERVAL_MS
     ? null
     : interpolatePosition(from, to, fraction);
-}
-
-function getDurationMs(points: TrackPoint[]): number {
-  return points[points.length - 1].t - points[0].t;
 }
 
 /** Compares the positions of two tracks at the times that they share. */
@@ -46,6 +44,9 @@ export function compareTracks(first: TrackPoint[], second: TrackPoint[]): TrackR
   if (closeCount < MIN_SAME_BOAT_FRACTION * distancesM.length) return 'differentBoats';
 
   // Consecutive files from one logger can overlap by a few seconds.
-  const shorterMs = Math.min(getDurationMs(first), getDurationMs(second));
-  return endT - startT >= shorterMs / 2 ? 'sameSail' : 'unrelated';
+  const shorterMs = Math.min(
+    getDurationMs(getTrackRange(first)),
+    getDurationMs(getTrackRange(second)),
+  );
+  return endT - startT >= shorterMs / 2 ? 'sameSession' : 'unrelated';
 }

@@ -90,7 +90,7 @@ export function* createCandidates(
       fingerprint: createTrackFingerprint(chunks),
     };
     const identicalSession = findSessionWithTrack(identity, allSessions, tracks);
-    const session = identicalSession ?? listRelatedSessions(outline, 'sameSail').at(0) ?? null;
+    const session = identicalSession ?? listRelatedSessions(outline, 'sameSession').at(0) ?? null;
 
     candidates.push({
       ...identity,

@@ -4,7 +4,7 @@ import type { BeatInput } from '../../legs/beats';
 import { calculateExpectedSpeedKn, sliceManoeuvre } from '../../manoeuvres/measureManoeuvre';
 import type { Manoeuvre } from '../../manoeuvres/types';
 import type { Sample } from '../../track/sample';
-import { findRangeAt, overlapsAny } from '../../track/timeRanges';
+import { findRangeAt, getTrackRange, overlapsAny } from '../../track/timeRanges';
 import { sliceByTime, splitRuns } from '../../track/timeSeries';
 import type { TimeRange } from '../../track/types';
 import type { LossEvent } from '../types';
@@ -22,7 +22,7 @@ type RangedTurn = Manoeuvre & TimeRange;
 /** From the start of the turn to the end of its recovery. */
 export function getManoeuvreRange(manoeuvre: Manoeuvre, samples: Sample[]): TimeRange {
   const turnSamples = sliceManoeuvre(samples, manoeuvre);
-  return { startT: turnSamples[0].t, endT: turnSamples[turnSamples.length - 1].t };
+  return getTrackRange(turnSamples);
 }
 
 /** The first of `samples` covers the time before the turn. */
