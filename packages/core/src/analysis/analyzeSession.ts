@@ -19,7 +19,7 @@ import { resolveRacesInSteps } from '../races/resolveRaces';
 import type { ExcludedPeriod } from '../races/types';
 import type { RaceReport } from '../report/types';
 import { createStartReport } from '../start/startReport';
-import { mapInSteps, runToCompletion, type Steps } from '../steps/runToCompletion';
+import { runToCompletion, type Steps } from '../steps/runToCompletion';
 import type { Sample } from '../track/sample';
 import { createSampleSegmentsInSteps } from '../track/samples';
 import { findNearestByTime, joinRuns, sliceByTime, splitRuns } from '../track/timeSeries';
@@ -62,7 +62,7 @@ function* detectSailing(
   const windOrigin = yield* assignWind(segments, input);
   yield;
 
-  const turns = joinRuns(yield* mapInSteps(selectSailingRuns(segments), detectManoeuvres));
+  const turns = yield* detectManoeuvres(selectSailingRuns(segments));
   const tows = detectTowsAndMotoring(trackSteps, turns, windOrigin.source === 'instrument');
   const detectedPeriods = joinPeriods([...shorePeriods, ...tows], trackSteps);
   const excludedPeriods = assignSailingFlags(samples, detectedPeriods, input);

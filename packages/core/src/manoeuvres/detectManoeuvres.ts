@@ -1,3 +1,4 @@
+import type { Steps } from '../steps/runToCompletion';
 import type { Sample } from '../track/sample';
 import { calculateSeparationDeg } from '../geometry';
 import { findMaxBy } from '../math';
@@ -49,13 +50,13 @@ function isTurn(segment: Sample[], { type, sample, turnDeg }: TurnCrossing): boo
   );
 }
 
-/** Returns the tacks and gybes of one segment whose samples have a wind direction. */
-export function detectManoeuvres(segment: Sample[]): MeasuredTurn[] {
+function* detectSegmentManoeuvres(segment: Sample[]): Steps<MeasuredTurn[]> {
   const turnCrossings = findSideChanges(segment)
     .map((crossings) => findSharpestCrossing(segment, crossings))
     .filter((crossing) => isTurn(segment, crossing));
   const manoeuvres: MeasuredTurn[] = [];
   for (const [index, crossing] of turnCrossings.entries()) {
+    yield;
     const { type, fromSide, sample, turnDeg } = crossing;
     const isShallow = turnDeg <= MIN_TURN_DEG;
     const nextT = turnCrossings.at(index + 1)?.sample.t ?? Infinity;
@@ -67,5 +68,12 @@ export function detectManoeuvres(segment: Sample[]): MeasuredTurn[] {
       previous !== undefined && t + ENTRY_START_S * 1000 < previous.t + TURN_END_S * 1000;
     manoeuvres.push({ type, t, lat, lon, fromSide, ...measurements, isShallow, overlapsPrevious });
   }
+  return manoeuvres;
+}
+
+/** Returns the tacks and gybes of segments whose samples have a wind direction. */
+export function* detectManoeuvres(segments: Sample[][]): Steps<MeasuredTurn[]> {
+  const manoeuvres: MeasuredTurn[] = [];
+  for (const segment of segments) manoeuvres.push(...(yield* detectSegmentManoeuvres(segment)));
   return manoeuvres;
 }
