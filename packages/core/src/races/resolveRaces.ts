@@ -96,6 +96,7 @@ export function* resolveRacesInSteps(samples: Sample[], input: RaceInput): Steps
         finishSource: isFinished ? 'detected' : 'trackEnd',
       };
     });
+  yield;
   const sortedRaces = [...recordedRaces, ...detectedRaces].sort(
     (first, second) => first.gunT - second.gunT,
   );
