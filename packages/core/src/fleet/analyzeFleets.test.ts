@@ -129,6 +129,18 @@ describe('the course', () => {
     );
   });
 
+  test('names a leg on one tack at 65° a reach', () => {
+    const lap = [65, 185, 305].map((headingDeg) => ({ durationS: 80, headingDeg }));
+    const members = [6, 7.6].map((speedKn) =>
+      buildMember(`${speedKn} kn`, changeSpeed([...lap, ...lap], speedKn), {
+        races: [buildRaceRecord(0)],
+        isWindExact: true,
+      }),
+    );
+
+    expect(analyzeFirstRace(members).legs[0].name).toEqual({ kind: 'reach', number: 1 });
+  });
+
   test('has no mark where boats in a procession gybe', () => {
     const members = simulateFleet(8, Date.UTC(2026, 5, 13, 11), 1).map(({ trackPoints }, index) =>
       buildMember(`${index}`, BEAT, { trackPoints, windRecords: [] }),

@@ -10,8 +10,9 @@ import { calculateStatistics } from './statistics';
 import type { Leg, LegKind } from './types';
 
 const NO_VMG_TARGETS = { targetSpeedKn: null, targetTwaDeg: null, pctTargetVmg: null };
-/** A broad reach is sailed on one tack, and a run at the same angle on both. */
+/** A reach is sailed on one tack, and a beat or run at the same angle on both. */
 const MIN_ONE_TACK_FRACTION = 0.9;
+const MIN_CLOSE_REACH_TWA_DEG = 60;
 
 interface LegRange extends TimeRange {
   /** Defaults to the point of sail of the mean |TWA|. */
@@ -28,10 +29,13 @@ function listMarkToMarkRanges({ gunT, finishT, marks, legKinds }: ResolvedRace):
 }
 
 function classifyKind(type: PointOfSail, avgTwaDeg: number, samples: Sample[]): LegKind {
-  if (type !== 'downwind') return type === 'upwind' ? 'beat' : 'reach';
-  if (avgTwaDeg > MAX_BROAD_REACH_TWA_DEG) return 'run';
   const portFraction = samples.filter(({ twaDeg }) => (twaDeg ?? 0) > 0).length / samples.length;
-  return Math.max(portFraction, 1 - portFraction) >= MIN_ONE_TACK_FRACTION ? 'reach' : 'run';
+  const isOnOneTack = Math.max(portFraction, 1 - portFraction) >= MIN_ONE_TACK_FRACTION;
+  if (type === 'upwind')
+    return isOnOneTack && avgTwaDeg >= MIN_CLOSE_REACH_TWA_DEG ? 'reach' : 'beat';
+  if (type === 'downwind')
+    return isOnOneTack && avgTwaDeg <= MAX_BROAD_REACH_TWA_DEG ? 'reach' : 'run';
+  return 'reach';
 }
 
 /** A range without a wind direction gives no leg. */
