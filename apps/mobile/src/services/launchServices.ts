@@ -66,7 +66,7 @@ export async function launchServices(ports: Ports): Promise<Services> {
   const context = await createServiceContext(ports);
   const boats = createBoatService(context);
   const sessions = launchSessionServices(context);
-  const fleet = createFleetService(context.repositories, sessions.analyzer);
+  const fleet = createFleetService(context.repositories, context.ports.clock);
   const importer = createImporter({ ...context, boats, sessions });
   const archive = createArchiveService(context);
   const polars = createPolarServices(context);

@@ -1,5 +1,5 @@
-import { analyzeTrack, getTrackTime } from '@test/support/buildRace';
-import { buildTrack } from '@test/support/buildTrack';
+import { buildMember } from '@test/support/buildFleet';
+import { getTrackTime } from '@test/support/buildRace';
 
 import { runSpeedTest } from './speedTest';
 import { createFleetTrack } from './survey';
@@ -7,10 +7,7 @@ import { createFleetTrack } from './survey';
 const PERIOD = { startT: getTrackTime(10), endT: getTrackTime(110) };
 
 function buildFleetTrack(sessionId, step) {
-  return createFleetTrack(
-    sessionId,
-    analyzeTrack(buildTrack([{ durationS: 120, ...step }])).samples,
-  );
+  return createFleetTrack(sessionId, buildMember(sessionId, [{ durationS: 120, ...step }]).input);
 }
 
 test('ranks a high, slow boat above a low, fast one that makes less to windward', () => {

@@ -9,6 +9,7 @@ import { assignSailingFlags } from '../races/excludedPeriods';
 import type { Sample } from '../track/sample';
 import { createSampleSegments } from '../track/samples';
 import { joinRuns } from '../track/timeSeries';
+import { assignWind } from '../wind/assignWind';
 import type { FleetTrack } from './types';
 
 /** Enough to place marks and time roundings, at a quarter of the cost of every fix. */
@@ -36,19 +37,28 @@ function downsampleSeries<Item extends { t: number; segmentIndex: number }>(
   );
 }
 
+function assignShoreFlags(samples: Sample[], input: Survey['input']): void {
+  const steps = createTrackSteps(samples);
+  const shorePeriods = [...detectStationaryPeriods(steps), ...detectVehiclePeriods(steps)];
+  assignSailingFlags(samples, joinPeriods(shorePeriods, steps), input);
+}
+
 export function surveySession(sessionId: string, { trackPoints, ...input }: SessionInput): Survey {
   const segments = createSampleSegments(
     downsampleSeries(trackPoints, SURVEY_INTERVAL_MS),
     'course',
   );
   const samples = joinRuns(segments);
-  const steps = createTrackSteps(samples);
-  const shorePeriods = [...detectStationaryPeriods(steps), ...detectVehiclePeriods(steps)];
-  assignSailingFlags(samples, joinPeriods(shorePeriods, steps), input);
+  assignShoreFlags(samples, input);
   return { sessionId, input, segments, samples };
 }
 
-export function createFleetTrack(sessionId: string, allSamples: Sample[]): FleetTrack {
+/** Gives the speeds and wind angles of the session's analysis, at a third of its cost. */
+export function createFleetTrack(sessionId: string, input: SessionInput): FleetTrack {
+  const segments = createSampleSegments(input.trackPoints, input.headingSource ?? 'course');
+  const allSamples = joinRuns(segments);
+  assignShoreFlags(allSamples, input);
+  assignWind(segments, input);
   const samples = downsampleSeries(allSamples, TRACK_INTERVAL_MS).map((sample, index, thinned) => ({
     ...sample,
     durationS: index === 0 || sample.durationS === 0 ? 0 : (sample.t - thinned[index - 1].t) / 1000,

@@ -2,8 +2,10 @@ import { createFleetTrack, type FleetTrack } from '@luffline/core';
 
 import type { ReadOnlyRepositories } from '@/database/repositories';
 import type { Fleet } from '@/database/repositories/fleetRepository';
+import type { Clock } from '@/ports/clock';
 
-import { createAnalysisKey, type Analyzer } from '../sessions/analyzer';
+import { runWithYields } from '../runWithYields';
+import { createAnalysisKey, loadSessionInput } from '../sessions/analyzer';
 
 interface LoadOptions {
   signal?: AbortSignal;
@@ -13,20 +15,19 @@ interface LoadOptions {
 export interface FleetService {
   /**
    * Returns the members' tracks in the order of `sessionIds`, or null if `signal` aborts. It yields
-   * within each boat, and keeps the tracks of the last fleet.
+   * between boats, and keeps the tracks of the last fleet.
    */
   loadTracks(fleet: Pick<Fleet, 'sessionIds'>, options?: LoadOptions): Promise<FleetTrack[] | null>;
 }
 
-export function createFleetService(
-  { sessions }: Pick<ReadOnlyRepositories, 'sessions'>,
-  analyzer: Analyzer,
-): FleetService {
+export function createFleetService(repositories: ReadOnlyRepositories, clock: Clock): FleetService {
   const cache = new Map<string, FleetTrack>();
 
   return {
     async loadTracks({ sessionIds }, { signal, onProgress } = {}) {
-      const members = sessionIds.flatMap((sessionId) => sessions.findSession(sessionId) ?? []);
+      const members = sessionIds.flatMap(
+        (sessionId) => repositories.sessions.findSession(sessionId) ?? [],
+      );
       const keys = members.map((session) => createAnalysisKey(session));
       for (const key of cache.keys()) if (!keys.includes(key)) cache.delete(key);
 
@@ -34,7 +35,10 @@ export function createFleetService(
       for (const [index, session] of members.entries()) {
         const track =
           cache.get(keys[index]) ??
-          createFleetTrack(session.id, (await analyzer.loadAnalysis(session)).samples);
+          createFleetTrack(
+            session.id,
+            await runWithYields(loadSessionInput(repositories, session), clock),
+          );
         if (signal?.aborted) return null;
         cache.set(keys[index], track);
         tracks.push(track);
