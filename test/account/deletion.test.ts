@@ -62,7 +62,7 @@ describe('deletion', () => {
     expect(await readServerData(server, account)).toEqual(CLUB_RACE_DATA);
   });
 
-  test('keeps a new sail whose boat another phone deleted', async () => {
+  test('keeps a new session whose boat another phone deleted', async () => {
     const { phone, otherPhone } = await launchPhonePair(server);
     const boatId = seedBoat(phone, { name: 'Osprey' });
     await syncPhones(phone, otherPhone);

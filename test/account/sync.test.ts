@@ -20,7 +20,7 @@ import {
 const server = setUpTestServer();
 
 describe('upload', () => {
-  test('uploads a new session by itself', async () => {
+  test('uploads a new session automatically', async () => {
     const { account, phone } = await launchProPhone(server);
 
     await seedSession(phone, { windRecords: NORTHERLY_WIND });

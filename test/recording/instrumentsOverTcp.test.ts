@@ -170,7 +170,7 @@ describe('silence', () => {
     });
   });
 
-  test('of 6 s leaves the phone recording alone', () => {
+  test('of 6 s does not affect the phone recording', () => {
     playStraightTrack(phone, 5);
 
     expect(recordPoint()).toMatchObject({ sogKn: 6, headingDeg: 45, stwKn: null, twdDeg: null });

@@ -58,7 +58,7 @@ test("a relaunch cancels the killed process's scheduled notification", async () 
   expect(notifications.scheduledNotifications.size).toBe(0);
 });
 
-test('processing that a kill interrupts completes at the next launch', async () => {
+test('processing that process death interrupts completes at the next launch', async () => {
   const { phone, recorder, sessionId } = await launchRecordingPhone();
   playStraightTrack(phone, 60);
   recorder.stopRecording();

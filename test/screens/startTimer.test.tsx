@@ -132,7 +132,7 @@ test('Record this sail starts a recording', async () => {
   expect(phone.services.recording.recorder.store.getState().status).toBe('recording');
 });
 
-test('after a kill during the countdown, the timer offers to resume the recording', async () => {
+test('after process death during the countdown, the timer offers to resume the recording', async () => {
   const killedPhone = await launchTestPhone();
   await startRecording(killedPhone);
   killedPhone.services.start.timer.startTimer();

@@ -115,7 +115,7 @@ test('repeats an acknowledgement that failed', async () => {
   expect(purchase.acknowledgementState).toBe(ACKNOWLEDGED);
 });
 
-test('ends Pro when the store no longer knows the purchase', async () => {
+test('ends Pro when the store no longer has the purchase', async () => {
   addPurchase('token-1');
   await postReceipt('token-1');
 

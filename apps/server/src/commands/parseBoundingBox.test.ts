@@ -10,7 +10,7 @@ test('parses a box that crosses longitude 180', () => {
 });
 
 test.each(['', '1,2,3', '1,,3,4', 'a,2,3,4', '0,51,1,50', '0,50,181,51', '0,50,1,91'])(
-  'refuses "%s"',
+  'rejects "%s"',
   (text) => {
     expect(() => parseBoundingBox(text)).toThrow('--bbox must be WEST,SOUTH,EAST,NORTH');
   },

@@ -2,7 +2,7 @@ import { rankManoeuvres } from './rankManoeuvres';
 
 const TACK = { type: 'tack', speedKeptPct: 70, grade: 'C', context: 'racing' };
 
-test('puts the manoeuvre that kept most speed first', () => {
+test('ranks the manoeuvre that kept most speed first', () => {
   const fasterTack = { ...TACK, speedKeptPct: 85 };
 
   expect(rankManoeuvres([TACK, fasterTack], 'tack')).toEqual([fasterTack, TACK]);

@@ -34,7 +34,7 @@ test.each([
   [14, 3],
   [18, 4],
   [45, 4],
-])('puts %d kn in band %d', (twsKn, bandIndex) => {
+])('assigns %d kn to band %d', (twsKn, bandIndex) => {
   expect(aggregateSteps([REACH], [buildWind(twsKn)]).bands).toMatchObject([{ bandIndex }]);
 });
 
@@ -50,7 +50,7 @@ test('excludes a band that the wind reached for under five minutes', () => {
   expect(bands).toMatchObject([{ bandIndex: 1 }]);
 });
 
-test('puts a session of 40 s in no band', () => {
+test('assigns a session of 40 s to no band', () => {
   expect(aggregateSteps([{ ...REACH, durationS: 40 }]).bands).toEqual([]);
 });
 

@@ -2,11 +2,11 @@ import { layOutLabels } from './labelLayout';
 
 const ANCHOR = { x: 100, y: 100, width: 50 };
 
-test('puts a label to the right of its boat', () => {
+test('positions a label to the right of its boat', () => {
   expect(layOutLabels([ANCHOR], 300)).toMatchObject([{ x: 113, y: 91 }]);
 });
 
-test('puts a label to the left of a boat at the right edge', () => {
+test('positions a label to the left of a boat at the right edge', () => {
   expect(layOutLabels([ANCHOR], 150)).toMatchObject([{ x: 37, y: 91 }]);
 });
 

@@ -17,7 +17,7 @@ test('is continuous across the antimeridian', () => {
   expect(project({ lat: 0, lon: -179.999 }).x).toBeCloseTo(222.6, 1);
 });
 
-test('puts the top left corner of the world 128 points from its centre at zoom level 0', () => {
+test('projects the top left corner of the world 128 points from its centre at zoom level 0', () => {
   const { project, getZoomLevel } = createMercatorProjection({ lat: 0, lon: 0 });
   const scale = 2 ** -getZoomLevel(1);
 

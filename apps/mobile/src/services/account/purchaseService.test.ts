@@ -67,7 +67,7 @@ test('sends a receipt that the server missed after a restart', async () => {
   expect(isPro(restartedPhone)).toBe(true);
 });
 
-test('sends the receipt of a purchase that a kill interrupted', async () => {
+test('sends the receipt of a purchase that process death interrupted', async () => {
   await phone.standIns.billing.setSubscription(account.accountId, 'active');
 
   const restartedPhone = await phone.restart();

@@ -33,7 +33,7 @@ describe('start', () => {
   });
 
   test.each(['denied', 'approximate', 'servicesOff'])(
-    'is refused with access %s',
+    'is rejected with access %s',
     async (access) => {
       const phone = await launchTestPhone();
       phone.standIns.permissions.setLocationAccess(access);

@@ -67,7 +67,7 @@ test.each([
   expect(listNotificationTitles(phone)).toEqual(expectedTitles);
 });
 
-test('recording continues by itself when fixes return', async () => {
+test('recording continues automatically when fixes return', async () => {
   const { phone, listPoints } = await recordWhileLocked();
   phone.clock.advanceBy(600_000);
 

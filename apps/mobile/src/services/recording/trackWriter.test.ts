@@ -9,7 +9,7 @@ async function recordOntoFullDisk() {
   return context;
 }
 
-test('keeps the points that arrive between the disk filling and a kill', async () => {
+test('keeps the points that arrive between the disk filling and process death', async () => {
   const { phone, sessionId } = await launchRecordingPhone();
   phone.limitDatabaseSize();
   playStraightTrack(phone, 250);

@@ -7,7 +7,7 @@ function listScheduledNotifications({ clock, standIns }) {
   }));
 }
 
-test('a recording schedules the notification that a kill would leave behind', async () => {
+test('a recording schedules the notification that fires after process death', async () => {
   const { phone } = await launchRecordingPhone();
 
   expect(listScheduledNotifications(phone)).toEqual([

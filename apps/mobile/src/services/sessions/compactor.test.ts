@@ -69,7 +69,7 @@ describe('a database from version 1.0.0', () => {
     expect(listChunks(phone)).toEqual(originalChunks);
   });
 
-  test('is packed whole by the launch after a kill', async () => {
+  test('is packed whole by the launch after process death', async () => {
     const restartedPhone = await phone.restart();
     await restartedPhone.services.sessions.compactor.waitUntilIdle();
 

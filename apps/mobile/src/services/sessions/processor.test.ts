@@ -26,7 +26,7 @@ test('analyses a session again when its wind changes', async () => {
   expect(analyses.findReport(sessionId).manoeuvres.map(({ type }) => type)).toEqual(['gybe']);
 });
 
-test('completes at the next launch the processing that a kill interrupted', async () => {
+test('completes at the next launch the processing that process death interrupted', async () => {
   const phone = await launchTestPhone();
   const sessionId = importWithoutProcessing(phone);
 

@@ -22,7 +22,7 @@ type ProcessorDependencies = Pick<ServiceContext, 'ports' | 'repositories' | 'da
 
 /**
  * Processes every session in state `finished`, and its fleet, now and after each commit. That
- * state is the queue, so work that a kill interrupts resumes at the next launch.
+ * state is the queue, so work that process death interrupts resumes at the next launch.
  */
 export function launchProcessor({
   ports: { appState, clock, crashReporter },

@@ -66,7 +66,7 @@ describe('with the phone 20 m behind the line at the gun, close-hauled', () => {
 
     async function loadReportedDistanceM() {
       await sessions.processor.waitUntilIdle();
-      const { report } = sessions.analyzer.getAnalysis(
+      const { report } = await sessions.analyzer.loadAnalysis(
         repositories.sessions.findSession(sessionId),
       );
       return report.races[0].start.line.distanceM;

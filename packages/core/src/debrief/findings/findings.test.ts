@@ -158,7 +158,7 @@ describe('side speed', () => {
     ]);
   });
 
-  test('does not blame a side for one long board in a lull', () => {
+  test('reports no slow side for one long board in a lull', () => {
     const boards = CLEAN_BOARDS.with(3, { ...PORT, durationS: 900, speedKn: 4 });
 
     expect(listFindings(joinBoards(boards), { editTrack })).toEqual([]);

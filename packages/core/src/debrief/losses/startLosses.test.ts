@@ -26,7 +26,7 @@ test('measures a late start by its distance and delay', () => {
   ]);
 });
 
-test('praises a start within GPS error of the line', () => {
+test('lists as a strength a start within GPS error of the line', () => {
   expect(reviewStart(3)).toMatchObject({
     losses: [],
     strengths: [{ kind: 'goodStart', sogKn: 6 }],

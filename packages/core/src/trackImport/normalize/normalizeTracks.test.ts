@@ -56,7 +56,7 @@ describe('boats', () => {
 test.each([
   [4, 1],
   [5, 2],
-])('a second sail that starts %i hours later gives %i sessions', (hourCount, expectedCount) => {
+])('a second track that starts %i hours later gives %i sessions', (hourCount, expectedCount) => {
   const laterTrack = buildTrack(STEPS, { startT: START_T + hourCount * HOUR_MS });
 
   expect(importPoints([...TRACK, ...laterTrack]).tracks).toHaveLength(expectedCount);
