@@ -3,10 +3,11 @@ const { defineConfig } = require('eslint/config');
 const globals = require('globals');
 
 const MOBILE_SOURCE = 'apps/mobile/src';
+const CORE_SOURCE = 'packages/core/src';
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];
 
 /** The app's layers, highest first. A layer imports only itself and the layers after it. */
-const LAYERS = [
+const MOBILE_LAYERS = [
   ['../app'],
   ['screens'],
   ['widgets', 'components'],
@@ -16,15 +17,51 @@ const LAYERS = [
   ['theme', 'i18n'],
 ].map((directories) => directories.map((directory) => `${MOBILE_SOURCE}/${directory}`));
 
+/** The layers of core, highest first. Each is one directory, so that none can form a cycle. */
+const CORE_LAYERS = [
+  'trackImport',
+  'trackExport',
+  'trackChunk',
+  'nmea',
+  'attitude',
+  'tactics',
+  'compare',
+  'progress',
+  'fleet',
+  'replay',
+  'analysis',
+  'debrief',
+  'report',
+  'marine',
+  'legs',
+  'races',
+  'start',
+  'manoeuvres',
+  'polar',
+  'wind',
+  'track',
+  'geometry',
+  'math',
+  'steps',
+  'errors',
+].map((directory) => [`${CORE_SOURCE}/${directory}`]);
+
+function createLayerZones(layers) {
+  return layers
+    .slice(1)
+    .map((layer, index) => ({ target: layer, from: layers.slice(0, index + 1).flat() }));
+}
+
 const IMPORT_ZONES = [
-  ...LAYERS.slice(1).map((layer, index) => ({
-    target: layer,
-    from: LAYERS.slice(0, index + 1).flat(),
-  })),
-  { target: LAYERS.flat(), from: `${MOBILE_SOURCE}/adapters` },
+  ...createLayerZones(MOBILE_LAYERS),
+  ...createLayerZones(CORE_LAYERS),
+  { target: MOBILE_LAYERS.flat(), from: `${MOBILE_SOURCE}/adapters` },
   {
     target: `${MOBILE_SOURCE}/adapters`,
-    from: [...LAYERS.flat().filter((layer) => !layer.endsWith('/ports')), 'packages/protocol'],
+    from: [
+      ...MOBILE_LAYERS.flat().filter((layer) => !layer.endsWith('/ports')),
+      'packages/protocol',
+    ],
   },
   { target: 'packages/core', from: 'packages/protocol' },
   { target: 'packages', from: 'apps' },

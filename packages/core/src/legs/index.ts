@@ -1,2 +1,2 @@
 export { findLeg } from './createLegs';
-export * from './types';
+export type { Leg, LegName, MarkLaylines, PointOfSailStatistics, SailingStatistics } from './types';

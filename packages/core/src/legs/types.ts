@@ -1,4 +1,5 @@
 import type { Position } from '../geometry';
+import type { LegKind } from '../races/types';
 import type { TimeRange } from '../track/types';
 import type { PointOfSail, TackSide } from '../wind/types';
 
@@ -34,7 +35,7 @@ export type PointOfSailStatistics = Record<
   Record<TackSide | 'both', SailingStatistics>
 >;
 
-export type LegKind = 'beat' | 'reach' | 'run';
+export type { LegKind };
 
 /** "Beat 2" is the second beat of its race, or of a session without races. */
 export interface LegName {

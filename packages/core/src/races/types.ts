@@ -1,5 +1,4 @@
 import type { Position } from '../geometry';
-import type { LegKind } from '../legs/types';
 import type { StartLine } from '../start/types';
 import type { TimedPosition, TimeRange } from '../track/types';
 
@@ -74,6 +73,8 @@ export interface Mark extends TimedPosition {
   /** Null if the fixes around the mark are too sparse to measure it. */
   rounding: Rounding | null;
 }
+
+export type LegKind = 'beat' | 'reach' | 'run';
 
 export type RaceSource = 'recorded' | 'detected';
 
