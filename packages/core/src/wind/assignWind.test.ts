@@ -37,6 +37,21 @@ describe('order of sources', () => {
     expect(wind).toEqual({ twdDeg: 100, twsKn: 14, source: 'instrument' });
   });
 
+  test('takes % polar from the logged wind speed, not the entered one', () => {
+    const polar = {
+      twsBins: [10, 14],
+      twaBins: [60, 120],
+      targets: [
+        [6, 8],
+        [6, 8],
+      ],
+    };
+
+    const { legs } = buildReport(logWind(buildTrack(REACH)), { windRecords, polar });
+
+    expect(legs[0].avgPctPolar).toBeCloseTo(75);
+  });
+
   test('prefers the instrument to the fleet', () => {
     const { wind } = buildReport(logWind(buildTrack(BEAT)), { windRecords, fleetWindSeries });
 

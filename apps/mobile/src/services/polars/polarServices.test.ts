@@ -140,6 +140,13 @@ describe('learning', () => {
     expect((await learnPolar()).grid.twsBins).toEqual([16]);
   });
 
+  test('learns at the logged wind speed, not the entered one', async () => {
+    const trackPoints = BEAM_REACH.trackPoints.map((point) => ({ ...point, twdDeg: 0, twsKn: 16 }));
+    await seedSession(phone, { ...BEAM_REACH, trackPoints });
+
+    expect((await learnPolar()).grid.twsBins).toEqual([16]);
+  });
+
   test('ignores the sessions of other boats', async () => {
     await seedSession(phone, { ...BEAM_REACH, boatId: seedBoat(phone, { isRival: true }) });
 
