@@ -44,6 +44,22 @@ test('distinguishes tacks from similar gybes by a faster run', () => {
   expect(estimateTwdDeg([...BEAT, ...run])).toBeCloseTo(110, 0);
 });
 
+describe('with a deep run on both gybes', () => {
+  const run = [280, 300].map((headingDeg) => ({ durationS: 60, headingDeg }));
+
+  test('estimates from two tacks that lose little speed', () => {
+    const beat = buildCourse([65, 155, 155, 65], { turnSpeedKn: 5 });
+
+    expect(estimateTwdDeg([...beat, ...run])).toBeCloseTo(110, 0);
+  });
+
+  test('estimates from two laps that each have one tack', () => {
+    const lap = [...buildCourse([65, 65, 155, 155]), ...run];
+
+    expect(estimateTwdDeg([...lap, ...lap])).toBeCloseTo(110, 0);
+  });
+});
+
 test('ignores a tow into the wind that is long before the first tack', () => {
   const tow = { durationS: 900, headingDeg: 110 };
   const drift = { durationS: 600, headingDeg: 290, speedKn: 0.5 };

@@ -1,6 +1,7 @@
 import { mean, sum } from 'simple-statistics';
 
 import { calculateCircularMeanDeg, calculateSeparationDeg, normalizeDeg } from '../geometry';
+import { findMaxBy } from '../math';
 import { sliceByTime } from '../track/timeSeries';
 import type { Step } from './steps';
 import type { TrackEvidence } from './trackEvidence';
@@ -13,6 +14,12 @@ const CLUSTER_RADIUS_DEG = 30;
 const MIN_TACK_COUNT = 3;
 /** Two tacks that lose this much between them are also enough. */
 const MIN_TOTAL_SPEED_LOSS_FRACTION = 0.7;
+/** A lap spends this much of its straight sailing close-hauled on each tack. */
+const MIN_BEAT_FRACTION = 0.15;
+/** In the opposite wind, no boat could hold this angle on both tacks. */
+const DEEP_RUN_TWA_DEG = 165;
+const MIN_DEEP_RUN_FRACTION = 0.03;
+const COURSE_RADIUS_DEG = 15;
 const MIN_SCORE_RATIO = 2;
 /** Single turns suggest a candidate where no cluster gives a possible one. */
 const MAX_SINGLE_TURN_COUNT = 10;
@@ -52,27 +59,20 @@ function calculateClusterScore(turns: Turn[]): number {
   return Math.sqrt(clockwiseSum * anticlockwiseSum);
 }
 
+function createCluster(allTurns: Turn[], centreDeg: number): Cluster | null {
+  const turns = selectTurnsNear(allTurns, centreDeg, CLUSTER_RADIUS_DEG);
+  const twdDeg = calculateCircularMeanDeg(turns.map(({ bisectorDeg }) => bisectorDeg));
+  return twdDeg === null ? null : { turns, twdDeg, score: calculateClusterScore(turns) };
+}
+
 /** Returns overlapping clusters in descending order of score. */
 function findClusters(allTurns: Turn[]): Cluster[] {
   if (allTurns.length === 0) return [];
   // Centres are relative to a turn, so that rotating the track rotates the result exactly.
   return CLUSTER_OFFSETS_DEG.flatMap((offsetDeg) => {
-    const turns = selectTurnsNear(
-      allTurns,
-      allTurns[0].bisectorDeg + offsetDeg,
-      CLUSTER_RADIUS_DEG,
-    );
-    const twdDeg = calculateCircularMeanDeg(turns.map(({ bisectorDeg }) => bisectorDeg));
-    const score = calculateClusterScore(turns);
-    return twdDeg === null || score === 0 ? [] : { turns, twdDeg, score };
+    const cluster = createCluster(allTurns, allTurns[0].bisectorDeg + offsetDeg);
+    return cluster && cluster.score > 0 ? cluster : [];
   }).sort((first, second) => second.score - first.score);
-}
-
-function hasEnoughTacks({ turns }: Cluster): boolean {
-  return (
-    turns.length >= MIN_TACK_COUNT ||
-    sum(turns.map(({ speedLossFraction }) => speedLossFraction)) >= MIN_TOTAL_SPEED_LOSS_FRACTION
-  );
 }
 
 /** Whether the boat seldom held a course straight into a wind from `twdDeg`. */
@@ -86,6 +86,44 @@ export function avoidsNoGoZone(
     .filter((twaDeg) => classifyPointOfSail(twaDeg) === 'upwind');
   const noGoCount = upwindTwasDeg.filter((twaDeg) => twaDeg < limits.noGoTwaDeg).length;
   return noGoCount <= upwindTwasDeg.length * limits.maxNoGoFraction;
+}
+
+function countStepsNear(steps: Step[], courseDeg: number): number {
+  return steps.filter(
+    ({ headingDeg }) => calculateSeparationDeg(headingDeg, courseDeg) <= COURSE_RADIUS_DEG,
+  ).length;
+}
+
+/** Whether the boat beat on both courses of these turns, and ran too deep for the opposite wind. */
+function hasBeatAndRun(cluster: Cluster, steps: Step[]): boolean {
+  const { turns, twdDeg } = cluster;
+  const closeHauledTwaDeg = mean(turns.map(({ angleDeg }) => Math.abs(angleDeg))) / 2;
+  const hasHeldOnBothTacks = (twaDeg: number, minFraction: number): boolean =>
+    [twdDeg - twaDeg, twdDeg + twaDeg].every(
+      (courseDeg) => countStepsNear(steps, courseDeg) >= steps.length * minFraction,
+    );
+  return (
+    hasHeldOnBothTacks(closeHauledTwaDeg, MIN_BEAT_FRACTION) &&
+    hasHeldOnBothTacks(DEEP_RUN_TWA_DEG, MIN_DEEP_RUN_FRACTION) &&
+    isSailable(cluster, steps, ALTERNATIVE_LIMITS)
+  );
+}
+
+function hasEnoughTacks(cluster: Cluster, steps: Step[]): boolean {
+  const { turns } = cluster;
+  return (
+    turns.length >= MIN_TACK_COUNT ||
+    sum(turns.map(({ speedLossFraction }) => speedLossFraction)) >= MIN_TOTAL_SPEED_LOSS_FRACTION ||
+    hasBeatAndRun(cluster, steps)
+  );
+}
+
+/** A boat that tacks once a beat, or whose tracker hides some losses, has no two-way cluster. */
+function findOneWayCluster(allTurns: Turn[], steps: Step[]): Cluster | null {
+  if (allTurns.length === 0) return null;
+  const slowest = findMaxBy(allTurns, ({ speedLossFraction }) => speedLossFraction);
+  const cluster = createCluster(allTurns, slowest.bisectorDeg);
+  return cluster && cluster.turns.length > 1 && hasBeatAndRun(cluster, steps) ? cluster : null;
 }
 
 /** A boat does not sail straight into the wind, nor faster upwind than downwind. */
@@ -143,10 +181,10 @@ export function estimateWind(evidence: TrackEvidence): WindEstimate {
   });
 
   const clusters = findClusters(turns);
-  const tacks = clusters.at(0);
+  const tacks = clusters.at(0) ?? findOneWayCluster(turns, steps);
   if (
     tacks &&
-    hasEnoughTacks(tacks) &&
+    hasEnoughTacks(tacks, steps) &&
     isSailable(tacks, steps) &&
     !hasAlternative(tacks, turns, steps)
   ) {
