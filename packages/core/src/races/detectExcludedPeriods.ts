@@ -1,20 +1,24 @@
-import { median, quantile } from 'simple-statistics';
-
-import { calculateDistanceM, calculateSeparationDeg } from '../geometry';
+import { calculateDistanceM } from '../geometry';
 import type { MeasuredTurn } from '../manoeuvres/types';
-import { clampValue, MINUTE_MS } from '../math';
+import { calculateMean, MINUTE_MS } from '../math';
 import type { Sample } from '../track/sample';
+import { findIndexAtOrAfter, getDurationMs, sliceByTime, splitRuns } from '../track/timeSeries';
+import { calculateVelocity, MIN_SAILING_SPEED_KN } from '../track/velocity';
 import {
-  findIndexAtOrAfter,
-  findNearestByTime,
-  getDurationMs,
-  sliceByTime,
-  splitRuns,
-} from '../track/timeSeries';
-import { calculateVelocity, MIN_SAILING_SPEED_KN, type Velocity } from '../track/velocity';
+  findMotoringRuns,
+  findSteadyTowRuns,
+  findUprightRuns,
+  findUpwindTowRuns,
+} from './poweredRuns';
+import {
+  calculateSpeedQuantileKn,
+  ENGINE_SPEED_TOLERANCE,
+  findRuns,
+  hasDuration,
+  STEP_DURATION_MS,
+  type Step,
+} from './stepRuns';
 import type { ExcludedPeriod } from './types';
-
-const STEP_DURATION_MS = 30_000;
 
 /** Covers the swing at a mooring and the drift of a GPS position. */
 const STATIONARY_RADIUS_M = 40;
@@ -31,32 +35,15 @@ const MIN_VEHICLE_SPEED_RATIO = 2;
 /** The part at each end of the slower travel that may be the way to or from the water. */
 const OUTER_FRACTION = 0.2;
 
-const MIN_POWERED_DURATION_MS = 3 * MINUTE_MS;
-/** An uncalibrated instrument, like a rough entry, can put a close-hauled course at 20°. */
-const MAX_MOTORING_TWA_DEG = 12;
-const MIN_MOTORING_SPEED_KN = 2.5;
-const MAX_CLOSE_HAULED_TWA_DEG = 55;
-/** Of the day's best speeds: those before tacks for a close-hauled course, or those off the wind. */
-const MIN_TOW_SPEED_RATIO = 1.3;
-/** Between the first tack and the last, a fast period is more likely a band of wind. */
-const MIN_MID_SESSION_TOW_SPEED_RATIO = 1.6;
-const MIN_STEADY_TOW_DURATION_MS = 5 * MINUTE_MS;
-/** A breeze that fills in after a light day can hold a boat at any speed up to here. */
-const MIN_STEADY_TOW_SPEED_KN = 7;
-const BEAM_TWA_DEG = 90;
-const TACK_MARGIN_MS = 2 * MINUTE_MS;
-const MIN_TACK_COUNT = 3;
-/** An engine holds its speed within this fraction on any course. */
-const ENGINE_SPEED_TOLERANCE = 0.1;
-
 /** Less travel than this between two excluded periods is a walk, a harbour or slow traffic. */
 const MIN_SAILING_DURATION_MS = 10 * MINUTE_MS;
 
-/** The straight line between two samples. `t` is the time of `from`. */
-interface Step extends Velocity {
-  t: number;
-  from: Sample;
-  to: Sample;
+function calculateMeanHeelDeg(samples: Sample[], from: Sample, to: Sample): number | null {
+  if (from.heelDeg === null) return null;
+  return calculateMean(
+    sliceByTime(samples, { startT: from.t, endT: to.t }),
+    ({ heelDeg }) => heelDeg,
+  );
 }
 
 export function createTrackSteps(samples: Sample[]): Step[] {
@@ -66,7 +53,8 @@ export function createTrackSteps(samples: Sample[]): Step[] {
     const from = samples[index];
     index = Math.min(findIndexAtOrAfter(samples, from.t + STEP_DURATION_MS), lastIndex);
     const to = samples[index];
-    steps.push({ t: from.t, from, to, ...calculateVelocity(from, to) });
+    const meanHeelDeg = calculateMeanHeelDeg(samples, from, to);
+    steps.push({ t: from.t, from, to, meanHeelDeg, ...calculateVelocity(from, to) });
   }
   return steps;
 }
@@ -80,17 +68,6 @@ function createFastPeriod(steps: Step[], run: Step[]): ExcludedPeriod {
   const startIndex = findIndexAtOrAfter(steps, run[0].t);
   const paddedRun = steps.slice(Math.max(startIndex - 1, 0), startIndex + run.length + 1);
   return createPeriod(paddedRun, 'powered');
-}
-
-function findRuns(steps: Step[], isIncluded: (step: Step) => boolean): Step[][] {
-  return splitRuns(steps.filter(isIncluded), (previous, next) => previous.to !== next.from);
-}
-
-function calculateSpeedQuantileKn(steps: Step[], fraction: number): number {
-  return quantile(
-    steps.map(({ speedKn }) => speedKn),
-    fraction,
-  );
 }
 
 export function detectStationaryPeriods(steps: Step[]): ExcludedPeriod[] {
@@ -119,7 +96,7 @@ export function detectVehiclePeriods(steps: Step[]): ExcludedPeriod[] {
   const movingSteps = steps.filter(({ speedKn }) => speedKn >= MIN_SAILING_SPEED_KN);
   const slowerSteps = movingSteps.filter(({ speedKn }) => speedKn < MIN_VEHICLE_SPEED_KN);
   let sailingKn = MAX_SAILING_SPEED_KN;
-  if (slowerSteps.length * STEP_DURATION_MS >= MIN_SAILING_DURATION_MS) {
+  if (hasDuration(slowerSteps, MIN_SAILING_DURATION_MS)) {
     const outerCount = Math.floor(slowerSteps.length * OUTER_FRACTION);
     const middleSteps = sliceByTime(movingSteps, {
       startT: slowerSteps[outerCount].t,
@@ -136,91 +113,7 @@ export function detectVehiclePeriods(steps: Step[]): ExcludedPeriod[] {
     .map((run) => createFastPeriod(steps, run));
 }
 
-/** Unsigned and over the ground. Without a wind it is 180, which no rule below matches. */
-function calculateStepTwaDeg({ from, courseDeg }: Step, twdDeg = from.twdDeg): number {
-  return twdDeg === null ? 180 : calculateSeparationDeg(courseDeg, twdDeg);
-}
-
-function findLongRuns(steps: Step[], isIncluded: (step: Step) => boolean): Step[][] {
-  return findRuns(steps, isIncluded).filter(
-    (run) => run.length * STEP_DURATION_MS >= MIN_POWERED_DURATION_MS,
-  );
-}
-
-/**
- * Between tacks, a course into a wind that no instrument measured means that the wind is wrong.
- * Before the first tack and after the last, a course is compared with the wind at that tack.
- */
-function findMotoringRuns(steps: Step[], tacks: MeasuredTurn[], isWindMeasured: boolean): Step[][] {
-  return findLongRuns(steps, (step) => {
-    if (step.speedKn < MIN_MOTORING_SPEED_KN) return false;
-    if (isWindMeasured) return calculateStepTwaDeg(step) <= MAX_MOTORING_TWA_DEG;
-    if (tacks.length < MIN_TACK_COUNT) return false;
-    const tackT = clampValue(step.t, tacks[0].t, tacks[tacks.length - 1].t);
-    if (Math.abs(step.t - tackT) <= TACK_MARGIN_MS) return false;
-    const twdDeg = findNearestByTime(steps, tackT)?.from.twdDeg;
-    return calculateStepTwaDeg(step, twdDeg) <= MAX_MOTORING_TWA_DEG;
-  }).map((run) => extendAtEngineSpeed(steps, run));
-}
-
-/** Returns the run of `steps` around `run` that was travelled at the same speed. */
-function extendAtEngineSpeed(steps: Step[], run: Step[]): Step[] {
-  const engineKn = median(run.map(({ speedKn }) => speedKn));
-  const hasEngineSpeed = (step: Step | undefined): boolean =>
-    step !== undefined && Math.abs(step.speedKn - engineKn) <= engineKn * ENGINE_SPEED_TOLERANCE;
-  let startIndex = findIndexAtOrAfter(steps, run[0].t);
-  let endIndex = startIndex + run.length;
-  while (hasEngineSpeed(steps[startIndex - 1])) startIndex -= 1;
-  while (hasEngineSpeed(steps[endIndex])) endIndex += 1;
-  return steps.slice(startIndex, endIndex);
-}
-
-function findUpwindTowRuns(steps: Step[], tacks: MeasuredTurn[]): Step[][] {
-  const isCloseHauled = (step: Step): boolean =>
-    calculateStepTwaDeg(step) <= MAX_CLOSE_HAULED_TWA_DEG;
-  const beatingSpeedsKn = tacks.flatMap(({ t }) => {
-    const approach = sliceByTime(steps, { startT: t - TACK_MARGIN_MS, endT: t });
-    const speedsKn = approach.filter(isCloseHauled).map(({ speedKn }) => speedKn);
-    return speedsKn.length > 0 ? Math.max(...speedsKn) : [];
-  });
-  if (beatingSpeedsKn.length < MIN_TACK_COUNT) return [];
-  // The fastest are turns from a reach, and those at the end of the tow itself.
-  const minSpeedKn = quantile(beatingSpeedsKn, 0.75) * MIN_TOW_SPEED_RATIO;
-  const minMidSessionSpeedKn = quantile(beatingSpeedsKn, 0.9) * MIN_MID_SESSION_TOW_SPEED_RATIO;
-  return findLongRuns(steps, (step) => {
-    const isMidSession = step.t > tacks[0].t && step.t < tacks[tacks.length - 1].t;
-    return step.speedKn > (isMidSession ? minMidSessionSpeedKn : minSpeedKn) && isCloseHauled(step);
-  }).map((run) => extendAtEngineSpeed(steps, run));
-}
-
-/**
- * Finds a tow on any course before the first tack or after the last. A gust can be as fast, but only
- * an engine holds that speed. The best speed is unknown until the boat has sailed off the wind.
- */
-function findSteadyTowRuns(steps: Step[], tacks: MeasuredTurn[]): Step[][] {
-  if (tacks.length < MIN_TACK_COUNT) return [];
-  const startT = tacks[0].t;
-  const endT = tacks[tacks.length - 1].t;
-  const offwindSteps = sliceByTime(steps, { startT, endT }).filter(
-    (step) => step.speedKn >= MIN_SAILING_SPEED_KN && calculateStepTwaDeg(step) >= BEAM_TWA_DEG,
-  );
-  if (offwindSteps.length * STEP_DURATION_MS < MIN_STEADY_TOW_DURATION_MS) return [];
-  const minSpeedKn = Math.max(
-    calculateSpeedQuantileKn(offwindSteps, 0.95) * MIN_TOW_SPEED_RATIO,
-    MIN_STEADY_TOW_SPEED_KN,
-  );
-  return findRuns(
-    steps,
-    ({ t, speedKn }) => speedKn > minSpeedKn && (t < startT || t > endT),
-  ).filter(
-    (run) =>
-      run.length * STEP_DURATION_MS >= MIN_STEADY_TOW_DURATION_MS &&
-      calculateSpeedQuantileKn(run, 0.8) <=
-        calculateSpeedQuantileKn(run, 0.2) * (1 + ENGINE_SPEED_TOLERANCE),
-  );
-}
-
-/** Finds travel that no sail could drive: straight into the wind, or far too fast. */
+/** Finds travel that no sail could drive: straight into the wind, upright, or far too fast. */
 export function detectTowsAndMotoring(
   steps: Step[],
   turns: MeasuredTurn[],
@@ -228,8 +121,12 @@ export function detectTowsAndMotoring(
 ): ExcludedPeriod[] {
   const tacks = turns.filter(({ type }) => type === 'tack');
   const tows = [...findUpwindTowRuns(steps, tacks), ...findSteadyTowRuns(steps, tacks)];
+  const motoringRuns = [
+    ...findMotoringRuns(steps, tacks, isWindMeasured),
+    ...findUprightRuns(steps, tacks),
+  ];
   return [
-    ...findMotoringRuns(steps, tacks, isWindMeasured).map((run) => createPeriod(run, 'powered')),
+    ...motoringRuns.map((run) => createPeriod(run, 'powered')),
     ...tows.map((run) => createFastPeriod(steps, run)),
   ];
 }

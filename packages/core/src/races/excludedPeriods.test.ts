@@ -29,6 +29,26 @@ test.each([
   expect(listPeriods([...SAILING, step])).toEqual([['powered', startS, 2939]]);
 });
 
+test('excludes a steady tow at 7.5 kn to windward between two races', () => {
+  const tow = { durationS: 900, headingDeg: 40, speedKn: 7.5 };
+
+  expect(listPeriods([...SAILING, tow, ...SAILING])).toEqual([['powered', 2010, 2970]]);
+});
+
+describe('ten minutes upright on a close reach', () => {
+  const upright = { durationS: 600, headingDeg: 290, speedKn: 5, heelDeg: 0 };
+  const buildHeeledSailing = (heelDeg) =>
+    SAILING.map((step) => ({ ...step, heelDeg: step.headingDeg < 180 ? heelDeg : -heelDeg }));
+
+  test('is motoring for a boat that beats at 20° of heel', () => {
+    expect(listPeriods([...buildHeeledSailing(20), upright])).toEqual([['powered', 2040, 2639]]);
+  });
+
+  test('is sailing for a dinghy that beats at 5° of heel', () => {
+    expect(listPeriods([...buildHeeledSailing(5), upright])).toEqual([]);
+  });
+});
+
 test('excludes the time at the berth', () => {
   expect(listPeriods([buildStop(300), ...SAILING])).toEqual([['stationary', 0, 300]]);
 });
