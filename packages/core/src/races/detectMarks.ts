@@ -1,14 +1,23 @@
-import { calculateDistanceM, calculateSeparationDeg } from '../geometry';
+import {
+  calculateBearingDeg,
+  calculateDistanceAlongM,
+  calculateDistanceM,
+  calculateSeparationDeg,
+  normalizeSignedDeg,
+} from '../geometry';
 import { hasDenseFixes } from '../manoeuvres/measureManoeuvre';
 import { findMaxBy } from '../math';
 import type { Sample } from '../track/sample';
-import { findNearestByTime, getDurationMs, sliceAround, sliceByTime } from '../track/timeSeries';
+import { findNearestByTime, sliceAround } from '../track/timeSeries';
 import type { TimedPosition } from '../track/types';
-import { foldTrack } from './foldedTrack';
+import { calculateUnderwayMs, foldTrack, type FoldedPoint } from './foldedTrack';
 import {
+  calculateTurnAngleDeg,
   isBeat,
   isReach,
   MAX_BROAD_REACH_TWA_DEG,
+  MIN_ONE_TACK_DIRECTNESS,
+  MIN_TWA_CHANGE_DEG,
   sliceStretch,
   splitIntoStretches,
   type Stretch,
@@ -19,15 +28,19 @@ const REFINEMENT_WINDOW_S = 55;
 /** Below the beat's mean angle. Waves and shifts change the course by less. */
 const MIN_BEAR_AWAY_DEG = 30;
 /** A boat that runs this much deeper elsewhere in the race was not gybing downwind by choice. */
-const MIN_RUN_DEPTH_DEG = 25;
-/** The way round a gybe mark is at least this much longer than the straight line. */
-const MIN_GYBE_MARK_DETOUR_RATIO = 1.3;
+const MIN_RUN_DEPTH_DEG = 15;
+/** The turn from a broad reach to a run on the other tack. A reach sailed in a curve turns less. */
+const MIN_GYBE_MARK_TURN_DEG = 55;
+/** Two roundings of one buoy. Gybes on a layline are further apart, as the wind moves it. */
+const MAX_SAME_MARK_DISTANCE_M = 25;
+/** Catamarans and skiffs beat wider than this, and gybe once a run, often at one position. */
+const MAX_SLOW_BOAT_BEAT_TWA_DEG = 50;
 const MIN_REACH_DURATION_MS = 60_000;
-/** Of a reach's duration. The gybes of a run make corners of their own further on. */
-const MAX_RUN_SEARCH_RATIO = 2;
+/** Of the turn from a reach to the next leg. Boats sail high, and make the rest before the mark. */
+const TURN_FRACTION_AT_MARK = 0.8;
 
 /** Returns the point that lengthens the way over the ground most between the ends of `points`. */
-function findFurthestPoint(points: TimedPosition[]): TimedPosition {
+function findFurthestPoint(points: FoldedPoint[]): FoldedPoint {
   const end = points[points.length - 1];
   return findMaxBy(
     points,
@@ -35,17 +48,57 @@ function findFurthestPoint(points: TimedPosition[]): TimedPosition {
   );
 }
 
-/** A tack or gybe from one reach to another is a mark that the folded track does not show. */
-function splitAtSideChanges(stretch: Stretch, runTwaDeg: number): Stretch[] {
-  const { points, start, end, twaDeg, lengthM } = stretch;
-  const isBroadReach = twaDeg <= Math.min(runTwaDeg - MIN_RUN_DEPTH_DEG, MAX_BROAD_REACH_TWA_DEG);
-  if (isBeat(stretch) || !(isReach(stretch) || isBroadReach)) return [stretch];
-  const { t } = findFurthestPoint(points);
-  if (Math.min(t - start.t, end.t - t) < MIN_REACH_DURATION_MS) return [stretch];
-  const before = sliceStretch(points, { startT: start.t, endT: t });
-  const after = sliceStretch(points, { startT: t, endT: end.t });
-  if (before.lengthM + after.lengthM < lengthM * MIN_GYBE_MARK_DETOUR_RATIO) return [stretch];
-  return [before, after].flatMap((part) => splitAtSideChanges(part, runTwaDeg));
+/** Whether `stretch` was sailed on one tack, and higher than a run at `runTwaDeg`. */
+function isStraightReach(stretch: Stretch, runTwaDeg: number): boolean {
+  const maxTwaDeg = Math.min(runTwaDeg - MIN_RUN_DEPTH_DEG, MAX_BROAD_REACH_TWA_DEG);
+  return (
+    stretch.twaDeg <= maxTwaDeg && stretch.lengthM >= stretch.sailedM * MIN_ONE_TACK_DIRECTNESS
+  );
+}
+
+/** Returns the parts before and after the main turn of `stretch`, or none if it has no such turn. */
+function splitAtMainTurn({ points, start, end }: Stretch): Stretch[] {
+  const turn = findFurthestPoint(points);
+  const shorterPartMs = Math.min(calculateUnderwayMs(start, turn), calculateUnderwayMs(turn, end));
+  if (shorterPartMs < MIN_REACH_DURATION_MS) return [];
+  if (calculateTurnAngleDeg(start, turn, end) < MIN_GYBE_MARK_TURN_DEG) return [];
+  return [
+    sliceStretch(points, { startT: start.t, endT: turn.t }),
+    sliceStretch(points, { startT: turn.t, endT: end.t }),
+  ];
+}
+
+/** Whether the boat gybed at `turn` on another lap too, and is not a type that does so by choice. */
+function isRepeatedGybe(turn: TimedPosition, otherStretches: Stretch[]): boolean {
+  const isFastBoat = otherStretches
+    .filter(isBeat)
+    .every(({ twaDeg }) => twaDeg > MAX_SLOW_BOAT_BEAT_TWA_DEG);
+  return (
+    !isFastBoat &&
+    otherStretches.some(
+      (other) =>
+        !isBeat(other) &&
+        calculateDistanceM(findFurthestPoint(other.points), turn) <= MAX_SAME_MARK_DISTANCE_M,
+    )
+  );
+}
+
+/**
+ * A tack or gybe at the end of a reach is a mark that the folded track does not show. A broad reach
+ * differs from one side of a run only if the boat runs deeper elsewhere, or repeats the gybe.
+ */
+function splitAtSideChanges(stretch: Stretch, raceStretches: Stretch[]): Stretch[] {
+  const parts = isBeat(stretch) ? [] : splitAtMainTurn(stretch);
+  if (parts.length === 0) return [stretch];
+  const turn = parts[0].end;
+  const otherStretches = raceStretches.filter(
+    ({ startT, endT }) => turn.t < startT || turn.t > endT,
+  );
+  const runTwaDeg = isRepeatedGybe(turn, otherStretches)
+    ? 180
+    : Math.max(...raceStretches.map(({ twaDeg }) => twaDeg));
+  if (!isReach(stretch) && !isStraightReach(parts[0], runTwaDeg)) return [stretch];
+  return parts.flatMap((part) => splitAtSideChanges(part, raceStretches));
 }
 
 /** Returns the boat as it left close-hauled at the end of `beat`, or reached it at the start. */
@@ -67,19 +120,30 @@ function findBeatEnd(samples: Sample[], beat: Stretch, other: Stretch): TimedPos
   return crossing && hasDenseFixes([crossing]) ? crossing : boundary;
 }
 
+/** Returns the boat as it finally bore away from `reach` to the angle of the deeper leg `next`. */
+function findReachEnd(reach: Stretch, next: Stretch): TimedPosition {
+  const reachDeg = calculateBearingDeg(reach.start, reach.end);
+  const turnSign = Math.sign(
+    normalizeSignedDeg(calculateBearingDeg(next.start, next.end) - reachDeg),
+  );
+  const turnDeg = (next.twaDeg - reach.twaDeg) * TURN_FRACTION_AT_MARK;
+  const outwardDeg = reachDeg + turnSign * (turnDeg - 90);
+  return findMaxBy([...reach.points, ...next.points], (point) =>
+    calculateDistanceAlongM(reach.start, point, outwardDeg),
+  );
+}
+
 function findMarkPosition(samples: Sample[], before: Stretch, after: Stretch): TimedPosition {
   if (isBeat(before)) return findBeatEnd(samples, before, after);
   if (isBeat(after)) return findBeatEnd(samples, after, before);
-  if (after.twaDeg < before.twaDeg) return before.end;
-  // Boats sail high on a reach and bear away well before its mark, which is the track's corner.
-  const endT = before.endT + MAX_RUN_SEARCH_RATIO * getDurationMs(before);
-  return findFurthestPoint(before.points.concat(sliceByTime(after.points, { ...after, endT })));
+  return after.twaDeg - before.twaDeg < MIN_TWA_CHANGE_DEG
+    ? before.end
+    : findReachEnd(before, after);
 }
 
 /** Returns where the direction made good changed in the samples of one race. */
 export function detectMarks(raceSamples: Sample[]): TimedPosition[] {
   const stretches = splitIntoStretches(foldTrack(raceSamples));
-  const runTwaDeg = Math.max(...stretches.map(({ twaDeg }) => twaDeg));
-  const legs = stretches.flatMap((stretch) => splitAtSideChanges(stretch, runTwaDeg));
+  const legs = stretches.flatMap((stretch) => splitAtSideChanges(stretch, stretches));
   return legs.slice(1).map((leg, index) => findMarkPosition(raceSamples, legs[index], leg));
 }

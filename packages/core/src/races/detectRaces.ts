@@ -1,4 +1,4 @@
-import { calculateBearingDeg, calculateDistanceAlongM } from '../geometry';
+import { calculateBearingDeg, calculateDistanceAlongM, calculateDistanceM } from '../geometry';
 import { MINUTE_MS } from '../math';
 import { findNearestByTime, getDurationMs } from '../track/timeSeries';
 import type { TimeRange } from '../track/types';
@@ -8,15 +8,27 @@ import {
   followCourse,
   getMaxLengthM,
   isDirect,
+} from './followCourse';
+import {
+  detectGunT,
   listTrimmedStretches,
   MAX_RETURN_DISTANCE_RATIO,
   MIN_RACING_PACE_RATIO,
   MIN_SEQUENCE_DURATION_MS,
-} from './followCourse';
+} from './racingPace';
 import { isBeat, type Stretch } from './stretches';
 
-const MIN_FIRST_LEG_DURATION_MS = 3 * MINUTE_MS;
-const MIN_FIRST_LEG_LENGTH_M = 150;
+const MIN_FIRST_LEG_DURATION_MS = MINUTE_MS;
+const MIN_FIRST_LEG_LENGTH_M = 75;
+/** Practice starts and the way back to a line are often shorter, so such a leg needs more evidence. */
+const SHORT_LEG_DURATION_MS = 3 * MINUTE_MS;
+const MIN_SHORT_LEG_UNDERWAY_FRACTION = 0.8;
+/** A fast boat covers this in a short leg, and no boat in a practice start. */
+const MIN_FAST_LEG_LENGTH_M = 600;
+/** Of a leg. Two roundings of one buoy are no further apart. */
+const MAX_SAME_MARK_DISTANCE_RATIO = 0.1;
+/** With more legs that end at new positions, one of them passes an earlier position by chance. */
+const MAX_NEW_MARK_COUNT = 5;
 /** A leg that is closer to the wind was made under engine. */
 const MIN_BEAT_TWA_DEG = 22;
 /** Longer than the beats and runs of a warm-up. */
@@ -41,11 +53,14 @@ function isSubstantialLeg(stretch: Stretch): boolean {
 
 /** Whether the boat neither arrived down a run nor was already on its way before `leg`. */
 function hasWaitedBefore(leg: Stretch, points: FoldedPoint[]): boolean {
-  const earlier = findNearestByTime(points, leg.startT - PRE_START_DURATION_MS) ?? leg.start;
+  // On a short course, a whole lap would fit into a longer time.
+  const waitMs = Math.min(PRE_START_DURATION_MS, getDurationMs(leg));
+  const earlier = findNearestByTime(points, leg.startT - waitMs) ?? leg.start;
   const bearingDeg = calculateBearingDeg(leg.start, leg.end);
-  const madeGoodM = calculateDistanceAlongM(earlier, leg.start, bearingDeg);
-  const racingM = (leg.lengthM * PRE_START_DURATION_MS) / getDurationMs(leg);
-  return Math.abs(madeGoodM) < racingM * MIN_RACING_PACE_RATIO;
+  const calculateMadeGoodM = (from: FoldedPoint, to: FoldedPoint): number =>
+    isBeat(leg) ? to.upwindM - from.upwindM : calculateDistanceAlongM(from, to, bearingDeg);
+  const racingM = (calculateMadeGoodM(leg.start, leg.end) * waitMs) / getDurationMs(leg);
+  return Math.abs(calculateMadeGoodM(earlier, leg.start)) < racingM * MIN_RACING_PACE_RATIO;
 }
 
 /** Nearly every race starts with a beat, so any other first leg needs more evidence. */
@@ -59,14 +74,31 @@ function isFirstLeg(stretches: Stretch[], index: number, points: FoldedPoint[]):
   return isLong && hasCircled && hasWaitedBefore(leg, points);
 }
 
-/** A course comes back to its start or to one of its marks, and a passage does not. */
+/** A race with a short first leg rounds that leg's mark twice, unless the boat is a fast one. */
+function isShortCourse(legs: Stretch[]): boolean {
+  const [first, ...laterLegs] = legs;
+  const underwayFraction = calculateUnderwayMs(first.start, first.end) / getDurationMs(first);
+  if (underwayFraction < MIN_SHORT_LEG_UNDERWAY_FRACTION) return false;
+  if (first.lengthM < getMaxLengthM(legs) * MIN_FIRST_LAP_RATIO) return false;
+  const maxDistanceM = first.lengthM * MAX_SAME_MARK_DISTANCE_RATIO;
+  return (
+    first.lengthM >= MIN_FAST_LEG_LENGTH_M ||
+    laterLegs.some((leg) => isBeat(leg) && calculateDistanceM(leg.end, first.end) <= maxDistanceM)
+  );
+}
+
+/** A course comes back to its start or to one of its marks. A passage or training does not. */
 function isCourse(legs: Stretch[], trackEndT: number): boolean {
   if (getMaxLengthM(legs.slice(0, 2)) < getMaxLengthM(legs) * MIN_FIRST_LAP_RATIO) return false;
-  return legs.some(({ end }, index) => {
+  const isShort = calculateUnderwayMs(legs[0].start, legs[0].end) < SHORT_LEG_DURATION_MS;
+  if (isShort && !isShortCourse(legs)) return false;
+  const returningLegs = legs.filter(({ end }, index) => {
     const maxRatio =
       end.t === trackEndT ? MAX_UNFINISHED_RETURN_DISTANCE_RATIO : MAX_RETURN_DISTANCE_RATIO;
     return calculateReturnDistanceRatio(legs, index) <= maxRatio;
   });
+  if (returningLegs.length !== 1) return returningLegs.length > 1;
+  return returningLegs[0] === legs.at(-1) || legs.length - 1 <= MAX_NEW_MARK_COUNT;
 }
 
 /** Returns the time range of each race in a folded track, from the gun to the finish. */
@@ -78,7 +110,7 @@ export function detectRaces(points: FoldedPoint[]): TimeRange[] {
     if (isInRace || !isFirstLeg(stretches, index, points)) return;
     const legs = followCourse(stretches, index, 'detected');
     if (isCourse(legs, points[points.length - 1].t)) {
-      races.push({ startT, endT: legs[legs.length - 1].endT });
+      races.push({ startT: detectGunT(legs[0]), endT: legs[legs.length - 1].endT });
     }
   });
   return races;

@@ -1,29 +1,29 @@
 import { calculateDistanceM } from '../geometry';
-import { findMaxBy, findMinBy, MINUTE_MS } from '../math';
-import { getDurationMs, sliceByTime } from '../track/timeSeries';
-import { calculateFoldedDistanceM, type FoldedPoint } from './foldedTrack';
-import { isBeat, isReach, sliceStretch, splitIntoStretches, type Stretch } from './stretches';
+import { findMaxBy, MINUTE_MS } from '../math';
+import { getDurationMs } from '../track/timeSeries';
+import {
+  MAX_RETURN_DISTANCE_RATIO,
+  MIN_RACING_PACE_RATIO,
+  MIN_SEQUENCE_DURATION_MS,
+} from './racingPace';
+import { isBeat, isReach, sliceStretch, type Stretch } from './stretches';
 import type { RaceSource } from './types';
-
-/** A boat that makes less of its leg's usual progress is waiting for a start, or has finished. */
-export const MIN_RACING_PACE_RATIO = 0.55;
-/** Slow sailing further than this from either end of a leg is a lull. */
-const MAX_TRIMMED_FRACTION = 0.15;
 
 /** Of the longest leg so far. A shorter stretch is an incident, a spacer leg or waiting. */
 const MIN_LEG_LENGTH_RATIO = 0.25;
 /** Length over distance sailed. A beat gives about 0.7, and reaching to and fro nearly 0. */
 const MIN_DIRECTNESS = 0.4;
-/** The shortest usual starting sequence. A longer course allows a longer pause between legs. */
-export const MIN_SEQUENCE_DURATION_MS = 3 * MINUTE_MS;
+/** Of the longest leg's duration. A longer course allows a longer pause between legs. */
 const MAX_PAUSE_RATIO = 0.3;
+/** On any course, a pause this long can hold a start. */
+const STANDARD_SEQUENCE_DURATION_MS = 5 * MINUTE_MS;
 /** A longer lull or gap between two legs may hide a starting sequence. */
 const MAX_LULL_MS = 150_000;
 /** A longer pause before the last leg was the finish. */
 const MAX_LAST_PAUSE_MS = MINUTE_MS;
 const MAX_LAST_PAUSE_RATIO = 0.15;
-/** Of the longest leg. A gate, a finishing line and the start are seldom further apart. */
-export const MAX_RETURN_DISTANCE_RATIO = 0.2;
+/** Longer legs do not put the start, the gate and the finish any further apart. */
+const MAX_RETURN_SCALE_M = 2500;
 /** Of the longest leg. The outer loop of a trapezoid lies two thirds of a leg from the inner loop. */
 const MAX_NEW_MARK_DISTANCE_RATIO = 0.75;
 /** A boat that is still racing reaches faster than it beats or runs. */
@@ -49,32 +49,10 @@ function calculateSpeedRatio(part: Stretch, reference: Stretch): number {
   return calculateSpeedMPerMs(part) / calculateSpeedMPerMs(reference);
 }
 
-/** Removes the waiting at each end of `stretch`, which leaves the part sailed at racing pace. */
-function trimToRacingPace(stretch: Stretch): Stretch {
-  const { points, start, end } = stretch;
-  // Reaching along the line before a start is fast, but gains nothing to windward.
-  const getProgressM = isBeat(stretch)
-    ? (point: FoldedPoint): number => point.upwindM - start.upwindM
-    : (point: FoldedPoint): number => calculateFoldedDistanceM(start, point);
-  const totalM = getProgressM(end);
-  const findPointAt = (fraction: number): FoldedPoint =>
-    points.findLast((point) => getProgressM(point) <= totalM * fraction) ?? start;
-  const first = findPointAt(MAX_TRIMMED_FRACTION);
-  const last = findPointAt(1 - MAX_TRIMMED_FRACTION);
-  if (first.t >= last.t) return stretch;
-
-  const paceMPerMs = (getProgressM(last) - getProgressM(first)) / (last.t - first.t);
-  // This falls while the boat is below racing pace, and rises while it is above.
-  const getSurplusM = (point: FoldedPoint): number =>
-    getProgressM(point) - MIN_RACING_PACE_RATIO * paceMPerMs * (point.t - start.t);
-  return sliceStretch(points, {
-    startT: findMinBy(sliceByTime(points, { startT: start.t, endT: first.t }), getSurplusM).t,
-    endT: findMaxBy(sliceByTime(points, { startT: last.t, endT: end.t }), getSurplusM).t,
-  });
-}
-
-export function listTrimmedStretches(points: FoldedPoint[]): Stretch[] {
-  return splitIntoStretches(points).map(trimToRacingPace);
+/** A boat leaves a start at racing speed, and drifts on from a mark in a calm. */
+function beginsAtRacingSpeed({ points, startT }: Stretch, firstLeg: Stretch): boolean {
+  const beginning = sliceStretch(points, { startT, endT: startT + MIN_SEQUENCE_DURATION_MS });
+  return calculateSpeedRatio(beginning, firstLeg) >= MIN_RACING_PACE_RATIO;
 }
 
 /** Returns the time between two legs, less up to `maxLullMs` of a lull or a gap. */
@@ -83,12 +61,13 @@ function measurePauseMs(previous: Stretch, next: Stretch, maxLullMs: number): nu
   return next.startT - previous.endT - lullMs;
 }
 
-/** Returns how far `legs[index]` ends from the start or an earlier mark, in longest legs so far. */
+/** Returns how far `legs[index]` ends from the start or an earlier mark, relative to the longest leg. */
 export function calculateReturnDistanceRatio(legs: Stretch[], index: number): number {
   const distancesM = legs
     .slice(0, index)
     .map(({ start }) => calculateDistanceM(start, legs[index].end));
-  return Math.min(...distancesM) / getMaxLengthM(legs.slice(0, index + 1));
+  const lengthM = Math.min(getMaxLengthM(legs.slice(0, index + 1)), MAX_RETURN_SCALE_M);
+  return Math.min(...distancesM) / lengthM;
 }
 
 /** Returns the index of the last leg that completes a lap, or -1. */
@@ -156,9 +135,13 @@ function listConsecutiveLegs(
     );
     const isAtMark = stretches[index - 1] === previous;
     const maxLullMs = isAtMark && source === 'recorded' ? Infinity : MAX_LULL_MS;
-    // A pause at a mark is a lull, unless a beat follows it, as after a start.
-    const isLull = isAtMark && !isBeat(stretch);
-    if (measurePauseMs(previous, stretch, maxLullMs) > maxPauseMs && !isLull) break;
+    const pauseMs = measurePauseMs(previous, stretch, maxLullMs);
+    // A pause at a mark is a lull, unless a beat at racing speed follows it, as after a start.
+    const hasEnded =
+      isBeat(stretch) && beginsAtRacingSpeed(stretch, legs[0])
+        ? pauseMs > Math.min(maxPauseMs, STANDARD_SEQUENCE_DURATION_MS)
+        : pauseMs > maxPauseMs && !isAtMark;
+    if (hasEnded) break;
     const isLong = stretch.lengthM >= getMaxLengthM(legs) * MIN_LEG_LENGTH_RATIO;
     const isDrifting =
       isReach(stretch) && calculateSpeedRatio(stretch, previous) < MIN_RACING_PACE_RATIO;

@@ -8,6 +8,7 @@ import {
 } from '@test/support/buildRace';
 import { listLegNames, reportSteps } from '@test/support/buildRaceDay';
 import { buildTrack, type TrackStep } from '@test/support/buildTrack';
+import { buildReport } from '@test/support/buildTrackReport';
 
 import { calculateDestination } from '../geometry';
 import type { MarkCorrection } from './types';
@@ -48,6 +49,48 @@ test('detects the gybe mark of a triangle', () => {
   const steps = [...BEAT, { durationS: 200, headingDeg: 245 }, { durationS: 200, headingDeg: 115 }];
 
   expect(listLegNames(reportRace(steps))).toEqual(['beat 1', 'reach 1', 'reach 2']);
+});
+
+describe('a triangle with reaches at 135°', () => {
+  const reaches = [225, 135].map((headingDeg) => ({ durationS: 150, headingDeg }));
+
+  test('has a gybe mark if a later lap runs at 155°', () => {
+    const run = [205, 155].map((headingDeg) => ({ durationS: 117, headingDeg }));
+
+    expect(listMarkOffsetsS([...BEAT, ...reaches, ...BEAT, ...run])).toEqual([300, 450, 600, 900]);
+  });
+
+  test('has a gybe mark if two laps gybe at one position', () => {
+    expect(listMarkOffsetsS([...BEAT, ...reaches, ...BEAT, ...reaches])).toEqual([
+      300, 450, 600, 900, 1050,
+    ]);
+  });
+
+  test('is a run for a boat that beats as wide as a catamaran', () => {
+    const beat = [55, 305].map((headingDeg) => ({ durationS: 185, headingDeg }));
+
+    expect(listMarkOffsetsS([...beat, ...reaches, ...beat, ...reaches])).toEqual([370, 670, 1040]);
+  });
+});
+
+test('ends a reach where the boat bears away, although it gybes later', () => {
+  const run = [
+    { durationS: 120, headingDeg: 200 },
+    { durationS: 480, headingDeg: 160 },
+  ];
+
+  expect(listMarkOffsetsS([...BEAT, { durationS: 300, headingDeg: 235 }, ...run])).toEqual([
+    300, 600,
+  ]);
+});
+
+test('detects no mark where a logged wind shifts on a straight reach', () => {
+  const trackPoints = buildTrack([...BEAT, { durationS: 1200, headingDeg: 120 }]).map(
+    (point, second) => ({ ...point, twdDeg: second < 900 ? 0 : 35 }),
+  );
+  const races = [buildRaceRecord(0, { finishT: getTrackTime(1499) })];
+
+  expect(listLegNames(buildReport(trackPoints, { races }))).toEqual(['beat 1', 'reach 1']);
 });
 
 test('detects no mark at a gybe on a run', () => {

@@ -1,4 +1,11 @@
-import { BEAT, buildRaceRecord, getTrackTime, insertGap, TWO_LAPS } from '@test/support/buildRace';
+import {
+  BEAT,
+  buildRaceRecord,
+  getTrackTime,
+  insertGap,
+  RUN,
+  TWO_LAPS,
+} from '@test/support/buildRace';
 import {
   buildStop,
   buildWaiting,
@@ -13,6 +20,8 @@ import { calculateDestination } from '../geometry';
 
 /** The gun is at 360 s and the finish at 1,380 s. */
 const RACE_DAY = [...buildWaiting(6), ...TWO_LAPS, ...buildWaiting(6)];
+/** A beat of 100 s and a run of 70 s. */
+const SHORT_LAP = [...BEAT, ...RUN].map((step) => ({ ...step, durationS: step.durationS / 3 }));
 const STRAIGHT_TRACK = [{ durationS: 900, headingDeg: 45 }];
 
 describe('without a timer', () => {
@@ -25,6 +34,44 @@ describe('without a timer', () => {
       [360, 1380],
       [1740, 2759],
     ]);
+  });
+
+  test('detects two races when the boat beats back to the line and stops there', () => {
+    const runToFinish = { durationS: 105, headingDeg: 180 };
+    const beatToLine = BEAT.map((step) => ({ ...step, durationS: 75 }));
+    const steps = [...TWO_LAPS, runToFinish, ...beatToLine, buildStop(420), ...TWO_LAPS];
+
+    expect(listRaceOffsetsS(reportSteps(steps))).toEqual([
+      [0, 1125],
+      [1695, 2714],
+    ]);
+  });
+
+  test('detects two races with 25-minute beats that six minutes separate', () => {
+    const lap = [...BEAT, ...RUN].map((step) => ({ ...step, durationS: step.durationS * 5 }));
+
+    expect(listRaceOffsetsS(reportSteps([...lap, ...buildWaiting(6), ...lap]))).toEqual([
+      [0, 2550],
+      [2910, 5459],
+    ]);
+  });
+
+  test('puts the gun after a slow, high approach to the line', () => {
+    const approach = { durationS: 60, headingDeg: 30, speedKn: 3.5 };
+
+    expect(reportSteps([...buildWaiting(6), approach, ...TWO_LAPS]).races[0].gunT).toBe(
+      getTrackTime(420),
+    );
+  });
+
+  test('detects two laps with beats of 100 s', () => {
+    const steps = [...buildWaiting(6), ...SHORT_LAP, ...SHORT_LAP, ...buildWaiting(6)];
+
+    expect(listRaceOffsetsS(reportSteps(steps))).toEqual([[360, 700]]);
+  });
+
+  test('detects no race in a practice start and the run back from it', () => {
+    expect(reportSteps([...buildWaiting(6), ...SHORT_LAP, ...buildWaiting(6)]).races).toEqual([]);
   });
 
   test('gives no leg to the sailing before the gun or after the finish', () => {
@@ -107,6 +154,12 @@ describe('with a recorded gun', () => {
     const steps = RACE_DAY.toSpliced(stepIndex, 0, buildStop(150));
 
     expect(listRaceOffsetsS(reportSteps(steps, { races }))).toEqual([[360, 1530]]);
+  });
+
+  test('detects the finish of one lap with a beat of 100 s', () => {
+    const steps = [...buildWaiting(6), ...SHORT_LAP, ...buildWaiting(6)];
+
+    expect(listRaceOffsetsS(reportSteps(steps, { races }))).toEqual([[360, 530]]);
   });
 
   test('continues through ten minutes of calm in the middle of a beat', () => {

@@ -1,4 +1,9 @@
-import { calculateDistanceM } from '../geometry';
+import {
+  calculateBearingDeg,
+  calculateDistanceM,
+  calculateSeparationDeg,
+  type Position,
+} from '../geometry';
 import { clampValue, findMaxBy } from '../math';
 import { sliceByTime } from '../track/timeSeries';
 import type { TimeRange } from '../track/types';
@@ -16,7 +21,11 @@ const MIN_STRETCH_DURATION_MS = 50_000;
 /** Angles beyond these count as equal, or an error in the wind would make a mark of each tack. */
 const BEATING_TWA_DEG = 55;
 const RUNNING_TWA_DEG = 160;
-const MIN_TWA_CHANGE_DEG = 22;
+export const MIN_TWA_CHANGE_DEG = 22;
+/** Over the ground. With a smaller turn, it was a wind shift that changed the TWA. */
+const MIN_TURN_ANGLE_DEG = 20;
+/** Length over distance sailed. A stretch with a tack or a gybe in it gives less. */
+export const MIN_ONE_TACK_DIRECTNESS = 0.97;
 /** A small change of course must last longer than a large one to add this much to the way. */
 const MIN_DETOUR_MS = 15_000;
 /** Course changes are searched for at this interval, and then refined. */
@@ -67,6 +76,11 @@ function calculateClampedTwaDeg(from: FoldedPoint, to: FoldedPoint): number {
   return clampValue(calculateFoldedTwaDeg(from, to), BEATING_TWA_DEG, RUNNING_TWA_DEG);
 }
 
+/** Returns the unsigned angle between the straight lines to and from `via`. */
+export function calculateTurnAngleDeg(from: Position, via: Position, to: Position): number {
+  return calculateSeparationDeg(calculateBearingDeg(from, via), calculateBearingDeg(via, to));
+}
+
 function isCourseChange(from: FoldedPoint, via: FoldedPoint, to: FoldedPoint): boolean {
   if (calculateUnderwayMs(from, via) < MIN_STRETCH_DURATION_MS) return false;
   if (calculateUnderwayMs(via, to) < MIN_STRETCH_DURATION_MS) return false;
@@ -115,6 +129,23 @@ function refineBoundaries(boundaries: FoldedPoint[], points: FoldedPoint[]): Fol
   return refined;
 }
 
+function hasHeldCourse(from: FoldedPoint, via: FoldedPoint, to: FoldedPoint): boolean {
+  return (
+    calculateTurnAngleDeg(from, via, to) < MIN_TURN_ANGLE_DEG &&
+    calculateDistanceM(from, to) >= calculateFoldedDistanceM(from, to) * MIN_ONE_TACK_DIRECTNESS
+  );
+}
+
+/** Removes the inner boundaries at which the wind shifted while the boat held its course. */
+function removeWindShifts(boundaries: FoldedPoint[]): FoldedPoint[] {
+  return boundaries.filter(
+    (via, index) =>
+      index === 0 ||
+      index === boundaries.length - 1 ||
+      !hasHeldCourse(boundaries[index - 1], via, boundaries[index + 1]),
+  );
+}
+
 /** Divides a folded track wherever the direction made good changes. */
 export function splitIntoStretches(points: FoldedPoint[]): Stretch[] {
   const coarsePoints = points.filter(
@@ -123,8 +154,8 @@ export function splitIntoStretches(points: FoldedPoint[]): Stretch[] {
       index === points.length - 1 ||
       Math.floor(t / COARSE_INTERVAL_MS) > Math.floor(points[index - 1].t / COARSE_INTERVAL_MS),
   );
-  const boundaries = selectCourseChanges(
-    refineBoundaries(selectCourseChanges(coarsePoints), points),
+  const boundaries = removeWindShifts(
+    selectCourseChanges(refineBoundaries(selectCourseChanges(coarsePoints), points)),
   );
   return boundaries
     .slice(1)
