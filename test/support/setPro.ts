@@ -35,12 +35,8 @@ export async function makePro(phone: TestPhone, server?: TestServer) {
     await signIn(phone, login);
     return login;
   }
-  const login = {
-    accountId: randomUUID(),
-    email: 'sam@luffline.test',
-    password: '',
-    token: 'local',
-  };
+  const accountId = randomUUID();
+  const login = { accountId, email: `${accountId}@luffline.test`, password: '', token: 'local' };
   await phone.services.account.credentials.saveLogin(login);
   saveEntitlement(phone, 'active');
   return login;
