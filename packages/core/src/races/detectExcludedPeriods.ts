@@ -25,7 +25,7 @@ const STATIONARY_RADIUS_M = 40;
 /** Longer than a lull or a wait for a start, in which a boat also drifts further. */
 const MIN_STATIONARY_DURATION_MS = 15 * MINUTE_MS;
 /** At either end of a recording, the boat is at its berth or on the beach. */
-const MIN_BERTH_DURATION_MS = 4 * MINUTE_MS;
+const MIN_END_STATIONARY_DURATION_MS = 4 * MINUTE_MS;
 
 /** Only record craft hold this speed for a whole step. */
 const MAX_SAILING_SPEED_KN = 45;
@@ -82,7 +82,7 @@ export function detectStationaryPeriods(steps: Step[]): ExcludedPeriod[] {
   return runs.flatMap((run) => {
     const period = createPeriod(run, 'stationary');
     const isAtEnd = run[0] === steps[0] || run.at(-1) === steps.at(-1);
-    const minDurationMs = isAtEnd ? MIN_BERTH_DURATION_MS : MIN_STATIONARY_DURATION_MS;
+    const minDurationMs = isAtEnd ? MIN_END_STATIONARY_DURATION_MS : MIN_STATIONARY_DURATION_MS;
     const isOnlyGap = run.length === 1;
     return getDurationMs(period) >= minDurationMs && !isOnlyGap ? period : [];
   });
@@ -131,7 +131,7 @@ export function detectTowsAndMotoring(
   ];
 }
 
-/** Sorts `periods`, and closes each interval between them that has too little travel to be a sail. */
+/** Sorts `periods`, and closes each interval between them with too little travel to be sailing. */
 export function joinPeriods(periods: ExcludedPeriod[], steps: Step[]): ExcludedPeriod[] {
   const movingSteps = steps.filter(({ speedKn }) => speedKn >= MIN_SAILING_SPEED_KN);
   const minStepCount = Math.min(MIN_SAILING_DURATION_MS / STEP_DURATION_MS, movingSteps.length / 2);

@@ -87,7 +87,7 @@ function isShortCourse(legs: Stretch[]): boolean {
   );
 }
 
-/** A course comes back to its start or to one of its marks. A passage or training does not. */
+/** A course returns to its start or to one of its marks. A passage or training does not. */
 function isCourse(legs: Stretch[], trackEndT: number): boolean {
   if (getMaxLengthM(legs.slice(0, 2)) < getMaxLengthM(legs) * MIN_FIRST_LAP_RATIO) return false;
   const isShort = calculateUnderwayMs(legs[0].start, legs[0].end) < SHORT_LEG_DURATION_MS;

@@ -133,7 +133,7 @@ describe('following the track', () => {
     expect(findWind(report, elapsedS).twdDeg).toBeCloseTo(expectedDeg, 0);
   });
 
-  test('does not take a close reach for a header', () => {
+  test('does not classify a close reach as a header', () => {
     const trackPoints = buildTrack([...BEAT, { durationS: 900, headingDeg: 45 }]);
 
     const report = buildReport(trackPoints, { windRecords: [buildRecord(110)] });

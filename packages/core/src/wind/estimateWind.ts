@@ -137,7 +137,7 @@ function isSailable(
     speedsKn[classifyPointOfSail(calculateTwaDeg(headingDeg, twdDeg))].push(speedKn);
   }
   if (speedsKn.upwind.length === 0 || !avoidsNoGoZone(twdDeg, steps, limits)) return false;
-  // With no run to compare, only the speed lost in its turns tells a beat from a run.
+  // With no run to compare, only the speed lost in its turns distinguishes a beat from a run.
   if (speedsKn.downwind.length < steps.length * MIN_DOWNWIND_FRACTION) {
     return (
       mean(turns.map(({ speedLossFraction }) => speedLossFraction)) >=
@@ -171,7 +171,7 @@ function selectCandidatesDeg(bisectorsDeg: number[], steps: Step[]): number[] {
   return [firstDeg, secondDeg ?? normalizeDeg(firstDeg + 180)];
 }
 
-/** Estimates the wind as the mean bisector of the tacks, if they can be told from other turns. */
+/** Estimates the wind as the mean bisector of the tacks, if they differ from other turns. */
 export function estimateWind(evidence: TrackEvidence): WindEstimate {
   if (evidence.turns.length === 0) return { estimatedTwdDeg: null, candidateTwdsDeg: [] };
   const turns = evidence.turns.filter(resemblesTack);
