@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { MAX_FONT_SCALE, typography, useTheme, type Colors } from '@/theme';
+import { MAX_FONT_SCALE, MAX_FONT_SIZE, typography, useTheme, type Colors } from '@/theme';
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
@@ -19,7 +19,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={Math.min(MAX_FONT_SCALE, MAX_FONT_SIZE / typography[variant].fontSize)}
       style={[typography[variant], { color: colors[color], textAlign: align }, style]}
       {...textProps}
     />

@@ -17,6 +17,9 @@ export const MONOSPACE_CHARACTER_WIDTH = 0.61;
 /** The upper limit on the phone's text size setting. */
 export const MAX_FONT_SCALE = 2;
 
+/** In points. A heading scaled beyond this breaks inside words on a narrow phone. */
+export const MAX_FONT_SIZE = 34;
+
 export const typography = {
   display: { fontSize: 28, lineHeight: 36, fontWeight: '700' },
   title: { fontSize: 20, lineHeight: 28, fontWeight: '600' },
