@@ -15,7 +15,11 @@ import { useAction } from '@/hooks/useAction';
 import { useServices } from '@/hooks/useServices';
 import { useUnits } from '@/hooks/useUnits';
 import { useStoredWind, useUndoableWindEdit } from '@/hooks/useWind';
-import { calculateMeanReading, isSailorRecord } from '@/services/weather/windReadings';
+import {
+  calculateMeanReading,
+  isSailorRecord,
+  type WindReading,
+} from '@/services/weather/windReadings';
 import type { IdentifiedWindRecord } from '@/store/presetWindStore';
 import { spacing } from '@/theme';
 import { formatWindReading } from '@/widgets/formatWindReading';
@@ -35,6 +39,8 @@ interface WindEntryProps {
   /** Null for the preset wind. */
   sessionId: string | null;
   scope: keyof typeof SCOPES;
+  /** Fills the form while no wind is stored. */
+  defaultReading?: WindReading | null;
   estimatedTwdDeg?: number | null;
   /** Shown below the fields. */
   children?: ReactNode;
@@ -43,6 +49,7 @@ interface WindEntryProps {
 export function WindEntry({
   sessionId,
   scope,
+  defaultReading = null,
   estimatedTwdDeg = null,
   children,
 }: WindEntryProps): ReactElement {
@@ -50,7 +57,7 @@ export function WindEntry({
   const units = useUnits();
   const { wind } = useServices().weather;
   const { records, reading: storedReading } = useStoredWind(sessionId);
-  const form = useWindForm(storedReading);
+  const form = useWindForm(storedReading ?? defaultReading);
   const runEdit = useUndoableWindEdit(sessionId);
   const [fetchedRecords, setFetchedRecords] = useState<IdentifiedWindRecord[]>([]);
   const [isComplete, setIsComplete] = useState(false);
@@ -75,7 +82,7 @@ export function WindEntry({
       const message = t('weather.entry.saved');
       if (isFetchedWindUnchanged) {
         runEdit(message, () => wind.saveFetchedWind(sessionId, fetchedRecords));
-      } else if (form.isDirty || isRecording) {
+      } else if (form.isDirty || isRecording || storedReading === null) {
         runEdit(message, () => wind.saveWind(sessionId, reading));
       }
       setIsComplete(true);

@@ -19,8 +19,15 @@ function LiveWindEntry({ sessionId }: { sessionId: string | null }): ReactElemen
 
 function FinishedWindEntry({ session }: { session: Session }): ReactElement {
   const report = useSessionReport(session);
+  // An estimate that the analysis applies follows the tacks, and other screens show its mean.
+  const estimatedWind = report?.wind?.source === 'estimated' ? report.wind : null;
   return (
-    <WindEntry sessionId={session.id} scope="finished" estimatedTwdDeg={report?.estimatedTwdDeg}>
+    <WindEntry
+      sessionId={session.id}
+      scope="finished"
+      defaultReading={estimatedWind}
+      estimatedTwdDeg={estimatedWind?.twdDeg ?? report?.estimatedTwdDeg}
+    >
       <ExactWindSwitch session={session} windSource={report?.wind?.source} />
     </WindEntry>
   );
