@@ -65,7 +65,9 @@ describe('Speed/VMG', () => {
     });
 
     expect(
-      screen.getByLabelText('Upwind, SOG 7.5 knots, TWA 45 degrees, VMG made 80 per cent'),
+      screen.getByLabelText(
+        'Upwind, Target speed 7.5 knots, Target TWA 45 degrees, VMG made 80 per cent',
+      ),
     ).toBeOnTheScreen();
   });
 
@@ -73,6 +75,16 @@ describe('Speed/VMG', () => {
     await openSummary({ trackPoints: PORT_TACK, prepare: createPolarSeeder([55, 90], [8, 8]) });
 
     expect(screen.getByRole('button', { name: /^Beat 1/ })).toHaveTextContent(/83\*/);
+  });
+
+  test('explains a missing % polar when another row has one', async () => {
+    const trackPoints = buildTrack([
+      { durationS: 120, headingDeg: 45 },
+      { durationS: 120, headingDeg: 150 },
+    ]);
+    await openSummary({ trackPoints, prepare: createPolarSeeder([45, 90], [7.5, 8]) });
+
+    expect(screen.getByText(/^A dash under Polar.*Steady sailing only/)).toBeOnTheScreen();
   });
 
   test('shows heel by leg', async () => {

@@ -9,7 +9,7 @@ async function renderTable(rowCount: number) {
   const rows = Array.from({ length: rowCount }, (_, index) => ({
     key: index,
     label: `Leg ${index + 1}`,
-    values: ['5.4', '—'],
+    values: ['5.4', index === 0 ? '—' : '92'],
   }));
   renderWithServices(
     await launchTestPhone(),
@@ -18,9 +18,15 @@ async function renderTable(rowCount: number) {
 }
 
 test('reads a row with its headings and units', async () => {
-  await renderTable(1);
+  await renderTable(2);
 
   expect(screen.getByLabelText('Leg 1, SOG 5.4 knots, Polar no reading')).toBeOnTheScreen();
+});
+
+test('omits a column that has no value in any row', async () => {
+  await renderTable(1);
+
+  expect(screen.getByLabelText('Leg 1, SOG 5.4 knots')).toBeOnTheScreen();
 });
 
 test('stacks values with their units when the columns do not fit', async () => {

@@ -5,6 +5,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useUnits } from '@/hooks/useUnits';
 import { useFontScale } from '@/hooks/useWindow';
+import { MISSING_VALUE } from '@/i18n/format';
 import { createStylesHook, spacing } from '@/theme';
 
 import { Button } from '../Button';
@@ -14,16 +15,34 @@ import { DataTableRow } from './DataTableRow';
 import { fitColumnWidths } from './fitColumnWidths';
 import type { TableColumn, TableRow } from './types';
 
-interface DataTableProps {
+interface TableData {
   columns: TableColumn[];
   rows: TableRow[];
+}
+
+interface DataTableProps extends TableData {
   footnote?: string;
 }
 
 const PAGE_ROW_COUNT = 30;
 
+/** Keeps every column of a table that has no value at all. */
+function removeEmptyColumns({ columns, rows }: TableData): TableData {
+  const hasValues = columns.map((_, index) =>
+    rows.some(({ values }) => values[index] !== MISSING_VALUE),
+  );
+  if (!hasValues.includes(true)) return { columns, rows };
+  return {
+    columns: columns.filter((_, index) => hasValues[index]),
+    rows: rows.map((row) => ({
+      ...row,
+      values: row.values.filter((_, index) => hasValues[index]),
+    })),
+  };
+}
+
 /** A table of metrics. When its columns do not fit, each row lists its values below its label. */
-export function DataTable({ columns, rows, footnote }: DataTableProps): ReactElement {
+export function DataTable({ footnote, ...data }: DataTableProps): ReactElement {
   const { t } = useTranslation();
   const units = useUnits();
   const styles = useStyles();
@@ -31,6 +50,7 @@ export function DataTable({ columns, rows, footnote }: DataTableProps): ReactEle
   const fontScale = useFontScale();
   const [layoutSize, handleLayout] = useLayoutSize();
   const [maxRowCount, setMaxRowCount] = useState(PAGE_ROW_COUNT);
+  const { columns, rows } = removeEmptyColumns(data);
   const visibleRows = rows.slice(0, maxRowCount);
   const hasUnits = columns.some(({ unit }) => unit);
   const columnWidths = fitColumnWidths(

@@ -27,7 +27,7 @@ export const metrics = {
   tws: { label: 'TWS', name: 'Wind speed' },
   targetSpeed: { label: 'Target speed', name: 'Target speed' },
   targetTwa: { label: 'Target TWA', name: 'Target wind angle' },
-  pctTargetVmg: { label: 'Target VMG', name: 'Share of target VMG' },
+  pctTargetVmg: { label: 'VMG made', name: 'Share of target VMG' },
   distance: { label: 'Distance', name: 'Distance' },
   duration: { label: 'Time', name: 'Time sailed' },
   avgSog: { label: 'Average', name: 'Average speed' },

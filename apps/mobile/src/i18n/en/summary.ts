@@ -58,7 +58,6 @@ export const summary = {
     lost: 'Lost',
     gain: 'Gained',
     overstood: 'Overstood',
-    vmgMade: 'VMG made',
   },
   legs: {
     title: 'Legs',
@@ -88,8 +87,10 @@ export const summary = {
     },
     targets: 'Polar targets',
     targetsFootnote:
-      'Your polar’s speed and angle for best VMG, and the share of that VMG you made.',
+      'Your polar’s speed and angle for best VMG, and the share of that VMG you made over the ground.',
     missingTarget: 'A dash means that your polar stops short of the angle for best VMG.',
+    missingPctPolar:
+      'A dash under Polar means that your polar has no target at that wind angle or speed.',
     estimatedTarget: '* Estimated: your polar does not reach these wind angles.',
   },
   polarPrompt: {

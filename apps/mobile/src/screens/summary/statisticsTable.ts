@@ -41,13 +41,16 @@ export function formatSpeedValues(
   ];
 }
 
-/** Returns `note`, preceded by the meaning of any asterisk and by the speed behind % polar. */
+/** Returns `note`, preceded by the meaning of any asterisk or dash and by the speed behind % polar. */
 export function createSpeedFootnote(rows: SailingStatistics[], note: string, t: TFunction): string {
   const hasEstimate = rows.some(({ isTargetEstimated }) => isTargetEstimated);
+  const missingCount = rows.filter(({ avgPctPolar }) => avgPctPolar === null).length;
+  const isPartlyMissing = missingCount > 0 && missingCount < rows.length;
   const sources = [...new Set(rows.flatMap(({ polarSpeedSource }) => polarSpeedSource ?? []))];
   const source = sources.length > 1 ? 'mixed' : sources.at(0);
   return [
     hasEstimate && t('summary.speed.estimatedTarget'),
+    isPartlyMissing && t('summary.speed.missingPctPolar'),
     source && t(`summary.speed.polarSpeedSource.${source}`),
     note,
   ]

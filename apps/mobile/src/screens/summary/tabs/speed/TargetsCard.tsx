@@ -25,10 +25,7 @@ export function TargetsCard({
   return (
     <Card variant="flush" icon="locate-outline" title={t('summary.speed.targets')}>
       <DataTable
-        columns={[
-          ...createMetricColumns(['sog', 'twa'], t),
-          { label: t('summary.columns.vmgMade'), unit: 'percent' },
-        ]}
+        columns={createMetricColumns(['targetSpeed', 'targetTwa', 'pctTargetVmg'], t)}
         rows={groups.map((group) => ({
           key: group.type,
           label: t(`common.pointOfSail.${group.type}`),
