@@ -39,7 +39,7 @@ export function createMarkerPathData(marker: ChartMarker, left: number, top: num
 /** Groups markers by label, in order of first appearance. */
 export function groupMarkers(markers: ChartMarker[]): ChartMarker[][] {
   const labels = new Set(markers.map(({ label }) => label));
-  return [...labels].map((label) => markers.filter((marker) => marker.label === label));
+  return [...labels].sort().map((label) => markers.filter((marker) => marker.label === label));
 }
 
 /** Returns the `x` of the point of any series that is closest to `x`, or null without points. */

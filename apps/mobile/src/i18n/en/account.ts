@@ -18,7 +18,7 @@ export const account = {
     marineMessage: 'Waves and current are fetched when you sign in again.',
     action: 'Sign in again',
   },
-  settings: { title: 'Settings', subtitle: 'Theme, display and permissions' },
+  settings: { title: 'Settings', subtitle: 'Theme, units, export and permissions' },
   signIn: {
     email: 'Email',
     showPassword: 'Show password',
