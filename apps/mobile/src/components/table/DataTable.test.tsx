@@ -13,7 +13,13 @@ async function renderTable(rowCount: number) {
   }));
   renderWithServices(
     await launchTestPhone(),
-    <DataTable columns={[{ label: 'SOG', unit: 'speed' }, { label: 'Polar' }]} rows={rows} />,
+    <DataTable
+      columns={[
+        { label: 'SOG', unit: 'speed' },
+        { label: 'Polar', unit: 'percent' },
+      ]}
+      rows={rows}
+    />,
   );
 }
 

@@ -26,17 +26,17 @@ interface DataTableProps extends TableData {
 
 const PAGE_ROW_COUNT = 30;
 
-/** Keeps every column of a table that has no value at all. */
+/** Keeps a column without a `unit`, such as a compared session, and never removes every column. */
 function removeEmptyColumns({ columns, rows }: TableData): TableData {
-  const hasValues = columns.map((_, index) =>
-    rows.some(({ values }) => values[index] !== MISSING_VALUE),
+  const isKept = columns.map(
+    ({ unit }, index) => !unit || rows.some(({ values }) => values[index] !== MISSING_VALUE),
   );
-  if (!hasValues.includes(true)) return { columns, rows };
+  if (!isKept.includes(true)) return { columns, rows };
   return {
-    columns: columns.filter((_, index) => hasValues[index]),
+    columns: columns.filter((_, index) => isKept[index]),
     rows: rows.map((row) => ({
       ...row,
-      values: row.values.filter((_, index) => hasValues[index]),
+      values: row.values.filter((_, index) => isKept[index]),
     })),
   };
 }
