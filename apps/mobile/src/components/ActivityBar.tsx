@@ -14,16 +14,29 @@ interface ActivityBarProps {
   onPress(): void;
 }
 
+/** The bar does not scroll, so a wrapped label would take the height of the screen's content. */
+const MAX_BAR_FONT_SCALE = 1.2;
+
 /** A link to the screen of a running recording or countdown. */
 export function ActivityBar({ icon, label, value, onPress }: ActivityBarProps): ReactElement {
   const styles = useStyles();
   return (
     <Touchable onPress={onPress} style={styles.bar}>
       <Icon name={icon} color="onPrimary" />
-      <Text variant="strong" color="onPrimary" style={styles.label}>
+      <Text
+        variant="strong"
+        color="onPrimary"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </Text>
-      <Text variant="number" color="onPrimary" style={styles.value}>
+      <Text
+        variant="number"
+        color="onPrimary"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={styles.value}
+      >
         {value}
       </Text>
       <Icon name="chevron-forward" color="onPrimary" />
