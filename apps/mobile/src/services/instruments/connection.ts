@@ -26,13 +26,13 @@ export function createConnection(
   let deadlineT = -Infinity;
   let retryDelayMs = FIRST_RETRY_DELAY_MS;
 
-  function close(): void {
+  function closeConnection(): void {
     closeSocket?.();
     closeSocket = null;
   }
 
   function scheduleRetry(): void {
-    close();
+    closeConnection();
     status = 'unreachable';
     deadlineT = clock.getTimeMs() + retryDelayMs;
     retryDelayMs = Math.min(2 * retryDelayMs, MAX_RETRY_DELAY_MS);
@@ -67,7 +67,7 @@ export function createConnection(
   }
 
   return {
-    close,
+    close: closeConnection,
     getStatus: () => status,
 
     resetBackoff() {
