@@ -18,6 +18,7 @@ import { createImporter, type Importer } from './import/importer';
 import { createPolarServices, type PolarServices } from './polars';
 import { launchRecordingServices, type RecordingServices } from './recording';
 import { launchSessionServices, type SessionServices } from './sessions';
+import { launchCompactor, type Compactor } from './sessions/compactor';
 import { launchStartServices, type StartServices } from './start';
 import { launchTacticsServices, type TacticsServices } from './tactics';
 import { launchWatchServices } from './watch';
@@ -28,6 +29,7 @@ export interface Services extends ServiceContext {
   archive: ArchiveService;
   boats: BoatService;
   coach: CoachServices;
+  compactor: Compactor;
   fleet: FleetService;
   importer: Importer;
   polars: PolarServices;
@@ -76,6 +78,7 @@ export async function launchServices(ports: Ports): Promise<Services> {
   const recording = await launchRecordingServices({ ...context, account, boats, weather });
   const start = await launchStartServices({ ...context, account, recording });
   const tactics = await launchTacticsServices({ ...context, recording });
+  const compactor = launchCompactor({ ...context, start });
   launchWatchServices({ ...context, account, recording, start });
   return {
     ...context,
@@ -83,6 +86,7 @@ export async function launchServices(ports: Ports): Promise<Services> {
     archive,
     boats,
     coach,
+    compactor,
     fleet,
     importer,
     polars,

@@ -5,6 +5,7 @@ import { createManualClock } from '@luffline/dev/standIns/clock';
 
 import { buildTackTrack, START_T } from '@test/support/buildTrack';
 import { launchTestPhone } from '@test/support/launchTestPhone';
+import { startTimer } from '@test/support/runTimer';
 import { seedSession } from '@test/support/seedPhone';
 
 const readColumn = ({ sqlite }, source) => sqlite.exec(source)[0].values.flat();
@@ -18,11 +19,11 @@ function readFileSizeMb(phone) {
 async function purgeLargeSession(phone) {
   const trackPoints = buildTackTrack().map((point) => ({ ...point, t: point.t - DAY_MS }));
   const sessionId = await seedSession(phone, { trackPoints });
-  const { library, compactor } = phone.services.sessions;
+  const { library } = phone.services.sessions;
   library.deleteSession(sessionId);
   phone.sqlite.run('INSERT INTO track_chunks VALUES (?, 1, 0, zeroblob(30 << 20))', [sessionId]);
   library.purgeSession(sessionId);
-  await compactor.waitUntilIdle();
+  await phone.services.compactor.waitUntilIdle();
 }
 
 test('removing a session shrinks the file to the space reserved for a recording', async () => {
@@ -47,7 +48,7 @@ describe('a database from version 1.0.0', () => {
 
   function finishCompaction() {
     resumeWork();
-    return phone.services.sessions.compactor.waitUntilIdle();
+    return phone.services.compactor.waitUntilIdle();
   }
 
   // Suspends the app's background work once the first of the three chunks is packed.
@@ -71,7 +72,7 @@ describe('a database from version 1.0.0', () => {
 
   test('is packed whole by the launch after process death', async () => {
     const restartedPhone = await phone.restart();
-    await restartedPhone.services.sessions.compactor.waitUntilIdle();
+    await restartedPhone.services.compactor.waitUntilIdle();
 
     expect(listChunkTypes()).toEqual(['blob', 'blob', 'blob']);
     expect(listChunks(restartedPhone)).toEqual(originalChunks);
@@ -104,6 +105,16 @@ describe('a database from version 1.0.0', () => {
     await purgeLargeSession(phone);
 
     expect(readFileSizeMb(phone)).toBe(8);
+  });
+
+  test('is not rewritten in the background during a countdown', async () => {
+    await finishCompaction();
+    phone.services.recording.recorder.stopRecording();
+    await startTimer(phone);
+
+    phone.standIns.appState.setForeground(false);
+
+    expect(readColumn(phone, 'PRAGMA auto_vacuum')).toEqual([0]);
   });
 
   test('keeps the reserved space of its unfinished recording in the background', async () => {

@@ -2,10 +2,18 @@ import { ANALYSIS_VERSION } from '@luffline/core';
 
 import type { ServiceContext } from '../context';
 import { isStorageFullError } from '../errors';
+import type { StartServices } from '../start';
 
 export interface Compactor {
   /** Resolves once nothing is left to compact, or the app is in the background. */
   waitUntilIdle(): Promise<void>;
+}
+
+interface CompactorContext extends Pick<
+  ServiceContext,
+  'ports' | 'repositories' | 'databaseStore'
+> {
+  start: StartServices;
 }
 
 /**
@@ -16,7 +24,8 @@ export function launchCompactor({
   ports: { appState, clock, crashReporter },
   repositories: { analyses, storage, tracks },
   databaseStore,
-}: Pick<ServiceContext, 'ports' | 'repositories' | 'databaseStore'>): Compactor {
+  start,
+}: CompactorContext): Compactor {
   let activeRun: Promise<void> | null = null;
   let areRowsConverted = false;
 
@@ -48,10 +57,11 @@ export function launchCompactor({
     }
   }
 
-  /** This one step cannot be divided, so it runs while no screen is visible. */
+  /** This one step cannot be divided, so it runs while no screen is visible and no timer runs. */
   function enablePageRelease(): void {
+    const isTimerRunning = start.timer.store.getState().gunT !== null;
     try {
-      if (areRowsConverted) storage.enablePageRelease();
+      if (areRowsConverted && !isTimerRunning) storage.enablePageRelease();
     } catch (error) {
       reportFailure(error);
     }

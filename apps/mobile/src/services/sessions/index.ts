@@ -1,6 +1,5 @@
 import type { ServiceContext } from '../context';
 import { createAnalyzer, type Analyzer } from './analyzer';
-import { launchCompactor, type Compactor } from './compactor';
 import { createNotesService, type NotesService } from './notesService';
 import { launchProcessor, type Processor } from './processor';
 import { launchPurge } from './purge';
@@ -10,7 +9,6 @@ import { createSessionLibrary, type SessionLibrary } from './sessionLibrary';
 export interface SessionServices {
   analyzer: Analyzer;
   processor: Processor;
-  compactor: Compactor;
   library: SessionLibrary;
   notes: NotesService;
   exporter: SessionExporter;
@@ -24,7 +22,6 @@ export function launchSessionServices(
   return {
     analyzer,
     processor: launchProcessor({ ...context, analyzer }),
-    compactor: launchCompactor(context),
     library: createSessionLibrary(context),
     notes: createNotesService(context),
     exporter: createSessionExporter({ ...context, analyzer }),
