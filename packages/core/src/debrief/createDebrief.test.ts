@@ -1,7 +1,7 @@
 import { simulateSail, SIMULATOR_POLAR } from '@luffline/dev/simulator';
 
-import { buildRaceRecord, getTrackTime } from '@test/support/buildRace';
-import type { TrackStep } from '@test/support/buildTrack';
+import { analyzeTrack, buildRaceRecord, getTrackTime, TWO_LAPS } from '@test/support/buildRace';
+import { buildTrack, type TrackStep } from '@test/support/buildTrack';
 import { buildReport } from '@test/support/buildTrackReport';
 import { alternateBoards, joinBoards, reviewSteps } from '@test/support/reviewSteps';
 
@@ -219,6 +219,19 @@ describe('with a fleet', () => {
         { cause: 'tacks', lostS: 4 },
       ],
     });
+  });
+
+  test('keeps in each leg a cause that sums to 0 s over the race', () => {
+    const { report } = analyzeTrack(buildTrack(TWO_LAPS));
+    const [firstBeat, , secondBeat] = report.legs;
+    const legs = [
+      { ...beat, startT: firstBeat.startT, endT: firstBeat.endT, manoeuvresS: 4 },
+      { ...beat, startT: secondBeat.startT, endT: secondBeat.endT, manoeuvresS: -4 },
+    ];
+
+    const { debrief } = createDebrief(report, { fleet: { ...fleet, legs } });
+
+    expect(debrief.legs).toMatchObject([{ lostS: 36 }, { lostS: 28 }]);
   });
 
   test('lists a gain as what went well', () => {

@@ -75,7 +75,10 @@ export function createDebrief(
   const gains = sumByCause(allEvents)
     .filter(({ lostS }) => lostS < 0)
     .reverse();
-  const events = [...losses, ...gains].flatMap(({ cause }) => selectCauseEvents(allEvents, cause));
+  // A cause that sums to 0 s stays in a fleet's legs, so that each equals its gain in the results.
+  const events =
+    fleet?.events ??
+    [...losses, ...gains].flatMap(({ cause }) => selectCauseEvents(allEvents, cause));
   const findings = selectFindings(report, options);
   const strengths = [
     ...gains.map(({ cause, lostS }): Strength => ({ kind: 'gain', cause, gainS: -lostS })),
