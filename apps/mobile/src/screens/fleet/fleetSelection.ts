@@ -1,4 +1,5 @@
 import {
+  findMinBy,
   getDefaultReference,
   type BoatResult,
   type FleetRace,
@@ -40,6 +41,12 @@ function findBoat({ boats }: FleetRace, sessionId: string | undefined): BoatResu
   return boats.find((boat) => boat.sessionId === sessionId);
 }
 
+/** An edit, or a boat that joins or leaves, can move the gun of the race that is on screen. */
+function findNearestRace(races: FleetRace[], gunT: number): FleetRace | undefined {
+  if (races.length === 0 || Number.isNaN(gunT)) return undefined;
+  return findMinBy(races, (race) => Math.abs(race.gunT - gunT));
+}
+
 function selectReference(
   race: FleetRace,
   subject: BoatResult,
@@ -66,7 +73,7 @@ export function resolveSelection(
   ];
   const params = { sessionId, gunT, boat, reference: referenceChoice };
   const race =
-    races.find((candidate) => candidate.gunT === Number(gunT)) ??
+    findNearestRace(races, Number(gunT)) ??
     races.find((candidate) => findBoat(candidate, preferredIds[0])) ??
     races.at(0);
   if (!race) return { subjectId: preferredIds[0], raceSelection: null, params };
