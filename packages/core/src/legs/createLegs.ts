@@ -21,7 +21,7 @@ interface LegRange extends TimeRange {
   kind?: LegKind;
 }
 
-function listMarkToMarkRanges({ gunT, finishT, marks, legKinds }: ResolvedRace): LegRange[] {
+export function listMarkToMarkRanges({ gunT, finishT, marks, legKinds }: ResolvedRace): LegRange[] {
   const times = [gunT, ...marks.map(({ t }) => t), finishT];
   return times
     .slice(1)
@@ -51,7 +51,11 @@ function measureLegs(
       ({ t, isSailing }) => isSailing && t > range.startT,
     );
     const statistics = calculateStatistics(legSamples);
-    if (statistics.avgTwaDeg === null) return [];
+    if (statistics.avgTwaDeg === null) {
+      // The later legs keep the names that they have in the fleet.
+      if (sharedKind) countsByKind[sharedKind] += 1;
+      return [];
+    }
     const type = range.type ?? classifyPointOfSail(statistics.avgTwaDeg);
     const kind = sharedKind ?? classifyKind(type, statistics.avgTwaDeg, legSamples);
     countsByKind[kind] += 1;

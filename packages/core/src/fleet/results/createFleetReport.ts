@@ -1,3 +1,5 @@
+import { median } from 'simple-statistics';
+
 import {
   calculateBearingDeg,
   calculateDistanceAlongM,
@@ -5,7 +7,7 @@ import {
   type Position,
 } from '../../geometry';
 import { findMaxBy, MINUTE_MS } from '../../math';
-import { getDurationMs, sliceByTime } from '../../track/timeSeries';
+import { sliceByTime } from '../../track/timeSeries';
 import { calculateMeanWind } from '../../wind/meanWind';
 import type { WindPoint } from '../../wind/types';
 import { calculateMedianPoint } from '../path';
@@ -37,12 +39,17 @@ function listGunPositions(starters: Starter[]): Position[] {
 /** `furthest` is a boat that completed the most legs. */
 function createLegs(starters: Starter[], furthest: Starter, windSeries: WindPoint[]): FleetLeg[] {
   let from = calculateMedianPosition(listGunPositions(starters));
-  return furthest.legs.map(({ leg: { name } }, index) => {
+  const kinds = furthest.race.legKinds?.slice(0, furthest.legs.length) ?? [];
+  return kinds.map((kind, index) => {
+    const name = {
+      kind,
+      number: kinds.slice(0, index + 1).filter((other) => other === kind).length,
+    };
     const boatLegs = starters.flatMap(({ legs }) => legs.at(index) ?? []);
     const ends = furthest.race.marks.at(index)?.positions ?? boatLegs.map(({ end }) => end);
     const winds = sliceByTime(windSeries, {
-      startT: Math.min(...boatLegs.map(({ leg }) => leg.startT)) - MINUTE_MS / 2,
-      endT: Math.max(...boatLegs.map(({ leg }) => leg.endT)) + MINUTE_MS / 2,
+      startT: Math.min(...boatLegs.map(({ startT }) => startT)) - MINUTE_MS / 2,
+      endT: Math.max(...boatLegs.map(({ endT }) => endT)) + MINUTE_MS / 2,
     });
     const twdDeg = calculateMeanWind(winds).twdDeg ?? 0;
     const leg = { name, from, to: calculateMedianPosition(ends), twdDeg, sides: null };
@@ -58,38 +65,51 @@ function createBoatLegs(
   fleetLegs: FleetLeg[],
   endTsByLeg: number[][],
 ): BoatLeg[] {
-  const ranks = legs.map(({ leg }, index) => endTsByLeg[index].indexOf(leg.endT) + 1);
+  const ranks = legs.map(({ endT }, index) => endTsByLeg[index].indexOf(endT) + 1);
   const lateS = Math.max(start?.lateS ?? 0, 0);
   const beforeLineM = measureSailedM(startSamples, { startT: gunT, endT: gunT + lateS * 1000 });
-  return legs.map(({ leg, meanPosition, sailedM, manoeuvreCount, manoeuvreLossS }, index) => {
-    const { from, to } = fleetLegs[index];
-    const durationS = getDurationMs(leg) / 1000;
-    return {
-      startT: leg.startT,
-      endT: leg.endT,
-      durationS,
-      startLossS: index === 0 ? lateS : 0,
-      manoeuvreLossS,
-      sailedM: index === 0 ? sailedM - beforeLineM : sailedM,
-      rank: ranks[index],
-      gapS: (leg.endT - endTsByLeg[index][0]) / 1000,
-      rankGain: index === 0 ? null : ranks[index - 1] - ranks[index],
-      distanceNm: leg.distanceNm,
-      avgSogKn: leg.avgSog,
-      avgVmgKn: leg.avgVmg,
-      manoeuvreCount,
-      lateralOffsetM: calculateDistanceAlongM(
-        from,
-        meanPosition,
-        calculateBearingDeg(from, to) + 90,
-      ),
-    };
-  });
+  return legs.map(
+    ({ startT, endT, leg, meanPosition, sailedM, manoeuvreCount, manoeuvreLossS }, index) => {
+      const { from, to } = fleetLegs[index];
+      return {
+        startT,
+        endT,
+        durationS: (endT - startT) / 1000,
+        startLossS: index === 0 ? lateS : 0,
+        manoeuvreLossS,
+        sailedM: index === 0 ? sailedM - beforeLineM : sailedM,
+        rank: ranks[index],
+        gapS: (endT - endTsByLeg[index][0]) / 1000,
+        rankGain: index === 0 ? null : ranks[index - 1] - ranks[index],
+        distanceNm: leg?.distanceNm ?? 0,
+        avgSogKn: leg?.avgSog ?? null,
+        avgVmgKn: leg?.avgVmg ?? null,
+        manoeuvreCount,
+        lateralOffsetM: calculateDistanceAlongM(
+          from,
+          meanPosition,
+          calculateBearingDeg(from, to) + 90,
+        ),
+      };
+    },
+  );
 }
 
 function compareResults(first: BoatResult, second: BoatResult): number {
   const getEndT = ({ legs }: BoatResult): number => legs[legs.length - 1].endT;
   return second.legs.length - first.legs.length || getEndT(first) - getEndT(second);
+}
+
+/** A leg without a fix takes the other boats' median distance, so that it gains or loses none. */
+function fillDistances(starter: Starter, starters: Starter[]): Starter {
+  const legs = starter.legs.map((measured, index) => {
+    if (measured.sailedM > 0) return measured;
+    const distancesM = starters
+      .map((other) => other.legs.at(index)?.sailedM ?? 0)
+      .filter((sailedM) => sailedM > 0);
+    return distancesM.length > 0 ? { ...measured, sailedM: median(distancesM) } : measured;
+  });
+  return { ...starter, legs };
 }
 
 function createRace(starters: Starter[], windSeries: WindPoint[]): FleetRace {
@@ -100,7 +120,7 @@ function createRace(starters: Starter[], windSeries: WindPoint[]): FleetRace {
   const areEndsKnown = placedLine !== null || starters.length >= MIN_LINE_BOAT_COUNT;
   const endTsByLeg = legs.map((_, index) =>
     starters
-      .flatMap((starter) => starter.legs.at(index)?.leg.endT ?? [])
+      .flatMap((starter) => starter.legs.at(index)?.endT ?? [])
       .sort((first, second) => first - second),
   );
   const boats = starters
@@ -108,7 +128,7 @@ function createRace(starters: Starter[], windSeries: WindPoint[]): FleetRace {
       // An inferred line passes through the fleet's receivers, and not through its bows.
       const bowOffsetM = placedLine ? starter.bowOffsetM : 0;
       const start = measureStart({ ...starter, bowOffsetM }, line, areEndsKnown);
-      const boatLegs = createBoatLegs(starter, start, legs, endTsByLeg);
+      const boatLegs = createBoatLegs(fillDistances(starter, starters), start, legs, endTsByLeg);
       const finish = starter.hasFinished ? boatLegs.at(-1) : undefined;
       return {
         sessionId: starter.sessionId,
@@ -146,9 +166,8 @@ export function createFleetReport(plan: FleetPlan, measuredRaces: MeasuredRace[]
       const measured = measuredRaces.find(
         ({ sessionId, gunT }) => sessionId === entry.sessionId && gunT === entry.race.gunT,
       );
-      // A leg without any fix is absent from the boat's report, so later ones would be misnumbered.
-      const legs =
-        measured?.legs.filter(({ leg }, index) => leg.endT === entry.legEndTs[index]) ?? [];
+      // The race of a boat that retired can end with a leg that it did not complete.
+      const legs = measured?.legs.filter(({ endT }, index) => endT === entry.legEndTs[index]) ?? [];
       const hasFinished = entry.hasFinished && legs.length === entry.legEndTs.length;
       return measured && legs.length > 0 ? { ...entry, ...measured, legs, hasFinished } : [];
     });

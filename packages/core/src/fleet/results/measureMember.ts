@@ -7,6 +7,7 @@ import {
   METRES_PER_SECOND_PER_KN,
   type Position,
 } from '../../geometry';
+import { listMarkToMarkRanges } from '../../legs/createLegs';
 import type { Leg } from '../../legs/types';
 import type { Manoeuvre } from '../../manoeuvres/types';
 import { clampValue } from '../../math';
@@ -22,8 +23,9 @@ const CHORD_DURATION_MS = 8000;
 /** The whole duration of a turn. A larger loss was measured from an entry on another leg. */
 const MAX_TURN_LOSS_S = 30;
 
-export interface MeasuredLeg {
-  leg: Leg;
+export interface MeasuredLeg extends TimeRange {
+  /** As in the boat's own report. Null if the whole leg was sailed without a fix. */
+  leg: Leg | null;
   start: Position;
   end: Position;
   meanPosition: Position;
@@ -73,31 +75,34 @@ function measureManoeuvreLossS(manoeuvres: Manoeuvre[], { name, avgVmg }: Leg): 
   return sum(lossesS);
 }
 
-function measureLeg({ report, samples }: SessionAnalysis, leg: Leg): MeasuredLeg {
-  const positions = listPositions(samples, leg);
-  const manoeuvres = sliceByTime(report.manoeuvres, leg).filter(
+function measureLeg({ report, samples }: SessionAnalysis, range: TimeRange): MeasuredLeg {
+  const leg = report.legs.find(({ endT }) => endT === range.endT) ?? null;
+  const positions = listPositions(samples, range);
+  const manoeuvres = sliceByTime(report.manoeuvres, range).filter(
     ({ context }) => context === 'racing' || context === 'quickPair',
   );
   return {
+    startT: range.startT,
+    endT: range.endT,
     leg,
     start: positions[0],
     end: positions[positions.length - 1],
-    sailedM: measureSailedM(samples, leg),
+    sailedM: measureSailedM(samples, range),
     meanPosition: positions.reduce((mean, next, index) =>
       interpolatePosition(mean, next, 1 / (index + 1)),
     ),
     manoeuvreCount: manoeuvres.length,
-    manoeuvreLossS: measureManoeuvreLossS(manoeuvres, leg),
+    manoeuvreLossS: leg ? measureManoeuvreLossS(manoeuvres, leg) : 0,
   };
 }
 
 /** Keeps what the fleet's report needs of one member's analysis, so that the rest can be freed. */
 export function measureMember(sessionId: string, analysis: SessionAnalysis): MeasuredRace[] {
-  return analysis.report.races.map(({ gunT, legs, start }) => ({
+  return analysis.report.races.map((race) => ({
     sessionId,
-    gunT,
-    startSamples: sliceAround(analysis.samples, gunT, ...START_WINDOW_S),
-    bowOffsetM: start?.bowOffsetM ?? 0,
-    legs: legs.map((leg) => measureLeg(analysis, leg)),
+    gunT: race.gunT,
+    startSamples: sliceAround(analysis.samples, race.gunT, ...START_WINDOW_S),
+    bowOffsetM: race.start?.bowOffsetM ?? 0,
+    legs: listMarkToMarkRanges(race).map((range) => measureLeg(analysis, range)),
   }));
 }
