@@ -1,4 +1,5 @@
 import type { LocalProjection } from '../../geometry';
+import { MINUTE_MS } from '../../math';
 import type { ResolvedRace } from '../../races/types';
 import type { Steps } from '../../steps/runToCompletion';
 import { doRangesOverlap, isMostlyWithin } from '../../track/timeRanges';
@@ -121,8 +122,9 @@ export function* findFleetRaces(boats: Boat[], projection: LocalProjection): Ste
     yield 0;
   }
   const races: FoundRace[] = [];
+  // Two estimates of one gun differ by less than a minute.
   const isFree = ({ boat, start: { t } }: StartVote): boolean =>
-    !isRacing(boat, { startT: t, endT: t + 1 }, races);
+    !isRacing(boat, { startT: t, endT: t + MINUTE_MS }, races);
 
   for (const allVotes of groupOwnStarts(ownRaces)) {
     const votes = allVotes.filter(isFree);

@@ -205,11 +205,17 @@ export function findNextMark(fleet: Progress[], previous?: DetectedMark): Detect
       ].map(({ x, y, sailedM }) => createWaypoint([{ x, y }], sailedM - progress.from.sailedM));
     })
     .sort((first, second) => first.legM - second.legM);
+  const findSharpMarkNear = ({ buoys: [buoy], radiusM }: Waypoint): DetectedMark | undefined =>
+    seeds
+      .filter((seed) => measureDistanceM(seed.buoys[0], buoy) <= radiusM)
+      .flatMap((seed) => evaluateSeed(seed, fleet, ownMarks) ?? [])
+      .find(({ isShallow }) => !isShallow);
   for (const seed of seeds) {
     const candidate = evaluateSeed(seed, fleet, ownMarks);
     if (!candidate) continue;
     // The first seed to succeed can be at the edge of the rounding, so the mark is centred again.
-    const mark = evaluateSeed(candidate, fleet, ownMarks) ?? candidate;
+    const mark =
+      evaluateSeed(candidate, fleet, ownMarks) ?? findSharpMarkNear(candidate) ?? candidate;
     if (!isOverrun(mark, previous)) return mark;
   }
   return null;

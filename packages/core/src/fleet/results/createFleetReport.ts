@@ -100,7 +100,7 @@ function compareResults(first: BoatResult, second: BoatResult): number {
   return second.legs.length - first.legs.length || getEndT(first) - getEndT(second);
 }
 
-/** A leg without a fix takes the other boats' median distance, so that it gains or loses none. */
+/** A leg of unknown distance takes the other boats' median, so that it gains or loses none. */
 function fillDistances(starter: Starter, starters: Starter[]): Starter {
   const legs = starter.legs.map((measured, index) => {
     if (measured.sailedM > 0) return measured;

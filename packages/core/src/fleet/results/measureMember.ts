@@ -20,6 +20,8 @@ import { findPositionAt } from '../path';
 const START_WINDOW_S = [-20, 180] as const;
 /** Shorter chords add each receiver's own noise to the distance sailed. */
 const CHORD_DURATION_MS = 8000;
+/** Of a leg's duration. Fewer fixes do not show its mean speed. */
+const MIN_RECORDED_FRACTION = 0.25;
 /** The whole duration of a turn. A larger loss was measured from an entry on another leg. */
 const MAX_TURN_LOSS_S = 30;
 
@@ -53,7 +55,7 @@ function measureLengthM(positions: Position[]): number {
   return sum(positions.slice(1).map((to, index) => calculateDistanceM(positions[index], to)));
 }
 
-/** Where `range` has no fixes, the boat is taken to have kept its mean speed. */
+/** Through a gap, the boat is taken to have kept its mean speed. Returns 0 if that is unknown. */
 export function measureSailedM(samples: Sample[], range: TimeRange): number {
   let recordedM = 0;
   let recordedMs = 0;
@@ -62,7 +64,8 @@ export function measureSailedM(samples: Sample[], range: TimeRange): number {
     recordedM += measureLengthM(listPositions(run, runRange));
     recordedMs += getDurationMs(runRange);
   }
-  return recordedMs > 0 ? (recordedM * getDurationMs(range)) / recordedMs : 0;
+  const recordedFraction = recordedMs / getDurationMs(range);
+  return recordedFraction >= MIN_RECORDED_FRACTION ? recordedM / recordedFraction : 0;
 }
 
 /** A turn's distance is lost along the wind. As in the debrief, a gain is a gust, so it counts as speed. */
