@@ -6,6 +6,7 @@ import {
   joinPeriods,
 } from '../races/detectExcludedPeriods';
 import { assignSailingFlags } from '../races/excludedPeriods';
+import { runToCompletion } from '../steps/runToCompletion';
 import type { Sample } from '../track/sample';
 import { createSampleSegments } from '../track/samples';
 import { joinRuns } from '../track/timeSeries';
@@ -58,7 +59,7 @@ export function createFleetTrack(sessionId: string, input: SessionInput): FleetT
   const segments = createSampleSegments(input.trackPoints, input.headingSource ?? 'course');
   const allSamples = joinRuns(segments);
   assignShoreFlags(allSamples, input);
-  assignWind(segments, input);
+  runToCompletion(assignWind(segments, input));
   const samples = downsampleSeries(allSamples, TRACK_INTERVAL_MS).map((sample, index, thinned) => ({
     ...sample,
     durationS: index === 0 || sample.durationS === 0 ? 0 : (sample.t - thinned[index - 1].t) / 1000,
