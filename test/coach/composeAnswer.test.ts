@@ -122,6 +122,46 @@ test.each([
 });
 
 test.each([
+  ['Was there much tide?', 'on port and'],
+  ['Was it choppy?', 'Upwind you averaged'],
+  ['Did I heel too much downwind?', 'Downwind you averaged 6.5 kn'],
+  ['Did I hit my targets?', 'was best for its length'],
+  ['Where did we finish?', 'Tacking cost you most'],
+  ['Did I sail extra distance?', 'You sailed 3.'],
+  ['Am I getting better?', 'In order, they kept 80%, 60%, 40%'],
+  ['Were my tacks better than last week?', 'On average over 6 tacks'],
+  ['Was my jib too tight?', 'Upwind you averaged'],
+  ['Did I keep my cool?', 'Your own track shows'],
+])('follows the missing data for "%s" with "%s"', (question, expectedText) => {
+  const { answer, isAnswered } = askQuestion(question);
+
+  expect(answer.slice(answer.indexOf('\n'))).toContain(expectedText);
+  expect(isAnswered).toBe(false);
+});
+
+test.each([
+  'What should I cook for dinner?',
+  'What is the wind tomorrow?',
+  'Did I have right of way?',
+  'What is 2 + 2?',
+])('quotes no value for "%s"', (question) => {
+  expect(askQuestion(question).answer).not.toMatch(/\d/);
+});
+
+test.each(['Break it down for me', 'Anything else?', 'First time in this boat. Any ideas?'])(
+  'answers the general question "%s" with the overview',
+  (question) => {
+    expect(askQuestion(question)).toEqual(askQuestion('Give me an overview'));
+  },
+);
+
+test('answers both questions of one message in order', () => {
+  expect(askQuestion('Which leg was fastest and which was my worst tack?').answer).toMatch(
+    /^Run 1, race 2 was fastest.*Tack 3 of 6 \(to port, on Beat 2, race 1\) was worst/s,
+  );
+});
+
+test.each([
   ['What was my top speed?', 'Race 1: You reached a top speed of 6.5 kn'],
   ['What was my top speed in race 2?', 'Race 2: You reached a top speed of 7.5 kn'],
   ['What was my top speed of the day?', 'You reached a top speed of 7.5 kn'],

@@ -1,5 +1,6 @@
 import type { LossCause } from '@luffline/core';
 
+import { hasOwnSubject } from '../question/parseQuestion';
 import {
   SPECIFIC_SUBJECTS,
   type Question,
@@ -21,8 +22,14 @@ import { answerManoeuvres, compareManoeuvreTypes, rankAllManoeuvres } from './ma
 import { answerLaylines, answerMarks } from './marks';
 import { MISSING_DATA_TEXTS, SUBJECT_LIST_TEXT } from './missingData';
 import { answerOverview, answerStrengths } from './overview';
-import { listReferences, selectLegs, type Scope } from './scope';
-import { createNoDataAnswer, mergeAnswers, prefixAnswer, type Answer } from './sentences';
+import { listReferences, replaceParts, selectLegs, type Scope } from './scope';
+import {
+  createNoDataAnswer,
+  createSubstituteAnswer,
+  mergeAnswers,
+  prefixAnswer,
+  type Answer,
+} from './sentences';
 import {
   answerDistanceAndTime,
   answerHeel,
@@ -55,10 +62,6 @@ const FLEET_SUBJECT_FALLBACKS: Partial<Record<Subject, Subject>> = {
   courseSide: 'shifts',
   route: 'laylines',
 };
-
-function replaceParts(scope: Scope, parts: Partial<Question>): Scope {
-  return { ...scope, question: { ...scope.question, ...parts } };
-}
 
 function answerFinish(scope: Scope): Answer {
   if (scope.question.metrics[0] === 'duration') return answerDistanceAndTime(scope);
@@ -96,6 +99,17 @@ export function listSpecificSubjects({ subjects }: Question): SpecificSubject[] 
   return SPECIFIC_SUBJECTS.filter(
     (subject) => subjects.includes(subject) && !(subject === 'sides' && hasManoeuvres),
   );
+}
+
+function answerUnmatchedQuestion(scope: Scope): Answer {
+  switch (scope.question.wording) {
+    case 'general':
+      return answerOverview(scope);
+    case 'ownSailing':
+      return createSubstituteAnswer(MISSING_DATA_TEXTS.measurement, answerOverview(scope));
+    case 'unknown':
+      return NOT_UNDERSTOOD_ANSWER;
+  }
 }
 
 /** Answers a question whose only subject is the session itself. */
@@ -136,7 +150,9 @@ function answerMetric(scope: Scope): Answer {
     case 'angle':
       return isByLeg ? answerLegs(scope) : answerPointsOfSail(scope);
     case 'topSpeed':
-      return answerTopSpeed(scope);
+      return metrics.includes('distance')
+        ? mergeAnswers([answerDistanceAndTime(scope), answerTopSpeed(scope)])
+        : answerTopSpeed(scope);
     case 'distance':
     case 'duration':
       return operations.includes('advise') ? answerPractice(scope) : answerDistanceAndTime(scope);
@@ -145,7 +161,7 @@ function answerMetric(scope: Scope): Answer {
         ? answerLegs(scope)
         : answerSpeed(scope);
     case 'count':
-      return subjects.includes('races') ? answerOverview(scope) : NOT_UNDERSTOOD_ANSWER;
+      return subjects.includes('races') ? answerOverview(scope) : answerUnmatchedQuestion(scope);
     case undefined:
       if (operations.includes('advise')) return answerPractice(scope);
       if (operations.includes('worst') || operations.includes('most')) return answerLosses(scope);
@@ -154,7 +170,7 @@ function answerMetric(scope: Scope): Answer {
         return mergeAnswers([answerManoeuvres('tack', scope), answerLegs(scope)]);
       return subjects.length > 0 || question.isWholeSession || operations.includes('explain')
         ? answerOverview(scope)
-        : NOT_UNDERSTOOD_ANSWER;
+        : answerUnmatchedQuestion(scope);
   }
 }
 
@@ -183,11 +199,17 @@ function answerSailing(scope: Scope): Answer {
 
 /** Gives `reason`, and answers the rest of the question from the boat's own track. */
 function answerWithoutFleet(reason: string, scope: Scope): Answer {
-  const subjects = scope.question.subjects.map(
-    (subject) => FLEET_SUBJECT_FALLBACKS[subject] ?? subject,
-  );
-  const ownAnswer = answerScope(replaceParts(scope, { subjects }));
-  return createNoDataAnswer(reason, ...(ownAnswer.isAnswered ? ownAnswer.paragraphs : []));
+  const { question } = scope;
+  const subjects = question.subjects.map((subject) => FLEET_SUBJECT_FALLBACKS[subject] ?? subject);
+  const ownScope = replaceParts(scope, { subjects });
+  const isResultAsked =
+    !hasOwnSubject(ownScope.question) &&
+    !question.operations.includes('advise') &&
+    (question.metrics.length === 0 || question.metrics[0] === 'rank');
+  if (isResultAsked)
+    return createSubstituteAnswer(reason, answerDistanceAndTime(scope), answerLosses(scope));
+  const distances = question.subjects.includes('route') ? [answerSailing(scope)] : [];
+  return createSubstituteAnswer(reason, ...distances, answerScope(ownScope));
 }
 
 function answerSubject(subject: SpecificSubject, scope: Scope): Answer {
@@ -214,7 +236,8 @@ function compareSubjects(subjects: SpecificSubject[], scope: Scope): Answer | nu
   const isComparison = question.operations.includes('compare');
   if (causes.length < 2 || !isAboutTotals || (listRankings(question).length > 0 && !isComparison))
     return null;
-  if (question.metrics[0] === 'loss') return compareCauses(causes, scope);
+  const isPriorityAsked = isComparison && question.operations.includes('advise');
+  if (question.metrics[0] === 'loss' || isPriorityAsked) return compareCauses(causes, scope);
   return isComparison && causes.join() === 'tacks,gybes' ? compareManoeuvreTypes(scope) : null;
 }
 
@@ -225,7 +248,10 @@ export function answerScope(scope: Scope): Answer {
   if (allSubjects.length === 0) return answerSailing(scope);
   const needsFleet = allSubjects.some((subject) => subject in FLEET_SUBJECT_FALLBACKS);
   if (needsFleet && listFleetRaces(scope).length === 0)
-    return answerWithoutFleet(MISSING_DATA_TEXTS.fleet, scope);
+    return answerWithoutFleet(
+      MISSING_DATA_TEXTS[allSubjects.includes('route') ? 'route' : 'fleet'],
+      scope,
+    );
   if (needsFleet && (question.metrics.includes('angle') || question.metrics.includes('topSpeed'))) {
     return answerWithoutFleet(MISSING_DATA_TEXTS.rivalDetails, scope);
   }
@@ -234,9 +260,10 @@ export function answerScope(scope: Scope): Answer {
   }
 
   const subjects = allSubjects.filter((subject) => subject !== 'fleet').slice(0, MAX_SUBJECT_COUNT);
+  const topSpeedAnswers = question.metrics.includes('topSpeed') ? [answerTopSpeed(scope)] : [];
   return (
     rankAllManoeuvres(scope) ??
     compareSubjects(subjects, scope) ??
-    mergeAnswers(subjects.map((subject) => answerSubject(subject, scope)))
+    mergeAnswers([...subjects.map((subject) => answerSubject(subject, scope)), ...topSpeedAnswers])
   );
 }

@@ -7,7 +7,8 @@ import {
   type CoachResponse,
 } from '@luffline/protocol';
 
-import { parseQuestion } from '../question/parseQuestion';
+import { listNearestQuestions } from '../question/listNearestQuestions';
+import { parseMessage } from '../question/parseMessage';
 import type { Question } from '../question/types';
 import { answerScope, NOT_UNDERSTOOD_ANSWER } from './answerScope';
 import { findDefinition } from './glossary';
@@ -17,6 +18,7 @@ import { createScope, listReferences, selectByOrdinal, type Scope } from './scop
 import {
   createAnswer,
   createNoDataAnswer,
+  createSubstituteAnswer,
   extendAnswer,
   mergeAnswers,
   prefixAnswer,
@@ -85,24 +87,28 @@ function answerSupportedQuestion(question: Question, context: CoachContext): Ans
   );
 }
 
+function answerQuestion(question: Question, context: CoachContext): Answer {
+  const { unsupportedSubject } = question;
+  if (unsupportedSubject) {
+    return createSubstituteAnswer(
+      UNSUPPORTED_SUBJECT_TEXTS[unsupportedSubject],
+      ...listNearestQuestions(question).map((nearest) => answerSupportedQuestion(nearest, context)),
+    );
+  }
+  const answer = answerSupportedQuestion(question, context);
+  const definition = findDefinition(question);
+  return definition ? mergeAnswers([createAnswer(definition), answer]) : answer;
+}
+
 /** `earlierTexts` are the thread's previous questions, oldest first. */
 export function answerQuestionText(
   text: string,
   earlierTexts: string[],
   context: CoachContext,
 ): Answer {
-  const question = parseQuestion(text, earlierTexts);
-  const { unsupportedSubject } = question;
-  const answer = answerSupportedQuestion(question, context);
-  if (unsupportedSubject) {
-    const hasRelatedValues = ['setup', 'traffic', 'steering', 'instruments'].includes(
-      unsupportedSubject,
-    );
-    const paragraphs = hasRelatedValues && answer.isAnswered ? answer.paragraphs : [];
-    return createNoDataAnswer(UNSUPPORTED_SUBJECT_TEXTS[unsupportedSubject], ...paragraphs);
-  }
-  const definition = findDefinition(question);
-  return definition ? mergeAnswers([createAnswer(definition), answer]) : answer;
+  return mergeAnswers(
+    parseMessage(text, earlierTexts).map((question) => answerQuestion(question, context)),
+  );
 }
 
 /** Answers without a model, by quoting the values in the request. */

@@ -6,15 +6,17 @@ import { answerLegs, createLegItem } from './legs';
 import { quoteCause, quoteDrill, quoteFinding } from './losses';
 import { MISSING_DATA_TEXTS } from './missingData';
 import { formatSpeed, formatWindSpeed, listPhrases } from './quantities';
-import { formatLegName, listReferences, selectLegs, type Scope } from './scope';
+import { formatLegName, listReferences, replaceParts, selectLegs, type Scope } from './scope';
 import {
   createAnswer,
   createNoDataAnswer,
+  createSubstituteAnswer,
   joinLines,
   joinPhrases,
   joinSentences,
   type Answer,
 } from './sentences';
+import { answerPace, answerSides } from './speeds';
 
 const MIN_TREND_DEG = 5;
 
@@ -63,20 +65,37 @@ export function answerWind(scope: Scope): Answer {
   if (!wind) return createNoDataAnswer(MISSING_DATA_TEXTS.wind);
   const speed = wind.twsKn === null ? 'was' : `averaged ${formatWindSpeed(wind.twsKn, units)}`;
   const meanWind = `The wind ${speed} from ${formatQuantity(wind.twdDeg, 'bearing', units)}, ${WIND_SOURCE_TEXTS[wind.source]}.`;
-  if (wind.twsKn === null && question.metrics.includes('speed'))
-    return createNoDataAnswer(MISSING_DATA_TEXTS.windSpeed, meanWind);
   const legs = selectLegs(scope);
+  if (
+    wind.twsKn === null &&
+    (question.metrics.includes('speed') || listRankings(question).length > 0)
+  ) {
+    const speeds = legs.map((leg) => describeValues(createLegItem(leg, scope), ['sogKn'], scope));
+    return createNoDataAnswer(
+      MISSING_DATA_TEXTS.windSpeed,
+      joinSentences([meanWind, describeWindTrend(scope)]),
+      legs.length > 0 &&
+        joinLines(['Your own speed is the only guide to its strength.', ...speeds]),
+    );
+  }
   const isVarying = new Set(legs.map(({ twsKn }) => twsKn && Math.round(twsKn))).size > 1;
   if (isVarying && listRankings(question).length > 0) return answerLegs(scope, 'twsKn');
   const legWinds = joinLines(legs.map((leg) => describeLegWind(leg, scope)));
-  if (question.subjects.includes('legs')) return createAnswer(legWinds, `Overall: ${meanWind}`);
+  if (question.subjects.includes('legs'))
+    return legWinds
+      ? createAnswer(legWinds, `Overall: ${meanWind}`)
+      : createNoDataAnswer(MISSING_DATA_TEXTS.legWind, meanWind);
   const isChangeAsked = question.operations.some(
     (operation) => operation === 'trend' || operation === 'spread',
   );
   return createAnswer(
     joinSentences([meanWind, describeWindSpeedTrend(scope), describeWindTrend(scope)]),
     (isVarying || isChangeAsked) && legWinds,
-    question.operations.includes('spread') && 'I have only averages, not single gusts and lulls.',
+    question.operations.includes('spread') &&
+      joinSentences([
+        'I have only averages, not single gusts and lulls.',
+        quoteCause('speed', scope),
+      ]),
   );
 }
 
@@ -97,7 +116,12 @@ function describeBeatShifts(leg: CoachLeg, scope: Scope): string {
 export function answerShifts(scope: Scope): Answer {
   const legs = selectLegs(scope);
   const lines = joinLines(legs.map((leg) => describeBeatShifts(leg, scope)));
-  if (!lines) return createNoDataAnswer(MISSING_DATA_TEXTS.shifts, ...answerWind(scope).paragraphs);
+  if (!lines)
+    return createSubstituteAnswer(
+      MISSING_DATA_TEXTS.shifts,
+      answerWind(replaceParts(scope, { metrics: [], operations: [] })),
+      answerSides(replaceParts(scope, { metrics: ['vmg'], pointsOfSail: ['upwind'] })),
+    );
   const hasGains = legs.some(({ shiftGainM }) => shiftGainM !== null);
   return createAnswer(
     hasGains && listReferences(scope.question, 'legs').length === 0 && quoteCause('shifts', scope),
@@ -111,7 +135,11 @@ export function answerShifts(scope: Scope): Answer {
 export function answerCurrent(scope: Scope): Answer {
   const { period, question, units } = scope;
   const { currentSpeedKn, currentDirDeg } = period.conditions;
-  if (currentSpeedKn === null) return createNoDataAnswer(MISSING_DATA_TEXTS.sea);
+  if (currentSpeedKn === null)
+    return createSubstituteAnswer(
+      MISSING_DATA_TEXTS.current,
+      answerSides(replaceParts(scope, { metrics: [] })),
+    );
   const set =
     currentDirDeg === null
       ? ''
@@ -125,9 +153,11 @@ export function answerCurrent(scope: Scope): Answer {
   return createAnswer(current, joinLines(lines));
 }
 
-export function answerWaves({ period, units }: Scope): Answer {
+export function answerWaves(scope: Scope): Answer {
+  const { period, units } = scope;
   const { waveHeightM } = period.conditions;
-  if (waveHeightM === null) return createNoDataAnswer(MISSING_DATA_TEXTS.sea);
+  if (waveHeightM === null)
+    return createSubstituteAnswer(MISSING_DATA_TEXTS.waves, answerPace(scope));
   return createAnswer(
     `The weather model gives waves of ${formatQuantity(waveHeightM, 'metres', units, 1)} on average.`,
   );

@@ -132,7 +132,10 @@ function rankItems(
 
 function listItems(items: Item[], query: ItemQuery, scope: Scope): string {
   const { quantity, details, isQuantityNamed, isExplainedByNotes } = query;
-  const hasNotes = isExplainedByNotes || (!isQuantityNamed && items.length <= MAX_NOTED_ITEM_COUNT);
+  const hasNotes =
+    isExplainedByNotes ||
+    scope.question.operations.includes('explain') ||
+    (!isQuantityNamed && items.length <= MAX_NOTED_ITEM_COUNT);
   const quantities = isQuantityNamed ? [quantity] : [quantity, ...details];
   return joinLines(
     items.map((item) =>

@@ -1,6 +1,7 @@
 import {
   getCheckName,
   type CheckName,
+  type Debrief,
   type LegKind,
   type LegLoss,
   type LossCause,
@@ -47,6 +48,10 @@ function quoteAdvice({ title, evidence, drill }: Advice): string {
 
 function describeNoLoss(cause: LossCause): string {
   return `Your debrief shows no loss under ${CAUSE_NAMES[cause]}.`;
+}
+
+function describeTotalLoss({ total }: Pick<Debrief, 'total'>): string {
+  return `In all you ${total.lostS < 0 ? 'gained' : 'lost'} ${formatCost(total)}.`;
 }
 
 function createNoLossAnswer(scope: Scope): Answer {
@@ -125,7 +130,7 @@ export function answerLosses(scope: Scope): Answer {
       describeLossDetail(largestLoss, reference),
     ]),
     joinLines(otherLosses.map((loss) => describeLossTotal(loss, reference))),
-    `In all you ${debrief.total.lostS < 0 ? 'gained' : 'lost'} ${formatCost(debrief.total)}. ${describeReference(reference)}`,
+    joinSentences([describeTotalLoss(debrief), describeReference(reference)]),
   );
 }
 
@@ -142,7 +147,7 @@ export function answerStops(scope: Scope): Answer {
     stops
       ? `You lost ${formatLostTime(stops.lostS)} in ${formatCount(stops.count, 'stop')}. A track cannot show whether that was a capsize.`
       : 'I found no stop between your turns while you were racing.',
-    cost,
+    cost ?? describeHeadline(debrief),
   );
 }
 
@@ -155,6 +160,7 @@ export function compareCauses(causes: LossCause[], { period: { debrief } }: Scop
     joinSentences([
       ...losses.map((loss) => describeLossTotal(loss, debrief.reference)),
       ...otherCauses.map(describeNoLoss),
+      describeTotalLoss(debrief),
     ]),
   );
 }

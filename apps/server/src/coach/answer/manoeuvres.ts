@@ -234,7 +234,11 @@ function answerWithoutDrill(type: ManoeuvreType, scope: Scope): Answer {
   if (isCount && subjects.includes('legs') && legs.length > 1)
     return answerLegs(scope, `${type}Count`);
   const operationParagraphs = applyOperation(type, scope);
-  if (operationParagraphs.length > 0) return createAnswer(...operationParagraphs);
+  if (operationParagraphs.length > 0)
+    return createAnswer(
+      metrics[0] === 'count' && describeCount(type, scope),
+      ...operationParagraphs,
+    );
   if (hasLegFilter) return answerOnLegs(type, scope);
   const directionParagraphs =
     sides.length > 0 || subjects.includes('sides') ? compareDirections(type, scope) : [];

@@ -4,7 +4,7 @@ import { DRILLS, formatCount, formatLostDistance, type CoachLeg } from '@lufflin
 import type { Metric } from '../question/types';
 import { describeItems, findNamedQuantity, listRankings, type Item } from './items';
 import { describeLegs } from './legs';
-import { quoteCause, quoteDrill, quoteFinding } from './losses';
+import { answerLosses, quoteCause, quoteDrill, quoteFinding } from './losses';
 import { MISSING_DATA_TEXTS } from './missingData';
 import type { Quantity } from './quantities';
 import {
@@ -17,7 +17,13 @@ import {
   splitByRace,
   type Scope,
 } from './scope';
-import { createAnswer, createNoDataAnswer, joinLines, type Answer } from './sentences';
+import {
+  createAnswer,
+  createNoDataAnswer,
+  createSubstituteAnswer,
+  joinLines,
+  type Answer,
+} from './sentences';
 
 const QUANTITIES: Partial<Record<Metric, Quantity>> = {
   entrySpeed: 'entrySpeedKn',
@@ -82,7 +88,10 @@ export function answerMarks(scope: Scope): Answer {
   const { question, context } = scope;
   const markCount = scope.legs.filter(({ mark }) => mark).length;
   if (markCount === 0) {
-    return createNoDataAnswer(MISSING_DATA_TEXTS[context.races.length > 0 ? 'marks' : 'race']);
+    return createSubstituteAnswer(
+      MISSING_DATA_TEXTS[context.races.length > 0 ? 'marks' : 'race'],
+      answerLosses(scope),
+    );
   }
   const items = selectMarkLegs(scope).map((leg) => createMarkItem(leg, scope));
   const countText = `You rounded ${formatCount(markCount, 'mark')}.`;
@@ -134,7 +143,12 @@ export function answerLaylines(scope: Scope): Answer {
   const drill = quoteFinding('laylines', scope) || quoteDrill('overstanding', 'overstand', scope);
   const distancesM = beats.flatMap(({ overstoodM }) => overstoodM ?? []);
   if (distancesM.length === 0)
-    return createNoDataAnswer('I could not measure an overstand.', lines, drill);
+    return createNoDataAnswer(
+      'I could not measure an overstand.',
+      lines,
+      ...describeLegs(beats, 'distanceNm', scope),
+      drill,
+    );
 
   const cost =
     beats.length === scope.legs.filter(({ type }) => type === 'upwind').length &&

@@ -7,6 +7,8 @@ export const SUBJECT_LIST_TEXT =
 export const MISSING_DATA_TEXTS = {
   wind: 'This session has no wind direction, so I cannot see legs, tacks or gybes. Set it with Edit wind and ask again.',
   windSpeed: 'The wind speed was not recorded. You can add it with Edit wind.',
+  legWind:
+    'Without a wind instrument I can see the wind of a single leg only on a beat with several tacks.',
   polar:
     'I have no targets to judge against. That takes a polar for this boat, under Polars, and a wind speed that it covers.',
   targetAngle:
@@ -19,7 +21,13 @@ export const MISSING_DATA_TEXTS = {
   manoeuvres: 'I have only your averages here. The Manoeuvres tab lists each turn.',
   stops: 'I have no count of stops here. The speed chart on the Speed/VMG tab shows any.',
   heel: 'No heel was recorded. Mount the phone on the boat and level it before you sail.',
-  sea: 'This session has no wave or current data. Open the Conditions tab while online to see whether any is available.',
+  current:
+    'This session has no data on tide or current. Open the Conditions tab while online to see whether any is available.',
+  waves:
+    'This session has no wave data. Open the Conditions tab while online to see whether any is available.',
+  route:
+    'To say how much further you sailed than you had to, I need a rival’s track from the same race.',
+  measurement: 'I have no figure for that. This is what your track does show.',
   shifts:
     'I cannot see the shifts here. That takes a wind instrument, or three or more tacks on a beat.',
   rivalDetails:

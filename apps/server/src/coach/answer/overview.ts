@@ -4,7 +4,7 @@ import { describeResults, listFleetRaces } from './fleet';
 import { describeLegacyFindings } from './legacyFindings';
 import { answerLegs } from './legs';
 import { listStrengths } from './losses';
-import type { Scope } from './scope';
+import { replaceParts, type Scope } from './scope';
 import { createAnswer, joinLines, joinSentences, type Answer } from './sentences';
 import { describeDistanceAndTime, describeTotals } from './speeds';
 
@@ -50,8 +50,5 @@ export function answerStrengths(scope: Scope): Answer {
   const strengths = listStrengths(scope);
   if (strengths.length > 0) return createAnswer(joinLines(strengths));
   if (scope.legs.length < 2) return answerOverview(scope);
-  return answerLegs({
-    ...scope,
-    question: { ...scope.question, metrics: [], operations: ['best'] },
-  });
+  return answerLegs(replaceParts(scope, { metrics: [], operations: ['best'] }));
 }

@@ -48,6 +48,10 @@ export function createScope(
   return { question, context, units: context.units, raceNumbers, period, legs };
 }
 
+export function replaceParts(scope: Scope, parts: Partial<Question>): Scope {
+  return { ...scope, question: { ...scope.question, ...parts } };
+}
+
 export function listReferences(
   { references }: Question,
   subject: Reference['subject'],
@@ -92,7 +96,7 @@ export function selectLegs({ question, legs }: Scope): CoachLeg[] {
   const isComparison = question.operations.includes('compare');
   const unnumberedPointsOfSail =
     references.length === 0 || (references.length === 1 && isComparison) ? pointsOfSail : [];
-  // "Was I better on the second beat?" compares it with the other beats.
+  // "Was I better on the second beat?" compares it with the beats before it.
   const isImplicitComparison =
     isComparison &&
     pointsOfSail.length === 0 &&
@@ -102,9 +106,9 @@ export function selectLegs({ question, legs }: Scope): CoachLeg[] {
         pointOfSail && ordinal === references[0].ordinal && ordinal !== 1,
     );
   if (isImplicitComparison && splitByRace(legs).length === 1) {
-    return legs.filter((leg) =>
-      references.some(({ pointOfSail }) => isOnPointOfSail(leg, pointOfSail)),
-    );
+    return legs
+      .slice(0, legs.findLastIndex((leg) => numberedLegs.includes(leg)) + 1)
+      .filter((leg) => references.some(({ pointOfSail }) => isOnPointOfSail(leg, pointOfSail)));
   }
   return legs.filter(
     (leg) =>

@@ -42,6 +42,11 @@ export function createNoDataAnswer(reason: string, ...paragraphs: OptionalText[]
   return { paragraphs: [reason, ...paragraphs], isAnswered: false };
 }
 
+/** Gives `reason` for not answering, and then the answers to the nearest questions. */
+export function createSubstituteAnswer(reason: string, ...nearestAnswers: Answer[]): Answer {
+  return createNoDataAnswer(reason, ...mergeAnswers(nearestAnswers).paragraphs);
+}
+
 export function prefixAnswer(paragraph: OptionalText, answer: Answer): Answer {
   return { ...answer, paragraphs: [paragraph, ...answer.paragraphs] };
 }

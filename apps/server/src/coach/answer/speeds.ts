@@ -26,11 +26,12 @@ import {
 } from './losses';
 import { MISSING_DATA_TEXTS } from './missingData';
 import { formatMinutes, formatSpeed, formatVmg, listPhrases, type Quantity } from './quantities';
-import { isOnPointOfSail, LEG_KINDS, type Scope } from './scope';
+import { isOnPointOfSail, LEG_KINDS, replaceParts, selectLegs, type Scope } from './scope';
 import {
   capitalizeText,
   createAnswer,
   createNoDataAnswer,
+  createSubstituteAnswer,
   joinLines,
   joinPhrases,
   joinSentences,
@@ -190,13 +191,25 @@ export function answerSpeed(scope: Scope): Answer {
   );
 }
 
+/** Gives the speeds and angles on the legs or points of sail in the question, whatever it asks of them. */
+export function answerPace(scope: Scope): Answer {
+  const { subjects, pointsOfSail } = scope.question;
+  const paceScope = replaceParts(scope, { metrics: [], operations: [] });
+  if (subjects.includes('legs') && selectLegs(paceScope).length > 0) return answerLegs(paceScope);
+  const types = selectPointsOfSail(scope, ['upwind', 'downwind']);
+  if (types.length === 0) return answerSpeed(paceScope);
+  return createAnswer(
+    joinLines(types.map((type) => describeValues(createItem(type, scope), DETAILS, scope))),
+    pointsOfSail.length === 0 && quoteCause('speed', paceScope),
+  );
+}
+
 export function answerPolar(scope: Scope): Answer {
   const total = describeTotals(['pctPolar'], scope, 'Overall you');
   if (!total) {
-    return createNoDataAnswer(
-      MISSING_DATA_TEXTS.polar,
-      joinSentences([describeTotals(['sogKn'], scope), describeByPointOfSail('sogKn', scope)]),
-    );
+    const legScope = replaceParts(scope, { metrics: [], operations: ['best'] });
+    const bestLegs = scope.legs.length > 1 ? [answerLegs(legScope)] : [];
+    return createSubstituteAnswer(MISSING_DATA_TEXTS.polar, answerPace(scope), ...bestLegs);
   }
   return createAnswer(
     joinSentences([total, describeByPointOfSail('pctPolar', scope)]),
@@ -238,8 +251,9 @@ export function answerSides(scope: Scope): Answer {
   const lines = joinLines(types.map((type) => describeSides(type, scope)));
   if (types.length === 0) return createNoSailingAnswer(scope);
   if (!lines)
-    return createNoDataAnswer(
+    return createSubstituteAnswer(
       'That takes steady sailing on both tacks, and I found it on only one.',
+      answerPace(scope),
     );
   if (['duration', 'distance'].includes(scope.question.metrics[0])) {
     return createAnswer(joinLines(types.map((type) => describeSideDurations(type, scope))), lines);
@@ -259,7 +273,7 @@ export function answerSides(scope: Scope): Answer {
 
 export function answerHeel(scope: Scope): Answer {
   const heel = describeByPointOfSail('heelDeg', scope);
-  if (!heel) return createNoDataAnswer(MISSING_DATA_TEXTS.heel);
+  if (!heel) return createSubstituteAnswer(MISSING_DATA_TEXTS.heel, answerPace(scope));
   if (scope.question.subjects.includes('legs')) return answerLegs(scope, 'heelDeg');
   const wasChecked = scope.period.debrief?.skippedChecks.includes('heel') === false;
   return createAnswer(

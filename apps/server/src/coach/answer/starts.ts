@@ -11,15 +11,17 @@ import { isComparison } from './items';
 import { quoteCause, quoteDrill, quoteFinding } from './losses';
 import { MISSING_DATA_TEXTS } from './missingData';
 import { formatSpeed } from './quantities';
-import { includesRace, type Scope } from './scope';
+import { includesRace, replaceParts, type Scope } from './scope';
 import {
   createAnswer,
   createNoDataAnswer,
+  createSubstituteAnswer,
   joinLines,
   joinPhrases,
   joinSentences,
   type Answer,
 } from './sentences';
+import { answerPace } from './speeds';
 
 type Line = NonNullable<CoachStart['line']>;
 
@@ -115,10 +117,12 @@ export function answerStarts(scope: Scope): Answer {
     includesRace(scope, raceNumber),
   );
   if (starts.length === 0) {
-    return createNoDataAnswer(
+    const references = [{ subject: 'legs', pointOfSail: null, ordinal: 1 } as const];
+    return createSubstituteAnswer(
       context.races.length > 0
         ? 'Nothing was recorded at the gun. Start recording before the sequence.'
         : MISSING_DATA_TEXTS.race,
+      answerPace(replaceParts(scope, { subjects: ['legs'], references })),
     );
   }
   const lines = joinLines(starts.map((start) => describeStart(start, scope)));

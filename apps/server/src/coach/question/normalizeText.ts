@@ -23,9 +23,23 @@ const VARIANTS: [pattern: RegExp, replacement: string][] = [
   [/\b(kilo)?meter/g, '$1metre'],
   [/\b(versus|v)\b/g, 'vs'],
   [/\b(avg|ave)\b/g, 'average'],
+  [/\b(wot|wat|wht)\b/g, 'what'],
+  [/\bhw\b/g, 'how'],
+  [/^y\b/g, 'why'],
+  [/\b(spd|bsp)\b/g, 'speed'],
+  [/\bdist\b/g, 'distance'],
+  [/\b(gd|gud)\b/g, 'good'],
+  [/\bww\b/g, 'windward'],
+  [/\b(lw|lwd)\b/g, 'leeward'],
+  [/\b(vmg|speed|angle|twa) (up|down)$/g, '$1 $2wind'],
+  [/\b(my|our|the) (son|daughter|kid|child|athlete|student|sailor)\b/g, 'i'],
+  [/\bup or down\b(?!wind)/g, 'upwind or downwind'],
+  [/\b(the |my |our )?beats (or|vs) (the |my |our )?runs\b/g, 'upwind or downwind'],
   [/\bhowd\b/g, 'how did'],
   [/\b(how|what|where)s\b/g, '$1 is'],
   [/\b(beat|run|reach|leg) (to the finish|home)\b/g, 'last $1'],
+  [/\b(last|final) mark to the finish\b/g, 'last leg'],
+  [/\b(start|gun) to the (first|windward|top) mark\b/g, 'first leg'],
   [/\br(\d)\b/g, 'race $1'],
   [/([a-z])(\d)/g, '$1 $2'],
 ];
@@ -48,6 +62,8 @@ function isMisspelling(word: string, keyword: string): boolean {
   const maxEditCount = keyword.length >= MIN_TWO_EDIT_LENGTH ? 2 : 1;
   return (
     word[0] === keyword[0] &&
+    // "Slowed" is a word of its own, and not a misspelt "slower".
+    (!word.endsWith('ed') || keyword.endsWith('ed')) &&
     Math.abs(word.length - keyword.length) <= maxEditCount &&
     (keyword.length >= MIN_SUBSTITUTION_LENGTH ||
       [...word].every((letter) => keyword.includes(letter))) &&

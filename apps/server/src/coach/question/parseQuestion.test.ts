@@ -14,6 +14,13 @@ test.each([
   ['Was I late?', ['start']],
   ['Did I beat Jenny?', ['fleet']],
   ['Was I faster than Kestrel?', ['fleet']],
+  ['Where should I have tacked?', ['shifts']],
+  ['Was I on the wrong side of a shift?', ['shifts']],
+  ['Did she tack too much?', ['tacks']],
+  ['Where did she gain on me?', ['fleet']],
+  ['Did I get stuck head to wind?', ['stops']],
+  ['Did I go further than I needed to?', ['route']],
+  ['How do I stop panicking at the start?', ['start']],
   ['What did I do right?', ['strengths']],
   ['What angle did I hold to the wind?', []],
   ['What is my current average speed?', []],
@@ -29,6 +36,14 @@ test.each([
   ['How many bad tacks did I have?', 'grade'],
   ['How many times did we gybe?', 'count'],
   ['How many miles did we do?', 'distance'],
+  ['Why wasn’t I quicker?', 'loss'],
+  ['What slowed me down?', 'loss'],
+  ['Was it boat speed or my tacks?', 'loss'],
+  ['What speed should I aim for?', 'polar'],
+  ['How long was the course?', 'distance'],
+  ['Did we sail more on port or starboard?', 'duration'],
+  ['What gobbled up the most seconds?', 'loss'],
+  ['top spd', 'topSpeed'],
   ['Was I pinching?', 'angle'],
 ])('finds the metric of "%s"', (text, expectedMetric) => {
   expect(parseQuestion(text).metrics[0]).toBe(expectedMetric);
@@ -80,6 +95,7 @@ test.each(['How long was my track?', 'How long did I spend?'])(
 
 test.each([
   'What is the speed of light?',
+  'How fast do cheetahs go?',
   'How long should I boil an egg?',
   'How do I start my outboard?',
   'Who won the America’s Cup?',

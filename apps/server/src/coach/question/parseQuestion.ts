@@ -10,7 +10,6 @@ import {
   SUBJECTS,
   UNSUPPORTED_SUBJECTS,
   type Question,
-  type Subject,
   type Term,
 } from './types';
 
@@ -48,7 +47,13 @@ const AMBIGUOUS_TERMS: Term[] = [
   'polar',
 ];
 
-const OWN_SESSION_PATTERN = /\b(i|im|we|my|our|us|today|session|debrief|(this|that) (race|sail))\b/;
+const OWN_SESSION_PATTERN =
+  /\b(i|im|we|my|our|us|today|session|debrief|the (data|track|numbers)|(this|that|the) (race|sail|boat))\b/;
+const OWN_PAST_PATTERN =
+  /\b(did|was|were) (i|we|my|our|he|she|the boat)\b|\b(i|we) have\b|\bout there\b|\bon the water\b/;
+const SAILING_NOUN_PATTERN = /\b(the|my|our) (starts?|gun|line|runs?|beats?|fleet)\b(?! of)/;
+const NOUN_PREFIX = '\\b(?:an?|the|my|our|your|of|for|in|about|do|does|is|are|can|best)';
+const PAST_TENSE_PATTERN = /\b(did|was|were|went)\b/;
 const HOW_TO_PATTERN =
   /\b(how (do|can|could|should) (i|we)|how to)\b(?! (compare|stack|rank|look))/;
 const CONTINUATION_PATTERN = /^(and|what about|how about|same for)\b/;
@@ -57,14 +62,22 @@ const BACK_REFERENCE_PATTERN =
 /** In a longer question, "it" and "that" usually refer to something in the same question. */
 const MAX_BACK_REFERENCE_WORD_COUNT = 7;
 
+function mentionsOwnSession(text: string): boolean {
+  return OWN_SESSION_PATTERN.test(text) && !HOW_TO_PATTERN.test(text);
+}
+
 /** The more clearly a question refers to this session, the more unknown words it may have. */
-function isAboutSession(text: string, terms: Set<Term>, unknownWordCount: number): boolean {
+function isAboutSession(text: string, terms: Set<Term>, unknownWords: string[]): boolean {
+  // An unknown verb or adjective is a turn of phrase, but an unknown noun may be another topic.
+  if (!unknownWords.some((word) => new RegExp(`${NOUN_PREFIX} ${word}`).test(text))) return true;
   const sailingTerms = SAILING_TERMS.filter((term) => terms.has(term));
-  const isOwnSession = OWN_SESSION_PATTERN.test(text) && !HOW_TO_PATTERN.test(text);
+  const isOwnSession = mentionsOwnSession(text);
+  if (SAILING_NOUN_PATTERN.test(text)) return true;
   if (sailingTerms.some((term) => isOwnSession || !AMBIGUOUS_TERMS.includes(term))) return true;
-  if (HOW_TO_PATTERN.test(text)) return unknownWordCount < terms.size;
-  const hasContext = isOwnSession || sailingTerms.length > 0 || terms.has('advise');
-  return unknownWordCount <= (hasContext ? terms.size : 0);
+  if (HOW_TO_PATTERN.test(text)) return unknownWords.length < terms.size;
+  const hasContext =
+    isOwnSession || sailingTerms.length > 0 || terms.has('advise') || PAST_TENSE_PATTERN.test(text);
+  return unknownWords.length <= (hasContext ? terms.size : 0);
 }
 
 function addImpliedTerms(terms: Set<Term>): void {
@@ -78,6 +91,12 @@ function addImpliedTerms(terms: Set<Term>): void {
   for (const [term, overriddenTerms] of OVERRIDDEN_TERMS) {
     if (terms.has(term)) overriddenTerms.forEach((overriddenTerm) => terms.delete(overriddenTerm));
   }
+}
+
+function classifyWording(text: string, unknownWordCount: number): Question['wording'] {
+  if (unknownWordCount === 0 && /^[a-z ]+$/.test(text)) return 'general';
+  const isNearlyGeneral = unknownWordCount === 1 && mentionsOwnSession(text);
+  return isNearlyGeneral || OWN_PAST_PATTERN.test(text) ? 'ownSailing' : 'unknown';
 }
 
 function parseText(text: string, previous: Question | null): Question {
@@ -94,7 +113,7 @@ function parseText(text: string, previous: Question | null): Question {
   }
   addImpliedTerms(terms);
 
-  const isUnderstood = references.length > 0 || isAboutSession(text, terms, unknownWords.length);
+  const isUnderstood = references.length > 0 || isAboutSession(text, terms, unknownWords);
   if (HOW_TO_PATTERN.test(text)) terms.add('advise');
   const selectTerms = <Value extends Term>(values: readonly Value[]): Value[] =>
     values.filter((value) => isUnderstood && terms.has(value));
@@ -107,11 +126,20 @@ function parseText(text: string, previous: Question | null): Question {
     sides: selectTerms(TACK_SIDES),
     isWholeSession: terms.has('wholeSession'),
     unsupportedSubject: UNSUPPORTED_SUBJECTS.find((subject) => terms.has(subject)) ?? null,
+    wording: classifyWording(text, unknownWords.length),
   };
 }
 
-function listOwnSubjects({ subjects }: Question): Subject[] {
-  return subjects.filter((subject) => !['races', 'verdict', 'overview'].includes(subject));
+export function hasOwnSubject({ subjects, pointsOfSail }: Question): boolean {
+  return (
+    pointsOfSail.length > 0 ||
+    subjects.some((subject) => !['races', 'verdict', 'overview'].includes(subject))
+  );
+}
+
+export function isEmptyQuestion(question: Question): boolean {
+  const { subjects, metrics, operations, pointsOfSail, unsupportedSubject } = question;
+  return !unsupportedSubject && [subjects, metrics, operations, pointsOfSail].flat().length === 0;
 }
 
 function selectNonEmpty<Value>(values: Value[], fallbackValues: Value[]): Value[] {
@@ -120,27 +148,24 @@ function selectNonEmpty<Value>(values: Value[], fallbackValues: Value[]): Value[
 
 /** Fills in the parts that a follow-up such as "And in race 2?" or "Why was that?" omits. */
 function inheritParts(text: string, question: Question, previous: Question): Question {
-  const hasOwnSubject = listOwnSubjects(question).length + question.pointsOfSail.length > 0;
+  const isSubjectOmitted = !hasOwnSubject(question);
   const isContinuation = CONTINUATION_PATTERN.test(text);
   const isBackReference =
     BACK_REFERENCE_PATTERN.test(text) &&
     text.split(' ').length <= MAX_BACK_REFERENCE_WORD_COUNT &&
     question.subjects.every((subject) => subject === 'verdict') &&
-    !hasOwnSubject &&
+    isSubjectOmitted &&
     !question.metrics.includes('topSpeed');
-  const isEmpty =
-    !hasOwnSubject &&
-    [question.subjects, question.metrics, question.operations].flat().length === 0;
-  if (isEmpty || !(isContinuation || isBackReference)) return question;
+  if (isEmptyQuestion(question) || !(isContinuation || isBackReference)) return question;
 
   const inheritedReferences = previous.references.filter(
     ({ subject }) =>
-      !question.subjects.includes(subject) && (subject === 'races' || !hasOwnSubject),
+      !question.subjects.includes(subject) && (subject === 'races' || isSubjectOmitted),
   );
   return {
     ...question,
     references: [...question.references, ...inheritedReferences],
-    ...(!hasOwnSubject && {
+    ...(isSubjectOmitted && {
       subjects: [...new Set([...previous.subjects, ...question.subjects])],
       pointsOfSail: previous.pointsOfSail,
     }),

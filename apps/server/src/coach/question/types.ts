@@ -112,4 +112,9 @@ export interface Question {
   /** Overrides the race that is selected in the app. */
   isWholeSession: boolean;
   unsupportedSubject: UnsupportedSubject | null;
+  /**
+   * Decides the answer if no other part does. `general` has no unknown word, as in "Anything
+   * else?". `ownSailing` has some, but asks what the sailor did.
+   */
+  wording: 'general' | 'ownSailing' | 'unknown';
 }

@@ -1,0 +1,23 @@
+import { hasOwnSubject } from './parseQuestion';
+import type { Question, UnsupportedSubject } from './types';
+
+const PACE: Partial<Question> = { pointsOfSail: ['upwind', 'downwind'] };
+
+/** What a coach would offer instead. A subject without an entry has no related value. */
+const NEAREST_PARTS: Partial<Record<UnsupportedSubject, Partial<Question>[]>> = {
+  otherDays: [{ subjects: ['overview'] }, { subjects: ['tacks'], operations: ['trend'] }],
+  timeOfDay: [{ metrics: ['duration'] }],
+  instruments: [PACE],
+  steering: [PACE],
+  setup: [PACE],
+  traffic: [{ metrics: ['speed'], operations: ['explain'] }],
+};
+
+/** Returns the answerable questions that are nearest to one with an `unsupportedSubject`. */
+export function listNearestQuestions(question: Question): Question[] {
+  const nearestParts = question.unsupportedSubject && NEAREST_PARTS[question.unsupportedSubject];
+  if (!nearestParts) return [];
+  // "Were my gybes better than last week?" still has this session's gybes.
+  if (hasOwnSubject(question) || question.metrics.length > 0) return [question];
+  return nearestParts.map((parts) => ({ ...question, subjects: [], operations: [], ...parts }));
+}
