@@ -95,6 +95,7 @@ test.each([
   ['Was I better upwind or downwind?', 'You lost most upwind.'],
   ['How much sooner could I have finished?', 'Tacking cost you most'],
   ['How long was I on port upwind?', 'Upwind you sailed steadily for 7 min on port'],
+  ['What took the most time away?', 'Tacking cost you most'],
   ['What is VMG?', 'VMG is how fast'],
 ])('begins the answer to "%s" with "%s"', (question, expectedText) => {
   expect(askQuestion(question).answer.slice(0, expectedText.length)).toBe(expectedText);
@@ -126,6 +127,7 @@ test.each([
   ['Was it choppy?', 'Upwind you averaged'],
   ['Did I heel too much downwind?', 'Downwind you averaged 6.5 kn'],
   ['Did I hit my targets?', 'was best for its length'],
+  ['How many boats beat me?', 'Tacking cost you most'],
   ['Where did we finish?', 'Tacking cost you most'],
   ['Did I sail extra distance?', 'You sailed 3.'],
   ['Am I getting better?', 'In order, they kept 80%, 60%, 40%'],
@@ -154,6 +156,22 @@ test.each(['Break it down for me', 'Anything else?', 'First time in this boat. A
     expect(askQuestion(question)).toEqual(askQuestion('Give me an overview'));
   },
 );
+
+test('lists the worst tacks in ranked order', () => {
+  expect(askQuestion('What were my three worst tacks?').answer).toMatch(
+    /^Tack 3 of 6.*kept 40%.*kept 60%.*kept 70%/s,
+  );
+});
+
+test('puts no cost on a start whose gun is estimated', () => {
+  const starts = CONTEXT.statistics.starts.map((start) => ({ ...start, isGunEstimated: true }));
+
+  const { answer } = askQuestion('What did the start cost?', {
+    statistics: { ...CONTEXT.statistics, starts },
+  });
+
+  expect(answer).toMatch(/^To say what the start cost I need the exact time of the gun/);
+});
 
 test('answers both questions of one message in order', () => {
   expect(askQuestion('Which leg was fastest and which was my worst tack?').answer).toMatch(

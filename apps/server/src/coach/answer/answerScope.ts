@@ -155,7 +155,9 @@ function answerMetric(scope: Scope): Answer {
         : answerTopSpeed(scope);
     case 'distance':
     case 'duration':
-      return operations.includes('advise') ? answerPractice(scope) : answerDistanceAndTime(scope);
+      if (operations.includes('advise')) return answerPractice(scope);
+      // A session has one duration, so "What took the most time?" is about losses.
+      return operations.includes('most') ? answerLosses(scope) : answerDistanceAndTime(scope);
     case 'speed':
       return isByLeg && !operations.includes('spread') && scope.legs.length > 1
         ? answerLegs(scope)
@@ -205,7 +207,7 @@ function answerWithoutFleet(reason: string, scope: Scope): Answer {
   const isResultAsked =
     !hasOwnSubject(ownScope.question) &&
     !question.operations.includes('advise') &&
-    (question.metrics.length === 0 || question.metrics[0] === 'rank');
+    (question.metrics.length === 0 || ['rank', 'count'].includes(question.metrics[0]));
   if (isResultAsked)
     return createSubstituteAnswer(reason, answerDistanceAndTime(scope), answerLosses(scope));
   const distances = question.subjects.includes('route') ? [answerSailing(scope)] : [];

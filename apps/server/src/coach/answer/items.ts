@@ -88,7 +88,7 @@ function findExtreme(
   { quantity, isRankedByRate }: ItemQuery,
   ranking: Ranking,
   { question }: Scope,
-): { item: Item; verdict: string } {
+): { item: Item; rankedItems: Item[]; verdict: string } {
   const getScore = ({ values }: Item): number =>
     (values[quantity] ?? 0) / (isRankedByRate ? values.durationS || 1 : 1);
   const sortedItems = items.toSorted((a, b) => getScore(b) - getScore(a));
@@ -96,8 +96,13 @@ function findExtreme(
     ? RATE_EXTREMES
     : getQuantityText(quantity).extremes;
   const isHighest = isHighestRequested(ranking, quantity, question);
-  const item = sortedItems[isHighest ? 0 : items.length - 1];
-  return { item, verdict: `${capitalizeText(item.name)} ${isHighest ? highestText : lowestText}` };
+  const rankedItems = isHighest ? sortedItems : sortedItems.toReversed();
+  const [item] = rankedItems;
+  return {
+    item,
+    rankedItems,
+    verdict: `${capitalizeText(item.name)} ${isHighest ? highestText : lowestText}`,
+  };
 }
 
 export function describeExtreme(
@@ -120,6 +125,10 @@ function rankItems(
   [ranking, otherRanking]: Ranking[],
   scope: Scope,
 ): string[] {
+  if (scope.question.operations.includes('rankAll')) {
+    const { rankedItems, verdict } = findExtreme(items, query, ranking, scope);
+    return [`${verdict}. In order:`, listItems(rankedItems, query, scope)];
+  }
   const oppositeRanking = ({ best: 'worst', worst: 'best', most: 'least', least: 'most' } as const)[
     ranking
   ];

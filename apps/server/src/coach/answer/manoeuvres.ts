@@ -195,7 +195,7 @@ function answerMeans(type: ManoeuvreType, scope: Scope): Answer {
         describeExtreme(items, { ...query, details: [] }, ranking, scope),
       ),
     );
-  if (metric === 'loss') return createAnswer(cost, meansText);
+  if (metric === 'loss' || metric === 'distance') return createAnswer(cost, meansText);
   if (metric === 'grade')
     return createAnswer(describeGrades(type, allItems) || meansText, extremes);
   if (query.isQuantityNamed) return createAnswer(meansText, extremes);

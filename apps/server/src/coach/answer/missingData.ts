@@ -15,6 +15,7 @@ export const MISSING_DATA_TEXTS = {
     'To judge that angle I need the wind speed, and a polar that reaches the angle for best VMG.',
   race: 'No race was found in this session. If you raced, mark it with Add a race in the summary.',
   line: 'To say when and where you crossed, and which end was favoured, I need the line. Use Place the line on the Race tab.',
+  gun: 'To say what the start cost I need the exact time of the gun. Set it with Edit races.',
   marks: 'I have no mark roundings here. You can add them with Edit marks on the Race tab.',
   sparseFixes:
     'The GPS fixes are too far apart to measure the speed through a turn. That takes a fix every few seconds.',

@@ -132,7 +132,7 @@ export function answerPointsOfSail(scope: Scope): Answer {
   const isTotal = quantity === 'durationS' || quantity === 'distanceNm';
   const targets = joinSentences(types.map((type) => describeTarget(type, scope)));
   const paragraphs = [
-    quoteSpeedDrill(LEG_KINDS[types[0]], scope),
+    types.length === 1 && quoteSpeedDrill(LEG_KINDS[types[0]], scope),
     quantity === 'lostS' &&
       types.length > 1 &&
       legLosses &&

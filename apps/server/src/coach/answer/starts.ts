@@ -129,6 +129,11 @@ export function answerStarts(scope: Scope): Answer {
   const needsLine = question.metrics.includes('bias') || question.metrics.includes('lineDistance');
   if (needsLine && starts.every(({ line }) => !line))
     return createNoDataAnswer(MISSING_DATA_TEXTS.line, lines);
+  const isJudged =
+    period.debrief?.reference.kind === 'fleet' ||
+    starts.some(({ isGunEstimated }) => !isGunEstimated);
+  if (question.metrics[0] === 'loss' && !isJudged)
+    return createNoDataAnswer(MISSING_DATA_TEXTS.gun, lines);
   const cost = quoteCause('start', scope);
   const missedLines =
     period.debrief?.observations.filter(({ kind }) => kind === 'missedLine') ?? [];

@@ -40,6 +40,7 @@ const VARIANTS: [pattern: RegExp, replacement: string][] = [
   [/\b(beat|run|reach|leg) (to the finish|home)\b/g, 'last $1'],
   [/\b(last|final) mark to the finish\b/g, 'last leg'],
   [/\b(start|gun) to the (first|windward|top) mark\b/g, 'first leg'],
+  [/\b(?:(?<!difference )between|from) marks? \w+ (?:and|to) (?:mark )?(\w+)/g, 'on leg $1'],
   [/\br(\d)\b/g, 'race $1'],
   [/([a-z])(\d)/g, '$1 $2'],
 ];

@@ -21,6 +21,9 @@ test.each([
   ['Did I get stuck head to wind?', ['stops']],
   ['Did I go further than I needed to?', ['route']],
   ['How do I stop panicking at the start?', ['start']],
+  ['Which tack am I faster on?', ['sides']],
+  ['Did I run out of steam?', []],
+  ['Was I slower at the end than the start?', []],
   ['What did I do right?', ['strengths']],
   ['What angle did I hold to the wind?', []],
   ['What is my current average speed?', []],
@@ -55,6 +58,8 @@ test.each([
   ['the second to last tack', [['tacks', null, -2]]],
   ['the 1st top mark', [['marks', 'upwind', 1]]],
   ['the second start', [['races', null, 2]]],
+  ['between mark 1 and mark 2', [['legs', null, 2]]],
+  ['from the last mark to the finish', [['legs', null, -1]]],
   ['r2', [['races', null, 2]]],
   [
     'races one and two',

@@ -66,10 +66,14 @@ function mentionsOwnSession(text: string): boolean {
   return OWN_SESSION_PATTERN.test(text) && !HOW_TO_PATTERN.test(text);
 }
 
+/** An unknown verb or adjective is a turn of phrase, but an unknown noun may be another topic. */
+function hasUnknownNoun(text: string, unknownWords: string[]): boolean {
+  return unknownWords.some((word) => new RegExp(`${NOUN_PREFIX} ${word}`).test(text));
+}
+
 /** The more clearly a question refers to this session, the more unknown words it may have. */
 function isAboutSession(text: string, terms: Set<Term>, unknownWords: string[]): boolean {
-  // An unknown verb or adjective is a turn of phrase, but an unknown noun may be another topic.
-  if (!unknownWords.some((word) => new RegExp(`${NOUN_PREFIX} ${word}`).test(text))) return true;
+  if (!hasUnknownNoun(text, unknownWords)) return true;
   const sailingTerms = SAILING_TERMS.filter((term) => terms.has(term));
   const isOwnSession = mentionsOwnSession(text);
   if (SAILING_NOUN_PATTERN.test(text)) return true;
@@ -93,9 +97,12 @@ function addImpliedTerms(terms: Set<Term>): void {
   }
 }
 
-function classifyWording(text: string, unknownWordCount: number): Question['wording'] {
-  if (unknownWordCount === 0 && /^[a-z ]+$/.test(text)) return 'general';
-  const isNearlyGeneral = unknownWordCount === 1 && mentionsOwnSession(text);
+function classifyWording(text: string, unknownWords: string[]): Question['wording'] {
+  if (unknownWords.length === 0 && /^[a-z ]+$/.test(text)) return 'general';
+  const isNearlyGeneral =
+    unknownWords.length === 1 &&
+    text !== unknownWords[0] &&
+    (mentionsOwnSession(text) || !hasUnknownNoun(text, unknownWords));
   return isNearlyGeneral || OWN_PAST_PATTERN.test(text) ? 'ownSailing' : 'unknown';
 }
 
@@ -126,7 +133,7 @@ function parseText(text: string, previous: Question | null): Question {
     sides: selectTerms(TACK_SIDES),
     isWholeSession: terms.has('wholeSession'),
     unsupportedSubject: UNSUPPORTED_SUBJECTS.find((subject) => terms.has(subject)) ?? null,
-    wording: classifyWording(text, unknownWords.length),
+    wording: classifyWording(text, unknownWords),
   };
 }
 

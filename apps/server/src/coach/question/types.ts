@@ -55,6 +55,8 @@ export const OPERATIONS = [
   'rankOverall',
   // "My worst manoeuvre" ranks tacks and gybes in one list.
   'rankTogether',
+  // "My three worst tacks" lists the items in ranked order.
+  'rankAll',
   'compare',
   // "Which beat was slower?" is a comparison that names the worse item.
   'nameWorse',

@@ -14,10 +14,13 @@ const RANKED_NOUN =
   '(?:tack|gybe|manoeuvre|leg|beat|run|reach|race)\\b(?! (?:for|by|in terms|speed|vmg|angle|time|recovery))';
 const PLACE =
   '(?:first|second|third|(four|fif|six|seven|eigh|nin|ten)th|\\d+(?:st|nd|rd|th)|last|leading|mid fleet)';
+const FEW = '(?:two|three|four|five|few|[2-5])(?! (seconds?|minutes?))';
 const MARK = '(?:mark roundings?|marks?|roundings?|buoys?|gates?)';
 
 /** Phrases that contain a keyword in another sense. */
 const IDIOMS: Entry[] = [
+  [`(?<=(best|worst|top|est) )${FEW}|${FEW}(?= (best|worst|\\w+est)\\b)`, 'rankAll'],
+  ['^rank', 'best', 'rankAll'],
   [`best(?= ${RANKED_NOUN})`, 'best', 'rankOverall'],
   [`worst(?= ${RANKED_NOUN})`, 'worst', 'rankOverall'],
   ['(worst|costliest) (moment|part|bit|spell|patch)|low(est)? point', 'legs', 'loss', 'most'],
@@ -84,9 +87,16 @@ const IDIOMS: Entry[] = [
   ],
   ['(than|to|with) most( \\w+)?', 'fleet'],
   ['(middle|rest) of the race|mid race', 'legs'],
-  ['(drop|fall|tail)\\w* off', 'trend'],
   [
-    `(my|our) current|rhumb line|at least|at all|as well|by the way|fast enough to|a bit|right now|is (he|she|that) (right|true|fair)|are they right|all (the way|over the place)|it all|(?<=(after|of|in) )all(?! (my|our|the|day))|to be fair|of course|on the whole|long story short|(he|she) (says?|said|thinks|reckons)`,
+    '(drop|fall|tail)\\w* off|r[au]n out of (steam|energy|gas)|los[et] (focus|concentration)',
+    'trend',
+  ],
+  ['an improvement', 'compare'],
+  ['at the (start|end) (than|or|vs)( at)? the (start|end)', 'trend'],
+  ['achilles heel', 'loss'],
+  ['(?<=(which|what) .*)needs? (\\w+ ){0,2}(work|attention)', 'loss', 'advise', 'compare'],
+  [
+    `(my|our) current|rhumb line|at least|at all|as well|by the way|fast enough to|a bit|right now|is (he|she|that) (right|true|fair)|are they right|all (the way|over the place)|it all|(?<=(after|of|in) )all(?! (my|our|the|day))|to be fair|in the long run|plain english|point out|(which|what) (one )?is it|of course|on the whole|long story short|(he|she) (says?|said|thinks|reckons)`,
   ],
   [
     '(run|talk|walk|take) (me |us )?through|(quick|short|brief) (summary|overview|recap|version)',
@@ -121,7 +131,7 @@ const UNSUPPORTED: Entry[] = [
     'forecast',
   ],
   [
-    `yesterdays?|season|(am i|are we) (getting (better|faster)|improving)|personal best|pb|(sail|race|day) (so far|yet)|than (usual|normal|before)|(with|to) (my |our )?(usual|normal)|ever$|(last|previous|other|earlier) (time|weeks?|weekends?|months?|years?|sails?|sessions?|days?|regattas?|\\w+day)`,
+    `yesterdays?|season|(am i|are we) (getting (better|faster)|improving)|personal best|pb|(among|of|with) (all )?(my|our) (sails|sessions)|(typical|normal|usual|average) (race|day|sail|session)(?! (speed|time))|(sail|race|day) (so far|yet)|than (usual|normal|before)|(with|to) (my |our )?(usual|normal)|ever$|(last|previous|other|earlier) (time|weeks?|weekends?|months?|years?|sails?|sessions?|days?|regattas?|\\w+day)`,
     'otherDays',
   ],
   [
@@ -152,7 +162,7 @@ const SUBJECT_ENTRIES: Entry[] = [
     'fleet',
   ],
   [
-    `where did ${WE} (finish|come|place|end up|rank)|(what|which|my|our|finishing|final) (position|place|rank\\w*)(?! (on|along) the (start )?line)|places|positions|(near|at|in) the front|podium|gaps?|overt(ake|ook|aken)|(how far|was i|were we) (behind|ahead|leading)(?! the (start )?line)`,
+    `where did ${WE} (finish|come|place|end up|rank)|how did ${WE} (place|rank)|(what|which|my|our|finishing|final) (position|place|rank\\w*)(?! (on|along) the (start )?line)|places|positions|(near|at|in) the front|podium|gaps?|overt(ake|ook|aken)|(how far|was i|were we) (behind|ahead|leading)(?! the (start )?line)`,
     'fleet',
     'rank',
   ],
@@ -165,7 +175,7 @@ const SUBJECT_ENTRIES: Entry[] = [
     'laylines',
   ],
   [
-    `side of (the )?(course|beat|run|track|_)|(left|right|favoured|correct|wrong)( hand)? side|(right|wrong) way|side (paid|pay|was favoured)|(go|gone|went|going) (left|right)(?<!(what|things) (went|go) right)|(left|right) (pay|paid)|the (left|right)(?=$| (have|was|been|better|worse|faster|favoured|work))|(?<!(shift|go|swing|wind) )left or (the )?right|corners?|leverage|(to|on) the (left|right)(?! (tack|gybe|end))`,
+    `side of (the )?(course|beat|run|track|_)|(left|right|favoured|correct|wrong)( hand)? side|(right|wrong) way|side (paid|pay|was favoured)|(go|gone|went|going) (left|right)(?<!(what|things) (went|go) right)|(left|right) (pay|paid)|the (left|right)(?=$| (have|was|been|better|worse|faster|favoured|work))|(?<!(shift|go|swing|wind) )left or (the )?right|corners?|leverage|way (paid|pay)|(to|on) the (left|right)(?! (tack|gybe|end))`,
     'courseSide',
   ],
   [
@@ -175,16 +185,16 @@ const SUBJECT_ENTRIES: Entry[] = [
   ['(double|quick pairs? of)(?= (tack|gybe))', 'count'],
   ['tack(ing)? angles?|tack(ing)? through', 'tacks', 'angle'],
   [
-    `(?<=${SIDE} )(tack|gybe|board)|(on|by) (one|each|either|which|both|the other) (tacks?|gybes?)(?! (did i|did we) lose)|(one|each|either|which|both|other|better|weaker|faster|slower|weak|strong|slow|fast|good|bad) sides?|(which|one) tack(?= (\\w+ ${WE} )?point)|(which|one) tack (was i|were we|(was |is )?(faster|slower|quicker|better))|which (way|direction)(?= \\w+ ${WE} (tack|gybe))|one way|tack to tack|between (the )?(two )?tacks$|symmetr\\w+`,
+    `(?<=${SIDE} )(tack|gybe|board)|(on|by) (one|each|either|which|both|the other) (tacks?|gybes?)(?! (did i|did we) lose)|(one|each|either|which|both|other|better|weaker|faster|slower|weak|strong|slow|fast|good|bad) sides?|(which|one) tack(?= (\\w+ ${WE} )?point)|(which|one) tack (was i|were we|am i|are we|(was |is )?(faster|slower|quicker|better))|which (way|direction)(?= \\w+ ${WE} (tack|gybe))|one way|tack to tack|between (the )?(two )?tacks$|symmetr\\w+`,
     'sides',
   ],
   [
-    '(extra|more|less|unnecessary|additional) (distance|metres)|route|efficient (was )?(my|our|the) (course|track|path)|(straight|efficient) (line|course)|wander\\w*|sail too far|f[ua]rther than (i |we )?(needed|had|necessary|should)|(shortest|shorter|longer|long|direct) (course|way|path)',
+    '(extra|more|less|unnecessary|frequent(ly)?|additional) (distance|metres)|route|efficient (was )?(my|our|the) (course|track|path)|(straight|efficient) (line|course)|wander\\w*|sail too far|f[ua]rther than (i |we )?(needed|had|necessary|should)|(shortest|shorter|longer|long|direct) (course|way|path|distance)',
     'route',
     'distance',
   ],
   [
-    'capsiz\\w+|in irons|head to wind|(get|got) stuck(?! (in|under|behind))|f[ae]ll in|turtle\\w*|broach\\w*|wipe(d)? ?out|becalmed|halt|(a|any|dead|the) stops?|standstill|parked( up)?|stopped|(?<=did (i|we) .*)(stop|park)( up)?',
+    'capsiz\\w+|in irons|head to wind|(get|got) stuck(?! (in|under|behind))|f[ae]ll in|turtle\\w*|broach\\w*|wipe(d)? ?out|becalmed|halt|swim\\w*|flip(ped)?|ran aground|(a|any|dead|the) stops?|standstill|parked( up)?|stopped|(?<=did (i|we) .*)(stop|park)( up)?',
     'stops',
   ],
   ['port', 'port'],
@@ -232,7 +242,7 @@ const SUBJECT_ENTRIES: Entry[] = [
     'start',
   ],
   [
-    'heel\\w*( angles?)?|angle of heel|flat(ter)?(?! water)|hik(e|ed|ing)|(over|under|de)power\\w*|lean\\w*|tip(ped|ping)? over|tilt\\w*|upright',
+    'heel\\w*( angles?)?|angle of heel|flat(ter)?(?! water)|hik(e|ed|ing)|(over|under|de)power\\w*|lean\\w*|tip(ped|ping)? over|tilt\\w*|(?<=(boat|her|it) )(level|balanced?)|upright',
     'heel',
   ],
   ['currents?|tides?|tidal|drift|stream', 'current'],
@@ -309,7 +319,7 @@ const METRIC_ENTRIES: Entry[] = [
   ],
   ['(costliest|most (costly|expensive))', 'loss', 'most'],
   [
-    'los[et]|loose|losing|loss(es)?|costs?|costing|costly|costlier|expensive|wasted?|(give|gave|throw|threw) (\\w+ )?(away|up)|hurt\\w*|(slow(ed|ing|s)?|let|letting) (me|us) down|(held|hold|holding) (me|us) back|mistakes?|errors?|wrong|weak\\w*|problems?|issues?|faults?|(mess|screw|stuff)(ed)? (it )?up|blow it|bl[e]+d|leak\\w*|on the table|badly|poorly|struggl\\w+|killed|saved?|worr\\w+|(key|decisive|critical) (moments?|points?)|turning point|than (my|our) best|concern\\w*|embarrass\\w+|damage|at the back|(the )?most (time|seconds)$|mattered|stupid|silly|blunders?|flaws?|culprit|habits?|(didnt|not) (go|work)( so)?( well)?',
+    'los[et]|loose|losing|loss(es)?|costs?|costing|costly|costlier|expensive|wasted?|(give|given|giving|gave|throw|thrown|threw) (\\w+ )?(away|up)|hurt\\w*|(slow(ed|ing|s)?|let|letting) (me|us) down|(held|hold|holding) (me|us) back|mistakes?|errors?|wrong|weak\\w*|problems?|issues?|faults?|(mess|screw|stuff)(ed)? (it )?up|blow it|bl[e]+d|leak\\w*|on the table|badly|poorly|struggl\\w+|killed|saved?|worr\\w+|(key|decisive|critical) (moments?|points?)|turning point|than (my|our) best|concern\\w*|embarrass\\w+|damage|eat(s|ing)?|ate|steal\\w*|disappear\\w*|sink|drain|killers?|downfall|shortcomings?|limit(ing|er)|bottleneck|negatives?|lowlights?|suffer\\w*|at the back|(the )?most (time|seconds)$|mattered|stupid|silly|blunders?|flaws?|culprit|habits?|(didnt|not) (go|work)( so)?( well)?',
     'loss',
   ],
   [
@@ -324,11 +334,11 @@ const METRIC_ENTRIES: Entry[] = [
   ['point(ing|ed)|(?<=(i|we|to) )point|pinch\\w*|foot(ing|ed)?|height', 'angle', 'upwind'],
   ['deep\\w*|soak\\w*|square|hot(ter)?', 'angle', 'downwind'],
   [
-    'angles?|twa|(how many )?degrees|(too|sail\\w*|how) (high|low)(er)?|(high|low) enough|too (free|sharp|tight)|wide\\w*',
+    'angles?|twa|(how many )?degrees|(too|sail\\w*|how) (high|low)(er)?|(high|low) enough|too (free|sharp)|wide\\w*',
     'angle',
   ],
   [
-    `(top|max|maximum|peak|highest|best|fastest) (boat )?(speeds?|sog)|(fastest|quickest) (that )?${WE} \\w+|at ${OUR} (fastest|quickest)|top(ped)? out|max(ed)? out|vmax|double (figures|digits)|plan(e|ing)|surf\\w*|foil\\w*`,
+    `(top|max|maximum|peak|highest|best|fastest) (boat )?(speeds?|sog)|(fastest|quickest) (that )?(${WE}|the boat|it|she) \\w+|at ${OUR} (fastest|quickest)|top(ped)? out|max(ed)? out|vmax|double (figures|digits)|plan(e|ing)|surf\\w*|foil\\w*`,
     'topSpeed',
   ],
   [
@@ -351,7 +361,7 @@ const METRIC_ENTRIES: Entry[] = [
     'advise',
   ],
   ['fastest|quickest', 'speed', 'best'],
-  ['slowest', 'speed', 'worst'],
+  ['slowest|slow(ed)? down (the )?most', 'speed', 'worst'],
   [
     '(get|got|getting) (faster|slower|quicker)|slow(ed)? down|(?<=did (i|we) )speed up',
     'speed',
@@ -359,8 +369,15 @@ const METRIC_ENTRIES: Entry[] = [
   ],
   ['faster|quicker', 'speed', 'compare'],
   ['slower', 'speed', 'compare', 'nameWorse'],
-  ['slow|slowly|sluggish|sticky|stall\\w*', 'speed', 'explain'],
-  ['how many knots|speeds?|fast|quick|quickly|pace|knots|kts|kn|mph|kph|kmh|sog', 'speed'],
+  [
+    'slow|slowly|sluggish|sticky|slowdowns?|slowed|bog(ged)? down|lack(ing|ed)? (of )?(pace|speed)|crawl\\w*|stall\\w*',
+    'speed',
+    'explain',
+  ],
+  [
+    'how many knots|speeds?|fast|quick|quickly|pace|knots|kts|kn|mph|moving average|(what was|what is) (my|our) average$|velocity|rapid|kph|kmh|sog',
+    'speed',
+  ],
   [
     'how (many|often)|number of|count|too (many|often|few)|unnecessary|(?<=_ )(less|more)( often)?(?=$| than)|(?<=_ )too much$',
     'count',
@@ -369,7 +386,7 @@ const METRIC_ENTRIES: Entry[] = [
 
 const OPERATION_ENTRIES: Entry[] = [
   [
-    `what (\\w+ ){0,3}(well|right)|(anything|something) (\\w+ ){0,2}(well|right|good)|what (worked|was good)|strengths?|strong(est)? (points?|areas?|suit)|(good|best) at|positives?|highlights?|proud|something (nice|positive|encouraging)|(happy|pleased) (with|about)|good (news|bits?|things?|points?)|keep doing|best (thing|part|bit)|(do|did) best|what did ${WE} do better|where (did ${WE} (do|sail) well|(was i|were we) (good|strong\\w*))|nail(ed)?$`,
+    `what (\\w+ ){0,3}(well|right)|(anything|something) (\\w+ ){0,2}(well|right|good)|what (worked|was good)|strengths?|strong(est)? (points?|areas?|suit)|(good|best) at|positives?|highlights?|proud|(parts?|bits?|things?) (was|were|went) (good|well)|something (nice|positive|encouraging)|(happy|pleased) (with|about)|good (news|bits?|things?|points?)|keep doing|best (thing|part|bit)|(do|did) best|what did ${WE} do better|where (did ${WE} (do|sail) well|(was i|were we) (good|strong\\w*))|nail(ed)?$`,
     'strengths',
   ],
   [
@@ -377,14 +394,14 @@ const OPERATION_ENTRIES: Entry[] = [
     'trend',
   ],
   [
-    `improv\\w+|practis\\w+|work(ing)? on|needs? (\\w+ ){0,2}(work|attention)|(biggest|most) difference|help(ed)? (me |us )?(the )?most|low hanging|(quick|easy|easiest) wins?|(?<!did ${WE} )(get|do|done|be) (\\w+ )?(better|differently)(?! than)|(?<=how (can|could|do|should|to) .*)(better|less)|focus\\w*|concentrate|fix|drills?|exercises?|train|(next|in|for) training|training plan|need to do|advice|advise|tips?|suggest\\w*|recommend\\w*|priorit\\w+|take ?aways?|lessons?|learn|homework|teach|take from|(when|where) should ${WE}(?= _)|remember|what would make|goals?|tell ${OUR} (crew|helm|team)|one (thing|change)|(should|could|would) (${WE}|you) (do|change|have done)|reduce|avoid`,
+    `improv\\w+|practis\\w+|work(ing)? on|needs? (\\w+ ){0,2}(work|attention)|(biggest|most) difference|help(ed)? (me |us )?(the )?most|low hanging|(quick|easy|easiest) wins?|(?<!did ${WE} )(get|do|done|be) (\\w+ )?(better|differently)(?! than)|(?<=how (can|could|do|should|to) .*)(better|less)|focus\\w*|concentrate|fix|drills?|exercises?|train|(next|in|for) training|training plan|need to do|advice|advise|tips?|suggest\\w*|recommend\\w*|priorit\\w+|take ?aways?|lessons?|learn|homework|teach|use of (it|(my|our) time)|training|(i|we) (can|could) do|sharpen|polish|tidy up|brush up|pointers?|action (plan|points?|items?)|next steps?|sort out|cure|take from|(when|where) should ${WE}(?= _)|remember|what would make|goals?|tell ${OUR} (crew|helm|team)|one (thing|change)|(should|could|would) (${WE}|you) (do|change|have done)|reduce|avoid`,
     'advise',
   ],
   [
     '(in)?consisten\\w+|steady|stable|vary|varied|variation|spread|range|variab\\w+|variance|(standard )?deviation|repeatab\\w+|erratic|up and down',
     'spread',
   ],
-  ['best|cleanest|smoothest|strongest|nicest|happiest|tidiest|top|rank', 'best'],
+  ['best|cleanest|smoothest|strongest|nicest|happiest|tidiest|top', 'best'],
   [
     'worst|poorest|sloppiest|messiest|(any|which|what|there) (\\w+ ){0,2}bad|botch\\w*|disaster\\w*|shockers?|ugliest|(?<=should (i|we) )(review|look at|replay|watch|study)',
     'worst',
@@ -406,7 +423,7 @@ const OPERATION_ENTRIES: Entry[] = [
     'verdict',
   ],
   [
-    'summar\\w+|sum (\\w+ )?up|overview|overall|debrief|recap|review|report|rundown|feedback|analy[sz]\\w+|assess\\w*|stats|statistics|numbers|thoughts|think|findings?|insights?|st(an|oo)ds? out|tl ?dr|what (can|did|do) you (tell|notice|see|make of|reckon)|(should|need to) know|patterns?|how (did|was) (it|that|today)|session|sail|sailing|racing|regatta|nutshell|headlines?|story|gist|big picture|bottom line|today|day',
+    'summar\\w+|sum (\\w+ )?up|overview|overall|debrief|recap|review|report|rundown|feedback|analy[sz]\\w+|assess\\w*|stats|statistics|numbers|thoughts|think|findings?|insights?|st(an|oo)ds? out|tl ?dr|what (can|did|do) you (tell|notice|see|make of|reckon)|(should|need to) know|patterns?|how (did|was) (it|that|today)|session|sail|sailing|racing|regatta|nutshell|basics|essentials|brief|opinion|impressions?|comments?|observations?|critique|evaluat\\w+|conclusions?|your (take|view)|headlines?|story|gist|big picture|bottom line|today|day',
     'overview',
   ],
 ];
