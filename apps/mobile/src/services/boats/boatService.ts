@@ -18,12 +18,16 @@ export interface BoatService {
 }
 
 /**
- * Falls back to the sailor's first boat when `activeBoatId` is unset, deleted or a rival. Prefers
- * the account's copy of an unowned boat, which receives the new sessions.
+ * Follows a merge of `activeBoatId`, and falls back to the sailor's first boat when it is unset,
+ * deleted or a rival. Prefers the account's copy of an unowned boat, which receives new sessions.
  */
 export function selectActiveBoat(boats: Boat[], activeBoatId: string | null): Boat | null {
   const ownBoats = boats.filter((boat) => !boat.isRival);
-  const boat = ownBoats.find(({ id }) => id === activeBoatId) ?? ownBoats.at(0) ?? null;
+  const boat =
+    ownBoats.find(({ id }) => id === activeBoatId) ??
+    ownBoats.find(({ mergedIds }) => mergedIds.some((id) => id === activeBoatId)) ??
+    ownBoats.at(0) ??
+    null;
   return boat?.accountId === null ? (findOwnedCopy(ownBoats, boat) ?? boat) : boat;
 }
 
