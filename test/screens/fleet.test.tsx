@@ -3,6 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { advanceClock } from '@test/support/advanceClock';
 import { changeSpeed, getTrackTime, TWO_LAPS } from '@test/support/buildRace';
 import { buildTrack, NORTHERLY_WIND } from '@test/support/buildTrack';
+import { fireGesture } from '@test/support/fireGesture';
 import { launchTestPhone } from '@test/support/launchTestPhone';
 import { pressControl, renderApp } from '@test/support/renderApp';
 import { seedBoat, seedSession } from '@test/support/seedPhone';
@@ -155,6 +156,8 @@ test('a line that is placed for one boat is the fleet’s line', async () => {
   await openFleet('?tab=start');
 
   await pressControl('Place the line');
+  await screen.findByText('Save race');
+  await fireGesture('map-handle-Pin', { translationX: 0 }, { translationX: -20 });
   await pressControl('Save race');
   await pressControl('Change boat');
   await pressControl(/Tern/, 'radio');
