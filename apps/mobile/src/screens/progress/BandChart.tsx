@@ -45,10 +45,11 @@ export function BandChart({ band, metric, results, best, trend }: BandProgress):
         })}
         series={createTrendSeries({ results, trend }, t)}
         xAxis="time"
-        yAxis={{ label: metricName, unit: unit ?? undefined, decimalCount }}
+        yAxis={{ label: t(`metrics.${metric}.label`), unit: unit ?? undefined, decimalCount }}
       />
       <Text variant="caption" color="secondaryText">
-        {t(trend ? 'progress.bands.footnote' : 'progress.bands.noTrend')}
+        {t('progress.bands.footnote')}
+        {!trend && `\n${t('progress.bands.noTrend')}`}
         {metric === 'sog' && `\n${t('progress.bands.speedOnly')}`}
       </Text>
     </>
