@@ -1,7 +1,7 @@
 import { calculateDistanceM } from '../geometry';
 import { findMaxBy, findMinBy, MINUTE_MS } from '../math';
 import { findIndexAtOrAfter, sliceByTime } from '../track/timeSeries';
-import { calculateFoldedDistanceM, type FoldedPoint } from './foldedTrack';
+import { calculateFoldedDistanceM, calculateUnderwayMs, type FoldedPoint } from './foldedTrack';
 import { isBeat, sliceStretch, splitIntoStretches, type Stretch } from './stretches';
 
 /** A boat that makes less of its leg's usual progress is waiting for a start, or has finished. */
@@ -17,6 +17,26 @@ const MAX_TRIMMED_FRACTION = 0.15;
 /** Of a beat's mean progress. A boat that holds its position on the line makes less. */
 const MAX_WAITING_PACE_RATIO = 0.2;
 
+/** Excludes lulls and gaps, unless they take most of the time, as on a day of drifting. */
+function calculateUsualPaceMPerMs(
+  points: FoldedPoint[],
+  getProgressM: (point: FoldedPoint) => number,
+): number {
+  const first = points[0];
+  const last = points[points.length - 1];
+  const isDrifting = calculateUnderwayMs(first, last) < (last.t - first.t) / 2;
+  let progressM = 0;
+  let durationMs = 0;
+  for (let index = 1; index < points.length; index += 1) {
+    const from = points[index - 1];
+    const to = points[index];
+    if (to.idleMs > from.idleMs && !isDrifting) continue;
+    progressM += getProgressM(to) - getProgressM(from);
+    durationMs += to.t - from.t;
+  }
+  return progressM / durationMs;
+}
+
 /** Removes the time at each end of `stretch` in which `getProgressM` is under `minPaceRatio`. */
 function trimByProgress(
   stretch: Stretch,
@@ -31,7 +51,8 @@ function trimByProgress(
   const last = findPointAt(1 - MAX_TRIMMED_FRACTION);
   if (first.t >= last.t) return stretch;
 
-  const paceMPerMs = (getProgressM(last) - getProgressM(first)) / (last.t - first.t);
+  const middle = sliceByTime(points, { startT: first.t, endT: last.t });
+  const paceMPerMs = calculateUsualPaceMPerMs(middle, getProgressM);
   // This falls while the boat is below racing pace, and rises while it is above.
   const getSurplusM = (point: FoldedPoint): number =>
     getProgressM(point) - minPaceRatio * paceMPerMs * (point.t - start.t);

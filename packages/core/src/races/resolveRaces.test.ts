@@ -64,6 +64,13 @@ describe('without a timer', () => {
     );
   });
 
+  test('keeps that gun when the first beat has a lull of two minutes', () => {
+    const approach = { durationS: 60, headingDeg: 30, speedKn: 3.5 };
+    const steps = [...buildWaiting(6), approach, ...TWO_LAPS.toSpliced(1, 0, buildStop(120))];
+
+    expect(reportSteps(steps).races[0].gunT).toBe(getTrackTime(420));
+  });
+
   test('detects two laps with beats of 100 s', () => {
     const steps = [...buildWaiting(6), ...SHORT_LAP, ...SHORT_LAP, ...buildWaiting(6)];
 
