@@ -20,13 +20,14 @@ export interface SessionRecordRepository<Row extends SessionRecord> {
 
 interface SessionRecordOptions {
   table: SQLiteTable & { id: SQLiteColumn; sessionId: SQLiteColumn };
-  timeColumn: SQLiteColumn;
+  /** The time column first. The id, which is random, breaks any remaining tie. */
+  orderColumns: SQLiteColumn[];
   entityType: EntityType;
 }
 
 export function createSessionRecordRepository<Row extends SessionRecord>(
   { database, runTransaction, changeLog }: RepositoryContext,
-  { table, timeColumn, entityType }: SessionRecordOptions,
+  { table, orderColumns, entityType }: SessionRecordOptions,
 ): SessionRecordRepository<Row> {
   return {
     listRecords: (sessionId) =>
@@ -34,7 +35,7 @@ export function createSessionRecordRepository<Row extends SessionRecord>(
         .select()
         .from(table)
         .where(eq(table.sessionId, sessionId))
-        .orderBy(timeColumn, table.id)
+        .orderBy(...orderColumns, table.id)
         .all() as Row[],
 
     saveRecord: (record) =>

@@ -99,8 +99,10 @@ describe('windFetcher', () => {
 
     await drainQueue();
 
-    const sources = weather.wind.listRecords(sessionId).map(({ source }) => source);
-    expect(sources.sort()).toEqual(['manual', 'marine']);
+    expect(weather.wind.listRecords(sessionId)).toMatchObject([
+      { source: 'manual' },
+      { source: 'marine' },
+    ]);
     expect(weather.wind.findReading(sessionId)).toEqual({ twdDeg: 10, twsKn: 14 });
   });
 
