@@ -57,22 +57,19 @@ export async function launchCoachPhone(
 export async function launchFleetPhone(
   server: TestServer,
   speedsByRivalKn: Record<string, number>,
+  ownSteps = changeSpeed(TWO_LAPS, 5.7),
 ) {
   const phone = await launchTestPhone({ apiUrl: server.url });
   await makePro(phone, server);
-  const seedRacer = (boatId: string, speedKn: number) =>
+  const seedRacer = (boatId: string, steps: typeof ownSteps) =>
     seedSession(phone, {
       boatId,
-      trackPoints: buildTrack([
-        ...buildWaiting(6),
-        ...changeSpeed(TWO_LAPS, speedKn),
-        ...buildWaiting(6),
-      ]),
+      trackPoints: buildTrack([...buildWaiting(6), ...steps, ...buildWaiting(6)]),
       windRecords: NORTHERLY_WIND,
     });
-  const sessionId = await seedRacer(seedBoat(phone), 5.7);
+  const sessionId = await seedRacer(seedBoat(phone), ownSteps);
   for (const [name, speedKn] of Object.entries(speedsByRivalKn)) {
-    await seedRacer(seedBoat(phone, { name, isRival: true }), speedKn);
+    await seedRacer(seedBoat(phone, { name, isRival: true }), changeSpeed(TWO_LAPS, speedKn));
   }
   await phone.services.sessions.processor.waitUntilIdle();
   await phone.services.account.queue.waitUntilIdle();

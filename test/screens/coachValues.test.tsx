@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 
 import { launchCoachPhone, launchFleetPhone } from '@test/coach/launchCoachPhone';
 import { setUpTestServer } from '@test/server/setUpTestServer';
+import { BEAT, RUN } from '@test/support/buildRace';
 import { buildTrack, NORTHERLY_WIND } from '@test/support/buildTrack';
 import { launchTestPhone, type TestPhone } from '@test/support/launchTestPhone';
 import { renderApp } from '@test/support/renderApp';
@@ -138,6 +139,17 @@ test('the debrief shows every value in the answers about losses to a fleet', asy
   const questions = ['Where did I lose time?', 'Which leg cost most?', 'What should I practise?'];
 
   expect(await listUndisplayedValues(thread, questions, [{ tab: 'debrief' }])).toEqual([]);
+});
+
+test('the debrief of a winner shows the own-track losses that the coach quotes', async () => {
+  const slowSpell = { durationS: 30, headingDeg: 180, speedKn: 3 };
+  const halfRun = { durationS: 98, headingDeg: 180 };
+  const ownSteps = [...BEAT, halfRun, slowSpell, halfRun, ...BEAT, ...RUN];
+  const thread = await launchFleetPhone(server, { Tern: 5.4 }, ownSteps);
+  const questions = ['Where did I lose time?'];
+
+  expect(await listUndisplayedValues(thread, questions, [{ tab: 'debrief' }])).toEqual([]);
+  expect(screen.getByText('Still to gain')).toBeOnTheScreen();
 });
 
 test.each([

@@ -249,6 +249,24 @@ describe('with a fleet', () => {
     expect(reviewRace(steps, { fleet: { ...fleet, legs } }).practice.source).toBe('ownTrack');
   });
 
+  describe('that the boat beat', () => {
+    const wonBeat = { ...beat, startS: -3, manoeuvresS: -5, distanceS: -14, speedS: -94 };
+    const steps = [...joinBoards([...BOARDS, STARBOARD], () => 3.5), RUN];
+
+    test('lists the losses of its own track outside the total', () => {
+      expect(reviewRace(steps, { fleet: { ...fleet, legs: [wonBeat] } })).toMatchObject({
+        total: { lostS: -116 },
+        ownTrack: { reference: { kind: 'own' }, losses: [{ cause: 'tacks' }] },
+      });
+    });
+
+    test('does not repeat a cause that it lost on to the fleet', () => {
+      const legs = [{ ...wonBeat, manoeuvresS: 4 }];
+
+      expect(reviewRace(steps, { fleet: { ...fleet, legs } }).ownTrack).toBeNull();
+    });
+  });
+
   test('does not count extra distance as avoidable where it gained speed', () => {
     const legs = [{ ...beat, distanceS: 50, speedS: -30 }];
 

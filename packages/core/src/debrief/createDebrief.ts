@@ -14,13 +14,17 @@ import type {
   DebriefOptions,
   DebriefWithEvents,
   FleetComparison,
+  Loss,
   LossEvent,
+  OwnReference,
+  OwnTrackLosses,
   Reference,
   SessionReport,
   Strength,
 } from './types';
 
 export const MAX_STRENGTH_COUNT = 3;
+const MIN_FLEET_LOSS_COUNT = 2;
 
 type Comparison = RankedLosses & { reference: Reference };
 
@@ -41,6 +45,16 @@ function rankFleetEvents(fleet: FleetComparison, report: SessionReport): Compari
   const { basis, boatCount } = fleet;
   const events = fleet.legs.flatMap((fleetLeg) => listFleetLosses(fleetLeg, report.legs));
   return rankEvents(events, report.legs, { kind: 'fleet', basis, boatCount });
+}
+
+function selectOwnTrackLosses(
+  ownLosses: Loss[],
+  fleetLosses: Loss[],
+  reference: OwnReference,
+): OwnTrackLosses | null {
+  if (fleetLosses.length >= MIN_FLEET_LOSS_COUNT) return null;
+  const losses = ownLosses.filter(({ cause }) => fleetLosses.every((loss) => loss.cause !== cause));
+  return losses.length > 0 ? { reference, losses } : null;
 }
 
 function selectFindings({ review, wind }: SessionReport, options: DebriefOptions): Finding[] {
@@ -91,6 +105,7 @@ export function createDebrief(
       reference,
       total: sumCosts(events),
       losses,
+      ownTrack: fleet && selectOwnTrackLosses(own.losses, fleet.losses, review.reference),
       gains,
       legs: sumByLeg(events, legs),
       findings,

@@ -122,6 +122,12 @@ export type Practice =
   | { source: 'loss' | 'ownTrack'; kind: LossKind; avoidable: Cost }
   | { source: 'finding'; finding: Finding };
 
+/** The losses that the boat's track shows without its fleet. */
+export interface OwnTrackLosses {
+  reference: OwnReference;
+  losses: Loss[];
+}
+
 /** Numbers and enums only, with no time or position, so that the coach may receive all of it. */
 export interface Debrief {
   reference: Reference;
@@ -129,6 +135,11 @@ export interface Debrief {
   total: Cost;
   /** In descending order of `lostS`, except that a loss that may be lulls is last. */
   losses: Loss[];
+  /**
+   * Null unless the boat lost to its fleet on fewer than two causes. It omits the cause in `losses`,
+   * and is no part of `total`, because the times against the fleet already include it.
+   */
+  ownTrack: OwnTrackLosses | null;
   /** The causes with a negative net cost, largest gain first. */
   gains: CauseCost[];
   /** In the order sailed. A leg without a loss or a gain is absent. */

@@ -172,3 +172,12 @@ export function describeReference(reference: Reference): string {
     ? 'Speed is measured against your polar, and the rest against your own sailing that day.'
     : 'Measured against your own sailing that day. It takes a rival’s track to show being slow all day, or on the wrong side.';
 }
+
+/** Returns a sentence that names the reference, and then one for each loss. */
+export function describeOwnTrackLosses({ ownTrack }: Debrief): string[] {
+  if (!ownTrack) return [];
+  return [
+    'Against your own sailing that day there was still time to find. It is not added to the total against the other boats.',
+    ...ownTrack.losses.map((loss) => describeLossTotal(loss, ownTrack.reference)),
+  ];
+}

@@ -75,8 +75,13 @@ const findingSchema: z.ZodType<Finding> = z.discriminatedUnion('kind', [
   }),
 ]);
 
+const ownReferenceSchema = z.strictObject({
+  kind: z.enum(['polar', 'own']),
+  hasLoggedWind: z.boolean(),
+});
+
 const referenceSchema = z.discriminatedUnion('kind', [
-  z.strictObject({ kind: z.enum(['polar', 'own']), hasLoggedWind: z.boolean() }),
+  ownReferenceSchema,
   z.strictObject({
     kind: z.literal('fleet'),
     basis: z.enum(['median', 'winner', 'boat']),
@@ -126,6 +131,8 @@ const observationSchema = z.discriminatedUnion('kind', [
   }),
 ]);
 
+const lossesSchema = createListSchema(lossSchema, LOSS_CAUSES.length);
+
 const practiceSchema = z.discriminatedUnion('source', [
   z.strictObject({ source: z.enum(['loss', 'ownTrack']), kind: kindSchema, avoidable: costSchema }),
   z.strictObject({ source: z.literal('finding'), finding: findingSchema }),
@@ -135,7 +142,11 @@ const practiceSchema = z.discriminatedUnion('source', [
 export const debriefSchema: z.ZodType<Debrief> = z.strictObject({
   reference: referenceSchema,
   total: costSchema,
-  losses: createListSchema(lossSchema, LOSS_CAUSES.length),
+  losses: lossesSchema,
+  ownTrack: z
+    .strictObject({ reference: ownReferenceSchema, losses: lossesSchema })
+    .nullable()
+    .default(null),
   gains: causeCostsSchema,
   legs: createListSchema(
     legCostSchema.extend({ causes: causeCostsSchema }),

@@ -11,6 +11,7 @@ export const debrief = {
   },
   losses: {
     title: 'Where the time went',
+    ownTrackTitle: 'Still to gain',
     totalLost: 'In all, {{cost}} lost.',
     totalGained: 'In all, {{cost}} gained.',
     gained: '{{cost}} gained',

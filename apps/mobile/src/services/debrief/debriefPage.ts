@@ -16,6 +16,7 @@ import {
   describeLegCauses,
   describeLoss,
   describeObservation,
+  describeOwnTrackLosses,
   describePractice,
   describeReference,
   describeStrength,
@@ -77,15 +78,17 @@ function renderTrack({ report: { vertices, races, wind }, t }: DebriefPage): Mar
   });
 }
 
-function renderLosses({ debrief: { losses, reference }, t }: DebriefPage): Markup | null {
-  if (losses.length === 0) return null;
+function renderLosses({ debrief, t }: DebriefPage): Markup | null {
+  const { losses, ownTrack, reference } = debrief;
+  if (losses.length === 0 && !ownTrack) return null;
   const maxLostS = Math.max(...losses.map(({ lostS }) => lostS));
   const formatName = (loss: Loss): string =>
     mayBeLulls(loss, reference) ? t('debrief.pdf.speedOrLulls') : CAUSE_NAMES[loss.cause];
   return renderSection(t('debrief.losses.title'), [
     losses.map((loss) => renderBar(formatName(loss), formatCost(loss), loss.lostS / maxLostS)),
-    renderParagraph(describeLoss(losses[0], reference)),
+    losses.slice(0, 1).map((loss) => renderParagraph(describeLoss(loss, reference))),
     createMarkup`<small>${describeReference(reference)}</small>`,
+    describeOwnTrackLosses(debrief).map((sentence) => renderParagraph(sentence)),
   ]);
 }
 

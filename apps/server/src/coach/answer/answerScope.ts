@@ -184,7 +184,15 @@ function answerSailing(scope: Scope): Answer {
     listReferences(question, 'legs').length > 0 ||
     pointsOfSail.length === 0 ||
     selectLegs(scope).length > 0;
-  if (subjects.includes('legs') && hasLegs) return answerLegs(scope);
+  if (subjects.includes('legs') && hasLegs) {
+    return metrics.includes('topSpeed')
+      ? createSubstituteAnswer(
+          MISSING_DATA_TEXTS.legTopSpeed,
+          answerTopSpeed(scope),
+          answerLegs(scope),
+        )
+      : answerLegs(scope);
+  }
   if (pointsOfSail.length === 0) return answerMetric(scope);
   const isByLeg =
     listRankings(question).length > 0 ||

@@ -17,7 +17,6 @@ import { answerRaces } from './races';
 import { createScope, listReferences, selectByOrdinal, type Scope } from './scope';
 import {
   createAnswer,
-  createNoDataAnswer,
   createSubstituteAnswer,
   extendAnswer,
   mergeAnswers,
@@ -75,8 +74,9 @@ function answerSupportedQuestion(question: Question, context: CoachContext): Ans
   }
   if (context.races.length > 0) {
     return references.length > 0
-      ? createNoDataAnswer(
+      ? createSubstituteAnswer(
           `I found no such race. ${raceCountText} You can add one with Edit races.`,
+          answer,
         )
       : answer;
   }

@@ -22,6 +22,7 @@ import type { Quantity } from './quantities';
 import {
   formatLegName,
   getLegKind,
+  isOnPointOfSail,
   listReferences,
   selectLegs,
   splitByRace,
@@ -86,7 +87,14 @@ function describeLegList(legs: CoachLeg[], scope: Scope): string {
 export function createMissingLegAnswer(scope: Scope): Answer {
   if (!scope.period.conditions.wind) return createNoDataAnswer(MISSING_DATA_TEXTS.wind);
   if (scope.legs.length === 0) return createNoDataAnswer('I found no legs in this session.');
-  return createNoDataAnswer(`I found no such leg. ${describeLegList(scope.legs, scope)}`);
+  const references = listReferences(scope.question, 'legs');
+  const similarLegs = scope.legs.filter((leg) =>
+    references.some(({ pointOfSail }) => isOnPointOfSail(leg, pointOfSail)),
+  );
+  return createNoDataAnswer(
+    `I found no such leg. ${describeLegList(scope.legs, scope)}`,
+    ...describeLegs(similarLegs.slice(-1), undefined, scope),
+  );
 }
 
 function describeLegLosses(legs: CoachLeg[], scope: Scope): string[] {
@@ -189,8 +197,6 @@ export function answerLegs(scope: Scope, subjectQuantity?: Quantity): Answer {
     legs.length < referenceCount &&
       `I found only part of that. ${describeLegList(scope.legs, scope)}`,
     ...(kindParagraphs.length > 0 ? kindParagraphs : describeLegs(legs, namedQuantity, scope)),
-    question.metrics.includes('topSpeed') &&
-      'For a leg I have the average speed, not the top speed.',
   ];
   return quantity === 'pctPolar' && !hasQuantity
     ? createNoDataAnswer(MISSING_DATA_TEXTS.polar, ...paragraphs)

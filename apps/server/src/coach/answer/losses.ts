@@ -15,6 +15,7 @@ import {
   describeLoss,
   describeLossDetail,
   describeLossTotal,
+  describeOwnTrackLosses,
   describePractice,
   describeReference,
   describeStrength,
@@ -50,7 +51,7 @@ function describeNoLoss(cause: LossCause): string {
   return `Your debrief shows no loss under ${CAUSE_NAMES[cause]}.`;
 }
 
-function describeTotalLoss({ total }: Pick<Debrief, 'total'>): string {
+function describeTotalLoss({ total }: Debrief): string {
   return `In all you ${total.lostS < 0 ? 'gained' : 'lost'} ${formatCost(total)}.`;
 }
 
@@ -119,18 +120,17 @@ export function quoteSpeedDrill(kind: LegKind, { question }: Scope): string {
 
 export function answerLosses(scope: Scope): Answer {
   const { debrief } = scope.period;
-  if (!debrief || debrief.losses.length === 0) return createNoLossAnswer(scope);
-  const {
-    losses: [largestLoss, ...otherLosses],
-    reference,
-  } = debrief;
+  if (!debrief || debrief.losses.length + debrief.gains.length === 0)
+    return createNoLossAnswer(scope);
+  const { losses, reference } = debrief;
   return createAnswer(
     joinSentences([
-      describeHeadline({ ...debrief, losses: [largestLoss] }),
-      describeLossDetail(largestLoss, reference),
+      describeHeadline({ ...debrief, losses: losses.slice(0, 1) }),
+      losses.length > 0 && describeLossDetail(losses[0], reference),
     ]),
-    joinLines(otherLosses.map((loss) => describeLossTotal(loss, reference))),
+    joinLines(losses.slice(1).map((loss) => describeLossTotal(loss, reference))),
     joinSentences([describeTotalLoss(debrief), describeReference(reference)]),
+    joinLines(describeOwnTrackLosses(debrief)),
   );
 }
 

@@ -99,6 +99,7 @@ function answerNumbered(type: ManoeuvreType, scope: Scope): Answer {
   if (namedItems.length === 0) {
     return createNoDataAnswer(
       `I found no such ${type}: there ${items.length === 1 ? 'is' : 'are'} ${items.length} to choose from.`,
+      ...describeItems(items, createManoeuvreQuery(scope), scope),
     );
   }
   const paragraphs = describeItems([...new Set(namedItems)], createManoeuvreQuery(scope), scope);

@@ -95,7 +95,8 @@ export function answerMarks(scope: Scope): Answer {
   }
   const items = selectMarkLegs(scope).map((leg) => createMarkItem(leg, scope));
   const countText = `You rounded ${formatCount(markCount, 'mark')}.`;
-  if (items.length === 0) return createNoDataAnswer(`I found no such mark. ${countText}`);
+  if (items.length === 0)
+    return createNoDataAnswer(`I found no such mark. ${countText}`, quoteCause('roundings', scope));
 
   // "How long did it take to reach the windward mark?" is about the leg before it.
   const legQuantity = question.metrics.includes('loss')

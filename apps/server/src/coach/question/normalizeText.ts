@@ -41,6 +41,10 @@ const VARIANTS: [pattern: RegExp, replacement: string][] = [
   [/\b(last|final) mark to the finish\b/g, 'last leg'],
   [/\b(start|gun) to the (first|windward|top) mark\b/g, 'first leg'],
   [/\b(?:(?<!difference )between|from) marks? \w+ (?:and|to) (?:mark )?(\w+)/g, 'on leg $1'],
+  [
+    /\b((?:(?!the )\w+ )?mark|gate|beat|run) (?:the )?(first|second|third) time( round| around)?/g,
+    '$2 $1',
+  ],
   [/\br(\d)\b/g, 'race $1'],
   [/([a-z])(\d)/g, '$1 $2'],
 ];

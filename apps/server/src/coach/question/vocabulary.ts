@@ -38,7 +38,10 @@ const IDIOMS: Entry[] = [
     `(hit\\w*|on|make|making|to|off) ${OUR} numbers|right speed|aim(ing)? (for|at)|(speed|angle|fast) should ${WE}|ideal|fast enough(?! to)`,
     'polar',
   ],
-  [`(where|what) (is|are) ${OUR} (\\w+ )?gains?|what (now|next)$|should ${WE} try`, 'advise'],
+  [
+    `(where|what) (is|are) ${OUR} (\\w+ )?gains?|what (now|next)$|(quick|easy|easi)(est)? wins?|should ${WE} try`,
+    'advise',
+  ],
   [
     '(long|time) between (my |our )?tacks|long tack|zig ?zag\\w*',
     'tacks',
@@ -51,7 +54,7 @@ const IDIOMS: Entry[] = [
     'loss',
   ],
   [
-    `(c[oa]me|finished|ended up|dropped to|fell to) (dead )?${PLACE}|(?<=${WE} )(was|were) ${PLACE} (at|round|to) the (\\w+ )?(mark|_)`,
+    `(c[oa]me|coming|finish(ed|ing)?|ended up|dropped to|fell to) (dead )?${PLACE}|(?<=${WE} )(was|were) ${PLACE} (at|round|to) the (\\w+ )?(mark|_)`,
     'loss',
   ],
   [`gaps? between (?=${OUR} |_)`, 'compare'],
@@ -96,10 +99,10 @@ const IDIOMS: Entry[] = [
   ['achilles heel', 'loss'],
   ['(?<=(which|what) .*)needs? (\\w+ ){0,2}(work|attention)', 'loss', 'advise', 'compare'],
   [
-    `(my|our) current|rhumb line|at least|at all|as well|by the way|fast enough to|a bit|right now|is (he|she|that) (right|true|fair)|are they right|all (the way|over the place)|it all|(?<=(after|of|in) )all(?! (my|our|the|day))|to be fair|in the long run|plain english|point out|(which|what) (one )?is it|of course|on the whole|long story short|(he|she) (says?|said|thinks|reckons)`,
+    `(my|our) current|rhumb line|at least|at all|as well|by the way|fast enough to|a bit|right now|is (he|she|that) (right|true|fair)|are they right|all (the way|over the place)|it all|(?<=(after|of|in) )all(?! (my|our|the|day))|to be fair|(one|a|in a) line(?= summary|$)|(relative to|for|given|considering) the conditions|in the long run|plain english|point out|(which|what) (one )?is it|of course|on the whole|long story short|(he|she) (says?|said|thinks|reckons)`,
   ],
   [
-    '(run|talk|walk|take) (me |us )?through|(quick|short|brief) (summary|overview|recap|version)',
+    '(run|talk|walk|take) (me |us )?through|bottom line|(quick|short|brief) (summary|overview|recap|version)',
     'overview',
   ],
   [
@@ -175,11 +178,11 @@ const SUBJECT_ENTRIES: Entry[] = [
     'laylines',
   ],
   [
-    `side of (the )?(course|beat|run|track|_)|(left|right|favoured|correct|wrong)( hand)? side|(right|wrong) way|side (paid|pay|was favoured)|(go|gone|went|going) (left|right)(?<!(what|things) (went|go) right)|(left|right) (pay|paid)|the (left|right)(?=$| (have|was|been|better|worse|faster|favoured|work))|(?<!(shift|go|swing|wind) )left or (the )?right|corners?|leverage|way (paid|pay)|(to|on) the (left|right)(?! (tack|gybe|end))`,
+    `side of (the )?(course|beat|run|track|_)|(left|right|favoured|correct|wrong)( hand)? side|(right|wrong) way|side (paid|pay|was favoured)|(go|gone|went|going) (left|right)(?<!(what|things) (went|go) right)|(left|right) (pay|paid)|the (left|right)(?=$| (have|was|been|better|worse|faster|favoured|work))|(?<!(shift|go|swing|wind) )left or (the )?right|corners?|leverage|(up|down|in|played?) the middle(?! of the (race|line|start|fleet|_))|way (paid|pay)|(to|on) the (left|right)(?! (tack|gybe|end))`,
     'courseSide',
   ],
   [
-    '(lifted|headed|wrong|right|favoured) tack|tack was favoured|(wind )?shift\\w*|lift(s|ed)?|headers?|headed|knock(s|ed)?|(in|out of) phase|oscillat\\w+|veer\\w*|backed|backing|(wind|breeze) (back|swing|swung|move|clock)\\w*( round)?|tactic\\w*|strateg\\w+|decisions?( making)?|read(ing)? the (wind|breeze)',
+    '(lifted|headed|wrong|right|favoured) tack|tack was favoured|(wind )?shift\\w*|lift(s|ed)?|headers?|headed|knock(s|ed)?|(in|out of) phase|oscillat\\w+|veer\\w*|backed|left(y|ies)|right(y|ies)|persistent|backing|(wind|breeze) (back|swing|swung|move|clock)\\w*( round)?|tactic\\w*|strateg\\w+|decisions?( making)?|read(ing)? the (wind|breeze)',
     'shifts',
   ],
   ['(double|quick pairs? of)(?= (tack|gybe))', 'count'],
@@ -189,7 +192,7 @@ const SUBJECT_ENTRIES: Entry[] = [
     'sides',
   ],
   [
-    '(extra|more|less|unnecessary|frequent(ly)?|additional) (distance|metres)|route|efficient (was )?(my|our|the) (course|track|path)|(straight|efficient) (line|course)|wander\\w*|sail too far|f[ua]rther than (i |we )?(needed|had|necessary|should)|(shortest|shorter|longer|long|direct) (course|way|path|distance)',
+    '(extra|more|less|unnecessary|additional) (distance|metres)|route|efficient (was )?(my|our|the) (course|track|path)|(straight|efficient) (line|course)|wander\\w*|sail too far|f[ua]rther than (i |we )?(needed|had|necessary|should)|(shortest|shorter|longer|long|direct) (course|way|path|distance)',
     'route',
     'distance',
   ],
@@ -233,7 +236,7 @@ const SUBJECT_ENTRIES: Entry[] = [
     'bias',
   ],
   [
-    'ocs|over early|(behind|from|over|to|on|along|cross\\w*) the (start\\w* )?line|(?<=(was i|were we) (too )?)(late|early|on time|over)(?=$| (at|to|for|on) (the|my|our) (start|gun|_)| or| in _)|(how|seconds) (late|early)',
+    'ocs|over early|(back|behind)(?= (was i |were we )?at the (gun|start))|(behind|from|over|to|on|along|cross\\w*) the (start\\w* )?line|(?<=(was i|were we) (too )?)(late|early|on time|over)(?=$| (at|to|for|on) (the|my|our) (start|gun|_)| or| in _)|(how|seconds) (late|early)',
     'start',
     'lineDistance',
   ],
@@ -250,10 +253,10 @@ const SUBJECT_ENTRIES: Entry[] = [
   ['(close|closer) to the wind', 'angle', 'upwind'],
   ['(true )?wind angles?|(?<=(angle|degrees|close|high|point).*)(to|off|from) the wind', 'angle'],
   [
-    '(?<!degrees |far )off the wind|(with|before) the wind|(with|under) (the )?(kite|spinnaker)',
+    '(?<!degrees |far )off the (wind|breeze)|(with|before) the (wind|breeze)|(with|under) (the )?(kite|spinnaker)',
     'downwind',
   ],
-  ['(into|against) the wind|to (windward|weather)|close hauled', 'upwind'],
+  ['(into|against|up) the (wind|breeze)|to (windward|weather)|close hauled', 'upwind'],
   ['windiest|strongest (wind|breeze|gust)|(wind|breeze) (the )?strongest', 'wind', 'most'],
   ['(in|through) the (lulls?|light (patches|spots|stuff))', 'speed', 'explain'],
   [
@@ -379,7 +382,7 @@ const METRIC_ENTRIES: Entry[] = [
     'speed',
   ],
   [
-    'how (many|often)|number of|count|too (many|often|few)|unnecessary|(?<=_ )(less|more)( often)?(?=$| than)|(?<=_ )too much$',
+    'how (many|often)|number of|count|too (many|often|few)|unnecessary|(done with )?fewer|frequent(ly)?|(?<=_ )(less|more)( often)?(?=$| than)|(?<=_ )too much$',
     'count',
   ],
 ];
@@ -390,11 +393,11 @@ const OPERATION_ENTRIES: Entry[] = [
     'strengths',
   ],
   [
-    `(?<=(did|have|has) .*)(improved?|(get|got|gotten) (any )?(better|worse))|trends?|over time|as (the )?(\\w+ )?(went|wore) on|(first|second) half|fade[d]?|tired?|fatigue\\w*|degrad\\w+|deteriorat\\w+|progress\\w*|(towards|by|at|near) the (end|beginning)|later|chang(e|ed|ing)|build|built|drop(ped)?|die[d]?|increase[d]?|pick(ed)? up`,
+    `(?<=(did|have|has) .*)(improved?|(get|got|gotten) (any )?(better|worse))|trends?|over time|as (the )?(\\w+ )?(went|wore) on|(first|second) half|fade[d]?|tired?|fatigue\\w*|degrad\\w+|deteriorat\\w+|progress\\w*|(towards|by|at|near) the (end|beginning)|early on|earlier|later|chang(e|ed|ing)|build|built|drop(ped)?|die[d]?|increase[d]?|pick(ed)? up`,
     'trend',
   ],
   [
-    `improv\\w+|practis\\w+|work(ing)? on|needs? (\\w+ ){0,2}(work|attention)|(biggest|most) difference|help(ed)? (me |us )?(the )?most|low hanging|(quick|easy|easiest) wins?|(?<!did ${WE} )(get|do|done|be) (\\w+ )?(better|differently)(?! than)|(?<=how (can|could|do|should|to) .*)(better|less)|focus\\w*|concentrate|fix|drills?|exercises?|train|(next|in|for) training|training plan|need to do|advice|advise|tips?|suggest\\w*|recommend\\w*|priorit\\w+|take ?aways?|lessons?|learn|homework|teach|use of (it|(my|our) time)|training|(i|we) (can|could) do|sharpen|polish|tidy up|brush up|pointers?|action (plan|points?|items?)|next steps?|sort out|cure|take from|(when|where) should ${WE}(?= _)|remember|what would make|goals?|tell ${OUR} (crew|helm|team)|one (thing|change)|(should|could|would) (${WE}|you) (do|change|have done)|reduce|avoid`,
+    `improv\\w+|practis\\w+|work(ing)? on|needs? (\\w+ ){0,2}(work|attention)|(biggest|most) difference|help(ed)? (me |us )?(the )?most|low hanging|(?<!did ${WE} )(get|do|done|be) (\\w+ )?(better|differently)(?! than)|(?<=how (can|could|do|should|to) .*)(better|less)|focus\\w*|concentrate|fix|drills?|exercises?|train|(next|in|for) training|training plan|need to do|advice|advise|tips?|suggest\\w*|recommend\\w*|priorit\\w+|take ?aways?|lessons?|learn|homework|teach|efforts?|use of (it|(my|our) time)|training|(i|we) (can|could) do|sharpen|polish|tidy up|brush up|pointers?|action (plan|points?|items?)|next steps?|sort out|cure|take from|(when|where) should ${WE}(?= _)|remember|what would make|goals?|tell ${OUR} (crew|helm|team)|one (thing|change)|(should|could|would) (${WE}|you) (do|change|have done)|reduce|avoid`,
     'advise',
   ],
   [
@@ -423,7 +426,7 @@ const OPERATION_ENTRIES: Entry[] = [
     'verdict',
   ],
   [
-    'summar\\w+|sum (\\w+ )?up|overview|overall|debrief|recap|review|report|rundown|feedback|analy[sz]\\w+|assess\\w*|stats|statistics|numbers|thoughts|think|findings?|insights?|st(an|oo)ds? out|tl ?dr|what (can|did|do) you (tell|notice|see|make of|reckon)|(should|need to) know|patterns?|how (did|was) (it|that|today)|session|sail|sailing|racing|regatta|nutshell|basics|essentials|brief|opinion|impressions?|comments?|observations?|critique|evaluat\\w+|conclusions?|your (take|view)|headlines?|story|gist|big picture|bottom line|today|day',
+    'summar\\w+|sum (\\w+ )?up|overview|overall|debrief|recap|review|report|rundown|feedback|analy[sz]\\w+|assess\\w*|stats|statistics|numbers|thoughts|think|findings?|insights?|st(an|oo)ds? out|tl ?dr|what (can|did|do) you (tell|notice|see|make of|reckon)|(should|need to) know|patterns?|how (did|was) (it|that|today)|session|sail|sailing|racing|regatta|nutshell|basics|essentials|brief|opinion|impressions?|comments?|observations?|critique|evaluat\\w+|conclusions?|your (take|view)|headlines?|story|gist|big picture|today|day',
     'overview',
   ],
 ];

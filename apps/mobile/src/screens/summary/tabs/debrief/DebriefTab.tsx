@@ -2,6 +2,7 @@ import { getCheckName, listOtherFindings, type Observation } from '@luffline/cor
 import {
   describeFinding,
   describeObservation,
+  describeOwnTrackLosses,
   describePractice,
   describeStrength,
 } from '@luffline/protocol';
@@ -80,6 +81,11 @@ export function DebriefTab(tabProps: SummaryTabProps): ReactElement {
           />
         </Banner>
       )}
+      <RemarksCard
+        icon="stopwatch-outline"
+        title={t('debrief.losses.ownTrackTitle')}
+        remarks={describeOwnTrackLosses(debrief).map((evidence) => ({ evidence }))}
+      />
       <RemarksCard
         icon="barbell-outline"
         title={t('debrief.practice')}
