@@ -1,0 +1,140 @@
+import { OUR, WE, type Entry } from './entry';
+
+const SIDE = '(?:port|starboard)';
+const MARK = '(?:mark roundings?|marks?|roundings?|buoys?|gates?)';
+
+export const SUBJECT_ENTRIES: Entry[] = [
+  ['points? of sail\\w*', 'upwind', 'reach', 'downwind'],
+  [
+    `(?<=${WE} )beat(?! (${OUR} )?(polar|target))|beat (me|us|him|her|them)|beaten|${WE} (win|won|have won)|who (won|was|is|had|sailed|gained|lost|\\w+ed)`,
+    'fleet',
+  ],
+  [
+    `where did ${WE} (finish|come|place|end up|rank)|how did ${WE} (place|rank)|(what|which|my|our|finishing|final) (position|place|rank\\w*)(?! (on|along) the (start )?line)|places|positions|(near|at|in) the front|podium|gaps?|overt(ake|ook|aken)|(how far|was i|were we) (behind|ahead|leading)(?! the (start )?line)`,
+    'fleet',
+    'rank',
+  ],
+  [
+    'fleets?|rivals?|opponents?|competitors?|competition|opposition|(other|another|lead|leading|top|winning) (boats?|guys?|sailors?|teams?|crews?)|others|(every|any)(one|body)( else)?|the rest(?! of)|winners?|leaders?|results?|training partner|(he|she)(?=.* (i|me|we|us|gain\\w*)\\b)|him|boat [ab]',
+    'fleet',
+  ],
+  [
+    'laylines?|over(stand|stood|laid|lay|shoot|shot)\\w*|(lay|fetch) the|c[oa]me in(to .*)? on (port|starboard)|(?<!start )approach(es|ed)?(?! (to |at )?the (start|line|gun|leeward|bottom|gate))|tack(ed|ing)? (too (early|late|soon)|earlier|later|sooner)$|tack(ed|ing)? too (early|late|soon)(?=.* (mark|_))|tack(ed|ing)? for the mark',
+    'laylines',
+  ],
+  [
+    `side of (the )?(course|beat|run|track|_)|(left|right|favoured|correct|wrong)( hand)? side|(right|wrong) way|side (paid|pay|was favoured)|(go|gone|went|going) (left|right)(?<!(what|things) (went|go) right)|(left|right) (pay|paid)|the (left|right)(?=$| (have|was|been|better|worse|faster|favoured|work))|(?<!(shift|go|swing|wind) )left or (the )?right|corners?|leverage|(up|down|in|played?) the middle(?! of the (race|line|start|fleet|_))|way (paid|pay)|(to|on) the (left|right)(?! (tack|gybe|end))`,
+    'courseSide',
+  ],
+  [
+    '(lifted|headed|wrong|right|favoured) tack|tack was favoured|(wind )?shift\\w*|lift(s|ed)?|headers?|headed|knock(s|ed)?|(in|out of) phase|oscillat\\w+|veer\\w*|backed|left(y|ies)|right(y|ies)|persistent|backing|(wind|breeze) (back|swing|swung|move|clock)\\w*( round)?|tactic\\w*|strateg\\w+|decisions?( making)?|read(ing)? the (wind|breeze)',
+    'shifts',
+  ],
+  ['(double|quick pairs? of)(?= (tack|gybe))', 'count'],
+  ['tack(ing)? angles?|tack(ing)? through', 'tacks', 'angle'],
+  [
+    `(?<=${SIDE} )(tack|gybe|board)|(on|by) (one|each|either|which|both|the other) (tacks?|gybes?)(?! (did i|did we) lose)|(one|each|either|which|both|other|better|weaker|faster|slower|weak|strong|slow|fast|good|bad) sides?|(which|one) tack(?= (\\w+ ${WE} )?point)|(which|one) tack (was i|were we|am i|are we|(was |is )?(faster|slower|quicker|better))|which (way|direction)(?= \\w+ ${WE} (tack|gybe))|one way|tack to tack|between (the )?(two )?tacks$|symmetr\\w+`,
+    'sides',
+  ],
+  [
+    '(extra|more|less|unnecessary|additional) (distance|metres)|route|efficient (was )?(my|our|the) (course|track|path)|(straight|efficient) (line|course)|wander\\w*|sail too far|f[ua]rther than (i |we )?(needed|had|necessary|should)|(shortest|shorter|longer|long|direct) (course|way|path|distance)',
+    'route',
+    'distance',
+  ],
+  [
+    'capsiz\\w+|in irons|head to wind|(get|got) stuck(?! (in|under|behind))|f[ae]ll in|turtle\\w*|broach\\w*|wipe(d)? ?out|becalmed|halt|swim\\w*|flip(ped)?|ran aground|(a|any|dead|the) stops?|standstill|parked( up)?|stopped|(?<=did (i|we) .*)(stop|park)( up)?',
+    'stops',
+  ],
+  ['port', 'port'],
+  ['starboard', 'starboard'],
+  [
+    `(windward|top|weather|upwind) ${MARK}|bear ?aways?|((kite|spinnaker) )?hoists?|(kite|spinnaker) sets?`,
+    'marks',
+    'upwind',
+  ],
+  [
+    `(leeward|bottom|downwind) ${MARK}|gates?|douses?|(the|my|our|kite|spinnaker) drops?(?! in)`,
+    'marks',
+    'downwind',
+  ],
+  [`(wing|gybe|reach|reaching) ${MARK}`, 'marks', 'reach'],
+  ['marks? out of \\w+|out of (ten|10)', 'verdict'],
+  [`${MARK}|round(ed)?(?! the course)`, 'marks'],
+  ['tack(s|ed|ing)?|(go|going|went|come|coming|came) about', 'tacks'],
+  ['gyb(e|es|ed|ing)', 'gybes'],
+  ['(turn|turning|exit) angles?|turn(ed|ing)? (through|too (far|much|wide))', 'angle'],
+  ['over ?(steer|turn|rotat)\\w*(?!.* _)', 'tacks', 'angle'],
+  ['over ?(steer|turn|rotat)\\w*', 'angle'],
+  ['(?<=(which|_|est) )(manoeuvre|turn)', 'tacks', 'gybes', 'rankTogether'],
+  ['(?<=_ .*)(each|per) (manoeuvre|turn)'],
+  [
+    'manoeuvres?|crew ?work|(?<=how (did|was) (the|my|our) )crew|foredeck|turns|(each|per|a) turn|handling',
+    'tacks',
+    'gybes',
+  ],
+  ['(from )?start to finish', 'races'],
+  ['elapsed', 'races', 'duration'],
+  ['finish\\w*( line)?|(?<=(at|was) the )end of the race', 'finish', 'races'],
+  [
+    'pin( end)?|bias(ed)?|(favoured|right|wrong|correct|which|boat) end|committee|square(?=.* line)|(?<=line )square',
+    'start',
+    'bias',
+  ],
+  [
+    'ocs|over early|(back|behind)(?= (was i |were we )?at the (gun|start))|(behind|from|over|to|on|along|cross\\w*) the (start\\w* )?line|(?<=(was i|were we) (too )?)(late|early|on time|over)(?=$| (at|to|for|on) (the|my|our) (start|gun|_)| or| in _)|(how|seconds) (late|early)',
+    'start',
+    'lineDistance',
+  ],
+  [
+    `(pre ?)?start(s|ed|ing)?|gun|line|getaway|trigger|countdown|sequence|(front|second) row|at go|first (\\w+ )?(seconds|minutes?)`,
+    'start',
+  ],
+  [
+    'heel\\w*( angles?)?|angle of heel|flat(ter)?(?! water)|hik(e|ed|ing)|(over|under|de)power\\w*|lean\\w*|tip(ped|ping)? over|tilt\\w*|(?<=(boat|her|it) )(level|balanced?)|upright',
+    'heel',
+  ],
+  ['currents?|tides?|tidal|drift|stream', 'current'],
+  ['waves?( height)?|wavy|swell|chop|choppy|seas?( state)?|lumpy|rough|flat water', 'waves'],
+  ['(close|closer) to the wind', 'angle', 'upwind'],
+  ['(true )?wind angles?|(?<=(angle|degrees|close|high|point).*)(to|off|from) the wind', 'angle'],
+  [
+    '(?<!degrees |far )off the (wind|breeze)|(with|before) the (wind|breeze)|(with|under) (the )?(kite|spinnaker)',
+    'downwind',
+  ],
+  ['(into|against|up) the (wind|breeze)|to (windward|weather)|close hauled', 'upwind'],
+  ['windiest|strongest (wind|breeze|gust)|(wind|breeze) (the )?strongest', 'wind', 'most'],
+  ['(in|through) the (lulls?|light (patches|spots|stuff))', 'speed', 'explain'],
+  [
+    '(wind|breeze) (build|built|drop(ped)?|died?|increased?|eased?|pick(ed)? up|fill(ed)? in)',
+    'wind',
+    'speed',
+    'trend',
+  ],
+  ['gust\\w*|puff\\w*|lulls?', 'wind', 'spread'],
+  ['lightest', 'wind', 'least'],
+  [
+    'wind (speed|strength)s?|wind(y|ier)|breezy|blow\\w*|tws|force|beaufort|how (much|strong was the) (wind|breeze)|(more|less|enough) (wind|breeze|pressure)|(wind|breeze) (\\w+ )?(light|strong|heavy)\\w*|(light|strong|heavy)(er)? (winds?|airs?|breeze)',
+    'wind',
+    'speed',
+  ],
+  ['wind direction|winds?|breeze|pressure|twd', 'wind'],
+  ['conditions|weather', 'wind', 'waves'],
+  ['beats?|upwinds', 'legs', 'upwind'],
+  ['runs?|downwinds', 'legs', 'downwind'],
+  ['reaches|(?<=(the|a|my|our|which|each|best|worst|est) )reach', 'legs', 'reach'],
+  ['upwind|windward|beating', 'upwind'],
+  ['downwind|leeward|running|spinnaker|kite|gennaker', 'downwind'],
+  ['reaching|reach(?= (speed|leg))', 'reach'],
+  ['leg by leg|splits', 'legs', 'list'],
+  [
+    'legs?|laps?|(part|section|bit) of the (race|course)|(the|what) course(?= did|$)(?<!round the course)',
+    'legs',
+  ],
+  ['(whole|entire|full) (session|day|sail)|all day|(of|for) the (day|session)', 'wholeSession'],
+  [
+    'races|race by race|(?<=(which|what|each|every|per|best|worst|est|better) )race',
+    'races',
+    'eachRace',
+  ],
+  ['race', 'races'],
+];
