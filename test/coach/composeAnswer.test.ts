@@ -97,6 +97,9 @@ test.each([
   ['How long was I on port upwind?', 'Upwind you sailed steadily for 7 min on port'],
   ['What took the most time away?', 'Tacking cost you most'],
   ['What is VMG?', 'VMG is how fast'],
+  ['Any drills for the crew based on this?', 'Work on this first'],
+  ['Did we have speed on the line?', 'At the gun of race 1 you were doing'],
+  ['Score my day out of ten', 'Your own track shows'],
 ])('begins the answer to "%s" with "%s"', (question, expectedText) => {
   expect(askQuestion(question).answer.slice(0, expectedText.length)).toBe(expectedText);
 });
@@ -112,6 +115,9 @@ test.each([
   ['Did I hit my targets?', 'takes a polar'],
   ['Which end was favoured?', 'Place the line'],
   ['Was there much tide?', 'Open the Conditions tab'],
+  ['What happened 10 minutes after the start?', 'The Replay tab shows any moment'],
+  ['How many boat lengths does a tack cost?', 'I do not know your boat’s length'],
+  ['Am I turning too fast in my tacks?', 'I cannot see how you steered'],
   ['How was leg 9?', 'I found no such leg. You sailed 6 legs'],
   ['How was race 3?', 'This session has 2 races.'],
   ['How was tack 7?', 'there are 6'],
@@ -137,6 +143,9 @@ test.each([
   ['Am I getting better?', 'In order, they kept 80%, 60%, 40%'],
   ['Were my tacks better than last week?', 'On average over 6 tacks'],
   ['Was my jib too tight?', 'Upwind you averaged'],
+  ['What happened five minutes into the session?', 'On Beat 1, race 1 you'],
+  ['How many boat lengths does a tack cost?', 'Tacking cost you'],
+  ['Do I use too much rudder?', 'On average over 6 tacks'],
   ['Did I keep my cool?', 'Your own track shows'],
 ])('follows the missing data for "%s" with "%s"', (question, expectedText) => {
   const { answer, isAnswered } = askQuestion(question);
@@ -211,6 +220,33 @@ test('does not define whether the wind built without a wind speed', () => {
   const conditions = { ...CONTEXT.conditions, wind: { ...CONTEXT.conditions.wind, twsKn: null } };
 
   expect(askQuestion('Did the wind build?', { conditions }).isAnswered).toBe(false);
+});
+
+test.each([
+  [8, 'the angle for best VMG.'],
+  [null, 'The wind speed was not recorded. You can add it with Edit wind.'],
+])('with a wind speed of %s, ends the answer on an angle with "%s"', (twsKn, expectedText) => {
+  const conditions = { ...CONTEXT.conditions, wind: { ...CONTEXT.conditions.wind, twsKn } };
+
+  const { answer } = askQuestion('Was I pinching?', { conditions });
+
+  expect(answer.slice(-expectedText.length)).toBe(expectedText);
+});
+
+test('gives the target angle with the angles of legs', () => {
+  const downwind = { ...CONTEXT.statistics.downwind, targetSpeedKn: 7, targetTwaDeg: 150 };
+
+  const { answer } = askQuestion('Was I too deep on the runs?', {
+    statistics: { ...CONTEXT.statistics, downwind },
+  });
+
+  expect(answer).toContain('Your polar’s downwind target is 7.0 kn at 150°.');
+});
+
+test('follows a count of tacks with their means if there is no loss to quote', () => {
+  expect(askQuestion('Did I tack too often?', { debrief: null }).answer).toContain(
+    'On average over 6 tacks',
+  );
 });
 
 test('names the faster tack when the speeds differ', () => {

@@ -36,6 +36,7 @@ import {
   joinSentences,
   type Answer,
 } from './sentences';
+import { describeTargetAngles } from './targets';
 
 export const SAILING_QUANTITIES: Partial<Record<Metric, Quantity>> = {
   loss: 'lostS',
@@ -197,6 +198,8 @@ export function answerLegs(scope: Scope, subjectQuantity?: Quantity): Answer {
     legs.length < referenceCount &&
       `I found only part of that. ${describeLegList(scope.legs, scope)}`,
     ...(kindParagraphs.length > 0 ? kindParagraphs : describeLegs(legs, namedQuantity, scope)),
+    quantity === 'twaDeg' &&
+      describeTargetAngles([...new Set(legs.map(({ type }) => type))], scope),
   ];
   return quantity === 'pctPolar' && !hasQuantity
     ? createNoDataAnswer(MISSING_DATA_TEXTS.polar, ...paragraphs)

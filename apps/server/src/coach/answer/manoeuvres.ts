@@ -187,7 +187,7 @@ function answerMeans(type: ManoeuvreType, scope: Scope): Answer {
     joinSentences(describeItems([meansItem], query, scope)) ||
     describeValues(meansItem, DETAILS, scope);
   const cost = quoteCause(`${type}s`, scope);
-  if (metric === 'count') return createAnswer(describeCount(type, scope), cost);
+  if (metric === 'count') return createAnswer(describeCount(type, scope), cost || meansText);
   const items = selectCountedItems(allItems).filter((item) => hasValue(item, query.quantity));
   const extremes =
     items.length > 1 &&

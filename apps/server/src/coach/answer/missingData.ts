@@ -12,8 +12,7 @@ export const MISSING_DATA_TEXTS = {
   legTopSpeed: 'For a single leg I have the average speed, not the top speed.',
   polar:
     'I have no targets to judge against. That takes a polar for this boat, under Polars, and a wind speed that it covers.',
-  targetAngle:
-    'To judge that angle I need the wind speed, and a polar that reaches the angle for best VMG.',
+  targetAngle: 'To judge that angle I need a polar that reaches the angle for best VMG.',
   race: 'No race was found in this session. If you raced, mark it with Add a race in the summary.',
   line: 'To say when and where you crossed, and which end was favoured, I need the line. Use Place the line on the Race tab.',
   gun: 'To say what the start cost I need the exact time of the gun. Set it with Edit races.',
@@ -45,6 +44,11 @@ export const UNSUPPORTED_SUBJECT_TEXTS: Record<UnsupportedSubject, string> = {
   otherDays:
     'I see only this sail. Progress shows how you change over the season, and Compare sets two sails side by side.',
   timeOfDay: 'I am not sent positions or times of day. The map and the Race tab show them.',
+  instant:
+    'I have figures for the gun and for each leg and turn, but not for other moments. The Replay tab shows any moment.',
+  boatLength: 'I do not know your boat’s length, so I cannot count in boat lengths.',
+  turnTechnique:
+    'I cannot see how you steered or rolled through a turn, only the speed that you kept.',
   smallTalk: `Glad to help. ${SUBJECT_LIST_TEXT}`,
   unrelated: 'I have no data on that, only on how you sailed.',
   traffic: 'I cannot see dirty air, only where you were slow.',

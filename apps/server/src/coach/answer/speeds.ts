@@ -3,7 +3,6 @@ import {
   describeObservation,
   formatDegrees,
   formatDuration,
-  formatPercent,
   formatQuantity,
 } from '@luffline/protocol';
 
@@ -37,6 +36,7 @@ import {
   joinSentences,
   type Answer,
 } from './sentences';
+import { describeTargetAngles, describeTargets } from './targets';
 
 const POINT_OF_SAIL_NAMES: Record<PointOfSail, string> = {
   upwind: 'upwind',
@@ -64,14 +64,6 @@ function createNoSailingAnswer({ period, question }: Scope): Answer {
   if (!period.conditions.wind) return createNoDataAnswer(MISSING_DATA_TEXTS.wind);
   const names = question.pointsOfSail.map((type) => `${POINT_OF_SAIL_NAMES[type]} `);
   return createNoDataAnswer(`I found no steady ${names.join('or ')}sailing here.`);
-}
-
-function describeTarget(type: PointOfSail, { period, units }: Scope): string {
-  const { targetSpeedKn, targetTwaDeg, pctTargetVmg } = period.statistics[type];
-  if (targetSpeedKn === null || targetTwaDeg === null) return '';
-  const share =
-    pctTargetVmg === null ? '' : `, and you made ${formatPercent(pctTargetVmg)} of that VMG`;
-  return `Your polar’s ${type} target is ${formatSpeed(targetSpeedKn, units)} at ${formatDegrees(targetTwaDeg)}${share}.`;
 }
 
 function describeByPointOfSail(quantity: Quantity, scope: Scope): string {
@@ -130,7 +122,8 @@ export function answerPointsOfSail(scope: Scope): Answer {
   const legs = scope.legs.filter((leg) => types.some((type) => isOnPointOfSail(leg, type)));
   const legLosses = joinLines(legs.map((leg) => quoteLegLoss(leg, scope)));
   const isTotal = quantity === 'durationS' || quantity === 'distanceNm';
-  const targets = joinSentences(types.map((type) => describeTarget(type, scope)));
+  const targets =
+    quantity === 'twaDeg' ? describeTargetAngles(types, scope) : describeTargets(types, scope);
   const paragraphs = [
     types.length === 1 && quoteSpeedDrill(LEG_KINDS[types[0]], scope),
     quantity === 'lostS' &&
@@ -140,7 +133,6 @@ export function answerPointsOfSail(scope: Scope): Answer {
     quantity === 'lostS' && legLosses,
     ...values,
     isTotal ? 'That is steady sailing only, without tacks and gybes.' : targets,
-    quantity === 'twaDeg' && !targets && MISSING_DATA_TEXTS.targetAngle,
     question.metrics.includes('topSpeed') &&
       describeTotals(['maxSogKn'], scope, 'Over all points of sail you'),
     (!quantity || question.operations.includes('explain')) && legLosses,
@@ -213,7 +205,7 @@ export function answerPolar(scope: Scope): Answer {
   }
   return createAnswer(
     joinSentences([total, describeByPointOfSail('pctPolar', scope)]),
-    joinSentences(ALL_POINTS_OF_SAIL.map((type) => describeTarget(type, scope))),
+    describeTargets(ALL_POINTS_OF_SAIL, scope),
   );
 }
 

@@ -126,7 +126,10 @@ export function answerStarts(scope: Scope): Answer {
     );
   }
   const lines = joinLines(starts.map((start) => describeStart(start, scope)));
-  const needsLine = question.metrics.includes('bias') || question.metrics.includes('lineDistance');
+  // "Speed on the line" is the speed at the gun, which is known without a line.
+  const needsLine =
+    question.metrics.includes('bias') ||
+    (question.metrics.includes('lineDistance') && !question.metrics.includes('speed'));
   if (needsLine && starts.every(({ line }) => !line))
     return createNoDataAnswer(MISSING_DATA_TEXTS.line, lines);
   const isJudged =

@@ -7,6 +7,9 @@ const PACE: Partial<Question> = { pointsOfSail: ['upwind', 'downwind'] };
 const NEAREST_PARTS: Partial<Record<UnsupportedSubject, Partial<Question>[]>> = {
   otherDays: [{ subjects: ['overview'] }, { subjects: ['tacks'], operations: ['trend'] }],
   timeOfDay: [{ metrics: ['duration'] }],
+  instant: [{ subjects: ['legs'] }],
+  boatLength: [{ metrics: ['loss'] }],
+  turnTechnique: [{ subjects: ['tacks', 'gybes'] }],
   instruments: [PACE],
   steering: [PACE],
   setup: [PACE],

@@ -58,7 +58,10 @@ export const SUBJECT_ENTRIES: Entry[] = [
     'downwind',
   ],
   [`(wing|gybe|reach|reaching) ${MARK}`, 'marks', 'reach'],
-  ['marks? out of \\w+|out of (ten|10)', 'verdict'],
+  [
+    `marks? out of \\w+|out of (ten|10)|(score|grade)(?= (me|us|${OUR} (sailing|day|race|session|performance))\\b)`,
+    'verdict',
+  ],
   [`${MARK}|round(ed)?(?! the course)`, 'marks'],
   ['tack(s|ed|ing)?|(go|going|went|come|coming|came) about', 'tacks'],
   ['gyb(e|es|ed|ing)', 'gybes'],

@@ -26,6 +26,15 @@ export const UNSUPPORTED_SUBJECT_ENTRIES: Entry[] = [
     'unrelated',
   ],
   ['(dirty|bad|clear|clean) (air|wind|lanes?)|wind shadow|(get|got) rolled', 'traffic'],
+  [
+    '(\\d+|an?|one|two|three|four|five|ten|fifteen|twenty|thirty) (seconds?|min(ute)?s?|hours?) ((after|before) the (start|gun|finish)|into(?= the (race|session|sail|_))|in$)|at minute \\d+',
+    'instant',
+  ],
+  ['(how many )?boat ?lengths?|how many lengths', 'boatLength'],
+  [
+    '(turn|steer)(ed|ing)? (the boat )?too (fast|quick|slow|hard|sharp)(ly)?|rate of turn|turn(ing)? rate|(much|less|more|enough) (rudder|tiller|roll)',
+    'turnTechnique',
+  ],
   ['(?<!(over|was) )(steering|helming)', 'steering'],
   ['through the water|stw|headings?|cog|compass|bearings?|apparent|aw[as]', 'instruments'],
   [
