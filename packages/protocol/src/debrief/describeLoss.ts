@@ -55,12 +55,17 @@ function formatComparison(cause: LossCause | null, reference: Reference): string
   return reference.kind === 'polar' && cause === 'speed' ? ' against your polar' : '';
 }
 
-function describeLossCost(loss: Loss, reference: Reference, verb: string): string {
+function describeLossCost(
+  loss: Loss,
+  reference: Reference,
+  verb: string,
+  comparison = formatComparison(loss.cause, reference),
+): string {
   if (mayBeLulls(loss, reference))
     return `Slow spells came to ${formatCost(loss)}, but may be lulls.`;
   const isOwnSpeed = loss.cause === 'speed' && reference.kind === 'own';
   const subject = isOwnSpeed ? 'Slow spells' : CAUSE_SUBJECTS[loss.cause];
-  return `${subject} ${verb} ${formatCost(loss)}${formatComparison(loss.cause, reference)}.`;
+  return `${subject} ${verb} ${formatCost(loss)}${comparison}.`;
 }
 
 function formatSignedTime(lostS: number): string {
@@ -100,13 +105,13 @@ export function describeHeadline(
   { losses, gains, total, reference }: Debrief,
   tier: DebriefTier = 'pro',
 ): string | null {
+  const verb = tier === 'pro' ? 'cost you most:' : 'cost you';
+  const hasGained = total.lostS < 0 && gains.length > 0;
+  const isReferenceNamed = hasGained && reference.kind === 'fleet';
   const sentences = losses
     .filter((loss, index) => index === 0 || loss.lostS > losses[0].lostS)
-    .map((loss) =>
-      describeLossCost(loss, reference, tier === 'pro' ? 'cost you most:' : 'cost you'),
-    );
-  if (total.lostS < 0 && gains.length > 0)
-    sentences.unshift(describeLargestGain(gains[0], reference));
+    .map((loss) => describeLossCost(loss, reference, verb, isReferenceNamed ? '' : undefined));
+  if (hasGained) sentences.unshift(describeLargestGain(gains[0], reference));
   return sentences.join(' ') || null;
 }
 
