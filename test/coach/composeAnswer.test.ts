@@ -99,6 +99,10 @@ test.each([
   ['What is VMG?', 'VMG is how fast'],
   ['Any drills for the crew based on this?', 'Work on this first'],
   ['Did we have speed on the line?', 'At the gun of race 1 you were doing'],
+  ['Give me a quick rundown', 'Your own track shows'],
+  ['Pick two moments to replay', 'Tacking cost you most'],
+  ['Did we hoist the kite well?', 'At Mark 1 (end of Beat 1, race 1)'],
+  ['What is a header?', 'A header is'],
   ['Score my day out of ten', 'Your own track shows'],
 ])('begins the answer to "%s" with "%s"', (question, expectedText) => {
   expect(askQuestion(question).answer.slice(0, expectedText.length)).toBe(expectedText);
@@ -118,6 +122,10 @@ test.each([
   ['What happened 10 minutes after the start?', 'The Replay tab shows any moment'],
   ['How many boat lengths does a tack cost?', 'I do not know your boat’s length'],
   ['Am I turning too fast in my tacks?', 'I cannot see how you steered'],
+  ['Where were we with a minute to go?', 'The Replay tab shows any moment'],
+  ['Am I getting any better?', 'Progress shows'],
+  ['Did I hold my lane?', 'I cannot see dirty air'],
+  ['Can I trust these numbers?', 'only as good as the wind direction'],
   ['How was leg 9?', 'I found no such leg. You sailed 6 legs'],
   ['How was race 3?', 'This session has 2 races.'],
   ['How was tack 7?', 'there are 6'],
@@ -247,6 +255,21 @@ test('follows a count of tacks with their means if there is no loss to quote', (
   expect(askQuestion('Did I tack too often?', { debrief: null }).answer).toContain(
     'On average over 6 tacks',
   );
+});
+
+test.each([
+  ['instrument', 'only on a beat with a tack'],
+  ['manual', 'It takes a wind instrument'],
+])('with %s wind, explains a missing shift gain with "%s"', (source, expectedText) => {
+  const conditions = { ...CONTEXT.conditions, wind: { ...CONTEXT.conditions.wind, source } };
+  const legs = [{ ...CONTEXT.statistics.legs[0], twdDeg: 0, shiftRangeDeg: 10, shiftGainM: null }];
+
+  const { answer } = askQuestion('How were the shifts?', {
+    conditions,
+    statistics: { ...CONTEXT.statistics, legs },
+  });
+
+  expect(answer).toContain(expectedText);
 });
 
 test('names the faster tack when the speeds differ', () => {

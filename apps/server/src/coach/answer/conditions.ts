@@ -123,11 +123,12 @@ export function answerShifts(scope: Scope): Answer {
       answerSides(replaceParts(scope, { metrics: ['vmg'], pointsOfSail: ['upwind'] })),
     );
   const hasGains = legs.some(({ shiftGainM }) => shiftGainM !== null);
+  const hasInstrument = scope.period.conditions.wind?.source === 'instrument';
   return createAnswer(
     hasGains && listReferences(scope.question, 'legs').length === 0 && quoteCause('shifts', scope),
     lines,
     describeWindTrend(scope),
-    !hasGains && MISSING_DATA_TEXTS.shiftGain,
+    !hasGains && MISSING_DATA_TEXTS[hasInstrument ? 'shiftGainWithoutTack' : 'shiftGain'],
     quoteFinding('shifts', scope) || quoteDrill('shifts', 'shifts', scope),
   );
 }

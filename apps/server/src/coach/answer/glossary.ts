@@ -12,6 +12,8 @@ const DEFINITIONS: Partial<Record<Term, string>> = {
   loss: 'Time lost is how much longer you took than the other boats. Without their tracks, it is what each start, turn, rounding and slow spell cost against your pace around it.',
   grade:
     'Turns are graded on speed kept: A from 85%, B from 75%, C from 65%, D from 55% and E below that.',
+  shifts:
+    'A header is a wind shift that makes you bear away, and a lift is one that lets you point higher.',
   laylines:
     'A layline is the course on which you just reach the mark close-hauled. To overstand is to tack beyond it.',
 };

@@ -33,6 +33,7 @@ export const MISSING_DATA_TEXTS = {
     'I cannot see the shifts here. That takes a wind instrument, or three or more tacks on a beat.',
   rivalDetails:
     'For the other boats I have only times and average speeds. A speed test in Compare shows the rest.',
+  shiftGainWithoutTack: 'I measure what the shifts gained or cost you only on a beat with a tack.',
   shiftGain: 'It takes a wind instrument to say what the shifts gained or cost you.',
   fleet:
     'I have no other boat to compare you with. Import a rival’s track from the same race, and I can give places, gaps and which side paid.',
@@ -49,6 +50,8 @@ export const UNSUPPORTED_SUBJECT_TEXTS: Record<UnsupportedSubject, string> = {
   boatLength: 'I do not know your boat’s length, so I cannot count in boat lengths.',
   turnTechnique:
     'I cannot see how you steered or rolled through a turn, only the speed that you kept.',
+  accuracy:
+    'I cannot check your recording. Speeds and distances come from the GPS. Angles and VMG are only as good as the wind direction, and time lost is an estimate.',
   smallTalk: `Glad to help. ${SUBJECT_LIST_TEXT}`,
   unrelated: 'I have no data on that, only on how you sailed.',
   traffic: 'I cannot see dirty air, only where you were slow.',

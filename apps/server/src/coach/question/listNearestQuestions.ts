@@ -9,6 +9,7 @@ const NEAREST_PARTS: Partial<Record<UnsupportedSubject, Partial<Question>[]>> = 
   timeOfDay: [{ metrics: ['duration'] }],
   instant: [{ subjects: ['legs'] }],
   boatLength: [{ metrics: ['loss'] }],
+  accuracy: [{ subjects: ['wind'] }],
   turnTechnique: [{ subjects: ['tacks', 'gybes'] }],
   instruments: [PACE],
   steering: [PACE],

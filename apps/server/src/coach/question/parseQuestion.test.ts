@@ -22,6 +22,10 @@ test.each([
   ['Did I go further than I needed to?', ['route']],
   ['How do I stop panicking at the start?', ['start']],
   ['Which tack am I faster on?', ['sides']],
+  ['How slow am I in the middle of a gybe?', ['gybes']],
+  ['Did we stay in the middle?', ['courseSide']],
+  ['Did we drop the spinnaker too early?', ['marks']],
+  ['How was the approach to the finish?', ['finish', 'races']],
   ['Did I run out of steam?', []],
   ['Was I slower at the end than the start?', []],
   ['What did I do right?', ['strengths']],
@@ -48,6 +52,7 @@ test.each([
   ['What gobbled up the most seconds?', 'loss'],
   ['top spd', 'topSpeed'],
   ['Was I pinching?', 'angle'],
+  ['Do we come out of tacks too low?', 'angle'],
 ])('finds the metric of "%s"', (text, expectedMetric) => {
   expect(parseQuestion(text).metrics[0]).toBe(expectedMetric);
 });

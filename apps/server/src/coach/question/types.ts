@@ -76,6 +76,7 @@ export const UNSUPPORTED_SUBJECTS = [
   'timeOfDay',
   'instant',
   'boatLength',
+  'accuracy',
   'unrelated',
   'smallTalk',
   'crew',

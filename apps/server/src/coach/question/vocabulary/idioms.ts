@@ -87,12 +87,13 @@ export const IDIOM_ENTRIES: Entry[] = [
   ['an improvement', 'compare'],
   ['at the (start|end) (than|or|vs)( at)? the (start|end)', 'trend'],
   ['achilles heel', 'loss'],
+  ['(moments|bits|parts)(?= (\\w+ ){1,2}(replay|review|watch))', 'loss'],
   ['(?<=(which|what) .*)needs? (\\w+ ){0,2}(work|attention)', 'loss', 'advise', 'compare'],
   [
     `(my|our) current|rhumb line|at least|at all|as well|by the way|fast enough to|a bit|right now|is (he|she|that) (right|true|fair)|are they right|all (the way|over the place)|it all|(?<=(after|of|in) )all(?! (my|our|the|day))|to be fair|(one|a|in a) line(?= summary|$)|(relative to|for|given|considering) the conditions|in the long run|plain english|point out|(which|what) (one )?is it|of course|on the whole|long story short|(he|she) (says?|said|thinks|reckons)`,
   ],
   [
-    '(run|talk|walk|take) (me |us )?through|bottom line|(quick|short|brief) (summary|overview|recap|version)',
+    '(run|talk|walk|take) (me |us )?through|bottom line|(quick|short|brief) (summary|overview|recap|version|run ?down|review|debrief|report|look)',
     'overview',
   ],
   [
@@ -101,7 +102,7 @@ export const IDIOM_ENTRIES: Entry[] = [
   ],
   [`where (should|do) ${WE} (start|begin)$|start (practising|working on)`, 'advise'],
   [
-    `what (is|are)( an?)?(?= (vmg|twa|twd|tws|sog|polars?|percent polar|laylines?|line bias|speed kept|recovery time|overstanding)$)`,
+    `what (is|are)( an?)?(?= (vmg|twa|twd|tws|sog|polars?|percent polar|laylines?|line bias|speed kept|recovery time|overstanding|headers?|lifts?)$)`,
     'define',
   ],
   [

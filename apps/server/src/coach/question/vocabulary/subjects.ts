@@ -19,11 +19,11 @@ export const SUBJECT_ENTRIES: Entry[] = [
     'fleet',
   ],
   [
-    'laylines?|over(stand|stood|laid|lay|shoot|shot)\\w*|(lay|fetch) the|c[oa]me in(to .*)? on (port|starboard)|(?<!start )approach(es|ed)?(?! (to |at )?the (start|line|gun|leeward|bottom|gate))|tack(ed|ing)? (too (early|late|soon)|earlier|later|sooner)$|tack(ed|ing)? too (early|late|soon)(?=.* (mark|_))|tack(ed|ing)? for the mark',
+    'laylines?|over(stand|stood|laid|lay|shoot|shot)\\w*|(lay|fetch) the|c[oa]me in(to .*)? on (port|starboard)|(?<!start )approach(es|ed)?(?! (to |at )?the (start|line|gun|leeward|bottom|gate|finish))|tack(ed|ing)? (too (early|late|soon)|earlier|later|sooner)$|tack(ed|ing)? too (early|late|soon)(?=.* (mark|_))|tack(ed|ing)? for the mark',
     'laylines',
   ],
   [
-    `side of (the )?(course|beat|run|track|_)|(left|right|favoured|correct|wrong)( hand)? side|(right|wrong) way|side (paid|pay|was favoured)|(go|gone|went|going) (left|right)(?<!(what|things) (went|go) right)|(left|right) (pay|paid)|the (left|right)(?=$| (have|was|been|better|worse|faster|favoured|work))|(?<!(shift|go|swing|wind) )left or (the )?right|corners?|leverage|(up|down|in|played?) the middle(?! of the (race|line|start|fleet|_))|way (paid|pay)|(to|on) the (left|right)(?! (tack|gybe|end))`,
+    `side of (the )?(course|beat|run|track|_)|(left|right|favoured|correct|wrong)( hand)? side|(right|wrong) way|side (paid|pay|was favoured)|(go|gone|went|going) (left|right)(?<!(what|things) (went|go) right)|(left|right) (pay|paid)|the (left|right)(?=$| (have|was|been|better|worse|faster|favoured|work))|(?<!(shift|go|swing|wind) )left or (the )?right|corners?|leverage|(up|down|in|played?) the middle(?! of (?!the (course|beat|run)))|way (paid|pay)|(to|on) the (left|right)(?! (tack|gybe|end))`,
     'courseSide',
   ],
   [
@@ -48,12 +48,12 @@ export const SUBJECT_ENTRIES: Entry[] = [
   ['port', 'port'],
   ['starboard', 'starboard'],
   [
-    `(windward|top|weather|upwind) ${MARK}|bear ?aways?|((kite|spinnaker) )?hoists?|(kite|spinnaker) sets?`,
+    `(windward|top|weather|upwind) ${MARK}|bear ?aways?|(hoist(ed|ing)?|set(ting)?) ${OUR} (kite|spinnaker)|((kite|spinnaker) )?hoists?|(kite|spinnaker) sets?`,
     'marks',
     'upwind',
   ],
   [
-    `(leeward|bottom|downwind) ${MARK}|gates?|douses?|(the|my|our|kite|spinnaker) drops?(?! in)`,
+    `(leeward|bottom|downwind) ${MARK}|gates?|(drop(ped|ping)?|dous(e|ed|ing)) ${OUR} (kite|spinnaker)|douses?|(the|my|our|kite|spinnaker) drops?(?! in)`,
     'marks',
     'downwind',
   ],
@@ -65,7 +65,10 @@ export const SUBJECT_ENTRIES: Entry[] = [
   [`${MARK}|round(ed)?(?! the course)`, 'marks'],
   ['tack(s|ed|ing)?|(go|going|went|come|coming|came) about', 'tacks'],
   ['gyb(e|es|ed|ing)', 'gybes'],
-  ['(turn|turning|exit) angles?|turn(ed|ing)? (through|too (far|much|wide))', 'angle'],
+  [
+    '(turn|turning|exit) angles?|turn(ed|ing)? (through|too (far|much|wide))|((come|coming|came) out|exit\\w*)(?=.* too (high|low|deep))',
+    'angle',
+  ],
   ['over ?(steer|turn|rotat)\\w*(?!.* _)', 'tacks', 'angle'],
   ['over ?(steer|turn|rotat)\\w*', 'angle'],
   ['(?<=(which|_|est) )(manoeuvre|turn)', 'tacks', 'gybes', 'rankTogether'],

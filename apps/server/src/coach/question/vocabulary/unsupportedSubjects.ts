@@ -14,7 +14,7 @@ export const UNSUPPORTED_SUBJECT_ENTRIES: Entry[] = [
     'forecast',
   ],
   [
-    `yesterdays?|season|(am i|are we) (getting (better|faster)|improving)|personal best|pb|(among|of|with) (all )?(my|our) (sails|sessions)|(typical|normal|usual|average) (race|day|sail|session)(?! (speed|time))|(sail|race|day) (so far|yet)|than (usual|normal|before)|(with|to) (my |our )?(usual|normal)|ever$|(last|previous|other|earlier) (time|weeks?|weekends?|months?|years?|sails?|sessions?|days?|regattas?|\\w+day)`,
+    `yesterdays?|season|(am i|are we) (getting (any )?(better|faster)|improving)|personal best|pb|(among|of|with) (all )?(my|our) (sails|sessions)|(typical|normal|usual|average) (race|day|sail|session)(?! (speed|time))|(sail|race|day) (so far|yet)|than (usual|normal|before)|(with|to) (my |our )?(usual|normal)|ever$|(last|previous|other|earlier) (time|weeks?|weekends?|months?|years?|sails?|sessions?|days?|regattas?|\\w+day)`,
     'otherDays',
   ],
   [
@@ -25,10 +25,17 @@ export const UNSUPPORTED_SUBJECT_ENTRIES: Entry[] = [
     '(recommend|suggest) (me )?an? (?!(\\w+ )?(drill|exercise|way|plan|practise|session|focus|fix|goal|thing))\\w+|poem|joke|song|buy|price|sell|wear|antifoul\\w*|insurance|subscription|password|battery|handicap|rating|corrected time',
     'unrelated',
   ],
-  ['(dirty|bad|clear|clean) (air|wind|lanes?)|wind shadow|(get|got) rolled', 'traffic'],
   [
-    '(\\d+|an?|one|two|three|four|five|ten|fifteen|twenty|thirty) (seconds?|min(ute)?s?|hours?) ((after|before) the (start|gun|finish)|into(?= the (race|session|sail|_))|in$)|at minute \\d+',
+    '(dirty|bad|clear|clean) (air|wind|lanes?)|(a|my|our) lane|wind shadow|(get|got) rolled',
+    'traffic',
+  ],
+  [
+    '(\\d+|an?|one|two|three|four|five|ten|fifteen|twenty|thirty) (seconds?|min(ute)?s?|hours?) ((after|before) the (start|gun|finish)|into(?= the (race|session|sail|_))|to go|in$)|at minute \\d+',
     'instant',
+  ],
+  [
+    '(trust|believe) (these|this|the|your?)|(accurate|reliable)(?= (is|are) (this|these|your?)\\b)|(?<=(numbers|figures|data|gps|this) )(accurate|reliable)',
+    'accuracy',
   ],
   ['(how many )?boat ?lengths?|how many lengths', 'boatLength'],
   [
