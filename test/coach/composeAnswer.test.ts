@@ -124,6 +124,7 @@ test.each([
   ['Am I turning too fast in my tacks?', 'I cannot see how you steered'],
   ['Where were we with a minute to go?', 'The Replay tab shows any moment'],
   ['Am I getting any better?', 'Progress shows'],
+  ['Did we use the puffs?', 'not single gusts and lulls'],
   ['Did I hold my lane?', 'I cannot see dirty air'],
   ['Can I trust these numbers?', 'only as good as the wind direction'],
   ['How was leg 9?', 'I found no such leg. You sailed 6 legs'],
@@ -138,6 +139,7 @@ test.each([
 
 test.each([
   ['Was there much tide?', 'on port and'],
+  ['Was it gusty?', 'The wind averaged'],
   ['Was it choppy?', 'Upwind you averaged'],
   ['Did I heel too much downwind?', 'Downwind you averaged 6.5 kn'],
   ['Did I hit my targets?', 'was best for its length'],
@@ -212,6 +214,53 @@ test('gives the largest cause and then the total loss', () => {
   expect(askQuestion('Where did I lose time?').answer).toMatch(
     /^Tacking cost you most.*In all you lost/s,
   );
+});
+
+test.each([
+  'What did the manoeuvres cost altogether?',
+  'Did I lose more in tacks or at the marks?',
+])('labels the total loss as including other causes for "%s"', (question) => {
+  expect(askQuestion(question).answer).toContain('Counting every other cause too, you lost');
+});
+
+test.each([
+  ['Would we have gained by footing off?', 0],
+  ['Could I have gone faster by sailing deeper?', 0],
+  ['Would we have done better if we had tacked less?', 0],
+  ['What could we have done better?', 1],
+  ['Give me a drill', 1],
+  ['Give me three drills', 3],
+  ['What are a few things to work on?', 3],
+])('with four losses, answers "%s" with %i drills', (question, expectedCount) => {
+  const [tackLoss] = CONTEXT.debrief.losses;
+  const otherLosses = [
+    ['gybes', 'gybe'],
+    ['roundings', 'leewardRounding'],
+    ['start', 'lateStart'],
+  ].map(([cause, kind]) => ({ ...tackLoss, cause, parts: [{ ...tackLoss.parts[0], kind }] }));
+
+  const { answer } = askQuestion(question, {
+    debrief: { ...CONTEXT.debrief, losses: [tackLoss, ...otherLosses] },
+  });
+
+  expect(new Set(answer.match(/Try this: .*/g)).size).toBe(expectedCount);
+});
+
+test.each(['Did we ever park up?', 'Did I get stuck in irons?'])(
+  'quotes the manoeuvre with the lowest speed for "%s"',
+  (question) => {
+    expect(askQuestion(question).answer).toMatch(/Tack 3 of 6.* 2\.4 kn/);
+  },
+);
+
+test('names the quantity that ranks gybes against tacks', () => {
+  const gybes = { ...CONTEXT.statistics.tacks, speedKeptPct: 90, distanceLostM: 50 };
+
+  const { answer } = askQuestion('Were my gybes better than my tacks?', {
+    statistics: { ...CONTEXT.statistics, gybes },
+  });
+
+  expect(answer).toMatch(/^Gybing was best. That is by speed kept, not distance lost./);
 });
 
 test('ranks two runs by VMG without a polar', () => {

@@ -18,7 +18,12 @@ import {
 import { listRankings } from './items';
 import { answerLegs } from './legs';
 import { answerLosses, answerPractice, answerStops, compareCauses } from './losses';
-import { answerManoeuvres, compareManoeuvreTypes, rankAllManoeuvres } from './manoeuvres';
+import {
+  answerManoeuvres,
+  compareManoeuvreTypes,
+  describeSlowestManoeuvre,
+  rankAllManoeuvres,
+} from './manoeuvres';
 import { answerLaylines, answerMarks } from './marks';
 import { MISSING_DATA_TEXTS, SUBJECT_LIST_TEXT } from './missingData';
 import { answerOverview, answerStrengths } from './overview';
@@ -26,6 +31,7 @@ import { listReferences, replaceParts, selectLegs, type Scope } from './scope';
 import {
   createNoDataAnswer,
   createSubstituteAnswer,
+  extendAnswer,
   mergeAnswers,
   prefixAnswer,
   type Answer,
@@ -84,7 +90,7 @@ const SUBJECT_HANDLERS: Record<SpecificSubject, (scope: Scope) => Answer> = {
   shifts: answerShifts,
   courseSide: answerCourseSide,
   route: answerRoute,
-  stops: answerStops,
+  stops: (scope) => extendAnswer(answerStops(scope), describeSlowestManoeuvre(scope)),
   sides: answerSides,
   wind: answerWind,
   heel: answerHeel,

@@ -85,18 +85,14 @@ export function answerWind(scope: Scope): Answer {
     return legWinds
       ? createAnswer(legWinds, `Overall: ${meanWind}`)
       : createNoDataAnswer(MISSING_DATA_TEXTS.legWind, meanWind);
-  const isChangeAsked = question.operations.some(
-    (operation) => operation === 'trend' || operation === 'spread',
-  );
-  return createAnswer(
-    joinSentences([meanWind, describeWindSpeedTrend(scope), describeWindTrend(scope)]),
-    (isVarying || isChangeAsked) && legWinds,
-    question.operations.includes('spread') &&
-      joinSentences([
-        'I have only averages, not single gusts and lulls.',
-        quoteCause('speed', scope),
-      ]),
-  );
+  const summary = joinSentences([
+    meanWind,
+    describeWindSpeedTrend(scope),
+    describeWindTrend(scope),
+  ]);
+  return question.operations.includes('spread')
+    ? createNoDataAnswer(MISSING_DATA_TEXTS.gusts, summary, legWinds, quoteCause('speed', scope))
+    : createAnswer(summary, (isVarying || question.operations.includes('trend')) && legWinds);
 }
 
 function describeBeatShifts(leg: CoachLeg, scope: Scope): string {

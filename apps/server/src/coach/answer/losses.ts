@@ -40,6 +40,7 @@ import {
 
 // Sentences on losses, habits and drills are the debrief's own, so they read as on its tab.
 
+const MAX_PRACTICE_LOSS_COUNT = 3;
 const NO_LOSS_TEXT =
   'I measured no clear loss here. It takes a few legs of steady sailing to find one.';
 
@@ -51,8 +52,8 @@ function describeNoLoss(cause: LossCause): string {
   return `Your debrief shows no loss under ${CAUSE_NAMES[cause]}.`;
 }
 
-function describeTotalLoss({ total }: Debrief): string {
-  return `In all you ${total.lostS < 0 ? 'gained' : 'lost'} ${formatCost(total)}.`;
+function describeTotalLoss({ total }: Debrief, introduction = 'In all'): string {
+  return `${introduction} you ${total.lostS < 0 ? 'gained' : 'lost'} ${formatCost(total)}.`;
 }
 
 function createNoLossAnswer(scope: Scope): Answer {
@@ -147,7 +148,7 @@ export function answerStops(scope: Scope): Answer {
     stops
       ? `You lost ${formatLostTime(stops.lostS)} in ${formatCount(stops.count, 'stop')}. A track cannot show whether that was a capsize.`
       : 'I found no stop between your turns while you were racing.',
-    cost ?? describeHeadline(debrief),
+    cost,
   );
 }
 
@@ -160,9 +161,18 @@ export function compareCauses(causes: LossCause[], { period: { debrief } }: Scop
     joinSentences([
       ...losses.map((loss) => describeLossTotal(loss, debrief.reference)),
       ...otherCauses.map(describeNoLoss),
-      describeTotalLoss(debrief),
+      describeTotalLoss(debrief, 'Counting every other cause too,'),
     ]),
   );
+}
+
+/** Returns a drill for each of the largest losses, except the loss that `firstDrill` is for. */
+function listNextDrills({ losses }: Debrief, firstDrill: string): string[] {
+  return losses
+    .filter(({ parts }) => parts.every(({ kind }) => DRILLS[kind].drill !== firstDrill))
+    .slice(0, MAX_PRACTICE_LOSS_COUNT - 1)
+    .map(({ parts }) => DRILLS[parts[0].kind])
+    .map(({ title, drill }) => `Then: ${title.toLowerCase()}.\nTry this: ${drill}`);
 }
 
 export function answerPractice(scope: Scope): Answer {
@@ -171,8 +181,11 @@ export function answerPractice(scope: Scope): Answer {
   const { title, ...advice } = describePractice(debrief.practice, scope.units);
   return createAnswer(
     quoteAdvice({ ...advice, title: `Work on this first: ${title.toLowerCase()}` }),
+    ...(scope.question.operations.includes('rankAll') ? listNextDrills(debrief, advice.drill) : []),
     joinSentences(
-      debrief.losses.slice(0, 3).map((loss) => describeLossTotal(loss, debrief.reference)),
+      debrief.losses
+        .slice(0, MAX_PRACTICE_LOSS_COUNT)
+        .map((loss) => describeLossTotal(loss, debrief.reference)),
     ),
   );
 }

@@ -262,10 +262,26 @@ export function compareManoeuvreTypes(scope: Scope): Answer | null {
   const query = createManoeuvreQuery(scope);
   const items = [createMeansItem(tacks, 'tack'), createMeansItem(gybes, 'gybe')];
   if (!items.every((item) => hasValue(item, query.quantity))) return null;
+  const [verdict, ...paragraphs] = describeItems(items, query, scope);
   return createAnswer(
-    ...describeItems(items, query, scope),
+    joinSentences([verdict, !query.isQuantityNamed && 'That is by speed kept, not distance lost.']),
+    ...paragraphs,
     joinSentences([quoteCause('tacks', scope), quoteCause('gybes', scope)]),
   );
+}
+
+function listRacingItems(scope: Scope): Item[] {
+  return selectCountedItems([
+    ...listManoeuvreItems('tack', scope),
+    ...listManoeuvreItems('gybe', scope),
+  ]);
+}
+
+/** Names the racing tack or gybe with the lowest minimum speed, if any was measured. */
+export function describeSlowestManoeuvre(scope: Scope): string {
+  const items = listRacingItems(scope).filter((item) => hasValue(item, 'minSpeedKn'));
+  const query: ItemQuery = { quantity: 'minSpeedKn', details: [], isQuantityNamed: true };
+  return items.length > 0 ? describeExtreme(items, query, 'worst', scope) : '';
 }
 
 /** Returns null unless the question ranks tacks and gybes in one list, and some were measured. */
@@ -273,10 +289,6 @@ export function rankAllManoeuvres(scope: Scope): Answer | null {
   const { question } = scope;
   if (!question.operations.includes('rankTogether') || listRankings(question).length === 0)
     return null;
-  const items = selectCountedItems([
-    ...listManoeuvreItems('tack', scope),
-    ...listManoeuvreItems('gybe', scope),
-  ]);
-  const paragraphs = describeItems(items, createManoeuvreQuery(scope), scope);
+  const paragraphs = describeItems(listRacingItems(scope), createManoeuvreQuery(scope), scope);
   return paragraphs.length > 0 ? createAnswer(...paragraphs) : null;
 }

@@ -9,6 +9,7 @@ export const MISSING_DATA_TEXTS = {
   windSpeed: 'The wind speed was not recorded. You can add it with Edit wind.',
   legWind:
     'Without a wind instrument I can see the wind of a single leg only on a beat with several tacks.',
+  gusts: 'I have only averages of the wind, not single gusts and lulls.',
   legTopSpeed: 'For a single leg I have the average speed, not the top speed.',
   polar:
     'I have no targets to judge against. That takes a polar for this boat, under Polars, and a wind speed that it covers.',

@@ -10,6 +10,7 @@ const FEW = '(?:two|three|four|five|few|[2-5])(?! (seconds?|minutes?))';
 /** Phrases that contain a keyword in another sense. */
 export const IDIOM_ENTRIES: Entry[] = [
   [`(?<=(best|worst|top|est) )${FEW}|${FEW}(?= (best|worst|\\w+est)\\b)`, 'rankAll'],
+  [`${FEW}(?= (\\w+ )?(drills|exercises|things|tips|priorities|areas|take ?aways))`, 'rankAll'],
   ['^rank', 'best', 'rankAll'],
   [`best(?= ${RANKED_NOUN})`, 'best', 'rankOverall'],
   [`worst(?= ${RANKED_NOUN})`, 'worst', 'rankOverall'],
@@ -19,6 +20,10 @@ export const IDIOM_ENTRIES: Entry[] = [
   [
     `(time|seconds|metres) go|where is the time|le(ave|ft) (\\w+ ){1,2}(out there|on the (course|water))|f[ae]ll apart|(go|went) backwards|won (or|and) lost|(get|got|slip\\w*) away( from (me|us))?$|off the pace|how much (faster|quicker|better|sooner|earlier) (could|would) ${WE}( have)?( finish\\w*)?|how much (can|could|would) ${WE} (have )?gain(ed)?`,
     'loss',
+  ],
+  // "Would we have gained by footing?" asks about the alternative that it names, not for a drill.
+  [
+    `^(would|could) ${WE} have (gained|(done|been|gone) (better( off)?|faster|quicker))(?= (by|if|from|\\w+ing)\\b)`,
   ],
   [
     '(handling|speed) or (\\w+ )?(tactics|strategy)|(tactics|strategy) or (\\w+ ){0,2}(handling|speed)',
