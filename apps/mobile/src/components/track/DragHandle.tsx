@@ -13,6 +13,7 @@ import { createStylesHook, MONOSPACE_CHARACTER_WIDTH, touchTargets, typography }
 
 import { Text } from '../Text';
 import type { Adjustment } from './adjustment';
+import { calculateHandleOffsetY } from './handleOffset';
 import { TAP_RADIUS } from './markerLayout';
 import type { MapHandle, Point } from './types';
 import type { Viewport } from './viewport';
@@ -37,13 +38,18 @@ const MOVE_ACTIONS = [
 
 /** Follows the finger, and the map's pan and zoom, on the UI thread. */
 export function DragHandle({
-  handle: { name, label, position, onDrop },
+  handle: { name, label, position, neighbour, onDrop },
   fittedViewport: { projection, center, scale },
   liveAdjustment,
 }: DragHandleProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { x, y } = projection.project(position);
+  const neighbourPoint = neighbour && projection.project(neighbour.position);
+  const defaultSign = neighbour?.defaultSign ?? 1;
+  const extraWidth = (label.length - 1) * CHARACTER_WIDTH;
+  const width = touchTargets.regular + extraWidth;
+  const height = touchTargets.regular;
   const projectedPoint = useSharedValue<Point>({ x, y });
   const isDragged = useSharedValue(false);
   // The owner may snap a drop back to the same position, and the handle must then return to it.
@@ -63,6 +69,19 @@ export function DragHandle({
     return { x: point.x + change.changeX / liveScale, y: point.y + change.changeY / liveScale };
   };
 
+  /** The offset from `neighbour` is constant during a drag. */
+  const calculateDrawnPoint = (point: Point, zoom: number): Point => {
+    'worklet';
+    if (!neighbourPoint) return point;
+    const liveScale = scale * zoom;
+    const separation = {
+      x: (x - neighbourPoint.x) * liveScale,
+      y: (y - neighbourPoint.y) * liveScale,
+    };
+    const offsetY = calculateHandleOffsetY(separation, { width, height }, defaultSign);
+    return { x: point.x, y: point.y + offsetY / liveScale };
+  };
+
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
     const moveAction = MOVE_ACTIONS.find((candidate) => candidate.name === nativeEvent.actionName);
     if (moveAction) handleDrop(calculateMovedPoint(moveAction));
@@ -72,13 +91,18 @@ export function DragHandle({
     .minDistance(2)
     .onBegin(() => isDragged.set(true))
     .onChange((change) => projectedPoint.set(calculateMovedPoint(change)))
-    .onEnd(() => scheduleOnRN(handleDrop, projectedPoint.get()))
+    .onEnd(() =>
+      scheduleOnRN(
+        handleDrop,
+        calculateDrawnPoint(projectedPoint.get(), liveAdjustment.get().zoom),
+      ),
+    )
     .onFinalize(() => isDragged.set(false))
     .withTestId(`map-handle-${name}`);
 
   const animatedStyle = useAnimatedStyle(() => {
     const adjustment = liveAdjustment.get();
-    const point = projectedPoint.get();
+    const point = calculateDrawnPoint(projectedPoint.get(), adjustment.zoom);
     return {
       transform: [
         { translateX: (point.x - center.x) * scale * adjustment.zoom + adjustment.x },
@@ -88,8 +112,6 @@ export function DragHandle({
     };
   });
 
-  const extraWidth = (label.length - 1) * CHARACTER_WIDTH;
-  const width = touchTargets.regular + extraWidth;
   return (
     <GestureDetector gesture={drag}>
       <Animated.View

@@ -68,6 +68,8 @@ export interface MapHandle {
   /** The text on the handle: a number or one short word. */
   label: string;
   position: Position;
+  /** A handle that this one must not cover. If they are level, `defaultSign` -1 moves this one up. */
+  neighbour?: { position: Position; defaultSign: -1 | 1 };
   onDrop(touch: TouchedPosition): void;
 }
 

@@ -58,10 +58,19 @@ export function TimeRangePicker({
     setRange((previous) => moveRangeBoundary(previous, boundary, wholeSecondT, trackRange));
   }
 
+  const positions = {
+    startT: findTimeInterval(samples, range.startT).to,
+    endT: findTimeInterval(samples, range.endT).to,
+  };
   const handles = BOUNDARIES.map((boundary): MapHandle => ({
     name: t(`races.range.${subject}.${boundary}`),
     label: t(`races.range.${subject}.${boundary}`),
-    position: findTimeInterval(samples, range[boundary]).to,
+    position: positions[boundary],
+    // A race often finishes where it started.
+    neighbour:
+      boundary === 'startT'
+        ? { position: positions.endT, defaultSign: -1 }
+        : { position: positions.startT, defaultSign: 1 },
     onDrop: (touch) => moveBoundary(boundary, findDroppedT(samples, touch, range[boundary])),
   }));
 
@@ -73,8 +82,7 @@ export function TimeRangePicker({
         wind={report.wind}
         focus={subject === 'period' ? report.vertices : undefined}
         highlightedRange={range}
-        // A race often finishes where it started, so the selected end is drawn on top.
-        handles={selectedBoundary === 'startT' ? [...handles].reverse() : handles}
+        handles={handles}
       />
       <Card>
         <LineChart
