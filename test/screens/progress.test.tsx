@@ -60,6 +60,24 @@ test('shows instructions without a session', async () => {
   expect(screen.getByText('Your season starts here')).toBeOnTheScreen();
 });
 
+test("counts the sessions of an unowned boat together with those of the account's copy", async () => {
+  const phone = await launchTestPhone();
+  const boatId = seedBoat(phone);
+  const seedReach = (startT: number) =>
+    seedSession(phone, {
+      boatId,
+      trackPoints: buildTrack([{ durationS: 310, headingDeg: 90 }], { startT }),
+      windRecords: NORTHERLY_WIND,
+    });
+  await seedReach(START_T);
+  await makePro(phone);
+  await seedReach(START_T + DAY_MS);
+
+  await renderApp(phone, '/progress');
+
+  expect(screen.getAllByText(/2 sails/)[0]).toBeOnTheScreen();
+});
+
 test('charts % polar in the band that has the most sessions', async () => {
   await openProgress([7, 9, 8]);
 

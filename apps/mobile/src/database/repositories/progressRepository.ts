@@ -6,8 +6,8 @@ import { isVisible } from '../visibility';
 import type { RepositoryContext } from './context';
 
 export interface ProgressRepository {
-  /** The boat's analysed sessions that are not deleted, oldest first. A rival's boat has none. */
-  listSessions(boatId: string): ProgressSession[];
+  /** The boats' analysed sessions that are not deleted, oldest first. A rival's boat has none. */
+  listSessions(boatIds: string[]): ProgressSession[];
   listCells(sessionIds: string[]): CellAggregate[][];
   saveAggregates(aggregates: typeof progressAggregates.$inferInsert): void;
 }
@@ -17,7 +17,7 @@ export function createProgressRepository({
   runTransaction,
 }: RepositoryContext): ProgressRepository {
   return {
-    listSessions: (boatId) =>
+    listSessions: (boatIds) =>
       database
         .select({
           id: sessions.id,
@@ -34,7 +34,7 @@ export function createProgressRepository({
         .innerJoin(progressAggregates, eq(progressAggregates.sessionId, sessions.id))
         .where(
           and(
-            eq(sessions.boatId, boatId),
+            inArray(sessions.boatId, boatIds),
             eq(boats.isRival, false),
             isNull(sessions.deletedAt),
             ne(sessions.state, 'downloading'),

@@ -11,6 +11,7 @@ import type { Boat } from '@/database/schema';
 import { useActiveBoat, useOwnBoats } from '@/hooks/useBoats';
 import { useQuery } from '@/hooks/useQuery';
 import { joinDetails } from '@/i18n/format';
+import { resolveOwnedCopy } from '@/services/boats/boatService';
 import { loadProgress } from '@/services/debrief/progress';
 
 import { BestInConditionCard } from './BestInConditionCard';
@@ -57,7 +58,8 @@ function BoatProgressCards({ boat, onChangeBoat }: BoatProgressCardsProps): Reac
 /** Opens on the active boat. Choosing another here does not change the boat that records. */
 function ProgressContent(): ReactElement {
   const { t } = useTranslation();
-  const ownBoats = useOwnBoats();
+  // An unowned boat and the account's copy of it are listed once.
+  const ownBoats = useOwnBoats().filter((boat, _, boats) => resolveOwnedCopy(boats, boat) === boat);
   const activeBoat = useActiveBoat();
   const [selectedBoatId, setSelectedBoatId] = useState<string | null>(null);
   const [isPickerOpen, setIsPickerOpen] = useState(false);

@@ -17,6 +17,11 @@ export interface BoatService {
   findActiveBoat(): Boat | null;
 }
 
+/** Returns the account's copy among `boats` of an unowned `boat`, or else `boat` itself. */
+export function resolveOwnedCopy(boats: Boat[], boat: Boat): Boat {
+  return boat.accountId === null ? (findOwnedCopy(boats, boat) ?? boat) : boat;
+}
+
 /**
  * Follows a merge of `activeBoatId`, and falls back to the sailor's first boat when it is unset,
  * deleted or a rival. Prefers the account's copy of an unowned boat, which receives new sessions.
@@ -28,7 +33,7 @@ export function selectActiveBoat(boats: Boat[], activeBoatId: string | null): Bo
     ownBoats.find(({ mergedIds }) => mergedIds.some((id) => id === activeBoatId)) ??
     ownBoats.at(0) ??
     null;
-  return boat?.accountId === null ? (findOwnedCopy(ownBoats, boat) ?? boat) : boat;
+  return boat && resolveOwnedCopy(ownBoats, boat);
 }
 
 export function createBoatService({

@@ -9,6 +9,7 @@ import {
 } from '@luffline/core';
 
 import type { ReadOnlyRepositories } from '@/database/repositories';
+import { resolveOwnedCopy } from '@/services/boats/boatService';
 
 interface BoatProgress {
   /** Oldest first. */
@@ -17,13 +18,21 @@ interface BoatProgress {
   venues: Venue[];
 }
 
-type ProgressRepositories = Pick<ReadOnlyRepositories, 'progress'>;
+type ProgressRepositories = Pick<ReadOnlyRepositories, 'boats' | 'progress'>;
 
 /** Bounds the cost of a heatmap, and limits it to recent sessions. */
 export const MAX_HEATMAP_SESSION_COUNT = 50;
 
-export function loadProgress({ progress }: ProgressRepositories, boatId: string): BoatProgress {
-  const sessions = progress.listSessions(boatId);
+/** An account's copy of an unowned boat includes the sessions of the original. */
+export function loadProgress(
+  { boats, progress }: ProgressRepositories,
+  boatId: string,
+): BoatProgress {
+  const allBoats = boats.listBoats();
+  const boatIds = allBoats
+    .filter((boat) => boat.id === boatId || resolveOwnedCopy(allBoats, boat).id === boatId)
+    .map(({ id }) => id);
+  const sessions = progress.listSessions(boatIds);
   return { sessions, bands: calculateBandProgress(sessions), venues: clusterVenues(sessions) };
 }
 
