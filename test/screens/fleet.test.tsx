@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { advanceClock } from '@test/support/advanceClock';
-import { changeSpeed, getTrackTime, TWO_LAPS } from '@test/support/buildRace';
+import { BEAT, changeSpeed, getTrackTime, TWO_LAPS } from '@test/support/buildRace';
 import { buildTrack, NORTHERLY_WIND } from '@test/support/buildTrack';
 import { fireGesture } from '@test/support/fireGesture';
 import { launchTestPhone } from '@test/support/launchTestPhone';
@@ -65,6 +65,19 @@ test.each(['fleet', 'fleet/replay'])('locks %s for a free user', async (route) =
   await renderApp(phone, `/sessions/${ids.Kestrel}/${route}`);
 
   expect(screen.getByRole('button', { name: 'Unlock Compare' })).toBeOnTheScreen();
+});
+
+test("shows no finish for the sailor's boat if it retired on the first beat", async () => {
+  const { phone } = await seedBoats({ Tern: 6, Skua: 5 });
+  const sessionId = await seedSession(phone, {
+    boatId: seedBoat(phone),
+    trackPoints: buildTrack([BEAT[0]]),
+    windRecords: NORTHERLY_WIND,
+  });
+
+  await renderApp(phone, `/sessions/${sessionId}/fleet`);
+
+  expect(await screen.findByText(/No finish recorded/)).toBeOnTheScreen();
 });
 
 test('shows the next step for a session without a fleet', async () => {

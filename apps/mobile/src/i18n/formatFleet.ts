@@ -1,5 +1,6 @@
 import {
   findMaxBy,
+  listTimedBoats,
   type BeatSides,
   type BoatResult,
   type FleetRace,
@@ -69,7 +70,8 @@ export function describeGainReference(
   names: BoatNames,
   t: TFunction,
 ): string {
-  if (reference === 'median') return t('fleet.gains.median', { count: race.boats.length });
+  if (reference === 'median')
+    return t('fleet.gains.median', { count: listTimedBoats(race).length });
   return names[(reference === 'winner' ? race.boats[0] : reference).sessionId];
 }
 

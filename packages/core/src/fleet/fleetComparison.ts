@@ -1,5 +1,5 @@
 import type { FleetComparison, FleetLegLoss } from '../debrief/types';
-import { calculateLegGains, getDefaultReference } from './gains';
+import { calculateLegGains, getDefaultReference, listTimedBoats } from './gains';
 import type { FleetRace, FleetReport } from './types';
 
 function listLegLosses(race: FleetRace, sessionId: string): FleetLegLoss[] {
@@ -23,12 +23,12 @@ export function createFleetComparison(
   ownRaces: { gunT: number }[],
 ): FleetComparison | null {
   const races = report.races.filter(
-    ({ gunT, boats }) =>
-      ownRaces.some((race) => race.gunT === gunT) &&
-      boats.some((boat) => boat.sessionId === sessionId),
+    (race) =>
+      ownRaces.some(({ gunT }) => gunT === race.gunT) &&
+      listTimedBoats(race).some((boat) => boat.sessionId === sessionId),
   );
   if (races.length === 0) return null;
-  const boatCount = Math.max(...races.map(({ boats }) => boats.length));
+  const boatCount = Math.max(...races.map((race) => listTimedBoats(race).length));
   return {
     basis: boatCount === 2 ? 'boat' : 'median',
     boatCount,

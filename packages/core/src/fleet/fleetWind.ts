@@ -144,11 +144,31 @@ function listMinuteTs(surveys: Survey[]): number[] {
   return Array.from({ length }, (_, index) => (firstMinute + index) * MINUTE_MS);
 }
 
+/** Returns a function that restores the wind that `assignFleetWind` overwrites in the samples. */
+export function saveInstrumentWind(surveys: Survey[]): () => void {
+  const readings = new Map<Sample, Pick<Sample, 'twdDeg' | 'twsKn'>>();
+  for (const { samples } of surveys) {
+    for (const sample of samples) {
+      const { twdDeg, twsKn } = sample;
+      if (twdDeg !== null || twsKn !== null) readings.set(sample, { twdDeg, twsKn });
+    }
+  }
+  return () => {
+    for (const { samples } of surveys) {
+      for (const sample of samples) {
+        const reading = readings.get(sample);
+        sample.twdDeg = reading?.twdDeg ?? null;
+        sample.twsKn = reading?.twsKn ?? null;
+      }
+    }
+  };
+}
+
 /**
- * Returns the wind of each minute, or nothing if it is unknown, and assigns it to the surveys'
- * samples. If one session uses its records exactly, so does the fleet.
+ * Returns the wind of each minute, measured from `windSurveys`, or nothing if it is unknown, and
+ * assigns it to the samples of `surveys`. If one session uses its records exactly, so does the fleet.
  */
-export function* assignFleetWind(surveys: Survey[]): Steps<WindPoint[]> {
+export function* assignFleetWind(surveys: Survey[], windSurveys: Survey[]): Steps<WindPoint[]> {
   const exactRecords = surveys.find(
     ({ input }) => input.isWindExact && input.windRecords.length > 0,
   )?.input.windRecords;
@@ -157,7 +177,7 @@ export function* assignFleetWind(surveys: Survey[]): Steps<WindPoint[]> {
   const minuteTs = listMinuteTs(surveys);
   const directions = exactRecords
     ? minuteTs.map((t) => ({ t, twdDeg: resolveWind(t)?.twdDeg ?? 0 }))
-    : yield* measureDirections(surveys, records, minuteTs);
+    : yield* measureDirections(windSurveys, records, minuteTs);
   const fleetWindSeries = directions.map(({ t, twdDeg }) => ({
     t,
     twdDeg,

@@ -30,5 +30,7 @@ test('has no gain for a leg that the reference did not complete', () => {
 });
 
 test('compares each boat of a pair with the other by default', () => {
-  expect(getDefaultReference(buildRace([], []), 'boat-0')).toEqual({ sessionId: 'boat-1' });
+  expect(getDefaultReference(buildRace([REFERENCE_LEG], [REFERENCE_LEG]), 'boat-0')).toEqual({
+    sessionId: 'boat-1',
+  });
 });

@@ -1,6 +1,13 @@
 import { median, sum } from 'simple-statistics';
 
-import type { FleetRace, GainCause, GainReference, LegGain, LegPerformance } from './types';
+import type {
+  BoatResult,
+  FleetRace,
+  GainCause,
+  GainReference,
+  LegGain,
+  LegPerformance,
+} from './types';
 
 function calculateMedianPerformance(legs: LegPerformance[]): LegPerformance {
   const calculateMedian = (key: keyof LegPerformance): number =>
@@ -52,9 +59,14 @@ export function calculateLegGains(
     .map((leg, index) => splitGain(leg, referenceLegs[index]));
 }
 
+/** Excludes the boats that completed no leg, which add nothing to a median. */
+export function listTimedBoats({ boats }: FleetRace): BoatResult[] {
+  return boats.filter(({ legs }) => legs.length > 0);
+}
+
 /** The median of two boats would halve every gain, so each is compared with the other. */
-export function getDefaultReference({ boats }: FleetRace, sessionId: string): GainReference {
-  const rivals = boats.filter((boat) => boat.sessionId !== sessionId);
+export function getDefaultReference(race: FleetRace, sessionId: string): GainReference {
+  const rivals = listTimedBoats(race).filter((boat) => boat.sessionId !== sessionId);
   return rivals.length === 1 ? { sessionId: rivals[0].sessionId } : 'median';
 }
 

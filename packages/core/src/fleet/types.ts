@@ -26,6 +26,8 @@ export interface FleetPlan {
   windSeries: WindPoint[];
   /** The entries of each race, in gun order. A race may have a single one. */
   races: PlannedEntry[][];
+  /** The sessions that started and did not round the first mark. Indexed like `races`. */
+  firstLegRetirementIds: string[][];
 }
 
 /** A boat at the gun. */

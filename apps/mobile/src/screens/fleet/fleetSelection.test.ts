@@ -1,7 +1,10 @@
 import { resolveSelection } from './fleetSelection';
 
 test('keeps the selected race after its gun is edited', () => {
-  const boats = [{ sessionId: 'own' }, { sessionId: 'rival' }];
+  const boats = [
+    { sessionId: 'own', legs: [] },
+    { sessionId: 'rival', legs: [] },
+  ];
   const races = [
     { number: 1, gunT: 0, boats },
     { number: 2, gunT: 3_615_000, boats },

@@ -1,6 +1,7 @@
 import {
   findMinBy,
   getDefaultReference,
+  listTimedBoats,
   type BoatResult,
   type FleetRace,
   type FleetReport,
@@ -52,7 +53,7 @@ function selectReference(
   subject: BoatResult,
   choice: string | undefined,
 ): GainReference {
-  if (choice === 'median' && race.boats.length > 2) return choice;
+  if (choice === 'median' && listTimedBoats(race).length > 2) return choice;
   if (choice === 'winner' && race.boats[0] !== subject) return choice;
   const boat = findBoat(race, choice);
   return boat && boat !== subject

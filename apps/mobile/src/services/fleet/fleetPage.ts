@@ -5,6 +5,7 @@ import {
   findMinBy,
   GAIN_CAUSES,
   getDefaultReference,
+  listTimedBoats,
   normalizeSignedDeg,
   simplifyTrack,
   sliceByTime,
@@ -178,7 +179,7 @@ function renderResults({ race, names, units, t }: FleetPage): Markup | null {
     t('fleet.start.behind'),
     ...GAIN_CAUSES.map((cause) => t(`fleet.gains.causes.${cause}`)),
   ];
-  const count = race.boats.length;
+  const count = listTimedBoats(race).length;
   const reference = count > 2 ? t('fleet.gains.median', { count }) : t('fleet.pdf.otherBoat');
   return renderSection(t('fleet.pdf.results'), [
     createMarkup`<small>${t('fleet.pdf.gainNote', { reference })}</small>`,

@@ -7,6 +7,7 @@ import { getDurationMs } from '../../track/timeSeries';
 import { calculateMedianPoint, findGunPosition, findPathPosition, measureDistanceM } from '../path';
 import { correctCourse } from './correctCourse';
 import { detectCourse } from './detectCourse';
+import { hasReachedLine, hasSailedOn } from './finish';
 import { listPasses } from './passes';
 import { excludePowerboats } from './powerboats';
 import { selectGunT, type StartVote } from './starts';
@@ -66,8 +67,11 @@ function omitOwnCourse({ boat, ownRace }: Entry): Entry {
   return { boat, ownRace: ownRace?.finishSource === 'sailor' ? { ...ownRace, marks: [] } : null };
 }
 
-/** A short race takes its course from the boats' common turns alone, if that explains more legs. */
-function* estimateRace(votes: StartVote[]): Steps<FoundRace> {
+/**
+ * A short race takes its course from the boats' common turns alone, if that explains more legs and
+ * ends before `nextGunT`.
+ */
+function* estimateRace(votes: StartVote[], nextGunT: number): Steps<FoundRace> {
   const gunT = selectGunT(votes);
   const race = createFoundRace(votes, gunT, yield* detectCourse(votes, gunT));
   if (!isShortRace(votes)) return race;
@@ -76,19 +80,37 @@ function* estimateRace(votes: StartVote[]): Steps<FoundRace> {
     gunT,
     yield* detectCourse(votes.map(omitOwnCourse), gunT),
   );
+  if (listFinishers(turnRace).some(({ endT }) => endT > nextGunT)) return race;
   return countFinishersLegs(turnRace) > countFinishersLegs(race) && hasReturn(turnRace)
     ? turnRace
     : race;
 }
 
+/** Prefers the boats that crossed the line, because one that stopped just before it may have retired. */
+function selectDefiningVotes(votes: StartVote[], race: FoundRace): StartVote[] {
+  const finishers = listFinishers(race);
+  const lastIndex = race.course.length - 1;
+  const arrivals = finishers.filter(({ passes }) =>
+    hasReachedLine(passes[lastIndex], race.course[lastIndex]),
+  );
+  const certainFinishers = arrivals.filter(({ boat, passes }) =>
+    hasSailedOn(boat, passes[lastIndex]),
+  );
+  const entries = [certainFinishers, arrivals, finishers].find(
+    ({ length }) => length >= votes.length * MIN_FINISHER_FRACTION,
+  );
+  return entries ? votes.filter((vote) => entries.some(({ boat }) => boat === vote.boat)) : votes;
+}
+
 /** The boats that finished define the gun and the course, so that the others cannot move a mark. */
-export function* detectRace(votes: StartVote[], projection: LocalProjection): Steps<FoundRace> {
-  let race = yield* estimateRace(votes);
-  const finishedBoats = listFinishers(race).map(({ boat }) => boat);
-  const finishers = votes.filter(({ boat }) => finishedBoats.includes(boat));
-  if (finishers.length < votes.length && finishers.length >= votes.length * MIN_FINISHER_FRACTION) {
-    race = yield* estimateRace(finishers);
-  }
+export function* detectRace(
+  votes: StartVote[],
+  projection: LocalProjection,
+  nextGunT = Infinity,
+): Steps<FoundRace> {
+  let race = yield* estimateRace(votes, nextGunT);
+  const definingVotes = selectDefiningVotes(votes, race);
+  if (definingVotes.length < votes.length) race = yield* estimateRace(definingVotes, nextGunT);
   const { gunT } = race;
   // The first boat's corrections take precedence, so they are applied last.
   const course = votes.reduceRight(

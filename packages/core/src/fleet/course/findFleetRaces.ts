@@ -1,5 +1,5 @@
 import type { LocalProjection } from '../../geometry';
-import { MINUTE_MS } from '../../math';
+import { getMiddleItem, MINUTE_MS } from '../../math';
 import type { ResolvedRace } from '../../races/types';
 import type { Steps } from '../../steps/runToCompletion';
 import { doRangesOverlap, isMostlyWithin } from '../../track/timeRanges';
@@ -23,7 +23,7 @@ import type { Boat, Entry, FoundRace, TimedEntry } from './types';
 /** Of the boats that raced together that day. A few that lap the course are warming up. */
 const MIN_STARTER_FRACTION = 1 / 3;
 
-function isRacing(boat: Boat, range: TimeRange, races: FoundRace[]): boolean {
+export function isRacing(boat: Boat, range: TimeRange, races: FoundRace[]): boolean {
   return races.some(({ entries }) =>
     entries.some((entry) => entry.boat === boat && doRangesOverlap(entry, range)),
   );
@@ -62,6 +62,14 @@ function listOtherStarters(race: FoundRace, boats: Boat[], races: FoundRace[]): 
 
 function completeEntries(race: FoundRace, boats: Boat[], races: FoundRace[]): TimedEntry[] {
   return excludePowerboats([...race.entries, ...listOtherStarters(race, boats, races)]);
+}
+
+/** Returns the middle gun of the boats' next own races, or Infinity if most have none. */
+function findNextGunT(votes: StartVote[], ownRaces: Map<Boat, ResolvedRace[]>): number {
+  const gunTs = votes.map(
+    ({ boat, start }) => ownRaces.get(boat)?.find(({ gunT }) => gunT > start.t)?.gunT ?? Infinity,
+  );
+  return getMiddleItem(gunTs.sort((first, second) => first - second));
 }
 
 function listSoloRaces(boat: Boat, ownRaces: ResolvedRace[], races: FoundRace[]): FoundRace[] {
@@ -129,7 +137,7 @@ export function* findFleetRaces(boats: Boat[], projection: LocalProjection): Ste
   for (const allVotes of groupOwnStarts(ownRaces)) {
     const votes = allVotes.filter(isFree);
     if (votes.length < 2) continue;
-    const race = yield* detectRace(votes, projection);
+    const race = yield* detectRace(votes, projection, findNextGunT(votes, ownRaces));
     const entries = race.entries.filter((entry) => canEnter(entry, races));
     if (entries.length >= 2) races.push({ ...race, entries });
   }

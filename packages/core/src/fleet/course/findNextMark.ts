@@ -1,6 +1,6 @@
 import { median } from 'simple-statistics';
 
-import { findMaxBy, findMinBy } from '../../math';
+import { calculateMeanBy, findMaxBy, findMinBy } from '../../math';
 import { findNearestByTime } from '../../track/timeSeries';
 import { calculateTwaDeg, classifyPointOfSail } from '../../wind/windAngles';
 import {
@@ -12,7 +12,7 @@ import {
   type PathPosition,
   type Turn,
 } from '../path';
-import { isSharp, locateBuoys, MAX_OVERRUN_RATIO } from './locateBuoys';
+import { isSharp, locateBuoys, MAX_OVERRUN_RATIO, measureTurnDeg } from './locateBuoys';
 import { createWaypoint, findPass } from './passes';
 import type { Boat, Progress, Visit, Waypoint } from './types';
 
@@ -30,6 +30,8 @@ const MIN_CLOSE_FRACTION = 0.75;
 const MIN_OWN_MARK_CLOSE_FRACTION = 0.6;
 /** At a shallow mark, the other boats hold their course for a while. */
 const MIN_TURNING_FRACTION = 0.25;
+/** Boats in line astern on a reach pass close to every point of it, with a smaller mean turn. */
+const MIN_MEAN_TURN_DEG = 10;
 /** Two boat lengths. A sharp turn or a change of wind angle is evidence enough for a wider pass. */
 const CLOSE_PASS_M = 12;
 const WIDE_PASS_M = 30;
@@ -170,7 +172,9 @@ function evaluateSeed(
   const maxDistanceM = isInOwnTracks || endsBeat || isSharp(visits) ? WIDE_PASS_M : CLOSE_PASS_M;
   const passes = fleet.flatMap(({ boat, from }) => {
     const pass = findPass(boat.path, from, { ...seed, buoys });
-    return pass ? { distanceM: pass.distanceM, legM: pass.sailedM - from.sailedM } : [];
+    if (!pass) return [];
+    const turnDeg = measureTurnDeg(boat.path, pass);
+    return { distanceM: pass.distanceM, legM: pass.sailedM - from.sailedM, turnDeg };
   });
   const closeCount = passes.filter(({ distanceM }) => distanceM <= maxDistanceM).length;
   const minFraction = isInOwnTracks ? MIN_OWN_MARK_CLOSE_FRACTION : MIN_CLOSE_FRACTION;
@@ -178,10 +182,11 @@ function evaluateSeed(
   // A boat that does not pass has retired. In a small fleet, one such boat is a large fraction.
   const maxAbsentCount = Math.max(fleet.length * (1 - MIN_CLOSE_FRACTION), endsBeat ? 1 : 0);
   if (!isMark || passes.length < Math.max(fleet.length - maxAbsentCount, 1)) return null;
+  const isShallow = !isSharp(visits);
+  const meanTurnDeg = calculateMeanBy(passes, ({ turnDeg }) => turnDeg);
+  if (isShallow && !endsBeat && Math.abs(meanTurnDeg) < MIN_MEAN_TURN_DEG) return null;
   const legM = median(passes.map((pass) => pass.legM));
-  return legM >= MIN_LEG_M
-    ? { ...createWaypoint(buoys, legM), isInOwnTracks, isShallow: !isSharp(visits) }
-    : null;
+  return legM >= MIN_LEG_M ? { ...createWaypoint(buoys, legM), isInOwnTracks, isShallow } : null;
 }
 
 /** Boats that sailed on past a shallow mark also turn together a little later. */

@@ -8,8 +8,14 @@ import {
   measureDistanceM,
   type PathPosition,
 } from '../path';
-import { createWaypoint, listPasses, measureDistanceAlongM } from './passes';
-import type { Boat, Progress, Waypoint } from './types';
+import {
+  createWaypoint,
+  listPasses,
+  MAX_SHORTFALL_M,
+  measureDistanceAlongM,
+  measureShortfallM,
+} from './passes';
+import type { Boat, Pass, Progress, Waypoint } from './types';
 
 /** A boat's own track shows its finish to within this time. */
 const FINISH_TOLERANCE_MS = 20_000;
@@ -18,6 +24,8 @@ const MIN_RACED_RATIO = 0.8;
 const MAX_FINISH_SPREAD_M = 150;
 /** Boats sail on past the line for different distances, and none stops before it. */
 const FINISH_LINE_QUANTILE = 0.25;
+/** Allows for the error of a fix, and for a line that is not square to the last leg. */
+const LINE_TOLERANCE_M = 15;
 
 /** Where each boat's own track shows that it finished. */
 type OwnFinishes = Map<Boat, PathPosition>;
@@ -62,22 +70,40 @@ export function hasFinished(fleet: Progress[], ownFinishes: OwnFinishes): boolea
   );
 }
 
-/** The line is square to the last leg. */
-function createFinishLine(finishers: Finisher[]): Waypoint {
+/** The line is square to the last leg, at `endQuantile` of the boats' own finishes along it. */
+function createFinishLine(finishers: Finisher[], endQuantile = FINISH_LINE_QUANTILE): Waypoint {
   const middle = calculateMedianPoint(finishers.map(({ end }) => end));
   const lastMark = calculateMedianPoint(finishers.map(({ from }) => from));
   const crossingCourseDeg = measureBearingDeg(lastMark, middle);
   const distancesM = finishers.map(({ end }) =>
     measureDistanceAlongM(lastMark, end, crossingCourseDeg),
   );
-  const fraction =
-    quantile(distancesM, FINISH_LINE_QUANTILE) / (measureDistanceM(lastMark, middle) || 1);
+  const fraction = quantile(distancesM, endQuantile) / (measureDistanceM(lastMark, middle) || 1);
   const buoy = {
     x: interpolateValue(lastMark.x, middle.x, fraction),
     y: interpolateValue(lastMark.y, middle.y, fraction),
   };
   const legM = median(finishers.map((finisher) => finisher.legM)) * fraction;
   return { ...createWaypoint([buoy], legM), crossingCourseDeg };
+}
+
+export function hasReachedLine(pass: Pass, line: Waypoint): boolean {
+  return measureShortfallM(pass, line) <= LINE_TOLERANCE_M;
+}
+
+/** A track that ends at the line does not show whether the boat crossed it. */
+export function hasSailedOn({ path }: Boat, pass: Pass): boolean {
+  return path[path.length - 1].sailedM - pass.sailedM > LINE_TOLERANCE_M;
+}
+
+/** A boat that never reached the point at which most boats stopped racing does not move the line. */
+function estimateFinishLine(finishers: Finisher[]): Waypoint {
+  const medianLine = createFinishLine(finishers, 0.5);
+  const arrivals = finishers.filter(({ boat, from }) =>
+    listPasses(boat.path, from, [medianLine]).some((pass) => hasReachedLine(pass, medianLine)),
+  );
+  const line = createFinishLine(arrivals.length > finishers.length / 2 ? arrivals : finishers);
+  return { ...line, maxShortfallM: MAX_SHORTFALL_M };
 }
 
 /**
@@ -103,5 +129,5 @@ export function locateFinish(fleet: Progress[], ownFinishes: OwnFinishes): Waypo
   );
   const cluster = findMaxBy(clusters, ({ length }) => length);
   const cutShort = finishers.filter(({ ownRace }) => ownRace?.finishSource === 'trackEnd');
-  return isMajority(cutShort) && !isMajority(cluster) ? null : createFinishLine(cluster);
+  return isMajority(cutShort) && !isMajority(cluster) ? null : estimateFinishLine(cluster);
 }

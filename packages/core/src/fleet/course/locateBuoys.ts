@@ -36,7 +36,7 @@ function listVisitPasses(visits: Visit[], waypoint: Waypoint): Pass[] {
   );
 }
 
-function measureTurnDeg(path: PathPoint[], pass: Pass): number {
+export function measureTurnDeg(path: PathPoint[], pass: Pass): number {
   return normalizeSignedDeg(
     measureBearingDeg(pass, findPathPosition(path, pass.t + TURN_WINDOW_MS)) -
       measureBearingDeg(findPathPosition(path, pass.t - TURN_WINDOW_MS), pass),

@@ -23,7 +23,7 @@ const MAX_RADIUS_M = 150;
 /** Of the usual distance of the legs on each side of a mark. A boat that sails less has cut it out. */
 const MIN_WIDE_PASS_RATIO = 0.92;
 /** A track that ends further from a waypoint did not reach it. */
-const MAX_SHORTFALL_M = 50;
+export const MAX_SHORTFALL_M = 50;
 /** Added to the distance of a pass inside a gap, so that a recorded pass is preferred. */
 const GAP_PENALTY_M = 30;
 const DEPARTURE_DURATION_MS = 30_000;
@@ -100,6 +100,13 @@ export function measureDistanceAlongM(from: LocalPoint, to: LocalPoint, courseDe
   return (to.x - from.x) * east + (to.y - from.y) * north;
 }
 
+/** Returns the distance from `pass` to the finishing line ahead of it, or 0 if `waypoint` is a mark. */
+export function measureShortfallM(pass: Pass, { crossingCourseDeg }: Waypoint): number {
+  return crossingCourseDeg === undefined
+    ? 0
+    : measureDistanceAlongM(pass, pass.buoy, crossingCourseDeg);
+}
+
 /** A boat that turned away just short of the estimated line finishes at its closest approach. */
 function findCrossing(path: PathPoint[], pass: Pass, courseDeg: number, radiusM: number): Pass {
   const nearby = sliceByDistance(path, pass, -radiusM, radiusM);
@@ -133,8 +140,10 @@ export function listPasses(path: PathPoint[], start: PathPosition, waypoints: Wa
     const pass =
       findPass(path, from, waypoint) ?? findWidePass(path, from, waypoint, waypoints[index + 1]);
     if (!pass || (pass.t === path[path.length - 1].t && pass.distanceM > MAX_SHORTFALL_M)) break;
-    const { crossingCourseDeg: courseDeg, radiusM } = waypoint;
-    passes.push(courseDeg === undefined ? pass : findCrossing(path, pass, courseDeg, radiusM));
+    const { crossingCourseDeg: courseDeg, radiusM, maxShortfallM = Infinity } = waypoint;
+    const crossing = courseDeg === undefined ? pass : findCrossing(path, pass, courseDeg, radiusM);
+    if (measureShortfallM(crossing, waypoint) > maxShortfallM) break;
+    passes.push(crossing);
   }
   return passes;
 }

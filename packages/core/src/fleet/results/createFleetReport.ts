@@ -159,9 +159,13 @@ function createRace(starters: Starter[], windSeries: WindPoint[]): FleetRace {
   };
 }
 
+function createEmptyResult(sessionId: string): BoatResult {
+  return { sessionId, rank: null, finishT: null, gapS: null, start: null, legs: [] };
+}
+
 /** `measuredRaces` holds the results of `measureMember` for all of the plan's sessions. */
 export function createFleetReport(plan: FleetPlan, measuredRaces: MeasuredRace[]): FleetReport {
-  const races = plan.races.flatMap((entries) => {
+  const races = plan.races.flatMap((entries, raceIndex) => {
     const starters = entries.flatMap((entry) => {
       const measured = measuredRaces.find(
         ({ sessionId, gunT }) => sessionId === entry.sessionId && gunT === entry.race.gunT,
@@ -171,7 +175,10 @@ export function createFleetReport(plan: FleetPlan, measuredRaces: MeasuredRace[]
       const hasFinished = entry.hasFinished && legs.length === entry.legEndTs.length;
       return measured && legs.length > 0 ? { ...entry, ...measured, legs, hasFinished } : [];
     });
-    return starters.length > 1 ? createRace(starters, plan.windSeries) : [];
+    if (starters.length < 2) return [];
+    const race = createRace(starters, plan.windSeries);
+    const retirements = plan.firstLegRetirementIds[raceIndex].map(createEmptyResult);
+    return { ...race, boats: [...race.boats, ...retirements] };
   });
   return { windSeries: plan.windSeries, races };
 }

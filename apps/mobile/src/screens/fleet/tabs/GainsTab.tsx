@@ -1,6 +1,7 @@
 import {
   calculateLegGains,
   GAIN_CAUSES,
+  listTimedBoats,
   sumGains,
   type FleetLeg,
   type GainCause,
@@ -62,7 +63,7 @@ export function GainsTab(props: RaceTabProps): ReactElement {
     );
   }
 
-  const selector = race.boats.length > 2 && <ReferenceSelector {...props} />;
+  const selector = listTimedBoats(race).length > 2 && <ReferenceSelector {...props} />;
   if (gains.length === 0) {
     return (
       <Card>

@@ -42,30 +42,32 @@ export function ResultsTab(props: RaceTabProps): ReactElement {
           {...selectFleetRaceLayers(race)}
         />
       </Card>
-      <Card variant="flush" icon="git-commit-outline" title={t('fleet.results.byLeg', { name })}>
-        <DataTable
-          columns={[
-            { label: t('fleet.results.place') },
-            { label: t('fleet.results.placesGained') },
-            { label: t('fleet.results.behind') },
-          ]}
-          rows={subject.legs.map(({ rank, rankGain, gapS, startT }, index) => ({
-            key: index,
-            label: formatLegName(race.legs[index], t),
-            detail:
-              index < race.marks.length
-                ? t('fleet.results.toMark', { number: index + 1 })
-                : t('fleet.results.toFinish'),
-            values: [
-              formatNumber(rank),
-              formatSignedNumber(rankGain),
-              gapS > 0 ? formatGap(gapS) : formatLead(race, index),
-            ],
-            onPress: () => openFleetReplay(params, startT),
-          }))}
-          footnote={t('fleet.results.legFootnote')}
-        />
-      </Card>
+      {subject.legs.length > 0 && (
+        <Card variant="flush" icon="git-commit-outline" title={t('fleet.results.byLeg', { name })}>
+          <DataTable
+            columns={[
+              { label: t('fleet.results.place') },
+              { label: t('fleet.results.placesGained') },
+              { label: t('fleet.results.behind') },
+            ]}
+            rows={subject.legs.map(({ rank, rankGain, gapS, startT }, index) => ({
+              key: index,
+              label: formatLegName(race.legs[index], t),
+              detail:
+                index < race.marks.length
+                  ? t('fleet.results.toMark', { number: index + 1 })
+                  : t('fleet.results.toFinish'),
+              values: [
+                formatNumber(rank),
+                formatSignedNumber(rankGain),
+                gapS > 0 ? formatGap(gapS) : formatLead(race, index),
+              ],
+              onPress: () => openFleetReplay(params, startT),
+            }))}
+            footnote={t('fleet.results.legFootnote')}
+          />
+        </Card>
+      )}
       <MarkOrderCard {...props} />
       <EditRaceButton race={race} subject={subject} label={t('races.marks.edit')} panel="marks" />
       <Text variant="caption" color="secondaryText" align="center">
