@@ -143,6 +143,28 @@ describe('overstanding', () => {
     });
   });
 
+  test('has an avoidable cost equal to its loss', () => {
+    const { losses } = reviewApproach({ headingDeg: 295, speedKn: 6.6 });
+    const { lostM, lostS, avoidable } = losses.find(({ cause }) => cause === 'overstanding');
+
+    expect(avoidable).toEqual({ lostM, lostS });
+  });
+
+  describe('by less than 40 m', () => {
+    const approach = { headingDeg: 311.5, durationS: 75 };
+
+    test('is not a loss', () => {
+      expect(listKinds(reviewApproach(approach))).not.toContain('overstand');
+    });
+
+    test('is a good layline call', () => {
+      expect(reviewApproach(approach)).toMatchObject({
+        report: { laylines: [{ overstoodM: expect.closeTo(33, -1) }] },
+        strengths: expect.arrayContaining([{ kind: 'goodLaylines', count: 1, totalCount: 1 }]),
+      });
+    });
+  });
+
   test.each([
     ['a header, which adds no speed', { headingDeg: 295 }],
     ['a tack onto a beam reach', { headingDeg: 272, speedKn: 7 }],

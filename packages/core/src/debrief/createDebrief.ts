@@ -31,7 +31,8 @@ type Comparison = RankedLosses & { reference: Reference };
 /** Whole seconds and metres make every displayed sum agree with its displayed parts. */
 function roundEvent(event: LossEvent): LossEvent {
   const lostS = Math.round(event.lostS);
-  return { ...event, lostM: lostS === 0 ? 0 : Math.round(event.lostM), lostS };
+  const lostM = lostS === 0 ? 0 : Math.round(event.lostM);
+  return { ...event, lostM, lostS, avoidableS: Math.round(event.avoidableS) };
 }
 
 function rankEvents(exactEvents: LossEvent[], legs: Leg[], reference: Reference): Comparison {

@@ -1,9 +1,9 @@
+import { isOverstood } from '../legs/laylines';
 import { rankManoeuvres } from '../manoeuvres/rankManoeuvres';
 import type { ManoeuvreType } from '../manoeuvres/types';
 import type { PeriodSummary, RaceReport } from '../report/types';
 import { findRangeAt } from '../track/timeRanges';
 import type { Finding } from './findings/types';
-import { LAYLINE_MARGIN_M } from './losses/beatLosses';
 import { sumCosts } from './losses/costs';
 import { isStartMeasurable, LINE_TOLERANCE_M } from './losses/startLosses';
 import { createLegLabel, selectCauseEvents } from './summarizeLosses';
@@ -62,9 +62,7 @@ export function listRaceStrengths(report: SessionReport): Strength[] {
   const { races, laylines } = report;
   if (races.length === 0) return [];
   const laylineCounts = countSuccesses(
-    laylines.flatMap(({ overstoodM }) =>
-      overstoodM === null ? [] : overstoodM <= LAYLINE_MARGIN_M,
-    ),
+    laylines.flatMap(({ overstoodM }) => (overstoodM === null ? [] : !isOverstood(overstoodM))),
   );
   const roundingCounts = countSuccesses(
     races

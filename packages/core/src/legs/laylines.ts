@@ -21,13 +21,18 @@ import type { MarkLaylines } from './types';
 
 /** A lower course gains little to windward: the boat tacked around the mark and began a reach. */
 const MAX_APPROACH_TWA_DEG = 78;
-/** A smaller overstand gains no measurable speed. */
-const MIN_EASED_OFFSET_M = 40;
+/** The accuracy of `overstoodM`. A smaller offset adds no measurable speed, so may be a header. */
+export const OVERSTAND_TOLERANCE_M = 40;
 /** A header or an error in TWD also lowers the course, but only eased sheets add speed. */
 const MIN_EASED_SPEED_RATIO = 1.05;
 
 type Laylines = Pick<MarkLaylines, 'mark' | 'twdDeg' | 'twaDeg'>;
 type Overstand = Pick<MarkLaylines, 'twdDeg' | 'approachSide' | 'overstoodM'>;
+
+/** `offsetM` is the distance of the last tack beyond its layline. */
+export function isOverstood(offsetM: number): boolean {
+  return offsetM >= OVERSTAND_TOLERANCE_M;
+}
 
 /**
  * Returns how far below close-hauled the approach was, or null if the tacks cannot show it.
@@ -67,7 +72,7 @@ function measureOverstand(
     );
   const offsetM = calculateDistanceM(lastTack, mark) * Math.sin(excessAngleDeg * RADIANS_PER_DEG);
   const agreesWithSpeed =
-    offsetM < MIN_EASED_OFFSET_M || (beat?.approach?.speedRatio ?? 0) >= MIN_EASED_SPEED_RATIO;
+    !isOverstood(offsetM) || (beat?.approach?.speedRatio ?? 0) >= MIN_EASED_SPEED_RATIO;
   return {
     twdDeg: normalizeDeg(bearingDeg - twaSign * (twaDeg + excessAngleDeg)),
     approachSide,

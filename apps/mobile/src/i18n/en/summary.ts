@@ -173,7 +173,7 @@ export const summary = {
     layline: { port: 'Port layline', starboard: 'Starboard layline' },
     noTack: 'No tack on this leg',
     laylinesFootnote:
-      'Laylines are drawn at your usual upwind angle, {{twa}}°, from where each beat ended. Overstood is how far beyond one you made your last tack, to within about 40 m. It is blank where a wind shift could explain your course.',
+      'Laylines are drawn at your usual upwind angle, {{twa}}°, from where each beat ended. Overstood is how far beyond one you made your last tack, to within about {{tolerance}} m, so less than that does not count as overstanding. It is blank where a wind shift could explain your course.',
     none: { title: 'No laylines', message: 'Laylines need an upwind leg, and this sail has none.' },
     byTack: { upwind: 'Upwind by tack', downwind: 'Downwind by tack' },
     byTackNote:

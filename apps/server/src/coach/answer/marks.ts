@@ -1,4 +1,4 @@
-import type { PointOfSail } from '@luffline/core';
+import { isOverstood, type PointOfSail } from '@luffline/core';
 import { DRILLS, formatCount, formatLostDistance, type CoachLeg } from '@luffline/protocol';
 
 import type { Metric } from '../question/types';
@@ -35,8 +35,6 @@ const LEG_QUANTITIES: Partial<Record<Metric, Quantity>> = {
   duration: 'durationS',
 };
 const DETAILS: Quantity[] = ['entrySpeedKn', 'exitSpeedKn', 'lostM'];
-/** The Race tab states this accuracy for an overstand. */
-const OVERSTAND_TOLERANCE_M = 40;
 
 /** A leeward mark ends a run, or a reach that a beat follows. */
 function endsAtMark(leg: CoachLeg, pointOfSail: PointOfSail | null, raceLegs: CoachLeg[]): boolean {
@@ -122,12 +120,19 @@ export function answerMarks(scope: Scope): Answer {
   );
 }
 
+function describeOffset(offsetM: number): string {
+  const distance = formatLostDistance(offsetM);
+  return isOverstood(offsetM)
+    ? `overstanding by ${distance}`
+    : `without overstanding (${distance} beyond it)`;
+}
+
 function describeApproach(leg: CoachLeg, scope: Scope): string {
   const { overstoodM, approachSide } = leg;
   const introduction = `On ${formatLegName(leg, scope)}`;
   const layline = approachSide ? `the ${approachSide} layline` : 'the layline';
   if (overstoodM !== null)
-    return `${introduction} you came in on ${layline}, overstanding by ${formatLostDistance(overstoodM)}.`;
+    return `${introduction} you came in on ${layline}, ${describeOffset(overstoodM)}.`;
   return approachSide
     ? `${introduction} you came in on ${layline}, and a wind shift could explain your course.`
     : `${introduction} there was no tack onto a layline to measure.`;
@@ -154,9 +159,8 @@ export function answerLaylines(scope: Scope): Answer {
   const cost =
     beats.length === scope.legs.filter(({ type }) => type === 'upwind').length &&
     quoteCause('overstanding', scope);
-  const verdict =
-    Math.max(...distancesM) > OVERSTAND_TOLERANCE_M
-      ? 'You overstood.'
-      : 'You did not clearly overstand.';
+  const verdict = distancesM.some(isOverstood)
+    ? 'You overstood.'
+    : 'You did not clearly overstand.';
   return createAnswer(drill, cost || verdict, lines);
 }

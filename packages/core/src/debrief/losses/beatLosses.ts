@@ -1,13 +1,12 @@
 import { calculateDistanceM, RADIANS_PER_DEG } from '../../geometry';
 import { listBeatTacks, type Beat, type BeatInput } from '../../legs/beats';
 import { findLeg } from '../../legs/createLegs';
+import { isOverstood } from '../../legs/laylines';
 import type { Leg, MarkLaylines } from '../../legs/types';
 import type { ShiftAnalysis } from '../../wind/types';
 import type { LossEvent } from '../types';
 import { createCostFromMetres } from './costs';
 
-/** A smaller overstand is a safety margin. */
-export const LAYLINE_MARGIN_M = 15;
 /** A smaller angle below close-hauled is within the wind's ordinary shifts. */
 const MIN_EXCESS_ANGLE_DEG = 8;
 /** A shorter approach is all tack and rounding, and its line often leads to a spacer mark. */
@@ -24,7 +23,7 @@ export function measureOverstandLoss(
   // Outside a race, a beat need not end at a mark.
   if (!lastTack || leg.raceNumber === null) return null;
   if (endT - lastTack.t < MIN_APPROACH_DURATION_MS) return null;
-  if (overstoodM === null || overstoodM <= LAYLINE_MARGIN_M) return null;
+  if (overstoodM === null || !isOverstood(overstoodM)) return null;
 
   const approachM = calculateDistanceM(lastTack, mark);
   const excessAngleRad = Math.asin(overstoodM / approachM);

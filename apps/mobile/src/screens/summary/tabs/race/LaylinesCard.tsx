@@ -1,5 +1,6 @@
 import {
   findLeg,
+  OVERSTAND_TOLERANCE_M,
   sliceByTime,
   TACK_SIDES,
   type MarkLaylines,
@@ -77,6 +78,7 @@ export function LaylinesCard({ report }: LaylinesCardProps): ReactElement {
         rows={rows}
         footnote={t('summary.race.laylinesFootnote', {
           twa: formatNumber(selectedLaylines.twaDeg),
+          tolerance: OVERSTAND_TOLERANCE_M,
         })}
       />
     </Card>
