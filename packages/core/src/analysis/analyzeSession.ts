@@ -15,14 +15,14 @@ import {
 } from '../races/detectExcludedPeriods';
 import { assignSailingFlags } from '../races/excludedPeriods';
 import { assignContexts } from '../races/manoeuvreContext';
-import { resolveRacesInSteps } from '../races/resolveRaces';
+import { resolveRacesInSteps, selectRacingSamples } from '../races/resolveRaces';
 import type { ExcludedPeriod } from '../races/types';
 import type { RaceReport } from '../report/types';
 import { createStartReport } from '../start/startReport';
 import { runToCompletion, type Steps } from '../steps/runToCompletion';
 import type { Sample } from '../track/sample';
 import { createSampleSegmentsInSteps } from '../track/samples';
-import { findNearestByTime, joinRuns, sliceByTime, splitRuns } from '../track/timeSeries';
+import { findNearestByTime, joinRuns, splitRuns } from '../track/timeSeries';
 import { assignWind } from '../wind/assignWind';
 import type { WindOrigin } from '../wind/types';
 import { assignSteadyFlags, assignTargets } from './deriveSampleValues';
@@ -109,11 +109,10 @@ export function* analyzeSessionInSteps(input: SessionInput): Steps<SessionAnalys
       ...race,
       start: createStartReport({ ...race, samples, bowOffsetM: input.bowOffsetM }),
       legs: legs.filter(({ raceNumber }) => raceNumber === race.number),
-      // The first sample covers the time before the gun.
-      summary: yield* summarizeSamples(sliceByTime(samples, race.timeRange).slice(1), windOrigin),
+      summary: yield* summarizeSamples(selectRacingSamples(samples, [race]), windOrigin),
     });
   }
-  const summary = yield* summarizeSamples(samples, windOrigin);
+  const summary = yield* summarizeSamples(samples, windOrigin, selectRacingSamples(samples, races));
   yield;
 
   const raceRanges = races.map(({ timeRange }) => timeRange);

@@ -30,11 +30,15 @@ function* calculateTotals(samples: Sample[]): Steps<SessionTotals> {
   };
 }
 
-/** Summarises a whole session or one race. */
-export function* summarizeSamples(samples: Sample[], windOrigin: WindOrigin): Steps<PeriodSummary> {
+/** Summarises a whole session or one race. The points of sail count only `racingSamples`. */
+export function* summarizeSamples(
+  samples: Sample[],
+  windOrigin: WindOrigin,
+  racingSamples = samples,
+): Steps<PeriodSummary> {
   const totals = yield* calculateTotals(samples);
   yield;
-  const pointsOfSail = calculatePointOfSailStatistics(samples);
+  const pointsOfSail = calculatePointOfSailStatistics(racingSamples);
   yield;
   const heelTrimSeries = createHeelTrimSeries(samples);
   yield;

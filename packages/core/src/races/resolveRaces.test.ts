@@ -29,6 +29,12 @@ describe('without a timer', () => {
     expect(listRaceOffsetsS(reportSteps(RACE_DAY))).toEqual([[360, 1380]]);
   });
 
+  test('excludes the waiting from the points of sail of the whole session', () => {
+    const { pointsOfSail, races } = reportSteps(RACE_DAY);
+
+    expect(pointsOfSail).toEqual(races[0].summary.pointsOfSail);
+  });
+
   test('detects two races that a starting sequence separates', () => {
     expect(listRaceOffsetsS(reportSteps([...RACE_DAY, ...TWO_LAPS]))).toEqual([
       [360, 1380],

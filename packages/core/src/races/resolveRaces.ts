@@ -114,5 +114,6 @@ export function resolveRaces(samples: Sample[], input: RaceInput): ResolvedRace[
 /** Returns the samples within `races`, or all of them in a session without races. */
 export function selectRacingSamples(samples: Sample[], races: ResolvedRace[]): Sample[] {
   if (races.length === 0) return samples;
-  return joinRuns(races.map(({ timeRange }) => sliceByTime(samples, timeRange)));
+  // A race's first sample covers the time before its gun.
+  return joinRuns(races.map(({ timeRange }) => sliceByTime(samples, timeRange).slice(1)));
 }

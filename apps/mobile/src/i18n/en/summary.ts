@@ -78,7 +78,8 @@ export const summary = {
     title: 'Speed',
     description: 'Speed over time. Average {{average}} {{unit}}, top {{top}} {{unit}}.',
     byPointOfSail: 'By point of sail',
-    steadyOnly: 'Steady sailing only, without tacks and gybes.',
+    steadyOnly:
+      'Steady sailing only, without tacks and gybes. On a race day, only the races count.',
     polarSpeedSource: {
       water: '% polar uses your speed through the water.',
       ground: '% polar uses your speed over the ground.',
