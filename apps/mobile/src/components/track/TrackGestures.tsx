@@ -79,9 +79,5 @@ export function TrackGestures({
     [gesture, onTap],
   );
 
-  return (
-    <GestureDetector gesture={gestureWithTap}>
-      {children}
-    </GestureDetector>
-  );
+  return <GestureDetector gesture={gestureWithTap}>{children}</GestureDetector>;
 }
