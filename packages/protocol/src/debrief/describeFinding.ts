@@ -10,7 +10,7 @@ export function describeFinding(finding: Finding, units: DisplayUnits): Advice {
     case 'slowManoeuvres':
       return {
         title: `Slow ${finding.type}s`,
-        evidence: `${formatCount(finding.count, finding.type)} graded E. On average they kept ${formatPercent(finding.speedKeptPct)} of your speed and took ${formatQuantity(finding.recoveryS, 'seconds', units)} to recover.`,
+        evidence: `${formatCount(finding.count, finding.type)} graded E over the whole day. On average they kept ${formatPercent(finding.speedKeptPct)} of your speed and took ${formatQuantity(finding.recoveryS, 'seconds', units)} to recover.`,
         drill: DRILLS[finding.type].drill,
       };
     case 'slowDirection':

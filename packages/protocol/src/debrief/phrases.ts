@@ -57,5 +57,7 @@ export function formatLostDistance(lostM: number): string {
 
 /** Returns the size of a loss or a gain, such as `31 s (54 m)`. */
 export function formatCost({ lostM, lostS }: Cost): string {
+  // Legs have different speeds, so a sum of gains and losses can differ in sign between the units.
+  if (Math.sign(lostM) !== Math.sign(lostS)) return formatLostTime(lostS);
   return `${formatLostTime(lostS)} (${formatLostDistance(lostM)})`;
 }

@@ -7,6 +7,7 @@ import {
   describeLoss,
   describeObservation,
   describeStrength,
+  formatCost,
 } from '.';
 import { STORED_UNITS } from '../units';
 
@@ -39,6 +40,10 @@ test.each([
   [FLEET, 'against the winner'],
 ])('qualifies a loss of speed against %j with "%s"', (reference, expectedText) => {
   expect(describeLoss({ ...TACKS, cause: 'speed' }, reference)).toContain(expectedText);
+});
+
+test('omits a distance whose sign contradicts the time', () => {
+  expect(normalizeSpaces(formatCost({ lostM: -32, lostS: 2 }))).toBe('2 s');
 });
 
 test('leads with the largest gain when the total is a gain', () => {
