@@ -85,7 +85,7 @@ describe('a database from version 1.0.0', () => {
   });
 
   test('counts the finished session in Progress', () => {
-    expect(repositories.progress.listSessions('boat-1')).toMatchObject([
+    expect(repositories.progress.listSessions(['boat-1'])).toMatchObject([
       { id: FINISHED_ID, hasWindSpeed: true },
     ]);
   });
