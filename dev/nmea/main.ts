@@ -4,7 +4,7 @@ import { parseArgs } from 'node:util';
 
 import { findLongestTrack, parseTrackFile, type TrackPoint } from '@luffline/core';
 
-import { simulateSail } from '../simulator';
+import { runSimulation } from '../simulator';
 import { parseNumberOption, readArgumentFile } from '../tools/arguments';
 import { formatNmeaPoint } from '../trackFiles/formatNmea';
 import { addInstrumentChannels } from './simulateInstruments';
@@ -15,7 +15,7 @@ const DEFAULT_PORT = 10_110;
 const MAX_STEP_MS = 10_000;
 
 function loadPoints(filePath: string | undefined): TrackPoint[] {
-  if (filePath === undefined) return addInstrumentChannels(simulateSail());
+  if (filePath === undefined) return addInstrumentChannels(runSimulation());
   return findLongestTrack(parseTrackFile(readArgumentFile(filePath)).tracks).points;
 }
 

@@ -1,9 +1,9 @@
 import type { TrackPoint } from '@luffline/core';
 
-import type { SimulatedSail } from '../simulator';
+import type { Simulation } from '../simulator';
 
 /** Returns the track with the wind and water speed that instruments would measure in no current. */
-export function addInstrumentChannels({ trackPoints, trueWind }: SimulatedSail): TrackPoint[] {
+export function addInstrumentChannels({ trackPoints, trueWind }: Simulation): TrackPoint[] {
   return trackPoints.map((point, index) => ({
     ...point,
     stwKn: point.sogKn,

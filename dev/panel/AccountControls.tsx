@@ -30,7 +30,7 @@ const BILLING_OPTIONS: Option<FakeBillingOutcome>[] = [
   { value: 'expired', label: 'Expired' },
   { value: 'cancelled', label: 'Cancelled' },
   { value: 'pending', label: 'Pending' },
-  { value: 'refused', label: 'Refused' },
+  { value: 'rejected', label: 'Rejected' },
   { value: 'unavailable', label: 'Store unavailable' },
 ];
 

@@ -11,7 +11,7 @@ import {
 import type { PickedFile } from '@/ports/files';
 
 import { addInstrumentChannels } from '../nmea/simulateInstruments';
-import { simulateSail } from '../simulator';
+import { runSimulation } from '../simulator';
 
 export interface PlaybackSource {
   name: string;
@@ -27,12 +27,12 @@ const SIMULATED_DURATION_S = 3 * 3600;
 const DATE_ANSWERS: ImportAnswers = { date: '2020-01-01', dateOrder: 'dayFirst' };
 
 export function createSimulatedSource(): PlaybackSource {
-  const sail = simulateSail({ durationS: SIMULATED_DURATION_S });
+  const simulation = runSimulation({ durationS: SIMULATED_DURATION_S });
   return {
     name: 'Simulated race',
-    points: addInstrumentChannels(sail),
-    wind: sail.meanWind,
-    startLine: sail.startLine,
+    points: addInstrumentChannels(simulation),
+    wind: simulation.meanWind,
+    startLine: simulation.startLine,
   };
 }
 

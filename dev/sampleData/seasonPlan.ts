@@ -1,6 +1,6 @@
 import type { Position } from '@luffline/core';
 
-import type { SailFaults } from '../simulator';
+import type { SimulationFaults } from '../simulator';
 
 export interface SessionPlan {
   name: string;
@@ -14,7 +14,7 @@ export interface SessionPlan {
   isRival: boolean;
   seed: number;
   speedFactor: number;
-  faults: SailFaults;
+  faults: SimulationFaults;
 }
 
 const WEYMOUTH_BAY = { lat: 50.605, lon: -2.385 };
@@ -26,7 +26,7 @@ const FINAL_SPEED_FACTOR = 0.94;
 const SPEED_FACTOR_OFFSETS = [-0.02, -0.03, 0.005, -0.015, 0.03, 0.025, -0.025, 0.03, 0.02, -0.02];
 
 /** Repeated through the season, so that the coach has findings on most days. */
-const FAULTS: SailFaults[] = [
+const FAULTS: SimulationFaults[] = [
   { slowTacksFrom: 'both' },
   { sailingLowDeg: 8 },
   {},

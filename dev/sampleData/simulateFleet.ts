@@ -1,9 +1,9 @@
-import type { SailFaults } from '../simulator';
+import type { SimulationFaults } from '../simulator';
 import { createNormalSource } from '../simulator/random';
 import { simulateRace, type SimulatedRace } from './simulateSession';
 
 /** Successive boats make these mistakes, so that each loses for another reason. */
-const FAULTS: SailFaults[] = [
+const FAULTS: SimulationFaults[] = [
   { slowTacksFrom: 'both' },
   {},
   { overstandDeg: 12 },

@@ -1,6 +1,6 @@
 import type { LineEnds, TrackPoint } from '@luffline/core';
 
-import { simulateSail, type SailOptions } from '../simulator';
+import { runSimulation, type SimulationOptions } from '../simulator';
 import type { SessionPlan } from './seasonPlan';
 
 export interface SimulatedRace {
@@ -23,11 +23,11 @@ const RACE_LEG_COUNT = 4;
 const POST_FINISH_DURATION_MS = 40_000;
 
 export function simulateRace(
-  plan: Partial<SailOptions> & { seed: number },
+  plan: Partial<SimulationOptions> & { seed: number },
   sessionStartT: number,
   raceIndex: number,
 ): SimulatedRace {
-  const { trackPoints, roundings, startLine, gunT } = simulateSail({
+  const { trackPoints, roundings, startLine, gunT } = runSimulation({
     ...plan,
     seed: plan.seed + 1000 * raceIndex,
     startT: sessionStartT + raceIndex * RACE_INTERVAL_S * 1000,
@@ -46,7 +46,7 @@ export function simulateRace(
 
 export function simulateSession(plan: SessionPlan, startT: number): SimulatedSession {
   if (plan.raceCount === 0) {
-    const { trackPoints } = simulateSail({ ...plan, startT, durationS: TRAINING_DURATION_S });
+    const { trackPoints } = runSimulation({ ...plan, startT, durationS: TRAINING_DURATION_S });
     return { trackPoints, races: [] };
   }
   const races = Array.from({ length: plan.raceCount }, (_, index) =>

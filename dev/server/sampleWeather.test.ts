@@ -2,11 +2,11 @@ import { createWeatherService } from '@luffline/server/src/weather/weatherServic
 
 import { buildFields, NOON_T } from '@test/support/buildWeather';
 
-import { simulateSail } from '../simulator';
+import { runSimulation } from '../simulator';
 import { createMemoryWeatherRepository } from './repositories/memoryWeatherRepository';
 import { addSampleWeather } from './sampleWeather';
 
-const [{ lat, lon }] = simulateSail({ durationS: 10 }).trackPoints;
+const [{ lat, lon }] = runSimulation({ durationS: 10 }).trackPoints;
 const VENUE_QUERY = { lat, lon, from: NOON_T, to: NOON_T };
 
 function setUpSampleWeather() {

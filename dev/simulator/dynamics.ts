@@ -7,7 +7,7 @@ import {
 
 import { getPolarSpeedKn } from './performance';
 import { createCorrelatedSource, type RandomSource } from './random';
-import type { BoatState, CourseWind, SailFaults, SailOptions } from './types';
+import type { BoatState, CourseWind, SimulationFaults, SimulationOptions } from './types';
 
 const TURN_RATE_DEG_PER_S = 11;
 const SPEED_KEPT_DEVIATION = 0.045;
@@ -26,14 +26,14 @@ const GYBE: TurnProfile = { speedKeptFraction: 0.85, responseTimeS: 6 };
 /** Returns the state one second after `boat`, which steers towards `targetTwaDeg`. */
 export type AdvanceBoat = (boat: BoatState, targetTwaDeg: number, wind: CourseWind) => BoatState;
 
-function selectTurnProfile(boat: BoatState, { slowTacksFrom }: SailFaults): TurnProfile {
+function selectTurnProfile(boat: BoatState, { slowTacksFrom }: SimulationFaults): TurnProfile {
   if (Math.abs(boat.twaDeg) > 90) return GYBE;
   return slowTacksFrom === 'both' || slowTacksFrom === classifyTackSide(boat.twaDeg)
     ? SLOW_TACK
     : CLEAN_TACK;
 }
 
-export function createDynamics(options: SailOptions, drawNormal: RandomSource): AdvanceBoat {
+export function createDynamics(options: SimulationOptions, drawNormal: RandomSource): AdvanceBoat {
   const drawSteeringErrorDeg = createCorrelatedSource(drawNormal, 1.5, 8);
   const drawTrimError = createCorrelatedSource(drawNormal, 0.015, 30);
   let turnProfile = CLEAN_TACK;

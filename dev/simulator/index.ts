@@ -1,3 +1,3 @@
-export { simulateSail } from './simulateSail';
+export { runSimulation } from './runSimulation';
 export { SIMULATOR_POLAR } from './simulatorPolar';
-export type { SailFaults, SailOptions, SimulatedSail } from './types';
+export type { SimulationFaults, SimulationOptions, Simulation } from './types';

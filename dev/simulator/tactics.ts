@@ -2,7 +2,7 @@ import { normalizeSignedDeg, RADIANS_PER_DEG } from '@luffline/core';
 
 import { MARKS } from './course';
 import { getBestTwaDeg } from './performance';
-import type { BoatState, CourseWind, MarkName, SailOptions } from './types';
+import type { BoatState, CourseWind, MarkName, SimulationOptions } from './types';
 
 export const PRE_START_DURATION_S = 120;
 
@@ -34,7 +34,7 @@ export function getPreStartTwaDeg(elapsedS: number, twsKn: number): number {
  * Beats and runs follow the same rules in terms of an offset: the angle from head to wind on a
  * beat and from dead downwind on a run, positive on the boat's present side.
  */
-export function createTactics({ twsKn, faults }: SailOptions): DecideSteering {
+export function createTactics({ twsKn, faults }: SimulationOptions): DecideSteering {
   const bestOffsetsDeg: Record<MarkName, number> = {
     windward: getBestTwaDeg(twsKn, 'upwind') + (faults.sailingLowDeg ?? 0),
     leeward: 180 - getBestTwaDeg(twsKn, 'downwind'),

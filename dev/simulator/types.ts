@@ -8,7 +8,7 @@ import type {
 } from '@luffline/core';
 
 /** Mistakes that the simulated sailor makes on every beat. */
-export interface SailFaults {
+export interface SimulationFaults {
   /** Tacks that start on this side lose over half of their speed and recover slowly. */
   slowTacksFrom?: TackSide | 'both';
   /** Added to the polar's best upwind angle. */
@@ -17,7 +17,7 @@ export interface SailFaults {
   overstandDeg?: number;
 }
 
-export interface SailOptions {
+export interface SimulationOptions {
   /** Selects the steering, the quality of each turn and the sensor noise, but not the wind. */
   seed: number;
   /** Epoch milliseconds of the first track point. */
@@ -32,7 +32,7 @@ export interface SailOptions {
   durationS: number;
   /** The mean boat speed in steady sailing, as a fraction of `SIMULATOR_POLAR`. */
   speedFactor: number;
-  faults: SailFaults;
+  faults: SimulationFaults;
   /** Where the boat is at the gun. By default it is on the line, near the committee boat. */
   gunPoint?: CoursePoint;
 }
@@ -46,7 +46,7 @@ export interface MarkRounding {
   t: number;
 }
 
-export interface SimulatedSail {
+export interface Simulation {
   /** One point a second, with sensor noise. */
   trackPoints: TrackPoint[];
   /** The wind at each track point. */

@@ -9,7 +9,7 @@ import { createFakeReceipt, parseFakeReceipt } from '../server/fakeReceipt';
 
 /** A status is the state of the subscription that a purchase gives. `unavailable` fails every call. */
 export type FakeBillingOutcome =
-  EntitlementStatus | 'cancelled' | 'pending' | 'refused' | 'unavailable';
+  EntitlementStatus | 'cancelled' | 'pending' | 'rejected' | 'unavailable';
 
 export interface FakeBilling extends Billing {
   outcomeStore: StoreApi<FakeBillingOutcome>;
@@ -79,10 +79,10 @@ export function createFakeBilling({
 
     async purchase(offerId, accountId) {
       const outcome = outcomeStore.getState();
-      if (outcome === 'refused' || outcome === 'unavailable') {
+      if (outcome === 'rejected' || outcome === 'unavailable') {
         throw new CodedError(
-          'pro.errors.purchaseRefused',
-          `the purchase of ${offerId} was refused`,
+          'pro.errors.purchaseRejected',
+          `the purchase of ${offerId} was rejected`,
         );
       }
       if (outcome === 'cancelled' || outcome === 'pending') return { outcome };

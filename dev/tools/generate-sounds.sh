@@ -51,5 +51,5 @@ generate_speech minutes-1 '1 minute'
 for minutes in $(seq 2 "$MAX_MARK_MIN"); do generate_speech "minutes-$minutes" "$minutes minutes"; done
 generate_speech go 'go'
 write_sound -n ping-accepted synth 0.18 sine 1400:2400 gain -6 fade t 0.005 0 0.03
-write_sound -n ping-refused synth 0.45 square 620:380 gain -9 fade t 0.005 0 0.05
+write_sound -n ping-rejected synth 0.45 square 620:380 gain -9 fade t 0.005 0 0.05
 print_measurements

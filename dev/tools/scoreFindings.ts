@@ -1,13 +1,13 @@
 import { parseArgs } from 'node:util';
 
-import type { SailFaults } from '../simulator';
+import type { SimulationFaults } from '../simulator';
 import { parseNumberOption } from './arguments';
 import { runTool } from './runTool';
-import { getPracticeKind, reviewSimulatedSail, type Trial } from './scoring/reviewSimulatedSail';
+import { getPracticeKind, reviewSimulation, type Trial } from './scoring/reviewSimulation';
 
-const DEFAULT_SAIL_COUNT = 200;
+const DEFAULT_SESSION_COUNT = 200;
 
-const SCENARIOS: { faults: SailFaults; expectedKind?: string }[] = [
+const SCENARIOS: { faults: SimulationFaults; expectedKind?: string }[] = [
   { faults: {} },
   { faults: { slowTacksFrom: 'port' }, expectedKind: 'slowDirection' },
   { faults: { slowTacksFrom: 'starboard' }, expectedKind: 'slowDirection' },
@@ -16,7 +16,7 @@ const SCENARIOS: { faults: SailFaults; expectedKind?: string }[] = [
   { faults: { overstandDeg: 20 }, expectedKind: 'overstand' },
 ];
 
-function createTrial(seed: number, faults: SailFaults): Trial {
+function createTrial(seed: number, faults: SimulationFaults): Trial {
   // Multiples of the square roots of distinct primes cover their ranges evenly and independently.
   const selectValue = (prime: number, min: number, max: number): number =>
     min + ((seed * Math.sqrt(prime)) % 1) * (max - min);
@@ -38,16 +38,17 @@ runTool(() => {
   const { values } = parseArgs({
     options: { count: { type: 'string' }, 'first-seed': { type: 'string' } },
   });
-  const sailCount = parseNumberOption('count', values.count, 1, 100_000) ?? DEFAULT_SAIL_COUNT;
+  const sessionCount =
+    parseNumberOption('count', values.count, 1, 100_000) ?? DEFAULT_SESSION_COUNT;
   const firstSeed = parseNumberOption('first-seed', values['first-seed'], 1, 1e9) ?? 1;
 
   return SCENARIOS.map(({ faults, expectedKind }) => {
-    const debriefs = Array.from({ length: sailCount }, (_, index) =>
-      reviewSimulatedSail(createTrial(firstSeed + index, faults)),
+    const debriefs = Array.from({ length: sessionCount }, (_, index) =>
+      reviewSimulation(createTrial(firstSeed + index, faults)),
     );
     return {
       faults,
-      sailCount,
+      sessionCount,
       topFindingCount:
         expectedKind &&
         debriefs.filter((debrief) => getPracticeKind(debrief) === expectedKind).length,

@@ -1,6 +1,6 @@
 import { max, median } from 'simple-statistics';
 
-import { simulateSail } from '../simulator';
+import { runSimulation } from '../simulator';
 import { runTool } from './runTool';
 import { measurePolarErrorsPct, type LearningSession } from './scoring/measurePolarErrors';
 
@@ -13,8 +13,11 @@ function simulateSeason(seasonIndex: number, hasTrueWind: boolean): LearningSess
   return SEASON_WIND_SPEEDS_KN.map((twsKn) => {
     const seed = FIRST_SEED + 100 * seasonIndex + twsKn;
     // The start time selects the phase of the shifts and gusts.
-    const sail = simulateSail({ seed, twsKn, durationS: 7200, startT: seed * 20_000_000 });
-    return { ...sail, windRecords: hasTrueWind ? sail.trueWind : [sail.meanWind] };
+    const simulation = runSimulation({ seed, twsKn, durationS: 7200, startT: seed * 20_000_000 });
+    return {
+      ...simulation,
+      windRecords: hasTrueWind ? simulation.trueWind : [simulation.meanWind],
+    };
   });
 }
 

@@ -1,4 +1,4 @@
-import { simulateSail } from '@luffline/dev/simulator';
+import { runSimulation } from '@luffline/dev/simulator';
 import { act, screen } from '@testing-library/react-native';
 
 import { holdControl } from '@test/support/holdControl';
@@ -15,7 +15,7 @@ async function recordFiveMinutesLocked() {
   await screen.findByText('Waiting for GPS');
   await act(async () => {
     phone.standIns.appState.setForeground(false);
-    playTrack(phone, simulateSail({ durationS: 300 }).trackPoints);
+    playTrack(phone, runSimulation({ durationS: 300 }).trackPoints);
     phone.standIns.appState.setForeground(true);
   });
   await holdControl('Hold to stop');

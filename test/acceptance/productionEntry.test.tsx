@@ -1,6 +1,6 @@
 import { emitNativeFix } from '@test/support/mockNativeLibraries';
 
-import { simulateSail } from '@luffline/dev/simulator';
+import { runSimulation } from '@luffline/dev/simulator';
 import { act, render, screen } from '@testing-library/react-native';
 import { Alert, AppRegistry, AppState } from 'react-native';
 
@@ -54,7 +54,7 @@ test('the production entry launches, records a session while locked and reviews 
 
   await pressControl('Start Session');
   await screen.findByRole('button', { name: 'Hold to stop' });
-  await act(() => playTrackInBackground(simulateSail({ durationS: 900 }).trackPoints));
+  await act(() => playTrackInBackground(runSimulation({ durationS: 900 }).trackPoints));
   await holdControl('Hold to stop');
 
   expect(await screen.findByLabelText('Time sailed, 14:59')).toBeOnTheScreen();

@@ -1,5 +1,5 @@
 import { serializeGpx } from '@luffline/core';
-import { simulateSail } from '@luffline/dev/simulator';
+import { runSimulation } from '@luffline/dev/simulator';
 
 import { DOUBLE_TAP_INTERVAL_MS } from '@/hooks/usePressGuard';
 import { launchChromium } from '@test/support/browser';
@@ -64,7 +64,7 @@ async function recordSimulatedRace() {
 }
 
 async function importSimulatedRace() {
-  const gpxText = serializeGpx({ name: 'Club race', trackPoints: simulateSail().trackPoints });
+  const gpxText = serializeGpx({ name: 'Club race', trackPoints: runSimulation().trackPoints });
   const fileChooser = page.waitForEvent('filechooser');
   await pressButton('Import tracks');
   const file = { name: 'race.gpx', mimeType: 'text/xml', buffer: Buffer.from(gpxText) };

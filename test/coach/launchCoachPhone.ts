@@ -1,4 +1,4 @@
-import { simulateSail, type SailFaults } from '@luffline/dev/simulator';
+import { runSimulation, type SimulationFaults } from '@luffline/dev/simulator';
 
 import { saveStartLine } from '@/services/start/storedLines';
 import { changeSpeed, TWO_LAPS } from '@test/support/buildRace';
@@ -11,7 +11,7 @@ import { makePro } from '@test/support/setPro';
 import type { TestServer } from '@test/support/startTestServer';
 
 interface SessionSeed {
-  faults?: SailFaults;
+  faults?: SimulationFaults;
   durationS?: number;
   /** Adds a race with a pinged line, whose gun is this long before the boat reaches the line. */
   lateS?: number;
@@ -20,15 +20,15 @@ interface SessionSeed {
 /** Launches a phone that is signed in to Pro on `server` and holds one simulated session. */
 export async function launchCoachPhone(
   server: TestServer,
-  { lateS, ...sailOptions }: SessionSeed = {},
+  { lateS, ...simulationOptions }: SessionSeed = {},
 ) {
   const phone = await launchTestPhone({ apiUrl: server.url });
   const login = await makePro(phone, server);
   const boatId = seedBoat(phone);
   seedPolar(phone, boatId);
-  const { trackPoints, meanWind, gunT, startLine } = simulateSail({
+  const { trackPoints, meanWind, gunT, startLine } = runSimulation({
     durationS: 3600,
-    ...sailOptions,
+    ...simulationOptions,
   });
   const sessionId = await seedSession(phone, { boatId, trackPoints, windRecords: [meanWind] });
 

@@ -1,7 +1,7 @@
 import { createNodeSockets } from '@luffline/dev/nmea/nodeSockets';
 import { addInstrumentChannels } from '@luffline/dev/nmea/simulateInstruments';
 import { startNmeaServer } from '@luffline/dev/nmea/startNmeaServer';
-import { simulateSail } from '@luffline/dev/simulator';
+import { runSimulation } from '@luffline/dev/simulator';
 import { formatNmeaPoint, formatSentence } from '@luffline/dev/trackFiles/formatNmea';
 
 import { START_T } from '@test/support/buildTrack';
@@ -101,7 +101,7 @@ test.each([
       formatNmeaPoint({ ...point, twdDeg: null }),
   ],
 ])('a log with the %s wind is recorded as it is imported', async (_, formatPoint) => {
-  const texts = addInstrumentChannels(simulateSail({ durationS: 400 })).map(formatPoint);
+  const texts = addInstrumentChannels(runSimulation({ durationS: 400 })).map(formatPoint);
   const importedPoints = parsePoints(texts.join(''));
   const selectChannels = (point) =>
     INSTRUMENT_CHANNELS.map((channel) => point[channel]?.toFixed(6) ?? null);

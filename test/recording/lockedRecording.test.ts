@@ -1,4 +1,4 @@
-import { simulateSail } from '@luffline/dev/simulator';
+import { runSimulation } from '@luffline/dev/simulator';
 
 import { flushPromises, startRecording } from '@test/support/recordTrack';
 import { launchPhoneWithoutTimeouts } from '@test/support/runTimer';
@@ -27,7 +27,7 @@ test('six hours locked, with no screen and no timers, store 21,600 points with h
   recording.attitude.calibrateLevel('flat');
   phone.standIns.appState.setForeground(false);
 
-  for (const point of simulateSail({ durationS: 6 * 3600 }).trackPoints) {
+  for (const point of runSimulation({ durationS: 6 * 3600 }).trackPoints) {
     playSecond(phone, point);
     await flushPromises();
   }

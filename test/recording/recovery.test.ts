@@ -1,4 +1,4 @@
-import { simulateSail } from '@luffline/dev/simulator';
+import { runSimulation } from '@luffline/dev/simulator';
 import { createFakeAppState } from '@luffline/dev/standIns/appState';
 import { createFakeNotifications } from '@luffline/dev/standIns/notifications';
 import fc from 'fast-check';
@@ -76,7 +76,7 @@ test('200 restarts at random moments lose and duplicate no point', async () => {
     killDelayMs: fc.nat(999),
     downtimeMs: fc.integer({ min: 1, max: 120_000 }),
   });
-  const { trackPoints } = simulateSail({ durationS: 200 * 40 });
+  const { trackPoints } = runSimulation({ durationS: 200 * 40 });
   const expectedPoints = [];
   let phone = await launchTestPhone();
   const sessionId = await startRecording(phone);

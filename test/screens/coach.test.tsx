@@ -9,8 +9,11 @@ import { waitForRequests } from '@test/support/waitForRequests';
 
 const server = setUpTestServer();
 
-async function openSession(urlSuffix: string, sailSeed?: Parameters<typeof launchCoachPhone>[1]) {
-  const { phone, sessionId } = await launchCoachPhone(server, sailSeed);
+async function openSession(
+  urlSuffix: string,
+  simulationSeed?: Parameters<typeof launchCoachPhone>[1],
+) {
+  const { phone, sessionId } = await launchCoachPhone(server, simulationSeed);
   await renderApp(phone, `/sessions/${sessionId}${urlSuffix}`);
   await waitForRequests(phone);
   return phone;

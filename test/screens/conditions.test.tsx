@@ -1,5 +1,5 @@
 import { findNearestByTime } from '@luffline/core';
-import { simulateSail } from '@luffline/dev/simulator';
+import { runSimulation } from '@luffline/dev/simulator';
 import { act, cleanup, screen } from '@testing-library/react-native';
 
 import { setUpTestServer } from '@test/server/setUpTestServer';
@@ -60,7 +60,7 @@ describe('Conditions', () => {
     });
 
     test('shows the shift gain of a logged beat beside its current gain', async () => {
-      const { trackPoints, trueWind } = simulateSail({ twsKn: 18, durationS: 1800 });
+      const { trackPoints, trueWind } = runSimulation({ twsKn: 18, durationS: 1800 });
       const loggedPoints = trackPoints.map((point) => ({
         ...point,
         twdDeg: findNearestByTime(trueWind, point.t).twdDeg,

@@ -51,7 +51,7 @@ test('signs in first, and returns to the selected offer', async () => {
 });
 
 test.each([
-  ['refused', /The store did not complete the purchase/],
+  ['rejected', /The store did not complete the purchase/],
   ['cancelled', /Purchase cancelled/],
   ['pending', /waiting for your payment to be approved/],
 ] as const)('explains a %s purchase', async (outcome, message) => {
@@ -66,7 +66,7 @@ test.each([
 
 test('a rejected purchase leaves the user on Free', async () => {
   const phone = await launchFreePhone();
-  phone.standIns.billing.setOutcome('refused');
+  phone.standIns.billing.setOutcome('rejected');
   await openUpgradeSheet(phone);
 
   await pressControl(/^Subscribe/);

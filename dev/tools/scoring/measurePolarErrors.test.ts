@@ -1,10 +1,10 @@
-import { simulateSail } from '../../simulator';
+import { runSimulation } from '../../simulator';
 import { measurePolarErrorsPct } from './measurePolarErrors';
 
 describe('a polar learned from five sails and their true wind', () => {
   const errorsPct = measurePolarErrorsPct(
     [8, 10, 12, 14, 16].map((twsKn) => {
-      const { trackPoints, trueWind } = simulateSail({ twsKn, seed: twsKn, durationS: 3600 });
+      const { trackPoints, trueWind } = runSimulation({ twsKn, seed: twsKn, durationS: 3600 });
       return { trackPoints, windRecords: trueWind };
     }),
   );

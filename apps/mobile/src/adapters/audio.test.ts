@@ -36,7 +36,7 @@ test('bundles a file for every sound that a sequence can play', () => {
   );
 
   expect(new Set(Object.keys(SOUND_ASSETS))).toEqual(
-    new Set([...cueSounds, 'ping-accepted', 'ping-refused']),
+    new Set([...cueSounds, 'ping-accepted', 'ping-rejected']),
   );
 });
 

@@ -23,7 +23,7 @@ test('reports a native purchase failure as a rejection', async () => {
   const billing = createAdapter({ purchaseProduct: () => Promise.reject(new Error('declined')) });
 
   await expect(billing.purchase('pro_yearly', 'account')).rejects.toMatchObject({
-    code: 'pro.errors.purchaseRefused',
+    code: 'pro.errors.purchaseRejected',
   });
 });
 

@@ -15,7 +15,7 @@ function throwStoreUnavailable({ message }: { message: string }): never {
 }
 
 function throwPurchaseError({ message }: Error): never {
-  throw new CodedError('pro.errors.purchaseRefused', message);
+  throw new CodedError('pro.errors.purchaseRejected', message);
 }
 
 export function createBillingAdapter(storeBilling = loadStoreBillingModule()): Billing {

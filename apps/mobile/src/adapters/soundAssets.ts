@@ -26,7 +26,7 @@ export const SOUND_ASSETS: Record<SoundName, number> = {
   'minutes-19': require('../../assets/sounds/minutes-19.wav'),
   'minutes-20': require('../../assets/sounds/minutes-20.wav'),
   'ping-accepted': require('../../assets/sounds/ping-accepted.wav'),
-  'ping-refused': require('../../assets/sounds/ping-refused.wav'),
+  'ping-rejected': require('../../assets/sounds/ping-rejected.wav'),
   'seconds-1': require('../../assets/sounds/seconds-1.wav'),
   'seconds-2': require('../../assets/sounds/seconds-2.wav'),
   'seconds-3': require('../../assets/sounds/seconds-3.wav'),

@@ -6,7 +6,7 @@ export type SoundName =
   | `minutes-${number}`
   | `seconds-${number}`
   | 'ping-accepted'
-  | 'ping-refused';
+  | 'ping-rejected';
 
 /** Plays on silent and while the phone is locked. Failures are reported and never thrown. */
 export interface AudioPort {

@@ -1,4 +1,4 @@
-import { simulateSail, SIMULATOR_POLAR } from '@luffline/dev/simulator';
+import { runSimulation, SIMULATOR_POLAR } from '@luffline/dev/simulator';
 import { createCorrelatedSource, createNormalSource } from '@luffline/dev/simulator/random';
 import { buildTrack, ORIGIN, removeVelocities, START_T } from '@test/support/buildTrack';
 import { buildReport } from '@test/support/buildTrackReport';
@@ -32,14 +32,14 @@ function rotateTrack(trackPoints, angleDeg) {
   }));
 }
 
-function analyzeRotatedSail(seed, angleDeg) {
-  const { trackPoints, meanWind } = simulateSail({ seed, origin: EQUATOR });
+function analyzeRotatedTrack(seed, angleDeg) {
+  const { trackPoints, meanWind } = runSimulation({ seed, origin: EQUATOR });
   const windRecords = [{ ...meanWind, twdDeg: normalizeDeg(meanWind.twdDeg + angleDeg) }];
   return buildReport(rotateTrack(trackPoints, angleDeg), { windRecords, polar: SIMULATOR_POLAR });
 }
 
 function estimateRotatedTwdDeg(seed, angleDeg) {
-  const { trackPoints } = simulateSail({ seed, origin: EQUATOR });
+  const { trackPoints } = runSimulation({ seed, origin: EQUATOR });
   return buildReport(rotateTrack(trackPoints, angleDeg), { windRecords: [] }).estimatedTwdDeg;
 }
 
@@ -82,8 +82,8 @@ function buildMooredTrack(seed, noiseM, correlationTimeS) {
 
 test('rotating a track and its wind together changes no result', () => {
   const property = fc.property(seedArbitrary, directionDegArbitrary, (seed, angleDeg) => {
-    expect(analyzeRotatedSail(seed, angleDeg)).toMatchObject(
-      matchRotationInvariants(analyzeRotatedSail(seed, 0)),
+    expect(analyzeRotatedTrack(seed, angleDeg)).toMatchObject(
+      matchRotationInvariants(analyzeRotatedTrack(seed, 0)),
     );
   });
 
@@ -104,16 +104,18 @@ test('rotating a track rotates its estimated wind equally', () => {
 
 test('finds exactly the manoeuvres of a simulated race', () => {
   const property = fc.property(seedArbitrary, directionDegArbitrary, (seed, twdDeg) => {
-    const sail = simulateSail({ seed, twdDeg });
+    const simulation = runSimulation({ seed, twdDeg });
     // A turn in the last seconds has not yet held its new side.
-    const isBeforeFinish = ({ t }) => t <= sail.roundings.at(-1).t;
+    const isBeforeFinish = ({ t }) => t <= simulation.roundings.at(-1).t;
 
-    const { manoeuvres } = buildReport(sail.trackPoints, {
-      windRecords: [sail.meanWind],
+    const { manoeuvres } = buildReport(simulation.trackPoints, {
+      windRecords: [simulation.meanWind],
     });
 
     expect(manoeuvres.filter(isBeforeFinish)).toMatchObject(
-      sail.manoeuvres.filter(isBeforeFinish).map(({ type, fromSide }) => ({ type, fromSide })),
+      simulation.manoeuvres
+        .filter(isBeforeFinish)
+        .map(({ type, fromSide }) => ({ type, fromSide })),
     );
   });
 

@@ -1,4 +1,4 @@
-import { simulateSail, SIMULATOR_POLAR } from '@luffline/dev/simulator';
+import { runSimulation, SIMULATOR_POLAR } from '@luffline/dev/simulator';
 
 import { analyzeTrack, buildRaceRecord, getTrackTime, TWO_LAPS } from '@test/support/buildRace';
 import { buildTrack, type TrackStep } from '@test/support/buildTrack';
@@ -175,7 +175,7 @@ describe('overstanding', () => {
 });
 
 describe('two simulated races with several faults', () => {
-  const { trackPoints, meanWind, gunT } = simulateSail({
+  const { trackPoints, meanWind, gunT } = runSimulation({
     durationS: 7200,
     faults: { slowTacksFrom: 'both', overstandDeg: 20 },
     speedFactor: 0.9,

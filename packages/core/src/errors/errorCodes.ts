@@ -26,7 +26,7 @@ export interface ErrorNames {
   boats: 'hasSessions';
   coach: 'dailyLimit';
   common: 'storageFull' | 'unexpected';
-  live: 'mountingMismatch' | 'noBoat' | 'noLocationAccess' | 'noMotion' | 'sensorStartRefused';
+  live: 'mountingMismatch' | 'noBoat' | 'noLocationAccess' | 'noMotion' | 'sensorStartDenied';
   polars:
     | 'ambiguousAxes'
     | 'apparentWind'
@@ -46,7 +46,7 @@ export interface ErrorNames {
     | 'twsRange'
     | 'unsupportedColumn'
     | 'valueCount';
-  pro: 'alreadyOwned' | 'purchaseRefused' | 'storeUnavailable';
+  pro: 'alreadyOwned' | 'purchaseRejected' | 'storeUnavailable';
   races: 'overlap';
   start: 'endsTooClose' | 'staleFix' | 'weakFix';
   trackFiles:

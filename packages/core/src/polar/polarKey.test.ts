@@ -1,4 +1,4 @@
-import { simulateSail, SIMULATOR_POLAR } from '@luffline/dev/simulator';
+import { runSimulation, SIMULATOR_POLAR } from '@luffline/dev/simulator';
 
 import { analyzeSession } from '../analysis/analyzeSession';
 import { createPolarKeyResolver, findTwsRange } from './polarKey';
@@ -32,7 +32,7 @@ test.each([
 );
 
 test('a report does not depend on the columns outside its wind range', () => {
-  const { trackPoints, meanWind } = simulateSail({ twsKn: 11, durationS: 2400 });
+  const { trackPoints, meanWind } = runSimulation({ twsKn: 11, durationS: 2400 });
   const input = { trackPoints, windRecords: [{ ...meanWind, twsKn: 11 }] };
   const polar = raiseColumns((twsKn) => twsKn < 10 || twsKn > 12);
 

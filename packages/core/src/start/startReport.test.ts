@@ -1,4 +1,4 @@
-import { simulateSail } from '@luffline/dev/simulator';
+import { runSimulation } from '@luffline/dev/simulator';
 
 import { analyzeTrack } from '@test/support/buildRace';
 import { buildTrack, NORTHERLY_WIND, START_T } from '@test/support/buildTrack';
@@ -70,7 +70,7 @@ test('is null for a gun inside a gap', () => {
 });
 
 test('finds a simulated boat within 3 m of its true distance, despite GPS noise', () => {
-  const { trackPoints, meanWind, startLine, gunT } = simulateSail({ durationS: 300 });
+  const { trackPoints, meanWind, startLine, gunT } = runSimulation({ durationS: 300 });
   const { samples } = analyzeTrack(trackPoints, [meanWind]);
 
   const report = createStartReport({

@@ -1,6 +1,6 @@
 export const compare = {
   title: 'Compare',
-  sail: { first: 'Sail A', second: 'Sail B' },
+  session: { first: 'Sail A', second: 'Sail B' },
   choose: { first: 'Choose sail A', second: 'Choose sail B' },
   concurrent: 'Sailed at the same time',
   loading: 'Comparing the sails…',
@@ -9,7 +9,7 @@ export const compare = {
     message: 'If two boats sailed together, you also see who was ahead, leg by leg.',
   },
   importRival: 'Import a rival’s track',
-  sameSail: 'Both sides show the same sail. Choose another session or race for one of them.',
+  sameSession: 'Both sides show the same sail. Choose another session or race for one of them.',
   empty: {
     title: 'Nothing to compare yet',
     message: 'Record or import two sails, and see where each one was faster.',

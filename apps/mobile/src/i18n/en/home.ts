@@ -4,7 +4,7 @@ export const home = {
   startTimer: 'Start Timer',
   chooseBoat: 'Choose a boat',
   noBoat: 'You need one to record a sail',
-  recentSails: 'Recent sails',
+  recentSessions: 'Recent sails',
   empty: {
     title: 'No sails yet',
     message: 'Press Start Session when you leave the shore, or import a track you already have.',

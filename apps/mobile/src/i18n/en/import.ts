@@ -53,7 +53,7 @@ export const trackImport = {
     stored: 'You already have this track, as “{{name}}”.',
     deleted:
       'This track is in Recently deleted, as “{{name}}”. Importing it restores that session.',
-    sameSail:
+    sameSession:
       'This is the same sail as “{{name}}”, from another device or file. Tick it to keep both.',
     open: 'Open that session',
   },

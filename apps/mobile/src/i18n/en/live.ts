@@ -180,7 +180,7 @@ export const live = {
   errors: {
     noBoat: 'Add a boat before you start a session.',
     noLocationAccess: 'Luffline needs precise location to record.',
-    sensorStartRefused: 'The phone did not let GPS start. Keep Luffline open and try again.',
+    sensorStartDenied: 'The phone did not let GPS start. Keep Luffline open and try again.',
     noMotion: 'The motion sensors gave no reading. Check Luffline’s permissions and try again.',
     mountingMismatch: 'The phone is not mounted that way. Try the other choice.',
   },

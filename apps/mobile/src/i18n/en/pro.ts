@@ -103,7 +103,7 @@ export const pro = {
   },
   errors: {
     storeUnavailable: 'The store cannot be reached. Check your connection and your store account.',
-    purchaseRefused:
+    purchaseRejected:
       'The store did not complete the purchase. You are still on Free, with all your sails.',
     alreadyOwned: 'Your store account already has Pro. Choose Restore purchase.',
   },

@@ -1,6 +1,6 @@
 export const progress = {
-  sailCount_one: '{{count}} sail',
-  sailCount_other: '{{count}} sails',
+  sessionCount_one: '{{count}} sail',
+  sessionCount_other: '{{count}} sails',
   band: '{{min}}–{{max}}',
   highestBand: '{{min}}+',
   chooseBoat: 'Show progress for',
@@ -20,7 +20,7 @@ export const progress = {
     title: 'In {{band}} of wind',
     selector: 'Wind band in {{unit}}',
     description: '{{metric}} over time in {{band}}. Latest {{latest}}, best {{best}}.',
-    eachSail: 'Each sail',
+    eachSession: 'Each sail',
     none: 'No sails in {{band}} yet.',
     noTrend: 'A trend appears after three sails in this wind.',
     footnote:

@@ -40,7 +40,7 @@ export function ComparisonCards({
   if (!analyses) return <LoadingState message={t('compare.loading')} />;
 
   if (first.session.id === second.session.id && first.race?.id === second.race?.id) {
-    return <Banner tone="info" message={t('compare.sameSail')} />;
+    return <Banner tone="info" message={t('compare.sameSession')} />;
   }
 
   const sessionWithoutWind = selections.find(

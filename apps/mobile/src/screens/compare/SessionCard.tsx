@@ -38,7 +38,7 @@ export function SessionCard({ side, selection, otherSession }: SessionCardProps)
 
   return (
     <>
-      <Card variant="flush" title={t(`compare.sail.${side}`)}>
+      <Card variant="flush" title={t(`compare.session.${side}`)}>
         {selection ? (
           <SessionRow session={selection.session} onPress={openPicker} />
         ) : (

@@ -37,7 +37,7 @@ export function SideBySideCard({
   const areNamesShort = names.every((name) => name.length <= MAX_HEADING_LENGTH);
   const headings = areNamesShort
     ? names
-    : COMPARISON_SIDES.map((side) => t(`compare.sail.${side}`));
+    : COMPARISON_SIDES.map((side) => t(`compare.session.${side}`));
   return (
     <Card variant="flush" icon={icon} title={title}>
       <DataTable

@@ -68,6 +68,6 @@ export function useComparedNames(selections: Pair<ComparedSession>): Pair<string
   ].map(requireBoth<string>);
   return (
     candidates.find((names) => names && names[0] !== names[1]) ??
-    mapPair(COMPARISON_SIDES, (side) => t(`compare.sail.${side}`))
+    mapPair(COMPARISON_SIDES, (side) => t(`compare.session.${side}`))
   );
 }

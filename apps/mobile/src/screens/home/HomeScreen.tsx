@@ -55,7 +55,7 @@ export function HomeScreen(): ReactElement {
           />
         </EmptyState>
       ) : (
-        <Card variant="list" icon="time-outline" title={t('home.recentSails')}>
+        <Card variant="list" icon="time-outline" title={t('home.recentSessions')}>
           {recentSessions.map((session) => (
             <SessionRow
               key={session.id}

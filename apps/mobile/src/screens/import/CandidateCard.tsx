@@ -43,7 +43,7 @@ function describeContents({ channels, details }: ImportCandidate, t: TFunction):
 
 function describeDuplicate({ isIdentical, name, session }: Duplicate, t: TFunction): string {
   if (session?.deletedAt) return t('import.duplicate.deleted', { name });
-  return t(isIdentical ? 'import.duplicate.stored' : 'import.duplicate.sameSail', { name });
+  return t(isIdentical ? 'import.duplicate.stored' : 'import.duplicate.sameSession', { name });
 }
 
 function DuplicateNote({ duplicate }: { duplicate: Duplicate }): ReactElement {

@@ -10,7 +10,7 @@ import { Field } from '@/components/forms/Field';
 import { Input } from '@/components/forms/Input';
 import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
-import { useSailDateForm } from '@/hooks/forms/useSailDateForm';
+import { useSessionDateForm } from '@/hooks/forms/useSessionDateForm';
 import { useServices } from '@/hooks/useServices';
 import { spacing } from '@/theme';
 
@@ -29,7 +29,7 @@ function DateForm({
 }): ReactElement {
   const { t } = useTranslation();
   const { clock } = useServices().ports;
-  const { control, formState, handleSubmit } = useSailDateForm(clock.getTimeMs());
+  const { control, formState, handleSubmit } = useSessionDateForm(clock.getTimeMs());
   return (
     <>
       <Field label={label} error={formState.errors.day}>

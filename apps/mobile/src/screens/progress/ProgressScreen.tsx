@@ -40,7 +40,7 @@ function BoatProgressCards({ boat, onChangeBoat }: BoatProgressCardsProps): Reac
           title={boat.name}
           subtitle={joinDetails([
             boat.className,
-            t('progress.sailCount', { count: sessions.length }),
+            t('progress.sessionCount', { count: sessions.length }),
           ])}
           onPress={onChangeBoat}
         />

@@ -6,7 +6,7 @@ import type { ChartSeries } from '@/components/charts/types';
 /** Returns a point for each session, and the trend line if there is one. */
 export function createTrendSeries({ results, trend }: ResultSeries, t: TFunction): ChartSeries[] {
   const points = results.map(({ session, value }) => ({ x: session.startedAt, y: value }));
-  const series: ChartSeries[] = [{ label: t('progress.bands.eachSail'), points, hasDots: true }];
+  const series: ChartSeries[] = [{ label: t('progress.bands.eachSession'), points, hasDots: true }];
   if (!trend) return series;
   const trendPoints = [
     { x: points[0].x, y: trend.startValue },

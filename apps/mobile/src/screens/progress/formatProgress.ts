@@ -34,7 +34,7 @@ export function formatVenueName({ lat, lon }: Venue, t: TFunction): string {
 
 export function describeVenue({ sessions }: Venue, t: TFunction): string {
   return joinDetails([
-    t('progress.sailCount', { count: sessions.length }),
+    t('progress.sessionCount', { count: sessions.length }),
     t('progress.venues.latest', { name: sessions[sessions.length - 1].name }),
   ]);
 }

@@ -1,5 +1,5 @@
 import { DAY_MS } from '@luffline/core';
-import { simulateSail } from '@luffline/dev/simulator';
+import { runSimulation } from '@luffline/dev/simulator';
 import { buildTrack, NORTHERLY_WIND, START_T } from '@test/support/buildTrack';
 import { launchTestPhone } from '@test/support/launchTestPhone';
 import { seedBoat, seedSession } from '@test/support/seedPhone';
@@ -114,14 +114,14 @@ describe('learning', () => {
 
   test('excludes a session that has no wind speed', async () => {
     await seedSession(phone, BEAM_REACH);
-    const { trackPoints } = simulateSail({ startT: START_T + DAY_MS, durationS: 600 });
+    const { trackPoints } = runSimulation({ startT: START_T + DAY_MS, durationS: 600 });
     await seedSession(phone, { trackPoints });
 
     expect(await learnPolar()).toMatchObject({ usedSessionCount: 1, totalSessionCount: 2 });
   });
 
   test('gives the same polar from stored counts as from the track', async () => {
-    const { trackPoints, meanWind } = simulateSail({ durationS: 1200 });
+    const { trackPoints, meanWind } = runSimulation({ durationS: 1200 });
     await seedSession(phone, { trackPoints, windRecords: [meanWind] });
     const storedResult = await learnPolar();
 

@@ -58,7 +58,7 @@ describe('start', () => {
     phone.standIns.appState.setForeground(false);
 
     await expect(startRecording(phone)).rejects.toMatchObject({
-      code: 'live.errors.sensorStartRefused',
+      code: 'live.errors.sensorStartDenied',
     });
     expect(phone.services.repositories.sessions.findUnfinishedSession()).toBeNull();
   });

@@ -19,7 +19,7 @@ export interface SensorLeaseManager {
   acquireLease(onTick?: () => void): ReleaseLease;
   /**
    * Resolves once the sensors run for a lease that the caller holds. Prompts for location access
-   * if it can, and rejects with `noLocationAccess` or `sensorStartRefused`.
+   * if it can, and rejects with `noLocationAccess` or `sensorStartDenied`.
    */
   ensureRunning(): Promise<void>;
   /** Shows the system's location prompts where they are still due. */
@@ -111,7 +111,7 @@ export async function launchSensorLeaseManager({
       if (isRunning) return;
       throw new CodedError(
         isPreciseAccess(locationAccess)
-          ? 'live.errors.sensorStartRefused'
+          ? 'live.errors.sensorStartDenied'
           : 'live.errors.noLocationAccess',
         `sensors did not start with locationAccess ${locationAccess}`,
       );

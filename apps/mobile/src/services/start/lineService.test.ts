@@ -36,7 +36,7 @@ test('a rejected ping has its own haptic and sound', async () => {
   expect(() => line.pingEnd('pin')).toThrow();
 
   expect(phone.standIns.haptics.playedPatterns).toEqual(['error']);
-  expect(phone.standIns.audio.playbacks).toMatchObject([{ soundNames: ['ping-refused'] }]);
+  expect(phone.standIns.audio.playbacks).toMatchObject([{ soundNames: ['ping-rejected'] }]);
 });
 
 test('rejects a ping on a fix that is 4 s old', async () => {

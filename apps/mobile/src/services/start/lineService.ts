@@ -89,7 +89,7 @@ export function createLineService({
         updatePings({ [end]: createPing(end === 'pin' ? boatEnd : pin) });
       } catch (error) {
         haptics.playHaptic('error');
-        audio.playSounds(['ping-refused']);
+        audio.playSounds(['ping-rejected']);
         throw error;
       }
       haptics.playHaptic('success');

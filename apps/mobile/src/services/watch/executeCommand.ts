@@ -8,7 +8,7 @@ import { getRaceActions } from './phoneState';
 const WATCH_ERRORS_BY_CODE: Partial<Record<ErrorCode, WatchCommandError>> = {
   'live.errors.noBoat': 'noBoat',
   'live.errors.noLocationAccess': 'locationUnavailable',
-  'live.errors.sensorStartRefused': 'phoneInBackground',
+  'live.errors.sensorStartDenied': 'phoneInBackground',
 };
 
 /** Resolves to the error that the watch can explain, or to null. Rejects with any other error. */

@@ -11,13 +11,13 @@ import type {
   CoursePoint,
   CourseWind,
   MarkRounding,
-  SailOptions,
-  SimulatedSail,
+  SimulationOptions,
+  Simulation,
   TrueManoeuvre,
 } from './types';
 import { calculateCourseWind } from './wind';
 
-const DEFAULT_OPTIONS: SailOptions = {
+const DEFAULT_OPTIONS: SimulationOptions = {
   seed: 1,
   startT: Date.UTC(2026, 5, 13, 11),
   // Weymouth Bay.
@@ -31,7 +31,7 @@ const DEFAULT_OPTIONS: SailOptions = {
 
 /** Returns the states up to the gun, translated so that the last one is at `gunPoint`. */
 function simulatePreStart(
-  { twsKn, speedFactor }: SailOptions,
+  { twsKn, speedFactor }: SimulationOptions,
   winds: CourseWind[],
   advanceBoat: AdvanceBoat,
   gunPoint: CoursePoint,
@@ -62,7 +62,7 @@ function listManoeuvres(states: BoatState[], startT: number): TrueManoeuvre[] {
 }
 
 /** Simulates a pre-start and laps of a windward-leeward race. Equal options give equal results. */
-export function simulateSail(overrides: Partial<SailOptions> = {}): SimulatedSail {
+export function runSimulation(overrides: Partial<SimulationOptions> = {}): Simulation {
   const options = { ...DEFAULT_OPTIONS, ...overrides };
   const { startT, twdDeg, twsKn, durationS } = options;
   const drawNormal = createNormalSource(options.seed);

@@ -1,4 +1,4 @@
-import { getPracticeKind, reviewSimulatedSail } from './reviewSimulatedSail';
+import { getPracticeKind, reviewSimulation } from './reviewSimulation';
 
 describe.each([
   { seed: 11, twsKn: 8, twdDeg: 355, twdErrorDeg: 8 },
@@ -8,7 +8,7 @@ describe.each([
   const trial = { ...conditions, durationS: 4800 };
 
   test('a clean sail has no finding', () => {
-    expect(reviewSimulatedSail(trial).findings).toEqual([]);
+    expect(reviewSimulation(trial).findings).toEqual([]);
   });
 
   test.each([
@@ -16,11 +16,11 @@ describe.each([
     [{ slowTacksFrom: 'both' }, { kind: 'slowManoeuvres', type: 'tack' }],
     [{ sailingLowDeg: 10 }, { kind: 'sailingLow' }],
   ] as const)('the injected fault %j is the only finding', (faults, expectedFinding) => {
-    expect(reviewSimulatedSail({ ...trial, faults }).findings).toMatchObject([expectedFinding]);
+    expect(reviewSimulation({ ...trial, faults }).findings).toMatchObject([expectedFinding]);
   });
 
   test('an injected overstand is the thing to practise', () => {
-    expect(getPracticeKind(reviewSimulatedSail({ ...trial, faults: { overstandDeg: 20 } }))).toBe(
+    expect(getPracticeKind(reviewSimulation({ ...trial, faults: { overstandDeg: 20 } }))).toBe(
       'overstand',
     );
   });

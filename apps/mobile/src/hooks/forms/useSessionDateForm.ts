@@ -26,7 +26,7 @@ function createDateSchema(nowMs: number): z.ZodType<{ date: string }, DateTexts>
 }
 
 /** A date up to today, initially today. The output's `date` is YYYY-MM-DD. */
-export function useSailDateForm(
+export function useSessionDateForm(
   nowMs: number,
 ): UseFormReturn<DateTexts, unknown, { date: string }> {
   return useForm({

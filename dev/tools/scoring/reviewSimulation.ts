@@ -1,15 +1,15 @@
 import { analyzeSession, createDebrief, normalizeDeg, type Debrief } from '@luffline/core';
 
-import { simulateSail, SIMULATOR_POLAR, type SailOptions } from '../../simulator';
+import { runSimulation, SIMULATOR_POLAR, type SimulationOptions } from '../../simulator';
 
-export interface Trial extends Partial<SailOptions> {
+export interface Trial extends Partial<SimulationOptions> {
   /** Added to the wind direction that the sailor enters. */
   twdErrorDeg?: number;
 }
 
 /** Returns the debrief of a simulated race whose line was pinged. */
-export function reviewSimulatedSail({ twdErrorDeg = 0, ...options }: Trial): Debrief {
-  const { trackPoints, meanWind, gunT, startLine } = simulateSail(options);
+export function reviewSimulation({ twdErrorDeg = 0, ...options }: Trial): Debrief {
+  const { trackPoints, meanWind, gunT, startLine } = runSimulation(options);
   const windRecords = [{ ...meanWind, twdDeg: normalizeDeg(meanWind.twdDeg + twdErrorDeg) }];
   const line = { ...startLine, isDownwindStart: false };
   const races = [{ id: 'race', gunT, finishT: null, sequenceStartT: null, line }];

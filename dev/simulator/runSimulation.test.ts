@@ -1,39 +1,39 @@
 import { calculateDistanceM, findNearestByTime, sliceAround } from '@luffline/core';
 
-import { simulateSail } from './simulateSail';
+import { runSimulation } from './runSimulation';
 
-function listTackMinimaKn(sail, fromSide) {
-  return sail.manoeuvres
+function listTackMinimaKn(simulation, fromSide) {
+  return simulation.manoeuvres
     .filter((manoeuvre) => manoeuvre.type === 'tack' && manoeuvre.fromSide === fromSide)
     .map(({ t }) =>
-      Math.min(...sliceAround(sail.trackPoints, t, 0, 15).map((point) => point.sogKn)),
+      Math.min(...sliceAround(simulation.trackPoints, t, 0, 15).map((point) => point.sogKn)),
     );
 }
 
 test('repeats a track for the same seed', () => {
-  expect(simulateSail({ durationS: 300 })).toEqual(simulateSail({ durationS: 300 }));
+  expect(runSimulation({ durationS: 300 })).toEqual(runSimulation({ durationS: 300 }));
 });
 
 test('gives two seeds different tracks', () => {
-  const [first, second] = [1, 2].map((seed) => simulateSail({ seed, durationS: 10 }));
+  const [first, second] = [1, 2].map((seed) => runSimulation({ seed, durationS: 10 }));
 
   expect(first.trackPoints).not.toEqual(second.trackPoints);
 });
 
 test('gives two seeds the same wind', () => {
-  const [first, second] = [1, 2].map((seed) => simulateSail({ seed, durationS: 300 }));
+  const [first, second] = [1, 2].map((seed) => runSimulation({ seed, durationS: 300 }));
 
   expect(first.trueWind).toEqual(second.trueWind);
 });
 
 test('returns one point a second', () => {
-  const { trackPoints } = simulateSail({ startT: 5000, durationS: 3 });
+  const { trackPoints } = runSimulation({ startT: 5000, durationS: 3 });
 
   expect(trackPoints.map((point) => point.t)).toEqual([5000, 6000, 7000]);
 });
 
 test('rounds every mark within 60 m', () => {
-  const { roundings, marks, trackPoints } = simulateSail();
+  const { roundings, marks, trackPoints } = runSimulation();
 
   const distancesM = roundings.map(({ mark, t }) =>
     calculateDistanceM(marks[mark], findNearestByTime(trackPoints, t)),
@@ -44,15 +44,17 @@ test('rounds every mark within 60 m', () => {
 });
 
 test('slows only the tacks from the side with the fault', () => {
-  const sail = simulateSail({ faults: { slowTacksFrom: 'port' } });
+  const simulation = runSimulation({ faults: { slowTacksFrom: 'port' } });
 
-  expect(Math.max(...listTackMinimaKn(sail, 'port'))).toBeLessThan(3.5);
-  expect(Math.min(...listTackMinimaKn(sail, 'starboard'))).toBeGreaterThan(3.5);
+  expect(Math.max(...listTackMinimaKn(simulation, 'port'))).toBeLessThan(3.5);
+  expect(Math.min(...listTackMinimaKn(simulation, 'starboard'))).toBeGreaterThan(3.5);
 });
 
 test.each([{ slowTacksFrom: 'both' }, { sailingLowDeg: 10 }, { overstandDeg: 20 }])(
   'reaches the windward mark later with the fault %j',
   (faults) => {
-    expect(simulateSail({ faults }).roundings[0].t).toBeGreaterThan(simulateSail().roundings[0].t);
+    expect(runSimulation({ faults }).roundings[0].t).toBeGreaterThan(
+      runSimulation().roundings[0].t,
+    );
   },
 );
