@@ -5,7 +5,7 @@ import { createElement } from 'react';
 
 import { createDevicePorts } from '@/adapters';
 import { App } from '@/App';
-import { createLauncher } from '@/services/createLauncher';
+import { createLauncher } from '@/services/launchServices';
 
 const launcher = createLauncher(createDevicePorts());
 

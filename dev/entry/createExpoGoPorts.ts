@@ -1,7 +1,7 @@
 import { createHapticsAdapter } from '@/adapters/haptics';
 import { createKeepAwakeAdapter } from '@/adapters/keepAwake';
 import { PagerAdapter } from '@/adapters/pager';
-import { createTokenStorageAdapter } from '@/adapters/tokenStorage';
+import { createTokenStorageAdapter } from '@/adapters/storage';
 import type { Ports } from '@/ports';
 import type { CrashReporter } from '@/ports/crashReporter';
 

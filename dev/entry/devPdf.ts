@@ -1,5 +1,4 @@
-import type { FilesPort } from '@/ports/files';
-import type { PdfPort } from '@/ports/pdf';
+import type { FilesPort, PdfPort } from '@/ports/files';
 
 /** A browser page cannot print to a file, so this shares the HTML, which a browser can print. */
 export function createDevPdf(files: FilesPort): PdfPort {

@@ -3,7 +3,7 @@ import { get, set } from 'idb-keyval';
 import initSqlJs from 'sql.js/dist/sql-wasm-browser.js';
 import wasmAsset from 'sql.js/dist/sql-wasm-browser.wasm';
 
-import type { SqliteClient } from '@/ports/sqlite';
+import type { SqliteClient } from '@/ports/storage';
 
 import { createSqlJsClient } from '../standIns/sqlite';
 

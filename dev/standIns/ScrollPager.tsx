@@ -2,7 +2,7 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 
 import { useLayoutSize } from '@/hooks/useLayoutSize';
-import type { PagerProps } from '@/ports/pager';
+import type { PagerProps } from '@/ports/views';
 
 /** A swipeable pager that also runs in a browser, where react-native-pager-view does not. */
 export function ScrollPager({ pageIndex, onPageChange, children }: PagerProps): ReactElement {

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { AppStatePort } from '@/ports/appState';
+import type { AppStatePort } from '@/ports/deviceStatus';
 
 export interface FakeAppState extends AppStatePort {
   setForeground(isForeground: boolean): void;

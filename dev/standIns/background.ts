@@ -1,5 +1,5 @@
 import type { Ports } from '@/ports';
-import { TICK_INTERVAL_MS, type BackgroundPort } from '@/ports/background';
+import { TICK_INTERVAL_MS, type BackgroundPort } from '@/ports/sensors';
 
 import { scheduleInterval } from './scheduleInterval';
 

@@ -1,4 +1,4 @@
-import type { Fix, LocationPort } from '@/ports/location';
+import type { Fix, LocationPort } from '@/ports/sensors';
 
 import type { FakeBackground } from './background';
 

@@ -1,6 +1,6 @@
 import { RADIANS_PER_DEG, type Attitude, type DeviceOrientation } from '@luffline/core';
 
-import type { MotionPort } from '@/ports/motion';
+import type { MotionPort } from '@/ports/sensors';
 
 import type { FakeBackground } from './background';
 import { createEmitter } from './emitter';

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { NetworkPort } from '@/ports/network';
+import type { NetworkPort } from '@/ports/deviceStatus';
 
 export interface FakeNetwork extends NetworkPort {
   setOnline(isOnline: boolean): void;

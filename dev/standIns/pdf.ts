@@ -1,4 +1,4 @@
-import type { PdfDocument, PdfPort } from '@/ports/pdf';
+import type { PdfDocument, PdfPort } from '@/ports/files';
 
 export interface FakePdf extends PdfPort {
   sharedDocuments: PdfDocument[];

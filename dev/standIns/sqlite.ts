@@ -1,6 +1,6 @@
 import type { Database, Statement } from 'sql.js';
 
-import type { SqliteClient, SqlValue } from '@/ports/sqlite';
+import type { SqliteClient, SqlValue } from '@/ports/storage';
 
 /** Adapts sql.js, which is SQLite itself. `beforeWrite` may throw to simulate a failure. */
 export function createSqlJsClient(database: Database, beforeWrite?: () => void): SqliteClient {

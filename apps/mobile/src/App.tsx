@@ -2,7 +2,7 @@ import { ExpoRoot } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { AppProviders } from './screens/root/AppProviders';
-import type { Launcher } from './services/createLauncher';
+import type { Launcher } from './services/launchServices';
 
 const routeContext = require.context('../app', true, /\.tsx?$/);
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import MapView, { PROVIDER_GOOGLE, type MapStyleElement } from 'react-native-maps';
 
-import type { MapColors, MapComponent, MapProps } from '@/ports/map';
+import type { MapColors, MapComponent, MapProps } from '@/ports/views';
 
 /** Reduces the map to coastline and place names, in the colours of the theme. */
 function createMapStyle({ water, land, label }: MapColors): MapStyleElement[] {

@@ -2,7 +2,7 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import NativePagerView from 'react-native-pager-view';
 
-import type { PagerProps } from '@/ports/pager';
+import type { PagerProps } from '@/ports/views';
 
 export function PagerAdapter({ pageIndex, onPageChange, children }: PagerProps): ReactElement {
   const pagerRef = useRef<NativePagerView>(null);

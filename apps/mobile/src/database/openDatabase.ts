@@ -3,7 +3,7 @@ import { drizzle } from 'drizzle-orm/expo-sqlite/driver';
 import { migrate } from 'drizzle-orm/expo-sqlite/migrator';
 import type { BaseSQLiteDatabase } from 'drizzle-orm/sqlite-core';
 
-import type { SqliteClient, SqliteStatement } from '@/ports/sqlite';
+import type { SqliteClient, SqliteStatement } from '@/ports/storage';
 
 import bundledMigrations from './migrations/migrations';
 

@@ -1,8 +1,7 @@
 import { useStore } from 'zustand';
 
 import type { DataCounts } from '@/database/repositories/sync/ownershipRepository';
-import type { SignedInAccount } from '@/store/authStore';
-import type { EntitlementState } from '@/store/entitlementStore';
+import type { EntitlementState, SignedInAccount } from '@/store/accountStores';
 
 import { useQuery } from './useQuery';
 import { useServices } from './useServices';

@@ -1,8 +1,8 @@
 import { useStore } from 'zustand';
 
 import type { Approach } from '@/services/start/approachPublisher';
-import { selectCurrentPings, type CurrentPings } from '@/services/start/currentPings';
-import type { TimerState } from '@/store/timerStore';
+import { selectCurrentPings, type CurrentPings } from '@/services/start/pings';
+import type { TimerState } from '@/store/timerStores';
 
 import { useQuery } from './useQuery';
 import { useRecorderState } from './useRecording';

@@ -2,7 +2,8 @@ import { calculateDeclinationDeg } from '@luffline/core';
 import type { DisplayUnits } from '@luffline/protocol';
 
 import type { Session } from '@/database/schema';
-import type { Settings } from '@/store/settingsStore';
+import type { Fix } from '@/ports/sensors';
+import type { Settings, SettingsStore } from '@/store/settingsStore';
 
 type UnitSettings = Pick<
   Settings,
@@ -29,5 +30,18 @@ export function resolveDisplayUnits(settings: UnitSettings, venue: Venue | null)
     bearing: declinationDeg === null ? 'degreesTrue' : 'degreesMagnetic',
     // A whole number, so that a typed bearing is displayed as it was typed.
     declinationDeg: Math.round(declinationDeg ?? 0),
+  };
+}
+
+/** The declination changes by about a degree in 100 nm. */
+const UPDATE_INTERVAL_MS = 600_000;
+
+/** Returns a fix listener that keeps `localDeclinationDeg` up to date. */
+export function createDeclinationTracker(settingsStore: SettingsStore): (fix: Fix) => void {
+  let nextUpdateT = -Infinity;
+  return (fix) => {
+    if (fix.t < nextUpdateT) return;
+    nextUpdateT = fix.t + UPDATE_INTERVAL_MS;
+    settingsStore.setState({ localDeclinationDeg: calculateDeclinationDeg(fix) });
   };
 }

@@ -97,3 +97,22 @@ export async function launchServices(ports: Ports): Promise<Services> {
     weather,
   };
 }
+
+/** Returns the running services, and launches them again only after a failure. */
+export type Launcher = () => Promise<Services>;
+
+/** Launches immediately, because the system can start the process without mounting a screen. */
+export function createLauncher(ports: Ports): Launcher {
+  let launch: Promise<Services> | null = startLaunch();
+
+  function startLaunch(): Promise<Services> {
+    const attempt = launchServices(ports);
+    attempt.catch((error: unknown) => {
+      launch = null;
+      ports.crashReporter.reportError(error, 'launchServices');
+    });
+    return attempt;
+  }
+
+  return () => (launch ??= startLaunch());
+}

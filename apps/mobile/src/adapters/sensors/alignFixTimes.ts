@@ -1,5 +1,5 @@
 import type { Clock } from '@/ports/clock';
-import type { LocationPort } from '@/ports/location';
+import type { LocationPort } from '@/ports/sensors';
 
 /** Converts fix times from the system time to `clock`, which is ahead after a backward step. */
 export function alignFixTimes(location: LocationPort, clock: Clock): LocationPort {

@@ -1,9 +1,15 @@
 import { METRES_PER_SECOND_PER_KN, normalizeDeg, type DeviceOrientation } from '@luffline/core';
 import BackgroundService from 'react-native-background-actions';
 
-import { TICK_INTERVAL_MS, type BackgroundPort } from '@/ports/background';
-import type { Fix, LocationPort } from '@/ports/location';
-import { MOTION_INTERVAL_MS, type MotionPort } from '@/ports/motion';
+import {
+  MOTION_INTERVAL_MS,
+  TICK_INTERVAL_MS,
+  type BackgroundPort,
+  type Fix,
+  type LocationPort,
+  type MotionPort,
+  type SensorPorts,
+} from '@/ports/sensors';
 import type { Unsubscribe } from '@/ports/subscription';
 
 import type {
@@ -11,7 +17,6 @@ import type {
   BackgroundSensorsModule,
   Quaternion,
 } from '../../../modules/background-sensors';
-import type { SensorAdapters } from './types';
 
 const FIX_INTERVAL_MS = 1000;
 /** Shorter than a watch's 5 s command timeout, so that the watch learns the cause. */
@@ -116,9 +121,7 @@ function createBackgroundAdapter(nativeSensors: BackgroundSensorsModule): Backgr
   };
 }
 
-export function createAndroidSensorAdapters(
-  nativeSensors: BackgroundSensorsModule,
-): SensorAdapters {
+export function createAndroidSensorAdapters(nativeSensors: BackgroundSensorsModule): SensorPorts {
   return {
     background: createBackgroundAdapter(nativeSensors),
     location: createLocationAdapter(nativeSensors),

@@ -3,11 +3,15 @@ import * as Location from 'expo-location';
 import { DeviceMotion, type DeviceMotionMeasurement } from 'expo-sensors';
 import { defineTask } from 'expo-task-manager';
 
-import { TICK_INTERVAL_MS, type BackgroundPort } from '@/ports/background';
-import type { Fix, LocationPort } from '@/ports/location';
-import { MOTION_INTERVAL_MS, type MotionPort } from '@/ports/motion';
-
-import type { SensorAdapters } from './types';
+import {
+  MOTION_INTERVAL_MS,
+  TICK_INTERVAL_MS,
+  type BackgroundPort,
+  type Fix,
+  type LocationPort,
+  type MotionPort,
+  type SensorPorts,
+} from '@/ports/sensors';
 
 const LOCATION_TASK_NAME = 'luffline-location';
 /**
@@ -108,7 +112,7 @@ function createBackgroundAdapter(): BackgroundPort {
   };
 }
 
-export function createIosSensorAdapters(): SensorAdapters {
+export function createIosSensorAdapters(): SensorPorts {
   return {
     background: createBackgroundAdapter(),
     location: createLocationAdapter(),

@@ -6,7 +6,7 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { useServices } from '@/hooks/useServices';
 import { useSetting } from '@/hooks/useSetting';
 import { useUnits } from '@/hooks/useUnits';
-import type { MapComponent } from '@/ports/map';
+import type { MapComponent } from '@/ports/views';
 import { useTheme } from '@/theme';
 
 import { calculateScaleBarLength } from './scaleBarLength';

@@ -9,7 +9,7 @@ import { launchTestPhone } from '@test/support/launchTestPhone';
 import { pressControl } from '@test/support/renderApp';
 import { renderWithServices } from '@test/support/renderWithServices';
 
-import type { MapComponent, MapProps } from '@/ports/map';
+import type { MapComponent, MapProps } from '@/ports/views';
 
 import { TrackView } from './TrackView';
 

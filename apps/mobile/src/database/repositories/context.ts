@@ -1,5 +1,5 @@
 import type { Ports } from '@/ports';
-import type { SqliteClient } from '@/ports/sqlite';
+import type { SqliteClient } from '@/ports/storage';
 
 import type { ChangeLog } from '../changeLog';
 import type { Database } from '../openDatabase';

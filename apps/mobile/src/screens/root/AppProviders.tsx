@@ -1,7 +1,6 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 
-import type { Launcher } from '@/services/createLauncher';
-import type { Services } from '@/services/launchServices';
+import type { Launcher, Services } from '@/services/launchServices';
 
 import { LaunchFailure } from './LaunchFailure';
 import { ServiceProviders } from './ServiceProviders';

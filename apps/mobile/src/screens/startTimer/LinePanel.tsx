@@ -14,7 +14,7 @@ import { useLiveState } from '@/hooks/useRecording';
 import { useServices } from '@/hooks/useServices';
 import { useCurrentPings } from '@/hooks/useTimer';
 import { useUnits } from '@/hooks/useUnits';
-import { createStartLine } from '@/services/start/currentPings';
+import { createStartLine } from '@/services/start/pings';
 
 import { LineReadings } from './LineReadings';
 import { PingButton } from './PingButton';

@@ -9,7 +9,7 @@ import { useServices } from '@/hooks/useServices';
 import { useToast } from '@/hooks/useToast';
 import { formatTime } from '@/i18n/format';
 import type { LineEnd } from '@/services/start/lineService';
-import type { Ping } from '@/store/pingStore';
+import type { Ping } from '@/store/pingStores';
 import { spacing } from '@/theme';
 
 export function PingButton({ end, ping }: { end: LineEnd; ping: Ping | null }): ReactElement {

@@ -17,7 +17,7 @@ import { useServices } from '@/hooks/useServices';
 import { useCurrentPings, useTimerState } from '@/hooks/useTimer';
 import { useIsLandscape, useIsTallWindow } from '@/hooks/useWindow';
 import { isPreciseAccess } from '@/services/recording/sensorDriver';
-import { createStartLine } from '@/services/start/currentPings';
+import { createStartLine } from '@/services/start/pings';
 import { formatMarks } from '@/services/start/sequenceService';
 import { spacing } from '@/theme';
 

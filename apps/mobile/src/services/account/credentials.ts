@@ -1,7 +1,7 @@
 import { CodedError } from '@luffline/core';
 import { API_ERROR_CODES, deletionStatusSchema, type LoginResponse } from '@luffline/protocol';
 
-import { createAuthStore, type AuthStore } from '@/store/authStore';
+import { createAuthStore, type AuthStore } from '@/store/accountStores';
 
 import type { ServiceContext } from '../context';
 import type { ApiClient } from '../api/apiClient';

@@ -2,8 +2,11 @@ import { DAY_MS, HOUR_MS } from '@luffline/core';
 import type { Entitlement } from '@luffline/protocol';
 
 import type { CancelTimeout } from '@/ports/clock';
-import type { AuthStore } from '@/store/authStore';
-import { createEntitlementStore, type EntitlementStore } from '@/store/entitlementStore';
+import {
+  createEntitlementStore,
+  type AuthStore,
+  type EntitlementStore,
+} from '@/store/accountStores';
 
 import type { ServiceContext } from '../context';
 

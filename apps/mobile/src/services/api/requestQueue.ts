@@ -1,7 +1,6 @@
 import { API_ERROR_CODES } from '@luffline/protocol';
 
-import type { AuthStore } from '@/store/authStore';
-import type { EntitlementStore } from '@/store/entitlementStore';
+import type { AuthStore, EntitlementStore } from '@/store/accountStores';
 
 import type { ServiceContext } from '../context';
 import type { ApiClient } from './apiClient';

@@ -11,7 +11,7 @@ import {
 import type { InstrumentSettings } from '@luffline/protocol';
 import { shallow } from 'zustand/vanilla/shallow';
 
-import type { Fix } from '@/ports/location';
+import type { Fix } from '@/ports/sensors';
 import type { CurrentBoatStore } from '@/store/currentBoatStore';
 import {
   createInstrumentStore,
@@ -20,7 +20,7 @@ import {
   type InstrumentStatus,
   type InstrumentStore,
 } from '@/store/instrumentStore';
-import { STALE_AGE_MS } from '@/store/liveStore';
+import { STALE_AGE_MS, type SensorPoint } from '@/store/liveStore';
 import type { SensorStatusStore } from '@/store/sensorStatusStore';
 
 import type { ServiceContext } from '../context';
@@ -173,5 +173,19 @@ export function launchInstrumentService({
         isCompassRejected: compassMonitor.isCompassRejected(),
       });
     },
+  };
+}
+
+/** The boat's sensors are fixed to the hull, so they win. The phone's GPS stays with its position. */
+export function mergeChannels(point: SensorPoint, channels: InstrumentChannels): SensorPoint {
+  const cogDeg = point.cogDeg ?? channels.cogDeg;
+  return {
+    ...point,
+    ...channels,
+    sogKn: point.sogKn ?? channels.sogKn,
+    cogDeg,
+    headingDeg: channels.headingDeg ?? point.headingDeg ?? cogDeg,
+    heelDeg: channels.heelDeg ?? point.heelDeg,
+    pitchDeg: channels.pitchDeg ?? point.pitchDeg,
   };
 }

@@ -15,7 +15,7 @@ import {
 } from '@luffline/core';
 
 import type { Clock } from '@/ports/clock';
-import type { Fix } from '@/ports/location';
+import type { Fix } from '@/ports/sensors';
 import type { CurrentBoatStore } from '@/store/currentBoatStore';
 import type { LiveState, SensorPoint } from '@/store/liveStore';
 import type { RecordingPreferenceStore } from '@/store/recordingPreferenceStore';

@@ -1,4 +1,4 @@
-import type { Fix } from '@/ports/location';
+import type { Fix } from '@/ports/sensors';
 
 const MAX_ACCURACY_M = 50;
 /** Downsamples fixes to 1 Hz. Comparing whole seconds would drop those that jitter around a boundary. */

@@ -1,4 +1,4 @@
-import type { Fix } from '@/ports/location';
+import type { Fix } from '@/ports/sensors';
 import type { LiveStore } from '@/store/liveStore';
 import {
   createRecordingPreferenceStore,
@@ -9,12 +9,15 @@ import { createSensorStatusStore } from '@/store/sensorStatusStore';
 import type { AccountServices } from '../account';
 import type { BoatService } from '../boats/boatService';
 import type { ServiceContext } from '../context';
-import { launchInstrumentService, type InstrumentService } from '../instruments/instrumentService';
-import { mergeChannels } from '../instruments/mergeChannels';
+import {
+  launchInstrumentService,
+  mergeChannels,
+  type InstrumentService,
+} from '../instruments/instrumentService';
 import type { WeatherServices } from '../weather';
 import { createAttitudeTracker, type AttitudeTracker } from './attitudeTracker';
 import { launchCurrentBoatService, type CurrentBoatService } from './currentBoat';
-import { createDeclinationTracker } from './declinationTracker';
+import { createDeclinationTracker } from '../displayUnits';
 import { createFixFilter } from './fixFilter';
 import { launchLivePublisher } from './livePublisher';
 import { launchRecorder, type Recorder } from './recorder';

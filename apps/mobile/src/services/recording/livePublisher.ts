@@ -7,7 +7,7 @@ import {
 } from '@luffline/core';
 import { shallow } from 'zustand/vanilla/shallow';
 
-import type { Fix } from '@/ports/location';
+import type { Fix } from '@/ports/sensors';
 import type { CurrentBoatStore } from '@/store/currentBoatStore';
 import type { InstrumentStore } from '@/store/instrumentStore';
 import {

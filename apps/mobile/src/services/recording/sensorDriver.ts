@@ -1,6 +1,6 @@
 import type { DeviceOrientation } from '@luffline/core';
 
-import type { Fix } from '@/ports/location';
+import type { Fix } from '@/ports/sensors';
 import type { LocationAccess } from '@/ports/permissions';
 import type { Unsubscribe } from '@/ports/subscription';
 import type { SensorStatusStore } from '@/store/sensorStatusStore';

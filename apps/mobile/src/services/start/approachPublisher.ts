@@ -8,7 +8,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
 import type { LiveStore } from '@/store/liveStore';
-import type { TimerStore } from '@/store/timerStore';
+import type { TimerStore } from '@/store/timerStores';
 
 import type { LineService } from './lineService';
 

@@ -1,14 +1,19 @@
 import { calculateNextSecondDelayMs, calculateRemainingS, findCue } from '@luffline/core';
 
 import type { CancelTimeout } from '@/ports/clock';
-import type { Countdown, CountdownStore } from '@/store/countdownStore';
-import { createTimerStore, STOPPED_TIMER, type TimerStore } from '@/store/timerStore';
+import {
+  createTimerStore,
+  STOPPED_TIMER,
+  type Countdown,
+  type CountdownStore,
+  type TimerStore,
+} from '@/store/timerStores';
 
 import type { AccountServices } from '../account';
 import type { ServiceContext } from '../context';
 import type { RecordingServices } from '../recording';
 import { listCueSounds, listUpcomingSounds } from './cueSounds';
-import { hasExpired } from './currentPings';
+import { hasExpired } from './pings';
 import type { RaceService } from './raceService';
 import type { SequenceService } from './sequenceService';
 

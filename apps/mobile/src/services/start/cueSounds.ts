@@ -1,7 +1,7 @@
 import { listCues, type Cue } from '@luffline/core';
 
 import type { SoundName } from '@/ports/audio';
-import type { SoundSwitches } from '@/store/timerPreferenceStore';
+import type { SoundSwitches } from '@/store/timerStores';
 
 /** Each loaded sound holds a native player, and a phone has a limited number of audio tracks. */
 const PRELOADED_CUE_COUNT = 3;

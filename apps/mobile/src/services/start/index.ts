@@ -1,9 +1,9 @@
-import { createCountdownStore } from '@/store/countdownStore';
-import { createPingStore } from '@/store/pingStore';
 import {
+  createCountdownStore,
   createTimerPreferenceStore,
   type TimerPreferenceStore,
-} from '@/store/timerPreferenceStore';
+} from '@/store/timerStores';
+import { createLinePingStore } from '@/store/pingStores';
 
 import type { AccountServices } from '../account';
 import type { ServiceContext } from '../context';
@@ -31,15 +31,19 @@ export async function launchStartServices(
   context: ServiceContext & { account: AccountServices; recording: RecordingServices },
 ): Promise<StartServices> {
   const { ports, recording } = context;
-  const [preferenceStore, countdownStore, pingStore] = await Promise.all([
+  const [preferenceStore, countdownStore, linePingStore] = await Promise.all([
     createTimerPreferenceStore(ports),
     createCountdownStore(ports),
-    createPingStore(ports),
+    createLinePingStore(ports),
   ]);
   const dependencies = { ...context, recorderStore: recording.recorder.store };
 
   const sequences = launchSequenceService({ ...context, preferenceStore });
-  const line = createLineService({ ...dependencies, pingStore, liveStore: recording.liveStore });
+  const line = createLineService({
+    ...dependencies,
+    linePingStore,
+    liveStore: recording.liveStore,
+  });
   const liveRaces = createRaceService({ ...dependencies, findLine: line.findLine });
   const timer = launchTimer({ ...context, countdownStore, sequences, races: liveRaces });
 

@@ -1,18 +1,17 @@
 import { calculateDistanceM, CodedError, type LineEnds, type StartLine } from '@luffline/core';
 
 import type { LiveStore } from '@/store/liveStore';
-import type { Ping, PingState, PingStore } from '@/store/pingStore';
+import type { Ping, LinePingState, LinePingStore } from '@/store/pingStores';
 import type { RecorderStore } from '@/store/recorderStore';
 
 import type { ServiceContext } from '../context';
-import { createBowPing } from '../recording/pingPosition';
-import { createStartLine, selectCurrentPings, type CurrentPings } from './currentPings';
+import { createBowPing, createStartLine, selectCurrentPings, type CurrentPings } from './pings';
 import { saveStartLine } from './storedLines';
 
 export type LineEnd = keyof LineEnds;
 
 export interface LineService {
-  store: PingStore;
+  store: LinePingStore;
   findLine(): StartLine | null;
   /** Sets `end` to the bow's position, or throws a `CodedError` if the fix is unusable. */
   pingEnd(end: LineEnd): void;
@@ -23,7 +22,7 @@ export interface LineService {
 }
 
 interface LineDependencies extends Pick<ServiceContext, 'ports' | 'repositories'> {
-  pingStore: PingStore;
+  linePingStore: LinePingStore;
   liveStore: LiveStore;
   recorderStore: RecorderStore;
 }
@@ -33,11 +32,12 @@ export const MIN_LINE_LENGTH_M = 10;
 export function createLineService({
   ports: { audio, clock, crashReporter, haptics, ids },
   repositories,
-  pingStore,
+  linePingStore,
   liveStore,
   recorderStore,
 }: LineDependencies): LineService {
-  const getPings = (): CurrentPings => selectCurrentPings(pingStore.getState(), clock.getTimeMs());
+  const getPings = (): CurrentPings =>
+    selectCurrentPings(linePingStore.getState(), clock.getTimeMs());
   const findLine = (): StartLine | null => createStartLine(getPings());
 
   /** A race keeps the line that it had at its gun. */
@@ -51,8 +51,8 @@ export function createLineService({
   }
 
   /** The session keeps each line, for its summary and for a race that is added afterwards. */
-  function updatePings(changes: Partial<PingState>): void {
-    pingStore.setState(changes);
+  function updatePings(changes: Partial<LinePingState>): void {
+    linePingStore.setState(changes);
     const line = findLine();
     const { sessionId } = recorderStore.getState();
     if (!sessionId) return;
@@ -80,7 +80,7 @@ export function createLineService({
   }
 
   return {
-    store: pingStore,
+    store: linePingStore,
     findLine,
 
     pingEnd(end) {

@@ -8,7 +8,7 @@ import {
 } from '@luffline/core';
 
 import type { Race } from '@/database/schema';
-import type { Countdown } from '@/store/countdownStore';
+import type { Countdown } from '@/store/timerStores';
 import type { RecorderStore } from '@/store/recorderStore';
 
 import type { ServiceContext } from '../context';

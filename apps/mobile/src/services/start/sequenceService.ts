@@ -2,7 +2,7 @@ import { normalizeMarks } from '@luffline/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { TimerSequence } from '@/database/schema';
-import type { SoundSwitches, TimerPreferenceStore } from '@/store/timerPreferenceStore';
+import type { SoundSwitches, TimerPreferenceStore } from '@/store/timerStores';
 
 import type { ServiceContext } from '../context';
 

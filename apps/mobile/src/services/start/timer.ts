@@ -7,8 +7,7 @@ import {
   normalizeMarks,
 } from '@luffline/core';
 
-import type { Countdown } from '@/store/countdownStore';
-import type { TimerStore } from '@/store/timerStore';
+import type { Countdown, TimerStore } from '@/store/timerStores';
 
 import { launchCountdownRunner, type RunnerDependencies } from './countdownRunner';
 import { listUpcomingSounds } from './cueSounds';

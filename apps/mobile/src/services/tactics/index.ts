@@ -1,4 +1,4 @@
-import { createMarkStore } from '@/store/markStore';
+import { createMarkStore } from '@/store/pingStores';
 import type { TacticsStore } from '@/store/tacticsStore';
 
 import type { ServiceContext } from '../context';

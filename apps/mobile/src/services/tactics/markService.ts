@@ -1,13 +1,11 @@
 import { findLastRoundings, HOUR_MS, type MarkKind } from '@luffline/core';
 
 import type { LiveStore } from '@/store/liveStore';
-import type { Marks, MarkStore } from '@/store/markStore';
-import type { Ping } from '@/store/pingStore';
+import type { Marks, MarkStore, Ping } from '@/store/pingStores';
 import type { RecorderStore } from '@/store/recorderStore';
 
 import type { ServiceContext } from '../context';
-import { createBowPing } from '../recording/pingPosition';
-import { hasExpired } from '../start/currentPings';
+import { createBowPing, hasExpired } from '../start/pings';
 
 /** Longer than a lap of a course that is sailed twice. */
 const MAX_LAP_DURATION_MS = 1.5 * HOUR_MS;

@@ -10,7 +10,7 @@ import {
 
 import type { Clock } from '@/ports/clock';
 import type { LiveState, LiveStore } from '@/store/liveStore';
-import type { Marks, MarkStore } from '@/store/markStore';
+import type { Marks, MarkStore } from '@/store/pingStores';
 import {
   createTacticsStore,
   LIFT_HISTORY_INTERVAL_MS,

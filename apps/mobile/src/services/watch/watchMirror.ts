@@ -1,6 +1,7 @@
 import {
-  WATCH_PROTOCOL_VERSION,
   decodeWatchRequest,
+  WATCH_COMMAND_TIMEOUT_MS,
+  WATCH_PROTOCOL_VERSION,
   type PhoneMessage,
   type PhoneState,
   type WatchCommand,
@@ -11,11 +12,36 @@ import {
 import type { Ports } from '@/ports';
 import type { CancelTimeout } from '@/ports/clock';
 
-import { createCommandFilter } from './commandFilter';
-
 const PUBLISH_INTERVAL_MS = 1000;
 /** An open watch app sends a request every 2 s. The phone sends nothing once they stop. */
 const WATCH_IDLE_TIMEOUT_MS = 10_000;
+
+interface CommandFilter {
+  /** Returns false for a retry, an expired command, and one that arrives after a later command. */
+  acceptCommand(command: WatchCommand, nowMs: number): boolean;
+}
+
+function isExpired(command: WatchCommand, nowMs: number): boolean {
+  return Math.abs(nowMs - command.issuedAtMs) >= WATCH_COMMAND_TIMEOUT_MS;
+}
+
+function createCommandFilter(): CommandFilter {
+  let acceptedCommands: WatchCommand[] = [];
+
+  return {
+    acceptCommand(command, nowMs) {
+      acceptedCommands = acceptedCommands.filter((accepted) => !isExpired(accepted, nowMs));
+      const isRetry = acceptedCommands.some(({ id }) => id === command.id);
+      const isReordered = acceptedCommands.some(
+        ({ issuedAtMs }) => issuedAtMs > command.issuedAtMs,
+      );
+      if (isRetry || isReordered || isExpired(command, nowMs)) return false;
+
+      acceptedCommands.push(command);
+      return true;
+    },
+  };
+}
 
 interface WatchMirrorDependencies {
   ports: Pick<Ports, 'clock' | 'crashReporter' | 'ids' | 'watch'>;

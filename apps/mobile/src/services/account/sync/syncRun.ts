@@ -1,4 +1,4 @@
-import type { SyncProgress } from '@/store/syncStore';
+import type { SyncProgress } from '@/store/accountStores';
 
 import type { ServiceContext } from '../../context';
 import type { ApiClient } from '../../api/apiClient';

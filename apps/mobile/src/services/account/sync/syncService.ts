@@ -1,8 +1,7 @@
 import { MINUTE_MS, type CodedError } from '@luffline/core';
 
 import type { CancelTimeout } from '@/ports/clock';
-import type { EntitlementStore } from '@/store/entitlementStore';
-import { createSyncStore, type SyncStore } from '@/store/syncStore';
+import { createSyncStore, type EntitlementStore, type SyncStore } from '@/store/accountStores';
 
 import type { ServiceContext } from '../../context';
 import type { ApiClient } from '../../api/apiClient';

@@ -1,14 +1,35 @@
-import { CodedError } from '@luffline/core';
+import { CodedError, concatenateBytes } from '@luffline/core';
 import { API_ERROR_CODES, pushRequestSchema, type SyncChunk } from '@luffline/protocol';
+import { Gzip, strToU8 } from 'fflate';
 
 import type { PendingChange } from '@/database/repositories/sync/uploadRepository';
 import type { EntityVersion, UploadResult } from '@/database/schema';
+import type { Clock } from '@/ports/clock';
 
-import { compressJson } from './compressJson';
 import { SYNC_TIMEOUT_MS, type SyncRun } from './syncRun';
 
 /** Three hours of track, about 90 kB, which a slow connection sends within the timeout. */
 const MAX_BATCH_CHUNK_COUNT = 3;
+/** Without a JIT, the default level takes three times as long to save a tenth of the bytes. */
+const COMPRESSION_LEVEL = 1;
+/** About one frame of work. */
+const SLICE_BYTE_COUNT = 16 * 1024;
+
+/** Returns `value` as gzipped JSON, and yields to the UI between slices. */
+export async function compressJson(
+  value: unknown,
+  clock: Pick<Clock, 'yieldToUi'>,
+): Promise<ArrayBuffer> {
+  const input = strToU8(JSON.stringify(value));
+  const parts: Uint8Array[] = [];
+  const gzip = new Gzip({ level: COMPRESSION_LEVEL }, (part) => parts.push(part));
+  for (let start = 0; start < input.length; start += SLICE_BYTE_COUNT) {
+    const end = start + SLICE_BYTE_COUNT;
+    await clock.yieldToUi();
+    gzip.push(input.subarray(start, end), end >= input.length);
+  }
+  return concatenateBytes(parts).buffer;
+}
 
 /** The rows of one request. */
 export interface UploadBatch {
@@ -19,7 +40,7 @@ export interface UploadBatch {
 
 type WriteCheckpoints = { checkpoint?: string; nextCheckpoint: string };
 
-/** Names the state that a write leaves, so that a later request can ask whether the server has it. */
+/** Sends a write under a new checkpoint, by which later requests verify that the server has it. */
 async function sendWrite(
   { accountId, ports, repositories }: SyncRun,
   send: (checkpoints: WriteCheckpoints) => Promise<void>,

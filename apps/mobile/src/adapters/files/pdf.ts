@@ -1,10 +1,9 @@
 import { unlink } from '@dr.pogodin/react-native-fs';
 import { printToFileAsync } from 'expo-print';
 
-import type { FilesPort } from '@/ports/files';
-import type { PdfPort } from '@/ports/pdf';
+import type { FilesPort, PdfPort } from '@/ports/files';
 
-import { openLocalFile } from './files/openLocalFile';
+import { openLocalFile } from './openLocalFile';
 
 const A4_SIZE_PT = { width: 595, height: 842 };
 

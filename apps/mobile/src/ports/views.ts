@@ -1,5 +1,5 @@
 import type { Position } from '@luffline/core';
-import type { ComponentType } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 
 /** Each colour is `#RRGGBB`. */
 export interface MapColors {
@@ -21,3 +21,12 @@ export interface MapProps {
 
 /** A base map that fills its parent and takes no touches. Tracks are drawn above it. */
 export type MapComponent = ComponentType<MapProps>;
+
+export interface PagerProps {
+  pageIndex: number;
+  onPageChange(pageIndex: number): void;
+  children: ReactElement[];
+}
+
+/** Fills its parent and shows one child at a time. */
+export type PagerComponent = ComponentType<PagerProps>;

@@ -1,6 +1,11 @@
 import * as SecureStore from 'expo-secure-store';
+import { openDatabaseAsync } from 'expo-sqlite';
 
-import type { KeyValueStorage } from '@/ports/storage';
+import type { KeyValueStorage, SqliteClient } from '@/ports/storage';
+
+export function openDeviceSqlite(): Promise<SqliteClient> {
+  return openDatabaseAsync('luffline.db');
+}
 
 /** The system can launch the app on a locked phone, where the default accessibility throws. */
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK };

@@ -4,3 +4,8 @@ export interface AppStatePort {
   isForeground(): boolean;
   subscribe(listener: (isForeground: boolean) => void): Unsubscribe;
 }
+
+export interface NetworkPort {
+  isOnline(): boolean;
+  subscribe(listener: (isOnline: boolean) => void): Unsubscribe;
+}
