@@ -1,12 +1,47 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import { touchTargets, useTheme } from '@/theme';
+import { radii, spacing, touchTargets, useTheme, type Colors } from '@/theme';
 
-import { ButtonLabel } from './ButtonLabel';
-import { BUTTON_STYLES, BUTTON_VARIANTS } from './buttonStyles';
 import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+export const BUTTON_VARIANTS = {
+  primary: { fill: 'primary', border: 'primary', content: 'onPrimary' },
+  secondary: { fill: 'surface', border: 'primary', content: 'primary' },
+  danger: { fill: 'error', border: 'error', content: 'onError' },
+  plain: { fill: null, border: null, content: 'primary' },
+} as const;
+
+export const BUTTON_STYLES = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.button,
+  },
+  compact: { flexDirection: 'column', gap: 0, paddingHorizontal: 2, paddingVertical: 2 },
+  label: { flexShrink: 1 },
+});
+
+interface ButtonLabelProps {
+  label: string;
+  color: keyof Colors;
+  isCompact?: boolean;
+}
+
+export function ButtonLabel({ label, color, isCompact }: ButtonLabelProps): ReactElement {
+  const variant = isCompact ? 'strongCaption' : 'section';
+  return (
+    <Text variant={variant} color={color} align="center" style={BUTTON_STYLES.label}>
+      {label}
+    </Text>
+  );
+}
 
 interface ButtonProps {
   label: string;

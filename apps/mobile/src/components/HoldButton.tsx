@@ -13,8 +13,7 @@ import { useServices } from '@/hooks/useServices';
 import { useToast } from '@/hooks/useToast';
 import { spacing, touchTargets, useTheme } from '@/theme';
 
-import { ButtonLabel } from './ButtonLabel';
-import { BUTTON_STYLES, BUTTON_VARIANTS } from './buttonStyles';
+import { BUTTON_STYLES, BUTTON_VARIANTS, ButtonLabel } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 

@@ -1,3 +1,4 @@
+import type { ManoeuvreType } from '@luffline/core';
 import { Ionicons, type IoniconsIconName } from '@react-native-vector-icons/ionicons';
 import type { ReactElement } from 'react';
 
@@ -16,3 +17,8 @@ export function Icon({ name, size = 'inline', color = 'secondaryText' }: IconPro
   const { colors } = useTheme();
   return <Ionicons name={name} size={iconSizes[size]} color={colors[color]} aria-hidden />;
 }
+
+export const MANOEUVRE_ICONS: Record<ManoeuvreType, IconName> = {
+  tack: 'return-up-forward-outline',
+  gybe: 'return-down-forward-outline',
+};

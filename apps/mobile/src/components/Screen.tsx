@@ -4,13 +4,11 @@ import { useLayoutEffect, type ReactElement, type ReactNode, type Ref } from 're
 import { KeyboardAvoidingView, ScrollView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useIsTabScreen } from '@/hooks/useIsTabScreen';
-import { useIsLandscape } from '@/hooks/useWindow';
+import { useIsLandscape, useIsTabScreen } from '@/hooks/useWindow';
 import { createStylesHook, spacing } from '@/theme';
 
-import { CountdownBar } from './CountdownBar';
+import { CountdownBar, RecordingBar } from './ActivityBar';
 import { ProcessingBar } from './ProcessingBar';
-import { RecordingBar } from './RecordingBar';
 
 interface ScreenProps {
   title: string;

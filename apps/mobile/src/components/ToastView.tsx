@@ -1,17 +1,18 @@
 import { useSegments } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useServices } from '@/hooks/useServices';
 import { useIsLargeText } from '@/hooks/useWindow';
 import { createStylesHook, radii, spacing } from '@/theme';
 
+import { CountdownBar } from './ActivityBar';
 import { Button } from './Button';
-import { CountdownBar } from './CountdownBar';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -68,6 +69,28 @@ export function ToastView(): ReactElement | null {
       {coversCountdown && <CountdownBar onPress={dismissToast} />}
     </View>
   );
+}
+
+const SHORT_TIMEOUT_MS = 4000;
+/** For a toast that has an action to press, or an error or a long message to read. */
+const LONG_TIMEOUT_MS = 10_000;
+const MAX_SHORT_MESSAGE_LENGTH = 80;
+
+/** Shows, announces and dismisses the current toast. Mount it once. */
+export function ToastHost(): ReactElement {
+  const { toast, dismissToast } = useStore(useServices().toastStore);
+  useAnnouncement(toast?.message);
+
+  useEffect(() => {
+    if (!toast) return;
+    const isLongMessage = toast.message.length > MAX_SHORT_MESSAGE_LENGTH;
+    const timeoutMs =
+      toast.action || toast.isError || isLongMessage ? LONG_TIMEOUT_MS : SHORT_TIMEOUT_MS;
+    const timeout = setTimeout(dismissToast, timeoutMs);
+    return () => clearTimeout(timeout);
+  }, [toast, dismissToast]);
+
+  return <ToastView />;
 }
 
 const useStyles = createStylesHook((colors) => ({

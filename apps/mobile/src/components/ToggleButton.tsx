@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { createStylesHook, radii, spacing, touchTargets } from '@/theme';
 
-import { ButtonLabel } from './ButtonLabel';
+import { ButtonLabel } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 

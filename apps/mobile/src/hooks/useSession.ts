@@ -1,4 +1,4 @@
-import type { Session } from '@/database/schema';
+import type { Session, SessionNote } from '@/database/schema';
 
 import { useBoats } from './useBoats';
 import { useQuery } from './useQuery';
@@ -28,4 +28,8 @@ export function useSessionsByOwner(): Record<'own' | 'rivals', Session[]> {
     own: sessions.filter(({ boatId }) => !rivalIds.has(boatId)),
     rivals: sessions.filter(({ boatId }) => rivalIds.has(boatId)),
   };
+}
+
+export function useSessionNotes(sessionId: string): SessionNote[] {
+  return useQuery(({ sessionNotes }) => sessionNotes.listRecords(sessionId), [sessionId]);
 }

@@ -46,8 +46,8 @@ export function useAnalysisPriority(session: Session | null): void {
 }
 
 /**
- * Returns the report of a session or of one race, or null while there is none. That of a recent
- * session is read from storage without the track. The previous one stays during reprocessing.
+ * Returns the report of a session or of one race, or null while there is none. A stored report is
+ * read without the track. During reprocessing, the previous report is returned.
  */
 export function useSessionReport(
   session: Session | null,

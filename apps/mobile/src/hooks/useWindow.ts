@@ -1,3 +1,5 @@
+import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
+import { useContext } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { MAX_FONT_SCALE } from '@/theme';
@@ -26,4 +28,9 @@ const MIN_TALL_WINDOW_HEIGHT = 740;
 export function useIsTallWindow(): boolean {
   const { height, fontScale } = useWindowDimensions();
   return height / fontScale >= MIN_TALL_WINDOW_HEIGHT;
+}
+
+/** Whether the calling screen is shown above the tab bar. */
+export function useIsTabScreen(): boolean {
+  return useContext(BottomTabBarHeightContext) !== undefined;
 }

@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import type { ReactElement, ReactNode } from 'react';
 import type { FieldError } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +8,15 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { spacing } from '@/theme';
 
 import { Text } from '../Text';
-import { describeFieldError } from './describeFieldError';
+
+/** `error.message` is a key of the i18n catalogue, and `values` fills its placeholders. */
+export function describeFieldError(
+  error: FieldError,
+  t: TFunction,
+  values?: Record<string, string>,
+): string {
+  return t(String(error.message), { ...values, defaultValue: t('common.validation.invalid') });
+}
 
 interface FieldProps {
   label: string;

@@ -9,12 +9,12 @@ import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
 interface CameraButtonProps {
-  /** What the camera shows now. */
+  /** The name of the selected camera option. */
   name: string;
   onPress(): void;
 }
 
-const FACE_HEIGHT = 34;
+const PILL_HEIGHT = 34;
 
 /** Sits on the map, below its other buttons. */
 export function CameraButton({ name, onPress }: CameraButtonProps): ReactElement {
@@ -27,7 +27,7 @@ export function CameraButton({ name, onPress }: CameraButtonProps): ReactElement
       onPress={onPress}
       style={styles.button}
     >
-      <View style={styles.face}>
+      <View style={styles.pill}>
         <Icon name="videocam-outline" color="primary" />
         <Text
           variant="strongCaption"
@@ -50,14 +50,14 @@ const useStyles = createStylesHook((colors) => ({
     right: spacing.sm - 1,
     maxWidth: '50%',
   },
-  face: {
-    height: FACE_HEIGHT,
+  pill: {
+    height: PILL_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
     paddingHorizontal: spacing.sm,
     borderWidth: 1,
-    borderRadius: FACE_HEIGHT / 2,
+    borderRadius: PILL_HEIGHT / 2,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },

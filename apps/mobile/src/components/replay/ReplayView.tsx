@@ -19,11 +19,11 @@ interface ReplayViewProps extends TrackMapProps {
   replay: Replay;
   player: ReplayPlayer;
   frame: ReplayFrame;
-  /** The camera can follow each of them. */
+  /** The highlighted boats. Each has a camera option. */
   highlights: BoatHighlight[];
   /** The tracks that the camera can follow together. Absent for one boat. */
   fleetIndices?: number[];
-  /** The highlighted track that the camera follows at first, in place of its default. */
+  /** The highlighted track that the camera follows initially, instead of its default. */
   initialFollowedIndex?: number;
   races: TimelineRace[];
   /** The clock counts from it, and otherwise from the start of the replay. */

@@ -93,7 +93,7 @@ export function Timeline({ replay, player, races, liveT, draggedT }: TimelinePro
         <View style={styles.drawing}>
           <TimelineTrace replay={replay} races={races} xScale={xScale} width={width} />
           <Animated.View style={[styles.cursor, cursorStyle]}>
-            <View style={styles.grip} />
+            <View style={styles.thumb} />
           </Animated.View>
         </View>
       </View>
@@ -119,5 +119,5 @@ const useStyles = createStylesHook((colors) => ({
     justifyContent: 'center',
     backgroundColor: colors.text,
   },
-  grip: { width: 12, height: 12, borderRadius: 6, backgroundColor: colors.text },
+  thumb: { width: 12, height: 12, borderRadius: 6, backgroundColor: colors.text },
 }));

@@ -2,6 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
+import type { Fleet } from '@/database/repositories/fleetRepository';
 import type { Session } from '@/database/schema';
 import { useQuery } from '@/hooks/useQuery';
 import { spacing } from '@/theme';
@@ -11,9 +12,30 @@ import { EmptyState } from '../EmptyState';
 import { Input } from '../forms/Input';
 import { SCREEN_CONTENT_STYLE } from '../Screen';
 import { FleetCard } from './FleetCard';
-import { groupByFleet, type SessionGroup } from './groupByFleet';
-import { searchSessions } from './searchSessions';
+import { searchSessions, type SessionMatch } from './searchSessions';
 import { SessionRow } from './SessionRow';
+
+/** One session, or those of a fleet. */
+interface SessionGroup {
+  fleet: Fleet | null;
+  matches: SessionMatch[];
+}
+
+/** A fleet takes the index of its first session. */
+function groupByFleet(matches: SessionMatch[], fleets: Fleet[]): SessionGroup[] {
+  const fleetsBySessionId = new Map(
+    fleets.flatMap((fleet) => fleet.sessionIds.map((id) => [id, fleet])),
+  );
+  const groups = new Map<Fleet | string, SessionGroup>();
+  for (const match of matches) {
+    const fleet = fleetsBySessionId.get(match.session.id) ?? null;
+    const key = fleet ?? match.session.id;
+    const group = groups.get(key) ?? { fleet, matches: [] };
+    group.matches.push(match);
+    groups.set(key, group);
+  }
+  return [...groups.values()];
+}
 
 interface SessionListProps {
   sessions: Session[];

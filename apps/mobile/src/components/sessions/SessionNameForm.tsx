@@ -1,9 +1,18 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { longNameSchema } from '@luffline/protocol';
 import type { ReactElement } from 'react';
-import type { UseFormReturn } from 'react-hook-form';
+import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 
 import { Button } from '../Button';
 import { TextField } from '../forms/TextField';
+
+const sessionNameFormSchema = z.object({ name: longNameSchema });
+
+export function useSessionNameForm(name: string): UseFormReturn<{ name: string }> {
+  return useForm({ resolver: zodResolver(sessionNameFormSchema), defaultValues: { name } });
+}
 
 interface SessionNameFormProps {
   form: UseFormReturn<{ name: string }>;

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { Session } from '@/database/schema';
 import { useBoat } from '@/hooks/useBoats';
 import { useQuery } from '@/hooks/useQuery';
-import { useSessionNotes } from '@/hooks/useSessionNotes';
+import { useSessionNotes } from '@/hooks/useSession';
 import { useSessionUnits } from '@/hooks/useUnits';
 import { formatTime, joinDetails } from '@/i18n/format';
 import type { UnitFormatter } from '@/i18n/unitFormatter';

@@ -7,7 +7,7 @@ import { useStore } from 'zustand';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { PRO_FEATURE_ICONS } from '@/components/pro/proFeatureIcons';
+import { PRO_FEATURE_ICONS } from '@/components/ProGate';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
 import { useIsAuthenticated } from '@/hooks/useAccount';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
 import { NotFound } from '@/components/NotFound';
-import { ProGate } from '@/components/pro/ProGate';
+import { ProGate } from '@/components/ProGate';
 import { Screen, SCREEN_CONTENT_STYLE } from '@/components/Screen';
 import type { Session } from '@/database/schema';
 import { useMarineRequest } from '@/hooks/useMarineRequest';

@@ -1,17 +1,28 @@
-import { MAX_QUESTION_LENGTH } from '@luffline/protocol';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { MAX_QUESTION_LENGTH, questionTextSchema } from '@luffline/protocol';
 import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { z } from 'zod';
 
 import { Field } from '@/components/forms/Field';
 import { Input } from '@/components/forms/Input';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { UnsavedChangesGuard } from '@/components/UnsavedChangesGuard';
-import { useQuestionForm } from '@/hooks/forms/useQuestionForm';
 import { useAction } from '@/hooks/useAction';
 import { spacing } from '@/theme';
+
+const questionFormSchema = z.object({ question: questionTextSchema });
+
+function useQuestionForm(): UseFormReturn<{ question: string }> {
+  return useForm({
+    resolver: zodResolver(questionFormSchema),
+    defaultValues: { question: '' },
+    mode: 'onChange',
+  });
+}
 
 /** The input scrolls beyond this, so that part of the thread stays visible above the keyboard. */
 const MAX_INPUT_HEIGHT = 104;

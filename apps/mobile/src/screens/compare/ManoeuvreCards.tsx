@@ -9,7 +9,7 @@ import type { Unit } from '@luffline/protocol';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MANOEUVRE_ICONS } from '@/components/manoeuvreIcons';
+import { MANOEUVRE_ICONS } from '@/components/Icon';
 import { useUnits } from '@/hooks/useUnits';
 import { formatNumber } from '@/i18n/format';
 import { formatRecovery } from '@/i18n/formatManoeuvre';

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ComponentType, ReactElement } from 'react';
 
 import { NotFound } from '@/components/NotFound';
-import { ProGate } from '@/components/pro/ProGate';
+import { ProGate } from '@/components/ProGate';
 import { Screen } from '@/components/Screen';
 import { useIsPro } from '@/hooks/usePro';
 import { useFinishedSession } from '@/hooks/useSession';

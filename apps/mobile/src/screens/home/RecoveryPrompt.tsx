@@ -9,10 +9,9 @@ import { HoldButton } from '@/components/HoldButton';
 import { LocationAccessBanner } from '@/components/LocationAccessBanner';
 import { Text } from '@/components/Text';
 import { useAction } from '@/hooks/useAction';
-import { useRecorderState } from '@/hooks/useRecording';
+import { useRecorderState, useStopSession } from '@/hooks/useRecording';
 import { useServices } from '@/hooks/useServices';
 import { useSession } from '@/hooks/useSession';
-import { useStopSession } from '@/hooks/useStopSession';
 import { formatDuration, formatTime, joinDetails } from '@/i18n/format';
 
 import { openSummary } from '../navigation';

@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BoatChooser } from '@/components/boats/BoatChooser';
-import { SessionNameForm } from '@/components/sessions/SessionNameForm';
+import { SessionNameForm, useSessionNameForm } from '@/components/sessions/SessionNameForm';
 import { Sheet } from '@/components/Sheet';
 import { useBoatForm } from '@/hooks/forms/useBoatForm';
-import { useSessionNameForm } from '@/hooks/forms/useSessionNameForm';
 import { useServices } from '@/hooks/useServices';
 import type { BoatChoice, ImportCandidate } from '@/store/importStore';
 

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
-import { useForegroundGps } from '@/hooks/useForegroundGps';
-import { useInstrumentState } from '@/hooks/useRecording';
+import { useForegroundGps, useInstrumentState } from '@/hooks/useRecording';
 import { useServices } from '@/hooks/useServices';
 import { useUnits } from '@/hooks/useUnits';
 import { CellGrid } from '@/widgets/CellGrid';

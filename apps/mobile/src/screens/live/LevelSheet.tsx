@@ -2,8 +2,8 @@ import type { Mounting } from '@luffline/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CountdownBar } from '@/components/ActivityBar';
 import { Button } from '@/components/Button';
-import { CountdownBar } from '@/components/CountdownBar';
 import type { IconName } from '@/components/Icon';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';

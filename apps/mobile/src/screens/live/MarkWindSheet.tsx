@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { CountdownBar } from '@/components/ActivityBar';
 import { Button } from '@/components/Button';
-import { CountdownBar } from '@/components/CountdownBar';
 import { WindField } from '@/components/forms/WindField';
 import { Grid } from '@/components/Grid';
 import type { IconName } from '@/components/Icon';

@@ -3,9 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { CountdownBar } from '@/components/ActivityBar';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { CountdownBar } from '@/components/CountdownBar';
 import { Grid } from '@/components/Grid';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';

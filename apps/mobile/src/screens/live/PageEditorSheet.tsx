@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CountdownBar } from '@/components/ActivityBar';
 import { Button } from '@/components/Button';
-import { CountdownBar } from '@/components/CountdownBar';
 import { Grid } from '@/components/Grid';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';

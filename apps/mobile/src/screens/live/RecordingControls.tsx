@@ -6,9 +6,8 @@ import { Button } from '@/components/Button';
 import { HoldButton } from '@/components/HoldButton';
 import { useAction } from '@/hooks/useAction';
 import { useOpenActivityScreen } from '@/hooks/useOpenActivityScreen';
-import { useRecorderState } from '@/hooks/useRecording';
+import { useRecorderState, useStopSession } from '@/hooks/useRecording';
 import { useServices } from '@/hooks/useServices';
-import { useStopSession } from '@/hooks/useStopSession';
 import { useIsLandscape, useIsLargeText, useIsTallWindow } from '@/hooks/useWindow';
 import { spacing } from '@/theme';
 

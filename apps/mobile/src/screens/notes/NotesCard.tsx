@@ -7,7 +7,7 @@ import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { useSessionNotes } from '@/hooks/useSessionNotes';
+import { useSessionNotes } from '@/hooks/useSession';
 import { mergeNotes } from '@/services/sessions/notesService';
 import { spacing } from '@/theme';
 

@@ -1,5 +1,8 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { noteTextsSchema, type NoteTexts } from '@luffline/protocol';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -10,14 +13,16 @@ import { NotFound } from '@/components/NotFound';
 import { Screen } from '@/components/Screen';
 import { UnsavedChangesGuard } from '@/components/UnsavedChangesGuard';
 import type { Session } from '@/database/schema';
-import { useNotesForm } from '@/hooks/forms/useNotesForm';
 import { useAction } from '@/hooks/useAction';
 import { useServices } from '@/hooks/useServices';
-import { useFinishedSession } from '@/hooks/useSession';
-import { useSessionNotes } from '@/hooks/useSessionNotes';
+import { useFinishedSession, useSessionNotes } from '@/hooks/useSession';
 import { mergeNotes } from '@/services/sessions/notesService';
 
 import { CopyRigSettingsButton } from './CopyRigSettingsButton';
+
+function useNotesForm(texts: NoteTexts): UseFormReturn<NoteTexts> {
+  return useForm({ resolver: zodResolver(noteTextsSchema), defaultValues: texts });
+}
 
 function NotesEditor({ session }: { session: Session }): ReactElement {
   const { t } = useTranslation();

@@ -6,7 +6,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { describeFieldError } from '@/components/forms/describeFieldError';
+import { describeFieldError } from '@/components/forms/Field';
 import { PolarDiagram } from '@/components/polar/PolarDiagram';
 import { Screen, SCREEN_CONTENT_STYLE } from '@/components/Screen';
 import { SegmentedControl } from '@/components/SegmentedControl';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { BoatPicker } from '@/components/boats/BoatPicker';
 import { Card } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
-import { ProGate } from '@/components/pro/ProGate';
+import { ProGate } from '@/components/ProGate';
 import { Screen } from '@/components/Screen';
 import { Sheet } from '@/components/Sheet';
 import type { Boat } from '@/database/schema';

@@ -7,7 +7,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { LoadingState } from '@/components/LoadingState';
 import { NotFound } from '@/components/NotFound';
-import { ProGate } from '@/components/pro/ProGate';
+import { ProGate } from '@/components/ProGate';
 import { Screen } from '@/components/Screen';
 import { RaceSelector } from '@/components/sessions/RaceSelector';
 import { Sheet } from '@/components/Sheet';

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { ToastHost } from '@/components/ToastHost';
+import { ToastHost } from '@/components/ToastView';
 import { useSetting } from '@/hooks/useSetting';
 import { useTheme, type Theme } from '@/theme';
 

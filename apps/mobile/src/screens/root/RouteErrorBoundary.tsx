@@ -6,8 +6,8 @@ import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
-import { useIsTabScreen } from '@/hooks/useIsTabScreen';
 import { useServices } from '@/hooks/useServices';
+import { useIsTabScreen } from '@/hooks/useWindow';
 import { createStylesHook } from '@/theme';
 
 /** Needs no navigator. Services are outside React, so a recording continues. */

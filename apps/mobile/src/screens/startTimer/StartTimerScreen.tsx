@@ -7,7 +7,7 @@ import { useStore } from 'zustand';
 import { Banner } from '@/components/Banner';
 import { IconButton } from '@/components/IconButton';
 import { LocationAccessBanner } from '@/components/LocationAccessBanner';
-import { ProGate } from '@/components/pro/ProGate';
+import { ProGate } from '@/components/ProGate';
 import { Screen, SCREEN_CONTENT_STYLE } from '@/components/Screen';
 import { TouchLock } from '@/components/TouchLock';
 import { useKeepAwake } from '@/hooks/useKeepAwake';

@@ -10,7 +10,7 @@ import {
 } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { ProGate } from '@/components/pro/ProGate';
+import { ProGate } from '@/components/ProGate';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useIsLargeText } from '@/hooks/useWindow';
 import { spacing } from '@/theme';

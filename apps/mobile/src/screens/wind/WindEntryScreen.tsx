@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 
 import { NotFound } from '@/components/NotFound';
 import type { Session } from '@/database/schema';
-import { useForegroundGps } from '@/hooks/useForegroundGps';
-import { useRecorderState } from '@/hooks/useRecording';
+import { useForegroundGps, useRecorderState } from '@/hooks/useRecording';
 import { useSession } from '@/hooks/useSession';
 import { useSessionReport } from '@/hooks/useSessionAnalysis';
 

@@ -1,17 +1,31 @@
+import { zodResolver } from '@hookform/resolvers/zod';
 import { CodedError } from '@luffline/core';
-import { API_ERROR_CODES } from '@luffline/protocol';
+import { API_ERROR_CODES, signInCodeSchema } from '@luffline/protocol';
 import type { ReactElement } from 'react';
+import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { z } from 'zod';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { TextField } from '@/components/forms/TextField';
 import { Text } from '@/components/Text';
-import { useCodeForm } from '@/hooks/forms/useCodeForm';
 import { useAction } from '@/hooks/useAction';
 import { useToast } from '@/hooks/useToast';
 import { hasErrorCode } from '@/services/api/apiErrors';
+
+const codeFormSchema = z.object({
+  // A pasted code may include spaces, or the full stop that follows it in the email.
+  code: z
+    .string()
+    .transform((text) => text.replace(/\D/g, ''))
+    .pipe(signInCodeSchema),
+});
+
+function useCodeForm(): UseFormReturn<{ code: string }> {
+  return useForm({ resolver: zodResolver(codeFormSchema), defaultValues: { code: '' } });
+}
 
 interface CodeStepProps {
   email: string;

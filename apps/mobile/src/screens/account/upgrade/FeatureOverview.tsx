@@ -4,8 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Grid } from '@/components/Grid';
 import { Icon } from '@/components/Icon';
-import { BenefitRow } from '@/components/pro/BenefitRow';
-import { PRO_FEATURE_ICONS } from '@/components/pro/proFeatureIcons';
+import { BenefitRow, PRO_FEATURE_ICONS } from '@/components/ProGate';
 import { Text } from '@/components/Text';
 import { PRO_FEATURES, type ProFeature } from '@/store/upgradeStore';
 import { spacing } from '@/theme';

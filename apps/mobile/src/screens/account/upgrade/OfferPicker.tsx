@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
@@ -9,10 +9,28 @@ import { LoadingState } from '@/components/LoadingState';
 import { Text } from '@/components/Text';
 import { useIsAuthenticated } from '@/hooks/useAccount';
 import { useAction } from '@/hooks/useAction';
-import { useOffers } from '@/hooks/useOffers';
 import { useServices } from '@/hooks/useServices';
+import type { Offer } from '@/ports/billing';
 import type { PurchaseOutcome } from '@/services/account/purchaseService';
 import { describeError } from '@/services/errors';
+
+type OffersResult = { offers: Offer[] } | { error: unknown };
+
+/** Returns the store's offers, or null while they load, and a function that loads them again. */
+function useOffers(): [OffersResult | null, () => void] {
+  const { billing } = useServices().ports;
+  const [result, setResult] = useState<OffersResult | null>(null);
+
+  useEffect(() => {
+    if (result) return;
+    billing.getOffers().then(
+      (offers) => setResult({ offers }),
+      (error: unknown) => setResult({ error }),
+    );
+  }, [billing, result]);
+
+  return [result, () => setResult(null)];
+}
 
 interface OfferPickerProps {
   /** Null selects the first offer. */

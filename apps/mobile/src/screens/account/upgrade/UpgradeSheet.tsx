@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CountdownBar } from '@/components/ActivityBar';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { CountdownBar } from '@/components/CountdownBar';
 import { LegalLinks } from '@/components/LegalLinks';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';

@@ -5,11 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { BoatChooser } from '@/components/boats/BoatChooser';
 import { Card } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
-import { SessionNameForm } from '@/components/sessions/SessionNameForm';
+import { SessionNameForm, useSessionNameForm } from '@/components/sessions/SessionNameForm';
 import { Sheet } from '@/components/Sheet';
 import type { Session } from '@/database/schema';
 import { useBoatForm } from '@/hooks/forms/useBoatForm';
-import { useSessionNameForm } from '@/hooks/forms/useSessionNameForm';
 import { useAction } from '@/hooks/useAction';
 import { useServices } from '@/hooks/useServices';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { ProGate } from '@/components/pro/ProGate';
+import { ProGate } from '@/components/ProGate';
 
 import type { SummaryTabProps } from '../../types';
 import { WindSourceCard } from '../WindSourceCard';

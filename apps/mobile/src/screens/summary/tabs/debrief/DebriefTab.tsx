@@ -12,7 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { ProGate } from '@/components/pro/ProGate';
+import { ProGate } from '@/components/ProGate';
 import { useAction } from '@/hooks/useAction';
 import { useDebrief } from '@/hooks/useDebrief';
 import { useMarineRequest } from '@/hooks/useMarineRequest';

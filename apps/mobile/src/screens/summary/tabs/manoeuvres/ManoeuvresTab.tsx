@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
-import { MANOEUVRE_ICONS } from '@/components/manoeuvreIcons';
+import { MANOEUVRE_ICONS } from '@/components/Icon';
 import { DataTable } from '@/components/table/DataTable';
 import { Text } from '@/components/Text';
 import { formatNumber } from '@/i18n/format';

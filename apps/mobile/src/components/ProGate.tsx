@@ -1,16 +1,27 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { useIsPro, useOpenUpgradeSheet } from '@/hooks/usePro';
 import type { ProFeature } from '@/store/upgradeStore';
-import type { touchTargets } from '@/theme';
+import { spacing, type touchTargets } from '@/theme';
 
-import { Badge } from '../Badge';
-import { Button } from '../Button';
-import { Card } from '../Card';
-import { Text } from '../Text';
-import { BenefitRow } from './BenefitRow';
-import { PRO_FEATURE_ICONS } from './proFeatureIcons';
+import { Badge } from './Badge';
+import { Button } from './Button';
+import { Card } from './Card';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+export const PRO_FEATURE_ICONS: Record<ProFeature, IconName> = {
+  startLine: 'flag-outline',
+  debrief: 'stopwatch-outline',
+  coach: 'chatbubbles-outline',
+  sync: 'cloud-outline',
+  marine: 'water-outline',
+  replay: 'play-circle-outline',
+  compare: 'git-compare-outline',
+  progress: 'trending-up-outline',
+};
 
 interface ProGateProps {
   feature: ProFeature;
@@ -47,3 +58,17 @@ export function ProGate({ feature, size = 'regular', children }: ProGateProps): 
     </Card>
   );
 }
+
+export function BenefitRow({ icon, text }: { icon: IconName; text: string }): ReactElement {
+  return (
+    <View style={styles.row}>
+      <Icon name={icon} color="primary" />
+      <Text style={styles.text}>{text}</Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  text: { flex: 1 },
+});

@@ -1,7 +1,0 @@
-import type { SessionNote } from '@/database/schema';
-
-import { useQuery } from './useQuery';
-
-export function useSessionNotes(sessionId: string): SessionNote[] {
-  return useQuery(({ sessionNotes }) => sessionNotes.listRecords(sessionId), [sessionId]);
-}
