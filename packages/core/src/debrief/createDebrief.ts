@@ -2,9 +2,13 @@ import { findLeg } from '../legs/createLegs';
 import type { Leg } from '../legs/types';
 import { summarizeMarine } from '../marine/summarizeMarine';
 import { CAUSES_BY_LOSS_KIND, FREE_LOSS_CAUSES, LOSS_CAUSES } from './causes';
-import { isExplainedByCurrent } from './findings/explainByCurrent';
+import { isExplainedByCurrent } from './findings/checkPointing';
 import type { Finding } from './findings/types';
-import { listManoeuvreStrengths, listObservations, listRaceStrengths } from './listRemarks';
+import {
+  listManoeuvreStrengths,
+  listObservations,
+  listRaceStrengths,
+} from './strengthsAndObservations';
 import { sumCosts } from './losses/costs';
 import { coversEveryRace, listFleetLosses } from './losses/fleetLosses';
 import { selectPractice, type RankedLosses } from './selectPractice';

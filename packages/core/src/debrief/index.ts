@@ -1,5 +1,5 @@
 export * from './causes';
 export * from './createDebrief';
 export type { Finding } from './findings/types';
-export { mayBeLulls, selectCauseEvents, selectCostliest } from './summarizeLosses';
+export { mayBeLulls, selectCauseEvents, selectLargestLosses } from './summarizeLosses';
 export * from './types';

@@ -11,9 +11,9 @@ export function sortByLoss<Item extends Cost>(items: Item[]): Item[] {
 }
 
 /** Returns the `count` items with the largest losses, in their original order. */
-export function selectCostliest<Item extends Cost>(items: Item[], count: number): Item[] {
-  const costliestItems = sortByLoss(items).slice(0, count);
-  return items.filter((item) => costliestItems.includes(item));
+export function selectLargestLosses<Item extends Cost>(items: Item[], count: number): Item[] {
+  const largestItems = sortByLoss(items).slice(0, count);
+  return items.filter((item) => largestItems.includes(item));
 }
 
 export function selectCauseEvents(events: LossEvent[], cause: LossCause): LossEvent[] {
@@ -59,7 +59,7 @@ function createLoss(total: CauseCost, allEvents: LossEvent[], legs: Leg[]): Loss
   };
 }
 
-/** Without a wind instrument, a polar or a fleet, a slow spell is more often a lull than a fault. */
+/** Without a wind instrument, a polar or a fleet, a slow period is more often a lull than a fault. */
 export function mayBeLulls({ cause, lostS, avoidable }: Loss, reference: Reference): boolean {
   return (
     cause === 'speed' &&

@@ -13,7 +13,7 @@ export interface Cost {
   lostS: number;
 }
 
-/** One loss at one time, such as a tack or a slow stretch. */
+/** One loss at one time, such as a tack or a slow period. */
 export interface LossEvent extends Cost, TimeRange {
   kind: LossKind;
   legIndex: number;

@@ -4,7 +4,7 @@ import { runToCompletion } from '../steps/runToCompletion';
 import { planFleets, selectFleetInput } from './planFleets';
 import { createFleetReport } from './results/createFleetReport';
 import { measureMember } from './results/measureMember';
-import { surveySession } from './survey';
+import { downsampleSession } from './downsample';
 import type { FleetReport } from './types';
 
 export interface FleetMember {
@@ -16,8 +16,8 @@ export interface FleetMember {
 export function analyzeFleets(
   members: FleetMember[],
 ): { sessionIds: string[]; report: FleetReport }[] {
-  const surveys = members.map(({ sessionId, input }) => surveySession(sessionId, input));
-  return runToCompletion(planFleets(surveys)).map((plan) => {
+  const sessions = members.map(({ sessionId, input }) => downsampleSession(sessionId, input));
+  return runToCompletion(planFleets(sessions)).map((plan) => {
     const measuredRaces = members
       .filter(({ sessionId }) => plan.sessionIds.includes(sessionId))
       .flatMap(({ sessionId, input }) =>

@@ -11,7 +11,7 @@ import { smoothOffsetsDeg } from '../wind/smoothOffsets';
 import type { WindPoint, WindRecord } from '../wind/types';
 import { createWindResolver } from '../wind/windResolver';
 import { resolveAmbiguousWind } from './resolveAmbiguousWind';
-import type { Survey } from './survey';
+import type { DownsampledSession } from './downsample';
 
 /** The first estimate is the median of this many boats' own winds. */
 const ESTIMATING_BOAT_COUNT = 5;
@@ -19,7 +19,7 @@ const ESTIMATING_BOAT_COUNT = 5;
 const MIN_CLOSE_HAULED_TWA_DEG = 22;
 const MAX_CLOSE_HAULED_TWA_DEG = 65;
 const MAX_STEADY_TURN_DEG = 15;
-/** Of a boat's samples in a minute. */
+/** A boat counts on a tack in a minute only if it has this many close-hauled samples on it. */
 const MIN_CLOSE_HAULED_SAMPLE_COUNT = 4;
 /** A few boats that head upwind while the others run or wait are not racing close-hauled. */
 const MIN_CLOSE_HAULED_FRACTION = 0.25;
@@ -27,9 +27,9 @@ const TREND_TIME_CONSTANT_MS = 3 * MINUTE_MS;
 
 type Direction = Pick<WindPoint, 't' | 'twdDeg'>;
 
-/** Every sailor's entries apply. The boats fetched the same forecast, so one copy of it does. */
-function poolRecords(surveys: Survey[]): WindRecord[] {
-  const recordLists = surveys.map(({ input }) => input.windRecords);
+/** Merges every sailor's entries with one copy of the forecast, which each boat may have fetched. */
+function mergeWindRecords(sessions: DownsampledSession[]): WindRecord[] {
+  const recordLists = sessions.map(({ input }) => input.windRecords);
   const isForecast = ({ source }: WindRecord): boolean => source === 'marine';
   const forecast = recordLists.find((records) => records.some(isForecast)) ?? [];
   const entries = recordLists.flat().filter((record) => !isForecast(record));
@@ -37,22 +37,25 @@ function poolRecords(surveys: Survey[]): WindRecord[] {
   return [...forecast.filter(isForecast), ...entries.reverse()];
 }
 
-/** Gives the longest tracks their own wind. Returns those that got one, and the others' candidates. */
+/**
+ * Assigns each of the longest `sessions` a wind from its own track. Returns the tracks that have
+ * one, and the candidate directions of those whose wind is ambiguous.
+ */
 function* assignOwnWinds(
-  surveys: Survey[],
+  sessions: DownsampledSession[],
   windRecords: WindRecord[],
 ): Steps<{ tracks: Sample[][]; candidateLists: number[][] }> {
   const tracks: Sample[][] = [];
   const candidateLists: number[][] = [];
-  const byLength = [...surveys].sort(
+  const longestFirstSessions = [...sessions].sort(
     (first, second) => second.samples.length - first.samples.length,
   );
-  for (const { segments, samples } of byLength) {
+  for (const { segments, samples } of longestFirstSessions) {
     const { source, candidateTwdsDeg } = yield* assignWind(segments, { windRecords });
     if (source === null) candidateLists.push(candidateTwdsDeg);
     else tracks.push(samples);
     if (tracks.length === ESTIMATING_BOAT_COUNT) break;
-    yield 0;
+    yield;
   }
   return { tracks, candidateLists };
 }
@@ -111,50 +114,50 @@ function correctEstimate(estimate: Direction[], twasByMinuteDeg: number[][]): Di
 }
 
 function* measureDirections(
-  surveys: Survey[],
+  sessions: DownsampledSession[],
   records: WindRecord[],
   minuteTs: number[],
 ): Steps<Direction[]> {
-  let ownWinds = yield* assignOwnWinds(surveys, records);
+  let ownWinds = yield* assignOwnWinds(sessions, records);
   if (ownWinds.tracks.length === 0) {
     const twdDeg = resolveAmbiguousWind(
-      surveys.map(({ samples }) => samples),
+      sessions.map(({ samples }) => samples),
       ownWinds.candidateLists,
     );
     if (twdDeg === null) return [];
-    ownWinds = yield* assignOwnWinds(surveys, [{ t: 0, twdDeg, twsKn: null, source: 'observed' }]);
+    ownWinds = yield* assignOwnWinds(sessions, [{ t: 0, twdDeg, twsKn: null, source: 'observed' }]);
   }
   const estimate = minuteTs.map((t) => findCentralDirection(ownWinds.tracks, t));
   const twasByMinuteDeg = estimate.map((): number[] => []);
-  for (const { samples } of surveys) {
+  for (const { samples } of sessions) {
     listCloseHauledTwasDeg(samples, estimate).forEach((twasDeg, index) =>
       twasByMinuteDeg[index].push(...twasDeg),
     );
-    yield 0;
+    yield;
   }
   return correctEstimate(estimate, twasByMinuteDeg);
 }
 
-function listMinuteTs(surveys: Survey[]): number[] {
+function listMinuteTs(sessions: DownsampledSession[]): number[] {
   const firstMinute = Math.floor(
-    Math.min(...surveys.map(({ samples }) => samples[0].t)) / MINUTE_MS,
+    Math.min(...sessions.map(({ samples }) => samples[0].t)) / MINUTE_MS,
   );
-  const endT = Math.max(...surveys.map(({ samples }) => samples[samples.length - 1].t));
+  const endT = Math.max(...sessions.map(({ samples }) => samples[samples.length - 1].t));
   const length = Math.ceil(endT / MINUTE_MS) - firstMinute + 1;
   return Array.from({ length }, (_, index) => (firstMinute + index) * MINUTE_MS);
 }
 
-/** Returns a function that restores the wind that `assignFleetWind` overwrites in the samples. */
-export function saveInstrumentWind(surveys: Survey[]): () => void {
+/** Returns a function that restores the instrument wind that `assignFleetWind` overwrites in the samples. */
+export function saveInstrumentWind(sessions: DownsampledSession[]): () => void {
   const readings = new Map<Sample, Pick<Sample, 'twdDeg' | 'twsKn'>>();
-  for (const { samples } of surveys) {
+  for (const { samples } of sessions) {
     for (const sample of samples) {
       const { twdDeg, twsKn } = sample;
       if (twdDeg !== null || twsKn !== null) readings.set(sample, { twdDeg, twsKn });
     }
   }
   return () => {
-    for (const { samples } of surveys) {
+    for (const { samples } of sessions) {
       for (const sample of samples) {
         const reading = readings.get(sample);
         sample.twdDeg = reading?.twdDeg ?? null;
@@ -165,19 +168,22 @@ export function saveInstrumentWind(surveys: Survey[]): () => void {
 }
 
 /**
- * Returns the wind of each minute, measured from `windSurveys`, or nothing if it is unknown, and
- * assigns it to the samples of `surveys`. If one session uses its records exactly, so does the fleet.
+ * Returns the wind of each minute, measured from `windSessions`, or nothing if it is unknown, and
+ * assigns it to the samples of `sessions`. If one session uses its records exactly, so does the fleet.
  */
-export function* assignFleetWind(surveys: Survey[], windSurveys: Survey[]): Steps<WindPoint[]> {
-  const exactRecords = surveys.find(
+export function* assignFleetWind(
+  sessions: DownsampledSession[],
+  windSessions: DownsampledSession[],
+): Steps<WindPoint[]> {
+  const exactRecords = sessions.find(
     ({ input }) => input.isWindExact && input.windRecords.length > 0,
   )?.input.windRecords;
-  const records = exactRecords ?? poolRecords(surveys);
+  const records = exactRecords ?? mergeWindRecords(sessions);
   const resolveWind = createWindResolver(records);
-  const minuteTs = listMinuteTs(surveys);
+  const minuteTs = listMinuteTs(sessions);
   const directions = exactRecords
     ? minuteTs.map((t) => ({ t, twdDeg: resolveWind(t)?.twdDeg ?? 0 }))
-    : yield* measureDirections(windSurveys, records, minuteTs);
+    : yield* measureDirections(windSessions, records, minuteTs);
   const fleetWindSeries = directions.map(({ t, twdDeg }) => ({
     t,
     twdDeg,
@@ -185,11 +191,11 @@ export function* assignFleetWind(surveys: Survey[], windSurveys: Survey[]): Step
   }));
   if (fleetWindSeries.length === 0) return [];
 
-  for (const { segments, samples } of surveys) {
+  for (const { segments, samples } of sessions) {
     // `assignWind` would take a direction that is already there for an instrument's.
     for (const sample of samples) sample.twdDeg = null;
     yield* assignWind(segments, { windRecords: [], fleetWindSeries });
-    yield 0;
+    yield;
   }
   return fleetWindSeries;
 }

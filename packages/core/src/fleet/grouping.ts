@@ -2,7 +2,7 @@ import { calculateDistanceM, type Position } from '../geometry';
 import { MINUTE_MS } from '../math';
 import { findBoatState } from '../replay/boatState';
 import type { TimeRange } from '../track/types';
-import type { Survey } from './survey';
+import type { DownsampledSession } from './downsample';
 
 const MIN_OVERLAP_MS = MINUTE_MS;
 const MAX_SEPARATION_M = 2000;
@@ -32,11 +32,11 @@ export function groupByTime<Item>(items: Item[], getRange: (item: Item) => TimeR
 }
 
 /** Returns the distance between two boats at evenly spaced times at which both were sailing. */
-function listSeparationsM(first: Survey, second: Survey): number[] {
+function listSeparationsM(first: DownsampledSession, second: DownsampledSession): number[] {
   const startT = Math.max(first.samples[0].t, second.samples[0].t);
   const endT = Math.min(...[first, second].map(({ samples }) => samples[samples.length - 1].t));
   if (endT - startT < MIN_OVERLAP_MS) return [];
-  const findPosition = ({ samples }: Survey, t: number): Position | null => {
+  const findPosition = ({ samples }: DownsampledSession, t: number): Position | null => {
     const state = findBoatState(samples, t);
     return state?.isSailing ? state : null;
   };
@@ -48,11 +48,11 @@ function listSeparationsM(first: Survey, second: Survey): number[] {
   });
 }
 
-function wereClose(first: Survey, second: Survey): boolean {
+function areTracksNearby(first: DownsampledSession, second: DownsampledSession): boolean {
   return listSeparationsM(first, second).some((distanceM) => distanceM <= MAX_SEPARATION_M);
 }
 
-function areOneBoat(first: Survey, second: Survey): boolean {
+function areTracksOfOneBoat(first: DownsampledSession, second: DownsampledSession): boolean {
   const separationsM = listSeparationsM(first, second);
   const closeCount = separationsM.filter((distanceM) => distanceM <= SAME_BOAT_SEPARATION_M).length;
   return closeCount > separationsM.length * MIN_SAME_BOAT_FRACTION;
@@ -60,16 +60,18 @@ function areOneBoat(first: Survey, second: Survey): boolean {
 
 /**
  * Returns the groups of boats that are connected by having sailed within 2 km of each other, each
- * in the order of `surveys`. The tracks of one boat's watch and phone are not a fleet.
+ * in the order of `sessions`. The tracks of one boat's watch and phone are not a fleet.
  */
-export function groupByPosition(surveys: Survey[]): Survey[][] {
-  let groups: Survey[][] = [];
-  for (const survey of surveys.filter(({ samples }) => samples.length > 1)) {
-    const nearGroups = groups.filter((group) => group.some((other) => wereClose(survey, other)));
+export function groupByPosition(sessions: DownsampledSession[]): DownsampledSession[][] {
+  let groups: DownsampledSession[][] = [];
+  for (const session of sessions.filter(({ samples }) => samples.length > 1)) {
+    const nearGroups = groups.filter((group) =>
+      group.some((other) => areTracksNearby(session, other)),
+    );
     const otherGroups = groups.filter((group) => !nearGroups.includes(group));
-    groups = [...otherGroups, [...nearGroups.flat(), survey]];
+    groups = [...otherGroups, [...nearGroups.flat(), session]];
   }
   return groups
-    .filter(([first, ...others]) => !others.every((other) => areOneBoat(first, other)))
-    .map((group) => surveys.filter((survey) => group.includes(survey)));
+    .filter(([first, ...others]) => !others.every((other) => areTracksOfOneBoat(first, other)))
+    .map((group) => sessions.filter((session) => group.includes(session)));
 }

@@ -7,5 +7,5 @@ export * from './planFleets';
 export * from './results/createFleetReport';
 export * from './results/measureMember';
 export * from './speedTest';
-export * from './survey';
+export * from './downsample';
 export * from './types';

@@ -74,7 +74,7 @@ export function createLeaderboard(race: FleetRace, tracks: FleetTrack[], t: numb
 }
 
 /** Returns the ends of the line through `position` on which boats are level on `leg`. */
-export function createLadderLine(
+function createLadderLine(
   leg: FleetLeg,
   position: Position,
   lengthM: number,

@@ -86,7 +86,10 @@ export function findPathPosition(path: PathPoint[], t: number): PathPosition {
   return interpolatePath(from, to, fraction);
 }
 
-/** A recording that begins after `gunT` is taken to have missed as much as it next sails in that time. */
+/**
+ * If `path` begins after `gunT`, the result has a negative `sailedM`. The unrecorded distance is
+ * estimated as the distance that the boat sailed in an equal time after its first fix.
+ */
 export function findGunPosition(path: PathPoint[], gunT: number): PathPosition {
   const missedMs = path[0].t - gunT;
   if (missedMs <= 0) return findPathPosition(path, gunT);

@@ -2,42 +2,53 @@ import { createLocalProjection } from '../geometry';
 import type { Steps } from '../steps/runToCompletion';
 import { findFleetRaces } from './course/findFleetRaces';
 import { listFirstLegRetirements } from './course/firstLegRetirements';
-import type { Boat } from './course/types';
+import type { FleetBoat } from './course/types';
 import { assignFleetWind, saveInstrumentWind } from './fleetWind';
 import { groupByPosition } from './grouping';
 import { createPath, findTurns } from './path';
 import { createPlannedRaces } from './plannedRaces';
-import type { Survey } from './survey';
+import type { DownsampledSession } from './downsample';
 import type { FleetInput, FleetPlan } from './types';
 
-function hasCourseEntry({ input: { races, startLines, markCorrections } }: Survey): boolean {
+function hasCourseEntry({
+  input: { races, startLines, markCorrections },
+}: DownsampledSession): boolean {
   return [races, startLines, markCorrections].some((entries) => entries?.length);
 }
 
-function compareFirstFixes({ samples: [first] }: Survey, { samples: [second] }: Survey): number {
+function compareFirstFixes(
+  { samples: [first] }: DownsampledSession,
+  { samples: [second] }: DownsampledSession,
+): number {
   return first.t - second.t || first.lat - second.lat || first.lon - second.lon;
 }
 
-/** Entries keep their precedence. The tracks order the rest, so that import order changes nothing. */
-function sortSurveys(surveys: Survey[]): Survey[] {
-  const unedited = surveys.filter((survey) => !hasCourseEntry(survey));
-  return [...surveys.filter(hasCourseEntry), ...unedited.sort(compareFirstFixes)];
+/**
+ * Puts the sessions with a sailor's entry first, in their given order of precedence. The others are
+ * sorted by their first fix, so that the result does not depend on the import order.
+ */
+function sortSessions(sessions: DownsampledSession[]): DownsampledSession[] {
+  const uneditedSessions = sessions.filter((session) => !hasCourseEntry(session));
+  return [...sessions.filter(hasCourseEntry), ...uneditedSessions.sort(compareFirstFixes)];
 }
 
-/** Measures the wind from `windSurveys`, and finds the races of all `surveys` in it. */
-function* createPlan(surveys: Survey[], windSurveys: Survey[]): Steps<FleetPlan> {
-  const sessionIds = surveys.map(({ sessionId }) => sessionId);
-  const windSeries = yield* assignFleetWind(surveys, windSurveys);
+/** Measures the wind from `windSessions`, and finds the races of all `sessions` in it. */
+function* createPlan(
+  sessions: DownsampledSession[],
+  windSessions: DownsampledSession[],
+): Steps<FleetPlan> {
+  const sessionIds = sessions.map(({ sessionId }) => sessionId);
+  const windSeries = yield* assignFleetWind(sessions, windSessions);
   // A leg has no name without a wind.
   if (windSeries.length === 0)
     return { sessionIds, windSeries, races: [], firstLegRetirementIds: [] };
 
-  const projection = createLocalProjection(windSurveys[0].samples[0]);
-  const boats: Boat[] = [];
-  for (const survey of surveys) {
-    const path = createPath(survey.samples, projection);
-    boats.push({ ...survey, path, turns: findTurns(path) });
-    yield 0;
+  const projection = createLocalProjection(windSessions[0].samples[0]);
+  const boats: FleetBoat[] = [];
+  for (const session of sessions) {
+    const path = createPath(session.samples, projection);
+    boats.push({ ...session, path, turns: findTurns(path) });
+    yield;
   }
   const races = yield* findFleetRaces(boats, projection);
   return {
@@ -60,24 +71,24 @@ function hasRetired({ races, firstLegRetirementIds }: FleetPlan, sessionId: stri
 }
 
 /** The wind affects each boat's own finish, so it is measured again without the boats that retired. */
-function* planFleet(surveys: Survey[]): Steps<FleetPlan> {
-  const restoreInstrumentWind = saveInstrumentWind(surveys);
-  const plan = yield* createPlan(surveys, surveys);
-  const unretired = surveys.filter(({ sessionId }) => !hasRetired(plan, sessionId));
-  if (unretired.length === surveys.length || unretired.length < 2) return plan;
+function* planFleet(sessions: DownsampledSession[]): Steps<FleetPlan> {
+  const restoreInstrumentWind = saveInstrumentWind(sessions);
+  const plan = yield* createPlan(sessions, sessions);
+  const withoutRetirements = sessions.filter(({ sessionId }) => !hasRetired(plan, sessionId));
+  if (withoutRetirements.length === sessions.length || withoutRetirements.length < 2) return plan;
 
   restoreInstrumentWind();
-  const revisedPlan = yield* createPlan(surveys, unretired);
+  const revisedPlan = yield* createPlan(sessions, withoutRetirements);
   return revisedPlan.races.length > 0 ? revisedPlan : plan;
 }
 
 /**
- * Finds the fleets among `surveys`, with the wind, races and marks of each. Where sailors' entries
- * conflict, those of the earlier survey apply. It assigns to the surveys' samples, so call it once.
+ * Finds the fleets among `sessions`, with the wind, races and marks of each. Where sailors' entries
+ * conflict, those of the earlier session apply. It mutates the sessions' samples, so call it once.
  */
-export function* planFleets(surveys: Survey[]): Steps<FleetPlan[]> {
+export function* planFleets(sessions: DownsampledSession[]): Steps<FleetPlan[]> {
   const plans: FleetPlan[] = [];
-  for (const group of groupByPosition(surveys)) plans.push(yield* planFleet(sortSurveys(group)));
+  for (const group of groupByPosition(sessions)) plans.push(yield* planFleet(sortSessions(group)));
   return plans;
 }
 

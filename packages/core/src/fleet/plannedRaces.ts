@@ -2,14 +2,14 @@ import { modeFast } from 'simple-statistics';
 
 import type { LocalProjection } from '../geometry';
 import { createRaceLegs } from '../legs/createLegs';
-import type { LegKind } from '../legs/types';
 import { resolveMarks } from '../races/resolveMarks';
 import { resolveRaces } from '../races/resolveRaces';
-import { isRecorded, shareBoat } from './course/findFleetRaces';
+import type { LegKind } from '../races/types';
+import { isRaceRecorded, haveCommonBoat } from './course/findFleetRaces';
 import type { FoundRace, TimedEntry } from './course/types';
 import type { PlannedEntry } from './types';
 
-/** The boats whose angles to the wind name the legs. */
+/** A leg's kind is the most common one among this many boats. */
 const NAMING_BOAT_COUNT = 3;
 
 function createPlannedEntry(
@@ -52,7 +52,7 @@ function createPlannedEntry(
     race: {
       id: ownRace?.source === 'recorded' ? ownRace.id : `detected-${gunT}`,
       number,
-      source: isRecorded(race) ? 'recorded' : 'detected',
+      source: isRaceRecorded(race) ? 'recorded' : 'detected',
       gunT,
       finishT,
       finishSource: isSailorFinish ? 'sailor' : 'detected',
@@ -86,7 +86,8 @@ export function createPlannedRaces(
 ): PlannedEntry[][] {
   const numbers: number[] = [];
   return races.map((race) => {
-    const number = 1 + Math.max(0, ...numbers.filter((_, index) => shareBoat(race, races[index])));
+    const number =
+      1 + Math.max(0, ...numbers.filter((_, index) => haveCommonBoat(race, races[index])));
     numbers.push(number);
     const planned = race.entries.map((entry) =>
       createPlannedEntry(race, entry, number, projection),

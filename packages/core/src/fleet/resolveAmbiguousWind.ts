@@ -6,7 +6,7 @@ import type { Sample } from '../track/sample';
 
 const COURSE_BIN_DEG = 10;
 const COURSE_BIN_COUNT = 360 / COURSE_BIN_DEG;
-/** Reaches from the wind's eye to close-hauled on each side. */
+/** The bins from head to wind to close-hauled on each tack. */
 const UPWIND_BIN_OFFSETS = [-5, -4, -3, -2, -1, 0, 1, 2, 3, 4, 5];
 /** High enough to ignore the time spent waiting for a start. */
 const FULL_SPEED_QUANTILE = 0.9;

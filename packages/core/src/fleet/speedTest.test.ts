@@ -2,7 +2,7 @@ import { buildMember } from '@test/support/buildFleet';
 import { getTrackTime } from '@test/support/buildRace';
 
 import { runSpeedTest } from './speedTest';
-import { createFleetTrack } from './survey';
+import { createFleetTrack } from './downsample';
 
 const PERIOD = { startT: getTrackTime(10), endT: getTrackTime(110) };
 

@@ -158,7 +158,7 @@ export interface LegGain {
   gainsByCauseS: Record<GainCause, number>;
 }
 
-/** A boat's samples with their wind, thinned so that a whole fleet fits in memory. */
+/** A boat's samples with their wind, downsampled so that a whole fleet fits in memory. */
 export interface FleetTrack {
   sessionId: string;
   samples: Sample[];

@@ -2,7 +2,7 @@ import {
   calculateLegDrift,
   clipTrack,
   getExitSide,
-  selectCostliest,
+  selectLargestLosses,
   selectRaceReport,
   summarizeManoeuvres,
   summarizeMarine,
@@ -118,7 +118,7 @@ function selectPeriod(input: CoachInput, race?: RaceReport): CoachPeriod {
     },
     debrief: {
       ...debrief,
-      legs: selectCostliest(debrief.legs, MAX_DEBRIEF_LIST_LENGTH),
+      legs: selectLargestLosses(debrief.legs, MAX_DEBRIEF_LIST_LENGTH),
       observations: debrief.observations.slice(0, MAX_DEBRIEF_LIST_LENGTH),
     },
     result: selectFleetResults(race, input).result,

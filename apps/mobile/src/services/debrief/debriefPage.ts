@@ -2,7 +2,7 @@ import {
   groupBuoys,
   listOtherFindings,
   mayBeLulls,
-  selectCostliest,
+  selectLargestLosses,
   sliceByTime,
   splitRuns,
   splitSegments,
@@ -112,7 +112,7 @@ function renderLegs({ report, debrief, units, t }: DebriefPage): Markup | null {
       causes: loss ? describeLegCauses(loss) : '',
     };
   });
-  const rows = selectCostliest(legs, MAX_LEG_COUNT).map((leg) => [
+  const rows = selectLargestLosses(legs, MAX_LEG_COUNT).map((leg) => [
     formatLegNameAmong(report.legs, leg.index, t),
     formatDuration(leg.durationS),
     units.format(leg.avgSog, 'speed'),

@@ -2,11 +2,11 @@ import {
   createFleetReport,
   measureMember,
   planFleets,
-  surveySession,
+  downsampleSession,
   type FleetPlan,
   type MeasuredRace,
   type Steps,
-  type Survey,
+  type DownsampledSession,
 } from '@luffline/core';
 
 import type { Repositories } from '@/database/repositories';
@@ -34,12 +34,14 @@ function* planGroup(repositories: Repositories, sessions: Session[]): Steps<Flee
   const sortedSessions = sessions
     .map((session) => ({ ...session, editedAt: repositories.fleets.getCourseEditedAt(session.id) }))
     .sort((first, second) => second.editedAt - first.editedAt || (first.id < second.id ? -1 : 1));
-  const surveys: Survey[] = [];
+  const downsampledSessions: DownsampledSession[] = [];
   for (const session of sortedSessions) {
-    surveys.push(surveySession(session.id, yield* loadSessionInput(repositories, session)));
-    yield surveys.length / sessions.length;
+    downsampledSessions.push(
+      downsampleSession(session.id, yield* loadSessionInput(repositories, session)),
+    );
+    yield downsampledSessions.length / sessions.length;
   }
-  return yield* planFleets(surveys);
+  return yield* planFleets(downsampledSessions);
 }
 
 /** Stores the group's fleets. Returns null if one of its sessions changed in the meantime. */

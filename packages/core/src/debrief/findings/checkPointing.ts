@@ -1,16 +1,18 @@
+import { calculateComponents, calculateDirectionDeg } from '../../geometry';
 import type { Beat } from '../../legs/beats';
 import { calculateCloseHauledTwaDeg, type MeasuredTack } from '../../manoeuvres/measureTack';
+import type { MarineSummary } from '../../marine/types';
 import { calculateMeanBy } from '../../math';
 import { createPolarLookup } from '../../polar/createPolarLookup';
 import type { PolarGrid } from '../../polar/types';
 import { calculateVmgKn } from '../../wind/windAngles';
 import { calculateBoardDistanceM } from './boardDistance';
 import { isSignificantlyPositive } from './significance';
-import type { CheckResult } from './types';
+import type { CheckResult, Finding } from './types';
 
 const MIN_TACK_COUNT = 4;
 /** Leeway alone puts the ground track up to about 5° below the heading that some polars use. */
-export const MIN_ANGLE_ERROR_DEG = 6;
+const MIN_ANGLE_ERROR_DEG = 6;
 /** An angle that makes nearly the target VMG is a valid mode, whatever the polar's best angle. */
 const MAX_TARGET_VMG_FRACTION = 0.97;
 
@@ -53,4 +55,23 @@ export function checkPointing(
     targetTwaDeg: target.twaDeg,
     lostM: (distanceM * vmgLossKn) / polarSpeedKn,
   };
+}
+
+/**
+ * A foul current widens the tacking angle over the ground, and a fair one narrows it. The modelled
+ * current may be wrong, so it can drop a finding but never produces one.
+ */
+export function isExplainedByCurrent(
+  finding: Finding,
+  { meanCurrentSpeedKn, currentDirDeg }: MarineSummary,
+  twdDeg: number,
+): boolean {
+  if (!('targetTwaDeg' in finding) || meanCurrentSpeedKn === null || currentDirDeg === null) {
+    return false;
+  }
+  const { speedKn, twaDeg, targetTwaDeg } = finding;
+  const [crosswindKn, upwindKn] = calculateComponents(speedKn, twaDeg);
+  const currentUpwindKn = calculateVmgKn(meanCurrentSpeedKn, currentDirDeg - twdDeg);
+  const waterTwaDeg = calculateDirectionDeg(crosswindKn, upwindKn - currentUpwindKn);
+  return Math.sign(twaDeg - targetTwaDeg) * (waterTwaDeg - targetTwaDeg) < MIN_ANGLE_ERROR_DEG;
 }

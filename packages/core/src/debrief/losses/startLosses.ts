@@ -74,7 +74,7 @@ export function isStartMeasurable({ source, start, legs }: RaceReport): boolean 
   return source === 'recorded' && start !== null && legs.length > 0;
 }
 
-/** Measures the delay in crossing the line, the place along it, and the speed after crossing. */
+/** Measures the delay in crossing the line, the position along it, and the speed after crossing. */
 export function measureStartLosses(race: RaceReport, samples: Sample[]): LossEvent[] {
   const { gunT, start } = race;
   if (!start || !isStartMeasurable(race)) return [];

@@ -4,12 +4,12 @@ import { findIndexAtOrAfter, findNearestByTime } from '../../track/timeSeries';
 import { findGunPosition, findPathPosition, measureDistanceM } from '../path';
 import { removeWaypoint } from './detectCourse';
 import { createWaypoint, listPasses } from './passes';
-import type { Boat, Waypoint } from './types';
+import type { FleetBoat, Waypoint } from './types';
 
 /** Applies the mark corrections of one boat's session, whose times are that boat's, to the course. */
 export function correctCourse(
   course: Waypoint[],
-  { path, input }: Boat,
+  { path, input }: FleetBoat,
   gunT: number,
   { project }: LocalProjection,
 ): Waypoint[] {

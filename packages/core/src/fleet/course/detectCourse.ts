@@ -15,12 +15,12 @@ import {
 } from './findNextMark';
 import { findOwnFinishes, hasFinished, locateFinish } from './finish';
 import { findPass } from './passes';
-import type { Entry, Progress, Waypoint } from './types';
+import type { RaceEntry, BoatProgress, Waypoint } from './types';
 
-/** More boats place the marks no better. */
+/** More boats do not locate the marks more accurately. */
 const MAX_BOAT_COUNT = 24;
 
-function advanceFleet(fleet: Progress[], mark: Waypoint): Progress[] {
+function advanceFleet(fleet: BoatProgress[], mark: Waypoint): BoatProgress[] {
   return fleet.flatMap((progress) => {
     const pass = findPass(progress.boat.path, progress.from, mark);
     return pass ? { ...progress, from: pass } : [];
@@ -45,24 +45,24 @@ function isCourseChange(points: LocalPoint[], index: number): boolean {
 }
 
 /** Returns the marks that `entries` rounded after `gunT`. The last waypoint is the finish. */
-export function* detectCourse(entries: Entry[], gunT: number): Steps<Waypoint[]> {
+export function* detectCourse(entries: RaceEntry[], gunT: number): Steps<Waypoint[]> {
   // The order at the gun makes the result independent of the order of the sessions.
   let fleet = entries
-    .map((entry): Progress => ({ ...entry, from: findPathPosition(entry.boat.path, gunT) }))
+    .map((entry): BoatProgress => ({ ...entry, from: findPathPosition(entry.boat.path, gunT) }))
     .sort((first, second) => first.from.x - second.from.x)
     .slice(0, MAX_BOAT_COUNT);
   const start = calculateMedianPoint(fleet.map(({ from }) => from));
   const ownFinishes = findOwnFinishes(fleet);
   // Boats that retire on one leg would hide its mark. A small fleet needs all of its tracks.
-  const unretired = fleet.filter(({ boat, ownRace }) => !ownRace || ownFinishes.has(boat));
-  if (unretired.length >= MIN_CONVERGING_BOAT_COUNT) fleet = unretired;
+  const withoutRetirements = fleet.filter(({ boat, ownRace }) => !ownRace || ownFinishes.has(boat));
+  if (withoutRetirements.length >= MIN_CONVERGING_BOAT_COUNT) fleet = withoutRetirements;
   const marks: DetectedMark[] = [];
   for (let mark = findNextMark(fleet); mark; mark = findNextMark(fleet, mark)) {
     const advancedFleet = advanceFleet(fleet, mark);
     if (advancedFleet.length === 0 || hasFinished(advancedFleet, ownFinishes)) break;
     marks.push(mark);
     fleet = advancedFleet;
-    yield 0;
+    yield;
   }
   const finish = locateFinish(fleet, ownFinishes);
   const waypoints = finish ? [...marks, finish] : marks;

@@ -1,32 +1,30 @@
 import { median } from 'simple-statistics';
 
 import { calculateMeanBy, findMaxBy, findMinBy } from '../../math';
-import { findNearestByTime } from '../../track/timeSeries';
-import { calculateTwaDeg, classifyPointOfSail } from '../../wind/windAngles';
 import {
   findPathPosition,
-  findPositionAfter,
-  measureBearingDeg,
   measureDistanceM,
   sliceByDistance,
   type PathPosition,
   type Turn,
 } from '../path';
-import { isSharp, locateBuoys, MAX_OVERRUN_RATIO, measureTurnDeg } from './locateBuoys';
+import { isBeatEnd, isGybe, isTack } from './classifyTurns';
+import { isSharpTurn, locateBuoys, MAX_OVERRUN_RATIO, measureTurnDeg } from './locateBuoys';
 import { createWaypoint, findPass } from './passes';
-import type { Boat, Progress, Visit, Waypoint } from './types';
+import type { BoatProgress, Visit, Waypoint } from './types';
 
-/** A shorter leg is the way to a spacer mark, which is part of the rounding. */
+/** A shorter leg leads to a spacer mark, which is part of the rounding. */
 export const MIN_LEG_M = 130;
-/** The boats whose turns are tried as marks. */
+/** The turns of this many boats are the seeds, which are the positions that are tested for a mark. */
 const SEED_BOAT_COUNT = 8;
 /** Straight distance over distance sailed. A beat gives about 0.7. */
-const MIN_DIRECTNESS = 0.45;
+const MIN_DIRECT_DISTANCE_RATIO = 0.45;
 
 /** Fewer boats turn at one point by chance, as when one covers another. */
 export const MIN_CONVERGING_BOAT_COUNT = 5;
-/** The part of the fleet that must pass close to a mark, without and with its own tracks' evidence. */
+/** The fraction of the fleet that must pass close to a mark. */
 const MIN_CLOSE_FRACTION = 0.75;
+/** Replaces `MIN_CLOSE_FRACTION` for a mark that the boats' own tracks also show. */
 const MIN_OWN_MARK_CLOSE_FRACTION = 0.6;
 /** At a shallow mark, the other boats hold their course for a while. */
 const MIN_TURNING_FRACTION = 0.25;
@@ -35,7 +33,6 @@ const MIN_MEAN_TURN_DEG = 10;
 /** Two boat lengths. A sharp turn or a change of wind angle is evidence enough for a wider pass. */
 const CLOSE_PASS_M = 12;
 const WIDE_PASS_M = 30;
-const MAX_TACK_ANGLE_DEG = 110;
 /** Beyond this distance from a mark, the boats have spread out. */
 const MAX_COMMON_OVERRUN_M = 300;
 
@@ -45,12 +42,12 @@ export interface DetectedMark extends Waypoint {
   isShallow: boolean;
 }
 
-function listOwnMarks({ boat, ownRace }: Progress): PathPosition[] {
+function listOwnMarks({ boat, ownRace }: BoatProgress): PathPosition[] {
   return (ownRace?.marks ?? []).map(({ t }) => findPathPosition(boat.path, t));
 }
 
 /** Returns the boat's own marks, without the one that the fleet's last mark accounts for. */
-function listRemainingOwnMarks(progress: Progress, previousLegM: number): PathPosition[] {
+function listRemainingOwnMarks(progress: BoatProgress, previousLegM: number): PathPosition[] {
   const getOffsetM = ({ sailedM }: PathPosition): number => sailedM - progress.from.sailedM;
   const marks = listOwnMarks(progress);
   if (marks.length === 0) return [];
@@ -60,10 +57,11 @@ function listRemainingOwnMarks(progress: Progress, previousLegM: number): PathPo
 }
 
 /** Returns the turns that can end the leg that the boat is on. */
-function listDirectTurns({ boat, from }: Progress): Turn[] {
+function listDirectTurns({ boat, from }: BoatProgress): Turn[] {
   const turns = sliceByDistance(boat.turns, from, MIN_LEG_M, Infinity);
   const endIndex = turns.findIndex(
-    (turn) => measureDistanceM(from, turn) < (turn.sailedM - from.sailedM) * MIN_DIRECTNESS,
+    (turn) =>
+      measureDistanceM(from, turn) < (turn.sailedM - from.sailedM) * MIN_DIRECT_DISTANCE_RATIO,
   );
   return endIndex === -1 ? turns : turns.slice(0, endIndex);
 }
@@ -72,43 +70,7 @@ function isTrueForHalf(visits: Visit[], predicate: (visit: Visit) => boolean): b
   return visits.length > 0 && visits.filter(predicate).length >= visits.length / 2;
 }
 
-function findTwdDeg({ samples }: Boat, t: number): number {
-  return findNearestByTime(samples, t)?.twdDeg ?? 0;
-}
-
-function listTwasDeg(
-  { boat }: Progress,
-  { t, entryCourseDeg, angleDeg }: Turn,
-): [entry: number, exit: number] {
-  const twdDeg = findTwdDeg(boat, t);
-  return [
-    calculateTwaDeg(entryCourseDeg, twdDeg),
-    calculateTwaDeg(entryCourseDeg + angleDeg, twdDeg),
-  ];
-}
-
-function isUpwind(twaDeg: number): boolean {
-  return classifyPointOfSail(twaDeg) === 'upwind';
-}
-
-function isTack(progress: Progress, turn: Turn): boolean {
-  const twasDeg = listTwasDeg(progress, turn);
-  return (
-    twasDeg[0] * twasDeg[1] < 0 &&
-    twasDeg.every(isUpwind) &&
-    Math.abs(turn.angleDeg) <= MAX_TACK_ANGLE_DEG
-  );
-}
-
-function isGybe(progress: Progress, turn: Turn): boolean {
-  const twasDeg = listTwasDeg(progress, turn);
-  return (
-    twasDeg[0] * twasDeg[1] < 0 &&
-    twasDeg.every((twaDeg) => classifyPointOfSail(twaDeg) === 'downwind')
-  );
-}
-
-function findVisit(progress: Progress, ownMarks: PathPosition[], seed: Waypoint): Visit | null {
+function findVisit(progress: BoatProgress, ownMarks: PathPosition[], seed: Waypoint): Visit | null {
   const pass = findPass(progress.boat.path, progress.from, seed);
   if (!pass) return null;
   const { radiusM } = seed;
@@ -124,20 +86,8 @@ function findVisit(progress: Progress, ownMarks: PathPosition[], seed: Waypoint)
   };
 }
 
-/** A turn onto or off a beat is never tactical. */
-function isBeatEnd({ boat, pass }: Visit, radiusM: number): boolean {
-  const isUpwindFrom = (offsetM: number): boolean => {
-    const [from, to] = [offsetM, offsetM + radiusM / 2].map((distanceM) =>
-      findPositionAfter(boat.path, pass, distanceM),
-    );
-    const courseDeg = measureBearingDeg(from, to);
-    return isUpwind(calculateTwaDeg(courseDeg, findTwdDeg(boat, pass.t)));
-  };
-  return isUpwindFrom(-radiusM) !== isUpwindFrom(radiusM / 2);
-}
-
 /** Without marks in their own tracks, a common turn is the best evidence that a few boats have. */
-function canShowCommonTurn(fleet: Progress[]): boolean {
+function canShowCommonTurn(fleet: BoatProgress[]): boolean {
   const hasOwnMarks = fleet.some(({ ownRace }) => ownRace?.marks.length);
   return fleet.length >= (hasOwnMarks ? MIN_CONVERGING_BOAT_COUNT : 2);
 }
@@ -147,29 +97,31 @@ function isCommonTurn(visits: Visit[]): boolean {
   // Boats in a procession gybe at one point of the layline. A gybe mark shows in their own tracks.
   const gybeCount = visits.filter((visit) => visit.turn && isGybe(visit, visit.turn)).length;
   if (gybeCount >= visits.length * MIN_CLOSE_FRACTION) return false;
-  if (isSharp(visits) || visits.some(({ hasOwnMark }) => hasOwnMark)) return true;
+  if (isSharpTurn(visits) || visits.some(({ hasOwnMark }) => hasOwnMark)) return true;
   return (
     isTrueForHalf(visits, ({ pass }) => pass.distanceM <= CLOSE_PASS_M) &&
     visits.filter(({ turn }) => turn).length >= visits.length * MIN_TURNING_FRACTION
   );
 }
 
+/** Returns the mark that `fleet` rounded near `seed`, or null. `ownMarks` is indexed like `fleet`. */
 function evaluateSeed(
   seed: Waypoint,
-  fleet: Progress[],
+  fleet: BoatProgress[],
   ownMarks: PathPosition[][],
 ): DetectedMark | null {
   const visits = fleet.flatMap(
     (progress, index) => findVisit(progress, ownMarks[index], seed) ?? [],
   );
   if (visits.length < fleet.length / 2) return null;
-  const voters = visits.filter(({ ownRace }) => ownRace);
-  const isInOwnTracks = isTrueForHalf(voters, ({ hasOwnMark }) => hasOwnMark);
+  const visitsWithOwnRace = visits.filter(({ ownRace }) => ownRace);
+  const isInOwnTracks = isTrueForHalf(visitsWithOwnRace, ({ hasOwnMark }) => hasOwnMark);
   if (!isInOwnTracks && !isCommonTurn(visits)) return null;
 
   const buoys = locateBuoys(visits, seed);
   const endsBeat = isTrueForHalf(visits, (visit) => isBeatEnd(visit, seed.radiusM));
-  const maxDistanceM = isInOwnTracks || endsBeat || isSharp(visits) ? WIDE_PASS_M : CLOSE_PASS_M;
+  const maxDistanceM =
+    isInOwnTracks || endsBeat || isSharpTurn(visits) ? WIDE_PASS_M : CLOSE_PASS_M;
   const passes = fleet.flatMap(({ boat, from }) => {
     const pass = findPass(boat.path, from, { ...seed, buoys });
     if (!pass) return [];
@@ -182,7 +134,7 @@ function evaluateSeed(
   // A boat that does not pass has retired. In a small fleet, one such boat is a large fraction.
   const maxAbsentCount = Math.max(fleet.length * (1 - MIN_CLOSE_FRACTION), endsBeat ? 1 : 0);
   if (!isMark || passes.length < Math.max(fleet.length - maxAbsentCount, 1)) return null;
-  const isShallow = !isSharp(visits);
+  const isShallow = !isSharpTurn(visits);
   const meanTurnDeg = calculateMeanBy(passes, ({ turnDeg }) => turnDeg);
   if (isShallow && !endsBeat && Math.abs(meanTurnDeg) < MIN_MEAN_TURN_DEG) return null;
   const legM = median(passes.map((pass) => pass.legM));
@@ -198,7 +150,7 @@ function isOverrun(mark: DetectedMark, previous?: DetectedMark): boolean {
  * Returns the nearest point ahead of `fleet` at which most boats changed their angle to the wind,
  * or at which their tracks converge and turn.
  */
-export function findNextMark(fleet: Progress[], previous?: DetectedMark): DetectedMark | null {
+export function findNextMark(fleet: BoatProgress[], previous?: DetectedMark): DetectedMark | null {
   const ownMarks = fleet.map((progress) => listRemainingOwnMarks(progress, previous?.legM ?? 0));
   const seeds = fleet
     .flatMap((progress, index) => {

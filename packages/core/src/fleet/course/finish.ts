@@ -15,11 +15,11 @@ import {
   measureDistanceAlongM,
   measureShortfallM,
 } from './passes';
-import type { Boat, Pass, Progress, Waypoint } from './types';
+import type { FleetBoat, Pass, BoatProgress, Waypoint } from './types';
 
 /** A boat's own track shows its finish to within this time. */
 const FINISH_TOLERANCE_MS = 20_000;
-/** Of the usual distance raced. A boat that stops sooner has retired. */
+/** A boat that races less than this fraction of the median distance has retired. */
 const MIN_RACED_RATIO = 0.8;
 const MAX_FINISH_SPREAD_M = 150;
 /** Boats sail on past the line for different distances, and none stops before it. */
@@ -28,15 +28,15 @@ const FINISH_LINE_QUANTILE = 0.25;
 const LINE_TOLERANCE_M = 15;
 
 /** Where each boat's own track shows that it finished. */
-type OwnFinishes = Map<Boat, PathPosition>;
+type OwnFinishes = Map<FleetBoat, PathPosition>;
 
-interface Finisher extends Progress {
+interface Finisher extends BoatProgress {
   end: PathPosition;
   legM: number;
 }
 
 /** `fleet` is at the gun. Retired boats are absent from the result. */
-export function findOwnFinishes(fleet: Progress[]): OwnFinishes {
+export function findOwnFinishes(fleet: BoatProgress[]): OwnFinishes {
   const ends = new Map(
     fleet.flatMap(({ boat, ownRace }) =>
       ownRace ? [[boat, findPathPosition(boat.path, ownRace.finishT)]] : [],
@@ -51,7 +51,7 @@ export function findOwnFinishes(fleet: Progress[]): OwnFinishes {
 }
 
 /** Returns the boats whose finish is still ahead, nearest first. */
-function listFinishers(fleet: Progress[], ownFinishes: OwnFinishes): Finisher[] {
+function listFinishers(fleet: BoatProgress[], ownFinishes: OwnFinishes): Finisher[] {
   return fleet
     .flatMap((progress) => {
       const end = ownFinishes.get(progress.boat);
@@ -61,8 +61,8 @@ function listFinishers(fleet: Progress[], ownFinishes: OwnFinishes): Finisher[] 
     .sort((first, second) => first.legM - second.legM);
 }
 
-/** The tracks also converge and turn at the finishing line, and on the way home. */
-export function hasFinished(fleet: Progress[], ownFinishes: OwnFinishes): boolean {
+/** The tracks also converge and turn at the finishing line, and on the return to the harbour. */
+export function hasFinished(fleet: BoatProgress[], ownFinishes: OwnFinishes): boolean {
   return (
     ownFinishes.size > 0 &&
     listFinishers(fleet, ownFinishes).length <=
@@ -92,7 +92,7 @@ export function hasReachedLine(pass: Pass, line: Waypoint): boolean {
 }
 
 /** A track that ends at the line does not show whether the boat crossed it. */
-export function hasSailedOn({ path }: Boat, pass: Pass): boolean {
+export function doesTrackContinue({ path }: FleetBoat, pass: Pass): boolean {
   return path[path.length - 1].sailedM - pass.sailedM > LINE_TOLERANCE_M;
 }
 
@@ -110,7 +110,7 @@ function estimateFinishLine(finishers: Finisher[]): Waypoint {
  * The finish is one that a sailor set and most boats passed, or else where most boats stopped
  * racing. `fleet` is at the last mark. Returns null if the tracks end scattered along a leg.
  */
-export function locateFinish(fleet: Progress[], ownFinishes: OwnFinishes): Waypoint | null {
+export function locateFinish(fleet: BoatProgress[], ownFinishes: OwnFinishes): Waypoint | null {
   const finishers = listFinishers(fleet, ownFinishes);
   if (finishers.length === 0) return null;
   const isMajority = ({ length }: Finisher[]): boolean => length > finishers.length / 2;
@@ -128,6 +128,10 @@ export function locateFinish(fleet: Progress[], ownFinishes: OwnFinishes): Waypo
     finishers.filter((other) => measureDistanceM(end, other.end) <= MAX_FINISH_SPREAD_M),
   );
   const cluster = findMaxBy(clusters, ({ length }) => length);
-  const cutShort = finishers.filter(({ ownRace }) => ownRace?.finishSource === 'trackEnd');
-  return isMajority(cutShort) && !isMajority(cluster) ? null : estimateFinishLine(cluster);
+  const truncatedFinishers = finishers.filter(
+    ({ ownRace }) => ownRace?.finishSource === 'trackEnd',
+  );
+  return isMajority(truncatedFinishers) && !isMajority(cluster)
+    ? null
+    : estimateFinishLine(cluster);
 }

@@ -4,32 +4,32 @@ import { MINUTE_MS } from '../../math';
 import { findPathPosition, measureDistanceM } from '../path';
 import { isRacing } from './findFleetRaces';
 import { excludePowerboats } from './powerboats';
-import type { Boat, FoundRace, TimedEntry } from './types';
+import type { FleetBoat, FoundRace, TimedEntry } from './types';
 
-/** From the nearest boat of the race, at the gun. */
+/** At the gun, a starter is within this distance of another boat of the race. */
 const MAX_STARTER_DISTANCE_M = 200;
 const DEPARTURE_DURATION_MS = 2 * MINUTE_MS;
-/** Of the fleet's median distance made good to the first mark in `DEPARTURE_DURATION_MS`. */
+/** In `DEPARTURE_DURATION_MS`, a starter makes this fraction of the fleet's median progress to mark 1. */
 const MIN_MADE_GOOD_RATIO = 0.5;
 
 /** Returns the `boats` that started `race` and did not round its first mark. */
 export function listFirstLegRetirements(
   race: FoundRace,
-  boats: Boat[],
+  boats: FleetBoat[],
   races: FoundRace[],
-): Boat[] {
+): FleetBoat[] {
   const { gunT, course, entries } = race;
   if (course.length === 0) return [];
   const [mark] = course[0].buoys;
   const firstLeg = { startT: gunT, endT: Math.min(...entries.map(({ passes }) => passes[0].t)) };
   const departureEndT = Math.min(gunT + DEPARTURE_DURATION_MS, firstLeg.endT);
-  const measureMadeGoodM = ({ path }: Boat): number =>
+  const measureMadeGoodM = ({ path }: FleetBoat): number =>
     measureDistanceM(findPathPosition(path, gunT), mark) -
     measureDistanceM(findPathPosition(path, departureEndT), mark);
   const minMadeGoodM =
     median(entries.map(({ boat }) => measureMadeGoodM(boat))) * MIN_MADE_GOOD_RATIO;
   const gunPositions = entries.map(({ boat }) => findPathPosition(boat.path, gunT));
-  const wasAtStart = ({ path }: Boat): boolean =>
+  const wasAtStart = ({ path }: FleetBoat): boolean =>
     gunPositions.some(
       (position) =>
         measureDistanceM(position, findPathPosition(path, gunT)) <= MAX_STARTER_DISTANCE_M,

@@ -15,16 +15,16 @@ import type { Pass, Visit, Waypoint } from './types';
 
 /** A gust, a wave or a luff turns a boat by less. */
 const MIN_SHARP_TURN_DEG = 60;
-/** Of the leg before a shallow mark. A boat can sail this far past it before it turns. */
+/** A boat can sail past a shallow mark by this fraction of the previous leg before it turns. */
 export const MAX_OVERRUN_RATIO = 0.5;
 const TURN_WINDOW_MS = 15_000;
-/** The error of a fix, below which a smaller spread means nothing. */
+/** The error of a fix. It is added to the spread, so that a smaller one cannot dominate the score. */
 const MIN_SPREAD_M = 2;
 /** Limits the effect of one boat that rounded wide. */
 const MAX_OFFSET_M = 50;
 const MIN_GATE_WIDTH_M = 20;
 
-export function isSharp(visits: Visit[]): boolean {
+export function isSharpTurn(visits: Visit[]): boolean {
   return median(visits.map(({ turn }) => Math.abs(turn?.angleDeg ?? 0))) >= MIN_SHARP_TURN_DEG;
 }
 
@@ -68,11 +68,11 @@ function locateSharpMark(visits: Visit[]): LocalPoint {
 
 /** Returns the buoy that the boats rounded near `seed`, or both sides of a gate. */
 export function locateBuoys(visits: Visit[], seed: Waypoint): LocalPoint[] {
-  if (!isSharp(visits)) return [locateShallowMark(visits, seed)];
+  if (!isSharpTurn(visits)) return [locateShallowMark(visits, seed)];
   // The two sides of a gate are rounded in opposite directions.
   const sides = [-1, 1]
     .map((sign) => visits.filter(({ turn }) => turn && Math.sign(turn.angleDeg) === sign))
-    .filter((side) => side.length > 0 && isSharp(side));
+    .filter((side) => side.length > 0 && isSharpTurn(side));
   const buoys = sides.map(locateSharpMark);
   // A boat that also passed the other buoy made a gybe or a penalty turn.
   const isGate =

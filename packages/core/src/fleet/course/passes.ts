@@ -11,16 +11,16 @@ import {
 } from '../path';
 import type { Pass, Waypoint } from './types';
 
-/** Of the distance that a leg usually takes. A pass outside this range belongs to another lap. */
+/** A pass belongs to another lap unless the distance sailed is between these multiples of `legM`. */
 const MIN_LEG_RATIO = 0.6;
 const MAX_LEG_RATIO = 1.8;
 /** Allows for penalty turns, or for returning to the line, on a short leg. */
 const MAX_DETOUR_M = 300;
-/** Of the leg's distance. The largest radius covers both sides of a gate from either one. */
+/** `radiusM` as a fraction of `legM`. `MAX_RADIUS_M` covers both sides of a gate from either one. */
 const RADIUS_RATIO = 0.5;
 const MIN_RADIUS_M = 100;
 const MAX_RADIUS_M = 150;
-/** Of the usual distance of the legs on each side of a mark. A boat that sails less has cut it out. */
+/** A boat that sails less than this fraction of the legs on both sides of a mark has skipped it. */
 const MIN_WIDE_PASS_RATIO = 0.92;
 /** A track that ends further from a waypoint did not reach it. */
 export const MAX_SHORTFALL_M = 50;

@@ -3,20 +3,21 @@ import type { TimedEntry } from './types';
 
 /** A boat under sail is this close to the wind only while it tacks. */
 const MAX_HEAD_TO_WIND_TWA_DEG = 20;
-/** Of the distance covered in a race. */
+/** A boat under sail covers at most this fraction of a race's distance head to wind. */
 const MAX_HEAD_TO_WIND_FRACTION = 0.1;
-/** Of the fleet's usual fraction, which a tide or a wrong wind raises for every boat. */
+/** The limit rises by this multiple of the fleet's median fraction, which a tide or a wrong TWD raises. */
 const MAX_HEAD_TO_WIND_RATIO = 4;
 
 function measureHeadToWindFraction(entry: TimedEntry): number {
-  let total = 0;
-  let headToWind = 0;
+  let totalKnS = 0;
+  let headToWindKnS = 0;
   for (const { sogKn, twaDeg, durationS } of sliceByTime(entry.boat.samples, entry)) {
-    const distance = (sogKn ?? 0) * durationS;
-    total += distance;
-    if (twaDeg !== null && Math.abs(twaDeg) <= MAX_HEAD_TO_WIND_TWA_DEG) headToWind += distance;
+    const distanceKnS = (sogKn ?? 0) * durationS;
+    totalKnS += distanceKnS;
+    if (twaDeg !== null && Math.abs(twaDeg) <= MAX_HEAD_TO_WIND_TWA_DEG)
+      headToWindKnS += distanceKnS;
   }
-  return total > 0 ? headToWind / total : 0;
+  return totalKnS > 0 ? headToWindKnS / totalKnS : 0;
 }
 
 /** A coach's boat follows the fleet round the marks, but drives straight up the beats. */

@@ -5,14 +5,14 @@ import { resolveRaces } from '../../races/resolveRaces';
 import type { RaceRecord, ResolvedRace } from '../../races/types';
 import { sliceByTime, splitRuns } from '../../track/timeSeries';
 import { findPathPosition, measureDistanceM, type PathPosition } from '../path';
-import type { Boat, Entry } from './types';
+import type { FleetBoat, RaceEntry } from './types';
 
-/** Less than the interval between the starts of two classes. */
+/** Two guns within this time are one start. The starts of two classes are further apart. */
 const SAME_START_MS = 150_000;
 /** The length of a large fleet's line. */
 const START_AREA_M = 600;
 const DEPARTURE_DURATION_MS = MINUTE_MS;
-/** Of the distance made good after a start. A boat that makes less is waiting. */
+/** A waiting boat makes good less than this fraction of the distance that a starter does. */
 const MAX_WAITING_RATIO = 0.5;
 const MIN_DEPARTURE_M = 80;
 /** Boats that start together accelerate within this time of each other. */
@@ -26,16 +26,16 @@ const GUN_QUANTILE = 0.1;
 const MAX_GUN_ERROR_MS = 12_000;
 
 /** One boat's evidence of a start. */
-export interface StartVote extends Entry {
+export interface StartCandidate extends RaceEntry {
   start: PathPosition;
 }
 
-function measureMadeGoodM({ path }: Boat, t: number, durationMs: number): number {
+function measureMadeGoodM({ path }: FleetBoat, t: number, durationMs: number): number {
   return measureDistanceM(findPathPosition(path, t), findPathPosition(path, t + durationMs));
 }
 
 /** A recording that begins just after `other.t` also counts. */
-export function isNearby({ path }: Boat, other: PathPosition): boolean {
+export function isNearby({ path }: FleetBoat, other: PathPosition): boolean {
   const position = findPathPosition(path, other.t);
   return (
     Math.abs(position.t - other.t) <= SAME_START_MS &&
@@ -44,7 +44,7 @@ export function isNearby({ path }: Boat, other: PathPosition): boolean {
 }
 
 /** The next class waits in the same area. */
-function hasStartedWith(boat: Boat, starter: Boat, gunT: number): boolean {
+function hasStartedWith(boat: FleetBoat, starter: FleetBoat, gunT: number): boolean {
   return (
     isNearby(boat, findPathPosition(starter.path, gunT)) &&
     measureMadeGoodM(boat, gunT, SAME_START_MS) >=
@@ -58,7 +58,7 @@ function isSameGun(first: RaceRecord, second: RaceRecord): boolean {
 
 /** One track can take the beat back to the line, and the wait there, for a leg with a lull. */
 function splitRace(
-  { samples, input: { startLines } }: Boat,
+  { samples, input: { startLines } }: FleetBoat,
   race: ResolvedRace,
   startT: number,
 ): ResolvedRace[] {
@@ -72,7 +72,11 @@ function splitRace(
 }
 
 /** Returns the races that the boat's own track shows, given the guns that any of `boats` recorded. */
-export function resolveOwnRaces(boat: Boat, boats: Boat[], fleetStartTs: number[]): ResolvedRace[] {
+export function resolveOwnRaces(
+  boat: FleetBoat,
+  boats: FleetBoat[],
+  fleetStartTs: number[],
+): ResolvedRace[] {
   const races = [...(boat.input.races ?? [])];
   for (const other of boats) {
     for (const record of other.input.races ?? []) {
@@ -90,48 +94,48 @@ export function resolveOwnRaces(boat: Boat, boats: Boat[], fleetStartTs: number[
   );
 }
 
-/** Returns the votes for each start, largest group first. `allVotes` and each group are in boat order. */
-function clusterVotes(allVotes: StartVote[], windowMs: number): StartVote[][] {
-  const timeline = allVotes
-    .map((vote) => ({ t: vote.start.t, vote }))
+/** Returns the candidates of each start, largest group first. `allCandidates` and each group are in boat order. */
+function clusterCandidates(allCandidates: StartCandidate[], windowMs: number): StartCandidate[][] {
+  const timeline = allCandidates
+    .map((candidate) => ({ t: candidate.start.t, candidate }))
     .sort((first, second) => first.t - second.t);
-  const listNearVotes = ({ start }: StartVote): StartVote[] =>
+  const listNearCandidates = ({ start }: StartCandidate): StartCandidate[] =>
     sliceByTime(timeline, { startT: start.t - windowMs, endT: start.t + windowMs })
-      .map(({ vote }) => vote)
-      .filter((vote) => measureDistanceM(start, vote.start) <= START_AREA_M);
-  const indexes = new Map(allVotes.map((vote, index) => [vote, index]));
-  const usedVotes = new Set<StartVote>();
-  return allVotes
-    .map(listNearVotes)
+      .map(({ candidate }) => candidate)
+      .filter((candidate) => measureDistanceM(start, candidate.start) <= START_AREA_M);
+  const indexes = new Map(allCandidates.map((candidate, index) => [candidate, index]));
+  const usedCandidates = new Set<StartCandidate>();
+  return allCandidates
+    .map(listNearCandidates)
     .sort((first, second) => second.length - first.length)
-    .flatMap((nearVotes) => {
-      const votes = nearVotes
-        .filter((vote) => !usedVotes.has(vote))
+    .flatMap((nearCandidates) => {
+      const candidates = nearCandidates
+        .filter((candidate) => !usedCandidates.has(candidate))
         .sort((first, second) => (indexes.get(first) ?? 0) - (indexes.get(second) ?? 0))
-        .filter(({ boat }, index, sortedVotes) => boat !== sortedVotes[index + 1]?.boat);
-      for (const vote of votes) usedVotes.add(vote);
-      return votes.length > 0 ? [votes] : [];
+        .filter(({ boat }, index, sortedCandidates) => boat !== sortedCandidates[index + 1]?.boat);
+      for (const candidate of candidates) usedCandidates.add(candidate);
+      return candidates.length > 0 ? [candidates] : [];
     });
 }
 
 /** Groups the boats' own races by their start. */
-export function groupOwnStarts(ownRaces: Map<Boat, ResolvedRace[]>): StartVote[][] {
-  const votes = [...ownRaces].flatMap(([boat, races]) =>
+export function groupOwnStarts(ownRaces: Map<FleetBoat, ResolvedRace[]>): StartCandidate[][] {
+  const candidates = [...ownRaces].flatMap(([boat, races]) =>
     races.map((ownRace) => ({
       boat,
       ownRace,
       start: { ...findPathPosition(boat.path, ownRace.gunT), t: ownRace.gunT },
     })),
   );
-  return clusterVotes(votes, SAME_START_MS);
+  return clusterCandidates(candidates, SAME_START_MS);
 }
 
 /** Returns each time at which the boat stopped waiting and sailed away. It needs no wind. */
-export function listDepartures(boat: Boat): StartVote[] {
+export function listDepartures(boat: FleetBoat): StartCandidate[] {
   const { path } = boat;
   let earlierIndex = 0;
   let laterIndex = 0;
-  const candidates: { start: PathPosition; gainM: number }[] = [];
+  const departures: { start: PathPosition; gainM: number }[] = [];
   for (const start of path) {
     while (path[earlierIndex].t < start.t - DEPARTURE_DURATION_MS) earlierIndex += 1;
     while (path[laterIndex + 1]?.t <= start.t + DEPARTURE_DURATION_MS) laterIndex += 1;
@@ -139,14 +143,14 @@ export function listDepartures(boat: Boat): StartVote[] {
     const afterM = measureDistanceM(start, path[laterIndex]);
     const gainM = afterM - beforeM / MAX_WAITING_RATIO;
     const hasHistory = start.t - path[earlierIndex].t > DEPARTURE_DURATION_MS / 2;
-    if (hasHistory && afterM >= MIN_DEPARTURE_M && gainM > 0) candidates.push({ start, gainM });
+    if (hasHistory && afterM >= MIN_DEPARTURE_M && gainM > 0) departures.push({ start, gainM });
   }
-  return splitRuns(candidates, (from, to) => to.start.t - from.start.t > SAME_DEPARTURE_MS).map(
+  return splitRuns(departures, (from, to) => to.start.t - from.start.t > SAME_DEPARTURE_MS).map(
     (run) => ({ boat, ownRace: null, start: findMaxBy(run, ({ gainM }) => gainM).start }),
   );
 }
 
-function estimateGunT(departures: StartVote[]): number {
+function estimateGunT(departures: StartCandidate[]): number {
   const t = quantile(
     departures.map(({ start }) => start.t),
     GUN_QUANTILE,
@@ -156,34 +160,39 @@ function estimateGunT(departures: StartVote[]): number {
 }
 
 /** Returns the groups of `boats` that sailed away together, the most simultaneous first. */
-export function groupDepartures(departures: StartVote[], boats: Boat[]): StartVote[][] {
-  return clusterVotes(departures, SAME_DEPARTURE_MS)
+export function groupDepartures(
+  departures: StartCandidate[],
+  boats: FleetBoat[],
+): StartCandidate[][] {
+  return clusterCandidates(departures, SAME_DEPARTURE_MS)
     .filter(
       ({ length }) =>
         length >= Math.max(MIN_DEPARTURE_COUNT, boats.length * MIN_DEPARTURE_FRACTION),
     )
-    .map((votes) => {
-      const t = estimateGunT(votes);
+    .map((candidates) => {
+      const t = estimateGunT(candidates);
       return boats
-        .filter((boat) => hasStartedWith(boat, votes[0].boat, t))
+        .filter((boat) => hasStartedWith(boat, candidates[0].boat, t))
         .map((boat) => ({ boat, ownRace: null, start: { ...findPathPosition(boat.path, t), t } }));
     });
 }
 
 /** Returns the gun of each of `starts` that most boats had approached slowly, unlike a rounding. */
-export function listStandingStartTs(starts: StartVote[][]): number[] {
-  const hasAccelerated = ({ boat: { path }, start }: StartVote): boolean => {
+export function listStandingStartTs(starts: StartCandidate[][]): number[] {
+  const hasAccelerated = ({ boat: { path }, start }: StartCandidate): boolean => {
     const beforeM = start.sailedM - findPathPosition(path, start.t - DEPARTURE_DURATION_MS).sailedM;
     const afterM = findPathPosition(path, start.t + DEPARTURE_DURATION_MS).sailedM - start.sailedM;
     return beforeM < afterM * MAX_WAITING_RATIO;
   };
   return starts
-    .filter((votes) => votes.filter(hasAccelerated).length > votes.length / 2)
+    .filter((candidates) => candidates.filter(hasAccelerated).length > candidates.length / 2)
     .map(selectGunT);
 }
 
 /** A recorded gun is certain, and the first boat's takes precedence. */
-export function selectGunT(votes: StartVote[]): number {
-  const recorded = votes.find(({ ownRace }) => ownRace?.source === 'recorded');
-  return recorded?.start.t ?? 1000 * Math.round(median(votes.map(({ start }) => start.t)) / 1000);
+export function selectGunT(candidates: StartCandidate[]): number {
+  const recorded = candidates.find(({ ownRace }) => ownRace?.source === 'recorded');
+  return (
+    recorded?.start.t ?? 1000 * Math.round(median(candidates.map(({ start }) => start.t)) / 1000)
+  );
 }

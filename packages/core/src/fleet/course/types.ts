@@ -2,22 +2,22 @@ import type { LocalPoint } from '../../geometry';
 import type { ResolvedRace } from '../../races/types';
 import type { TimeRange } from '../../track/types';
 import type { PathPoint, PathPosition, Turn } from '../path';
-import type { Survey } from '../survey';
+import type { DownsampledSession } from '../downsample';
 
-export interface Boat extends Survey {
+export interface FleetBoat extends DownsampledSession {
   path: PathPoint[];
   turns: Turn[];
 }
 
 /** A boat in one race. */
-export interface Entry {
-  boat: Boat;
+export interface RaceEntry {
+  boat: FleetBoat;
   /** The race as the boat's own track shows it. Null if that track alone shows none. */
   ownRace: ResolvedRace | null;
 }
 
-/** An entry, with the boat as it rounded the last mark, or at the gun. */
-export interface Progress extends Entry {
+/** `from` is the boat's position at its last rounding, or at the gun. */
+export interface BoatProgress extends RaceEntry {
   from: PathPosition;
 }
 
@@ -43,8 +43,8 @@ export interface Pass extends PathPosition {
   distanceM: number;
 }
 
-/** One boat near a possible mark. */
-export interface Visit extends Progress {
+/** One boat's pass of a candidate mark. */
+export interface Visit extends BoatProgress {
   pass: Pass;
   /** The sharpest turn nearby that is not a tack. */
   turn: Turn | null;
@@ -53,7 +53,7 @@ export interface Visit extends Progress {
 }
 
 /** An entry that sailed at least the first leg. Its time range ends at its last pass. */
-export interface TimedEntry extends Entry, TimeRange {
+export interface TimedEntry extends RaceEntry, TimeRange {
   passes: Pass[];
 }
 

@@ -3,10 +3,10 @@ import { median, medianAbsoluteDeviation } from 'simple-statistics';
 import { findMaxBy, findMinBy } from '../../math';
 import type { BeatSides, BoatLeg, CourseSide, SideGroup } from '../types';
 
-/** Of the distance sailed. Boats that stay closer together sail in the same wind. */
+/** Boats that separate by less than this fraction of the distance sailed are in the same wind. */
 const MIN_SEPARATION_RATIO = 0.05;
 const MIN_BOAT_COUNT_WITH_MIDDLE = 6;
-/** Of the leg's time. Boat speed alone differs by this much. */
+/** Boat speed alone changes a leg's duration by this fraction. */
 const MIN_ADVANTAGE_RATIO = 0.02;
 
 type SideLeg = Pick<BoatLeg, 'lateralOffsetM' | 'durationS' | 'sailedM'> & { sessionId: string };

@@ -36,17 +36,21 @@ function listGunPositions(starters: Starter[]): Position[] {
   return starters.map(({ legs }) => legs[0].start);
 }
 
-/** `furthest` is a boat that completed the most legs. */
-function createLegs(starters: Starter[], furthest: Starter, windSeries: WindPoint[]): FleetLeg[] {
+/** `furthestStarter` is a boat that completed the most legs. */
+function createLegs(
+  starters: Starter[],
+  furthestStarter: Starter,
+  windSeries: WindPoint[],
+): FleetLeg[] {
   let from = calculateMedianPosition(listGunPositions(starters));
-  const kinds = furthest.race.legKinds?.slice(0, furthest.legs.length) ?? [];
+  const kinds = furthestStarter.race.legKinds?.slice(0, furthestStarter.legs.length) ?? [];
   return kinds.map((kind, index) => {
     const name = {
       kind,
       number: kinds.slice(0, index + 1).filter((other) => other === kind).length,
     };
     const boatLegs = starters.flatMap(({ legs }) => legs.at(index) ?? []);
-    const ends = furthest.race.marks.at(index)?.positions ?? boatLegs.map(({ end }) => end);
+    const ends = furthestStarter.race.marks.at(index)?.positions ?? boatLegs.map(({ end }) => end);
     const winds = sliceByTime(windSeries, {
       startT: Math.min(...boatLegs.map(({ startT }) => startT)) - MINUTE_MS / 2,
       endT: Math.max(...boatLegs.map(({ endT }) => endT)) + MINUTE_MS / 2,
@@ -113,9 +117,9 @@ function fillDistances(starter: Starter, starters: Starter[]): Starter {
 }
 
 function createRace(starters: Starter[], windSeries: WindPoint[]): FleetRace {
-  const furthest = findMaxBy(starters, ({ legs }) => legs.length);
-  const { number, source, gunT, marks, line: placedLine } = furthest.race;
-  const legs = createLegs(starters, furthest, windSeries);
+  const furthestStarter = findMaxBy(starters, ({ legs }) => legs.length);
+  const { number, source, gunT, marks, line: placedLine } = furthestStarter.race;
+  const legs = createLegs(starters, furthestStarter, windSeries);
   const line = placedLine ?? inferStartLine(listGunPositions(starters), legs[0]);
   const areEndsKnown = placedLine !== null || starters.length >= MIN_LINE_BOAT_COUNT;
   const endTsByLeg = legs.map((_, index) =>

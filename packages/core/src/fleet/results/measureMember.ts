@@ -20,7 +20,7 @@ import { findPositionAt } from '../path';
 const START_WINDOW_S = [-20, 180] as const;
 /** Shorter chords add each receiver's own noise to the distance sailed. */
 const CHORD_DURATION_MS = 8000;
-/** Of a leg's duration. Fewer fixes do not show its mean speed. */
+/** The mean speed is unknown if the fixes cover less than this fraction of a time range. */
 const MIN_RECORDED_FRACTION = 0.25;
 /** The whole duration of a turn. A larger loss was measured from an entry on another leg. */
 const MAX_TURN_LOSS_S = 30;
@@ -99,7 +99,7 @@ function measureLeg({ report, samples }: SessionAnalysis, range: TimeRange): Mea
   };
 }
 
-/** Keeps what the fleet's report needs of one member's analysis, so that the rest can be freed. */
+/** Extracts the input of `createFleetReport` from `analysis`, so that its samples can be freed. */
 export function measureMember(sessionId: string, analysis: SessionAnalysis): MeasuredRace[] {
   return analysis.report.races.map((race) => ({
     sessionId,

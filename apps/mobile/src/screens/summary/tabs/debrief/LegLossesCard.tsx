@@ -1,4 +1,4 @@
-import { selectCostliest, type LegLoss } from '@luffline/core';
+import { selectLargestLosses, type LegLoss } from '@luffline/core';
 import { describeLegCauses, formatLegLabel } from '@luffline/protocol';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +14,7 @@ const MAX_INITIAL_LEG_COUNT = 8;
 export function LegLossesCard({ legs }: { legs: LegLoss[] }): ReactElement {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
-  const listedLegs = isExpanded ? legs : selectCostliest(legs, MAX_INITIAL_LEG_COUNT);
+  const listedLegs = isExpanded ? legs : selectLargestLosses(legs, MAX_INITIAL_LEG_COUNT);
   const maxS = findMaxCostS(listedLegs);
   return (
     <Card variant="flush" icon="git-commit-outline" title={t('debrief.legs.title')}>

@@ -9,7 +9,7 @@ import { isStartMeasurable, LINE_TOLERANCE_M } from './losses/startLosses';
 import { createLegLabel, selectCauseEvents } from './summarizeLosses';
 import type { LossEvent, Observation, SessionReport, Strength } from './types';
 
-/** A start or a rounding that lost less went well. */
+/** A start or a rounding that lost less time is a strength. */
 const MAX_CLEAN_LOSS_S = 2.5;
 const MIN_SIDE_DIFFERENCE_FRACTION = 0.07;
 const MIN_SIDE_DURATION_S = 120;

@@ -13,12 +13,12 @@ import { joinRuns } from '../track/timeSeries';
 import { assignWind } from '../wind/assignWind';
 import type { FleetTrack } from './types';
 
-/** Enough to place marks and time roundings, at a quarter of the cost of every fix. */
-const SURVEY_INTERVAL_MS = 4000;
-const TRACK_INTERVAL_MS = 2000;
+/** Dense enough to locate marks and time roundings, at a quarter of the cost of 1 Hz. */
+const PLANNING_INTERVAL_MS = 4000;
+const REPLAY_INTERVAL_MS = 2000;
 
-/** What the fleet needs of one session to find the shared wind and course. */
-export interface Survey {
+/** A session with a sample every `PLANNING_INTERVAL_MS`, from which `planFleets` works. */
+export interface DownsampledSession {
   sessionId: string;
   input: Omit<SessionInput, 'trackPoints'>;
   segments: Sample[][];
@@ -38,15 +38,18 @@ function downsampleSeries<Item extends { t: number; segmentIndex: number }>(
   );
 }
 
-function assignShoreFlags(samples: Sample[], input: Survey['input']): void {
+function assignShoreFlags(samples: Sample[], input: DownsampledSession['input']): void {
   const steps = createTrackSteps(samples);
   const shorePeriods = [...detectStationaryPeriods(steps), ...detectVehiclePeriods(steps)];
   assignSailingFlags(samples, joinPeriods(shorePeriods, steps), input);
 }
 
-export function surveySession(sessionId: string, { trackPoints, ...input }: SessionInput): Survey {
+export function downsampleSession(
+  sessionId: string,
+  { trackPoints, ...input }: SessionInput,
+): DownsampledSession {
   const segments = createSampleSegments(
-    downsampleSeries(trackPoints, SURVEY_INTERVAL_MS),
+    downsampleSeries(trackPoints, PLANNING_INTERVAL_MS),
     'course',
   );
   const samples = joinRuns(segments);
@@ -54,15 +57,18 @@ export function surveySession(sessionId: string, { trackPoints, ...input }: Sess
   return { sessionId, input, segments, samples };
 }
 
-/** Gives the speeds and wind angles of the session's analysis, at a third of its cost. */
+/** Returns the same speeds and wind angles as `analyzeSession`, at a third of its cost. */
 export function createFleetTrack(sessionId: string, input: SessionInput): FleetTrack {
   const segments = createSampleSegments(input.trackPoints, input.headingSource ?? 'course');
   const allSamples = joinRuns(segments);
   assignShoreFlags(allSamples, input);
   runToCompletion(assignWind(segments, input));
-  const samples = downsampleSeries(allSamples, TRACK_INTERVAL_MS).map((sample, index, thinned) => ({
-    ...sample,
-    durationS: index === 0 || sample.durationS === 0 ? 0 : (sample.t - thinned[index - 1].t) / 1000,
-  }));
+  const samples = downsampleSeries(allSamples, REPLAY_INTERVAL_MS).map(
+    (sample, index, downsampled) => ({
+      ...sample,
+      durationS:
+        index === 0 || sample.durationS === 0 ? 0 : (sample.t - downsampled[index - 1].t) / 1000,
+    }),
+  );
   return { sessionId, samples };
 }
