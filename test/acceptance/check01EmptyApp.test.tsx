@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { launchTestPhone } from '@test/support/launchTestPhone';
-import { fillField, pressControl, renderApp } from '@test/support/renderApp';
+import { renderApp } from '@test/support/renderApp';
+import { fillField, pressControl } from '@test/support/userActions';
 
 const INTRODUCTION_COUNT = 4;
 

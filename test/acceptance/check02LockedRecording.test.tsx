@@ -1,11 +1,11 @@
 import { runSimulation } from '@luffline/dev/simulator';
 import { act, screen } from '@testing-library/react-native';
 
-import { holdControl } from '@test/support/holdControl';
 import { launchTestPhone } from '@test/support/launchTestPhone';
 import { playTrack } from '@test/support/recordTrack';
-import { pressControl, renderApp } from '@test/support/renderApp';
+import { renderApp } from '@test/support/renderApp';
 import { seedBoat } from '@test/support/seedPhone';
+import { holdControl, pressControl } from '@test/support/userActions';
 
 async function recordFiveMinutesLocked() {
   const phone = await launchTestPhone();

@@ -1,6 +1,6 @@
-import { advanceClock } from '@test/support/advanceClock';
 import { launchTestPhone } from '@test/support/launchTestPhone';
-import { pressControl, renderApp } from '@test/support/renderApp';
+import { advanceClock, renderApp } from '@test/support/renderApp';
+import { pressControl } from '@test/support/userActions';
 
 /** Returns each sound that played, with the seconds that remained then. */
 async function runThreeMinuteSequence() {

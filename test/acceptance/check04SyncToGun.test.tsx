@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { advanceClock } from '@test/support/advanceClock';
 import { launchTestPhone } from '@test/support/launchTestPhone';
-import { pressControl, renderApp } from '@test/support/renderApp';
+import { advanceClock, renderApp } from '@test/support/renderApp';
+import { pressControl } from '@test/support/userActions';
 
 test('check 4: Sync at 2:52 jumps the timer to 3:00', async () => {
   const phone = await launchTestPhone();

@@ -2,8 +2,9 @@ import { screen, within } from '@testing-library/react-native';
 
 import { buildTrack, NORTHERLY_WIND } from '@test/support/buildTrack';
 import { launchTestPhone } from '@test/support/launchTestPhone';
-import { pressControl, renderApp } from '@test/support/renderApp';
+import { renderApp } from '@test/support/renderApp';
 import { seedSession } from '@test/support/seedPhone';
+import { pressControl } from '@test/support/userActions';
 
 test.each([
   ['port', 45],

@@ -6,8 +6,9 @@ import { router } from 'expo-router';
 
 import { buildTrack, NORTHERLY_WIND } from '@test/support/buildTrack';
 import { launchTestPhone } from '@test/support/launchTestPhone';
-import { pressControl, renderApp } from '@test/support/renderApp';
+import { renderApp } from '@test/support/renderApp';
 import { seedSession } from '@test/support/seedPhone';
+import { pressControl } from '@test/support/userActions';
 
 const POLAR_CSV = readFileSync(path.join(__dirname, '../fixtures/polars/keelboat-5x8.csv'), 'utf8');
 

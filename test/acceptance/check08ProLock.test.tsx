@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { advanceClock } from '@test/support/advanceClock';
 import { launchTestPhone } from '@test/support/launchTestPhone';
-import { pressControl, renderApp } from '@test/support/renderApp';
+import { advanceClock, renderApp } from '@test/support/renderApp';
+import { pressControl } from '@test/support/userActions';
 
 test('check 8: a free user who opens Smart Start Line gets the upgrade sheet', async () => {
   await renderApp(await launchTestPhone(), '/timer');

@@ -2,9 +2,10 @@ import { act, screen } from '@testing-library/react-native';
 
 import { launchTestPhone } from '@test/support/launchTestPhone';
 import { playStraightTrack } from '@test/support/recordTrack';
-import { fillField, pressControl, renderApp } from '@test/support/renderApp';
+import { renderApp } from '@test/support/renderApp';
 import { makePro } from '@test/support/setPro';
 import { buildLineEnds } from '@test/support/startLine';
+import { fillField, pressControl } from '@test/support/userActions';
 
 test('check 9: TWD 180 and a line bearing of 95° show 5° with the boat end favoured', async () => {
   const { pin, boatEnd } = buildLineEnds(95);

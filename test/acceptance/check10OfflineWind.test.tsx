@@ -2,8 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { START_T } from '@test/support/buildTrack';
 import { launchTestPhone } from '@test/support/launchTestPhone';
-import { pressControl, renderApp } from '@test/support/renderApp';
+import { renderApp } from '@test/support/renderApp';
 import { seedSession } from '@test/support/seedPhone';
+import { pressControl } from '@test/support/userActions';
 
 test('check 10: fetching without a network shows the error message and keeps the manual wind', async () => {
   const phone = await launchTestPhone();

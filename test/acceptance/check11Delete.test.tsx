@@ -9,8 +9,9 @@ import {
   syncPhones,
 } from '@test/account/syncPhones';
 import { setUpTestServer } from '@test/server/setUpTestServer';
-import { pressControl, renderApp } from '@test/support/renderApp';
+import { renderApp } from '@test/support/renderApp';
 import { seedSession } from '@test/support/seedPhone';
+import { pressControl } from '@test/support/userActions';
 
 const server = setUpTestServer();
 

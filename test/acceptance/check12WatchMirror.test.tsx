@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { advanceClock } from '@test/support/advanceClock';
 import { launchTestPhone, type TestPhone } from '@test/support/launchTestPhone';
-import { pressControl, renderApp } from '@test/support/renderApp';
+import { advanceClock, renderApp } from '@test/support/renderApp';
+import { pressControl } from '@test/support/userActions';
 import { getWatchDisplay, openWatchApp } from '@test/support/watch';
 
 /** Starts 3-2-1-0 on the phone. At 2:50 a watch opens, with 500 ms latency and a clock 5 s off. */

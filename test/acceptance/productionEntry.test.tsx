@@ -1,11 +1,9 @@
 import { emitNativeFix } from '@test/support/mockNativeLibraries';
+import { fillField, holdControl, pressControl } from '@test/support/userActions';
 
 import { runSimulation } from '@luffline/dev/simulator';
 import { act, render, screen } from '@testing-library/react-native';
 import { Alert, AppRegistry, AppState } from 'react-native';
-
-import { holdControl } from '@test/support/holdControl';
-import { fillField, pressControl } from '@test/support/renderApp';
 
 async function launchProductionEntry() {
   const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');

@@ -6,8 +6,7 @@ import fc from 'fast-check';
 
 import { createI18n } from '@/i18n/createI18n';
 import { suggestQuestions } from '@/services/coach/suggestQuestions';
-import { buildRaceRecord, getTrackTime } from '@test/support/buildRace';
-import { buildWaiting } from '@test/support/buildRaceDay';
+import { buildRaceRecord, buildWaiting, getTrackTime } from '@test/support/buildRace';
 import { buildTrack, buildTurn, NORTHERLY_WIND } from '@test/support/buildTrack';
 
 /** Returns a beat of 322 s whose two tacks slow to `turnSpeedsKn`, then a run of 218 s. */

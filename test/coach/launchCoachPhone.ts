@@ -1,12 +1,10 @@
 import { runSimulation, type SimulationFaults } from '@luffline/dev/simulator';
 
 import { saveStartLine } from '@/services/start/storedLines';
-import { changeSpeed, TWO_LAPS } from '@test/support/buildRace';
-import { buildWaiting } from '@test/support/buildRaceDay';
+import { buildWaiting, changeSpeed, TWO_LAPS } from '@test/support/buildRace';
 import { buildTrack, NORTHERLY_WIND } from '@test/support/buildTrack';
 import { launchTestPhone } from '@test/support/launchTestPhone';
-import { seedBoat, seedSession } from '@test/support/seedPhone';
-import { seedPolar } from '@test/support/seedPolar';
+import { seedBoat, seedPolar, seedSession } from '@test/support/seedPhone';
 import { makePro } from '@test/support/setPro';
 import type { TestServer } from '@test/support/startTestServer';
 

@@ -4,7 +4,8 @@ import { AccessibilityInfo } from 'react-native';
 import { launchTestPhone } from '@test/support/launchTestPhone';
 import { openSummary } from '@test/support/openSummary';
 import { launchRecordingPhone, playStraightTrack } from '@test/support/recordTrack';
-import { pressControl, renderApp } from '@test/support/renderApp';
+import { renderApp } from '@test/support/renderApp';
+import { pressControl } from '@test/support/userActions';
 
 describe('VoiceOver', () => {
   const announceMock = jest.mocked(AccessibilityInfo.announceForAccessibilityWithOptions);

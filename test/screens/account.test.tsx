@@ -11,11 +11,11 @@ import {
 } from '@test/account/syncPhones';
 import { fillStorageQuota } from '@test/server/fillStorageQuota';
 import { setUpTestServer } from '@test/server/setUpTestServer';
-import { holdControl } from '@test/support/holdControl';
 import { launchTestPhone, type TestPhone } from '@test/support/launchTestPhone';
 import { playTrack } from '@test/support/recordTrack';
-import { fillField, pressControl, renderApp } from '@test/support/renderApp';
+import { renderApp } from '@test/support/renderApp';
 import { seedBoat, seedSession } from '@test/support/seedPhone';
+import { fillField, holdControl, pressControl } from '@test/support/userActions';
 
 const EMAIL = 'sam@example.com';
 const NEW_PASSWORD = 'port-tack-flyer';

@@ -2,8 +2,9 @@ import { readSharedFile } from '@luffline/dev/standIns/files';
 import { screen } from '@testing-library/react-native';
 
 import { launchTestPhone } from '@test/support/launchTestPhone';
-import { pressControl, renderApp } from '@test/support/renderApp';
+import { renderApp } from '@test/support/renderApp';
 import { seedSession } from '@test/support/seedPhone';
+import { pressControl } from '@test/support/userActions';
 
 async function exportFromSettings() {
   const phone = await launchTestPhone();

@@ -2,8 +2,9 @@ import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { launchTestPhone } from '@test/support/launchTestPhone';
-import { fillField, pressControl, renderApp } from '@test/support/renderApp';
+import { renderApp } from '@test/support/renderApp';
 import { seedBoat, seedSession } from '@test/support/seedPhone';
+import { fillField, pressControl } from '@test/support/userActions';
 
 let phone;
 

@@ -4,8 +4,8 @@ import { launchCoachPhone } from '@test/coach/launchCoachPhone';
 import { setUpTestServer } from '@test/server/setUpTestServer';
 import type { TestPhone } from '@test/support/launchTestPhone';
 import { openSummary } from '@test/support/openSummary';
-import { fillField, pressControl, renderApp } from '@test/support/renderApp';
-import { waitForRequests } from '@test/support/waitForRequests';
+import { renderApp, waitForRequests } from '@test/support/renderApp';
+import { fillField, pressControl } from '@test/support/userActions';
 
 const server = setUpTestServer();
 

@@ -6,11 +6,10 @@ import { setUpTestServer } from '@test/server/setUpTestServer';
 import { BEAT, RUN } from '@test/support/buildRace';
 import { buildTrack, NORTHERLY_WIND } from '@test/support/buildTrack';
 import { launchTestPhone, type TestPhone } from '@test/support/launchTestPhone';
-import { renderApp } from '@test/support/renderApp';
+import { renderApp, waitForRequests } from '@test/support/renderApp';
 import { seedSession } from '@test/support/seedPhone';
 import { seedWeather, VENUE } from '@test/support/seedWeather';
 import { makePro } from '@test/support/setPro';
-import { waitForRequests } from '@test/support/waitForRequests';
 
 const VALUE_PATTERN =
   /(?:beat|reach|run|mark|tack|gybe) \d+|\d+(?:[.:]\d+)*|km\/h|\bk[mn]\b|\bnm\b|°m/g;

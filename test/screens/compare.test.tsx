@@ -1,13 +1,13 @@
 import { DAY_MS, serializeGpx } from '@luffline/core';
 import { screen } from '@testing-library/react-native';
 
-import { advanceClock } from '@test/support/advanceClock';
 import { changeSpeed, TWO_LAPS } from '@test/support/buildRace';
 import { buildTrack, NORTHERLY_WIND, START_T } from '@test/support/buildTrack';
 import { launchTestPhone } from '@test/support/launchTestPhone';
-import { pressControl, renderApp } from '@test/support/renderApp';
+import { advanceClock, renderApp } from '@test/support/renderApp';
 import { seedBoat, seedSession } from '@test/support/seedPhone';
 import { makePro } from '@test/support/setPro';
+import { pressControl } from '@test/support/userActions';
 
 const YESTERDAY_T = START_T - DAY_MS;
 

@@ -5,11 +5,11 @@ import { act, cleanup, screen } from '@testing-library/react-native';
 import { setUpTestServer } from '@test/server/setUpTestServer';
 import { NORTHERLY_WIND } from '@test/support/buildTrack';
 import { launchTestPhone, type TestPhone } from '@test/support/launchTestPhone';
-import { pressControl, renderApp } from '@test/support/renderApp';
+import { renderApp, waitForRequests } from '@test/support/renderApp';
 import { seedSession } from '@test/support/seedPhone';
 import { seedCoveredSession, seedWeather } from '@test/support/seedWeather';
 import { makePro } from '@test/support/setPro';
-import { waitForRequests } from '@test/support/waitForRequests';
+import { pressControl } from '@test/support/userActions';
 
 const server = setUpTestServer();
 let phone: TestPhone;

@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { buildTrack } from '@test/support/buildTrack';
 import { openSummary } from '@test/support/openSummary';
-import { pressControl } from '@test/support/renderApp';
 import { alternateBoards, joinBoards } from '@test/support/reviewSteps';
 import { makePro } from '@test/support/setPro';
+import { pressControl } from '@test/support/userActions';
 
 const STARBOARD = { durationS: 120, headingDeg: 320 };
 const RUN = { durationS: 900, headingDeg: 185, speedKn: 7 };

@@ -1,10 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { holdControl } from '@test/support/holdControl';
 import { launchTestPhone } from '@test/support/launchTestPhone';
 import { launchRecordingPhone } from '@test/support/recordTrack';
-import { fillField, pressControl, renderApp } from '@test/support/renderApp';
-import { tapControl } from '@test/support/tapControl';
+import { renderApp } from '@test/support/renderApp';
+import { fillField, holdControl, pressControl, tapControl } from '@test/support/userActions';
 
 async function openTimer() {
   const phone = await launchTestPhone();

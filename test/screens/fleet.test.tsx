@@ -1,13 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { advanceClock } from '@test/support/advanceClock';
 import { BEAT, changeSpeed, getTrackTime, TWO_LAPS } from '@test/support/buildRace';
 import { buildTrack, NORTHERLY_WIND } from '@test/support/buildTrack';
-import { fireGesture } from '@test/support/fireGesture';
 import { launchTestPhone } from '@test/support/launchTestPhone';
-import { pressControl, renderApp } from '@test/support/renderApp';
+import { advanceClock, renderApp } from '@test/support/renderApp';
 import { seedBoat, seedSession } from '@test/support/seedPhone';
 import { makeFree, makePro } from '@test/support/setPro';
+import { fireGesture, pressControl } from '@test/support/userActions';
 
 /** Kestrel is the sailor's own. */
 const SPEEDS_KN = { Kestrel: 5.5, Tern: 6, Petrel: 5.25, Skua: 5 };

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { holdControl } from '@test/support/holdControl';
 import { launchTestPhone } from '@test/support/launchTestPhone';
 import { launchRecordingPhone, playStraightTrack } from '@test/support/recordTrack';
-import { fillField, pressControl, renderApp } from '@test/support/renderApp';
+import { renderApp } from '@test/support/renderApp';
 import { seedBoat } from '@test/support/seedPhone';
+import { fillField, holdControl, pressControl } from '@test/support/userActions';
 
 async function openHomeAfterKill() {
   const { phone } = await launchRecordingPhone();

@@ -2,11 +2,12 @@ import { DAY_MS, serializeGpx } from '@luffline/core';
 import { readSharedFile } from '@luffline/dev/standIns/files';
 import { act, screen } from '@testing-library/react-native';
 
-import { buildFleetGpx } from '@test/support/buildFleetGpx';
+import { buildFleetGpx } from '@test/support/buildFleet';
 import { buildTrack } from '@test/support/buildTrack';
 import { launchTestPhone } from '@test/support/launchTestPhone';
-import { fillField, pressControl, renderApp } from '@test/support/renderApp';
+import { renderApp } from '@test/support/renderApp';
 import { seedBoat, seedSession } from '@test/support/seedPhone';
+import { fillField, pressControl } from '@test/support/userActions';
 
 const TRACK_POINTS = buildTrack([{ durationS: 120, headingDeg: 90 }]);
 const GPX_TEXT = serializeGpx({ name: 'Evening race', trackPoints: TRACK_POINTS });

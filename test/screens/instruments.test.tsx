@@ -1,12 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { advanceClock } from '@test/support/advanceClock';
 import { connectInstruments, INSTRUMENT_TEXT } from '@test/support/instruments';
 import { launchTestPhone } from '@test/support/launchTestPhone';
-import { openLivePage } from '@test/support/openLivePage';
 import { launchRecordingPhone, playStraightTrack } from '@test/support/recordTrack';
-import { fillField, pressControl, renderApp } from '@test/support/renderApp';
+import { advanceClock, renderApp } from '@test/support/renderApp';
 import { seedBoat } from '@test/support/seedPhone';
+import { fillField, openLivePage, pressControl } from '@test/support/userActions';
 
 async function saveField(label: string, text: string, { isReachable = true } = {}) {
   const phone = await launchTestPhone();

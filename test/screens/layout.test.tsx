@@ -5,8 +5,9 @@ import { TrackThumbnail } from '@/components/sessions/TrackThumbnail';
 import { ToastView } from '@/components/ToastView';
 import { launchTestPhone } from '@test/support/launchTestPhone';
 import { launchRecordingPhone } from '@test/support/recordTrack';
-import { pressControl, renderApp } from '@test/support/renderApp';
+import { renderApp } from '@test/support/renderApp';
 import { seedSession } from '@test/support/seedPhone';
+import { pressControl } from '@test/support/userActions';
 
 function setWindow(width: number, height: number, fontScale = 1) {
   Dimensions.set({ window: { width, height, fontScale, scale: 2 } });

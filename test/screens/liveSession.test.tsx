@@ -3,14 +3,12 @@ import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { THEMES } from '@/theme';
-import { advanceClock } from '@test/support/advanceClock';
 import { START_T } from '@test/support/buildTrack';
-import { holdControl } from '@test/support/holdControl';
 import { launchTestPhone } from '@test/support/launchTestPhone';
-import { openLivePage } from '@test/support/openLivePage';
 import { launchRecordingPhone, playStraightTrack } from '@test/support/recordTrack';
-import { fillField, pressControl, renderApp } from '@test/support/renderApp';
-import { seedPolar } from '@test/support/seedPolar';
+import { advanceClock, renderApp } from '@test/support/renderApp';
+import { seedPolar } from '@test/support/seedPhone';
+import { fillField, holdControl, openLivePage, pressControl } from '@test/support/userActions';
 
 function playFixes(phone, durationS: number, overrides = {}) {
   return act(async () => playStraightTrack(phone, durationS, overrides));

@@ -4,9 +4,9 @@ import { act, screen } from '@testing-library/react-native';
 
 import { buildTrack, ORIGIN } from '@test/support/buildTrack';
 import { connectInstruments } from '@test/support/instruments';
-import { openLivePage } from '@test/support/openLivePage';
 import { launchRecordingPhone, playStraightTrack, playTrack } from '@test/support/recordTrack';
-import { pressControl, renderApp } from '@test/support/renderApp';
+import { renderApp } from '@test/support/renderApp';
+import { openLivePage, pressControl } from '@test/support/userActions';
 
 /** Sails each `[durationS, headingDeg]` at 6 kn in a northerly, and opens the page `title`. */
 async function openPageAfter(title: string, steps: number[][]) {

@@ -3,11 +3,11 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { BackHandler, Modal, Platform } from 'react-native';
 
-import { holdControl } from '@test/support/holdControl';
 import { launchTestPhone } from '@test/support/launchTestPhone';
 import { openSummary } from '@test/support/openSummary';
 import { launchRecordingPhone, playStraightTrack } from '@test/support/recordTrack';
-import { fillField, pressControl, renderApp, ROUTES_DIRECTORY } from '@test/support/renderApp';
+import { renderApp, ROUTES_DIRECTORY } from '@test/support/renderApp';
+import { fillField, holdControl, pressControl } from '@test/support/userActions';
 
 /** One URL for each route file, with an unknown value for each path parameter. */
 const ROUTE_URLS = readdirSync(ROUTES_DIRECTORY, { recursive: true, encoding: 'utf8' })

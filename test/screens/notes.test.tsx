@@ -4,8 +4,9 @@ import { screen } from '@testing-library/react-native';
 import { buildTackTrack } from '@test/support/buildTrack';
 import { launchTestPhone } from '@test/support/launchTestPhone';
 import { openSummary } from '@test/support/openSummary';
-import { fillField, pressControl, renderApp } from '@test/support/renderApp';
+import { renderApp } from '@test/support/renderApp';
 import { seedSession } from '@test/support/seedPhone';
+import { fillField, pressControl } from '@test/support/userActions';
 
 const NO_NOTES = { result: '', notes: '', rigSettings: '' };
 

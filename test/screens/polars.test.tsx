@@ -3,9 +3,9 @@ import { router } from 'expo-router';
 
 import { buildTrack, NORTHERLY_WIND } from '@test/support/buildTrack';
 import { launchTestPhone } from '@test/support/launchTestPhone';
-import { fillField, pressControl, renderApp } from '@test/support/renderApp';
-import { seedBoat, seedSession } from '@test/support/seedPhone';
-import { seedPolar } from '@test/support/seedPolar';
+import { renderApp } from '@test/support/renderApp';
+import { seedBoat, seedPolar, seedSession } from '@test/support/seedPhone';
+import { fillField, pressControl } from '@test/support/userActions';
 
 const GRID = { twsBins: [6, 12], twaBins: [90], targets: [[5, 7]] };
 

@@ -5,10 +5,10 @@ import { View } from 'react-native';
 import type { Ports } from '@/ports';
 import { buildTrack, NORTHERLY_WIND, START_T } from '@test/support/buildTrack';
 import { launchTestPhone } from '@test/support/launchTestPhone';
-import { pressControl, renderApp } from '@test/support/renderApp';
-import { seedBoat, seedSession } from '@test/support/seedPhone';
-import { seedPolar } from '@test/support/seedPolar';
+import { renderApp } from '@test/support/renderApp';
+import { seedBoat, seedPolar, seedSession } from '@test/support/seedPhone';
 import { makePro } from '@test/support/setPro';
+import { pressControl } from '@test/support/userActions';
 
 const TEN_KNOT_POLAR = {
   twsBins: [8, 12],

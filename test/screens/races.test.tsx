@@ -4,11 +4,11 @@ import { loadCourseInput } from '@/services/start/courseStorage';
 import { saveStartLine } from '@/services/start/storedLines';
 import { TWO_LAPS } from '@test/support/buildRace';
 import { buildTrack, NORTHERLY_WIND, START_T } from '@test/support/buildTrack';
-import { fireGesture } from '@test/support/fireGesture';
 import { launchTestPhone } from '@test/support/launchTestPhone';
-import { pressControl, renderApp } from '@test/support/renderApp';
+import { renderApp } from '@test/support/renderApp';
 import { seedSession } from '@test/support/seedPhone';
 import { buildLineEnds, getPositionFromPin } from '@test/support/startLine';
+import { fireGesture, pressControl } from '@test/support/userActions';
 
 const getTrackTimeMs = (offsetS: number) => START_T + offsetS * 1000;
 

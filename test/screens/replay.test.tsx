@@ -3,12 +3,11 @@ import { router } from 'expo-router';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { Path } from 'react-native-svg';
 
-import { advanceClock } from '@test/support/advanceClock';
 import { buildTrack, START_T } from '@test/support/buildTrack';
-import { fireGesture } from '@test/support/fireGesture';
 import { openSummary } from '@test/support/openSummary';
-import { pressControl } from '@test/support/renderApp';
+import { advanceClock } from '@test/support/renderApp';
 import { makePro } from '@test/support/setPro';
+import { fireGesture, pressControl } from '@test/support/userActions';
 
 /** One beat whose speed shows the position in the replay. The tack is at 200 s. */
 const TRACK_POINTS = buildTrack([

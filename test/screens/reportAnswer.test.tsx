@@ -3,9 +3,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { launchCoachPhone } from '@test/coach/launchCoachPhone';
 import { setUpTestServer } from '@test/server/setUpTestServer';
 import type { TestPhone } from '@test/support/launchTestPhone';
-import { pressControl, renderApp } from '@test/support/renderApp';
+import { renderApp, waitForRequests } from '@test/support/renderApp';
+import { pressControl } from '@test/support/userActions';
 import type { TestServer } from '@test/support/startTestServer';
-import { waitForRequests } from '@test/support/waitForRequests';
 
 async function openAnsweredChat(server: TestServer) {
   const { phone, sessionId } = await launchCoachPhone(server, { durationS: 200 });

@@ -4,9 +4,9 @@ import { buildBeat, buildTrack } from '@test/support/buildTrack';
 import { launchTestPhone } from '@test/support/launchTestPhone';
 import { openSummary, type SeededSummary } from '@test/support/openSummary';
 import { startRecording } from '@test/support/recordTrack';
-import { fillField, pressControl, renderApp } from '@test/support/renderApp';
-import { seedBoat, seedSeason } from '@test/support/seedPhone';
-import { seedPolar } from '@test/support/seedPolar';
+import { renderApp } from '@test/support/renderApp';
+import { seedBoat, seedPolar, seedSeason } from '@test/support/seedPhone';
+import { fillField, pressControl } from '@test/support/userActions';
 
 async function pressAction(name: string) {
   await pressControl('Session actions');

@@ -2,8 +2,9 @@ import { DAY_MS } from '@luffline/core';
 import { screen } from '@testing-library/react-native';
 
 import { launchTestPhone } from '@test/support/launchTestPhone';
-import { fillField, pressControl, renderApp } from '@test/support/renderApp';
+import { renderApp } from '@test/support/renderApp';
 import { seedBoat, seedSession } from '@test/support/seedPhone';
+import { fillField, pressControl } from '@test/support/userActions';
 
 let phone;
 let repositories;

@@ -3,7 +3,8 @@ import { Linking } from 'react-native';
 
 import { setUpTestServer } from '@test/server/setUpTestServer';
 import { launchTestPhone } from '@test/support/launchTestPhone';
-import { fillField, pressControl, renderApp } from '@test/support/renderApp';
+import { renderApp } from '@test/support/renderApp';
+import { fillField, pressControl } from '@test/support/userActions';
 
 const EMAIL = 'sam@example.com';
 

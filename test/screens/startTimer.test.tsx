@@ -2,15 +2,14 @@ import type { TrackPoint } from '@luffline/core';
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { advanceClock } from '@test/support/advanceClock';
 import { NORTHERLY_WIND } from '@test/support/buildTrack';
-import { holdControl } from '@test/support/holdControl';
 import { launchTestPhone, type TestPhone } from '@test/support/launchTestPhone';
 import { playStraightTrack, startRecording } from '@test/support/recordTrack';
-import { pressControl, renderApp } from '@test/support/renderApp';
+import { advanceClock, renderApp } from '@test/support/renderApp';
 import { seedBoat } from '@test/support/seedPhone';
 import { makePro } from '@test/support/setPro';
 import { buildLineEnds, getPositionFromPin, pingLine } from '@test/support/startLine';
+import { holdControl, pressControl } from '@test/support/userActions';
 
 async function openTimer(preparePhone: (phone: TestPhone) => unknown = () => {}) {
   const phone = await launchTestPhone();

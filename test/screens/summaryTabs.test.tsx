@@ -10,8 +10,8 @@ import {
   START_T,
 } from '@test/support/buildTrack';
 import { openSummary, type SeededSummary } from '@test/support/openSummary';
-import { pressControl } from '@test/support/renderApp';
-import { seedPolar } from '@test/support/seedPolar';
+import { seedPolar } from '@test/support/seedPhone';
+import { pressControl } from '@test/support/userActions';
 
 /** Tacks at 65, 136, 207 and 278 s. */
 const FOUR_TACKS = buildTrack(buildBeat(4));

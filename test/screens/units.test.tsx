@@ -3,7 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { buildTrack } from '@test/support/buildTrack';
 import { launchTestPhone } from '@test/support/launchTestPhone';
 import { launchRecordingPhone, playStraightTrack, playTrack } from '@test/support/recordTrack';
-import { fillField, pressControl, renderApp } from '@test/support/renderApp';
+import { renderApp } from '@test/support/renderApp';
+import { fillField, pressControl } from '@test/support/userActions';
 
 /** The declination there is 13° east. */
 const SAN_FRANCISCO = { lat: 37.8, lon: -122.4 };

@@ -3,8 +3,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { launchSignedInPhone, runDueRequests } from '@test/account/syncPhones';
 import { setUpTestServer } from '@test/server/setUpTestServer';
 import { launchTestPhone, type TestPhone } from '@test/support/launchTestPhone';
-import { fillField, pressControl, renderApp } from '@test/support/renderApp';
+import { renderApp } from '@test/support/renderApp';
 import { isPro } from '@test/support/setPro';
+import { fillField, pressControl } from '@test/support/userActions';
 
 const server = setUpTestServer();
 

@@ -11,12 +11,12 @@ import {
   NORTHERLY_WIND,
   START_T,
 } from '@test/support/buildTrack';
-import { fireGesture } from '@test/support/fireGesture';
 import { launchTestPhone, type TestPhone } from '@test/support/launchTestPhone';
 import { playStraightTrack, playTrack, startRecording } from '@test/support/recordTrack';
-import { fillField, pressControl, renderApp } from '@test/support/renderApp';
+import { renderApp } from '@test/support/renderApp';
 import { seedSession } from '@test/support/seedPhone';
 import { seedCoveredSession, seedWeather, VENUE } from '@test/support/seedWeather';
+import { fillField, fireGesture, pressControl } from '@test/support/userActions';
 
 const TWO_MARKS: WindRecord[] = [
   { t: START_T, twdDeg: 350, twsKn: null, source: 'observed' },

@@ -3,8 +3,9 @@ import { router } from 'expo-router';
 
 import { buildBeat, buildTrack } from '@test/support/buildTrack';
 import { launchTestPhone, type TestPhone } from '@test/support/launchTestPhone';
-import { fillField, pressControl, renderApp } from '@test/support/renderApp';
+import { renderApp } from '@test/support/renderApp';
 import { seedSession } from '@test/support/seedPhone';
+import { fillField, pressControl } from '@test/support/userActions';
 
 describe('Wind Entry for a session with an estimated wind', () => {
   let phone: TestPhone;

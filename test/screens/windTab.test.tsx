@@ -8,7 +8,7 @@ import {
   START_T,
 } from '@test/support/buildTrack';
 import { openSummary } from '@test/support/openSummary';
-import { pressControl } from '@test/support/renderApp';
+import { pressControl } from '@test/support/userActions';
 
 const FOUR_TACKS = buildTrack(buildBeat(4));
 const WRONG_WIND = [{ t: START_T, twdDeg: 12, twsKn: 10, source: 'manual' as const }];

@@ -1,6 +1,12 @@
-import { analyzeSession, type RaceRecord, type TrackPoint } from '@luffline/core';
+import {
+  analyzeSession,
+  type RaceRecord,
+  type SessionInput,
+  type SessionReport,
+  type TrackPoint,
+} from '@luffline/core';
 
-import { NORTHERLY_WIND, START_T, type TrackStep } from './buildTrack';
+import { buildTrack, NORTHERLY_WIND, START_T, type TrackStep } from './buildTrack';
 
 /** 655 m into `NORTHERLY_WIND` in 300 s, with a tack at 150 s. */
 export const BEAT: TrackStep[] = [
@@ -53,4 +59,38 @@ export function analyzeTrack(trackPoints: TrackPoint[], windRecords = NORTHERLY_
 /** Removes the points after `startS` and before `endS` from a track with one point a second. */
 export function insertGap(trackPoints: TrackPoint[], startS: number, endS: number): TrackPoint[] {
   return trackPoints.filter((_, second) => second <= startS || second >= endS);
+}
+
+/** Analyses `trackPoints` in `NORTHERLY_WIND` without a polar, unless `input` overrides them. */
+export function buildReport(
+  trackPoints: TrackPoint[],
+  input: Partial<SessionInput> = {},
+): SessionReport {
+  return analyzeSession({ trackPoints, windRecords: NORTHERLY_WIND, polar: null, ...input }).report;
+}
+
+/** Returns one-minute reaches at 3 kn on reciprocal headings, as before a start. */
+export function buildWaiting(minuteCount: number): TrackStep[] {
+  return Array.from({ length: minuteCount }, (_, index) => ({
+    durationS: 60,
+    headingDeg: index % 2 === 0 ? 90 : 270,
+    speedKn: 3,
+  }));
+}
+
+export function buildStop(durationS: number): TrackStep {
+  return { durationS, headingDeg: 45, speedKn: 0 };
+}
+
+export function reportSteps(steps: TrackStep[], input: Partial<SessionInput> = {}): SessionReport {
+  return buildReport(buildTrack(steps), input);
+}
+
+/** Returns the gun and finish of each race, in seconds from the start of the track. */
+export function listRaceOffsetsS({ races }: SessionReport): number[][] {
+  return races.map(({ gunT, finishT }) => [gunT, finishT].map(getTrackOffsetS));
+}
+
+export function listLegNames({ legs }: SessionReport): string[] {
+  return legs.map(({ name }) => `${name.kind} ${name.number}`);
 }

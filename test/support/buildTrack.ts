@@ -6,6 +6,7 @@ import {
   normalizeSignedDeg,
   type Position,
   type TrackPoint,
+  type TrackVertex,
   type WindRecord,
 } from '@luffline/core';
 
@@ -95,4 +96,21 @@ export function addLoggedWind(trackPoints: TrackPoint[], twaDeg = 45): TrackPoin
 /** Returns the points as a GPX file with only positions and times would give them. */
 export function removeVelocities(trackPoints: TrackPoint[]): TrackPoint[] {
   return trackPoints.map((point) => ({ ...point, sogKn: null, cogDeg: null, headingDeg: null }));
+}
+
+/** Ten metres of longitude at the equator. */
+const LON_STEP_DEG = 10 / 111_319.49;
+
+/** Returns vertices 1 s and 10 m apart, running east along the equator from longitude 0. */
+export function buildVertices(overrides: Partial<TrackVertex>[]): TrackVertex[] {
+  return overrides.map((override, index) => ({
+    t: START_T + index * 1000,
+    lat: 0,
+    lon: index * LON_STEP_DEG,
+    segmentIndex: 0,
+    isSailing: true,
+    sogKn: 6,
+    pctPolar: null,
+    ...override,
+  }));
 }

@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, configure, render } from '@testing-library/react-native';
 import { getMockContext } from 'expo-router/testing-library';
 // The testing library must load first, because it mocks the router's native dependencies.
 import { ExpoRoot } from 'expo-router';
@@ -29,13 +29,12 @@ export async function renderApp({ services }: TestPhone, url = '/', { isOnboarde
   await act(async () => {});
 }
 
-/** Waits for an enabled control with this accessible name, and presses it. */
-export async function pressControl(name: string | RegExp, role = 'button') {
-  const control = await screen.findByRole(role, { name, disabled: false });
-  await act(async () => void fireEvent.press(control));
+/** Advances the phone's clock, and renders the updates that result. */
+export function advanceClock({ clock }: TestPhone, durationMs: number) {
+  return act(async () => clock.advanceBy(durationMs));
 }
 
-export async function fillField(label: string | RegExp, text: string) {
-  const field = await screen.findByLabelText(label);
-  await act(async () => void fireEvent.changeText(field, text));
+/** Waits until the request queue is idle, and renders the updates that result. */
+export function waitForRequests({ services }: TestPhone) {
+  return act(() => services.account.queue.waitUntilIdle());
 }

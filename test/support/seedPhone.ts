@@ -1,6 +1,8 @@
 import { DAY_MS, type TrackPoint, type WindRecord } from '@luffline/core';
+import { SIMULATOR_POLAR } from '@luffline/dev/simulator';
 
 import type { BoatDetails } from '@/services/boats/boatService';
+import type { PolarDraft } from '@/services/polars/polarLibrary';
 
 import { buildTackTrack, NORTHERLY_WIND } from './buildTrack';
 import type { TestPhone } from './launchTestPhone';
@@ -47,4 +49,15 @@ export async function seedSeason(phone: TestPhone, sessionCount: number) {
     );
   }
   return sessionIds;
+}
+
+/** Adds an active polar to the boat, by default the simulator's. Returns its id. */
+export function seedPolar(
+  { services }: TestPhone,
+  boatId: string,
+  draft: Partial<PolarDraft> = {},
+) {
+  const defaults = { ...SIMULATOR_POLAR, boatId, name: 'Class polar' };
+  services.polars.library.savePolar({ ...defaults, source: 'manual', ...draft });
+  return services.repositories.polars.findActivePolar(boatId)!.id;
 }

@@ -1,7 +1,7 @@
 import { runSimulation, SIMULATOR_POLAR } from '@luffline/dev/simulator';
 import { createCorrelatedSource, createNormalSource } from '@luffline/dev/simulator/random';
+import { buildReport } from '@test/support/buildRace';
 import { buildTrack, ORIGIN, removeVelocities, START_T } from '@test/support/buildTrack';
-import { buildReport } from '@test/support/buildTrackReport';
 import fc from 'fast-check';
 
 import {

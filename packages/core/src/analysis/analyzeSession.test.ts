@@ -1,3 +1,4 @@
+import { buildReport } from '@test/support/buildRace';
 import {
   buildBeat,
   buildTackTrack,
@@ -5,7 +6,6 @@ import {
   removeVelocities,
   START_T,
 } from '@test/support/buildTrack';
-import { buildReport } from '@test/support/buildTrackReport';
 
 /** 600 s at 6 kn. */
 const ONE_NM_STEPS = [{ durationS: 601, headingDeg: 90 }];

@@ -1,6 +1,5 @@
-import { buildRaceRecord, getTrackTime, TWO_LAPS } from '@test/support/buildRace';
+import { buildRaceRecord, buildReport, getTrackTime, TWO_LAPS } from '@test/support/buildRace';
 import { buildTrack } from '@test/support/buildTrack';
-import { buildReport } from '@test/support/buildTrackReport';
 
 import { selectRaceReport } from './selectRace';
 

@@ -1,8 +1,7 @@
 import { runSimulation, SIMULATOR_POLAR } from '@luffline/dev/simulator';
 
-import { buildRaceRecord, getTrackTime } from '@test/support/buildRace';
+import { buildRaceRecord, buildReport, getTrackTime } from '@test/support/buildRace';
 import { type TrackStep } from '@test/support/buildTrack';
-import { buildReport } from '@test/support/buildTrackReport';
 import { alternateBoards, joinBoards, reviewSteps } from '@test/support/reviewSteps';
 
 import { selectRaceReport } from '../analysis';

@@ -1,5 +1,5 @@
+import { buildReport } from '@test/support/buildRace';
 import { addLoggedWind, buildBeat, buildTrack, START_T } from '@test/support/buildTrack';
-import { buildReport } from '@test/support/buildTrackReport';
 import { alternateBoards, joinBoards } from '@test/support/reviewSteps';
 
 import { findNearestByTime } from '../track/timeSeries';

@@ -1,3 +1,4 @@
+import { buildReport } from '@test/support/buildRace';
 import {
   buildBeat,
   buildTrack,
@@ -5,7 +6,6 @@ import {
   NORTHERLY_WIND,
   START_T,
 } from '@test/support/buildTrack';
-import { buildReport } from '@test/support/buildTrackReport';
 
 import { calculateBearingDeg } from '../geometry';
 

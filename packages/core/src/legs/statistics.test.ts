@@ -1,5 +1,5 @@
+import { buildReport } from '@test/support/buildRace';
 import { buildBeat, buildTrack } from '@test/support/buildTrack';
-import { buildReport } from '@test/support/buildTrackReport';
 
 const POLAR = {
   twsBins: [10],

@@ -1,3 +1,4 @@
+import { buildReport } from '@test/support/buildRace';
 import {
   buildCourse,
   buildTackTrack,
@@ -6,7 +7,6 @@ import {
   removeVelocities,
   START_T,
 } from '@test/support/buildTrack';
-import { buildReport } from '@test/support/buildTrackReport';
 
 function detectManoeuvres(steps) {
   return buildReport(buildTrack(steps)).manoeuvres;

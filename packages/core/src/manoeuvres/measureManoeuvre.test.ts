@@ -1,5 +1,5 @@
+import { buildReport } from '@test/support/buildRace';
 import { buildCourse, buildTackTrack, buildTrack, buildTurn } from '@test/support/buildTrack';
-import { buildReport } from '@test/support/buildTrackReport';
 
 function measureFirstManoeuvre(steps) {
   return buildReport(buildTrack(steps)).manoeuvres[0];

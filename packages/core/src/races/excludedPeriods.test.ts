@@ -1,13 +1,14 @@
 import {
   BEAT,
   buildRaceRecord,
+  buildReport,
+  buildStop,
   getTrackOffsetS,
   getTrackTime,
+  reportSteps,
   TWO_LAPS,
 } from '@test/support/buildRace';
-import { buildStop, reportSteps } from '@test/support/buildRaceDay';
 import { buildTrack } from '@test/support/buildTrack';
-import { buildReport } from '@test/support/buildTrackReport';
 
 /** 2,040 s and 3.4 nm at 6 kn. */
 const SAILING = [...TWO_LAPS, ...TWO_LAPS];

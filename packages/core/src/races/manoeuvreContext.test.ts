@@ -1,7 +1,12 @@
-import { BEAT, buildRaceRecord, getTrackTime, RUN } from '@test/support/buildRace';
-import { reportSteps } from '@test/support/buildRaceDay';
+import {
+  BEAT,
+  buildRaceRecord,
+  buildReport,
+  getTrackTime,
+  reportSteps,
+  RUN,
+} from '@test/support/buildRace';
 import { buildTackTrack } from '@test/support/buildTrack';
-import { buildReport } from '@test/support/buildTrackReport';
 
 const [PORT_BOARD, STARBOARD_BOARD] = BEAT;
 

@@ -1,14 +1,15 @@
 import {
   BEAT,
   buildRaceRecord,
+  buildReport,
   getTrackOffsetS,
   getTrackTime,
+  listLegNames,
+  reportSteps,
   RUN,
   TWO_LAPS,
 } from '@test/support/buildRace';
-import { listLegNames, reportSteps } from '@test/support/buildRaceDay';
 import { buildTrack, type TrackStep } from '@test/support/buildTrack';
-import { buildReport } from '@test/support/buildTrackReport';
 
 import { calculateDestination } from '../geometry';
 import type { MarkCorrection } from './types';

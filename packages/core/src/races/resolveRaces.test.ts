@@ -1,20 +1,18 @@
 import {
   BEAT,
   buildRaceRecord,
-  getTrackTime,
-  insertGap,
-  RUN,
-  TWO_LAPS,
-} from '@test/support/buildRace';
-import {
+  buildReport,
   buildStop,
   buildWaiting,
+  getTrackTime,
+  insertGap,
   listLegNames,
   listRaceOffsetsS,
   reportSteps,
-} from '@test/support/buildRaceDay';
+  RUN,
+  TWO_LAPS,
+} from '@test/support/buildRace';
 import { buildTrack, ORIGIN } from '@test/support/buildTrack';
-import { buildReport } from '@test/support/buildTrackReport';
 
 import { calculateDestination } from '../geometry';
 

@@ -1,6 +1,5 @@
-import { buildRaceRecord } from '@test/support/buildRace';
+import { buildRaceRecord, buildReport } from '@test/support/buildRace';
 import { buildCourse, buildTrack, ORIGIN, START_T } from '@test/support/buildTrack';
-import { buildReport } from '@test/support/buildTrackReport';
 
 import { calculateDestination } from '../geometry';
 import { findNearestByTime } from '../track/timeSeries';

@@ -1,5 +1,5 @@
+import { buildReport } from '@test/support/buildRace';
 import { buildBeat, buildCourse, buildTrack, removeVelocities } from '@test/support/buildTrack';
-import { buildReport } from '@test/support/buildTrackReport';
 
 const BEAT_HEADINGS_DEG = [65, 155, 65, 155, 65];
 const RUN_HEADINGS_DEG = [250, 330, 250, 330, 250];

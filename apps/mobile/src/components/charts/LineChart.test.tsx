@@ -3,9 +3,9 @@ import type { ComponentProps } from 'react';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import Svg from 'react-native-svg';
 
-import { fireGesture } from '@test/support/fireGesture';
 import { launchTestPhone } from '@test/support/launchTestPhone';
 import { renderWithServices } from '@test/support/renderWithServices';
+import { fireGesture } from '@test/support/userActions';
 
 import { LineChart } from './LineChart';
 

@@ -1,4 +1,4 @@
-import { buildVertices } from '@test/support/buildVertices';
+import { buildVertices } from '@test/support/buildTrack';
 
 import { createSpeedPoints } from './createSpeedPoints';
 

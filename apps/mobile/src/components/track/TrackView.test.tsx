@@ -3,11 +3,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { ComponentProps } from 'react';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { buildVertices } from '@test/support/buildVertices';
-import { fireGesture } from '@test/support/fireGesture';
+import { buildVertices } from '@test/support/buildTrack';
 import { launchTestPhone } from '@test/support/launchTestPhone';
-import { pressControl } from '@test/support/renderApp';
 import { renderWithServices } from '@test/support/renderWithServices';
+import { fireGesture, pressControl } from '@test/support/userActions';
 
 import type { MapComponent, MapProps } from '@/ports/views';
 

@@ -1,6 +1,6 @@
 import type { TrackVertex } from '@luffline/core';
 
-import { buildVertices } from '@test/support/buildVertices';
+import { buildVertices } from '@test/support/buildTrack';
 
 import { createColorScale } from './colorScale';
 

@@ -5,8 +5,7 @@ import { gunzipSync, gzipSync, strFromU8, strToU8 } from 'fflate';
 import { DEFAULT_PAYLOADS } from '@test/server/buildChanges';
 import { buildTrack } from '@test/support/buildTrack';
 import { launchTestPhone } from '@test/support/launchTestPhone';
-import { seedBoat, seedSession } from '@test/support/seedPhone';
-import { seedPolar } from '@test/support/seedPolar';
+import { seedBoat, seedPolar, seedSession } from '@test/support/seedPhone';
 
 const OPTIONS = { signal: new AbortController().signal, onProgress: () => undefined };
 const RECORD_TYPES = ENTITY_TYPES.filter((type) => ENTITY_RULES[type].parentType === 'session');

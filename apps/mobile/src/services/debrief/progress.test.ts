@@ -2,8 +2,7 @@ import { launchProPhone, syncPhones } from '@test/account/syncPhones';
 import { setUpTestServer } from '@test/server/setUpTestServer';
 import { buildTrack, NORTHERLY_WIND, START_T } from '@test/support/buildTrack';
 import { launchTestPhone, type TestPhone } from '@test/support/launchTestPhone';
-import { seedBoat, seedSession } from '@test/support/seedPhone';
-import { seedPolar } from '@test/support/seedPolar';
+import { seedBoat, seedPolar, seedSession } from '@test/support/seedPhone';
 
 import { loadHeatmap, loadProgress } from './progress';
 

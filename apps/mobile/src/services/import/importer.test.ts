@@ -1,7 +1,7 @@
 import { calculateDestination, DAY_MS, serializeGpx } from '@luffline/core';
 import { createMemoryFile, readSharedFile } from '@luffline/dev/standIns/files';
 
-import { buildFleetGpx, buildFleetTrack } from '@test/support/buildFleetGpx';
+import { buildFleetGpx, buildFleetTrack } from '@test/support/buildFleet';
 import { buildTrack, START_T } from '@test/support/buildTrack';
 import { launchTestPhone } from '@test/support/launchTestPhone';
 import { seedBoat, seedSession } from '@test/support/seedPhone';

@@ -2,8 +2,7 @@ import { DAY_MS } from '@luffline/core';
 import { runSimulation } from '@luffline/dev/simulator';
 import { buildTrack, NORTHERLY_WIND, START_T } from '@test/support/buildTrack';
 import { launchTestPhone } from '@test/support/launchTestPhone';
-import { seedBoat, seedSession } from '@test/support/seedPhone';
-import { seedPolar } from '@test/support/seedPolar';
+import { seedBoat, seedPolar, seedSession } from '@test/support/seedPhone';
 
 const BEAM_REACH = {
   trackPoints: buildTrack([{ durationS: 120, headingDeg: 90, speedKn: 6 }]),

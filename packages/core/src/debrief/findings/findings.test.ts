@@ -1,9 +1,7 @@
-import { buildRaceRecord } from '@test/support/buildRace';
-import { SIMULATOR_POLAR } from '@luffline/dev/simulator';
-
+import { buildRaceRecord, buildReport } from '@test/support/buildRace';
 import { addLoggedWind, buildTrack, type TrackStep } from '@test/support/buildTrack';
-import { buildReport } from '@test/support/buildTrackReport';
 import { alternateBoards, buildCurrent, joinBoards, reviewSteps } from '@test/support/reviewSteps';
+import { SIMULATOR_POLAR } from '@luffline/dev/simulator';
 
 // In 12 kn from the north, the polar's upwind target is 5.8 kn at 40°.
 const STARBOARD = { durationS: 120, headingDeg: 320, speedKn: 5.8 };
