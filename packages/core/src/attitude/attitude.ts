@@ -1,11 +1,5 @@
 import { calculateDirectionDeg, RADIANS_PER_DEG } from '../geometry';
 import type { Attitude, BoatAxes, DeviceOrientation, Mounting, Vector3 } from './types';
-import {
-  calculateCrossProduct,
-  calculateDotProduct,
-  calculateMeanDirection,
-  normalizeVector,
-} from './vectors';
 
 /** The phone's axis that points forward. Gravity alone cannot find the bow. */
 const FORWARD_AXES: Record<Mounting, Vector3> = {
@@ -15,6 +9,24 @@ const FORWARD_AXES: Record<Mounting, Vector3> = {
 
 /** A bracket may tilt the forward axis this far from the horizontal. */
 const MAX_FORWARD_TILT_DEG = 60;
+
+function calculateDotProduct(a: Vector3, b: Vector3): number {
+  return a.x * b.x + a.y * b.y + a.z * b.z;
+}
+
+function calculateCrossProduct(a: Vector3, b: Vector3): Vector3 {
+  return { x: a.y * b.z - a.z * b.y, y: a.z * b.x - a.x * b.z, z: a.x * b.y - a.y * b.x };
+}
+
+function normalizeVector({ x, y, z }: Vector3): Vector3 {
+  const length = Math.hypot(x, y, z);
+  return { x: x / length, y: y / length, z: z / length };
+}
+
+/** Returns the unit vector along the sum of `vectors`, which must not be empty. */
+function calculateMeanDirection(vectors: Vector3[]): Vector3 {
+  return normalizeVector(vectors.reduce((a, b) => ({ x: a.x + b.x, y: a.y + b.y, z: a.z + b.z })));
+}
 
 /** `orientations` must not be empty. */
 export function calculateMeanOrientation(orientations: DeviceOrientation[]): DeviceOrientation {

@@ -30,14 +30,14 @@ export function calculateDeclinationDeg(point: Pick<TrackPoint, 't' | 'lat' | 'l
 
 /** Like `calculateDeclinationDeg`, but evaluates the model again only after the boat has moved. */
 export function createDeclinationLookup(): typeof calculateDeclinationDeg {
-  let cached = { t: 0, lat: Infinity, lon: Infinity, declinationDeg: 0 };
+  let cacheEntry = { t: 0, lat: Infinity, lon: Infinity, declinationDeg: 0 };
   return (point) => {
     const { t, lat, lon } = point;
-    const distanceDeg = Math.abs(lat - cached.lat) + Math.abs(lon - cached.lon);
-    if (distanceDeg > DECLINATION_CACHE_RADIUS_DEG || Math.abs(t - cached.t) > DAY_MS) {
-      cached = { t, lat, lon, declinationDeg: calculateDeclinationDeg(point) };
+    const distanceDeg = Math.abs(lat - cacheEntry.lat) + Math.abs(lon - cacheEntry.lon);
+    if (distanceDeg > DECLINATION_CACHE_RADIUS_DEG || Math.abs(t - cacheEntry.t) > DAY_MS) {
+      cacheEntry = { t, lat, lon, declinationDeg: calculateDeclinationDeg(point) };
     }
-    return cached.declinationDeg;
+    return cacheEntry.declinationDeg;
   };
 }
 

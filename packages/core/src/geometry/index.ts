@@ -1,4 +1,3 @@
 export * from './angles';
 export * from './positions';
-export * from './types';
 export * from './units';

@@ -6,7 +6,23 @@ import {
   normalizeSignedDeg,
   RADIANS_PER_DEG,
 } from './angles';
-import type { LocalPoint, LocalProjection, Position } from './types';
+
+/** A WGS 84 position in degrees. */
+export interface Position {
+  lat: number;
+  lon: number;
+}
+
+/** Metres east (`x`) and north (`y`) of an origin. */
+export interface LocalPoint {
+  x: number;
+  y: number;
+}
+
+export interface LocalProjection {
+  project(position: Position): LocalPoint;
+  unproject(point: LocalPoint): Position;
+}
 
 /** Returns a flat projection around `origin`. It is continuous across the antimeridian. */
 export function createLocalProjection(origin: Position): LocalProjection {

@@ -8,7 +8,7 @@ import {
   normalizeDeg,
   RADIANS_PER_DEG,
 } from '../geometry';
-import { getExitSide } from '../manoeuvres/exitSide';
+import { getExitSide } from '../manoeuvres/sideChanges';
 import { calculateCloseHauledTwaDeg } from '../manoeuvres/measureTack';
 import type { Manoeuvre } from '../manoeuvres/types';
 import type { Mark } from '../races/types';

@@ -1,7 +1,6 @@
-export * from './exitSide';
-export * from './grade';
-export { MAX_RECOVERY_S } from './measureManoeuvre';
+export { gradeSpeedKept, MAX_RECOVERY_S } from './measureManoeuvre';
 export * from './rankManoeuvres';
+export { getExitSide } from './sideChanges';
 export * from './summarizeManoeuvres';
 export * from './turnTrace';
 export * from './types';

@@ -1,6 +1,8 @@
 import { buildReport } from '@test/support/buildRace';
 import { buildCourse, buildTackTrack, buildTrack, buildTurn } from '@test/support/buildTrack';
 
+import { gradeSpeedKept } from './measureManoeuvre';
+
 function measureFirstManoeuvre(steps) {
   return buildReport(buildTrack(steps)).manoeuvres[0];
 }
@@ -72,4 +74,21 @@ test.each([
   ['a reach to a reach', [280, 80]],
 ])('has no metres lost from %s', (_description, headingsDeg) => {
   expect(measureFirstManoeuvre(buildCourse(headingsDeg)).distanceLostM).toBeNull();
+});
+
+test.each([
+  [85, 'A'],
+  [84, 'B'],
+  [75, 'B'],
+  [74, 'C'],
+  [65, 'C'],
+  [64, 'D'],
+  [55, 'D'],
+  [54, 'E'],
+])('grades %d percent as %s', (speedKeptPct, expectedGrade) => {
+  expect(gradeSpeedKept(speedKeptPct)).toBe(expectedGrade);
+});
+
+test('grades the rounded percentage', () => {
+  expect(gradeSpeedKept((3.3 / 6) * 100)).toBe('D');
 });

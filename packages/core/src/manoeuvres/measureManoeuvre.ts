@@ -16,10 +16,9 @@ import {
   classifyPointOfSail,
   classifyTackSide,
 } from '../wind/windAngles';
-import { gradeSpeedKept } from './grade';
 import type { Crossing } from './sideChanges';
 import { createSpeedTrace } from './speedTrace';
-import type { Manoeuvre } from './types';
+import type { Grade, Manoeuvre } from './types';
 
 /** Offsets from the time that the boat crosses the wind. */
 export const ENTRY_START_S = -20;
@@ -33,14 +32,26 @@ const RECOVERED_SPEED_RATIO = 0.9;
 const SETTLED_WINDOW_S = 10;
 /** A lull rarely slows a boat below this fraction of its entry speed within a minute. */
 const MIN_LULL_SPEED_RATIO = 0.7;
-/** Sparser fixes miss the slowest moment of a turn, and cut its corner. */
+/** Sparser fixes miss the minimum speed of a turn, and underestimate its path length. */
 const MAX_MEAN_FIX_INTERVAL_S = 3.2;
+
+const GRADE_THRESHOLDS: { grade: Grade; minPct: number }[] = [
+  { grade: 'A', minPct: 85 },
+  { grade: 'B', minPct: 75 },
+  { grade: 'C', minPct: 65 },
+  { grade: 'D', minPct: 55 },
+];
 
 type SpeedMeasurements = Pick<
   Manoeuvre,
   'entrySpeedKn' | 'minSpeedKn' | 'speedKeptPct' | 'recoveryS' | 'grade'
 >;
 type Measurements = SpeedMeasurements & Pick<Manoeuvre, 'turnAngleDeg' | 'distanceLostM'>;
+
+/** Grades `speedKeptPct` as it is displayed: rounded to a whole percentage. */
+export function gradeSpeedKept(speedKeptPct: number): Grade {
+  return GRADE_THRESHOLDS.find(({ minPct }) => Math.round(speedKeptPct) >= minPct)?.grade ?? 'E';
+}
 
 /** Weights each interval by its length, because a watch mixes bursts of fixes with long intervals. */
 export function hasDenseFixes(samples: Sample[]): boolean {
@@ -52,18 +63,21 @@ export function hasDenseFixes(samples: Sample[]): boolean {
 function measureSpeeds(segment: Sample[], t: number, entrySpeedKn: number): SpeedMeasurements {
   const trace = createSpeedTrace(segment, t, TURN_START_S, MAX_RECOVERY_S);
   const turnTrace = trace.filter(({ offsetS }) => offsetS <= TURN_END_S);
-  const slowest = findMinBy(turnTrace, ({ sogKn }) => sogKn);
+  const slowestPoint = findMinBy(turnTrace, ({ sogKn }) => sogKn);
   const recoveredSpeedKn = entrySpeedKn * RECOVERED_SPEED_RATIO;
-  const recovered = trace.find(
-    ({ offsetS, sogKn }) => offsetS >= Math.max(slowest.offsetS, 0) && sogKn >= recoveredSpeedKn,
+  const recoveryPoint = trace.find(
+    ({ offsetS, sogKn }) =>
+      offsetS >= Math.max(slowestPoint.offsetS, 0) && sogKn >= recoveredSpeedKn,
   );
-  const speedKeptPct = Math.min(100, Math.round((100 * slowest.sogKn) / entrySpeedKn));
+  const speedKeptPct = Math.min(100, Math.round((100 * slowestPoint.sogKn) / entrySpeedKn));
   return {
     entrySpeedKn,
-    minSpeedKn: slowest.sogKn,
+    minSpeedKn: slowestPoint.sogKn,
     speedKeptPct,
     recoveryS:
-      slowest.sogKn >= recoveredSpeedKn ? 0 : Math.round(recovered?.offsetS ?? MAX_RECOVERY_S),
+      slowestPoint.sogKn >= recoveredSpeedKn
+        ? 0
+        : Math.round(recoveryPoint?.offsetS ?? MAX_RECOVERY_S),
     grade: hasDenseFixes(sliceAround(segment, t, ENTRY_START_S, TURN_END_S))
       ? gradeSpeedKept(speedKeptPct)
       : null,

@@ -72,3 +72,8 @@ export function findSideChanges(segment: Sample[]): Crossing[][] {
     return [findCrossings(segment.slice(lastIndex, next.firstIndex + 1), side)];
   });
 }
+
+/** Returns the tack that the boat is on after the turn. */
+export function getExitSide({ fromSide }: Pick<Crossing, 'fromSide'>): TackSide {
+  return fromSide === 'port' ? 'starboard' : 'port';
+}

@@ -12,13 +12,3 @@ export function findMinBy<Item>(items: readonly Item[], getValue: (item: Item) =
 export function getMiddleItem<Item>(items: readonly Item[]): Item {
   return items[Math.floor(items.length / 2)];
 }
-
-export function concatenateBytes(chunks: Uint8Array[]): Uint8Array<ArrayBuffer> {
-  const bytes = new Uint8Array(chunks.reduce((byteCount, chunk) => byteCount + chunk.length, 0));
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
-}

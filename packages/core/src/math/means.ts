@@ -21,9 +21,9 @@ export function calculateMean<Item>(
   items: readonly Item[],
   getValue: (item: Item) => number | null,
 ): number | null {
-  const result = new WeightedMean();
-  for (const item of items) result.add(getValue(item), 1);
-  return result.value;
+  const weightedMean = new WeightedMean();
+  for (const item of items) weightedMean.add(getValue(item), 1);
+  return weightedMean.value;
 }
 
 /** Like `calculateMean`, for `items` that are not empty and all have a value. */

@@ -1,5 +1,5 @@
 import { createDeclinationLookup } from '../attitude/compass';
-import { normalizeDeg, normalizeSignedDeg } from '../geometry';
+import { calculateSeparationDeg, normalizeDeg } from '../geometry';
 import { sanitizeChannelValue, TRACK_CHANNELS } from '../track/channels';
 import type { TimedPosition, TrackPoint } from '../track/types';
 import type { Quantity, SentenceListener } from './sentences';
@@ -66,7 +66,7 @@ function createWindDirectionCheck(): (readings: InstrumentReadings) => boolean {
     const measuredDeg =
       relativeWind && calculateTrueWind(relativeWind, headingDeg, readings).twdDeg;
     if (measuredDeg !== null) {
-      const differenceDeg = Math.abs(normalizeSignedDeg(twdDeg - measuredDeg));
+      const differenceDeg = calculateSeparationDeg(twdDeg, measuredDeg);
       const change = differenceDeg > MAX_WIND_DIFFERENCE_DEG ? 1 : -AGREEMENT_WEIGHT;
       contradictionCount = Math.max(contradictionCount + change, 0);
     }

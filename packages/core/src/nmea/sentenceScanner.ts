@@ -8,7 +8,7 @@ const LINE_END = /[\r\n]/;
 
 export interface SentenceScanner {
   write(text: string): void;
-  /** Decodes a last sentence without a line end. Returns false if that sentence is cut off. */
+  /** Decodes a last sentence without a line end. Returns false if that sentence is truncated. */
   end(): boolean;
 }
 
@@ -31,7 +31,7 @@ export function createSentenceScanner(listener: SentenceListener): SentenceScann
       checksummedAddresses.add(address);
       return starIndex;
     }
-    // Old instruments send no checksum. From one that does, a sentence without it is cut off.
+    // Old instruments send no checksum. From one that does, a sentence without it is truncated.
     const lineEndIndex = sentence.search(LINE_END);
     const isUnchecked = lineEndIndex >= 0 && (starIndex < 0 || starIndex > lineEndIndex);
     return isUnchecked && !checksummedAddresses.has(address) ? lineEndIndex : null;

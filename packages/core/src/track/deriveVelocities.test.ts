@@ -29,7 +29,7 @@ test('derives no speed from an offset of 25 m that lasts for 8 s', () => {
   expect(Math.max(...deriveSpeedsKn(trackPoints))).toBeCloseTo(6, 1);
 });
 
-test('stays within 5% when fixes 2.6 s apart have their times cut to whole seconds', () => {
+test('stays within 5% when fixes 2.6 s apart have their times truncated to whole seconds', () => {
   const trackPoints = TRACK.map((point, index) => ({
     ...point,
     ...calculateDestination(TRACK[0], index * 2.6 * 6 * METRES_PER_SECOND_PER_KN, 0),

@@ -21,7 +21,7 @@ const STATIONARY_WINDOW_S = 120;
 const MIN_STEP_CORRELATION = 0.5;
 /** In a smaller turn, the chord is within 1% of the path. */
 const MIN_TURN_DEG = 25;
-/** A time that is cut to whole seconds makes an interval wrong by up to this. */
+/** A time that is truncated to whole seconds makes an interval wrong by up to this. */
 const MAX_INTERVAL_ERROR_MS = 1000;
 /** On each side of a step whose interval is uncertain. */
 const NEIGHBOUR_STEP_COUNT = 2;
@@ -60,7 +60,7 @@ function calculatePathSpeedKn(path: Sample[]): number {
 
 /**
  * Returns the speed of the step to `run[toIndex]`. Uneven intervals of whole seconds may have been
- * cut, so the speed then differs from that of the nearby steps only by what timing cannot explain.
+ * truncated, so the speed is then that of the nearby steps, clamped to the possible timing error.
  */
 function calculateStepSpeedKn(run: Sample[], toIndex: number): number {
   const speedKn = calculatePathSpeedKn(run.slice(toIndex - 1, toIndex + 1));
@@ -91,7 +91,7 @@ function* deriveRunVelocities(run: Sample[]): Steps<void> {
       chords[lastIndex].courseDeg,
     );
     const { speedKn } = chords[index];
-    // A chord cuts a turn short. Elsewhere it is better than the path, which noise lengthens.
+    // A chord underestimates the distance in a turn. Elsewhere noise makes the path too long.
     return turnDeg >= MIN_TURN_DEG && speedKn >= MIN_SAILING_SPEED_KN
       ? calculatePathSpeedKn([run[firstIndex], run[index], run[lastIndex]])
       : speedKn;

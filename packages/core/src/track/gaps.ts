@@ -7,13 +7,13 @@ import type { TrackPoint } from './types';
 export const MAX_FIX_INTERVAL_MS = 30_000;
 /** At any rate, a longer interval is a gap: a boat can sail a whole leg in it. */
 export const MAX_SPARSE_FIX_INTERVAL_MS = 300_000;
-/** Between those limits, a gap is longer than this many of the track's usual intervals. */
+/** Between those limits, a gap is longer than this many of the track's median intervals. */
 const MIN_GAP_INTERVAL_COUNT = 6;
-const MAX_SAMPLE_COUNT = 1000;
+const MAX_SAMPLED_INTERVAL_COUNT = 1000;
 
 /** Returns the median interval between `sortedPoints`, or 0 for fewer than two. */
 export function calculateTypicalIntervalMs(sortedPoints: readonly { t: number }[]): number {
-  const stride = Math.ceil(sortedPoints.length / MAX_SAMPLE_COUNT);
+  const stride = Math.ceil(sortedPoints.length / MAX_SAMPLED_INTERVAL_COUNT);
   const intervalsMs: number[] = [];
   for (let index = 1; index < sortedPoints.length; index += stride) {
     intervalsMs.push(sortedPoints[index].t - sortedPoints[index - 1].t);

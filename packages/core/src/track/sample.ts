@@ -12,7 +12,7 @@ export interface VmgTarget {
 /** A cleaned track point with its derived values. */
 export interface Sample extends Position {
   t: number;
-  /** Increases at each pause and at each gap of more than 30 s. */
+  /** Increases at each pause and at each gap between fixes. */
   segmentIndex: number;
   /** Seconds since the previous sample, and 0 at the start of a segment. */
   durationS: number;

@@ -1,6 +1,6 @@
 import { normalizeSignedDeg, type Position } from '../geometry';
 
-/** Returns the index of the point between the two indices that is furthest from their chord. */
+/** Returns the index of the point between the two indices that is farthest from their chord. */
 function findFarthestIndex(
   points: readonly Position[],
   startIndex: number,
@@ -9,7 +9,7 @@ function findFarthestIndex(
   const start = points[startIndex];
   const chordLon = normalizeSignedDeg(points[endIndex].lon - start.lon);
   const chordLat = points[endIndex].lat - start.lat;
-  let cornerIndex = (startIndex + endIndex) >>> 1;
+  let farthestIndex = (startIndex + endIndex) >>> 1;
   let maxArea = 0;
   for (let index = startIndex + 1; index < endIndex; index += 1) {
     const { lat, lon } = points[index];
@@ -19,10 +19,10 @@ function findFarthestIndex(
     );
     if (area > maxArea) {
       maxArea = area;
-      cornerIndex = index;
+      farthestIndex = index;
     }
   }
-  return cornerIndex;
+  return farthestIndex;
 }
 
 /**
@@ -36,10 +36,10 @@ export function simplifyTrack<Point extends Position>(
   if (points.length <= maxVertexCount) return [...points];
   const intervalCount = maxVertexCount - 2;
   const intervalLength = (points.length - 2) / intervalCount;
-  const corners = Array.from({ length: intervalCount }, (_, index) => {
+  const innerVertices = Array.from({ length: intervalCount }, (_, index) => {
     const startIndex = Math.round(index * intervalLength);
     const endIndex = Math.round((index + 1) * intervalLength) + 1;
     return points[findFarthestIndex(points, startIndex, endIndex)];
   });
-  return [points[0], ...corners, points[points.length - 1]];
+  return [points[0], ...innerVertices, points[points.length - 1]];
 }

@@ -22,7 +22,7 @@ function createListSchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<Item[]> 
 
 /**
  * What a session holds besides its track. Both export formats embed it as JSON, so a field that is
- * added here travels in both. Each field needs a default, for the exports of earlier releases.
+ * added here is exported in both. Each field needs a default, for the exports of earlier releases.
  */
 export const sessionDetailsSchema = z.object({
   name: z.string().nullable().default(null),

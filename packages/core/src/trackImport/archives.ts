@@ -22,7 +22,7 @@ export interface ArchiveListener {
 type OutputQueue = { sink: ByteSink; bytes: Uint8Array }[];
 
 /** Deflate expands at most 1032 times, so a step holds at most 4 MB. */
-const STEP_BYTE_COUNT = 4096;
+const INFLATE_STEP_BYTE_COUNT = 4096;
 
 function createArchiveSink(
   decompressor: Decompressor,
@@ -52,8 +52,8 @@ function createArchiveSink(
 
   return {
     *write(bytes) {
-      for (let offset = 0; offset < bytes.length; offset += STEP_BYTE_COUNT) {
-        yield* decompressBytes(bytes.subarray(offset, offset + STEP_BYTE_COUNT), false);
+      for (let offset = 0; offset < bytes.length; offset += INFLATE_STEP_BYTE_COUNT) {
+        yield* decompressBytes(bytes.subarray(offset, offset + INFLATE_STEP_BYTE_COUNT), false);
       }
     },
     *end() {

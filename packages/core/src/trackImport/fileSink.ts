@@ -1,10 +1,9 @@
 import { CodedError } from '../errors/CodedError';
-import { concatenateBytes } from '../math';
+import { concatenateBytes, hasSignature } from '../math';
 import { createGzipSink, createZipSink, type ArchiveListener, type ByteSink } from './archives';
 import { assertTrackCount, createImportError } from './errors';
 import { createFileContent, type FileContent } from './fileContent';
 import { createReader } from './readers';
-import { hasSignature } from './readers/bytes';
 import type { ImportAnswers, TrackFormat } from './types';
 import { ZIP_ENTRY_SIGNATURE } from './zipEntries';
 

@@ -42,7 +42,7 @@ describe.each(TRACK_FORMATS)('%s', (format) => {
     expect(step.value).toEqual(parseTrackFile(bytes));
   });
 
-  test('keeps the whole records of a file that is cut off', () => {
+  test('keeps the whole records of a file that is truncated', () => {
     const { damage, tracks } = parseTrackFile(bytes.subarray(0, -125));
 
     expect(damage).toBe('cutOff');
@@ -122,7 +122,7 @@ describe('archives', () => {
     ['gzip', gzipSync],
     ['zip', (bytes) => zipSync({ 'log.txt': bytes })],
   ])('%s', (_name, compressBytes) => {
-    test('is reported as cut off when it ends early', () => {
+    test('is reported as truncated when it ends early', () => {
       const archive = compressBytes(encodeTrackFile('nmea', TRACK));
 
       expect(parseTrackFile(archive.subarray(0, -1000)).damage).toBe('cutOff');

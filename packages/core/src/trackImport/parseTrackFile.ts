@@ -48,7 +48,7 @@ function assertPointCount(files: TrackFile[]): void {
   );
 }
 
-/** A table without track columns is often a zip's index or results, and not worth a question. */
+/** A table without track columns is often a zip's index or results, so it is skipped. */
 function isBlockingQuestion(error: CodedError): boolean {
   return error instanceof ImportQuestionError && !error.question.kind.endsWith('Column');
 }
@@ -72,7 +72,7 @@ function* assembleFiles(
 
   const readFiles = files.filter(({ error }) => !error);
   if (readFiles.length === 0) {
-    if (archiveDamage) throw createImportError('damaged', 'The archive is cut off or corrupt');
+    if (archiveDamage) throw createImportError('damaged', 'The archive is truncated or corrupt');
     throw files[0]?.error ?? createUnknownFormatError();
   }
   const { skippedCounts } = createFileContent();

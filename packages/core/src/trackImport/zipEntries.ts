@@ -1,8 +1,7 @@
 import { Inflate, strFromU8 } from 'fflate';
 
-import { concatenateBytes } from '../math';
+import { concatenateBytes, hasSignature } from '../math';
 import { createImportError } from './errors';
-import { hasSignature } from './readers/bytes';
 
 export const ZIP_ENTRY_SIGNATURE = 'PK\x03\x04';
 const DESCRIPTOR_SIGNATURE = 'PK\x07\x08';

@@ -31,7 +31,8 @@ function areNamedAsOneBoat(first: ImportCandidate, second: ImportCandidate): boo
 
 /**
  * Returns `candidates` followed by `addition`. Candidates of one boat get one `boatKey`, and boats
- * that sailed together get one `fleetKey`. Of two copies of a track, the fuller one stays selected.
+ * that sailed together get one `fleetKey`. Of two copies of a track, the one with more values stays
+ * selected.
  */
 export function appendCandidate(
   candidates: ImportCandidate[],
@@ -54,23 +55,25 @@ export function appendCandidate(
 
   const copy = listRelated('sameSession').find(({ duplicate }) => duplicate === null);
   if (copy && added.duplicate === null) {
-    const [kept, excluded] = countValues(added) > countValues(copy) ? [added, copy] : [copy, added];
-    excluded.duplicate = { isIdentical: false, name: kept.name, session: null };
-    excluded.isSelected = false;
+    const [preferredCopy, excludedCopy] =
+      countValues(added) > countValues(copy) ? [added, copy] : [copy, added];
+    excludedCopy.duplicate = { isIdentical: false, name: preferredCopy.name, session: null };
+    excludedCopy.isSelected = false;
     const { boatKey, boatName } = added.boatName ? added : copy;
     for (const candidate of [added, copy]) Object.assign(candidate, { boatKey, boatName });
   }
 
-  const relatives = [
+  const relatedCandidates = [
     added,
     ...concurrentOthers,
     ...others.filter(({ boatKey }) => boatKey === added.boatKey),
   ];
-  const fleetKeys = new Set(relatives.flatMap(({ fleetKey }) => fleetKey ?? []));
+  const fleetKeys = new Set(relatedCandidates.flatMap(({ fleetKey }) => fleetKey ?? []));
   if (concurrentOthers.length > 0 || fleetKeys.size > 0) {
     const [mergedKey = added.id] = fleetKeys;
     for (const candidate of [...others, added]) {
-      const isMember = relatives.includes(candidate) || fleetKeys.has(candidate.fleetKey ?? '');
+      const isMember =
+        relatedCandidates.includes(candidate) || fleetKeys.has(candidate.fleetKey ?? '');
       if (isMember) candidate.fleetKey = mergedKey;
     }
   }

@@ -262,7 +262,7 @@ test('a discarded file adds no candidate to the next import', async () => {
   expect(importer.store.getState().candidates).toMatchObject([{ name: 'next' }]);
 });
 
-test.each(['gpx', 'csv'])('a %s export arrives whole on another phone', async (format) => {
+test.each(['gpx', 'csv'])('a %s export is imported completely on another phone', async (format) => {
   const range = { startT: START_T + 200_000, endT: START_T + 250_000 };
   const pin = { lat: 50.6, lon: -2.401 };
   const line = { pin, boatEnd: { lat: 50.6, lon: -2.399 }, isDownwindStart: false };

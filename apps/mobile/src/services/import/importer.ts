@@ -70,16 +70,16 @@ export function createImporter(
   /** Resolves to null when the file has been discarded. */
   async function readFile(importFile: ImportFile): Promise<FileOutcome | null> {
     if (await isArchiveFile(importFile.file)) return { status: 'archive' };
-    const result = await readTrackFile(dependencies, importFile, (fraction) =>
+    const fileContent = await readTrackFile(dependencies, importFile, (fraction) =>
       reportProgress(importFile.id, fraction),
     );
-    if (!result) return null;
+    if (!fileContent) return null;
 
-    for (const candidate of result.candidates) {
+    for (const candidate of fileContent.candidates) {
       if (!(await reportProgress(importFile.id, 1))) return null;
       store.setState(({ candidates }) => ({ candidates: appendCandidate(candidates, candidate) }));
     }
-    return { status: 'read', report: result.report };
+    return { status: 'read', report: fileContent.report };
   }
 
   function convertToOutcome(error: unknown): FileOutcome {
@@ -140,7 +140,9 @@ export function createImporter(
       const state = store.getState();
       const boatChoices = { ...state.boatChoices };
       const isOwnByBoatKey = { ...state.isOwnByBoatKey };
-      for (const { boatKey } of state.candidates.filter((each) => each.fleetKey === fleetKey)) {
+      for (const { boatKey } of state.candidates.filter(
+        (candidate) => candidate.fleetKey === fleetKey,
+      )) {
         const isOwn = boatKey === ownBoatKey;
         isOwnByBoatKey[boatKey] = isOwn;
         // The answer replaces an earlier choice that contradicts it.

@@ -29,8 +29,8 @@ function areDifferentBoats(earlier: PointList, later: PointList): boolean {
     if (to.t - from.t > MAX_SPARSE_FIX_INTERVAL_MS) continue;
     distancesM.push(calculateDistanceM(point, interpolatePosition(from, to, fraction)));
   }
-  const minCount = Math.min(MIN_COMPARISON_COUNT, Math.max(later.points.length, 2));
-  return distancesM.length >= minCount && median(distancesM) > MAX_SAME_BOAT_DISTANCE_M;
+  const minComparisonCount = Math.min(MIN_COMPARISON_COUNT, Math.max(later.points.length, 2));
+  return distancesM.length >= minComparisonCount && median(distancesM) > MAX_SAME_BOAT_DISTANCE_M;
 }
 
 /** Adds each list to the first boat with the same key that it does not contradict. */

@@ -15,7 +15,7 @@ import type { FileContent } from '../fileContent';
 import type { ImportedTrack, TrackFormat } from '../types';
 import { groupBoats } from './groupBoats';
 import { reconcileChannels, selectHeadingSource } from './reconcileChannels';
-import { selectRacing } from './selectRacing';
+import { selectRacesAndLines } from './selectRacesAndLines';
 import { mergeLists, renumberSegments, splitSessions } from './splitSessions';
 
 type NormalizedTrack = Omit<ImportedTrack, 'entryName'>;
@@ -80,7 +80,7 @@ function* normalizeTrack(
   yield* clearOutOfRangeValues(points);
   const details = content.exportedDetails ?? {
     ...sessionDetailsSchema.parse({}),
-    ...selectRacing(points, content),
+    ...selectRacesAndLines(points, content),
     headingSource: yield* reconcileChannels(points, content, format),
   };
   if (content.isLegacyExport) details.headingSource = yield* selectHeadingSource(points);
@@ -122,7 +122,7 @@ function assertFixRate(sessions: Session[], content: FileContent): void {
   }
 }
 
-/** Turns what any reader found into one track for each boat and session. Throws if there is none. */
+/** Converts `content` to one track for each boat and session. Throws if there is none. */
 export function* normalizeTracks(
   content: FileContent,
   format: TrackFormat,

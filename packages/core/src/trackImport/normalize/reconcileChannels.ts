@@ -83,7 +83,7 @@ function convertMagneticDirections(points: TrackPoint[], intervals: MovingInterv
   }
 }
 
-/** Applies the rule of a recording: a compass that leaves the course for a minute is rejected. */
+/** As in a recording, a compass that deviates from the course for a minute is rejected. */
 export function* selectHeadingSource(
   points: TrackPoint[],
   intervals: MovingInterval[] = listMovingIntervals(points),
@@ -125,7 +125,7 @@ function* deriveTrueWind(
   { relativeWinds }: FileContent,
 ): Generator<void> {
   if (relativeWinds.size === 0) return;
-  // The vane turns with the hull, so a compass that is only sometimes wrong still beats the course.
+  // The vane turns with the hull, so an occasionally wrong compass is preferred to the course.
   const hasCompass = !contradictsCourse(intervals, 'headingDeg');
   const monitor = createCompassMonitor();
   for (let index = 0; index < points.length; index += 1) {

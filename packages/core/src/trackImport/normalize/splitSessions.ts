@@ -6,7 +6,7 @@ import type { TrackPoint } from '../../track/types';
 import type { FileContent, PointList } from '../fileContent';
 
 const MAX_SESSION_GAP_MS = 4 * HOUR_MS;
-/** Fixes apart from the rest are a receiver fault if they are this few, and the rest many more. */
+/** An isolated run within this length, and this fraction of the longest run, is a receiver fault. */
 const MAX_OUTLIER_POINT_COUNT = 60;
 const MAX_OUTLIER_FRACTION = 0.2;
 /** A pause is longer than this many of the track's usual intervals between fixes. */
@@ -29,9 +29,9 @@ export function* mergeLists(
 /** Splits one boat's points at each long gap. Every session has at least two points. */
 export function splitSessions(points: TrackPoint[], content: FileContent): TrackPoint[][] {
   const runs = splitRuns(points, (from, to) => to.t - from.t > MAX_SESSION_GAP_MS);
-  const longestCount = runs.reduce((count, run) => Math.max(count, run.length), 0);
+  const maxRunLength = runs.reduce((count, run) => Math.max(count, run.length), 0);
   const maxOutlierCount = clampValue(
-    longestCount * MAX_OUTLIER_FRACTION,
+    maxRunLength * MAX_OUTLIER_FRACTION,
     1,
     MAX_OUTLIER_POINT_COUNT,
   );

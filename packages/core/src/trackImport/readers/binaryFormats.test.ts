@@ -97,7 +97,7 @@ describe('VKX', () => {
     ]);
   });
 
-  test('excludes a line that is left over from another venue', () => {
+  test('excludes a line that was set at another venue', () => {
     const pings = [createPingRow(1, 0, -1.3), createPingRow(1, 1, -1.299)];
 
     expect(parseTrack(encodeVkx(TRACK, pings)).startLines).toEqual([]);

@@ -1,6 +1,5 @@
-import { concatenateBytes } from '../../math';
+import { concatenateBytes, hasSignature } from '../../math';
 import type { FileContent, Reader } from '../fileContent';
-import { hasSignature } from './bytes';
 
 const BATCH_BYTE_COUNT = 8000;
 const HEADER_BYTE_COUNT = 12;
@@ -45,7 +44,7 @@ function readDefinition(bytes: Uint8Array, startOffset: number): Definition | nu
 
 /**
  * fit-file-parser decodes only a whole file, in one call. This splits a FIT stream between records
- * and passes on each part as a file of its own, so that a long or cut-off file can be read too.
+ * and passes on each part as a file of its own, so that a long or truncated file can be read too.
  */
 export function createFitBatcher(
   content: FileContent,

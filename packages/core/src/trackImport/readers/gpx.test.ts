@@ -187,7 +187,7 @@ describe('a file of many steps', () => {
 });
 
 test.each([
-  ['a file that is cut off', buildGpx(buildPoints(0, 4)).slice(0, -40), 'cutOff'],
+  ['a file that is truncated', buildGpx(buildPoints(0, 4)).slice(0, -40), 'cutOff'],
   ['an unclosed comment', buildGpx(`${buildPoints(0, 3)}<!--${buildPoints(3, 3)}`), 'corrupt'],
   ['an unclosed element', buildGpx(buildPoint(0, '<ele>') + buildPoints(1, 2)), 'corrupt'],
 ])('keeps the whole points and reports the damage for %s', (_description, text, damage) => {

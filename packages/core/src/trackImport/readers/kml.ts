@@ -95,7 +95,7 @@ export function createKmlReader(content: FileContent): Reader<string> {
       endTrack();
       if (content.pointCount === 0) content.skippedCounts.noTime += untimedLineCount;
       // Beside a track, placemarks with times are marks or photos.
-      const trackLists = content.pointLists.filter((each) => !placemarkLists.has(each));
+      const trackLists = content.pointLists.filter((pointList) => !placemarkLists.has(pointList));
       if (trackLists.length > 0) content.pointLists = trackLists;
       // Where placemarks share a name, their folders distinguish the boats.
       const { pointLists } = content;

@@ -12,7 +12,7 @@ import { parseIsoTime, requireDateT, resolveTimeOfDay } from './textValues';
 const MAX_CLOCK_STEP_MS = NMEA_VALUE_TIMEOUT_MS;
 /** GGA and GLL repeat the RMC's fix or come from a second antenna, until this many arrive alone. */
 const MIN_FIX_COUNT_WITHOUT_RMC = 12;
-/** Any date will do that the magnetic model covers. */
+/** An arbitrary date within the validity period of the magnetic model. */
 const PLACEHOLDER_DATE_T = Date.UTC(2025, 0);
 
 /** Reads an NMEA 0183 log. Each fix takes the latest value of every instrument. */

@@ -7,6 +7,8 @@ import type { FileContent } from '../fileContent';
 type AngleConversion = (angleDeg: number, point: TrackPoint) => number;
 
 const MAX_SAMPLE_COUNT = 2000;
+/** On a constant heading both interpretations are equally steady, and the logged one is kept. */
+const MIN_STEADINESS_GAIN = 0.05;
 
 /** Returns 1 if the relative winds give a constant true direction, and 0 for a random one. */
 export function measureWindSteadiness(
@@ -31,9 +33,6 @@ export function measureWindSteadiness(
   }
   return sampleCount === 0 ? 0 : Math.hypot(eastSum, northSum) / sampleCount;
 }
-
-/** On one heading every reading of the angles is equally steady, and the first must stay. */
-const MIN_STEADINESS_GAIN = 0.05;
 
 /**
  * For a format whose wind angles have two possible meanings. Under the wrong one the wind turns

@@ -186,7 +186,7 @@ describe.each([
     expect(() => parseFirstRow(labels, cells)).toThrow(matchQuestion({ kind }));
   });
 
-  test('is settled by the answer', () => {
+  test('is resolved by the answer', () => {
     expect(parseFirstRow(labels, cells, { [kind]: answer })).toMatchObject(expectedValues);
   });
 });

@@ -6,8 +6,9 @@ import { convertNumericTime } from './timeParser';
 const FILE_TIME = /^\d{18}$/;
 
 export function isExpeditionLog({ boat, time, stwKn }: TrackColumns): boolean {
-  const hasItsLabels = boat?.alias === 'boat' && time.alias === 'utc' && stwKn?.alias === 'bsp';
-  return hasItsLabels || boat?.label === '!Boat';
+  const hasExpeditionLabels =
+    boat?.alias === 'boat' && time.alias === 'utc' && stwKn?.alias === 'bsp';
+  return hasExpeditionLabels || boat?.label === '!Boat';
 }
 
 /** In a row with a cell for each column, the latitude or the longitude fails this test. */

@@ -1,4 +1,4 @@
-import { KN_PER_SPEED_UNIT, normalizeSignedDeg, RADIANS_PER_DEG } from '../../../geometry';
+import { calculateSeparationDeg, KN_PER_SPEED_UNIT, RADIANS_PER_DEG } from '../../../geometry';
 import { findMaxBy, findMinBy } from '../../../math';
 import { sortByTime } from '../../../track/cleanTrack';
 import { ImportQuestionError } from '../../errors';
@@ -32,8 +32,7 @@ function hasRadians(intervals: MovingInterval[]): boolean {
   const gainDeg = calculateIntervalMedian(intervals, ({ middlePoint, courseDeg }) => {
     const value = middlePoint.cogDeg ?? middlePoint.headingDeg;
     if (value === null) return null;
-    const getErrorDeg = (angleDeg: number): number =>
-      Math.abs(normalizeSignedDeg(angleDeg - courseDeg));
+    const getErrorDeg = (angleDeg: number): number => calculateSeparationDeg(angleDeg, courseDeg);
     return value > 2 * Math.PI ? 0 : getErrorDeg(value) - getErrorDeg(value / RADIANS_PER_DEG);
   });
   return gainDeg !== null && gainDeg > 0;
@@ -90,7 +89,7 @@ function resolveWindSides(content: FileContent): void {
   else if (measureWindSteadiness(content) < MIN_WIND_STEADINESS) relativeWinds.clear();
 }
 
-/** Settles from the rows what the labels leave open, or throws an `ImportQuestionError`. */
+/** Infers from the rows the units and signs that the labels omit, or throws an `ImportQuestionError`. */
 export function resolveAmbiguities(
   content: FileContent,
   columns: TrackColumns,

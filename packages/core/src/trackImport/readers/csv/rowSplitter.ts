@@ -16,7 +16,7 @@ export function createRowSplitter(
 
   function splitRows(lines: string): string[][] {
     const { data, errors } = Papa.parse<string[]>(lines, { delimiter, newline: '\n' });
-    // An unbalanced quote would swallow the rows that follow it.
+    // An unbalanced quote would merge all later rows into one cell.
     return errors.length > 0 ? lines.split('\n').map((line) => splitCells(line, delimiter)) : data;
   }
 

@@ -10,7 +10,7 @@ const MAX_LINE_DISTANCE_M = 2000;
 const MAX_LINE_COMPARISON_COUNT = 500;
 
 /** Returns the file's races and lines that belong to the session of `points`. */
-export function selectRacing(
+export function selectRacesAndLines(
   points: TrackPoint[],
   { races, startLines }: FileContent,
 ): Pick<SessionDetails, 'races' | 'startLines'> {
