@@ -4,7 +4,7 @@ set -euo pipefail
 
 readonly VOICE=rms
 readonly SAMPLE_RATE_HZ=16000
-# Must equal MAX_MARK_MIN in packages/core/src/start/sequences.ts.
+# Must equal MAX_MARK_MIN in packages/core/src/start/cues.ts.
 readonly MAX_MARK_MIN=20
 
 output_directory="$(cd "$(dirname "$0")/../.." && pwd)/apps/mobile/assets/sounds"

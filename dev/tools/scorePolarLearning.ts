@@ -8,7 +8,7 @@ const SEASON_COUNT = 10;
 const SEASON_WIND_SPEEDS_KN = [6, 8, 10, 12, 14, 16, 18, 20];
 const FIRST_SEED = 90_000;
 
-/** Returns a two-hour sail in each wind speed. */
+/** Returns a two-hour session in each wind speed. */
 function simulateSeason(seasonIndex: number, hasTrueWind: boolean): LearningSession[] {
   return SEASON_WIND_SPEEDS_KN.map((twsKn) => {
     const seed = FIRST_SEED + 100 * seasonIndex + twsKn;
@@ -28,7 +28,7 @@ runTool(() =>
       measurePolarErrorsPct(simulateSeason(seasonIndex, hasTrueWind)),
     ).flat();
     return {
-      wind: hasTrueWind ? 'true wind each second' : 'one mean record a sail',
+      wind: hasTrueWind ? 'true wind each second' : 'one mean record a session',
       filledBinCount: errorsPct.length,
       binCountWithin5Pct: errorsPct.filter((errorPct) => errorPct <= 5).length,
       medianErrorPct: median(errorsPct),

@@ -1,7 +1,7 @@
 import { runSimulation } from '../../simulator';
 import { measurePolarErrorsPct } from './measurePolarErrors';
 
-describe('a polar learned from five sails and their true wind', () => {
+describe('a polar learned from five sessions and their true wind', () => {
   const errorsPct = measurePolarErrorsPct(
     [8, 10, 12, 14, 16].map((twsKn) => {
       const { trackPoints, trueWind } = runSimulation({ twsKn, seed: twsKn, durationS: 3600 });

@@ -7,7 +7,7 @@ describe.each([
 ])('in $twsKn kn with a TWD error of $twdErrorDeg degrees', (conditions) => {
   const trial = { ...conditions, durationS: 4800 };
 
-  test('a clean sail has no finding', () => {
+  test('a session without a fault has no finding', () => {
     expect(reviewSimulation(trial).findings).toEqual([]);
   });
 

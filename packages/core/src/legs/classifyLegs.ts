@@ -37,16 +37,23 @@ function classifySpans(samples: Sample[]): LegSpan[] {
 
 /** Gives each span under `minDurationMs` to its longer neighbour. */
 function mergeShortSpans(spans: LegSpan[], minDurationMs: number): LegSpan[] {
-  const merged: LegSpan[] = [];
+  const mergedSpans: LegSpan[] = [];
   spans.forEach((span, index) => {
-    const previous = merged.at(-1);
+    const previous = mergedSpans.at(-1);
     const next = spans.at(index + 1);
     const neighbour = getDurationMs(previous) >= getDurationMs(next) ? previous : next;
     const isShort = getDurationMs(span) < minDurationMs && previous?.type !== span.type;
-    appendSpan(merged, isShort && neighbour ? neighbour.type : span.type, span.startT, span.endT);
+    appendSpan(
+      mergedSpans,
+      isShort && neighbour ? neighbour.type : span.type,
+      span.startT,
+      span.endT,
+    );
   });
   // Two short spans can merge into one that is still short.
-  return merged.length < spans.length ? mergeShortSpans(merged, minDurationMs) : merged;
+  return mergedSpans.length < spans.length
+    ? mergeShortSpans(mergedSpans, minDurationMs)
+    : mergedSpans;
 }
 
 function findSpans(segment: Sample[]): LegSpan[] {

@@ -1,4 +1,4 @@
-import { MAX_BROAD_REACH_TWA_DEG } from '../races/stretches';
+import { MAX_BROAD_REACH_TWA_DEG } from '../races/sections';
 import type { ResolvedRace } from '../races/types';
 import type { Sample } from '../track/sample';
 import { sliceByTime } from '../track/timeSeries';

@@ -18,10 +18,10 @@ import {
   MAX_BROAD_REACH_TWA_DEG,
   MIN_ONE_TACK_DIRECTNESS,
   MIN_TWA_CHANGE_DEG,
-  sliceStretch,
-  splitIntoStretches,
-  type Stretch,
-} from './stretches';
+  sliceSection,
+  splitIntoSections,
+  type Section,
+} from './sections';
 
 /** A spacer leg after a windward mark turns the folded track up to this much later. */
 const REFINEMENT_WINDOW_S = 55;
@@ -48,34 +48,34 @@ function findFurthestPoint(points: FoldedPoint[]): FoldedPoint {
   );
 }
 
-/** Whether `stretch` was sailed on one tack, and higher than a run at `runTwaDeg`. */
-function isStraightReach(stretch: Stretch, runTwaDeg: number): boolean {
+/** Whether `section` was sailed on one tack, and higher than a run at `runTwaDeg`. */
+function isStraightReach(section: Section, runTwaDeg: number): boolean {
   const maxTwaDeg = Math.min(runTwaDeg - MIN_RUN_DEPTH_DEG, MAX_BROAD_REACH_TWA_DEG);
   return (
-    stretch.twaDeg <= maxTwaDeg && stretch.lengthM >= stretch.sailedM * MIN_ONE_TACK_DIRECTNESS
+    section.twaDeg <= maxTwaDeg && section.lengthM >= section.sailedM * MIN_ONE_TACK_DIRECTNESS
   );
 }
 
-/** Returns the parts before and after the main turn of `stretch`, or none if it has no such turn. */
-function splitAtMainTurn({ points, start, end }: Stretch): Stretch[] {
+/** Returns the parts before and after the main turn of `section`, or none if it has no such turn. */
+function splitAtMainTurn({ points, start, end }: Section): Section[] {
   const turn = findFurthestPoint(points);
   const shorterPartMs = Math.min(calculateUnderwayMs(start, turn), calculateUnderwayMs(turn, end));
   if (shorterPartMs < MIN_REACH_DURATION_MS) return [];
   if (calculateTurnAngleDeg(start, turn, end) < MIN_GYBE_MARK_TURN_DEG) return [];
   return [
-    sliceStretch(points, { startT: start.t, endT: turn.t }),
-    sliceStretch(points, { startT: turn.t, endT: end.t }),
+    sliceSection(points, { startT: start.t, endT: turn.t }),
+    sliceSection(points, { startT: turn.t, endT: end.t }),
   ];
 }
 
 /** Whether the boat gybed at `turn` on another lap too, and is not a type that does so by choice. */
-function isRepeatedGybe(turn: TimedPosition, otherStretches: Stretch[]): boolean {
-  const isFastBoat = otherStretches
+function isRepeatedGybe(turn: TimedPosition, otherSections: Section[]): boolean {
+  const isFastBoat = otherSections
     .filter(isBeat)
     .every(({ twaDeg }) => twaDeg > MAX_SLOW_BOAT_BEAT_TWA_DEG);
   return (
     !isFastBoat &&
-    otherStretches.some(
+    otherSections.some(
       (other) =>
         !isBeat(other) &&
         calculateDistanceM(findFurthestPoint(other.points), turn) <= MAX_SAME_MARK_DISTANCE_M,
@@ -87,22 +87,20 @@ function isRepeatedGybe(turn: TimedPosition, otherStretches: Stretch[]): boolean
  * A tack or gybe at the end of a reach is a mark that the folded track does not show. A broad reach
  * differs from one side of a run only if the boat runs deeper elsewhere, or repeats the gybe.
  */
-function splitAtSideChanges(stretch: Stretch, raceStretches: Stretch[]): Stretch[] {
-  const parts = isBeat(stretch) ? [] : splitAtMainTurn(stretch);
-  if (parts.length === 0) return [stretch];
+function splitAtSideChanges(section: Section, raceSections: Section[]): Section[] {
+  const parts = isBeat(section) ? [] : splitAtMainTurn(section);
+  if (parts.length === 0) return [section];
   const turn = parts[0].end;
-  const otherStretches = raceStretches.filter(
-    ({ startT, endT }) => turn.t < startT || turn.t > endT,
-  );
-  const runTwaDeg = isRepeatedGybe(turn, otherStretches)
+  const otherSections = raceSections.filter(({ startT, endT }) => turn.t < startT || turn.t > endT);
+  const runTwaDeg = isRepeatedGybe(turn, otherSections)
     ? 180
-    : Math.max(...raceStretches.map(({ twaDeg }) => twaDeg));
-  if (!isReach(stretch) && !isStraightReach(parts[0], runTwaDeg)) return [stretch];
-  return parts.flatMap((part) => splitAtSideChanges(part, raceStretches));
+    : Math.max(...raceSections.map(({ twaDeg }) => twaDeg));
+  if (!isReach(section) && !isStraightReach(parts[0], runTwaDeg)) return [section];
+  return parts.flatMap((part) => splitAtSideChanges(part, raceSections));
 }
 
 /** Returns the boat as it left close-hauled at the end of `beat`, or reached it at the start. */
-function findBeatEnd(samples: Sample[], beat: Stretch, other: Stretch): TimedPosition {
+function findBeatEnd(samples: Sample[], beat: Section, other: Section): TimedPosition {
   const isWindwardMark = beat.startT < other.startT;
   const boundary = isWindwardMark ? beat.end : beat.start;
   const thresholdDeg = Math.min((beat.twaDeg + other.twaDeg) / 2, beat.twaDeg + MIN_BEAR_AWAY_DEG);
@@ -121,7 +119,7 @@ function findBeatEnd(samples: Sample[], beat: Stretch, other: Stretch): TimedPos
 }
 
 /** Returns the boat as it finally bore away from `reach` to the angle of the deeper leg `next`. */
-function findReachEnd(reach: Stretch, next: Stretch): TimedPosition {
+function findReachEnd(reach: Section, next: Section): TimedPosition {
   const reachDeg = calculateBearingDeg(reach.start, reach.end);
   const turnSign = Math.sign(
     normalizeSignedDeg(calculateBearingDeg(next.start, next.end) - reachDeg),
@@ -133,7 +131,7 @@ function findReachEnd(reach: Stretch, next: Stretch): TimedPosition {
   );
 }
 
-function findMarkPosition(samples: Sample[], before: Stretch, after: Stretch): TimedPosition {
+function findMarkPosition(samples: Sample[], before: Section, after: Section): TimedPosition {
   if (isBeat(before)) return findBeatEnd(samples, before, after);
   if (isBeat(after)) return findBeatEnd(samples, after, before);
   return after.twaDeg - before.twaDeg < MIN_TWA_CHANGE_DEG
@@ -143,7 +141,7 @@ function findMarkPosition(samples: Sample[], before: Stretch, after: Stretch): T
 
 /** Returns where the direction made good changed in the samples of one race. */
 export function detectMarks(raceSamples: Sample[]): TimedPosition[] {
-  const stretches = splitIntoStretches(foldTrack(raceSamples));
-  const legs = stretches.flatMap((stretch) => splitAtSideChanges(stretch, stretches));
+  const sections = splitIntoSections(foldTrack(raceSamples));
+  const legs = sections.flatMap((section) => splitAtSideChanges(section, sections));
   return legs.slice(1).map((leg, index) => findMarkPosition(raceSamples, legs[index], leg));
 }

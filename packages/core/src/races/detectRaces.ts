@@ -5,18 +5,24 @@ import type { TimeRange } from '../track/types';
 import { calculateUnderwayMs, type FoldedPoint } from './foldedTrack';
 import {
   calculateReturnDistanceRatio,
-  followCourse,
+  listRaceLegs,
   getMaxLengthM,
   isDirect,
-} from './followCourse';
+} from './listRaceLegs';
 import {
   detectGunT,
-  listTrimmedStretches,
+  listTrimmedSections,
   MAX_RETURN_DISTANCE_RATIO,
-  MIN_RACING_PACE_RATIO,
+  MIN_RACING_SPEED_RATIO,
   MIN_SEQUENCE_DURATION_MS,
-} from './racingPace';
-import { isBeat, type Stretch } from './stretches';
+} from './trimSections';
+import { isBeat, type Section } from './sections';
+
+// Races are detected in four stages:
+// 1. `foldTrack` mirrors one tack onto the other, so that each leg is a straight line.
+// 2. `listTrimmedSections` splits that track at its corners, and trims the waiting from each section.
+// 3. `listRaceLegs` collects the sections that follow a possible first leg without a pause.
+// 4. `isCourse` accepts them as a race if they return to the start or to a mark.
 
 const MIN_FIRST_LEG_DURATION_MS = MINUTE_MS;
 const MIN_FIRST_LEG_LENGTH_M = 75;
@@ -25,7 +31,7 @@ const SHORT_LEG_DURATION_MS = 3 * MINUTE_MS;
 const MIN_SHORT_LEG_UNDERWAY_FRACTION = 0.8;
 /** A fast boat covers this in a short leg, and no boat in a practice start. */
 const MIN_FAST_LEG_LENGTH_M = 600;
-/** Of a leg. Two roundings of one buoy are no further apart. */
+/** A fraction of the first leg. Two roundings of one buoy are no further apart. */
 const MAX_SAME_MARK_DISTANCE_RATIO = 0.1;
 /** With more legs that end at new positions, one of them passes an earlier position by chance. */
 const MAX_NEW_MARK_COUNT = 5;
@@ -34,25 +40,25 @@ const MIN_BEAT_TWA_DEG = 22;
 /** Longer than the beats and runs of a warm-up. */
 const LONG_LEG_DURATION_MS = 10 * MINUTE_MS;
 const PRE_START_DURATION_MS = 4 * MINUTE_MS;
-const MIN_PRE_START_STRETCH_COUNT = 3;
+const MIN_PRE_START_SECTION_COUNT = 3;
 /** Replaces `MAX_RETURN_DISTANCE_RATIO` for a boat whose track ends while it is on its way back. */
 const MAX_UNFINISHED_RETURN_DISTANCE_RATIO = 0.5;
-/** Of the longest leg. A smaller first lap was sailed before the start. */
+/** A fraction of the longest leg. A smaller first lap was sailed before the start. */
 const MIN_FIRST_LAP_RATIO = 0.5;
-/** Of the day's longest race. A shorter one is a warm-up. */
+/** A fraction of the day's longest race. A shorter one is a warm-up. */
 const MIN_RACE_DURATION_RATIO = 0.3;
 
-function isSubstantialLeg(stretch: Stretch): boolean {
+function isSubstantialLeg(section: Section): boolean {
   return (
-    calculateUnderwayMs(stretch.start, stretch.end) >= MIN_FIRST_LEG_DURATION_MS &&
-    stretch.lengthM >= MIN_FIRST_LEG_LENGTH_M &&
-    stretch.twaDeg >= MIN_BEAT_TWA_DEG &&
-    isDirect(stretch)
+    calculateUnderwayMs(section.start, section.end) >= MIN_FIRST_LEG_DURATION_MS &&
+    section.lengthM >= MIN_FIRST_LEG_LENGTH_M &&
+    section.twaDeg >= MIN_BEAT_TWA_DEG &&
+    isDirect(section)
   );
 }
 
 /** Whether the boat neither arrived down a run nor was already on its way before `leg`. */
-function hasWaitedBefore(leg: Stretch, points: FoldedPoint[]): boolean {
+function hasWaitedBefore(leg: Section, points: FoldedPoint[]): boolean {
   // On a short course, a whole lap would fit into a longer time.
   const waitMs = Math.min(PRE_START_DURATION_MS, getDurationMs(leg));
   const earlier = findNearestByTime(points, leg.startT - waitMs) ?? leg.start;
@@ -60,22 +66,22 @@ function hasWaitedBefore(leg: Stretch, points: FoldedPoint[]): boolean {
   const calculateMadeGoodM = (from: FoldedPoint, to: FoldedPoint): number =>
     isBeat(leg) ? to.upwindM - from.upwindM : calculateDistanceAlongM(from, to, bearingDeg);
   const racingM = (calculateMadeGoodM(leg.start, leg.end) * waitMs) / getDurationMs(leg);
-  return Math.abs(calculateMadeGoodM(earlier, leg.start)) < racingM * MIN_RACING_PACE_RATIO;
+  return Math.abs(calculateMadeGoodM(earlier, leg.start)) < racingM * MIN_RACING_SPEED_RATIO;
 }
 
 /** Nearly every race starts with a beat, so any other first leg needs more evidence. */
-function isFirstLeg(stretches: Stretch[], index: number, points: FoldedPoint[]): boolean {
-  const leg = stretches[index];
+function isFirstLeg(sections: Section[], index: number, points: FoldedPoint[]): boolean {
+  const leg = sections[index];
   if (!isSubstantialLeg(leg)) return false;
   const isLong = getDurationMs(leg) >= LONG_LEG_DURATION_MS;
   if (isBeat(leg)) return isLong || hasWaitedBefore(leg, points);
-  const circlingStartT = stretches[index - MIN_PRE_START_STRETCH_COUNT]?.endT ?? -Infinity;
+  const circlingStartT = sections[index - MIN_PRE_START_SECTION_COUNT]?.endT ?? -Infinity;
   const hasCircled = leg.startT - circlingStartT <= LONG_LEG_DURATION_MS;
   return isLong && hasCircled && hasWaitedBefore(leg, points);
 }
 
 /** A race with a short first leg rounds that leg's mark twice, unless the boat is a fast one. */
-function isShortCourse(legs: Stretch[]): boolean {
+function isShortCourse(legs: Section[]): boolean {
   const [first, ...laterLegs] = legs;
   const underwayFraction = calculateUnderwayMs(first.start, first.end) / getDurationMs(first);
   if (underwayFraction < MIN_SHORT_LEG_UNDERWAY_FRACTION) return false;
@@ -88,7 +94,7 @@ function isShortCourse(legs: Stretch[]): boolean {
 }
 
 /** A course returns to its start or to one of its marks. A passage or training does not. */
-function isCourse(legs: Stretch[], trackEndT: number): boolean {
+function isCourse(legs: Section[], trackEndT: number): boolean {
   if (getMaxLengthM(legs.slice(0, 2)) < getMaxLengthM(legs) * MIN_FIRST_LAP_RATIO) return false;
   const isShort = calculateUnderwayMs(legs[0].start, legs[0].end) < SHORT_LEG_DURATION_MS;
   if (isShort && !isShortCourse(legs)) return false;
@@ -103,12 +109,12 @@ function isCourse(legs: Stretch[], trackEndT: number): boolean {
 
 /** Returns the time range of each race in a folded track, from the gun to the finish. */
 export function detectRaces(points: FoldedPoint[]): TimeRange[] {
-  const stretches = listTrimmedStretches(points);
+  const sections = listTrimmedSections(points);
   const races: TimeRange[] = [];
-  stretches.forEach(({ startT }, index) => {
+  sections.forEach(({ startT }, index) => {
     const isInRace = startT < (races.at(-1)?.endT ?? -Infinity);
-    if (isInRace || !isFirstLeg(stretches, index, points)) return;
-    const legs = followCourse(stretches, index, 'detected');
+    if (isInRace || !isFirstLeg(sections, index, points)) return;
+    const legs = listRaceLegs(sections, index, 'detected');
     if (isCourse(legs, points[points.length - 1].t)) {
       races.push({ startT: detectGunT(legs[0]), endT: legs[legs.length - 1].endT });
     }
@@ -137,8 +143,8 @@ export function excludeWarmUps(
 
 /** `points` begins at a known gun. Returns null if the track shows no leg after it. */
 export function detectFinishT(points: FoldedPoint[]): number | null {
-  const stretches = listTrimmedStretches(points);
-  const firstIndex = stretches.findIndex(isSubstantialLeg);
+  const sections = listTrimmedSections(points);
+  const firstIndex = sections.findIndex(isSubstantialLeg);
   if (firstIndex === -1) return null;
-  return followCourse(stretches, firstIndex, 'recorded').at(-1)?.endT ?? null;
+  return listRaceLegs(sections, firstIndex, 'recorded').at(-1)?.endT ?? null;
 }

@@ -71,7 +71,7 @@ export function calculateFoldedTwaDeg(from: FoldedPoint, to: FoldedPoint): numbe
   return Math.atan2(to.acrossM - from.acrossM, to.upwindM - from.upwindM) / RADIANS_PER_DEG;
 }
 
-/** Returns how much longer the folded way from `from` to `to` is when it passes through `via`. */
+/** Returns how much longer the folded path from `from` to `to` is when it passes through `via`. */
 export function calculateDetourM(from: FoldedPoint, via: FoldedPoint, to: FoldedPoint): number {
   return (
     calculateFoldedDistanceM(from, via) +

@@ -1,4 +1,4 @@
-import { listCues } from './cues';
+import { listCues, normalizeMarks } from './cues';
 
 test.each([
   ['signal', [300, 240, 60, 0]],
@@ -8,4 +8,8 @@ test.each([
   const cues = listCues([5, 4, 1, 0]).filter((cue) => cue.kind === kind);
 
   expect(cues.map(({ remainingS }) => remainingS)).toEqual(expectedS);
+});
+
+test('normalizes marks to distinct minutes that descend to the gun', () => {
+  expect(normalizeMarks([1, 10, 5, 5])).toEqual([10, 5, 1, 0]);
 });

@@ -1,6 +1,14 @@
 import { convertMinutesToSeconds } from './countdown';
 import type { Cue } from './types';
 
+/** The earliest signal that has a voice clip. */
+export const MAX_MARK_MIN = 20;
+
+/** Returns the distinct marks in descending order, ending with the gun's 0. */
+export function normalizeMarks(marksMin: readonly number[]): number[] {
+  return [...new Set([...marksMin, 0])].sort((first, second) => second - first);
+}
+
 /** Returns the cue that belongs to the displayed second `remainingS`, if there is one. */
 export function findCue(remainingS: number, marksMin: readonly number[]): Cue | null {
   if (remainingS === 0 || marksMin.map(convertMinutesToSeconds).includes(remainingS)) {

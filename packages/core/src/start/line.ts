@@ -1,5 +1,6 @@
 import {
   calculateBearingDeg,
+  calculateDestination,
   calculateDistanceAlongM,
   calculateDistanceM,
   calculateSeparationDeg,
@@ -9,10 +10,28 @@ import {
   type Position,
 } from '../geometry';
 import { roundToDecimals } from '../math';
+import type { TrackPoint } from '../track/types';
 import type { LineBias, LineOffset, OrientedLine } from './types';
 
 const MIN_FAVOURED_BIAS_DEG = 1;
 const MIN_TIME_TO_BURN_SPEED_KN = 0.5;
+/** Below this, the course does not show where the bow points. */
+const MIN_STEERAGE_SPEED_KN = 1;
+
+interface BowInput extends Pick<TrackPoint, 'headingDeg' | 'sogKn' | 'twdDeg'> {
+  hasCompassHeading: boolean;
+  /** From the receiver forward to the bow. */
+  bowOffsetM: number;
+}
+
+/** Without a compass, a stopped boat is taken to be head to wind, as it is before a start. */
+export function calculateBowPosition(position: Position, input: BowInput): Position {
+  const { hasCompassHeading, headingDeg, sogKn, twdDeg, bowOffsetM } = input;
+  const hasHeading = hasCompassHeading || (sogKn ?? 0) >= MIN_STEERAGE_SPEED_KN;
+  const bowBearingDeg = hasHeading ? headingDeg : twdDeg;
+  if (bowOffsetM === 0 || bowBearingDeg === null) return { lat: position.lat, lon: position.lon };
+  return calculateDestination(position, bowOffsetM, bowBearingDeg);
+}
 
 function calculateFirstLegBearingDeg({ twdDeg, isDownwindStart }: OrientedLine): number {
   return isDownwindStart ? twdDeg + 180 : twdDeg;

@@ -7,8 +7,12 @@ import {
   sliceAround,
   splitSegments,
 } from '../track/timeSeries';
-import { calculateBowPosition } from './bow';
-import { calculateAdvantageM, calculateLineBias, calculateLineOffset } from './line';
+import {
+  calculateAdvantageM,
+  calculateBowPosition,
+  calculateLineBias,
+  calculateLineOffset,
+} from './line';
 import type {
   ApproachPoint,
   LineOffset,

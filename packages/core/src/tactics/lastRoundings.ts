@@ -17,16 +17,21 @@ export function findLastRoundings(
 ): Record<MarkKind, TimedPosition | null> {
   const roundings: Record<MarkKind, TimedPosition | null> = { windward: null, leeward: null };
   let nextMark: MarkKind | null = null;
-  let furthest = points[0];
+  let furthestPoint = points[0];
   for (const point of points) {
-    const upwindM = calculateDistanceAlongM(furthest, point, twdDeg);
-    const towards: MarkKind = upwindM > 0 ? 'windward' : 'leeward';
-    if (towards !== nextMark) {
+    const upwindM = calculateDistanceAlongM(furthestPoint, point, twdDeg);
+    const approachedMark: MarkKind = upwindM > 0 ? 'windward' : 'leeward';
+    if (approachedMark !== nextMark) {
       if (Math.abs(upwindM) < MIN_LEG_LENGTH_M) continue;
-      if (nextMark) roundings[nextMark] = { t: furthest.t, lat: furthest.lat, lon: furthest.lon };
-      nextMark = towards;
+      if (nextMark)
+        roundings[nextMark] = {
+          t: furthestPoint.t,
+          lat: furthestPoint.lat,
+          lon: furthestPoint.lon,
+        };
+      nextMark = approachedMark;
     }
-    furthest = point;
+    furthestPoint = point;
   }
   return roundings;
 }

@@ -72,7 +72,7 @@ function classifyTack({ sogKn, headingDeg, twdDeg }: TackSample): Tack | null {
 
 export function createTackTracker(): TackTracker {
   const meansByTack = new Map<string, { means: Means; t: number }>();
-  let present: (Tack & { startT: number; means: Means; speed: DampedMean }) | null = null;
+  let presentTack: (Tack & { startT: number; means: Means; speed: DampedMean }) | null = null;
   let previousT = -Infinity;
 
   function getTackMeans({ side, direction }: Tack, t: number): Means {
@@ -95,16 +95,16 @@ export function createTackTracker(): TackTracker {
     previousT = t;
     const tack = classifyTack(sample);
     if (!tack || sogKn === null || cogDeg === null || intervalMs > MAX_FIX_INTERVAL_MS) {
-      present = null;
+      presentTack = null;
       return null;
     }
-    if (present?.side !== tack.side || present.direction !== tack.direction) {
+    if (presentTack?.side !== tack.side || presentTack.direction !== tack.direction) {
       const speed = createDampedMean('scalar', PRESENT_WINDOW_S);
-      present = { ...tack, startT: t, means: createMeans(PRESENT_WINDOW_S), speed };
+      presentTack = { ...tack, startT: t, means: createMeans(PRESENT_WINDOW_S), speed };
     }
-    if (t - present.startT < SETTLING_DURATION_MS) return null;
+    if (t - presentTack.startT < SETTLING_DURATION_MS) return null;
 
-    const presentMeans = present.means;
+    const presentMeans = presentTack.means;
     const tackMeans = getTackMeans(tack, t);
     meansByTack.set(tack.side + tack.direction, { means: tackMeans, t });
     const durationS = intervalMs / 1000;
@@ -130,7 +130,7 @@ export function createTackTracker(): TackTracker {
     return {
       ...tack,
       courseDeg: presentMeans.cogDeg.getMean() ?? cogDeg,
-      speedKn: present.speed.addValue(sogKn, durationS),
+      speedKn: presentTack.speed.addValue(sogKn, durationS),
       tackingAngleDeg: findTackingAngleDeg(tack.direction, t),
       liftDeg: windLiftDeg ?? headingLiftDeg,
       isLiftMeasured: windLiftDeg !== null,

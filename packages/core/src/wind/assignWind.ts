@@ -7,10 +7,15 @@ import { fillFromSeries, fillWithValue, splitByRecord } from './fillWind';
 import { followTrack } from './followTrack';
 import { calculateMeanWind, calculateMeanWinds, hasDirection, type MeanWind } from './meanWind';
 import { measureTrackEvidence, type TrackEvidence } from './trackEvidence';
-import type { WindEstimate, WindInput, WindOrigin } from './types';
+import {
+  isSeriesSource,
+  type WindEstimate,
+  type WindInput,
+  type WindOrigin,
+  type WindSource,
+} from './types';
 import { calculateTwaDeg, calculateVmgKn } from './windAngles';
 import { createWindResolver, selectEffectiveRecords } from './windResolver';
-import { isSeriesSource, type WindSource } from './windSources';
 
 /** A masthead unit swings with each wave, and reads wrongly through a turn. */
 export const LOGGED_WIND_INTERVAL_S = 30;
@@ -30,9 +35,9 @@ type SampleCounts = Map<WindSource, number>;
 
 function addSampleCount(counts: SampleCounts, source: WindSource, samples: Sample[]): void {
   if (samples.length === 0) return;
-  let count = counts.get(source) ?? 0;
-  for (const { isSailing } of samples) if (isSailing) count += 1;
-  counts.set(source, count);
+  let sampleCount = counts.get(source) ?? 0;
+  for (const { isSailing } of samples) if (isSailing) sampleCount += 1;
+  counts.set(source, sampleCount);
 }
 
 /** Returns the smoothed series of the instrument values on `samples`, and clears those values. */

@@ -5,8 +5,8 @@ const BEAT_HEADINGS_DEG = [65, 155, 65, 155, 65];
 const RUN_HEADINGS_DEG = [250, 330, 250, 330, 250];
 const BEAT = buildCourse(BEAT_HEADINGS_DEG);
 
-function estimateTwdDeg(steps) {
-  return buildReport(buildTrack(steps), { windRecords: [] }).estimatedTwdDeg;
+function estimateTwdDeg(motions) {
+  return buildReport(buildTrack(motions), { windRecords: [] }).estimatedTwdDeg;
 }
 
 test('estimates the bisector of the tacks', () => {
@@ -89,13 +89,13 @@ test.each([
   ['laps that only turn one way', buildCourse([0, 90, 180, 270, 0, 90, 180, 270, 0, 90])],
   ['steady progress along the bisector', [...BEAT, { durationS: 300, headingDeg: 110 }]],
   ['a much slower return leg', [...BEAT, { durationS: 300, headingDeg: 290, speedKn: 4 }]],
-])('offers no estimate for a track with %s', (_description, steps) => {
-  expect(estimateTwdDeg(steps)).toBeNull();
+])('offers no estimate for a track with %s', (_description, motions) => {
+  expect(estimateTwdDeg(motions)).toBeNull();
 });
 
 describe('candidates', () => {
-  function listCandidatesDeg(steps) {
-    return buildReport(buildTrack(steps), { windRecords: [] }).candidateTwdsDeg.map(Math.round);
+  function listCandidatesDeg(motions) {
+    return buildReport(buildTrack(motions), { windRecords: [] }).candidateTwdsDeg.map(Math.round);
   }
 
   test.each([
@@ -107,7 +107,7 @@ describe('candidates', () => {
       [110, 290],
     ],
     ['no turn', [{ durationS: 300, headingDeg: 45 }], []],
-  ])('of a track with %s', (_description, steps, expectedDeg) => {
-    expect(listCandidatesDeg(steps)).toEqual(expectedDeg);
+  ])('of a track with %s', (_description, motions, expectedDeg) => {
+    expect(listCandidatesDeg(motions)).toEqual(expectedDeg);
   });
 });

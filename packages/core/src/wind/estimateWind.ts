@@ -3,7 +3,7 @@ import { mean, sum } from 'simple-statistics';
 import { calculateCircularMeanDeg, calculateSeparationDeg, normalizeDeg } from '../geometry';
 import { findMaxBy } from '../math';
 import { sliceByTime } from '../track/timeSeries';
-import type { Step } from './steps';
+import type { MotionSample } from './motionSamples';
 import type { TrackEvidence } from './trackEvidence';
 import { resemblesTack, selectTurnsNear, type Turn } from './turns';
 import type { WindEstimate } from './types';
@@ -78,67 +78,67 @@ function findClusters(allTurns: Turn[]): Cluster[] {
 /** Whether the boat seldom held a course straight into a wind from `twdDeg`. */
 export function avoidsNoGoZone(
   twdDeg: number,
-  steps: Step[],
+  motions: MotionSample[],
   limits = BEST_CLUSTER_LIMITS,
 ): boolean {
-  const upwindTwasDeg = steps
+  const upwindTwasDeg = motions
     .map(({ headingDeg }) => calculateSeparationDeg(headingDeg, twdDeg))
     .filter((twaDeg) => classifyPointOfSail(twaDeg) === 'upwind');
   const noGoCount = upwindTwasDeg.filter((twaDeg) => twaDeg < limits.noGoTwaDeg).length;
   return noGoCount <= upwindTwasDeg.length * limits.maxNoGoFraction;
 }
 
-function countStepsNear(steps: Step[], courseDeg: number): number {
-  return steps.filter(
+function countSamplesNear(motions: MotionSample[], courseDeg: number): number {
+  return motions.filter(
     ({ headingDeg }) => calculateSeparationDeg(headingDeg, courseDeg) <= COURSE_RADIUS_DEG,
   ).length;
 }
 
 /** Whether the boat beat on both courses of these turns, and ran too deep for the opposite wind. */
-function hasBeatAndRun(cluster: Cluster, steps: Step[]): boolean {
+function hasBeatAndRun(cluster: Cluster, motions: MotionSample[]): boolean {
   const { turns, twdDeg } = cluster;
   const closeHauledTwaDeg = mean(turns.map(({ angleDeg }) => Math.abs(angleDeg))) / 2;
   const hasHeldOnBothTacks = (twaDeg: number, minFraction: number): boolean =>
     [twdDeg - twaDeg, twdDeg + twaDeg].every(
-      (courseDeg) => countStepsNear(steps, courseDeg) >= steps.length * minFraction,
+      (courseDeg) => countSamplesNear(motions, courseDeg) >= motions.length * minFraction,
     );
   return (
     hasHeldOnBothTacks(closeHauledTwaDeg, MIN_BEAT_FRACTION) &&
     hasHeldOnBothTacks(DEEP_RUN_TWA_DEG, MIN_DEEP_RUN_FRACTION) &&
-    isSailable(cluster, steps, ALTERNATIVE_LIMITS)
+    isSailable(cluster, motions, ALTERNATIVE_LIMITS)
   );
 }
 
-function hasEnoughTacks(cluster: Cluster, steps: Step[]): boolean {
+function hasEnoughTacks(cluster: Cluster, motions: MotionSample[]): boolean {
   const { turns } = cluster;
   return (
     turns.length >= MIN_TACK_COUNT ||
     sum(turns.map(({ speedLossFraction }) => speedLossFraction)) >= MIN_TOTAL_SPEED_LOSS_FRACTION ||
-    hasBeatAndRun(cluster, steps)
+    hasBeatAndRun(cluster, motions)
   );
 }
 
 /** A boat that tacks once a beat, or whose tracker hides some losses, has no two-way cluster. */
-function findOneWayCluster(allTurns: Turn[], steps: Step[]): Cluster | null {
+function findOneWayCluster(allTurns: Turn[], motions: MotionSample[]): Cluster | null {
   if (allTurns.length === 0) return null;
   const slowest = findMaxBy(allTurns, ({ speedLossFraction }) => speedLossFraction);
   const cluster = createCluster(allTurns, slowest.bisectorDeg);
-  return cluster && cluster.turns.length > 1 && hasBeatAndRun(cluster, steps) ? cluster : null;
+  return cluster && cluster.turns.length > 1 && hasBeatAndRun(cluster, motions) ? cluster : null;
 }
 
 /** A boat does not sail straight into the wind, nor faster upwind than downwind. */
 function isSailable(
   { turns, twdDeg }: Cluster,
-  steps: Step[],
+  motions: MotionSample[],
   limits = BEST_CLUSTER_LIMITS,
 ): boolean {
   const speedsKn = { upwind: [] as number[], reach: [] as number[], downwind: [] as number[] };
-  for (const { headingDeg, speedKn } of steps) {
+  for (const { headingDeg, speedKn } of motions) {
     speedsKn[classifyPointOfSail(calculateTwaDeg(headingDeg, twdDeg))].push(speedKn);
   }
-  if (speedsKn.upwind.length === 0 || !avoidsNoGoZone(twdDeg, steps, limits)) return false;
+  if (speedsKn.upwind.length === 0 || !avoidsNoGoZone(twdDeg, motions, limits)) return false;
   // With no run to compare, only the speed lost in its turns distinguishes a beat from a run.
-  if (speedsKn.downwind.length < steps.length * MIN_DOWNWIND_FRACTION) {
+  if (speedsKn.downwind.length < motions.length * MIN_DOWNWIND_FRACTION) {
     return (
       mean(turns.map(({ speedLossFraction }) => speedLossFraction)) >=
       MIN_UNAMBIGUOUS_TACK_SPEED_LOSS_FRACTION
@@ -147,12 +147,12 @@ function isSailable(
   return mean(speedsKn.upwind) <= mean(speedsKn.downwind) * limits.maxSpeedRatio;
 }
 
-function hasAlternative(tacks: Cluster, turns: Turn[], steps: Step[]): boolean {
+function hasAlternative(tacks: Cluster, turns: Turn[], motions: MotionSample[]): boolean {
   const otherTurns = selectTurnsNear(turns, tacks.twdDeg + 180, 180 - CLUSTER_RADIUS_DEG);
   return findClusters(otherTurns).some(
     (cluster) =>
       cluster.score * MIN_SCORE_RATIO >= tacks.score &&
-      isSailable(cluster, steps, ALTERNATIVE_LIMITS),
+      isSailable(cluster, motions, ALTERNATIVE_LIMITS),
   );
 }
 
@@ -160,13 +160,13 @@ function hasAlternative(tacks: Cluster, turns: Turn[], steps: Step[]): boolean {
  * Returns the first of `bisectorsDeg`, which is in order of likelihood, and the next possible
  * direction. Turns that may be tacks may also be gybes, in a wind from the opposite direction.
  */
-function selectCandidatesDeg(bisectorsDeg: number[], steps: Step[]): number[] {
+function selectCandidatesDeg(bisectorsDeg: number[], motions: MotionSample[]): number[] {
   const directionsDeg = bisectorsDeg.flatMap((twdDeg) => [twdDeg, normalizeDeg(twdDeg + 180)]);
   const [firstDeg] = bisectorsDeg;
   const secondDeg = directionsDeg.find(
     (twdDeg) =>
       calculateSeparationDeg(twdDeg, firstDeg) >= MIN_CANDIDATE_SEPARATION_DEG &&
-      avoidsNoGoZone(twdDeg, steps),
+      avoidsNoGoZone(twdDeg, motions),
   );
   return [firstDeg, secondDeg ?? normalizeDeg(firstDeg + 180)];
 }
@@ -175,18 +175,18 @@ function selectCandidatesDeg(bisectorsDeg: number[], steps: Step[]): number[] {
 export function estimateWind(evidence: TrackEvidence): WindEstimate {
   if (evidence.turns.length === 0) return { estimatedTwdDeg: null, candidateTwdsDeg: [] };
   const turns = evidence.turns.filter(resemblesTack);
-  const steps = sliceByTime([...evidence.straightSteps], {
+  const motions = sliceByTime([...evidence.straightMotions], {
     startT: (turns.at(0)?.t ?? -Infinity) - SAILING_PERIOD_MARGIN_MS,
     endT: (turns.at(-1)?.t ?? Infinity) + SAILING_PERIOD_MARGIN_MS,
   });
 
   const clusters = findClusters(turns);
-  const tacks = clusters.at(0) ?? findOneWayCluster(turns, steps);
+  const tacks = clusters.at(0) ?? findOneWayCluster(turns, motions);
   if (
     tacks &&
-    hasEnoughTacks(tacks, steps) &&
-    isSailable(tacks, steps) &&
-    !hasAlternative(tacks, turns, steps)
+    hasEnoughTacks(tacks, motions) &&
+    isSailable(tacks, motions) &&
+    !hasAlternative(tacks, turns, motions)
   ) {
     return { estimatedTwdDeg: tacks.twdDeg, candidateTwdsDeg: [tacks.twdDeg] };
   }
@@ -198,5 +198,5 @@ export function estimateWind(evidence: TrackEvidence): WindEstimate {
     ...clusters.map(({ twdDeg }) => twdDeg),
     ...slowestTurns.map(({ bisectorDeg }) => bisectorDeg),
   ];
-  return { estimatedTwdDeg: null, candidateTwdsDeg: selectCandidatesDeg(bisectorsDeg, steps) };
+  return { estimatedTwdDeg: null, candidateTwdsDeg: selectCandidatesDeg(bisectorsDeg, motions) };
 }

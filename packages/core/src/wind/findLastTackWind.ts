@@ -19,12 +19,12 @@ const ESTIMATE_HISTORY_MS = HOUR_MS;
 export type TackWind = Pick<WindRecord, 't' | 'twdDeg'>;
 
 /** Whether `turn` is a tack, with no wind to distinguish it from a gybe or rounding. */
-function isCertainTack(turn: Turn, { straightSteps }: TrackEvidence): boolean {
+function isCertainTack(turn: Turn, { straightMotions }: TrackEvidence): boolean {
   return (
     resemblesTack(turn) &&
     turn.speedLossFraction >= MIN_CERTAIN_TACK_SPEED_LOSS_FRACTION &&
     turn.speedRatio <= MAX_CERTAIN_TACK_SPEED_RATIO &&
-    avoidsNoGoZone(turn.bisectorDeg, [...straightSteps])
+    avoidsNoGoZone(turn.bisectorDeg, [...straightMotions])
   );
 }
 

@@ -43,9 +43,9 @@ function measureShiftDeg(twaDeg: number, closeHauledTwaDeg: number): number | nu
 }
 
 /**
- * Returns the wind direction at each step from `startT` onward, or nothing if the track has fewer
- * than three tacks. `anchorTwdDeg` identifies the tacks. Their median bisector is the
- * base, nearby tacks and gybes add a trend, and close-hauled courses add the shifts.
+ * Returns the wind direction at each motion sample from `startT` onward, or an empty series if the
+ * track has fewer than three tacks. `anchorTwdDeg` identifies the tacks. Their median bisector is
+ * the base, nearby tacks and gybes add a trend, and close-hauled courses add the shifts.
  */
 export function followTrack(
   evidence: TrackEvidence,
@@ -62,7 +62,7 @@ export function followTrack(
   const tacks = selectTacks(turns, baseDeg);
   if (tacks.length < MIN_TACK_COUNT) return [];
 
-  const steps = sliceByTime(evidence.steps, timeRange);
+  const motions = sliceByTime(evidence.motions, timeRange);
   const turnOffsetsDeg = new Map<number, number>();
   for (const { t, bisectorDeg } of tacks) {
     turnOffsetsDeg.set(t, normalizeSignedDeg(bisectorDeg - baseDeg));
@@ -71,22 +71,22 @@ export function followTrack(
     turnOffsetsDeg.set(t, normalizeSignedDeg(bisectorDeg + 180 - baseDeg));
   }
   const trendsDeg = smoothOffsetsDeg(
-    steps,
-    steps.map(({ t }) => turnOffsetsDeg.get(t) ?? null),
+    motions,
+    motions.map(({ t }) => turnOffsetsDeg.get(t) ?? null),
     TREND_TIME_CONSTANT_MS,
   );
 
   const closeHauledTwaDeg = median(tacks.map(({ angleDeg }) => Math.abs(angleDeg))) / 2;
   const shiftsDeg = smoothOffsetsDeg(
-    steps,
-    steps.map((step, index) => {
-      if (!evidence.straightSteps.has(step)) return null;
-      const twaDeg = calculateTwaDeg(step.headingDeg, baseDeg + trendsDeg[index]);
+    motions,
+    motions.map((motion, index) => {
+      if (!evidence.straightMotions.has(motion)) return null;
+      const twaDeg = calculateTwaDeg(motion.headingDeg, baseDeg + trendsDeg[index]);
       return measureShiftDeg(twaDeg, closeHauledTwaDeg);
     }),
     SHIFT_TIME_CONSTANT_MS,
   );
-  return steps.map(({ t }, index) => ({
+  return motions.map(({ t }, index) => ({
     t,
     twdDeg: normalizeDeg(baseDeg + trendsDeg[index] + shiftsDeg[index]),
     twsKn: null,

@@ -3,4 +3,3 @@ export { measureShiftGain } from './shiftGain';
 export * from './types';
 export * from './windAngles';
 export * from './windResolver';
-export * from './windSources';

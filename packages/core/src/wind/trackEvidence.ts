@@ -2,7 +2,7 @@ import { calculateSeparationDeg } from '../geometry';
 import type { Sample } from '../track/sample';
 import { joinRuns } from '../track/timeSeries';
 import { MIN_SAILING_SPEED_KN } from '../track/velocity';
-import { countStepsIn, measureSteps, type Step } from './steps';
+import { countSamplesIn, createMotionSamples, type MotionSample } from './motionSamples';
 import { findTurns, type Turn } from './turns';
 
 const STRAIGHT_RADIUS_S = 15;
@@ -10,30 +10,30 @@ const MAX_STRAIGHT_DEVIATION_DEG = 20;
 
 /** What a track shows of the wind, measured without knowing it. */
 export interface TrackEvidence {
-  steps: Step[];
-  /** The steps in which the boat is under way and holds its course. */
-  straightSteps: Set<Step>;
+  motions: MotionSample[];
+  /** The samples in which the boat is under way and holds its course. */
+  straightMotions: Set<MotionSample>;
   turns: Turn[];
 }
 
-function selectStraightSteps(steps: Step[]): Step[] {
-  const offset = countStepsIn(steps, STRAIGHT_RADIUS_S);
-  const isAligned = (step: Step, other?: Step): boolean =>
+function selectStraightMotions(motions: MotionSample[]): MotionSample[] {
+  const offset = countSamplesIn(motions, STRAIGHT_RADIUS_S);
+  const isAligned = (motion: MotionSample, other?: MotionSample): boolean =>
     other !== undefined &&
-    calculateSeparationDeg(step.headingDeg, other.headingDeg) < MAX_STRAIGHT_DEVIATION_DEG;
-  return steps.filter(
-    (step, index) =>
-      step.speedKn >= MIN_SAILING_SPEED_KN &&
-      isAligned(step, steps[index - offset]) &&
-      isAligned(step, steps[index + offset]),
+    calculateSeparationDeg(motion.headingDeg, other.headingDeg) < MAX_STRAIGHT_DEVIATION_DEG;
+  return motions.filter(
+    (motion, index) =>
+      motion.speedKn >= MIN_SAILING_SPEED_KN &&
+      isAligned(motion, motions[index - offset]) &&
+      isAligned(motion, motions[index + offset]),
   );
 }
 
 export function measureTrackEvidence(segments: Sample[][]): TrackEvidence {
-  const stepsBySegment = segments.map(measureSteps);
+  const motionsBySegment = segments.map(createMotionSamples);
   return {
-    steps: joinRuns(stepsBySegment),
-    straightSteps: new Set(joinRuns(stepsBySegment.map(selectStraightSteps))),
-    turns: segments.flatMap((segment, index) => findTurns(segment, stepsBySegment[index])),
+    motions: joinRuns(motionsBySegment),
+    straightMotions: new Set(joinRuns(motionsBySegment.map(selectStraightMotions))),
+    turns: segments.flatMap((segment, index) => findTurns(segment, motionsBySegment[index])),
   };
 }

@@ -11,7 +11,7 @@ import { smoothSpeedsKn } from '../track/means';
 import type { Sample } from '../track/sample';
 import { sliceAround, splitRuns } from '../track/timeSeries';
 import { MIN_SAILING_SPEED_KN, SMOOTHING_WINDOW_S, type Velocity } from '../track/velocity';
-import { countStepsIn, type Step } from './steps';
+import { countSamplesIn, type MotionSample } from './motionSamples';
 
 const MIN_TURN_ANGLE_DEG = 30;
 /** Over the ground, from a metre-class keelboat to a catamaran in light air. */
@@ -20,7 +20,7 @@ const MAX_TACKING_ANGLE_DEG = 130;
 /** The entry and exit courses are measured this far from the middle of the turn. */
 const COURSE_START_S = 10;
 const COURSE_END_S = 30;
-/** The middle of a turn is that of the steps that show this fraction of its largest angle. */
+/** The middle of a turn is that of the samples that show this fraction of its largest angle. */
 const PEAK_ANGLE_FRACTION = 0.7;
 /** A heavy boat loses little in a tack, and a sparse track shows only part of the loss. */
 const MIN_TACK_SPEED_LOSS_FRACTION = 0.05;
@@ -71,17 +71,17 @@ export function selectTurnsNear(turns: Turn[], directionDeg: number, radiusDeg: 
   );
 }
 
-/** Returns the mean velocity of the `stepCount` steps that start at each index. */
-function measureCourses(steps: Step[], stepCount: number): Velocity[] {
+/** Returns the mean velocity of the `sampleCount` samples that start at each index. */
+function measureCourses(motions: MotionSample[], sampleCount: number): Velocity[] {
   const courses: Velocity[] = [];
-  for (let startIndex = 0; startIndex + stepCount <= steps.length; startIndex += 1) {
+  for (let startIndex = 0; startIndex + sampleCount <= motions.length; startIndex += 1) {
     let eastKn = 0;
     let northKn = 0;
-    for (let index = startIndex; index < startIndex + stepCount; index += 1) {
-      eastKn += steps[index].eastKn;
-      northKn += steps[index].northKn;
+    for (let index = startIndex; index < startIndex + sampleCount; index += 1) {
+      eastKn += motions[index].eastKn;
+      northKn += motions[index].northKn;
     }
-    const speedKn = Math.sqrt(eastKn * eastKn + northKn * northKn) / stepCount;
+    const speedKn = Math.sqrt(eastKn * eastKn + northKn * northKn) / sampleCount;
     courses.push({ speedKn, courseDeg: calculateDirectionDeg(eastKn, northKn) });
   }
   return courses;
@@ -97,13 +97,13 @@ function findMiddleChange(changes: CourseChange[]): CourseChange {
   return getMiddleItem(changes.filter(({ angleDeg }) => Math.abs(angleDeg) >= minAngleDeg));
 }
 
-/** Returns the turns between two courses under way. `steps` are those of `segment`. */
-export function findTurns(segment: Sample[], steps: Step[]): Turn[] {
-  const innerOffset = countStepsIn(steps, COURSE_START_S);
-  const outerOffset = countStepsIn(steps, COURSE_END_S);
-  const courses = measureCourses(steps, outerOffset - innerOffset + 1);
+/** Returns the turns between two courses under way. `motions` are those of `segment`. */
+export function findTurns(segment: Sample[], motions: MotionSample[]): Turn[] {
+  const innerOffset = countSamplesIn(motions, COURSE_START_S);
+  const outerOffset = countSamplesIn(motions, COURSE_END_S);
+  const courses = measureCourses(motions, outerOffset - innerOffset + 1);
   const changes: CourseChange[] = [];
-  for (let index = outerOffset; index < steps.length - outerOffset; index += 1) {
+  for (let index = outerOffset; index < motions.length - outerOffset; index += 1) {
     const entry = courses[index - outerOffset];
     const exit = courses[index + innerOffset];
     const angleDeg = normalizeSignedDeg(exit.courseDeg - entry.courseDeg);
@@ -116,7 +116,7 @@ export function findTurns(segment: Sample[], steps: Step[]): Turn[] {
     .flatMap(({ index, entry, exit, angleDeg }) => {
       const speedKn = Math.min(entry.speedKn, exit.speedKn);
       if (speedKn < MIN_SAILING_SPEED_KN) return [];
-      const { t } = steps[index];
+      const { t } = motions[index];
       const samples = sliceAround(segment, t, -COURSE_START_S, COURSE_END_S);
       return {
         t,

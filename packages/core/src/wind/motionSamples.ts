@@ -5,7 +5,7 @@ import { splitByDuration } from '../track/timeSeries';
 import { SMOOTHING_WINDOW_S } from '../track/velocity';
 
 /** The boat's motion over 5 s, or over one fix of a sparser track. */
-export interface Step {
+export interface MotionSample {
   t: number;
   headingDeg: number;
   /** 0 while the boat is not sailing. */
@@ -15,8 +15,8 @@ export interface Step {
 }
 
 /** Reduces one segment to the resolution at which the wind is read from it. */
-export function measureSteps(segment: Sample[]): Step[] {
-  const steps: Step[] = [];
+export function createMotionSamples(segment: Sample[]): MotionSample[] {
+  const motions: MotionSample[] = [];
   for (const samples of splitByDuration(segment, SMOOTHING_WINDOW_S)) {
     const { t, smoothedHeadingDeg: headingDeg, isSailing } = getMiddleItem(samples);
     if (headingDeg === null) continue;
@@ -25,14 +25,14 @@ export function measureSteps(segment: Sample[]): Step[] {
     const speedKn = isSailing ? sumKn / samples.length : 0;
     const eastKn = speedKn * Math.sin(headingDeg * RADIANS_PER_DEG);
     const northKn = speedKn * Math.cos(headingDeg * RADIANS_PER_DEG);
-    steps.push({ t, headingDeg, speedKn, eastKn, northKn });
+    motions.push({ t, headingDeg, speedKn, eastKn, northKn });
   }
-  return steps;
+  return motions;
 }
 
-/** Returns how many of `steps` span `durationS` on average, and at least 1. */
-export function countStepsIn(steps: Step[], durationS: number): number {
-  if (steps.length < 2) return 1;
-  const intervalS = (steps[steps.length - 1].t - steps[0].t) / 1000 / (steps.length - 1);
+/** Returns how many of `motions` span `durationS` on average, and at least 1. */
+export function countSamplesIn(motions: MotionSample[], durationS: number): number {
+  if (motions.length < 2) return 1;
+  const intervalS = (motions[motions.length - 1].t - motions[0].t) / 1000 / (motions.length - 1);
   return Math.max(Math.round(durationS / intervalS), 1);
 }

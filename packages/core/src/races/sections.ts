@@ -16,17 +16,17 @@ import {
   type FoldedPoint,
 } from './foldedTrack';
 
-/** Time under way. Excludes a penalty turn, a duck, the way to a spacer mark, a lull and a gap. */
-const MIN_STRETCH_DURATION_MS = 50_000;
+/** Time under way. A penalty turn, a duck or a spacer leg takes less, and is not a section. */
+const MIN_SECTION_DURATION_MS = 50_000;
 /** Angles beyond these count as equal, or an error in the wind would make a mark of each tack. */
 const BEATING_TWA_DEG = 55;
 const RUNNING_TWA_DEG = 160;
 export const MIN_TWA_CHANGE_DEG = 22;
 /** Over the ground. With a smaller turn, it was a wind shift that changed the TWA. */
 const MIN_TURN_ANGLE_DEG = 20;
-/** Length over distance sailed. A stretch with a tack or a gybe in it gives less. */
+/** `lengthM / sailedM`. A section with a tack or a gybe in it gives less. */
 export const MIN_ONE_TACK_DIRECTNESS = 0.97;
-/** A small change of course must last longer than a large one to add this much to the way. */
+/** The time that a course change adds to the straight path. A small angle needs longer sections. */
 const MIN_DETOUR_MS = 15_000;
 /** Course changes are searched for at this interval, and then refined. */
 const COARSE_INTERVAL_MS = 10_000;
@@ -36,7 +36,7 @@ const MAX_REACHING_TWA_DEG = 122;
 export const MAX_BROAD_REACH_TWA_DEG = 140;
 
 /** Sailing at one angle to the wind, on either tack. In a race it is a leg. */
-export interface Stretch extends TimeRange {
+export interface Section extends TimeRange {
   points: FoldedPoint[];
   start: FoldedPoint;
   end: FoldedPoint;
@@ -44,11 +44,12 @@ export interface Stretch extends TimeRange {
   twaDeg: number;
   /** In a straight line from `start` to `end`. */
   lengthM: number;
+  /** Along the folded track, so it includes both tacks of a beat. */
   sailedM: number;
 }
 
 /** `range` must hold at least one of `allPoints`. */
-export function sliceStretch(allPoints: FoldedPoint[], range: TimeRange): Stretch {
+export function sliceSection(allPoints: FoldedPoint[], range: TimeRange): Section {
   const points = sliceByTime(allPoints, range);
   const start = points[0];
   const end = points[points.length - 1];
@@ -64,12 +65,12 @@ export function sliceStretch(allPoints: FoldedPoint[], range: TimeRange): Stretc
   };
 }
 
-export function isBeat({ twaDeg }: Stretch): boolean {
+export function isBeat({ twaDeg }: Section): boolean {
   return classifyPointOfSail(twaDeg) === 'upwind';
 }
 
-export function isReach(stretch: Stretch): boolean {
-  return !isBeat(stretch) && stretch.twaDeg <= MAX_REACHING_TWA_DEG;
+export function isReach(section: Section): boolean {
+  return !isBeat(section) && section.twaDeg <= MAX_REACHING_TWA_DEG;
 }
 
 function calculateClampedTwaDeg(from: FoldedPoint, to: FoldedPoint): number {
@@ -82,8 +83,8 @@ export function calculateTurnAngleDeg(from: Position, via: Position, to: Positio
 }
 
 function isCourseChange(from: FoldedPoint, via: FoldedPoint, to: FoldedPoint): boolean {
-  if (calculateUnderwayMs(from, via) < MIN_STRETCH_DURATION_MS) return false;
-  if (calculateUnderwayMs(via, to) < MIN_STRETCH_DURATION_MS) return false;
+  if (calculateUnderwayMs(from, via) < MIN_SECTION_DURATION_MS) return false;
+  if (calculateUnderwayMs(via, to) < MIN_SECTION_DURATION_MS) return false;
   const changeDeg = Math.abs(calculateClampedTwaDeg(from, via) - calculateClampedTwaDeg(via, to));
   const sailedM = calculateFoldedDistanceM(from, via) + calculateFoldedDistanceM(via, to);
   const detourMs = (calculateDetourM(from, via, to) / sailedM) * calculateUnderwayMs(from, to);
@@ -105,6 +106,7 @@ function selectCourseChanges(allPoints: FoldedPoint[]): FoldedPoint[] {
       // Rounding makes ties on a straight course, of which every second point is then removed.
       detoursM[index] = Math.round(calculateDetourM(from, points[index], to));
     }
+    // Two neighbours are never removed in one pass, because each one's detour depends on the other.
     let isRemoved = false;
     const remainingPoints = points.filter((_, index) => {
       const detourM = detoursM[index];
@@ -119,14 +121,14 @@ function selectCourseChanges(allPoints: FoldedPoint[]): FoldedPoint[] {
 
 /** Moves each inner boundary to the point that is furthest from the line between its neighbours. */
 function refineBoundaries(boundaries: FoldedPoint[], points: FoldedPoint[]): FoldedPoint[] {
-  const refined = [...boundaries];
-  for (let index = 1; index < refined.length - 1; index += 1) {
-    const from = refined[index - 1];
-    const to = refined[index + 1];
+  const refinedBoundaries = [...boundaries];
+  for (let index = 1; index < refinedBoundaries.length - 1; index += 1) {
+    const from = refinedBoundaries[index - 1];
+    const to = refinedBoundaries[index + 1];
     const candidates = sliceByTime(points, { startT: from.t + 1, endT: to.t - 1 });
-    refined[index] = findMaxBy(candidates, (via) => calculateDetourM(from, via, to));
+    refinedBoundaries[index] = findMaxBy(candidates, (via) => calculateDetourM(from, via, to));
   }
-  return refined;
+  return refinedBoundaries;
 }
 
 function hasHeldCourse(from: FoldedPoint, via: FoldedPoint, to: FoldedPoint): boolean {
@@ -147,7 +149,7 @@ function removeWindShifts(boundaries: FoldedPoint[]): FoldedPoint[] {
 }
 
 /** Divides a folded track wherever the direction made good changes. */
-export function splitIntoStretches(points: FoldedPoint[]): Stretch[] {
+export function splitIntoSections(points: FoldedPoint[]): Section[] {
   const coarsePoints = points.filter(
     ({ t }, index) =>
       index === 0 ||
@@ -159,5 +161,5 @@ export function splitIntoStretches(points: FoldedPoint[]): Stretch[] {
   );
   return boundaries
     .slice(1)
-    .map(({ t }, index) => sliceStretch(points, { startT: boundaries[index].t, endT: t }));
+    .map(({ t }, index) => sliceSection(points, { startT: boundaries[index].t, endT: t }));
 }

@@ -2,23 +2,23 @@ import { calculateDistanceM } from '../geometry';
 import { findMaxBy, findMinBy, MINUTE_MS } from '../math';
 import { findIndexAtOrAfter, sliceByTime } from '../track/timeSeries';
 import { calculateFoldedDistanceM, calculateUnderwayMs, type FoldedPoint } from './foldedTrack';
-import { isBeat, sliceStretch, splitIntoStretches, type Stretch } from './stretches';
+import { isBeat, sliceSection, splitIntoSections, type Section } from './sections';
 
 /** A boat that makes less of its leg's usual progress is waiting for a start, or has finished. */
-export const MIN_RACING_PACE_RATIO = 0.55;
-/** A keelboat nears the line at over half of its pace on the beat. */
-const MIN_GUN_PACE_RATIO = 0.65;
+export const MIN_RACING_SPEED_RATIO = 0.55;
+/** A keelboat nears the line at over half of its speed on the beat. */
+const MIN_GUN_SPEED_RATIO = 0.65;
 /** The shortest usual starting sequence. */
 export const MIN_SEQUENCE_DURATION_MS = 3 * MINUTE_MS;
-/** Of the longest leg. A gate, a finishing line and the start are seldom further apart. */
+/** A fraction of the longest leg. A gate, a finishing line and the start are seldom further apart. */
 export const MAX_RETURN_DISTANCE_RATIO = 0.2;
 /** Slow sailing further than this from either end of a leg is a lull. */
 const MAX_TRIMMED_FRACTION = 0.15;
-/** Of a beat's mean progress. A boat that holds its position on the line makes less. */
-const MAX_WAITING_PACE_RATIO = 0.2;
+/** A fraction of a beat's mean VMG. A boat that holds its position on the line makes less. */
+const MAX_WAITING_VMG_RATIO = 0.2;
 
 /** Excludes lulls and gaps, unless they take most of the time, as on a day of drifting. */
-function calculateUsualPaceMPerMs(
+function calculateProgressRateMPerMs(
   points: FoldedPoint[],
   getProgressM: (point: FoldedPoint) => number,
 ): number {
@@ -37,67 +37,72 @@ function calculateUsualPaceMPerMs(
   return progressM / durationMs;
 }
 
-/** Removes the time at each end of `stretch` in which `getProgressM` is under `minPaceRatio`. */
+/**
+ * Removes the time at each end of `section` in which `getProgressM` grows at less than
+ * `minRateRatio` of its rate in the middle.
+ */
 function trimByProgress(
-  stretch: Stretch,
-  minPaceRatio: number,
+  section: Section,
+  minRateRatio: number,
   getProgressM: (point: FoldedPoint) => number,
-): Stretch {
-  const { points, start, end } = stretch;
+): Section {
+  const { points, start, end } = section;
   const totalM = getProgressM(end);
   const findPointAt = (fraction: number): FoldedPoint =>
     points.findLast((point) => getProgressM(point) <= totalM * fraction) ?? start;
   const first = findPointAt(MAX_TRIMMED_FRACTION);
   const last = findPointAt(1 - MAX_TRIMMED_FRACTION);
-  if (first.t >= last.t) return stretch;
+  if (first.t >= last.t) return section;
 
   const middle = sliceByTime(points, { startT: first.t, endT: last.t });
-  const paceMPerMs = calculateUsualPaceMPerMs(middle, getProgressM);
-  // This falls while the boat is below racing pace, and rises while it is above.
-  const getSurplusM = (point: FoldedPoint): number =>
-    getProgressM(point) - minPaceRatio * paceMPerMs * (point.t - start.t);
-  return sliceStretch(points, {
-    startT: findMinBy(sliceByTime(points, { startT: start.t, endT: first.t }), getSurplusM).t,
-    endT: findMaxBy(sliceByTime(points, { startT: last.t, endT: end.t }), getSurplusM).t,
+  const rateMPerMs = calculateProgressRateMPerMs(middle, getProgressM);
+  // This falls while the boat is below the minimum rate and rises while it is above, so its minimum
+  // and maximum bound the racing.
+  const getExcessProgressM = (point: FoldedPoint): number =>
+    getProgressM(point) - minRateRatio * rateMPerMs * (point.t - start.t);
+  return sliceSection(points, {
+    startT: findMinBy(sliceByTime(points, { startT: start.t, endT: first.t }), getExcessProgressM)
+      .t,
+    endT: findMaxBy(sliceByTime(points, { startT: last.t, endT: end.t }), getExcessProgressM).t,
   });
 }
 
-/** Removes the waiting at each end of `stretch`, which leaves the part sailed at racing pace. */
-function trimToRacingPace(stretch: Stretch): Stretch {
-  const { start } = stretch;
+/** Removes the waiting at each end of `section`, which leaves the part sailed at racing speed. */
+function trimSlowEnds(section: Section): Section {
+  const { start } = section;
   // Reaching along the line before a start is fast, but gains nothing to windward.
-  const getProgressM = isBeat(stretch)
+  const getProgressM = isBeat(section)
     ? (point: FoldedPoint): number => point.upwindM - start.upwindM
     : (point: FoldedPoint): number => calculateFoldedDistanceM(start, point);
-  return trimByProgress(stretch, MIN_RACING_PACE_RATIO, getProgressM);
+  return trimByProgress(section, MIN_RACING_SPEED_RATIO, getProgressM);
 }
 
 /** Returns when the boat had both its VMG and its speed, since luffing gains without speed. */
-export function detectGunT(firstLeg: Stretch): number {
+export function detectGunT(firstLeg: Section): number {
   if (!isBeat(firstLeg)) return firstLeg.startT;
   const beat = trimByProgress(
     firstLeg,
-    MIN_GUN_PACE_RATIO,
+    MIN_GUN_SPEED_RATIO,
     ({ upwindM }) => upwindM - firstLeg.start.upwindM,
   );
-  return trimByProgress(beat, MIN_GUN_PACE_RATIO, ({ sailedM }) => sailedM - beat.start.sailedM)
+  return trimByProgress(beat, MIN_GUN_SPEED_RATIO, ({ sailedM }) => sailedM - beat.start.sailedM)
     .startT;
 }
 
 /**
- * A boat that beats to the line, waits and starts makes one stretch. This removes the part before
+ * A boat that beats to the line, waits and starts makes one section. This removes the part before
  * such a wait, which differs from a lull by being where another of `beats` began.
  */
-function trimWayToLine(beat: Stretch, beats: Stretch[]): Stretch {
+function trimApproachToLine(beat: Section, beats: Section[]): Section {
   const { points, start, end } = beat;
-  const paceMPerMs = (end.upwindM - start.upwindM) / (end.t - start.t);
-  const maxProgressM = MAX_WAITING_PACE_RATIO * paceMPerMs * MIN_SEQUENCE_DURATION_MS;
+  const vmgMPerMs = (end.upwindM - start.upwindM) / (end.t - start.t);
+  const maxProgressM = MAX_WAITING_VMG_RATIO * vmgMPerMs * MIN_SEQUENCE_DURATION_MS;
   const waitEnd = points.findLast(({ t, upwindM }) => {
     const index = findIndexAtOrAfter(points, t - MIN_SEQUENCE_DURATION_MS) - 1;
     return index >= 0 && upwindM - points[index].upwindM < maxProgressM;
   });
   if (!waitEnd) return beat;
-  const remainder = sliceStretch(points, {
+  const remainder = sliceSection(points, {
     startT: waitEnd.t - MIN_SEQUENCE_DURATION_MS,
     endT: end.t,
   });
@@ -105,12 +110,14 @@ function trimWayToLine(beat: Stretch, beats: Stretch[]): Stretch {
   const isAtLine = beats.some(
     (other) => other !== beat && calculateDistanceM(other.start, waitEnd) < maxDistanceM,
   );
-  return isAtLine ? trimToRacingPace(remainder) : beat;
+  return isAtLine ? trimSlowEnds(remainder) : beat;
 }
 
-/** Returns the stretches of a folded track, each without the waiting before and after it. */
-export function listTrimmedStretches(points: FoldedPoint[]): Stretch[] {
-  const stretches = splitIntoStretches(points).map(trimToRacingPace);
-  const beats = stretches.filter(isBeat);
-  return stretches.map((stretch) => (isBeat(stretch) ? trimWayToLine(stretch, beats) : stretch));
+/** Returns the sections of a folded track, each without the waiting before and after it. */
+export function listTrimmedSections(points: FoldedPoint[]): Section[] {
+  const sections = splitIntoSections(points).map(trimSlowEnds);
+  const beats = sections.filter(isBeat);
+  return sections.map((section) =>
+    isBeat(section) ? trimApproachToLine(section, beats) : section,
+  );
 }

@@ -3,17 +3,17 @@ import { findMaxBy, MINUTE_MS } from '../math';
 import { getDurationMs } from '../track/timeSeries';
 import {
   MAX_RETURN_DISTANCE_RATIO,
-  MIN_RACING_PACE_RATIO,
+  MIN_RACING_SPEED_RATIO,
   MIN_SEQUENCE_DURATION_MS,
-} from './racingPace';
-import { isBeat, isReach, sliceStretch, type Stretch } from './stretches';
+} from './trimSections';
+import { isBeat, isReach, sliceSection, type Section } from './sections';
 import type { RaceSource } from './types';
 
-/** Of the longest leg so far. A shorter stretch is an incident, a spacer leg or waiting. */
+/** A fraction of the longest leg so far. A shorter section is an incident, a spacer leg or waiting. */
 const MIN_LEG_LENGTH_RATIO = 0.25;
-/** Length over distance sailed. A beat gives about 0.7, and reaching to and fro nearly 0. */
+/** `lengthM / sailedM`. A beat gives about 0.7, and reaching to and fro nearly 0. */
 const MIN_DIRECTNESS = 0.4;
-/** Of the longest leg's duration. A longer course allows a longer pause between legs. */
+/** A fraction of the longest leg's duration, so that a longer course allows a longer pause. */
 const MAX_PAUSE_RATIO = 0.3;
 /** On any course, a pause this long can hold a start. */
 const STANDARD_SEQUENCE_DURATION_MS = 5 * MINUTE_MS;
@@ -24,7 +24,7 @@ const MAX_LAST_PAUSE_MS = MINUTE_MS;
 const MAX_LAST_PAUSE_RATIO = 0.15;
 /** Longer legs do not put the start, the gate and the finish any further apart. */
 const MAX_RETURN_SCALE_M = 2500;
-/** Of the longest leg. The outer loop of a trapezoid lies two thirds of a leg from the inner loop. */
+/** A fraction of the longest leg. A trapezoid's two loops are two thirds of a leg apart. */
 const MAX_NEW_MARK_DISTANCE_RATIO = 0.75;
 /** A boat that is still racing reaches faster than it beats or runs. */
 const MIN_REACH_SPEED_RATIO = 1.05;
@@ -33,36 +33,36 @@ const MIN_FINISHING_REACH_DURATION_MS = 50_000;
 const MIN_FINISHING_REACH_SPEED_RATIO = 1.2;
 const MAX_ROUNDING_PAUSE_MS = 20_000;
 
-export function getMaxLengthM(legs: Stretch[]): number {
+export function getMaxLengthM(legs: Section[]): number {
   return Math.max(...legs.map(({ lengthM }) => lengthM));
 }
 
-export function isDirect({ lengthM, sailedM }: Stretch): boolean {
+export function isDirect({ lengthM, sailedM }: Section): boolean {
   return lengthM > sailedM * MIN_DIRECTNESS;
 }
 
-function calculateSpeedMPerMs({ start, end }: Stretch): number {
+function calculateSpeedMPerMs({ start, end }: Section): number {
   return (end.sailedM - start.sailedM) / (end.t - start.t);
 }
 
-function calculateSpeedRatio(part: Stretch, reference: Stretch): number {
+function calculateSpeedRatio(part: Section, reference: Section): number {
   return calculateSpeedMPerMs(part) / calculateSpeedMPerMs(reference);
 }
 
 /** A boat leaves a start at racing speed, and drifts on from a mark in a calm. */
-function beginsAtRacingSpeed({ points, startT }: Stretch, firstLeg: Stretch): boolean {
-  const beginning = sliceStretch(points, { startT, endT: startT + MIN_SEQUENCE_DURATION_MS });
-  return calculateSpeedRatio(beginning, firstLeg) >= MIN_RACING_PACE_RATIO;
+function beginsAtRacingSpeed({ points, startT }: Section, firstLeg: Section): boolean {
+  const beginning = sliceSection(points, { startT, endT: startT + MIN_SEQUENCE_DURATION_MS });
+  return calculateSpeedRatio(beginning, firstLeg) >= MIN_RACING_SPEED_RATIO;
 }
 
 /** Returns the time between two legs, less up to `maxLullMs` of a lull or a gap. */
-function measurePauseMs(previous: Stretch, next: Stretch, maxLullMs: number): number {
+function measurePauseMs(previous: Section, next: Section, maxLullMs: number): number {
   const lullMs = Math.min(next.start.idleMs - previous.end.idleMs, maxLullMs);
   return next.startT - previous.endT - lullMs;
 }
 
 /** Returns how far `legs[index]` ends from the start or an earlier mark, relative to the longest leg. */
-export function calculateReturnDistanceRatio(legs: Stretch[], index: number): number {
+export function calculateReturnDistanceRatio(legs: Section[], index: number): number {
   const distancesM = legs
     .slice(0, index)
     .map(({ start }) => calculateDistanceM(start, legs[index].end));
@@ -71,26 +71,26 @@ export function calculateReturnDistanceRatio(legs: Stretch[], index: number): nu
 }
 
 /** Returns the index of the last leg that completes a lap, or -1. */
-function findLapEndIndex(legs: Stretch[]): number {
+function findLapEndIndex(legs: Section[]): number {
   return legs.findLastIndex(
     (_, index) => calculateReturnDistanceRatio(legs, index) <= MAX_RETURN_DISTANCE_RATIO,
   );
 }
 
-/** After the last completed lap, a leg that leaves the area of the course begins the way home. */
-function removeWayHome(legs: Stretch[]): Stretch[] {
+/** After the last completed lap, the first leg that leaves the area of the course is not raced. */
+function removeLegsOutsideCourse(legs: Section[]): Section[] {
   const lapEndIndex = findLapEndIndex(legs);
   if (lapEndIndex === -1) return legs;
   const laps = legs.slice(0, lapEndIndex + 1);
   const maxDistanceM = getMaxLengthM(laps) * MAX_NEW_MARK_DISTANCE_RATIO;
-  const homeIndex = legs.findIndex(({ end }) =>
+  const outsideIndex = legs.findIndex(({ end }) =>
     laps.every(({ start }) => calculateDistanceM(start, end) > maxDistanceM),
   );
-  return homeIndex > lapEndIndex ? legs.slice(0, homeIndex) : legs;
+  return outsideIndex > lapEndIndex ? legs.slice(0, outsideIndex) : legs;
 }
 
 /** Boats often sail on from the finish, and no later leg confirms that the last one was raced. */
-function isLastLegRaced(legs: Stretch[], source: RaceSource): boolean {
+function isLastLegRaced(legs: Section[], source: RaceSource): boolean {
   if (findLapEndIndex(legs.slice(0, -1)) === -1) return true;
   const [previous, last] = legs.slice(-2);
   // Trimming a lull near a mark also removes about as much time of full-speed sailing.
@@ -110,56 +110,56 @@ function isLastLegRaced(legs: Stretch[], source: RaceSource): boolean {
 }
 
 /** Returns the part of `next` that was a short reach from the end of `last` to the finish. */
-function findFinishingReach(last: Stretch, next: Stretch | undefined): Stretch | null {
+function findFinishingReach(last: Section, next: Section | undefined): Section | null {
   if (!next || !isReach(next) || next.startT - last.endT > MAX_ROUNDING_PAUSE_MS) return null;
   const minSpeedMPerMs = calculateSpeedMPerMs(last) * MIN_FINISHING_REACH_SPEED_RATIO;
   const { points, start } = next;
   const end = findMaxBy(points, (point) => point.sailedM - minSpeedMPerMs * (point.t - start.t));
-  const reach = sliceStretch(points, { startT: start.t, endT: end.t });
+  const reach = sliceSection(points, { startT: start.t, endT: end.t });
   return isDirect(reach) && getDurationMs(reach) >= MIN_FINISHING_REACH_DURATION_MS ? reach : null;
 }
 
-/** Returns `stretches[firstIndex]` and the long stretches that follow it without a pause. */
+/** Returns `sections[firstIndex]` and the long sections that follow it without a pause. */
 function listConsecutiveLegs(
-  stretches: Stretch[],
+  sections: Section[],
   firstIndex: number,
   source: RaceSource,
-): Stretch[] {
-  const legs = [stretches[firstIndex]];
-  for (let index = firstIndex + 1; index < stretches.length; index += 1) {
-    const stretch = stretches[index];
+): Section[] {
+  const legs = [sections[firstIndex]];
+  for (let index = firstIndex + 1; index < sections.length; index += 1) {
+    const section = sections[index];
     const previous = legs[legs.length - 1];
     const maxPauseMs = Math.max(
       MIN_SEQUENCE_DURATION_MS,
       ...legs.map((leg) => getDurationMs(leg) * MAX_PAUSE_RATIO),
     );
-    const isAtMark = stretches[index - 1] === previous;
+    const isAtMark = sections[index - 1] === previous;
     const maxLullMs = isAtMark && source === 'recorded' ? Infinity : MAX_LULL_MS;
-    const pauseMs = measurePauseMs(previous, stretch, maxLullMs);
+    const pauseMs = measurePauseMs(previous, section, maxLullMs);
     // A pause at a mark is a lull, unless a beat at racing speed follows it, as after a start.
     const hasEnded =
-      isBeat(stretch) && beginsAtRacingSpeed(stretch, legs[0])
+      isBeat(section) && beginsAtRacingSpeed(section, legs[0])
         ? pauseMs > Math.min(maxPauseMs, STANDARD_SEQUENCE_DURATION_MS)
         : pauseMs > maxPauseMs && !isAtMark;
     if (hasEnded) break;
-    const isLong = stretch.lengthM >= getMaxLengthM(legs) * MIN_LEG_LENGTH_RATIO;
+    const isLong = section.lengthM >= getMaxLengthM(legs) * MIN_LEG_LENGTH_RATIO;
     const isDrifting =
-      isReach(stretch) && calculateSpeedRatio(stretch, previous) < MIN_RACING_PACE_RATIO;
-    if (isLong && isDirect(stretch) && !isDrifting) legs.push(stretch);
+      isReach(section) && calculateSpeedRatio(section, previous) < MIN_RACING_SPEED_RATIO;
+    if (isLong && isDirect(section) && !isDrifting) legs.push(section);
   }
   return legs;
 }
 
-/** Returns the main legs of the race that begins with `stretches[firstIndex]`, up to its finish. */
-export function followCourse(
-  stretches: Stretch[],
+/** Returns the main legs of the race that begins with `sections[firstIndex]`, up to its finish. */
+export function listRaceLegs(
+  sections: Section[],
   firstIndex: number,
   source: RaceSource,
-): Stretch[] {
-  const legs = removeWayHome(listConsecutiveLegs(stretches, firstIndex, source));
+): Section[] {
+  const legs = removeLegsOutsideCourse(listConsecutiveLegs(sections, firstIndex, source));
   while (!isLastLegRaced(legs, source)) legs.pop();
 
   const last = legs[legs.length - 1];
-  const reach = findFinishingReach(last, stretches.at(stretches.indexOf(last, firstIndex) + 1));
-  return reach ? removeWayHome([...legs, reach]) : legs;
+  const reach = findFinishingReach(last, sections.at(sections.indexOf(last, firstIndex) + 1));
+  return reach ? removeLegsOutsideCourse([...legs, reach]) : legs;
 }
