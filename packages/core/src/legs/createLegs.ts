@@ -1,5 +1,5 @@
 import { MAX_BROAD_REACH_TWA_DEG } from '../races/sections';
-import type { ResolvedRace } from '../races/types';
+import type { LegKind, ResolvedRace } from '../races/types';
 import type { Sample } from '../track/sample';
 import { sliceByTime } from '../track/timeSeries';
 import type { TimeRange } from '../track/types';
@@ -7,7 +7,7 @@ import type { PointOfSail } from '../wind/types';
 import { classifyPointOfSail } from '../wind/windAngles';
 import { classifyLegs } from './classifyLegs';
 import { calculateStatistics } from './statistics';
-import type { Leg, LegKind } from './types';
+import type { Leg } from './types';
 
 const NO_VMG_TARGETS = { targetSpeedKn: null, targetTwaDeg: null, pctTargetVmg: null };
 /** A reach is sailed on one tack, and a beat or run at the same angle on both. */

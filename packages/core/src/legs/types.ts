@@ -35,8 +35,6 @@ export type PointOfSailStatistics = Record<
   Record<TackSide | 'both', SailingStatistics>
 >;
 
-export type { LegKind };
-
 /** "Beat 2" is the second beat of its race, or of a session without races. */
 export interface LegName {
   kind: LegKind;
