@@ -11,6 +11,8 @@ import {
 } from '@test/support/buildFleet';
 import { BEAT, buildRaceRecord, changeSpeed, insertGap, RUN } from '@test/support/buildRace';
 
+const RETIRED_BOAT = buildMember('retired', changeSpeed([...BEAT, ...RUN, BEAT[0]], 5.5));
+
 /** After a reaching start at 120 s, the 6 kn boat rounds a mark every 80 s. */
 function buildShortCourseFleet(speedsKn, input = {}) {
   const lap = [90, 210, 330].map((headingDeg) => ({ durationS: 80, headingDeg }));

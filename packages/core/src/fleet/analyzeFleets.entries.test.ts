@@ -2,6 +2,7 @@ import {
   analyzeFirstRace,
   buildFollower,
   buildLeader,
+  buildMember,
   listRoundingsS,
   matchApproximately,
 } from '@test/support/buildFleet';
