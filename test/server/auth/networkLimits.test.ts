@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@luffline/core';
 import { createUnavailableError } from '@luffline/server/src/http/HttpError';
 
-import { setUpTestServer } from './setUpTestServer';
+import { setUpTestServer } from '../setUpTestServer';
 
 const EMAIL = 'sailor@luffline.test';
 const PASSWORD = 'close-hauled';
