@@ -1,12 +1,10 @@
 import { networkInterfaces } from 'node:os';
 
-import { createChatModel } from '@luffline/server/src/coach/model/chatModel';
-import { modelSettingsSchema } from '@luffline/server/src/coach/model/modelSettings';
+import { createChatModel, modelSettingsSchema } from '@luffline/server/src/coach/model/chatModel';
 import { createLogger } from '@luffline/server/src/createLogger';
 import { openDatabase } from '@luffline/server/src/database/openDatabase';
 import { createPostgresRepositories } from '@luffline/server/src/database/repositories';
-import { startHttpServer } from '@luffline/server/src/http/startHttpServer';
-import { waitForShutdownSignal } from '@luffline/server/src/waitForShutdownSignal';
+import { startHttpServer, waitForShutdownSignal } from '@luffline/server/src/http/startHttpServer';
 
 import { createDevApp } from './createDevApp';
 import { createMemoryRepositories } from './repositories/createMemoryRepositories';

@@ -6,7 +6,7 @@ import {
   type AppStoreSettings,
   type GooglePlaySettings,
 } from './billing/storeSettings';
-import { modelSettingsSchema, type ModelSettings } from './coach/model/modelSettings';
+import { modelSettingsSchema, type ModelSettings } from './coach/model/chatModel';
 
 type Variables = Record<string, string | undefined>;
 

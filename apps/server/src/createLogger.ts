@@ -1,11 +1,13 @@
 import { DrizzleQueryError } from 'drizzle-orm/errors';
+import type { Request, RequestHandler, Response } from 'express';
 import { pino, type DestinationStream, type LevelWithSilent, type Logger } from 'pino';
+import { pinoHttp } from 'pino-http';
 
 /**
  * Copies only fields that hold no request data. Libraries attach credentials and bodies to their
  * errors, and Drizzle writes a query's parameters into its message.
  */
-export function serializeError(error: unknown): object {
+function serializeError(error: unknown): object {
   if (error instanceof DrizzleQueryError) {
     return { type: 'DrizzleQueryError', query: error.query, cause: serializeError(error.cause) };
   }
@@ -16,4 +18,18 @@ export function serializeError(error: unknown): object {
 /** Writes JSON lines to `destination`, or to standard output. Pass an error as `{ err }`. */
 export function createLogger(level: LevelWithSilent, destination?: DestinationStream): Logger {
   return pino({ level, serializers: { err: serializeError } }, destination);
+}
+
+/** Logs one line for each request, without headers (tokens) or the query string (positions). */
+export function createRequestLogger(logger: Logger): RequestHandler {
+  return pinoHttp({
+    logger,
+    wrapSerializers: false,
+    serializers: {
+      req: ({ method, originalUrl }: Request) => ({ method, path: originalUrl.split('?')[0] }),
+      res: ({ statusCode }: Response) => ({ statusCode }),
+      err: serializeError,
+    },
+    customLogLevel: (_request, response) => (response.statusCode >= 500 ? 'error' : 'info'),
+  });
 }

@@ -6,9 +6,8 @@ import { createApp } from './createApp';
 import { createLogger } from './createLogger';
 import { openDatabase } from './database/openDatabase';
 import { createPostgresRepositories } from './database/repositories';
-import { startHttpServer } from './http/startHttpServer';
-import { createSmtpMailer } from './mail/smtpMailer';
-import { waitForShutdownSignal } from './waitForShutdownSignal';
+import { startHttpServer, waitForShutdownSignal } from './http/startHttpServer';
+import { createSmtpMailer } from './mail/mailer';
 
 const BCRYPT_COST = 12;
 

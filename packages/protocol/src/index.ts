@@ -4,4 +4,3 @@ export * from './debrief';
 export * from './fields';
 export * from './units';
 export * from './watch';
-export * from './weather';

@@ -28,7 +28,7 @@ const ATTEMPT_LIMIT: RateLimit = {
 
 const CODE_LENGTH = 6;
 /**
- * Strangers can exhaust an address's shared limits. Its owner then gets a long code, which is too
+ * An attacker can exhaust an address's shared limits. Its owner then gets a long code, which is too
  * long to need them. An address has one at a time, which works on every network.
  */
 const LONG_CODE_LENGTH = 16;

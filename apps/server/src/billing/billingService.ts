@@ -20,7 +20,7 @@ import {
 import type { Subscription } from './schema';
 
 const STORE_RETRY_DELAY_MS = 5 * MINUTE_MS;
-/** A sandbox subscription can be bought again without end, so Pro does not follow its period. */
+/** A sandbox subscription can be bought any number of times, so Pro does not follow its period. */
 const SANDBOX_GRANT_DURATION_MS = DAY_MS;
 /** Allows several rounds of App Review on one account. */
 const MAX_SANDBOX_GRANT_COUNT = 5;

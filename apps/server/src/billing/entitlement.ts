@@ -9,7 +9,7 @@ const ACTIVE_REVALIDATION_INTERVAL_MS = DAY_MS;
 /** Both stores keep retrying a failed payment, which revives the subscription. */
 const EXPIRED_REVALIDATION_INTERVAL_MS = HOUR_MS;
 const BILLING_RETRY_PERIOD_MS = 60 * DAY_MS;
-/** How long Pro outlasts its expiry while the store cannot be asked about a renewal. */
+/** How long Pro outlasts its expiry while the store is unreachable. */
 const STORE_OUTAGE_GRACE_MS = DAY_MS;
 
 const STATUS_RANKS: Record<EntitlementStatus, number> = { active: 2, grace: 1, expired: 0 };
@@ -17,7 +17,7 @@ const STATUS_RANKS: Record<EntitlementStatus, number> = { active: 2, grace: 1, e
 type Period = Pick<Subscription, 'status' | 'expiresAt'>;
 type SubscriptionState = Pick<Subscription, 'status' | 'expiresAt' | 'revalidateAt'>;
 
-/** Converts a store's answer at `nowMs` into the state to store. */
+/** Converts a store's response at `nowMs` into the state to store. */
 export function calculateSubscriptionState(
   { status, expiresAt }: Pick<StorePurchase, 'status' | 'expiresAt'>,
   nowMs: number,

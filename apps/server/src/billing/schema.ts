@@ -13,7 +13,7 @@ export const subscriptions = pgTable(
     accountId: createAccountIdColumn(),
     status: text().$type<EntitlementStatus>().notNull(),
     expiresAt: createEpochMsColumn().notNull(),
-    /** When to ask the store again. Null means never. */
+    /** When to revalidate the purchase with its store. Null means never. */
     revalidateAt: createEpochMsColumn(),
     /** A plan change replaced this purchase, so it grants nothing whatever its `status`. */
     isReplaced: boolean().notNull().default(false),
@@ -24,7 +24,7 @@ export const subscriptions = pgTable(
   ],
 );
 
-/** Pro that nobody paid for: the latest grant to an account from each source. */
+/** Pro without a purchase: the latest grant to an account from each source. */
 export const proGrants = pgTable(
   'pro_grants',
   {

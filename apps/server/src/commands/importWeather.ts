@@ -3,7 +3,7 @@ import { parseArgs } from 'node:util';
 
 import { importGribFile } from '../weather/grib/importGribFile';
 import type { WeatherField } from '../weather/weatherRepository';
-import { parseBoundingBox } from './parseBoundingBox';
+import { parseBoundingBox } from './parseOptions';
 import { reportFailure, runWithRepositories } from './runCommand';
 
 const USAGE = 'expected --bbox=WEST,SOUTH,EAST,NORTH [--source=NAME] FILE...';

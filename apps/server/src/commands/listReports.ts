@@ -2,7 +2,7 @@ import { parseArgs } from 'node:util';
 
 import { DAY_MS } from '@luffline/core';
 
-import { parseDayCount } from './parseDayCount';
+import { parseDayCount } from './parseOptions';
 import { reportFailure, runWithRepositories } from './runCommand';
 
 async function main(): Promise<void> {

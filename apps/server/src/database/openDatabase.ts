@@ -70,7 +70,7 @@ export async function openDatabase(
     ...clientConfig,
     // A connection pooler would reject this setting as a startup parameter.
     onConnect: (client) => client.query(`set statement_timeout = ${queryTimeoutMs}`),
-    // The client enforces this one, for a host that is silent.
+    // The client enforces `query_timeout`, which covers a host that does not respond.
     query_timeout: queryTimeoutMs,
   });
   pool.on('error', logError);

@@ -1,19 +1,24 @@
 import { sql } from 'drizzle-orm';
 
-import type { AnswerReportRepository } from '../answerReports/answerReportRepository';
-import { createPostgresAnswerReportRepository } from '../answerReports/postgresAnswerReportRepository';
-import type { AuthRepository } from '../auth/authRepository';
-import { createPostgresAuthRepository } from '../auth/postgresAuthRepository';
-import type { BillingRepository } from '../billing/billingRepository';
-import { createPostgresBillingRepository } from '../billing/postgresBillingRepository';
-import type { CoachRepository } from '../coach/coachRepository';
-import { createPostgresCoachRepository } from '../coach/postgresCoachRepository';
-import { createPostgresRateLimitRepository } from '../rateLimit/postgresRateLimitRepository';
-import type { RateLimitRepository } from '../rateLimit/rateLimitRepository';
-import { createPostgresSyncRepository } from '../sync/postgresSyncRepository';
-import type { SyncRepository } from '../sync/syncRepository';
-import { createPostgresWeatherRepository } from '../weather/postgresWeatherRepository';
-import type { WeatherRepository } from '../weather/weatherRepository';
+import {
+  createPostgresAnswerReportRepository,
+  type AnswerReportRepository,
+} from '../answerReports/answerReportRepository';
+import { createPostgresAuthRepository, type AuthRepository } from '../auth/authRepository';
+import {
+  createPostgresBillingRepository,
+  type BillingRepository,
+} from '../billing/billingRepository';
+import { createPostgresCoachRepository, type CoachRepository } from '../coach/coachRepository';
+import {
+  createPostgresRateLimitRepository,
+  type RateLimitRepository,
+} from '../rateLimit/rateLimitRepository';
+import { createPostgresSyncRepository, type SyncRepository } from '../sync/syncRepository';
+import {
+  createPostgresWeatherRepository,
+  type WeatherRepository,
+} from '../weather/weatherRepository';
 import type { Database } from './openDatabase';
 
 export interface Repositories {

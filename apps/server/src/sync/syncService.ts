@@ -18,7 +18,7 @@ import type { SyncReader, SyncRepository, SyncWriter } from './syncRepository';
 
 /** About 18,000 hours of track at one point a second. */
 const STORAGE_QUOTA_GB = 2;
-/** Charged for each row beside its payload, so that the quota also bounds the number of rows. */
+/** Added to the payload size of each row, so that the quota also bounds the number of rows. */
 const ROW_OVERHEAD_BYTES = 2000;
 
 export interface SyncService {

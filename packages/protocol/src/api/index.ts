@@ -6,3 +6,4 @@ export * from './sync';
 export * from './syncChunk';
 export * from './syncEntities';
 export * from './syncPayloads';
+export * from './weather';

@@ -22,7 +22,7 @@ const nullableColumnSchema = createColumnSchema(
   (value) => value === null || Number.isSafeInteger(value),
 );
 
-/** Leaves room for the channels of later releases, and bounds the size of a chunk. */
+/** Allows for the channels of later releases, and bounds the size of a chunk. */
 const MAX_COLUMN_COUNT = 32;
 const COLUMN_NAME = /^[a-z][A-Za-z0-9]{0,31}$/;
 

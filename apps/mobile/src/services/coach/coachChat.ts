@@ -4,6 +4,7 @@ import {
   MAX_COACH_TURN_COUNT,
   MAX_QUESTION_LENGTH,
   questionTextSchema,
+  type AnswerReportRequest,
   type CoachContext,
   type CoachRequest,
 } from '@luffline/protocol';
@@ -163,4 +164,18 @@ export function launchCoachChat({
         coachMessages.deleteRecord(question);
       }),
   };
+}
+
+export interface AnswerReporter {
+  /** Queues the report for the server's operator. It replaces an earlier one on the same answer. */
+  reportAnswer(report: AnswerReportRequest): void;
+}
+
+export function launchAnswerReporter(queue: RequestQueue): AnswerReporter {
+  const requests = queue.registerHandler<AnswerReportRequest>({
+    kind: 'answerReport',
+    access: 'account',
+    handleRequest: (body, api) => api.sendRequest({ method: 'POST', path: '/coach/reports', body }),
+  });
+  return { reportAnswer: (report) => requests.enqueueRequest(report.questionId, report) };
 }

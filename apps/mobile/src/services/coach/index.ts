@@ -5,8 +5,12 @@ import type { Session } from '@/database/schema';
 import type { AccountServices } from '../account';
 import type { ServiceContext } from '../context';
 import type { SessionServices } from '../sessions';
-import { launchAnswerReporter, type AnswerReporter } from './answerReporter';
-import { launchCoachChat, type CoachChat } from './coachChat';
+import {
+  launchAnswerReporter,
+  launchCoachChat,
+  type AnswerReporter,
+  type CoachChat,
+} from './coachChat';
 import { loadCoachInput, type CoachSelection } from './coachInput';
 import { createCoachContext } from './createCoachContext';
 

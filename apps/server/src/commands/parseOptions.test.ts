@@ -1,4 +1,4 @@
-import { parseBoundingBox } from './parseBoundingBox';
+import { parseBoundingBox } from './parseOptions';
 
 test('parses a box that crosses longitude 180', () => {
   expect(parseBoundingBox('170, -40.5, -170, -30')).toEqual({

@@ -1,7 +1,8 @@
 import { DAY_MS } from '@luffline/core';
 import { z } from 'zod';
 
-import { epochMsSchema, latSchema, lonSchema, queryIntegerSchema } from '../api/primitives';
+import { epochMsSchema, latSchema, lonSchema, queryIntegerSchema } from './primitives';
+import { ENTITY_PAYLOAD_SCHEMAS } from './syncPayloads';
 
 const MAX_MARINE_RANGE_DAYS = 7;
 const MAX_MARINE_RANGE_MS = MAX_MARINE_RANGE_DAYS * DAY_MS;
@@ -40,3 +41,14 @@ export const marineQuerySchema = positionQuerySchema
 
 export type WindQuery = z.infer<typeof windQuerySchema>;
 export type MarineQuery = z.infer<typeof marineQuerySchema>;
+
+// The phone stores each item as a record, so an item follows the rules of a synced record.
+const { windRecord, marineRecord } = ENTITY_PAYLOAD_SCHEMAS;
+
+export const windResponseSchema = z.array(
+  windRecord.pick({ t: true, twdDeg: true }).extend({ twsKn: z.number().min(0) }),
+);
+export const marineResponseSchema = z.array(marineRecord.omit({ sessionId: true }));
+
+export type WindResponse = z.infer<typeof windResponseSchema>;
+export type MarineResponse = z.infer<typeof marineResponseSchema>;

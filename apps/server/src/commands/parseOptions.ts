@@ -19,3 +19,11 @@ export function parseBoundingBox(text: string): BoundingBox {
   const [west, south, east, north] = edges;
   return { west, south, east, north };
 }
+
+/** Parses the value of the command-line option `--${optionName}`. */
+export function parseDayCount(optionName: string, value = ''): number {
+  if (!/^\d{1,5}$/.test(value)) {
+    throw new Error(`expected --${optionName}=DAYS, a whole number from 0 to 99999`);
+  }
+  return Number(value);
+}

@@ -3,7 +3,7 @@ import { text } from 'node:stream/consumers';
 
 import { SMTPServer } from 'smtp-server';
 
-import { createSmtpMailer } from './smtpMailer';
+import { createSmtpMailer } from './mailer';
 
 const MESSAGE = {
   to: 'sailor@luffline.test',

@@ -1,4 +1,4 @@
-import { modelSettingsSchema } from './modelSettings';
+import { modelSettingsSchema } from './chatModel';
 
 const url = 'http://localhost:8080/v1/chat/completions';
 

@@ -1,4 +1,4 @@
-import { decodeWatchRequest } from './decodeMessage';
+import { decodeWatchRequest } from './watch';
 
 const COMMAND = { id: '7000-1', action: 'syncTimer', issuedAtMs: 1_800_000_007_000 };
 

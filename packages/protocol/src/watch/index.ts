@@ -1,2 +1,0 @@
-export * from './decodeMessage';
-export * from './messages';

@@ -1,2 +1,0 @@
-export * from './queries';
-export * from './responses';
