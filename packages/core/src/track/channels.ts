@@ -53,14 +53,16 @@ export function createTrackPoint(t: number, lat: number, lon: number): TrackPoin
   };
 }
 
-/** Returns the channels that have a value at any of `trackPoints`. */
+/** Whether `channel` has a value at any of `trackPoints`. */
+export function hasChannel(trackPoints: readonly TrackPoint[], channel: TrackChannel): boolean {
+  for (let index = 0; index < trackPoints.length; index += 1) {
+    if (trackPoints[index][channel] !== null) return true;
+  }
+  return false;
+}
+
 export function listPresentChannels(trackPoints: readonly TrackPoint[]): TrackChannel[] {
-  return TRACK_CHANNEL_NAMES.filter((channel) => {
-    for (let index = 0; index < trackPoints.length; index += 1) {
-      if (trackPoints[index][channel] !== null) return true;
-    }
-    return false;
-  });
+  return TRACK_CHANNEL_NAMES.filter((channel) => hasChannel(trackPoints, channel));
 }
 
 /** Returns `value` if it is in the channel's range, and otherwise null. 360° becomes 0°. */

@@ -1,5 +1,5 @@
 import { interpolatePosition } from '../geometry';
-import { mapInSteps, type Steps } from '../steps/runToCompletion';
+import { ITEMS_PER_STEP, type Steps } from '../steps/runToCompletion';
 import { MAX_BOAT_SPEED_KN } from './channels';
 import { createGapTest, type GapTest } from './gaps';
 import { splitAtJumps } from './jumps';
@@ -14,10 +14,11 @@ const MAX_STALE_DURATION_MS = 5500;
 
 /** Sorts in place. The check is much faster than sorting the usual file, which is in order. */
 export function sortByTime(points: TrackPoint[]): TrackPoint[] {
-  for (let index = 1; index < points.length; index += 1) {
-    if (points[index].t < points[index - 1].t) {
-      return points.sort((first, second) => first.t - second.t);
-    }
+  let previousT = -Infinity;
+  for (let index = 0; index < points.length; index += 1) {
+    const { t } = points[index];
+    if (t < previousT) return points.sort((first, second) => first.t - second.t);
+    previousT = t;
   }
   return points;
 }
@@ -37,14 +38,15 @@ function isFinitePoint({ t, lat, lon }: TrackPoint): boolean {
 }
 
 /** Some loggers repeat the last position until the next fix, which looks like a stop and a jump. */
-function interpolateStalePositions(segment: TrackPoint[]): TrackPoint[] {
+function* interpolateStalePositions(segment: TrackPoint[]): Steps<TrackPoint[]> {
   const points = segment.slice();
   let fromIndex = 0;
   for (let toIndex = 1; toIndex < points.length; toIndex += 1) {
+    if (toIndex % ITEMS_PER_STEP === 0) yield;
     const from = points[fromIndex];
     const to = points[toIndex];
     if (to.lat === from.lat && to.lon === from.lon) continue;
-    if (to.t - from.t <= MAX_STALE_DURATION_MS) {
+    if (toIndex > fromIndex + 1 && to.t - from.t <= MAX_STALE_DURATION_MS) {
       for (let index = fromIndex + 1; index < toIndex; index += 1) {
         const fraction = (points[index].t - from.t) / (to.t - from.t);
         const { lat, lon } = interpolatePosition(from, to, fraction);
@@ -57,20 +59,27 @@ function interpolateStalePositions(segment: TrackPoint[]): TrackPoint[] {
 }
 
 /** Drops the short runs between jumps. An impossible jump that remains ends the segment. */
-function removeSpikes(segment: TrackPoint[], isGap: GapTest): TrackPoint[][] {
-  const runs = splitAtJumps(segment);
+function* removeSpikes(segment: TrackPoint[], isGap: GapTest): Steps<TrackPoint[][]> {
+  const runs = yield* splitAtJumps(segment);
   if (runs.length === 1) return runs;
-  return splitRuns(
-    joinRuns(runs.filter((run) => run[run.length - 1].t - run[0].t >= MIN_RUN_DURATION_MS)),
-    (from, to) => isGap(from, to) || calculateSpeedKn(from, to) > MAX_BOAT_SPEED_KN,
-  );
+  const longRuns = runs.filter((run) => run[run.length - 1].t - run[0].t >= MIN_RUN_DURATION_MS);
+  return splitRuns(longRuns, (previousRun, [to]) => {
+    const from = previousRun[previousRun.length - 1];
+    return isGap(from, to) || calculateSpeedKn(from, to) > MAX_BOAT_SPEED_KN;
+  }).map(joinRuns);
 }
 
 /** Returns the continuous segments of a track, at one point a second and without spikes. */
 export function* cleanTrackInSteps(trackPoints: TrackPoint[]): Steps<TrackPoint[][]> {
-  const points = keepOnePointPerSecond(sortByTime(trackPoints.filter(isFinitePoint)));
+  const finitePoints = trackPoints.filter(isFinitePoint);
+  yield;
+  const points = keepOnePointPerSecond(sortByTime(finitePoints));
   yield;
   const isGap = createGapTest(points);
-  const segments = yield* mapInSteps(splitRuns(points, isGap), interpolateStalePositions);
-  return joinRuns(yield* mapInSteps(segments, (segment) => removeSpikes(segment, isGap)));
+  const segments: TrackPoint[][] = [];
+  for (const run of splitRuns(points, isGap)) {
+    const interpolatedRun = yield* interpolateStalePositions(run);
+    for (const segment of yield* removeSpikes(interpolatedRun, isGap)) segments.push(segment);
+  }
+  return segments;
 }

@@ -5,10 +5,10 @@ import {
   METRES_PER_SECOND_PER_KN,
 } from '../geometry';
 import { clampValue } from '../math';
-import type { Steps } from '../steps/runToCompletion';
+import { ITEMS_PER_STEP, type Steps } from '../steps/runToCompletion';
 import { splitAtJumps } from './jumps';
 import type { Sample } from './sample';
-import { splitByDuration, visitWindowsInSteps } from './timeSeries';
+import { findWindows, splitByDuration } from './timeSeries';
 import {
   calculateVelocity,
   MIN_SAILING_SPEED_KN,
@@ -40,8 +40,9 @@ function hasCorrelatedSteps(samples: Sample[]): boolean {
 }
 
 /** Over 5 s, the position noise of a moored boat looks like 2 kn. Over two minutes it does not. */
-function deriveStationarySpeeds(segment: Sample[]): void {
+function* deriveStationarySpeeds(segment: Sample[]): Steps<void> {
   for (const samples of splitByDuration(segment, STATIONARY_WINDOW_S)) {
+    yield;
     const { speedKn } = calculateVelocity(samples[0], samples[samples.length - 1]);
     const isSlow = samples.length > 1 && speedKn < MIN_SAILING_SPEED_KN;
     if (!isSlow || hasCorrelatedSteps(samples)) continue;
@@ -77,12 +78,15 @@ function calculateStepSpeedKn(run: Sample[], toIndex: number): number {
 }
 
 function* deriveRunVelocities(run: Sample[]): Steps<void> {
+  const { firstIndices, lastIndices } = findWindows(run, SMOOTHING_WINDOW_S);
   const chords: Velocity[] = [];
-  yield* visitWindowsInSteps(run, SMOOTHING_WINDOW_S, (_index, firstIndex, lastIndex) => {
+  for (let index = 0; index < run.length; index += 1) {
+    if (index % ITEMS_PER_STEP === 0) yield;
     // A window that holds one fix uses the step that leads to it.
-    const toIndex = Math.max(lastIndex, 1);
-    chords.push(calculateVelocity(run[Math.min(firstIndex, toIndex - 1)], run[toIndex]));
-  });
+    const toIndex = lastIndices[index] || 1;
+    const fromIndex = firstIndices[index] < toIndex ? firstIndices[index] : toIndex - 1;
+    chords.push(calculateVelocity(run[fromIndex], run[toIndex]));
+  }
 
   function calculateSampleSpeedKn(index: number, firstIndex: number, lastIndex: number): number {
     if (lastIndex - firstIndex < 2) return calculateStepSpeedKn(run, Math.max(index, 1));
@@ -97,21 +101,21 @@ function* deriveRunVelocities(run: Sample[]): Steps<void> {
       : speedKn;
   }
 
-  yield* visitWindowsInSteps(run, SMOOTHING_WINDOW_S, (index, firstIndex, lastIndex) => {
+  for (let index = 0; index < run.length; index += 1) {
+    if (index % ITEMS_PER_STEP === 0) yield;
     const sample = run[index];
-    sample.sogKn ??= calculateSampleSpeedKn(index, firstIndex, lastIndex);
+    sample.sogKn ??= calculateSampleSpeedKn(index, firstIndices[index], lastIndices[index]);
     if (chords[index].speedKn > 0) sample.cogDeg ??= chords[index].courseDeg;
     sample.headingDeg ??= sample.cogDeg;
-  });
+  }
 }
 
 /** Assigns a speed and course from positions to each sample that has none from the receiver. */
 export function* deriveMissingVelocities(segment: Sample[]): Steps<void> {
   if (segment.every(({ sogKn, cogDeg }) => sogKn !== null && cogDeg !== null)) return;
-  deriveStationarySpeeds(segment);
-  yield;
+  yield* deriveStationarySpeeds(segment);
   // The position can jump and stay, as when a receiver finds more satellites. That is not motion.
-  for (const run of splitAtJumps(segment)) {
+  for (const run of yield* splitAtJumps(segment)) {
     if (run.length >= 2) yield* deriveRunVelocities(run);
   }
 }

@@ -1,6 +1,6 @@
-import type { Sample } from './sample';
 import { calculateCircularMeanDeg } from '../geometry';
-import { visitWindows } from './timeSeries';
+import type { Sample } from './sample';
+import { findWindows } from './timeSeries';
 
 export function calculateMeanHeadingDeg(samples: Sample[]): number | null {
   return calculateCircularMeanDeg(
@@ -8,13 +8,21 @@ export function calculateMeanHeadingDeg(samples: Sample[]): number | null {
   );
 }
 
+/** Both indices are inclusive. */
+export function calculateMeanSogKn(
+  samples: Sample[],
+  firstIndex: number,
+  lastIndex: number,
+): number {
+  let sumKn = 0;
+  for (let index = firstIndex; index <= lastIndex; index += 1) sumKn += samples[index].sogKn ?? 0;
+  return sumKn / (lastIndex - firstIndex + 1);
+}
+
 /** Returns the mean speed in the `windowS` seconds centred on each sample of one segment. */
 export function smoothSpeedsKn(samples: Sample[], windowS: number): number[] {
-  const speedsKn: number[] = [];
-  visitWindows(samples, windowS, (_index, firstIndex, lastIndex) => {
-    let sumKn = 0;
-    for (let index = firstIndex; index <= lastIndex; index += 1) sumKn += samples[index].sogKn ?? 0;
-    speedsKn.push(sumKn / (lastIndex - firstIndex + 1));
-  });
-  return speedsKn;
+  const { firstIndices, lastIndices } = findWindows(samples, windowS);
+  return samples.map((_, index) =>
+    calculateMeanSogKn(samples, firstIndices[index], lastIndices[index]),
+  );
 }

@@ -1,9 +1,9 @@
 import { calculateDirectionDeg, RADIANS_PER_DEG } from '../geometry';
-import { runToCompletion, type Steps } from '../steps/runToCompletion';
+import { ITEMS_PER_STEP, runToCompletion, type Steps } from '../steps/runToCompletion';
 import { cleanTrackInSteps } from './cleanTrack';
 import { deriveMissingVelocities } from './deriveVelocities';
 import type { Sample } from './sample';
-import { ITEMS_PER_STEP, visitWindowsInSteps } from './timeSeries';
+import { findWindows } from './timeSeries';
 import type { HeadingSource, TrackPoint } from './types';
 import { SMOOTHING_WINDOW_S } from './velocity';
 import { discardImplausibleWaterSpeeds } from './waterSpeed';
@@ -11,21 +11,30 @@ import { discardImplausibleWaterSpeeds } from './waterSpeed';
 function* smoothHeadings(segment: Sample[]): Steps<void> {
   const easts = new Float64Array(segment.length);
   const norths = new Float64Array(segment.length);
-  segment.forEach(({ headingDeg }, index) => {
-    if (headingDeg === null) return;
-    easts[index] = Math.sin(headingDeg * RADIANS_PER_DEG);
-    norths[index] = Math.cos(headingDeg * RADIANS_PER_DEG);
-  });
-  yield* visitWindowsInSteps(segment, SMOOTHING_WINDOW_S, (index, firstIndex, lastIndex) => {
-    if (segment[index].headingDeg === null) return;
+  for (let index = 0; index < segment.length; index += 1) {
+    if (index % ITEMS_PER_STEP === 0) yield;
+    const { headingDeg } = segment[index];
+    if (headingDeg === null) continue;
+    const headingRadians = headingDeg * RADIANS_PER_DEG;
+    easts[index] = Math.sin(headingRadians);
+    norths[index] = Math.cos(headingRadians);
+  }
+
+  const { firstIndices, lastIndices } = findWindows(segment, SMOOTHING_WINDOW_S);
+  for (let index = 0; index < segment.length; index += 1) {
+    if (index % ITEMS_PER_STEP === 0) yield;
+    const sample = segment[index];
+    const firstIndex = firstIndices[index];
+    const lastIndex = lastIndices[index];
+    if (sample.headingDeg === null) continue;
     let east = 0;
     let north = 0;
     for (let windowIndex = firstIndex; windowIndex <= lastIndex; windowIndex += 1) {
       east += easts[windowIndex];
       north += norths[windowIndex];
     }
-    segment[index].smoothedHeadingDeg = calculateDirectionDeg(east, north);
-  });
+    sample.smoothedHeadingDeg = calculateDirectionDeg(east, north);
+  }
 }
 
 function* createSamples(
@@ -73,7 +82,7 @@ export function* createSampleSegmentsInSteps(
   for (const points of yield* cleanTrackInSteps(trackPoints)) {
     const segment = yield* createSamples(points, segments.length, headingSource);
     yield* deriveMissingVelocities(segment);
-    discardImplausibleWaterSpeeds(segment);
+    yield* discardImplausibleWaterSpeeds(segment);
     yield* smoothHeadings(segment);
     segments.push(segment);
   }

@@ -6,16 +6,16 @@ function findFarthestIndex(
   startIndex: number,
   endIndex: number,
 ): number {
-  const start = points[startIndex];
-  const chordLon = normalizeSignedDeg(points[endIndex].lon - start.lon);
-  const chordLat = points[endIndex].lat - start.lat;
+  const { lat: startLat, lon: startLon } = points[startIndex];
+  const chordLon = normalizeSignedDeg(points[endIndex].lon - startLon);
+  const chordLat = points[endIndex].lat - startLat;
   let farthestIndex = (startIndex + endIndex) >>> 1;
   let maxArea = 0;
   for (let index = startIndex + 1; index < endIndex; index += 1) {
     const { lat, lon } = points[index];
     // Projecting to metres would scale every triangle's area equally.
     const area = Math.abs(
-      chordLon * (lat - start.lat) - chordLat * normalizeSignedDeg(lon - start.lon),
+      chordLon * (lat - startLat) - chordLat * normalizeSignedDeg(lon - startLon),
     );
     if (area > maxArea) {
       maxArea = area;

@@ -1,8 +1,7 @@
-import { runToCompletion, type Steps } from '../steps/runToCompletion';
 import type { TimeRange } from './types';
 
-/** A loop over a whole track pauses after this many items. */
-export const ITEMS_PER_STEP = 2000;
+/** Spreading many more values into one call overflows the stack. */
+const MAX_ARGUMENT_COUNT = 10_000;
 
 /** Every function here requires items in ascending order of `t`. */
 interface Timed {
@@ -65,28 +64,25 @@ export function sliceAround<Item extends Timed>(
   return sliceByTime(items, { startT: t + startOffsetS * 1000, endT: t + endOffsetS * 1000 });
 }
 
-type WindowVisitor = (index: number, firstIndex: number, lastIndex: number) => void;
-
-/** Calls `visit` for each item with the inclusive index range of the window centred on it. */
-export function* visitWindowsInSteps(
-  items: readonly Timed[],
-  windowS: number,
-  visit: WindowVisitor,
-): Steps<void> {
-  const radiusMs = (windowS * 1000) / 2;
-  let firstIndex = 0;
-  let lastIndex = 0;
-  for (let index = 0; index < items.length; index += 1) {
-    const { t } = items[index];
-    while (items[firstIndex].t < t - radiusMs) firstIndex += 1;
-    while (lastIndex + 1 < items.length && items[lastIndex + 1].t <= t + radiusMs) lastIndex += 1;
-    visit(index, firstIndex, lastIndex);
-    if (index % ITEMS_PER_STEP === 0) yield;
-  }
+/** The window of item `index` is from `firstIndices[index]` to `lastIndices[index]` inclusive. */
+export interface Windows {
+  firstIndices: Int32Array;
+  lastIndices: Int32Array;
 }
 
-export function visitWindows(items: readonly Timed[], windowS: number, visit: WindowVisitor): void {
-  runToCompletion(visitWindowsInSteps(items, windowS, visit));
+/** Returns the window of `windowS` seconds that is centred on each item. */
+export function findWindows(items: readonly Timed[], windowS: number): Windows {
+  const radiusMs = (windowS * 1000) / 2;
+  const firstIndices = new Int32Array(items.length);
+  const lastIndices = new Int32Array(items.length).fill(items.length - 1);
+  let firstIndex = 0;
+  for (let index = 0; index < items.length; index += 1) {
+    const startT = items[index].t - radiusMs;
+    // Windows are symmetric, so that of an item before this one's ends before `index`.
+    for (; items[firstIndex].t < startT; firstIndex += 1) lastIndices[firstIndex] = index - 1;
+    firstIndices[index] = firstIndex;
+  }
+  return { firstIndices, lastIndices };
 }
 
 /** Splits `items` between each adjacent pair for which `isBoundary` is true. */
@@ -131,8 +127,9 @@ export function splitByDuration<Item extends Timed>(
 
 /** Equivalent to `runs.flat()`, which is much slower on a long track. */
 export function joinRuns<Item>(runs: Item[][]): Item[] {
-  if (runs.length === 1) return runs[0].slice();
-  const items: Item[] = [];
-  for (const run of runs) for (const item of run) items.push(item);
+  let items: Item[] = [];
+  for (let index = 0; index < runs.length; index += MAX_ARGUMENT_COUNT) {
+    items = items.concat(...runs.slice(index, index + MAX_ARGUMENT_COUNT));
+  }
   return items;
 }

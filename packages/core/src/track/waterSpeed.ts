@@ -1,4 +1,5 @@
 import { calculateMean } from '../math';
+import type { Steps } from '../steps/runToCompletion';
 import type { Sample } from './sample';
 import { splitByDuration } from './timeSeries';
 
@@ -14,9 +15,10 @@ export function isWaterSpeedPlausible(stwKn: number, sogKn: number): boolean {
 }
 
 /** Clears `stwKn` in each two minutes of `segment` whose mean is implausible against SOG. */
-export function discardImplausibleWaterSpeeds(segment: Sample[]): void {
+export function* discardImplausibleWaterSpeeds(segment: Sample[]): Steps<void> {
   const loggedSamples = segment.filter(({ stwKn }) => stwKn !== null);
   for (const samples of splitByDuration(loggedSamples, WINDOW_S)) {
+    yield;
     const stwKn = calculateMean(samples, (sample) => sample.stwKn) ?? 0;
     const sogKn = calculateMean(samples, (sample) => sample.sogKn) ?? 0;
     if (isWaterSpeedPlausible(stwKn, sogKn)) continue;

@@ -78,14 +78,15 @@ export function addPoint(
   relativeWind: RelativeWind | null = null,
 ): void {
   const { points } = list;
+  const { t } = point;
   const previousT = points.length > 0 ? points[points.length - 1].t : -Infinity;
   if (!isValidPosition(point)) {
     content.skippedCounts.noPosition += 1;
-  } else if (!(point.t > 0 && point.t <= MAX_TRACK_T)) {
+  } else if (!(t > 0 && t <= MAX_TRACK_T)) {
     content.skippedCounts.noTime += 1;
-  } else if (point.t === previousT) {
+  } else if (t === previousT) {
     content.skippedCounts.repeatedTime += 1;
-  } else if (point.t < previousT || point.t - (point.t % 1000) > previousT) {
+  } else if (Math.floor(t / 1000) * 1000 > previousT || t < previousT) {
     if (points.length === 0) content.pointLists.push(list);
     points.push(point);
     content.pointCount += 1;

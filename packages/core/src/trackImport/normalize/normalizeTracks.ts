@@ -1,10 +1,11 @@
 import type { CodedError } from '../../errors/CodedError';
 import { MINUTE_MS } from '../../math';
 import {
-  listPresentChannels,
+  hasChannel,
   sanitizeChannelValue,
   TRACK_CHANNEL_NAMES,
   TRACK_CHANNELS,
+  type TrackChannel,
 } from '../../track/channels';
 import { sortByTime } from '../../track/cleanTrack';
 import { calculateTypicalIntervalMs, MAX_SPARSE_FIX_INTERVAL_MS } from '../../track/gaps';
@@ -27,7 +28,7 @@ function removePlaceholderPositions(content: FileContent): void {
     Math.abs(lat) > 1 || Math.abs(lon) > 1;
   if (!content.pointLists.some(({ points }) => points.some(isFarFromOrigin))) return;
   for (const list of content.pointLists) {
-    const points = list.points.filter(({ lat, lon }) => lat !== 0 || lon !== 0);
+    const points = list.points.filter((point) => point.lat !== 0 || point.lon !== 0);
     content.skippedCounts.noPosition += list.points.length - points.length;
     list.points = points;
   }
@@ -35,14 +36,14 @@ function removePlaceholderPositions(content: FileContent): void {
 }
 
 function* findSessions(content: FileContent): Generator<void, Session[]> {
+  for (const { points } of content.pointLists) sortByTime(points);
+  yield;
   if (content.exportedDetails) {
     const points = yield* mergeLists(content.pointLists, content);
     const name = content.exportedDetails.name ?? content.pointLists[0]?.name;
     return points.length >= 2 ? [{ name, points, boatIndex: null }] : [];
   }
   removePlaceholderPositions(content);
-  yield;
-  for (const { points } of content.pointLists) sortByTime(points);
   yield;
   const boats = groupBoats(content.pointLists);
   const sessions: Session[] = [];
@@ -58,15 +59,25 @@ function* findSessions(content: FileContent): Generator<void, Session[]> {
   return sessions;
 }
 
-function* clearOutOfRangeValues(points: TrackPoint[]): Generator<void> {
-  for (const channel of TRACK_CHANNEL_NAMES) {
-    const definition = TRACK_CHANNELS[channel];
-    for (let index = 0; index < points.length; index += 1) {
-      const value = points[index][channel];
-      if (value !== null) points[index][channel] = sanitizeChannelValue(value, definition);
-    }
-    yield;
+function clearOutOfRangeValues(points: TrackPoint[], channel: TrackChannel): void {
+  const definition = TRACK_CHANNELS[channel];
+  for (let index = 0; index < points.length; index += 1) {
+    const value = points[index][channel];
+    const validValue = sanitizeChannelValue(value, definition);
+    if (validValue !== value) points[index][channel] = validValue;
   }
+}
+
+function* filterPresentChannels(
+  channels: TrackChannel[],
+  points: TrackPoint[],
+): Generator<void, TrackChannel[]> {
+  const presentChannels: TrackChannel[] = [];
+  for (const channel of channels) {
+    yield;
+    if (hasChannel(points, channel)) presentChannels.push(channel);
+  }
+  return presentChannels;
 }
 
 function* normalizeTrack(
@@ -76,16 +87,20 @@ function* normalizeTrack(
 ): Generator<void, NormalizedTrack> {
   const { points } = session;
   renumberSegments(points, { shouldJoinContinuous: !content.exportedDetails });
-  yield;
-  yield* clearOutOfRangeValues(points);
+  const loggedChannels = yield* filterPresentChannels(TRACK_CHANNEL_NAMES, points);
+  for (const channel of loggedChannels) {
+    yield;
+    clearOutOfRangeValues(points, channel);
+  }
   const details = content.exportedDetails ?? {
     ...sessionDetailsSchema.parse({}),
     ...selectRacesAndLines(points, content),
     headingSource: yield* reconcileChannels(points, content, format),
   };
   if (content.isLegacyExport) details.headingSource = yield* selectHeadingSource(points);
-  yield;
-  const channels = listPresentChannels(points).filter(
+  // Only a relative wind adds channels that the file did not log.
+  const candidateChannels = content.relativeWinds.size > 0 ? TRACK_CHANNEL_NAMES : loggedChannels;
+  const channels = (yield* filterPresentChannels(candidateChannels, points)).filter(
     (channel) => channel !== 'headingDeg' || details.headingSource === 'compass',
   );
   for (const point of points) point.headingDeg ??= point.cogDeg;

@@ -12,18 +12,21 @@ const MAX_OUTLIER_FRACTION = 0.2;
 /** A pause is longer than this many of the track's usual intervals between fixes. */
 const MIN_PAUSE_INTERVAL_COUNT = 2.5;
 
-/** Returns the points of one boat's `lists` in order of time, at most one a second. */
+/** Returns the points of one boat's sorted `lists` in order of time, at most one a second. */
 export function* mergeLists(
   lists: PointList[],
   { skippedCounts }: FileContent,
 ): Generator<void, TrackPoint[]> {
-  const points = sortByTime(joinRuns(lists.map((list) => list.points)));
+  const points = joinRuns(lists.map((list) => list.points));
+  if (lists.length > 1) sortByTime(points);
+  yield;
+  const keptPoints = keepOnePointPerSecond(points);
+  if (keptPoints.length === points.length) return points;
   yield;
   for (let index = 1; index < points.length; index += 1) {
     if (points[index].t === points[index - 1].t) skippedCounts.repeatedTime += 1;
   }
-  yield;
-  return keepOnePointPerSecond(points);
+  return keptPoints;
 }
 
 /** Splits one boat's points at each long gap. Every session has at least two points. */

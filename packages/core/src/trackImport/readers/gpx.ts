@@ -20,11 +20,16 @@ const ELEMENT_CHANNELS = new Map<string, TrackChannel>([
   ['cog', 'cogDeg'],
   ['navionics_speed', 'sogKn'],
 ]);
-const LAT_ATTRIBUTE = /\slat\s*=\s*["']([^"']*)/i;
-const LON_ATTRIBUTE = /\slon\s*=\s*["']([^"']*)/i;
+/** Nearly every file spells an attribute as `prefix`, which is faster to find than `pattern`. */
+const LAT_ATTRIBUTE = { prefix: ' lat="', pattern: /\slat\s*=\s*["']([^"']*)/i };
+const LON_ATTRIBUTE = { prefix: ' lon="', pattern: /\slon\s*=\s*["']([^"']*)/i };
 
-function parseAttribute(tag: string, pattern: RegExp): number {
-  return parseNumber(pattern.exec(tag)?.[1] ?? '');
+function parseAttribute(attributes: string, { prefix, pattern }: typeof LAT_ATTRIBUTE): number {
+  const prefixIndex = attributes.indexOf(prefix);
+  if (prefixIndex < 0) return parseNumber(pattern.exec(attributes)?.[1] ?? '');
+  const startIndex = prefixIndex + prefix.length;
+  const endIndex = attributes.indexOf('"', startIndex);
+  return parseNumber(attributes.slice(startIndex, endIndex < 0 ? undefined : endIndex));
 }
 
 /** Reads GPX 1.0 and 1.1. A point's values may be at any depth and under any namespace prefix. */
@@ -35,10 +40,10 @@ export function createGpxReader(content: FileContent): Reader<string> {
   let list = createPointList();
   let point: TrackPoint | null = null;
 
-  function onOpen(name: string, tag: string): void {
+  function onOpen(name: string, attributes: string): void {
     if (name === 'trkpt') {
-      const lat = parseAttribute(tag, LAT_ATTRIBUTE);
-      point = createTrackPoint(NaN, lat, parseAttribute(tag, LON_ATTRIBUTE));
+      const lat = parseAttribute(attributes, LAT_ATTRIBUTE);
+      point = createTrackPoint(NaN, lat, parseAttribute(attributes, LON_ATTRIBUTE));
       point.segmentIndex = segmentIndex;
     } else if (name === 'trkseg') {
       segmentIndex += 1;
@@ -46,7 +51,7 @@ export function createGpxReader(content: FileContent): Reader<string> {
     } else if (name === 'trk') {
       trackCount += 1;
       trackName = null;
-    } else if (name === 'gpx' && tag.includes(`creator="${GPX_CREATOR}"`)) {
+    } else if (name === 'gpx' && attributes.includes(`creator="${GPX_CREATOR}"`)) {
       readExportedDetails(content, '{}');
       content.isLegacyExport = true;
     }
