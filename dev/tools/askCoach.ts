@@ -1,7 +1,7 @@
 import { parseArgs } from 'node:util';
 
 import { coachRequestSchema, MAX_QUESTION_LENGTH, questionTextSchema } from '@luffline/protocol';
-import { composeAnswer } from '@luffline/server/src/coach/answer/composeAnswer';
+import { composeAnswer } from '@luffline/server/src/coach/composeAnswer';
 
 import { createTrackContext } from './createTrackContext';
 import { ANALYSIS_OPTIONS, ANALYSIS_OPTIONS_USAGE, loadAnalysisInput } from './loadAnalysisInput';

@@ -1,7 +1,7 @@
 import { analyzeSession, createDebrief, type SessionInput } from '@luffline/core';
 import { createTrackContext } from '@luffline/dev/tools/createTrackContext';
 import { coachRequestSchema } from '@luffline/protocol';
-import { composeAnswer } from '@luffline/server/src/coach/answer/composeAnswer';
+import { composeAnswer } from '@luffline/server/src/coach/composeAnswer';
 import fc from 'fast-check';
 
 import { createI18n } from '@/i18n/createI18n';

@@ -1,6 +1,5 @@
 import { coachRequestSchema } from '@luffline/protocol';
-
-import { composeAnswer } from '@luffline/server/src/coach/answer/composeAnswer';
+import { composeAnswer } from '@luffline/server/src/coach/composeAnswer';
 
 import { buildCoachRequest } from './buildCoachRequest';
 

@@ -8,8 +8,8 @@ import {
 } from '@luffline/protocol';
 
 import { createUnavailableError, HttpError } from '../http/HttpError';
-import { composeAnswer } from './answer/composeAnswer';
 import type { CoachRepository } from './coachRepository';
+import { composeAnswer } from './composeAnswer';
 import { askModel } from './model/askModel';
 import type { ChatModel } from './model/chatModel';
 import type { CoachQuestion } from './schema';

@@ -7,12 +7,12 @@ export function suggestQuestions(report: SessionReport, debrief: Debrief, t: TFu
   const [largestCauseQuestion, ...otherCauseQuestions] = debrief.losses.map(({ cause }) =>
     t(`coach.suggestions.causes.${cause}`),
   );
-  const costliestLeg =
+  const largestLossLeg =
     debrief.legs.length > 1 ? findMaxBy(debrief.legs, ({ lostS }) => lostS) : null;
   return [
     debrief.reference.kind === 'fleet' && t('coach.suggestions.questions.fleet'),
     largestCauseQuestion,
-    costliestLeg && t('coach.suggestions.questions.leg', { leg: formatLegLabel(costliestLeg) }),
+    largestLossLeg && t('coach.suggestions.questions.leg', { leg: formatLegLabel(largestLossLeg) }),
     report.races.length > 1 && t('coach.suggestions.questions.races'),
     rankManoeuvres(report.manoeuvres, 'tack').length > 1 &&
       t('coach.suggestions.questions.worstTack'),

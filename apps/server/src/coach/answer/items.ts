@@ -88,7 +88,7 @@ function findExtreme(
   { quantity, isRankedByRate }: ItemQuery,
   ranking: Ranking,
   { question }: Scope,
-): { item: Item; rankedItems: Item[]; verdict: string } {
+): { item: Item; rankedItems: Item[]; conclusion: string } {
   const getScore = ({ values }: Item): number =>
     (values[quantity] ?? 0) / (isRankedByRate ? values.durationS || 1 : 1);
   const sortedItems = items.toSorted((a, b) => getScore(b) - getScore(a));
@@ -101,7 +101,7 @@ function findExtreme(
   return {
     item,
     rankedItems,
-    verdict: `${capitalizeText(item.name)} ${isHighest ? highestText : lowestText}`,
+    conclusion: `${capitalizeText(item.name)} ${isHighest ? highestText : lowestText}`,
   };
 }
 
@@ -111,10 +111,10 @@ export function describeExtreme(
   ranking: Ranking,
   scope: Scope,
 ): string {
-  const { item, verdict } = findExtreme(items, query, ranking, scope);
+  const { item, conclusion } = findExtreme(items, query, ranking, scope);
   const phrases = listPhrases(item.values, [query.quantity, ...query.details], scope.units);
   return joinSentences([
-    `${verdict}: you ${joinPhrases(phrases)}.`,
+    `${conclusion}: you ${joinPhrases(phrases)}.`,
     (query.isExplainedByNotes || query.details.length > 0) && item.note,
   ]);
 }
@@ -126,8 +126,8 @@ function rankItems(
   scope: Scope,
 ): string[] {
   if (scope.question.operations.includes('rankAll')) {
-    const { rankedItems, verdict } = findExtreme(items, query, ranking, scope);
-    return [`${verdict}. In order:`, listItems(rankedItems, query, scope)];
+    const { rankedItems, conclusion } = findExtreme(items, query, ranking, scope);
+    return [`${conclusion}. In order:`, listItems(rankedItems, query, scope)];
   }
   const oppositeRanking = ({ best: 'worst', worst: 'best', most: 'least', least: 'most' } as const)[
     ranking
@@ -169,5 +169,8 @@ export function describeItems(allItems: Item[], query: ItemQuery, scope: Scope):
   if (rankings.length > 0) return rankItems(items, query, rankings, scope);
   const { metrics, operations } = scope.question;
   const ranking = metrics[0] === 'loss' || operations.includes('nameWorse') ? 'worst' : 'best';
-  return [`${findExtreme(items, query, ranking, scope).verdict}.`, listItems(items, query, scope)];
+  return [
+    `${findExtreme(items, query, ranking, scope).conclusion}.`,
+    listItems(items, query, scope),
+  ];
 }

@@ -1,4 +1,5 @@
 import {
+  appendUnitSymbol,
   formatCount,
   formatDegrees,
   formatDuration,
@@ -7,7 +8,6 @@ import {
   formatPercent,
   formatQuantity,
   formatRecoveryTime,
-  appendUnitSymbol,
   type DisplayUnits,
 } from '@luffline/protocol';
 

@@ -1,7 +1,7 @@
 import type { CoachRequest, CoachResponse } from '@luffline/protocol';
 
-import { answerQuestionText, composeAnswer } from '../answer/composeAnswer';
 import { selectTexts } from '../answer/sentences';
+import { answerQuestionText, composeAnswer } from '../composeAnswer';
 import type { ChatMessage, ChatModel } from './chatModel';
 
 /** The model's whole reply when it cannot answer. */

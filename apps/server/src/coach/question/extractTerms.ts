@@ -1,5 +1,18 @@
 import type { Term } from './types';
-import { VOCABULARY } from './vocabulary';
+import { IDIOM_ENTRIES } from './vocabulary/idioms';
+import { METRIC_ENTRIES } from './vocabulary/metrics';
+import { OPERATION_ENTRIES } from './vocabulary/operations';
+import { SUBJECT_ENTRIES } from './vocabulary/subjects';
+import { UNSUPPORTED_SUBJECT_ENTRIES } from './vocabulary/unsupportedSubjects';
+
+/** In order of precedence: an entry consumes its words, so "port tack" is not also about tacks. */
+const VOCABULARY = [
+  ...IDIOM_ENTRIES,
+  ...UNSUPPORTED_SUBJECT_ENTRIES,
+  ...SUBJECT_ENTRIES,
+  ...METRIC_ENTRIES,
+  ...OPERATION_ENTRIES,
+];
 
 /** Words that suggest no subject, in sailing or outside it. */
 const FILLER_WORDS = new Set(

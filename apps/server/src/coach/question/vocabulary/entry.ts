@@ -4,7 +4,7 @@ import type { Term } from '../types';
  * `pattern` is a regular expression that must match whole words of normalised text, in which `_`
  * stands for the words that an earlier entry consumed.
  */
-export type Entry = [pattern: string, ...terms: Term[]];
+export type VocabularyEntry = [pattern: string, ...terms: Term[]];
 
 export const WE = '(?:i|we)';
 export const OUR = '(?:my|our|the)';

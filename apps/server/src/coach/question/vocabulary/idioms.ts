@@ -1,14 +1,14 @@
-import { OUR, WE, type Entry } from './entry';
+import { OUR, WE, type VocabularyEntry } from './entry';
 
 /** Excludes "best beat for VMG", which names the measure to rank by. */
 const RANKED_NOUN =
   '(?:tack|gybe|manoeuvre|leg|beat|run|reach|race)\\b(?! (?:for|by|in terms|speed|vmg|angle|time|recovery))';
-const PLACE =
+const RANK =
   '(?:first|second|third|(four|fif|six|seven|eigh|nin|ten)th|\\d+(?:st|nd|rd|th)|last|leading|mid fleet)';
 const FEW = '(?:two|three|four|five|few|[2-5])(?! (seconds?|minutes?))';
 
 /** Phrases that contain a keyword in another sense. */
-export const IDIOM_ENTRIES: Entry[] = [
+export const IDIOM_ENTRIES: VocabularyEntry[] = [
   [`(?<=(best|worst|top|est) )${FEW}|${FEW}(?= (best|worst|\\w+est)\\b)`, 'rankAll'],
   [`${FEW}(?= (\\w+ )?(drills|exercises|things|tips|priorities|areas|take ?aways))`, 'rankAll'],
   ['^rank', 'best', 'rankAll'],
@@ -49,7 +49,7 @@ export const IDIOM_ENTRIES: Entry[] = [
     'loss',
   ],
   [
-    `(c[oa]me|coming|finish(ed|ing)?|ended up|dropped to|fell to) (dead )?${PLACE}|(?<=${WE} )(was|were) ${PLACE} (at|round|to) the (\\w+ )?(mark|_)`,
+    `(c[oa]me|coming|finish(ed|ing)?|ended up|dropped to|fell to) (dead )?${RANK}|(?<=${WE} )(was|were) ${RANK} (at|round|to) the (\\w+ )?(mark|_)`,
     'loss',
   ],
   [`gaps? between (?=${OUR} |_)`, 'compare'],

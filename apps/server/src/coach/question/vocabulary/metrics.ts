@@ -1,6 +1,6 @@
-import { OUR, WE, type Entry } from './entry';
+import { OUR, WE, type VocabularyEntry } from './entry';
 
-export const METRIC_ENTRIES: Entry[] = [
+export const METRIC_ENTRIES: VocabularyEntry[] = [
   [
     'recover\\w*|accelerat\\w+|(back )?up to (full )?speed|back to (full )?speed|(re)?(build|gain)(ing)? (up )?speed|speed (back|build)|get going',
     'recovery',

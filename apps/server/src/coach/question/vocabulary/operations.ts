@@ -1,6 +1,6 @@
-import { OUR, WE, type Entry } from './entry';
+import { OUR, WE, type VocabularyEntry } from './entry';
 
-export const OPERATION_ENTRIES: Entry[] = [
+export const OPERATION_ENTRIES: VocabularyEntry[] = [
   [
     `what (\\w+ ){0,3}(well|right)|(anything|something) (\\w+ ){0,2}(well|right|good)|what (worked|was good)|strengths?|strong(est)? (points?|areas?|suit)|(good|best) at|positives?|highlights?|proud|(parts?|bits?|things?) (was|were|went) (good|well)|something (nice|positive|encouraging)|(happy|pleased) (with|about)|good (news|bits?|things?|points?)|keep doing|best (thing|part|bit)|(do|did) best|what did ${WE} do better|where (did ${WE} (do|sail) well|(was i|were we) (good|strong\\w*))|nail(ed)?$`,
     'strengths',

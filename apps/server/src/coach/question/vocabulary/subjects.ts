@@ -1,9 +1,9 @@
-import { OUR, WE, type Entry } from './entry';
+import { OUR, WE, type VocabularyEntry } from './entry';
 
 const SIDE = '(?:port|starboard)';
 const MARK = '(?:mark roundings?|marks?|roundings?|buoys?|gates?)';
 
-export const SUBJECT_ENTRIES: Entry[] = [
+export const SUBJECT_ENTRIES: VocabularyEntry[] = [
   ['points? of sail\\w*', 'upwind', 'reach', 'downwind'],
   [
     `(?<=${WE} )beat(?! (${OUR} )?(polar|target))|beat (me|us|him|her|them)|beaten|${WE} (win|won|have won)|who (won|was|is|had|sailed|gained|lost|\\w+ed)`,

@@ -1,6 +1,6 @@
-import { WE, type Entry } from './entry';
+import { WE, type VocabularyEntry } from './entry';
 
-export const UNSUPPORTED_SUBJECT_ENTRIES: Entry[] = [
+export const UNSUPPORTED_SUBJECT_ENTRIES: VocabularyEntry[] = [
   [
     '^(hi|hello|hey|thanks|thank you|cheers|help)( coach)?$|what can (i ask|you do)|(who|how) are you',
     'smallTalk',

@@ -1,10 +1,10 @@
 import type { PointOfSail } from '@luffline/core';
 import { formatDegrees, formatPercent } from '@luffline/protocol';
 
-import { MISSING_DATA_TEXTS } from './missingData';
-import { formatSpeed } from './quantities';
-import type { Scope } from './scope';
-import { joinSentences } from './sentences';
+import { MISSING_DATA_TEXTS } from '../answer/missingData';
+import { formatSpeed } from '../answer/quantities';
+import type { Scope } from '../answer/scope';
+import { joinSentences } from '../answer/sentences';
 
 function describeTarget(type: PointOfSail, { period, units }: Scope): string {
   const { targetSpeedKn, targetTwaDeg, pctTargetVmg } = period.statistics[type];

@@ -7,11 +7,11 @@ import {
   type CoachStart,
 } from '@luffline/protocol';
 
-import { isComparison } from './items';
-import { quoteCause, quoteDrill, quoteFinding } from './losses';
-import { MISSING_DATA_TEXTS } from './missingData';
-import { formatSpeed } from './quantities';
-import { includesRace, replaceParts, type Scope } from './scope';
+import { quoteCause, quoteDrill, quoteFinding } from '../answer/debriefQuotes';
+import { isComparison } from '../answer/items';
+import { MISSING_DATA_TEXTS } from '../answer/missingData';
+import { formatSpeed } from '../answer/quantities';
+import { includesRace, replaceParts, type Scope } from '../answer/scope';
 import {
   createAnswer,
   createNoDataAnswer,
@@ -20,7 +20,7 @@ import {
   joinPhrases,
   joinSentences,
   type Answer,
-} from './sentences';
+} from '../answer/sentences';
 import { answerPace } from './speeds';
 
 type Line = NonNullable<CoachStart['line']>;

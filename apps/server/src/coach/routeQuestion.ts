@@ -1,33 +1,8 @@
 import type { LossCause } from '@luffline/core';
 
-import { hasOwnSubject } from '../question/parseQuestion';
-import {
-  SPECIFIC_SUBJECTS,
-  type Question,
-  type SpecificSubject,
-  type Subject,
-} from '../question/types';
-import { answerCurrent, answerShifts, answerWaves, answerWind } from './conditions';
-import {
-  answerCourseSide,
-  answerFleet,
-  answerRoute,
-  describeCauseInFleet,
-  listFleetRaces,
-} from './fleet';
-import { listRankings } from './items';
-import { answerLegs } from './legs';
-import { answerLosses, answerPractice, answerStops, compareCauses } from './losses';
-import {
-  answerManoeuvres,
-  compareManoeuvreTypes,
-  describeSlowestManoeuvre,
-  rankAllManoeuvres,
-} from './manoeuvres';
-import { answerLaylines, answerMarks } from './marks';
-import { MISSING_DATA_TEXTS, SUBJECT_LIST_TEXT } from './missingData';
-import { answerOverview, answerStrengths } from './overview';
-import { listReferences, replaceParts, selectLegs, type Scope } from './scope';
+import { listRankings } from './answer/items';
+import { MISSING_DATA_TEXTS, SUBJECT_LIST_TEXT } from './answer/missingData';
+import { listReferences, replaceParts, selectLegs, type Scope } from './answer/scope';
 import {
   createNoDataAnswer,
   createSubstituteAnswer,
@@ -35,17 +10,42 @@ import {
   mergeAnswers,
   prefixAnswer,
   type Answer,
-} from './sentences';
+} from './answer/sentences';
+import { hasOwnSubject } from './question/parseQuestion';
+import {
+  SPECIFIC_SUBJECTS,
+  type Question,
+  type SpecificSubject,
+  type Subject,
+} from './question/types';
+import { answerCurrent, answerShifts, answerWaves, answerWind } from './topics/conditions';
+import {
+  answerCourseSide,
+  answerFleet,
+  answerRoute,
+  describeCauseInFleet,
+  listFleetRaces,
+} from './topics/fleet';
+import { answerLegs } from './topics/legs';
+import { answerLosses, answerPractice, answerStops, compareCauses } from './topics/losses';
+import {
+  answerManoeuvres,
+  compareManoeuvreTypes,
+  describeSlowestManoeuvre,
+  rankAllManoeuvres,
+} from './topics/manoeuvres';
+import { answerLaylines, answerMarks } from './topics/marks';
+import { answerOverview, answerStrengths } from './topics/overview';
+import { answerSides } from './topics/sides';
 import {
   answerDistanceAndTime,
   answerHeel,
   answerPointsOfSail,
   answerPolar,
-  answerSides,
   answerSpeed,
   answerTopSpeed,
-} from './speeds';
-import { answerStarts } from './starts';
+} from './topics/speeds';
+import { answerStarts } from './topics/starts';
 
 const MAX_SUBJECT_COUNT = 3;
 

@@ -1,7 +1,5 @@
 import { describeHeadline, formatCount, type CoachPeriod } from '@luffline/protocol';
 
-import type { Subject } from '../question/types';
-import { answerScope, listSpecificSubjects } from './answerScope';
 import {
   describeItems,
   findNamedQuantity,
@@ -9,12 +7,14 @@ import {
   listRankings,
   type Item,
   type ItemQuery,
-} from './items';
+} from '../answer/items';
+import type { Quantity } from '../answer/quantities';
+import { createScope, listReferences, type Scope } from '../answer/scope';
+import { createAnswer, mergeAnswers, selectTexts, type Answer } from '../answer/sentences';
+import type { Subject } from '../question/types';
+import { answerScope, listSpecificSubjects } from '../routeQuestion';
 import { SAILING_QUANTITIES } from './legs';
 import { createManoeuvreQuery, createMeansItem } from './manoeuvres';
-import type { Quantity } from './quantities';
-import { createScope, listReferences, type Scope } from './scope';
-import { createAnswer, mergeAnswers, selectTexts, type Answer } from './sentences';
 
 const QUANTITIES = { ...SAILING_QUANTITIES, topSpeed: 'maxSogKn' } as const;
 /** The first that every race has decides which was best. */

@@ -6,7 +6,7 @@ import {
   type CoachLeg,
 } from '@luffline/protocol';
 
-import type { Metric } from '../question/types';
+import { findLegLoss, quoteLegLoss, quoteSpeedDrill } from '../answer/debriefQuotes';
 import {
   describeItems,
   findNamedQuantity,
@@ -15,10 +15,9 @@ import {
   listRankings,
   type Item,
   type ItemQuery,
-} from './items';
-import { findLegLoss, quoteLegLoss, quoteSpeedDrill } from './losses';
-import { MISSING_DATA_TEXTS } from './missingData';
-import type { Quantity } from './quantities';
+} from '../answer/items';
+import { MISSING_DATA_TEXTS } from '../answer/missingData';
+import type { Quantity } from '../answer/quantities';
 import {
   formatLegName,
   getLegKind,
@@ -27,7 +26,7 @@ import {
   selectLegs,
   splitByRace,
   type Scope,
-} from './scope';
+} from '../answer/scope';
 import {
   capitalizeText,
   createAnswer,
@@ -35,7 +34,8 @@ import {
   joinPhrases,
   joinSentences,
   type Answer,
-} from './sentences';
+} from '../answer/sentences';
+import type { Metric } from '../question/types';
 import { describeTargetAngles } from './targets';
 
 export const SAILING_QUANTITIES: Partial<Record<Metric, Quantity>> = {

@@ -16,11 +16,16 @@ import {
   type CoachPeriod,
 } from '@luffline/protocol';
 
-import { listRankings } from './items';
-import { quoteCause, quoteLegCause } from './losses';
-import { selectMarkLegs } from './marks';
-import { formatOrdinal, formatSpeed } from './quantities';
-import { formatLegName, includesRace, isOnPointOfSail, selectLegs, type Scope } from './scope';
+import { quoteCause, quoteLegCause } from '../answer/debriefQuotes';
+import { listRankings } from '../answer/items';
+import { formatOrdinal, formatSpeed } from '../answer/quantities';
+import {
+  formatLegName,
+  includesRace,
+  isOnPointOfSail,
+  selectLegs,
+  type Scope,
+} from '../answer/scope';
 import {
   createAnswer,
   createNoDataAnswer,
@@ -28,7 +33,8 @@ import {
   joinPhrases,
   joinSentences,
   type Answer,
-} from './sentences';
+} from '../answer/sentences';
+import { selectMarkLegs } from './marks';
 
 type Result = NonNullable<CoachPeriod['result']>;
 

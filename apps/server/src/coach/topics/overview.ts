@@ -1,11 +1,16 @@
-import { describeHeadline, describePractice, formatCost, formatPercent } from '@luffline/protocol';
+import {
+  describeHeadline,
+  describePractice,
+  describeStrength,
+  formatCost,
+  formatPercent,
+} from '@luffline/protocol';
 
+import { describeLegacyFindings } from '../answer/legacyFindings';
+import { replaceParts, type Scope } from '../answer/scope';
+import { createAnswer, joinLines, joinSentences, type Answer } from '../answer/sentences';
 import { describeResults, listFleetRaces } from './fleet';
-import { describeLegacyFindings } from './legacyFindings';
 import { answerLegs } from './legs';
-import { listStrengths } from './losses';
-import { replaceParts, type Scope } from './scope';
-import { createAnswer, joinLines, joinSentences, type Answer } from './sentences';
 import { describeDistanceAndTime, describeTotals } from './speeds';
 
 const MIN_ON_PACE_PCT_POLAR = 95;
@@ -25,6 +30,10 @@ function describeVerdict(scope: Scope): string {
   }
   if (!debrief || debrief.total.lostS < 1) return '';
   return `Your own track shows ${formatCost(debrief.total)} lost. It takes a polar or a rival’s track to say whether you were fast.`;
+}
+
+function listStrengths({ period, units }: Scope): string[] {
+  return period.debrief?.strengths.map((strength) => describeStrength(strength, units)) ?? [];
 }
 
 export function answerOverview(scope: Scope): Answer {

@@ -1,5 +1,5 @@
-import { hasOwnSubject } from './parseQuestion';
-import type { Question, UnsupportedSubject } from './types';
+import { hasOwnSubject } from '../question/parseQuestion';
+import type { Question, UnsupportedSubject } from '../question/types';
 
 const PACE: Partial<Question> = { pointsOfSail: ['upwind', 'downwind'] };
 

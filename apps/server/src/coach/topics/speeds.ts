@@ -1,20 +1,6 @@
 import { findMaxBy, type PointOfSail } from '@luffline/core';
-import {
-  describeObservation,
-  formatDegrees,
-  formatDuration,
-  formatQuantity,
-} from '@luffline/protocol';
+import { formatDuration, formatQuantity } from '@luffline/protocol';
 
-import {
-  describeItems,
-  describeValues,
-  findNamedQuantity,
-  hasValue,
-  isComparison,
-  type Item,
-} from './items';
-import { answerLegs, SAILING_QUANTITIES } from './legs';
 import {
   findLegLoss,
   quoteCause,
@@ -22,10 +8,18 @@ import {
   quoteFinding,
   quoteLegLoss,
   quoteSpeedDrill,
-} from './losses';
-import { MISSING_DATA_TEXTS } from './missingData';
-import { formatMinutes, formatSpeed, formatVmg, listPhrases, type Quantity } from './quantities';
-import { isOnPointOfSail, LEG_KINDS, replaceParts, selectLegs, type Scope } from './scope';
+} from '../answer/debriefQuotes';
+import {
+  describeItems,
+  describeValues,
+  findNamedQuantity,
+  hasValue,
+  isComparison,
+  type Item,
+} from '../answer/items';
+import { MISSING_DATA_TEXTS } from '../answer/missingData';
+import { listPhrases, type Quantity } from '../answer/quantities';
+import { isOnPointOfSail, LEG_KINDS, replaceParts, selectLegs, type Scope } from '../answer/scope';
 import {
   capitalizeText,
   createAnswer,
@@ -35,10 +29,11 @@ import {
   joinPhrases,
   joinSentences,
   type Answer,
-} from './sentences';
+} from '../answer/sentences';
+import { answerLegs, SAILING_QUANTITIES } from './legs';
 import { describeTargetAngles, describeTargets } from './targets';
 
-const POINT_OF_SAIL_NAMES: Record<PointOfSail, string> = {
+export const POINT_OF_SAIL_NAMES: Record<PointOfSail, string> = {
   upwind: 'upwind',
   reach: 'reaching',
   downwind: 'downwind',
@@ -52,7 +47,7 @@ function createItem(type: PointOfSail, { period }: Scope): Item {
 }
 
 /** Returns those that the question names, or else `defaults`, if they were sailed. */
-function selectPointsOfSail(
+export function selectPointsOfSail(
   { question, period }: Scope,
   defaults = ALL_POINTS_OF_SAIL,
 ): PointOfSail[] {
@@ -60,7 +55,7 @@ function selectPointsOfSail(
   return types.filter((type) => period.statistics[type].sogKn !== null);
 }
 
-function createNoSailingAnswer({ period, question }: Scope): Answer {
+export function createNoSailingAnswer({ period, question }: Scope): Answer {
   if (!period.conditions.wind) return createNoDataAnswer(MISSING_DATA_TEXTS.wind);
   const names = question.pointsOfSail.map((type) => `${POINT_OF_SAIL_NAMES[type]} `);
   return createNoDataAnswer(`I found no steady ${names.join('or ')}sailing here.`);
@@ -206,60 +201,6 @@ export function answerPolar(scope: Scope): Answer {
   return createAnswer(
     joinSentences([total, describeByPointOfSail('pctPolar', scope)]),
     describeTargets(ALL_POINTS_OF_SAIL, scope),
-  );
-}
-
-function describeSides(type: PointOfSail, { period, question, units }: Scope): string {
-  const { portSogKn, starboardSogKn, portVmgKn, starboardVmgKn, portTwaDeg, starboardTwaDeg } =
-    period.statistics[type];
-  if (portSogKn === null || starboardSogKn === null) return '';
-  const [portSpeed, starboardSpeed] = [
-    formatSpeed(portSogKn, units),
-    formatSpeed(starboardSogKn, units),
-  ];
-  const fasterSide = portSogKn > starboardSogKn ? 'port' : 'starboard';
-  const verdict =
-    portSpeed === starboardSpeed ? 'equally fast on both tacks' : `faster on ${fasterSide}`;
-  const sentences = [
-    `${capitalizeText(POINT_OF_SAIL_NAMES[type])} you were ${verdict}: ${portSpeed} on port and ${starboardSpeed} on starboard.`,
-    portVmgKn !== null &&
-      starboardVmgKn !== null &&
-      portTwaDeg !== null &&
-      starboardTwaDeg !== null &&
-      `Your ${POINT_OF_SAIL_NAMES[type]} VMG was ${formatVmg(portVmgKn, units)} at ${formatDegrees(portTwaDeg)} on port, and ${formatVmg(starboardVmgKn, units)} at ${formatDegrees(starboardTwaDeg)} on starboard.`,
-  ];
-  const isVmgAsked = question.metrics.includes('vmg') || question.metrics.includes('angle');
-  return joinSentences(isVmgAsked ? sentences.reverse() : sentences);
-}
-
-function describeSideDurations(type: PointOfSail, { period }: Scope): string {
-  const { portDurationS, starboardDurationS } = period.statistics[type];
-  if (!portDurationS || !starboardDurationS) return '';
-  return `${capitalizeText(POINT_OF_SAIL_NAMES[type])} you sailed steadily for ${formatMinutes(portDurationS)} on port and ${formatMinutes(starboardDurationS)} on starboard.`;
-}
-
-export function answerSides(scope: Scope): Answer {
-  const types = selectPointsOfSail(scope, ['upwind', 'downwind']);
-  const lines = joinLines(types.map((type) => describeSides(type, scope)));
-  if (types.length === 0) return createNoSailingAnswer(scope);
-  if (!lines)
-    return createSubstituteAnswer(
-      'That takes steady sailing on both tacks, and I found it on only one.',
-      answerPace(scope),
-    );
-  if (['duration', 'distance'].includes(scope.question.metrics[0])) {
-    return createAnswer(joinLines(types.map((type) => describeSideDurations(type, scope))), lines);
-  }
-  const observation = scope.period.debrief?.observations.find(
-    ({ kind }) => kind === 'sideDifference',
-  );
-  const explanation =
-    quoteFinding('sideSpeed', scope) ||
-    (observation && describeObservation(observation, scope.units));
-  return createAnswer(
-    lines,
-    (types.includes('upwind') && explanation) ||
-      'Tide, waves or more wind on one tack can also make a difference.',
   );
 }
 

@@ -1,9 +1,9 @@
 import { calculateMean, type Grade, type ManoeuvreType } from '@luffline/core';
 import { formatCount, formatPercent, type CoachManoeuvre } from '@luffline/protocol';
 
-import type { Item } from './items';
-import { formatLegName, includesRace, selectLegs, type Scope } from './scope';
-import { joinPhrases } from './sentences';
+import type { Item } from '../answer/items';
+import { formatLegName, includesRace, selectLegs, type Scope } from '../answer/scope';
+import { joinPhrases } from '../answer/sentences';
 
 interface ManoeuvreItem extends Item {
   manoeuvre: CoachManoeuvre;

@@ -7,14 +7,8 @@ import {
   type CoachResponse,
 } from '@luffline/protocol';
 
-import { listNearestQuestions } from '../question/listNearestQuestions';
-import { parseMessage } from '../question/parseMessage';
-import type { Question } from '../question/types';
-import { answerScope, NOT_UNDERSTOOD_ANSWER } from './answerScope';
-import { findDefinition } from './glossary';
-import { MISSING_DATA_TEXTS, UNSUPPORTED_SUBJECT_TEXTS } from './missingData';
-import { answerRaces } from './races';
-import { createScope, listReferences, selectByOrdinal, type Scope } from './scope';
+import { MISSING_DATA_TEXTS, UNSUPPORTED_SUBJECT_TEXTS } from './answer/missingData';
+import { createScope, listReferences, selectByOrdinal, type Scope } from './answer/scope';
 import {
   createAnswer,
   createSubstituteAnswer,
@@ -23,7 +17,13 @@ import {
   prefixAnswer,
   selectTexts,
   type Answer,
-} from './sentences';
+} from './answer/sentences';
+import { parseMessage } from './question/parseMessage';
+import type { Question } from './question/types';
+import { answerScope, NOT_UNDERSTOOD_ANSWER } from './routeQuestion';
+import { findDefinition } from './topics/glossary';
+import { answerRaces } from './topics/races';
+import { listNearestQuestions } from './topics/unsupported';
 
 const NOT_COUNTED_TEXT = 'This question does not count towards your daily limit.';
 

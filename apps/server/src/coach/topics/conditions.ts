@@ -1,12 +1,17 @@
 import { normalizeSignedDeg, type WindSource } from '@luffline/core';
 import { formatDegrees, formatPercent, formatQuantity, type CoachLeg } from '@luffline/protocol';
 
-import { describeValues, listRankings } from './items';
-import { answerLegs, createLegItem } from './legs';
-import { quoteCause, quoteDrill, quoteFinding } from './losses';
-import { MISSING_DATA_TEXTS } from './missingData';
-import { formatSpeed, formatWindSpeed, listPhrases } from './quantities';
-import { formatLegName, listReferences, replaceParts, selectLegs, type Scope } from './scope';
+import { quoteCause, quoteDrill, quoteFinding } from '../answer/debriefQuotes';
+import { describeValues, listRankings } from '../answer/items';
+import { MISSING_DATA_TEXTS } from '../answer/missingData';
+import { formatSpeed, formatWindSpeed, listPhrases } from '../answer/quantities';
+import {
+  formatLegName,
+  listReferences,
+  replaceParts,
+  selectLegs,
+  type Scope,
+} from '../answer/scope';
 import {
   createAnswer,
   createNoDataAnswer,
@@ -15,8 +20,10 @@ import {
   joinPhrases,
   joinSentences,
   type Answer,
-} from './sentences';
-import { answerPace, answerSides } from './speeds';
+} from '../answer/sentences';
+import { answerLegs, createLegItem } from './legs';
+import { answerSides } from './sides';
+import { answerPace } from './speeds';
 
 const MIN_TREND_DEG = 5;
 

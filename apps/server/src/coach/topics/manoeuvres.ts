@@ -1,7 +1,7 @@
 import { gradeSpeedKept, TACK_SIDES, type Grade, type ManoeuvreType } from '@luffline/core';
 import { formatCount, type CoachManoeuvreMeans } from '@luffline/protocol';
 
-import type { Metric } from '../question/types';
+import { quoteCause, quoteDrill, quoteFinding, quoteLegCause } from '../answer/debriefQuotes';
 import {
   describeExtreme,
   describeItems,
@@ -11,19 +11,16 @@ import {
   listRankings,
   type Item,
   type ItemQuery,
-} from './items';
-import { answerLegs, createMissingLegAnswer } from './legs';
-import { quoteCause, quoteDrill, quoteFinding, quoteLegCause } from './losses';
+} from '../answer/items';
+import { MISSING_DATA_TEXTS } from '../answer/missingData';
+import type { Quantity } from '../answer/quantities';
 import {
-  describeGrades,
-  describeTrend,
-  describeUncountedItems,
-  listManoeuvreItems,
-  selectCountedItems,
-} from './manoeuvreItems';
-import { MISSING_DATA_TEXTS } from './missingData';
-import type { Quantity } from './quantities';
-import { formatLegName, listReferences, selectByOrdinal, selectLegs, type Scope } from './scope';
+  formatLegName,
+  listReferences,
+  selectByOrdinal,
+  selectLegs,
+  type Scope,
+} from '../answer/scope';
 import {
   createAnswer,
   createNoDataAnswer,
@@ -32,7 +29,16 @@ import {
   joinSentences,
   prefixAnswer,
   type Answer,
-} from './sentences';
+} from '../answer/sentences';
+import type { Metric } from '../question/types';
+import { answerLegs, createMissingLegAnswer } from './legs';
+import {
+  describeGrades,
+  describeTrend,
+  describeUncountedItems,
+  listManoeuvreItems,
+  selectCountedItems,
+} from './manoeuvreItems';
 
 const QUANTITIES: Partial<Record<Metric, Quantity>> = {
   recovery: 'recoveryS',

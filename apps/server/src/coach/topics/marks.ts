@@ -1,12 +1,10 @@
 import { isOverstood, type PointOfSail } from '@luffline/core';
 import { DRILLS, formatCount, formatLostDistance, type CoachLeg } from '@luffline/protocol';
 
-import type { Metric } from '../question/types';
-import { describeItems, findNamedQuantity, listRankings, type Item } from './items';
-import { describeLegs } from './legs';
-import { answerLosses, quoteCause, quoteDrill, quoteFinding } from './losses';
-import { MISSING_DATA_TEXTS } from './missingData';
-import type { Quantity } from './quantities';
+import { quoteCause, quoteDrill, quoteFinding } from '../answer/debriefQuotes';
+import { describeItems, findNamedQuantity, listRankings, type Item } from '../answer/items';
+import { MISSING_DATA_TEXTS } from '../answer/missingData';
+import type { Quantity } from '../answer/quantities';
 import {
   formatLegName,
   getLegKind,
@@ -16,14 +14,17 @@ import {
   selectLegs,
   splitByRace,
   type Scope,
-} from './scope';
+} from '../answer/scope';
 import {
   createAnswer,
   createNoDataAnswer,
   createSubstituteAnswer,
   joinLines,
   type Answer,
-} from './sentences';
+} from '../answer/sentences';
+import type { Metric } from '../question/types';
+import { describeLegs } from './legs';
+import { answerLosses } from './losses';
 
 const QUANTITIES: Partial<Record<Metric, Quantity>> = {
   entrySpeed: 'entrySpeedKn',
