@@ -128,8 +128,13 @@ export function* analyzeSessionInSteps(input: SessionInput): Steps<SessionAnalys
   };
   yield;
 
-  const review = yield* reviewSession({ ...report, samples, beats, polar: input.polar });
-  return { samples, report: { ...report, review } };
+  const { review, speedIntervalsByLeg } = yield* reviewSession({
+    ...report,
+    samples,
+    beats,
+    polar: input.polar,
+  });
+  return { samples, speedIntervalsByLeg, report: { ...report, review } };
 }
 
 /** Derives everything that the app shows about a session. It does not modify `input`. */

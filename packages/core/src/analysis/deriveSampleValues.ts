@@ -1,5 +1,6 @@
 import { sliceManoeuvre } from '../manoeuvres/measureManoeuvre';
 import type { MeasuredTurn } from '../manoeuvres/types';
+import { assignPctPolar } from '../polar/assignPctPolar';
 import type { PolarLookup } from '../polar/types';
 import { isUnderWay } from '../track/velocity';
 import { classifyPointOfSail } from '../wind/windAngles';
@@ -8,14 +9,11 @@ import type { Sample } from '../track/sample';
 // These functions assign to the samples, because copying a long track at each step is slow.
 
 export function assignTargets(samples: Sample[], polar: PolarLookup): void {
-  for (const sample of samples) {
+  const sailingSamples = samples.filter(({ isSailing }) => isSailing);
+  assignPctPolar(sailingSamples, polar);
+  for (const sample of sailingSamples) {
     const { sogKn, twaDeg, twsKn } = sample;
-    if (!sample.isSailing || sogKn === null || twaDeg === null || twsKn === null) continue;
-    const target = polar.getTarget(twsKn, twaDeg);
-    if (target) {
-      sample.pctPolar = (100 * (sample.stwKn ?? sogKn)) / target.speedKn;
-      sample.isTargetEstimated = target.isEstimated;
-    }
+    if (sogKn === null || twaDeg === null || twsKn === null) continue;
     const pointOfSail = classifyPointOfSail(twaDeg);
     if (pointOfSail !== 'reach') sample.vmgTarget = polar.getVmgTarget(twsKn, pointOfSail);
   }

@@ -33,6 +33,7 @@ export function selectRaceAnalysis(
   const race = analysis.report.races.find(({ id }) => id === raceId);
   if (!race) return analysis;
   return {
+    ...analysis,
     report: selectRaceReport(analysis.report, raceId),
     samples: sliceByTime(analysis.samples, race.timeRange),
   };

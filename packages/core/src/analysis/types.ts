@@ -1,3 +1,4 @@
+import type { SpeedInterval } from '../debrief/losses/speedIntervals';
 import type { SessionReport } from '../debrief/types';
 import type { PolarGrid } from '../polar/types';
 import type { RaceInput } from '../races/types';
@@ -19,4 +20,6 @@ export interface SessionInput extends SampleInput {
 export interface SessionAnalysis {
   report: SessionReport;
   samples: Sample[];
+  /** The straight sailing behind the speed losses, indexed like the whole session's legs. */
+  speedIntervalsByLeg: SpeedInterval[][];
 }

@@ -14,8 +14,8 @@ import type { CheckResult } from './findings/types';
 import { listShiftLosses, measureOverstandLoss } from './losses/beatLosses';
 import { getManoeuvreRange, measureManoeuvreLosses } from './losses/manoeuvreLosses';
 import { getRoundingRange, listRoundingLosses } from './losses/roundingLosses';
-import { measureSpeedIntervals } from './losses/speedIntervals';
-import { listSpeedLosses } from './losses/speedLosses';
+import { measureSpeedIntervals, type SpeedInterval } from './losses/speedIntervals';
+import { listSpeedLosses, selectReferenceKind } from './losses/speedLosses';
 import { isStartMeasurable, measureStartLosses } from './losses/startLosses';
 import type { LossEvent, OwnReference, SessionReview } from './types';
 
@@ -32,10 +32,8 @@ interface ReviewInput extends SessionMeasurements {
 }
 
 function selectReference({ polar, totals, wind }: ReviewInput): OwnReference {
-  // A learned polar holds the fastest 5% of earlier sailing, which no whole leg can match.
-  const hasPolar = polar?.source !== 'learned' && totals.avgPctPolar !== null;
   return {
-    kind: hasPolar ? 'polar' : 'own',
+    kind: selectReferenceKind(polar, totals.avgPctPolar),
     hasLoggedWind: wind?.source === 'instrument' && wind.twsKn !== null,
   };
 }
@@ -52,7 +50,10 @@ function listMarkAndLineRanges({ source, gunT, finishT, marks }: RaceReport): Ti
  * Each second belongs to one cause, in this order: the start, a rounding, a tack or gybe, an
  * overstood approach, and straight sailing.
  */
-function* measureLosses(input: ReviewInput, reference: OwnReference): Steps<LossEvent[]> {
+function* measureLosses(
+  input: ReviewInput,
+  reference: OwnReference,
+): Steps<{ events: LossEvent[]; speedIntervalsByLeg: SpeedInterval[][] }> {
   const { samples, races, legs, manoeuvres, laylines, beats } = input;
   const starts = races.flatMap((race) => measureStartLosses(race, samples));
   const raceRanges = [...starts, ...races.flatMap(listMarkAndLineRanges)];
@@ -62,18 +63,18 @@ function* measureLosses(input: ReviewInput, reference: OwnReference): Steps<Loss
     ...manoeuvres.map((manoeuvre) => getManoeuvreRange(manoeuvre, samples)),
     ...overstands,
   ].sort((first, second) => first.startT - second.startT);
-  const slowStretches = yield* mapInSteps(legs, (leg) => {
-    const intervals = measureSpeedIntervals(samples, leg, countedRanges, reference.hasLoggedWind);
-    return listSpeedLosses(intervals, leg, reference);
-  });
-  return [
+  const speedIntervalsByLeg = yield* mapInSteps(legs, (leg) =>
+    measureSpeedIntervals(samples, leg, countedRanges, reference.hasLoggedWind),
+  );
+  const events = [
     ...starts,
     ...listRoundingLosses(races),
     ...measureManoeuvreLosses(input, raceRanges),
     ...overstands,
-    ...slowStretches.flat(),
+    ...legs.flatMap((leg, index) => listSpeedLosses(speedIntervalsByLeg[index], leg, reference)),
     ...listShiftLosses(input.shifts, legs),
   ].sort((first, second) => first.t - second.t);
+  return { events, speedIntervalsByLeg };
 }
 
 function runChecks(input: ReviewInput): Record<CheckName, CheckResult> {
@@ -94,17 +95,21 @@ function runChecks(input: ReviewInput): Record<CheckName, CheckResult> {
 }
 
 /** Measures a session's losses, and tests it for habits. */
-export function* reviewSession(input: ReviewInput): Steps<SessionReview> {
+export function* reviewSession(
+  input: ReviewInput,
+): Steps<{ review: SessionReview; speedIntervalsByLeg: SpeedInterval[][] }> {
   const reference = selectReference(input);
   const results = runChecks(input);
   yield;
-  return {
+  const { events, speedIntervalsByLeg } = yield* measureLosses(input, reference);
+  const review = {
     reference,
-    events: yield* measureLosses(input, reference),
+    events,
     findings: Object.values(results)
       .filter((result) => typeof result === 'object')
       .filter(({ lostM }) => lostM >= MIN_FINDING_LOST_M)
       .sort((first, second) => second.lostM - first.lostM),
     skippedChecks: CHECK_NAMES.filter((name) => results[name] === 'insufficientData'),
   };
+  return { review, speedIntervalsByLeg };
 }

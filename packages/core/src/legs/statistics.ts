@@ -98,11 +98,14 @@ function divideSum(sum: number, durationS: number): number | null {
   return durationS > 0 ? sum / durationS : null;
 }
 
+function applyMinCoverage(coveredS: number, durationS: number): number {
+  return coveredS >= durationS * MIN_TARGET_COVERAGE ? coveredS : 0;
+}
+
 function createStatistics(sums: Sums): SailingStatistics {
   const { durationS } = sums;
-  const [polarS, targetS] = [sums.polarS, sums.targetS].map((coveredS) =>
-    coveredS >= durationS * MIN_TARGET_COVERAGE ? coveredS : 0,
-  );
+  const polarS = applyMinCoverage(sums.polarS, durationS);
+  const targetS = applyMinCoverage(sums.targetS, durationS);
   const avgSog = divideSum(sums.sog, sums.sogS);
   return {
     durationS,
@@ -125,6 +128,22 @@ function createStatistics(sums: Sums): SailingStatistics {
 /** Weights each sample by its `durationS`. VMG values need samples of one point of sail. */
 export function calculateStatistics(samples: readonly Sample[]): SailingStatistics {
   return createStatistics(sumSamples(samples));
+}
+
+/** Returns `avgPctPolar` of `calculateStatistics`, for samples that lack the other values. */
+export function calculateAvgPctPolar(
+  samples: Pick<Sample, 'durationS' | 'pctPolar'>[],
+): number | null {
+  let totalS = 0;
+  let polarS = 0;
+  let pctPolarSum = 0;
+  for (const { durationS, pctPolar } of samples) {
+    totalS += durationS;
+    if (pctPolar === null) continue;
+    polarS += durationS;
+    pctPolarSum += pctPolar * durationS;
+  }
+  return divideSum(pctPolarSum, applyMinCoverage(polarS, totalS));
 }
 
 type SamplesBySide = Record<TackSide, Sample[]>;

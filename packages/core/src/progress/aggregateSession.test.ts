@@ -7,6 +7,7 @@ import {
   type TrackStep,
 } from '@test/support/buildTrack';
 
+import { runToCompletion } from '../steps/runToCompletion';
 import type { TimeRange } from '../track/types';
 import { aggregateSession } from './aggregateSession';
 
@@ -21,9 +22,10 @@ function aggregateSteps(
   windRecords = NORTHERLY_WIND,
   raceRanges: TimeRange[] = [],
 ) {
-  const { samples, report } = analyzeTrack(buildTrack(steps), windRecords);
+  const analysis = analyzeTrack(buildTrack(steps), windRecords);
   const races = raceRanges.map((timeRange) => ({ timeRange }));
-  return aggregateSession({ samples, report: { ...report, races } });
+  const report = { ...analysis.report, races };
+  return runToCompletion(aggregateSession({ ...analysis, report })).aggregates;
 }
 
 test.each([
@@ -85,5 +87,5 @@ test('keeps at most 800 cells of a long passage', () => {
 });
 
 test('accepts a session without samples', () => {
-  expect(aggregateSession(analyzeTrack([]))).toMatchObject({ bands: [], cells: [] });
+  expect(aggregateSteps([])).toMatchObject({ bands: [], cells: [] });
 });

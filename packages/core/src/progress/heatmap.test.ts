@@ -31,7 +31,7 @@ test.each([
 ])('puts a cell over the water that was sailed at $lat, $lon', (origin) => {
   const { samples } = analyzeTrack(buildTrack([{ durationS: 2, headingDeg: 90 }], { origin }));
 
-  const [cell] = createHeatmap([aggregateCells(samples)]).cells;
+  const [cell] = createHeatmap([aggregateCells(samples).cells]).cells;
 
   // Half the diagonal of a 50 m square.
   expect(calculateDistanceM(samples[1], cell)).toBeLessThan(36);

@@ -1,6 +1,7 @@
-import type { Sample } from '../track/sample';
 import { calculateDistanceM, METRES_PER_NM, RADIANS_PER_DEG, type Position } from '../geometry';
-import { getMiddleItem, WeightedMean } from '../math';
+import { getMiddleItem, roundToDecimals, WeightedMean } from '../math';
+import type { PolarSample } from '../polar/assignPctPolar';
+import type { Sample } from '../track/sample';
 import type { CellAggregate, Heatmap } from './types';
 
 const CELL_SIZE_M = 50;
@@ -11,9 +12,16 @@ const ROW_KEY_STRIDE = 1_000_000;
 const MAX_SESSION_CELL_COUNT = 800;
 const MAX_HEATMAP_CELL_COUNT = 3000;
 
-interface CellTotals {
+interface CellIndexes {
   rowIndex: number;
   columnIndex: number;
+}
+
+interface CellSamples extends CellIndexes {
+  samples: Sample[];
+}
+
+interface CellTotals extends CellIndexes {
   durationS: number;
   sog: WeightedMean;
   pctPolar: WeightedMean;
@@ -24,8 +32,62 @@ function calculateCellWidthDeg(rowIndex: number): number {
   return CELL_HEIGHT_DEG / Math.cos(Math.round(rowIndex * CELL_HEIGHT_DEG) * RADIANS_PER_DEG);
 }
 
-function calculateCellCenter({ rowIndex, columnIndex }: CellTotals): Position {
+function calculateCellCenter({ rowIndex, columnIndex }: CellIndexes): Position {
   return { lat: rowIndex * CELL_HEIGHT_DEG, lon: columnIndex * calculateCellWidthDeg(rowIndex) };
+}
+
+function groupByCell(samples: Sample[]): CellSamples[] {
+  const grid = new Map<number, CellSamples>();
+  for (const sample of samples) {
+    if (sample.sogKn === null || sample.durationS === 0) continue;
+    const rowIndex = Math.round(sample.lat / CELL_HEIGHT_DEG);
+    const columnIndex = Math.round(sample.lon / calculateCellWidthDeg(rowIndex));
+    const key = rowIndex * ROW_KEY_STRIDE + columnIndex;
+    const cell = grid.get(key);
+    if (cell) cell.samples.push(sample);
+    else grid.set(key, { rowIndex, columnIndex, samples: [sample] });
+  }
+  return [...grid.values()];
+}
+
+function createCellAggregate({ rowIndex, columnIndex, samples }: CellSamples): CellAggregate {
+  let durationS = 0;
+  const sog = new WeightedMean();
+  for (const sample of samples) {
+    durationS += sample.durationS;
+    sog.add(sample.sogKn, sample.durationS);
+  }
+  return [rowIndex, columnIndex, Math.ceil(durationS), roundToDecimals(sog.value ?? 0, 2), null];
+}
+
+/**
+ * Returns the cells without their % polar, and the samples of each. Of a track that covers too many
+ * cells, it keeps those nearest to the middle of the track.
+ */
+export function aggregateCells(samples: Sample[]): {
+  cells: CellAggregate[];
+  samplesByCell: Sample[][];
+} {
+  const middleSample = getMiddleItem(samples);
+  const nearestCells = groupByCell(samples)
+    .map((cell) => ({
+      cell,
+      distanceM: calculateDistanceM(middleSample, calculateCellCenter(cell)),
+    }))
+    .sort((first, second) => first.distanceM - second.distanceM)
+    .slice(0, MAX_SESSION_CELL_COUNT);
+  return {
+    cells: nearestCells.map(({ cell }) => createCellAggregate(cell)),
+    samplesByCell: nearestCells.map(({ cell }) => cell.samples),
+  };
+}
+
+/** Returns a copy of `cell` with the mean % polar of `samples`. */
+export function setCellPctPolar(cell: CellAggregate, samples: PolarSample[]): CellAggregate {
+  const [rowIndex, columnIndex, durationS, sogKn] = cell;
+  const pctPolar = new WeightedMean();
+  for (const sample of samples) pctPolar.add(sample.pctPolar, sample.durationS);
+  return [rowIndex, columnIndex, durationS, sogKn, pctPolar.value && Math.round(pctPolar.value)];
 }
 
 function addToGrid(grid: Map<number, CellTotals>, aggregate: CellAggregate): void {
@@ -45,32 +107,6 @@ function addToGrid(grid: Map<number, CellTotals>, aggregate: CellAggregate): voi
   cell.durationS += durationS;
   cell.sog.add(sogKn, durationS);
   cell.pctPolar.add(pctPolar, durationS);
-}
-
-/** Of a track that covers too many cells, it keeps those nearest to the middle of the track. */
-export function aggregateCells(samples: Sample[]): CellAggregate[] {
-  const grid = new Map<number, CellTotals>();
-  for (const { lat, lon, durationS, sogKn, pctPolar } of samples) {
-    if (sogKn === null || durationS === 0) continue;
-    const rowIndex = Math.round(lat / CELL_HEIGHT_DEG);
-    const columnIndex = Math.round(lon / calculateCellWidthDeg(rowIndex));
-    addToGrid(grid, [rowIndex, columnIndex, durationS, sogKn, pctPolar]);
-  }
-  const middleSample = getMiddleItem(samples);
-  return [...grid.values()]
-    .map((cell) => ({
-      cell,
-      distanceM: calculateDistanceM(middleSample, calculateCellCenter(cell)),
-    }))
-    .sort((first, second) => first.distanceM - second.distanceM)
-    .slice(0, MAX_SESSION_CELL_COUNT)
-    .map(({ cell: { rowIndex, columnIndex, durationS, sog, pctPolar } }) => [
-      rowIndex,
-      columnIndex,
-      Math.ceil(durationS),
-      Number(sog.value?.toFixed(2)),
-      pctPolar.value === null ? null : Math.round(pctPolar.value),
-    ]);
 }
 
 /** Merges the cells of several sessions, weighted by time, and keeps the most sailed. */

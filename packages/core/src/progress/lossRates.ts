@@ -2,15 +2,31 @@ import { sum } from 'simple-statistics';
 
 import { LOSS_CAUSES, type LossCause } from '../debrief/causes';
 import { sumCosts } from '../debrief/losses/costs';
+import { calculateLostS, findLossPeriods } from '../debrief/losses/speedLosses';
 import { isStartMeasurable } from '../debrief/losses/startLosses';
 import { selectCauseEvents } from '../debrief/summarizeLosses';
-import type { SessionReport } from '../debrief/types';
+import type { OwnReference, SessionReport } from '../debrief/types';
 import { findLeg } from '../legs/createLegs';
 import type { Leg } from '../legs/types';
 import { HOUR_MS } from '../math';
+import type { ProgressLeg } from './polarInputs';
 import type { LossRates } from './types';
 
-/** Divides each cause's loss on `legs` by its opportunities, so that days of any length compare. */
+/** Returns the seconds lost to boat speed in an hour of `legs`, or undefined if they took no time. */
+export function calculateSpeedLossRateS(
+  legs: ProgressLeg[],
+  referenceKind: OwnReference['kind'],
+): LossRates['speed'] {
+  const durationH = (sum(legs.map(({ durationS }) => durationS)) * 1000) / HOUR_MS;
+  if (durationH === 0) return undefined;
+  const periods = legs.flatMap((leg) => findLossPeriods(leg.intervals, leg, referenceKind));
+  return sum(periods.map((period) => calculateLostS(period, referenceKind))) / durationH;
+}
+
+/**
+ * Divides the loss of each cause on `legs` by its opportunities, so that days of any length
+ * compare. It excludes `speed`, the only cause that depends on the polar.
+ */
 export function calculateLossRatesS(
   { review, races, laylines }: SessionReport,
   legs: Leg[],
@@ -21,16 +37,16 @@ export function calculateLossRatesS(
   // The other causes have an event at each opportunity, whether or not it lost anything.
   const opportunityCounts: Partial<Record<LossCause, number>> = {
     start: races.filter((race) => isStartMeasurable(race) && isIncluded(race.legs[0].index)).length,
-    speed: (sum(legs.map(({ durationS }) => durationS)) * 1000) / HOUR_MS,
     overstanding: raceLaylines.filter(
       ({ legIndex, overstoodM }) => overstoodM !== null && isIncluded(legIndex),
     ).length,
   };
   const ratesS: LossRates = {};
-  for (const cause of LOSS_CAUSES) {
+  for (const cause of LOSS_CAUSES.filter((name) => name !== 'speed')) {
     const causeEvents = selectCauseEvents(events, cause);
-    const count = opportunityCounts[cause] ?? causeEvents.length;
-    if (count > 0) ratesS[cause] = Math.max(sumCosts(causeEvents).lostS / count, 0);
+    const opportunityCount = opportunityCounts[cause] ?? causeEvents.length;
+    if (opportunityCount > 0)
+      ratesS[cause] = Math.max(sumCosts(causeEvents).lostS / opportunityCount, 0);
   }
   return ratesS;
 }

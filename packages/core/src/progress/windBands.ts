@@ -27,25 +27,35 @@ const WIND_BANDS: readonly WindBand[] = [
 const MIN_BAND_DURATION_S = 300;
 const MIN_TREND_RESULT_COUNT = 3;
 
-function isInBand(twsKn: number | null, { minKn, maxKn }: WindBand): boolean {
-  return twsKn !== null && twsKn >= minKn && twsKn < (maxKn ?? Infinity);
+/** Returns an index into `WIND_BANDS`, or null without a wind speed. */
+export function findBandIndex(twsKn: number | null): number | null {
+  if (twsKn === null) return null;
+  let bandIndex = 0;
+  while (twsKn >= (WIND_BANDS[bandIndex].maxKn ?? Infinity)) bandIndex += 1;
+  return bandIndex;
 }
 
-/** A leg's losses count in the band of its mean wind speed. */
-export function aggregateBands(samples: Sample[], report: SessionReport): BandAggregate[] {
-  return WIND_BANDS.flatMap((band, bandIndex) => {
-    const { durationS, avgSog, avgPctPolar } = calculateStatistics(
-      samples.filter(({ twsKn }) => isInBand(twsKn, band)),
-    );
+/**
+ * Returns the bands without their polar values, and the samples of each. A leg's losses count in
+ * the band of its mean wind speed.
+ */
+export function aggregateBands(
+  samples: Sample[],
+  report: SessionReport,
+): { bands: BandAggregate[]; samplesByBand: Sample[][] } {
+  const sampleLists = WIND_BANDS.map((): Sample[] => []);
+  for (const sample of samples) {
+    const bandIndex = findBandIndex(sample.twsKn);
+    if (bandIndex !== null) sampleLists[bandIndex].push(sample);
+  }
+  const bands = sampleLists.flatMap((bandSamples, bandIndex) => {
+    const { durationS, avgSog } = calculateStatistics(bandSamples);
     if (avgSog === null || durationS < MIN_BAND_DURATION_S) return [];
-    const legs = report.legs.filter(({ avgTwsKn }) => isInBand(avgTwsKn, band));
-    return {
-      bandIndex,
-      avgSogKn: avgSog,
-      avgPctPolar,
-      lossRatesS: calculateLossRatesS(report, legs),
-    };
+    const legs = report.legs.filter(({ avgTwsKn }) => findBandIndex(avgTwsKn) === bandIndex);
+    const lossRatesS = calculateLossRatesS(report, legs);
+    return { bandIndex, avgSogKn: avgSog, avgPctPolar: null, lossRatesS };
   });
+  return { bands, samplesByBand: bands.map(({ bandIndex }) => sampleLists[bandIndex]) };
 }
 
 function findBestResult(results: BandResult[]): BandResult | null {

@@ -6,19 +6,14 @@ import {
   type TrackChannel,
 } from '../track/channels';
 import type { TrackPoint } from '../track/types';
+import { decodeColumn, encodeColumn, type DeltaColumn } from '../track/deltaColumns';
 
 /** One hour at 1 Hz. */
 export const MAX_CHUNK_POINT_COUNT = 3600;
 
-type Column = (number | null)[];
-
-/**
- * Track points as columns of scaled integers. Each entry is the difference from the previous
- * non-null entry of its column, which makes the JSON short and compressible. A channel without a
- * column is null at every point.
- */
-export type TrackChunk = Record<Exclude<keyof TrackPoint, TrackChannel>, Column> &
-  Partial<Record<TrackChannel, Column>>;
+/** Track points as columns. A channel without a column is null at every point. */
+export type TrackChunk = Record<Exclude<keyof TrackPoint, TrackChannel>, DeltaColumn> &
+  Partial<Record<TrackChannel, DeltaColumn>>;
 
 /** Integer steps per degree, about 0.1 m. Part of the stored format: never change it. */
 const POSITION_SCALE = 1e6;
@@ -31,17 +26,6 @@ const REQUIRED_CHANNELS: TrackChannel[] = [
   'pitchDeg',
   'accuracyM',
 ];
-
-function encodeColumn(trackPoints: TrackPoint[], field: keyof TrackPoint, scale: number): Column {
-  let previousScaledValue = 0;
-  return trackPoints.map((trackPoint) => {
-    const value = trackPoint[field];
-    if (value === null) return null;
-    const delta = Math.round(value * scale) - previousScaledValue;
-    previousScaledValue += delta;
-    return delta;
-  });
-}
 
 /** Rounds each value to its scale. Encoding a decoded chunk gives the same chunk. */
 export function encodeTrackChunk(trackPoints: TrackPoint[]): TrackChunk {
@@ -70,19 +54,12 @@ export function encodeTrack(trackPoints: TrackPoint[]): TrackChunk[] {
 export function decodeTrackChunk(chunk: TrackChunk): TrackPoint[] {
   const trackPoints = chunk.t.map(() => createTrackPoint(0, 0, 0));
 
-  function decodeColumn(field: keyof TrackPoint, scale: number): void {
-    let scaledValue = 0;
-    chunk[field]?.forEach((delta, index) => {
-      if (delta === null) return;
-      scaledValue += delta;
-      trackPoints[index][field] = scaledValue / scale;
-    });
+  decodeColumn(trackPoints, 't', 1, chunk.t);
+  decodeColumn(trackPoints, 'lat', POSITION_SCALE, chunk.lat);
+  decodeColumn(trackPoints, 'lon', POSITION_SCALE, chunk.lon);
+  decodeColumn(trackPoints, 'segmentIndex', 1, chunk.segmentIndex);
+  for (const channel of TRACK_CHANNEL_NAMES) {
+    decodeColumn(trackPoints, channel, TRACK_CHANNELS[channel].scale, chunk[channel]);
   }
-
-  decodeColumn('t', 1);
-  decodeColumn('lat', POSITION_SCALE);
-  decodeColumn('lon', POSITION_SCALE);
-  decodeColumn('segmentIndex', 1);
-  for (const channel of TRACK_CHANNEL_NAMES) decodeColumn(channel, TRACK_CHANNELS[channel].scale);
   return trackPoints;
 }

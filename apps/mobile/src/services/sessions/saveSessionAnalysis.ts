@@ -26,13 +26,11 @@ interface AnalysisAggregates {
 }
 
 /** Reduces the samples to what Progress and the polars read in place of the track. */
-export function* aggregateAnalysis({
-  report,
-  samples,
-}: SessionAnalysis): Steps<AnalysisAggregates> {
+export function* aggregateAnalysis(analysis: SessionAnalysis): Steps<AnalysisAggregates> {
+  const { report, samples } = analysis;
   const twsRange = findTwsRange(samples);
   yield;
-  const progress = aggregateSession({ report, samples });
+  const { aggregates: progress } = yield* aggregateSession(analysis);
   yield;
   const speedCounts = countSpeeds(selectRacingSamples(samples, report.races));
   yield;

@@ -18,6 +18,8 @@ const STALL_COMPARISON_WINDOW_S = 600;
 const LULL_LAG_S = 30;
 /** In a deeper lull the sails can collapse, so it explains any loss of speed. */
 const DEEP_LULL_WIND_RATIO = 0.75;
+/** Progress stores `paceRatio` in this many steps per unit, and must find the same losses from it. */
+export const PACE_RATIO_SCALE = 10_000;
 
 /** Means over a short period of straight sailing. */
 interface Interval extends TimeRange {
@@ -30,9 +32,10 @@ interface Interval extends TimeRange {
   twaDeg: number;
   /** Towards the leg's end: VMG, or speed on a reach. */
   progressKn: number;
-  /** Null unless every sample has one, as `pctPolar` is. */
+  /** Null unless every sample has a wind speed. */
   twsKn: number | null;
   pctPolar: number | null;
+  samples: Sample[];
 }
 
 export interface SpeedInterval extends Interval {
@@ -40,10 +43,20 @@ export interface SpeedInterval extends Interval {
   paceRatio: number;
 }
 
+/** Returns null unless every sample has a % polar. */
+export function calculateIntervalPctPolar(samples: Pick<Sample, 'pctPolar'>[]): number | null {
+  let pctPolarSum = 0;
+  for (const { pctPolar } of samples) {
+    if (pctPolar === null) return null;
+    pctPolarSum += pctPolar;
+  }
+  return pctPolarSum / samples.length;
+}
+
 /** Returns null if the boat was not sailing throughout. It sums in one loop, for speed. */
 function measureInterval(samples: Sample[], { name, avgSog }: Leg): Interval | null {
-  const sums = { durationS: 0, sogKn: 0, vmgKn: 0, twaDeg: 0, side: 0, twsKn: 0, pctPolar: 0 };
-  for (const { isSailing, durationS, sogKn, vmgKn, twaDeg, twsKn, pctPolar } of samples) {
+  const sums = { durationS: 0, sogKn: 0, vmgKn: 0, twaDeg: 0, side: 0, twsKn: 0 };
+  for (const { isSailing, durationS, sogKn, vmgKn, twaDeg, twsKn } of samples) {
     if (!isSailing || sogKn === null) return null;
     sums.durationS += durationS;
     sums.sogKn += sogKn;
@@ -52,22 +65,22 @@ function measureInterval(samples: Sample[], { name, avgSog }: Leg): Interval | n
     sums.twaDeg += Math.abs(twaDeg ?? 0);
     sums.side += Math.sign(twaDeg ?? 0);
     sums.twsKn += twsKn ?? NaN;
-    sums.pctPolar += pctPolar ?? NaN;
   }
-  const count = samples.length;
-  const endT = samples[count - 1].t;
-  const startT = endT - sums.durationS * 1000;
+  const sampleCount = samples.length;
+  const endT = samples[sampleCount - 1].t;
+  const startT = endT - Math.round(sums.durationS * 1000);
   return {
     t: startT,
     startT,
     endT,
-    durationS: sums.durationS,
-    sogKn: sums.sogKn / count,
-    isStalled: sums.sogKn / count < (avgSog ?? 0) * STALLED_SPEED_FRACTION,
-    twaDeg: (sums.side < 0 ? -sums.twaDeg : sums.twaDeg) / count,
-    progressKn: { beat: sums.vmgKn, reach: sums.sogKn, run: -sums.vmgKn }[name.kind] / count,
-    twsKn: Number.isNaN(sums.twsKn) ? null : sums.twsKn / count,
-    pctPolar: Number.isNaN(sums.pctPolar) ? null : sums.pctPolar / count,
+    durationS: (endT - startT) / 1000,
+    sogKn: sums.sogKn / sampleCount,
+    isStalled: sums.sogKn / sampleCount < (avgSog ?? 0) * STALLED_SPEED_FRACTION,
+    twaDeg: (sums.side < 0 ? -sums.twaDeg : sums.twaDeg) / sampleCount,
+    progressKn: { beat: sums.vmgKn, reach: sums.sogKn, run: -sums.vmgKn }[name.kind] / sampleCount,
+    twsKn: Number.isNaN(sums.twsKn) ? null : sums.twsKn / sampleCount,
+    pctPolar: calculateIntervalPctPolar(samples),
+    samples,
   };
 }
 
@@ -145,6 +158,7 @@ export function measureSpeedIntervals(
     .flatMap((intervalSamples) => measureInterval(intervalSamples, leg) ?? []);
   return intervals.map((interval) => {
     const neighbours = selectNeighbours(interval, intervals);
-    return { ...interval, paceRatio: calculatePaceRatio(interval, neighbours, hasLoggedWind) };
+    const paceRatio = calculatePaceRatio(interval, neighbours, hasLoggedWind);
+    return { ...interval, paceRatio: Math.round(paceRatio * PACE_RATIO_SCALE) / PACE_RATIO_SCALE };
   });
 }
