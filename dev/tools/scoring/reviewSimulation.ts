@@ -19,5 +19,6 @@ export function reviewSimulation({ twdErrorDeg = 0, ...options }: Trial): Debrie
 
 /** Returns the kind of the loss or finding that the debrief recommends practising. */
 export function getPracticeKind({ practice }: Debrief): string | undefined {
+  if (practice?.source === 'courseSide') return practice.worstBeat.kind;
   return practice?.source === 'finding' ? practice.finding.kind : practice?.kind;
 }

@@ -1,5 +1,5 @@
 import {
-  findMaxBy,
+  MIN_SIDE_TEST_BOAT_COUNT,
   listTimedBoats,
   type BeatSides,
   type BoatResult,
@@ -83,11 +83,9 @@ export function classifyGain(gainS: number): 'gained' | 'lost' | 'level' {
 
 export function describeSides(sides: BeatSides | null, t: TFunction): string {
   if (!sides) return t('fleet.wind.together');
-  if (!sides.favouredSide) return t('fleet.wind.even');
-  const slowestSide = findMaxBy(sides.groups, ({ medianDurationS }) => medianDurationS).side;
-  return t('fleet.wind.paid', {
-    best: t(`fleet.wind.sides.${sides.favouredSide}`).toLowerCase(),
-    worst: t(`fleet.wind.sides.${slowestSide}`).toLowerCase(),
-    seconds: Math.round(sides.advantageS),
-  });
+  const { groups, favouredSide, advantageS } = sides;
+  if (favouredSide)
+    return t(`fleet.wind.favoured.${favouredSide}`, { seconds: Math.round(advantageS) });
+  const boatCount = groups.flatMap(({ sessionIds }) => sessionIds).length;
+  return t(boatCount < MIN_SIDE_TEST_BOAT_COUNT ? 'fleet.wind.tooFewBoats' : 'fleet.wind.even');
 }

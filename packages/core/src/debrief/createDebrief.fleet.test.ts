@@ -90,6 +90,32 @@ describe('with a fleet', () => {
     expect(reviewRace(LAP, { fleet: { ...fleet, legs } }).practice.avoidable.lostS).toBe(20);
   });
 
+  describe('on a beat where one side was faster', () => {
+    function reviewSide(gainS, losses = {}) {
+      const legs = [{ ...beat, ...losses, sideChoice: { side: 'right', gainS } }];
+      return reviewRace(LAP, { fleet: { ...fleet, legs } });
+    }
+
+    test('lists the faster side as the first strength', () => {
+      expect(reviewSide(80).strengths[0]).toMatchObject({ kind: 'favouredSide', gainS: 80 });
+    });
+
+    test('attributes the losses in speed and distance to the slower side', () => {
+      expect(reviewSide(-80).practice).toMatchObject({
+        source: 'courseSide',
+        avoidable: { lostS: 35 },
+      });
+    });
+
+    test('does not attribute a loss that exceeds the difference between the sides', () => {
+      expect(reviewSide(-80, { speedS: 200 }).practice).toMatchObject({ kind: 'slowBeat' });
+    });
+
+    test('selects a larger loss from another cause as the practice', () => {
+      expect(reviewSide(-80, { manoeuvresS: 50 }).practice).toMatchObject({ kind: 'tack' });
+    });
+  });
+
   test('ignores a fleet that did not sail the race', () => {
     const legs = [{ ...beat, startT: getTrackTime(9000), endT: getTrackTime(9900) }];
 

@@ -2,6 +2,7 @@ import { findLeg } from '../legs/createLegs';
 import type { Leg } from '../legs/types';
 import { summarizeMarine } from '../marine/summarizeMarine';
 import { CAUSES_BY_LOSS_KIND, FREE_LOSS_CAUSES, LOSS_CAUSES } from './causes';
+import { listSideResults, measureSideLoss } from './courseSides';
 import { isExplainedByCurrent } from './findings/checkPointing';
 import type { Finding } from './findings/types';
 import {
@@ -20,6 +21,7 @@ import type {
   FleetComparison,
   Loss,
   LossEvent,
+  Observation,
   OwnReference,
   OwnTrackLosses,
   Reference,
@@ -76,6 +78,13 @@ export function listOtherFindings({ findings, practice }: Debrief): Finding[] {
   );
 }
 
+/** Excludes the beat that is already shown as the practice. */
+export function listOtherObservations({ observations, practice }: Debrief): Observation[] {
+  return observations.filter(
+    (observation) => practice?.source !== 'courseSide' || practice.worstBeat !== observation,
+  );
+}
+
 /** Builds the debrief of a session's report, or of one race's. It does not read the track. */
 export function createDebrief(
   report: SessionReport,
@@ -99,7 +108,11 @@ export function createDebrief(
     fleet?.events ??
     [...losses, ...gains].flatMap(({ cause }) => selectCauseEvents(allEvents, cause));
   const findings = selectFindings(report, options);
+  const fleetLegs = fleet && options.fleet ? options.fleet.legs : [];
+  const unfavouredBeats = listSideResults('unfavouredSide', fleetLegs, legs);
+  const sideLoss = measureSideLoss(unfavouredBeats, events);
   const strengths = [
+    ...listSideResults('favouredSide', fleetLegs, legs),
     ...gains.map(({ cause, lostS }): Strength => ({ kind: 'gain', cause, gainS: -lostS })),
     ...(isPro ? listRaceStrengths(report) : []),
     ...listManoeuvreStrengths(report),
@@ -115,8 +128,8 @@ export function createDebrief(
       legs: sumByLeg(events, legs),
       findings,
       strengths: strengths.slice(0, MAX_STRENGTH_COUNT),
-      observations: isPro ? listObservations(report, findings) : [],
-      practice: isPro ? selectPractice(own, fleet, findings) : null,
+      observations: isPro ? [...unfavouredBeats, ...listObservations(report, findings)] : [],
+      practice: isPro ? selectPractice(own, fleet, sideLoss, findings) : null,
       skippedChecks: isPro ? report.review.skippedChecks : [],
     },
   };

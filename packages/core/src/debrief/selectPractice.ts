@@ -1,9 +1,10 @@
-import { sum } from 'simple-statistics';
-
 import { findMaxBy } from '../math';
-import { CAUSES_BY_LOSS_KIND, getCheckName } from './causes';
+import { CAUSES_BY_LOSS_KIND, getCheckName, LOSS_CAUSES } from './causes';
+import type { SideLoss } from './courseSides';
 import type { Finding } from './findings/types';
-import type { Loss, LossEvent, Practice } from './types';
+import { sumAvoidableS } from './losses/costs';
+import { selectCauseEvents } from './summarizeLosses';
+import type { Loss, LossEvent, LossPractice, Practice } from './types';
 
 /** A smaller loss against a fleet is within the error of its inferred line and marks. */
 const MIN_FLEET_LOSS_S = 5;
@@ -13,8 +14,6 @@ export interface RankedLosses {
   events: LossEvent[];
 }
 
-type LossPractice = Exclude<Practice, { source: 'finding' }>;
-
 function findLargestAvoidable(
   { losses, events }: RankedLosses,
   source: LossPractice['source'],
@@ -22,7 +21,7 @@ function findLargestAvoidable(
   if (losses.length === 0) return null;
   const { parts, avoidable } = findMaxBy(losses, (loss) => loss.avoidable.lostS);
   const { kind } = findMaxBy(parts, (part) =>
-    sum(events.filter((event) => event.kind === part.kind).map(({ avoidableS }) => avoidableS)),
+    sumAvoidableS(events.filter((event) => event.kind === part.kind)),
   );
   return { source, kind, avoidable };
 }
@@ -35,12 +34,28 @@ function selectLossPractice(own: RankedLosses, fleet: RankedLosses | null): Loss
     : (findLargestAvoidable(own, 'ownTrack') ?? practice);
 }
 
-/** The largest avoidable loss, unless a habit explains that loss or costs more than it. */
+/** Returns whether `sideLoss` exceeds the avoidable loss that each cause has without it. */
+function isLargestLoss({ cost, events }: SideLoss, fleet: RankedLosses): boolean {
+  const otherEvents = fleet.events.filter((event) => !events.includes(event));
+  const otherLossesS = LOSS_CAUSES.map((cause) =>
+    sumAvoidableS(selectCauseEvents(otherEvents, cause)),
+  );
+  return cost.lostS >= Math.max(MIN_FLEET_LOSS_S, ...otherLossesS);
+}
+
+/**
+ * Selects the largest avoidable loss. The side of the course replaces the losses that it explains,
+ * and a habit replaces a loss that it explains or exceeds.
+ */
 export function selectPractice(
   own: RankedLosses,
   fleet: RankedLosses | null,
+  sideLoss: SideLoss | null,
   findings: Finding[],
 ): Practice | null {
+  if (fleet && sideLoss && isLargestLoss(sideLoss, fleet)) {
+    return { source: 'courseSide', worstBeat: sideLoss.worstBeat, avoidable: sideLoss.cost };
+  }
   const practice = selectLossPractice(own, fleet);
   const finding = findings.find(
     (candidate) =>

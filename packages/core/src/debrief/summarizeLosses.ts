@@ -1,9 +1,7 @@
-import { sum } from 'simple-statistics';
-
 import type { Leg } from '../legs/types';
 import { clampValue, findMaxBy } from '../math';
 import { CAUSES_BY_LOSS_KIND, type LossCause } from './causes';
-import { sumCosts } from './losses/costs';
+import { sumAvoidableS, sumCosts } from './losses/costs';
 import type { CauseCost, Cost, LegLabel, LegLoss, Loss, LossEvent, Reference } from './types';
 
 export function sortByLoss<Item extends Cost>(items: Item[]): Item[] {
@@ -45,11 +43,7 @@ function createLoss(total: CauseCost, allEvents: LossEvent[], legs: Leg[]): Loss
     const kindEvents = events.filter((event) => event.kind === kind);
     return { kind, count: kindEvents.length, ...sumCosts(kindEvents) };
   });
-  const avoidableFraction = clampValue(
-    sum(events.map(({ avoidableS }) => avoidableS)) / total.lostS,
-    0,
-    1,
-  );
+  const avoidableFraction = clampValue(sumAvoidableS(events) / total.lostS, 0, 1);
   const { causes: _causes, ...worstLeg } = findMaxBy(sumByLeg(events, legs), ({ lostS }) => lostS);
   return {
     ...total,

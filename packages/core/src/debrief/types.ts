@@ -50,12 +50,20 @@ export interface SessionReview {
   skippedChecks: CheckName[];
 }
 
+/** The side that the boat took on a beat where the left or the right was clearly faster. */
+export interface SideChoice {
+  side: 'left' | 'right';
+  /** The median time by which the boats on `side` beat those on the other. Negative if they lost. */
+  gainS: number;
+}
+
 /** One leg against the fleet. Each cause is in seconds, and negative for a gain. */
 export interface FleetLegLoss extends TimeRange {
   startS: number;
   manoeuvresS: number;
   distanceS: number;
   speedS: number;
+  sideChoice: SideChoice | null;
 }
 
 export interface FleetComparison extends Omit<FleetReference, 'kind'> {
@@ -104,22 +112,36 @@ export interface LegLoss extends LegLabel, Cost {
   causes: CauseCost[];
 }
 
+export interface SideResult<Kind> extends SideChoice {
+  kind: Kind;
+  leg: LegLabel;
+}
+
 export type Strength =
+  | SideResult<'favouredSide'>
   | { kind: 'gain'; cause: LossCause; gainS: number }
   | { kind: 'goodStart'; raceNumber: number | null; sogKn: number }
   | { kind: 'goodManoeuvres'; type: ManoeuvreType; count: number; totalCount: number }
   | { kind: 'bestManoeuvre'; type: ManoeuvreType; speedKeptPct: number; leg: LegLabel }
   | { kind: 'goodLaylines' | 'cleanRoundings'; count: number; totalCount: number };
 
-/** A fact about the day, which is not counted as the sailor's loss. */
+/** A fact about the day, which is not added to the losses. */
 export type Observation =
+  | SideResult<'unfavouredSide'>
   | { kind: 'sideDifference'; slowSide: TackSide; speedKn: number; otherSpeedKn: number }
   /** `distanceM` is behind the line at the gun, and negative when over it. */
   | { kind: 'missedLine'; raceNumber: number | null; distanceM: number };
 
-/** `ownTrack` is a loss measured without the fleet, for a boat that lost nothing clear to it. */
+export interface LossPractice {
+  /** `ownTrack` is a loss measured without the fleet, for a boat that lost nothing clear to it. */
+  source: 'loss' | 'ownTrack';
+  kind: LossKind;
+  avoidable: Cost;
+}
+
 export type Practice =
-  | { source: 'loss' | 'ownTrack'; kind: LossKind; avoidable: Cost }
+  | LossPractice
+  | { source: 'courseSide'; worstBeat: SideResult<'unfavouredSide'>; avoidable: Cost }
   | { source: 'finding'; finding: Finding };
 
 /** The losses that the boat's track shows without its fleet. */

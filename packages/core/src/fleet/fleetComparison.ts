@@ -1,6 +1,12 @@
-import type { FleetComparison, FleetLegLoss } from '../debrief/types';
+import type { FleetComparison, FleetLegLoss, SideChoice } from '../debrief/types';
 import { calculateLegGains, getDefaultReference, listTimedBoats } from './gains';
-import type { FleetRace, FleetReport } from './types';
+import type { FleetLeg, FleetRace, FleetReport } from './types';
+
+function findSideChoice({ sides }: FleetLeg, sessionId: string): SideChoice | null {
+  const side = sides?.groups.find(({ sessionIds }) => sessionIds.includes(sessionId))?.side;
+  if (!sides?.favouredSide || !side || side === 'middle') return null;
+  return { side, gainS: side === sides.favouredSide ? sides.advantageS : -sides.advantageS };
+}
 
 function listLegLosses(race: FleetRace, sessionId: string): FleetLegLoss[] {
   const legs = race.boats.find((boat) => boat.sessionId === sessionId)?.legs ?? [];
@@ -12,6 +18,7 @@ function listLegLosses(race: FleetRace, sessionId: string): FleetLegLoss[] {
       manoeuvresS: -manoeuvres,
       distanceS: -distance,
       speedS: -speed,
+      sideChoice: findSideChoice(race.legs[index], sessionId),
     }),
   );
 }

@@ -4,6 +4,7 @@ export * from './gains';
 export { groupByTime } from './grouping';
 export * from './leaderboard';
 export * from './planFleets';
+export { MIN_SIDE_TEST_BOAT_COUNT } from './results/beatSides';
 export * from './results/createFleetReport';
 export * from './results/measureMember';
 export * from './speedTest';

@@ -94,9 +94,9 @@ export interface SideGroup {
 export interface BeatSides {
   /** From left to right. A small fleet has no middle. */
   groups: SideGroup[];
-  /** Null if the difference is within the spread of the boats' times. */
-  favouredSide: CourseSide | null;
-  /** The slowest group's median less the fastest group's. */
+  /** Null if the boats' differences in speed could explain `advantageS`. */
+  favouredSide: 'left' | 'right' | null;
+  /** The difference between the median durations of the left and right groups. */
   advantageS: number;
 }
 

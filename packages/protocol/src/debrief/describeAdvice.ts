@@ -1,9 +1,15 @@
-import { CAUSES_BY_LOSS_KIND, type Finding, type Practice } from '@luffline/core';
+import {
+  CAUSES_BY_LOSS_KIND,
+  type Finding,
+  type LossPractice,
+  type Practice,
+} from '@luffline/core';
 
 import { formatCount, formatDegrees, formatPercent } from '../coach/quantities';
 import { formatQuantity, type DisplayUnits } from '../units';
 import { DRILLS, type Advice } from './drills';
 import { CAUSE_SUBJECTS, formatCost } from './phrases';
+import { describeSideResult } from './strengthsAndObservations';
 
 export function describeFinding(finding: Finding, units: DisplayUnits): Advice {
   const formatSpeed = (speedKn: number): string => formatQuantity(speedKn, 'speed', units);
@@ -56,11 +62,7 @@ export function describeFinding(finding: Finding, units: DisplayUnits): Advice {
   }
 }
 
-function describeEvidence({
-  source,
-  kind,
-  avoidable,
-}: Exclude<Practice, { source: 'finding' }>): string {
+function describeEvidence({ source, kind, avoidable }: LossPractice): string {
   if (avoidable.lostS < 1) {
     return 'Your track shows no clear mistake, so the next gain is in raising your own standard.';
   }
@@ -72,5 +74,13 @@ function describeEvidence({
 
 export function describePractice(practice: Practice, units: DisplayUnits): Advice {
   if (practice.source === 'finding') return describeFinding(practice.finding, units);
+  if (practice.source === 'courseSide') {
+    return {
+      title: 'Choosing a side',
+      evidence: `${describeSideResult(practice.worstBeat)} Going the slower way cost you about ${formatCost(practice.avoidable)}, which is counted as speed and distance.`,
+      drill:
+        'Before the start, split tacks with another boat for three minutes, tack back and see who crosses ahead. Look upwind for the darker water, then start where you can hold a lane to that side.',
+    };
+  }
   return { ...DRILLS[practice.kind], evidence: describeEvidence(practice) };
 }

@@ -1,5 +1,6 @@
 import {
   mayBeLulls,
+  selectLargestLosses,
   type CauseCost,
   type Debrief,
   type DebriefTier,
@@ -22,6 +23,7 @@ import {
   formatLostTime,
   GAIN_PHRASES,
 } from './phrases';
+import { describeSideResult } from './strengthsAndObservations';
 
 /** Each has a regular plural. */
 const PART_NOUNS: Record<LossKind, string> = {
@@ -96,15 +98,22 @@ function describeLargestGain(gain: CauseCost, reference: Reference): string {
   return `You gained most ${GAIN_PHRASES[gain.cause]}: ${formatCost(gain)}${formatComparison(gain.cause, reference)}.`;
 }
 
+/** A cause's gains on other legs can hide the leg on which the boat lost to its fleet. */
+function describeDecisiveLeg({ reference, practice, legs, losses }: Debrief): string | null {
+  if (reference.kind !== 'fleet') return null;
+  if (practice?.source === 'courseSide') return describeSideResult(practice.worstBeat);
+  const worstLeg = selectLargestLosses(legs, 1).at(0);
+  if (!worstLeg || worstLeg.lostS <= (losses.at(0)?.lostS ?? 0)) return null;
+  return `You lost ${formatLostTime(worstLeg.lostS)} on ${formatLegLabel(worstLeg)}.`;
+}
+
 /**
- * States what cost most, after what gained most if the total is a gain, and before any larger loss
- * that may be lulls. Null without a loss or a gain. A cause that the free tier lacks may have cost
- * more, so its sentence does not say "most".
+ * States, in order: the largest gain if the total is a gain, the first of `losses`, any larger loss
+ * that may be lulls, and the decisive leg against a fleet. Returns null without a
+ * loss or a gain. The free tier omits "most", because a cause that it lacks may have cost more.
  */
-export function describeHeadline(
-  { losses, gains, total, reference }: Debrief,
-  tier: DebriefTier = 'pro',
-): string | null {
+export function describeHeadline(debrief: Debrief, tier: DebriefTier = 'pro'): string | null {
+  const { losses, gains, total, reference } = debrief;
   const verb = tier === 'pro' ? 'cost you most:' : 'cost you';
   const hasGained = total.lostS < 0 && gains.length > 0;
   const isReferenceNamed = hasGained && reference.kind === 'fleet';
@@ -112,7 +121,7 @@ export function describeHeadline(
     .filter((loss, index) => index === 0 || loss.lostS > losses[0].lostS)
     .map((loss) => describeLossCost(loss, reference, verb, isReferenceNamed ? '' : undefined));
   if (hasGained) sentences.unshift(describeLargestGain(gains[0], reference));
-  return sentences.join(' ') || null;
+  return [...sentences, describeDecisiveLeg(debrief)].filter(Boolean).join(' ') || null;
 }
 
 function describeWorstLeg({ lostS, worstLeg }: Loss): string {

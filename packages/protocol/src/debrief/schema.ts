@@ -100,7 +100,15 @@ const lossSchema = causeCostSchema.extend({
 
 const shareSchema = z.strictObject({ count: countSchema, totalCount: countSchema });
 
+const sideResultSchema = z.strictObject({
+  leg: legLabelSchema,
+  side: z.enum(['left', 'right']),
+  gainS: valueSchema,
+});
+const unfavouredSideSchema = sideResultSchema.extend({ kind: z.literal('unfavouredSide') });
+
 const strengthSchema = z.discriminatedUnion('kind', [
+  sideResultSchema.extend({ kind: z.literal('favouredSide') }),
   z.strictObject({ kind: z.literal('gain'), cause: causeSchema, gainS: valueSchema }),
   z.strictObject({
     kind: z.literal('goodStart'),
@@ -118,6 +126,7 @@ const strengthSchema = z.discriminatedUnion('kind', [
 ]);
 
 const observationSchema = z.discriminatedUnion('kind', [
+  unfavouredSideSchema,
   z.strictObject({
     kind: z.literal('sideDifference'),
     slowSide: sideSchema,
@@ -135,6 +144,11 @@ const lossesSchema = createListSchema(lossSchema, LOSS_CAUSES.length);
 
 const practiceSchema = z.discriminatedUnion('source', [
   z.strictObject({ source: z.enum(['loss', 'ownTrack']), kind: kindSchema, avoidable: costSchema }),
+  z.strictObject({
+    source: z.literal('courseSide'),
+    worstBeat: unfavouredSideSchema,
+    avoidable: costSchema,
+  }),
   z.strictObject({ source: z.literal('finding'), finding: findingSchema }),
 ]);
 

@@ -1,4 +1,4 @@
-import type { Observation, Strength } from '@luffline/core';
+import type { Observation, SideResult, Strength } from '@luffline/core';
 
 import { formatCount, formatPercent } from '../coach/quantities';
 import { formatQuantity, type DisplayUnits } from '../units';
@@ -17,8 +17,16 @@ function formatShare(
   return `${count} of ${formatCount(totalCount, noun)}`;
 }
 
+export function describeSideResult({ leg, side, gainS }: SideResult<string>): string {
+  const otherSide = side === 'left' ? 'right' : 'left';
+  const outcome = gainS > 0 ? 'and it paid' : `but the ${otherSide} paid`;
+  return `You went ${side} on ${formatLegLabel(leg)}, ${outcome} by ${formatLostTime(gainS)}.`;
+}
+
 export function describeStrength(strength: Strength, units: DisplayUnits): string {
   switch (strength.kind) {
+    case 'favouredSide':
+      return describeSideResult(strength);
     case 'gain':
       return `You gained ${formatLostTime(strength.gainS)} ${GAIN_PHRASES[strength.cause]}.`;
     case 'goodStart':
@@ -35,6 +43,7 @@ export function describeStrength(strength: Strength, units: DisplayUnits): strin
 }
 
 export function describeObservation(observation: Observation, units: DisplayUnits): string {
+  if (observation.kind === 'unfavouredSide') return describeSideResult(observation);
   if (observation.kind === 'sideDifference') {
     const { slowSide, speedKn, otherSpeedKn } = observation;
     return `Upwind you were slower over the ground on ${slowSide}: ${formatQuantity(speedKn, 'speed', units)} against ${formatQuantity(otherSpeedKn, 'speed', units)}. Tide, waves or more wind on one tack can do that to every boat, so it is not counted as your loss.`;

@@ -46,12 +46,45 @@ test('omits a distance whose sign contradicts the time', () => {
   expect(normalizeSpaces(formatCost({ lostM: -32, lostS: 2 }))).toBe('2 s');
 });
 
+describe('the headline against a fleet', () => {
+  const debrief = {
+    reference: FLEET,
+    total: TACKS,
+    losses: [TACKS],
+    gains: [],
+    legs: [],
+    practice: null,
+  };
+
+  test('names a leg that lost more than any cause', () => {
+    const legs = [{ ...LEG, lostM: 80, lostS: 42 }];
+
+    expect(normalizeSpaces(describeHeadline({ ...debrief, legs }))).toBe(
+      'Tacking cost you most: 30 s (54 m) against the winner. You lost 42 s on Beat 2.',
+    );
+  });
+
+  test('names the side that explains the losses', () => {
+    const practice = { source: 'courseSide', worstBeat: { leg: LEG, side: 'right', gainS: -104 } };
+
+    expect(normalizeSpaces(describeHeadline({ ...debrief, practice }))).toContain(
+      'You went right on Beat 2, but the left paid by 104 s.',
+    );
+  });
+});
+
 test('leads with the largest gain when the total is a gain', () => {
   const gains = [{ cause: 'speed', lostM: -40, lostS: -20 }];
 
   expect(
     normalizeSpaces(
-      describeHeadline({ losses: [TACKS], gains, total: { lostS: -1 }, reference: FLEET }),
+      describeHeadline({
+        losses: [TACKS],
+        legs: [],
+        gains,
+        total: { lostS: -1 },
+        reference: FLEET,
+      }),
     ),
   ).toBe(
     'You gained most on boat speed: 20 s (40 m) against the winner. Tacking cost you most: 30 s (54 m).',

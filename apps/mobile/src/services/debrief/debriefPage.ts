@@ -1,6 +1,7 @@
 import {
   groupBuoys,
   listOtherFindings,
+  listOtherObservations,
   mayBeLulls,
   selectLargestLosses,
   sliceByTime,
@@ -172,7 +173,9 @@ export function renderDebriefPage(page: DebriefPage): string {
         ),
         renderTexts(
           t('debrief.observations'),
-          debrief.observations.map((observation) => describeObservation(observation, displayUnits)),
+          listOtherObservations(debrief).map((observation) =>
+            describeObservation(observation, displayUnits),
+          ),
         ),
       ]),
     ],

@@ -31,6 +31,10 @@ export function sumCosts(costs: Cost[]): Cost {
   };
 }
 
+export function sumAvoidableS(events: LossEvent[]): number {
+  return sum(events.map(({ avoidableS }) => avoidableS));
+}
+
 /**
  * Every turn costs something, so only the excess over the better half of `events` is avoidable.
  * The single best one would usually be a turn into a gust.

@@ -13,10 +13,14 @@ export function coversEveryRace(fleet: FleetComparison, { races, legs }: Session
   );
 }
 
-/** The losses belong to the one of `legs` that was being sailed in the middle of `fleetLeg`. */
+/** Returns the one of `legs` that was being sailed in the middle of a fleet's leg. */
+export function findOwnLeg({ startT, endT }: FleetLegLoss, legs: Leg[]): Leg | null {
+  return findRangeAt(legs, (startT + endT) / 2);
+}
+
 export function listFleetLosses(fleetLeg: FleetLegLoss, legs: Leg[]): LossEvent[] {
   const { startT, endT, startS, manoeuvresS, distanceS, speedS } = fleetLeg;
-  const leg = findRangeAt(legs, (startT + endT) / 2);
+  const leg = findOwnLeg(fleetLeg, legs);
   if (!leg) return [];
   // A wider angle buys speed with distance, so a gain on either offsets a loss on the other.
   const lossesS: [kind: LossKind, lostS: number, counterpartS?: number][] = [

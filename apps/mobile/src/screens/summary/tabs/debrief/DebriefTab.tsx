@@ -1,4 +1,4 @@
-import { getCheckName, listOtherFindings, type Observation } from '@luffline/core';
+import { getCheckName, listOtherFindings, listOtherObservations } from '@luffline/core';
 import {
   describeFinding,
   describeObservation,
@@ -52,17 +52,19 @@ export function DebriefTab(tabProps: SummaryTabProps): ReactElement {
   if (!report.wind) return <WindEmptyState {...tabProps} />;
 
   const { displayUnits } = units;
-  const { losses, legs, practice, findings, strengths, observations } = debrief;
-  const describeObservations = (kind: Observation['kind']): string[] =>
-    observations
-      .filter((observation) => observation.kind === kind)
-      .map((observation) => describeObservation(observation, displayUnits));
+  const { losses, legs, practice, findings, strengths } = debrief;
+  const observations = listOtherObservations(debrief).map((observation) => ({
+    isWarning: observation.kind === 'missedLine',
+    evidence: describeObservation(observation, displayUnits),
+  }));
 
   return (
     <>
-      {describeObservations('missedLine').map((message) => (
-        <Banner key={message} tone="warning" message={message} />
-      ))}
+      {observations
+        .filter(({ isWarning }) => isWarning)
+        .map(({ evidence }) => (
+          <Banner key={evidence} tone="warning" message={evidence} />
+        ))}
       {legs.length > 0 ? (
         <LossesCard {...tabProps} debrief={debrief} events={events} />
       ) : (
@@ -109,7 +111,7 @@ export function DebriefTab(tabProps: SummaryTabProps): ReactElement {
       <RemarksCard
         icon="water-outline"
         title={t('debrief.observations')}
-        remarks={describeObservations('sideDifference').map((evidence) => ({ evidence }))}
+        remarks={observations.filter(({ isWarning }) => !isWarning)}
       />
       {findings.map(getCheckName).includes('pointing') && <CurrentRequest sessionId={session.id} />}
       <ProGate feature="debrief" />
