@@ -4,4 +4,6 @@ import { describeRepositoryContracts } from './contracts';
 
 const repositories = createMemoryRepositories();
 
+afterAll(() => repositories.close());
+
 describeRepositoryContracts(() => repositories);

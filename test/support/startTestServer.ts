@@ -22,8 +22,8 @@ export async function startTestServer(overrides: Partial<AppDependencies> = {}) 
     },
   };
   const { app, seedAccount, ...controls } = createDevApp({ mailer, ...overrides });
-  const { port, close } = await startHttpServer(app, { port: 0, host: '127.0.0.1' });
-  const url = `http://127.0.0.1:${port}`;
+  const httpServer = await startHttpServer(app, { port: 0, host: '127.0.0.1' });
+  const url = `http://127.0.0.1:${httpServer.port}`;
 
   function sendRequest<Body>(route: string, options?: RequestOptions) {
     return sendHttpRequest<Body>(url, route, options);
@@ -42,6 +42,12 @@ export async function startTestServer(overrides: Partial<AppDependencies> = {}) 
 
   function getLatestCode(email: string) {
     return sentMail.findLast(({ to }) => to === email)?.text.match(/\d{6}/)?.[0];
+  }
+
+  async function close() {
+    await httpServer.close();
+    // PostgreSQL repositories are closed with their database.
+    await controls.repositories.close?.();
   }
 
   return { ...controls, url, sentMail, sendRequest, createAccount, getLatestCode, close };
