@@ -39,15 +39,15 @@ export function LineLegendEntry({ label, ...lineProps }: LineLegendEntryProps): 
 }
 
 export const ChartLegend = memo(function ChartLegend({
-  data,
+  chartData,
 }: {
-  data: ChartData;
+  chartData: ChartData;
 }): ReactElement | null {
   const theme = useTheme();
-  const markers = groupMarkers(data.markers ?? []).map(([marker]) => marker);
+  const markers = groupMarkers(chartData.markers ?? []).map(([marker]) => marker);
   // The title of the y axis already names a single series.
-  const listedSeries = data.series.length > 1 ? data.series : [];
-  const lineLabels = (data.referenceLines ?? []).flatMap(({ axis, label }) =>
+  const listedSeries = chartData.series.length > 1 ? chartData.series : [];
+  const lineLabels = (chartData.referenceLines ?? []).flatMap(({ axis, label }) =>
     axis === 'y' && label ? [label] : [],
   );
   if (listedSeries.length + lineLabels.length + markers.length === 0) return null;

@@ -1,10 +1,9 @@
 import { Fragment, memo, type ReactElement } from 'react';
-import Svg, { Path } from 'react-native-svg';
+import Svg, { Line, Path } from 'react-native-svg';
 
 import { spacing, useTheme } from '@/theme';
 
 import { SvgLabel } from '../SvgLabel';
-import { ChartGrid } from './ChartGrid';
 import type { ChartLayout } from './chartLayout';
 import {
   createDotsPathData,
@@ -16,8 +15,36 @@ import {
 import { MarkerPath, SeriesPath } from './ChartSymbols';
 import type { ChartData, ChartMarker, ReferenceLine } from './types';
 
+function ChartGrid({ layout }: { layout: ChartLayout }): ReactElement {
+  const { colors } = useTheme();
+  const { fontSize, height, xTicks, yTicks } = layout;
+  const { left, right, top, bottom } = layout.plotArea;
+  const lineProps = { stroke: colors.border, strokeOpacity: 0.6 };
+  const labelProps = { fontSize, color: colors.secondaryText };
+  const xLabelY = height - fontSize / 2 - 1;
+  const yLabelX = left - spacing.xs - 2;
+
+  return (
+    <>
+      {yTicks.map(({ offset, label }) => (
+        <Fragment key={offset}>
+          <Line {...lineProps} x1={left} x2={right} y1={offset} y2={offset} />
+          <SvgLabel {...labelProps} text={label} x={yLabelX} y={offset} textAnchor="end" />
+        </Fragment>
+      ))}
+      {xTicks.map(({ offset, label }) => (
+        <Fragment key={offset}>
+          <Line {...lineProps} x1={offset} x2={offset} y1={top} y2={bottom} />
+          <SvgLabel {...labelProps} text={label} x={offset} y={xLabelY} textAnchor="middle" />
+        </Fragment>
+      ))}
+      <Line stroke={colors.border} x1={left} x2={right} y1={bottom} y2={bottom} />
+    </>
+  );
+}
+
 interface ChartPlotProps {
-  data: ChartData;
+  chartData: ChartData;
   layout: ChartLayout;
 }
 
@@ -50,9 +77,12 @@ function calculateLabelAnchor(
     : { x: lineX - spacing.xs, y: top + margin, textAnchor: 'end' };
 }
 
-export const ChartPlot = memo(function ChartPlot({ data, layout }: ChartPlotProps): ReactElement {
+export const ChartPlot = memo(function ChartPlot({
+  chartData,
+  layout,
+}: ChartPlotProps): ReactElement {
   const theme = useTheme();
-  const { referenceLines = [], markers = [] } = data;
+  const { referenceLines = [], markers = [] } = chartData;
 
   return (
     <Svg width={layout.width} height={layout.height} aria-hidden>
@@ -62,7 +92,7 @@ export const ChartPlot = memo(function ChartPlot({ data, layout }: ChartPlotProp
         stroke={theme.colors.secondaryText}
         strokeDasharray={[3, 3]}
       />
-      {data.series.map((series, index) => {
+      {chartData.series.map((series, index) => {
         const color = getSeriesColor(series, index, theme);
         const pathData = createLinePathData(series.points, layout);
         return (

@@ -5,7 +5,6 @@ import { useUnits } from '@/hooks/useUnits';
 import { createStylesHook, radii, spacing, useTheme } from '@/theme';
 
 import { Text } from '../Text';
-import { ChartCursor } from './ChartCursor';
 import type { ChartLayout } from './chartLayout';
 import { getSeriesColor } from './chartShapes';
 import { formatAxisValue, formatXValue } from './formatAxis';
@@ -14,19 +13,23 @@ import type { ChartData } from './types';
 interface ChartTooltipProps {
   x: number;
   layout: ChartLayout;
-  data: ChartData;
+  chartData: ChartData;
 }
 
 const DOT_SIZE = 10;
 
-/** Shows the value of each series that has a point at exactly `x`. */
-export function ChartTooltip({ x, layout, data }: ChartTooltipProps): ReactElement {
+/**
+ * Shows the value of each series that has a point at exactly `x`. It is made of views above the
+ * SVG, because any change inside an SVG rasterises all of it again.
+ */
+export function ChartTooltip({ x, layout, chartData }: ChartTooltipProps): ReactElement {
   const units = useUnits();
   const theme = useTheme();
   const styles = useStyles();
+  const { top, bottom } = layout.plotArea;
   const left = layout.xScale(x);
   const side = left > layout.width / 2 ? { left: layout.plotArea.left } : { right: 0 };
-  const readings = data.series.flatMap((series, index) => {
+  const readings = chartData.series.flatMap((series, index) => {
     const point = series.points.find((candidate) => candidate.x === x);
     const color = getSeriesColor(series, index, theme);
     return point ? [{ label: series.label, y: point.y, color }] : [];
@@ -34,7 +37,7 @@ export function ChartTooltip({ x, layout, data }: ChartTooltipProps): ReactEleme
 
   return (
     <>
-      <ChartCursor x={x} layout={layout} />
+      <View style={[styles.cursor, { left, top, height: bottom - top }]} />
       {readings.map(({ y, color }, index) =>
         y === null ? null : (
           <View
@@ -45,12 +48,12 @@ export function ChartTooltip({ x, layout, data }: ChartTooltipProps): ReactEleme
       )}
       <View style={[styles.tooltip, side]}>
         <Text variant="caption" color="secondaryText">
-          {formatXValue(x, data.xAxis, layout, units)}
+          {formatXValue(x, chartData.xAxis, layout, units)}
         </Text>
         {readings.map(({ label, y }, index) => (
           <Text key={index} variant="caption" numberOfLines={1}>
-            <Text variant="number">{formatAxisValue(y, data.yAxis, units)}</Text>
-            {data.series.length > 1 && ` ${label}`}
+            <Text variant="number">{formatAxisValue(y, chartData.yAxis, units)}</Text>
+            {chartData.series.length > 1 && ` ${label}`}
           </Text>
         ))}
       </View>
@@ -59,6 +62,7 @@ export function ChartTooltip({ x, layout, data }: ChartTooltipProps): ReactEleme
 }
 
 const useStyles = createStylesHook((colors) => ({
+  cursor: { position: 'absolute', width: 2, marginLeft: -1, backgroundColor: colors.text },
   dot: {
     position: 'absolute',
     width: DOT_SIZE,

@@ -39,14 +39,14 @@ export function LineChart(props: LineChartProps): ReactElement {
   const width = layoutSize?.width ?? windowSize.width - 4 * spacing.md;
   const fontSize = TICK_FONT_SIZE * Math.min(windowSize.fontScale, MAX_TICK_FONT_SCALE);
 
-  const data = useMemo(
+  const chartData = useMemo(
     () => convertChartData({ series, xAxis, yAxis, referenceLines, markers }, units),
     [series, xAxis, yAxis, referenceLines, markers, units],
   );
   const layout = useMemo(() => {
     const characterWidth = fontSize * MONOSPACE_CHARACTER_WIDTH;
-    return createChartLayout(data, { width, height, fontSize, characterWidth });
-  }, [data, width, height, fontSize]);
+    return createChartLayout(chartData, { width, height, fontSize, characterWidth });
+  }, [chartData, width, height, fontSize]);
 
   const gesture = useMemo(() => {
     const handleTouch = ({ x }: { x: number }): void => setTouchedX(layout.xScale.invert(x));
@@ -67,8 +67,10 @@ export function LineChart(props: LineChartProps): ReactElement {
         <GestureDetector gesture={gesture}>
           <View accessible aria-label={description} role="img" style={{ height }}>
             <View style={styles.drawing}>
-              <ChartPlot data={data} layout={layout} />
-              {tooltipX !== null && <ChartTooltip x={tooltipX} layout={layout} data={data} />}
+              <ChartPlot chartData={chartData} layout={layout} />
+              {tooltipX !== null && (
+                <ChartTooltip x={tooltipX} layout={layout} chartData={chartData} />
+              )}
             </View>
           </View>
         </GestureDetector>
@@ -79,7 +81,7 @@ export function LineChart(props: LineChartProps): ReactElement {
           {formatAxisTitle(xAxis, units)}
         </Text>
       )}
-      <ChartLegend data={data} />
+      <ChartLegend chartData={chartData} />
     </View>
   );
 }

@@ -26,7 +26,7 @@ export function RangeSelector({ layout, range, onMoveBoundary }: RangeSelectorPr
   const { left, right, top, bottom } = layout.plotArea;
   const startX = layout.xScale(range.startT);
   const endX = layout.xScale(range.endT);
-  // The ends follow the finger on the UI thread, and `range` catches up.
+  // The ends follow the finger on the UI thread, and `range` is updated asynchronously.
   const ends = useSharedValue({ startX, endX });
   const draggedBoundary = useSharedValue<Boundary | null>(null);
   useLayoutEffect(() => {

@@ -6,8 +6,12 @@ const DIMENSIONS = { width: 340, height: 180, fontSize: 11, characterWidth: 7 };
 
 function layOutChart(coordinates: [number, number | null][], overrides: Partial<ChartData> = {}) {
   const points = coordinates.map(([x, y]) => ({ x, y }));
-  const data = { series: [{ label: 'SOG', points }], xAxis: { label: 'x' }, yAxis: { label: 'y' } };
-  return { points, layout: createChartLayout({ ...data, ...overrides }, DIMENSIONS) };
+  const chartData = {
+    series: [{ label: 'SOG', points }],
+    xAxis: { label: 'x' },
+    yAxis: { label: 'y' },
+  };
+  return { points, layout: createChartLayout({ ...chartData, ...overrides }, DIMENSIONS) };
 }
 
 function listTimeLabels(...dates: Date[]) {

@@ -86,14 +86,14 @@ function selectLegibleTicks(ticks: Tick[], { width, characterWidth }: ChartDimen
   return legibleTicks;
 }
 
-export function createChartLayout(data: ChartData, dimensions: ChartDimensions): ChartLayout {
-  const { xAxis, yAxis } = data;
+export function createChartLayout(chartData: ChartData, dimensions: ChartDimensions): ChartLayout {
+  const { xAxis, yAxis } = chartData;
   const { width, height, fontSize, characterWidth } = dimensions;
 
   const top = PLOT_MARGIN;
   const bottom = height - fontSize - PLOT_MARGIN;
   const yTickCount = Math.max(2, (bottom - top) / (fontSize * Y_TICK_SPACING_LINE_COUNT));
-  const yDomain = yAxis.domain ?? calculateDomain(listAxisValues(data, 'y'), 2);
+  const yDomain = yAxis.domain ?? calculateDomain(listAxisValues(chartData, 'y'), 2);
   const yScale = scaleLinear(yDomain, [bottom, top]).clamp(true);
   if (!yAxis.domain) yScale.nice(yTickCount);
   const yTicks = createNumberTicks(yScale, yTickCount, yAxis);
@@ -102,7 +102,7 @@ export function createChartLayout(data: ChartData, dimensions: ChartDimensions):
   const left = yLabelLength * characterWidth + PLOT_MARGIN;
   const right = width - 1.5 * characterWidth;
   const xTickCount = Math.max(2, width / (characterWidth * X_TICK_SPACING_CHARACTER_COUNT));
-  const xValues = listAxisValues(data, 'x');
+  const xValues = listAxisValues(chartData, 'x');
   const xDomain =
     xAxis === 'time'
       ? calculateDomain(xValues, 4 * DAY_MS)

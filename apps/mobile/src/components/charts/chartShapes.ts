@@ -36,7 +36,7 @@ export function createMarkerPathData(marker: ChartMarker, left: number, top: num
     : createCirclePathData(left, top, MARKER_RADIUS);
 }
 
-/** Groups markers by label, in order of first appearance. */
+/** Groups markers by label, in alphabetical order. */
 export function groupMarkers(markers: ChartMarker[]): ChartMarker[][] {
   const labels = new Set(markers.map(({ label }) => label));
   return [...labels].sort().map((label) => markers.filter((marker) => marker.label === label));

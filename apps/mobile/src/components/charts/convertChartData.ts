@@ -3,10 +3,10 @@ import type { UnitFormatter } from '@/i18n/unitFormatter';
 import type { ChartData } from './types';
 
 /** Converts the y values of `data` from their stored unit, so that the ticks are round numbers. */
-export function convertChartData(data: ChartData, units: UnitFormatter): ChartData {
-  const { series, yAxis, referenceLines, markers } = data;
+export function convertChartData(chartData: ChartData, units: UnitFormatter): ChartData {
+  const { series, yAxis, referenceLines, markers } = chartData;
   const { unit, domain } = yAxis;
-  if (!unit || units.convertValue(1, unit) === 1) return data;
+  if (!unit || units.convertValue(1, unit) === 1) return chartData;
 
   // A series of bearings may continue past north, so the declination is subtracted unwrapped.
   const convertValue = (value: number): number =>
@@ -17,7 +17,7 @@ export function convertChartData(data: ChartData, units: UnitFormatter): ChartDa
     typeof point.y === 'number' ? { ...point, y: convertValue(point.y) } : point;
 
   return {
-    ...data,
+    ...chartData,
     series: series.map((entry) => ({ ...entry, points: entry.points.map(convertPoint) })),
     yAxis: { ...yAxis, domain: domain && [convertValue(domain[0]), convertValue(domain[1])] },
     referenceLines: referenceLines?.map((line) =>

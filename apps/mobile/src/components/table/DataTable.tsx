@@ -12,8 +12,7 @@ import { Button } from '../Button';
 import { CardFootnote } from '../CardFootnote';
 import { Text } from '../Text';
 import { DataTableRow } from './DataTableRow';
-import { fitColumnWidths } from './fitColumnWidths';
-import type { TableColumn, TableRow } from './types';
+import { fitColumnWidths, type TableColumn, type TableRow } from './tableLayout';
 
 interface TableData {
   columns: TableColumn[];
@@ -28,21 +27,21 @@ const PAGE_ROW_COUNT = 30;
 
 /** Keeps a column without a `unit`, such as a compared session, and never removes every column. */
 function removeEmptyColumns({ columns, rows }: TableData): TableData {
-  const isKept = columns.map(
+  const isVisibleByColumn = columns.map(
     ({ unit }, index) => !unit || rows.some(({ values }) => values[index] !== MISSING_VALUE),
   );
-  if (!isKept.includes(true)) return { columns, rows };
+  if (!isVisibleByColumn.includes(true)) return { columns, rows };
   return {
-    columns: columns.filter((_, index) => isKept[index]),
+    columns: columns.filter((_, index) => isVisibleByColumn[index]),
     rows: rows.map((row) => ({
       ...row,
-      values: row.values.filter((_, index) => isKept[index]),
+      values: row.values.filter((_, index) => isVisibleByColumn[index]),
     })),
   };
 }
 
 /** A table of metrics. When its columns do not fit, each row lists its values below its label. */
-export function DataTable({ footnote, ...data }: DataTableProps): ReactElement {
+export function DataTable({ footnote, ...tableData }: DataTableProps): ReactElement {
   const { t } = useTranslation();
   const units = useUnits();
   const styles = useStyles();
@@ -50,7 +49,7 @@ export function DataTable({ footnote, ...data }: DataTableProps): ReactElement {
   const fontScale = useFontScale();
   const [layoutSize, handleLayout] = useLayoutSize();
   const [maxRowCount, setMaxRowCount] = useState(PAGE_ROW_COUNT);
-  const { columns, rows } = removeEmptyColumns(data);
+  const { columns, rows } = removeEmptyColumns(tableData);
   const visibleRows = rows.slice(0, maxRowCount);
   const hasUnits = columns.some(({ unit }) => unit);
   const columnWidths = fitColumnWidths(

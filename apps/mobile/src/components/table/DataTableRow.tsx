@@ -10,7 +10,7 @@ import { createStylesHook, spacing } from '@/theme';
 
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
-import type { TableColumn, TableRow } from './types';
+import type { TableColumn, TableRow } from './tableLayout';
 
 interface DataTableRowProps {
   row: TableRow;

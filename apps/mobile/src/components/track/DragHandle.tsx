@@ -13,7 +13,7 @@ import { createStylesHook, MONOSPACE_CHARACTER_WIDTH, touchTargets, typography }
 
 import { Text } from '../Text';
 import type { Adjustment } from './adjustment';
-import { calculateHandleOffsetY } from './handleOffset';
+import { calculateHandleOffsetY } from './labelLayout';
 import { TAP_RADIUS } from './markerLayout';
 import type { MapHandle, Point } from './types';
 import type { Viewport } from './viewport';

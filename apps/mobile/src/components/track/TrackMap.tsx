@@ -42,7 +42,7 @@ export interface TrackMapProps extends TrackLayers {
   focus?: Position[];
   /** The height of the map in points, without the toolbar. */
   height?: number;
-  /** Makes the map grow beyond `height` to fill the spare height of its parent. */
+  /** Makes the map grow beyond `height` to fill the remaining height of its parent. */
   isFlexible?: boolean;
   /** A control that positions itself above the map. */
   overlay?: ReactNode;

@@ -18,7 +18,7 @@ test('colours by speed without % polar', () => {
   expect(createTrackScale([{}, {}])?.metric).toBe('sog');
 });
 
-test('leaves a speed spike out of the domain', () => {
+test('excludes a speed outlier from the domain', () => {
   const speedsKn = [25, ...Array(10).fill(4.2), ...Array(10).fill(10.5)];
 
   expect(createTrackScale(speedsKn.map((sogKn) => ({ sogKn })))?.domain).toEqual([4, 11]);

@@ -13,7 +13,7 @@ export const VERTEX_FIELDS = { pctPolar: 'pctPolar', sog: 'sogKn' } as const;
 
 /** Fixed, so that a colour means the same in every session. */
 const PCT_POLAR_DOMAIN: [number, number] = [60, 110];
-/** The share of speeds at each end that the speed domain ignores. */
+/** The fraction of speeds at each end that the speed domain ignores. */
 const OUTLIER_FRACTION = 0.05;
 /** Each colour becomes one native path. */
 const COLOR_COUNT = 16;

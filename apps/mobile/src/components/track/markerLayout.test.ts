@@ -20,7 +20,7 @@ test('gives no label to a marker that would overlap an earlier label', () => {
   expect(layOutRow([100, 110, 140]).map(({ hasLabel }) => hasLabel)).toEqual([true, false, true]);
 });
 
-test('thins 1,000 manoeuvres to one dot in each 14 points', () => {
+test('downsamples 1,000 manoeuvres to one dot in each 14 points', () => {
   expect(layOutRow(Array.from({ length: 1000 }, (_, index) => 10 + index * 0.28))).toHaveLength(21);
 });
 

@@ -78,7 +78,7 @@ export interface BoatMarker {
   /** Null draws a dot in place of a hull. */
   headingDeg: number | null;
   color: string;
-  /** Draws the boat smaller and translucent, as one of a crowd. */
+  /** Draws the boat smaller and translucent, as a boat that is not highlighted. */
   isMuted?: boolean;
 }
 
@@ -95,7 +95,7 @@ export interface Playback {
   t: number;
   /** The time on the screen. It advances on the UI thread, on every frame. */
   liveT: DerivedValue<number>;
-  /** None is empty. */
+  /** Each has at least one sample. */
   tracks: Sample[][];
   highlights: BoatHighlight[];
   /** The tracks that the camera keeps in view. With none, the view does not move. */

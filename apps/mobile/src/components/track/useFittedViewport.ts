@@ -12,7 +12,7 @@ function listOppositeCorners(cell: ColoredCell): Position[] {
   return [45, 225].map((bearingDeg) => calculateDestination(cell, halfDiagonalM, bearingDeg));
 }
 
-/** A drive home would otherwise shrink the sailing to a dot. */
+/** Excludes vertices that are not sailing, because a road trip would dominate the scale. */
 function listFittedVertices({ vertices }: DrawnTrack): Position[] {
   const sailingVertices = vertices.filter(({ isSailing }) => isSailing);
   return sailingVertices.length > 0 ? sailingVertices : vertices;

@@ -56,12 +56,12 @@ export function useViewport(fittedViewport: Viewport, camera: Camera): ViewportS
   const { isFollowing, liveAdjustment: liveCamera, drawnAdjustment: drawnCamera } = camera;
   const key = `${createViewportKey(fittedViewport)}/${camera.key}`;
   const gestureAdjustment = useSharedValue(NO_ADJUSTMENT);
-  const [drawn, setDrawn] = useState({ key, adjustment: NO_ADJUSTMENT });
-  if (drawn.key !== key) setDrawn({ key, adjustment: NO_ADJUSTMENT });
+  const [drawnState, setDrawnState] = useState({ key, adjustment: NO_ADJUSTMENT });
+  if (drawnState.key !== key) setDrawnState({ key, adjustment: NO_ADJUSTMENT });
   useLayoutEffect(() => gestureAdjustment.set(NO_ADJUSTMENT), [key, gestureAdjustment]);
 
   const controls = useMemo((): ViewportControls => {
-    const drawAdjustment = (adjustment: Adjustment): void => setDrawn({ key, adjustment });
+    const drawAdjustment = (adjustment: Adjustment): void => setDrawnState({ key, adjustment });
     function setAdjustment(adjustment: Adjustment): void {
       gestureAdjustment.set(adjustment);
       drawAdjustment(adjustment);
@@ -81,13 +81,13 @@ export function useViewport(fittedViewport: Viewport, camera: Camera): ViewportS
     combineAdjustments(liveCamera.get(), gestureAdjustment.get()),
   );
   const drawnAdjustment = useMemo(
-    () => combineAdjustments(drawnCamera, drawn.adjustment),
-    [drawnCamera, drawn.adjustment],
+    () => combineAdjustments(drawnCamera, drawnState.adjustment),
+    [drawnCamera, drawnState.adjustment],
   );
   const viewport = useMemo(
     () => adjustViewport(fittedViewport, drawnAdjustment),
     [fittedViewport, drawnAdjustment],
   );
-  const isAdjusted = drawn.adjustment !== NO_ADJUSTMENT;
+  const isAdjusted = drawnState.adjustment !== NO_ADJUSTMENT;
   return { viewport, liveAdjustment, drawnAdjustment, isAdjusted, controls };
 }

@@ -200,7 +200,7 @@ export const weather = {
       water: 'Through the water',
       arrows: 'Drift in {{minutes}} min',
       legArrow: 'Drift {{distanceM}} m to {{direction}}',
-      moved: 'Drift',
+      distance: 'Drift',
       currentGain: 'Current gain',
       shiftGain: 'Shift gain',
       footnote:

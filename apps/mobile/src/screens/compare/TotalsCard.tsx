@@ -11,8 +11,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useUnits } from '@/hooks/useUnits';
 import type { UnitFormatter } from '@/i18n/unitFormatter';
-import { formatMetricWithUnit } from '@/widgets/formatMetric';
-import type { MetricKey } from '@/widgets/metrics';
+import { formatMetricWithUnit, type MetricKey } from '@/widgets/metrics';
 
 import { SideBySideCard, type SideBySideRow } from './SideBySideCard';
 

@@ -10,9 +10,9 @@ import { useAction } from '@/hooks/useAction';
 import { useServices } from '@/hooks/useServices';
 import { useUnits } from '@/hooks/useUnits';
 import { formatTime, joinDetails } from '@/i18n/format';
+import { openRaces } from '@/screens/navigation';
 import { shareFleetPdf } from '@/services/fleet/fleetPage';
 
-import { openRaces } from '../races/raceNavigation';
 import { FleetLoader, type FleetContentProps } from './FleetLoader';
 import { openFleetReplay, START_LEAD_IN_MS } from './fleetNavigation';
 import { RaceDebrief } from './RaceDebrief';

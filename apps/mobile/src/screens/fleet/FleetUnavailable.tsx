@@ -7,9 +7,9 @@ import { LoadingState } from '@/components/LoadingState';
 import type { Session } from '@/database/schema';
 import { useQuery } from '@/hooks/useQuery';
 import { useAnalysisPriority, useHasAnalysisFailed } from '@/hooks/useSessionAnalysis';
+import { AnalysisFailureBanner } from '@/screens/summary/SummaryContent';
 
 import { useTrackImport } from '../import/useTrackImport';
-import { AnalysisFailureBanner } from '../summary/AnalysisFailureBanner';
 
 /** Explains why `session` has no fleet report, and offers the next step. */
 export function FleetUnavailable({ session }: { session: Session }): ReactElement {

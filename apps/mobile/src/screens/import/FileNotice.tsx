@@ -38,7 +38,7 @@ function ArchiveNotice({ file, title }: { file: PickedFile; title: string }): Re
   );
 }
 
-/** Whatever the sailor must know or answer about one file. Renders nothing for a clean file. */
+/** The error, warnings or question of one file. Renders nothing if the file has none. */
 export function FileNotice({ importFile }: { importFile: ImportFile }): ReactElement | null {
   const { t } = useTranslation();
   const { id, file, outcome } = importFile;

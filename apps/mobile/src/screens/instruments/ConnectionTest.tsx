@@ -6,8 +6,8 @@ import { Card } from '@/components/Card';
 import { useForegroundGps, useInstrumentState } from '@/hooks/useRecording';
 import { useServices } from '@/hooks/useServices';
 import { useUnits } from '@/hooks/useUnits';
-import { CellGrid } from '@/widgets/CellGrid';
-import { formatMetric } from '@/widgets/formatMetric';
+import { CellGrid } from '@/widgets/MetricCell';
+import { formatMetric } from '@/widgets/metrics';
 import { ReadingCell } from '@/widgets/ReadingCell';
 
 const STATUS_TONES = {

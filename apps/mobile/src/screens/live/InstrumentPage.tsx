@@ -10,8 +10,7 @@ import { createStylesHook, spacing } from '@/theme';
 
 import { LiveCell } from './LiveCell';
 import type { Prerequisite } from './liveMetrics';
-import { arrangeRows, PAGES, type PageName } from './pages';
-import { usePageCells } from './usePageCells';
+import { arrangeRows, PAGES, usePageCells, type PageName } from './pages';
 import { usePageLayout } from './usePageLayout';
 
 export interface PageHandlers {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useLiveState, useRecorderState, useTacticsState } from '@/hooks/useRecording';
 import { useUnits } from '@/hooks/useUnits';
-import { formatMetric } from '@/widgets/formatMetric';
+import { formatMetric } from '@/widgets/metrics';
 
 import { FittedCell } from './FittedCell';
 import { LiftHistoryCell } from './LiftHistoryCell';

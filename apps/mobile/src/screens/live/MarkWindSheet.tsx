@@ -17,7 +17,7 @@ import { useUnits } from '@/hooks/useUnits';
 import { useStoredWind, useUndoableWindEdit } from '@/hooks/useWind';
 import { formatTime, joinDetails } from '@/i18n/format';
 import { spacing } from '@/theme';
-import { formatWindReading } from '@/widgets/formatWindReading';
+import { formatWindReading } from '@/widgets/metrics';
 
 const SHIFT_STEP_DEG = 5;
 const SHIFTS = [

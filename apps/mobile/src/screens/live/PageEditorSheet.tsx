@@ -10,8 +10,14 @@ import { ToggleButton } from '@/components/ToggleButton';
 import { useToast } from '@/hooks/useToast';
 
 import { isLiveMetric } from './liveMetrics';
-import { CELL_KEYS, MAX_CELL_COUNT, PAGES, type CellKey, type PageName } from './pages';
-import { usePageCells } from './usePageCells';
+import {
+  CELL_KEYS,
+  MAX_CELL_COUNT,
+  PAGES,
+  usePageCells,
+  type CellKey,
+  type PageName,
+} from './pages';
 
 interface PageEditorSheetProps {
   pageName: PageName;

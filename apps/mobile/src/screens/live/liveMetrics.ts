@@ -2,8 +2,7 @@ import type { TFunction } from 'i18next';
 
 import type { UnitFormatter } from '@/i18n/unitFormatter';
 import type { LiveState } from '@/store/liveStore';
-import { formatMetric } from '@/widgets/formatMetric';
-import type { MetricKey } from '@/widgets/metrics';
+import { formatMetric, type MetricKey } from '@/widgets/metrics';
 import type { Reading } from '@/widgets/ReadingCell';
 
 /** What the sailor must supply before a metric has a value. */

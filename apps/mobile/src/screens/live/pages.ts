@@ -1,4 +1,7 @@
+import { useStore } from 'zustand';
+
 import type { IconName } from '@/components/Icon';
+import { useServices } from '@/hooks/useServices';
 
 import { LIVE_METRIC_KEYS } from './liveMetrics';
 import { TACTICS_KEYS } from './tacticsReadings';
@@ -18,7 +21,7 @@ export const MAX_CELL_COUNT = 6;
 interface PageDefinition {
   icon: IconName;
   defaultCells: CellKey[];
-  /** The input that a button below the cells opens. */
+  /** The input that a button in the page's header opens. */
   action?: 'mark' | 'instruments' | 'level' | 'windDirection';
 }
 
@@ -79,4 +82,18 @@ export function arrangeRows(cells: CellKey[], maxRowCount: number): CellKey[][] 
   return Array.from({ length: rowCount }, (_, rowIndex) =>
     remainingCells.splice(0, Math.floor(remainingCells.length / (rowCount - rowIndex))),
   );
+}
+
+/** Saving an empty list restores the page's default cells. */
+export function usePageCells(pageName: PageName): [CellKey[], (cells: CellKey[]) => void] {
+  const { preferenceStore } = useServices().recording;
+  const storedCells = useStore(preferenceStore, (state) => state.cellsByPage[pageName]);
+
+  function saveCells(cells: CellKey[]): void {
+    preferenceStore.setState(({ cellsByPage }) => ({
+      cellsByPage: { ...cellsByPage, [pageName]: cells },
+    }));
+  }
+
+  return [resolveCells(pageName, storedCells), saveCells];
 }

@@ -8,8 +8,7 @@ import { GradeBadge } from '@/components/GradeBadge';
 import { Grid } from '@/components/Grid';
 import { formatNumber } from '@/i18n/format';
 import { formatRecovery, isGain } from '@/i18n/formatManoeuvre';
-import { CellGrid } from '@/widgets/CellGrid';
-import { MetricCell } from '@/widgets/MetricCell';
+import { CellGrid, MetricCell } from '@/widgets/MetricCell';
 import { ReadingCell } from '@/widgets/ReadingCell';
 
 export function ManoeuvreMetrics({ manoeuvre }: { manoeuvre: Manoeuvre }): ReactElement {

@@ -1,19 +1,52 @@
-import { findNearestByTime, rankManoeuvres, sliceAround, sliceByTime } from '@luffline/core';
-import { useLocalSearchParams } from 'expo-router';
+import {
+  findNearestByTime,
+  rankManoeuvres,
+  sliceAround,
+  sliceByTime,
+  type Manoeuvre,
+} from '@luffline/core';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LoadingState } from '@/components/LoadingState';
 import { NotFound } from '@/components/NotFound';
 import { Screen } from '@/components/Screen';
+import { Stepper } from '@/components/Stepper';
+import { Text } from '@/components/Text';
 import type { Session } from '@/database/schema';
 import { useRaces } from '@/hooks/useRaces';
 import { useFinishedSession } from '@/hooks/useSession';
 import { useSessionAnalysis, useSessionReport } from '@/hooks/useSessionAnalysis';
+import { formatTime } from '@/i18n/format';
 import { formatManoeuvreName } from '@/i18n/formatManoeuvre';
 
 import { ManoeuvreDetails } from './ManoeuvreDetails';
-import { ManoeuvreStepper } from './ManoeuvreStepper';
+
+interface ManoeuvreStepperProps {
+  manoeuvres: Manoeuvre[];
+  index: number;
+}
+
+function ManoeuvreStepper({ manoeuvres, index }: ManoeuvreStepperProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Stepper
+      index={index}
+      itemCount={manoeuvres.length}
+      previousLabel={t('summary.manoeuvre.previous')}
+      nextLabel={t('summary.manoeuvre.next')}
+      onChange={(nextIndex) => router.setParams({ t: String(manoeuvres[nextIndex].t) })}
+    >
+      <Text variant="strong">
+        {t('summary.manoeuvre.position', { number: index + 1, total: manoeuvres.length })}
+      </Text>
+      <Text variant="caption" color="secondaryText">
+        {formatTime(manoeuvres[index].t, 'preciseTime')}
+      </Text>
+    </Stepper>
+  );
+}
 
 interface SessionManoeuvreProps {
   session: Session;

@@ -7,8 +7,7 @@ import { Grid } from '@/components/Grid';
 import { Text } from '@/components/Text';
 import { useUnits } from '@/hooks/useUnits';
 import { formatSignedNumber } from '@/i18n/format';
-import { formatMetricValue } from '@/widgets/formatMetric';
-import { METRICS } from '@/widgets/metrics';
+import { formatMetricValue, METRICS } from '@/widgets/metrics';
 import { ReadingCell } from '@/widgets/ReadingCell';
 
 import { createTrendSeries } from './createTrendSeries';

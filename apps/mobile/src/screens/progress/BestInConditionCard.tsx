@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card';
 import { DataTable } from '@/components/table/DataTable';
-import type { TableRow } from '@/components/table/types';
+import type { TableRow } from '@/components/table/tableLayout';
 import { useUnits } from '@/hooks/useUnits';
 import { formatTime, joinDetails } from '@/i18n/format';
-import { formatMetricWithUnit } from '@/widgets/formatMetric';
+import { formatMetricWithUnit } from '@/widgets/metrics';
 
 import { BestSessionSheet } from './BestSessionSheet';
 import { formatBandName } from './formatProgress';

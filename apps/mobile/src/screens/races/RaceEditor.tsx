@@ -19,10 +19,10 @@ import { UnsavedChangesGuard } from '@/components/UnsavedChangesGuard';
 import { useAction } from '@/hooks/useAction';
 import { useLastLine, useRemoveRace } from '@/hooks/useRaces';
 import { useServices } from '@/hooks/useServices';
+import { RACE_EDITOR_PANELS, type RaceEditorPanel } from '@/screens/navigation';
 
 import { LineEditor } from './LineEditor';
 import { MarksEditor } from './MarksEditor';
-import { RACE_EDITOR_PANELS, type RaceEditorPanel } from './raceNavigation';
 import { TimeRangePicker } from './TimeRangePicker';
 
 interface RaceEditorProps {
@@ -46,7 +46,7 @@ export function RaceEditor({
   const { repositories, start } = useServices();
   const { samples, report } = analysis;
   const otherRaces = report.races.filter((other) => other !== race);
-  const [initial] = useState(() => ({
+  const [initialDraft] = useState(() => ({
     range:
       race?.timeRange ??
       findLongestFreeRange(getTrackRange(samples), [
@@ -57,8 +57,8 @@ export function RaceEditor({
   }));
 
   const [panel, setPanel] = useState(initialPanel);
-  const [range, setRange] = useState(initial.range);
-  const [corrections, setCorrections] = useState<MarkCorrection[]>(initial.corrections);
+  const [range, setRange] = useState(initialDraft.range);
+  const [corrections, setCorrections] = useState<MarkCorrection[]>(initialDraft.corrections);
   const [suggestedLine, setSuggestedLine] = useState(() => suggestStartLine(samples, range.startT));
   // Undefined until the sailor edits the line of a new race, which until then follows its start.
   const [editedLine, setEditedLine] = useState(
@@ -70,8 +70,8 @@ export function RaceEditor({
   const overlappingRace = otherRaces.find(({ timeRange }) => doRangesOverlap(timeRange, range));
   // The suggested line passes through the boat at the gun, so it would report a perfect start.
   const isLineUnplaced = line?.pin === suggestedLine.pin && line.boatEnd === suggestedLine.boatEnd;
-  const hasRaceChanges = range !== initial.range || editedLine !== race?.line;
-  const hasUnsavedChanges = hasRaceChanges || corrections !== initial.corrections;
+  const hasRaceChanges = range !== initialDraft.range || editedLine !== race?.line;
+  const hasUnsavedChanges = hasRaceChanges || corrections !== initialDraft.corrections;
 
   function addLine(): void {
     const newLine = suggestStartLine(samples, range.startT);
@@ -83,9 +83,9 @@ export function RaceEditor({
     const edit = {
       line,
       savedMarkCorrections: corrections.filter((correction) =>
-        initial.corrections.every((other) => other !== correction),
+        initialDraft.corrections.every((other) => other !== correction),
       ),
-      deletedMarkCorrections: initial.corrections.filter(({ id }) =>
+      deletedMarkCorrections: initialDraft.corrections.filter(({ id }) =>
         corrections.every((other) => other.id !== id),
       ),
     };

@@ -2,10 +2,10 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { NotFound } from '@/components/NotFound';
+import { RACE_EDITOR_PANELS } from '@/screens/navigation';
 
 import { AnalysisSnapshot } from './AnalysisSnapshot';
 import { RaceEditor } from './RaceEditor';
-import { RACE_EDITOR_PANELS } from './raceNavigation';
 
 /** Edits the race with the route's `raceId`, or adds a race when the route has none. */
 export function RaceEditorScreen(): ReactElement {

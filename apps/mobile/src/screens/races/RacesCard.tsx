@@ -8,8 +8,7 @@ import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
 import { useRemoveRace } from '@/hooks/useRaces';
 import { formatDuration, formatTime, joinDetails } from '@/i18n/format';
-
-import { openRaceEditor } from './raceNavigation';
+import { openRaceEditor } from '@/screens/navigation';
 
 function RaceRow({ sessionId, race }: { sessionId: string; race: RaceReport }): ReactElement {
   const { t } = useTranslation();

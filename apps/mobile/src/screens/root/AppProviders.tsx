@@ -1,9 +1,37 @@
+import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { Button, StyleSheet, View } from 'react-native';
 
+import { EmptyState } from '@/components/EmptyState';
+import { common } from '@/i18n/en/common';
+import { isStorageFullError } from '@/services/errors';
 import type { Launcher, Services } from '@/services/launchServices';
+import { useTheme } from '@/theme';
 
-import { LaunchFailure } from './LaunchFailure';
 import { ServiceProviders } from './ServiceProviders';
+
+interface LaunchFailureProps {
+  error: unknown;
+  onRetry(): void;
+}
+
+/** Uses no service, because none has launched. */
+function LaunchFailure({ error, onRetry }: LaunchFailureProps): ReactElement {
+  const { colors } = useTheme();
+  useEffect(() => hideSplashScreen(), []);
+
+  return (
+    <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }]}>
+      <EmptyState
+        icon="alert-circle-outline"
+        title={common.crash.title}
+        message={isStorageFullError(error) ? common.errors.storageFull : common.crash.message}
+      >
+        <Button title={common.retry} color={colors.primary} onPress={onRetry} />
+      </EmptyState>
+    </View>
+  );
+}
 
 interface AppProvidersProps {
   launcher: Launcher;

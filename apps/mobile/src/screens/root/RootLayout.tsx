@@ -10,7 +10,7 @@ import { useTheme, type Theme } from '@/theme';
 
 import { AccountPrompts } from '../account/AccountPrompts';
 import { ReceivedFilesListener } from '../import/ReceivedFilesListener';
-import { UnitsProvider } from './UnitsProvider';
+import { UnitsProvider } from './ServiceProviders';
 
 const REGULAR_FONT = { fontFamily: 'System', fontWeight: '400' } as const;
 const BOLD_FONT = { fontFamily: 'System', fontWeight: '600' } as const;

@@ -4,11 +4,25 @@ import { useColorScheme } from 'react-native';
 import { useStore } from 'zustand';
 
 import { LastPressContext, type LastPress } from '@/hooks/usePressGuard';
+import { useQuery } from '@/hooks/useQuery';
 import { ServicesContext } from '@/hooks/useServices';
+import { UnitsContext, useSessionUnits } from '@/hooks/useUnits';
 import type { Services } from '@/services/launchServices';
 import { ThemeContext, THEMES } from '@/theme';
 
-import { UnitsProvider } from './UnitsProvider';
+interface UnitsProviderProps {
+  /** The session whose venue gives the declination. */
+  sessionId?: string;
+  children: ReactNode;
+}
+
+export function UnitsProvider({ sessionId, children }: UnitsProviderProps): ReactElement {
+  const session = useQuery(
+    ({ sessions }) => (sessionId === undefined ? null : sessions.findSession(sessionId)),
+    [sessionId],
+  );
+  return <UnitsContext value={useSessionUnits(session ?? null)}>{children}</UnitsContext>;
+}
 
 interface ServiceProvidersProps {
   services: Services;

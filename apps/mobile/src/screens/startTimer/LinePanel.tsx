@@ -1,6 +1,8 @@
+import { calculateDistanceM, type OrientedLine } from '@luffline/core';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -11,12 +13,36 @@ import { Text } from '@/components/Text';
 import { ToggleButton } from '@/components/ToggleButton';
 import { useForegroundGps, useLiveState } from '@/hooks/useRecording';
 import { useServices } from '@/hooks/useServices';
-import { useCurrentPings } from '@/hooks/useTimer';
+import { useApproach, useCurrentPings, useIsAfterGun } from '@/hooks/useTimer';
 import { useUnits } from '@/hooks/useUnits';
+import { formatNumber } from '@/i18n/format';
 import { createStartLine } from '@/services/start/pings';
+import { formatLineBias } from '@/widgets/formatStartReadings';
+import { ReadingCell } from '@/widgets/ReadingCell';
 
-import { LineReadings } from './LineReadings';
+import { LineDrawing } from './LineDrawing';
 import { PingButton } from './PingButton';
+
+function LineReadings({ line }: { line: OrientedLine }): ReactElement {
+  const { t } = useTranslation();
+  const approach = useApproach();
+  const headingDeg = useLiveState((state) => state.headingDeg);
+  const isAfterGun = useIsAfterGun();
+  const isOver = approach !== null && approach.distanceM < 0 && !isAfterGun;
+  const lengthM = formatNumber(calculateDistanceM(line.pin, line.boatEnd));
+
+  return (
+    <Grid columnCount={2}>
+      <LineDrawing line={line} boatOffset={approach} headingDeg={headingDeg} isOver={isOver} />
+      <View>
+        <ReadingCell {...formatLineBias(line, t)} size={36} />
+        <Text color="secondaryText" align="right">
+          {t('start.line.length', { lengthM })}
+        </Text>
+      </View>
+    </Grid>
+  );
+}
 
 export function LinePanel(): ReactElement {
   const { t } = useTranslation();

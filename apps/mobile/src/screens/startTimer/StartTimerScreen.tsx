@@ -22,13 +22,10 @@ import { formatMarks } from '@/services/start/sequenceService';
 import { spacing } from '@/theme';
 
 import { ApproachCard } from './ApproachCard';
-import { ClassRulesNote } from './ClassRulesNote';
 import { CountdownDisplay } from './CountdownDisplay';
 import { LinePanel } from './LinePanel';
-import { RecordButton } from './RecordButton';
-import { SequencePicker } from './SequencePicker';
-import { SoundToggles } from './SoundToggles';
-import { PrimaryTimerButton, RunningTimerButtons } from './TimerControls';
+import { PrimaryTimerButton, RecordButton, RunningTimerButtons } from './TimerControls';
+import { ClassRulesNote, SequencePicker, SoundToggles } from './TimerOptions';
 
 export function StartTimerScreen(): ReactElement {
   const { t } = useTranslation();

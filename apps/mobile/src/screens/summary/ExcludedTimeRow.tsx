@@ -6,9 +6,8 @@ import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { formatDuration } from '@/i18n/format';
+import { openRaces } from '@/screens/navigation';
 import { createStylesHook, spacing } from '@/theme';
-
-import { openRaces } from '../races/raceNavigation';
 
 interface ExcludedTimeRowProps {
   sessionId: string;

@@ -9,9 +9,8 @@ import { useUnits } from '@/hooks/useUnits';
 import { joinDetails } from '@/i18n/format';
 import { formatLegName, formatLegRace } from '@/i18n/formatLeg';
 import { spacing } from '@/theme';
-import { CellGrid } from '@/widgets/CellGrid';
-import { formatMetric, formatMetricValue } from '@/widgets/formatMetric';
-import { MetricCell } from '@/widgets/MetricCell';
+import { CellGrid, MetricCell } from '@/widgets/MetricCell';
+import { formatMetric, formatMetricValue } from '@/widgets/metrics';
 import { ReadingCell } from '@/widgets/ReadingCell';
 
 import { getMeanVmgKn } from './statisticsTable';

@@ -9,8 +9,7 @@ import { selectRaceLayers } from '@/components/track/raceLayers';
 import { TrackView } from '@/components/track/TrackView';
 import { useUnits } from '@/hooks/useUnits';
 import { createStylesHook, spacing } from '@/theme';
-import { CellGrid } from '@/widgets/CellGrid';
-import { MetricCell } from '@/widgets/MetricCell';
+import { CellGrid, MetricCell } from '@/widgets/MetricCell';
 import { ReadingCell } from '@/widgets/ReadingCell';
 
 import { ExcludedTimeRow } from './ExcludedTimeRow';

@@ -16,9 +16,8 @@ import { useIsLargeText } from '@/hooks/useWindow';
 import { spacing } from '@/theme';
 
 import { DebriefHeadline } from './DebriefHeadline';
-import { SummaryTabBar } from './SummaryTabBar';
+import { SummaryTabBar, type SummaryTab } from './SummaryTabBar';
 import { getRacingNumber, ManoeuvreRow } from './tabs/manoeuvres/ManoeuvreRow';
-import type { SummaryTab } from './tabs/summaryTabs';
 import type { SummaryTabProps } from './types';
 
 interface ReportListProps extends SummaryTabProps {

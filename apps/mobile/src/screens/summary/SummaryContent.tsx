@@ -5,20 +5,35 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { LoadingState } from '@/components/LoadingState';
 import { SCREEN_CONTENT_STYLE } from '@/components/Screen';
 import type { Session } from '@/database/schema';
+import { useServices } from '@/hooks/useServices';
 import { useHasAnalysisFailed, useSessionReport } from '@/hooks/useSessionAnalysis';
 
 import { FleetButton } from '../fleet/FleetButton';
 import { NotesCard } from '../notes/NotesCard';
-import { AnalysisFailureBanner } from './AnalysisFailureBanner';
 import { OverviewCard } from './OverviewCard';
 import { ReportList } from './ReportList';
 import { SessionHeading } from './SessionHeading';
-import { SUMMARY_TABS } from './tabs/summaryTabs';
+import { SUMMARY_TABS } from './SummaryTabBar';
 import { WindPrompt } from './WindPrompt';
+
+export function AnalysisFailureBanner(): ReactElement {
+  const { t } = useTranslation();
+  const { processor } = useServices().sessions;
+  return (
+    <Banner
+      tone="error"
+      title={t('summary.status.failed.title')}
+      message={t('summary.status.failed.message')}
+    >
+      <Button label={t('common.retry')} onPress={processor.retryFailedSessions} />
+    </Banner>
+  );
+}
 
 /** The body of a finished session's summary. The route's parameters hold what is selected. */
 export function SummaryContent({ session }: { session: Session }): ReactElement {

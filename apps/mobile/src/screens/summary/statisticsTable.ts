@@ -1,10 +1,9 @@
 import type { PointOfSail, SailingStatistics } from '@luffline/core';
 import type { TFunction } from 'i18next';
 
-import type { TableColumn } from '@/components/table/types';
+import type { TableColumn } from '@/components/table/tableLayout';
 import type { UnitFormatter } from '@/i18n/unitFormatter';
-import { formatMetricValue } from '@/widgets/formatMetric';
-import { METRICS, type MetricKey } from '@/widgets/metrics';
+import { formatMetricValue, METRICS, type MetricKey } from '@/widgets/metrics';
 
 /** The columns that `formatSpeedValues` fills. */
 export const SPEED_METRICS: MetricKey[] = ['sog', 'vmg', 'twa', 'pctPolar'];

@@ -22,7 +22,7 @@ import {
 } from '@/services/weather/windReadings';
 import type { IdentifiedWindRecord } from '@/store/presetWindStore';
 import { spacing } from '@/theme';
-import { formatWindReading } from '@/widgets/formatWindReading';
+import { formatWindReading } from '@/widgets/metrics';
 
 import { FetchWindButton } from './FetchWindButton';
 import { WindDial } from './WindDial';

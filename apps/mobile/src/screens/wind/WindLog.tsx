@@ -17,7 +17,7 @@ import {
   type WindReading,
 } from '@/services/weather/windReadings';
 import type { IdentifiedWindRecord } from '@/store/presetWindStore';
-import { formatWindReading } from '@/widgets/formatWindReading';
+import { formatWindReading } from '@/widgets/metrics';
 
 import { WindRecordSheet } from './WindRecordSheet';
 

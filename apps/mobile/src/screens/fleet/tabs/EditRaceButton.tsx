@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import { useRaces } from '@/hooks/useRaces';
 import { useSession } from '@/hooks/useSession';
+import { openRaceEditor, type RaceEditorPanel } from '@/screens/navigation';
 
-import { openRaceEditor, type RaceEditorPanel } from '../../races/raceNavigation';
 import type { RaceSelection } from '../fleetSelection';
 
 interface EditRaceButtonProps extends Pick<RaceSelection, 'race' | 'subject'> {

@@ -8,15 +8,33 @@ import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import type { Session } from '@/database/schema';
-import { useAction } from '@/hooks/useAction';
+import { useAction, type Action } from '@/hooks/useAction';
 import { useIsPro } from '@/hooks/usePro';
 import { useQuery } from '@/hooks/useQuery';
 import { useServices } from '@/hooks/useServices';
+import { useToast } from '@/hooks/useToast';
 import type { ExportFormat } from '@/services/sessions/sessionExport';
 import { useTheme } from '@/theme';
 
 import { openWindEntry } from '../../navigation';
-import { useSessionDeletion } from './useSessionDeletion';
+
+/** Moves `session` to Recently deleted, leaves its screen, and offers Undo. */
+function useSessionDeletion(session: Session): Action {
+  const { t } = useTranslation();
+  const { library } = useServices().sessions;
+  const showToast = useToast();
+  const restoreAction = useAction(() => library.restoreSession(session.id));
+
+  return useAction(() => {
+    library.deleteSession(session.id);
+    if (router.canGoBack()) router.back();
+    else router.replace('/sessions');
+    showToast({
+      message: t('summary.actions.deleted'),
+      action: { label: t('common.undo'), onPress: restoreAction.run },
+    });
+  });
+}
 
 export type ActionForm = 'rename' | 'changeBoat' | 'heading';
 

@@ -12,9 +12,9 @@ import { formatNumber, formatSignedNumber } from '@/i18n/format';
 import { describeLeg, formatLegName } from '@/i18n/formatLeg';
 
 import { LegDriftDiagram, SessionDriftDiagram } from './DriftDiagrams';
-import { MarineModelCard } from './MarineModelCard';
+import { MarineModelCard } from './MarineCards';
 
-const COLUMN_KEYS = ['moved', 'currentGain', 'shiftGain'] as const;
+const COLUMN_KEYS = ['distance', 'currentGain', 'shiftGain'] as const;
 
 interface DriftCardProps {
   report: SessionReport;

@@ -1,13 +1,21 @@
 import type { MarineSummary } from '@luffline/core';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Badge } from '@/components/Badge';
+import { Card } from '@/components/Card';
 import { Grid } from '@/components/Grid';
 import { Text } from '@/components/Text';
 import { useUnits } from '@/hooks/useUnits';
 import { ReadingCell } from '@/widgets/ReadingCell';
 
-import { MarineModelCard } from './MarineModelCard';
+/** A card whose metrics come from a model, not from the boat. */
+export function MarineModelCard(
+  props: Omit<ComponentProps<typeof Card>, 'accessory'>,
+): ReactElement {
+  const { t } = useTranslation();
+  return <Card {...props} accessory={<Badge label={t('weather.conditions.modelled')} />} />;
+}
 
 const UNITS = { waves: 'metres', current: 'speed' } as const;
 

@@ -18,14 +18,14 @@ import { useDebrief } from '@/hooks/useDebrief';
 import { useMarineRequest } from '@/hooks/useMarineRequest';
 import { useServices } from '@/hooks/useServices';
 import { useUnits } from '@/hooks/useUnits';
+import { openRaces } from '@/screens/navigation';
 import { shareDebriefPdf } from '@/services/debrief/shareDebriefPdf';
 
-import { openRaces } from '../../../races/raceNavigation';
 import type { SummaryTabProps } from '../../types';
 import { WindEmptyState } from '../WindEmptyState';
 import { LegLossesCard } from './LegLossesCard';
 import { LossesCard } from './LossesCard';
-import { RemarksCard } from './RemarksCard';
+import { DebriefTextCard } from './DebriefTextCard';
 import { SkippedChecks } from './SkippedChecks';
 
 /** The modelled current can explain a finding about pointing. */
@@ -83,35 +83,35 @@ export function DebriefTab(tabProps: SummaryTabProps): ReactElement {
           />
         </Banner>
       )}
-      <RemarksCard
+      <DebriefTextCard
         icon="stopwatch-outline"
         title={t('debrief.losses.ownTrackTitle')}
-        remarks={describeOwnTrackLosses(debrief).map((evidence) => ({ evidence }))}
+        entries={describeOwnTrackLosses(debrief).map((evidence) => ({ evidence }))}
       />
-      <RemarksCard
+      <DebriefTextCard
         icon="barbell-outline"
         title={t('debrief.practice')}
-        remarks={practice ? [describePractice(practice, displayUnits)] : []}
+        entries={practice ? [describePractice(practice, displayUnits)] : []}
       />
-      <RemarksCard
+      <DebriefTextCard
         icon="thumbs-up-outline"
         title={t('debrief.strengths')}
-        remarks={strengths.map((strength) => ({
+        entries={strengths.map((strength) => ({
           evidence: describeStrength(strength, displayUnits),
         }))}
       />
       {legs.length > 1 && <LegLossesCard legs={legs} />}
-      <RemarksCard
+      <DebriefTextCard
         icon="repeat-outline"
         title={t('debrief.findings')}
-        remarks={listOtherFindings(debrief).map((finding) =>
+        entries={listOtherFindings(debrief).map((finding) =>
           describeFinding(finding, displayUnits),
         )}
       />
-      <RemarksCard
+      <DebriefTextCard
         icon="water-outline"
         title={t('debrief.observations')}
-        remarks={observations.filter(({ isWarning }) => !isWarning)}
+        entries={observations.filter(({ isWarning }) => !isWarning)}
       />
       {findings.map(getCheckName).includes('pointing') && <CurrentRequest sessionId={session.id} />}
       <ProGate feature="debrief" />

@@ -37,7 +37,7 @@ function ExpandableLoss({ loss, detail, maxS, children }: ExpandableLossProps): 
   );
 }
 
-/** The losses as ranked bars. A press opens one, with its costliest moments on a map. */
+/** The losses as ranked bars. A press expands one, with its largest events on a map. */
 export function LossesCard({
   debrief,
   events,

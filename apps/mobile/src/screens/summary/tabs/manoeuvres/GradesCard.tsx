@@ -16,14 +16,14 @@ export function GradesCard({ manoeuvres }: Pick<SessionReport, 'manoeuvres'>): R
     <Card icon="ribbon-outline" title={t('summary.manoeuvres.grades')}>
       <View style={styles.grades}>
         {GRADES.map((grade) => {
-          const count = manoeuvres.filter((manoeuvre) => manoeuvre.grade === grade).length;
-          const label = t('summary.manoeuvres.gradeCount', { grade, count });
+          const gradeCount = manoeuvres.filter((manoeuvre) => manoeuvre.grade === grade).length;
+          const label = t('summary.manoeuvres.gradeCount', { grade, count: gradeCount });
           return (
             <View key={grade} accessible aria-label={label}>
               <View aria-hidden style={styles.grade}>
                 <GradeBadge grade={grade} />
-                <Text variant="number" color={count > 0 ? 'text' : 'secondaryText'}>
-                  {count}
+                <Text variant="number" color={gradeCount > 0 ? 'text' : 'secondaryText'}>
+                  {gradeCount}
                 </Text>
               </View>
             </View>

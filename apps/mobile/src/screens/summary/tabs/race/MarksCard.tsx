@@ -8,8 +8,7 @@ import { DataTable } from '@/components/table/DataTable';
 import { useUnits } from '@/hooks/useUnits';
 import { formatNumber, formatTime } from '@/i18n/format';
 import { formatLegName } from '@/i18n/formatLeg';
-
-import { openRaceEditor } from '../../../races/raceNavigation';
+import { openRaceEditor } from '@/screens/navigation';
 
 export function MarksCard({
   sessionId,

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
 import { useLastLine } from '@/hooks/useRaces';
+import { openRaces } from '@/screens/navigation';
 
-import { openRaces } from '../../../races/raceNavigation';
 import { RacesCard } from '../../../races/RacesCard';
 import type { SummaryTabProps } from '../../types';
 import { SteadySailingCard } from '../SteadySailingCard';

@@ -11,12 +11,12 @@ import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
 import { useUnits } from '@/hooks/useUnits';
 import { formatNumber, formatTime } from '@/i18n/format';
+import { openRaceEditor } from '@/screens/navigation';
 import { spacing } from '@/theme';
 import { formatLineDistance, formatStartTiming } from '@/widgets/formatStartReadings';
 import { LineBiasCells } from '@/widgets/LineBiasCells';
 import { ReadingCell } from '@/widgets/ReadingCell';
 
-import { openRaceEditor } from '../../../races/raceNavigation';
 import { StartApproach } from './StartApproach';
 
 function describeLinePosition({ fractionFromPin, lengthM }: LineReport, t: TFunction): string {

@@ -9,7 +9,7 @@ import { DataTable } from '@/components/table/DataTable';
 import { useUnits } from '@/hooks/useUnits';
 import { describeLeg, formatLegName } from '@/i18n/formatLeg';
 import { spacing } from '@/theme';
-import { formatMetricValue } from '@/widgets/formatMetric';
+import { formatMetricValue } from '@/widgets/metrics';
 
 import { createMetricColumns } from '../../statisticsTable';
 

@@ -6,7 +6,7 @@ import { Card } from '@/components/Card';
 import { createSpeedPoints } from '@/components/charts/createSpeedPoints';
 import { LineChart } from '@/components/charts/LineChart';
 import { useUnits } from '@/hooks/useUnits';
-import { formatMetricValue } from '@/widgets/formatMetric';
+import { formatMetricValue } from '@/widgets/metrics';
 
 export const SpeedChartCard = memo(function SpeedChartCard({
   vertices,

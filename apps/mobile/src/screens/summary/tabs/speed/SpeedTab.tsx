@@ -1,12 +1,31 @@
+import type { PointOfSail, SessionReport } from '@luffline/core';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import type { SummaryTabProps } from '../../types';
+import { SteadySailingCard } from '../SteadySailingCard';
 import { HeelTrimCard } from './HeelTrimCard';
 import { LegsCard } from './LegsCard';
-import { PointsOfSailCard } from './PointsOfSailCard';
 import { PolarPrompt } from './PolarPrompt';
 import { SpeedChartCard } from './SpeedChartCard';
 import { TargetsCard } from './TargetsCard';
+
+const POINTS_OF_SAIL: PointOfSail[] = ['upwind', 'reach', 'downwind'];
+
+function PointsOfSailCard({ pointsOfSail }: Pick<SessionReport, 'pointsOfSail'>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <SteadySailingCard
+      icon="navigate-outline"
+      title={t('summary.speed.byPointOfSail')}
+      groups={POINTS_OF_SAIL.map((type) => ({
+        label: t(`common.pointOfSail.${type}`),
+        type,
+        statistics: pointsOfSail[type].both,
+      }))}
+    />
+  );
+}
 
 export function SpeedTab({ session, report }: SummaryTabProps): ReactElement {
   const { legs, wind, totals, pointsOfSail, heelTrimSeries } = report;

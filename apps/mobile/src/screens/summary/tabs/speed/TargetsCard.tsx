@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/Card';
 import { DataTable } from '@/components/table/DataTable';
 import { useUnits } from '@/hooks/useUnits';
-import { formatMetricValue } from '@/widgets/formatMetric';
+import { formatMetricValue } from '@/widgets/metrics';
 
 import { createMetricColumns } from '../../statisticsTable';
 

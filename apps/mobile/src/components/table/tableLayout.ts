@@ -1,6 +1,22 @@
+import type { Unit } from '@luffline/protocol';
+
 import { MONOSPACE_CHARACTER_WIDTH, spacing, typography } from '@/theme';
 
-import type { TableColumn, TableRow } from './types';
+export interface TableColumn {
+  label: string;
+  unit?: Unit | null;
+}
+
+export interface TableRow {
+  key: string | number;
+  label: string;
+  /** A second line below the label. */
+  detail?: string;
+  /** One formatted value for each column, without its unit. */
+  values: string[];
+  onPress?(): void;
+  isSelected?: boolean;
+}
 
 // Widths in points at the default text size.
 const VALUE_CHARACTER_WIDTH = typography.number.fontSize * MONOSPACE_CHARACTER_WIDTH;

@@ -6,29 +6,33 @@ import type { IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { createStylesHook, radii, spacing } from '@/theme';
 
-interface RemarksCardProps {
+interface DebriefTextCardProps {
   icon: IconName;
   title: string;
-  remarks: { title?: string; evidence: string; drill?: string }[];
+  entries: { title?: string; evidence: string; drill?: string }[];
 }
 
-/** Renders nothing without `remarks`. */
-export function RemarksCard({ icon, title, remarks }: RemarksCardProps): ReactElement | null {
+/** Renders nothing without `entries`. */
+export function DebriefTextCard({
+  icon,
+  title,
+  entries,
+}: DebriefTextCardProps): ReactElement | null {
   const styles = useStyles();
-  if (remarks.length === 0) return null;
+  if (entries.length === 0) return null;
   return (
     <Card icon={icon} title={title}>
-      {remarks.map((remark) => (
-        <View key={remark.evidence} style={styles.remark}>
-          {remark.title ? (
+      {entries.map((entry) => (
+        <View key={entry.evidence} style={styles.entry}>
+          {entry.title ? (
             <Text role="heading" variant="section">
-              {remark.title}
+              {entry.title}
             </Text>
           ) : null}
-          <Text>{remark.evidence}</Text>
-          {remark.drill ? (
+          <Text>{entry.evidence}</Text>
+          {entry.drill ? (
             <View style={styles.drill}>
-              <Text>{remark.drill}</Text>
+              <Text>{entry.drill}</Text>
             </View>
           ) : null}
         </View>
@@ -38,7 +42,7 @@ export function RemarksCard({ icon, title, remarks }: RemarksCardProps): ReactEl
 }
 
 const useStyles = createStylesHook((colors) => ({
-  remark: { gap: spacing.sm },
+  entry: { gap: spacing.sm },
   drill: {
     padding: spacing.md,
     borderRadius: radii.input,
