@@ -6,7 +6,7 @@ import type { Sample } from './sample';
 import { findWindows } from './timeSeries';
 import type { HeadingSource, TrackPoint } from './types';
 import { SMOOTHING_WINDOW_S } from './velocity';
-import { discardImplausibleWaterSpeeds } from './waterSpeed';
+import { calibrateWaterSpeeds, discardImplausibleWaterSpeeds } from './waterSpeed';
 
 function* smoothHeadings(segment: Sample[]): Steps<void> {
   const easts = new Float64Array(segment.length);
@@ -86,6 +86,7 @@ export function* createSampleSegmentsInSteps(
     yield* smoothHeadings(segment);
     segments.push(segment);
   }
+  yield* calibrateWaterSpeeds(segments);
   return segments;
 }
 

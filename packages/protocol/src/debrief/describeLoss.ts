@@ -76,9 +76,9 @@ function formatSignedTime(lostS: number): string {
 
 /** Turns beside a mark or a line are not counted, so `count` can be less than the list of turns has. */
 function formatPart({ count, kind }: LossPart): string {
-  return kind === 'tack' || kind === 'gybe'
-    ? `${count} of your ${PART_NOUNS[kind]}s`
-    : formatCount(count, PART_NOUNS[kind]);
+  const noun = PART_NOUNS[kind];
+  if (kind === 'tack' || kind === 'gybe') return `${count} of your ${noun}s`;
+  return count === 1 ? `${/^[aeiou]/.test(noun) ? 'an' : 'a'} ${noun}` : formatCount(count, noun);
 }
 
 function describeParts(parts: LossPart[]): string {
@@ -146,7 +146,10 @@ export function describeLossDetail(loss: Loss, reference: Reference): string {
     isTurn &&
       avoidable.lostS >= 1 &&
       `Matching your better ${cause} of the day would save ${formatCost(avoidable)}.`,
-    cause === 'roundings' && 'A tack or gybe at a mark counts here.',
+    isTurn &&
+      (cause === 'roundings'
+        ? 'A tack or gybe at a mark counts here.'
+        : 'A turn near a mark counts under roundings, and one that gained counts as no loss.'),
     cause === 'speed' && describeSpeedLimits(reference),
   ]
     .filter(Boolean)
