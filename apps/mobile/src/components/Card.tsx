@@ -50,6 +50,28 @@ export function Card({
   );
 }
 
+/** The first row of a card that has no padding. It states the card's result. */
+export function CardHeadline({ text }: { text: string }): ReactElement {
+  const styles = useStyles();
+  return (
+    <Text variant="section" style={styles.headline}>
+      {text}
+    </Text>
+  );
+}
+
+/** The last row of a card that has no padding. */
+export function CardFootnote({ text }: { text: string }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.footnote, styles.divider]}>
+      <Text variant="caption" color="secondaryText">
+        {text}
+      </Text>
+    </View>
+  );
+}
+
 const useStyles = createStylesHook((colors) => ({
   card: {
     backgroundColor: colors.surface,
@@ -73,4 +95,6 @@ const useStyles = createStylesHook((colors) => ({
   instrument: { flexGrow: 1, padding: spacing.md, gap: spacing.md },
   form: { padding: spacing.lg, gap: spacing.lg },
   flush: { flexGrow: 1 },
+  headline: { padding: spacing.md },
+  footnote: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
 }));

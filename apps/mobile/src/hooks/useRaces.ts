@@ -10,10 +10,8 @@ import { useServices } from './useServices';
 import { useSessionReport } from './useSessionAnalysis';
 import { useToast } from './useToast';
 
-export type SessionRace = RaceReport;
-
 /** Returns a session's races in gun order, or null until it has been analysed. */
-export function useRaces(session: Session | null): SessionRace[] | null {
+export function useRaces(session: Session | null): RaceReport[] | null {
   return useSessionReport(session)?.races ?? null;
 }
 

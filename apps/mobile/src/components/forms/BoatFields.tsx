@@ -70,3 +70,23 @@ export function BoatFields({ control, canBeRival = true }: BoatFieldsProps): Rea
     </Card>
   );
 }
+
+const FIELD_NAMES = ['lengthM', 'bowOffsetM'] as const;
+
+export function DimensionFields({ control }: Pick<BoatForm, 'control'>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card variant="form">
+      {FIELD_NAMES.map((name) => (
+        <TextField
+          key={name}
+          control={control}
+          name={name}
+          inputMode="decimal"
+          label={t(`boats.fields.${name}.label`)}
+          hint={t(`boats.fields.${name}.hint`)}
+        />
+      ))}
+    </Card>
+  );
+}

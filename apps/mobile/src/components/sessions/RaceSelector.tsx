@@ -1,12 +1,11 @@
+import type { RaceReport } from '@luffline/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
-import type { SessionRace } from '@/hooks/useRaces';
 
 import { SegmentedControl } from '../SegmentedControl';
 
 interface RaceSelectorProps {
-  races: Pick<SessionRace, 'id' | 'number' | 'source'>[] | null;
+  races: Pick<RaceReport, 'id' | 'number' | 'source'>[] | null;
   /** Null selects the whole session. */
   raceId: string | null;
   onChange(raceId: string | null): void;

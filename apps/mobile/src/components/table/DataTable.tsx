@@ -9,7 +9,7 @@ import { MISSING_VALUE } from '@/i18n/format';
 import { createStylesHook, spacing } from '@/theme';
 
 import { Button } from '../Button';
-import { CardFootnote } from '../CardFootnote';
+import { CardFootnote } from '../Card';
 import { Text } from '../Text';
 import { DataTableRow } from './DataTableRow';
 import { fitColumnWidths, type TableColumn, type TableRow } from './tableLayout';

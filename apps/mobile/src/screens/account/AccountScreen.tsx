@@ -11,8 +11,7 @@ import { useServices } from '@/hooks/useServices';
 
 import { AccountActions } from './AccountActions';
 import { AdoptionCard } from './AdoptionCard';
-import { IdentityCard } from './IdentityCard';
-import { NoServerBanner } from './NoServerBanner';
+import { IdentityCard, NoServerBanner } from './IdentityCard';
 import { SubscriptionCard } from './SubscriptionCard';
 import { SyncCard } from './SyncCard';
 

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Grid } from '@/components/Grid';
@@ -44,5 +45,16 @@ export function IdentityCard(): ReactElement {
       </Card>
       {!isAuthenticated && <SignInPrompt message={t('account.expired.message')} />}
     </>
+  );
+}
+
+export function NoServerBanner(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Banner
+      tone="info"
+      title={t('account.noServer.title')}
+      message={t('account.noServer.message')}
+    />
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { BoatFields } from '@/components/forms/BoatFields';
+import { BoatFields, DimensionFields } from '@/components/forms/BoatFields';
 import { ListRow } from '@/components/ListRow';
 import { NotFound } from '@/components/NotFound';
 import { Screen } from '@/components/Screen';
@@ -18,7 +18,6 @@ import { useServices } from '@/hooks/useServices';
 
 import { openInstruments, openPolars } from '../navigation';
 import { DeleteBoatButton } from './DeleteBoatButton';
-import { DimensionFields } from './DimensionFields';
 
 function BoatEditor({ boat }: { boat: Boat }): ReactElement {
   const { t } = useTranslation();

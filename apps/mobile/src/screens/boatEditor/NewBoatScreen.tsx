@@ -3,14 +3,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
-import { BoatFields } from '@/components/forms/BoatFields';
+import { BoatFields, DimensionFields } from '@/components/forms/BoatFields';
 import { Screen } from '@/components/Screen';
 import { UnsavedChangesGuard } from '@/components/UnsavedChangesGuard';
 import { useBoatForm } from '@/hooks/forms/useBoatForm';
 import { useAction } from '@/hooks/useAction';
 import { useServices } from '@/hooks/useServices';
-
-import { DimensionFields } from './DimensionFields';
 
 export function NewBoatScreen(): ReactElement {
   const { t } = useTranslation();

@@ -1,3 +1,4 @@
+import type { RaceReport } from '@luffline/core';
 import { MAX_DAILY_QUESTION_COUNT } from '@luffline/protocol';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,12 +8,11 @@ import { EmptyState } from '@/components/EmptyState';
 import { SCREEN_CONTENT_STYLE } from '@/components/Screen';
 import { SuggestedQuestions } from '@/components/SuggestedQuestions';
 import type { Session } from '@/database/schema';
-import type { SessionRace } from '@/hooks/useRaces';
 import { useSessionReport } from '@/hooks/useSessionAnalysis';
 
 interface EmptyThreadProps {
   session: Session;
-  race: SessionRace | null;
+  race: RaceReport | null;
   onAsk(question: string): void;
 }
 

@@ -1,11 +1,11 @@
-import { mapPair, requireBoth, type Pair } from '@luffline/core';
+import { mapPair, requireBoth, type Pair, type RaceReport } from '@luffline/core';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import type { Session } from '@/database/schema';
 import { useBoats, useOwnBoats } from '@/hooks/useBoats';
 import { useQuery } from '@/hooks/useQuery';
-import { useRaces, type SessionRace } from '@/hooks/useRaces';
+import { useRaces } from '@/hooks/useRaces';
 import { useFinishedSession } from '@/hooks/useSession';
 
 import type { FleetParams } from '../fleet/fleetNavigation';
@@ -18,9 +18,9 @@ export const COMPARISON_SIDES: Pair<ComparisonSide> = ['first', 'second'];
 export interface ComparedSession {
   session: Session;
   /** Null while the track loads. */
-  races: SessionRace[] | null;
+  races: RaceReport[] | null;
   /** Null for the whole session. */
-  race: SessionRace | null;
+  race: RaceReport | null;
 }
 
 /** Reads the route's `first` and `firstRaceId`, or `second` and `secondRaceId`. */

@@ -1,21 +1,51 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ComponentType, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { LoadingState } from '@/components/LoadingState';
 import { NotFound } from '@/components/NotFound';
 import { ProGate } from '@/components/ProGate';
 import { Screen } from '@/components/Screen';
+import type { Session } from '@/database/schema';
 import { useIsPro } from '@/hooks/usePro';
+import { useQuery } from '@/hooks/useQuery';
 import { useFinishedSession } from '@/hooks/useSession';
+import { useAnalysisPriority, useHasAnalysisFailed } from '@/hooks/useSessionAnalysis';
+import { useTrackImport } from '@/screens/import/useTrackImport';
+import { AnalysisFailureBanner } from '@/screens/summary/SummaryContent';
 
 import type { FleetParams } from './fleetNavigation';
 import { resolveSelection, type FleetSelection, type LoadedFleet } from './fleetSelection';
-import { FleetUnavailable } from './FleetUnavailable';
 import { useFleet, useFleetTracks, type TrackLoad } from './useFleet';
+
+/** Explains why `session` has no fleet report, and offers the next step. */
+function FleetUnavailable({ session }: { session: Session }): ReactElement {
+  const { t } = useTranslation();
+  const hasFailed = useHasAnalysisFailed(session.id);
+  const fleet = useQuery(({ fleets }) => fleets.findFleet(session.id), [session.id]);
+  const pickFiles = useTrackImport({ isRival: true });
+  useAnalysisPriority(session);
+
+  if (hasFailed) return <AnalysisFailureBanner />;
+  if (fleet || session.state !== 'processed')
+    return <LoadingState message={t('fleet.analysing')} />;
+  return (
+    <EmptyState
+      icon="people-outline"
+      title={t('fleet.none.title')}
+      message={t('fleet.none.message')}
+    >
+      <Button icon="download-outline" label={t('import.action')} onPress={pickFiles} />
+    </EmptyState>
+  );
+}
 
 export interface FleetContentProps {
   fleet: LoadedFleet;
   selection: FleetSelection;
-  load: TrackLoad;
+  trackLoad: TrackLoad;
 }
 
 interface FleetLoaderProps {
@@ -30,11 +60,13 @@ export function FleetLoader({ title, Content }: FleetLoaderProps): ReactElement 
   const session = useFinishedSession(params.sessionId);
   const fleet = useFleet(params.sessionId);
   const isPro = useIsPro();
-  const load = useFleetTracks(isPro ? fleet : null);
+  const trackLoad = useFleetTracks(isPro ? fleet : null);
 
   if (!session) return <NotFound />;
   if (isPro && fleet)
-    return <Content fleet={fleet} selection={resolveSelection(fleet, params)} load={load} />;
+    return (
+      <Content fleet={fleet} selection={resolveSelection(fleet, params)} trackLoad={trackLoad} />
+    );
   return (
     <Screen title={title}>
       <ProGate feature="compare">

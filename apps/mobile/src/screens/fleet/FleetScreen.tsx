@@ -19,7 +19,7 @@ import { RaceDebrief } from './RaceDebrief';
 import { FleetWindCard } from './tabs/FleetWindCard';
 import { SpeedTest } from './tabs/SpeedTest';
 
-function FleetContent({ fleet, selection, load }: FleetContentProps): ReactElement {
+function FleetContent({ fleet, selection, trackLoad }: FleetContentProps): ReactElement {
   const { t } = useTranslation();
   const units = useUnits();
   const { pdf } = useServices().ports;
@@ -28,7 +28,7 @@ function FleetContent({ fleet, selection, load }: FleetContentProps): ReactEleme
     names,
     report: { windSeries },
   } = fleet;
-  const { tracks } = load;
+  const { tracks } = trackLoad;
   const race = raceSelection?.race;
   const boatCount = (race?.boats ?? fleet.sessionIds).length;
   const shareAction = useAction(
@@ -66,7 +66,7 @@ function FleetContent({ fleet, selection, load }: FleetContentProps): ReactEleme
         ])}
       </Text>
       {raceSelection ? (
-        <RaceDebrief {...raceSelection} fleet={fleet} params={params} load={load} />
+        <RaceDebrief {...raceSelection} fleet={fleet} params={params} trackLoad={trackLoad} />
       ) : (
         <>
           <Banner tone="info" title={t('fleet.noRace.title')} message={t('fleet.noRace.message')}>
@@ -76,7 +76,7 @@ function FleetContent({ fleet, selection, load }: FleetContentProps): ReactEleme
               onPress={() => openRaces(subjectId)}
             />
           </Banner>
-          <SpeedTest fleet={fleet} subjectId={subjectId} timeRange={fleet} load={load} />
+          <SpeedTest fleet={fleet} subjectId={subjectId} timeRange={fleet} trackLoad={trackLoad} />
           <FleetWindCard windSeries={windSeries} sessionId={subjectId} />
         </>
       )}

@@ -1,22 +1,49 @@
+import type { FleetRace } from '@luffline/core';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { SegmentedControl } from '@/components/SegmentedControl';
 import { TabBar } from '@/components/TabBar';
 import { Text } from '@/components/Text';
+import { formatTime } from '@/i18n/format';
 import { describeResult } from '@/i18n/formatFleet';
 import { spacing } from '@/theme';
 
 import { BoatSheet } from './BoatSheet';
-import { FleetRaceSelector } from './FleetRaceSelector';
 import { GainsTab } from './tabs/GainsTab';
 import { ResultsTab } from './tabs/ResultsTab';
 import { SpeedTab } from './tabs/SpeedTab';
 import { StartTab } from './tabs/StartTab';
-import type { RaceTabProps } from './tabs/types';
+import type { RaceTabProps } from './tabs/raceTab';
 import { WindTab } from './tabs/WindTab';
+
+interface FleetRaceSelectorProps {
+  races: FleetRace[];
+  gunT: number;
+}
+
+function FleetRaceSelector({ races, gunT }: FleetRaceSelectorProps): ReactElement | null {
+  const { t } = useTranslation();
+  if (races.length < 2) return null;
+  // Classes that start separately each have a race 1.
+  const areNumbersUnique = new Set(races.map(({ number }) => number)).size === races.length;
+  return (
+    <SegmentedControl
+      label={t('fleet.race')}
+      options={races.map(({ number, gunT: value }) => ({
+        value,
+        label: areNumbersUnique
+          ? t('races.name', { number })
+          : t('fleet.raceAt', { number, time: formatTime(value, 'time') }),
+      }))}
+      value={gunT}
+      onChange={(value) => router.setParams({ gunT: value })}
+    />
+  );
+}
 
 const TABS = [
   { key: 'results', Content: ResultsTab },
@@ -26,7 +53,7 @@ const TABS = [
   { key: 'speed', Content: SpeedTab },
 ] as const;
 
-/** One race as one boat saw it. The route's parameters hold what is selected. */
+/** One race, relative to the subject. The route's parameters hold the selection. */
 export function RaceDebrief(props: RaceTabProps): ReactElement {
   const { fleet, race, subject } = props;
   const { t } = useTranslation();

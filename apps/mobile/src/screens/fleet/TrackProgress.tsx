@@ -10,14 +10,14 @@ import { spacing } from '@/theme';
 import type { TrackLoad } from './useFleet';
 
 interface TrackProgressProps {
-  load: TrackLoad;
+  trackLoad: TrackLoad;
   /** That of the content that replaces it, in points, so that nothing below it moves. */
   minHeight?: number;
 }
 
-export function TrackProgress({ load, minHeight }: TrackProgressProps): ReactElement {
+export function TrackProgress({ trackLoad, minHeight }: TrackProgressProps): ReactElement {
   const { t } = useTranslation();
-  const fraction = useStore(load.progressStore);
+  const fraction = useStore(trackLoad.progressStore);
   return (
     <View style={[styles.container, { minHeight }]}>
       <Text color="secondaryText" align="center">

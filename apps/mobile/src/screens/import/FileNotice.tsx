@@ -4,9 +4,9 @@ import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useArchiveTransfer } from '@/components/archive/useArchiveTransfer';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import { useArchiveTransfer } from '@/components/useArchiveTransfer';
 import { useServices } from '@/hooks/useServices';
 import type { PickedFile } from '@/ports/files';
 import { describeError } from '@/services/errors';

@@ -17,11 +17,11 @@ import { usePolarForm } from '@/hooks/forms/usePolarForm';
 import { useAction } from '@/hooks/useAction';
 import { useServices } from '@/hooks/useServices';
 import { useToast } from '@/hooks/useToast';
+import { AddPolarButtons } from '@/screens/polars/AddPolarControls';
 import type { PolarDraft } from '@/services/polars/polarLibrary';
 
 import { CellInput } from './CellInput';
 import { DetailsView } from './DetailsView';
-import { PolarEditorActions } from './PolarEditorActions';
 import { TargetsView } from './TargetsView';
 
 const VIEWS = ['grid', 'diagram', 'details'] as const;
@@ -93,7 +93,7 @@ export function PolarEditor({ draft, preview, learnedPolar }: PolarEditorProps):
   return (
     <Screen
       title={t('polars.editor.title')}
-      headerActions={!preview && <PolarEditorActions boatId={draft.boatId} />}
+      headerActions={!preview && <AddPolarButtons boatId={draft.boatId} />}
       isScrollable={false}
       footer={renderFooter()}
     >

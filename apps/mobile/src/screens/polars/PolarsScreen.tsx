@@ -11,7 +11,7 @@ import { Screen } from '@/components/Screen';
 import { useBoat } from '@/hooks/useBoats';
 import { useQuery } from '@/hooks/useQuery';
 
-import { AddPolarCard } from './AddPolarCard';
+import { AddPolarCard } from './AddPolarControls';
 import { PolarRow } from './PolarRow';
 
 export function PolarsScreen(): ReactElement {

@@ -10,8 +10,7 @@ import { formatSignedNumber } from '@/i18n/format';
 import { formatMetricValue, METRICS } from '@/widgets/metrics';
 import { ReadingCell } from '@/widgets/ReadingCell';
 
-import { createTrendSeries } from './createTrendSeries';
-import { formatBandName } from './formatProgress';
+import { createTrendSeries, formatBandName } from './formatProgress';
 
 /** The metrics and chart of a band that has at least one result. */
 export function BandChart({ band, metric, results, best, trend }: BandProgress): ReactElement {

@@ -10,7 +10,7 @@ import { DataTable } from '@/components/table/DataTable';
 import { formatNumber, formatSignedNumber } from '@/i18n/format';
 import { spacing } from '@/theme';
 
-import { createTrendSeries } from './createTrendSeries';
+import { createTrendSeries } from './formatProgress';
 
 interface LossProgressCardProps {
   bandName: string;

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { CardFootnote } from '@/components/CardFootnote';
+import { CardFootnote } from '@/components/Card';
 import { LoadingState } from '@/components/LoadingState';
 import { Text } from '@/components/Text';
 import { TrackView } from '@/components/track/TrackView';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useArchiveTransfer } from '@/components/archive/useArchiveTransfer';
 import { Card } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
+import { useArchiveTransfer } from '@/components/useArchiveTransfer';
 
 export function ArchiveCard(): ReactElement {
   const { t } = useTranslation();

@@ -1,3 +1,4 @@
+import type { RaceReport } from '@luffline/core';
 import { isSameDay } from 'date-fns/isSameDay';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -5,13 +6,12 @@ import type { ReactElement } from 'react';
 import { RaceSelector } from '@/components/sessions/RaceSelector';
 import { Text } from '@/components/Text';
 import { useBoat } from '@/hooks/useBoats';
-import type { SessionRace } from '@/hooks/useRaces';
 import { formatTime, joinDetails } from '@/i18n/format';
 
 import type { SummaryTabProps } from './types';
 
 interface SessionHeadingProps extends Omit<SummaryTabProps, 'report'> {
-  races: SessionRace[] | null;
+  races: RaceReport[] | null;
 }
 
 /** The header truncates a longer name. */

@@ -13,7 +13,7 @@ import { useServices } from '@/hooks/useServices';
 import type { ProFeature } from '@/store/upgradeStore';
 
 import { AdoptionCard } from '../AdoptionCard';
-import { NoServerBanner } from '../NoServerBanner';
+import { NoServerBanner } from '../IdentityCard';
 import { RestoreButton } from '../RestoreButton';
 import { SignInFlow } from '../signIn/SignInFlow';
 import { FeatureOverview } from './FeatureOverview';

@@ -45,7 +45,7 @@ function listTimelineRaces(races: FleetRace[], sessionId: string): TimelineRace[
   });
 }
 
-/** Returns the tracks that the fleet camera follows. A boat that retires would draw it away. */
+/** Returns the tracks that the fleet camera follows. It excludes boats that did not finish. */
 function listFleetIndices(tracks: FleetTrack[], race: FleetRace | undefined): number[] {
   const finisherIds = race?.boats
     .filter(({ finishT }) => finishT !== null)

@@ -25,7 +25,7 @@ import { FleetReplay } from './FleetReplay';
 
 const PRE_START_MS = 3 * MINUTE_MS;
 
-/** Each boat leaves shortly after its finish, so that the camera does not follow it home. */
+/** Each track ends shortly after its finish, so that the camera stays on the course. */
 function selectRaceTracks(
   { boats, gunT, timeRange }: FleetRace,
   tracks: FleetTrack[],
@@ -42,7 +42,7 @@ function selectRaceTracks(
 function FleetReplayContent({
   fleet,
   selection: { subjectId, raceSelection },
-  load,
+  trackLoad,
 }: FleetContentProps): ReactElement {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -59,14 +59,14 @@ function FleetReplayContent({
   );
   const playedRaces = useMemo(() => (race ? [race] : subjectRaces), [race, subjectRaces]);
   const tracks = useMemo(() => {
-    const allTracks = load.tracks ?? [];
+    const allTracks = trackLoad.tracks ?? [];
     return (race ? selectRaceTracks(race, allTracks) : allTracks)
       .filter(({ samples }) => samples.length > 1)
       .sort(
         (first, second) =>
           Number(second.sessionId === subjectId) - Number(first.sessionId === subjectId),
       );
-  }, [load.tracks, race, subjectId]);
+  }, [trackLoad.tracks, race, subjectId]);
   const replay = useMemo(
     () =>
       createReplay(
@@ -95,8 +95,8 @@ function FleetReplayContent({
         )
       }
     >
-      {!load.tracks && <TrackProgress load={load} />}
-      {load.tracks && !replay && (
+      {!trackLoad.tracks && <TrackProgress trackLoad={trackLoad} />}
+      {trackLoad.tracks && !replay && (
         <EmptyState
           icon="play-circle-outline"
           title={t('replay.empty.title')}

@@ -13,7 +13,7 @@ export interface HighlightSelection {
   toggleBoat(sessionId: string): void;
 }
 
-const DEFAULT_COUNT = 3;
+const DEFAULT_HIGHLIGHT_COUNT = 3;
 
 /** Starts with the first track and the first of `rivalIds`. A boat keeps its colour throughout. */
 export function useHighlights(
@@ -25,7 +25,10 @@ export function useHighlights(
   // Indexed like `boatColors`.
   const [slots, setSlots] = useState(() => {
     const [subjectId, ...otherIds] = tracks.map(({ sessionId }) => sessionId);
-    const ids = [...new Set([subjectId, ...rivalIds, ...otherIds])].slice(0, DEFAULT_COUNT);
+    const ids = [...new Set([subjectId, ...rivalIds, ...otherIds])].slice(
+      0,
+      DEFAULT_HIGHLIGHT_COUNT,
+    );
     return boatColors.map((_, index) => ids.at(index));
   });
   const highlights = useMemo(

@@ -22,7 +22,7 @@ import { TrackProgress } from '../TrackProgress';
 import { GainBar } from './GainBar';
 import { LeadChart } from './LeadChart';
 import { ReferenceSelector } from './ReferenceSelector';
-import type { RaceTabProps } from './types';
+import type { RaceTabProps } from './raceTab';
 
 const NO_BREAK_SPACE = '\u00A0';
 
@@ -33,7 +33,7 @@ export function GainsTab(props: RaceTabProps): ReactElement {
     subject,
     reference,
     params,
-    load,
+    trackLoad,
   } = props;
   const { t } = useTranslation();
   const units = useUnits();
@@ -117,10 +117,10 @@ export function GainsTab(props: RaceTabProps): ReactElement {
         {t('fleet.gains.footnote')}
       </Text>
       <Card>
-        {load.tracks ? (
-          <LeadChart {...props} tracks={load.tracks} />
+        {trackLoad.tracks ? (
+          <LeadChart {...props} tracks={trackLoad.tracks} />
         ) : (
-          <TrackProgress load={load} />
+          <TrackProgress trackLoad={trackLoad} />
         )}
       </Card>
     </>

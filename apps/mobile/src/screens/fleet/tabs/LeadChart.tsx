@@ -7,7 +7,7 @@ import type { ChartData } from '@/components/charts/types';
 import { describeGainReference } from '@/i18n/formatFleet';
 import { useTheme } from '@/theme';
 
-import type { RaceTabProps } from './types';
+import type { RaceTabProps } from './raceTab';
 
 /** The subject's lead on the reference over time, so a rising line is a gain. */
 export function LeadChart({

@@ -12,7 +12,7 @@ import { describeMarksLed, formatGap } from '@/i18n/formatFleet';
 import { formatLegName } from '@/i18n/formatLeg';
 import { spacing } from '@/theme';
 
-import type { RaceTabProps } from './types';
+import type { RaceTabProps } from './raceTab';
 
 /** Every boat's rank and gap at one mark, by default the finish. */
 export function MarkOrderCard({ fleet: { names }, race, subject }: RaceTabProps): ReactElement {

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { SegmentedControl } from '@/components/SegmentedControl';
 
 import { BoatSheet } from '../BoatSheet';
-import type { RaceTabProps } from './types';
+import type { RaceTabProps } from './raceTab';
 
 const OPTIONS = ['median', 'winner', 'boat'] as const;
 

@@ -14,8 +14,7 @@ import { FleetMap } from '../FleetMap';
 import { openFleetReplay } from '../fleetNavigation';
 import { EditRaceButton } from './EditRaceButton';
 import { MarkOrderCard } from './MarkOrderCard';
-import type { RaceTabProps } from './types';
-import { useRaceSections } from './useRaceSections';
+import { useRaceSections, type RaceTabProps } from './raceTab';
 
 /** Returns the leader's margin at the end of a leg, as a negative gap. */
 function formatLead({ boats }: FleetRace, legIndex: number): string {
@@ -26,7 +25,7 @@ function formatLead({ boats }: FleetRace, legIndex: number): string {
 }
 
 export function ResultsTab(props: RaceTabProps): ReactElement {
-  const { fleet, race, subject, params, load } = props;
+  const { fleet, race, subject, params, trackLoad } = props;
   const { t } = useTranslation();
   const sections = useRaceSections(props, race.timeRange);
   const name = fleet.names[subject.sessionId];
@@ -36,7 +35,7 @@ export function ResultsTab(props: RaceTabProps): ReactElement {
       <Card variant="flush">
         <FleetMap
           description={t('fleet.results.map', { name })}
-          load={load}
+          trackLoad={trackLoad}
           sections={sections}
           height={300}
           {...selectFleetRaceLayers(race)}

@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { SegmentedControl } from '@/components/SegmentedControl';
 
 import { SpeedTest } from './SpeedTest';
-import type { RaceTabProps } from './types';
+import type { RaceTabProps } from './raceTab';
 
 /** With less time than this outside the race, the boats had no tuning run to test. */
 const MIN_TIME_OUTSIDE_RACE_MS = 10 * MINUTE_MS;
 
-export function SpeedTab({ fleet, race, subject, load }: RaceTabProps): ReactElement {
+export function SpeedTab({ fleet, race, subject, trackLoad }: RaceTabProps): ReactElement {
   const { t } = useTranslation();
   const [scope, setScope] = useState<'race' | 'session'>('race');
   const outsideRaceMs = getDurationMs(fleet) - getDurationMs(race.timeRange);
@@ -34,7 +34,7 @@ export function SpeedTab({ fleet, race, subject, load }: RaceTabProps): ReactEle
         {...scopeProps}
         fleet={fleet}
         subjectId={subject.sessionId}
-        load={load}
+        trackLoad={trackLoad}
       />
     </>
   );

@@ -37,10 +37,10 @@ interface SpeedTestProps {
   timeRange: TimeRange;
   /** Limits the test to the boats of this race. */
   race?: FleetRace;
-  load: TrackLoad;
+  trackLoad: TrackLoad;
 }
 
-interface PeriodTestProps extends Pick<SpeedTestProps, 'fleet' | 'subjectId' | 'load'> {
+interface PeriodTestProps extends Pick<SpeedTestProps, 'fleet' | 'subjectId' | 'trackLoad'> {
   tracks: FleetTrack[];
   /** The subject's, with at least two. */
   samples: Sample[];
@@ -49,7 +49,13 @@ interface PeriodTestProps extends Pick<SpeedTestProps, 'fleet' | 'subjectId' | '
 const DURATION_OPTIONS_MIN = [1, 2, 3, 5];
 const STEP_MS = 20_000;
 
-function PeriodTest({ fleet, subjectId, load, tracks, samples }: PeriodTestProps): ReactElement {
+function PeriodTest({
+  fleet,
+  subjectId,
+  trackLoad,
+  tracks,
+  samples,
+}: PeriodTestProps): ReactElement {
   const { t } = useTranslation();
   const limits = getTrackRange(samples);
   const [period, setPeriod] = useState(() => suggestPeriod(fleet.report.races, limits));
@@ -123,7 +129,7 @@ function PeriodTest({ fleet, subjectId, load, tracks, samples }: PeriodTestProps
         />
       </Card>
       <SpeedTestResults
-        load={load}
+        trackLoad={trackLoad}
         fleet={fleet}
         subjectId={subjectId}
         tracks={tracks}
@@ -138,15 +144,15 @@ export function SpeedTest({
   subjectId,
   timeRange,
   race,
-  load,
+  trackLoad,
 }: SpeedTestProps): ReactElement {
   const { t } = useTranslation();
   const tracks = useMemo(
     () =>
-      load.tracks?.filter(
+      trackLoad.tracks?.filter(
         (track) => !race || race.boats.some(({ sessionId }) => sessionId === track.sessionId),
       ),
-    [load.tracks, race],
+    [trackLoad.tracks, race],
   );
   const samples = useMemo(
     () =>
@@ -156,10 +162,16 @@ export function SpeedTest({
       ),
     [tracks, subjectId, timeRange],
   );
-  if (!tracks) return <TrackProgress load={load} />;
+  if (!tracks) return <TrackProgress trackLoad={trackLoad} />;
   if (samples.length < 2) return <Banner tone="info" message={t('replay.empty.message')} />;
   return (
-    <PeriodTest load={load} fleet={fleet} subjectId={subjectId} tracks={tracks} samples={samples} />
+    <PeriodTest
+      trackLoad={trackLoad}
+      fleet={fleet}
+      subjectId={subjectId}
+      tracks={tracks}
+      samples={samples}
+    />
   );
 }
 

@@ -9,7 +9,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
-import { Card } from '@/components/Card';
+import { Card, CardHeadline } from '@/components/Card';
 import { DataTable } from '@/components/table/DataTable';
 import { useUnits } from '@/hooks/useUnits';
 import { useTheme } from '@/theme';
@@ -17,13 +17,12 @@ import { useTheme } from '@/theme';
 import { FleetMap, highlightPair } from '../FleetMap';
 import type { LoadedFleet } from '../fleetSelection';
 import type { TrackLoad } from '../useFleet';
-import { CardHeadline } from './CardHeadline';
 import { listRoundingTs } from './testPeriod';
 
 interface SpeedTestResultsProps {
   fleet: LoadedFleet;
   subjectId: string;
-  load: TrackLoad;
+  trackLoad: TrackLoad;
   /** Those of `load` that take part. */
   tracks: FleetTrack[];
   period: TimeRange;
@@ -40,7 +39,7 @@ const COLUMNS = [
 export const SpeedTestResults = memo(function SpeedTestResults({
   fleet: { names, report },
   subjectId,
-  load,
+  trackLoad,
   tracks,
   period,
 }: SpeedTestResultsProps): ReactElement {
@@ -64,7 +63,7 @@ export const SpeedTestResults = memo(function SpeedTestResults({
     .find(Boolean)?.twdDeg;
   const hasRounding = listRoundingTs(report.races, period).length > 0;
 
-  function describeGround(boat: SpeedTestBoat): string {
+  function describeDistanceMadeGood(boat: SpeedTestBoat): string {
     return boat === boats[0]
       ? t('fleet.speed.madeGood', { distance: units.format(boat.madeGoodM, 'metres') })
       : t('fleet.speed.lost', { distance: units.format(boat.lostM, 'metres') });
@@ -81,7 +80,7 @@ export const SpeedTestResults = memo(function SpeedTestResults({
       />
       <FleetMap
         description={t('fleet.speed.map')}
-        load={load}
+        trackLoad={trackLoad}
         sections={sections}
         windUpDeg={twdDeg}
         height={200}
@@ -91,7 +90,7 @@ export const SpeedTestResults = memo(function SpeedTestResults({
         rows={boats.map((boat) => ({
           key: boat.sessionId,
           label: names[boat.sessionId],
-          detail: hasRounding ? undefined : describeGround(boat),
+          detail: hasRounding ? undefined : describeDistanceMadeGood(boat),
           values: columns.map(({ field, unit, decimalCount }) => {
             const value = boat[field];
             return units.formatValue(value && Math.abs(value), unit, decimalCount);

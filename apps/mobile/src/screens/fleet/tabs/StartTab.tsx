@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
+import { Card, CardHeadline } from '@/components/Card';
 import { Grid } from '@/components/Grid';
 import { DataTable } from '@/components/table/DataTable';
 import { Text } from '@/components/Text';
@@ -15,10 +15,8 @@ import { useTheme } from '@/theme';
 
 import { FleetMap } from '../FleetMap';
 import { openFleetReplay, START_LEAD_IN_MS } from '../fleetNavigation';
-import { CardHeadline } from './CardHeadline';
 import { EditRaceButton } from './EditRaceButton';
-import type { RaceTabProps } from './types';
-import { useRaceSections } from './useRaceSections';
+import { useRaceSections, type RaceTabProps } from './raceTab';
 
 const APPROACH_MS = 30_000;
 
@@ -41,13 +39,13 @@ function classifyStart(
 function StartMap(props: RaceTabProps): ReactElement {
   const {
     race: { gunT, line, legs },
-    load,
+    trackLoad,
   } = props;
   const { t } = useTranslation();
   const { colors } = useTheme();
   const sections = useRaceSections(props, { startT: gunT - APPROACH_MS, endT: gunT });
   const boats = sections.flatMap(({ sessionId, color }): BoatMarker[] => {
-    const track = load.tracks?.find((candidate) => candidate.sessionId === sessionId);
+    const track = trackLoad.tracks?.find((candidate) => candidate.sessionId === sessionId);
     const state = track && findBoatState(track.samples, gunT);
     if (!state) return [];
     return [
@@ -63,7 +61,7 @@ function StartMap(props: RaceTabProps): ReactElement {
   return (
     <FleetMap
       description={t('fleet.start.map')}
-      load={load}
+      trackLoad={trackLoad}
       sections={sections}
       boats={boats}
       course={{ line, marks: [] }}

@@ -2,7 +2,7 @@ import { sliceByTime, type CourseSide } from '@luffline/core';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card } from '@/components/Card';
+import { Card, CardHeadline } from '@/components/Card';
 import { DataTable } from '@/components/table/DataTable';
 import { formatDuration, formatNumber } from '@/i18n/format';
 import { describeSides } from '@/i18n/formatFleet';
@@ -10,9 +10,8 @@ import { formatLegName } from '@/i18n/formatLeg';
 import { useTheme } from '@/theme';
 
 import { FleetMap, type TrackSection } from '../FleetMap';
-import { CardHeadline } from './CardHeadline';
 import { FleetWindCard } from './FleetWindCard';
-import type { RaceTabProps } from './types';
+import type { RaceTabProps } from './raceTab';
 
 /** Into the theme's `boatColors`, whose first is the subject's. */
 const SIDE_COLOR_INDICES: Record<CourseSide, number> = { left: 1, middle: 3, right: 2 };
@@ -21,7 +20,7 @@ function BeatCard({
   fleet: { names },
   race,
   subject,
-  load,
+  trackLoad,
   legIndex,
 }: RaceTabProps & { legIndex: number }): ReactElement {
   const { t } = useTranslation();
@@ -59,7 +58,7 @@ function BeatCard({
       {leg.sides && (
         <FleetMap
           description={t('fleet.wind.map', { leg: title })}
-          load={load}
+          trackLoad={trackLoad}
           sections={sections}
           windUpDeg={leg.twdDeg}
           wind={{ twdDeg: leg.twdDeg, twsKn: null }}

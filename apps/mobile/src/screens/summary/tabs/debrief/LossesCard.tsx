@@ -4,8 +4,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '@/components/Card';
-import { CardFootnote } from '@/components/CardFootnote';
+import { Card, CardFootnote } from '@/components/Card';
 import { findMaxCostS, LossBar } from '@/components/LossBar';
 import { Text } from '@/components/Text';
 import { spacing } from '@/theme';

@@ -4,7 +4,15 @@ import { useMemo } from 'react';
 import { useTheme } from '@/theme';
 
 import { highlightPair, type TrackSection } from '../FleetMap';
-import type { RaceTabProps } from './types';
+import type { FleetParams } from '../fleetNavigation';
+import type { LoadedFleet, RaceSelection } from '../fleetSelection';
+import type { TrackLoad } from '../useFleet';
+
+export interface RaceTabProps extends RaceSelection {
+  fleet: LoadedFleet;
+  params: FleetParams;
+  trackLoad: TrackLoad;
+}
 
 /** Returns each boat's part of a period, up to its finish. The subject and its rival are named. */
 export function useRaceSections(

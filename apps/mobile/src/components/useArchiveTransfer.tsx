@@ -6,11 +6,11 @@ import { useServices } from '@/hooks/useServices';
 import type { PickedFile } from '@/ports/files';
 import type { ArchiveImportResult, TransferOptions } from '@/services/archive/importArchive';
 
-import { Banner } from '../Banner';
-import { Button } from '../Button';
-import { ProgressBar } from '../ProgressBar';
-import { Sheet } from '../Sheet';
-import { Text } from '../Text';
+import { Banner } from './Banner';
+import { Button } from './Button';
+import { ProgressBar } from './ProgressBar';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
 
 interface ArchiveTransfer {
   exportArchive(): Promise<void>;
