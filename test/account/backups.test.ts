@@ -8,6 +8,7 @@ import { makePro, signIn } from '@test/support/setPro';
 
 import { setUpRestorableServer } from './setUpRestorableServer';
 import {
+  AUTO_SYNC_DELAY_MS,
   buildStraightTrack,
   CLUB_RACE_DATA,
   launchPhonePair,
@@ -15,6 +16,7 @@ import {
   launchSignedInPhone,
   listSessionNames,
   readServerData,
+  runDueRequests,
   syncPhones,
   type TestAccount,
 } from './syncPhones';
@@ -28,6 +30,41 @@ test('an emptied server receives everything again', async () => {
   await syncPhones(phone);
 
   expect(await readServerData(server, account)).toEqual(CLUB_RACE_DATA);
+});
+
+describe('a monitored status', () => {
+  /** Resolves once a sync has started by itself and has ended. */
+  async function waitForSync({ services: { account } }: TestPhone) {
+    await new Promise((resolve) => account.sync.store.subscribe(resolve));
+    await account.queue.waitUntilIdle();
+  }
+
+  async function launchMonitoringPhone() {
+    const { account, phone } = await launchPhoneWithSyncedSession(server);
+    phone.services.account.sync.monitorStatus();
+    await runDueRequests(phone, AUTO_SYNC_DELAY_MS);
+    return { account, phone };
+  }
+
+  test('starts the upload within 10 s of a restore', async () => {
+    const { account, phone } = await launchMonitoringPhone();
+    server.restoreBackup();
+
+    phone.clock.advanceBy(10_000);
+    await waitForSync(phone);
+
+    expect(await readServerData(server, account)).toEqual(CLUB_RACE_DATA);
+  });
+
+  test('is not backed up within 10 s of a server failure', async () => {
+    const { phone } = await launchMonitoringPhone();
+    server.setFault({ kind: 'unavailable' });
+
+    phone.clock.advanceBy(10_000);
+    await waitForSync(phone);
+
+    expect(phone.services.account.sync.getStatus().isBackedUp).toBe(false);
+  });
 });
 
 test('a server that lost the account receives its data when the address registers again', async () => {

@@ -72,7 +72,7 @@ describe('after pg_restore undoes the deletion of one session and the upload of 
   });
 
   test('refreshing the status uploads the lost session', async () => {
-    phone.services.account.sync.refreshStatus();
+    phone.services.account.sync.monitorStatus();
     await phone.services.account.queue.waitUntilIdle();
 
     expect(listSessionNames(await launchSignedInPhone(server, account))).toEqual(['Added']);

@@ -26,7 +26,7 @@ export function SyncCard(): ReactElement | null {
   const isOnline = useIsOnline();
   const isAuthenticated = useIsAuthenticated();
   const syncAction = useAction(sync.syncNow);
-  useFocusEffect(sync.refreshStatus);
+  useFocusEffect(sync.monitorStatus);
   if (!status) return null;
 
   const { lastSyncedAt, error, failedRowCount, isBackedUp } = status;

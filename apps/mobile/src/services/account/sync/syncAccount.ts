@@ -80,6 +80,12 @@ export function uploadSessionDeletions(run: SyncRun): Promise<void> {
   return runWithResync(run, (attempt) => uploadRows(attempt, readDeletionBatch));
 }
 
+/** Returns whether the server has no row after the cursor. Rejects if it lacks the checkpoint. */
+export async function isServerUnchanged(run: SyncRun): Promise<boolean> {
+  const { latestRevision } = await fetchPage(run, 1);
+  return latestRevision === run.repositories.sync.accounts.getAccount(run.accountId).cursor;
+}
+
 /** Resolves only if the server now holds everything that this phone has marked as synced. */
 export function confirmSyncedData(run: SyncRun): Promise<void> {
   return detectServerLoss(run, () => fetchPage(run, 1));

@@ -9,6 +9,7 @@ import type { Credentials } from '../credentials';
 import type { RequestQueue } from '../../api/requestQueue';
 import {
   confirmSyncedData,
+  isServerUnchanged,
   requeueFailedRows,
   syncAccount,
   uploadSessionDeletions,
@@ -20,6 +21,8 @@ const REQUEST_KEY = 'sync';
 const CHANGE_DELAY_MS = 2000;
 /** How often an open app looks for changes from other devices. */
 const POLL_INTERVAL_MS = 5 * MINUTE_MS;
+/** How long a status on screen can lag behind a restore of the server. */
+const STATUS_CHECK_INTERVAL_MS = 10_000;
 
 interface SyncRequest {
   shouldRetryFailedRows: boolean;
@@ -43,8 +46,11 @@ export interface SyncService {
   store: SyncStore;
   /** Resolves after one attempt, whose result `getStatus` returns. */
   syncNow(): Promise<void>;
-  /** Starts a sync unless one is pending, so that `getStatus` describes the server as it is now. */
-  refreshStatus(): void;
+  /**
+   * Starts a sync, and then verifies `isBackedUp` against the server every few seconds until the
+   * returned function is called. Call it while the status is on screen.
+   */
+  monitorStatus(): () => void;
   /** Resolves only if the server confirms that it holds everything that is marked as synced. */
   confirmSyncedData(): Promise<void>;
   /** Returns null while nobody is signed in. */
@@ -132,6 +138,18 @@ export function launchSyncService(dependencies: SyncDependencies): SyncService {
     enqueueSyncIf((accountId) => !requests.findRequest(REQUEST_KEY) && hasRowsToUpload(accountId));
   }
 
+  /** Reports no progress, so that the status on screen changes only if a sync is needed. */
+  async function verifyBackup(): Promise<void> {
+    const canSync =
+      ports.network.isOnline() &&
+      credentials.store.getState().isAuthenticated &&
+      entitlementStore.getState().isEntitled;
+    if (!canSync || !ports.appState.isForeground() || requests.findRequest(REQUEST_KEY)) return;
+    const run = createRun(credentials.createAccountApi());
+    // The sync repeats a failed request, and stores its error in the status.
+    if (!(await isServerUnchanged(run).catch(() => false))) pollServer();
+  }
+
   function scheduleChangeCheck(): void {
     // Without an account nothing is uploaded, and signing in calls `pollServer`.
     if (isChangeCheckScheduled || !credentials.store.getState().account) return;
@@ -159,7 +177,15 @@ export function launchSyncService(dependencies: SyncDependencies): SyncService {
       await requests.waitUntilIdle();
     },
 
-    refreshStatus: pollServer,
+    monitorStatus() {
+      let cancelCheck = ports.clock.scheduleTimeout(checkStatus, STATUS_CHECK_INTERVAL_MS);
+      function checkStatus(): void {
+        cancelCheck = ports.clock.scheduleTimeout(checkStatus, STATUS_CHECK_INTERVAL_MS);
+        void verifyBackup();
+      }
+      pollServer();
+      return () => cancelCheck();
+    },
 
     confirmSyncedData: () => confirmSyncedData(createRun(credentials.createAccountApi())),
 
