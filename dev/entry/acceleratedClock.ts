@@ -14,7 +14,7 @@ const OFFSET_STORAGE_KEY = 'dev.clockOffsetMs';
 
 /** Keeps its lead over real time across reloads, so that time never runs backwards. */
 export async function createAcceleratedClock(storage: KeyValueStorage): Promise<AcceleratedClock> {
-  const realClock = createClockAdapter();
+  const realClock = createClockAdapter(Date.now);
   let savedOffsetMs = Number(await storage.getItem(OFFSET_STORAGE_KEY));
   let previousRealMs = realClock.getTimeMs();
   let speed = 1;

@@ -3,15 +3,19 @@ import type { Clock } from '@/ports/clock';
 export interface ManualClock extends Clock {
   /** Moves time forward, and runs each timeout that falls due at its own time. */
   advanceBy(durationMs: number): void;
+  /** Sets the clock forward or back, as a user does. No time passes. */
+  stepBy(stepMs: number): void;
 }
 
 export function createManualClock(startMs: number): ManualClock {
   let nowMs = startMs;
+  let bootTimeMs = startMs;
   /** Earliest first. */
   let timeouts: { dueMs: number; callback(): void }[] = [];
 
   return {
     getTimeMs: () => nowMs,
+    getBootTimeMs: () => bootTimeMs,
     yieldToUi: () => Promise.resolve(),
 
     scheduleTimeout(callback, delayMs) {
@@ -30,6 +34,12 @@ export function createManualClock(startMs: number): ManualClock {
         timeout.callback();
       }
       nowMs = endMs;
+    },
+
+    stepBy(stepMs) {
+      nowMs += stepMs;
+      bootTimeMs += stepMs;
+      for (const timeout of timeouts) timeout.dueMs += stepMs;
     },
   };
 }

@@ -62,6 +62,12 @@ export async function runDueRequests({ clock, services }: TestPhone, durationMs 
   await services.account.queue.waitUntilIdle();
 }
 
+/** Advances the server's and the phones' clocks, by default by less than `AUTO_SYNC_DELAY_MS`. */
+export function advanceClocks(server, phones: TestPhone[], durationMs = 100) {
+  server.advanceTime(durationMs);
+  for (const { clock } of phones) clock.advanceBy(durationMs);
+}
+
 export function listSessionNames({ services }: TestPhone) {
   return services.repositories.sessions
     .listSessions()

@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@luffline/core';
+import { DAY_MS, MINUTE_MS } from '@luffline/core';
 
 import { DEFAULT_PAYLOADS } from '@test/server/buildChanges';
 import { setUpTestServer } from '@test/server/setUpTestServer';
@@ -7,6 +7,7 @@ import type { TestPhone } from '@test/support/launchTestPhone';
 import { seedBoat, seedSession } from '@test/support/seedPhone';
 
 import {
+  advanceClocks,
   buildStraightTrack,
   launchProPhone,
   launchSignedInPhone,
@@ -29,15 +30,8 @@ beforeEach(async () => {
   sessionId = await seedSession(phone);
   await syncPhones(phone);
   otherPhone = await launchSignedInPhone(server, account);
-  advanceClocks();
+  advanceClocks(server, [phone, otherPhone]);
 });
-
-/** Advances by less than the delay of automatic sync. */
-function advanceClocks() {
-  server.advanceTime(100);
-  phone.clock.advanceBy(100);
-  otherPhone.clock.advanceBy(100);
-}
 
 /** Syncs both phones, `otherPhone` first, and expects `read` to give `expected` on each. */
 async function expectOnBothPhones(read, expected) {
@@ -55,7 +49,7 @@ function saveActivePolar({ services }: TestPhone, fields = {}) {
 describe('concurrent edits', () => {
   test("keeps a boat's new polar and its later rename", async () => {
     saveActivePolar(phone);
-    advanceClocks();
+    advanceClocks(server, [phone, otherPhone]);
     otherPhone.services.boats.updateBoat(boatId, { name: 'Osprey' });
 
     await expectOnBothPhones(({ boats }) => boats.findBoat(boatId), {
@@ -67,7 +61,7 @@ describe('concurrent edits', () => {
   test("keeps a session's change of boat and its later rename", async () => {
     const newBoatId = seedBoat(phone, { name: 'Osprey' });
     phone.services.boats.moveSession(sessionId, newBoatId);
-    advanceClocks();
+    advanceClocks(server, [phone, otherPhone]);
     otherPhone.services.sessions.library.updateSession(sessionId, { name: 'Renamed' });
 
     await expectOnBothPhones(
@@ -80,7 +74,7 @@ describe('concurrent edits', () => {
     saveActivePolar(phone);
     await syncPhones(phone, otherPhone);
     saveActivePolar(phone, { twsBins: [6, 12, 18], targets: [[4.5, 5, 6]] });
-    advanceClocks();
+    advanceClocks(server, [phone, otherPhone]);
     saveActivePolar(otherPhone, { targets: [[4, 5]] });
 
     await expectOnBothPhones(({ polars }) => polars.findActivePolar(boatId), {
@@ -92,40 +86,8 @@ describe('concurrent edits', () => {
   test('keeps the later edit of a phone whose clock is a day behind', async () => {
     otherPhone = await launchSignedInPhone(server, account, START_T - DAY_MS);
     phone.services.boats.updateBoat(boatId, { name: 'Earlier' });
-    advanceClocks();
+    advanceClocks(server, [phone, otherPhone]);
     otherPhone.services.boats.updateBoat(boatId, { name: 'Later' });
-
-    await expectOnBothPhones(({ boats }) => boats.findBoat(boatId).name, 'Later');
-  });
-});
-
-describe.each([
-  ['an hour back', -HOUR_MS],
-  ['31 days back', -31 * DAY_MS],
-  ['an hour forward', HOUR_MS],
-])("after an offline phone's clock is set %s", (_description, stepMs) => {
-  beforeEach(() => {
-    otherPhone.standIns.network.setOnline(false);
-    otherPhone.clock.advanceBy(stepMs);
-  });
-
-  async function renameSequentially(firstPhone: TestPhone, secondPhone: TestPhone) {
-    firstPhone.services.boats.updateBoat(boatId, { name: 'Earlier' });
-    advanceClocks();
-    secondPhone.services.boats.updateBoat(boatId, { name: 'Later' });
-    advanceClocks();
-    await syncPhones(phone);
-    otherPhone.standIns.network.setOnline(true);
-  }
-
-  test('its later edit wins', async () => {
-    await renameSequentially(phone, otherPhone);
-
-    await expectOnBothPhones(({ boats }) => boats.findBoat(boatId).name, 'Later');
-  });
-
-  test('its earlier edit loses', async () => {
-    await renameSequentially(otherPhone, phone);
 
     await expectOnBothPhones(({ boats }) => boats.findBoat(boatId).name, 'Later');
   });
@@ -140,7 +102,7 @@ describe('the same thing added on both phones', () => {
 
   test('keeps only the later wind', async () => {
     phone.services.weather.wind.saveWind(sessionId, { twdDeg: 200, twsKn: 10 });
-    advanceClocks();
+    advanceClocks(server, [phone, otherPhone]);
     otherPhone.services.weather.wind.saveWind(sessionId, { twdDeg: 220, twsKn: 12 });
 
     await expectOnBothPhones(
@@ -165,7 +127,7 @@ describe('the same thing added on both phones', () => {
         });
       }
       saveRace(phone, 'earlier', START_T);
-      advanceClocks();
+      advanceClocks(server, [phone, otherPhone]);
       saveRace(otherPhone, 'later', START_T + offsetMin * MINUTE_MS);
 
       await expectOnBothPhones(
@@ -193,7 +155,7 @@ describe('the same thing added on both phones', () => {
   test('keeps the name that one phone gave to the track', async () => {
     const renamedId = await seedSession(phone, TRAINING);
     phone.services.sessions.library.updateSession(renamedId, { name: 'Renamed' });
-    advanceClocks();
+    advanceClocks(server, [phone, otherPhone]);
     await seedSession(otherPhone, TRAINING);
 
     await syncPhones(phone, otherPhone);
@@ -212,7 +174,7 @@ describe('the same thing added on both phones', () => {
 
   test('keeps one boat, with the sessions and polar of both', async () => {
     await seedSession(phone, { ...TRAINING, boatId: seedBoat(phone, { name: 'Osprey' }) });
-    advanceClocks();
+    advanceClocks(server, [phone, otherPhone]);
     const laterBoatId = seedBoat(otherPhone, { name: 'osprey', className: 'J70' });
     await seedSession(otherPhone, { boatId: laterBoatId, trackPoints: buildEarlierTrack(DAY_MS) });
     saveActivePolar(otherPhone, { boatId: laterBoatId });

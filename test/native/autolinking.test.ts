@@ -12,8 +12,8 @@ function listLinkedLocalModules(platform) {
 }
 
 test.each([
-  ['apple', ['location-task-cleanup', 'store-billing', 'watch-link']],
-  ['android', ['background-sensors', 'database-backup', 'store-billing', 'watch-link']],
+  ['apple', ['location-task-cleanup', 'store-billing', 'uptime', 'watch-link']],
+  ['android', ['background-sensors', 'database-backup', 'store-billing', 'uptime', 'watch-link']],
 ])('links the local modules on %s', (platform, expectedNames) => {
   expect(listLinkedLocalModules(platform)).toEqual(expectedNames);
 });

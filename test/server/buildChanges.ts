@@ -34,7 +34,14 @@ export const DEFAULT_PAYLOADS: { [Type in EntityType]: EntityPayload<Type> } = {
     mergedIds: [],
     chunkCount: 1,
   },
-  windRecord: { sessionId: 'session-1', t: 1000, twdDeg: 180, twsKn: null, source: 'manual' },
+  windRecord: {
+    sessionId: 'session-1',
+    t: 1000,
+    twdDeg: 180,
+    twsKn: null,
+    source: 'manual',
+    isReplacement: false,
+  },
   marineRecord: {
     sessionId: 'session-1',
     t: 1000,

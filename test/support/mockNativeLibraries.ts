@@ -27,6 +27,7 @@ jest.mock('expo', () => {
       'stopTicks',
     ]),
     StoreBilling: { listSubscriptions: async () => [] },
+    Uptime: { getUptimeMs: () => Date.now() },
     WatchLink: createModule(['sendMessage']),
   };
   return {

@@ -74,7 +74,7 @@ export const EVENTS = {
     const clockErrorMs = CLOCK_ERRORS_MS[variantIndex];
     // The process stays offline, so that the next edits precede the correction of its clock.
     device.phone.standIns.network.setOnline(false);
-    device.phone.clock.advanceBy(clockErrorMs - device.clockErrorMs);
+    device.phone.clock.stepBy(clockErrorMs - device.clockErrorMs);
     device.clockErrorMs = clockErrorMs;
   },
 

@@ -6,21 +6,24 @@ import type { Clock } from '@/ports/clock';
 const IDLE_INTERVAL_MS = 60_000;
 
 /**
- * Ignores a backward step of the system time until the app is idle, because the step would delay
- * the gun and drop or interleave track points. A forward step is indistinguishable from sleep,
- * which the monotonic time omits, so it applies immediately.
+ * Ignores a step of the system time until the app is idle, because the step would move the gun and
+ * leave a gap or an overlap in the track. `getUptimeMs` must include the time that the phone sleeps,
+ * which `performance.now` omits on both platforms.
  */
-export function createClockAdapter(): Clock {
-  let timeMs = Date.now();
-  let monotonicMs = performance.now();
+export function createClockAdapter(getUptimeMs: () => number): Clock {
+  let bootTimeMs = 0;
+  let latestUptimeMs = -Infinity;
+
+  function getTimeMs(): number {
+    const uptimeMs = getUptimeMs();
+    if (uptimeMs - latestUptimeMs >= IDLE_INTERVAL_MS) bootTimeMs = Date.now() - uptimeMs;
+    latestUptimeMs = uptimeMs;
+    return Math.round(bootTimeMs + uptimeMs);
+  }
 
   return {
-    getTimeMs() {
-      const elapsedMs = performance.now() - monotonicMs;
-      monotonicMs += elapsedMs;
-      timeMs = elapsedMs < IDLE_INTERVAL_MS ? Math.max(Date.now(), timeMs + elapsedMs) : Date.now();
-      return Math.floor(timeMs);
-    },
+    getTimeMs,
+    getBootTimeMs: () => Math.round(getTimeMs() - latestUptimeMs),
     scheduleTimeout(callback, delayMs) {
       const timeout = setTimeout(callback, delayMs);
       return () => clearTimeout(timeout);

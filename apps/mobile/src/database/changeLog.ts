@@ -1,4 +1,4 @@
-import { getParentKey, listEditedFields } from '@luffline/protocol';
+import { getParentKey, listEditedFields, type FieldTimes } from '@luffline/protocol';
 import { eq } from 'drizzle-orm';
 
 import type { Clock } from '@/ports/clock';
@@ -21,11 +21,11 @@ import { sessions, type EntityVersion, type Session } from './schema';
 import { findSignedInAccount } from './visibility';
 
 interface EditOptions {
-  /** Replaces the current time. An edit is always dated after the version that it replaces. */
+  /** Replaces the current time. An edit is always dated after the value that it replaces. */
   editTimeMs: number;
 }
 
-/** Dates an edit just after the version that it replaces, so that any user's edit wins. */
+/** Dates an edit just after the value that it replaces, so that any user's edit wins. */
 export const BACKDATED: EditOptions = { editTimeMs: 0 };
 
 /** Writes synced entities, and queues each edit for sync and analysis. Call it in a transaction. */
@@ -37,6 +37,24 @@ export interface ChangeLog {
   /** Moves the session to Recently deleted. */
   deleteSession(sessionId: string, deletedAt: number): void;
   restoreSession(sessionId: string): void;
+}
+
+/** Returns the earliest edit time of an entity's fields, or Infinity if it has none. */
+export function getCreationTimeMs(fieldTimes: FieldTimes): number {
+  return Math.min(...Object.values(fieldTimes).filter((timeMs) => timeMs > 0));
+}
+
+/**
+ * Returns the earliest time from `editTimeMs` at which new values of `fieldNames` replace their
+ * stored ones. A later edit of any other field does not raise it.
+ */
+function calculateFieldTimeMs(
+  { fieldTimes, updatedAt }: EntityVersion,
+  fieldNames: string[],
+  { editTimeMs }: EditOptions,
+): number {
+  const storedTimesMs = fieldNames.map((name) => fieldTimes[name] || getCreationTimeMs(fieldTimes));
+  return Math.max(editTimeMs, Math.min(Math.max(...storedTimesMs), updatedAt) + 1);
 }
 
 export function createChangeLog(database: Database, clock: Clock): ChangeLog {
@@ -56,15 +74,18 @@ export function createChangeLog(database: Database, clock: Clock): ChangeLog {
 
   function createNextVersion(current: EntityVersion, options?: EditOptions): EntityVersion {
     const clockOffsetMs = findSignedInAccount(database)?.clockOffsetMs ?? 0;
-    const readingMs = clock.getTimeMs() + clockOffsetMs;
-    const updatedAt = Math.max(options?.editTimeMs ?? readingMs, current.updatedAt + 1);
+    const reading = {
+      timeMs: clock.getTimeMs() + clockOffsetMs,
+      bootTimeMs: clock.getBootTimeMs(),
+    };
+    const updatedAt = Math.max(options?.editTimeMs ?? reading.timeMs, current.updatedAt + 1);
     return {
       ...current,
       isDeleted: false,
       status: 'pending',
       localRevision: current.localRevision + 1,
       updatedAt,
-      clockReadings: { ...current.clockReadings, ...(!options && { [updatedAt]: readingMs }) },
+      clockReadings: { ...current.clockReadings, ...(!options && { [updatedAt]: reading }) },
     };
   }
 
@@ -88,7 +109,10 @@ export function createChangeLog(database: Database, clock: Clock): ChangeLog {
       if (editedFields.length === 0 || typeof row.deletedAt === 'number') return;
 
       const next = createNextVersion(current, options);
-      const editTimes = Object.fromEntries(editedFields.map((name) => [name, next.updatedAt]));
+      const timeMs = options
+        ? calculateFieldTimeMs(current, editedFields, options)
+        : next.updatedAt;
+      const editTimes = Object.fromEntries(editedFields.map((name) => [name, timeMs]));
       saveVersion(database, {
         ...next,
         ...getParentColumns(key, row),

@@ -9,6 +9,13 @@ const MAX_MARK_DIFFERENCE_MS = 10_000;
 
 export type ParentType = 'boat' | 'session';
 
+/** An entity with its edit times. */
+export interface VersionedEntity<Fields> {
+  fields: Fields;
+  updatedAt: number;
+  fieldTimes: Record<string, number>;
+}
+
 interface EntityRules<Payload> {
   /** The payload names its parent in the field `${parentType}Id`. */
   parentType: ParentType | null;
@@ -21,6 +28,11 @@ interface EntityRules<Payload> {
    * thing. Sync then keeps one, with the later edit. Omit it for a type without duplicates.
    */
   isDuplicate?(first: Payload, second: Payload): boolean;
+  /**
+   * Returns whether `entity` must be deleted because of `other`, which has the same parent and was
+   * created on a different device. Sync applies it before `isDuplicate`.
+   */
+  isSuperseded?(entity: VersionedEntity<Payload>, other: VersionedEntity<Payload>): boolean;
 }
 
 /** Ignores case, spaces and punctuation, so that "J/70" equals "j70". */
@@ -59,6 +71,19 @@ function isSamePeriod(first: TimeRange, second: TimeRange): boolean {
   return sharedMs > spanMs / 2;
 }
 
+/**
+ * A replacement of the wind log supersedes the sailor's records that were last edited before it. A
+ * model wind that the sailor saved also supersedes one that a queued fetch stored, at any time.
+ */
+function isWindRecordSuperseded(
+  record: VersionedEntity<EntityPayload<'windRecord'>>,
+  other: VersionedEntity<EntityPayload<'windRecord'>>,
+): boolean {
+  if (!other.fields.isReplacement) return false;
+  if (record.fields.source !== 'marine') return record.updatedAt < other.fieldTimes.isReplacement;
+  return other.fields.source === 'marine' && !record.fields.isReplacement;
+}
+
 /** The sync rules of each entity type, in transfer order: a parent precedes its children. */
 export const ENTITY_RULES: { [Type in EntityType]: EntityRules<EntityPayload<Type>> } = {
   boat: {
@@ -83,6 +108,7 @@ export const ENTITY_RULES: { [Type in EntityType]: EntityRules<EntityPayload<Typ
     parentType: 'session',
     analysisInputs: 'all',
     isDuplicate: areConflictingWindRecords,
+    isSuperseded: isWindRecordSuperseded,
   },
   marineRecord: {
     parentType: 'session',
@@ -156,4 +182,13 @@ export function listEditedFields(entityType: EntityType, changedFields: string[]
 export function isDuplicateEntity(entityType: EntityType, first: object, second: object): boolean {
   const rules: Pick<EntityRules<object>, 'isDuplicate'> = ENTITY_RULES[entityType];
   return rules.isDuplicate?.(first, second) ?? false;
+}
+
+export function isEntitySuperseded(
+  entityType: EntityType,
+  entity: VersionedEntity<object>,
+  other: VersionedEntity<object>,
+): boolean {
+  const rules: Pick<EntityRules<object>, 'isSuperseded'> = ENTITY_RULES[entityType];
+  return rules.isSuperseded?.(entity, other) ?? false;
 }

@@ -69,6 +69,8 @@ export const ENTITY_PAYLOAD_SCHEMAS = {
     twdDeg: twdDegSchema,
     twsKn: magnitudeSchema,
     source: z.enum(['manual', 'observed', 'marine']),
+    /** The sailor saved this record in place of the session's whole wind log. */
+    isReplacement: z.boolean().default(false),
   }),
   marineRecord: z.object({
     sessionId: idSchema,

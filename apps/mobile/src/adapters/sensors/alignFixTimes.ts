@@ -1,7 +1,7 @@
 import type { Clock } from '@/ports/clock';
 import type { LocationPort } from '@/ports/sensors';
 
-/** Converts fix times from the system time to `clock`, which is ahead after a backward step. */
+/** Converts fix times from the system time to `clock`, which ignores a step of the system time. */
 export function alignFixTimes(location: LocationPort, clock: Clock): LocationPort {
   return {
     stopUpdates: location.stopUpdates,

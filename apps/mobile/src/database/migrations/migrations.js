@@ -11,6 +11,7 @@ import m0006 from './0006_session_exact_wind.sql';
 import m0007 from './0007_fleets.sql';
 import m0008 from './0008_merged_ids_and_clock_readings.sql';
 import m0009 from './0009_polar_aggregates.sql';
+import m0010 from './0010_wind_replacements_and_boot_times.sql';
 
   export default {
     journal,
@@ -24,7 +25,8 @@ m0005,
 m0006,
 m0007,
 m0008,
-m0009
+m0009,
+m0010
     }
   }
   

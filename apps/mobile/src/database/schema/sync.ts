@@ -31,6 +31,14 @@ export const accounts = sqliteTable('accounts', {
   shouldKeepDownloads: integer({ mode: 'boolean' }).notNull().default(false),
 });
 
+/** The phone's clock at an edit. */
+export interface ClockReading {
+  /** The clock's time plus the account's `clockOffsetMs`. */
+  timeMs: number;
+  /** 0 for an edit that release 1.1.0 stored. */
+  bootTimeMs: number;
+}
+
 /** The latest version of each entity, written in the same transaction as the entity. */
 export const entityVersions = sqliteTable(
   'entity_versions',
@@ -46,8 +54,11 @@ export const entityVersions = sqliteTable(
     updatedAt: integer().notNull(),
     /** The edit time of each payload field. A field without one has never been edited. */
     fieldTimes: text({ mode: 'json' }).$type<FieldTimes>().notNull().default({}),
-    /** Maps each edit time since `clockMeasuredAt` to the phone's clock plus `clockOffsetMs`. */
-    clockReadings: text({ mode: 'json' }).$type<Record<number, number>>().notNull().default({}),
+    /** Maps each edit time since `clockMeasuredAt` to the clock's reading at that edit. */
+    clockReadings: text({ mode: 'json' })
+      .$type<Record<number, ClockReading>>()
+      .notNull()
+      .default({}),
     /** True for an entity that was created on this phone, and false for a downloaded one. */
     isLocal: integer({ mode: 'boolean' }).notNull().default(true),
     restoreCount: integer().notNull(),

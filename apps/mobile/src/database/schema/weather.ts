@@ -11,6 +11,8 @@ export const windRecords = sqliteTable(
     twdDeg: real().notNull(),
     twsKn: real(),
     source: text().$type<WindRecordSource>().notNull(),
+    /** The sailor saved this record in place of the session's whole wind log. */
+    isReplacement: integer({ mode: 'boolean' }).notNull().default(false),
   },
   (table) => [index('wind_records_session_id').on(table.sessionId)],
 );
@@ -28,5 +30,7 @@ export const marineRecords = sqliteTable(
   (table) => [index('marine_records_session_id').on(table.sessionId)],
 );
 
-export type StoredWindRecord = typeof windRecords.$inferSelect;
+export interface StoredWindRecord extends Omit<typeof windRecords.$inferSelect, 'isReplacement'> {
+  isReplacement?: boolean;
+}
 export type StoredMarineRecord = typeof marineRecords.$inferSelect;

@@ -17,8 +17,7 @@ export function findFinishedSession(
 }
 
 /** Whether `sessionId` names a session that is unknown or deleted. */
-export function isSessionMissing(sessions: SessionRepository, sessionId: string | null): boolean {
-  if (sessionId === null) return false;
+export function isSessionMissing(sessions: SessionRepository, sessionId: string): boolean {
   const session = sessions.findSession(sessionId);
   return session === null || session.deletedAt !== null;
 }

@@ -9,7 +9,7 @@ import type { QueuedRequest } from '../api/requestChannel';
 import type { ServiceContext } from '../context';
 import { findFinishedSession, isSessionMissing } from './sessionLookup';
 import { listTrackIntervals, roundPosition } from './trackIntervals';
-import { isSailorRecord } from './windReadings';
+import { isModelRecord, isSailorRecord } from './windReadings';
 import { hasPresetExpired, type WindStorage } from './windStorage';
 
 const PRESET_REQUEST_KEY = 'preset';
@@ -67,11 +67,20 @@ export function launchWindFetcher(
         return winds.map((wind) => ({ ...wind, t: startT }));
       }),
     );
-    const items = responses.flat();
-    if (items.length === 0) {
+    const modelWinds = responses.flat();
+    if (modelWinds.length === 0) {
       throw new CodedError('weather.errors.noWindCoverage', 'GET /wind returned an empty list');
     }
-    return items.map((item) => ({ ...item, id: ids.createId(), source: 'marine' }));
+    return modelWinds.map((wind) => ({ ...wind, id: ids.createId(), source: 'marine' }));
+  }
+
+  /** False for a deleted session, and for one whose model wind the sailor has saved. */
+  function canStoreQueuedResult(sessionId: string | null): boolean {
+    if (sessionId === null) return true;
+    const hasSavedModelWind = repositories.windRecords
+      .listRecords(sessionId)
+      .some((record) => isModelRecord(record) && record.isReplacement);
+    return !hasSavedModelWind && !isSessionMissing(repositories.sessions, sessionId);
   }
 
   const requests = queue.registerHandler<WindRequest>({
@@ -81,10 +90,10 @@ export function launchWindFetcher(
     canHandle: ({ sessionId }) =>
       sessionId === null || repositories.sessions.findSession(sessionId) !== null,
     async handleRequest(request) {
-      if (isSessionMissing(repositories.sessions, request.sessionId)) return;
+      if (!canStoreQueuedResult(request.sessionId)) return;
       const modelRecords = await downloadRecords(request);
-      // The session can be deleted during the download.
-      if (isSessionMissing(repositories.sessions, request.sessionId)) return;
+      // The session can change during the download.
+      if (!canStoreQueuedResult(request.sessionId)) return;
       const sailorRecords = listRecords(request.sessionId).filter(isSailorRecord);
       replaceRecords(request.sessionId, [...sailorRecords, ...modelRecords]);
     },

@@ -68,7 +68,8 @@ export function createWindService(
   }
 
   function replaceSailorRecords(sessionId: string | null, records: IdentifiedWindRecord[]): void {
-    replaceRecords(sessionId, [...listRecords(sessionId).filter(isModelRecord), ...records]);
+    const modelRecords = listRecords(sessionId).filter(isModelRecord);
+    replaceRecords(sessionId, [...modelRecords, ...records], { isReplacement: true });
   }
 
   function findReading(sessionId: string | null): WindReading | null {
@@ -97,7 +98,7 @@ export function createWindService(
 
   function saveFetchedWind(sessionId: string | null, modelRecords: IdentifiedWindRecord[]): void {
     if (sessionId === null || findFinishedSession(repositories.sessions, sessionId)) {
-      return replaceRecords(sessionId, modelRecords);
+      return replaceRecords(sessionId, modelRecords, { isReplacement: true });
     }
     const reading = calculateMeanReading(modelRecords);
     // A model record would have no effect after one of the sailor's.

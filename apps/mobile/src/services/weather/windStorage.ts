@@ -11,8 +11,15 @@ const PRESET_EXPIRY_AGE_MS = 6 * HOUR_MS;
 /** A null `sessionId` addresses the preset wind. */
 export interface WindStorage {
   listRecords(sessionId: string | null): IdentifiedWindRecord[];
-  /** Atomically makes `records` the complete list. */
-  replaceRecords(sessionId: string | null, records: IdentifiedWindRecord[]): void;
+  /**
+   * Atomically makes `records` the complete list. With `isReplacement`, sync also deletes the
+   * sailor's earlier records that this phone has not yet received.
+   */
+  replaceRecords(
+    sessionId: string | null,
+    records: IdentifiedWindRecord[],
+    options?: { isReplacement: boolean },
+  ): void;
 }
 
 export function hasPresetExpired(t: number, nowMs: number): boolean {
@@ -26,11 +33,21 @@ export function createWindStorage(
   const { runTransaction, windRecords } = repositories;
 
   /** Writes only the differences, because each write counts as an edit in a sync conflict. */
-  function replaceSessionRecords(sessionId: string, records: IdentifiedWindRecord[]): void {
+  function replaceSessionRecords(
+    sessionId: string,
+    records: IdentifiedWindRecord[],
+    isReplacement: boolean,
+  ): void {
     const obsoleteRows = new Map(windRecords.listRecords(sessionId).map((row) => [row.id, row]));
     for (const record of records) {
-      const row = { ...record, sessionId };
-      if (!shallow(row, obsoleteRows.get(row.id))) windRecords.saveRecord(row);
+      const storedRow = obsoleteRows.get(record.id);
+      // A record that Undo inserts again is no replacement, whatever it was before.
+      const row = {
+        ...record,
+        sessionId,
+        isReplacement: storedRow?.isReplacement ?? isReplacement,
+      };
+      if (!shallow(row, storedRow)) windRecords.saveRecord(row);
       obsoleteRows.delete(row.id);
     }
     for (const row of obsoleteRows.values()) windRecords.deleteRecord(row);
@@ -43,9 +60,9 @@ export function createWindStorage(
       return presetStore.getState().records.filter(({ t }) => !hasPresetExpired(t, nowMs));
     },
 
-    replaceRecords(sessionId, records) {
+    replaceRecords(sessionId, records, { isReplacement } = { isReplacement: false }) {
       if (sessionId === null) presetStore.setState({ records });
-      else runTransaction(() => replaceSessionRecords(sessionId, records));
+      else runTransaction(() => replaceSessionRecords(sessionId, records, isReplacement));
     },
   };
 }

@@ -1,6 +1,8 @@
 import { CodedError } from '@luffline/core';
 import { eq } from 'drizzle-orm';
 
+import type { Clock } from '@/ports/clock';
+
 import { saveKnownTime } from '../../latestKnownTime';
 import { accounts, type Account } from '../../schema';
 import { findSignedInAccount } from '../../visibility';
@@ -16,7 +18,7 @@ export interface AccountRepository {
   saveSignIn(account: Pick<Account, 'id' | 'email'>): void;
   updateAccount(accountId: string, changes: Partial<Omit<Account, 'id'>>): void;
   /** Stores the offset of the server's clock, and corrects the times of pending edits by it. */
-  saveServerTime(accountId: string, serverTime: number, nowMs: number): void;
+  saveServerTime(accountId: string, serverTime: number, clock: Clock): void;
 }
 
 export function createAccountRepository({
@@ -52,10 +54,13 @@ export function createAccountRepository({
         database.update(accounts).set(changes).where(eq(accounts.id, accountId)).run();
       }),
 
-    saveServerTime: (accountId, serverTime, nowMs) =>
+    saveServerTime: (accountId, serverTime, clock) =>
       runTransaction(() => {
-        const measurement = { clockOffsetMs: serverTime - nowMs, clockMeasuredAt: serverTime };
-        correctEditTimes(database, getAccount(accountId), measurement);
+        const measurement = {
+          clockOffsetMs: serverTime - clock.getTimeMs(),
+          clockMeasuredAt: serverTime,
+        };
+        correctEditTimes(database, getAccount(accountId), measurement, clock.getBootTimeMs());
         saveKnownTime(database, serverTime);
         database.update(accounts).set(measurement).where(eq(accounts.id, accountId)).run();
       }),

@@ -2,7 +2,7 @@ import { and, eq, ne, type SQL } from 'drizzle-orm';
 
 import { saveVersion } from '../../entities';
 import type { Database } from '../../openDatabase';
-import { entityVersions, type Account } from '../../schema';
+import { entityVersions, type Account, type ClockReading } from '../../schema';
 
 /** The latency of a response makes a measured clock offset uncertain by about this much. */
 const CLOCK_TOLERANCE_MS = 2000;
@@ -17,30 +17,36 @@ export function hasClockReadings(accountId: string): SQL | undefined {
 }
 
 /**
- * Corrects the times of pending edits that followed a change of the phone's clock. Each edit was
- * made between the `previous` and the `current` measurement of the server's clock, so a reading
- * outside that interval needs the current offset in place of the previous one.
+ * Corrects the times of pending edits that followed a change of the phone's clock: they need the
+ * offset of the `current` measurement of the server's clock, in place of the `previous` one.
  */
 export function correctEditTimes(
   database: Database,
   previous: Account,
   current: Pick<Account, 'clockOffsetMs' | 'clockMeasuredAt'>,
+  bootTimeMs: number,
 ): void {
   const minTimeMs = previous.clockMeasuredAt;
   const maxTimeMs = current.clockMeasuredAt + CLOCK_TOLERANCE_MS;
+  const offsetChangeMs = current.clockOffsetMs - previous.clockOffsetMs;
 
-  function correctReading(readingMs: number): number {
-    if (readingMs >= minTimeMs && readingMs <= maxTimeMs) return readingMs;
-    const timeMs = readingMs - previous.clockOffsetMs + current.clockOffsetMs;
-    // The clock may have changed more than once.
-    return Math.max(minTimeMs + 1, Math.min(timeMs, current.clockMeasuredAt));
+  function followsClockChange(reading: ClockReading): boolean {
+    // Every pending edit was made between the two measurements.
+    if (reading.timeMs < minTimeMs || reading.timeMs > maxTimeMs) return true;
+    // An equal boot time shows that the clock has not been set since the edit.
+    const isOnCurrentClock = Math.abs(reading.bootTimeMs - bootTimeMs) <= CLOCK_TOLERANCE_MS;
+    return isOnCurrentClock && Math.abs(offsetChangeMs) > CLOCK_TOLERANCE_MS;
   }
 
-  function correctEditTime(editTimeMs: number, readingMs: number | undefined): number {
-    if (readingMs === undefined) return editTimeMs;
-    if (editTimeMs > maxTimeMs) return correctReading(readingMs);
-    // An edit must stay later than the version that it replaced.
-    return Math.max(editTimeMs, correctReading(readingMs));
+  function correctEditTime(editTimeMs: number, reading: ClockReading | undefined): number {
+    if (!reading) return editTimeMs;
+    if (!followsClockChange(reading)) return editTimeMs > maxTimeMs ? reading.timeMs : editTimeMs;
+    // Clamped, because the clock may have changed more than once.
+    const latestTimeMs = Math.min(reading.timeMs + offsetChangeMs, current.clockMeasuredAt);
+    const timeMs = Math.max(latestTimeMs, minTimeMs + 1);
+    const wasClockAhead = timeMs < reading.timeMs || editTimeMs > maxTimeMs;
+    // Otherwise the edit must stay later than the version that it replaced.
+    return wasClockAhead ? timeMs : Math.max(editTimeMs, timeMs);
   }
 
   const hasReadings = hasClockReadings(previous.id);

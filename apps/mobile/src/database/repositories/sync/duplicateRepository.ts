@@ -3,7 +3,9 @@ import {
   ENTITY_TYPES,
   getParentKey,
   isDuplicateEntity,
+  isEntitySuperseded,
   type ParentType,
+  type VersionedEntity,
 } from '@luffline/protocol';
 import {
   and,
@@ -32,10 +34,9 @@ import type { RepositoryContext } from '../context';
 import { hasSameTrack, hasTracksOfOneBoat } from './compareTracks';
 import { listUnappliedMerges, mergeBoats, mergeSessions, type MergeIds } from './mergeEntities';
 
-interface Candidate {
+interface Candidate extends VersionedEntity<EntityFields> {
   id: string;
   isLocal: boolean;
-  fields: EntityFields;
 }
 
 export interface DuplicateRepository {
@@ -64,9 +65,9 @@ export function createDuplicateRepository(context: RepositoryContext): Duplicate
   /** Returns the synced entities of each parent, in order of preference. */
   function listSiblingGroups(accountId: string, entityType: EntityType): Candidate[][] {
     const table = ENTITY_TABLES[entityType];
-    const { entityId: id, isLocal } = entityVersions;
+    const { entityId: id, isLocal, updatedAt, fieldTimes } = entityVersions;
     const candidates: Candidate[] = database
-      .select({ id, isLocal, fields: getTableColumns(table) })
+      .select({ id, isLocal, updatedAt, fieldTimes, fields: getTableColumns(table) })
       .from(table)
       .innerJoin(entityVersions, and(eq(entityVersions.entityType, entityType), eq(id, table.id)))
       .where(
@@ -128,6 +129,20 @@ export function createDuplicateRepository(context: RepositoryContext): Duplicate
     else changeLog.deleteEntity({ entityType, entityId: ids.removedId }, BACKDATED);
   }
 
+  /** Returns the `siblings` that remain. */
+  function deleteSupersededSiblings(entityType: EntityType, siblings: Candidate[]): Candidate[] {
+    const supersededSiblings = siblings.filter((sibling) =>
+      siblings.some(
+        (other) =>
+          other.isLocal !== sibling.isLocal && isEntitySuperseded(entityType, sibling, other),
+      ),
+    );
+    for (const { id } of supersededSiblings) {
+      changeLog.deleteEntity({ entityType, entityId: id }, BACKDATED);
+    }
+    return siblings.filter((sibling) => !supersededSiblings.includes(sibling));
+  }
+
   function mergeSiblings(entityType: EntityType, siblings: Candidate[]): void {
     const keptSiblings: Candidate[] = [];
     for (const sibling of siblings) {
@@ -153,7 +168,7 @@ export function createDuplicateRepository(context: RepositoryContext): Duplicate
         for (const entityType of ENTITY_TYPES) {
           if (!ENTITY_RULES[entityType].isDuplicate) continue;
           for (const siblings of listSiblingGroups(accountId, entityType)) {
-            mergeSiblings(entityType, siblings);
+            mergeSiblings(entityType, deleteSupersededSiblings(entityType, siblings));
           }
         }
       }),

@@ -1,7 +1,7 @@
-import { ENTITY_RULES, ENTITY_TYPES, type ParentType } from '@luffline/protocol';
+import { ENTITY_RULES, ENTITY_TYPES, type FieldTimes, type ParentType } from '@luffline/protocol';
 import { and, eq, inArray, isNull, ne, sql } from 'drizzle-orm';
 
-import { BACKDATED } from '../../changeLog';
+import { BACKDATED, getCreationTimeMs } from '../../changeLog';
 import {
   findEntityRow,
   findVersion,
@@ -43,10 +43,13 @@ export function listUnappliedMerges(
     .filter(({ removedId: entityId }) => isOwnedBy(database, { entityType, entityId }, accountId));
 }
 
+function readFieldTimes(database: Database, key: EntityKey): FieldTimes {
+  return findVersion(database, key)?.fieldTimes ?? {};
+}
+
 /** Returns the edit time of each field that was edited after the entity's creation. */
-function findLaterEdits({ database }: RepositoryContext, key: EntityKey): Map<string, number> {
-  const fieldTimes = findVersion(database, key)?.fieldTimes ?? {};
-  const creationTimeMs = Math.min(...Object.values(fieldTimes).filter((timeMs) => timeMs > 0));
+function selectLaterEdits(fieldTimes: FieldTimes): Map<string, number> {
+  const creationTimeMs = getCreationTimeMs(fieldTimes);
   return new Map(Object.entries(fieldTimes).filter(([, timeMs]) => timeMs > creationTimeMs));
 }
 
@@ -59,13 +62,16 @@ function transferContent(
   const { database, changeLog } = context;
   const keptKey = { entityType: parentType, entityId: keptId };
   const removedKey = { entityType: parentType, entityId: removedId };
-  const [kept, removed] = [keptKey, removedKey].map((key) => findEntityRow(database, key));
-  const keptEdits = findLaterEdits(context, keptKey);
-  for (const [name, editTimeMs] of findLaterEdits(context, removedKey)) {
-    if (editTimeMs <= (keptEdits.get(name) ?? 0)) continue;
-    changeLog.saveEntity(keptKey, { [name]: removed?.[name] }, { editTimeMs });
+  const [keptRow, removedRow] = [keptKey, removedKey].map((key) => findEntityRow(database, key));
+  const keptFieldTimes = readFieldTimes(database, keptKey);
+  // Every edit that precedes the kept entity's creation is transferred with this one time. The
+  // removed entity wins that tie, because a repeated merge has the edits that the first one lacked.
+  const minEditTimeMs = getCreationTimeMs(keptFieldTimes) + 1;
+  for (const [name, editTimeMs] of selectLaterEdits(readFieldTimes(database, removedKey))) {
+    if (Math.max(editTimeMs, minEditTimeMs) < (keptFieldTimes[name] ?? 0)) continue;
+    changeLog.saveEntity(keptKey, { [name]: removedRow?.[name] }, { editTimeMs });
   }
-  const mergedIds = [...new Set([kept?.mergedIds, removed?.mergedIds, removedId].flat())];
+  const mergedIds = [...new Set([keptRow?.mergedIds, removedRow?.mergedIds, removedId].flat())];
   changeLog.saveEntity(keptKey, { mergedIds }, BACKDATED);
 
   const parentField = { [`${parentType}Id`]: keptId };
@@ -106,10 +112,10 @@ export function mergeBoats(context: RepositoryContext, ids: MergeIds): void {
   const removedKey = { entityType: 'boat', entityId: ids.removedId } as const;
   transferContent(context, 'boat', ids);
 
-  const [kept, removed] = [keptKey, removedKey].map((key) => findEntityRow(database, key));
-  const keptEdits = findLaterEdits(context, keptKey);
-  const missingFields = Object.entries(removed ?? {}).filter(
-    ([name]) => kept?.[name] === null && !keptEdits.has(name),
+  const [keptRow, removedRow] = [keptKey, removedKey].map((key) => findEntityRow(database, key));
+  const keptEdits = selectLaterEdits(readFieldTimes(database, keptKey));
+  const missingFields = Object.entries(removedRow ?? {}).filter(
+    ([name]) => keptRow?.[name] === null && !keptEdits.has(name),
   );
   changeLog.saveEntity(keptKey, Object.fromEntries(missingFields), BACKDATED);
   changeLog.deleteEntity(removedKey, BACKDATED);

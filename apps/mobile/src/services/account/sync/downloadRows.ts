@@ -26,7 +26,7 @@ export async function fetchPage(
     timeoutMs: SYNC_TIMEOUT_MS,
     responseSchema: pageSchema,
   });
-  accounts.saveServerTime(accountId, page.serverTime, ports.clock.getTimeMs());
+  accounts.saveServerTime(accountId, page.serverTime, ports.clock);
   return page;
 }
 
