@@ -51,6 +51,10 @@ describe('with a fleet', () => {
     expect(debrief.legs).toMatchObject([{ lostS: 36 }, { lostS: 28 }]);
   });
 
+  test('does not list the start as a skipped check', () => {
+    expect(reviewRace(LAP, { fleet }).skippedChecks).not.toContain('start');
+  });
+
   test('lists a gain as what went well', () => {
     expect(reviewRace(LAP, { fleet }).strengths[0]).toEqual({
       kind: 'gain',

@@ -48,6 +48,10 @@ describe('tacks', () => {
     expect(practice).toMatchObject({ kind: 'tack', avoidable: { lostS: expect.closeTo(7, 0) } });
   });
 
+  test('are not a strength when the best has grade E', () => {
+    expect(reviewSteps(joinBoards(BOARDS, () => 2)).strengths).toEqual([]);
+  });
+
   test('count as one loss when they are a quick pair', () => {
     const steps = joinBoards([STARBOARD, { ...PORT, durationS: 15 }, STARBOARD], () => 2.9);
 

@@ -117,6 +117,8 @@ export function createDebrief(
     ...(isPro ? listRaceStrengths(report) : []),
     ...listManoeuvreStrengths(report),
   ];
+  // A fleet measures the start without a recorded gun or line.
+  const skippedChecks = review.skippedChecks.filter((name) => !fleet || name !== 'start');
   return {
     events: sortByLoss(events),
     debrief: {
@@ -130,7 +132,7 @@ export function createDebrief(
       strengths: strengths.slice(0, MAX_STRENGTH_COUNT),
       observations: isPro ? [...unfavouredBeats, ...listObservations(report, findings)] : [],
       practice: isPro ? selectPractice(own, fleet, sideLoss, findings) : null,
-      skippedChecks: isPro ? report.review.skippedChecks : [],
+      skippedChecks: isPro ? skippedChecks : [],
     },
   };
 }

@@ -47,7 +47,8 @@ function findManoeuvreStrength(
   const counts = countSuccesses(rankedTurns.map(({ grade }) => grade === 'A' || grade === 'B'));
   if (counts) return { kind: 'goodManoeuvres', type, ...counts };
   if (rankedTurns.length < 2) return null;
-  const [{ t, speedKeptPct }] = rankedTurns;
+  const [{ t, speedKeptPct, grade }] = rankedTurns;
+  if (grade === 'D' || grade === 'E') return null;
   const leg = findRangeAt(legs, t);
   return leg && { kind: 'bestManoeuvre', type, speedKeptPct, leg: createLegLabel(leg, legs) };
 }

@@ -22,6 +22,13 @@ test('ranks a high, slow boat above a low, fast one that makes less to windward'
   ]);
 });
 
+test('derives VMG from the distance made good, whatever speed the receiver logged', () => {
+  const track = buildFleetTrack('boat', { headingDeg: 60, speedKn: 6 });
+  for (const sample of track.samples) sample.vmgKn = 2.5;
+
+  expect(runSpeedTest([track], PERIOD).boats[0].avgVmg).toBeCloseTo(3, 1);
+});
+
 test('excludes a boat whose track ends within the period', () => {
   expect(
     runSpeedTest([buildFleetTrack('short', { durationS: 60, headingDeg: 40 })], PERIOD).boats,

@@ -2,6 +2,7 @@ import {
   calculateBearingDeg,
   calculateCircularMeanDeg,
   calculateDistanceAlongM,
+  METRES_PER_SECOND_PER_KN,
 } from '../geometry';
 import { calculateStatistics } from '../legs/statistics';
 import type { SailingStatistics } from '../legs/types';
@@ -47,10 +48,13 @@ export function runSpeedTest(tracks: FleetTrack[], period: TimeRange): SpeedTest
   if (twdDeg !== null && pointOfSail === 'upwind') axisDeg = twdDeg;
   if (twdDeg !== null && pointOfSail === 'downwind') axisDeg = twdDeg + 180;
 
+  // VMG comes from the same two positions as `madeGoodM`, so that both rank the boats alike.
+  const metresPerKn = (METRES_PER_SECOND_PER_KN * (period.endT - period.startT)) / 1000;
   const boats = runs
     .map(({ sessionId, from, to, statistics }) => ({
       sessionId,
       ...statistics,
+      avgVmg: twdDeg === null ? null : calculateDistanceAlongM(from, to, twdDeg) / metresPerKn,
       madeGoodM: calculateDistanceAlongM(from, to, axisDeg ?? 0),
     }))
     .sort((first, second) => second.madeGoodM - first.madeGoodM);

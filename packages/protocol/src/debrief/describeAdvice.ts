@@ -66,10 +66,10 @@ function describeEvidence({ source, kind, avoidable }: LossPractice): string {
   if (avoidable.lostS < 1) {
     return 'Your track shows no clear mistake, so the next gain is in raising your own standard.';
   }
-  const subject = CAUSE_SUBJECTS[CAUSES_BY_LOSS_KIND[kind]];
+  const subject = CAUSE_SUBJECTS[CAUSES_BY_LOSS_KIND[kind]].toLowerCase();
   return source === 'ownTrack'
-    ? `You lost little to the other boats that you could have avoided. Against your own best, ${subject.toLowerCase()} left most to gain, about ${formatCost(avoidable)}.`
-    : `${subject} gave your largest avoidable loss, about ${formatCost(avoidable)}.`;
+    ? `You lost little to the other boats that you could have avoided. Against your own best, ${subject} left most to gain, about ${formatCost(avoidable)}.`
+    : `Of the time lost to ${subject}, about ${formatCost(avoidable)} was avoidable, more than from any other cause.`;
 }
 
 export function describePractice(practice: Practice, units: DisplayUnits): Advice {

@@ -32,7 +32,7 @@ export function describeStrength(strength: Strength, units: DisplayUnits): strin
     case 'goodStart':
       return `You were on the line at ${formatGun(strength.raceNumber)}, doing ${formatQuantity(strength.sogKn, 'speed', units)}.`;
     case 'goodManoeuvres':
-      return `You earned an A or a B for ${formatShare(strength, strength.type)}.`;
+      return `You kept at least three quarters of your speed in ${formatShare(strength, strength.type)}.`;
     case 'bestManoeuvre':
       return `Your best ${strength.type}, on ${formatLegLabel(strength.leg)}, kept ${formatPercent(strength.speedKeptPct)} of your speed.`;
     case 'goodLaylines':
