@@ -58,6 +58,7 @@ export function createStandIns(hostPorts: HostPorts): StandIns {
     billing: createFakeBilling(device),
     crashReporter: createFakeCrashReporter(),
     files: createFakeFiles(),
+    getFreeDiskByteCount: () => Infinity,
     haptics: createFakeHaptics(),
     keepAwake: createFakeKeepAwake(),
     location: createFakeLocation({ ...device, background }),

@@ -12,8 +12,11 @@ function listLinkedLocalModules(platform) {
 }
 
 test.each([
-  ['apple', ['location-task-cleanup', 'store-billing', 'uptime', 'watch-link']],
-  ['android', ['background-sensors', 'database-backup', 'store-billing', 'uptime', 'watch-link']],
+  ['apple', ['location-task-cleanup', 'store-billing', 'system-metrics', 'watch-link']],
+  [
+    'android',
+    ['background-sensors', 'database-backup', 'store-billing', 'system-metrics', 'watch-link'],
+  ],
 ])('links the local modules on %s', (platform, expectedNames) => {
   expect(listLinkedLocalModules(platform)).toEqual(expectedNames);
 });

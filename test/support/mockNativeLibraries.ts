@@ -27,7 +27,7 @@ jest.mock('expo', () => {
       'stopTicks',
     ]),
     StoreBilling: { listSubscriptions: async () => [] },
-    Uptime: { getUptimeMs: () => Date.now() },
+    SystemMetrics: { getUptimeMs: () => Date.now(), getFreeDiskByteCount: () => 1e9 },
     WatchLink: createModule(['sendMessage']),
   };
   return {

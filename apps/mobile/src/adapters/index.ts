@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import type { Ports } from '@/ports';
 
 import { loadBackgroundSensorsModule } from '../../modules/background-sensors';
-import { loadUptimeModule } from '../../modules/uptime';
+import { loadSystemMetricsModule } from '../../modules/system-metrics';
 import { createAudioAdapter } from './audio';
 import { createBillingAdapter } from './billing';
 import { createClockAdapter } from './clock';
@@ -28,8 +28,8 @@ export function createDevicePorts(): Ports {
   // Created first, so that it also covers a failure in another adapter.
   const crashReporter = createCrashReporterAdapter();
   const files = createFilesAdapter();
-  const uptimeModule = loadUptimeModule();
-  const clock = createClockAdapter(() => uptimeModule.getUptimeMs());
+  const systemMetrics = loadSystemMetricsModule();
+  const clock = createClockAdapter(() => systemMetrics.getUptimeMs());
   const googleMapsKey = Platform.select({
     ios: process.env.EXPO_PUBLIC_GOOGLE_MAPS_IOS_KEY,
     android: process.env.EXPO_PUBLIC_GOOGLE_MAPS_ANDROID_KEY,
@@ -44,6 +44,7 @@ export function createDevicePorts(): Ports {
     clock,
     crashReporter,
     files,
+    getFreeDiskByteCount: () => systemMetrics.getFreeDiskByteCount(),
     haptics: createHapticsAdapter(crashReporter),
     ids: createIdAdapter(),
     keepAwake: createKeepAwakeAdapter(crashReporter),

@@ -25,6 +25,7 @@ export interface Ports extends SensorPorts {
   clock: Clock;
   crashReporter: CrashReporter;
   files: FilesPort;
+  getFreeDiskByteCount: () => number;
   haptics: HapticsPort;
   ids: IdGenerator;
   keepAwake: KeepAwakePort;

@@ -13,7 +13,7 @@ const INCREMENTAL_AUTO_VACUUM = 2;
 /** Manages the size of the database file. Call no method inside a transaction. */
 export interface StorageRepository {
   /** Leaves free pages for a recording in the database, which a full disk cannot take. */
-  reserveSpace(): void;
+  reserveSpace(freeDiskByteCount: number): void;
   /** Returns some free pages, never the reserved ones, to the disk. Returns false if it has none. */
   releaseFreePages(): boolean;
   /**
@@ -37,10 +37,12 @@ export function createStorageRepository({
 
   return {
     // SQLite reuses the pages of a deleted row, and shrinks neither its file nor its open log.
-    reserveSpace() {
+    reserveSpace(freeDiskByteCount) {
+      // The row is written to the log and to the file. If both do not fit, no later write succeeds.
+      const byteCount = Math.min(RESERVED_BYTE_COUNT, Math.floor(freeDiskByteCount / 3));
       database
         .insert(reservedSpace)
-        .values({ padding: sql`zeroblob(${RESERVED_BYTE_COUNT})` })
+        .values({ padding: sql`zeroblob(${byteCount})` })
         .run();
       database.delete(reservedSpace).run();
     },

@@ -22,7 +22,7 @@ export function createConnection(
 ): Connection {
   let status: ReturnType<Connection['getStatus']> = 'connecting';
   let closeSocket: CloseSocket | null = null;
-  /** With a socket, the end of the silence timeout. Without one, the time of the next attempt. */
+  /** With a socket, the end of `IDLE_TIMEOUT_MS`. Without one, the time of the next attempt. */
   let deadlineT = -Infinity;
   let retryDelayMs = FIRST_RETRY_DELAY_MS;
 

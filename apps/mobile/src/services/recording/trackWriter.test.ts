@@ -1,4 +1,5 @@
-import { launchRecordingPhone, playStraightTrack } from '@test/support/recordTrack';
+import { launchTestPhone } from '@test/support/launchTestPhone';
+import { launchRecordingPhone, playStraightTrack, startRecording } from '@test/support/recordTrack';
 
 /** Stores 10 points, and then receives 250 that cannot be written. */
 async function recordOntoFullDisk() {
@@ -17,6 +18,19 @@ test('keeps the points that arrive between the disk filling and process death', 
   const { services } = await phone.restart();
 
   expect(services.repositories.tracks.listPoints(sessionId)).toHaveLength(250);
+});
+
+test.each([
+  [9, 3],
+  [1000, 8],
+])('with %i MB of disk free, a recording reserves %i MB', async (freeMb, expectedMb) => {
+  const phone = await launchTestPhone({ ports: { getFreeDiskByteCount: () => freeMb * 2 ** 20 } });
+
+  await startRecording(phone);
+
+  const [{ values }] = phone.sqlite.exec('SELECT * FROM pragma_freelist_count, pragma_page_size');
+  const [[freePageCount, pageByteCount]] = values;
+  expect((freePageCount * pageByteCount) / 2 ** 20).toBeCloseTo(expectedMb, 1);
 });
 
 test('writes the queued points with the first fix after space is freed', async () => {
