@@ -50,6 +50,18 @@ const config: ExpoConfig = {
     infoPlist: {
       NSLocalNetworkUsageDescription:
         'Luffline receives wind and boat speed from your boat’s instruments over Wi-Fi.',
+      // react-native-fs links PhotoKit, so App Store Connect rejects an upload without this key.
+      NSPhotoLibraryUsageDescription:
+        'Luffline opens only the track and polar files that you choose, and never reads your photos.',
+    },
+    // modules/system-metrics reads the free space to size a recording's reservation.
+    privacyManifests: {
+      NSPrivacyAccessedAPITypes: [
+        {
+          NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryDiskSpace',
+          NSPrivacyAccessedAPITypeReasons: ['E174.1'],
+        },
+      ],
     },
     config: { usesNonExemptEncryption: false },
   },
@@ -74,6 +86,7 @@ const config: ExpoConfig = {
     './plugins/withBackgroundExecution',
     './plugins/withDatabaseBackup',
     './plugins/withFileTypes',
+    './plugins/withLaunchIntentReset',
     './plugins/withReleaseSigning',
     // A build with the iOS 27 SDK does not launch without the scene lifecycle.
     [

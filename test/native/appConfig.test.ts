@@ -107,7 +107,7 @@ describe('without any setting', () => {
     expect(project.infoPlist.UIBackgroundModes).toEqual(['location', 'audio']);
   });
 
-  test('Info.plist describes location, motion and local network use, and no other', () => {
+  test('Info.plist has purpose strings for exactly the protected APIs that the app links', () => {
     const entries = Object.entries(project.infoPlist).filter(([key]) =>
       /UsageDescription/.test(key),
     );
@@ -117,6 +117,7 @@ describe('without any setting', () => {
       NSLocationAlwaysAndWhenInUseUsageDescription: expect.stringContaining('screen locked'),
       NSLocationWhenInUseUsageDescription: expect.stringContaining('track and speed'),
       NSMotionUsageDescription: expect.stringContaining('heel'),
+      NSPhotoLibraryUsageDescription: expect.stringContaining('never reads your photos'),
     });
   });
 

@@ -134,6 +134,25 @@ describe('with the watch apps', () => {
     expect(appDelegate).not.toContain('startReactNative');
   });
 
+  test('declares the reason for reading the free disk space', () => {
+    const manifest = plist.parse(
+      readTextFile(projectDirectory, 'ios/Luffline/PrivacyInfo.xcprivacy'),
+    );
+
+    expect(manifest.NSPrivacyAccessedAPITypes).toContainEqual({
+      NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryDiskSpace',
+      NSPrivacyAccessedAPITypeReasons: ['E174.1'],
+    });
+  });
+
+  test("replaces a restored activity's launch intent before Expo reads it", () => {
+    const activityPath = 'android/app/src/main/java/com/luffline/app/MainActivity.kt';
+
+    expect(readTextFile(projectDirectory, activityPath)).toMatch(
+      /fun onCreate.*LAUNCHED_FROM_HISTORY.*savedInstanceState != null.*intent = .*super\.onCreate/s,
+    );
+  });
+
   test('gives the Android app the build number', () => {
     expect(readTextFile(projectDirectory, 'android/app/build.gradle')).toMatch(/versionCode 42$/m);
   });
