@@ -30,8 +30,7 @@ function pushRows({ token }: TestAccount, rows: object) {
 /** Returns a phone that has downloaded one entity of every type. */
 async function launchPhoneWithEveryType() {
   const account = await server.createAccount({ tier: 'pro' });
-  // A polar affects only a session that has a wind speed.
-  const fields = { boat: { activePolarId: 'polar-1' }, windRecord: { twsKn: 8 } };
+  const fields = { boat: { activePolarId: 'polar-1' } };
   const changes = ENTITY_TYPES.map((entityType) => buildChange(entityType, fields[entityType]));
   await pushRows(account, { changes, chunks: [buildChunk()] });
   return { account, changes, phone: await launchSignedInPhone(server, account) };

@@ -1,45 +1,31 @@
-import { createPolarKeyResolver } from '@luffline/core';
 import { includesAnalysisInput } from '@luffline/protocol';
-import { and, eq, inArray, notInArray, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 
 import type { Database } from './openDatabase';
-import {
-  boats,
-  FINISHED_STATES,
-  polarAggregates,
-  polars,
-  sessions,
-  type EntityVersion,
-} from './schema';
+import { boats, FINISHED_STATES, sessions, type EntityVersion } from './schema';
+
+const NEXT_INPUT_REVISION = sql`${sessions.inputRevision} + 1`;
 
 /** Queues the finished sessions that match `conditions` for another analysis. */
 export function invalidateAnalyses(database: Database, ...conditions: SQL[]): void {
   database
     .update(sessions)
-    .set({ state: 'finished', inputRevision: sql`${sessions.inputRevision} + 1` })
+    .set({ state: 'finished', inputRevision: NEXT_INPUT_REVISION })
     .where(and(...conditions, inArray(sessions.state, FINISHED_STATES)))
     .run();
 }
 
-/** Queues the sessions that use the polar, except those whose wind reads no changed column. */
-function invalidatePolarDependents(database: Database, polarId: string): void {
-  const polar = database.select().from(polars).where(eq(polars.id, polarId)).get();
-  const resolvePolarKey = createPolarKeyResolver(polar ?? null);
-  const boatIds = database
-    .select({ id: boats.id })
-    .from(boats)
-    .where(eq(boats.activePolarId, polarId));
-  const usesPolar = inArray(sessions.boatId, boatIds);
-  const { sessionId, twsRange, polarKey } = polarAggregates;
-  const unaffectedIds = database
-    .select({ sessionId, twsRange, polarKey })
-    .from(polarAggregates)
-    .innerJoin(sessions, eq(sessions.id, sessionId))
-    .where(and(usesPolar, eq(sessions.state, 'processed')))
-    .all()
-    .filter((row) => resolvePolarKey(row.twsRange) === row.polarKey)
-    .map((row) => row.sessionId);
-  invalidateAnalyses(database, usesPolar, notInArray(sessions.id, unaffectedIds));
+/** Queues the finished sessions that match `condition` for an update of their polar values. */
+function invalidatePolarValues(database: Database, condition: SQL): void {
+  database
+    .update(sessions)
+    .set({
+      // A session that waits for a whole analysis still needs it.
+      state: sql`iif(${sessions.state} = 'finished', 'finished', 'polarChanged')`,
+      inputRevision: NEXT_INPUT_REVISION,
+    })
+    .where(and(condition, inArray(sessions.state, FINISHED_STATES)))
+    .run();
 }
 
 /** Queues the sessions whose analysis reads one of the entity's `changedFields`. */
@@ -52,9 +38,16 @@ export function invalidateDependents(
   if (!includesAnalysisInput(entityType, changedFields)) return;
 
   if (entityType === 'polar') {
-    invalidatePolarDependents(database, entityId);
+    const boatIds = database
+      .select({ id: boats.id })
+      .from(boats)
+      .where(eq(boats.activePolarId, entityId));
+    invalidatePolarValues(database, inArray(sessions.boatId, boatIds));
   } else if (entityType === 'boat') {
-    invalidateAnalyses(database, eq(sessions.boatId, entityId));
+    const otherFields = changedFields.filter((name) => name !== 'activePolarId');
+    const isBoatSession = eq(sessions.boatId, entityId);
+    if (includesAnalysisInput('boat', otherFields)) invalidateAnalyses(database, isBoatSession);
+    else invalidatePolarValues(database, isBoatSession);
   } else {
     invalidateAnalyses(database, eq(sessions.id, sessionId ?? entityId));
   }

@@ -39,7 +39,8 @@ function useComputedReport(session: Session | null): SessionReport | null {
 /** Moves a session that is on screen to the front of the processor's queue. */
 export function useAnalysisPriority(session: Session | null): void {
   const { processor } = useServices().sessions;
-  const queuedId = session?.state === 'finished' ? session.id : null;
+  const isQueued = session?.state === 'finished' || session?.state === 'polarChanged';
+  const queuedId = isQueued ? session.id : null;
   useEffect(() => {
     if (queuedId !== null) processor.prioritizeSession(queuedId);
   }, [processor, queuedId]);

@@ -5,5 +5,4 @@ export * from './formatPolarCsv';
 export * from './limits';
 export * from './parse/parsePolar';
 export type { ParsedPolar, PolarFileLine } from './parse/types';
-export * from './polarKey';
 export * from './types';

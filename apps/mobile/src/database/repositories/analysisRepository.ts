@@ -5,16 +5,18 @@ import {
   eq,
   getTableColumns,
   inArray,
+  isNotNull,
   isNull,
   ne,
+  not,
   notInArray,
   sql,
   type SQL,
 } from 'drizzle-orm';
 
-import { analyses, boats, sessions, type StoredAnalysis } from '../schema';
-import type { RepositoryContext } from './context';
 import { invalidateAnalyses } from '../invalidateAnalyses';
+import { analyses, boats, polarAggregates, sessions, type StoredAnalysis } from '../schema';
+import type { RepositoryContext } from './context';
 
 const MAX_STORED_REPORT_COUNT = 20;
 const NO_REPORT = sql`'null'`;
@@ -28,6 +30,8 @@ export interface AnalysisRepository {
   findOverview(sessionId: string): SessionOverview | null;
   /** Only recent sessions have a stored report. The analyzer computes that of any other. */
   findReport(sessionId: string): SessionReport | null;
+  /** The sessions that a new polar updates without an analysis, because they store no report. */
+  listAggregateOnlyIds(): string[];
   /** Marks the session processed. This is not a user edit, so it causes no sync. */
   saveAnalysis(analysis: StoredAnalysis): void;
   /** Queues every session whose analysis has a version other than `analysisVersion`. */
@@ -96,6 +100,15 @@ export function createAnalysisRepository({
         .from(analyses)
         .where(eq(analyses.sessionId, sessionId))
         .get()?.report ?? null,
+
+    listAggregateOnlyIds: () =>
+      database
+        .select({ sessionId: analyses.sessionId })
+        .from(analyses)
+        .innerJoin(polarAggregates, eq(polarAggregates.sessionId, analyses.sessionId))
+        .where(and(not(HAS_REPORT), isNotNull(polarAggregates.polarInputs)))
+        .all()
+        .map(({ sessionId }) => sessionId),
 
     saveAnalysis: (analysis) =>
       runTransaction(() => {

@@ -1,5 +1,5 @@
 import type { SpeedCounts } from '@luffline/core';
-import { and, eq, getTableColumns } from 'drizzle-orm';
+import { and, eq, getTableColumns, ne } from 'drizzle-orm';
 
 import { boats, polarAggregates, polars, sessions, type Polar } from '../schema';
 import type { RepositoryContext } from './context';
@@ -48,7 +48,7 @@ export function createPolarRepository({
         .select({ speedCounts: polarAggregates.speedCounts })
         .from(polarAggregates)
         .innerJoin(sessions, eq(sessions.id, polarAggregates.sessionId))
-        .where(and(eq(sessions.id, sessionId), eq(sessions.state, 'processed')))
+        .where(and(eq(sessions.id, sessionId), ne(sessions.state, 'finished')))
         .get()?.speedCounts ?? null,
 
     saveAggregates: (aggregates) =>

@@ -1,7 +1,13 @@
-import type { CellAggregate, ProgressSession } from '@luffline/core';
+import type { AggregatedSession, CellAggregate, ProgressSession } from '@luffline/core';
 import { and, eq, inArray, isNull, ne } from 'drizzle-orm';
 
-import { boats, progressAggregates, sessions } from '../schema';
+import {
+  boats,
+  polarAggregates,
+  progressAggregates,
+  sessions,
+  type StoredAggregates,
+} from '../schema';
 import { isVisible } from '../visibility';
 import type { RepositoryContext } from './context';
 
@@ -9,7 +15,11 @@ export interface ProgressRepository {
   /** The boats' analysed sessions that are not deleted, oldest first. A rival's boat has none. */
   listSessions(boatIds: string[]): ProgressSession[];
   listCells(sessionIds: string[]): CellAggregate[][];
-  saveAggregates(aggregates: typeof progressAggregates.$inferInsert): void;
+  saveAggregates(aggregates: StoredAggregates): void;
+  /** Null unless the session is in state `polarChanged`. `inputRevision` is its current one. */
+  findOutdatedAggregates(sessionId: string): (AggregatedSession & { inputRevision: number }) | null;
+  /** Also marks each session processed, unless its `inputRevision` has increased in the meantime. */
+  updateAggregates(updates: StoredAggregates[]): void;
 }
 
 export function createProgressRepository({
@@ -59,6 +69,39 @@ export function createProgressRepository({
           .values(aggregates)
           .onConflictDoUpdate({ target: progressAggregates.sessionId, set: aggregates })
           .run();
+      }),
+
+    findOutdatedAggregates(sessionId) {
+      const row = database
+        .select({
+          inputRevision: sessions.inputRevision,
+          aggregates: progressAggregates,
+          polarInputs: polarAggregates.polarInputs,
+        })
+        .from(sessions)
+        .innerJoin(progressAggregates, eq(progressAggregates.sessionId, sessions.id))
+        .innerJoin(polarAggregates, eq(polarAggregates.sessionId, sessions.id))
+        .where(and(eq(sessions.id, sessionId), eq(sessions.state, 'polarChanged')))
+        .get();
+      return row?.polarInputs ? { ...row, polarInputs: row.polarInputs } : null;
+    },
+
+    updateAggregates: (updates) =>
+      runTransaction(() => {
+        for (const { sessionId, ...values } of updates) {
+          database
+            .update(progressAggregates)
+            .set(values)
+            .where(eq(progressAggregates.sessionId, sessionId))
+            .run();
+          database
+            .update(sessions)
+            .set({ state: 'processed' })
+            .where(
+              and(eq(sessions.id, sessionId), eq(sessions.inputRevision, values.inputRevision)),
+            )
+            .run();
+        }
       }),
   };
 }

@@ -1,10 +1,10 @@
 import type {
+  EncodedPolarInputs,
   SessionReport,
   SessionTotals,
   SessionWind,
   SpeedCounts,
   TrackVertex,
-  TwsRange,
 } from '@luffline/core';
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
@@ -19,9 +19,12 @@ export const analyses = sqliteTable('analyses', {
   analysisVersion: integer().notNull(),
   /** The session's `inputRevision` when it was analysed. */
   inputRevision: integer().notNull(),
-  totals: text({ mode: 'json' }).$type<SessionTotals>().notNull(),
+  /** Like `wind` and `thumbnail`, it holds nothing that depends on the polar. */
+  totals: text({ mode: 'json' }).$type<Pick<SessionTotals, 'distanceNm'>>().notNull(),
   wind: text({ mode: 'json' }).$type<SessionWind>(),
-  thumbnail: text({ mode: 'json' }).$type<TrackVertex[]>().notNull(),
+  thumbnail: text({ mode: 'json' })
+    .$type<Pick<TrackVertex, 'lat' | 'lon' | 'segmentIndex'>[]>()
+    .notNull(),
   /**
    * JSON null unless the session is recent, because a report is several times larger than its
    * track. The largest column is last, so that SQLite reads the others without loading it.
@@ -30,16 +33,16 @@ export const analyses = sqliteTable('analyses', {
 });
 
 const packedCounts = createPackedType<SpeedCounts>('blob');
+const packedPolarInputs = createPackedType<EncodedPolarInputs>('blob');
 
 /** Derived data that learning or editing a polar reads in place of the track. It is never synced. */
 export const polarAggregates = sqliteTable('polar_aggregates', {
   sessionId: text()
     .primaryKey()
     .references(() => sessions.id, { onDelete: 'cascade' }),
-  twsRange: text({ mode: 'json' }).$type<TwsRange>(),
-  /** Identifies the polar columns that the analysis read. See `createPolarKeyResolver`. */
-  polarKey: text().notNull(),
   speedCounts: packedCounts().notNull(),
+  /** Null in a row that release 1.1.0 stored. */
+  polarInputs: packedPolarInputs(),
 });
 
 export type StoredAnalysis = typeof analyses.$inferSelect;

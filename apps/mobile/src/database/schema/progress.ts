@@ -14,3 +14,5 @@ export const progressAggregates = sqliteTable('progress_aggregates', {
   bands: text({ mode: 'json' }).$type<BandAggregate[]>().notNull(),
   cells: text({ mode: 'json' }).$type<CellAggregate[]>().notNull(),
 });
+
+export type StoredAggregates = typeof progressAggregates.$inferSelect;

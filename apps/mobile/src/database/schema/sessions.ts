@@ -17,10 +17,11 @@ export const sessions = sqliteTable(
     endedAt: integer(),
     /**
      * A `finished` session waits for analysis, and returns to that state when an input changes.
+     * A `polarChanged` session was processed, and only its polar has changed since.
      * A `downloading` session lacks part of its track, and only sync sees it.
      */
     state: text({
-      enum: ['recording', 'paused', 'downloading', 'finished', 'processed'],
+      enum: ['recording', 'paused', 'downloading', 'finished', 'polarChanged', 'processed'],
     }).notNull(),
     /** Increases whenever an input of the analysis changes. */
     inputRevision: integer().notNull().default(0),
@@ -66,4 +67,4 @@ export const sessionRecordColumns = {
 export type Session = typeof sessions.$inferSelect;
 
 export const UNFINISHED_STATES: Session['state'][] = ['recording', 'paused'];
-export const FINISHED_STATES: Session['state'][] = ['finished', 'processed'];
+export const FINISHED_STATES: Session['state'][] = ['finished', 'polarChanged', 'processed'];

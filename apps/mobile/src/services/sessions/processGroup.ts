@@ -15,8 +15,9 @@ import type { Clock } from '@/ports/clock';
 
 import { runWithYields } from '../runWithYields';
 import { loadSessionInput, type Analyzer } from './analyzer';
+import { applyPolars } from './applyPolars';
 import { aggregateAnalysis, saveSessionAnalysis } from './saveSessionAnalysis';
-import type { SessionGroup } from './sessionGroups';
+import { createGroupKey, type SessionGroup } from './sessionGroups';
 
 /** The part of a fleet's work that comes before its members' analyses. */
 const PLAN_FRACTION = 0.3;
@@ -46,7 +47,7 @@ function* planGroup(repositories: Repositories, sessions: Session[]): Steps<Flee
 
 /** Stores the group's fleets. Returns null if one of its sessions changed in the meantime. */
 async function savePlans(
-  { sessions, key }: SessionGroup,
+  { sessions }: SessionGroup,
   { clock, repositories, onProgress }: GroupDependencies,
 ): Promise<FleetPlan[] | null> {
   const sessionIds = sessions.map(({ id }) => id);
@@ -56,7 +57,7 @@ async function savePlans(
     onProgress(fraction * PLAN_FRACTION),
   );
   if (repositories.sessions.getInputRevision(sessionIds) !== revision) return null;
-  repositories.fleets.savePlans(sessionIds, key, plans);
+  repositories.fleets.savePlans(sessionIds, createGroupKey(sessions), plans);
   return plans;
 }
 
@@ -72,13 +73,16 @@ export async function processGroup(
   const sessionIds = group.sessions.map(({ id }) => id);
   let activeIds = sessionIds;
   try {
-    const plans = group.needsPlan ? await savePlans(group, dependencies) : [];
+    if (group.task === 'applyPolars') {
+      return await runWithYields(applyPolars(repositories, group.sessions), clock);
+    }
+    const plans = group.task === 'planFleets' ? await savePlans(group, dependencies) : [];
     if (!plans) return;
 
     const revision = repositories.sessions.getInputRevision(sessionIds);
     const queue = sessionIds
       .flatMap((id) => repositories.sessions.findSession(id) ?? [])
-      .filter(({ state }) => state === 'finished');
+      .filter(({ state }) => state !== 'processed');
     const measuredRaces: MeasuredRace[] = [];
     for (const [index, session] of queue.entries()) {
       activeIds = [session.id];

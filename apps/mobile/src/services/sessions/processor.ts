@@ -21,8 +21,8 @@ type ProcessorDependencies = Pick<ServiceContext, 'ports' | 'repositories' | 'da
 };
 
 /**
- * Processes every session in state `finished`, and its fleet, now and after each commit. That
- * state is the queue, so work that process death interrupts resumes at the next launch.
+ * Processes every session in state `finished` or `polarChanged`, now and after each commit. Those
+ * states are the queue, so work that process death interrupts resumes at the next launch.
  */
 export function launchProcessor({
   ports: { appState, clock, crashReporter },
