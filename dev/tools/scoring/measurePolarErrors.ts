@@ -1,6 +1,6 @@
 import {
   analyzeSession,
-  countSpeeds,
+  countSessionSpeeds,
   createPolarLearner,
   createPolarLookup,
   type SessionInput,
@@ -14,7 +14,7 @@ export type LearningSession = Pick<SessionInput, 'trackPoints' | 'windRecords'>;
 export function measurePolarErrorsPct(sessions: LearningSession[]): number[] {
   const learner = createPolarLearner();
   for (const session of sessions) {
-    learner.addCounts(countSpeeds(analyzeSession({ ...session, polar: null }).samples));
+    learner.addCounts(countSessionSpeeds(analyzeSession({ ...session, polar: null })));
   }
 
   const { twsBins, twaBins, targets } = learner.buildPolar().grid;

@@ -1,3 +1,4 @@
 export * from './analyzeSession';
+export * from './countSessionSpeeds';
 export * from './selectRace';
 export * from './types';

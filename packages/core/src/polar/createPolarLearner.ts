@@ -17,7 +17,10 @@ const BUCKETS_PER_KN = 100;
 const MIN_COURSE_CHANGE_DEG = 20;
 const SETTLING_TIME_MS = 20_000;
 
-type LearningSample = Pick<Sample, 't' | 'sogKn' | 'stwKn' | 'twsKn' | 'twaDeg' | 'isSteady'>;
+export type LearningSample = Pick<
+  Sample,
+  't' | 'sogKn' | 'stwKn' | 'twsKn' | 'twaDeg' | 'isSteady'
+>;
 
 interface LearningPoint {
   speedKn: number;

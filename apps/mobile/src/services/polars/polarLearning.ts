@@ -1,7 +1,6 @@
 import {
-  countSpeeds,
+  countSessionSpeeds,
   createPolarLearner,
-  selectRacingSamples,
   type LearnedPolar,
   type SpeedCounts,
 } from '@luffline/core';
@@ -42,8 +41,7 @@ export function createPolarLearning({
 }: Pick<ServiceContext, 'ports' | 'repositories'>): PolarLearning {
   async function analyzeSpeeds(session: Session): Promise<SpeedCounts> {
     const steps = analyzeStoredSession(repositories, session);
-    const { samples, report } = await runWithYields(steps, ports.clock);
-    return countSpeeds(selectRacingSamples(samples, report.races));
+    return countSessionSpeeds(await runWithYields(steps, ports.clock));
   }
 
   return {

@@ -1,8 +1,7 @@
 import {
   aggregateSession,
   ANALYSIS_VERSION,
-  countSpeeds,
-  selectRacingSamples,
+  countSessionSpeeds,
   simplifyTrack,
   type AggregatedSession,
   type SessionAnalysis,
@@ -23,7 +22,7 @@ interface AnalysisAggregates extends AggregatedSession {
 /** Reduces the samples to what Progress and the polars read in place of the track. */
 export function* aggregateAnalysis(analysis: SessionAnalysis): Steps<AnalysisAggregates> {
   yield;
-  const speedCounts = countSpeeds(selectRacingSamples(analysis.samples, analysis.report.races));
+  const speedCounts = countSessionSpeeds(analysis);
   yield;
   return { speedCounts, ...(yield* aggregateSession(analysis)) };
 }
