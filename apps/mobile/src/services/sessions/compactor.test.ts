@@ -96,32 +96,40 @@ describe('a database from version 1.0.0', () => {
     expect(listChunkTypes()).toEqual(['blob', 'blob', 'blob']);
   });
 
-  test('frees disk once the app has been in the background', async () => {
-    await finishCompaction();
-    phone.services.recording.recorder.stopRecording();
-    phone.standIns.appState.setForeground(false);
-    phone.standIns.appState.setForeground(true);
+  describe('once it is packed and has no recording', () => {
+    beforeEach(async () => {
+      await finishCompaction();
+      phone.services.recording.recorder.stopRecording();
+    });
 
-    await purgeLargeSession(phone);
+    test('frees disk after the next launch', async () => {
+      const restartedPhone = await phone.restart();
 
-    expect(readFileSizeMb(phone)).toBe(8);
+      await purgeLargeSession(restartedPhone);
+
+      expect(readFileSizeMb(restartedPhone)).toBe(8);
+    });
+
+    test('is not rewritten when the app enters the background', () => {
+      phone.standIns.appState.setForeground(false);
+
+      expect(readColumn(phone, 'PRAGMA auto_vacuum')).toEqual([0]);
+    });
+
+    test('is not rewritten by a launch during a countdown', async () => {
+      await startTimer(phone);
+
+      await phone.restart();
+
+      expect(readColumn(phone, 'PRAGMA auto_vacuum')).toEqual([0]);
+    });
   });
 
-  test('is not rewritten in the background during a countdown', async () => {
+  test('is not rewritten by a launch during a recording', async () => {
     await finishCompaction();
-    phone.services.recording.recorder.stopRecording();
-    await startTimer(phone);
 
-    phone.standIns.appState.setForeground(false);
+    await phone.restart();
 
     expect(readColumn(phone, 'PRAGMA auto_vacuum')).toEqual([0]);
-  });
-
-  test('keeps the reserved space of its unfinished recording in the background', async () => {
-    await finishCompaction();
-
-    phone.standIns.appState.setForeground(false);
-
-    expect(readFileSizeMb(phone)).toBe(8);
   });
 });

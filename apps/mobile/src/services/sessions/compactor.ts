@@ -18,7 +18,7 @@ interface CompactorContext extends Pick<
 
 /**
  * Shrinks the rows that an earlier release stored, and returns free pages to the disk after each
- * commit. Each step is one atomic statement, so a kill or a full disk only postpones the rest.
+ * commit. Each step is one atomic statement, so process death or a full disk only postpones the rest.
  */
 export function launchCompactor({
   ports: { appState, clock, crashReporter },
@@ -57,11 +57,15 @@ export function launchCompactor({
     }
   }
 
-  /** This one step cannot be divided, so it runs while no screen is visible and no timer runs. */
+  /**
+   * This one step blocks for seconds, so it runs behind the splash screen, where no countdown or
+   * watch command waits for it. It follows the conversion, which leaves less data to copy.
+   */
   function enablePageRelease(): void {
     const isTimerRunning = start.timer.store.getState().gunT !== null;
+    if (isTimerRunning || !appState.isForeground()) return;
     try {
-      if (areRowsConverted && !isTimerRunning) storage.enablePageRelease();
+      if (tracks.listJsonChunkKeys().length === 0) storage.enablePageRelease();
     } catch (error) {
       reportFailure(error);
     }
@@ -71,7 +75,10 @@ export function launchCompactor({
     return (activeRun ??= compactInForeground());
   }
 
-  appState.subscribe((isForeground) => (isForeground ? void startRun() : enablePageRelease()));
+  enablePageRelease();
+  appState.subscribe((isForeground) => {
+    if (isForeground) void startRun();
+  });
   databaseStore.subscribe(() => void startRun());
   void startRun();
 
