@@ -12,6 +12,7 @@ import m0007 from './0007_fleets.sql';
 import m0008 from './0008_merged_ids_and_clock_readings.sql';
 import m0009 from './0009_polar_aggregates.sql';
 import m0010 from './0010_wind_replacements_and_boot_times.sql';
+import m0011 from './0011_polar_inputs.sql';
 
   export default {
     journal,
@@ -26,7 +27,8 @@ m0006,
 m0007,
 m0008,
 m0009,
-m0010
+m0010,
+m0011
     }
   }
   
