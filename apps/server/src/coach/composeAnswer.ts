@@ -20,7 +20,7 @@ import {
 } from './answer/sentences';
 import { parseMessage } from './question/parseMessage';
 import type { Question } from './question/types';
-import { answerScope, NOT_UNDERSTOOD_ANSWER } from './routeQuestion';
+import { routeQuestion, NOT_UNDERSTOOD_ANSWER } from './routeQuestion';
 import { findDefinition } from './topics/glossary';
 import { answerRaces } from './topics/races';
 import { listNearestQuestions } from './topics/unsupported';
@@ -53,7 +53,7 @@ function selectRaces(
 }
 
 function answerPeriod(scope: Scope): Answer {
-  const answer = answerScope(scope);
+  const answer = routeQuestion(scope);
   const { raceNumber } = scope.period.statistics;
   if (raceNumber === null || answer === NOT_UNDERSTOOD_ANSWER) return answer;
   const [firstParagraph, ...paragraphs] = new Set(selectTexts(answer.paragraphs));

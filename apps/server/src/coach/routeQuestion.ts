@@ -141,11 +141,11 @@ function answerMetric(scope: Scope): Answer {
     case 'grade':
     case 'entrySpeed':
     case 'exitSpeed':
-      return answerScope(replaceParts(scope, { subjects: ['tacks', 'gybes'] }));
+      return routeQuestion(replaceParts(scope, { subjects: ['tacks', 'gybes'] }));
     case 'speedKept':
       return metrics.includes('loss')
         ? answerLosses(scope)
-        : answerScope(replaceParts(scope, { subjects: ['tacks', 'gybes'] }));
+        : routeQuestion(replaceParts(scope, { subjects: ['tacks', 'gybes'] }));
     case 'loss':
       return operations.includes('advise') ? answerPractice(scope) : answerLosses(scope);
     case 'gain':
@@ -225,7 +225,7 @@ function answerWithoutFleet(reason: string, scope: Scope): Answer {
   if (isResultAsked)
     return createSubstituteAnswer(reason, answerDistanceAndTime(scope), answerLosses(scope));
   const distances = question.subjects.includes('route') ? [answerSailing(scope)] : [];
-  return createSubstituteAnswer(reason, ...distances, answerScope(ownScope));
+  return createSubstituteAnswer(reason, ...distances, routeQuestion(ownScope));
 }
 
 function answerSubject(subject: SpecificSubject, scope: Scope): Answer {
@@ -258,7 +258,7 @@ function compareSubjects(subjects: SpecificSubject[], scope: Scope): Answer | nu
 }
 
 /** Answers the question for the one race, or the whole session, of `scope`. */
-export function answerScope(scope: Scope): Answer {
+export function routeQuestion(scope: Scope): Answer {
   const { question } = scope;
   const allSubjects = listSpecificSubjects(question);
   if (allSubjects.length === 0) return answerSailing(scope);

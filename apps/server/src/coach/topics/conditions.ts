@@ -23,7 +23,7 @@ import {
 } from '../answer/sentences';
 import { answerLegs, createLegItem } from './legs';
 import { answerSides } from './sides';
-import { answerPace } from './speeds';
+import { answerSpeedAndAngle } from './speeds';
 
 const MIN_TREND_DEG = 5;
 
@@ -161,7 +161,7 @@ export function answerWaves(scope: Scope): Answer {
   const { period, units } = scope;
   const { waveHeightM } = period.conditions;
   if (waveHeightM === null)
-    return createSubstituteAnswer(MISSING_DATA_TEXTS.waves, answerPace(scope));
+    return createSubstituteAnswer(MISSING_DATA_TEXTS.waves, answerSpeedAndAngle(scope));
   return createAnswer(
     `The weather model gives waves of ${formatQuantity(waveHeightM, 'metres', units, 1)} on average.`,
   );

@@ -53,7 +53,7 @@ const QUANTITIES: Partial<Record<Metric, Quantity>> = {
 };
 
 const DETAILS: Quantity[] = ['speedKeptPct', 'recoveryS', 'lostM'];
-const VERDICTS: Record<Grade, string> = {
+const GRADE_TEXTS: Record<Grade, string> = {
   A: 'excellent',
   B: 'good',
   C: 'fair',
@@ -209,9 +209,9 @@ function answerMeans(type: ManoeuvreType, scope: Scope): Answer {
   if (scope.question.operations.includes('spread')) {
     return createAnswer(joinSentences([describeGrades(type, allItems), extremes]), meansText);
   }
-  const verdict = `Your ${meansItem.name} was ${VERDICTS[gradeSpeedKept(means.speedKeptPct)]}.`;
+  const conclusion = `Your ${meansItem.name} was ${GRADE_TEXTS[gradeSpeedKept(means.speedKeptPct)]}.`;
   return createAnswer(
-    joinSentences([verdict, meansText, cost]),
+    joinSentences([conclusion, meansText, cost]),
     extremes,
     quoteFinding(`${type}s`, scope),
   );
@@ -268,9 +268,12 @@ export function compareManoeuvreTypes(scope: Scope): Answer | null {
   const query = createManoeuvreQuery(scope);
   const items = [createMeansItem(tacks, 'tack'), createMeansItem(gybes, 'gybe')];
   if (!items.every((item) => hasValue(item, query.quantity))) return null;
-  const [verdict, ...paragraphs] = describeItems(items, query, scope);
+  const [conclusion, ...paragraphs] = describeItems(items, query, scope);
   return createAnswer(
-    joinSentences([verdict, !query.isQuantityNamed && 'That is by speed kept, not distance lost.']),
+    joinSentences([
+      conclusion,
+      !query.isQuantityNamed && 'That is by speed kept, not distance lost.',
+    ]),
     ...paragraphs,
     joinSentences([quoteCause('tacks', scope), quoteCause('gybes', scope)]),
   );

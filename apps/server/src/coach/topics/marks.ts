@@ -160,8 +160,8 @@ export function answerLaylines(scope: Scope): Answer {
   const cost =
     beats.length === scope.legs.filter(({ type }) => type === 'upwind').length &&
     quoteCause('overstanding', scope);
-  const verdict = distancesM.some(isOverstood)
+  const conclusion = distancesM.some(isOverstood)
     ? 'You overstood.'
     : 'You did not clearly overstand.';
-  return createAnswer(drill, cost || verdict, lines);
+  return createAnswer(drill, cost || conclusion, lines);
 }

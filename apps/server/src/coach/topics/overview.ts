@@ -17,7 +17,7 @@ const MIN_ON_PACE_PCT_POLAR = 95;
 const MIN_NEAR_PACE_PCT_POLAR = 88;
 
 /** Judges against the fleet, or else the polar. A boat's own losses do not predict its result. */
-function describeVerdict(scope: Scope): string {
+function describeAssessment(scope: Scope): string {
   const { statistics, debrief } = scope.period;
   if (debrief?.reference.kind === 'fleet') {
     const hasWon = listFleetRaces(scope).every(({ result }) => result.rank === 1);
@@ -41,7 +41,7 @@ export function answerOverview(scope: Scope): Answer {
   const practice = debrief?.practice && describePractice(debrief.practice, scope.units);
   return createAnswer(
     joinSentences([
-      describeVerdict(scope),
+      describeAssessment(scope),
       describeResults(scope),
       describeDistanceAndTime(scope),
       describeTotals(['sogKn', 'maxSogKn'], scope),

@@ -12,7 +12,7 @@ import type { Quantity } from '../answer/quantities';
 import { createScope, listReferences, type Scope } from '../answer/scope';
 import { createAnswer, mergeAnswers, selectTexts, type Answer } from '../answer/sentences';
 import type { Subject } from '../question/types';
-import { answerScope, listSpecificSubjects } from '../routeQuestion';
+import { routeQuestion, listSpecificSubjects } from '../routeQuestion';
 import { SAILING_QUANTITIES } from './legs';
 import { createManoeuvreQuery, createMeansItem } from './manoeuvres';
 
@@ -110,10 +110,10 @@ export function answerRaces(races: CoachPeriod[], scope: Scope): Answer {
     );
   }
   if (question.subjects.some((subject) => CROSS_RACE_SUBJECTS.includes(subject)))
-    return answerScope(scope);
+    return routeQuestion(scope);
   return mergeAnswers(
     races.map((race) => {
-      const { paragraphs: raceParagraphs, isAnswered } = answerScope(
+      const { paragraphs: raceParagraphs, isAnswered } = routeQuestion(
         createScope(question, context, [race]),
       );
       const text = selectTexts(raceParagraphs).slice(0, 2).join('\n');

@@ -13,7 +13,7 @@ import {
   type Answer,
 } from '../answer/sentences';
 import {
-  answerPace,
+  answerSpeedAndAngle,
   createNoSailingAnswer,
   POINT_OF_SAIL_NAMES,
   selectPointsOfSail,
@@ -28,10 +28,10 @@ function describeSides(type: PointOfSail, { period, question, units }: Scope): s
     formatSpeed(starboardSogKn, units),
   ];
   const fasterSide = portSogKn > starboardSogKn ? 'port' : 'starboard';
-  const verdict =
+  const conclusion =
     portSpeed === starboardSpeed ? 'equally fast on both tacks' : `faster on ${fasterSide}`;
   const sentences = [
-    `${capitalizeText(POINT_OF_SAIL_NAMES[type])} you were ${verdict}: ${portSpeed} on port and ${starboardSpeed} on starboard.`,
+    `${capitalizeText(POINT_OF_SAIL_NAMES[type])} you were ${conclusion}: ${portSpeed} on port and ${starboardSpeed} on starboard.`,
     portVmgKn !== null &&
       starboardVmgKn !== null &&
       portTwaDeg !== null &&
@@ -55,7 +55,7 @@ export function answerSides(scope: Scope): Answer {
   if (!lines)
     return createSubstituteAnswer(
       'That takes steady sailing on both tacks, and I found it on only one.',
-      answerPace(scope),
+      answerSpeedAndAngle(scope),
     );
   if (['duration', 'distance'].includes(scope.question.metrics[0])) {
     return createAnswer(joinLines(types.map((type) => describeSideDurations(type, scope))), lines);

@@ -69,13 +69,13 @@ function describeByPointOfSail(quantity: Quantity, scope: Scope): string {
   );
 }
 
-function describeCostliestPointOfSail(types: PointOfSail[], scope: Scope): string {
-  const costliestType = findMaxBy(types, (type) =>
+function describeLargestLoss(types: PointOfSail[], scope: Scope): string {
+  const largestLossType = findMaxBy(types, (type) =>
     scope.legs
       .filter((leg) => isOnPointOfSail(leg, type))
       .reduce((sumS, leg) => sumS + (findLegLoss(leg, scope)?.lostS ?? 0), 0),
   );
-  return `You lost most ${POINT_OF_SAIL_NAMES[costliestType]}.`;
+  return `You lost most ${POINT_OF_SAIL_NAMES[largestLossType]}.`;
 }
 
 export function answerPointsOfSail(scope: Scope): Answer {
@@ -121,10 +121,7 @@ export function answerPointsOfSail(scope: Scope): Answer {
     quantity === 'twaDeg' ? describeTargetAngles(types, scope) : describeTargets(types, scope);
   const paragraphs = [
     types.length === 1 && quoteSpeedDrill(LEG_KINDS[types[0]], scope),
-    quantity === 'lostS' &&
-      types.length > 1 &&
-      legLosses &&
-      describeCostliestPointOfSail(types, scope),
+    quantity === 'lostS' && types.length > 1 && legLosses && describeLargestLoss(types, scope),
     quantity === 'lostS' && legLosses,
     ...values,
     isTotal ? 'That is steady sailing only, without tacks and gybes.' : targets,
@@ -179,15 +176,15 @@ export function answerSpeed(scope: Scope): Answer {
 }
 
 /** Gives the speeds and angles on the legs or points of sail in the question, whatever it asks of them. */
-export function answerPace(scope: Scope): Answer {
+export function answerSpeedAndAngle(scope: Scope): Answer {
   const { subjects, pointsOfSail } = scope.question;
-  const paceScope = replaceParts(scope, { metrics: [], operations: [] });
-  if (subjects.includes('legs') && selectLegs(paceScope).length > 0) return answerLegs(paceScope);
+  const plainScope = replaceParts(scope, { metrics: [], operations: [] });
+  if (subjects.includes('legs') && selectLegs(plainScope).length > 0) return answerLegs(plainScope);
   const types = selectPointsOfSail(scope, ['upwind', 'downwind']);
-  if (types.length === 0) return answerSpeed(paceScope);
+  if (types.length === 0) return answerSpeed(plainScope);
   return createAnswer(
     joinLines(types.map((type) => describeValues(createItem(type, scope), DETAILS, scope))),
-    pointsOfSail.length === 0 && quoteCause('speed', paceScope),
+    pointsOfSail.length === 0 && quoteCause('speed', plainScope),
   );
 }
 
@@ -196,7 +193,11 @@ export function answerPolar(scope: Scope): Answer {
   if (!total) {
     const legScope = replaceParts(scope, { metrics: [], operations: ['best'] });
     const bestLegs = scope.legs.length > 1 ? [answerLegs(legScope)] : [];
-    return createSubstituteAnswer(MISSING_DATA_TEXTS.polar, answerPace(scope), ...bestLegs);
+    return createSubstituteAnswer(
+      MISSING_DATA_TEXTS.polar,
+      answerSpeedAndAngle(scope),
+      ...bestLegs,
+    );
   }
   return createAnswer(
     joinSentences([total, describeByPointOfSail('pctPolar', scope)]),
@@ -206,7 +207,7 @@ export function answerPolar(scope: Scope): Answer {
 
 export function answerHeel(scope: Scope): Answer {
   const heel = describeByPointOfSail('heelDeg', scope);
-  if (!heel) return createSubstituteAnswer(MISSING_DATA_TEXTS.heel, answerPace(scope));
+  if (!heel) return createSubstituteAnswer(MISSING_DATA_TEXTS.heel, answerSpeedAndAngle(scope));
   if (scope.question.subjects.includes('legs')) return answerLegs(scope, 'heelDeg');
   const wasChecked = scope.period.debrief?.skippedChecks.includes('heel') === false;
   return createAnswer(

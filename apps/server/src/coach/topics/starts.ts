@@ -21,7 +21,7 @@ import {
   joinSentences,
   type Answer,
 } from '../answer/sentences';
-import { answerPace } from './speeds';
+import { answerSpeedAndAngle } from './speeds';
 
 type Line = NonNullable<CoachStart['line']>;
 
@@ -90,7 +90,7 @@ function describeStart(
   return joinSentences(question.metrics.includes('bias') ? [bias, start] : [start, bias]);
 }
 
-function describeVerdict({ line, sogKn, settledSogKn }: CoachStart): string {
+function describeAssessment({ line, sogKn, settledSogKn }: CoachStart): string {
   if (line && line.distanceM < 0) return 'You were over early.';
   if (line?.lateS && line.lateS > MAX_ON_TIME_S) return 'You were late.';
   if (sogKn === null || settledSogKn === null) return '';
@@ -122,7 +122,7 @@ export function answerStarts(scope: Scope): Answer {
       context.races.length > 0
         ? 'Nothing was recorded at the gun. Start recording before the sequence.'
         : MISSING_DATA_TEXTS.race,
-      answerPace(replaceParts(scope, { subjects: ['legs'], references })),
+      answerSpeedAndAngle(replaceParts(scope, { subjects: ['legs'], references })),
     );
   }
   const lines = joinLines(starts.map((start) => describeStart(start, scope)));
@@ -148,7 +148,7 @@ export function answerStarts(scope: Scope): Answer {
       isComparison(question) &&
       describeExtremeStart(starts, scope),
     joinSentences([
-      starts.length === 1 && question.metrics[0] !== 'bias' && describeVerdict(starts[0]),
+      starts.length === 1 && question.metrics[0] !== 'bias' && describeAssessment(starts[0]),
       lines,
     ]),
     cost,

@@ -1,7 +1,7 @@
 import { hasOwnSubject } from '../question/parseQuestion';
 import type { Question, UnsupportedSubject } from '../question/types';
 
-const PACE: Partial<Question> = { pointsOfSail: ['upwind', 'downwind'] };
+const SPEED_AND_ANGLE: Partial<Question> = { pointsOfSail: ['upwind', 'downwind'] };
 
 /** What a coach would offer instead. A subject without an entry has no related value. */
 const NEAREST_PARTS: Partial<Record<UnsupportedSubject, Partial<Question>[]>> = {
@@ -11,9 +11,9 @@ const NEAREST_PARTS: Partial<Record<UnsupportedSubject, Partial<Question>[]>> = 
   boatLength: [{ metrics: ['loss'] }],
   accuracy: [{ subjects: ['wind'] }],
   turnTechnique: [{ subjects: ['tacks', 'gybes'] }],
-  instruments: [PACE],
-  steering: [PACE],
-  setup: [PACE],
+  instruments: [SPEED_AND_ANGLE],
+  steering: [SPEED_AND_ANGLE],
+  setup: [SPEED_AND_ANGLE],
   traffic: [{ metrics: ['speed'], operations: ['explain'] }],
 };
 
