@@ -19,11 +19,19 @@ import {
   type Answer,
 } from './answer/sentences';
 import { parseMessage } from './question/parseMessage';
+import { hasOwnSubject } from './question/parseQuestion';
 import type { Question } from './question/types';
-import { routeQuestion, NOT_UNDERSTOOD_ANSWER } from './routeQuestion';
+import { routeQuestion } from './routeQuestion';
+import { NOT_UNDERSTOOD_ANSWER } from './topics/general';
 import { findDefinition } from './topics/glossary';
 import { answerRaces } from './topics/races';
 import { listNearestQuestions } from './topics/unsupported';
+
+// A message becomes an answer in four steps:
+// 1. `parseMessage` (question/) converts the text to questions, each with subjects and metrics.
+// 2. `selectRaces` and `createScope` select the part of the session that a question is about.
+// 3. `routeQuestion` calls the topic (topics/) of each subject, which returns paragraphs.
+// 4. `composeAnswer` joins the paragraphs. answer/ holds the functions that topics share.
 
 const NOT_COUNTED_TEXT = 'This question does not count towards your daily limit.';
 
@@ -35,7 +43,13 @@ function selectRaces(
   const selectRace = (number: number | null): CoachPeriod[] =>
     races.filter(({ statistics }) => statistics.raceNumber === number);
   const references = listReferences(question, 'races');
-  const isEveryRace = question.subjects.includes('eachRace');
+  // "Why was race 1 slower?" compares that race with the others.
+  const isImplicitComparison =
+    references.length === 1 &&
+    question.operations.includes('compare') &&
+    !question.metrics.includes('loss') &&
+    !hasOwnSubject(question);
+  const isEveryRace = question.subjects.includes('eachRace') || isImplicitComparison;
   if (references.length > 0 && !(isEveryRace && references.length === 1)) {
     return [
       ...new Set(

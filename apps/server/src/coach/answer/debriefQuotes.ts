@@ -19,6 +19,7 @@ import {
   type CoachLeg,
 } from '@luffline/protocol';
 
+import type { Question } from '../question/types';
 import { describeLegacyFindings } from './legacyFindings';
 import { formatLegName, type Scope } from './scope';
 import { joinLines } from './sentences';
@@ -49,19 +50,23 @@ export function quoteLegCause(leg: CoachLeg, cause: LossCause, scope: Scope): st
   return `${CAUSE_NAMES[cause]} ${lostS < 0 ? 'gained' : 'cost'} you ${formatLostTime(lostS)} on ${formatLegName(leg, scope)}.`;
 }
 
-/** Returns the loss or the gain from `cause`, with what it is made of if the question asks. */
+export function isDetailRequested({ metrics, operations }: Question): boolean {
+  return (
+    metrics.includes('loss') || operations.includes('explain') || operations.includes('spread')
+  );
+}
+
+/** Returns the loss or the gain from `cause`. With `hasDetail`, a loss is followed by its parts. */
 export function quoteCause(
   cause: LossCause,
   { period: { debrief }, question, units }: Scope,
+  hasDetail = isDetailRequested(question),
 ): string {
   const gain = debrief?.gains.find((cost) => cost.cause === cause);
   if (gain) return describeStrength({ kind: 'gain', cause, gainS: -gain.lostS }, units);
   const loss = debrief?.losses.find((cost) => cost.cause === cause);
   if (!debrief) return '';
   if (!loss) return question.metrics[0] === 'loss' ? describeNoLoss(cause) : '';
-  const hasDetail =
-    question.metrics.includes('loss') ||
-    question.operations.some((operation) => operation === 'explain' || operation === 'spread');
   return (hasDetail ? describeLoss : describeLossTotal)(loss, debrief.reference);
 }
 

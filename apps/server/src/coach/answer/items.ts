@@ -1,5 +1,11 @@
 import { RANKINGS, type Metric, type Question, type Ranking } from '../question/types';
-import { getQuantityText, listPhrases, type Quantity, type QuantityValues } from './quantities';
+import {
+  formatOrdinal,
+  getQuantityText,
+  listPhrases,
+  type Quantity,
+  type QuantityValues,
+} from './quantities';
 import type { Scope } from './scope';
 import { capitalizeText, joinLines, joinPhrases, joinSentences } from './sentences';
 
@@ -28,6 +34,16 @@ export interface ItemQuery {
 }
 
 const MAX_NOTED_ITEM_COUNT = 3;
+/** Two values that differ by less than this fraction are described as nearly equal. */
+const MIN_CLEAR_DIFFERENCE_FRACTION = 0.02;
+/** The wind alone changes a boat's speed by this fraction from one leg to the next. */
+const MAX_CONSISTENT_RANGE_FRACTION = 0.1;
+const OPPOSITE_RANKINGS: Record<Ranking, Ranking> = {
+  best: 'worst',
+  worst: 'best',
+  most: 'least',
+  least: 'most',
+};
 const RATE_EXTREMES = ['was worst for its length', 'was best for its length'];
 
 export function listRankings({ operations }: Question): Ranking[] {
@@ -129,9 +145,7 @@ function rankItems(
     const { rankedItems, conclusion } = findExtreme(items, query, ranking, scope);
     return [`${conclusion}. In order:`, listItems(rankedItems, query, scope)];
   }
-  const oppositeRanking = ({ best: 'worst', worst: 'best', most: 'least', least: 'most' } as const)[
-    ranking
-  ];
+  const oppositeRanking = OPPOSITE_RANKINGS[ranking];
   const details = otherRanking === oppositeRanking ? query.details : [];
   return [
     describeExtreme(items, query, ranking, scope),
@@ -153,24 +167,80 @@ function listItems(items: Item[], query: ItemQuery, scope: Scope): string {
   );
 }
 
+/** Returns the range of `quantity` over `items`, as a fraction of its largest magnitude. */
+function calculateRangeFraction(items: Item[], quantity: Quantity): number {
+  const values = items.map((item) => item.values[quantity] ?? 0);
+  return (Math.max(...values) - Math.min(...values)) / Math.max(...values.map(Math.abs));
+}
+
+function comparePair(item: Item, otherItem: Item, quantity: Quantity): string {
+  const [higherText, lowerText] = getQuantityText(quantity).comparatives;
+  const isHigher = (item.values[quantity] ?? 0) > (otherItem.values[quantity] ?? 0);
+  const isClear =
+    calculateRangeFraction([item, otherItem], quantity) >= MIN_CLEAR_DIFFERENCE_FRACTION;
+  return `${capitalizeText(item.name)} ${isHigher ? higherText : lowerText} than ${otherItem.name}${isClear ? '' : ', but only just'}.`;
+}
+
+/** A trend compares the last of `items` with the first. */
+function describeComparison(items: Item[], query: ItemQuery, scope: Scope): string {
+  const { metrics, operations } = scope.question;
+  if (operations.includes('trend'))
+    return comparePair(items[items.length - 1], items[0], query.quantity);
+  const ranking = metrics[0] === 'loss' || operations.includes('nameWorse') ? 'worst' : 'best';
+  const { rankedItems, conclusion } = findExtreme(items, query, ranking, scope);
+  return items.length === 2 && !query.isRankedByRate
+    ? comparePair(rankedItems[0], rankedItems[1], query.quantity)
+    : `${conclusion}.`;
+}
+
+function describeSpread(items: Item[], query: ItemQuery, scope: Scope): string {
+  const isConsistent =
+    calculateRangeFraction(items, query.quantity) <= MAX_CONSISTENT_RANGE_FRACTION;
+  return joinSentences([
+    isConsistent ? 'They were consistent.' : 'They varied.',
+    ...rankItems(items, { ...query, details: [] }, ['best'], scope),
+  ]);
+}
+
+/**
+ * Returns text such as `Beat 2 was the 2nd best of your 3 beats, by VMG.` `allItems` includes `item`.
+ * Returns an empty string unless `item` and another have `quantity`.
+ */
+export function describeRank(
+  item: Item,
+  allItems: Item[],
+  {
+    quantity,
+    quantityName,
+    pluralNoun,
+  }: { quantity: Quantity; quantityName: string; pluralNoun: string },
+): string {
+  const items = allItems.filter((candidate) => hasValue(candidate, quantity));
+  if (items.length < 2 || !hasValue(item, quantity)) return '';
+  const sign = getQuantityText(quantity).isLowerBetter ? -1 : 1;
+  const getScore = ({ values }: Item): number => sign * (values[quantity] ?? 0);
+  const rank = items.filter((other) => getScore(other) > getScore(item)).length + 1;
+  const [bestText, worstText] = items.length === 2 ? ['better', 'worse'] : ['best', 'worst'];
+  const rankText =
+    { 1: bestText, [items.length]: worstText }[rank] ?? `${formatOrdinal(rank)} best`;
+  return `${capitalizeText(item.name)} was the ${rankText} of your ${items.length} ${pluralNoun}, by ${quantityName}.`;
+}
+
 /** Describes, ranks or compares the items that have `query.quantity`. Returns paragraphs. */
 export function describeItems(allItems: Item[], query: ItemQuery, scope: Scope): string[] {
-  const { quantity } = query;
-  const items = allItems.filter((item) => hasValue(item, quantity));
+  const { question, units } = scope;
+  const items = allItems.filter((item) => hasValue(item, query.quantity));
   if (items.length <= 1) return items.map((item) => describeItem(item, query, scope));
 
-  if (!isComparison(scope.question)) return [listItems(items, query, scope)];
+  const isSpread = question.operations.includes('spread');
+  if (!isComparison(question) && !isSpread) return [listItems(items, query, scope)];
 
-  const phrases = items.flatMap(({ values }) => listPhrases(values, [quantity], scope.units));
+  const phrases = items.flatMap(({ values }) => listPhrases(values, [query.quantity], units));
   if (new Set(phrases).size === 1) {
     return [`You ${phrases[0]} each time.`, listItems(items, query, scope)];
   }
-  const rankings = listRankings(scope.question);
+  const rankings = listRankings(question);
   if (rankings.length > 0) return rankItems(items, query, rankings, scope);
-  const { metrics, operations } = scope.question;
-  const ranking = metrics[0] === 'loss' || operations.includes('nameWorse') ? 'worst' : 'best';
-  return [
-    `${findExtreme(items, query, ranking, scope).conclusion}.`,
-    listItems(items, query, scope),
-  ];
+  if (isSpread) return [describeSpread(items, query, scope)];
+  return [describeComparison(items, query, scope), listItems(items, query, scope)];
 }

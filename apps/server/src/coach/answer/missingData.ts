@@ -14,6 +14,8 @@ export const MISSING_DATA_TEXTS = {
   polar:
     'I have no targets to judge against. That takes a polar for this boat, under Polars, and a wind speed that it covers.',
   targetAngle: 'To judge that angle I need a polar that reaches the angle for best VMG.',
+  speedReference: 'It takes a polar or a rival’s track to say whether you were fast.',
+  legTrend: 'You sailed only one leg of each kind, so I cannot compare early with late.',
   race: 'No race was found in this session. If you raced, mark it with Add a race in the summary.',
   line: 'To say when and where you crossed, and which end was favoured, I need the line. Use Place the line on the Race tab.',
   gun: 'To say what the start cost I need the exact time of the gun. Set it with Edit races.',
@@ -23,6 +25,7 @@ export const MISSING_DATA_TEXTS = {
   manoeuvres: 'I have only your averages here. The Manoeuvres tab lists each turn.',
   stops: 'I have no count of stops here. The speed chart on the Speed/VMG tab shows any.',
   heel: 'No heel was recorded. Mount the phone on the boat and level it before you sail.',
+  heelBySide: 'I have your heel only for both tacks together.',
   current:
     'This session has no data on tide or current. Open the Conditions tab while online to see whether any is available.',
   waves:

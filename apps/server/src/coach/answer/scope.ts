@@ -96,19 +96,20 @@ export function selectLegs({ question, legs }: Scope): CoachLeg[] {
   const isComparison = question.operations.includes('compare');
   const unnumberedPointsOfSail =
     references.length === 0 || (references.length === 1 && isComparison) ? pointsOfSail : [];
-  // "Was I better on the second beat?" compares it with the beats before it.
+  // "Was I better on the second beat?" compares it with the earlier beats, or else the later ones.
   const isImplicitComparison =
     isComparison &&
     pointsOfSail.length === 0 &&
     !SPECIFIC_SUBJECTS.some((subject) => subjects.includes(subject)) &&
     references.every(
-      ({ ordinal, pointOfSail }) =>
-        pointOfSail && ordinal === references[0].ordinal && ordinal !== 1,
+      ({ ordinal, pointOfSail }) => pointOfSail && ordinal === references[0].ordinal,
     );
   if (isImplicitComparison && splitByRace(legs).length === 1) {
-    return legs
-      .slice(0, legs.findLastIndex((leg) => numberedLegs.includes(leg)) + 1)
-      .filter((leg) => references.some(({ pointOfSail }) => isOnPointOfSail(leg, pointOfSail)));
+    const endIndex = legs.findLastIndex((leg) => numberedLegs.includes(leg)) + 1;
+    const isFirst = references[0].ordinal === 1 && endIndex > 0;
+    return (isFirst ? legs : legs.slice(0, endIndex)).filter((leg) =>
+      references.some(({ pointOfSail }) => isOnPointOfSail(leg, pointOfSail)),
+    );
   }
   return legs.filter(
     (leg) =>

@@ -42,9 +42,13 @@ export function createNoDataAnswer(reason: string, ...paragraphs: OptionalText[]
   return { paragraphs: [reason, ...paragraphs], isAnswered: false };
 }
 
-/** Gives `reason` for not answering, and then the answers to the nearest questions. */
+/** Gives `reason` for not answering, and then the values of `nearestAnswers` without their reasons. */
 export function createSubstituteAnswer(reason: string, ...nearestAnswers: Answer[]): Answer {
-  return createNoDataAnswer(reason, ...mergeAnswers(nearestAnswers).paragraphs);
+  const paragraphs = nearestAnswers.flatMap((answer) => {
+    const texts = selectTexts(answer.paragraphs);
+    return answer.isAnswered || texts.length === 1 ? texts : texts.slice(1);
+  });
+  return createNoDataAnswer(reason, ...paragraphs);
 }
 
 export function prefixAnswer(paragraph: OptionalText, answer: Answer): Answer {

@@ -65,7 +65,7 @@ function listRangeOrdinals(end: string, countText: string): number[] {
 }
 
 /**
- * Returns the numbered things in normalised `text`, and the text without them. A number without a
+ * Returns the numbered items in normalised `text`, and the text without them. A number without a
  * noun takes that of the reference before it, or else that of `previousReference`.
  */
 export function extractReferences(
@@ -92,15 +92,17 @@ export function extractReferences(
     .replace(PREFIX_PATTERN, (_, numbers, noun) => addReferences(noun, parseOrdinals(numbers)))
     .replace(SUFFIX_PATTERN, (_, noun, numbers) => addReferences(noun, parseOrdinals(numbers)))
     .replace(ELLIPSIS_PATTERN, (match, number) => {
-      const model = references.at(0) ?? previousReference;
-      if (!model) return match;
+      const template = references.at(0) ?? previousReference;
+      if (!template) return match;
       // A lap is two references with one ordinal.
       const siblings = references.filter(
         (other) =>
-          other !== model && other.subject === model.subject && other.ordinal === model.ordinal,
+          other !== template &&
+          other.subject === template.subject &&
+          other.ordinal === template.ordinal,
       );
       const ordinal = parseOrdinal(number);
-      references.push(...[model, ...siblings].map((reference) => ({ ...reference, ordinal })));
+      references.push(...[template, ...siblings].map((reference) => ({ ...reference, ordinal })));
       return '_';
     });
   return { references: references.slice(0, MAX_REFERENCE_COUNT), remainingText };

@@ -46,7 +46,7 @@ const FILLER_WORDS = new Set(
 );
 
 const MATCHERS = VOCABULARY.map(([pattern, ...terms]) => ({
-  pattern: new RegExp(`\\b(?:${pattern})\\b`, 'g'),
+  pattern: new RegExp(`\\b(?:${pattern.replace(/\n */g, '')})\\b`, 'g'),
   terms,
 }));
 

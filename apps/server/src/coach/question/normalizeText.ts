@@ -15,6 +15,7 @@ const VARIANTS: [pattern: RegExp, replacement: string][] = [
     /\b(top|windward|weather) (or|and|vs) (?:the )?(bottom|leeward) (mark|rounding)/g,
     '$1 $4 $2 $3 $4',
   ],
+  [/(?<=(?:mark|rounding).*)\b(top|bottom|windward|leeward) ones?\b/g, '$1 mark'],
   [/\blay line/g, 'layline'],
   [/\bover (st[ao]|la[iy]|sh[o]|power)/g, 'over$1'],
   [/\b(boat|wind)(speed|shift|handling)/g, '$1 $2'],
@@ -24,6 +25,7 @@ const VARIANTS: [pattern: RegExp, replacement: string][] = [
   [/\b(versus|v)\b/g, 'vs'],
   [/\b(avg|ave)\b/g, 'average'],
   [/\b(wot|wat|wht)\b/g, 'what'],
+  [/\b(wich|whch|witch)\b/g, 'which'],
   [/\bhw\b/g, 'how'],
   [/^y\b/g, 'why'],
   [/\b(spd|bsp)\b/g, 'speed'],
@@ -92,6 +94,7 @@ export function normalizeText(text: string): string {
     .replace(/[^\p{L}\d]+/gu, ' ')
     .trim();
   return VARIANTS.reduce((result, [pattern, form]) => result.replace(pattern, form), plainText)
+    .replace(/\bafter mark (\d+)/g, (_, markNumber) => `on leg ${Number(markNumber) + 1}`)
     .split(' ')
     .map(correctSpelling)
     .join(' ');

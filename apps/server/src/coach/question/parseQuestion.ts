@@ -17,6 +17,7 @@ const POINTS_OF_SAIL = ['upwind', 'reach', 'downwind'] as const;
 
 /** "Did I tack on the layline?" is about laylines, and not also about tacks. */
 const OVERRIDDEN_TERMS: [term: Term, overriddenTerms: Term[]][] = [
+  ['causeGroups', ['tacks', 'gybes', 'shifts', 'courseSide', 'route']],
   ['laylines', ['tacks', 'gybes', 'marks', 'sides']],
   ['courseSide', ['sides', 'shifts']],
   ['shifts', ['tacks', 'gybes', 'wind', 'sides', 'start']],
@@ -56,6 +57,9 @@ const NOUN_PREFIX = '\\b(?:an?|the|my|our|your|of|for|in|about|do|does|is|are|ca
 const PAST_TENSE_PATTERN = /\b(did|was|were|went)\b/;
 const HOW_TO_PATTERN =
   /\b(how (do|can|could|should) (i|we)|how to)\b(?! (compare|stack|rank|look))/;
+/** Matches a request for a judgement, in words that the vocabulary may consume for another term. */
+const ASSESSMENT_PATTERN =
+  /\b(too|enough|pinch\w*|unnecessary|fewer|what if|(should|would|could) (i|we|it)|^(was i|were we) (fast|quick|on))\b/;
 const CONTINUATION_PATTERN = /^(and|what about|how about|same for)\b/;
 const BACK_REFERENCE_PATTERN =
   /\b(is|was|are|were|did|does) (that|those|they|it)\b|\b(that|those|them|it)$|\bwhich one\b|^(why|tell me more|explain)$/;
@@ -66,7 +70,7 @@ function mentionsOwnSession(text: string): boolean {
   return OWN_SESSION_PATTERN.test(text) && !HOW_TO_PATTERN.test(text);
 }
 
-/** An unknown verb or adjective is a turn of phrase, but an unknown noun may be another topic. */
+/** An unknown noun may name a subject outside sailing. An unknown verb or adjective cannot. */
 function hasUnknownNoun(text: string, unknownWords: string[]): boolean {
   return unknownWords.some((word) => new RegExp(`${NOUN_PREFIX} ${word}`).test(text));
 }
@@ -87,6 +91,9 @@ function isAboutSession(text: string, terms: Set<Term>, unknownWords: string[]):
 function addImpliedTerms(terms: Set<Term>): void {
   const hasTurn = terms.has('tacks') || terms.has('gybes');
   if ((terms.has('port') || terms.has('starboard')) && !hasTurn) terms.add('sides');
+  // "Did I sail further than the others?"
+  if (terms.has('fleet') && terms.has('distance') && !terms.has('rank') && !terms.has('rival'))
+    terms.add('route');
   if (terms.has('courseSide') && terms.has('wind')) {
     // "Did the wind go left?"
     terms.delete('courseSide');
@@ -116,12 +123,13 @@ function parseText(text: string, previous: Question | null): Question {
       new RegExp(`(against|than|vs|compared? (to|with)|behind|ahead of) ${word}`).test(text),
     )
   ) {
-    terms.add('fleet');
+    terms.add('fleet').add('rival');
   }
   addImpliedTerms(terms);
 
   const isUnderstood = references.length > 0 || isAboutSession(text, terms, unknownWords);
   if (HOW_TO_PATTERN.test(text)) terms.add('advise');
+  if (terms.size > 0 && !terms.has('advise') && ASSESSMENT_PATTERN.test(text)) terms.add('assess');
   const selectTerms = <Value extends Term>(values: readonly Value[]): Value[] =>
     values.filter((value) => isUnderstood && terms.has(value));
   return {
@@ -132,6 +140,7 @@ function parseText(text: string, previous: Question | null): Question {
     pointsOfSail: selectTerms(POINTS_OF_SAIL),
     sides: selectTerms(TACK_SIDES),
     isWholeSession: terms.has('wholeSession'),
+    isAboutRival: terms.has('rival'),
     unsupportedSubject: UNSUPPORTED_SUBJECTS.find((subject) => terms.has(subject)) ?? null,
     wording: classifyWording(text, unknownWords),
   };
@@ -139,8 +148,7 @@ function parseText(text: string, previous: Question | null): Question {
 
 export function hasOwnSubject({ subjects, pointsOfSail }: Question): boolean {
   return (
-    pointsOfSail.length > 0 ||
-    subjects.some((subject) => !['races', 'verdict', 'overview'].includes(subject))
+    pointsOfSail.length > 0 || subjects.some((subject) => !['races', 'overview'].includes(subject))
   );
 }
 
@@ -160,7 +168,7 @@ function inheritParts(text: string, question: Question, previous: Question): Que
   const isBackReference =
     BACK_REFERENCE_PATTERN.test(text) &&
     text.split(' ').length <= MAX_BACK_REFERENCE_WORD_COUNT &&
-    question.subjects.every((subject) => subject === 'verdict') &&
+    question.subjects.length === 0 &&
     isSubjectOmitted &&
     !question.metrics.includes('topSpeed');
   if (isEmptyQuestion(question) || !(isContinuation || isBackReference)) return question;
@@ -177,7 +185,7 @@ function inheritParts(text: string, question: Question, previous: Question): Que
       pointsOfSail: previous.pointsOfSail,
     }),
     metrics: selectNonEmpty(question.metrics, previous.metrics),
-    operations: question.operations.every((operation) => operation === 'explain')
+    operations: question.operations.every((operation) => ['explain', 'assess'].includes(operation))
       ? [...previous.operations, ...question.operations]
       : question.operations,
   };

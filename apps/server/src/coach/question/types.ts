@@ -1,6 +1,6 @@
 import type { PointOfSail, TackSide } from '@luffline/core';
 
-/** The subjects that have their own data. */
+/** Each has an entry in `TOPICS`. */
 export const SPECIFIC_SUBJECTS = [
   'tacks',
   'gybes',
@@ -17,11 +17,12 @@ export const SPECIFIC_SUBJECTS = [
   'heel',
   'current',
   'waves',
+  'causeGroups',
   'fleet',
 ] as const;
 
 /** These apply only to a question without a specific subject. */
-const GENERAL_SUBJECTS = ['legs', 'races', 'eachRace', 'strengths', 'verdict', 'overview'] as const;
+const GENERAL_SUBJECTS = ['legs', 'races', 'eachRace', 'strengths', 'overview'] as const;
 
 export const SUBJECTS = [...SPECIFIC_SUBJECTS, ...GENERAL_SUBJECTS] as const;
 
@@ -63,6 +64,8 @@ export const OPERATIONS = [
   'list',
   'trend',
   'spread',
+  // "Were my tacks any good?" requests a judgement before the values.
+  'assess',
   'advise',
   'explain',
   'define',
@@ -96,9 +99,16 @@ export type UnsupportedSubject = (typeof UNSUPPORTED_SUBJECTS)[number];
 
 /** The meaning of one word or phrase. */
 export type Term =
-  Subject | Metric | Operation | UnsupportedSubject | PointOfSail | TackSide | 'wholeSession';
+  | Subject
+  | Metric
+  | Operation
+  | UnsupportedSubject
+  | PointOfSail
+  | TackSide
+  | 'wholeSession'
+  | 'rival';
 
-/** One numbered thing, such as "the second beat" or "mark 3". */
+/** One numbered item, such as "the second beat" or "mark 3". */
 export interface Reference {
   subject: 'races' | 'legs' | 'marks' | 'tacks' | 'gybes';
   /** Of a leg, or of the leg that ends at a mark. Null for any. */
@@ -117,6 +127,8 @@ export interface Question {
   sides: TackSide[];
   /** Overrides the race that is selected in the app. */
   isWholeSession: boolean;
+  /** Compares with one boat, and not with the fleet's median. */
+  isAboutRival: boolean;
   unsupportedSubject: UnsupportedSubject | null;
   /**
    * Decides the answer if no other part does. `general` has no unknown word, as in "Anything

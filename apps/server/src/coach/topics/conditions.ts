@@ -2,7 +2,7 @@ import { normalizeSignedDeg, type WindSource } from '@luffline/core';
 import { formatDegrees, formatPercent, formatQuantity, type CoachLeg } from '@luffline/protocol';
 
 import { quoteCause, quoteDrill, quoteFinding } from '../answer/debriefQuotes';
-import { describeValues, listRankings } from '../answer/items';
+import { describeValues, isComparison, listRankings } from '../answer/items';
 import { MISSING_DATA_TEXTS } from '../answer/missingData';
 import { formatSpeed, formatWindSpeed, listPhrases } from '../answer/quantities';
 import {
@@ -45,7 +45,7 @@ function describeLegWind(leg: CoachLeg, scope: Scope): string {
   return wind && `On ${formatLegName(leg, scope)} the wind was ${wind}.`;
 }
 
-function describeWindTrend(scope: Scope): string {
+function describeDirectionTrend(scope: Scope): string {
   const directionsDeg = selectLegs(scope).flatMap(({ twdDeg }) => twdDeg ?? []);
   if (directionsDeg.length < 2) return '';
   const [firstDeg, lastDeg] = [directionsDeg[0], directionsDeg[directionsDeg.length - 1]];
@@ -54,16 +54,21 @@ function describeWindTrend(scope: Scope): string {
   const [first, last] = [firstDeg, lastDeg].map((twdDeg) =>
     formatQuantity(twdDeg, 'bearing', scope.units),
   );
-  return `From your first beat to your last its direction ${Math.abs(shiftDeg) < MIN_TREND_DEG ? 'hardly changed' : shift}: ${first}, then ${last}.`;
+  return `From your first beat to your last the wind ${Math.abs(shiftDeg) < MIN_TREND_DEG ? 'hardly changed direction' : shift}: ${first}, then ${last}.`;
 }
 
-function describeWindSpeedTrend(scope: Scope): string {
-  const speedsKn = selectLegs(scope).flatMap(({ twsKn }) => twsKn ?? []);
-  if (speedsKn.length < 2) return '';
-  const [firstKn, lastKn] = [speedsKn[0], speedsKn[speedsKn.length - 1]];
-  const [first, last] = [firstKn, lastKn].map((twsKn) => formatWindSpeed(twsKn, scope.units));
-  if (first === last) return '';
-  return `It ${lastKn > firstKn ? 'built' : 'eased'} from ${first} on your first leg to ${last} on your last.`;
+/** Compares the last of `legs` with the first, or a single leg with the one before it. */
+function describeWindSpeedTrend(legs: CoachLeg[], scope: Scope): string {
+  const lastLeg = legs.at(-1);
+  const firstLeg = legs.length === 1 ? scope.legs[scope.legs.indexOf(legs[0]) - 1] : legs.at(0);
+  const isMeasured = new Set(scope.legs.map(({ twsKn }) => twsKn && Math.round(twsKn))).size > 1;
+  if (!isMeasured || !firstLeg?.twsKn || !lastLeg?.twsKn) return '';
+  const [first, last] = [firstLeg.twsKn, lastLeg.twsKn].map((twsKn) =>
+    formatWindSpeed(twsKn, scope.units),
+  );
+  const [firstName, lastName] = [firstLeg, lastLeg].map((leg) => formatLegName(leg, scope));
+  if (first === last) return `The wind was ${first} on both ${firstName} and ${lastName}.`;
+  return `The wind ${lastLeg.twsKn > firstLeg.twsKn ? 'built' : 'eased'} from ${first} on ${firstName} to ${last} on ${lastName}.`;
 }
 
 export function answerWind(scope: Scope): Answer {
@@ -80,7 +85,7 @@ export function answerWind(scope: Scope): Answer {
     const speeds = legs.map((leg) => describeValues(createLegItem(leg, scope), ['sogKn'], scope));
     return createNoDataAnswer(
       MISSING_DATA_TEXTS.windSpeed,
-      joinSentences([meanWind, describeWindTrend(scope)]),
+      joinSentences([meanWind, describeDirectionTrend(scope)]),
       legs.length > 0 &&
         joinLines(['Your own speed is the only guide to its strength.', ...speeds]),
     );
@@ -88,18 +93,19 @@ export function answerWind(scope: Scope): Answer {
   const isVarying = new Set(legs.map(({ twsKn }) => twsKn && Math.round(twsKn))).size > 1;
   if (isVarying && listRankings(question).length > 0) return answerLegs(scope, 'twsKn');
   const legWinds = joinLines(legs.map((leg) => describeLegWind(leg, scope)));
-  if (question.subjects.includes('legs'))
-    return legWinds
-      ? createAnswer(legWinds, `Overall: ${meanWind}`)
-      : createNoDataAnswer(MISSING_DATA_TEXTS.legWind, meanWind);
-  const summary = joinSentences([
-    meanWind,
-    describeWindSpeedTrend(scope),
-    describeWindTrend(scope),
+  const trends = joinSentences([
+    describeWindSpeedTrend(legs, scope),
+    describeDirectionTrend(scope),
   ]);
+  if (question.subjects.includes('legs')) {
+    if (!legWinds) return createNoDataAnswer(MISSING_DATA_TEXTS.legWind, meanWind);
+    return createAnswer(isComparison(question) && trends, legWinds, `Overall: ${meanWind}`);
+  }
+  if (question.operations.includes('trend')) return createAnswer(trends, meanWind, legWinds);
+  const summary = joinSentences([meanWind, trends]);
   return question.operations.includes('spread')
-    ? createNoDataAnswer(MISSING_DATA_TEXTS.gusts, summary, legWinds, quoteCause('speed', scope))
-    : createAnswer(summary, (isVarying || question.operations.includes('trend')) && legWinds);
+    ? createNoDataAnswer(MISSING_DATA_TEXTS.gusts, summary, quoteCause('speed', scope))
+    : createAnswer(summary);
 }
 
 function describeBeatShifts(leg: CoachLeg, scope: Scope): string {
@@ -127,10 +133,18 @@ export function answerShifts(scope: Scope): Answer {
     );
   const hasGains = legs.some(({ shiftGainM }) => shiftGainM !== null);
   const hasInstrument = scope.period.conditions.wind?.source === 'instrument';
+  const trend = describeDirectionTrend(scope);
+  // "Did the wind go left?" is not about how the boat used the shifts.
+  if (scope.question.operations.includes('trend')) return createAnswer(trend, lines);
+  const gainM = legs.reduce((sumM, { shiftGainM }) => sumM + (shiftGainM ?? 0), 0);
   return createAnswer(
-    hasGains && listReferences(scope.question, 'legs').length === 0 && quoteCause('shifts', scope),
+    hasGains &&
+      joinSentences([
+        `On balance you were ${gainM < 0 ? 'out of' : 'in'} phase with the shifts.`,
+        listReferences(scope.question, 'legs').length === 0 && quoteCause('shifts', scope),
+      ]),
     lines,
-    describeWindTrend(scope),
+    trend,
     !hasGains && MISSING_DATA_TEXTS[hasInstrument ? 'shiftGainWithoutTack' : 'shiftGain'],
     quoteFinding('shifts', scope) || quoteDrill('shifts', 'shifts', scope),
   );

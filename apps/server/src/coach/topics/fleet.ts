@@ -16,7 +16,6 @@ import {
   type CoachPeriod,
 } from '@luffline/protocol';
 
-import { quoteCause, quoteLegCause } from '../answer/debriefQuotes';
 import { listRankings } from '../answer/items';
 import { formatOrdinal, formatSpeed } from '../answer/quantities';
 import {
@@ -27,8 +26,8 @@ import {
   type Scope,
 } from '../answer/scope';
 import {
+  capitalizeText,
   createAnswer,
-  createNoDataAnswer,
   joinLines,
   joinPhrases,
   joinSentences,
@@ -43,6 +42,12 @@ const CAUSE_TEXTS: Record<GainCause, string> = {
   manoeuvres: 'in manoeuvres',
   distance: 'on distance sailed',
   speed: 'on speed',
+};
+
+const GAIN_CAUSES_BY_LOSS_CAUSE: Partial<Record<LossCause, GainCause>> = {
+  start: 'start',
+  tacks: 'manoeuvres',
+  gybes: 'manoeuvres',
 };
 
 /** Returns the races of the scope that the boat sailed in a fleet. */
@@ -145,66 +150,101 @@ function selectFleetLegs(scope: Scope): CoachLeg[] {
   return scope.legs.filter((leg) => pointsOfSail.some((type) => isOnPointOfSail(leg, type)));
 }
 
+/** Counts the legs on which the boat's mean speed exceeded the rival's. */
+function compareSpeeds(legs: CoachLeg[], result: Result): string {
+  const fasterCount = legs.filter(
+    ({ sogKn, standing }) => (sogKn ?? 0) > (standing?.rivalSogKn ?? Infinity),
+  ).length;
+  const isFaster = fasterCount > legs.length / 2;
+  const legCount = isFaster ? fasterCount : legs.length - fasterCount;
+  const share = legCount < legs.length ? ` on ${legCount} of ${legs.length} legs` : '';
+  return `You were ${isFaster ? 'faster' : 'slower'} than ${formatRivalName(result)}${share}.`;
+}
+
+/** Returns whether the boat led the rival at the end of `leg`, and the gain on each leg up to there. */
+function describeGapToRival(leg: CoachLeg, result: Result, scope: Scope): string {
+  const sailedLegs = scope.legs.filter(
+    ({ raceNumber, number }) => raceNumber === leg.raceNumber && number <= leg.number,
+  );
+  const gainS = sailedLegs.reduce(
+    (sumS, { standing }) => sumS + (standing?.rivalGain?.gainS ?? 0),
+    0,
+  );
+  return joinSentences([
+    `You were ${gainS < 0 ? 'behind' : 'ahead of'} ${formatRivalName(result)} there.`,
+    ...sailedLegs.map((sailedLeg) => describeRivalGain(sailedLeg, false, scope)),
+  ]);
+}
+
+/** Answers a question about places and gaps. */
+function answerStandings(legs: CoachLeg[], result: Result, scope: Scope): Answer {
+  const { subjects, metrics, operations, pointsOfSail } = scope.question;
+  const lines = joinLines(legs.map((leg) => describeStanding(leg, scope)));
+  if (listRankings(scope.question).length > 0) {
+    return createAnswer(
+      describeStanding(findExtremeLeg(legs, scope), scope),
+      describeResults(scope),
+    );
+  }
+  if (legs.length === 1 && result.isRivalNamed)
+    return createAnswer(describeGapToRival(legs[0], result, scope), lines);
+  if (subjects.includes('legs') || subjects.includes('marks') || pointsOfSail.length > 0)
+    return createAnswer(lines);
+  const isOnlyResultAsked = metrics.length === 1 && operations.length === 0;
+  return createAnswer(describeResults(scope), !isOnlyResultAsked && lines);
+}
+
 /** The scope must have a fleet race. */
 export function answerFleet(scope: Scope): Answer {
-  const {
-    question,
-    period: { debrief },
-  } = scope;
-  const legs = selectFleetLegs(scope);
-  const isWholeRace = legs.length === scope.legs.length;
-  const describeLeg = (leg: CoachLeg, hasCauses: boolean): string =>
-    question.metrics.includes('rank') || question.subjects.includes('marks')
-      ? describeStanding(leg, scope)
-      : describeRivalGain(leg, hasCauses, scope);
-  const lines = joinLines(legs.map((leg) => describeLeg(leg, !isWholeRace)));
-  if (lines && listRankings(question).length > 0) {
-    return createAnswer(describeLeg(findExtremeLeg(legs, scope), true), describeResults(scope));
+  const { question, period } = scope;
+  const [{ result }] = listFleetRaces(scope);
+  const namedLegs = selectFleetLegs(scope);
+  const legs = namedLegs.filter(({ standing }) => standing);
+  if (legs.length === 0) return createAnswer(describeResults(scope));
+  if (question.metrics.includes('rank') || question.subjects.includes('marks'))
+    return answerStandings(legs, result, scope);
+  if (listRankings(question).length > 0) {
+    return createAnswer(
+      describeRivalGain(findExtremeLeg(legs, scope), true, scope),
+      describeResults(scope),
+    );
   }
-  const hasMedian = debrief?.reference.kind === 'fleet' && debrief.reference.basis === 'median';
-  const isRivalNamed = listFleetRaces(scope).some(({ result }) => result.isRivalNamed);
-  return isWholeRace || !lines
-    ? createAnswer(
-        describeResults(scope),
-        lines,
-        hasMedian && !isRivalNamed && describeHeadline(debrief),
-      )
-    : createAnswer(lines);
+
+  const isWholeRace = namedLegs.length === scope.legs.length;
+  return createAnswer(
+    question.metrics.includes('speed') && compareSpeeds(legs, result),
+    isWholeRace && describeResults(scope),
+    isWholeRace && isAgainstMedian(scope) && period.debrief
+      ? describeHeadline(period.debrief)
+      : joinLines(legs.map((leg) => describeRivalGain(leg, !isWholeRace, scope))),
+  );
+}
+
+/** Whether the question compares with the fleet's median, as the debrief does, and not with one boat. */
+export function isAgainstMedian({ period: { debrief }, question }: Scope): boolean {
+  return (
+    !question.isAboutRival &&
+    debrief?.reference.kind === 'fleet' &&
+    debrief.reference.basis === 'median'
+  );
 }
 
 /** Returns an empty string for a cause that the fleet's results do not measure. */
-export function describeCauseInFleet(cause: LossCause, { period: { debrief } }: Scope): string {
-  if (debrief?.reference.kind !== 'fleet' || !['start', 'tacks', 'gybes'].includes(cause))
-    return '';
+export function describeCauseInFleet(cause: LossCause, scope: Scope): string {
+  const { debrief } = scope.period;
+  const gainCause = GAIN_CAUSES_BY_LOSS_CAUSE[cause];
+  if (debrief?.reference.kind !== 'fleet' || !gainCause) return '';
+  if (scope.question.isAboutRival) {
+    return joinLines(
+      listFleetRaces(scope).map(
+        ({ result }) =>
+          `${capitalizeText(CAUSE_TEXTS[gainCause])} you ${formatGainOnRival(result.rivalGain.gainsByCauseS[gainCause], result)}.`,
+      ),
+    );
+  }
   const cost = [...debrief.losses, ...debrief.gains].find((candidate) => candidate.cause === cause);
   const outcome = cost
     ? `did ${cost.lostS < 0 ? 'better' : 'worse'}, by ${formatLostTime(cost.lostS)}`
     : 'were level';
   return `${CAUSE_NAMES[cause]}: you ${outcome}. ${describeReference(debrief.reference)}`;
-}
-
-function describeCourseSide(leg: CoachLeg, scope: Scope): string {
-  if (!leg.standing?.sides) return '';
-  const { favouredSide, ownSide, advantageS } = leg.standing.sides;
-  const outcome = favouredSide
-    ? `the ${favouredSide} paid, by ${formatLostTime(advantageS)}`
-    : 'neither side clearly paid';
-  return joinSentences([
-    `On ${formatLegName(leg, scope)} ${outcome}.`,
-    ownSide && `You went ${ownSide === 'middle' ? 'up the middle' : ownSide}.`,
-  ]);
-}
-
-/** The scope must have a fleet race. */
-export function answerCourseSide(scope: Scope): Answer {
-  const lines = joinLines(selectLegs(scope).map((leg) => describeCourseSide(leg, scope)));
-  return lines
-    ? createAnswer(lines)
-    : createNoDataAnswer('I can tell which side paid only on a beat where the boats split.');
-}
-
-/** The scope must have a fleet race. */
-export function answerRoute(scope: Scope): Answer {
-  const lines = joinLines(selectLegs(scope).map((leg) => quoteLegCause(leg, 'distance', scope)));
-  return lines ? createAnswer(quoteCause('distance', scope), lines) : answerFleet(scope);
 }

@@ -9,6 +9,7 @@ import {
 import { findLegLoss, quoteLegLoss, quoteSpeedDrill } from '../answer/debriefQuotes';
 import {
   describeItems,
+  describeRank,
   findNamedQuantity,
   hasValue,
   isComparison,
@@ -23,6 +24,7 @@ import {
   getLegKind,
   isOnPointOfSail,
   listReferences,
+  replaceParts,
   selectLegs,
   splitByRace,
   type Scope,
@@ -31,12 +33,13 @@ import {
   capitalizeText,
   createAnswer,
   createNoDataAnswer,
+  createSubstituteAnswer,
   joinPhrases,
   joinSentences,
   type Answer,
 } from '../answer/sentences';
 import type { Metric } from '../question/types';
-import { describeTargetAngles } from './targets';
+import { addSpeedAssessment, addTargetAngles } from './targets';
 
 export const SAILING_QUANTITIES: Partial<Record<Metric, Quantity>> = {
   loss: 'lostS',
@@ -51,6 +54,7 @@ export const SAILING_QUANTITIES: Partial<Record<Metric, Quantity>> = {
 };
 
 const KIND_PLURALS = { beat: 'beats', reach: 'reaches', run: 'runs' };
+const SPEED_QUANTITY_NAMES = { pctPolar: '% polar', vmgKn: 'VMG', sogKn: 'speed' };
 const MAX_NAMED_LEG_COUNT = 8;
 const DETAILS: Quantity[] = ['sogKn', 'vmgKn', 'pctPolar', 'durationS'];
 
@@ -118,14 +122,27 @@ function describeLegLosses(legs: CoachLeg[], scope: Scope): string[] {
   return [...describeItems(items, query, scope), describeReference(debrief.reference)];
 }
 
-/** Returns the fairest measure of how well `legs` were sailed. */
-function selectDefaultQuantity(legs: CoachLeg[], { period, question }: Scope): Quantity {
-  const isRankedByLoss = period.debrief !== null && legs.length > 1 && isComparison(question);
-  if (isRankedByLoss && period.debrief?.reference.kind === 'fleet') return 'lostS';
+function selectSpeedQuantity(legs: CoachLeg[]): keyof typeof SPEED_QUANTITY_NAMES {
   if (legs.every(({ pctPolar }) => pctPolar !== null)) return 'pctPolar';
-  if (splitByKind(legs).length > 1)
-    return isRankedByLoss && listRankings(question).length > 0 ? 'lostS' : 'sogKn';
-  return legs.every((leg) => getLegKind(leg) !== 'reach' && leg.vmgKn !== null) ? 'vmgKn' : 'sogKn';
+  const hasVmg = legs.every((leg) => getLegKind(leg) !== 'reach' && leg.vmgKn !== null);
+  return hasVmg && splitByKind(legs).length === 1 ? 'vmgKn' : 'sogKn';
+}
+
+/** Returns the quantity that ranks `legs` if the question names none. */
+function selectDefaultQuantity(
+  legs: CoachLeg[],
+  { period: { debrief }, question }: Scope,
+): Quantity {
+  const speedQuantity = selectSpeedQuantity(legs);
+  if (!debrief || legs.length < 2 || !isComparison(question)) return speedQuantity;
+  // A beat and a run have no speed in common, except as a share of the polar.
+  const isMixedRanking =
+    speedQuantity !== 'pctPolar' &&
+    splitByKind(legs).length > 1 &&
+    listRankings(question).length > 0;
+  const isAgainstFleet =
+    debrief.reference.kind === 'fleet' && !question.operations.includes('trend');
+  return isAgainstFleet || isMixedRanking ? 'lostS' : speedQuantity;
 }
 
 export function describeLegs(
@@ -143,6 +160,24 @@ export function describeLegs(
   );
 }
 
+/** Judges `leg` against the fleet, or else against the legs of its kind in its race. */
+function assessLeg(leg: CoachLeg, scope: Scope): string {
+  if (scope.period.debrief?.reference.kind === 'fleet') {
+    const lostS = Math.round(findLegLoss(leg, scope)?.lostS ?? 0);
+    return lostS === 0 ? '' : `You did ${lostS < 0 ? 'better' : 'worse'} than the fleet there.`;
+  }
+  const kind = getLegKind(leg);
+  const similarLegs = scope.legs.filter(
+    (other) => other.raceNumber === leg.raceNumber && getLegKind(other) === kind,
+  );
+  const quantity = selectSpeedQuantity(similarLegs);
+  return describeRank(
+    createLegItem(leg, scope),
+    similarLegs.map((other) => createLegItem(other, scope)),
+    { quantity, quantityName: SPEED_QUANTITY_NAMES[quantity], pluralNoun: KIND_PLURALS[kind] },
+  );
+}
+
 /** Compares beats with beats and runs with runs. Returns nothing if the measure suits all legs. */
 function compareWithinKinds(
   legs: CoachLeg[],
@@ -156,7 +191,8 @@ function compareWithinKinds(
     quantity === 'lostS' ||
     (namedQuantity ? isRanking && quantity !== 'vmgKn' : quantity === 'pctPolar');
   const groups = splitByKind(legs);
-  if (!isComparison(question) || isAcrossKinds || groups.length === 1) return [];
+  const isCompared = isComparison(question) || question.operations.includes('spread');
+  if (!isCompared || isAcrossKinds || groups.length === 1) return [];
 
   return groups
     .filter((group) => group.length > 1)
@@ -188,8 +224,23 @@ export function answerLegs(scope: Scope, subjectQuantity?: Quantity): Answer {
   const hasQuantity = quantity && legs.some((leg) => hasValue(createLegItem(leg, scope), quantity));
   const namedQuantity = hasQuantity ? quantity : undefined;
   const kindParagraphs = compareWithinKinds(legs, namedQuantity, scope);
+  const isSpeedTrend =
+    question.operations.includes('trend') &&
+    (!namedQuantity || ['sogKn', 'vmgKn'].includes(namedQuantity));
+  if (isSpeedTrend && referenceCount === 0 && splitByKind(legs).length === legs.length) {
+    const listScope = replaceParts(scope, { operations: [] });
+    return createNoDataAnswer(
+      MISSING_DATA_TEXTS.legTrend,
+      ...describeLegs(legs, namedQuantity, listScope),
+    );
+  }
+
   const kind = getLegKind(legs[0]);
-  const paragraphs = [
+  // "How fast was the last run?" requests only a value.
+  const isAssessed =
+    legs.length === 1 &&
+    (!quantity || (['sogKn', 'vmgKn'].includes(quantity) && question.operations.length > 0));
+  const answer = createAnswer(
     quoteSpeedDrill(kind, scope),
     legs.length === 1 &&
       referenceCount === 0 &&
@@ -197,11 +248,14 @@ export function answerLegs(scope: Scope, subjectQuantity?: Quantity): Answer {
       `You sailed only one ${kind}.`,
     legs.length < referenceCount &&
       `I found only part of that. ${describeLegList(scope.legs, scope)}`,
+    isAssessed && assessLeg(legs[0], scope),
     ...(kindParagraphs.length > 0 ? kindParagraphs : describeLegs(legs, namedQuantity, scope)),
-    quantity === 'twaDeg' &&
-      describeTargetAngles([...new Set(legs.map(({ type }) => type))], scope),
-  ];
-  return quantity === 'pctPolar' && !hasQuantity
-    ? createNoDataAnswer(MISSING_DATA_TEXTS.polar, ...paragraphs)
-    : createAnswer(...paragraphs);
+  );
+  if (quantity === 'twaDeg')
+    return addTargetAngles(answer, [...new Set(legs.map(({ type }) => type))], scope);
+  if (quantity === 'pctPolar' && !hasQuantity)
+    return createSubstituteAnswer(MISSING_DATA_TEXTS.polar, answer);
+  return isAssessed && !assessLeg(legs[0], scope)
+    ? addSpeedAssessment(answer, legs[0].pctPolar, scope)
+    : answer;
 }

@@ -1,5 +1,6 @@
 import type { Debrief, LossCause } from '@luffline/core';
 import {
+  CAUSE_SUBJECTS,
   describeHeadline,
   describeLoss,
   describeLossDetail,
@@ -73,12 +74,20 @@ export function answerStops(scope: Scope): Answer {
 }
 
 /** Answers "Did I lose more in tacks or at the marks?" Returns null if neither has a loss. */
-export function compareCauses(causes: LossCause[], { period: { debrief } }: Scope): Answer | null {
+export function compareCauses(
+  causes: LossCause[],
+  { period: { debrief }, question }: Scope,
+): Answer | null {
   const losses = debrief?.losses.filter(({ cause }) => causes.includes(cause)) ?? [];
   if (!debrief || losses.length === 0) return null;
+  // A larger loss follows the first only if it may be lulls.
+  const isRanked =
+    question.operations.includes('compare') &&
+    losses.every(({ lostS }) => lostS <= losses[0].lostS);
   const otherCauses = causes.filter((cause) => losses.every((loss) => loss.cause !== cause));
   return createAnswer(
     joinSentences([
+      isRanked && `${CAUSE_SUBJECTS[losses[0].cause]} cost you more time.`,
       ...losses.map((loss) => describeLossTotal(loss, debrief.reference)),
       ...otherCauses.map(describeNoLoss),
       describeTotalLoss(debrief, 'Counting every other cause too,'),

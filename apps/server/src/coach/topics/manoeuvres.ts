@@ -1,19 +1,19 @@
-import { gradeSpeedKept, TACK_SIDES, type Grade, type ManoeuvreType } from '@luffline/core';
-import { formatCount, type CoachManoeuvreMeans } from '@luffline/protocol';
+import { calculateMean, findMaxBy, TACK_SIDES, type ManoeuvreType } from '@luffline/core';
+import { formatCount, type CoachLeg } from '@luffline/protocol';
 
 import { quoteCause, quoteDrill, quoteFinding, quoteLegCause } from '../answer/debriefQuotes';
 import {
   describeExtreme,
   describeItems,
+  describeRank,
   describeValues,
-  findNamedQuantity,
   hasValue,
+  isComparison,
   listRankings,
   type Item,
   type ItemQuery,
 } from '../answer/items';
 import { MISSING_DATA_TEXTS } from '../answer/missingData';
-import type { Quantity } from '../answer/quantities';
 import {
   formatLegName,
   listReferences,
@@ -30,72 +30,15 @@ import {
   prefixAnswer,
   type Answer,
 } from '../answer/sentences';
-import type { Metric } from '../question/types';
 import { answerLegs, createMissingLegAnswer } from './legs';
+import { describeTrend, listManoeuvreItems, selectCountedItems } from './manoeuvreItems';
 import {
-  describeGrades,
-  describeTrend,
-  describeUncountedItems,
-  listManoeuvreItems,
-  selectCountedItems,
-} from './manoeuvreItems';
-
-const QUANTITIES: Partial<Record<Metric, Quantity>> = {
-  recovery: 'recoveryS',
-  entrySpeed: 'entrySpeedKn',
-  exitSpeed: 'minSpeedKn',
-  speedKept: 'speedKeptPct',
-  loss: 'lostM',
-  gain: 'lostM',
-  angle: 'turnAngleDeg',
-  distance: 'lostM',
-  duration: 'recoveryS',
-};
-
-const DETAILS: Quantity[] = ['speedKeptPct', 'recoveryS', 'lostM'];
-const GRADE_TEXTS: Record<Grade, string> = {
-  A: 'excellent',
-  B: 'good',
-  C: 'fair',
-  D: 'on the slow side',
-  E: 'slow',
-};
-
-export function createManoeuvreQuery({ question }: Scope): ItemQuery {
-  const quantity = findNamedQuantity(question, QUANTITIES);
-  if (quantity && question.operations.includes('rankOverall')) {
-    return { quantity: 'speedKeptPct', details: [quantity, ...DETAILS], isQuantityNamed: false };
-  }
-  return {
-    quantity: quantity ?? 'speedKeptPct',
-    details: DETAILS,
-    isQuantityNamed: Boolean(quantity),
-  };
-}
-
-/** `name` is singular, such as `tacking to port`, and `suffix` follows the count of manoeuvres. */
-export function createMeansItem(
-  means: CoachManoeuvreMeans,
-  type: ManoeuvreType,
-  suffix = '',
-): Item {
-  return {
-    name: `${type === 'tack' ? 'tacking' : 'gybing'}${suffix}`,
-    introduction:
-      means.count === 1
-        ? `In your one ${type}${suffix}`
-        : `On average over ${formatCount(means.count, type)}${suffix}`,
-    values: { ...means, lostM: means.distanceLostM },
-  };
-}
-
-function describeCount(type: ManoeuvreType, scope: Scope): string {
-  const { count } = scope.period.statistics[`${type}s`];
-  const items = listManoeuvreItems(type, scope);
-  if (items.length <= count)
-    return `You made ${count === 0 ? `no ${type}s` : formatCount(count, type)}.`;
-  return `You made ${formatCount(count, `racing ${type}`)}, out of ${items.length} in all. ${describeUncountedItems(items)}`;
-}
+  answerMeans,
+  createManoeuvreQuery,
+  createMeansItem,
+  describeCount,
+  MANOEUVRE_DETAILS,
+} from './manoeuvreMeans';
 
 function answerNumbered(type: ManoeuvreType, scope: Scope): Answer {
   const items = selectCountedItems(listManoeuvreItems(type, scope));
@@ -109,24 +52,49 @@ function answerNumbered(type: ManoeuvreType, scope: Scope): Answer {
     );
   }
   const paragraphs = describeItems([...new Set(namedItems)], createManoeuvreQuery(scope), scope);
-  if (paragraphs.length > 0) return createAnswer(...paragraphs);
-  const lines = namedItems.map((item) => describeValues(item, [...DETAILS, 'turnAngleDeg'], scope));
+  const rankText =
+    namedItems.length === 1 &&
+    describeRank({ ...namedItems[0], name: 'it' }, items, {
+      quantity: 'speedKeptPct',
+      quantityName: 'speed kept',
+      pluralNoun: `${type}s`,
+    });
+  if (paragraphs.length > 0) return createAnswer(...paragraphs, rankText);
+  const lines = namedItems.map((item) =>
+    describeValues(item, [...MANOEUVRE_DETAILS, 'turnAngleDeg'], scope),
+  );
   return createAnswer(joinLines(lines), !namedItems[0].note && MISSING_DATA_TEXTS.sparseFixes);
 }
 
+/** Names the leg with the highest mean speed kept, if at least two legs have one. */
+function compareLegs(type: ManoeuvreType, legs: CoachLeg[], scope: Scope): string {
+  const items = selectCountedItems(listManoeuvreItems(type, scope));
+  const legMeans = legs.flatMap((leg) => {
+    const legItems = items.filter(({ manoeuvre }) => manoeuvre.legNumber === leg.number);
+    const speedKeptPct = calculateMean(legItems, ({ values }) => values.speedKeptPct ?? null);
+    return speedKeptPct === null ? [] : { leg, speedKeptPct };
+  });
+  if (legMeans.length < 2) return '';
+  const { leg } = findMaxBy(legMeans, ({ speedKeptPct }) => speedKeptPct);
+  return `Your ${type}s kept most speed on ${formatLegName(leg, scope)}.`;
+}
+
 function answerOnLegs(type: ManoeuvreType, scope: Scope): Answer {
+  const { question } = scope;
   const legs = selectLegs(scope);
   const items = listManoeuvreItems(type, scope);
   const legNames = joinPhrases(legs.map((leg) => formatLegName(leg, scope)));
-  const count = items.length === 0 ? `no ${type}s` : formatCount(items.length, type);
-  const query = { ...createManoeuvreQuery(scope), isQuantityNamed: true };
+  const countText = items.length === 0 ? `no ${type}s` : formatCount(items.length, type);
+  const summary = joinSentences([
+    `You made ${countText} on ${legNames}.`,
+    ...legs.map((leg) => quoteLegCause(leg, `${type}s`, scope)),
+  ]);
+  if (question.metrics[0] === 'count') return createAnswer(summary);
+  const { quantity } = createManoeuvreQuery(scope);
   return createAnswer(
-    joinSentences([
-      `You made ${count} on ${legNames}.`,
-      ...legs.map((leg) => quoteLegCause(leg, `${type}s`, scope)),
-    ]),
-    scope.question.metrics[0] !== 'count' &&
-      joinLines(items.map((item) => describeValues(item, [query.quantity], scope))),
+    isComparison(question) && compareLegs(type, legs, scope),
+    summary,
+    joinLines(items.map((item) => describeValues(item, [quantity], scope))),
   );
 }
 
@@ -164,57 +132,6 @@ function applyOperation(type: ManoeuvreType, scope: Scope): string[] {
         ),
       ]
     : [];
-}
-
-function answerMeans(type: ManoeuvreType, scope: Scope): Answer {
-  const means = scope.period.statistics[`${type}s`];
-  const [metric] = scope.question.metrics;
-  const query = createManoeuvreQuery(scope);
-  const meansItem = createMeansItem(means, type);
-  const allItems = listManoeuvreItems(type, scope);
-  if (means.count === 0) {
-    return createAnswer(
-      describeCount(type, scope),
-      metric !== 'count' &&
-        joinLines(allItems.slice(-3).map((item) => describeValues(item, [query.quantity], scope))),
-    );
-  }
-  if (means.speedKeptPct === null) {
-    const paragraph = joinSentences([
-      describeCount(type, scope),
-      describeValues(meansItem, ['turnAngleDeg'], scope),
-    ]);
-    return metric === 'count' || metric === 'angle'
-      ? createAnswer(paragraph)
-      : createNoDataAnswer(MISSING_DATA_TEXTS.sparseFixes, paragraph);
-  }
-
-  const meansText =
-    joinSentences(describeItems([meansItem], query, scope)) ||
-    describeValues(meansItem, DETAILS, scope);
-  const cost = quoteCause(`${type}s`, scope);
-  if (metric === 'count') return createAnswer(describeCount(type, scope), cost || meansText);
-  const items = selectCountedItems(allItems).filter((item) => hasValue(item, query.quantity));
-  const extremes =
-    items.length > 1 &&
-    joinSentences(
-      (['best', 'worst'] as const).map((ranking) =>
-        describeExtreme(items, { ...query, details: [] }, ranking, scope),
-      ),
-    );
-  if (metric === 'loss' || metric === 'distance') return createAnswer(cost, meansText);
-  if (metric === 'grade')
-    return createAnswer(describeGrades(type, allItems) || meansText, extremes);
-  if (query.isQuantityNamed) return createAnswer(meansText, extremes);
-  if (scope.question.operations.includes('spread')) {
-    return createAnswer(joinSentences([describeGrades(type, allItems), extremes]), meansText);
-  }
-  const conclusion = `Your ${meansItem.name} was ${GRADE_TEXTS[gradeSpeedKept(means.speedKeptPct)]}.`;
-  return createAnswer(
-    joinSentences([conclusion, meansText, cost]),
-    extremes,
-    quoteFinding(`${type}s`, scope),
-  );
 }
 
 function answerWithoutDrill(type: ManoeuvreType, scope: Scope): Answer {

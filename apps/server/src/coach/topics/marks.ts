@@ -1,8 +1,14 @@
 import { isOverstood, type PointOfSail } from '@luffline/core';
 import { DRILLS, formatCount, formatLostDistance, type CoachLeg } from '@luffline/protocol';
 
-import { quoteCause, quoteDrill, quoteFinding } from '../answer/debriefQuotes';
-import { describeItems, findNamedQuantity, listRankings, type Item } from '../answer/items';
+import { isDetailRequested, quoteCause, quoteDrill, quoteFinding } from '../answer/debriefQuotes';
+import {
+  describeItems,
+  describeRank,
+  findNamedQuantity,
+  listRankings,
+  type Item,
+} from '../answer/items';
 import { MISSING_DATA_TEXTS } from '../answer/missingData';
 import type { Quantity } from '../answer/quantities';
 import {
@@ -72,6 +78,15 @@ function createMarkItem(leg: CoachLeg, scope: Scope): Item {
   return { name, introduction: `At ${name}`, values: leg.mark?.rounding ?? {} };
 }
 
+function describeRoundingRank(item: Item, scope: Scope): string {
+  const allItems = scope.legs.filter(({ mark }) => mark).map((leg) => createMarkItem(leg, scope));
+  return describeRank({ ...item, name: 'it' }, allItems, {
+    quantity: 'lostM',
+    quantityName: 'distance lost',
+    pluralNoun: 'roundings',
+  });
+}
+
 function quoteRoundingDrill(scope: Scope): string {
   const { operations, pointsOfSail } = scope.question;
   if (pointsOfSail.length === 0) return quoteDrill('roundings', 'leewardRounding', scope);
@@ -112,11 +127,14 @@ export function answerMarks(scope: Scope): Answer {
   const isCount = question.metrics[0] === 'count';
   if (paragraphs.length === 0 && !isCount)
     return createNoDataAnswer(MISSING_DATA_TEXTS.sparseFixes, countText);
+  // The detail separates windward from leeward roundings.
+  const hasDetail = question.pointsOfSail.length > 1 || isDetailRequested(question);
   const isOverview =
     items.length === markCount && markCount > 1 && listRankings(question).length === 0;
   return createAnswer(
     quoteRoundingDrill(scope),
-    isCount ? countText : isOverview && quoteCause('roundings', scope),
+    isCount ? countText : isOverview && quoteCause('roundings', scope, hasDetail),
+    items.length === 1 && !isCount && describeRoundingRank(items[0], scope),
     ...paragraphs,
   );
 }

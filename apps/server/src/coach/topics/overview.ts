@@ -3,18 +3,16 @@ import {
   describePractice,
   describeStrength,
   formatCost,
-  formatPercent,
 } from '@luffline/protocol';
 
 import { describeLegacyFindings } from '../answer/legacyFindings';
+import { MISSING_DATA_TEXTS } from '../answer/missingData';
 import { replaceParts, type Scope } from '../answer/scope';
 import { createAnswer, joinLines, joinSentences, type Answer } from '../answer/sentences';
 import { describeResults, listFleetRaces } from './fleet';
 import { answerLegs } from './legs';
-import { describeDistanceAndTime, describeTotals } from './speeds';
-
-const MIN_ON_PACE_PCT_POLAR = 95;
-const MIN_NEAR_PACE_PCT_POLAR = 88;
+import { describeDistanceAndTime, describeTotals, describeTotalsRange } from './speeds';
+import { describePolarPace } from './targets';
 
 /** Judges against the fleet, or else the polar. A boat's own losses do not predict its result. */
 function describeAssessment(scope: Scope): string {
@@ -23,41 +21,40 @@ function describeAssessment(scope: Scope): string {
     const hasWon = listFleetRaces(scope).every(({ result }) => result.rank === 1);
     return hasWon || debrief.total.lostS <= 0 ? 'You sailed well.' : 'There is time to find.';
   }
-  const { avgPctPolar } = statistics;
-  if (avgPctPolar !== null) {
-    const pace = avgPctPolar >= MIN_NEAR_PACE_PCT_POLAR ? 'a little off the pace' : 'off the pace';
-    return `You were ${avgPctPolar >= MIN_ON_PACE_PCT_POLAR ? 'on the pace' : pace}, at ${formatPercent(avgPctPolar)} of polar.`;
-  }
+  if (statistics.avgPctPolar !== null) return describePolarPace(statistics.avgPctPolar);
   if (!debrief || debrief.total.lostS < 1) return '';
-  return `Your own track shows ${formatCost(debrief.total)} lost. It takes a polar or a rival’s track to say whether you were fast.`;
-}
-
-function listStrengths({ period, units }: Scope): string[] {
-  return period.debrief?.strengths.map((strength) => describeStrength(strength, units)) ?? [];
+  return `Your own track shows ${formatCost(debrief.total)} lost. ${MISSING_DATA_TEXTS.speedReference}`;
 }
 
 export function answerOverview(scope: Scope): Answer {
   const { debrief } = scope.period;
   const practice = debrief?.practice && describePractice(debrief.practice, scope.units);
+  // The headline of a net gain already names the largest gain.
+  const strength = debrief?.strengths.find(
+    ({ kind }) => kind !== 'gain' || debrief.total.lostS >= 0,
+  );
   return createAnswer(
+    joinSentences([describeAssessment(scope), describeResults(scope)]),
     joinSentences([
-      describeAssessment(scope),
-      describeResults(scope),
-      describeDistanceAndTime(scope),
-      describeTotals(['sogKn', 'maxSogKn'], scope),
+      debrief && describeHeadline(debrief),
+      strength && describeStrength(strength, scope.units),
+      practice && `Work on this first: ${practice.title.toLowerCase()}.`,
     ]),
     joinSentences([
-      listStrengths(scope).at(0),
-      debrief && describeHeadline(debrief),
-      practice && `Work on this first: ${practice.title.toLowerCase()}.`,
+      describeDistanceAndTime(scope),
+      describeTotals(['sogKn', 'maxSogKn'], scope),
+      describeTotalsRange(scope),
     ]),
     describeLegacyFindings(scope).at(0),
   );
 }
 
 export function answerStrengths(scope: Scope): Answer {
-  const strengths = listStrengths(scope);
-  if (strengths.length > 0) return createAnswer(joinLines(strengths));
+  const strengths = scope.period.debrief?.strengths ?? [];
+  if (strengths.length > 0)
+    return createAnswer(
+      joinLines(strengths.map((strength) => describeStrength(strength, scope.units))),
+    );
   if (scope.legs.length < 2) return answerOverview(scope);
   return answerLegs(replaceParts(scope, { metrics: [], operations: ['best'] }));
 }

@@ -4,6 +4,7 @@ import {
   describeItems,
   findNamedQuantity,
   hasValue,
+  isComparison,
   listRankings,
   type Item,
   type ItemQuery,
@@ -12,15 +13,18 @@ import type { Quantity } from '../answer/quantities';
 import { createScope, listReferences, type Scope } from '../answer/scope';
 import { createAnswer, mergeAnswers, selectTexts, type Answer } from '../answer/sentences';
 import type { Subject } from '../question/types';
-import { routeQuestion, listSpecificSubjects } from '../routeQuestion';
+import { listSpecificSubjects, routeQuestion } from '../routeQuestion';
 import { SAILING_QUANTITIES } from './legs';
-import { createManoeuvreQuery, createMeansItem } from './manoeuvres';
+import { createManoeuvreQuery, createMeansItem } from './manoeuvreMeans';
 
 const QUANTITIES = { ...SAILING_QUANTITIES, topSpeed: 'maxSogKn' } as const;
 /** The first that every race has decides which was best. */
 const RANKING_QUANTITIES: Quantity[] = ['rank', 'pctPolar', 'vmgKn', 'sogKn'];
 /** Their own answers compare the starts, legs, marks or results of several races. */
 const CROSS_RACE_SUBJECTS: Subject[] = ['start', 'legs', 'marks', 'fleet'];
+
+const SPEED_RANKING_TEXT =
+  'Without a polar or a rival’s track I can go only by speed, which also depends on the wind.';
 
 function createRaceItem(
   { statistics, conditions, debrief, result }: CoachPeriod,
@@ -72,7 +76,9 @@ function compareRaceValues(races: CoachPeriod[], scope: Scope): string[] {
       isQuantityNamed: namedQuantity !== undefined,
       isExplainedByNotes: namedQuantity === 'lostS',
     };
-    return describeItems(items, query, scope);
+    const paragraphs = describeItems(items, query, scope);
+    const isRankedBySpeed = !namedQuantity && commonQuantity === 'sogKn' && isComparison(question);
+    return isRankedBySpeed ? [...paragraphs, SPEED_RANKING_TEXT] : paragraphs;
   };
 
   const [subject] = subjects;

@@ -1,5 +1,5 @@
 import type { PointOfSail } from '@luffline/core';
-import { describeObservation, formatDegrees } from '@luffline/protocol';
+import { formatDegrees } from '@luffline/protocol';
 
 import { quoteFinding } from '../answer/debriefQuotes';
 import { formatMinutes, formatSpeed, formatVmg } from '../answer/quantities';
@@ -19,27 +19,42 @@ import {
   selectPointsOfSail,
 } from './speeds';
 
-function describeSides(type: PointOfSail, { period, question, units }: Scope): string {
-  const { portSogKn, starboardSogKn, portVmgKn, starboardVmgKn, portTwaDeg, starboardTwaDeg } =
-    period.statistics[type];
+const MIN_VMG_DIFFERENCE_KN = 0.1;
+const OTHER_CAUSES_TEXT =
+  'Tide, waves, more wind on one tack or an error in the wind direction can also make a difference.';
+
+function compareSpeeds(type: PointOfSail, { period, units }: Scope): string {
+  const { portSogKn, starboardSogKn } = period.statistics[type];
   if (portSogKn === null || starboardSogKn === null) return '';
-  const [portSpeed, starboardSpeed] = [
-    formatSpeed(portSogKn, units),
-    formatSpeed(starboardSogKn, units),
-  ];
+  const [port, starboard] = [portSogKn, starboardSogKn].map((sogKn) => formatSpeed(sogKn, units));
   const fasterSide = portSogKn > starboardSogKn ? 'port' : 'starboard';
-  const conclusion =
-    portSpeed === starboardSpeed ? 'equally fast on both tacks' : `faster on ${fasterSide}`;
-  const sentences = [
-    `${capitalizeText(POINT_OF_SAIL_NAMES[type])} you were ${conclusion}: ${portSpeed} on port and ${starboardSpeed} on starboard.`,
-    portVmgKn !== null &&
-      starboardVmgKn !== null &&
-      portTwaDeg !== null &&
-      starboardTwaDeg !== null &&
-      `Your ${POINT_OF_SAIL_NAMES[type]} VMG was ${formatVmg(portVmgKn, units)} at ${formatDegrees(portTwaDeg)} on port, and ${formatVmg(starboardVmgKn, units)} at ${formatDegrees(starboardTwaDeg)} on starboard.`,
-  ];
-  const isVmgAsked = question.metrics.includes('vmg') || question.metrics.includes('angle');
-  return joinSentences(isVmgAsked ? sentences.reverse() : sentences);
+  const conclusion = port === starboard ? 'equally fast on both tacks' : `faster on ${fasterSide}`;
+  return `${capitalizeText(POINT_OF_SAIL_NAMES[type])} you were ${conclusion}: ${port} on port and ${starboard} on starboard.`;
+}
+
+function compareVmgs(type: PointOfSail, { period, units }: Scope): string {
+  const { portVmgKn, starboardVmgKn } = period.statistics[type];
+  if (portVmgKn === null || starboardVmgKn === null) return '';
+  const betterSide = portVmgKn > starboardVmgKn ? 'port' : 'starboard';
+  const isClear = Math.abs(portVmgKn - starboardVmgKn) >= MIN_VMG_DIFFERENCE_KN;
+  return `Your ${POINT_OF_SAIL_NAMES[type]} VMG was ${isClear ? `better on ${betterSide}` : 'much the same'}: ${formatVmg(portVmgKn, units)} on port and ${formatVmg(starboardVmgKn, units)} on starboard.`;
+}
+
+function compareAngles(type: PointOfSail, { period }: Scope): string {
+  const { portTwaDeg, starboardTwaDeg } = period.statistics[type];
+  if (portTwaDeg === null || starboardTwaDeg === null) return '';
+  const [port, starboard] = [portTwaDeg, starboardTwaDeg].map(formatDegrees);
+  const higherSide = portTwaDeg < starboardTwaDeg ? 'port' : 'starboard';
+  const conclusion = port === starboard ? 'equally high on both tacks' : `higher on ${higherSide}`;
+  return `${capitalizeText(POINT_OF_SAIL_NAMES[type])} you sailed ${conclusion}: ${port} off the wind on port and ${starboard} on starboard.`;
+}
+
+function describeSides(type: PointOfSail, scope: Scope): string {
+  const { metrics } = scope.question;
+  const vmgs = compareVmgs(type, scope);
+  if (metrics.includes('angle')) return joinSentences([compareAngles(type, scope), vmgs]);
+  const speeds = compareSpeeds(type, scope);
+  return joinSentences(metrics.includes('vmg') ? [vmgs, speeds] : [speeds, vmgs]);
 }
 
 function describeSideDurations(type: PointOfSail, { period }: Scope): string {
@@ -58,17 +73,10 @@ export function answerSides(scope: Scope): Answer {
       answerSpeedAndAngle(scope),
     );
   if (['duration', 'distance'].includes(scope.question.metrics[0])) {
-    return createAnswer(joinLines(types.map((type) => describeSideDurations(type, scope))), lines);
+    return createAnswer(
+      joinLines(types.map((type) => describeSideDurations(type, scope))) || lines,
+    );
   }
-  const observation = scope.period.debrief?.observations.find(
-    ({ kind }) => kind === 'sideDifference',
-  );
-  const explanation =
-    quoteFinding('sideSpeed', scope) ||
-    (observation && describeObservation(observation, scope.units));
-  return createAnswer(
-    lines,
-    (types.includes('upwind') && explanation) ||
-      'Tide, waves or more wind on one tack can also make a difference.',
-  );
+  const finding = types.includes('upwind') && quoteFinding('sideSpeed', scope);
+  return createAnswer(lines, finding || OTHER_CAUSES_TEXT);
 }

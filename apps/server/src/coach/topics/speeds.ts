@@ -1,25 +1,11 @@
-import { findMaxBy, type PointOfSail } from '@luffline/core';
-import { formatDuration, formatQuantity } from '@luffline/protocol';
+import type { PointOfSail } from '@luffline/core';
+import { CHECK_TEXTS, formatDuration, formatQuantity } from '@luffline/protocol';
 
-import {
-  findLegLoss,
-  quoteCause,
-  quoteDrill,
-  quoteFinding,
-  quoteLegLoss,
-  quoteSpeedDrill,
-} from '../answer/debriefQuotes';
-import {
-  describeItems,
-  describeValues,
-  findNamedQuantity,
-  hasValue,
-  isComparison,
-  type Item,
-} from '../answer/items';
+import { quoteCause, quoteDrill, quoteFinding } from '../answer/debriefQuotes';
+import { describeValues, type Item } from '../answer/items';
 import { MISSING_DATA_TEXTS } from '../answer/missingData';
 import { listPhrases, type Quantity } from '../answer/quantities';
-import { isOnPointOfSail, LEG_KINDS, replaceParts, selectLegs, type Scope } from '../answer/scope';
+import { replaceParts, selectLegs, type Scope } from '../answer/scope';
 import {
   capitalizeText,
   createAnswer,
@@ -30,8 +16,8 @@ import {
   joinSentences,
   type Answer,
 } from '../answer/sentences';
-import { answerLegs, SAILING_QUANTITIES } from './legs';
-import { describeTargetAngles, describeTargets } from './targets';
+import { answerLegs } from './legs';
+import { addSpeedAssessment, describeTargets } from './targets';
 
 export const POINT_OF_SAIL_NAMES: Record<PointOfSail, string> = {
   upwind: 'upwind',
@@ -39,9 +25,11 @@ export const POINT_OF_SAIL_NAMES: Record<PointOfSail, string> = {
   downwind: 'downwind',
 };
 const ALL_POINTS_OF_SAIL: PointOfSail[] = ['upwind', 'reach', 'downwind'];
-const DETAILS: Quantity[] = ['sogKn', 'vmgKn', 'twaDeg', 'pctPolar'];
+/** Less time than this outside the races hardly changes a session's totals. */
+const MAX_IGNORED_DURATION_S = 120;
+export const POINT_OF_SAIL_DETAILS: Quantity[] = ['sogKn', 'vmgKn', 'twaDeg', 'pctPolar'];
 
-function createItem(type: PointOfSail, { period }: Scope): Item {
+export function createPointOfSailItem(type: PointOfSail, { period }: Scope): Item {
   const name = POINT_OF_SAIL_NAMES[type];
   return { name, introduction: capitalizeText(name), values: period.statistics[type] };
 }
@@ -64,75 +52,9 @@ export function createNoSailingAnswer({ period, question }: Scope): Answer {
 function describeByPointOfSail(quantity: Quantity, scope: Scope): string {
   return joinSentences(
     selectPointsOfSail(scope).map((type) =>
-      describeValues(createItem(type, scope), [quantity], scope),
+      describeValues(createPointOfSailItem(type, scope), [quantity], scope),
     ),
   );
-}
-
-function describeLargestLoss(types: PointOfSail[], scope: Scope): string {
-  const largestLossType = findMaxBy(types, (type) =>
-    scope.legs
-      .filter((leg) => isOnPointOfSail(leg, type))
-      .reduce((sumS, leg) => sumS + (findLegLoss(leg, scope)?.lostS ?? 0), 0),
-  );
-  return `You lost most ${POINT_OF_SAIL_NAMES[largestLossType]}.`;
-}
-
-export function answerPointsOfSail(scope: Scope): Answer {
-  const { question } = scope;
-  const types = selectPointsOfSail(scope);
-  if (types.length === 0) return createNoSailingAnswer(scope);
-  const items = types.map((type) => createItem(type, scope));
-  const hasPolar = items.every((item) => hasValue(item, 'pctPolar'));
-  // Most boats are faster downwind, so without a polar the better of the two is the one that lost less.
-  const defaultQuantity =
-    types.length > 1 && isComparison(question) && !hasPolar ? 'lostS' : undefined;
-  const quantity = findNamedQuantity(question, SAILING_QUANTITIES) ?? defaultQuantity;
-  const isQuantityNamed = quantity !== undefined && items.some((item) => hasValue(item, quantity));
-  const query = {
-    quantity: isQuantityNamed ? quantity : 'sogKn',
-    details: DETAILS,
-    isQuantityNamed,
-  } as const;
-  const isSpeedComparison =
-    quantity !== 'lostS' &&
-    ['sogKn', 'pctPolar'].includes(query.quantity) &&
-    isComparison(question);
-  // A VMG or an angle upwind is neither better nor worse than one downwind.
-  const values =
-    items.length === 1 || isSpeedComparison
-      ? describeItems(
-          items,
-          !isQuantityNamed && hasPolar ? { ...query, quantity: 'pctPolar' } : query,
-          scope,
-        )
-      : [
-          joinLines(
-            items.map((item) =>
-              describeValues(item, isQuantityNamed ? [query.quantity] : DETAILS, scope),
-            ),
-          ),
-        ];
-
-  const legs = scope.legs.filter((leg) => types.some((type) => isOnPointOfSail(leg, type)));
-  const legLosses = joinLines(legs.map((leg) => quoteLegLoss(leg, scope)));
-  const isTotal = quantity === 'durationS' || quantity === 'distanceNm';
-  const targets =
-    quantity === 'twaDeg' ? describeTargetAngles(types, scope) : describeTargets(types, scope);
-  const paragraphs = [
-    types.length === 1 && quoteSpeedDrill(LEG_KINDS[types[0]], scope),
-    quantity === 'lostS' && types.length > 1 && legLosses && describeLargestLoss(types, scope),
-    quantity === 'lostS' && legLosses,
-    ...values,
-    isTotal ? 'That is steady sailing only, without tacks and gybes.' : targets,
-    question.metrics.includes('topSpeed') &&
-      describeTotals(['maxSogKn'], scope, 'Over all points of sail you'),
-    (!quantity || question.operations.includes('explain')) && legLosses,
-    !isTotal && types.includes('upwind') && quoteFinding('pointing', scope),
-  ];
-  return quantity === 'pctPolar' && !isQuantityNamed
-    ? createNoDataAnswer(MISSING_DATA_TEXTS.polar, ...paragraphs)
-    : createAnswer(...paragraphs);
 }
 
 export function describeTotals(
@@ -149,9 +71,21 @@ export function describeDistanceAndTime({ period: { statistics }, units }: Scope
   return `You sailed ${formatQuantity(statistics.distanceNm, 'distance', units, 2)} in ${formatDuration(statistics.durationS)}.`;
 }
 
+/** Returns an empty string unless the totals include more than the races. */
+export function describeTotalsRange({ period, context }: Scope): string {
+  const racingS = context.races.reduce((sumS, { statistics }) => sumS + statistics.durationS, 0);
+  const hasOtherSailing =
+    racingS > 0 && period.statistics.durationS - racingS > MAX_IGNORED_DURATION_S;
+  return hasOtherSailing ? 'That includes the time when you were not racing.' : '';
+}
+
 export function answerDistanceAndTime(scope: Scope): Answer {
   return createAnswer(
-    joinSentences([describeDistanceAndTime(scope), describeTotals(['sogKn'], scope)]),
+    joinSentences([
+      describeDistanceAndTime(scope),
+      describeTotals(['sogKn'], scope),
+      describeTotalsRange(scope),
+    ]),
   );
 }
 
@@ -165,14 +99,18 @@ export function answerSpeed(scope: Scope): Answer {
   const speeds = describeTotals(['sogKn', 'maxSogKn', 'pctPolar'], scope);
   if (!speeds) return createNoSailingAnswer(scope);
   const cost = quoteCause('speed', scope);
-  const { metrics, operations } = scope.question;
-  return createAnswer(
+  const { operations } = scope.question;
+  const isCostFirst =
+    operations.includes('explain') ||
+    operations.includes('spread') ||
+    (operations.length > 0 && scope.period.debrief?.reference.kind === 'fleet');
+  const answer = createAnswer(
     quoteDrill('speed', 'slowBeat', scope),
-    (metrics.includes('loss') || operations.includes('explain') || operations.includes('spread')) &&
-      cost,
-    joinSentences([speeds, describeByPointOfSail('sogKn', scope)]),
-    cost,
+    isCostFirst && cost,
+    joinSentences([speeds, describeTotalsRange(scope), describeByPointOfSail('sogKn', scope)]),
+    !isCostFirst && cost,
   );
+  return addSpeedAssessment(answer, scope.period.statistics.avgPctPolar, scope);
 }
 
 /** Gives the speeds and angles on the legs or points of sail in the question, whatever it asks of them. */
@@ -183,22 +121,18 @@ export function answerSpeedAndAngle(scope: Scope): Answer {
   const types = selectPointsOfSail(scope, ['upwind', 'downwind']);
   if (types.length === 0) return answerSpeed(plainScope);
   return createAnswer(
-    joinLines(types.map((type) => describeValues(createItem(type, scope), DETAILS, scope))),
+    joinLines(
+      types.map((type) =>
+        describeValues(createPointOfSailItem(type, scope), POINT_OF_SAIL_DETAILS, scope),
+      ),
+    ),
     pointsOfSail.length === 0 && quoteCause('speed', plainScope),
   );
 }
 
 export function answerPolar(scope: Scope): Answer {
   const total = describeTotals(['pctPolar'], scope, 'Overall you');
-  if (!total) {
-    const legScope = replaceParts(scope, { metrics: [], operations: ['best'] });
-    const bestLegs = scope.legs.length > 1 ? [answerLegs(legScope)] : [];
-    return createSubstituteAnswer(
-      MISSING_DATA_TEXTS.polar,
-      answerSpeedAndAngle(scope),
-      ...bestLegs,
-    );
-  }
+  if (!total) return createSubstituteAnswer(MISSING_DATA_TEXTS.polar, answerSpeedAndAngle(scope));
   return createAnswer(
     joinSentences([total, describeByPointOfSail('pctPolar', scope)]),
     describeTargets(ALL_POINTS_OF_SAIL, scope),
@@ -208,11 +142,15 @@ export function answerPolar(scope: Scope): Answer {
 export function answerHeel(scope: Scope): Answer {
   const heel = describeByPointOfSail('heelDeg', scope);
   if (!heel) return createSubstituteAnswer(MISSING_DATA_TEXTS.heel, answerSpeedAndAngle(scope));
+  if (scope.question.sides.length > 0)
+    return createNoDataAnswer(MISSING_DATA_TEXTS.heelBySide, heel);
   if (scope.question.subjects.includes('legs')) return answerLegs(scope, 'heelDeg');
   const wasChecked = scope.period.debrief?.skippedChecks.includes('heel') === false;
-  return createAnswer(
-    heel,
+  const conclusion =
     quoteFinding('heel', scope) ||
-      (wasChecked && 'You were not clearly slower when you heeled more.'),
-  );
+    (wasChecked && 'You were not clearly slower when you heeled more.');
+  if (!scope.question.operations.includes('assess')) return createAnswer(heel, conclusion);
+  return conclusion
+    ? createAnswer(conclusion, heel)
+    : createNoDataAnswer(`I cannot judge your heel here. ${CHECK_TEXTS.heel.requirement}`, heel);
 }

@@ -46,6 +46,10 @@ function findFleetLineDistanceM(raceNumber: number, { races }: Scope['context'])
   );
 }
 
+function hasLineDistance({ line, raceNumber }: CoachStart, { context }: Scope): boolean {
+  return line !== null || findFleetLineDistanceM(raceNumber, context) !== null;
+}
+
 function describeBias({ favoured, biasDeg }: Line): string {
   return favoured === 'square'
     ? 'The line was square.'
@@ -156,7 +160,7 @@ export function answerStarts(scope: Scope): Answer {
     joinSentences([
       starts.some(({ isGunEstimated }) => isGunEstimated) &&
         'The time of the gun is estimated from your track.',
-      starts.some(({ line }) => !line) && MISSING_DATA_TEXTS.line,
+      starts.some((start) => !hasLineDistance(start, scope)) && MISSING_DATA_TEXTS.line,
     ]),
     quoteFinding('start', scope),
   );

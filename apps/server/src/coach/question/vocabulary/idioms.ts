@@ -5,6 +5,8 @@ const RANKED_NOUN =
   '(?:tack|gybe|manoeuvre|leg|beat|run|reach|race)\\b(?! (?:for|by|in terms|speed|vmg|angle|time|recovery))';
 const RANK =
   '(?:first|second|third|(four|fif|six|seven|eigh|nin|ten)th|\\d+(?:st|nd|rd|th)|last|leading|mid fleet)';
+const CAUSE_GROUP =
+  '(?:speed|pace|slow(?:er)?|handling|manoeuvres|tactic\\w*|strategy|f[ua]rther|wrong (?:way|side))';
 const FEW = '(?:two|three|four|five|few|[2-5])(?! (seconds?|minutes?))';
 
 /** Phrases that contain a keyword in another sense. */
@@ -18,23 +20,33 @@ export const IDIOM_ENTRIES: VocabularyEntry[] = [
   ['(?<=(tacks?|gybes?|_) )(before|after) the (start|gun)'],
   ['(move|moving|climb|get) up the fleet', 'advise'],
   [
-    `(time|seconds|metres) go|where is the time|le(ave|ft) (\\w+ ){1,2}(out there|on the (course|water))|f[ae]ll apart|(go|went) backwards|won (or|and) lost|(get|got|slip\\w*) away( from (me|us))?$|off the pace|how much (faster|quicker|better|sooner|earlier) (could|would) ${WE}( have)?( finish\\w*)?|how much (can|could|would) ${WE} (have )?gain(ed)?`,
+    `(time|seconds|metres) go|where is the time
+    |le(ave|ft) (\\w+ ){1,2}(out there|on the (course|water))|f[ae]ll apart|(go|went) backwards
+    |won (or|and) lost|(get|got|slip\\w*) away( from (me|us))?$|off the pace
+    |how much (faster|quicker|better|sooner|earlier) (could|would) ${WE}( have)?( finish\\w*)?
+    |how much (can|could|would) ${WE} (have )?gain(ed)?`,
     'loss',
   ],
   // "Would we have gained by footing?" asks about the alternative that it names, not for a drill.
   [
     `^(would|could) ${WE} have (gained|(done|been|gone) (better( off)?|faster|quicker))(?= (by|if|from|\\w+ing)\\b)`,
   ],
+  // "Was it speed or tactics?"
+  [`${CAUSE_GROUP}(?= (\\w+ ){0,4}(or|vs) (\\w+ ){0,4}${CAUSE_GROUP}\\b)`, 'causeGroups'],
   [
-    '(handling|speed) or (\\w+ )?(tactics|strategy)|(tactics|strategy) or (\\w+ ){0,2}(handling|speed)',
-    'loss',
+    '(?<=(did|has) the )(wind|breeze)(?= (shift|veer|back|swing|swung|clock|move|go (left|right)))',
+    'wind',
+    'shifts',
+    'trend',
   ],
   [
-    `(hit\\w*|on|make|making|to|off) ${OUR} numbers|right speed|aim(ing)? (for|at)|(speed|angle|fast) should ${WE}|ideal|fast enough(?! to)`,
+    `(hit\\w*|on|make|making|to|off) ${OUR} numbers|right speed|aim(ing)? (for|at)
+    |(speed|angle|fast) should ${WE}|ideal|fast enough(?! to)`,
     'polar',
   ],
   [
-    `(where|what) (is|are) ${OUR} (\\w+ )?gains?|what (now|next)$|(quick|easy|easi)(est)? wins?|should ${WE} try`,
+    `(where|what) (is|are) ${OUR} (\\w+ )?gains?|what (now|next)$|(quick|easy|easi)(est)? wins?
+    |should ${WE} try`,
     'advise',
   ],
   [
@@ -49,17 +61,20 @@ export const IDIOM_ENTRIES: VocabularyEntry[] = [
     'loss',
   ],
   [
-    `(c[oa]me|coming|finish(ed|ing)?|ended up|dropped to|fell to) (dead )?${RANK}|(?<=${WE} )(was|were) ${RANK} (at|round|to) the (\\w+ )?(mark|_)`,
+    `(c[oa]me|coming|finish(ed|ing)?|ended up|dropped to|fell to) (dead )?${RANK}
+    |(?<=${WE} )(was|were) ${RANK} (at|round|to) the (\\w+ )?(mark|_)`,
     'loss',
   ],
   [`gaps? between (?=${OUR} |_)`, 'compare'],
   [
-    `tack(ed|ing)? (in|at) the (right|wrong|best) (places?|times?|spots?|moments?)|(where|when) should ${WE} (have )?tack(ed)?$|\\w+ side of (a|the|any) shifts?`,
+    `tack(ed|ing)? (in|at) the (right|wrong|best) (places?|times?|spots?|moments?)
+    |(where|when) should ${WE} (have )?tack(ed)?$|\\w+ side of (a|the|any) shifts?`,
     'shifts',
   ],
   ['(right|wrong|first|this|hard|good) time|(been|am|im|are|were) (working on|practising)'],
   [
-    '(holes?|(light|soft|dead) (patch(es)?|spots?))( (on|in) the (course|wind))?|groove|boat moving',
+    `(holes?|(light|soft|dead) (patch(es)?|spots?))( (on|in) the (course|wind))?|groove
+    |boat moving`,
     'speed',
     'explain',
   ],
@@ -69,7 +84,8 @@ export const IDIOM_ENTRIES: VocabularyEntry[] = [
     'compare',
   ],
   [
-    '(seconds|metres|figures?|numbers?) come from|(me|us) or the (wind|boat|conditions)|(un)?lucky?',
+    `(seconds|metres|figures?|numbers?) come from|(me|us) or the (wind|boat|conditions)
+    |(un)?lucky?`,
     'loss',
   ],
   [
@@ -91,14 +107,22 @@ export const IDIOM_ENTRIES: VocabularyEntry[] = [
   ],
   ['an improvement', 'compare'],
   ['at the (start|end) (than|or|vs)( at)? the (start|end)', 'trend'],
+  ['f[ua]rthest (off|from|below)', 'worst'],
+  ['(?<=(was i|were we|while|when) )racing', 'races'],
   ['achilles heel', 'loss'],
   ['(moments|bits|parts)(?= (\\w+ ){1,2}(replay|review|watch))', 'loss'],
   ['(?<=(which|what) .*)needs? (\\w+ ){0,2}(work|attention)', 'loss', 'advise', 'compare'],
   [
-    `(my|our) current|rhumb line|at least|at all|as well|by the way|fast enough to|a bit|right now|is (he|she|that) (right|true|fair)|are they right|all (the way|over the place)|it all|(?<=(after|of|in) )all(?! (my|our|the|day))|to be fair|(one|a|in a) line(?= summary|$)|(relative to|for|given|considering) the conditions|in the long run|plain english|point out|(which|what) (one )?is it|of course|on the whole|long story short|(he|she) (says?|said|thinks|reckons)`,
+    `(my|our) current|rhumb line|at least|at all|as well|by the way|fast enough to|a bit
+    |right now|is (he|she|that) (right|true|fair)|are they right|all (the way|over the place)
+    |it all|(?<=(after|of|in) )all(?! (my|our|the|day))|to be fair
+    |(one|a|in a) line(?= summary|$)|(relative to|for|given|considering) the conditions
+    |in the long run|plain english|point out|(which|what) (one )?is it|of course|on the whole
+    |long story short|(he|she) (says?|said|thinks|reckons)`,
   ],
   [
-    '(run|talk|walk|take) (me |us )?through|bottom line|(quick|short|brief) (summary|overview|recap|version|run ?down|review|debrief|report|look)',
+    `(run|talk|walk|take) (me |us )?through|bottom line
+    |(quick|short|brief) (summary|overview|recap|version|run ?down|review|debrief|report|look)`,
     'overview',
   ],
   [
@@ -111,7 +135,8 @@ export const IDIOM_ENTRIES: VocabularyEntry[] = [
     'define',
   ],
   [
-    'what (do|does)(?=.* mean)|meaning of|meant by|stand for|define|how (is|are|do you)(?=.* (calculated?|measured?|work(ed)? out|graded?)\\b)|calculated?',
+    `what (do|does)(?=.* mean)|meaning of|meant by|stand for|define
+    |how (is|are|do you)(?=.* (calculated?|measured?|work(ed)? out|graded?)\\b)|calculated?`,
     'define',
   ],
 ];

@@ -2,37 +2,53 @@ import { OUR, WE, type VocabularyEntry } from './entry';
 
 export const METRIC_ENTRIES: VocabularyEntry[] = [
   [
-    'recover\\w*|accelerat\\w+|(back )?up to (full )?speed|back to (full )?speed|(re)?(build|gain)(ing)? (up )?speed|speed (back|build)|get going',
+    `recover\\w*|accelerat\\w+|(back )?up to (full )?speed|back to (full )?speed
+    |(re)?(build|gain)(ing)? (up )?speed|speed (back|build)|get going`,
     'recovery',
   ],
   [
-    'grad(e|es|ed|ing)|(any|many) [bcde]s|scores?|scored|how many(?=.* (good|bad|poor|slow|clean|decent)\\b)',
+    `grad(e|es|ed|ing)|(any|many) [bcde]s|scores?|scored
+    |how many(?=.* (good|bad|poor|slow|clean|decent)\\b)`,
     'grade',
   ],
   [
-    'entry( speeds?)?|enter\\w*|(go|going|come|coming|went|came|speed) into|(going|coming) in$|in and out',
+    `entry( speeds?)?|enter\\w*|(go|going|come|coming|went|came|speed) into|(going|coming) in$
+    |in and out`,
     'entrySpeed',
   ],
   [
-    'exit\\w*( speeds?)?|(come|coming|came|speed) out|(min|minimum|lowest|bottom) speed|how slow (do|did) (i|we) (get|go)',
+    `exit\\w*( speeds?)?|(come|coming|came|speed) out|(min|minimum|lowest|bottom) speed
+    |how slow (do|did) (i|we) (get|go)`,
     'exitSpeed',
   ],
   [
-    `speed (\\w+ ${WE} )?(los|drop)\\w*|(los[et]|losing) (\\w+ ){0,2}speed|slow(ing)? down (too much )?(in|during|through|when)(?! the _$)`,
+    `speed (\\w+ ${WE} )?(los|drop)\\w*|(los[et]|losing) (\\w+ ){0,2}speed
+    |slow(ing)? down (too much )?(in|during|through|when)(?! the _$)`,
     'speedKept',
     'loss',
   ],
   [
-    `speed (\\w+ ${WE} )?(keep|kept|carry|reten|retain|hold|maintain)\\w*|(keep|kept|carry|retain|maintain)\\w* (\\w+ ){0,2}speed`,
+    `speed (\\w+ ${WE} )?(keep|kept|carry|reten|retain|hold|maintain)\\w*
+    |(keep|kept|carry|retain|maintain)\\w* (\\w+ ){0,2}speed`,
     'speedKept',
   ],
   ['(costliest|most (costly|expensive))', 'loss', 'most'],
   [
-    'los[et]|loose|losing|loss(es)?|costs?|costing|costly|costlier|expensive|wasted?|(give|given|giving|gave|throw|thrown|threw) (\\w+ )?(away|up)|hurt\\w*|(slow(ed|ing|s)?|let|letting) (me|us) down|(held|hold|holding) (me|us) back|mistakes?|errors?|wrong|weak\\w*|problems?|issues?|faults?|(mess|screw|stuff)(ed)? (it )?up|blow it|bl[e]+d|leak\\w*|on the table|badly|poorly|struggl\\w+|killed|saved?|worr\\w+|(key|decisive|critical) (moments?|points?)|turning point|than (my|our) best|concern\\w*|embarrass\\w+|damage|eat(s|ing)?|ate|steal\\w*|disappear\\w*|sink|drain|killers?|downfall|shortcomings?|limit(ing|er)|bottleneck|negatives?|lowlights?|suffer\\w*|at the back|(the )?most (time|seconds)$|mattered|stupid|silly|blunders?|flaws?|culprit|habits?|(didnt|not) (go|work)( so)?( well)?',
+    `los[et]|loose|losing|loss(es)?|costs?|costing|costly|costlier|expensive|wasted?
+    |(give|given|giving|gave|throw|thrown|threw) (\\w+ )?(away|up)|hurt\\w*
+    |(slow(ed|ing|s)?|let|letting) (me|us) down|(held|hold|holding) (me|us) back|mistakes?
+    |errors?|wrong|weak\\w*|problems?|issues?|faults?|(mess|screw|stuff)(ed)? (it )?up|blow it
+    |bl[e]+d|leak\\w*|on the table|badly|poorly|struggl\\w+|killed|saved?|worr\\w+
+    |(key|decisive|critical) (moments?|points?)|turning point|than (my|our) best|concern\\w*
+    |embarrass\\w+|damage|eat(s|ing)?|ate|steal\\w*|disappear\\w*|sink|drain|killers?|downfall
+    |shortcomings?|limit(ing|er)|bottleneck|negatives?|lowlights?|suffer\\w*|at the back
+    |(the )?most (time|seconds)$|mattered|stupid|silly|blunders?|flaws?|culprit|habits?
+    |(didnt|not) (go|work)( so)?( well)?`,
     'loss',
   ],
   [
-    `(?<=(can|could|would|will) (${WE} )?(have )?)(gain\\w*|find|make up)|(?<=to )gain|opportunit\\w+`,
+    `(?<=(can|could|would|will) (${WE} )?(have )?)(gain\\w*|find|make up)|(?<=to )gain
+    |opportunit\\w+`,
     'advise',
   ],
   ['gain\\w*|ma[kd]e up', 'gain'],
@@ -43,21 +59,26 @@ export const METRIC_ENTRIES: VocabularyEntry[] = [
   ['point(ing|ed)|(?<=(i|we|to) )point|pinch\\w*|foot(ing|ed)?|height', 'angle', 'upwind'],
   ['deep\\w*|soak\\w*|square|hot(ter)?', 'angle', 'downwind'],
   [
-    'angles?|twa|(how many )?degrees|(too|sail\\w*|how) (high|low)(er)?|(high|low) enough|too (free|sharp)|wide\\w*',
+    `angles?|twa|(how many )?degrees|(too|sail\\w*|how) (high|low)(er)?|(high|low) enough
+    |too (free|sharp)|wide\\w*`,
     'angle',
   ],
   [
-    `(top|max|maximum|peak|highest|best|fastest) (boat )?(speeds?|sog)|(fastest|quickest) (that )?(${WE}|the boat|it|she) \\w+|at ${OUR} (fastest|quickest)|top(ped)? out|max(ed)? out|vmax|double (figures|digits)|plan(e|ing)|surf\\w*|foil\\w*`,
+    `(top|max|maximum|peak|highest|best|fastest) (boat )?(speeds?|sog)
+    |(fastest|quickest) (that )?(${WE}|the boat|it|she) \\w+|at ${OUR} (fastest|quickest)
+    |top(ped)? out|max(ed)? out|vmax|double (figures|digits)|plan(e|ing)|surf\\w*|foil\\w*`,
     'topSpeed',
   ],
   [
-    'how many (nautical )?(miles|kilometres|km|nm|metres)|distances?|length|how far|miles|mileage|ground',
+    `how many (nautical )?(miles|kilometres|km|nm|metres)|distances?|length|how far|miles
+    |mileage|ground`,
     'distance',
   ],
   ['f[ua]rthest', 'distance', 'most'],
   ['f[ua]rther', 'distance', 'compare', 'nameWorse'],
   [
-    'how many (hours|minutes|seconds)|how (long|much time)|durations?|(proportion|share|percentage|percent|much) of the (?=_)|(?<!many |each |every )times?',
+    `how many (hours|minutes|seconds)|how (long|much time)|durations?
+    |(proportion|share|percentage|percent|much) of the (?=_)|(?<!many |each |every )times?`,
     'duration',
   ],
   ['(sail|spend) (more|longer|most)(?= on _)', 'duration'],
@@ -79,16 +100,19 @@ export const METRIC_ENTRIES: VocabularyEntry[] = [
   ['faster|quicker', 'speed', 'compare'],
   ['slower', 'speed', 'compare', 'nameWorse'],
   [
-    'slow|slowly|sluggish|sticky|slowdowns?|slowed|bog(ged)? down|lack(ing|ed)? (of )?(pace|speed)|crawl\\w*|stall\\w*',
+    `slow|slowly|sluggish|sticky|slowdowns?|slowed|bog(ged)? down
+    |lack(ing|ed)? (of )?(pace|speed)|crawl\\w*|stall\\w*`,
     'speed',
     'explain',
   ],
   [
-    'how many knots|speeds?|fast|quick|quickly|pace|knots|kts|kn|mph|moving average|(what was|what is) (my|our) average$|velocity|rapid|kph|kmh|sog',
+    `how many knots|speeds?|fast|quick|quickly|pace|knots|kts|kn|mph|moving average
+    |(what was|what is) (my|our) average$|velocity|rapid|kph|kmh|sog`,
     'speed',
   ],
   [
-    'how (many|often)|number of|count|too (many|often|few)|unnecessary|(done with )?fewer|frequent(ly)?|(?<=_ )(less|more)( often)?(?=$| than)|(?<=_ )too much$',
+    `how (many|often)|number of|count|too (many|often|few)|unnecessary|(done with )?fewer
+    |frequent(ly)?|(?<=_ )(less|more)( often)?(?=$| than)|(?<=_ )too much$`,
     'count',
   ],
 ];
