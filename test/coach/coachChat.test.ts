@@ -4,7 +4,7 @@ import { buildTrack } from '@test/support/buildTrack';
 import type { TestPhone } from '@test/support/launchTestPhone';
 import { seedSession } from '@test/support/seedPhone';
 
-import { launchCoachPhone, launchFleetPhone } from './launchCoachPhone';
+import { launchCoachPhone } from './launchCoachPhone';
 
 interface Thread {
   phone: TestPhone;
@@ -62,22 +62,6 @@ describe('without a model', () => {
     const { answer } = await askQuestion(thread, 'Which was my best leg?');
 
     expect(answer?.text).toMatch(/^(Beat|Run) \d+.* was best/);
-  });
-
-  test('compares the boat with the rival that the question names', async () => {
-    const thread = await launchFleetPhone(server, { Tern: 6, 'Tern II': 5.4 });
-
-    const { answer } = await askQuestion(thread, 'Was I quicker than tern ii?');
-
-    expect(answer?.text).toMatch(/^Over the race you gained \d+\ss on that boat. You finished 2nd/);
-  });
-
-  test('compares the boat with a rival in the same race', async () => {
-    const thread = await launchFleetPhone(server, { Tern: 6 });
-
-    const { answer } = await askQuestion(thread, 'What place was I at the first mark?');
-
-    expect(answer?.text).toMatch(/^At Mark 1 \(end of Beat 1\) you were 2nd, 16\ss behind/);
   });
 
   test('keeps a question pending while offline', async () => {

@@ -33,7 +33,7 @@ test.each([
   ['How was the first run?', /^On Leg 2 you averaged 6.1\skn/],
   ['How was my start?', /^At the gun you were 4\sm behind the line and doing 5.1\skn/],
   ['How were my laylines?', /overstanding by 170\sm/],
-  ['Did the shifts pay?', /^On Leg 1 you gained 45\sm on the shifts/],
+  ['Did the shifts pay?', /in phase with the shifts\.\s+On Leg 1 you gained 45\sm on the shifts/],
   ['Did the tide hurt on leg 1?', /^On Leg 1 you lost 120\sm in the modelled current/],
   ['Which was my worst tack?', /^I have only your averages here/],
 ])('answers "%s" from release 1.0.0', async (question, expectedPattern) => {

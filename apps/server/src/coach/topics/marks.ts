@@ -80,7 +80,7 @@ function createMarkItem(leg: CoachLeg, scope: Scope): Item {
 
 function describeRoundingRank(item: Item, scope: Scope): string {
   const allItems = scope.legs.filter(({ mark }) => mark).map((leg) => createMarkItem(leg, scope));
-  return describeRank({ ...item, name: 'it' }, allItems, {
+  return describeRank({ ...item, name: 'that' }, allItems, {
     quantity: 'lostM',
     quantityName: 'distance lost',
     pluralNoun: 'roundings',

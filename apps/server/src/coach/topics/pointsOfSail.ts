@@ -34,7 +34,7 @@ import {
   POINT_OF_SAIL_NAMES,
   selectPointsOfSail,
 } from './speeds';
-import { addSpeedAssessment, addTargetAngles, describeTargets } from './targets';
+import { addSpeedAssessment, addTargetAngles, describePolarPace, describeTargets } from './targets';
 
 function listLegs(types: PointOfSail[], { legs }: Scope): CoachLeg[] {
   return legs.filter((leg) => types.some((type) => isOnPointOfSail(leg, type)));

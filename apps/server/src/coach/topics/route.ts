@@ -1,6 +1,6 @@
 import { formatLostTime, type CoachLeg } from '@luffline/protocol';
 
-import { quoteCause, quoteLegCause } from '../answer/debriefQuotes';
+import { quoteCause, quoteLegCause, quoteLegLoss } from '../answer/debriefQuotes';
 import { formatLegName, selectLegs, type Scope } from '../answer/scope';
 import {
   createAnswer,
@@ -16,10 +16,11 @@ function describeCourseSide(leg: CoachLeg, scope: Scope): string {
   const { favouredSide, ownSide, advantageS } = leg.standing.sides;
   const outcome = favouredSide
     ? `the ${favouredSide} paid, by ${formatLostTime(advantageS)}`
-    : 'neither side clearly paid';
+    : 'these tracks cannot tell a better side from faster boats';
   return joinSentences([
     `On ${formatLegName(leg, scope)} ${outcome}.`,
     ownSide && `You went ${ownSide === 'middle' ? 'up the middle' : ownSide}.`,
+    !favouredSide && quoteLegLoss(leg, scope),
   ]);
 }
 

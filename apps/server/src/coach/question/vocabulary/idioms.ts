@@ -109,6 +109,7 @@ export const IDIOM_ENTRIES: VocabularyEntry[] = [
   ['at the (start|end) (than|or|vs)( at)? the (start|end)', 'trend'],
   ['f[ua]rthest (off|from|below)', 'worst'],
   ['(?<=(was i|were we|while|when) )racing', 'races'],
+  ['(catch|caught) up', 'fleet', 'rank', 'gain'],
   ['achilles heel', 'loss'],
   ['(moments|bits|parts)(?= (\\w+ ){1,2}(replay|review|watch))', 'loss'],
   ['(?<=(which|what) .*)needs? (\\w+ ){0,2}(work|attention)', 'loss', 'advise', 'compare'],

@@ -14,7 +14,7 @@ export const SUBJECT_ENTRIES: VocabularyEntry[] = [
   [
     `where did ${WE} (finish|come|place|end up|rank)|how did ${WE} (place|rank)
     |(what|which|my|our|finishing|final) (position|place|rank\\w*)(?! (on|along) the (start )?line)
-    |places|positions|(near|at|in) the front|podium|(catch|caught) up|gaps?|overt(ake|ook|aken)
+    |places|positions|(near|at|in) the front|podium|gaps?|overt(ake|ook|aken)
     |(how far|was i|were we) (behind|ahead|leading)(?! the (start )?line)`,
     'fleet',
     'rank',
