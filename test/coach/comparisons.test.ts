@@ -1,4 +1,3 @@
-
 import { askQuestion, CONTEXT } from './askQuestion';
 
 test('lists the worst tacks in ranked order', () => {

@@ -20,7 +20,7 @@ async function askInFleet(question: string) {
 
 test.each([
   ['Where did I finish?', 'You finished 2nd of the 5 boats tracked'],
-  ['What place was I at the first mark?', 'At Mark 1 (end of Beat 1) you were 2nd, 16 s behind'],
+  ['What place was I at the first mark?', 'At Mark 1 (end of Beat 1) you were 2nd, 0:16 behind'],
   ['Was I quicker than tern ii?', 'You were faster than that boat.'],
   ['Was I quicker than Tern?', 'You were slower than that boat.'],
   [

@@ -1,4 +1,3 @@
-
 import { askQuestion, CONTEXT } from './askQuestion';
 
 test('gives the largest cause and then the total loss', () => {
@@ -35,4 +34,14 @@ test.each([
   });
 
   expect(new Set(answer.match(/Try this: .*/g)).size).toBe(expectedCount);
+});
+
+test('lists the gains that the total includes', () => {
+  const gains = [{ cause: 'shifts', lostS: -5, lostM: -12 }];
+
+  const { answer } = askQuestion('Where did I lose time?', {
+    debrief: { ...CONTEXT.debrief, gains },
+  });
+
+  expect(answer).toContain('You gained 5 s by sailing the lifted tack.');
 });

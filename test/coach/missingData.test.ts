@@ -1,4 +1,3 @@
-
 import { askQuestion, CONTEXT, SPARSE_CONTEXT } from './askQuestion';
 
 test.each([

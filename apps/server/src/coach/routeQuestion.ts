@@ -105,21 +105,18 @@ function answerSubject(subject: SpecificSubject, scope: Scope): Answer {
 /** Returns null unless the question compares the totals of several subjects. */
 function compareSubjects(subjects: SpecificSubject[], scope: Scope): Answer | null {
   const { question } = scope;
+  const isComparison = question.operations.includes('compare');
+  const isLoss = question.metrics[0] === 'loss';
   const causes = subjects.flatMap((subject) => TOPICS[subject].cause ?? []);
-  if (
-    question.metrics.includes('speed') &&
-    question.operations.includes('compare') &&
-    question.metrics[0] === 'loss'
-  )
-    causes.push('speed');
+  // Speed is a metric and not a subject, but "Was it speed or my tacks?" names it as a cause.
+  if (isComparison && isLoss && question.metrics.includes('speed')) causes.push('speed');
   const isAboutTotals =
     !question.subjects.includes('legs') &&
     question.references.every(({ subject }) => subject === 'races');
-  const isComparison = question.operations.includes('compare');
   if (causes.length < 2 || !isAboutTotals || (listRankings(question).length > 0 && !isComparison))
     return null;
   const isPriorityAsked = isComparison && question.operations.includes('advise');
-  if (question.metrics[0] === 'loss' || isPriorityAsked) return compareCauses(causes, scope);
+  if (isLoss || isPriorityAsked) return compareCauses(causes, scope);
   return isComparison && causes.join() === 'tacks,gybes' ? compareManoeuvreTypes(scope) : null;
 }
 

@@ -11,6 +11,7 @@ import {
   describeHeadline,
   describeReference,
   formatCount,
+  formatDuration,
   formatLostTime,
   type CoachLeg,
   type CoachPeriod,
@@ -89,8 +90,11 @@ export function describeResults(scope: Scope): string {
     races.map(({ result, statistics }) => {
       const { rank, boatCount, gapS, rivalGain } = result;
       const introduction = races.length > 1 ? `In race ${statistics.raceNumber} you` : 'You';
-      const gap = gapS ? `, ${formatLostTime(gapS)} behind the winner` : '';
-      const causes = scope.question.subjects.includes('fleet') && formatCauses(rivalGain);
+      const gap = gapS ? `, ${formatDuration(gapS)} behind the winner` : '';
+      const causes =
+        scope.question.subjects.includes('fleet') &&
+        !isAgainstMedian(scope) &&
+        formatCauses(rivalGain);
       return joinSentences([
         result.isRivalNamed && `Over the race you ${formatGainOnRival(rivalGain.gainS, result)}.`,
         rank === null
@@ -109,7 +113,7 @@ function describeStanding(leg: CoachLeg, scope: Scope): string {
   const change = rankGain
     ? `, ${rankGain > 0 ? 'up' : 'down'} ${formatCount(Math.abs(rankGain), 'place')}`
     : '';
-  const gap = rank === 1 ? '' : `, ${formatLostTime(gapS)} behind the leader`;
+  const gap = rank === 1 ? '' : `, ${formatDuration(gapS)} behind the leader`;
   return `At ${end} (end of ${formatLegName(leg, scope)}) you were ${rankGain === 0 ? 'still ' : ''}${formatOrdinal(rank)}${change}${gap}.`;
 }
 

@@ -14,7 +14,7 @@ import {
   formatLostTime,
 } from '@luffline/protocol';
 
-import { describeNoLoss, quoteAdvice } from '../answer/debriefQuotes';
+import { describeNoLoss, quoteAdvice, quoteCause } from '../answer/debriefQuotes';
 import { describeLegacyFindings } from '../answer/legacyFindings';
 import { MISSING_DATA_TEXTS } from '../answer/missingData';
 import type { Scope } from '../answer/scope';
@@ -44,13 +44,16 @@ export function answerLosses(scope: Scope): Answer {
   const { debrief } = scope.period;
   if (!debrief || debrief.losses.length + debrief.gains.length === 0)
     return createNoLossAnswer(scope);
-  const { losses, reference } = debrief;
+  const { losses, gains, reference } = debrief;
   return createAnswer(
     joinSentences([
       describeHeadline({ ...debrief, losses: losses.slice(0, 1) }),
       losses.length > 0 && describeLossDetail(losses[0], reference),
     ]),
-    joinLines(losses.slice(1).map((loss) => describeLossTotal(loss, reference))),
+    joinLines([
+      ...losses.slice(1).map((loss) => describeLossTotal(loss, reference)),
+      ...gains.map(({ cause }) => quoteCause(cause, scope)),
+    ]),
     joinSentences([describeTotalLoss(debrief), describeReference(reference)]),
     joinLines(describeOwnTrackLosses(debrief)),
   );

@@ -86,12 +86,11 @@ function compareRaceValues(races: CoachPeriod[], scope: Scope): string[] {
   if (subject === 'wind' && question.operations.includes('most')) return compareItems('twsKn');
   if (subject !== 'tacks' && subject !== 'gybes') return [];
   // "My worst tack of the race" is one manoeuvre in each race, not a mean.
-  if (
+  const isAboutOneManoeuvre =
     listRankings(question).length > 0
       ? !question.subjects.includes('eachRace')
-      : listReferences(question, subject).length > 0
-  )
-    return [];
+      : listReferences(question, subject).length > 0;
+  if (isAboutOneManoeuvre) return [];
   const type = subject === 'tacks' ? 'tack' : 'gybe';
   const isCount =
     question.metrics.length === 0
