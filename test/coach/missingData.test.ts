@@ -116,3 +116,14 @@ test('ranks no tack on a track with sparse fixes', () => {
     /^The GPS fixes are too far apart/,
   );
 });
+
+test('declines to judge heel downwind', () => {
+  const downwind = { ...CONTEXT.statistics.downwind, heelDeg: 3 };
+
+  const { answer } = askQuestion('Were we flat enough downwind?', {
+    statistics: { ...CONTEXT.statistics, downwind },
+    debrief: { ...CONTEXT.debrief, skippedChecks: [] },
+  });
+
+  expect(answer).toMatch(/^I can judge heel only upwind/);
+});

@@ -31,18 +31,29 @@ test('weather:import stores a file in PostgreSQL', async () => {
   expect(await listWind()).toEqual([{ t: NOON_T, twdDeg: 270, twsKn: 11.66 }]);
 });
 
-test('weather:import reports a bad file and imports the next', async () => {
-  const { status, stderr } = runServerScript(
-    database.url,
-    'weather:import',
-    BOX_OPTION,
-    'absent.grib2',
-    FIXTURE_PATH,
-  );
+describe('weather:import with a missing file before a valid one', () => {
+  function runImport() {
+    return runServerScript(
+      database.url,
+      'weather:import',
+      BOX_OPTION,
+      'absent.grib2',
+      FIXTURE_PATH,
+    );
+  }
 
-  expect(status).toBe(1);
-  expect(stderr).toContain('Nothing imported from absent.grib2');
-  expect(await listWind()).toHaveLength(1);
+  test('reports the missing file', () => {
+    expect(runImport()).toMatchObject({
+      status: 1,
+      stderr: expect.stringContaining('Nothing imported from absent.grib2'),
+    });
+  });
+
+  test('imports the valid file', async () => {
+    runImport();
+
+    expect(await listWind()).toHaveLength(1);
+  });
 });
 
 test('weather:prune deletes the fields that are older than --keep-days', async () => {

@@ -25,6 +25,7 @@ export const MISSING_DATA_TEXTS = {
   manoeuvres: 'I have only your averages here. The Manoeuvres tab lists each turn.',
   stops: 'I have no count of stops here. The speed chart on the Speed/VMG tab shows any.',
   heel: 'No heel was recorded. Mount the phone on the boat and level it before you sail.',
+  heelCheck: 'I can judge heel only upwind, over several long tacks.',
   heelBySide: 'I have your heel only for both tacks together.',
   current:
     'This session has no data on tide or current. Open the Conditions tab while online to see whether any is available.',

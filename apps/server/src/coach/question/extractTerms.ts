@@ -31,7 +31,7 @@ const FILLER_WORDS = new Set(
   make makes making manage managed many mate matter mattered may maybe me mean meant middle might
   mine minute minutes miss missed moment more morning moving much must my myself name near need
   needed never next nice no normal not note notice noticed now obvious odd of off on once one
-  ones only or other our ours ourselves out over own part parts past pattern patterns percent
+  ones only onto or other our ours ourselves out over own part parts past pattern patterns percent
   percentage perhaps pick piece play played please pls plz point possible pretty proper put
   question quite race raced rare rather reach reached real really reckon recorded right roughly
   said sailed same saw say says second seconds see seem seemed seems sentence set she short

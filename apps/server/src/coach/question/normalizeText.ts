@@ -58,7 +58,7 @@ const KEYWORDS =
   grade grades fleet upwind downwind windward leeward starboard layline laylines overstand rounding
   roundings recovery recover distance average fastest slowest faster slower current practise improve
   compare pointing target summary conditions better favoured consistent session performance
-  direction biggest mistake longest maximum finish`.split(/\s+/);
+  direction biggest mistake longest maximum finish should`.split(/\s+/);
 
 const MIN_CORRECTED_LENGTH = 3;
 /** One wrong letter in a shorter keyword usually makes another word, such as "track" or "spend". */

@@ -5,6 +5,7 @@ test.each([
   ['How were my jibes?', ['gybes']],
   ['How were my manuevers?', ['tacks', 'gybes']],
   ['Why are my tacks onto port slow?', ['tacks']],
+  ['Are my tacks onto port worse than onto starboard?', ['tacks']],
   ['Was I slower on port tack?', ['sides']],
   ['was i quicker on stbd', ['sides']],
   ['Did I tack on the headers?', ['shifts']],

@@ -159,6 +159,8 @@ function compareSpeeds(legs: CoachLeg[], result: Result): string {
   const fasterCount = legs.filter(
     ({ sogKn, standing }) => (sogKn ?? 0) > (standing?.rivalSogKn ?? Infinity),
   ).length;
+  if (fasterCount === legs.length / 2)
+    return `You were faster than ${formatRivalName(result)} on half of those legs.`;
   const isFaster = fasterCount > legs.length / 2;
   const legCount = isFaster ? fasterCount : legs.length - fasterCount;
   const share = legCount < legs.length ? ` on ${legCount} of ${legs.length} legs` : '';

@@ -1,5 +1,5 @@
 import type { PointOfSail } from '@luffline/core';
-import { CHECK_TEXTS, formatDuration, formatQuantity } from '@luffline/protocol';
+import { formatDuration, formatQuantity } from '@luffline/protocol';
 
 import { quoteCause, quoteDrill, quoteFinding } from '../answer/debriefQuotes';
 import { describeValues, type Item } from '../answer/items';
@@ -145,12 +145,16 @@ export function answerHeel(scope: Scope): Answer {
   if (scope.question.sides.length > 0)
     return createNoDataAnswer(MISSING_DATA_TEXTS.heelBySide, heel);
   if (scope.question.subjects.includes('legs')) return answerLegs(scope, 'heelDeg');
+  const { operations, pointsOfSail } = scope.question;
+  // The debrief checks heel only upwind.
+  const includesUpwind = pointsOfSail.length === 0 || pointsOfSail.includes('upwind');
   const wasChecked = scope.period.debrief?.skippedChecks.includes('heel') === false;
   const conclusion =
-    quoteFinding('heel', scope) ||
-    (wasChecked && 'You were not clearly slower when you heeled more.');
-  if (!scope.question.operations.includes('assess')) return createAnswer(heel, conclusion);
+    includesUpwind &&
+    (quoteFinding('heel', scope) ||
+      (wasChecked && 'Upwind you were not clearly slower when you heeled more.'));
+  if (!operations.includes('assess')) return createAnswer(heel, conclusion);
   return conclusion
     ? createAnswer(conclusion, heel)
-    : createNoDataAnswer(`I cannot judge your heel here. ${CHECK_TEXTS.heel.requirement}`, heel);
+    : createNoDataAnswer(MISSING_DATA_TEXTS.heelCheck, heel);
 }
