@@ -13,7 +13,11 @@ const TRANSFORMED_PACKAGES = [
   'txml',
 ];
 
+/** A lookup of a global is slow in Jest's sandbox, so each module receives these as locals. */
+const INJECTED_GLOBALS = ['Array', 'Infinity', 'Map', 'Math', 'Number', 'Object', 'Symbol'];
+
 const sharedOptions = {
+  sandboxInjectedGlobals: INJECTED_GLOBALS,
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/apps/mobile/src/$1',
     '^@test/(.*)$': '<rootDir>/test/$1',
