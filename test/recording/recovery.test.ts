@@ -69,7 +69,7 @@ test('processing that process death interrupts completes at the next launch', as
   expect(services.repositories.sessions.findSession(sessionId).state).toBe('processed');
 });
 
-test('200 restarts at random moments lose and duplicate no point', async () => {
+test('200 restarts at random times lose and duplicate no point', async () => {
   const processLifetime = fc.record({
     pointCount: fc.nat(40),
     isPausedBeforeKill: fc.boolean(),

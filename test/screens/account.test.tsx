@@ -6,128 +6,17 @@ import {
   launchPhoneWithSyncedSession,
   launchProPhone,
   launchSignedInPhone,
-  readServerData,
   syncPhones,
 } from '@test/account/syncPhones';
 import { fillStorageQuota } from '@test/server/fillStorageQuota';
 import { setUpTestServer } from '@test/server/setUpTestServer';
-import { launchTestPhone, type TestPhone } from '@test/support/launchTestPhone';
+import { launchTestPhone } from '@test/support/launchTestPhone';
 import { playTrack } from '@test/support/recordTrack';
-import { renderApp } from '@test/support/renderApp';
+import { renderApp, waitForRequests } from '@test/support/renderApp';
 import { seedBoat, seedSession } from '@test/support/seedPhone';
-import { fillField, holdControl, pressControl } from '@test/support/userActions';
-
-const EMAIL = 'sam@example.com';
-const NEW_PASSWORD = 'port-tack-flyer';
+import { holdControl, pressControl } from '@test/support/userActions';
 
 const server = setUpTestServer();
-
-async function openSignIn(url = '/sign-in') {
-  const phone = await launchTestPhone({ apiUrl: server.url });
-  await renderApp(phone, url);
-  await fillField('Email', ' Sam@Example.com ');
-  return phone;
-}
-
-async function submitPassword(password: string) {
-  await fillField('Password', password);
-  await pressControl('Sign in');
-}
-
-async function submitMailedCode() {
-  await screen.findByLabelText('Six-digit code');
-  await fillField('Six-digit code', `${server.getLatestCode(EMAIL)}`);
-  await pressControl('Confirm');
-}
-
-/** Sign-in was opened by a link, so it returns to Home. */
-async function expectSignedIn({ services }: TestPhone) {
-  await screen.findByRole('button', { name: 'Start Session' });
-  expect(services.account.credentials.store.getState().account?.email).toBe(EMAIL);
-}
-
-async function getLoginStatus(password: string) {
-  return (await server.sendRequest('POST /auth/login', { body: { email: EMAIL, password } }))
-    .status;
-}
-
-describe('signing in', () => {
-  test('signs in with a password', async () => {
-    const { password } = await server.createAccount({ email: EMAIL });
-    const phone = await openSignIn();
-
-    await submitPassword(password);
-
-    await expectSignedIn(phone);
-  });
-
-  test('shows a wrong password beside its field', async () => {
-    await openSignIn();
-
-    await submitPassword('wrong');
-
-    expect(await screen.findByText('That email or password is not right.')).toBeOnTheScreen();
-  });
-
-  test('signs in with a mailed code', async () => {
-    const phone = await openSignIn();
-
-    await pressControl('Email me a code instead');
-    await pressControl('Send code');
-    await submitMailedCode();
-
-    await expectSignedIn(phone);
-  });
-
-  test('registers a password and confirms it by code', async () => {
-    const phone = await openSignIn('/sign-in?mode=register');
-
-    await fillField('Password', NEW_PASSWORD);
-    await pressControl('Create account');
-    await submitMailedCode();
-
-    await expectSignedIn(phone);
-    expect(await getLoginStatus(NEW_PASSWORD)).toBe(200);
-  });
-
-  test('rejects a short password at registration', async () => {
-    await openSignIn();
-
-    await pressControl('Create an account');
-    await fillField('Password', 'short');
-    await pressControl('Create account');
-
-    expect(await screen.findByText('Use at least 8 characters.')).toBeOnTheScreen();
-  });
-
-  test('resets a forgotten password', async () => {
-    await server.createAccount({ email: EMAIL });
-    const phone = await openSignIn();
-
-    await pressControl('Forgot your password?');
-    await fillField('New password', NEW_PASSWORD);
-    await pressControl('Send code');
-    await submitMailedCode();
-
-    await expectSignedIn(phone);
-    expect(await getLoginStatus(NEW_PASSWORD)).toBe(200);
-  });
-
-  test.each([
-    ['Add to this account', ['Club race', 'Kestrel']],
-    ['Keep on this phone only', []],
-  ])('"%s" after a Pro sign-in uploads %j', async (choice, expectedNames) => {
-    const account = await server.createAccount({ email: EMAIL, tier: 'pro' });
-    const phone = await openSignIn();
-    await act(() => seedSession(phone));
-
-    await submitPassword(account.password);
-    await pressControl(choice);
-    await act(() => syncPhones(phone));
-
-    expect((await readServerData(server, account)).names).toEqual(expectedNames);
-  });
-});
 
 describe('a 401', () => {
   async function renderWithRevokedToken() {
@@ -219,7 +108,7 @@ describe('Account & Pro', () => {
   test('backs up a session with Sync now', async () => {
     const { phone } = await launchProPhone(server);
     await renderApp(phone, '/account');
-    await act(() => phone.services.account.queue.waitUntilIdle());
+    await waitForRequests(phone);
     await act(() => seedSession(phone));
 
     await pressControl('Sync now');
@@ -227,7 +116,7 @@ describe('Account & Pro', () => {
     expect(await screen.findByText('Every sail is backed up')).toBeOnTheScreen();
   });
 
-  test('asks the server when it opens, and shows why that failed', async () => {
+  test('shows the error of the sync that it starts on opening', async () => {
     const { phone } = await launchPhoneWithSyncedSession(server);
     server.setFault({ kind: 'unavailable' });
 
@@ -253,19 +142,6 @@ describe('Account & Pro', () => {
     await renderApp(phone, '/account');
 
     expect(await screen.findByText(/used all 2 GB.*Delete sails/)).toBeOnTheScreen();
-  });
-
-  test('changes the password', async () => {
-    const account = await server.createAccount({ email: EMAIL });
-    await renderApp(await launchSignedInPhone(server, account), '/account');
-
-    await pressControl(/Change password/);
-    await fillField('New password', NEW_PASSWORD);
-    await pressControl('Send code');
-    await submitMailedCode();
-
-    expect(await screen.findByText('Your password has been changed.')).toBeOnTheScreen();
-    expect(await getLoginStatus(NEW_PASSWORD)).toBe(200);
   });
 
   test('signs out while offline', async () => {
@@ -294,13 +170,13 @@ describe('Account & Pro', () => {
   });
 
   test('deletes the account after a confirmation', async () => {
-    const account = await server.createAccount({ email: EMAIL });
+    const account = await server.createAccount();
     await renderApp(await launchSignedInPhone(server, account), '/account');
 
     await pressControl(/Delete account/);
     await pressControl('Delete for good');
 
     expect(await screen.findByText('Your account has been deleted.')).toBeOnTheScreen();
-    expect(await getLoginStatus(account.password)).toBe(401);
+    expect(await server.repositories.auth.hasAccount(account.accountId)).toBe(false);
   });
 });

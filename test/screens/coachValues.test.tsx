@@ -141,9 +141,9 @@ test('the debrief shows every value in the answers about losses to a fleet', asy
 });
 
 test('the debrief of a winner shows the own-track losses that the coach quotes', async () => {
-  const slowSpell = { durationS: 30, headingDeg: 180, speedKn: 3 };
+  const slowPeriod = { durationS: 30, headingDeg: 180, speedKn: 3 };
   const halfRun = { durationS: 98, headingDeg: 180 };
-  const ownSteps = [...BEAT, halfRun, slowSpell, halfRun, ...BEAT, ...RUN];
+  const ownSteps = [...BEAT, halfRun, slowPeriod, halfRun, ...BEAT, ...RUN];
   const thread = await launchFleetPhone(server, { Tern: 5.4 }, ownSteps);
   const questions = ['Where did I lose time?'];
 

@@ -1,6 +1,6 @@
 import { findNearestByTime } from '@luffline/core';
 import { runSimulation } from '@luffline/dev/simulator';
-import { act, cleanup, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { setUpTestServer } from '@test/server/setUpTestServer';
 import { NORTHERLY_WIND } from '@test/support/buildTrack';
@@ -26,9 +26,6 @@ async function openConditions(sessionId?: string) {
 }
 
 describe('Conditions', () => {
-  // Runs before the library's own cleanup, which first yields to FlatList's pending timer.
-  afterEach(cleanup);
-
   test('shows a free user the wind source', async () => {
     await openConditions();
 

@@ -46,7 +46,7 @@ test('the summary leads with the largest loss, which opens the debrief', async (
   expect(await screen.findByRole('heading', { name: 'Consistent tacks' })).toBeOnTheScreen();
 });
 
-test('a bar opens its costliest turn', async () => {
+test('a bar opens the turn with the largest loss', async () => {
   await openDebrief();
 
   await pressControl(/^Tacks, \d+/);
@@ -55,7 +55,7 @@ test('a bar opens its costliest turn', async () => {
   expect(await screen.findByLabelText(/^Speed kept.*25/)).toBeOnTheScreen();
 });
 
-test('a bar opens its moment in Replay', async () => {
+test('a bar opens Replay at the time of its loss', async () => {
   await openDebrief();
 
   await pressControl(/^Roundings, 10/);

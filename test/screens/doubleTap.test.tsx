@@ -1,13 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { launchTestPhone } from '@test/support/launchTestPhone';
 import { launchRecordingPhone } from '@test/support/recordTrack';
-import { renderApp } from '@test/support/renderApp';
+import { launchApp, renderApp } from '@test/support/renderApp';
 import { fillField, holdControl, pressControl, tapControl } from '@test/support/userActions';
 
 async function openTimer() {
-  const phone = await launchTestPhone();
-  await renderApp(phone, '/timer');
+  const phone = await launchApp('/timer');
   return phone.services.start.timer.store;
 }
 

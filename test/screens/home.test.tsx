@@ -6,7 +6,7 @@ import { renderApp } from '@test/support/renderApp';
 import { seedBoat } from '@test/support/seedPhone';
 import { fillField, holdControl, pressControl } from '@test/support/userActions';
 
-async function openHomeAfterKill() {
+async function openHomeAfterProcessDeath() {
   const { phone } = await launchRecordingPhone();
   playStraightTrack(phone, 61);
   await renderApp(await phone.restart(60_000));
@@ -25,7 +25,7 @@ test('Start Session without permission names the cause', async () => {
 });
 
 test('Resume continues an interrupted session', async () => {
-  await openHomeAfterKill();
+  await openHomeAfterProcessDeath();
 
   await pressControl('Resume');
 
@@ -33,7 +33,7 @@ test('Resume continues an interrupted session', async () => {
 });
 
 test('Finish opens the summary of an interrupted session', async () => {
-  await openHomeAfterKill();
+  await openHomeAfterProcessDeath();
 
   await holdControl('Hold to finish');
 
@@ -41,7 +41,7 @@ test('Finish opens the summary of an interrupted session', async () => {
 });
 
 test('a short tap does not finish an interrupted session', async () => {
-  await openHomeAfterKill();
+  await openHomeAfterProcessDeath();
 
   await pressControl('Hold to finish');
 
@@ -49,13 +49,13 @@ test('a short tap does not finish an interrupted session', async () => {
 });
 
 test('Home explains when the first session will be listed', async () => {
-  await openHomeAfterKill();
+  await openHomeAfterProcessDeath();
 
   expect(screen.getByText('This one appears here when you stop the session.')).toBeOnTheScreen();
 });
 
 test('the recovery prompt names the session', async () => {
-  await openHomeAfterKill();
+  await openHomeAfterProcessDeath();
 
   expect(screen.getByText(/^Saturday \w+ sail · 13 Jun 2026, \d\d:00 · 1:00$/)).toBeOnTheScreen();
 });

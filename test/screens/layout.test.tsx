@@ -27,7 +27,7 @@ test('a toast that is taller than the header repeats the countdown', async () =>
   expect(screen.getAllByText('5:00')).toHaveLength(2);
 });
 
-test('a toast leaves the Back button free', async () => {
+test('a toast does not cover the Back button', async () => {
   const phone = await launchTestPhone();
   phone.services.toastStore.getState().showToast({ message: 'Saved' });
 

@@ -128,7 +128,7 @@ describe('problems', () => {
     expect(screen.getByText('GPS ±26 m')).toBeOnTheScreen();
   });
 
-  test('fixes that are too weak to keep are not called a recording', async () => {
+  test('fixes that are too inaccurate to store show the status No track', async () => {
     const { phone } = await openLiveSession();
 
     await playFixes(phone, 10, { accuracyM: 80 });
@@ -225,7 +225,7 @@ describe('controls', () => {
     expect(screen.getByRole('button', { name: 'Pause' })).toBeOnTheScreen();
   });
 
-  test.each([true, false])('the screen stays on as the setting is %s', async (isEnabled) => {
+  test.each([true, false])('the wake lock follows isKeepAwakeEnabled %s', async (isEnabled) => {
     const { services, standIns } = (await openLiveSession()).phone;
 
     await act(async () => services.settingsStore.setState({ isKeepAwakeEnabled: isEnabled }));

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildCourse, buildTrack, START_T } from '@test/support/buildTrack';
+import { buildCourse, buildTrack, buildTurn, START_T } from '@test/support/buildTrack';
 import { openSummary } from '@test/support/openSummary';
+import { pressControl } from '@test/support/userActions';
 
 /** The tack at 65 s keeps 50% of its speed, and the one at 196 s keeps 80%. */
 function openTack(offsetS: number) {
@@ -30,4 +31,37 @@ test('does not overlay the best tack on itself', async () => {
   await screen.findByText('This was your best tack.');
 
   expect(screen.queryByText('Your best tack')).toBeNull();
+});
+
+test('Next opens the following manoeuvre', async () => {
+  await openTack(65);
+
+  await pressControl('Next manoeuvre');
+
+  expect(screen.getByText('2 of 2')).toBeOnTheScreen();
+});
+
+test('Previous is disabled on the first manoeuvre', async () => {
+  await openTack(65);
+
+  expect(screen.getByRole('button', { name: 'Previous manoeuvre' })).toBeDisabled();
+});
+
+test('flags a turn whose entry overlaps the previous one', async () => {
+  const trackPoints = buildTrack([
+    { durationS: 60, headingDeg: 315 },
+    ...buildTurn(315, 45),
+    { durationS: 14, headingDeg: 45 },
+    ...buildTurn(45, 315),
+    { durationS: 60, headingDeg: 315 },
+  ]);
+  await openSummary({ trackPoints, urlSuffix: `/manoeuvres/${START_T + 90_000}` });
+
+  expect(screen.getByText(/soon after the last one/)).toBeOnTheScreen();
+});
+
+test.each(['1', 'text'])('shows "Nothing here" for the time "%s"', async (time) => {
+  await openSummary({ urlSuffix: `/manoeuvres/${time}` });
+
+  expect(screen.getByText('Nothing here')).toBeOnTheScreen();
 });

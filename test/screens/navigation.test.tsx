@@ -131,7 +131,7 @@ describe('the Android Back button', () => {
     expect(screen.getByText('Welcome to Luffline')).toBeOnTheScreen();
   });
 
-  test('withdraws the question about unsaved changes in a sheet', async () => {
+  test('dismisses the unsaved-changes prompt of a sheet', async () => {
     await openSummary();
     await pressControl('Session actions');
     await pressControl('Rename');

@@ -2,15 +2,13 @@ import { screen } from '@testing-library/react-native';
 
 import { loadCourseInput } from '@/services/start/courseStorage';
 import { saveStartLine } from '@/services/start/storedLines';
-import { TWO_LAPS } from '@test/support/buildRace';
+import { getTrackTime, TWO_LAPS } from '@test/support/buildRace';
 import { buildTrack, NORTHERLY_WIND, START_T } from '@test/support/buildTrack';
 import { launchTestPhone } from '@test/support/launchTestPhone';
 import { renderApp } from '@test/support/renderApp';
 import { seedSession } from '@test/support/seedPhone';
 import { buildLineEnds, getPositionFromPin } from '@test/support/startLine';
 import { fireGesture, pressControl } from '@test/support/userActions';
-
-const getTrackTimeMs = (offsetS: number) => START_T + offsetS * 1000;
 
 /** Imports 300 s at 6 kn, which cross the pin's latitude after 46 s, and then 300 s at 2 kn. */
 async function seedImportedTrack() {
@@ -30,13 +28,13 @@ async function seedImportedTrack() {
     listRaces: () => repositories.races.listRecords(sessionId),
     addRace: (startS: number, endS: number) =>
       start.races.addRace(sessionId, {
-        startT: getTrackTimeMs(startS),
-        endT: getTrackTimeMs(endS),
+        startT: getTrackTime(startS),
+        endT: getTrackTime(endS),
       }),
     excludePeriod: (startS: number, endS: number) =>
       start.periods.savePeriod(sessionId, {
-        startT: getTrackTimeMs(startS),
-        endT: getTrackTimeMs(endS),
+        startT: getTrackTime(startS),
+        endT: getTrackTime(endS),
         isSailing: false,
       }),
     addLine: (bearingDeg: number) =>
@@ -59,7 +57,7 @@ describe('race editor', () => {
     await pressControl('1 min earlier');
     await pressControl('Save race');
 
-    expect(listRaces()).toMatchObject([{ gunT: getTrackTimeMs(10), finishT: getTrackTimeMs(540) }]);
+    expect(listRaces()).toMatchObject([{ gunT: getTrackTime(10), finishT: getTrackTime(540) }]);
   });
 
   test("moves a race's start", async () => {
@@ -71,7 +69,7 @@ describe('race editor', () => {
     await pressControl('1 s earlier');
     await pressControl('Save race');
 
-    expect(listRaces()).toMatchObject([{ gunT: getTrackTimeMs(39), finishT: getTrackTimeMs(290) }]);
+    expect(listRaces()).toMatchObject([{ gunT: getTrackTime(39), finishT: getTrackTime(290) }]);
   });
 
   test('cannot save a race that overlaps another', async () => {
@@ -95,7 +93,7 @@ describe('race editor', () => {
     await fireGesture('range-pan', { x: 60 }, { x: 700 }, { x: 0 });
     await pressControl('Save race');
 
-    expect(listRaces()).toMatchObject([{ gunT: getTrackTimeMs(2), finishT: getTrackTimeMs(290) }]);
+    expect(listRaces()).toMatchObject([{ gunT: getTrackTime(2), finishT: getTrackTime(290) }]);
   });
 
   test('places a line on an imported track', async () => {
@@ -180,7 +178,7 @@ describe('race editor', () => {
 });
 
 describe('time not sailing', () => {
-  test('a stretch that is excluded is stated below the totals', async () => {
+  test('an excluded period is stated below the totals', async () => {
     const { phone, url, excludePeriod } = await seedImportedTrack();
     excludePeriod(300, 600);
 
@@ -189,7 +187,7 @@ describe('time not sailing', () => {
     expect(await screen.findByText('Left out as not sailing: 5:00')).toBeOnTheScreen();
   });
 
-  test('the editor excludes a stretch', async () => {
+  test('the editor excludes a period', async () => {
     const { phone, url } = await seedImportedTrack();
     await renderApp(phone, `${url}/races`);
 
@@ -199,7 +197,7 @@ describe('time not sailing', () => {
     expect(await screen.findByText('Left out by you · 2:00')).toBeOnTheScreen();
   });
 
-  test('the switch counts a stretch as sailing again', async () => {
+  test('the switch counts a period as sailing again', async () => {
     const { phone, url, excludePeriod } = await seedImportedTrack();
     excludePeriod(300, 600);
     await renderApp(phone, `${url}/races`);

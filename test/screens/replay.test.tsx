@@ -111,7 +111,7 @@ function listTrackProps() {
 
 test.each([
   ['the course from the start', START_T, 'Camera: Course'],
-  ['the boat from a later moment', START_T + 90_000, 'Camera: Kestrel'],
+  ['the boat from a later time', START_T + 90_000, 'Camera: Kestrel'],
 ])('shows %s', async (_, t, name) => {
   await openReplay(`/replay?t=${t}`);
 

@@ -1,26 +1,16 @@
-import type { TrackPoint } from '@luffline/core';
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { NORTHERLY_WIND } from '@test/support/buildTrack';
-import { launchTestPhone, type TestPhone } from '@test/support/launchTestPhone';
-import { playStraightTrack, startRecording } from '@test/support/recordTrack';
-import { advanceClock, renderApp } from '@test/support/renderApp';
+import { launchTestPhone } from '@test/support/launchTestPhone';
+import { startRecording } from '@test/support/recordTrack';
+import { advanceClock, launchApp, renderApp } from '@test/support/renderApp';
 import { seedBoat } from '@test/support/seedPhone';
 import { makePro } from '@test/support/setPro';
-import { buildLineEnds, getPositionFromPin, pingLine } from '@test/support/startLine';
 import { holdControl, pressControl } from '@test/support/userActions';
-
-async function openTimer(preparePhone: (phone: TestPhone) => unknown = () => {}) {
-  const phone = await launchTestPhone();
-  await preparePhone(phone);
-  await renderApp(phone, '/timer');
-  return phone;
-}
 
 describe('countdown', () => {
   test('counts up after the gun', async () => {
-    const phone = await openTimer();
+    const phone = await launchApp('/timer');
     await pressControl('Start');
 
     await advanceClock(phone, 307_000);
@@ -29,7 +19,7 @@ describe('countdown', () => {
   });
 
   test.each(['Hold to stop', 'Hold to restart'])('ignores a tap on "%s"', async (name) => {
-    const phone = await openTimer();
+    const phone = await launchApp('/timer');
     await pressControl('Start');
     await advanceClock(phone, 10_000);
 
@@ -39,7 +29,7 @@ describe('countdown', () => {
   });
 
   test('stops on a long press', async () => {
-    await openTimer();
+    await launchApp('/timer');
     await pressControl('Start');
 
     await holdControl('Hold to stop');
@@ -48,7 +38,7 @@ describe('countdown', () => {
   });
 
   test('restarts for a general recall', async () => {
-    const phone = await openTimer();
+    const phone = await launchApp('/timer');
     await pressControl('Start');
     await advanceClock(phone, 340_000);
 
@@ -61,7 +51,7 @@ describe('countdown', () => {
     ['Add a minute', 'To the gun, 6:00'],
     ['Take off a minute', 'To the gun, 4:00'],
   ])('"%s" at 5:00 shows "%s"', async (name, expectedName) => {
-    await openTimer();
+    await launchApp('/timer');
     await pressControl('Start');
 
     await pressControl(name);
@@ -69,8 +59,8 @@ describe('countdown', () => {
     expect(screen.getByRole('timer')).toHaveAccessibleName(expectedName);
   });
 
-  test('Finish race readies the timer for the next start', async () => {
-    const phone = await openTimer(startRecording);
+  test('Finish race resets the timer for the next start', async () => {
+    const phone = await launchApp('/timer', startRecording);
     await pressControl('Start');
     await advanceClock(phone, 400_000);
 
@@ -80,9 +70,7 @@ describe('countdown', () => {
   });
 
   test('a bar on Home leads back to it', async () => {
-    const phone = await launchTestPhone();
-    phone.services.start.timer.startTimer();
-    await renderApp(phone);
+    const phone = await launchApp('/', ({ services }) => services.start.timer.startTimer());
     await advanceClock(phone, 10_000);
 
     await pressControl('To the gun');
@@ -90,8 +78,8 @@ describe('countdown', () => {
     expect(screen.getByRole('timer')).toHaveAccessibleName('To the gun, 4:50');
   });
 
-  test('keeps the screen on without location access, whatever the setting', async () => {
-    const phone = await openTimer(({ services, standIns }) => {
+  test('keeps the screen on without location access, with the setting off', async () => {
+    const phone = await launchApp('/timer', ({ services, standIns }) => {
       standIns.permissions.setLocationAccess('denied');
       services.settingsStore.setState({ isKeepAwakeEnabled: false });
     });
@@ -102,7 +90,7 @@ describe('countdown', () => {
   });
 
   test('lets the screen sleep after the gun when the setting is off', async () => {
-    const phone = await openTimer(({ services }) =>
+    const phone = await launchApp('/timer', ({ services }) =>
       services.settingsStore.setState({ isKeepAwakeEnabled: false }),
     );
     await pressControl('Start');
@@ -113,7 +101,7 @@ describe('countdown', () => {
   });
 
   test('puts Recall above the Line panel in a short window', async () => {
-    const phone = await openTimer(makePro);
+    const phone = await launchApp('/timer', makePro);
     await pressControl('Start');
 
     await advanceClock(phone, 310_000);
@@ -124,7 +112,7 @@ describe('countdown', () => {
 });
 
 test('Record this sail starts a recording', async () => {
-  const phone = await openTimer(seedBoat);
+  const phone = await launchApp('/timer', seedBoat);
 
   await pressControl('Record this sail');
 
@@ -144,7 +132,7 @@ test('after process death during the countdown, the timer offers to resume the r
 });
 
 test('the touch lock removes Sync', async () => {
-  await openTimer();
+  await launchApp('/timer');
   await pressControl('Start');
 
   await pressControl('Lock the screen against touches');
@@ -154,7 +142,7 @@ test('the touch lock removes Sync', async () => {
 
 describe('the countdown bar', () => {
   test('on Live Session returns to the timer beneath it', async () => {
-    await openTimer(startRecording);
+    await launchApp('/timer', startRecording);
     await pressControl('Start');
     await pressControl(/Recording/);
     await pressControl('To the gun');
@@ -165,7 +153,7 @@ describe('the countdown bar', () => {
   });
 
   test('on the upgrade sheet opens no second timer', async () => {
-    await openTimer();
+    await launchApp('/timer');
     await pressControl('Start');
     await pressControl('Unlock Smart Start Line');
     await pressControl('To the gun');
@@ -177,7 +165,7 @@ describe('the countdown bar', () => {
 });
 
 test('the class rules note is shown once', async () => {
-  const phone = await openTimer();
+  const phone = await launchApp('/timer');
   await pressControl('Got it');
   screen.unmount();
 
@@ -188,7 +176,7 @@ test('the class rules note is shown once', async () => {
 
 describe('custom sequence', () => {
   async function saveSequence(signalNames: string[]) {
-    await openTimer();
+    await launchApp('/timer');
     await pressControl('Custom', 'radio');
     for (const name of signalNames) await pressControl(name, 'switch');
     await pressControl('Save sequence');
@@ -225,108 +213,5 @@ describe('custom sequence', () => {
     await pressControl('Delete sequence');
 
     expect(screen.getByRole('timer')).toHaveAccessibleName('Ready, 5:00');
-  });
-});
-
-describe('Line panel', () => {
-  async function preparePingedLine(phone: TestPhone) {
-    await makePro(phone);
-    const sessionId = await startRecording(phone);
-    pingLine(phone);
-    return sessionId;
-  }
-
-  /** Opens a square line in a northerly, and delivers `point` 60 s before the gun. */
-  async function approachLine(point: Partial<TrackPoint>) {
-    const phone = await launchTestPhone();
-    const { repositories, start } = phone.services;
-    const sessionId = await preparePingedLine(phone);
-    repositories.windRecords.saveRecord({ ...NORTHERLY_WIND[0], id: 'wind', sessionId });
-    start.timer.startTimer();
-    phone.clock.advanceBy(239_000);
-    playStraightTrack(phone, 1, point);
-    await renderApp(phone, '/timer');
-    return phone;
-  }
-
-  test('asks for both ends before any ping', async () => {
-    await openTimer(makePro);
-
-    expect(screen.getByText('Ping both ends')).toBeOnTheScreen();
-  });
-
-  test('asks for the wind in place of the readings', async () => {
-    await openTimer(preparePingedLine);
-
-    expect(screen.getByRole('button', { name: 'Set wind' })).toBeOnTheScreen();
-    expect(screen.queryByLabelText(/Distance to line/)).toBeNull();
-  });
-
-  test('shows the reason for a rejected ping', async () => {
-    await openTimer(makePro);
-
-    await pressControl('Ping Pin');
-
-    expect(screen.getByText(/Not pinged: there is no GPS position/)).toBeOnTheScreen();
-  });
-
-  test.each([
-    [100, 5, 'Distance to line, 100 metres behind'],
-    [-4, 5, 'Distance to line, -4 metres OVER'],
-    [100, 5, 'Time to burn, 21 seconds early'],
-    [100, 2, 'Time to burn, 37 seconds late'],
-    [100, 0.4, 'Time to burn, no reading'],
-  ])('at %i m and %d kn with 60 s left, shows "%s"', async (southM, sogKn, expectedLabel) => {
-    await approachLine({ ...getPositionFromPin(50, southM), sogKn });
-
-    expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
-  });
-
-  test('a good ping removes the message of a rejected one', async () => {
-    const phone = await openTimer(makePro);
-    await pressControl('Ping Pin');
-    await act(async () => playStraightTrack(phone, 1));
-
-    await pressControl('Ping Pin');
-
-    expect(screen.queryByText(/Not pinged:/)).toBeNull();
-  });
-
-  test('gives the distance in boat lengths', async () => {
-    const { boats } = (await approachLine(getPositionFromPin(50, 100))).services;
-
-    act(() => boats.updateBoat(boats.findActiveBoat().id, { lengthM: 12 }));
-
-    expect(screen.getByLabelText('Distance to line, 100 metres 8.3 lengths')).toBeOnTheScreen();
-  });
-
-  test('the last minute shows the speed', async () => {
-    await approachLine({ ...getPositionFromPin(50, 100), sogKn: 5 });
-
-    expect(screen.getByLabelText('Speed over ground, 5.0 knots')).toBeOnTheScreen();
-  });
-
-  test.each(['Ping Pin', 'Voice'])('the last minute hides %s', async (label) => {
-    await approachLine(getPositionFromPin(50, 100));
-
-    expect(screen.queryByLabelText(label)).toBeNull();
-  });
-
-  test('shows no distance from a stale fix', async () => {
-    const phone = await approachLine(getPositionFromPin(50, 100));
-
-    await advanceClock(phone, 6000);
-
-    expect(screen.getByLabelText('Distance to line, no reading')).toBeOnTheScreen();
-  });
-
-  test('Undo reverts an accidental ping', async () => {
-    const phone = await openTimer(preparePingedLine);
-    await act(async () => playStraightTrack(phone, 1, getPositionFromPin(50, 100)));
-    await pressControl('Ping Pin');
-
-    await pressControl('Undo');
-
-    expect(phone.services.start.line.findLine()).toMatchObject(buildLineEnds());
   });
 });

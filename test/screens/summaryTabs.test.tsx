@@ -167,51 +167,14 @@ describe('Manoeuvres', () => {
 
     expect(await screen.findAllByText(/^Tack to/)).toHaveLength(2);
   });
-});
 
-describe('Manoeuvre Detail', () => {
-  const urlSuffix = `/manoeuvres/${START_T + 65_000}`;
-
-  test('Next opens the following manoeuvre', async () => {
-    await openSummary({ trackPoints: FOUR_TACKS, urlSuffix });
-
-    await pressControl('Next manoeuvre');
-
-    expect(screen.getByText('2 of 4')).toBeOnTheScreen();
-  });
-
-  test('Previous is disabled on the first manoeuvre', async () => {
-    await openSummary({ trackPoints: FOUR_TACKS, urlSuffix });
-
-    expect(screen.getByRole('button', { name: 'Previous manoeuvre' })).toBeDisabled();
-  });
-
-  test('counts within the race that it was opened from', async () => {
-    await openSummary({ trackPoints: FOUR_TACKS, urlSuffix: '?tab=manoeuvres', prepare: addRace });
+  test('numbers an opened manoeuvre within the selected race', async () => {
+    await openSummary({ trackPoints: FOUR_TACKS, urlSuffix, prepare: addRace });
     await pressControl('Race 1', 'radio');
 
     await pressControl(/Tack to port/);
 
     expect(await screen.findByText('1 of 2')).toBeOnTheScreen();
-  });
-
-  test('flags a turn whose entry overlaps the previous one', async () => {
-    const trackPoints = buildTrack([
-      { durationS: 60, headingDeg: 315 },
-      ...buildTurn(315, 45),
-      { durationS: 14, headingDeg: 45 },
-      ...buildTurn(45, 315),
-      { durationS: 60, headingDeg: 315 },
-    ]);
-    await openSummary({ trackPoints, urlSuffix: `/manoeuvres/${START_T + 90_000}` });
-
-    expect(screen.getByText(/soon after the last one/)).toBeOnTheScreen();
-  });
-
-  test.each(['1', 'text'])('shows "Nothing here" for the time "%s"', async (time) => {
-    await openSummary({ urlSuffix: `/manoeuvres/${time}` });
-
-    expect(screen.getByText('Nothing here')).toBeOnTheScreen();
   });
 });
 

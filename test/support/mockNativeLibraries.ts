@@ -6,6 +6,8 @@ import { METRES_PER_SECOND_PER_KN, type TrackPoint } from '@luffline/core';
 import { createSqlJsClient as mockCreateSqliteClient } from '@luffline/dev/standIns/sqlite';
 import { requireNativeModule } from 'expo';
 import * as Location from 'expo-location';
+// Mocks the router's native dependencies.
+import 'expo-router/testing-library';
 import { defineTask } from 'expo-task-manager';
 import { Platform } from 'react-native';
 import mockInitSqlJs from 'sql.js';

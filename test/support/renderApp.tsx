@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import { act, configure, render } from '@testing-library/react-native';
+import { act, render } from '@testing-library/react-native';
 import { getMockContext } from 'expo-router/testing-library';
 // The testing library must load first, because it mocks the router's native dependencies.
 import { ExpoRoot } from 'expo-router';
@@ -8,11 +8,9 @@ import { FlatList } from 'react-native';
 
 import { ServiceProviders } from '@/screens/root/ServiceProviders';
 
-import type { TestPhone } from './launchTestPhone';
+import { launchTestPhone, type TestPhone } from './launchTestPhone';
 
 export const ROUTES_DIRECTORY = path.join(__dirname, '../../apps/mobile/app');
-
-configure({ asyncUtilTimeout: 15_000 });
 
 // A list updates its state on a 50 ms timeout, which would fire outside `act`. Jest has no layout,
 // so that update never renders another row.
@@ -27,6 +25,14 @@ export async function renderApp({ services }: TestPhone, url = '/', { isOnboarde
     </ServiceProviders>,
   );
   await act(async () => {});
+}
+
+/** Launches a phone, runs `preparePhone` on it, and renders the routes at `url`. */
+export async function launchApp(url: string, preparePhone?: (phone: TestPhone) => unknown) {
+  const phone = await launchTestPhone();
+  await preparePhone?.(phone);
+  await renderApp(phone, url);
+  return phone;
 }
 
 /** Advances the phone's clock, and renders the updates that result. */

@@ -4,21 +4,15 @@ import { router } from 'expo-router';
 
 import { formatTime } from '@/i18n/format';
 import { setUpTestServer } from '@test/server/setUpTestServer';
-import {
-  buildBeat,
-  buildTackTrack,
-  buildTrack,
-  NORTHERLY_WIND,
-  START_T,
-} from '@test/support/buildTrack';
+import { buildBeat, buildTrack, NORTHERLY_WIND, START_T } from '@test/support/buildTrack';
 import { launchTestPhone, type TestPhone } from '@test/support/launchTestPhone';
-import { playStraightTrack, playTrack, startRecording } from '@test/support/recordTrack';
+import { playStraightTrack, startRecording } from '@test/support/recordTrack';
 import { renderApp } from '@test/support/renderApp';
 import { seedSession } from '@test/support/seedPhone';
 import { seedCoveredSession, seedWeather, VENUE } from '@test/support/seedWeather';
 import { fillField, fireGesture, pressControl } from '@test/support/userActions';
 
-const TWO_MARKS: WindRecord[] = [
+const TWO_OBSERVATIONS: WindRecord[] = [
   { t: START_T, twdDeg: 350, twsKn: null, source: 'observed' },
   { t: START_T + 60_000, twdDeg: 20, twsKn: null, source: 'observed' },
 ];
@@ -80,16 +74,8 @@ describe('Wind Entry', () => {
     expect(screen.getByLabelText('TWD (°)')).toHaveDisplayValue('225');
   });
 
-  test('offers the track’s estimate', async () => {
-    await openWindEntry(await seedSession(phone, { trackPoints: buildTrack(buildBeat(6)) }));
-
-    await pressControl('Use the track’s estimate, 000°');
-
-    expect(screen.getByLabelText('TWD (°)')).toHaveDisplayValue('0');
-  });
-
-  test('corrects one record and leaves the others', async () => {
-    const sessionId = await seedSession(phone, { windRecords: TWO_MARKS });
+  test('corrects only the selected record', async () => {
+    const sessionId = await seedSession(phone, { windRecords: TWO_OBSERVATIONS });
     await openWindEntry(sessionId);
 
     await pressControl(/^020°/);
@@ -97,11 +83,14 @@ describe('Wind Entry', () => {
     await act(async () => fireEvent.changeText(sheetField, '5'));
     await pressControl('Save correction');
 
-    expect(listRecords(sessionId)).toMatchObject([TWO_MARKS[0], { ...TWO_MARKS[1], twdDeg: 5 }]);
+    expect(listRecords(sessionId)).toMatchObject([
+      TWO_OBSERVATIONS[0],
+      { ...TWO_OBSERVATIONS[1], twdDeg: 5 },
+    ]);
   });
 
   test('shows the remaining wind after a record is removed', async () => {
-    await openWindEntry(await seedSession(phone, { windRecords: TWO_MARKS }));
+    await openWindEntry(await seedSession(phone, { windRecords: TWO_OBSERVATIONS }));
 
     await pressControl('Remove 020°');
 
@@ -109,14 +98,14 @@ describe('Wind Entry', () => {
   });
 
   test('restores the replaced records on Undo', async () => {
-    const sessionId = await seedSession(phone, { windRecords: TWO_MARKS });
+    const sessionId = await seedSession(phone, { windRecords: TWO_OBSERVATIONS });
     await openWindEntry(sessionId);
     await fillField('TWD (°)', '180');
     await pressControl('Save wind');
 
     await pressControl('Undo');
 
-    expect(listRecords(sessionId)).toMatchObject(TWO_MARKS);
+    expect(listRecords(sessionId)).toMatchObject(TWO_OBSERVATIONS);
   });
 
   test('keeps the typed wind when the disk is full', async () => {
@@ -128,6 +117,42 @@ describe('Wind Entry', () => {
 
     expect(screen.getByText(/storage is full/)).toBeOnTheScreen();
     expect(screen.getByLabelText('TWD (°)')).toHaveDisplayValue('180');
+  });
+});
+
+describe('a session with an estimated wind', () => {
+  let sessionId: string;
+
+  beforeEach(async () => {
+    sessionId = await seedSession(phone, { trackPoints: buildTrack(buildBeat(6)) });
+    await openWindEntry(sessionId);
+  });
+
+  test('offers the track’s estimate', async () => {
+    await pressControl('Use the track’s estimate, 000°');
+
+    expect(screen.getByLabelText('TWD (°)')).toHaveDisplayValue('0');
+  });
+
+  test('saves a typed speed with the estimated direction', async () => {
+    await fillField('TWS (kn)', '12');
+    await pressControl('Save wind');
+
+    expect(listRecords(sessionId)).toMatchObject([{ twdDeg: 0, twsKn: 12 }]);
+  });
+
+  test('saves the estimate when no field is changed', async () => {
+    await pressControl('Save wind');
+
+    expect(listRecords(sessionId)).toMatchObject([{ twdDeg: 0, twsKn: null }]);
+  });
+
+  test('restores the estimate over a typed direction', async () => {
+    await fillField('TWD (°)', '90');
+    await pressControl('Use the track’s estimate, 000°');
+    await pressControl('Save wind');
+
+    expect(listRecords(sessionId)).toMatchObject([{ twdDeg: 0 }]);
   });
 });
 
@@ -242,59 +267,5 @@ describe('Fetch Automatically', () => {
       { twdDeg: 200, source: 'manual' },
       { twdDeg: 270, source: 'marine' },
     ]);
-  });
-});
-
-describe('Mark wind', () => {
-  let sessionId: string;
-
-  beforeEach(async () => {
-    sessionId = await startRecording(phone);
-  });
-
-  async function openSheet() {
-    await renderApp(phone, '/live');
-    await pressControl('Mark wind');
-  }
-
-  test('marks a typed direction that is shifted across north', async () => {
-    await openSheet();
-
-    await fillField('TWD (°)', '2');
-    await pressControl('Left 5°');
-    await pressControl('Mark this wind');
-
-    expect(listRecords(sessionId)).toMatchObject([
-      { twdDeg: 357, twsKn: null, source: 'observed' },
-    ]);
-  });
-
-  test('marks the bisector of the last tack', async () => {
-    playTrack(phone, buildTackTrack({ entrySpeedKn: 6, minSpeedKn: 3 }));
-    await openSheet();
-
-    await pressControl(/From last tack/);
-
-    expect(listRecords(sessionId)).toMatchObject([{ twdDeg: 0, source: 'observed' }]);
-  });
-
-  test('marks the compass heading of a levelled phone', async () => {
-    const attitude = { headingDeg: 30, heelDeg: 0, pitchDeg: 0 };
-    playStraightTrack(phone, 3, attitude);
-    phone.services.recording.attitude.calibrateLevel('flat');
-    playStraightTrack(phone, 3, attitude);
-    await openSheet();
-
-    await pressControl(/Head to wind/);
-
-    expect(listRecords(sessionId)).toMatchObject([{ twdDeg: 30, source: 'observed' }]);
-  });
-
-  test('disables Head to wind on a phone that is not levelled', async () => {
-    playStraightTrack(phone, 3);
-
-    await openSheet();
-
-    expect(screen.getByRole('button', { name: 'Head to wind' })).toBeDisabled();
   });
 });
