@@ -14,6 +14,17 @@ test('gives the totals of the race', () => {
   expect(selectRaceReport(report, 'second').totals.durationS).toBe(480);
 });
 
+test('gives a race the difference of its clock times as its duration', () => {
+  const race = buildRaceRecord(10.9, { id: 'logged', finishT: getTrackTime(500.2) });
+
+  const raceReport = selectRaceReport(
+    buildReport(buildTrack(TWO_LAPS), { races: [race] }),
+    'logged',
+  );
+
+  expect(raceReport.totals.durationS).toBe(490);
+});
+
 test('keeps the index and name that each leg has in the whole session', () => {
   expect(selectRaceReport(report, 'second').legs).toMatchObject([
     { index: 2, name: { kind: 'beat', number: 1 } },

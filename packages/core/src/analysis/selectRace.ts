@@ -5,7 +5,15 @@ import { doRangesOverlap } from '../track/timeRanges';
 import { sliceByTime } from '../track/timeSeries';
 import type { SessionAnalysis } from './types';
 
-/** Filters `report` to one of its races. Returns the whole of it if `raceId` is not among them. */
+/** Returns the difference of the gun's and the finish's clock times, which omit milliseconds. */
+export function calculateElapsedS({ gunT, finishT }: { gunT: number; finishT: number }): number {
+  return Math.floor(finishT / 1000) - Math.floor(gunT / 1000);
+}
+
+/**
+ * Filters `report` to one of its races, whose duration is its elapsed time. Returns the whole
+ * report if `raceId` is not among its races.
+ */
 export function selectRaceReport(report: SessionReport, raceId?: string | null): SessionReport {
   const race = report.races.find(({ id }) => id === raceId);
   if (!race) return report;
@@ -14,6 +22,7 @@ export function selectRaceReport(report: SessionReport, raceId?: string | null):
     findLeg(legs, legIndex) !== null;
   return {
     ...race.summary,
+    totals: { ...race.summary.totals, durationS: calculateElapsedS(race) },
     vertices: sliceByTime(report.vertices, timeRange),
     excludedPeriods: report.excludedPeriods.filter((period) => doRangesOverlap(period, timeRange)),
     races: [race],

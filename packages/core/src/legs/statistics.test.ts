@@ -92,3 +92,15 @@ test.each([
     ]);
   },
 );
+
+test.each([
+  [150, 5.5],
+  [50, null],
+])('with a log for %d of 200 s, the mean STW is %s', (loggedCount, avgStwKn) => {
+  const trackPoints = buildTrack([{ durationS: 200, headingDeg: 45 }]).map((point, index) => ({
+    ...point,
+    stwKn: index < loggedCount ? 5.5 : null,
+  }));
+
+  expect(buildReport(trackPoints).legs).toMatchObject([{ avgStwKn }]);
+});

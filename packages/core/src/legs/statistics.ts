@@ -4,8 +4,8 @@ import { classifyPointOfSail, classifyTackSide } from '../wind/windAngles';
 import type { PointOfSailStatistics, SailingStatistics } from './types';
 
 const SECONDS_PER_HOUR = 3600;
-/** A mean against the polar is null unless the polar has a target for this much of the time. */
-const MIN_TARGET_COVERAGE = 0.5;
+/** A mean of STW, or against the polar, is null unless it covers this fraction of the time. */
+const MIN_COVERAGE = 0.5;
 const MIN_SINGLE_SOURCE_FRACTION = 0.9;
 
 function classifySpeedSource(waterFraction: number | null): SailingStatistics['polarSpeedSource'] {
@@ -19,6 +19,8 @@ const EMPTY_SUMS = {
   durationS: 0,
   sogS: 0,
   sog: 0,
+  stwS: 0,
+  stw: 0,
   twsS: 0,
   tws: 0,
   twaS: 0,
@@ -51,6 +53,10 @@ function sumSamples(samples: readonly Sample[]): Sums {
     if (sogKn !== null) {
       sums.sogS += durationS;
       sums.sog += sogKn * durationS;
+    }
+    if (sample.stwKn !== null) {
+      sums.stwS += durationS;
+      sums.stw += sample.stwKn * durationS;
     }
     if (twsKn !== null) {
       sums.twsS += durationS;
@@ -99,7 +105,7 @@ function divideSum(sum: number, durationS: number): number | null {
 }
 
 function applyMinCoverage(coveredS: number, durationS: number): number {
-  return coveredS >= durationS * MIN_TARGET_COVERAGE ? coveredS : 0;
+  return coveredS >= durationS * MIN_COVERAGE ? coveredS : 0;
 }
 
 function createStatistics(sums: Sums): SailingStatistics {
@@ -111,6 +117,7 @@ function createStatistics(sums: Sums): SailingStatistics {
     durationS,
     distanceNm: ((avgSog ?? 0) * durationS) / SECONDS_PER_HOUR,
     avgSog,
+    avgStwKn: divideSum(sums.stw, applyMinCoverage(sums.stwS, durationS)),
     avgVmg: divideSum(sums.vmg, sums.vmgS),
     avgPctPolar: divideSum(sums.pctPolar, polarS),
     polarSpeedSource: classifySpeedSource(divideSum(sums.waterSpeedS, polarS)),

@@ -9,6 +9,8 @@ export interface SailingStatistics {
   distanceNm: number;
   /** Knots. */
   avgSog: number | null;
+  /** Null unless the log gave a plausible speed for at least half of the time. */
+  avgStwKn: number | null;
   /** Knots, signed: positive towards the wind. */
   avgVmg: number | null;
   avgPctPolar: number | null;
