@@ -5,8 +5,8 @@ const BEAT_HEADINGS_DEG = [65, 155, 65, 155, 65];
 const RUN_HEADINGS_DEG = [250, 330, 250, 330, 250];
 const BEAT = buildCourse(BEAT_HEADINGS_DEG);
 
-function estimateTwdDeg(motions) {
-  return buildReport(buildTrack(motions), { windRecords: [] }).estimatedTwdDeg;
+function estimateTwdDeg(steps) {
+  return buildReport(buildTrack(steps), { windRecords: [] }).estimatedTwdDeg;
 }
 
 test('estimates the bisector of the tacks', () => {
@@ -89,13 +89,13 @@ test.each([
   ['laps that only turn one way', buildCourse([0, 90, 180, 270, 0, 90, 180, 270, 0, 90])],
   ['steady progress along the bisector', [...BEAT, { durationS: 300, headingDeg: 110 }]],
   ['a much slower return leg', [...BEAT, { durationS: 300, headingDeg: 290, speedKn: 4 }]],
-])('offers no estimate for a track with %s', (_description, motions) => {
-  expect(estimateTwdDeg(motions)).toBeNull();
+])('offers no estimate for a track with %s', (_description, steps) => {
+  expect(estimateTwdDeg(steps)).toBeNull();
 });
 
 describe('candidates', () => {
-  function listCandidatesDeg(motions) {
-    return buildReport(buildTrack(motions), { windRecords: [] }).candidateTwdsDeg.map(Math.round);
+  function listCandidatesDeg(steps) {
+    return buildReport(buildTrack(steps), { windRecords: [] }).candidateTwdsDeg.map(Math.round);
   }
 
   test.each([
@@ -106,8 +106,15 @@ describe('candidates', () => {
       [...buildCourse(RUN_HEADINGS_DEG, { turnSpeedKn: 4.2 }), ...BEAT],
       [110, 290],
     ],
+    ['reaches to and fro', buildCourse([25, 195, 25, 195, 25, 195]), [110, 290]],
     ['no turn', [{ durationS: 300, headingDeg: 45 }], []],
-  ])('of a track with %s', (_description, motions, expectedDeg) => {
-    expect(listCandidatesDeg(motions)).toEqual(expectedDeg);
+  ])('of a track with %s', (_description, steps, expectedDeg) => {
+    expect(listCandidatesDeg(steps)).toEqual(expectedDeg);
+  });
+
+  test('begin with the direction in which the boat luffed, although its gybe lost more speed', () => {
+    const luff = { durationS: 20, headingDeg: 110, speedKn: 1.5 };
+
+    expect(listCandidatesDeg([luff, ...buildCourse([245, 335])])).toEqual([110, 290]);
   });
 });

@@ -1,9 +1,10 @@
 import { mean, sum } from 'simple-statistics';
 
-import { calculateCircularMeanDeg, calculateSeparationDeg, normalizeDeg } from '../geometry';
+import { calculateCircularMeanDeg, calculateSeparationDeg } from '../geometry';
 import { findMaxBy } from '../math';
 import { sliceByTime } from '../track/timeSeries';
-import type { MotionSample } from './motionSamples';
+import { listCandidateTwdsDeg } from './candidateWinds';
+import { countSamplesNear, type MotionSample } from './motionSamples';
 import type { TrackEvidence } from './trackEvidence';
 import { resemblesTack, selectTurnsNear, type Turn } from './turns';
 import type { WindEstimate } from './types';
@@ -21,9 +22,6 @@ const DEEP_RUN_TWA_DEG = 165;
 const MIN_DEEP_RUN_FRACTION = 0.03;
 const COURSE_RADIUS_DEG = 15;
 const MIN_SCORE_RATIO = 2;
-/** Single turns suggest a candidate where no cluster gives a possible one. */
-const MAX_SINGLE_TURN_COUNT = 10;
-const MIN_CANDIDATE_SEPARATION_DEG = 60;
 
 /** A course this long before the first tack or after the last may be under tow or engine. */
 const SAILING_PERIOD_MARGIN_MS = 600_000;
@@ -88,19 +86,13 @@ export function avoidsNoGoZone(
   return noGoCount <= upwindTwasDeg.length * limits.maxNoGoFraction;
 }
 
-function countSamplesNear(motions: MotionSample[], courseDeg: number): number {
-  return motions.filter(
-    ({ headingDeg }) => calculateSeparationDeg(headingDeg, courseDeg) <= COURSE_RADIUS_DEG,
-  ).length;
-}
-
 /** Whether the boat beat on both courses of these turns, and ran too deep for the opposite wind. */
 function hasBeatAndRun(cluster: Cluster, motions: MotionSample[]): boolean {
   const { turns, twdDeg } = cluster;
   const closeHauledTwaDeg = mean(turns.map(({ angleDeg }) => Math.abs(angleDeg))) / 2;
   const hasHeldOnBothTacks = (twaDeg: number, minFraction: number): boolean =>
     [twdDeg - twaDeg, twdDeg + twaDeg].every(
-      (courseDeg) => countSamplesNear(motions, courseDeg) >= motions.length * minFraction,
+      (courseDeg) => countSamplesNear(motions, courseDeg, COURSE_RADIUS_DEG) >= motions.length * minFraction,
     );
   return (
     hasHeldOnBothTacks(closeHauledTwaDeg, MIN_BEAT_FRACTION) &&
@@ -156,47 +148,21 @@ function hasAlternative(tacks: Cluster, turns: Turn[], motions: MotionSample[]):
   );
 }
 
-/**
- * Returns the first of `bisectorsDeg`, which is in order of likelihood, and the next possible
- * direction. Turns that may be tacks may also be gybes, in a wind from the opposite direction.
- */
-function selectCandidatesDeg(bisectorsDeg: number[], motions: MotionSample[]): number[] {
-  const directionsDeg = bisectorsDeg.flatMap((twdDeg) => [twdDeg, normalizeDeg(twdDeg + 180)]);
-  const [firstDeg] = bisectorsDeg;
-  const secondDeg = directionsDeg.find(
-    (twdDeg) =>
-      calculateSeparationDeg(twdDeg, firstDeg) >= MIN_CANDIDATE_SEPARATION_DEG &&
-      avoidsNoGoZone(twdDeg, motions),
-  );
-  return [firstDeg, secondDeg ?? normalizeDeg(firstDeg + 180)];
-}
-
 /** Estimates the wind as the mean bisector of the tacks, if they differ from other turns. */
 export function estimateWind(evidence: TrackEvidence): WindEstimate {
-  if (evidence.turns.length === 0) return { estimatedTwdDeg: null, candidateTwdsDeg: [] };
   const turns = evidence.turns.filter(resemblesTack);
   const motions = sliceByTime([...evidence.straightMotions], {
     startT: (turns.at(0)?.t ?? -Infinity) - SAILING_PERIOD_MARGIN_MS,
     endT: (turns.at(-1)?.t ?? Infinity) + SAILING_PERIOD_MARGIN_MS,
   });
 
-  const clusters = findClusters(turns);
-  const tacks = clusters.at(0) ?? findOneWayCluster(turns, motions);
-  if (
-    tacks &&
+  const tacks = findClusters(turns).at(0) ?? findOneWayCluster(turns, motions);
+  const isUnambiguous =
+    tacks !== null &&
     hasEnoughTacks(tacks, motions) &&
     isSailable(tacks, motions) &&
-    !hasAlternative(tacks, turns, motions)
-  ) {
-    return { estimatedTwdDeg: tacks.twdDeg, candidateTwdsDeg: [tacks.twdDeg] };
-  }
-
-  const slowestTurns = [...(turns.length > 0 ? turns : evidence.turns)]
-    .sort((first, second) => second.speedLossFraction - first.speedLossFraction)
-    .slice(0, MAX_SINGLE_TURN_COUNT);
-  const bisectorsDeg = [
-    ...clusters.map(({ twdDeg }) => twdDeg),
-    ...slowestTurns.map(({ bisectorDeg }) => bisectorDeg),
-  ];
-  return { estimatedTwdDeg: null, candidateTwdsDeg: selectCandidatesDeg(bisectorsDeg, motions) };
+    !hasAlternative(tacks, turns, motions);
+  return isUnambiguous
+    ? { estimatedTwdDeg: tacks.twdDeg, candidateTwdsDeg: [tacks.twdDeg] }
+    : { estimatedTwdDeg: null, candidateTwdsDeg: listCandidateTwdsDeg(evidence) };
 }

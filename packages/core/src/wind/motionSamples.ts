@@ -1,4 +1,4 @@
-import { RADIANS_PER_DEG } from '../geometry';
+import { calculateSeparationDeg, RADIANS_PER_DEG } from '../geometry';
 import { getMiddleItem } from '../math';
 import type { Sample } from '../track/sample';
 import { splitByDuration } from '../track/timeSeries';
@@ -35,4 +35,10 @@ export function countSamplesIn(motions: MotionSample[], durationS: number): numb
   if (motions.length < 2) return 1;
   const intervalS = (motions[motions.length - 1].t - motions[0].t) / 1000 / (motions.length - 1);
   return Math.max(Math.round(durationS / intervalS), 1);
+}
+
+export function countSamplesNear(motions: MotionSample[], courseDeg: number, radiusDeg: number): number {
+  return motions.filter(
+    ({ headingDeg }) => calculateSeparationDeg(headingDeg, courseDeg) <= radiusDeg,
+  ).length;
 }

@@ -1,5 +1,6 @@
 import { getMiddleItem } from '../math';
 import type { Sample } from '../track/sample';
+import { findNearestByTime } from '../track/timeSeries';
 import { calculateMeanWind, calculateMeanWinds, hasDirection } from './meanWind';
 import type { WindOrigin, WindPoint, WindReport } from './types';
 
@@ -17,12 +18,15 @@ function summarizeSeries<Source>(
 export function summarizeWind(samples: Sample[], origin: WindOrigin): WindReport {
   const { source, resolveRecordedWind, estimatedTwdDeg, candidateTwdsDeg } = origin;
   const windSeries = calculateMeanWinds(samples, SERIES_INTERVAL_S).filter(hasDirection);
-  const recordedSeries = windSeries.flatMap(({ t }) => {
+  // The wind in a harbour can differ greatly from that on the water.
+  const sailingSeries = windSeries.filter(({ t }) => findNearestByTime(samples, t)?.isSailing);
+  const averagedSeries = sailingSeries.length > 0 ? sailingSeries : windSeries;
+  const recordedSeries = averagedSeries.flatMap(({ t }) => {
     const wind = resolveRecordedWind(t);
     return wind ? { ...wind, t } : [];
   });
   return {
-    wind: source && summarizeSeries(windSeries.map((point) => ({ ...point, source }))),
+    wind: source && summarizeSeries(averagedSeries.map((point) => ({ ...point, source }))),
     recordedWind: summarizeSeries(recordedSeries),
     windSeries,
     estimatedTwdDeg,

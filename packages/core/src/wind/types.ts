@@ -78,7 +78,7 @@ export interface WindOrigin extends WindEstimate {
   resolveRecordedWind: WindResolver;
 }
 
-/** The mean wind that the analysis used. */
+/** The mean wind that the analysis used while the boat was sailing. */
 export interface SessionWind {
   twdDeg: number;
   twsKn: number | null;
