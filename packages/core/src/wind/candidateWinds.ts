@@ -11,6 +11,8 @@ const BIN_WIDTH_DEG = 360 / BIN_COUNT;
 const NO_GO_TWA_DEG = 42;
 /** Speed is the weakest evidence, because the wind's strength changes it too. */
 const SPEED_EVIDENCE_WEIGHT = 0.5;
+/** A turn that resembles a tack is sometimes a gybe, in a wind from the opposite direction. */
+const GYBE_EVIDENCE_WEIGHT = 0.1;
 const MIN_CANDIDATE_SEPARATION_DEG = 60;
 /** A board that reaches to and fro spends this much of its straight sailing on each reach. */
 const MIN_REACH_FRACTION = 0.4;
@@ -73,7 +75,9 @@ function scoreDirection(
 ): number {
   let squaredLossSum = 0;
   for (const { bisectorDeg, speedLossFraction } of possibleTacks) {
-    squaredLossSum += calculateNoGoWeight(bisectorDeg, twdDeg) * speedLossFraction ** 2;
+    const tackWeight = calculateNoGoWeight(bisectorDeg, twdDeg);
+    const gybeWeight = calculateNoGoWeight(bisectorDeg + 180, twdDeg) * GYBE_EVIDENCE_WEIGHT;
+    squaredLossSum += (tackWeight + gybeWeight) * speedLossFraction ** 2;
   }
   const noGo = sumBins(bins, (headingDeg) => calculateNoGoWeight(headingDeg, twdDeg));
   const meanSpeedKn = total.speedSumKn / total.sampleCount;

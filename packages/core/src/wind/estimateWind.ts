@@ -92,7 +92,8 @@ function hasBeatAndRun(cluster: Cluster, motions: MotionSample[]): boolean {
   const closeHauledTwaDeg = mean(turns.map(({ angleDeg }) => Math.abs(angleDeg))) / 2;
   const hasHeldOnBothTacks = (twaDeg: number, minFraction: number): boolean =>
     [twdDeg - twaDeg, twdDeg + twaDeg].every(
-      (courseDeg) => countSamplesNear(motions, courseDeg, COURSE_RADIUS_DEG) >= motions.length * minFraction,
+      (courseDeg) =>
+        countSamplesNear(motions, courseDeg, COURSE_RADIUS_DEG) >= motions.length * minFraction,
     );
   return (
     hasHeldOnBothTacks(closeHauledTwaDeg, MIN_BEAT_FRACTION) &&

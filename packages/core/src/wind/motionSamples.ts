@@ -37,7 +37,11 @@ export function countSamplesIn(motions: MotionSample[], durationS: number): numb
   return Math.max(Math.round(durationS / intervalS), 1);
 }
 
-export function countSamplesNear(motions: MotionSample[], courseDeg: number, radiusDeg: number): number {
+export function countSamplesNear(
+  motions: MotionSample[],
+  courseDeg: number,
+  radiusDeg: number,
+): number {
   return motions.filter(
     ({ headingDeg }) => calculateSeparationDeg(headingDeg, courseDeg) <= radiusDeg,
   ).length;
