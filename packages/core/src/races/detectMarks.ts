@@ -8,7 +8,8 @@ import {
 import { hasDenseFixes } from '../manoeuvres/measureManoeuvre';
 import { findMaxBy } from '../math';
 import type { Sample } from '../track/sample';
-import { findNearestByTime, sliceAround } from '../track/timeSeries';
+import { getTrackRange } from '../track/timeRanges';
+import { findNearestByTime, getDurationMs, sliceAround } from '../track/timeSeries';
 import type { TimedPosition } from '../track/types';
 import { calculateUnderwayMs, foldTrack, type FoldedPoint } from './foldedTrack';
 import {
@@ -23,6 +24,8 @@ import {
   type Section,
 } from './sections';
 
+/** A fraction of the race's duration. */
+const MIN_LEG_FRACTION = 0.04;
 /** A spacer leg after a windward mark turns the folded track up to this much later. */
 const REFINEMENT_WINDOW_S = 55;
 /** Below the beat's mean angle. Waves and shifts change the course by less. */
@@ -37,7 +40,7 @@ const MAX_SAME_MARK_DISTANCE_M = 25;
 const MAX_SLOW_BOAT_BEAT_TWA_DEG = 50;
 const MIN_REACH_DURATION_MS = 60_000;
 /** Of the turn from a reach to the next leg. Boats sail high, and make the rest before the mark. */
-const TURN_FRACTION_AT_MARK = 0.8;
+const TURN_FRACTION_AT_MARK = 0.75;
 
 /** Returns the point that lengthens the way over the ground most between the ends of `points`. */
 function findFurthestPoint(points: FoldedPoint[]): FoldedPoint {
@@ -141,7 +144,9 @@ function findMarkPosition(samples: Sample[], before: Section, after: Section): T
 
 /** Returns where the direction made good changed in the samples of one race. */
 export function detectMarks(raceSamples: Sample[]): TimedPosition[] {
-  const sections = splitIntoSections(foldTrack(raceSamples));
+  if (raceSamples.length === 0) return [];
+  const shortestLegMs = getDurationMs(getTrackRange(raceSamples)) * MIN_LEG_FRACTION;
+  const sections = splitIntoSections(foldTrack(raceSamples), shortestLegMs);
   const legs = sections.flatMap((section) => splitAtSideChanges(section, sections));
   return legs.slice(1).map((leg, index) => findMarkPosition(raceSamples, legs[index], leg));
 }

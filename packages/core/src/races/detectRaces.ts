@@ -16,7 +16,7 @@ import {
   MIN_RACING_SPEED_RATIO,
   MIN_SEQUENCE_DURATION_MS,
 } from './trimSections';
-import { isBeat, type Section } from './sections';
+import { isBeat, isFastLeg, type Section } from './sections';
 
 // Races are detected in four stages:
 // 1. `foldTrack` mirrors one tack onto the other, so that each leg is a straight line.
@@ -28,9 +28,10 @@ const MIN_FIRST_LEG_DURATION_MS = MINUTE_MS;
 const MIN_FIRST_LEG_LENGTH_M = 75;
 /** Practice starts and the way back to a line are often shorter, so such a leg needs more evidence. */
 const SHORT_LEG_DURATION_MS = 3 * MINUTE_MS;
-const MIN_SHORT_LEG_UNDERWAY_FRACTION = 0.8;
-/** A fast boat covers this in a short leg, and no boat in a practice start. */
-const MIN_FAST_LEG_LENGTH_M = 600;
+const MAX_SHORT_LEG_IDLE_FRACTION = 0.2;
+const MAX_DRILL_DURATION_MS = 20 * MINUTE_MS;
+/** Longer than a boat is stopped by a bad tack or a penalty turn. */
+const MIN_DRILL_STOP_MS = 25_000;
 /** A fraction of the first leg. Two roundings of one buoy are no further apart. */
 const MAX_SAME_MARK_DISTANCE_RATIO = 0.1;
 /** With more legs that end at new positions, one of them passes an earlier position by chance. */
@@ -69,7 +70,7 @@ function hasWaitedBefore(leg: Section, points: FoldedPoint[]): boolean {
   return Math.abs(calculateMadeGoodM(earlier, leg.start)) < racingM * MIN_RACING_SPEED_RATIO;
 }
 
-/** Nearly every race starts with a beat, so any other first leg needs more evidence. */
+/** Nearly every race starts with a beat, except distance races and those of fast boats. */
 function isFirstLeg(sections: Section[], index: number, points: FoldedPoint[]): boolean {
   const leg = sections[index];
   if (!isSubstantialLeg(leg)) return false;
@@ -77,27 +78,46 @@ function isFirstLeg(sections: Section[], index: number, points: FoldedPoint[]): 
   if (isBeat(leg)) return isLong || hasWaitedBefore(leg, points);
   const circlingStartT = sections[index - MIN_PRE_START_SECTION_COUNT]?.endT ?? -Infinity;
   const hasCircled = leg.startT - circlingStartT <= LONG_LEG_DURATION_MS;
-  return isLong && hasCircled && hasWaitedBefore(leg, points);
+  return ((isLong && hasCircled) || isFastLeg(leg)) && hasWaitedBefore(leg, points);
 }
 
-/** A race with a short first leg rounds that leg's mark twice, unless the boat is a fast one. */
-function isShortCourse(legs: Section[]): boolean {
-  const [first, ...laterLegs] = legs;
-  const underwayFraction = calculateUnderwayMs(first.start, first.end) / getDurationMs(first);
-  if (underwayFraction < MIN_SHORT_LEG_UNDERWAY_FRACTION) return false;
-  if (first.lengthM < getMaxLengthM(legs) * MIN_FIRST_LAP_RATIO) return false;
+function roundsFirstMarkTwice([first, ...laterLegs]: Section[]): boolean {
   const maxDistanceM = first.lengthM * MAX_SAME_MARK_DISTANCE_RATIO;
+  return laterLegs.some(
+    (leg) => isBeat(leg) && calculateDistanceM(leg.end, first.end) <= maxDistanceM,
+  );
+}
+
+function calculateIdleFraction(from: FoldedPoint, to: FoldedPoint): number {
+  return (to.idleMs - from.idleMs) / (to.t - from.t);
+}
+
+/** A short first leg is a practice start, unless the boat is fast or the leg ends at a real mark. */
+function isPracticeStart(legs: Section[]): boolean {
+  const [first] = legs;
+  if (calculateUnderwayMs(first.start, first.end) >= SHORT_LEG_DURATION_MS) return false;
   return (
-    first.lengthM >= MIN_FAST_LEG_LENGTH_M ||
-    laterLegs.some((leg) => isBeat(leg) && calculateDistanceM(leg.end, first.end) <= maxDistanceM)
+    calculateIdleFraction(first.start, first.end) > MAX_SHORT_LEG_IDLE_FRACTION ||
+    first.lengthM < getMaxLengthM(legs) * MIN_FIRST_LAP_RATIO ||
+    !(isFastLeg(first) || roundsFirstMarkTwice(legs))
+  );
+}
+
+/** A few minutes round no fixed mark, with a stop on the way, are training. */
+function isTrainingDrill(legs: Section[]): boolean {
+  const { start } = legs[0];
+  const { end } = legs[legs.length - 1];
+  return (
+    end.t - start.t < MAX_DRILL_DURATION_MS &&
+    end.idleMs - start.idleMs >= MIN_DRILL_STOP_MS &&
+    !roundsFirstMarkTwice(legs)
   );
 }
 
 /** A course returns to its start or to one of its marks. A passage or training does not. */
 function isCourse(legs: Section[], trackEndT: number): boolean {
   if (getMaxLengthM(legs.slice(0, 2)) < getMaxLengthM(legs) * MIN_FIRST_LAP_RATIO) return false;
-  const isShort = calculateUnderwayMs(legs[0].start, legs[0].end) < SHORT_LEG_DURATION_MS;
-  if (isShort && !isShortCourse(legs)) return false;
+  if (isPracticeStart(legs) || isTrainingDrill(legs)) return false;
   const returningLegs = legs.filter(({ end }, index) => {
     const maxRatio =
       end.t === trackEndT ? MAX_UNFINISHED_RETURN_DISTANCE_RATIO : MAX_RETURN_DISTANCE_RATIO;
@@ -131,10 +151,11 @@ export function excludeWarmUps(
   recordedRaces: TimeRange[],
   trackEndT: number,
 ): TimeRange[] {
-  const maxDurationMs = Math.max(...[...detectedRaces, ...recordedRaces].map(getDurationMs));
+  const allRaces = [...detectedRaces, ...recordedRaces];
+  const maxDurationMs = Math.max(...allRaces.map(getDurationMs));
   return detectedRaces.filter((race) => {
     const isShort = getDurationMs(race) < maxDurationMs * MIN_RACE_DURATION_RATIO;
-    const endsInSequence = recordedRaces.some(
+    const endsInSequence = allRaces.some(
       ({ startT }) => startT >= race.endT && startT - race.endT < MIN_SEQUENCE_DURATION_MS,
     );
     return race.endT === trackEndT || !(isShort || endsInSequence);

@@ -1,5 +1,7 @@
 import { createLocalProjection, RADIANS_PER_DEG } from '../geometry';
+import { MINUTE_MS } from '../math';
 import type { Sample } from '../track/sample';
+import { findNearestByTime } from '../track/timeSeries';
 import type { TimedPosition } from '../track/types';
 
 // The folded track mirrors starboard tack onto port. Tacks and gybes vanish from it, so each leg is
@@ -9,6 +11,11 @@ const POINT_INTERVAL_MS = 5000;
 const MAX_STEP_DURATION_MS = 65_000;
 /** About 1 kn. */
 const MAX_IDLE_SPEED_M_PER_MS = 0.0005;
+/** More than the error of a position. */
+const MIN_CALM_PROGRESS_M = 10;
+/** The VMG for this long before a stop is compared with that for this long after it. */
+const CALM_MARGIN_MS = MINUTE_MS;
+const MIN_CALM_ENTRY_VMG_RATIO = 0.75;
 
 /** Each distance and duration is a running total from the first point. */
 export interface FoldedPoint extends TimedPosition {
@@ -17,8 +24,39 @@ export interface FoldedPoint extends TimedPosition {
   /** Increases on either tack. */
   acrossM: number;
   sailedM: number;
-  /** The time for which the boat was becalmed or had no fixes. */
+  /** The time for which the boat was under 1 kn or had no fixes. */
   idleMs: number;
+  /** The part of `idleMs` in which the boat still worked to windward, so it was not waiting. */
+  calmMs: number;
+}
+
+/**
+ * Whether the stop between `from` and `to` interrupted a beat, and the boat still worked to
+ * windward. A dinghy that creeps up to a start line was not beating at speed just before.
+ */
+function isCalm(points: FoldedPoint[], from: FoldedPoint, to: FoldedPoint): boolean {
+  const upwindM = to.upwindM - from.upwindM;
+  const isGap = upwindM > (to.t - from.t) * MAX_IDLE_SPEED_M_PER_MS;
+  if (isGap || upwindM < MIN_CALM_PROGRESS_M) return false;
+  const before = findNearestByTime(points, from.t - CALM_MARGIN_MS) ?? from;
+  const after = findNearestByTime(points, to.t + CALM_MARGIN_MS) ?? to;
+  const afterM = Math.abs(after.upwindM - to.upwindM);
+  return from.upwindM - before.upwindM >= afterM * MIN_CALM_ENTRY_VMG_RATIO;
+}
+
+function assignCalmDurations(points: FoldedPoint[]): void {
+  let calmMs = 0;
+  let index = 0;
+  while (index < points.length) {
+    let endIndex = index;
+    while (points[endIndex + 1]?.idleMs > points[endIndex].idleMs) endIndex += 1;
+    const stopStart = points[index];
+    const isStopCalm = endIndex > index && isCalm(points, stopStart, points[endIndex]);
+    for (; index <= endIndex; index += 1) {
+      points[index].calmMs = calmMs + (isStopCalm ? points[index].t - stopStart.t : 0);
+    }
+    calmMs = points[endIndex].calmMs;
+  }
 }
 
 /** Returns a point for every 5 s that has a wind. A period that is not sailing adds no distance. */
@@ -50,8 +88,9 @@ export function foldTrack(samples: Sample[]): FoldedPoint[] {
     const stepM = Math.sqrt(eastM * eastM + northM * northM);
     sailedM += stepM;
     if (stepMs > MAX_STEP_DURATION_MS || stepM < stepMs * MAX_IDLE_SPEED_M_PER_MS) idleMs += stepMs;
-    points.push({ t, lat, lon, upwindM, acrossM, sailedM, idleMs });
+    points.push({ t, lat, lon, upwindM, acrossM, sailedM, idleMs, calmMs: 0 });
   }
+  assignCalmDurations(points);
   return points;
 }
 

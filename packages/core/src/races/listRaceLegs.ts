@@ -1,22 +1,34 @@
 import { calculateDistanceM } from '../geometry';
-import { findMaxBy, MINUTE_MS } from '../math';
+import { findMaxBy, findMinBy, MINUTE_MS } from '../math';
 import { getDurationMs } from '../track/timeSeries';
+import { calculateUnderwayMs } from './foldedTrack';
 import {
   MAX_RETURN_DISTANCE_RATIO,
   MIN_RACING_SPEED_RATIO,
   MIN_SEQUENCE_DURATION_MS,
 } from './trimSections';
-import { isBeat, isReach, sliceSection, type Section } from './sections';
+import {
+  calculateSpeedMPerMs,
+  isBeat,
+  isFastLeg,
+  isReach,
+  sliceSection,
+  type Section,
+} from './sections';
 import type { RaceSource } from './types';
 
 /** A fraction of the longest leg so far. A shorter section is an incident, a spacer leg or waiting. */
 const MIN_LEG_LENGTH_RATIO = 0.25;
+/** A fraction of the speed on the slowest leg so far. */
+const MIN_SHORT_LEG_SPEED_RATIO = 0.75;
 /** `lengthM / sailedM`. A beat gives about 0.7, and reaching to and fro nearly 0. */
 const MIN_DIRECTNESS = 0.4;
 /** A fraction of the longest leg's duration, so that a longer course allows a longer pause. */
 const MAX_PAUSE_RATIO = 0.3;
 /** On any course, a pause this long can hold a start. */
 const STANDARD_SEQUENCE_DURATION_MS = 5 * MINUTE_MS;
+/** A longer pause before a fast leg was the end of a starting sequence. */
+const MAX_FAST_PAUSE_MS = MINUTE_MS;
 /** A longer lull or gap between two legs may hide a starting sequence. */
 const MAX_LULL_MS = 150_000;
 /** A longer pause before the last leg was the finish. */
@@ -39,10 +51,6 @@ export function getMaxLengthM(legs: Section[]): number {
 
 export function isDirect({ lengthM, sailedM }: Section): boolean {
   return lengthM > sailedM * MIN_DIRECTNESS;
-}
-
-function calculateSpeedMPerMs({ start, end }: Section): number {
-  return (end.sailedM - start.sailedM) / (end.t - start.t);
 }
 
 function calculateSpeedRatio(part: Section, reference: Section): number {
@@ -119,6 +127,22 @@ function findFinishingReach(last: Section, next: Section | undefined): Section |
   return isDirect(reach) && getDurationMs(reach) >= MIN_FINISHING_REACH_DURATION_MS ? reach : null;
 }
 
+/** Whether `section` is long, direct and fast enough to be the leg after `legs`. */
+function isNextLeg(section: Section, legs: Section[]): boolean {
+  const previous = legs[legs.length - 1];
+  if (!isDirect(section)) return false;
+  if (isReach(section) && calculateSpeedRatio(section, previous) < MIN_RACING_SPEED_RATIO)
+    return false;
+  if (section.lengthM >= getMaxLengthM(legs) * MIN_LEG_LENGTH_RATIO) return true;
+  // A course of long reaches can have much shorter beats and runs.
+  const heightM = Math.max(...legs.map(({ start, end }) => Math.abs(end.upwindM - start.upwindM)));
+  const slowestLeg = findMinBy(legs, calculateSpeedMPerMs);
+  return (
+    section.lengthM >= heightM * MIN_LEG_LENGTH_RATIO &&
+    calculateSpeedRatio(section, slowestLeg) >= MIN_SHORT_LEG_SPEED_RATIO
+  );
+}
+
 /** Returns `sections[firstIndex]` and the long sections that follow it without a pause. */
 function listConsecutiveLegs(
   sections: Section[],
@@ -131,7 +155,7 @@ function listConsecutiveLegs(
     const previous = legs[legs.length - 1];
     const maxPauseMs = Math.max(
       MIN_SEQUENCE_DURATION_MS,
-      ...legs.map((leg) => getDurationMs(leg) * MAX_PAUSE_RATIO),
+      ...legs.map((leg) => calculateUnderwayMs(leg.start, leg.end) * MAX_PAUSE_RATIO),
     );
     const isAtMark = sections[index - 1] === previous;
     const maxLullMs = isAtMark && source === 'recorded' ? Infinity : MAX_LULL_MS;
@@ -141,11 +165,9 @@ function listConsecutiveLegs(
       isBeat(section) && beginsAtRacingSpeed(section, legs[0])
         ? pauseMs > Math.min(maxPauseMs, STANDARD_SEQUENCE_DURATION_MS)
         : pauseMs > maxPauseMs && !isAtMark;
-    if (hasEnded) break;
-    const isLong = section.lengthM >= getMaxLengthM(legs) * MIN_LEG_LENGTH_RATIO;
-    const isDrifting =
-      isReach(section) && calculateSpeedRatio(section, previous) < MIN_RACING_SPEED_RATIO;
-    if (isLong && isDirect(section) && !isDrifting) legs.push(section);
+    const isFastStart = isFastLeg(section) && pauseMs > MAX_FAST_PAUSE_MS;
+    if (hasEnded || isFastStart) break;
+    if (isNextLeg(section, legs)) legs.push(section);
   }
   return legs;
 }

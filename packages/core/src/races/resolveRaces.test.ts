@@ -20,6 +20,8 @@ import { calculateDestination } from '../geometry';
 const RACE_DAY = [...buildWaiting(6), ...TWO_LAPS, ...buildWaiting(6)];
 /** A beat of 100 s and a run of 70 s. */
 const SHORT_LAP = [...BEAT, ...RUN].map((step) => ({ ...step, durationS: step.durationS / 3 }));
+/** A beat of 25 minutes and a run. */
+const LONG_LAP = [...BEAT, ...RUN].map((step) => ({ ...step, durationS: step.durationS * 5 }));
 const STRAIGHT_TRACK = [{ durationS: 900, headingDeg: 45 }];
 
 describe('without a timer', () => {
@@ -52,9 +54,7 @@ describe('without a timer', () => {
   });
 
   test('detects two races with 25-minute beats that six minutes separate', () => {
-    const lap = [...BEAT, ...RUN].map((step) => ({ ...step, durationS: step.durationS * 5 }));
-
-    expect(listRaceOffsetsS(reportSteps([...lap, ...buildWaiting(6), ...lap]))).toEqual([
+    expect(listRaceOffsetsS(reportSteps([...LONG_LAP, ...buildWaiting(6), ...LONG_LAP]))).toEqual([
       [0, 2550],
       [2910, 5459],
     ]);
@@ -73,6 +73,58 @@ describe('without a timer', () => {
     const steps = [...buildWaiting(6), approach, ...TWO_LAPS.toSpliced(1, 0, buildStop(120))];
 
     expect(reportSteps(steps).races[0].gunT).toBe(getTrackTime(420));
+  });
+
+  test('keeps the gun when the boat is becalmed a minute after it', () => {
+    const [board, ...laterSteps] = LONG_LAP;
+    const calm = { durationS: 120, headingDeg: 45, speedKn: 0.5 };
+    const beat = [{ ...board, durationS: 60 }, calm, { ...board, durationS: 690 }];
+
+    expect(reportSteps([...buildWaiting(6), ...beat, ...laterSteps]).races[0].gunT).toBe(
+      getTrackTime(360),
+    );
+  });
+
+  test('puts the gun after a dinghy has crept up to the line', () => {
+    const approach = { durationS: 120, headingDeg: 45, speedKn: 0.5 };
+
+    expect(reportSteps([...buildWaiting(6), approach, ...LONG_LAP]).races[0].gunT).toBe(
+      getTrackTime(480),
+    );
+  });
+
+  test('detects a race of one lap', () => {
+    expect(listRaceOffsetsS(reportSteps([...buildWaiting(6), ...BEAT, ...RUN]))).toEqual([
+      [360, 869],
+    ]);
+  });
+
+  test('detects no race in one short lap with a stop in it', () => {
+    expect(reportSteps([...buildWaiting(6), ...BEAT, buildStop(60), ...RUN]).races).toEqual([]);
+  });
+
+  describe('a catamaran race with a reaching start', () => {
+    const lap = [
+      { durationS: 35, headingDeg: 180, speedKn: 12 },
+      { durationS: 25, headingDeg: 45, speedKn: 12 },
+      { durationS: 25, headingDeg: 315, speedKn: 12 },
+    ];
+    const race = [{ durationS: 90, headingDeg: 270, speedKn: 16 }, ...lap, ...lap];
+    const steps = [...buildWaiting(5), ...race, buildStop(120)];
+
+    test('begins with the fast reach', () => {
+      expect(listRaceOffsetsS(reportSteps(steps))).toEqual([[300, 560]]);
+    });
+
+    test('has legs of under a minute', () => {
+      expect(listLegNames(reportSteps(steps))).toEqual([
+        'reach 1',
+        'run 1',
+        'beat 1',
+        'run 2',
+        'beat 2',
+      ]);
+    });
   });
 
   test('detects two laps with beats of 100 s', () => {
@@ -102,19 +154,19 @@ describe('without a timer', () => {
     expect(listRaceOffsetsS(reportSteps(steps))).toEqual([[0, 1080]]);
   });
 
-  test('excludes the long beat home from the finish', () => {
+  test('excludes a long beat from the finish to harbour', () => {
     const steps = [...TWO_LAPS, ...BEAT, ...BEAT, ...BEAT];
 
     expect(listRaceOffsetsS(reportSteps(steps))).toEqual([[0, 1020]]);
   });
 
-  test('keeps a race that is followed by a long, fast reach home', () => {
+  test('keeps a race that is followed by a long, fast reach to harbour', () => {
     const steps = [...TWO_LAPS, { durationS: 1200, headingDeg: 90, speedKn: 7.5 }];
 
     expect(listRaceOffsetsS(reportSteps(steps))).toEqual([[0, 1020]]);
   });
 
-  test('excludes a way home of several legs', () => {
+  test('excludes a return to harbour of several legs', () => {
     const steps = [...TWO_LAPS, { durationS: 300, headingDeg: 100, speedKn: 6.5 }, ...BEAT];
 
     expect(listRaceOffsetsS(reportSteps(steps))).toEqual([[0, 1020]]);

@@ -5,7 +5,7 @@ import {
   type Position,
 } from '../geometry';
 import { clampValue, findMaxBy } from '../math';
-import { sliceByTime } from '../track/timeSeries';
+import { getDurationMs, sliceByTime } from '../track/timeSeries';
 import type { TimeRange } from '../track/types';
 import { classifyPointOfSail } from '../wind/windAngles';
 import {
@@ -18,6 +18,8 @@ import {
 
 /** Time under way. A penalty turn, a duck or a spacer leg takes less, and is not a section. */
 const MIN_SECTION_DURATION_MS = 50_000;
+/** Replaces `MIN_SECTION_DURATION_MS` on the smallest courses, such as a catamaran stadium race. */
+const MIN_STADIUM_SECTION_DURATION_MS = 25_000;
 /** Angles beyond these count as equal, or an error in the wind would make a mark of each tack. */
 const BEATING_TWA_DEG = 55;
 const RUNNING_TWA_DEG = 160;
@@ -26,14 +28,20 @@ export const MIN_TWA_CHANGE_DEG = 22;
 const MIN_TURN_ANGLE_DEG = 20;
 /** `lengthM / sailedM`. A section with a tack or a gybe in it gives less. */
 export const MIN_ONE_TACK_DIRECTNESS = 0.97;
-/** The time that a course change adds to the straight path. A small angle needs longer sections. */
-const MIN_DETOUR_MS = 15_000;
+/**
+ * The time that a course change adds to the straight path, as a fraction of the minimum section
+ * duration. A small angle therefore needs longer sections than a large one.
+ */
+const MIN_DETOUR_RATIO = 0.3;
 /** Course changes are searched for at this interval, and then refined. */
 const COARSE_INTERVAL_MS = 10_000;
 /** The reaches of an equilateral triangle. Fast boats gybe down a run at little more than this. */
 const MAX_REACHING_TWA_DEG = 122;
 /** The reaches of a right-angled triangle or a trapezoid, which need more evidence. */
 export const MAX_BROAD_REACH_TWA_DEG = 140;
+/** Together these need 9 kn, which a keelboat seldom holds before a start. */
+const MIN_FAST_LEG_LENGTH_M = 600;
+const MAX_FAST_LEG_DURATION_MS = 130_000;
 
 /** Sailing at one angle to the wind, on either tack. In a race it is a leg. */
 export interface Section extends TimeRange {
@@ -73,6 +81,17 @@ export function isReach(section: Section): boolean {
   return !isBeat(section) && section.twaDeg <= MAX_REACHING_TWA_DEG;
 }
 
+export function calculateSpeedMPerMs({ start, end }: Section): number {
+  return (end.sailedM - start.sailedM) / (end.t - start.t);
+}
+
+/** Whether `section` is a full leg that takes little time, as the first leg of a catamaran does. */
+export function isFastLeg(section: Section): boolean {
+  return (
+    section.lengthM >= MIN_FAST_LEG_LENGTH_M && getDurationMs(section) <= MAX_FAST_LEG_DURATION_MS
+  );
+}
+
 function calculateClampedTwaDeg(from: FoldedPoint, to: FoldedPoint): number {
   return clampValue(calculateFoldedTwaDeg(from, to), BEATING_TWA_DEG, RUNNING_TWA_DEG);
 }
@@ -82,27 +101,32 @@ export function calculateTurnAngleDeg(from: Position, via: Position, to: Positio
   return calculateSeparationDeg(calculateBearingDeg(from, via), calculateBearingDeg(via, to));
 }
 
-function isCourseChange(from: FoldedPoint, via: FoldedPoint, to: FoldedPoint): boolean {
-  if (calculateUnderwayMs(from, via) < MIN_SECTION_DURATION_MS) return false;
-  if (calculateUnderwayMs(via, to) < MIN_SECTION_DURATION_MS) return false;
+function isCourseChange(
+  from: FoldedPoint,
+  via: FoldedPoint,
+  to: FoldedPoint,
+  minSectionMs: number,
+): boolean {
+  if (calculateUnderwayMs(from, via) < minSectionMs) return false;
+  if (calculateUnderwayMs(via, to) < minSectionMs) return false;
   const changeDeg = Math.abs(calculateClampedTwaDeg(from, via) - calculateClampedTwaDeg(via, to));
   const sailedM = calculateFoldedDistanceM(from, via) + calculateFoldedDistanceM(via, to);
   const detourMs = (calculateDetourM(from, via, to) / sailedM) * calculateUnderwayMs(from, to);
-  return changeDeg >= MIN_TWA_CHANGE_DEG && detourMs >= MIN_DETOUR_MS;
+  return changeDeg >= MIN_TWA_CHANGE_DEG && detourMs >= minSectionMs * MIN_DETOUR_RATIO;
 }
 
 /**
  * Removes the inner points that are not course changes, smallest detour first. Each pass removes
  * every local minimum, which is about a third of them, so the total time is linear.
  */
-function selectCourseChanges(allPoints: FoldedPoint[]): FoldedPoint[] {
+function selectCourseChanges(allPoints: FoldedPoint[], minSectionMs: number): FoldedPoint[] {
   let points = allPoints;
   for (;;) {
     const detoursM = new Float64Array(points.length).fill(Infinity);
     for (let index = 1; index < points.length - 1; index += 1) {
       const from = points[index - 1];
       const to = points[index + 1];
-      if (isCourseChange(from, points[index], to)) continue;
+      if (isCourseChange(from, points[index], to, minSectionMs)) continue;
       // Rounding makes ties on a straight course, of which every second point is then removed.
       detoursM[index] = Math.round(calculateDetourM(from, points[index], to));
     }
@@ -148,16 +172,25 @@ function removeWindShifts(boundaries: FoldedPoint[]): FoldedPoint[] {
   );
 }
 
-/** Divides a folded track wherever the direction made good changes. */
-export function splitIntoSections(points: FoldedPoint[]): Section[] {
+/**
+ * Divides a folded track wherever the direction made good changes. `shortestLegMs` is the duration
+ * of the shortest leg that the caller expects.
+ */
+export function splitIntoSections(points: FoldedPoint[], shortestLegMs: number): Section[] {
+  const minSectionMs = clampValue(
+    shortestLegMs,
+    MIN_STADIUM_SECTION_DURATION_MS,
+    MIN_SECTION_DURATION_MS,
+  );
   const coarsePoints = points.filter(
     ({ t }, index) =>
       index === 0 ||
       index === points.length - 1 ||
       Math.floor(t / COARSE_INTERVAL_MS) > Math.floor(points[index - 1].t / COARSE_INTERVAL_MS),
   );
+  const coarseBoundaries = selectCourseChanges(coarsePoints, minSectionMs);
   const boundaries = removeWindShifts(
-    selectCourseChanges(refineBoundaries(selectCourseChanges(coarsePoints), points)),
+    selectCourseChanges(refineBoundaries(coarseBoundaries, points), minSectionMs),
   );
   return boundaries
     .slice(1)

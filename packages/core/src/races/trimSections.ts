@@ -1,8 +1,8 @@
-import { calculateDistanceM } from '../geometry';
+import { calculateBearingDeg, calculateDistanceAlongM, calculateDistanceM } from '../geometry';
 import { findMaxBy, findMinBy, MINUTE_MS } from '../math';
 import { findIndexAtOrAfter, sliceByTime } from '../track/timeSeries';
 import { calculateFoldedDistanceM, calculateUnderwayMs, type FoldedPoint } from './foldedTrack';
-import { isBeat, sliceSection, splitIntoSections, type Section } from './sections';
+import { isBeat, isFastLeg, sliceSection, splitIntoSections, type Section } from './sections';
 
 /** A boat that makes less of its leg's usual progress is waiting for a start, or has finished. */
 export const MIN_RACING_SPEED_RATIO = 0.55;
@@ -12,6 +12,10 @@ const MIN_GUN_SPEED_RATIO = 0.65;
 export const MIN_SEQUENCE_DURATION_MS = 3 * MINUTE_MS;
 /** A fraction of the longest leg. A gate, a finishing line and the start are seldom further apart. */
 export const MAX_RETURN_DISTANCE_RATIO = 0.2;
+/** Course setters seldom lay a shorter leg, however fast the boats. */
+const MIN_LEG_DISTANCE_M = 230;
+/** `MIN_LEG_DISTANCE_M` at 13 kn. */
+const MAX_FAST_BOAT_LEG_MS = 35_000;
 /** Slow sailing further than this from either end of a leg is a lull. */
 const MAX_TRIMMED_FRACTION = 0.15;
 /** A fraction of a beat's mean VMG. A boat that holds its position on the line makes less. */
@@ -59,7 +63,7 @@ function trimByProgress(
   // This falls while the boat is below the minimum rate and rises while it is above, so its minimum
   // and maximum bound the racing.
   const getExcessProgressM = (point: FoldedPoint): number =>
-    getProgressM(point) - minRateRatio * rateMPerMs * (point.t - start.t);
+    getProgressM(point) - minRateRatio * rateMPerMs * (point.t - point.calmMs - start.t);
   return sliceSection(points, {
     startT: findMinBy(sliceByTime(points, { startT: start.t, endT: first.t }), getExcessProgressM)
       .t,
@@ -77,6 +81,43 @@ function trimSlowEnds(section: Section): Section {
   return trimByProgress(section, MIN_RACING_SPEED_RATIO, getProgressM);
 }
 
+/** A reaching start makes one section with the reaching before it. This returns its first leg. */
+function findFastLeg(section: Section): Section | null {
+  const { start, end } = section;
+  const bearingDeg = calculateBearingDeg(start, end);
+  const leg = trimByProgress(section, MIN_RACING_SPEED_RATIO, (point) =>
+    calculateDistanceAlongM(start, point, bearingDeg),
+  );
+  return isFastLeg(leg) ? leg : null;
+}
+
+/** Returns the end of the last three minutes of `beat` without progress, unless a calm caused them. */
+function findWaitEnd({ points, start, end }: Section): FoldedPoint | undefined {
+  const vmgMPerMs = (end.upwindM - start.upwindM) / (end.t - start.t);
+  const maxProgressM = MAX_WAITING_VMG_RATIO * vmgMPerMs * MIN_SEQUENCE_DURATION_MS;
+  return points.findLast(({ t, upwindM, calmMs }) => {
+    const index = findIndexAtOrAfter(points, t - MIN_SEQUENCE_DURATION_MS) - 1;
+    if (index < 0 || points[index].calmMs < calmMs) return false;
+    return upwindM - points[index].upwindM < maxProgressM;
+  });
+}
+
+/**
+ * A boat that beats to the line, waits and starts makes one section. This removes the part before
+ * such a wait, which differs from a lull by being where another of `beats` began.
+ */
+function trimApproachToLine(beat: Section, beats: Section[]): Section {
+  const waitEnd = findWaitEnd(beat);
+  if (!waitEnd) return beat;
+  const waitStartT = waitEnd.t - MIN_SEQUENCE_DURATION_MS;
+  const remainder = sliceSection(beat.points, { startT: waitStartT, endT: beat.endT });
+  const maxDistanceM = remainder.lengthM * MAX_RETURN_DISTANCE_RATIO;
+  const isAtLine = beats.some(
+    (other) => other !== beat && calculateDistanceM(other.start, waitEnd) < maxDistanceM,
+  );
+  return isAtLine ? trimSlowEnds(remainder) : beat;
+}
+
 /** Returns when the boat had both its VMG and its speed, since luffing gains without speed. */
 export function detectGunT(firstLeg: Section): number {
   if (!isBeat(firstLeg)) return firstLeg.startT;
@@ -89,33 +130,25 @@ export function detectGunT(firstLeg: Section): number {
     .startT;
 }
 
-/**
- * A boat that beats to the line, waits and starts makes one section. This removes the part before
- * such a wait, which differs from a lull by being where another of `beats` began.
- */
-function trimApproachToLine(beat: Section, beats: Section[]): Section {
-  const { points, start, end } = beat;
-  const vmgMPerMs = (end.upwindM - start.upwindM) / (end.t - start.t);
-  const maxProgressM = MAX_WAITING_VMG_RATIO * vmgMPerMs * MIN_SEQUENCE_DURATION_MS;
-  const waitEnd = points.findLast(({ t, upwindM }) => {
-    const index = findIndexAtOrAfter(points, t - MIN_SEQUENCE_DURATION_MS) - 1;
-    return index >= 0 && upwindM - points[index].upwindM < maxProgressM;
-  });
-  if (!waitEnd) return beat;
-  const remainder = sliceSection(points, {
-    startT: waitEnd.t - MIN_SEQUENCE_DURATION_MS,
-    endT: end.t,
-  });
-  const maxDistanceM = remainder.lengthM * MAX_RETURN_DISTANCE_RATIO;
-  const isAtLine = beats.some(
-    (other) => other !== beat && calculateDistanceM(other.start, waitEnd) < maxDistanceM,
-  );
-  return isAtLine ? trimSlowEnds(remainder) : beat;
+/** Returns the least time in which the boat sailed `MIN_LEG_DISTANCE_M`. */
+function measureShortestLegMs(points: FoldedPoint[]): number {
+  let shortestMs = Infinity;
+  let startIndex = 0;
+  for (const { t, sailedM } of points) {
+    for (; sailedM - points[startIndex].sailedM >= MIN_LEG_DISTANCE_M; startIndex += 1) {
+      shortestMs = Math.min(shortestMs, t - points[startIndex].t);
+    }
+  }
+  return shortestMs;
 }
 
 /** Returns the sections of a folded track, each without the waiting before and after it. */
 export function listTrimmedSections(points: FoldedPoint[]): Section[] {
-  const sections = splitIntoSections(points).map(trimSlowEnds);
+  const shortestLegMs = measureShortestLegMs(points);
+  const isFastBoat = shortestLegMs <= MAX_FAST_BOAT_LEG_MS;
+  const sections = splitIntoSections(points, shortestLegMs).map(
+    (section) => (isFastBoat ? findFastLeg(section) : null) ?? trimSlowEnds(section),
+  );
   const beats = sections.filter(isBeat);
   return sections.map((section) =>
     isBeat(section) ? trimApproachToLine(section, beats) : section,
