@@ -6,14 +6,7 @@ import { calculateLaylines } from '../legs/laylines';
 import { detectManoeuvres } from '../manoeuvres/detectManoeuvres';
 import type { MeasuredTurn } from '../manoeuvres/types';
 import { createPolarLookup } from '../polar/createPolarLookup';
-import {
-  createTrackSteps,
-  detectStationaryPeriods,
-  detectTowsAndMotoring,
-  detectVehiclePeriods,
-  joinPeriods,
-} from '../races/detectExcludedPeriods';
-import { assignSailingFlags } from '../races/excludedPeriods';
+import { excludeStopsAndDrives, excludeTowsAndMotoring } from '../races/excludedPeriods';
 import { assignContexts } from '../races/manoeuvreContext';
 import { resolveRacesInSteps, selectRacingSamples } from '../races/resolveRaces';
 import type { ExcludedPeriod } from '../races/types';
@@ -45,27 +38,20 @@ interface Sailing {
   turns: MeasuredTurn[];
 }
 
-/** A drive must be excluded before the wind is estimated, and a tow shows only against the wind. */
 function* detectSailing(
   segments: Sample[][],
   samples: Sample[],
   input: SampleInput,
 ): Steps<Sailing> {
-  const trackSteps = createTrackSteps(samples);
-  const shorePeriods = [
-    ...detectStationaryPeriods(trackSteps),
-    ...detectVehiclePeriods(trackSteps),
-  ];
-  assignSailingFlags(samples, joinPeriods(shorePeriods, trackSteps), input);
+  const stopsAndDrives = excludeStopsAndDrives(samples, input);
   yield;
 
   const windOrigin = yield* assignWind(segments, input);
   yield;
 
   const turns = yield* detectManoeuvres(selectSailingRuns(segments));
-  const tows = detectTowsAndMotoring(trackSteps, turns, windOrigin.source === 'instrument');
-  const detectedPeriods = joinPeriods([...shorePeriods, ...tows], trackSteps);
-  const excludedPeriods = assignSailingFlags(samples, detectedPeriods, input);
+  const isWindMeasured = windOrigin.source === 'instrument';
+  const excludedPeriods = excludeTowsAndMotoring(stopsAndDrives, turns, isWindMeasured, input);
   return {
     windOrigin,
     excludedPeriods,

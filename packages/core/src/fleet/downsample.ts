@@ -1,11 +1,5 @@
 import type { SessionInput } from '../analysis/types';
-import {
-  createTrackSteps,
-  detectStationaryPeriods,
-  detectVehiclePeriods,
-  joinPeriods,
-} from '../races/detectExcludedPeriods';
-import { assignSailingFlags } from '../races/excludedPeriods';
+import { excludeStopsAndDrives } from '../races/excludedPeriods';
 import { runToCompletion } from '../steps/runToCompletion';
 import type { Sample } from '../track/sample';
 import { createSampleSegments } from '../track/samples';
@@ -38,12 +32,6 @@ function downsampleSeries<Item extends { t: number; segmentIndex: number }>(
   );
 }
 
-function assignShoreFlags(samples: Sample[], input: DownsampledSession['input']): void {
-  const steps = createTrackSteps(samples);
-  const shorePeriods = [...detectStationaryPeriods(steps), ...detectVehiclePeriods(steps)];
-  assignSailingFlags(samples, joinPeriods(shorePeriods, steps), input);
-}
-
 export function downsampleSession(
   sessionId: string,
   { trackPoints, ...input }: SessionInput,
@@ -53,7 +41,7 @@ export function downsampleSession(
     'course',
   );
   const samples = joinRuns(segments);
-  assignShoreFlags(samples, input);
+  excludeStopsAndDrives(samples, input);
   return { sessionId, input, segments, samples };
 }
 
@@ -61,7 +49,7 @@ export function downsampleSession(
 export function createFleetTrack(sessionId: string, input: SessionInput): FleetTrack {
   const segments = createSampleSegments(input.trackPoints, input.headingSource ?? 'course');
   const allSamples = joinRuns(segments);
-  assignShoreFlags(allSamples, input);
+  excludeStopsAndDrives(allSamples, input);
   runToCompletion(assignWind(segments, input));
   const samples = downsampleSeries(allSamples, REPLAY_INTERVAL_MS).map(
     (sample, index, downsampled) => ({

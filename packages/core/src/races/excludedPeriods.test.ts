@@ -36,6 +36,53 @@ test('excludes a steady tow at 7.5 kn to windward between two races', () => {
   expect(listPeriods([...SAILING, tow, ...SAILING])).toEqual([['powered', 2010, 2970]]);
 });
 
+describe('after laps in a gusty wind', () => {
+  const gustyRun = [5, 7, 5, 7].map((speedKn) => ({ durationS: 60, headingDeg: 180, speedKn }));
+  const laps = [...BEAT, ...gustyRun, ...BEAT, ...gustyRun, ...BEAT, buildStop(120)];
+
+  test('excludes a tow across the wind at a constant 6 kn', () => {
+    expect(listPeriods([...laps, { durationS: 600, headingDeg: 100 }])).toEqual([
+      ['powered', 1470, 2099],
+    ]);
+  });
+
+  test('keeps a close-hauled speed test at a constant 6 kn', () => {
+    expect(listPeriods([...laps, { durationS: 600, headingDeg: 45 }])).toEqual([]);
+  });
+});
+
+test.each([
+  [1.5, 1],
+  [4, 0],
+  [0, 0],
+])('gives 6 kn in a logged wind of %d kn %d powered periods', (twsKn, expectedCount) => {
+  const trackPoints = buildTrack([{ durationS: 600, headingDeg: 90 }]).map((point) => ({
+    ...point,
+    twdDeg: 0,
+    twsKn,
+  }));
+
+  expect(buildReport(trackPoints).excludedPeriods).toHaveLength(expectedCount);
+});
+
+test('labels the slow end of a drive as powered, and the stop after it as stationary', () => {
+  const steps = [...SAILING, DRIVE, { ...DRIVE, durationS: 240, speedKn: 5 }, buildStop(300)];
+
+  expect(listPeriods(steps)).toEqual([
+    ['powered', 2010, 3180],
+    ['stationary', 3180, 3479],
+  ]);
+});
+
+test("excludes the wind at the berth from the session's mean wind", () => {
+  const trackPoints = buildTrack([buildStop(1800), ...SAILING]).map((point, second) => ({
+    ...point,
+    twdDeg: second < 1500 ? 90 : 10,
+  }));
+
+  expect(buildReport(trackPoints).wind.twdDeg).toBeCloseTo(10, 0);
+});
+
 describe('ten minutes upright on a close reach', () => {
   const upright = { durationS: 600, headingDeg: 290, speedKn: 5, heelDeg: 0 };
   const buildHeeledSailing = (heelDeg) =>
@@ -43,6 +90,12 @@ describe('ten minutes upright on a close reach', () => {
 
   test('is motoring for a boat that beats at 20° of heel', () => {
     expect(listPeriods([...buildHeeledSailing(20), upright])).toEqual([['powered', 2040, 2639]]);
+  });
+
+  test('is motoring on a beam reach too', () => {
+    const steps = [...buildHeeledSailing(20), { ...upright, headingDeg: 260 }];
+
+    expect(listPeriods(steps)).toEqual([['powered', 2040, 2639]]);
   });
 
   test('is sailing for a dinghy that beats at 5° of heel', () => {
@@ -60,14 +113,14 @@ test('excludes slow traffic between two parts of a drive', () => {
   expect(listPeriods(steps)).toEqual([['powered', 2010, 4079]]);
 });
 
-test('keeps a drive out of the totals', () => {
+test('excludes a drive from the totals', () => {
   expect(reportSteps([...SAILING, DRIVE]).totals).toMatchObject({
     distanceNm: expect.closeTo(3.35, 2),
     maxSogKn: 6,
   });
 });
 
-test('keeps the first seconds of a drive out of the top speed', () => {
+test('excludes the first seconds of a drive from the top speed', () => {
   const steps = [...SAILING, { durationS: 27, headingDeg: 180, speedKn: 2 }, DRIVE];
 
   expect(reportSteps(steps).totals.maxSogKn).toBe(6);
@@ -79,13 +132,13 @@ test('keeps a board that a band of wind makes 40% faster', () => {
   expect(listPeriods([...SAILING, ...board, ...SAILING])).toEqual([]);
 });
 
-test('keeps a fast reach home whose speed varies with the gusts', () => {
+test('keeps a fast reach to harbour whose speed varies with the gusts', () => {
   const gust = [9, 11].map((speedKn) => ({ durationS: 120, headingDeg: 100, speedKn }));
 
   expect(listPeriods([...SAILING, ...gust, ...gust, ...gust])).toEqual([]);
 });
 
-test('keeps a fast reach home after sailing only upwind', () => {
+test('keeps a fast reach to harbour after sailing only upwind', () => {
   const reach = { durationS: 900, headingDeg: 100, speedKn: 9 };
 
   expect(listPeriods([...BEAT, ...BEAT, ...BEAT, reach])).toEqual([]);
