@@ -84,9 +84,9 @@ const config: ExpoConfig = {
 
   plugins: [
     './plugins/withBackgroundExecution',
+    './plugins/withCurrentIntent',
     './plugins/withDatabaseBackup',
     './plugins/withFileTypes',
-    './plugins/withLaunchIntentReset',
     './plugins/withReleaseSigning',
     // A build with the iOS 27 SDK does not launch without the scene lifecycle.
     [

@@ -145,12 +145,16 @@ describe('with the watch apps', () => {
     });
   });
 
-  test("replaces a restored activity's launch intent before Expo reads it", () => {
+  test.each([
+    [
+      'discards a repeated intent before Expo reads it',
+      /LAUNCHED_FROM_HISTORY.*savedInstanceState != null\) setIntent.*super\.onCreate/s,
+    ],
+    ['stores a new intent', /fun onNewIntent\(intent: Intent\) \{\s+setIntent\(intent\)/],
+  ])('the Android activity %s', (_description, expectedSource) => {
     const activityPath = 'android/app/src/main/java/com/luffline/app/MainActivity.kt';
 
-    expect(readTextFile(projectDirectory, activityPath)).toMatch(
-      /fun onCreate.*LAUNCHED_FROM_HISTORY.*savedInstanceState != null.*intent = .*super\.onCreate/s,
-    );
+    expect(readTextFile(projectDirectory, activityPath)).toMatch(expectedSource);
   });
 
   test('gives the Android app the build number', () => {

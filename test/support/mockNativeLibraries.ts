@@ -88,6 +88,8 @@ jest.mock('expo-sensors', () => ({
   },
 }));
 
+jest.mock('expo-sharing', () => ({ getSharedPayloads: () => [] }));
+
 jest.mock('expo-sqlite', () => ({
   async openDatabaseAsync() {
     const { Database } = await mockInitSqlJs();

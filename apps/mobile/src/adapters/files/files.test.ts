@@ -45,6 +45,7 @@ const files = createFilesAdapter();
 
 beforeEach(() => {
   jest.clearAllMocks();
+  jest.mocked(Sharing.getSharedPayloads).mockReturnValue([]);
   mockDisk.clear();
 });
 
@@ -130,13 +131,19 @@ describe('received files', () => {
 
   test('reads only the content URLs from the Android share sheet', async () => {
     mockDisk.set('content://files/primary%3Aa.fit', Buffer.from('log'));
-    jest.mocked(Linking.getInitialURL).mockResolvedValueOnce('luffline://expo-sharing');
     jest
       .mocked(Sharing.getSharedPayloads)
       .mockReturnValue([
         { value: 'content://files/primary%3Aa.fit' },
         { value: 'file:///data/a.db' },
       ]);
+
+    expect(await waitForFiles('android')).toEqual([['a.fit', 'log']]);
+  });
+
+  test('reads a share that reached Android before JavaScript started', async () => {
+    mockDisk.set('content://files/a.fit', Buffer.from('log'));
+    jest.mocked(Sharing.getSharedPayloads).mockReturnValue([{ value: 'content://files/a.fit' }]);
 
     expect(await waitForFiles('android')).toEqual([['a.fit', 'log']]);
   });

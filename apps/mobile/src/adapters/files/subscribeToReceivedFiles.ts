@@ -37,7 +37,9 @@ async function loadFiles(url: string): Promise<PickedFile[]> {
 
 /** Reads the launch URL from where expo-router does. */
 async function getLaunchUrl(): Promise<string | null> {
-  return Platform.OS === 'ios' ? getLinkingURL() : getInitialURL();
+  if (Platform.OS === 'ios') return getLinkingURL();
+  // A share that restores a killed app from Recents leaves its files, but no URL.
+  return getSharedPayloads().length > 0 ? SHARE_SHEET_URL : getInitialURL();
 }
 
 export function subscribeToReceivedFiles(
