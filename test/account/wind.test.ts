@@ -84,3 +84,20 @@ describe.each(['earlier', 'later'])('when the %s of two edits syncs first', (fir
     ).toMatchObject([expectedRecords, expectedRecords]);
   });
 });
+
+test("undoing the removal of a typed wind keeps another phone's wind change", async () => {
+  const phones = [earlierPhone, laterPhone];
+  const { wind } = earlierPhone.services.weather;
+  typeWind(earlierPhone);
+  advanceClocks(server, phones);
+  addWindChange(laterPhone);
+  await syncPhones(laterPhone, earlierPhone);
+  const records = wind.listRecords(sessionId);
+  advanceClocks(server, phones);
+
+  wind.removeRecords(sessionId, [records[0].id]);
+  wind.replaceRecords(sessionId, records);
+  await syncPhones(earlierPhone, laterPhone, earlierPhone);
+
+  expect(wind.listRecords(sessionId)).toMatchObject([TYPED_WIND, { twdDeg: 120 }]);
+});

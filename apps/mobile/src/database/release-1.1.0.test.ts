@@ -174,6 +174,16 @@ describe('a database from version 1.1.0', () => {
     ]);
   });
 
+  test('keeps the clock reading of that change', () => {
+    const accountId = services.account.credentials.getAccountId();
+
+    const [{ version }] = repositories.sync.uploads.listPendingChanges(accountId, 10);
+
+    expect(version.clockReadings).toEqual({
+      1781350200000: { timeMs: 1781350200000, bootTimeMs: 0 },
+    });
+  });
+
   test('keeps the points of the unfinished recording when it is stopped', () => {
     services.recording.recorder.stopRecording();
 

@@ -106,6 +106,17 @@ describe('windFetcher', () => {
     expect(weather.wind.findReading(sessionId)).toEqual({ twdDeg: 10, twsKn: 14 });
   });
 
+  test('keeps a model wind that the sailor saved when a queued fetch completes', async () => {
+    const sessionId = await seedCoveredSession(phone);
+    const [record] = await weather.windFetcher.fetchWind(sessionId, null);
+    weather.wind.saveFetchedWind(sessionId, [{ ...record, twdDeg: 10 }]);
+    await fetchWindOffline(sessionId);
+
+    await drainQueue();
+
+    expect(weather.wind.listRecords(sessionId)).toMatchObject([{ twdDeg: 10 }]);
+  });
+
   test('delivers a fetch that was queued before a recording to that recording', async () => {
     await fetchWindOffline(null);
     const sessionId = await startRecording(phone);
