@@ -22,6 +22,7 @@ test.each([
   ['Was my speed good enough?', 'It takes a polar or a rival’s track'],
   ['Is my tacking angle any good?', 'To judge that angle I need a polar'],
   ['Did I slow down towards the end of race 2?', 'only one leg of each kind'],
+  ['Was my VMG OK?', 'It takes a polar or a rival’s track'],
   ['How was leg 9?', 'I found no such leg. You sailed 6 legs'],
   ['How was race 3?', 'This session has 2 races.'],
   ['How was tack 7?', 'there are 6'],

@@ -111,6 +111,7 @@ test.each([
       'Which leg cost most?',
       'What should I practise?',
       'What went well?',
+      'Was it speed or tactics?',
     ],
   },
 ])(
@@ -131,6 +132,15 @@ test('the fleet debrief shows every value in the answers about a rival', async (
   const questions = ['Where did Tern beat me?', 'Which leg did I lose most to Tern?'];
 
   expect(await listUndisplayedValues(thread, questions, [{ tab: 'gains' }], '/fleet')).toEqual([]);
+});
+
+test('the fleet results show every value in the answer about the finish', async () => {
+  const thread = await launchFleetPhone(server, { Tern: 6.5, Osprey: 5.4, Puffin: 5.2, Skua: 5 });
+  const questions = ['Where did I finish?'];
+
+  expect(await listUndisplayedValues(thread, questions, [{ tab: 'results' }], '/fleet')).toEqual(
+    [],
+  );
 });
 
 test('the debrief shows every value in the answers about losses to a fleet', async () => {

@@ -30,7 +30,7 @@ const watchCommandSchema = z.object({
 });
 
 /** Watch to phone. The phone answers every request with a `PhoneMessage`. */
-export const watchRequestSchema = z.object({
+const watchRequestSchema = z.object({
   version: z.literal(WATCH_PROTOCOL_VERSION),
   /** The watch's monotonic clock, which has an arbitrary origin. */
   sentAtMs: z.int(),
@@ -64,7 +64,7 @@ const phoneStateSchema = z.object({
 });
 
 /** Phone to watch. Every message carries the complete state, so a lost one needs no retry. */
-export const phoneMessageSchema = phoneStateSchema.extend({
+const phoneMessageSchema = phoneStateSchema.extend({
   version: z.literal(WATCH_PROTOCOL_VERSION),
   /** Identifies the phone app's process. `revision` increases within one `launchId`. */
   launchId: z.string(),

@@ -1,7 +1,7 @@
 import { CODE_LIFETIME_MIN } from '../auth/signInCodeService';
 import { escapeHtml, renderLayout } from './renderLayout';
 
-export interface FormState {
+interface FormState {
   email: string;
   errorMessage?: string;
 }

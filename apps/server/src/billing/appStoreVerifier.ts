@@ -17,7 +17,7 @@ import {
   type StorePurchase,
 } from './receiptVerifier';
 
-export interface AppStoreEnvironment {
+interface AppStoreEnvironment {
   /** Apple's library skips signature checks in its other environments. */
   name: Environment.PRODUCTION | Environment.SANDBOX;
   apiClient: AppStoreServerAPIClient;

@@ -10,7 +10,7 @@ export interface Quantity {
   maxIntervalMs: number;
 }
 
-export interface QuantityValue {
+interface QuantityValue {
   /** In the order of the quantity's `variables`. */
   components: number[];
   source: string;

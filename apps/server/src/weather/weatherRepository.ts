@@ -31,7 +31,7 @@ export interface StoredField extends WeatherField {
   id: number;
 }
 
-export interface FieldNode extends GridNode {
+interface FieldNode extends GridNode {
   field: StoredField;
 }
 

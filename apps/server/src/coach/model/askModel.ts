@@ -5,7 +5,7 @@ import { answerQuestionText, composeAnswer } from '../composeAnswer';
 import type { ChatMessage, ChatModel } from './chatModel';
 
 /** The model's whole reply when it cannot answer. */
-export const NO_ANSWER_MARKER = 'NO_ANSWER';
+const NO_ANSWER_MARKER = 'NO_ANSWER';
 
 const INSTRUCTIONS = `You are a racing coach who debriefs a sailor on one recorded sail.
 Use only the notes below for facts about the sail. Quote their values, units and leg names exactly, because the sailor sees the same on screen. Never calculate or invent a value or a fault.
@@ -52,7 +52,7 @@ function quoteText(text: string): string {
 }
 
 /** Earlier answers also come from the client, so all text is quoted inside the one user message. */
-export function createPrompt(request: CoachRequest): ChatMessage[] {
+function createPrompt(request: CoachRequest): ChatMessage[] {
   const lines = [
     ...request.recentTurns.flatMap(({ question, answer }) => [
       `Earlier question: ${quoteText(question)}`,

@@ -39,7 +39,7 @@ const VARIANTS: [pattern: RegExp, replacement: string][] = [
   [/\b(the |my |our )?beats (or|vs) (the |my |our )?runs\b/g, 'upwind or downwind'],
   [/\bhowd\b/g, 'how did'],
   [/\b(how|what|where)s\b/g, '$1 is'],
-  [/\b(beat|run|reach|leg) (to the finish|home)\b/g, 'last $1'],
+  [/\b(?:last |final )?(beat|run|reach|leg) (to the finish|home)\b/g, 'last $1'],
   [/\b(last|final) mark to the finish\b/g, 'last leg'],
   [/\b(start|gun) to the (first|windward|top) mark\b/g, 'first leg'],
   [/\b(?:(?<!difference )between|from) marks? \w+ (?:and|to) (?:mark )?(\w+)/g, 'on leg $1'],

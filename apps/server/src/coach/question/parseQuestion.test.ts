@@ -67,6 +67,7 @@ test.each([
   ['between mark 1 and mark 2', [['legs', null, 2]]],
   ['from the last mark to the finish', [['legs', null, -1]]],
   ['the top mark the second time', [['marks', 'upwind', 2]]],
+  ['the last run to the finish', [['legs', 'downwind', -1]]],
   ['r2', [['races', null, 2]]],
   [
     'races one and two',

@@ -247,7 +247,7 @@ export function answerLegs(scope: Scope, subjectQuantity?: Quantity): Answer {
       isComparison(question) &&
       `You sailed only one ${kind}.`,
     legs.length < referenceCount &&
-      `I found only part of that. ${describeLegList(scope.legs, scope)}`,
+      `I did not find all of those legs. ${describeLegList(scope.legs, scope)}`,
     isAssessed && assessLeg(legs[0], scope),
     ...(kindParagraphs.length > 0 ? kindParagraphs : describeLegs(legs, namedQuantity, scope)),
   );

@@ -133,7 +133,8 @@ function answerQuantity(
     hasLosses && legLosses,
     finding,
   );
-  return types.length === 1 && isAssessed ? addAssessment(answer, types[0], scope) : answer;
+  if (types.length > 1) return addSpeedAssessment(answer, period.statistics.avgPctPolar, scope);
+  return isAssessed ? addAssessment(answer, types[0], scope) : answer;
 }
 
 /** Answers a question about upwind, reaching or downwind sailing as a whole. */
