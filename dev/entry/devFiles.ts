@@ -1,25 +1,9 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { Platform, Share } from 'react-native';
 
-import type { Clock } from '@/ports/clock';
 import type { FilesPort, PickedFile } from '@/ports/files';
 
-import { createMemoryFile, type FakeFiles, type SharedFile } from '../standIns/files';
-
-function downloadFile({ name, mimeType, parts }: SharedFile): void {
-  const link = document.createElement('a');
-  link.href = URL.createObjectURL(new Blob(parts as BlobPart[], { type: mimeType }));
-  link.download = name;
-  link.click();
-  URL.revokeObjectURL(link.href);
-}
-
-async function shareText({ name, parts }: SharedFile): Promise<void> {
-  if (parts.some((part) => typeof part !== 'string')) {
-    throw new Error(`${name} is binary, and the dev entry can share only text on a phone`);
-  }
-  await Share.share({ title: name, message: parts.join('') });
-}
+import type { StandIns } from '../standIns';
+import { createMemoryFile, type SharedFile } from '../standIns/files';
 
 async function pickDocuments(options: { multiple: boolean }): Promise<PickedFile[]> {
   const { assets } = await getDocumentAsync({ ...options, base64: false });
@@ -30,12 +14,15 @@ async function pickDocuments(options: { multiple: boolean }): Promise<PickedFile
   );
 }
 
-/** The system's file picker without react-native-fs, which Expo Go and browsers lack. */
-export function createDevFiles(fakeFiles: FakeFiles, clock: Clock): FilesPort {
+/** The files port without react-native-fs, which Expo Go and browsers lack. */
+export function createDevFiles(
+  { clock, files }: StandIns,
+  exportFile: (file: SharedFile) => Promise<void>,
+): FilesPort {
   return {
     pickFile: async () => (await pickDocuments({ multiple: false })).at(0) ?? null,
     pickFiles: () => pickDocuments({ multiple: true }),
-    subscribeToReceivedFiles: fakeFiles.subscribeToReceivedFiles,
+    subscribeToReceivedFiles: files.subscribeToReceivedFiles,
 
     async shareFile(file, signal) {
       const parts = [];
@@ -44,8 +31,7 @@ export function createDevFiles(fakeFiles: FakeFiles, clock: Clock): FilesPort {
         await clock.yieldToUi();
         if (signal?.aborted) return;
       }
-      if (Platform.OS === 'web') downloadFile({ ...file, parts });
-      else await shareText({ ...file, parts });
+      await exportFile({ ...file, parts });
     },
   };
 }

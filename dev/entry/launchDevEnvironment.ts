@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
+import { Platform } from 'react-native';
 
 import { createAudioAdapter } from '@/adapters/audio';
 import { createIdAdapter } from '@/adapters/ids';
@@ -8,10 +9,6 @@ import { launchServices, type Services } from '@/services/launchServices';
 import { launchPlayback, type Playback } from '../playback/launchPlayback';
 import { createStandIns, type StandIns } from '../standIns';
 import { createAcceleratedClock, type AcceleratedClock } from './acceleratedClock';
-import { createDevFiles } from './devFiles';
-import { createDevPdf } from './devPdf';
-import { loadPlatformPorts } from './loadPlatformPorts';
-import { openDevSqlite } from './openDevSqlite';
 
 export interface DevEnvironment {
   clock: AcceleratedClock;
@@ -29,23 +26,23 @@ function getApiUrl(): string {
 }
 
 export async function launchDevEnvironment(): Promise<DevEnvironment> {
+  const platform = await (Platform.OS === 'web'
+    ? import('./browserPlatform')
+    : import('./expoGoPlatform'));
   const clock = await createAcceleratedClock(AsyncStorage);
   const standIns = createStandIns({
     apiUrl: getApiUrl(),
     clock,
     ids: createIdAdapter(),
-    openSqlite: openDevSqlite,
+    openSqlite: platform.openSqlite,
     preferenceStorage: AsyncStorage,
     tokenStorage: AsyncStorage,
   });
   standIns.crashReporter.subscribe(({ operation, error }) => console.error(operation, error));
-  const files = createDevFiles(standIns.files, clock);
   const services = await launchServices({
     ...standIns,
-    ...(await loadPlatformPorts(standIns.crashReporter)),
+    ...platform.createPorts(standIns),
     audio: createAudioAdapter(standIns.crashReporter),
-    files,
-    pdf: createDevPdf(files),
   });
   const playback = launchPlayback({ clock, services, standIns });
 
