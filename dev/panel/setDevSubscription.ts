@@ -4,7 +4,7 @@ import type { DevEnvironment } from '../entry/launchDevEnvironment';
 
 const DEV_PASSWORD = 'sail-fast';
 
-/** Creates an account, so that this phone's sails stay apart from the shared test logins. */
+/** Creates an account, so that this phone's sessions do not sync to the shared test logins. */
 async function signInToDevAccount({ services, standIns }: DevEnvironment): Promise<void> {
   const { api, auth, credentials } = services.account;
   const { account } = credentials.store.getState();

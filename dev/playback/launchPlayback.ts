@@ -5,7 +5,7 @@ import type { Clock } from '@/ports/clock';
 import type { Services } from '@/services/launchServices';
 
 import type { StandIns } from '../standIns';
-import { scheduleInterval } from '../standIns/scheduleInterval';
+import { scheduleInterval } from '../standIns/clock';
 import { formatNmeaPoint } from '../trackFiles/formatNmea';
 import { emitTrackPoint } from './emitTrackPoint';
 import { createSimulatedSource, type PlaybackSource } from './playbackSource';
@@ -37,7 +37,7 @@ export function launchPlayback({ clock, services, standIns }: PlaybackDependenci
     hasSignal: true,
     isBoatLevel: false,
   }));
-  // A session that a reload interrupted continues from about where it was.
+  // A session that a reload interrupted continues from its elapsed time.
   let offsetMs = recorderStore.getState().elapsedS * 1000;
 
   function playStep(): void {

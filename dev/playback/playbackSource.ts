@@ -23,7 +23,7 @@ export interface PlaybackSource {
 }
 
 const SIMULATED_DURATION_S = 3 * 3600;
-/** Playback replaces the times, so any date will do. */
+/** Playback replaces the times, so the date is arbitrary. */
 const DATE_ANSWERS: ImportAnswers = { date: '2020-01-01', dateOrder: 'dayFirst' };
 
 export function createSimulatedSource(): PlaybackSource {

@@ -5,7 +5,7 @@ import type { Services } from '@/services/launchServices';
 
 import { simulateFleet } from './simulateFleet';
 
-/** Identifies the fleet's boats, whatever they are renamed to. */
+/** Identifies the fleet's boats, also after a rename. */
 const CLASS_NAME = 'Sample fleet';
 /** The first is the sailor's own. */
 const BOAT_NAMES = ['Petrel', 'Avocet', 'Curlew', 'Dunlin', 'Fulmar', 'Gannet', 'Plover', 'Skua'];
@@ -17,7 +17,7 @@ export function hasSampleFleet({ boats }: Pick<ReadOnlyRepositories, 'boats'>): 
   return boats.listBoats().some(({ className }) => className === CLASS_NAME);
 }
 
-/** Stores yesterday's two races as tracks alone, as sailors would send them. */
+/** Stores yesterday's two races as imported tracks, without wind or race records. */
 export async function loadSampleFleet({
   boats,
   ports,

@@ -9,7 +9,7 @@ import { SIMULATOR_POLAR } from '../simulator';
 import { createSeasonPlan, type SessionPlan } from './seasonPlan';
 import { simulateSession } from './simulateSession';
 
-/** Identifies the sample boats, whatever they are renamed to. */
+/** Identifies the sample boats, also after a rename. */
 const CLASS_NAME = 'Sample class';
 const START_HOUR_UTC = 11;
 const SEASON_PLAN = createSeasonPlan();
@@ -41,7 +41,7 @@ export function listMissingPlans(repositories: ReadOnlyRepositories): SessionPla
   });
 }
 
-function createMissingBoat({ boats, polars, repositories }: Services, isRival: boolean): Boat {
+function findOrCreateBoat({ boats, polars, repositories }: Services, isRival: boolean): Boat {
   if (!findSampleBoat(repositories, isRival)) {
     const name = isRival ? 'Tern' : 'Sandpiper';
     const boatId = boats.createBoat({ name, className: CLASS_NAME, hullType: 'keelboat', isRival });
@@ -86,8 +86,8 @@ function saveSession(
  */
 export async function loadSampleSeason(services: Services): Promise<void> {
   const { repositories, sessions, settingsStore } = services;
-  const ownBoat = createMissingBoat(services, false);
-  const rivalBoat = createMissingBoat(services, true);
+  const ownBoat = findOrCreateBoat(services, false);
+  const rivalBoat = findOrCreateBoat(services, true);
   settingsStore.setState({ activeBoatId: ownBoat.id });
 
   for (const plan of SEASON_PLAN) {

@@ -33,7 +33,7 @@ const FAULTS: SimulationFaults[] = [
   { slowTacksFrom: 'port', overstandDeg: 12 },
 ];
 
-/** The rival is slower in a straight line and makes no mistakes, so the lead changes. */
+/** The rival is slower in a straight line and has no faults, so the lead changes. */
 const RIVAL_OVERRIDES = {
   name: 'Tern’s championship',
   isRival: true,

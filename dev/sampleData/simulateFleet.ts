@@ -2,7 +2,7 @@ import type { SimulationFaults } from '../simulator';
 import { createNormalSource } from '../simulator/random';
 import { simulateRace, type SimulatedRace } from './simulateSession';
 
-/** Successive boats make these mistakes, so that each loses for another reason. */
+/** Assigned to the boats in rotation, so that their losses have different causes. */
 const FAULTS: SimulationFaults[] = [
   { slowTacksFrom: 'both' },
   {},

@@ -5,7 +5,7 @@ import {
   normalizeSignedDeg,
 } from '@luffline/core';
 
-import { getPolarSpeedKn } from './performance';
+import { getPolarSpeedKn } from './polar';
 import { createCorrelatedSource, type RandomSource } from './random';
 import type { BoatState, CourseWind, SimulationFaults, SimulationOptions } from './types';
 

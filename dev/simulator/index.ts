@@ -1,3 +1,3 @@
+export { SIMULATOR_POLAR } from './polar';
 export { runSimulation } from './runSimulation';
-export { SIMULATOR_POLAR } from './simulatorPolar';
-export type { SimulationFaults, SimulationOptions, Simulation } from './types';
+export type { Simulation, SimulationFaults, SimulationOptions } from './types';

@@ -50,11 +50,12 @@ test('slows only the tacks from the side with the fault', () => {
   expect(Math.min(...listTackMinimaKn(simulation, 'starboard'))).toBeGreaterThan(3.5);
 });
 
-test.each([{ slowTacksFrom: 'both' }, { sailingLowDeg: 10 }, { overstandDeg: 20 }])(
-  'reaches the windward mark later with the fault %j',
-  (faults) => {
-    expect(runSimulation({ faults }).roundings[0].t).toBeGreaterThan(
-      runSimulation().roundings[0].t,
-    );
-  },
-);
+test.each([
+  [{ slowTacksFrom: 'both' }, 24],
+  [{ sailingLowDeg: 10 }, 59],
+  [{ overstandDeg: 20 }, 23],
+])('the fault %j delays the first rounding by %i s', (faults, expectedDelayS) => {
+  const delayMs = runSimulation({ faults }).roundings[0].t - runSimulation().roundings[0].t;
+
+  expect(delayMs / 1000).toBe(expectedDelayS);
+});

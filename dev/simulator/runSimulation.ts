@@ -1,8 +1,8 @@
 import { classifyTackSide, normalizeDeg } from '@luffline/core';
 
-import { BOAT_END, createCourseProjection, MARKS, PIN_END } from './course';
+import { BOAT_END, calculateCourseWind, createCourseProjection, MARKS, PIN_END } from './course';
 import { createDynamics, type AdvanceBoat } from './dynamics';
-import { getPolarSpeedKn } from './performance';
+import { getPolarSpeedKn } from './polar';
 import { createNormalSource } from './random';
 import { createSensors } from './sensors';
 import { createTactics, getPreStartTwaDeg, PRE_START_DURATION_S } from './tactics';
@@ -15,7 +15,6 @@ import type {
   Simulation,
   TrueManoeuvre,
 } from './types';
-import { calculateCourseWind } from './wind';
 
 const DEFAULT_OPTIONS: SimulationOptions = {
   seed: 1,

@@ -1,7 +1,7 @@
 import { normalizeSignedDeg, RADIANS_PER_DEG } from '@luffline/core';
 
 import { MARKS } from './course';
-import { getBestTwaDeg } from './performance';
+import { getBestTwaDeg } from './polar';
 import type { BoatState, CourseWind, MarkName, SimulationOptions } from './types';
 
 export const PRE_START_DURATION_S = 120;

@@ -1,4 +1,4 @@
-import type { Clock } from '@/ports/clock';
+import type { CancelTimeout, Clock } from '@/ports/clock';
 
 export interface ManualClock extends Clock {
   /** Moves time forward, and runs each timeout that falls due at its own time. */
@@ -42,4 +42,21 @@ export function createManualClock(startMs: number): ManualClock {
       for (const timeout of timeouts) timeout.dueMs += stepMs;
     },
   };
+}
+
+/** Calls `callback` repeatedly on `clock`, until the returned function is called. */
+export function scheduleInterval(
+  clock: Clock,
+  callback: () => void,
+  getDelayMs: () => number,
+): CancelTimeout {
+  let cancelTimeout = clock.scheduleTimeout(handleTimeout, getDelayMs());
+
+  function handleTimeout(): void {
+    // Scheduled first, so that `callback` can cancel it.
+    cancelTimeout = clock.scheduleTimeout(handleTimeout, getDelayMs());
+    callback();
+  }
+
+  return () => cancelTimeout();
 }

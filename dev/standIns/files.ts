@@ -1,6 +1,6 @@
 import { concatenateBytes } from '@luffline/core';
 
-import type { FilesPort, OutputFile, PickedFile } from '@/ports/files';
+import type { FilesPort, OutputFile, PdfDocument, PdfPort, PickedFile } from '@/ports/files';
 
 import { createEmitter } from './emitter';
 
@@ -64,6 +64,20 @@ export function createFakeFiles(): FakeFiles {
     async shareFile(file, signal) {
       const parts = [...file.parts];
       if (!signal?.aborted) sharedFiles.push({ ...file, parts });
+    },
+  };
+}
+
+export interface FakePdf extends PdfPort {
+  sharedDocuments: PdfDocument[];
+}
+
+export function createFakePdf(): FakePdf {
+  const sharedDocuments: PdfDocument[] = [];
+  return {
+    sharedDocuments,
+    async sharePdf(document) {
+      sharedDocuments.push(document);
     },
   };
 }

@@ -1,20 +1,28 @@
 import type { Ports } from '@/ports';
+import type { PagerComponent } from '@/ports/views';
 
-import { createFakeAppState, type FakeAppState } from './appState';
 import { createFakeAudio, type FakeAudio } from './audio';
-import { createFakeBackground, type FakeBackground } from './background';
 import { createFakeBilling, type FakeBilling } from './billing';
 import { createFakeCrashReporter, type FakeCrashReporter } from './crashReporter';
-import { createFakeFiles, type FakeFiles } from './files';
+import {
+  createFakeAppState,
+  createFakeNetwork,
+  type FakeAppState,
+  type FakeNetwork,
+} from './deviceStatus';
+import { createFakeFiles, createFakePdf, type FakeFiles, type FakePdf } from './files';
 import { createFakeHaptics, type FakeHaptics } from './haptics';
 import { createFakeKeepAwake, type FakeKeepAwake } from './keepAwake';
-import { createFakeLocation, type FakeLocation } from './location';
-import { createFakeMotion, type FakeMotion } from './motion';
-import { createFakeNetwork, type FakeNetwork } from './network';
 import { createFakeNotifications, type FakeNotifications } from './notifications';
-import { SinglePagePager } from './pager';
-import { createFakePdf, type FakePdf } from './pdf';
 import { createFakePermissions, type FakePermissions } from './permissions';
+import {
+  createFakeBackground,
+  createFakeLocation,
+  createFakeMotion,
+  type FakeBackground,
+  type FakeLocation,
+  type FakeMotion,
+} from './sensors';
 import { createFakeSockets, type FakeSockets } from './sockets';
 import { createFakeWatch, type FakeWatch } from './watch';
 
@@ -43,6 +51,9 @@ export interface StandIns extends Ports {
   sockets: FakeSockets;
   watch: FakeWatch;
 }
+
+/** Renders only the current page, and needs no React Native runtime. */
+const SinglePagePager: PagerComponent = ({ children, pageIndex }) => children[pageIndex];
 
 export function createStandIns(hostPorts: HostPorts): StandIns {
   const device = {

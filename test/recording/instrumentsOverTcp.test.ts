@@ -1,14 +1,14 @@
-import { createNodeSockets } from '@luffline/dev/nmea/nodeSockets';
+import { connect } from 'node:net';
+
 import { addInstrumentChannels } from '@luffline/dev/nmea/simulateInstruments';
 import { startNmeaServer } from '@luffline/dev/nmea/startNmeaServer';
 import { runSimulation } from '@luffline/dev/simulator';
 import { formatNmeaPoint, formatSentence } from '@luffline/dev/trackFiles/formatNmea';
 
-import { START_T } from '@test/support/buildTrack';
 import { connectInstruments, INSTRUMENT_TEXT } from '@test/support/instruments';
-import { launchTestPhone } from '@test/support/launchTestPhone';
 import { parsePoints } from '@test/support/parseTrackText';
 import { flushPromises, playStraightTrack, startRecording } from '@test/support/recordTrack';
+import { launchPhoneWithoutTimeouts } from '@test/support/runTimer';
 
 const EXPECTED_CHANNELS = { headingDeg: 40, stwKn: 5.5, heelDeg: 15, twdDeg: 0, twsKn: 12 };
 const INSTRUMENT_CHANNELS = ['headingDeg', 'heelDeg', 'pitchDeg', 'stwKn', 'twdDeg', 'twsKn'];
@@ -26,23 +26,17 @@ async function waitUntil(isMet) {
   }
 }
 
+/** Real TCP sockets. Each event is added to `counts` after the app's listener has handled it. */
 function createCountingSockets(counts) {
   return {
-    openSocket: (address, listener) =>
-      createNodeSockets().openSocket(address, {
-        onConnect() {
-          listener.onConnect();
-          counts.connectCount += 1;
-        },
-        onData(text) {
-          listener.onData(text);
-          counts.byteCount += text.length;
-        },
-        onClose() {
-          listener.onClose();
-          counts.closeCount += 1;
-        },
-      }),
+    openSocket(address, { onConnect, onData, onClose }) {
+      const socket = connect(address, onConnect).setEncoding('latin1');
+      socket.on('data', onData).on('error', onClose).on('close', onClose);
+      socket.on('connect', () => (counts.connectCount += 1));
+      socket.on('data', (text) => (counts.byteCount += text.length));
+      socket.on('close', () => (counts.closeCount += 1));
+      return () => void socket.destroy();
+    },
   };
 }
 
@@ -77,13 +71,7 @@ function recordPoint() {
 beforeEach(async () => {
   server = await startNmeaServer();
   socketEvents = { connectCount: 0, byteCount: 0, closeCount: 0 };
-  phone = null;
-  const clock = {
-    getTimeMs: () => phone?.clock.getTimeMs() ?? START_T,
-    scheduleTimeout: () => () => {},
-    yieldToUi: () => new Promise(() => {}),
-  };
-  phone = await launchTestPhone({ ports: { clock, sockets: createCountingSockets(socketEvents) } });
+  phone = await launchPhoneWithoutTimeouts({ sockets: createCountingSockets(socketEvents) });
   sessionId = await startRecording(phone);
   phone.standIns.appState.setForeground(false);
   await connectInstruments(phone, server.address);

@@ -1,5 +1,5 @@
 import { runSimulation } from '@luffline/dev/simulator';
-import { createFakeAppState } from '@luffline/dev/standIns/appState';
+import { createFakeAppState } from '@luffline/dev/standIns/deviceStatus';
 import { createFakeNotifications } from '@luffline/dev/standIns/notifications';
 import fc from 'fast-check';
 

@@ -1,3 +1,5 @@
+import type { Ports } from '@/ports';
+
 import { START_T } from './buildTrack';
 import { launchTestPhone, type TestPhone } from './launchTestPhone';
 
@@ -28,13 +30,13 @@ export function listCueTimesS({ services, standIns }: TestPhone) {
 }
 
 /** The app's timeouts never fire, as on a locked Android phone. Native ticks still do. */
-export async function launchPhoneWithoutTimeouts() {
+export async function launchPhoneWithoutTimeouts(ports: Partial<Ports> = {}) {
   const clock = {
     getTimeMs: () => START_T,
     scheduleTimeout: () => () => {},
-    yieldToUi: async () => {},
+    yieldToUi: () => new Promise<void>(() => {}),
   };
-  const phone = await launchTestPhone({ ports: { clock } });
+  const phone = await launchTestPhone({ ports: { ...ports, clock } });
   clock.getTimeMs = phone.clock.getTimeMs;
   return phone;
 }

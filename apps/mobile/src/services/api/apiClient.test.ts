@@ -1,4 +1,4 @@
-import { createFakeNetwork } from '@luffline/dev/standIns/network';
+import { createFakeNetwork } from '@luffline/dev/standIns/deviceStatus';
 import { startHttpServer } from '@luffline/server/src/http/startHttpServer';
 import express from 'express';
 import { z } from 'zod';

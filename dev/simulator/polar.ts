@@ -1,4 +1,4 @@
-import type { PolarGrid } from '@luffline/core';
+import { clampValue, createPolarLookup, type PolarGrid, type VmgDirection } from '@luffline/core';
 
 /** The polar of the simulated boat, a fictional 7 m keelboat that beats at 40° and runs at 150°. */
 export const SIMULATOR_POLAR: PolarGrid = {
@@ -18,3 +18,19 @@ export const SIMULATOR_POLAR: PolarGrid = {
     [1.1, 2.3, 3.3, 4.1, 4.8, 5.3, 5.8, 6.2, 7.0, 8.1, 9.1],
   ],
 };
+
+const POLAR_LOOKUP = createPolarLookup(SIMULATOR_POLAR);
+const MIN_TWS_KN = Math.min(...SIMULATOR_POLAR.twsBins);
+const MAX_TWS_KN = Math.max(...SIMULATOR_POLAR.twsBins);
+
+/** Returns 0 without wind, and at an angle too close to the wind. */
+export function getPolarSpeedKn(twsKn: number, twaDeg: number): number {
+  return POLAR_LOOKUP.getTarget(Math.min(twsKn, MAX_TWS_KN), twaDeg)?.speedKn ?? 0;
+}
+
+export function getBestTwaDeg(twsKn: number, direction: VmgDirection): number {
+  const clampedTwsKn = clampValue(twsKn, MIN_TWS_KN, MAX_TWS_KN);
+  const target = POLAR_LOOKUP.getVmgTarget(clampedTwsKn, direction);
+  if (!target) throw new Error(`SIMULATOR_POLAR has no ${direction} target at twsKn ${twsKn}`);
+  return target.twaDeg;
+}
