@@ -6,9 +6,9 @@ import { runSimulation } from '@luffline/dev/simulator';
 import { formatNmeaPoint, formatSentence } from '@luffline/dev/trackFiles/formatNmea';
 
 import { connectInstruments, INSTRUMENT_TEXT } from '@test/support/instruments';
+import { launchTestPhone } from '@test/support/launchTestPhone';
 import { parsePoints } from '@test/support/parseTrackText';
 import { flushPromises, playStraightTrack, startRecording } from '@test/support/recordTrack';
-import { launchPhoneWithoutTimeouts } from '@test/support/runTimer';
 
 const EXPECTED_CHANNELS = { headingDeg: 40, stwKn: 5.5, heelDeg: 15, twdDeg: 0, twsKn: 12 };
 const INSTRUMENT_CHANNELS = ['headingDeg', 'heelDeg', 'pitchDeg', 'stwKn', 'twdDeg', 'twsKn'];
@@ -67,11 +67,11 @@ function recordPoint() {
   return listPoints().at(-1);
 }
 
-// The phone is locked, and none of the app's timeouts ever fires.
 beforeEach(async () => {
   server = await startNmeaServer();
   socketEvents = { connectCount: 0, byteCount: 0, closeCount: 0 };
-  phone = await launchPhoneWithoutTimeouts({ sockets: createCountingSockets(socketEvents) });
+  const ports = { sockets: createCountingSockets(socketEvents) };
+  phone = await launchTestPhone({ ports, areTimeoutsSuspended: true });
   sessionId = await startRecording(phone);
   phone.standIns.appState.setForeground(false);
   await connectInstruments(phone, server.address);

@@ -1,7 +1,7 @@
 import { runSimulation } from '@luffline/dev/simulator';
 
+import { launchTestPhone } from '@test/support/launchTestPhone';
 import { flushPromises, startRecording } from '@test/support/recordTrack';
-import { launchPhoneWithoutTimeouts } from '@test/support/runTimer';
 
 const LEVEL_ATTITUDE = { heelDeg: 0, pitchDeg: 0, magneticHeadingDeg: 0 };
 
@@ -20,7 +20,7 @@ beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 
 afterEach(() => jest.useRealTimers());
 
 test('six hours locked, with no screen and no timers, store 21,600 points with heel', async () => {
-  const phone = await launchPhoneWithoutTimeouts();
+  const phone = await launchTestPhone({ areTimeoutsSuspended: true });
   const { recording, repositories } = phone.services;
   const sessionId = await startRecording(phone);
   phone.standIns.motion.emitAttitude(LEVEL_ATTITUDE);

@@ -7,6 +7,7 @@ import { createMemoryStorage } from '@luffline/dev/standIns/storage';
 import initSqlJs, { type Database } from 'sql.js';
 
 import type { Ports } from '@/ports';
+import type { Clock } from '@/ports/clock';
 import { launchServices, type Services } from '@/services/launchServices';
 
 import { START_T } from './buildTrack';
@@ -29,6 +30,8 @@ interface TestPhoneOptions {
   /** Defaults to `START_T`. */
   startMs?: number;
   ports?: Partial<Ports>;
+  /** The app's timeouts never fire, as on a locked Android phone. Native ticks still do. */
+  areTimeoutsSuspended?: boolean;
   /** SQL that fills the database before the first launch. */
   databaseDump?: string;
 }
@@ -37,6 +40,10 @@ interface Disk {
   database: Database;
   preferences: Map<string, string>;
   tokens: Map<string, string>;
+}
+
+function suspendTimeouts(clock: Clock): Clock {
+  return { ...clock, scheduleTimeout: () => () => {}, yieldToUi: () => new Promise(() => {}) };
 }
 
 async function launchProcess(disk: Disk, options: TestPhoneOptions): Promise<TestPhone> {
@@ -53,9 +60,10 @@ async function launchProcess(disk: Disk, options: TestPhoneOptions): Promise<Tes
     preferenceStorage: createMemoryStorage(disk.preferences),
     tokenStorage: createMemoryStorage(disk.tokens),
   });
+  const appClock = options.areTimeoutsSuspended ? suspendTimeouts(clock) : clock;
 
   return {
-    services: await launchServices({ ...standIns, ...options.ports }),
+    services: await launchServices({ ...standIns, clock: appClock, ...options.ports }),
     standIns,
     clock,
     sqlite: disk.database,

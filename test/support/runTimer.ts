@@ -1,7 +1,4 @@
-import type { Ports } from '@/ports';
-
-import { START_T } from './buildTrack';
-import { launchTestPhone, type TestPhone } from './launchTestPhone';
+import type { TestPhone } from './launchTestPhone';
 
 export const FINAL_MINUTE_CUES_S = [60, 50, 40, 30, 20, 10, 9, 8, 7, 6, 5, 4, 3, 2, 1, 0];
 export const THREE_MINUTE_CUES_S = [180, 120, ...FINAL_MINUTE_CUES_S];
@@ -27,16 +24,4 @@ export function listPlayedSounds({ standIns }: TestPhone) {
 export function listCueTimesS({ services, standIns }: TestPhone) {
   const gunT = services.start.timer.store.getState().gunT as number;
   return standIns.audio.playbacks.map(({ t }) => (gunT - t) / 1000);
-}
-
-/** The app's timeouts never fire, as on a locked Android phone. Native ticks still do. */
-export async function launchPhoneWithoutTimeouts(ports: Partial<Ports> = {}) {
-  const clock = {
-    getTimeMs: () => START_T,
-    scheduleTimeout: () => () => {},
-    yieldToUi: () => new Promise<void>(() => {}),
-  };
-  const phone = await launchTestPhone({ ports: { ...ports, clock } });
-  clock.getTimeMs = phone.clock.getTimeMs;
-  return phone;
 }

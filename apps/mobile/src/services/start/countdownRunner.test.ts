@@ -3,7 +3,6 @@ import fc from 'fast-check';
 import { launchTestPhone, type TestPhone } from '@test/support/launchTestPhone';
 import {
   getRemainingS,
-  launchPhoneWithoutTimeouts,
   listCueTimesS,
   listPlayedSounds,
   startTimer,
@@ -79,7 +78,7 @@ describe('cues', () => {
 describe('on a locked phone whose timeouts never fire', () => {
   /** Runs 3-2-1-0 for 182 s on native ticks alone, which cycle through `tickDelaysMs`. */
   async function runOnNativeTicks(tickDelaysMs: number[]) {
-    const phone = await launchPhoneWithoutTimeouts();
+    const phone = await launchTestPhone({ areTimeoutsSuspended: true });
     let tickCount = 0;
     phone.standIns.background.setTickDelay(() => tickDelaysMs[tickCount++ % tickDelaysMs.length]);
     await startTimer(phone);

@@ -6,7 +6,6 @@ import { flushPromises, playStraightTrack, startRecording } from '@test/support/
 import {
   FINAL_MINUTE_CUES_S,
   getRemainingS,
-  launchPhoneWithoutTimeouts,
   listCueTimesS,
   listPlayedSounds,
   startTimer,
@@ -169,7 +168,7 @@ describe('background execution', () => {
   });
 
   test('stopping the recording leaves a locked timer running', async () => {
-    const phone = await launchPhoneWithoutTimeouts();
+    const phone = await launchTestPhone({ areTimeoutsSuspended: true });
     await startRecording(phone);
     await startTimer(phone);
     phone.standIns.appState.setForeground(false);
