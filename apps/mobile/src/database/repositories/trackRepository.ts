@@ -1,10 +1,4 @@
-import {
-  decodeTrackChunk,
-  encodeTrack,
-  joinRuns,
-  type TrackChunk,
-  type TrackPoint,
-} from '@luffline/core';
+import { decodeTrackChunk, joinRuns, type TrackChunk, type TrackPoint } from '@luffline/core';
 import { and, count, eq, getTableColumns, gte, sql, type SQL } from 'drizzle-orm';
 
 import { packColumns } from '../integerColumns';
@@ -19,15 +13,18 @@ interface ChunkKey {
 export interface TrackRepository {
   /** Commits one fix immediately and re-runs no screen's query. A repeated `t` is ignored. */
   appendPoint(sessionId: string, trackPoint: TrackPoint): void;
-  /** Atomically moves the appended points into chunks, and returns the whole track. */
-  finalizeTrack(sessionId: string): TrackPoint[];
+  /** Atomically replaces the appended points, and any stored chunks, with the whole track's `chunks`. */
+  finalizeTrack(sessionId: string, chunks: PackedChunk[]): void;
   /** Stores a complete track, such as an imported one. */
   insertChunks(sessionId: string, chunks: TrackChunk[]): void;
   /** Like `insertChunks`, for a caller that has packed a long track in steps. */
   insertPackedChunks(sessionId: string, chunks: PackedChunk[]): void;
   /** Reads each chunk only when the iteration reaches it. */
   listChunks(sessionId: string): Iterable<TrackChunk>;
+  findChunk(key: ChunkKey): TrackChunk | undefined;
   countChunks(sessionId: string): number;
+  /** The length of `listPoints`, without reading a point. */
+  countPoints(sessionId: string): number;
   /** The session's points in time order, whether or not its track is finalized. */
   listPoints(sessionId: string): TrackPoint[];
   /** The points of a recording in progress from `startT` on. Reads no earlier point. */
@@ -134,6 +131,7 @@ export function createTrackRepository({
 
     appendPoint: (sessionId, trackPoint) => void appendStatement.run({ ...trackPoint, sessionId }),
     listChunks,
+    findChunk,
     insertChunks,
     insertPackedChunks,
 
@@ -144,14 +142,25 @@ export function createTrackRepository({
         .where(eq(trackChunks.sessionId, sessionId))
         .all()[0].chunkCount,
 
-    finalizeTrack: (sessionId) =>
+    countPoints(sessionId) {
+      const appendedRows = database
+        .select({ pointCount: count() })
+        .from(trackPoints)
+        .where(eq(sessionIdColumn, sessionId))
+        .all();
+      const chunkRows = database
+        .select({ pointCount: trackChunks.pointCount })
+        .from(trackChunks)
+        .where(eq(trackChunks.sessionId, sessionId))
+        .all();
+      return [...appendedRows, ...chunkRows].reduce((sum, row) => sum + row.pointCount, 0);
+    },
+
+    finalizeTrack: (sessionId, chunks) =>
       runTransaction(() => {
-        // Existing chunks are rewritten, so that a second call loses nothing.
-        const points = listPoints(sessionId);
         database.delete(trackPoints).where(eq(sessionIdColumn, sessionId)).run();
         database.delete(trackChunks).where(eq(trackChunks.sessionId, sessionId)).run();
-        insertChunks(sessionId, encodeTrack(points));
-        return points;
+        insertPackedChunks(sessionId, chunks);
       }),
   };
 }

@@ -9,9 +9,11 @@ const CONTENT_NAME = 'luffline-archive-1.jsonl';
 const GZIP_NAME_OFFSET = 10;
 /** Tracks come out a tenth larger than at the default level, in a third of the time. */
 const COMPRESSION_LEVEL = 3;
+/** The UI can update only between parts, and deflating a whole line takes several frames. */
+const DEFLATE_BYTE_COUNT = 32 * 1024;
 const READ_BYTE_COUNT = 128 * 1024;
 /** Deflate expands at most 1,032 times, so one push allocates at most 9 MB. */
-const PUSH_BYTE_COUNT = 8 * 1024;
+const INFLATE_BYTE_COUNT = 8 * 1024;
 /** About twice the longest possible chunk or polar. */
 const MAX_LINE_LENGTH = 8_000_000;
 
@@ -29,8 +31,11 @@ export function* compressLines(values: Iterable<unknown>): Generator<Uint8Array>
     parts.push(part);
   });
   for (const value of values) {
-    gzip.push(encoder.encode(`${JSON.stringify(value)}\n`));
-    yield* parts.splice(0);
+    const bytes = encoder.encode(`${JSON.stringify(value)}\n`);
+    for (let offset = 0; offset < bytes.length; offset += DEFLATE_BYTE_COUNT) {
+      gzip.push(bytes.subarray(offset, offset + DEFLATE_BYTE_COUNT));
+      yield* parts.splice(0);
+    }
   }
   gzip.push(new Uint8Array(), true);
   yield* parts;
@@ -57,13 +62,13 @@ export function createLineReader(file: PickedFile): LineReader {
     if (compressedBytes.length === 0)
       compressedBytes = await file.readRange(offset, READ_BYTE_COUNT);
     try {
-      gunzip.push(compressedBytes.subarray(0, PUSH_BYTE_COUNT));
+      gunzip.push(compressedBytes.subarray(0, INFLATE_BYTE_COUNT));
     } catch {
       // The data is corrupt. The caller reports that, because the archive's last line is missing.
       return false;
     }
-    compressedBytes = compressedBytes.subarray(PUSH_BYTE_COUNT);
-    offset = Math.min(offset + PUSH_BYTE_COUNT, file.byteCount);
+    compressedBytes = compressedBytes.subarray(INFLATE_BYTE_COUNT);
+    offset = Math.min(offset + INFLATE_BYTE_COUNT, file.byteCount);
     return true;
   }
 

@@ -2,6 +2,7 @@ import type { TrackChunk } from '@luffline/core';
 import type { EntityPayload } from '@luffline/protocol';
 
 import type { Entity } from '@/database/repositories/entityRepository';
+import type { PackedChunk } from '@/database/schema';
 
 import type { ServiceContext } from '../context';
 import { createTrackFingerprint, findSessionWithTrack } from '../sessions/trackFingerprint';
@@ -11,7 +12,9 @@ export interface ArchivedSession {
   entityId: string;
   payload: EntityPayload<'session'>;
   records: Entity[];
-  chunks: TrackChunk[];
+  chunks: PackedChunk[];
+  /** The first and last of `chunks` before packing, from which the fingerprint is created. */
+  endChunks: TrackChunk[];
 }
 
 /**
@@ -102,8 +105,14 @@ export function createArchiveRestorer({
     matchedBoats.forEach(completeBoat);
   }
 
-  function restoreSession({ entityId, payload, records, chunks }: ArchivedSession): boolean {
-    const fingerprint = createTrackFingerprint(chunks);
+  function restoreSession({
+    entityId,
+    payload,
+    records,
+    chunks,
+    endChunks,
+  }: ArchivedSession): boolean {
+    const fingerprint = createTrackFingerprint(endChunks);
     const duplicate = findSessionWithTrack({ ...payload, fingerprint }, storedSessions, tracks);
     if (duplicate?.deletedAt === null) return false;
     runTransaction(() => {
@@ -114,7 +123,7 @@ export function createArchiveRestorer({
         { ...payload, id, boatId, chunkCount: null, state: 'finished' },
         { isBackdated: true },
       );
-      tracks.insertChunks(id, chunks);
+      tracks.insertPackedChunks(id, chunks);
       records.forEach(insertEntity);
     });
     return true;

@@ -1,10 +1,12 @@
-import { CodedError } from '@luffline/core';
+import { CodedError, type TrackChunk } from '@luffline/core';
 import { ENTITY_RULES, type EntityPayload } from '@luffline/protocol';
 
 import type { Entity } from '@/database/repositories/entityRepository';
+import { packTrackChunk } from '@/database/repositories/trackRepository';
 import type { PickedFile } from '@/ports/files';
 
 import type { ServiceContext } from '../context';
+import { createYieldThrottle } from '../runWithYields';
 import { createLineReader, isArchiveFile } from './archiveFile';
 import { parseArchiveLine, type ArchiveLine } from './archiveLines';
 import { createArchiveRestorer, type ArchivedSession } from './archiveRestorer';
@@ -22,12 +24,15 @@ export interface ArchiveImportResult {
   isComplete: boolean;
 }
 
-/** A yield costs a frame, and a line is at most one hour of a track. */
-const LINES_PER_YIELD = 8;
 /** Bounds the text of one session, which is held in memory: about a month of instrument data. */
 const MAX_SESSION_TEXT_LENGTH = 150_000_000;
 /** Ends the import of a file that is mostly invalid lines. */
 const MAX_INVALID_PART_COUNT = 1000;
+
+function addChunk(session: ArchivedSession, chunk: TrackChunk): void {
+  session.chunks.push(packTrackChunk(chunk));
+  session.endChunks = [session.endChunks.at(0) ?? chunk, chunk];
+}
 
 /** Stores each whole session in its own transaction, so an interrupted import can be repeated. */
 export async function importArchive(
@@ -68,11 +73,11 @@ export async function importArchive(
       storeBufferedLines();
       result.isComplete = invalidPartCount === 0;
     } else if ('columns' in line) {
-      session?.chunks.push(line.columns);
+      if (session) addChunk(session, line.columns);
     } else if (line.entityType === 'session') {
       storeBufferedLines();
       const payload = line.payload as EntityPayload<'session'>;
-      session = { entityId: line.entityId, payload, records: [], chunks: [] };
+      session = { entityId: line.entityId, payload, records: [], chunks: [], endChunks: [] };
     } else if (ENTITY_RULES[line.entityType].parentType !== 'session') {
       sharedEntities.push(line);
       sharedEntityIds.add(line.entityId);
@@ -81,18 +86,20 @@ export async function importArchive(
     }
   }
 
-  for (let lineIndex = 0; !signal.aborted; lineIndex += 1) {
+  const yieldIfDue = createYieldThrottle(context.ports.clock, () =>
+    onProgress(reader.getReadFraction()),
+  );
+  while (!signal.aborted) {
     const text = await reader.readLine();
     if (text === null || bufferedTextLength > MAX_SESSION_TEXT_LENGTH) break;
     bufferedTextLength += text.length;
+    await yieldIfDue();
     const line = parseArchiveLine(text);
+    await yieldIfDue();
     if (line && hasParent(line)) handleLine(line);
     else invalidPartCount += 1;
     if (invalidPartCount > MAX_INVALID_PART_COUNT) break;
-    if (lineIndex % LINES_PER_YIELD === 0) {
-      onProgress(reader.getReadFraction());
-      await context.ports.clock.yieldToUi();
-    }
+    await yieldIfDue();
   }
   storeBufferedLines();
   return result;

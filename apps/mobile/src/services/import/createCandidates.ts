@@ -1,5 +1,7 @@
 import {
+  decodeTrackChunk,
   encodeTrackChunk,
+  joinRuns,
   mapInSteps,
   MAX_CHUNK_POINT_COUNT,
   splitByDuration,
@@ -71,13 +73,24 @@ export function* createCandidates(
   const hasSeveralEntries = new Set(importedTracks.map(({ entryName }) => entryName)).size > 1;
   const storedOutlines = new Map<string, TrackPoint[]>();
 
-  function listRelatedSessions(outline: TrackPoint[], relation: TrackRelation): Session[] {
-    return activeSessions.filter(({ id, startedAt, endedAt }) => {
-      if (outline[outline.length - 1].t < startedAt || (endedAt ?? 0) < outline[0].t) return false;
-      const storedOutline = storedOutlines.get(id) ?? createOutline(tracks.listPoints(id));
+  function* loadOutline(sessionId: string): Steps<TrackPoint[]> {
+    const parts = yield* mapInSteps(tracks.listChunks(sessionId), (chunk) =>
+      createOutline(decodeTrackChunk(chunk)),
+    );
+    return joinRuns(parts);
+  }
+
+  function* listRelatedSessions(outline: TrackPoint[], relation: TrackRelation): Steps<Session[]> {
+    const relatedSessions: Session[] = [];
+    for (const session of activeSessions) {
+      const { id, startedAt, endedAt } = session;
+      if (outline[outline.length - 1].t < startedAt || (endedAt ?? 0) < outline[0].t) continue;
+      const storedOutline = storedOutlines.get(id) ?? (yield* loadOutline(id));
       storedOutlines.set(id, storedOutline);
-      return compareTracks(outline, storedOutline) === relation;
-    });
+      if (compareTracks(outline, storedOutline) === relation) relatedSessions.push(session);
+      yield;
+    }
+    return relatedSessions;
   }
 
   const candidates: ImportCandidate[] = [];
@@ -90,7 +103,9 @@ export function* createCandidates(
       fingerprint: createTrackFingerprint(chunks),
     };
     const identicalSession = findSessionWithTrack(identity, allSessions, tracks);
-    const session = identicalSession ?? listRelatedSessions(outline, 'sameSession').at(0) ?? null;
+    const session =
+      identicalSession ?? (yield* listRelatedSessions(outline, 'sameSession')).at(0) ?? null;
+    const concurrentSessions = yield* listRelatedSessions(outline, 'differentBoats');
 
     candidates.push({
       ...identity,
@@ -102,7 +117,7 @@ export function* createCandidates(
       details,
       boatKey: [fileId, entryName, boatIndex].join('/'),
       fleetKey: boatIndex === null ? null : fileId,
-      concurrentBoatIds: listRelatedSessions(outline, 'differentBoats').map(({ boatId }) => boatId),
+      concurrentBoatIds: concurrentSessions.map(({ boatId }) => boatId),
       eventBoatIds: activeSessions
         .filter((other) => areInSameEvent(identity, other))
         .map(({ boatId }) => boatId),

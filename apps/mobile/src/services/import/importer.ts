@@ -58,25 +58,26 @@ export function createImporter(
     }));
   }
 
-  /** Yields to the UI, and resolves to false when the file has been discarded meanwhile. */
-  async function reportProgress(fileId: string, readFraction: number): Promise<boolean> {
+  function reportProgress(readFraction: number): void {
     // Each update renders the screen, and the bar cannot show less than one per cent.
     if (Math.abs(readFraction - store.getState().readFraction) >= 0.01)
       store.setState({ readFraction });
-    await clock.yieldToUi();
-    return store.getState().files.some(({ id }) => id === fileId);
   }
 
   /** Resolves to null when the file has been discarded. */
   async function readFile(importFile: ImportFile): Promise<FileOutcome | null> {
     if (await isArchiveFile(importFile.file)) return { status: 'archive' };
-    const fileContent = await readTrackFile(dependencies, importFile, (fraction) =>
-      reportProgress(importFile.id, fraction),
-    );
+    const isCancelled = (): boolean =>
+      store.getState().files.every(({ id }) => id !== importFile.id);
+    const fileContent = await readTrackFile(dependencies, importFile, {
+      isCancelled,
+      onProgress: reportProgress,
+    });
     if (!fileContent) return null;
 
     for (const candidate of fileContent.candidates) {
-      if (!(await reportProgress(importFile.id, 1))) return null;
+      await clock.yieldToUi();
+      if (isCancelled()) return null;
       store.setState(({ candidates }) => ({ candidates: appendCandidate(candidates, candidate) }));
     }
     return { status: 'read', report: fileContent.report };

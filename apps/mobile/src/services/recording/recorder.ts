@@ -18,6 +18,7 @@ import type { WeatherServices } from '../weather';
 import { finishSession } from './finishSession';
 import type { ReleaseLease, SensorLeaseManager } from './sensorLeaseManager';
 import { createSessionName } from './sessionName';
+import { createTrackPacker, type TrackPacker } from './trackPacker';
 import { createTrackProgress, type TrackProgress } from './trackProgress';
 import { createTrackWriter, type TrackWriter } from './trackWriter';
 
@@ -51,6 +52,7 @@ interface Recording {
   sessionId: string;
   pauseReason: PauseReason | null;
   progress: TrackProgress;
+  packer: TrackPacker;
   writer: TrackWriter;
   releaseEntitlementLease(): void;
 }
@@ -85,10 +87,12 @@ export function launchRecorder(dependencies: RecorderDependencies): Recorder {
     { id, startedAt }: SessionStart,
     pauseReason: PauseReason | null,
   ): Recording {
+    const storedPoints = repositories.tracks.listPoints(id);
     return {
       sessionId: id,
       pauseReason,
-      progress: createTrackProgress(repositories.tracks.listPoints(id)),
+      progress: createTrackProgress(storedPoints),
+      packer: createTrackPacker(storedPoints),
       writer: createTrackWriter(dependencies, id),
       releaseEntitlementLease: account.entitlement.acquireLease(startedAt),
     };
@@ -183,11 +187,11 @@ export function launchRecorder(dependencies: RecorderDependencies): Recorder {
 
   function stopRecording(): string | null {
     if (!recording) return null;
-    const { sessionId, writer, releaseEntitlementLease } = recording;
+    const { sessionId, packer, writer, releaseEntitlementLease } = recording;
     try {
       writer.flushQueue();
       const presetRecords = listPresentWind(sessionId);
-      const outcome = finishSession(dependencies, sessionId);
+      const outcome = finishSession(dependencies, sessionId, packer.getTrack());
       weather.wind.replaceRecords(null, presetRecords);
       recording = null;
       releaseSensors();
@@ -238,7 +242,11 @@ export function launchRecorder(dependencies: RecorderDependencies): Recorder {
     },
 
     recordPoints(points) {
-      recording?.writer.writePoints(recording.progress.acceptPoints(points));
+      if (recording) {
+        const trackPoints = recording.progress.acceptPoints(points);
+        recording.writer.writePoints(trackPoints);
+        recording.packer.addPoints(trackPoints);
+      }
       publishState();
     },
   };

@@ -31,15 +31,24 @@ function isSameSecond(firstT: number, secondT: number | null): boolean {
   return secondT !== null && Math.floor(firstT / 1000) === Math.floor(secondT / 1000);
 }
 
+type ChunkReader = Pick<TrackRepository, 'countChunks' | 'findChunk'>;
+
+function loadFingerprint(tracks: ChunkReader, sessionId: string): string {
+  const endChunks = [0, tracks.countChunks(sessionId) - 1].flatMap(
+    (chunkIndex) => tracks.findChunk({ sessionId, chunkIndex }) ?? [],
+  );
+  return createTrackFingerprint(endChunks);
+}
+
 /** Returns the first of `sessions` that holds `track`. */
 export function findSessionWithTrack(
   track: TrackIdentity,
   sessions: Session[],
-  tracks: Pick<TrackRepository, 'listChunks'>,
+  tracks: ChunkReader,
 ): Session | null {
   const hasTrack = ({ id, startedAt, endedAt }: Session): boolean =>
     isSameSecond(track.startedAt, startedAt) &&
     isSameSecond(track.endedAt, endedAt) &&
-    createTrackFingerprint([...tracks.listChunks(id)]) === track.fingerprint;
+    loadFingerprint(tracks, id) === track.fingerprint;
   return sessions.find(hasTrack) ?? null;
 }
