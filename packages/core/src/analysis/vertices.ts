@@ -5,7 +5,7 @@ import type { TrackVertex } from '../report/types';
 import type { Sample } from '../track/sample';
 import { simplifyTrack } from '../track/simplifyTrack';
 import { findRangeAt } from '../track/timeRanges';
-import { findIndexAtOrAfter } from '../track/timeSeries';
+import { splitAtRanges } from '../track/timeSeries';
 import type { TimeRange } from '../track/types';
 
 const MAX_VERTEX_COUNT = 2000;
@@ -20,13 +20,7 @@ function selectVertexSamples(
   excluded: TimeRange[],
 ): Sample[] {
   if (samples.length <= MAX_VERTEX_COUNT) return samples;
-  const boundaryIndexes = [...races, ...excluded]
-    .flatMap(({ startT, endT }) => [startT, endT + 1])
-    .map((t) => findIndexAtOrAfter(samples, t))
-    .sort((first, second) => first - second);
-  const sections = [0, ...boundaryIndexes]
-    .map((startIndex, index) => samples.slice(startIndex, boundaryIndexes.at(index)))
-    .filter((section) => section.length > 0);
+  const sections = splitAtRanges(samples, [...races, ...excluded]);
   const weights = sections.map((section) => {
     const { t, isSailing } = section[0];
     if (!isSailing) return section.length * DENSITIES.excluded;

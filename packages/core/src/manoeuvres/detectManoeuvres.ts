@@ -1,7 +1,7 @@
-import type { Steps } from '../steps/runToCompletion';
-import type { Sample } from '../track/sample';
 import { calculateSeparationDeg } from '../geometry';
 import { findMaxBy } from '../math';
+import type { Steps } from '../steps/runToCompletion';
+import type { Sample } from '../track/sample';
 import { sliceAround } from '../track/timeSeries';
 import { ENTRY_START_S, measureManoeuvre, TURN_END_S } from './measureManoeuvre';
 import { findSideChanges, type Crossing } from './sideChanges';
@@ -22,13 +22,15 @@ function measureTurnDeg(segment: Sample[], sample: Sample, windowS: number): num
   const samplesAfter = sliceAround(segment, sample.t, 0, durationS);
   let turnDeg = 0;
   for (const before of sliceAround(segment, sample.t, -durationS, 0)) {
-    for (const after of samplesAfter) {
-      if (after.t - before.t > durationS * 1000) break;
-      if (before.smoothedHeadingDeg === null || after.smoothedHeadingDeg === null) continue;
-      turnDeg = Math.max(
-        turnDeg,
-        calculateSeparationDeg(before.smoothedHeadingDeg, after.smoothedHeadingDeg),
+    const fromDeg = before.smoothedHeadingDeg;
+    if (fromDeg === null) continue;
+    const endT = before.t + durationS * 1000;
+    for (let index = 0; index < samplesAfter.length && samplesAfter[index].t <= endT; index += 1) {
+      const angleDeg = calculateSeparationDeg(
+        fromDeg,
+        samplesAfter[index].smoothedHeadingDeg ?? fromDeg,
       );
+      if (angleDeg > turnDeg) turnDeg = angleDeg;
     }
   }
   return turnDeg;
@@ -51,9 +53,12 @@ function isTurn(segment: Sample[], { type, sample, turnDeg }: TurnCrossing): boo
 }
 
 function* detectSegmentManoeuvres(segment: Sample[]): Steps<MeasuredTurn[]> {
-  const turnCrossings = findSideChanges(segment)
-    .map((crossings) => findSharpestCrossing(segment, crossings))
-    .filter((crossing) => isTurn(segment, crossing));
+  const turnCrossings: TurnCrossing[] = [];
+  for (const crossings of yield* findSideChanges(segment)) {
+    yield;
+    const crossing = findSharpestCrossing(segment, crossings);
+    if (isTurn(segment, crossing)) turnCrossings.push(crossing);
+  }
   const manoeuvres: MeasuredTurn[] = [];
   for (const [index, crossing] of turnCrossings.entries()) {
     yield;

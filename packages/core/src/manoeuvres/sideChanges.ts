@@ -1,3 +1,4 @@
+import { ITEMS_PER_STEP, type Steps } from '../steps/runToCompletion';
 import type { Sample } from '../track/sample';
 import type { TackSide } from '../wind/types';
 import { calculateSmoothedTwaDeg, classifyTackSide } from '../wind/windAngles';
@@ -24,15 +25,18 @@ interface SidePeriod {
 }
 
 function calculateAngleToAxisDeg(twaDeg: number): number {
-  return Math.min(Math.abs(twaDeg), 180 - Math.abs(twaDeg));
+  const unsignedDeg = Math.abs(twaDeg);
+  return unsignedDeg > 90 ? 180 - unsignedDeg : unsignedDeg;
 }
 
-function findSidePeriods(segment: Sample[]): SidePeriod[] {
+function* findSidePeriods(segment: Sample[]): Steps<SidePeriod[]> {
   const periods: SidePeriod[] = [];
   let period: SidePeriod | undefined;
-  segment.forEach((sample, index) => {
+  for (let index = 0; index < segment.length; index += 1) {
+    if (index % ITEMS_PER_STEP === 0) yield;
+    const sample = segment[index];
     const twaDeg = calculateSmoothedTwaDeg(sample);
-    if (twaDeg === null || calculateAngleToAxisDeg(twaDeg) < NEUTRAL_ZONE_DEG) return;
+    if (twaDeg === null || calculateAngleToAxisDeg(twaDeg) < NEUTRAL_ZONE_DEG) continue;
     const side = classifyTackSide(twaDeg);
     if (period?.side === side) {
       period.lastIndex = index;
@@ -41,7 +45,7 @@ function findSidePeriods(segment: Sample[]): SidePeriod[] {
       period = { side, firstIndex: index, lastIndex: index, durationS: 0 };
       periods.push(period);
     }
-  });
+  }
   return periods.filter(({ durationS }) => durationS >= MIN_SIDE_DURATION_S);
 }
 
@@ -64,8 +68,8 @@ function findCrossings(samples: Sample[], fromSide: TackSide): Crossing[] {
  * Returns the crossings of each change from one side to the other. There is at least one, and
  * more if the boat weaved about the wind's axis in between.
  */
-export function findSideChanges(segment: Sample[]): Crossing[][] {
-  const periods = findSidePeriods(segment);
+export function* findSideChanges(segment: Sample[]): Steps<Crossing[][]> {
+  const periods = yield* findSidePeriods(segment);
   return periods.slice(1).flatMap((next, previousIndex) => {
     const { side, lastIndex } = periods[previousIndex];
     if (side === next.side) return [];

@@ -17,6 +17,8 @@ export interface Sample extends Position {
   /** Seconds since the previous sample, and 0 at the start of a segment. */
   durationS: number;
   sogKn: number | null;
+  /** The 5 s mean of `sogKn`, in which an unknown speed counts as 0. */
+  smoothedSogKn: number;
   /** Null without a log, and while its reading is implausible. % polar then uses `sogKn`. */
   stwKn: number | null;
   cogDeg: number | null;

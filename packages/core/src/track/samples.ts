@@ -2,13 +2,14 @@ import { calculateDirectionDeg, RADIANS_PER_DEG } from '../geometry';
 import { ITEMS_PER_STEP, runToCompletion, type Steps } from '../steps/runToCompletion';
 import { cleanTrackInSteps } from './cleanTrack';
 import { deriveMissingVelocities } from './deriveVelocities';
+import { calculateMeanSogKn } from './means';
 import type { Sample } from './sample';
 import { findWindows } from './timeSeries';
 import type { HeadingSource, TrackPoint } from './types';
 import { SMOOTHING_WINDOW_S } from './velocity';
 import { calibrateWaterSpeeds, discardImplausibleWaterSpeeds } from './waterSpeed';
 
-function* smoothHeadings(segment: Sample[]): Steps<void> {
+function* assignSmoothedValues(segment: Sample[]): Steps<void> {
   const easts = new Float64Array(segment.length);
   const norths = new Float64Array(segment.length);
   for (let index = 0; index < segment.length; index += 1) {
@@ -26,6 +27,7 @@ function* smoothHeadings(segment: Sample[]): Steps<void> {
     const sample = segment[index];
     const firstIndex = firstIndices[index];
     const lastIndex = lastIndices[index];
+    sample.smoothedSogKn = calculateMeanSogKn(segment, firstIndex, lastIndex);
     if (sample.headingDeg === null) continue;
     let east = 0;
     let north = 0;
@@ -52,6 +54,7 @@ function* createSamples(
       segmentIndex,
       durationS: index === 0 ? 0 : (point.t - points[index - 1].t) / 1000,
       sogKn: point.sogKn,
+      smoothedSogKn: 0,
       stwKn: point.stwKn,
       cogDeg: point.cogDeg,
       headingDeg: headingSource === 'compass' ? (point.headingDeg ?? point.cogDeg) : point.cogDeg,
@@ -83,7 +86,7 @@ export function* createSampleSegmentsInSteps(
     const segment = yield* createSamples(points, segments.length, headingSource);
     yield* deriveMissingVelocities(segment);
     yield* discardImplausibleWaterSpeeds(segment);
-    yield* smoothHeadings(segment);
+    yield* assignSmoothedValues(segment);
     segments.push(segment);
   }
   yield* calibrateWaterSpeeds(segments);

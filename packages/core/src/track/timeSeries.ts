@@ -125,6 +125,20 @@ export function splitByDuration<Item extends Timed>(
   return runs;
 }
 
+/** Splits `items` at both ends of each of `ranges`, into non-empty runs. */
+export function splitAtRanges<Item extends Timed>(
+  items: readonly Item[],
+  ranges: TimeRange[],
+): Item[][] {
+  const boundaryIndices = ranges
+    .flatMap(({ startT, endT }) => [startT, endT + 1])
+    .map((t) => findIndexAtOrAfter(items, t))
+    .sort((first, second) => first - second);
+  return [0, ...boundaryIndices]
+    .map((startIndex, index) => items.slice(startIndex, boundaryIndices.at(index)))
+    .filter((run) => run.length > 0);
+}
+
 /** Equivalent to `runs.flat()`, which is much slower on a long track. */
 export function joinRuns<Item>(runs: Item[][]): Item[] {
   let items: Item[] = [];

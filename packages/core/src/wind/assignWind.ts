@@ -1,5 +1,5 @@
 import { findMaxBy } from '../math';
-import type { Steps } from '../steps/runToCompletion';
+import { mapBatchesInSteps, type Steps } from '../steps/runToCompletion';
 import type { Sample } from '../track/sample';
 import { joinRuns } from '../track/timeSeries';
 import { estimateWind } from './estimateWind';
@@ -41,9 +41,11 @@ function addSampleCount(counts: SampleCounts, source: WindSource, samples: Sampl
 }
 
 /** Returns the smoothed series of the instrument values on `samples`, and clears those values. */
-function extractLoggedWind(samples: Sample[]): MeanWind[] {
+function* extractLoggedWind(samples: Sample[]): Steps<MeanWind[]> {
   const loggedSamples = samples.filter(({ twdDeg, twsKn }) => twdDeg !== null || twsKn !== null);
+  yield;
   const series = calculateMeanWinds(loggedSamples, LOGGED_WIND_INTERVAL_S, Infinity);
+  yield;
   for (const sample of loggedSamples) {
     sample.twdDeg = null;
     sample.twsKn = null;
@@ -64,16 +66,18 @@ function selectAnchors(
 }
 
 /** Gives a direction to the samples that have none. Without `evidence` it is the anchor's own. */
-function fillFromAnchors(
+function* fillFromAnchors(
   allSamples: Sample[],
   anchors: Anchor[],
   evidence: TrackEvidence | null,
   counts: SampleCounts,
-): void {
+): Steps<void> {
   for (const { record: anchor, startT, samples } of splitByRecord(allSamples, anchors)) {
     // This reads no later anchor, so a later entry never changes an earlier wind.
     const series = evidence ? followTrack(evidence, anchor.twdDeg, startT) : [];
+    yield;
     const followedSamples = fillFromSeries(samples, 'twdDeg', series);
+    yield;
     addSampleCount(counts, 'track', followedSamples);
     if (followedSamples.length === samples.length) continue;
     addSampleCount(counts, anchor.source, fillWithValue(samples, 'twdDeg', anchor.twdDeg));
@@ -97,30 +101,35 @@ export function* assignWind(segments: Sample[][], input: WindInput): Steps<WindO
   const { windRecords } = input;
   const isExact = windRecords.length > (input.isWindExact ? 0 : MAX_ANCHOR_COUNT);
   const samples = joinRuns(segments);
-  const extractedSeries = extractLoggedWind(samples);
+  const extractedSeries = yield* extractLoggedWind(samples);
   const loggedSeries = isExact ? [] : extractedSeries;
   const fleetSeries = isExact ? [] : (input.fleetWindSeries ?? []);
 
   const counts: SampleCounts = new Map();
+  yield;
   addSampleCount(counts, 'instrument', fillFromSeries(samples, 'twdDeg', loggedSeries));
+  yield;
   addSampleCount(counts, 'fleet', fillFromSeries(samples, 'twdDeg', fleetSeries));
+  yield;
   const records = selectEffectiveRecords(windRecords, 'twdDeg');
   const needsTrack = !isExact && samples.some(({ twdDeg }) => twdDeg === null);
-  const evidence = needsTrack ? measureTrackEvidence(segments) : null;
+  const evidence = needsTrack ? yield* measureTrackEvidence(segments) : null;
   yield;
   const estimate = evidence ? estimateWind(evidence) : NO_ESTIMATE;
   const anchors = selectAnchors(records, [...loggedSeries, ...fleetSeries], estimate);
   yield;
-  fillFromAnchors(samples, anchors, evidence, counts);
+  yield* fillFromAnchors(samples, anchors, evidence, counts);
   yield;
 
   fillFromSeries(samples, 'twsKn', loggedSeries);
+  yield;
   fillFromSeries(samples, 'twsKn', fleetSeries);
+  yield;
   for (const period of splitByRecord(samples, selectEffectiveRecords(windRecords, 'twsKn'))) {
     fillWithValue(period.samples, 'twsKn', period.record.twsKn);
   }
 
-  assignWindAngles(samples);
+  yield* mapBatchesInSteps(samples, assignWindAngles);
   const source = counts.size > 0 ? findMaxBy([...counts], ([, count]) => count)[0] : null;
   return {
     ...estimate,

@@ -1,5 +1,6 @@
 import { calculateSeparationDeg } from '../geometry';
 import { HOUR_MS, MINUTE_MS } from '../math';
+import { runToCompletion } from '../steps/runToCompletion';
 import { createSampleSegments } from '../track/samples';
 import type { TrackPoint } from '../track/types';
 import { avoidsNoGoZone, estimateWind } from './estimateWind';
@@ -49,7 +50,9 @@ export function findLastTackWind(
   trackPoints: TrackPoint[],
   approximateTwdDeg: number | null,
 ): TackWind | null {
-  const evidence = measureTrackEvidence(createSampleSegments(trackPoints, 'course'));
+  const evidence = runToCompletion(
+    measureTrackEvidence(createSampleSegments(trackPoints, 'course')),
+  );
   const tack =
     approximateTwdDeg === null
       ? findLastTackWithoutWind(evidence)

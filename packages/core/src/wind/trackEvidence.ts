@@ -1,4 +1,5 @@
 import { calculateSeparationDeg } from '../geometry';
+import { mapInSteps, type Steps } from '../steps/runToCompletion';
 import type { Sample } from '../track/sample';
 import { joinRuns } from '../track/timeSeries';
 import { MIN_SAILING_SPEED_KN } from '../track/velocity';
@@ -29,11 +30,14 @@ function selectStraightMotions(motions: MotionSample[]): MotionSample[] {
   );
 }
 
-export function measureTrackEvidence(segments: Sample[][]): TrackEvidence {
-  const motionsBySegment = segments.map(createMotionSamples);
+export function* measureTrackEvidence(segments: Sample[][]): Steps<TrackEvidence> {
+  const motionsBySegment = yield* mapInSteps(segments, createMotionSamples);
+  const turnsBySegment = yield* mapInSteps(segments.entries(), ([index, segment]) =>
+    findTurns(segment, motionsBySegment[index]),
+  );
   return {
     motions: joinRuns(motionsBySegment),
     straightMotions: new Set(joinRuns(motionsBySegment.map(selectStraightMotions))),
-    turns: segments.flatMap((segment, index) => findTurns(segment, motionsBySegment[index])),
+    turns: joinRuns(turnsBySegment),
   };
 }
