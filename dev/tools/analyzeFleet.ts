@@ -4,8 +4,7 @@ import { analyzeFleets, calculateLegGains, type RaceRecord } from '@luffline/cor
 import { z } from 'zod';
 
 import { parseWindRecords } from './loadAnalysisInput';
-import { loadFleet } from './loadFleet';
-import { TRACK_FILE_OPTIONS } from './loadTrackFile';
+import { loadFleet, TRACK_FILE_OPTIONS } from './loadTrackFile';
 import { runTool } from './runTool';
 
 const USAGE =

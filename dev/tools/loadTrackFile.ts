@@ -1,7 +1,10 @@
+import path from 'node:path';
+
 import {
   findLongestTrack,
   ImportQuestionError,
   parseTrackFile,
+  type FleetMember,
   type ImportAnswers,
   type ImportedTrack,
   type ParsedTrackFile,
@@ -22,6 +25,7 @@ const OPTION_NAMES = {
 } as const satisfies Record<keyof ImportAnswers, string>;
 
 type OptionName = (typeof OPTION_NAMES)[keyof ImportAnswers];
+type TrackFileOptions = Partial<Record<OptionName, string>>;
 
 /** For `parseArgs`, in every tool that reads a track file. */
 export const TRACK_FILE_OPTIONS = Object.fromEntries(
@@ -41,7 +45,7 @@ const answersSchema = z.looseObject({
 /** Reads a track file of any format. For an ambiguous one, the error names the option to pass. */
 export function loadTrackFile(
   pathArgument: string,
-  options: Partial<Record<OptionName, string>> = {},
+  options: TrackFileOptions = {},
 ): ParsedTrackFile {
   const answers = answersSchema.safeParse(
     Object.fromEntries(Object.entries(OPTION_NAMES).map(([kind, name]) => [kind, options[name]])),
@@ -84,4 +88,19 @@ export function createSessionInput(track: ImportedTrack): SessionInput {
       id: `mark-${index + 1}`,
     })),
   };
+}
+
+export interface NamedMember extends FleetMember {
+  name: string;
+}
+
+/** Returns every track of every file. An unnamed track takes its file's name, without extension. */
+export function loadFleet(pathArguments: string[], options?: TrackFileOptions): NamedMember[] {
+  return pathArguments.flatMap((pathArgument, fileIndex) =>
+    loadTrackFile(pathArgument, options).tracks.map((track, trackIndex) => ({
+      sessionId: `${fileIndex}-${trackIndex}`,
+      name: track.name || path.parse(pathArgument.replace(/\.gz$/i, '')).name,
+      input: createSessionInput(track),
+    })),
+  );
 }

@@ -93,7 +93,7 @@ runTool(() => {
     tracksWithoutRace: tracks
       .filter((track) => track.raceDebriefs.length === 0)
       .map(({ name }) => name),
-    slowSpells: {
+    speedLosses: {
       withoutInstrumentS: Math.round(sum(speedLossesS.map(({ withoutS }) => withoutS))),
       withInstrumentS: Math.round(sum(speedLossesS.map(({ withS }) => withS))),
     },

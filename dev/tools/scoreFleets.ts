@@ -10,7 +10,7 @@ import { median, sample } from 'simple-statistics';
 
 import { createUniformSource } from '../simulator/random';
 import { parseNumberOption, readArgumentFile } from './arguments';
-import { loadFleet } from './loadFleet';
+import { loadFleet } from './loadTrackFile';
 import { runTool } from './runTool';
 import { measureDisturbanceS, scoreFleet, type FleetScore } from './scoring/scoreFleet';
 import { timingSchema } from './scoring/scoreRaces';
@@ -32,7 +32,7 @@ function summarizeScores(scores: FleetScore[]): Record<string, number> {
   };
 }
 
-/** The boat turns round after `fraction` of its track, and sails back the way that it came. */
+/** The boat reverses after `fraction` of its track, and retraces that track. */
 function createRetiredTrack(points: TrackPoint[], fraction: number): TrackPoint[] {
   const outbound = points.slice(0, Math.round(points.length * fraction));
   const turnT = outbound[outbound.length - 1].t;

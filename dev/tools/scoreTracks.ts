@@ -1,8 +1,6 @@
-import { existsSync, readdirSync, readFileSync } from 'node:fs';
-import path from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { parseTrackFile, splitRuns, type TrackPoint } from '@luffline/core';
+import { splitRuns, type TrackPoint } from '@luffline/core';
 
 import { parseNumberOption, resolveArgumentPath } from './arguments';
 import { runTool } from './runTool';
@@ -10,11 +8,10 @@ import { scoreLastTack } from './scoring/scoreLastTack';
 import { scoreRaces } from './scoring/scoreRaces';
 import { scoreTrack, type TrackScore } from './scoring/scoreTrack';
 import { summarizeScores } from './scoring/summarizeScores';
-import { truthSchema } from './scoring/truth';
+import { loadTruthTracks } from './scoring/truth';
 
 const USAGE =
   'Usage: npm run score -- DIRECTORY [--positions-only] [--interval SECONDS] [--twd-offset=DEG] [--logs DIRECTORY] [--races DIRECTORY]';
-const TRUTH_SUFFIX = '.truth.json';
 /** The error of a wind that was judged by eye. */
 const WRONG_WIND_OFFSETS_DEG = [-15, 15];
 
@@ -44,23 +41,13 @@ runTool(() => {
 
   const directory = resolveArgumentPath(positionals[0]);
   const trackDirectory = values.logs === undefined ? directory : resolveArgumentPath(values.logs);
-  const tracks = readdirSync(trackDirectory).flatMap((fileName) => {
-    const { name } = path.parse(fileName);
-    const truthPath = path.join(directory, name + TRUTH_SUFFIX);
-    if (!existsSync(truthPath)) return [];
-    const [{ points }] = parseTrackFile(readFileSync(path.join(trackDirectory, fileName))).tracks;
-    return {
-      name,
-      truth: truthSchema.parse(JSON.parse(readFileSync(truthPath, 'utf8'))),
-      trackPoints: downsampleTrack(points, intervalS).map((point) => ({
-        ...point,
-        ...pointOverrides,
-      })),
-    };
-  });
-  if (tracks.length === 0) {
-    throw new Error(`No file in ${trackDirectory} has a *${TRUTH_SUFFIX} file in ${directory}`);
-  }
+  const tracks = loadTruthTracks(directory, trackDirectory).map((track) => ({
+    ...track,
+    trackPoints: downsampleTrack(track.trackPoints, intervalS).map((point) => ({
+      ...point,
+      ...pointOverrides,
+    })),
+  }));
 
   const scoreTracks = (offsetDeg: number): TrackScore[] =>
     tracks.map(({ trackPoints, truth }) => scoreTrack(trackPoints, truth, offsetDeg));

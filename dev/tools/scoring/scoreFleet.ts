@@ -1,7 +1,7 @@
 import { analyzeFleets, calculateLegGains, type FleetRace, type TrackPoint } from '@luffline/core';
 import { sum } from 'simple-statistics';
 
-import type { NamedMember } from '../loadFleet';
+import type { NamedMember } from '../loadTrackFile';
 import type { Timing } from './scoreRaces';
 
 const TOLERANCE_MS = 10_000;

@@ -6,7 +6,7 @@ import {
 } from '@luffline/core';
 
 import { calculateTruePct } from './summarizeScores';
-import { calculateMeanTwdDeg, interpolateTrueTwdDeg, type Truth } from './truth';
+import { calculateMeanTwdDeg, interpolateTrueTwdDeg, type TruthTrack } from './truth';
 
 const MAX_ERROR_DEG = 30;
 
@@ -15,7 +15,7 @@ const MAX_ERROR_DEG = 30;
  * The wind that is set is the true mean plus `twdOffsetDeg`, and none is set if that is null.
  */
 export function scoreLastTack(
-  tracks: { trackPoints: TrackPoint[]; truth: Truth }[],
+  tracks: TruthTrack[],
   twdOffsetDeg: number | null,
 ): { offerCount: number; wrongOfferPct: number | null } {
   const wrongFlags = tracks.flatMap(({ trackPoints, truth }) => {

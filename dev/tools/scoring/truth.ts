@@ -1,5 +1,16 @@
-import { calculateCircularMeanDeg, findTimeInterval, interpolateDeg } from '@luffline/core';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import {
+  calculateCircularMeanDeg,
+  findTimeInterval,
+  interpolateDeg,
+  parseTrackFile,
+  type TrackPoint,
+} from '@luffline/core';
 import { z } from 'zod';
+
+const TRUTH_SUFFIX = '.truth.json';
 
 export const truthSchema = z.object({
   /** The mean of the minute that is centred on `t`. */
@@ -11,6 +22,33 @@ export const truthSchema = z.object({
 
 /** What a boat's instruments recorded. */
 export type Truth = z.infer<typeof truthSchema>;
+
+export interface TruthTrack {
+  name: string;
+  trackPoints: TrackPoint[];
+  truth: Truth;
+}
+
+/** Reads each file in `trackDirectory` that has a truth file of its name in `truthDirectory`. */
+export function loadTruthTracks(
+  truthDirectory: string,
+  trackDirectory = truthDirectory,
+): TruthTrack[] {
+  const tracks = readdirSync(trackDirectory).flatMap((fileName) => {
+    const { name } = path.parse(fileName);
+    const truthPath = path.join(truthDirectory, name + TRUTH_SUFFIX);
+    if (!existsSync(truthPath)) return [];
+    const [{ points }] = parseTrackFile(readFileSync(path.join(trackDirectory, fileName))).tracks;
+    const truth = truthSchema.parse(JSON.parse(readFileSync(truthPath, 'utf8')));
+    return { name, trackPoints: points, truth };
+  });
+  if (tracks.length === 0) {
+    throw new Error(
+      `No file in ${trackDirectory} has a *${TRUTH_SUFFIX} file in ${truthDirectory}`,
+    );
+  }
+  return tracks;
+}
 
 export function calculateMeanTwdDeg({ wind }: Truth): number {
   return calculateCircularMeanDeg(wind.map(({ twdDeg }) => twdDeg)) ?? 0;
