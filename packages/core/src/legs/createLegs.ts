@@ -10,8 +10,8 @@ import { calculateStatistics } from './statistics';
 import type { Leg } from './types';
 
 const NO_VMG_TARGETS = { targetSpeedKn: null, targetTwaDeg: null, pctTargetVmg: null };
-/** A reach is sailed on one tack, and a beat or run at the same angle on both. */
-const MIN_ONE_TACK_FRACTION = 0.9;
+/** A reach is sailed on one tack except at its marks, and a beat or run at that angle on both. */
+const MIN_ONE_TACK_FRACTION = 0.85;
 const MIN_CLOSE_REACH_TWA_DEG = 60;
 
 interface LegRange extends TimeRange {

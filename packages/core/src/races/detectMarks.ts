@@ -11,13 +11,14 @@ import type { Sample } from '../track/sample';
 import { getTrackRange } from '../track/timeRanges';
 import { findNearestByTime, getDurationMs, sliceAround } from '../track/timeSeries';
 import type { TimedPosition } from '../track/types';
+import { classifyPointOfSail } from '../wind/windAngles';
 import { calculateUnderwayMs, foldTrack, type FoldedPoint } from './foldedTrack';
 import {
   calculateTurnAngleDeg,
   isBeat,
+  isOnOneTack,
   isReach,
   MAX_BROAD_REACH_TWA_DEG,
-  MIN_ONE_TACK_DIRECTNESS,
   MIN_TWA_CHANGE_DEG,
   sliceSection,
   splitIntoSections,
@@ -33,16 +34,16 @@ const MIN_BEAR_AWAY_DEG = 30;
 /** A boat that runs this much deeper elsewhere in the race was not gybing downwind by choice. */
 const MIN_RUN_DEPTH_DEG = 15;
 /** The turn from a broad reach to a run on the other tack. A reach sailed in a curve turns less. */
-const MIN_GYBE_MARK_TURN_DEG = 55;
+const MIN_GYBE_TURN_DEG = 55;
 /** Two roundings of one buoy. Gybes on a layline are further apart, as the wind moves it. */
 const MAX_SAME_MARK_DISTANCE_M = 25;
 /** Catamarans and skiffs beat wider than this, and gybe once a run, often at one position. */
 const MAX_SLOW_BOAT_BEAT_TWA_DEG = 50;
 const MIN_REACH_DURATION_MS = 60_000;
-/** Of the turn from a reach to the next leg. Boats sail high, and make the rest before the mark. */
+/** A fraction of the turn from a reach to the next leg. Boats sail high, and begin it early. */
 const TURN_FRACTION_AT_MARK = 0.75;
 
-/** Returns the point that lengthens the way over the ground most between the ends of `points`. */
+/** Returns the point that lengthens the path over the ground most between the ends of `points`. */
 function findFurthestPoint(points: FoldedPoint[]): FoldedPoint {
   const end = points[points.length - 1];
   return findMaxBy(
@@ -54,9 +55,7 @@ function findFurthestPoint(points: FoldedPoint[]): FoldedPoint {
 /** Whether `section` was sailed on one tack, and higher than a run at `runTwaDeg`. */
 function isStraightReach(section: Section, runTwaDeg: number): boolean {
   const maxTwaDeg = Math.min(runTwaDeg - MIN_RUN_DEPTH_DEG, MAX_BROAD_REACH_TWA_DEG);
-  return (
-    section.twaDeg <= maxTwaDeg && section.lengthM >= section.sailedM * MIN_ONE_TACK_DIRECTNESS
-  );
+  return section.twaDeg <= maxTwaDeg && isOnOneTack(section);
 }
 
 /** Returns the parts before and after the main turn of `section`, or none if it has no such turn. */
@@ -64,7 +63,7 @@ function splitAtMainTurn({ points, start, end }: Section): Section[] {
   const turn = findFurthestPoint(points);
   const shorterPartMs = Math.min(calculateUnderwayMs(start, turn), calculateUnderwayMs(turn, end));
   if (shorterPartMs < MIN_REACH_DURATION_MS) return [];
-  if (calculateTurnAngleDeg(start, turn, end) < MIN_GYBE_MARK_TURN_DEG) return [];
+  if (calculateTurnAngleDeg(start, turn, end) < MIN_GYBE_TURN_DEG) return [];
   return [
     sliceSection(points, { startT: start.t, endT: turn.t }),
     sliceSection(points, { startT: turn.t, endT: end.t }),
@@ -121,12 +120,17 @@ function findBeatEnd(samples: Sample[], beat: Section, other: Section): TimedPos
   return crossing && hasDenseFixes([crossing]) ? crossing : boundary;
 }
 
+/** Returns the turn from the direction of `before` to that of `after`, positive clockwise. */
+function calculateSignedTurnDeg(before: Section, after: Section): number {
+  return normalizeSignedDeg(
+    calculateBearingDeg(after.start, after.end) - calculateBearingDeg(before.start, before.end),
+  );
+}
+
 /** Returns the boat as it finally bore away from `reach` to the angle of the deeper leg `next`. */
 function findReachEnd(reach: Section, next: Section): TimedPosition {
   const reachDeg = calculateBearingDeg(reach.start, reach.end);
-  const turnSign = Math.sign(
-    normalizeSignedDeg(calculateBearingDeg(next.start, next.end) - reachDeg),
-  );
+  const turnSign = Math.sign(calculateSignedTurnDeg(reach, next));
   const turnDeg = (next.twaDeg - reach.twaDeg) * TURN_FRACTION_AT_MARK;
   const outwardDeg = reachDeg + turnSign * (turnDeg - 90);
   return findMaxBy([...reach.points, ...next.points], (point) =>
@@ -137,9 +141,21 @@ function findReachEnd(reach: Section, next: Section): TimedPosition {
 function findMarkPosition(samples: Sample[], before: Section, after: Section): TimedPosition {
   if (isBeat(before)) return findBeatEnd(samples, before, after);
   if (isBeat(after)) return findBeatEnd(samples, after, before);
-  return after.twaDeg - before.twaDeg < MIN_TWA_CHANGE_DEG
-    ? before.end
-    : findReachEnd(before, after);
+  if (after.twaDeg - before.twaDeg < MIN_TWA_CHANGE_DEG) return before.end;
+  return findReachEnd(before, after);
+}
+
+/**
+ * Whether `legs[index]` is one gybe of a run, which a wind shift made higher than the others. A
+ * course turns the same way at consecutive marks, and a boat that gybes downwind turns back.
+ */
+function isMiddleOfRun(legs: Section[], index: number): boolean {
+  if (index === 0 || index === legs.length - 1) return false;
+  const [before, leg, after] = legs.slice(index - 1, index + 2);
+  if ([before, leg, after].some(({ twaDeg }) => classifyPointOfSail(twaDeg) !== 'downwind'))
+    return false;
+  const turnsDeg = [calculateSignedTurnDeg(before, leg), calculateSignedTurnDeg(leg, after)];
+  return Math.min(...turnsDeg) <= -MIN_GYBE_TURN_DEG && Math.max(...turnsDeg) >= MIN_GYBE_TURN_DEG;
 }
 
 /** Returns where the direction made good changed in the samples of one race. */
@@ -148,5 +164,8 @@ export function detectMarks(raceSamples: Sample[]): TimedPosition[] {
   const shortestLegMs = getDurationMs(getTrackRange(raceSamples)) * MIN_LEG_FRACTION;
   const sections = splitIntoSections(foldTrack(raceSamples), shortestLegMs);
   const legs = sections.flatMap((section) => splitAtSideChanges(section, sections));
-  return legs.slice(1).map((leg, index) => findMarkPosition(raceSamples, legs[index], leg));
+  return legs.slice(1).flatMap((leg, index) => {
+    const isGybe = isMiddleOfRun(legs, index) || isMiddleOfRun(legs, index + 1);
+    return isGybe ? [] : findMarkPosition(raceSamples, legs[index], leg);
+  });
 }

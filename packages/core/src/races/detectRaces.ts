@@ -16,7 +16,7 @@ import {
   MIN_RACING_SPEED_RATIO,
   MIN_SEQUENCE_DURATION_MS,
 } from './trimSections';
-import { isBeat, isFastLeg, type Section } from './sections';
+import { isBeat, isFastFirstLeg, isOnOneTack, type Section } from './sections';
 
 // Races are detected in four stages:
 // 1. `foldTrack` mirrors one tack onto the other, so that each leg is a straight line.
@@ -29,9 +29,10 @@ const MIN_FIRST_LEG_LENGTH_M = 75;
 /** Practice starts and the way back to a line are often shorter, so such a leg needs more evidence. */
 const SHORT_LEG_DURATION_MS = 3 * MINUTE_MS;
 const MAX_SHORT_LEG_IDLE_FRACTION = 0.2;
-const MAX_DRILL_DURATION_MS = 20 * MINUTE_MS;
-/** Longer than a boat is stopped by a bad tack or a penalty turn. */
-const MIN_DRILL_STOP_MS = 25_000;
+const BRIEF_RACE_DURATION_MS = 20 * MINUTE_MS;
+/** A bad tack or a penalty turn stops a boat for less of a brief race. */
+const MAX_BRIEF_RACE_IDLE_FRACTION = 0.03;
+const MAX_RACE_IDLE_FRACTION = 1 / 3;
 /** A fraction of the first leg. Two roundings of one buoy are no further apart. */
 const MAX_SAME_MARK_DISTANCE_RATIO = 0.1;
 /** With more legs that end at new positions, one of them passes an earlier position by chance. */
@@ -78,7 +79,7 @@ function isFirstLeg(sections: Section[], index: number, points: FoldedPoint[]): 
   if (isBeat(leg)) return isLong || hasWaitedBefore(leg, points);
   const circlingStartT = sections[index - MIN_PRE_START_SECTION_COUNT]?.endT ?? -Infinity;
   const hasCircled = leg.startT - circlingStartT <= LONG_LEG_DURATION_MS;
-  return ((isLong && hasCircled) || isFastLeg(leg)) && hasWaitedBefore(leg, points);
+  return ((isLong && hasCircled) || isFastFirstLeg(leg)) && hasWaitedBefore(leg, points);
 }
 
 function roundsFirstMarkTwice([first, ...laterLegs]: Section[]): boolean {
@@ -99,25 +100,30 @@ function isPracticeStart(legs: Section[]): boolean {
   return (
     calculateIdleFraction(first.start, first.end) > MAX_SHORT_LEG_IDLE_FRACTION ||
     first.lengthM < getMaxLengthM(legs) * MIN_FIRST_LAP_RATIO ||
-    !(isFastLeg(first) || roundsFirstMarkTwice(legs))
+    !(isFastFirstLeg(first) || roundsFirstMarkTwice(legs))
   );
 }
 
-/** A few minutes round no fixed mark, with a stop on the way, are training. */
-function isTrainingDrill(legs: Section[]): boolean {
+/**
+ * Short legs are training or free sailing if the boat never tacks up a beat, as when a board
+ * reaches to and fro, or if it stops. One stop is allowed in a long race, or one with a real mark.
+ */
+function isTraining(legs: Section[]): boolean {
+  if (getDurationMs(legs[0]) >= LONG_LEG_DURATION_MS) return false;
+  if (legs.filter(isBeat).every(isOnOneTack)) return true;
   const { start } = legs[0];
   const { end } = legs[legs.length - 1];
+  const isBrief = end.t - start.t < BRIEF_RACE_DURATION_MS && !roundsFirstMarkTwice(legs);
   return (
-    end.t - start.t < MAX_DRILL_DURATION_MS &&
-    end.idleMs - start.idleMs >= MIN_DRILL_STOP_MS &&
-    !roundsFirstMarkTwice(legs)
+    calculateIdleFraction(start, end) >
+    (isBrief ? MAX_BRIEF_RACE_IDLE_FRACTION : MAX_RACE_IDLE_FRACTION)
   );
 }
 
 /** A course returns to its start or to one of its marks. A passage or training does not. */
 function isCourse(legs: Section[], trackEndT: number): boolean {
   if (getMaxLengthM(legs.slice(0, 2)) < getMaxLengthM(legs) * MIN_FIRST_LAP_RATIO) return false;
-  if (isPracticeStart(legs) || isTrainingDrill(legs)) return false;
+  if (isPracticeStart(legs) || isTraining(legs)) return false;
   const returningLegs = legs.filter(({ end }, index) => {
     const maxRatio =
       end.t === trackEndT ? MAX_UNFINISHED_RETURN_DISTANCE_RATIO : MAX_RETURN_DISTANCE_RATIO;

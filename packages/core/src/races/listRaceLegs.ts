@@ -10,7 +10,7 @@ import {
 import {
   calculateSpeedMPerMs,
   isBeat,
-  isFastLeg,
+  isFastFirstLeg,
   isReach,
   sliceSection,
   type Section,
@@ -19,7 +19,8 @@ import type { RaceSource } from './types';
 
 /** A fraction of the longest leg so far. A shorter section is an incident, a spacer leg or waiting. */
 const MIN_LEG_LENGTH_RATIO = 0.25;
-/** A fraction of the speed on the slowest leg so far. */
+/** The limits for a short leg between long reaches, as fractions of the longest and slowest legs. */
+const MIN_SHORT_LEG_LENGTH_RATIO = 0.15;
 const MIN_SHORT_LEG_SPEED_RATIO = 0.75;
 /** `lengthM / sailedM`. A beat gives about 0.7, and reaching to and fro nearly 0. */
 const MIN_DIRECTNESS = 0.4;
@@ -130,10 +131,11 @@ function findFinishingReach(last: Section, next: Section | undefined): Section |
 /** Whether `section` is long, direct and fast enough to be the leg after `legs`. */
 function isNextLeg(section: Section, legs: Section[]): boolean {
   const previous = legs[legs.length - 1];
-  if (!isDirect(section)) return false;
-  if (isReach(section) && calculateSpeedRatio(section, previous) < MIN_RACING_SPEED_RATIO)
-    return false;
-  if (section.lengthM >= getMaxLengthM(legs) * MIN_LEG_LENGTH_RATIO) return true;
+  const isDrifting =
+    isReach(section) && calculateSpeedRatio(section, previous) < MIN_RACING_SPEED_RATIO;
+  const lengthRatio = section.lengthM / getMaxLengthM(legs);
+  if (!isDirect(section) || isDrifting || lengthRatio < MIN_SHORT_LEG_LENGTH_RATIO) return false;
+  if (lengthRatio >= MIN_LEG_LENGTH_RATIO) return true;
   // A course of long reaches can have much shorter beats and runs.
   const heightM = Math.max(...legs.map(({ start, end }) => Math.abs(end.upwindM - start.upwindM)));
   const slowestLeg = findMinBy(legs, calculateSpeedMPerMs);
@@ -141,6 +143,29 @@ function isNextLeg(section: Section, legs: Section[]): boolean {
     section.lengthM >= heightM * MIN_LEG_LENGTH_RATIO &&
     calculateSpeedRatio(section, slowestLeg) >= MIN_SHORT_LEG_SPEED_RATIO
   );
+}
+
+/**
+ * Whether the pause between `legs` and `section` could hold a starting sequence. `isAtMark` is true
+ * if no other section lies between them.
+ */
+function isAfterFinish(
+  section: Section,
+  legs: Section[],
+  isAtMark: boolean,
+  source: RaceSource,
+): boolean {
+  const maxLullMs = isAtMark && source === 'recorded' ? Infinity : MAX_LULL_MS;
+  const pauseMs = measurePauseMs(legs[legs.length - 1], section, maxLullMs);
+  if (source === 'detected' && isFastFirstLeg(section)) return pauseMs > MAX_FAST_PAUSE_MS;
+  const maxPauseMs = Math.max(
+    MIN_SEQUENCE_DURATION_MS,
+    ...legs.map((leg) => calculateUnderwayMs(leg.start, leg.end) * MAX_PAUSE_RATIO),
+  );
+  // A pause at a mark is a lull, unless a beat at racing speed follows it, as after a start.
+  return isBeat(section) && beginsAtRacingSpeed(section, legs[0])
+    ? pauseMs > Math.min(maxPauseMs, STANDARD_SEQUENCE_DURATION_MS)
+    : pauseMs > maxPauseMs && !isAtMark;
 }
 
 /** Returns `sections[firstIndex]` and the long sections that follow it without a pause. */
@@ -151,23 +176,9 @@ function listConsecutiveLegs(
 ): Section[] {
   const legs = [sections[firstIndex]];
   for (let index = firstIndex + 1; index < sections.length; index += 1) {
-    const section = sections[index];
-    const previous = legs[legs.length - 1];
-    const maxPauseMs = Math.max(
-      MIN_SEQUENCE_DURATION_MS,
-      ...legs.map((leg) => calculateUnderwayMs(leg.start, leg.end) * MAX_PAUSE_RATIO),
-    );
-    const isAtMark = sections[index - 1] === previous;
-    const maxLullMs = isAtMark && source === 'recorded' ? Infinity : MAX_LULL_MS;
-    const pauseMs = measurePauseMs(previous, section, maxLullMs);
-    // A pause at a mark is a lull, unless a beat at racing speed follows it, as after a start.
-    const hasEnded =
-      isBeat(section) && beginsAtRacingSpeed(section, legs[0])
-        ? pauseMs > Math.min(maxPauseMs, STANDARD_SEQUENCE_DURATION_MS)
-        : pauseMs > maxPauseMs && !isAtMark;
-    const isFastStart = isFastLeg(section) && pauseMs > MAX_FAST_PAUSE_MS;
-    if (hasEnded || isFastStart) break;
-    if (isNextLeg(section, legs)) legs.push(section);
+    const isAtMark = sections[index - 1] === legs.at(-1);
+    if (isAfterFinish(sections[index], legs, isAtMark, source)) break;
+    if (isNextLeg(sections[index], legs)) legs.push(sections[index]);
   }
   return legs;
 }

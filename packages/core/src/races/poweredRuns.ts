@@ -213,7 +213,8 @@ export function findUprightRuns(
     ({ meanHeelDeg }) => Math.abs(meanHeelDeg ?? Infinity) <= maxHeelDeg,
   ).flatMap((run) => {
     const heelingIntervals = run.filter(
-      ({ from }) => classifyPointOfSail(from.twaDeg ?? 180) !== 'downwind',
+      ({ from, speedKn }) =>
+        speedKn >= MIN_SAILING_SPEED_KN && classifyPointOfSail(from.twaDeg ?? 180) !== 'downwind',
     );
     const fastIntervals = heelingIntervals.filter(({ speedKn }) => speedKn >= minSpeedKn);
     if (!hasDuration(fastIntervals, MIN_POWERED_DURATION_MS)) return [];

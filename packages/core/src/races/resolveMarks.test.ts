@@ -100,6 +100,12 @@ test('detects no mark at a gybe on a run', () => {
   expect(listLegNames(reportRace(steps))).toEqual(['beat 1', 'run 1']);
 });
 
+test('detects no mark on a run where a shift makes one gybe much higher than the other', () => {
+  const run = [205, 115, 205].map((headingDeg) => ({ durationS: 300, headingDeg }));
+
+  expect(listLegNames(reportRace([...BEAT, ...run]))).toEqual(['beat 1', 'run 1']);
+});
+
 test('detects no mark where the boat bears away for 20 s on a beat', () => {
   const steps = [...BEAT, { durationS: 20, headingDeg: 200 }, ...BEAT, ...RUN];
 

@@ -103,6 +103,12 @@ describe('without a timer', () => {
     expect(reportSteps([...buildWaiting(6), ...BEAT, buildStop(60), ...RUN]).races).toEqual([]);
   });
 
+  test('detects no race when a board reaches to and fro', () => {
+    const reaches = [65, 245].map((headingDeg) => ({ durationS: 90, headingDeg, speedKn: 22 }));
+
+    expect(reportSteps([buildStop(120), ...reaches, ...reaches, ...reaches]).races).toEqual([]);
+  });
+
   describe('a catamaran race with a reaching start', () => {
     const lap = [
       { durationS: 35, headingDeg: 180, speedKn: 12 },
@@ -114,6 +120,16 @@ describe('without a timer', () => {
 
     test('begins with the fast reach', () => {
       expect(listRaceOffsetsS(reportSteps(steps))).toEqual([[300, 560]]);
+    });
+
+    test('continues after a capsize before a fast run', () => {
+      const longLap = lap.map((step) => ({ ...step, durationS: step.durationS * 3 }));
+      const recovery = { durationS: 100, headingDeg: 90, speedKn: 1.5 };
+      const capsizeRace = [race[0], ...longLap, recovery, ...longLap];
+
+      expect(listRaceOffsetsS(reportSteps([...buildWaiting(5), ...capsizeRace]))).toEqual([
+        [300, 999],
+      ]);
     });
 
     test('has legs of under a minute', () => {

@@ -27,7 +27,7 @@ export const MIN_TWA_CHANGE_DEG = 22;
 /** Over the ground. With a smaller turn, it was a wind shift that changed the TWA. */
 const MIN_TURN_ANGLE_DEG = 20;
 /** `lengthM / sailedM`. A section with a tack or a gybe in it gives less. */
-export const MIN_ONE_TACK_DIRECTNESS = 0.97;
+const MIN_ONE_TACK_DIRECTNESS = 0.97;
 /**
  * The time that a course change adds to the straight path, as a fraction of the minimum section
  * duration. A small angle therefore needs longer sections than a large one.
@@ -81,14 +81,20 @@ export function isReach(section: Section): boolean {
   return !isBeat(section) && section.twaDeg <= MAX_REACHING_TWA_DEG;
 }
 
+export function isOnOneTack({ lengthM, sailedM }: Section): boolean {
+  return lengthM >= sailedM * MIN_ONE_TACK_DIRECTNESS;
+}
+
 export function calculateSpeedMPerMs({ start, end }: Section): number {
   return (end.sailedM - start.sailedM) / (end.t - start.t);
 }
 
-/** Whether `section` is a full leg that takes little time, as the first leg of a catamaran does. */
-export function isFastLeg(section: Section): boolean {
+/** Whether `section` is a full beat or reach that takes little time, as a catamaran's first leg is. */
+export function isFastFirstLeg(section: Section): boolean {
   return (
-    section.lengthM >= MIN_FAST_LEG_LENGTH_M && getDurationMs(section) <= MAX_FAST_LEG_DURATION_MS
+    section.twaDeg <= MAX_REACHING_TWA_DEG &&
+    section.lengthM >= MIN_FAST_LEG_LENGTH_M &&
+    getDurationMs(section) <= MAX_FAST_LEG_DURATION_MS
   );
 }
 

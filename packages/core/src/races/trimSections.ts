@@ -2,7 +2,7 @@ import { calculateBearingDeg, calculateDistanceAlongM, calculateDistanceM } from
 import { findMaxBy, findMinBy, MINUTE_MS } from '../math';
 import { findIndexAtOrAfter, sliceByTime } from '../track/timeSeries';
 import { calculateFoldedDistanceM, calculateUnderwayMs, type FoldedPoint } from './foldedTrack';
-import { isBeat, isFastLeg, sliceSection, splitIntoSections, type Section } from './sections';
+import { isBeat, isFastFirstLeg, sliceSection, splitIntoSections, type Section } from './sections';
 
 /** A boat that makes less of its leg's usual progress is waiting for a start, or has finished. */
 export const MIN_RACING_SPEED_RATIO = 0.55;
@@ -64,10 +64,11 @@ function trimByProgress(
   // and maximum bound the racing.
   const getExcessProgressM = (point: FoldedPoint): number =>
     getProgressM(point) - minRateRatio * rateMPerMs * (point.t - point.calmMs - start.t);
+  const firstPoints = sliceByTime(points, { startT: start.t, endT: first.t });
+  const lastPoints = sliceByTime(points, { startT: last.t, endT: end.t });
   return sliceSection(points, {
-    startT: findMinBy(sliceByTime(points, { startT: start.t, endT: first.t }), getExcessProgressM)
-      .t,
-    endT: findMaxBy(sliceByTime(points, { startT: last.t, endT: end.t }), getExcessProgressM).t,
+    startT: findMinBy(firstPoints, getExcessProgressM).t,
+    endT: findMaxBy(lastPoints, getExcessProgressM).t,
   });
 }
 
@@ -82,13 +83,13 @@ function trimSlowEnds(section: Section): Section {
 }
 
 /** A reaching start makes one section with the reaching before it. This returns its first leg. */
-function findFastLeg(section: Section): Section | null {
+function findFastFirstLeg(section: Section): Section | null {
   const { start, end } = section;
   const bearingDeg = calculateBearingDeg(start, end);
   const leg = trimByProgress(section, MIN_RACING_SPEED_RATIO, (point) =>
     calculateDistanceAlongM(start, point, bearingDeg),
   );
-  return isFastLeg(leg) ? leg : null;
+  return isFastFirstLeg(leg) ? leg : null;
 }
 
 /** Returns the end of the last three minutes of `beat` without progress, unless a calm caused them. */
@@ -147,7 +148,7 @@ export function listTrimmedSections(points: FoldedPoint[]): Section[] {
   const shortestLegMs = measureShortestLegMs(points);
   const isFastBoat = shortestLegMs <= MAX_FAST_BOAT_LEG_MS;
   const sections = splitIntoSections(points, shortestLegMs).map(
-    (section) => (isFastBoat ? findFastLeg(section) : null) ?? trimSlowEnds(section),
+    (section) => (isFastBoat ? findFastFirstLeg(section) : null) ?? trimSlowEnds(section),
   );
   const beats = sections.filter(isBeat);
   return sections.map((section) =>
