@@ -31,13 +31,13 @@ export function createBillingAdapter(storeBilling = loadStoreBillingModule()): B
     },
 
     async purchase(offerId, accountId) {
-      const result = await storeBilling
+      const purchaseResult = await storeBilling
         .purchaseProduct(offerId, accountId)
         .catch(throwPurchaseError);
-      if (result.outcome === 'alreadyOwned') {
+      if (purchaseResult.outcome === 'alreadyOwned') {
         throw new CodedError('pro.errors.alreadyOwned', `the store user already owns ${offerId}`);
       }
-      return result;
+      return purchaseResult;
     },
 
     async restore() {

@@ -14,16 +14,16 @@ export function createClockAdapter(getUptimeMs: () => number): Clock {
   let bootTimeMs = 0;
   let latestUptimeMs = -Infinity;
 
-  function getTimeMs(): number {
-    const uptimeMs = getUptimeMs();
+  function readClock(): { timeMs: number; bootTimeMs: number } {
+    const uptimeMs = Math.round(getUptimeMs());
     if (uptimeMs - latestUptimeMs >= IDLE_INTERVAL_MS) bootTimeMs = Date.now() - uptimeMs;
     latestUptimeMs = uptimeMs;
-    return Math.round(bootTimeMs + uptimeMs);
+    return { timeMs: bootTimeMs + uptimeMs, bootTimeMs };
   }
 
   return {
-    getTimeMs,
-    getBootTimeMs: () => Math.round(getTimeMs() - latestUptimeMs),
+    getTimeMs: () => readClock().timeMs,
+    getBootTimeMs: () => readClock().bootTimeMs,
     scheduleTimeout(callback, delayMs) {
       const timeout = setTimeout(callback, delayMs);
       return () => clearTimeout(timeout);

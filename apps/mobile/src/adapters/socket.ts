@@ -8,14 +8,14 @@ import type { BackgroundSensorsModule } from '../../modules/background-sensors';
 const CONNECT_TIMEOUT_MS = 3000;
 
 /**
- * Android routes past a Wi-Fi network that has no internet, so the process is bound to Wi-Fi while
- * a socket connects, and the socket keeps that route. The library's `interface: 'wifi'` is not
- * used: it never unbinds the process, and leaks a thread for each attempt.
+ * Android does not route to a Wi-Fi network that has no internet, so the process is bound to Wi-Fi
+ * while a socket connects, and the socket keeps that route. The library's `interface: 'wifi'` is
+ * not used: it never unbinds the process, and leaks a thread for each attempt.
  *
- * `router` is null on iOS, which needs none of this.
+ * `networkBinder` is null on iOS, which needs none of this.
  */
 export function createSocketAdapter(
-  router: Pick<BackgroundSensorsModule, 'setWifiBinding'> | null,
+  networkBinder: Pick<BackgroundSensorsModule, 'setWifiBinding'> | null,
 ): SocketPort {
   let connectingSocket: TcpSocket.Socket | null = null;
 
@@ -26,7 +26,7 @@ export function createSocketAdapter(
       function endAttempt(): void {
         if (connectingSocket !== socket) return;
         connectingSocket = null;
-        router?.setWifiBinding(false);
+        networkBinder?.setWifiBinding(false);
       }
 
       socket.setEncoding('latin1');
@@ -39,7 +39,7 @@ export function createSocketAdapter(
         });
       }
       connectingSocket = socket;
-      router?.setWifiBinding(true);
+      networkBinder?.setWifiBinding(true);
       socket.connect({ host, port, connectTimeout: CONNECT_TIMEOUT_MS }, () => {
         endAttempt();
         onConnect();

@@ -131,12 +131,12 @@ export async function loadCredentials({
 
     async saveLogin(login) {
       const account = { id: login.accountId, email: login.email };
-      const replaced = await findReplacedAccount(login);
+      const replacedAccount = await findReplacedAccount(login);
       // Without a keychain the login lasts for this process, which still shows the account's data.
       await tokenStorage.setItem(createTokenKey(account.id), login.token).catch(reportStorageError);
       runTransaction(() => {
-        if (replaced?.isDeleted) sync.ownership.releaseAccount(replaced.id);
-        else if (replaced) sync.ownership.transferAccount(replaced.id, account.id);
+        if (replacedAccount?.isDeleted) sync.ownership.releaseAccount(replacedAccount.id);
+        else if (replacedAccount) sync.ownership.transferAccount(replacedAccount.id, account.id);
         sync.accounts.saveSignIn(account);
       });
       token = login.token;

@@ -105,10 +105,10 @@ export function launchPurchaseService({
       // Take no payment while the server is unreachable, or for an account that is already Pro.
       if ((await fetchEntitlement(api)) === 'pro') return 'pro';
 
-      const result = await billing.purchase(offerId, credentials.getAccountId());
-      if (result.outcome !== 'purchased') return result.outcome;
+      const purchaseResult = await billing.purchase(offerId, credentials.getAccountId());
+      if (purchaseResult.outcome !== 'purchased') return purchaseResult.outcome;
       try {
-        return await redeemReceipt(api, result.subscription);
+        return await redeemReceipt(api, purchaseResult.subscription);
       } catch (error) {
         if (!isTransientError(error)) throw error;
         void refreshEntitlement();

@@ -46,8 +46,8 @@ function parseResponse<Response>(
   // Requiring 204 keeps a captive portal's 200 page from acknowledging an upload.
   if (!responseSchema && status === HttpStatusCode.NoContent) return undefined as Response;
   if (responseSchema && status === HttpStatusCode.Ok) {
-    const result = responseSchema.safeParse(data);
-    if (result.success) return result.data;
+    const parseResult = responseSchema.safeParse(data);
+    if (parseResult.success) return parseResult.data;
   }
 
   const serverError = errorResponseSchema.safeParse(data).data;

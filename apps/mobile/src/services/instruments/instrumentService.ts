@@ -35,7 +35,7 @@ const MAX_SAMPLE_DISTANCE_MS = 1000;
 /** Receives the current boat's NMEA 0183 for as long as the sensors are leased. */
 export interface InstrumentService {
   store: InstrumentStore;
-  /** Returns the values at the time of `fix`, which also completes later true winds. */
+  /** Returns the values at `fix.t`. Later true winds use the SOG and COG of `fix` as a fallback. */
   readChannels(fix: Fix): InstrumentChannels;
   retryConnection(): void;
   handleTick(): void;
@@ -176,7 +176,10 @@ export function launchInstrumentService({
   };
 }
 
-/** The boat's sensors are fixed to the hull, so they win. The phone's GPS stays with its position. */
+/**
+ * Takes heading, heel and pitch from the boat's `channels`, whose sensors are fixed to the hull.
+ * Takes SOG and COG from the phone's `point`, so that they agree with its position.
+ */
 export function mergeChannels(point: SensorPoint, channels: InstrumentChannels): SensorPoint {
   const cogDeg = point.cogDeg ?? channels.cogDeg;
   return {

@@ -91,19 +91,19 @@ export function launchLivePublisher({
   function updateStore(): void {
     updatedAtMs = clock.getTimeMs();
     const channels = instrumentStore.getState();
-    const measured = filterChannels(channels, updatedAtMs);
+    const dampedChannels = filterChannels(channels, updatedAtMs);
     const enteredWind = inputs.resolveWind(updatedAtMs);
-    const twdDeg = measured.twdDeg?.value ?? enteredWind?.twdDeg ?? null;
-    const twsKn = measured.twsKn?.value ?? enteredWind?.twsKn ?? null;
+    const twdDeg = dampedChannels.twdDeg?.value ?? enteredWind?.twdDeg ?? null;
+    const twsKn = dampedChannels.twsKn?.value ?? enteredWind?.twsKn ?? null;
 
     const attitude = attitudeTracker.findLatestAttitude();
     const compassStatus = attitudeTracker.getCompassStatus();
     const boatHeadingDeg = channels.isCompassRejected ? null : channels.headingDeg;
-    const boatHeel = measured.heelDeg?.isStale && attitude ? null : measured.heelDeg;
+    const boatHeel = dampedChannels.heelDeg?.isStale && attitude ? null : dampedChannels.heelDeg;
     const isFixStale = isStale(latestPoint);
     const hasPhoneCompass = compassStatus === 'on' && !isFixStale && !isStale(attitude);
     const sogKn = latestPoint?.sogKn ?? null;
-    const currentStwKn = measured.stwKn?.isStale ? undefined : measured.stwKn?.value;
+    const currentStwKn = dampedChannels.stwKn?.isStale ? undefined : dampedChannels.stwKn?.value;
     const headingDeg = boatHeadingDeg ?? latestPoint?.headingDeg ?? null;
 
     const state: LiveState = {
@@ -112,21 +112,21 @@ export function launchLivePublisher({
         { twdDeg, twsKn },
         inputs.polar,
       ),
-      isWindMeasured: measured.twdDeg !== null,
-      isWindStale: (measured.twdDeg ?? measured.twsKn)?.isStale ?? false,
+      isWindMeasured: dampedChannels.twdDeg !== null,
+      isWindStale: (dampedChannels.twdDeg ?? dampedChannels.twsKn)?.isStale ?? false,
       gpsStatus: getGpsStatus(),
       accuracyM: latestFix?.accuracyM ?? null,
       fix: latestPoint,
       isFixStale,
       sogKn,
-      stwKn: measured.stwKn?.value ?? null,
-      isStwStale: measured.stwKn?.isStale ?? false,
+      stwKn: dampedChannels.stwKn?.value ?? null,
+      isStwStale: dampedChannels.stwKn?.isStale ?? false,
       headingDeg,
       isHeadingStale: boatHeadingDeg === null && isFixStale,
       hasCompassHeading: boatHeadingDeg !== null || hasPhoneCompass,
       compassStatus,
       heelDeg: boatHeel?.value ?? attitude?.heelDeg ?? null,
-      pitchDeg: (boatHeel && measured.pitchDeg?.value) ?? attitude?.pitchDeg ?? null,
+      pitchDeg: (boatHeel && dampedChannels.pitchDeg?.value) ?? attitude?.pitchDeg ?? null,
       isMotionStale: boatHeel?.isStale ?? isStale(attitude),
       hasPolar: inputs.polar !== null,
       bowOffsetM: currentBoatStore.getState().boat?.bowOffsetM ?? 0,

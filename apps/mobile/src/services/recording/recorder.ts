@@ -68,7 +68,7 @@ export function launchRecorder(dependencies: RecorderDependencies): Recorder {
   const { appState, clock, crashReporter, ids } = ports;
   const store = createRecorderStore();
   let recording: Recording | null = null;
-  let releaseLease: ReleaseLease | null = null;
+  let releaseSensorLease: ReleaseLease | null = null;
 
   function publishState(): void {
     const state: RecorderState = recording
@@ -119,14 +119,14 @@ export function launchRecorder(dependencies: RecorderDependencies): Recorder {
   }
 
   function openSegment({ progress }: Recording): void {
-    releaseLease ??= sensors.acquireLease(publishState);
+    releaseSensorLease ??= sensors.acquireLease(publishState);
     progress.openSegment(clock.getTimeMs());
     publishState();
   }
 
   function releaseSensors(): void {
-    releaseLease?.();
-    releaseLease = null;
+    releaseSensorLease?.();
+    releaseSensorLease = null;
   }
 
   /** Another command can run while the sensors start, so `command` must check the status itself. */
@@ -141,7 +141,7 @@ export function launchRecorder(dependencies: RecorderDependencies): Recorder {
   }
 
   function pauseRecording(reason: PauseReason = 'user'): void {
-    // Otherwise the sensors stay on, because a locked phone may reject starting them for a watch.
+    // Any other pause keeps the sensors on, because a locked phone may be unable to restart them.
     if (reason === 'locationAccess') releaseSensors();
     if (!recording || recording.pauseReason) return;
     recording.pauseReason = reason;
@@ -169,7 +169,7 @@ export function launchRecorder(dependencies: RecorderDependencies): Recorder {
     });
   }
 
-  /** The wind outlasts its session, as the pings do, and expires from the time it was entered. */
+  /** Returns the session's latest wind as the next preset. It keeps its `t`, which sets its expiry. */
   function listPresentWind(sessionId: string): IdentifiedWindRecord[] {
     const record = selectEffectiveRecords(weather.wind.listRecords(sessionId), 'twdDeg').at(-1);
     return record
@@ -204,7 +204,10 @@ export function launchRecorder(dependencies: RecorderDependencies): Recorder {
     }
   }
 
-  /** Another day's sailing must not inherit a session's wind and level. Returns whether it ended. */
+  /**
+   * Finishes a session that is paused beyond `MAX_PAUSE_DURATION_MS`, so that the next day does not
+   * reuse its wind and level. Returns whether it did.
+   */
   function finishAbandonedRecording(): boolean {
     const session =
       recording?.pauseReason && repositories.sessions.findSession(recording.sessionId);

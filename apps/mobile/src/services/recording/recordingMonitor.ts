@@ -49,7 +49,7 @@ export function launchRecordingMonitor({
     else outage ??= { startT: clock.getTimeMs(), isNotified: false };
   });
 
-  // Onboarding's prompt can be skipped, and every warning here depends on it.
+  // The notifications above need this permission, which onboarding may not have obtained.
   recorder.store.subscribe(({ status }, previousState) => {
     const isNewSession = status === 'recording' && previousState.status === 'idle';
     if (!isNewSession || !appState.isForeground()) return;

@@ -42,7 +42,7 @@ export function createTrackWriter(
   try {
     storage.reserveSpace(ports.getFreeDiskByteCount());
   } catch (error) {
-    // A nearly full disk may still hold the whole track, so the recording starts anyway.
+    // The disk may still hold the whole track, so the recording starts anyway.
     if (!isStorageFullError(error)) ports.crashReporter.reportError(error, 'reserveSpace');
   }
 

@@ -146,7 +146,9 @@ export function createDuplicateRepository(context: RepositoryContext): Duplicate
   function mergeSiblings(entityType: EntityType, siblings: Candidate[]): void {
     const keptSiblings: Candidate[] = [];
     for (const sibling of siblings) {
-      const original = keptSiblings.find((kept) => isDuplicate(entityType, kept, sibling));
+      const original = keptSiblings.find((keptSibling) =>
+        isDuplicate(entityType, keptSibling, sibling),
+      );
       if (original) mergeEntities(entityType, { keptId: original.id, removedId: sibling.id });
       else keptSiblings.push(sibling);
     }

@@ -35,7 +35,7 @@ export async function compressJson(
 export interface UploadBatch {
   rowCount: number;
   sendRows(): Promise<void>;
-  saveResult(result: UploadResult): void;
+  saveResult(uploadResult: UploadResult): void;
 }
 
 type WriteCheckpoints = { checkpoint?: string; nextCheckpoint: string };
@@ -83,8 +83,8 @@ function createDeletionBatch(run: SyncRun, tombstone: EntityVersion): UploadBatc
       sendWrite(run, (checkpoints) =>
         api.sendRequest({ method: 'DELETE', path, query: { ...checkpoints, restoreCount } }),
       ),
-    saveResult: (result) =>
-      repositories.sync.uploads.saveChangeResults(accountId, [tombstone], result),
+    saveResult: (uploadResult) =>
+      repositories.sync.uploads.saveChangeResults(accountId, [tombstone], uploadResult),
   };
 }
 
@@ -106,8 +106,8 @@ function createChangeBatch(run: SyncRun, pendingChanges: PendingChange[]): Uploa
       const changes = pendingChanges.map(convertToChange);
       await sendWrite(run, (checkpoints) => sendPush(run, checkpoints, { changes }));
     },
-    saveResult: (result) =>
-      repositories.sync.uploads.saveChangeResults(accountId, versions, result),
+    saveResult: (uploadResult) =>
+      repositories.sync.uploads.saveChangeResults(accountId, versions, uploadResult),
   };
 }
 
@@ -116,7 +116,8 @@ function createChunkBatch(run: SyncRun, chunks: SyncChunk[]): UploadBatch {
   return {
     rowCount: chunks.length,
     sendRows: () => sendWrite(run, (checkpoints) => sendPush(run, checkpoints, { chunks })),
-    saveResult: (result) => repositories.sync.uploads.saveChunkResults(accountId, chunks, result),
+    saveResult: (uploadResult) =>
+      repositories.sync.uploads.saveChunkResults(accountId, chunks, uploadResult),
   };
 }
 
