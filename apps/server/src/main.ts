@@ -8,6 +8,7 @@ import { openDatabase } from './database/openDatabase';
 import { createPostgresRepositories } from './database/repositories';
 import { startHttpServer, waitForShutdownSignal } from './http/startHttpServer';
 import { createSmtpMailer } from './mail/mailer';
+import { startCounterCleanup } from './rateLimit/rateLimitRepository';
 
 const BCRYPT_COST = 12;
 
@@ -15,6 +16,7 @@ async function main(): Promise<void> {
   const config = readConfig(process.env);
   const logger = createLogger(config.logLevel);
   const connection = await openDatabase(config.databaseUrl, logger);
+  const stopCounterCleanup = startCounterCleanup(connection.database, logger);
   try {
     const app = createApp({
       repositories: createPostgresRepositories(connection.database),
@@ -33,6 +35,7 @@ async function main(): Promise<void> {
     logger.info({ signal: await shutdownSignal }, 'Server shutting down');
     await server.close();
   } finally {
+    stopCounterCleanup();
     await connection.close();
   }
 }

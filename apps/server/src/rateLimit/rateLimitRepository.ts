@@ -1,4 +1,6 @@
-import { getTableName, like } from 'drizzle-orm';
+import { HOUR_MS, MINUTE_MS } from '@luffline/core';
+import { getTableName, like, lt } from 'drizzle-orm';
+import type { Logger } from 'pino';
 import {
   RateLimiterPostgres,
   type IRateLimiterOptions,
@@ -7,6 +9,8 @@ import {
 
 import type { Database } from '../database/openDatabase';
 import { rateLimits } from './schema';
+
+const CLEANUP_INTERVAL_MS = 5 * MINUTE_MS;
 
 export interface RateLimitRepository {
   createLimiter(options: IRateLimiterOptions): RateLimiterAbstract;
@@ -23,6 +27,8 @@ export function createPostgresRateLimitRepository(database: Database): RateLimit
         storeType: 'pool',
         tableName: getTableName(rateLimits),
         tableCreated: true,
+        // The library's cleanup is a timer in each limiter, which cannot be cancelled.
+        clearExpiredByTimeout: false,
       });
     },
 
@@ -31,4 +37,19 @@ export function createPostgresRateLimitRepository(database: Database): RateLimit
       await database.delete(rateLimits).where(like(rateLimits.key, `%:${key}`));
     },
   };
+}
+
+/** Retains a counter for an hour after its expiry, because the clocks of instances may differ. */
+export async function deleteExpiredCounters(database: Database, nowMs: number): Promise<void> {
+  await database.delete(rateLimits).where(lt(rateLimits.expire, nowMs - HOUR_MS));
+}
+
+/** Deletes expired counters periodically, until the returned function is called. */
+export function startCounterCleanup(database: Database, logger: Logger): () => void {
+  const interval = setInterval(() => {
+    deleteExpiredCounters(database, Date.now()).catch((error: unknown) =>
+      logger.warn({ err: error }, 'Deleting expired rate-limit counters failed'),
+    );
+  }, CLEANUP_INTERVAL_MS);
+  return () => clearInterval(interval);
 }
