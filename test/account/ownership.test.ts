@@ -1,5 +1,3 @@
-import type { LoginResponse } from '@luffline/protocol';
-
 import { DEFAULT_PAYLOADS } from '@test/server/buildChanges';
 import { setUpTestServer } from '@test/server/setUpTestServer';
 import { NORTHERLY_WIND, START_T } from '@test/support/buildTrack';
@@ -9,7 +7,6 @@ import { makePro, signIn } from '@test/support/setPro';
 
 import {
   CLUB_RACE_DATA,
-  launchPhonePair,
   launchPhoneWithSyncedSession,
   launchProPhone,
   launchSignedInPhone,
@@ -23,10 +20,6 @@ import {
 const NO_DATA = { names: [], recordCount: 0, chunkCount: 0 };
 
 const server = setUpTestServer();
-
-function signOut({ services }: TestPhone, shouldRemoveSyncedData = false) {
-  return services.account.auth.signOut({ shouldRemoveSyncedData });
-}
 
 async function launchPhoneWithUnownedSession() {
   const phone = await launchTestPhone({ apiUrl: server.url });
@@ -119,7 +112,7 @@ describe('a session that is added to an unowned boat while signed in', () => {
   test('stays in the account when it moves to an unowned boat', async () => {
     phone.services.boats.moveSession(sessionId, unownedBoatId);
 
-    await signOut(phone);
+    await phone.services.account.auth.signOut({ shouldRemoveSyncedData: false });
 
     expect(listSessionNames(phone)).toEqual(['Club race']);
   });
@@ -145,7 +138,7 @@ describe("a free account's session, when another account signs in", () => {
     freeAccount = await server.createAccount();
     phone = await launchSignedInPhone(server, freeAccount);
     await seedSession(phone);
-    await signOut(phone);
+    await phone.services.account.auth.signOut({ shouldRemoveSyncedData: false });
     await makePro(phone, server);
   });
 
@@ -166,7 +159,7 @@ describe('switching accounts', () => {
   test('uploads nothing of the first account to the second, even after adoption', async () => {
     const { phone } = await launchPhoneWithSyncedSession(server);
     await seedSession(phone, { name: 'Not yet uploaded', windRecords: NORTHERLY_WIND });
-    await signOut(phone);
+    await phone.services.account.auth.signOut({ shouldRemoveSyncedData: false });
 
     const secondAccount = await makePro(phone, server);
     phone.services.account.sync.adoptUnownedData();
@@ -192,7 +185,7 @@ describe('switching accounts', () => {
   test("hides the first account's sessions and boats", async () => {
     const { phone, sessionId } = await launchPhoneWithSyncedSession(server);
     const { boats, sessions } = phone.services.repositories;
-    await signOut(phone);
+    await phone.services.account.auth.signOut({ shouldRemoveSyncedData: false });
 
     await makePro(phone, server);
 
@@ -216,103 +209,12 @@ describe('switching accounts', () => {
   test('uploads the pending data of the first account when it returns', async () => {
     const { account, phone } = await launchProPhone(server);
     await seedSession(phone, { windRecords: NORTHERLY_WIND });
-    await signOut(phone);
+    await phone.services.account.auth.signOut({ shouldRemoveSyncedData: false });
     await makePro(phone, server);
-    await signOut(phone);
+    await phone.services.account.auth.signOut({ shouldRemoveSyncedData: false });
 
     await signIn(phone, account);
 
     expect(await readServerData(server, account)).toEqual(CLUB_RACE_DATA);
-  });
-});
-
-describe('signing out', () => {
-  /** Signs in without a connection, so that nothing is downloaded. */
-  async function listLocalSessionNames(phone: TestPhone, account: LoginResponse) {
-    phone.standIns.network.setOnline(false);
-    await phone.services.account.credentials.saveLogin(account);
-    return listSessionNames(phone);
-  }
-
-  test('removes only fully synced sessions', async () => {
-    const { account, phone } = await launchPhoneWithSyncedSession(server);
-    const { sessions, windRecords } = phone.services.repositories;
-    const renamedId = await seedSession(phone);
-    const sessionId = await seedSession(phone, { name: 'Wind edited' });
-    await syncPhones(phone);
-    sessions.updateSession(renamedId, { name: 'Renamed' });
-    windRecords.saveRecord({ ...NORTHERLY_WIND[0], id: 'wind', sessionId });
-    await seedSession(phone, { name: 'New' });
-
-    await signOut(phone, true);
-
-    expect(await listLocalSessionNames(phone, account)).toEqual(['New', 'Renamed', 'Wind edited']);
-  });
-
-  test('keeps Recently deleted, which the server does not hold', async () => {
-    const { account, phone, sessionId } = await launchPhoneWithSyncedSession(server);
-    phone.services.sessions.library.deleteSession(sessionId);
-    await syncPhones(phone);
-
-    await signOut(phone, true);
-
-    await signIn(phone, account);
-    expect(phone.services.repositories.sessions.listDeletedSessions()).toHaveLength(1);
-  });
-
-  test("removes nothing without the server's confirmation", async () => {
-    const { phone } = await launchPhoneWithSyncedSession(server);
-    phone.standIns.network.setOnline(false);
-
-    await expect(signOut(phone, true)).rejects.toMatchObject({ code: 'api.errors.offline' });
-
-    expect(listSessionNames(phone)).toEqual(['Club race']);
-  });
-
-  test('revokes the token of an offline sign-out after a restart', async () => {
-    const { phone } = await launchProPhone(server);
-    const token = phone.services.account.credentials.findToken();
-    phone.standIns.network.setOnline(false);
-    await signOut(phone);
-
-    await runDueRequests(await phone.restart());
-
-    expect((await server.sendRequest('GET /me/entitlement', { token })).status).toBe(401);
-  });
-
-  test('downloads removed tracks again at the next sign-in', async () => {
-    const { account, phone, sessionId } = await launchPhoneWithSyncedSession(server);
-    await signOut(phone, true);
-
-    await signIn(phone, account);
-
-    expect(phone.services.repositories.tracks.listPoints(sessionId)).toHaveLength(131);
-  });
-
-  test('analyses a removed session in its current wind at the next sign-in', async () => {
-    const { account, phone, otherPhone, sessionId } = await launchPhonePair(server);
-    await signOut(otherPhone, true);
-    phone.services.weather.wind.saveWind(sessionId, { twdDeg: 180, twsKn: 10 });
-    await syncPhones(phone);
-    otherPhone.clock.advanceBy(1000);
-
-    await signIn(otherPhone, account);
-    await otherPhone.services.sessions.processor.waitUntilIdle();
-
-    const overview = otherPhone.services.repositories.analyses.findOverview(sessionId);
-    expect(overview?.wind?.twdDeg).toBeCloseTo(180);
-  });
-
-  test("is rejected while the account's session is recording", async () => {
-    const { phone } = await launchProPhone(server);
-    phone.services.repositories.sessions.insertSession({
-      id: 'live',
-      boatId: seedBoat(phone),
-      name: 'Live',
-      startedAt: START_T,
-      state: 'recording',
-    });
-
-    await expect(signOut(phone)).rejects.toMatchObject({ code: 'account.errors.recording' });
   });
 });

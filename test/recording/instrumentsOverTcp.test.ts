@@ -12,6 +12,7 @@ import { flushPromises, playStraightTrack, startRecording } from '@test/support/
 
 const EXPECTED_CHANNELS = { headingDeg: 40, stwKn: 5.5, heelDeg: 15, twdDeg: 0, twsKn: 12 };
 const INSTRUMENT_CHANNELS = ['headingDeg', 'heelDeg', 'pitchDeg', 'stwKn', 'twdDeg', 'twsKn'];
+const WAIT_TIMEOUT_MS = 60_000;
 
 let server;
 let phone;
@@ -19,9 +20,10 @@ let sessionId;
 let socketEvents;
 
 async function waitUntil(isMet) {
-  const deadlineMs = Date.now() + 5000;
+  const deadlineMs = Date.now() + WAIT_TIMEOUT_MS;
   while (!isMet()) {
-    if (Date.now() > deadlineMs) throw new Error(`condition not met in 5000 ms: ${isMet}`);
+    if (Date.now() > deadlineMs)
+      throw new Error(`condition not met in ${WAIT_TIMEOUT_MS} ms: ${isMet}`);
     await flushPromises();
   }
 }

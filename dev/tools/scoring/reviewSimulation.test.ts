@@ -19,7 +19,7 @@ describe.each([
     expect(reviewSimulation({ ...trial, faults }).findings).toMatchObject([expectedFinding]);
   });
 
-  test('an injected overstand is the thing to practise', () => {
+  test('an injected overstand is the recommended practice', () => {
     expect(getPracticeKind(reviewSimulation({ ...trial, faults: { overstandDeg: 20 } }))).toBe(
       'overstand',
     );

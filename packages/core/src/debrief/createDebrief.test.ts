@@ -138,7 +138,7 @@ describe('overstanding', () => {
     return reviewRace([...joinBoards([...BOARDS, { ...STARBOARD, ...approach }]), RUN]);
   }
 
-  test('is the thing to practise after a fast approach 25° below close-hauled', () => {
+  test('is the recommended practice after a fast approach 25° below close-hauled', () => {
     expect(reviewApproach({ headingDeg: 295, speedKn: 6.6 }).practice).toMatchObject({
       kind: 'overstand',
       avoidable: { lostM: expect.closeTo(105, -1) },

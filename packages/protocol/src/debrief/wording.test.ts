@@ -91,7 +91,7 @@ test('leads with the largest gain when the total is a gain', () => {
   );
 });
 
-test('does not say that slow spells cost most when they may be lulls', () => {
+test('does not rank slow periods first when they may be lulls', () => {
   const losses = [
     TACKS,
     { ...TACKS, cause: 'speed', lostS: 40, avoidable: { lostM: 0, lostS: 0 } },

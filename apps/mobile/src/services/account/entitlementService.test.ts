@@ -30,15 +30,16 @@ test('keeps Pro past its expiry during a lease', () => {
   expect(isPro(phone)).toBe(true);
 });
 
-test('ends Pro only when the last lease is released', () => {
-  const releaseFirstLease = acquireLease(phone);
-  const releaseSecondLease = acquireLease(phone);
+test.each([
+  [1, true],
+  [2, false],
+])('after a lapse, releasing %i of 2 leases leaves isPro %s', (releaseCount, expectedIsPro) => {
+  const releaseFunctions = [acquireLease(phone), acquireLease(phone)];
   makeFree(phone);
 
-  releaseFirstLease();
-  expect(isPro(phone)).toBe(true);
-  releaseSecondLease();
-  expect(isPro(phone)).toBe(false);
+  for (const releaseLease of releaseFunctions.slice(0, releaseCount)) releaseLease();
+
+  expect(isPro(phone)).toBe(expectedIsPro);
 });
 
 test('keeps Pro for a lease that resumes after a restart', async () => {

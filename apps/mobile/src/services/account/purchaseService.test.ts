@@ -56,9 +56,15 @@ test('takes no payment while the server is unavailable', async () => {
   expect(await phone.standIns.billing.status()).toBeNull();
 });
 
+test('a purchase whose receipt the server missed is unconfirmed', async () => {
+  server.setFault({ kind: 'unavailable', path: '/me/receipts' });
+
+  expect(await purchaseOffer()).toBe('unconfirmed');
+});
+
 test('sends a receipt that the server missed after a restart', async () => {
   server.setFault({ kind: 'unavailable', path: '/me/receipts' });
-  expect(await purchaseOffer()).toBe('unconfirmed');
+  await purchaseOffer();
   server.setFault(null);
 
   const restartedPhone = await phone.restart();

@@ -207,14 +207,23 @@ describe('stop', () => {
 
     expect(listPoints()).toHaveLength(10);
   });
+});
 
-  test('is when a lapsed Pro subscription takes effect', async () => {
-    const phone = await launchTestPhone();
+describe('a Pro subscription that lapses during a recording', () => {
+  let phone;
+
+  beforeEach(async () => {
+    phone = await launchTestPhone();
     await makePro(phone);
     await startRecording(phone);
     makeFree(phone);
-    expect(isPro(phone)).toBe(true);
+  });
 
+  test('remains active while the recording continues', () => {
+    expect(isPro(phone)).toBe(true);
+  });
+
+  test('ends at Stop', () => {
     phone.services.recording.recorder.stopRecording();
 
     expect(isPro(phone)).toBe(false);

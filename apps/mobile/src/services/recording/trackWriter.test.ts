@@ -64,7 +64,7 @@ test('writes the queued points at Stop', async () => {
 test('Stop on a full disk fails and leaves the session paused', async () => {
   const { recorder } = await recordOntoFullDisk();
 
-  expect(recorder.stopRecording).toThrow();
+  expect(recorder.stopRecording).toThrow('disk is full');
   expect(recorder.store.getState()).toMatchObject({ status: 'paused', hasUnsavedPoints: true });
 });
 

@@ -33,7 +33,9 @@ test('a ping is confirmed by a haptic and a sound', async () => {
 test('a rejected ping has its own haptic and sound', async () => {
   const { phone, line } = await launchPhoneWithGps();
 
-  expect(() => line.pingEnd('pin')).toThrow();
+  expect(() => line.pingEnd('pin')).toThrow(
+    expect.objectContaining({ code: 'start.errors.staleFix' }),
+  );
 
   expect(phone.standIns.haptics.playedPatterns).toEqual(['error']);
   expect(phone.standIns.audio.playbacks).toMatchObject([{ soundNames: ['ping-rejected'] }]);
