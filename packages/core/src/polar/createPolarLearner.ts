@@ -3,7 +3,7 @@ import { median } from 'simple-statistics';
 import type { Sample } from '../track/sample';
 import type { PointOfSail } from '../wind/types';
 import { classifyPointOfSail } from '../wind/windAngles';
-import { POLAR_LIMITS } from './limits';
+import { POLAR_LIMITS } from './polarGrid';
 import type { PolarGrid, VmgDirection } from './types';
 
 /** A bin with fewer points is left empty. */
@@ -110,8 +110,10 @@ function excludeWindShifts(points: LearningPoint[]): LearningPoint[] {
 function calculateTargetKn({ pointCount, countByBucket }: SpeedHistogram): number | null {
   if (pointCount < MIN_LEARNED_POINT_COUNT) return null;
   let remainingCount = Math.ceil((pointCount * PERCENTILE) / 100);
-  for (const [bucket, count] of [...countByBucket].sort(([left], [right]) => left - right)) {
-    remainingCount -= count;
+  for (const [bucket, bucketCount] of [...countByBucket].sort(
+    ([first], [second]) => first - second,
+  )) {
+    remainingCount -= bucketCount;
     if (remainingCount <= 0) return bucket / BUCKETS_PER_KN;
   }
   return null;
@@ -176,7 +178,7 @@ export function createPolarLearner(): PolarLearner {
   }
 
   function buildPolar(): LearnedPolar {
-    const twsBins = [...columnsByTws.keys()].sort((left, right) => left - right);
+    const twsBins = [...columnsByTws.keys()].sort((first, second) => first - second);
     const rows = TWA_BINS.map((_, twaIndex) =>
       twsBins.map((twsKn) => getHistogram(columnsByTws, twsKn, twaIndex)),
     );

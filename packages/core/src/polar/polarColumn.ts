@@ -33,7 +33,7 @@ export function createVmgTarget({ twaDeg, speedKn }: ColumnPoint): VmgTarget {
   return { twaDeg, speedKn, vmgKn: calculateVmgKn(speedKn, twaDeg) };
 }
 
-/** A column that stops short of racing angles has no target: its best VMG is only its edge. */
+/** A direction has no target if its best VMG is in the column's first or last cell, outside racing angles. */
 function findVmgTargets(points: ColumnPoint[], minTwaDeg: number): PolarColumn['vmgTargets'] {
   const candidates = points.filter((point) => point.twaDeg >= minTwaDeg).map(createVmgTarget);
   if (candidates.length === 0) return { upwind: null, downwind: null };
@@ -79,7 +79,7 @@ function extrapolateUpwindKn(first: ColumnPoint, twaDeg: number): number | null 
   return first.speedKn * (1 - EXTENDED_SPEED_LOSS_PER_DEG * (first.twaDeg - twaDeg));
 }
 
-/** Holds the VMG of `last`. */
+/** Returns the speed at `twaDeg` that has the same VMG as `last`. */
 function extrapolateDownwindKn(last: ColumnPoint, twaDeg: number): number | null {
   if (last.twaDeg < MIN_LAST_TWA_TO_EXTEND_DEG) return null;
   return createVmgTarget(last).vmgKn / Math.cos(twaDeg * RADIANS_PER_DEG);

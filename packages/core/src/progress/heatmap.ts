@@ -27,7 +27,7 @@ interface CellTotals extends CellIndexes {
   pctPolar: WeightedMean;
 }
 
-/** The width changes only once in each degree of latitude, so that columns line up. */
+/** The width changes only once in each degree of latitude, so that columns align. */
 function calculateCellWidthDeg(rowIndex: number): number {
   return CELL_HEIGHT_DEG / Math.cos(Math.round(rowIndex * CELL_HEIGHT_DEG) * RADIANS_PER_DEG);
 }
@@ -109,7 +109,7 @@ function addToGrid(grid: Map<number, CellTotals>, aggregate: CellAggregate): voi
   cell.pctPolar.add(pctPolar, durationS);
 }
 
-/** Merges the cells of several sessions, weighted by time, and keeps the most sailed. */
+/** Merges the cells of several sessions, weighted by time, and keeps those with the most time. */
 export function createHeatmap(cellsBySession: CellAggregate[][]): Heatmap {
   const grid = new Map<number, CellTotals>();
   for (const cells of cellsBySession) for (const cell of cells) addToGrid(grid, cell);

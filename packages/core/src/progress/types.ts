@@ -1,7 +1,7 @@
 import type { LossCause } from '../debrief/causes';
 import type { Position } from '../geometry';
 
-/** Speed stands in for % polar where there is no target. */
+/** `sog` is the fallback where the polar has no target. */
 export type ProgressMetric = 'pctPolar' | 'sog';
 
 /** Includes `minKn` and excludes `maxKn`, which is null for the highest band. */

@@ -23,7 +23,7 @@ const WIND_BANDS: readonly WindBand[] = [
   { minKn: 18, maxKn: null },
 ];
 
-/** Neither a brief gust nor a brief recording sets a record. */
+/** A session needs this long in a band, so that a gust or a brief recording is never its best result. */
 const MIN_BAND_DURATION_S = 300;
 const MIN_TREND_RESULT_COUNT = 3;
 
@@ -79,7 +79,7 @@ export function calculateBandProgress(sessions: ProgressSession[]): BandProgress
       const aggregate = session.bands.find((candidate) => candidate.bandIndex === bandIndex);
       return aggregate ? { session, aggregate } : [];
     });
-    // One session outside the polar's wind range puts its band on speed, so that none is dropped.
+    // One session outside the polar's wind range makes `sog` the band's metric, so that none is omitted.
     const hasTargets =
       entries.length > 0 && entries.every(({ aggregate }) => aggregate.avgPctPolar !== null);
     const createSeries = (getValue: (aggregate: BandAggregate) => number | null): ResultSeries => {

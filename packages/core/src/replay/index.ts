@@ -1,3 +1,2 @@
 export * from './boatState';
 export * from './replay';
-export * from './timeline';

@@ -2,8 +2,13 @@ import { analyzeTrack, insertGap, TWO_LAPS } from '@test/support/buildRace';
 import { buildBeat, buildTrack, ORIGIN, START_T } from '@test/support/buildTrack';
 
 import { calculateDistanceM } from '../geometry';
-import { createReplay, createReplayFrame } from './replay';
-import { findNextManoeuvreT, findPreviousManoeuvreT, skipGap } from './timeline';
+import {
+  createReplay,
+  createReplayFrame,
+  findNextManoeuvreT,
+  findPreviousManoeuvreT,
+  skipGap,
+} from './replay';
 
 const getTime = (elapsedS: number) => START_T + elapsedS * 1000;
 const { samples, report } = analyzeTrack(insertGap(buildTrack(TWO_LAPS), 70, 130));

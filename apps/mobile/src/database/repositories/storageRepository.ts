@@ -49,11 +49,11 @@ export function createStorageRepository({
 
     releaseFreePages() {
       const reservedPageCount = RESERVED_BYTE_COUNT / readPragma(database, 'page_size');
-      const sparePageCount = readPragma(database, 'freelist_count') - reservedPageCount;
-      if (sparePageCount <= 0 || !canReleasePages()) return false;
+      const releasablePageCount = readPragma(database, 'freelist_count') - reservedPageCount;
+      if (releasablePageCount <= 0 || !canReleasePages()) return false;
       // The pragma frees one page a step, and only `execSync` runs every step. The file shrinks at
       // the checkpoint.
-      const pageCount = Math.min(sparePageCount, MAX_RELEASED_PAGE_COUNT);
+      const pageCount = Math.min(releasablePageCount, MAX_RELEASED_PAGE_COUNT);
       client.execSync(`PRAGMA incremental_vacuum(${pageCount}); PRAGMA wal_checkpoint`);
       return true;
     },

@@ -1,4 +1,6 @@
 import type {
+  BandAggregate,
+  CellAggregate,
   EncodedPolarInputs,
   SessionReport,
   SessionTotals,
@@ -11,7 +13,8 @@ import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { createPackedType } from '../integerColumns';
 import { sessions } from './sessions';
 
-/** Derived data. It is never synced, and can be recomputed from the other tables. */
+// Derived data. It is never synced, and can be recomputed from the other tables.
+
 export const analyses = sqliteTable('analyses', {
   sessionId: text()
     .primaryKey()
@@ -35,7 +38,7 @@ export const analyses = sqliteTable('analyses', {
 const packedCounts = createPackedType<SpeedCounts>('blob');
 const packedPolarInputs = createPackedType<EncodedPolarInputs>('blob');
 
-/** Derived data that learning or editing a polar reads in place of the track. It is never synced. */
+/** What learning or editing a polar reads in place of the track. */
 export const polarAggregates = sqliteTable('polar_aggregates', {
   sessionId: text()
     .primaryKey()
@@ -45,4 +48,17 @@ export const polarAggregates = sqliteTable('polar_aggregates', {
   polarInputs: packedPolarInputs(),
 });
 
+/** What Progress reads in place of the track. */
+export const progressAggregates = sqliteTable('progress_aggregates', {
+  sessionId: text()
+    .primaryKey()
+    .references(() => sessions.id, { onDelete: 'cascade' }),
+  /** The session's `inputRevision` when it was aggregated. */
+  inputRevision: integer().notNull(),
+  hasWindSpeed: integer({ mode: 'boolean' }).notNull(),
+  bands: text({ mode: 'json' }).$type<BandAggregate[]>().notNull(),
+  cells: text({ mode: 'json' }).$type<CellAggregate[]>().notNull(),
+});
+
 export type StoredAnalysis = typeof analyses.$inferSelect;
+export type StoredAggregates = typeof progressAggregates.$inferSelect;

@@ -9,17 +9,17 @@ const BOARD = { durationS: 301, headingDeg: 40, speedKn: 5 };
 const SLOW = { durationS: 50, speedKn: 4 };
 const RACES = [buildRaceRecord(0, { finishT: getTrackTime(640) })];
 
-function reviewSpell(spell: Partial<TrackStep>, options = {}) {
-  return reviewSteps([BOARD, { ...BOARD, ...spell }, BOARD], options);
+function reviewPeriod(period: Partial<TrackStep>, options = {}) {
+  return reviewSteps([BOARD, { ...BOARD, ...period }, BOARD], options);
 }
 
-function logWind(spellTwsKn: number) {
+function logWind(periodTwsKn: number) {
   return (points) =>
-    points.map((point) => ({ ...point, twdDeg: 0, twsKn: point.sogKn < 5 ? spellTwsKn : 10 }));
+    points.map((point) => ({ ...point, twdDeg: 0, twsKn: point.sogKn < 5 ? periodTwsKn : 10 }));
 }
 
 test('measures 50 s at 80% of the usual speed as 10 s', () => {
-  expect(reviewSpell(SLOW).events).toMatchObject([
+  expect(reviewPeriod(SLOW).events).toMatchObject([
     {
       kind: 'slowBeat',
       lostS: expect.closeTo(10),
@@ -29,24 +29,24 @@ test('measures 50 s at 80% of the usual speed as 10 s', () => {
   ]);
 });
 
-test('counts none of a slow spell as avoidable without a wind instrument', () => {
-  expect(reviewSpell(SLOW).losses[0].avoidable.lostS).toBe(0);
+test('counts none of a slow period as avoidable without a wind instrument', () => {
+  expect(reviewPeriod(SLOW).losses[0].avoidable.lostS).toBe(0);
 });
 
-test('counts all of a slow spell as avoidable in a steady logged wind', () => {
-  expect(reviewSpell(SLOW, { editTrack: logWind(10) }).losses[0].avoidable.lostS).toBeCloseTo(10);
+test('counts all of a slow period as avoidable in a steady logged wind', () => {
+  expect(reviewPeriod(SLOW, { editTrack: logWind(10) }).losses[0].avoidable.lostS).toBeCloseTo(10);
 });
 
 test('counts no loss in a lull that the instrument shows', () => {
-  expect(reviewSpell(SLOW, { editTrack: logWind(8) }).losses).toEqual([]);
+  expect(reviewPeriod(SLOW, { editTrack: logWind(8) }).losses).toEqual([]);
 });
 
 test('counts no loss for a slower, higher course with the same VMG', () => {
-  expect(reviewSpell({ durationS: 50, speedKn: 4.45, headingDeg: 30 }).losses).toEqual([]);
+  expect(reviewPeriod({ durationS: 50, speedKn: 4.45, headingDeg: 30 }).losses).toEqual([]);
 });
 
 test('counts the whole of a stop in a race', () => {
-  const { total } = reviewSpell({ durationS: 50, speedKn: 0, headingDeg: 200 }, { races: RACES });
+  const { total } = reviewPeriod({ durationS: 50, speedKn: 0, headingDeg: 200 }, { races: RACES });
 
   expect(total.lostS).toBeCloseTo(50, -1);
 });
@@ -54,11 +54,11 @@ test('counts the whole of a stop in a race', () => {
 test('makes a stop in a race the practice, without a wind instrument', () => {
   const stop = { durationS: 50, speedKn: 0.5 };
 
-  expect(reviewSpell(stop, { races: RACES }).practice).toMatchObject({ kind: 'stop' });
+  expect(reviewPeriod(stop, { races: RACES }).practice).toMatchObject({ kind: 'stop' });
 });
 
 test('counts no stop outside a race', () => {
-  expect(reviewSpell({ durationS: 50, speedKn: 1.2 }).losses).toEqual([]);
+  expect(reviewPeriod({ durationS: 50, speedKn: 1.2 }).losses).toEqual([]);
 });
 
 describe('with a polar', () => {

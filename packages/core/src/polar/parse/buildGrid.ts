@@ -1,6 +1,6 @@
 import { CodedError } from '../../errors/CodedError';
 import { normalizeSignedDeg } from '../../geometry';
-import { POLAR_LIMITS } from '../limits';
+import { POLAR_LIMITS } from '../polarGrid';
 import type { PolarGrid } from '../types';
 import { createLineError } from './lineErrors';
 import type { FilePoint } from './types';
@@ -45,7 +45,7 @@ function listBins(values: number[], maxCount: number): number[] {
     const message = `An axis must have at most ${maxCount} bins, received ${bins.length}`;
     throw new CodedError('polars.errors.tooManyBins', message, POLAR_LIMITS);
   }
-  return bins.sort((left, right) => left - right);
+  return bins.sort((first, second) => first - second);
 }
 
 /** Validates `filePoints` and arranges them on the bins that have a target. A speed of 0 is empty. */

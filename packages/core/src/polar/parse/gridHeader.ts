@@ -60,7 +60,7 @@ export function findGridHeader(rows: Row[]): Row | null {
   const dataRowWidth = median(dataRows.map((row) => row.numbers.length));
   const isWideEnough = (row: Row): boolean => row.numbers.length >= dataRowWidth - 1;
   const leadingRows = rows.slice(0, rows.indexOf(dataRows[0]));
-  // The first search passes over a title that names an axis, such as `TWS 6 to 20`.
+  // The first search skips a title that names an axis, such as `TWS 6 to 20`.
   const header =
     leadingRows.find((row) => hasAxisLabel(row) && isWideEnough(row)) ??
     rows.find((row) => row.numbers.length > 1 && (hasAxisLabel(row) || isWideEnough(row)));
@@ -81,17 +81,17 @@ export function readRowValues(row: Row, header: Row): (number | null)[] {
   if (filledCells.length === expectedCount && filledCells.every(isNumber)) return filledCells;
   if (filledCells.every((cell) => cell === 0)) return [];
 
-  const binIndices = header.cells
+  const binIndexes = header.cells
     .slice(0, row.cells.length)
     .flatMap((cell, index) => (isNumber(cell) ? [index] : []));
   // A trailing separator must not stand in for a value that is missing from the middle.
   const reachesLastBin =
-    row.cells.length >= header.cells.length || isNumber(row.cells[binIndices[expectedCount - 1]]);
+    row.cells.length >= header.cells.length || isNumber(row.cells[binIndexes[expectedCount - 1]]);
   const hasValueWithoutBin = row.cells.some(
     (cell, index) => index > keyIndex && isNumber(cell) && !isNumber(header.cells[index]),
   );
-  if (keyIndex >= binIndices[0] || !reachesLastBin || hasValueWithoutBin) {
+  if (keyIndex >= binIndexes[0] || !reachesLastBin || hasValueWithoutBin) {
     throw createValueCountError(row, expectedCount, filledCells.length);
   }
-  return binIndices.map((cellIndex) => readNumber(row, cellIndex));
+  return binIndexes.map((cellIndex) => readNumber(row, cellIndex));
 }

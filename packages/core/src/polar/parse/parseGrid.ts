@@ -43,7 +43,7 @@ function getCellKey({ twsKn, twaDeg }: FilePoint): string {
   return `${twsKn},${twaDeg}`;
 }
 
-/** A speed derived from a rounded VMG yields to a cell that states the speed at the same angle. */
+/** A cell that states a speed takes precedence over one derived from a rounded VMG. */
 function mergeDerivedPoints(points: FilePoint[], derivedPoints: FilePoint[]): FilePoint[] {
   if (derivedPoints.length === 0) return points;
   const filledKeys = new Set(points.filter((point) => point.speedKn !== 0).map(getCellKey));

@@ -1,4 +1,4 @@
-import { POLAR_LIMITS } from '../limits';
+import { POLAR_LIMITS } from '../polarGrid';
 import { createLineError } from './lineErrors';
 import { isDataRow, isNumber, readNumber } from './readRows';
 import type { Cell, FilePoint, LayoutResult, Row } from './types';

@@ -1,7 +1,7 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 
 import { CodedError } from '../../errors/CodedError';
-import { POLAR_LIMITS } from '../limits';
+import { POLAR_LIMITS } from '../polarGrid';
 import { buildGrid } from './buildGrid';
 import { createNumberError, createUnitError } from './lineErrors';
 import { parseGrid } from './parseGrid';

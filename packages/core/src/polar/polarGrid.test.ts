@@ -1,4 +1,4 @@
-import { formatPolarCsv } from './formatPolarCsv';
+import { formatPolarCsv } from './polarGrid';
 import { parsePolar } from './parse/parsePolar';
 
 const SPARSE_GRID = {
