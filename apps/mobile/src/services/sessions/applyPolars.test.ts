@@ -24,11 +24,11 @@ function editPolar(speedKn) {
   });
 }
 
-function seedOldSession(sessionBoatId, steps) {
+function seedOldSession(sessionBoatId, steps, windRecords = NORTHERLY_WIND) {
   return seedSession(phone, {
     boatId: sessionBoatId,
     trackPoints: buildTrack(steps, { startT: OLD_START_T }),
-    windRecords: [{ ...NORTHERLY_WIND[0], t: OLD_START_T }],
+    windRecords: windRecords.map((record) => ({ ...record, t: OLD_START_T })),
   });
 }
 
@@ -101,4 +101,20 @@ test('completes at the next launch an update that process death interrupted', as
   editPolar(8);
 
   expect(await readBands(await phone.restart())).toMatchObject([{ avgPctPolar: 75 }]);
+});
+
+test("analyses a member's whole fleet again if its wind changes during the update", async () => {
+  const { repositories, sessions } = phone.services;
+  await seedOldSession(seedBoat(phone, { isRival: true }), changeSpeed(TWO_LAPS, 5), []);
+  editPolar(8);
+  sessions.processor.prioritizeSession(sessionId);
+  const unsubscribe = sessions.processor.store.subscribe(() => {
+    unsubscribe();
+    const [record] = repositories.windRecords.listRecords(sessionId);
+    repositories.windRecords.saveRecord({ ...record, twsKn: 16 });
+  });
+
+  await sessions.processor.waitUntilIdle();
+
+  expect(repositories.fleets.findReport(sessionId).windSeries[0].twsKn).toBe(16);
 });

@@ -28,6 +28,8 @@ export interface GroupDependencies {
   repositories: Repositories;
   onProgress(fraction: number): void;
   onFailure(sessionIds: string[], error: unknown): void;
+  /** Whether a session outside the group is waiting on screen. */
+  isPreempted(): boolean;
 }
 
 /** Where the sailors' entries conflict, the session that was edited last applies. */
@@ -63,13 +65,14 @@ async function savePlans(
 
 /**
  * Analyses the queued sessions of `group`, each with its fleet's wind and races, and holds one
- * whole track at a time. It stops if a session changes or fails, which leaves the group outdated.
+ * whole track at a time. It stops if it is preempted, or a session changes or fails, which leaves
+ * the group outdated.
  */
 export async function processGroup(
   group: SessionGroup,
   dependencies: GroupDependencies,
 ): Promise<void> {
-  const { analyzer, clock, repositories, onProgress, onFailure } = dependencies;
+  const { analyzer, clock, repositories, onProgress, onFailure, isPreempted } = dependencies;
   const sessionIds = group.sessions.map(({ id }) => id);
   let activeIds = sessionIds;
   try {
@@ -80,11 +83,14 @@ export async function processGroup(
     if (!plans) return;
 
     const revision = repositories.sessions.getInputRevision(sessionIds);
+    // A session in any other state belongs to another task, which the next batch lists.
+    const queuedState = group.task === 'planFleets' ? 'finished' : group.sessions[0].state;
     const queue = sessionIds
       .flatMap((id) => repositories.sessions.findSession(id) ?? [])
-      .filter(({ state }) => state !== 'processed');
+      .filter(({ state }) => state === queuedState);
     const measuredRaces: MeasuredRace[] = [];
     for (const [index, session] of queue.entries()) {
+      if (index > 0 && isPreempted()) return;
       activeIds = [session.id];
       onProgress(PLAN_FRACTION + ((1 - PLAN_FRACTION) * index) / queue.length);
       await clock.yieldToUi();
@@ -93,7 +99,7 @@ export async function processGroup(
       if (repositories.sessions.getInputRevision(sessionIds) !== revision) return;
 
       if (plans.length > 0) measuredRaces.push(...measureMember(session.id, analysis));
-      // With the last analysis, so that a kill never leaves a processed fleet without its report.
+      // One transaction, so that process death never leaves a processed fleet without its report.
       const completedPlans = index === queue.length - 1 ? plans : [];
       repositories.runTransaction(() => {
         saveSessionAnalysis(repositories, session, analysis.report, aggregates);

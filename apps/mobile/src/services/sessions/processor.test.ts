@@ -98,6 +98,30 @@ test('processes an own session before a later session of a rival', async () => {
   expect(queuedNames.at(-1)).toBe('Rival race');
 });
 
+test('interrupts a group of overlapping sessions for a prioritized session', async () => {
+  const phone = await launchTestPhone();
+  const { repositories, sessions } = phone.services;
+  const [oldestId] = await seedSeason(phone, 2);
+  const [{ id: latestId }] = repositories.sessions.listSessions();
+  await seedSession(phone, {
+    name: 'Overlapping',
+    trackPoints: repositories.tracks.listPoints(latestId),
+    boatId: seedBoat(phone, { isRival: true }),
+  });
+  const listQueuedNames = () =>
+    repositories.sessions
+      .listSessions()
+      .flatMap(({ name, state }) => (state === 'finished' ? name : []));
+  repositories.analyses.invalidateOtherVersions(0);
+  while (sessions.processor.store.getState().totalCount === 0) await phone.clock.yieldToUi();
+
+  sessions.processor.prioritizeSession(oldestId);
+  while (repositories.sessions.findSession(oldestId).state !== 'processed')
+    await phone.clock.yieldToUi();
+
+  expect(listQueuedNames()).toEqual(['Overlapping']);
+});
+
 test('stores the reports of only the 20 latest sessions', async () => {
   const phone = await launchTestPhone();
 

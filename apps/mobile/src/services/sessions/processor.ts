@@ -59,8 +59,17 @@ export function launchProcessor({
         const completedCount = earlierCount + Math.floor(fraction * group.sessions.length);
         store.setState({ completedCount, totalCount });
       };
+      const isPreempted = (): boolean =>
+        isBatchOutdated && !group.sessions.some(({ id }) => id === priorityId);
       onProgress(0);
-      await processGroup(group, { analyzer, clock, repositories, onProgress, onFailure });
+      await processGroup(group, {
+        analyzer,
+        clock,
+        repositories,
+        onProgress,
+        onFailure,
+        isPreempted,
+      });
       if (isBatchOutdated || !appState.isForeground()) break;
       earlierCount += group.sessions.length;
     }
