@@ -80,14 +80,16 @@ export function unpackColumns(bytes: Uint8Array): IntegerColumns {
   }
 
   function readEntries(entryCount: number): Column {
-    const column: Column = [];
-    while (column.length < entryCount) {
-      const code = readVarint();
+    const column: Column = Array(entryCount);
+    for (let index = 0; index < entryCount;) {
+      // Most codes are one byte, and without a JIT a call costs more than this test.
+      const code = bytes[offset] < VARINT_BASE ? bytes[offset++] : readVarint();
       if (code === REPEAT_CODE) {
-        const entry = column[column.length - 1];
-        for (let count = readVarint(); count > 0; count -= 1) column.push(entry);
+        const endIndex = index + readVarint();
+        column.fill(column[index - 1], index, endIndex);
+        index = endIndex;
       } else {
-        column.push(decodeEntry(code));
+        column[index++] = decodeEntry(code);
       }
     }
     return column;

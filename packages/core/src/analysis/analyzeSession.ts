@@ -69,7 +69,7 @@ export function* analyzeSessionInSteps(input: SessionInput): Steps<SessionAnalys
   yield;
 
   assignSteadyFlags(samples, turns);
-  if (input.polar) assignTargets(samples, createPolarLookup(input.polar));
+  if (input.polar) yield* assignTargets(samples, createPolarLookup(input.polar));
   yield;
 
   const resolvedRaces = yield* resolveRacesInSteps(samples, input);

@@ -104,7 +104,8 @@ function divideSum(sum: number, durationS: number): number | null {
   return durationS > 0 ? sum / durationS : null;
 }
 
-function applyMinCoverage(coveredS: number, durationS: number): number {
+/** Returns `coveredS`, or 0 if it is too small a part of `durationS` for a mean against the polar. */
+export function applyMinCoverage(coveredS: number, durationS: number): number {
   return coveredS >= durationS * MIN_COVERAGE ? coveredS : 0;
 }
 
@@ -135,22 +136,6 @@ function createStatistics(sums: Sums): SailingStatistics {
 /** Weights each sample by its `durationS`. VMG values need samples of one point of sail. */
 export function calculateStatistics(samples: readonly Sample[]): SailingStatistics {
   return createStatistics(sumSamples(samples));
-}
-
-/** Returns `avgPctPolar` of `calculateStatistics`, for samples that lack the other values. */
-export function calculateAvgPctPolar(
-  samples: Pick<Sample, 'durationS' | 'pctPolar'>[],
-): number | null {
-  let totalS = 0;
-  let polarS = 0;
-  let pctPolarSum = 0;
-  for (const { durationS, pctPolar } of samples) {
-    totalS += durationS;
-    if (pctPolar === null) continue;
-    polarS += durationS;
-    pctPolarSum += pctPolar * durationS;
-  }
-  return divideSum(pctPolarSum, applyMinCoverage(polarS, totalS));
 }
 
 type SamplesBySide = Record<TackSide, Sample[]>;

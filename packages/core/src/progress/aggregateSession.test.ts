@@ -25,7 +25,7 @@ function aggregateSteps(
   const analysis = analyzeTrack(buildTrack(steps), windRecords);
   const races = raceRanges.map((timeRange) => ({ timeRange }));
   const report = { ...analysis.report, races };
-  return runToCompletion(aggregateSession({ ...analysis, report })).aggregates;
+  return runToCompletion(aggregateSession({ ...analysis, report }, null)).aggregates;
 }
 
 test.each([

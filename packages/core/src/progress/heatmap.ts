@@ -1,6 +1,5 @@
 import { calculateDistanceM, METRES_PER_NM, RADIANS_PER_DEG, type Position } from '../geometry';
 import { getMiddleItem, roundToDecimals, WeightedMean } from '../math';
-import type { PolarSample } from '../polar/assignPctPolar';
 import type { Sample } from '../track/sample';
 import type { CellAggregate, Heatmap } from './types';
 
@@ -80,14 +79,6 @@ export function aggregateCells(samples: Sample[]): {
     cells: nearestCells.map(({ cell }) => createCellAggregate(cell)),
     samplesByCell: nearestCells.map(({ cell }) => cell.samples),
   };
-}
-
-/** Returns a copy of `cell` with the mean % polar of `samples`. */
-export function setCellPctPolar(cell: CellAggregate, samples: PolarSample[]): CellAggregate {
-  const [rowIndex, columnIndex, durationS, sogKn] = cell;
-  const pctPolar = new WeightedMean();
-  for (const sample of samples) pctPolar.add(sample.pctPolar, sample.durationS);
-  return [rowIndex, columnIndex, durationS, sogKn, pctPolar.value && Math.round(pctPolar.value)];
 }
 
 function addToGrid(grid: Map<number, CellTotals>, aggregate: CellAggregate): void {

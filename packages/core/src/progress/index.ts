@@ -1,4 +1,5 @@
 export * from './aggregateSession';
+export * from './applyPolar';
 export { createHeatmap } from './heatmap';
 export type { EncodedPolarInputs } from './polarInputs';
 export * from './types';

@@ -2,19 +2,24 @@ import { sum } from 'simple-statistics';
 
 import { LOSS_CAUSES, type LossCause } from '../debrief/causes';
 import { sumCosts } from '../debrief/losses/costs';
-import { calculateLostS, findLossPeriods } from '../debrief/losses/speedLosses';
+import { calculateLostS, findLossPeriods, type RatedInterval } from '../debrief/losses/speedLosses';
 import { isStartMeasurable } from '../debrief/losses/startLosses';
 import { selectCauseEvents } from '../debrief/summarizeLosses';
 import type { OwnReference, SessionReport } from '../debrief/types';
 import { findLeg } from '../legs/createLegs';
 import type { Leg } from '../legs/types';
 import { HOUR_MS } from '../math';
-import type { ProgressLeg } from './polarInputs';
 import type { LossRates } from './types';
+
+export interface RatedLeg extends Pick<Leg, 'raceNumber' | 'durationS'> {
+  /** The band of its mean wind speed. */
+  bandIndex: number | null;
+  intervals: RatedInterval[];
+}
 
 /** Returns the seconds lost to boat speed in an hour of `legs`, or undefined if they took no time. */
 export function calculateSpeedLossRateS(
-  legs: ProgressLeg[],
+  legs: RatedLeg[],
   referenceKind: OwnReference['kind'],
 ): LossRates['speed'] {
   const durationH = (sum(legs.map(({ durationS }) => durationS)) * 1000) / HOUR_MS;

@@ -35,3 +35,9 @@ export function decodeColumn<Field extends string>(
     rows[index][field] = scaledValue / scale;
   }
 }
+
+/** Returns the scaled integers of `column`, for a loop that is too slow with an object for each row. */
+export function decodeScaledValues(column: DeltaColumn): (number | null)[] {
+  let scaledValue = 0;
+  return column.map((delta) => (delta === null ? null : (scaledValue += delta)));
+}

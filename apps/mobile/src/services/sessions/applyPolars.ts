@@ -12,7 +12,9 @@ export function* applyPolars({ polars, progress }: Repositories, sessions: Sessi
   for (const { id, boatId } of sessions) {
     const stored = progress.findOutdatedAggregates(id);
     if (!stored) continue;
-    const aggregates = yield* applyPolar(stored, polars.findActivePolar(boatId));
+    const polar = polars.findActivePolar(boatId);
+    yield;
+    const aggregates = yield* applyPolar(stored, polar);
     updates.push({ ...aggregates, sessionId: id, inputRevision: stored.inputRevision });
   }
   progress.updateAggregates(updates);

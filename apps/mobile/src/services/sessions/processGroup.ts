@@ -95,7 +95,8 @@ export async function processGroup(
       onProgress(PLAN_FRACTION + ((1 - PLAN_FRACTION) * index) / queue.length);
       await clock.yieldToUi();
       const analysis = await analyzer.loadAnalysis(session);
-      const aggregates = await runWithYields(aggregateAnalysis(analysis), clock);
+      const polar = repositories.polars.findActivePolar(session.boatId);
+      const aggregates = await runWithYields(aggregateAnalysis(analysis, polar), clock);
       if (repositories.sessions.getInputRevision(sessionIds) !== revision) return;
 
       if (plans.length > 0) measuredRaces.push(...measureMember(session.id, analysis));

@@ -4,6 +4,7 @@ import {
   countSessionSpeeds,
   simplifyTrack,
   type AggregatedSession,
+  type PolarGrid,
   type SessionAnalysis,
   type SessionReport,
   type SpeedCounts,
@@ -20,11 +21,14 @@ interface AnalysisAggregates extends AggregatedSession {
 }
 
 /** Reduces the samples to what Progress and the polars read in place of the track. */
-export function* aggregateAnalysis(analysis: SessionAnalysis): Steps<AnalysisAggregates> {
+export function* aggregateAnalysis(
+  analysis: SessionAnalysis,
+  polar: PolarGrid | null,
+): Steps<AnalysisAggregates> {
   yield;
   const speedCounts = countSessionSpeeds(analysis);
   yield;
-  return { speedCounts, ...(yield* aggregateSession(analysis)) };
+  return { speedCounts, ...(yield* aggregateSession(analysis, polar)) };
 }
 
 /** Stores everything that is derived from one session, atomically. */

@@ -43,14 +43,14 @@ export interface SpeedInterval extends Interval {
   paceRatio: number;
 }
 
-/** Returns null unless every sample has a % polar. */
-export function calculateIntervalPctPolar(samples: Pick<Sample, 'pctPolar'>[]): number | null {
+/** Returns the mean of an interval's samples, or null unless each one has a % polar. */
+export function calculateIntervalPctPolar(pctPolars: (number | null)[]): number | null {
   let pctPolarSum = 0;
-  for (const { pctPolar } of samples) {
+  for (const pctPolar of pctPolars) {
     if (pctPolar === null) return null;
     pctPolarSum += pctPolar;
   }
-  return pctPolarSum / samples.length;
+  return pctPolarSum / pctPolars.length;
 }
 
 /** Returns null if the boat was not sailing throughout. It sums in one loop, for speed. */
@@ -79,7 +79,7 @@ function measureInterval(samples: Sample[], { name, avgSog }: Leg): Interval | n
     twaDeg: (sums.side < 0 ? -sums.twaDeg : sums.twaDeg) / sampleCount,
     progressKn: { beat: sums.vmgKn, reach: sums.sogKn, run: -sums.vmgKn }[name.kind] / sampleCount,
     twsKn: Number.isNaN(sums.twsKn) ? null : sums.twsKn / sampleCount,
-    pctPolar: calculateIntervalPctPolar(samples),
+    pctPolar: calculateIntervalPctPolar(samples.map(({ pctPolar }) => pctPolar)),
     samples,
   };
 }
