@@ -67,7 +67,8 @@ function createAcceptanceProject(platform) {
 module.exports = {
   // Cold transforms run inside the first test of a file.
   testTimeout: 300_000,
-  workerIdleMemoryLimit: '2GB',
+  // A worker must exit within 500 ms, and freeing its memory takes about 250 ms a gigabyte.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     createNodeProject('node', {
       testMatch: ['<rootDir>/**/*.test.ts'],

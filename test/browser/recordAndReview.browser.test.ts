@@ -77,11 +77,14 @@ test('a new user records a simulated race and opens a graded tack', async () => 
   await recordSimulatedRace();
 
   await page.getByRole('tab', { name: 'Manoeuvres' }).click();
-  await pressButton(/Tack to port/);
+  await page
+    .getByRole('button', { name: /Tack to port/ })
+    .first()
+    .click();
 
   await page.getByRole('heading', { name: 'Speed through the turn' }).waitFor();
   const grade = page.getByLabel(/^Grade/).filter({ visible: true });
-  expect(await grade.innerText()).toMatch(/^[A-E]$/);
+  expect(await grade.innerText()).toBe('B');
 });
 
 test('an imported session survives a reload', async () => {

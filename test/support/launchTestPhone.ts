@@ -12,6 +12,9 @@ import { launchServices, type Services } from '@/services/launchServices';
 
 import { START_T } from './buildTrack';
 
+/** Limits the space that each recording reserves. sql.js keeps it in memory and writes it slowly. */
+const FREE_DISK_BYTE_COUNT = 512 * 1024;
+
 export interface TestPhone {
   services: Services;
   standIns: StandIns;
@@ -63,7 +66,12 @@ async function launchProcess(disk: Disk, options: TestPhoneOptions): Promise<Tes
   const appClock = options.areTimeoutsSuspended ? suspendTimeouts(clock) : clock;
 
   return {
-    services: await launchServices({ ...standIns, clock: appClock, ...options.ports }),
+    services: await launchServices({
+      ...standIns,
+      clock: appClock,
+      getFreeDiskByteCount: () => FREE_DISK_BYTE_COUNT,
+      ...options.ports,
+    }),
     standIns,
     clock,
     sqlite: disk.database,
