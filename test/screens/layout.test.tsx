@@ -53,6 +53,17 @@ test('Live Session has compact controls on a small phone', async () => {
   expect(screen.getByRole('button', { name: 'Timer' })).toHaveStyle({ flexDirection: 'column' });
 });
 
+test.each([
+  [320, 568, 1],
+  [400, 850, 1.25],
+])('at %d by %d points, Live Session limits the font scale to %d', async (width, height, scale) => {
+  setWindow(width, height, 2);
+
+  await renderApp((await launchRecordingPhone()).phone, '/live');
+
+  expect(screen.getByText('Mark wind')).toHaveProp('maxFontSizeMultiplier', scale);
+});
+
 test('a session row omits its thumbnail for large text', async () => {
   setWindow(320, 568, 2);
   const phone = await launchTestPhone();

@@ -72,6 +72,15 @@ test('an accepted ping removes the message of a rejected one', async () => {
   expect(screen.queryByText(/Not pinged:/)).toBeNull();
 });
 
+test('replaces the time to burn with the speed after the gun', async () => {
+  const phone = await approachLine(getPositionFromPin(50, 100));
+
+  await act(async () => playStraightTrack(phone, 65, { sogKn: 5 }));
+
+  expect(screen.queryByLabelText(/^Time to burn/)).toBeNull();
+  expect(screen.getByLabelText('Speed over ground, 5.0 knots')).toBeOnTheScreen();
+});
+
 test('gives the distance in boat lengths', async () => {
   const { boats } = (await approachLine(getPositionFromPin(50, 100))).services;
 

@@ -60,6 +60,23 @@ describe('values', () => {
     expect(screen.getByLabelText('Share of target VMG, 95 per cent')).toBeOnTheScreen();
   });
 
+  test('a boat without a polar has no Targets page', async () => {
+    await openLiveSession();
+
+    expect(screen.getByRole('button', { name: 'Next page' })).toHaveAccessibilityValue({
+      text: 'Page 1 of 6',
+    });
+  });
+
+  test('on a reach, the three target cells have the note "no target"', async () => {
+    const { phone } = await openLiveSession(SIMULATOR_POLAR);
+    await playFixes(phone, 20, { sogKn: 6, cogDeg: 90 });
+
+    await openLivePage('Targets');
+
+    expect(screen.getAllByText('no target')).toHaveLength(3);
+  });
+
   test('a target outside the polar is marked as estimated', async () => {
     await openLiveSession({ twsBins: [12], twaBins: [52, 90], targets: [[6], [7]] });
 

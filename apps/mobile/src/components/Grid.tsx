@@ -1,6 +1,7 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useFontScale } from '@/hooks/useWindow';
 import { spacing } from '@/theme';
 
 interface GridProps {
@@ -12,7 +13,7 @@ interface GridProps {
 
 /** Lays its children out in equal columns, such as a row of buttons or the cells of a card. */
 export function Grid({ columnCount, gap = 'sm', children }: GridProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const scaledColumnCount = Math.max(1, Math.round(columnCount / Math.max(1, fontScale)));
   // Rounded down, because a row that sums to a fraction over 100% wraps.
   const cellWidthPct = Math.floor(9999 / scaledColumnCount) / 100;

@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { MAX_FONT_SCALE, MAX_FONT_SIZE, typography, useTheme, type Colors } from '@/theme';
+import { MaxFontScaleContext } from '@/hooks/useWindow';
+import { MAX_FONT_SIZE, typography, useTheme, type Colors } from '@/theme';
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
@@ -17,9 +18,10 @@ export function Text({
   ...textProps
 }: TextProps): ReactElement {
   const { colors } = useTheme();
+  const maxFontScale = useContext(MaxFontScaleContext);
   return (
     <NativeText
-      maxFontSizeMultiplier={Math.min(MAX_FONT_SCALE, MAX_FONT_SIZE / typography[variant].fontSize)}
+      maxFontSizeMultiplier={Math.min(maxFontScale, MAX_FONT_SIZE / typography[variant].fontSize)}
       style={[typography[variant], { color: colors[color], textAlign: align }, style]}
       {...textProps}
     />

@@ -1,19 +1,22 @@
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
-import { useContext } from 'react';
+import { createContext, useContext } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { MAX_FONT_SCALE } from '@/theme';
 
-/** Returns the factor by which the app's text is scaled. */
+/** The upper limit on the scale of the text inside it. */
+export const MaxFontScaleContext = createContext(MAX_FONT_SCALE);
+
+/** Returns the factor by which the calling component's text is scaled. */
 export function useFontScale(): number {
-  return Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  return Math.min(useWindowDimensions().fontScale, useContext(MaxFontScaleContext));
 }
 
 const MIN_LARGE_FONT_SCALE = 1.5;
 
 /** Whether the phone's text size is so large that text needs the whole width of its row. */
 export function useIsLargeText(): boolean {
-  return useWindowDimensions().fontScale >= MIN_LARGE_FONT_SCALE;
+  return useFontScale() >= MIN_LARGE_FONT_SCALE;
 }
 
 export function useIsLandscape(): boolean {
@@ -26,8 +29,7 @@ const MIN_TALL_WINDOW_HEIGHT = 740;
 
 /** Whether the window has room for large metrics above two rows of controls. */
 export function useIsTallWindow(): boolean {
-  const { height, fontScale } = useWindowDimensions();
-  return height / fontScale >= MIN_TALL_WINDOW_HEIGHT;
+  return useWindowDimensions().height / useFontScale() >= MIN_TALL_WINDOW_HEIGHT;
 }
 
 /** Whether the calling screen is shown above the tab bar. */

@@ -16,6 +16,7 @@ export const live = {
   cannotStart: 'Cannot record yet',
   openSettings: 'Open Settings',
   estimated: 'estimated',
+  noTarget: 'no target',
   stale: 'no signal',
   prompts: {
     instruments: 'Tap to connect',
@@ -66,7 +67,7 @@ export const live = {
     heading: { label: 'Hdg shift', lifted: 'likely LIFTED', headed: 'likely HEADED' },
     steady: 'near the mean',
     learning: 'finding the mean',
-    needsBeat: 'on a steady beat',
+    needsBeat: 'needs a steady beat',
   },
   marks: {
     title: 'Marks',

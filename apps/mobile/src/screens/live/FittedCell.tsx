@@ -9,6 +9,8 @@ import { ReadingCell, type CellAppearance, type Reading } from '@/widgets/Readin
 
 const LABEL_AND_NOTE_HEIGHT = typography.label.lineHeight + typography.strong.lineHeight;
 const MIN_VALUE_SIZE = 20;
+/** A dash that filled the cell would look like a bar of a chart. */
+const MAX_MISSING_VALUE_SIZE = 48;
 /** A shorter value gets the font size of a typical one, such as `5.8` or `045`. */
 const MIN_CHARACTER_COUNT = 3;
 
@@ -23,13 +25,14 @@ export function FittedCell({
   const [layoutSize, handleLayout] = useLayoutSize();
   // MetricValue multiplies its size by the font scale, as the label and the note do.
   const lineHeight = (layoutSize?.height ?? 0) / fontScale - LABEL_AND_NOTE_HEIGHT;
+  const size = Math.max(lineHeight / LINE_HEIGHT_RATIO, MIN_VALUE_SIZE);
 
   return (
     <View onLayout={handleLayout} style={[styles.cell, isStale && styles.stale]}>
       <ReadingCell
         {...reading}
         note={note}
-        size={Math.max(lineHeight / LINE_HEIGHT_RATIO, MIN_VALUE_SIZE)}
+        size={reading.text === null ? Math.min(size, MAX_MISSING_VALUE_SIZE) : size}
         minCharacterCount={MIN_CHARACTER_COUNT}
         color={isStale ? 'secondaryText' : color}
       />

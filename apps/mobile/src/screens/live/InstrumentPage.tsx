@@ -11,7 +11,6 @@ import { createStylesHook, spacing } from '@/theme';
 import { LiveCell } from './LiveCell';
 import type { Prerequisite } from './liveMetrics';
 import { arrangeRows, PAGES, usePageCells, type PageName } from './pages';
-import { usePageLayout } from './usePageLayout';
 
 export interface PageHandlers {
   onEdit(pageName: PageName): void;
@@ -32,16 +31,14 @@ export function InstrumentPage({
   const { t } = useTranslation();
   const styles = useStyles();
   const isLandscape = useIsLandscape();
-  const { isSingleColumn } = usePageLayout();
   // A short window needs the height for the cells.
   const buttonSize = useIsTallWindow() ? 'large' : 'regular';
   const [cells] = usePageCells(pageName);
   const { icon, action } = PAGES[pageName];
   const title = t(`live.pages.${pageName}`);
-  const portraitRowCount = isSingleColumn ? cells.length : MAX_PORTRAIT_ROW_COUNT;
   const rows = arrangeRows(
     cells,
-    isLandscape ? Math.ceil(cells.length / MAX_LANDSCAPE_COLUMN_COUNT) : portraitRowCount,
+    isLandscape ? Math.ceil(cells.length / MAX_LANDSCAPE_COLUMN_COUNT) : MAX_PORTRAIT_ROW_COUNT,
   );
   const hasMainRow = !isLandscape && rows[0].length < rows[rows.length - 1].length;
 
@@ -66,13 +63,7 @@ export function InstrumentPage({
   );
 
   return (
-    <Card
-      variant="flush"
-      title={title}
-      icon={icon}
-      accessory={!isSingleColumn && buttons}
-      style={styles.card}
-    >
+    <Card variant="flush" title={title} icon={icon} accessory={buttons} style={styles.card}>
       <View style={styles.body}>
         <View style={styles.rows}>
           {rows.map((row, rowIndex) => (
@@ -89,7 +80,6 @@ export function InstrumentPage({
           ))}
         </View>
       </View>
-      {isSingleColumn && buttons}
     </Card>
   );
 }

@@ -2,18 +2,20 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '@/hooks/useServices';
-import { useIsLandscape } from '@/hooks/useWindow';
+import { useFontScale, useIsLandscape } from '@/hooks/useWindow';
 import { spacing } from '@/theme';
 
 import { InstrumentPage, type PageHandlers } from './InstrumentPage';
 import type { PageName } from './pages';
-import { usePageLayout } from './usePageLayout';
 
 interface InstrumentPagerProps extends PageHandlers {
   pageNames: PageName[];
   pageIndex: number;
   onPageChange(pageIndex: number): void;
 }
+
+/** In points at the default text size. With less height, the screen scrolls. */
+const MIN_PAGE_HEIGHTS = { portrait: 290, landscape: 190 };
 
 export function InstrumentPager({
   pageNames,
@@ -22,11 +24,12 @@ export function InstrumentPager({
   ...handlers
 }: InstrumentPagerProps): ReactElement {
   const { PagerView } = useServices().ports;
-  const { minPageHeight } = usePageLayout();
+  const orientation = useIsLandscape() ? 'landscape' : 'portrait';
+  const minHeight = MIN_PAGE_HEIGHTS[orientation] * useFontScale();
   // A pager keeps its scroll offset in points, so it is remounted when its width or pages change.
-  const pagerKey = `${useIsLandscape()} ${pageNames.length}`;
+  const pagerKey = `${orientation} ${pageNames.length}`;
   return (
-    <View style={[styles.pager, { minHeight: minPageHeight }]}>
+    <View style={[styles.pager, { minHeight }]}>
       <PagerView key={pagerKey} pageIndex={pageIndex} onPageChange={onPageChange}>
         {pageNames.map((pageName) => (
           <InstrumentPage key={pageName} pageName={pageName} {...handlers} />

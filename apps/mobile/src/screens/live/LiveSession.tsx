@@ -9,9 +9,10 @@ import { Screen, SCREEN_CONTENT_STYLE } from '@/components/Screen';
 import { TouchLock } from '@/components/TouchLock';
 import type { Session } from '@/database/schema';
 import { useKeepAwake } from '@/hooks/useKeepAwake';
-import { useCurrentBoat } from '@/hooks/useRecording';
+import { useCurrentBoat, useLiveState } from '@/hooks/useRecording';
 import { useIsLandscape } from '@/hooks/useWindow';
 import { spacing } from '@/theme';
+import { InstrumentFontScale } from '@/widgets/InstrumentFontScale';
 
 import { openInstruments, openPolars, openWindEntry } from '../navigation';
 import { InstrumentPager } from './InstrumentPager';
@@ -32,6 +33,7 @@ export function LiveSession({ session }: { session: Session }): ReactElement {
   const { t } = useTranslation();
   const isLandscape = useIsLandscape();
   const hasInstruments = useCurrentBoat((boat) => boat?.instruments?.isEnabled ?? false);
+  const hasPolar = useLiveState((state) => state.hasPolar);
   const [pageName, setPageName] = useState<PageName>('speed');
   const [overlay, setOverlay] = useState<Overlay | null>(null);
   const isLocked = overlay === 'touchLock';
@@ -39,13 +41,15 @@ export function LiveSession({ session }: { session: Session }): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
   useKeepAwake();
 
-  const pageNames = PAGE_NAMES.filter((name) => name !== 'wind' || hasInstruments);
+  const pageNames = PAGE_NAMES.filter(
+    (name) => (name !== 'wind' || hasInstruments) && (name !== 'targets' || hasPolar),
+  );
   const pageProps = {
     pageIndex: Math.max(pageNames.indexOf(pageName), 0),
     onPageChange: (pageIndex: number) => setPageName(pageNames[pageIndex]),
   };
 
-  /** The lock blocks scrolling, and with large text the metrics may be out of view. */
+  /** The lock blocks scrolling, and the metrics may have been scrolled out of view. */
   function lockTouches(): void {
     scrollViewRef.current?.scrollTo({ y: 0 });
     setOverlay('touchLock');
@@ -89,14 +93,14 @@ export function LiveSession({ session }: { session: Session }): ReactElement {
         </View>
       }
       footer={
-        <>
+        <InstrumentFontScale>
           {isLandscape && statusRow}
           {isLocked ? (
             <TouchLock onUnlock={closeOverlay} />
           ) : (
             <RecordingControls onMarkWind={() => setOverlay('markWind')} />
           )}
-        </>
+        </InstrumentFontScale>
       }
     >
       <ScrollView
@@ -106,14 +110,16 @@ export function LiveSession({ session }: { session: Session }): ReactElement {
       >
         <ProblemBanner />
         <LocationAccessBanner />
-        <InstrumentPager
-          {...pageProps}
-          pageNames={pageNames}
-          onEdit={openPageEditor}
-          onPrerequisitePress={openPrerequisite}
-        />
+        <InstrumentFontScale>
+          <InstrumentPager
+            {...pageProps}
+            pageNames={pageNames}
+            onEdit={openPageEditor}
+            onPrerequisitePress={openPrerequisite}
+          />
+        </InstrumentFontScale>
       </ScrollView>
-      {!isLandscape && statusRow}
+      {!isLandscape && <InstrumentFontScale>{statusRow}</InstrumentFontScale>}
       {overlay === 'level' && <LevelSheet onClose={closeOverlay} />}
       {overlay === 'mark' && <MarksSheet onClose={closeOverlay} />}
       {overlay === 'markWind' && <MarkWindSheet sessionId={session.id} onClose={closeOverlay} />}

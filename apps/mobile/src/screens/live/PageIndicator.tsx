@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { useIsLandscape, useIsLargeText } from '@/hooks/useWindow';
+import { useIsLandscape } from '@/hooks/useWindow';
 import { createStylesHook, spacing, touchTargets } from '@/theme';
 
 interface PageIndicatorProps {
@@ -27,7 +27,6 @@ export function PageIndicator({
   const { t } = useTranslation();
   const styles = useStyles();
   const isLandscape = useIsLandscape();
-  const isLargeText = useIsLargeText();
   const position = { pageNumber: pageIndex + 1, pageCount };
   return (
     <Touchable
@@ -37,7 +36,7 @@ export function PageIndicator({
       onPress={() => onPageChange((pageIndex + 1) % pageCount)}
       style={styles.indicator}
     >
-      {isLandscape || isLargeText ? (
+      {isLandscape ? (
         <Text variant="strong" color="primary">
           {t('live.pages.shortPosition', position)}
         </Text>

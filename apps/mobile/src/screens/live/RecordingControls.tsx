@@ -8,7 +8,7 @@ import { useAction } from '@/hooks/useAction';
 import { useOpenActivityScreen } from '@/hooks/useOpenActivityScreen';
 import { useRecorderState, useStopSession } from '@/hooks/useRecording';
 import { useServices } from '@/hooks/useServices';
-import { useIsLandscape, useIsLargeText, useIsTallWindow } from '@/hooks/useWindow';
+import { useIsLandscape, useIsTallWindow } from '@/hooks/useWindow';
 import { spacing } from '@/theme';
 
 interface RecordingControlsProps {
@@ -20,7 +20,6 @@ export function RecordingControls({ onMarkWind }: RecordingControlsProps): React
   const { recorder } = useServices().recording;
   const isPaused = useRecorderState((state) => state.status === 'paused');
   const isCompact = !useIsTallWindow();
-  const isLargeText = useIsLargeText();
   const isLandscape = useIsLandscape();
   const openTimer = useOpenActivityScreen('timer');
   const stopAction = useStopSession();
@@ -29,7 +28,7 @@ export function RecordingControls({ onMarkWind }: RecordingControlsProps): React
   );
 
   const buttonProps = { isCompact, style: styles.equalWidth };
-  const isSingleRow = isCompact && !isLargeText && !isLandscape;
+  const isSingleRow = isCompact && !isLandscape;
   const pairStyle = [styles.row, isSingleRow && styles.equalWidth];
 
   return (

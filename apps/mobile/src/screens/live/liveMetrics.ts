@@ -91,11 +91,17 @@ export function selectLiveReading(
   const { selectValue, staleFlags, prerequisites }: LiveMetricDefinition = LIVE_METRICS[metric];
   const reading = formatMetric(metric, selectValue(state), t, units);
   const isStale = reading.text !== null && staleFlags.some((flag) => state[flag]);
-  const note =
-    metric === 'pctPolar' && state.isTargetEstimated ? t('live.estimated') : reading.note;
+  const isBeyondPolar =
+    reading.text === null && prerequisites.includes('polar') && state.twaDeg !== null;
+
+  let { note } = reading;
+  if (metric === 'pctPolar' && state.isTargetEstimated) note = t('live.estimated');
+  if (isBeyondPolar) note = t('live.noTarget');
+  if (isStale) note = t('live.stale');
+
   return {
     ...reading,
-    note: isStale ? t('live.stale') : note,
+    note,
     isStale,
     missingPrerequisite: prerequisites.find((name) => !PREREQUISITE_CHECKS[name](state)),
   };

@@ -62,21 +62,34 @@ function SpeedCell(appearance: CellAppearance): ReactElement {
   return <MetricCell metric="sog" value={sogKn} {...appearance} />;
 }
 
-/** What the helm needs on the run to the line. The last minute adds the speed, and enlarges it all. */
-export function ApproachCard({ hasLine }: { hasLine: boolean }): ReactElement {
+interface ApproachCardProps {
+  hasLine: boolean;
+  /** Shows only two cells, one above the other. */
+  isNarrow?: boolean;
+}
+
+/**
+ * Distance and time to the line. The last minute adds the speed and enlarges the values. Outside a
+ * countdown there is no time to burn, so the speed replaces it.
+ */
+export function ApproachCard({ hasLine, isNarrow = false }: ApproachCardProps): ReactElement {
   const isLandscape = useIsLandscape();
+  const isCountingDown = useTimerState(({ remainingS }) => remainingS !== null && remainingS > 0);
   const isFinalMinute = useTimerState(({ remainingS }) => isInFinalMinute(remainingS));
-  const hasTarget = useLiveState((state) => state.closeHauledSpeedKn !== null);
+  const hasTargetSpeed = useLiveState((state) => state.closeHauledSpeedKn !== null);
   const appearance = { size: isFinalMinute && !isLandscape ? 72 : 44, minCharacterCount: 4 };
-  const isSingleRow = !isFinalMinute && !isLandscape;
+  const hasTargetCell = isCountingDown && hasTargetSpeed && !isNarrow;
+  const hasSpeedCell = !isCountingDown || ((isFinalMinute || isLandscape) && !isNarrow);
+  const columnCount = hasTargetCell && !hasSpeedCell ? 3 : 2;
+
   return (
     <Card>
       {hasLine ? (
-        <Grid columnCount={isSingleRow && hasTarget ? 3 : 2}>
+        <Grid columnCount={isNarrow ? 1 : columnCount}>
           <DistanceCell {...appearance} />
-          <TimingCell timing="timeToBurn" {...appearance} />
-          {!isSingleRow && <SpeedCell {...appearance} />}
-          {hasTarget && <TimingCell timing="targetTimeToBurn" {...appearance} />}
+          {isCountingDown && <TimingCell timing="timeToBurn" {...appearance} />}
+          {hasSpeedCell && <SpeedCell {...appearance} />}
+          {hasTargetCell && <TimingCell timing="targetTimeToBurn" {...appearance} />}
         </Grid>
       ) : (
         <SpeedCell {...appearance} size={2 * appearance.size} />

@@ -1,7 +1,7 @@
 import { isInFinalMinute } from '@luffline/core';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Banner } from '@/components/Banner';
@@ -20,12 +20,35 @@ import { isPreciseAccess } from '@/services/recording/sensorDriver';
 import { createStartLine } from '@/services/start/pings';
 import { formatMarks } from '@/services/start/sequenceService';
 import { spacing } from '@/theme';
+import { InstrumentFontScale } from '@/widgets/InstrumentFontScale';
 
 import { ApproachCard } from './ApproachCard';
 import { CountdownDisplay } from './CountdownDisplay';
 import { LinePanel } from './LinePanel';
 import { PrimaryTimerButton, RecordButton, RunningTimerButtons } from './TimerControls';
 import { ClassRulesNote, SequencePicker, SoundToggles } from './TimerOptions';
+
+/** In points. A narrower window has room for only one column of cells beside the countdown. */
+const MIN_TWO_COLUMN_WINDOW_WIDTH = 720;
+
+function LandscapeInstruments({
+  hasApproach,
+  hasLine,
+}: Record<'hasApproach' | 'hasLine', boolean>): ReactElement {
+  const isNarrow = useWindowDimensions().width < MIN_TWO_COLUMN_WINDOW_WIDTH || !hasLine;
+  return (
+    <View style={styles.row}>
+      <View style={styles.wideColumn}>
+        <CountdownDisplay />
+      </View>
+      {hasApproach && (
+        <View style={isNarrow ? styles.narrowColumn : styles.wideColumn}>
+          <ApproachCard hasLine={hasLine} isNarrow={isNarrow} />
+        </View>
+      )}
+    </View>
+  );
+}
 
 export function StartTimerScreen(): ReactElement {
   const { t } = useTranslation();
@@ -87,7 +110,7 @@ export function StartTimerScreen(): ReactElement {
           onPress={() => setIsLocked(true)}
         />
       }
-      footer={renderFooter()}
+      footer={<InstrumentFontScale>{renderFooter()}</InstrumentFontScale>}
     >
       <ScrollView
         ref={scrollViewRef}
@@ -95,21 +118,18 @@ export function StartTimerScreen(): ReactElement {
         keyboardShouldPersistTaps="handled"
         stickyHeaderIndices={isTallWindow ? [0] : undefined}
       >
-        {isLandscape ? (
-          <View style={styles.row}>
-            <View style={styles.countdown}>
-              <CountdownDisplay />
-            </View>
-            {hasApproach && (
-              <View style={hasLine ? styles.approach : styles.speed}>
-                <ApproachCard hasLine={hasLine} />
-              </View>
-            )}
-          </View>
-        ) : (
-          <CountdownDisplay />
+        <InstrumentFontScale>
+          {isLandscape ? (
+            <LandscapeInstruments hasApproach={hasApproach} hasLine={hasLine} />
+          ) : (
+            <CountdownDisplay />
+          )}
+        </InstrumentFontScale>
+        {hasApproach && !isLandscape && isRunning && (
+          <InstrumentFontScale>
+            <ApproachCard hasLine={hasLine} />
+          </InstrumentFontScale>
         )}
-        {hasApproach && !isLandscape && isRunning && <ApproachCard hasLine={hasLine} />}
         {!isRunning && (
           <>
             <ClassRulesNote />
@@ -135,7 +155,6 @@ export function StartTimerScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
-  countdown: { flex: 1 },
-  approach: { flex: 1, minWidth: 210 },
-  speed: { flex: 0.6 },
+  wideColumn: { flex: 1 },
+  narrowColumn: { flex: 0.6 },
 });
