@@ -18,7 +18,7 @@ async function openManoeuvresTab() {
 test('check 6: a tack from 6.0 kn to 4.8 kn is listed as grade B with 80% kept', async () => {
   await openManoeuvresTab();
 
-  const row = within(await screen.findByRole('button', { name: /Tack to port/ }));
+  const row = within(await screen.findByRole('button', { name: /Tack 1 to port/ }));
   expect(row.getByLabelText('Grade B')).toBeOnTheScreen();
   expect(row.getByText('80% kept')).toBeOnTheScreen();
 });
@@ -26,7 +26,7 @@ test('check 6: a tack from 6.0 kn to 4.8 kn is listed as grade B with 80% kept',
 test('check 6: Manoeuvre Detail shows that tack as grade B with 80% kept', async () => {
   await openManoeuvresTab();
 
-  await pressControl(/Tack to port/);
+  await pressControl(/Tack 1 to port/);
 
   expect(await screen.findByLabelText(/Entry 6.0 knots, lowest 4.8 knots/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Speed kept, 80 per cent')).toBeOnTheScreen();

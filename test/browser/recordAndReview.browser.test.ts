@@ -78,7 +78,7 @@ test('a new user records a simulated race and opens a graded tack', async () => 
 
   await page.getByRole('tab', { name: 'Manoeuvres' }).click();
   await page
-    .getByRole('button', { name: /Tack to port/ })
+    .getByRole('button', { name: /Tack \d+ to port/ })
     .first()
     .click();
 

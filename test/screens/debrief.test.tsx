@@ -17,9 +17,22 @@ const TRACK_POINTS = buildTrack([
   RUN,
 ]);
 
-function openDebrief({ tier = 'pro', urlSuffix = '?tab=debrief', notes = '' } = {}) {
+/** Two beats, of which the second has the slower tacks. */
+const TWO_BEATS = buildTrack(
+  [4, 2].flatMap((turnSpeedKn) => [
+    ...joinBoards(alternateBoards({ ...STARBOARD, headingDeg: 40 }, STARBOARD), () => turnSpeedKn),
+    RUN,
+  ]),
+);
+
+function openDebrief({
+  trackPoints = TRACK_POINTS,
+  tier = 'pro',
+  urlSuffix = '?tab=debrief',
+  notes = '',
+} = {}) {
   return openSummary({
-    trackPoints: TRACK_POINTS,
+    trackPoints,
     urlSuffix,
     async prepare({ phone, sessionId }) {
       if (tier === 'pro') await makePro(phone);
@@ -95,4 +108,22 @@ describe('the PDF', () => {
   test('has no Pro loss for a free user', async () => {
     expect(await sharePdf({ tier: 'free' })).not.toMatch(/roundings/i);
   });
+});
+
+test('the summary names the worst leg', async () => {
+  await openDebrief({ trackPoints: TWO_BEATS, urlSuffix: '' });
+
+  expect(screen.getByText('Worst leg: Beat 2')).toBeOnTheScreen();
+});
+
+test('a free user’s summary names no worst leg', async () => {
+  await openDebrief({ trackPoints: TWO_BEATS, tier: 'free', urlSuffix: '' });
+
+  expect(screen.queryByText(/^Worst leg/)).toBeNull();
+});
+
+test('a selected leg shows its loss', async () => {
+  await openDebrief({ urlSuffix: '?legIndex=0' });
+
+  expect(screen.getByText(/^Beat 1 cost you \d+ s/)).toBeOnTheScreen();
 });

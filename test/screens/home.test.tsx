@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { launchTestPhone } from '@test/support/launchTestPhone';
 import { launchRecordingPhone, playStraightTrack } from '@test/support/recordTrack';
 import { renderApp } from '@test/support/renderApp';
-import { seedBoat } from '@test/support/seedPhone';
+import { seedBoat, seedSession } from '@test/support/seedPhone';
 import { fillField, holdControl, pressControl } from '@test/support/userActions';
 
 async function openHomeAfterProcessDeath() {
@@ -22,6 +22,15 @@ test('Start Session without permission names the cause', async () => {
   await pressControl('Start Session');
 
   expect(await screen.findByText('Location is not allowed')).toBeOnTheScreen();
+});
+
+test('offers Import tracks below the recent sessions', async () => {
+  const phone = await launchTestPhone();
+  await seedSession(phone);
+
+  await renderApp(phone);
+
+  expect(screen.getByRole('button', { name: 'Import tracks' })).toBeOnTheScreen();
 });
 
 test('Resume continues an interrupted session', async () => {

@@ -167,6 +167,20 @@ describe('a log without a date', () => {
   });
 });
 
+test('states that a file with an unanswered question is excluded', async () => {
+  await pickFile(GPX_TEXT);
+  phone.standIns.files.queueFile(
+    'log.nmea',
+    '$GPGLL,5036.000,N,00224.000,W,120000,A\n$GPGLL,5036.001,N,00224.000,W,120001,A\n',
+  );
+
+  await pressControl('Add more files');
+
+  expect(
+    await screen.findByText('1 file is left out until you answer its question.'),
+  ).toBeOnTheScreen();
+});
+
 test('asks for the order of an ambiguous date', async () => {
   await pickFile(
     'time,lat,lon\n03/04/2021 12:00:00Z,50.6,-2.4\n03/04/2021 12:00:01Z,50.60002,-2.4\n',

@@ -184,7 +184,7 @@ describe('time not sailing', () => {
 
     await renderApp(phone, url);
 
-    expect(await screen.findByText('Left out as not sailing: 5:00')).toBeOnTheScreen();
+    expect(await screen.findByText('Left out as not sailing: 5 min')).toBeOnTheScreen();
   });
 
   test('the editor excludes a period', async () => {
@@ -194,7 +194,7 @@ describe('time not sailing', () => {
     await pressControl('Leave out a stretch');
     await pressControl('Leave it out');
 
-    expect(await screen.findByText('Left out by you · 2:00')).toBeOnTheScreen();
+    expect(await screen.findByText('Left out by you · 2 min')).toBeOnTheScreen();
   });
 
   test('the switch counts a period as sailing again', async () => {
@@ -204,7 +204,7 @@ describe('time not sailing', () => {
 
     await pressControl(/^Leave out/, 'switch');
 
-    expect(await screen.findByText('Counted as sailing by you · 5:00')).toBeOnTheScreen();
+    expect(await screen.findByText('Counted as sailing by you · 5 min')).toBeOnTheScreen();
   });
 });
 
@@ -248,7 +248,7 @@ describe('Session Summary', () => {
     await renderApp(phone, `${url}?tab=race`);
 
     expect(await screen.findByLabelText(/at the gun, 13 metres behind/)).toBeOnTheScreen();
-    expect(screen.getByLabelText('Speed, 6.0 knots at the gun')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Speed over ground, 6.0 knots at the gun')).toBeOnTheScreen();
     expect(screen.getByLabelText('Crossed the line, 6 seconds late')).toBeOnTheScreen();
     expect(screen.getByText('You started 20 m from the pin.')).toBeOnTheScreen();
   });

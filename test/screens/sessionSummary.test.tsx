@@ -24,14 +24,14 @@ test('a session that is too old to have a stored report has its summary', async 
 
   await renderApp(phone, `/sessions/${oldestId}`);
 
-  expect(await screen.findByLabelText(/^Colour shows Speed/)).toBeOnTheScreen();
+  expect(await screen.findByLabelText(/^Colour shows SOG/)).toBeOnTheScreen();
 });
 
 describe('map', () => {
   test('is coloured by speed without a polar', async () => {
     await openSummary();
 
-    expect(screen.getByLabelText(/^Colour shows Speed/)).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Colour shows SOG/)).toBeOnTheScreen();
   });
 
   test('is coloured by % polar with a polar', async () => {

@@ -84,7 +84,13 @@ describe('Speed/VMG', () => {
     ]);
     await openSummary({ trackPoints, prepare: createPolarSeeder([45, 90], [7.5, 8]) });
 
-    expect(screen.getByText(/^A dash under Polar.*Steady sailing only/)).toBeOnTheScreen();
+    expect(screen.getByText(/^— Your polar has no target.*Steady sailing only/)).toBeOnTheScreen();
+  });
+
+  test('shows STW by leg for a boat with a log', async () => {
+    await openSummary({ trackPoints: PORT_TACK.map((point) => ({ ...point, stwKn: 5.5 })) });
+
+    expect(screen.getByRole('button', { name: /^Beat 1,.*STW 5.5 knots/ })).toBeOnTheScreen();
   });
 
   test('shows heel by leg', async () => {
@@ -139,7 +145,7 @@ describe('Manoeuvres', () => {
   test('labels a shallow gybe', async () => {
     await openSummary({ trackPoints: buildTrack(buildCourse([160, 200])), urlSuffix });
 
-    expect(screen.getByText('Shallow gybe to starboard')).toBeOnTheScreen();
+    expect(screen.getByText('Shallow gybe 1 to starboard')).toBeOnTheScreen();
   });
 
   test('shows "60+ s" when speed never recovers', async () => {
@@ -157,7 +163,26 @@ describe('Manoeuvres', () => {
     await openSummary({ trackPoints: buildTrack(buildBeat(1000)), urlSuffix });
 
     expect(screen.getByText('1000 tacks')).toBeOnTheScreen();
-    expect(screen.getAllByText(/^Tack to/)).toHaveLength(8);
+    expect(screen.getAllByText(/^Tack \d to/)).toHaveLength(8);
+  });
+
+  test('gives the averaged tacks as a part of all tacks', async () => {
+    await openSummary({ trackPoints: FOUR_TACKS, urlSuffix, prepare: addRace });
+
+    expect(await screen.findByText('2 of 4 tacks')).toBeOnTheScreen();
+  });
+
+  test('lists the turns of a race before the earlier ones', async () => {
+    await openSummary({ trackPoints: FOUR_TACKS, urlSuffix, prepare: addRace });
+    await screen.findByText('2 of 4 tacks');
+
+    expect(screen.getAllByText(/^Tack (\d )?to/)[0]).toHaveTextContent('Tack 1 to port');
+  });
+
+  test('names the leg of each tack', async () => {
+    await openSummary({ trackPoints: FOUR_TACKS, urlSuffix });
+
+    expect(screen.getAllByText(/^Beat 1 · /)).toHaveLength(4);
   });
 
   test('lists only the manoeuvres of the selected race', async () => {
@@ -165,14 +190,14 @@ describe('Manoeuvres', () => {
 
     await pressControl('Race 1', 'radio');
 
-    expect(await screen.findAllByText(/^Tack to/)).toHaveLength(2);
+    expect(await screen.findAllByText(/^Tack \d to/)).toHaveLength(2);
   });
 
   test('numbers an opened manoeuvre within the selected race', async () => {
     await openSummary({ trackPoints: FOUR_TACKS, urlSuffix, prepare: addRace });
     await pressControl('Race 1', 'radio');
 
-    await pressControl(/Tack to port/);
+    await pressControl(/Tack 1 to port/);
 
     expect(await screen.findByText('1 of 2')).toBeOnTheScreen();
   });

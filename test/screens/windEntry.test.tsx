@@ -128,10 +128,9 @@ describe('a session with an estimated wind', () => {
     await openWindEntry(sessionId);
   });
 
-  test('offers the track’s estimate', async () => {
-    await pressControl('Use the track’s estimate, 000°');
-
+  test('opens on the track’s estimate, without a button that restores it', () => {
     expect(screen.getByLabelText('TWD (°)')).toHaveDisplayValue('0');
+    expect(screen.queryByRole('button', { name: /^Use the track’s estimate/ })).toBeNull();
   });
 
   test('saves a typed speed with the estimated direction', async () => {

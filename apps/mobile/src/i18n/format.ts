@@ -1,5 +1,6 @@
 import { formatDuration } from '@luffline/protocol';
 import { format } from 'date-fns/format';
+import { isSameDay } from 'date-fns/isSameDay';
 
 export { formatDuration };
 
@@ -36,6 +37,12 @@ const TIME_PATTERNS = {
 /** Formats epoch milliseconds in the phone's time zone. */
 export function formatTime(t: number, style: keyof typeof TIME_PATTERNS): string {
   return format(t, TIME_PATTERNS[style]);
+}
+
+/** Returns text such as `15:02 – 17:29`. An end on another day includes its date. */
+export function formatTimeRange(startT: number, endT: number): string {
+  const endStyle = isSameDay(startT, endT) ? 'time' : 'dateTime';
+  return `${formatTime(startT, 'time')} – ${formatTime(endT, endStyle)}`;
 }
 
 /** Joins the details that are present into one line. */

@@ -4,12 +4,27 @@ import type { TFunction } from 'i18next';
 
 import { MISSING_VALUE } from './format';
 
-/** Returns a name such as "Tack to port". */
-export function formatManoeuvreName(manoeuvre: Manoeuvre, t: TFunction): string {
+/** Counts from 1 among the racing turns of one type, as the coach does. Null for any other turn. */
+export function getRacingNumber(manoeuvre: Manoeuvre, manoeuvres: Manoeuvre[]): number | null {
+  const index = manoeuvres
+    .filter(({ type, context }) => type === manoeuvre.type && context === 'racing')
+    .indexOf(manoeuvre);
+  return index < 0 ? null : index + 1;
+}
+
+/** Returns a name such as "Tack to port", or "Tack 3 to port" with a `number`. */
+export function formatManoeuvreName(
+  manoeuvre: Manoeuvre,
+  t: TFunction,
+  number: number | null = null,
+): string {
   const type = manoeuvre.isShallow
     ? t('summary.manoeuvres.shallowGybe')
     : t(`common.manoeuvre.${manoeuvre.type}`);
-  return t('summary.manoeuvres.name', { type, side: t(`common.side.${getExitSide(manoeuvre)}`) });
+  const side = t(`common.side.${getExitSide(manoeuvre)}`);
+  return number === null
+    ? t('summary.manoeuvres.name', { type, side })
+    : t('summary.manoeuvres.numberedName', { type, number, side });
 }
 
 export function formatRecovery(recoveryS: number | null): string {

@@ -41,7 +41,7 @@ export function SessionRow({ session, excerpt, onPress }: SessionRowProps): Reac
   const heading = joinDetails([formatTime(session.startedAt, 'date'), boat?.name]);
   const metrics = overview
     ? joinDetails([
-        units.format(session.distanceNm, 'distance'),
+        units.format(session.distanceNm, 'distance', 2),
         overview.wind && describeWind(overview.wind, t, units),
       ])
     : t('sessions.row.analysing');

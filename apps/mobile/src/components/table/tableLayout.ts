@@ -24,7 +24,7 @@ const TEXT_CHARACTER_WIDTH = 7.2;
 /** Headings are bold. */
 const HEADING_CHARACTER_WIDTH = 7.9;
 const MIN_COLUMN_WIDTH = 32;
-const MIN_LABEL_WIDTH = 80;
+const MIN_LABEL_WIDTH = 76;
 
 /** The width that the labels do not need is added to the value columns, up to this much each. */
 const MAX_COLUMN_PADDING = 20;

@@ -39,7 +39,7 @@ export const charts = {
     openFullScreen: 'Full screen',
     closeFullScreen: 'Close full screen',
     pctPolar: '% polar',
-    sog: 'Speed ({{unit}})',
+    sog: 'SOG ({{unit}})',
     legend: 'Colour shows {{metric}}, from {{min}} to {{max}}',
     wind: 'Wind {{wind}}',
     estimated: 'Estimated',

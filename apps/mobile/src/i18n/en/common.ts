@@ -28,7 +28,7 @@ export const common = {
   privacy: 'Privacy policy',
   unsavedChanges: {
     title: 'Discard your changes?',
-    message: 'What you typed has not been saved.',
+    message: 'They have not been saved.',
     discard: 'Discard',
     keepEditing: 'Keep editing',
   },

@@ -1,6 +1,7 @@
 /** The sentences about a loss, a habit or a drill are in packages/protocol, which the coach shares. */
 export const debrief = {
   open: 'See the debrief',
+  worstLeg: 'Worst leg: {{name}}',
   empty: {
     title: 'No loss to measure',
     message: 'The debrief needs a few minutes of steady sailing, with some tacks or gybes.',
@@ -12,11 +13,12 @@ export const debrief = {
   losses: {
     title: 'Where the time went',
     ownTrackTitle: 'Still to gain',
-    totalLost: 'In all, {{cost}} lost.',
-    totalGained: 'In all, {{cost}} gained.',
+    totalLost: 'These add up to {{cost}} lost.',
+    totalGained: 'These add up to {{cost}} gained.',
     gained: '{{cost}} gained',
     gainedShort: 'gained',
     mayBeLulls: 'Slow spells that may be lulls, so not ranked',
+    speedOrLulls: 'Speed (may be lulls)',
     barLabel: '{{name}}, {{cost}}',
   },
   events: {
@@ -52,13 +54,13 @@ export const debrief = {
   findings: 'Habits over the whole sail',
   strengths: 'What went well',
   observations: 'About the day',
-  skipped: 'Too little data to judge: {{names}}',
+  skipped_one: 'Too little data to judge 1 thing',
+  skipped_other: 'Too little data to judge {{count}} things',
   pdf: {
     share: 'Share as PDF',
     raceTitle: '{{name}}, race {{number}}',
     wind: 'Wind {{wind}}',
     windLabel: 'Wind',
-    speedOrLulls: 'Speed (may be lulls)',
     legs: { leg: 'Leg', time: 'Time', sog: 'SOG', vmg: 'VMG', lost: 'Lost', causes: 'Why' },
     otherLegs: 'These are the {{count}} costliest of {{totalCount}} legs.',
     footer: 'Debrief by Luffline. Losses are estimates from a GPS track.',

@@ -16,6 +16,8 @@ export const trackImport = {
   found: '{{count}} sessions found',
   selectAll: 'Select all',
   selectNone: 'Select none',
+  unanswered_one: '1 file is left out until you answer its question.',
+  unanswered_other: '{{count}} files are left out until you answer their questions.',
   save_zero: 'Import',
   save_one: 'Import',
   save_other: 'Import {{count}}',

@@ -56,7 +56,7 @@ export const races = {
       'Entry and exit are your speed about 10 s before and after the mark. Lost compares the minute around it with your steady speed on each leg.',
     none: 'No roundings were found. You can add them.',
     edit: 'Edit marks',
-    hint: 'Drag a mark to move it. Tap the track to add one. The fork in the list makes a gate.',
+    hint: 'Drag a mark to move it. Tap the track to add one.',
     map: 'Map of the race with its marks',
     placed: 'Placed by you',
     gate: 'Gate',
@@ -99,7 +99,6 @@ export const races = {
   report: {
     title: 'Race {{number}} start',
     lineLength: 'Line length',
-    speed: 'Speed',
     settledSpeed: 'Once away',
     settledSpeedName: 'Speed once away from the line',
     atGun: 'at the gun',

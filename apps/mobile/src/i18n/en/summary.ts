@@ -38,6 +38,7 @@ export const summary = {
     name: 'Session name',
     changeBoat: 'Change boat',
     heading: 'Reanalyse',
+    headingHint: 'On GPS course or compass heading',
     headingSources: {
       course: {
         label: 'On GPS course',
@@ -65,6 +66,7 @@ export const summary = {
     kinds: { beat: 'Beat', reach: 'Reach', run: 'Run' },
     nameInRace: '{{name}}, race {{number}}',
     minutes: '{{count}}\u00A0min',
+    hoursAndMinutes: '{{hours}}\u00A0h {{minutes}}\u00A0min',
     hint: 'Tap a leg to see it on the map.',
     previous: 'Previous leg',
     next: 'Next leg',
@@ -81,17 +83,16 @@ export const summary = {
     steadyOnly:
       'Steady sailing only, without tacks and gybes. On a race day, only the races count.',
     polarSpeedSource: {
-      water: '% polar uses your speed through the water.',
-      ground: '% polar uses your speed over the ground.',
+      water: '% polar uses STW: your log’s speed, calibrated against GPS on a round trip.',
+      ground: '% polar uses SOG: your speed over the ground.',
       mixed:
-        '% polar uses your speed through the water, and over the ground where the log read wrongly.',
+        '% polar uses STW: your log’s speed, calibrated against GPS on a round trip. Where the log failed, it uses SOG.',
     },
     targets: 'Polar targets',
     targetsFootnote:
       'Your polar’s speed and angle for best VMG, and the share of that VMG you made over the ground.',
     missingTarget: 'A dash means that your polar stops short of the angle for best VMG.',
-    missingPctPolar:
-      'A dash under Polar means that your polar has no target at that wind angle or speed.',
+    missingPctPolar: '— Your polar has no target for that wind.',
     estimatedTarget: '* Estimated: your polar does not reach these wind angles.',
   },
   polarPrompt: {
@@ -116,7 +117,6 @@ export const summary = {
     footnote: 'Heel is to either side. Trim is positive with the bow up.',
   },
   manoeuvres: {
-    numbered: { tack: 'Tack {{number}}', gybe: 'Gybe {{number}}' },
     grades: 'Grades',
     gradeCount_one: 'Grade {{grade}}, {{count}} manoeuvre',
     gradeCount_other: 'Grade {{grade}}, {{count}} manoeuvres',
@@ -138,8 +138,10 @@ export const summary = {
       gybe_one: '{{count}} gybe',
       gybe_other: '{{count}} gybes',
     },
+    subset: '{{averagedCount}} of {{total}}',
     fromSide: { port: 'Port to starboard', starboard: 'Starboard to port', both: 'Average' },
     name: '{{type}} to {{side}}',
+    numberedName: '{{type}} {{number}} to {{side}}',
     shallowGybe: 'Shallow gybe',
     kept: '{{value}}%\u00A0kept',
     recovery: '{{value}}\u00A0s\u00A0recovery',
@@ -174,11 +176,14 @@ export const summary = {
     layline: { port: 'Port layline', starboard: 'Starboard layline' },
     noTack: 'No tack on this leg',
     laylinesFootnote:
-      'Laylines are drawn at your usual upwind angle, {{twa}}°, from where each beat ended. Overstood is how far beyond one you made your last tack, to within about {{tolerance}} m, so less than that does not count as overstanding. It is blank where a wind shift could explain your course.',
+      'Drawn at your usual upwind angle, {{twa}}°. Overstood is how far beyond the layline you made your last tack. Under {{tolerance}} m does not count, and a dash means that a shift could explain it.',
     none: { title: 'No laylines', message: 'Laylines need an upwind leg, and this sail has none.' },
-    byTack: { upwind: 'Upwind by tack', downwind: 'Downwind by tack' },
-    byTackNote:
-      'The two tacks were sailed at different times, so a difference between them may be the wind, the waves or the current.',
+    byTack: {
+      title: 'By tack',
+      upwind: 'Upwind on {{side}}',
+      downwind: 'Downwind on {{side}}',
+      note: 'Steady sailing only. The two tacks were sailed at different times, so a difference may be the wind, the waves or the current.',
+    },
     side: { port: 'Port', starboard: 'Starboard' },
   },
 };

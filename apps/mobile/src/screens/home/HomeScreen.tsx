@@ -23,6 +23,14 @@ export function HomeScreen(): ReactElement {
   const recentSessions = useSessionsByOwner().own.slice(0, RECENT_SESSION_COUNT);
   const isIdle = useRecorderState((state) => state.status === 'idle');
   const pickFiles = useTrackImport();
+  const importButton = (
+    <Button
+      variant="plain"
+      icon="download-outline"
+      label={t('import.action')}
+      onPress={pickFiles}
+    />
+  );
 
   return (
     <Screen
@@ -47,23 +55,21 @@ export function HomeScreen(): ReactElement {
           title={t('home.empty.title')}
           message={t(isIdle ? 'home.empty.message' : 'home.empty.recordingMessage')}
         >
-          <Button
-            variant="plain"
-            icon="download-outline"
-            label={t('import.action')}
-            onPress={pickFiles}
-          />
+          {importButton}
         </EmptyState>
       ) : (
-        <Card variant="list" icon="time-outline" title={t('home.recentSessions')}>
-          {recentSessions.map((session) => (
-            <SessionRow
-              key={session.id}
-              session={session}
-              onPress={() => openSummary(session.id)}
-            />
-          ))}
-        </Card>
+        <>
+          <Card variant="list" icon="time-outline" title={t('home.recentSessions')}>
+            {recentSessions.map((session) => (
+              <SessionRow
+                key={session.id}
+                session={session}
+                onPress={() => openSummary(session.id)}
+              />
+            ))}
+          </Card>
+          {importButton}
+        </>
       )}
     </Screen>
   );

@@ -13,7 +13,7 @@ import { TrackThumbnail } from '@/components/sessions/TrackThumbnail';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useServices } from '@/hooks/useServices';
-import { formatDuration, formatTime, joinDetails } from '@/i18n/format';
+import { formatTime, formatTimeRange, joinDetails } from '@/i18n/format';
 import { isSelectable } from '@/services/import/candidateList';
 import { THUMBNAIL_VERTEX_COUNT } from '@/services/sessions/saveSessionAnalysis';
 import type { BoatChoice, Duplicate, ImportCandidate } from '@/store/importStore';
@@ -69,8 +69,8 @@ export function CandidateCard({ candidate, boat, onEdit }: CandidateCardProps): 
   const { id, name, startedAt, endedAt, outline, duplicate, isSelected } = candidate;
   const vertices = useMemo(() => simplifyTrack(outline, THUMBNAIL_VERTEX_COUNT), [outline]);
   const times = joinDetails([
-    formatTime(startedAt, 'dateTime'),
-    formatDuration((endedAt - startedAt) / 1000),
+    formatTime(startedAt, 'dateWithYear'),
+    formatTimeRange(startedAt, endedAt),
   ]);
   const boatKind =
     `${boat.id === null ? 'new' : 'stored'}.${boat.isRival ? 'rival' : 'own'}` as const;

@@ -10,6 +10,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { Grid } from '@/components/Grid';
 import { IconButton } from '@/components/IconButton';
 import { Screen, SCREEN_CONTENT_STYLE } from '@/components/Screen';
+import { Text } from '@/components/Text';
 import { UnsavedChangesGuard } from '@/components/UnsavedChangesGuard';
 import { useActiveBoat, useBoats } from '@/hooks/useBoats';
 import { useServices } from '@/hooks/useServices';
@@ -42,6 +43,7 @@ export function ImportScreen(): ReactElement {
   const pickFiles = useTrackImport();
   const { saveAction, isSaved } = useImportSave();
   const isReading = files.some(({ outcome }) => outcome.status === 'queued');
+  const questionCount = files.filter(({ outcome }) => outcome.status === 'question').length;
   const selectedCount = candidates.filter(({ isSelected }) => isSelected).length;
   const fleetKeys = new Set(candidates.flatMap(({ fleetKey }) => fleetKey ?? []));
   const closeSheet = (): void => setEdit(null);
@@ -56,19 +58,26 @@ export function ImportScreen(): ReactElement {
         <IconButton icon="add-outline" label={t('import.addFiles')} onPress={pickFiles} />
       }
       footer={
-        <Grid columnCount={2}>
-          <Button
-            variant="secondary"
-            label={t('common.cancel')}
-            onPress={() => router.canGoBack() && router.back()}
-          />
-          <Button
-            label={t('import.save', { count: selectedCount })}
-            isDisabled={isReading || selectedCount === 0}
-            isPending={saveAction.isPending || isSaved}
-            onPress={saveAction.run}
-          />
-        </Grid>
+        <>
+          {questionCount > 0 && selectedCount > 0 && (
+            <Text variant="caption" color="secondaryText" align="center">
+              {t('import.unanswered', { count: questionCount })}
+            </Text>
+          )}
+          <Grid columnCount={2}>
+            <Button
+              variant="secondary"
+              label={t('common.cancel')}
+              onPress={() => router.canGoBack() && router.back()}
+            />
+            <Button
+              label={t('import.save', { count: selectedCount })}
+              isDisabled={isReading || selectedCount === 0}
+              isPending={saveAction.isPending || isSaved}
+              onPress={saveAction.run}
+            />
+          </Grid>
+        </>
       }
     >
       <FlatList

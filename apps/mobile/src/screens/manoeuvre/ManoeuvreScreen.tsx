@@ -3,6 +3,7 @@ import {
   rankManoeuvres,
   sliceAround,
   sliceByTime,
+  type Leg,
   type Manoeuvre,
 } from '@luffline/core';
 import { router, useLocalSearchParams } from 'expo-router';
@@ -18,18 +19,21 @@ import type { Session } from '@/database/schema';
 import { useRaces } from '@/hooks/useRaces';
 import { useFinishedSession } from '@/hooks/useSession';
 import { useSessionAnalysis, useSessionReport } from '@/hooks/useSessionAnalysis';
-import { formatTime } from '@/i18n/format';
-import { formatManoeuvreName } from '@/i18n/formatManoeuvre';
+import { formatTime, joinDetails } from '@/i18n/format';
+import { formatLegNameAt } from '@/i18n/formatLeg';
+import { formatManoeuvreName, getRacingNumber } from '@/i18n/formatManoeuvre';
 
 import { ManoeuvreDetails } from './ManoeuvreDetails';
 
 interface ManoeuvreStepperProps {
   manoeuvres: Manoeuvre[];
   index: number;
+  legs: Leg[];
 }
 
-function ManoeuvreStepper({ manoeuvres, index }: ManoeuvreStepperProps): ReactElement {
+function ManoeuvreStepper({ manoeuvres, index, legs }: ManoeuvreStepperProps): ReactElement {
   const { t } = useTranslation();
+  const timeMs = manoeuvres[index].t;
   return (
     <Stepper
       index={index}
@@ -42,7 +46,7 @@ function ManoeuvreStepper({ manoeuvres, index }: ManoeuvreStepperProps): ReactEl
         {t('summary.manoeuvre.position', { number: index + 1, total: manoeuvres.length })}
       </Text>
       <Text variant="caption" color="secondaryText">
-        {formatTime(manoeuvres[index].t, 'preciseTime')}
+        {joinDetails([formatLegNameAt(legs, timeMs, t), formatTime(timeMs, 'preciseTime')])}
       </Text>
     </Stepper>
   );
@@ -81,8 +85,14 @@ function SessionManoeuvre({ session, manoeuvreT, raceId }: SessionManoeuvreProps
 
   return (
     <Screen
-      title={formatManoeuvreName(manoeuvre, t)}
-      footer={<ManoeuvreStepper manoeuvres={manoeuvres} index={manoeuvres.indexOf(manoeuvre)} />}
+      title={formatManoeuvreName(manoeuvre, t, getRacingNumber(manoeuvre, manoeuvres))}
+      footer={
+        <ManoeuvreStepper
+          manoeuvres={manoeuvres}
+          index={manoeuvres.indexOf(manoeuvre)}
+          legs={report.legs}
+        />
+      }
     >
       <ManoeuvreDetails
         manoeuvre={manoeuvre}

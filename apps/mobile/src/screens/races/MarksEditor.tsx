@@ -15,6 +15,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
@@ -99,17 +100,20 @@ export function MarksEditor({
               subtitle={joinDetails([
                 formatTime(mark.t, 'preciseTime'),
                 mark.positions.length > 1 && t('races.marks.gate'),
-                mark.correctionId === null ? t('races.found') : t('races.marks.placed'),
+                mark.correctionId !== null && t('races.marks.placed'),
               ])}
               trailing={
                 <View style={styles.actions}>
-                  <IconButton
-                    icon={mark.positions.length > 1 ? 'git-merge-outline' : 'git-branch-outline'}
-                    label={t(
+                  <Button
+                    variant="plain"
+                    icon={mark.positions.length > 1 ? 'remove-outline' : 'add-outline'}
+                    label={t('races.marks.gate')}
+                    accessibilityLabel={t(
                       `races.marks.${mark.positions.length > 1 ? 'makeSingle' : 'makeGate'}`,
                       { number: mark.number },
                     )}
                     onPress={() => onChange(toggleGate(state, mark))}
+                    style={styles.gateButton}
                   />
                   <IconButton
                     icon="trash-outline"
@@ -127,4 +131,7 @@ export function MarksEditor({
   );
 }
 
-const styles = StyleSheet.create({ actions: { flexDirection: 'row' } });
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', alignItems: 'center' },
+  gateButton: { gap: 0, paddingHorizontal: 0 },
+});

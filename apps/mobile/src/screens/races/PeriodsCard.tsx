@@ -10,7 +10,8 @@ import { Text } from '@/components/Text';
 import { useAction } from '@/hooks/useAction';
 import { useQuery } from '@/hooks/useQuery';
 import { useServices } from '@/hooks/useServices';
-import { formatDuration, formatTime, joinDetails } from '@/i18n/format';
+import { formatTime, joinDetails } from '@/i18n/format';
+import { formatMinutes } from '@/i18n/formatLeg';
 
 interface PeriodsCardProps {
   sessionId: string;
@@ -52,7 +53,7 @@ export function PeriodsCard({ sessionId, excludedPeriods }: PeriodsCardProps): R
           })}
           hint={joinDetails([
             t(`races.periods.reason.${isSailing ? 'sailing' : reason}`),
-            formatDuration((endT - startT) / 1000),
+            formatMinutes((endT - startT) / 1000, t),
           ])}
           value={!isSailing}
           onChange={() => saveAction.run(sessionId, { startT, endT, isSailing: !isSailing })}

@@ -1,4 +1,4 @@
-import type { RaceReport } from '@luffline/core';
+import { calculateElapsedS, type RaceReport } from '@luffline/core';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,7 +20,7 @@ function RaceRow({ sessionId, race }: { sessionId: string; race: RaceReport }): 
   return (
     <ListRow
       icon="create-outline"
-      title={joinDetails([t('races.name', { number }), formatDuration((finishT - gunT) / 1000)])}
+      title={joinDetails([t('races.name', { number }), formatDuration(calculateElapsedS(race))])}
       subtitle={joinDetails([
         t('races.timeRange', {
           start: formatTime(gunT, 'preciseTime'),

@@ -1,33 +1,106 @@
-import { describeHeadline } from '@luffline/protocol';
+import { findMaxBy, mayBeLulls, type Debrief } from '@luffline/core';
+import { CAUSE_NAMES, describeHeadline, formatLegLabel, formatLostTime } from '@luffline/protocol';
+import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Card } from '@/components/Card';
-import { ListRow } from '@/components/ListRow';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
 import { useDebrief } from '@/hooks/useDebrief';
 import { useIsPro } from '@/hooks/usePro';
+import { createStylesHook, radii, spacing } from '@/theme';
 
 import type { SummaryTabProps } from './types';
 
-/** One sentence on what cost most. */
+/** Of the first losses, which the legend names. */
+const NAMED_LOSS_OPACITIES = [1, 0.62, 0.36];
+const OTHER_LOSS_OPACITY = 0.16;
+
+/** One bar, divided among the losses in proportion to their time. */
+function StackedLossBar({ debrief: { losses, reference } }: { debrief: Debrief }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const segments = losses.map((loss, index) => ({
+    name: mayBeLulls(loss, reference) ? t('debrief.losses.speedOrLulls') : CAUSE_NAMES[loss.cause],
+    lostS: loss.lostS,
+    opacity: NAMED_LOSS_OPACITIES.at(index) ?? OTHER_LOSS_OPACITY,
+  }));
+
+  return (
+    <>
+      <View style={styles.bar}>
+        {segments.map(({ name, lostS, opacity }) => (
+          <View key={name} style={[styles.segment, { flexGrow: lostS, opacity }]} />
+        ))}
+      </View>
+      <View style={styles.wrappingRow}>
+        {segments.slice(0, NAMED_LOSS_OPACITIES.length).map(({ name, lostS, opacity }) => (
+          <View key={name} style={styles.inline}>
+            <View style={[styles.segment, styles.swatch, { opacity }]} />
+            <Text variant="caption">{`${name} ${formatLostTime(lostS)}`}</Text>
+          </View>
+        ))}
+      </View>
+    </>
+  );
+}
+
+function describeWorstLeg({ legs }: Debrief, t: TFunction): string | null {
+  if (legs.length < 2) return null;
+  const worstLeg = findMaxBy(legs, ({ lostS }) => lostS);
+  return worstLeg.lostS > 0 ? t('debrief.worstLeg', { name: formatLegLabel(worstLeg) }) : null;
+}
+
+/** The largest loss, its share of all losses, and the worst leg. A press opens the debrief. */
 export function DebriefHeadline({
   session,
   report,
   onPress,
 }: SummaryTabProps & { onPress(): void }): ReactElement | null {
   const { t } = useTranslation();
+  const styles = useStyles();
   const isPro = useIsPro();
   const { debrief } = useDebrief(session.id, report);
   const title = describeHeadline(debrief, isPro ? 'pro' : 'free');
+  // The free debrief omits some causes, so it cannot rank the legs.
+  const worstLegText = isPro ? describeWorstLeg(debrief, t) : null;
+
   if (!title) return null;
   return (
     <Card variant="flush">
-      <ListRow
-        icon="stopwatch-outline"
-        title={title}
-        subtitle={t('debrief.open')}
-        onPress={onPress}
-      />
+      <Touchable onPress={onPress} style={styles.content}>
+        <Text variant="section">{title}</Text>
+        {debrief.losses.length > 1 && <StackedLossBar debrief={debrief} />}
+        <View style={styles.wrappingRow}>
+          <Text color="secondaryText" style={styles.worstLeg}>
+            {worstLegText}
+          </Text>
+          <View style={styles.inline}>
+            <Text variant="strong" color="primary">
+              {t('debrief.open')}
+            </Text>
+            <Icon name="chevron-forward" color="primary" />
+          </View>
+        </View>
+      </Touchable>
     </Card>
   );
 }
+
+const useStyles = createStylesHook((colors) => ({
+  content: { gap: spacing.sm, padding: spacing.md },
+  bar: { flexDirection: 'row', gap: 2, height: 10, borderRadius: radii.badge, overflow: 'hidden' },
+  segment: { backgroundColor: colors.primary },
+  swatch: { width: 10, height: 10, borderRadius: 2 },
+  wrappingRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
+  },
+  inline: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  worstLeg: { flexGrow: 1, maxWidth: '100%' },
+}));

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { formatDuration } from '@/i18n/format';
+import { formatMinutes } from '@/i18n/formatLeg';
 import { openRaces } from '@/screens/navigation';
 import { createStylesHook, spacing } from '@/theme';
 
@@ -22,7 +22,7 @@ export function ExcludedTimeRow({ sessionId, periods }: ExcludedTimeRowProps): R
   return (
     <Touchable onPress={() => openRaces(sessionId)} style={styles.row}>
       <Text color="secondaryText" style={styles.text}>
-        {t('races.periods.total', { duration: formatDuration(durationMs / 1000) })}
+        {t('races.periods.total', { duration: formatMinutes(durationMs / 1000, t) })}
       </Text>
       <Icon name="chevron-forward" />
     </Touchable>

@@ -1,10 +1,12 @@
-import type { Leg } from '@luffline/core';
+import type { Leg, SessionReport } from '@luffline/core';
+import { describeLegLoss } from '@luffline/protocol';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
+import { useDebrief } from '@/hooks/useDebrief';
 import { useUnits } from '@/hooks/useUnits';
 import { joinDetails } from '@/i18n/format';
 import { formatLegName, formatLegRace } from '@/i18n/formatLeg';
@@ -17,14 +19,15 @@ import { getMeanVmgKn } from './statisticsTable';
 import { selectLeg } from './summaryNavigation';
 
 interface LegMetricsProps {
+  sessionId: string;
+  /** The stepper moves through its legs. */
+  report: SessionReport;
   leg: Leg;
-  /** The legs that the stepper moves through. */
-  legs: Leg[];
 }
 
 type TargetMetric = 'targetSpeed' | 'targetTwa' | 'pctTargetVmg';
 
-function LegStepper({ leg, legs }: LegMetricsProps): ReactElement {
+function LegStepper({ leg, legs }: { leg: Leg; legs: Leg[] }): ReactElement {
   const { t } = useTranslation();
   return (
     <View style={styles.stepper}>
@@ -55,9 +58,11 @@ function LegStepper({ leg, legs }: LegMetricsProps): ReactElement {
   );
 }
 
-export function LegMetrics({ leg, legs }: LegMetricsProps): ReactElement {
+export function LegMetrics({ sessionId, report, leg }: LegMetricsProps): ReactElement {
   const { t } = useTranslation();
   const units = useUnits();
+  const { debrief } = useDebrief(sessionId, report);
+  const legLoss = debrief.legs.find(({ index }) => index === leg.index);
 
   function formatTarget(metric: TargetMetric, value: number | null): string | undefined {
     if (value === null) return undefined;
@@ -66,7 +71,7 @@ export function LegMetrics({ leg, legs }: LegMetricsProps): ReactElement {
 
   return (
     <>
-      <LegStepper leg={leg} legs={legs} />
+      <LegStepper leg={leg} legs={report.legs} />
       <CellGrid columnCount={3}>
         <MetricCell metric="duration" value={leg.durationS} />
         <MetricCell metric="distance" value={leg.distanceNm} />
@@ -84,6 +89,7 @@ export function LegMetrics({ leg, legs }: LegMetricsProps): ReactElement {
           note={formatTarget('pctTargetVmg', leg.pctTargetVmg)}
         />
       </CellGrid>
+      {legLoss && <Text>{describeLegLoss(legLoss, debrief.reference)}</Text>}
       {leg.isTargetEstimated && (
         <Text variant="caption" color="secondaryText">
           {t('summary.legs.estimatedTarget')}

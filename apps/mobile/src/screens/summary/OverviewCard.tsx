@@ -77,12 +77,12 @@ export function OverviewCard({
         hasGrades={tab === 'manoeuvres'}
         highlightedRange={selectedLeg}
         focus={focus}
-        height={320}
+        height={280}
         onManoeuvrePress={(manoeuvre) => openManoeuvre(session.id, manoeuvre, race?.id)}
       />
       <View style={styles.metrics}>
         {selectedLeg ? (
-          <LegMetrics leg={selectedLeg} legs={report.legs} />
+          <LegMetrics sessionId={session.id} report={report} leg={selectedLeg} />
         ) : (
           <SessionMetrics totals={totals} manoeuvreCount={wind && manoeuvres.length} />
         )}

@@ -1,30 +1,24 @@
 import type { Leg, Manoeuvre } from '@luffline/core';
-import { router } from 'expo-router';
-import {
-  useEffect,
-  useEffectEvent,
-  useMemo,
-  useRef,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { ProGate } from '@/components/ProGate';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useIsLargeText } from '@/hooks/useWindow';
+import { getRacingNumber } from '@/i18n/formatManoeuvre';
 import { spacing } from '@/theme';
 
 import { DebriefHeadline } from './DebriefHeadline';
 import { SummaryTabBar, type SummaryTab } from './SummaryTabBar';
-import { getRacingNumber, ManoeuvreRow } from './tabs/manoeuvres/ManoeuvreRow';
+import { ManoeuvreRow } from './tabs/manoeuvres/ManoeuvreRow';
 import type { SummaryTabProps } from './types';
 
 interface ReportListProps extends SummaryTabProps {
   tab: SummaryTab;
   selectedLeg: Leg | null;
   /** The content above the debrief's headline. */
-  overview: ReactNode;
+  heading: ReactNode;
   /** The content between the headline and the tab bar. */
   children: ReactNode;
 }
@@ -33,6 +27,18 @@ type ReportListItem = 'tabBar' | 'tabPanel' | Manoeuvre;
 
 /** The tab bar's index among the list's children, where the list header is 0. */
 const STICKY_INDEXES = [1];
+
+function isOutsideRace({ context }: Manoeuvre): boolean {
+  return context === 'outsideRace' || context === 'preStart';
+}
+
+/** Puts the turns of the races before the others. Each group stays in time order. */
+function sortRaceTurnsFirst(manoeuvres: Manoeuvre[]): Manoeuvre[] {
+  return [
+    ...manoeuvres.filter((turn) => !isOutsideRace(turn)),
+    ...manoeuvres.filter(isOutsideRace),
+  ];
+}
 
 function TabPanel({ tab, ...tabProps }: SummaryTabProps & { tab: SummaryTab }): ReactElement {
   const content = <tab.Content key={tabProps.race?.id} {...tabProps} />;
@@ -47,23 +53,23 @@ function TabPanel({ tab, ...tabProps }: SummaryTabProps & { tab: SummaryTab }): 
 export function ReportList({
   tab,
   selectedLeg,
-  overview,
+  heading,
   children,
   ...tabProps
 }: ReportListProps): ReactElement {
   const { session, race } = tabProps;
-  const { manoeuvres } = tabProps.report;
+  const { manoeuvres, legs } = tabProps.report;
   const isLargeText = useIsLargeText();
   const listRef = useRef<FlatList<ReportListItem>>(null);
   const scrollOffsetRef = useRef(0);
   const [listSize, handleListLayout] = useLayoutSize();
   const [headerSize, handleHeaderLayout] = useLayoutSize();
   const headerHeight = headerSize?.height ?? 0;
+  const isHeaderMeasured = headerHeight > 0;
+  const { tab: tabParam } = useLocalSearchParams<{ tab?: string }>();
   const selectedLegIndex = selectedLeg?.index;
-  const items = useMemo(
-    (): ReportListItem[] => ['tabBar', 'tabPanel', ...(tab.key === 'manoeuvres' ? manoeuvres : [])],
-    [tab.key, manoeuvres],
-  );
+  const listedManoeuvres = tab.key === 'manoeuvres' ? sortRaceTurnsFirst(manoeuvres) : [];
+  const items: ReportListItem[] = ['tabBar', 'tabPanel', ...listedManoeuvres];
 
   function scrollToTabBar(): void {
     // From further down, an animation would run back through the content of the new tab.
@@ -71,13 +77,15 @@ export function ReportList({
     listRef.current?.scrollToOffset({ offset: headerHeight, animated });
   }
 
-  // These are effects because a link inside a tab also changes the tab and the leg. When it changes
+  // These are effects because a link also changes the tab and the leg. When it changes
   // both, the second scroll overrides the first.
   const handleTabChange = useEffectEvent(scrollToTabBar);
-  useEffect(() => handleTabChange(), [tab.key]);
+  useEffect(() => {
+    if (tabParam !== undefined) handleTabChange();
+  }, [tabParam, isHeaderMeasured]);
   useEffect(() => {
     if (selectedLegIndex !== undefined) listRef.current?.scrollToOffset({ offset: 0 });
-  }, [selectedLegIndex]);
+  }, [selectedLegIndex, isHeaderMeasured]);
 
   function selectTab(key: SummaryTab['key']): void {
     if (key === tab.key) scrollToTabBar();
@@ -91,10 +99,11 @@ export function ReportList({
       <ManoeuvreRow
         manoeuvre={item}
         number={getRacingNumber(item, manoeuvres)}
+        legs={legs}
         sessionId={session.id}
         raceId={race?.id}
-        isFirst={item === manoeuvres[0]}
-        isLast={item === manoeuvres.at(-1)}
+        isFirst={item === listedManoeuvres[0]}
+        isLast={item === listedManoeuvres.at(-1)}
       />
     );
   }
@@ -107,8 +116,8 @@ export function ReportList({
       keyExtractor={(item) => (typeof item === 'string' ? item : String(item.t))}
       ListHeaderComponent={
         <View style={styles.header} onLayout={handleHeaderLayout}>
-          {overview}
-          <DebriefHeadline {...tabProps} onPress={() => selectTab('debrief')} />
+          {heading}
+          {!selectedLeg && <DebriefHeadline {...tabProps} onPress={() => selectTab('debrief')} />}
           {children}
         </View>
       }

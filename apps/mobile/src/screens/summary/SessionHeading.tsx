@@ -1,12 +1,11 @@
 import type { RaceReport } from '@luffline/core';
-import { isSameDay } from 'date-fns/isSameDay';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { RaceSelector } from '@/components/sessions/RaceSelector';
 import { Text } from '@/components/Text';
 import { useBoat } from '@/hooks/useBoats';
-import { formatTime, joinDetails } from '@/i18n/format';
+import { formatTime, formatTimeRange, joinDetails } from '@/i18n/format';
 
 import type { SummaryTabProps } from './types';
 
@@ -22,8 +21,6 @@ export function SessionHeading({ session, race, races }: SessionHeadingProps): R
   const boat = useBoat(session.boatId);
   const startT = race?.timeRange.startT ?? session.startedAt;
   const endT = race?.timeRange.endT ?? session.endedAt ?? startT;
-  const endStyle = isSameDay(startT, endT) ? 'time' : 'dateTime';
-  const times = `${formatTime(startT, 'time')} – ${formatTime(endT, endStyle)}`;
 
   return (
     <>
@@ -31,7 +28,11 @@ export function SessionHeading({ session, race, races }: SessionHeadingProps): R
         <Text variant="section">{session.name}</Text>
       )}
       <Text color="secondaryText">
-        {joinDetails([formatTime(startT, 'date'), times, boat?.name])}
+        {joinDetails([
+          formatTime(startT, 'date'),
+          formatTimeRange(startT, endT),
+          boat?.name !== session.name && boat?.name,
+        ])}
       </Text>
       <RaceSelector
         races={races}

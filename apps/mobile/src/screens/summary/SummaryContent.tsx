@@ -76,17 +76,15 @@ export function SummaryContent({ session }: { session: Session }): ReactElement 
   const tabProps = { session, report, race };
   const isProcessed = session.state === 'processed';
 
-  const overview = (
-    <>
-      {heading}
-      <OverviewCard {...tabProps} selectedLeg={selectedLeg} />
-    </>
-  );
+  const windPrompt = isProcessed && <WindPrompt session={session} report={report} />;
 
   return (
-    <ReportList {...tabProps} tab={tab} selectedLeg={selectedLeg} overview={overview}>
+    <ReportList {...tabProps} tab={tab} selectedLeg={selectedLeg} heading={heading}>
+      {/* Without a wind there is no debrief, so the prompt replaces its headline. */}
+      {!report.wind && windPrompt}
+      <OverviewCard {...tabProps} selectedLeg={selectedLeg} />
       <FleetButton sessionId={session.id} gunT={race?.gunT} />
-      {isProcessed && <WindPrompt session={session} report={report} />}
+      {report.wind && windPrompt}
       {!isProcessed && !hasFailed && (
         <Banner tone="info" message={t('summary.status.reanalysing')} />
       )}

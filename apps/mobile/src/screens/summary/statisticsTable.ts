@@ -5,8 +5,8 @@ import type { TableColumn } from '@/components/table/tableLayout';
 import type { UnitFormatter } from '@/i18n/unitFormatter';
 import { formatMetricValue, METRICS, type MetricKey } from '@/widgets/metrics';
 
-/** The columns that `formatSpeedValues` fills. */
-export const SPEED_METRICS: MetricKey[] = ['sog', 'vmg', 'twa', 'pctPolar'];
+/** The columns that `formatSpeedValues` fills. STW is beside % polar, which is derived from it. */
+export const SPEED_METRICS: MetricKey[] = ['sog', 'vmg', 'twa', 'stw', 'pctPolar'];
 
 export function createMetricColumns(metrics: MetricKey[], t: TFunction): TableColumn[] {
   return metrics.map((key) => ({ label: t(`metrics.${key}.label`), unit: METRICS[key].unit }));
@@ -36,6 +36,7 @@ export function formatSpeedValues(
     formatMetricValue('sog', statistics.avgSog, units),
     formatMetricValue('vmg', vmgKn === null ? null : Math.abs(vmgKn), units),
     formatMetricValue('twa', statistics.avgTwaDeg, units),
+    formatMetricValue('stw', statistics.avgStwKn, units),
     formatPctPolar(statistics, units),
   ];
 }

@@ -70,6 +70,7 @@ export function WindEntry({
     fetchedReading !== null &&
     formatWindReading(form.reading, units) === formatWindReading(fetchedReading, units);
   const isRecording = scope === 'recording';
+  const estimateText = units.format(estimatedTwdDeg, 'bearing');
 
   function handleFetched(modelRecords: IdentifiedWindRecord[]): void {
     const reading = calculateMeanReading(modelRecords);
@@ -119,11 +120,11 @@ export function WindEntry({
           )}
         />
       )}
-      {estimatedTwdDeg !== null && (
+      {estimatedTwdDeg !== null && estimateText !== units.format(form.twdDeg, 'bearing') && (
         <Button
           variant="secondary"
           icon="analytics-outline"
-          label={t('weather.entry.useEstimate', { twd: units.format(estimatedTwdDeg, 'bearing') })}
+          label={t('weather.entry.useEstimate', { twd: estimateText })}
           onPress={() => form.setDirection(estimatedTwdDeg)}
         />
       )}

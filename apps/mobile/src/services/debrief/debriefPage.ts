@@ -84,7 +84,7 @@ function renderLosses({ debrief, t }: DebriefPage): Markup | null {
   if (losses.length === 0 && !ownTrack) return null;
   const maxLostS = Math.max(...losses.map(({ lostS }) => lostS));
   const formatName = (loss: Loss): string =>
-    mayBeLulls(loss, reference) ? t('debrief.pdf.speedOrLulls') : CAUSE_NAMES[loss.cause];
+    mayBeLulls(loss, reference) ? t('debrief.losses.speedOrLulls') : CAUSE_NAMES[loss.cause];
   return renderSection(t('debrief.losses.title'), [
     losses.map((loss) => renderBar(formatName(loss), formatCost(loss), loss.lostS / maxLostS)),
     losses.slice(0, 1).map((loss) => renderParagraph(describeLoss(loss, reference))),
@@ -118,8 +118,9 @@ function renderLegs({ report, debrief, units, t }: DebriefPage): Markup | null {
     formatDuration(leg.durationS),
     units.format(leg.avgSog, 'speed'),
     units.format(
-      leg.name.kind === 'reach' || leg.avgVmg === null ? null : Math.abs(leg.avgVmg),
+      leg.type === 'reach' || leg.avgVmg === null ? null : Math.abs(leg.avgVmg),
       'speed',
+      2,
     ),
     units.format(leg.lostS, 'seconds'),
     leg.causes,
@@ -145,9 +146,9 @@ export function renderDebriefPage(page: DebriefPage): string {
       notes.result,
       formatTime(vertices[0].t, 'dateTime'),
       formatDuration(totals.durationS),
-      units.format(totals.distanceNm, 'distance'),
+      units.format(totals.distanceNm, 'distance', 2),
       wind && t('debrief.pdf.wind', { wind: units.format(wind.twdDeg, 'bearing') }),
-      wind && wind.twsKn !== null && units.format(wind.twsKn, 'speed'),
+      wind && wind.twsKn !== null && units.format(wind.twsKn, 'speed', 0),
     ]),
     body: [
       renderColumns([renderTrack(page), renderLosses(page)]),

@@ -111,6 +111,7 @@ export function ActionMenu({ session, onOpenForm, onClose }: ActionMenuProps): R
           <ListRow
             icon="refresh-outline"
             title={t('summary.actions.heading')}
+            subtitle={t('summary.actions.headingHint')}
             onPress={() => onOpenForm('heading')}
           />
         )}

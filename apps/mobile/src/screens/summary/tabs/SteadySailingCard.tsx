@@ -18,6 +18,7 @@ import {
 interface SteadySailingCardProps {
   title: string;
   icon: IconName;
+  note: string;
   groups: { label: string; type: PointOfSail; statistics: SailingStatistics }[];
 }
 
@@ -25,6 +26,7 @@ interface SteadySailingCardProps {
 export function SteadySailingCard({
   title,
   icon,
+  note,
   groups,
 }: SteadySailingCardProps): ReactElement | null {
   const { t } = useTranslation();
@@ -43,7 +45,7 @@ export function SteadySailingCard({
           detail: formatMinutes(statistics.durationS, t),
           values: formatSpeedValues(statistics, type, units),
         }))}
-        footnote={createSpeedFootnote(rowStatistics, t('summary.speed.steadyOnly'), t)}
+        footnote={createSpeedFootnote(rowStatistics, note, t)}
       />
     </Card>
   );

@@ -22,8 +22,8 @@ export function SkippedChecks({ checkNames }: { checkNames: CheckName[] }): Reac
         onPress={() => setIsExpanded(!isExpanded)}
         style={styles.row}
       >
-        <Text color="secondaryText" numberOfLines={1} style={styles.summary}>
-          {t('debrief.skipped', { names: texts.map(({ name }) => name.toLowerCase()).join(', ') })}
+        <Text color="secondaryText" style={styles.summary}>
+          {t('debrief.skipped', { count: texts.length })}
         </Text>
         <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} />
       </Touchable>

@@ -1,4 +1,4 @@
-import type { Manoeuvre } from '@luffline/core';
+import type { Leg, Manoeuvre } from '@luffline/core';
 import type { TFunction } from 'i18next';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +10,7 @@ import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { formatNumber, formatTime, joinDetails } from '@/i18n/format';
+import { formatLegNameAt } from '@/i18n/formatLeg';
 import { formatManoeuvreName, formatRecovery, isGain } from '@/i18n/formatManoeuvre';
 import { createStylesHook, radii, spacing } from '@/theme';
 
@@ -18,6 +19,7 @@ import { openManoeuvre } from '../../summaryNavigation';
 interface ManoeuvreRowProps {
   manoeuvre: Manoeuvre;
   number: number | null;
+  legs: Leg[];
   sessionId: string;
   raceId?: string;
   /** Adjacent rows form one card, whose corners the first and last rows round. */
@@ -25,21 +27,14 @@ interface ManoeuvreRowProps {
   isLast: boolean;
 }
 
-/** Counts from 1 among the racing turns of the same type, as the coach does. Null for any other turn. */
-export function getRacingNumber(manoeuvre: Manoeuvre, manoeuvres: Manoeuvre[]): number | null {
-  const index = manoeuvres
-    .filter(({ type, context }) => type === manoeuvre.type && context === 'racing')
-    .indexOf(manoeuvre);
-  return index < 0 ? null : index + 1;
-}
-
-function describeManoeuvre(manoeuvre: Manoeuvre, number: number | null, t: TFunction): string {
+function describeManoeuvre(manoeuvre: Manoeuvre, legs: Leg[], t: TFunction): string {
   const { grade, recoveryS, turnAngleDeg, distanceLostM } = manoeuvre;
   return joinDetails([
-    number !== null && t(`summary.manoeuvres.numbered.${manoeuvre.type}`, { number }),
+    formatLegNameAt(legs, manoeuvre.t, t),
     formatTime(manoeuvre.t, 'time'),
-    grade && t('summary.manoeuvres.recovery', { value: formatRecovery(recoveryS) }),
-    t('summary.manoeuvres.turn', { value: formatNumber(turnAngleDeg) }),
+    grade
+      ? t('summary.manoeuvres.recovery', { value: formatRecovery(recoveryS) })
+      : t('summary.manoeuvres.turn', { value: formatNumber(turnAngleDeg) }),
     grade &&
       distanceLostM !== null &&
       t(`summary.manoeuvres.${isGain(distanceLostM) ? 'gained' : 'lost'}`, {
@@ -51,6 +46,7 @@ function describeManoeuvre(manoeuvre: Manoeuvre, number: number | null, t: TFunc
 export const ManoeuvreRow = memo(function ManoeuvreRow({
   manoeuvre,
   number,
+  legs,
   sessionId,
   raceId,
   isFirst,
@@ -64,7 +60,7 @@ export const ManoeuvreRow = memo(function ManoeuvreRow({
         <GradeBadge grade={manoeuvre.grade} />
         <View style={styles.text}>
           <View style={styles.headline}>
-            <Text variant="strong">{formatManoeuvreName(manoeuvre, t)}</Text>
+            <Text variant="strong">{formatManoeuvreName(manoeuvre, t, number)}</Text>
             {manoeuvre.grade && (
               <Text variant="number">
                 {t('summary.manoeuvres.kept', { value: manoeuvre.speedKeptPct })}
@@ -72,7 +68,7 @@ export const ManoeuvreRow = memo(function ManoeuvreRow({
             )}
           </View>
           <Text variant="caption" color="secondaryText">
-            {describeManoeuvre(manoeuvre, number, t)}
+            {describeManoeuvre(manoeuvre, legs, t)}
           </Text>
           {manoeuvre.context !== 'racing' && (
             <View style={styles.context}>

@@ -1,7 +1,8 @@
 import {
   isRankable,
   summarizeManoeuvres,
-  type ManoeuvreSummary,
+  TACK_SIDES,
+  type Manoeuvre,
   type ManoeuvreType,
 } from '@luffline/core';
 import type { ReactElement } from 'react';
@@ -21,19 +22,21 @@ import { GradesCard } from './GradesCard';
 
 interface AveragesCardProps {
   type: ManoeuvreType;
-  summary: ManoeuvreSummary;
+  manoeuvres: Manoeuvre[];
 }
 
-const FROM_SIDES = ['port', 'starboard', 'both'] as const;
-
-function AveragesCard({ type, summary }: AveragesCardProps): ReactElement | null {
+function AveragesCard({ type, manoeuvres }: AveragesCardProps): ReactElement | null {
   const { t } = useTranslation();
   const formatCount = (count: number): string => t(`summary.manoeuvres.count.${type}`, { count });
-  const totalCount = summary[type].both.count;
-  if (totalCount === 0) return null;
+  const summary = summarizeManoeuvres(manoeuvres)[type];
+  const averagedCount = summary.both.count;
+  const totalCount = manoeuvres.filter((manoeuvre) => manoeuvre.type === type).length;
+  if (averagedCount === 0) return null;
 
-  const rows = FROM_SIDES.map((fromSide) => {
-    const statistics = summary[type][fromSide];
+  const sailedSides = TACK_SIDES.filter((side) => summary[side].count > 0);
+  const fromSides = sailedSides.length > 1 ? [...sailedSides, 'both' as const] : sailedSides;
+  const rows = fromSides.map((fromSide) => {
+    const statistics = summary[fromSide];
     return {
       key: fromSide,
       label: t(`summary.manoeuvres.fromSide.${fromSide}`),
@@ -48,7 +51,15 @@ function AveragesCard({ type, summary }: AveragesCardProps): ReactElement | null
   });
 
   return (
-    <Card variant="flush" icon={MANOEUVRE_ICONS[type]} title={formatCount(totalCount)}>
+    <Card
+      variant="flush"
+      icon={MANOEUVRE_ICONS[type]}
+      title={
+        averagedCount === totalCount
+          ? formatCount(totalCount)
+          : t('summary.manoeuvres.subset', { averagedCount, total: formatCount(totalCount) })
+      }
+    >
       <DataTable
         columns={[
           { label: t('summary.columns.kept'), unit: 'percent' },
@@ -69,7 +80,6 @@ export function ManoeuvresTab({ session, report }: SummaryTabProps): ReactElemen
   if (manoeuvres.length === 0) {
     return <WindEmptyState session={session} report={report} subject="manoeuvres" />;
   }
-  const summary = summarizeManoeuvres(manoeuvres);
   const gradedManoeuvres = manoeuvres.filter(isRankable);
   const uncountedCount = manoeuvres.filter(({ context }) => context !== 'racing').length;
   return (
@@ -78,8 +88,8 @@ export function ManoeuvresTab({ session, report }: SummaryTabProps): ReactElemen
         <Banner tone="info" message={t('summary.manoeuvres.ungraded')} />
       )}
       {gradedManoeuvres.length > 0 && <GradesCard manoeuvres={gradedManoeuvres} />}
-      <AveragesCard type="tack" summary={summary} />
-      <AveragesCard type="gybe" summary={summary} />
+      <AveragesCard type="tack" manoeuvres={manoeuvres} />
+      <AveragesCard type="gybe" manoeuvres={manoeuvres} />
       {uncountedCount > 0 && (
         <Text variant="caption" color="secondaryText">
           {t('summary.manoeuvres.uncounted', { count: uncountedCount })}

@@ -3,7 +3,6 @@ import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ListRow';
-import { Text } from '@/components/Text';
 import { useLastLine } from '@/hooks/useRaces';
 import { openRaces } from '@/screens/navigation';
 
@@ -16,10 +15,7 @@ import { MarksCard } from './MarksCard';
 import { StartLineCard } from './StartLineCard';
 import { StartReportCard } from './StartReportCard';
 
-const BREAKDOWNS = [
-  { type: 'upwind', icon: 'arrow-up-outline' },
-  { type: 'downwind', icon: 'arrow-down-outline' },
-] as const;
+const POINTS_OF_SAIL = ['upwind', 'downwind'] as const;
 
 export function RaceTab({ session, report }: SummaryTabProps): ReactElement {
   const { t } = useTranslation();
@@ -48,23 +44,18 @@ export function RaceTab({ session, report }: SummaryTabProps): ReactElement {
       ) : (
         <WindEmptyState session={session} report={report} subject="race" />
       )}
-      {BREAKDOWNS.map(({ type, icon }) => (
-        <SteadySailingCard
-          key={type}
-          icon={icon}
-          title={t(`summary.race.byTack.${type}`)}
-          groups={TACK_SIDES.map((side) => ({
-            label: t(`summary.race.side.${side}`),
+      <SteadySailingCard
+        icon="swap-horizontal-outline"
+        title={t('summary.race.byTack.title')}
+        note={t('summary.race.byTack.note')}
+        groups={POINTS_OF_SAIL.flatMap((type) =>
+          TACK_SIDES.map((side) => ({
+            label: t(`summary.race.byTack.${type}`, { side: t(`common.side.${side}`) }),
             type,
             statistics: report.pointsOfSail[type][side],
-          }))}
-        />
-      ))}
-      {report.pointsOfSail.upwind.both.durationS > 0 && (
-        <Text variant="caption" color="secondaryText">
-          {t('summary.race.byTackNote')}
-        </Text>
-      )}
+          })),
+        )}
+      />
     </>
   );
 }

@@ -75,7 +75,7 @@ export const StartApproach = memo(function StartApproach({
       />
       <DataTable
         columns={[
-          { label: t('races.report.speed'), unit: 'speed' },
+          { label: t('metrics.sog.label'), unit: 'speed' },
           ...(hasDistances ? [{ label: t('start.line.distance'), unit: 'metres' } as const] : []),
         ]}
         rows={checkpoints.map(({ remainingS, sogKn, distanceM }) => ({

@@ -15,6 +15,7 @@ import { openRaceEditor } from '@/screens/navigation';
 import { spacing } from '@/theme';
 import { formatLineDistance, formatStartTiming } from '@/widgets/formatStartReadings';
 import { LineBiasCells } from '@/widgets/LineBiasCells';
+import { formatMetric } from '@/widgets/metrics';
 import { ReadingCell } from '@/widgets/ReadingCell';
 
 import { StartApproach } from './StartApproach';
@@ -45,12 +46,7 @@ function StartDetails({ race: { start, line, summary } }: { race: RaceReport }):
   }
 
   const speedCell = (
-    <ReadingCell
-      label={t('races.report.speed')}
-      unit="speed"
-      text={start.sogKn === null ? null : units.formatValue(start.sogKn, 'speed')}
-      note={t('races.report.atGun')}
-    />
+    <ReadingCell {...formatMetric('sog', start.sogKn, t, units)} note={t('races.report.atGun')} />
   );
 
   if (!line || !start.line) {

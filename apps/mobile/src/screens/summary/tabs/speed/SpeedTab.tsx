@@ -18,6 +18,7 @@ function PointsOfSailCard({ pointsOfSail }: Pick<SessionReport, 'pointsOfSail'>)
     <SteadySailingCard
       icon="navigate-outline"
       title={t('summary.speed.byPointOfSail')}
+      note={t('summary.speed.steadyOnly')}
       groups={POINTS_OF_SAIL.map((type) => ({
         label: t(`common.pointOfSail.${type}`),
         type,
