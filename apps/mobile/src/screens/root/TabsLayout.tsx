@@ -1,9 +1,11 @@
-import { Tabs } from 'expo-router/js-tabs';
+import { Tabs, type BottomTabBarButtonProps } from 'expo-router/js-tabs';
+import { PlatformPressable } from 'expo-router/react-navigation';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/Icon';
+import { usePressGuard } from '@/hooks/usePressGuard';
 import { useTheme } from '@/theme';
 
 const TABS = [
@@ -16,6 +18,19 @@ const TABS = [
 
 const TAB_BAR_HEIGHT = 56;
 
+/** A footer's Save returns to the tabs, where the second tap of a double tap would press one. */
+function TabButton({ onPress, ...pressableProps }: BottomTabBarButtonProps): ReactElement {
+  const pressGuard = usePressGuard();
+  return (
+    <PlatformPressable
+      {...pressableProps}
+      onPressIn={pressGuard.handlePressIn}
+      onPressOut={pressGuard.handlePressOut}
+      onPress={(event) => pressGuard.acceptPress() && onPress?.(event)}
+    />
+  );
+}
+
 export function TabsLayout(): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -25,6 +40,7 @@ export function TabsLayout(): ReactElement {
     <Tabs
       screenOptions={{
         freezeOnBlur: true,
+        tabBarButton: (props) => <TabButton {...props} />,
         tabBarActiveTintColor: colors.text,
         tabBarActiveBackgroundColor: colors.selectedSurface,
         tabBarInactiveTintColor: colors.secondaryText,
