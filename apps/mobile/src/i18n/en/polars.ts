@@ -34,7 +34,7 @@ export const polars = {
   },
   grid: {
     blankCells:
-      'Blank cells are normal: each wind speed can have its own angles, and Luffline works out the speeds between them.',
+      'Bold speeds are from the file, where each wind speed has its own angles. Luffline works out the rest.',
     corner: 'TWA',
     hint: 'Boat speed in knots. Tap a cell or heading to change it.',
     cell: 'Target at {{twaDeg}}° in {{twsKn}} kn',

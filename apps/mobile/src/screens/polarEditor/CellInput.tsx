@@ -74,11 +74,13 @@ export function CellInput({
         <IconButton
           icon="arrow-back"
           label={t('polars.grid.previous')}
+          isRepeatable
           onPress={() => moveSelection(-1)}
         />
         <IconButton
           icon="arrow-forward"
           label={t('polars.grid.next')}
+          isRepeatable
           onPress={() => moveSelection(1)}
         />
         <Button label={t('common.done')} onPress={() => onSelectCell(null)} />

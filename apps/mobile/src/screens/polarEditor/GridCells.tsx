@@ -40,6 +40,8 @@ interface TargetCellProps extends CellAddress {
   text: string;
   /** The points that a learned bin has so far. */
   pointCount: number | undefined;
+  /** The target that the analysis derives for a blank cell. */
+  derivedSpeedKn: number | undefined;
   width: number;
   isSelected: boolean;
   onSelect(address: CellAddress): void;
@@ -52,6 +54,7 @@ export const TargetCell = memo(function TargetCell({
   twsKn,
   text,
   pointCount,
+  derivedSpeedKn,
   width,
   isSelected,
   onSelect,
@@ -66,6 +69,11 @@ export const TargetCell = memo(function TargetCell({
     return t('polars.grid.unlearnedCell', { cell, pointCount, minCount: MIN_LEARNED_POINT_COUNT });
   }
 
+  function formatPlaceholder(): string {
+    if (pointCount) return `${pointCount}/${MIN_LEARNED_POINT_COUNT}`;
+    return derivedSpeedKn?.toFixed(2) ?? '';
+  }
+
   const frame = { left: twsIndex * width, top: twaIndex * ROW_HEIGHT, width };
   return (
     <Touchable
@@ -74,9 +82,9 @@ export const TargetCell = memo(function TargetCell({
       onPress={() => onSelect({ twaIndex, twsIndex })}
       style={[styles.cell, frame, isSelected && styles.selected]}
     >
-      {text === '' && pointCount !== undefined ? (
+      {text === '' ? (
         <Text variant="caption" color="secondaryText">
-          {pointCount}/{MIN_LEARNED_POINT_COUNT}
+          {formatPlaceholder()}
         </Text>
       ) : (
         <Text variant="number" numberOfLines={1} style={!isValidTargetText(text) && styles.invalid}>

@@ -114,7 +114,12 @@ export function PolarEditor({ draft, preview, learnedPolar }: PolarEditorProps):
         </ScrollView>
       )}
       {view === 'grid' ? (
-        <TargetsView {...editingProps} learnedPolar={learnedPolar} selectedCell={selectedCell} />
+        <TargetsView
+          {...editingProps}
+          source={draft.source}
+          learnedPolar={learnedPolar}
+          selectedCell={selectedCell}
+        />
       ) : (
         <ScrollView
           style={styles.view}

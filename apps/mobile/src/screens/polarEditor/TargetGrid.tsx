@@ -1,10 +1,15 @@
-import type { LearnedPolar } from '@luffline/core';
-import { useRef, type ReactElement } from 'react';
+import { createPolarLookup, type LearnedPolar, type PolarGrid } from '@luffline/core';
+import { useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@/components/Text';
-import type { CellAddress, PolarAxis, PolarTextGrid } from '@/hooks/forms/polarTextGrid';
+import {
+  parseTextGrid,
+  type CellAddress,
+  type PolarAxis,
+  type PolarTextGrid,
+} from '@/hooks/forms/polarTextGrid';
 import { useFontScale } from '@/hooks/useWindow';
 import { createStylesHook } from '@/theme';
 
@@ -20,6 +25,7 @@ const SCROLL_PROPS = {
 
 interface TargetGridProps {
   grid: PolarTextGrid;
+  source: PolarGrid['source'];
   /** Shows, in each empty cell, how many points it has. */
   learnedPolar?: LearnedPolar;
   selectedCell: CellAddress | null;
@@ -38,6 +44,7 @@ function getPointCount(
 /** Scrolls both ways under fixed headers. An imported polar can have thousands of cells. */
 export function TargetGrid({
   grid,
+  source,
   learnedPolar,
   selectedCell,
   onSelectCell,
@@ -54,6 +61,12 @@ export function TargetGrid({
     (windowSize.width - angleColumnWidth) / twsBins.length,
   );
   const bodySize = { width: twsBins.length * columnWidth, height: twaBins.length * ROW_HEIGHT };
+
+  // The blank cells of a learned polar show their point counts instead.
+  const lookup = useMemo(
+    () => (learnedPolar ? null : createPolarLookup({ ...parseTextGrid(grid), source })),
+    [grid, source, learnedPolar],
+  );
 
   const headerRef = useRef<ScrollView>(null);
   const columnsRef = useRef<ScrollView>(null);
@@ -103,6 +116,7 @@ export function TargetGrid({
         pointCount={
           learnedPolar && getPointCount(learnedPolar, twaBins[twaIndex], twsBins[twsIndex])
         }
+        derivedSpeedKn={lookup?.getTarget(twsBins[twsIndex], twaBins[twaIndex])?.speedKn}
         width={columnWidth}
         isSelected={selectedCell?.twaIndex === twaIndex && selectedCell.twsIndex === twsIndex}
         onSelect={onSelectCell}

@@ -1,4 +1,4 @@
-import { POLAR_LIMITS, type LearnedPolar } from '@luffline/core';
+import { POLAR_LIMITS, type LearnedPolar, type PolarGrid } from '@luffline/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -17,6 +17,7 @@ const AXES = [
 
 interface TargetsViewProps {
   grid: PolarTextGrid;
+  source: PolarGrid['source'];
   learnedPolar?: LearnedPolar;
   selectedCell: CellAddress | null;
   onChangeGrid(grid: PolarTextGrid): void;
