@@ -11,6 +11,7 @@ export const progress = {
     title: 'Your season starts here',
     message:
       'Record or import a sail. Progress then follows your speed in each wind band, and maps where you are fast.',
+    rivals: 'To follow a boat that you coach, open it under Boats and turn off “A rival’s boat”.',
   },
   noPolar: 'This is plain boat speed. A polar lets you compare different days and courses fairly.',
   noWindSpeed_one: '“{{name}}” has no wind speed, so it is in no wind band.',

@@ -6,7 +6,7 @@ import { Card } from '@/components/Card';
 import { DataTable } from '@/components/table/DataTable';
 import type { TableRow } from '@/components/table/tableLayout';
 import { useUnits } from '@/hooks/useUnits';
-import { formatTime, joinDetails } from '@/i18n/format';
+import { formatTime } from '@/i18n/format';
 import { formatMetricWithUnit } from '@/widgets/metrics';
 
 import { BestSessionSheet } from './BestSessionSheet';
@@ -22,7 +22,7 @@ export function BestInConditionCard({ bands }: { bands: BandProgress[] }): React
     key: index,
     label: formatBandName(band, t, units),
     detail: best
-      ? joinDetails([best.session.name, formatTime(best.session.startedAt, 'dateWithYear')])
+      ? `${best.session.name}\n${formatTime(best.session.startedAt, 'dateWithYear')}`
       : t('progress.records.none'),
     values: [best, results.at(-1)].map((result) =>
       formatMetricWithUnit(metric, result?.value ?? null, t, units),

@@ -6,6 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { Text } from '@/components/Text';
+import { useBoats } from '@/hooks/useBoats';
 
 import { useTrackImport } from '../import/useTrackImport';
 import { openPolars, openWindEntry } from '../navigation';
@@ -13,6 +15,7 @@ import { openPolars, openWindEntry } from '../navigation';
 export function NoSessionsPrompt(): ReactElement {
   const { t } = useTranslation();
   const pickFiles = useTrackImport();
+  const hasRivals = useBoats().some(({ isRival }) => isRival);
   return (
     <EmptyState
       icon="trending-up-outline"
@@ -21,6 +24,11 @@ export function NoSessionsPrompt(): ReactElement {
     >
       <Button label={t('common.goHome')} onPress={() => router.navigate('/')} />
       <Button variant="secondary" label={t('import.action')} onPress={pickFiles} />
+      {hasRivals && (
+        <Text variant="caption" color="secondaryText" align="center">
+          {t('progress.empty.rivals')}
+        </Text>
+      )}
     </EmptyState>
   );
 }
