@@ -1,4 +1,4 @@
-import type { Replay, ReplayFrame } from '@luffline/core';
+import type { Replay, ReplayFrame, TimeRange } from '@luffline/core';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -41,6 +41,14 @@ interface CameraOption {
 
 /** In points. */
 const MIN_MAP_HEIGHT = 200;
+
+/** Returns the race that is in progress at `t`, or else the next one, or else the last one. */
+export function findCurrentRace<Race extends { timeRange: TimeRange }>(
+  races: Race[],
+  t: number,
+): Race | undefined {
+  return races.find(({ timeRange }) => t <= timeRange.endT) ?? races.at(-1);
+}
 
 /** The first option is the default: the fleet if there is one, and otherwise the whole course. */
 function useCameraOptions(highlights: BoatHighlight[], fleetIndices?: number[]): CameraOption[] {

@@ -2,13 +2,13 @@ import type { Replay, SessionReport } from '@luffline/core';
 import { useLocalSearchParams } from 'expo-router';
 import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { ReplayView } from '@/components/replay/ReplayView';
+import { Grid } from '@/components/Grid';
+import { findCurrentRace, ReplayView } from '@/components/replay/ReplayView';
 import { useReplayPlayer } from '@/components/replay/useReplayPlayer';
 import { HIGHLIGHTED_TAIL_MS } from '@/components/track/MovingBoats';
 import { selectRaceLayers } from '@/components/track/raceLayers';
-import { useFontScale } from '@/hooks/useWindow';
 import { spacing, useTheme } from '@/theme';
 import { MetricCell } from '@/widgets/MetricCell';
 
@@ -28,8 +28,9 @@ const INSTRUMENTS = [
   { metric: 'heading', field: 'headingDeg' },
 ] as const;
 
-/** In points at the default text size. */
-const CELL_WIDTH = 104;
+/** In points. It fits the label of any instrument. */
+const MIN_CELL_WIDTH = 90;
+const WRAPPED_COLUMN_COUNT = 3;
 /** The drawn track grows in steps this long, and the boat's tail covers its end. */
 const TRACK_STEP_MS = HIGHLIGHTED_TAIL_MS / 2;
 
@@ -38,7 +39,7 @@ const MemoizedMetricCell = memo(MetricCell);
 export function SessionReplay({ replay, report, boatName }: SessionReplayProps): ReactElement {
   const { t } = useTranslation();
   const [color] = useTheme().boatColors;
-  const width = CELL_WIDTH * useFontScale();
+  const { width } = useWindowDimensions();
   const { player, frame } = useReplayPlayer(replay);
   // A link to a moment, such as a tack, shows nothing at the scale of the whole course.
   const isOpenedAtMoment =
@@ -50,6 +51,8 @@ export function SessionReplay({ replay, report, boatName }: SessionReplayProps):
       INSTRUMENTS.filter(({ field }) => replay.tracks[0].some((sample) => sample[field] !== null)),
     [replay],
   );
+  const fitsOneRow = instruments.length * MIN_CELL_WIDTH <= width;
+  const columnCount = fitsOneRow ? instruments.length : WRAPPED_COLUMN_COUNT;
   const drawnUntilT = frame.t - (frame.t % TRACK_STEP_MS);
   const sailedRange = useMemo(() => ({ startT: 0, endT: drawnUntilT }), [drawnUntilT]);
 
@@ -63,29 +66,29 @@ export function SessionReplay({ replay, report, boatName }: SessionReplayProps):
       highlights={highlights}
       initialFollowedIndex={isOpenedAtMoment ? 0 : undefined}
       races={report.races}
+      gunT={findCurrentRace(report.races, frame.t)?.gunT}
       tracks={tracks}
       highlightedRange={sailedRange}
       hasDimmedTracks={false}
     >
-      <ScrollView horizontal persistentScrollbar contentContainerStyle={styles.instruments}>
-        {instruments.map(({ metric, field }) => (
-          <View key={metric} style={{ width }}>
+      <View style={styles.instruments}>
+        <Grid columnCount={columnCount} gap="xs">
+          {instruments.map(({ metric, field }) => (
             <MemoizedMetricCell
+              key={metric}
               metric={metric}
               value={frame.boats[0]?.[field] ?? null}
               minCharacterCount={5}
             />
-          </View>
-        ))}
-      </ScrollView>
+          ))}
+        </Grid>
+      </View>
     </ReplayView>
   );
 }
 
 const styles = StyleSheet.create({
   instruments: {
-    flexGrow: 1,
-    justifyContent: 'space-between',
     paddingRight: spacing.md,
     paddingVertical: spacing.xs,
   },

@@ -10,7 +10,7 @@ import type { TFunction } from 'i18next';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ReplayView } from '@/components/replay/ReplayView';
+import { findCurrentRace, ReplayView } from '@/components/replay/ReplayView';
 import type { TimelineRace } from '@/components/replay/TimelineTrace';
 import { useReplayPlayer } from '@/components/replay/useReplayPlayer';
 import { selectFleetRaceLayers } from '@/components/track/raceLayers';
@@ -82,7 +82,7 @@ export function FleetReplay({
   const { player, frame } = useReplayPlayer(replay);
   const selection = useHighlights(tracks, names, rivalIds);
   const subjectId = tracks[0].sessionId;
-  const race = races.find(({ timeRange }) => frame.t <= timeRange.endT) ?? races.at(-1);
+  const race = findCurrentRace(races, frame.t);
   const timelineRaces = useMemo(() => listTimelineRaces(races, subjectId), [races, subjectId]);
   const fleetIndices = useMemo(() => listFleetIndices(tracks, race), [tracks, race]);
   const raceLayers = useMemo(() => race && selectFleetRaceLayers(race), [race]);

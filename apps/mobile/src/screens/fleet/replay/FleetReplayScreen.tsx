@@ -117,7 +117,7 @@ function FleetReplayContent({
         <Sheet title={t('replay.chooseRace')} onClose={() => setIsSheetOpen(false)}>
           <RaceSelector
             races={subjectRaces.map((entry) => ({ ...entry, id: String(entry.gunT) }))}
-            raceId={gunT ?? null}
+            raceId={race ? String(race.gunT) : null}
             onChange={selectRace}
           />
         </Sheet>
