@@ -3,6 +3,7 @@ export const compare = {
   session: { first: 'Sail A', second: 'Sail B' },
   choose: { first: 'Choose sail A', second: 'Choose sail B' },
   concurrent: 'Sailed at the same time',
+  otherSessions: 'Other sails',
   loading: 'Comparing the sails…',
   hint: {
     title: 'Any two sessions or races',

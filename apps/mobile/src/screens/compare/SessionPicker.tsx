@@ -21,14 +21,19 @@ export function SessionPicker({ otherSession, onSelect }: SessionPickerProps): R
     [otherId],
   );
   const isConcurrent = ({ id }: Session): boolean => id !== otherId && memberIds.includes(id);
+  const concurrentSessions = sessions.filter(isConcurrent);
+  const remainingSessions = sessions.filter((session) => !isConcurrent(session));
+
+  function getHeading({ id }: Session): string | undefined {
+    if (concurrentSessions.length === 0) return undefined;
+    if (id === concurrentSessions[0].id) return t('compare.concurrent');
+    return id === remainingSessions.at(0)?.id ? t('compare.otherSessions') : undefined;
+  }
 
   return (
     <SessionList
-      sessions={[
-        ...sessions.filter(isConcurrent),
-        ...sessions.filter((session) => !isConcurrent(session)),
-      ]}
-      getHeading={(session) => (isConcurrent(session) ? t('compare.concurrent') : undefined)}
+      sessions={[...concurrentSessions, ...remainingSessions]}
+      getHeading={getHeading}
       onPress={onSelect}
     />
   );

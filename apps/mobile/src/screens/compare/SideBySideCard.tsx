@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/Card';
 import type { IconName } from '@/components/Icon';
 import { DataTable } from '@/components/table/DataTable';
+import { MISSING_VALUE } from '@/i18n/format';
 
 import { COMPARISON_SIDES } from './useComparedSessions';
 
@@ -25,7 +26,16 @@ interface SideBySideCardProps {
 /** A longer name would not fit above a column. */
 const MAX_HEADING_LENGTH = 10;
 
-/** A table with one column for each session. */
+function truncateName(name: string): string {
+  const characters = [...name];
+  if (characters.length <= MAX_HEADING_LENGTH) return name;
+  return `${characters
+    .slice(0, MAX_HEADING_LENGTH - 1)
+    .join('')
+    .trimEnd()}…`;
+}
+
+/** A table with one column for each session. It excludes a row that has no values. */
 export function SideBySideCard({
   icon,
   title,
@@ -34,15 +44,17 @@ export function SideBySideCard({
   footnote,
 }: SideBySideCardProps): ReactElement {
   const { t } = useTranslation();
-  const areNamesShort = names.every((name) => name.length <= MAX_HEADING_LENGTH);
-  const headings = areNamesShort
-    ? names
-    : COMPARISON_SIDES.map((side) => t(`compare.session.${side}`));
+  const shortNames = names.map(truncateName);
+  const headings =
+    shortNames[0] === shortNames[1]
+      ? COMPARISON_SIDES.map((side) => t(`compare.session.${side}`))
+      : shortNames;
+  const filledRows = rows.filter(({ values }) => values.some((value) => value !== MISSING_VALUE));
   return (
     <Card variant="flush" icon={icon} title={title}>
       <DataTable
         columns={headings.map((label) => ({ label }))}
-        rows={rows.map((row) => ({ ...row, key: row.label }))}
+        rows={filledRows.map((row) => ({ ...row, key: row.label }))}
         footnote={footnote}
       />
     </Card>

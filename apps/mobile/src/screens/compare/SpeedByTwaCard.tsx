@@ -1,4 +1,9 @@
-import { calculateSpeedByTwa, type Pair, type SessionAnalysis } from '@luffline/core';
+import {
+  calculateSpeedByTwa,
+  selectRacingSamples,
+  type Pair,
+  type SessionAnalysis,
+} from '@luffline/core';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -16,7 +21,10 @@ export function SpeedByTwaCard({ analyses, names }: SpeedByTwaCardProps): ReactE
   const { t } = useTranslation();
   const { boatColors } = useTheme();
   const curves = useMemo(
-    () => analyses.map(({ samples }) => calculateSpeedByTwa(samples)),
+    () =>
+      analyses.map(({ samples, report }) =>
+        calculateSpeedByTwa(selectRacingSamples(samples, report.races)),
+      ),
     [analyses],
   );
   const hasSpeeds = curves.flat().some(({ sogKn }) => sogKn !== null);
