@@ -19,6 +19,11 @@ export function formatRank(rank: number): string {
   return enGB.localize.ordinalNumber(rank);
 }
 
+/** Returns text such as "3. Kestrel", or only `name` without a rank. */
+export function formatRankedName(rank: number | null | undefined, name: string): string {
+  return rank ? `${rank}. ${name}` : name;
+}
+
 export function formatGap(gapS: number | null | undefined): string {
   return gapS === null || gapS === undefined ? MISSING_VALUE : formatDuration(gapS);
 }

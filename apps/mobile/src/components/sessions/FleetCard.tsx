@@ -14,12 +14,19 @@ interface FleetCardProps {
   /** The rows of the fleet's sessions in this list. */
   children: ReactElement[];
   onPress(): void;
+  /** Deletes the sessions of `children`. */
+  onDelete(): void;
 }
 
 /** With more rows than this, the card opens collapsed. */
 const MAX_VISIBLE_ROW_COUNT = 2;
 
-export function FleetCard({ fleet, children: rows, onPress }: FleetCardProps): ReactElement {
+export function FleetCard({
+  fleet,
+  children: rows,
+  onPress,
+  onDelete,
+}: FleetCardProps): ReactElement {
   const { t } = useTranslation();
   const isPro = useIsPro();
   const [isExpanded, setIsExpanded] = useState(false);
@@ -46,6 +53,14 @@ export function FleetCard({ fleet, children: rows, onPress }: FleetCardProps): R
         />
       )}
       {(isExpanded || !isCollapsible) && rows}
+      {isExpanded && isCollapsible && (
+        <ListRow
+          isDestructive
+          icon="trash-outline"
+          title={t('fleet.deleteSessions', { count: rows.length })}
+          onPress={onDelete}
+        />
+      )}
     </Card>
   );
 }

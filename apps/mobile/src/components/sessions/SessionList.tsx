@@ -4,13 +4,17 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import type { Fleet } from '@/database/repositories/fleetRepository';
 import type { Session } from '@/database/schema';
+import { useAction, type Action } from '@/hooks/useAction';
 import { useQuery } from '@/hooks/useQuery';
+import { useServices } from '@/hooks/useServices';
+import { useToast } from '@/hooks/useToast';
 import { spacing } from '@/theme';
 
 import { Card } from '../Card';
 import { EmptyState } from '../EmptyState';
 import { Input } from '../forms/Input';
 import { SCREEN_CONTENT_STYLE } from '../Screen';
+import { Text } from '../Text';
 import { FleetCard } from './FleetCard';
 import { searchSessions, type SessionMatch } from './searchSessions';
 import { SessionRow } from './SessionRow';
@@ -41,11 +45,29 @@ interface SessionListProps {
   sessions: Session[];
   /** Shown above the search field. */
   header?: ReactNode;
-  /** Returns a heading for the session's card. */
+  /** Returns a heading if the session is the first of a section. */
   getHeading?(session: Session): string | undefined;
   onPress(sessionId: string): void;
   /** Groups the sessions of each fleet under a row that calls it with one of them. */
   onFleetPress?(sessionId: string): void;
+}
+
+/** Returns an action that moves sessions to Recently deleted, and offers Undo. */
+function useDeleteSessions(): Action<[string[]]> {
+  const { t } = useTranslation();
+  const { library } = useServices().sessions;
+  const showToast = useToast();
+  const restoreAction = useAction((sessionIds: string[]) => {
+    for (const sessionId of sessionIds) library.restoreSession(sessionId);
+  });
+
+  return useAction((sessionIds: string[]) => {
+    for (const sessionId of sessionIds) library.deleteSession(sessionId);
+    showToast({
+      message: t('fleet.sessionsDeleted', { count: sessionIds.length }),
+      action: { label: t('common.undo'), onPress: () => restoreAction.run(sessionIds) },
+    });
+  });
 }
 
 /** A virtualised list that can be searched by name, boat and notes. */
@@ -69,6 +91,7 @@ export function SessionList({
   const allFleets = useQuery(({ fleets }) => fleets.listFleets(), []);
   // A collapsed fleet would hide the matches of a search.
   const groups = groupByFleet(matches, onFleetPress && searchText === '' ? allFleets : []);
+  const deleteAction = useDeleteSessions();
   const emptyKey = sessions.length === 0 ? 'empty' : 'noMatch';
 
   function renderGroup({ fleet, matches: groupMatches }: SessionGroup): ReactElement {
@@ -81,14 +104,25 @@ export function SessionList({
         onPress={() => onPress(session.id)}
       />
     ));
+    // A search can exclude the first session of a section.
+    const heading = searchText === '' && getHeading?.(firstSession);
     return fleet ? (
-      <FleetCard fleet={fleet} onPress={() => onFleetPress?.(firstSession.id)}>
+      <FleetCard
+        fleet={fleet}
+        onPress={() => onFleetPress?.(firstSession.id)}
+        onDelete={() => deleteAction.run(groupMatches.map(({ session }) => session.id))}
+      >
         {rows}
       </FleetCard>
     ) : (
-      <Card variant="list" title={getHeading?.(firstSession)}>
-        {rows}
-      </Card>
+      <View style={styles.section}>
+        {heading ? (
+          <Text role="heading" variant="label" color="secondaryText">
+            {heading}
+          </Text>
+        ) : null}
+        <Card variant="list">{rows}</Card>
+      </View>
     );
   }
 
@@ -127,4 +161,4 @@ export function SessionList({
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: spacing.md } });
+const styles = StyleSheet.create({ header: { gap: spacing.md }, section: { gap: spacing.sm } });

@@ -38,7 +38,10 @@ export function SessionRow({ session, excerpt, onPress }: SessionRowProps): Reac
   const boat = useBoat(session.boatId);
   const overview = useQuery(({ analyses }) => analyses.findOverview(session.id), [session.id]);
   const { result } = mergeNotes(useSessionNotes(session.id));
-  const heading = joinDetails([formatTime(session.startedAt, 'date'), boat?.name]);
+  const heading = joinDetails([
+    formatTime(session.startedAt, 'date'),
+    boat?.name !== session.name && boat?.name,
+  ]);
   const metrics = overview
     ? joinDetails([
         units.format(session.distanceNm, 'distance', 2),

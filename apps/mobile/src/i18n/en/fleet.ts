@@ -6,6 +6,8 @@ export const fleet = {
   locked: 'Results, gains and replay, with Pro',
   showSessions: 'Show {{count}} sessions',
   hideSessions: 'Hide sessions',
+  deleteSessions: 'Delete these {{count}} sessions',
+  sessionsDeleted: '{{count}} sessions moved to Recently deleted',
   boatCount_one: '{{count}} boat',
   boatCount_other: '{{count}} boats',
   analysing: 'Finding the fleet’s wind, marks and results…',
@@ -32,6 +34,8 @@ export const fleet = {
   change: 'Change',
   changeBoat: 'Change boat',
   chooseBoat: 'Choose a boat',
+  editBoat: 'Rename {{name}}',
+  openDebrief: 'This boat’s debrief',
   tabs: {
     results: 'Results',
     gains: 'Gains',
@@ -43,7 +47,10 @@ export const fleet = {
     map: 'Map of every boat’s track in the race, with {{name}} highlighted',
     byLeg: '{{name}}, leg by leg',
     order: 'Order at each mark',
-    mark: 'Mark',
+    mark: 'Mark {{number}}',
+    endOfLeg: 'End of {{leg}}',
+    previousMark: 'Previous mark',
+    nextMark: 'Next mark',
     finish: 'Finish',
     toMark: 'To mark {{number}}',
     toFinish: 'To the finish',
@@ -85,7 +92,12 @@ export const fleet = {
     },
     footnote:
       'Plus is a gain. Distance includes angle, shifts and overstanding, and speed includes pressure and bad air. Tap a leg to replay it.',
+    everyBoat: {
+      title: 'Every boat',
+      footnote: 'Seconds gained (+) or lost (-) against {{reference}}.',
+    },
     lead: {
+      title: 'Through the race',
       axis: '{{name}} ahead',
       description:
         'Metres that {{name}} was ahead of {{reference}} over time. Below zero is behind.',
@@ -104,13 +116,12 @@ export const fleet = {
     behind: 'To line',
     late: 'Late',
     sections: { pin: 'Pin end', middle: 'Middle', boat: 'Boat end' },
-    footnote: 'A minus means over the line. “Then” is the boat’s place at the first mark.',
+    footnote: 'A minus means over the line.',
     inferredLine:
       'Nobody placed the line, so it is drawn through the front row and cannot show who was over.',
-    inferredFootnote:
-      'A minus means ahead of the front row. “Then” is the boat’s place at the first mark.',
+    inferredFootnote: 'A minus means ahead of the front row.',
     estimatedGun: 'The gun, at {{time}}, is estimated from the tracks.',
-    firstLegPlace: 'then {{place}}',
+    firstLegPlace: '{{place}} after leg\u00A01',
     setGun: 'Set the gun',
     replay: 'Replay the start',
   },

@@ -56,7 +56,7 @@ export const pro = {
       ],
     },
     compare: {
-      name: 'Compare',
+      name: 'Compare and fleets',
       unlock: 'Unlock Compare',
       summary: 'Put two sails or a whole fleet side by side, and see who was faster and why.',
       benefits: [

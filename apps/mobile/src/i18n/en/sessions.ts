@@ -13,7 +13,7 @@ export const sessions = {
     message: 'Try a word from a session’s name, boat, result or notes.',
   },
   row: {
-    windDirection: '{{twd}}',
+    windDirection: 'wind\u00A0{{twd}}',
     wind: '{{twd}}\u00A0{{tws}}',
     estimatedWind: '{{twd}}\u00A0estimated',
     result: 'Result: {{result}}',
@@ -38,6 +38,8 @@ export const sessions = {
     restore: 'Restore',
     restored: '“{{name}}” is back in Sessions.',
     purge: 'Delete now',
+    purgeAll: 'Delete all now',
+    purgeAllMessage: '{{count}} sessions and their tracks will be removed. This cannot be undone.',
     purgeTitle: 'Delete for good?',
     purgeMessage: '“{{name}}” and its track will be removed. This cannot be undone.',
   },

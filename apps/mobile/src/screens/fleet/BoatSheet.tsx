@@ -1,16 +1,20 @@
 import type { FleetRace } from '@luffline/core';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card';
+import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
 import { Sheet } from '@/components/Sheet';
-import { describeResult, type BoatNames } from '@/i18n/formatFleet';
+import { describeResult } from '@/i18n/formatFleet';
+
+import type { LoadedFleet } from './fleetSelection';
 
 interface BoatSheetProps {
   title: string;
   race: FleetRace;
-  names: BoatNames;
+  fleet: LoadedFleet;
   selectedId: string | null;
   excludedId?: string;
   onSelect(sessionId: string): void;
@@ -21,7 +25,7 @@ interface BoatSheetProps {
 export function BoatSheet({
   title,
   race,
-  names,
+  fleet: { names, boatIds },
   selectedId,
   excludedId,
   onSelect,
@@ -32,6 +36,11 @@ export function BoatSheet({
   function selectBoat(sessionId: string): void {
     onClose();
     onSelect(sessionId);
+  }
+
+  function editBoat(sessionId: string): void {
+    onClose();
+    router.navigate(`/boats/${boatIds[sessionId]}`);
   }
 
   return (
@@ -46,6 +55,13 @@ export function BoatSheet({
               subtitle={describeResult(race, boat, t)}
               isSelected={boat.sessionId === selectedId}
               onPress={() => selectBoat(boat.sessionId)}
+              trailing={
+                <IconButton
+                  icon="create-outline"
+                  label={t('fleet.editBoat', { name: names[boat.sessionId] })}
+                  onPress={() => editBoat(boat.sessionId)}
+                />
+              }
             />
           ))}
       </Card>

@@ -91,7 +91,7 @@ export function RaceDebrief(props: RaceTabProps): ReactElement {
         <BoatSheet
           title={t('fleet.chooseBoat')}
           race={race}
-          names={fleet.names}
+          fleet={fleet}
           selectedId={subject.sessionId}
           onSelect={(boat) => router.setParams({ boat })}
           onClose={() => setIsSheetOpen(false)}

@@ -16,6 +16,8 @@ import type { FleetParams } from './fleetNavigation';
 export interface LoadedFleet extends Fleet {
   report: FleetReport;
   names: BoatNames;
+  /** By session id. */
+  boatIds: Record<string, string>;
   /** The sessions of the sailor's own boats. */
   ownSessionIds: string[];
 }

@@ -31,15 +31,16 @@ function loadFleet(
     .flatMap((id) => sessions.findSession(id) ?? [])
     .map(({ id, name, boatId }) => {
       const boat = boats.findBoat(boatId);
-      return { id, name: boat?.name ?? name, isOwn: boat?.isRival === false };
+      return { id, boatId, name: boat?.name ?? name, isOwn: boat?.isRival === false };
     });
   const nameEntries = members.map((member) => {
     const sameNameMembers = members.filter(({ name }) => name === member.name);
     const suffix = sameNameMembers.length > 1 ? ` (${sameNameMembers.indexOf(member) + 1})` : '';
     return [member.id, member.name + suffix];
   });
+  const boatIds = Object.fromEntries(members.map(({ id, boatId }) => [id, boatId]));
   const ownSessionIds = members.filter(({ isOwn }) => isOwn).map(({ id }) => id);
-  return { ...fleet, report, names: Object.fromEntries(nameEntries), ownSessionIds };
+  return { ...fleet, report, names: Object.fromEntries(nameEntries), boatIds, ownSessionIds };
 }
 
 /**

@@ -1,20 +1,58 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
+import { Button } from '@/components/Button';
+import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen, SCREEN_CONTENT_STYLE } from '@/components/Screen';
 import { Text } from '@/components/Text';
+import type { Session } from '@/database/schema';
+import { useAction } from '@/hooks/useAction';
 import { useQuery } from '@/hooks/useQuery';
+import { useServices } from '@/hooks/useServices';
 
 import { DeletedSessionCard } from './DeletedSessionCard';
+
+function PurgeAllButton({ sessions }: { sessions: Session[] }): ReactElement {
+  const { t } = useTranslation();
+  const { library } = useServices().sessions;
+  const [isConfirming, setIsConfirming] = useState(false);
+  const purgeAction = useAction(() => {
+    for (const { id } of sessions) library.purgeSession(id);
+  });
+
+  return (
+    <>
+      <Button
+        variant="secondary"
+        icon="trash-outline"
+        label={t('sessions.deleted.purgeAll')}
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <ConfirmSheet
+          title={t('sessions.deleted.purgeTitle')}
+          message={t('sessions.deleted.purgeAllMessage', { count: sessions.length })}
+          confirmLabel={t('common.delete')}
+          onConfirm={purgeAction.run}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}
 
 export function RecentlyDeletedScreen(): ReactElement {
   const { t } = useTranslation();
   const deletedSessions = useQuery(({ sessions }) => sessions.listDeletedSessions(), []);
 
   return (
-    <Screen title={t('sessions.deleted.title')} isScrollable={false}>
+    <Screen
+      title={t('sessions.deleted.title')}
+      isScrollable={false}
+      footer={deletedSessions.length > 1 && <PurgeAllButton sessions={deletedSessions} />}
+    >
       {deletedSessions.length === 0 ? (
         <EmptyState
           icon="trash-outline"

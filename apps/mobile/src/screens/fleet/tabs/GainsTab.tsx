@@ -19,10 +19,12 @@ import { formatLegName } from '@/i18n/formatLeg';
 
 import { openFleetReplay } from '../fleetNavigation';
 import { TrackProgress } from '../TrackProgress';
+import { FleetGainsCard } from './FleetGainsCard';
 import { GainBar } from './GainBar';
 import { LeadChart } from './LeadChart';
-import { ReferenceSelector } from './ReferenceSelector';
+import { DebriefButton } from './RaceButtons';
 import type { RaceTabProps } from './raceTab';
+import { ReferenceSelector } from './ReferenceSelector';
 
 const NO_BREAK_SPACE = '\u00A0';
 
@@ -63,7 +65,8 @@ export function GainsTab(props: RaceTabProps): ReactElement {
     );
   }
 
-  const selector = listTimedBoats(race).length > 2 && <ReferenceSelector {...props} />;
+  const hasMedian = listTimedBoats(race).length > 2;
+  const selector = hasMedian && <ReferenceSelector {...props} />;
   if (gains.length === 0) {
     return (
       <Card>
@@ -116,13 +119,15 @@ export function GainsTab(props: RaceTabProps): ReactElement {
         {reference === 'median' && `${t('fleet.gains.medianNote')} `}
         {t('fleet.gains.footnote')}
       </Text>
-      <Card>
+      <DebriefButton race={race} subject={subject} />
+      <Card icon="trending-up-outline" title={t('fleet.gains.lead.title')}>
         {trackLoad.tracks ? (
           <LeadChart {...props} tracks={trackLoad.tracks} />
         ) : (
           <TrackProgress trackLoad={trackLoad} />
         )}
       </Card>
+      {hasMedian && <FleetGainsCard {...props} />}
     </>
   );
 }

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/Card';
-import { SegmentedControl } from '@/components/SegmentedControl';
+import { Stepper } from '@/components/Stepper';
 import { DataTable } from '@/components/table/DataTable';
 import { Text } from '@/components/Text';
 import { formatSignedNumber } from '@/i18n/format';
-import { describeMarksLed, formatGap } from '@/i18n/formatFleet';
+import { describeMarksLed, formatGap, formatRankedName } from '@/i18n/formatFleet';
 import { formatLegName } from '@/i18n/formatLeg';
 import { spacing } from '@/theme';
 
@@ -19,6 +19,7 @@ export function MarkOrderCard({ fleet: { names }, race, subject }: RaceTabProps)
   const { t } = useTranslation();
   const [legIndex, setLegIndex] = useState(race.legs.length - 1);
   const headline = describeMarksLed(race, names, t);
+  const legName = formatLegName(race.legs[legIndex], t);
   const lastRank = race.boats.length + 1;
   const entries = race.boats
     .map(({ sessionId, legs }) => ({ sessionId, leg: legs.at(legIndex) }))
@@ -29,27 +30,34 @@ export function MarkOrderCard({ fleet: { names }, race, subject }: RaceTabProps)
       {headline && (
         <View style={styles.header}>
           <Text variant="section">{headline}</Text>
-          <SegmentedControl
-            label={t('fleet.results.mark')}
-            options={race.legs.map((_, index) => ({
-              value: index,
-              label: index < race.marks.length ? String(index + 1) : t('fleet.results.finish'),
-            }))}
-            value={legIndex}
+          <Stepper
+            index={legIndex}
+            itemCount={race.legs.length}
+            previousLabel={t('fleet.results.previousMark')}
+            nextLabel={t('fleet.results.nextMark')}
             onChange={setLegIndex}
-          />
+          >
+            <Text variant="section" align="center">
+              {legIndex < race.marks.length
+                ? t('fleet.results.mark', { number: legIndex + 1 })
+                : t('fleet.results.finish')}
+            </Text>
+            <Text variant="caption" color="secondaryText" align="center">
+              {t('fleet.results.endOfLeg', { leg: legName })}
+            </Text>
+          </Stepper>
         </View>
       )}
       <DataTable
         columns={[{ label: t('fleet.results.placesGained') }, { label: t('fleet.results.behind') }]}
         rows={entries.map(({ sessionId, leg }) => ({
           key: sessionId,
-          label: leg ? `${leg.rank}. ${names[sessionId]}` : names[sessionId],
+          label: formatRankedName(leg?.rank, names[sessionId]),
           values: [formatSignedNumber(leg?.rankGain), formatGap(leg?.gapS)],
           isSelected: sessionId === subject.sessionId,
           onPress: () => router.setParams({ boat: sessionId }),
         }))}
-        footnote={t('fleet.results.orderFootnote', { leg: formatLegName(race.legs[legIndex], t) })}
+        footnote={t('fleet.results.orderFootnote', { leg: legName })}
       />
     </Card>
   );

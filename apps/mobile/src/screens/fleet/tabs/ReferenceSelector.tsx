@@ -9,12 +9,7 @@ import type { RaceTabProps } from './raceTab';
 
 const OPTIONS = ['median', 'winner', 'boat'] as const;
 
-export function ReferenceSelector({
-  fleet: { names },
-  race,
-  subject,
-  reference,
-}: RaceTabProps): ReactElement {
+export function ReferenceSelector({ fleet, race, subject, reference }: RaceTabProps): ReactElement {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isBoat = typeof reference === 'object';
@@ -34,7 +29,7 @@ export function ReferenceSelector({
         <BoatSheet
           title={t('fleet.gains.reference')}
           race={race}
-          names={names}
+          fleet={fleet}
           selectedId={isBoat ? reference.sessionId : null}
           excludedId={subject.sessionId}
           onSelect={(sessionId) => router.setParams({ reference: sessionId })}

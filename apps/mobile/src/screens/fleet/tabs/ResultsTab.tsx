@@ -12,8 +12,8 @@ import { formatLegName } from '@/i18n/formatLeg';
 
 import { FleetMap } from '../FleetMap';
 import { openFleetReplay } from '../fleetNavigation';
-import { EditRaceButton } from './EditRaceButton';
 import { MarkOrderCard } from './MarkOrderCard';
+import { DebriefButton, EditRaceButton } from './RaceButtons';
 import { useRaceSections, type RaceTabProps } from './raceTab';
 
 /** Returns the leader's margin at the end of a leg, as a negative gap. */
@@ -67,6 +67,7 @@ export function ResultsTab(props: RaceTabProps): ReactElement {
           />
         </Card>
       )}
+      <DebriefButton race={race} subject={subject} />
       <MarkOrderCard {...props} />
       <EditRaceButton race={race} subject={subject} label={t('races.marks.edit')} panel="marks" />
       <Text variant="caption" color="secondaryText" align="center">

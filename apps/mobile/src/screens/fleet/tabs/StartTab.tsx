@@ -15,7 +15,7 @@ import { useTheme } from '@/theme';
 
 import { FleetMap } from '../FleetMap';
 import { openFleetReplay, START_LEAD_IN_MS } from '../fleetNavigation';
-import { EditRaceButton } from './EditRaceButton';
+import { EditRaceButton } from './RaceButtons';
 import { useRaceSections, type RaceTabProps } from './raceTab';
 
 const APPROACH_MS = 30_000;
@@ -112,23 +112,6 @@ export function StartTab(props: RaceTabProps): ReactElement {
           onPress={() => openFleetReplay(params, race.gunT - START_LEAD_IN_MS)}
         />
       </Card>
-      <Text variant="caption" color="secondaryText">
-        {notes.filter(Boolean).join(' ')}
-      </Text>
-      <Grid columnCount={2}>
-        <EditRaceButton
-          race={race}
-          subject={subject}
-          label={t(race.isLineInferred ? 'races.line.place' : 'races.line.edit')}
-          panel="line"
-        />
-        <EditRaceButton
-          race={race}
-          subject={subject}
-          label={t('fleet.start.setGun')}
-          panel="times"
-        />
-      </Grid>
       <Card variant="flush" icon="flag-outline" title={t('fleet.start.title')}>
         <DataTable
           columns={[
@@ -158,6 +141,23 @@ export function StartTab(props: RaceTabProps): ReactElement {
           )}
         />
       </Card>
+      <Text variant="caption" color="secondaryText">
+        {notes.filter(Boolean).join(' ')}
+      </Text>
+      <Grid columnCount={2}>
+        <EditRaceButton
+          race={race}
+          subject={subject}
+          label={t(race.isLineInferred ? 'races.line.place' : 'races.line.edit')}
+          panel="line"
+        />
+        <EditRaceButton
+          race={race}
+          subject={subject}
+          label={t('fleet.start.setGun')}
+          panel="times"
+        />
+      </Grid>
     </>
   );
 }
