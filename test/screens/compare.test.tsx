@@ -77,6 +77,13 @@ test('shows the wind that both boats were measured in', async () => {
   expect(await screen.findByLabelText('Wind speed, Kestrel 10 kn, Tern 10 kn')).toBeOnTheScreen();
 });
 
+test('excludes a row that neither session has a value for', async () => {
+  await openComparison();
+  await screen.findByText('Wind and totals');
+
+  expect(screen.queryByText('% polar')).toBeNull();
+});
+
 test('shows manoeuvre statistics side by side', async () => {
   await openComparison();
 

@@ -6,7 +6,7 @@ import { launchTestPhone } from '@test/support/launchTestPhone';
 import { advanceClock, renderApp } from '@test/support/renderApp';
 import { seedBoat, seedSession } from '@test/support/seedPhone';
 import { makeFree, makePro } from '@test/support/setPro';
-import { fireGesture, pressControl } from '@test/support/userActions';
+import { fillField, fireGesture, pressControl } from '@test/support/userActions';
 
 /** Kestrel is the sailor's own. */
 const SPEEDS_KN = { Kestrel: 5.5, Tern: 6, Petrel: 5.25, Skua: 5 };
@@ -57,6 +57,36 @@ describe('Sessions', () => {
   });
 });
 
+describe('deleting the rivals of a fleet', () => {
+  let sessions;
+
+  beforeEach(async () => {
+    const { phone } = await seedBoats();
+    ({ sessions } = phone.services.repositories);
+    await renderApp(phone, '/sessions?owner=rivals');
+    await pressControl('Show 3 sessions');
+    await pressControl(/Delete these 3 sessions/);
+  });
+
+  test('keeps the sailor’s own session', () => {
+    expect(sessions.listSessions()).toMatchObject([{ name: 'Kestrel track' }]);
+  });
+
+  test('can be undone', async () => {
+    await pressControl('Undo');
+
+    expect(sessions.listSessions()).toHaveLength(4);
+  });
+
+  test('can be made permanent in one step', async () => {
+    await pressControl('Recently deleted');
+    await pressControl('Delete all now');
+    await pressControl('Delete');
+
+    expect(sessions.listDeletedSessions()).toEqual([]);
+  });
+});
+
 test.each(['fleet', 'fleet/replay'])('locks %s for a free user', async (route) => {
   const { phone, ids } = await seedBoats();
   makeFree(phone);
@@ -101,7 +131,9 @@ describe('results', () => {
   test('give each boat’s rank and gap at a chosen mark', async () => {
     await openFleet();
 
-    await pressControl('1', 'radio');
+    await pressControl('Previous mark');
+    await pressControl('Previous mark');
+    await pressControl('Previous mark');
 
     expect(screen.getByLabelText(/^4\. Skua, .*Behind 1:00$/)).toBeOnTheScreen();
   });
@@ -145,7 +177,33 @@ describe('results', () => {
   });
 });
 
+test('opens the debrief of the chosen boat', async () => {
+  const { ids } = await openFleet();
+  await pressControl(/^3\. Petrel/);
+
+  await pressControl('This boat’s debrief');
+
+  expect(screen).toHavePathname(`/sessions/${ids.Petrel}`);
+});
+
+test('shows the new name of a boat that is renamed from the list', async () => {
+  await openFleet();
+  await pressControl('Change boat');
+
+  await pressControl('Rename Tern');
+  await fillField('Boat name', 'GBR 841');
+  await pressControl('Save boat');
+
+  expect(await screen.findByText('GBR 841 led at 3 of 3 marks')).toBeOnTheScreen();
+});
+
 describe('gains', () => {
+  test('are listed for every boat against the median, whatever the reference', async () => {
+    await openFleet('?tab=gains&reference=winner');
+
+    expect(screen.getByLabelText(/^1\. Tern/).props.accessibilityLabel).toBe('XX');
+  });
+
   test('are measured against the winner on request', async () => {
     await openFleet('?tab=gains');
 

@@ -188,6 +188,15 @@ describe('import', () => {
     expect(screen.getByRole('img', { name: /^Polar diagram/ })).toBeOnTheScreen();
   });
 
+  test('shows the interpolated speed in a cell that an Expedition file leaves blank', async () => {
+    await openPolars();
+    await importFile('!Expedition polar\n8 40 5 90 6 145 5\n16 50 7 90 8 170 7');
+
+    await pressControl('Targets', 'radio');
+
+    expect(screen.getByLabelText(/^Target at 50° in 8 kn/)).toHaveTextContent('5.20');
+  });
+
   test('saves nothing until Save is pressed', async () => {
     await openPolars();
 
