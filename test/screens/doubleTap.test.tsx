@@ -33,6 +33,17 @@ describe('the second tap of a double tap', () => {
     expect(recorder.store.getState().status).toBe('recording');
   });
 
+  test('on Save boat does not change tab', async () => {
+    await renderApp(await launchTestPhone(), '/boats');
+    await pressControl('Add a boat');
+    await fillField('Boat name', 'Tern');
+
+    await tapControl('Save boat', { timestamp: 0 });
+    await tapControl(/^Progress/, { timestamp: 200 });
+
+    expect(screen).toHavePathname('/boats');
+  });
+
   test('on Start adds no minute', async () => {
     const timerStore = await openTimer();
 

@@ -162,6 +162,14 @@ describe('results', () => {
     expect(await screen.findByText('Kestrel led at 3 of 3 marks')).toBeOnTheScreen();
   });
 
+  test('stay open when the session of their link is deleted', async () => {
+    const { phone, ids } = await openFleet();
+
+    await act(async () => phone.services.sessions.library.deleteSession(ids.Skua));
+
+    expect(await screen.findByText(/^2nd of 3/)).toBeOnTheScreen();
+  });
+
   test('are shown for one named race at a time', async () => {
     const { phone, ids } = await seedBoats({ Kestrel: 6, Tern: 5.9 });
     const { sessions, start } = phone.services;

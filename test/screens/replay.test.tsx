@@ -69,7 +69,7 @@ test('moves with the scrubber', async () => {
     nativeEvent: { actionName: 'increment' },
   });
 
-  expect(screen.getByText('+0:05')).toBeOnTheScreen();
+  expect(screen.getByText('3:35 to the gun')).toBeOnTheScreen();
 });
 
 test('starts a chosen race at its gun', async () => {
@@ -140,7 +140,7 @@ test('pauses at the time that the timeline is dragged to', async () => {
 
   await fireGesture('timeline-pan', { x: 24 }, { x: 375 });
 
-  expect(screen.getByText('+2:29')).toBeOnTheScreen();
+  expect(screen.getByText('1:11 to the gun')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Play' })).toBeOnTheScreen();
 });
 

@@ -26,13 +26,13 @@ interface SideBySideCardProps {
 /** A longer name would not fit above a column. */
 const MAX_HEADING_LENGTH = 10;
 
+/** Truncates at a word boundary, if there is one. */
 function truncateName(name: string): string {
   const characters = [...name];
   if (characters.length <= MAX_HEADING_LENGTH) return name;
-  return `${characters
-    .slice(0, MAX_HEADING_LENGTH - 1)
-    .join('')
-    .trimEnd()}…`;
+  const spaceIndex = characters.lastIndexOf(' ', MAX_HEADING_LENGTH - 1);
+  const endIndex = spaceIndex > 0 ? spaceIndex : MAX_HEADING_LENGTH - 1;
+  return `${characters.slice(0, endIndex).join('')}…`;
 }
 
 /** A table with one column for each session. It excludes a row that has no values. */

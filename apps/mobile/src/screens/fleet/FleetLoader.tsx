@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { ComponentType, ReactElement } from 'react';
+import { useState, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
@@ -56,9 +56,18 @@ interface FleetLoaderProps {
 
 /** Reads the route's fleet and selection, and shows the locked, loading and empty states. */
 export function FleetLoader({ title, Content }: FleetLoaderProps): ReactElement {
-  const params: FleetParams = useLocalSearchParams<{ sessionId: string }>();
+  const routeParams: FleetParams = useLocalSearchParams<{ sessionId: string }>();
+  // If the route's session is deleted while this screen is mounted, another member replaces it.
+  const [memberIds, setMemberIds] = useState<string[]>([]);
+  const candidateIds = [routeParams.sessionId, ...memberIds];
+  const sessionId = useQuery(
+    ({ sessions }) => candidateIds.find((id) => sessions.findSession(id)?.deletedAt === null),
+    candidateIds,
+  );
+  const params = { ...routeParams, sessionId: sessionId ?? routeParams.sessionId };
   const session = useFinishedSession(params.sessionId);
   const fleet = useFleet(params.sessionId);
+  if (fleet && memberIds.length === 0) setMemberIds(fleet.sessionIds);
   const isPro = useIsPro();
   const trackLoad = useFleetTracks(isPro ? fleet : null);
 

@@ -8,16 +8,17 @@ import { Button } from '@/components/Button';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { TabBar } from '@/components/TabBar';
 import { Text } from '@/components/Text';
+import { useIsLargeText } from '@/hooks/useWindow';
 import { formatTime } from '@/i18n/format';
 import { describeResult } from '@/i18n/formatFleet';
 import { spacing } from '@/theme';
 
 import { BoatSheet } from './BoatSheet';
 import { GainsTab } from './tabs/GainsTab';
+import type { RaceTabProps } from './tabs/raceTab';
 import { ResultsTab } from './tabs/ResultsTab';
 import { SpeedTab } from './tabs/SpeedTab';
 import { StartTab } from './tabs/StartTab';
-import type { RaceTabProps } from './tabs/raceTab';
 import { WindTab } from './tabs/WindTab';
 
 interface FleetRaceSelectorProps {
@@ -59,13 +60,14 @@ export function RaceDebrief(props: RaceTabProps): ReactElement {
   const { t } = useTranslation();
   const params = useLocalSearchParams<{ tab?: string }>();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isLargeText = useIsLargeText();
   const tab = TABS.find(({ key }) => key === params.tab) ?? TABS[0];
 
   return (
     <>
       <FleetRaceSelector races={fleet.report.races} gunT={race.gunT} />
       <View>
-        <View style={styles.heading}>
+        <View style={isLargeText ? styles.stackedHeading : styles.heading}>
           <View style={styles.result}>
             <Text role="heading" variant="title">
               {fleet.names[subject.sessionId]}
@@ -103,6 +105,7 @@ export function RaceDebrief(props: RaceTabProps): ReactElement {
 
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  result: { flex: 1 },
+  stackedHeading: { alignItems: 'flex-start' },
+  result: { flexGrow: 1, flexShrink: 1 },
   button: { paddingHorizontal: 0 },
 });

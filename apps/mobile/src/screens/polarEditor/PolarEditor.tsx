@@ -100,7 +100,7 @@ export function PolarEditor({ draft, preview, learnedPolar }: PolarEditorProps):
       {/* While the keypad is open, the grid fills the remaining height. */}
       {!selectedCell && (
         <ScrollView
-          style={styles.top}
+          style={view === 'grid' && styles.aboveGrid}
           contentContainerStyle={SCREEN_CONTENT_STYLE}
           keyboardShouldPersistTaps="handled"
         >
@@ -111,35 +111,25 @@ export function PolarEditor({ draft, preview, learnedPolar }: PolarEditorProps):
             onChange={setView}
           />
           {renderNotice()}
+          {view === 'diagram' && (
+            <PolarDiagram grid={{ ...parseTextGrid(field.value), source: draft.source }} />
+          )}
+          {view === 'details' && (
+            <DetailsView draft={draft} form={form} onDeleted={() => setIsComplete(true)} />
+          )}
         </ScrollView>
       )}
-      {view === 'grid' ? (
+      {view === 'grid' && (
         <TargetsView
           {...editingProps}
           source={draft.source}
           learnedPolar={learnedPolar}
           selectedCell={selectedCell}
         />
-      ) : (
-        <ScrollView
-          style={styles.view}
-          contentContainerStyle={styles.viewContent}
-          keyboardShouldPersistTaps="handled"
-        >
-          {view === 'diagram' ? (
-            <PolarDiagram grid={{ ...parseTextGrid(field.value), source: draft.source }} />
-          ) : (
-            <DetailsView draft={draft} form={form} onDeleted={() => setIsComplete(true)} />
-          )}
-        </ScrollView>
       )}
       <UnsavedChangesGuard hasUnsavedChanges={form.formState.isDirty} isComplete={isComplete} />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({
-  top: { flexGrow: 0, maxHeight: '50%' },
-  view: { flex: 1 },
-  viewContent: { ...SCREEN_CONTENT_STYLE, paddingTop: 0 },
-});
+const styles = StyleSheet.create({ aboveGrid: { flexGrow: 0, maxHeight: '50%' } });

@@ -1,4 +1,9 @@
-import { calculateMeanBy, type CauseProgress, type LossCause } from '@luffline/core';
+import {
+  calculateMeanBy,
+  type CauseProgress,
+  type LossCause,
+  type ResultSeries,
+} from '@luffline/core';
 import { CAUSE_NAMES } from '@luffline/protocol';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,6 +21,20 @@ interface LossProgressCardProps {
   bandName: string;
   /** Must not be empty. */
   causes: CauseProgress[];
+}
+
+/** From this mean loss upwards, tenths of a second are below the accuracy of a track. */
+const MIN_ROUNDED_LOSS_S = 10;
+
+/** Returns the latest loss, the mean and the trend. */
+function formatLosses({ results, trend }: ResultSeries): string[] {
+  const meanS = calculateMeanBy(results, ({ value }) => value);
+  const decimalCount = Math.abs(meanS) < MIN_ROUNDED_LOSS_S ? 1 : 0;
+  return [
+    formatNumber(results[results.length - 1].value, decimalCount),
+    formatNumber(meanS, decimalCount),
+    formatSignedNumber(trend && trend.endValue - trend.startValue, decimalCount),
+  ];
 }
 
 /** Each cause's loss over the season in one wind band, with a chart of the selected cause. */
@@ -46,18 +65,11 @@ export function LossProgressCard({ bandName, causes }: LossProgressCardProps): R
         columns={[t('progress.latest'), t('progress.losses.mean'), t('progress.trend')].map(
           (label) => ({ label, unit: 'seconds' }),
         )}
-        rows={causes.map(({ cause, results, trend }) => ({
+        rows={causes.map(({ cause, ...progress }) => ({
           key: cause,
           label: CAUSE_NAMES[cause],
           detail: t(`progress.losses.rates.${cause}`),
-          values: [
-            formatNumber(results[results.length - 1].value, 1),
-            formatNumber(
-              calculateMeanBy(results, ({ value }) => value),
-              1,
-            ),
-            formatSignedNumber(trend && trend.endValue - trend.startValue, 1),
-          ],
+          values: formatLosses(progress),
           isSelected: cause === selected.cause,
           onPress: () => setSelectedCause(cause),
         }))}

@@ -1,15 +1,17 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { Grid } from '@/components/Grid';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { SessionList } from '@/components/sessions/SessionList';
 import { useIsPro } from '@/hooks/usePro';
 import { useSessionsByOwner } from '@/hooks/useSession';
+import { useIsLargeText } from '@/hooks/useWindow';
+import { spacing } from '@/theme';
 
 import { openFleet } from '../fleet/fleetNavigation';
 import { useTrackImport } from '../import/useTrackImport';
@@ -27,33 +29,39 @@ export function SessionsScreen(): ReactElement {
   const owner = hasRivals ? (selectedOwner ?? defaultOwner) : 'own';
   const isPro = useIsPro();
   const pickFiles = useTrackImport();
+  // With large text, a second footer button would leave little height for the list.
+  const isLargeText = useIsLargeText();
+  const compareProps = {
+    icon: isPro ? 'git-compare-outline' : 'lock-closed-outline',
+    label: t('sessions.compare'),
+    onPress: () => router.navigate('/compare'),
+  } as const;
 
   return (
     <Screen
       title={t('sessions.title')}
       isScrollable={false}
       headerActions={
-        <IconButton
-          icon="trash-outline"
-          label={t('sessions.deleted.title')}
-          onPress={() => router.navigate('/recently-deleted')}
-        />
+        <>
+          {isLargeText && <IconButton {...compareProps} />}
+          <IconButton
+            icon="trash-outline"
+            label={t('sessions.deleted.title')}
+            onPress={() => router.navigate('/recently-deleted')}
+          />
+        </>
       }
       footer={
-        <Grid columnCount={2}>
+        <View style={styles.buttons}>
           <Button
             variant="secondary"
             icon="download-outline"
             label={t('import.action')}
             onPress={pickFiles}
+            style={styles.button}
           />
-          <Button
-            variant="secondary"
-            icon={isPro ? 'git-compare-outline' : 'lock-closed-outline'}
-            label={t('sessions.compare')}
-            onPress={() => router.navigate('/compare')}
-          />
-        </Grid>
+          {!isLargeText && <Button {...compareProps} variant="secondary" style={styles.button} />}
+        </View>
       }
     >
       <SessionList
@@ -77,3 +85,8 @@ export function SessionsScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: spacing.sm },
+  button: { flexGrow: 1, flexShrink: 1 },
+});

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useUnits } from '@/hooks/useUnits';
+import { useIsLargeText } from '@/hooks/useWindow';
 import { formatNumber, formatSignedNumber } from '@/i18n/format';
 import { classifyGain } from '@/i18n/formatFleet';
 import { createStylesHook, spacing } from '@/theme';
@@ -23,6 +24,7 @@ export function GainBar({ name, detail, gainS, maxS, onPress }: GainBarProps): R
   const { t } = useTranslation();
   const units = useUnits();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const kind = classifyGain(gainS);
   const spokenGain = t(`fleet.gains.spoken.${kind}`, { seconds: formatNumber(Math.abs(gainS)) });
   const rowProps = {
@@ -30,24 +32,26 @@ export function GainBar({ name, detail, gainS, maxS, onPress }: GainBarProps): R
     style: styles.row,
   };
 
+  const chart = (
+    <View style={[styles.chart, !isLargeText && styles.column]}>
+      {kind !== 'level' && (
+        <View style={[styles.bar, styles[kind], { width: `${(50 * Math.abs(gainS)) / maxS}%` }]} />
+      )}
+      <View style={styles.axis} />
+    </View>
+  );
   const content = (
     <>
       <View style={styles.line}>
-        <Text variant="strong" color={onPress ? 'primary' : 'text'} style={styles.name}>
+        <Text variant="strong" color={onPress ? 'primary' : 'text'} style={styles.column}>
           {name}
         </Text>
-        <View style={styles.chart}>
-          {kind !== 'level' && (
-            <View
-              style={[styles.bar, styles[kind], { width: `${(50 * Math.abs(gainS)) / maxS}%` }]}
-            />
-          )}
-          <View style={styles.axis} />
-        </View>
+        {!isLargeText && chart}
         <Text variant="number" align="right" style={styles.value}>
           {units.appendSymbol(formatSignedNumber(gainS), 'seconds')}
         </Text>
       </View>
+      {isLargeText && chart}
       {detail ? (
         <Text variant="caption" color="secondaryText">
           {detail}
@@ -75,8 +79,8 @@ const useStyles = createStylesHook((colors) => ({
     paddingVertical: spacing.sm,
   },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  name: { flex: 5 },
-  chart: { flex: 5, height: 20, alignItems: 'center', justifyContent: 'center' },
+  column: { flex: 5 },
+  chart: { height: 20, alignItems: 'center', justifyContent: 'center' },
   value: { flex: 3 },
   axis: { width: 1, height: '100%', backgroundColor: colors.secondaryText },
   bar: { position: 'absolute', height: 12 },

@@ -42,7 +42,7 @@ export function ResultsTab(props: RaceTabProps): ReactElement {
         />
       </Card>
       {subject.legs.length > 0 && (
-        <Card variant="flush" icon="git-commit-outline" title={t('fleet.results.byLeg', { name })}>
+        <Card variant="flush" icon="git-commit-outline" title={t('fleet.results.byLeg')}>
           <DataTable
             columns={[
               { label: t('fleet.results.place') },
