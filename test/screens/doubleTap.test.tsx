@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { launchTestPhone } from '@test/support/launchTestPhone';
 import { launchRecordingPhone } from '@test/support/recordTrack';
 import { launchApp, renderApp } from '@test/support/renderApp';
 import { fillField, holdControl, pressControl, tapControl } from '@test/support/userActions';
@@ -41,7 +42,7 @@ describe('the second tap of a double tap', () => {
     await tapControl('Save boat', { timestamp: 0 });
     await tapControl(/^Progress/, { timestamp: 200 });
 
-    expect(screen).toHavePathname('/boats');
+    expect(screen.getByRole('button', { name: /^Boats/ })).toBeSelected();
   });
 
   test('on Start adds no minute', async () => {

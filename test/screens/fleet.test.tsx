@@ -186,12 +186,13 @@ describe('results', () => {
 });
 
 test('opens the debrief of the chosen boat', async () => {
-  const { ids } = await openFleet();
+  await openFleet();
   await pressControl(/^3\. Petrel/);
 
   await pressControl('This boat’s debrief');
 
-  expect(screen).toHavePathname(`/sessions/${ids.Petrel}`);
+  expect(await screen.findByText(/ · Petrel$/)).toBeOnTheScreen();
+  expect(screen.getByRole('tab', { name: 'Debrief' })).toBeSelected();
 });
 
 test('shows the new name of a boat that is renamed from the list', async () => {
@@ -209,7 +210,9 @@ describe('gains', () => {
   test('are listed for every boat against the median, whatever the reference', async () => {
     await openFleet('?tab=gains&reference=winner');
 
-    expect(screen.getByLabelText(/^1\. Tern/).props.accessibilityLabel).toBe('XX');
+    expect(
+      screen.getByLabelText('1. Tern, Start 0, Tacks and gybes 0, Distance -2, Speed +120'),
+    ).toBeOnTheScreen();
   });
 
   test('are measured against the winner on request', async () => {
