@@ -1,6 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { launchTestPhone } from '@test/support/launchTestPhone';
 import { launchRecordingPhone } from '@test/support/recordTrack';
 import { launchApp, renderApp } from '@test/support/renderApp';
 import { fillField, holdControl, pressControl, tapControl } from '@test/support/userActions';
@@ -35,7 +34,7 @@ describe('the second tap of a double tap', () => {
   });
 
   test('on Save boat does not change tab', async () => {
-    await renderApp(await launchTestPhone(), '/boats');
+    await launchApp('/boats');
     await pressControl('Add a boat');
     await fillField('Boat name', 'Tern');
 

@@ -30,6 +30,7 @@ import {
   describeResult,
   describeSides,
   formatGap,
+  formatRankedName,
   type BoatNames,
 } from '@/i18n/formatFleet';
 import { formatLegName } from '@/i18n/formatLeg';
@@ -162,7 +163,7 @@ function renderResults({ race, names, units, t }: FleetPage): Markup | null {
     const gains = calculateLegGains(race, sessionId, getDefaultReference(race, sessionId));
     const { gainsByCauseS } = sumGains(gains);
     return [
-      rank === null ? names[sessionId] : `${rank}. ${names[sessionId]}`,
+      formatRankedName(rank, names[sessionId]),
       formatGap(gapS),
       ...race.marks.map((_, index) => formatNumber(legs.at(index)?.rank)),
       units.format(start?.distanceM, 'metres'),
@@ -181,8 +182,9 @@ function renderResults({ race, names, units, t }: FleetPage): Markup | null {
   ];
   const count = listTimedBoats(race).length;
   const reference = count > 2 ? t('fleet.gains.median', { count }) : t('fleet.pdf.otherBoat');
+  const lineNote = t(race.isLineInferred ? 'fleet.start.inferredLine' : 'fleet.start.footnote');
   return renderSection(t('fleet.pdf.results'), [
-    createMarkup`<small>${t('fleet.pdf.gainNote', { reference })}</small>`,
+    createMarkup`<small>${t('fleet.pdf.gainNote', { reference })} ${lineNote}</small>`,
     createMarkup`<div class="results">${renderTable(headings, race.boats.map(createRow))}</div>`,
   ]);
 }
