@@ -1,8 +1,8 @@
 import type { SessionInput } from '../analysis/types';
 import { excludeStopsAndDrives } from '../races/excludedPeriods';
-import { runToCompletion } from '../steps/runToCompletion';
+import { ITEMS_PER_STEP, type Steps } from '../steps/runToCompletion';
 import type { Sample } from '../track/sample';
-import { createSampleSegments } from '../track/samples';
+import { createSampleSegments, createSampleSegmentsInSteps } from '../track/samples';
 import { joinRuns } from '../track/timeSeries';
 import { assignWind } from '../wind/assignWind';
 import type { FleetTrack } from './types';
@@ -46,17 +46,23 @@ export function downsampleSession(
 }
 
 /** Returns the same speeds and wind angles as `analyzeSession`, at a third of its cost. */
-export function createFleetTrack(sessionId: string, input: SessionInput): FleetTrack {
-  const segments = createSampleSegments(input.trackPoints, input.headingSource ?? 'course');
+export function* createFleetTrack(sessionId: string, input: SessionInput): Steps<FleetTrack> {
+  const segments = yield* createSampleSegmentsInSteps(
+    input.trackPoints,
+    input.headingSource ?? 'course',
+  );
   const allSamples = joinRuns(segments);
   excludeStopsAndDrives(allSamples, input);
-  runToCompletion(assignWind(segments, input));
-  const samples = downsampleSeries(allSamples, REPLAY_INTERVAL_MS).map(
-    (sample, index, downsampled) => ({
+  yield* assignWind(segments, input);
+  const keptSamples = downsampleSeries(allSamples, REPLAY_INTERVAL_MS);
+  const samples: Sample[] = [];
+  for (const [index, sample] of keptSamples.entries()) {
+    if (index % ITEMS_PER_STEP === 0) yield;
+    const isSegmentStart = index === 0 || sample.durationS === 0;
+    samples.push({
       ...sample,
-      durationS:
-        index === 0 || sample.durationS === 0 ? 0 : (sample.t - downsampled[index - 1].t) / 1000,
-    }),
-  );
+      durationS: isSegmentStart ? 0 : (sample.t - keptSamples[index - 1].t) / 1000,
+    });
+  }
   return { sessionId, samples };
 }

@@ -1,13 +1,15 @@
 import { buildMember } from '@test/support/buildFleet';
 import { getTrackTime } from '@test/support/buildRace';
 
+import { runToCompletion } from '../steps/runToCompletion';
 import { runSpeedTest } from './speedTest';
 import { createFleetTrack } from './downsample';
 
 const PERIOD = { startT: getTrackTime(10), endT: getTrackTime(110) };
 
 function buildFleetTrack(sessionId, step) {
-  return createFleetTrack(sessionId, buildMember(sessionId, [{ durationS: 120, ...step }]).input);
+  const { input } = buildMember(sessionId, [{ durationS: 120, ...step }]);
+  return runToCompletion(createFleetTrack(sessionId, input));
 }
 
 test('ranks a high, slow boat above a low, fast one that makes less to windward', () => {

@@ -7,6 +7,7 @@ import {
 } from '../geometry';
 import { hasDenseFixes } from '../manoeuvres/measureManoeuvre';
 import { findMaxBy } from '../math';
+import { mapInSteps, type Steps } from '../steps/runToCompletion';
 import type { Sample } from '../track/sample';
 import { getTrackRange } from '../track/timeRanges';
 import { findNearestByTime, getDurationMs, sliceAround } from '../track/timeSeries';
@@ -43,6 +44,11 @@ const MIN_REACH_DURATION_MS = 60_000;
 /** A fraction of the turn from a reach to the next leg. Boats sail high, and begin it early. */
 const TURN_FRACTION_AT_MARK = 0.75;
 
+/** A section of a race, with the point of its main turn. That is null for a beat. */
+interface RaceSection extends Section {
+  mainTurn: FoldedPoint | null;
+}
+
 /** Returns the point that lengthens the path over the ground most between the ends of `points`. */
 function findFurthestPoint(points: FoldedPoint[]): FoldedPoint {
   const end = points[points.length - 1];
@@ -52,6 +58,10 @@ function findFurthestPoint(points: FoldedPoint[]): FoldedPoint {
   );
 }
 
+function createRaceSection(section: Section): RaceSection {
+  return { ...section, mainTurn: isBeat(section) ? null : findFurthestPoint(section.points) };
+}
+
 /** Whether `section` was sailed on one tack, and higher than a run at `runTwaDeg`. */
 function isStraightReach(section: Section, runTwaDeg: number): boolean {
   const maxTwaDeg = Math.min(runTwaDeg - MIN_RUN_DEPTH_DEG, MAX_BROAD_REACH_TWA_DEG);
@@ -59,8 +69,8 @@ function isStraightReach(section: Section, runTwaDeg: number): boolean {
 }
 
 /** Returns the parts before and after the main turn of `section`, or none if it has no such turn. */
-function splitAtMainTurn({ points, start, end }: Section): Section[] {
-  const turn = findFurthestPoint(points);
+function splitAtMainTurn({ points, start, end, mainTurn: turn }: RaceSection): Section[] {
+  if (!turn) return [];
   const shorterPartMs = Math.min(calculateUnderwayMs(start, turn), calculateUnderwayMs(turn, end));
   if (shorterPartMs < MIN_REACH_DURATION_MS) return [];
   if (calculateTurnAngleDeg(start, turn, end) < MIN_GYBE_TURN_DEG) return [];
@@ -71,16 +81,14 @@ function splitAtMainTurn({ points, start, end }: Section): Section[] {
 }
 
 /** Whether the boat gybed at `turn` on another lap too, and is not a type that does so by choice. */
-function isRepeatedGybe(turn: TimedPosition, otherSections: Section[]): boolean {
+function isRepeatedGybe(turn: TimedPosition, otherSections: RaceSection[]): boolean {
   const isFastBoat = otherSections
     .filter(isBeat)
     .every(({ twaDeg }) => twaDeg > MAX_SLOW_BOAT_BEAT_TWA_DEG);
   return (
     !isFastBoat &&
     otherSections.some(
-      (other) =>
-        !isBeat(other) &&
-        calculateDistanceM(findFurthestPoint(other.points), turn) <= MAX_SAME_MARK_DISTANCE_M,
+      ({ mainTurn }) => mainTurn && calculateDistanceM(mainTurn, turn) <= MAX_SAME_MARK_DISTANCE_M,
     )
   );
 }
@@ -89,8 +97,8 @@ function isRepeatedGybe(turn: TimedPosition, otherSections: Section[]): boolean 
  * A tack or gybe at the end of a reach is a mark that the folded track does not show. A broad reach
  * differs from one side of a run only if the boat runs deeper elsewhere, or repeats the gybe.
  */
-function splitAtSideChanges(section: Section, raceSections: Section[]): Section[] {
-  const parts = isBeat(section) ? [] : splitAtMainTurn(section);
+function splitAtSideChanges(section: RaceSection, raceSections: RaceSection[]): Section[] {
+  const parts = splitAtMainTurn(section);
   if (parts.length === 0) return [section];
   const turn = parts[0].end;
   const otherSections = raceSections.filter(({ startT, endT }) => turn.t < startT || turn.t > endT);
@@ -98,7 +106,7 @@ function splitAtSideChanges(section: Section, raceSections: Section[]): Section[
     ? 180
     : Math.max(...raceSections.map(({ twaDeg }) => twaDeg));
   if (!isReach(section) && !isStraightReach(parts[0], runTwaDeg)) return [section];
-  return parts.flatMap((part) => splitAtSideChanges(part, raceSections));
+  return parts.flatMap((part) => splitAtSideChanges(createRaceSection(part), raceSections));
 }
 
 /** Returns the boat as it left close-hauled at the end of `beat`, or reached it at the start. */
@@ -159,11 +167,13 @@ function isMiddleOfRun(legs: Section[], index: number): boolean {
 }
 
 /** Returns where the direction made good changed in the samples of one race. */
-export function detectMarks(raceSamples: Sample[]): TimedPosition[] {
+export function* detectMarks(raceSamples: Sample[]): Steps<TimedPosition[]> {
   if (raceSamples.length === 0) return [];
   const shortestLegMs = getDurationMs(getTrackRange(raceSamples)) * MIN_LEG_FRACTION;
-  const sections = splitIntoSections(foldTrack(raceSamples), shortestLegMs);
-  const legs = sections.flatMap((section) => splitAtSideChanges(section, sections));
+  const sections = yield* splitIntoSections(foldTrack(raceSamples), shortestLegMs);
+  const raceSections = yield* mapInSteps(sections, createRaceSection);
+  const legs = raceSections.flatMap((section) => splitAtSideChanges(section, raceSections));
+  yield;
   return legs.slice(1).flatMap((leg, index) => {
     const isGybe = isMiddleOfRun(legs, index) || isMiddleOfRun(legs, index + 1);
     return isGybe ? [] : findMarkPosition(raceSamples, legs[index], leg);

@@ -1,5 +1,6 @@
 import { calculateBearingDeg, calculateDistanceAlongM, calculateDistanceM } from '../geometry';
 import { MINUTE_MS } from '../math';
+import type { Steps } from '../steps/runToCompletion';
 import { findNearestByTime, getDurationMs } from '../track/timeSeries';
 import type { TimeRange } from '../track/types';
 import { calculateUnderwayMs, type FoldedPoint } from './foldedTrack';
@@ -134,8 +135,8 @@ function isCourse(legs: Section[], trackEndT: number): boolean {
 }
 
 /** Returns the time range of each race in a folded track, from the gun to the finish. */
-export function detectRaces(points: FoldedPoint[]): TimeRange[] {
-  const sections = listTrimmedSections(points);
+export function* detectRaces(points: FoldedPoint[]): Steps<TimeRange[]> {
+  const sections = yield* listTrimmedSections(points);
   const races: TimeRange[] = [];
   sections.forEach(({ startT }, index) => {
     const isInRace = startT < (races.at(-1)?.endT ?? -Infinity);
@@ -169,8 +170,8 @@ export function excludeWarmUps(
 }
 
 /** `points` begins at a known gun. Returns null if the track shows no leg after it. */
-export function detectFinishT(points: FoldedPoint[]): number | null {
-  const sections = listTrimmedSections(points);
+export function* detectFinishT(points: FoldedPoint[]): Steps<number | null> {
+  const sections = yield* listTrimmedSections(points);
   const firstIndex = sections.findIndex(isSubstantialLeg);
   if (firstIndex === -1) return null;
   return listRaceLegs(sections, firstIndex, 'recorded').at(-1)?.endT ?? null;

@@ -1,5 +1,6 @@
 import { calculateDistanceM } from '../geometry';
 import { findMinBy } from '../math';
+import { mapInSteps, runToCompletion, type Steps } from '../steps/runToCompletion';
 import type { Sample } from '../track/sample';
 import { findNearestByTime, sliceAround, sliceByTime } from '../track/timeSeries';
 import type { TimeRange } from '../track/types';
@@ -32,14 +33,14 @@ function findPassage(samples: Sample[], { id, t, positions }: MarkCorrection): M
 }
 
 /** Returns the marks that the boat rounded in a race, in order. `samples` is the whole session. */
-export function resolveMarks(
+export function* resolveMarksInSteps(
   samples: Sample[],
   timeRange: TimeRange,
   allCorrections: MarkCorrection[] = [],
-): Mark[] {
+): Steps<Mark[]> {
   const raceSamples = sliceByTime(samples, timeRange);
   const corrections = allCorrections.filter(({ t }) => t > timeRange.startT && t < timeRange.endT);
-  const detectedMarks = detectMarks(raceSamples);
+  const detectedMarks = yield* detectMarks(raceSamples);
   const replacedMarks = corrections.flatMap(({ kind, t }) => {
     const mark = kind === 'added' ? null : findNearestByTime(detectedMarks, t);
     return mark && Math.abs(mark.t - t) <= MAX_CORRECTION_OFFSET_MS ? mark : [];
@@ -54,11 +55,18 @@ export function resolveMarks(
       .filter(({ kind, positions }) => kind !== 'removed' && positions.length > 0)
       .map((correction) => findPassage(innerSamples, correction)),
   ];
-  return passages
-    .sort((first, second) => first.t - second.t)
-    .map((mark, index) => ({
-      ...mark,
-      number: index + 1,
-      rounding: measureRounding(samples, mark.t),
-    }));
+  passages.sort((first, second) => first.t - second.t);
+  return yield* mapInSteps(passages.entries(), ([index, mark]) => ({
+    ...mark,
+    number: index + 1,
+    rounding: measureRounding(samples, mark.t),
+  }));
+}
+
+export function resolveMarks(
+  samples: Sample[],
+  timeRange: TimeRange,
+  corrections?: MarkCorrection[],
+): Mark[] {
+  return runToCompletion(resolveMarksInSteps(samples, timeRange, corrections));
 }

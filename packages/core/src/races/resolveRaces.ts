@@ -1,5 +1,5 @@
 import { createStartReport } from '../start/startReport';
-import { mapInSteps, runToCompletion, type Steps } from '../steps/runToCompletion';
+import { runInSequence, runToCompletion, type Steps } from '../steps/runToCompletion';
 import type { Sample } from '../track/sample';
 import { getTrackRange, isMostlyWithin, subtractRange } from '../track/timeRanges';
 import { joinRuns, sliceByTime } from '../track/timeSeries';
@@ -7,7 +7,7 @@ import type { TimeRange } from '../track/types';
 import { detectFinishT, detectRaces, excludeWarmUps } from './detectRaces';
 import { foldTrack, type FoldedPoint } from './foldedTrack';
 import { measureRounding } from './measureRounding';
-import { resolveMarks } from './resolveMarks';
+import { resolveMarksInSteps } from './resolveMarks';
 import type { RaceInput, RaceRecord, ResolvedRace, SharedRace } from './types';
 
 /** A race that is detected to end this close to the end of its track was still being sailed. */
@@ -21,12 +21,12 @@ function getTimeRange({ gunT, finishT }: RaceTimes): TimeRange {
   return { startT: gunT, endT: finishT };
 }
 
-function resolveRecordedRace(
+function* resolveRecordedRace(
   { id, gunT, finishT, line }: RaceRecord,
   nextRace: RaceRecord | undefined,
   points: FoldedPoint[],
   trackEndT: number,
-): RaceTimes {
+): Steps<RaceTimes> {
   const race = { id, source: 'recorded' as const, gunT, line };
   if (finishT !== null && finishT <= (nextRace?.gunT ?? Infinity)) {
     return { ...race, finishT, finishSource: 'sailor' };
@@ -37,7 +37,7 @@ function resolveRecordedRace(
     const { sequenceStartT } = nextRace;
     limitT = sequenceStartT !== null && sequenceStartT > gunT ? sequenceStartT : nextRace.gunT;
   }
-  const detectedT = detectFinishT(sliceByTime(points, { startT: gunT, endT: limitT }));
+  const detectedT = yield* detectFinishT(sliceByTime(points, { startT: gunT, endT: limitT }));
   return detectedT !== null && limitT - detectedT >= MIN_TIME_AFTER_FINISH_MS
     ? { ...race, finishT: detectedT, finishSource: 'detected' }
     : { ...race, finishT: limitT, finishSource: nextRace ? 'nextSequence' : 'trackEnd' };
@@ -73,17 +73,21 @@ export function* resolveRacesInSteps(samples: Sample[], input: RaceInput): Steps
   const trackRange = getTrackRange(samples);
   const points = foldTrack(samples);
   yield;
-  const recordedRaces = races
-    .filter(({ gunT }) => gunT <= trackRange.endT)
-    .sort((first, second) => first.gunT - second.gunT)
-    .map((record, index, records) =>
-      resolveRecordedRace(record, records.at(index + 1), points, trackRange.endT),
-    );
+  const recordedRaces = yield* runInSequence(
+    races
+      .filter(({ gunT }) => gunT <= trackRange.endT)
+      .sort((first, second) => first.gunT - second.gunT)
+      .map((record, index, records) =>
+        resolveRecordedRace(record, records.at(index + 1), points, trackRange.endT),
+      ),
+  );
   const recordedRanges = recordedRaces.map(getTimeRange);
-  const detectedRanges = recordedRanges
-    .reduce(subtractRange, [trackRange])
-    .flatMap((range) => detectRaces(sliceByTime(points, range)));
-  const detectedRaces = excludeWarmUps(detectedRanges, recordedRanges, trackRange.endT)
+  const detectedRanges = yield* runInSequence(
+    recordedRanges
+      .reduce(subtractRange, [trackRange])
+      .map((range) => detectRaces(sliceByTime(points, range))),
+  );
+  const detectedRaces = excludeWarmUps(detectedRanges.flat(), recordedRanges, trackRange.endT)
     .filter((range) => !dismissedRaces.some((dismissed) => isMostlyWithin(range, dismissed)))
     .map(({ startT, endT }): RaceTimes => {
       const start = resolveDetectedStart(samples, startT, input);
@@ -100,11 +104,13 @@ export function* resolveRacesInSteps(samples: Sample[], input: RaceInput): Steps
   const sortedRaces = [...recordedRaces, ...detectedRaces].sort(
     (first, second) => first.gunT - second.gunT,
   );
-  return yield* mapInSteps(sortedRaces.entries(), ([index, race]) => {
+  const resolvedRaces: ResolvedRace[] = [];
+  for (const [index, race] of sortedRaces.entries()) {
     const timeRange = getTimeRange(race);
-    const marks = resolveMarks(samples, timeRange, markCorrections);
-    return { ...race, number: index + 1, timeRange, marks };
-  });
+    const marks = yield* resolveMarksInSteps(samples, timeRange, markCorrections);
+    resolvedRaces.push({ ...race, number: index + 1, timeRange, marks });
+  }
+  return resolvedRaces;
 }
 
 export function resolveRaces(samples: Sample[], input: RaceInput): ResolvedRace[] {

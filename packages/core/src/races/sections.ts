@@ -5,6 +5,7 @@ import {
   type Position,
 } from '../geometry';
 import { clampValue, findMaxBy } from '../math';
+import type { Steps } from '../steps/runToCompletion';
 import { getDurationMs, sliceByTime } from '../track/timeSeries';
 import type { TimeRange } from '../track/types';
 import { classifyPointOfSail } from '../wind/windAngles';
@@ -182,7 +183,7 @@ function removeWindShifts(boundaries: FoldedPoint[]): FoldedPoint[] {
  * Divides a folded track wherever the direction made good changes. `shortestLegMs` is the duration
  * of the shortest leg that the caller expects.
  */
-export function splitIntoSections(points: FoldedPoint[], shortestLegMs: number): Section[] {
+export function* splitIntoSections(points: FoldedPoint[], shortestLegMs: number): Steps<Section[]> {
   const minSectionMs = clampValue(
     shortestLegMs,
     MIN_STADIUM_SECTION_DURATION_MS,
@@ -194,10 +195,12 @@ export function splitIntoSections(points: FoldedPoint[], shortestLegMs: number):
       index === points.length - 1 ||
       Math.floor(t / COARSE_INTERVAL_MS) > Math.floor(points[index - 1].t / COARSE_INTERVAL_MS),
   );
+  yield;
   const coarseBoundaries = selectCourseChanges(coarsePoints, minSectionMs);
-  const boundaries = removeWindShifts(
-    selectCourseChanges(refineBoundaries(coarseBoundaries, points), minSectionMs),
-  );
+  yield;
+  const refinedBoundaries = refineBoundaries(coarseBoundaries, points);
+  yield;
+  const boundaries = removeWindShifts(selectCourseChanges(refinedBoundaries, minSectionMs));
   return boundaries
     .slice(1)
     .map(({ t }, index) => sliceSection(points, { startT: boundaries[index].t, endT: t }));

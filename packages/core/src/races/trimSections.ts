@@ -1,5 +1,6 @@
 import { calculateBearingDeg, calculateDistanceAlongM, calculateDistanceM } from '../geometry';
 import { findMaxBy, findMinBy, MINUTE_MS } from '../math';
+import type { Steps } from '../steps/runToCompletion';
 import { findIndexAtOrAfter, sliceByTime } from '../track/timeSeries';
 import { calculateFoldedDistanceM, calculateUnderwayMs, type FoldedPoint } from './foldedTrack';
 import { isBeat, isFastFirstLeg, sliceSection, splitIntoSections, type Section } from './sections';
@@ -144,12 +145,13 @@ function measureShortestLegMs(points: FoldedPoint[]): number {
 }
 
 /** Returns the sections of a folded track, each without the waiting before and after it. */
-export function listTrimmedSections(points: FoldedPoint[]): Section[] {
+export function* listTrimmedSections(points: FoldedPoint[]): Steps<Section[]> {
   const shortestLegMs = measureShortestLegMs(points);
   const isFastBoat = shortestLegMs <= MAX_FAST_BOAT_LEG_MS;
-  const sections = splitIntoSections(points, shortestLegMs).map(
+  const sections = (yield* splitIntoSections(points, shortestLegMs)).map(
     (section) => (isFastBoat ? findFastFirstLeg(section) : null) ?? trimSlowEnds(section),
   );
+  yield;
   const beats = sections.filter(isBeat);
   return sections.map((section) =>
     isBeat(section) ? trimApproachToLine(section, beats) : section,

@@ -35,3 +35,10 @@ export function* mapBatchesInSteps<Item, Result>(
   }
   return results;
 }
+
+/** Runs each of `allSteps` in turn, and returns their results. */
+export function* runInSequence<Result>(allSteps: Steps<Result>[]): Steps<Result[]> {
+  const results: Result[] = [];
+  for (const steps of allSteps) results.push(yield* steps);
+  return results;
+}

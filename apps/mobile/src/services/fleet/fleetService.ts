@@ -33,12 +33,11 @@ export function createFleetService(repositories: ReadOnlyRepositories, clock: Cl
 
       const tracks: FleetTrack[] = [];
       for (const [index, session] of members.entries()) {
-        const track =
-          cache.get(keys[index]) ??
-          createFleetTrack(
-            session.id,
-            await runWithYields(loadSessionInput(repositories, session), clock),
-          );
+        let track = cache.get(keys[index]);
+        if (!track) {
+          const input = await runWithYields(loadSessionInput(repositories, session), clock);
+          track = await runWithYields(createFleetTrack(session.id, input), clock);
+        }
         if (signal?.aborted) return null;
         cache.set(keys[index], track);
         tracks.push(track);

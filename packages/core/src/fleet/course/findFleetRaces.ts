@@ -136,8 +136,7 @@ export function* findFleetRaces(
   const standingStartTs = listStandingStartTs(fleetStarts);
   const ownRaces = new Map<FleetBoat, ResolvedRace[]>();
   for (const boat of boats) {
-    ownRaces.set(boat, resolveOwnRaces(boat, boats, standingStartTs));
-    yield;
+    ownRaces.set(boat, yield* resolveOwnRaces(boat, boats, standingStartTs));
   }
   const races: FoundRace[] = [];
   // Two estimates of one gun differ by less than a minute.
@@ -151,7 +150,10 @@ export function* findFleetRaces(
     const entries = race.entries.filter((entry) => canEnterRace(entry, races));
     if (entries.length >= 2) races.push({ ...race, entries });
   }
-  for (const race of races) race.entries = completeEntries(race, boats, races);
+  for (const race of races) {
+    race.entries = completeEntries(race, boats, races);
+    yield;
+  }
 
   // One track shows no race on a short course or after a reaching start, but a fleet does.
   for (const allCandidates of fleetStarts) {

@@ -1,8 +1,9 @@
 import { median, quantile } from 'simple-statistics';
 
 import { findMaxBy, MINUTE_MS } from '../../math';
-import { resolveRaces } from '../../races/resolveRaces';
+import { resolveRacesInSteps } from '../../races/resolveRaces';
 import type { RaceRecord, ResolvedRace } from '../../races/types';
+import { runInSequence, type Steps } from '../../steps/runToCompletion';
 import { sliceByTime, splitRuns } from '../../track/timeSeries';
 import { findPathPosition, measureDistanceM, type PathPosition } from '../path';
 import type { FleetBoat, RaceEntry } from './types';
@@ -57,26 +58,29 @@ function isSameGun(first: RaceRecord, second: RaceRecord): boolean {
 }
 
 /** One track can take the beat back to the line, and the wait there, for a leg with a lull. */
-function splitRace(
+function* splitRace(
   { samples, input: { startLines } }: FleetBoat,
   race: ResolvedRace,
   startT: number,
-): ResolvedRace[] {
+): Steps<ResolvedRace[]> {
   const splitT = startT - DEPARTURE_DURATION_MS;
   if (race.source === 'recorded' || splitT <= race.gunT || splitT >= race.finishT) return [race];
-  const parts = [
+  const ranges = [
     { startT: race.gunT - SAME_START_MS, endT: splitT - SAME_START_MS },
     { startT: splitT, endT: race.finishT + SAME_START_MS },
-  ].map((range) => resolveRaces(sliceByTime(samples, range), { startLines }));
+  ];
+  const parts = yield* runInSequence(
+    ranges.map((range) => resolveRacesInSteps(sliceByTime(samples, range), { startLines })),
+  );
   return parts.every(({ length }) => length > 0) ? parts.flat() : [race];
 }
 
 /** Returns the races that the boat's own track shows, given the guns that any of `boats` recorded. */
-export function resolveOwnRaces(
+export function* resolveOwnRaces(
   boat: FleetBoat,
   boats: FleetBoat[],
   fleetStartTs: number[],
-): ResolvedRace[] {
+): Steps<ResolvedRace[]> {
   const races = [...(boat.input.races ?? [])];
   for (const other of boats) {
     for (const record of other.input.races ?? []) {
@@ -88,10 +92,14 @@ export function resolveOwnRaces(
         races.push({ ...record, finishT: null });
     }
   }
-  return fleetStartTs.reduce(
-    (ownRaces, startT) => ownRaces.flatMap((race) => splitRace(boat, race, startT)),
-    resolveRaces(boat.samples, { races, startLines: boat.input.startLines }),
-  );
+  let ownRaces = yield* resolveRacesInSteps(boat.samples, {
+    races,
+    startLines: boat.input.startLines,
+  });
+  for (const startT of fleetStartTs) {
+    ownRaces = (yield* runInSequence(ownRaces.map((race) => splitRace(boat, race, startT)))).flat();
+  }
+  return ownRaces;
 }
 
 /** Returns the candidates of each start, largest group first. `allCandidates` and each group are in boat order. */
