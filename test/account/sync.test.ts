@@ -1,10 +1,11 @@
-import { DAY_MS, MINUTE_MS } from '@luffline/core';
+import { MINUTE_MS } from '@luffline/core';
 
 import { setUpTestServer } from '@test/server/setUpTestServer';
 import { NORTHERLY_WIND, START_T } from '@test/support/buildTrack';
 import { seedBoat, seedSession } from '@test/support/seedPhone';
 
 import {
+  advanceClocks,
   AUTO_SYNC_DELAY_MS,
   buildStraightTrack,
   CLUB_RACE_DATA,
@@ -127,10 +128,8 @@ describe('download', () => {
 
   test('keeps the later of two renames, whichever is uploaded last', async () => {
     const { phone, otherPhone, sessionId } = await launchPhonePair(server);
-    // The server would clamp times that are ahead of its clock.
-    server.advanceTime(DAY_MS);
     phone.services.repositories.sessions.updateSession(sessionId, { name: 'Earlier' });
-    otherPhone.clock.advanceBy(1000);
+    advanceClocks(server, [phone, otherPhone]);
     otherPhone.services.repositories.sessions.updateSession(sessionId, { name: 'Later' });
 
     await syncPhones(otherPhone, phone);

@@ -1,6 +1,7 @@
 import { runSimulation } from '@luffline/dev/simulator';
 import { createFakeAppState } from '@luffline/dev/standIns/deviceStatus';
 import { createFakeNotifications } from '@luffline/dev/standIns/notifications';
+import { createSqlJsClient } from '@luffline/dev/standIns/sqlite';
 import fc from 'fast-check';
 
 import { launchTestPhone } from '@test/support/launchTestPhone';
@@ -27,6 +28,25 @@ test('an interrupted session is found paused, with its totals', async () => {
     elapsedS: 60,
     distanceNm: expect.closeTo(0.1, 5),
   });
+});
+
+test('a relaunch on a full disk resumes the session, and stores every point later', async () => {
+  const { phone, sessionId } = await launchRecordingPhone();
+  playStraightTrack(phone, 50);
+  const beforeWrite = jest.fn(() => {
+    throw new Error('database or disk is full');
+  });
+  const relaunchedPhone = await launchTestPhone({
+    startMs: phone.clock.getTimeMs(),
+    ports: { openSqlite: async () => createSqlJsClient(phone.sqlite, beforeWrite) },
+  });
+  await relaunchedPhone.services.recording.recorder.resumeRecording();
+  playStraightTrack(relaunchedPhone, 20);
+
+  beforeWrite.mockReset();
+  playStraightTrack(relaunchedPhone, 1);
+
+  expect(relaunchedPhone.services.repositories.tracks.listPoints(sessionId)).toHaveLength(71);
 });
 
 test('recovery leaves GPS off until Resume', async () => {
