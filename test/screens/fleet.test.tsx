@@ -1,47 +1,16 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { BEAT, changeSpeed, getTrackTime, TWO_LAPS } from '@test/support/buildRace';
+import { BEAT, getTrackTime } from '@test/support/buildRace';
 import { buildTrack, NORTHERLY_WIND } from '@test/support/buildTrack';
-import { launchTestPhone } from '@test/support/launchTestPhone';
-import { advanceClock, renderApp } from '@test/support/renderApp';
+import { openFleet, seedFleet } from '@test/support/openFleet';
+import { renderApp } from '@test/support/renderApp';
 import { seedBoat, seedSession } from '@test/support/seedPhone';
-import { makeFree, makePro } from '@test/support/setPro';
+import { makeFree } from '@test/support/setPro';
 import { fillField, fireGesture, pressControl } from '@test/support/userActions';
-
-/** Kestrel is the sailor's own. */
-const SPEEDS_KN = { Kestrel: 5.5, Tern: 6, Petrel: 5.25, Skua: 5 };
-
-async function seedBoats(speedsKn: Record<string, number> = SPEEDS_KN, steps = TWO_LAPS) {
-  const phone = await launchTestPhone();
-  await makePro(phone);
-  const ids: Record<string, string> = {};
-  for (const [name, speedKn] of Object.entries(speedsKn)) {
-    ids[name] = await seedSession(phone, {
-      name: `${name} track`,
-      boatId: seedBoat(phone, { name, isRival: name !== 'Kestrel' }),
-      trackPoints: buildTrack(changeSpeed(steps, speedKn)),
-      windRecords: NORTHERLY_WIND,
-    });
-  }
-  return { phone, ids };
-}
-
-/** Opens the fleet through a rival's session. */
-async function openFleet(urlSuffix = '') {
-  const { phone, ids } = await seedBoats();
-  await renderApp(phone, `/sessions/${ids.Skua}/fleet${urlSuffix}`);
-  return { phone, ids };
-}
-
-async function openReplay() {
-  const context = await openFleet(`/replay?t=${getTrackTime(100)}`);
-  await screen.findByRole('button', { name: 'Pause' });
-  return context;
-}
 
 describe('Sessions', () => {
   test('opens overlapping sessions as a fleet', async () => {
-    await renderApp((await seedBoats()).phone, '/sessions');
+    await renderApp((await seedFleet()).phone, '/sessions');
 
     await pressControl(/Fleet of 4 boats/);
 
@@ -49,7 +18,7 @@ describe('Sessions', () => {
   });
 
   test('lists the rivals of a fleet on request', async () => {
-    await renderApp((await seedBoats()).phone, '/sessions?owner=rivals');
+    await renderApp((await seedFleet()).phone, '/sessions?owner=rivals');
 
     await pressControl('Show 3 sessions');
 
@@ -61,7 +30,7 @@ describe('deleting the rivals of a fleet', () => {
   let sessions;
 
   beforeEach(async () => {
-    const { phone } = await seedBoats();
+    const { phone } = await seedFleet();
     ({ sessions } = phone.services.repositories);
     await renderApp(phone, '/sessions?owner=rivals');
     await pressControl('Show 3 sessions');
@@ -88,7 +57,7 @@ describe('deleting the rivals of a fleet', () => {
 });
 
 test.each(['fleet', 'fleet/replay'])('locks %s for a free user', async (route) => {
-  const { phone, ids } = await seedBoats();
+  const { phone, ids } = await seedFleet();
   makeFree(phone);
 
   await renderApp(phone, `/sessions/${ids.Kestrel}/${route}`);
@@ -97,7 +66,7 @@ test.each(['fleet', 'fleet/replay'])('locks %s for a free user', async (route) =
 });
 
 test("shows no finish for the sailor's boat if it retired on the first beat", async () => {
-  const { phone } = await seedBoats({ Tern: 6, Skua: 5 });
+  const { phone } = await seedFleet({ Tern: 6, Skua: 5 });
   const sessionId = await seedSession(phone, {
     boatId: seedBoat(phone),
     trackPoints: buildTrack([BEAT[0]]),
@@ -110,7 +79,7 @@ test("shows no finish for the sailor's boat if it retired on the first beat", as
 });
 
 test('shows the next step for a session without a fleet', async () => {
-  const { phone, ids } = await seedBoats({ Kestrel: 6 });
+  const { phone, ids } = await seedFleet({ Kestrel: 6 });
 
   await renderApp(phone, `/sessions/${ids.Kestrel}/fleet`);
 
@@ -118,7 +87,7 @@ test('shows the next step for a session without a fleet', async () => {
 });
 
 test('shows the sailor’s win as a gain when opened from the rival’s summary', async () => {
-  const { phone, ids } = await seedBoats({ Kestrel: 6, Tern: 5 });
+  const { phone, ids } = await seedFleet({ Kestrel: 6, Tern: 5 });
   await renderApp(phone, `/sessions/${ids.Tern}`);
 
   await pressControl('Head to head with Kestrel');
@@ -171,7 +140,7 @@ describe('results', () => {
   });
 
   test('are shown for one named race at a time', async () => {
-    const { phone, ids } = await seedBoats({ Kestrel: 6, Tern: 5.9 });
+    const { phone, ids } = await seedFleet({ Kestrel: 6, Tern: 5.9 });
     const { sessions, start } = phone.services;
     start.races.addRace(ids.Kestrel, { startT: getTrackTime(0), endT: getTrackTime(480) });
     start.races.addRace(ids.Kestrel, { startT: getTrackTime(540), endT: getTrackTime(1000) });
@@ -247,7 +216,7 @@ test('a line that is placed for one boat is the fleet’s line', async () => {
 });
 
 test('boats that did not race get a speed test', async () => {
-  const { phone, ids } = await seedBoats({ Kestrel: 6, Tern: 5 }, [
+  const { phone, ids } = await seedFleet({ Kestrel: 6, Tern: 5 }, [
     { durationS: 300, headingDeg: 45 },
   ]);
 
@@ -259,55 +228,11 @@ test('boats that did not race get a speed test', async () => {
 });
 
 test('the PDF lists a boat’s name as text', async () => {
-  const { phone, ids } = await seedBoats({ Kestrel: 6, '<b>Tern': 5 });
+  const { phone, ids } = await seedFleet({ Kestrel: 6, '<b>Tern': 5 });
   await renderApp(phone, `/sessions/${ids.Kestrel}/fleet`);
   await screen.findByRole('button', { name: 'Full screen' });
 
   await pressControl('Share as PDF');
 
   expect(phone.standIns.pdf.sharedDocuments[0].html).toContain('<td>2. &lt;b&gt;Tern</td>');
-});
-
-describe('replay', () => {
-  test('ranks the boats with their distance behind the leader', async () => {
-    await openReplay();
-
-    expect(screen.getByLabelText('2, Kestrel, +18 m, 5.5 kn')).toBeOnTheScreen();
-  });
-
-  test('of a chosen race opens at its start', async () => {
-    await openReplay();
-
-    await pressControl('Choose a race');
-    await pressControl(/^Race 1/, 'radio');
-
-    expect(screen.getByText('+0:00')).toBeOnTheScreen();
-  });
-
-  test('adds a ticked boat to the leaderboard', async () => {
-    await openReplay();
-
-    await pressControl(/Tern leads/);
-    await pressControl(/Skua/, 'checkbox');
-    await pressControl('Close');
-
-    expect(screen.getByLabelText('4, Skua, +36 m, 5.0 kn')).toBeOnTheScreen();
-  });
-
-  test('moves the camera from the fleet to the sailor’s boat', async () => {
-    await openReplay();
-
-    await pressControl('Camera: Fleet');
-
-    expect(screen.getByRole('button', { name: 'Camera: Kestrel' })).toBeOnTheScreen();
-  });
-
-  test('keeps its position through an unrelated commit', async () => {
-    const { phone } = await openReplay();
-    await advanceClock(phone, 10_000);
-
-    await act(async () => seedBoat(phone, { name: 'Gannet' }));
-
-    expect(screen.getByLabelText('2, Kestrel, +37 m, 5.5 kn')).toBeOnTheScreen();
-  });
 });
