@@ -8,7 +8,7 @@ const members = [buildFollower(), buildLeader()];
 const race = analyzeFirstRace(members);
 const tracks = members.map(({ sessionId, input }) => ({ sessionId, samples: input.trackPoints }));
 
-function findLeadM(sessionId: string, rivalId: string, offsetS: number) {
+function findLeadM(sessionId: string, rivalId: string | null, offsetS: number) {
   return findNearestByTime(
     createLeadSeries(race, tracks, sessionId, rivalId),
     getTrackTime(offsetS),
@@ -21,6 +21,10 @@ test('is positive for the boat that is ahead', () => {
 
 test('is negative for the boat that is behind', () => {
   expect(findLeadM('follower', 'leader', 100)).toBeCloseTo(-36, -1);
+});
+
+test('excludes the boat itself from mid-fleet', () => {
+  expect(findLeadM('follower', null, 100)).toBeCloseTo(-36, -1);
 });
 
 test('is null once the rival has finished', () => {

@@ -11,7 +11,7 @@ export interface Lead {
 /** About one interval for every two points of a phone's width. */
 const INTERVAL_COUNT = 180;
 
-/** Returns a boat's lead through the race, on `rivalId` or, if that is null, the median boat. */
+/** Returns a boat's lead through the race, on `rivalId` or, if that is null, the middle one of the other boats. */
 export function createLeadSeries(
   race: FleetRace,
   tracks: FleetTrack[],
@@ -27,8 +27,9 @@ export function createLeadSeries(
     const findBehindM = (id: string): number | null =>
       standings.find((standing) => standing.sessionId === id)?.behindM ?? null;
     const ownBehindM = findBehindM(sessionId);
-    if (ownBehindM === null) return { t, leadM: null };
-    const otherBehindM = rivalId === null ? getMiddleItem(standings).behindM : findBehindM(rivalId);
+    const otherStandings = standings.filter((standing) => standing.sessionId !== sessionId);
+    if (ownBehindM === null || otherStandings.length === 0) return { t, leadM: null };
+    const otherBehindM = findBehindM(rivalId ?? getMiddleItem(otherStandings).sessionId);
     return { t, leadM: otherBehindM === null ? null : otherBehindM - ownBehindM };
   });
 }

@@ -149,7 +149,7 @@ export function describeLossDetail(loss: Loss, reference: Reference): string {
     isTurn &&
       (cause === 'roundings'
         ? 'A tack or gybe at a mark counts here.'
-        : 'A turn near a mark counts under roundings, and one that gained counts as no loss.'),
+        : 'This leaves out turns near a mark, and any that gained.'),
     cause === 'speed' && describeSpeedLimits(reference),
   ]
     .filter(Boolean)

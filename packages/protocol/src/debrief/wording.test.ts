@@ -29,7 +29,7 @@ function normalizeSpaces(text: string) {
 
 test('states a loss, its worst leg and what could be saved', () => {
   expect(normalizeSpaces(describeLoss(TACKS, OWN))).toBe(
-    'Tacking cost you 30 s (54 m). That is from 9 of your tacks. The most, 20 s, was on Beat 2. Matching your better tacks of the day would save 17 s (31 m). A turn near a mark counts under roundings, and one that gained counts as no loss.',
+    'Tacking cost you 30 s (54 m). That is from 9 of your tacks. The most, 20 s, was on Beat 2. Matching your better tacks of the day would save 17 s (31 m). This leaves out turns near a mark, and any that gained.',
   );
 });
 

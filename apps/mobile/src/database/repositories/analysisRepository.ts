@@ -15,7 +15,7 @@ import {
 } from 'drizzle-orm';
 
 import { invalidateAnalyses } from '../invalidateAnalyses';
-import { analyses, boats, polarAggregates, sessions, type StoredAnalysis } from '../schema';
+import { analyses, boats, fleets, polarAggregates, sessions, type StoredAnalysis } from '../schema';
 import type { RepositoryContext } from './context';
 
 const MAX_STORED_REPORT_COUNT = 20;
@@ -134,6 +134,8 @@ export function createAnalysisRepository({
           .from(analyses)
           .where(ne(analyses.analysisVersion, analysisVersion));
         invalidateAnalyses(database, inArray(sessions.id, outdatedIds));
+        // A fleet has the id of one of its sessions, and its report has no version of its own.
+        database.update(fleets).set({ report: null }).where(inArray(fleets.id, outdatedIds)).run();
       }),
 
     listOutdatedReportIds: (analysisVersion) =>

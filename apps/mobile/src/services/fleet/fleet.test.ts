@@ -1,3 +1,4 @@
+import { ANALYSIS_VERSION } from '@luffline/core';
 import { buildFollower, buildLeader } from '@test/support/buildFleet';
 import { getTrackTime } from '@test/support/buildRace';
 import { launchTestPhone } from '@test/support/launchTestPhone';
@@ -36,6 +37,14 @@ test('gives a member’s own report the fleet’s leg times', async () => {
   expect(repositories.analyses.findReport(ownId).legs).toMatchObject(
     fleets.findReport(ownId).races[0].boats[1].legs.map(({ startT, endT }) => ({ startT, endT })),
   );
+});
+
+test('has no report between an upgrade of the analysis and the next analysis', async () => {
+  const { fleets, repositories, ownId } = await seedPair();
+
+  repositories.analyses.invalidateOtherVersions(ANALYSIS_VERSION + 1);
+
+  expect(fleets.findReport(ownId)).toBeNull();
 });
 
 test('measures a member’s debrief against its rival', async () => {
