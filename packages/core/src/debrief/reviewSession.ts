@@ -1,5 +1,6 @@
 import type { Beat } from '../legs/beats';
 import type { PolarGrid } from '../polar/types';
+import { listRoundingRanges } from '../races/measureRounding';
 import type { RaceReport, SessionMeasurements } from '../report/types';
 import { mapInSteps, type Steps } from '../steps/runToCompletion';
 import type { Sample } from '../track/sample';
@@ -13,7 +14,7 @@ import { checkSideSpeed } from './findings/checkSideSpeed';
 import type { CheckResult } from './findings/types';
 import { listShiftLosses, measureOverstandLoss } from './losses/beatLosses';
 import { getManoeuvreRange, measureManoeuvreLosses } from './losses/manoeuvreLosses';
-import { getRoundingRange, listRoundingLosses } from './losses/roundingLosses';
+import { listRoundingLosses } from './losses/roundingLosses';
 import { measureSpeedIntervals, type SpeedInterval } from './losses/speedIntervals';
 import { listSpeedLosses, selectReferenceKind } from './losses/speedLosses';
 import { isStartMeasurable, measureStartLosses } from './losses/startLosses';
@@ -38,10 +39,11 @@ function selectReference({ polar, totals, wind }: ReviewInput): OwnReference {
   };
 }
 
-function listMarkAndLineRanges({ source, gunT, finishT, marks }: RaceReport): TimeRange[] {
+function listMarkAndLineRanges(race: RaceReport): TimeRange[] {
+  const { source, gunT, finishT } = race;
   return [
     { startT: gunT, endT: source === 'detected' ? gunT + FOUND_GUN_MARGIN_MS : gunT },
-    ...marks.map(getRoundingRange),
+    ...listRoundingRanges(race),
     { startT: finishT - FINISH_MARGIN_MS, endT: finishT },
   ];
 }

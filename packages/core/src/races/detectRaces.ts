@@ -143,6 +143,9 @@ export function* detectRaces(points: FoldedPoint[]): Steps<TimeRange[]> {
     if (isInRace || !isFirstLeg(sections, index, points)) return;
     const legs = listRaceLegs(sections, index, 'detected');
     if (isCourse(legs, points[points.length - 1].t)) {
+      // Laps that continue until just before a fast start were its warm-up.
+      const pauseMs = legs[0].startT - (races.at(-1)?.endT ?? -Infinity);
+      if (isFastFirstLeg(legs[0]) && pauseMs < MIN_SEQUENCE_DURATION_MS) races.pop();
       races.push({ startT: detectGunT(legs[0]), endT: legs[legs.length - 1].endT });
     }
   });
@@ -158,11 +161,10 @@ export function excludeWarmUps(
   recordedRaces: TimeRange[],
   trackEndT: number,
 ): TimeRange[] {
-  const allRaces = [...detectedRaces, ...recordedRaces];
-  const maxDurationMs = Math.max(...allRaces.map(getDurationMs));
+  const maxDurationMs = Math.max(...[...detectedRaces, ...recordedRaces].map(getDurationMs));
   return detectedRaces.filter((race) => {
     const isShort = getDurationMs(race) < maxDurationMs * MIN_RACE_DURATION_RATIO;
-    const endsInSequence = allRaces.some(
+    const endsInSequence = recordedRaces.some(
       ({ startT }) => startT >= race.endT && startT - race.endT < MIN_SEQUENCE_DURATION_MS,
     );
     return race.endT === trackEndT || !(isShort || endsInSequence);

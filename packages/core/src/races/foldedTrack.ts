@@ -1,7 +1,7 @@
-import { createLocalProjection, RADIANS_PER_DEG } from '../geometry';
+import { calculateDistanceM, createLocalProjection, RADIANS_PER_DEG } from '../geometry';
 import { MINUTE_MS } from '../math';
 import type { Sample } from '../track/sample';
-import { findNearestByTime } from '../track/timeSeries';
+import { findNearestByTime, splitRuns } from '../track/timeSeries';
 import type { TimedPosition } from '../track/types';
 
 // The folded track mirrors starboard tack onto port. Tacks and gybes vanish from it, so each leg is
@@ -11,8 +11,12 @@ const POINT_INTERVAL_MS = 5000;
 const MAX_STEP_DURATION_MS = 65_000;
 /** About 1 kn. */
 const MAX_IDLE_SPEED_M_PER_MS = 0.0005;
+/** Further than a boat drifts in a stationary period. */
+const MIN_TOW_DISTANCE_M = 500;
 /** More than the error of a position. */
 const MIN_CALM_PROGRESS_M = 10;
+/** The cosine of 65°, the lowest course of a beat. */
+const MIN_CALM_UPWIND_RATIO = 0.42;
 /** The VMG for this long before a stop is compared with that for this long after it. */
 const CALM_MARGIN_MS = MINUTE_MS;
 const MIN_CALM_ENTRY_VMG_RATIO = 0.75;
@@ -36,8 +40,10 @@ export interface FoldedPoint extends TimedPosition {
  */
 function isCalm(points: FoldedPoint[], from: FoldedPoint, to: FoldedPoint): boolean {
   const upwindM = to.upwindM - from.upwindM;
-  const isGap = upwindM > (to.t - from.t) * MAX_IDLE_SPEED_M_PER_MS;
-  if (isGap || upwindM < MIN_CALM_PROGRESS_M) return false;
+  const distanceM = calculateDistanceM(from, to);
+  const isGap = distanceM > (to.t - from.t) * MAX_IDLE_SPEED_M_PER_MS;
+  const isBeating = upwindM >= Math.max(MIN_CALM_PROGRESS_M, distanceM * MIN_CALM_UPWIND_RATIO);
+  if (isGap || !isBeating) return false;
   const before = findNearestByTime(points, from.t - CALM_MARGIN_MS) ?? from;
   const after = findNearestByTime(points, to.t + CALM_MARGIN_MS) ?? to;
   const afterM = Math.abs(after.upwindM - to.upwindM);
@@ -92,6 +98,16 @@ export function foldTrack(samples: Sample[]): FoldedPoint[] {
   }
   assignCalmDurations(points);
   return points;
+}
+
+/** Splits `points` wherever the boat travelled without sailing, as it does under tow. */
+export function splitAtTows(points: FoldedPoint[]): FoldedPoint[][] {
+  return splitRuns(
+    points,
+    (from, to) =>
+      to.t - from.t > MAX_STEP_DURATION_MS &&
+      calculateDistanceM(from, to) - (to.sailedM - from.sailedM) >= MIN_TOW_DISTANCE_M,
+  );
 }
 
 /** Excludes lulls and gaps. */

@@ -1,6 +1,7 @@
 import type { Manoeuvre, ManoeuvreContext, MeasuredTurn } from '../manoeuvres/types';
 import { MINUTE_MS } from '../math';
-import { ROUNDING_WINDOW_S } from './measureRounding';
+import type { TimeRange } from '../track/types';
+import { listRoundingRanges } from './measureRounding';
 import type { ResolvedRace } from './types';
 
 const PRE_START_DURATION_MS = 10 * MINUTE_MS;
@@ -9,6 +10,7 @@ function classifyContext(
   turn: MeasuredTurn,
   nextTurn: MeasuredTurn | undefined,
   races: ResolvedRace[],
+  roundingRanges: TimeRange[],
 ): ManoeuvreContext {
   const { t } = turn;
   const race = races.find(({ gunT, finishT }) => t >= gunT && t <= finishT);
@@ -18,15 +20,16 @@ function classifyContext(
   }
   const changesPointOfSail = turn.distanceLostM === null;
   const isRounding = race
-    ? race.marks.some((mark) => Math.abs(mark.t - t) <= ROUNDING_WINDOW_S * 1000)
+    ? roundingRanges.some(({ startT, endT }) => t >= startT && t <= endT)
     : changesPointOfSail;
   if (isRounding) return 'rounding';
   return turn.overlapsPrevious || nextTurn?.overlapsPrevious ? 'quickPair' : 'racing';
 }
 
 export function assignContexts(turns: MeasuredTurn[], races: ResolvedRace[]): Manoeuvre[] {
+  const roundingRanges = races.flatMap(listRoundingRanges);
   return turns.map((turn, index) => ({
     ...turn,
-    context: classifyContext(turn, turns.at(index + 1), races),
+    context: classifyContext(turn, turns.at(index + 1), races, roundingRanges),
   }));
 }

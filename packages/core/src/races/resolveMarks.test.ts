@@ -128,6 +128,14 @@ describe('a rounding', () => {
     });
   });
 
+  test('loses nothing on a beat of 55 s between two faster runs', () => {
+    const run = { ...RUN[0], speedKn: 9 };
+
+    const marks = listMarks([run, { durationS: 55, headingDeg: 45 }, run]);
+
+    expect(marks.map(({ rounding }) => Math.round(rounding.lostS))).toEqual([0, 0]);
+  });
+
   test('loses nothing because the next leg is slower', () => {
     const [{ rounding }] = listMarks([{ ...RUN[0], speedKn: 9 }, ...BEAT]);
 

@@ -1,11 +1,11 @@
 import { calculateDistanceM } from '../geometry';
 import { findMinBy } from '../math';
-import { mapInSteps, runToCompletion, type Steps } from '../steps/runToCompletion';
+import { runToCompletion, type Steps } from '../steps/runToCompletion';
 import type { Sample } from '../track/sample';
 import { findNearestByTime, sliceAround, sliceByTime } from '../track/timeSeries';
 import type { TimeRange } from '../track/types';
 import { detectMarks } from './detectMarks';
-import { measureRounding } from './measureRounding';
+import { measureRoundings } from './measureRounding';
 import type { Mark, MarkCorrection } from './types';
 
 /** A change of wind can move a detected mark by this much after the sailor has corrected it. */
@@ -55,12 +55,10 @@ export function* resolveMarksInSteps(
       .filter(({ kind, positions }) => kind !== 'removed' && positions.length > 0)
       .map((correction) => findPassage(innerSamples, correction)),
   ];
-  passages.sort((first, second) => first.t - second.t);
-  return yield* mapInSteps(passages.entries(), ([index, mark]) => ({
-    ...mark,
-    number: index + 1,
-    rounding: measureRounding(samples, mark.t),
-  }));
+  const marks = passages
+    .sort((first, second) => first.t - second.t)
+    .map((mark, index) => ({ ...mark, number: index + 1 }));
+  return yield* measureRoundings(samples, timeRange, marks);
 }
 
 export function resolveMarks(

@@ -53,6 +53,24 @@ describe('without a timer', () => {
     ]);
   });
 
+  test('detects two races when the boat beats back to the line and creeps along it', () => {
+    const runToFinish = { durationS: 105, headingDeg: 180 };
+    const beatToLine = BEAT.map((step) => ({ ...step, durationS: 75 }));
+    const waiting = { durationS: 420, headingDeg: 80, speedKn: 0.5 };
+
+    expect(
+      reportSteps([...TWO_LAPS, runToFinish, ...beatToLine, waiting, ...TWO_LAPS]).races,
+    ).toHaveLength(2);
+  });
+
+  test('ends a race where a tow begins', () => {
+    const tow = { durationS: 180, headingDeg: 0, speedKn: 10 };
+
+    const [race] = reportSteps([...TWO_LAPS, ...TWO_LAPS, tow, ...RUN]).races;
+
+    expect(race.finishT).toBe(getTrackTime(2005));
+  });
+
   test('detects two races with 25-minute beats that six minutes separate', () => {
     expect(listRaceOffsetsS(reportSteps([...LONG_LAP, ...buildWaiting(6), ...LONG_LAP]))).toEqual([
       [0, 2550],

@@ -5,8 +5,8 @@ import { getTrackRange, isMostlyWithin, subtractRange } from '../track/timeRange
 import { joinRuns, sliceByTime } from '../track/timeSeries';
 import type { TimeRange } from '../track/types';
 import { detectFinishT, detectRaces, excludeWarmUps } from './detectRaces';
-import { foldTrack, type FoldedPoint } from './foldedTrack';
-import { measureRounding } from './measureRounding';
+import { foldTrack, splitAtTows, type FoldedPoint } from './foldedTrack';
+import { measureRoundings } from './measureRounding';
 import { resolveMarksInSteps } from './resolveMarks';
 import type { RaceInput, RaceRecord, ResolvedRace, SharedRace } from './types';
 
@@ -57,9 +57,9 @@ function resolveDetectedStart(
     : { gunT: startT, line: null };
 }
 
-function resolveSharedRace(samples: Sample[], race: SharedRace): ResolvedRace {
-  const marks = race.marks.map((mark) => ({ ...mark, rounding: measureRounding(samples, mark.t) }));
-  return { ...race, timeRange: getTimeRange(race), marks };
+function* resolveSharedRace(samples: Sample[], race: SharedRace): Steps<ResolvedRace> {
+  const timeRange = getTimeRange(race);
+  return { ...race, timeRange, marks: yield* measureRoundings(samples, timeRange, race.marks) };
 }
 
 /**
@@ -68,7 +68,9 @@ function resolveSharedRace(samples: Sample[], race: SharedRace): ResolvedRace {
  */
 export function* resolveRacesInSteps(samples: Sample[], input: RaceInput): Steps<ResolvedRace[]> {
   if (samples.length === 0) return [];
-  if (input.sharedRaces) return input.sharedRaces.map((race) => resolveSharedRace(samples, race));
+  if (input.sharedRaces) {
+    return yield* runInSequence(input.sharedRaces.map((race) => resolveSharedRace(samples, race)));
+  }
   const { races = [], dismissedRaces = [], markCorrections } = input;
   const trackRange = getTrackRange(samples);
   const points = foldTrack(samples);
@@ -85,7 +87,8 @@ export function* resolveRacesInSteps(samples: Sample[], input: RaceInput): Steps
   const detectedRanges = yield* runInSequence(
     recordedRanges
       .reduce(subtractRange, [trackRange])
-      .map((range) => detectRaces(sliceByTime(points, range))),
+      .flatMap((range) => splitAtTows(sliceByTime(points, range)))
+      .map(detectRaces),
   );
   const detectedRaces = excludeWarmUps(detectedRanges.flat(), recordedRanges, trackRange.endT)
     .filter((range) => !dismissedRaces.some((dismissed) => isMostlyWithin(range, dismissed)))

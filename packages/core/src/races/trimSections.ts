@@ -99,7 +99,7 @@ function findWaitEnd({ points, start, end }: Section): FoldedPoint | undefined {
   const maxProgressM = MAX_WAITING_VMG_RATIO * vmgMPerMs * MIN_SEQUENCE_DURATION_MS;
   return points.findLast(({ t, upwindM, calmMs }) => {
     const index = findIndexAtOrAfter(points, t - MIN_SEQUENCE_DURATION_MS) - 1;
-    if (index < 0 || points[index].calmMs < calmMs) return false;
+    if (index < 0 || calmMs - points[index].calmMs > MIN_SEQUENCE_DURATION_MS / 2) return false;
     return upwindM - points[index].upwindM < maxProgressM;
   });
 }

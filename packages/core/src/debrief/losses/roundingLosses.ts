@@ -1,15 +1,9 @@
 import type { Leg } from '../../legs/types';
-import { ROUNDING_WINDOW_S } from '../../races/measureRounding';
-import type { Mark } from '../../races/types';
+import { listRoundingRanges } from '../../races/measureRounding';
 import type { RaceReport } from '../../report/types';
-import type { TimeRange } from '../../track/types';
 import type { LossKind } from '../causes';
 import type { LossEvent } from '../types';
 import { compareWithBetterHalf, type MeasuredEvent } from './costs';
-
-export function getRoundingRange({ t }: Mark): TimeRange {
-  return { startT: t - ROUNDING_WINDOW_S * 1000, endT: t + ROUNDING_WINDOW_S * 1000 };
-}
 
 function classifyRounding(leg: Leg, nextLeg: Leg | undefined): LossKind {
   if (leg.name.kind === 'beat') return 'windwardRounding';
@@ -18,13 +12,16 @@ function classifyRounding(leg: Leg, nextLeg: Leg | undefined): LossKind {
     : 'wingRounding';
 }
 
-function listRoundings({ marks, legs }: RaceReport): MeasuredEvent[] {
+function listRoundings(race: RaceReport): MeasuredEvent[] {
+  const { marks, legs } = race;
+  const roundingRanges = listRoundingRanges(race);
   return legs.flatMap((leg, index) => {
     const mark = marks.find(({ t }) => t === leg.endT);
     if (!mark?.rounding) return [];
     const { lostM, lostS } = mark.rounding;
     const kind = classifyRounding(leg, legs.at(index + 1));
-    return { kind, legIndex: leg.index, t: mark.t, ...getRoundingRange(mark), lostM, lostS };
+    const roundingRange = roundingRanges[marks.indexOf(mark)];
+    return { kind, legIndex: leg.index, t: mark.t, ...roundingRange, lostM, lostS };
   });
 }
 
