@@ -8,7 +8,7 @@ import type { MeasuredTurn } from '../manoeuvres/types';
 import { createPolarLookup } from '../polar/createPolarLookup';
 import { excludeStopsAndDrives, excludeTowsAndMotoring } from '../races/excludedPeriods';
 import { assignContexts } from '../races/manoeuvreContext';
-import { resolveRacesInSteps, selectRacingSamples } from '../races/resolveRaces';
+import { resolveRacesInSteps } from '../races/resolveRaces';
 import type { ExcludedPeriod } from '../races/types';
 import type { RaceReport } from '../report/types';
 import { createStartReport } from '../start/startReport';
@@ -77,34 +77,33 @@ export function* analyzeSessionInSteps(input: SessionInput): Steps<SessionAnalys
 
   const legs =
     resolvedRaces.length > 0
-      ? createRaceLegs(samples, resolvedRaces)
-      : createAngleLegs(samples, selectSailingRuns(segments));
+      ? yield* createRaceLegs(samples, resolvedRaces)
+      : yield* createAngleLegs(samples, selectSailingRuns(segments));
   yield;
 
   const manoeuvres = assignContexts(turns, resolvedRaces);
   const course = { samples, legs, manoeuvres };
   const marks = resolvedRaces.flatMap((race) => race.marks);
   const beats = measureBeats(course);
+  yield;
   const laylines = calculateLaylines(course, beats, marks, windOrigin);
+  yield;
   const shifts = analyzeBeatShifts(course, windOrigin);
   yield;
 
-  const races: RaceReport[] = [];
-  for (const race of resolvedRaces) {
-    races.push({
-      ...race,
-      start: createStartReport({ ...race, samples, bowOffsetM: input.bowOffsetM }),
-      legs: legs.filter(({ raceNumber }) => raceNumber === race.number),
-      summary: yield* summarizeSamples(selectRacingSamples(samples, [race]), windOrigin),
-    });
-  }
-  const summary = yield* summarizeSamples(samples, windOrigin, selectRacingSamples(samples, races));
+  const { summary, raceSummaries } = yield* summarizeSamples(samples, resolvedRaces, windOrigin);
+  const races = resolvedRaces.map((race, index): RaceReport => ({
+    ...race,
+    start: createStartReport({ ...race, samples, bowOffsetM: input.bowOffsetM }),
+    legs: legs.filter(({ raceNumber }) => raceNumber === race.number),
+    summary: raceSummaries[index],
+  }));
   yield;
 
   const raceRanges = races.map(({ timeRange }) => timeRange);
   const report = {
     ...summary,
-    vertices: createVertices(samples, raceRanges, excludedPeriods),
+    vertices: yield* createVertices(samples, raceRanges, excludedPeriods),
     excludedPeriods,
     races,
     legs,

@@ -1,5 +1,6 @@
 import { calculateMean, clampValue } from '../math';
 import type { HeelTrimPoint } from '../report/types';
+import { mapInSteps, type Steps } from '../steps/runToCompletion';
 import type { Sample } from '../track/sample';
 import { sliceByTime } from '../track/timeSeries';
 import type { TimeRange } from '../track/types';
@@ -30,9 +31,10 @@ function calculateHeelDeg(samples: Sample[]): number | null {
   return signedDeg < 0 ? -magnitudeDeg : magnitudeDeg;
 }
 
-export function createHeelTrimSeries(samples: Sample[]): HeelTrimPoint[] {
+export function* createHeelTrimSeries(samples: Sample[]): Steps<HeelTrimPoint[]> {
+  yield;
   if (samples.every(({ heelDeg, pitchDeg }) => heelDeg === null && pitchDeg === null)) return [];
-  return createChartIntervals(samples).map((interval) => {
+  return yield* mapInSteps(createChartIntervals(samples), (interval) => {
     const intervalSamples = sliceByTime(samples, interval);
     return {
       t: interval.t,

@@ -1,46 +1,91 @@
-import { max } from 'simple-statistics';
-
-import { calculatePointOfSailStatistics, calculateStatistics } from '../legs/statistics';
+import {
+  calculateOverallStatistics,
+  calculatePointOfSailStatistics,
+  sumSailingSamples,
+  type SailingSums,
+} from '../legs/statistics';
+import { findMaxBy } from '../math';
+import { selectRacingSamples } from '../races/resolveRaces';
+import type { ResolvedRace } from '../races/types';
 import type { PeriodSummary, SessionTotals } from '../report/types';
-import type { Steps } from '../steps/runToCompletion';
-import { smoothSpeedsKn } from '../track/means';
+import { mapBatchesInSteps, type Steps } from '../steps/runToCompletion';
 import type { Sample } from '../track/sample';
-import { joinRuns, splitSegments } from '../track/timeSeries';
-import { SMOOTHING_WINDOW_S } from '../track/velocity';
+import { findRangeAt, getTrackRange } from '../track/timeRanges';
+import { sliceByTime, splitAtRanges } from '../track/timeSeries';
 import { summarizeWind } from '../wind/summarizeWind';
 import type { WindOrigin } from '../wind/types';
 import { createHeelTrimSeries } from './heelTrimSeries';
 
-function* calculateTotals(samples: Sample[]): Steps<SessionTotals> {
-  const sailingSamples = samples.filter(({ isSailing }) => isSailing);
-  const { durationS, distanceNm, avgSog, avgPctPolar } = calculateStatistics(sailingSamples);
-  yield;
-  const speedsKn = joinRuns(
-    splitSegments(sailingSamples).map((segment) => smoothSpeedsKn(segment, SMOOTHING_WINDOW_S)),
-  );
-  const maxSogKn = avgSog === null ? null : max(speedsKn);
+/** Consecutive samples, from `t` on, that are all in one race or all outside every race. */
+interface SampleBatch extends SailingSums {
+  t: number;
+  fastestSample: Sample;
+}
+
+function findFastestSample(samples: Sample[]): Sample {
+  return findMaxBy(samples, (sample) => (sample.isSailing ? sample.smoothedSogKn : -Infinity));
+}
+
+function createBatch(samples: Sample[]): SampleBatch {
   return {
-    pointCount: samples.length,
+    ...sumSailingSamples(samples),
+    t: samples[0].t,
+    fastestSample: findFastestSample(samples),
+  };
+}
+
+function calculateTotals(batches: SampleBatch[], pointCount: number): SessionTotals {
+  const { durationS, distanceNm, avgSog, avgPctPolar } = calculateOverallStatistics(batches);
+  const fastestSample =
+    avgSog === null ? null : findFastestSample(batches.map((batch) => batch.fastestSample));
+  return {
+    pointCount,
     durationS,
     distanceNm,
     avgSogKn: avgSog,
-    maxSogKn,
-    maxSogT: maxSogKn === null ? null : sailingSamples[speedsKn.indexOf(maxSogKn)].t,
+    maxSogKn: fastestSample?.smoothedSogKn ?? null,
+    maxSogT: fastestSample?.t ?? null,
     avgPctPolar,
   };
 }
 
-/** Summarises a whole session or one race. The points of sail count only `racingSamples`. */
+/**
+ * Summarises a session and each of its races, from one pass over the samples. If the session has
+ * races, its points of sail count only those.
+ */
 export function* summarizeSamples(
-  samples: Sample[],
+  allSamples: Sample[],
+  races: ResolvedRace[],
   windOrigin: WindOrigin,
-  racingSamples = samples,
-): Steps<PeriodSummary> {
-  const totals = yield* calculateTotals(samples);
-  yield;
-  const pointsOfSail = calculatePointOfSailStatistics(racingSamples);
-  yield;
-  const heelTrimSeries = createHeelTrimSeries(samples);
-  yield;
-  return { totals, ...summarizeWind(samples, windOrigin), pointsOfSail, heelTrimSeries };
+): Steps<{ summary: PeriodSummary; raceSummaries: PeriodSummary[] }> {
+  function* summarizePeriod(
+    samples: Sample[],
+    batches: SampleBatch[],
+    racingBatches = batches,
+  ): Steps<PeriodSummary> {
+    yield;
+    return {
+      totals: calculateTotals(batches, samples.length),
+      ...summarizeWind(samples, windOrigin),
+      pointsOfSail: calculatePointOfSailStatistics(racingBatches),
+      heelTrimSeries: yield* createHeelTrimSeries(samples),
+    };
+  }
+
+  const samplesByRace = races.map((race) => selectRacingSamples(allSamples, [race]));
+  const raceRanges = samplesByRace.filter(({ length }) => length > 0).map(getTrackRange);
+  const allBatches: SampleBatch[] = [];
+  for (const run of splitAtRanges(allSamples, raceRanges)) {
+    allBatches.push(...(yield* mapBatchesInSteps(run, createBatch)));
+  }
+
+  const raceSummaries: PeriodSummary[] = [];
+  for (const samples of samplesByRace) {
+    const batches = samples.length > 0 ? sliceByTime(allBatches, getTrackRange(samples)) : [];
+    raceSummaries.push(yield* summarizePeriod(samples, batches));
+  }
+  const racingBatches = allBatches.filter(
+    ({ t }) => races.length === 0 || findRangeAt(raceRanges, t),
+  );
+  return { summary: yield* summarizePeriod(allSamples, allBatches, racingBatches), raceSummaries };
 }

@@ -2,6 +2,7 @@ import { sum } from 'simple-statistics';
 
 import { WeightedMean } from '../math';
 import type { TrackVertex } from '../report/types';
+import { mapInSteps, type Steps } from '../steps/runToCompletion';
 import type { Sample } from '../track/sample';
 import { simplifyTrack } from '../track/simplifyTrack';
 import { findRangeAt } from '../track/timeRanges';
@@ -38,13 +39,13 @@ function selectVertexSamples(
 }
 
 /** Each vertex holds the mean speed and % polar of the line that ends at it. */
-export function createVertices(
+export function* createVertices(
   samples: Sample[],
   races: TimeRange[],
   excludedPeriods: TimeRange[],
-): TrackVertex[] {
+): Steps<TrackVertex[]> {
   let sampleIndex = 0;
-  return selectVertexSamples(samples, races, excludedPeriods).map((sample) => {
+  return yield* mapInSteps(selectVertexSamples(samples, races, excludedPeriods), (sample) => {
     const { t, lat, lon, segmentIndex, isSailing } = sample;
     const sog = new WeightedMean();
     const pctPolar = new WeightedMean();

@@ -16,16 +16,16 @@ export interface FleetMember {
 export function analyzeFleets(
   members: FleetMember[],
 ): { sessionIds: string[]; report: FleetReport }[] {
-  const sessions = members.map(({ sessionId, input }) => downsampleSession(sessionId, input));
+  const sessions = members.map(({ sessionId, input }) =>
+    runToCompletion(downsampleSession(sessionId, input)),
+  );
   return runToCompletion(planFleets(sessions)).map((plan) => {
     const measuredRaces = members
       .filter(({ sessionId }) => plan.sessionIds.includes(sessionId))
-      .flatMap(({ sessionId, input }) =>
-        measureMember(
-          sessionId,
-          analyzeSession({ ...input, ...selectFleetInput(plan, sessionId) }),
-        ),
-      );
+      .flatMap(({ sessionId, input }) => {
+        const analysis = analyzeSession({ ...input, ...selectFleetInput(plan, sessionId) });
+        return runToCompletion(measureMember(sessionId, analysis));
+      });
     return { sessionIds: plan.sessionIds, report: createFleetReport(plan, measuredRaces) };
   });
 }

@@ -2,7 +2,7 @@ import type { SessionInput } from '../analysis/types';
 import { excludeStopsAndDrives } from '../races/excludedPeriods';
 import { ITEMS_PER_STEP, type Steps } from '../steps/runToCompletion';
 import type { Sample } from '../track/sample';
-import { createSampleSegments, createSampleSegmentsInSteps } from '../track/samples';
+import { createSampleSegmentsInSteps } from '../track/samples';
 import { joinRuns } from '../track/timeSeries';
 import { assignWind } from '../wind/assignWind';
 import type { FleetTrack } from './types';
@@ -32,14 +32,12 @@ function downsampleSeries<Item extends { t: number; segmentIndex: number }>(
   );
 }
 
-export function downsampleSession(
+export function* downsampleSession(
   sessionId: string,
   { trackPoints, ...input }: SessionInput,
-): DownsampledSession {
-  const segments = createSampleSegments(
-    downsampleSeries(trackPoints, PLANNING_INTERVAL_MS),
-    'course',
-  );
+): Steps<DownsampledSession> {
+  const points = downsampleSeries(trackPoints, PLANNING_INTERVAL_MS);
+  const segments = yield* createSampleSegmentsInSteps(points, 'course');
   const samples = joinRuns(segments);
   excludeStopsAndDrives(samples, input);
   return { sessionId, input, segments, samples };

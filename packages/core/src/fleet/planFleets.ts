@@ -54,7 +54,7 @@ function* createPlan(
   return {
     sessionIds,
     windSeries,
-    races: createPlannedRaces(races, projection),
+    races: yield* createPlannedRaces(races, projection),
     firstLegRetirementIds: races.map((race) =>
       listFirstLegRetirements(race, boats, races).map(({ sessionId }) => sessionId),
     ),

@@ -2,9 +2,10 @@ import { modeFast } from 'simple-statistics';
 
 import type { LocalProjection } from '../geometry';
 import { createRaceLegs } from '../legs/createLegs';
-import { resolveMarks } from '../races/resolveMarks';
+import { resolveMarksInSteps } from '../races/resolveMarks';
 import { resolveRaces } from '../races/resolveRaces';
 import type { LegKind } from '../races/types';
+import { runInSequence, type Steps } from '../steps/runToCompletion';
 import { isRaceRecorded, haveCommonBoat } from './course/findFleetRaces';
 import type { FoundRace, TimedEntry } from './course/types';
 import type { PlannedEntry } from './types';
@@ -12,17 +13,17 @@ import type { PlannedEntry } from './types';
 /** A leg's kind is the most common one among this many boats. */
 const NAMING_BOAT_COUNT = 3;
 
-function createPlannedEntry(
+function* createPlannedEntry(
   race: FoundRace,
   { boat, ownRace, passes, endT }: TimedEntry,
   number: number,
   { unproject }: LocalProjection,
-): PlannedEntry {
+): Steps<PlannedEntry> {
   const { gunT, course, entries } = race;
   const { sessionId, samples, input } = boat;
   const { markCorrections = [] } = input;
   if (ownRace && course.length === 0) {
-    const marks = resolveMarks(samples, ownRace.timeRange, markCorrections);
+    const marks = yield* resolveMarksInSteps(samples, ownRace.timeRange, markCorrections);
     return {
       sessionId,
       race: { ...ownRace, number, marks },
@@ -63,16 +64,14 @@ function createPlannedEntry(
 }
 
 /** `planned` is indexed like `entries`. */
-function selectLegKinds(entries: TimedEntry[], planned: PlannedEntry[]): LegKind[] {
+function* selectLegKinds(entries: TimedEntry[], planned: PlannedEntry[]): Steps<LegKind[]> {
   const length = Math.max(...planned.map(({ legEndTs }) => legEndTs.length));
   const kindLists = Array.from({ length }, (): LegKind[] => []);
   for (const [index, { race, legEndTs }] of planned.entries()) {
     if (kindLists.every((kinds) => kinds.length >= NAMING_BOAT_COUNT)) break;
     const { samples } = entries[index].boat;
-    for (const { endT, name } of createRaceLegs(
-      samples,
-      resolveRaces(samples, { sharedRaces: [race] }),
-    )) {
+    const resolvedRaces = resolveRaces(samples, { sharedRaces: [race] });
+    for (const { endT, name } of yield* createRaceLegs(samples, resolvedRaces)) {
       kindLists[legEndTs.indexOf(endT)]?.push(name.kind);
     }
   }
@@ -80,19 +79,21 @@ function selectLegKinds(entries: TimedEntry[], planned: PlannedEntry[]): LegKind
 }
 
 /** Returns each boat's part in each of `races`. A race is numbered after those that its boats sailed. */
-export function createPlannedRaces(
+export function* createPlannedRaces(
   races: FoundRace[],
   projection: LocalProjection,
-): PlannedEntry[][] {
+): Steps<PlannedEntry[][]> {
   const numbers: number[] = [];
-  return races.map((race) => {
+  const plannedRaces: PlannedEntry[][] = [];
+  for (const race of races) {
     const number =
       1 + Math.max(0, ...numbers.filter((_, index) => haveCommonBoat(race, races[index])));
     numbers.push(number);
-    const planned = race.entries.map((entry) =>
-      createPlannedEntry(race, entry, number, projection),
+    const planned = yield* runInSequence(
+      race.entries.map((entry) => createPlannedEntry(race, entry, number, projection)),
     );
-    const legKinds = selectLegKinds(race.entries, planned);
-    return planned.map((entry) => ({ ...entry, race: { ...entry.race, legKinds } }));
-  });
+    const legKinds = yield* selectLegKinds(race.entries, planned);
+    plannedRaces.push(planned.map((entry) => ({ ...entry, race: { ...entry.race, legKinds } })));
+  }
+  return plannedRaces;
 }

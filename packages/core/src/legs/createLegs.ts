@@ -1,5 +1,6 @@
 import { MAX_BROAD_REACH_TWA_DEG } from '../races/sections';
 import type { LegKind, ResolvedRace } from '../races/types';
+import { mapInSteps, runInSequence, type Steps } from '../steps/runToCompletion';
 import type { Sample } from '../track/sample';
 import { sliceByTime } from '../track/timeSeries';
 import type { TimeRange } from '../track/types';
@@ -39,13 +40,13 @@ function classifyKind(type: PointOfSail, avgTwaDeg: number, samples: Sample[]): 
 }
 
 /** A range without a wind direction gives no leg. */
-function measureLegs(
+function* measureLegs(
   samples: Sample[],
   ranges: LegRange[],
   raceNumber: number | null,
-): Omit<Leg, 'index'>[] {
+): Steps<Omit<Leg, 'index'>[]> {
   const countsByKind = { beat: 0, reach: 0, run: 0 };
-  return ranges.flatMap(({ kind: sharedKind, ...range }) => {
+  const legs = yield* mapInSteps(ranges, ({ kind: sharedKind, ...range }) => {
     // The sample at `startT` covers the time before the leg.
     const legSamples = sliceByTime(samples, range).filter(
       ({ t, isSailing }) => isSailing && t > range.startT,
@@ -68,21 +69,22 @@ function measureLegs(
       ...(kind === 'reach' && NO_VMG_TARGETS),
     };
   });
+  return legs.flat();
 }
 
 /** Returns the legs from mark to mark, with indexes that count through all of `races`. */
-export function createRaceLegs(samples: Sample[], races: ResolvedRace[]): Leg[] {
-  return races
-    .flatMap((race) => measureLegs(samples, listMarkToMarkRanges(race), race.number))
-    .map((leg, index) => ({ index, ...leg }));
+export function* createRaceLegs(samples: Sample[], races: ResolvedRace[]): Steps<Leg[]> {
+  const legsByRace = yield* runInSequence(
+    races.map((race) => measureLegs(samples, listMarkToMarkRanges(race), race.number)),
+  );
+  return legsByRace.flat().map((leg, index) => ({ index, ...leg }));
 }
 
 /** Returns the legs of a session without races, which the wind angle alone gives. */
-export function createAngleLegs(samples: Sample[], sailingRuns: Sample[][]): Leg[] {
-  return measureLegs(samples, classifyLegs(sailingRuns), null).map((leg, index) => ({
-    index,
-    ...leg,
-  }));
+export function* createAngleLegs(samples: Sample[], sailingRuns: Sample[][]): Steps<Leg[]> {
+  const ranges = classifyLegs(sailingRuns);
+  yield;
+  return (yield* measureLegs(samples, ranges, null)).map((leg, index) => ({ index, ...leg }));
 }
 
 /** `legs` may be those of one race, whose first index need not be 0. */

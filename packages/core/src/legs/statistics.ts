@@ -94,9 +94,11 @@ function sumSamples(samples: readonly Sample[]): Sums {
   return sums;
 }
 
-function addSums(first: Sums, second: Sums): Sums {
-  const sums = { ...first };
-  for (const key of Object.keys(sums) as (keyof Sums)[]) sums[key] += second[key];
+function addSums(parts: Sums[]): Sums {
+  const sums = { ...EMPTY_SUMS };
+  for (const key of Object.keys(sums) as (keyof Sums)[]) {
+    for (const part of parts) sums[key] += part[key];
+  }
   return sums;
 }
 
@@ -138,31 +140,64 @@ export function calculateStatistics(samples: readonly Sample[]): SailingStatisti
   return createStatistics(sumSamples(samples));
 }
 
-type SamplesBySide = Record<TackSide, Sample[]>;
+type BySide<Value> = Record<TackSide, Value>;
 
-function calculateStatisticsBySide(samples: SamplesBySide): PointOfSailStatistics[PointOfSail] {
-  const port = sumSamples(samples.port);
-  const starboard = sumSamples(samples.starboard);
-  return {
-    port: createStatistics(port),
-    starboard: createStatistics(starboard),
-    both: createStatistics(addSums(port, starboard)),
-  };
+/** The sums of a part of a track. Parts are added, so that a race and its session share them. */
+export interface SailingSums {
+  steady: Record<PointOfSail, BySide<Sums>>;
+  /** The sailing samples that are in a turn, are stopped or have no wind angle. */
+  other: Sums;
 }
 
-export function calculatePointOfSailStatistics(samples: Sample[]): PointOfSailStatistics {
-  const groups: Record<PointOfSail, SamplesBySide> = {
+export function sumSailingSamples(samples: Sample[]): SailingSums {
+  const steadySamples: Record<PointOfSail, BySide<Sample[]>> = {
     upwind: { port: [], starboard: [] },
     reach: { port: [], starboard: [] },
     downwind: { port: [], starboard: [] },
   };
+  const otherSamples: Sample[] = [];
   for (const sample of samples) {
-    if (!sample.isSteady || sample.twaDeg === null) continue;
-    groups[classifyPointOfSail(sample.twaDeg)][classifyTackSide(sample.twaDeg)].push(sample);
+    const { twaDeg } = sample;
+    if (sample.isSteady && twaDeg !== null) {
+      steadySamples[classifyPointOfSail(twaDeg)][classifyTackSide(twaDeg)].push(sample);
+    } else if (sample.isSailing) {
+      otherSamples.push(sample);
+    }
   }
+  const sumSides = ({ port, starboard }: BySide<Sample[]>): BySide<Sums> => ({
+    port: sumSamples(port),
+    starboard: sumSamples(starboard),
+  });
+  const { upwind, reach, downwind } = steadySamples;
   return {
-    upwind: calculateStatisticsBySide(groups.upwind),
-    reach: calculateStatisticsBySide(groups.reach),
-    downwind: calculateStatisticsBySide(groups.downwind),
+    steady: { upwind: sumSides(upwind), reach: sumSides(reach), downwind: sumSides(downwind) },
+    other: sumSamples(otherSamples),
+  };
+}
+
+/** Returns `calculateStatistics` of every sailing sample in `parts`. */
+export function calculateOverallStatistics(parts: SailingSums[]): SailingStatistics {
+  const allSums = parts.flatMap(({ steady, other }) => [
+    ...Object.values(steady).flatMap(({ port, starboard }) => [port, starboard]),
+    other,
+  ]);
+  return createStatistics(addSums(allSums));
+}
+
+export function calculatePointOfSailStatistics(parts: SailingSums[]): PointOfSailStatistics {
+  function calculateBySide(pointOfSail: PointOfSail): PointOfSailStatistics[PointOfSail] {
+    const port = addSums(parts.map(({ steady }) => steady[pointOfSail].port));
+    const starboard = addSums(parts.map(({ steady }) => steady[pointOfSail].starboard));
+    return {
+      port: createStatistics(port),
+      starboard: createStatistics(starboard),
+      both: createStatistics(addSums([port, starboard])),
+    };
+  }
+
+  return {
+    upwind: calculateBySide('upwind'),
+    reach: calculateBySide('reach'),
+    downwind: calculateBySide('downwind'),
   };
 }

@@ -13,7 +13,8 @@ export function encodeColumn<Field extends string>(
   let previousScaledValue = 0;
   return rows.map((row) => {
     const value = row[field];
-    if (value === null) return null;
+    // A NaN would make every later difference NaN.
+    if (value === null || Number.isNaN(value)) return null;
     const delta = Math.round(value * scale) - previousScaledValue;
     previousScaledValue += delta;
     return delta;

@@ -117,7 +117,9 @@ export function splitByDuration<Item extends Timed>(
   let startIndex = 0;
   while (startIndex < items.length) {
     const endT = items[startIndex].t + durationS * 1000;
-    let endIndex = startIndex + 1;
+    // At a constant rate every run has the same length, so the search starts there if it can.
+    const likelyEndIndex = startIndex + (runs.at(-1)?.length ?? 1);
+    let endIndex = items[likelyEndIndex - 1]?.t < endT ? likelyEndIndex : startIndex + 1;
     while (endIndex < items.length && items[endIndex].t < endT) endIndex += 1;
     runs.push(items.slice(startIndex, endIndex));
     startIndex = endIndex;

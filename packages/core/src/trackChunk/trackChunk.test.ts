@@ -23,8 +23,8 @@ test('decodes the points that were encoded', () => {
   expect(decodeTrackChunk(encodeTrackChunk(trackPoints))).toEqual(trackPoints);
 });
 
-test('keeps an unknown value null between known values', () => {
-  const trackPoints = [5.43, null, 5.5].map((sogKn) => ({ ...TRACK_POINT, sogKn }));
+test.each([null, NaN])('decodes %p between known values as null', (unknownValue) => {
+  const trackPoints = [5.43, unknownValue, 5.5].map((sogKn) => ({ ...TRACK_POINT, sogKn }));
 
   const decodedPoints = decodeTrackChunk(encodeTrackChunk(trackPoints));
 

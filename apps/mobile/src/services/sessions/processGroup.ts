@@ -1,5 +1,6 @@
 import {
   createFleetReport,
+  mapInSteps,
   measureMember,
   planFleets,
   downsampleSession,
@@ -39,9 +40,8 @@ function* planGroup(repositories: Repositories, sessions: Session[]): Steps<Flee
     .sort((first, second) => second.editedAt - first.editedAt || (first.id < second.id ? -1 : 1));
   const downsampledSessions: DownsampledSession[] = [];
   for (const session of sortedSessions) {
-    downsampledSessions.push(
-      downsampleSession(session.id, yield* loadSessionInput(repositories, session)),
-    );
+    const input = yield* loadSessionInput(repositories, session);
+    downsampledSessions.push(yield* downsampleSession(session.id, input));
     yield downsampledSessions.length / sessions.length;
   }
   return yield* planFleets(downsampledSessions);
@@ -97,16 +97,22 @@ export async function processGroup(
       const analysis = await analyzer.loadAnalysis(session);
       const polar = repositories.polars.findActivePolar(session.boatId);
       const aggregates = await runWithYields(aggregateAnalysis(analysis, polar), clock);
-      if (repositories.sessions.getInputRevision(sessionIds) !== revision) return;
-
-      if (plans.length > 0) measuredRaces.push(...measureMember(session.id, analysis));
+      if (plans.length > 0) {
+        measuredRaces.push(...(await runWithYields(measureMember(session.id, analysis), clock)));
+      }
       // One transaction, so that process death never leaves a processed fleet without its report.
       const completedPlans = index === queue.length - 1 ? plans : [];
+      const reports = await runWithYields(
+        mapInSteps(completedPlans, (plan) => createFleetReport(plan, measuredRaces)),
+        clock,
+      );
+      if (repositories.sessions.getInputRevision(sessionIds) !== revision) return;
+
       repositories.runTransaction(() => {
         saveSessionAnalysis(repositories, session, analysis.report, aggregates);
-        for (const plan of completedPlans) {
-          repositories.fleets.saveReport(plan, createFleetReport(plan, measuredRaces));
-        }
+        completedPlans.forEach((plan, planIndex) =>
+          repositories.fleets.saveReport(plan, reports[planIndex]),
+        );
       });
     }
   } catch (error) {

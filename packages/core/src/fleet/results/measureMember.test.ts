@@ -3,6 +3,7 @@ import { buildTrack, NORTHERLY_WIND } from '@test/support/buildTrack';
 import { joinBoards } from '@test/support/reviewSteps';
 
 import { analyzeSession } from '../../analysis/analyzeSession';
+import { runToCompletion } from '../../steps/runToCompletion';
 import { measureMember } from './measureMember';
 
 test('does not offset one tack’s loss with another’s gain', () => {
@@ -17,5 +18,7 @@ test('does not offset one tack’s loss with another’s gain', () => {
   firstTack.distanceLostM = 10;
   secondTack.distanceLostM = -10;
 
-  expect(measureMember('session-1', analysis)[0].legs[0].manoeuvreLossS).toBeCloseTo(5, 0);
+  const [race] = runToCompletion(measureMember('session-1', analysis));
+
+  expect(race.legs[0].manoeuvreLossS).toBeCloseTo(5, 0);
 });

@@ -11,6 +11,7 @@ import { listMarkToMarkRanges } from '../../legs/createLegs';
 import type { Leg } from '../../legs/types';
 import type { Manoeuvre } from '../../manoeuvres/types';
 import { clampValue } from '../../math';
+import { mapInSteps, type Steps } from '../../steps/runToCompletion';
 import type { Sample } from '../../track/sample';
 import { getDurationMs, sliceAround, sliceByTime, splitSegments } from '../../track/timeSeries';
 import type { TimeRange } from '../../track/types';
@@ -100,12 +101,19 @@ function measureLeg({ report, samples }: SessionAnalysis, range: TimeRange): Mea
 }
 
 /** Extracts the input of `createFleetReport` from `analysis`, so that its samples can be freed. */
-export function measureMember(sessionId: string, analysis: SessionAnalysis): MeasuredRace[] {
-  return analysis.report.races.map((race) => ({
-    sessionId,
-    gunT: race.gunT,
-    startSamples: sliceAround(analysis.samples, race.gunT, ...START_WINDOW_S),
-    bowOffsetM: race.start?.bowOffsetM ?? 0,
-    legs: listMarkToMarkRanges(race).map((range) => measureLeg(analysis, range)),
-  }));
+export function* measureMember(
+  sessionId: string,
+  analysis: SessionAnalysis,
+): Steps<MeasuredRace[]> {
+  const races: MeasuredRace[] = [];
+  for (const race of analysis.report.races) {
+    races.push({
+      sessionId,
+      gunT: race.gunT,
+      startSamples: sliceAround(analysis.samples, race.gunT, ...START_WINDOW_S),
+      bowOffsetM: race.start?.bowOffsetM ?? 0,
+      legs: yield* mapInSteps(listMarkToMarkRanges(race), (range) => measureLeg(analysis, range)),
+    });
+  }
+  return races;
 }
