@@ -37,5 +37,5 @@ test('check 7: the session shows % polar once the import is saved', async () => 
   await pressControl('Save');
   await act(async () => router.back());
 
-  expect(await screen.findByLabelText('Polar speed, 90 per cent')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('% polar, 90 per cent')).toBeOnTheScreen();
 });

@@ -46,7 +46,7 @@ describe('values', () => {
 
     expect(screen.getByLabelText('Speed over ground, 5.8 knots')).toBeOnTheScreen();
     expect(screen.getByLabelText('VMG, 4.44 knots upwind')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Polar speed, 100 per cent')).toBeOnTheScreen();
+    expect(screen.getByLabelText('% polar, 100 per cent')).toBeOnTheScreen();
     expect(screen.getByLabelText('Heading, 040 degrees')).toBeOnTheScreen();
   });
 
@@ -80,12 +80,12 @@ describe('values', () => {
   test('a target outside the polar is marked as estimated', async () => {
     await openLiveSession({ twsBins: [12], twaBins: [52, 90], targets: [[6], [7]] });
 
-    expect(screen.getByLabelText(/^Polar speed, \d+ per cent estimated$/)).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^% polar, \d+ per cent estimated$/)).toBeOnTheScreen();
   });
 
   test('a fix re-renders only the cells whose text changed', async () => {
     const { phone } = await openLiveSession(SIMULATOR_POLAR);
-    const names = ['Speed over ground', 'VMG', 'Polar speed', 'Heading', 'Pause', 'Next page'];
+    const names = ['Speed over ground', 'VMG', '% polar', 'Heading', 'Pause', 'Next page'];
     // Each render of a component gives its host view a new props object.
     const getProps = (name: string) => screen.getByLabelText(new RegExp(`^${name}`)).props;
     const previousProps = names.map(getProps);

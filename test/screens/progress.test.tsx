@@ -82,7 +82,7 @@ test('charts % polar in the band that has the most sessions', async () => {
   await openProgress([7, 9, 8]);
 
   expect(
-    screen.getByLabelText(/Polar speed over time in 10–14 kn. Latest 80, best 90/),
+    screen.getByLabelText(/% polar over time in 10–14 kn. Latest 80, best 90/),
   ).toBeOnTheScreen();
 });
 

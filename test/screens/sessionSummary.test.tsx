@@ -116,7 +116,7 @@ describe('actions', () => {
     await pressAction('Change boat');
     await pressControl(/Tern/, 'radio');
 
-    expect(await screen.findByLabelText(/^Polar speed, \d+ per cent/)).toBeOnTheScreen();
+    expect(await screen.findByLabelText(/^% polar, \d+ per cent/)).toBeOnTheScreen();
   });
 
   test('Change boat moves the session to an added boat', async () => {

@@ -29,13 +29,13 @@ interface BoatLabelProps {
 
 const FONT_SIZE = 11;
 /** On each side of the ellipsis. */
-const KEPT_CHARACTER_COUNT = 6;
+const VISIBLE_CHARACTER_COUNT = 6;
 
 /** Omits the middle of a long name, because boats' names often differ only at the end. */
 function abbreviateName(name: string): string {
   const characters = [...name];
-  const omittedCount = characters.length - 2 * KEPT_CHARACTER_COUNT;
-  if (omittedCount > 1) characters.splice(KEPT_CHARACTER_COUNT, omittedCount, '…');
+  const omittedCount = characters.length - 2 * VISIBLE_CHARACTER_COUNT;
+  if (omittedCount > 1) characters.splice(VISIBLE_CHARACTER_COUNT, omittedCount, '…');
   return characters.join('');
 }
 

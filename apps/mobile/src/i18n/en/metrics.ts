@@ -18,7 +18,7 @@ export const metrics = {
   stw: { label: 'STW', name: 'Speed through water' },
   cog: { label: 'COG', name: 'Course over ground' },
   vmg: { label: 'VMG', name: 'VMG', positive: 'upwind', negative: 'downwind' },
-  pctPolar: { label: 'Polar', name: 'Polar speed' },
+  pctPolar: { label: 'Polar', name: '% polar' },
   heading: { label: 'Heading', name: 'Heading' },
   heel: { label: 'Heel', name: 'Heel', positive: 'to starboard', negative: 'to port' },
   trim: { label: 'Trim', name: 'Trim', positive: 'bow up', negative: 'bow down' },

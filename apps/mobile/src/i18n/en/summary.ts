@@ -131,7 +131,7 @@ export const summary = {
     uncounted_other:
       '{{count}} turns in the list have a label, and are left out of the grades and averages.',
     ungraded:
-      'A turn marked – has GPS positions too far apart to grade it. Set your device to record every second.',
+      'A turn marked – has GPS positions too far apart to grade it, so the debrief estimates its cost from the speed that it lost. Set your device to record every second.',
     count: {
       tack_one: '{{count}} tack',
       tack_other: '{{count}} tacks',
@@ -184,6 +184,5 @@ export const summary = {
       downwind: 'Downwind on {{side}}',
       note: 'Steady sailing only. The two tacks were sailed at different times, so a difference may be the wind, the waves or the current.',
     },
-    side: { port: 'Port', starboard: 'Starboard' },
   },
 };

@@ -204,7 +204,8 @@ export const weather = {
       currentGain: 'Current gain',
       shiftGain: 'Shift gain',
       footnote:
-        'Tap a leg to draw it, and again for the whole track. Drift is how far the current moved you, and current gain the part of that along the leg. Shift gain is what you won or lost to windward in the wind shifts, on beats whose wind an instrument logged.',
+        'Tap a leg to draw it, and again for the whole track. Drift is how far the current moved you, and current gain the part of that along the leg.',
+      shiftGainFootnote: 'Shift gain is what you won or lost to windward in a beat’s wind shifts.',
     },
   },
   errors: {

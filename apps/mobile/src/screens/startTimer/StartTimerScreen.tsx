@@ -116,7 +116,8 @@ export function StartTimerScreen(): ReactElement {
         ref={scrollViewRef}
         contentContainerStyle={SCREEN_CONTENT_STYLE}
         keyboardShouldPersistTaps="handled"
-        stickyHeaderIndices={isTallWindow ? [0] : undefined}
+        // Always an array, so that a rotation does not remount the children and close a sheet.
+        stickyHeaderIndices={isTallWindow ? [0] : []}
       >
         <InstrumentFontScale>
           {isLandscape ? (

@@ -26,7 +26,7 @@ interface ReportListProps extends SummaryTabProps {
 type ReportListItem = 'tabBar' | 'tabPanel' | Manoeuvre;
 
 /** The tab bar's index among the list's children, where the list header is 0. */
-const STICKY_INDEXES = [1];
+const STICKY_HEADER_INDICES = [1];
 
 function isOutsideRace({ context }: Manoeuvre): boolean {
   return context === 'outsideRace' || context === 'preStart';
@@ -122,7 +122,7 @@ export function ReportList({
         </View>
       }
       // With large text the tab bar has several rows, and would cover much of the screen.
-      stickyHeaderIndices={isLargeText ? undefined : STICKY_INDEXES}
+      stickyHeaderIndices={isLargeText ? undefined : STICKY_HEADER_INDICES}
       windowSize={5}
       // Android clips by default, which detaches the map and the sticky tab bar.
       removeClippedSubviews={false}

@@ -35,7 +35,10 @@ export function DriftCard({ report, records }: DriftCardProps): ReactElement {
   );
   const selectedEntry = entries.find(({ leg }) => leg.index === selectedIndex);
   const shiftGainsM = new Map(report.shifts?.legGains.map((gain) => [gain.legIndex, gain.gainM]));
-  const columnKeys = COLUMN_KEYS.filter((key) => key !== 'shiftGain' || shiftGainsM.size > 0);
+  const hasShiftGains = shiftGainsM.size > 0;
+  const columnKeys = COLUMN_KEYS.filter((key) => key !== 'shiftGain' || hasShiftGains);
+  const footnotes = [t('weather.conditions.drift.footnote')];
+  if (hasShiftGains) footnotes.push(t('weather.conditions.drift.shiftGainFootnote'));
 
   const rows = entries.map(({ leg, drift }) => ({
     key: leg.index,
@@ -74,7 +77,7 @@ export function DriftCard({ report, records }: DriftCardProps): ReactElement {
             unit: 'metres',
           }))}
           rows={rows}
-          footnote={t('weather.conditions.drift.footnote')}
+          footnote={footnotes.join(' ')}
         />
       )}
     </MarineModelCard>
