@@ -77,7 +77,7 @@ describe('the production entry, after a recording with the screen locked', () =>
   test('lists the tacks', async () => {
     await pressControl('Manoeuvres', 'tab');
 
-    expect(await screen.findAllByRole('button', { name: /Tack \d to/ })).toHaveLength(4);
+    expect(await screen.findAllByRole('button', { name: /Tack (\d )?to/ })).toHaveLength(4);
   });
 
   test('has reported no error', () => {
