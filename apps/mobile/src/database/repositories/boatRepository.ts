@@ -16,7 +16,7 @@ export interface BoatRepository {
   findBoat(boatId: string): Boat | null;
   countSessions(boatId: string): { activeCount: number; deletedCount: number };
   insertBoat(boat: typeof boats.$inferInsert): void;
-  /** Setting `activePolarId` or `bowOffsetM` queues the boat's sessions for analysis. */
+  /** Setting `activePolarId` or `bowOffsetM` queues the boat's sessions for the processor. */
   updateBoat(boatId: string, changes: BoatChanges): void;
   /** Throws while the boat has sessions, including recently deleted ones. */
   deleteBoat(boatId: string): void;

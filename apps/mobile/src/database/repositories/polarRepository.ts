@@ -8,7 +8,7 @@ export interface PolarRepository {
   /** Ordered by name. */
   listPolars(boatId: string): Polar[];
   findActivePolar(boatId: string): Polar | null;
-  /** Inserts or updates. New targets in the active polar queue the boat's sessions for analysis. */
+  /** Inserts or updates. New targets in the active polar queue the boat's sessions for an update. */
   savePolar(polar: Polar): void;
   deletePolar(polarId: string): void;
   /** Null while the session waits for analysis. */

@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { eq, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { EntityType } from '../schema';
@@ -13,6 +13,8 @@ interface SessionRecord {
 export interface SessionRecordRepository<Row extends SessionRecord> {
   /** Oldest first. */
   listRecords(sessionId: string): Row[];
+  /** Like `listRecords` for every session that has any, in one query. */
+  getRecordsBySession(): Map<string, Row[]>;
   /** Inserts the record, or replaces the one that has its id. */
   saveRecord(record: Row): void;
   deleteRecord(record: SessionRecord): void;
@@ -29,14 +31,27 @@ export function createSessionRecordRepository<Row extends SessionRecord>(
   { database, runTransaction, changeLog }: RepositoryContext,
   { table, orderColumns, entityType }: SessionRecordOptions,
 ): SessionRecordRepository<Row> {
+  function selectRecords(condition?: SQL): Row[] {
+    return database
+      .select()
+      .from(table)
+      .where(condition)
+      .orderBy(...orderColumns, table.id)
+      .all() as Row[];
+  }
+
   return {
-    listRecords: (sessionId) =>
-      database
-        .select()
-        .from(table)
-        .where(eq(table.sessionId, sessionId))
-        .orderBy(...orderColumns, table.id)
-        .all() as Row[],
+    listRecords: (sessionId) => selectRecords(eq(table.sessionId, sessionId)),
+
+    getRecordsBySession() {
+      const recordsBySession = new Map<string, Row[]>();
+      for (const record of selectRecords()) {
+        const records = recordsBySession.get(record.sessionId) ?? [];
+        records.push(record);
+        recordsBySession.set(record.sessionId, records);
+      }
+      return recordsBySession;
+    },
 
     saveRecord: (record) =>
       runTransaction(() => changeLog.saveEntity({ entityType, entityId: record.id }, record)),

@@ -23,9 +23,10 @@ export function CopyRigSettingsButton({
   const currentText = useWatch({ control: form.control, name: 'rigSettings' });
   const source = useQuery(
     ({ sessions, sessionNotes }) => {
+      const notesBySession = sessionNotes.getRecordsBySession();
       for (const other of sessions.listSessions(boatId)) {
         if (other.startedAt >= startedAt) continue;
-        const { rigSettings } = mergeNotes(sessionNotes.listRecords(other.id));
+        const { rigSettings } = mergeNotes(notesBySession.get(other.id) ?? []);
         if (rigSettings) return { rigSettings, startedAt: other.startedAt };
       }
       return null;
