@@ -84,7 +84,7 @@ export function SessionList({
     ({ boats, sessionNotes }) =>
       searchSessions(sessions, searchText, {
         boats: boats.listBoats(),
-        listNotes: sessionNotes.listRecords,
+        getNotesBySession: sessionNotes.getRecordsBySession,
       }),
     [searchText, ...sessions.map(({ id }) => id)],
   );

@@ -8,7 +8,7 @@ export interface SessionMatch {
 
 interface SearchSources {
   boats: Boat[];
-  listNotes(sessionId: string): SessionNote[];
+  getNotesBySession(): Map<string, SessionNote[]>;
 }
 
 const EXCERPT_WORD_COUNT = 10;
@@ -38,14 +38,15 @@ function createExcerpt(text: string, terms: string[]): string | undefined {
 export function searchSessions(
   sessions: Session[],
   searchText: string,
-  { boats, listNotes }: SearchSources,
+  { boats, getNotesBySession }: SearchSources,
 ): SessionMatch[] {
   const terms = normalizeText(searchText).split(/\s+/).filter(Boolean);
   if (terms.length === 0) return sessions.map((session) => ({ session }));
 
   const boatNames = new Map(boats.map(({ id, name }) => [id, name]));
+  const notesBySession = getNotesBySession();
   return sessions.flatMap((session) => {
-    const notes = listNotes(session.id);
+    const notes = notesBySession.get(session.id) ?? [];
     const texts = [session.name, boatNames.get(session.boatId), ...notes.map(({ text }) => text)];
     const searchedText = normalizeText(texts.join(' '));
     if (!terms.every((term) => searchedText.includes(term))) return [];
