@@ -43,6 +43,7 @@ function* detectSailing(
   samples: Sample[],
   input: SampleInput,
 ): Steps<Sailing> {
+  yield;
   const stopsAndDrives = excludeStopsAndDrives(samples, input);
   yield;
 

@@ -1,5 +1,6 @@
 import { countSpeeds, type LearningSample, type SpeedCounts } from '../polar/createPolarLearner';
 import { selectRacingSamples } from '../races';
+import { mapInSteps, runToCompletion, type Steps } from '../steps/runToCompletion';
 import type { Sample } from '../track/sample';
 import { joinRuns, sliceAround, splitByDuration } from '../track/timeSeries';
 import { calculateMeanWind, calculateMeanWinds } from '../wind/meanWind';
@@ -14,9 +15,9 @@ const WIND_HALF_WINDOW_S = 600;
  * A wind that follows the boat's own track takes sailing low and fast for a header, and so would
  * credit that speed to the usual angle. This measures each angle to the mean wind around it.
  */
-function measureAnglesToMeanWind(samples: Sample[]): LearningSample[] {
+function* measureAnglesToMeanWind(samples: Sample[]): Steps<LearningSample[]> {
   const winds = calculateMeanWinds(samples, WIND_INTERVAL_S);
-  const runs = splitByDuration(samples, WIND_INTERVAL_S).map((run) => {
+  const runs = yield* mapInSteps(splitByDuration(samples, WIND_INTERVAL_S), (run) => {
     const nearbyWinds = sliceAround(winds, run[0].t, -WIND_HALF_WINDOW_S, WIND_HALF_WINDOW_S);
     const { twdDeg } = calculateMeanWind(nearbyWinds);
     return run.map(({ t, sogKn, stwKn, twsKn, headingDeg, isSteady }) => {
@@ -29,8 +30,17 @@ function measureAnglesToMeanWind(samples: Sample[]): LearningSample[] {
 }
 
 /** Returns what a polar learns from a session's races, or from the whole of a session without any. */
-export function countSessionSpeeds({ report, samples }: SessionAnalysis): SpeedCounts {
+export function* countSessionSpeedsInSteps({
+  report,
+  samples,
+}: SessionAnalysis): Steps<SpeedCounts> {
   const racingSamples = selectRacingSamples(samples, report.races);
   const isWindFromTrack = report.wind?.source === 'track' || report.wind?.source === 'estimated';
-  return countSpeeds(isWindFromTrack ? measureAnglesToMeanWind(racingSamples) : racingSamples);
+  return countSpeeds(
+    isWindFromTrack ? yield* measureAnglesToMeanWind(racingSamples) : racingSamples,
+  );
+}
+
+export function countSessionSpeeds(analysis: SessionAnalysis): SpeedCounts {
+  return runToCompletion(countSessionSpeedsInSteps(analysis));
 }

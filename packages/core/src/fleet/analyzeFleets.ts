@@ -26,6 +26,9 @@ export function analyzeFleets(
         const analysis = analyzeSession({ ...input, ...selectFleetInput(plan, sessionId) });
         return runToCompletion(measureMember(sessionId, analysis));
       });
-    return { sessionIds: plan.sessionIds, report: createFleetReport(plan, measuredRaces) };
+    return {
+      sessionIds: plan.sessionIds,
+      report: runToCompletion(createFleetReport(plan, measuredRaces)),
+    };
   });
 }

@@ -21,9 +21,15 @@ export function calculateMean<Item>(
   items: readonly Item[],
   getValue: (item: Item) => number | null,
 ): number | null {
-  const weightedMean = new WeightedMean();
-  for (const item of items) weightedMean.add(getValue(item), 1);
-  return weightedMean.value;
+  let sum = 0;
+  let valueCount = 0;
+  for (let index = 0; index < items.length; index += 1) {
+    const value = getValue(items[index]);
+    if (value === null) continue;
+    sum += value;
+    valueCount += 1;
+  }
+  return valueCount > 0 ? sum / valueCount : null;
 }
 
 /** Like `calculateMean`, for `items` that are not empty and all have a value. */

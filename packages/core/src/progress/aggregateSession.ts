@@ -19,7 +19,7 @@ export function* aggregateSession(
   const hasWindSpeed = samples.length === 0 || samples.some(({ twsKn }) => twsKn !== null);
   const steadySamples = samples.filter(({ isSteady }) => isSteady);
   yield;
-  const { bands, samplesByBand } = aggregateBands(steadySamples, analysis.report);
+  const { bands, samplesByBand } = yield* aggregateBands(steadySamples, analysis.report);
   yield;
   const { cells, samplesByCell } = aggregateCells(steadySamples);
   yield;

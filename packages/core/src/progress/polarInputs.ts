@@ -1,7 +1,7 @@
 import type { SessionAnalysis } from '../analysis/types';
 import { PACE_RATIO_SCALE } from '../debrief/losses/speedIntervals';
 import { POLAR_INPUT_SCALES } from '../polar/pctPolar';
-import type { Steps } from '../steps/runToCompletion';
+import { mapInSteps, type Steps } from '../steps/runToCompletion';
 import { decodeScaledValues, encodeColumn, type DeltaColumn } from '../track/deltaColumns';
 import type { Sample } from '../track/sample';
 import { findIndexAtOrAfter, splitRuns } from '../track/timeSeries';
@@ -56,29 +56,31 @@ function isGapBetween(previous: Sample, next: Sample): boolean {
   return next.t - previous.t > Math.round(next.durationS * 1000);
 }
 
-function createRows(
+function* createRows(
   { report, samples, speedIntervalsByLeg }: SessionAnalysis,
   samplesByBand: Sample[][],
   samplesByCell: Sample[][],
-): { [Name in TableName]: Record<keyof PolarInputs[Name], number | null>[] } {
+): Steps<{ [Name in TableName]: Record<keyof PolarInputs[Name], number | null>[] }> {
   const sailingSamples = samples.filter(({ isSailing }) => isSailing);
   const createRun = (runSamples: Sample[], groupIndex: number): Record<RunField, number> => ({
     groupIndex,
     firstIndex: findIndexAtOrAfter(sailingSamples, runSamples[0].t),
     sampleCount: runSamples.length,
   });
-  const listRuns = (groupSamples: Sample[], groupIndex: number): Record<RunField, number>[] =>
+  const listRuns = ([groupIndex, groupSamples]: [number, Sample[]]): Record<RunField, number>[] =>
     splitRuns(groupSamples, isGapBetween).map((runSamples) => createRun(runSamples, groupIndex));
 
+  const sampleRows = sailingSamples.map(({ sogKn, stwKn, twsKn, twaDeg, durationS }) => ({
+    speedKn: sogKn === null ? null : (stwKn ?? sogKn),
+    twsKn,
+    twaDeg,
+    durationS,
+  }));
+  yield;
   return {
-    samples: sailingSamples.map(({ sogKn, stwKn, twsKn, twaDeg, durationS }) => ({
-      speedKn: sogKn === null ? null : (stwKn ?? sogKn),
-      twsKn,
-      twaDeg,
-      durationS,
-    })),
-    bandRuns: samplesByBand.flatMap(listRuns),
-    cellRuns: samplesByCell.flatMap(listRuns),
+    samples: sampleRows,
+    bandRuns: (yield* mapInSteps(samplesByBand.entries(), listRuns)).flat(),
+    cellRuns: (yield* mapInSteps(samplesByCell.entries(), listRuns)).flat(),
     intervals: speedIntervalsByLeg.flatMap((intervals, legIndex) =>
       intervals.map(({ samples: runSamples, startT, durationS, paceRatio, isStalled }) => ({
         startT,
@@ -97,7 +99,7 @@ export function* encodePolarInputs(
   samplesByBand: Sample[][],
   samplesByCell: Sample[][],
 ): Steps<EncodedPolarInputs> {
-  const rowsByTable: Record<string, Record<string, number | null>[]> = createRows(
+  const rowsByTable: Record<string, Record<string, number | null>[]> = yield* createRows(
     analysis,
     samplesByBand,
     samplesByCell,

@@ -2,8 +2,8 @@ import { linearRegression, linearRegressionLine } from 'simple-statistics';
 
 import { LOSS_CAUSES } from '../debrief/causes';
 import type { SessionReport } from '../debrief/types';
-import { calculateStatistics } from '../legs/statistics';
-import { findMaxBy } from '../math';
+import { findMaxBy, WeightedMean } from '../math';
+import type { Steps } from '../steps/runToCompletion';
 import type { Sample } from '../track/sample';
 import { calculateLossRatesS } from './lossRates';
 import type {
@@ -39,17 +39,24 @@ export function findBandIndex(twsKn: number | null): number | null {
  * Returns the bands without their polar values, and the samples of each. A leg's losses count in
  * the band of its mean wind speed.
  */
-export function aggregateBands(
+export function* aggregateBands(
   samples: Sample[],
   report: SessionReport,
-): { bands: BandAggregate[]; samplesByBand: Sample[][] } {
+): Steps<{ bands: BandAggregate[]; samplesByBand: Sample[][] }> {
   const sampleLists = WIND_BANDS.map((): Sample[] => []);
   for (const sample of samples) {
     const bandIndex = findBandIndex(sample.twsKn);
     if (bandIndex !== null) sampleLists[bandIndex].push(sample);
   }
+  yield;
   const bands = sampleLists.flatMap((bandSamples, bandIndex) => {
-    const { durationS, avgSog } = calculateStatistics(bandSamples);
+    const sog = new WeightedMean();
+    let durationS = 0;
+    for (const sample of bandSamples) {
+      sog.add(sample.sogKn, sample.durationS);
+      durationS += sample.durationS;
+    }
+    const avgSog = sog.value;
     if (avgSog === null || durationS < MIN_BAND_DURATION_S) return [];
     const legs = report.legs.filter(({ avgTwsKn }) => findBandIndex(avgTwsKn) === bandIndex);
     const lossRatesS = calculateLossRatesS(report, legs);

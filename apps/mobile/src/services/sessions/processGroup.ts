@@ -1,8 +1,8 @@
 import {
   createFleetReport,
-  mapInSteps,
   measureMember,
   planFleets,
+  runInSequence,
   downsampleSession,
   type FleetPlan,
   type MeasuredRace,
@@ -103,7 +103,7 @@ export async function processGroup(
       // One transaction, so that process death never leaves a processed fleet without its report.
       const completedPlans = index === queue.length - 1 ? plans : [];
       const reports = await runWithYields(
-        mapInSteps(completedPlans, (plan) => createFleetReport(plan, measuredRaces)),
+        runInSequence(completedPlans.map((plan) => createFleetReport(plan, measuredRaces))),
         clock,
       );
       if (repositories.sessions.getInputRevision(sessionIds) !== revision) return;

@@ -1,7 +1,7 @@
 import {
   aggregateSession,
   ANALYSIS_VERSION,
-  countSessionSpeeds,
+  countSessionSpeedsInSteps,
   simplifyTrack,
   type AggregatedSession,
   type PolarGrid,
@@ -26,7 +26,7 @@ export function* aggregateAnalysis(
   polar: PolarGrid | null,
 ): Steps<AnalysisAggregates> {
   yield;
-  const speedCounts = countSessionSpeeds(analysis);
+  const speedCounts = yield* countSessionSpeedsInSteps(analysis);
   yield;
   return { speedCounts, ...(yield* aggregateSession(analysis, polar)) };
 }

@@ -7,6 +7,7 @@ import {
   type Position,
 } from '../../geometry';
 import { findMaxBy, MINUTE_MS } from '../../math';
+import { mapInSteps, type Steps } from '../../steps/runToCompletion';
 import { sliceByTime } from '../../track/timeSeries';
 import { calculateMeanWind } from '../../wind/meanWind';
 import type { WindPoint } from '../../wind/types';
@@ -116,7 +117,7 @@ function fillDistances(starter: Starter, starters: Starter[]): Starter {
   return { ...starter, legs };
 }
 
-function createRace(starters: Starter[], windSeries: WindPoint[]): FleetRace {
+function* createRace(starters: Starter[], windSeries: WindPoint[]): Steps<FleetRace> {
   const furthestStarter = findMaxBy(starters, ({ legs }) => legs.length);
   const { number, source, gunT, marks, line: placedLine } = furthestStarter.race;
   const legs = createLegs(starters, furthestStarter, windSeries);
@@ -127,23 +128,22 @@ function createRace(starters: Starter[], windSeries: WindPoint[]): FleetRace {
       .flatMap((starter) => starter.legs.at(index)?.endT ?? [])
       .sort((first, second) => first - second),
   );
-  const boats = starters
-    .map((starter): BoatResult => {
-      // An inferred line passes through the fleet's receivers, and not through its bows.
-      const bowOffsetM = placedLine ? starter.bowOffsetM : 0;
-      const start = measureStart({ ...starter, bowOffsetM }, line, areEndsKnown);
-      const boatLegs = createBoatLegs(fillDistances(starter, starters), start, legs, endTsByLeg);
-      const finish = starter.hasFinished ? boatLegs.at(-1) : undefined;
-      return {
-        sessionId: starter.sessionId,
-        rank: finish?.rank ?? null,
-        finishT: finish?.endT ?? null,
-        gapS: finish?.gapS ?? null,
-        start,
-        legs: boatLegs,
-      };
-    })
-    .sort(compareResults);
+  const boats = yield* mapInSteps(starters, (starter): BoatResult => {
+    // An inferred line passes through the fleet's receivers, and not through its bows.
+    const bowOffsetM = placedLine ? starter.bowOffsetM : 0;
+    const start = measureStart({ ...starter, bowOffsetM }, line, areEndsKnown);
+    const boatLegs = createBoatLegs(fillDistances(starter, starters), start, legs, endTsByLeg);
+    const finish = starter.hasFinished ? boatLegs.at(-1) : undefined;
+    return {
+      sessionId: starter.sessionId,
+      rank: finish?.rank ?? null,
+      finishT: finish?.endT ?? null,
+      gapS: finish?.gapS ?? null,
+      start,
+      legs: boatLegs,
+    };
+  });
+  boats.sort(compareResults);
   const listBoatLegs = (index: number): (BoatLeg & { sessionId: string })[] =>
     boats.flatMap((boat) =>
       boat.legs[index] ? { ...boat.legs[index], sessionId: boat.sessionId } : [],
@@ -168,8 +168,12 @@ function createEmptyResult(sessionId: string): BoatResult {
 }
 
 /** `measuredRaces` holds the results of `measureMember` for all of the plan's sessions. */
-export function createFleetReport(plan: FleetPlan, measuredRaces: MeasuredRace[]): FleetReport {
-  const races = plan.races.flatMap((entries, raceIndex) => {
+export function* createFleetReport(
+  plan: FleetPlan,
+  measuredRaces: MeasuredRace[],
+): Steps<FleetReport> {
+  const races: FleetRace[] = [];
+  for (const [raceIndex, entries] of plan.races.entries()) {
     const starters = entries.flatMap((entry) => {
       const measured = measuredRaces.find(
         ({ sessionId, gunT }) => sessionId === entry.sessionId && gunT === entry.race.gunT,
@@ -179,10 +183,10 @@ export function createFleetReport(plan: FleetPlan, measuredRaces: MeasuredRace[]
       const hasFinished = entry.hasFinished && legs.length === entry.legEndTs.length;
       return measured && legs.length > 0 ? { ...entry, ...measured, legs, hasFinished } : [];
     });
-    if (starters.length < 2) return [];
-    const race = createRace(starters, plan.windSeries);
+    if (starters.length < 2) continue;
+    const race = yield* createRace(starters, plan.windSeries);
     const retirements = plan.firstLegRetirementIds[raceIndex].map(createEmptyResult);
-    return { ...race, boats: [...race.boats, ...retirements] };
-  });
+    races.push({ ...race, boats: [...race.boats, ...retirements] });
+  }
   return { windSeries: plan.windSeries, races };
 }
