@@ -1,17 +1,15 @@
 import { setUpTestServer } from '@test/server/setUpTestServer';
 
+import { askQuestion, CONTEXT } from './askQuestion';
 import { launchFleetPhone } from './launchCoachPhone';
 
 const server = setUpTestServer();
 
+const RIVAL_SPEEDS_KN = { Tern: 6, 'Tern II': 5.4, Osprey: 5.2, Puffin: 5 };
+
 /** The session's own boat sails at 5.7 kn, and so finishes second. */
 async function askInFleet(question: string) {
-  const { phone, sessionId } = await launchFleetPhone(server, {
-    Tern: 6,
-    'Tern II': 5.4,
-    Osprey: 5.2,
-    Puffin: 5,
-  });
+  const { phone, sessionId } = await launchFleetPhone(server, RIVAL_SPEEDS_KN);
   const { coach, account } = phone.services;
   coach.chat.askQuestion(sessionId, question);
   await account.queue.waitUntilIdle();
@@ -25,10 +23,58 @@ test.each([
   ['Was I quicker than Tern?', 'You were slower than that boat.'],
   [
     'How far ahead of Tern II was I at mark 1?',
-    'You were ahead of that boat there. On Beat 1 you gained 18 s on that boat.',
+    'At Mark 1 (end of Beat 1) you were 2nd, 0:18 ahead of that boat.',
   ],
+  [
+    'What was the gap to Tern at mark 2?',
+    'At Mark 2 (end of Run 1) you were still 2nd, 0:27 behind that boat.',
+  ],
+  ['Did I sail more distance than the winner?', 'Over the race you were level with the winner on'],
+  ['Were they faster?', 'You were slower than the winner.'],
+  ['Are their tacks better than ours?', 'Over the race you were level with the winner in'],
+  ['How many tacks did the winner do?', 'For the other boats I have only times and average speeds'],
   ['How was I upwind against the fleet?', 'You gained on the fleet upwind.'],
   ['How was I upwind against the winner?', 'On Beat 1 you lost 16 s to the winner.'],
 ])('begins the answer to "%s" with "%s"', async (question, expectedText) => {
   expect((await askInFleet(question)).slice(0, expectedText.length)).toBe(expectedText);
+});
+
+test('compares speeds when asked whether the rival was faster or higher', async () => {
+  expect(await askInFleet('Were they faster or just higher?')).toContain(
+    'You were slower than the winner.',
+  );
+});
+
+test('lists the rank at each mark when asked about being passed', async () => {
+  expect(await askInFleet('When did we get passed?')).toContain(
+    'At Mark 2 (end of Run 1) you were still 2nd',
+  );
+});
+
+/** Returns context overrides for a fleet race in which the boat went left on its only beat. */
+function buildSplitBeat(boatCount: number, favouredSide: string | null) {
+  const gain = { gainS: 0, gainsByCauseS: { start: 0, manoeuvres: 0, distance: 0, speed: 0 } };
+  const sides = { favouredSide, ownSide: 'left', advantageS: 41 };
+  const standing = { rank: 2, gapS: 41, rivalGain: gain, sides };
+  return {
+    races: [{ ...CONTEXT.races[0], result: { boatCount, rank: 2, gapS: 41, rivalGain: gain } }],
+    statistics: { ...CONTEXT.statistics, legs: [{ ...CONTEXT.statistics.legs[0], standing }] },
+  };
+}
+
+test.each([
+  ['right', 'Beat 1: The right paid by 41 s. You went left.'],
+  [null, 'Beat 1: Neither side clearly paid. You went left.'],
+])('states the side that paid for eight boats when favouredSide is %s', (side, expectedText) => {
+  expect(askQuestion('Which side paid?', buildSplitBeat(8, side))).toEqual({
+    answer: expect.stringContaining(expectedText),
+    isAnswered: true,
+  });
+});
+
+test('declines to name the side that paid for a pair', () => {
+  expect(askQuestion('Which side paid?', buildSplitBeat(2, null))).toEqual({
+    answer: expect.stringMatching(/^There are too few boats.*\n\nBeat 1: You went left\./),
+    isAnswered: false,
+  });
 });

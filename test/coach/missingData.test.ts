@@ -17,6 +17,7 @@ test.each([
   ['Where were we with a minute to go?', 'The Replay tab shows any moment'],
   ['Am I getting any better?', 'Progress shows'],
   ['Did we use the puffs?', 'not single gusts and lulls'],
+  ['Are our instruments calibrated?', 'I cannot check your instruments'],
   ['Did I hold my lane?', 'I cannot see dirty air'],
   ['Can I trust these numbers?', 'only as good as the wind direction'],
   ['Was my speed good enough?', 'It takes a polar or a rival’s track'],
@@ -36,6 +37,7 @@ test.each([
 test.each([
   ['Was there much tide?', 'on port and'],
   ['Was it gusty?', 'The wind averaged'],
+  ['Are our instruments calibrated?', '45° off the wind on port and 45° on starboard'],
   ['Was it choppy?', 'Upwind you averaged'],
   ['Did I heel too much downwind?', 'Downwind you averaged 6.5 kn'],
   ['Did I hit my targets?', 'Upwind you averaged 6.0 kn'],
@@ -110,6 +112,38 @@ test.each([
   });
 
   expect(answer).toContain(expectedText);
+});
+
+test.each([
+  ['Did we tack on the headers?', false],
+  ['How shifty was it?', true],
+])('without a shift gain, sets isAnswered for "%s" to %s', (question, expected) => {
+  const legs = [{ ...CONTEXT.statistics.legs[0], twdDeg: 0, shiftRangeDeg: 10, shiftGainM: null }];
+
+  const { isAnswered } = askQuestion(question, { statistics: { ...CONTEXT.statistics, legs } });
+
+  expect(isAnswered).toBe(expected);
+});
+
+test.each(['What was the biggest gust?', 'What was the max wind speed?'])(
+  'does not answer "%s" with the highest mean of a leg',
+  (question) => {
+    const legs = CONTEXT.statistics.legs.map((leg, index) => ({ ...leg, twsKn: 8 + index }));
+
+    const { answer } = askQuestion(question, { statistics: { ...CONTEXT.statistics, legs } });
+
+    expect(answer).toMatch(/^I have only averages of the wind/);
+  },
+);
+
+test('does not give the mean heel as the maximum', () => {
+  const upwind = { ...CONTEXT.statistics.upwind, heelDeg: 21 };
+
+  const { answer } = askQuestion('What was our max heel?', {
+    statistics: { ...CONTEXT.statistics, upwind },
+  });
+
+  expect(answer).toMatch(/^I have only your average heel/);
 });
 
 test('ranks no tack on a track with sparse fixes', () => {

@@ -6,6 +6,7 @@ test.each([
     'Beat 2, race 1 was the better of your 2 beats, by VMG.\n\nOn Beat 2, race 1 you averaged 5.8 kn',
   ],
   ['How fast was the last leg of race 1?', 'Race 1: On Run 2 you averaged 6.5 kn.'],
+  ['What was my average speed on the runs?', 'Downwind you averaged 6.5 kn.'],
   ['Which leg was fastest?', 'Run 1, race 2 was fastest: you averaged 7.5 kn'],
   ['Which was my best beat?', 'Beat 1, race 2 was best'],
   ['Which was my worst leg?', 'Beat 2, race 1 was worst for its length'],

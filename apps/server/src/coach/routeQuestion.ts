@@ -141,7 +141,12 @@ function answerFleetQuestion(subjects: SpecificSubject[], scope: Scope): Answer 
       scope,
     );
   }
-  if (metrics.includes('angle') || metrics.includes('topSpeed')) {
+  // The gains on speed and on distance are the nearest answer to "Were they faster or higher?"
+  if (metrics.includes('angle') && metrics.includes('speed')) {
+    return createSubstituteAnswer(MISSING_DATA_TEXTS.rivalDetails, answerFleet(scope));
+  }
+  const isRivalValueAsked = question.isAboutRival && ['vmg', 'count'].includes(metrics[0]);
+  if (isRivalValueAsked || metrics.includes('angle') || metrics.includes('topSpeed')) {
     return answerWithoutFleet(MISSING_DATA_TEXTS.rivalDetails, scope);
   }
   // The debrief's legs and speed are already measured against the median.

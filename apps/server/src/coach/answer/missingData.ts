@@ -26,6 +26,7 @@ export const MISSING_DATA_TEXTS = {
   stops: 'I have no count of stops here. The speed chart on the Speed/VMG tab shows any.',
   heel: 'No heel was recorded. Mount the phone on the boat and level it before you sail.',
   heelCheck: 'I can judge heel only upwind, over several long tacks.',
+  maxHeel: 'I have only your average heel, not the most that you reached.',
   heelBySide: 'I have your heel only for both tacks together.',
   current:
     'This session has no data on tide or current. Open the Conditions tab while online to see whether any is available.',
@@ -33,6 +34,8 @@ export const MISSING_DATA_TEXTS = {
     'This session has no wave data. Open the Conditions tab while online to see whether any is available.',
   route:
     'To say how much further you sailed than you had to, I need a rival’s track from the same race.',
+  sideSplit: 'I can tell which side paid only on a beat where the boats split.',
+  sideBoatCount: 'There are too few boats to tell a better side from a faster boat.',
   measurement: 'I have no figure for that. This is what your track does show.',
   shifts:
     'I cannot see the shifts here. That takes a wind instrument, or three or more tacks on a beat.',
@@ -55,6 +58,8 @@ export const UNSUPPORTED_SUBJECT_TEXTS: Record<UnsupportedSubject, string> = {
   boatLength: 'I do not know your boat’s length, so I cannot count in boat lengths.',
   turnTechnique:
     'I cannot see how you steered or rolled through a turn, only the speed that you kept.',
+  calibration:
+    'I cannot check your instruments. Unequal angles on the two tacks can come from a wind instrument that is out of line.',
   accuracy:
     'I cannot check your recording. Speeds and distances come from the GPS. Angles and VMG are only as good as the wind direction, and time lost is an estimate.',
   smallTalk: `Glad to help. ${SUBJECT_LIST_TEXT}`,

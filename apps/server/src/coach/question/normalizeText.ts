@@ -90,6 +90,8 @@ export function normalizeText(text: string): string {
     .toLowerCase()
     .replaceAll('œ', 'oe')
     .replaceAll('%', ' percent ')
+    // Without its apostrophe, this possessive would read as the plural, which means the fleet.
+    .replace(/(?<=rival|opponent)['’]s/g, '')
     .replace(/['’]/g, '')
     .replace(/[^\p{L}\d]+/gu, ' ')
     .trim();

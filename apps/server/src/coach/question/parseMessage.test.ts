@@ -37,3 +37,16 @@ test('applies a race that a statement names to the question', () => {
     { references: [{ subject: 'races', ordinal: 2 }] },
   ]);
 });
+
+test.each([
+  ['Were they faster?', [], true],
+  ['Was the rival’s start better?', [], true],
+  ['Did they start better?', ['Where did I finish?'], true],
+  ['And on speed?', ['How did I do against the winner?'], true],
+  ['How were my tacks? Were they slow?', [], false],
+  ['Were they slow?', ['How were my tacks?'], false],
+])('sets isAboutRival for "%s" after %j to %s', (message, earlierTexts, expected) => {
+  const questions = parseMessage(message, earlierTexts);
+
+  expect(questions.map(({ isAboutRival }) => isAboutRival)).toEqual([expected]);
+});

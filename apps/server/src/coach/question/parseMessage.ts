@@ -23,6 +23,17 @@ const QUESTION_PATTERN = new RegExp(`^(?:(?:and|but|so|also) )?${OPENER}|\\?$`, 
 const STATEMENT_PATTERN =
   /\b(i|im|id|ive|we|it|is|was|were|had|got|felt|says?|said|\w+(ons|inks))\b/;
 const BACK_REFERENCE_PATTERN = /\b(it|that|there|then|they|them|those|he|she|one)\b/;
+/** Matches a word that "they" may refer to, such as "tacks". */
+const ANTECEDENT_PATTERN = /\w{3}s\b|\bcrew\b/i;
+const THEY_PATTERN = /\bthey\b/gi;
+
+/** Replaces "they" with "the rival", unless `message` or `previousText` has an antecedent for it. */
+function resolvePronoun(message: string, previousText = ''): string {
+  const [precedingText] = message.split(THEY_PATTERN);
+  return ANTECEDENT_PATTERN.test(`${previousText} ${precedingText}`)
+    ? message
+    : message.replace(THEY_PATTERN, 'the rival');
+}
 
 function createClause(text: string, isAsked: boolean): Clause {
   return { text, isAsked, question: parseQuestion(text) };
@@ -79,7 +90,7 @@ function addRaceReferences(question: Question, clauses: Clause[]): Question {
  * takes its subject from it. `earlierTexts` are the thread's previous messages, oldest first.
  */
 export function parseMessage(message: string, earlierTexts: string[] = []): Question[] {
-  const clauses = splitClauses(message);
+  const clauses = splitClauses(resolvePronoun(message, earlierTexts.at(-1)));
   const textsByContext = new Map<Clause, string>();
   clauses.forEach((clause, index) => {
     if (!clause.isAsked) return;

@@ -6,14 +6,13 @@ import { normalizeText } from './normalizeText';
 import {
   METRICS,
   OPERATIONS,
+  POINTS_OF_SAIL,
   SPECIFIC_SUBJECTS,
   SUBJECTS,
   UNSUPPORTED_SUBJECTS,
   type Question,
   type Term,
 } from './types';
-
-const POINTS_OF_SAIL = ['upwind', 'reach', 'downwind'] as const;
 
 /** "Did I tack on the layline?" is about laylines, and not also about tacks. */
 const OVERRIDDEN_TERMS: [term: Term, overriddenTerms: Term[]][] = [
@@ -59,7 +58,7 @@ const HOW_TO_PATTERN =
   /\b(how (do|can|could|should) (i|we)|how to)\b(?! (compare|stack|rank|look))/;
 /** Matches a request for a judgement, in words that the vocabulary may consume for another term. */
 const ASSESSMENT_PATTERN =
-  /\b(too|enough|pinch\w*|unnecessary|fewer|what if|(should|would|could) (i|we|it)|^(was i|were we) (fast|quick|on))\b/;
+  /\b(too|enough|pinch\w*|unnecessary|fewer|what if|(should|would|could) (i|we|it)|^(was i|were we) (fast|quick|on)|(i|we|my|our) .*(shifts?|head(ers?|ed)|lift(s|ed)?|phase|tactics))\b/;
 const CONTINUATION_PATTERN = /^(and|what about|how about|same for)\b/;
 const BACK_REFERENCE_PATTERN =
   /\b(is|was|are|were|did|does) (that|those|they|it)\b|\b(that|those|them|it)$|\bwhich one\b|^(why|tell me more|explain)$/;
@@ -183,6 +182,7 @@ function inheritParts(text: string, question: Question, previous: Question): Que
     ...(isSubjectOmitted && {
       subjects: [...new Set([...previous.subjects, ...question.subjects])],
       pointsOfSail: previous.pointsOfSail,
+      isAboutRival: previous.isAboutRival,
     }),
     metrics: selectNonEmpty(question.metrics, previous.metrics),
     operations: question.operations.every((operation) => ['explain', 'assess'].includes(operation))

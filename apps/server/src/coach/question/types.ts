@@ -26,6 +26,8 @@ const GENERAL_SUBJECTS = ['legs', 'races', 'eachRace', 'strengths', 'overview'] 
 
 export const SUBJECTS = [...SPECIFIC_SUBJECTS, ...GENERAL_SUBJECTS] as const;
 
+export const POINTS_OF_SAIL: PointOfSail[] = ['upwind', 'reach', 'downwind'];
+
 /** In order of precedence: "time lost" is a loss, and "how long to recover" is a recovery. */
 export const METRICS = [
   'rank',
@@ -79,6 +81,7 @@ export const UNSUPPORTED_SUBJECTS = [
   'timeOfDay',
   'instant',
   'boatLength',
+  'calibration',
   'accuracy',
   'unrelated',
   'smallTalk',

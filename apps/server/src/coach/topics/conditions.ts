@@ -57,12 +57,16 @@ function describeDirectionTrend(scope: Scope): string {
   return `From your first beat to your last the wind ${Math.abs(shiftDeg) < MIN_TREND_DEG ? 'hardly changed direction' : shift}: ${first}, then ${last}.`;
 }
 
+/** A wind speed that the sailor entered is equal on every leg. */
+function hasVaryingWindSpeed(legs: CoachLeg[]): boolean {
+  return new Set(legs.map(({ twsKn }) => twsKn && Math.round(twsKn))).size > 1;
+}
+
 /** Compares the last of `legs` with the first, or a single leg with the one before it. */
 function describeWindSpeedTrend(legs: CoachLeg[], scope: Scope): string {
   const lastLeg = legs.at(-1);
   const firstLeg = legs.length === 1 ? scope.legs[scope.legs.indexOf(legs[0]) - 1] : legs.at(0);
-  const isMeasured = new Set(scope.legs.map(({ twsKn }) => twsKn && Math.round(twsKn))).size > 1;
-  if (!isMeasured || !firstLeg?.twsKn || !lastLeg?.twsKn) return '';
+  if (!hasVaryingWindSpeed(scope.legs) || !firstLeg?.twsKn || !lastLeg?.twsKn) return '';
   const [first, last] = [firstLeg.twsKn, lastLeg.twsKn].map((twsKn) =>
     formatWindSpeed(twsKn, scope.units),
   );
@@ -90,21 +94,28 @@ export function answerWind(scope: Scope): Answer {
         joinLines(['Your own speed is the only guide to its strength.', ...speeds]),
     );
   }
-  const isVarying = new Set(legs.map(({ twsKn }) => twsKn && Math.round(twsKn))).size > 1;
-  if (isVarying && listRankings(question).length > 0) return answerLegs(scope, 'twsKn');
   const legWinds = joinLines(legs.map((leg) => describeLegWind(leg, scope)));
   const trends = joinSentences([
     describeWindSpeedTrend(legs, scope),
     describeDirectionTrend(scope),
   ]);
+  const summary = joinSentences([meanWind, trends]);
+  if (question.operations.includes('spread')) {
+    return createNoDataAnswer(
+      MISSING_DATA_TEXTS.gusts,
+      summary,
+      hasVaryingWindSpeed(legs) && legWinds,
+      quoteCause('speed', scope),
+    );
+  }
+  if (hasVaryingWindSpeed(legs) && listRankings(question).length > 0)
+    return answerLegs(scope, 'twsKn');
   if (question.subjects.includes('legs')) {
     if (!legWinds) return createNoDataAnswer(MISSING_DATA_TEXTS.legWind, meanWind);
     return createAnswer(isComparison(question) && trends, legWinds, `Overall: ${meanWind}`);
   }
-  if (question.operations.includes('trend')) return createAnswer(trends, meanWind, legWinds);
-  const summary = joinSentences([meanWind, trends]);
-  return question.operations.includes('spread')
-    ? createNoDataAnswer(MISSING_DATA_TEXTS.gusts, summary, quoteCause('speed', scope))
+  return question.operations.includes('trend')
+    ? createAnswer(trends, meanWind, legWinds)
     : createAnswer(summary);
 }
 
@@ -131,22 +142,28 @@ export function answerShifts(scope: Scope): Answer {
       answerWind(replaceParts(scope, { metrics: [], operations: [] })),
       answerSides(replaceParts(scope, { metrics: ['vmg'], pointsOfSail: ['upwind'] })),
     );
-  const hasGains = legs.some(({ shiftGainM }) => shiftGainM !== null);
-  const hasInstrument = scope.period.conditions.wind?.source === 'instrument';
+  const { metrics, operations } = scope.question;
   const trend = describeDirectionTrend(scope);
   // "Did the wind go left?" is not about how the boat used the shifts.
-  if (scope.question.operations.includes('trend')) return createAnswer(trend, lines);
+  if (operations.includes('trend')) return createAnswer(trend, lines);
+  const advice = quoteFinding('shifts', scope) || quoteDrill('shifts', 'shifts', scope);
+  if (legs.every(({ shiftGainM }) => shiftGainM === null)) {
+    const hasInstrument = scope.period.conditions.wind?.source === 'instrument';
+    const reason = MISSING_DATA_TEXTS[hasInstrument ? 'shiftGainWithoutTack' : 'shiftGain'];
+    const isGainAsked = operations.includes('assess') || ['loss', 'gain'].includes(metrics[0]);
+    return isGainAsked
+      ? createNoDataAnswer(reason, lines, trend, advice)
+      : createAnswer(lines, trend, reason, advice);
+  }
   const gainM = legs.reduce((sumM, { shiftGainM }) => sumM + (shiftGainM ?? 0), 0);
   return createAnswer(
-    hasGains &&
-      joinSentences([
-        `On balance you were ${gainM < 0 ? 'out of' : 'in'} phase with the shifts.`,
-        listReferences(scope.question, 'legs').length === 0 && quoteCause('shifts', scope),
-      ]),
+    joinSentences([
+      `On balance you were ${gainM < 0 ? 'out of' : 'in'} phase with the shifts.`,
+      listReferences(scope.question, 'legs').length === 0 && quoteCause('shifts', scope),
+    ]),
     lines,
     trend,
-    !hasGains && MISSING_DATA_TEXTS[hasInstrument ? 'shiftGainWithoutTack' : 'shiftGain'],
-    quoteFinding('shifts', scope) || quoteDrill('shifts', 'shifts', scope),
+    advice,
   );
 }
 

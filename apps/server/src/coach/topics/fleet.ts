@@ -27,11 +27,11 @@ import {
   type Scope,
 } from '../answer/scope';
 import {
-  capitalizeText,
   createAnswer,
   joinLines,
   joinPhrases,
   joinSentences,
+  selectTexts,
   type Answer,
 } from '../answer/sentences';
 import { selectMarkLegs } from './marks';
@@ -49,6 +49,7 @@ const GAIN_CAUSES_BY_LOSS_CAUSE: Partial<Record<LossCause, GainCause>> = {
   start: 'start',
   tacks: 'manoeuvres',
   gybes: 'manoeuvres',
+  distance: 'distance',
 };
 
 /** Returns the races of the scope that the boat sailed in a fleet. */
@@ -72,6 +73,7 @@ function formatGain(gainS: number): string {
 }
 
 function formatGainOnRival(gainS: number, result: Result): string {
+  if (gainS === 0) return `were level with ${formatRivalName(result)}`;
   return `${formatGain(gainS)} ${gainS < 0 ? 'to' : 'on'} ${formatRivalName(result)}`;
 }
 
@@ -106,23 +108,39 @@ export function describeResults(scope: Scope): string {
   );
 }
 
+/** Returns the boat's result in the race of `leg`. */
+export function findResult(leg: CoachLeg, scope: Scope): Result | undefined {
+  return listFleetRaces(scope).find(({ statistics }) => statistics.raceNumber === leg.raceNumber)
+    ?.result;
+}
+
+/** Returns an empty string unless the question names a rival that completed `leg`. */
+function formatGapToRival(leg: CoachLeg, scope: Scope): string {
+  const result = findResult(leg, scope);
+  if (!result?.isRivalNamed || !leg.standing?.rivalGain) return '';
+  const leadS = scope.legs
+    .filter(({ raceNumber, number }) => raceNumber === leg.raceNumber && number <= leg.number)
+    .reduce((sumS, { standing }) => sumS + (standing?.rivalGain?.gainS ?? 0), 0);
+  const gap = `${formatDuration(Math.abs(leadS))} ${leadS < 0 ? 'behind' : 'ahead of'}`;
+  return `${leadS === 0 ? 'level with' : gap} ${formatRivalName(result)}`;
+}
+
 function describeStanding(leg: CoachLeg, scope: Scope): string {
   if (!leg.standing) return '';
   const { rank, gapS, rankGain } = leg.standing;
   const end = leg.mark ? `Mark ${leg.mark.number}` : 'the finish';
-  const change = rankGain
-    ? `, ${rankGain > 0 ? 'up' : 'down'} ${formatCount(Math.abs(rankGain), 'place')}`
-    : '';
-  const gap = rank === 1 ? '' : `, ${formatDuration(gapS)} behind the leader`;
-  return `At ${end} (end of ${formatLegName(leg, scope)}) you were ${rankGain === 0 ? 'still ' : ''}${formatOrdinal(rank)}${change}${gap}.`;
+  const phrases = selectTexts([
+    `${rankGain === 0 ? 'still ' : ''}${formatOrdinal(rank)}`,
+    rankGain ? `${rankGain > 0 ? 'up' : 'down'} ${formatCount(Math.abs(rankGain), 'place')}` : '',
+    formatGapToRival(leg, scope) || (rank > 1 && `${formatDuration(gapS)} behind the leader`),
+  ]);
+  return `At ${end} (end of ${formatLegName(leg, scope)}) you were ${phrases.join(', ')}.`;
 }
 
 function describeRivalGain(leg: CoachLeg, hasCauses: boolean, scope: Scope): string {
   const { standing, sogKn } = leg;
-  const race = listFleetRaces(scope).find(
-    ({ statistics }) => statistics.raceNumber === leg.raceNumber,
-  );
-  if (!race || !standing?.rivalGain) return '';
+  const result = findResult(leg, scope);
+  if (!result || !standing?.rivalGain) return '';
   const { rivalGain, rivalSogKn } = standing;
   const hasSpeeds =
     scope.question.metrics.includes('speed') && sogKn !== null && rivalSogKn !== null;
@@ -131,7 +149,7 @@ function describeRivalGain(leg: CoachLeg, hasCauses: boolean, scope: Scope): str
     : '';
   const causes = formatCauses(rivalGain);
   return joinSentences([
-    `On ${formatLegName(leg, scope)} you ${formatGainOnRival(rivalGain.gainS, race.result)}${speeds}.`,
+    `On ${formatLegName(leg, scope)} you ${formatGainOnRival(rivalGain.gainS, result)}${speeds}.`,
     hasCauses && causes && `You ${causes}.`,
   ]);
 }
@@ -167,23 +185,8 @@ function compareSpeeds(legs: CoachLeg[], result: Result): string {
   return `You were ${isFaster ? 'faster' : 'slower'} than ${formatRivalName(result)}${share}.`;
 }
 
-/** Returns whether the boat led the rival at the end of `leg`, and the gain on each leg up to there. */
-function describeGapToRival(leg: CoachLeg, result: Result, scope: Scope): string {
-  const sailedLegs = scope.legs.filter(
-    ({ raceNumber, number }) => raceNumber === leg.raceNumber && number <= leg.number,
-  );
-  const gainS = sailedLegs.reduce(
-    (sumS, { standing }) => sumS + (standing?.rivalGain?.gainS ?? 0),
-    0,
-  );
-  return joinSentences([
-    `You were ${gainS < 0 ? 'behind' : 'ahead of'} ${formatRivalName(result)} there.`,
-    ...sailedLegs.map((sailedLeg) => describeRivalGain(sailedLeg, false, scope)),
-  ]);
-}
-
 /** Answers a question about places and gaps. */
-function answerStandings(legs: CoachLeg[], result: Result, scope: Scope): Answer {
+function answerStandings(legs: CoachLeg[], scope: Scope): Answer {
   const { subjects, metrics, operations, pointsOfSail } = scope.question;
   const lines = joinLines(legs.map((leg) => describeStanding(leg, scope)));
   if (listRankings(scope.question).length > 0) {
@@ -192,8 +195,6 @@ function answerStandings(legs: CoachLeg[], result: Result, scope: Scope): Answer
       describeResults(scope),
     );
   }
-  if (legs.length === 1 && result.isRivalNamed)
-    return createAnswer(describeGapToRival(legs[0], result, scope), lines);
   if (subjects.includes('legs') || subjects.includes('marks') || pointsOfSail.length > 0)
     return createAnswer(lines);
   const isOnlyResultAsked = metrics.length === 1 && operations.length === 0;
@@ -208,7 +209,7 @@ export function answerFleet(scope: Scope): Answer {
   const legs = namedLegs.filter(({ standing }) => standing);
   if (legs.length === 0) return createAnswer(describeResults(scope));
   if (question.metrics.includes('rank') || question.subjects.includes('marks'))
-    return answerStandings(legs, result, scope);
+    return answerStandings(legs, scope);
   if (listRankings(question).length > 0) {
     return createAnswer(
       describeRivalGain(findExtremeLeg(legs, scope), true, scope),
@@ -244,7 +245,7 @@ export function describeCauseInFleet(cause: LossCause, scope: Scope): string {
     return joinLines(
       listFleetRaces(scope).map(
         ({ result }) =>
-          `${capitalizeText(CAUSE_TEXTS[gainCause])} you ${formatGainOnRival(result.rivalGain.gainsByCauseS[gainCause], result)}.`,
+          `Over the race you ${formatGainOnRival(result.rivalGain.gainsByCauseS[gainCause], result)} ${CAUSE_TEXTS[gainCause]}.`,
       ),
     );
   }

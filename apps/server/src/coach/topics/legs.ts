@@ -34,8 +34,8 @@ import {
   createAnswer,
   createNoDataAnswer,
   createSubstituteAnswer,
+  joinLines,
   joinPhrases,
-  joinSentences,
   type Answer,
 } from '../answer/sentences';
 import type { Metric } from '../question/types';
@@ -203,7 +203,7 @@ function compareWithinKinds(
         details: [],
         isQuantityNamed: true,
       };
-      return `${capitalizeText(KIND_PLURALS[getLegKind(group[0])])}: ${joinSentences(describeItems(items, query, scope))}`;
+      return `${capitalizeText(KIND_PLURALS[getLegKind(group[0])])}: ${joinLines(describeItems(items, query, scope))}`;
     });
 }
 

@@ -1,39 +1,55 @@
+import { MIN_SIDE_TEST_BOAT_COUNT } from '@luffline/core';
 import { formatLostTime, type CoachLeg } from '@luffline/protocol';
 
-import { quoteCause, quoteLegCause, quoteLegLoss } from '../answer/debriefQuotes';
+import { quoteLegCause, quoteLegLoss } from '../answer/debriefQuotes';
+import { MISSING_DATA_TEXTS } from '../answer/missingData';
 import { formatLegName, selectLegs, type Scope } from '../answer/scope';
 import {
   createAnswer,
   createNoDataAnswer,
   joinLines,
   joinSentences,
+  prefixAnswer,
   type Answer,
 } from '../answer/sentences';
-import { answerFleet } from './fleet';
+import { answerFleet, describeCauseInFleet, findResult } from './fleet';
+
+function hasEnoughBoats(leg: CoachLeg, scope: Scope): boolean {
+  return (findResult(leg, scope)?.boatCount ?? 0) >= MIN_SIDE_TEST_BOAT_COUNT;
+}
 
 function describeCourseSide(leg: CoachLeg, scope: Scope): string {
   if (!leg.standing?.sides) return '';
   const { favouredSide, ownSide, advantageS } = leg.standing.sides;
   const outcome = favouredSide
-    ? `the ${favouredSide} paid, by ${formatLostTime(advantageS)}`
-    : 'these tracks cannot tell a better side from faster boats';
+    ? `The ${favouredSide} paid by ${formatLostTime(advantageS)}.`
+    : hasEnoughBoats(leg, scope) && 'Neither side clearly paid.';
+  const route = ownSide === 'middle' ? 'up the middle' : ownSide;
   return joinSentences([
-    `On ${formatLegName(leg, scope)} ${outcome}.`,
-    ownSide && `You went ${ownSide === 'middle' ? 'up the middle' : ownSide}.`,
+    `${formatLegName(leg, scope)}:`,
+    outcome,
+    route && `You went ${route}.`,
     !favouredSide && quoteLegLoss(leg, scope),
   ]);
 }
 
 /** The scope must have a fleet race. */
 export function answerCourseSide(scope: Scope): Answer {
-  const lines = joinLines(selectLegs(scope).map((leg) => describeCourseSide(leg, scope)));
-  return lines
+  const legs = selectLegs(scope);
+  const lines = joinLines(legs.map((leg) => describeCourseSide(leg, scope)));
+  if (!lines) return createNoDataAnswer(MISSING_DATA_TEXTS.sideSplit);
+  return legs.some((leg) => hasEnoughBoats(leg, scope))
     ? createAnswer(lines)
-    : createNoDataAnswer('I can tell which side paid only on a beat where the boats split.');
+    : createNoDataAnswer(MISSING_DATA_TEXTS.sideBoatCount, lines);
 }
 
 /** The scope must have a fleet race. */
 export function answerRoute(scope: Scope): Answer {
-  const lines = joinLines(selectLegs(scope).map((leg) => quoteLegCause(leg, 'distance', scope)));
-  return lines ? createAnswer(quoteCause('distance', scope), lines) : answerFleet(scope);
+  const legs = selectLegs(scope);
+  const total = legs === scope.legs && describeCauseInFleet('distance', scope);
+  // The debrief's causes are measured against its own reference, which may not be the rival.
+  const lines =
+    !scope.question.isAboutRival &&
+    joinLines(legs.map((leg) => quoteLegCause(leg, 'distance', scope)));
+  return prefixAnswer(total, lines ? createAnswer(lines) : answerFleet(scope));
 }

@@ -16,6 +16,7 @@ import {
   joinSentences,
   type Answer,
 } from '../answer/sentences';
+import { POINTS_OF_SAIL } from '../question/types';
 import { answerLegs } from './legs';
 import { addSpeedAssessment, describeTargets } from './targets';
 
@@ -24,7 +25,6 @@ export const POINT_OF_SAIL_NAMES: Record<PointOfSail, string> = {
   reach: 'reaching',
   downwind: 'downwind',
 };
-const ALL_POINTS_OF_SAIL: PointOfSail[] = ['upwind', 'reach', 'downwind'];
 /** Less time than this outside the races hardly changes a session's totals. */
 const MAX_IGNORED_DURATION_S = 120;
 export const POINT_OF_SAIL_DETAILS: Quantity[] = ['sogKn', 'vmgKn', 'twaDeg', 'pctPolar'];
@@ -37,7 +37,7 @@ export function createPointOfSailItem(type: PointOfSail, { period }: Scope): Ite
 /** Returns those that the question names, or else `defaults`, if they were sailed. */
 export function selectPointsOfSail(
   { question, period }: Scope,
-  defaults = ALL_POINTS_OF_SAIL,
+  defaults = POINTS_OF_SAIL,
 ): PointOfSail[] {
   const types = question.pointsOfSail.length > 0 ? question.pointsOfSail : defaults;
   return types.filter((type) => period.statistics[type].sogKn !== null);
@@ -135,7 +135,7 @@ export function answerPolar(scope: Scope): Answer {
   if (!total) return createSubstituteAnswer(MISSING_DATA_TEXTS.polar, answerSpeedAndAngle(scope));
   return createAnswer(
     joinSentences([total, describeByPointOfSail('pctPolar', scope)]),
-    describeTargets(ALL_POINTS_OF_SAIL, scope),
+    describeTargets(POINTS_OF_SAIL, scope),
   );
 }
 
@@ -146,6 +146,7 @@ export function answerHeel(scope: Scope): Answer {
     return createNoDataAnswer(MISSING_DATA_TEXTS.heelBySide, heel);
   if (scope.question.subjects.includes('legs')) return answerLegs(scope, 'heelDeg');
   const { operations, pointsOfSail } = scope.question;
+  if (operations.includes('most')) return createNoDataAnswer(MISSING_DATA_TEXTS.maxHeel, heel);
   // The debrief checks heel only upwind.
   const includesUpwind = pointsOfSail.length === 0 || pointsOfSail.includes('upwind');
   const wasChecked = scope.period.debrief?.skippedChecks.includes('heel') === false;

@@ -9,6 +9,7 @@ const NEAREST_PARTS: Partial<Record<UnsupportedSubject, Partial<Question>[]>> = 
   timeOfDay: [{ metrics: ['duration'] }],
   instant: [{ subjects: ['legs'] }],
   boatLength: [{ metrics: ['loss'] }],
+  calibration: [{ subjects: ['sides'], metrics: ['angle'] }],
   accuracy: [{ subjects: ['wind'] }],
   turnTechnique: [{ subjects: ['tacks', 'gybes'] }],
   instruments: [SPEED_AND_ANGLE],

@@ -105,6 +105,11 @@ export const IDIOM_ENTRIES: VocabularyEntry[] = [
     '(drop|fall|tail)\\w* off|r[au]n out of (steam|energy|gas)|los[et] (focus|concentration)',
     'trend',
   ],
+  [
+    `(?<=(faster|quicker) (or|and) (just )?|rival )(high|low)er
+    |(high|low)er(?= (or|and) (just )?(faster|quicker))`,
+    'angle',
+  ],
   ['an improvement', 'compare'],
   ['at the (start|end) (than|or|vs)( at)? the (start|end)', 'trend'],
   ['f[ua]rthest (off|from|below)', 'worst'],

@@ -56,7 +56,7 @@ export const METRIC_ENTRIES: VocabularyEntry[] = [
   ['vm[gc]|(velocity )?made good', 'vmg'],
   ['point\\w* (the )?highest', 'angle', 'upwind', 'least'],
   ['deepest', 'angle', 'downwind', 'most'],
-  ['point(ing|ed)|(?<=(i|we|to) )point|pinch\\w*|foot(ing|ed)?|height', 'angle', 'upwind'],
+  ['point(ing|ed)|(?<=(i|we|to|_) )point|pinch\\w*|foot(ing|ed)?|height', 'angle', 'upwind'],
   ['deep\\w*|soak\\w*|square|hot(ter)?', 'angle', 'downwind'],
   [
     `angles?|twa|(how many )?degrees|(too|sail\\w*|how) (high|low)(er)?|(high|low) enough

@@ -12,22 +12,29 @@ export const SUBJECT_ENTRIES: VocabularyEntry[] = [
     'fleet',
   ],
   [
+    'overt(ake|ook|aken)|pass(ed)?(?! (the|a|_))|g[eo]t past|the lead$|ever (ahead|leading)',
+    'fleet',
+    'rank',
+    'list',
+  ],
+  [
     `where did ${WE} (finish|come|place|end up|rank)|how did ${WE} (place|rank)
     |(what|which|my|our|finishing|final) (position|place|rank\\w*)(?! (on|along) the (start )?line)
-    |places|positions|(near|at|in) the front|podium|gaps?|overt(ake|ook|aken)
+    |places|(?<=(lose|lost|gain|gained) )a place|positions|(top|bottom) half|(near|at|in) the front|podium|gaps?
     |(how far|was i|were we) (behind|ahead|leading)(?! the (start )?line)`,
     'fleet',
     'rank',
   ],
   [
     `rival|opponent|(lead|leading|top|winning) ${COMPETITOR}|winners?|leaders?|training partner
-    |(he|she)(?=.* (i|me|we|us|gain\\w*)\\b)|him|boat [ab]`,
+    |(he|she)(?=.* (i|me|we|us|gain\\w*)\\b)|him|boat [ab]|theirs?|(?<=than )them`,
     'fleet',
     'rival',
   ],
   [
     `fleets?|rivals|opponents|competitors?|competition|opposition|(an)?other ${COMPETITOR}
-    |others|(every|any)(one|body)( else)?|the rest(?! of)|results?`,
+    |${COMPETITOR} (in front|ahead|behind)
+    |others|(every|any)(one|body)( else)?|the rest(?! of)|results?|(?<=than )(me|us|mine|ours)`,
     'fleet',
   ],
   [
@@ -40,7 +47,7 @@ export const SUBJECT_ENTRIES: VocabularyEntry[] = [
   ],
   [
     `side of (the )?(course|beat|run|track|_)|(left|right|favoured|correct|wrong)( hand)? side
-    |(right|wrong) way|side (paid|pay|was favoured)
+    |(right|wrong|same) way|side (paid|pay|was favoured)
     |(go|gone|went|going) (left|right)(?<!(what|things) (went|go) right)|(left|right) (pay|paid)
     |the (left|right)(?=$| (have|was|been|better|worse|faster|favoured|work))
     |(?<!(shift|go|swing|wind) )left or (the )?right|corners?|leverage
@@ -131,7 +138,7 @@ export const SUBJECT_ENTRIES: VocabularyEntry[] = [
     'bias',
   ],
   [
-    `ocs|over early|(back|behind)(?= (was i |were we )?at the (gun|start))
+    `ocs|over early|(have|had|need) to go back|(back|behind)(?= (was i |were we )?at the (gun|start))
     |(behind|from|over|to|on|along|cross\\w*) the (start\\w* )?line
     |(?<=(was i|were we) (too )?)(late|early|on time|over)(?=$| (at|to|for|on) (the|my|our) (start|gun|_)| or| in _)
     |(how|seconds) (late|early)`,
@@ -159,7 +166,7 @@ export const SUBJECT_ENTRIES: VocabularyEntry[] = [
     'downwind',
   ],
   ['(into|against|up) the (wind|breeze)|to (windward|weather)|close hauled', 'upwind'],
-  ['windiest|strongest (wind|breeze|gust)|(wind|breeze) (the )?strongest', 'wind', 'most'],
+  ['windiest|strongest (wind|breeze)|(wind|breeze) (the )?strongest', 'wind', 'most'],
   ['(in|through) the (lulls?|light (patches|spots|stuff))', 'speed', 'explain'],
   [
     '(wind|breeze) (build|built|drop(ped)?|died?|increased?|eased?|pick(ed)? up|fill(ed)? in)',
@@ -167,7 +174,7 @@ export const SUBJECT_ENTRIES: VocabularyEntry[] = [
     'speed',
     'trend',
   ],
-  ['gust\\w*|puff\\w*|lulls?', 'wind', 'spread'],
+  ['gust\\w*|puff\\w*|lulls?|(max|maximum|peak) (wind( speed)?|tws)', 'wind', 'spread'],
   ['lightest', 'wind', 'least'],
   [
     `wind (speed|strength)s?|wind(y|ier)|breezy|blow\\w*|tws|force|beaufort
@@ -179,6 +186,8 @@ export const SUBJECT_ENTRIES: VocabularyEntry[] = [
   ],
   ['wind direction|winds?|breeze|pressure|twd', 'wind'],
   ['conditions|weather', 'wind', 'waves'],
+  ['(?<=average .*)on the beats?', 'upwind'],
+  ['(?<=average .*)on the runs?', 'downwind'],
   ['beats?|upwinds', 'legs', 'upwind'],
   ['runs?|downwinds', 'legs', 'downwind'],
   ['reaches|(?<=(the|a|my|our|which|each|best|worst|est) )reach', 'legs', 'reach'],

@@ -51,6 +51,7 @@ export const UNSUPPORTED_SUBJECT_ENTRIES: VocabularyEntry[] = [
     |(?<=(numbers|figures|data|gps|this) )(accurate|reliable)`,
     'accuracy',
   ],
+  ['calibrat\\w+', 'calibration'],
   ['(how many )?boat ?lengths?|how many lengths', 'boatLength'],
   [
     `(turn|steer)(ed|ing)? (the boat )?too (fast|quick|slow|hard|sharp)(ly)?|rate of turn
