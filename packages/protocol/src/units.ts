@@ -14,10 +14,10 @@ export const displayUnitsSchema = z.object({
 
 export type DisplayUnits = z.infer<typeof displayUnitsSchema>;
 /** A quantity whose display unit the sailor chooses. */
-export type ConvertibleQuantity = 'speed' | 'distance' | 'bearing';
+type ConvertibleQuantity = 'speed' | 'distance' | 'bearing';
 /** `degrees` is an angle between two directions, and `bearing` is a direction. */
 export type Unit = ConvertibleQuantity | 'degrees' | 'percent' | 'metres' | 'seconds';
-export type DisplayUnit = DisplayUnits[ConvertibleQuantity] | Exclude<Unit, ConvertibleQuantity>;
+type DisplayUnit = DisplayUnits[ConvertibleQuantity] | Exclude<Unit, ConvertibleQuantity>;
 
 export const STORED_UNITS: DisplayUnits = {
   speed: 'knots',

@@ -30,6 +30,7 @@ import type {
 } from './types';
 
 export const MAX_STRENGTH_COUNT = 3;
+/** With fewer losses against its fleet, a boat's debrief also has `ownTrack`. */
 const MIN_FLEET_LOSS_COUNT = 2;
 
 type Comparison = RankedLosses & { reference: Reference };

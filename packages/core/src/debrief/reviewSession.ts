@@ -22,8 +22,8 @@ import type { LossEvent, OwnReference, SessionReview } from './types';
 
 /** A habit that costs less is within the error of GPS positions. */
 const MIN_FINDING_LOST_M = 10;
-/** A found gun can be early and a finish late, and a boat slows on purpose outside its race. */
-const FOUND_GUN_MARGIN_MS = 60_000;
+/** A detected gun can be early and a finish late, and a boat slows on purpose outside its race. */
+const DETECTED_GUN_MARGIN_MS = 60_000;
 const FINISH_MARGIN_MS = 30_000;
 
 interface ReviewInput extends SessionMeasurements {
@@ -42,7 +42,7 @@ function selectReference({ polar, totals, wind }: ReviewInput): OwnReference {
 function listMarkAndLineRanges(race: RaceReport): TimeRange[] {
   const { source, gunT, finishT } = race;
   return [
-    { startT: gunT, endT: source === 'detected' ? gunT + FOUND_GUN_MARGIN_MS : gunT },
+    { startT: gunT, endT: source === 'detected' ? gunT + DETECTED_GUN_MARGIN_MS : gunT },
     ...listRoundingRanges(race),
     { startT: finishT - FINISH_MARGIN_MS, endT: finishT },
   ];

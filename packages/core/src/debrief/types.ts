@@ -32,7 +32,8 @@ export interface OwnReference {
 
 export interface FleetReference {
   kind: 'fleet';
-  basis: 'median' | 'winner' | 'boat';
+  /** `boat` is the other boat of a pair. */
+  basis: 'median' | 'boat';
   /** Includes the sailor's boat. */
   boatCount: number;
 }

@@ -192,7 +192,7 @@ export function* assignFleetWind(
   if (fleetWindSeries.length === 0) return [];
 
   for (const { segments, samples } of sessions) {
-    // `assignWind` would take a direction that is already there for an instrument's.
+    // `assignWind` treats an existing `twdDeg` as an instrument reading.
     for (const sample of samples) sample.twdDeg = null;
     yield* assignWind(segments, { windRecords: [], fleetWindSeries });
     yield;

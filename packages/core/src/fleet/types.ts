@@ -111,7 +111,7 @@ export interface FleetLeg {
   sides: BeatSides | null;
 }
 
-export interface FleetMark {
+interface FleetMark {
   /** 1 for the first mark of the race. */
   number: number;
   /** One position, or two for a gate. */

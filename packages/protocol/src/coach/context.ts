@@ -1,8 +1,15 @@
-import { CHECK_NAMES, GAIN_CAUSES, TACK_SIDES, WIND_SOURCES } from '@luffline/core';
+import { CHECK_NAMES, GAIN_CAUSES, WIND_SOURCES } from '@luffline/core';
 import { z } from 'zod';
 
 import { createListSchema } from '../api/primitives';
-import { debriefSchema } from '../debrief/schema';
+import {
+  countSchema,
+  debriefSchema,
+  legNameSchema,
+  manoeuvreTypeSchema,
+  sideSchema,
+  valueSchema,
+} from '../debrief/schema';
 import { hullTypeSchema } from '../fields';
 import { displayUnitsSchema, STORED_UNITS } from '../units';
 
@@ -13,14 +20,10 @@ export const MAX_COACH_RACE_COUNT = 16;
 export const MAX_COACH_LEG_COUNT = 120;
 export const MAX_COACH_MANOEUVRE_COUNT = 600;
 
-const valueSchema = z.number().min(-1e9).max(1e9);
 const nullableValueSchema = valueSchema.nullable().default(null);
-const countSchema = z.int().min(0).max(1e6);
 const nullableCountSchema = countSchema.nullable().default(null);
 const directionSchema = z.number().min(0).max(360);
-const sideSchema = z.enum(TACK_SIDES);
 const courseSideSchema = z.enum(['left', 'middle', 'right']).nullable();
-const manoeuvreTypeSchema = z.enum(['tack', 'gybe']);
 
 /** Against the rival, which is the boat that the question names, or else the best-placed other. */
 const gainSchema = z.strictObject({
@@ -79,10 +82,7 @@ const standingSchema = z.strictObject({
 const legSchema = sailingSchema.extend({
   /** From 1, through the whole session. */
   number: countSchema,
-  name: z
-    .strictObject({ kind: z.enum(['beat', 'reach', 'run']), number: countSchema })
-    .nullable()
-    .default(null),
+  name: legNameSchema.nullable().default(null),
   raceNumber: nullableCountSchema,
   type: z.enum(['upwind', 'reach', 'downwind']),
   twsKn: nullableValueSchema,

@@ -48,7 +48,6 @@ const PART_NOUNS: Record<LossKind, string> = {
 };
 
 function formatFleetReference({ basis, boatCount }: FleetReference): string {
-  if (basis === 'winner') return 'the winner';
   return basis === 'boat' ? 'the other boat' : `the middle of ${boatCount} boats`;
 }
 
@@ -74,7 +73,7 @@ function formatSignedTime(lostS: number): string {
   return Math.round(lostS) < 0 ? `${formatLostTime(lostS)} gained` : formatLostTime(lostS);
 }
 
-/** Turns beside a mark or a line are not counted, so `count` can be less than the list of turns has. */
+/** `count` excludes turns near a mark or a line, so it can be less than the session's count. */
 function formatPart({ count, kind }: LossPart): string {
   const noun = PART_NOUNS[kind];
   if (kind === 'tack' || kind === 'gybe') return `${count} of your ${noun}s`;
@@ -130,7 +129,7 @@ function describeWorstLeg({ lostS, worstLeg }: Loss): string {
   return worstLeg.lostS === lostS ? `It was on ${name}.` : `The most, ${time}, was on ${name}.`;
 }
 
-/** What `loss` is made of, and what it is measured against. */
+/** Describes the parts of `loss`, its worst leg, and the limits of its measurement. */
 export function describeLossDetail(loss: Loss, reference: Reference): string {
   const { cause, parts, avoidable } = loss;
   const legText = describeWorstLeg(loss);

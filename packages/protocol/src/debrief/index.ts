@@ -4,4 +4,4 @@ export * from './describeLoss';
 export * from './strengthsAndObservations';
 export * from './drills';
 export * from './phrases';
-export * from './schema';
+export { debriefSchema, MAX_DEBRIEF_LIST_LENGTH } from './schema';

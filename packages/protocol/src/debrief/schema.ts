@@ -17,26 +17,30 @@ export const MAX_DEBRIEF_LIST_LENGTH = 60;
 
 const LOSS_KINDS = Object.keys(CAUSES_BY_LOSS_KIND) as LossKind[];
 
-const valueSchema = z.number().min(-1e9).max(1e9);
-const countSchema = z.int().min(0).max(1e6);
-const sideSchema = z.enum(TACK_SIDES);
-const typeSchema = z.enum(['tack', 'gybe']);
+export const valueSchema = z.number().min(-1e9).max(1e9);
+export const countSchema = z.int().min(0).max(1e6);
+export const sideSchema = z.enum(TACK_SIDES);
+export const manoeuvreTypeSchema = z.enum(['tack', 'gybe']);
 const causeSchema = z.enum(LOSS_CAUSES);
 const kindSchema = z.enum(LOSS_KINDS);
 const raceNumberSchema = countSchema.nullable();
 const costSchema = z.strictObject({ lostM: valueSchema, lostS: valueSchema });
 const causeCostSchema = costSchema.extend({ cause: causeSchema });
 const causeCostsSchema = createListSchema(causeCostSchema, LOSS_CAUSES.length);
+export const legNameSchema = z.strictObject({
+  kind: z.enum(['beat', 'reach', 'run']),
+  number: countSchema,
+});
 const legLabelSchema = z.strictObject({
   index: countSchema,
-  name: z.strictObject({ kind: z.enum(['beat', 'reach', 'run']), number: countSchema }),
+  name: legNameSchema,
   raceNumber: raceNumberSchema,
 });
 const legCostSchema = legLabelSchema.extend(costSchema.shape);
 
 const baseFindingSchema = z.strictObject({ lostM: valueSchema });
 const manoeuvreFindingSchema = baseFindingSchema.extend({
-  type: typeSchema,
+  type: manoeuvreTypeSchema,
   count: countSchema,
   speedKeptPct: valueSchema,
 });
@@ -84,7 +88,7 @@ const referenceSchema = z.discriminatedUnion('kind', [
   ownReferenceSchema,
   z.strictObject({
     kind: z.literal('fleet'),
-    basis: z.enum(['median', 'winner', 'boat']),
+    basis: z.enum(['median', 'boat']),
     boatCount: countSchema,
   }),
 ]);
@@ -98,7 +102,7 @@ const lossSchema = causeCostSchema.extend({
   worstLeg: legCostSchema,
 });
 
-const shareSchema = z.strictObject({ count: countSchema, totalCount: countSchema });
+const successCountSchema = z.strictObject({ count: countSchema, totalCount: countSchema });
 
 const sideResultSchema = z.strictObject({
   leg: legLabelSchema,
@@ -117,12 +121,12 @@ const strengthSchema = z.discriminatedUnion('kind', [
   }),
   z.strictObject({
     kind: z.literal('bestManoeuvre'),
-    type: typeSchema,
+    type: manoeuvreTypeSchema,
     speedKeptPct: valueSchema,
     leg: legLabelSchema,
   }),
-  shareSchema.extend({ kind: z.literal('goodManoeuvres'), type: typeSchema }),
-  shareSchema.extend({ kind: z.enum(['goodLaylines', 'cleanRoundings']) }),
+  successCountSchema.extend({ kind: z.literal('goodManoeuvres'), type: manoeuvreTypeSchema }),
+  successCountSchema.extend({ kind: z.enum(['goodLaylines', 'cleanRoundings']) }),
 ]);
 
 const observationSchema = z.discriminatedUnion('kind', [

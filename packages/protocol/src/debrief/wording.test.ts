@@ -12,7 +12,7 @@ import {
 import { STORED_UNITS } from '../units';
 
 const OWN = { kind: 'own', hasLoggedWind: false } as const;
-const FLEET = { kind: 'fleet', basis: 'winner', boatCount: 8 } as const;
+const FLEET = { kind: 'fleet', basis: 'median', boatCount: 8 } as const;
 const LEG = { index: 2, name: { kind: 'beat', number: 2 }, raceNumber: null } as const;
 const TACKS = {
   cause: 'tacks',
@@ -37,7 +37,7 @@ test.each([
   [OWN, 'cannot tell a lull'],
   [{ kind: 'own', hasLoggedWind: true }, 'Lulls that your wind instrument showed are not counted'],
   [{ kind: 'polar', hasLoggedWind: false }, 'against your polar'],
-  [FLEET, 'against the winner'],
+  [FLEET, 'against the middle of 8 boats'],
 ])('qualifies a loss of speed against %j with "%s"', (reference, expectedText) => {
   expect(describeLoss({ ...TACKS, cause: 'speed' }, reference)).toContain(expectedText);
 });
@@ -60,7 +60,7 @@ describe('the headline against a fleet', () => {
     const legs = [{ ...LEG, lostM: 80, lostS: 42 }];
 
     expect(normalizeSpaces(describeHeadline({ ...debrief, legs }))).toBe(
-      'Tacking cost you most: 30 s (54 m) against the winner. You lost 42 s on Beat 2.',
+      'Tacking cost you most: 30 s (54 m) against the middle of 8 boats. You lost 42 s on Beat 2.',
     );
   });
 
@@ -87,7 +87,7 @@ test('leads with the largest gain when the total is a gain', () => {
       }),
     ),
   ).toBe(
-    'You gained most on boat speed: 20 s (40 m) against the winner. Tacking cost you most: 30 s (54 m).',
+    'You gained most on boat speed: 20 s (40 m) against the middle of 8 boats. Tacking cost you most: 30 s (54 m).',
   );
 });
 
@@ -110,7 +110,7 @@ test('splits a leg by cause', () => {
   ];
 
   expect(normalizeSpaces(describeLegLoss({ ...LEG, lostS: 31, causes }, FLEET))).toBe(
-    'Beat 2 cost you 31 s against the winner: 24 s speed, 11 s extra distance, 4 s gained on tacks.',
+    'Beat 2 cost you 31 s against the middle of 8 boats: 24 s speed, 11 s extra distance, 4 s gained on tacks.',
   );
 });
 

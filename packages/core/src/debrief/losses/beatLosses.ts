@@ -12,7 +12,7 @@ const MIN_EXCESS_ANGLE_DEG = 8;
 /** A shorter approach is all tack and rounding, and its line often leads to a spacer mark. */
 const MIN_APPROACH_DURATION_MS = 60_000;
 
-/** The extra speed of the lower approach wins back part of its extra distance. */
+/** The extra speed of the lower approach offsets part of its extra distance. */
 export function measureOverstandLoss(
   { legIndex, mark, twaDeg, overstoodM, t: endT }: MarkLaylines,
   { legs, manoeuvres }: BeatInput,

@@ -22,7 +22,7 @@ export function listFleetLosses(fleetLeg: FleetLegLoss, legs: Leg[]): LossEvent[
   const { startT, endT, startS, manoeuvresS, distanceS, speedS } = fleetLeg;
   const leg = findOwnLeg(fleetLeg, legs);
   if (!leg) return [];
-  // A wider angle buys speed with distance, so a gain on either offsets a loss on the other.
+  // A wider angle increases both speed and distance, so a gain on either offsets a loss on the other.
   const lossesS: [kind: LossKind, lostS: number, counterpartS?: number][] = [
     ['lateStart', startS],
     [leg.name.kind === 'beat' ? 'tack' : 'gybe', manoeuvresS],

@@ -18,7 +18,7 @@ const STALL_COMPARISON_WINDOW_S = 600;
 const LULL_LAG_S = 30;
 /** In a deeper lull the sails can collapse, so it explains any loss of speed. */
 const DEEP_LULL_WIND_RATIO = 0.75;
-/** Progress stores `paceRatio` in this many steps per unit, and must find the same losses from it. */
+/** `paceRatio` is rounded to its stored precision, so that Progress derives identical losses. */
 export const PACE_RATIO_SCALE = 10_000;
 
 /** Means over a short period of straight sailing. */

@@ -69,7 +69,7 @@ function measureAcceleration(
   return { kind: 'slowStart', ...createCostFromSeconds(lostS, leg) };
 }
 
-/** A gun that was found in the track is the time of the boat's own acceleration, so it shows no loss. */
+/** A detected gun is the time of the boat's own acceleration, so it shows no loss. */
 export function isStartMeasurable({ source, start, legs }: RaceReport): boolean {
   return source === 'recorded' && start !== null && legs.length > 0;
 }

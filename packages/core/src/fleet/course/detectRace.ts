@@ -18,7 +18,7 @@ import type { RaceEntry, FoundRace, TimedEntry, Waypoint } from './types';
  * leg. Boats that follow a channel together do not.
  */
 const MAX_RETURN_DISTANCE_RATIO = 0.2;
-/** If a smaller fraction of the boats finishes, the detected finish is more likely wrong than they are retired. */
+/** A smaller fraction of finishers indicates a wrongly detected finish, and not retirements. */
 const MIN_FINISHER_FRACTION = 2 / 3;
 /** A shorter race can have legs that are too short for one track to show. */
 const SHORT_RACE_DURATION_MS = 20 * MINUTE_MS;

@@ -25,7 +25,7 @@ const MAX_FINISH_SPREAD_M = 150;
 /** Boats sail on past the line for different distances, and none stops before it. */
 const FINISH_LINE_QUANTILE = 0.25;
 /** Allows for the error of a fix, and for a line that is not square to the last leg. */
-const LINE_TOLERANCE_M = 15;
+const FINISH_LINE_TOLERANCE_M = 15;
 
 /** Where each boat's own track shows that it finished. */
 type OwnFinishes = Map<FleetBoat, PathPosition>;
@@ -42,7 +42,7 @@ export function findOwnFinishes(fleet: BoatProgress[]): OwnFinishes {
       ownRace ? [[boat, findPathPosition(boat.path, ownRace.finishT)]] : [],
     ),
   );
-  const finishers = listFinishers(fleet, ends);
+  const finishers = listRemainingFinishers(fleet, ends);
   return new Map(
     finishers
       .filter(({ legM }) => legM >= getMiddleItem(finishers).legM * MIN_RACED_RATIO)
@@ -51,7 +51,7 @@ export function findOwnFinishes(fleet: BoatProgress[]): OwnFinishes {
 }
 
 /** Returns the boats whose finish is still ahead, nearest first. */
-function listFinishers(fleet: BoatProgress[], ownFinishes: OwnFinishes): Finisher[] {
+function listRemainingFinishers(fleet: BoatProgress[], ownFinishes: OwnFinishes): Finisher[] {
   return fleet
     .flatMap((progress) => {
       const end = ownFinishes.get(progress.boat);
@@ -61,11 +61,11 @@ function listFinishers(fleet: BoatProgress[], ownFinishes: OwnFinishes): Finishe
     .sort((first, second) => first.legM - second.legM);
 }
 
-/** The tracks also converge and turn at the finishing line, and on the return to the harbour. */
+/** Returns whether half of `fleet` is past its own finish. Tracks converge after it too, but not at marks. */
 export function hasFinished(fleet: BoatProgress[], ownFinishes: OwnFinishes): boolean {
   return (
     ownFinishes.size > 0 &&
-    listFinishers(fleet, ownFinishes).length <=
+    listRemainingFinishers(fleet, ownFinishes).length <=
       fleet.filter(({ boat }) => ownFinishes.has(boat)).length / 2
   );
 }
@@ -88,12 +88,12 @@ function createFinishLine(finishers: Finisher[], endQuantile = FINISH_LINE_QUANT
 }
 
 export function hasReachedLine(pass: Pass, line: Waypoint): boolean {
-  return measureShortfallM(pass, line) <= LINE_TOLERANCE_M;
+  return measureShortfallM(pass, line) <= FINISH_LINE_TOLERANCE_M;
 }
 
 /** A track that ends at the line does not show whether the boat crossed it. */
 export function doesTrackContinue({ path }: FleetBoat, pass: Pass): boolean {
-  return path[path.length - 1].sailedM - pass.sailedM > LINE_TOLERANCE_M;
+  return path[path.length - 1].sailedM - pass.sailedM > FINISH_LINE_TOLERANCE_M;
 }
 
 /** A boat that never reached the point at which most boats stopped racing does not move the line. */
@@ -111,7 +111,7 @@ function estimateFinishLine(finishers: Finisher[]): Waypoint {
  * racing. `fleet` is at the last mark. Returns null if the tracks end scattered along a leg.
  */
 export function locateFinish(fleet: BoatProgress[], ownFinishes: OwnFinishes): Waypoint | null {
-  const finishers = listFinishers(fleet, ownFinishes);
+  const finishers = listRemainingFinishers(fleet, ownFinishes);
   if (finishers.length === 0) return null;
   const isMajority = ({ length }: Finisher[]): boolean => length > finishers.length / 2;
   const sailorLine = finishers

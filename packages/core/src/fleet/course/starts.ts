@@ -18,7 +18,7 @@ const MAX_WAITING_RATIO = 0.5;
 const MIN_DEPARTURE_M = 80;
 /** Boats that start together accelerate within this time of each other. */
 const SAME_DEPARTURE_MS = 20_000;
-/** The other boats may be late, or may have approached the line at speed. */
+/** A start needs only this many departures, because a late or fast-approaching boat shows none. */
 const MIN_DEPARTURE_COUNT = 3;
 const MIN_DEPARTURE_FRACTION = 1 / 3;
 /** Many boats sail away after the gun, and few before it. */
@@ -44,7 +44,7 @@ export function isNearby({ path }: FleetBoat, other: PathPosition): boolean {
   );
 }
 
-/** The next class waits in the same area. */
+/** Requires progress as well as proximity, because the next class waits in the same area. */
 function hasStartedWith(boat: FleetBoat, starter: FleetBoat, gunT: number): boolean {
   return (
     isNearby(boat, findPathPosition(starter.path, gunT)) &&
@@ -57,7 +57,10 @@ function isSameGun(first: RaceRecord, second: RaceRecord): boolean {
   return Math.abs(first.gunT - second.gunT) <= SAME_START_MS;
 }
 
-/** One track can take the beat back to the line, and the wait there, for a leg with a lull. */
+/**
+ * Splits a detected `race` at the fleet's next start, `startT`. Detection from one track can merge
+ * two races, because the beat back to the line and the wait there resemble a leg with a lull.
+ */
 function* splitRace(
   { samples, input: { startLines } }: FleetBoat,
   race: ResolvedRace,

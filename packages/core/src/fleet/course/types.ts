@@ -31,7 +31,7 @@ export interface Waypoint {
   radiusM: number;
   /** Only the finish has one. It is timed where a boat crosses a line square to this course. */
   crossingCourseDeg?: number;
-  /** Only an estimated finish has one. A boat that turns away further before it has retired. */
+  /** Only an estimated finish has one. A boat that stops this far short of the line has retired. */
   maxShortfallM?: number;
   /** The sailor's correction that placed the waypoint. */
   correctionId?: string;

@@ -23,10 +23,10 @@ const START_WINDOW_S = [-20, 180] as const;
 const CHORD_DURATION_MS = 8000;
 /** The mean speed is unknown if the fixes cover less than this fraction of a time range. */
 const MIN_RECORDED_FRACTION = 0.25;
-/** The whole duration of a turn. A larger loss was measured from an entry on another leg. */
+/** A turn cannot lose more than its duration. A larger value has an entry speed from another leg. */
 const MAX_TURN_LOSS_S = 30;
 
-export interface MeasuredLeg extends TimeRange {
+interface MeasuredLeg extends TimeRange {
   /** As in the boat's own report. Null if the whole leg was sailed without a fix. */
   leg: Leg | null;
   start: Position;
@@ -69,7 +69,7 @@ export function measureSailedM(samples: Sample[], range: TimeRange): number {
   return recordedFraction >= MIN_RECORDED_FRACTION ? recordedM / recordedFraction : 0;
 }
 
-/** A turn's distance is lost along the wind. As in the debrief, a gain is a gust, so it counts as speed. */
+/** Divides each `distanceLostM` by the leg's VMG. A gain is attributed to a gust, and counts as 0 s. */
 function measureManoeuvreLossS(manoeuvres: Manoeuvre[], { name, avgVmg }: Leg): number {
   if (name.kind === 'reach' || !avgVmg) return 0;
   const vmgMPerS = Math.abs(avgVmg) * METRES_PER_SECOND_PER_KN;
