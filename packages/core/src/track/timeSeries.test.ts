@@ -1,4 +1,10 @@
-import { findNearestByTime, sliceByTime, splitByDuration } from './timeSeries';
+import {
+  findNearestByTime,
+  findWindows,
+  sliceByTime,
+  splitAtRanges,
+  splitByDuration,
+} from './timeSeries';
 
 const ITEMS = [{ t: 0 }, { t: 1000 }, { t: 2000 }, { t: 9000 }];
 
@@ -25,4 +31,21 @@ test('splits by duration without empty runs', () => {
     [{ t: 2000 }],
     [{ t: 9000 }],
   ]);
+});
+
+test('splits at both ends of a range', () => {
+  const items = [{ t: 0 }, { t: 1000 }, { t: 2000 }, { t: 3000 }];
+
+  const runs = splitAtRanges(items, [{ startT: 1000, endT: 2000 }]);
+
+  expect(runs).toEqual([[{ t: 0 }], [{ t: 1000 }, { t: 2000 }], [{ t: 3000 }]]);
+});
+
+test('centres a window on each item', () => {
+  const items = [{ t: 0 }, { t: 1000 }, { t: 2000 }, { t: 9000 }];
+
+  expect(findWindows(items, 2)).toEqual({
+    firstIndices: Int32Array.of(0, 0, 1, 3),
+    lastIndices: Int32Array.of(1, 2, 2, 3),
+  });
 });

@@ -32,8 +32,14 @@ export function createTimedEntry(
   return { boat, ownRace, passes, startT: gunT, endT: passes.at(-1)?.t ?? gunT };
 }
 
-function createFoundRace(entries: RaceEntry[], gunT: number, course: Waypoint[]): FoundRace {
+function* createFoundRace(
+  entries: RaceEntry[],
+  gunT: number,
+  course: Waypoint[],
+): Steps<FoundRace> {
+  yield;
   const timedEntries = entries.map((entry) => createTimedEntry(entry, gunT, course));
+  yield;
   return {
     gunT,
     course,
@@ -76,9 +82,9 @@ function omitOwnCourse({ boat, ownRace }: RaceEntry): RaceEntry {
  */
 function* estimateRace(candidates: StartCandidate[], nextGunT: number): Steps<FoundRace> {
   const gunT = selectGunT(candidates);
-  const race = createFoundRace(candidates, gunT, yield* detectCourse(candidates, gunT));
+  const race = yield* createFoundRace(candidates, gunT, yield* detectCourse(candidates, gunT));
   if (!isShortRace(candidates)) return race;
-  const turnRace = createFoundRace(
+  const turnRace = yield* createFoundRace(
     candidates,
     gunT,
     yield* detectCourse(candidates.map(omitOwnCourse), gunT),
@@ -123,5 +129,5 @@ export function* detectRace(
     (corrected, { boat }) => correctCourse(corrected, boat, gunT, projection),
     race.course,
   );
-  return createFoundRace(candidates, gunT, course);
+  return yield* createFoundRace(candidates, gunT, course);
 }
