@@ -18,8 +18,8 @@ interface ColumnPair {
   upperWeight: number;
 }
 
-/** Everything that depends on the wind speed alone. */
-interface WindEntry extends Record<VmgDirection, VmgTarget | null> {
+/** Everything that depends on the wind speed alone. A VMG target is calculated on first use. */
+interface WindEntry extends Partial<Record<VmgDirection, VmgTarget | null>> {
   pair: ColumnPair;
 }
 
@@ -70,29 +70,23 @@ function calculateVmgTarget(pair: ColumnPair, direction: VmgDirection): VmgTarge
   });
 }
 
-function createWindEntry(columns: PolarColumn[], twsKn: number): WindEntry {
-  const pair = findColumnPair(columns, twsKn);
-  return {
-    pair,
-    upwind: calculateVmgTarget(pair, 'upwind'),
-    downwind: calculateVmgTarget(pair, 'downwind'),
-  };
-}
-
 /** Indexes `grid` once, so create one lookup for a whole track. */
 export function createPolarLookup(grid: PolarGrid): PolarLookup {
   const columns = buildPolarColumns(grid);
   if (columns.length === 0) return { getTarget: () => null, getVmgTarget: () => null };
 
   // Consecutive samples usually have the same wind speed.
-  let cachedEntry = createWindEntry(columns, 0);
+  let cachedEntry: WindEntry = { pair: findColumnPair(columns, 0) };
   function getWindEntry(twsKn: number): WindEntry {
-    if (cachedEntry.pair.twsKn !== twsKn) cachedEntry = createWindEntry(columns, twsKn);
+    if (cachedEntry.pair.twsKn !== twsKn) cachedEntry = { pair: findColumnPair(columns, twsKn) };
     return cachedEntry;
   }
 
   return {
     getTarget: (twsKn, twaDeg) => calculateTarget(getWindEntry(twsKn).pair, Math.abs(twaDeg)),
-    getVmgTarget: (twsKn, direction) => getWindEntry(twsKn)[direction],
+    getVmgTarget(twsKn, direction) {
+      const entry = getWindEntry(twsKn);
+      return (entry[direction] ??= calculateVmgTarget(entry.pair, direction));
+    },
   };
 }
