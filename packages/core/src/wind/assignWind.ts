@@ -75,8 +75,7 @@ function* fillFromAnchors(
   for (const { record: anchor, startT, samples } of splitByRecord(allSamples, anchors)) {
     // This reads no later anchor, so a later entry never changes an earlier wind.
     const series = evidence ? followTrack(evidence, anchor.twdDeg, startT) : [];
-    yield;
-    const followedSamples = fillFromSeries(samples, 'twdDeg', series);
+    const followedSamples = yield* fillFromSeries(samples, 'twdDeg', series);
     yield;
     addSampleCount(counts, 'track', followedSamples);
     if (followedSamples.length === samples.length) continue;
@@ -106,10 +105,8 @@ export function* assignWind(segments: Sample[][], input: WindInput): Steps<WindO
   const fleetSeries = isExact ? [] : (input.fleetWindSeries ?? []);
 
   const counts: SampleCounts = new Map();
-  yield;
-  addSampleCount(counts, 'instrument', fillFromSeries(samples, 'twdDeg', loggedSeries));
-  yield;
-  addSampleCount(counts, 'fleet', fillFromSeries(samples, 'twdDeg', fleetSeries));
+  addSampleCount(counts, 'instrument', yield* fillFromSeries(samples, 'twdDeg', loggedSeries));
+  addSampleCount(counts, 'fleet', yield* fillFromSeries(samples, 'twdDeg', fleetSeries));
   yield;
   const records = selectEffectiveRecords(windRecords, 'twdDeg');
   const needsTrack = !isExact && samples.some(({ twdDeg }) => twdDeg === null);
@@ -121,9 +118,8 @@ export function* assignWind(segments: Sample[][], input: WindInput): Steps<WindO
   yield* fillFromAnchors(samples, anchors, evidence, counts);
   yield;
 
-  fillFromSeries(samples, 'twsKn', loggedSeries);
-  yield;
-  fillFromSeries(samples, 'twsKn', fleetSeries);
+  yield* fillFromSeries(samples, 'twsKn', loggedSeries);
+  yield* fillFromSeries(samples, 'twsKn', fleetSeries);
   yield;
   for (const period of splitByRecord(samples, selectEffectiveRecords(windRecords, 'twsKn'))) {
     fillWithValue(period.samples, 'twsKn', period.record.twsKn);

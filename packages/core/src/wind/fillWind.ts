@@ -1,5 +1,6 @@
 import { interpolateDeg } from '../geometry';
 import { interpolateValue, MINUTE_MS } from '../math';
+import { ITEMS_PER_STEP, type Steps } from '../steps/runToCompletion';
 import type { Sample } from '../track/sample';
 import { findIndexAtOrAfter } from '../track/timeSeries';
 import type { MeanWind } from './meanWind';
@@ -14,7 +15,11 @@ function isNear(t: number, pointT: number): boolean {
 }
 
 /** Interpolates `series` into the samples whose `field` is null, and returns them. */
-export function fillFromSeries(samples: Sample[], field: WindField, series: MeanWind[]): Sample[] {
+export function* fillFromSeries(
+  samples: Sample[],
+  field: WindField,
+  series: MeanWind[],
+): Steps<Sample[]> {
   const points = series.filter((point) => point[field] !== null);
   const interpolate = INTERPOLATORS[field];
   const filledSamples: Sample[] = [];
@@ -27,6 +32,7 @@ export function fillFromSeries(samples: Sample[], field: WindField, series: Mean
     const fromValue = from[field] ?? 0;
     const toValue = to[field] ?? 0;
     for (; sampleIndex < samples.length && samples[sampleIndex].t <= endT; sampleIndex += 1) {
+      if (sampleIndex % ITEMS_PER_STEP === 0) yield;
       const sample = samples[sampleIndex];
       const { t } = sample;
       if (sample[field] !== null || !(isNear(t, from.t) || isNear(t, to.t))) continue;
