@@ -17,7 +17,7 @@ import {
   MIN_RACING_SPEED_RATIO,
   MIN_SEQUENCE_DURATION_MS,
 } from './trimSections';
-import { isBeat, isFastFirstLeg, isOnOneTack, type Section } from './sections';
+import { BEATING_TWA_DEG, isBeat, isFastFirstLeg, isOnOneTack, type Section } from './sections';
 
 // Races are detected in four stages:
 // 1. `foldTrack` mirrors one tack onto the other, so that each leg is a straight line.
@@ -32,8 +32,8 @@ const SHORT_LEG_DURATION_MS = 3 * MINUTE_MS;
 const MAX_SHORT_LEG_IDLE_FRACTION = 0.2;
 const BRIEF_RACE_DURATION_MS = 20 * MINUTE_MS;
 /** A bad tack or a penalty turn stops a boat for less of a brief race. */
-const MAX_BRIEF_RACE_IDLE_FRACTION = 0.03;
-const MAX_RACE_IDLE_FRACTION = 1 / 3;
+const MAX_BRIEF_RACE_STOPPED_FRACTION = 0.03;
+const MAX_RACE_STOPPED_FRACTION = 1 / 3;
 /** A fraction of the first leg. Two roundings of one buoy are no further apart. */
 const MAX_SAME_MARK_DISTANCE_RATIO = 0.1;
 /** With more legs that end at new positions, one of them passes an earlier position by chance. */
@@ -94,10 +94,14 @@ function calculateIdleFraction(from: FoldedPoint, to: FoldedPoint): number {
   return (to.idleMs - from.idleMs) / (to.t - from.t);
 }
 
+function isShortLeg({ start, end }: Section): boolean {
+  return calculateUnderwayMs(start, end) < SHORT_LEG_DURATION_MS;
+}
+
 /** A short first leg is a practice start, unless the boat is fast or the leg ends at a real mark. */
 function isPracticeStart(legs: Section[]): boolean {
   const [first] = legs;
-  if (calculateUnderwayMs(first.start, first.end) >= SHORT_LEG_DURATION_MS) return false;
+  if (!isShortLeg(first)) return false;
   return (
     calculateIdleFraction(first.start, first.end) > MAX_SHORT_LEG_IDLE_FRACTION ||
     first.lengthM < getMaxLengthM(legs) * MIN_FIRST_LAP_RATIO ||
@@ -105,20 +109,25 @@ function isPracticeStart(legs: Section[]): boolean {
   );
 }
 
+/** Whether `leg` is more than the higher of two reaches. A shift can put a whole beat on one tack. */
+function isFullBeat(leg: Section): boolean {
+  if (!isOnOneTack(leg)) return isBeat(leg);
+  return leg.twaDeg <= BEATING_TWA_DEG && !isShortLeg(leg);
+}
+
 /**
- * Short legs are training or free sailing if the boat never tacks up a beat, as when a board
- * reaches to and fro, or if it stops. One stop is allowed in a long race, or one with a real mark.
+ * Legs under `LONG_LEG_DURATION_MS` are training or free sailing if none is a full beat, or if the
+ * boat stops. One stop is allowed in a long race, or one with a real mark.
  */
 function isTraining(legs: Section[]): boolean {
   if (getDurationMs(legs[0]) >= LONG_LEG_DURATION_MS) return false;
-  if (legs.filter(isBeat).every(isOnOneTack)) return true;
+  if (!legs.some(isFullBeat)) return true;
   const { start } = legs[0];
   const { end } = legs[legs.length - 1];
-  const isBrief = end.t - start.t < BRIEF_RACE_DURATION_MS && !roundsFirstMarkTwice(legs);
-  return (
-    calculateIdleFraction(start, end) >
-    (isBrief ? MAX_BRIEF_RACE_IDLE_FRACTION : MAX_RACE_IDLE_FRACTION)
-  );
+  const durationMs = end.t - start.t;
+  const isBrief = durationMs < BRIEF_RACE_DURATION_MS && !roundsFirstMarkTwice(legs);
+  const maxFraction = isBrief ? MAX_BRIEF_RACE_STOPPED_FRACTION : MAX_RACE_STOPPED_FRACTION;
+  return end.stoppedMs - start.stoppedMs > durationMs * maxFraction;
 }
 
 /** A course returns to its start or to one of its marks. A passage or training does not. */
@@ -143,9 +152,6 @@ export function* detectRaces(points: FoldedPoint[]): Steps<TimeRange[]> {
     if (isInRace || !isFirstLeg(sections, index, points)) return;
     const legs = listRaceLegs(sections, index, 'detected');
     if (isCourse(legs, points[points.length - 1].t)) {
-      // Laps that continue until just before a fast start were its warm-up.
-      const pauseMs = legs[0].startT - (races.at(-1)?.endT ?? -Infinity);
-      if (isFastFirstLeg(legs[0]) && pauseMs < MIN_SEQUENCE_DURATION_MS) races.pop();
       races.push({ startT: detectGunT(legs[0]), endT: legs[legs.length - 1].endT });
     }
   });

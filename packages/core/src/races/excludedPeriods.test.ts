@@ -38,31 +38,43 @@ test('excludes a steady tow at 7.5 kn to windward between two races', () => {
 
 describe('after laps in a gusty wind', () => {
   const gustyRun = [5, 7, 5, 7].map((speedKn) => ({ durationS: 60, headingDeg: 180, speedKn }));
-  const laps = [...BEAT, ...gustyRun, ...BEAT, ...gustyRun, ...BEAT, buildStop(120)];
+  const laps = [...BEAT, ...gustyRun, ...BEAT, ...gustyRun, ...BEAT];
+  const steadyReach = { durationS: 600, headingDeg: 100 };
 
   test('excludes a tow across the wind at a constant 6 kn', () => {
-    expect(listPeriods([...laps, { durationS: 600, headingDeg: 100 }])).toEqual([
-      ['powered', 1470, 2099],
-    ]);
+    expect(listPeriods([...laps, buildStop(120), steadyReach])).toEqual([['powered', 1470, 2099]]);
   });
 
-  test('keeps a close-hauled speed test at a constant 6 kn', () => {
-    expect(listPeriods([...laps, { durationS: 600, headingDeg: 45 }])).toEqual([]);
+  test('keeps a reach at hull speed that follows a mark without a stop', () => {
+    expect(listPeriods([...laps, { ...steadyReach, speedKn: 7.5 }])).toEqual([]);
+  });
+
+  test.each([45, 60])('keeps a speed test at a constant 6 kn and a TWA of %d°', (headingDeg) => {
+    expect(listPeriods([...laps, buildStop(120), { durationS: 600, headingDeg }])).toEqual([]);
   });
 });
 
-test.each([
-  [1.5, 1],
-  [4, 0],
-  [0, 0],
-])('gives 6 kn in a logged wind of %d kn %d powered periods', (twsKn, expectedCount) => {
-  const trackPoints = buildTrack([{ durationS: 600, headingDeg: 90 }]).map((point) => ({
-    ...point,
-    twdDeg: 0,
-    twsKn,
-  }));
+describe('ten minutes at 6 kn with a wind instrument', () => {
+  function listPeriodsInLoggedWind(initialTwsKn, finalTwsKn) {
+    const trackPoints = buildTrack([{ durationS: 600, headingDeg: 90 }]).map((point, second) => ({
+      ...point,
+      twdDeg: 0,
+      twsKn: initialTwsKn + ((finalTwsKn - initialTwsKn) * second) / 600,
+    }));
+    return buildReport(trackPoints).excludedPeriods;
+  }
 
-  expect(buildReport(trackPoints).excludedPeriods).toHaveLength(expectedCount);
+  test('is motoring in a wind of 1 to 2 kn', () => {
+    expect(listPeriodsInLoggedWind(1, 2)).toMatchObject([{ reason: 'powered' }]);
+  });
+
+  test('is sailing in a wind of 3 to 5 kn', () => {
+    expect(listPeriodsInLoggedWind(3, 5)).toEqual([]);
+  });
+
+  test.each([0, 0.1])('is sailing when a failed sensor repeats %d kn', (twsKn) => {
+    expect(listPeriodsInLoggedWind(twsKn, twsKn)).toEqual([]);
+  });
 });
 
 test('labels the slow end of a drive as powered, and the stop after it as stationary', () => {

@@ -30,6 +30,8 @@ export interface FoldedPoint extends TimedPosition {
   sailedM: number;
   /** The time for which the boat was under 1 kn or had no fixes. */
   idleMs: number;
+  /** The part of `idleMs` in which the boat was under 1 kn. It may have sailed on through a gap. */
+  stoppedMs: number;
   /** The part of `idleMs` in which the boat still worked to windward, so it was not waiting. */
   calmMs: number;
 }
@@ -77,6 +79,7 @@ export function foldTrack(samples: Sample[]): FoldedPoint[] {
   let acrossM = 0;
   let sailedM = 0;
   let idleMs = 0;
+  let stoppedMs = 0;
   for (const sample of samples) {
     const stepMs = sample.t - previousT;
     if (stepMs < POINT_INTERVAL_MS && sample !== lastSample) continue;
@@ -93,8 +96,10 @@ export function foldTrack(samples: Sample[]): FoldedPoint[] {
     acrossM += Math.abs(eastM * cosine - northM * sine);
     const stepM = Math.sqrt(eastM * eastM + northM * northM);
     sailedM += stepM;
-    if (stepMs > MAX_STEP_DURATION_MS || stepM < stepMs * MAX_IDLE_SPEED_M_PER_MS) idleMs += stepMs;
-    points.push({ t, lat, lon, upwindM, acrossM, sailedM, idleMs, calmMs: 0 });
+    const isStopped = stepM < stepMs * MAX_IDLE_SPEED_M_PER_MS;
+    if (isStopped) stoppedMs += stepMs;
+    if (isStopped || stepMs > MAX_STEP_DURATION_MS) idleMs += stepMs;
+    points.push({ t, lat, lon, upwindM, acrossM, sailedM, idleMs, stoppedMs, calmMs: 0 });
   }
   assignCalmDurations(points);
   return points;

@@ -7,14 +7,7 @@ import {
   MIN_RACING_SPEED_RATIO,
   MIN_SEQUENCE_DURATION_MS,
 } from './trimSections';
-import {
-  calculateSpeedMPerMs,
-  isBeat,
-  isFastFirstLeg,
-  isReach,
-  sliceSection,
-  type Section,
-} from './sections';
+import { calculateSpeedMPerMs, isBeat, isReach, sliceSection, type Section } from './sections';
 import type { RaceSource } from './types';
 
 /** A fraction of the longest leg so far. A shorter section is an incident, a spacer leg or waiting. */
@@ -28,8 +21,6 @@ const MIN_DIRECTNESS = 0.4;
 const MAX_PAUSE_RATIO = 0.3;
 /** On any course, a pause this long can hold a start. */
 const STANDARD_SEQUENCE_DURATION_MS = 5 * MINUTE_MS;
-/** A longer pause before a fast leg was the end of a starting sequence. */
-const MAX_FAST_PAUSE_MS = MINUTE_MS;
 /** A longer lull or gap between two legs may hide a starting sequence. */
 const MAX_LULL_MS = 150_000;
 /** A longer pause before the last leg was the finish. */
@@ -157,7 +148,6 @@ function isAfterFinish(
 ): boolean {
   const maxLullMs = isAtMark && source === 'recorded' ? Infinity : MAX_LULL_MS;
   const pauseMs = measurePauseMs(legs[legs.length - 1], section, maxLullMs);
-  if (source === 'detected' && isFastFirstLeg(section)) return pauseMs > MAX_FAST_PAUSE_MS;
   const maxPauseMs = Math.max(
     MIN_SEQUENCE_DURATION_MS,
     ...legs.map((leg) => calculateUnderwayMs(leg.start, leg.end) * MAX_PAUSE_RATIO),

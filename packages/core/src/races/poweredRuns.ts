@@ -26,11 +26,11 @@ const MIN_MID_SESSION_TOW_SPEED_RATIO = 1.6;
 /** Upwind speed hardly rises with the wind, so a steady speed needs to exceed it by less. */
 const MIN_STEADY_UPWIND_TOW_SPEED_RATIO = 1.15;
 const MIN_STEADY_TOW_DURATION_MS = 8 * MINUTE_MS;
-/**
- * Off the wind, gusts spread the middle half of a boat's speeds over about twice this fraction, even
- * at hull speed. A boat that is close-hauled and depowered can be as steady as an engine.
- */
+/** Off the wind, gusts usually spread the middle half of a boat's speeds over twice this fraction. */
 const MAX_ENGINE_SPEED_SPREAD = 0.015;
+/** A boat slows to this fraction of a tow's speed to take the line, this soon before the tow. */
+const MAX_PICKUP_SPEED_RATIO = 0.4;
+const PICKUP_DURATION_MS = 3 * MINUTE_MS;
 /** With a smaller spread under sail, the wind is too steady or the receiver too smooth to compare. */
 const MIN_SAILING_SPEED_SPREAD = 0.08;
 /** Less sailing than this on a point of sail does not show the boat's best speed there. */
@@ -44,6 +44,8 @@ const BEAM_TWA_DEG = 90;
 /** No boat sails at twice the speed of so light a wind. */
 const MAX_WINDLESS_TWS_KN = 2.5;
 const MIN_WINDLESS_SPEED_KN = 5;
+/** The interquartile range of a working sensor's TWS. A failed one repeats a value at or near 0. */
+const MIN_TWS_SPREAD_KN = 0.15;
 /** Wider than `ENGINE_SPEED_TOLERANCE`, because the throttle is adjusted on a long trip. */
 const THROTTLE_TOLERANCE = 0.15;
 const TACK_MARGIN_MS = 2 * MINUTE_MS;
@@ -85,12 +87,19 @@ export function findMotoringRuns(
   }).map((run) => extendAtEngineSpeed(intervals, run));
 }
 
-/** Needs a measured wind. A TWS of exactly 0 is a failed sensor. */
+function isWindless({ speedKn, from: { twsKn } }: TrackInterval): boolean {
+  return twsKn !== null && twsKn <= MAX_WINDLESS_TWS_KN && speedKn >= MIN_WINDLESS_SPEED_KN;
+}
+
+function hasWorkingWindSensor(run: TrackInterval[]): boolean {
+  return interquartileRange(run.flatMap(({ from }) => from.twsKn ?? [])) >= MIN_TWS_SPREAD_KN;
+}
+
+/** Needs a measured wind. */
 export function findWindlessRuns(intervals: TrackInterval[]): TrackInterval[][] {
-  return findLongRuns(intervals, ({ speedKn, from: { twsKn } }) => {
-    const isWindless = twsKn !== null && twsKn > 0 && twsKn <= MAX_WINDLESS_TWS_KN;
-    return isWindless && speedKn >= MIN_WINDLESS_SPEED_KN;
-  }).map((run) => extendAtEngineSpeed(intervals, run));
+  return findLongRuns(intervals, isWindless)
+    .filter(hasWorkingWindSensor)
+    .map((run) => extendAtEngineSpeed(intervals, run));
 }
 
 /** Returns the run of `intervals` around `run` that was travelled at the same speed. */
@@ -147,8 +156,22 @@ function calculateSpeedSpread(intervals: TrackInterval[]): number {
   return interquartileRange(speedsKn) / median(speedsKn);
 }
 
+/** A keelboat at hull speed is as steady as a tow, but it does not stop first to take a line. */
+function followsPickup(run: TrackInterval[], intervals: TrackInterval[]): boolean {
+  const { t, speedKn: towKn } = run[0];
+  const startT = t - PICKUP_DURATION_MS;
+  return (
+    startT < intervals[0].t ||
+    sliceByTime(intervals, { startT, endT: t }).some(
+      ({ speedKn }) => speedKn <= towKn * MAX_PICKUP_SPEED_RATIO,
+    )
+  );
+}
+
+/** False upwind, where a depowered boat can be as steady as an engine. */
 function isTooSteady(run: TrackInterval[], sailingIntervals: TrackInterval[]): boolean {
   return (
+    classifyPointOfSail(calculateCourseTwaDeg(getMiddleItem(run))) !== 'upwind' &&
     run[0].speedKn >= MIN_MOTORING_SPEED_KN &&
     calculateSpeedSpread(run) <= MAX_ENGINE_SPEED_SPREAD &&
     calculateSpeedSpread(sailingIntervals) >= MIN_SAILING_SPEED_SPREAD
@@ -183,7 +206,7 @@ export function findSteadyTowRuns(
     if (!hasDuration(otherIntervals, MIN_REFERENCE_DURATION_MS)) return false;
     const minRatio = isUpwind ? MIN_STEADY_UPWIND_TOW_SPEED_RATIO : MIN_TOW_SPEED_RATIO;
     const isTooFast = middle.speedKn > calculateSpeedQuantileKn(otherIntervals, 0.95) * minRatio;
-    return isTooFast || (!isUpwind && isTooSteady(run, otherIntervals));
+    return isTooFast || (isTooSteady(run, otherIntervals) && followsPickup(run, intervals));
   });
 }
 

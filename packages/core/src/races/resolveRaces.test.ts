@@ -121,6 +121,32 @@ describe('without a timer', () => {
     expect(reportSteps([...buildWaiting(6), ...BEAT, buildStop(60), ...RUN]).races).toEqual([]);
   });
 
+  test('detects one short lap in which the signal is lost for 90 s', () => {
+    const trackPoints = insertGap(buildTrack([...buildWaiting(6), ...BEAT, ...RUN]), 530, 620);
+
+    expect(listRaceOffsetsS(buildReport(trackPoints))).toEqual([[360, 869]]);
+  });
+
+  test('detects a race whose beats a wind shift puts on one tack', () => {
+    const lap = [45, 225].map((headingDeg) => ({ durationS: 400, headingDeg }));
+
+    expect(listRaceOffsetsS(reportSteps([...buildWaiting(6), ...lap, ...lap]))).toEqual([
+      [360, 1959],
+    ]);
+  });
+
+  test("keeps a skiff's gun when it capsizes between two fast reaches", () => {
+    const triangle = [
+      ...BEAT,
+      { durationS: 80, headingDeg: 240, speedKn: 16 },
+      { durationS: 150, headingDeg: 180, speedKn: 1.5 },
+      { durationS: 80, headingDeg: 120, speedKn: 16 },
+    ];
+    const steps = [...buildWaiting(6), ...triangle, ...BEAT, ...RUN];
+
+    expect(listRaceOffsetsS(reportSteps(steps))).toEqual([[360, 1479]]);
+  });
+
   test('detects no race when a board reaches to and fro', () => {
     const reaches = [65, 245].map((headingDeg) => ({ durationS: 90, headingDeg, speedKn: 22 }));
 

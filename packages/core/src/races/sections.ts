@@ -22,7 +22,7 @@ const MIN_SECTION_DURATION_MS = 50_000;
 /** Replaces `MIN_SECTION_DURATION_MS` on the smallest courses, such as a catamaran stadium race. */
 const MIN_STADIUM_SECTION_DURATION_MS = 25_000;
 /** Angles beyond these count as equal, or an error in the wind would make a mark of each tack. */
-const BEATING_TWA_DEG = 55;
+export const BEATING_TWA_DEG = 55;
 const RUNNING_TWA_DEG = 160;
 export const MIN_TWA_CHANGE_DEG = 22;
 /** Over the ground. With a smaller turn, it was a wind shift that changed the TWA. */
