@@ -8,7 +8,7 @@ function listLinkedLocalModules(platform) {
   const localNames = readdirSync(path.join(MOBILE_DIRECTORY, 'modules'));
   const command = ['expo-modules-autolinking', 'resolve', '--platform', platform, '--json'];
   const { modules } = JSON.parse(execFileSync('npx', command, { cwd: MOBILE_DIRECTORY }));
-  return modules.map(({ packageName }) => packageName).filter((name) => localNames.includes(name));
+  return modules.filter(({ packageName }) => localNames.includes(packageName));
 }
 
 test.each([
@@ -18,10 +18,25 @@ test.each([
     ['background-sensors', 'database-backup', 'store-billing', 'system-metrics', 'watch-link'],
   ],
 ])('links the local modules on %s', (platform, expectedNames) => {
-  expect(listLinkedLocalModules(platform)).toEqual(expectedNames);
+  const linkedNames = listLinkedLocalModules(platform).map(({ packageName }) => packageName);
+
+  expect(linkedNames).toEqual(expectedNames);
+});
+
+test("links the Android package that cancels the restart of a killed app's service", () => {
+  const projects = listLinkedLocalModules('android').flatMap((module) => module.projects);
+
+  expect(projects.flatMap(({ packages }) => packages)).toEqual([
+    'app.luffline.backgroundsensors.BackgroundSensorsPackage',
+  ]);
 });
 
 test.each([
+  [
+    'background-sensors',
+    'react-native-background-actions/android/src/main/java/com/asterinet/react/bgactions/RNBackgroundActionsTask.java',
+    'class RNBackgroundActionsTask extends HeadlessJsTaskService',
+  ],
   ['location-task-cleanup', 'expo-task-manager/ios/TaskManagerModule.swift', '"mainApplication"'],
   [
     'database-backup',
