@@ -28,7 +28,7 @@ export type SessionOverview = Omit<StoredAnalysis, 'report'>;
 
 export interface AnalysisRepository {
   findOverview(sessionId: string): SessionOverview | null;
-  /** Only recent sessions have a stored report. The analyzer computes that of any other. */
+  /** Only recent sessions have one, and it may be outdated or in an earlier release's format. */
   findReport(sessionId: string): SessionReport | null;
   /** The sessions that a new polar updates without an analysis, because they store no report. */
   listAggregateOnlyIds(): string[];

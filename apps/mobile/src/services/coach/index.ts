@@ -31,9 +31,7 @@ export function launchCoachServices(dependencies: CoachDependencies): CoachServi
   const { ports, repositories, account, sessions } = dependencies;
 
   async function loadContext(session: Session, selection: CoachSelection): Promise<CoachContext> {
-    const storedReport =
-      session.state === 'processed' ? repositories.analyses.findReport(session.id) : null;
-    const report = storedReport ?? (await sessions.analyzer.loadAnalysis(session)).report;
+    const report = await sessions.analyzer.loadReport(session);
     return createCoachContext(loadCoachInput(dependencies, session, report, selection));
   }
 

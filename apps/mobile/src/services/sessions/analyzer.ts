@@ -1,4 +1,5 @@
 import {
+  ANALYSIS_VERSION,
   analyzeSessionInSteps,
   decodeTrackChunk,
   joinRuns,
@@ -6,6 +7,7 @@ import {
   selectRaceAnalysis,
   type SessionAnalysis,
   type SessionInput,
+  type SessionReport,
   type Steps,
 } from '@luffline/core';
 
@@ -19,6 +21,8 @@ import { loadCourseInput, type CourseRepositories } from '../start/courseStorage
 export interface Analyzer {
   /** Analyses a finished session, and filters the result to `raceId`. It yields between stages. */
   loadAnalysis(session: Session, raceId?: string | null): Promise<SessionAnalysis>;
+  /** Returns the stored report if it is up to date, and otherwise analyses the session. */
+  loadReport(session: Session): Promise<SessionReport>;
 }
 
 export type InputRepositories = CourseRepositories &
@@ -57,26 +61,40 @@ export function* analyzeStoredSession(
   return yield* analyzeSessionInSteps(yield* loadSessionInput(repositories, session));
 }
 
-export function createAnalyzer(repositories: InputRepositories, clock: Clock): Analyzer {
+export function createAnalyzer(
+  repositories: InputRepositories & Pick<ReadOnlyRepositories, 'analyses'>,
+  clock: Clock,
+): Analyzer {
   /** Most recently used first. It holds promises, so that concurrent callers share one analysis. */
   let cache: { key: string; analysis: Promise<SessionAnalysis> }[] = [];
 
   const listOtherEntries = (key: string): typeof cache =>
     cache.filter((entry) => entry.key !== key);
 
+  const loadAnalysis: Analyzer['loadAnalysis'] = async (session, raceId) => {
+    const key = createAnalysisKey(session);
+    const analysis =
+      cache.find((entry) => entry.key === key)?.analysis ??
+      runWithYields(analyzeStoredSession(repositories, session), clock);
+    cache = [{ key, analysis }, ...listOtherEntries(key)].slice(0, MAX_CACHE_ENTRY_COUNT);
+    try {
+      return selectRaceAnalysis(await analysis, raceId);
+    } catch (error) {
+      cache = listOtherEntries(key);
+      throw error;
+    }
+  };
+
   return {
-    async loadAnalysis(session, raceId) {
-      const key = createAnalysisKey(session);
-      const analysis =
-        cache.find((entry) => entry.key === key)?.analysis ??
-        runWithYields(analyzeStoredSession(repositories, session), clock);
-      cache = [{ key, analysis }, ...listOtherEntries(key)].slice(0, MAX_CACHE_ENTRY_COUNT);
-      try {
-        return selectRaceAnalysis(await analysis, raceId);
-      } catch (error) {
-        cache = listOtherEntries(key);
-        throw error;
-      }
+    loadAnalysis,
+
+    async loadReport(session) {
+      const { analyses } = repositories;
+      const isUpToDate =
+        session.state === 'processed' &&
+        analyses.findOverview(session.id)?.analysisVersion === ANALYSIS_VERSION;
+      const storedReport = isUpToDate ? analyses.findReport(session.id) : null;
+      return storedReport ?? (await loadAnalysis(session)).report;
     },
   };
 }

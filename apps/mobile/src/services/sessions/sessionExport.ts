@@ -61,9 +61,7 @@ export function createSessionExporter({
 
   return {
     async exportSession(session, format) {
-      const { races } =
-        repositories.analyses.findReport(session.id) ??
-        (await analyzer.loadAnalysis(session)).report;
+      const { races } = await analyzer.loadReport(session);
       const { mimeType, serialize } = EXPORT_FORMATS[format];
       return files.shareFile({
         name: createFileName(session.name, format),
