@@ -1,6 +1,5 @@
-import { and, eq, ne, type SQL } from 'drizzle-orm';
+import { and, eq, ne, sql, type SQL } from 'drizzle-orm';
 
-import { saveVersion } from '../../entities';
 import type { Database } from '../../openDatabase';
 import { entityVersions, type Account, type ClockReading } from '../../schema';
 
@@ -49,6 +48,20 @@ export function correctEditTimes(
     return wasClockAhead ? timeMs : Math.max(editTimeMs, timeMs);
   }
 
+  // A first sync can correct thousands of rows, and building a query costs more than running it.
+  const updateStatement = database
+    .update(entityVersions)
+    .set({
+      fieldTimes: sql`${sql.placeholder('fieldTimesJson')}`,
+      updatedAt: sql`${sql.placeholder('updatedAt')}`,
+    })
+    .where(
+      and(
+        eq(entityVersions.entityType, sql.placeholder('entityType')),
+        eq(entityVersions.entityId, sql.placeholder('entityId')),
+      ),
+    )
+    .prepare();
   const hasReadings = hasClockReadings(previous.id);
   for (const version of database.select().from(entityVersions).where(hasReadings).all()) {
     const correctTime = (timeMs: number): number =>
@@ -60,7 +73,8 @@ export function correctEditTimes(
     const isChanged = Object.keys(version.clockReadings)
       .map(Number)
       .some((timeMs) => correctTime(timeMs) !== timeMs);
-    if (isChanged) saveVersion(database, { ...version, fieldTimes, updatedAt });
+    if (!isChanged) continue;
+    updateStatement.run({ ...version, fieldTimesJson: JSON.stringify(fieldTimes), updatedAt });
   }
   database.update(entityVersions).set({ clockReadings: {} }).where(hasReadings).run();
 }
