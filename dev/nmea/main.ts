@@ -5,7 +5,7 @@ import { parseArgs } from 'node:util';
 import { findLongestTrack, parseTrackFile, type TrackPoint } from '@luffline/core';
 
 import { runSimulation } from '../simulator';
-import { parseNumberOption, readArgumentFile } from '../tools/arguments';
+import { parseArgumentFile, parseNumberOption } from '../tools/arguments';
 import { formatNmeaPoint } from '../trackFiles/formatNmea';
 import { addInstrumentChannels } from './simulateInstruments';
 import { startNmeaServer } from './startNmeaServer';
@@ -16,7 +16,7 @@ const MAX_STEP_MS = 10_000;
 
 function loadPoints(filePath: string | undefined): TrackPoint[] {
   if (filePath === undefined) return addInstrumentChannels(runSimulation());
-  return findLongestTrack(parseTrackFile(readArgumentFile(filePath)).tracks).points;
+  return findLongestTrack(parseArgumentFile(filePath, parseTrackFile).tracks).points;
 }
 
 async function main(): Promise<void> {

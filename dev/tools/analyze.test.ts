@@ -21,7 +21,11 @@ test('prints the analysis in a wind direction without a speed', () => {
 });
 
 test.each([
-  [['package.json'], 'The file must be GPX, FIT, TCX, KML, VKX, CSV or NMEA 0183'],
+  [['package.json'], 'package.json: The file must be GPX, FIT, TCX, KML, VKX, CSV or NMEA 0183'],
+  [
+    [GPX_PATH, '--polar', '.prettierrc'],
+    '.prettierrc: The file contains no table of target speeds',
+  ],
   [[GPX_PATH, '--track', '2'], '--track must be a number in [1, 1], received "2"'],
   [[GPX_PATH, '--twd', '412'], '--twd must be a number in [0, 360], received "412"'],
 ])(

@@ -6,8 +6,17 @@ export function resolveArgumentPath(argument: string): string {
   return path.resolve(process.env.INIT_CWD ?? '.', argument);
 }
 
-export function readArgumentFile(argument: string): Uint8Array {
-  return readFileSync(resolveArgumentPath(argument));
+/** Reads and parses a file. An error starts with `argument`, because a command can read several. */
+export function parseArgumentFile<Content>(
+  argument: string,
+  parseBytes: (bytes: Uint8Array) => Content,
+): Content {
+  try {
+    return parseBytes(readFileSync(resolveArgumentPath(argument)));
+  } catch (error) {
+    if (error instanceof Error) error.message = `${argument}: ${error.message}`;
+    throw error;
+  }
 }
 
 /** Returns null for an absent option, and throws unless `text` is a number in [`min`, `max`]. */

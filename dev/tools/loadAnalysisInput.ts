@@ -6,7 +6,7 @@ import {
   type WindRecord,
 } from '@luffline/core';
 
-import { parseNumberOption, readArgumentFile } from './arguments';
+import { parseArgumentFile, parseNumberOption } from './arguments';
 import {
   createSessionInput,
   loadTrackFile,
@@ -40,7 +40,7 @@ export function loadAnalysisInput(
 ): { input: SessionInput; file: ParsedTrackFile } {
   const windRecords = parseWindRecords(options);
   const polar =
-    options.polar === undefined ? null : parsePolar(readArgumentFile(options.polar)).grid;
+    options.polar === undefined ? null : parseArgumentFile(options.polar, parsePolar).grid;
   const file = loadTrackFile(pathArgument, options);
   const input = { ...createSessionInput(selectTrack(file, options.track)), polar };
   return { file, input: windRecords.length > 0 ? { ...input, windRecords } : input };

@@ -12,7 +12,7 @@ import {
 } from '@luffline/core';
 import { z } from 'zod';
 
-import { parseNumberOption, readArgumentFile } from './arguments';
+import { parseArgumentFile, parseNumberOption } from './arguments';
 
 /** The option that answers each question of an ambiguous file. */
 const OPTION_NAMES = {
@@ -52,7 +52,7 @@ export function loadTrackFile(
   );
   if (!answers.success) throw new Error(answers.error.issues[0].message);
   try {
-    return parseTrackFile(readArgumentFile(pathArgument), answers.data);
+    return parseArgumentFile(pathArgument, (bytes) => parseTrackFile(bytes, answers.data));
   } catch (error) {
     if (!(error instanceof ImportQuestionError)) throw error;
     const { kind, options: choices } = error.question;

@@ -15,7 +15,7 @@ test('prints the tracks of a file', () => {
   });
 });
 
-test('names the option that settles an ambiguous file', () => {
+test('names the option that resolves an ambiguous file', () => {
   expect(runParseTrack()).toMatchObject({
     status: 1,
     stderr: expect.stringContaining('Pass --date YYYY-MM-DD'),

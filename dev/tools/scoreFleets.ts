@@ -9,7 +9,7 @@ import {
 import { median, sample } from 'simple-statistics';
 
 import { createUniformSource } from '../simulator/random';
-import { parseNumberOption, readArgumentFile } from './arguments';
+import { parseArgumentFile, parseNumberOption } from './arguments';
 import { loadFleet } from './loadTrackFile';
 import { runTool } from './runTool';
 import { measureDisturbanceS, scoreFleet, type FleetScore } from './scoring/scoreFleet';
@@ -54,7 +54,7 @@ runTool(() => {
   const drawUniform = createUniformSource(parseNumberOption('seed', values.seed, 1, 1e9) ?? 1);
   const members = loadFleet([positionals[0]]);
   const truth = timingSchema.parse(
-    JSON.parse(new TextDecoder().decode(readArgumentFile(positionals[1]))),
+    parseArgumentFile(positionals[1], (bytes) => JSON.parse(new TextDecoder().decode(bytes))),
   );
 
   const scoreSets = (size: number): FleetScore[] =>
