@@ -122,7 +122,7 @@ export function joinPeriods(
   intervals: TrackInterval[],
 ): ExcludedPeriod[] {
   const movingIntervals = intervals.filter(({ speedKn }) => speedKn >= MIN_SAILING_SPEED_KN);
-  const minStepCount = Math.min(
+  const minIntervalCount = Math.min(
     MIN_SAILING_DURATION_MS / INTERVAL_DURATION_MS,
     movingIntervals.length / 2,
   );
@@ -130,7 +130,7 @@ export function joinPeriods(
   for (const period of [...periods].sort((first, second) => first.startT - second.startT)) {
     const previous = joinedPeriods.at(-1);
     const timeBetween = { startT: previous?.endT ?? 0, endT: period.startT };
-    if (!previous || sliceByTime(movingIntervals, timeBetween).length >= minStepCount) {
+    if (!previous || sliceByTime(movingIntervals, timeBetween).length >= minIntervalCount) {
       joinedPeriods.push({ ...period });
     } else if (previous.reason === period.reason || period.endT <= previous.endT) {
       previous.endT = Math.max(previous.endT, period.endT);

@@ -42,7 +42,7 @@ const MAX_SAME_MARK_DISTANCE_M = 25;
 const MAX_SLOW_BOAT_BEAT_TWA_DEG = 50;
 const MIN_REACH_DURATION_MS = 60_000;
 /** A fraction of the turn from a reach to the next leg. Boats sail high, and begin it early. */
-const TURN_FRACTION_AT_MARK = 0.75;
+const TURN_FRACTION_AT_MARK = 0.8;
 
 /** A section of a race, with the point of its main turn. That is null for a beat. */
 interface RaceSection extends Section {
