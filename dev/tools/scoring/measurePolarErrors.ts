@@ -2,6 +2,7 @@ import {
   analyzeSession,
   countSessionSpeeds,
   createPolarLearner,
+  runToCompletion,
   createPolarLookup,
   type SessionInput,
 } from '@luffline/core';
@@ -14,7 +15,8 @@ export type LearningSession = Pick<SessionInput, 'trackPoints' | 'windRecords'>;
 export function measurePolarErrorsPct(sessions: LearningSession[]): number[] {
   const learner = createPolarLearner();
   for (const session of sessions) {
-    learner.addCounts(countSessionSpeeds(analyzeSession({ ...session, polar: null })));
+    const analysis = analyzeSession({ ...session, polar: null });
+    learner.addCounts(runToCompletion(countSessionSpeeds(analysis)));
   }
 
   const { twsBins, twaBins, targets } = learner.buildPolar().grid;

@@ -1,3 +1,4 @@
+import { concatenateBytes, mapInSteps, type Steps } from '@luffline/core';
 import { customType } from 'drizzle-orm/sqlite-core';
 
 /*
@@ -65,6 +66,14 @@ export function packColumns(columns: IntegerColumns): Uint8Array {
     writeEntries(column);
   }
   return new Uint8Array(bytes);
+}
+
+/** Equivalent to `packColumns`, but yields after each column. */
+export function* packColumnsInSteps(columns: IntegerColumns): Steps<Uint8Array> {
+  const packedColumns = yield* mapInSteps(Object.entries(columns), ([name, column]) =>
+    packColumns({ [name]: column }),
+  );
+  return concatenateBytes(packedColumns);
 }
 
 export function unpackColumns(bytes: Uint8Array): IntegerColumns {

@@ -2,6 +2,7 @@ import { analyzeTrack } from '@test/support/buildRace';
 import { buildTrack } from '@test/support/buildTrack';
 
 import { createPolarLearner } from '../polar';
+import { runToCompletion } from '../steps/runToCompletion';
 import { countSessionSpeeds } from './countSessionSpeeds';
 
 const PORT = { durationS: 120, headingDeg: 40, speedKn: 5 };
@@ -13,7 +14,9 @@ test('does not credit the speed of sailing low to the close-hauled angle', () =>
   const learner = createPolarLearner();
 
   learner.addCounts(
-    countSessionSpeeds(analyzeTrack(buildTrack([...boards, sailingLow, STARBOARD, ...boards]))),
+    runToCompletion(
+      countSessionSpeeds(analyzeTrack(buildTrack([...boards, sailingLow, STARBOARD, ...boards]))),
+    ),
   );
 
   // The rows are 30°, 40° and 50°.

@@ -1,6 +1,6 @@
 import { countSpeeds, type LearningSample, type SpeedCounts } from '../polar/createPolarLearner';
 import { selectRacingSamples } from '../races';
-import { mapInSteps, runToCompletion, type Steps } from '../steps/runToCompletion';
+import { mapInSteps, type Steps } from '../steps/runToCompletion';
 import type { Sample } from '../track/sample';
 import { joinRuns, sliceAround, splitByDuration } from '../track/timeSeries';
 import { calculateMeanWind, calculateMeanWinds } from '../wind/meanWind';
@@ -30,17 +30,10 @@ function* measureAnglesToMeanWind(samples: Sample[]): Steps<LearningSample[]> {
 }
 
 /** Returns what a polar learns from a session's races, or from the whole of a session without any. */
-export function* countSessionSpeedsInSteps({
-  report,
-  samples,
-}: SessionAnalysis): Steps<SpeedCounts> {
+export function* countSessionSpeeds({ report, samples }: SessionAnalysis): Steps<SpeedCounts> {
   const racingSamples = selectRacingSamples(samples, report.races);
   const isWindFromTrack = report.wind?.source === 'track' || report.wind?.source === 'estimated';
-  return countSpeeds(
+  return yield* countSpeeds(
     isWindFromTrack ? yield* measureAnglesToMeanWind(racingSamples) : racingSamples,
   );
-}
-
-export function countSessionSpeeds(analysis: SessionAnalysis): SpeedCounts {
-  return runToCompletion(countSessionSpeedsInSteps(analysis));
 }

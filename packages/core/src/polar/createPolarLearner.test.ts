@@ -1,3 +1,4 @@
+import { runToCompletion } from '../steps/runToCompletion';
 import { countSpeeds, createPolarLearner } from './createPolarLearner';
 
 function buildSamples(count, overrides = {}, startT = 0) {
@@ -14,7 +15,7 @@ function buildSamples(count, overrides = {}, startT = 0) {
 /** Returns every bin that received a point. */
 function learnBins(...sessions) {
   const learner = createPolarLearner();
-  sessions.forEach((samples) => learner.addCounts(countSpeeds(samples)));
+  sessions.forEach((samples) => learner.addCounts(runToCompletion(countSpeeds(samples))));
   const { grid, pointCounts } = learner.buildPolar();
   return grid.twaBins
     .flatMap((twaDeg, twaIndex) =>

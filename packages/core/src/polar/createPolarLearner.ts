@@ -1,6 +1,8 @@
 import { median } from 'simple-statistics';
 
+import { mapBatchesInSteps, type Steps } from '../steps/runToCompletion';
 import type { Sample } from '../track/sample';
+import { joinRuns } from '../track/timeSeries';
 import type { PointOfSail } from '../wind/types';
 import { classifyPointOfSail } from '../wind/windAngles';
 import { POLAR_LIMITS } from './polarGrid';
@@ -141,13 +143,16 @@ function addPoints(histogram: SpeedHistogram, bucket: number, pointCount: number
 }
 
 /** Returns all that learning needs of one session's samples, which must be in time order. */
-export function countSpeeds(samples: LearningSample[]): SpeedCounts {
+export function* countSpeeds(samples: LearningSample[]): Steps<SpeedCounts> {
+  const settledSamples = selectSettledSamples(samples);
+  const pointBatches = yield* mapBatchesInSteps(settledSamples, createLearningPoints);
   const columnsByTws: ColumnsByTws = new Map();
-  const points = excludeWindShifts(createLearningPoints(selectSettledSamples(samples)));
-  for (const { speedKn, twsBinKn, twaDeg } of points) {
-    const histogram = getHistogram(columnsByTws, twsBinKn, getTwaIndex(twaDeg));
-    addPoints(histogram, Math.round(speedKn * BUCKETS_PER_KN), 1);
-  }
+  yield* mapBatchesInSteps(excludeWindShifts(joinRuns(pointBatches)), (points) => {
+    for (const { speedKn, twsBinKn, twaDeg } of points) {
+      const histogram = getHistogram(columnsByTws, twsBinKn, getTwaIndex(twaDeg));
+      addPoints(histogram, Math.round(speedKn * BUCKETS_PER_KN), 1);
+    }
+  });
 
   const counts: SpeedCounts = { twsBinKn: [], twaIndex: [], speedBucket: [], pointCount: [] };
   for (const [twsBinKn, column] of columnsByTws) {

@@ -3,7 +3,7 @@ import { mapBatchesInSteps, type Steps } from '../steps/runToCompletion';
 import type { Sample } from '../track/sample';
 import { joinRuns } from '../track/timeSeries';
 import { estimateWind } from './estimateWind';
-import { fillFromSeries, fillWithValue, splitByRecord } from './fillWind';
+import { fillFromSeries, fillWithValue, splitByRecord, type FillCounts } from './fillWind';
 import { followTrack } from './followTrack';
 import { calculateMeanWind, calculateMeanWinds, hasDirection, type MeanWind } from './meanWind';
 import { measureTrackEvidence, type TrackEvidence } from './trackEvidence';
@@ -33,11 +33,12 @@ interface Anchor {
 /** The number of sailing samples whose direction came from each source. */
 type SampleCounts = Map<WindSource, number>;
 
-function addSampleCount(counts: SampleCounts, source: WindSource, samples: Sample[]): void {
-  if (samples.length === 0) return;
-  let sampleCount = counts.get(source) ?? 0;
-  for (const { isSailing } of samples) if (isSailing) sampleCount += 1;
-  counts.set(source, sampleCount);
+function addSampleCount(
+  counts: SampleCounts,
+  source: WindSource,
+  { filledCount, sailingCount }: FillCounts,
+): void {
+  if (filledCount > 0) counts.set(source, (counts.get(source) ?? 0) + sailingCount);
 }
 
 /** Returns the smoothed series of the instrument values on `samples`, and clears those values. */
@@ -75,10 +76,10 @@ function* fillFromAnchors(
   for (const { record: anchor, startT, samples } of splitByRecord(allSamples, anchors)) {
     // This reads no later anchor, so a later entry never changes an earlier wind.
     const series = evidence ? followTrack(evidence, anchor.twdDeg, startT) : [];
-    const followedSamples = yield* fillFromSeries(samples, 'twdDeg', series);
+    const trackCounts = yield* fillFromSeries(samples, 'twdDeg', series);
     yield;
-    addSampleCount(counts, 'track', followedSamples);
-    if (followedSamples.length === samples.length) continue;
+    addSampleCount(counts, 'track', trackCounts);
+    if (trackCounts.filledCount === samples.length) continue;
     addSampleCount(counts, anchor.source, fillWithValue(samples, 'twdDeg', anchor.twdDeg));
   }
 }

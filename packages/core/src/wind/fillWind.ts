@@ -10,19 +10,26 @@ import type { WindField } from './types';
 const MAX_POINT_DISTANCE_MS = 2 * MINUTE_MS;
 const INTERPOLATORS = { twdDeg: interpolateDeg, twsKn: interpolateValue };
 
+export interface FillCounts {
+  filledCount: number;
+  /** The filled samples in which the boat was sailing. */
+  sailingCount: number;
+}
+
 function isNear(t: number, pointT: number): boolean {
   return t >= pointT - MAX_POINT_DISTANCE_MS && t <= pointT + MAX_POINT_DISTANCE_MS;
 }
 
-/** Interpolates `series` into the samples whose `field` is null, and returns them. */
+/** Interpolates `series` into the samples whose `field` is null. */
 export function* fillFromSeries(
   samples: Sample[],
   field: WindField,
   series: MeanWind[],
-): Steps<Sample[]> {
+): Steps<FillCounts> {
   const points = series.filter((point) => point[field] !== null);
   const interpolate = INTERPOLATORS[field];
-  const filledSamples: Sample[] = [];
+  let filledCount = 0;
+  let sailingCount = 0;
   let sampleIndex = 0;
   // The first and last intervals lie outside the series, and have one point at both ends.
   for (let index = 0; points.length > 0 && index <= points.length; index += 1) {
@@ -38,21 +45,28 @@ export function* fillFromSeries(
       if (sample[field] !== null || !(isNear(t, from.t) || isNear(t, to.t))) continue;
       const fraction = from === to ? 0 : (t - from.t) / (to.t - from.t);
       sample[field] = interpolate(fromValue, toValue, fraction);
-      filledSamples.push(sample);
+      filledCount += 1;
+      if (sample.isSailing) sailingCount += 1;
     }
   }
-  return filledSamples;
+  return { filledCount, sailingCount };
 }
 
-/** Assigns `value` to the samples whose `field` is null, and returns them. */
-export function fillWithValue(samples: Sample[], field: WindField, value: number | null): Sample[] {
-  const filledSamples: Sample[] = [];
+/** Assigns `value` to the samples whose `field` is null. */
+export function fillWithValue(
+  samples: Sample[],
+  field: WindField,
+  value: number | null,
+): FillCounts {
+  let filledCount = 0;
+  let sailingCount = 0;
   for (const sample of samples) {
     if (sample[field] !== null) continue;
     sample[field] = value;
-    filledSamples.push(sample);
+    filledCount += 1;
+    if (sample.isSailing) sailingCount += 1;
   }
-  return filledSamples;
+  return { filledCount, sailingCount };
 }
 
 /** Pairs each of `records` with the time from which it applies and the samples until the next. */

@@ -1,5 +1,5 @@
 import type { SpeedCounts } from '@luffline/core';
-import { and, eq, getTableColumns, ne } from 'drizzle-orm';
+import { and, eq, getTableColumns, ne, sql } from 'drizzle-orm';
 
 import { boats, polarAggregates, polars, sessions, type Polar } from '../schema';
 import type { RepositoryContext } from './context';
@@ -13,7 +13,8 @@ export interface PolarRepository {
   deletePolar(polarId: string): void;
   /** Null while the session waits for analysis. */
   findSpeedCounts(sessionId: string): SpeedCounts | null;
-  saveAggregates(aggregates: typeof polarAggregates.$inferInsert): void;
+  /** The caller packs the inputs, because a long track's would block the transaction. */
+  saveAggregates(sessionId: string, speedCounts: SpeedCounts, packedPolarInputs: Uint8Array): void;
 }
 
 export function createPolarRepository({
@@ -51,13 +52,11 @@ export function createPolarRepository({
         .where(and(eq(sessions.id, sessionId), ne(sessions.state, 'finished')))
         .get()?.speedCounts ?? null,
 
-    saveAggregates: (aggregates) =>
+    saveAggregates: (sessionId, speedCounts, packedPolarInputs) =>
       runTransaction(() => {
-        database
-          .delete(polarAggregates)
-          .where(eq(polarAggregates.sessionId, aggregates.sessionId))
-          .run();
-        database.insert(polarAggregates).values(aggregates).run();
+        database.delete(polarAggregates).where(eq(polarAggregates.sessionId, sessionId)).run();
+        const polarInputs = sql`${packedPolarInputs}`;
+        database.insert(polarAggregates).values({ sessionId, speedCounts, polarInputs }).run();
       }),
   };
 }

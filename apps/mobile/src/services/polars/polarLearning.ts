@@ -40,8 +40,8 @@ export function createPolarLearning({
   repositories,
 }: Pick<ServiceContext, 'ports' | 'repositories'>): PolarLearning {
   async function analyzeSpeeds(session: Session): Promise<SpeedCounts> {
-    const steps = analyzeStoredSession(repositories, session);
-    return countSessionSpeeds(await runWithYields(steps, ports.clock));
+    const analysis = await runWithYields(analyzeStoredSession(repositories, session), ports.clock);
+    return runWithYields(countSessionSpeeds(analysis), ports.clock);
   }
 
   return {

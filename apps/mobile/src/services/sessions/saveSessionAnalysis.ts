@@ -1,22 +1,25 @@
 import {
   aggregateSession,
   ANALYSIS_VERSION,
-  countSessionSpeedsInSteps,
+  countSessionSpeeds,
   simplifyTrack,
-  type AggregatedSession,
   type PolarGrid,
+  type SessionAggregates,
   type SessionAnalysis,
   type SessionReport,
   type SpeedCounts,
   type Steps,
 } from '@luffline/core';
 
+import { packColumnsInSteps } from '@/database/integerColumns';
 import type { Repositories } from '@/database/repositories';
 import type { Session } from '@/database/schema';
 
 export const THUMBNAIL_VERTEX_COUNT = 60;
 
-interface AnalysisAggregates extends AggregatedSession {
+interface AnalysisAggregates {
+  aggregates: SessionAggregates;
+  packedPolarInputs: Uint8Array;
   speedCounts: SpeedCounts;
 }
 
@@ -26,9 +29,10 @@ export function* aggregateAnalysis(
   polar: PolarGrid | null,
 ): Steps<AnalysisAggregates> {
   yield;
-  const speedCounts = yield* countSessionSpeedsInSteps(analysis);
+  const speedCounts = yield* countSessionSpeeds(analysis);
   yield;
-  return { speedCounts, ...(yield* aggregateSession(analysis, polar)) };
+  const { aggregates, polarInputs } = yield* aggregateSession(analysis, polar);
+  return { speedCounts, aggregates, packedPolarInputs: yield* packColumnsInSteps(polarInputs) };
 }
 
 /** Stores everything that is derived from one session, atomically. */
@@ -36,7 +40,7 @@ export function saveSessionAnalysis(
   repositories: Repositories,
   session: Session,
   report: SessionReport,
-  { aggregates, polarInputs, speedCounts }: AnalysisAggregates,
+  { aggregates, packedPolarInputs, speedCounts }: AnalysisAggregates,
 ): void {
   const source = { sessionId: session.id, inputRevision: session.inputRevision };
   repositories.runTransaction(() => {
@@ -51,6 +55,6 @@ export function saveSessionAnalysis(
       report,
     });
     repositories.progress.saveAggregates({ ...source, ...aggregates });
-    repositories.polars.saveAggregates({ sessionId: session.id, speedCounts, polarInputs });
+    repositories.polars.saveAggregates(session.id, speedCounts, packedPolarInputs);
   });
 }

@@ -22,7 +22,7 @@ const DEEP_LULL_WIND_RATIO = 0.75;
 export const PACE_RATIO_SCALE = 10_000;
 
 /** Means over a short period of straight sailing. */
-interface Interval extends TimeRange {
+export interface SpeedInterval extends TimeRange {
   /** Equal to `startT`. */
   t: number;
   durationS: number;
@@ -36,9 +36,6 @@ interface Interval extends TimeRange {
   twsKn: number | null;
   pctPolar: number | null;
   samples: Sample[];
-}
-
-export interface SpeedInterval extends Interval {
   /** The progress made, as a fraction of the boat's usual progress around that time. */
   paceRatio: number;
 }
@@ -54,7 +51,7 @@ export function calculateIntervalPctPolar(pctPolars: (number | null)[]): number 
 }
 
 /** Returns null if the boat was not sailing throughout. It sums in one loop, for speed. */
-function measureInterval(samples: Sample[], { name, avgSog }: Leg): Interval | null {
+function measureInterval(samples: Sample[], { name, avgSog }: Leg): SpeedInterval | null {
   const sums = { durationS: 0, sogKn: 0, vmgKn: 0, twaDeg: 0, side: 0, twsKn: 0 };
   for (const { isSailing, durationS, sogKn, vmgKn, twaDeg, twsKn } of samples) {
     if (!isSailing || sogKn === null) return null;
@@ -81,6 +78,7 @@ function measureInterval(samples: Sample[], { name, avgSog }: Leg): Interval | n
     twsKn: Number.isNaN(sums.twsKn) ? null : sums.twsKn / sampleCount,
     pctPolar: calculateIntervalPctPolar(samples.map(({ pctPolar }) => pctPolar)),
     samples,
+    paceRatio: 1,
   };
 }
 
@@ -96,7 +94,10 @@ function subtractRanges(leg: TimeRange, ranges: TimeRange[]): TimeRange[] {
   return remainingRanges;
 }
 
-function selectNeighbours({ t, twaDeg, isStalled }: Interval, intervals: Interval[]): Interval[] {
+function selectNeighbours(
+  { t, twaDeg, isStalled }: SpeedInterval,
+  intervals: SpeedInterval[],
+): SpeedInterval[] {
   const windowS = isStalled ? STALL_COMPARISON_WINDOW_S : COMPARISON_WINDOW_S;
   return sliceAround(intervals, t, -windowS, windowS).filter(
     (other) =>
@@ -111,8 +112,8 @@ function calculateMedianRatio(value: number, usualValues: number[]): number {
 }
 
 /** Returns the lowest wind of the last `LULL_LAG_S` as a fraction of the usual wind, and at most 1. */
-function calculateWindRatio(interval: Interval, neighbours: Interval[]): number {
-  const listWindsKn = (intervals: Interval[]): number[] =>
+function calculateWindRatio(interval: SpeedInterval, neighbours: SpeedInterval[]): number {
+  const listWindsKn = (intervals: SpeedInterval[]): number[] =>
     intervals.flatMap(({ twsKn }) => twsKn ?? []);
   const recentWindsKn = listWindsKn([
     interval,
@@ -124,8 +125,8 @@ function calculateWindRatio(interval: Interval, neighbours: Interval[]): number 
 }
 
 function calculatePaceRatio(
-  interval: Interval,
-  neighbours: Interval[],
+  interval: SpeedInterval,
+  neighbours: SpeedInterval[],
   hasLoggedWind: boolean,
 ): number {
   if (neighbours.length < MIN_COMPARISON_COUNT) return 1;
@@ -156,9 +157,10 @@ export function measureSpeedIntervals(
     // The first sample covers the time before the range.
     .flatMap((range) => splitByDuration(sliceByTime(samples, range).slice(1), INTERVAL_DURATION_S))
     .flatMap((intervalSamples) => measureInterval(intervalSamples, leg) ?? []);
-  return intervals.map((interval) => {
+  for (const interval of intervals) {
     const neighbours = selectNeighbours(interval, intervals);
     const paceRatio = calculatePaceRatio(interval, neighbours, hasLoggedWind);
-    return { ...interval, paceRatio: Math.round(paceRatio * PACE_RATIO_SCALE) / PACE_RATIO_SCALE };
-  });
+    interval.paceRatio = Math.round(paceRatio * PACE_RATIO_SCALE) / PACE_RATIO_SCALE;
+  }
+  return intervals;
 }
