@@ -102,3 +102,36 @@ test('compares the wind of one leg with that of the leg before it', () => {
 
   expect(answer).toMatch(/^The wind eased from 12 kn on Beat 1 to 8 kn on Run 1\./);
 });
+
+/** Returns context overrides with a beat in 6 kn of wind and a faster beat in 14 kn. */
+function buildBeatsInTwoWinds(lightPctPolar: number | null, strongPctPolar: number | null) {
+  const [firstBeat, , secondBeat] = CONTEXT.statistics.legs;
+  const legs = [
+    { ...firstBeat, twsKn: 6, pctPolar: lightPctPolar },
+    { ...secondBeat, twsKn: 14, pctPolar: strongPctPolar },
+  ];
+  return { statistics: { ...CONTEXT.statistics, legs } };
+}
+
+test('compares light with strong wind by % polar', () => {
+  const { answer } = askQuestion('Were we better in light air?', buildBeatsInTwoWinds(99, 90));
+
+  expect(answer).toMatch(/^With more wind, Beat 2 was worse than Beat 1.\nOn Beat 2 you had 14 kn/);
+});
+
+test('compares light with strong wind by speed without a polar', () => {
+  const { answer } = askQuestion('Were we better in light air?', buildBeatsInTwoWinds(null, null));
+
+  expect(answer).toMatch(/^With more wind, Beat 2 was faster than Beat 1/);
+});
+
+test.each([
+  ['Is 65% speed kept bad for a Snipe?', /^A turn that keeps 65% of your speed is fair: grade C/],
+  ['Is keeping 50% in a tack bad?', /^A turn that keeps 50% of your speed is slow: grade E/],
+])('grades the value in "%s"', (question, expectedPattern) => {
+  expect(askQuestion(question).answer).toMatch(expectedPattern);
+});
+
+test('does not grade a speed loss as speed kept', () => {
+  expect(askQuestion('Is a 20% speed loss in a tack bad?').answer).not.toContain('keeps 20%');
+});

@@ -2,7 +2,11 @@ import { askQuestion, CONTEXT, SPARSE_CONTEXT } from './askQuestion';
 
 test.each([
   ['What is the capital of France?', 'I cannot answer that'],
-  ['Was my jib too tight?', 'I have no data on sail trim or rig settings'],
+  ['Was my jib too tight?', 'I have no data on sail choice, trim or rig settings'],
+  ['Is the A2 faster than the A3?', 'I have no data on sail choice'],
+  ['How long was the break between races?', 'how much time passed in between'],
+  ['Did we go better when it was windier?', 'sailed in different measured winds'],
+  ['Which side of the beat did I go?', 'The map shows your own route'],
   ['What is the wind tomorrow?', 'I have no forecast'],
   ['Am I getting better?', 'Progress shows'],
   ['Was I faster than the other boats?', 'Import a rival’s track'],

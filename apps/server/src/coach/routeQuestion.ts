@@ -1,6 +1,6 @@
 import type { LossCause } from '@luffline/core';
 
-import { listRankings } from './answer/items';
+import { isComparison, listRankings } from './answer/items';
 import { MISSING_DATA_TEXTS } from './answer/missingData';
 import { replaceParts, type Scope } from './answer/scope';
 import {
@@ -19,8 +19,20 @@ import {
   type Subject,
 } from './question/types';
 import { answerCauseGroups } from './topics/causeGroups';
-import { answerCurrent, answerShifts, answerWaves, answerWind } from './topics/conditions';
-import { answerFleet, describeCauseInFleet, isAgainstMedian, listFleetRaces } from './topics/fleet';
+import {
+  answerCurrent,
+  answerShifts,
+  answerSpeedByWind,
+  answerWaves,
+  answerWind,
+} from './topics/conditions';
+import {
+  answerFleet,
+  answerGapsToPlaces,
+  describeCauseInFleet,
+  isAgainstMedian,
+  listFleetRaces,
+} from './topics/fleet';
 import { answerFinish, answerGeneralQuestion } from './topics/general';
 import { answerLosses, answerStops, compareCauses } from './topics/losses';
 import {
@@ -58,6 +70,7 @@ const TOPICS: Record<SpecificSubject, Topic> = {
   },
   sides: { answerQuestion: answerSides },
   wind: { answerQuestion: answerWind },
+  speedByWind: { answerQuestion: answerSpeedByWind },
   heel: { answerQuestion: answerHeel },
   current: { answerQuestion: answerCurrent },
   waves: { answerQuestion: answerWaves },
@@ -97,9 +110,11 @@ function answerWithoutFleet(reason: string, scope: Scope): Answer {
 function answerSubject(subject: SpecificSubject, scope: Scope): Answer {
   const { answerQuestion, cause } = TOPICS[subject];
   const answer = answerQuestion(scope);
-  return cause && scope.question.subjects.includes('fleet')
-    ? prefixAnswer(describeCauseInFleet(cause, scope), answer)
-    : answer;
+  if (!cause || !scope.question.subjects.includes('fleet')) return answer;
+  const comparison = describeCauseInFleet(cause, scope);
+  return comparison
+    ? prefixAnswer(comparison, answer)
+    : createSubstituteAnswer(MISSING_DATA_TEXTS.rivalDetails, answer);
 }
 
 /** Returns null unless the question compares the totals of several subjects. */
@@ -130,25 +145,44 @@ function answerWithoutSubject(scope: Scope): Answer {
     : answerGeneralQuestion(scope);
 }
 
+/** Whether a question about the fleet needs a value that a request has only for the sailor's boat. */
+function needsRivalDetails(question: Question): boolean {
+  const { subjects, metrics, isAboutRival } = question;
+  if (metrics.includes('angle') || metrics.includes('topSpeed')) return true;
+  if (metrics[0] === 'count') return subjects.includes('tacks') || subjects.includes('gybes');
+  if (metrics[0] === 'vmg') return isAboutRival;
+  // "Who rounded better?" is about the roundings, and not about the places at the marks.
+  return subjects.includes('marks') && metrics.length === 0 && isComparison(question);
+}
+
+/** Answers "Who was fastest?" as a comparison of the sailor's boat with the rival or the fleet. */
+function compareBoats(scope: Scope): Answer {
+  const operations: Question['operations'] = isComparison(scope.question) ? ['compare'] : [];
+  const answer = routeQuestion(replaceParts(scope, { operations }));
+  const isPair = listFleetRaces(scope).every(({ result }) => result.boatCount === 2);
+  return isPair || scope.question.isAboutRival || !answer.isAnswered
+    ? answer
+    : createSubstituteAnswer(MISSING_DATA_TEXTS.boatNames, answer);
+}
+
 /** Returns null if `subjects` need no fleet, or if their own topics make the comparison with it. */
 function answerFleetQuestion(subjects: SpecificSubject[], scope: Scope): Answer | null {
   const { question } = scope;
-  const { metrics, pointsOfSail } = question;
+  const { metrics, operations, pointsOfSail } = question;
   if (!subjects.some((subject) => TOPICS[subject].subjectWithoutFleet)) return null;
   if (listFleetRaces(scope).length === 0) {
-    return answerWithoutFleet(
-      MISSING_DATA_TEXTS[subjects.includes('route') ? 'route' : 'fleet'],
-      scope,
-    );
+    const subject = subjects.find((name) => name === 'route' || name === 'courseSide');
+    return answerWithoutFleet(MISSING_DATA_TEXTS[subject ?? 'fleet'], scope);
   }
+  if (operations.includes('nameBoat')) return compareBoats(scope);
+  const gapsAnswer = answerGapsToPlaces(scope);
+  if (gapsAnswer) return gapsAnswer;
   // The gains on speed and on distance are the nearest answer to "Were they faster or higher?"
   if (metrics.includes('angle') && metrics.includes('speed')) {
     return createSubstituteAnswer(MISSING_DATA_TEXTS.rivalDetails, answerFleet(scope));
   }
-  const isRivalValueAsked = question.isAboutRival && ['vmg', 'count'].includes(metrics[0]);
-  if (isRivalValueAsked || metrics.includes('angle') || metrics.includes('topSpeed')) {
+  if (needsRivalDetails(question))
     return answerWithoutFleet(MISSING_DATA_TEXTS.rivalDetails, scope);
-  }
   // The debrief's legs and speed are already measured against the median.
   const isInDebrief =
     question.subjects.includes('legs') || pointsOfSail.length > 0 || metrics[0] === 'speed';

@@ -17,6 +17,7 @@ import { displayUnitsSchema, STORED_UNITS } from '../units';
 // of day, name or note can reach the coach. Release 1.0.0 omits each field that has a default.
 
 export const MAX_COACH_RACE_COUNT = 16;
+export const MAX_COACH_BOAT_COUNT = 100;
 export const MAX_COACH_LEG_COUNT = 120;
 export const MAX_COACH_MANOEUVRE_COUNT = 600;
 
@@ -187,6 +188,8 @@ const periodSchema = z.strictObject({
       boatCount: countSchema,
       rank: nullableCountSchema,
       gapS: nullableValueSchema,
+      /** Of each finisher behind the winner, in finishing order. Release 1.1.0 omits it. */
+      finishGapsS: createListSchema(valueSchema, MAX_COACH_BOAT_COUNT).default([]),
       rivalGain: gainSchema,
       isRivalNamed: z.boolean().default(false),
       /** Behind the fleet's line at the gun. That line may be inferred from the tracks. */

@@ -2,7 +2,6 @@ import {
   coachResponseSchema,
   MAX_COACH_MODEL_TIMEOUT_S,
   MAX_COACH_TURN_COUNT,
-  MAX_QUESTION_LENGTH,
   questionTextSchema,
   type AnswerReportRequest,
   type CoachContext,
@@ -99,14 +98,15 @@ export function launchCoachChat({
     const question = findOpenQuestion(payload);
     if (session?.deletedAt !== null || !question) return;
 
-    const earlierTurns = listTurns(sessionId).filter(
-      (turn) => turn.question.createdAt < question.createdAt,
+    const recentTurns = selectRecentTurns(
+      listTurns(sessionId).filter((turn) => turn.question.createdAt < question.createdAt),
     );
-    const { text, rivalSessionId } = resolveRival(repositories, sessionId, question.text);
+    const questions = [...recentTurns.map((turn) => turn.question), question.text];
+    const { texts, rivalSessionId } = resolveRival(repositories, sessionId, questions);
     const body: CoachRequest = {
       questionId,
-      question: text.slice(0, MAX_QUESTION_LENGTH),
-      recentTurns: selectRecentTurns(earlierTurns),
+      question: texts[recentTurns.length],
+      recentTurns: recentTurns.map((turn, index) => ({ ...turn, question: texts[index] })),
       ...(await loadContext(session, { selectedRaceId: raceId, rivalSessionId })),
     };
     const { answer, source } = await api.sendRequest({

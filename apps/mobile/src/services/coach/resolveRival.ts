@@ -1,28 +1,39 @@
+import { MAX_QUESTION_LENGTH } from '@luffline/protocol';
+
 import type { ReadOnlyRepositories } from '@/database/repositories';
 
 /** The coach's word for the boat whose gains a request holds. */
 const RIVAL_KEYWORD = 'the rival';
+const FOLLOW_UP_PATTERN =
+  /^(and|what about|how about)\b|^why( \w+ that)?\W*$|\b(they|them|theirs?|he|him|his|she|hers?|that boat)\b/i;
+const OTHER_BOATS_PATTERN = /\b(winner|leader|fleet|others|everyone)/i;
 
 function createNamePattern(name: string): RegExp {
   const escapedName = name.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
   return new RegExp(`(^|\\W)${escapedName}(?!\\w)`, 'i');
 }
 
-/** Finds the boat of the session's fleet that `text` names, and replaces that name with a keyword. */
+/**
+ * Replaces the name of a boat of the session's fleet with a keyword in each of `questions`, which
+ * are oldest first. Returns the boat of the last one. A follow-up keeps the boat of the one before.
+ */
 export function resolveRival(
   { boats, fleets, sessions }: ReadOnlyRepositories,
   sessionId: string,
-  text: string,
-): { text: string; rivalSessionId: string | null } {
-  const [rival] = (fleets.findFleet(sessionId)?.sessionIds ?? [])
+  questions: string[],
+): { texts: string[]; rivalSessionId: string | null } {
+  const rivals = (fleets.findFleet(sessionId)?.sessionIds ?? [])
     .flatMap((id) => (id === sessionId ? [] : (sessions.findSession(id) ?? [])))
     .map(({ id, name, boatId }) => ({ id, name: boats.findBoat(boatId)?.name ?? name }))
-    .filter(({ name }) => createNamePattern(name).test(text))
     // "Tern II" also matches a boat named "Tern".
     .sort((first, second) => second.name.length - first.name.length);
-  if (!rival) return { text, rivalSessionId: null };
-  return {
-    text: text.replace(createNamePattern(rival.name), `$1${RIVAL_KEYWORD}`),
-    rivalSessionId: rival.id,
-  };
+  const texts: string[] = [];
+  let rivalSessionId: string | null = null;
+  for (const text of questions) {
+    const rival = rivals.find(({ name }) => createNamePattern(name).test(text));
+    const isFollowUp = FOLLOW_UP_PATTERN.test(text) && !OTHER_BOATS_PATTERN.test(text);
+    if (rival || !isFollowUp) rivalSessionId = rival?.id ?? null;
+    texts.push(rival ? text.replace(createNamePattern(rival.name), `$1${RIVAL_KEYWORD}`) : text);
+  }
+  return { texts: texts.map((text) => text.slice(0, MAX_QUESTION_LENGTH)), rivalSessionId };
 }

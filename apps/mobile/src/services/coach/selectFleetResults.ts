@@ -1,5 +1,5 @@
 import { calculateLegGains, sumGains, type RaceReport } from '@luffline/core';
-import type { CoachLeg, CoachPeriod } from '@luffline/protocol';
+import { MAX_COACH_BOAT_COUNT, type CoachLeg, type CoachPeriod } from '@luffline/protocol';
 
 import type { CoachInput } from './coachInput';
 
@@ -28,6 +28,7 @@ export function selectFleetResults(
       boatCount: fleetRace.boats.length,
       rank: ownBoat.rank,
       gapS: ownBoat.gapS,
+      finishGapsS: fleetRace.boats.flatMap(({ gapS }) => gapS ?? []).slice(0, MAX_COACH_BOAT_COUNT),
       rivalGain: sumGains(gains),
       isRivalNamed: rival === namedRival,
       lineDistanceM: ownBoat.start?.distanceM ?? null,

@@ -173,7 +173,7 @@ function calculateRangeFraction(items: Item[], quantity: Quantity): number {
   return (Math.max(...values) - Math.min(...values)) / Math.max(...values.map(Math.abs));
 }
 
-function comparePair(item: Item, otherItem: Item, quantity: Quantity): string {
+export function comparePair(item: Item, otherItem: Item, quantity: Quantity): string {
   const [higherText, lowerText] = getQuantityText(quantity).comparatives;
   const isHigher = (item.values[quantity] ?? 0) > (otherItem.values[quantity] ?? 0);
   const isClear =

@@ -40,7 +40,15 @@ export const MISSING_DATA_TEXTS = {
   shifts:
     'I cannot see the shifts here. That takes a wind instrument, or three or more tacks on a beat.',
   rivalDetails:
-    'For the other boats I have only times and average speeds. A speed test in Compare shows the rest.',
+    'For the other boats I have only times and average speeds. Each boat’s own summary shows the rest.',
+  boatNames:
+    'I cannot say which boat, only how you compare with the fleet or with a boat that you name. The Fleet screen shows every boat.',
+  boatByPlace:
+    'To compare you with that boat I need its name in the question. The fleet’s Results tab shows the order.',
+  windRange:
+    'To compare light with strong wind I need legs of one kind, sailed in different measured winds. Progress compares your sails by wind band.',
+  courseSide:
+    'I judge which side you took, and which side paid, against the other boats. Import a rival’s track from the same race. The map shows your own route.',
   shiftGainWithoutTack: 'I measure what the shifts gained or cost you only on a beat with a tack.',
   shiftGain: 'It takes a wind instrument to say what the shifts gained or cost you.',
   fleet:
@@ -53,6 +61,8 @@ export const UNSUPPORTED_SUBJECT_TEXTS: Record<UnsupportedSubject, string> = {
   otherDays:
     'I see only this sail. Progress shows how you change over the season, and Compare sets two sails side by side.',
   timeOfDay: 'I am not sent positions or times of day. The map and the Race tab show them.',
+  interval:
+    'I cannot tell how much time passed in between. The Race tab shows the time of each gun.',
   instant:
     'I have figures for the gun and for each leg and turn, but not for other moments. The Replay tab shows any moment.',
   boatLength: 'I do not know your boat’s length, so I cannot count in boat lengths.',
@@ -70,5 +80,5 @@ export const UNSUPPORTED_SUBJECT_TEXTS: Record<UnsupportedSubject, string> = {
     'I have no headings, apparent wind or speed through the water, only speed over the ground and the true wind.',
   crew: 'I have no data on the crew, only on how the boat moved.',
   setup:
-    'I have no data on sail trim or rig settings, so I cannot say. Keep them in the session’s notes to compare one day with another.',
+    'I have no data on sail choice, trim or rig settings, so I cannot say. Keep them in the session’s notes to compare one day with another.',
 };

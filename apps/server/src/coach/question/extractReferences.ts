@@ -23,6 +23,7 @@ const NOUNS: [pattern: string, subject: Reference['subject'], ...(PointOfSail | 
   ['tack', 'tacks', null],
   ['gybe', 'gybes', null],
   ['race|start', 'races', null],
+  ['placed?(?: boat)?', 'fleet', null],
 ];
 
 const NOUN = `(${NOUNS.map(([pattern]) => pattern).join('|')})(?:e?s)?`;

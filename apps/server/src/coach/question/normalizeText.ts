@@ -47,6 +47,12 @@ const VARIANTS: [pattern: RegExp, replacement: string][] = [
     /\b((?:(?!the )\w+ )?mark|gate|beat|run) (?:the )?(first|second|third) time( round| around)?/g,
     '$2 $1',
   ],
+  [/ in the first place\b/g, ''],
+  [/\bthe podium\b/g, 'third place'],
+  [
+    /\b(behind|ahead of|off|(?:gap|close) (?:\w+ ){0,2}to) (\d+(?:nd|rd|th)|second|third|fourth|fifth)(?=$| (?:was|were|did|at|in)\b)/g,
+    '$1 $2 place',
+  ],
   [/\br(\d)\b/g, 'race $1'],
   [/([a-z])(\d)/g, '$1 $2'],
 ];

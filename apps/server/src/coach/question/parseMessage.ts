@@ -25,14 +25,14 @@ const STATEMENT_PATTERN =
 const BACK_REFERENCE_PATTERN = /\b(it|that|there|then|they|them|those|he|she|one)\b/;
 /** Matches a word that "they" may refer to, such as "tacks". */
 const ANTECEDENT_PATTERN = /\w{3}s\b|\bcrew\b/i;
-const THEY_PATTERN = /\bthey\b/gi;
 
-/** Replaces "they" with "the rival", unless `message` or `previousText` has an antecedent for it. */
-function resolvePronoun(message: string, previousText = ''): string {
-  const [precedingText] = message.split(THEY_PATTERN);
-  return ANTECEDENT_PATTERN.test(`${previousText} ${precedingText}`)
+/** Replaces a pronoun with "the rival", unless this or the previous message has another antecedent. */
+function resolvePronoun(message: string, previousText = '', isAfterRival = false): string {
+  const pattern = isAfterRival ? /\b(?:they|s?he)\b/gi : /\bthey\b/gi;
+  const [precedingText] = message.split(pattern);
+  return ANTECEDENT_PATTERN.test(`${isAfterRival ? '' : previousText} ${precedingText}`)
     ? message
-    : message.replace(THEY_PATTERN, 'the rival');
+    : message.replace(pattern, 'the rival');
 }
 
 function createClause(text: string, isAsked: boolean): Clause {
@@ -90,7 +90,11 @@ function addRaceReferences(question: Question, clauses: Clause[]): Question {
  * takes its subject from it. `earlierTexts` are the thread's previous messages, oldest first.
  */
 export function parseMessage(message: string, earlierTexts: string[] = []): Question[] {
-  const clauses = splitClauses(resolvePronoun(message, earlierTexts.at(-1)));
+  const previousText = earlierTexts.at(-1);
+  const previous = previousText
+    ? parseMessage(previousText, earlierTexts.slice(0, -1)).at(-1)
+    : undefined;
+  const clauses = splitClauses(resolvePronoun(message, previousText, previous?.isAboutRival));
   const textsByContext = new Map<Clause, string>();
   clauses.forEach((clause, index) => {
     if (!clause.isAsked) return;
@@ -99,9 +103,9 @@ export function parseMessage(message: string, earlierTexts: string[] = []): Ques
     textsByContext.set(context ?? clause, contextText + clause.text);
   });
   const questions = [...textsByContext.values()].map((text) =>
-    addRaceReferences(parseQuestion(text, earlierTexts), clauses),
+    addRaceReferences(parseQuestion(text, previous), clauses),
   );
   const specificQuestions = questions.filter((question) => !isEmptyQuestion(question));
   if (specificQuestions.length > 0) return specificQuestions.slice(0, MAX_QUESTION_COUNT);
-  return [questions.at(-1) ?? parseQuestion(message, earlierTexts)];
+  return [questions.at(-1) ?? parseQuestion(message, previous)];
 }

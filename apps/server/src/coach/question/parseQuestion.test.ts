@@ -19,6 +19,11 @@ test.each([
   ['Where did the boats in front gain on me?', ['fleet']],
   ['Was I top half at the first mark?', ['marks', 'fleet']],
   ['Why did I lose a place on the reach?', ['fleet', 'legs']],
+  ['Where was I at the first windward mark?', ['marks', 'fleet']],
+  ['Why did I tack in the first place?', ['tacks']],
+  ['Who is right about my tacks?', ['tacks']],
+  ['What angle did we hold in this breeze?', []],
+  ['Was our speed OK for 12 knots of wind?', []],
   ['How close did I pass the windward mark?', ['marks']],
   ['Was I faster than Kestrel?', ['fleet']],
   ['Where should I have tacked?', ['shifts']],
@@ -49,6 +54,7 @@ test.each([
   ['How much speed did I lose in my tacks?', 'speedKept'],
   ['How many bad tacks did I have?', 'grade'],
   ['How many times did we gybe?', 'count'],
+  ['Did I pass anybody on the run?', 'rank'],
   ['How many miles did we do?', 'distance'],
   ['Why wasn’t I quicker?', 'loss'],
   ['What slowed me down?', 'loss'],
@@ -131,5 +137,5 @@ test.each([
   ['How were my gybes?', 'What is the thing that cost me most?', { subjects: [] }],
   ['How were my gybes?', 'What is for lunch?', { subjects: [] }],
 ])('after "%s", completes "%s"', (earlierText, text, expectedParts) => {
-  expect(parseQuestion(text, [earlierText])).toMatchObject(expectedParts);
+  expect(parseQuestion(text, parseQuestion(earlierText))).toMatchObject(expectedParts);
 });

@@ -20,7 +20,8 @@ const OVERRIDDEN_TERMS: [term: Term, overriddenTerms: Term[]][] = [
   ['laylines', ['tacks', 'gybes', 'marks', 'sides']],
   ['courseSide', ['sides', 'shifts']],
   ['shifts', ['tacks', 'gybes', 'wind', 'sides', 'start']],
-  ['heel', ['wind', 'sides']],
+  ['heel', ['wind', 'speedByWind', 'sides']],
+  ['speedByWind', ['wind']],
   ['current', ['start', 'sides', 'marks']],
   ['start', ['sides', 'courseSide', 'finish']],
   ['fleet', ['finish']],
@@ -33,6 +34,7 @@ const SAILING_TERMS: Term[] = [
   'races',
   'vmg',
   'polar',
+  'speedKept',
 ];
 /** Their words, such as "who won", are also common outside sailing. */
 const AMBIGUOUS_TERMS: Term[] = [
@@ -59,6 +61,7 @@ const HOW_TO_PATTERN =
 /** Matches a request for a judgement, in words that the vocabulary may consume for another term. */
 const ASSESSMENT_PATTERN =
   /\b(too|enough|pinch\w*|unnecessary|fewer|what if|(should|would|could) (i|we|it)|^(was i|were we) (fast|quick|on)|(i|we|my|our) .*(shifts?|head(ers?|ed)|lift(s|ed)?|phase|tactics))\b/;
+const PERCENTAGE_PATTERN = /\b(\d{2,3})(?: \d+)? percent\b/;
 const CONTINUATION_PATTERN = /^(and|what about|how about|same for)\b/;
 const BACK_REFERENCE_PATTERN =
   /\b(is|was|are|were|did|does) (that|those|they|it)\b|\b(that|those|them|it)$|\bwhich one\b|^(why|tell me more|explain)$/;
@@ -112,10 +115,11 @@ function classifyWording(text: string, unknownWords: string[]): Question['wordin
   return isNearlyGeneral || OWN_PAST_PATTERN.test(text) ? 'ownSailing' : 'unknown';
 }
 
-function parseText(text: string, previous: Question | null): Question {
+function parseText(text: string, previous?: Question): Question {
   const { references, remainingText } = extractReferences(text, previous?.references[0]);
   const { terms, unknownWords } = extractTerms(remainingText);
   references.forEach(({ subject }) => terms.add(subject));
+  if (references.some(({ subject }) => subject === 'fleet')) terms.add('rank');
   // "How did I do against Kestrel?"
   if (
     unknownWords.some((word) =>
@@ -136,6 +140,7 @@ function parseText(text: string, previous: Question | null): Question {
     metrics: selectTerms(METRICS),
     operations: selectTerms(OPERATIONS),
     references,
+    statedPct: Number(PERCENTAGE_PATTERN.exec(text)?.[1]) || null,
     pointsOfSail: selectTerms(POINTS_OF_SAIL),
     sides: selectTerms(TACK_SIDES),
     isWholeSession: terms.has('wholeSession'),
@@ -176,14 +181,16 @@ function inheritParts(text: string, question: Question, previous: Question): Que
     ({ subject }) =>
       !question.subjects.includes(subject) && (subject === 'races' || isSubjectOmitted),
   );
+  // Without a verb, a follow-up such as "And downwind?" still compares with the same boats.
+  const inheritedSubjects = previous.subjects.filter(
+    (subject) => isSubjectOmitted || (subject === 'fleet' && !PAST_TENSE_PATTERN.test(text)),
+  );
   return {
     ...question,
     references: [...question.references, ...inheritedReferences],
-    ...(isSubjectOmitted && {
-      subjects: [...new Set([...previous.subjects, ...question.subjects])],
-      pointsOfSail: previous.pointsOfSail,
-      isAboutRival: previous.isAboutRival,
-    }),
+    subjects: [...new Set([...inheritedSubjects, ...question.subjects])],
+    pointsOfSail: (isSubjectOmitted ? previous : question).pointsOfSail,
+    isAboutRival: (question.subjects.includes('fleet') ? question : previous).isAboutRival,
     metrics: selectNonEmpty(question.metrics, previous.metrics),
     operations: question.operations.every((operation) => ['explain', 'assess'].includes(operation))
       ? [...previous.operations, ...question.operations]
@@ -191,10 +198,8 @@ function inheritParts(text: string, question: Question, previous: Question): Que
   };
 }
 
-/** `earlierTexts` are the thread's previous questions, oldest first. */
-export function parseQuestion(rawText: string, earlierTexts: string[] = []): Question {
-  const previousText = earlierTexts.at(-1);
-  const previous = previousText ? parseQuestion(previousText, earlierTexts.slice(0, -1)) : null;
+/** `previous` is the thread's previous question. */
+export function parseQuestion(rawText: string, previous?: Question): Question {
   const text = normalizeText(rawText);
   const question = parseText(text, previous);
   return previous ? inheritParts(text, question, previous) : question;

@@ -14,6 +14,7 @@ export const SPECIFIC_SUBJECTS = [
   'stops',
   'sides',
   'wind',
+  'speedByWind',
   'heel',
   'current',
   'waves',
@@ -63,6 +64,10 @@ export const OPERATIONS = [
   'compare',
   // "Which beat was slower?" is a comparison that names the worse item.
   'nameWorse',
+  // "Who was fastest?" ranks boats, and not the legs or turns of one boat.
+  'nameBoat',
+  // "How close was the next boat?" is about the boats that finished just ahead and just behind.
+  'compareAdjacent',
   'list',
   'trend',
   'spread',
@@ -79,6 +84,7 @@ export const UNSUPPORTED_SUBJECTS = [
   'forecast',
   'otherDays',
   'timeOfDay',
+  'interval',
   'instant',
   'boatLength',
   'calibration',
@@ -111,9 +117,9 @@ export type Term =
   | 'wholeSession'
   | 'rival';
 
-/** One numbered item, such as "the second beat" or "mark 3". */
+/** One numbered item, such as "the second beat", "mark 3" or, in the fleet, "fourth place". */
 export interface Reference {
-  subject: 'races' | 'legs' | 'marks' | 'tacks' | 'gybes';
+  subject: 'races' | 'legs' | 'marks' | 'tacks' | 'gybes' | 'fleet';
   /** Of a leg, or of the leg that ends at a mark. Null for any. */
   pointOfSail: PointOfSail | null;
   /** 1 is the first, and -1 the last. */
@@ -126,6 +132,8 @@ export interface Question {
   metrics: Metric[];
   operations: Operation[];
   references: Reference[];
+  /** The whole part of the percentage in a question such as "Is 65% speed kept bad?" */
+  statedPct: number | null;
   pointsOfSail: PointOfSail[];
   sides: TackSide[];
   /** Overrides the race that is selected in the app. */

@@ -2,7 +2,7 @@ import { normalizeSignedDeg, type WindSource } from '@luffline/core';
 import { formatDegrees, formatPercent, formatQuantity, type CoachLeg } from '@luffline/protocol';
 
 import { quoteCause, quoteDrill, quoteFinding } from '../answer/debriefQuotes';
-import { describeValues, isComparison, listRankings } from '../answer/items';
+import { comparePair, describeValues, hasValue, isComparison, listRankings } from '../answer/items';
 import { MISSING_DATA_TEXTS } from '../answer/missingData';
 import { formatSpeed, formatWindSpeed, listPhrases } from '../answer/quantities';
 import {
@@ -21,7 +21,7 @@ import {
   joinSentences,
   type Answer,
 } from '../answer/sentences';
-import { answerLegs, createLegItem } from './legs';
+import { answerLegs, createLegItem, splitByKind } from './legs';
 import { answerSides } from './sides';
 import { answerSpeedAndAngle } from './speeds';
 
@@ -117,6 +117,24 @@ export function answerWind(scope: Scope): Answer {
   return question.operations.includes('trend')
     ? createAnswer(trends, meanWind, legWinds)
     : createAnswer(summary);
+}
+
+/** Compares the leg that had the most wind with the leg of the same kind that had the least. */
+export function answerSpeedByWind(scope: Scope): Answer {
+  const legs = selectLegs(replaceParts(scope, { subjects: ['legs'] }))
+    .filter(({ twsKn }) => twsKn !== null)
+    .sort((a, b) => (b.twsKn ?? 0) - (a.twsKn ?? 0));
+  const groups = splitByKind(legs).filter(hasVaryingWindSpeed);
+  const paragraphs = groups.map((group) => {
+    const items = [group[0], group[group.length - 1]].map((leg) => createLegItem(leg, scope));
+    // Any boat is faster in more wind, and only the polar allows for that.
+    const quantity = items.every((item) => hasValue(item, 'pctPolar')) ? 'pctPolar' : 'sogKn';
+    const lines = items.map((item) => describeValues(item, ['twsKn', 'sogKn', 'pctPolar'], scope));
+    return joinLines([`With more wind, ${comparePair(items[0], items[1], quantity)}`, ...lines]);
+  });
+  return paragraphs.length > 0
+    ? createAnswer(...paragraphs)
+    : createSubstituteAnswer(MISSING_DATA_TEXTS.windRange, answerSpeedAndAngle(scope));
 }
 
 function describeBeatShifts(leg: CoachLeg, scope: Scope): string {

@@ -18,22 +18,27 @@ import {
 } from '@luffline/protocol';
 
 import { listRankings } from '../answer/items';
+import { MISSING_DATA_TEXTS } from '../answer/missingData';
 import { formatOrdinal, formatSpeed } from '../answer/quantities';
 import {
   formatLegName,
   includesRace,
   isOnPointOfSail,
+  listReferences,
+  selectByOrdinal,
   selectLegs,
   type Scope,
 } from '../answer/scope';
 import {
   createAnswer,
+  createSubstituteAnswer,
   joinLines,
   joinPhrases,
   joinSentences,
   selectTexts,
   type Answer,
 } from '../answer/sentences';
+import type { Term } from '../question/types';
 import { selectMarkLegs } from './marks';
 
 type Result = NonNullable<CoachPeriod['result']>;
@@ -51,6 +56,8 @@ const GAIN_CAUSES_BY_LOSS_CAUSE: Partial<Record<LossCause, GainCause>> = {
   gybes: 'manoeuvres',
   distance: 'distance',
 };
+
+const FINISH_GAP_TERMS: Term[] = ['fleet', 'races', 'eachRace', 'rank', 'distance', 'duration'];
 
 /** Returns the races of the scope that the boat sailed in a fleet. */
 export function listFleetRaces(scope: Scope): (CoachPeriod & { result: Result })[] {
@@ -75,6 +82,11 @@ function formatGain(gainS: number): string {
 function formatGainOnRival(gainS: number, result: Result): string {
   if (gainS === 0) return `were level with ${formatRivalName(result)}`;
   return `${formatGain(gainS)} ${gainS < 0 ? 'to' : 'on'} ${formatRivalName(result)}`;
+}
+
+function formatLead(leadS: number, boatName: string): string {
+  if (leadS === 0) return `level with ${boatName}`;
+  return `${formatDuration(Math.abs(leadS))} ${leadS < 0 ? 'behind' : 'ahead of'} ${boatName}`;
 }
 
 function formatCauses({ gainsByCauseS }: LegGain): string {
@@ -121,8 +133,7 @@ function formatGapToRival(leg: CoachLeg, scope: Scope): string {
   const leadS = scope.legs
     .filter(({ raceNumber, number }) => raceNumber === leg.raceNumber && number <= leg.number)
     .reduce((sumS, { standing }) => sumS + (standing?.rivalGain?.gainS ?? 0), 0);
-  const gap = `${formatDuration(Math.abs(leadS))} ${leadS < 0 ? 'behind' : 'ahead of'}`;
-  return `${leadS === 0 ? 'level with' : gap} ${formatRivalName(result)}`;
+  return formatLead(leadS, formatRivalName(result));
 }
 
 function describeStanding(leg: CoachLeg, scope: Scope): string {
@@ -199,6 +210,31 @@ function answerStandings(legs: CoachLeg[], scope: Scope): Answer {
     return createAnswer(lines);
   const isOnlyResultAsked = metrics.length === 1 && operations.length === 0;
   return createAnswer(describeResults(scope), !isOnlyResultAsked && lines);
+}
+
+/** Answers "How far behind 4th was I?" Returns null unless the question has a place other than 1st. */
+export function answerGapsToPlaces(scope: Scope): Answer | null {
+  const { subjects, metrics, operations, pointsOfSail } = scope.question;
+  const ordinals = listReferences(scope.question, 'fleet').map(({ ordinal }) => ordinal);
+  if (ordinals.every((ordinal) => ordinal === 1) && !operations.includes('compareAdjacent'))
+    return null;
+  const races = listFleetRaces(scope);
+  const lines = races.map(({ statistics, result: { rank, gapS, finishGapsS } }) => {
+    if (rank === null || gapS === null) return '';
+    const leads = finishGapsS.map((otherGapS, index) =>
+      index + 1 === rank ? '' : formatLead(otherGapS - gapS, formatOrdinal(index + 1)),
+    );
+    const ranks = ordinals.length > 0 ? ordinals : [rank - 1, rank + 1];
+    const gaps = joinPhrases(ranks.flatMap((otherRank) => selectByOrdinal(leads, otherRank)));
+    const introduction = races.length > 1 ? `In race ${statistics.raceNumber} you` : 'You';
+    return gaps && `${introduction} finished ${formatOrdinal(rank)}, ${gaps}.`;
+  });
+  const isFinishGapAsked =
+    !operations.includes('explain') &&
+    [...subjects, ...metrics, ...pointsOfSail].every((term) => FINISH_GAP_TERMS.includes(term));
+  return isFinishGapAsked && joinLines(lines)
+    ? createAnswer(joinLines(lines))
+    : createSubstituteAnswer(MISSING_DATA_TEXTS.boatByPlace, answerFleet(scope));
 }
 
 /** The scope must have a fleet race. */

@@ -1,4 +1,7 @@
+import { gradeSpeedKept } from '@luffline/core';
+
 import type { Question, Term } from '../question/types';
+import { GRADE_TEXTS } from './manoeuvreMeans';
 
 const DEFINITIONS: Partial<Record<Term, string>> = {
   vmg: 'VMG is how fast you move straight towards the wind, or straight away from it.',
@@ -18,7 +21,13 @@ const DEFINITIONS: Partial<Record<Term, string>> = {
     'A layline is the course on which you just reach the mark close-hauled. To overstand is to tack beyond it.',
 };
 
-export function findDefinition({ operations, metrics, subjects }: Question): string | undefined {
+/** Returns the meaning of the term, or of the stated value of speed kept, that `question` asks about. */
+export function findDefinition(question: Question): string | undefined {
+  const { operations, metrics, subjects, statedPct } = question;
+  if (statedPct !== null && metrics.includes('speedKept') && !metrics.includes('loss')) {
+    const grade = gradeSpeedKept(statedPct);
+    return `A turn that keeps ${statedPct}% of your speed is ${GRADE_TEXTS[grade]}: grade ${grade}. The scale is the same for every class.`;
+  }
   if (!operations.includes('define')) return undefined;
   return [...metrics, ...subjects].flatMap((term) => DEFINITIONS[term] ?? []).at(0);
 }

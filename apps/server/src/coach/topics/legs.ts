@@ -73,7 +73,7 @@ export function createLegItem(leg: CoachLeg, scope: Scope): Item {
   };
 }
 
-function splitByKind(legs: CoachLeg[]): CoachLeg[][] {
+export function splitByKind(legs: CoachLeg[]): CoachLeg[][] {
   return [...new Set(legs.map(getLegKind))].map((kind) =>
     legs.filter((leg) => getLegKind(leg) === kind),
   );

@@ -43,7 +43,7 @@ const QUANTITIES: Partial<Record<Metric, Quantity>> = {
 };
 
 export const MANOEUVRE_DETAILS: Quantity[] = ['speedKeptPct', 'recoveryS', 'lostM'];
-const GRADE_TEXTS: Record<Grade, string> = {
+export const GRADE_TEXTS: Record<Grade, string> = {
   A: 'excellent',
   B: 'good',
   C: 'fair',

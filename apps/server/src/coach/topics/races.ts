@@ -21,7 +21,7 @@ const QUANTITIES = { ...SAILING_QUANTITIES, topSpeed: 'maxSogKn' } as const;
 /** The first that every race has decides which was best. */
 const RANKING_QUANTITIES: Quantity[] = ['rank', 'pctPolar', 'vmgKn', 'sogKn'];
 /** Their own answers compare the starts, legs, marks or results of several races. */
-const CROSS_RACE_SUBJECTS: Subject[] = ['start', 'legs', 'marks', 'fleet'];
+const CROSS_RACE_SUBJECTS: Subject[] = ['start', 'legs', 'marks', 'fleet', 'speedByWind'];
 
 const SPEED_RANKING_TEXT =
   'Without a polar or a rival’s track I can go only by speed, which also depends on the wind.';

@@ -7,6 +7,11 @@ const RANK =
   '(?:first|second|third|(four|fif|six|seven|eigh|nin|ten)th|\\d+(?:st|nd|rd|th)|last|leading|mid fleet)';
 const CAUSE_GROUP =
   '(?:speed|pace|slow(?:er)?|handling|manoeuvres|tactic\\w*|strategy|f[ua]rther|wrong (?:way|side))';
+const PERFORMANCE =
+  '(?:better|worse|best|faster|quicker|slower|(?<!wind )speed|pace|vmg|polar|perform\\w*)';
+const WIND_STRENGTH = `(?:windier|breezier|it (?:was|got|went) (?:windy|light(?:er)?)
+  |(?:in|with) (?:the )?(?:(?:light|strong|heavy)(?:er)?|heavier|more|less)
+  (?: (?:or|vs) \\w+)? (?:winds?|airs?|breeze|stuff|pressure))`;
 const FEW = '(?:two|three|four|five|few|[2-5])(?! (seconds?|minutes?))';
 
 /** Phrases that contain a keyword in another sense. */
@@ -39,6 +44,16 @@ export const IDIOM_ENTRIES: VocabularyEntry[] = [
     'shifts',
     'trend',
   ],
+  // "Were we faster in light air?" is about the boat, and not about the wind.
+  [
+    `(?<=\\b${PERFORMANCE} .*)${WIND_STRENGTH}|${WIND_STRENGTH}(?=.* ${PERFORMANCE}\\b)`,
+    'speedByWind',
+  ],
+  // The wind is only the setting of "What angle is right in this breeze?"
+  [
+    `(?<=\\w )(in|for|given) ((this|that|these|those)( much)?|\\d+ (knots|kn|kts) of) (winds?|breeze|conditions)`,
+  ],
+  ['(done with )?(more|fewer|less)(?= (tacks|gybes|manoeuvres)($| than))', 'count'],
   [
     `(hit\\w*|on|make|making|to|off) ${OUR} numbers|right speed|aim(ing)? (for|at)
     |(speed|angle|fast) should ${WE}|ideal|fast enough(?! to)`,

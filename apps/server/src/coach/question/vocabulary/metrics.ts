@@ -29,7 +29,7 @@ export const METRIC_ENTRIES: VocabularyEntry[] = [
   ],
   [
     `speed (\\w+ ${WE} )?(keep|kept|carry|reten|retain|hold|maintain)\\w*
-    |(keep|kept|carry|retain|maintain)\\w* (\\w+ ){0,2}speed`,
+    |(keep|kept|carry|retain|maintain)\\w* ((\\w+ ){0,2}speed|\\d+ percent(?! of (polar|target)))`,
     'speedKept',
   ],
   ['(costliest|most (costly|expensive))', 'loss', 'most'],

@@ -1,18 +1,21 @@
 import { OUR, WE, type VocabularyEntry } from './entry';
 
 const SIDE = '(?:port|starboard)';
-const COMPETITOR = '(?:boats?|guys?|sailors?|teams?|crews?)';
+const COMPETITOR = '(?:boats?|guys?|sailors?|teams?|crews?)(?! (?:speed|handling|work))';
 const MARK = '(?:mark roundings?|marks?|roundings?|buoys?|gates?)';
 
 export const SUBJECT_ENTRIES: VocabularyEntry[] = [
   ['points? of sail\\w*', 'upwind', 'reach', 'downwind'],
+  ['who(se?)?(?! (is |was )?(right|the (?!\\w+est|winner|leader)))', 'fleet', 'nameBoat'],
+  [`(which |(?<=the \\w+est ))${COMPETITOR}`, 'fleet', 'nameBoat'],
+  [`(next|nearest) ${COMPETITOR}|boat (in front|ahead|behind)`, 'fleet', 'compareAdjacent'],
   [
     `(?<=${WE} )beat(?! (${OUR} )?(polar|target))|beat (me|us|him|her|them)|beaten
-    |${WE} (win|won|have won)|who (won|was|is|had|sailed|gained|lost|\\w+ed)`,
+    |${WE} (win|won|have won)`,
     'fleet',
   ],
   [
-    'overt(ake|ook|aken)|pass(ed)?(?! (the|a|_))|g[eo]t past|the lead$|ever (ahead|leading)',
+    'overt(ake|ook|aken)|pass(ed)?(?! (_|(the|a) (?!boat)))|g[eo]t past|the lead$|ever (ahead|leading)',
     'fleet',
     'rank',
     'list',
@@ -21,12 +24,13 @@ export const SUBJECT_ENTRIES: VocabularyEntry[] = [
     `where did ${WE} (finish|come|place|end up|rank)|how did ${WE} (place|rank)
     |(what|which|my|our|finishing|final) (position|place|rank\\w*)(?! (on|along) the (start )?line)
     |places|(?<=(lose|lost|gain|gained) )a place|positions|(top|bottom) half|(near|at|in) the front|podium|gaps?
+    |where (was i|were we)(?= ((relative|compared|against|vs|in) (\\w+ ){1,4})?(at|round) (the )?(\\w+ )?(_|${MARK}|finish))
     |(how far|was i|were we) (behind|ahead|leading)(?! the (start )?line)`,
     'fleet',
     'rank',
   ],
   [
-    `rival|opponent|(lead|leading|top|winning) ${COMPETITOR}|winners?|leaders?|training partner
+    `rival|opponent|(lead|leading|top|winning|that) ${COMPETITOR}|winners?|leaders?|training partner
     |(he|she)(?=.* (i|me|we|us|gain\\w*)\\b)|him|boat [ab]|theirs?|(?<=than )them`,
     'fleet',
     'rival',

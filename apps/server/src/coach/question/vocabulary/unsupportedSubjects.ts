@@ -31,6 +31,11 @@ export const UNSUPPORTED_SUBJECT_ENTRIES: VocabularyEntry[] = [
     'timeOfDay',
   ],
   [
+    `(?<=(long|time|minutes|breaks?|wait\\w*) (\\w+ ){0,4})(?<!differences? )between(?= (the )?(races|_ and _$))
+    |(lunch|the|our) breaks?(?! down)`,
+    'interval',
+  ],
+  [
     `(recommend|suggest) (me )?an? (?!(\\w+ )?(drill|exercise|way|plan|practise|session|focus|fix|goal|thing))\\w+
     |poem|joke|song|buy|price|sell|wear|antifoul\\w*|insurance|subscription|password|battery
     |handicap|rating|corrected time`,
@@ -70,7 +75,7 @@ export const UNSUPPORTED_SUBJECT_ENTRIES: VocabularyEntry[] = [
     |outhaul|travell?er|twist|battens?|jib|genoa|mainsail|mainsheet|cent(re|er)board|reef\\w*
     |(which|what|right|wrong) (sails?|spinnaker|kite)|sail (shape|choice|selection)|leeway
     |new (sails?|main|mast)|set ?up|sail changes?|peel\\w*|settings|sheet(s|ed|ing)?
-    |tell ?tales?|(my|our|the) sails`,
+    |tell ?tales?|(my|our|the) (sails|[ajs] \\d|no \\d)|code (zero|0)|staysail`,
     'setup',
   ],
 ];
