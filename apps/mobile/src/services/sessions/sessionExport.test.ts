@@ -1,7 +1,7 @@
 import { readSharedFile } from '@luffline/dev/standIns/files';
 
 import { TWO_LAPS } from '@test/support/buildRace';
-import { buildTrack, NORTHERLY_WIND, START_T } from '@test/support/buildTrack';
+import { buildTrack, NORTHERLY_WIND } from '@test/support/buildTrack';
 import { launchTestPhone } from '@test/support/launchTestPhone';
 import { seedSession } from '@test/support/seedPhone';
 
