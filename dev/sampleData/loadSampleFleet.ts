@@ -9,7 +9,7 @@ import { simulateFleet } from './simulateFleet';
 const CLASS_NAME = 'Sample fleet';
 /** The first is the sailor's own. */
 const BOAT_NAMES = ['Petrel', 'Avocet', 'Curlew', 'Dunlin', 'Fulmar', 'Gannet', 'Plover', 'Skua'];
-const RACE_INDEXES = [0, 1];
+const RACE_INDICES = [0, 1];
 /** After the sample season's sessions of that day. */
 const START_HOUR_UTC = 16;
 
@@ -27,7 +27,7 @@ export async function loadSampleFleet({
   if (hasSampleFleet(repositories)) return;
   const startT =
     (Math.floor(ports.clock.getTimeMs() / DAY_MS) - 1) * DAY_MS + START_HOUR_UTC * HOUR_MS;
-  const races = RACE_INDEXES.map((raceIndex) =>
+  const races = RACE_INDICES.map((raceIndex) =>
     simulateFleet(BOAT_NAMES.length, startT, raceIndex),
   );
   repositories.runTransaction(() =>

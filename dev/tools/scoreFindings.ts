@@ -33,7 +33,7 @@ function createTrial(seed: number, faults: SimulationFaults): Trial {
   };
 }
 
-// Prints how often an injected fault is the thing to practise, and how often another habit is found.
+// Prints how often an injected fault is the debrief's practice item, and how often another habit is found.
 runTool(() => {
   const { values } = parseArgs({
     options: { count: { type: 'string' }, 'first-seed': { type: 'string' } },

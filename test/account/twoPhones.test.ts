@@ -93,7 +93,7 @@ describe('concurrent edits', () => {
   });
 });
 
-describe('the same thing added on both phones', () => {
+describe('the same entity added on both phones', () => {
   const TRAINING = { name: 'Training', trackPoints: buildStraightTrack(20) };
 
   function buildEarlierTrack(offsetMs: number) {

@@ -103,7 +103,7 @@ describe('a screen that throws', () => {
 
   afterEach(() => jest.mocked(console.error).mockRestore());
 
-  test('offers a way to Home', async () => {
+  test('offers navigation to Home', async () => {
     await openFailingScreen(await launchTestPhone());
 
     await pressControl('Go to Home');

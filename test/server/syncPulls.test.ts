@@ -65,7 +65,7 @@ test.each([
   expect((await pullPage({ deviceId })).chunks).toHaveLength(expectedCount);
 });
 
-test('asks for a resync when the cursor is ahead of the server', async () => {
+test('requires a resync when the cursor is ahead of the server', async () => {
   const { status, body } = await sendRequest('GET /sync/pull?since=1');
 
   expect([status, body.code]).toEqual([409, 'api.errors.resyncRequired']);
@@ -94,7 +94,7 @@ describe('checkpoints', () => {
     ['GET /sync/pull?checkpoint=lost', undefined],
     ['DELETE /sessions/session-1?checkpoint=lost', undefined],
     ['POST /sync/push', { deviceId: 'device-a', checkpoint: 'lost' }],
-  ])('asks for a resync when %s names an unknown one', async (route, requestBody) => {
+  ])('requires a resync when %s names an unknown one', async (route, requestBody) => {
     const { status, body } = await sendRequest(route, { body: requestBody });
 
     expect([status, body.code]).toEqual([409, 'api.errors.resyncRequired']);

@@ -8,13 +8,13 @@ export type TestDatabase = Awaited<ReturnType<typeof createTestDatabase>>;
 /** Creates a migrated, temporary PostgreSQL database on the server at `DATABASE_URL`. */
 export async function createTestDatabase() {
   const { url, drop } = await createTemporaryDatabase();
-  const { database, close } = await openDatabase(url, createLogger('silent'));
+  const { database, close: closeDatabase } = await openDatabase(url, createLogger('silent'));
   return {
     url,
     database,
     repositories: createPostgresRepositories(database),
     async drop() {
-      await close();
+      await closeDatabase();
       await drop();
     },
   };

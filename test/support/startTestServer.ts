@@ -44,11 +44,19 @@ export async function startTestServer(overrides: Partial<AppDependencies> = {}) 
     return sentMail.findLast(({ to }) => to === email)?.text.match(/\d{6}/)?.[0];
   }
 
-  async function close() {
+  async function closeServer() {
     await httpServer.close();
     // PostgreSQL repositories are closed with their database.
     await controls.repositories.close?.();
   }
 
-  return { ...controls, url, sentMail, sendRequest, createAccount, getLatestCode, close };
+  return {
+    ...controls,
+    url,
+    sentMail,
+    sendRequest,
+    createAccount,
+    getLatestCode,
+    close: closeServer,
+  };
 }

@@ -68,7 +68,7 @@ async function launchDevices(account: TestAccount) {
   return devices;
 }
 
-/** If the device shows "backed up", expects the server to hold each track that it knows of. */
+/** If the device shows "backed up", expects the server to hold each track that the device lists. */
 async function expectTruthfulStatus(device: Device, history: History) {
   const { account, repositories } = device.phone.services;
   const isShown = account.entitlement.store.getState().isEntitled && !device.hasMissedRestore;

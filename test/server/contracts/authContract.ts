@@ -112,7 +112,7 @@ export function describeAuthContract(getRepositories: GetRepositories) {
       expect(codes.map(({ networkId }) => networkId)).toEqual(['home', 'club']);
     });
 
-    test('knows a network only for the account that it was saved for', async () => {
+    test('recognises a network only for the account that it was saved for', async () => {
       const otherAccount = await insertAccount(getRepositories());
 
       await repository.saveKnownNetwork(account.id, 'home');

@@ -177,7 +177,7 @@ describe('at expiry', () => {
     expect((await getEntitlement()).status).toBe(expectedStatus);
   });
 
-  test('asks the store again five minutes after an outage', async () => {
+  test('queries the store again five minutes after an outage', async () => {
     setStoreFailure(500);
     await getEntitlement();
 

@@ -28,7 +28,7 @@ export interface Theme {
   chartSeries: readonly [string, string];
   /** For highlighted boats, with the sailor's own first. `onPrimary` text is legible on each. */
   boatColors: readonly [string, string, string, string, string];
-  /** Slow to fast. Lightness is monotonic, so the order survives colour blindness. */
+  /** Slow to fast. Lightness is monotonic, so the order does not depend on colour vision. */
   performanceRamp: readonly [string, string, ...string[]];
 }
 

@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 
 import { z } from 'zod';
 
-/** A path, whose file is read and parsed at startup so that a bad one stops the server. */
+/** A path, whose file is read and parsed at startup so that an invalid one stops the server. */
 function createFileSchema<Content>(
   description: string,
   parseContent: (content: Buffer) => Content,

@@ -20,12 +20,12 @@ export async function runWithRepositories(
   const databaseUrl = process.env.DATABASE_URL;
   if (!databaseUrl) throw new Error('DATABASE_URL is required');
   // Pruning a large weather store is one long statement.
-  const { database, close } = await openDatabase(databaseUrl, createLogger('warn'), {
+  const { database, close: closeDatabase } = await openDatabase(databaseUrl, createLogger('warn'), {
     queryTimeoutMs: 0,
   });
   try {
     await runOperation(createPostgresRepositories(database));
   } finally {
-    await close();
+    await closeDatabase();
   }
 }

@@ -72,7 +72,7 @@ function* measureLegs(
   return legs.flat();
 }
 
-/** Returns the legs from mark to mark, with indexes that count through all of `races`. */
+/** Returns the legs from mark to mark, with indices that count through all of `races`. */
 export function* createRaceLegs(samples: Sample[], races: ResolvedRace[]): Steps<Leg[]> {
   const legsByRace = yield* runInSequence(
     races.map((race) => measureLegs(samples, listMarkToMarkRanges(race), race.number)),

@@ -11,16 +11,16 @@ const ROW_KEY_STRIDE = 1_000_000;
 const MAX_SESSION_CELL_COUNT = 800;
 const MAX_HEATMAP_CELL_COUNT = 3000;
 
-interface CellIndexes {
+interface CellIndices {
   rowIndex: number;
   columnIndex: number;
 }
 
-interface CellSamples extends CellIndexes {
+interface CellSamples extends CellIndices {
   samples: Sample[];
 }
 
-interface CellTotals extends CellIndexes {
+interface CellTotals extends CellIndices {
   durationS: number;
   sog: WeightedMean;
   pctPolar: WeightedMean;
@@ -31,7 +31,7 @@ function calculateCellWidthDeg(rowIndex: number): number {
   return CELL_HEIGHT_DEG / Math.cos(Math.round(rowIndex * CELL_HEIGHT_DEG) * RADIANS_PER_DEG);
 }
 
-function calculateCellCenter({ rowIndex, columnIndex }: CellIndexes): Position {
+function calculateCellCenter({ rowIndex, columnIndex }: CellIndices): Position {
   return { lat: rowIndex * CELL_HEIGHT_DEG, lon: columnIndex * calculateCellWidthDeg(rowIndex) };
 }
 

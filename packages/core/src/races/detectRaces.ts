@@ -21,7 +21,7 @@ import { BEATING_TWA_DEG, isBeat, isFastFirstLeg, isOnOneTack, type Section } fr
 
 // Races are detected in four stages:
 // 1. `foldTrack` mirrors one tack onto the other, so that each leg is a straight line.
-// 2. `listTrimmedSections` splits that track at its corners, and trims the waiting from each section.
+// 2. `listTrimmedSections` splits that track at its course changes, and trims the waiting from each section.
 // 3. `listRaceLegs` collects the sections that follow a possible first leg without a pause.
 // 4. `isCourse` accepts them as a race if they return to the start or to a mark.
 

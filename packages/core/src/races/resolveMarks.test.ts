@@ -144,22 +144,22 @@ describe('a rounding', () => {
 });
 
 describe('corrections', () => {
-  const correct = (kind, offsetS, positions = []) => [
+  const buildCorrections = (kind, offsetS, positions = []) => [
     { id: 'correction', kind, t: getTrackTime(offsetS), positions },
   ];
 
   test('remove the nearest detected mark', () => {
-    expect(listMarkOffsetsS(TWO_LAPS, correct('removed', 505))).toEqual([300, 810]);
+    expect(listMarkOffsetsS(TWO_LAPS, buildCorrections('removed', 505))).toEqual([300, 810]);
   });
 
   test('time an added mark at the closest approach', () => {
-    const corrections = correct('added', 380, [getPosition(400)]);
+    const corrections = buildCorrections('added', 380, [getPosition(400)]);
 
     expect(listMarkOffsetsS(TWO_LAPS, corrections)).toEqual([300, 400, 510, 810]);
   });
 
   test('move one rounding of a mark that is rounded twice', () => {
-    const corrections = correct('moved', 300, [getPosition(290)]);
+    const corrections = buildCorrections('moved', 300, [getPosition(290)]);
 
     expect(listMarkOffsetsS(TWO_LAPS, corrections)).toEqual([290, 510, 810]);
   });
@@ -167,7 +167,7 @@ describe('corrections', () => {
   test('give a gate the position of the buoy that was rounded', () => {
     const positions = [calculateDestination(getPosition(510), 80, 270), getPosition(510)];
 
-    expect(listMarks(TWO_LAPS, correct('moved', 510, positions))[1]).toMatchObject({
+    expect(listMarks(TWO_LAPS, buildCorrections('moved', 510, positions))[1]).toMatchObject({
       ...getPosition(510),
       positions,
     });

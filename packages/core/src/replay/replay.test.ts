@@ -50,7 +50,7 @@ describe('manoeuvre jumps', () => {
   const { manoeuvres } = analyzeTrack(buildTrack(buildBeat(2))).report;
   const [firstJumpT, secondJumpT] = manoeuvres.map(({ t }) => t - 10_000);
 
-  test('lands 10 s before the next manoeuvre', () => {
+  test('seeks to 10 s before the next manoeuvre', () => {
     expect(findNextManoeuvreT(manoeuvres, START_T)).toBe(firstJumpT);
   });
 

@@ -41,7 +41,7 @@ function createTrackFileSink(
   const file: TrackFile = { entryName, format: reader.format, content, error: null };
   assertTrackCount(files.push(file));
 
-  /** One bad entry of a zip does not stop the others. */
+  /** One invalid entry of a zip does not stop the others. */
   function* runStep(step: () => void): Generator<void> {
     try {
       if (!file.error) step();

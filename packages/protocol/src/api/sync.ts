@@ -83,7 +83,7 @@ export const syncChangeSchema: z.ZodType<SyncChange> = z
     return { ...version, fieldTimes, payload } as SyncChange;
   });
 
-/** The latest checkpoint that the client knows. The server rejects one that it has lost. */
+/** The latest checkpoint that the client has received. The server rejects one that it has lost. */
 const checkpointSchema = idSchema.optional();
 const writeCheckpointSchemas = {
   checkpoint: checkpointSchema,

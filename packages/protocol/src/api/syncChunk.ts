@@ -26,7 +26,7 @@ const nullableColumnSchema = createColumnSchema(
 const MAX_COLUMN_COUNT = 32;
 const COLUMN_NAME = /^[a-z][A-Za-z0-9]{0,31}$/;
 
-/** Every other column is a channel, so one that this release does not know survives sync. */
+/** Every other column is a channel, so sync preserves one that is unknown to this release. */
 const trackChunkSchema: z.ZodType<TrackChunk> = z
   .object({
     t: requiredColumnSchema,

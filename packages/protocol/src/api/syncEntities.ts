@@ -24,8 +24,8 @@ interface EntityRules<Payload> {
   /** Fields that are valid only together, so that an edit of one counts as an edit of all. */
   linkedFields?: (keyof Payload)[] | 'all';
   /**
-   * Returns whether two entities with one parent, created on different devices, describe the same
-   * thing. Sync then keeps one, with the later edit. Omit it for a type without duplicates.
+   * Returns whether two entities with one parent, created on different devices, are duplicates.
+   * Sync then keeps one, with the later edit. Omit it for a type without duplicates.
    */
   isDuplicate?(first: Payload, second: Payload): boolean;
   /**

@@ -18,7 +18,7 @@ export const sessions = sqliteTable(
     /**
      * A `finished` session waits for analysis, and returns to that state when an input changes.
      * A `polarChanged` session was processed, and only its polar has changed since.
-     * A `downloading` session lacks part of its track, and only sync sees it.
+     * A `downloading` session lacks part of its track, and is visible only to sync.
      */
     state: text({
       enum: ['recording', 'paused', 'downloading', 'finished', 'polarChanged', 'processed'],

@@ -65,7 +65,7 @@ export const entityVersions = sqliteTable(
     isDeleted: integer({ mode: 'boolean' }).notNull(),
     /** A `rejected` version is invalid, and is not sent again until an edit or a manual sync. */
     status: text({ enum: ['pending', 'synced', 'rejected'] }).notNull(),
-    /** Increases whenever the version is queued, so that a response settles only what was sent. */
+    /** Increases whenever the version is queued, so that a response acknowledges only what was sent. */
     localRevision: integer().notNull(),
   },
   (table) => [

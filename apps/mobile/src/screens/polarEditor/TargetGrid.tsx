@@ -105,7 +105,7 @@ export function TargetGrid({
   }
 
   function renderRow(twaIndex: number): ReactElement[] {
-    return columns.renderedIndexes.map((twsIndex) => (
+    return columns.renderedIndices.map((twsIndex) => (
       <TargetCell
         key={`${twaIndex},${twsIndex}`}
         twaIndex={twaIndex}
@@ -140,7 +140,7 @@ export function TargetGrid({
           showsHorizontalScrollIndicator={false}
         >
           <View style={{ width: bodySize.width, height: ROW_HEIGHT }}>
-            {columns.renderedIndexes.map((index) => renderHeader('twsBins', index))}
+            {columns.renderedIndices.map((index) => renderHeader('twsBins', index))}
           </View>
         </ScrollView>
       </View>
@@ -152,7 +152,7 @@ export function TargetGrid({
         onScroll={(event) => rows.handleScroll(event.nativeEvent.contentOffset.y)}
       >
         <View style={{ width: angleColumnWidth }}>
-          {rows.renderedIndexes.map((index) => renderHeader('twaBins', index))}
+          {rows.renderedIndices.map((index) => renderHeader('twaBins', index))}
         </View>
         <ScrollView
           {...SCROLL_PROPS}
@@ -161,7 +161,7 @@ export function TargetGrid({
           onLayout={columns.handleLayout}
           onScroll={(event) => handleHorizontalScroll(event.nativeEvent.contentOffset.x)}
         >
-          <View style={bodySize}>{rows.renderedIndexes.flatMap(renderRow)}</View>
+          <View style={bodySize}>{rows.renderedIndices.flatMap(renderRow)}</View>
         </ScrollView>
       </ScrollView>
     </View>

@@ -16,7 +16,7 @@ interface GridAxisOptions {
 
 interface GridAxis {
   /** The items in and near the viewport. */
-  renderedIndexes: number[];
+  renderedIndices: number[];
   handleLayout(event: LayoutChangeEvent): void;
   handleScroll(offset: number): void;
 }
@@ -45,7 +45,7 @@ export function useGridAxis({
 
   const lastVisibleIndex = firstVisibleIndex + Math.ceil(viewportSize / itemSize);
   return {
-    renderedIndexes: Array.from({ length: itemCount }, (_, index) => index).slice(
+    renderedIndices: Array.from({ length: itemCount }, (_, index) => index).slice(
       Math.max(0, firstVisibleIndex - OVERSCAN_COUNT),
       lastVisibleIndex + OVERSCAN_COUNT,
     ),

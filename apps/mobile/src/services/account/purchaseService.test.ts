@@ -26,7 +26,7 @@ async function purchaseOffer() {
   return outcome;
 }
 
-/** Changes what the store tells the server about the purchase. */
+/** Changes the purchase's state in the store's responses to the server. */
 function setStorePurchase(status: 'active' | 'expired', remainingMs: number) {
   const { accountId } = account;
   const expiresAt = phone.clock.getTimeMs() + remainingMs;

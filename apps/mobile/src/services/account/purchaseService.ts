@@ -9,7 +9,7 @@ import type { Credentials } from './credentials';
 import type { EntitlementService } from './entitlementService';
 import type { RequestQueue } from '../api/requestQueue';
 
-/** The server asks the store before it responds. */
+/** The server queries the store before it responds. */
 const RECEIPT_TIMEOUT_MS = 30_000;
 
 /** An `unconfirmed` purchase is paid for, and the queue will send its receipt to the server. */

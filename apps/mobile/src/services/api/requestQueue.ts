@@ -17,7 +17,7 @@ export interface RequestHandler<Payload> {
   access: 'public' | 'account' | 'pro';
   /** A request waits while this returns false. */
   canHandle?(payload: Payload): boolean;
-  /** Must be idempotent: it runs again after a transient error, a lost response or a kill. */
+  /** Must be idempotent: it runs again after a transient error, a lost response or process death. */
   handleRequest(payload: Payload, api: ApiClient): Promise<void>;
 }
 

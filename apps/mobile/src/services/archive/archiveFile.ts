@@ -7,7 +7,7 @@ import type { PickedFile } from '@/ports/files';
 
 const CONTENT_NAME = 'luffline-archive-1.jsonl';
 const GZIP_NAME_OFFSET = 10;
-/** Tracks come out a tenth larger than at the default level, in a third of the time. */
+/** Compressed tracks are a tenth larger than at the default level, and take a third of the time. */
 const COMPRESSION_LEVEL = 3;
 /** The UI can update only between parts, and deflating a whole line takes several frames. */
 const DEFLATE_BYTE_COUNT = 32 * 1024;

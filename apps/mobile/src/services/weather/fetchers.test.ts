@@ -80,7 +80,7 @@ describe('windFetcher', () => {
     expect(weather.wind.findReading(sessionId)).toEqual(MODEL_READING);
   });
 
-  test('retries a fetch that got status 503', async () => {
+  test('retries a fetch that returned status 503', async () => {
     const sessionId = await seedCoveredSession(phone);
     server.setFault({ kind: 'unavailable', count: 1 });
     await expect(weather.windFetcher.fetchWind(sessionId, null)).rejects.toMatchObject({

@@ -114,7 +114,7 @@ function clusterCandidates(allCandidates: StartCandidate[], windowMs: number): S
     sliceByTime(timeline, { startT: start.t - windowMs, endT: start.t + windowMs })
       .map(({ candidate }) => candidate)
       .filter((candidate) => measureDistanceM(start, candidate.start) <= START_AREA_M);
-  const indexes = new Map(allCandidates.map((candidate, index) => [candidate, index]));
+  const indices = new Map(allCandidates.map((candidate, index) => [candidate, index]));
   const usedCandidates = new Set<StartCandidate>();
   return allCandidates
     .map(listNearCandidates)
@@ -122,7 +122,7 @@ function clusterCandidates(allCandidates: StartCandidate[], windowMs: number): S
     .flatMap((nearCandidates) => {
       const candidates = nearCandidates
         .filter((candidate) => !usedCandidates.has(candidate))
-        .sort((first, second) => (indexes.get(first) ?? 0) - (indexes.get(second) ?? 0))
+        .sort((first, second) => (indices.get(first) ?? 0) - (indices.get(second) ?? 0))
         .filter(({ boat }, index, sortedCandidates) => boat !== sortedCandidates[index + 1]?.boat);
       for (const candidate of candidates) usedCandidates.add(candidate);
       return candidates.length > 0 ? [candidates] : [];

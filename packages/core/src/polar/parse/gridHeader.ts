@@ -81,17 +81,17 @@ export function readRowValues(row: Row, header: Row): (number | null)[] {
   if (filledCells.length === expectedCount && filledCells.every(isNumber)) return filledCells;
   if (filledCells.every((cell) => cell === 0)) return [];
 
-  const binIndexes = header.cells
+  const binIndices = header.cells
     .slice(0, row.cells.length)
     .flatMap((cell, index) => (isNumber(cell) ? [index] : []));
   // A trailing separator must not stand in for a value that is missing from the middle.
   const reachesLastBin =
-    row.cells.length >= header.cells.length || isNumber(row.cells[binIndexes[expectedCount - 1]]);
+    row.cells.length >= header.cells.length || isNumber(row.cells[binIndices[expectedCount - 1]]);
   const hasValueWithoutBin = row.cells.some(
     (cell, index) => index > keyIndex && isNumber(cell) && !isNumber(header.cells[index]),
   );
-  if (keyIndex >= binIndexes[0] || !reachesLastBin || hasValueWithoutBin) {
+  if (keyIndex >= binIndices[0] || !reachesLastBin || hasValueWithoutBin) {
     throw createValueCountError(row, expectedCount, filledCells.length);
   }
-  return binIndexes.map((cellIndex) => readNumber(row, cellIndex));
+  return binIndices.map((cellIndex) => readNumber(row, cellIndex));
 }

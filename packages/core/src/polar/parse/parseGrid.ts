@@ -9,7 +9,7 @@ import type { FilePoint, LayoutResult, Row } from './types';
 /** An axis that reaches this value, and exceeds the other axis, holds angles. */
 const MIN_ANGLE_AXIS_END_DEG = 75;
 
-/** Corner labels are written both ways round, so the label decides only when the range cannot. */
+/** The corner cell can name the axes in either order, so the label decides only when the range cannot. */
 function hasAnglesInHeader(header: Row, dataRows: Row[]): boolean {
   const headerMax = max(header.numbers);
   const keyMax = max(dataRows.map((row) => row.numbers[0]));

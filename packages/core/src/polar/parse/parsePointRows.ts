@@ -23,7 +23,7 @@ const SPEED_NAMES = [
   'sog',
 ];
 
-interface ColumnIndexes {
+interface ColumnIndices {
   tws: number;
   twa: number;
   speed: number;
@@ -37,7 +37,7 @@ function findColumnIndex(columnNames: string[], acceptedNames: string[]): number
   return index === columnNames.lastIndexOf(name) ? index : -1;
 }
 
-function findColumnIndexes(row: Row): ColumnIndexes | null {
+function findColumnIndices(row: Row): ColumnIndices | null {
   if (row.numbers.length > 0) return null;
   const columnNames = row.cells.map((cell) =>
     String(cell)
@@ -45,37 +45,37 @@ function findColumnIndexes(row: Row): ColumnIndexes | null {
       .replace(/[^a-z]/g, '')
       .replace(NAME_UNIT_PATTERN, ''),
   );
-  const indexes = {
+  const indices = {
     tws: findColumnIndex(columnNames, TWS_NAMES),
     twa: findColumnIndex(columnNames, TWA_NAMES),
     speed: findColumnIndex(columnNames, SPEED_NAMES),
   };
-  return Object.values(indexes).includes(-1) ? null : indexes;
+  return Object.values(indices).includes(-1) ? null : indices;
 }
 
 function countCells(row: Row): number {
   return row.cells.findLastIndex((cell) => cell !== null) + 1;
 }
 
-function readPoint(row: Row, indexes: ColumnIndexes, expectedCount: number): FilePoint {
+function readPoint(row: Row, indices: ColumnIndices, expectedCount: number): FilePoint {
   const actualCount = countCells(row);
   if (actualCount > expectedCount || row.cells.length < expectedCount) {
     throw createValueCountError(row, expectedCount, actualCount);
   }
-  const twsKn = readNumber(row, indexes.tws);
-  const twaDeg = readNumber(row, indexes.twa);
+  const twsKn = readNumber(row, indices.tws);
+  const twaDeg = readNumber(row, indices.twa);
   if (twsKn === null || twaDeg === null) {
     throw createLineError('missingWind', row, 'the TWS or TWA cell is blank');
   }
-  const speedKn = readNumber(row, indexes.speed) ?? 0;
+  const speedKn = readNumber(row, indices.speed) ?? 0;
   return { lineNumber: row.lineNumber, twsKn, twaDeg, speedKn };
 }
 
 /** Reads one target a row, under a header that names the columns. Returns null without one. */
 export function parsePointRows(rows: Row[]): LayoutResult | null {
-  const header = rows.find(findColumnIndexes);
-  const indexes = header && findColumnIndexes(header);
-  if (!indexes) return null;
+  const header = rows.find(findColumnIndices);
+  const indices = header && findColumnIndices(header);
+  if (!indices) return null;
 
   const dataRows = rows.filter(
     (row) => row.lineNumber > header.lineNumber && row.numbers.length > 1,
@@ -84,7 +84,7 @@ export function parsePointRows(rows: Row[]): LayoutResult | null {
   // Rows of pairs may name only their first pair.
   if (dataRows.every((row) => row.numbers.length > 2 * columnCount)) return null;
   return {
-    points: dataRows.map((row) => readPoint(row, indexes, columnCount)),
+    points: dataRows.map((row) => readPoint(row, indices, columnCount)),
     usedRows: [header, ...dataRows],
   };
 }

@@ -38,7 +38,7 @@ interface SyncStatus {
   unownedSessionCount: number;
   /** Rows that the upload rejected or the download skipped. */
   failedRowCount: number;
-  /** Whether the latest attempt showed that the server holds every session that this phone knows. */
+  /** Whether the latest attempt showed that the server holds every session on this phone. */
   isBackedUp: boolean;
 }
 

@@ -35,7 +35,7 @@ export function createRowReader(columns: TrackColumns, answers: ImportAnswers): 
   const getDeclinationDeg = createDeclinationLookup();
 
   function getSpeedFactor(column: CsvColumn | undefined): number {
-    // The positions settle the unit of the speed over ground, after the last row.
+    // The positions determine the unit of the speed over ground, after the last row.
     const answeredUnit = column === columns.sogKn ? null : answers.speedUnit;
     return KN_PER_SPEED_UNIT[column?.speedUnit ?? answeredUnit ?? 'kn'];
   }
