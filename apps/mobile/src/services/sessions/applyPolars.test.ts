@@ -61,6 +61,24 @@ test('updates the Progress of an old session without its track when a polar is a
   expect(await readBands()).toMatchObject([{ avgPctPolar: 50 }]);
 });
 
+test('removes % polar from the Progress of an old session when the polar is deleted', async () => {
+  const { polars } = phone.services.repositories;
+
+  polars.deletePolar(polars.findActivePolar(boatId).id);
+
+  expect(await readBands()).toMatchObject([{ avgPctPolar: null }]);
+});
+
+test("applies the new boat's polar to a session that is moved during the update", async () => {
+  editPolar(8);
+  boatId = seedBoat(phone);
+  seedPolar(phone, boatId, buildGrid(12));
+
+  phone.services.sessions.library.updateSession(sessionId, { boatId });
+
+  expect(await readBands()).toMatchObject([{ avgPctPolar: 50 }]);
+});
+
 test("keeps the report of an old session's fleet, without the rival's track", async () => {
   const { fleets } = phone.services.repositories;
   const rivalId = await seedOldSession(
