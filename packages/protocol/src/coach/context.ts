@@ -223,7 +223,7 @@ const legacyFindingSchema = z.strictObject({
   toSide: sideSchema.optional(),
 });
 
-/** Everything that the coach knows about a session. */
+/** All of a session's data that the coach can answer from. */
 export const coachContextSchema = periodSchema.extend({
   statistics: statisticsSchema.extend({
     hullType: hullTypeSchema.nullable(),
