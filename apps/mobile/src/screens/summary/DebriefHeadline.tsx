@@ -1,5 +1,5 @@
-import { findMaxBy, mayBeLulls, type Debrief } from '@luffline/core';
-import { CAUSE_NAMES, describeHeadline, formatLegLabel, formatLostTime } from '@luffline/protocol';
+import { findMaxBy, type Debrief } from '@luffline/core';
+import { describeHeadline, formatLegLabel, formatLostTime } from '@luffline/protocol';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +11,7 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useDebrief } from '@/hooks/useDebrief';
 import { useIsPro } from '@/hooks/usePro';
+import { formatLossName } from '@/i18n/formatDebrief';
 import { createStylesHook, radii, spacing } from '@/theme';
 
 import type { SummaryTabProps } from './types';
@@ -24,7 +25,7 @@ function StackedLossBar({ debrief: { losses, reference } }: { debrief: Debrief }
   const { t } = useTranslation();
   const styles = useStyles();
   const segments = losses.map((loss, index) => ({
-    name: mayBeLulls(loss, reference) ? t('debrief.losses.speedOrLulls') : CAUSE_NAMES[loss.cause],
+    name: formatLossName(loss, reference, t),
     lostS: loss.lostS,
     opacity: NAMED_LOSS_OPACITIES.at(index) ?? OTHER_LOSS_OPACITY,
   }));
@@ -48,10 +49,12 @@ function StackedLossBar({ debrief: { losses, reference } }: { debrief: Debrief }
   );
 }
 
-function describeWorstLeg({ legs }: Debrief, t: TFunction): string | null {
+/** Returns null if no leg lost time, or if `headline` already names the leg. */
+function describeWorstLeg({ legs }: Debrief, headline: string, t: TFunction): string | null {
   if (legs.length < 2) return null;
   const worstLeg = findMaxBy(legs, ({ lostS }) => lostS);
-  return worstLeg.lostS > 0 ? t('debrief.worstLeg', { name: formatLegLabel(worstLeg) }) : null;
+  const name = formatLegLabel(worstLeg);
+  return worstLeg.lostS > 0 && !headline.includes(name) ? t('debrief.worstLeg', { name }) : null;
 }
 
 /** The largest loss, its share of all losses, and the worst leg. A press opens the debrief. */
@@ -65,10 +68,10 @@ export function DebriefHeadline({
   const isPro = useIsPro();
   const { debrief } = useDebrief(session.id, report);
   const title = describeHeadline(debrief, isPro ? 'pro' : 'free');
-  // The free debrief omits some causes, so it cannot rank the legs.
-  const worstLegText = isPro ? describeWorstLeg(debrief, t) : null;
-
   if (!title) return null;
+  // The free debrief omits some causes, so it cannot rank the legs.
+  const worstLegText = isPro ? describeWorstLeg(debrief, title, t) : null;
+
   return (
     <Card variant="flush">
       <Touchable onPress={onPress} style={styles.content}>

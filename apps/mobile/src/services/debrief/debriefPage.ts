@@ -2,13 +2,11 @@ import {
   groupBuoys,
   listOtherFindings,
   listOtherObservations,
-  mayBeLulls,
   selectLargestLosses,
   sliceByTime,
   splitRuns,
   splitSegments,
   type Debrief,
-  type Loss,
   type SessionReport,
 } from '@luffline/core';
 import {
@@ -19,7 +17,6 @@ import {
   describeObservation,
   describeOwnTrackLosses,
   describePractice,
-  describeReference,
   describeStrength,
   formatCost,
   type NoteTexts,
@@ -27,6 +24,7 @@ import {
 import type { TFunction } from 'i18next';
 
 import { formatDuration, formatTime, joinDetails } from '@/i18n/format';
+import { describeTotal, formatLossName } from '@/i18n/formatDebrief';
 import { formatLegNameAmong } from '@/i18n/formatLeg';
 import type { UnitFormatter } from '@/i18n/unitFormatter';
 import { THEMES } from '@/theme/palettes';
@@ -80,15 +78,23 @@ function renderTrack({ report: { vertices, races, wind }, t }: DebriefPage): Mar
 }
 
 function renderLosses({ debrief, t }: DebriefPage): Markup | null {
-  const { losses, ownTrack, reference } = debrief;
-  if (losses.length === 0 && !ownTrack) return null;
-  const maxLostS = Math.max(...losses.map(({ lostS }) => lostS));
-  const formatName = (loss: Loss): string =>
-    mayBeLulls(loss, reference) ? t('debrief.losses.speedOrLulls') : CAUSE_NAMES[loss.cause];
+  const { losses, gains, ownTrack, reference } = debrief;
+  const costs = [...losses, ...gains];
+  if (costs.length === 0 && !ownTrack) return null;
+  const maxCostS = Math.max(...costs.map(({ lostS }) => Math.abs(lostS)));
   return renderSection(t('debrief.losses.title'), [
-    losses.map((loss) => renderBar(formatName(loss), formatCost(loss), loss.lostS / maxLostS)),
+    losses.map((loss) =>
+      renderBar(formatLossName(loss, reference, t), formatCost(loss), loss.lostS / maxCostS),
+    ),
+    gains.map((gain) =>
+      renderBar(
+        CAUSE_NAMES[gain.cause],
+        t('debrief.losses.gained', { cost: formatCost(gain) }),
+        gain.lostS / maxCostS,
+      ),
+    ),
     losses.slice(0, 1).map((loss) => renderParagraph(describeLoss(loss, reference))),
-    createMarkup`<small>${describeReference(reference)}</small>`,
+    createMarkup`<small>${describeTotal(debrief, t)}</small>`,
     describeOwnTrackLosses(debrief).map((sentence) => renderParagraph(sentence)),
   ]);
 }
@@ -142,7 +148,7 @@ export function renderDebriefPage(page: DebriefPage): string {
   return renderPage({
     title,
     subtitle: joinDetails([
-      boatName,
+      boatName !== title && boatName,
       notes.result,
       formatTime(vertices[0].t, 'dateTime'),
       formatDuration(totals.durationS),

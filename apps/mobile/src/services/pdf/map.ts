@@ -60,7 +60,12 @@ export function renderMap({ paths, lines, marks, twdDeg, windLabel }: PdfMap): M
   });
   const symbols = marks.map((mark) => {
     const { x, y } = project(mark);
-    return createMarkup`<circle cx="${x}" cy="${y}" r="4"/><text x="${x + 7}" y="${y - 5}">${mark.label}</text>`;
+    // The two buoys of a gate share a label, and are too close together to show it twice.
+    const isLabelled = marks.find(({ label }) => label === mark.label) === mark;
+    return [
+      createMarkup`<circle cx="${x}" cy="${y}" r="4"/>`,
+      isLabelled && createMarkup`<text x="${x + 7}" y="${y - 5}">${mark.label}</text>`,
+    ];
   });
   return createMarkup`<svg viewBox="0 0 ${MAP_SIZE} ${MAP_SIZE}">
     <g fill="none" stroke-linejoin="round" stroke-linecap="round">${polylines}

@@ -25,6 +25,7 @@ const STYLES = createMarkup`
   .columns > div { flex: 1; min-width: 0; }
   .bar-labels { display: flex; justify-content: space-between; }
   .bar { height: 2mm; margin-bottom: 1.5mm; border-radius: 1mm; background: ${colors.primary}; }
+  .bar.gain { border: 0.4mm solid ${colors.success}; background: none; }
   .user-text { display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 6;
     overflow: hidden; white-space: pre-line; }`;
 
@@ -63,10 +64,10 @@ export function renderUserText(text: string): Markup {
   return createMarkup`<p class="user-text">${text}</p>`;
 }
 
-/** `fraction` is the length of the bar, in [0, 1]. */
+/** `fraction` is the length of the bar, in [-1, 1]. A negative one is a gain, and is outlined. */
 export function renderBar(name: string, value: string, fraction: number): Markup {
   return createMarkup`<div class="bar-labels"><span>${name}</span><b>${value}</b></div>
-    <div class="bar" style="width: ${(100 * fraction).toFixed(1)}%"></div>`;
+    <div class="${fraction < 0 ? 'bar gain' : 'bar'}" style="width: ${(100 * Math.abs(fraction)).toFixed(1)}%"></div>`;
 }
 
 /** Only the last column wraps. */

@@ -1,5 +1,5 @@
 import { mayBeLulls, selectCauseEvents, type DebriefWithEvents, type Loss } from '@luffline/core';
-import { CAUSE_NAMES, describeLossDetail, describeReference, formatCost } from '@luffline/protocol';
+import { CAUSE_NAMES, describeLossDetail } from '@luffline/protocol';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card, CardFootnote } from '@/components/Card';
 import { findMaxCostS, LossBar } from '@/components/LossBar';
 import { Text } from '@/components/Text';
+import { describeTotal } from '@/i18n/formatDebrief';
 import { spacing } from '@/theme';
 
 import type { SummaryTabProps } from '../../types';
@@ -43,11 +44,8 @@ export function LossesCard({
   ...tabProps
 }: SummaryTabProps & DebriefWithEvents): ReactElement {
   const { t } = useTranslation();
-  const { losses, gains, total, reference } = debrief;
+  const { losses, gains, reference } = debrief;
   const maxS = findMaxCostS([...losses, ...gains]);
-  const totalText = t(`debrief.losses.${total.lostS < 0 ? 'totalGained' : 'totalLost'}`, {
-    cost: formatCost(total),
-  });
   return (
     <Card variant="flush" icon="stopwatch-outline" title={t('debrief.losses.title')}>
       {losses.map((loss) => (
@@ -64,7 +62,7 @@ export function LossesCard({
       {gains.map((gain) => (
         <LossBar key={gain.cause} name={CAUSE_NAMES[gain.cause]} cost={gain} maxS={maxS} />
       ))}
-      <CardFootnote text={`${totalText} ${describeReference(reference)}`} />
+      <CardFootnote text={describeTotal(debrief, t)} />
     </Card>
   );
 }
