@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { BEAT, getTrackTime } from '@test/support/buildRace';
+import { BEAT, changeSpeed, getTrackTime, RUN } from '@test/support/buildRace';
 import { buildTrack, NORTHERLY_WIND } from '@test/support/buildTrack';
 import { openFleet, seedFleet } from '@test/support/openFleet';
 import { renderApp } from '@test/support/renderApp';
@@ -54,6 +54,17 @@ describe('deleting the rivals of a fleet', () => {
 
     expect(sessions.listDeletedSessions()).toEqual([]);
   });
+});
+
+test('Delete all now states that the sailor’s own session is among the rivals’', async () => {
+  const { phone, ids } = await seedFleet();
+  for (const sessionId of Object.values(ids))
+    phone.services.sessions.library.deleteSession(sessionId);
+  await renderApp(phone, '/recently-deleted');
+
+  await pressControl('Delete all now');
+
+  expect(screen.getByText(/^4 sessions .* including 1 of your own/)).toBeOnTheScreen();
 });
 
 test.each(['fleet', 'fleet/replay'])('locks %s for a free user', async (route) => {
@@ -162,6 +173,28 @@ test('opens the debrief of the chosen boat', async () => {
 
   expect(await screen.findByText(/ · Petrel$/)).toBeOnTheScreen();
   expect(screen.getByRole('tab', { name: 'Debrief' })).toBeSelected();
+});
+
+test('a member’s summary names its worst leg once', async () => {
+  const { phone } = await seedFleet({ Tern: 6 });
+  const steps = [...changeSpeed(BEAT, 5), ...changeSpeed([...RUN, ...BEAT, ...RUN], 6.2)];
+  const sessionId = await seedSession(phone, { trackPoints: buildTrack(steps) });
+
+  await renderApp(phone, `/sessions/${sessionId}`);
+
+  expect(await screen.findByText(/You lost 60 s on Beat 1\.$/)).toBeOnTheScreen();
+  expect(screen.queryByText(/^Worst leg/)).toBeNull();
+});
+
+test('the winner’s debrief PDF has its gain and its total', async () => {
+  const { phone, ids } = await seedFleet();
+  await renderApp(phone, `/sessions/${ids.Tern}?tab=debrief`);
+
+  await pressControl('Share as PDF');
+
+  expect(phone.standIns.pdf.sharedDocuments[0].html).toMatch(
+    /Speed<\/span><b>120\ss \(\d+\sm\) gained.*These add up to 118\ss/s,
+  );
 });
 
 test('shows the new name of a boat that is renamed from the list', async () => {

@@ -14,8 +14,8 @@ export const sessions = {
   },
   row: {
     windDirection: 'wind\u00A0{{twd}}',
-    wind: '{{twd}}\u00A0{{tws}}',
-    estimatedWind: '{{twd}}\u00A0estimated',
+    wind: 'wind\u00A0{{twd}},\u00A0{{tws}}',
+    estimatedWind: 'wind\u00A0{{twd}}, estimated',
     result: 'Result: {{result}}',
     analysing: 'Waiting for analysis',
   },
@@ -40,6 +40,8 @@ export const sessions = {
     purge: 'Delete now',
     purgeAll: 'Delete all now',
     purgeAllMessage: '{{count}} sessions and their tracks will be removed. This cannot be undone.',
+    purgeMixedMessage:
+      '{{count}} sessions and their tracks will be removed, including {{ownCount}} of your own. This cannot be undone.',
     purgeTitle: 'Delete for good?',
     purgeMessage: '“{{name}}” and its track will be removed. This cannot be undone.',
   },

@@ -9,6 +9,7 @@ import { Screen, SCREEN_CONTENT_STYLE } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import type { Session } from '@/database/schema';
 import { useAction } from '@/hooks/useAction';
+import { useOwnBoats } from '@/hooks/useBoats';
 import { useQuery } from '@/hooks/useQuery';
 import { useServices } from '@/hooks/useServices';
 
@@ -18,9 +19,14 @@ function PurgeAllButton({ sessions }: { sessions: Session[] }): ReactElement {
   const { t } = useTranslation();
   const { library } = useServices().sessions;
   const [isConfirming, setIsConfirming] = useState(false);
+  const ownBoatIds = useOwnBoats().map(({ id }) => id);
   const purgeAction = useAction(() => {
     for (const { id } of sessions) library.purgeSession(id);
   });
+  const ownCount = sessions.filter(({ boatId }) => ownBoatIds.includes(boatId)).length;
+  // The sailor's own session is easily missed in a list of rivals' sessions.
+  const messageKey =
+    ownCount > 0 && ownCount < sessions.length ? 'purgeMixedMessage' : 'purgeAllMessage';
 
   return (
     <>
@@ -33,7 +39,7 @@ function PurgeAllButton({ sessions }: { sessions: Session[] }): ReactElement {
       {isConfirming && (
         <ConfirmSheet
           title={t('sessions.deleted.purgeTitle')}
-          message={t('sessions.deleted.purgeAllMessage', { count: sessions.length })}
+          message={t(`sessions.deleted.${messageKey}`, { count: sessions.length, ownCount })}
           confirmLabel={t('common.delete')}
           onConfirm={purgeAction.run}
           onCancel={() => setIsConfirming(false)}
