@@ -60,6 +60,23 @@ test('shows instructions without a session', async () => {
   expect(screen.getByText('Your season starts here')).toBeOnTheScreen();
 });
 
+test('opens on the middle band of a session whose wind spans three', async () => {
+  const phone = await launchTestPhone();
+  await makePro(phone);
+  await seedSession(phone, {
+    trackPoints: buildTrack([{ durationS: 1800, headingDeg: 90 }]),
+    windRecords: [7, 12, 17].map((twsKn, index) => ({
+      ...NORTHERLY_WIND[0],
+      t: START_T + index * 600_000,
+      twsKn,
+    })),
+  });
+
+  await renderApp(phone, '/progress');
+
+  expect(screen.getByText('In 10–14 kn of wind')).toBeOnTheScreen();
+});
+
 test("counts the sessions of an unowned boat together with those of the account's copy", async () => {
   const phone = await launchTestPhone();
   const boatId = seedBoat(phone);

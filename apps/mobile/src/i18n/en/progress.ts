@@ -25,7 +25,7 @@ export const progress = {
     none: 'No sails in {{band}} yet.',
     noTrend: 'A trend appears after three sails in this wind.',
     footnote:
-      'A sail counts with five minutes of steady sailing in this wind. On a race day, only the races count.',
+      'Each value covers only the steady sailing in this wind, so it can differ from the sail’s summary. A sail needs five minutes of it. On a race day, only the races count.',
     speedOnly: 'Shown as speed, because not every sail in this wind has a polar target.',
   },
   losses: {

@@ -11,13 +11,21 @@ import { BandChart } from './BandChart';
 import { formatBandName, formatBandRange } from './formatProgress';
 import { LossProgressCard } from './LossProgressCard';
 
-/** Opens on the band that has the most sessions. */
+/**
+ * Returns the index of the band with the most sessions. A tie gives the middle band, because the
+ * lulls and gusts of a logged wind also put a session in the adjacent bands.
+ */
+function findDefaultBandIndex(bands: BandProgress[]): number {
+  const maxResultCount = Math.max(...bands.map(({ results }) => results.length));
+  const tiedBands = bands.filter(({ results }) => results.length === maxResultCount);
+  return bands.indexOf(tiedBands[Math.floor((tiedBands.length - 1) / 2)]);
+}
+
 export function WindBandCard({ bands }: { bands: BandProgress[] }): ReactElement {
   const { t } = useTranslation();
   const units = useUnits();
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
-  const resultCounts = bands.map(({ results }) => results.length);
-  const bandIndex = selectedIndex ?? resultCounts.indexOf(Math.max(...resultCounts));
+  const bandIndex = selectedIndex ?? findDefaultBandIndex(bands);
   const selectedBand = bands[bandIndex];
   const bandName = formatBandName(selectedBand.band, t, units);
 
