@@ -111,6 +111,7 @@ export const fleet = {
       behind: '{{name}} was {{distance}} behind the line at the gun',
       on: '{{name}} was on the line at the gun',
       over: '{{name}} was {{distance}} over the line at the gun',
+      behindFrontRow: '{{name}} was {{distance}} behind the front row at the gun',
       frontRow: '{{name}} was in the front row at the gun',
     },
     behind: 'To line',

@@ -26,14 +26,15 @@ function getLineSection({ fractionFromPin }: BoatStart): 'pin' | 'middle' | 'boa
   return fractionFromPin > 2 / 3 ? 'boat' : 'middle';
 }
 
-/** An inferred line cannot show that a boat was over. */
+/** An inferred line passes through the front row, so it cannot show where the real line was. */
 function classifyStart(
-  { distanceM }: BoatStart,
+  start: BoatStart,
   isLineInferred: boolean,
-): 'behind' | 'on' | 'over' | 'frontRow' {
-  if (Math.round(distanceM) > 0) return 'behind';
-  if (isLineInferred) return 'frontRow';
-  return Math.round(distanceM) < 0 ? 'over' : 'on';
+): 'behind' | 'on' | 'over' | 'behindFrontRow' | 'frontRow' {
+  const distanceM = Math.round(start.distanceM);
+  if (isLineInferred) return distanceM > 0 ? 'behindFrontRow' : 'frontRow';
+  if (distanceM === 0) return 'on';
+  return distanceM > 0 ? 'behind' : 'over';
 }
 
 function StartMap(props: RaceTabProps): ReactElement {
