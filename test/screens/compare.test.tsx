@@ -1,13 +1,13 @@
 import { DAY_MS, serializeGpx } from '@luffline/core';
 import { screen } from '@testing-library/react-native';
 
-import { changeSpeed, TWO_LAPS } from '@test/support/buildRace';
+import { changeSpeed, getTrackTime, TWO_LAPS } from '@test/support/buildRace';
 import { buildTrack, NORTHERLY_WIND, START_T } from '@test/support/buildTrack';
 import { launchTestPhone } from '@test/support/launchTestPhone';
 import { advanceClock, renderApp } from '@test/support/renderApp';
 import { seedBoat, seedSession } from '@test/support/seedPhone';
 import { makePro } from '@test/support/setPro';
-import { pressControl } from '@test/support/userActions';
+import { fireGesture, pressControl } from '@test/support/userActions';
 
 const YESTERDAY_T = START_T - DAY_MS;
 
@@ -22,9 +22,12 @@ async function seedOwnSession() {
 }
 
 /** Opens Kestrel at 6 kn, and chooses Tern, by default at 5 kn in the same race, as sail B. */
-async function openComparison(trackPoints = buildTrack(changeSpeed(TWO_LAPS, 5))) {
+async function openComparison(
+  trackPoints = buildTrack(changeSpeed(TWO_LAPS, 5)),
+  rivalName = 'Tern',
+) {
   const { phone, ownId } = await seedOwnSession();
-  const boatId = seedBoat(phone, { name: 'Tern', isRival: true });
+  const boatId = seedBoat(phone, { name: rivalName, isRival: true });
   await seedSession(phone, { name: 'Rival track', boatId, trackPoints });
   await renderApp(phone, `/compare?first=${ownId}`);
   await pressControl(/Choose sail B/);
@@ -82,6 +85,38 @@ test('excludes a row that neither session has a value for', async () => {
   await screen.findByText('Wind and totals');
 
   expect(screen.queryByText('% polar')).toBeNull();
+});
+
+test('excludes the sailing before a race from speed by wind angle', async () => {
+  const phone = await launchTestPhone();
+  await makePro(phone);
+  const warmUp = { durationS: 300, headingDeg: 180, speedKn: 3 };
+  const sessionId = await seedSession(phone, {
+    trackPoints: buildTrack([warmUp, ...TWO_LAPS]),
+    windRecords: NORTHERLY_WIND,
+  });
+  const otherId = await seedSession(phone, {
+    boatId: seedBoat(phone, { name: 'Tern', isRival: true }),
+    trackPoints: buildTrack(changeSpeed(TWO_LAPS, 5), { startT: YESTERDAY_T }),
+  });
+  phone.services.start.races.addRace(sessionId, {
+    startT: getTrackTime(300),
+    endT: getTrackTime(1300),
+  });
+  await phone.services.sessions.processor.waitUntilIdle();
+  await renderApp(phone, `/compare?first=${sessionId}&second=${otherId}`);
+  await screen.findByText('Speed by wind angle');
+
+  // The right edge of the chart is at 180°.
+  await fireGesture('chart-tap', { x: 10_000 });
+
+  expect(screen.getByText('6.0 kn Kestrel')).toBeOnTheScreen();
+});
+
+test('shortens a long name at a word boundary', async () => {
+  await openComparison(undefined, 'GBR 841 Hannah and Saskia');
+
+  expect(await screen.findByLabelText('Turn angle, Kestrel 90°, GBR 841… 90°')).toBeOnTheScreen();
 });
 
 test('shows manoeuvre statistics side by side', async () => {
