@@ -38,7 +38,7 @@ test('Next opens the following manoeuvre', async () => {
 
   await pressControl('Next manoeuvre');
 
-  expect(screen.getByText('2 of 2')).toBeOnTheScreen();
+  expect(screen.getByText('Turn 2 of 2')).toBeOnTheScreen();
 });
 
 test('Previous is disabled on the first manoeuvre', async () => {

@@ -74,7 +74,7 @@ describe('Speed/VMG', () => {
   test('marks % polar whose target is beyond the polar', async () => {
     await openSummary({ trackPoints: PORT_TACK, prepare: createPolarSeeder([55, 90], [8, 8]) });
 
-    expect(screen.getByRole('button', { name: /^Beat 1/ })).toHaveTextContent(/83\*/);
+    expect(screen.getByRole('button', { name: /^Beat 1/ })).toHaveTextContent(/\*83/);
   });
 
   test('explains a missing % polar when another row has one', async () => {
@@ -138,8 +138,8 @@ describe('Manoeuvres', () => {
     ]);
     await openSummary({ trackPoints, urlSuffix });
 
-    expect(screen.getByLabelText(/^Starboard to port, 1 tack, Kept 80 /)).toBeOnTheScreen();
-    expect(screen.getByLabelText(/^Port to starboard, 1 tack, Kept 50 /)).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Starboard to port, 1 tack, Speed kept 80 /)).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Port to starboard, 1 tack, Speed kept 50 /)).toBeOnTheScreen();
   });
 
   test('labels a shallow gybe', async () => {
@@ -199,7 +199,7 @@ describe('Manoeuvres', () => {
 
     await pressControl(/Tack 1 to port/);
 
-    expect(await screen.findByText('1 of 2')).toBeOnTheScreen();
+    expect(await screen.findByText('Turn 1 of 2')).toBeOnTheScreen();
   });
 });
 

@@ -44,5 +44,5 @@ export function GradeBadge({ grade, size = 'regular' }: GradeBadgeProps): ReactE
 const styles = StyleSheet.create({
   badge: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: spacing.xs },
   regular: { minWidth: 32, minHeight: 32, borderWidth: 2, borderRadius: radii.badge },
-  large: { minWidth: 56, minHeight: 56, borderWidth: 3, borderRadius: radii.instrument },
+  large: { minWidth: 48, minHeight: 48, borderWidth: 3, borderRadius: radii.instrument },
 });

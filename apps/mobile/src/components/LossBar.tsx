@@ -46,13 +46,13 @@ export function LossBar({
   const content = (
     <View style={styles.content}>
       <View style={styles.labels}>
-        <Text variant="strong" style={styles.name}>
-          {name}
-        </Text>
-        <Text variant="caption" color="secondaryText">
-          {isGain ? t('debrief.losses.gainedShort') : formatLostDistance(cost.lostM)}
-        </Text>
-        <Text variant="number">{formatLostTime(cost.lostS)}</Text>
+        <Text variant="strong">{name}</Text>
+        <View style={styles.cost}>
+          <Text variant="caption" color="secondaryText">
+            {isGain ? t('debrief.losses.gainedShort') : formatLostDistance(cost.lostM)}
+          </Text>
+          <Text variant="number">{formatLostTime(cost.lostS)}</Text>
+        </View>
       </View>
       <View
         style={[
@@ -101,7 +101,7 @@ const useStyles = createStylesHook((colors) => ({
   staticRow: { paddingRight: spacing.md + spacing.sm + iconSizes.inline },
   content: { flex: 1, gap: spacing.xs },
   labels: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
-  name: { flexGrow: 1 },
+  cost: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm, marginLeft: 'auto' },
   bar: { height: 10, borderRadius: radii.badge, backgroundColor: colors.primary },
   gainBar: { borderWidth: 2, borderColor: colors.success, backgroundColor: colors.surface },
 }));

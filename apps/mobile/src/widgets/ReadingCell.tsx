@@ -25,6 +25,8 @@ export interface CellAppearance {
   size?: number;
   minCharacterCount?: number;
   color?: keyof Colors;
+  /** Shrinks a long note to one line, because a second line would be clipped. */
+  hasFixedHeight?: boolean;
 }
 
 const NO_BREAK_SPACE = '\u00A0';
@@ -39,6 +41,7 @@ export function ReadingCell({
   size = 24,
   minCharacterCount,
   color,
+  hasFixedHeight = false,
 }: Reading & CellAppearance): ReactElement {
   const { t } = useTranslation();
   const units = useUnits();
@@ -62,7 +65,13 @@ export function ReadingCell({
         color={text === null ? 'secondaryText' : color}
       />
       {note !== undefined && (
-        <Text variant="strong" color="secondaryText" align="right">
+        <Text
+          variant="strong"
+          color="secondaryText"
+          align="right"
+          numberOfLines={hasFixedHeight ? 1 : undefined}
+          adjustsFontSizeToFit={hasFixedHeight}
+        >
           {note || NO_BREAK_SPACE}
         </Text>
       )}

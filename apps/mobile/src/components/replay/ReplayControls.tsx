@@ -8,9 +8,10 @@ import {
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { useFontScale } from '@/hooks/useWindow';
 import { formatDuration, formatTime } from '@/i18n/format';
 import type { ReplayPlayer } from '@/services/debrief/replayPlayer';
 import { createStylesHook, radii, spacing } from '@/theme';
@@ -50,7 +51,7 @@ function describeReplayPosition(
 export function ReplayControls({ replay, player, originT }: ReplayControlsProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { t: replayT, isPlaying, speed } = useStore(player.store);
   const previousT = findPreviousManoeuvreT(replay.manoeuvres, replayT);
   const nextT = findNextManoeuvreT(replay.manoeuvres, replayT);

@@ -6,6 +6,7 @@ import { ScrollView, View } from 'react-native';
 import type { ReplayPlayer } from '@/services/debrief/replayPlayer';
 import { createStylesHook } from '@/theme';
 
+import { InstrumentFontScale } from '../InstrumentFontScale';
 import type { TrackMapProps } from '../track/TrackMap';
 import { TrackView } from '../track/TrackView';
 import type { BoatHighlight } from '../track/types';
@@ -100,7 +101,7 @@ export function ReplayView({
   );
 
   return (
-    <>
+    <InstrumentFontScale>
       <ScrollView
         alwaysBounceVertical={false}
         style={styles.view}
@@ -119,7 +120,7 @@ export function ReplayView({
         <View style={styles.panel}>{children}</View>
       </ScrollView>
       {controls}
-    </>
+    </InstrumentFontScale>
   );
 }
 

@@ -43,6 +43,14 @@ test('stacks values with their units when the columns do not fit', async () => {
   expect(screen.getByText('5.4 kn')).toBeOnTheScreen();
 });
 
+test('keeps its columns in a narrow table whose labels are short', async () => {
+  await renderTable(2);
+
+  fireEvent(screen.getByText('Leg 1'), 'layout', { nativeEvent: { layout: { width: 300 } } });
+
+  expect(screen.getByText('92')).toBeOnTheScreen();
+});
+
 test('renders only the first 30 rows', async () => {
   await renderTable(35);
 

@@ -24,7 +24,9 @@ const TEXT_CHARACTER_WIDTH = 7.2;
 /** Headings are bold. */
 const HEADING_CHARACTER_WIDTH = 7.9;
 const MIN_COLUMN_WIDTH = 32;
+/** Labels that are all shorter than this need only their own width. */
 const MIN_LABEL_WIDTH = 76;
+const MAX_LABEL_CHARACTER_WIDTH = 9;
 
 /** The width that the labels do not need is added to the value columns, up to this much each. */
 const MAX_COLUMN_PADDING = 20;
@@ -43,7 +45,11 @@ export function fitColumnWidths(
   });
   const columnsWidth = minWidths.reduce((sum, width) => sum + width + spacing.sm, 0);
   const labelWidth = tableWidth - 2 * spacing.md - columnsWidth;
-  if (labelWidth < MIN_LABEL_WIDTH * fontScale) return null;
+  const maxLabelLength = Math.max(
+    ...rows.flatMap(({ label, detail = '' }) => [label.length, detail.length]),
+  );
+  const minLabelWidth = Math.min(MIN_LABEL_WIDTH, maxLabelLength * MAX_LABEL_CHARACTER_WIDTH);
+  if (labelWidth < minLabelWidth * fontScale) return null;
   const textWidths = rows.map(({ label }) => label.length * TEXT_CHARACTER_WIDTH);
   const unusedWidth = Math.max(
     0,

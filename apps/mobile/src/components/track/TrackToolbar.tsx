@@ -1,9 +1,10 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useUnits } from '@/hooks/useUnits';
+import { useFontScale } from '@/hooks/useWindow';
 import { createStylesHook, spacing, useTheme } from '@/theme';
 
 import { LineLegendEntry } from '../charts/ChartLegend';
@@ -58,7 +59,7 @@ export const TrackToolbar = memo(function TrackToolbar({
 }: TrackToolbarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   return (
     <View style={styles.toolbar}>
       <View style={[styles.legend, { flexBasis: MIN_LEGEND_WIDTH * fontScale }]}>

@@ -54,7 +54,6 @@ export const summary = {
     deleted: 'Session moved to Recently deleted.',
   },
   columns: {
-    kept: 'Kept',
     recovery: 'Recovery',
     lost: 'Lost',
     gain: 'Gained',
@@ -154,7 +153,7 @@ export const summary = {
     },
   },
   manoeuvre: {
-    position: '{{number}} of {{total}}',
+    position: 'Turn {{number}} of {{total}}',
     previous: 'Previous manoeuvre',
     next: 'Next manoeuvre',
     trace: 'Speed through the turn',

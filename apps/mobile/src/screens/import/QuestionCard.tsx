@@ -35,7 +35,7 @@ function DateForm({
       <Field label={label} error={formState.errors.day}>
         <View style={styles.dateFields}>
           {(['day', 'month', 'year'] as const).map((name) => (
-            <View key={name} style={[styles.dateField, name === 'year' && styles.yearField]}>
+            <View key={name} style={[styles.dateField, styles[name]]}>
               <Text color="secondaryText">{t(`import.questions.date.${name}`)}</Text>
               <Controller
                 control={control}
@@ -100,6 +100,8 @@ export function QuestionCard({ fileId, fileName, question }: QuestionCardProps):
 
 const styles = StyleSheet.create({
   dateFields: { flexDirection: 'row', gap: spacing.sm },
-  dateField: { flex: 1, gap: spacing.xs },
-  yearField: { flex: 1.4 },
+  dateField: { gap: spacing.xs },
+  day: { flex: 3 },
+  month: { flex: 4 },
+  year: { flex: 5 },
 });

@@ -32,6 +32,7 @@ export function FittedCell({
       <ReadingCell
         {...reading}
         note={note}
+        hasFixedHeight
         size={reading.text === null ? Math.min(size, MAX_MISSING_VALUE_SIZE) : size}
         minCharacterCount={MIN_CHARACTER_COUNT}
         color={isStale ? 'secondaryText' : color}
@@ -41,6 +42,6 @@ export function FittedCell({
 }
 
 const styles = StyleSheet.create({
-  cell: { flex: 1, marginHorizontal: spacing.md, marginVertical: spacing.xs },
+  cell: { flex: 1, marginLeft: spacing.xs, marginRight: spacing.sm, marginVertical: spacing.xs },
   stale: { opacity: 0.75 },
 });

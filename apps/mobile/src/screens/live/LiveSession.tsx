@@ -12,7 +12,7 @@ import { useKeepAwake } from '@/hooks/useKeepAwake';
 import { useCurrentBoat, useLiveState } from '@/hooks/useRecording';
 import { useIsLandscape } from '@/hooks/useWindow';
 import { spacing } from '@/theme';
-import { InstrumentFontScale } from '@/widgets/InstrumentFontScale';
+import { InstrumentFontScale } from '@/components/InstrumentFontScale';
 
 import { openInstruments, openPolars, openWindEntry } from '../navigation';
 import { InstrumentPager } from './InstrumentPager';

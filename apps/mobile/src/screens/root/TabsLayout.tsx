@@ -46,6 +46,7 @@ export function TabsLayout(): ReactElement {
         tabBarInactiveTintColor: colors.secondaryText,
         // Five labels share 320 points, so larger text would be cut off.
         tabBarAllowFontScaling: false,
+        tabBarLabelPosition: 'below-icon',
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
       }}
     >

@@ -20,7 +20,7 @@ import { isPreciseAccess } from '@/services/recording/sensorDriver';
 import { createStartLine } from '@/services/start/pings';
 import { formatMarks } from '@/services/start/sequenceService';
 import { spacing } from '@/theme';
-import { InstrumentFontScale } from '@/widgets/InstrumentFontScale';
+import { InstrumentFontScale } from '@/components/InstrumentFontScale';
 
 import { ApproachCard } from './ApproachCard';
 import { CountdownDisplay } from './CountdownDisplay';

@@ -12,13 +12,13 @@ export function createMetricColumns(metrics: MetricKey[], t: TFunction): TableCo
   return metrics.map((key) => ({ label: t(`metrics.${key}.label`), unit: METRICS[key].unit }));
 }
 
-/** An asterisk marks a percentage of an estimated target. */
+/** An asterisk marks an estimated target. It is a prefix, because a unit may follow the digits. */
 function formatPctPolar(
   { avgPctPolar, isTargetEstimated }: SailingStatistics,
   units: UnitFormatter,
 ): string {
   const text = formatMetricValue('pctPolar', avgPctPolar, units);
-  return isTargetEstimated ? `${text}*` : text;
+  return isTargetEstimated ? `*${text}` : text;
 }
 
 /** Returns null on a reach, where the mean would mix upwind and downwind VMG. */

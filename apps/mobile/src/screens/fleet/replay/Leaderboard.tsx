@@ -29,9 +29,6 @@ interface LeaderboardProps {
   onOpen(): void;
 }
 
-/** Larger text would leave no room for the name. */
-const MAX_FONT_SCALE = 1.3;
-
 function EntryLine({
   entry: { name, sogKn, standing },
   color,
@@ -51,7 +48,6 @@ function EntryLine({
 
   const speed = units.format(sogKn, 'speed');
   const gap = standing && describeGap(standing);
-  const textProps = { maxFontSizeMultiplier: MAX_FONT_SCALE, numberOfLines: 1 };
   return (
     <View
       accessible
@@ -59,18 +55,18 @@ function EntryLine({
       style={styles.line}
     >
       {standing && (
-        <Text {...textProps} variant="number" align="right" style={styles.rank}>
+        <Text numberOfLines={1} variant="number" align="right" style={styles.rank}>
           {standing.status === 'retired' ? '' : standing.rank}
         </Text>
       )}
       <View style={[styles.swatch, { backgroundColor: color }]} />
-      <Text {...textProps} variant="strong" style={styles.flexible}>
+      <Text numberOfLines={1} variant="strong" ellipsizeMode="middle" style={styles.flexible}>
         {name}
       </Text>
-      <Text {...textProps} color="secondaryText" style={styles.gap}>
+      <Text numberOfLines={1} color="secondaryText" style={styles.gap}>
         {gap}
       </Text>
-      <Text {...textProps} variant="number" align="right" style={styles.speed}>
+      <Text numberOfLines={1} variant="number" align="right" style={styles.speed}>
         {speed}
       </Text>
     </View>

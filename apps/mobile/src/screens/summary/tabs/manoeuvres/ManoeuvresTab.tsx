@@ -62,7 +62,7 @@ function AveragesCard({ type, manoeuvres }: AveragesCardProps): ReactElement | n
     >
       <DataTable
         columns={[
-          { label: t('summary.columns.kept'), unit: 'percent' },
+          { label: t('metrics.speedKept.label'), unit: 'percent' },
           { label: t('summary.columns.recovery'), unit: 'seconds' },
           { label: t('metrics.turnAngle.label'), unit: 'degrees' },
           { label: t('summary.columns.lost'), unit: 'metres' },

@@ -55,22 +55,22 @@ export const BeatWindCard = memo(function BeatWindCard({
           label={t('weather.shifts.tacks')}
           text={formatNumber(manoeuvres.filter(({ type }) => type === 'tack').length)}
         />
-        {gain && (
+      </Grid>
+      {gain && (
+        <Grid columnCount={2}>
           <ReadingCell
             label={t('weather.shifts.lifted')}
             name={t('weather.shifts.liftedName')}
             unit="percent"
             text={gain.liftedTackPct === null ? null : formatNumber(gain.liftedTackPct)}
           />
-        )}
-        {gain && (
           <ReadingCell
             label={t('weather.conditions.drift.shiftGain')}
             unit="metres"
             text={formatSignedNumber(gain.gainM)}
           />
-        )}
-      </Grid>
+        </Grid>
+      )}
       <ShiftTimeline
         name={name}
         winds={beat.timeline}

@@ -9,7 +9,7 @@ import { MAX_FONT_SCALE } from '@/theme';
 const MIN_WINDOW_SIDE = 320;
 
 /**
- * Limits the font scale of live readings and their controls to what fits the window. The readings
+ * Limits the font scale of readings and their controls to what fits the window. The readings
  * already fill the screen, so larger labels would shrink them or push them out of view.
  */
 export function InstrumentFontScale({ children }: PropsWithChildren): ReactElement {
