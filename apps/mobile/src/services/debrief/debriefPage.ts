@@ -93,8 +93,8 @@ function renderLosses({ debrief, t }: DebriefPage): Markup | null {
         gain.lostS / maxCostS,
       ),
     ),
+    createMarkup`<p><small>${describeTotal(debrief, t)}</small></p>`,
     losses.slice(0, 1).map((loss) => renderParagraph(describeLoss(loss, reference))),
-    createMarkup`<small>${describeTotal(debrief, t)}</small>`,
     describeOwnTrackLosses(debrief).map((sentence) => renderParagraph(sentence)),
   ]);
 }
