@@ -89,7 +89,7 @@ export function* analyzeSessionInSteps(input: SessionInput): Steps<SessionAnalys
   yield;
   const laylines = calculateLaylines(course, beats, marks, windOrigin);
   yield;
-  const shifts = analyzeBeatShifts(course, windOrigin);
+  const shifts = yield* analyzeBeatShifts(course, windOrigin);
   yield;
 
   const { summary, raceSummaries } = yield* summarizeSamples(samples, resolvedRaces, windOrigin);

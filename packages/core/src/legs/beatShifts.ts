@@ -2,6 +2,7 @@ import { calculateCircularMeanDeg, normalizeSignedDeg } from '../geometry';
 import { summarizeManoeuvres } from '../manoeuvres/summarizeManoeuvres';
 import type { Manoeuvre } from '../manoeuvres/types';
 import { MINUTE_MS, WeightedMean } from '../math';
+import type { Steps } from '../steps/runToCompletion';
 import type { Sample } from '../track/sample';
 import { getDurationMs, sliceByTime } from '../track/timeSeries';
 import type { TimeRange } from '../track/types';
@@ -72,11 +73,15 @@ function summarizeBeats(
  * Returns null without a beat, or if the wind's source does not show shifts. Gains need an
  * instrument: from its own courses, a boat that is lifted looks like one that points high.
  */
-export function analyzeBeatShifts(input: ShiftInput, origin: WindOrigin): ShiftAnalysis | null {
+export function* analyzeBeatShifts(
+  input: ShiftInput,
+  origin: WindOrigin,
+): Steps<ShiftAnalysis | null> {
   if (!origin.hasSeries) return null;
   const beats = input.legs
     .filter(isBeat)
     .flatMap((leg) => measureBeatWind(input.samples, leg) ?? []);
+  yield;
   const legGains = beats
     .filter((beat) => isLogged(beat, origin.loggedSeries))
     .filter((beat) => sliceByTime(input.manoeuvres, beat).some(({ type }) => type === 'tack'))

@@ -21,7 +21,7 @@ export function* aggregateSession(
   yield;
   const { bands, samplesByBand } = yield* aggregateBands(steadySamples, analysis.report);
   yield;
-  const { cells, samplesByCell } = aggregateCells(steadySamples);
+  const { cells, samplesByCell } = yield* aggregateCells(steadySamples);
   yield;
   const polarInputs = yield* encodePolarInputs(analysis, samplesByBand, samplesByCell);
   const aggregates = yield* applyPolar(

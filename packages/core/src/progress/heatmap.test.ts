@@ -2,6 +2,7 @@ import { analyzeTrack } from '@test/support/buildRace';
 import { buildTrack } from '@test/support/buildTrack';
 
 import { calculateDistanceM } from '../geometry';
+import { runToCompletion } from '../steps/runToCompletion';
 import { aggregateCells, createHeatmap } from './heatmap';
 import type { CellAggregate } from './types';
 
@@ -31,7 +32,7 @@ test.each([
 ])('puts a cell over the water that was sailed at $lat, $lon', (origin) => {
   const { samples } = analyzeTrack(buildTrack([{ durationS: 2, headingDeg: 90 }], { origin }));
 
-  const [cell] = createHeatmap([aggregateCells(samples).cells]).cells;
+  const [cell] = createHeatmap([runToCompletion(aggregateCells(samples)).cells]).cells;
 
   // Half the diagonal of a 50 m square.
   expect(calculateDistanceM(samples[1], cell)).toBeLessThan(36);

@@ -1,5 +1,6 @@
 import { calculateDistanceM, METRES_PER_NM, RADIANS_PER_DEG, type Position } from '../geometry';
 import { getMiddleItem, roundToDecimals, WeightedMean } from '../math';
+import { mapBatchesInSteps, type Steps } from '../steps/runToCompletion';
 import type { Sample } from '../track/sample';
 import type { CellAggregate, Heatmap } from './types';
 
@@ -35,8 +36,7 @@ function calculateCellCenter({ rowIndex, columnIndex }: CellIndices): Position {
   return { lat: rowIndex * CELL_HEIGHT_DEG, lon: columnIndex * calculateCellWidthDeg(rowIndex) };
 }
 
-function groupByCell(samples: Sample[]): CellSamples[] {
-  const grid = new Map<number, CellSamples>();
+function addSamplesToCells(grid: Map<number, CellSamples>, samples: Sample[]): void {
   for (const sample of samples) {
     if (sample.sogKn === null || sample.durationS === 0) continue;
     const rowIndex = Math.round(sample.lat / CELL_HEIGHT_DEG);
@@ -46,7 +46,6 @@ function groupByCell(samples: Sample[]): CellSamples[] {
     if (cell) cell.samples.push(sample);
     else grid.set(key, { rowIndex, columnIndex, samples: [sample] });
   }
-  return [...grid.values()];
 }
 
 function createCellAggregate({ rowIndex, columnIndex, samples }: CellSamples): CellAggregate {
@@ -63,12 +62,13 @@ function createCellAggregate({ rowIndex, columnIndex, samples }: CellSamples): C
  * Returns the cells without their % polar, and the samples of each. Of a track that covers too many
  * cells, it keeps those nearest to the middle of the track.
  */
-export function aggregateCells(samples: Sample[]): {
-  cells: CellAggregate[];
-  samplesByCell: Sample[][];
-} {
+export function* aggregateCells(
+  samples: Sample[],
+): Steps<{ cells: CellAggregate[]; samplesByCell: Sample[][] }> {
+  const grid = new Map<number, CellSamples>();
+  yield* mapBatchesInSteps(samples, (batch) => addSamplesToCells(grid, batch));
   const middleSample = getMiddleItem(samples);
-  const nearestCells = groupByCell(samples)
+  const nearestCells = [...grid.values()]
     .map((cell) => ({
       cell,
       distanceM: calculateDistanceM(middleSample, calculateCellCenter(cell)),

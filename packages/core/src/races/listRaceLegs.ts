@@ -28,6 +28,8 @@ const MAX_LAST_PAUSE_MS = MINUTE_MS;
 const MAX_LAST_PAUSE_RATIO = 0.15;
 /** Longer legs do not put the start, the gate and the finish any further apart. */
 const MAX_RETURN_SCALE_M = 2500;
+/** More than any lap has. It keeps the search for a return linear in the number of legs. */
+const MAX_LAP_LEG_COUNT = 20;
 /** A fraction of the longest leg. A trapezoid's two loops are two thirds of a leg apart. */
 const MAX_NEW_MARK_DISTANCE_RATIO = 0.75;
 /** A boat that is still racing reaches faster than it beats or runs. */
@@ -63,10 +65,9 @@ function measurePauseMs(previous: Section, next: Section, maxLullMs: number): nu
 
 /** Returns how far `legs[index]` ends from the start or an earlier mark, relative to the longest leg. */
 export function calculateReturnDistanceRatio(legs: Section[], index: number): number {
-  const distancesM = legs
-    .slice(0, index)
-    .map(({ start }) => calculateDistanceM(start, legs[index].end));
-  const lengthM = Math.min(getMaxLengthM(legs.slice(0, index + 1)), MAX_RETURN_SCALE_M);
+  const earlierLegs = legs.slice(Math.max(index - MAX_LAP_LEG_COUNT, 0), index);
+  const distancesM = earlierLegs.map(({ start }) => calculateDistanceM(start, legs[index].end));
+  const lengthM = Math.min(getMaxLengthM([...earlierLegs, legs[index]]), MAX_RETURN_SCALE_M);
   return Math.min(...distancesM) / lengthM;
 }
 

@@ -1,11 +1,11 @@
 import { findMaxBy } from '../math';
-import { mapBatchesInSteps, type Steps } from '../steps/runToCompletion';
+import { mapBatchesInSteps, mapInSteps, type Steps } from '../steps/runToCompletion';
 import type { Sample } from '../track/sample';
-import { joinRuns } from '../track/timeSeries';
+import { joinRuns, splitByDuration } from '../track/timeSeries';
 import { estimateWind } from './estimateWind';
 import { fillFromSeries, fillWithValue, splitByRecord, type FillCounts } from './fillWind';
 import { followTrack } from './followTrack';
-import { calculateMeanWind, calculateMeanWinds, hasDirection, type MeanWind } from './meanWind';
+import { calculateMeanWind, hasDirection, type MeanWind } from './meanWind';
 import { measureTrackEvidence, type TrackEvidence } from './trackEvidence';
 import {
   isSeriesSource,
@@ -45,8 +45,8 @@ function addSampleCount(
 function* extractLoggedWind(samples: Sample[]): Steps<MeanWind[]> {
   const loggedSamples = samples.filter(({ twdDeg, twsKn }) => twdDeg !== null || twsKn !== null);
   yield;
-  const series = calculateMeanWinds(loggedSamples, LOGGED_WIND_INTERVAL_S, Infinity);
-  yield;
+  const runs = splitByDuration(loggedSamples, LOGGED_WIND_INTERVAL_S);
+  const series = yield* mapInSteps(runs, (run) => calculateMeanWind(run));
   for (const sample of loggedSamples) {
     sample.twdDeg = null;
     sample.twsKn = null;

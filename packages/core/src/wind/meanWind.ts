@@ -27,13 +27,9 @@ export function calculateMeanWind(winds: MeanWind[], stride = 1): MeanWind {
   return { t, twdDeg: calculateCircularMeanDeg(directionsDeg), twsKn: speedKn.value };
 }
 
-/** Returns a mean for each `intervalS` seconds, of at most `maxSampleCount` evenly spaced samples. */
-export function calculateMeanWinds(
-  samples: Sample[],
-  intervalS: number,
-  maxSampleCount = SMOOTH_WIND_SAMPLE_COUNT,
-): MeanWind[] {
+/** Returns the mean of the assigned wind for each `intervalS` seconds. */
+export function calculateMeanWinds(samples: Sample[], intervalS: number): MeanWind[] {
   return splitByDuration(samples, intervalS).map((run) =>
-    calculateMeanWind(run, Math.max(Math.ceil(run.length / maxSampleCount), 1)),
+    calculateMeanWind(run, Math.ceil(run.length / SMOOTH_WIND_SAMPLE_COUNT)),
   );
 }

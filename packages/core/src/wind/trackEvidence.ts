@@ -1,5 +1,5 @@
 import { calculateSeparationDeg } from '../geometry';
-import { mapInSteps, type Steps } from '../steps/runToCompletion';
+import { mapInSteps, runInSequence, type Steps } from '../steps/runToCompletion';
 import type { Sample } from '../track/sample';
 import { joinRuns } from '../track/timeSeries';
 import { MIN_SAILING_SPEED_KN } from '../track/velocity';
@@ -32,9 +32,10 @@ function selectStraightMotions(motions: MotionSample[]): MotionSample[] {
 
 export function* measureTrackEvidence(segments: Sample[][]): Steps<TrackEvidence> {
   const motionsBySegment = yield* mapInSteps(segments, createMotionSamples);
-  const turnsBySegment = yield* mapInSteps(segments.entries(), ([index, segment]) =>
-    findTurns(segment, motionsBySegment[index]),
+  const turnsBySegment = yield* runInSequence(
+    segments.map((segment, index) => findTurns(segment, motionsBySegment[index])),
   );
+  yield;
   return {
     motions: joinRuns(motionsBySegment),
     straightMotions: new Set(joinRuns(motionsBySegment.map(selectStraightMotions))),

@@ -7,6 +7,7 @@ import {
   normalizeSignedDeg,
 } from '../geometry';
 import { getMiddleItem } from '../math';
+import type { Steps } from '../steps/runToCompletion';
 import { smoothSpeedsKn } from '../track/means';
 import type { Sample } from '../track/sample';
 import { sliceAround, splitRuns } from '../track/timeSeries';
@@ -98,7 +99,7 @@ function findMiddleChange(changes: CourseChange[]): CourseChange {
 }
 
 /** Returns the turns between two courses under way. `motions` are those of `segment`. */
-export function findTurns(segment: Sample[], motions: MotionSample[]): Turn[] {
+export function* findTurns(segment: Sample[], motions: MotionSample[]): Steps<Turn[]> {
   const innerOffset = countSamplesIn(motions, COURSE_START_S);
   const outerOffset = countSamplesIn(motions, COURSE_END_S);
   const courses = measureCourses(motions, outerOffset - innerOffset + 1);
@@ -109,6 +110,7 @@ export function findTurns(segment: Sample[], motions: MotionSample[]): Turn[] {
     const angleDeg = normalizeSignedDeg(exit.courseDeg - entry.courseDeg);
     changes.push({ index, entry, exit, angleDeg });
   }
+  yield;
 
   return splitRuns(changes, (previous, next) => getTurnSign(previous) !== getTurnSign(next))
     .filter(([first]) => getTurnSign(first) !== 0)

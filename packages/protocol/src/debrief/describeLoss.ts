@@ -98,7 +98,7 @@ function describeLargestGain(gain: CauseCost, reference: Reference): string {
 }
 
 /** A cause's gains on other legs can hide the leg on which the boat lost to its fleet. */
-function describeDecisiveLeg({ reference, practice, legs, losses }: Debrief): string | null {
+export function describeDecisiveLeg({ reference, practice, legs, losses }: Debrief): string | null {
   if (reference.kind !== 'fleet') return null;
   if (practice?.source === 'courseSide') return describeSideResult(practice.worstBeat);
   const worstLeg = selectLargestLosses(legs, 1).at(0);
@@ -107,11 +107,10 @@ function describeDecisiveLeg({ reference, practice, legs, losses }: Debrief): st
 }
 
 /**
- * States, in order: the largest gain if the total is a gain, the first of `losses`, any larger loss
- * that may be lulls, and the decisive leg against a fleet. Returns null without a
- * loss or a gain. The free tier omits "most", because a cause that it lacks may have cost more.
+ * States the largest gain if the total is a gain, the first of `losses`, and any larger loss that
+ * may be lulls. The free tier omits "most", because a cause that it lacks may have cost more.
  */
-export function describeHeadline(debrief: Debrief, tier: DebriefTier = 'pro'): string | null {
+export function describeLargestCauses(debrief: Debrief, tier: DebriefTier = 'pro'): string {
   const { losses, gains, total, reference } = debrief;
   const verb = tier === 'pro' ? 'cost you most:' : 'cost you';
   const hasGained = total.lostS < 0 && gains.length > 0;
@@ -120,7 +119,13 @@ export function describeHeadline(debrief: Debrief, tier: DebriefTier = 'pro'): s
     .filter((loss, index) => index === 0 || loss.lostS > losses[0].lostS)
     .map((loss) => describeLossCost(loss, reference, verb, isReferenceNamed ? '' : undefined));
   if (hasGained) sentences.unshift(describeLargestGain(gains[0], reference));
-  return [...sentences, describeDecisiveLeg(debrief)].filter(Boolean).join(' ') || null;
+  return sentences.join(' ');
+}
+
+/** Returns null without a loss or a gain. */
+export function describeHeadline(debrief: Debrief, tier: DebriefTier = 'pro'): string | null {
+  const sentences = [describeLargestCauses(debrief, tier), describeDecisiveLeg(debrief)];
+  return sentences.filter(Boolean).join(' ') || null;
 }
 
 function describeWorstLeg({ lostS, worstLeg }: Loss): string {

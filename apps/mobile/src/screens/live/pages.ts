@@ -70,7 +70,7 @@ export const PAGES: Record<PageName, PageDefinition> = {
 };
 
 /** A stored key that this version does not know is ignored. */
-export function resolveCells(pageName: PageName, storedCells: string[] = []): CellKey[] {
+function resolveCells(pageName: PageName, storedCells: string[] = []): CellKey[] {
   const cells = storedCells.flatMap((stored) => CELL_KEYS.filter((key) => key === stored));
   return cells.length > 0 ? cells : PAGES[pageName].defaultCells;
 }

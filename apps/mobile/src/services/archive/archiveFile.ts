@@ -1,4 +1,5 @@
 import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
+import { concatenateBytes } from '@luffline/core';
 import { Gunzip, Gzip, strFromU8 } from 'fflate';
 
 import type { PickedFile } from '@/ports/files';
@@ -34,7 +35,8 @@ export function* compressLines(values: Iterable<unknown>): Generator<Uint8Array>
     const bytes = encoder.encode(`${JSON.stringify(value)}\n`);
     for (let offset = 0; offset < bytes.length; offset += DEFLATE_BYTE_COUNT) {
       gzip.push(bytes.subarray(offset, offset + DEFLATE_BYTE_COUNT));
-      yield* parts.splice(0);
+      // The part can be empty, and the caller still lets the UI update after it.
+      yield concatenateBytes(parts.splice(0));
     }
   }
   gzip.push(new Uint8Array(), true);

@@ -1,7 +1,8 @@
 import type { Debrief, LossCause } from '@luffline/core';
 import {
   CAUSE_SUBJECTS,
-  describeHeadline,
+  describeDecisiveLeg,
+  describeLargestCauses,
   describeLoss,
   describeLossDetail,
   describeLossTotal,
@@ -47,8 +48,9 @@ export function answerLosses(scope: Scope): Answer {
   const { losses, gains, reference } = debrief;
   return createAnswer(
     joinSentences([
-      describeHeadline({ ...debrief, losses: losses.slice(0, 1) }),
+      describeLargestCauses({ ...debrief, losses: losses.slice(0, 1) }),
       losses.length > 0 && describeLossDetail(losses[0], reference),
+      describeDecisiveLeg(debrief),
     ]),
     joinLines([
       ...losses.slice(1).map((loss) => describeLossTotal(loss, reference)),
