@@ -47,6 +47,19 @@ test('replaces at launch an analysis that another version stored', async () => {
   expect(services.repositories.analyses.findReport(sessionId).manoeuvres).toHaveLength(1);
 });
 
+test('replaces in the foreground an outdated analysis that the launch did not queue', async () => {
+  const phone = await launchTestPhone();
+  const sessionId = await seedSession(phone, { windRecords: NORTHERLY_WIND });
+  const { analyses } = phone.services.repositories;
+  phone.standIns.appState.setForeground(false);
+  analyses.saveAnalysis({ ...analyses.findOverview(sessionId), analysisVersion: 0, report: {} });
+
+  phone.standIns.appState.setForeground(true);
+  await phone.services.sessions.processor.waitUntilIdle();
+
+  expect(analyses.findReport(sessionId).manoeuvres).toHaveLength(1);
+});
+
 describe('when the analysis cannot be stored', () => {
   async function failProcessing() {
     const phone = await launchTestPhone();

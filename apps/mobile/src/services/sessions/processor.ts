@@ -95,17 +95,21 @@ export function launchProcessor({
     return (activeRun ??= drainQueue());
   }
 
-  try {
-    repositories.analyses.invalidateOtherVersions(ANALYSIS_VERSION);
-  } catch (error) {
-    // A full disk must not stop the app from opening.
-    crashReporter.reportError(error, 'invalidateOtherVersions');
+  function resumeProcessing(): void {
+    try {
+      repositories.analyses.invalidateOtherVersions(ANALYSIS_VERSION);
+    } catch (error) {
+      // A full disk must not stop the app from opening. The next return to the foreground retries.
+      crashReporter.reportError(error, 'invalidateOtherVersions');
+    }
+    void startRun();
   }
+
   appState.subscribe((isForeground) => {
-    if (isForeground) void startRun();
+    if (isForeground) resumeProcessing();
   });
   databaseStore.subscribe(() => void startRun());
-  void startRun();
+  resumeProcessing();
 
   return {
     store,

@@ -5,6 +5,8 @@ import { buildTrack, NORTHERLY_WIND } from '@test/support/buildTrack';
 import { launchTestPhone } from '@test/support/launchTestPhone';
 import { seedSession } from '@test/support/seedPhone';
 
+import { createSessionExporter } from './sessionExport';
+
 async function exportGpx({ services, standIns }, sessionId) {
   const session = services.repositories.sessions.findSession(sessionId);
   await services.sessions.exporter.exportSession(session, 'gpx');
@@ -18,6 +20,17 @@ test('exports a session whose stored report is in an earlier format', async () =
   analyses.saveAnalysis({ ...analyses.findOverview(sessionId), analysisVersion: 1, report: {} });
 
   expect(await exportGpx(phone, sessionId)).toContain('<name>Club race</name>');
+});
+
+test('exports a session whose analysis fails', async () => {
+  const phone = await launchTestPhone();
+  const sessionId = await seedSession(phone, { name: 'Club race' });
+  const analyzer = { loadReport: () => Promise.reject(new Error('analysis failed')) };
+  const exporter = createSessionExporter({ ...phone.services, analyzer });
+
+  await exporter.exportSession(phone.services.repositories.sessions.findSession(sessionId), 'gpx');
+
+  expect(phone.standIns.files.sharedFiles).toMatchObject([{ name: 'Club-race.gpx' }]);
 });
 
 describe('a session with a race', () => {

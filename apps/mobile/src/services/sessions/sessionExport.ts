@@ -32,13 +32,23 @@ type ExporterDependencies = Pick<ServiceContext, 'ports' | 'repositories' | 'i18
 };
 
 export function createSessionExporter({
-  ports: { files },
+  ports: { crashReporter, files },
   repositories,
   i18n: { t },
   analyzer,
 }: ExporterDependencies): SessionExporter {
   function* readTrackChunks(sessionId: string): Generator<TrackPoint[]> {
     for (const chunk of repositories.tracks.listChunks(sessionId)) yield decodeTrackChunk(chunk);
+  }
+
+  /** A failed analysis must not prevent the export of the track. */
+  async function loadRaces(session: Session): Promise<RaceReport[]> {
+    try {
+      return (await analyzer.loadReport(session)).races;
+    } catch (error) {
+      crashReporter.reportError(error, 'loadExportedRaces');
+      return [];
+    }
   }
 
   /** The lines and marks, in the form that other programs draw. */
@@ -61,7 +71,7 @@ export function createSessionExporter({
 
   return {
     async exportSession(session, format) {
-      const { races } = await analyzer.loadReport(session);
+      const races = await loadRaces(session);
       const { mimeType, serialize } = EXPORT_FORMATS[format];
       return files.shareFile({
         name: createFileName(session.name, format),
