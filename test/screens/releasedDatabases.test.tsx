@@ -11,7 +11,7 @@ describe.each(['1.0.0', '1.1.0'])('before a database from version %s is analysed
   const dumpPath = require.resolve(`@test/fixtures/databases/${version}.sql`);
 
   test.each([
-    ['/sessions', /000° 10 kn/],
+    ['/sessions', /000°, 10\skn/],
     ['/progress', 'In 10–14 kn of wind'],
     ['/sessions/finished-session', 'Analysing your sail…'],
     ['/sessions/finished-session/fleet', 'Finding the fleet’s wind, marks and results…'],
