@@ -39,9 +39,20 @@ export function createLocalProjection(origin: Position): LocalProjection {
   };
 }
 
+let cachedRuler = { lat: 0, ruler: new CheapRuler(0, 'meters') };
+
+/** Returns the ruler for `lat` rounded to 0.001°, which consecutive fixes usually share. */
+function getRuler(lat: number): CheapRuler {
+  const roundedLat = Math.round(lat * 1000) / 1000;
+  if (roundedLat !== cachedRuler.lat) {
+    cachedRuler = { lat: roundedLat, ruler: new CheapRuler(roundedLat, 'meters') };
+  }
+  return cachedRuler.ruler;
+}
+
 /** Returns the displacement from `from` to `to`. Accurate to 0.1% up to 500 km. */
 export function calculateOffset(from: Position, to: Position): LocalPoint {
-  const { kx, ky } = new CheapRuler((from.lat + to.lat) / 2, 'meters');
+  const { kx, ky } = getRuler((from.lat + to.lat) / 2);
   return { x: normalizeSignedDeg(to.lon - from.lon) * kx, y: (to.lat - from.lat) * ky };
 }
 

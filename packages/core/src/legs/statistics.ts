@@ -46,7 +46,8 @@ type Sums = typeof EMPTY_SUMS;
 /** Plain sums, because a `WeightedMean` call for each value doubles the time without a JIT. */
 function sumSamples(samples: readonly Sample[]): Sums {
   const sums = { ...EMPTY_SUMS };
-  for (const sample of samples) {
+  for (let index = 0; index < samples.length; index += 1) {
+    const sample = samples[index];
     const { durationS, sogKn, twsKn, twaDeg, vmgKn, heelDeg, pitchDeg, pctPolar, vmgTarget } =
       sample;
     sums.durationS += durationS;

@@ -80,7 +80,8 @@ export function foldTrack(samples: Sample[]): FoldedPoint[] {
   let sailedM = 0;
   let idleMs = 0;
   let stoppedMs = 0;
-  for (const sample of samples) {
+  for (let index = 0; index < samples.length; index += 1) {
+    const sample = samples[index];
     const stepMs = sample.t - previousT;
     if (stepMs < POINT_INTERVAL_MS && sample !== lastSample) continue;
     const { t, lat, lon, twdDeg, isSailing } = sample;

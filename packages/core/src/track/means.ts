@@ -9,11 +9,7 @@ export function calculateMeanHeadingDeg(samples: Sample[]): number | null {
 }
 
 /** Both indices are inclusive. */
-export function calculateMeanSogKn(
-  samples: Sample[],
-  firstIndex: number,
-  lastIndex: number,
-): number {
+function calculateMeanSogKn(samples: Sample[], firstIndex: number, lastIndex: number): number {
   let sumKn = 0;
   for (let index = firstIndex; index <= lastIndex; index += 1) sumKn += samples[index].sogKn ?? 0;
   return sumKn / (lastIndex - firstIndex + 1);

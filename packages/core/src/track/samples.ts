@@ -2,7 +2,6 @@ import { calculateDirectionDeg, RADIANS_PER_DEG } from '../geometry';
 import { ITEMS_PER_STEP, runToCompletion, type Steps } from '../steps/runToCompletion';
 import { cleanTrackInSteps } from './cleanTrack';
 import { deriveMissingVelocities } from './deriveVelocities';
-import { calculateMeanSogKn } from './means';
 import type { Sample } from './sample';
 import { findWindows } from './timeSeries';
 import type { HeadingSource, TrackPoint } from './types';
@@ -27,15 +26,16 @@ function* assignSmoothedValues(segment: Sample[]): Steps<void> {
     const sample = segment[index];
     const firstIndex = firstIndices[index];
     const lastIndex = lastIndices[index];
-    sample.smoothedSogKn = calculateMeanSogKn(segment, firstIndex, lastIndex);
-    if (sample.headingDeg === null) continue;
+    let sogSumKn = 0;
     let east = 0;
     let north = 0;
     for (let windowIndex = firstIndex; windowIndex <= lastIndex; windowIndex += 1) {
+      sogSumKn += segment[windowIndex].sogKn ?? 0;
       east += easts[windowIndex];
       north += norths[windowIndex];
     }
-    sample.smoothedHeadingDeg = calculateDirectionDeg(east, north);
+    sample.smoothedSogKn = sogSumKn / (lastIndex - firstIndex + 1);
+    if (sample.headingDeg !== null) sample.smoothedHeadingDeg = calculateDirectionDeg(east, north);
   }
 }
 
