@@ -99,9 +99,10 @@ function selectUnshiftedPoints(points: LearningPoint[], direction: VmgDirection)
   });
 }
 
-function excludeWindShifts(points: LearningPoint[]): LearningPoint[] {
+function* excludeWindShifts(points: LearningPoint[]): Steps<LearningPoint[]> {
   const groups: Record<PointOfSail, LearningPoint[]> = { upwind: [], reach: [], downwind: [] };
   for (const point of points) groups[classifyPointOfSail(point.twaDeg)].push(point);
+  yield;
   return groups.reach.concat(
     selectUnshiftedPoints(groups.upwind, 'upwind'),
     selectUnshiftedPoints(groups.downwind, 'downwind'),
@@ -146,8 +147,9 @@ function addPoints(histogram: SpeedHistogram, bucket: number, pointCount: number
 export function* countSpeeds(samples: LearningSample[]): Steps<SpeedCounts> {
   const settledSamples = selectSettledSamples(samples);
   const pointBatches = yield* mapBatchesInSteps(settledSamples, createLearningPoints);
+  const unshiftedPoints = yield* excludeWindShifts(joinRuns(pointBatches));
   const columnsByTws: ColumnsByTws = new Map();
-  yield* mapBatchesInSteps(excludeWindShifts(joinRuns(pointBatches)), (points) => {
+  yield* mapBatchesInSteps(unshiftedPoints, (points) => {
     for (const { speedKn, twsBinKn, twaDeg } of points) {
       const histogram = getHistogram(columnsByTws, twsBinKn, getTwaIndex(twaDeg));
       addPoints(histogram, Math.round(speedKn * BUCKETS_PER_KN), 1);

@@ -19,6 +19,7 @@ function* assignSmoothedValues(segment: Sample[]): Steps<void> {
     easts[index] = Math.sin(headingRadians);
     norths[index] = Math.cos(headingRadians);
   }
+  yield;
 
   const { firstIndices, lastIndices } = findWindows(segment, SMOOTHING_WINDOW_S);
   for (let index = 0; index < segment.length; index += 1) {
