@@ -132,7 +132,7 @@ test.each([
   });
 });
 
-test('says which boat of a pair was fastest', () => {
+test('names the faster boat of a pair', () => {
   expect(askQuestion('Who was fastest?', buildSplitBeat(2, null)).answer).toMatch(
     /^You were slower than the other boat/,
   );
